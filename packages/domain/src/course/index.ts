@@ -1,0 +1,2 @@
+export * from './playingOrder.ts';
+export * from './types.ts';

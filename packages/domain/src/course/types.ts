@@ -1,0 +1,70 @@
+import type { LatLng } from '../geometry/index.ts';
+
+export const HAZARD_TYPES = ['bunker', 'water'] as const;
+export type HazardType = (typeof HAZARD_TYPES)[number];
+
+export const TEE_COLOURS = [
+  'black',
+  'white',
+  'yellow',
+  'blue',
+  'red',
+  'orange',
+  'green',
+  'gold',
+  'silver',
+] as const;
+export type TeeColour = (typeof TEE_COLOURS)[number];
+
+export interface Area {
+  polygon: LatLng[];
+  /** Parts of `polygon` that do not belong to the area, such as an island in a lake. */
+  innerRings: LatLng[][];
+}
+
+export interface Hazard extends Area {
+  type: HazardType;
+}
+
+export interface TeePoint {
+  teeSetId: string;
+  point: LatLng;
+}
+
+export interface TeeSet {
+  id: string;
+  name: string;
+  colour: TeeColour;
+  /** The rating for all holes of the course. */
+  courseRating: number | null;
+  slope: number | null;
+}
+
+/** A hole of a published course. */
+export interface Hole {
+  number: number;
+  par: number;
+  strokeIndex: number;
+  parTimeMin: number;
+  tee: LatLng;
+  teePoints: TeePoint[];
+  teeBoxes: LatLng[][];
+  centreLine: LatLng[];
+  greenCentre: LatLng;
+  greenPolygon: LatLng[];
+  fairways: Area[];
+  hazards: Hazard[];
+}
+
+type NullableInDraft =
+  'par' | 'strokeIndex' | 'parTimeMin' | 'tee' | 'centreLine' | 'greenCentre' | 'greenPolygon';
+
+/** A hole in Course setup, where values can still be missing. */
+export type HoleDraft = Omit<Hole, NullableInDraft> & {
+  [Key in NullableInDraft]: Hole[Key] | null;
+};
+
+export interface HalfwayBreak {
+  afterHole: number;
+  maxMinutes: number;
+}

@@ -1,0 +1,52 @@
+import * as z from 'zod';
+
+import { CODE_LENGTH, normalizeCode } from './codes.ts';
+import {
+  MAX_HANDICAP,
+  MAX_MESSAGE_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from './limits.ts';
+
+// Field rules that both the app's forms and the server's request schemas use.
+// Their messages appear beside form fields, so they are in the user's words.
+
+const MAX_EMAIL_LENGTH = 254;
+const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com';
+const HANDICAP_MESSAGE = `Enter a handicap from 0 to ${MAX_HANDICAP}`;
+
+export const emailField = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH, { error: EMAIL_MESSAGE, abort: true })
+  .check(z.email(EMAIL_MESSAGE));
+
+export const passwordField = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)
+  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
+
+export const nameField = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name')
+  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`)
+  .refine((name) => !/[\r\n]/.test(name), 'Keep the name on one line');
+
+export const handicapField = z
+  .number(HANDICAP_MESSAGE)
+  .min(0, HANDICAP_MESSAGE)
+  .max(MAX_HANDICAP, HANDICAP_MESSAGE);
+
+export const codeField = z
+  .string()
+  .overwrite(normalizeCode)
+  .length(CODE_LENGTH, `Enter the ${CODE_LENGTH}-character code`);
+
+export const messageBodyField = z
+  .string()
+  .trim()
+  .min(1, 'Enter a message')
+  .max(MAX_MESSAGE_LENGTH, `Use at most ${MAX_MESSAGE_LENGTH} characters`);

@@ -1,0 +1,21 @@
+import { MS_PER_HOUR } from './time.ts';
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const MAX_JSON_BODY_BYTES = 2 * BYTES_PER_MEGABYTE;
+export const MAX_IMPORT_FILE_BYTES = 20 * BYTES_PER_MEGABYTE;
+export const MAX_LOGO_BYTES = 5 * BYTES_PER_MEGABYTE;
+export const MAX_LOGO_PIXELS = 25_000_000;
+
+export const MAX_FIXES_PER_REQUEST = 500;
+export const MAX_FIX_AGE_MS = 24 * MS_PER_HOUR;
+
+export const MAX_PLAYERS_PER_FLIGHT = 5;
+export const MAX_PARTICIPANTS_PER_EVENT = 1000;
+export const MAX_POLYGON_VERTICES = 2000;
+
+export const MAX_NAME_LENGTH = 80;
+export const MAX_MESSAGE_LENGTH = 280;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 200;
+export const MAX_HANDICAP = 54;

@@ -1,0 +1,46 @@
+import eslint from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescriptEslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.ts', 'test/**'];
+
+export default defineConfig([
+  globalIgnores(['dist']),
+  eslint.configs.recommended,
+  typescriptEslint.configs.recommended,
+  { languageOptions: { parserOptions: { tsconfigRootDir: import.meta.dirname } } },
+  {
+    files: ['**/*.ts'],
+    ignores: TEST_FILES,
+    extends: [typescriptEslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { project: 'tsconfig.check.json' } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: '@nestjs/common',
+              importNames: ['forwardRef'],
+              message: 'Feature modules must not form an import cycle.',
+            },
+          ],
+          patterns: [
+            {
+              regex: '(^|/)(dev|test|benchmark)/',
+              message: 'Production code must not import from dev/, test/ or benchmark/.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+]);
