@@ -1,0 +1,51 @@
+import { Injectable } from '@nestjs/common';
+
+import { ApiError } from '../errors/apiError.ts';
+import { AccessRepository, type Resource, type ResourceRelations } from './access.repository.ts';
+import type { ResourceRole } from './accessRules.ts';
+import { type Session, SessionsRepository } from './sessions.repository.ts';
+import { hashToken } from './tokens.ts';
+
+function listRoles(userId: string, relations: ResourceRelations): ResourceRole[] {
+  const roles: ResourceRole[] = [...relations.clubRoles];
+  const canOrganise = roles.includes('organiser') || roles.includes('admin');
+  if (canOrganise && relations.organiserId === userId) roles.push('event_organiser');
+  if (relations.isPlayer) roles.push('player');
+  if (relations.roundOwnerId === userId) roles.push('round_owner');
+  return roles;
+}
+
+@Injectable()
+export class AccessService {
+  constructor(
+    private readonly repository: AccessRepository,
+    private readonly sessions: SessionsRepository,
+  ) {}
+
+  async authenticateToken(token: unknown): Promise<Session> {
+    const session =
+      typeof token === 'string' && (await this.sessions.findSession(hashToken(token)));
+    if (!session)
+      throw new ApiError('unauthenticated', 'The bearer token is missing, unknown or expired');
+    return session;
+  }
+
+  /** Returns all of the user's roles for `resource`. Throws unless one is in `allowedRoles`. */
+  async requireRole(
+    userId: string,
+    resource: Resource,
+    allowedRoles: readonly ResourceRole[],
+  ): Promise<ResourceRole[]> {
+    const relations = await this.repository.findRelations(userId, resource);
+    if (!relations) throw new ApiError('not_found', `No ${resource.type} has id ${resource.id}`);
+
+    const roles = listRoles(userId, relations);
+    if (!allowedRoles.some((role) => roles.includes(role))) {
+      throw new ApiError(
+        'forbidden',
+        `Access to ${resource.type} ${resource.id} requires one of the roles: ${allowedRoles.join(', ')}`,
+      );
+    }
+    return roles;
+  }
+}

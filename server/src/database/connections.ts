@@ -1,0 +1,46 @@
+import { Logger } from '@nestjs/common';
+import pg from 'pg';
+
+import { StartupError } from '../config/serverConfig.ts';
+
+const CONNECTION_TIMEOUT_MS = 8000;
+
+const logger = new Logger('Database');
+
+function logConnectionError(error: Error): void {
+  logger.warn(`PostgreSQL connection failed: ${error.message}`);
+}
+
+export function createPool(databaseUrl: string, maxConnections: number): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: maxConnections,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // The pool reports errors of idle clients only. An unhandled 'error' event ends the process.
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+/** Runs `work` on a connection of its own. Throws `StartupError` when none can be opened. */
+export async function runWithConnection<Result>(
+  databaseUrl: string,
+  work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    const address = `postgres://${client.user}@${client.host}:${client.port}/${client.database}`;
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at ${address} (${error.message || error.code}). Start it, or set DATABASE_URL.`,
+    );
+  });
+  try {
+    return await work(client);
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,43 @@
+import { doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { instant, NOW } from './columns.ts';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  /** Null after deletion. */
+  email: text().unique(),
+  emailVerifiedAt: instant(),
+  displayName: text().notNull(),
+  handicap: doublePrecision(),
+  passwordHash: text(),
+  createdAt: instant().notNull().default(NOW),
+  deletionRequestedAt: instant(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    tokenHash: text().notNull().unique('sessions_token_hash_unique'),
+    /** Until this time the session can set a password without the current one. */
+    passwordResetExpiresAt: instant(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const loginTokens = pgTable(
+  'login_tokens',
+  {
+    tokenHash: text().primaryKey(),
+    purpose: text({ enum: ['magic_link', 'verification'] }).notNull(),
+    email: text().notNull(),
+    codeHash: text(),
+    codeAttemptCount: integer().notNull().default(0),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.email)],
+);

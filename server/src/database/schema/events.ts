@@ -1,0 +1,63 @@
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { users } from './accounts.ts';
+import { instant } from './columns.ts';
+import { courses } from './courses.ts';
+
+export const events = pgTable(
+  'events',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    courseId: uuid()
+      .notNull()
+      .references(() => courses.id),
+    organiserId: uuid()
+      .notNull()
+      .references(() => users.id),
+    name: text().notNull(),
+    date: date().notNull(),
+    code: text().notNull().unique(),
+    teeSetId: text(),
+    format: text({ enum: ['stroke', 'fairway'] }).notNull(),
+    rankingBasis: text({ enum: ['gross', 'net'] })
+      .notNull()
+      .default('gross'),
+    handicapAllowancePercent: integer().notNull().default(95),
+    status: text({ enum: ['draft', 'live', 'closed'] })
+      .notNull()
+      .default('draft'),
+    isLiveScoringEnabled: boolean().notNull().default(true),
+    isOpenEntryEnabled: boolean().notNull().default(false),
+    closedAt: instant(),
+  },
+  (table) => [index().on(table.organiserId)],
+);
+
+export const eventParticipants = pgTable(
+  'event_participants',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id, { onDelete: 'cascade' }),
+    /** The number in "Player 17", which golfers of other flights see in place of the name. */
+    playerNumber: integer().notNull(),
+    name: text().notNull(),
+    email: text(),
+    handicap: doublePrecision(),
+    teeSetId: text(),
+    status: text({ enum: ['active', 'withdrawn', 'disqualified', 'no_show'] })
+      .notNull()
+      .default('active'),
+  },
+  (table) => [index().on(table.eventId), index().on(table.email)],
+);

@@ -1,0 +1,112 @@
+import type { FlightStatus, Hole, HoleLogSource, TimedPosition } from '@fairpace/domain';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  real,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { users } from './accounts.ts';
+import { instant, NOW } from './columns.ts';
+import { courses } from './courses.ts';
+import { eventParticipants, events } from './events.ts';
+
+export const flights = pgTable(
+  'flights',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    courseId: uuid()
+      .notNull()
+      .references(() => courses.id),
+    eventId: uuid().references(() => events.id),
+    code: text().notNull().unique(),
+    /** The course's local date of `teeTime`. */
+    playDate: date().notNull(),
+    teeTime: instant().notNull(),
+    startHole: integer().notNull(),
+    holeCount: integer().$type<9 | 18>().notNull(),
+    teeSetId: text(),
+    /** "7A" or "7B" in a shotgun start, otherwise null. */
+    shotgunLabel: text(),
+    status: text().$type<FlightStatus>().notNull().default('waiting'),
+    startedAt: instant(),
+    finishedAt: instant(),
+    lastFix: jsonb().$type<TimedPosition>(),
+    lastFixUserId: uuid(),
+    /** Increases with every write. Writers compare it, and clients order socket events by it. */
+    version: integer().notNull().default(1),
+  },
+  (table) => [index().on(table.courseId, table.playDate), index().on(table.eventId)],
+);
+
+export const holeLogs = pgTable(
+  'hole_logs',
+  {
+    flightId: uuid()
+      .notNull()
+      .references(() => flights.id, { onDelete: 'cascade' }),
+    /** The hole's index in the flight's playing order, from 0. */
+    sequenceIndex: integer().notNull(),
+    holeNumber: integer().notNull(),
+    enteredAt: instant().notNull(),
+    leftAt: instant(),
+    parTimeMin: doublePrecision().notNull(),
+    source: text().$type<HoleLogSource>().notNull(),
+    isEstimated: boolean().notNull().default(false),
+    breakEndsAt: instant(),
+    /** The time on the hole without suspensions and the halfway break. Null until calculated. */
+    elapsedMinutes: doublePrecision(),
+    /** The part of `elapsedMinutes` that the flight ahead caused. Null until calculated. */
+    waitMinutes: doublePrecision(),
+  },
+  (table) => [primaryKey({ columns: [table.flightId, table.sequenceIndex] })],
+);
+
+/** One player's column on a flight's card. */
+export const rounds = pgTable(
+  'rounds',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    flightId: uuid()
+      .notNull()
+      .references(() => flights.id, { onDelete: 'cascade' }),
+    userId: uuid().references(() => users.id),
+    guestName: text(),
+    participantId: uuid()
+      .unique('rounds_participant_id_unique')
+      .references(() => eventParticipants.id, { onDelete: 'cascade' }),
+    teeSetId: text(),
+    teeSetName: text(),
+    handicap: doublePrecision(),
+    playingHandicap: integer(),
+    /** The holes in playing order, as they were when the round was played. */
+    holes: jsonb().$type<Pick<Hole, 'number' | 'par' | 'strokeIndex'>[]>().notNull(),
+    joinedAt: instant().notNull().default(NOW),
+    leftAt: instant(),
+  },
+  (table) => [index().on(table.flightId), index().on(table.userId)],
+);
+
+export const fixes = pgTable(
+  'fixes',
+  {
+    flightId: uuid()
+      .notNull()
+      .references(() => flights.id, { onDelete: 'cascade' }),
+    /** The index of the 15-second interval since the Unix epoch that contains `recordedAt`. */
+    bucket: integer().notNull(),
+    userId: uuid().notNull(),
+    recordedAt: instant().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    accuracyMeters: real().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.flightId, table.bucket] }), index().on(table.userId)],
+);

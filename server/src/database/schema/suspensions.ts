@@ -1,0 +1,33 @@
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
+import { instant } from './columns.ts';
+import { courses } from './courses.ts';
+import { flights } from './flights.ts';
+
+export const suspensions = pgTable(
+  'suspensions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    courseId: uuid()
+      .notNull()
+      .references(() => courses.id, { onDelete: 'cascade' }),
+    reason: text().notNull(),
+    startedAt: instant().notNull(),
+    endedAt: instant(),
+  },
+  (table) => [index().on(table.courseId, table.endedAt)],
+);
+
+export const suspensionAcknowledgements = pgTable(
+  'suspension_acknowledgements',
+  {
+    suspensionId: uuid()
+      .notNull()
+      .references(() => suspensions.id, { onDelete: 'cascade' }),
+    flightId: uuid()
+      .notNull()
+      .references(() => flights.id, { onDelete: 'cascade' }),
+    acknowledgedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.suspensionId, table.flightId] })],
+);

@@ -1,0 +1,58 @@
+import { type INestApplication, Logger } from '@nestjs/common';
+import { IoAdapter } from '@nestjs/platform-socket.io';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type pg from 'pg';
+import type { Server, ServerOptions } from 'socket.io';
+
+import { createPool } from '../database/connections.ts';
+
+const POOL_SIZE = 4;
+
+/** Clients send only the handshake. */
+const MAX_CLIENT_PACKET_BYTES = 4096;
+
+/**
+ * The adapter never releases its LISTEN client after a lost connection. Each loss would occupy
+ * one slot of the pool permanently, and `pool.end()` would never resolve.
+ */
+function releaseClosedClients(pool: pg.Pool): void {
+  const acquiredClients = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', (client) =>
+    client.on('end', () => {
+      if (acquiredClients.has(client)) client.release(true);
+    }),
+  );
+}
+
+/** Relays Socket.IO events between server processes through PostgreSQL. */
+export class PostgresIoAdapter extends IoAdapter {
+  private readonly pool: pg.Pool;
+
+  constructor(app: INestApplication, databaseUrl: string) {
+    super(app);
+    this.pool = createPool(databaseUrl, POOL_SIZE);
+    releaseClosedClients(this.pool);
+  }
+
+  override createIOServer(port: number, options: ServerOptions): Server {
+    const server = super.createIOServer(port, {
+      ...options,
+      transports: ['websocket'],
+      serveClient: false,
+      maxHttpBufferSize: MAX_CLIENT_PACKET_BYTES,
+    });
+    server.adapter(
+      createAdapter(this.pool, {
+        errorHandler: (error) =>
+          Logger.warn(`Event relay failed: ${error.message}`, PostgresIoAdapter.name),
+      }),
+    );
+    return server;
+  }
+
+  override async dispose(): Promise<void> {
+    await this.pool.end();
+  }
+}

@@ -1,0 +1,12 @@
+import { Global, Module } from '@nestjs/common';
+
+import { RealtimeGateway } from './realtime.gateway.ts';
+import { RealtimeService } from './realtime.service.ts';
+import { RoomsRepository } from './rooms.repository.ts';
+
+@Global()
+@Module({
+  providers: [RealtimeGateway, RealtimeService, RoomsRepository],
+  exports: [RealtimeService],
+})
+export class RealtimeModule {}

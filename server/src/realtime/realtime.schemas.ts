@@ -1,0 +1,45 @@
+import * as z from 'zod';
+
+import { idSchema, timedPositionSchema, timestampSchema } from '../http/schemas.ts';
+import { messageSchema } from '../messages/messages.schemas.ts';
+
+const flightUpdateSchema = z
+  .object({
+    flightId: idSchema,
+    courseId: idSchema,
+    version: z.int(),
+    lastFix: timedPositionSchema.nullable(),
+    isPositionOnly: z.boolean().describe('When false, clients refetch the flight'),
+  })
+  .meta({ id: 'FlightUpdate' });
+export type FlightUpdate = z.infer<typeof flightUpdateSchema>;
+
+/** The time of the change, for events about data that has no version counter. */
+const version = timestampSchema;
+
+/** The payload of every Socket.IO event, by event name. Clients send no events. */
+export const socketEventsSchema = z
+  .object({
+    'flight:update': z.object({ flights: z.array(flightUpdateSchema) }),
+    'message:new': z.object({ message: messageSchema, version }),
+    'message:ack': z.object({ message: messageSchema, version }),
+    'scorecard:update': z.object({ flightId: idSchema, version }),
+    'leaderboard:update': z.object({ eventId: idSchema, version }),
+    'course:update': z.object({
+      courseId: idSchema,
+      change: z.enum(['setup', 'flags', 'suspension']),
+      version,
+    }),
+    'access:update': z.object({ version }),
+  })
+  .meta({ id: 'SocketEvents' });
+export type SocketEvents = z.infer<typeof socketEventsSchema>;
+
+/**
+ * - `flight:` its players
+ * - `course:` the players of its recent flights, for events without personal data
+ * - `club:` its marshals and admins
+ * - `event:` its organiser
+ * - `user:` every socket of one user
+ */
+export type Room = `${'flight' | 'course' | 'club' | 'event' | 'user'}:${string}`;
