@@ -1,0 +1,45 @@
+import { randomBytes } from 'node:crypto';
+
+import pg from 'pg';
+
+import { runWithConnection } from '#server/database/connections';
+
+export const DEVELOPMENT_DATABASE_URL =
+  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/fairpace_dev';
+
+export interface TemporaryDatabase {
+  url: string;
+  drop: () => Promise<void>;
+}
+
+function replaceDatabaseName(databaseName: string): string {
+  const url = new URL(DEVELOPMENT_DATABASE_URL);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+function runMaintenanceQuery(query: string, values?: string[]): Promise<pg.QueryResult> {
+  return runWithConnection(replaceDatabaseName('postgres'), (client) =>
+    client.query(query, values),
+  );
+}
+
+export async function ensureDevelopmentDatabase(): Promise<void> {
+  const name = decodeURIComponent(new URL(DEVELOPMENT_DATABASE_URL).pathname.slice(1));
+  const { rowCount } = await runMaintenanceQuery('SELECT FROM pg_database WHERE datname = $1', [
+    name,
+  ]);
+  if (rowCount === 0) await runMaintenanceQuery(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
+}
+
+/** Creates an empty database on the server that `DATABASE_URL` names. */
+export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+  const name = `fairpace_temporary_${randomBytes(6).toString('hex')}`;
+  await runMaintenanceQuery(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  return {
+    url: replaceDatabaseName(name),
+    drop: async () => {
+      await runMaintenanceQuery(`DROP DATABASE ${name} WITH (FORCE)`);
+    },
+  };
+}

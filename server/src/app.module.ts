@@ -1,0 +1,64 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { ScheduleModule } from '@nestjs/schedule';
+
+import { SERVER_CONFIG, type ServerConfig } from './config/serverConfig.ts';
+import { AccessModule } from './access/access.module.ts';
+import { AccountDeletionModule } from './accountDeletion/accountDeletion.module.ts';
+import { AuthModule } from './auth/auth.module.ts';
+import { ClubsModule } from './clubs/clubs.module.ts';
+import { ConsoleModule } from './console/console.module.ts';
+import { CoursesModule } from './courses/courses.module.ts';
+import { DatabaseModule } from './database/database.module.ts';
+import { EventsModule } from './events/events.module.ts';
+import { FixesModule } from './fixes/fixes.module.ts';
+import { FlightsModule } from './flights/flights.module.ts';
+import { HealthModule } from './health/health.module.ts';
+import { HttpModule } from './http/http.module.ts';
+import { MailModule } from './mail/mail.module.ts';
+import { MessagesModule } from './messages/messages.module.ts';
+import { PaceModule } from './pace/pace.module.ts';
+import { RateLimitsModule } from './rateLimits/rateLimits.module.ts';
+import { RealtimeModule } from './realtime/realtime.module.ts';
+import { RoundsModule } from './rounds/rounds.module.ts';
+import { SponsorsModule } from './sponsors/sponsors.module.ts';
+import { StatisticsModule } from './statistics/statistics.module.ts';
+import { SuspensionsModule } from './suspensions/suspensions.module.ts';
+import { UsersModule } from './users/users.module.ts';
+
+@Module({
+  imports: [
+    ScheduleModule.forRoot(),
+    DatabaseModule,
+    HttpModule,
+    AccessModule,
+    MailModule,
+    RateLimitsModule,
+    RealtimeModule,
+    HealthModule,
+    AuthModule,
+    UsersModule,
+    ClubsModule,
+    CoursesModule,
+    FlightsModule,
+    FixesModule,
+    PaceModule,
+    MessagesModule,
+    SuspensionsModule,
+    RoundsModule,
+    EventsModule,
+    SponsorsModule,
+    StatisticsModule,
+    AccountDeletionModule,
+    ConsoleModule,
+  ],
+})
+export class AppModule {
+  static register(config: ServerConfig): DynamicModule {
+    return {
+      module: AppModule,
+      global: true,
+      providers: [{ provide: SERVER_CONFIG, useValue: config }],
+      exports: [SERVER_CONFIG],
+    };
+  }
+}

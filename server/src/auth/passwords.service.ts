@@ -1,0 +1,75 @@
+import { Injectable } from '@nestjs/common';
+import * as argon2 from '@node-rs/argon2';
+
+import type { Session } from '../access/sessions.repository.ts';
+import { generateToken } from '../access/tokens.ts';
+import { Database } from '../database/database.ts';
+import { ApiError } from '../errors/apiError.ts';
+import { RateLimitsService } from '../rateLimits/rateLimits.service.ts';
+import { type UserRow, UsersRepository } from '../users/users.repository.ts';
+import { UsersService } from '../users/users.service.ts';
+import type {
+  ChangePasswordRequest,
+  LoginRequest,
+  RegisterRequest,
+  SignInResponse,
+} from './auth.schemas.ts';
+import { EmailVerificationService } from './emailVerification.service.ts';
+import { SessionsService } from './sessions.service.ts';
+
+@Injectable()
+export class PasswordsService {
+  /** Verified in place of a missing hash, so that response time does not reveal an account. */
+  private readonly placeholderHash = argon2.hashSync(generateToken());
+
+  constructor(
+    private readonly database: Database,
+    private readonly usersRepository: UsersRepository,
+    private readonly users: UsersService,
+    private readonly sessions: SessionsService,
+    private readonly emailVerification: EmailVerificationService,
+    private readonly rateLimits: RateLimitsService,
+  ) {}
+
+  async registerUser({ password, ...account }: RegisterRequest): Promise<SignInResponse> {
+    const user = await this.usersRepository.insertUser({
+      ...account,
+      passwordHash: await argon2.hash(password),
+    });
+    if (!user) throw new ApiError('email_taken', `An account with email ${account.email} exists`);
+
+    this.emailVerification.sendLinkInBackground(user.id);
+    return this.sessions.startSession(user.id, 'password');
+  }
+
+  async signIn({ email, password }: LoginRequest): Promise<SignInResponse> {
+    const user = await this.findUserByPassword(email, password);
+    if (!user) throw new ApiError('invalid_credentials', 'email and password match no account');
+    return this.sessions.startSession(user.id, 'password');
+  }
+
+  async changePassword(
+    session: Session,
+    { currentPassword = '', newPassword }: ChangePasswordRequest,
+  ): Promise<void> {
+    const { email, hasPassword } = await this.users.getUser(session.userId);
+    const requiresCurrentPassword = hasPassword && !(await this.sessions.canResetPassword(session));
+    if (requiresCurrentPassword && !(await this.findUserByPassword(email, currentPassword))) {
+      throw new ApiError('incorrect_password', 'currentPassword is missing or incorrect');
+    }
+
+    const passwordHash = await argon2.hash(newPassword);
+    await this.database.runInTransaction(async () => {
+      await this.usersRepository.updateUser(session.userId, { passwordHash });
+      await this.sessions.endUserSessions(session.userId, session.id);
+    });
+  }
+
+  private findUserByPassword(email: string, password: string): Promise<UserRow | undefined> {
+    return this.rateLimits.limitGuesses(email, async () => {
+      const user = await this.usersRepository.findUserByEmail(email);
+      const isMatch = await argon2.verify(user?.passwordHash ?? this.placeholderHash, password);
+      return isMatch ? user : undefined;
+    });
+  }
+}

@@ -1,0 +1,51 @@
+import { MS_PER_DAY, MS_PER_MINUTE } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
+
+import { type Session, SessionsRepository } from '../access/sessions.repository.ts';
+import { generateToken, hashToken } from '../access/tokens.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
+import { UsersService } from '../users/users.service.ts';
+import type { SignInResponse } from './auth.schemas.ts';
+
+const SESSION_LIFETIME_MS = 180 * MS_PER_DAY;
+const PASSWORD_RESET_WINDOW_MS = 15 * MS_PER_MINUTE;
+
+@Injectable()
+export class SessionsService {
+  constructor(
+    private readonly repository: SessionsRepository,
+    private readonly users: UsersService,
+    private readonly realtime: RealtimeService,
+  ) {}
+
+  async startSession(userId: string, method: 'password' | 'email'): Promise<SignInResponse> {
+    const token = generateToken();
+    await this.repository.insertSession({
+      userId,
+      tokenHash: hashToken(token),
+      passwordResetExpiresAt: method === 'email' ? Date.now() + PASSWORD_RESET_WINDOW_MS : null,
+      expiresAt: Date.now() + SESSION_LIFETIME_MS,
+    });
+    return { token, user: await this.users.getUser(userId) };
+  }
+
+  async endSession(session: Session): Promise<void> {
+    await this.repository.deleteSession(session.id);
+    this.realtime.syncUserRooms([session.userId]);
+  }
+
+  async endUserSessions(userId: string, retainedSessionId?: string): Promise<void> {
+    await this.repository.deleteUserSessions(userId, retainedSessionId);
+    this.realtime.syncUserRooms([userId]);
+  }
+
+  canResetPassword(session: Session): Promise<boolean> {
+    return this.repository.canResetPassword(session.id);
+  }
+
+  @Cron(CronExpression.EVERY_HOUR)
+  async deleteExpiredSessions(): Promise<void> {
+    await this.repository.deleteExpiredSessions();
+  }
+}

@@ -1,0 +1,86 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, inArray } from 'drizzle-orm';
+
+import { Database } from '../database/database.ts';
+import { getSingleRow } from '../database/rows.ts';
+import {
+  clubMemberships,
+  type ClubRole,
+  clubs,
+  courses,
+  events,
+  users,
+} from '../database/schema/index.ts';
+import type { StaffMember } from './clubs.schemas.ts';
+
+export type Club = typeof clubs.$inferSelect;
+
+@Injectable()
+export class ClubsRepository {
+  constructor(private readonly database: Database) {}
+
+  async insertClub(name: string): Promise<Club> {
+    return getSingleRow(await this.database.client.insert(clubs).values({ name }).returning());
+  }
+
+  async getClub(clubId: string): Promise<Club> {
+    return getSingleRow(
+      await this.database.client.select().from(clubs).where(eq(clubs.id, clubId)),
+    );
+  }
+
+  /** Serialises changes to the club's staff until the transaction ends. */
+  async lockClub(clubId: string): Promise<Club> {
+    return getSingleRow(
+      await this.database.client
+        .select()
+        .from(clubs)
+        .where(eq(clubs.id, clubId))
+        .for('no key update'),
+    );
+  }
+
+  listMembers(clubId: string): Promise<StaffMember[]> {
+    return this.database.client
+      .select({
+        userId: users.id,
+        displayName: users.displayName,
+        email: users.email,
+        role: clubMemberships.role,
+      })
+      .from(clubMemberships)
+      .innerJoin(users, eq(users.id, clubMemberships.userId))
+      .where(eq(clubMemberships.clubId, clubId))
+      .orderBy(users.displayName, users.id, clubMemberships.role);
+  }
+
+  async insertMembership(membership: typeof clubMemberships.$inferInsert): Promise<void> {
+    await this.database.client.insert(clubMemberships).values(membership).onConflictDoNothing();
+  }
+
+  async deleteMemberships(clubId: string, userId: string, roles: ClubRole[]): Promise<void> {
+    await this.database.client
+      .delete(clubMemberships)
+      .where(
+        and(
+          eq(clubMemberships.clubId, clubId),
+          eq(clubMemberships.userId, userId),
+          inArray(clubMemberships.role, roles),
+        ),
+      );
+  }
+
+  async transferEvents(clubId: string, fromUserId: string, toUserId: string): Promise<void> {
+    await this.database.client
+      .update(events)
+      .set({ organiserId: toUserId })
+      .from(courses)
+      .where(
+        and(
+          eq(courses.id, events.courseId),
+          eq(courses.clubId, clubId),
+          eq(events.organiserId, fromUserId),
+        ),
+      );
+  }
+}

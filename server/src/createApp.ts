@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+
+import { MAX_JSON_BODY_BYTES } from '@fairpace/domain';
+import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+
+import { AppModule } from './app.module.ts';
+import type { ServerConfig } from './config/serverConfig.ts';
+import { migrateDatabase } from './database/migrateDatabase.ts';
+import { JsonLogger } from './logging/jsonLogger.ts';
+import { registerRequestLogging } from './logging/requestLogging.ts';
+import { PostgresIoAdapter } from './realtime/postgresIoAdapter.ts';
+
+/** Migrates the database and builds the application. The caller starts it. */
+export async function createApp(config: ServerConfig): Promise<NestFastifyApplication> {
+  await migrateDatabase(config.DATABASE_URL);
+
+  const adapter = new FastifyAdapter({
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    trustProxy: config.TRUSTED_PROXIES,
+    genReqId: () => randomUUID(),
+  });
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.register(config),
+    adapter,
+    {
+      logger: new JsonLogger(config.LOG_LEVEL),
+      abortOnError: false,
+    },
+  );
+
+  registerRequestLogging(adapter.getInstance());
+  await app.register(compress, { globalDecompression: false });
+  await app.register(multipart);
+  if (config.CORS_ORIGINS) {
+    app.enableCors({
+      origin: config.CORS_ORIGINS,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: ['Content-Disposition', 'Date'],
+      maxAge: 3600,
+    });
+  }
+  app.useWebSocketAdapter(new PostgresIoAdapter(app, config.DATABASE_URL));
+  return app;
+}

@@ -1,0 +1,1 @@
+export const FLIGHTS_ERROR_STATUSES = {};

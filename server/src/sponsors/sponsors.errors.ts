@@ -1,0 +1,1 @@
+export const SPONSORS_ERROR_STATUSES = {};

@@ -1,0 +1,1 @@
+export const SUSPENSIONS_ERROR_STATUSES = {};

@@ -1,0 +1,124 @@
+import { describe, expect, it } from 'vitest';
+
+import { createClub, createEmail, createStaff, createUser } from '../support/accounts.ts';
+import { readMailLink } from '../support/mail.ts';
+import { useTestServer } from '../support/testServer.ts';
+
+const server = useTestServer();
+
+async function inviteMarshal(club, email) {
+  const { body } = await club.admin.api
+    .post(`/clubs/${club.id}/invitations`)
+    .send({ email, role: 'marshal' })
+    .expect(200);
+  return { ...body, ...(await readMailLink(server, email, 'invitation')) };
+}
+
+function acceptInvitation({ token }) {
+  return server.api
+    .post('/invitations/acceptance')
+    .send({ token, profile: { displayName: 'Sam Ferreira', handicap: null } });
+}
+
+function removeRole(club, requester, user, role) {
+  return requester.api.delete(`/clubs/${club.id}/staff/${user.id}/roles/${role}`);
+}
+
+describe('invitations', () => {
+  it('grants the role on acceptance', async () => {
+    const club = await createClub(server);
+
+    const response = await acceptInvitation(await inviteMarshal(club, createEmail()));
+
+    expect(response.body.user.clubs).toEqual([
+      { id: club.id, name: club.name, roles: ['marshal'] },
+    ]);
+  });
+
+  it('grants no role before acceptance', async () => {
+    const user = await createUser(server);
+
+    await inviteMarshal(await createClub(server), user.email);
+
+    expect((await user.api.get('/me')).body.clubs).toEqual([]);
+  });
+
+  it('previews the club and the role', async () => {
+    const { token, email } = await inviteMarshal(
+      await createClub(server, 'Saltmarsh'),
+      createEmail(),
+    );
+
+    const response = await server.api.post('/invitations/preview').send({ token });
+
+    expect(response.body).toEqual({
+      clubName: 'Saltmarsh',
+      role: 'marshal',
+      email,
+      hasAccount: false,
+    });
+  });
+
+  it('invalidates the first link when the invitation is sent again', async () => {
+    const club = await createClub(server);
+    const firstInvitation = await inviteMarshal(club, createEmail());
+    await inviteMarshal(club, firstInvitation.email);
+
+    const response = await acceptInvitation(firstInvitation);
+
+    expect(response.body.code).toBe('invalid_invitation');
+  });
+
+  it('rejects a revoked invitation', async () => {
+    const club = await createClub(server);
+    const invitation = await inviteMarshal(club, createEmail());
+    await club.admin.api.delete(`/clubs/${club.id}/invitations/${invitation.id}`).expect(204);
+
+    const response = await acceptInvitation(invitation);
+
+    expect(response.body.code).toBe('invalid_invitation');
+  });
+
+  it("forbids another club's admin to invite", async () => {
+    const club = await createClub(server);
+    const otherClub = await createClub(server);
+
+    const response = await otherClub.admin.api
+      .post(`/clubs/${club.id}/invitations`)
+      .send({ email: createEmail(), role: 'admin' });
+
+    expect(response.status).toBe(403);
+  });
+});
+
+describe('removing a role', () => {
+  it('removes the member from the staff list', async () => {
+    const club = await createClub(server);
+    const marshal = await createStaff(server, club, 'marshal');
+
+    await removeRole(club, club.admin, marshal, 'marshal').expect(204);
+
+    const { body } = await club.admin.api.get(`/clubs/${club.id}/staff`);
+    expect(body.members.map(({ role }) => role)).toEqual(['admin']);
+  });
+
+  it('rejects removing the only admin', async () => {
+    const club = await createClub(server);
+
+    const response = await removeRole(club, club.admin, club.admin, 'admin');
+
+    expect(response.body.code).toBe('last_admin');
+  });
+
+  it('keeps one admin when two remove each other concurrently', async () => {
+    const club = await createClub(server);
+    const otherAdmin = await createStaff(server, club, 'admin');
+
+    const responses = await Promise.all([
+      removeRole(club, club.admin, otherAdmin, 'admin'),
+      removeRole(club, otherAdmin, club.admin, 'admin'),
+    ]);
+
+    expect(responses.filter(({ status }) => status === 204)).toHaveLength(1);
+  });
+});
