@@ -1,0 +1,67 @@
+export const lightMapColors = {
+  hole: {
+    rough: '#2C6A3F',
+    firstCut: '#3F8449',
+    fairway: '#7CC467',
+    fringe: '#8FD36F',
+    green: '#B4E88A',
+    tee: '#9BDA7B',
+    sand: '#F3E4B8',
+    water: '#58AEDC',
+    waterEdge: '#A8D8F0',
+    line: '#FFFFFF',
+  },
+  course: {
+    ground: '#D5E6C8',
+    firstCut: '#BBD9A6',
+    fairway: '#86C472',
+    fringe: '#9BD284',
+    green: '#59AC58',
+    tee: '#74B965',
+    sand: '#F7EBC4',
+    water: '#92C9EA',
+    waterEdge: '#B9DDF3',
+    line: '#FFFFFF',
+  },
+  flag: '#E5372B',
+  flagPole: '#FFFFFF',
+  cup: '#132019',
+  position: '#2B7BF3',
+  markerOutline: '#FFFFFF',
+  label: '#0F2116',
+  onLabel: '#FFFFFF',
+  /** The shape being drawn or edited. */
+  selection: '#2B7BF3',
+};
+
+export type MapColors = typeof lightMapColors;
+
+export const darkMapColors: MapColors = {
+  ...lightMapColors,
+  hole: {
+    rough: '#153622',
+    firstCut: '#1F4C2D',
+    fairway: '#478C48',
+    fringe: '#58A052',
+    green: '#7FBF68',
+    tee: '#68AD5B',
+    sand: '#C9BA8C',
+    water: '#3480AD',
+    waterEdge: '#63A6CB',
+    line: '#FFFFFF',
+  },
+  course: {
+    ground: '#15261B',
+    firstCut: '#1F3A27',
+    fairway: '#356B3C',
+    fringe: '#3F7D44',
+    green: '#5BA659',
+    tee: '#4A8C4B',
+    sand: '#A99D76',
+    water: '#2B6589',
+    waterEdge: '#407FA5',
+    line: '#BFDAC6',
+  },
+  label: '#07110B',
+  selection: '#7DB2FF',
+};
