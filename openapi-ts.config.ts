@@ -3,5 +3,5 @@ import { defineConfig } from '@hey-api/openapi-ts';
 export default defineConfig({
   input: './server/openapi.json',
   output: './src/api/generated',
-  plugins: ['@hey-api/client-axios', '@tanstack/react-query'],
+  plugins: [{ name: '@hey-api/client-axios', throwOnError: true }, '@tanstack/react-query'],
 });

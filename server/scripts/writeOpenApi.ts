@@ -9,6 +9,7 @@ import * as z from 'zod';
 
 import { AppModule } from '#server/app.module';
 import { parseServerConfig } from '#server/config/serverConfig';
+import '#server/realtime/realtime.schemas';
 
 const OUTPUT_PATH = path.join(import.meta.dirname, '../openapi.json');
 

@@ -1,0 +1,43 @@
+const ESM_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@sentry',
+  '@notifee',
+  'cheap-ruler',
+  'color',
+  'd3-',
+  'internmap',
+  'rettime',
+  'until-async',
+  '@open-draft/deferred-promise',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    moduleNameMapper: { '^msw/node$': '<rootDir>/node_modules/msw/lib/node/index.js' },
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // With a cold cache, the first test of a file also compiles the React Native modules that it uses.
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+};

@@ -1,0 +1,8 @@
+import { ACCOUNT_ERROR_MESSAGES } from './accounts';
+import { COMMON_ERROR_MESSAGES } from './common';
+import type { ErrorMessages } from './types';
+
+export const ERROR_MESSAGES: ErrorMessages = {
+  ...COMMON_ERROR_MESSAGES,
+  ...ACCOUNT_ERROR_MESSAGES,
+};

@@ -1,0 +1,5 @@
+export interface TokenStorage {
+  readToken: () => Promise<string | null>;
+  writeToken: (token: string) => Promise<void>;
+  removeToken: () => Promise<void>;
+}
