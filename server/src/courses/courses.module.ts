@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { CoursesRepository } from './courses.repository.ts';
+import { CoursesService } from './courses.service.ts';
+
+@Module({ providers: [CoursesRepository, CoursesService], exports: [CoursesService] })
 export class CoursesModule {}

@@ -68,3 +68,30 @@ export interface HalfwayBreak {
   afterHole: number;
   maxMinutes: number;
 }
+
+/** A course in Course setup. It has one entry in `holes` for each number up to `holeCount`. */
+export interface CourseDraft {
+  name: string;
+  town: string;
+  centre: LatLng | null;
+  timeZone: string;
+  holeCount: 9 | 18;
+  teeIntervalMin: number;
+  teeSets: TeeSet[];
+  halfwayBreak: HalfwayBreak | null;
+  proShopPhone: string | null;
+  /** The credit that maps of the course must show. */
+  attribution: string | null;
+  holes: HoleDraft[];
+}
+
+/** A course that has everything needed to play it. */
+export interface CompleteCourse extends CourseDraft {
+  centre: LatLng;
+  holes: Hole[];
+}
+
+export interface FlagPosition {
+  holeNumber: number;
+  point: LatLng;
+}

@@ -1,0 +1,58 @@
+import path from 'node:path';
+
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@fairpace/domain';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Piscina } from 'piscina';
+
+import { ApiError } from '../errors/apiError.ts';
+import type { ParseOutcome, ParseTask } from './runParseTask.ts';
+
+const MAX_THREADS = 2;
+const MAX_HEAP_MEGABYTES = 512;
+const TASK_TIMEOUT_MS = 30 * MS_PER_SECOND;
+
+/** Threads run the compiled output, also when the main thread runs the source. */
+const WORKER_PATH = path.join(import.meta.dirname, '../../dist/workers/runParseTask.js');
+
+function convertLimitError(error: NodeJS.ErrnoException): Error {
+  if (error.name === 'AbortError')
+    return new ApiError(
+      'file_too_complex',
+      `Parsing file exceeded the limit of ${TASK_TIMEOUT_MS} ms`,
+    );
+  if (error.code === 'ERR_WORKER_OUT_OF_MEMORY')
+    return new ApiError(
+      'file_too_complex',
+      `Parsing file exceeded the memory limit of ${MAX_HEAP_MEGABYTES} MB`,
+    );
+  return error;
+}
+
+/** Parses uploaded files off the main thread, so that a large file stalls no other request. */
+@Injectable()
+export class WorkerPool implements OnApplicationShutdown {
+  private readonly pool = new Piscina<ParseTask, ParseOutcome<unknown>>({
+    filename: WORKER_PATH,
+    minThreads: 0,
+    maxThreads: MAX_THREADS,
+    idleTimeout: MS_PER_MINUTE,
+    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
+  });
+
+  /**
+   * Calls the function that is named like its module, with `content` and `options`.
+   * `modulePath` is relative to src/ and has no extension: 'courses/import/parseCourseFile'.
+   * `options` and the result must be plain data. An `ApiError` is rethrown.
+   */
+  async parseFile<Result>(modulePath: string, content: Buffer, options?: unknown): Promise<Result> {
+    const outcome = await this.pool
+      .run({ modulePath, content, options }, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) })
+      .catch((error: Error) => Promise.reject(convertLimitError(error)));
+    if ('result' in outcome) return outcome.result as Result;
+    throw new ApiError(outcome.error.code, outcome.error.message, outcome.error.params);
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.pool.destroy();
+  }
+}

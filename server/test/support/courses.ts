@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+
+import { completeHole, createCourseDraft, createHoleDraft, movePoint } from '@fairpace/domain';
+
+import { CoursesRepository } from '../../src/courses/courses.repository.ts';
+import { createClub } from './accounts.ts';
+
+const FIRST_TEE = { lat: 52, lng: -1 };
+const PARS = [4, 5, 3, 4, 4, 3, 4, 5, 4];
+
+/** Parallel holes of 300 m, 100 m apart. Odd holes run north and even holes run south. */
+function createHole(index) {
+  const southEnd = movePoint(FIRST_TEE, index * 100, 90);
+  const northEnd = movePoint(southEnd, 300, 0);
+  const [tee, greenCentre] = index % 2 === 0 ? [southEnd, northEnd] : [northEnd, southEnd];
+  return completeHole({
+    ...createHoleDraft(index + 1),
+    par: PARS[index % PARS.length],
+    strokeIndex: index + 1,
+    tee,
+    greenCentre,
+  });
+}
+
+/** A complete course with par 36 on each nine, default par times and greens of radius 14 m. */
+export function buildCourse(overrides = {}) {
+  const holeCount = overrides.holeCount ?? 18;
+  return createCourseDraft({
+    name: 'Heron Lakes',
+    town: 'Ashby Fen',
+    centre: FIRST_TEE,
+    timeZone: 'Europe/London',
+    holeCount,
+    teeSets: [
+      { id: 'yellow', name: 'Yellow', colour: 'yellow', courseRating: null, slope: null },
+      {
+        id: 'white',
+        name: 'White',
+        colour: 'white',
+        courseRating: holeCount === 18 ? 71.1 : 35.3,
+        slope: 129,
+      },
+    ],
+    holes: Array.from({ length: holeCount }, (_, index) => createHole(index)),
+    ...overrides,
+  });
+}
+
+/** Stores `buildCourse(overrides)` as a published course. `course.club.admin` manages it. */
+export async function createCourse(server, club, overrides = {}) {
+  const owner = club ?? (await createClub(server));
+  const course = {
+    id: randomUUID(),
+    clubId: owner.id,
+    isPublished: true,
+    ...buildCourse(overrides),
+  };
+  await server.app.get(CoursesRepository).insertCourse(course);
+  return { ...course, revision: 1, club: owner };
+}
