@@ -122,7 +122,9 @@ CREATE TABLE "events" (
 	"is_live_scoring_enabled" boolean DEFAULT true NOT NULL,
 	"is_open_entry_enabled" boolean DEFAULT false NOT NULL,
 	"closed_at" timestamp(3) with time zone,
-	CONSTRAINT "events_code_unique" UNIQUE("code")
+	"clubhouse_token_hash" text,
+	CONSTRAINT "events_code_unique" UNIQUE("code"),
+	CONSTRAINT "events_clubhouse_token_hash_unique" UNIQUE("clubhouse_token_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "fixes" (

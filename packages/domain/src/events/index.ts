@@ -1,1 +1,4 @@
-export {};
+export * from './draw.ts';
+export * from './eventFields.ts';
+export * from './ranking.ts';
+export * from './types.ts';

@@ -1,3 +1,4 @@
+import { EVENT_FORMATS, EVENT_STATUSES, PARTICIPANT_STATUSES, RANKING_BASES } from '@fairpace/domain';
 import {
   boolean,
   date,
@@ -27,17 +28,18 @@ export const events = pgTable(
     date: date().notNull(),
     code: text().notNull().unique(),
     teeSetId: text(),
-    format: text({ enum: ['stroke', 'fairway'] }).notNull(),
-    rankingBasis: text({ enum: ['gross', 'net'] })
+    format: text({ enum: EVENT_FORMATS }).notNull(),
+    rankingBasis: text({ enum: RANKING_BASES })
       .notNull()
       .default('gross'),
     handicapAllowancePercent: integer().notNull().default(95),
-    status: text({ enum: ['draft', 'live', 'closed'] })
+    status: text({ enum: EVENT_STATUSES })
       .notNull()
       .default('draft'),
     isLiveScoringEnabled: boolean().notNull().default(true),
     isOpenEntryEnabled: boolean().notNull().default(false),
     closedAt: instant(),
+    clubhouseTokenHash: text().unique('events_clubhouse_token_hash_unique'),
   },
   (table) => [index().on(table.organiserId)],
 );
@@ -54,8 +56,9 @@ export const eventParticipants = pgTable(
     name: text().notNull(),
     email: text(),
     handicap: doublePrecision(),
+    /** Null selects the event's tee set. */
     teeSetId: text(),
-    status: text({ enum: ['active', 'withdrawn', 'disqualified', 'no_show'] })
+    status: text({ enum: PARTICIPANT_STATUSES })
       .notNull()
       .default('active'),
   },
