@@ -222,14 +222,28 @@ CREATE TABLE "messages" (
 	"ack_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "late_scores" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"round_id" uuid NOT NULL,
+	"hole_number" integer NOT NULL,
+	"edit" jsonb NOT NULL,
+	"received_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	CONSTRAINT "late_scores_edit_unique" UNIQUE("round_id","hole_number","edit")
+);
+--> statement-breakpoint
 CREATE TABLE "score_entries" (
 	"round_id" uuid NOT NULL,
 	"hole_number" integer NOT NULL,
+	"status" text NOT NULL,
 	"strokes" integer,
 	"putts" integer,
 	"fairway" text,
 	"penalties" integer,
-	"updated_at" timestamp(3) with time zone NOT NULL,
+	"edits" jsonb NOT NULL,
+	"skipped_at" timestamp(3) with time zone,
+	"corrected_at" timestamp(3) with time zone,
+	"corrected_by_user_id" uuid,
 	CONSTRAINT "score_entries_round_id_hole_number_pk" PRIMARY KEY("round_id","hole_number")
 );
 --> statement-breakpoint
@@ -269,7 +283,9 @@ ALTER TABLE "interventions" ADD CONSTRAINT "interventions_flight_id_flights_id_f
 ALTER TABLE "interventions" ADD CONSTRAINT "interventions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "late_scores" ADD CONSTRAINT "late_scores_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_entries" ADD CONSTRAINT "score_entries_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "score_entries" ADD CONSTRAINT "score_entries_corrected_by_user_id_users_id_fk" FOREIGN KEY ("corrected_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suspension_acknowledgements" ADD CONSTRAINT "suspension_acknowledgements_suspension_id_suspensions_id_fk" FOREIGN KEY ("suspension_id") REFERENCES "public"."suspensions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suspension_acknowledgements" ADD CONSTRAINT "suspension_acknowledgements_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suspensions" ADD CONSTRAINT "suspensions_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

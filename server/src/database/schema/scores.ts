@@ -1,8 +1,11 @@
-import { integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { FairwayResult, ScoreEdit, ScoreStatus } from '@fairpace/domain';
+import { integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from './columns.ts';
+import { users } from './accounts.ts';
+import { instant, NOW } from './columns.ts';
 import { rounds } from './flights.ts';
 
+/** A cleared entry keeps its row, so that an older edit that arrives later cannot restore it. */
 export const scoreEntries = pgTable(
   'score_entries',
   {
@@ -10,11 +13,34 @@ export const scoreEntries = pgTable(
       .notNull()
       .references(() => rounds.id, { onDelete: 'cascade' }),
     holeNumber: integer().notNull(),
+    status: text().$type<ScoreStatus>().notNull(),
     strokes: integer(),
     putts: integer(),
-    fairway: text({ enum: ['hit', 'left', 'right', 'na'] }),
+    fairway: text().$type<FairwayResult>(),
     penalties: integer(),
-    updatedAt: instant().notNull(),
+    edits: jsonb().$type<ScoreEdit[]>().notNull(),
+    skippedAt: instant(),
+    correctedAt: instant(),
+    correctedByUserId: uuid().references(() => users.id),
   },
   (table) => [primaryKey({ columns: [table.roundId, table.holeNumber] })],
+);
+
+/** Edits that were made before their event closed and arrived after it. */
+export const lateScores = pgTable(
+  'late_scores',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    roundId: uuid()
+      .notNull()
+      .references(() => rounds.id, { onDelete: 'cascade' }),
+    holeNumber: integer().notNull(),
+    edit: jsonb().$type<ScoreEdit>().notNull(),
+    receivedAt: instant().notNull().default(NOW),
+    /** A resolved row stays, so that a repeated request does not make it pending again. */
+    status: text({ enum: ['pending', 'applied', 'dismissed'] })
+      .notNull()
+      .default('pending'),
+  },
+  (table) => [unique('late_scores_edit_unique').on(table.roundId, table.holeNumber, table.edit)],
 );

@@ -1,0 +1,113 @@
+import { orderBy } from 'es-toolkit';
+
+import type { Timestamp } from '../time.ts';
+import { CLEARED_SCORE, type FairwayResult, type ScoreChanges } from './scoreFields.ts';
+
+const SCORE_FIELDS = ['strokes', 'putts', 'fairway', 'penalties'] as const;
+
+export const SCORE_STATUSES = ['unscored', 'holed', 'picked_up', 'skipped'] as const;
+export type ScoreStatus = (typeof SCORE_STATUSES)[number];
+
+export interface ScoreEdit extends ScoreChanges {
+  /** When the golfer made the edit, on the server's clock. */
+  editedAt: Timestamp;
+}
+
+/** One player's record of one hole. `listHoleScores` adds what depends on par and handicap. */
+export interface ScoreEntry {
+  holeNumber: number;
+  status: ScoreStatus;
+  /** Includes penalties. Null unless `status` is `holed`. */
+  strokes: number | null;
+  putts: number | null;
+  fairway: FairwayResult | null;
+  penalties: number | null;
+  /** The latest edit of each field, newest first. The values above are derived from these. */
+  edits: ScoreEdit[];
+  skippedAt: Timestamp | null;
+  /** The time of the organiser's correction, which locks the entry. */
+  correctedAt: Timestamp | null;
+}
+
+export function createScoreEntry(holeNumber: number): ScoreEntry {
+  return {
+    holeNumber,
+    status: 'unscored',
+    ...CLEARED_SCORE,
+    edits: [],
+    skippedAt: null,
+    correctedAt: null,
+  };
+}
+
+/** Orders edits with equal times by their content, which is the same on every device. */
+function serializeChanges(edit: ScoreEdit): string {
+  return SCORE_FIELDS.map((field) => String(edit[field])).join();
+}
+
+function findLatestEdit(edits: ScoreEdit[], field: keyof ScoreChanges): ScoreEdit | undefined {
+  return edits.find((edit) => edit[field] !== undefined);
+}
+
+function mergeEdits(storedEdits: ScoreEdit[], newEdit: ScoreEdit): ScoreEdit[] {
+  const edits = orderBy([...storedEdits, newEdit], ['editedAt', serializeChanges], ['desc']);
+  return edits.filter((edit) =>
+    SCORE_FIELDS.some((field) => findLatestEdit(edits, field) === edit),
+  );
+}
+
+function getScoreStatus({ edits, skippedAt }: ScoreEntry): ScoreStatus {
+  const { strokes = null, editedAt = -Infinity } = findLatestEdit(edits, 'strokes') ?? {};
+  if (strokes === 'picked_up') return 'picked_up';
+  if (strokes !== null) return 'holed';
+  return skippedAt !== null && skippedAt >= editedAt ? 'skipped' : 'unscored';
+}
+
+function deriveValues<Entry extends ScoreEntry>(entry: Entry): Entry {
+  const status = getScoreStatus(entry);
+  const editedStrokes = findLatestEdit(entry.edits, 'strokes')?.strokes;
+  const strokes = typeof editedStrokes === 'number' ? editedStrokes : null;
+  const putts = findLatestEdit(entry.edits, 'putts')?.putts ?? null;
+  // Two valid edits can combine into more putts than strokes. The true count is then unknown.
+  const arePuttsValid = status === 'unscored' || (strokes !== null && (putts ?? 0) <= strokes);
+  return {
+    ...entry,
+    status,
+    strokes,
+    putts: arePuttsValid ? putts : null,
+    fairway: findLatestEdit(entry.edits, 'fairway')?.fairway ?? null,
+    penalties: findLatestEdit(entry.edits, 'penalties')?.penalties ?? null,
+  };
+}
+
+/** True when `entry` already holds `edit`, or a later edit of each of its fields. */
+export function isEditSuperseded(entry: ScoreEntry, edit: ScoreEdit): boolean {
+  return mergeEdits(entry.edits, edit).every((mergedEdit) => entry.edits.includes(mergedEdit));
+}
+
+/**
+ * The latest edit of each field wins, so any order or repetition of the same edits gives the same
+ * entry. A locked entry is returned unchanged.
+ */
+export function applyScoreEdit<Entry extends ScoreEntry>(entry: Entry, edit: ScoreEdit): Entry {
+  if (entry.correctedAt !== null) return entry;
+  return deriveValues({ ...entry, edits: mergeEdits(entry.edits, edit) });
+}
+
+/** Applies the organiser's `changes` over every stored edit, and locks the entry. */
+export function applyScoreCorrection<Entry extends ScoreEntry>(
+  entry: Entry,
+  changes: ScoreChanges,
+  correctedAt: Timestamp,
+): Entry {
+  // A process whose clock is ahead can have stored an edit that is later than `correctedAt`.
+  const editedAt = Math.max(correctedAt, ...entry.edits.map((edit) => edit.editedAt + 1));
+  const edits = mergeEdits(entry.edits, { ...changes, editedAt });
+  return deriveValues({ ...entry, edits, correctedAt });
+}
+
+/** A skip never replaces a player's own score, whenever that arrives. A later "Clear" removes it. */
+export function applyHoleSkip<Entry extends ScoreEntry>(entry: Entry, skippedAt: Timestamp): Entry {
+  if (entry.correctedAt !== null) return entry;
+  return deriveValues({ ...entry, skippedAt: Math.max(skippedAt, entry.skippedAt ?? skippedAt) });
+}
