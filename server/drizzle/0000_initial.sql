@@ -202,6 +202,11 @@ CREATE TABLE "socket_io_attachments" (
 	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
+CREATE TABLE "broadcasts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flight_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "interventions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"flight_id" uuid NOT NULL,
@@ -211,13 +216,15 @@ CREATE TABLE "interventions" (
 );
 --> statement-breakpoint
 CREATE TABLE "messages" (
-	"id" uuid PRIMARY KEY NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"flight_id" uuid NOT NULL,
+	"broadcast_id" uuid,
 	"from_user_id" uuid NOT NULL,
 	"sender_role" text NOT NULL,
 	"body" text,
 	"template" text,
 	"skip_hole_number" integer,
+	"skip_answer" text,
 	"sent_at" timestamp(3) with time zone NOT NULL,
 	"ack_at" timestamp(3) with time zone
 );
@@ -282,6 +289,7 @@ ALTER TABLE "rounds" ADD CONSTRAINT "rounds_participant_id_event_participants_id
 ALTER TABLE "interventions" ADD CONSTRAINT "interventions_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "interventions" ADD CONSTRAINT "interventions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_broadcast_id_broadcasts_id_fk" FOREIGN KEY ("broadcast_id") REFERENCES "public"."broadcasts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "late_scores" ADD CONSTRAINT "late_scores_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_entries" ADD CONSTRAINT "score_entries_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -304,4 +312,6 @@ CREATE INDEX "rounds_user_id_index" ON "rounds" USING btree ("user_id");--> stat
 CREATE INDEX "interventions_flight_id_index" ON "interventions" USING btree ("flight_id");--> statement-breakpoint
 CREATE INDEX "messages_flight_id_index" ON "messages" USING btree ("flight_id");--> statement-breakpoint
 CREATE INDEX "messages_from_user_id_index" ON "messages" USING btree ("from_user_id");--> statement-breakpoint
-CREATE INDEX "suspensions_course_id_ended_at_index" ON "suspensions" USING btree ("course_id","ended_at");
+CREATE INDEX "messages_unacknowledged_index" ON "messages" USING btree ("flight_id","sender_role") WHERE "messages"."ack_at" is null;--> statement-breakpoint
+CREATE INDEX "suspensions_course_id_ended_at_index" ON "suspensions" USING btree ("course_id","ended_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "suspensions_active_index" ON "suspensions" USING btree ("course_id") WHERE "suspensions"."ended_at" is null;

@@ -1,1 +1,10 @@
-export const MESSAGES_ERROR_STATUSES = {};
+import { HttpStatus } from '@nestjs/common';
+
+export const MESSAGES_ERROR_STATUSES = {
+  /** The client-chosen id already identifies another record. */
+  duplicate_id: HttpStatus.CONFLICT,
+  /** params: `limit` */
+  too_many_replies: HttpStatus.CONFLICT,
+  /** params: `holeNumber` */
+  hole_not_skippable: HttpStatus.CONFLICT,
+};

@@ -1,17 +1,83 @@
+import { messageBodyField } from '@fairpace/domain';
 import * as z from 'zod';
 
+import { INTERVENTION_TYPES, SENDER_ROLES, SKIP_ANSWERS } from '../database/schema/index.ts';
 import { idSchema, timestampSchema } from '../http/schemas.ts';
+
+const MAX_TEMPLATE_LENGTH = 40;
+
+export const requestIdSchema = idSchema.describe(
+  'Chosen by the client. A request repeated with the same id takes effect once',
+);
+
+const clientTimeSchema = timestampSchema
+  .optional()
+  .describe('When the golfer acted, if the request was queued offline. Defaults to now');
 
 export const messageSchema = z
   .object({
     id: idSchema,
     flightId: idSchema,
-    senderRole: z.enum(['golfer', 'marshal', 'organiser']),
+    broadcastId: idSchema.nullable().describe('Set when the message went to many flights'),
+    senderRole: z.enum(SENDER_ROLES),
     body: z.string().nullable().describe("Null after the sender's account is deleted"),
-    template: z.string().nullable(),
+    template: z
+      .string()
+      .nullable()
+      .describe(
+        "The client's template key, or skip_hole, start_delayed, play_suspended or play_resumed",
+      ),
     skipHoleNumber: z.int().nullable().describe('The hole that staff ask the flight to skip'),
+    skipAnswer: z.enum(SKIP_ANSWERS).nullable(),
     sentAt: timestampSchema,
     ackAt: timestampSchema.nullable().describe('When the other side acknowledged or read it'),
   })
   .meta({ id: 'Message' });
 export type Message = z.infer<typeof messageSchema>;
+
+export const messageRequestSchema = z
+  .object({
+    id: requestIdSchema,
+    body: messageBodyField,
+    template: z.string().max(MAX_TEMPLATE_LENGTH).nullish(),
+  })
+  .meta({ id: 'MessageRequest' });
+export type MessageRequest = z.infer<typeof messageRequestSchema>;
+
+export const replyRequestSchema = z
+  .object({ id: requestIdSchema, body: messageBodyField, sentAt: clientTimeSchema })
+  .meta({ id: 'ReplyRequest' });
+export type ReplyRequest = z.infer<typeof replyRequestSchema>;
+
+export const acknowledgementRequestSchema = z
+  .object({ at: clientTimeSchema })
+  .meta({ id: 'AcknowledgementRequest' });
+export type AcknowledgementRequest = z.infer<typeof acknowledgementRequestSchema>;
+
+export const dispatchRequestSchema = z
+  .object({ id: requestIdSchema })
+  .meta({ id: 'DispatchRequest' });
+export type DispatchRequest = z.infer<typeof dispatchRequestSchema>;
+
+export const skipRequestSchema = z
+  .object({ id: requestIdSchema, holeNumber: z.int().min(1).max(18) })
+  .meta({ id: 'SkipRequest' });
+export type SkipRequest = z.infer<typeof skipRequestSchema>;
+
+export const skipAnswerRequestSchema = z
+  .object({ answer: z.enum(SKIP_ANSWERS), at: clientTimeSchema })
+  .meta({ id: 'SkipAnswerRequest' });
+export type SkipAnswerRequest = z.infer<typeof skipAnswerRequestSchema>;
+
+export const interventionTypeSchema = z.enum(INTERVENTION_TYPES).meta({ id: 'InterventionType' });
+
+export const interventionSchema = z
+  .object({
+    id: idSchema,
+    type: interventionTypeSchema,
+    staffName: z.string(),
+    holeNumber: z.int().nullable().describe('The hole that the flight was on, if it was playing'),
+    at: timestampSchema,
+  })
+  .meta({ id: 'Intervention' });
+export type Intervention = z.infer<typeof interventionSchema>;

@@ -1,34 +1,54 @@
+import { isNull } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { users } from './accounts.ts';
 import { instant } from './columns.ts';
 import { flights } from './flights.ts';
 
+export const SENDER_ROLES = ['golfer', 'marshal', 'organiser'] as const;
+export const SKIP_ANSWERS = ['accepted', 'declined'] as const;
+export const INTERVENTION_TYPES = ['message', 'dispatched', 'skip'] as const;
+
+/** One message to many flights. The row makes a repeated request return the first result. */
+export const broadcasts = pgTable('broadcasts', {
+  id: uuid().primaryKey(),
+  flightCount: integer().notNull().default(0),
+});
+
 export const messages = pgTable(
   'messages',
   {
     /** Chosen by the sender, so that a repeated request stores one message. */
-    id: uuid().primaryKey(),
+    id: uuid().primaryKey().defaultRandom(),
     flightId: uuid()
       .notNull()
       .references(() => flights.id, { onDelete: 'cascade' }),
+    broadcastId: uuid().references(() => broadcasts.id),
     fromUserId: uuid()
       .notNull()
       .references(() => users.id),
-    senderRole: text({ enum: ['golfer', 'marshal', 'organiser'] }).notNull(),
+    senderRole: text({ enum: SENDER_ROLES }).notNull(),
     /** Null after the sender's account is deleted. */
     body: text(),
     template: text(),
     skipHoleNumber: integer(),
+    skipAnswer: text({ enum: SKIP_ANSWERS }),
     sentAt: instant().notNull(),
     ackAt: instant(),
   },
-  (table) => [index().on(table.flightId), index().on(table.fromUserId)],
+  (table) => [
+    index().on(table.flightId),
+    index().on(table.fromUserId),
+    index('messages_unacknowledged_index')
+      .on(table.flightId, table.senderRole)
+      .where(isNull(table.ackAt)),
+  ],
 );
 
 export const interventions = pgTable(
   'interventions',
   {
+    /** Chosen by the client. A message or skip request shares it with its message. */
     id: uuid().primaryKey().defaultRandom(),
     flightId: uuid()
       .notNull()
@@ -36,7 +56,7 @@ export const interventions = pgTable(
     staffId: uuid()
       .notNull()
       .references(() => users.id),
-    type: text({ enum: ['message', 'dispatched', 'skip'] }).notNull(),
+    type: text({ enum: INTERVENTION_TYPES }).notNull(),
     at: instant().notNull(),
   },
   (table) => [index().on(table.flightId)],

@@ -1,4 +1,5 @@
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { isNull } from 'drizzle-orm';
+import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from './columns.ts';
 import { courses } from './courses.ts';
@@ -7,6 +8,7 @@ import { flights } from './flights.ts';
 export const suspensions = pgTable(
   'suspensions',
   {
+    /** Chosen by the client. The broadcast that announces the suspension has the same id. */
     id: uuid().primaryKey().defaultRandom(),
     courseId: uuid()
       .notNull()
@@ -15,7 +17,10 @@ export const suspensions = pgTable(
     startedAt: instant().notNull(),
     endedAt: instant(),
   },
-  (table) => [index().on(table.courseId, table.endedAt)],
+  (table) => [
+    index().on(table.courseId, table.endedAt),
+    uniqueIndex('suspensions_active_index').on(table.courseId).where(isNull(table.endedAt)),
+  ],
 );
 
 export const suspensionAcknowledgements = pgTable(

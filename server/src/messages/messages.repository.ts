@@ -1,0 +1,131 @@
+import type { Timestamp } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { and, eq, inArray, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+
+import { Database } from '../database/database.ts';
+import { courses, flights, messages } from '../database/schema/index.ts';
+import type { Message, SkipAnswerRequest } from './messages.schemas.ts';
+import { IS_UNACKNOWLEDGED, IS_UNREAD_REPLY } from './messages.sql.ts';
+
+export type NewMessage = typeof messages.$inferInsert;
+
+export interface FlightAudience {
+  flightId: string;
+  clubId: string;
+  eventId: string | null;
+}
+
+/** Socket payloads pass no serializer, so the sender's user id is never selected. */
+const MESSAGE_FIELDS = {
+  id: messages.id,
+  flightId: messages.flightId,
+  broadcastId: messages.broadcastId,
+  senderRole: messages.senderRole,
+  body: messages.body,
+  template: messages.template,
+  skipHoleNumber: messages.skipHoleNumber,
+  skipAnswer: messages.skipAnswer,
+  sentAt: messages.sentAt,
+  ackAt: messages.ackAt,
+};
+
+/** The first acknowledgement counts, and it never precedes the message. */
+function buildAckAt(at: Timestamp): SQL {
+  return sql`coalesce(${messages.ackAt}, greatest(${messages.sentAt}, ${sql.param(at, messages.ackAt)}))`;
+}
+
+@Injectable()
+export class MessagesRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Returns only the messages whose id was new. */
+  async insertMessages(newMessages: NewMessage[]): Promise<Message[]> {
+    if (newMessages.length === 0) return [];
+    return this.database.client
+      .insert(messages)
+      .values(newMessages)
+      .onConflictDoNothing()
+      .returning(MESSAGE_FIELDS);
+  }
+
+  async findMessage(flightId: string, messageId: string): Promise<Message | undefined> {
+    const [message] = await this.selectMessages(flightId, eq(messages.id, messageId));
+    return message;
+  }
+
+  listMessages(flightId: string): Promise<Message[]> {
+    return this.selectMessages(flightId);
+  }
+
+  listUnacknowledgedMessages(flightId: string): Promise<Message[]> {
+    return this.selectMessages(flightId, IS_UNACKNOWLEDGED);
+  }
+
+  countReplies(flightId: string): Promise<number> {
+    return this.database.client.$count(
+      messages,
+      and(eq(messages.flightId, flightId), eq(messages.senderRole, 'golfer')),
+    );
+  }
+
+  acknowledgeMessage(flightId: string, messageId: string, at: Timestamp): Promise<Message[]> {
+    return this.updateAckAt(flightId, and(eq(messages.id, messageId), IS_UNACKNOWLEDGED), at);
+  }
+
+  acknowledgeBroadcast(flightId: string, broadcastId: string, at: Timestamp): Promise<Message[]> {
+    const condition = and(eq(messages.broadcastId, broadcastId), IS_UNACKNOWLEDGED);
+    return this.updateAckAt(flightId, condition, at);
+  }
+
+  markRepliesRead(flightId: string, at: Timestamp): Promise<Message[]> {
+    return this.updateAckAt(flightId, IS_UNREAD_REPLY, at);
+  }
+
+  /** Returns undefined unless the message is a skip request without an answer. */
+  async answerSkipRequest(
+    messageId: string,
+    { answer, at }: Required<SkipAnswerRequest>,
+  ): Promise<Message | undefined> {
+    const [message] = await this.database.client
+      .update(messages)
+      .set({ skipAnswer: answer, ackAt: buildAckAt(at) })
+      .where(
+        and(
+          eq(messages.id, messageId),
+          isNotNull(messages.skipHoleNumber),
+          isNull(messages.skipAnswer),
+        ),
+      )
+      .returning(MESSAGE_FIELDS);
+    return message;
+  }
+
+  listAudiences(flightIds: string[]): Promise<FlightAudience[]> {
+    return this.database.client
+      .select({ flightId: flights.id, clubId: courses.clubId, eventId: flights.eventId })
+      .from(flights)
+      .innerJoin(courses, eq(courses.id, flights.courseId))
+      .where(inArray(flights.id, flightIds));
+  }
+
+  private selectMessages(flightId: string, condition?: SQL): Promise<Message[]> {
+    return this.database.client
+      .select(MESSAGE_FIELDS)
+      .from(messages)
+      .where(and(eq(messages.flightId, flightId), condition))
+      .orderBy(messages.sentAt, messages.id);
+  }
+
+  /** Returns the messages that changed. */
+  private updateAckAt(
+    flightId: string,
+    condition: SQL | undefined,
+    at: Timestamp,
+  ): Promise<Message[]> {
+    return this.database.client
+      .update(messages)
+      .set({ ackAt: buildAckAt(at) })
+      .where(and(eq(messages.flightId, flightId), condition))
+      .returning(MESSAGE_FIELDS);
+  }
+}
