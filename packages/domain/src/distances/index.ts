@@ -1,1 +1,3 @@
-export {};
+export * from './greenDistances.ts';
+export * from './hazardDistances.ts';
+export * from './holeDistances.ts';
