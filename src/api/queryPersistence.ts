@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+
+import {
+  createUserKey,
+  removeStoredValue,
+  STORAGE_FORMAT_VERSION,
+} from '@/services/storage/storage';
+import { getSessionUserId } from '@/stores/sessionStore';
+
+const CACHE_NAME = 'query-cache';
+
+/** Spread into a query's options to keep its data on the device, for a start without signal. */
+export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
+
+export function createQueryPersistOptions(
+  userId: string | null,
+): PersistQueryClientProviderProps['persistOptions'] {
+  const storage = {
+    getItem: (key: string) => AsyncStorage.getItem(key),
+    removeItem: (key: string) => AsyncStorage.removeItem(key),
+    setItem: async (key: string, value: string): Promise<void> => {
+      // Writes are throttled, so one can follow a sign-out that has already removed the cache.
+      if (getSessionUserId() === userId) await AsyncStorage.setItem(key, value);
+    },
+  };
+  return {
+    persister: createAsyncStoragePersister(
+      userId ? { storage, key: createUserKey(userId, CACHE_NAME) } : { storage: null },
+    ),
+    buster: String(STORAGE_FORMAT_VERSION),
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        query.meta?.isPersisted === true && query.state.data !== undefined,
+    },
+  };
+}
+
+export function removePersistedQueries(userId: string): Promise<void> {
+  return removeStoredValue(createUserKey(userId, CACHE_NAME));
+}

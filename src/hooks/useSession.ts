@@ -1,0 +1,60 @@
+import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { User } from '@/api/generated';
+import { getCurrentUserOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { useSessionStore } from '@/stores/sessionStore';
+
+import { useServices } from './useServices';
+import { useSocketEvent } from './useSocket';
+
+/** The signed-in user. Use it on screens that require a session. */
+export function useCurrentUser(): User {
+  const user = useOptionalUser();
+  if (!user) throw new Error('useCurrentUser must be called while a user is signed in');
+  return user;
+}
+
+export function useOptionalUser(): User | null {
+  return useSessionStore((state) => state.session?.user ?? null);
+}
+
+/** Restores the stored session, and tries again on each foregrounding if that failed. */
+export function useSessionRestoration(): 'restoring' | 'unreadable' | 'ready' {
+  const { session } = useServices();
+  useEffect(() => {
+    void session.restoreSession();
+    return focusManager.subscribe(() => void session.restoreSession());
+  }, [session]);
+  return useSessionStore((state) => state.status);
+}
+
+/** Keeps the socket, the crash reporter and the stored user in step with the session. */
+export function useSessionSync(): void {
+  const { session, socket, crashReporter } = useServices();
+  const queryClient = useQueryClient();
+  const token = useSessionStore((state) => state.session?.token);
+  const userId = useOptionalUser()?.id ?? null;
+
+  const { data: user, refetch: refetchUser } = useQuery({
+    ...getCurrentUserOptions(),
+    enabled: token !== undefined,
+  });
+  useEffect(() => {
+    if (user) void session.updateUser(user);
+  }, [session, user]);
+
+  useEffect(() => crashReporter.setUserId(userId), [crashReporter, userId]);
+
+  useEffect(() => {
+    if (!token) return;
+    socket.connect();
+    return socket.disconnect;
+  }, [socket, token]);
+
+  useSocketEvent(
+    'connect',
+    () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
+  );
+  useSocketEvent('access:update', () => void refetchUser());
+}

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  setUserId: (userId: string | null) => void;
+  reportError: (error: unknown) => void;
+}

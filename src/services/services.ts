@@ -1,0 +1,19 @@
+import type { ComponentType } from 'react';
+
+import type { SocketClient } from '@/api/socketClient';
+
+import type { CrashReporter } from './crashReports/types';
+import type { FeedbackService } from './feedback/types';
+import type { FileService } from './files/types';
+import type { MapViewProps } from './map/types';
+import type { SessionService } from './session/sessionService';
+
+/** What an entry point passes to `App`. */
+export interface Services {
+  session: SessionService;
+  socket: SocketClient;
+  MapView: ComponentType<MapViewProps>;
+  files: FileService;
+  feedback: FeedbackService;
+  crashReporter: CrashReporter;
+}
