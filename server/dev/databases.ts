@@ -4,18 +4,11 @@ import pg from 'pg';
 
 import { runWithConnection } from '#server/database/connections';
 
-export const DEVELOPMENT_DATABASE_URL =
-  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/fairpace_dev';
+import { DEVELOPMENT_DATABASE_URL, replaceDatabaseName } from './databaseUrl.ts';
 
 export interface TemporaryDatabase {
   url: string;
   drop: () => Promise<void>;
-}
-
-function replaceDatabaseName(databaseName: string): string {
-  const url = new URL(DEVELOPMENT_DATABASE_URL);
-  url.pathname = `/${databaseName}`;
-  return url.href;
 }
 
 function runMaintenanceQuery(query: string, values?: string[]): Promise<pg.QueryResult> {
