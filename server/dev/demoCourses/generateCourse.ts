@@ -1,0 +1,96 @@
+import {
+  calculateLineLengthMeters,
+  type CompleteCourse,
+  createCourseDraft,
+  findPointAlongLine,
+  getDefaultParTimeMin,
+  type Hazard,
+  type Hole,
+  type LatLng,
+  movePoint,
+  projectOntoLine,
+} from '@fairpace/domain';
+import { randomLcg } from 'd3-random';
+
+import {
+  createFairway,
+  createFairwayBunker,
+  createGreen,
+  createGreenBunker,
+  createTeeBox,
+} from './holeShapes.ts';
+import type { CourseLayout, HoleLayout } from './layout.ts';
+import { roundPoint, smoothLine, smoothPolygon } from './outlines.ts';
+
+const TEE_SPACING_METERS = 18;
+const WATER_IN_PLAY_METERS = 60;
+
+function parsePoints(points: string, clubhouse: LatLng): LatLng[] {
+  return points.split(' ').map((pair) => {
+    const [east = NaN, north = NaN] = pair.split(',').map(Number);
+    return roundPoint(movePoint(movePoint(clubhouse, east, 90), north, 0));
+  });
+}
+
+function listLakesInPlay(course: CourseLayout, centreLine: LatLng[]): LatLng[][] {
+  return course.lakes
+    .map((lake) => smoothPolygon(parsePoints(lake, course.clubhouse), 3))
+    .filter((shoreline) =>
+      shoreline.some(
+        (point) => projectOntoLine(point, centreLine).offsetMeters < WATER_IN_PLAY_METERS,
+      ),
+    );
+}
+
+function generateHole(course: CourseLayout, layout: HoleLayout, number: number): Hole {
+  const route = parsePoints(layout.route, course.clubhouse);
+  const spine = smoothLine(route, 3);
+  const lengthMeters = calculateLineLengthMeters(spine);
+  const random = randomLcg(lengthMeters % 1);
+  const bunkers = [
+    ...layout.fairwayBunkers.map((meters) => createFairwayBunker(spine, meters, random)),
+    ...layout.greenBunkers.map((clockHour) => createGreenBunker(spine, clockHour, random)),
+  ];
+  return {
+    number,
+    par: layout.par,
+    strokeIndex: layout.strokeIndex,
+    parTimeMin: getDefaultParTimeMin(layout.par),
+    tee: findPointAlongLine(spine, 0),
+    teePoints: course.teeSets.map(({ id }, index) => ({
+      teeSetId: id,
+      point: roundPoint(findPointAlongLine(spine, index * TEE_SPACING_METERS)),
+    })),
+    teeBoxes: course.teeSets.map((_, index) => createTeeBox(spine, index * TEE_SPACING_METERS)),
+    centreLine: layout.par === 3 ? route : smoothLine(route, 1),
+    greenCentre: roundPoint(findPointAlongLine(spine, lengthMeters)),
+    greenPolygon: createGreen(spine, random),
+    fairways: [{ polygon: createFairway(spine, layout, random), innerRings: [] }],
+    hazards: [
+      ...listLakesInPlay(course, spine).map((polygon): Hazard => ({
+        type: 'water',
+        polygon,
+        innerRings: [],
+      })),
+      ...bunkers.map((polygon): Hazard => ({ type: 'bunker', polygon, innerRings: [] })),
+    ],
+  };
+}
+
+/** The same layout always gives the same course. */
+export function generateCourse(layout: CourseLayout): CompleteCourse {
+  const { name, town, holeCount, teeSets, halfwayBreak, proShopPhone } = layout;
+  return {
+    ...createCourseDraft({
+      name,
+      town,
+      holeCount,
+      teeSets,
+      halfwayBreak,
+      proShopPhone,
+      timeZone: 'Europe/London',
+    }),
+    centre: layout.clubhouse,
+    holes: layout.holes.map((hole, index) => generateHole(layout, hole, index + 1)),
+  };
+}

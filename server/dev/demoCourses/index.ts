@@ -1,0 +1,2 @@
+export { createHeronLakesCourse } from './heronLakes.ts';
+export { createSaltmarshLinksCourse } from './saltmarshLinks.ts';
