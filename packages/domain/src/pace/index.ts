@@ -1,1 +1,14 @@
+export { countPhysicalHoles } from './courseLayout.ts';
+export { calculateCoursePace } from './coursePace.ts';
+export { hasRecentPosition } from './delayCause.ts';
+export {
+  calculateActiveMinutes,
+  calculateDeltaMinutes,
+  calculateHoleMinutes,
+  getFlightClockTime,
+  getPaceStatus,
+} from './delta.ts';
+export { listFlightsAhead } from './flightsAhead.ts';
+export { planTeeIntervals, type TeeIntervalPlan } from './teeIntervalPlanner.ts';
 export * from './types.ts';
+export { calculateHoleTimes } from './waiting.ts';

@@ -1,0 +1,98 @@
+import type { Suspension } from '../progress/index.ts';
+import { MS_PER_MINUTE } from '../time.ts';
+import { getPhysicalHoleNumber, listRemainingHoles } from './courseLayout.ts';
+import { calculateActiveMinutes, getHoleClockStart } from './delta.ts';
+import type { FlightVisits, HoleVisit } from './holeVisits.ts';
+import { type QueueStep, simulateQueue } from './queueModel.ts';
+import type { CourseSnapshot, FlightForecast } from './types.ts';
+import { calculateHoleTime, getHeadwayMinutes } from './waiting.ts';
+
+/** Minutes of average play added to a flight's record, so that one slow hole predicts little. */
+const PACE_PRIOR_MINUTES = 50;
+
+/** Holes that a golfer advances through by hand take no time, and must not predict the rest. */
+const MIN_PACE_FACTOR = 0.7;
+
+/** The flight's own playing time as a multiple of the course's, from the holes so far. */
+function calculatePaceFactor(visits: HoleVisit[], snapshot: CourseSnapshot): number {
+  let ownMinutes = 0;
+  let expectedMinutes = 0;
+  for (const visit of visits) {
+    const { holeNumber, parTimeMin, leftAt, source } = visit.holeLog;
+    if (source === 'skipped') continue;
+    const { elapsedMinutes, waitMinutes } = calculateHoleTime(visit, snapshot);
+    const playedMinutes = elapsedMinutes - waitMinutes;
+    const holeMinutes = snapshot.course.holes[holeNumber - 1]?.playingMinutes ?? parTimeMin;
+    ownMinutes += playedMinutes;
+    expectedMinutes += leftAt === null ? Math.min(playedMinutes, holeMinutes) : holeMinutes;
+  }
+  const paceFactor = 1 + (ownMinutes - expectedMinutes) / (expectedMinutes + PACE_PRIOR_MINUTES);
+  return Math.max(MIN_PACE_FACTOR, paceFactor);
+}
+
+function createRoute({ flight, visits }: FlightVisits, snapshot: CourseSnapshot): QueueStep[] {
+  const { course } = snapshot;
+  const { halfwayBreak } = course;
+  const paceFactor = calculatePaceFactor(visits, snapshot);
+  const holes = listRemainingHoles(flight, course);
+  return holes.map((hole) => ({
+    physicalHoleNumber: getPhysicalHoleNumber(hole.number, course),
+    playingMinutes: hole.playingMinutes * paceFactor,
+    headwayMinutes: getHeadwayMinutes(hole.par),
+    breakMinutes:
+      hole.number === halfwayBreak?.afterHole && hole !== holes.at(-1)
+        ? halfwayBreak.maxMinutes
+        : 0,
+  }));
+}
+
+/** By physical hole, when a flight last left it, in minutes from now. */
+function findLastExitMinutes({
+  course,
+  flights,
+  suspensions,
+  now,
+}: CourseSnapshot): Map<number, number> {
+  const exitMinutes = new Map<number, number>();
+  for (const { holeNumber, leftAt, source } of flights.flatMap((flight) => flight.holeLogs)) {
+    if (leftAt === null || source === 'skipped') continue;
+    const physicalHoleNumber = getPhysicalHoleNumber(holeNumber, course);
+    const exitMinute = calculateActiveMinutes(now, leftAt, suspensions);
+    const latestMinute = exitMinutes.get(physicalHoleNumber) ?? exitMinute;
+    exitMinutes.set(physicalHoleNumber, Math.max(exitMinute, latestMinute));
+  }
+  return exitMinutes;
+}
+
+function isOpen(suspension: Suspension): boolean {
+  return suspension.endedAt === null;
+}
+
+/** Forecasts of the playing flights, by id. There are none while play is suspended. */
+export function forecastFlights(
+  flightVisits: FlightVisits[],
+  snapshot: CourseSnapshot,
+): Map<string, FlightForecast> {
+  const { suspensions, now } = snapshot;
+  if (suspensions.some(isOpen)) return new Map();
+
+  const queueFlights = flightVisits.flatMap(({ flight, visits }) => {
+    const currentLog = flight.holeLogs.at(-1);
+    if (flight.status !== 'playing' || !currentLog) return [];
+    return {
+      id: flight.id,
+      entryMinute: calculateActiveMinutes(now, getHoleClockStart(currentLog), suspensions),
+      route: createRoute({ flight, visits }, snapshot),
+    };
+  });
+  const results = simulateQueue(queueFlights, findLastExitMinutes(snapshot));
+  return new Map(
+    results.map(({ flight, finishMinute, waitMinutesByStep }) => [
+      flight.id,
+      {
+        forecastFinishAt: now + Math.round(finishMinute * MS_PER_MINUTE),
+        nextTeeWaitMinutes: waitMinutesByStep[1] ?? null,
+      },
+    ]),
+  );
+}
