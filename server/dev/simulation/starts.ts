@@ -1,0 +1,43 @@
+import { MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
+import { range } from 'es-toolkit';
+
+import type { FlightStart, SimulationHole } from './types.ts';
+
+const SECOND_TEE_HOLE_NUMBER = 10;
+
+interface StartOptions {
+  firstTeeTime: Timestamp;
+  intervalMinutes: number;
+  flightCount: number;
+}
+
+export function createOneTeeStarts({
+  firstTeeTime,
+  intervalMinutes,
+  flightCount,
+}: StartOptions): FlightStart[] {
+  return range(flightCount).map((index) => ({
+    teeTime: firstTeeTime + index * intervalMinutes * MS_PER_MINUTE,
+    startHole: 1,
+  }));
+}
+
+/** Half of the flights start on hole 1, and half at the same times on hole 10. */
+export function createTwoTeeStarts(options: StartOptions): FlightStart[] {
+  return createOneTeeStarts({ ...options, flightCount: options.flightCount / 2 }).flatMap(
+    (start) => [start, { ...start, startHole: SECOND_TEE_HOLE_NUMBER }],
+  );
+}
+
+/** One flight on every hole, and a second one an interval later on each par 5. */
+export function createShotgunStarts(
+  holes: readonly SimulationHole[],
+  options: Omit<StartOptions, 'flightCount'>,
+): FlightStart[] {
+  return holes.flatMap(({ number, par }) =>
+    createOneTeeStarts({ ...options, flightCount: par === 5 ? 2 : 1 }).map((start) => ({
+      ...start,
+      startHole: number,
+    })),
+  );
+}
