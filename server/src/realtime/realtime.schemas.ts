@@ -23,6 +23,7 @@ export const socketEventsSchema = z
     'flight:update': z.object({ flights: z.array(flightUpdateSchema) }),
     'message:new': z.object({ message: messageSchema, version }),
     'message:ack': z.object({ message: messageSchema, version }),
+    'intervention:new': z.object({ flightId: idSchema, version }),
     'scorecard:update': z.object({ flightId: idSchema, version }),
     'leaderboard:update': z.object({ eventId: idSchema, version }),
     'course:update': z.object({
