@@ -254,6 +254,27 @@ CREATE TABLE "score_entries" (
 	CONSTRAINT "score_entries_round_id_hole_number_pk" PRIMARY KEY("round_id","hole_number")
 );
 --> statement-breakpoint
+CREATE TABLE "sponsor_logos" (
+	"id" text PRIMARY KEY NOT NULL,
+	"content" "bytea" NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"tone" text NOT NULL,
+	"is_opaque" boolean NOT NULL,
+	"uploaded_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sponsors" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"club_id" uuid NOT NULL,
+	"event_id" uuid,
+	"name" text NOT NULL,
+	"logo_id" text NOT NULL,
+	"hole_numbers" integer[] NOT NULL,
+	"is_on_leaderboard" boolean NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "suspension_acknowledgements" (
 	"suspension_id" uuid NOT NULL,
 	"flight_id" uuid NOT NULL,
@@ -294,6 +315,9 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_from_user_id_users_id_fk" FOREIG
 ALTER TABLE "late_scores" ADD CONSTRAINT "late_scores_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_entries" ADD CONSTRAINT "score_entries_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_entries" ADD CONSTRAINT "score_entries_corrected_by_user_id_users_id_fk" FOREIGN KEY ("corrected_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sponsors" ADD CONSTRAINT "sponsors_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sponsors" ADD CONSTRAINT "sponsors_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sponsors" ADD CONSTRAINT "sponsors_logo_id_sponsor_logos_id_fk" FOREIGN KEY ("logo_id") REFERENCES "public"."sponsor_logos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suspension_acknowledgements" ADD CONSTRAINT "suspension_acknowledgements_suspension_id_suspensions_id_fk" FOREIGN KEY ("suspension_id") REFERENCES "public"."suspensions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suspension_acknowledgements" ADD CONSTRAINT "suspension_acknowledgements_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suspensions" ADD CONSTRAINT "suspensions_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -313,5 +337,7 @@ CREATE INDEX "interventions_flight_id_index" ON "interventions" USING btree ("fl
 CREATE INDEX "messages_flight_id_index" ON "messages" USING btree ("flight_id");--> statement-breakpoint
 CREATE INDEX "messages_from_user_id_index" ON "messages" USING btree ("from_user_id");--> statement-breakpoint
 CREATE INDEX "messages_unacknowledged_index" ON "messages" USING btree ("flight_id","sender_role") WHERE "messages"."ack_at" is null;--> statement-breakpoint
+CREATE INDEX "sponsors_event_id_club_id_index" ON "sponsors" USING btree ("event_id","club_id");--> statement-breakpoint
+CREATE INDEX "sponsors_logo_id_index" ON "sponsors" USING btree ("logo_id");--> statement-breakpoint
 CREATE INDEX "suspensions_course_id_ended_at_index" ON "suspensions" USING btree ("course_id","ended_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "suspensions_active_index" ON "suspensions" USING btree ("course_id") WHERE "suspensions"."ended_at" is null;

@@ -8,4 +8,5 @@ export * from './limits.ts';
 export * from './pace/index.ts';
 export * from './progress/index.ts';
 export * from './scoring/index.ts';
+export * from './sponsors/index.ts';
 export * from './time.ts';

@@ -1,4 +1,16 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { LogoEncoder } from './logoEncoder.ts';
+import { LogosController } from './logos.controller.ts';
+import { LogosRepository } from './logos.repository.ts';
+import { LogosService } from './logos.service.ts';
+import { SponsorsController } from './sponsors.controller.ts';
+import { SponsorsRepository } from './sponsors.repository.ts';
+import { SponsorsService } from './sponsors.service.ts';
+
+@Module({
+  controllers: [LogosController, SponsorsController],
+  providers: [LogoEncoder, LogosRepository, LogosService, SponsorsRepository, SponsorsService],
+  exports: [SponsorsService],
+})
 export class SponsorsModule {}

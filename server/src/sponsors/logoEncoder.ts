@@ -1,0 +1,61 @@
+import { fork } from 'node:child_process';
+import path from 'node:path';
+
+import { MS_PER_SECOND } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { Semaphore } from 'es-toolkit';
+
+import { ApiError } from '../errors/apiError.ts';
+import type { ParseOutcome } from '../workers/runParseTask.ts';
+import type { EncodedLogo } from './encodeLogo.ts';
+
+const MAX_PROCESS_COUNT = 2;
+/** Below the app's 10 s request timeout, so that the user sees the reason. */
+const ENCODING_TIMEOUT_MS = 8 * MS_PER_SECOND;
+
+/** The child runs the compiled output, also when the server runs the source. */
+const ENTRY_POINT_PATH = path.join(import.meta.dirname, '../../dist/sponsors/logoProcess.js');
+
+function createExitError(exitCode: number | null, signal: NodeJS.Signals | null): Error {
+  if (signal === null) return new Error(`The logo process exited with code ${exitCode}`);
+  return new ApiError(
+    'logo_too_complex',
+    `Rendering file exceeded the limit of ${ENCODING_TIMEOUT_MS} ms or the memory limit`,
+  );
+}
+
+function runLogoProcess(file: Buffer): Promise<ParseOutcome<EncodedLogo>> {
+  const child = fork(ENTRY_POINT_PATH, {
+    env: {},
+    execArgv: [],
+    serialization: 'advanced',
+    timeout: ENCODING_TIMEOUT_MS,
+    killSignal: 'SIGKILL',
+  });
+  return new Promise<ParseOutcome<EncodedLogo>>((resolve, reject) => {
+    child.once('message', resolve);
+    child.on('error', reject);
+    child.once('exit', (exitCode, signal) => reject(createExitError(exitCode, signal)));
+    child.send(file);
+  }).finally(() => child.kill());
+}
+
+/**
+ * Encodes each logo in a child process. A small SVG can take minutes to render, and neither sharp's
+ * timeout nor terminating a worker thread interrupts librsvg.
+ */
+@Injectable()
+export class LogoEncoder {
+  private readonly processSemaphore = new Semaphore(MAX_PROCESS_COUNT);
+
+  async encodeFile(file: Buffer): Promise<EncodedLogo> {
+    await this.processSemaphore.acquire();
+    try {
+      const outcome = await runLogoProcess(file);
+      if ('result' in outcome) return outcome.result;
+      throw new ApiError(outcome.error.code, outcome.error.message, outcome.error.params);
+    } finally {
+      this.processSemaphore.release();
+    }
+  }
+}

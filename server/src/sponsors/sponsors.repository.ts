@@ -1,0 +1,96 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+
+import { Database } from '../database/database.ts';
+import {
+  clubs,
+  courses,
+  events,
+  flights,
+  sponsorLogos,
+  sponsors,
+} from '../database/schema/index.ts';
+import { LOGO_FIELDS } from './logos.repository.ts';
+import type { Sponsor } from './sponsors.schemas.ts';
+
+/** An event, or the whole club when `eventId` is null. */
+export interface SponsorScope {
+  clubId: string;
+  eventId: string | null;
+}
+
+export interface EventScope extends SponsorScope {
+  holeCount: number;
+}
+
+function matchScope({ clubId, eventId }: SponsorScope): SQL | undefined {
+  return eventId === null
+    ? and(isNull(sponsors.eventId), eq(sponsors.clubId, clubId))
+    : eq(sponsors.eventId, eventId);
+}
+
+@Injectable()
+export class SponsorsRepository {
+  constructor(private readonly database: Database) {}
+
+  async findEventScope(eventId: string): Promise<EventScope | undefined> {
+    const [scope] = await this.database.client
+      .select({ clubId: courses.clubId, eventId: events.id, holeCount: courses.holeCount })
+      .from(events)
+      .innerJoin(courses, eq(courses.id, events.courseId))
+      .where(eq(events.id, eventId));
+    return scope;
+  }
+
+  async findFlightScope(flightId: string): Promise<SponsorScope | undefined> {
+    const [scope] = await this.database.client
+      .select({ clubId: courses.clubId, eventId: flights.eventId })
+      .from(flights)
+      .innerJoin(courses, eq(courses.id, flights.courseId))
+      .where(eq(flights.id, flightId));
+    return scope;
+  }
+
+  /** Serialises changes to the scope's sponsors. Returns false when its event was deleted. */
+  async lockScope({ clubId, eventId }: SponsorScope): Promise<boolean> {
+    const table = eventId === null ? clubs : events;
+    const rows = await this.database.client
+      .select({ id: table.id })
+      .from(table)
+      .where(eq(table.id, eventId ?? clubId))
+      .for('no key update');
+    return rows.length > 0;
+  }
+
+  listSponsors(scope: SponsorScope): Promise<Sponsor[]> {
+    return this.database.client
+      .select({
+        id: sponsors.id,
+        name: sponsors.name,
+        logo: LOGO_FIELDS,
+        holeNumbers: sponsors.holeNumbers,
+        isOnLeaderboard: sponsors.isOnLeaderboard,
+      })
+      .from(sponsors)
+      .innerJoin(sponsorLogos, eq(sponsorLogos.id, sponsors.logoId))
+      .where(matchScope(scope))
+      .orderBy(sponsors.createdAt, sponsors.id);
+  }
+
+  /** Returns false when the sponsor's id exists in another scope. */
+  async upsertSponsor(scope: SponsorScope, { id, logo, ...fields }: Sponsor): Promise<boolean> {
+    const values = { ...fields, logoId: logo.id };
+    const rows = await this.database.client
+      .insert(sponsors)
+      .values({ id, clubId: scope.clubId, eventId: scope.eventId, ...values })
+      .onConflictDoUpdate({ target: sponsors.id, set: values, setWhere: matchScope(scope) })
+      .returning({ id: sponsors.id });
+    return rows.length > 0;
+  }
+
+  async deleteSponsor(scope: SponsorScope, sponsorId: string): Promise<void> {
+    await this.database.client
+      .delete(sponsors)
+      .where(and(eq(sponsors.id, sponsorId), matchScope(scope)));
+  }
+}
