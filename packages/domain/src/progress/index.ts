@@ -1,1 +1,11 @@
+export {
+  getResumeDeadline,
+  NO_FIX_TIMEOUT_MINUTES,
+  WAITING_TIMEOUT_MINUTES,
+} from './abandonment.ts';
+export * from './applyFlightInput.ts';
+export { createFlightProgress } from './detectorState.ts';
+export * from './fixFilter.ts';
+export { isPlaySuspended } from './suspensions.ts';
+export * from './trackingStop.ts';
 export * from './types.ts';

@@ -1,0 +1,88 @@
+import { getTeePoint, type Hole } from '../course/index.ts';
+import {
+  calculateDistanceMeters,
+  calculateDistanceToPolygonMeters,
+  calculateLineLengthMeters,
+  type LatLng,
+  projectOntoLine,
+} from '../geometry/index.ts';
+import type { FlightPlan } from './types.ts';
+
+export const TEE_RADIUS_METERS = 25;
+export const ON_GREEN_METERS = 5;
+/** Within this distance of its centre line, a flight is on a hole. */
+export const ON_HOLE_METERS = 35;
+/** Beyond this distance from its centre line, a flight is not on a hole. */
+export const OFF_HOLE_METERS = 60;
+
+const TEE_BOX_MARGIN_METERS = 10;
+const DOWN_HOLE_METERS = 100;
+/** Applies to holes that are too short for `DOWN_HOLE_METERS`. */
+const DOWN_HOLE_LENGTH_RATIO = 0.6;
+
+export function calculateTeeDistanceMeters(point: LatLng, hole: Hole, plan: FlightPlan): number {
+  return calculateDistanceMeters(point, getTeePoint(hole, plan.teeSetId));
+}
+
+export function calculateGreenDistanceMeters(point: LatLng, hole: Hole): number {
+  return calculateDistanceToPolygonMeters(point, hole.greenPolygon);
+}
+
+export function calculateLineDistanceMeters(point: LatLng, hole: Hole): number {
+  return projectOntoLine(point, hole.centreLine).offsetMeters;
+}
+
+export function isOnGreen(point: LatLng, hole: Hole): boolean {
+  return calculateGreenDistanceMeters(point, hole) <= ON_GREEN_METERS;
+}
+
+/** Separates two holes whose greens are shared or adjacent. */
+export function isNearerToGreen(point: LatLng, hole: Hole, otherHole: Hole): boolean {
+  return (
+    calculateDistanceMeters(point, hole.greenCentre) <
+    calculateDistanceMeters(point, otherHole.greenCentre)
+  );
+}
+
+/** Includes every tee box, because a course is often mapped with the back tee point only. */
+export function isOnAnyTee(point: LatLng, hole: Hole, plan: FlightPlan): boolean {
+  return (
+    calculateTeeDistanceMeters(point, hole, plan) <= TEE_RADIUS_METERS ||
+    hole.teeBoxes.some(
+      (teeBox) => calculateDistanceToPolygonMeters(point, teeBox) <= TEE_BOX_MARGIN_METERS,
+    )
+  );
+}
+
+interface HolePosition {
+  offsetMeters: number;
+  /** Along the centre line, from the flight's tee. */
+  advanceMeters: number;
+  /** From the flight's tee to the green. */
+  lengthMeters: number;
+}
+
+function locateOnHole(point: LatLng, hole: Hole, plan: FlightPlan): HolePosition {
+  const { offsetMeters, progressMeters } = projectOntoLine(point, hole.centreLine);
+  const tee = projectOntoLine(getTeePoint(hole, plan.teeSetId), hole.centreLine);
+  return {
+    offsetMeters,
+    advanceMeters: progressMeters - tee.progressMeters,
+    lengthMeters: calculateLineLengthMeters(hole.centreLine) - tee.progressMeters,
+  };
+}
+
+/** On the hole and so far from the tee that the tee shots have been played. */
+export function isDownHole(point: LatLng, hole: Hole, plan: FlightPlan): boolean {
+  const { offsetMeters, advanceMeters, lengthMeters } = locateOnHole(point, hole, plan);
+  return (
+    offsetMeters <= ON_HOLE_METERS &&
+    advanceMeters >= Math.min(DOWN_HOLE_METERS, lengthMeters * DOWN_HOLE_LENGTH_RATIO)
+  );
+}
+
+/** Within 45 degrees of the line of play, seen from the tee. */
+export function isInHoleDirection(point: LatLng, hole: Hole, plan: FlightPlan): boolean {
+  const { offsetMeters, advanceMeters } = locateOnHole(point, hole, plan);
+  return advanceMeters >= offsetMeters;
+}

@@ -1,0 +1,136 @@
+import { sumBy } from 'es-toolkit';
+
+import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
+import { INITIAL_HOLE_STATE, updateDetector } from './detectorState.ts';
+import { findHole, getCurrentIndex, listPlannedHoles } from './plannedHoles.ts';
+import type { FlightContext, FlightProgress, HoleLog, HoleLogSource } from './types.ts';
+
+interface HoleExit {
+  at: Timestamp;
+  /** True when `at` was not observed. */
+  isEstimated: boolean;
+}
+
+export interface HoleEntry extends HoleExit {
+  source: HoleLogSource;
+}
+
+export function updateHoleLog(
+  progress: FlightProgress,
+  holeIndex: number,
+  changes: Partial<HoleLog>,
+): FlightProgress {
+  const holeLogs = progress.holeLogs.map((holeLog, index) =>
+    index === holeIndex ? { ...holeLog, ...changes } : holeLog,
+  );
+  return { ...progress, holeLogs };
+}
+
+function closeCurrentHole(progress: FlightProgress, exit: HoleExit): FlightProgress {
+  const holeLog = progress.holeLogs.at(-1);
+  if (!holeLog) return progress;
+  const leftAt = Math.max(exit.at, holeLog.enteredAt);
+  return updateHoleLog(progress, getCurrentIndex(progress), {
+    leftAt,
+    isEstimated: holeLog.isEstimated || exit.isEstimated,
+    breakEndsAt: holeLog.breakEndsAt === null ? null : Math.min(holeLog.breakEndsAt, leftAt),
+  });
+}
+
+function enterNextHole(
+  progress: FlightProgress,
+  entry: HoleEntry,
+  context: FlightContext,
+): FlightProgress {
+  const hole = findHole(progress, context, 1);
+  if (!hole) return progress;
+
+  const { holeLogs } = closeCurrentHole(progress, entry);
+  const previousLog = holeLogs.at(-1);
+  const enteredAt = previousLog?.leftAt ?? entry.at;
+  const { halfwayBreak } = context;
+  const hasBreak = halfwayBreak !== null && halfwayBreak.afterHole === previousLog?.holeNumber;
+  const holeLog: HoleLog = {
+    holeNumber: hole.number,
+    enteredAt,
+    leftAt: null,
+    parTimeMin: hole.parTimeMin,
+    source: entry.source,
+    // Only a fix shows when a break ends.
+    isEstimated: entry.isEstimated || (hasBreak && progress.detector.lastFixAt === null),
+    breakEndsAt: hasBreak ? enteredAt + Math.round(halfwayBreak.maxMinutes * MS_PER_MINUTE) : null,
+  };
+  return { ...progress, status: 'playing', holeLogs: [...holeLogs, holeLog] };
+}
+
+export function startClock(
+  progress: FlightProgress,
+  entry: HoleEntry,
+  context: FlightContext,
+): FlightProgress {
+  return updateDetector(enterNextHole(progress, entry, context), {
+    isStartEstimated: entry.isEstimated,
+  });
+}
+
+export function undoClockStart(progress: FlightProgress): FlightProgress {
+  return updateDetector(
+    { ...progress, status: 'waiting', holeLogs: [] },
+    { provisionalStart: null, isStartEstimated: false },
+  );
+}
+
+/**
+ * Moves a playing flight forward to `holeIndex`. The holes in between share the time since the
+ * current hole's entry, in proportion to their par times.
+ */
+export function advanceToHole(
+  progress: FlightProgress,
+  holeIndex: number,
+  entry: HoleEntry,
+  context: FlightContext,
+): FlightProgress {
+  const completedHoles = listPlannedHoles(context).slice(getCurrentIndex(progress), holeIndex);
+  const totalParMinutes = sumBy(completedHoles, (hole) => hole.parTimeMin);
+  const intervalStart = progress.holeLogs.at(-1)?.enteredAt ?? entry.at;
+
+  let result = progress;
+  let parMinutes = 0;
+  for (const hole of completedHoles.slice(0, -1)) {
+    parMinutes += hole.parTimeMin;
+    const at = Math.round(
+      intervalStart + ((entry.at - intervalStart) * parMinutes) / totalParMinutes,
+    );
+    result = enterNextHole(result, { at, source: entry.source, isEstimated: true }, context);
+  }
+  return updateDetector(enterNextHole(result, entry, context), {
+    ...INITIAL_HOLE_STATE,
+    provisionalStart: null,
+  });
+}
+
+/** Makes `holeIndex` the open, current hole again, and drops the logs after it. */
+export function reopenHoleLog(progress: FlightProgress, holeIndex: number): FlightProgress {
+  const holeLogs = progress.holeLogs.slice(0, holeIndex + 1);
+  // An estimated entry also marks the previous log, which tells it apart from an estimated exit.
+  const isEstimated =
+    holeIndex === 0
+      ? progress.detector.isStartEstimated
+      : holeLogs.slice(-2).every((holeLog) => holeLog.isEstimated);
+  const source = holeLogs[holeIndex]?.source;
+  const status = holeLogs.length > 0 ? 'playing' : 'waiting';
+  return updateHoleLog({ ...progress, status, holeLogs, finishedAt: null }, holeIndex, {
+    leftAt: null,
+    isEstimated,
+    source: source === 'skipped' ? 'manual' : source,
+  });
+}
+
+export function returnToHole(progress: FlightProgress, holeIndex: number): FlightProgress {
+  return updateDetector(reopenHoleLog(progress, holeIndex), INITIAL_HOLE_STATE);
+}
+
+export function finishFlight(progress: FlightProgress, exit: HoleExit): FlightProgress {
+  const result = closeCurrentHole(progress, exit);
+  return { ...result, status: 'finished', finishedAt: result.holeLogs.at(-1)?.leftAt ?? exit.at };
+}

@@ -1,0 +1,81 @@
+import type { Timestamp } from '../time.ts';
+import { updateDetector } from './detectorState.ts';
+import {
+  calculateLineDistanceMeters,
+  isOnGreen,
+  OFF_HOLE_METERS,
+  ON_HOLE_METERS,
+} from './holeAreas.ts';
+import {
+  advanceToHole,
+  finishFlight,
+  returnToHole,
+  startClock,
+  updateHoleLog,
+} from './holeChanges.ts';
+import { findHole, getCurrentIndex, listPlannedHoles } from './plannedHoles.ts';
+import type { Fix, FlightContext, FlightProgress } from './types.ts';
+
+function ensureClockStarted(
+  progress: FlightProgress,
+  at: Timestamp,
+  context: FlightContext,
+): FlightProgress {
+  if (progress.status !== 'waiting') return progress;
+  const startedAt = Math.min(at, context.plan.teeTime);
+  return startClock(progress, { at: startedAt, source: 'manual', isEstimated: true }, context);
+}
+
+export function setHole(
+  progress: FlightProgress,
+  holeIndex: number,
+  at: Timestamp,
+  context: FlightContext,
+): FlightProgress {
+  const started = ensureClockStarted(progress, at, context);
+  const currentIndex = getCurrentIndex(started);
+  if (holeIndex > currentIndex)
+    return advanceToHole(started, holeIndex, { at, source: 'manual', isEstimated: false }, context);
+  if (holeIndex < currentIndex)
+    return updateDetector(returnToHole(started, holeIndex), { blockedIndex: currentIndex });
+  return updateDetector(started, { revert: null, recoveredFromIndex: null });
+}
+
+/** Moves the flight past `holeIndex`, unless it is there already, and marks the hole as skipped. */
+export function skipHole(
+  progress: FlightProgress,
+  holeIndex: number,
+  at: Timestamp,
+  context: FlightContext,
+): FlightProgress {
+  let result = progress;
+  if (holeIndex >= getCurrentIndex(progress)) {
+    result = setHole(progress, holeIndex, at, context);
+    result = findHole(result, context, 1)
+      ? setHole(result, holeIndex + 1, at, context)
+      : finishFlight(result, { at, isEstimated: false });
+  }
+  return updateHoleLog(result, holeIndex, { source: 'skipped' });
+}
+
+/**
+ * After a manual move back, the detector would repeat its change from the same position. It can
+ * enter that hole again only when the flight has been seen on the hole that was chosen.
+ */
+export function releaseBlockedHole(
+  progress: FlightProgress,
+  fix: Fix,
+  context: FlightContext,
+): FlightProgress {
+  const { blockedIndex } = progress.detector;
+  if (blockedIndex === null) return progress;
+  const hole = findHole(progress, context);
+  const blockedHole = listPlannedHoles(context)[blockedIndex];
+  if (!hole || !blockedHole) return progress;
+
+  const isOnChosenHole =
+    isOnGreen(fix, hole) ||
+    (calculateLineDistanceMeters(fix, hole) <= ON_HOLE_METERS &&
+      calculateLineDistanceMeters(fix, blockedHole) > OFF_HOLE_METERS);
+  return isOnChosenHole ? updateDetector(progress, { blockedIndex: null }) : progress;
+}

@@ -1,0 +1,20 @@
+import { type Hole, listHolesInPlayingOrder } from '../course/index.ts';
+import type { FlightContext, FlightProgress } from './types.ts';
+
+export function listPlannedHoles({ holes, plan }: FlightContext): Hole[] {
+  return listHolesInPlayingOrder(holes, plan);
+}
+
+/** The current hole's index in the playing order, or -1 before the start. */
+export function getCurrentIndex({ holeLogs }: FlightProgress): number {
+  return holeLogs.length - 1;
+}
+
+/** The hole `offset` holes after the current one in the playing order. */
+export function findHole(
+  progress: FlightProgress,
+  context: FlightContext,
+  offset = 0,
+): Hole | undefined {
+  return listPlannedHoles(context)[getCurrentIndex(progress) + offset];
+}

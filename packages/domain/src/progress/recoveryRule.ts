@@ -1,0 +1,112 @@
+import { meanBy, minBy } from 'es-toolkit';
+
+import type { Hole } from '../course/index.ts';
+import { projectOntoLine } from '../geometry/index.ts';
+import { calculateActiveMinutes } from '../pace/delta.ts';
+import { MS_PER_MINUTE } from '../time.ts';
+import { followsSignalGap, updateDetector } from './detectorState.ts';
+import {
+  calculateLineDistanceMeters,
+  isOnAnyTee,
+  OFF_HOLE_METERS,
+  ON_HOLE_METERS,
+} from './holeAreas.ts';
+import { returnToHole } from './holeChanges.ts';
+import { findHole, getCurrentIndex, listPlannedHoles } from './plannedHoles.ts';
+import { advanceAutomatically } from './revertRule.ts';
+import { isReturningFromSuspension } from './suspensions.ts';
+import type { DetectorState, Fix, FlightContext, FlightProgress } from './types.ts';
+
+const RECOVERY_DURATION_MS = 2 * MS_PER_MINUTE;
+const RECOVERY_PROGRESS_METERS = 50;
+
+interface RecoveryEvidence {
+  recovery: DetectorState['recovery'];
+  isConclusive: boolean;
+}
+
+/**
+ * The index of the hole that `fix` is on. Where holes overlap, as all do on a nine that is played
+ * twice, it is the one nearest in the playing order to where par time puts the flight.
+ */
+function findOccupiedIndex(
+  progress: FlightProgress,
+  fix: Fix,
+  holes: readonly Hole[],
+  { suspensions }: FlightContext,
+): number | undefined {
+  const enteredAt = progress.holeLogs.at(-1)?.enteredAt ?? fix.at;
+  const expectedIndex =
+    getCurrentIndex(progress) +
+    calculateActiveMinutes(enteredAt, fix.at, suspensions) /
+      meanBy(holes, (hole) => hole.parTimeMin);
+  const occupiedIndexes = holes.flatMap((hole, index) =>
+    calculateLineDistanceMeters(fix, hole) <= ON_HOLE_METERS ? [index] : [],
+  );
+  return (
+    occupiedIndexes.find((index) => index === progress.detector.recovery?.holeIndex) ??
+    minBy(occupiedIndexes, (index) => Math.abs(index - expectedIndex))
+  );
+}
+
+/** Adds `fix` to the evidence that the flight plays one of `holes`, which start the playing order. */
+export function collectRecoveryEvidence(
+  progress: FlightProgress,
+  fix: Fix,
+  holes: readonly Hole[],
+  context: FlightContext,
+): RecoveryEvidence {
+  const holeIndex = findOccupiedIndex(progress, fix, holes, context) ?? -1;
+  const hole = holes[holeIndex];
+  if (!hole) return { recovery: null, isConclusive: false };
+
+  const { progressMeters } = projectOntoLine(fix, hole.centreLine);
+  const { recovery } = progress.detector;
+  if (recovery?.holeIndex !== holeIndex) {
+    const isEstimated = followsSignalGap(progress, fix.at) || !isOnAnyTee(fix, hole, context.plan);
+    return {
+      recovery: { holeIndex, firstFixAt: fix.at, minProgressMeters: progressMeters, isEstimated },
+      isConclusive: false,
+    };
+  }
+  const minProgressMeters = Math.min(recovery.minProgressMeters, progressMeters);
+  return {
+    recovery: { ...recovery, minProgressMeters },
+    isConclusive:
+      fix.at - recovery.firstFixAt >= RECOVERY_DURATION_MS &&
+      progressMeters - minProgressMeters >= RECOVERY_PROGRESS_METERS,
+  };
+}
+
+/** Finds the flight on a later hole after lost signal or a skipped hole. */
+export function applyRecoveryRule(
+  progress: FlightProgress,
+  fix: Fix,
+  context: FlightContext,
+): FlightProgress {
+  const hole = findHole(progress, context);
+  if (!hole) return progress;
+  if (
+    calculateLineDistanceMeters(fix, hole) <= OFF_HOLE_METERS ||
+    isReturningFromSuspension(fix.at, context.suspensions)
+  )
+    return updateDetector(progress, { recovery: null });
+
+  const holes = listPlannedHoles(context);
+  const { recovery, isConclusive } = collectRecoveryEvidence(progress, fix, holes, context);
+  if (!recovery || !isConclusive) return updateDetector(progress, { recovery });
+
+  // Playing a hole that the previous recovery passed over shows that that recovery was wrong.
+  const { holeIndex, firstFixAt, isEstimated } = recovery;
+  const currentIndex = getCurrentIndex(progress);
+  const originIndex =
+    holeIndex > currentIndex ? currentIndex : progress.detector.recoveredFromIndex;
+  if (originIndex === null || holeIndex <= originIndex)
+    return updateDetector(progress, { recovery: null });
+
+  const origin = originIndex === currentIndex ? progress : returnToHole(progress, originIndex);
+  const change = { holeIndex, at: firstFixAt, source: 'recovered', isEstimated } as const;
+  return updateDetector(advanceAutomatically(origin, fix, change, context), {
+    recoveredFromIndex: originIndex,
+  });
+}
