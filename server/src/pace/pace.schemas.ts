@@ -1,7 +1,7 @@
-import { DELAY_CAUSES, HOLE_LOG_SOURCES, PACE_STATUSES } from '@fairpace/domain';
+import { DELAY_CAUSES, FLIGHT_STATUSES, HOLE_LOG_SOURCES, PACE_STATUSES } from '@fairpace/domain';
 import * as z from 'zod';
 
-import { idSchema, timestampSchema } from '../http/schemas.ts';
+import { idSchema, localDateSchema, timedPositionSchema, timestampSchema } from '../http/schemas.ts';
 
 export const holeLogSchema = z
   .object({
@@ -40,3 +40,56 @@ export const flightPaceSchema = z
     nextTeeWaitMinutes: z.number().nullable().describe('Null without a forecast or a next hole'),
   })
   .meta({ id: 'FlightPace' });
+
+export const flightsAheadQuerySchema = z.object({ flightId: idSchema });
+export type FlightsAheadQuery = z.infer<typeof flightsAheadQuerySchema>;
+
+/** Golfers receive it, so it must hold no name, id, code or position. */
+const flightAheadSchema = flightPaceSchema
+  .pick({ deltaMin: true, paceStatus: true, gapAheadMin: true, delayCause: true })
+  .extend({
+    holeNumber: z.int(),
+    hasPosition: z.boolean().describe('False when the last fix is missing or over 3 minutes old'),
+    isBlocking: z.boolean().describe("True for the flight that holds up the caller's flight"),
+  })
+  .meta({ id: 'FlightAhead' });
+
+export const flightsAheadSchema = z
+  .object({
+    serverTime: timestampSchema,
+    pace: flightPaceSchema,
+    flights: z.array(flightAheadSchema).describe('Nearest first'),
+  })
+  .meta({ id: 'FlightsAhead' });
+export type FlightsAhead = z.infer<typeof flightsAheadSchema>;
+
+const liveFlightSchema = z
+  .object({
+    id: idSchema,
+    eventId: idSchema.nullable(),
+    status: z.enum(FLIGHT_STATUSES),
+    teeTime: timestampSchema,
+    startHole: z.int(),
+    holeCount: z.int(),
+    shotgunLabel: z.string().nullable(),
+    currentHole: z.int().describe('The starting hole until the flight starts'),
+    playerNames: z.array(z.string()),
+    holeLogs: z.array(holeLogSchema),
+    lastFix: timedPositionSchema.nullable(),
+    version: z.int(),
+    pace: flightPaceSchema,
+    blockingFlightId: idSchema.nullable().describe('The listed flight that holds this one up'),
+    unreadReplyCount: z.int(),
+  })
+  .meta({ id: 'LiveFlight' });
+
+export const liveFlightsSchema = z
+  .object({
+    serverTime: timestampSchema,
+    date: localDateSchema,
+    utcOffsetMinutes: z.int(),
+    suspensions: z.array(suspensionSchema),
+    flights: z.array(liveFlightSchema).describe('Flights of every status, by tee time'),
+  })
+  .meta({ id: 'LiveFlights' });
+export type LiveFlights = z.infer<typeof liveFlightsSchema>;

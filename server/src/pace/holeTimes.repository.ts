@@ -1,0 +1,65 @@
+import type { TimedHoleLog, Timestamp } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { and, eq, gte, isNotNull, isNull, not, or, sql } from 'drizzle-orm';
+
+import { Database } from '../database/database.ts';
+import { flights, holeLogs } from '../database/schema/index.ts';
+import type { CourseDay } from './pace.repository.ts';
+import { IS_DRAFT_FLIGHT } from './pace.sql.ts';
+
+@Injectable()
+export class HoleTimesRepository {
+  constructor(private readonly database: Database) {}
+
+  /**
+   * The days with a closed hole log that has no minutes, which is how every new or rewritten log is
+   * stored, or with a flight that was abandoned on a hole that it entered after `abandonedSince`.
+   */
+  listOutdatedDays(abandonedSince: Timestamp): Promise<CourseDay[]> {
+    return this.database.client
+      .selectDistinct({ courseId: flights.courseId, playDate: flights.playDate })
+      .from(holeLogs)
+      .innerJoin(flights, eq(flights.id, holeLogs.flightId))
+      .where(
+        and(
+          isNull(holeLogs.elapsedMinutes),
+          or(
+            isNotNull(holeLogs.leftAt),
+            and(eq(flights.status, 'abandoned'), gte(holeLogs.enteredAt, abandonedSince)),
+          ),
+          not(IS_DRAFT_FLIGHT),
+        ),
+      );
+  }
+
+  /** Until the transaction ends. Keeps a process with an older snapshot from writing last. */
+  async lockCourse(courseId: string): Promise<void> {
+    await this.database.client.execute(
+      sql`select pg_advisory_xact_lock(hashtext('hole_times'), hashtext(${courseId}))`,
+    );
+  }
+
+  /** Skips a log that was rewritten since it was read, or is being rewritten: it stays outdated. */
+  async updateHoleTimes(timedLogs: (TimedHoleLog & { flightId: string })[]): Promise<void> {
+    await this.database.client.execute(sql`
+      with changed as (
+        select stored.flight_id, stored.sequence_index, timed."elapsedMinutes", timed."waitMinutes"
+        from json_to_recordset(${JSON.stringify(timedLogs)}) as timed(
+          "flightId" uuid, "holeNumber" int, "enteredAt" bigint, "leftAt" bigint,
+          "elapsedMinutes" float8, "waitMinutes" float8)
+        join ${holeLogs} as stored
+          on stored.flight_id = timed."flightId"
+          and stored.hole_number = timed."holeNumber"
+          and extract(epoch from stored.entered_at) * 1000 = timed."enteredAt"
+          and extract(epoch from stored.left_at) * 1000 = timed."leftAt"
+        where (stored.elapsed_minutes, stored.wait_minutes)
+          is distinct from (timed."elapsedMinutes", timed."waitMinutes")
+        for update of stored skip locked
+      )
+      update ${holeLogs}
+      set elapsed_minutes = changed."elapsedMinutes", wait_minutes = changed."waitMinutes"
+      from changed
+      where ${holeLogs.flightId} = changed.flight_id
+        and ${holeLogs.sequenceIndex} = changed.sequence_index`);
+  }
+}

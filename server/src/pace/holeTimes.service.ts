@@ -1,0 +1,42 @@
+import { calculateHoleTimes, MS_PER_HOUR } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
+
+import { Database } from '../database/database.ts';
+import { CourseSnapshotsService } from './courseSnapshots.service.ts';
+import { HoleTimesRepository } from './holeTimes.repository.ts';
+import type { CourseDay } from './pace.repository.ts';
+
+/**
+ * Abandonment changes the waiting of the flight behind but rewrites no hole log, so the day is
+ * recalculated for this long after the abandoned flight entered its last hole.
+ */
+const ABANDONMENT_WINDOW_MS = 2 * MS_PER_HOUR;
+
+/** Stores the elapsed and waiting minutes of closed hole logs, for statistics and the forecast. */
+@Injectable()
+export class HoleTimesService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: HoleTimesRepository,
+    private readonly snapshots: CourseSnapshotsService,
+  ) {}
+
+  @Cron(CronExpression.EVERY_MINUTE, { waitForCompletion: true })
+  async storeHoleTimes(): Promise<void> {
+    const days = await this.repository.listOutdatedDays(Date.now() - ABANDONMENT_WINDOW_MS);
+    for (const day of days) await this.database.runInTransaction(() => this.recalculateDay(day));
+  }
+
+  /** The whole day, because a log that arrives late changes the waiting of the flight behind. */
+  private async recalculateDay({ courseId, playDate }: CourseDay): Promise<void> {
+    await this.repository.lockCourse(courseId);
+    const snapshot = await this.snapshots.loadSnapshot(courseId, playDate);
+    const closedLogs = calculateHoleTimes(snapshot)
+      // The snapshot can lack the flights ahead of another date's flights.
+      .filter(({ flight }) => flight.playDate === playDate)
+      .flatMap(({ flight, holeLogs }) => holeLogs.map((log) => ({ ...log, flightId: flight.id })))
+      .filter(({ leftAt }) => leftAt !== null);
+    await this.repository.updateHoleTimes(closedLogs);
+  }
+}
