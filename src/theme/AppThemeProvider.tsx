@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, useColorScheme } from 'react-native';
+import { PaperProvider, ThemeProvider } from 'react-native-paper';
 
 import { darkTheme, lightTheme } from './theme';
 
@@ -8,13 +8,25 @@ interface AppThemeProviderProps {
   children: ReactNode;
 }
 
-// Without `animation`, PaperProvider derives `animation.scale` from the reduced-motion setting.
-const PROVIDER_THEMES = {
-  light: { ...lightTheme, animation: undefined },
-  dark: { ...darkTheme, animation: undefined },
-};
+function useReduceMotionSetting(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, []);
+  return isEnabled;
+}
 
 export default function AppThemeProvider({ children }: AppThemeProviderProps): ReactElement {
-  const theme = useColorScheme() === 'dark' ? PROVIDER_THEMES.dark : PROVIDER_THEMES.light;
-  return <PaperProvider theme={theme}>{children}</PaperProvider>;
+  const baseTheme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const scale = useReduceMotionSetting() ? 0 : 1;
+  const theme = useMemo(() => ({ ...baseTheme, animation: { scale } }), [baseTheme, scale]);
+
+  // PaperProvider resets a custom theme's `animation.scale` to 1, so ThemeProvider restores it.
+  return (
+    <PaperProvider theme={theme}>
+      <ThemeProvider theme={theme}>{children}</ThemeProvider>
+    </PaperProvider>
+  );
 }

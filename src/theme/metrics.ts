@@ -13,3 +13,5 @@ export const radii = {
 export const MIN_TOUCH_SIZE = 48;
 
 export const durationsMs = { short: 150, medium: 250 } as const;
+
+export const DISABLED_OPACITY = 0.4;

@@ -40,3 +40,7 @@ export const darkTheme: AppTheme = {
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();
 }
+
+export function useReducedMotion(): boolean {
+  return useAppTheme().animation.scale === 0;
+}

@@ -47,6 +47,7 @@ const textVariants = {
   labelLarge: createTextFont(fontFamilies.semiBold, 15, 20),
   labelMedium: createTextFont(fontFamilies.semiBold, 13, 18),
   labelSmall: createTextFont(fontFamilies.semiBold, 12, 16),
+  tagline: createTextFont(fontFamilies.regular, 18, 26),
   caption: createTextFont(fontFamilies.regular, 11, 14),
   overline: {
     ...createTextFont(fontFamilies.semiBold, 11, 16),

@@ -1,0 +1,2 @@
+export { default as HoleMinutesChart } from './HoleMinutesChart';
+export { default as ProgressRing } from './ProgressRing';

@@ -1,0 +1,98 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { MIN_TOUCH_SIZE, spacing, useAppTheme, type TextVariant } from '@/theme';
+
+import Text from './Text';
+import Touchable from './Touchable';
+
+export interface DataTableColumn<Item> {
+  /** Unique within the table. */
+  title: string;
+  /** A string or a number is set in `variant`; an element is rendered as it is. */
+  renderCell: (item: Item) => ReactNode;
+  variant?: TextVariant;
+  /** A fixed width. Columns without one share the remaining width by `flex`. */
+  width?: number;
+  flex?: number;
+  align?: 'left' | 'center' | 'right';
+  /** The column is hidden while the table is narrower than this. */
+  minTableWidth?: number;
+}
+
+interface DataTableRowProps<Item> {
+  columns: DataTableColumn<Item>[];
+  /** Omitted for the header row. */
+  item?: Item;
+  isSelected?: boolean;
+  onPress?: () => void;
+}
+
+const CELL_ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
+
+function getCellStyle<Item>({ width, flex = 1, align = 'left' }: DataTableColumn<Item>): ViewStyle {
+  return { ...(width === undefined ? { flex } : { width }), alignItems: CELL_ALIGNMENTS[align] };
+}
+
+function renderCellContent<Item>(column: DataTableColumn<Item>, item: Item | undefined): ReactNode {
+  if (item === undefined) {
+    return (
+      <Text variant="overline" color="onSurfaceVariant" align={column.align}>
+        {column.title}
+      </Text>
+    );
+  }
+  const content = column.renderCell(item);
+  if (typeof content !== 'string' && typeof content !== 'number') return content;
+  return (
+    <Text variant={column.variant} align={column.align} numberOfLines={2}>
+      {content}
+    </Text>
+  );
+}
+
+export default function DataTableRow<Item>({
+  columns,
+  item,
+  isSelected,
+  onPress,
+}: DataTableRowProps<Item>): ReactElement {
+  const { colors } = useAppTheme();
+  const isHeader = item === undefined;
+  const rowStyle = [
+    styles.row,
+    !isHeader && styles.bodyRow,
+    { borderColor: colors.outlineVariant },
+    isSelected && { backgroundColor: colors.selected },
+  ];
+  const cells = columns.map((column) => (
+    <View key={column.title} role={isHeader ? 'columnheader' : 'cell'} style={getCellStyle(column)}>
+      <View style={styles.cellContent}>{renderCellContent(column, item)}</View>
+    </View>
+  ));
+
+  if (!onPress) {
+    return (
+      <View role="row" style={rowStyle}>
+        {cells}
+      </View>
+    );
+  }
+  return (
+    <Touchable role="row" isCurrent={isSelected} onPress={onPress} style={rowStyle}>
+      {cells}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  bodyRow: { minHeight: MIN_TOUCH_SIZE, borderTopWidth: 1 },
+  cellContent: { maxWidth: '100%' },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { useAppTheme } from '@/theme';
+
+interface BackdropProps {
+  onPress: () => void;
+  isDimmed?: boolean;
+}
+
+/** Closes a menu on a press outside it. Render it last, so that the menu receives focus first. */
+export default function Backdrop({ onPress, isDimmed = true }: BackdropProps): ReactElement {
+  const { colors } = useAppTheme();
+
+  return (
+    <Pressable
+      role="button"
+      aria-label="Close menu"
+      onPress={onPress}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.backdrop,
+        isDimmed && { backgroundColor: colors.backdrop },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { zIndex: -1, cursor: 'auto' },
+});

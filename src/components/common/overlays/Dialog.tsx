@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing, useAppTheme } from '@/theme';
+
+import Button, { type ButtonProps } from '../Button';
+import { SurfaceColorContext } from '../contexts';
+import Row from '../Row';
+import Text from '../Text';
+import Overlay from './Overlay';
+
+export interface DialogProps {
+  title: string;
+  description?: string;
+  onDismiss: () => void;
+  /** The main action. The dialog cannot be dismissed while it is busy. */
+  action?: ButtonProps;
+  dismissLabel?: string;
+  maxWidth?: number;
+  /** Pinned above the actions, so that it is visible at any scroll position. */
+  notice?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Open while it is mounted. */
+export default function Dialog({
+  title,
+  description,
+  onDismiss,
+  action,
+  dismissLabel = action ? 'Cancel' : 'Close',
+  maxWidth = 460,
+  notice,
+  children,
+}: DialogProps): ReactElement {
+  const { colors, shadows } = useAppTheme();
+  const insets = useSafeAreaInsets();
+
+  function handleDismiss(): void {
+    if (!action?.isBusy) onDismiss();
+  }
+
+  return (
+    <Overlay label={title} onDismiss={handleDismiss}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+      >
+        <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+          <View
+            tabIndex={-1}
+            style={[
+              styles.dialog,
+              { maxWidth, backgroundColor: colors.surface, boxShadow: shadows.raised },
+            ]}
+          >
+            <Text variant="headlineMedium" headingLevel={2} numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {description !== undefined && <Text color="onSurfaceVariant">{description}</Text>}
+              <SurfaceColorContext value="surface">{children}</SurfaceColorContext>
+            </ScrollView>
+            {Boolean(notice) && <View style={styles.content}>{notice}</View>}
+            <Row wrap justify="flex-end" style={styles.actions}>
+              <Button
+                variant="text"
+                label={dismissLabel}
+                isDisabled={action?.isBusy}
+                onPress={handleDismiss}
+              />
+              {action && <Button {...action} />}
+            </Row>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1 },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.md },
+  // The container receives the initial focus, but it is not a control and shows no focus ring.
+  dialog: {
+    width: '100%',
+    flexShrink: 1,
+    borderRadius: radii.sheet,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  title: { marginHorizontal: spacing.xxl, marginTop: spacing.xxl },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.sm },
+  actions: { paddingHorizontal: spacing.xxl, paddingTop: spacing.md, paddingBottom: spacing.xl },
+});

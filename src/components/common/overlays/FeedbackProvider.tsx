@@ -1,0 +1,55 @@
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+
+import Dialog from './Dialog';
+import { FeedbackContext, type ConfirmOptions, type Feedback } from './feedbackContext';
+import Toast, { type ToastContent } from './Toast';
+
+interface FeedbackProviderProps {
+  children: ReactNode;
+}
+
+interface Confirmation extends ConfirmOptions {
+  resolve: (isConfirmed: boolean) => void;
+}
+
+/** Hosts dialogs, menus and toasts. Mount it below every provider that a dialog's content uses. */
+export default function FeedbackProvider({ children }: FeedbackProviderProps): ReactElement {
+  const [confirmation, setConfirmation] = useState<Confirmation>();
+  const [toast, setToast] = useState<ToastContent>();
+  const dismissToast = useCallback(() => setToast(undefined), []);
+  const feedback = useMemo<Feedback>(
+    () => ({
+      confirm: (options) => new Promise((resolve) => setConfirmation({ ...options, resolve })),
+      showToast: (message, options) => setToast({ message, ...options }),
+    }),
+    [],
+  );
+
+  function resolveConfirmation(isConfirmed: boolean): void {
+    confirmation?.resolve(isConfirmed);
+    setConfirmation(undefined);
+  }
+
+  return (
+    <FeedbackContext value={feedback}>
+      <Portal.Host>
+        {children}
+        {confirmation && (
+          <Dialog
+            title={confirmation.title}
+            description={confirmation.message}
+            dismissLabel={confirmation.cancelLabel}
+            onDismiss={() => resolveConfirmation(false)}
+            action={{
+              label: confirmation.confirmLabel,
+              variant: confirmation.isDestructive ? 'danger' : 'primary',
+              onPress: () => resolveConfirmation(true),
+            }}
+          />
+        )}
+      </Portal.Host>
+      {toast && <Toast toast={toast} onDismiss={dismissToast} />}
+    </FeedbackContext>
+  );
+}

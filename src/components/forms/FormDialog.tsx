@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useFormState, type Control, type FieldValues } from 'react-hook-form';
+
+import { Dialog, type DialogProps } from '@/components/common';
+
+import FormError from './FormError';
+import { useConfirmDiscard } from './useConfirmDiscard';
+
+interface FormDialogProps<Values extends FieldValues, Output> extends Omit<DialogProps, 'notice'> {
+  control: Control<Values, unknown, Output>;
+  /** The submit mutation's `error`. */
+  error?: unknown;
+}
+
+/** A dialog that shows a failed save, and asks before it discards edited fields. */
+export default function FormDialog<Values extends FieldValues, Output>({
+  control,
+  error,
+  onDismiss,
+  ...dialogProps
+}: FormDialogProps<Values, Output>): ReactElement {
+  const { isDirty } = useFormState({ control });
+  const confirmDiscard = useConfirmDiscard();
+
+  async function handleDismiss(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onDismiss();
+  }
+
+  return (
+    <Dialog
+      {...dialogProps}
+      notice={Boolean(error) && <FormError error={error} />}
+      onDismiss={handleDismiss}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+
+import type { FieldProps } from './fieldProps';
+import OutlinedInput, { type OutlinedInputProps } from './OutlinedInput';
+
+export type InputFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
+  Omit<OutlinedInputProps, 'value' | 'onChangeText' | 'onBlur' | 'errorMessage' | 'ref'>;
+
+type ParsedFieldProps<Values extends FieldValues, Output> = InputFieldProps<Values, Output> & {
+  /** Converts the typed text to the form value. */
+  parseText: (text: string) => string | number | null;
+};
+
+/** Binds an input to a form value, and shows the text as typed ("12,") until the field is left. */
+export default function ParsedField<Values extends FieldValues, Output>({
+  control,
+  name,
+  parseText,
+  ...inputProps
+}: ParsedFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const [typedText, setTypedText] = useState<string>();
+  // After `reset` or `setValue`, the typed text no longer represents the form value.
+  const isTypedTextCurrent = typedText !== undefined && Object.is(parseText(typedText), value);
+
+  function handleChangeText(text: string): void {
+    setTypedText(text);
+    onChange(parseText(text));
+  }
+
+  function handleBlur(): void {
+    if (!Number.isNaN(value)) setTypedText(undefined);
+    onBlur();
+  }
+
+  return (
+    <OutlinedInput
+      ref={ref}
+      value={isTypedTextCurrent ? typedText : String(value ?? '')}
+      onChangeText={handleChangeText}
+      onBlur={handleBlur}
+      errorMessage={fieldState.error?.message}
+      {...inputProps}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, Text, Touchable, type IconName } from '@/components/common';
+import { radii, spacing } from '@/theme';
+
+import OutlinedInput, { type OutlinedInputProps } from './OutlinedInput';
+
+interface PickerInputProps extends Pick<
+  OutlinedInputProps,
+  'label' | 'isLabelHidden' | 'hint' | 'errorMessage' | 'isDisabled' | 'style'
+> {
+  /** The displayed choice; empty when there is none. */
+  text: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+/** A button that looks like a field, and opens a menu or a calendar. */
+export default function PickerInput({
+  text,
+  icon,
+  onPress,
+  ...inputProps
+}: PickerInputProps): ReactElement {
+  const { label, isDisabled } = inputProps;
+
+  return (
+    <OutlinedInput
+      {...inputProps}
+      value={text}
+      render={() => (
+        <Touchable
+          aria-label={text === '' ? label : `${label}: ${text}`}
+          disabled={isDisabled}
+          onPress={onPress}
+          style={styles.button}
+        >
+          <Text
+            variant="bodyLarge"
+            color={isDisabled ? 'onSurfaceDisabled' : 'onSurface'}
+            numberOfLines={1}
+            style={styles.text}
+          >
+            {text}
+          </Text>
+          <Icon name={icon} size={22} />
+        </Touchable>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.field,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Calendar } from 'react-native-paper-dates';
+
+import {
+  fromCalendarDate,
+  PICKER_LOCALE,
+  toCalendarDate,
+  toValidRange,
+  type DateLimits,
+} from './calendarDates';
+import CalendarDialog from './CalendarDialog';
+
+interface DatePickerDialogProps extends DateLimits {
+  title: string;
+  value: string | null | undefined;
+  onChange: (localDate: string) => void;
+  /** Also called after `onChange`. */
+  onDismiss: () => void;
+}
+
+export default function DatePickerDialog({
+  title,
+  value,
+  onChange,
+  onDismiss,
+  ...limits
+}: DatePickerDialogProps): ReactElement {
+  function selectDate({ date }: { date: Date | undefined }): void {
+    if (date) onChange(fromCalendarDate(date));
+    onDismiss();
+  }
+
+  return (
+    <CalendarDialog title={title} onDismiss={onDismiss}>
+      <Calendar
+        mode="single"
+        locale={PICKER_LOCALE}
+        startWeekOnMonday
+        date={toCalendarDate(value)}
+        validRange={toValidRange(limits)}
+        onChange={selectDate}
+      />
+    </CalendarDialog>
+  );
+}

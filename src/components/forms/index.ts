@@ -1,0 +1,14 @@
+export { default as CodeField } from './CodeField';
+export { default as EmailField } from './EmailField';
+export { default as FormDialog } from './FormDialog';
+export { default as FormError } from './FormError';
+export { default as NumberField } from './NumberField';
+export { default as OutlinedInput } from './OutlinedInput';
+export { default as PasswordField } from './PasswordField';
+export { default as SegmentedField } from './SegmentedField';
+export { default as Select } from './Select';
+export { default as SelectField } from './SelectField';
+export { default as SwitchField } from './SwitchField';
+export { default as SwitchRow } from './SwitchRow';
+export { default as TextField } from './TextField';
+export { useConfirmDiscard } from './useConfirmDiscard';

@@ -1,0 +1,70 @@
+import { MS_PER_DAY, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+// Hermes throws on some valid time zone names, so course-local values come from a UTC offset.
+// A local date is 'YYYY-MM-DD' and a local time is 'HH:mm'.
+
+const DATE_PATTERNS = {
+  short: 'd MMM',
+  medium: 'EEE d MMMM',
+  long: 'EEEE d MMMM',
+  withYear: 'd MMM yyyy',
+};
+
+type DateStyle = keyof typeof DATE_PATTERNS;
+
+function toLocalIsoString(timestamp: Timestamp, utcOffsetMinutes: number): string {
+  return new Date(timestamp + utcOffsetMinutes * MS_PER_MINUTE).toISOString();
+}
+
+export function toLocalDate(timestamp: Timestamp, utcOffsetMinutes: number): string {
+  return toLocalIsoString(timestamp, utcOffsetMinutes).slice(0, 10);
+}
+
+export function toLocalTime(timestamp: Timestamp, utcOffsetMinutes: number): string {
+  return toLocalIsoString(timestamp, utcOffsetMinutes).slice(11, 16);
+}
+
+export function toTimestamp(
+  localDate: string,
+  localTime: string,
+  utcOffsetMinutes: number,
+): Timestamp {
+  return Date.parse(`${localDate}T${localTime}:00Z`) - utcOffsetMinutes * MS_PER_MINUTE;
+}
+
+export function addLocalDays(localDate: string, dayCount: number): string {
+  return toLocalDate(Date.parse(localDate) + dayCount * MS_PER_DAY, 0);
+}
+
+/** "7:50", "14:05". */
+export function formatClockTime(timestamp: Timestamp, utcOffsetMinutes: number): string {
+  return toLocalTime(timestamp, utcOffsetMinutes).replace(/^0/, '');
+}
+
+export function formatLocalDate(localDate: string, style: DateStyle = 'medium'): string {
+  return format(parseISO(localDate), DATE_PATTERNS[style]);
+}
+
+export function formatDate(
+  timestamp: Timestamp,
+  utcOffsetMinutes: number,
+  style?: DateStyle,
+): string {
+  return formatLocalDate(toLocalDate(timestamp, utcOffsetMinutes), style);
+}
+
+/** "14 May – 12 Jun", with the years when they differ. */
+export function formatDateRange(from: string, to: string): string {
+  const style = from.slice(0, 4) === to.slice(0, 4) ? 'short' : 'withYear';
+  if (from === to) return formatLocalDate(from, style);
+  return `${formatLocalDate(from, style)} – ${formatLocalDate(to, style)}`;
+}
+
+/** Converts "8", "830", "8.30" or "08:30" to a local time. Returns null for any other `text`. */
+export function parseLocalTime(text: string): string | null {
+  const [, hours, minutes = '00'] =
+    /^([01]?\d|2[0-3])(?:[:.,]?([0-5]\d))?$/.exec(text.trim()) ?? [];
+  return hours === undefined ? null : `${hours.padStart(2, '0')}:${minutes}`;
+}

@@ -1,0 +1,5 @@
+export * from './dates';
+export * from './distances';
+export * from './durations';
+export * from './numbers';
+export * from './text';

@@ -1,0 +1,42 @@
+const MINUS_SIGN = '\u2212';
+
+/** Shown in place of a figure that does not exist yet. */
+export const MISSING_VALUE = '\u2013';
+
+/** "1,284", "−2.4". A value that rounds to zero has no sign. */
+export function formatNumber(value: number, fractionDigits = 0): string {
+  const digits = Math.abs(value).toFixed(fractionDigits);
+  const sign = value < 0 && Number(digits) > 0 ? MINUS_SIGN : '';
+  return sign + digits.replace(/^\d+/, (integer) => integer.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+/** "+3", "−2", "0". */
+export function formatDelta(value: number, fractionDigits = 0): string {
+  const sign = Number(value.toFixed(fractionDigits)) > 0 ? '+' : '';
+  return sign + formatNumber(value, fractionDigits);
+}
+
+/** "+4", "−1", and "E" for level par. */
+export function formatScoreToPar(strokesOverPar: number): string {
+  return strokesOverPar === 0 ? 'E' : formatDelta(strokesOverPar);
+}
+
+/** Formats a `ratio` of 0.58 as "58%". */
+export function formatPercent(ratio: number): string {
+  return `${formatNumber(ratio * 100)}%`;
+}
+
+/** "1st", "12th", "23rd". */
+export function formatOrdinal(value: number): string {
+  const isTeen = Math.floor(value / 10) % 10 === 1;
+  const suffix = isTeen ? 'th' : (['th', 'st', 'nd', 'rd'][value % 10] ?? 'th');
+  return `${value}${suffix}`;
+}
+
+/** Accepts a decimal point or comma. Returns null for blank `text` and NaN for any other text. */
+export function parseDecimal(text: string): number | null {
+  const normalized = text.trim().replace(',', '.').replace(MINUS_SIGN, '-');
+  if (normalized === '') return null;
+  // A leading plus is refused: a handicap of "+2" means 2 below zero.
+  return /^-?(\d+(\.\d*)?|\.\d+)$/.test(normalized) ? Number(normalized) : NaN;
+}

@@ -1,0 +1,21 @@
+import { formatNumber } from './numbers';
+
+/** "1 flight", "1,284 flights". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** The first letters of the first and last words of `name`. */
+export function getInitials(name: string): string {
+  const [first = '', ...others] = name
+    .normalize()
+    .trim()
+    .split(/\s+/)
+    .map((word) => [...word][0]);
+  return (first + (others.at(-1) ?? '')).toUpperCase();
+}
+
+/** Joins the non-empty `parts` with middle dots: "Par 4 · 352 m". */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
