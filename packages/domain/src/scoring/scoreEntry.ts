@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy, uniq } from 'es-toolkit';
 
 import type { Timestamp } from '../time.ts';
 import { CLEARED_SCORE, type FairwayResult, type ScoreChanges } from './scoreFields.ts';
@@ -50,7 +50,7 @@ function findLatestEdit(edits: ScoreEdit[], field: keyof ScoreChanges): ScoreEdi
 }
 
 function mergeEdits(storedEdits: ScoreEdit[], newEdit: ScoreEdit): ScoreEdit[] {
-  const edits = orderBy([...storedEdits, newEdit], ['editedAt', serializeChanges], ['desc']);
+  const edits = orderBy(uniq([...storedEdits, newEdit]), ['editedAt', serializeChanges], ['desc']);
   return edits.filter((edit) =>
     SCORE_FIELDS.some((field) => findLatestEdit(edits, field) === edit),
   );
