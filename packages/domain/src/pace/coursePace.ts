@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
-import { type DelayLink, findBlockingFlightId, getDelayCause } from './delayCause.ts';
+import { findBlockingFlight, getDelayCause } from './delayCause.ts';
 import {
   calculateActiveMinutes,
   calculateDeltaMinutes,
@@ -18,10 +18,6 @@ import type {
 } from './types.ts';
 import { calculateHoleTime } from './waiting.ts';
 
-const NO_FORECAST: FlightForecast = { forecastFinishAt: null, nextTeeWaitMinutes: null };
-
-type FlightDelay = Omit<FlightPace, keyof FlightForecast | 'blockedFlightCount'>;
-
 function calculateGapMinutes(
   visit: HoleVisit | undefined,
   { course, suspensions }: CourseSnapshot,
@@ -34,21 +30,32 @@ function calculateGapMinutes(
   );
 }
 
-function calculateDelay({ flight, visits }: FlightVisits, snapshot: CourseSnapshot): FlightDelay {
+/** Leaves `blockedFlightCount` at 0, because it depends on the pace of the flights behind. */
+function calculateFlightPace(
+  { flight, visits }: FlightVisits,
+  forecast: FlightForecast | undefined,
+  snapshot: CourseSnapshot,
+): FlightPace {
   const { suspensions, now } = snapshot;
   const currentVisit = visits.at(-1);
+  const flightAhead = currentVisit?.visitAhead?.flight;
   const clockTime = getFlightClockTime(flight, now);
   const deltaMin = calculateDeltaMinutes(flight.holeLogs, suspensions, clockTime);
+  const paceStatus = getPaceStatus(deltaMin);
   const waitMinutes = sumBy(visits, (visit) => calculateHoleTime(visit, snapshot).waitMinutes);
-  const delay = {
+  const ownDelayMinutes = deltaMin - waitMinutes;
+  const evidence = { flight, flightAhead, paceStatus, waitMinutes, ownDelayMinutes };
+  return {
     deltaMin,
-    paceStatus: getPaceStatus(deltaMin),
+    paceStatus,
     gapAheadMin: calculateGapMinutes(currentVisit, snapshot),
     waitMinutes,
-    ownDelayMinutes: deltaMin - waitMinutes,
+    ownDelayMinutes,
+    delayCause: getDelayCause(evidence, now),
+    blockedFlightCount: 0,
+    forecastFinishAt: forecast?.forecastFinishAt ?? null,
+    nextTeeWaitMinutes: forecast?.nextTeeWaitMinutes ?? null,
   };
-  const flightAhead = currentVisit?.visitAhead?.flight;
-  return { ...delay, delayCause: getDelayCause({ ...delay, flight, flightAhead }, now) };
 }
 
 /** The pace of every flight, in the order of `snapshot.flights`. */
@@ -57,25 +64,20 @@ export function calculateCoursePace<Flight extends PaceFlight>(
 ): FlightWithPace<Flight>[] {
   const flightVisits = listHoleVisits(snapshot);
   const forecasts = forecastFlights(flightVisits, snapshot);
-  const delays = flightVisits.map((entry) => ({
-    ...entry,
-    delay: calculateDelay(entry, snapshot),
-  }));
-  const links = new Map<string, DelayLink>(
-    delays.map(({ flight, visits, delay }) => [
-      flight.id,
-      { delayCause: delay.delayCause, flightAheadId: visits.at(-1)?.visitAhead?.flight.id },
-    ]),
-  );
-  const blockingFlightIds = delays.map(({ flight }) => findBlockingFlightId(flight.id, links));
-
-  return delays.map(({ flight, delay }, index) => ({
+  const entries = flightVisits.map(({ flight, visits }) => ({
     flight,
-    pace: {
-      ...delay,
-      ...(forecasts.get(flight.id) ?? NO_FORECAST),
-      blockedFlightCount: blockingFlightIds.filter((id) => id === flight.id).length,
-    },
-    blockingFlightId: blockingFlightIds[index] ?? null,
+    pace: calculateFlightPace({ flight, visits }, forecasts.get(flight.id), snapshot),
+    flightAheadId: visits.at(-1)?.visitAhead?.flight.id,
   }));
+  const entriesById = new Map(entries.map((entry) => [entry.flight.id, entry]));
+
+  return entries.map((entry) => {
+    const blockingEntry = findBlockingFlight(entry, entriesById);
+    if (blockingEntry) blockingEntry.pace.blockedFlightCount += 1;
+    return {
+      flight: entry.flight,
+      pace: entry.pace,
+      blockingFlightId: blockingEntry?.flight.id ?? null,
+    };
+  });
 }

@@ -9,8 +9,9 @@ interface DelayEvidence extends Pick<FlightPace, 'paceStatus' | 'waitMinutes' | 
   flightAhead: PaceFlight | undefined;
 }
 
-export interface DelayLink {
-  delayCause: DelayCause;
+interface LinkedFlight {
+  flight: PaceFlight;
+  pace: FlightPace;
   flightAheadId: string | undefined;
 }
 
@@ -33,19 +34,17 @@ export function getDelayCause(
 }
 
 /** Follows consecutive `flight_ahead` flights forward to the `own_pace` flight in front of them. */
-export function findBlockingFlightId(
-  flightId: string,
-  links: ReadonlyMap<string, DelayLink>,
-): string | null {
+export function findBlockingFlight(
+  follower: LinkedFlight,
+  flightsById: ReadonlyMap<string | undefined, LinkedFlight>,
+): LinkedFlight | undefined {
   // After a shotgun start the flights form a cycle.
-  const visitedIds = new Set<string>();
-  let link = links.get(flightId);
-  while (link?.delayCause === 'flight_ahead') {
-    const { flightAheadId } = link;
-    if (flightAheadId === undefined || visitedIds.has(flightAheadId)) return null;
-    visitedIds.add(flightAheadId);
-    link = links.get(flightAheadId);
-    if (link?.delayCause === 'own_pace') return flightAheadId;
+  const visitedFlights = new Set<LinkedFlight>();
+  let current: LinkedFlight | undefined = follower;
+  while (current?.pace.delayCause === 'flight_ahead' && !visitedFlights.has(current)) {
+    visitedFlights.add(current);
+    current = flightsById.get(current.flightAheadId);
+    if (current?.pace.delayCause === 'own_pace') return current;
   }
-  return null;
+  return undefined;
 }

@@ -1,0 +1,126 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  buildCourse,
+  buildFlight,
+  buildSuspension,
+  calculatePaceById,
+  toTimestamp,
+} from '../../test/paceFactories.ts';
+
+const TWO_HOLES = { holeCount: 2 };
+
+describe('forecastFinishAt', () => {
+  it("is the start plus the course's hole times for a flight that has just started", () => {
+    const { own } = calculatePaceById([buildFlight('own', [0])], 5);
+
+    expect(own.forecastFinishAt).toBe(toTimestamp(216));
+  });
+
+  it("scales the remaining holes by the flight's own pace", () => {
+    // The pace factor is 1 + 6.2 / (12 + 50).
+    const { own } = calculatePaceById([buildFlight('own', [0, 18.2], TWO_HOLES)], 19);
+
+    expect(own.forecastFinishAt).toBe(toTimestamp(31.4));
+  });
+
+  it('does not take waiting for slow play', () => {
+    const flights = [buildFlight('ahead', [0, 20, 25]), buildFlight('own', [10, 27], TWO_HOLES)];
+
+    expect(calculatePaceById(flights, 28).own.forecastFinishAt).toBe(toTimestamp(39));
+  });
+
+  it('does not take a skipped hole for fast play', () => {
+    const flight = buildFlight('own', [0, 0], {
+      ...TWO_HOLES,
+      overridesByHole: { 1: { source: 'skipped' } },
+    });
+
+    expect(calculatePaceById([flight], 0).own.forecastFinishAt).toBe(toTimestamp(12));
+  });
+
+  it('keeps a flight one headway behind a slow flight ahead', () => {
+    const flights = [buildFlight('slow', [0, 43], TWO_HOLES), buildFlight('own', [32], TWO_HOLES)];
+
+    const { slow, own } = calculatePaceById(flights, 43);
+
+    expect([slow.forecastFinishAt, own.forecastFinishAt]).toEqual([
+      toTimestamp(61),
+      toTimestamp(68),
+    ]);
+  });
+
+  it('is never in the past', () => {
+    const { own } = calculatePaceById([buildFlight('own', [0], { holeCount: 1 })], 40);
+
+    expect(own.forecastFinishAt).toBe(toTimestamp(40));
+  });
+
+  it.each([
+    [18, 226],
+    [9, 108],
+  ])(
+    'with a halfway break after hole 9, is for %i holes at minute %i',
+    (holeCount, expectedMinute) => {
+      const course = buildCourse({ halfwayBreak: { afterHole: 9, maxMinutes: 10 } });
+
+      const { own } = calculatePaceById([buildFlight('own', [0], { holeCount })], 0, { course });
+
+      expect(own.forecastFinishAt).toBe(toTimestamp(expectedMinute));
+    },
+  );
+
+  it('moves by the length of a suspension', () => {
+    const suspensions = [buildSuspension(5, 35)];
+
+    const { own } = calculatePaceById([buildFlight('own', [0])], 36, { suspensions });
+
+    expect(own.forecastFinishAt).toBe(toTimestamp(246));
+  });
+
+  it('is null while play is suspended', () => {
+    const { own } = calculatePaceById([buildFlight('own', [0])], 6, {
+      suspensions: [buildSuspension(5)],
+    });
+
+    expect(own.forecastFinishAt).toBeNull();
+  });
+
+  it('is not delayed by an abandoned flight on the hole', () => {
+    const flights = [
+      buildFlight('abandoned', [9], { status: 'abandoned' }),
+      buildFlight('own', [10]),
+    ];
+
+    const { abandoned, own } = calculatePaceById(flights, 11);
+
+    expect([abandoned.forecastFinishAt, own.forecastFinishAt]).toEqual([null, toTimestamp(226)]);
+  });
+
+  it('queues hole 1 behind hole 10 on a repeated nine', () => {
+    const course = buildCourse({ physicalHoleCount: 9 });
+    const flights = [
+      buildFlight('on10', [0], { startHole: 10 }),
+      buildFlight('own', [1], { holeCount: 1 }),
+    ];
+
+    expect(calculatePaceById(flights, 1, { course }).own.forecastFinishAt).toBe(toTimestamp(19));
+  });
+});
+
+describe('nextTeeWaitMinutes', () => {
+  it('is the time that the flight ahead adds to the next hole', () => {
+    const flights = [
+      buildFlight('ahead', [0], { startHole: 2 }),
+      buildFlight('own', [7], { startHole: 2 }),
+    ];
+
+    expect(calculatePaceById(flights, 8).own.nextTeeWaitMinutes).toBe(2);
+  });
+
+  it('is null on the last hole', () => {
+    const { own } = calculatePaceById([buildFlight('own', [0, 12], TWO_HOLES)], 13);
+
+    expect(own.nextTeeWaitMinutes).toBeNull();
+  });
+});
