@@ -1,4 +1,3 @@
-import type { Suspension } from '../progress/index.ts';
 import { MS_PER_MINUTE } from '../time.ts';
 import { getPhysicalHoleNumber, listRemainingHoles } from './courseLayout.ts';
 import { calculateActiveMinutes, getHoleClockStart } from './delta.ts';
@@ -15,18 +14,18 @@ const MIN_PACE_FACTOR = 0.7;
 
 /** The flight's own playing time as a multiple of the course's, from the holes so far. */
 function calculatePaceFactor(visits: HoleVisit[], snapshot: CourseSnapshot): number {
-  let ownMinutes = 0;
-  let expectedMinutes = 0;
+  let ownDelayMinutes = 0;
+  let completedMinutes = 0;
   for (const visit of visits) {
     const { holeNumber, parTimeMin, leftAt, source } = visit.holeLog;
     if (source === 'skipped') continue;
     const { elapsedMinutes, waitMinutes } = calculateHoleTime(visit, snapshot);
-    const playedMinutes = elapsedMinutes - waitMinutes;
     const holeMinutes = snapshot.course.holes[holeNumber - 1]?.playingMinutes ?? parTimeMin;
-    ownMinutes += playedMinutes;
-    expectedMinutes += leftAt === null ? Math.min(playedMinutes, holeMinutes) : holeMinutes;
+    const holeDelayMinutes = elapsedMinutes - waitMinutes - holeMinutes;
+    ownDelayMinutes += leftAt === null ? Math.max(0, holeDelayMinutes) : holeDelayMinutes;
+    if (leftAt !== null) completedMinutes += holeMinutes;
   }
-  const paceFactor = 1 + (ownMinutes - expectedMinutes) / (expectedMinutes + PACE_PRIOR_MINUTES);
+  const paceFactor = 1 + ownDelayMinutes / (completedMinutes + PACE_PRIOR_MINUTES);
   return Math.max(MIN_PACE_FACTOR, paceFactor);
 }
 
@@ -64,17 +63,13 @@ function findLastExitMinutes({
   return exitMinutes;
 }
 
-function isOpen(suspension: Suspension): boolean {
-  return suspension.endedAt === null;
-}
-
 /** Forecasts of the playing flights, by id. There are none while play is suspended. */
 export function forecastFlights(
   flightVisits: FlightVisits[],
   snapshot: CourseSnapshot,
 ): Map<string, FlightForecast> {
   const { suspensions, now } = snapshot;
-  if (suspensions.some(isOpen)) return new Map();
+  if (suspensions.some(({ endedAt }) => endedAt === null)) return new Map();
 
   const queueFlights = flightVisits.flatMap(({ flight, visits }) => {
     const currentLog = flight.holeLogs.at(-1);
