@@ -1,7 +1,29 @@
 import { Module } from '@nestjs/common';
 
+import { CourseDirectoryRepository } from './courseDirectory.repository.ts';
+import { CourseDirectoryService } from './courseDirectory.service.ts';
+import { CourseNotifier } from './courseNotifier.ts';
+import { CoursesController } from './courses.controller.ts';
 import { CoursesRepository } from './courses.repository.ts';
 import { CoursesService } from './courses.service.ts';
+import { CourseSetupController } from './courseSetup.controller.ts';
+import { CourseSetupService } from './courseSetup.service.ts';
+import { FlagsController } from './flags.controller.ts';
+import { FlagsRepository } from './flags.repository.ts';
+import { FlagsService } from './flags.service.ts';
 
-@Module({ providers: [CoursesRepository, CoursesService], exports: [CoursesService] })
+@Module({
+  controllers: [CoursesController, CourseSetupController, FlagsController],
+  providers: [
+    CourseDirectoryRepository,
+    CourseDirectoryService,
+    CourseNotifier,
+    CoursesRepository,
+    CoursesService,
+    CourseSetupService,
+    FlagsRepository,
+    FlagsService,
+  ],
+  exports: [CourseNotifier, CoursesService],
+})
 export class CoursesModule {}

@@ -1,22 +1,20 @@
 import type { CourseDraft, HoleDraft } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, ne, or, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
 import { courses, events, flights, holes } from '../database/schema/index.ts';
+import type { CourseSetup } from './courseSetup.schemas.ts';
 import { createSearchText } from './searchText.ts';
 
-export interface StoredCourse extends CourseDraft {
-  id: string;
-  clubId: string;
-  revision: number;
-  isPublished: boolean;
-  /** Whether a flight or an event refers to the course. */
-  isInUse: boolean;
-}
+type NewCourse = CourseDraft & Pick<CourseSetup, 'id' | 'clubId' | 'isPublished'>;
 
-type NewCourse = CourseDraft & Pick<StoredCourse, 'id' | 'clubId' | 'isPublished'>;
+/** A flight or an event that can still be played. */
+export interface CourseBooking {
+  teeSetId: string | null;
+  isPlaying: boolean;
+}
 
 const IS_IN_USE = sql<boolean>`
   exists (select from ${flights} where ${eq(flights.courseId, courses.id)})
@@ -35,7 +33,7 @@ export class CoursesRepository {
   }
 
   /** One statement, so that the holes belong to the returned revision. */
-  async findCourse(courseId: string): Promise<StoredCourse | undefined> {
+  async findSetup(courseId: string): Promise<CourseSetup | undefined> {
     const rows = await this.database.client
       .select({ course: courses, isInUse: IS_IN_USE, hole: holes })
       .from(courses)
@@ -43,11 +41,41 @@ export class CoursesRepository {
       .where(eq(courses.id, courseId))
       .orderBy(holes.number);
     if (!rows[0]) return undefined;
-    return {
-      ...omit(rows[0].course, ['searchText']),
-      isInUse: rows[0].isInUse,
-      holes: rows.map(({ hole }) => omit(hole, ['courseId'])),
-    };
+
+    const { id, clubId, revision, isPublished, ...settings } = omit(rows[0].course, ['searchText']);
+    const course = { ...settings, holes: rows.map(({ hole }) => omit(hole, ['courseId'])) };
+    return { id, clubId, revision, isPublished, isInUse: rows[0].isInUse, course };
+  }
+
+  /** Blocks other edits, and new flights and events, until the transaction ends. */
+  async lockCourse(courseId: string): Promise<void> {
+    await this.database.client
+      .select({ id: courses.id })
+      .from(courses)
+      .where(eq(courses.id, courseId))
+      .for('update');
+  }
+
+  /** Includes today's finished and abandoned flights, because they can resume. */
+  listBookings(courseId: string, today: string): Promise<CourseBooking[]> {
+    const { client } = this.database;
+    const canBePlayed = or(
+      gte(flights.playDate, today),
+      inArray(flights.status, ['waiting', 'playing']),
+    );
+    return client
+      .select({
+        teeSetId: flights.teeSetId,
+        isPlaying: sql<boolean>`${flights.status} = 'playing'`,
+      })
+      .from(flights)
+      .where(and(eq(flights.courseId, courseId), canBePlayed))
+      .union(
+        client
+          .select({ teeSetId: events.teeSetId, isPlaying: sql<boolean>`false` })
+          .from(events)
+          .where(and(eq(events.courseId, courseId), ne(events.status, 'closed'))),
+      );
   }
 
   /** Does nothing when a course with this id exists. */
@@ -59,6 +87,21 @@ export class CoursesRepository {
         .onConflictDoNothing();
       if (rowCount) await this.insertHoles(course.id, holeDrafts);
     });
+  }
+
+  /** The caller holds the course's lock. */
+  async updateSetup({ id, revision, isPublished, course }: CourseSetup): Promise<void> {
+    const { holes: holeDrafts, ...settings } = course;
+    await this.database.client
+      .update(courses)
+      .set({ ...settings, revision, isPublished, searchText: createSearchText(course) })
+      .where(eq(courses.id, id));
+    await this.database.client.delete(holes).where(eq(holes.courseId, id));
+    await this.insertHoles(id, holeDrafts);
+  }
+
+  async deleteCourse(courseId: string): Promise<void> {
+    await this.database.client.delete(courses).where(eq(courses.id, courseId));
   }
 
   private async insertHoles(courseId: string, holeDrafts: HoleDraft[]): Promise<void> {

@@ -1,6 +1,7 @@
 import {
   courseRatingField,
   halfwayBreakMinutesField,
+  MAX_NAME_LENGTH,
   MAX_TEE_SETS,
   nameField,
   phoneField,
@@ -13,7 +14,7 @@ import {
 import { IANAZone } from 'luxon';
 import * as z from 'zod';
 
-import { idSchema, latLngSchema } from '../http/schemas.ts';
+import { idSchema, latLngSchema, localDateSchema, timestampSchema } from '../http/schemas.ts';
 import { holeNumberSchema, holeSchema, teeSetIdSchema } from './holes.schemas.ts';
 
 const MAX_ATTRIBUTION_LENGTH = 200;
@@ -61,3 +62,26 @@ export const courseSchema = storedCourseSchema
   .extend({ centre: latLngSchema, holes: z.array(holeSchema) })
   .meta({ id: 'Course' });
 export type PublishedCourse = z.infer<typeof courseSchema>;
+
+export const courseSummarySchema = storedCourseSchema
+  .extend({
+    clubName: z.string(),
+    par: z.int().describe('The sum of the pars that are set'),
+    today: localDateSchema,
+    utcOffsetMinutes: z.int(),
+  })
+  .meta({ id: 'CourseSummary' });
+export type CourseSummary = z.infer<typeof courseSummarySchema>;
+
+export const courseSearchQuerySchema = z.object({
+  search: z
+    .string()
+    .max(2 * MAX_NAME_LENGTH)
+    .optional(),
+});
+export type CourseSearchQuery = z.infer<typeof courseSearchQuerySchema>;
+
+export const courseSearchResultSchema = courseSummarySchema
+  .extend({ lastPlayedAt: timestampSchema.nullable().describe("The caller's latest tee time") })
+  .meta({ id: 'CourseSearchResult' });
+export type CourseSearchResult = z.infer<typeof courseSearchResultSchema>;

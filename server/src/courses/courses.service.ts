@@ -1,5 +1,6 @@
 import { completeCourse } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
+import { omit } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { ApiError } from '../errors/apiError.ts';
@@ -8,7 +9,7 @@ import type { PublishedCourse } from './courses.schemas.ts';
 
 const MAX_CACHED_COURSES = 1000;
 
-function createNotFoundError(courseId: string): ApiError {
+export function createCourseNotFoundError(courseId: string): ApiError {
   return new ApiError('not_found', `No published course has id ${courseId}`);
 }
 
@@ -32,16 +33,17 @@ export class CoursesService {
   /** A course that is published now, and so accepts new flights and events. */
   async getOpenCourse(courseId: string): Promise<PublishedCourse> {
     const course = await this.getPublishedCourse(courseId);
-    if (!course.isPublished) throw createNotFoundError(courseId);
+    if (!course.isPublished) throw createCourseNotFoundError(courseId);
     return course;
   }
 
   private async loadCourse(courseId: string): Promise<PublishedCourse> {
-    const storedCourse = await this.repository.findCourse(courseId);
-    const completedCourse = storedCourse && completeCourse(storedCourse);
-    if (!completedCourse || !(storedCourse.isPublished || storedCourse.isInUse))
-      throw createNotFoundError(courseId);
-    const course = { ...storedCourse, ...completedCourse };
+    const setup = await this.repository.findSetup(courseId);
+    const completedCourse = setup && completeCourse(setup.course);
+    if (!completedCourse || !(setup.isPublished || setup.isInUse))
+      throw createCourseNotFoundError(courseId);
+
+    const course = { ...omit(setup, ['course', 'isInUse']), ...completedCourse };
     this.cache.set(courseId, course);
     return course;
   }

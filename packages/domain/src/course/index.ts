@@ -1,4 +1,12 @@
+export { isValidLatLng, swapLatLng } from './coordinates.ts';
+export * from './courseEdits.ts';
 export * from './courseFields.ts';
+export * from './courseProblems.ts';
 export * from './drafts.ts';
+export * from './flags.ts';
+export { listRings, MAX_HOLE_LENGTH_METERS, MIN_HOLE_LENGTH_METERS } from './holeProblems.ts';
+export * from './parseCoordinates.ts';
 export * from './playingOrder.ts';
+export * from './selfCrossing.ts';
+export * from './strokeIndexes.ts';
 export * from './types.ts';

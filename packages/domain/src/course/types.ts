@@ -95,3 +95,25 @@ export interface FlagPosition {
   holeNumber: number;
   point: LatLng;
 }
+
+/** A reason why a course cannot be published. */
+export interface CourseProblem {
+  code:
+    | 'missing_value'
+    | 'swapped_coordinates'
+    | 'far_from_course'
+    | 'self_crossing_polygon'
+    | 'too_many_vertices'
+    | 'implausible_length'
+    | 'green_centre_outside'
+    | 'detached_centre_line'
+    | 'repeated_stroke_index'
+    | 'repeated_tee_set_name'
+    | 'invalid_rating'
+    | 'invalid_halfway_break';
+  /** Null for a problem of the whole course. */
+  holeNumber: number | null;
+  field: keyof HoleDraft | keyof CourseDraft;
+  /** In the user's words, without the hole number. */
+  message: string;
+}

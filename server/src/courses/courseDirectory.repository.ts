@@ -1,0 +1,95 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, exists, getTableColumns, like, max, or, sql } from 'drizzle-orm';
+
+import { Database } from '../database/database.ts';
+import {
+  clubMemberships,
+  clubs,
+  courses,
+  flights,
+  holes,
+  rounds,
+} from '../database/schema/index.ts';
+import type { CourseSearchResult, CourseSummary } from './courses.schemas.ts';
+
+const MAX_SEARCH_RESULTS = 50;
+
+export type LocalTimeField = 'today' | 'utcOffsetMinutes';
+export type VisibleCourse = Pick<CourseSummary, 'revision' | 'timeZone'>;
+
+const SUMMARY_FIELDS = {
+  ...getTableColumns(courses),
+  clubName: clubs.name,
+  par: sql`(select coalesce(sum(${holes.par}), 0) from ${holes} where ${eq(holes.courseId, courses.id)})`.mapWith(
+    Number,
+  ),
+};
+
+@Injectable()
+export class CourseDirectoryRepository {
+  constructor(private readonly database: Database) {}
+
+  /** `terms` hold only letters and digits, so they need no LIKE escaping. */
+  searchPublishedCourses(
+    userId: string,
+    terms: string[],
+  ): Promise<Omit<CourseSearchResult, LocalTimeField>[]> {
+    const { client } = this.database;
+    const playedCourses = client
+      .select({
+        courseId: flights.courseId,
+        lastPlayedAt: max(flights.teeTime).as('last_played_at'),
+      })
+      .from(rounds)
+      .innerJoin(flights, eq(flights.id, rounds.flightId))
+      .where(eq(rounds.userId, userId))
+      .groupBy(flights.courseId)
+      .as('played_courses');
+    return client
+      .select({ ...SUMMARY_FIELDS, lastPlayedAt: playedCourses.lastPlayedAt })
+      .from(courses)
+      .innerJoin(clubs, eq(clubs.id, courses.clubId))
+      .leftJoin(playedCourses, eq(playedCourses.courseId, courses.id))
+      .where(
+        and(
+          eq(courses.isPublished, true),
+          ...terms.map((term) => like(courses.searchText, `%${term}%`)),
+        ),
+      )
+      .orderBy(sql`${playedCourses.lastPlayedAt} desc nulls last`, courses.searchText, courses.id)
+      .limit(MAX_SEARCH_RESULTS);
+  }
+
+  listClubCourses(clubId: string): Promise<Omit<CourseSummary, LocalTimeField>[]> {
+    return this.database.client
+      .select(SUMMARY_FIELDS)
+      .from(courses)
+      .innerJoin(clubs, eq(clubs.id, courses.clubId))
+      .where(eq(courses.clubId, clubId))
+      .orderBy(courses.searchText, courses.id);
+  }
+
+  /** An unpublished course is visible to its club, and to those who have a round on it. */
+  async findVisibleCourse(courseId: string, userId: string): Promise<VisibleCourse | undefined> {
+    const { client } = this.database;
+    const memberships = client
+      .select()
+      .from(clubMemberships)
+      .where(and(eq(clubMemberships.userId, userId), eq(clubMemberships.clubId, courses.clubId)));
+    const ownRounds = client
+      .select({ id: rounds.id })
+      .from(rounds)
+      .innerJoin(flights, eq(flights.id, rounds.flightId))
+      .where(and(eq(rounds.userId, userId), eq(flights.courseId, courseId)));
+    const [course] = await client
+      .select({ revision: courses.revision, timeZone: courses.timeZone })
+      .from(courses)
+      .where(
+        and(
+          eq(courses.id, courseId),
+          or(eq(courses.isPublished, true), exists(memberships), exists(ownRounds)),
+        ),
+      );
+    return course;
+  }
+}

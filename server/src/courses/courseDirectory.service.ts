@@ -1,0 +1,49 @@
+import { Injectable } from '@nestjs/common';
+
+import {
+  CourseDirectoryRepository,
+  type LocalTimeField,
+  type VisibleCourse,
+} from './courseDirectory.repository.ts';
+import type { CourseSearchResult, CourseSummary, PublishedCourse } from './courses.schemas.ts';
+import { CoursesService, createCourseNotFoundError } from './courses.service.ts';
+import { getLocalDate, getUtcOffsetMinutes } from './localTime.ts';
+import { listSearchTerms } from './searchText.ts';
+
+function getLocalTime(timeZone: string): Pick<CourseSummary, LocalTimeField> {
+  const now = Date.now();
+  return {
+    today: getLocalDate(now, timeZone),
+    utcOffsetMinutes: getUtcOffsetMinutes(now, timeZone),
+  };
+}
+
+/** Finds the courses that a user may see. */
+@Injectable()
+export class CourseDirectoryService {
+  constructor(
+    private readonly repository: CourseDirectoryRepository,
+    private readonly courses: CoursesService,
+  ) {}
+
+  async searchCourses(userId: string, search = ''): Promise<CourseSearchResult[]> {
+    const courses = await this.repository.searchPublishedCourses(userId, listSearchTerms(search));
+    return courses.map((course) => ({ ...course, ...getLocalTime(course.timeZone) }));
+  }
+
+  async listClubCourses(clubId: string): Promise<CourseSummary[]> {
+    const courses = await this.repository.listClubCourses(clubId);
+    return courses.map((course) => ({ ...course, ...getLocalTime(course.timeZone) }));
+  }
+
+  async getCourse(courseId: string, userId: string): Promise<PublishedCourse> {
+    const { revision } = await this.requireVisibleCourse(courseId, userId);
+    return this.courses.getPublishedCourse(courseId, revision);
+  }
+
+  async requireVisibleCourse(courseId: string, userId: string): Promise<VisibleCourse> {
+    const course = await this.repository.findVisibleCourse(courseId, userId);
+    if (!course) throw createCourseNotFoundError(courseId);
+    return course;
+  }
+}

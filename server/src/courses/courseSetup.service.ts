@@ -1,0 +1,131 @@
+import { isFlagOnGreen } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { isEqual } from 'es-toolkit';
+
+import { Database } from '../database/database.ts';
+import { ApiError } from '../errors/apiError.ts';
+import {
+  requireCompatibleChange,
+  requirePublishable,
+  requireRevision,
+} from './courseChangeRules.ts';
+import { CourseNotifier } from './courseNotifier.ts';
+import { CoursesRepository } from './courses.repository.ts';
+import type {
+  CourseSetup,
+  CreateCourseRequest,
+  ParTimesRequest,
+  SaveCourseRequest,
+} from './courseSetup.schemas.ts';
+import { FlagsRepository } from './flags.repository.ts';
+import { getLocalDate } from './localTime.ts';
+
+type SetupChange = Partial<Pick<CourseSetup, 'course' | 'isPublished'>>;
+
+@Injectable()
+export class CourseSetupService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: CoursesRepository,
+    private readonly flagsRepository: FlagsRepository,
+    private readonly notifier: CourseNotifier,
+  ) {}
+
+  async getSetup(courseId: string): Promise<CourseSetup> {
+    const setup = await this.repository.findSetup(courseId);
+    if (!setup) throw new ApiError('not_found', `No course has id ${courseId}`);
+    return setup;
+  }
+
+  /** Runs `work` in a transaction in which no one else can change the course. */
+  runWithLock<Result>(
+    courseId: string,
+    work: (setup: CourseSetup) => Promise<Result>,
+  ): Promise<Result> {
+    return this.database.runInTransaction(async () => {
+      await this.repository.lockCourse(courseId);
+      return work(await this.getSetup(courseId));
+    });
+  }
+
+  async createCourse(clubId: string, { id, course }: CreateCourseRequest): Promise<CourseSetup> {
+    await this.repository.insertCourse({ ...course, id, clubId, isPublished: false });
+    const setup = await this.getSetup(id);
+    if (setup.clubId !== clubId)
+      throw new ApiError('forbidden', `id ${id} belongs to a course of another club`);
+    this.notifier.emitUpdate(setup, 'setup');
+    return setup;
+  }
+
+  saveCourse(courseId: string, { revision, course }: SaveCourseRequest): Promise<CourseSetup> {
+    return this.runWithLock(courseId, (setup) => this.applyChange(setup, { course }, revision));
+  }
+
+  publishCourse(courseId: string, revision: number): Promise<CourseSetup> {
+    return this.runWithLock(courseId, (setup) =>
+      this.applyChange(setup, { isPublished: true }, revision),
+    );
+  }
+
+  /** Existing flights and events carry on; new ones are refused. */
+  unpublishCourse(courseId: string): Promise<CourseSetup> {
+    return this.runWithLock(courseId, (setup) => this.applyChange(setup, { isPublished: false }));
+  }
+
+  async updateParTimes(courseId: string, { parTimes }: ParTimesRequest): Promise<void> {
+    await this.runWithLock(courseId, (setup) => {
+      const holes = [...setup.course.holes];
+      for (const { holeNumber, parTimeMin } of parTimes) {
+        const hole = holes[holeNumber - 1];
+        if (!hole)
+          throw new ApiError('invalid_input', `Course ${courseId} has no holeNumber ${holeNumber}`);
+        holes[holeNumber - 1] = { ...hole, parTimeMin };
+      }
+      return this.applyChange(setup, { course: { ...setup.course, holes } });
+    });
+  }
+
+  deleteCourse(courseId: string): Promise<void> {
+    return this.runWithLock(courseId, async (setup) => {
+      if (setup.isPublished || setup.isInUse)
+        throw new ApiError(
+          'course_not_deletable',
+          `Course ${courseId} is published, or has flights or events`,
+        );
+      await this.repository.deleteCourse(courseId);
+      this.notifier.emitUpdate(setup, 'setup');
+    });
+  }
+
+  private async applyChange(
+    before: CourseSetup,
+    change: SetupChange,
+    expectedRevision = before.revision,
+  ): Promise<CourseSetup> {
+    // A request that is repeated after a lost response has a stale revision, but changes nothing.
+    if (isEqual(before, { ...before, ...change })) return before;
+    requireRevision(before, expectedRevision);
+
+    const after = { ...before, ...change, revision: before.revision + 1 };
+    const today = getLocalDate(Date.now(), before.course.timeZone);
+    requireCompatibleChange(
+      before.course,
+      after.course,
+      await this.repository.listBookings(before.id, today),
+    );
+    if (after.isPublished || after.isInUse) requirePublishable(after.course);
+
+    await this.repository.updateSetup(after);
+    await this.deleteFlagsOffGreens(after, today);
+    this.notifier.emitUpdate(after, 'setup');
+    return after;
+  }
+
+  private async deleteFlagsOffGreens({ id, course }: CourseSetup, today: string): Promise<void> {
+    const flags = await this.flagsRepository.listFlagsFromDate(id, today);
+    await this.flagsRepository.deleteFlags(
+      id,
+      flags.filter((flag) => !isFlagOnGreen(flag, course.holes)),
+    );
+  }
+}

@@ -1,0 +1,60 @@
+import { isFlagOnGreen } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+
+import { ApiError } from '../errors/apiError.ts';
+import { CourseDirectoryService } from './courseDirectory.service.ts';
+import { CourseNotifier } from './courseNotifier.ts';
+import { CourseSetupService } from './courseSetup.service.ts';
+import { FlagsRepository } from './flags.repository.ts';
+import type { DailyFlags, FlagsRequest } from './flags.schemas.ts';
+import { getLocalDate } from './localTime.ts';
+
+@Injectable()
+export class FlagsService {
+  constructor(
+    private readonly repository: FlagsRepository,
+    private readonly directory: CourseDirectoryService,
+    private readonly setup: CourseSetupService,
+    private readonly notifier: CourseNotifier,
+  ) {}
+
+  async getFlags(courseId: string, userId: string, requestedDate?: string): Promise<DailyFlags> {
+    const { timeZone } = await this.directory.requireVisibleCourse(courseId, userId);
+    const date = requestedDate ?? getLocalDate(Date.now(), timeZone);
+    return { date, flags: await this.repository.listFlags(courseId, date) };
+  }
+
+  setFlags(courseId: string, { flags }: FlagsRequest, requestedDate?: string): Promise<DailyFlags> {
+    return this.setup.runWithLock(courseId, async (setup) => {
+      const today = getLocalDate(Date.now(), setup.course.timeZone);
+      const date = requestedDate ?? today;
+      if (date < today)
+        throw new ApiError(
+          'flag_date_in_past',
+          `date ${date} is before the course's current date ${today}`,
+          { today },
+        );
+
+      const placedFlags = flags.flatMap(({ holeNumber, point }) =>
+        point ? { courseId, date, holeNumber, point } : [],
+      );
+      const misplacedFlag = placedFlags.find((flag) => !isFlagOnGreen(flag, setup.course.holes));
+      if (misplacedFlag) {
+        const { holeNumber, point } = misplacedFlag;
+        throw new ApiError(
+          'flag_off_green',
+          `point ${point.lat}, ${point.lng} is not on the green of hole ${holeNumber}`,
+          { holeNumber },
+        );
+      }
+
+      await this.repository.deleteFlags(
+        courseId,
+        flags.map(({ holeNumber }) => ({ date, holeNumber })),
+      );
+      await this.repository.insertFlags(placedFlags);
+      this.notifier.emitUpdate(setup, 'flags');
+      return { date, flags: await this.repository.listFlags(courseId, date) };
+    });
+  }
+}
