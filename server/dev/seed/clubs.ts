@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+
+import { type CompleteCourse, movePoint, MS_PER_DAY } from '@fairpace/domain';
+import type { INestApplicationContext } from '@nestjs/common';
+import * as argon2 from '@node-rs/argon2';
+import { range, uniq } from 'es-toolkit';
+
+import { ClubsRepository } from '#server/clubs/clubs.repository';
+import type { PublishedCourse } from '#server/courses/courses.schemas';
+import { CourseSetupService } from '#server/courses/courseSetup.service';
+import { FlagsRepository } from '#server/courses/flags.repository';
+import { getLocalDate } from '#server/courses/localTime';
+import type { ClubRole } from '#server/database/schema/index';
+import { UsersRepository } from '#server/users/users.repository';
+
+import { type ClubLogins, DEMO_PASSWORD, type DemoLogin } from './logins.ts';
+
+const FLAG_DAY_COUNT = 30;
+const FLAG_OFFSET_METERS = 7;
+/** Shares no factor with 360, so that flags differ between holes and between days. */
+const FLAG_ROTATION_DEGREES = 137;
+
+interface DemoClub {
+  name: string;
+  course: CompleteCourse;
+  logins: ClubLogins;
+}
+
+export interface SeededClub {
+  course: PublishedCourse;
+  golferId: string;
+  marshalId: string;
+  adminId: string;
+  organiserId: string;
+}
+
+async function seedUser(app: INestApplicationContext, login: DemoLogin): Promise<string> {
+  const user = await app.get(UsersRepository).insertUser({
+    ...login,
+    emailVerifiedAt: Date.now(),
+    passwordHash: await argon2.hash(DEMO_PASSWORD),
+  });
+  if (!user) throw new Error(`An account with email ${login.email} exists`);
+  return user.id;
+}
+
+async function seedFlags(app: INestApplicationContext, course: PublishedCourse): Promise<void> {
+  const dates = uniq(
+    range(FLAG_DAY_COUNT).map((dayIndex) =>
+      getLocalDate(Date.now() + dayIndex * MS_PER_DAY, course.timeZone),
+    ),
+  );
+  await app.get(FlagsRepository).insertFlags(
+    dates.flatMap((date, dayIndex) =>
+      course.holes.map(({ number, greenCentre }) => ({
+        courseId: course.id,
+        date,
+        holeNumber: number,
+        point: movePoint(
+          greenCentre,
+          FLAG_OFFSET_METERS,
+          (dayIndex + number) * FLAG_ROTATION_DEGREES,
+        ),
+      })),
+    ),
+  );
+}
+
+/** A club with one published course, its daily flags and a login for each role. */
+export async function seedClub(
+  app: INestApplicationContext,
+  { name, course, logins }: DemoClub,
+): Promise<SeededClub> {
+  const clubs = app.get(ClubsRepository);
+  const { id: clubId } = await clubs.insertClub(name);
+
+  async function seedStaff(role: ClubRole): Promise<string> {
+    const userId = await seedUser(app, logins[role]);
+    await clubs.insertMembership({ clubId, userId, role });
+    return userId;
+  }
+
+  const setup = app.get(CourseSetupService);
+  const draft = await setup.createCourse(clubId, { id: randomUUID(), course });
+  const { id, revision, isPublished } = await setup.publishCourse(draft.id, draft.revision);
+  const publishedCourse = { ...course, id, clubId, revision, isPublished };
+  await seedFlags(app, publishedCourse);
+
+  return {
+    course: publishedCourse,
+    golferId: await seedUser(app, logins.golfer),
+    marshalId: await seedStaff('marshal'),
+    adminId: await seedStaff('admin'),
+    organiserId: await seedStaff('organiser'),
+  };
+}

@@ -1,0 +1,34 @@
+import type { INestApplicationContext } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+
+import { Database } from '#server/database/database';
+import { clubs, users } from '#server/database/schema/index';
+
+import { createHeronLakesCourse, createSaltmarshLinksCourse } from '../demoCourses/index.ts';
+import { seedClub } from './clubs.ts';
+import { DEMO_LOGINS } from './logins.ts';
+
+async function seedDemoData(app: INestApplicationContext): Promise<void> {
+  await seedClub(app, {
+    name: 'Heron Lakes Golf Club',
+    course: createHeronLakesCourse(),
+    logins: DEMO_LOGINS.heronLakes,
+  });
+  await seedClub(app, {
+    name: 'Saltmarsh Golf Club',
+    course: createSaltmarshLinksCourse(),
+    logins: DEMO_LOGINS.saltmarshLinks,
+  });
+}
+
+/** Seeds everything or nothing. Returns false for a database that already has a user or a club. */
+export function seedEmptyDatabase(app: INestApplicationContext): Promise<boolean> {
+  const database = app.get(Database);
+  return database.runInTransaction(async () => {
+    const { client } = database;
+    await client.execute(sql`select pg_advisory_xact_lock(hashtext('fairpace_seed'))`);
+    if ((await client.$count(users)) > 0 || (await client.$count(clubs)) > 0) return false;
+    await seedDemoData(app);
+    return true;
+  });
+}
