@@ -134,7 +134,7 @@ CREATE TABLE "fixes" (
 	"recorded_at" timestamp(3) with time zone NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
-	"accuracy_meters" real NOT NULL,
+	"accuracy_meters" double precision NOT NULL,
 	CONSTRAINT "fixes_flight_id_bucket_pk" PRIMARY KEY("flight_id","bucket")
 );
 --> statement-breakpoint
@@ -154,7 +154,11 @@ CREATE TABLE "flights" (
 	"finished_at" timestamp(3) with time zone,
 	"last_fix" jsonb,
 	"last_fix_user_id" uuid,
+	"detector" jsonb NOT NULL,
+	"primary_device" jsonb,
+	"is_position_unavailable" boolean DEFAULT false NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
+	"change_version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "flights_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
@@ -186,7 +190,8 @@ CREATE TABLE "rounds" (
 	"holes" jsonb NOT NULL,
 	"joined_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	"left_at" timestamp(3) with time zone,
-	CONSTRAINT "rounds_participant_id_unique" UNIQUE("participant_id")
+	CONSTRAINT "rounds_participant_id_unique" UNIQUE("participant_id"),
+	CONSTRAINT "rounds_player_unique" UNIQUE("flight_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -329,10 +334,12 @@ CREATE INDEX "event_participants_event_id_index" ON "event_participants" USING b
 CREATE INDEX "event_participants_email_index" ON "event_participants" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "events_organiser_id_index" ON "events" USING btree ("organiser_id");--> statement-breakpoint
 CREATE INDEX "fixes_user_id_index" ON "fixes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "fixes_recorded_at_index" ON "fixes" USING brin ("recorded_at");--> statement-breakpoint
 CREATE INDEX "flights_course_id_play_date_index" ON "flights" USING btree ("course_id","play_date");--> statement-breakpoint
 CREATE INDEX "flights_event_id_index" ON "flights" USING btree ("event_id");--> statement-breakpoint
-CREATE INDEX "rounds_flight_id_index" ON "rounds" USING btree ("flight_id");--> statement-breakpoint
-CREATE INDEX "rounds_user_id_index" ON "rounds" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "flights_active_index" ON "flights" USING btree ("status","tee_time") WHERE status in ('waiting', 'playing');--> statement-breakpoint
+CREATE INDEX "hole_logs_uncalculated_index" ON "hole_logs" USING btree ("left_at","entered_at") WHERE elapsed_minutes is null;--> statement-breakpoint
+CREATE INDEX "rounds_user_id_joined_at_index" ON "rounds" USING btree ("user_id","joined_at");--> statement-breakpoint
 CREATE INDEX "interventions_flight_id_index" ON "interventions" USING btree ("flight_id");--> statement-breakpoint
 CREATE INDEX "messages_flight_id_index" ON "messages" USING btree ("flight_id");--> statement-breakpoint
 CREATE INDEX "messages_from_user_id_index" ON "messages" USING btree ("from_user_id");--> statement-breakpoint

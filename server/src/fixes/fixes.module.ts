@@ -1,4 +1,14 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { FlightsModule } from '../flights/flights.module.ts';
+import { MessagesModule } from '../messages/messages.module.ts';
+import { FixesController } from './fixes.controller.ts';
+import { FixesRepository } from './fixes.repository.ts';
+import { FixesService } from './fixes.service.ts';
+
+@Module({
+  imports: [FlightsModule, MessagesModule],
+  controllers: [FixesController],
+  providers: [FixesRepository, FixesService],
+})
 export class FixesModule {}

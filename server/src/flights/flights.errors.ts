@@ -1,1 +1,20 @@
-export const FLIGHTS_ERROR_STATUSES = {};
+import { HttpStatus } from '@nestjs/common';
+
+export const FLIGHTS_ERROR_STATUSES = {
+  unknown_flight_code: HttpStatus.NOT_FOUND,
+  /** params: `flightId` */
+  already_in_flight: HttpStatus.CONFLICT,
+  /** params: `limit` */
+  flight_full: HttpStatus.CONFLICT,
+  flight_started: HttpStatus.CONFLICT,
+  flight_ended: HttpStatus.CONFLICT,
+  /** The flight's event is a draft. */
+  flight_not_live: HttpStatus.CONFLICT,
+  /** The flight's players are managed through its event. */
+  flight_belongs_to_event: HttpStatus.CONFLICT,
+  guest_unavailable: HttpStatus.CONFLICT,
+  /** params: `earliest`, `latest` */
+  invalid_start_time: HttpStatus.BAD_REQUEST,
+  /** A fix or command. params: `limitHours` */
+  input_too_old: HttpStatus.BAD_REQUEST,
+};

@@ -1,4 +1,13 @@
-import type { FlightStatus, Hole, HoleLogSource, TimedPosition } from '@fairpace/domain';
+import {
+  createFlightProgress,
+  type DetectorState,
+  type FlightStatus,
+  type Hole,
+  type HoleLogSource,
+  type TimedPosition,
+  type Timestamp,
+} from '@fairpace/domain';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -8,8 +17,8 @@ import {
   jsonb,
   pgTable,
   primaryKey,
-  real,
   text,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 
@@ -17,6 +26,15 @@ import { users } from './accounts.ts';
 import { instant, NOW } from './columns.ts';
 import { courses } from './courses.ts';
 import { eventParticipants, events } from './events.ts';
+
+/** The device that uploads a flight's fixes. A session identifies a device. */
+export interface PrimaryDevice {
+  sessionId: string;
+  userId: string;
+  assignedAt: Timestamp;
+  /** When its last fix arrived, or `assignedAt` before the first one. */
+  lastUploadAt: Timestamp;
+}
 
 export const flights = pgTable(
   'flights',
@@ -40,10 +58,25 @@ export const flights = pgTable(
     finishedAt: instant(),
     lastFix: jsonb().$type<TimedPosition>(),
     lastFixUserId: uuid(),
+    detector: jsonb()
+      .$type<DetectorState>()
+      .notNull()
+      .$default(() => createFlightProgress().detector),
+    primaryDevice: jsonb().$type<PrimaryDevice>(),
+    /** True for a group without a phone, or whose phones cannot provide a position. */
+    isPositionUnavailable: boolean().notNull().default(false),
     /** Increases with every write. Writers compare it, and clients order socket events by it. */
     version: integer().notNull().default(1),
+    /** The `version` of the last write that changed more than the position. */
+    changeVersion: integer().notNull().default(1),
   },
-  (table) => [index().on(table.courseId, table.playDate), index().on(table.eventId)],
+  (table) => [
+    index().on(table.courseId, table.playDate),
+    index().on(table.eventId),
+    index('flights_active_index')
+      .on(table.status, table.teeTime)
+      .where(sql`status in ('waiting', 'playing')`),
+  ],
 );
 
 export const holeLogs = pgTable(
@@ -66,7 +99,12 @@ export const holeLogs = pgTable(
     /** The part of `elapsedMinutes` that the flight ahead caused. Null until calculated. */
     waitMinutes: doublePrecision(),
   },
-  (table) => [primaryKey({ columns: [table.flightId, table.sequenceIndex] })],
+  (table) => [
+    primaryKey({ columns: [table.flightId, table.sequenceIndex] }),
+    index('hole_logs_uncalculated_index')
+      .on(table.leftAt, table.enteredAt)
+      .where(sql`elapsed_minutes is null`),
+  ],
 );
 
 /** One player's column on a flight's card. */
@@ -91,7 +129,10 @@ export const rounds = pgTable(
     joinedAt: instant().notNull().default(NOW),
     leftAt: instant(),
   },
-  (table) => [index().on(table.flightId), index().on(table.userId)],
+  (table) => [
+    unique('rounds_player_unique').on(table.flightId, table.userId),
+    index().on(table.userId, table.joinedAt),
+  ],
 );
 
 export const fixes = pgTable(
@@ -106,7 +147,11 @@ export const fixes = pgTable(
     recordedAt: instant().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
-    accuracyMeters: real().notNull(),
+    accuracyMeters: doublePrecision().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.flightId, table.bucket] }), index().on(table.userId)],
+  (table) => [
+    primaryKey({ columns: [table.flightId, table.bucket] }),
+    index().on(table.userId),
+    index().using('brin', table.recordedAt),
+  ],
 );

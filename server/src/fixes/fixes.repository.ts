@@ -1,0 +1,68 @@
+import type { Timestamp } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import DataLoader from 'dataloader';
+import { and, eq, isNotNull, lt, sql } from 'drizzle-orm';
+import { keyBy, uniqBy } from 'es-toolkit';
+
+import { Database } from '../database/database.ts';
+import { courses, fixes, flights } from '../database/schema/index.ts';
+import { FLIGHT_STATE_FIELDS, NEXT_VERSION } from '../flights/flightState.sql.ts';
+import type { FlightState, FlightWrite } from '../flights/flightState.ts';
+import { FlightWritesRepository } from '../flights/flightWrites.repository.ts';
+import { hasUnacknowledgedMessages } from '../messages/messages.sql.ts';
+
+/** The requests of one event loop iteration share one read and one write. */
+const LOADER_OPTIONS = {
+  cache: false,
+  batchScheduleFn: (dispatch: () => void) => setImmediate(dispatch),
+} satisfies DataLoader.Options<unknown, unknown>;
+
+interface TrackedFlight extends FlightState {
+  hasMessages: boolean;
+}
+
+@Injectable()
+export class FixesRepository {
+  private readonly flightLoader: DataLoader<string, TrackedFlight | undefined>;
+  private readonly flightWriter: DataLoader<FlightWrite, boolean>;
+
+  constructor(
+    private readonly database: Database,
+    flightWrites: FlightWritesRepository,
+  ) {
+    const selectFlights = database.client
+      .select({ ...FLIGHT_STATE_FIELDS, hasMessages: hasUnacknowledgedMessages(flights.id) })
+      .from(flights)
+      .innerJoin(courses, eq(courses.id, flights.courseId))
+      .where(sql`${flights.id} = any(${sql.placeholder('flightIds')})`)
+      .prepare('select_tracked_flights');
+
+    this.flightLoader = new DataLoader(async (flightIds) => {
+      const flightsById = keyBy(await selectFlights.execute({ flightIds }), (flight) => flight.id);
+      return flightIds.map((flightId) => flightsById[flightId]);
+    }, LOADER_OPTIONS);
+
+    this.flightWriter = new DataLoader(async (writes) => {
+      const firstWrites = uniqBy(writes, (write) => write.after.id);
+      const writtenIds = await flightWrites.writeFlights(firstWrites);
+      return writes.map((write) => writtenIds.has(write.after.id) && firstWrites.includes(write));
+    }, LOADER_OPTIONS);
+  }
+
+  findFlight(flightId: string): Promise<TrackedFlight | undefined> {
+    return this.flightLoader.load(flightId);
+  }
+
+  /** Returns false, and stores nothing, when another request changed or locked the flight. */
+  tryWrite(write: FlightWrite): Promise<boolean> {
+    return this.flightWriter.load(write);
+  }
+
+  async deletePositionsBefore(cutoff: Timestamp): Promise<void> {
+    await this.database.client
+      .update(flights)
+      .set({ lastFix: null, lastFixUserId: null, ...NEXT_VERSION })
+      .where(and(isNotNull(flights.lastFix), lt(flights.teeTime, cutoff)));
+    await this.database.client.delete(fixes).where(lt(fixes.recordedAt, cutoff));
+  }
+}

@@ -1,0 +1,77 @@
+import { MS_PER_DAY } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
+import { sortBy } from 'es-toolkit';
+
+import type { Session } from '../access/sessions.repository.ts';
+import { FlightProgressService } from '../flights/flightProgress.service.ts';
+import { FlightsNotifier } from '../flights/flights.notifier.ts';
+import { createFlightWrite, type FlightState, type FlightWrite } from '../flights/flightState.ts';
+import { requireFlight } from '../flights/flightStates.repository.ts';
+import { getDeviceRole } from '../flights/primaryDevice.ts';
+import { resolveRecordedTime } from '../flights/recordedTime.ts';
+import { MessagesService } from '../messages/messages.service.ts';
+import { applyFixBatch, type FixUpload } from './applyFixBatch.ts';
+import { FixesRepository } from './fixes.repository.ts';
+import type { FixBatch, FixBatchResult } from './fixes.schemas.ts';
+
+const FIX_RETENTION_MS = 30 * MS_PER_DAY;
+
+@Injectable()
+export class FixesService {
+  constructor(
+    private readonly repository: FixesRepository,
+    private readonly progress: FlightProgressService,
+    private readonly notifier: FlightsNotifier,
+    private readonly messages: MessagesService,
+  ) {}
+
+  async uploadFixes(session: Session, batch: FixBatch): Promise<FixBatchResult> {
+    const { flightId, version = 0, hasPosition = true } = batch;
+    const receivedAt = Date.now();
+    const fixes = sortBy(batch.fixes, ['at']).map((fix) => ({
+      ...fix,
+      at: resolveRecordedTime(fix.at, receivedAt),
+    }));
+    const flight = requireFlight(await this.repository.findFlight(flightId), flightId);
+    const { before, after } = await this.storeUpload(flight, {
+      session,
+      fixes,
+      hasPosition,
+      receivedAt,
+    });
+
+    const { plan, progress } = after;
+    const deviceRole = getDeviceRole(after.primaryDevice, session);
+    const needsUpdate =
+      version < after.changeVersion || deviceRole !== getDeviceRole(before.primaryDevice, session);
+    return {
+      deviceRole,
+      version: after.version,
+      serverTime: Date.now(),
+      lastFixAt: progress.lastFix?.at ?? null,
+      messages: flight.hasMessages ? await this.messages.listUnacknowledgedMessages(flightId) : [],
+      suspensions: after.suspensions,
+      update: needsUpdate ? { plan, progress } : undefined,
+    };
+  }
+
+  @Cron(CronExpression.EVERY_HOUR, { waitForCompletion: true })
+  async deleteExpiredFixes(): Promise<void> {
+    await this.repository.deletePositionsBefore(Date.now() - FIX_RETENTION_MS);
+  }
+
+  /** Tries a versioned write without a lock. After a conflict, repeats the work under the lock. */
+  private async storeUpload(flight: FlightState, upload: FixUpload): Promise<FlightWrite> {
+    const change = applyFixBatch(flight, await this.progress.createContext(flight), upload);
+    const write = createFlightWrite(flight, change);
+    if (write.after === write.before) return write;
+    if (await this.repository.tryWrite(write)) {
+      this.notifier.notifyWrites([write]);
+      return write;
+    }
+    return this.progress.changeFlight(flight.id, (state, context) =>
+      applyFixBatch(state, context, upload),
+    );
+  }
+}

@@ -1,0 +1,62 @@
+import { Injectable } from '@nestjs/common';
+
+import type { Session } from '../access/sessions.repository.ts';
+import { CoursesService } from '../courses/courses.service.ts';
+import { Database } from '../database/database.ts';
+import { ActiveFlightsService } from './activeFlights.service.ts';
+import { FlightCommandsService } from './flightCommands.service.ts';
+import { resolvePlan } from './flightPlans.ts';
+import { FlightPlayersService } from './flightPlayers.service.ts';
+import type { FlightRequest, UntrackedFlightRequest } from './flights.schemas.ts';
+import { FlightsService } from './flights.service.ts';
+import { FlightStatesRepository } from './flightStates.repository.ts';
+import { createPrimaryDevice } from './primaryDevice.ts';
+
+@Injectable()
+export class FlightCreationService {
+  constructor(
+    private readonly database: Database,
+    private readonly states: FlightStatesRepository,
+    private readonly flights: FlightsService,
+    private readonly players: FlightPlayersService,
+    private readonly activeFlights: ActiveFlightsService,
+    private readonly commands: FlightCommandsService,
+    private readonly courses: CoursesService,
+  ) {}
+
+  async createFlight(session: Session, request: FlightRequest): Promise<void> {
+    const { id } = request;
+    const { userId } = session;
+    await this.database.runInTransaction(async () => {
+      const { handicap } = await this.activeFlights.requireNoOtherFlight(userId, id);
+      const [existingFlight] = await this.states.listStates([id]);
+      if (existingFlight?.playerIds.includes(userId)) return;
+
+      const course = await this.courses.getOpenCourse(request.courseId);
+      const primaryDevice = createPrimaryDevice(session, Date.now());
+      await this.flights.insertFlight(course, {
+        ...resolvePlan(course, request),
+        id,
+        primaryDevice,
+      });
+      await this.players.addPlayer(id, { userId, handicap });
+    });
+  }
+
+  /** A group without a phone. With a tee time in the past, it has been playing since then. */
+  async createUntrackedFlight(courseId: string, request: UntrackedFlightRequest): Promise<void> {
+    const { id, playerNames, currentHole } = request;
+    await this.database.runInTransaction(async () => {
+      const [existingFlight] = await this.states.listStates([id]);
+      if (existingFlight?.courseId === courseId) return;
+
+      const course = await this.courses.getOpenCourse(courseId);
+      const plan = resolvePlan(course, request);
+      await this.flights.insertFlight(course, { ...plan, id, isPositionUnavailable: true });
+      for (const guestName of playerNames) await this.players.addPlayer(id, { guestName });
+      if (plan.teeTime <= Date.now()) await this.commands.correctStartTime(id, plan.teeTime);
+      if (currentHole)
+        await this.commands.executeCommand(id, { type: 'set_hole', holeNumber: currentHole });
+    });
+  }
+}

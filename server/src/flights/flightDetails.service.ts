@@ -1,0 +1,42 @@
+import { Injectable } from '@nestjs/common';
+
+import type { Session } from '../access/sessions.repository.ts';
+import { CoursesService } from '../courses/courses.service.ts';
+import { getUtcOffsetMinutes } from '../courses/localTime.ts';
+import { PaceService } from '../pace/pace.service.ts';
+import { FlightPlayersRepository } from './flightPlayers.repository.ts';
+import { FlightsRepository } from './flights.repository.ts';
+import type { Flight } from './flights.schemas.ts';
+import { FlightStatesRepository, requireFlight } from './flightStates.repository.ts';
+import { getDeviceRole } from './primaryDevice.ts';
+
+@Injectable()
+export class FlightDetailsService {
+  constructor(
+    private readonly repository: FlightsRepository,
+    private readonly states: FlightStatesRepository,
+    private readonly players: FlightPlayersRepository,
+    private readonly courses: CoursesService,
+    private readonly pace: PaceService,
+  ) {}
+
+  async getFlight(flightId: string, session: Session): Promise<Flight> {
+    const [state, labels, players, pace] = await Promise.all([
+      this.states.getState(flightId),
+      this.repository.findLabels(flightId),
+      this.players.listPlayers(flightId),
+      this.pace.getFlightPace(flightId),
+    ]);
+    const course = await this.courses.getPublishedCourse(state.courseId, state.courseRevision);
+    return {
+      ...state,
+      ...requireFlight(labels, flightId),
+      players,
+      pace,
+      courseName: course.name,
+      deviceRole: getDeviceRole(state.primaryDevice, session),
+      utcOffsetMinutes: getUtcOffsetMinutes(state.plan.teeTime, course.timeZone),
+      serverTime: Date.now(),
+    };
+  }
+}

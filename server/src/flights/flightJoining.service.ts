@@ -1,0 +1,108 @@
+import { MS_PER_DAY } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+
+import { CoursesService } from '../courses/courses.service.ts';
+import { getUtcOffsetMinutes } from '../courses/localTime.ts';
+import { Database } from '../database/database.ts';
+import { ApiError } from '../errors/apiError.ts';
+import { RateLimitsService } from '../rateLimits/rateLimits.service.ts';
+import { ActiveFlightsService } from './activeFlights.service.ts';
+import { validateTeeSetId } from './flightPlans.ts';
+import { FlightPlayersRepository } from './flightPlayers.repository.ts';
+import { FlightPlayersService, rejectEventFlight } from './flightPlayers.service.ts';
+import { FlightsRepository } from './flights.repository.ts';
+import type { FlightPreview, JoinFlightRequest } from './flights.schemas.ts';
+import type { FlightState } from './flightState.ts';
+import { FlightStatesRepository } from './flightStates.repository.ts';
+import { buildRoundValues } from './roundValues.ts';
+
+/** Counted from the tee time. It keeps the number of codes that a guess can match small. */
+const CODE_LIFETIME_MS = MS_PER_DAY;
+
+interface JoiningUser {
+  userId: string;
+  handicap: number | null;
+  teeSetId: string | undefined;
+}
+
+@Injectable()
+export class FlightJoiningService {
+  constructor(
+    private readonly database: Database,
+    private readonly flightsRepository: FlightsRepository,
+    private readonly playersRepository: FlightPlayersRepository,
+    private readonly states: FlightStatesRepository,
+    private readonly players: FlightPlayersService,
+    private readonly activeFlights: ActiveFlightsService,
+    private readonly courses: CoursesService,
+    private readonly rateLimits: RateLimitsService,
+  ) {}
+
+  async previewFlight(userId: string, code: string): Promise<FlightPreview> {
+    const flightId = await this.resolveCode(userId, code);
+    const { courseId, courseRevision, eventId, plan } = await this.states.getState(flightId);
+    const course = await this.courses.getPublishedCourse(courseId, courseRevision);
+    const players = await this.playersRepository.listPlayers(flightId);
+    return {
+      courseId,
+      eventId,
+      plan,
+      courseName: course.name,
+      utcOffsetMinutes: getUtcOffsetMinutes(plan.teeTime, course.timeZone),
+      playerCount: players.length,
+      guests: eventId ? [] : players.filter((player) => player.userId === null),
+    };
+  }
+
+  /** Returns the flight's id. A player who left it gets their own round back. */
+  async joinFlight(userId: string, request: JoinFlightRequest): Promise<string> {
+    const flightId = await this.resolveCode(userId, request.code);
+    await this.database.runInTransaction(async () => {
+      const { handicap } = await this.activeFlights.requireNoOtherFlight(userId, flightId);
+      const state = await this.states.lockState(flightId);
+      rejectEventFlight(state);
+      if (state.playerIds.includes(userId)) return;
+      if (state.progress.status === 'finished' && !request.guestRoundId)
+        throw new ApiError('flight_ended', `Flight ${flightId} has status finished`);
+
+      const user = { userId, handicap, teeSetId: request.teeSetId };
+      if (await this.playersRepository.restoreRound(flightId, userId))
+        await this.players.completeAddition(flightId, userId);
+      else if (request.guestRoundId) await this.takeOverGuest(state, request.guestRoundId, user);
+      else await this.players.addPlayer(flightId, user);
+    });
+    return flightId;
+  }
+
+  private async takeOverGuest(
+    state: FlightState,
+    roundId: string,
+    user: JoiningUser,
+  ): Promise<void> {
+    const players = await this.playersRepository.listPlayers(state.id);
+    const guest = players.find((player) => player.roundId === roundId && player.userId === null);
+    if (!guest)
+      throw new ApiError('guest_unavailable', `guestRoundId ${roundId} is no guest of the flight`);
+
+    const course = await this.courses.getPublishedCourse(state.courseId, state.courseRevision);
+    validateTeeSetId(course, user.teeSetId);
+    await this.playersRepository.updateRound(roundId, {
+      ...buildRoundValues(course, state.plan, {
+        handicap: user.handicap ?? guest.handicap,
+        teeSetId: user.teeSetId ?? guest.teeSetId,
+      }),
+      userId: user.userId,
+      guestName: null,
+    });
+    await this.players.completeAddition(state.id, user.userId);
+  }
+
+  private async resolveCode(userId: string, code: string): Promise<string> {
+    const flightId = await this.rateLimits.limitGuesses(userId, () =>
+      this.flightsRepository.findIdByCode(code, Date.now() - CODE_LIFETIME_MS),
+    );
+    if (!flightId)
+      throw new ApiError('unknown_flight_code', `No current flight has code "${code}"`);
+    return flightId;
+  }
+}

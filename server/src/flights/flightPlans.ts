@@ -1,0 +1,39 @@
+import { type FlightContext, listHolesInPlayingOrder, MS_PER_HOUR } from '@fairpace/domain';
+
+import type { PublishedCourse } from '../courses/courses.schemas.ts';
+import { ApiError } from '../errors/apiError.ts';
+import type { PlanRequest } from './flights.schemas.ts';
+import type { FlightState } from './flightState.ts';
+
+const MAX_TEE_TIME_OFFSET_HOURS = 24;
+
+export type PlanValues = Omit<FlightState['plan'], 'isShotgunStart'>;
+
+export function createFieldError(path: string, value: string | number, reason: string): ApiError {
+  return new ApiError('invalid_input', `Invalid ${path} ${value}: ${reason}`, { path, reason });
+}
+
+export function validateTeeSetId(course: PublishedCourse, teeSetId?: string | null): void {
+  if (teeSetId && !course.teeSets.some((teeSet) => teeSet.id === teeSetId))
+    throw createFieldError('teeSetId', teeSetId, 'Expected a tee set of the course');
+}
+
+export function validateHoleNumber({ holes, plan }: FlightContext, holeNumber: number): void {
+  if (!listHolesInPlayingOrder(holes, plan).some((hole) => hole.number === holeNumber))
+    throw createFieldError('holeNumber', holeNumber, 'Expected a hole that the flight plays');
+}
+
+/** Applies the defaults, and checks the request against the course. */
+export function resolvePlan(course: PublishedCourse, request: PlanRequest): PlanValues {
+  const now = Date.now();
+  const { teeTime = now, startHole = 1, holeCount = course.holeCount, teeSetId = null } = request;
+  const holeLimit = `Expected at most ${course.holeCount}`;
+  if (startHole > course.holeCount) throw createFieldError('startHole', startHole, holeLimit);
+  if (holeCount > course.holeCount) throw createFieldError('holeCount', holeCount, holeLimit);
+  if (Math.abs(teeTime - now) > MAX_TEE_TIME_OFFSET_HOURS * MS_PER_HOUR) {
+    const reason = `Expected a time within ${MAX_TEE_TIME_OFFSET_HOURS} hours of now`;
+    throw createFieldError('teeTime', teeTime, reason);
+  }
+  validateTeeSetId(course, teeSetId);
+  return { teeTime, startHole, holeCount, teeSetId };
+}

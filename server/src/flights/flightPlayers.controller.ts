@@ -1,0 +1,85 @@
+import { Body, Controller, Delete, Post } from '@nestjs/common';
+
+import { AllowRoles, AllowSignedIn, CurrentSession } from '../access/accessRules.ts';
+import type { Session } from '../access/sessions.repository.ts';
+import { IdParam, Returns, ReturnsNoContent } from '../http/decorators.ts';
+import { FlightDetailsService } from './flightDetails.service.ts';
+import { FlightJoiningService } from './flightJoining.service.ts';
+import { FlightPlayersService } from './flightPlayers.service.ts';
+import {
+  type Flight,
+  type FlightCodeRequest,
+  flightCodeRequestSchema,
+  type FlightPreview,
+  flightPreviewSchema,
+  flightSchema,
+  type GuestRequest,
+  guestRequestSchema,
+  type JoinFlightRequest,
+  joinFlightRequestSchema,
+} from './flights.schemas.ts';
+
+@Controller('flights')
+export class FlightPlayersController {
+  constructor(
+    private readonly joining: FlightJoiningService,
+    private readonly players: FlightPlayersService,
+    private readonly details: FlightDetailsService,
+  ) {}
+
+  /** A POST, so that the code stays out of URLs and proxy logs. */
+  @Post('preview')
+  @AllowSignedIn()
+  @Returns(flightPreviewSchema)
+  previewFlight(
+    @CurrentSession() session: Session,
+    @Body({ schema: flightCodeRequestSchema }) { code }: FlightCodeRequest,
+  ): Promise<FlightPreview> {
+    return this.joining.previewFlight(session.userId, code);
+  }
+
+  @Post('join')
+  @AllowSignedIn()
+  @Returns(flightSchema)
+  async joinFlight(
+    @CurrentSession() session: Session,
+    @Body({ schema: joinFlightRequestSchema }) request: JoinFlightRequest,
+  ): Promise<Flight> {
+    const flightId = await this.joining.joinFlight(session.userId, request);
+    return this.details.getFlight(flightId, session);
+  }
+
+  @Post(':flightId/leave')
+  @AllowSignedIn()
+  @ReturnsNoContent()
+  leaveFlight(
+    @CurrentSession() session: Session,
+    @IdParam('flightId') flightId: string,
+  ): Promise<void> {
+    return this.players.leaveFlight(flightId, session.userId);
+  }
+
+  @Post(':flightId/guests')
+  @AllowRoles('flight', ['player'])
+  @Returns(flightSchema)
+  async addGuest(
+    @CurrentSession() session: Session,
+    @IdParam('flightId') flightId: string,
+    @Body({ schema: guestRequestSchema }) request: GuestRequest,
+  ): Promise<Flight> {
+    await this.players.addGuest(flightId, request);
+    return this.details.getFlight(flightId, session);
+  }
+
+  @Delete(':flightId/guests/:roundId')
+  @AllowRoles('flight', ['player'])
+  @Returns(flightSchema)
+  async removeGuest(
+    @CurrentSession() session: Session,
+    @IdParam('flightId') flightId: string,
+    @IdParam('roundId') roundId: string,
+  ): Promise<Flight> {
+    await this.players.removeGuest(flightId, roundId);
+    return this.details.getFlight(flightId, session);
+  }
+}

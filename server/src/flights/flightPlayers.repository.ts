@@ -1,0 +1,81 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+
+import { Database } from '../database/database.ts';
+import { eventParticipants, rounds, scoreEntries, users } from '../database/schema/index.ts';
+import type { FlightPlayer } from './flights.schemas.ts';
+
+export type RoundRow = typeof rounds.$inferSelect;
+
+@Injectable()
+export class FlightPlayersRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Serialises the user's joins until the transaction ends. Undefined for a deleted account. */
+  async lockUser(userId: string): Promise<{ handicap: number | null } | undefined> {
+    const [user] = await this.database.client
+      .select({ handicap: users.handicap })
+      .from(users)
+      .where(and(eq(users.id, userId), isNull(users.deletionRequestedAt)))
+      .for('no key update');
+    return user;
+  }
+
+  /** The players who have not left, in the order in which they joined. */
+  listPlayers(flightId: string): Promise<FlightPlayer[]> {
+    return this.database.client
+      .select({
+        roundId: rounds.id,
+        userId: rounds.userId,
+        name: sql<string>`coalesce(${eventParticipants.name}, ${users.displayName}, ${rounds.guestName})`,
+        handicap: rounds.handicap,
+        playingHandicap: rounds.playingHandicap,
+        teeSetId: rounds.teeSetId,
+        teeSetName: rounds.teeSetName,
+      })
+      .from(rounds)
+      .leftJoin(users, eq(users.id, rounds.userId))
+      .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
+      .where(and(eq(rounds.flightId, flightId), isNull(rounds.leftAt)))
+      .orderBy(rounds.joinedAt, rounds.id);
+  }
+
+  async hasScores(flightId: string): Promise<boolean> {
+    const rows = await this.database.client
+      .select({ id: rounds.id })
+      .from(rounds)
+      .innerJoin(scoreEntries, eq(scoreEntries.roundId, rounds.id))
+      .where(eq(rounds.flightId, flightId))
+      .limit(1);
+    return rows.length > 0;
+  }
+
+  /** Returns undefined when the id is in use. */
+  async insertRound(round: typeof rounds.$inferInsert): Promise<RoundRow | undefined> {
+    const [row] = await this.database.client
+      .insert(rounds)
+      .values(round)
+      .onConflictDoNothing({ target: rounds.id })
+      .returning();
+    return row;
+  }
+
+  /** Returns false when the user has no round in the flight that they left. */
+  async restoreRound(flightId: string, userId: string): Promise<boolean> {
+    const { rowCount } = await this.database.client
+      .update(rounds)
+      .set({ leftAt: null })
+      .where(
+        and(eq(rounds.flightId, flightId), eq(rounds.userId, userId), isNotNull(rounds.leftAt)),
+      );
+    return rowCount === 1;
+  }
+
+  async updateRound(roundId: string, changes: Partial<RoundRow>): Promise<void> {
+    await this.database.client.update(rounds).set(changes).where(eq(rounds.id, roundId));
+  }
+
+  async deleteRound(roundId: string): Promise<void> {
+    await this.database.client.delete(rounds).where(eq(rounds.id, roundId));
+  }
+}

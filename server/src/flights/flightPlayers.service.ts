@@ -1,0 +1,122 @@
+import { applyFlightInput, MAX_PLAYERS_PER_FLIGHT } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+
+import { CoursesService } from '../courses/courses.service.ts';
+import { Database } from '../database/database.ts';
+import { ApiError } from '../errors/apiError.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
+import { createFieldError, validateTeeSetId } from './flightPlans.ts';
+import { FlightPlayersRepository, type RoundRow } from './flightPlayers.repository.ts';
+import { FlightProgressService } from './flightProgress.service.ts';
+import type { GuestRequest } from './flights.schemas.ts';
+import { FlightsService } from './flights.service.ts';
+import type { FlightState } from './flightState.ts';
+import { FlightStatesRepository } from './flightStates.repository.ts';
+import { releaseUserDevice } from './primaryDevice.ts';
+import { buildRoundValues } from './roundValues.ts';
+
+type NewPlayer = Partial<Pick<RoundRow, 'id' | 'userId' | 'guestName' | 'handicap' | 'teeSetId'>>;
+
+export function rejectEventFlight({ id, eventId }: FlightState): void {
+  if (eventId)
+    throw new ApiError('flight_belongs_to_event', `Flight ${id} belongs to event ${eventId}`);
+}
+
+@Injectable()
+export class FlightPlayersService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: FlightPlayersRepository,
+    private readonly states: FlightStatesRepository,
+    private readonly flights: FlightsService,
+    private readonly progress: FlightProgressService,
+    private readonly courses: CoursesService,
+    private readonly realtime: RealtimeService,
+  ) {}
+
+  /** Joins the caller's transaction. The tee set defaults to the flight's. */
+  addPlayer(flightId: string, player: NewPlayer): Promise<RoundRow> {
+    return this.database.runInTransaction(async () => {
+      const { courseId, courseRevision, plan } = await this.states.lockState(flightId);
+      const course = await this.courses.getPublishedCourse(courseId, courseRevision);
+      validateTeeSetId(course, player.teeSetId);
+      const { handicap = null, teeSetId = plan.teeSetId } = player;
+      const round = await this.repository.insertRound({
+        ...player,
+        ...buildRoundValues(course, plan, { handicap, teeSetId }),
+        flightId,
+        joinedAt: Date.now(),
+      });
+      if (!round) throw createFieldError('roundId', String(player.id), 'Expected an unused id');
+      await this.completeAddition(flightId, round.userId);
+      return round;
+    });
+  }
+
+  /** Call with the flight locked. Past the player limit it throws, which undoes the addition. */
+  async completeAddition(flightId: string, userId: string | null): Promise<void> {
+    const players = await this.repository.listPlayers(flightId);
+    const limit = MAX_PLAYERS_PER_FLIGHT;
+    if (players.length > limit)
+      throw new ApiError('flight_full', `The flight has its limit of ${limit} players`, { limit });
+    await this.flights.markFlightsChanged([flightId]);
+    if (userId) this.realtime.syncUserRooms([userId]);
+  }
+
+  async addGuest(flightId: string, { roundId, name, ...settings }: GuestRequest): Promise<void> {
+    await this.database.runInTransaction(async () => {
+      rejectEventFlight(await this.states.lockState(flightId));
+      const players = await this.repository.listPlayers(flightId);
+      if (players.some((player) => player.roundId === roundId)) return;
+      await this.addPlayer(flightId, { ...settings, id: roundId, guestName: name });
+    });
+  }
+
+  async removeGuest(flightId: string, roundId: string): Promise<void> {
+    await this.database.runInTransaction(async () => {
+      const state = await this.states.lockState(flightId);
+      rejectEventFlight(state);
+      const players = await this.repository.listPlayers(flightId);
+      const player = players.find((candidate) => candidate.roundId === roundId);
+      if (!player) return;
+      if (player.userId)
+        throw new ApiError('guest_unavailable', `Round ${roundId} belongs to a user`);
+      await this.removeRound(state, roundId);
+    });
+  }
+
+  /** Does nothing for a user who is not in the flight, so that a repeated request succeeds. */
+  async leaveFlight(flightId: string, userId: string): Promise<void> {
+    await this.database.runInTransaction(async () => {
+      await this.states.lockFlights([flightId]);
+      const players = await this.repository.listPlayers(flightId);
+      const player = players.find((candidate) => candidate.userId === userId);
+      if (!player) return;
+
+      const state = await this.states.getState(flightId);
+      await this.removeRound(state, player.roundId);
+      this.realtime.syncUserRooms([userId]);
+
+      const isEnding = state.eventId === null && state.playerIds.length === 1;
+      if (isEnding && !(await this.hasRecords(state))) return this.flights.deleteFlight(flightId);
+      await this.progress.changeFlight(flightId, ({ primaryDevice, progress }, context) => ({
+        primaryDevice: releaseUserDevice(primaryDevice, userId),
+        progress: isEnding
+          ? applyFlightInput(progress, { type: 'finish', at: Date.now() }, context)
+          : progress,
+      }));
+    });
+  }
+
+  /** Once the flight has started, a round is kept: its scores can still be in an outbox. */
+  private async removeRound(state: FlightState, roundId: string): Promise<void> {
+    if (state.eventId !== null || (await this.hasRecords(state)))
+      await this.repository.updateRound(roundId, { leftAt: Date.now() });
+    else await this.repository.deleteRound(roundId);
+    await this.flights.markFlightsChanged([state.id]);
+  }
+
+  private async hasRecords({ id, progress }: FlightState): Promise<boolean> {
+    return progress.holeLogs.length > 0 || (await this.repository.hasScores(id));
+  }
+}

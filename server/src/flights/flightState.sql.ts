@@ -1,0 +1,81 @@
+import type { FlightProgress, HoleLog } from '@fairpace/domain';
+import { type Column, type SQL, sql } from 'drizzle-orm';
+
+import { courses, flights, holeLogs, rounds, suspensions } from '../database/schema/index.ts';
+import type { CourseSuspension } from '../pace/pace.schemas.ts';
+import { IS_DRAFT_FLIGHT } from '../pace/pace.sql.ts';
+
+function toEpochMs(column: Column): SQL {
+  return sql`(date_part('epoch', ${column}) * 1000)::bigint`;
+}
+
+const HOLE_LOGS = sql<HoleLog[]>`to_json(array(
+  select json_build_object(
+    'holeNumber', ${holeLogs.holeNumber},
+    'enteredAt', ${toEpochMs(holeLogs.enteredAt)},
+    'leftAt', ${toEpochMs(holeLogs.leftAt)},
+    'parTimeMin', ${holeLogs.parTimeMin},
+    'source', ${holeLogs.source},
+    'isEstimated', ${holeLogs.isEstimated},
+    'breakEndsAt', ${toEpochMs(holeLogs.breakEndsAt)})
+  from ${holeLogs}
+  where ${holeLogs.flightId} = ${flights.id}
+  order by ${holeLogs.sequenceIndex}))`;
+
+/** The range covers an early start, and resuming until the end of the day. */
+const SUSPENSIONS = sql<CourseSuspension[]>`to_json(array(
+  select json_build_object(
+    'id', ${suspensions.id},
+    'reason', ${suspensions.reason},
+    'startedAt', ${toEpochMs(suspensions.startedAt)},
+    'endedAt', ${toEpochMs(suspensions.endedAt)})
+  from ${suspensions}
+  where ${suspensions.courseId} = ${flights.courseId}
+    and (${suspensions.endedAt} is null
+      or ${suspensions.endedAt} > ${flights.teeTime} - interval '6 hours')
+    and ${suspensions.startedAt} < ${flights.teeTime} + interval '24 hours'
+  order by ${suspensions.startedAt}))`;
+
+const PLAYER_IDS = sql<string[]>`to_json(array(
+  select ${rounds.userId}
+  from ${rounds}
+  where ${rounds.flightId} = ${flights.id}
+    and ${rounds.userId} is not null
+    and ${rounds.leftAt} is null))`;
+
+/** Selects a `FlightState` from `flights` joined with `courses`. */
+export const FLIGHT_STATE_FIELDS = {
+  id: flights.id,
+  clubId: courses.clubId,
+  courseId: flights.courseId,
+  courseRevision: courses.revision,
+  eventId: flights.eventId,
+  isDraft: IS_DRAFT_FLIGHT,
+  plan: {
+    teeTime: flights.teeTime,
+    startHole: flights.startHole,
+    holeCount: flights.holeCount,
+    teeSetId: flights.teeSetId,
+    isShotgunStart: sql<boolean>`${flights.shotgunLabel} is not null`,
+  },
+  playerIds: PLAYER_IDS,
+  suspensions: SUSPENSIONS,
+  progress: {
+    status: flights.status,
+    holeLogs: HOLE_LOGS,
+    finishedAt: flights.finishedAt,
+    lastFix: flights.lastFix,
+    detector: flights.detector,
+  } satisfies Record<keyof FlightProgress, unknown>,
+  primaryDevice: flights.primaryDevice,
+  lastFixUserId: flights.lastFixUserId,
+  isPositionUnavailable: flights.isPositionUnavailable,
+  version: flights.version,
+  changeVersion: flights.changeVersion,
+};
+
+/** For an UPDATE that changes more than the position. */
+export const NEXT_VERSION = {
+  version: sql`${flights.version} + 1`,
+  changeVersion: sql`${flights.version} + 1`,
+};

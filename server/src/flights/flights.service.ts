@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+
+import { Injectable } from '@nestjs/common';
+import { differenceBy, sortBy } from 'es-toolkit';
+
+import { generateCode } from '../access/tokens.ts';
+import type { PublishedCourse } from '../courses/courses.schemas.ts';
+import { CoursesService } from '../courses/courses.service.ts';
+import { getLocalDate } from '../courses/localTime.ts';
+import { Database } from '../database/database.ts';
+import { getSingleRow } from '../database/rows.ts';
+import { ApiError } from '../errors/apiError.ts';
+import { createFieldError, type PlanValues } from './flightPlans.ts';
+import { FlightsNotifier } from './flights.notifier.ts';
+import { type FlightRow, FlightsRepository, type NewFlightRow } from './flights.repository.ts';
+import { FlightStatesRepository } from './flightStates.repository.ts';
+
+const MAX_CODE_ATTEMPTS = 6;
+
+type FlightCourse = Pick<PublishedCourse, 'id' | 'timeZone'>;
+
+export type NewFlight = PlanValues &
+  Pick<NewFlightRow, 'id' | 'eventId' | 'shotgunLabel' | 'primaryDevice' | 'isPositionUnavailable'>;
+
+/** Creates and schedules flights. Every method joins the caller's transaction. */
+@Injectable()
+export class FlightsService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: FlightsRepository,
+    private readonly states: FlightStatesRepository,
+    private readonly courses: CoursesService,
+    private readonly notifier: FlightsNotifier,
+  ) {}
+
+  async insertFlight(course: FlightCourse, flight: NewFlight): Promise<FlightRow> {
+    return getSingleRow(await this.insertFlights(course, [flight]));
+  }
+
+  /** Inserts flights without players, each with an unused code. The result keeps their order. */
+  async insertFlights(course: FlightCourse, flights: readonly NewFlight[]): Promise<FlightRow[]> {
+    let pendingRows = flights.map(({ id = randomUUID(), ...flight }) => ({
+      ...flight,
+      id,
+      courseId: course.id,
+      playDate: getLocalDate(flight.teeTime, course.timeZone),
+    }));
+    const flightIds = pendingRows.map((row) => row.id);
+    const insertedRows: FlightRow[] = [];
+    for (let attempt = 0; attempt < MAX_CODE_ATTEMPTS && pendingRows.length > 0; attempt++) {
+      const rows = pendingRows.map((row) => ({ ...row, code: generateCode() }));
+      insertedRows.push(...(await this.repository.insertFlights(rows)));
+      pendingRows = differenceBy(pendingRows, insertedRows, (row) => row.id);
+    }
+    if (pendingRows[0]) throw createFieldError('id', pendingRows[0].id, 'Expected an unused id');
+
+    await this.notifyChanges(flightIds);
+    return sortBy(insertedRows, [(row) => flightIds.indexOf(row.id)]);
+  }
+
+  /** The caller rebuilds the flight's rounds when the holes or the tee set change. */
+  async updateFlightPlan(
+    course: FlightCourse,
+    flightId: string,
+    changes: Partial<PlanValues & Pick<FlightRow, 'shotgunLabel'>>,
+  ): Promise<void> {
+    await this.database.runInTransaction(async () => {
+      const { plan, progress } = await this.states.lockState(flightId);
+      if (progress.holeLogs.length > 0 || progress.status === 'finished')
+        throw new ApiError('flight_started', `Flight ${flightId} has status ${progress.status}`);
+      const playDate = getLocalDate(changes.teeTime ?? plan.teeTime, course.timeZone);
+      await this.repository.updateFlights([flightId], { ...changes, playDate, status: 'waiting' });
+      await this.notifyChanges([flightId]);
+    });
+  }
+
+  /** Delays an event's waiting flights, or those of a course today. Returns their ids. */
+  delayWaitingFlights(
+    scope: { courseId: string } | { eventId: string },
+    minutes: number,
+  ): Promise<string[]> {
+    return this.database.runInTransaction(async () => {
+      const flightIds = await this.repository.lockWaitingFlights(
+        'eventId' in scope
+          ? scope
+          : { ...scope, lastPlayDate: await this.getToday(scope.courseId) },
+      );
+      await this.repository.delayTeeTimes(flightIds, minutes);
+      await this.notifyChanges(flightIds);
+      return flightIds;
+    });
+  }
+
+  /** Call after a change to the flights' players, so that clients refetch them. */
+  async markFlightsChanged(flightIds: string[]): Promise<void> {
+    await this.database.runInTransaction(async () => {
+      await this.states.lockFlights(flightIds);
+      await this.repository.updateFlights(flightIds);
+      await this.notifyChanges(flightIds);
+    });
+  }
+
+  async deleteFlight(flightId: string): Promise<void> {
+    await this.markFlightsChanged([flightId]);
+    await this.repository.deleteFlight(flightId);
+  }
+
+  private async getToday(courseId: string): Promise<string> {
+    const { timeZone } = await this.courses.getPublishedCourse(courseId);
+    return getLocalDate(Date.now(), timeZone);
+  }
+
+  private async notifyChanges(flightIds: string[]): Promise<void> {
+    this.notifier.notifyChanges(await this.states.listStates(flightIds));
+  }
+}
