@@ -1,4 +1,57 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { CoursesModule } from '../courses/courses.module.ts';
+import { FlightsModule } from '../flights/flights.module.ts';
+import { RoundsModule } from '../rounds/rounds.module.ts';
+import { SponsorsModule } from '../sponsors/sponsors.module.ts';
+import { UsersModule } from '../users/users.module.ts';
+import { WorkersModule } from '../workers/workers.module.ts';
+import { EntriesController } from './entries/entries.controller.ts';
+import { EntriesService } from './entries/entries.service.ts';
+import { EventEditor } from './eventEditor.ts';
+import { EventsController } from './events.controller.ts';
+import { EventsRepository } from './events.repository.ts';
+import { EventsService } from './events.service.ts';
+import { AssignmentsService } from './flights/assignments.service.ts';
+import { EventFlightsRepository } from './flights/eventFlights.repository.ts';
+import { EventFlightsService } from './flights/eventFlights.service.ts';
+import { StartSheetController } from './flights/startSheet.controller.ts';
+import { StartSheetService } from './flights/startSheet.service.ts';
+import { ClubhouseService } from './leaderboard/clubhouse.service.ts';
+import { LeaderboardController } from './leaderboard/leaderboard.controller.ts';
+import { LeaderboardRepository } from './leaderboard/leaderboard.repository.ts';
+import { LeaderboardService } from './leaderboard/leaderboard.service.ts';
+import { ParticipantsController } from './participants/participants.controller.ts';
+import { ParticipantsRepository } from './participants/participants.repository.ts';
+import { ParticipantsService } from './participants/participants.service.ts';
+import { StartListController } from './startList/startList.controller.ts';
+import { StartListService } from './startList/startList.service.ts';
+
+@Module({
+  imports: [CoursesModule, FlightsModule, RoundsModule, SponsorsModule, UsersModule, WorkersModule],
+  controllers: [
+    EntriesController,
+    EventsController,
+    LeaderboardController,
+    ParticipantsController,
+    StartListController,
+    StartSheetController,
+  ],
+  providers: [
+    AssignmentsService,
+    ClubhouseService,
+    EntriesService,
+    EventEditor,
+    EventFlightsRepository,
+    EventFlightsService,
+    EventsRepository,
+    EventsService,
+    LeaderboardRepository,
+    LeaderboardService,
+    ParticipantsRepository,
+    ParticipantsService,
+    StartListService,
+    StartSheetService,
+  ],
+})
 export class EventsModule {}

@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+
+import { Injectable } from '@nestjs/common';
+
+import type { Session } from '../../access/sessions.repository.ts';
+import { getLocalDate } from '../../courses/localTime.ts';
+import { ApiError } from '../../errors/apiError.ts';
+import { ActiveFlightsService } from '../../flights/activeFlights.service.ts';
+import { FlightDetailsService } from '../../flights/flightDetails.service.ts';
+import { createFieldError } from '../../flights/flightPlans.ts';
+import type { Flight } from '../../flights/flights.schemas.ts';
+import { RateLimitsService } from '../../rateLimits/rateLimits.service.ts';
+import type { User } from '../../users/users.schemas.ts';
+import { UsersService } from '../../users/users.service.ts';
+import { type EventContext, EventEditor, requireLiveEvent } from '../eventEditor.ts';
+import { type CodeTarget, EventsRepository } from '../events.repository.ts';
+import { AssignmentsService } from '../flights/assignments.service.ts';
+import { EventFlightsRepository } from '../flights/eventFlights.repository.ts';
+import { EventFlightsService } from '../flights/eventFlights.service.ts';
+import { getEventUtcOffsetMinutes } from '../flights/startSlots.ts';
+import { ParticipantsService } from '../participants/participants.service.ts';
+import type { EntryPreview, EntryRequest } from './entries.schemas.ts';
+import { createEntryError, findOwnParticipant, selectParticipant } from './entryRules.ts';
+
+@Injectable()
+export class EntriesService {
+  constructor(
+    private readonly events: EventsRepository,
+    private readonly editor: EventEditor,
+    private readonly participants: ParticipantsService,
+    private readonly assignments: AssignmentsService,
+    private readonly flights: EventFlightsService,
+    private readonly flightsRepository: EventFlightsRepository,
+    private readonly activeFlights: ActiveFlightsService,
+    private readonly flightDetails: FlightDetailsService,
+    private readonly users: UsersService,
+    private readonly rateLimits: RateLimitsService,
+  ) {}
+
+  async previewEntry(userId: string, code: string): Promise<EntryPreview> {
+    const target = await this.resolveCode(userId, code);
+    const context = await this.editor.readContext(target.eventId);
+    requireLiveEvent(context.event);
+    const participants = await this.participants.listParticipants(target.eventId);
+    const flights = await this.flightsRepository.listFlights(target.eventId);
+    const ownParticipant = findOwnParticipant(participants, await this.users.getUser(userId));
+    const flight = flights.find(({ id }) => id === (target.flightId ?? ownParticipant?.flightId));
+    const flightParticipants = participants
+      .filter(({ flightId }) => flightId === flight?.id)
+      .map((participant) => ({ ...participant, isClaimed: participant.userId !== null }));
+    return {
+      event: context.event,
+      isOpenEntryEnabled: context.event.isOpenEntryEnabled,
+      utcOffsetMinutes: getEventUtcOffsetMinutes(context),
+      ownParticipantId: ownParticipant?.id ?? null,
+      flight: flight ? { ...flight, participants: flightParticipants } : null,
+    };
+  }
+
+  async joinEvent(session: Session, request: EntryRequest): Promise<Flight> {
+    const target = await this.resolveCode(session.userId, request.code);
+    const user = await this.users.getUser(session.userId);
+    const joinedFlightId = await this.editor.runLocked(target.eventId, async (context) => {
+      requireLiveEvent(context.event);
+      const participants = await this.participants.listParticipants(target.eventId);
+      const participant = selectParticipant(participants, user, { ...request, ...target });
+      const existingFlightId = target.flightId ?? participant?.flightId;
+      const flightId = existingFlightId ?? randomUUID();
+      const isAssigned = participant?.flightId === flightId;
+      const canChooseFlight = context.event.isOpenEntryEnabled && !participant?.hasScores;
+      if (!isAssigned && !(canChooseFlight && (existingFlightId ?? request.newFlight)))
+        throw createEntryError(user, participant);
+
+      await this.activeFlights.requireNoOtherFlight(user.id, flightId);
+      if (!existingFlightId && request.newFlight)
+        await this.createFlight(context, flightId, request.newFlight);
+      const participantId = participant?.id ?? (await this.createParticipant(context, user));
+      if (!isAssigned)
+        await this.assignments.assignParticipants(context, [{ participantId, flightId }]);
+      await this.assignments.attachAccount(participantId, flightId, user.id);
+      return flightId;
+    });
+    return this.flightDetails.getFlight(joinedFlightId, session);
+  }
+
+  private async createFlight(
+    context: EventContext,
+    flightId: string,
+    start: NonNullable<EntryRequest['newFlight']>,
+  ): Promise<void> {
+    const { event, course } = context;
+    if (getLocalDate(start.teeTime, course.timeZone) !== event.date)
+      throw createFieldError(
+        'newFlight.teeTime',
+        start.teeTime,
+        `Choose a tee time on ${event.date}`,
+      );
+    await this.flights.saveFlight(context, flightId, { ...start, shotgunLabel: null });
+  }
+
+  private async createParticipant(context: EventContext, user: User): Promise<string> {
+    const id = randomUUID();
+    const email = user.isEmailVerified ? user.email : null;
+    await this.participants.upsertParticipants(context, [
+      { id, name: user.displayName, email, handicap: user.handicap, teeSetId: null },
+    ]);
+    return id;
+  }
+
+  private async resolveCode(userId: string, code: string): Promise<CodeTarget> {
+    const target = await this.rateLimits.limitGuesses(userId, () =>
+      this.events.findCodeTarget(code),
+    );
+    if (!target)
+      throw new ApiError('unknown_event_code', `No event or event flight has code "${code}"`);
+    return target;
+  }
+}

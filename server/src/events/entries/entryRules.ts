@@ -1,0 +1,61 @@
+import { ApiError } from '../../errors/apiError.ts';
+import type { User } from '../../users/users.schemas.ts';
+import { getParticipant } from '../participants/participantChecks.ts';
+import type { StoredParticipant } from '../participants/participants.repository.ts';
+
+/** An unverified address proves nothing: anyone can register with it. */
+export function findOwnParticipant(
+  participants: StoredParticipant[],
+  user: User,
+): StoredParticipant | undefined {
+  return (
+    participants.find(({ userId }) => userId === user.id) ??
+    participants.find(({ email }) => user.isEmailVerified && email === user.email)
+  );
+}
+
+/**
+ * The participant whom `user` joins as, or undefined for a golfer who is not listed.
+ * `participantId` must be in `flightId`, the flight whose code the user entered.
+ */
+export function selectParticipant(
+  participants: StoredParticipant[],
+  user: User,
+  { participantId, flightId }: { participantId?: string; flightId?: string },
+): StoredParticipant | undefined {
+  const ownParticipant = findOwnParticipant(participants, user);
+  const candidates = participants.filter(
+    (candidate) => candidate.flightId === flightId || candidate === ownParticipant,
+  );
+  const participant = participantId ? getParticipant(candidates, participantId) : ownParticipant;
+
+  if (ownParticipant?.userId === user.id && participant !== ownParticipant) {
+    throw new ApiError(
+      'already_in_event',
+      `User ${user.id} has joined as participant ${ownParticipant.id}`,
+      { name: ownParticipant.name },
+    );
+  }
+  if (participant?.userId && participant.userId !== user.id) {
+    throw new ApiError(
+      'participant_claimed',
+      `Another user has joined as participant ${participant.id}`,
+    );
+  }
+  return participant;
+}
+
+/** Explains why `user` has no place in the flight that they asked for. */
+export function createEntryError(user: User, participant: StoredParticipant | undefined): ApiError {
+  if (!participant)
+    return new ApiError(
+      'not_on_start_list',
+      `No participant has a verified address of user ${user.id}`,
+    );
+  return participant.flightId
+    ? new ApiError(
+        'participant_in_other_flight',
+        `Participant ${participant.id} is in another flight`,
+      )
+    : new ApiError('participant_without_flight', `Participant ${participant.id} has no flight`);
+}

@@ -1,0 +1,55 @@
+import { drawFields, localTimeField, MAX_PARTICIPANTS_PER_EVENT } from '@fairpace/domain';
+import * as z from 'zod';
+
+import { holeNumberSchema } from '../../courses/holes.schemas.ts';
+import { idSchema, timestampSchema } from '../../http/schemas.ts';
+import { participantSchema } from '../participants/participants.schemas.ts';
+
+export const startSlotSchema = z
+  .object({ teeTime: timestampSchema, startHole: z.int(), shotgunLabel: z.string().nullable() })
+  .meta({ id: 'StartSlot' });
+
+export const startSheetSchema = z
+  .object({
+    flights: z.array(
+      startSlotSchema
+        .extend({
+          id: idSchema,
+          code: z.string(),
+          hasStarted: z.boolean(),
+          participants: z.array(participantSchema),
+        })
+        .meta({ id: 'StartSheetFlight' }),
+    ),
+    unassignedParticipants: z.array(participantSchema),
+    utcOffsetMinutes: z.number(),
+  })
+  .meta({ id: 'StartSheet' });
+export type StartSheet = z.infer<typeof startSheetSchema>;
+
+export const drawRequestSchema = z.object(drawFields).meta({ id: 'DrawRequest' });
+export type DrawRequest = z.infer<typeof drawRequestSchema>;
+
+export const eventFlightRequestSchema = z
+  .object({
+    localTime: localTimeField,
+    startHole: holeNumberSchema,
+    shotgunLetter: z.enum(['A', 'B']).nullable(),
+  })
+  .meta({ id: 'EventFlightRequest' });
+export type EventFlightRequest = z.infer<typeof eventFlightRequestSchema>;
+
+const assignmentSchema = z
+  .object({ participantId: idSchema, flightId: idSchema.nullable() })
+  .meta({ id: 'FlightAssignment' });
+export type FlightAssignment = z.infer<typeof assignmentSchema>;
+
+export const assignmentsRequestSchema = z
+  .object({
+    assignments: z
+      .array(assignmentSchema)
+      .max(MAX_PARTICIPANTS_PER_EVENT)
+      .describe('Applied together: one moves a player, two swap or replace players'),
+  })
+  .meta({ id: 'FlightAssignmentsRequest' });
+export type AssignmentsRequest = z.infer<typeof assignmentsRequestSchema>;

@@ -1,0 +1,151 @@
+import type { DrawnFlight, StartSlot } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { compact, differenceBy, keyBy, uniqBy } from 'es-toolkit';
+
+import { ApiError } from '../../errors/apiError.ts';
+import { createFieldError } from '../../flights/flightPlans.ts';
+import { FlightsService, type NewFlight } from '../../flights/flights.service.ts';
+import type { EventContext } from '../eventEditor.ts';
+import { ParticipantsRepository } from '../participants/participants.repository.ts';
+import { AssignmentsService } from './assignments.service.ts';
+import { EventFlightsRepository } from './eventFlights.repository.ts';
+import { getSlotKey, moveToEventDate } from './startSlots.ts';
+
+interface SlotAssignment {
+  participantId: string;
+  slot: StartSlot;
+}
+
+function buildFlight({ event, course }: EventContext, slot: StartSlot): NewFlight {
+  return { ...slot, eventId: event.id, holeCount: course.holeCount, teeSetId: event.teeSetId };
+}
+
+/** Creates, reschedules and deletes an event's flights. Callers hold the event's lock. */
+@Injectable()
+export class EventFlightsService {
+  constructor(
+    private readonly repository: EventFlightsRepository,
+    private readonly participants: ParticipantsRepository,
+    private readonly assignments: AssignmentsService,
+    private readonly flights: FlightsService,
+  ) {}
+
+  async saveFlight(context: EventContext, flightId: string, slot: StartSlot): Promise<void> {
+    const { event, course } = context;
+    if (slot.startHole > course.holeCount)
+      throw createFieldError('startHole', slot.startHole, `Expected at most ${course.holeCount}`);
+
+    if ((await this.listFlightIds(event.id)).includes(flightId)) {
+      await this.flights.updateFlightPlan(course, flightId, slot);
+      await this.assignments.recalculateRounds(
+        context,
+        (participant) => participant.flightId === flightId,
+      );
+    } else {
+      await this.flights.insertFlight(course, { ...buildFlight(context, slot), id: flightId });
+    }
+  }
+
+  /** The flight's participants stay in the event. */
+  async deleteFlight(context: EventContext, flightId: string): Promise<void> {
+    const flights = await this.repository.listFlights(context.event.id);
+    const flight = flights.find(({ id }) => id === flightId);
+    if (!flight) return;
+    if (flight.hasStarted) throw new ApiError('flight_started', `Flight ${flightId} has started`);
+
+    const participants = await this.participants.listParticipants(context.event.id);
+    await this.assignments.unassignParticipants(
+      context,
+      participants.filter((participant) => participant.flightId === flightId),
+    );
+    await this.deleteEmptyFlights([flightId]);
+  }
+
+  /** Reuses the flight that has a slot, so that its printed code stays valid. */
+  async assignToSlots(context: EventContext, assignments: SlotAssignment[]): Promise<void> {
+    const { event, course } = context;
+    const participantsById = keyBy(
+      await this.participants.listParticipants(event.id),
+      ({ id }) => id,
+    );
+    const existingFlights = await this.repository.listFlights(event.id);
+    const slots = uniqBy(
+      assignments.map(({ slot }) => slot),
+      getSlotKey,
+    );
+    const newFlights = await this.flights.insertFlights(
+      course,
+      differenceBy(slots, existingFlights, getSlotKey).map((slot) => buildFlight(context, slot)),
+    );
+
+    const flightsBySlotKey = keyBy([...existingFlights, ...newFlights], getSlotKey);
+    await this.assignments.assignParticipants(
+      context,
+      assignments.map(({ participantId, slot }) => ({
+        participantId,
+        flightId: flightsBySlotKey[getSlotKey(slot)]?.id ?? null,
+      })),
+    );
+    await this.deleteEmptyFlights(
+      compact(assignments.map(({ participantId }) => participantsById[participantId]?.flightId)),
+    );
+  }
+
+  /** Participants who are in none of `drawnFlights` are left without a flight. */
+  async replaceFlights(
+    context: EventContext,
+    drawnFlights: DrawnFlight<{ id: string }>[],
+  ): Promise<void> {
+    const eventId = context.event.id;
+    await this.requireNoPlay(eventId);
+    const participants = await this.participants.listParticipants(eventId);
+    const drawnPlayers = drawnFlights.flatMap(({ players }) => players);
+    await this.assignments.unassignParticipants(
+      context,
+      differenceBy(participants, drawnPlayers, ({ id }) => id),
+    );
+    await this.assignToSlots(
+      context,
+      drawnFlights.flatMap(({ players, ...slot }) =>
+        players.map(({ id }) => ({ participantId: id, slot })),
+      ),
+    );
+    await this.deleteEmptyFlights(await this.listFlightIds(eventId));
+  }
+
+  /** Gives the flights that have not started the event's date and tee set. */
+  async applyEventSettings(context: EventContext): Promise<void> {
+    const { event, course } = context;
+    for (const { id, teeTime, hasStarted } of await this.repository.listFlights(event.id)) {
+      if (hasStarted) continue;
+      await this.flights.updateFlightPlan(course, id, {
+        teeTime: moveToEventDate(context, teeTime),
+        teeSetId: event.teeSetId,
+      });
+    }
+  }
+
+  /** A flight's response includes its event's name, format and status. */
+  async notifyAllFlights(eventId: string): Promise<void> {
+    await this.flights.markFlightsChanged(await this.listFlightIds(eventId));
+  }
+
+  async requireNoPlay(eventId: string): Promise<void> {
+    const flights = await this.repository.listFlights(eventId);
+    const participants = await this.participants.listParticipants(eventId);
+    if (
+      flights.some(({ hasStarted }) => hasStarted) ||
+      participants.some(({ hasScores }) => hasScores)
+    )
+      throw new ApiError('event_started', `Event ${eventId} has a started flight or a score`);
+  }
+
+  private async deleteEmptyFlights(flightIds: string[]): Promise<void> {
+    await this.flights.markFlightsChanged(flightIds);
+    await this.repository.deleteEmptyFlights(flightIds);
+  }
+
+  private async listFlightIds(eventId: string): Promise<string[]> {
+    return (await this.repository.listFlights(eventId)).map(({ id }) => id);
+  }
+}

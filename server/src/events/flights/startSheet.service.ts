@@ -1,0 +1,122 @@
+import {
+  calculateShotgunCapacity,
+  drawFlights,
+  type DrawnFlight,
+  type DrawOrder,
+} from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { groupBy, shuffle, sortBy } from 'es-toolkit';
+
+import { getLocalDate } from '../../courses/localTime.ts';
+import { ApiError } from '../../errors/apiError.ts';
+import { type EventContext, EventEditor } from '../eventEditor.ts';
+import { ParticipantsRepository } from '../participants/participants.repository.ts';
+import type { Participant } from '../participants/participants.schemas.ts';
+import { AssignmentsService } from './assignments.service.ts';
+import { EventFlightsRepository } from './eventFlights.repository.ts';
+import type {
+  DrawRequest,
+  EventFlightRequest,
+  FlightAssignment,
+  StartSheet,
+} from './eventFlights.schemas.ts';
+import { EventFlightsService } from './eventFlights.service.ts';
+import { getEventTime, getEventUtcOffsetMinutes } from './startSlots.ts';
+
+/** Each receives the participants sorted by name. */
+const SORTERS: Record<DrawOrder, (participants: Participant[]) => Participant[]> = {
+  random: shuffle,
+  handicap: (participants) => sortBy(participants, [({ handicap }) => handicap ?? Infinity]),
+  name: (participants) => participants,
+};
+
+function drawParticipants(
+  context: EventContext,
+  participants: Participant[],
+  request: DrawRequest,
+): DrawnFlight<Participant>[] {
+  const { event, course } = context;
+  const players = SORTERS[request.order](participants.filter(({ status }) => status === 'active'));
+  const firstTeeTime = getEventTime(context, request.firstLocalTime);
+  const flights = drawFlights(players, { ...request, firstTeeTime, holes: course.holes });
+  if (!flights) {
+    const limit = calculateShotgunCapacity(course.holeCount, request.flightSize);
+    throw new ApiError(
+      'shotgun_full',
+      `${players.length} participants exceed the shotgun limit of ${limit} for flightSize ${request.flightSize}`,
+      { limit },
+    );
+  }
+  if (flights.some(({ teeTime }) => getLocalDate(teeTime, course.timeZone) !== event.date)) {
+    throw new ApiError(
+      'draw_past_midnight',
+      `${flights.length} flights from firstLocalTime ${request.firstLocalTime} do not all start on ${event.date}`,
+    );
+  }
+  return flights;
+}
+
+@Injectable()
+export class StartSheetService {
+  constructor(
+    private readonly editor: EventEditor,
+    private readonly participants: ParticipantsRepository,
+    private readonly repository: EventFlightsRepository,
+    private readonly flights: EventFlightsService,
+    private readonly assignments: AssignmentsService,
+  ) {}
+
+  async getStartSheet(eventId: string): Promise<StartSheet> {
+    const context = await this.editor.readContext(eventId);
+    const flights = await this.repository.listFlights(eventId);
+    const participants = await this.participants.listParticipants(eventId);
+    const participantsByFlightId = groupBy(participants, ({ flightId }) => flightId ?? '');
+    return {
+      flights: flights.map((flight) => ({
+        ...flight,
+        participants: participantsByFlightId[flight.id] ?? [],
+      })),
+      unassignedParticipants: participants.filter(({ flightId }) => flightId === null),
+      utcOffsetMinutes: getEventUtcOffsetMinutes(context),
+    };
+  }
+
+  drawFlights(eventId: string, request: DrawRequest): Promise<StartSheet> {
+    return this.editStartSheet(eventId, async (context) => {
+      const participants = await this.participants.listParticipants(eventId);
+      await this.flights.replaceFlights(context, drawParticipants(context, participants, request));
+    });
+  }
+
+  saveFlight(
+    eventId: string,
+    flightId: string,
+    { localTime, startHole, shotgunLetter }: EventFlightRequest,
+  ): Promise<StartSheet> {
+    return this.editStartSheet(eventId, (context) =>
+      this.flights.saveFlight(context, flightId, {
+        teeTime: getEventTime(context, localTime),
+        startHole,
+        shotgunLabel: shotgunLetter && `${startHole}${shotgunLetter}`,
+      }),
+    );
+  }
+
+  deleteFlight(eventId: string, flightId: string): Promise<StartSheet> {
+    return this.editStartSheet(eventId, (context) => this.flights.deleteFlight(context, flightId));
+  }
+
+  assignParticipants(eventId: string, assignments: FlightAssignment[]): Promise<StartSheet> {
+    return this.editStartSheet(eventId, (context) =>
+      this.assignments.assignParticipants(context, assignments),
+    );
+  }
+
+  private async editStartSheet(
+    eventId: string,
+    work: (context: EventContext) => Promise<void>,
+  ): Promise<StartSheet> {
+    await this.editor.editEvent(eventId, work);
+    return this.getStartSheet(eventId);
+  }
+}

@@ -1,0 +1,61 @@
+import type { CardHole, FairwayResult, ParticipantStatus, ScoreStatus } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { eq, sql } from 'drizzle-orm';
+
+import { Database } from '../../database/database.ts';
+import { eventParticipants, rounds, scoreEntries } from '../../database/schema/index.ts';
+
+/** The values of a score entry that a ranking depends on. */
+type EntryTuple = [
+  holeNumber: number,
+  status: ScoreStatus,
+  strokes: number | null,
+  fairway: FairwayResult | null,
+];
+
+/** The round's properties are null for a participant without a flight. */
+export interface ParticipantCard {
+  participantId: string;
+  playerNumber: number;
+  name: string;
+  handicap: number | null;
+  status: ParticipantStatus;
+  flightId: string | null;
+  roundId: string | null;
+  userId: string | null;
+  teeSetName: string | null;
+  playingHandicap: number | null;
+  holes: CardHole[] | null;
+  entryTuples: EntryTuple[] | null;
+}
+
+@Injectable()
+export class LeaderboardRepository {
+  constructor(private readonly database: Database) {}
+
+  /** One row per participant: decoding a row per score would take most of the request's time. */
+  listCards(eventId: string): Promise<ParticipantCard[]> {
+    const { holeNumber, status, strokes, fairway, roundId } = scoreEntries;
+    return this.database.client
+      .select({
+        participantId: eventParticipants.id,
+        playerNumber: eventParticipants.playerNumber,
+        name: eventParticipants.name,
+        handicap: eventParticipants.handicap,
+        status: eventParticipants.status,
+        flightId: rounds.flightId,
+        roundId: rounds.id,
+        userId: rounds.userId,
+        teeSetName: rounds.teeSetName,
+        playingHandicap: rounds.playingHandicap,
+        holes: rounds.holes,
+        entryTuples: sql<EntryTuple[] | null>`(
+          select json_agg(json_build_array(${holeNumber}, ${status}, ${strokes}, ${fairway}))
+          from ${scoreEntries} where ${roundId} = ${rounds.id}
+        )`,
+      })
+      .from(eventParticipants)
+      .leftJoin(rounds, eq(rounds.participantId, eventParticipants.id))
+      .where(eq(eventParticipants.eventId, eventId));
+  }
+}

@@ -1,0 +1,73 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, exists, getTableColumns, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
+
+import { Database } from '../../database/database.ts';
+import { eventParticipants, rounds, scoreEntries, users } from '../../database/schema/index.ts';
+import type { Participant } from './participants.schemas.ts';
+
+export interface StoredParticipant extends Participant {
+  userId: string | null;
+}
+
+const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
+
+@Injectable()
+export class ParticipantsRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Sorted by name. */
+  async listParticipants(eventId: string): Promise<StoredParticipant[]> {
+    const { client } = this.database;
+    const recordedEntries = client
+      .select({ holeNumber: scoreEntries.holeNumber })
+      .from(scoreEntries)
+      .where(
+        and(
+          eq(scoreEntries.roundId, rounds.id),
+          or(ne(scoreEntries.status, 'unscored'), isNotNull(scoreEntries.fairway)),
+        ),
+      );
+    const participants = await client
+      .select({
+        ...getTableColumns(eventParticipants),
+        flightId: rounds.flightId,
+        roundId: rounds.id,
+        playingHandicap: rounds.playingHandicap,
+        teeSetName: rounds.teeSetName,
+        userId: rounds.userId,
+        accountName: users.displayName,
+        hasScores: exists(recordedEntries).mapWith(Boolean),
+      })
+      .from(eventParticipants)
+      .leftJoin(rounds, eq(rounds.participantId, eventParticipants.id))
+      .leftJoin(users, eq(users.id, rounds.userId))
+      .where(eq(eventParticipants.eventId, eventId))
+      .orderBy(eventParticipants.playerNumber);
+    return participants.sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
+  }
+
+  /** One statement. Skips an id that belongs to another event. */
+  async upsertParticipants(participants: (typeof eventParticipants.$inferInsert)[]): Promise<void> {
+    if (participants.length === 0) return;
+    await this.database.client
+      .insert(eventParticipants)
+      .values(participants)
+      .onConflictDoUpdate({
+        target: eventParticipants.id,
+        set: {
+          name: sql`excluded.name`,
+          email: sql`excluded.email`,
+          handicap: sql`excluded.handicap`,
+          teeSetId: sql`excluded.tee_set_id`,
+          status: sql`excluded.status`,
+        },
+        setWhere: sql`${eventParticipants.eventId} = excluded.event_id`,
+      });
+  }
+
+  async deleteParticipants(participantIds: string[]): Promise<void> {
+    await this.database.client
+      .delete(eventParticipants)
+      .where(inArray(eventParticipants.id, participantIds));
+  }
+}

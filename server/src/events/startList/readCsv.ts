@@ -1,0 +1,72 @@
+import chardet from 'chardet';
+import { maxBy } from 'es-toolkit';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+
+import { ApiError } from '../../errors/apiError.ts';
+import { countKnownColumns, HEADER_SEARCH_ROW_COUNT } from './detectMapping.ts';
+import type { FileOptions, TableRow } from './startList.schemas.ts';
+import { appendTableRow } from './tableRows.ts';
+
+/** Covers a start list with the maximum number of participants. */
+const SAMPLE_LENGTH = 200_000;
+/** The empty string selects papaparse's guess, which title rows and decimal commas mislead. */
+const DELIMITERS = ['', ',', ';', '\t'];
+const MAX_CONTROL_CHARACTER_RATIO = 0.05;
+
+function createBinaryError(): ApiError {
+  return new ApiError('start_list_unreadable', 'file is neither CSV text nor an xlsx workbook', {
+    reason: 'binary',
+  });
+}
+
+function isBinary(sample: string): boolean {
+  const controlCharacterCount = sample.match(/[^\P{Cc}\s]/gu)?.length ?? 0;
+  return (
+    sample.startsWith('%PDF') || controlCharacterCount > sample.length * MAX_CONTROL_CHARACTER_RATIO
+  );
+}
+
+function selectDelimiter(sample: string): string | undefined {
+  const results = DELIMITERS.map((delimiter) =>
+    Papa.parse<string[]>(sample, {
+      delimiter,
+      skipEmptyLines: true,
+      preview: HEADER_SEARCH_ROW_COUNT,
+    }),
+  );
+  return maxBy(results, (result) => countKnownColumns(result.data))?.meta.delimiter;
+}
+
+export function readCsv(
+  content: Buffer,
+  options: FileOptions,
+): { rows: TableRow[]; encoding: string } {
+  const encoding = options.encoding ?? chardet.detect(content.subarray(0, SAMPLE_LENGTH));
+  if (!encoding || !iconv.encodingExists(encoding)) throw createBinaryError();
+  // papaparse accepts one kind of line end per file, and no space before an opening quote.
+  const text = iconv
+    .decode(content, encoding)
+    .replace(/\r\n?/g, '\n')
+    .replace(/([,;]) "(?![,;\n])/g, '$1"');
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  if (isBinary(sample)) throw createBinaryError();
+
+  const rows: TableRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: selectDelimiter(sample),
+    step: ({ data: cells, errors }) => {
+      rowNumber += 1;
+      if (errors.some((error) => error.type === 'Quotes')) {
+        throw new ApiError(
+          'start_list_unreadable',
+          `Row ${rowNumber} of file has an unmatched quotation mark`,
+          { reason: 'quotes', rowNumber },
+        );
+      }
+      appendTableRow(rows, rowNumber, cells);
+    },
+  });
+  return { rows, encoding };
+}

@@ -1,0 +1,38 @@
+import { BYTES_PER_MEGABYTE } from '@fairpace/domain';
+
+import { ApiError } from '../../errors/apiError.ts';
+import { detectMapping } from './detectMapping.ts';
+import { readCsv } from './readCsv.ts';
+import { readWorkbook } from './readWorkbook.ts';
+import type { FileOptions, StartListFile } from './startList.schemas.ts';
+import { createTooLargeError } from './tableRows.ts';
+
+const ZIP_SIGNATURE = '504b0304';
+/** Also the signature of a password-protected xlsx workbook. */
+const XLS_SIGNATURE = 'd0cf11e0';
+/** The client sends the rows back, so they must fit in a JSON body. */
+const MAX_TABLE_BYTES = 1.5 * BYTES_PER_MEGABYTE;
+
+/** Reads a CSV or xlsx file into rows of text, and proposes a mapping. Runs in the `WorkerPool`. */
+export async function readStartListFile(
+  content: Buffer,
+  options: FileOptions,
+): Promise<StartListFile> {
+  const signature = content.toString('hex', 0, 4);
+  if (signature === XLS_SIGNATURE) {
+    throw new ApiError(
+      'start_list_unreadable',
+      'file is an xls or password-protected workbook; expected xlsx or CSV',
+      { reason: 'legacy_excel' },
+    );
+  }
+  const table =
+    signature === ZIP_SIGNATURE
+      ? { ...(await readWorkbook(content, options)), encoding: null }
+      : { ...readCsv(content, options), sheetName: null, sheetNames: [] };
+
+  if (table.rows.length === 0) throw new ApiError('start_list_empty', 'file has no rows');
+  if (Buffer.byteLength(JSON.stringify(table.rows)) > MAX_TABLE_BYTES)
+    throw createTooLargeError(MAX_TABLE_BYTES, 'bytes');
+  return { ...table, mapping: detectMapping(table.rows) };
+}

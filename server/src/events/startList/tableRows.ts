@@ -1,0 +1,45 @@
+import { MAX_PARTICIPANTS_PER_EVENT } from '@fairpace/domain';
+import { dropRightWhile } from 'es-toolkit';
+
+import { ApiError } from '../../errors/apiError.ts';
+import {
+  MAX_CELL_LENGTH,
+  MAX_TABLE_COLUMNS,
+  MAX_TABLE_ROWS,
+  type TableRow,
+} from './startList.schemas.ts';
+
+export function createTooLargeError(
+  limit: number,
+  unit: 'participants' | 'columns' | 'bytes',
+): ApiError {
+  return new ApiError(
+    'start_list_too_large',
+    `The content of file exceeds the limit of ${limit} ${unit}`,
+    { limit, unit },
+  );
+}
+
+/** NFKC also converts no-break spaces and full-width digits. */
+function normalizeCell(text: string): string {
+  return text
+    .trim()
+    .slice(0, MAX_CELL_LENGTH)
+    .normalize('NFKC')
+    .replace(/[\s\0\u200B]+/g, ' ')
+    .replace(/[‘’]/g, "'")
+    .replace(/\p{Dash}/gu, '-')
+    .trim()
+    .slice(0, MAX_CELL_LENGTH);
+}
+
+/** Appends a row unless it is empty. Throws at the first row past a limit. */
+export function appendTableRow(rows: TableRow[], rowNumber: number, rawCells: string[]): void {
+  const filledCells = dropRightWhile(rawCells, (cell) => cell.trim() === '');
+  if (filledCells.length > MAX_TABLE_COLUMNS)
+    throw createTooLargeError(MAX_TABLE_COLUMNS, 'columns');
+  const cells = filledCells.map(normalizeCell);
+  if (cells.some(Boolean)) rows.push({ rowNumber, cells });
+  if (rows.length > MAX_TABLE_ROWS)
+    throw createTooLargeError(MAX_PARTICIPANTS_PER_EVENT, 'participants');
+}
