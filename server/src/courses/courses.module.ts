@@ -1,7 +1,10 @@
 import { Module } from '@nestjs/common';
 
+import { WorkersModule } from '../workers/workers.module.ts';
 import { CourseDirectoryRepository } from './courseDirectory.repository.ts';
 import { CourseDirectoryService } from './courseDirectory.service.ts';
+import { CourseFilesController } from './courseFiles.controller.ts';
+import { CourseFilesService } from './courseFiles.service.ts';
 import { CourseNotifier } from './courseNotifier.ts';
 import { CoursesController } from './courses.controller.ts';
 import { CoursesRepository } from './courses.repository.ts';
@@ -13,10 +16,12 @@ import { FlagsRepository } from './flags.repository.ts';
 import { FlagsService } from './flags.service.ts';
 
 @Module({
-  controllers: [CoursesController, CourseSetupController, FlagsController],
+  imports: [WorkersModule],
+  controllers: [CourseFilesController, CoursesController, CourseSetupController, FlagsController],
   providers: [
     CourseDirectoryRepository,
     CourseDirectoryService,
+    CourseFilesService,
     CourseNotifier,
     CoursesRepository,
     CoursesService,

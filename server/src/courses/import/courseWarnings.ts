@@ -1,0 +1,49 @@
+import type { CourseDraft, HoleDraft } from '@fairpace/domain';
+import { compact } from 'es-toolkit';
+
+const LIST_FORMAT = new Intl.ListFormat('en-GB');
+
+/** "Hole 6: ..." or "Holes 6 and 9: ...". */
+function describeHoles(holes: Pick<HoleDraft, 'number'>[], finding: string): string | null {
+  if (holes.length === 0) return null;
+  const numbers = LIST_FORMAT.format(holes.map(({ number }) => String(number)));
+  return `${holes.length === 1 ? 'Hole' : 'Holes'} ${numbers}: ${finding}.`;
+}
+
+function describeStrokeIndexes(foundHoles: HoleDraft[]): string | null {
+  const advice = "suggested from hole length, so check them against the club's scorecard";
+  const unindexedHoles = foundHoles.filter(({ strokeIndex }) => strokeIndex === null);
+  return unindexedHoles.length === foundHoles.length
+    ? `The file has no stroke indexes. They were ${advice}.`
+    : describeHoles(
+        unindexedHoles,
+        `the stroke index is absent or repeated. New ones were ${advice}`,
+      );
+}
+
+/** `foundHoles` are the holes as the file gives them. The warnings are in the user's words. */
+export function listCourseWarnings(
+  course: CourseDraft,
+  foundHoles: HoleDraft[],
+  reversedHoles: Pick<HoleDraft, 'number'>[],
+): string[] {
+  return compact([
+    describeHoles(
+      course.holes.filter(({ tee }) => tee === null),
+      'missing from the file',
+    ),
+    describeHoles(
+      foundHoles.filter(({ par }) => par === null),
+      'no par from 3 to 5 in the file',
+    ),
+    describeHoles(
+      foundHoles.filter(({ greenPolygon }) => greenPolygon === null),
+      'no green in the file, so a round outline is used',
+    ),
+    describeHoles(reversedHoles, 'drawn from the green to the tee, and turned around'),
+    describeStrokeIndexes(foundHoles),
+    // Only the open sea has a zone that is named after its offset.
+    course.timeZone.startsWith('Etc/') &&
+      'The course lies in the open sea. Latitude and longitude may be swapped.',
+  ]);
+}

@@ -1,0 +1,116 @@
+import {
+  calculateDistanceMeters,
+  calculateLineLengthMeters,
+  findPointAlongLine,
+  type LatLng,
+  MAX_HOLE_LENGTH_METERS,
+  MIN_HOLE_LENGTH_METERS,
+} from '@fairpace/domain';
+import { groupBy, maxBy, range } from 'es-toolkit';
+
+import { getPointKey, isClosedLine } from './assembleRings.ts';
+import { simplifyLine } from './cleanGeometry.ts';
+import { parseCourseName, parseHoleNumbers } from './holeTags.ts';
+import type { MapFeature, Tags } from './mapFeatures.ts';
+import { calculateBounds } from './planarGeometry.ts';
+import { findCoordinateFault, type SkippedFeature, type SkipReason } from './skippedFeatures.ts';
+import { SpatialIndex } from './spatialIndex.ts';
+
+const SAMPLE_SPACING_METERS = 10;
+const MAX_PARTS_PER_HOLE = 10;
+const SAME_GREEN_RADIUS_METERS = 20;
+
+/** A line tagged golf=hole. */
+export interface HoleLine {
+  tags: Tags;
+  /** Two numbers when the hole is played on both loops of a nine. */
+  numbers: number[];
+  points: LatLng[];
+  start: LatLng;
+  end: LatLng;
+  lengthMeters: number;
+  /** Evenly spaced points, for measuring how much of the line an area covers. */
+  samples: LatLng[];
+}
+
+export function createHoleLine(tags: Tags, points: LatLng[]): HoleLine {
+  const lengthMeters = calculateLineLengthMeters(points);
+  return {
+    tags,
+    numbers: parseHoleNumbers(tags),
+    points,
+    start: findPointAlongLine(points, 0),
+    end: findPointAlongLine(points, Infinity),
+    lengthMeters,
+    samples: range(0, Math.min(lengthMeters, MAX_HOLE_LENGTH_METERS), SAMPLE_SPACING_METERS).map(
+      (meters) => findPointAlongLine(points, meters),
+    ),
+  };
+}
+
+function findFeatureFault({ tags, lines, areas }: MapFeature): SkipReason | undefined {
+  if (areas.length > 0 || lines.some(isClosedLine)) return 'not_a_line';
+  if (lines.length === 0 || lines.some((line) => line.length < 2)) return 'no_geometry';
+  return parseHoleNumbers(tags).length === 0 ? 'no_number' : findCoordinateFault(lines.flat());
+}
+
+function getHoleKey(tags: Tags): string {
+  return `${parseHoleNumbers(tags).join()} ${parseCourseName(tags)}`;
+}
+
+/**
+ * Joins the parts of a hole that is drawn as several ways. Parts join only head to tail, because
+ * the lines from two tees can end at one point.
+ */
+function joinHoleParts(features: MapFeature[]): HoleLine[] {
+  const parts = features.flatMap(({ tags, lines }) =>
+    lines.map((points) => ({ tags, points: simplifyLine(points) })),
+  );
+  const partsByStart = new Map(parts.map((part) => [getPointKey(part.points[0]), part]));
+  const endKeys = new Set(parts.map(({ points }) => getPointKey(points.at(-1))));
+  return parts
+    .filter(({ points }) => !endKeys.has(getPointKey(points[0])))
+    .map((firstPart) => {
+      let { tags, points } = firstPart;
+      for (let partCount = 1; partCount < MAX_PARTS_PER_HOLE; partCount++) {
+        const nextPart = partsByStart.get(getPointKey(points.at(-1)));
+        if (!nextPart) break;
+        tags = { ...nextPart.tags, ...tags };
+        points = simplifyLine([...points, ...nextPart.points.slice(1)]);
+      }
+      return createHoleLine(tags, points);
+    });
+}
+
+/** Of several lines with one number to one green, keeps the line from the back tee. */
+function removeForwardTeeLines(holeLines: HoleLine[]): HoleLine[] {
+  const index = new SpatialIndex(holeLines, ({ end }) => calculateBounds([end]));
+  return holeLines.filter((line) => {
+    const alternatives = index
+      .findItems(calculateBounds([line.end], SAME_GREEN_RADIUS_METERS))
+      .filter((other) => getHoleKey(other.tags) === getHoleKey(line.tags));
+    return maxBy(alternatives, ({ lengthMeters }) => lengthMeters) === line;
+  });
+}
+
+/** Appends each hole that cannot be used to `skippedFeatures`. */
+export function extractHoleLines(
+  features: MapFeature[],
+  skippedFeatures: SkippedFeature[],
+): HoleLine[] {
+  const usableFeatures = features.filter((feature) => {
+    const reason = findFeatureFault(feature);
+    if (reason) skippedFeatures.push({ kind: 'hole', reason });
+    return !reason;
+  });
+  const holeLines = Object.values(groupBy(usableFeatures, ({ tags }) => getHoleKey(tags)))
+    .flatMap(joinHoleParts)
+    .filter(({ start, end, lengthMeters }) => {
+      const isPlausible =
+        calculateDistanceMeters(start, end) >= MIN_HOLE_LENGTH_METERS &&
+        lengthMeters <= MAX_HOLE_LENGTH_METERS;
+      if (!isPlausible) skippedFeatures.push({ kind: 'hole', reason: 'implausible_length' });
+      return isPlausible;
+    });
+  return removeForwardTeeLines(holeLines);
+}

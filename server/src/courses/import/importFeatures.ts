@@ -1,0 +1,56 @@
+import { partition } from 'es-toolkit';
+
+import { ApiError } from '../../errors/apiError.ts';
+import type { ImportedCourse } from '../courseSetup.schemas.ts';
+import { buildCourses } from './buildCourses.ts';
+import { appendNameSuffix } from './courseSettings.ts';
+import { groupCourses } from './groupCourses.ts';
+import { extractHoleLines } from './holeLines.ts';
+import type { MapFeature } from './mapFeatures.ts';
+import { matchShapes } from './matchShapes.ts';
+import { extractShapes } from './shapes.ts';
+import { describeSkippedFeatures, type SkippedFeature } from './skippedFeatures.ts';
+
+const MAX_HOLES_PER_FILE = 10_000;
+const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
+
+function numberRepeatedNames(courses: ImportedCourse[]): ImportedCourse[] {
+  const countsByName = new Map<string, number>();
+  return courses.map(({ course, warnings }) => {
+    const count = (countsByName.get(course.name) ?? 0) + 1;
+    countsByName.set(course.name, count);
+    const name = count === 1 ? course.name : appendNameSuffix(course.name, `(${count})`);
+    return { course: { ...course, name }, warnings };
+  });
+}
+
+/** Turns OpenStreetMap golf features into course drafts, sorted by name. */
+export function importFeatures(features: MapFeature[]): ImportedCourse[] {
+  const [holeFeatures, areaFeatures] = partition(features, ({ kind }) => kind === 'hole');
+  if (holeFeatures.length === 0)
+    throw new ApiError(
+      'course_file_without_holes',
+      `file has no line tagged golf=hole (other golf features: ${areaFeatures.length})`,
+    );
+  if (holeFeatures.flatMap(({ lines }) => lines).length > MAX_HOLES_PER_FILE)
+    throw new ApiError('file_too_complex', `file exceeds the limit of ${MAX_HOLES_PER_FILE} holes`);
+
+  const skippedFeatures: SkippedFeature[] = [];
+  const holeLines = extractHoleLines(holeFeatures, skippedFeatures);
+  if (holeLines.length === 0) {
+    const reason = describeSkippedFeatures(skippedFeatures).join(' ');
+    throw new ApiError('course_file_unusable_holes', `file has no usable hole. ${reason}`, {
+      reason,
+    });
+  }
+
+  const shapes = extractShapes(areaFeatures, holeLines, skippedFeatures);
+  const fileWarnings = describeSkippedFeatures(skippedFeatures);
+  const courses = groupCourses(matchShapes(holeLines, shapes), shapes)
+    .sort((first, second) => second.length - first.length)
+    .flatMap(buildCourses)
+    .map(({ course, warnings }) => ({ course, warnings: [...warnings, ...fileWarnings] }));
+  return numberRepeatedNames(courses).sort((first, second) =>
+    NAME_COLLATOR.compare(first.course.name, second.course.name),
+  );
+}

@@ -1,0 +1,65 @@
+import { MAX_IMPORT_FILE_BYTES } from '@fairpace/domain';
+import { decodeBuffer } from 'encoding-sniffer';
+import * as z from 'zod';
+
+import { ApiError } from '../../errors/apiError.ts';
+import type { ImportedCourse } from '../courseSetup.schemas.ts';
+import { importFeatures } from './importFeatures.ts';
+import { parseJson, parseValue } from './parseJson.ts';
+import { readExportedCourse } from './readExportedCourse.ts';
+import { readGeoJson } from './readGeoJson.ts';
+import { readOsmXml } from './readOsmXml.ts';
+import { readOverpassJson } from './readOverpassJson.ts';
+
+const documentSchema = z.object({
+  type: z.unknown().optional(),
+  features: z.array(z.unknown()).optional(),
+  /** The course's settings, in a file that `exportCourse` wrote. */
+  fairpace: z.unknown().optional(),
+  elements: z.array(z.unknown()).optional(),
+  /** Overpass reports a timeout here, after whatever it had found. */
+  remark: z.string().nullish(),
+});
+
+function importGeoJson(values: unknown[]): ImportedCourse[] {
+  // A tee or a green that is mapped as a point has no outline to import.
+  return importFeatures(readGeoJson(values).filter(({ point }) => point === null));
+}
+
+function importJson(json: unknown): ImportedCourse[] {
+  if (Array.isArray(json)) return importGeoJson(json);
+
+  const { type, features, fairpace, elements, remark } = parseValue(documentSchema, json, 'file');
+  if (features && fairpace) return [readExportedCourse(fairpace, readGeoJson(features))];
+  if (features || type === 'Feature') return importGeoJson(features ?? [json]);
+  if (remark?.includes('error'))
+    throw new ApiError(
+      'course_file_malformed',
+      `file is an incomplete Overpass result (${remark})`,
+    );
+  if (elements) return importFeatures(readOverpassJson(elements));
+  throw new ApiError(
+    'course_file_unsupported',
+    'file is JSON, but has neither "features" (GeoJSON) nor "elements" (Overpass)',
+  );
+}
+
+/** Reads every course in a file, whose format is recognised by its content. Throws `ApiError`. */
+export function parseCourseFile(content: Buffer): ImportedCourse[] {
+  if (content.length > MAX_IMPORT_FILE_BYTES) {
+    const limitBytes = MAX_IMPORT_FILE_BYTES;
+    throw new ApiError(
+      'payload_too_large',
+      `file has ${content.length} bytes; the limit is ${limitBytes}`,
+      { limitBytes },
+    );
+  }
+  const text = decodeBuffer(content, { defaultEncoding: 'utf-8' }).trim();
+  if (text === '') throw new ApiError('course_file_empty', 'file is empty');
+  if (text.startsWith('<')) return importFeatures(readOsmXml(text));
+  if (/^[{[]/.test(text)) return importJson(parseJson(text));
+  throw new ApiError(
+    'course_file_unsupported',
+    'file is not GeoJSON, Overpass JSON or OSM XML; an archive must be unpacked first',
+  );
+}

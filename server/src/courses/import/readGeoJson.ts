@@ -1,0 +1,72 @@
+import { type Area, type LatLng, toLatLng } from '@fairpace/domain';
+import { isPlainObject } from 'es-toolkit';
+import * as z from 'zod';
+
+import { getFeatureKind, type MapFeature, tagsSchema } from './mapFeatures.ts';
+import { parseValue } from './parseJson.ts';
+
+export interface GeoJsonFeature extends MapFeature {
+  point: LatLng | null;
+}
+
+const positionSchema = z.array(z.number()).min(2);
+const lineSchema = z.array(positionSchema).transform((positions) => positions.map(toLatLng));
+const areaSchema = z
+  .array(lineSchema)
+  .transform(([polygon = [], ...innerRings]): Area => ({ polygon, innerRings }));
+
+const singleGeometrySchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('Point'), coordinates: positionSchema }),
+  z.object({ type: z.literal('MultiPoint') }),
+  z.object({ type: z.literal('LineString'), coordinates: lineSchema }),
+  z.object({ type: z.literal('MultiLineString'), coordinates: z.array(lineSchema) }),
+  z.object({ type: z.literal('Polygon'), coordinates: areaSchema }),
+  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(areaSchema) }),
+]);
+type Geometry = z.infer<typeof singleGeometrySchema>;
+
+const geometriesSchema = z
+  .discriminatedUnion('type', [
+    singleGeometrySchema,
+    z.object({ type: z.literal('GeometryCollection'), geometries: z.array(singleGeometrySchema) }),
+  ])
+  .nullish()
+  .transform((geometry): Geometry[] => {
+    if (!geometry) return [];
+    return geometry.type === 'GeometryCollection' ? geometry.geometries : [geometry];
+  });
+
+const featureSchema = z.object({
+  properties: z.record(z.string(), z.unknown()).nullish(),
+  geometry: z.unknown().optional(),
+});
+
+function listLines(geometry: Geometry): LatLng[][] {
+  if (geometry.type === 'LineString') return [geometry.coordinates];
+  return geometry.type === 'MultiLineString' ? geometry.coordinates : [];
+}
+
+function listAreas(geometry: Geometry): Area[] {
+  if (geometry.type === 'Polygon') return [geometry.coordinates];
+  return geometry.type === 'MultiPolygon' ? geometry.coordinates : [];
+}
+
+/** Reads the golf features, and does not validate the geometry of any other. */
+export function readGeoJson(values: unknown[]): GeoJsonFeature[] {
+  return values.flatMap((value, index) => {
+    const { properties, geometry } = parseValue(featureSchema, value, `features.${index}`);
+    // Some converters nest the tags in a property of their own.
+    const tags = tagsSchema.parse(isPlainObject(properties?.tags) ? properties.tags : properties);
+    const kind = getFeatureKind(tags);
+    if (!kind) return [];
+
+    const geometries = parseValue(geometriesSchema, geometry, `features.${index}.geometry`);
+    return {
+      kind,
+      tags,
+      point: geometries[0]?.type === 'Point' ? toLatLng(geometries[0].coordinates) : null,
+      lines: geometries.flatMap(listLines),
+      areas: geometries.flatMap(listAreas),
+    };
+  });
+}

@@ -1,0 +1,73 @@
+import { type Area, type LatLng, listRings } from '@fairpace/domain';
+import { uniqBy } from 'es-toolkit';
+
+import { assembleAreas, getPointKey } from './assembleRings.ts';
+import { cleanArea, clipArea, roundPoint } from './cleanGeometry.ts';
+import type { HoleLine } from './holeLines.ts';
+import type { FeatureKind, MapFeature, Tags } from './mapFeatures.ts';
+import { calculateBounds, measurePolygon } from './planarGeometry.ts';
+import { findCoordinateFault, type SkippedFeature } from './skippedFeatures.ts';
+import { SpatialIndex } from './spatialIndex.ts';
+
+/** A river or lake is cut off this far from the holes, outside any view of one hole. */
+const WATER_MARGIN_METERS = 400;
+
+/** One valid outline of a feature. */
+export interface Shape {
+  kind: FeatureKind;
+  tags: Tags;
+  area: Area;
+  centroid: LatLng;
+  size: number;
+}
+
+/** Appends each outline that cannot be used to `skippedFeatures`. */
+export function extractShapes(
+  features: MapFeature[],
+  holeLines: HoleLine[],
+  skippedFeatures: SkippedFeature[],
+): Shape[] {
+  const holeIndex = new SpatialIndex(holeLines, ({ points }) =>
+    calculateBounds(points, WATER_MARGIN_METERS),
+  );
+
+  function clipWater(area: Area): Area | null {
+    const nearbyPoints = holeIndex
+      .findItems(calculateBounds(area.polygon))
+      .flatMap(({ points }) => points);
+    if (nearbyPoints.length === 0) return null;
+    const clippedArea = clipArea(area, calculateBounds(nearbyPoints, WATER_MARGIN_METERS));
+    return clippedArea.polygon.length > 0 ? clippedArea : null;
+  }
+
+  function createShapes({ kind, tags }: MapFeature, sourceArea: Area): Shape[] {
+    const reason = findCoordinateFault(listRings(sourceArea).flat());
+    if (reason) {
+      skippedFeatures.push({ kind, reason });
+      return [];
+    }
+    const relevantArea = kind === 'water' ? clipWater(sourceArea) : sourceArea;
+    if (!relevantArea) return [];
+
+    const area = cleanArea(relevantArea);
+    if (!area) {
+      skippedFeatures.push({ kind, reason: 'self_crossing' });
+      return [];
+    }
+    const { size, centroid } = measurePolygon(area.polygon);
+    return [{ kind, tags, area, size, centroid: roundPoint(centroid) }];
+  }
+
+  const shapes = features.flatMap((feature) => {
+    const { kind, lines } = feature;
+    const areas = [...feature.areas, ...assembleAreas(lines, [])];
+    if (areas.length === 0)
+      skippedFeatures.push({ kind, reason: lines.length > 0 ? 'not_an_outline' : 'no_geometry' });
+    return areas.flatMap((area) => createShapes(feature, area));
+  });
+  // A multipolygon and its outer way can both carry the tags.
+  return uniqBy(
+    shapes,
+    ({ kind, tags, centroid }) => `${kind} ${getPointKey(centroid)} ${tags.name}`,
+  );
+}
