@@ -54,6 +54,14 @@ describe('calculateDeltaMinutes', () => {
     expect(calculateDeltaMinutes(holeLogs, [buildSuspension(15, 30)], toTimestamp(42))).toBe(0);
   });
 
+  it('gives no credit for the hole on which a flight stopped early', () => {
+    const holeLogs = buildHoleLogs([0, 15], {
+      overridesByHole: { 2: { leftAt: toTimestamp(16), isEstimated: true } },
+    });
+
+    expect(calculateDeltaMinutes(holeLogs, [], toTimestamp(60))).toBe(3);
+  });
+
   it('counts a skipped hole as completed', () => {
     const holeLogs = buildHoleLogs([0, 25, 25], { overridesByHole: { 2: { source: 'skipped' } } });
 

@@ -45,7 +45,13 @@ export function calculateHoleMinutes(
   return Math.max(0, calculateActiveMinutes(getHoleClockStart(holeLog), end, suspensions));
 }
 
-/** Actual minus expected time. The current hole can add to the delta but never reduces it. */
+/** False for the current hole, and for a last hole that the flight was not seen to play out. */
+function isCompleted(holeLog: HoleLog, holeLogs: readonly HoleLog[]): boolean {
+  if (holeLog.leftAt === null) return false;
+  return holeLog !== holeLogs.at(-1) || !holeLog.isEstimated || holeLog.source === 'skipped';
+}
+
+/** Actual minus expected time. Until a hole is completed, it can only add to the delta. */
 export function calculateDeltaMinutes(
   holeLogs: readonly HoleLog[],
   suspensions: readonly Suspension[],
@@ -53,7 +59,7 @@ export function calculateDeltaMinutes(
 ): number {
   return sumBy(holeLogs, (holeLog) => {
     const overParMinutes = calculateHoleMinutes(holeLog, suspensions, now) - holeLog.parTimeMin;
-    return holeLog.leftAt === null ? Math.max(0, overParMinutes) : overParMinutes;
+    return isCompleted(holeLog, holeLogs) ? overParMinutes : Math.max(0, overParMinutes);
   });
 }
 
