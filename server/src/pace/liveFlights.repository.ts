@@ -4,6 +4,7 @@ import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { Database } from '../database/database.ts';
 import { eventParticipants, flights, rounds, users } from '../database/schema/index.ts';
 import { countUnreadReplies } from '../messages/messages.sql.ts';
+import { PLAYER_NAME } from './pace.sql.ts';
 
 interface FlightDetails {
   id: string;
@@ -18,7 +19,7 @@ export class LiveFlightsRepository {
   /** What staff see of a flight in addition to its pace. */
   listFlightDetails(flightIds: string[]): Promise<FlightDetails[]> {
     const playerNames = this.database.client
-      .select({ name: sql`coalesce(${eventParticipants.name}, ${users.displayName}, ${rounds.guestName})` })
+      .select({ name: PLAYER_NAME })
       .from(rounds)
       .leftJoin(users, eq(users.id, rounds.userId))
       .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))

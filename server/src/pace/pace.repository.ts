@@ -23,6 +23,7 @@ export interface CourseFlight extends PaceFlight {
   teeTime: Timestamp;
   shotgunLabel: string | null;
   lastFix: TimedPosition | null;
+  isPositionUnavailable: boolean;
   version: number;
   holeLogs: HoleLog[];
 }
@@ -63,6 +64,7 @@ export class PaceRepository {
         holeCount: flights.holeCount,
         shotgunLabel: flights.shotgunLabel,
         lastFix: flights.lastFix,
+        isPositionUnavailable: flights.isPositionUnavailable,
         version: flights.version,
       })
       .from(flights)

@@ -76,6 +76,7 @@ const liveFlightSchema = z
     playerNames: z.array(z.string()),
     holeLogs: z.array(holeLogSchema),
     lastFix: timedPositionSchema.nullable(),
+    isPositionUnavailable: z.boolean().describe('True when no device of the flight has a position'),
     version: z.int(),
     pace: flightPaceSchema,
     blockingFlightId: idSchema.nullable().describe('The listed flight that holds this one up'),
