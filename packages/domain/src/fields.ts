@@ -13,7 +13,11 @@ import {
 // Their messages appear beside form fields, so they are in the user's words.
 
 const MAX_EMAIL_LENGTH = 254;
+const MAX_START_DELAY_MINUTES = 360;
+/** Short enough to fit into the message that announces the suspension. */
+const MAX_SUSPENSION_REASON_LENGTH = 200;
 const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com';
+const START_DELAY_MESSAGE = `Enter whole minutes from 1 to ${MAX_START_DELAY_MINUTES}`;
 const HANDICAP_MESSAGE = `Enter a handicap from 0 to ${MAX_HANDICAP}`;
 
 export const emailField = z
@@ -50,3 +54,14 @@ export const messageBodyField = z
   .trim()
   .min(1, 'Enter a message')
   .max(MAX_MESSAGE_LENGTH, `Use at most ${MAX_MESSAGE_LENGTH} characters`);
+
+export const startDelayMinutesField = z
+  .int(START_DELAY_MESSAGE)
+  .min(1, START_DELAY_MESSAGE)
+  .max(MAX_START_DELAY_MINUTES, START_DELAY_MESSAGE);
+
+export const suspensionReasonField = z
+  .string()
+  .trim()
+  .min(1, 'Enter a reason')
+  .max(MAX_SUSPENSION_REASON_LENGTH, `Use at most ${MAX_SUSPENSION_REASON_LENGTH} characters`);
