@@ -1,4 +1,12 @@
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
 import { PaperProvider, ThemeProvider } from 'react-native-paper';
 
@@ -7,6 +15,18 @@ import { darkTheme, lightTheme } from './theme';
 interface AppThemeProviderProps {
   children: ReactNode;
 }
+
+type PaperIconProps = Pick<
+  ComponentProps<typeof MaterialCommunityIcons>,
+  'name' | 'size' | 'color'
+>;
+
+// Paper's default icon is an unlabelled image to a browser's screen reader.
+const PAPER_SETTINGS = {
+  icon: ({ name, size, color }: PaperIconProps) => (
+    <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />
+  ),
+};
 
 function useReduceMotionSetting(): boolean {
   const [isEnabled, setIsEnabled] = useState(false);
@@ -25,7 +45,7 @@ export default function AppThemeProvider({ children }: AppThemeProviderProps): R
 
   // PaperProvider resets a custom theme's `animation.scale` to 1, so ThemeProvider restores it.
   return (
-    <PaperProvider theme={theme}>
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       <ThemeProvider theme={theme}>{children}</ThemeProvider>
     </PaperProvider>
   );

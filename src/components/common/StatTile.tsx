@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '@/theme';
 
@@ -41,12 +41,14 @@ export default function StatTile({
 
   return (
     <Card onPress={onPress} style={styles.tile}>
-      <Row gap="xs" justify="space-between">
-        <Text variant="overline" color="onSurfaceVariant" style={styles.text}>
-          {label}
-        </Text>
-        {onPress && <Icon name="chevron-right" size={16} />}
-      </Row>
+      <Text variant="overline" color="onSurfaceVariant">
+        {label}
+      </Text>
+      {onPress && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" size={16} />
+        </View>
+      )}
       <Row wrap align="baseline" style={styles.valueRow}>
         <Text variant="displaySmall" tone={tone} style={styles.text}>
           {value}
@@ -64,6 +66,7 @@ export default function StatTile({
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 0, paddingVertical: spacing.md },
   compact: { paddingHorizontal: spacing.md },
+  chevron: { position: 'absolute', top: spacing.md, right: spacing.sm },
   valueRow: { rowGap: 0 },
   text: { flexShrink: 1 },
 });

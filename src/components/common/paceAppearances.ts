@@ -17,5 +17,5 @@ export const PACE_APPEARANCES: Record<PaceDisplayStatus, PaceAppearance> = {
   warning: { label: 'Warning', icon: 'clock-outline', tone: 'warning' },
   behind: { label: 'Behind', icon: 'alert', tone: 'behind' },
   no_position: { label: 'No position', icon: 'map-marker-off', tone: 'neutral' },
-  waiting: { label: 'Waiting', icon: 'golf-tee', tone: 'info' },
+  waiting: { label: 'Waiting', icon: 'timer-sand', tone: 'info' },
 };

@@ -26,6 +26,7 @@ export default function ParsedField<Values extends FieldValues, Output>({
   const [typedText, setTypedText] = useState<string>();
   // After `reset` or `setValue`, the typed text no longer represents the form value.
   const isTypedTextCurrent = typedText !== undefined && Object.is(parseText(typedText), value);
+  const valueText = Number.isNaN(value) ? '' : String(value ?? '');
 
   function handleChangeText(text: string): void {
     setTypedText(text);
@@ -40,7 +41,7 @@ export default function ParsedField<Values extends FieldValues, Output>({
   return (
     <OutlinedInput
       ref={ref}
-      value={isTypedTextCurrent ? typedText : String(value ?? '')}
+      value={isTypedTextCurrent ? typedText : valueText}
       onChangeText={handleChangeText}
       onBlur={handleBlur}
       errorMessage={fieldState.error?.message}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Text, Touchable, type IconName } from '@/components/common';
-import { radii, spacing } from '@/theme';
+import { radii, spacing, useAppTheme } from '@/theme';
 
 import OutlinedInput, { type OutlinedInputProps } from './OutlinedInput';
 
@@ -23,6 +23,7 @@ export default function PickerInput({
   onPress,
   ...inputProps
 }: PickerInputProps): ReactElement {
+  const { colors } = useAppTheme();
   const { label, isDisabled } = inputProps;
 
   return (
@@ -44,7 +45,7 @@ export default function PickerInput({
           >
             {text}
           </Text>
-          <Icon name={icon} size={22} />
+          <Icon name={icon} size={24} color={colors.primary} />
         </Touchable>
       )}
     />

@@ -89,7 +89,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     height: TAB_HEIGHT,
     marginTop: HEIGHT_ABOVE_TABS,
-    paddingHorizontal: spacing.xs,
   },
   button: {
     width: BUTTON_SIZE,

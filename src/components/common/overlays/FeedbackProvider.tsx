@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import Dialog from './Dialog';
@@ -20,7 +21,10 @@ export default function FeedbackProvider({ children }: FeedbackProviderProps): R
   const dismissToast = useCallback(() => setToast(undefined), []);
   const feedback = useMemo<Feedback>(
     () => ({
-      confirm: (options) => new Promise((resolve) => setConfirmation({ ...options, resolve })),
+      confirm: (options) => {
+        Keyboard.dismiss();
+        return new Promise((resolve) => setConfirmation({ ...options, resolve }));
+      },
       showToast: (message, options) => setToast({ message, ...options }),
     }),
     [],

@@ -33,12 +33,15 @@ export default function MenuPanel({
   onDismiss,
 }: MenuPanelProps): ReactElement {
   const { colors, shadows } = useAppTheme();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isSheet = useBreakpoint() === 'compact';
   const positionStyle = isSheet
     ? [styles.sheet, { paddingBottom: insets.bottom + spacing.sm }]
-    : [styles.popover, anchorFrame ? calculatePopoverPosition(anchorFrame, window) : styles.hidden];
+    : [
+        styles.popover,
+        anchorFrame ? calculatePopoverPosition(anchorFrame, windowSize) : styles.hidden,
+      ];
 
   function selectItem(item: MenuItem): void {
     onDismiss();

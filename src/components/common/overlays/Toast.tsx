@@ -75,8 +75,8 @@ const styles = StyleSheet.create({
   },
   inert: { pointerEvents: 'none' },
   toast: {
-    flexShrink: 1,
-    maxWidth: 520,
+    flex: 1,
+    maxWidth: 420,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.banner,
   },

@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { Timestamp } from '@fairpace/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,9 @@ import LoadingView from './LoadingView';
 import OfflineNotice from './OfflineNotice';
 import SkeletonList from './SkeletonList';
 
-interface QueryState<Data> extends Pick<UseQueryResult, 'dataUpdatedAt'> {
+/** The part of a `useQuery` or `useInfiniteQuery` result that selects the state. */
+interface QueryState<Data> {
+  dataUpdatedAt: Timestamp;
   data: Data | undefined;
   error: unknown;
   refetch: () => unknown;

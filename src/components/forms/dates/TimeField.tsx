@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { TimePickerModal } from 'react-native-paper-dates';
 
 import { parseLocalTime } from '@/utils';
 
 import ParsedField, { type InputFieldProps } from '../ParsedField';
-import { PICKER_LOCALE } from './calendarDates';
+import TimePickerDialog from './TimePickerDialog';
 
 /**
  * A time that is typed ("830") or set on a clock. The form value is 'HH:mm', or the typed text
@@ -16,14 +15,6 @@ export default function TimeField<Values extends FieldValues, Output>(
 ): ReactElement {
   const { field } = useController({ control: props.control, name: props.name });
   const [isOpen, setIsOpen] = useState(false);
-  const [hours, minutes] = parseLocalTime(String(field.value))?.split(':').map(Number) ?? [];
-
-  function selectTime(time: { hours: number; minutes: number }): void {
-    field.onChange(
-      [time.hours, time.minutes].map((part) => String(part).padStart(2, '0')).join(':'),
-    );
-    setIsOpen(false);
-  }
 
   return (
     <>
@@ -39,15 +30,10 @@ export default function TimeField<Values extends FieldValues, Output>(
         {...props}
       />
       {isOpen && (
-        <TimePickerModal
-          visible
-          use24HourClock
-          locale={PICKER_LOCALE}
-          label={props.label}
-          confirmLabel="Done"
-          hours={hours}
-          minutes={minutes}
-          onConfirm={selectTime}
+        <TimePickerDialog
+          title={props.label}
+          value={parseLocalTime(String(field.value))}
+          onChange={field.onChange}
           onDismiss={() => setIsOpen(false)}
         />
       )}

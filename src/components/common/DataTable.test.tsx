@@ -1,0 +1,41 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { DataTable } from '.';
+import { renderThemed } from '../../../test/renderThemed';
+
+const COLUMNS = [
+  { title: 'Player', renderCell: (name) => name },
+  { title: 'Thru', minTableWidth: 500, renderCell: () => 12 },
+];
+
+function renderTable(props) {
+  return renderThemed(
+    <DataTable
+      label="Leaderboard"
+      columns={COLUMNS}
+      items={['Kim', 'Sam']}
+      getKey={String}
+      {...props}
+    />,
+  );
+}
+
+it.each([
+  [499, 0],
+  [500, 1],
+])('at width %d shows %d columns that need a width of 500', async (width, expectedCount) => {
+  await renderTable();
+
+  fireEvent(screen.getByLabelText('Leaderboard'), 'layout', { nativeEvent: { layout: { width } } });
+
+  expect(screen.queryAllByText('Thru')).toHaveLength(expectedCount);
+});
+
+it('reports the item of a pressed row', async () => {
+  const onRowPress = jest.fn();
+  await renderTable({ onRowPress });
+
+  await userEvent.press(screen.getByText('Sam'));
+
+  expect(onRowPress).toHaveBeenCalledWith('Sam');
+});

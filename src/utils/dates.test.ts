@@ -1,0 +1,54 @@
+import {
+  addLocalDays,
+  formatClockTime,
+  formatDate,
+  formatDateRange,
+  parseLocalTime,
+  toTimestamp,
+} from './dates';
+
+const TIMESTAMP = Date.parse('2027-06-11T21:50:00Z');
+
+it.each([
+  [600, '7:50'],
+  [-420, '14:50'],
+  [345, '3:35'],
+  [180, '0:50'],
+])('shows the clock at UTC offset %d as %s', (utcOffsetMinutes, expected) => {
+  expect(formatClockTime(TIMESTAMP, utcOffsetMinutes)).toBe(expected);
+});
+
+it.each([
+  [600, 'Sat 12 June'],
+  [-420, 'Fri 11 June'],
+])('shows the date at UTC offset %d as %s', (utcOffsetMinutes, expected) => {
+  expect(formatDate(TIMESTAMP, utcOffsetMinutes)).toBe(expected);
+});
+
+it('converts a local date and time to a timestamp', () => {
+  expect(toTimestamp('2027-06-12', '07:50', 600)).toBe(TIMESTAMP);
+});
+
+it('subtracts days across a month boundary', () => {
+  expect(addLocalDays('2028-03-01', -1)).toBe('2028-02-29');
+});
+
+it.each([
+  ['2027-05-14', '2027-06-12', '14 May – 12 Jun'],
+  ['2026-12-11', '2027-01-09', '11 Dec 2026 – 9 Jan 2027'],
+  ['2027-06-12', '2027-06-12', '12 Jun'],
+])('formats the range from %s to %s', (from, to, expected) => {
+  expect(formatDateRange(from, to)).toBe(expected);
+});
+
+it.each([
+  ['8', '08:00'],
+  ['830', '08:30'],
+  ['130', '01:30'],
+  ['14.05', '14:05'],
+  ['24:00', null],
+  ['8:75', null],
+  ['', null],
+])('parses the time "%s" as %p', (text, expected) => {
+  expect(parseLocalTime(text)).toBe(expected);
+});
