@@ -1,4 +1,17 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { AuthModule } from '../auth/auth.module.ts';
+import { ClubsModule } from '../clubs/clubs.module.ts';
+import { FlightsModule } from '../flights/flights.module.ts';
+import { RoundsModule } from '../rounds/rounds.module.ts';
+import { UsersModule } from '../users/users.module.ts';
+import { AccountDeletionController } from './accountDeletion.controller.ts';
+import { AccountDeletionRepository } from './accountDeletion.repository.ts';
+import { AccountDeletionService } from './accountDeletion.service.ts';
+
+@Module({
+  imports: [AuthModule, ClubsModule, FlightsModule, RoundsModule, UsersModule],
+  controllers: [AccountDeletionController],
+  providers: [AccountDeletionRepository, AccountDeletionService],
+})
 export class AccountDeletionModule {}

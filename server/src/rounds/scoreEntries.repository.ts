@@ -1,7 +1,6 @@
-import type { ScoreEntry } from '@fairpace/domain';
+import { createScoreEntry, type ScoreEntry, type ScoreValues } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { scoreEntries, users } from '../database/schema/index.ts';
@@ -12,17 +11,56 @@ export interface StoredScoreEntry extends ScoreEntry {
   correctedByName: string | null;
 }
 
+/** One row per round, because a leaderboard reads thousands of entries for each update. */
+const ROUND_SCORE_VALUES = sql<ScoreValues[]>`json_agg(json_build_object(
+  'holeNumber', ${scoreEntries.holeNumber},
+  'status', ${scoreEntries.status},
+  'strokes', ${scoreEntries.strokes},
+  'putts', ${scoreEntries.putts},
+  'fairway', ${scoreEntries.fairway},
+  'penalties', ${scoreEntries.penalties},
+  'correctedAt', (date_part('epoch', ${scoreEntries.correctedAt}) * 1000)::bigint))`;
+
+function matchRounds(roundIds: string[]): SQL {
+  return sql`${scoreEntries.roundId} = any(${sql.param(roundIds)})`;
+}
+
+/** The matching element of `entries`, or an empty entry. */
+export function selectEntry(
+  entries: StoredScoreEntry[],
+  roundId: string,
+  holeNumber: number,
+): StoredScoreEntry {
+  return (
+    entries.find((entry) => entry.roundId === roundId && entry.holeNumber === holeNumber) ?? {
+      ...createScoreEntry(holeNumber),
+      roundId,
+      correctedByUserId: null,
+      correctedByName: null,
+    }
+  );
+}
+
 @Injectable()
 export class ScoreEntriesRepository {
   constructor(private readonly database: Database) {}
 
-  /** Adds each round's entries with one query. A row of `rounds` then is a `RoundCard`. */
+  /** Adds each round's entries, without their edits, so that a row of `rounds` is a `RoundCard`. */
   async attachEntries<Round extends { id: string }>(
     rounds: Round[],
-  ): Promise<(Round & { entries: StoredScoreEntry[] })[]> {
-    const entries = await this.listEntries(rounds.map((round) => round.id));
-    const entriesByRoundId = groupBy(entries, (entry) => entry.roundId);
-    return rounds.map((round) => ({ ...round, entries: entriesByRoundId[round.id] ?? [] }));
+  ): Promise<(Round & { entries: ScoreValues[] })[]> {
+    const rows = await this.database.client
+      .select({ roundId: scoreEntries.roundId, entries: ROUND_SCORE_VALUES })
+      .from(scoreEntries)
+      .where(matchRounds(rounds.map((round) => round.id)))
+      .groupBy(scoreEntries.roundId);
+    const entriesByRoundId = new Map(rows.map((row) => [row.roundId, row.entries]));
+    return rounds.map((round) => ({ ...round, entries: entriesByRoundId.get(round.id) ?? [] }));
+  }
+
+  /** An empty entry when none is stored. */
+  async getEntry(roundId: string, holeNumber: number): Promise<StoredScoreEntry> {
+    return selectEntry(await this.listEntries([roundId], holeNumber), roundId, holeNumber);
   }
 
   listEntries(roundIds: string[], holeNumber?: number): Promise<StoredScoreEntry[]> {
@@ -32,7 +70,7 @@ export class ScoreEntriesRepository {
       .leftJoin(users, eq(users.id, scoreEntries.correctedByUserId))
       .where(
         and(
-          sql`${scoreEntries.roundId} = any(${sql.param(roundIds)})`,
+          matchRounds(roundIds),
           holeNumber === undefined ? undefined : eq(scoreEntries.holeNumber, holeNumber),
         ),
       )

@@ -6,12 +6,15 @@ const DOUBLE_BOGEY_STROKES_OVER_PAR = 2;
 const REGULATION_PUTT_COUNT = 2;
 const MIN_PAR_WITH_FAIRWAY = 4;
 
+/** The part of a `ScoreEntry` that totals need. */
+export type ScoreValues = Omit<ScoreEntry, 'edits' | 'skippedAt'>;
+
 /** One player's column of the scorecard. */
 export interface RoundCard {
   /** In playing order. */
   holes: readonly CardHole[];
   playingHandicap: number | null;
-  entries: readonly ScoreEntry[];
+  entries: readonly ScoreValues[];
 }
 
 /** What the card shows for one hole. A null value is unrecorded. */
@@ -33,19 +36,19 @@ export interface HoleScore {
   isLocked: boolean;
 }
 
-function getFairwayResult({ fairway }: ScoreEntry, par: number): FairwayResult | null {
+function getFairwayResult({ fairway }: ScoreValues, par: number): FairwayResult | null {
   if (par < MIN_PAR_WITH_FAIRWAY) return 'na';
   return fairway === 'na' ? null : fairway;
 }
 
-function isGreenInRegulation({ strokes, putts }: ScoreEntry, par: number): boolean | null {
+function isGreenInRegulation({ strokes, putts }: ScoreValues, par: number): boolean | null {
   if (strokes === null || putts === null) return null;
   return strokes - putts <= par - REGULATION_PUTT_COUNT;
 }
 
 function calculateHoleScore(
   { par, strokeIndex }: CardHole,
-  entry: ScoreEntry,
+  entry: ScoreValues,
   handicapStrokes: number,
 ): HoleScore {
   const netDoubleBogey = par + DOUBLE_BOGEY_STROKES_OVER_PAR + handicapStrokes;

@@ -1,3 +1,4 @@
+export * from './editWindow.ts';
 export * from './fairwayInsight.ts';
 export * from './handicap.ts';
 export * from './holeScores.ts';

@@ -1,0 +1,122 @@
+import { Injectable } from '@nestjs/common';
+import { eq, inArray, or, sql } from 'drizzle-orm';
+
+import { Database } from '../database/database.ts';
+import { getSingleRow } from '../database/rows.ts';
+import { NOW } from '../database/schema/columns.ts';
+import {
+  eventParticipants,
+  events,
+  invitations,
+  loginTokens,
+  messages,
+  rounds,
+  users,
+} from '../database/schema/index.ts';
+import type { UserRow } from '../users/users.repository.ts';
+
+const DELETED_USER_NAME = 'Deleted user';
+
+@Injectable()
+export class AccountDeletionRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Joining a flight takes the same lock, so the user gains no round during the deletion. */
+  async lockUser(userId: string): Promise<UserRow> {
+    return getSingleRow(
+      await this.database.client
+        .select()
+        .from(users)
+        .where(eq(users.id, userId))
+        .for('no key update'),
+    );
+  }
+
+  async anonymizeUser(userId: string): Promise<void> {
+    await this.database.client
+      .update(users)
+      .set({
+        displayName: DELETED_USER_NAME,
+        email: null,
+        emailVerifiedAt: null,
+        handicap: null,
+        passwordHash: null,
+        deletionRequestedAt: NOW,
+      })
+      .where(eq(users.id, userId));
+  }
+
+  /** The start list rows that the user joined as, and those with `verifiedEmail`. */
+  listParticipants(
+    userId: string,
+    verifiedEmail: string | null,
+  ): Promise<{ id: string; eventId: string }[]> {
+    const { client } = this.database;
+    const joinedIds = client
+      .select({ id: rounds.participantId })
+      .from(rounds)
+      .where(eq(rounds.userId, userId));
+    return client
+      .select({ id: eventParticipants.id, eventId: eventParticipants.eventId })
+      .from(eventParticipants)
+      .where(
+        or(
+          sql`${eventParticipants.id} = any(array${joinedIds})`,
+          verifiedEmail === null ? undefined : eq(eventParticipants.email, verifiedEmail),
+        ),
+      );
+  }
+
+  /** Waits for the organisers' writes, which copy names and handicaps from start lists to rounds. */
+  async lockEvents(eventIds: string[]): Promise<void> {
+    await this.database.client
+      .select({ id: events.id })
+      .from(events)
+      .where(inArray(events.id, eventIds))
+      .orderBy(events.id)
+      .for('share');
+  }
+
+  async anonymizeParticipants(participantIds: string[]): Promise<void> {
+    await this.database.client
+      .update(eventParticipants)
+      .set({ name: DELETED_USER_NAME, email: null, handicap: null })
+      .where(inArray(eventParticipants.id, participantIds));
+  }
+
+  listRounds(
+    userId: string,
+    participantIds: string[],
+  ): Promise<{ id: string; flightId: string }[]> {
+    return this.database.client
+      .select({ id: rounds.id, flightId: rounds.flightId })
+      .from(rounds)
+      .where(or(eq(rounds.userId, userId), inArray(rounds.participantId, participantIds)));
+  }
+
+  async anonymizeRounds(roundIds: string[]): Promise<void> {
+    await this.database.client
+      .update(rounds)
+      .set({
+        guestName: sql`case when ${rounds.guestName} is not null then ${DELETED_USER_NAME} end`,
+        handicap: null,
+        playingHandicap: null,
+      })
+      .where(inArray(rounds.id, roundIds));
+  }
+
+  async eraseMessageTexts(userId: string): Promise<void> {
+    await this.database.client
+      .update(messages)
+      .set({ body: null, template: null })
+      .where(eq(messages.fromUserId, userId));
+  }
+
+  async deleteLoginTokens(email: string): Promise<void> {
+    await this.database.client.delete(loginTokens).where(eq(loginTokens.email, email));
+  }
+
+  async deleteInvitations(email: string): Promise<void> {
+    await this.database.client.delete(invitations).where(eq(invitations.email, email));
+  }
+}

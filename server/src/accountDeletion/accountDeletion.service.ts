@@ -1,0 +1,67 @@
+import { Injectable } from '@nestjs/common';
+
+import { SessionsService } from '../auth/sessions.service.ts';
+import { ClubsService } from '../clubs/clubs.service.ts';
+import { Database } from '../database/database.ts';
+import { FlightProgressService } from '../flights/flightProgress.service.ts';
+import { FlightsService } from '../flights/flights.service.ts';
+import { ScoresNotifier } from '../rounds/scoresNotifier.ts';
+import { UsersRepository } from '../users/users.repository.ts';
+import { AccountDeletionRepository } from './accountDeletion.repository.ts';
+
+@Injectable()
+export class AccountDeletionService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: AccountDeletionRepository,
+    private readonly usersRepository: UsersRepository,
+    private readonly clubs: ClubsService,
+    private readonly sessions: SessionsService,
+    private readonly flights: FlightsService,
+    private readonly flightProgress: FlightProgressService,
+    private readonly scoresNotifier: ScoresNotifier,
+  ) {}
+
+  /** Throws `last_admin`, and deletes nothing, when the user is the only admin of a club. */
+  async deleteAccount(userId: string): Promise<void> {
+    await this.database.runInTransaction(async () => {
+      const { email, emailVerifiedAt } = await this.repository.lockUser(userId);
+      const isAlreadyDeleted = email === null;
+      if (isAlreadyDeleted) return;
+
+      // Anyone can register an address, and must not thereby erase what belongs to its real owner.
+      const verifiedEmail = emailVerifiedAt === null ? null : email;
+      await this.removeRoles(userId);
+      await this.anonymizePlayerRecords(userId, verifiedEmail);
+      await this.repository.eraseMessageTexts(userId);
+      if (verifiedEmail) await this.repository.deleteInvitations(verifiedEmail);
+      await this.repository.deleteLoginTokens(email);
+      await this.repository.anonymizeUser(userId);
+      await this.sessions.endUserSessions(userId);
+    });
+  }
+
+  private async removeRoles(userId: string): Promise<void> {
+    for (const { id: clubId, roles } of await this.usersRepository.listUserClubs(userId))
+      await this.clubs.removeRoles({ clubId, userId, roles, requestedByUserId: userId });
+  }
+
+  /** Locks events, then flights, then rounds, in the same order as every other writer. */
+  private async anonymizePlayerRecords(
+    userId: string,
+    verifiedEmail: string | null,
+  ): Promise<void> {
+    const participants = await this.repository.listParticipants(userId, verifiedEmail);
+    const participantIds = participants.map((participant) => participant.id);
+    const eventIds = participants.map((participant) => participant.eventId);
+    await this.repository.lockEvents(eventIds);
+    await this.repository.anonymizeParticipants(participantIds);
+
+    const rounds = await this.repository.listRounds(userId, participantIds);
+    const flightIds = rounds.map((round) => round.flightId);
+    await this.flightProgress.erasePositions(userId);
+    await this.flights.markFlightsChanged(flightIds);
+    await this.repository.anonymizeRounds(rounds.map((round) => round.id));
+    await this.scoresNotifier.notifyChanges(flightIds, eventIds);
+  }
+}
