@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
-import { eventParticipants, flights, rounds, users } from '../database/schema/index.ts';
+import { flights } from '../database/schema/index.ts';
 import { countUnreadReplies } from '../messages/messages.sql.ts';
-import { PLAYER_NAME } from './pace.sql.ts';
+import { selectPlayerNames } from './pace.sql.ts';
 
 interface FlightDetails {
   id: string;
@@ -18,18 +18,10 @@ export class LiveFlightsRepository {
 
   /** What staff see of a flight in addition to its pace. */
   listFlightDetails(flightIds: string[]): Promise<FlightDetails[]> {
-    const playerNames = this.database.client
-      .select({ name: PLAYER_NAME })
-      .from(rounds)
-      .leftJoin(users, eq(users.id, rounds.userId))
-      .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
-      .where(and(eq(rounds.flightId, flights.id), isNull(rounds.leftAt)))
-      .orderBy(rounds.joinedAt, rounds.id);
-
     return this.database.client
       .select({
         id: flights.id,
-        playerNames: sql<string[]>`array${playerNames}`,
+        playerNames: selectPlayerNames(flights.id),
         unreadReplyCount: countUnreadReplies(flights.id),
       })
       .from(flights)

@@ -24,6 +24,6 @@ import { PlayingTimesRepository } from './playingTimes.repository.ts';
     PaceService,
     PlayingTimesRepository,
   ],
-  exports: [PaceRepository, PaceService],
+  exports: [LiveFlightsService, PaceRepository, PaceService],
 })
 export class PaceModule {}

@@ -1,4 +1,5 @@
-import { and, eq, isNotNull, ne, not, sql } from 'drizzle-orm';
+import { and, type Column, eq, isNotNull, isNull, ne, not, type SQL, sql } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
 
 import { eventParticipants, events, flights, holeLogs, rounds, users } from '../database/schema/index.ts';
 
@@ -15,3 +16,15 @@ export const IS_DRAFT_FLIGHT = sql<boolean>`exists (select from ${events} where 
 
 /** For a query of `rounds` with left joins to `users` and `eventParticipants`. */
 export const PLAYER_NAME = sql<string>`coalesce(${eventParticipants.name}, ${users.displayName}, ${rounds.guestName})`;
+
+/** The names of a flight's current players, in the order in which they joined. */
+export function selectPlayerNames(flightId: Column): SQL<string[]> {
+  const names = new QueryBuilder()
+    .select({ name: PLAYER_NAME })
+    .from(rounds)
+    .leftJoin(users, eq(users.id, rounds.userId))
+    .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
+    .where(and(eq(rounds.flightId, flightId), isNull(rounds.leftAt)))
+    .orderBy(rounds.joinedAt, rounds.id);
+  return sql`array${names}`;
+}
