@@ -40,7 +40,7 @@ export default function PickerInput({
           <Text
             variant="bodyLarge"
             color={isDisabled ? 'onSurfaceDisabled' : 'onSurface'}
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.text}
           >
             {text}

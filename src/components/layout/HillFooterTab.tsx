@@ -34,7 +34,7 @@ export default function HillFooterTab({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
       >
         {tab.label}
       </Text>

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.banner,
   },
-  message: { flexShrink: 1, paddingVertical: spacing.md },
+  message: { flex: 1, paddingVertical: spacing.md },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
