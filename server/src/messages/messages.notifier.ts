@@ -30,4 +30,10 @@ export class MessagesNotifier {
       }),
     );
   }
+
+  async emitIntervention(flightId: string): Promise<void> {
+    const audiences = await this.repository.listAudiences([flightId]);
+    const payload = { flightId, version: Date.now() };
+    this.realtime.emitEvent(audiences.flatMap(listStaffRooms), 'intervention:new', payload);
+  }
 }

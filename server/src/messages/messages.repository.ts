@@ -1,6 +1,6 @@
 import type { Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { courses, flights, messages } from '../database/schema/index.ts';
@@ -81,7 +81,7 @@ export class MessagesRepository {
     return this.updateAckAt(flightId, IS_UNREAD_REPLY, at);
   }
 
-  /** Returns undefined unless the message is a skip request without an answer. */
+  /** Returns undefined when the request already has an answer. */
   async answerSkipRequest(
     messageId: string,
     { answer, at }: Required<SkipAnswerRequest>,
@@ -89,13 +89,7 @@ export class MessagesRepository {
     const [message] = await this.database.client
       .update(messages)
       .set({ skipAnswer: answer, ackAt: buildAckAt(at) })
-      .where(
-        and(
-          eq(messages.id, messageId),
-          isNotNull(messages.skipHoleNumber),
-          isNull(messages.skipAnswer),
-        ),
-      )
+      .where(and(eq(messages.id, messageId), isNull(messages.skipAnswer)))
       .returning(MESSAGE_FIELDS);
     return message;
   }

@@ -1,4 +1,4 @@
-import { messageBodyField } from '@fairpace/domain';
+import { MAX_HOLE_COUNT, messageBodyField } from '@fairpace/domain';
 import * as z from 'zod';
 
 import { INTERVENTION_TYPES, SENDER_ROLES, SKIP_ANSWERS } from '../database/schema/index.ts';
@@ -60,7 +60,10 @@ export const dispatchRequestSchema = z
 export type DispatchRequest = z.infer<typeof dispatchRequestSchema>;
 
 export const skipRequestSchema = z
-  .object({ id: requestIdSchema, holeNumber: z.int().min(1).max(18) })
+  .object({
+    id: requestIdSchema,
+    holeNumber: z.int().min(1).max(MAX_HOLE_COUNT).describe("The flight's current hole"),
+  })
   .meta({ id: 'SkipRequest' });
 export type SkipRequest = z.infer<typeof skipRequestSchema>;
 

@@ -1,1 +1,5 @@
-export const SUSPENSIONS_ERROR_STATUSES = {};
+import { HttpStatus } from '@nestjs/common';
+
+export const SUSPENSIONS_ERROR_STATUSES = {
+  already_suspended: HttpStatus.CONFLICT,
+};

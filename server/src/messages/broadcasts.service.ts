@@ -1,0 +1,105 @@
+import { Injectable } from '@nestjs/common';
+import { DateTime } from 'luxon';
+
+import { Database } from '../database/database.ts';
+import { FlightsService } from '../flights/flights.service.ts';
+import { LiveFlightsService } from '../pace/liveFlights.service.ts';
+import type { LiveFlights } from '../pace/pace.schemas.ts';
+import { BroadcastsRepository, type FlightTeeTime } from './broadcasts.repository.ts';
+import type { BroadcastRequest, BroadcastResult, StartDelayRequest } from './broadcasts.schemas.ts';
+import type { NewMessage } from './messages.repository.ts';
+import { MessagesService } from './messages.service.ts';
+
+/** Staff address a course, and an organiser an event. */
+type BroadcastScope = { courseId: string } | { eventId: string };
+
+interface Broadcast {
+  id: string;
+  scope: BroadcastScope;
+  fromUserId: string;
+}
+
+type MessageContent = Pick<NewMessage, 'flightId' | 'body' | 'template'>;
+
+function createDelayMessage(
+  { flightId, teeTime, timeZone }: FlightTeeTime,
+  minutes: number,
+): MessageContent {
+  const localTime = DateTime.fromMillis(teeTime, { zone: timeZone }).toFormat('H:mm');
+  const body = `The start is delayed by ${minutes} min. Your new tee time is ${localTime}.`;
+  return { flightId, body, template: 'start_delayed' };
+}
+
+/** A broadcast is not aimed at one flight's pace, so it records no intervention. */
+@Injectable()
+export class BroadcastsService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: BroadcastsRepository,
+    private readonly messages: MessagesService,
+    private readonly flights: FlightsService,
+    private readonly liveFlights: LiveFlightsService,
+  ) {}
+
+  /**
+   * Every flight of an event, or today's flights that can still be on a course. That includes one
+   * abandoned during play, which may only have lost its signal.
+   */
+  async getRecipients(scope: BroadcastScope): Promise<LiveFlights> {
+    if ('eventId' in scope) return this.liveFlights.getEventFlights(scope.eventId);
+    const overview = await this.liveFlights.getCourseFlights(scope.courseId);
+    const flights = overview.flights.filter(({ status, holeLogs }) =>
+      status === 'abandoned' ? holeLogs.length > 0 : status !== 'finished',
+    );
+    return { ...overview, flights };
+  }
+
+  sendBroadcast(
+    scope: BroadcastScope,
+    fromUserId: string,
+    { id, ...content }: BroadcastRequest & { template?: string },
+  ): Promise<BroadcastResult> {
+    return this.sendBroadcastOnce({ id, scope, fromUserId }, async () => {
+      const { flights } = await this.getRecipients(scope);
+      return flights.map((flight) => ({ ...content, flightId: flight.id }));
+    });
+  }
+
+  delayWaitingFlights(
+    scope: BroadcastScope,
+    fromUserId: string,
+    { id, minutes }: StartDelayRequest,
+  ): Promise<BroadcastResult> {
+    return this.sendBroadcastOnce({ id, scope, fromUserId }, async () => {
+      const flightIds = await this.flights.delayWaitingFlights(scope, minutes);
+      const teeTimes = await this.repository.listTeeTimes(flightIds);
+      return teeTimes.map((teeTime) => createDelayMessage(teeTime, minutes));
+    });
+  }
+
+  /** Runs `createContents`, with its side effects, only for an `id` that is new. */
+  private sendBroadcastOnce(
+    { id, scope, fromUserId }: Broadcast,
+    createContents: () => Promise<MessageContent[]>,
+  ): Promise<BroadcastResult> {
+    return this.database.runInTransaction(async () => {
+      if (!(await this.repository.insertBroadcast(id))) return this.repository.getResult(id);
+
+      const contents = await createContents();
+      const senderRole = 'eventId' in scope ? 'organiser' : 'marshal';
+      const sentAt = Date.now();
+      await this.messages.sendMessages(
+        contents.map((content) => ({
+          ...content,
+          broadcastId: id,
+          fromUserId,
+          senderRole,
+          sentAt,
+        })),
+      );
+      const result = { flightCount: contents.length };
+      await this.repository.updateResult(id, result);
+      return result;
+    });
+  }
+}

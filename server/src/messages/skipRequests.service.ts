@@ -1,0 +1,87 @@
+import { Injectable } from '@nestjs/common';
+
+import { Database } from '../database/database.ts';
+import { ApiError } from '../errors/apiError.ts';
+import { FlightProgressService } from '../flights/flightProgress.service.ts';
+import { ScoresService } from '../rounds/scores.service.ts';
+import { resolveClientTime } from './clientTime.ts';
+import { InterventionsRepository } from './interventions.repository.ts';
+import { InterventionsService, type StaffAction } from './interventions.service.ts';
+import { MessagesNotifier } from './messages.notifier.ts';
+import { MessagesRepository } from './messages.repository.ts';
+import type { Message, SkipAnswerRequest } from './messages.schemas.ts';
+import { MessagesService } from './messages.service.ts';
+
+@Injectable()
+export class SkipRequestsService {
+  constructor(
+    private readonly database: Database,
+    private readonly messagesRepository: MessagesRepository,
+    private readonly interventionsRepository: InterventionsRepository,
+    private readonly messages: MessagesService,
+    private readonly interventions: InterventionsService,
+    private readonly notifier: MessagesNotifier,
+    private readonly progress: FlightProgressService,
+    private readonly scores: ScoresService,
+  ) {}
+
+  /** `holeNumber` must be the flight's current hole, because acceptance moves it on at once. */
+  sendSkipRequest(action: StaffAction, holeNumber: number): Promise<Message> {
+    return this.messages.sendMessageOnce(
+      {
+        id: action.id,
+        flightId: action.flightId,
+        fromUserId: action.staffId,
+        senderRole: 'marshal',
+        body: `Please skip the rest of hole ${holeNumber}.`,
+        template: 'skip_hole',
+        skipHoleNumber: holeNumber,
+        sentAt: Date.now(),
+      },
+      async () => {
+        await this.requireCurrentHole(action.flightId, holeNumber);
+        await this.interventions.recordIntervention(action, 'skip');
+      },
+    );
+  }
+
+  /** The flight's first answer is final. A later one returns the message unchanged. */
+  answerSkipRequest(
+    flightId: string,
+    messageId: string,
+    request: SkipAnswerRequest,
+  ): Promise<Message> {
+    return this.database.runInTransaction(async () => {
+      const { skipHoleNumber: holeNumber, sentAt } = await this.messages.getMessage(
+        flightId,
+        messageId,
+      );
+      if (holeNumber === null)
+        throw new ApiError('not_found', `Message ${messageId} is not a skip request`);
+
+      const at = Math.max(sentAt, resolveClientTime(request.at));
+      const message = await this.messagesRepository.answerSkipRequest(messageId, {
+        ...request,
+        at,
+      });
+      if (!message) return this.messages.getMessage(flightId, messageId);
+
+      if (request.answer === 'accepted') {
+        // Scores first: every writer locks a flight's event before the flight.
+        await this.scores.recordSkippedHole({ flightId, holeNumber, at });
+        await this.progress.applyInputs(flightId, [{ type: 'skip_hole', holeNumber, at }]);
+      }
+      await this.notifier.emitMessages('message:ack', [message]);
+      return message;
+    });
+  }
+
+  private async requireCurrentHole(flightId: string, holeNumber: number): Promise<void> {
+    if ((await this.interventionsRepository.findCurrentHoleNumber(flightId)) === holeNumber) return;
+    throw new ApiError(
+      'hole_not_skippable',
+      `holeNumber ${holeNumber} is not the current hole of flight ${flightId}`,
+      { holeNumber },
+    );
+  }
+}

@@ -1,0 +1,31 @@
+import { suspensionReasonField } from '@fairpace/domain';
+import * as z from 'zod';
+
+import { requestIdSchema } from '../messages/messages.schemas.ts';
+import { liveFlightsSchema } from '../pace/pace.schemas.ts';
+
+export const suspensionRequestSchema = z
+  .object({ id: requestIdSchema, reason: suspensionReasonField })
+  .meta({ id: 'SuspensionRequest' });
+export type SuspensionRequest = z.infer<typeof suspensionRequestSchema>;
+
+const unacknowledgedFlightSchema = liveFlightsSchema.shape.flights.element
+  .pick({
+    id: true,
+    status: true,
+    teeTime: true,
+    shotgunLabel: true,
+    currentHole: true,
+    playerNames: true,
+  })
+  .extend({ hasPhone: z.boolean().describe('False when no player uses the app') })
+  .meta({ id: 'UnacknowledgedFlight' });
+
+export const suspensionAcknowledgementsSchema = z
+  .object({
+    utcOffsetMinutes: z.int(),
+    acknowledgedFlightCount: z.int(),
+    unacknowledgedFlights: z.array(unacknowledgedFlightSchema).describe('By tee time'),
+  })
+  .meta({ id: 'SuspensionAcknowledgements' });
+export type SuspensionAcknowledgements = z.infer<typeof suspensionAcknowledgementsSchema>;

@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Timestamp } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { compact, uniq } from 'es-toolkit';
+
+import { CoursesService } from '../courses/courses.service.ts';
+import { Database } from '../database/database.ts';
+import { ApiError } from '../errors/apiError.ts';
+import type { BroadcastRequest } from '../messages/broadcasts.schemas.ts';
+import { BroadcastsService } from '../messages/broadcasts.service.ts';
+import { resolveClientTime } from '../messages/clientTime.ts';
+import { MessagesService } from '../messages/messages.service.ts';
+import type { CourseSuspension } from '../pace/pace.schemas.ts';
+import type { Room } from '../realtime/realtime.schemas.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
+import { SuspensionsRepository } from './suspensions.repository.ts';
+import type { SuspensionAcknowledgements, SuspensionRequest } from './suspensions.schemas.ts';
+
+@Injectable()
+export class SuspensionsService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: SuspensionsRepository,
+    private readonly courses: CoursesService,
+    private readonly broadcasts: BroadcastsService,
+    private readonly messages: MessagesService,
+    private readonly realtime: RealtimeService,
+  ) {}
+
+  /** A repeated request returns its suspension, also after play has resumed. */
+  suspendPlay(
+    courseId: string,
+    staffId: string,
+    { id, reason }: SuspensionRequest,
+  ): Promise<CourseSuspension> {
+    return this.database.runInTransaction(async () => {
+      const startedAt = Date.now();
+      if (await this.repository.insertSuspension({ id, courseId, reason, startedAt })) {
+        const body = `Play is suspended: ${reason}`;
+        await this.announceChange(courseId, staffId, { id, body, template: 'play_suspended' });
+      }
+      const suspension = await this.repository.findSuspension(courseId, id);
+      if (!suspension)
+        throw new ApiError('already_suspended', `Course ${courseId} has an active suspension`);
+      return suspension;
+    });
+  }
+
+  resumePlay(courseId: string, staffId: string, suspensionId: string): Promise<CourseSuspension> {
+    return this.database.runInTransaction(async () => {
+      const { startedAt } = await this.getSuspension(courseId, suspensionId);
+      if (await this.repository.endSuspension(suspensionId, Math.max(startedAt, Date.now()))) {
+        const message = { id: randomUUID(), body: 'Play has resumed.', template: 'play_resumed' };
+        await this.announceChange(courseId, staffId, message);
+      }
+      return this.getSuspension(courseId, suspensionId);
+    });
+  }
+
+  async acknowledgeSuspension(
+    flightId: string,
+    suspensionId: string,
+    at?: Timestamp,
+  ): Promise<void> {
+    if (!(await this.repository.isOnSameCourse(flightId, suspensionId)))
+      throw new ApiError(
+        'not_found',
+        `The course of flight ${flightId} has no suspension ${suspensionId}`,
+      );
+
+    const acknowledgedAt = resolveClientTime(at);
+    // A flight that was created during the suspension has no message to acknowledge.
+    await this.repository.insertAcknowledgement({ suspensionId, flightId, acknowledgedAt });
+    await this.messages.acknowledgeBroadcast(flightId, suspensionId, acknowledgedAt);
+  }
+
+  async getAcknowledgements(
+    courseId: string,
+    suspensionId: string,
+  ): Promise<SuspensionAcknowledgements> {
+    await this.getSuspension(courseId, suspensionId);
+    const { flights, utcOffsetMinutes } = await this.broadcasts.getRecipients({ courseId });
+    const flightIds = flights.map((flight) => flight.id);
+    const acknowledgedIds = await this.repository.listAcknowledgedFlightIds(
+      suspensionId,
+      flightIds,
+    );
+    const idsWithPhone = await this.repository.listFlightIdsWithPhone(flightIds);
+
+    const unacknowledgedFlights = flights
+      .filter((flight) => !acknowledgedIds.includes(flight.id))
+      .map((flight) => ({ ...flight, hasPhone: idsWithPhone.includes(flight.id) }));
+    const acknowledgedFlightCount = flights.length - unacknowledgedFlights.length;
+    return { utcOffsetMinutes, acknowledgedFlightCount, unacknowledgedFlights };
+  }
+
+  private async getSuspension(courseId: string, suspensionId: string): Promise<CourseSuspension> {
+    const suspension = await this.repository.findSuspension(courseId, suspensionId);
+    if (!suspension)
+      throw new ApiError('not_found', `Course ${courseId} has no suspension ${suspensionId}`);
+    return suspension;
+  }
+
+  /** The message reaches a phone in a pocket, whose socket is stale, through `POST /fixes`. */
+  private async announceChange(
+    courseId: string,
+    staffId: string,
+    message: BroadcastRequest & { template: string },
+  ): Promise<void> {
+    await this.broadcasts.sendBroadcast({ courseId }, staffId, message);
+
+    const { clubId } = await this.courses.getPublishedCourse(courseId);
+    const { flights } = await this.broadcasts.getRecipients({ courseId });
+    const eventIds = uniq(compact(flights.map((flight) => flight.eventId)));
+    const eventRooms = eventIds.map((eventId): Room => `event:${eventId}`);
+    this.realtime.emitEvent(
+      [`course:${courseId}`, `club:${clubId}`, ...eventRooms],
+      'course:update',
+      {
+        courseId,
+        change: 'suspension',
+        version: Date.now(),
+      },
+    );
+  }
+}

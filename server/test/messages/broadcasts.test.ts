@@ -1,0 +1,149 @@
+import { randomUUID } from 'node:crypto';
+
+import { MS_PER_MINUTE } from '@fairpace/domain';
+import { DateTime } from 'luxon';
+import { describe, expect, it } from 'vitest';
+
+import { createCourse } from '../support/courses.ts';
+import { createFlight } from '../support/flights.ts';
+import {
+  createEventFlight,
+  createPlayingFlight,
+  listInterventions,
+  listMessages,
+} from '../support/messages.ts';
+import { connectSocket } from '../support/sockets.ts';
+import { useTestServer } from '../support/testServer.ts';
+
+const server = useTestServer();
+
+function sendBroadcast(user, scopePath, id = randomUUID()) {
+  return user.api.post(`${scopePath}/broadcasts`).send({ id, body: 'Buggies on paths only' });
+}
+
+function delayFlights(user, scopePath, overrides = {}) {
+  return user.api.post(`${scopePath}/delays`).send({ id: randomUUID(), minutes: 20, ...overrides });
+}
+
+describe('a broadcast', () => {
+  it("reaches the course's players and is not an intervention", async () => {
+    const { course, marshal, golfer, flight } = await createPlayingFlight(server);
+    const connection = await connectSocket(server, golfer);
+
+    await sendBroadcast(marshal, `/courses/${course.id}`).expect(200, { flightCount: 1 });
+
+    const { message } = await connection.waitForEvent('message:new');
+    expect(message.body).toBe('Buggies on paths only');
+    expect(await listInterventions(marshal, flight)).toEqual([]);
+  });
+
+  it.each([
+    { status: 'waiting', hasStarted: false, messageCount: 1 },
+    { status: 'abandoned', hasStarted: true, messageCount: 1 },
+    { status: 'abandoned', hasStarted: false, messageCount: 0 },
+    { status: 'finished', hasStarted: true, messageCount: 0 },
+  ])(
+    'sends $messageCount messages to a flight with status $status, hasStarted $hasStarted',
+    async ({ status, hasStarted, messageCount }) => {
+      const { course, marshal } = await createPlayingFlight(server);
+      const holeLogs = hasStarted ? [{ holeNumber: 1, enteredAt: Date.now() - MS_PER_MINUTE }] : [];
+      const flight = await createFlight(server, course, ['Lee'], {
+        holeLogs,
+        progress: { status },
+      });
+
+      await sendBroadcast(marshal, `/courses/${course.id}`);
+
+      expect(await listMessages(marshal, flight)).toHaveLength(messageCount);
+    },
+  );
+
+  it('is sent once when the request is repeated', async () => {
+    const { course, marshal, flight } = await createPlayingFlight(server);
+    const id = randomUUID();
+    await sendBroadcast(marshal, `/courses/${course.id}`, id);
+
+    await sendBroadcast(marshal, `/courses/${course.id}`, id).expect(200, { flightCount: 1 });
+
+    expect(await listMessages(marshal, flight)).toHaveLength(1);
+  });
+
+  it('reports no flights on an empty course', async () => {
+    const course = await createCourse(server);
+
+    const { body } = await sendBroadcast(course.club.admin, `/courses/${course.id}`);
+
+    expect(body).toEqual({ flightCount: 0 });
+  });
+
+  it("goes from an organiser to the event's flights only", async () => {
+    const { course, marshal, flight } = await createPlayingFlight(server);
+    const { organiser, event, eventFlight } = await createEventFlight(server, course);
+
+    await sendBroadcast(organiser, `/events/${event.id}`).expect(200);
+
+    expect(await listMessages(marshal, eventFlight)).toMatchObject([{ senderRole: 'organiser' }]);
+    expect(await listMessages(marshal, flight)).toEqual([]);
+  });
+
+  it('cannot go from an organiser to the whole course', async () => {
+    const { course } = await createPlayingFlight(server);
+    const { organiser } = await createEventFlight(server, course);
+
+    const { status } = await sendBroadcast(organiser, `/courses/${course.id}`);
+
+    expect(status).toBe(403);
+  });
+});
+
+describe('a start delay', () => {
+  function createWaitingFlight(course) {
+    const teeTime = DateTime.fromISO('14:50', { zone: course.timeZone }).toMillis();
+    return createFlight(server, course, ['Lee Novak'], { teeTime });
+  }
+
+  it('tells only the waiting flights their new local tee time', async () => {
+    const { course, marshal, flight } = await createPlayingFlight(server);
+    const waitingFlight = await createWaitingFlight(course);
+
+    await delayFlights(marshal, `/courses/${course.id}`).expect(200, { flightCount: 1 });
+
+    expect(await listMessages(marshal, waitingFlight)).toMatchObject([
+      { body: 'The start is delayed by 20 min. Your new tee time is 15:10.' },
+    ]);
+    expect(await listMessages(marshal, flight)).toEqual([]);
+  });
+
+  it('moves the tee time once when the request is repeated concurrently', async () => {
+    const { course, marshal } = await createPlayingFlight(server);
+    const waitingFlight = await createWaitingFlight(course);
+    const id = randomUUID();
+
+    await Promise.all(
+      [1, 2, 3].map(() =>
+        delayFlights(marshal, `/courses/${course.id}`, { id }).expect(200, { flightCount: 1 }),
+      ),
+    );
+
+    const { body } = await marshal.api.get(`/courses/${course.id}/flights`);
+    expect(body.flights.at(-1).teeTime).toBe(waitingFlight.teeTime + 20 * MS_PER_MINUTE);
+  });
+
+  it("applies to the organiser's event only", async () => {
+    const { course, marshal } = await createPlayingFlight(server);
+    const waitingFlight = await createWaitingFlight(course);
+    const { organiser, event } = await createEventFlight(server, course);
+
+    await delayFlights(organiser, `/events/${event.id}`).expect(200, { flightCount: 1 });
+
+    expect(await listMessages(marshal, waitingFlight)).toEqual([]);
+  });
+
+  it.each([0, 1.5, 361])('is rejected for %d minutes', async (minutes) => {
+    const { course, marshal } = await createPlayingFlight(server);
+
+    const { body } = await delayFlights(marshal, `/courses/${course.id}`, { minutes }).expect(400);
+
+    expect(body.params.path).toBe('minutes');
+  });
+});

@@ -1,0 +1,195 @@
+import { randomUUID } from 'node:crypto';
+
+import { describe, expect, it } from 'vitest';
+
+import { createUser } from '../support/accounts.ts';
+import { createFlight, getFlight, postFixes } from '../support/flights.ts';
+import {
+  acknowledgeMessage,
+  createEventFlight,
+  createPlayingFlight,
+  listMessages,
+} from '../support/messages.ts';
+import { connectSocket } from '../support/sockets.ts';
+import { useTestServer } from '../support/testServer.ts';
+
+const server = useTestServer();
+
+function suspendPlay({ marshal, course }, id = randomUUID()) {
+  return marshal.api.post(`/courses/${course.id}/suspensions`).send({ id, reason: 'Lightning' });
+}
+
+function resumePlay({ marshal, course, suspension }) {
+  return marshal.api.post(`/courses/${course.id}/suspensions/${suspension.id}/end`);
+}
+
+function acknowledgeSuspension({ golfer, flight, suspension }) {
+  return golfer.api
+    .post(`/flights/${flight.id}/suspensions/${suspension.id}/acknowledgement`)
+    .send({});
+}
+
+async function getAcknowledgements({ marshal, course, suspension }) {
+  const path = `/courses/${course.id}/suspensions/${suspension.id}/acknowledgements`;
+  const { body } = await marshal.api.get(path).expect(200);
+  return body;
+}
+
+async function createSuspendedFlight() {
+  const fixture = await createPlayingFlight(server);
+  const { body: suspension } = await suspendPlay(fixture).expect(200);
+  return { ...fixture, suspension };
+}
+
+describe('suspending play', () => {
+  it('notifies players, staff and the organiser', async () => {
+    const fixture = await createPlayingFlight(server);
+    const { organiser } = await createEventFlight(server, fixture.course);
+    const users = [fixture.golfer, fixture.marshal, organiser];
+    const connections = await Promise.all(users.map((user) => connectSocket(server, user)));
+
+    await suspendPlay(fixture).expect(200);
+
+    const events = await Promise.all(
+      connections.map((connection) => connection.waitForEvent('course:update')),
+    );
+    expect(events).toMatchObject(Array(3).fill({ change: 'suspension' }));
+  });
+
+  it("shows in the golfer's flight", async () => {
+    const { golfer, flight } = await createSuspendedFlight();
+
+    const { suspensions } = await getFlight(golfer, flight);
+
+    expect(suspensions).toMatchObject([{ reason: 'Lightning', endedAt: null }]);
+  });
+
+  it('reaches a phone without a socket through POST /fixes', async () => {
+    const { golfer, flight } = await createSuspendedFlight();
+
+    const { body } = await postFixes(golfer, flight, []);
+
+    expect(body.messages).toMatchObject([{ body: 'Play is suspended: Lightning' }]);
+  });
+
+  it('accepts one of two concurrent suspensions', async () => {
+    const fixture = await createPlayingFlight(server);
+
+    const responses = await Promise.all([suspendPlay(fixture), suspendPlay(fixture)]);
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+    expect(await listMessages(fixture.golfer, fixture.flight)).toHaveLength(1);
+  });
+
+  it('does not suspend again when the request is repeated after play resumed', async () => {
+    const fixture = await createSuspendedFlight();
+    const { body: endedSuspension } = await resumePlay(fixture);
+
+    await suspendPlay(fixture, fixture.suspension.id).expect(200, endedSuspension);
+
+    expect((await getFlight(fixture.golfer, fixture.flight)).suspensions).toMatchObject([
+      endedSuspension,
+    ]);
+  });
+
+  it("is forbidden to another club's marshal", async () => {
+    const { course } = await createPlayingFlight(server);
+    const { marshal } = await createPlayingFlight(server);
+
+    const { status } = await suspendPlay({ marshal, course });
+
+    expect(status).toBe(403);
+  });
+});
+
+describe('resuming play', () => {
+  it('tells each flight once when the request is repeated', async () => {
+    const fixture = await createSuspendedFlight();
+    const { body: endedSuspension } = await resumePlay(fixture);
+
+    await resumePlay(fixture).expect(200, endedSuspension);
+
+    expect(await listMessages(fixture.golfer, fixture.flight)).toMatchObject([
+      { template: 'play_suspended' },
+      { template: 'play_resumed' },
+    ]);
+  });
+
+  it('leaves a later suspension active when the request is repeated', async () => {
+    const fixture = await createSuspendedFlight();
+    await resumePlay(fixture);
+    await suspendPlay(fixture);
+
+    await resumePlay(fixture).expect(200);
+
+    const { suspensions } = await getFlight(fixture.golfer, fixture.flight);
+    expect(suspensions).toMatchObject([{ endedAt: expect.any(Number) }, { endedAt: null }]);
+  });
+
+  it("does not end another course's suspension", async () => {
+    const { golfer, flight, suspension } = await createSuspendedFlight();
+    const { marshal, course } = await createPlayingFlight(server);
+
+    await resumePlay({ marshal, course, suspension }).expect(404);
+
+    expect((await getFlight(golfer, flight)).suspensions).toMatchObject([{ endedAt: null }]);
+  });
+});
+
+describe('acknowledgements', () => {
+  it('list the flights that have not acknowledged, with or without a phone', async () => {
+    const fixture = await createSuspendedFlight();
+    await createFlight(server, fixture.course, ['Lee Novak']);
+
+    expect(await getAcknowledgements(fixture)).toMatchObject({
+      acknowledgedFlightCount: 0,
+      unacknowledgedFlights: [
+        { playerNames: ['Alex Moreau', 'Pat Reyes'], currentHole: 2, hasPhone: true },
+        { playerNames: ['Lee Novak'], status: 'waiting', hasPhone: false },
+      ],
+    });
+  });
+
+  it('count a repeated acknowledgement once and acknowledge the message', async () => {
+    const fixture = await createSuspendedFlight();
+    await acknowledgeSuspension(fixture);
+
+    await acknowledgeSuspension(fixture).expect(204);
+
+    expect(await getAcknowledgements(fixture)).toMatchObject({
+      acknowledgedFlightCount: 1,
+      unacknowledgedFlights: [],
+    });
+    expect(await listMessages(fixture.golfer, fixture.flight)).toMatchObject([
+      { ackAt: expect.any(Number) },
+    ]);
+  });
+
+  it('count an acknowledgement of the message', async () => {
+    const fixture = await createSuspendedFlight();
+    const [message] = await listMessages(fixture.golfer, fixture.flight);
+
+    await acknowledgeMessage(fixture.golfer, fixture.flight, message);
+
+    expect((await getAcknowledgements(fixture)).unacknowledgedFlights).toEqual([]);
+  });
+
+  it('count a flight that was created during the suspension', async () => {
+    const fixture = await createSuspendedFlight();
+    const golfer = await createUser(server);
+    const flight = await createFlight(server, fixture.course, [golfer]);
+
+    await acknowledgeSuspension({ ...fixture, golfer, flight }).expect(204);
+
+    expect((await getAcknowledgements(fixture)).acknowledgedFlightCount).toBe(1);
+  });
+
+  it("reject another course's suspension", async () => {
+    const { suspension } = await createSuspendedFlight();
+    const { golfer, flight } = await createPlayingFlight(server);
+
+    const { status } = await acknowledgeSuspension({ golfer, flight, suspension });
+
+    expect(status).toBe(404);
+  });
+});
