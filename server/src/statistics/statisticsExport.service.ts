@@ -1,0 +1,68 @@
+import { Injectable, type StreamableFile } from '@nestjs/common';
+
+import { createCsvFile } from '../csv/csv.ts';
+import { PastFlightsRepository } from './pastFlights.repository.ts';
+import * as columns from './statistics.columns.ts';
+import type { RoundStatisticsQuery, StatisticsTable } from './statistics.schemas.ts';
+import { StatisticsService } from './statistics.service.ts';
+
+@Injectable()
+export class StatisticsExportService {
+  constructor(
+    private readonly statistics: StatisticsService,
+    private readonly pastFlights: PastFlightsRepository,
+  ) {}
+
+  async exportTable(
+    courseId: string,
+    table: StatisticsTable,
+    query: RoundStatisticsQuery,
+  ): Promise<StreamableFile> {
+    const scope = await this.statistics.resolveScope(courseId, query);
+    const title = `${scope.course.name} ${table} ${scope.range.from} to ${scope.range.to}`;
+
+    switch (table) {
+      case 'holes': {
+        const { holes } = await this.statistics.getHoleStatistics(courseId, query);
+        return createCsvFile(title, columns.HOLE_COLUMNS, holes);
+      }
+      case 'heat-map': {
+        const { heatMap } = await this.statistics.getHoleStatistics(courseId, query);
+        return createCsvFile(title, columns.HEAT_MAP_COLUMNS, heatMap);
+      }
+      case 'round-times': {
+        const { holeCount, distribution } = await this.statistics.getRoundStatistics(
+          courseId,
+          query,
+        );
+        return createCsvFile(
+          `${title} ${holeCount} holes`,
+          columns.ROUND_TIME_COLUMNS,
+          distribution ?? [],
+        );
+      }
+      case 'days': {
+        const { holeCount, days } = await this.statistics.getRoundStatistics(courseId, query);
+        return createCsvFile(`${title} ${holeCount} holes`, columns.DAY_COLUMNS, days);
+      }
+      case 'late-starts': {
+        const { lateStarts } = await this.statistics.getRoundStatistics(courseId, query);
+        return createCsvFile(title, columns.LATE_START_COLUMNS, lateStarts.hours);
+      }
+      case 'interventions': {
+        const { interventions } = await this.statistics.getRoundStatistics(courseId, query);
+        return createCsvFile(title, columns.INTERVENTION_COLUMNS, interventions);
+      }
+      case 'tee-intervals': {
+        const { plans } = await this.statistics.getTeeIntervalPlans(courseId, query);
+        return createCsvFile(title, columns.TEE_INTERVAL_COLUMNS, plans ?? []);
+      }
+      case 'flights':
+        return createCsvFile(
+          title,
+          columns.FLIGHT_COLUMNS,
+          await this.pastFlights.listPastFlights(scope),
+        );
+    }
+  }
+}
