@@ -9,13 +9,12 @@ import type { MapViewProps } from '@/services/map/types';
 export default function FakeMapView(props: MapViewProps) {
   return (
     <View testID="map" {...props}>
-      {props.markers.map(({ id, content, accessibilityLabel, isPressable, isSelected }) =>
+      {props.markers.map(({ id, content, accessibilityLabel, isPressable }) =>
         isPressable ? (
           <Pressable
             key={id}
             role="button"
             aria-label={accessibilityLabel}
-            aria-selected={isSelected}
             onPress={() => props.onMarkerPress?.(id)}
           >
             {content}

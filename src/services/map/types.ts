@@ -26,11 +26,12 @@ export interface MapCamera {
   headingDegrees: number;
 }
 
-export interface MapPolygon {
-  points: readonly LatLng[];
+/** Polygons of one style. An island is a polygon of a later layer, as Apple Maps loses holes. */
+export interface MapLayer {
+  id: string;
+  polygons: readonly (readonly LatLng[])[];
   fillColor: string;
-  strokeColor: string;
-  strokeWidth: number;
+  stroke?: { color: string; width: number };
 }
 
 export interface MapLine {
@@ -55,7 +56,6 @@ export interface MapMarker {
   accessibilityLabel?: string;
   /** Presses call `onMarkerPress`. On any other marker they call `onPress`. */
   isPressable?: boolean;
-  isSelected?: boolean;
   /** Animates changes of `position`. */
   isAnimated?: boolean;
 }
@@ -71,12 +71,14 @@ export interface MapViewProps {
   camera: MapCamera;
   backgroundColor: string;
   /** In paint order. They are redrawn only when the identity of the array changes. */
-  polygons: readonly MapPolygon[];
-  /** Painted above the polygons. */
+  layers: readonly MapLayer[];
+  /** Painted above the layers. */
   lines: readonly MapLine[];
   markers: readonly MapMarker[];
   /** Replaces `backgroundColor` with aerial imagery, if `onReady` reported `hasImagery`. */
   showsImagery?: boolean;
+  /** The height of whatever covers the map's bottom edge. The provider's logo stays above it. */
+  logoInset?: number;
   /** Mounted by `WebMapView` only, where it reaches the map through `useMapLibreMap`. */
   editor?: ReactNode;
   onReady?: (capabilities: MapCapabilities) => void;
