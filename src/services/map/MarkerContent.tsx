@@ -25,7 +25,13 @@ export default function MarkerContent({ marker, onMarkerPress }: MarkerContentPr
   }
   const hasLabel = accessibilityLabel !== undefined;
   return (
-    <View accessible={hasLabel} role="img" aria-label={accessibilityLabel} aria-hidden={!hasLabel} style={[size, styles.image]}>
+    <View
+      accessible={hasLabel}
+      role="img"
+      aria-label={accessibilityLabel}
+      aria-hidden={!hasLabel}
+      style={[size, styles.image]}
+    >
       {content}
     </View>
   );

@@ -13,7 +13,10 @@ export const MARKER_DURATION_MS = 1000;
 type CancelAnimation = () => void;
 
 /** Calls `onFrame` with an eased fraction from 0 to 1. */
-export function startAnimation(durationMs: number, onFrame: (fraction: number) => void): CancelAnimation {
+export function startAnimation(
+  durationMs: number,
+  onFrame: (fraction: number) => void,
+): CancelAnimation {
   const fraction = new Animated.Value(0);
   fraction.addListener(({ value }) => onFrame(value));
   Animated.timing(fraction, { toValue: 1, duration: durationMs, useNativeDriver: false }).start();
@@ -56,7 +59,10 @@ export function useCameraMoves(
 }
 
 /** Calls `onFrame` with each position on the way to a marker's new position. */
-export function useMarkerMoves({ position, isAnimated }: MapMarker, onFrame: (position: LatLng) => void): void {
+export function useMarkerMoves(
+  { position, isAnimated }: MapMarker,
+  onFrame: (position: LatLng) => void,
+): void {
   const isMotionReduced = useReducedMotion();
   const currentRef = useRef(position);
   const startMove = useEffectEvent(() => {

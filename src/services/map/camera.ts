@@ -42,7 +42,10 @@ export function projectPosition(position: LatLng, camera: MapCamera): ScreenPoin
   const scale = calculateMetersPerRadian(camera.centre) / camera.metersPerPoint;
   const centre = toMercator(camera.centre);
   const { x, y } = toMercator(position);
-  return rotatePoint({ x: (x - centre.x) * scale, y: (y - centre.y) * scale }, -camera.headingDegrees);
+  return rotatePoint(
+    { x: (x - centre.x) * scale, y: (y - centre.y) * scale },
+    -camera.headingDegrees,
+  );
 }
 
 /** The inverse of `projectPosition`. */
@@ -58,8 +61,14 @@ export function isInViewport(offset: ScreenPoint, { width, height }: Size): bool
 }
 
 /** The closest camera that shows all `points` inside the insets of a viewport of `size`. */
-export function fitCamera({ points, headingDegrees, insets, minSpanMeters }: MapFraming, size: Size): MapCamera {
-  const centre = { lat: mean(points.map(({ lat }) => lat)), lng: mean(points.map(({ lng }) => lng)) };
+export function fitCamera(
+  { points, headingDegrees, insets, minSpanMeters }: MapFraming,
+  size: Size,
+): MapCamera {
+  const centre = {
+    lat: mean(points.map(({ lat }) => lat)),
+    lng: mean(points.map(({ lng }) => lng)),
+  };
   const meterCamera = { centre, headingDegrees, metersPerPoint: 1 };
   const offsets = points.map((point) => projectPosition(point, meterCamera));
   const xs = offsets.map(({ x }) => x);
@@ -87,8 +96,16 @@ export function panCamera(camera: MapCamera, change: ScreenPoint): MapCamera {
 }
 
 /** Magnifies by `factor`. The position at the offset `focus` does not move. */
-export function zoomCamera(camera: MapCamera, factor: number, focus: ScreenPoint = { x: 0, y: 0 }): MapCamera {
-  const metersPerPoint = clamp(camera.metersPerPoint / factor, MIN_METERS_PER_POINT, MAX_METERS_PER_POINT);
+export function zoomCamera(
+  camera: MapCamera,
+  factor: number,
+  focus: ScreenPoint = { x: 0, y: 0 },
+): MapCamera {
+  const metersPerPoint = clamp(
+    camera.metersPerPoint / factor,
+    MIN_METERS_PER_POINT,
+    MAX_METERS_PER_POINT,
+  );
   return panCamera({ ...camera, centre: unprojectOffset(focus, camera), metersPerPoint }, focus);
 }
 

@@ -46,7 +46,12 @@ function renderLayers(layers: readonly MapLayer[], groundColor: string | null): 
  * of a child when another is inserted before it. The nested keys therefore remount a group, and
  * every group after it, whenever its members change.
  */
-export default function NativeFeatures({ layers, lines, markers, groundColor }: NativeFeaturesProps): ReactElement {
+export default function NativeFeatures({
+  layers,
+  lines,
+  markers,
+  groundColor,
+}: NativeFeaturesProps): ReactElement {
   const polygons = useMemo(() => renderLayers(layers, groundColor), [layers, groundColor]);
   const [mounted, setMounted] = useState({ layers, version: 0 });
   if (mounted.layers !== layers) setMounted({ layers, version: mounted.version + 1 });

@@ -10,12 +10,26 @@ import NativeFeatures from './NativeFeatures';
 /** Apple Maps has no blank map type; the ground polygon covers its standard map. */
 const BLANK_MAP_TYPE: MapType = Platform.OS === 'android' ? 'none' : 'standard';
 /** Without a range, Apple Maps does not zoom in far enough to fill the screen with a green. */
-const APPLE_ZOOM_RANGE_METERS = { minCenterCoordinateDistance: 30, maxCenterCoordinateDistance: 40_000_000 };
+const APPLE_ZOOM_RANGE_METERS = {
+  minCenterCoordinateDistance: 30,
+  maxCenterCoordinateDistance: 40_000_000,
+};
 
 /** Apple Maps on iOS and Google Maps on Android. */
 export default function NativeMapView({
-  accessibilityLabel, size, camera, backgroundColor, layers, lines, markers, showsImagery, logoInset = 0,
-  onReady, onPress, onMarkerPress, onCameraChange,
+  accessibilityLabel,
+  size,
+  camera,
+  backgroundColor,
+  layers,
+  lines,
+  markers,
+  showsImagery,
+  logoInset = 0,
+  onReady,
+  onPress,
+  onMarkerPress,
+  onCameraChange,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<ProviderMapView>(null);
   // Apple Maps does not report whether a gesture caused a camera change.
@@ -85,10 +99,16 @@ export default function NativeMapView({
         onRegionChangeComplete={reportCamera}
         onMarkerPress={({ nativeEvent }) => handleMarkerPress(nativeEvent.id)}
         onPress={({ nativeEvent }) => {
-          if (nativeEvent.action !== 'marker-press') onPress?.(fromCoordinate(nativeEvent.coordinate));
+          if (nativeEvent.action !== 'marker-press')
+            onPress?.(fromCoordinate(nativeEvent.coordinate));
         }}
       >
-        <NativeFeatures layers={layers} lines={lines} markers={markers} groundColor={showsImagery ? null : backgroundColor} />
+        <NativeFeatures
+          layers={layers}
+          lines={lines}
+          markers={markers}
+          groundColor={showsImagery ? null : backgroundColor}
+        />
       </ProviderMapView>
     </View>
   );

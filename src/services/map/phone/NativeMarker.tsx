@@ -22,7 +22,10 @@ function NativeMarker({ marker }: MarkerProps): ReactElement {
     const coordinate = toCoordinate({ lat, lng });
     markerRef.current?.animateMarkerToCoordinate(coordinate, MARKER_DURATION_MS);
     // iOS drops an animation that is requested while another runs.
-    const timer = setTimeout(() => markerRef.current?.setCoordinates(coordinate), MARKER_DURATION_MS);
+    const timer = setTimeout(
+      () => markerRef.current?.setCoordinates(coordinate),
+      MARKER_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [isAnimated, lat, lng]);
 

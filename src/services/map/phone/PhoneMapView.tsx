@@ -1,5 +1,4 @@
 import { useNetInfo } from '@react-native-community/netinfo';
-import Constants from 'expo-constants';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -16,7 +15,7 @@ export default function PhoneMapView(props: MapViewProps): ReactElement {
   const [hasBeenOnline, setHasBeenOnline] = useState(false);
   if (isInternetReachable && !hasBeenOnline) setHasBeenOnline(true);
 
-  const hasGoogleMapsKey = Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
+  const hasGoogleMapsKey = Boolean(process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY);
   const canUseNativeMap = Platform.OS === 'ios' || (hasGoogleMapsKey && hasBeenOnline);
   return canUseNativeMap ? <NativeMapView {...props} /> : <SvgMapView {...props} />;
 }

@@ -7,7 +7,8 @@ import type { MapCamera, Size } from '../types';
 const GOOGLE_TILE_SIZE = 256;
 /** Apple does not document the vertical field of view of its camera; developers measure 30. */
 const APPLE_FIELD_OF_VIEW_DEGREES = 30;
-const GROUND_HEIGHT_PER_ALTITUDE = 2 * Math.tan((APPLE_FIELD_OF_VIEW_DEGREES / 2) * RADIANS_PER_DEGREE);
+const GROUND_HEIGHT_PER_ALTITUDE =
+  2 * Math.tan((APPLE_FIELD_OF_VIEW_DEGREES / 2) * RADIANS_PER_DEGREE);
 
 export function toCoordinate({ lat, lng }: LatLng): Coordinate {
   return { latitude: lat, longitude: lng };
@@ -28,7 +29,10 @@ export function toNativeCamera(camera: MapCamera, { height }: Size): Camera {
   };
 }
 
-export function fromNativeCamera({ center, heading, altitude, zoom = 0 }: Camera, { height }: Size): MapCamera {
+export function fromNativeCamera(
+  { center, heading, altitude, zoom = 0 }: Camera,
+  { height }: Size,
+): MapCamera {
   const centre = fromCoordinate(center);
   return {
     centre,

@@ -9,7 +9,16 @@ import { useGestureCamera } from './useGestureCamera';
 
 /** The map that needs no provider, key or network. */
 export default function SvgMapView(props: MapViewProps): ReactElement {
-  const { accessibilityLabel, size, backgroundColor, layers, lines, markers, onReady, onMarkerPress } = props;
+  const {
+    accessibilityLabel,
+    size,
+    backgroundColor,
+    layers,
+    lines,
+    markers,
+    onReady,
+    onMarkerPress,
+  } = props;
   const { visibleCamera, gesture } = useGestureCamera(props);
 
   useEffect(() => {
@@ -24,7 +33,12 @@ export default function SvgMapView(props: MapViewProps): ReactElement {
         </View>
       </GestureDetector>
       {markers.map((marker) => (
-        <SvgMarker key={marker.id} marker={marker} camera={visibleCamera} onMarkerPress={onMarkerPress} />
+        <SvgMarker
+          key={marker.id}
+          marker={marker}
+          camera={visibleCamera}
+          onMarkerPress={onMarkerPress}
+        />
       ))}
     </View>
   );

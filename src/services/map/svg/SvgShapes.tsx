@@ -38,8 +38,15 @@ export default function SvgShapes({ size, camera, layers, lines }: SvgShapesProp
   const { width, height } = size;
 
   return (
-    <Svg aria-hidden width={width} height={height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
-      <G transform={`translate(${x} ${y}) rotate(${-camera.headingDegrees}) scale(${1 / camera.metersPerPoint})`}>
+    <Svg
+      aria-hidden
+      width={width}
+      height={height}
+      viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
+    >
+      <G
+        transform={`translate(${x} ${y}) rotate(${-camera.headingDegrees}) scale(${1 / camera.metersPerPoint})`}
+      >
         {paths}
       </G>
       {lines.map((line) => (

@@ -17,11 +17,18 @@ interface GestureCamera {
 }
 
 /** The camera on screen: it follows the `camera` prop, and the user's pan and pinch. */
-export function useGestureCamera({ camera, size, onPress, onCameraChange }: MapViewProps): GestureCamera {
+export function useGestureCamera({
+  camera,
+  size,
+  onPress,
+  onCameraChange,
+}: MapViewProps): GestureCamera {
   const [visibleCamera, setVisibleCamera] = useState(camera);
   const [move, setMove] = useState<CameraMove | null>(null);
 
-  useCameraMoves(camera, size, (to, durationMs) => setMove({ from: visibleCamera, to, durationMs }));
+  useCameraMoves(camera, size, (to, durationMs) =>
+    setMove({ from: visibleCamera, to, durationMs }),
+  );
   useEffect(() => {
     if (!move) return undefined;
     return startAnimation(move.durationMs, (fraction) =>
@@ -29,11 +36,15 @@ export function useGestureCamera({ camera, size, onPress, onCameraChange }: MapV
     );
   }, [move]);
 
-  const toOffset = (x: number, y: number): ScreenPoint => ({ x: x - size.width / 2, y: y - size.height / 2 });
+  const toOffset = (x: number, y: number): ScreenPoint => ({
+    x: x - size.width / 2,
+    y: y - size.height / 2,
+  });
   const cancelMove = (): void => setMove(null);
   const reportCamera = (): void => onCameraChange?.(visibleCamera);
 
   const pan = Gesture.Pan()
+    .withTestId('map-pan')
     .runOnJS(true)
     .averageTouches(true)
     .onStart(cancelMove)
@@ -42,6 +53,7 @@ export function useGestureCamera({ camera, size, onPress, onCameraChange }: MapV
     )
     .onEnd(reportCamera);
   const pinch = Gesture.Pinch()
+    .withTestId('map-pinch')
     .runOnJS(true)
     .onStart(cancelMove)
     .onChange(({ scaleChange, focalX, focalY }) =>
@@ -49,6 +61,7 @@ export function useGestureCamera({ camera, size, onPress, onCameraChange }: MapV
     )
     .onEnd(reportCamera);
   const tap = Gesture.Tap()
+    .withTestId('map-tap')
     .runOnJS(true)
     .onStart(({ x, y }) => onPress?.(unprojectOffset(toOffset(x, y), visibleCamera)));
 

@@ -17,7 +17,12 @@ export default function MapLibreImagery({ tileUrl }: MapLibreImageryProps): null
   const map = useMapLibreMap();
 
   useEffect(() => {
-    map.addSource(IMAGERY_ID, { type: 'raster', tiles: [tileUrl], tileSize: TILE_SIZE, maxzoom: MAX_TILE_ZOOM });
+    map.addSource(IMAGERY_ID, {
+      type: 'raster',
+      tiles: [tileUrl],
+      tileSize: TILE_SIZE,
+      maxzoom: MAX_TILE_ZOOM,
+    });
     map.addLayer({ id: IMAGERY_ID, type: 'raster', source: IMAGERY_ID }, SLOT_IDS.imagery);
     return () => {
       map.removeLayer(IMAGERY_ID).removeSource(IMAGERY_ID);

@@ -1,7 +1,15 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
 import { Map as MapLibreMap, type CameraOptions, type MapMouseEvent } from 'maplibre-gl';
-import { lazy, Suspense, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import {
+  lazy,
+  Suspense,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 
 import { useCameraMoves } from '../animation';
 import { calculateMetersPerPoint, calculateZoom } from '../camera';
@@ -23,7 +31,11 @@ const MAX_WORLD_ZOOM = 9;
 const MapLibreWorld = lazy(() => import('./MapLibreWorld'));
 
 function toCameraOptions(camera: MapCamera): CameraOptions {
-  return { center: camera.centre, zoom: calculateZoom(camera, TILE_SIZE), bearing: camera.headingDegrees };
+  return {
+    center: camera.centre,
+    zoom: calculateZoom(camera, TILE_SIZE),
+    bearing: camera.headingDegrees,
+  };
 }
 
 function getCamera(map: MapLibreMap): MapCamera {
@@ -50,8 +62,19 @@ function createMap(container: HTMLElement, camera: MapCamera): MapLibreMap {
 }
 
 export default function MapLibreMapView({
-  accessibilityLabel, size, camera, layers, lines, markers, showsImagery, tileUrl, editor,
-  onReady, onPress, onMarkerPress, onCameraChange,
+  accessibilityLabel,
+  size,
+  camera,
+  layers,
+  lines,
+  markers,
+  showsImagery,
+  tileUrl,
+  editor,
+  onReady,
+  onPress,
+  onMarkerPress,
+  onCameraChange,
 }: MapLibreMapViewProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
   const [initialCamera] = useState(camera);
@@ -67,7 +90,9 @@ export default function MapLibreMapView({
     // A click on a pressable marker also bubbles to the map.
     if (originalEvent.target === target.getCanvas()) onPress?.({ lat, lng });
   });
-  const reportCamera = useEffectEvent((movedMap: MapLibreMap) => onCameraChange?.(getCamera(movedMap)));
+  const reportCamera = useEffectEvent((movedMap: MapLibreMap) =>
+    onCameraChange?.(getCamera(movedMap)),
+  );
 
   useEffect(() => {
     if (!containerRef.current) return undefined;
@@ -88,7 +113,9 @@ export default function MapLibreMapView({
     onReady?.({ hasImagery: tileUrl !== null });
   }, [onReady, tileUrl]);
 
-  useCameraMoves(camera, size, (nextCamera, duration) => map?.easeTo({ ...toCameraOptions(nextCamera), duration }));
+  useCameraMoves(camera, size, (nextCamera, duration) =>
+    map?.easeTo({ ...toCameraOptions(nextCamera), duration }),
+  );
 
   return (
     <div ref={containerRef} style={{ position: 'absolute', inset: 0 }}>

@@ -39,7 +39,10 @@ function MapLibreMarker({ marker, onMarkerPress }: MapLibreMarkerProps): ReactEl
 
   useMarkerMoves(marker, (position) => container.setLngLat(position));
 
-  return createPortal(<MarkerContent marker={marker} onMarkerPress={onMarkerPress} />, container.getElement());
+  return createPortal(
+    <MarkerContent marker={marker} onMarkerPress={onMarkerPress} />,
+    container.getElement(),
+  );
 }
 
 export default memo(MapLibreMarker, areMarkerPropsEqual);

@@ -19,7 +19,11 @@ function toPolygonFeatures({ id, polygons }: MapLayer): Feature[] {
 }
 
 function toLineFeature({ points, ...properties }: MapLine): Feature {
-  return { type: 'Feature', properties, geometry: { type: 'LineString', coordinates: points.map(toLngLatTuple) } };
+  return {
+    type: 'Feature',
+    properties,
+    geometry: { type: 'LineString', coordinates: points.map(toLngLatTuple) },
+  };
 }
 
 function toStyleLayers({ id, fillColor, stroke }: MapLayer): LayerSpecification[] {

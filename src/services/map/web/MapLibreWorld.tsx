@@ -18,7 +18,9 @@ function unwrapRing(ring: Position[]): Position[] {
 }
 
 const { countries } = world.objects;
-const LAND_COORDINATES = merge(world, countries.geometries).coordinates.map((rings) => rings.map(unwrapRing));
+const LAND_COORDINATES = merge(world, countries.geometries).coordinates.map((rings) =>
+  rings.map(unwrapRing),
+);
 const BORDERS = mesh(world, countries, (country, neighbour) => country !== neighbour);
 
 export default function MapLibreWorld(): null {
@@ -27,11 +29,23 @@ export default function MapLibreWorld(): null {
 
   useEffect(() => {
     map
-      .addSource('land', { type: 'geojson', data: { type: 'MultiPolygon', coordinates: LAND_COORDINATES } })
+      .addSource('land', {
+        type: 'geojson',
+        data: { type: 'MultiPolygon', coordinates: LAND_COORDINATES },
+      })
       .addSource('borders', { type: 'geojson', data: BORDERS })
-      .addLayer({ id: 'ocean', type: 'background', paint: { 'background-color': water } }, SLOT_IDS.world)
-      .addLayer({ id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': ground } }, SLOT_IDS.world)
-      .addLayer({ id: 'borders', type: 'line', source: 'borders', paint: { 'line-color': fairway } }, SLOT_IDS.world);
+      .addLayer(
+        { id: 'ocean', type: 'background', paint: { 'background-color': water } },
+        SLOT_IDS.world,
+      )
+      .addLayer(
+        { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': ground } },
+        SLOT_IDS.world,
+      )
+      .addLayer(
+        { id: 'borders', type: 'line', source: 'borders', paint: { 'line-color': fairway } },
+        SLOT_IDS.world,
+      );
     return () => {
       map.removeLayer('ocean').removeLayer('land').removeLayer('borders');
       map.removeSource('land').removeSource('borders');

@@ -27,11 +27,18 @@ function createLineLayer(id: string, isDashed: boolean): LineLayerSpecification 
 export const MAP_STYLE: StyleSpecification = {
   version: 8,
   sources: {
-    [POLYGON_SOURCE_ID]: { type: 'geojson', data: { type: 'FeatureCollection', features: [] }, maxzoom: 20, tolerance: 0.1 },
+    [POLYGON_SOURCE_ID]: {
+      type: 'geojson',
+      data: { type: 'FeatureCollection', features: [] },
+      maxzoom: 20,
+      tolerance: 0.1,
+    },
     [LINE_SOURCE_ID]: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
   },
   layers: [
-    ...Object.values(SLOT_IDS).map((id) => ({ id, type: 'background', layout: { visibility: 'none' } }) as const),
+    ...Object.values(SLOT_IDS).map(
+      (id) => ({ id, type: 'background', layout: { visibility: 'none' } }) as const,
+    ),
     createLineLayer('dashed-lines', true),
     createLineLayer('solid-lines', false),
   ],

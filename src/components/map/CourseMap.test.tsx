@@ -1,0 +1,138 @@
+import { createHoleDraft } from '@fairpace/domain';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
+import SvgMapView from '@/services/map/svg/SvgMapView';
+
+import {
+  createMapHole,
+  createMapWrapper,
+  createPoint,
+  matchPoint,
+} from '../../../test/support/maps';
+import CourseMap from './CourseMap';
+import * as flightPillModule from './markers/FlightPill';
+
+const HOLES = range(1, 10).map((number) => createMapHole(number));
+
+const getMap = () => screen.getByTestId('map');
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+function createFlight(overrides = {}) {
+  return {
+    id: 'flight-1',
+    label: '7:50',
+    position: createPoint(200, 0),
+    status: 'behind',
+    deltaMin: 9.2,
+    ...overrides,
+  };
+}
+
+function renderCourseMap(overrides = {}, MapView = undefined) {
+  const props = { courseId: 'course-1', holes: HOLES, attribution: null, ...overrides };
+  render(<CourseMap {...props} />, { wrapper: createMapWrapper(MapView) });
+  return (changes) => screen.rerender(<CourseMap {...props} {...changes} />);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('names the status and delta of a flight, and reports a press on it', () => {
+  const onFlightPress = jest.fn();
+  renderCourseMap({ flights: [createFlight()], onFlightPress });
+
+  pressButton('7:50 flight, Behind, +9 min');
+
+  expect(onFlightPress).toHaveBeenCalledWith('flight-1');
+});
+
+it("renders only one of 60 pills again after one flight's update", () => {
+  const renderPill = jest.spyOn(flightPillModule, 'default');
+  const flights = range(60).map((index) =>
+    createFlight({
+      id: `flight-${index}`,
+      position: createPoint((index % 4) * 110, Math.floor(index / 4) * 50),
+    }),
+  );
+  const updateMap = renderCourseMap({ flights, onFlightPress: () => {} }, SvgMapView);
+  renderPill.mockClear();
+
+  updateMap({ flights: flights.with(7, { ...flights[7], deltaMin: 8 }), onFlightPress: () => {} });
+
+  expect(renderPill.mock.calls.map(([{ text }]) => text)).toEqual(['7:50 +8']);
+});
+
+it('moves to a selected flight that is out of view', () => {
+  const updateMap = renderCourseMap({ flights: [createFlight()] });
+  pressButton('Zoom in');
+
+  updateMap({ selectedFlightId: 'flight-1' });
+
+  expect(getMap().props.camera.centre).toEqual(matchPoint(200, 0));
+});
+
+it('zooms from where the user has moved the map', () => {
+  renderCourseMap();
+  fireEvent(getMap(), 'cameraChange', {
+    centre: createPoint(10, 20),
+    metersPerPoint: 3,
+    headingDegrees: 0,
+  });
+
+  pressButton('Zoom out');
+
+  expect(getMap().props.camera).toMatchObject({ centre: matchPoint(10, 20), metersPerPoint: 6 });
+});
+
+it('returns to the whole course', () => {
+  renderCourseMap();
+  const { camera } = getMap().props;
+  pressButton('Zoom in');
+
+  pressButton('Show the whole course');
+
+  expect(getMap().props.camera).toEqual(camera);
+});
+
+it("keeps the user's zoom when the map is resized", () => {
+  renderCourseMap();
+  pressButton('Zoom in');
+  const { camera } = getMap().props;
+
+  fireEvent(getMap(), 'layout', { nativeEvent: { layout: { width: 500, height: 500 } } });
+
+  expect(getMap().props.camera).toBe(camera);
+});
+
+it('keeps the camera while the holes are edited', () => {
+  const updateMap = renderCourseMap();
+  const { camera } = getMap().props;
+
+  updateMap({ holes: HOLES.slice(0, 2) });
+
+  expect(getMap().props.camera).toBe(camera);
+});
+
+it('frames the selected hole', () => {
+  renderCourseMap({ selectedHoleNumber: 2 });
+
+  expect(getMap().props.camera.centre).toEqual(matchPoint(182.5, 100));
+});
+
+it('shows the centre of a draft that has no positions', () => {
+  renderCourseMap({ holes: [createHoleDraft(1)], centre: createPoint(40, 40) });
+
+  expect(getMap().props.camera.centre).toEqual(matchPoint(40, 40));
+});
+
+it('shows the world for a draft without a centre', () => {
+  renderCourseMap({ holes: [createHoleDraft(1)] });
+
+  expect(getMap().props.camera.metersPerPoint).toBeGreaterThan(10_000);
+});
+
+it('gives holes that share a tee one label', () => {
+  renderCourseMap({ holes: [HOLES[0], { ...HOLES[0], number: 10 }] });
+
+  expect(screen.getByText('1/10')).toBeOnTheScreen();
+});

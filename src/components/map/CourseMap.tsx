@@ -1,0 +1,133 @@
+import type { HoleDraft, LatLng } from '@fairpace/domain';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+
+import type { MapFraming } from '@/services/map/camera';
+import { MIN_TOUCH_SIZE, spacing, useAppTheme } from '@/theme';
+
+import { addMargin, NO_INSETS } from './insets';
+import { buildCentreLines, buildCourseLayers, toOutlineLayers } from './layers/courseLayers';
+import { listFramingPoints } from './layers/holeGeometry';
+import MapButton from './MapButton';
+import MapFrame from './MapFrame';
+import { buildFlightOverlay, type MapFlight } from './markers/flightOverlay';
+import { createHoleNumberMarkers, createPositionMarker } from './markers/pointMarkers';
+import { useMapState } from './useMapState';
+
+interface CourseMapProps {
+  /** The camera is fitted again when this changes, but not when `holes` are edited. */
+  courseId: string;
+  /** Published or draft holes. Keep the array's identity between renders. */
+  holes: readonly HoleDraft[];
+  /** Shown while no hole has a position. Without it, such a course shows the world. */
+  centre?: LatLng | null;
+  attribution: string | null;
+  flights?: readonly MapFlight[];
+  selectedFlightId?: string | null;
+  /** Highlighted and framed. */
+  selectedHoleNumber?: number | null;
+  /** The viewer's own position. */
+  position?: LatLng | null;
+  /** See `MapViewProps.editor`. */
+  editor?: ReactNode;
+  onFlightPress?: (flightId: string) => void;
+  onPress?: (position: LatLng) => void;
+}
+
+/** The right inset keeps the course clear of the controls. */
+const INSETS = { ...addMargin(NO_INSETS, spacing.xxxl), right: MIN_TOUCH_SIZE + spacing.xl };
+const ZOOM_FACTOR = 2;
+const MIN_HOLE_SPAN_METERS = 250;
+const MIN_COURSE_SPAN_METERS = 500;
+const WORLD_CORNERS = [
+  { lat: -55, lng: -170 },
+  { lat: 70, lng: 179 },
+];
+
+function createFraming(
+  holes: readonly HoleDraft[],
+  centre: LatLng | null,
+  selectedHoleNumber: number | null,
+): MapFraming {
+  const holePoints = holes
+    .filter(({ number }) => number === selectedHoleNumber)
+    .flatMap(listFramingPoints);
+  const candidates = [holePoints, holes.flatMap(listFramingPoints), centre ? [centre] : []];
+  return {
+    points: candidates.find(({ length }) => length > 0) ?? WORLD_CORNERS,
+    headingDegrees: 0,
+    insets: INSETS,
+    minSpanMeters: holePoints.length > 0 ? MIN_HOLE_SPAN_METERS : MIN_COURSE_SPAN_METERS,
+  };
+}
+
+/** The whole course, north up, with its flights. Fills its parent. */
+export default function CourseMap({
+  courseId,
+  holes,
+  centre = null,
+  attribution,
+  flights = [],
+  selectedFlightId = null,
+  selectedHoleNumber = null,
+  position,
+  editor,
+  onFlightPress,
+  onPress,
+}: CourseMapProps): ReactElement {
+  const theme = useAppTheme();
+  const palette = theme.map.course;
+  const framing = useMemo(
+    () => createFraming(holes, centre, selectedHoleNumber),
+    [holes, centre, selectedHoleNumber],
+  );
+  const state = useMapState(framing, JSON.stringify([courseId, centre, selectedHoleNumber]));
+  const { showsImagery } = state;
+
+  const [revealedFlightId, setRevealedFlightId] = useState(selectedFlightId);
+  if (revealedFlightId !== selectedFlightId) {
+    setRevealedFlightId(selectedFlightId);
+    const selectedFlight = flights.find(({ id }) => id === selectedFlightId);
+    if (selectedFlight) state.revealPosition(selectedFlight.position);
+  }
+
+  const layers = useMemo(() => {
+    const courseLayers = buildCourseLayers(holes, palette);
+    return showsImagery ? toOutlineLayers(courseLayers) : courseLayers;
+  }, [holes, palette, showsImagery]);
+  const centreLines = useMemo(() => buildCentreLines(holes, palette), [holes, palette]);
+  const holeNumbers = useMemo(
+    () => createHoleNumberMarkers(holes, selectedHoleNumber, theme),
+    [holes, selectedHoleNumber, theme],
+  );
+  const flightOverlay = buildFlightOverlay({
+    flights,
+    selectedFlightId,
+    camera: state.visibleCamera,
+    viewport: state.size,
+    theme,
+  });
+  const positionMarkers = position ? [createPositionMarker(position, theme.map)] : [];
+
+  return (
+    <MapFrame
+      state={state}
+      accessibilityLabel="Course map"
+      attribution={attribution}
+      backgroundColor={palette.ground}
+      layers={layers}
+      lines={[...centreLines, ...flightOverlay.lines]}
+      markers={[...holeNumbers, ...positionMarkers, ...flightOverlay.markers]}
+      editor={editor}
+      onPress={onPress}
+      onMarkerPress={onFlightPress}
+    >
+      <MapButton icon="plus" label="Zoom in" onPress={() => state.changeZoom(ZOOM_FACTOR)} />
+      <MapButton icon="minus" label="Zoom out" onPress={() => state.changeZoom(1 / ZOOM_FACTOR)} />
+      <MapButton
+        icon="fit-to-screen-outline"
+        label={selectedHoleNumber === null ? 'Show the whole course' : 'Show the whole hole'}
+        onPress={state.resetCamera}
+      />
+    </MapFrame>
+  );
+}

@@ -1,0 +1,41 @@
+import type { LatLng } from '@fairpace/domain';
+import type { ReactElement } from 'react';
+import Svg, { Ellipse, Path } from 'react-native-svg';
+
+import type { MapMarker } from '@/services/map/types';
+import { useAppTheme } from '@/theme';
+
+import { MARKER_Z_INDEXES } from './markers';
+
+const SIZE = { width: 30, height: 40 };
+const CUP = { x: 6, y: 36 };
+
+function FlagPin(): ReactElement {
+  const { map } = useAppTheme();
+  return (
+    <Svg {...SIZE}>
+      <Path
+        d="M6 36l17-6"
+        stroke={map.cup}
+        strokeOpacity={0.18}
+        strokeWidth={2}
+        strokeLinecap="round"
+      />
+      <Ellipse cx={CUP.x} cy={CUP.y} rx={4.5} ry={2.6} fill={map.cup} />
+      <Path d="M7 2l21 7.5L7 17z" fill={map.flag} />
+      <Path d="M6 35V2" stroke={map.flagPole} strokeWidth={2.2} strokeLinecap="round" />
+    </Svg>
+  );
+}
+
+export function createFlagMarker(position: LatLng): MapMarker {
+  return {
+    id: 'flag',
+    position,
+    content: <FlagPin />,
+    size: SIZE,
+    anchor: CUP,
+    zIndex: MARKER_Z_INDEXES.flag,
+    accessibilityLabel: 'Flag',
+  };
+}

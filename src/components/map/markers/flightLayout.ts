@@ -1,0 +1,102 @@
+import { range, sortBy, sumBy } from 'es-toolkit';
+
+import { isInViewport } from '@/services/map/camera';
+import type { ScreenPoint, Size } from '@/services/map/types';
+
+export interface PillRequest {
+  /** The flight's offset from the centre of the viewport. */
+  point: ScreenPoint;
+  width: number;
+  /** An essential flight keeps its text on a crowded map. */
+  isEssential: boolean;
+}
+
+export interface PillPlacement extends Size {
+  centre: ScreenPoint;
+  /** Shows only the status icon. */
+  isCompact: boolean;
+  /** Moved away from its flight, so it needs a leader line. */
+  isDisplaced: boolean;
+}
+
+export const PILL_HEIGHT = 26;
+export const POINTER_HEIGHT = 6;
+const COMPACT_SIZE = 22;
+const PILL_GAP = 3;
+/** When the pills would cover more of the viewport than this, only the essential ones keep their text. */
+const MAX_COVERED_SHARE = 0.16;
+
+const SHIFT_STEP = 15;
+const MAX_SHIFT = 75;
+const AXIS_SHIFTS = range(-MAX_SHIFT, MAX_SHIFT + 1, SHIFT_STEP);
+const SHIFTS_NEAREST_FIRST = sortBy(
+  AXIS_SHIFTS.flatMap((y) => AXIS_SHIFTS.map((x) => ({ x, y }))),
+  [({ x, y }) => Math.hypot(x, y)],
+);
+
+function createPlacement(
+  { point, width }: PillRequest,
+  isCompact: boolean,
+  shift: ScreenPoint,
+): PillPlacement {
+  const lift = isCompact ? 0 : PILL_HEIGHT / 2 + POINTER_HEIGHT;
+  return {
+    centre: { x: point.x + shift.x, y: point.y + shift.y - lift },
+    width: isCompact ? COMPACT_SIZE : width,
+    height: isCompact ? COMPACT_SIZE : PILL_HEIGHT,
+    isCompact,
+    isDisplaced: shift.x !== 0 || shift.y !== 0,
+  };
+}
+
+function isOverlapping(first: PillPlacement, second: PillPlacement): boolean {
+  return (
+    Math.abs(first.centre.x - second.centre.x) < (first.width + second.width) / 2 + PILL_GAP &&
+    Math.abs(first.centre.y - second.centre.y) < (first.height + second.height) / 2 + PILL_GAP
+  );
+}
+
+function findFreePlacement(
+  request: PillRequest,
+  isCompact: boolean,
+  placements: readonly PillPlacement[],
+  viewport: Size,
+): PillPlacement | null {
+  for (const shift of SHIFTS_NEAREST_FIRST) {
+    const placement = createPlacement(request, isCompact, shift);
+    const centreBounds = {
+      width: viewport.width - placement.width,
+      height: viewport.height - placement.height,
+    };
+    if (
+      isInViewport(placement.centre, centreBounds) &&
+      !placements.some((other) => isOverlapping(placement, other))
+    ) {
+      return placement;
+    }
+  }
+  return null;
+}
+
+/**
+ * Gives each pill the free position nearest to its flight; earlier requests have priority. A pill
+ * with no free position becomes compact.
+ */
+export function layOutPills<Request extends PillRequest>(
+  requests: readonly Request[],
+  viewport: Size,
+): (Request & { placement: PillPlacement })[] {
+  const visibleRequests = requests.filter(({ point }) => isInViewport(point, viewport));
+  const coveredArea = sumBy(visibleRequests, ({ width }) => width * PILL_HEIGHT);
+  const isCrowded = coveredArea > MAX_COVERED_SHARE * viewport.width * viewport.height;
+  const placements: PillPlacement[] = [];
+
+  return requests.map((request) => {
+    const placement =
+      findFreePlacement(request, isCrowded && !request.isEssential, placements, viewport) ??
+      findFreePlacement(request, true, placements, viewport) ??
+      createPlacement(request, true, { x: 0, y: 0 });
+    placements.push(placement);
+    return { ...request, placement };
+  });
+}

@@ -1,0 +1,82 @@
+import type { LatLng } from '@fairpace/domain';
+import { useState } from 'react';
+import { Dimensions } from 'react-native';
+
+import {
+  fitCamera,
+  isInViewport,
+  projectPosition,
+  zoomCamera,
+  type MapFraming,
+} from '@/services/map/camera';
+import type { MapCamera, MapCapabilities, Size } from '@/services/map/types';
+
+interface CameraState {
+  framingKey: string;
+  layoutKey: string;
+  /** The last camera requested from the map. */
+  camera: MapCamera;
+  /** Where the user has moved the map since it was fitted. */
+  userCamera: MapCamera | null;
+}
+
+export interface MapState {
+  size: Size;
+  camera: MapCamera;
+  visibleCamera: MapCamera;
+  isFitted: boolean;
+  hasImagery: boolean;
+  showsImagery: boolean;
+  setSize: (size: Size) => void;
+  setCapabilities: (capabilities: MapCapabilities) => void;
+  setUserCamera: (camera: MapCamera) => void;
+  toggleImagery: () => void;
+  resetCamera: () => void;
+  changeZoom: (factor: number) => void;
+  revealPosition: (position: LatLng) => void;
+}
+
+/**
+ * The size, camera and imagery of a map. The camera is fitted to `framing` when `framingKey`
+ * changes, and after a layout change unless the user has moved the map.
+ */
+export function useMapState(framing: MapFraming, framingKey: string): MapState {
+  const [size, setSize] = useState<Size>(() => Dimensions.get('window'));
+  const [{ hasImagery }, setCapabilities] = useState<MapCapabilities>({ hasImagery: false });
+  const [prefersImagery, setPrefersImagery] = useState(false);
+
+  const layoutKey = JSON.stringify([size, framing.insets]);
+  const createFittedState = (): CameraState => ({
+    framingKey,
+    layoutKey,
+    camera: fitCamera(framing, size),
+    userCamera: null,
+  });
+  const [state, setState] = useState(createFittedState);
+  if (state.framingKey !== framingKey || (state.layoutKey !== layoutKey && !state.userCamera)) {
+    setState(createFittedState());
+  }
+
+  const visibleCamera = state.userCamera ?? state.camera;
+  const moveCamera = (camera: MapCamera): void =>
+    setState((current) => ({ ...current, camera, userCamera: camera }));
+
+  return {
+    size,
+    camera: state.camera,
+    visibleCamera,
+    isFitted: !state.userCamera,
+    hasImagery,
+    showsImagery: hasImagery && prefersImagery,
+    setSize,
+    setCapabilities,
+    setUserCamera: (userCamera) => setState((current) => ({ ...current, userCamera })),
+    toggleImagery: () => setPrefersImagery(!prefersImagery),
+    resetCamera: () => setState(createFittedState()),
+    changeZoom: (factor) => moveCamera(zoomCamera(visibleCamera, factor)),
+    revealPosition: (centre) => {
+      if (!isInViewport(projectPosition(centre, visibleCamera), size))
+        moveCamera({ ...visibleCamera, centre });
+    },
+  };
+}
