@@ -4,12 +4,22 @@ import { clamp, round } from 'es-toolkit';
 
 import { drawItem, type RandomSource } from './random.ts';
 
-const GIVEN_NAMES = `Aisha Ari Beatriz Callum Chris Dev Elena Ewa Finn Freya Gareth Hana Imogen Jonas
-  Jordan Kenji Lars Lee Maeve Marco Nadia Noor Oscar Pat Rhys Rosa Sam Siobhán Theo Zoë`.split(/\s+/);
+const GIVEN_NAMES = `
+  Aisha Anders Ari Beatriz Bruno Callum Carys Chris Dev Duncan Elena Emeka Ewa Finn Freya Gareth
+  Greta Hana Hugo Imogen Ivan Jonas Jordan Kenji Lars Lee Lucía Maeve Marco Mei Nadia Niall Noor
+  Oscar Pat Petra Rhys Rosa Sam Siobhán Theo Una Viktor Will Yusuf Zoë
+`
+  .trim()
+  .split(/\s+/);
 
-const FAMILY_NAMES = `Abbott Bianchi Calloway Dalgaard Ellery Farrow Gallagher Haddad Iwata Jansen
-  Kowalski Lindqvist Marsh Mensah Novak Okafor Pemberton Quinlan Reyes Rowntree Sandhu Stone
-  Thackeray Underhill Vale Varga Whitlock Yates Zeller`.split(/\s+/);
+const FAMILY_NAMES = `
+  Abbott Ashdown Bianchi Brennan Calloway Costa Dalgaard Drummond Ellery Eriksen Farrow Fontaine
+  Gallagher Garland Haddad Holloway Iwata Jansen Kerrigan Kowalski Lindqvist Lockhart Marsh Mensah
+  Müller Naidoo Novak Okafor Ortega Park Pemberton Quinlan Redfern Reyes Rowntree Sandhu Sinclair
+  Stone Tanaka Thackeray Underhill Vale Varga Wainwright Whitlock Yates Zeller
+`
+  .trim()
+  .split(/\s+/);
 
 const MIN_HANDICAP = 4;
 const HANDICAP_RANGE = 24;

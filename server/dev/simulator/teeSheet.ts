@@ -11,6 +11,7 @@ const CYCLE_DURATION_MS = 200 * MS_PER_MINUTE;
 /** The first flight is slow. The empty tee times keep its queue to two or three flights. */
 const TEE_TIME_OFFSETS_MINUTES = [0, 10, 20, 50, 60, 70, 80, 100, 110, 120, 130, 160, 170];
 const SLOW_PACE_FACTOR = 1.13;
+const NORMAL_PACE_FACTOR = 0.98;
 const NO_POSITION_FLIGHT_INDEX = 10;
 
 /** An account is free again two cycles after its tee time. */
@@ -31,7 +32,7 @@ function createStarts(cycleIndex: number): FlightStart[] {
   return TEE_TIME_OFFSETS_MINUTES.map((offsetMinutes, index) => ({
     teeTime: cycleIndex * CYCLE_DURATION_MS + offsetMinutes * MS_PER_MINUTE,
     startHole: 1,
-    paceFactor: index === 0 ? SLOW_PACE_FACTOR : undefined,
+    paceFactor: index === 0 ? SLOW_PACE_FACTOR : NORMAL_PACE_FACTOR,
   }));
 }
 

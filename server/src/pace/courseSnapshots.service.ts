@@ -71,15 +71,13 @@ export class CourseSnapshotsService {
     const playDate = date ?? today;
     const range = getTeeTimeRange(playDate, timeZone);
 
-    const [course, flights, suspensions] = await Promise.all([
-      this.getPaceCourse(publishedCourse, today),
-      this.repository.listFlights({ courseId, playDate }, range),
-      // A flight that an overnight suspension interrupts plays outside `range`.
-      this.repository.listSuspensions(courseId, {
-        from: range.from - MS_PER_DAY,
-        to: range.to + MS_PER_DAY,
-      }),
-    ]);
+    const course = await this.getPaceCourse(publishedCourse, today);
+    const flights = await this.repository.listFlights({ courseId, playDate }, range);
+    // A flight that an overnight suspension interrupts plays outside `range`.
+    const suspensions = await this.repository.listSuspensions(courseId, {
+      from: range.from - MS_PER_DAY,
+      to: range.to + MS_PER_DAY,
+    });
     return { course, flights, suspensions, now, timeZone, playDate, today };
   }
 

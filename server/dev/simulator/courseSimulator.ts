@@ -1,0 +1,72 @@
+import { type Hole, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
+
+import type { CourseSearchResult, PublishedCourse } from '#server/courses/courses.schemas';
+
+import { type ApiClient, ApiResponseError } from '../apiClient.ts';
+import { isUnauthorizedError, signInGolfer } from './accounts.ts';
+import { finishPreviousFlight, startOpenRound } from './openRound.ts';
+import { SimulatedPhone } from './simulatedPhone.ts';
+import { listPlannedFlights, type PlannedFlight } from './teeSheet.ts';
+
+/** A restart completes the flights that should have finished this recently. Older ones time out. */
+const CATCH_UP_WINDOW_MS = 30 * MS_PER_MINUTE;
+
+function isRefusal(error: unknown): boolean {
+  return error instanceof ApiResponseError && error.status < 500 && !isUnauthorizedError(error);
+}
+
+/** Keeps one course's tee sheet in play through the public API. */
+export class CourseSimulator {
+  /** By tee time. Null for a flight whose request the server refused. */
+  private readonly phones = new Map<Timestamp, SimulatedPhone | null>();
+
+  private constructor(
+    private readonly api: ApiClient,
+    private readonly course: PublishedCourse,
+  ) {}
+
+  static async connectToCourse(api: ApiClient, courseName: string): Promise<CourseSimulator> {
+    const golferApi = await signInGolfer(api, courseName, 0);
+    const searchPath = `/courses?search=${encodeURIComponent(courseName)}`;
+    const [result] = await golferApi.sendRequest<CourseSearchResult[]>('GET', searchPath);
+    if (!result) throw new Error(`No published course matches courseName "${courseName}"`);
+    const course = await golferApi.sendRequest<PublishedCourse>('GET', `/courses/${result.id}`);
+    return new CourseSimulator(api, course);
+  }
+
+  /** Positions go first, so that the course map fills before the scorecards do. */
+  async playUntil(now: Timestamp): Promise<void> {
+    const plans = listPlannedFlights(this.course.holes, now - CATCH_UP_WINDOW_MS, now);
+    for (const teeTime of this.phones.keys())
+      if (!plans.some((plan) => plan.teeTime === teeTime)) this.phones.delete(teeTime);
+
+    await Promise.all(plans.map((plan) => this.runOnPhone(plan, (phone) => phone.sendProgress(now))));
+    await Promise.all(plans.map((plan) => this.runOnPhone(plan, (phone) => phone.sendScores(now))));
+  }
+
+  /** A refusal, as after an organiser closes the flight's event, stops only that flight. */
+  private async runOnPhone(
+    plan: PlannedFlight<Hole>,
+    action: (phone: SimulatedPhone) => Promise<void>,
+  ): Promise<void> {
+    const { teeTime } = plan;
+    try {
+      if (!this.phones.has(teeTime)) this.phones.set(teeTime, await this.startPhone(plan));
+      const phone = this.phones.get(teeTime);
+      if (phone) await action(phone);
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      console.warn(`Stopped the flight with teeTime ${new Date(teeTime).toISOString()}: ${String(error)}`);
+      this.phones.set(teeTime, null);
+    }
+  }
+
+  private async startPhone(plan: PlannedFlight<Hole>): Promise<SimulatedPhone> {
+    const api = await signInGolfer(this.api, this.course.name, plan.accountIndex);
+    await finishPreviousFlight(api, plan.teeTime);
+    const flight = await startOpenRound(api, this.course.id, plan.teeTime);
+    if (flight.deviceRole === 'standby')
+      await api.sendRequest('PUT', `/flights/${flight.id}/primary-device`);
+    return new SimulatedPhone(api, plan, flight);
+  }
+}

@@ -1,0 +1,94 @@
+import {
+  FIX_INTERVAL_MS,
+  type Hole,
+  MAX_FIXES_PER_REQUEST,
+  MS_PER_MINUTE,
+  type Timestamp,
+} from '@fairpace/domain';
+import { chunk } from 'es-toolkit';
+
+import type { FixBatch, FixBatchResult } from '#server/fixes/fixes.schemas';
+import type { Flight, FlightCommandRequest } from '#server/flights/flights.schemas';
+
+import type { ApiClient } from '../apiClient.ts';
+import { drawScore } from '../simulation/players.ts';
+import { createRandomSource } from '../simulation/random.ts';
+import { answerMessage, reportLongWait } from './replies.ts';
+import type { PlannedFlight } from './teeSheet.ts';
+import { listFixes } from './track.ts';
+
+/** The server finishes a flight only after some fixes away from its last green. */
+const TRACKING_AFTER_FINISH_MS = 2 * MS_PER_MINUTE;
+const DEFAULT_HANDICAP = 18;
+
+/** The one phone of a flight. Each call sends what has happened since the previous one. */
+export class SimulatedPhone {
+  private trackedUntil: Timestamp;
+  private scoredUntil: Timestamp;
+  private version: number;
+
+  constructor(
+    private readonly api: ApiClient,
+    private readonly plan: PlannedFlight<Hole>,
+    private readonly flight: Flight,
+  ) {
+    const { lastFix, holeLogs } = flight.progress;
+    this.trackedUntil = lastFix?.at ?? holeLogs.at(-1)?.enteredAt ?? plan.teeTime - FIX_INTERVAL_MS;
+    this.scoredUntil = this.trackedUntil;
+    this.version = flight.version;
+  }
+
+  async sendProgress(now: Timestamp): Promise<void> {
+    const until = Math.min(now, this.plan.finishedAt + TRACKING_AFTER_FINISH_MS);
+    if (until <= this.trackedUntil) return;
+
+    if (this.plan.hasPosition) {
+      const fixes = listFixes(this.plan, this.flight.plan.teeSetId, this.trackedUntil, until);
+      for (const batch of chunk(fixes, MAX_FIXES_PER_REQUEST)) await this.uploadBatch({ fixes: batch }, now);
+    } else {
+      await this.sendHoleChanges(until);
+      await this.uploadBatch({ fixes: [], hasPosition: false }, now);
+    }
+    this.trackedUntil = until;
+  }
+
+  async sendScores(now: Timestamp): Promise<void> {
+    for (const playedHole of this.plan.playedHoles) {
+      const { hole, leftAt } = playedHole;
+      if (leftAt <= this.scoredUntil || leftAt > now) continue;
+      for (const { roundId, handicap } of this.flight.players) {
+        const random = createRandomSource('score', roundId, hole.number);
+        await this.api.sendRequest('PUT', `/rounds/${roundId}/scores/${hole.number}`, {
+          ...drawScore(hole.par, handicap ?? DEFAULT_HANDICAP, random),
+          editedAt: leftAt,
+        });
+      }
+      await reportLongWait(this.api, this.flight.id, playedHole);
+      this.scoredUntil = leftAt;
+    }
+  }
+
+  private async uploadBatch(batch: Omit<FixBatch, 'flightId'>, now: Timestamp): Promise<void> {
+    const { version, messages } = await this.api.sendRequest<FixBatchResult>('POST', '/fixes', {
+      ...batch,
+      flightId: this.flight.id,
+      version: this.version,
+    });
+    this.version = version;
+    for (const message of messages) await answerMessage(this.api, message, now);
+  }
+
+  private async sendHoleChanges(until: Timestamp): Promise<void> {
+    const { teeTime, playedHoles, finishedAt } = this.plan;
+    const holeChanges = playedHoles
+      .slice(1)
+      .map(({ hole, enteredAt }) => ({ type: 'set_hole' as const, at: enteredAt, holeNumber: hole.number }));
+    const commands: Required<FlightCommandRequest>[] = [
+      { type: 'tee_off', at: teeTime },
+      ...holeChanges,
+      { type: 'finish', at: finishedAt },
+    ];
+    for (const command of commands.filter(({ at }) => at > this.trackedUntil && at <= until))
+      await this.api.sendRequest('POST', `/flights/${this.flight.id}/commands`, command);
+  }
+}

@@ -1,0 +1,94 @@
+import { describe, expect, it } from 'vitest';
+
+import { createUser } from '../support/accounts.ts';
+import { createCourse } from '../support/courses.ts';
+import { createEvent } from '../support/events.ts';
+import { createFlight } from '../support/flights.ts';
+import { createPlayingFlight, getTimeAgo, NOW, useFixedClock } from '../support/pace.ts';
+import { useTestServer } from '../support/testServer.ts';
+
+const server = useTestServer();
+useFixedClock();
+
+function getFlightsAhead(user, flightId) {
+  return user.api.get('/flights/ahead').query({ flightId });
+}
+
+describe('GET /flights/ahead', () => {
+  it('lists hole and pace of the flights in front, and nothing that identifies them', async () => {
+    const course = await createCourse(server);
+    const golfer = await createUser(server);
+    await createPlayingFlight(server, course, ['Lee Novak'], [50, 37, 10]);
+    await createPlayingFlight(server, course, ['Pat Reyes'], [28]);
+    const flight = await createPlayingFlight(server, course, [golfer], [18]);
+    await createPlayingFlight(server, course, ['Ari Stone'], [8]);
+
+    const { body } = await getFlightsAhead(golfer, flight.id).expect(200);
+
+    const slowPace = { paceStatus: 'behind', delayCause: 'own_pace', hasPosition: true };
+    expect(body).toEqual({
+      serverTime: NOW,
+      pace: {
+        deltaMin: 4,
+        paceStatus: 'warning',
+        gapAheadMin: 0,
+        waitMinutes: 4,
+        ownDelayMinutes: 0,
+        delayCause: 'flight_ahead',
+        blockedFlightCount: 0,
+        forecastFinishAt: expect.any(Number),
+        nextTeeWaitMinutes: expect.any(Number),
+      },
+      flights: [
+        { ...slowPace, holeNumber: 1, deltaMin: 14, gapAheadMin: 12, isBlocking: true },
+        { ...slowPace, holeNumber: 3, deltaMin: 9, gapAheadMin: null, isBlocking: false },
+      ],
+    });
+  });
+
+  it('leaves out the flights of another course of the club', async () => {
+    const course = await createCourse(server);
+    const golfer = await createUser(server);
+    await createPlayingFlight(server, await createCourse(server, course.club), ['Pat Reyes'], [12]);
+    const flight = await createPlayingFlight(server, course, [golfer], [2]);
+
+    const { body } = await getFlightsAhead(golfer, flight.id).expect(200);
+
+    expect(body.flights).toEqual([]);
+  });
+
+  it("shows nothing of today's play to a flight of tomorrow", async () => {
+    const course = await createCourse(server);
+    const golfer = await createUser(server);
+    await createPlayingFlight(server, course, ['Pat Reyes'], [12]);
+    const flight = await createFlight(server, course, [golfer], { teeTime: getTimeAgo(-22 * 60) });
+
+    const { body } = await getFlightsAhead(golfer, flight.id).expect(200);
+
+    expect(body.flights).toEqual([]);
+  });
+
+  it('shows nothing to a flight of a draft event', async () => {
+    const course = await createCourse(server);
+    const golfer = await createUser(server);
+    const event = await createEvent(server, { course, status: 'draft' });
+    await createPlayingFlight(server, course, ['Pat Reyes'], [12]);
+    const flight = await createFlight(server, course, [golfer], { eventId: event.id });
+
+    const { body } = await getFlightsAhead(golfer, flight.id).expect(200);
+
+    expect(body).toMatchObject({ pace: { deltaMin: 0 }, flights: [] });
+  });
+
+  it('rejects a user who does not play in the flight', async () => {
+    const flight = await createPlayingFlight(server, await createCourse(server), ['Pat Reyes'], [2]);
+
+    await getFlightsAhead(await createUser(server), flight.id).expect(403);
+  });
+
+  it.each([undefined, 'seven'])('rejects the flightId %s', async (flightId) => {
+    const { body } = await getFlightsAhead(await createUser(server), flightId).expect(400);
+
+    expect(body).toMatchObject({ code: 'invalid_input', params: { path: 'flightId' } });
+  });
+});
