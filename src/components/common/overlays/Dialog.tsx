@@ -49,15 +49,17 @@ export default function Dialog({
       >
         <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <View
-            tabIndex={-1}
             style={[
               styles.dialog,
               { maxWidth, backgroundColor: colors.surface, boxShadow: shadows.raised },
             ]}
           >
-            <Text variant="headlineMedium" headingLevel={2} numberOfLines={3} style={styles.title}>
-              {title}
-            </Text>
+            {/* Takes the initial focus. On an ancestor, its blur would cancel the first gesture. */}
+            <View tabIndex={-1} style={styles.title}>
+              <Text variant="headlineMedium" headingLevel={2} numberOfLines={3}>
+                {title}
+              </Text>
+            </View>
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
@@ -87,15 +89,17 @@ export default function Dialog({
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.md },
-  // The container receives the initial focus, but it is not a control and shows no focus ring.
   dialog: {
     width: '100%',
     flexShrink: 1,
     borderRadius: radii.sheet,
+  },
+  title: {
+    marginHorizontal: spacing.xxl,
+    marginTop: spacing.xxl,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  title: { marginHorizontal: spacing.xxl, marginTop: spacing.xxl },
   content: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.sm },
   actions: { paddingHorizontal: spacing.xxl, paddingTop: spacing.md, paddingBottom: spacing.xl },
 });
