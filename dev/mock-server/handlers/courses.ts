@@ -1,0 +1,71 @@
+import { createCirclePolygon, movePoint } from '@fairpace/domain';
+
+import type * as Api from '@/api/generated';
+
+import { createHandler, findRecord } from '../createHandler';
+import { defineRecords } from '../records';
+import { MOCK_CLUB } from './accounts';
+
+const FIRST_TEE = { lat: 52, lng: 5 };
+const PARS = [4, 5, 3, 4, 4, 3, 4, 5, 4, 4, 4, 3, 5, 4, 4, 3, 5, 4];
+const HOLE_SPACING_METERS = 120;
+
+/** Parallel holes that run north, 120 m apart; a par 4 is 350 m long. */
+function createHole(par: number, index: number): Api.Hole {
+  const tee = movePoint(FIRST_TEE, index * HOLE_SPACING_METERS, 90);
+  const greenCentre = movePoint(tee, 350 + (par - 4) * 150, 0);
+  return {
+    number: index + 1,
+    par,
+    strokeIndex: index + 1,
+    parTimeMin: 14 + (par - 4) * 3,
+    tee,
+    teePoints: [],
+    teeBoxes: [],
+    centreLine: [tee, greenCentre],
+    greenCentre,
+    greenPolygon: createCirclePolygon(greenCentre, 15),
+    fairways: [],
+    hazards: [],
+  };
+}
+
+export const MOCK_COURSE: Api.Course & Api.CourseSummary = {
+  id: 'course-1',
+  clubId: MOCK_CLUB.id,
+  clubName: MOCK_CLUB.name,
+  name: 'Heron Lakes',
+  town: 'Eastmere',
+  centre: FIRST_TEE,
+  timeZone: 'UTC',
+  utcOffsetMinutes: 0,
+  today: new Date().toISOString().slice(0, 10),
+  holeCount: 18,
+  par: 72,
+  teeIntervalMin: 10,
+  teeSets: [
+    { id: 'yellow', name: 'Yellow', colour: 'yellow', courseRating: 71.1, slope: 129 },
+    { id: 'red', name: 'Red', colour: 'red', courseRating: null, slope: null },
+  ],
+  halfwayBreak: null,
+  proShopPhone: '+44 1632 960123',
+  attribution: null,
+  revision: 1,
+  isPublished: true,
+  holes: PARS.map(createHole),
+};
+
+export const courseRecords = defineRecords(() => ({ courses: [MOCK_COURSE] }));
+
+export const courseHandlers = [
+  createHandler<Api.ListClubCoursesData, Api.ListClubCoursesResponse>(
+    'get',
+    '/clubs/{clubId}/courses',
+    () => courseRecords.courses,
+  ),
+  createHandler<Api.GetCourseData, Api.GetCourseResponse>(
+    'get',
+    '/courses/{courseId}',
+    ({ path }) => findRecord(courseRecords.courses, path.courseId),
+  ),
+];

@@ -1,0 +1,3 @@
+export { accountHandlers } from './accounts';
+export { courseHandlers } from './courses';
+export { systemHandlers } from './system';

@@ -1,0 +1,41 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import ErrorBoundary from '@/components/app/ErrorBoundary';
+import SessionProvider from '@/components/app/SessionProvider';
+import { FeedbackProvider } from '@/components/common';
+import { ServicesContext } from '@/hooks/useServices';
+import ThemedNavigationContainer from '@/navigation/ThemedNavigationContainer';
+import type { RootStackParamList } from '@/navigation/types';
+import type { Services } from '@/services/services';
+import { AppThemeProvider } from '@/theme';
+
+export interface AppProps {
+  services: Services;
+  navigator: ReactElement;
+  linking?: LinkingOptions<RootStackParamList>;
+}
+
+export default function App({ services, navigator, linking }: AppProps): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <AppThemeProvider>
+            <ErrorBoundary onError={services.crashReporter.reportError}>
+              <SessionProvider>
+                <FeedbackProvider>
+                  <ThemedNavigationContainer linking={linking}>
+                    {navigator}
+                  </ThemedNavigationContainer>
+                </FeedbackProvider>
+              </SessionProvider>
+            </ErrorBoundary>
+          </AppThemeProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,46 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+
+import { useServices } from '@/hooks/useServices';
+import { useOptionalUser, useSessionRestoration, useSessionSync } from '@/hooks/useSession';
+import { useAppFonts } from '@/theme';
+
+import FullScreenError from './FullScreenError';
+import QueryProvider from './QueryProvider';
+
+interface SessionProviderProps {
+  children: ReactNode;
+}
+
+function SessionSync(): null {
+  useSessionSync();
+  return null;
+}
+
+/** Waits for the stored session. A change of user remounts `children` with an empty query cache. */
+export default function SessionProvider({ children }: SessionProviderProps): ReactElement | null {
+  const { session } = useServices();
+  const status = useSessionRestoration();
+  const userId = useOptionalUser()?.id ?? null;
+  const isReady = useAppFonts() && status !== 'restoring';
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  if (status === 'unreadable') {
+    return (
+      <FullScreenError
+        message="Fairpace could not read your sign-in on this device."
+        onRetry={() => session.restoreSession()}
+      />
+    );
+  }
+  return (
+    <QueryProvider key={userId} userId={userId}>
+      <SessionSync />
+      {children}
+    </QueryProvider>
+  );
+}

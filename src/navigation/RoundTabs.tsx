@@ -1,0 +1,47 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { HillFooter, type NavigationItem } from '@/components/layout';
+import FlightsAheadScreen from '@/screens/golfer/FlightsAheadScreen';
+import HoleScreen from '@/screens/golfer/HoleScreen';
+import MessagesScreen from '@/screens/golfer/MessagesScreen';
+import ScorecardScreen from '@/screens/golfer/ScorecardScreen';
+
+import type { RoundTabParamList } from './types';
+
+const Tabs = createBottomTabNavigator<RoundTabParamList>();
+
+function RoundFooter({ state, navigation }: BottomTabBarProps): ReactElement {
+  const tabs: NavigationItem<keyof RoundTabParamList>[] = [
+    { key: 'Hole', label: 'Hole', icon: 'golf' },
+    { key: 'Scorecard', label: 'Card', icon: 'table-large' },
+    { key: 'FlightsAhead', label: 'Ahead', icon: 'account-group' },
+    { key: 'Messages', label: 'Messages', icon: 'message-text' },
+  ];
+  return (
+    <HillFooter
+      tabs={tabs}
+      activeKey={state.routeNames[state.index]}
+      onSelect={(name) => navigation.navigate(name)}
+      mainAction={{
+        label: 'Score',
+        icon: 'pencil',
+        onPress: () => navigation.navigate('Scorecard'),
+      }}
+    />
+  );
+}
+
+export default function RoundTabs(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <RoundFooter {...props} />}
+    >
+      <Tabs.Screen name="Hole" component={HoleScreen} />
+      <Tabs.Screen name="Scorecard" component={ScorecardScreen} />
+      <Tabs.Screen name="FlightsAhead" component={FlightsAheadScreen} />
+      <Tabs.Screen name="Messages" component={MessagesScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,63 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { lazy, type ReactElement } from 'react';
+
+import { useCurrentUser } from '@/hooks/useSession';
+
+import { STACK_OPTIONS } from '../stackOptions';
+import { getStartRouteName, STAFF_ROUTES } from './staffRoutes';
+import StaffScreenGuard from './StaffScreenGuard';
+import StaffShell from './StaffShell';
+import type { StaffStackParamList } from './types';
+
+const CourseOverviewScreen = lazy(() => import('@/screens/staff/CourseOverviewScreen'));
+const FlightDetailScreen = lazy(() => import('@/screens/staff/FlightDetailScreen'));
+const StatisticsScreen = lazy(() => import('@/screens/staff/StatisticsScreen'));
+const EventListScreen = lazy(() => import('@/screens/events/EventListScreen'));
+const EventDetailScreen = lazy(() => import('@/screens/events/EventDetailScreen'));
+const DailyFlagsScreen = lazy(() => import('@/screens/staff/DailyFlagsScreen'));
+const CourseSetupScreen = lazy(() => import('@/screens/staff/CourseSetupScreen'));
+const SponsorsScreen = lazy(() => import('@/screens/staff/SponsorsScreen'));
+const StaffManagementScreen = lazy(() => import('@/screens/staff/StaffManagementScreen'));
+
+const Stack = createStackNavigator<StaffStackParamList>();
+
+export default function StaffNavigator(): ReactElement {
+  const { clubs } = useCurrentUser();
+
+  return (
+    <Stack.Navigator
+      initialRouteName={getStartRouteName(clubs[0])}
+      screenOptions={({ route }) => ({
+        ...STACK_OPTIONS,
+        animation: 'none',
+        title: STAFF_ROUTES[route.name].title,
+      })}
+      layout={({ state, navigation, children }) => (
+        <StaffShell
+          route={state.routes[state.index]}
+          onNavigate={(name, params) => navigation.reset({ routes: [{ name, params }] })}
+        >
+          {children}
+        </StaffShell>
+      )}
+      screenLayout={({ route, navigation, children }) => (
+        <StaffScreenGuard
+          route={route}
+          onNavigate={(name, params) => navigation.reset({ routes: [{ name, params }] })}
+        >
+          {children}
+        </StaffScreenGuard>
+      )}
+    >
+      <Stack.Screen name="CourseOverview" component={CourseOverviewScreen} />
+      <Stack.Screen name="FlightDetail" component={FlightDetailScreen} />
+      <Stack.Screen name="Statistics" component={StatisticsScreen} />
+      <Stack.Screen name="EventList" component={EventListScreen} />
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="DailyFlags" component={DailyFlagsScreen} />
+      <Stack.Screen name="CourseSetup" component={CourseSetupScreen} />
+      <Stack.Screen name="Sponsors" component={SponsorsScreen} />
+      <Stack.Screen name="StaffManagement" component={StaffManagementScreen} />
+    </Stack.Navigator>
+  );
+}

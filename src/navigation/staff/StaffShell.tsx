@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { MenuItem } from '@/components/common';
+import { ConsoleShell } from '@/components/layout';
+import { useCurrentUser } from '@/hooks/useSession';
+import { useSignOut } from '@/hooks/useSignOut';
+import { useResolvedStaffScope } from '@/hooks/useStaffScope';
+import { formatRoles } from '@/utils/roles';
+
+import { useRootNavigation } from '../useRootNavigation';
+import { getStartRouteName, listSidebarItems, STAFF_ROUTES } from './staffRoutes';
+import type { StaffLocation, StaffNavigate } from './types';
+
+interface StaffShellProps {
+  route?: StaffLocation;
+  onNavigate: StaffNavigate;
+  children: ReactNode;
+}
+
+export default function StaffShell({
+  route = { name: 'CourseOverview' },
+  onNavigate,
+  children,
+}: StaffShellProps): ReactElement {
+  const user = useCurrentUser();
+  const signOut = useSignOut();
+  const rootNavigation = useRootNavigation();
+  const { club, course, coursesQuery } = useResolvedStaffScope(route.params);
+  const sectionName = STAFF_ROUTES[route.name].parent ?? route.name;
+
+  const courseItems = (coursesQuery.data ?? []).map(
+    ({ id, clubId, name, isPublished }): MenuItem => ({
+      label: name,
+      description: isPublished ? undefined : 'Draft',
+      icon: 'golf',
+      isSelected: id === course?.id,
+      onPress: () => onNavigate(sectionName, { clubId, courseId: id }),
+    }),
+  );
+  const otherClubItems = user.clubs
+    .filter(({ id }) => id !== club?.id)
+    .map((otherClub): MenuItem => ({
+      label: otherClub.name,
+      description: 'Switch club',
+      icon: 'swap-horizontal',
+      onPress: () => onNavigate(getStartRouteName(otherClub), { clubId: otherClub.id }),
+    }));
+  const hasChoice = courseItems.length > 1 || otherClubItems.length > 0;
+
+  const accountItems: MenuItem[] = [{ label: 'Sign out', icon: 'logout', onPress: signOut }];
+  if (rootNavigation.getState().routeNames.includes('HomeTabs')) {
+    accountItems.unshift({
+      label: 'Back to my golf',
+      icon: 'golf-tee',
+      onPress: () => rootNavigation.popTo('HomeTabs'),
+    });
+  }
+
+  return (
+    <ConsoleShell
+      items={listSidebarItems(club)}
+      activeKey={sectionName}
+      onSelect={(name) =>
+        onNavigate(name, { clubId: route.params?.clubId, courseId: route.params?.courseId })
+      }
+      switcher={
+        hasChoice
+          ? {
+              title: course?.name ?? 'No course yet',
+              subtitle: club?.name ?? '',
+              items: [...courseItems, ...otherClubItems],
+            }
+          : undefined
+      }
+      userMenu={{
+        title: user.displayName,
+        subtitle: formatRoles(club?.roles ?? []),
+        items: accountItems,
+      }}
+    >
+      {children}
+    </ConsoleShell>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ClubRole, UserClub } from '@/api/generated';
+import type { IconName } from '@/components/common';
+import type { NavigationItem } from '@/components/layout';
+
+import type { StaffRouteName } from './types';
+
+interface StaffRoute {
+  path: string;
+  title: string;
+  roles: ClubRole[];
+  requiresPublishedCourse?: boolean;
+  /** The sidebar item that a detail screen belongs to. */
+  parent?: StaffRouteName;
+}
+
+export const STAFF_ROUTES: Record<StaffRouteName, StaffRoute> = {
+  CourseOverview: {
+    path: 'overview',
+    title: 'Course overview',
+    roles: ['marshal', 'admin'],
+    requiresPublishedCourse: true,
+  },
+  FlightDetail: {
+    path: 'flights/:flightId',
+    title: 'Flight',
+    roles: ['marshal', 'admin'],
+    parent: 'CourseOverview',
+  },
+  Statistics: {
+    path: 'statistics',
+    title: 'Statistics',
+    roles: ['marshal', 'admin'],
+    requiresPublishedCourse: true,
+  },
+  EventList: { path: 'events', title: 'Events', roles: ['organiser', 'admin'] },
+  EventDetail: {
+    path: 'events/:eventId',
+    title: 'Event',
+    roles: ['organiser', 'admin'],
+    parent: 'EventList',
+  },
+  DailyFlags: {
+    path: 'flags',
+    title: 'Daily flags',
+    roles: ['marshal', 'admin'],
+    requiresPublishedCourse: true,
+  },
+  CourseSetup: { path: 'setup', title: 'Course setup', roles: ['admin'] },
+  Sponsors: { path: 'sponsors', title: 'Sponsors', roles: ['admin'] },
+  StaffManagement: { path: 'staff', title: 'Staff', roles: ['admin'] },
+};
+
+const SIDEBAR_SECTIONS: { key: StaffRouteName; icon: IconName }[] = [
+  { key: 'CourseOverview', icon: 'map-outline' },
+  { key: 'Statistics', icon: 'chart-bar' },
+  { key: 'EventList', icon: 'trophy-outline' },
+  { key: 'DailyFlags', icon: 'flag-outline' },
+  { key: 'CourseSetup', icon: 'vector-polygon' },
+  { key: 'Sponsors', icon: 'handshake-outline' },
+  { key: 'StaffManagement', icon: 'account-multiple-outline' },
+];
+
+export function canOpenRoute(club: UserClub | undefined, routeName: StaffRouteName): boolean {
+  return STAFF_ROUTES[routeName].roles.some((role) => club?.roles.includes(role));
+}
+
+export function listSidebarItems(club: UserClub | undefined): NavigationItem<StaffRouteName>[] {
+  return SIDEBAR_SECTIONS.filter(({ key }) => canOpenRoute(club, key)).map((section) => ({
+    ...section,
+    label: STAFF_ROUTES[section.key].title,
+  }));
+}
+
+export function getStartRouteName(club: UserClub | undefined): StaffRouteName {
+  return listSidebarItems(club)[0]?.key ?? 'CourseOverview';
+}

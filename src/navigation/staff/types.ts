@@ -1,0 +1,31 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+
+/** Without these, a screen shows the user's first club and that club's first course. */
+export type StaffScopeParams = { clubId?: string; courseId?: string };
+
+export type StaffStackParamList = {
+  CourseOverview: (StaffScopeParams & { flightId?: string }) | undefined;
+  FlightDetail: StaffScopeParams & { flightId: string };
+  Statistics: (StaffScopeParams & { from?: string; to?: string; tab?: string }) | undefined;
+  EventList: StaffScopeParams | undefined;
+  EventDetail: StaffScopeParams & { eventId: string; tab?: string };
+  DailyFlags: (StaffScopeParams & { date?: string }) | undefined;
+  CourseSetup: (StaffScopeParams & { tab?: string }) | undefined;
+  Sponsors: StaffScopeParams | undefined;
+  StaffManagement: StaffScopeParams | undefined;
+};
+
+export type StaffRouteName = keyof StaffStackParamList;
+
+export type StaffScreenProps<Name extends StaffRouteName> = StackScreenProps<
+  StaffStackParamList,
+  Name
+>;
+
+export interface StaffLocation {
+  name: StaffRouteName;
+  params?: StaffScopeParams;
+}
+
+/** Replaces the staff stack with one screen. */
+export type StaffNavigate = (name: StaffRouteName, params: StaffScopeParams) => void;

@@ -1,0 +1,26 @@
+import { getLocales } from 'expo-localization';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import type { DistanceUnit } from '@/utils';
+
+import { createPersistOptions } from './persistOptions';
+
+/** Regions whose golf courses are measured in yards, also where daily life is metric. */
+const YARD_REGION_CODES = ['US', 'GB', 'CA', 'JP'];
+
+interface Preferences {
+  /** Null until the user chooses. */
+  distanceUnit: DistanceUnit | null;
+}
+
+export const usePreferencesStore = create(
+  persist(
+    (): Preferences => ({ distanceUnit: null }),
+    createPersistOptions<Preferences>('preferences'),
+  ),
+);
+
+export function getLocaleDistanceUnit(): DistanceUnit {
+  return YARD_REGION_CODES.includes(getLocales()[0].regionCode ?? '') ? 'yards' : 'meters';
+}

@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { http, HttpResponse } from 'msw';
+
+import { useSessionStore } from '@/stores/sessionStore';
+
+import { createErrorResponse, MOCK_API_URL } from '../../dev/mock-server/createHandler';
+import { resetRecords } from '../../dev/mock-server/records';
+import { mockServer } from '../../dev/mock-server/server';
+
+// Importing this module gives each test of the file a fresh mock server and empty storage.
+
+let isOffline = false;
+
+beforeAll(() => mockServer.listen({ onUnhandledRequest: 'error' }));
+
+beforeEach(async () => {
+  setOffline(false);
+  mockServer.resetHandlers();
+  mockServer.use(http.all('*', () => (isOffline ? HttpResponse.error() : undefined)));
+  resetRecords();
+  useSessionStore.setState(useSessionStore.getInitialState());
+  await AsyncStorage.clear();
+});
+
+afterAll(() => mockServer.close());
+
+export function setOffline(value = true) {
+  isOffline = value;
+  onlineManager.setOnline(!value);
+}
+
+/** Makes one route, such as `/flights/:flightId`, respond with an API error. */
+export function failRoute(method, path, status, code, params) {
+  mockServer.use(
+    http[method](MOCK_API_URL + path, () => createErrorResponse(status, code, params)),
+  );
+}
