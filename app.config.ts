@@ -1,0 +1,93 @@
+import path from 'node:path';
+
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'golf.fairpace.app';
+const BRAND_COLOR = '#0A4A2A';
+
+const LOCATION_EXPLANATION =
+  'Fairpace uses your position during a round, also with the screen off, for distances and pace of play. Club staff see where your flight is. Tracking ends with the round.';
+
+const NOTIFEE_MAVEN_DIRECTORY = path.join(
+  path.dirname(require.resolve('@notifee/react-native/package.json')),
+  'android/libs',
+);
+
+/** The links of e-mails and flight cards, which open the app where it is installed. */
+const APP_LINK_PATHS = [
+  '/console/magic-link',
+  '/console/verify-email',
+  '/console/invitation',
+  '/console/join',
+];
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const appLinkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).host] : [];
+
+const config: ExpoConfig = {
+  name: 'Fairpace',
+  slug: 'fairpace',
+  scheme: 'fairpace',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    associatedDomains: appLinkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A backup would copy queued positions off the phone.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+    permissions: [
+      'android.permission.POST_NOTIFICATIONS',
+      // expo-task-manager persists its jobs, which crashes without this permission.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+    intentFilters: appLinkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: APP_LINK_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
+  },
+  web: { favicon: './assets/favicon.png', output: 'single', themeColor: BRAND_COLOR },
+  experiments: { baseUrl: '/console' },
+  plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_EXPLANATION,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        isAndroidBackgroundLocationEnabled: false,
+        androidForegroundServiceIcon: './assets/notification-icon.png',
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
+    ],
+    ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN_DIRECTORY] } }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY }],
+    'expo-localization',
+    // The plugin uploads source maps during the build, which needs a Sentry project.
+    ...(process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native'] : []),
+  ],
+};
+
+export default config;
