@@ -1,0 +1,52 @@
+import { test as base, expect } from '@playwright/test';
+
+import { URLS } from './environment';
+
+export { expect };
+
+function createStorageState(url, session) {
+  const values = {
+    'preview-api-url': URLS.api,
+    ...(session && { 'session-token': session.token, 'session-user': session.user }),
+  };
+  const localStorage = Object.entries(values).map(([name, state]) => ({
+    name,
+    value: JSON.stringify({ version: 1, state }),
+  }));
+  return { cookies: [], origins: [{ origin: new URL(url).origin, localStorage }] };
+}
+
+export const test = base.extend({
+  /** Opens `url` on a device of its own. An uncaught error in the page fails the test. */
+  openDevice: async ({ browser }, provide) => {
+    const contexts = [];
+    const pageErrors = [];
+    await provide(async (url, session, contextOptions) => {
+      const context = await browser.newContext({
+        storageState: createStorageState(url, session),
+        ...contextOptions,
+      });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => pageErrors.push(error));
+      await page.goto(url);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+
+  /** `openPhone(session)` opens the phone app's preview, signed in if a session is given. */
+  openPhone: async ({ openDevice }, provide) => {
+    await provide((session, path = '/') =>
+      openDevice(URLS.preview + path, session, { viewport: { width: 390, height: 844 } }),
+    );
+  },
+
+  /** `openConsole(session, '/overview')` opens a page of the staff console. */
+  openConsole: async ({ openDevice }, provide) => {
+    await provide((session, path = '') =>
+      openDevice(URLS.console + path, session, { viewport: { width: 1440, height: 900 } }),
+    );
+  },
+});

@@ -1,0 +1,38 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+import { PORTS, TARGETS_DEVELOPMENT } from './e2e/support/environment';
+
+const WEB_SERVERS = [
+  {
+    cwd: 'server',
+    command: `npx maildev --ip 127.0.0.1 --web-ip 127.0.0.1 --smtp ${PORTS.smtp} --web ${PORTS.inbox} --silent`,
+    port: PORTS.inbox,
+  },
+  {
+    command: `npx sirv dev/preview/dist --port ${PORTS.preview} --single --quiet`,
+    port: PORTS.preview,
+  },
+];
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.ts',
+  webServer: TARGETS_DEVELOPMENT ? [] : WEB_SERVERS,
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'captureScreenshots.ts' },
+  ],
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 30_000,
+    // A metric locale, so that distances default to metres.
+    locale: 'en-AU',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+});
