@@ -38,7 +38,7 @@ const detectorStateSchema = z
     firstScoreAt: nullableTimestamp,
     teeVisitAt: nullableTimestamp,
     provisionalStart: z.enum(PROVISIONAL_STARTS).nullable(),
-    isStartEstimated: z.boolean(),
+    estimatedEntryIndexes: z.array(z.int()),
     isFinishProvisional: z.boolean(),
   })
   .meta({ id: 'DetectorState' });

@@ -61,15 +61,18 @@ export function detectClockStart(
   ) {
     const onTee = updateDetector(progress, { teeVisitAt: fix.at, recovery: null });
     if (!isDue) return onTee;
-    const started = startClock(onTee, { at: fix.at, source: 'gps', isEstimated: false }, context);
-    return updateDetector(started, { provisionalStart: 'tee' });
+    return startClock(onTee, { at: fix.at, source: 'gps', isEstimated: false }, context, 'tee');
   }
 
   const at = progress.detector.teeVisitAt;
   if (at !== null && fix.at - at <= TEE_VISIT_TIMEOUT_MS && isDownHole(fix, firstHole, plan)) {
     const isEstimated = followsSignalGap(progress, fix.at);
-    const started = startClock(progress, { at, source: 'gps', isEstimated }, context);
-    return updateDetector(started, { provisionalStart: isDue ? null : 'early' });
+    return startClock(
+      progress,
+      { at, source: 'gps', isEstimated },
+      context,
+      isDue ? null : 'early',
+    );
   }
   return isDue ? recoverClockStart(progress, fix, context) : progress;
 }

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, without } from 'es-toolkit';
 
 import type { Timestamp } from '../time.ts';
 import { canResume, getLastActivityTime, hasTimedOut, undoTimeout } from './abandonment.ts';
@@ -80,16 +80,16 @@ export function correctStartTime(
   startedAt: Timestamp,
   context: FlightContext,
 ): FlightProgress {
-  const [firstLog, secondLog] = progress.holeLogs;
+  const [firstLog] = progress.holeLogs;
   if (!firstLog) {
     if (progress.status === 'finished') return progress;
     return startClock(progress, { at: startedAt, source: 'manual', isEstimated: false }, context);
   }
+  const estimatedEntryIndexes = without(progress.detector.estimatedEntryIndexes, 0);
+  const endedOnFirstHole = progress.status === 'finished' && progress.holeLogs.length === 1;
   const corrected = updateHoleLog(progress, 0, {
     enteredAt: Math.min(startedAt, firstLog.leftAt ?? startedAt),
-    source: firstLog.source === 'skipped' ? 'skipped' : 'manual',
-    isEstimated:
-      firstLog.isEstimated && firstLog.leftAt !== null && secondLog?.isEstimated !== false,
+    isEstimated: endedOnFirstHole ? firstLog.isEstimated : estimatedEntryIndexes.includes(1),
   });
-  return updateDetector(corrected, { provisionalStart: null, isStartEstimated: false });
+  return updateDetector(corrected, { provisionalStart: null, estimatedEntryIndexes });
 }

@@ -27,7 +27,7 @@ export function createFlightProgress(): FlightProgress {
       firstScoreAt: null,
       teeVisitAt: null,
       provisionalStart: null,
-      isStartEstimated: false,
+      estimatedEntryIndexes: [],
       isFinishProvisional: false,
     },
   };

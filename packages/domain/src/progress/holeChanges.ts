@@ -3,7 +3,13 @@ import { sumBy } from 'es-toolkit';
 import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
 import { INITIAL_HOLE_STATE, updateDetector } from './detectorState.ts';
 import { findHole, getCurrentIndex, listPlannedHoles } from './plannedHoles.ts';
-import type { FlightContext, FlightProgress, HoleLog, HoleLogSource } from './types.ts';
+import type {
+  DetectorState,
+  FlightContext,
+  FlightProgress,
+  HoleLog,
+  HoleLogSource,
+} from './types.ts';
 
 interface HoleExit {
   at: Timestamp;
@@ -60,23 +66,31 @@ function enterNextHole(
     isEstimated: entry.isEstimated || (hasBreak && progress.detector.lastFixAt === null),
     breakEndsAt: hasBreak ? enteredAt + Math.round(halfwayBreak.maxMinutes * MS_PER_MINUTE) : null,
   };
-  return { ...progress, status: 'playing', holeLogs: [...holeLogs, holeLog] };
+  const holeIndex = holeLogs.length;
+  const estimatedEntryIndexes = progress.detector.estimatedEntryIndexes.filter(
+    (index) => index < holeIndex,
+  );
+  if (holeLog.isEstimated) estimatedEntryIndexes.push(holeIndex);
+  return updateDetector(
+    { ...progress, status: 'playing', holeLogs: [...holeLogs, holeLog] },
+    { estimatedEntryIndexes },
+  );
 }
 
+/** Enters the first hole. With a `provisionalStart`, a later input can undo that. */
 export function startClock(
   progress: FlightProgress,
   entry: HoleEntry,
   context: FlightContext,
+  provisionalStart: DetectorState['provisionalStart'] = null,
 ): FlightProgress {
-  return updateDetector(enterNextHole(progress, entry, context), {
-    isStartEstimated: entry.isEstimated,
-  });
+  return updateDetector(enterNextHole(progress, entry, context), { provisionalStart });
 }
 
 export function undoClockStart(progress: FlightProgress): FlightProgress {
   return updateDetector(
     { ...progress, status: 'waiting', holeLogs: [] },
-    { provisionalStart: null, isStartEstimated: false },
+    { provisionalStart: null },
   );
 }
 
@@ -112,11 +126,7 @@ export function advanceToHole(
 /** Makes `holeIndex` the open, current hole again, and drops the logs after it. */
 export function reopenHoleLog(progress: FlightProgress, holeIndex: number): FlightProgress {
   const holeLogs = progress.holeLogs.slice(0, holeIndex + 1);
-  // An estimated entry also marks the previous log, which tells it apart from an estimated exit.
-  const isEstimated =
-    holeIndex === 0
-      ? progress.detector.isStartEstimated
-      : holeLogs.slice(-2).every((holeLog) => holeLog.isEstimated);
+  const isEstimated = progress.detector.estimatedEntryIndexes.includes(holeIndex);
   const source = holeLogs[holeIndex]?.source;
   const status = holeLogs.length > 0 ? 'playing' : 'waiting';
   return updateHoleLog({ ...progress, status, holeLogs, finishedAt: null }, holeIndex, {

@@ -34,5 +34,5 @@ export function resolveScoreStart(progress: FlightProgress, at: Timestamp): Flig
 export function applyScoreStart(progress: FlightProgress, context: FlightContext): FlightProgress {
   if (progress.status !== 'waiting' || progress.detector.firstScoreAt === null) return progress;
   const entry = { at: context.plan.teeTime, source: 'manual', isEstimated: true } as const;
-  return updateDetector(startClock(progress, entry, context), { provisionalStart: 'score' });
+  return startClock(progress, entry, context, 'score');
 }

@@ -105,7 +105,8 @@ export interface DetectorState extends HoleDetectorState {
   teeVisitAt: Timestamp | null;
   /** The cause of a clock start that a later input can still undo. */
   provisionalStart: (typeof PROVISIONAL_STARTS)[number] | null;
-  isStartEstimated: boolean;
+  /** The holes whose `enteredAt` was not observed. They stay estimated when they are reopened. */
+  estimatedEntryIndexes: number[];
   /** True when a timeout, and not a fix or a command, finished the flight. */
   isFinishProvisional: boolean;
 }
