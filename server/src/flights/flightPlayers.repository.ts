@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { eventParticipants, rounds, scoreEntries, users } from '../database/schema/index.ts';
+import { PLAYER_NAME } from '../pace/pace.sql.ts';
 import type { FlightPlayer } from './flights.schemas.ts';
 
 export type RoundRow = typeof rounds.$inferSelect;
@@ -27,7 +28,7 @@ export class FlightPlayersRepository {
       .select({
         roundId: rounds.id,
         userId: rounds.userId,
-        name: sql<string>`coalesce(${eventParticipants.name}, ${users.displayName}, ${rounds.guestName})`,
+        name: PLAYER_NAME,
         handicap: rounds.handicap,
         playingHandicap: rounds.playingHandicap,
         teeSetId: rounds.teeSetId,

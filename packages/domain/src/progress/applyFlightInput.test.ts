@@ -29,7 +29,8 @@ const path = [
   createWalk([2955, 3150], getGreen(9), getPosition(9, 450)),
 ].flat();
 
-const seconds = fc.integer({ min: -300, max: 3150 });
+/** Never the exact time of a fix, so that the order of the inputs is defined. */
+const seconds = fc.integer({ min: -300, max: 3150 }).map((value) => value + 0.5);
 const noiseDegrees = fc.integer({ min: -180, max: 180 }).map((microdegrees) => microdegrees / 1e6);
 
 /** The path with noise of up to about 20 m, and one period without signal. */

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  type CourseDraft,
+  type Fix,
+  type FlightProgress,
+  MAX_FIXES_PER_REQUEST,
+  type Timestamp,
+} from '@fairpace/domain';
+import { chunk } from 'es-toolkit';
+
+import type { Flight } from '#server/flights/flights.schemas';
+import type { User } from '#server/users/users.schemas';
+
+import type { ApiClient } from '../apiClient.ts';
+import { DEMO_LOGINS, DEMO_PASSWORD } from '../seed/logins.ts';
+
+async function publishCourse(api: ApiClient, course: CourseDraft): Promise<string> {
+  const { token, user } = await api.sendRequest<{ token: string; user: User }>('POST', '/auth/login', {
+    email: DEMO_LOGINS.heronLakes.admin.email,
+    password: DEMO_PASSWORD,
+  });
+  const admin = api.withToken(token);
+  const id = randomUUID();
+  const { revision } = await admin.sendRequest<{ revision: number }>(
+    'POST',
+    `/clubs/${user.clubs[0]?.id}/courses`,
+    { id, course },
+  );
+  await admin.sendRequest('POST', `/courses/${id}/publish`, { revision });
+  return id;
+}
+
+/** A new account, because a demo golfer can be in another flight. */
+async function registerGolfer(api: ApiClient): Promise<ApiClient> {
+  const { token } = await api.sendRequest<{ token: string }>('POST', '/auth/register', {
+    email: `replay-${randomUUID()}@example.com`,
+    password: DEMO_PASSWORD,
+    displayName: 'Replay Golfer',
+    handicap: null,
+  });
+  return api.withToken(token);
+}
+
+/** Publishes `course` in the first demo club and plays `fixes` on it. */
+export async function uploadTrack(
+  api: ApiClient,
+  course: CourseDraft,
+  fixes: Fix[],
+  teeTime: Timestamp,
+): Promise<FlightProgress> {
+  const courseId = await publishCourse(api, course);
+  const golfer = await registerGolfer(api);
+  const flightId = randomUUID();
+  await golfer.sendRequest('POST', '/flights', { id: flightId, courseId, teeTime });
+  for (const batch of chunk(fixes, MAX_FIXES_PER_REQUEST))
+    await golfer.sendRequest('POST', '/fixes', { flightId, fixes: batch });
+  const { progress } = await golfer.sendRequest<Flight>('GET', `/flights/${flightId}`);
+  return progress;
+}
