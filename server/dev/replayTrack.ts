@@ -11,14 +11,19 @@ import { detectHoles } from './replay/detectHoles.ts';
 import { readCourseFile, readTrackFile } from './replay/inputFiles.ts';
 import { uploadTrack } from './replay/uploadTrack.ts';
 
-const USAGE = 'Usage: npm run -s track:replay -- COURSE_FILE TRACK_FILE [--course NAME] [--api URL]';
+const USAGE =
+  'Usage: npm run -s track:replay -- COURSE_FILE TRACK_FILE [--course NAME] [--api URL]';
 
 await runCommand(async () => {
   const [, args] = attempt(() =>
-    parseArgs({ allowPositionals: true, options: { course: { type: 'string' }, api: { type: 'string' } } }),
+    parseArgs({
+      allowPositionals: true,
+      options: { course: { type: 'string' }, api: { type: 'string' } },
+    }),
   );
   const [courseFile, trackFile, ...extraArguments] = args?.positionals ?? [];
-  if (!args || !courseFile || !trackFile || extraArguments.length > 0) throw new StartupError(USAGE);
+  if (!args || !courseFile || !trackFile || extraArguments.length > 0)
+    throw new StartupError(USAGE);
   const course = await readCourseFile(courseFile, args.values.course);
   const track = await readTrackFile(trackFile);
 

@@ -32,7 +32,13 @@ export function detectHoles(
   intervalMs = FIX_INTERVAL_MS,
 ): ReplayStep[] {
   const context: FlightContext = {
-    plan: { teeTime, startHole: 1, holeCount: course.holeCount, teeSetId: null, isShotgunStart: false },
+    plan: {
+      teeTime,
+      startHole: 1,
+      holeCount: course.holeCount,
+      teeSetId: null,
+      isShotgunStart: false,
+    },
     holes: course.holes.map(completeHole).filter(isNotNil),
     halfwayBreak: course.halfwayBreak,
     suspensions: [],

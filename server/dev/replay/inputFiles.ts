@@ -31,7 +31,10 @@ export function readInputFile(filePath: string): Promise<Buffer> {
   });
 }
 
-export async function readCsvFile<Row>(filePath: string, rowSchema: z.ZodType<Row>): Promise<Row[]> {
+export async function readCsvFile<Row>(
+  filePath: string,
+  rowSchema: z.ZodType<Row>,
+): Promise<Row[]> {
   const { data } = Papa.parse((await readInputFile(filePath)).toString(), {
     header: true,
     dynamicTyping: true,
@@ -42,7 +45,9 @@ export async function readCsvFile<Row>(filePath: string, rowSchema: z.ZodType<Ro
   return data.map((row, index) => {
     const result = rowSchema.safeParse(row);
     if (result.success) return result.data;
-    const problems = result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+    const problems = result.error.issues.map(
+      ({ path, message }) => `${path.join('.')}: ${message}`,
+    );
     throw new StartupError(`Invalid row ${index + 1} of ${filePath}. ${problems.join('; ')}`);
   });
 }

@@ -9,20 +9,21 @@ import {
 } from '@fairpace/domain';
 import { chunk } from 'es-toolkit';
 
+import type { SignInResponse } from '#server/auth/auth.schemas';
+import type { CourseSetup } from '#server/courses/courseSetup.schemas';
 import type { Flight } from '#server/flights/flights.schemas';
-import type { User } from '#server/users/users.schemas';
 
 import type { ApiClient } from '../apiClient.ts';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../seed/logins.ts';
 
 async function publishCourse(api: ApiClient, course: CourseDraft): Promise<string> {
-  const { token, user } = await api.sendRequest<{ token: string; user: User }>('POST', '/auth/login', {
+  const { token, user } = await api.sendRequest<SignInResponse>('POST', '/auth/login', {
     email: DEMO_LOGINS.heronLakes.admin.email,
     password: DEMO_PASSWORD,
   });
   const admin = api.withToken(token);
   const id = randomUUID();
-  const { revision } = await admin.sendRequest<{ revision: number }>(
+  const { revision } = await admin.sendRequest<CourseSetup>(
     'POST',
     `/clubs/${user.clubs[0]?.id}/courses`,
     { id, course },
@@ -33,7 +34,7 @@ async function publishCourse(api: ApiClient, course: CourseDraft): Promise<strin
 
 /** A new account, because a demo golfer can be in another flight. */
 async function registerGolfer(api: ApiClient): Promise<ApiClient> {
-  const { token } = await api.sendRequest<{ token: string }>('POST', '/auth/register', {
+  const { token } = await api.sendRequest<SignInResponse>('POST', '/auth/register', {
     email: `replay-${randomUUID()}@example.com`,
     password: DEMO_PASSWORD,
     displayName: 'Replay Golfer',

@@ -80,6 +80,15 @@ describe('finish', () => {
     expect(progress.status).toBe('playing');
   });
 
+  it('does not finish after a walk along the last hole in mid-round', () => {
+    const progress = reduceInputs(
+      [createRound([1, 2]), createHoleWalk(9, 660), createFix(1050, getPosition(9, 420))],
+      context,
+    );
+
+    expect(progress.status).toBe('playing');
+  });
+
   it.each([
     ['goes 100 m away', createFix(3000, getPosition(9, 420))],
     ['stays away for 5 minutes', createFix(3210, getPosition(9, 350))],

@@ -15,6 +15,9 @@ const GREEN_EXIT_DELAY_MS = 60 * MS_PER_SECOND;
 const FINISH_DISTANCE_METERS = 100;
 const FINISH_TIMEOUT_MS = 4 * MS_PER_MINUTE;
 
+/** A longer recovery to the last hole can be a walk along it to the clubhouse in mid-round. */
+const MAX_RECOVERED_HOLES_BEFORE_FINISH = 4;
+
 /** When the flight leaves the current green, unless another fix near it follows. */
 export function getGreenExitTime({ detector }: FlightProgress): Timestamp | null {
   return detector.greenVisit && detector.greenVisit.lastFixAt + GREEN_EXIT_DELAY_MS;
@@ -59,6 +62,9 @@ export function applyGreenExitRule(
     );
   }
 
+  const currentIndex = getCurrentIndex(progress);
+  const recoveredHoleCount = currentIndex - (progress.detector.recoveredFromIndex ?? currentIndex);
+  if (recoveredHoleCount > MAX_RECOVERED_HOLES_BEFORE_FINISH) return progress;
   const hasFinished =
     progress.detector.greenVisit?.wasOnGreen ||
     distanceMeters > FINISH_DISTANCE_METERS ||

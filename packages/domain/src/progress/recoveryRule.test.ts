@@ -58,6 +58,24 @@ describe('recovery rule', () => {
     expect(getHoleNumber(reduceInputs([DRIVE, walk]))).toBe(1);
   });
 
+  it.each([
+    ['green', getGreen(3)],
+    ['tee', getTee(3)],
+  ])(
+    'needs no progress on the %s of a hole that the flight had time to reach',
+    (_description, position) => {
+      expect(
+        getHoleNumber(reduceInputs([DRIVE, createWalk([1800, 1920], position, position)])),
+      ).toBe(3);
+    },
+  );
+
+  it('does not recover on a green that the flight had no time to reach', () => {
+    expect(
+      getHoleNumber(reduceInputs([DRIVE, createWalk([300, 600], getGreen(3), getGreen(3))])),
+    ).toBe(1);
+  });
+
   it('does not recover within 60 m of the current hole', () => {
     const holes = [...createHoles().slice(0, 2), createHole(3, [-55, 0], [-55, 300])];
 

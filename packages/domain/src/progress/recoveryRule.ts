@@ -8,6 +8,7 @@ import { followsSignalGap, updateDetector } from './detectorState.ts';
 import {
   calculateLineDistanceMeters,
   isOnAnyTee,
+  isOnGreen,
   OFF_HOLE_METERS,
   ON_HOLE_METERS,
 } from './holeAreas.ts';
@@ -25,21 +26,27 @@ interface RecoveryEvidence {
   isConclusive: boolean;
 }
 
+/** The fractional hole index at which a flight that keeps to par time would be. */
+function calculateExpectedIndex(
+  progress: FlightProgress,
+  fix: Fix,
+  { holes, suspensions }: FlightContext,
+): number {
+  const enteredAt = progress.holeLogs.at(-1)?.enteredAt ?? fix.at;
+  const minutes = calculateActiveMinutes(enteredAt, fix.at, suspensions);
+  return getCurrentIndex(progress) + minutes / meanBy(holes, (hole) => hole.parTimeMin);
+}
+
 /**
  * The index of the hole that `fix` is on. Where holes overlap, as all do on a nine that is played
- * twice, it is the one nearest in the playing order to where par time puts the flight.
+ * twice, it is the one nearest to `expectedIndex`.
  */
 function findOccupiedIndex(
   progress: FlightProgress,
   fix: Fix,
   holes: readonly Hole[],
-  { suspensions }: FlightContext,
+  expectedIndex: number,
 ): number | undefined {
-  const enteredAt = progress.holeLogs.at(-1)?.enteredAt ?? fix.at;
-  const expectedIndex =
-    getCurrentIndex(progress) +
-    calculateActiveMinutes(enteredAt, fix.at, suspensions) /
-      meanBy(holes, (hole) => hole.parTimeMin);
   const occupiedIndexes = holes.flatMap((hole, index) =>
     calculateLineDistanceMeters(fix, hole) <= ON_HOLE_METERS ? [index] : [],
   );
@@ -56,7 +63,8 @@ export function collectRecoveryEvidence(
   holes: readonly Hole[],
   context: FlightContext,
 ): RecoveryEvidence {
-  const holeIndex = findOccupiedIndex(progress, fix, holes, context) ?? -1;
+  const expectedIndex = calculateExpectedIndex(progress, fix, context);
+  const holeIndex = findOccupiedIndex(progress, fix, holes, expectedIndex) ?? -1;
   const hole = holes[holeIndex];
   if (!hole) return { recovery: null, isConclusive: false };
 
@@ -70,11 +78,14 @@ export function collectRecoveryEvidence(
     };
   }
   const minProgressMeters = Math.min(recovery.minProgressMeters, progressMeters);
+  const hasAdvanced = progressMeters - minProgressMeters >= RECOVERY_PROGRESS_METERS;
+  // A flight makes no progress while it tees off or putts. That counts if it had time to get there.
+  const isAtHoleEnd =
+    holeIndex <= expectedIndex && (isOnGreen(fix, hole) || isOnAnyTee(fix, hole, context.plan));
   return {
     recovery: { ...recovery, minProgressMeters },
     isConclusive:
-      fix.at - recovery.firstFixAt >= RECOVERY_DURATION_MS &&
-      progressMeters - minProgressMeters >= RECOVERY_PROGRESS_METERS,
+      fix.at - recovery.firstFixAt >= RECOVERY_DURATION_MS && (hasAdvanced || isAtHoleEnd),
   };
 }
 
