@@ -6,10 +6,11 @@ import { clubs, users } from '#server/database/schema/index';
 
 import { createHeronLakesCourse, createSaltmarshLinksCourse } from '../demoCourses/index.ts';
 import { seedClub } from './clubs.ts';
+import { seedEvents } from './events.ts';
 import { DEMO_LOGINS } from './logins.ts';
 
 async function seedDemoData(app: INestApplicationContext): Promise<void> {
-  await seedClub(app, {
+  const heronLakes = await seedClub(app, {
     name: 'Heron Lakes Golf Club',
     course: createHeronLakesCourse(),
     logins: DEMO_LOGINS.heronLakes,
@@ -19,6 +20,7 @@ async function seedDemoData(app: INestApplicationContext): Promise<void> {
     course: createSaltmarshLinksCourse(),
     logins: DEMO_LOGINS.saltmarshLinks,
   });
+  await seedEvents(app, heronLakes);
 }
 
 /** Seeds everything or nothing. Returns false for a database that already has a user or a club. */

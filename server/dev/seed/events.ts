@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+
+import { type FlightInput, MS_PER_DAY, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
+import type { INestApplicationContext } from '@nestjs/common';
+import { range, uniqBy } from 'es-toolkit';
+import { DateTime } from 'luxon';
+
+import type { PublishedCourse } from '#server/courses/courses.schemas';
+import { getLocalDate } from '#server/courses/localTime';
+import { EventsService } from '#server/events/events.service';
+import { AssignmentsService } from '#server/events/flights/assignments.service';
+import { StartSheetService } from '#server/events/flights/startSheet.service';
+import { FlightProgressService } from '#server/flights/flightProgress.service';
+
+import { drawPlayer } from '../simulation/players.ts';
+import { createRandomSource } from '../simulation/random.ts';
+import { listPlannedFlights } from '../simulator/teeSheet.ts';
+import type { SeededClub } from './clubs.ts';
+import { DEMO_LOGINS } from './logins.ts';
+import { type ScoredFlight, seedScoredEvent } from './scoredEvent.ts';
+import { seedEventSponsors } from './sponsors.ts';
+
+const FLIGHT_SIZE = 4;
+const TEE_SHEET_DURATION_MS = 200 * MS_PER_MINUTE;
+const LIVE_EVENT_AGE_MS = 170 * MS_PER_MINUTE;
+const CLOSED_EVENT_AGE_MS = 6 * MS_PER_DAY;
+const CLOSED_EVENT_START_HOUR = 8;
+/** Between two of the simulator's tee times, so that it does not play the demo golfer's flight. */
+const GOLFER_TEE_TIME_OFFSET_MS = 15 * MS_PER_MINUTE;
+
+/** Players with distinct names. The demo golfer is the last. */
+function drawPlayers(playerCount: number, seed: number): ScoredFlight['players'] {
+  const random = createRandomSource('participants', seed);
+  const { displayName: name, email, handicap } = DEMO_LOGINS.heronLakes.golfer;
+  const candidates = range(2 * playerCount).map(() => ({ ...drawPlayer(random), email: null }));
+  return [...uniqBy(candidates, (player) => player.name), { name, email, handicap }]
+    .slice(-playerCount)
+    .map((player) => ({ ...player, id: randomUUID() }));
+}
+
+/** Flights at the simulator's tee times, with scores for the holes that they have played by now. */
+function planFlights(course: PublishedCourse, firstTeeTime: Timestamp): ScoredFlight[] {
+  const flights = listPlannedFlights(
+    course.holes,
+    firstTeeTime,
+    firstTeeTime + TEE_SHEET_DURATION_MS,
+  ).filter(({ teeTime }) => teeTime >= firstTeeTime);
+  const players = drawPlayers(flights.length * FLIGHT_SIZE, firstTeeTime);
+  return flights.map(({ teeTime, playedHoles }) => ({
+    teeTime,
+    players: players.splice(0, FLIGHT_SIZE),
+    scoredHoles: playedHoles.filter(({ leftAt }) => leftAt <= Date.now()),
+  }));
+}
+
+function listRoundInputs({ teeTime, scoredHoles }: ScoredFlight): FlightInput[] {
+  return [
+    { type: 'tee_off', at: teeTime },
+    ...scoredHoles.map(({ hole, leftAt: at }): FlightInput =>
+      hole.number < scoredHoles.length
+        ? { type: 'set_hole', holeNumber: hole.number + 1, at }
+        : { type: 'finish', at },
+    ),
+  ];
+}
+
+async function seedClosedEvent(
+  app: INestApplicationContext,
+  { course, organiserId, golferId }: SeededClub,
+): Promise<void> {
+  const firstTeeTime = DateTime.fromMillis(Date.now() - CLOSED_EVENT_AGE_MS, {
+    zone: course.timeZone,
+  })
+    .set({ hour: CLOSED_EVENT_START_HOUR })
+    .toMillis();
+  const plans = planFlights(course, firstTeeTime);
+  const eventId = await seedScoredEvent(
+    app,
+    { course, organiserId },
+    {
+      name: "Captain's Medal",
+      format: 'stroke',
+      date: getLocalDate(firstTeeTime, course.timeZone),
+    },
+    plans,
+  );
+
+  const { flights } = await app.get(StartSheetService).getStartSheet(eventId);
+  for (const { id, teeTime, participants } of flights) {
+    const inputs = plans.filter((plan) => plan.teeTime === teeTime).flatMap(listRoundInputs);
+    await app.get(FlightProgressService).applyInputs(id, inputs);
+    const golfer = participants.find(({ email }) => email !== null);
+    if (golfer) await app.get(AssignmentsService).attachAccount(golfer.id, id, golferId);
+  }
+  await app.get(EventsService).setStatus(eventId, { status: 'closed' });
+}
+
+async function seedLiveEvent(app: INestApplicationContext, club: SeededClub): Promise<void> {
+  const now = Date.now();
+  const plans = planFlights(club.course, now - LIVE_EVENT_AGE_MS);
+  const golferPlan = plans.at(-1);
+  if (golferPlan) golferPlan.teeTime += GOLFER_TEE_TIME_OFFSET_MS;
+  const eventId = await seedScoredEvent(
+    app,
+    club,
+    { name: 'Midsummer Cup', format: 'fairway', date: getLocalDate(now, club.course.timeZone) },
+    plans,
+  );
+  await seedEventSponsors(app, eventId);
+}
+
+/** A closed stroke event, and a live fairway challenge whose flights the simulator plays. */
+export async function seedEvents(app: INestApplicationContext, club: SeededClub): Promise<void> {
+  await seedClosedEvent(app, club);
+  await seedLiveEvent(app, club);
+}

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import { applyScoreEdit, type CardHole, createScoreEntry, type Timestamp } from '@fairpace/domain';
+import type { INestApplicationContext } from '@nestjs/common';
+
+import { EventEditor } from '#server/events/eventEditor';
+import type { CreateEventRequest } from '#server/events/events.schemas';
+import { EventsService } from '#server/events/events.service';
+import { EventFlightsRepository } from '#server/events/flights/eventFlights.repository';
+import { EventFlightsService } from '#server/events/flights/eventFlights.service';
+import { ParticipantsService } from '#server/events/participants/participants.service';
+import { ScoreEntriesRepository } from '#server/rounds/scoreEntries.repository';
+
+import { drawScore, type SimulatedPlayer } from '../simulation/players.ts';
+import { createRandomSource } from '../simulation/random.ts';
+import type { SeededClub } from './clubs.ts';
+
+/** A flight that starts on hole 1. */
+export interface ScoredFlight {
+  teeTime: Timestamp;
+  players: (SimulatedPlayer & { id: string; email: string | null })[];
+  scoredHoles: { hole: CardHole; leftAt: Timestamp }[];
+}
+
+type EventValues = Pick<CreateEventRequest, 'name' | 'date' | 'format'>;
+
+async function seedScores(app: INestApplicationContext, flight: ScoredFlight): Promise<void> {
+  const rounds = await app
+    .get(EventFlightsRepository)
+    .listRounds(flight.players.map(({ id }) => id));
+  const random = createRandomSource('scores', flight.teeTime);
+  await app.get(ScoreEntriesRepository).upsertEntries(
+    rounds.flatMap((round) =>
+      flight.scoredHoles.map(({ hole, leftAt }) => ({
+        roundId: round.id,
+        ...applyScoreEdit(createScoreEntry(hole.number), {
+          ...drawScore(hole.par, round.handicap ?? 0, random),
+          editedAt: leftAt,
+        }),
+      })),
+    ),
+  );
+}
+
+/** Creates a live event, ranked net if it is stroke play, and returns its id. */
+export async function seedScoredEvent(
+  app: INestApplicationContext,
+  { course, organiserId }: Pick<SeededClub, 'course' | 'organiserId'>,
+  values: EventValues,
+  flights: ScoredFlight[],
+): Promise<string> {
+  const events = app.get(EventsService);
+  const { id: eventId } = await events.createEvent(organiserId, {
+    ...values,
+    id: randomUUID(),
+    courseId: course.id,
+    teeSetId: course.teeSets[0]?.id ?? null,
+    rankingBasis: 'net',
+    handicapAllowancePercent: 95,
+    isLiveScoringEnabled: true,
+    isOpenEntryEnabled: true,
+  });
+  await app.get(EventEditor).editEvent(eventId, async (context) => {
+    const players = flights.flatMap((flight) => flight.players);
+    await app.get(ParticipantsService).upsertParticipants(
+      context,
+      players.map((player) => ({ ...player, teeSetId: null })),
+    );
+    await app.get(EventFlightsService).replaceFlights(
+      context,
+      flights.map((flight) => ({ ...flight, startHole: 1, shotgunLabel: null })),
+    );
+  });
+  await events.setStatus(eventId, { status: 'live' });
+  for (const flight of flights) await seedScores(app, flight);
+  return eventId;
+}
