@@ -12,13 +12,8 @@ import {
 } from '@fairpace/domain';
 import { randomLcg } from 'd3-random';
 
-import {
-  createFairway,
-  createFairwayBunker,
-  createGreen,
-  createGreenBunker,
-  createTeeBox,
-} from './holeShapes.ts';
+import { createCollar, createGreen, createGreenBunker, createGreenFrame } from './greenShapes.ts';
+import { createFairway, createFairwayBunker, createTeeBox, getBearingAt } from './holeShapes.ts';
 import type { CourseLayout, HoleLayout } from './layout.ts';
 import { roundPoint, smoothLine, smoothPolygon } from './outlines.ts';
 
@@ -32,11 +27,18 @@ function parsePoints(points: string, clubhouse: LatLng): LatLng[] {
   });
 }
 
-function listLakesInPlay(course: CourseLayout, centreLine: LatLng[]): LatLng[][] {
+function createLake(rings: string, clubhouse: LatLng): Hazard {
+  const [polygon = [], ...innerRings] = rings
+    .split(' | ')
+    .map((ring) => smoothPolygon(parsePoints(ring, clubhouse), 3));
+  return { type: 'water', polygon, innerRings };
+}
+
+function listLakesInPlay(course: CourseLayout, centreLine: LatLng[]): Hazard[] {
   return course.lakes
-    .map((lake) => smoothPolygon(parsePoints(lake, course.clubhouse), 3))
-    .filter((shoreline) =>
-      shoreline.some(
+    .map((rings) => createLake(rings, course.clubhouse))
+    .filter(({ polygon }) =>
+      polygon.some(
         (point) => projectOntoLine(point, centreLine).offsetMeters < WATER_IN_PLAY_METERS,
       ),
     );
@@ -47,9 +49,11 @@ function generateHole(course: CourseLayout, layout: HoleLayout, number: number):
   const spine = smoothLine(route, 3);
   const lengthMeters = calculateLineLengthMeters(spine);
   const random = randomLcg(lengthMeters % 1);
+  const greenCentre = roundPoint(findPointAlongLine(spine, lengthMeters));
+  const greenFrame = createGreenFrame(greenCentre, getBearingAt(spine, lengthMeters), random);
   const bunkers = [
     ...layout.fairwayBunkers.map((meters) => createFairwayBunker(spine, meters, random)),
-    ...layout.greenBunkers.map((clockHour) => createGreenBunker(spine, clockHour, random)),
+    ...layout.greenBunkers.map((clockHour) => createGreenBunker(greenFrame, clockHour, random)),
   ];
   return {
     number,
@@ -61,17 +65,17 @@ function generateHole(course: CourseLayout, layout: HoleLayout, number: number):
       teeSetId: id,
       point: roundPoint(findPointAlongLine(spine, index * TEE_SPACING_METERS)),
     })),
-    teeBoxes: course.teeSets.map((_, index) => createTeeBox(spine, index * TEE_SPACING_METERS)),
-    centreLine: layout.par === 3 ? route : smoothLine(route, 1),
-    greenCentre: roundPoint(findPointAlongLine(spine, lengthMeters)),
-    greenPolygon: createGreen(spine, random),
-    fairways: [{ polygon: createFairway(spine, layout, random), innerRings: [] }],
+    teeBoxes: course.teeSets.map((_, index) =>
+      createTeeBox(spine, index * TEE_SPACING_METERS, random),
+    ),
+    centreLine: layout.par === 3 ? route : smoothLine(route, 2),
+    greenCentre,
+    greenPolygon: createGreen(greenFrame),
+    fairways: [
+      { polygon: createFairway(spine, layout, createCollar(greenFrame), random), innerRings: [] },
+    ],
     hazards: [
-      ...listLakesInPlay(course, spine).map((polygon): Hazard => ({
-        type: 'water',
-        polygon,
-        innerRings: [],
-      })),
+      ...listLakesInPlay(course, spine),
       ...bunkers.map((polygon): Hazard => ({ type: 'bunker', polygon, innerRings: [] })),
     ],
   };

@@ -19,7 +19,7 @@ export interface CourseLayout extends Pick<
   /** From the back tee to the forward tee. */
   teeSets: TeeSet[];
   holes: HoleLayout[];
-  /** The control points of each shoreline, in the notation of `route`. */
+  /** The control points of each shoreline, in the notation of `route`. " | " starts an island. */
   lakes: string[];
 }
 

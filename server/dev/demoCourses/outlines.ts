@@ -1,10 +1,11 @@
 import type { LatLng } from '@fairpace/domain';
-import { range, round } from 'es-toolkit';
+import { range, round, sumBy } from 'es-toolkit';
 
 /** Returns a number from 0 to 1. */
 export type RandomSource = () => number;
 
-const BLOB_CONTROL_POINT_COUNT = 9;
+const BLOB_VERTEX_COUNT = 36;
+const BLOB_HARMONICS = { 3: 0.16, 4: 0.04 };
 const COORDINATE_DECIMALS = 7;
 
 export function roundPoint({ lat, lng }: LatLng): LatLng {
@@ -38,16 +39,33 @@ export function smoothLine(controlPoints: LatLng[], iterationCount: number): Lat
   );
 }
 
-/** An irregular rounded outline. `toPoint` maps the unit disc onto the course. */
+/** A periodic function around 1. `harmonics` maps lobe counts to amplitudes; phases are random. */
+export function createWave(
+  harmonics: Record<number, number>,
+  random: RandomSource,
+): (radians: number) => number {
+  const terms = Object.entries(harmonics).map(([lobeCount, amplitude]) => ({
+    lobeCount: Number(lobeCount),
+    amplitude,
+    phase: 2 * Math.PI * random(),
+  }));
+  return (radians) =>
+    1 +
+    sumBy(
+      terms,
+      ({ lobeCount, amplitude, phase }) => amplitude * Math.cos(lobeCount * radians + phase),
+    );
+}
+
+/** A lobed outline. `toPoint` maps the unit disc onto the course. */
 export function createBlob(
   toPoint: (x: number, y: number) => LatLng,
-  irregularity: number,
   random: RandomSource,
 ): LatLng[] {
-  const controlPoints = range(BLOB_CONTROL_POINT_COUNT).map((index) => {
-    const angle = (2 * Math.PI * index) / BLOB_CONTROL_POINT_COUNT;
-    const radius = 1 - irregularity * random() ** 2;
-    return toPoint(radius * Math.cos(angle), radius * Math.sin(angle));
+  const getRadius = createWave(BLOB_HARMONICS, random);
+  return range(BLOB_VERTEX_COUNT).map((index) => {
+    const angle = (2 * Math.PI * index) / BLOB_VERTEX_COUNT;
+    const radius = getRadius(angle);
+    return roundPoint(toPoint(radius * Math.cos(angle), radius * Math.sin(angle)));
   });
-  return smoothPolygon(controlPoints);
 }

@@ -7,7 +7,7 @@ import {
   type TeeSet,
 } from '@fairpace/domain';
 import lookUpTimeZone from '@photostructure/tz-lookup';
-import { capitalize, compact, maxBy, meanBy } from 'es-toolkit';
+import { capitalize, compact, maxBy, meanBy, partition, uniq } from 'es-toolkit';
 
 import { roundPoint } from './cleanGeometry.ts';
 import type { CourseHole } from './groupCourses.ts';
@@ -40,7 +40,10 @@ function createName(holes: CourseHole[], boundaryName = ''): string {
   const commonPrefix = holes.every(({ labelPrefix }) => labelPrefix === prefix)
     ? prefix
     : undefined;
-  const ownName = findMostFrequent(holes.map(({ courseName }) => courseName)) ?? commonPrefix ?? '';
+  const nineNames = partition(holes, ({ numbers }) => numbers.some((number) => number <= 9)).map(
+    (nine) => findMostFrequent(nine.map(({ courseName }) => courseName)),
+  );
+  const ownName = uniq(compact(nineNames)).join(' / ') || (commonPrefix ?? '');
   if (boundaryName.toLowerCase().includes(ownName.toLowerCase())) return boundaryName;
   return ownName.toLowerCase().includes(boundaryName.toLowerCase())
     ? ownName

@@ -1,12 +1,22 @@
 import type { CourseDraft, HoleDraft } from '@fairpace/domain';
-import { compact } from 'es-toolkit';
+import { compact, uniq, zip } from 'es-toolkit';
 
 const LIST_FORMAT = new Intl.ListFormat('en-GB');
 
-/** "Hole 6: ..." or "Holes 6 and 9: ...". */
+/** Writes three or more consecutive numbers as a range: 1, 2 and 4–9. */
+function formatNumbers(numbers: number[]): string {
+  const firstNumbers = numbers.filter((number) => !numbers.includes(number - 1));
+  const lastNumbers = numbers.filter((number) => !numbers.includes(number + 1));
+  return LIST_FORMAT.format(
+    zip(firstNumbers, lastNumbers).flatMap(([first, last]) =>
+      last - first >= 2 ? `${first}–${last}` : uniq([first, last]).map(String),
+    ),
+  );
+}
+
 function describeHoles(holes: Pick<HoleDraft, 'number'>[], finding: string): string | null {
   if (holes.length === 0) return null;
-  const numbers = LIST_FORMAT.format(holes.map(({ number }) => String(number)));
+  const numbers = formatNumbers(holes.map(({ number }) => number));
   return `${holes.length === 1 ? 'Hole' : 'Holes'} ${numbers}: ${finding}.`;
 }
 

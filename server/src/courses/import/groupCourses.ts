@@ -30,22 +30,30 @@ interface Link {
   walkMeters: number;
 }
 
-/** The smallest boundary around most of the hole, since a resort's boundary encloses its courses'. */
-function findBoundary(hole: MatchedHole, boundaryIndex: SpatialIndex<Shape>): Tags | undefined {
-  const boundaries = boundaryIndex
-    .findItems(calculateBounds(hole.points))
-    .filter(
-      (boundary) =>
-        countCoveredSamples(boundary, hole) >= hole.samples.length * MIN_BOUNDARY_COVERAGE,
-    );
-  return sortBy(boundaries, [({ tags }) => Number(!tags.name), 'size'])[0]?.tags;
-}
-
 /** "Old" and "The Old Course" have the same key. */
 function getNameKey(name: string): string {
   return listSearchTerms(name)
     .filter((term) => !GENERIC_NAME_TERMS.has(term))
     .join(' ');
+}
+
+/**
+ * The boundary that the hole's course name refers to, because boundaries are drawn loosely.
+ * Otherwise the smallest around most of the hole, because a resort's encloses its courses'.
+ */
+function findBoundary(hole: MatchedHole, boundaryIndex: SpatialIndex<Shape>): Tags | undefined {
+  const boundaries = boundaryIndex.findItems(calculateBounds(hole.points, MAX_WALK_METERS));
+  const courseName = parseCourseName(hole.tags);
+  const namedBoundary = boundaries.find(
+    ({ tags }) => courseName && tags.name && getNameKey(tags.name) === getNameKey(courseName),
+  );
+  if (namedBoundary) return namedBoundary.tags;
+
+  const enclosingBoundaries = boundaries.filter(
+    (boundary) =>
+      countCoveredSamples(boundary, hole) >= hole.samples.length * MIN_BOUNDARY_COVERAGE,
+  );
+  return sortBy(enclosingBoundaries, [({ tags }) => Number(!tags.name), 'size'])[0]?.tags;
 }
 
 function createLink(from: CourseHole, to: CourseHole): Link | null {
@@ -63,15 +71,35 @@ function createLink(from: CourseHole, to: CourseHole): Link | null {
   return { from, to, rank, walkMeters };
 }
 
-function canMergeGroups(first: CourseHole[], second: CourseHole[]): boolean {
+function hasCommonNumber(first: CourseHole[], second: CourseHole[]): boolean {
   const firstNumbers = new Set(first.flatMap(({ numbers }) => numbers));
-  if (second.some(({ numbers }) => numbers.some((number) => firstNumbers.has(number))))
-    return false;
+  return second.some(({ numbers }) => numbers.some((number) => firstNumbers.has(number)));
+}
 
+function hasNameConflict(first: CourseHole[], second: CourseHole[]): boolean {
   const [firstName, secondName] = [first, second].map(
     (group) => group.find((hole) => hole.courseName)?.courseName,
   );
-  return !firstName || !secondName || getNameKey(firstName) === getNameKey(secondName);
+  return firstName && secondName ? getNameKey(firstName) !== getNameKey(secondName) : false;
+}
+
+function mergeLinkedHoles(holes: CourseHole[], links: Link[]): CourseHole[][] {
+  const groupsByHole = new Map(holes.map((hole) => [hole, [hole]]));
+
+  function applyLink({ from, to }: Link, conflictChecks: (typeof hasCommonNumber)[]): void {
+    const first = groupsByHole.get(from) ?? [];
+    const second = groupsByHole.get(to) ?? [];
+    if (first === second || conflictChecks.some((hasConflict) => hasConflict(first, second)))
+      return;
+    first.push(...second);
+    for (const hole of second) groupsByHole.set(hole, first);
+  }
+
+  for (const link of links) applyLink(link, [hasCommonNumber, hasNameConflict]);
+  // The two nines of one course can each have a name.
+  const turnLinks = links.filter(({ from, to }) => from.numbers[0] === 9 && to.numbers[0] === 10);
+  for (const link of turnLinks) applyLink(link, [hasCommonNumber]);
+  return [...new Set(groupsByHole.values())];
 }
 
 /**
@@ -95,14 +123,5 @@ export function groupCourses(matchedHoles: MatchedHole[], shapes: Shape[]): Cour
       .flatMap((to) => createLink(from, to) ?? []),
   );
   links.sort((first, second) => first.rank - second.rank || first.walkMeters - second.walkMeters);
-
-  const groupsByHole = new Map(holes.map((hole) => [hole, [hole]]));
-  for (const { from, to } of links) {
-    const first = groupsByHole.get(from) ?? [];
-    const second = groupsByHole.get(to) ?? [];
-    if (first === second || !canMergeGroups(first, second)) continue;
-    first.push(...second);
-    for (const hole of second) groupsByHole.set(hole, first);
-  }
-  return [...new Set(groupsByHole.values())];
+  return mergeLinkedHoles(holes, links);
 }

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { groupBy, partition } from 'es-toolkit';
 
 import { ApiError } from '../../errors/apiError.ts';
 import type { ImportedCourse } from '../courseSetup.schemas.ts';
@@ -12,16 +12,21 @@ import { extractShapes } from './shapes.ts';
 import { describeSkippedFeatures, type SkippedFeature } from './skippedFeatures.ts';
 
 const MAX_HOLES_PER_FILE = 10_000;
+const ROUTING_WARNING =
+  'The file does not name each course, so holes were grouped by the walks between them. Check the map.';
 const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
 
 function numberRepeatedNames(courses: ImportedCourse[]): ImportedCourse[] {
-  const countsByName = new Map<string, number>();
-  return courses.map(({ course, warnings }) => {
-    const count = (countsByName.get(course.name) ?? 0) + 1;
-    countsByName.set(course.name, count);
-    const name = count === 1 ? course.name : appendNameSuffix(course.name, `(${count})`);
-    return { course: { ...course, name }, warnings };
-  });
+  // The quotes keep a name such as "constructor" apart from the properties of every object.
+  const coursesByName = groupBy(courses, ({ course }) => JSON.stringify(course.name));
+  return Object.values(coursesByName).flatMap((group) =>
+    group.length === 1
+      ? group
+      : group.map(({ course, warnings }, index) => ({
+          course: { ...course, name: appendNameSuffix(course.name, `(${index + 1})`) },
+          warnings: [ROUTING_WARNING, ...warnings],
+        })),
+  );
 }
 
 /** Turns OpenStreetMap golf features into course drafts, sorted by name. */

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, it } from 'vitest';
+
+import { createSaltmarshLinksCourse } from '../../dev/demoCourses/index.ts';
+import { listHoleWays, serializeOsmXml } from '../../dev/demoCourses/osmFiles.ts';
+import { createClub, createUser } from '../support/accounts.ts';
+import { buildCourse, createCourse } from '../support/courses.ts';
+import { useTestServer } from '../support/testServer.ts';
+
+const server = useTestServer();
+const OSM_FILE = serializeOsmXml(createSaltmarshLinksCourse().holes.flatMap(listHoleWays));
+
+function previewFile(club, content) {
+  return club.admin.api
+    .post(`/clubs/${club.id}/course-previews`)
+    .attach('file', Buffer.from(content), 'course');
+}
+
+it('previews a file without saving it', async () => {
+  const club = await createClub(server);
+
+  const preview = await previewFile(club, OSM_FILE);
+
+  expect(preview.body).toMatchObject([{ course: { holeCount: 9 }, warnings: [] }]);
+  await club.admin.api.get(`/clubs/${club.id}/courses`).expect(200, []);
+});
+
+it('gives a golfer an imported course once it is published', async () => {
+  const [club, golfer, id] = [await createClub(server), await createUser(server), randomUUID()];
+  const [{ course }] = (await previewFile(club, OSM_FILE)).body;
+
+  await club.admin.api.post(`/clubs/${club.id}/courses`).send({ id, course }).expect(200);
+  await club.admin.api.post(`/courses/${id}/publish`).send({ revision: 1 }).expect(200);
+
+  const { body } = await golfer.api.get(`/courses/${id}`);
+  expect(body.holes.map((hole) => hole.parTimeMin)).toEqual([14, 14, 11, 17, 14, 14, 11, 17, 14]);
+});
+
+it("returns the importer's error", async () => {
+  const response = await previewFile(await createClub(server), OSM_FILE.slice(0, 500));
+
+  expect([response.status, response.body.code]).toEqual([422, 'course_file_malformed']);
+});
+
+it('exports a file that imports back to the same course', async () => {
+  const { id, club } = await createCourse(server);
+
+  const download = await club.admin.api.get(`/courses/${id}/geojson`);
+
+  expect(download.headers['content-disposition']).toBe(
+    'attachment; filename="heron-lakes.geojson"',
+  );
+  expect((await previewFile(club, download.text)).body[0].course).toEqual(buildCourse());
+});

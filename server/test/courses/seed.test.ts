@@ -1,0 +1,41 @@
+import { beforeAll, describe, expect, it, vi } from 'vitest';
+
+import { seedEmptyDatabase } from '../../dev/seed/demoData.ts';
+import { DEMO_LOGINS, DEMO_PASSWORD } from '../../dev/seed/logins.ts';
+import { FlagsRepository } from '../../src/courses/flags.repository.ts';
+import { clubs } from '../../src/database/schema/index.ts';
+import { useTestServer } from '../support/testServer.ts';
+
+describe('a failed seed', () => {
+  const server = useTestServer();
+
+  it('leaves the database empty', async () => {
+    vi.spyOn(server.app.get(FlagsRepository), 'insertFlags').mockRejectedValueOnce(
+      new Error('Connection lost'),
+    );
+
+    await expect(seedEmptyDatabase(server.app)).rejects.toThrow('Connection lost');
+
+    expect(await server.database.$count(clubs)).toBe(0);
+  });
+});
+
+describe('two concurrent seeds', () => {
+  const server = useTestServer();
+  beforeAll(() => Promise.all([seedEmptyDatabase(server.app), seedEmptyDatabase(server.app)]));
+
+  it('create each club once', async () => {
+    expect(await server.database.$count(clubs)).toBe(2);
+  });
+
+  it.each(Object.values(DEMO_LOGINS).flatMap(Object.entries))(
+    'create a login with the role %s',
+    async (role, { email }) => {
+      const { body } = await server.api
+        .post('/auth/login')
+        .send({ email, password: DEMO_PASSWORD });
+
+      expect(body.user.roles).toContain(role);
+    },
+  );
+});
