@@ -9,13 +9,14 @@ import {
   type LatLng,
   movePoint,
   projectOntoLine,
+  roundPoint,
 } from '@fairpace/domain';
 import { randomLcg } from 'd3-random';
 
 import { createCollar, createGreen, createGreenBunker, createGreenFrame } from './greenShapes.ts';
 import { createFairway, createFairwayBunker, createTeeBox, getBearingAt } from './holeShapes.ts';
 import type { CourseLayout, HoleLayout } from './layout.ts';
-import { roundPoint, smoothLine, smoothPolygon } from './outlines.ts';
+import { smoothLine, smoothPolygon } from './outlines.ts';
 
 const TEE_SPACING_METERS = 18;
 const WATER_IN_PLAY_METERS = 60;

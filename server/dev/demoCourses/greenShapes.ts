@@ -1,7 +1,7 @@
-import { type LatLng, movePoint } from '@fairpace/domain';
+import { type LatLng, movePoint, roundPoint } from '@fairpace/domain';
 import { range } from 'es-toolkit';
 
-import { createBlob, createWave, type RandomSource, roundPoint } from './outlines.ts';
+import { createBlob, createWave, type RandomSource } from './outlines.ts';
 
 const GREEN_RADIUS_METERS = 15.5;
 /** Relative amplitudes for two and three lobes. */
@@ -31,7 +31,7 @@ export function createGreen(toPoint: GreenFrame): LatLng[] {
 
 /** The part of the fairway's outline that wraps around the green, from left to right. */
 export function createCollar(toPoint: GreenFrame): LatLng[] {
-  return range(-125, 126, 25).map((degrees) => toPoint(degrees, COLLAR_WIDTH_METERS));
+  return range(-140, 141, 28).map((degrees) => toPoint(degrees, COLLAR_WIDTH_METERS));
 }
 
 export function createGreenBunker(
@@ -39,12 +39,12 @@ export function createGreenBunker(
   clockHour: number,
   random: RandomSource,
 ): LatLng[] {
-  const halfArcDegrees = 22 + 10 * random();
+  const halfArcDegrees = 19 + 7 * random();
   return createBlob(
     (x, y) =>
       toPoint(
         clockHour * DEGREES_PER_CLOCK_HOUR + x * halfArcDegrees,
-        COLLAR_WIDTH_METERS + (1.3 + y) * BUNKER_HALF_WIDTH_METERS,
+        COLLAR_WIDTH_METERS + (1.25 + y) * BUNKER_HALF_WIDTH_METERS,
       ),
     random,
   );

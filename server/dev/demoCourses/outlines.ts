@@ -1,16 +1,11 @@
-import type { LatLng } from '@fairpace/domain';
-import { range, round, sumBy } from 'es-toolkit';
+import { type LatLng, roundPoint } from '@fairpace/domain';
+import { range, sumBy } from 'es-toolkit';
 
 /** Returns a number from 0 to 1. */
 export type RandomSource = () => number;
 
 const BLOB_VERTEX_COUNT = 36;
-const BLOB_HARMONICS = { 3: 0.16, 4: 0.04 };
-const COORDINATE_DECIMALS = 7;
-
-export function roundPoint({ lat, lng }: LatLng): LatLng {
-  return { lat: round(lat, COORDINATE_DECIMALS), lng: round(lng, COORDINATE_DECIMALS) };
-}
+const BLOB_HARMONICS = { 3: 0.11, 4: 0.03 };
 
 function interpolatePoint(from: LatLng, to: LatLng, fraction: number): LatLng {
   return roundPoint({
@@ -66,6 +61,9 @@ export function createBlob(
   return range(BLOB_VERTEX_COUNT).map((index) => {
     const angle = (2 * Math.PI * index) / BLOB_VERTEX_COUNT;
     const radius = getRadius(angle);
-    return roundPoint(toPoint(radius * Math.cos(angle), radius * Math.sin(angle)));
+    const x = Math.cos(angle);
+    // A narrow waist keeps the ends round when the outline is stretched along x.
+    const y = Math.sin(angle) * (0.72 + 0.8 * x ** 2);
+    return roundPoint(toPoint(radius * x, radius * y));
   });
 }

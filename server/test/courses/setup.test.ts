@@ -127,7 +127,7 @@ describe('with a flight in play', () => {
   async function createCourseInPlay() {
     const course = await createCourse(server);
     await createFlight(server, course, [await createUser(server)], {
-      status: 'playing',
+      holeLogs: [{ holeNumber: 1, enteredAt: Date.now() }],
       teeSetId: 'yellow',
     });
     return course;

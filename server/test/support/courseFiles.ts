@@ -1,7 +1,6 @@
-import { closePolygon, createCirclePolygon, movePoint } from '@fairpace/domain';
+import { closePolygon, createCirclePolygon, movePoint, roundPoint } from '@fairpace/domain';
 
 import { serializeGeoJson } from '../../dev/demoCourses/osmFiles.ts';
-import { roundPoint } from '../../src/courses/import/cleanGeometry.ts';
 import { parseCourseFile } from '../../src/courses/import/parseCourseFile.ts';
 
 /** Metres east and north of a point near Sydney. */

@@ -1,7 +1,15 @@
+import { round } from 'es-toolkit';
+
 import { calculateDistanceMeters, type LatLng } from '../geometry/index.ts';
 import type { CourseProblem } from './types.ts';
 
 const COURSE_RADIUS_METERS = 10_000;
+/** One centimetre, as in OpenStreetMap. */
+const COORDINATE_DECIMALS = 7;
+
+export function roundPoint({ lat, lng }: LatLng): LatLng {
+  return { lat: round(lat, COORDINATE_DECIMALS), lng: round(lng, COORDINATE_DECIMALS) };
+}
 
 export function isValidLatLng({ lat, lng }: LatLng): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;

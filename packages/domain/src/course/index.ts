@@ -1,4 +1,4 @@
-export { isValidLatLng, swapLatLng } from './coordinates.ts';
+export { isValidLatLng, roundPoint, swapLatLng } from './coordinates.ts';
 export * from './courseEdits.ts';
 export * from './courseFields.ts';
 export * from './courseProblems.ts';

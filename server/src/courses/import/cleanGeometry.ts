@@ -7,9 +7,10 @@ import {
   MAX_SHAPES_PER_HOLE,
   toLatLng,
   toLngLatTuple,
+  roundPoint,
 } from '@fairpace/domain';
 import { bboxClip } from '@turf/bbox-clip';
-import { compact, round } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import simplify from 'simplify-js';
 
 import { type Bounds, measurePolygon } from './planarGeometry.ts';
@@ -17,13 +18,7 @@ import { type Bounds, measurePolygon } from './planarGeometry.ts';
 /** Below the accuracy of a traced outline, and invisible at the scale of a green. */
 export const DEFAULT_TOLERANCE_METERS = 0.1;
 const METERS_PER_DEGREE = 111_320;
-/** One centimetre, as in OpenStreetMap. */
-const COORDINATE_DECIMALS = 7;
 const MAX_LOOP_REMOVALS = 10;
-
-export function roundPoint({ lat, lng }: LatLng): LatLng {
-  return { lat: round(lat, COORDINATE_DECIMALS), lng: round(lng, COORDINATE_DECIMALS) };
-}
 
 /** Raises the tolerance until the line is within the vertex limit. */
 export function simplifyLine(line: LatLng[], toleranceMeters = DEFAULT_TOLERANCE_METERS): LatLng[] {

@@ -5,11 +5,11 @@ import {
   phoneField,
   TEE_COLOURS,
   type TeeSet,
+  roundPoint,
 } from '@fairpace/domain';
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { capitalize, compact, maxBy, meanBy, partition, uniq } from 'es-toolkit';
 
-import { roundPoint } from './cleanGeometry.ts';
 import type { CourseHole } from './groupCourses.ts';
 
 const OSM_ATTRIBUTION = '© OpenStreetMap contributors';

@@ -1,16 +1,23 @@
-import { type Area, type LatLng, listRings } from '@fairpace/domain';
+import {
+  type Area,
+  calculateDistanceMeters,
+  type LatLng,
+  listRings,
+  roundPoint,
+} from '@fairpace/domain';
 import { uniqBy } from 'es-toolkit';
 
 import { assembleAreas, getPointKey } from './assembleRings.ts';
-import { cleanArea, clipArea, roundPoint } from './cleanGeometry.ts';
+import { cleanArea, clipArea } from './cleanGeometry.ts';
 import type { HoleLine } from './holeLines.ts';
 import type { FeatureKind, MapFeature, Tags } from './mapFeatures.ts';
 import { calculateBounds, measurePolygon } from './planarGeometry.ts';
-import { findCoordinateFault, type SkippedFeature } from './skippedFeatures.ts';
+import { findCoordinateFault, type SkippedFeature, type SkipReason } from './skippedFeatures.ts';
 import { SpatialIndex } from './spatialIndex.ts';
 
 /** A river or lake is cut off this far from the holes, outside any view of one hole. */
 const WATER_MARGIN_METERS = 400;
+const MAX_SHAPE_SPAN_METERS = 4000;
 
 /** One valid outline of a feature. */
 export interface Shape {
@@ -19,6 +26,16 @@ export interface Shape {
   area: Area;
   centroid: LatLng;
   size: number;
+}
+
+function findAreaFault(kind: FeatureKind, area: Area): SkipReason | undefined {
+  const points = listRings(area).flat();
+  const coordinateFault = findCoordinateFault(points);
+  if (coordinateFault || kind === 'water' || kind === 'boundary') return coordinateFault;
+
+  const [west, south, east, north] = calculateBounds(points);
+  const spanMeters = calculateDistanceMeters({ lat: south, lng: west }, { lat: north, lng: east });
+  return spanMeters > MAX_SHAPE_SPAN_METERS ? 'implausible_size' : undefined;
 }
 
 /** Appends each outline that cannot be used to `skippedFeatures`. */
@@ -41,7 +58,7 @@ export function extractShapes(
   }
 
   function createShapes({ kind, tags }: MapFeature, sourceArea: Area): Shape[] {
-    const reason = findCoordinateFault(listRings(sourceArea).flat());
+    const reason = findAreaFault(kind, sourceArea);
     if (reason) {
       skippedFeatures.push({ kind, reason });
       return [];

@@ -21,6 +21,7 @@ const REASONS = {
   not_an_outline: 'not drawn as a closed outline',
   no_number: 'no hole number in the "ref" tag',
   implausible_length: 'too short or too long for a golf hole',
+  implausible_size: 'the outline stretches over several kilometres',
   self_crossing: 'the outline crosses itself or encloses nothing',
 };
 
