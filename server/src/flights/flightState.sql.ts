@@ -1,11 +1,18 @@
 import type { FlightProgress, HoleLog } from '@fairpace/domain';
 import { type Column, type SQL, sql } from 'drizzle-orm';
 
-import { courses, flights, holeLogs, rounds, suspensions } from '../database/schema/index.ts';
+import {
+  courses,
+  flights,
+  holeLogs,
+  rounds,
+  suspensions,
+  users,
+} from '../database/schema/index.ts';
 import type { CourseSuspension } from '../pace/pace.schemas.ts';
 import { IS_DRAFT_FLIGHT } from '../pace/pace.sql.ts';
 
-function toEpochMs(column: Column): SQL {
+export function toEpochMs(column: Column): SQL {
   return sql`(date_part('epoch', ${column}) * 1000)::bigint`;
 }
 
@@ -36,11 +43,13 @@ const SUSPENSIONS = sql<CourseSuspension[]>`to_json(array(
     and ${suspensions.startedAt} < ${flights.teeTime} + interval '24 hours'
   order by ${suspensions.startedAt}))`;
 
+/** Without deleted users, whose request in progress must not store another position. */
 const PLAYER_IDS = sql<string[]>`to_json(array(
   select ${rounds.userId}
   from ${rounds}
+  join ${users} on ${users.id} = ${rounds.userId}
   where ${rounds.flightId} = ${flights.id}
-    and ${rounds.userId} is not null
+    and ${users.deletionRequestedAt} is null
     and ${rounds.leftAt} is null))`;
 
 /** Selects a `FlightState` from `flights` joined with `courses`. */
