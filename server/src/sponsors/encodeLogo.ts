@@ -1,7 +1,5 @@
-import { MAX_LOGO_PIXELS } from '@fairpace/domain';
 import sharp, { type OutputInfo } from 'sharp';
 
-import { ApiError } from '../errors/apiError.ts';
 import type { SponsorLogo } from './sponsors.schemas.ts';
 
 const MAX_OUTPUT_WIDTH_PIXELS = 720;
@@ -22,23 +20,25 @@ export interface EncodedLogo extends Omit<SponsorLogo, 'id' | 'path'> {
   content: Buffer;
 }
 
+export interface LogoTask {
+  file: Buffer;
+  limitPixels: number;
+}
+
+export type LogoErrorCode = 'logo_unreadable' | 'logo_blank' | 'logo_too_many_pixels';
+
 interface RgbaImage {
   data: Buffer;
   info: OutputInfo;
 }
 
 /** An SVG in a buffer has no base URL, so librsvg refuses every reference except a `data:` URL. */
-async function decodeImage(file: Buffer): Promise<RgbaImage> {
+async function decodeImage({ file, limitPixels }: LogoTask): Promise<RgbaImage | LogoErrorCode> {
   const image = sharp(file, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
   const { format, width, height } = await image.metadata();
   // An SVG is rendered directly at the target size, whatever size it declares.
   const isRaster = format !== 'svg';
-  if (isRaster && width * height > MAX_LOGO_PIXELS)
-    throw new ApiError(
-      'logo_too_many_pixels',
-      `file has ${width} x ${height} pixels, which exceeds the limit of ${MAX_LOGO_PIXELS} pixels`,
-      { limitPixels: MAX_LOGO_PIXELS },
-    );
+  if (isRaster && width * height > limitPixels) return 'logo_too_many_pixels';
 
   return image
     .resize(MAX_DECODED_SIDE_PIXELS, MAX_DECODED_SIDE_PIXELS, {
@@ -51,8 +51,8 @@ async function decodeImage(file: Buffer): Promise<RgbaImage> {
     .toBuffer({ resolveWithObject: true });
 }
 
-/** Weights each pixel by its opacity, so that a transparent background has no effect. */
-function measureAppearance(pixels: Buffer): Pick<EncodedLogo, 'tone' | 'isOpaque'> {
+/** Weights each pixel by its opacity. Undefined when every pixel is transparent. */
+function measureAppearance(pixels: Buffer): Pick<EncodedLogo, 'tone' | 'isOpaque'> | undefined {
   let alphaSum = 0;
   let weightedLumaSum = 0;
   for (let offset = 0; offset < pixels.length; offset += CHANNEL_COUNT) {
@@ -64,7 +64,7 @@ function measureAppearance(pixels: Buffer): Pick<EncodedLogo, 'tone' | 'isOpaque
     alphaSum += alpha;
     weightedLumaSum += alpha * luma;
   }
-  if (alphaSum === 0) throw new ApiError('logo_blank', 'Every pixel of file is transparent');
+  if (alphaSum === 0) return undefined;
   return {
     tone: weightedLumaSum / alphaSum >= MIN_LIGHT_LUMA ? 'light' : 'dark',
     isOpaque: alphaSum === (pixels.length / CHANNEL_COUNT) * MAX_CHANNEL_VALUE,
@@ -72,12 +72,12 @@ function measureAppearance(pixels: Buffer): Pick<EncodedLogo, 'tone' | 'isOpaque
 }
 
 /** Converts `file` to a bounded PNG image without metadata or transparent margins. */
-export async function encodeLogo(file: Buffer): Promise<EncodedLogo> {
-  const { data: pixels, info } = await decodeImage(file).catch((error: unknown) => {
-    if (error instanceof ApiError) throw error;
-    throw new ApiError('logo_unreadable', 'file is not a valid PNG, JPEG, WebP or SVG image');
-  });
+export async function encodeLogo(task: LogoTask): Promise<EncodedLogo | LogoErrorCode> {
+  const decoded = await decodeImage(task).catch((): LogoErrorCode => 'logo_unreadable');
+  if (typeof decoded === 'string') return decoded;
+  const { data: pixels, info } = decoded;
   const appearance = measureAppearance(pixels);
+  if (!appearance) return 'logo_blank';
 
   const image = sharp(pixels, {
     raw: { width: info.width, height: info.height, channels: CHANNEL_COUNT },

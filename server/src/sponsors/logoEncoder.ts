@@ -1,13 +1,12 @@
 import { fork } from 'node:child_process';
 import path from 'node:path';
 
-import { MS_PER_SECOND } from '@fairpace/domain';
+import { MAX_LOGO_PIXELS, MS_PER_SECOND } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { Semaphore } from 'es-toolkit';
 
 import { ApiError } from '../errors/apiError.ts';
-import type { ParseOutcome } from '../workers/runParseTask.ts';
-import type { EncodedLogo } from './encodeLogo.ts';
+import type { EncodedLogo, LogoErrorCode, LogoTask } from './encodeLogo.ts';
 
 const MAX_PROCESS_COUNT = 2;
 /** Below the app's 10 s request timeout, so that the user sees the reason. */
@@ -15,6 +14,17 @@ const ENCODING_TIMEOUT_MS = 8 * MS_PER_SECOND;
 
 /** The child runs the compiled output, also when the server runs the source. */
 const ENTRY_POINT_PATH = path.join(import.meta.dirname, '../../dist/sponsors/logoProcess.js');
+
+const ERROR_MESSAGES: Record<LogoErrorCode, string> = {
+  logo_unreadable: 'file is not a valid PNG, JPEG, WebP or SVG image',
+  logo_blank: 'Every pixel of file is transparent',
+  logo_too_many_pixels: `file exceeds the limit of ${MAX_LOGO_PIXELS} pixels`,
+};
+
+function createLogoError(code: LogoErrorCode): ApiError {
+  const params = code === 'logo_too_many_pixels' ? { limitPixels: MAX_LOGO_PIXELS } : undefined;
+  return new ApiError(code, ERROR_MESSAGES[code], params);
+}
 
 function createExitError(exitCode: number | null, signal: NodeJS.Signals | null): Error {
   if (signal === null) return new Error(`The logo process exited with code ${exitCode}`);
@@ -24,7 +34,7 @@ function createExitError(exitCode: number | null, signal: NodeJS.Signals | null)
   );
 }
 
-function runLogoProcess(file: Buffer): Promise<ParseOutcome<EncodedLogo>> {
+function runLogoProcess(file: Buffer): Promise<EncodedLogo | LogoErrorCode> {
   const child = fork(ENTRY_POINT_PATH, {
     env: {},
     execArgv: [],
@@ -32,11 +42,11 @@ function runLogoProcess(file: Buffer): Promise<ParseOutcome<EncodedLogo>> {
     timeout: ENCODING_TIMEOUT_MS,
     killSignal: 'SIGKILL',
   });
-  return new Promise<ParseOutcome<EncodedLogo>>((resolve, reject) => {
+  return new Promise<EncodedLogo | LogoErrorCode>((resolve, reject) => {
     child.once('message', resolve);
     child.on('error', reject);
     child.once('exit', (exitCode, signal) => reject(createExitError(exitCode, signal)));
-    child.send(file);
+    child.send({ file, limitPixels: MAX_LOGO_PIXELS } satisfies LogoTask);
   }).finally(() => child.kill());
 }
 
@@ -52,8 +62,8 @@ export class LogoEncoder {
     await this.processSemaphore.acquire();
     try {
       const outcome = await runLogoProcess(file);
-      if ('result' in outcome) return outcome.result;
-      throw new ApiError(outcome.error.code, outcome.error.message, outcome.error.params);
+      if (typeof outcome === 'string') throw createLogoError(outcome);
+      return outcome;
     } finally {
       this.processSemaphore.release();
     }
