@@ -33,10 +33,11 @@ export class AccountDeletionService {
       const verifiedEmail = emailVerifiedAt === null ? null : email;
       await this.removeRoles(userId);
       await this.anonymizePlayerRecords(userId, verifiedEmail);
-      await this.repository.eraseMessageTexts(userId);
       if (verifiedEmail) await this.repository.deleteInvitations(verifiedEmail);
       await this.repository.deleteLoginTokens(email);
       await this.repository.anonymizeUser(userId);
+      // The update above waits for every uncommitted insert that references the user.
+      await this.repository.eraseMessageTexts(userId);
       await this.sessions.endUserSessions(userId);
     });
   }

@@ -11,6 +11,7 @@ import {
   users,
 } from '../database/schema/index.ts';
 import type { FlightRow } from '../flights/flights.repository.ts';
+import { PLAYER_NAME } from '../pace/pace.sql.ts';
 import type { PlayerCard } from './scores.schemas.ts';
 
 export interface CardRound extends Omit<PlayerCard, 'entries'> {
@@ -74,7 +75,7 @@ export class RoundsRepository {
         roundId: rounds.id,
         flightId: rounds.flightId,
         userId: rounds.userId,
-        name: sql<string>`coalesce(${eventParticipants.name}, ${users.displayName}, ${rounds.guestName})`,
+        name: PLAYER_NAME,
         teeSetName: rounds.teeSetName,
         playingHandicap: rounds.playingHandicap,
         holes: rounds.holes,

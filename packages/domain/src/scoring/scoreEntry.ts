@@ -40,6 +40,15 @@ export function createScoreEntry(holeNumber: number): ScoreEntry {
   };
 }
 
+/** An edit that wins over those in `entry`, even if they came from a clock that is ahead of `now`. */
+export function createScoreEdit(
+  entry: ScoreEntry,
+  changes: ScoreChanges,
+  now: Timestamp,
+): ScoreEdit {
+  return { ...changes, editedAt: Math.max(now, ...entry.edits.map((edit) => edit.editedAt + 1)) };
+}
+
 /** Orders edits with equal times by their content, which is the same on every device. */
 function serializeChanges(edit: ScoreEdit): string {
   return SCORE_FIELDS.map((field) => String(edit[field])).join();
@@ -100,9 +109,7 @@ export function applyScoreCorrection<Entry extends ScoreEntry>(
   changes: ScoreChanges,
   correctedAt: Timestamp,
 ): Entry {
-  // A process whose clock is ahead can have stored an edit that is later than `correctedAt`.
-  const editedAt = Math.max(correctedAt, ...entry.edits.map((edit) => edit.editedAt + 1));
-  const edits = mergeEdits(entry.edits, { ...changes, editedAt });
+  const edits = mergeEdits(entry.edits, createScoreEdit(entry, changes, correctedAt));
   return deriveValues({ ...entry, edits, correctedAt });
 }
 
