@@ -1,0 +1,27 @@
+import { createElement } from 'react';
+
+import PhoneNavigator from '@/navigation/PhoneNavigator';
+import { registerApp } from '@/registerApp';
+import { createSentryCrashReporter } from '@/services/crashReports/sentryCrashReporter';
+import { hapticFeedback } from '@/services/feedback/hapticFeedback';
+import { phoneFiles } from '@/services/files/phoneFiles';
+import PhoneMapView from '@/services/map/phone/PhoneMapView';
+import { connectQueryManagers } from '@/services/network/connectQueryManagers';
+import { connectToApi } from '@/services/session/connectToApi';
+import { secureTokenStorage } from '@/services/storage/secureTokenStorage';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
+
+connectQueryManagers();
+
+registerApp({
+  services: {
+    ...connectToApi(apiUrl, secureTokenStorage),
+    MapView: PhoneMapView,
+    files: phoneFiles,
+    feedback: hapticFeedback,
+    crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+  },
+  navigator: createElement(PhoneNavigator),
+});

@@ -1,0 +1,25 @@
+import { createElement } from 'react';
+
+import ConsoleNavigator from '@/navigation/ConsoleNavigator';
+import { CONSOLE_LINKING } from '@/navigation/linking';
+import { registerApp } from '@/registerApp';
+import { browserCrashReporter } from '@/services/crashReports/browserCrashReporter';
+import { browserFeedback } from '@/services/feedback/browserFeedback';
+import { browserFiles } from '@/services/files/browserFiles';
+import WebMapView from '@/services/map/web/WebMapView';
+import { connectToApi } from '@/services/session/connectToApi';
+import { browserTokenStorage } from '@/services/storage/browserTokenStorage';
+
+const apiUrl = process.env.EXPO_PUBLIC_BROWSER_API_URL ?? window.location.origin;
+
+registerApp({
+  services: {
+    ...connectToApi(apiUrl, browserTokenStorage),
+    MapView: WebMapView,
+    files: browserFiles,
+    feedback: browserFeedback,
+    crashReporter: browserCrashReporter,
+  },
+  navigator: createElement(ConsoleNavigator),
+  linking: CONSOLE_LINKING,
+});
