@@ -4,6 +4,7 @@ import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { scoreEntries, users } from '../database/schema/index.ts';
+import { toEpochMs } from '../flights/flightState.sql.ts';
 
 export interface StoredScoreEntry extends ScoreEntry {
   roundId: string;
@@ -19,7 +20,7 @@ const ROUND_SCORE_VALUES = sql<ScoreValues[]>`json_agg(json_build_object(
   'putts', ${scoreEntries.putts},
   'fairway', ${scoreEntries.fairway},
   'penalties', ${scoreEntries.penalties},
-  'correctedAt', (date_part('epoch', ${scoreEntries.correctedAt}) * 1000)::bigint))`;
+  'correctedAt', ${toEpochMs(scoreEntries.correctedAt)}))`;
 
 function matchRounds(roundIds: string[]): SQL {
   return sql`${scoreEntries.roundId} = any(${sql.param(roundIds)})`;
