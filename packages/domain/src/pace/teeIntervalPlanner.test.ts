@@ -26,9 +26,9 @@ describe('simulateTeeSheet', () => {
     [4, 5],
     [5, 1],
   ])(
-    'on a 24-minute par %i, delays a flight 7 minutes behind by %i minutes',
+    'on a par %i that a flight occupies for 24 minutes, delays a flight 7 minutes behind by %i minutes',
     (par, expectedMinutes) => {
-      const [, secondRound] = simulateTeeSheet([{ par, playingMinutes: 24 }], 7);
+      const [, secondRound] = simulateTeeSheet([{ par, playingMinutes: 25.5 }], 7);
 
       expect(secondRound.waitMinutesByHole).toEqual([expectedMinutes]);
     },

@@ -1,11 +1,15 @@
-import { meanBy, range, sum } from 'es-toolkit';
+import { clamp, meanBy, range, sum } from 'es-toolkit';
 
 import { simulateQueue } from './queueModel.ts';
 import type { PaceHole } from './types.ts';
+import { getHeadwayMinutes } from './waiting.ts';
 
 const MIN_PLANNED_INTERVAL_MINUTES = 7;
 const MAX_PLANNED_INTERVAL_MINUTES = 14;
 const TEE_SHEET_MINUTES = 8 * 60;
+
+/** A hole's time ends at the next tee, so the hole is free for up to this much of it. */
+const MAX_WALK_TO_NEXT_TEE_MINUTES = 1.5;
 
 type PlannerHole = Pick<PaceHole, 'par' | 'playingMinutes'>;
 
@@ -17,9 +21,17 @@ export interface TeeIntervalPlan {
   waitMinutes: number;
 }
 
-/** A par 3 holds one flight at a time, a par 4 two and a par 5 three. */
-function getFlightCapacity(par: number): number {
-  return par - 2;
+/**
+ * A hole of par k holds k - 2 flights, so its headway is the time that one flight occupies it,
+ * divided by k - 2. The walk leaves a range for that, within which the usual headway applies.
+ */
+function calculateCapacityHeadwayMinutes({ par, playingMinutes }: PlannerHole): number {
+  const flightCapacity = par - 2;
+  return clamp(
+    getHeadwayMinutes(par),
+    (playingMinutes - MAX_WALK_TO_NEXT_TEE_MINUTES) / flightCapacity,
+    playingMinutes / flightCapacity,
+  );
 }
 
 /** The round of each flight of a full tee sheet, in starting order. */
@@ -30,7 +42,7 @@ export function simulateTeeSheet(
   const route = holes.map(({ par, playingMinutes }, index) => ({
     physicalHoleNumber: index + 1,
     playingMinutes,
-    headwayMinutes: playingMinutes / getFlightCapacity(par),
+    headwayMinutes: calculateCapacityHeadwayMinutes({ par, playingMinutes }),
     breakMinutes: 0,
   }));
   const flights = range(Math.floor(TEE_SHEET_MINUTES / teeIntervalMin)).map((index) => ({
