@@ -1,9 +1,12 @@
 import { type Hole, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 
 import type { CourseSearchResult, PublishedCourse } from '#server/courses/courses.schemas';
+import type { EntryRequest } from '#server/events/entries/entries.schemas';
+import type { Flight } from '#server/flights/flights.schemas';
 
 import { type ApiClient, ApiResponseError } from '../apiClient.ts';
 import { isUnauthorizedError, signInGolfer } from './accounts.ts';
+import { listEventEntries } from './eventFlights.ts';
 import { finishPreviousFlight, startOpenRound } from './openRound.ts';
 import { SimulatedPhone } from './simulatedPhone.ts';
 import { listPlannedFlights, type PlannedFlight } from './teeSheet.ts';
@@ -23,6 +26,7 @@ export class CourseSimulator {
   private constructor(
     private readonly api: ApiClient,
     private readonly course: PublishedCourse,
+    private readonly eventEntries: ReadonlyMap<Timestamp, EntryRequest>,
   ) {}
 
   static async connectToCourse(api: ApiClient, courseName: string): Promise<CourseSimulator> {
@@ -31,7 +35,7 @@ export class CourseSimulator {
     const [result] = await golferApi.sendRequest<CourseSearchResult[]>('GET', searchPath);
     if (!result) throw new Error(`No published course matches courseName "${courseName}"`);
     const course = await golferApi.sendRequest<PublishedCourse>('GET', `/courses/${result.id}`);
-    return new CourseSimulator(api, course);
+    return new CourseSimulator(api, course, await listEventEntries(api, course.id));
   }
 
   /** Positions go first, so that the course map fills before the scorecards do. */
@@ -64,7 +68,8 @@ export class CourseSimulator {
   private async startPhone(plan: PlannedFlight<Hole>): Promise<SimulatedPhone> {
     const api = await signInGolfer(this.api, this.course.name, plan.accountIndex);
     await finishPreviousFlight(api, plan.teeTime);
-    const flight = await startOpenRound(api, this.course.id, plan.teeTime);
+    const eventEntry = this.eventEntries.get(plan.teeTime);
+    const flight = eventEntry ? await api.sendRequest<Flight>('POST', '/event-entries', eventEntry) : await startOpenRound(api, this.course.id, plan.teeTime);
     if (flight.deviceRole === 'standby')
       await api.sendRequest('PUT', `/flights/${flight.id}/primary-device`);
     return new SimulatedPhone(api, plan, flight);

@@ -36,14 +36,6 @@ function createStarts(cycleIndex: number): FlightStart[] {
   }));
 }
 
-/** The simulator plays a live event's flight when it starts on hole 1 at one of these times. */
-export function listSimulatedTeeTimes(from: Timestamp, to: Timestamp): Timestamp[] {
-  return listCycleIndexes(from, to)
-    .flatMap(createStarts)
-    .map((start) => start.teeTime)
-    .filter((teeTime) => teeTime >= from && teeTime <= to);
-}
-
 /** The flights that are on the course at some time from `from` to `to`, by tee time. */
 export function listPlannedFlights<CourseHole extends SimulationHole>(
   holes: readonly CourseHole[],
