@@ -15,6 +15,8 @@ export function createPool(databaseUrl: string, maxConnections: number): pg.Pool
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxConnections,
+    // JIT compilation of a season's statistics query takes longer than the query itself.
+    options: '-c jit=off',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   // The pool reports errors of idle clients only. An unhandled 'error' event ends the process.
