@@ -2,6 +2,7 @@ import { createHoleDraft } from '@fairpace/domain';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
+import { unprojectOffset } from '@/services/map/camera';
 import SvgMapView from '@/services/map/svg/SvgMapView';
 
 import {
@@ -16,6 +17,8 @@ import * as flightPillModule from './markers/FlightPill';
 const HOLES = range(1, 10).map((number) => createMapHole(number));
 
 const getMap = () => screen.getByTestId('map');
+/** The centre of the area to the left of the controls. */
+const getFramedCentre = () => unprojectOffset({ x: -18, y: 0 }, getMap().props.camera);
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 function createFlight(overrides = {}) {
@@ -116,13 +119,13 @@ it('keeps the camera while the holes are edited', () => {
 it('frames the selected hole', () => {
   renderCourseMap({ selectedHoleNumber: 2 });
 
-  expect(getMap().props.camera.centre).toEqual(matchPoint(182.5, 100));
+  expect(getFramedCentre()).toEqual(matchPoint(182.5, 100));
 });
 
 it('shows the centre of a draft that has no positions', () => {
   renderCourseMap({ holes: [createHoleDraft(1)], centre: createPoint(40, 40) });
 
-  expect(getMap().props.camera.centre).toEqual(matchPoint(40, 40));
+  expect(getFramedCentre()).toEqual(matchPoint(40, 40));
 });
 
 it('shows the world for a draft without a centre', () => {

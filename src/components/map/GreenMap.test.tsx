@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
@@ -22,7 +23,7 @@ function renderGreenMap(flag = null) {
 it('reports a tap at the top left as the back left of the green', () => {
   const onPress = renderGreenMap();
 
-  fireGestureHandler(getByGestureTestId('green-tap'), [{ x: 74, y: 49 }]);
+  fireGestureHandler(getByGestureTestId('green-tap'), [{ state: State.ACTIVE, x: 74, y: 49 }]);
 
   expect(onPress).toHaveBeenCalledWith(matchPoint(360, 5));
 });

@@ -2,7 +2,12 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { projectPosition } from '@/services/map/camera';
 
-import { createMapHole, createMapWrapper, createPoint } from '../../../test/support/maps';
+import {
+  createMapHole,
+  createMapWrapper,
+  createPoint,
+  createRectangle,
+} from '../../../test/support/maps';
 import HoleMap from './HoleMap';
 
 const HOLES = [createMapHole(1), createMapHole(2)];
@@ -149,4 +154,12 @@ it("shows the course's attribution", () => {
   renderHoleMap({ attribution: '© OpenStreetMap contributors' });
 
   expect(screen.getByRole('link', { name: '© OpenStreetMap contributors' })).toBeOnTheScreen();
+});
+
+it("leaves the other hole's half of a double green out of the framing", () => {
+  const greenPolygon = createRectangle([335, 365], [-10, 90]);
+
+  renderHoleMap({ hole: createMapHole(1, { greenPolygon }) });
+
+  expect(getScreenPoint(350, -5).x).toBe(200);
 });

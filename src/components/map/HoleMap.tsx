@@ -15,6 +15,7 @@ import { createHoleFraming, getNextFramedPosition } from './holeFraming';
 import { NO_INSETS } from './insets';
 import { buildCentreLines, buildCourseLayers, toOutlineLayers } from './layers/courseLayers';
 import { buildHoleLayers, buildNeighbourLayers } from './layers/holeLayers';
+import { ATTRIBUTION_HEIGHT } from './MapAttribution';
 import MapButton from './MapButton';
 import MapFrame from './MapFrame';
 import { createFlagMarker } from './markers/FlagPin';
@@ -60,8 +61,9 @@ export default function HoleMap({
   const [lastFramedPosition, setLastFramedPosition] = useState<LatLng | null>(null);
   const framedPosition = getNextFramedPosition(lastFramedPosition, followsGolfer ? golfer : null);
   if (framedPosition !== lastFramedPosition) setLastFramedPosition(framedPosition);
+  const framingBottom = insets.bottom + (attribution ? ATTRIBUTION_HEIGHT : 0);
   const state = useMapState(
-    createHoleFraming(hole, framedPosition, insets),
+    createHoleFraming(hole, framedPosition, { ...insets, bottom: framingBottom }),
     JSON.stringify([hole.tee, hole.greenCentre, framedPosition]),
   );
   const { showsImagery } = state;

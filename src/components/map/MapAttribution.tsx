@@ -10,6 +10,7 @@ interface MapAttributionProps {
   attribution: string;
 }
 
+export const ATTRIBUTION_HEIGHT = 24;
 const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 /** The credit that the ODbL requires wherever a course imported from OpenStreetMap is shown. */
@@ -22,7 +23,7 @@ export default function MapAttribution({ attribution }: MapAttributionProps): Re
       onPress={() => Linking.openURL(COPYRIGHT_URL)}
       style={({ pressed }) => [
         styles.link,
-        { backgroundColor: setOpacity(colors.surface, pressed ? 1 : 0.8) },
+        { backgroundColor: setOpacity(colors.surface, pressed ? 1 : 0.7) },
       ]}
     >
       <Text variant="caption">{attribution}</Text>
@@ -31,5 +32,10 @@ export default function MapAttribution({ attribution }: MapAttributionProps): Re
 }
 
 const styles = StyleSheet.create({
-  link: { borderRadius: radii.sm, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  link: {
+    borderRadius: radii.sm,
+    paddingHorizontal: spacing.sm,
+    minHeight: ATTRIBUTION_HEIGHT,
+    justifyContent: 'center',
+  },
 });

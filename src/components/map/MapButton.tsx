@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import IconButton, { type IconButtonProps } from '@/components/common/IconButton';
 import { useAppTheme } from '@/theme';
@@ -10,7 +11,12 @@ export default function MapButton(props: MapButtonProps): ReactElement {
   return (
     <IconButton
       {...props}
-      style={{ backgroundColor: colors.elevation.level4, boxShadow: shadows.card }}
+      style={{
+        backgroundColor: colors.elevation.level4,
+        borderColor: colors.outline,
+        borderWidth: StyleSheet.hairlineWidth,
+        boxShadow: shadows.card,
+      }}
     />
   );
 }

@@ -10,7 +10,7 @@ import type { MapFraming } from '@/services/map/camera';
 import type { MapInsets } from '@/services/map/types';
 
 import { addMargin } from './insets';
-import { listFramingPoints } from './layers/holeGeometry';
+import { listFramingPoints, listGreenFramingPoints } from './layers/holeGeometry';
 
 /** Leaves room for the flag above the green, and for the halo around the golfer. */
 const MARGIN = 28;
@@ -30,7 +30,7 @@ export function createHoleFraming(
     ? [
         origin,
         ...hole.centreLine.filter((point) => getProgressMeters(point) > getProgressMeters(origin)),
-        ...hole.greenPolygon,
+        ...listGreenFramingPoints(hole),
       ]
     : listFramingPoints(hole);
   return {

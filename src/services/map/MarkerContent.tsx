@@ -38,7 +38,7 @@ export default function MarkerContent({ marker, onMarkerPress }: MarkerContentPr
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radii.field },
+  button: { borderRadius: radii.field, pointerEvents: 'auto' },
   pressed: { transform: [{ scale: 0.94 }] },
   image: { pointerEvents: 'none' },
 });

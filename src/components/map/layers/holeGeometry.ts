@@ -1,5 +1,6 @@
 import {
   calculateBearingDegrees,
+  calculateDistanceMeters,
   calculateDistanceToPolygonMeters,
   getCentreLine,
   getGreenPolygon,
@@ -9,6 +10,7 @@ import {
 } from '@fairpace/domain';
 import { compact } from 'es-toolkit';
 
+const MAX_FRAMED_GREEN_RADIUS_METERS = 30;
 const TEE_BOX_HALF_DIAGONAL_METERS = 6;
 const TEE_BOX_CORNER_DEGREES = [40, 140, 220, 320];
 
@@ -36,7 +38,17 @@ export function listTeeBoxes(hole: HoleDraft): LatLng[][] {
   return teeBoxes;
 }
 
+/** The green without the other hole's half of a double green. */
+export function listGreenFramingPoints(hole: HoleDraft): LatLng[] {
+  const { greenCentre } = hole;
+  const vertices = getGreenPolygon(hole) ?? [];
+  if (!greenCentre) return vertices;
+  return [greenCentre, ...vertices].filter(
+    (point) => calculateDistanceMeters(greenCentre, point) <= MAX_FRAMED_GREEN_RADIUS_METERS,
+  );
+}
+
 /** The points that a camera must show. Hazards are left out, because a lake or sea can be huge. */
 export function listFramingPoints(hole: HoleDraft): LatLng[] {
-  return [...listTees(hole), ...(getCentreLine(hole) ?? []), ...(getGreenPolygon(hole) ?? [])];
+  return [...listTees(hole), ...(getCentreLine(hole) ?? []), ...listGreenFramingPoints(hole)];
 }

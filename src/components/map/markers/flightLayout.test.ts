@@ -40,7 +40,7 @@ it('keeps the text of six flights on one tee', () => {
 
 it('moves a pill at the edge into the viewport', () => {
   expect(listPlacements([createRequest(295, 0)])).toMatchObject([
-    { centre: { x: 250 }, isDisplaced: true },
+    { centre: { x: 261 }, isDisplaced: true },
   ]);
 });
 

@@ -22,12 +22,13 @@ export interface PillPlacement extends Size {
 export const PILL_HEIGHT = 26;
 export const POINTER_HEIGHT = 6;
 const COMPACT_SIZE = 22;
-const PILL_GAP = 3;
-/** When the pills would cover more of the viewport than this, only the essential ones keep their text. */
-const MAX_COVERED_SHARE = 0.16;
+const PILL_GAP = 7;
+const MAX_COVERED_SHARE = 0.2;
+/** Fewer flights than this fit around a single point. */
+const MIN_CROWD_COUNT = 10;
 
-const SHIFT_STEP = 15;
-const MAX_SHIFT = 75;
+const SHIFT_STEP = 17;
+const MAX_SHIFT = 85;
 const AXIS_SHIFTS = range(-MAX_SHIFT, MAX_SHIFT + 1, SHIFT_STEP);
 const SHIFTS_NEAREST_FIRST = sortBy(
   AXIS_SHIFTS.flatMap((y) => AXIS_SHIFTS.map((x) => ({ x, y }))),
@@ -78,6 +79,21 @@ function findFreePlacement(
   return null;
 }
 
+/** Whether full pills would hide the part of the map that the flights occupy. */
+function isMapCrowded(requests: readonly PillRequest[], viewport: Size): boolean {
+  const visibleRequests = requests.filter(({ point }) => isInViewport(point, viewport));
+  if (visibleRequests.length < MIN_CROWD_COUNT) return false;
+
+  const calculateSpan = (axis: keyof ScreenPoint, maxSpan: number): number => {
+    const values = visibleRequests.map(({ point }) => point[axis]);
+    return Math.min(Math.max(...values) - Math.min(...values) + 2 * MAX_SHIFT, maxSpan);
+  };
+  const occupiedArea = calculateSpan('x', viewport.width) * calculateSpan('y', viewport.height);
+  return (
+    sumBy(visibleRequests, ({ width }) => width * PILL_HEIGHT) > MAX_COVERED_SHARE * occupiedArea
+  );
+}
+
 /**
  * Gives each pill the free position nearest to its flight; earlier requests have priority. A pill
  * with no free position becomes compact.
@@ -86,9 +102,7 @@ export function layOutPills<Request extends PillRequest>(
   requests: readonly Request[],
   viewport: Size,
 ): (Request & { placement: PillPlacement })[] {
-  const visibleRequests = requests.filter(({ point }) => isInViewport(point, viewport));
-  const coveredArea = sumBy(visibleRequests, ({ width }) => width * PILL_HEIGHT);
-  const isCrowded = coveredArea > MAX_COVERED_SHARE * viewport.width * viewport.height;
+  const isCrowded = isMapCrowded(requests, viewport);
   const placements: PillPlacement[] = [];
 
   return requests.map((request) => {

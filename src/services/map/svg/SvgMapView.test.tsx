@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
@@ -27,10 +28,12 @@ async function fireGesture(testId, events) {
   act(() => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
+const tapMap = (x, y) => fireGesture('map-tap', [{ state: State.ACTIVE, x, y }]);
+
 it('reports the position of a tap', async () => {
   const { onPress } = renderMap();
 
-  await fireGesture('map-tap', [{ x: 250, y: 200 }]);
+  await tapMap(250, 200);
 
   expect(onPress).toHaveBeenCalledWith(matchPoint(50, 100));
 });
@@ -38,13 +41,11 @@ it('reports the position of a tap', async () => {
 it('moves the map with a pan', async () => {
   const { onPress } = renderMap();
 
-  await fireGesture('map-pan', [
-    { translationX: 0 },
-    { translationX: 0 },
-    { translationX: 80 },
-    {},
-  ]);
-  await fireGesture('map-tap', [{ x: 200, y: 300 }]);
+  await fireGesture(
+    'map-pan',
+    [0, 0, 80, 80].map((translationX) => ({ translationX })),
+  );
+  await tapMap(200, 300);
 
   expect(onPress).toHaveBeenCalledWith(matchPoint(-80, 0));
 });
@@ -56,7 +57,7 @@ it('zooms the map with a pinch', async () => {
     'map-pinch',
     [1, 1, 2, 2].map((scale) => ({ scale, focalX: 200, focalY: 300 })),
   );
-  await fireGesture('map-tap', [{ x: 300, y: 300 }]);
+  await tapMap(300, 300);
 
   expect(onPress).toHaveBeenCalledWith(matchPoint(50, 0));
 });
@@ -68,7 +69,7 @@ it('moves to a new camera', async () => {
     <SvgMapView {...props} camera={{ ...props.camera, centre: createPoint(70, 0) }} />,
   );
   await advanceTime(1000);
-  await fireGesture('map-tap', [{ x: 200, y: 300 }]);
+  await tapMap(200, 300);
 
   expect(props.onPress).toHaveBeenCalledWith(matchPoint(70, 0));
 });

@@ -54,11 +54,25 @@ function createMap(container: HTMLElement, camera: MapCamera): MapLibreMap {
     attributionControl: false,
     dragRotate: false,
     maxPitch: 0,
+    // There are no symbols to fade, and the fade repaints for 300 ms after each data change.
+    fadeDuration: 0,
     ...toCameraOptions(camera),
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   return map;
+}
+
+/** `moveend` has an `originalEvent` after every kind of user input except the wheel. */
+function subscribeToUserMoves(map: MapLibreMap, onMoveEnd: () => void): void {
+  let isWheelMove = false;
+  map.on('wheel', () => {
+    isWheelMove = true;
+  });
+  map.on('moveend', ({ originalEvent }) => {
+    if (originalEvent || isWheelMove) onMoveEnd();
+    isWheelMove = false;
+  });
 }
 
 export default function MapLibreMapView({
@@ -100,7 +114,7 @@ export default function MapLibreMapView({
     newMap.on('load', () => handleLoad(newMap));
     newMap.on('click', (event) => handleClick(event));
     newMap.on('move', () => setShowsWorld(newMap.getZoom() < MAX_WORLD_ZOOM));
-    newMap.on('moveend', ({ originalEvent }) => originalEvent && reportCamera(newMap));
+    subscribeToUserMoves(newMap, () => reportCamera(newMap));
     // React cleans up a parent before its children, and their clean-ups still use the map.
     return () => queueMicrotask(() => newMap.remove());
   }, [initialCamera]);
