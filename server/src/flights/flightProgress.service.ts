@@ -44,7 +44,10 @@ export class FlightProgressService {
       suspensions: state.suspensions,
       holes: course.holes,
       halfwayBreak: course.halfwayBreak,
-      utcOffsetMinutes: getUtcOffsetMinutes(state.plan.teeTime, course.timeZone),
+      // Lazy: the zone lookup is slow, and only resuming a flight needs it.
+      get utcOffsetMinutes(): number {
+        return getUtcOffsetMinutes(state.plan.teeTime, course.timeZone);
+      },
     };
   }
 

@@ -40,6 +40,7 @@ import { FlightWritesRepository } from './flightWrites.repository.ts';
   exports: [
     ActiveFlightsService,
     FlightDetailsService,
+    FlightPlayersRepository,
     FlightPlayersService,
     FlightProgressService,
     FlightsNotifier,
