@@ -5,8 +5,14 @@ import { registerApp } from '@/registerApp';
 import { createSentryCrashReporter } from '@/services/crashReports/sentryCrashReporter';
 import { hapticFeedback } from '@/services/feedback/hapticFeedback';
 import { phoneFiles } from '@/services/files/phoneFiles';
+import { defineTrackingTask, expoLocation } from '@/services/location/expoLocation';
 import PhoneMapView from '@/services/map/phone/PhoneMapView';
 import { connectQueryManagers } from '@/services/network/connectQueryManagers';
+import {
+  notifeeNotifications,
+  registerAlertActions,
+} from '@/services/notifications/notifeeNotifications';
+import { RoundRuntime } from '@/services/round/roundRuntime';
 import { connectToApi } from '@/services/session/connectToApi';
 import { secureTokenStorage } from '@/services/storage/secureTokenStorage';
 
@@ -15,13 +21,20 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle w
 
 connectQueryManagers();
 
-registerApp({
-  services: {
-    ...connectToApi(apiUrl, secureTokenStorage),
-    MapView: PhoneMapView,
-    files: phoneFiles,
-    feedback: hapticFeedback,
-    crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
-  },
-  navigator: createElement(PhoneNavigator),
+const services = {
+  ...connectToApi(apiUrl, secureTokenStorage),
+  MapView: PhoneMapView,
+  files: phoneFiles,
+  feedback: hapticFeedback,
+  crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+};
+const roundRuntime = new RoundRuntime({
+  ...services,
+  location: expoLocation,
+  notifications: notifeeNotifications,
 });
+
+defineTrackingTask((positions) => roundRuntime.handlePositions(positions));
+registerAlertActions((alertId) => roundRuntime.handleAcknowledgement(alertId));
+
+registerApp({ services: { ...services, roundRuntime }, navigator: createElement(PhoneNavigator) });

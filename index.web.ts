@@ -19,6 +19,7 @@ registerApp({
     files: browserFiles,
     feedback: browserFeedback,
     crashReporter: browserCrashReporter,
+    roundRuntime: null,
   },
   navigator: createElement(ConsoleNavigator),
   linking: CONSOLE_LINKING,

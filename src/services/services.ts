@@ -6,6 +6,7 @@ import type { CrashReporter } from './crashReports/types';
 import type { FeedbackService } from './feedback/types';
 import type { FileService } from './files/types';
 import type { MapViewProps } from './map/types';
+import type { RoundRuntime } from './round/roundRuntime';
 import type { SessionService } from './session/sessionService';
 
 /** What an entry point passes to `App`. */
@@ -16,4 +17,6 @@ export interface Services {
   files: FileService;
   feedback: FeedbackService;
   crashReporter: CrashReporter;
+  /** Null in the staff console, where nobody plays a round. */
+  roundRuntime: RoundRuntime | null;
 }

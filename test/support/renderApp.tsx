@@ -3,14 +3,9 @@ import { renderAsync } from '@testing-library/react-native';
 import App from '@/App';
 import ConsoleNavigator from '@/navigation/ConsoleNavigator';
 import PhoneNavigator from '@/navigation/PhoneNavigator';
-import { connectToApi } from '@/services/session/connectToApi';
 
-import { MOCK_API_URL } from '../../dev/mock-server/createHandler';
 import { accountRecords, MOCK_CLUB } from '../../dev/mock-server/handlers/accounts';
-import FakeMapView from '../fakes/FakeMapView';
-import { createFakeSocket } from '../fakes/fakeSocket';
-import { createFakeTokenStorage } from '../fakes/fakeTokenStorage';
-import './mockApi';
+import { createTestServices, signIn, startRound } from './testServices';
 
 function createInitialLinking(routes) {
   return {
@@ -20,18 +15,10 @@ function createInitialLinking(routes) {
   };
 }
 
-async function renderApp(navigator, { routes, isSignedIn = true, services: overrides }) {
-  const services = {
-    ...connectToApi(MOCK_API_URL, createFakeTokenStorage()),
-    socket: createFakeSocket(),
-    MapView: FakeMapView,
-    files: { pickFile: jest.fn(), saveFile: jest.fn() },
-    feedback: { confirmSelection: jest.fn(), announceMessage: jest.fn() },
-    crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
-    ...overrides,
-  };
-  if (isSignedIn)
-    await services.session.startSession({ token: 'token', user: accountRecords.user });
+async function renderApp(navigator, { routes, isSignedIn = true, services: overrides, prepare }) {
+  const services = createTestServices(overrides);
+  if (isSignedIn) await signIn(services);
+  await prepare?.(services);
 
   await renderAsync(
     <App
@@ -46,6 +33,23 @@ async function renderApp(navigator, { routes, isSignedIn = true, services: overr
 /** Renders the phone app, optionally on the stack `routes`, and returns its fake services. */
 export function renderPhoneApp(options = {}) {
   return renderApp(<PhoneNavigator />, options);
+}
+
+/** Starts the round of `flightRecords.flight`, and renders `tab` with `routes` stacked on top. */
+export function renderRound({
+  tab = 'Hole',
+  routes = [],
+  locationAccess = 'granted',
+  ...options
+} = {}) {
+  return renderPhoneApp({
+    ...options,
+    routes: [{ name: 'Round', state: { routes: [{ name: tab }] } }, ...routes],
+    prepare: (services) => {
+      services.location.setAccess(locationAccess);
+      return startRound(services);
+    },
+  });
 }
 
 export function renderConsole(options = {}) {

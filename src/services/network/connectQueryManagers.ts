@@ -9,5 +9,7 @@ export function connectQueryManagers(): void {
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
+  // A headless start gets no change event, and the default is focused.
+  focusManager.setFocused(AppState.currentState === 'active');
   AppState.addEventListener('change', (status) => focusManager.setFocused(status === 'active'));
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-/** Increase it, and migrate in `readStoredValue`, when the shape of a stored value changes. */
+/** Increase it, and migrate in `parseValue`, when the shape of a stored value changes. */
 export const STORAGE_FORMAT_VERSION = 1;
 
 interface StoredValue<Value> {
@@ -13,22 +13,51 @@ export function createUserKey(userId: string, name: string): string {
   return `user:${userId}:${name}`;
 }
 
-export async function readStoredValue<Value>(key: string): Promise<Value | null> {
-  const json = await AsyncStorage.getItem(key);
-  // Only `writeStoredValue` writes these keys.
+function serializeValue<Value>(state: Value): string {
+  const storedValue: StoredValue<Value> = { version: STORAGE_FORMAT_VERSION, state };
+  return JSON.stringify(storedValue);
+}
+
+function parseValue<Value>(json: string | null): Value | null {
+  // Only `serializeValue` produces these values.
   return json === null ? null : (JSON.parse(json) as StoredValue<Value>).state;
 }
 
+async function listKeys(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+export async function readStoredValue<Value>(key: string): Promise<Value | null> {
+  return parseValue<Value>(await AsyncStorage.getItem(key));
+}
+
+/** The values whose keys start with `prefix`, by the rest of their keys. */
+export async function readStoredValues<Values extends object>(prefix: string): Promise<Values> {
+  const pairs = await AsyncStorage.multiGet(await listKeys(prefix));
+  return Object.fromEntries(
+    pairs.map(([key, json]) => [key.slice(prefix.length), parseValue(json)]),
+  ) as Values;
+}
+
 export function writeStoredValue<Value>(key: string, state: Value): Promise<void> {
-  const storedValue: StoredValue<Value> = { version: STORAGE_FORMAT_VERSION, state };
-  return AsyncStorage.setItem(key, JSON.stringify(storedValue));
+  return AsyncStorage.setItem(key, serializeValue(state));
+}
+
+export function writeStoredValues(valuesByKey: Record<string, unknown>): Promise<void> {
+  return AsyncStorage.multiSet(
+    Object.entries(valuesByKey).map(([key, state]) => [key, serializeValue(state)]),
+  );
 }
 
 export function removeStoredValue(key: string): Promise<void> {
   return AsyncStorage.removeItem(key);
 }
 
+export async function removeStoredValues(keys: string[]): Promise<void> {
+  // AsyncStorage throws on an empty list.
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
+
 export async function removeUserValues(userId: string): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(createUserKey(userId, ''))));
+  await removeStoredValues(await listKeys(createUserKey(userId, '')));
 }

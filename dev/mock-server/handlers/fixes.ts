@@ -1,0 +1,27 @@
+import type * as Api from '@/api/generated';
+import { isUnread } from '@/services/round/messages';
+
+import { createHandler } from '../createHandler';
+import { defineRecords } from '../records';
+import { applyMockInputs } from './flights';
+import { messageRecords } from './messages';
+
+export const fixRecords = defineRecords<{ batches: Api.FixBatch[] }>(() => ({ batches: [] }));
+
+export const fixHandlers = [
+  createHandler<Api.UploadFixesData, Api.UploadFixesResponse>('post', '/fixes', ({ body }) => {
+    fixRecords.batches.push(body);
+    const { deviceRole, version, suspensions, plan, progress } = applyMockInputs(
+      body.fixes.map((fix) => ({ type: 'fix', ...fix })),
+    );
+    return {
+      deviceRole,
+      version,
+      suspensions,
+      serverTime: Date.now(),
+      lastFixAt: progress.lastFix?.at ?? null,
+      messages: messageRecords.messages.filter(isUnread),
+      update: { plan, progress },
+    };
+  }),
+];

@@ -1,0 +1,20 @@
+// These drive the preview's stand-ins. Each setting survives `page.reload()`, which is a cold start.
+
+async function updateDevice(page, changes) {
+  await page.waitForFunction(() => window.deviceStore);
+  await page.evaluate((state) => void window.deviceStore.setState(state), changes);
+}
+
+/** Distances follow at once, and the flight's next fix within 15 s. Null is no GPS signal. */
+export function setPosition(page, position, accuracyMeters = 5) {
+  return updateDevice(page, { position, accuracyMeters });
+}
+
+/** granted, undetermined (a new phone), denied, approximate or services_off. */
+export function setLocationAccess(page, locationAccess) {
+  return updateDevice(page, { locationAccess });
+}
+
+export function setOnline(page, isOnline) {
+  return updateDevice(page, { isOnline });
+}

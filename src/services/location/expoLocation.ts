@@ -1,0 +1,80 @@
+import { BACKGROUND_FIX_INTERVAL_MS, FIX_INTERVAL_MS, MS_PER_SECOND } from '@fairpace/domain';
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { Linking, Platform } from 'react-native';
+
+import type { DevicePosition, LocationAccess, LocationService, TrackingHandler } from './types';
+
+const TASK_NAME = 'round-tracking';
+
+const WATCH_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.Highest,
+  timeInterval: MS_PER_SECOND,
+  distanceInterval: 0,
+  // Android's dialog asks for network location, and a refusal would fail a watch that GPS can serve.
+  mayShowUserSettingsDialog: false,
+};
+
+const TRACKING_OPTIONS: Location.LocationTaskOptions = {
+  accuracy: Location.Accuracy.High,
+  // Android only. The tracker throttles by timestamp on both platforms.
+  timeInterval: FIX_INTERVAL_MS,
+  deferredUpdatesInterval: BACKGROUND_FIX_INTERVAL_MS,
+  // With the default of either option, a flight that waits on a tee stops reporting.
+  distanceInterval: 0,
+  pausesUpdatesAutomatically: false,
+  activityType: Location.ActivityType.Fitness,
+  showsBackgroundLocationIndicator: true,
+  foregroundService: {
+    notificationTitle: 'Round in progress',
+    notificationBody: 'Fairpace follows your pace of play until the round ends.',
+  },
+};
+
+function toDevicePosition({ coords, timestamp }: Location.LocationObject): DevicePosition {
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyMeters: coords.accuracy,
+    recordedAt: timestamp,
+  };
+}
+
+async function getAccess(): Promise<LocationAccess> {
+  // First, because iOS reports the permission as denied while location services are off.
+  if (!(await Location.hasServicesEnabledAsync())) return 'services_off';
+  const { status, granted, ios, android } = await Location.getForegroundPermissionsAsync();
+  if (status === Location.PermissionStatus.UNDETERMINED) return 'undetermined';
+  if (!granted) return 'denied';
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';
+}
+
+export const expoLocation: LocationService = {
+  getAccess,
+  requestPermission: async () => {
+    await Location.requestForegroundPermissionsAsync();
+  },
+  openSettings: (access) =>
+    access === 'services_off' && Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
+  watchPosition: async (listener) => {
+    const subscription = await Location.watchPositionAsync(WATCH_OPTIONS, (location) =>
+      listener(toDevicePosition(location)),
+    );
+    return () => subscription.remove();
+  },
+  startTracking: () => Location.startLocationUpdatesAsync(TASK_NAME, TRACKING_OPTIONS),
+  stopTracking: async () => {
+    if (await TaskManager.isTaskRegisteredAsync(TASK_NAME))
+      await Location.stopLocationUpdatesAsync(TASK_NAME);
+  },
+};
+
+/** Call it at the entry file's module scope: a headless start mounts no component. */
+export function defineTrackingTask(handlePositions: TrackingHandler): void {
+  TaskManager.defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, ({ data, error }) =>
+    // A run without positions can still upload and alert.
+    handlePositions(error ? [] : data.locations.map(toDevicePosition)),
+  );
+}

@@ -1,0 +1,90 @@
+import {
+  BACKGROUND_FIX_INTERVAL_MS,
+  type Fix,
+  FIX_INTERVAL_MS,
+  getTrackingStopReason,
+  isFixDue,
+  isFixReportable,
+  MS_PER_SECOND,
+  updateTrackingTimers,
+} from '@fairpace/domain';
+import { focusManager } from '@tanstack/react-query';
+import { isEqual, Mutex, round as roundNumber, sortBy } from 'es-toolkit';
+
+import { getServerTime, toServerTime } from '@/stores/clockStore';
+import { applyLocalFix, getTrackingStatus, type RoundStore } from '@/stores/roundStore';
+
+import { createFlightContext } from '../round/activeRound';
+import type { RoundCache } from '../round/roundCache';
+import { runExclusive } from '../runExclusive';
+import type { Outbox } from '../sync/outbox';
+import type { DevicePosition } from './types';
+
+/** About 10 cm. */
+const COORDINATE_DECIMALS = 6;
+/** A standby device that has missed its heartbeat detects holes itself. */
+const STANDBY_OFFLINE_TIMEOUT_MS = 90 * MS_PER_SECOND;
+
+function toFix({ lat, lng, accuracyMeters, recordedAt }: DevicePosition): Fix {
+  return {
+    lat: roundNumber(lat, COORDINATE_DECIMALS),
+    lng: roundNumber(lng, COORDINATE_DECIMALS),
+    accuracyMeters: Math.ceil(accuracyMeters ?? 0),
+    at: Math.min(toServerTime(recordedAt), getServerTime()),
+  };
+}
+
+/** Turns the device's positions into the flight's fixes, and decides when tracking ends. */
+export class Tracker {
+  private readonly mutex = new Mutex();
+
+  constructor(
+    private readonly store: RoundStore,
+    private readonly cache: RoundCache,
+    private readonly outbox: Outbox,
+  ) {}
+
+  isTracking(): boolean {
+    return getTrackingStatus(this.store.getState()) === 'tracking';
+  }
+
+  startTracking(): Promise<void> {
+    const timers = { startedAt: getServerTime(), awaySince: null };
+    return this.cache.updateRound({ tracking: { timers, stopReason: null } });
+  }
+
+  recordPositions(positions: DevicePosition[]): Promise<void> {
+    return runExclusive(this.mutex, async () => {
+      for (const fix of sortBy(positions.map(toFix), ['at'])) await this.recordFix(fix);
+      await this.applyStopRules();
+    });
+  }
+
+  async applyStopRules(): Promise<void> {
+    const { round, progress } = this.store.getState();
+    if (!round?.tracking || !this.isTracking()) return;
+    const { timers } = round.tracking;
+    const context = createFlightContext(round);
+    const stopReason = getTrackingStopReason(timers, getServerTime(), progress, context);
+    if (stopReason) await this.cache.updateRound({ tracking: { timers, stopReason } });
+  }
+
+  private async recordFix(fix: Fix): Promise<void> {
+    const { round, progress } = this.store.getState();
+    // The system's first position can be a cached one from before the round.
+    if (!round?.tracking || !this.isTracking() || fix.at < round.tracking.timers.startedAt) return;
+
+    const context = createFlightContext(round);
+    const timers = updateTrackingTimers(round.tracking.timers, fix, progress, context);
+    if (!isEqual(timers, round.tracking.timers))
+      await this.cache.updateRound({ tracking: { timers, stopReason: null } });
+
+    const intervalMs = focusManager.isFocused() ? FIX_INTERVAL_MS : BACKGROUND_FIX_INTERVAL_MS;
+    if (!isFixDue(fix.at, progress.detector.lastFixAt, intervalMs)) return;
+    if (!isFixReportable(progress, fix, context)) return;
+
+    if (round.flight.deviceRole === 'primary')
+      await this.outbox.addOperation({ type: 'fix', flightId: round.flight.id, ...fix });
+    else if (fix.at - round.syncedAt > STANDBY_OFFLINE_TIMEOUT_MS) applyLocalFix(this.store, fix);
+  }
+}

@@ -1,0 +1,106 @@
+import {
+  applyFlightInput,
+  type FlightContext,
+  type FlightProgress,
+  getFlightClockTime,
+  getResumeDeadline,
+  listHolesInPlayingOrder,
+  type Timestamp,
+} from '@fairpace/domain';
+import { omit } from 'es-toolkit';
+
+import type { Course, FlagPosition, Flight, Hole, Suspension } from '@/api/generated';
+
+import type { Operation } from '../sync/operations';
+import type { CachedRound } from './types';
+
+/** What screens show of the open round. It omits every value that changes with each fix. */
+export interface ActiveRound {
+  /** The user's own round. */
+  roundId: string;
+  flight: Omit<Flight, 'progress' | 'version' | 'serverTime'>;
+  course: Course;
+  flags: FlagPosition[];
+  /** The flight's holes, in playing order. */
+  holes: Hole[];
+  /** The starting hole until the flight starts. */
+  currentHole: Hole;
+  /** Includes the changes that are still in the outbox. */
+  progress: Pick<FlightProgress, 'status' | 'holeLogs' | 'finishedAt'>;
+  /** Where the pace clock stands after the flight finished or was abandoned. */
+  clockStoppedAt: Timestamp | null;
+  /** The suspension in force, until the flight has finished. */
+  suspension: (Suspension & { isAcknowledged: boolean }) | null;
+}
+
+export function createFlightContext({
+  flight,
+  course,
+}: Pick<CachedRound, 'flight' | 'course'>): FlightContext {
+  const { plan, suspensions, utcOffsetMinutes } = flight;
+  return {
+    plan,
+    suspensions,
+    utcOffsetMinutes,
+    holes: course.holes,
+    halfwayBreak: course.halfwayBreak,
+  };
+}
+
+/** True once the flight has ended and can no longer resume. It needs no answer from the server. */
+export function isRoundExpired(
+  round: CachedRound,
+  progress: FlightProgress,
+  now: Timestamp,
+): boolean {
+  if (now < getResumeDeadline(round.flight.plan.teeTime, round.flight.utcOffsetMinutes))
+    return false;
+  const { status } = applyFlightInput(
+    progress,
+    { type: 'check_timeout', at: now },
+    createFlightContext(round),
+  );
+  return status === 'finished' || status === 'abandoned';
+}
+
+function findSuspension(round: CachedRound, operations: Operation[]): ActiveRound['suspension'] {
+  const suspension = round.flight.suspensions.find(({ endedAt }) => endedAt === null);
+  if (!suspension) return null;
+  const { id } = suspension;
+  const isAcknowledged =
+    round.acknowledgedSuspensionIds.includes(id) ||
+    round.messages.some(({ broadcastId, ackAt }) => broadcastId === id && ackAt !== null) ||
+    operations.some(
+      (operation) => operation.type === 'acknowledge_suspension' && operation.suspensionId === id,
+    );
+  return { ...suspension, isAcknowledged };
+}
+
+/** Null when the user does not play in the flight. */
+export function createActiveRound(
+  userId: string,
+  round: CachedRound,
+  progress: FlightProgress,
+  operations: Operation[],
+): ActiveRound | null {
+  const { flight, course, flags } = round;
+  const { status, holeLogs, finishedAt } = progress;
+  const lastLog = holeLogs.at(-1);
+  const player = flight.players.find((candidate) => candidate.userId === userId);
+  const holes = listHolesInPlayingOrder(course.holes, flight.plan);
+  const currentHole = holes.find(({ number }) => number === lastLog?.holeNumber) ?? holes[0];
+  if (!player || !currentHole) return null;
+
+  return {
+    roundId: player.roundId,
+    flight: omit(flight, ['progress', 'version', 'serverTime']),
+    course,
+    flags,
+    holes,
+    currentHole,
+    progress: { status, holeLogs, finishedAt },
+    clockStoppedAt:
+      lastLog && status !== 'playing' ? getFlightClockTime(progress, lastLog.enteredAt) : null,
+    suspension: status === 'finished' ? null : findSuspension(round, operations),
+  };
+}

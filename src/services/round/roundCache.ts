@@ -1,0 +1,131 @@
+import { applyFlightInputs, type Fix, type FlightInput } from '@fairpace/domain';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { pickBy, union } from 'es-toolkit';
+
+import type { FixBatchResult, Flight, Message, ScoreEntry } from '@/api/generated';
+import { getServerTime } from '@/stores/clockStore';
+import { type RoundStore, updateRoundState } from '@/stores/roundStore';
+
+import type { UserStorage } from '../storage/userStorage';
+import type { Operation } from '../sync/operations';
+import { createFlightContext } from './activeRound';
+import { applyMessageOperations, mergeMessages } from './messages';
+import { mergeSavedEntry } from './scores';
+import type { CachedRound } from './types';
+
+/** One value for each property of `CachedRound`, so that a fix does not rewrite the course. */
+const COLLECTION = 'round';
+const MAX_SAVED_ENTRY_COUNT = 100;
+
+export async function readCachedRound(storage: UserStorage): Promise<CachedRound | null> {
+  const round = await storage.readValues<CachedRound>(COLLECTION);
+  return Object.keys(round).length > 0 ? round : null;
+}
+
+function applyInputs(round: CachedRound, inputs: FlightInput[]): Flight {
+  const progress = applyFlightInputs(round.flight.progress, inputs, createFlightContext(round));
+  return { ...round.flight, progress };
+}
+
+/** Keeps what the server said about the open round, in the store and on disk. */
+export class RoundCache {
+  constructor(
+    private readonly store: RoundStore,
+    private readonly storage: UserStorage,
+  ) {}
+
+  openRound(round: CachedRound): Promise<void> {
+    updateRoundState(this.store, { round });
+    return this.storage.writeValues(COLLECTION, { ...round });
+  }
+
+  async closeRound(flightId: string): Promise<void> {
+    const { round } = this.store.getState();
+    if (round?.flight.id !== flightId) return;
+    updateRoundState(this.store, { round: null });
+    await this.storage.removeValues(COLLECTION, Object.keys(round));
+  }
+
+  async updateRound(changes: Partial<CachedRound>): Promise<void> {
+    const previous = this.store.getState().round;
+    if (!previous) return;
+    const round = replaceEqualDeep(previous, { ...previous, ...changes });
+    if (round === previous) return;
+    updateRoundState(this.store, { round });
+    await this.storage.writeValues(
+      COLLECTION,
+      pickBy(round, (value, name) => value !== previous[name]),
+    );
+  }
+
+  /** Ignores a response for a flight that is not the open one. */
+  async storeResponse(
+    flightId: string,
+    getChanges: (round: CachedRound) => Partial<CachedRound>,
+  ): Promise<void> {
+    const { round } = this.store.getState();
+    if (round?.flight.id === flightId) await this.updateRound(getChanges(round));
+  }
+
+  storeFlight(flight: Flight): Promise<void> {
+    // Staff can still read a flight after they were removed from it.
+    if (!flight.players.some(({ userId }) => userId === this.store.getState().userId))
+      return this.closeRound(flight.id);
+    return this.storeResponse(flight.id, (round) =>
+      flight.version < round.flight.version ? {} : { flight, syncedAt: getServerTime() },
+    );
+  }
+
+  /** Repeats what the server did with `inputs`, for a response that does not return the progress. */
+  storeInputs(flightId: string, inputs: FlightInput[]): Promise<void> {
+    return this.storeResponse(flightId, (round) => ({ flight: applyInputs(round, inputs) }));
+  }
+
+  storeFixResult(flightId: string, fixes: Fix[], result: FixBatchResult): Promise<void> {
+    const { deviceRole, version, serverTime, suspensions, update } = result;
+    return this.storeResponse(flightId, (round) => {
+      const messages = mergeMessages(round.messages, result.messages);
+      if (version < round.flight.version) return { messages };
+      const flight = update
+        ? { ...round.flight, ...update }
+        : applyInputs(
+            round,
+            fixes.map((fix) => ({ type: 'fix', ...fix })),
+          );
+      return {
+        messages,
+        flight: { ...flight, deviceRole, version, serverTime, suspensions },
+        syncedAt: getServerTime(),
+      };
+    });
+  }
+
+  storeMessages(flightId: string, messages: Message[]): Promise<void> {
+    return this.storeResponse(flightId, (round) => ({
+      messages: mergeMessages(round.messages, messages),
+    }));
+  }
+
+  storeSuspensionAcknowledgement(
+    operation: Operation & { type: 'acknowledge_suspension' },
+  ): Promise<void> {
+    const { flightId, suspensionId } = operation;
+    return this.storeResponse(flightId, (round) => ({
+      messages: applyMessageOperations(flightId, round.messages, [operation]),
+      acknowledgedSuspensionIds: union(round.acknowledgedSuspensionIds, [suspensionId]),
+    }));
+  }
+
+  storeScoreEntry(flightId: string, roundId: string, entry: ScoreEntry): Promise<void> {
+    const savedEntry = { roundId, entry };
+    this.store.setState(({ savedEntries }) => ({
+      savedEntries: [...savedEntries, savedEntry].slice(-MAX_SAVED_ENTRY_COUNT),
+    }));
+    return this.storeResponse(flightId, ({ scorecard }) => ({
+      scorecard: {
+        ...scorecard,
+        players: scorecard.players.map((card) => mergeSavedEntry(card, savedEntry)),
+      },
+    }));
+  }
+}

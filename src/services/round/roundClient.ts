@@ -1,0 +1,117 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { isAxiosError } from 'axios';
+
+import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
+import { getServerTime } from '@/stores/clockStore';
+import type { RoundStore } from '@/stores/roundStore';
+
+import type { LocationAccessMonitor } from '../location/locationAccessMonitor';
+import { Tracker } from '../location/tracker';
+import { AlertPresenter } from '../notifications/alertPresenter';
+import type { UserStorage } from '../storage/userStorage';
+import { OperationTransport } from '../sync/operationTransport';
+import { Outbox } from '../sync/outbox';
+import { OutboxSender } from '../sync/outboxSender';
+import { isRoundExpired } from './activeRound';
+import { RoundCache } from './roundCache';
+import { subscribeToRoundEvents } from './roundEvents';
+import { RoundFetcher } from './roundFetcher';
+import type { RoundServices } from './types';
+
+/** One user's round, outbox, tracker and alerts. It exists from sign-in to sign-out. */
+export class RoundClient {
+  readonly cache: RoundCache;
+  readonly fetcher: RoundFetcher;
+  readonly outbox: Outbox;
+  readonly sender: OutboxSender;
+  readonly tracker: Tracker;
+  private readonly transport: OperationTransport;
+  private readonly alerts: AlertPresenter;
+  private readonly cleanupFunctions: (() => void)[];
+
+  constructor(
+    readonly store: RoundStore,
+    private readonly storage: UserStorage,
+    private readonly access: LocationAccessMonitor,
+    readonly services: RoundServices,
+  ) {
+    this.cache = new RoundCache(store, storage);
+    this.fetcher = new RoundFetcher(store, this.cache);
+    this.outbox = new Outbox(store, storage);
+    this.transport = new OperationTransport(store, this.cache, access);
+    this.sender = new OutboxSender(
+      store,
+      this.outbox,
+      (batch) => this.transport.sendBatch(batch),
+      this.handleError,
+    );
+    this.tracker = new Tracker(store, this.cache, this.outbox);
+    this.alerts = new AlertPresenter(store, this.cache, services.notifications, services.feedback);
+
+    const timer = setInterval(
+      () => void this.runPeriodicTasks().catch(this.handleError),
+      LIVE_REFETCH_INTERVAL_MS,
+    );
+    this.cleanupFunctions = [
+      () => clearInterval(timer),
+      store.subscribe((state, previous) => {
+        if (state.entries.length > previous.entries.length) this.sender.requestFlush();
+        this.alerts.updateAlerts().catch(this.handleError);
+      }),
+      access.store.subscribe(() => void this.sendHeartbeat()),
+      onlineManager.subscribe((isOnline) => {
+        if (isOnline) void this.synchronize();
+      }),
+      ...subscribeToRoundEvents(services.socket, this),
+    ];
+  }
+
+  /** For work that no screen awaits. A failed request is repeated later, so it is not reported. */
+  readonly handleError = (error: unknown): void => {
+    if (!isAxiosError(error)) this.services.crashReporter.reportError(error);
+  };
+
+  /** Sends what waits, then fetches what the phone may have missed. */
+  async synchronize(): Promise<void> {
+    await this.applyTimeouts().catch(this.handleError);
+    await this.uploadAndAlert();
+    await this.fetcher.refreshRound().catch(this.handleError);
+  }
+
+  /** Uses no timer, because Android runs none in the background. */
+  async uploadAndAlert(): Promise<void> {
+    await this.sender.flushOutbox();
+    await this.sendHeartbeat();
+    await this.alerts.updateAlerts().catch(this.handleError);
+  }
+
+  async sendHeartbeat(): Promise<void> {
+    const { round } = this.store.getState();
+    if (round && this.tracker.isTracking())
+      await this.transport.sendHeartbeatIfDue(round.flight.id).catch(this.handleError);
+  }
+
+  async applyTimeouts(): Promise<void> {
+    const { round, progress } = this.store.getState();
+    if (round && isRoundExpired(round, progress, getServerTime()))
+      await this.cache.closeRound(round.flight.id);
+    await this.tracker.applyStopRules();
+  }
+
+  stop(): void {
+    for (const cleanUp of this.cleanupFunctions) cleanUp();
+    this.sender.stop();
+    this.storage.close();
+    // Work that is still running finds no round, so it sends nothing with the next user's token.
+    this.store.setState({ round: null });
+    this.alerts.cancelAlerts().catch(this.handleError);
+  }
+
+  private async runPeriodicTasks(): Promise<void> {
+    if (!this.store.getState().round) return;
+    await this.applyTimeouts();
+    await this.access.refreshAccess();
+    await this.sendHeartbeat();
+    if (focusManager.isFocused()) await this.fetcher.refreshResource('flight');
+  }
+}

@@ -1,0 +1,133 @@
+import { isEqual } from 'es-toolkit';
+
+import { getErrorCode } from '@/api/errors';
+import * as api from '@/api/generated';
+import { getServerTime } from '@/stores/clockStore';
+import type { RoundStore } from '@/stores/roundStore';
+import { toLocalDate } from '@/utils';
+
+import type { RoundCache } from './roundCache';
+import { mergeSavedEntry } from './scores';
+
+export type RoundResource = 'flight' | 'scorecard' | 'messages' | 'flags';
+
+async function fetchFlags({
+  courseId,
+  plan,
+  utcOffsetMinutes,
+}: api.Flight): Promise<api.FlagPosition[]> {
+  // The date of play, so that a round opened the evening before does not keep that day's flags.
+  const query = { date: toLocalDate(plan.teeTime, utcOffsetMinutes) };
+  return (await api.getFlags({ path: { courseId }, query })).data.flags;
+}
+
+/** Reads the open round from the server into the cache. */
+export class RoundFetcher {
+  constructor(
+    private readonly store: RoundStore,
+    private readonly cache: RoundCache,
+  ) {}
+
+  /** Downloads everything that the round of `flight` needs without a connection, and opens it. */
+  async openFlight(flight: api.Flight): Promise<void> {
+    if (this.getFlight()?.id === flight.id) return this.updateFlight(flight);
+    const path = { flightId: flight.id };
+    const [course, scorecard, messages, flags] = await Promise.all([
+      api.getCourse({ path: { courseId: flight.courseId } }),
+      api.getScorecard({ path }),
+      api.listMessages({ path }),
+      fetchFlags(flight),
+    ]);
+    // A socket event can have opened the same flight in the meantime.
+    if (this.getFlight()?.id === flight.id) return;
+    await this.cache.openRound({
+      flight,
+      course: course.data,
+      flags,
+      scorecard: scorecard.data,
+      messages: messages.data,
+      syncedAt: getServerTime(),
+      tracking: null,
+      alertedIds: [],
+      acknowledgedSuspensionIds: [],
+    });
+  }
+
+  /** Stores `flight`, and fetches what its changes have made outdated. */
+  async updateFlight(flight: api.Flight): Promise<void> {
+    const { round } = this.store.getState();
+    if (round?.flight.id !== flight.id) return;
+    await this.cache.storeFlight(flight);
+    if (!isEqual([flight.players, flight.event], [round.flight.players, round.flight.event]))
+      await this.refreshResource('scorecard');
+    if (flight.courseRevision > round.course.revision) {
+      const { data: course } = await api.getCourse({ path: { courseId: flight.courseId } });
+      await this.cache.storeResponse(flight.id, () => ({ course }));
+    }
+  }
+
+  /** Opens the user's active flight if the phone does not know it, and otherwise refreshes. */
+  async refreshRound(): Promise<void> {
+    const openFlightId = this.getFlight()?.id;
+    const { flight } = (await api.getActiveFlight()).data;
+    if (this.getFlight()?.id !== openFlightId) return;
+    if (flight && flight.id !== openFlightId && !this.isEndPending(flight.id))
+      return this.openFlight(flight);
+
+    await (flight && flight.id === openFlightId
+      ? this.updateFlight(flight)
+      : this.refreshResource('flight'));
+    await Promise.all([
+      this.refreshResource('scorecard'),
+      this.refreshResource('messages'),
+      this.refreshResource('flags'),
+    ]);
+  }
+
+  async refreshResource(resource: RoundResource): Promise<void> {
+    const flight = this.getFlight();
+    if (!flight) return;
+    switch (resource) {
+      case 'flight':
+        return this.refreshFlight(flight.id);
+      case 'scorecard':
+        return this.refreshScorecard(flight.id);
+      case 'messages': {
+        const { data } = await api.listMessages({ path: { flightId: flight.id } });
+        return this.cache.storeMessages(flight.id, data);
+      }
+      case 'flags': {
+        const flags = await fetchFlags(flight);
+        return this.cache.storeResponse(flight.id, () => ({ flags }));
+      }
+    }
+  }
+
+  private async refreshFlight(flightId: string): Promise<void> {
+    const response = await api.getFlight({ path: { flightId } }).catch((error: unknown) => {
+      const code = getErrorCode(error);
+      if (code !== 'forbidden' && code !== 'not_found') throw error;
+      return null;
+    });
+    await (response ? this.updateFlight(response.data) : this.cache.closeRound(flightId));
+  }
+
+  private async refreshScorecard(flightId: string): Promise<void> {
+    const { data } = await api.getScorecard({ path: { flightId } });
+    const { savedEntries } = this.store.getState();
+    const players = data.players.map((card) => savedEntries.reduce(mergeSavedEntry, card));
+    await this.cache.storeResponse(flightId, () => ({ scorecard: { ...data, players } }));
+  }
+
+  /** The server calls a flight active until it learns that the user finished or left it. */
+  private isEndPending(flightId: string): boolean {
+    const { entries } = this.store.getState();
+    return entries.some(
+      (entry) => entry.flightId === flightId && (entry.type === 'leave' || entry.type === 'finish'),
+    );
+  }
+
+  private getFlight(): api.Flight | undefined {
+    return this.store.getState().round?.flight;
+  }
+}

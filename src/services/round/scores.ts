@@ -1,0 +1,57 @@
+import { applyHoleSkip, applyScoreEdit, createScoreEntry } from '@fairpace/domain';
+import { sortBy } from 'es-toolkit';
+
+import type { PlayerCard, ScoreEntry } from '@/api/generated';
+
+import type { Operation } from '../sync/operations';
+
+/** The server's response to a score edit. */
+export interface SavedEntry {
+  roundId: string;
+  entry: ScoreEntry;
+}
+
+export function getScoreEntry(card: PlayerCard, holeNumber: number): ScoreEntry {
+  return (
+    card.entries.find((entry) => entry.holeNumber === holeNumber) ?? {
+      ...createScoreEntry(holeNumber),
+      correctedByName: null,
+    }
+  );
+}
+
+function updateEntry(
+  card: PlayerCard,
+  holeNumber: number,
+  update: (entry: ScoreEntry) => ScoreEntry,
+): PlayerCard {
+  const otherEntries = card.entries.filter((entry) => entry.holeNumber !== holeNumber);
+  const entries = [...otherEntries, update(getScoreEntry(card, holeNumber))];
+  return { ...card, entries: sortBy(entries, ['holeNumber']) };
+}
+
+/** The latest edit of each field wins, so `card` can be older or newer than the saved entry. */
+export function mergeSavedEntry(card: PlayerCard, { roundId, entry }: SavedEntry): PlayerCard {
+  if (roundId !== card.roundId) return card;
+  return updateEntry(card, entry.holeNumber, (stored) =>
+    entry.edits.reduce(applyScoreEdit, stored),
+  );
+}
+
+export function changesScorecard(operation: Operation): boolean {
+  return (
+    operation.type === 'score' ||
+    (operation.type === 'answer_skip' && operation.answer === 'accepted')
+  );
+}
+
+/** `operation` must belong to the flight of `card`. */
+export function applyScoreOperation(card: PlayerCard, operation: Operation): PlayerCard {
+  if (operation.type === 'score' && operation.roundId === card.roundId) {
+    const edit = { ...operation.changes, editedAt: operation.at };
+    return updateEntry(card, operation.holeNumber, (entry) => applyScoreEdit(entry, edit));
+  }
+  if (operation.type === 'answer_skip' && operation.answer === 'accepted')
+    return updateEntry(card, operation.holeNumber, (entry) => applyHoleSkip(entry, operation.at));
+  return card;
+}

@@ -1,0 +1,32 @@
+import type { Timestamp, TrackingStopReason, TrackingTimers } from '@fairpace/domain';
+
+import type { Course, FlagPosition, Flight, Message, Scorecard } from '@/api/generated';
+
+import type { LocationService } from '../location/types';
+import type { NotificationService } from '../notifications/types';
+import type { Services } from '../services';
+
+/** The open round as it is stored on the phone. It holds no change that is still in the outbox. */
+export interface CachedRound {
+  flight: Flight;
+  course: Course;
+  flags: FlagPosition[];
+  scorecard: Scorecard;
+  messages: Message[];
+  /** When the server last reported the flight's state. */
+  syncedAt: Timestamp;
+  /** Null until the user opens the round on this device. */
+  tracking: { timers: TrackingTimers; stopReason: TrackingStopReason | null } | null;
+  alertedIds: string[];
+  acknowledgedSuspensionIds: string[];
+}
+
+export type TrackingStatus = 'not_started' | 'tracking' | TrackingStopReason;
+
+export interface RoundServices extends Pick<
+  Services,
+  'session' | 'socket' | 'feedback' | 'crashReporter'
+> {
+  location: LocationService;
+  notifications: NotificationService;
+}

@@ -1,0 +1,109 @@
+import { type Fix, MS_PER_SECOND } from '@fairpace/domain';
+import { pick } from 'es-toolkit';
+
+import * as api from '@/api/generated';
+import type { RoundStore } from '@/stores/roundStore';
+
+import type { LocationAccessMonitor } from '../location/locationAccessMonitor';
+import type { RoundCache } from '../round/roundCache';
+import { type Batch, listFlightInputs, type Operation, type Rejection } from './operations';
+
+/** Under a minute, so that every second run of a 30 s timer or task sends one despite jitter. */
+const HEARTBEAT_INTERVAL_MS = 55 * MS_PER_SECOND;
+
+function listFixes(batch: Batch): Fix[] {
+  return batch
+    .filter((entry) => entry.type === 'fix')
+    .map((entry) => pick(entry, ['lat', 'lng', 'accuracyMeters', 'at']));
+}
+
+/** Makes the request of each operation, and stores its response in the cache. */
+export class OperationTransport {
+  private lastUpload: { flightId: string; hasPosition: boolean; sentAt: number } | null = null;
+
+  constructor(
+    private readonly store: RoundStore,
+    private readonly cache: RoundCache,
+    private readonly access: LocationAccessMonitor,
+  ) {}
+
+  async sendBatch(batch: Batch): Promise<Rejection | void> {
+    const [operation] = batch;
+    const { flightId, at } = operation;
+    switch (operation.type) {
+      case 'score':
+        return this.sendScore(operation);
+      case 'fix':
+        return this.uploadFixes(flightId, listFixes(batch));
+      case 'tee_off':
+      case 'finish':
+      case 'resume':
+        return this.sendCommand(flightId, { type: operation.type, at });
+      case 'set_hole':
+        return this.sendCommand(flightId, pick(operation, ['type', 'at', 'holeNumber']));
+      case 'leave':
+        await api.leaveFlight({ path: { flightId } });
+        return this.cache.closeRound(flightId);
+      case 'reply': {
+        const body = { id: operation.messageId, body: operation.body, sentAt: at };
+        const { data } = await api.sendReply({ path: { flightId }, body });
+        return this.cache.storeMessages(flightId, [data]);
+      }
+      case 'acknowledge_message': {
+        const path = { flightId, messageId: operation.messageId };
+        const { data } = await api.acknowledgeMessage({ path, body: { at } });
+        return this.cache.storeMessages(flightId, [data]);
+      }
+      case 'answer_skip': {
+        const path = { flightId, messageId: operation.messageId };
+        const { data } = await api.answerSkipRequest({
+          path,
+          body: { at, answer: operation.answer },
+        });
+        // The flight's first answer is final, and it can be another player's.
+        if (data.skipAnswer === 'accepted')
+          await this.cache.storeInputs(flightId, listFlightInputs(flightId, batch));
+        return this.cache.storeMessages(flightId, [data]);
+      }
+      case 'acknowledge_suspension': {
+        const { suspensionId } = operation;
+        await api.acknowledgeSuspension({ path: { flightId, suspensionId }, body: { at } });
+        return this.cache.storeSuspensionAcknowledgement(operation);
+      }
+    }
+  }
+
+  /** An empty batch, which returns the device's role and new messages, and reports lost access. */
+  async sendHeartbeatIfDue(flightId: string): Promise<void> {
+    const isDue =
+      this.lastUpload?.flightId !== flightId ||
+      this.lastUpload.hasPosition !== this.access.isGranted() ||
+      Math.abs(Date.now() - this.lastUpload.sentAt) >= HEARTBEAT_INTERVAL_MS;
+    if (isDue) await this.uploadFixes(flightId, []);
+  }
+
+  private async uploadFixes(flightId: string, fixes: Fix[]): Promise<void> {
+    const flight = this.store.getState().round?.flight;
+    const version = flight?.id === flightId ? flight.version : undefined;
+    const hasPosition = this.access.isGranted();
+    this.lastUpload = { flightId, hasPosition, sentAt: Date.now() };
+    const { data } = await api.uploadFixes({ body: { flightId, fixes, version, hasPosition } });
+    await this.cache.storeFixResult(flightId, fixes, data);
+  }
+
+  private async sendCommand(flightId: string, body: api.FlightCommandRequest): Promise<void> {
+    const { data } = await api.sendFlightCommand({ path: { flightId }, body });
+    await this.cache.storeFlight(data);
+  }
+
+  private async sendScore(operation: Operation & { type: 'score' }): Promise<Rejection | void> {
+    const { flightId, roundId, holeNumber, changes, at } = operation;
+    const { data } = await api.saveScore({
+      path: { roundId, holeNumber },
+      body: { ...changes, editedAt: at },
+    });
+    if (data.isLate) return 'late_score';
+    await this.cache.storeScoreEntry(flightId, roundId, data.entry);
+    await this.cache.storeInputs(flightId, [{ type: 'score', at }]);
+  }
+}

@@ -1,0 +1,38 @@
+import {
+  MAX_FIX_AGE_MS,
+  MAX_FIXES_PER_REQUEST,
+  MS_PER_MINUTE,
+  type Timestamp,
+} from '@fairpace/domain';
+import { takeWhile } from 'es-toolkit';
+
+import type { Batch, Operation, OutboxEntry } from './operations';
+
+/** Their effect does not depend on earlier fixes, so they do not wait behind those. */
+const PRIORITY_TYPES: Operation['type'][] = [
+  'score',
+  'reply',
+  'acknowledge_message',
+  'acknowledge_suspension',
+];
+
+/** Allows for a fix that expires on its way to the server. */
+const EXPIRY_MARGIN_MS = MS_PER_MINUTE;
+
+/** The entries of the next request, or null when `entries` is empty. */
+export function selectBatch(entries: OutboxEntry[], now: Timestamp): Batch | null {
+  const first = entries.find(({ type }) => PRIORITY_TYPES.includes(type)) ?? entries[0];
+  if (!first) return null;
+  if (first.type !== 'fix') return [first];
+
+  // One expired fix makes the server reject its whole request.
+  const isExpired = ({ at }: OutboxEntry): boolean => now - at > MAX_FIX_AGE_MS - EXPIRY_MARGIN_MS;
+  const followingFixes = takeWhile(
+    entries.slice(1, MAX_FIXES_PER_REQUEST),
+    (entry) =>
+      entry.type === 'fix' &&
+      entry.flightId === first.flightId &&
+      isExpired(entry) === isExpired(first),
+  );
+  return [first, ...followingFixes];
+}

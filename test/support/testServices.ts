@@ -1,0 +1,54 @@
+import { cleanupAsync } from '@testing-library/react-native';
+
+import { createRoundActions } from '@/services/round/roundActions';
+import { RoundRuntime } from '@/services/round/roundRuntime';
+import { connectToApi } from '@/services/session/connectToApi';
+
+import { MOCK_API_URL } from '../../dev/mock-server/createHandler';
+import { accountRecords } from '../../dev/mock-server/handlers/accounts';
+import { flightRecords } from '../../dev/mock-server/handlers/flights';
+import { createFakeLocation } from '../fakes/fakeLocation';
+import FakeMapView from '../fakes/FakeMapView';
+import { createFakeNotifications } from '../fakes/fakeNotifications';
+import { createFakeSocket } from '../fakes/fakeSocket';
+import { createFakeTokenStorage } from '../fakes/fakeTokenStorage';
+import './mockApi';
+
+const runtimes = [];
+
+afterEach(async () => {
+  await cleanupAsync();
+  for (const runtime of runtimes.splice(0)) runtime.stop();
+});
+
+/** What an entry point builds, with fakes for the device, plus `location` and `notifications`. */
+export function createTestServices({ tokenStorage = createFakeTokenStorage(), ...overrides } = {}) {
+  const services = {
+    ...connectToApi(MOCK_API_URL, tokenStorage),
+    tokenStorage,
+    socket: createFakeSocket(),
+    MapView: FakeMapView,
+    files: { pickFile: jest.fn(), saveFile: jest.fn() },
+    feedback: { confirmSelection: jest.fn(), announceMessage: jest.fn() },
+    crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
+    location: createFakeLocation(),
+    notifications: createFakeNotifications(),
+    ...overrides,
+  };
+  const roundRuntime = new RoundRuntime(services);
+  runtimes.push(roundRuntime);
+  return { ...services, roundRuntime };
+}
+
+/** Resolves to the user's `RoundClient`. */
+export async function signIn(services, user = accountRecords.user, token = 'token') {
+  await services.session.startSession({ token, user });
+  return services.roundRuntime.loadClient();
+}
+
+/** Starts the round of `flightRecords.flight`, as Start round does. */
+export async function startRound({ roundRuntime }) {
+  await roundRuntime.access.refreshAccess();
+  await createRoundActions(await roundRuntime.loadClient()).openRound(flightRecords.flight.id);
+  flightRecords.isActive = true;
+}
