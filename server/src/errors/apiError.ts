@@ -1,14 +1,5 @@
-import * as z from 'zod';
-
-import { ERROR_STATUSES, type ErrorCode } from './errorCodes.ts';
-
-export const errorResponseSchema = z
-  .object({
-    code: z.enum(Object.keys(ERROR_STATUSES)).meta({ id: 'ErrorCode' }),
-    message: z.string(),
-    params: z.record(z.string(), z.union([z.string(), z.number()])),
-  })
-  .meta({ id: 'ErrorResponse' });
+// Type-only, so that worker threads can throw an ApiError without loading Nest.
+import type { ErrorCode } from './errorCodes.ts';
 
 /** An expected failure. `message` is technical English that names the parameter and its value. */
 export class ApiError extends Error {

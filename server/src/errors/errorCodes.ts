@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import { AUTH_ERROR_STATUSES } from '../auth/auth.errors.ts';
 import { CLUBS_ERROR_STATUSES } from '../clubs/clubs.errors.ts';
 import { COURSES_ERROR_STATUSES } from '../courses/courses.errors.ts';
@@ -26,3 +28,11 @@ export const ERROR_STATUSES = {
 };
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export const errorResponseSchema = z
+  .object({
+    code: z.enum(Object.keys(ERROR_STATUSES)).meta({ id: 'ErrorCode' }),
+    message: z.string(),
+    params: z.record(z.string(), z.union([z.string(), z.number()])),
+  })
+  .meta({ id: 'ErrorResponse' });
