@@ -40,6 +40,18 @@ it.each([
   ['an empty file', ' \n', 'course_file_empty', /empty/],
   ['CSV', 'hole,par\n1,4', 'course_file_unsupported', /not GeoJSON/],
   ['an archive', gzipSync(serializeGeoJson([HOLE])), 'course_file_unsupported', /unpacked/],
+  [
+    'an unknown element type',
+    '{"elements":[{"type":"wya"}]}',
+    'course_file_malformed',
+    /elements\.0\.type/,
+  ],
+  [
+    'a coordinate that is not a number',
+    serializeHole([HOLE.points[0], { lat: 'N/A', lng: 1 }]),
+    'course_file_malformed',
+    /coordinates\.1\.1: expected a number/,
+  ],
   ['KML', '<kml></kml>', 'course_file_unsupported', /<kml>/],
   ['other JSON', '{"holes":[]}', 'course_file_unsupported', /"features"/],
   [
@@ -90,6 +102,18 @@ it.each([
   ],
   ['an oversized file', Buffer.alloc(MAX_IMPORT_FILE_BYTES + 1), 'payload_too_large', /20971520/],
   ['deeply nested JSON', '['.repeat(100_000), 'file_too_complex', /nesting/],
+  [
+    'an XML way with too many children',
+    `<osm><way>${'<nd/>'.repeat(250_000)}`,
+    'file_too_complex',
+    /one feature/,
+  ],
+  [
+    'a long zigzag',
+    serializeHole(range(30_000).map((index) => ({ lat: (index % 2) / 1000, lng: index / 1e6 }))),
+    'course_file_unusable_holes',
+    /too long/,
+  ],
   ['deeply nested XML', '<osm>'.repeat(100_000), 'file_too_complex', /nesting/],
   ['millions of empty objects', `[${'{},'.repeat(3_000_000)}{}]`, 'file_too_complex', /objects/],
   ['a relation that repeats a long way', createRepeatedWayFile(), 'file_too_complex', /vertices/],

@@ -130,6 +130,15 @@ it.each([
   expect(parseText(JSON.stringify(collection))[0].course.holes[1].par).toBe(5);
 });
 
+it.each([serializeGeoJson, serializeOverpassJson])(
+  'reads coordinates as text from %o',
+  (serializeWays) => {
+    const text = serializeWays([createHoleWay(1, 0)]).replaceAll(/-?\d+\.\d+/g, '"$&"');
+
+    expect(parseText(text)[0].course.holes[0].tee).toEqual(createPoint(0, 0));
+  },
+);
+
 describe('an exported course', () => {
   const incompleteDraft = createCourseDraft({
     name: 'Draft',

@@ -1,5 +1,7 @@
 import { type Area, isInsidePolygon, type LatLng } from '@fairpace/domain';
 
+import { requireWithinLimit } from './structureLimits.ts';
+
 export function getPointKey(point: LatLng | undefined): string {
   return `${point?.lat},${point?.lng}`;
 }
@@ -38,12 +40,15 @@ function joinLines(lines: LatLng[][]): LatLng[][] {
 /** Builds a multipolygon's areas from its member ways. Rings that do not close are left out. */
 export function assembleAreas(outerWays: LatLng[][], innerWays: LatLng[][]): Area[] {
   const innerRings = joinLines(innerWays).filter(isClosedLine);
-  return joinLines(outerWays)
-    .filter(isClosedLine)
-    .map((polygon, _index, outerRings) => ({
-      polygon,
-      innerRings: innerRings.filter(
-        ([vertex]) => outerRings.length === 1 || (vertex && isInsidePolygon(vertex, polygon)),
-      ),
-    }));
+  const outerRings = joinLines(outerWays).filter(isClosedLine);
+  requireWithinLimit(
+    outerRings.length * innerRings.length,
+    'pairs of outer and inner rings in one relation',
+  );
+  return outerRings.map((polygon) => ({
+    polygon,
+    innerRings: innerRings.filter(
+      ([vertex]) => outerRings.length === 1 || (vertex && isInsidePolygon(vertex, polygon)),
+    ),
+  }));
 }

@@ -10,7 +10,7 @@ import {
   roundPoint,
 } from '@fairpace/domain';
 import { bboxClip } from '@turf/bbox-clip';
-import { compact } from 'es-toolkit';
+import { chunk, compact } from 'es-toolkit';
 import simplify from 'simplify-js';
 
 import { type Bounds, measurePolygon } from './planarGeometry.ts';
@@ -18,15 +18,16 @@ import { type Bounds, measurePolygon } from './planarGeometry.ts';
 /** Below the accuracy of a traced outline, and invisible at the scale of a green. */
 export const DEFAULT_TOLERANCE_METERS = 0.1;
 const METERS_PER_DEGREE = 111_320;
+/** Douglas-Peucker is recursive and can take quadratic time, so it runs on short sections. */
+const SIMPLIFICATION_CHUNK_LENGTH = 128;
 const MAX_LOOP_REMOVALS = 10;
 
 /** Raises the tolerance until the line is within the vertex limit. */
 export function simplifyLine(line: LatLng[], toleranceMeters = DEFAULT_TOLERANCE_METERS): LatLng[] {
-  const points = simplify(
-    line.map(({ lat, lng }) => ({ x: lng, y: lat })),
-    toleranceMeters / METERS_PER_DEGREE,
-  );
-  const simplifiedLine = points.map(({ x, y }) => roundPoint({ lat: y, lng: x }));
+  const points = line.map(({ lat, lng }) => ({ x: lng, y: lat }));
+  const simplifiedLine = chunk(points, SIMPLIFICATION_CHUNK_LENGTH)
+    .flatMap((section) => simplify(section, toleranceMeters / METERS_PER_DEGREE))
+    .map(({ x, y }) => roundPoint({ lat: y, lng: x }));
   return simplifiedLine.length > MAX_POLYGON_VERTICES
     ? simplifyLine(simplifiedLine, toleranceMeters * 2)
     : simplifiedLine;

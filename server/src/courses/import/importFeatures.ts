@@ -10,8 +10,8 @@ import type { MapFeature } from './mapFeatures.ts';
 import { matchShapes } from './matchShapes.ts';
 import { extractShapes } from './shapes.ts';
 import { describeSkippedFeatures, type SkippedFeature } from './skippedFeatures.ts';
+import { requireWithinLimit } from './structureLimits.ts';
 
-const MAX_HOLES_PER_FILE = 10_000;
 const ROUTING_WARNING =
   'The file does not name each course, so holes were grouped by the walks between them. Check the map.';
 const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
@@ -37,8 +37,7 @@ export function importFeatures(features: MapFeature[]): ImportedCourse[] {
       'course_file_without_holes',
       `file has no line tagged golf=hole (other golf features: ${areaFeatures.length})`,
     );
-  if (holeFeatures.flatMap(({ lines }) => lines).length > MAX_HOLES_PER_FILE)
-    throw new ApiError('file_too_complex', `file exceeds the limit of ${MAX_HOLES_PER_FILE} holes`);
+  requireWithinLimit(holeFeatures.flatMap(({ lines }) => lines).length, 'holes');
 
   const skippedFeatures: SkippedFeature[] = [];
   const holeLines = extractHoleLines(holeFeatures, skippedFeatures);

@@ -119,10 +119,10 @@ const selectBunkerOwners: OwnerSelector = (bunker, holes) => {
 };
 
 const selectWaterOwners: OwnerSelector = (water, holes) =>
-  holes.filter(
-    (hole) =>
-      calculateGapMeters(water, listSamplesNear(water, hole, WATER_RANGE_METERS)) <=
-      WATER_RANGE_METERS,
+  holes.filter((hole) =>
+    listSamplesNear(water, hole, WATER_RANGE_METERS).some(
+      (sample) => calculateGapMeters(water, [sample]) <= WATER_RANGE_METERS,
+    ),
   );
 
 const OWNER_SELECTORS: Partial<Record<FeatureKind, OwnerSelector>> = {

@@ -1,12 +1,9 @@
 import type { LatLng } from '@fairpace/domain';
 import { isNotNil } from 'es-toolkit';
 
-import { ApiError } from '../../errors/apiError.ts';
 import { assembleAreas } from './assembleRings.ts';
 import { getFeatureKind, type MapFeature, type Tags } from './mapFeatures.ts';
-
-/** Relations can repeat a long way, so the file's size alone does not bound the vertex count. */
-const MAX_RESOLVED_VERTICES = 2_000_000;
+import { requireWithinLimit } from './structureLimits.ts';
 
 /** `out geom` gives the positions in `geometry`; other exports refer to nodes. */
 export interface OsmWay {
@@ -93,11 +90,7 @@ export class OsmElements {
       const positions =
         geometry.length > 0 ? [...geometry] : nodeIds.map((id) => this.nodes.get(id) ?? null);
       this.resolvedVertexCount += positions.length;
-      if (this.resolvedVertexCount > MAX_RESOLVED_VERTICES)
-        throw new ApiError(
-          'file_too_complex',
-          `file exceeds the limit of ${MAX_RESOLVED_VERTICES} vertices`,
-        );
+      requireWithinLimit(this.resolvedVertexCount, 'vertices');
       return positions.length >= 2 && positions.every(isNotNil) ? [positions] : [];
     });
   }

@@ -1,18 +1,7 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { ApiError } from '../../errors/apiError.ts';
-
-const MAX_NESTING_DEPTH = 32;
-/** About twice the count in 20 MB of minified coordinates. */
-const MAX_CONTAINER_COUNT = 2_000_000;
-
-export function requireNestingDepth(depth: number): void {
-  if (depth > MAX_NESTING_DEPTH)
-    throw new ApiError(
-      'file_too_complex',
-      `file exceeds the nesting limit of ${MAX_NESTING_DEPTH} levels`,
-    );
-}
+import { requireWithinLimit } from './structureLimits.ts';
 
 /** `JSON.parse` cannot be interrupted, and exhausting the heap inside it ends the process. */
 function requireBoundedStructure(text: string): void {
@@ -26,15 +15,11 @@ function requireBoundedStructure(text: string): void {
     else if (isInString) continue;
     else if (character === '}' || character === ']') depth--;
     else if (character === '{' || character === '[') {
-      requireNestingDepth(++depth);
+      requireWithinLimit(++depth, 'nesting levels');
       containerCount++;
     }
   }
-  if (containerCount > MAX_CONTAINER_COUNT)
-    throw new ApiError(
-      'file_too_complex',
-      `file exceeds the limit of ${MAX_CONTAINER_COUNT} objects and arrays`,
-    );
+  requireWithinLimit(containerCount, 'objects and arrays');
 }
 
 export function parseJson(text: string): unknown {
@@ -59,4 +44,32 @@ export function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, path
     'course_file_malformed',
     `file has an invalid value at ${issuePath}: ${issue?.message}`,
   );
+}
+
+/** Some converters write coordinates as text. */
+export const coordinateSchema = z.union(
+  [z.number(), z.string().regex(z.regexes.number).transform(Number)],
+  'expected a number',
+);
+
+/** Stops at the first invalid item. `z.array` would collect an issue for each of millions. */
+export function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z.custom<unknown[]>(Array.isArray, 'expected an array').transform((values, context) => {
+    requireWithinLimit(values.length, 'items in one feature');
+    const items: Item[] = [];
+    for (const value of values) {
+      const result = itemSchema.safeParse(value);
+      if (!result.success) {
+        const [issue] = result.error.issues;
+        context.addIssue({
+          code: 'custom',
+          message: issue?.message,
+          path: [items.length, ...(issue?.path ?? [])],
+        });
+        return z.NEVER;
+      }
+      items.push(result.data);
+    }
+    return items;
+  });
 }

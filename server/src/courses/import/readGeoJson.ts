@@ -1,34 +1,39 @@
-import { type Area, type LatLng, toLatLng } from '@fairpace/domain';
+import type { Area, LatLng } from '@fairpace/domain';
 import { isPlainObject } from 'es-toolkit';
 import * as z from 'zod';
 
 import { getFeatureKind, type MapFeature, tagsSchema } from './mapFeatures.ts';
-import { parseValue } from './parseJson.ts';
+import { coordinateSchema, createListSchema, parseValue } from './parseJson.ts';
 
 export interface GeoJsonFeature extends MapFeature {
   point: LatLng | null;
 }
 
-const positionSchema = z.array(z.number()).min(2);
-const lineSchema = z.array(positionSchema).transform((positions) => positions.map(toLatLng));
-const areaSchema = z
-  .array(lineSchema)
-  .transform(([polygon = [], ...innerRings]): Area => ({ polygon, innerRings }));
+const positionSchema = z
+  .tuple([coordinateSchema, coordinateSchema], z.unknown())
+  .transform(([lng, lat]): LatLng => ({ lat, lng }));
+const lineSchema = createListSchema(positionSchema);
+const areaSchema = createListSchema(lineSchema).transform(
+  ([polygon = [], ...innerRings]): Area => ({ polygon, innerRings }),
+);
 
 const singleGeometrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('Point'), coordinates: positionSchema }),
   z.object({ type: z.literal('MultiPoint') }),
   z.object({ type: z.literal('LineString'), coordinates: lineSchema }),
-  z.object({ type: z.literal('MultiLineString'), coordinates: z.array(lineSchema) }),
+  z.object({ type: z.literal('MultiLineString'), coordinates: createListSchema(lineSchema) }),
   z.object({ type: z.literal('Polygon'), coordinates: areaSchema }),
-  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(areaSchema) }),
+  z.object({ type: z.literal('MultiPolygon'), coordinates: createListSchema(areaSchema) }),
 ]);
 type Geometry = z.infer<typeof singleGeometrySchema>;
 
 const geometriesSchema = z
   .discriminatedUnion('type', [
     singleGeometrySchema,
-    z.object({ type: z.literal('GeometryCollection'), geometries: z.array(singleGeometrySchema) }),
+    z.object({
+      type: z.literal('GeometryCollection'),
+      geometries: createListSchema(singleGeometrySchema),
+    }),
   ])
   .nullish()
   .transform((geometry): Geometry[] => {
@@ -64,7 +69,7 @@ export function readGeoJson(values: unknown[]): GeoJsonFeature[] {
     return {
       kind,
       tags,
-      point: geometries[0]?.type === 'Point' ? toLatLng(geometries[0].coordinates) : null,
+      point: geometries[0]?.type === 'Point' ? geometries[0].coordinates : null,
       lines: geometries.flatMap(listLines),
       areas: geometries.flatMap(listAreas),
     };

@@ -4,7 +4,7 @@ import { SaxesParser } from 'saxes';
 import { ApiError } from '../../errors/apiError.ts';
 import { type MapFeature, type Tags, tagsSchema } from './mapFeatures.ts';
 import { OsmElements } from './osmElements.ts';
-import { requireNestingDepth } from './parseJson.ts';
+import { requireWithinLimit } from './structureLimits.ts';
 
 interface XmlElement {
   name: string;
@@ -71,7 +71,9 @@ export function readOsmXml(text: string): MapFeature[] {
         'course_file_unsupported',
         `file has the XML root element <${name}>; expected <osm>`,
       );
-    requireNestingDepth(openElements.push({ name, attributes, children: [] }));
+    requireWithinLimit(openElements.at(-1)?.children.length ?? 0, 'items in one feature');
+    openElements.push({ name, attributes, children: [] });
+    requireWithinLimit(openElements.length, 'nesting levels');
   });
   parser.on('closetag', () => {
     const element = openElements.pop();

@@ -2,35 +2,39 @@ import * as z from 'zod';
 
 import { type MapFeature, tagsSchema } from './mapFeatures.ts';
 import { OsmElements } from './osmElements.ts';
-import { parseValue } from './parseJson.ts';
+import { coordinateSchema, createListSchema, parseValue } from './parseJson.ts';
 
 const elementIdSchema = z.union([z.number(), z.string()]).transform(String);
 
-const geometrySchema = z
-  .array(
-    z
-      .object({ lat: z.number(), lon: z.number() })
-      .transform(({ lat, lon }) => ({ lat, lng: lon }))
-      .nullable(),
-  )
-  .default([]);
+const elementTypeSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .pipe(z.enum(['node', 'way', 'relation', 'area', 'count']));
+
+const geometrySchema = createListSchema(
+  z
+    .object({ lat: coordinateSchema, lon: coordinateSchema })
+    .transform(({ lat, lon }) => ({ lat, lng: lon }))
+    .nullable(),
+).default([]);
 
 const memberSchema = z.object({
-  type: z.string(),
+  type: elementTypeSchema,
   ref: elementIdSchema,
   role: z.string().default(''),
   geometry: geometrySchema,
 });
 
 const elementSchema = z.object({
-  type: z.string(),
+  type: elementTypeSchema,
   id: elementIdSchema.optional(),
-  lat: z.number().optional(),
-  lon: z.number().optional(),
+  lat: coordinateSchema.optional(),
+  lon: coordinateSchema.optional(),
   tags: tagsSchema,
-  nodes: z.array(elementIdSchema).default([]),
+  nodes: createListSchema(elementIdSchema).default([]),
   geometry: geometrySchema,
-  members: z.array(memberSchema).default([]),
+  members: createListSchema(memberSchema).default([]),
 });
 
 export function readOverpassJson(values: unknown[]): MapFeature[] {
