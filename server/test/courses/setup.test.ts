@@ -71,9 +71,9 @@ describe('creating', () => {
       changeFirstHole({ greenPolygon: createCirclePolygon({ lat: 52, lng: -1 }, 14, 2001) }),
     ],
   ])('names the invalid value at %s', async (path, changes) => {
-    const { body } = await postCourse(await createClub(server), buildCourse(changes));
+    const { body } = await postCourse(await createClub(server), { ...buildCourse(), ...changes });
 
-    expect(body).toMatchObject({ code: 'invalid_input', params: { path } });
+    expect(body).toMatchObject({ code: 'invalid_input', params: { path: `course.${path}` } });
   });
 });
 
