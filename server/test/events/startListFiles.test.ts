@@ -147,6 +147,19 @@ describe('cells', () => {
     expect((await previewCell('Tee', 'WHITE')).teeSetId).toBe('white');
   });
 
+  it("refuses a workbook's error cell", async () => {
+    const { entries } = await previewFile(
+      createWorkbook({
+        Players: [
+          ['Name', 'HCP'],
+          ['Kim Dahl', '#N/A'],
+        ],
+      }),
+    );
+
+    expect(entries[0].problems[0].message).toBe('"#N/A": Enter a handicap from 0 to 54');
+  });
+
   it('refuses a totals row', async () => {
     const { entries } = await previewFile('Name,Handicap\nKim Dahl,4\nTotal,4');
 
@@ -188,6 +201,7 @@ describe('refused files', () => {
       { params: { reason: 'quotes', rowNumber: 2 } },
     ],
     ['too many rows', 'Kim Dahl\n'.repeat(5000), { params: { limit: 1000, unit: 'participants' } }],
+    ['too much text', 'a'.repeat(2_000_000), { params: { limit: 1_572_864, unit: 'bytes' } }],
     ['too many columns', 'a,'.repeat(101), { params: { limit: 100, unit: 'columns' } }],
   ])('refuses %s', async (_description, content, expectedError) => {
     await expect(previewFile(content)).rejects.toMatchObject(expectedError);

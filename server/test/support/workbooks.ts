@@ -6,6 +6,7 @@ const RELATIONSHIP_TYPES = 'http://schemas.openxmlformats.org/officeDocument/200
 /** `{ days }` is a cell with the h:mm format. */
 function createCellXml(value, reference) {
   if (value === null) return '';
+  if (value === '#N/A') return `<c r="${reference}" t="e"><v>${value}</v></c>`;
   if (typeof value === 'string')
     return `<c r="${reference}" t="inlineStr"><is><t>${value}</t></is></c>`;
   if (typeof value === 'number') return `<c r="${reference}"><v>${value}</v></c>`;

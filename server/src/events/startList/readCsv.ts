@@ -1,12 +1,12 @@
 import chardet from 'chardet';
-import { maxBy } from 'es-toolkit';
+import { maxBy, trimEnd } from 'es-toolkit';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
 import { ApiError } from '../../errors/apiError.ts';
 import { countKnownColumns, HEADER_SEARCH_ROW_COUNT } from './detectMapping.ts';
-import type { FileOptions, TableRow } from './startList.schemas.ts';
-import { appendTableRow } from './tableRows.ts';
+import { type FileOptions, MAX_TABLE_BYTES, type TableRow } from './startList.schemas.ts';
+import { appendTableRow, createTooLargeError } from './tableRows.ts';
 
 /** Covers a start list with the maximum number of participants. */
 const SAMPLE_LENGTH = 200_000;
@@ -27,6 +27,15 @@ function isBinary(sample: string): boolean {
   );
 }
 
+function prepareText(decodedText: string): string {
+  if (isBinary(decodedText.slice(0, SAMPLE_LENGTH))) throw createBinaryError();
+  // Excel can append a million rows of bare separators.
+  const text = trimEnd(decodedText, [...',;\t\r\n ']);
+  if (text.length > MAX_TABLE_BYTES) throw createTooLargeError(MAX_TABLE_BYTES, 'bytes');
+  // papaparse accepts one kind of line end per file, and no space before an opening quote.
+  return text.replace(/\r\n?/g, '\n').replace(/([,;]) "(?![,;\n]|$)/g, '$1"');
+}
+
 function selectDelimiter(sample: string): string | undefined {
   const results = DELIMITERS.map((delimiter) =>
     Papa.parse<string[]>(sample, {
@@ -44,18 +53,12 @@ export function readCsv(
 ): { rows: TableRow[]; encoding: string } {
   const encoding = options.encoding ?? chardet.detect(content.subarray(0, SAMPLE_LENGTH));
   if (!encoding || !iconv.encodingExists(encoding)) throw createBinaryError();
-  // papaparse accepts one kind of line end per file, and no space before an opening quote.
-  const text = iconv
-    .decode(content, encoding)
-    .replace(/\r\n?/g, '\n')
-    .replace(/([,;]) "(?![,;\n])/g, '$1"');
-  const sample = text.slice(0, SAMPLE_LENGTH);
-  if (isBinary(sample)) throw createBinaryError();
+  const text = prepareText(iconv.decode(content, encoding));
 
   const rows: TableRow[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(text, {
-    delimiter: selectDelimiter(sample),
+    delimiter: selectDelimiter(text.slice(0, SAMPLE_LENGTH)),
     step: ({ data: cells, errors }) => {
       rowNumber += 1;
       if (errors.some((error) => error.type === 'Quotes')) {

@@ -1,17 +1,13 @@
-import { BYTES_PER_MEGABYTE } from '@fairpace/domain';
-
 import { ApiError } from '../../errors/apiError.ts';
 import { detectMapping } from './detectMapping.ts';
 import { readCsv } from './readCsv.ts';
 import { readWorkbook } from './readWorkbook.ts';
-import type { FileOptions, StartListFile } from './startList.schemas.ts';
+import { type FileOptions, MAX_TABLE_BYTES, type StartListFile } from './startList.schemas.ts';
 import { createTooLargeError } from './tableRows.ts';
 
 const ZIP_SIGNATURE = '504b0304';
 /** Also the signature of a password-protected xlsx workbook. */
 const XLS_SIGNATURE = 'd0cf11e0';
-/** The client sends the rows back, so they must fit in a JSON body. */
-const MAX_TABLE_BYTES = 1.5 * BYTES_PER_MEGABYTE;
 
 /** Reads a CSV or xlsx file into rows of text, and proposes a mapping. Runs in the `WorkerPool`. */
 export async function readStartListFile(

@@ -1,6 +1,6 @@
 import { MAX_IMPORT_FILE_BYTES, MS_PER_MINUTE } from '@fairpace/domain';
 import { maxBy } from 'es-toolkit';
-import { Unzip, UnzipInflate } from 'fflate';
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import { DateTime } from 'luxon';
 import readXlsxFile, { type Row, type Sheet } from 'read-excel-file/node';
 
@@ -15,12 +15,17 @@ const UNZIP_CHUNK_BYTES = 16_384;
 const EXCEL_SIGNIFICANT_DIGITS = 15;
 
 /** Counts inflated bytes, because the sizes that an archive declares can be false. */
-function checkUncompressedSize(content: Buffer): void {
+function extractXmlFiles(content: Buffer): Map<string, Uint8Array[]> {
+  const chunksByFileName = new Map<string, Uint8Array[]>();
   let byteCount = 0;
   const unzip = new Unzip((file) => {
+    if (!/\.(xml|rels)$/.test(file.name)) return;
+    const chunks: Uint8Array[] = [];
+    chunksByFileName.set(file.name, chunks);
     file.ondata = (error, chunk) => {
       if (error) throw error;
       byteCount += chunk.length;
+      chunks.push(chunk);
     };
     file.start();
   });
@@ -31,12 +36,21 @@ function checkUncompressedSize(content: Buffer): void {
     if (byteCount > MAX_IMPORT_FILE_BYTES)
       throw createTooLargeError(MAX_IMPORT_FILE_BYTES, 'bytes');
   }
+  return chunksByFileName;
+}
+
+/** The library reads an error cell such as #N/A as empty. As text, it is reported with its row. */
+function convertErrorCellsToText(content: Buffer): Buffer {
+  const files = Array.from(extractXmlFiles(content), ([fileName, chunks]): [string, Buffer] => {
+    const xml = Buffer.concat(chunks).toString();
+    return [fileName, Buffer.from(xml.replaceAll(' t="e"', ' t="str"'))];
+  });
+  return Buffer.from(zipSync(Object.fromEntries(files), { level: 0 }));
 }
 
 async function readSheets(content: Buffer): Promise<Sheet[]> {
   try {
-    checkUncompressedSize(content);
-    const sheets = await readXlsxFile(content);
+    const sheets = await readXlsxFile(convertErrorCellsToText(content));
     // Contrary to its types, the library returns a sheet without data for a missing archive entry.
     if (!sheets.every(({ sheet, data }) => sheet && data)) throw new Error('A sheet is missing');
     return sheets;

@@ -1,4 +1,4 @@
-import { MAX_PARTICIPANTS_PER_EVENT } from '@fairpace/domain';
+import { BYTES_PER_MEGABYTE, MAX_PARTICIPANTS_PER_EVENT } from '@fairpace/domain';
 import * as z from 'zod';
 
 import { idSchema } from '../../http/schemas.ts';
@@ -6,6 +6,8 @@ import { idSchema } from '../../http/schemas.ts';
 /** Leaves room for title rows and for a header on every printed page. */
 export const MAX_TABLE_ROWS = MAX_PARTICIPANTS_PER_EVENT + 100;
 export const MAX_TABLE_COLUMNS = 100;
+/** The client sends the rows back, so they must fit in a JSON body. */
+export const MAX_TABLE_BYTES = 1.5 * BYTES_PER_MEGABYTE;
 /** Above every field's limit, so that a truncated cell is still refused. */
 export const MAX_CELL_LENGTH = 300;
 

@@ -46,6 +46,7 @@ export class StartListService {
 
   importStartList(eventId: string, request: StartListRequest): Promise<StartListPreview> {
     return this.editor.editEvent(eventId, async (context) => {
+      await this.flights.lockAllFlights(eventId);
       const plan = await this.createPlan(context, request);
       requireNoProblems(plan);
 
