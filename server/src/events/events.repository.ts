@@ -29,9 +29,12 @@ export class EventsRepository {
     return event;
   }
 
-  async findEventByClubhouseToken(tokenHash: string): Promise<EventDetail | undefined> {
-    const [event] = await this.selectEvents(eq(events.clubhouseTokenHash, tokenHash));
-    return event;
+  async findIdByClubhouseToken(tokenHash: string): Promise<string | undefined> {
+    const [event] = await this.database.client
+      .select({ id: events.id })
+      .from(events)
+      .where(eq(events.clubhouseTokenHash, tokenHash));
+    return event?.id;
   }
 
   /** `code` is an event's code, or the code of one of its flights. */

@@ -29,12 +29,11 @@ export class ClubhouseService {
   }
 
   async getLeaderboard(token: string): Promise<ClubhouseLeaderboard> {
-    const event = await this.events.findEventByClubhouseToken(hashToken(token));
-    if (!event) throw new ApiError('not_found', 'token is unknown or revoked');
+    const eventId = await this.events.findIdByClubhouseToken(hashToken(token));
+    if (!eventId) throw new ApiError('not_found', 'token is unknown or revoked');
     return {
-      event,
-      ...(await this.leaderboard.getPublishedStandings(event)),
-      sponsors: await this.sponsors.listLeaderboardSponsors(event.id),
+      ...(await this.leaderboard.getPublishedStandings(eventId)),
+      sponsors: await this.sponsors.listLeaderboardSponsors(eventId),
     };
   }
 }

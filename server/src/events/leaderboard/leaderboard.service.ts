@@ -14,12 +14,21 @@ import type {
   RankingQuery,
 } from './leaderboard.schemas.ts';
 import { listResultColumns } from './resultColumns.ts';
+import { SharedLoader } from './sharedLoader.ts';
 import { calculateStandings, type Standing } from './standings.ts';
 
 const NEARBY_LEADER_COUNT = 3;
 
+interface EventStandings {
+  event: EventDetail;
+  rows: Standing[];
+}
+
 @Injectable()
 export class LeaderboardService {
+  /** All phones of an event refetch at the same moment. Not for use inside a transaction. */
+  private readonly standingsLoader = new SharedLoader((eventId) => this.readStandings(eventId));
+
   constructor(
     private readonly repository: LeaderboardRepository,
     private readonly events: EventsRepository,
@@ -27,20 +36,18 @@ export class LeaderboardService {
   ) {}
 
   async getLeaderboard(eventId: string): Promise<Leaderboard> {
-    const event = await this.events.getEvent(eventId);
-    const [rows, sponsors] = await Promise.all([
-      this.listStandings(event),
+    const [standings, sponsors] = await Promise.all([
+      this.standingsLoader.loadValue(eventId),
       this.sponsors.listLeaderboardSponsors(eventId),
     ]);
-    return { event, rows, sponsors };
+    return { ...standings, sponsors };
   }
 
   /** The standings for anyone but the organiser, which obey the live scoring switch. */
-  async getPublishedStandings(
-    event: EventDetail,
-  ): Promise<{ isVisible: boolean; rows: Standing[] }> {
+  async getPublishedStandings(eventId: string): Promise<EventStandings & { isVisible: boolean }> {
+    const { event, rows } = await this.standingsLoader.loadValue(eventId);
     const isVisible = event.isLiveScoringEnabled || event.status === 'closed';
-    return { isVisible, rows: isVisible ? await this.listStandings(event) : [] };
+    return { event, isVisible, rows: isVisible ? rows : [] };
   }
 
   async getGolferRanking(
@@ -48,8 +55,7 @@ export class LeaderboardService {
     userId: string,
     { scope }: RankingQuery,
   ): Promise<EventRanking> {
-    const event = await this.events.getEvent(eventId);
-    const { isVisible, rows } = await this.getPublishedStandings(event);
+    const { event, isVisible, rows } = await this.getPublishedStandings(eventId);
     const ownIndex = rows.findIndex((row) => row.userId === userId);
     const isInOwnFlight = (row: Standing): boolean => row.flightId === rows[ownIndex]?.flightId;
     const isNearby = (row: Standing, index: number): boolean =>
@@ -69,10 +75,9 @@ export class LeaderboardService {
   }
 
   async listIncompleteCards(eventId: string): Promise<IncompleteCard[]> {
-    const event = await this.events.getEvent(eventId);
+    const { event, rows } = await this.readStandings(eventId);
     const holeNumbers = range(1, event.holeCount + 1);
-    const standings = await this.listStandings(event);
-    return standings
+    return rows
       .filter((standing) => standing.status === 'active' && !isCardComplete(standing))
       .map((standing) => ({
         ...standing,
@@ -84,15 +89,12 @@ export class LeaderboardService {
   }
 
   async exportResults(eventId: string): Promise<StreamableFile> {
-    const event = await this.events.getEvent(eventId);
-    return createCsvFile(
-      `${event.name} results`,
-      listResultColumns(event.holeCount),
-      await this.listStandings(event),
-    );
+    const { event, rows } = await this.readStandings(eventId);
+    return createCsvFile(`${event.name} results`, listResultColumns(event.holeCount), rows);
   }
 
-  private async listStandings(event: EventDetail): Promise<Standing[]> {
-    return calculateStandings(await this.repository.listCards(event.id), event);
+  private async readStandings(eventId: string): Promise<EventStandings> {
+    const event = await this.events.getEvent(eventId);
+    return { event, rows: calculateStandings(await this.repository.listCards(eventId), event) };
   }
 }

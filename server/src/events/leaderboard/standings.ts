@@ -1,5 +1,4 @@
 import {
-  createScoreEntry,
   listHoleScores,
   type Rank,
   rankCards,
@@ -23,10 +22,13 @@ function scoreCard(
   holeCount: number,
 ): ScoredCard {
   const entries = (entryTuples ?? []).map(([holeNumber, status, strokes, fairway]) => ({
-    ...createScoreEntry(holeNumber),
+    holeNumber,
     status,
     strokes,
     fairway,
+    putts: null,
+    penalties: null,
+    correctedAt: null,
   }));
   const holeScores = listHoleScores({
     holes: holes ?? [],
