@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 
 import { CoursesModule } from '../courses/courses.module.ts';
+import { FlightPlayersRepository } from '../flights/flightPlayers.repository.ts';
 import { FlightsModule } from '../flights/flights.module.ts';
 import { RoundsModule } from '../rounds/rounds.module.ts';
 import { SponsorsModule } from '../sponsors/sponsors.module.ts';
@@ -46,6 +47,7 @@ import { StartListService } from './startList/startList.service.ts';
     EventFlightsService,
     EventsRepository,
     EventsService,
+    FlightPlayersRepository,
     LeaderboardRepository,
     LeaderboardService,
     ParticipantsRepository,

@@ -4,10 +4,12 @@ import { Injectable } from '@nestjs/common';
 
 import type { Session } from '../../access/sessions.repository.ts';
 import { getLocalDate } from '../../courses/localTime.ts';
+import { Database } from '../../database/database.ts';
 import { ApiError } from '../../errors/apiError.ts';
 import { ActiveFlightsService } from '../../flights/activeFlights.service.ts';
 import { FlightDetailsService } from '../../flights/flightDetails.service.ts';
 import { createFieldError } from '../../flights/flightPlans.ts';
+import { FlightPlayersRepository } from '../../flights/flightPlayers.repository.ts';
 import type { Flight } from '../../flights/flights.schemas.ts';
 import { RateLimitsService } from '../../rateLimits/rateLimits.service.ts';
 import type { User } from '../../users/users.schemas.ts';
@@ -25,6 +27,7 @@ import { createEntryError, findOwnParticipant, selectParticipant } from './entry
 @Injectable()
 export class EntriesService {
   constructor(
+    private readonly database: Database,
     private readonly events: EventsRepository,
     private readonly editor: EventEditor,
     private readonly participants: ParticipantsService,
@@ -33,6 +36,7 @@ export class EntriesService {
     private readonly flightsRepository: EventFlightsRepository,
     private readonly activeFlights: ActiveFlightsService,
     private readonly flightDetails: FlightDetailsService,
+    private readonly players: FlightPlayersRepository,
     private readonly users: UsersService,
     private readonly rateLimits: RateLimitsService,
   ) {}
@@ -59,28 +63,40 @@ export class EntriesService {
 
   async joinEvent(session: Session, request: EntryRequest): Promise<Flight> {
     const target = await this.resolveCode(session.userId, request.code);
-    const user = await this.users.getUser(session.userId);
-    const joinedFlightId = await this.editor.runLocked(target.eventId, async (context) => {
-      requireLiveEvent(context.event);
-      const participants = await this.participants.listParticipants(target.eventId);
-      const participant = selectParticipant(participants, user, { ...request, ...target });
-      const existingFlightId = target.flightId ?? participant?.flightId;
-      const flightId = existingFlightId ?? randomUUID();
-      const isAssigned = participant?.flightId === flightId;
-      const canChooseFlight = context.event.isOpenEntryEnabled && !participant?.hasScores;
-      if (!isAssigned && !(canChooseFlight && (existingFlightId ?? request.newFlight)))
-        throw createEntryError(user, participant);
-
-      await this.activeFlights.requireNoOtherFlight(user.id, flightId);
-      if (!existingFlightId && request.newFlight)
-        await this.createFlight(context, flightId, request.newFlight);
-      const participantId = participant?.id ?? (await this.createParticipant(context, user));
-      if (!isAssigned)
-        await this.assignments.assignParticipants(context, [{ participantId, flightId }]);
-      await this.assignments.attachAccount(participantId, flightId, user.id);
-      return flightId;
+    const flightId = await this.database.runInTransaction(async () => {
+      // Account deletion also locks the user before the event.
+      await this.players.lockUser(session.userId);
+      const user = await this.users.getUser(session.userId);
+      return this.editor.runLocked(target.eventId, (context) =>
+        this.enterFlight(context, user, { ...request, ...target }),
+      );
     });
-    return this.flightDetails.getFlight(joinedFlightId, session);
+    return this.flightDetails.getFlight(flightId, session);
+  }
+
+  private async enterFlight(
+    context: EventContext,
+    user: User,
+    request: EntryRequest & CodeTarget,
+  ): Promise<string> {
+    requireLiveEvent(context.event);
+    const participants = await this.participants.listParticipants(context.event.id);
+    const participant = selectParticipant(participants, user, request);
+    const existingFlightId = request.flightId ?? participant?.flightId;
+    const flightId = existingFlightId ?? randomUUID();
+    const isAssigned = participant?.flightId === flightId;
+    const canChooseFlight = context.event.isOpenEntryEnabled && !participant?.hasScores;
+    if (!isAssigned && !(canChooseFlight && (existingFlightId ?? request.newFlight)))
+      throw createEntryError(user, participant);
+
+    await this.activeFlights.requireNoOtherFlight(user.id, flightId);
+    if (!existingFlightId && request.newFlight)
+      await this.createFlight(context, flightId, request.newFlight);
+    const participantId = participant?.id ?? (await this.createParticipant(context, user));
+    if (!isAssigned)
+      await this.assignments.assignParticipants(context, [{ participantId, flightId }]);
+    await this.assignments.attachAccount(participantId, flightId, user.id);
+    return flightId;
   }
 
   private async createFlight(

@@ -5,6 +5,7 @@ import { compact, differenceBy, keyBy, uniqBy } from 'es-toolkit';
 import { ApiError } from '../../errors/apiError.ts';
 import { createFieldError } from '../../flights/flightPlans.ts';
 import { FlightsService, type NewFlight } from '../../flights/flights.service.ts';
+import { FlightStatesRepository } from '../../flights/flightStates.repository.ts';
 import type { EventContext } from '../eventEditor.ts';
 import { ParticipantsRepository } from '../participants/participants.repository.ts';
 import { AssignmentsService } from './assignments.service.ts';
@@ -28,6 +29,7 @@ export class EventFlightsService {
     private readonly participants: ParticipantsRepository,
     private readonly assignments: AssignmentsService,
     private readonly flights: FlightsService,
+    private readonly flightStates: FlightStatesRepository,
   ) {}
 
   async saveFlight(context: EventContext, flightId: string, slot: StartSlot): Promise<void> {
@@ -48,6 +50,7 @@ export class EventFlightsService {
 
   /** The flight's participants stay in the event. */
   async deleteFlight(context: EventContext, flightId: string): Promise<void> {
+    await this.lockAllFlights(context.event.id);
     const flights = await this.repository.listFlights(context.event.id);
     const flight = flights.find(({ id }) => id === flightId);
     if (!flight) return;
@@ -130,7 +133,13 @@ export class EventFlightsService {
     await this.flights.markFlightsChanged(await this.listFlightIds(eventId));
   }
 
+  /** Locking several subsets in turn could deadlock with a batch of fixes. */
+  async lockAllFlights(eventId: string): Promise<void> {
+    await this.flightStates.lockFlights(await this.listFlightIds(eventId));
+  }
+
   async requireNoPlay(eventId: string): Promise<void> {
+    await this.lockAllFlights(eventId);
     const flights = await this.repository.listFlights(eventId);
     const participants = await this.participants.listParticipants(eventId);
     if (
