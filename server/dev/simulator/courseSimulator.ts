@@ -44,7 +44,9 @@ export class CourseSimulator {
     for (const teeTime of this.phones.keys())
       if (!plans.some((plan) => plan.teeTime === teeTime)) this.phones.delete(teeTime);
 
-    await Promise.all(plans.map((plan) => this.runOnPhone(plan, (phone) => phone.sendProgress(now))));
+    await Promise.all(
+      plans.map((plan) => this.runOnPhone(plan, (phone) => phone.sendProgress(now))),
+    );
     await Promise.all(plans.map((plan) => this.runOnPhone(plan, (phone) => phone.sendScores(now))));
   }
 
@@ -60,7 +62,9 @@ export class CourseSimulator {
       if (phone) await action(phone);
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      console.warn(`Stopped the flight with teeTime ${new Date(teeTime).toISOString()}: ${String(error)}`);
+      console.warn(
+        `Stopped the flight with teeTime ${new Date(teeTime).toISOString()}: ${String(error)}`,
+      );
       this.phones.set(teeTime, null);
     }
   }
@@ -69,7 +73,9 @@ export class CourseSimulator {
     const api = await signInGolfer(this.api, this.course.name, plan.accountIndex);
     await finishPreviousFlight(api, plan.teeTime);
     const eventEntry = this.eventEntries.get(plan.teeTime);
-    const flight = eventEntry ? await api.sendRequest<Flight>('POST', '/event-entries', eventEntry) : await startOpenRound(api, this.course.id, plan.teeTime);
+    const flight = eventEntry
+      ? await api.sendRequest<Flight>('POST', '/event-entries', eventEntry)
+      : await startOpenRound(api, this.course.id, plan.teeTime);
     if (flight.deviceRole === 'standby')
       await api.sendRequest('PUT', `/flights/${flight.id}/primary-device`);
     return new SimulatedPhone(api, plan, flight);

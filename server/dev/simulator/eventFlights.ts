@@ -24,6 +24,9 @@ export async function listEventEntries(
     startSheets
       .flatMap((startSheet) => startSheet.flights)
       .filter((flight) => flight.startHole === 1)
-      .map(({ teeTime, code, participants }) => [teeTime, { code, participantId: participants[0]?.id }]),
+      .map(({ teeTime, code, participants }) => [
+        teeTime,
+        { code, participantId: participants[0]?.id },
+      ]),
   );
 }

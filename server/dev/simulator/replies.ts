@@ -14,7 +14,11 @@ const COMPLAINT_MIN_WAIT_MINUTES = 5;
 const COMPLAINT_PROBABILITY = 0.3;
 
 /** Acknowledges a message from staff once the golfer has noticed it, and sometimes replies. */
-export async function answerMessage(api: ApiClient, message: Message, now: Timestamp): Promise<void> {
+export async function answerMessage(
+  api: ApiClient,
+  message: Message,
+  now: Timestamp,
+): Promise<void> {
   const random = createRandomSource('answer', message.id);
   if (now < message.sentAt + random() * MAX_READING_DELAY_MS) return;
 

@@ -9,6 +9,7 @@ import { chunk } from 'es-toolkit';
 
 import type { FixBatch, FixBatchResult } from '#server/fixes/fixes.schemas';
 import type { Flight, FlightCommandRequest } from '#server/flights/flights.schemas';
+import type { PlayerCard } from '#server/rounds/scores.schemas';
 
 import type { ApiClient } from '../apiClient.ts';
 import { drawScore } from '../simulation/players.ts';
@@ -21,10 +22,13 @@ import { listFixes } from './track.ts';
 const TRACKING_AFTER_FINISH_MS = 2 * MS_PER_MINUTE;
 const DEFAULT_HANDICAP = 18;
 
+/** Spreads the scores of the first run over several calls, so that positions keep updating. */
+const MAX_SCORED_HOLES_PER_CALL = 3;
+
 /** The one phone of a flight. Each call sends what has happened since the previous one. */
 export class SimulatedPhone {
   private trackedUntil: Timestamp;
-  private scoredUntil: Timestamp;
+  private scoredHoleCount: number | undefined;
   private version: number;
 
   constructor(
@@ -34,7 +38,6 @@ export class SimulatedPhone {
   ) {
     const { lastFix, holeLogs } = flight.progress;
     this.trackedUntil = lastFix?.at ?? holeLogs.at(-1)?.enteredAt ?? plan.teeTime - FIX_INTERVAL_MS;
-    this.scoredUntil = this.trackedUntil;
     this.version = flight.version;
   }
 
@@ -44,7 +47,8 @@ export class SimulatedPhone {
 
     if (this.plan.hasPosition) {
       const fixes = listFixes(this.plan, this.flight.plan.teeSetId, this.trackedUntil, until);
-      for (const batch of chunk(fixes, MAX_FIXES_PER_REQUEST)) await this.uploadBatch({ fixes: batch }, now);
+      for (const batch of chunk(fixes, MAX_FIXES_PER_REQUEST))
+        await this.uploadBatch({ fixes: batch }, now);
     } else {
       await this.sendHoleChanges(until);
       await this.uploadBatch({ fixes: [], hasPosition: false }, now);
@@ -53,9 +57,12 @@ export class SimulatedPhone {
   }
 
   async sendScores(now: Timestamp): Promise<void> {
-    for (const playedHole of this.plan.playedHoles) {
+    this.scoredHoleCount ??= await this.countScoredHoles();
+    const unscoredHoles = this.plan.playedHoles
+      .slice(this.scoredHoleCount, this.scoredHoleCount + MAX_SCORED_HOLES_PER_CALL)
+      .filter(({ leftAt }) => leftAt <= now);
+    for (const playedHole of unscoredHoles) {
       const { hole, leftAt } = playedHole;
-      if (leftAt <= this.scoredUntil || leftAt > now) continue;
       for (const { roundId, handicap } of this.flight.players) {
         const random = createRandomSource('score', roundId, hole.number);
         await this.api.sendRequest('PUT', `/rounds/${roundId}/scores/${hole.number}`, {
@@ -64,8 +71,15 @@ export class SimulatedPhone {
         });
       }
       await reportLongWait(this.api, this.flight.id, playedHole);
-      this.scoredUntil = leftAt;
+      this.scoredHoleCount += 1;
     }
+  }
+
+  /** Reads the card of the last player, whose score is sent last on each hole. */
+  private async countScoredHoles(): Promise<number> {
+    const path = `/rounds/${this.flight.players.at(-1)?.roundId}/scores`;
+    const { entries } = await this.api.sendRequest<PlayerCard>('GET', path);
+    return entries.length;
   }
 
   private async uploadBatch(batch: Omit<FixBatch, 'flightId'>, now: Timestamp): Promise<void> {
@@ -82,7 +96,11 @@ export class SimulatedPhone {
     const { teeTime, playedHoles, finishedAt } = this.plan;
     const holeChanges = playedHoles
       .slice(1)
-      .map(({ hole, enteredAt }) => ({ type: 'set_hole' as const, at: enteredAt, holeNumber: hole.number }));
+      .map(({ hole, enteredAt }) => ({
+        type: 'set_hole' as const,
+        at: enteredAt,
+        holeNumber: hole.number,
+      }));
     const commands: Required<FlightCommandRequest>[] = [
       { type: 'tee_off', at: teeTime },
       ...holeChanges,

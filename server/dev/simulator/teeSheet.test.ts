@@ -8,7 +8,9 @@ import { listPlannedFlights } from './teeSheet.ts';
 const MIDNIGHT = Date.UTC(2027, 0, 9);
 
 function listFlightsThroughDay() {
-  return range(MIDNIGHT, MIDNIGHT + MS_PER_DAY, 35 * MS_PER_MINUTE).map((now) => listPlannedFlights(STANDARD_HOLES, now, now));
+  return range(MIDNIGHT, MIDNIGHT + MS_PER_DAY, 35 * MS_PER_MINUTE).map((now) =>
+    listPlannedFlights(STANDARD_HOLES, now, now),
+  );
 }
 
 describe('listPlannedFlights', () => {

@@ -17,8 +17,9 @@ const NO_POSITION_FLIGHT_INDEX = 10;
 /** An account is free again two cycles after its tee time. */
 const ACCOUNT_COUNT = 2 * TEE_TIME_OFFSETS_MINUTES.length;
 
-export interface PlannedFlight<CourseHole extends SimulationHole>
-  extends SimulatedFlight<CourseHole> {
+export interface PlannedFlight<
+  CourseHole extends SimulationHole,
+> extends SimulatedFlight<CourseHole> {
   accountIndex: number;
   hasPosition: boolean;
   finishedAt: Timestamp;
