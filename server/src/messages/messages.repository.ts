@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
-import { courses, flights, messages } from '../database/schema/index.ts';
+import { courses, flights, messages, users } from '../database/schema/index.ts';
 import type { Message, SkipAnswerRequest } from './messages.schemas.ts';
 import { IS_UNACKNOWLEDGED, IS_UNREAD_REPLY } from './messages.sql.ts';
 
@@ -37,6 +37,16 @@ function buildAckAt(at: Timestamp): SQL {
 @Injectable()
 export class MessagesRepository {
   constructor(private readonly database: Database) {}
+
+  /** Returns false for a deleted account. A deletion then waits until the transaction ends. */
+  async lockSender(userId: string): Promise<boolean> {
+    const rows = await this.database.client
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.id, userId), isNull(users.deletionRequestedAt)))
+      .for('share');
+    return rows.length > 0;
+  }
 
   /** Returns only the messages whose id was new. */
   async insertMessages(newMessages: NewMessage[]): Promise<Message[]> {

@@ -34,8 +34,13 @@ export class MessagesService {
     return message;
   }
 
-  /** Stores and emits the messages whose id is new, and returns those. */
+  /** Stores and emits the messages whose id is new, and returns those. Needs a transaction. */
   async sendMessages(newMessages: NewMessage[]): Promise<Message[]> {
+    // A request that authenticated just before its account was deleted must store no text.
+    for (const userId of new Set(newMessages.map((message) => message.fromUserId))) {
+      if (!(await this.repository.lockSender(userId)))
+        throw new ApiError('unauthenticated', `The account of user ${userId} is deleted`);
+    }
     const messages = await this.repository.insertMessages(newMessages);
     await this.notifier.emitMessages('message:new', messages);
     return messages;

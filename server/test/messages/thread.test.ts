@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@fairpace/domain';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
-import { messages } from '../../src/database/schema/index.ts';
+import { messages, users } from '../../src/database/schema/index.ts';
+import { MessagesService } from '../../src/messages/messages.service.ts';
 import { createUser } from '../support/accounts.ts';
 import { createFlight, postFixes } from '../support/flights.ts';
 import {
@@ -186,6 +188,21 @@ describe('a reply', () => {
     ]);
   });
 
+  it('is not stored when the account was deleted after authentication', async () => {
+    const { marshal, golfer, flight } = await createPlayingFlight(server);
+    await server.database
+      .update(users)
+      .set({ deletionRequestedAt: Date.now() })
+      .where(eq(users.id, golfer.id));
+
+    const result = server.app
+      .get(MessagesService)
+      .sendReply(flight.id, golfer.id, { id: randomUUID(), body: 'We need help' });
+
+    await expect(result).rejects.toMatchObject({ code: 'unauthenticated' });
+    expect(await listMessages(marshal, flight)).toEqual([]);
+  });
+
   it('is rejected past 200 replies', async () => {
     const { golfer, flight } = await createPlayingFlight(server);
     const reply = { flightId: flight.id, fromUserId: golfer.id, senderRole: 'golfer', sentAt: 1 };
@@ -203,10 +220,10 @@ describe('access', () => {
     const { course, flight } = await createPlayingFlight(server);
     const { marshal: otherMarshal } = await createPlayingFlight(server);
     const { organiser } = await createEventFlight(server, course);
-    const users = [await createUser(server), otherMarshal, organiser];
+    const outsiders = [await createUser(server), otherMarshal, organiser];
 
     const responses = await Promise.all(
-      users.map((user) => user.api.get(`/flights/${flight.id}/messages`)),
+      outsiders.map((user) => user.api.get(`/flights/${flight.id}/messages`)),
     );
 
     expect(responses.map(({ status }) => status)).toEqual([403, 403, 403]);
