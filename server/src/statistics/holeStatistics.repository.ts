@@ -58,11 +58,12 @@ export class HoleStatisticsRepository {
 
   listHeatMapCells(scope: StatisticsScope): Promise<HeatMapCell[]> {
     const { client } = this.database;
-    // DISTINCT stops PostgreSQL from inlining the time zone conversion into every hole log's row.
+    // Grouping stops PostgreSQL from inlining the time zone conversion into every hole log's row.
     const teeHours = client
-      .selectDistinct({ flightId: flights.id, teeHour: selectTeeHour(scope) })
+      .select({ flightId: flights.id, teeHour: selectTeeHour(scope) })
       .from(flights)
       .where(isFlightInScope(scope))
+      .groupBy(flights.id)
       .as('tee_hours');
     return client
       .select({

@@ -42,7 +42,8 @@ export class PastFlightsRepository {
         teeTime: flights.teeTime,
         utcOffsetMinutes: sql<number>`date_part('epoch', ${utcOffset})::int / 60`,
         shotgunLabel: flights.shotgunLabel,
-        playerNames: selectPlayerNames(flights.id),
+        // The driver parses JSON faster than a PostgreSQL array.
+        playerNames: sql<string[]>`to_json(${selectPlayerNames(flights.id)})`,
         isAbandoned: eq(flights.status, 'abandoned').mapWith(Boolean),
         holeCount: flights.holeCount,
         completedHoleCount: totals.holeCount,
