@@ -7,6 +7,7 @@ import { clubs, users } from '#server/database/schema/index';
 import { createHeronLakesCourse, createSaltmarshLinksCourse } from '../demoCourses/index.ts';
 import { seedClub } from './clubs.ts';
 import { seedEvents } from './events.ts';
+import { seedHistory } from './history.ts';
 import { DEMO_LOGINS } from './logins.ts';
 
 async function seedDemoData(app: INestApplicationContext): Promise<void> {
@@ -15,11 +16,13 @@ async function seedDemoData(app: INestApplicationContext): Promise<void> {
     course: createHeronLakesCourse(),
     logins: DEMO_LOGINS.heronLakes,
   });
-  await seedClub(app, {
+  const saltmarshLinks = await seedClub(app, {
     name: 'Saltmarsh Golf Club',
     course: createSaltmarshLinksCourse(),
     logins: DEMO_LOGINS.saltmarshLinks,
   });
+  await seedHistory(app, heronLakes);
+  await seedHistory(app, saltmarshLinks);
   await seedEvents(app, heronLakes);
 }
 

@@ -12,6 +12,16 @@ import { MessagesRepository } from './messages.repository.ts';
 import type { Message, SkipAnswerRequest } from './messages.schemas.ts';
 import { MessagesService } from './messages.service.ts';
 
+export function createSkipContent(
+  holeNumber: number,
+): Pick<Message, 'body' | 'template' | 'skipHoleNumber'> {
+  return {
+    body: `Please skip the rest of hole ${holeNumber}.`,
+    template: 'skip_hole',
+    skipHoleNumber: holeNumber,
+  };
+}
+
 @Injectable()
 export class SkipRequestsService {
   constructor(
@@ -33,9 +43,7 @@ export class SkipRequestsService {
         flightId: action.flightId,
         fromUserId: action.staffId,
         senderRole: 'marshal',
-        body: `Please skip the rest of hole ${holeNumber}.`,
-        template: 'skip_hole',
-        skipHoleNumber: holeNumber,
+        ...createSkipContent(holeNumber),
         sentAt: Date.now(),
       },
       async () => {

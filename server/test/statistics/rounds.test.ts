@@ -166,16 +166,14 @@ describe('late starts', () => {
 
 describe('the effect of an intervention', () => {
   function createInterventions(flights, type, minutesAfterTeeTime) {
-    return server.database
-      .insert(interventions)
-      .values(
-        flights.map(({ id, teeTime }) => ({
-          flightId: id,
-          staffId: course.club.admin.id,
-          type,
-          at: teeTime + minutesAfterTeeTime * MS_PER_MINUTE,
-        })),
-      );
+    return server.database.insert(interventions).values(
+      flights.map(({ id, teeTime }) => ({
+        flightId: id,
+        staffId: course.club.admin.id,
+        type,
+        at: teeTime + minutesAfterTeeTime * MS_PER_MINUTE,
+      })),
+    );
   }
 
   it("is the change in delta over the three holes after a flight's first of each type", async () => {
