@@ -63,18 +63,6 @@ function createMap(container: HTMLElement, camera: MapCamera): MapLibreMap {
   return map;
 }
 
-/** `moveend` has an `originalEvent` after every kind of user input except the wheel. */
-function subscribeToUserMoves(map: MapLibreMap, onMoveEnd: () => void): void {
-  let isWheelMove = false;
-  map.on('wheel', () => {
-    isWheelMove = true;
-  });
-  map.on('moveend', ({ originalEvent }) => {
-    if (originalEvent || isWheelMove) onMoveEnd();
-    isWheelMove = false;
-  });
-}
-
 export default function MapLibreMapView({
   accessibilityLabel,
   size,
@@ -91,6 +79,8 @@ export default function MapLibreMapView({
   onCameraChange,
 }: MapLibreMapViewProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
+  // After a wheel zoom, `moveend` can lack the `originalEvent` that marks user input.
+  const hasWheelInputRef = useRef(false);
   const [initialCamera] = useState(camera);
   const [map, setMap] = useState<MapLibreMap | null>(null);
   const [showsWorld, setShowsWorld] = useState(false);
@@ -114,7 +104,12 @@ export default function MapLibreMapView({
     newMap.on('load', () => handleLoad(newMap));
     newMap.on('click', (event) => handleClick(event));
     newMap.on('move', () => setShowsWorld(newMap.getZoom() < MAX_WORLD_ZOOM));
-    subscribeToUserMoves(newMap, () => reportCamera(newMap));
+    newMap.on('wheel', () => {
+      hasWheelInputRef.current = true;
+    });
+    newMap.on('moveend', ({ originalEvent }) => {
+      if (originalEvent || hasWheelInputRef.current) reportCamera(newMap);
+    });
     // React cleans up a parent before its children, and their clean-ups still use the map.
     return () => queueMicrotask(() => newMap.remove());
   }, [initialCamera]);
@@ -127,9 +122,10 @@ export default function MapLibreMapView({
     onReady?.({ hasImagery: tileUrl !== null });
   }, [onReady, tileUrl]);
 
-  useCameraMoves(camera, size, (nextCamera, duration) =>
-    map?.easeTo({ ...toCameraOptions(nextCamera), duration }),
-  );
+  useCameraMoves(camera, size, (nextCamera, duration) => {
+    hasWheelInputRef.current = false;
+    map?.easeTo({ ...toCameraOptions(nextCamera), duration });
+  });
 
   return (
     <div ref={containerRef} style={{ position: 'absolute', inset: 0 }}>
