@@ -21,7 +21,6 @@ const FAIRWAY_STATION_SPACING_METERS = 20;
 const FAIRWAY_BUNKER_OFFSET_METERS = 23;
 /** The fairway's half width beside a bunker. */
 const PINCHED_HALF_WIDTH_METERS = 12;
-const DEGREES_PER_CLOCK_HOUR = 30;
 
 /** The smoothed line from the back tee to the green's centre. */
 type Spine = LatLng[];

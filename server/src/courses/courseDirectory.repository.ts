@@ -15,7 +15,7 @@ import type { CourseSearchResult, CourseSummary } from './courses.schemas.ts';
 const MAX_SEARCH_RESULTS = 50;
 
 export type LocalTimeField = 'today' | 'utcOffsetMinutes';
-export type VisibleCourse = Pick<CourseSummary, 'revision' | 'timeZone'>;
+export type VisibleCourse = Pick<CourseSummary, 'timeZone'>;
 
 const SUMMARY_FIELDS = {
   ...getTableColumns(courses),
@@ -82,7 +82,7 @@ export class CourseDirectoryRepository {
       .innerJoin(flights, eq(flights.id, rounds.flightId))
       .where(and(eq(rounds.userId, userId), eq(flights.courseId, courseId)));
     const [course] = await client
-      .select({ revision: courses.revision, timeZone: courses.timeZone })
+      .select({ timeZone: courses.timeZone })
       .from(courses)
       .where(
         and(

@@ -37,8 +37,8 @@ export class CourseDirectoryService {
   }
 
   async getCourse(courseId: string, userId: string): Promise<PublishedCourse> {
-    const { revision } = await this.requireVisibleCourse(courseId, userId);
-    return this.courses.getPublishedCourse(courseId, revision);
+    await this.requireVisibleCourse(courseId, userId);
+    return this.courses.getCourseWithMapAreas(courseId);
   }
 
   async requireVisibleCourse(courseId: string, userId: string): Promise<VisibleCourse> {

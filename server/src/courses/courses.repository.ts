@@ -1,6 +1,6 @@
 import type { CourseDraft, HoleDraft } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gte, inArray, ne, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, inArray, ne, or, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
@@ -20,6 +20,8 @@ const IS_IN_USE = sql<boolean>`
   exists (select from ${flights} where ${eq(flights.courseId, courses.id)})
   or exists (select from ${events} where ${eq(events.courseId, courses.id)})`;
 
+const EMPTY_MAP_AREAS = { fairways: sql<never[]>`'[]'::jsonb`, hazards: sql<never[]>`'[]'::jsonb` };
+
 @Injectable()
 export class CoursesRepository {
   constructor(private readonly database: Database) {}
@@ -33,9 +35,13 @@ export class CoursesRepository {
   }
 
   /** One statement, so that the holes belong to the returned revision. */
-  async findSetup(courseId: string): Promise<CourseSetup | undefined> {
+  async findSetup(
+    courseId: string,
+    { includeMapAreas } = { includeMapAreas: true },
+  ): Promise<CourseSetup | undefined> {
+    const holeFields = { ...getTableColumns(holes), ...(!includeMapAreas && EMPTY_MAP_AREAS) };
     const rows = await this.database.client
-      .select({ course: courses, isInUse: IS_IN_USE, hole: holes })
+      .select({ course: courses, isInUse: IS_IN_USE, hole: holeFields })
       .from(courses)
       .innerJoin(holes, eq(holes.courseId, courses.id))
       .where(eq(courses.id, courseId))

@@ -22,12 +22,13 @@ export class CoursesService {
   /**
    * A course that is published, or was when its flights and events were created. Runs no query
    * when `revision` is the cached one. Callers share the result and must not change it.
+   * `fairways` and `hazards` are empty: only maps need them, and they are most of a course's size.
    */
   async getPublishedCourse(courseId: string, revision?: number): Promise<PublishedCourse> {
     const cachedCourse = this.cache.get(courseId);
-    if (!cachedCourse) return this.loadCourse(courseId);
+    if (!cachedCourse) return this.refreshCache(courseId);
     const currentRevision = revision ?? (await this.repository.findRevision(courseId));
-    return cachedCourse.revision === currentRevision ? cachedCourse : this.loadCourse(courseId);
+    return cachedCourse.revision === currentRevision ? cachedCourse : this.refreshCache(courseId);
   }
 
   /** A course that is published now, and so accepts new flights and events. */
@@ -37,14 +38,25 @@ export class CoursesService {
     return course;
   }
 
-  private async loadCourse(courseId: string): Promise<PublishedCourse> {
-    const setup = await this.repository.findSetup(courseId);
+  /** Like `getPublishedCourse`, but with fairways and hazards, and not cached. */
+  getCourseWithMapAreas(courseId: string): Promise<PublishedCourse> {
+    return this.loadCourse(courseId, { includeMapAreas: true });
+  }
+
+  private async refreshCache(courseId: string): Promise<PublishedCourse> {
+    const course = await this.loadCourse(courseId, { includeMapAreas: false });
+    this.cache.set(courseId, course);
+    return course;
+  }
+
+  private async loadCourse(
+    courseId: string,
+    options: { includeMapAreas: boolean },
+  ): Promise<PublishedCourse> {
+    const setup = await this.repository.findSetup(courseId, options);
     const completedCourse = setup && completeCourse(setup.course);
     if (!completedCourse || !(setup.isPublished || setup.isInUse))
       throw createCourseNotFoundError(courseId);
-
-    const course = { ...omit(setup, ['course', 'isInUse']), ...completedCourse };
-    this.cache.set(courseId, course);
-    return course;
+    return { ...omit(setup, ['course', 'isInUse']), ...completedCourse };
   }
 }

@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 
+import { createSaltmarshLinksCourse } from '../../dev/demoCourses/index.ts';
 import { CoursesRepository } from '../../src/courses/courses.repository.ts';
 import { CoursesService } from '../../src/courses/courses.service.ts';
 import { createStaff, createUser } from '../support/accounts.ts';
@@ -90,6 +91,15 @@ describe('the course cache', () => {
     await service.getPublishedCourse(id, 1);
 
     expect(findSetup).toHaveBeenCalledOnce();
+  });
+
+  it('holds no fairways, although the API returns them', async () => {
+    const { id, club } = await createCourse(server, undefined, createSaltmarshLinksCourse());
+
+    const cachedCourse = await server.app.get(CoursesService).getPublishedCourse(id);
+
+    expect(cachedCourse.holes[0].fairways).toEqual([]);
+    expect((await club.admin.api.get(`/courses/${id}`)).body.holes[0].fairways).toHaveLength(1);
   });
 
   it('sees a change from another process', async () => {

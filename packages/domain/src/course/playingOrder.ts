@@ -9,6 +9,9 @@ export function listHolesInPlayingOrder<CourseHole extends { number: number }>(
   return [...holes.slice(startHole - 1), ...holes.slice(0, startHole - 1)].slice(0, holeCount);
 }
 
-export function getTeePoint(hole: Hole, teeSetId: string | null): LatLng {
+export function getTeePoint(
+  hole: Pick<Hole, 'tee' | 'teePoints'>,
+  teeSetId: string | null,
+): LatLng {
   return hole.teePoints.find((teePoint) => teePoint.teeSetId === teeSetId)?.point ?? hole.tee;
 }
