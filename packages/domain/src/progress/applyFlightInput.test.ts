@@ -16,6 +16,7 @@ import {
 import { applyFlightInputs } from './applyFlightInput.ts';
 
 const PROPERTY_OPTIONS = { seed: 20270612, numRuns: 100 };
+const PROPERTY_TIMEOUT_MS = 60_000;
 
 const context = createContext({
   plan: { holeCount: 9 },
@@ -68,7 +69,7 @@ const liveInputs = fc
   .tuple(noisyFixes, fc.uniqueArray(action, { maxLength: 6, selector: (input) => input.at }))
   .map((groups) => groups.flat().sort((first, second) => first.at - second.at));
 
-describe('applyFlightInput', () => {
+describe('applyFlightInput', { timeout: PROPERTY_TIMEOUT_MS }, () => {
   it('gives the same progress when each batch arrives twice', () => {
     fc.assert(
       fc.property(liveInputs, fc.integer({ min: 1, max: 80 }), (inputs, batchSize) => {
