@@ -27,6 +27,7 @@ const services = {
   files: phoneFiles,
   feedback: hapticFeedback,
   crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+  browser: null,
 };
 const roundRuntime = new RoundRuntime({
   ...services,

@@ -3,6 +3,7 @@ import { createElement } from 'react';
 import ConsoleNavigator from '@/navigation/ConsoleNavigator';
 import { CONSOLE_LINKING } from '@/navigation/linking';
 import { registerApp } from '@/registerApp';
+import { browserService } from '@/services/browser/browserService';
 import { browserCrashReporter } from '@/services/crashReports/browserCrashReporter';
 import { browserFeedback } from '@/services/feedback/browserFeedback';
 import { browserFiles } from '@/services/files/browserFiles';
@@ -19,6 +20,7 @@ registerApp({
     files: browserFiles,
     feedback: browserFeedback,
     crashReporter: browserCrashReporter,
+    browser: browserService,
     roundRuntime: null,
   },
   navigator: createElement(ConsoleNavigator),

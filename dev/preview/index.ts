@@ -31,6 +31,7 @@ async function startPhoneApp(): Promise<void> {
     files: browserFiles,
     feedback: browserFeedback,
     crashReporter: browserCrashReporter,
+    browser: null,
   };
   const roundRuntime: RoundRuntime = new RoundRuntime({
     ...services,

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { SocketClient } from '@/api/socketClient';
 
+import type { BrowserService } from './browser/types';
 import type { CrashReporter } from './crashReports/types';
 import type { FeedbackService } from './feedback/types';
 import type { FileService } from './files/types';
@@ -17,6 +18,8 @@ export interface Services {
   files: FileService;
   feedback: FeedbackService;
   crashReporter: CrashReporter;
+  /** Null in the phone app. */
+  browser: BrowserService | null;
   /** Null in the staff console, where nobody plays a round. */
   roundRuntime: RoundRuntime | null;
 }

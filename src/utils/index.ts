@@ -2,4 +2,5 @@ export * from './dates';
 export * from './distances';
 export * from './durations';
 export * from './numbers';
+export * from './standings';
 export * from './text';

@@ -31,6 +31,7 @@ export function createTestServices({ tokenStorage = createFakeTokenStorage(), ..
     files: { pickFile: jest.fn(), saveFile: jest.fn() },
     feedback: { confirmSelection: jest.fn(), announceMessage: jest.fn() },
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
+    browser: null,
     location: createFakeLocation(),
     notifications: createFakeNotifications(),
     ...overrides,

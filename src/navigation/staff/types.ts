@@ -8,7 +8,12 @@ export type StaffStackParamList = {
   FlightDetail: StaffScopeParams & { flightId: string };
   Statistics: (StaffScopeParams & { from?: string; to?: string; tab?: string }) | undefined;
   EventList: StaffScopeParams | undefined;
-  EventDetail: StaffScopeParams & { eventId: string; tab?: string };
+  EventDetail: StaffScopeParams & {
+    eventId: string;
+    tab?: string;
+    participantId?: string;
+    flightId?: string;
+  };
   DailyFlags: (StaffScopeParams & { date?: string }) | undefined;
   CourseSetup: (StaffScopeParams & { tab?: string }) | undefined;
   Sponsors: StaffScopeParams | undefined;

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import type { PrintJob } from '../types';
+import PrintedPlayers from './PrintedPlayers';
+import PrintedTable from './PrintedTable';
+
+export default function PrintedStartSheet({ title, subtitle, flights }: PrintJob): ReactElement {
+  return (
+    <PrintedTable
+      caption="Start sheet"
+      title={title}
+      subtitle={subtitle}
+      columnTitles={['Time', 'Hole', 'Players']}
+    >
+      {flights.map(({ id, teeTime, startHole, players }) => (
+        <tr key={id}>
+          <td className="figure">{teeTime}</td>
+          <td className="figure">{startHole}</td>
+          <td className="wide">
+            <PrintedPlayers players={players} className="players" />
+          </td>
+        </tr>
+      ))}
+    </PrintedTable>
+  );
+}

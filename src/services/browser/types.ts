@@ -1,0 +1,34 @@
+export interface PrintedPlayer {
+  id: string;
+  name: string;
+  playingHandicap: string;
+  teeSetName: string;
+}
+
+export interface PrintedFlight {
+  id: string;
+  teeTime: string;
+  /** "1", or "7A" in a shotgun start. */
+  startHole: string;
+  code: string;
+  joinUrl: string;
+  players: PrintedPlayer[];
+}
+
+export interface PrintJob {
+  /** Only `flightCards` shows the codes. */
+  layout: 'startSheet' | 'playerList' | 'flightCards';
+  title: string;
+  subtitle: string;
+  flights: PrintedFlight[];
+}
+
+/** What only the console in a computer's browser can do. */
+export interface BrowserService {
+  /** Without a trailing slash. */
+  consoleUrl: string;
+  /** The `token` in the fragment of the page's URL. */
+  getFragmentToken: () => string | null;
+  toggleFullScreen: () => Promise<void>;
+  printDocument: (job: PrintJob) => Promise<void>;
+}

@@ -1,0 +1,8 @@
+export function createFakeBrowser({ fragmentToken = null } = {}) {
+  return {
+    consoleUrl: 'https://fairpace.example/console',
+    getFragmentToken: () => fragmentToken,
+    toggleFullScreen: jest.fn().mockResolvedValue(undefined),
+    printDocument: jest.fn().mockResolvedValue(undefined),
+  };
+}
