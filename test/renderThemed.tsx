@@ -11,7 +11,7 @@ function Providers({ children }) {
   );
 }
 
-/** Renders a presentational component, and waits for its portals and icon font. */
+/** Renders a presentational component, and waits for its portals. */
 export async function renderThemed(element) {
   render(element, { wrapper: Providers });
   await act(async () => {});

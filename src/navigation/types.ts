@@ -18,6 +18,7 @@ export type RoundTabParamList = {
 /** The routes of the phone's and the console's root stacks. */
 export type RootStackParamList = {
   SignIn: undefined;
+  DeleteAccount: undefined;
   Staff: NavigatorScreenParams<StaffStackParamList> | undefined;
 
   // Phone only
