@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
 
 import { CoursesModule } from '../courses/courses.module.ts';
-import { FlightPlayersRepository } from '../flights/flightPlayers.repository.ts';
 import { FlightsModule } from '../flights/flights.module.ts';
 import { RoundsModule } from '../rounds/rounds.module.ts';
 import { SponsorsModule } from '../sponsors/sponsors.module.ts';
@@ -47,7 +46,6 @@ import { StartListService } from './startList/startList.service.ts';
     EventFlightsService,
     EventsRepository,
     EventsService,
-    FlightPlayersRepository,
     LeaderboardRepository,
     LeaderboardService,
     ParticipantsRepository,
