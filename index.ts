@@ -6,6 +6,7 @@ import { createSentryCrashReporter } from '@/services/crashReports/sentryCrashRe
 import { hapticFeedback } from '@/services/feedback/hapticFeedback';
 import { phoneFiles } from '@/services/files/phoneFiles';
 import { defineTrackingTask, expoLocation } from '@/services/location/expoLocation';
+import { createLocator } from '@/services/location/locator';
 import PhoneMapView from '@/services/map/phone/PhoneMapView';
 import { connectQueryManagers } from '@/services/network/connectQueryManagers';
 import {
@@ -28,6 +29,7 @@ const services = {
   feedback: hapticFeedback,
   crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   browser: null,
+  locator: createLocator(expoLocation),
 };
 const roundRuntime = new RoundRuntime({
   ...services,

@@ -21,6 +21,7 @@ registerApp({
     feedback: browserFeedback,
     crashReporter: browserCrashReporter,
     browser: browserService,
+    locator: null,
     roundRuntime: null,
   },
   navigator: createElement(ConsoleNavigator),

@@ -6,6 +6,7 @@ import type { BrowserService } from './browser/types';
 import type { CrashReporter } from './crashReports/types';
 import type { FeedbackService } from './feedback/types';
 import type { FileService } from './files/types';
+import type { Locator } from './location/locator';
 import type { MapViewProps } from './map/types';
 import type { RoundRuntime } from './round/roundRuntime';
 import type { SessionService } from './session/sessionService';
@@ -20,6 +21,8 @@ export interface Services {
   crashReporter: CrashReporter;
   /** Null in the phone app. */
   browser: BrowserService | null;
+  /** Null in the staff console: a computer's position is too coarse. */
+  locator: Locator | null;
   /** Null in the staff console, where nobody plays a round. */
   roundRuntime: RoundRuntime | null;
 }

@@ -1,5 +1,6 @@
 import { cleanupAsync } from '@testing-library/react-native';
 
+import { createLocator } from '@/services/location/locator';
 import { createRoundActions } from '@/services/round/roundActions';
 import { RoundRuntime } from '@/services/round/roundRuntime';
 import { connectToApi } from '@/services/session/connectToApi';
@@ -38,7 +39,7 @@ export function createTestServices({ tokenStorage = createFakeTokenStorage(), ..
   };
   const roundRuntime = new RoundRuntime(services);
   runtimes.push(roundRuntime);
-  return { ...services, roundRuntime };
+  return { locator: createLocator(services.location), ...services, roundRuntime };
 }
 
 /** Resolves to the user's `RoundClient`. */
