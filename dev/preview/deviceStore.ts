@@ -5,7 +5,7 @@ import { persist } from 'zustand/middleware';
 import type { LocationAccess } from '@/services/location/types';
 
 /** The simulated phone's surroundings. */
-export interface DeviceState {
+interface DeviceState {
   /** Null: no GPS signal. */
   position: LatLng | null;
   accuracyMeters: number;
@@ -13,19 +13,16 @@ export interface DeviceState {
   isOnline: boolean;
 }
 
-declare global {
-  interface Window {
-    /** How the control panel and the end-to-end tests reach the simulated phone. */
-    deviceStore?: StoreApi<DeviceState>;
-  }
-}
+export type DeviceStore = StoreApi<DeviceState>;
+
+export const ACCURATE_GPS_METERS = 5;
 
 /** Persisted, so that a reload is a cold start in the same surroundings. */
 export const deviceStore = createStore(
   persist(
     (): DeviceState => ({
       position: null,
-      accuracyMeters: 5,
+      accuracyMeters: ACCURATE_GPS_METERS,
       locationAccess: 'undetermined',
       isOnline: true,
     }),

@@ -1,54 +1,10 @@
-import { createElement } from 'react';
+import { registerRootComponent } from 'expo';
 
-import PhoneNavigator from '@/navigation/PhoneNavigator';
-import { registerApp } from '@/registerApp';
-import { browserCrashReporter } from '@/services/crashReports/browserCrashReporter';
-import { browserFeedback } from '@/services/feedback/browserFeedback';
-import { browserFiles } from '@/services/files/browserFiles';
-import { createLocator } from '@/services/location/locator';
-import SvgMapView from '@/services/map/svg/SvgMapView';
-import { RoundRuntime } from '@/services/round/roundRuntime';
-import { connectToApi } from '@/services/session/connectToApi';
-import { browserTokenStorage } from '@/services/storage/browserTokenStorage';
-import { readStoredValue } from '@/services/storage/storage';
+import PreviewPage from './panel/PreviewPage';
+import { startPhoneApp } from './startPhoneApp';
 
-import { deviceStore } from './deviceStore';
-import { createPreviewLocation } from './standIns/previewLocation';
-import { connectPreviewNetwork } from './standIns/previewNetwork';
-import { previewNotifications } from './standIns/previewNotifications';
+/** A narrower window, such as the page's own iframe, shows only the app. */
+const MIN_PANEL_WINDOW_WIDTH = 900;
 
-async function startPhoneApp(): Promise<void> {
-  // The end-to-end tests store the address of their own server.
-  const apiUrl =
-    (await readStoredValue<string>('preview-api-url')) ?? process.env.EXPO_PUBLIC_BROWSER_API_URL;
-  if (!apiUrl)
-    throw new Error('EXPO_PUBLIC_BROWSER_API_URL is not set; start the preview with npm run dev');
-
-  const { session, socket } = connectToApi(apiUrl, browserTokenStorage);
-  const location = createPreviewLocation((positions) => roundRuntime.handlePositions(positions));
-  const services = {
-    session,
-    socket: connectPreviewNetwork(socket),
-    MapView: SvgMapView,
-    files: browserFiles,
-    feedback: browserFeedback,
-    crashReporter: browserCrashReporter,
-    browser: null,
-    locator: createLocator(location),
-  };
-  const roundRuntime: RoundRuntime = new RoundRuntime({
-    ...services,
-    location,
-    notifications: previewNotifications,
-  });
-  // On a phone, the app reads the access again when the user returns from the system's settings.
-  deviceStore.subscribe(() => void roundRuntime.access.refreshAccess());
-  window.deviceStore = deviceStore;
-
-  registerApp({
-    services: { ...services, roundRuntime },
-    navigator: createElement(PhoneNavigator),
-  });
-}
-
-void startPhoneApp();
+if (window.innerWidth >= MIN_PANEL_WINDOW_WIDTH) registerRootComponent(PreviewPage);
+else void startPhoneApp();

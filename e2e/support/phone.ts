@@ -1,8 +1,8 @@
 // These drive the preview's stand-ins. Each setting survives `page.reload()`, which is a cold start.
 
 async function updateDevice(page, changes) {
-  await page.waitForFunction(() => window.deviceStore);
-  await page.evaluate((state) => void window.deviceStore.setState(state), changes);
+  await page.waitForFunction(() => 'previewPhone' in window);
+  await page.evaluate((state) => void window.previewPhone.deviceStore.setState(state), changes);
 }
 
 /** Distances follow at once, and the flight's next fix within 15 s. Null is no GPS signal. */

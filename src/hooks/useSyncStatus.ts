@@ -1,9 +1,11 @@
 import type { Timestamp } from '@fairpace/domain';
+import { countBy } from 'es-toolkit';
 import { useShallow } from 'zustand/react/shallow';
 
-import { summarizeOperations } from '@/services/sync/describeOperations';
+import type { DeadLetter, OutboxEntry } from '@/services/sync/operations';
+import { formatCount } from '@/utils';
 
-import { useRoundState } from './useRoundClient';
+import { useRoundClient, useRoundState } from './useRoundClient';
 
 interface SyncStatus {
   /** The number of the user's own changes that are not sent yet. Fixes do not count. */
@@ -11,6 +13,34 @@ interface SyncStatus {
   /** Such as "3 scores and 1 update". */
   pendingSummary: string | null;
   deadLetterCount: number;
+}
+
+interface OutboxView {
+  entries: OutboxEntry[];
+  deadLetters: DeadLetter[];
+  /** Resolves to true when nothing is left to send. */
+  flushOutbox: () => Promise<boolean>;
+  dismissDeadLetters: () => Promise<void>;
+}
+
+export function useOutbox(): OutboxView {
+  const { store, outbox, sender } = useRoundClient();
+  const deadLetters = useRoundState((state) => state.deadLetters);
+  return {
+    entries: useRoundState((state) => state.entries),
+    deadLetters,
+    flushOutbox: async () => {
+      await sender.flushOutbox();
+      return store.getState().entries.length === 0;
+    },
+    dismissDeadLetters: () => outbox.removeEntries(deadLetters),
+  };
+}
+
+function summarizeOperations(entries: OutboxEntry[]): string | null {
+  const counts = countBy(entries, ({ type }) => (type === 'score' ? 'score' : 'update'));
+  const parts = Object.entries(counts).map(([noun, count]) => formatCount(count, noun));
+  return parts.length > 0 ? parts.join(' and ') : null;
 }
 
 export function useSyncStatus(): SyncStatus {

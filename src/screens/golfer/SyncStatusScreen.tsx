@@ -1,7 +1,79 @@
-import type { ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { Fragment, type ReactElement } from 'react';
 
+import { getErrorMessage } from '@/api/errors';
+import { Button, EmptyView, Notice, SectionHeading, useConfirm, useToast } from '@/components/common';
 import { Screen } from '@/components/layout';
+import SyncRowList from '@/components/sync/SyncRowList';
+import { groupDeadLetters, listSyncRows } from '@/components/sync/syncRows';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useOutbox } from '@/hooks/useSyncStatus';
+import type { RootScreenProps } from '@/navigation/types';
 
-export default function SyncStatusScreen(): ReactElement {
-  return <Screen title="Saved on this phone">{null}</Screen>;
+const DISMISSAL_QUESTION = {
+  title: 'Clear this list?',
+  message: 'The changes that were not accepted are removed from this phone.',
+  confirmLabel: 'Clear',
+  isDestructive: true,
+};
+
+export default function SyncStatusScreen({ navigation }: RootScreenProps<'SyncStatus'>): ReactElement {
+  const { entries, deadLetters, flushOutbox, dismissDeadLetters } = useOutbox();
+  const isOnline = useIsOnline();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const flush = useMutation({
+    mutationFn: flushOutbox,
+    onSuccess: (isEmpty) => {
+      if (!isEmpty) showToast('Could not send yet. Everything stays saved on this phone.', { isError: true });
+    },
+  });
+  const dismissal = useMutation({
+    mutationFn: async () => {
+      if (await confirm(DISMISSAL_QUESTION)) await dismissDeadLetters();
+    },
+    onError: (error) => showToast(getErrorMessage(error), { isError: true }),
+  });
+  // A single fix is on its way, and would make the list flash every 15 s.
+  const isWaiting = entries.length > 1 || entries.some(({ type }) => type !== 'fix');
+
+  return (
+    <Screen
+      title="Saved on this phone"
+      onBack={navigation.goBack}
+      actions={
+        isWaiting && <Button size="large" icon="cloud-upload" label="Send now" isBusy={flush.isPending} onPress={() => flush.mutate()} />
+      }
+    >
+      {!isWaiting && deadLetters.length === 0 && (
+        <EmptyView
+          illustration="scorecard"
+          title="Everything is sent"
+          message="Without signal, your scores and messages wait here and are sent later."
+          action={{ label: 'Done', onPress: navigation.goBack }}
+        />
+      )}
+      {deadLetters.length > 0 && (
+        <>
+          <SectionHeading title="Not accepted" />
+          {groupDeadLetters(deadLetters).map(({ reason, rows }) => (
+            <Fragment key={reason}>
+              <Notice tone="warning" icon="alert">{reason}</Notice>
+              <SyncRowList rows={rows} tone="warning" />
+            </Fragment>
+          ))}
+          <Button variant="outlined" label="Clear this list" onPress={() => dismissal.mutate()} />
+        </>
+      )}
+      {isWaiting && (
+        <>
+          <SectionHeading title="Waiting to be sent" />
+          <Notice tone="neutral" icon={isOnline ? 'cloud-sync-outline' : 'cloud-off-outline'} title={isOnline ? 'Trying to send' : 'No signal'}>
+            Nothing is lost. Fairpace sends these by itself once it has a connection.
+          </Notice>
+          <SyncRowList rows={listSyncRows(entries)} tone="neutral" />
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -12,6 +12,7 @@ import { omit } from 'es-toolkit';
 import type { Course, FlagPosition, Flight, Hole, Suspension } from '@/api/generated';
 
 import type { Operation } from '../sync/operations';
+import { applyMessageOperations } from './messages';
 import type { CachedRound } from './types';
 
 /** What screens show of the open round. It omits every value that changes with each fix. */
@@ -67,9 +68,10 @@ function findSuspension(round: CachedRound, operations: Operation[]): ActiveRoun
   const suspension = round.flight.suspensions.find(({ endedAt }) => endedAt === null);
   if (!suspension) return null;
   const { id } = suspension;
+  const messages = applyMessageOperations(round.flight.id, round.messages, operations);
   const isAcknowledged =
     round.acknowledgedSuspensionIds.includes(id) ||
-    round.messages.some(({ broadcastId, ackAt }) => broadcastId === id && ackAt !== null) ||
+    messages.some(({ broadcastId, ackAt }) => broadcastId === id && ackAt !== null) ||
     operations.some(
       (operation) => operation.type === 'acknowledge_suspension' && operation.suspensionId === id,
     );

@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { getErrorCode } from '@/api/errors';
 import * as api from '@/api/generated';
 import { getServerTime } from '@/stores/clockStore';
-import type { RoundStore } from '@/stores/roundStore';
+import { getTrackingStatus, type RoundStore } from '@/stores/roundStore';
 import { toLocalDate } from '@/utils';
 
 import type { RoundCache } from './roundCache';
@@ -66,21 +66,14 @@ export class RoundFetcher {
     }
   }
 
-  /** Opens the user's active flight if the phone does not know it, and otherwise refreshes. */
+  /** Refreshes the open round, then opens the user's active flight if the phone does not know it. */
   async refreshRound(): Promise<void> {
-    const openFlightId = this.getFlight()?.id;
-    const { flight } = (await api.getActiveFlight()).data;
-    if (this.getFlight()?.id !== openFlightId) return;
-    if (flight && flight.id !== openFlightId && !this.isEndPending(flight.id))
-      return this.openFlight(flight);
-
-    await (flight && flight.id === openFlightId
-      ? this.updateFlight(flight)
-      : this.refreshResource('flight'));
+    await this.refreshResource('flight');
     await Promise.all([
       this.refreshResource('scorecard'),
       this.refreshResource('messages'),
       this.refreshResource('flags'),
+      this.openActiveFlight(),
     ]);
   }
 
@@ -101,6 +94,20 @@ export class RoundFetcher {
         return this.cache.storeResponse(flight.id, () => ({ flags }));
       }
     }
+  }
+
+  private async openActiveFlight(): Promise<void> {
+    if (this.isRoundInPlay()) return;
+    const { flight } = (await api.getActiveFlight()).data;
+    if (flight && !this.isRoundInPlay() && !this.isEndPending(flight.id)) await this.openFlight(flight);
+  }
+
+  /** Such a round must not give way to a later flight that an organiser assigns. */
+  private isRoundInPlay(): boolean {
+    const state = this.store.getState();
+    if (!state.round) return false;
+    const { status } = state.progress;
+    return status === 'playing' || (status === 'waiting' && getTrackingStatus(state) === 'tracking');
   }
 
   private async refreshFlight(flightId: string): Promise<void> {

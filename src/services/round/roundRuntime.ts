@@ -126,8 +126,9 @@ export class RoundRuntime {
     const { status, session } = useSessionStore.getState();
     // Storage that is not read yet, or is unreadable, does not show that the round has ended.
     if (status !== 'ready' || (session && !client)) return;
-    await this.trackingSwitch
-      .setRunning(client !== null && client.tracker.isTracking() && this.access.isGranted())
-      .catch(this.services.crashReporter.reportError);
+    const shouldRun = client?.tracker.isTracking() ?? false;
+    // Lost access does not stop the updates, so that they resume by themselves in the background.
+    if (shouldRun && !this.access.isGranted()) return;
+    await this.trackingSwitch.setRunning(shouldRun).catch(this.services.crashReporter.reportError);
   }
 }

@@ -1,0 +1,50 @@
+import { createElement } from 'react';
+
+import PhoneNavigator from '@/navigation/PhoneNavigator';
+import { registerApp } from '@/registerApp';
+import { browserCrashReporter } from '@/services/crashReports/browserCrashReporter';
+import { browserFeedback } from '@/services/feedback/browserFeedback';
+import { browserFiles } from '@/services/files/browserFiles';
+import SvgMapView from '@/services/map/svg/SvgMapView';
+import { RoundRuntime } from '@/services/round/roundRuntime';
+import { connectToApi } from '@/services/session/connectToApi';
+import { browserTokenStorage } from '@/services/storage/browserTokenStorage';
+import { readStoredValue } from '@/services/storage/storage';
+
+import { deviceStore } from './deviceStore';
+import { publishPreviewPhone } from './previewPhone';
+import { createPreviewLocation } from './standIns/previewLocation';
+import { connectPreviewNetwork } from './standIns/previewNetwork';
+import { previewNotifications } from './standIns/previewNotifications';
+
+export async function startPhoneApp(): Promise<void> {
+  // The end-to-end tests store the address of their own server.
+  const apiUrl =
+    (await readStoredValue<string>('preview-api-url')) ?? process.env.EXPO_PUBLIC_BROWSER_API_URL;
+  if (!apiUrl)
+    throw new Error('EXPO_PUBLIC_BROWSER_API_URL is not set; start the preview with npm run dev');
+
+  const { session, socket } = connectToApi(apiUrl, browserTokenStorage);
+  const services = {
+    session,
+    socket: connectPreviewNetwork(socket),
+    MapView: SvgMapView,
+    files: browserFiles,
+    feedback: browserFeedback,
+    crashReporter: browserCrashReporter,
+    browser: null,
+  };
+  const roundRuntime: RoundRuntime = new RoundRuntime({
+    ...services,
+    location: createPreviewLocation((positions) => roundRuntime.handlePositions(positions)),
+    notifications: previewNotifications,
+  });
+  // On a phone, the app reads the access again when the user returns from the system's settings.
+  deviceStore.subscribe(() => void roundRuntime.access.refreshAccess());
+  publishPreviewPhone({ ...services, roundRuntime });
+
+  registerApp({
+    services: { ...services, roundRuntime },
+    navigator: createElement(PhoneNavigator),
+  });
+}

@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { execSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+
+import type { AndroidConfig, InfoPlist } from 'expo/config-plugins';
+
+const EXPECTED_CONFIGURATION = {
+  androidPermissions: [
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'VIBRATE',
+  ],
+  // The manifests of libraries would add these during the build.
+  blockedAndroidPermissions: [
+    'ACCESS_NOTIFICATION_POLICY',
+    'READ_EXTERNAL_STORAGE',
+    'SCHEDULE_EXACT_ALARM',
+    'SYSTEM_ALERT_WINDOW',
+    'WRITE_EXTERNAL_STORAGE',
+  ],
+  androidAllowBackup: 'false',
+  hasNotifeeRepository: true,
+  // expo-dev-client adds the local network description, and strips it from release builds.
+  iosUsageDescriptions: ['NSLocalNetworkUsageDescription', 'NSLocationWhenInUseUsageDescription'],
+  // expo-task-manager always adds `fetch`.
+  iosBackgroundModes: ['fetch', 'location'],
+  iosEntitlements: ['com.apple.developer.associated-domains'],
+};
+
+interface ModResults {
+  android: {
+    manifest: AndroidConfig.Manifest.AndroidManifest;
+    gradleProperties: { key?: string; value?: string }[];
+  };
+  ios: { infoPlist: InfoPlist & { UIBackgroundModes: string[] }; entitlements: object };
+}
+
+function introspectConfiguration(): ModResults {
+  const json = execSync('npx expo config --type introspect --json', {
+    encoding: 'utf8',
+    // An HTTPS address, as in a release, adds the app links. Nothing connects to it.
+    env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://fairpace.example', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  return (JSON.parse(json) as { _internal: { modResults: ModResults } })._internal.modResults;
+}
+
+function listPermissions({ manifest }: ModResults['android'], isBlocked: boolean): string[] {
+  return (manifest.manifest['uses-permission'] ?? [])
+    .filter(({ $: attributes }) => (attributes['tools:node'] === 'remove') === isBlocked)
+    .map(({ $: attributes }) => attributes['android:name'].replace('android.permission.', ''))
+    .sort();
+}
+
+function hasNotifeeRepository({ gradleProperties }: ModResults['android']): boolean {
+  const json = gradleProperties.find(({ key }) => key === 'android.extraMavenRepos')?.value ?? '[]';
+  return (JSON.parse(json) as { url: string }[]).some(({ url }) => existsSync(`${url}/app/notifee/core`));
+}
+
+const { android, ios } = introspectConfiguration();
+assert.deepEqual(
+  {
+    androidPermissions: listPermissions(android, false),
+    blockedAndroidPermissions: listPermissions(android, true),
+    androidAllowBackup: android.manifest.manifest.application?.[0]?.$['android:allowBackup'],
+    hasNotifeeRepository: hasNotifeeRepository(android),
+    iosUsageDescriptions: Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription')).sort(),
+    iosBackgroundModes: ios.infoPlist.UIBackgroundModes.toSorted(),
+    iosEntitlements: Object.keys(ios.entitlements).sort(),
+  },
+  EXPECTED_CONFIGURATION,
+);
+console.log('The native configuration has the expected permissions and no others.');

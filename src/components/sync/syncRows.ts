@@ -1,0 +1,94 @@
+import type { ScoreChanges } from '@fairpace/domain';
+import { compact, groupBy } from 'es-toolkit';
+
+import { getResponseMessage } from '@/api/errors';
+import type { IconName } from '@/components/common';
+import type { DeadLetter, OutboxEntry, Rejection } from '@/services/sync/operations';
+import { formatCount } from '@/utils';
+
+export interface SyncRow {
+  key: number;
+  icon: IconName;
+  title: string;
+  detail?: string;
+}
+
+type ScoreOperation = OutboxEntry & { type: 'score' };
+
+const FAIRWAY_LABELS = { hit: 'fairway hit', left: 'missed left', right: 'missed right', na: null };
+
+function describeChanges({ strokes, putts, fairway, penalties }: ScoreChanges): string {
+  const parts = compact([
+    strokes === 'picked_up' && 'picked up',
+    typeof strokes === 'number' && formatCount(strokes, 'stroke'),
+    typeof putts === 'number' && formatCount(putts, 'putt'),
+    fairway && FAIRWAY_LABELS[fairway],
+    typeof penalties === 'number' && formatCount(penalties, 'penalty stroke'),
+  ]);
+  return parts.length > 0 ? parts.join(', ') : 'cleared';
+}
+
+/** One line for each player, with the latest value of each field. */
+function describeScores(scores: ScoreOperation[]): string {
+  const mergedScores = new Map<string, ScoreOperation>();
+  for (const score of scores) {
+    const changes = { ...mergedScores.get(score.roundId)?.changes, ...score.changes };
+    mergedScores.set(score.roundId, { ...score, changes });
+  }
+  return Array.from(mergedScores.values(), ({ playerName, changes }) => `${playerName}: ${describeChanges(changes)}`).join('\n');
+}
+
+function describeGroup(entry: OutboxEntry, group: OutboxEntry[]): Omit<SyncRow, 'key'> {
+  switch (entry.type) {
+    case 'score': {
+      const detail = describeScores(group.filter((member) => member.type === 'score'));
+      return { icon: 'pencil', title: `Hole ${entry.holeNumber}`, detail };
+    }
+    case 'fix':
+      return { icon: 'map-marker-path', title: 'Your progress on the course' };
+    case 'tee_off':
+      return { icon: 'golf-tee', title: 'Teed off' };
+    case 'set_hole':
+      return { icon: 'golf', title: `Moved to hole ${entry.holeNumber}` };
+    case 'finish':
+      return { icon: 'flag-checkered', title: 'Finished the round' };
+    case 'resume':
+      return { icon: 'play', title: 'Resumed the round' };
+    case 'leave':
+      return { icon: 'exit-run', title: 'Left the flight' };
+    case 'reply':
+      return { icon: 'message-text', title: 'Your message', detail: entry.body };
+    case 'acknowledge_message':
+      return { icon: 'check', title: 'Acknowledged a message' };
+    case 'acknowledge_suspension':
+      return { icon: 'check', title: 'Acknowledged the suspension of play' };
+    case 'answer_skip': {
+      const verb = entry.answer === 'accepted' ? 'Agreed' : 'Declined';
+      return { icon: 'skip-next', title: `${verb} to skip hole ${entry.holeNumber}` };
+    }
+  }
+}
+
+function getGroupKey(entry: OutboxEntry): string {
+  if (entry.type === 'score') return `score:${entry.flightId}:${entry.holeNumber}`;
+  return entry.type === 'fix' ? 'fix' : `entry:${entry.sequence}`;
+}
+
+/** One row for all fixes, one for each hole's scores, and one for each other entry. */
+export function listSyncRows(entries: OutboxEntry[]): SyncRow[] {
+  return Object.values(groupBy(entries, getGroupKey)).flatMap((group) =>
+    group[0] ? [{ key: group[0].sequence, ...describeGroup(group[0], group) }] : [],
+  );
+}
+
+function describeRejection(rejection: Rejection): string {
+  if (rejection === 'late_score')
+    return 'The event had already closed. The organiser has these scores and decides whether they count.';
+  if (rejection.code === 'forbidden') return 'You are no longer in this flight.';
+  return getResponseMessage(rejection);
+}
+
+export function groupDeadLetters(deadLetters: DeadLetter[]): { reason: string; rows: SyncRow[] }[] {
+  const groups = groupBy(deadLetters, ({ rejection }) => describeRejection(rejection));
+  return Object.entries(groups).map(([reason, group]) => ({ reason, rows: listSyncRows(group) }));
+}
