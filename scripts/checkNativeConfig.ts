@@ -44,7 +44,12 @@ function introspectConfiguration(): ModResults {
   const json = execSync('npx expo config --type introspect --json', {
     encoding: 'utf8',
     // An HTTPS address, as in a release, adds the app links. Nothing connects to it.
-    env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://fairpace.example', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      EXPO_PUBLIC_API_URL: 'https://fairpace.example',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
   });
   return (JSON.parse(json) as { _internal: { modResults: ModResults } })._internal.modResults;
 }
@@ -58,7 +63,9 @@ function listPermissions({ manifest }: ModResults['android'], isBlocked: boolean
 
 function hasNotifeeRepository({ gradleProperties }: ModResults['android']): boolean {
   const json = gradleProperties.find(({ key }) => key === 'android.extraMavenRepos')?.value ?? '[]';
-  return (JSON.parse(json) as { url: string }[]).some(({ url }) => existsSync(`${url}/app/notifee/core`));
+  return (JSON.parse(json) as { url: string }[]).some(({ url }) =>
+    existsSync(`${url}/app/notifee/core`),
+  );
 }
 
 const { android, ios } = introspectConfiguration();
@@ -68,7 +75,9 @@ assert.deepEqual(
     blockedAndroidPermissions: listPermissions(android, true),
     androidAllowBackup: android.manifest.manifest.application?.[0]?.$['android:allowBackup'],
     hasNotifeeRepository: hasNotifeeRepository(android),
-    iosUsageDescriptions: Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription')).sort(),
+    iosUsageDescriptions: Object.keys(ios.infoPlist)
+      .filter((key) => key.endsWith('UsageDescription'))
+      .sort(),
     iosBackgroundModes: ios.infoPlist.UIBackgroundModes.toSorted(),
     iosEntitlements: Object.keys(ios.entitlements).sort(),
   },

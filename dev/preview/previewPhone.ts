@@ -25,7 +25,9 @@ const MAX_COURSE_COUNT = 8;
 async function fetchCourses(): Promise<Course[]> {
   const { data: results } = await searchCourses();
   return Promise.all(
-    results.slice(0, MAX_COURSE_COUNT).map(async ({ id }) => (await getCourse({ path: { courseId: id } })).data),
+    results
+      .slice(0, MAX_COURSE_COUNT)
+      .map(async ({ id }) => (await getCourse({ path: { courseId: id } })).data),
   );
 }
 

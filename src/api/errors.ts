@@ -32,12 +32,19 @@ export function isRejectedRequest(error: unknown): boolean {
   );
 }
 
+/** Describes an API error in the user's words. */
+export function getResponseMessage({
+  code,
+  params,
+}: Pick<ErrorResponse, 'code' | 'params'>): string {
+  // A newer server can send a code that this release does not know.
+  const message = ERROR_MESSAGES[code] ?? UNKNOWN_ERROR_MESSAGE;
+  return typeof message === 'string' ? message : message(params);
+}
+
 /** Describes any error in the user's words. */
 export function getErrorMessage(error: unknown): string {
   if (isConnectionError(error)) return NO_CONNECTION_MESSAGE;
   const response = getErrorResponse(error);
-  if (!response) return UNKNOWN_ERROR_MESSAGE;
-  // A newer server can send a code that this release does not know.
-  const message = ERROR_MESSAGES[response.code] ?? UNKNOWN_ERROR_MESSAGE;
-  return typeof message === 'string' ? message : message(response.params);
+  return response ? getResponseMessage(response) : UNKNOWN_ERROR_MESSAGE;
 }

@@ -24,7 +24,7 @@ export default function ControlPanel({ phone }: ControlPanelProps): ReactElement
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Row gap="md">
-        <Wordmark />
+        <Wordmark size={32} />
         <Chip label="Phone preview" tone="neutral" />
       </Row>
       {alerts.map(({ id, title, body, canAcknowledge }) => (
@@ -33,7 +33,11 @@ export default function ControlPanel({ phone }: ControlPanelProps): ReactElement
           tone="warning"
           icon="bell-ring"
           title={title}
-          action={canAcknowledge ? { label: 'Acknowledge', onPress: () => runtime.handleAcknowledgement(id) } : undefined}
+          action={
+            canAcknowledge
+              ? { label: 'Acknowledge', onPress: () => runtime.handleAcknowledgement(id) }
+              : undefined
+          }
         >
           {body}
         </Notice>

@@ -36,7 +36,9 @@ export default function DeviceControls({ store }: DeviceControlsProps): ReactEle
           label="Weak GPS"
           hint={`Positions are accurate to ${WEAK_GPS_METERS} m, so the app discards them`}
           value={accuracyMeters === WEAK_GPS_METERS}
-          onChange={(isWeak) => store.setState({ accuracyMeters: isWeak ? WEAK_GPS_METERS : ACCURATE_GPS_METERS })}
+          onChange={(isWeak) =>
+            store.setState({ accuracyMeters: isWeak ? WEAK_GPS_METERS : ACCURATE_GPS_METERS })
+          }
         />
         <SwitchRow
           label="Offline"

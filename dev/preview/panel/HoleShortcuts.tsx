@@ -15,7 +15,12 @@ interface HoleShortcutsProps {
 
 const AWAY_DISTANCE_METERS = 5000;
 
-export default function HoleShortcuts({ course, initialHoleNumber, teeSetId, movement }: HoleShortcutsProps): ReactElement | null {
+export default function HoleShortcuts({
+  course,
+  initialHoleNumber,
+  teeSetId,
+  movement,
+}: HoleShortcutsProps): ReactElement | null {
   const [holeIndex, setHoleIndex] = useState(initialHoleNumber - 1);
   const hole = course.holes.at(holeIndex % course.holes.length);
   if (!hole) return null;
@@ -24,18 +29,45 @@ export default function HoleShortcuts({ course, initialHoleNumber, teeSetId, mov
   return (
     <Row justify="space-between" wrap>
       <Row gap="xs">
-        <IconButton icon="chevron-left" label="Previous hole" onPress={() => setHoleIndex(holeIndex - 1)} />
+        <IconButton
+          icon="chevron-left"
+          label="Previous hole"
+          onPress={() => setHoleIndex(holeIndex - 1)}
+        />
         <Text variant="titleLarge">Hole {hole.number}</Text>
-        <IconButton icon="chevron-right" label="Next hole" onPress={() => setHoleIndex(holeIndex + 1)} />
+        <IconButton
+          icon="chevron-right"
+          label="Next hole"
+          onPress={() => setHoleIndex(holeIndex + 1)}
+        />
       </Row>
       <Row wrap>
-        <Button variant="tonal" icon="golf-tee" label="Tee" onPress={() => movement.setPosition(tee)} />
-        <Button variant="tonal" icon="flag" label="Green" onPress={() => movement.setPosition(hole.greenCentre)} />
-        <Button variant="tonal" icon="home" label="Away" onPress={() => movement.setPosition(movePoint(course.centre, AWAY_DISTANCE_METERS, 0))} />
+        <Button
+          variant="tonal"
+          icon="golf-tee"
+          label="Tee"
+          onPress={() => movement.setPosition(tee)}
+        />
+        <Button
+          variant="tonal"
+          icon="flag"
+          label="Green"
+          onPress={() => movement.setPosition(hole.greenCentre)}
+        />
+        <Button
+          variant="tonal"
+          icon="home"
+          label="Away"
+          onPress={() => movement.setPosition(movePoint(course.centre, AWAY_DISTANCE_METERS, 0))}
+        />
         {movement.isWalking ? (
           <Button icon="pause" label="Stop" onPress={movement.stopWalk} />
         ) : (
-          <Button icon="walk" label="Walk" onPress={() => movement.startWalk([tee, ...hole.centreLine.slice(1)])} />
+          <Button
+            icon="walk"
+            label="Walk"
+            onPress={() => movement.startWalk([tee, ...hole.centreLine.slice(1)])}
+          />
         )}
       </Row>
     </Row>

@@ -28,24 +28,44 @@ export default function PositionCard({ phone }: PositionCardProps): ReactElement
   }, [phone, isOnline]);
 
   const course = round?.course ?? courses[courseIndex];
-  if (!course) return <EmptyView illustration="map" title="No course yet" message="The map appears once the phone has reached the server." />;
+  if (!course)
+    return (
+      <EmptyView
+        illustration="map"
+        title="No course yet"
+        message="The map appears once the phone has reached the server."
+      />
+    );
 
   const holeNumber = round?.currentHole.number ?? 1;
   return (
     <Column gap="md" flex={1}>
       <Row justify="space-between" wrap>
         <Text variant="titleLarge">{course.name}</Text>
-        <Text variant="bodySmall" color="onSurfaceVariant">Click the map to move the phone</Text>
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          Click the map to move the phone
+        </Text>
       </Row>
       {!round && (
         <Row wrap>
           {courses.map(({ id, name }, index) => (
-            <FilterChip key={id} label={name} isSelected={id === course.id} onPress={() => setCourseIndex(index)} />
+            <FilterChip
+              key={id}
+              label={name}
+              isSelected={id === course.id}
+              onPress={() => setCourseIndex(index)}
+            />
           ))}
         </Row>
       )}
       <View style={styles.map}>
-        <CourseMap courseId={course.id} holes={course.holes} attribution={course.attribution} position={position} onPress={movement.setPosition} />
+        <CourseMap
+          courseId={course.id}
+          holes={course.holes}
+          attribution={course.attribution}
+          position={position}
+          onPress={movement.setPosition}
+        />
       </View>
       <HoleShortcuts
         key={`${course.id}:${holeNumber}`}

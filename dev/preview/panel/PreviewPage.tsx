@@ -22,7 +22,11 @@ function PreviewLayout(): ReactElement {
   return (
     <View style={[styles.page, { backgroundColor: colors.background }]}>
       <View style={[styles.phone, { borderColor: colors.onSurface, boxShadow: shadows.raised }]}>
-        <iframe title="Fairpace on a phone" src={window.location.href} style={{ flex: 1, border: 0 }} />
+        <iframe
+          title="Fairpace on a phone"
+          src={window.location.href}
+          style={{ flex: 1, border: 0 }}
+        />
       </View>
       <View style={styles.panel}>
         {phone && areFontsLoaded && (
@@ -46,7 +50,14 @@ export default function PreviewPage(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, flexDirection: 'row', justifyContent: 'center', alignItems: 'center', gap: spacing.xxxl, padding: spacing.lg },
+  page: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: spacing.xxxl,
+    padding: spacing.lg,
+  },
   phone: {
     width: SCREEN_SIZE.width + 2 * BEZEL_WIDTH,
     height: '100%',
@@ -55,5 +66,10 @@ const styles = StyleSheet.create({
     borderRadius: 40,
     overflow: 'hidden',
   },
-  panel: { flex: 1, maxWidth: 720, height: '100%', maxHeight: SCREEN_SIZE.height + 2 * BEZEL_WIDTH },
+  panel: {
+    flex: 1,
+    maxWidth: 720,
+    height: '100%',
+    maxHeight: SCREEN_SIZE.height + 2 * BEZEL_WIDTH,
+  },
 });

@@ -1,4 +1,9 @@
-import { calculateLineLengthMeters, findPointAlongLine, type LatLng, MS_PER_SECOND } from '@fairpace/domain';
+import {
+  calculateLineLengthMeters,
+  findPointAlongLine,
+  type LatLng,
+  MS_PER_SECOND,
+} from '@fairpace/domain';
 import { useEffect, useState } from 'react';
 
 import type { DeviceStore } from '../deviceStore';

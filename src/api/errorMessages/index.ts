@@ -1,8 +1,10 @@
 import { ACCOUNT_ERROR_MESSAGES } from './accounts';
 import { COMMON_ERROR_MESSAGES } from './common';
+import { OUTBOX_ERROR_MESSAGES } from './outbox';
 import type { ErrorMessages } from './types';
 
 export const ERROR_MESSAGES: ErrorMessages = {
   ...COMMON_ERROR_MESSAGES,
   ...ACCOUNT_ERROR_MESSAGES,
+  ...OUTBOX_ERROR_MESSAGES,
 };

@@ -14,7 +14,13 @@ export default function SyncRowList({ rows, tone }: SyncRowListProps): ReactElem
   return (
     <Card isFlush>
       {rows.map(({ key, icon, title, detail }, index) => (
-        <ListRow key={key} title={title} subtitle={detail} leading={<IconCircle icon={icon} tone={tone} />} hasDivider={index > 0} />
+        <ListRow
+          key={key}
+          title={title}
+          subtitle={detail}
+          leading={<IconCircle icon={icon} tone={tone} />}
+          hasDivider={index > 0}
+        />
       ))}
     </Card>
   );

@@ -35,7 +35,10 @@ function describeScores(scores: ScoreOperation[]): string {
     const changes = { ...mergedScores.get(score.roundId)?.changes, ...score.changes };
     mergedScores.set(score.roundId, { ...score, changes });
   }
-  return Array.from(mergedScores.values(), ({ playerName, changes }) => `${playerName}: ${describeChanges(changes)}`).join('\n');
+  return Array.from(
+    mergedScores.values(),
+    ({ playerName, changes }) => `${playerName}: ${describeChanges(changes)}`,
+  ).join('\n');
 }
 
 function describeGroup(entry: OutboxEntry, group: OutboxEntry[]): Omit<SyncRow, 'key'> {

@@ -2,7 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { Fragment, type ReactElement } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
-import { Button, EmptyView, Notice, SectionHeading, useConfirm, useToast } from '@/components/common';
+import {
+  Button,
+  EmptyView,
+  Notice,
+  SectionHeading,
+  useConfirm,
+  useToast,
+} from '@/components/common';
 import { Screen } from '@/components/layout';
 import SyncRowList from '@/components/sync/SyncRowList';
 import { groupDeadLetters, listSyncRows } from '@/components/sync/syncRows';
@@ -17,7 +24,9 @@ const DISMISSAL_QUESTION = {
   isDestructive: true,
 };
 
-export default function SyncStatusScreen({ navigation }: RootScreenProps<'SyncStatus'>): ReactElement {
+export default function SyncStatusScreen({
+  navigation,
+}: RootScreenProps<'SyncStatus'>): ReactElement {
   const { entries, deadLetters, flushOutbox, dismissDeadLetters } = useOutbox();
   const isOnline = useIsOnline();
   const confirm = useConfirm();
@@ -25,7 +34,8 @@ export default function SyncStatusScreen({ navigation }: RootScreenProps<'SyncSt
   const flush = useMutation({
     mutationFn: flushOutbox,
     onSuccess: (isEmpty) => {
-      if (!isEmpty) showToast('Could not send yet. Everything stays saved on this phone.', { isError: true });
+      if (!isEmpty)
+        showToast('Could not send yet. Everything stays saved on this phone.', { isError: true });
     },
   });
   const dismissal = useMutation({
@@ -42,7 +52,15 @@ export default function SyncStatusScreen({ navigation }: RootScreenProps<'SyncSt
       title="Saved on this phone"
       onBack={navigation.goBack}
       actions={
-        isWaiting && <Button size="large" icon="cloud-upload" label="Send now" isBusy={flush.isPending} onPress={() => flush.mutate()} />
+        isWaiting && (
+          <Button
+            size="large"
+            icon="cloud-upload"
+            label="Send now"
+            isBusy={flush.isPending}
+            onPress={() => flush.mutate()}
+          />
+        )
       }
     >
       {!isWaiting && deadLetters.length === 0 && (
@@ -58,7 +76,9 @@ export default function SyncStatusScreen({ navigation }: RootScreenProps<'SyncSt
           <SectionHeading title="Not accepted" />
           {groupDeadLetters(deadLetters).map(({ reason, rows }) => (
             <Fragment key={reason}>
-              <Notice tone="warning" icon="alert">{reason}</Notice>
+              <Notice tone="warning" icon="alert">
+                {reason}
+              </Notice>
               <SyncRowList rows={rows} tone="warning" />
             </Fragment>
           ))}
@@ -68,7 +88,11 @@ export default function SyncStatusScreen({ navigation }: RootScreenProps<'SyncSt
       {isWaiting && (
         <>
           <SectionHeading title="Waiting to be sent" />
-          <Notice tone="neutral" icon={isOnline ? 'cloud-sync-outline' : 'cloud-off-outline'} title={isOnline ? 'Trying to send' : 'No signal'}>
+          <Notice
+            tone="neutral"
+            icon={isOnline ? 'cloud-sync-outline' : 'cloud-off-outline'}
+            title={isOnline ? 'Trying to send' : 'No signal'}
+          >
             Nothing is lost. Fairpace sends these by itself once it has a connection.
           </Notice>
           <SyncRowList rows={listSyncRows(entries)} tone="neutral" />

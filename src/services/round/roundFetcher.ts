@@ -99,7 +99,8 @@ export class RoundFetcher {
   private async openActiveFlight(): Promise<void> {
     if (this.isRoundInPlay()) return;
     const { flight } = (await api.getActiveFlight()).data;
-    if (flight && !this.isRoundInPlay() && !this.isEndPending(flight.id)) await this.openFlight(flight);
+    if (flight && !this.isRoundInPlay() && !this.isEndPending(flight.id))
+      await this.openFlight(flight);
   }
 
   /** Such a round must not give way to a later flight that an organiser assigns. */
@@ -107,7 +108,9 @@ export class RoundFetcher {
     const state = this.store.getState();
     if (!state.round) return false;
     const { status } = state.progress;
-    return status === 'playing' || (status === 'waiting' && getTrackingStatus(state) === 'tracking');
+    return (
+      status === 'playing' || (status === 'waiting' && getTrackingStatus(state) === 'tracking')
+    );
   }
 
   private async refreshFlight(flightId: string): Promise<void> {

@@ -1,11 +1,12 @@
 import { type Fix, MS_PER_SECOND } from '@fairpace/domain';
-import { pick } from 'es-toolkit';
+import { Mutex, pick } from 'es-toolkit';
 
 import * as api from '@/api/generated';
 import type { RoundStore } from '@/stores/roundStore';
 
 import type { LocationAccessMonitor } from '../location/locationAccessMonitor';
 import type { RoundCache } from '../round/roundCache';
+import { runExclusive } from '../runExclusive';
 import { type Batch, listFlightInputs, type Operation, type Rejection } from './operations';
 
 /** Under a minute, so that every second run of a 30 s timer or task sends one despite jitter. */
@@ -19,6 +20,7 @@ function listFixes(batch: Batch): Fix[] {
 
 /** Makes the request of each operation, and stores its response in the cache. */
 export class OperationTransport {
+  private readonly heartbeatMutex = new Mutex();
   private lastUpload: { flightId: string; hasPosition: boolean; sentAt: number } | null = null;
 
   constructor(
@@ -74,12 +76,16 @@ export class OperationTransport {
   }
 
   /** An empty batch, which returns the device's role and new messages, and reports lost access. */
-  async sendHeartbeatIfDue(flightId: string): Promise<void> {
-    const isDue =
-      this.lastUpload?.flightId !== flightId ||
-      this.lastUpload.hasPosition !== this.access.isGranted() ||
-      Math.abs(Date.now() - this.lastUpload.sentAt) >= HEARTBEAT_INTERVAL_MS;
-    if (isDue) await this.uploadFixes(flightId, []);
+  sendHeartbeatIfDue(flightId: string): Promise<void> {
+    // The background task must also wait for a heartbeat that is already under way.
+    return runExclusive(this.heartbeatMutex, async () => {
+      const isDue =
+        this.lastUpload?.flightId !== flightId ||
+        this.lastUpload.hasPosition !== this.access.isGranted() ||
+        Math.abs(Date.now() - this.lastUpload.sentAt) >= HEARTBEAT_INTERVAL_MS;
+      const isOpen = this.store.getState().round?.flight.id === flightId;
+      if (isDue && isOpen) await this.uploadFixes(flightId, []);
+    });
   }
 
   private async uploadFixes(flightId: string, fixes: Fix[]): Promise<void> {

@@ -1,0 +1,136 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { Linking, Platform } from 'react-native';
+
+import { defineTrackingTask, expoLocation } from './expoLocation';
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: jest.fn() }));
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  hasServicesEnabledAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  requestBackgroundPermissionsAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
+  startLocationUpdatesAsync: jest.fn(),
+  stopLocationUpdatesAsync: jest.fn(),
+}));
+
+const GRANTED = { status: 'granted', granted: true };
+
+function createLocation(timestamp) {
+  return { timestamp, coords: { latitude: 52, longitude: 5, accuracy: 4 } };
+}
+
+function runTask(handlePositions, body) {
+  defineTrackingTask(handlePositions);
+  return TaskManager.defineTask.mock.lastCall[1](body);
+}
+
+it.each([
+  ['granted', true, { ...GRANTED, ios: { accuracy: 'full' } }],
+  ['granted', true, { ...GRANTED, android: { accuracy: 'fine' } }],
+  ['approximate', true, { ...GRANTED, ios: { accuracy: 'reduced' } }],
+  ['approximate', true, { ...GRANTED, android: { accuracy: 'coarse' } }],
+  ['undetermined', true, { status: 'undetermined', granted: false }],
+  ['denied', true, { status: 'denied', granted: false }],
+  ['services_off', false, GRANTED],
+])(
+  'returns access %s when services are %p and the permission is %j',
+  async (expected, isEnabled, permission) => {
+    Location.hasServicesEnabledAsync.mockResolvedValue(isEnabled);
+    Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
+
+    expect(await expoLocation.getAccess()).toBe(expected);
+  },
+);
+
+it('requests only the foreground permission', async () => {
+  await expoLocation.requestPermission();
+
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalled();
+  expect(Location.requestBackgroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+it('tracks with a foreground service, and with options that keep a waiting flight reporting', async () => {
+  await expoLocation.startTracking();
+
+  expect(Location.startLocationUpdatesAsync.mock.lastCall).toMatchObject([
+    'round-tracking',
+    {
+      accuracy: Location.Accuracy.High,
+      pausesUpdatesAutomatically: false,
+      distanceInterval: 0,
+      timeInterval: 15_000,
+      deferredUpdatesInterval: 30_000,
+      foregroundService: { notificationTitle: 'Round in progress' },
+    },
+  ]);
+});
+
+it.each([
+  [1, true],
+  [0, false],
+])(
+  'makes %i stop calls when isTaskRegisteredAsync returns %p',
+  async (expectedCount, isRegistered) => {
+    TaskManager.isTaskRegisteredAsync.mockResolvedValue(isRegistered);
+
+    await expoLocation.stopTracking();
+
+    expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
+it('watches the position once a second until it is stopped', async () => {
+  const remove = jest.fn();
+  const listener = jest.fn();
+  Location.watchPositionAsync.mockResolvedValue({ remove });
+
+  const stopWatch = await expoLocation.watchPosition(listener);
+  const [options, emitLocation] = Location.watchPositionAsync.mock.lastCall;
+  emitLocation(createLocation(1000));
+  stopWatch();
+
+  expect(options).toMatchObject({ timeInterval: 1000, distanceInterval: 0 });
+  expect(listener).toHaveBeenCalledWith({ lat: 52, lng: 5, accuracyMeters: 4, recordedAt: 1000 });
+  expect(remove).toHaveBeenCalled();
+});
+
+it("passes a deferred batch whole to the handler, and returns the handler's promise", () => {
+  const upload = Promise.resolve();
+  const handlePositions = jest.fn(() => upload);
+
+  const result = runTask(handlePositions, {
+    data: { locations: [1000, 2000].map(createLocation) },
+    error: null,
+  });
+
+  expect(handlePositions.mock.lastCall[0]).toMatchObject([
+    { recordedAt: 1000 },
+    { recordedAt: 2000 },
+  ]);
+  expect(result).toBe(upload);
+});
+
+it('runs the handler without positions when the task reports an error', () => {
+  const handlePositions = jest.fn();
+
+  runTask(handlePositions, { data: null, error: { code: 0, message: 'Location unknown' } });
+
+  expect(handlePositions).toHaveBeenCalledWith([]);
+});
+
+it("opens the app's settings for a denied permission", async () => {
+  await expoLocation.openSettings('denied');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+it('opens the settings nearest to the location services switch', async () => {
+  await expoLocation.openSettings('services_off');
+
+  expect(
+    Platform.select({ ios: Linking.openSettings, android: Linking.sendIntent }),
+  ).toHaveBeenCalled();
+});

@@ -1,0 +1,250 @@
+import { movePoint, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@fairpace/domain';
+import { focusManager } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
+import { useClockStore } from '@/stores/clockStore';
+import { getTrackingStatus } from '@/stores/roundStore';
+
+import { fixRecords } from '../../../dev/mock-server/handlers/fixes';
+import { applyMockInputs, flightRecords } from '../../../dev/mock-server/handlers/flights';
+import { setOffline } from '../../../test/support/mockApi';
+import {
+  advanceClock,
+  createPosition,
+  HOLES,
+  listUploadedFixes,
+  playHole,
+  startPhone,
+  TEE_TIME,
+} from '../../../test/support/roundScenario';
+
+const FIRST_TEE = HOLES[0].tee;
+const DISTANT_POINT = movePoint(FIRST_TEE, 3000, 180);
+
+let phone;
+
+beforeEach(async () => {
+  phone = await startPhone();
+});
+
+async function listUploadedSeconds() {
+  await phone.client.sender.flushOutbox();
+  return listUploadedFixes().map(({ at }) => (at - TEE_TIME) / MS_PER_SECOND);
+}
+
+function recordMinuteOfPositions() {
+  advanceClock(MS_PER_MINUTE);
+  return phone.roundRuntime.handlePositions(
+    range(60).map((second) =>
+      createPosition(FIRST_TEE, { recordedAt: TEE_TIME + second * MS_PER_SECOND }),
+    ),
+  );
+}
+
+function waitForTracking(isExpected) {
+  return waitFor(() => expect(phone.location.isTracking()).toBe(isExpected));
+}
+
+async function recordAbsence(minutes) {
+  await phone.recordPosition(DISTANT_POINT);
+  advanceClock(minutes * MS_PER_MINUTE);
+  await phone.recordPosition(DISTANT_POINT);
+}
+
+describe('filter and throttle', () => {
+  it('reports one fix every 15 s in the foreground', async () => {
+    await recordMinuteOfPositions();
+
+    expect(await listUploadedSeconds()).toEqual([0, 15, 30, 45]);
+  });
+
+  it('reports one fix every 30 s in the background', async () => {
+    focusManager.setFocused(false);
+
+    await recordMinuteOfPositions();
+
+    expect(await listUploadedSeconds()).toEqual([0, 30]);
+  });
+
+  it.each([null, -1, 0, 30.1])('discards a position with accuracy %p', async (accuracyMeters) => {
+    await phone.recordPosition(FIRST_TEE, { accuracyMeters });
+
+    expect(await listUploadedSeconds()).toEqual([]);
+  });
+
+  it('discards a cached position from before the round', async () => {
+    await phone.recordPosition(FIRST_TEE, { recordedAt: TEE_TIME - MS_PER_MINUTE });
+
+    expect(await listUploadedSeconds()).toEqual([]);
+  });
+
+  it('does not queue a position far from the course', async () => {
+    setOffline();
+
+    await phone.recordPosition(DISTANT_POINT);
+
+    expect(phone.getState().entries).toEqual([]);
+  });
+
+  it("corrects a fix's time by the offset of the server's clock", async () => {
+    useClockStore.setState({ offsetMs: 90 * MS_PER_SECOND });
+
+    await phone.recordPosition(FIRST_TEE);
+
+    expect(await listUploadedSeconds()).toEqual([90]);
+  });
+
+  it('keeps the identity of activeRound through an uploaded fix', async () => {
+    await phone.recordPosition(FIRST_TEE);
+    await phone.client.sender.flushOutbox();
+    const { activeRound } = phone.getState();
+    advanceClock(15 * MS_PER_SECOND);
+
+    await phone.recordPosition(movePoint(FIRST_TEE, 20, 0));
+
+    expect(await listUploadedSeconds()).toEqual([0, 15]);
+    expect(phone.getState().activeRound).toBe(activeRound);
+  });
+
+  it.each(['denied', 'approximate', 'services_off'])(
+    'reports no position when access becomes %s',
+    async (access) => {
+      phone.location.setAccess(access);
+
+      await phone.roundRuntime.access.refreshAccess();
+
+      await waitFor(() =>
+        expect(fixRecords.batches.at(-1)).toMatchObject({ fixes: [], hasPosition: false }),
+      );
+    },
+  );
+});
+
+describe('a standby device', () => {
+  beforeEach(async () => {
+    flightRecords.flight.deviceRole = 'standby';
+    await phone.client.synchronize();
+    fixRecords.batches = [];
+    focusManager.setFocused(false);
+  });
+
+  it('posts one empty batch a minute', async () => {
+    for (let runIndex = 0; runIndex < 4; runIndex += 1) {
+      advanceClock(30 * MS_PER_SECOND);
+      await phone.recordPosition(FIRST_TEE);
+    }
+
+    expect(fixRecords.batches.map(({ fixes }) => fixes)).toEqual([[], []]);
+  });
+
+  it('uploads fixes after the server fails over to it', async () => {
+    flightRecords.flight.deviceRole = 'primary';
+    advanceClock(MS_PER_MINUTE);
+    await phone.recordPosition(FIRST_TEE);
+    advanceClock(30 * MS_PER_SECOND);
+
+    await phone.recordPosition(FIRST_TEE);
+
+    expect(await listUploadedSeconds()).toEqual([90]);
+  });
+
+  it('uploads fixes after "Track with this phone"', async () => {
+    await phone.trackWithThisPhone();
+
+    await phone.recordPosition(FIRST_TEE);
+
+    expect(await listUploadedSeconds()).toEqual([0]);
+  });
+
+  it('detects holes itself without signal, and queues no fix', async () => {
+    await phone.teeOff();
+    await phone.client.sender.flushOutbox();
+    setOffline();
+
+    await playHole(phone, 1);
+    await playHole(phone, 2);
+
+    expect(phone.getState()).toMatchObject({
+      activeRound: { currentHole: { number: 2 } },
+      entries: [],
+    });
+  });
+});
+
+describe('stop rules', () => {
+  it('stops tracking when the round is finished, also offline', async () => {
+    setOffline();
+    await waitForTracking(true);
+
+    await phone.finishRound();
+    await phone.recordPosition(FIRST_TEE);
+
+    await waitForTracking(false);
+    expect(phone.getState().entries).toMatchObject([{ type: 'finish' }]);
+  });
+
+  it('stops tracking in the background when a partner finishes the round', async () => {
+    focusManager.setFocused(false);
+    applyMockInputs([{ type: 'finish', at: TEE_TIME }]);
+
+    await phone.recordPosition(FIRST_TEE);
+
+    expect(phone.location.isTracking()).toBe(false);
+  });
+
+  it('tracks again when the round is resumed', async () => {
+    await phone.teeOff();
+    await phone.finishRound();
+    await waitForTracking(false);
+
+    await phone.resumeRound();
+
+    await waitForTracking(true);
+  });
+
+  it('stops tracking on leaving the flight', async () => {
+    await phone.leaveRound();
+
+    await waitForTracking(false);
+  });
+
+  it('stops tracking on sign-out', async () => {
+    await phone.session.endSession();
+
+    await waitForTracking(false);
+  });
+
+  it.each([
+    [9, 'tracking'],
+    [10, 'away_from_course'],
+  ])('after %i minutes away from the course, has status %s', async (minutes, expectedStatus) => {
+    await phone.teeOff();
+
+    await recordAbsence(minutes);
+
+    expect(getTrackingStatus(phone.getState())).toBe(expectedStatus);
+    expect(phone.location.isTracking()).toBe(expectedStatus === 'tracking');
+  });
+
+  it('keeps tracking away from the course while play is suspended', async () => {
+    await phone.teeOff();
+    flightRecords.flight.suspensions = [
+      { id: 'suspension-1', reason: 'Lightning', startedAt: TEE_TIME, endedAt: null },
+    ];
+    await phone.client.synchronize();
+
+    await recordAbsence(30);
+
+    expect(phone.location.isTracking()).toBe(true);
+  });
+
+  it('stops tracking after 8 hours', async () => {
+    advanceClock(8 * MS_PER_HOUR);
+
+    await phone.recordPosition(DISTANT_POINT);
+
+    expect(getTrackingStatus(phone.getState())).toBe('time_limit');
+    expect(phone.location.isTracking()).toBe(false);
+  });
+});

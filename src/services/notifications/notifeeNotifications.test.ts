@@ -1,0 +1,79 @@
+import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
+import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
+import { Platform } from 'react-native';
+
+import { notifeeNotifications, registerAlertActions } from './notifeeNotifications';
+
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+
+async function showAlert(overrides) {
+  await notifeeNotifications.showAlert({
+    id: 'message-1',
+    title: 'Marshal',
+    body: 'Hello',
+    canAcknowledge: true,
+    ...overrides,
+  });
+  return notifee.displayNotification.mock.lastCall[0];
+}
+
+function createEvent(type, actionId) {
+  return { type, detail: { notification: { id: 'message-1' }, pressAction: { id: actionId } } };
+}
+
+it.each([true, false])(
+  "passes Notifee's validation when canAcknowledge is %p",
+  async (canAcknowledge) => {
+    const notification = await showAlert({ canAcknowledge });
+
+    expect(validateNotification(notification).id).toBe('message-1');
+  },
+);
+
+it('uses a high-importance channel, a press action and an Acknowledge action on Android', async () => {
+  const { android } = await showAlert();
+
+  expect(notifee.createChannel.mock.lastCall).toMatchObject([
+    { id: 'club-messages', importance: AndroidImportance.HIGH },
+  ]);
+  expect(android).toMatchObject({
+    channelId: 'club-messages',
+    pressAction: { id: 'default' },
+    actions: [{ title: 'Acknowledge', pressAction: { id: 'acknowledge' } }],
+  });
+});
+
+it('uses a category with an Acknowledge action on iOS', async () => {
+  const { ios } = await showAlert();
+
+  expect(ios.categoryId).toBe('acknowledgeable');
+  expect(notifee.setNotificationCategories).toHaveBeenCalledWith([
+    { id: 'acknowledgeable', actions: [{ id: 'acknowledge', title: 'Acknowledge' }] },
+  ]);
+});
+
+it('shows markup in a message as text', async () => {
+  const { body } = await showAlert({ body: '<b>Go' });
+
+  expect(body).toBe(Platform.select({ ios: '<b>Go', android: '&lt;b&gt;Go' }));
+});
+
+it('requests the notification permission', async () => {
+  await notifeeNotifications.requestPermission();
+
+  expect(notifee.requestPermission).toHaveBeenCalled();
+});
+
+it.each(['onBackgroundEvent', 'onForegroundEvent'])(
+  'reports only the Acknowledge action from %s',
+  async (method) => {
+    const handleAcknowledgement = jest.fn();
+    registerAlertActions(handleAcknowledgement);
+    const [emitEvent] = notifee[method].mock.lastCall;
+
+    await emitEvent(createEvent(EventType.PRESS, 'default'));
+    await emitEvent(createEvent(EventType.ACTION_PRESS, 'acknowledge'));
+
+    expect(handleAcknowledgement.mock.calls).toEqual([['message-1']]);
+  },
+);

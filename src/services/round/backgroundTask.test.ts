@@ -1,0 +1,159 @@
+import { MS_PER_MINUTE } from '@fairpace/domain';
+import { focusManager } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
+
+import { flightRecords } from '../../../dev/mock-server/handlers/flights';
+import { addMockMessage, messageRecords } from '../../../dev/mock-server/handlers/messages';
+import {
+  advanceClock,
+  createPosition,
+  HOLES,
+  listUploadedFixes,
+  restartProcess,
+  startPhone,
+  TEE_TIME,
+} from '../../../test/support/roundScenario';
+
+const SUSPENSION = { id: 'suspension-1', reason: 'Lightning', startedAt: TEE_TIME, endedAt: null };
+
+describe('after a headless start', () => {
+  let services;
+
+  beforeEach(async () => {
+    const phone = await startPhone();
+    focusManager.setFocused(false);
+    services = restartProcess(phone);
+    services.location.startTracking.mockClear();
+  });
+
+  function runTask() {
+    advanceClock(MS_PER_MINUTE);
+    return services.roundRuntime.handlePositions([createPosition(HOLES[0].tee)]);
+  }
+
+  it('uploads and alerts before the task resolves, with no component mounted', async () => {
+    addMockMessage();
+
+    await runTask();
+
+    expect(listUploadedFixes()).toEqual([
+      { lat: 52, lng: 5, accuracyMeters: 5, at: TEE_TIME + MS_PER_MINUTE },
+    ]);
+    expect(services.notifications.showAlert).toHaveBeenCalledWith({
+      id: 'message-1',
+      title: 'Message from the marshal',
+      body: 'Please close the gap',
+      canAcknowledge: true,
+    });
+    expect(services.feedback.announceMessage).not.toHaveBeenCalled();
+  });
+
+  it('does not repeat an alert after a restart', async () => {
+    addMockMessage();
+    await runTask();
+    services = restartProcess(services);
+
+    await runTask();
+
+    expect(services.notifications.showAlert).not.toHaveBeenCalled();
+  });
+
+  it('alerts once for a suspension and its message', async () => {
+    flightRecords.flight.suspensions = [SUSPENSION];
+    addMockMessage({ template: 'play_suspended', broadcastId: SUSPENSION.id });
+
+    await runTask();
+    await runTask();
+
+    expect(services.notifications.showAlert.mock.calls).toMatchObject([
+      [{ title: 'Play is suspended', body: 'Lightning' }],
+    ]);
+  });
+
+  it("sends a message's Acknowledge action", async () => {
+    addMockMessage();
+    await runTask();
+    services = restartProcess(services);
+
+    await services.roundRuntime.handleAcknowledgement('message-1');
+
+    expect(messageRecords.messages[0].ackAt).toBe(TEE_TIME + MS_PER_MINUTE);
+    expect(services.notifications.cancelAlert).toHaveBeenCalledWith('message-1');
+  });
+
+  it("sends a suspension's Acknowledge action", async () => {
+    flightRecords.flight.suspensions = [SUSPENSION];
+    await runTask();
+
+    await services.roundRuntime.handleAcknowledgement('suspension-1');
+
+    expect(messageRecords.acknowledgedSuspensionIds).toEqual(['suspension-1']);
+  });
+
+  it('starts the foreground service only on the next foregrounding', async () => {
+    await runTask();
+    const backgroundStartCount = services.location.startTracking.mock.calls.length;
+
+    focusManager.setFocused(true);
+
+    await waitFor(() => expect(services.location.startTracking).toHaveBeenCalledTimes(1));
+    expect(backgroundStartCount).toBe(0);
+  });
+
+  it('keeps tracking when the keychain is unreadable', async () => {
+    jest.spyOn(services.tokenStorage, 'readToken').mockRejectedValue(new Error('locked'));
+
+    await runTask();
+
+    expect(services.location.isTracking()).toBe(true);
+  });
+
+  it('stops tracking when no session is stored', async () => {
+    await services.tokenStorage.removeToken();
+
+    await runTask();
+
+    expect(services.location.isTracking()).toBe(false);
+    expect(listUploadedFixes()).toEqual([]);
+  });
+});
+
+describe('in the foreground', () => {
+  let phone;
+  let message;
+
+  beforeEach(async () => {
+    phone = await startPhone();
+    message = addMockMessage();
+    phone.socket.emit('message:new', { message, version: 1 });
+    await phone.client.synchronize();
+  });
+
+  it('gives one alert and one haptic for a message that arrives by socket and by request', () => {
+    expect(phone.notifications.showAlert).toHaveBeenCalledTimes(1);
+    expect(phone.feedback.announceMessage).toHaveBeenCalledTimes(1);
+  });
+
+  it('cancels the alert when a partner acknowledges, even if the events are reordered', async () => {
+    phone.socket.emit('message:ack', { message: { ...message, ackAt: TEE_TIME }, version: 2 });
+    phone.socket.emit('message:new', { message, version: 1 });
+
+    await waitFor(() => expect(phone.notifications.cancelAlert).toHaveBeenCalledWith('message-1'));
+    expect(phone.getState().round.messages[0].ackAt).toBe(TEE_TIME);
+  });
+
+  it('cancels the alert on sign-out', async () => {
+    await phone.session.endSession();
+
+    await waitFor(() => expect(phone.notifications.cancelAlert).toHaveBeenCalledWith('message-1'));
+  });
+
+  it('ignores the message of another flight, which a playing marshal receives', () => {
+    phone.socket.emit('message:new', {
+      message: { ...message, id: 'other', flightId: 'flight-2' },
+      version: 2,
+    });
+
+    expect(phone.getState().round.messages).toHaveLength(1);
+  });
+});
