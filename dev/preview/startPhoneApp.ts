@@ -5,6 +5,7 @@ import { registerApp } from '@/registerApp';
 import { browserCrashReporter } from '@/services/crashReports/browserCrashReporter';
 import { browserFeedback } from '@/services/feedback/browserFeedback';
 import { browserFiles } from '@/services/files/browserFiles';
+import { createLocator } from '@/services/location/locator';
 import SvgMapView from '@/services/map/svg/SvgMapView';
 import { RoundRuntime } from '@/services/round/roundRuntime';
 import { connectToApi } from '@/services/session/connectToApi';
@@ -25,6 +26,7 @@ export async function startPhoneApp(): Promise<void> {
     throw new Error('EXPO_PUBLIC_BROWSER_API_URL is not set; start the preview with npm run dev');
 
   const { session, socket } = connectToApi(apiUrl, browserTokenStorage);
+  const location = createPreviewLocation((positions) => roundRuntime.handlePositions(positions));
   const services = {
     session,
     socket: connectPreviewNetwork(socket),
@@ -33,10 +35,11 @@ export async function startPhoneApp(): Promise<void> {
     feedback: browserFeedback,
     crashReporter: browserCrashReporter,
     browser: null,
+    locator: createLocator(location),
   };
   const roundRuntime: RoundRuntime = new RoundRuntime({
     ...services,
-    location: createPreviewLocation((positions) => roundRuntime.handlePositions(positions)),
+    location,
     notifications: previewNotifications,
   });
   // On a phone, the app reads the access again when the user returns from the system's settings.
