@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import type { Sponsor } from '@/api/generated';
+import { Card, IconButton, ListRow, useConfirm, useToast } from '@/components/common';
+import { type SponsorScope, useDeleteSponsor } from '@/hooks/useSponsors';
+import { useAppTheme } from '@/theme';
+import { joinDetails } from '@/utils';
+
+import { formatHoleNumbers } from './placements';
+import SponsorLogo from './SponsorLogo';
+
+interface SponsorCardProps {
+  scope: SponsorScope;
+  sponsor: Sponsor;
+  isReadOnly: boolean;
+  onEdit: () => void;
+}
+
+export default function SponsorCard({
+  scope,
+  sponsor,
+  isReadOnly,
+  onEdit,
+}: SponsorCardProps): ReactElement {
+  const { colors } = useAppTheme();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const deletion = useDeleteSponsor(scope);
+  const { id, name, holeNumbers, isOnLeaderboard } = sponsor;
+
+  async function removeSponsor(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Remove ${name}?`,
+      message: 'Golfers will no longer see this logo.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deletion.mutateAsync(id).then(
+      () => showToast(`${name} removed`),
+      (error) => showToast(getErrorMessage(error), { isError: true }),
+    );
+  }
+
+  return (
+    <Card isFlush style={styles.card}>
+      <View style={[styles.logo, { backgroundColor: colors.brand }]}>
+        <SponsorLogo sponsor={sponsor} height={56} isOnBrand />
+      </View>
+      <ListRow
+        title={name}
+        subtitle={joinDetails(
+          isOnLeaderboard && 'Leaderboard',
+          holeNumbers.length > 0 && formatHoleNumbers(holeNumbers),
+        )}
+        actions={
+          !isReadOnly && (
+            <>
+              <IconButton icon="pencil-outline" label={`Edit ${name}`} onPress={onEdit} />
+              <IconButton
+                icon="trash-can-outline"
+                label={`Remove ${name}`}
+                isBusy={deletion.isPending}
+                onPress={removeSponsor}
+              />
+            </>
+          )
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  logo: { height: 112, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,103 @@
+import { type SponsorFields, sponsorFieldsSchema } from '@fairpace/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+
+import type { Sponsor, SponsorLogo } from '@/api/generated';
+import { useToast } from '@/components/common';
+import { FormDialog, SwitchField, TextField } from '@/components/forms';
+import { type SponsorScope, useSaveSponsor, useUploadSponsorLogo } from '@/hooks/useSponsors';
+
+import HolePicker from './HolePicker';
+import LogoPicker from './LogoPicker';
+import SponsorPreview from './SponsorPreview';
+
+interface SponsorDialogProps {
+  scope: SponsorScope;
+  holeCount: number;
+  /** Undefined for a new sponsor. */
+  sponsor?: Sponsor;
+  sponsors: Sponsor[];
+  onDismiss: () => void;
+}
+
+export default function SponsorDialog({
+  scope,
+  holeCount,
+  sponsor,
+  sponsors,
+  onDismiss,
+}: SponsorDialogProps): ReactElement {
+  const showToast = useToast();
+  const save = useSaveSponsor(scope);
+  const upload = useUploadSponsorLogo(scope.clubId);
+  const [sponsorId] = useState(() => sponsor?.id ?? randomUUID());
+  const [logo, setLogo] = useState(sponsor?.logo);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(sponsorFieldsSchema),
+    defaultValues: {
+      name: sponsor?.name ?? '',
+      logoId: sponsor?.logo.id,
+      holeNumbers: sponsor?.holeNumbers ?? [],
+      isOnLeaderboard: sponsor?.isOnLeaderboard ?? false,
+    },
+  });
+  const logoId = useController({ control, name: 'logoId' });
+  const holeNumbers = useController({ control, name: 'holeNumbers' });
+  const isOnLeaderboard = useWatch({ control, name: 'isOnLeaderboard' });
+
+  function changeLogo(uploadedLogo: SponsorLogo): void {
+    setLogo(uploadedLogo);
+    logoId.field.onChange(uploadedLogo.id);
+  }
+
+  function saveSponsor(body: SponsorFields): void {
+    save.mutate(
+      { sponsorId, body },
+      {
+        onSuccess: () => {
+          showToast(`${body.name} saved`);
+          onDismiss();
+        },
+      },
+    );
+  }
+
+  return (
+    <FormDialog
+      title={sponsor ? 'Edit sponsor' : 'Add sponsor'}
+      control={control}
+      error={save.error}
+      maxWidth={520}
+      onDismiss={onDismiss}
+      action={{
+        label: 'Save',
+        isBusy: save.isPending,
+        isDisabled: upload.isPending,
+        onPress: handleSubmit(saveSponsor),
+      }}
+    >
+      <TextField control={control} name="name" label="Name" autoCapitalize="words" />
+      <LogoPicker
+        upload={upload}
+        hasLogo={logo !== undefined}
+        onChange={changeLogo}
+        errorMessage={logoId.fieldState.error?.message}
+      />
+      {logo && (
+        <SponsorPreview
+          sponsor={{ name: 'Logo', logo, holeNumbers: holeNumbers.field.value, isOnLeaderboard }}
+        />
+      )}
+      <SwitchField control={control} name="isOnLeaderboard" label="Leaderboard header" />
+      <HolePicker
+        holeCount={holeCount}
+        otherSponsors={sponsors.filter(({ id }) => id !== sponsorId)}
+        value={holeNumbers.field.value}
+        onChange={holeNumbers.field.onChange}
+        errorMessage={isOnLeaderboard ? undefined : holeNumbers.fieldState.error?.message}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Sponsor } from '@/api/generated';
+import { Column, Row, Text } from '@/components/common';
+import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
+
+import SponsorLogo from './SponsorLogo';
+
+interface SponsorPreviewProps {
+  sponsor: Omit<Sponsor, 'id'>;
+}
+
+/** The logo at the size and on the surfaces where golfers see it. */
+export default function SponsorPreview({ sponsor }: SponsorPreviewProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { holeNumbers, isOnLeaderboard } = sponsor;
+
+  function renderPlacement(title: string, isOnBrand: boolean): ReactElement {
+    const backgroundColor = isOnBrand ? colors.brand : colors.background;
+    return (
+      <Row justify="space-between" style={[styles.placement, { backgroundColor }]}>
+        <Text variant="titleLarge" color={isOnBrand ? 'onBrand' : 'onSurface'} style={styles.title}>
+          {title}
+        </Text>
+        <SponsorLogo sponsor={sponsor} isOnBrand={isOnBrand} />
+      </Row>
+    );
+  }
+
+  return (
+    <Column role="group" aria-label="Preview" gap="xs">
+      <Text variant="labelMedium" color="onSurfaceVariant">
+        What golfers see
+      </Text>
+      {(holeNumbers.length > 0 || !isOnLeaderboard) &&
+        renderPlacement(`Hole ${holeNumbers[0] ?? 'view'}`, true)}
+      {isOnLeaderboard && renderPlacement('Leaderboard', true)}
+      {renderPlacement('Round summary', false)}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  placement: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.field,
+  },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,2 @@
+export { findHoleSponsor } from './placements';
+export { default as SponsorLogo } from './SponsorLogo';

@@ -1,0 +1,43 @@
+import { codeField } from '@fairpace/domain';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+
+import { Button, Card } from '@/components/common';
+import { AuthLayout } from '@/components/layout';
+import JoinCode from '@/components/players/JoinCode';
+import type { RootScreenProps } from '@/navigation/types';
+import { createJoinUrl } from '@/utils';
+
+const APP_BASE_URL = 'fairpace://console';
+
+/** What a browser shows for a shared link or a QR code that did not open the phone app. */
+export default function JoinLinkScreen({ route }: RootScreenProps<'StartRound'>): ReactElement {
+  const { data: code } = codeField.safeParse(route.params?.code);
+  if (!code) {
+    return (
+      <AuthLayout
+        title="This link is incomplete"
+        description="Ask for the 6-character code, and enter it in the Fairpace app under Start round."
+      >
+        {null}
+      </AuthLayout>
+    );
+  }
+
+  return (
+    <AuthLayout
+      title="Join the round"
+      description="Open the Fairpace app on your phone, tap Start round, and enter this code."
+    >
+      <Card color="brand">
+        <JoinCode label="Your code" code={code} />
+      </Card>
+      <Button
+        size="large"
+        label="Open the app"
+        trailingIcon="arrow-right"
+        onPress={() => Linking.openURL(createJoinUrl(APP_BASE_URL, code))}
+      />
+    </AuthLayout>
+  );
+}
