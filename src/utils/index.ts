@@ -1,6 +1,7 @@
 export * from './dates';
 export * from './distances';
 export * from './durations';
+export * from './joinUrl';
 export * from './numbers';
 export * from './standings';
 export * from './text';

@@ -5,4 +5,5 @@ export { flagHandlers } from './flags';
 export { flightHandlers } from './flights';
 export { messageHandlers } from './messages';
 export { scoreHandlers } from './scores';
+export { sponsorHandlers } from './sponsors';
 export { systemHandlers } from './system';

@@ -1,10 +1,14 @@
 import { ACCOUNT_ERROR_MESSAGES } from './accounts';
 import { COMMON_ERROR_MESSAGES } from './common';
 import { OUTBOX_ERROR_MESSAGES } from './outbox';
+import { JOINING_ERROR_MESSAGES } from './joining';
+import { SPONSOR_ERROR_MESSAGES } from './sponsors';
 import type { ErrorMessages } from './types';
 
 export const ERROR_MESSAGES: ErrorMessages = {
   ...COMMON_ERROR_MESSAGES,
   ...ACCOUNT_ERROR_MESSAGES,
   ...OUTBOX_ERROR_MESSAGES,
+  ...JOINING_ERROR_MESSAGES,
+  ...SPONSOR_ERROR_MESSAGES,
 };

@@ -34,7 +34,7 @@ export default function SponsorDialog({
   const upload = useUploadSponsorLogo(scope.clubId);
   const [sponsorId] = useState(() => sponsor?.id ?? randomUUID());
   const [logo, setLogo] = useState(sponsor?.logo);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<SponsorFields>({
     resolver: zodResolver(sponsorFieldsSchema),
     defaultValues: {
       name: sponsor?.name ?? '',
