@@ -24,6 +24,11 @@ const APP_LINK_PATHS = [
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const appLinkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).host] : [];
 
+// A release build blocks plain HTTP, and one without an address would fail only at launch.
+const isReleaseBuild = ['preview', 'production'].includes(process.env.EAS_BUILD_PROFILE ?? '');
+if (isReleaseBuild && appLinkHosts.length === 0)
+  throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release, but is ${apiUrl}`);
+
 const config: ExpoConfig = {
   name: 'Fairpace',
   slug: 'fairpace',

@@ -10,7 +10,7 @@ import type { DevicePosition, LocationAccess } from '@/services/location/types';
 import { useRoundClient, useRoundRuntime } from './useRoundClient';
 
 /** An older position would show a walking golfer a wrong distance. */
-const POSITION_TIMEOUT_MS = 20 * MS_PER_SECOND;
+const POSITION_TIMEOUT_MS = 30 * MS_PER_SECOND;
 
 interface LocationAccessControls {
   access: LocationAccess;
@@ -37,12 +37,16 @@ export function usePosition(): LatLng | null {
   useFocusEffect(
     useCallback(() => {
       if (!isGranted) return;
+      let isFirstPosition = true;
       const scheduleExpiry = debounce(() => setPosition(null), POSITION_TIMEOUT_MS);
       const handlePosition = (devicePosition: DevicePosition): void => {
         tracker.recordPositions([devicePosition]).catch(handleError);
         const { lat, lng, accuracyMeters, recordedAt } = devicePosition;
-        if (!isAccuracyAcceptable(accuracyMeters) || Date.now() - recordedAt > POSITION_TIMEOUT_MS)
-          return;
+        // Only the first position can be a cached one. Android can date the others by the satellites'
+        // clock, which differs from that of a device whose time was set by hand.
+        const isCached = isFirstPosition && Date.now() - recordedAt > POSITION_TIMEOUT_MS;
+        isFirstPosition = false;
+        if (isCached || !isAccuracyAcceptable(accuracyMeters)) return;
         setPosition((previous) => replaceEqualDeep(previous, { lat, lng }));
         scheduleExpiry();
       };

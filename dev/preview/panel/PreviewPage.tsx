@@ -12,7 +12,7 @@ const SCREEN_SIZE = { width: 390, height: 844 };
 const BEZEL_WIDTH = 10;
 
 function PreviewLayout(): ReactElement {
-  const { colors, shadows } = useAppTheme();
+  const { colors, shadows, dark } = useAppTheme();
   const areFontsLoaded = useAppFonts();
   const [phone, setPhone] = useState<PreviewPhone | null>(null);
   useEffect(() => {
@@ -21,7 +21,15 @@ function PreviewLayout(): ReactElement {
 
   return (
     <View style={[styles.page, { backgroundColor: colors.background }]}>
-      <View style={[styles.phone, { borderColor: colors.onSurface, boxShadow: shadows.raised }]}>
+      <View
+        style={[
+          styles.phone,
+          {
+            borderColor: dark ? colors.outlineVariant : colors.onSurface,
+            boxShadow: shadows.raised,
+          },
+        ]}
+      >
         <iframe
           title="Fairpace on a phone"
           src={window.location.href}

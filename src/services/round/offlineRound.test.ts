@@ -184,6 +184,17 @@ describe('progress', () => {
     expect(phone.getState().activeRound.currentHole.number).toBe(2);
   });
 
+  it('keeps a skipped hole on the card after the answer is sent', async () => {
+    await phone.answerSkipRequest(addMockMessage({ skipHoleNumber: 1 }), 'accepted');
+    failRoute('get', '/flights/flight-1/scorecard', 503, 'database_unavailable');
+
+    await restoreConnection();
+
+    expect(phone.getState().round.scorecard.players[0].entries).toMatchObject([
+      { holeNumber: 1, status: 'skipped' },
+    ]);
+  });
+
   it('sends a finish and a reply with their own times after the round is closed', async () => {
     await phone.sendReply('On our way');
     await phone.finishRound();

@@ -7,10 +7,10 @@ import { getServerTime } from '@/stores/clockStore';
 import { type RoundStore, updateRoundState } from '@/stores/roundStore';
 
 import type { UserStorage } from '../storage/userStorage';
-import type { Operation } from '../sync/operations';
+import { listFlightInputs, type Operation } from '../sync/operations';
 import { createFlightContext } from './activeRound';
 import { applyMessageOperations, mergeMessages } from './messages';
-import { mergeSavedEntry } from './scores';
+import { applyScoreOperation, mergeSavedEntry } from './scores';
 import type { CachedRound } from './types';
 
 /** One value for each property of `CachedRound`, so that a fix does not rewrite the course. */
@@ -113,6 +113,16 @@ export class RoundCache {
     return this.storeResponse(flightId, (round) => ({
       messages: applyMessageOperations(flightId, round.messages, [operation]),
       acknowledgedSuspensionIds: union(round.acknowledgedSuspensionIds, [suspensionId]),
+    }));
+  }
+
+  storeAcceptedSkip(operation: Operation): Promise<void> {
+    return this.storeResponse(operation.flightId, (round) => ({
+      flight: applyInputs(round, listFlightInputs(operation.flightId, [operation])),
+      scorecard: {
+        ...round.scorecard,
+        players: round.scorecard.players.map((card) => applyScoreOperation(card, operation)),
+      },
     }));
   }
 

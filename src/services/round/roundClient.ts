@@ -112,6 +112,6 @@ export class RoundClient {
     await this.applyTimeouts();
     await this.access.refreshAccess();
     await this.sendHeartbeat();
-    if (focusManager.isFocused()) await this.fetcher.refreshResource('flight');
+    if (focusManager.isFocused()) await this.fetcher.pollFlight();
   }
 }

@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
+import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
+
 import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
 import { flagRecords } from '../../../dev/mock-server/handlers/flags';
 import {
@@ -110,6 +112,26 @@ describe('with an open round', () => {
 
     expect(phone.getState().entries).toEqual([]);
   });
+
+  it.each([
+    [4, false],
+    [2, true],
+  ])(
+    'requests the flight in %i of 4 polls when isUploading is %p',
+    async (expectedCount, isUploading) => {
+      const countRequest = jest.fn();
+      mockServer.use(http.get('*/flights/flight-1', countRequest));
+
+      for (let pollIndex = 0; pollIndex < 4; pollIndex += 1) {
+        advanceClock(LIVE_REFETCH_INTERVAL_MS);
+        if (isUploading) await phone.recordPosition(HOLES[0].tee);
+        await phone.client.sender.flushOutbox();
+        await phone.client.fetcher.pollFlight();
+      }
+
+      expect(countRequest).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 
   it('ignores a flight with an older version', async () => {
     const olderFlight = flightRecords.flight;

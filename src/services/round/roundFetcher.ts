@@ -1,3 +1,4 @@
+import { FIX_INTERVAL_MS } from '@fairpace/domain';
 import { isEqual } from 'es-toolkit';
 
 import { getErrorCode } from '@/api/errors';
@@ -23,6 +24,8 @@ async function fetchFlags({
 
 /** Reads the open round from the server into the cache. */
 export class RoundFetcher {
+  private wasPollSkipped = false;
+
   constructor(
     private readonly store: RoundStore,
     private readonly cache: RoundCache,
@@ -75,6 +78,13 @@ export class RoundFetcher {
       this.refreshResource('flags'),
       this.openActiveFlight(),
     ]);
+  }
+
+  /** While fix responses keep all but the pace current, every second poll is skipped to save data. */
+  async pollFlight(): Promise<void> {
+    const ageMs = getServerTime() - (this.store.getState().round?.syncedAt ?? 0);
+    this.wasPollSkipped = !this.wasPollSkipped && ageMs <= FIX_INTERVAL_MS;
+    if (!this.wasPollSkipped) await this.refreshResource('flight');
   }
 
   async refreshResource(resource: RoundResource): Promise<void> {

@@ -7,7 +7,7 @@ import type { RoundStore } from '@/stores/roundStore';
 import type { LocationAccessMonitor } from '../location/locationAccessMonitor';
 import type { RoundCache } from '../round/roundCache';
 import { runExclusive } from '../runExclusive';
-import { type Batch, listFlightInputs, type Operation, type Rejection } from './operations';
+import { type Batch, type Operation, type Rejection } from './operations';
 
 /** Under a minute, so that every second run of a 30 s timer or task sends one despite jitter. */
 const HEARTBEAT_INTERVAL_MS = 55 * MS_PER_SECOND;
@@ -63,8 +63,7 @@ export class OperationTransport {
           body: { at, answer: operation.answer },
         });
         // The flight's first answer is final, and it can be another player's.
-        if (data.skipAnswer === 'accepted')
-          await this.cache.storeInputs(flightId, listFlightInputs(flightId, batch));
+        if (data.skipAnswer === 'accepted') await this.cache.storeAcceptedSkip(operation);
         return this.cache.storeMessages(flightId, [data]);
       }
       case 'acknowledge_suspension': {
