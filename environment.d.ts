@@ -1,0 +1,10 @@
+// Expo types every other variable as `any`.
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EAS_BUILD_PROFILE?: string;
+    EXPO_PUBLIC_API_URL?: string;
+    EXPO_PUBLIC_BROWSER_API_URL?: string;
+    EXPO_PUBLIC_GOOGLE_MAPS_API_KEY?: string;
+    EXPO_PUBLIC_SENTRY_DSN?: string;
+  }
+}
