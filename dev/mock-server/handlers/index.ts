@@ -1,5 +1,6 @@
 export { accountHandlers } from './accounts';
 export { courseHandlers } from './courses';
+export { courseSetupHandlers } from './courseSetup';
 export { fixHandlers } from './fixes';
 export { flagHandlers } from './flags';
 export { flightHandlers } from './flights';

@@ -1,4 +1,4 @@
-import type { HoleDraft, LatLng } from '@fairpace/domain';
+import { findMissingPoint, type HoleDraft, type LatLng } from '@fairpace/domain';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { MapFraming } from '@/services/map/camera';
@@ -9,6 +9,7 @@ import { buildCentreLines, buildCourseLayers, toOutlineLayers } from './layers/c
 import { listFramingPoints } from './layers/holeGeometry';
 import MapButton from './MapButton';
 import MapFrame from './MapFrame';
+import { createPinMarkers } from './markers/FlagPin';
 import { buildFlightOverlay, type MapFlight } from './markers/flightOverlay';
 import { createHoleNumberMarkers, createPositionMarker } from './markers/pointMarkers';
 import { useMapState } from './useMapState';
@@ -25,6 +26,8 @@ interface CourseMapProps {
   selectedFlightId?: string | null;
   /** Highlighted and framed. */
   selectedHoleNumber?: number | null;
+  /** Marks each green centre with a pin. */
+  showsPins?: boolean;
   /** The viewer's own position. */
   position?: LatLng | null;
   /** See `MapViewProps.editor`. */
@@ -38,6 +41,8 @@ const INSETS = { ...addMargin(NO_INSETS, spacing.xxxl), right: MIN_TOUCH_SIZE + 
 const ZOOM_FACTOR = 2;
 const MIN_HOLE_SPAN_METERS = 250;
 const MIN_COURSE_SPAN_METERS = 500;
+/** Leaves room for the holes that are still to be placed. */
+const MIN_DRAFT_SPAN_METERS = 1000;
 const WORLD_CORNERS = [
   { lat: -55, lng: -170 },
   { lat: 70, lng: 179 },
@@ -52,11 +57,14 @@ function createFraming(
     .filter(({ number }) => number === selectedHoleNumber)
     .flatMap(listFramingPoints);
   const candidates = [holePoints, holes.flatMap(listFramingPoints), centre ? [centre] : []];
+  const minCourseSpanMeters = holes.some(findMissingPoint)
+    ? MIN_DRAFT_SPAN_METERS
+    : MIN_COURSE_SPAN_METERS;
   return {
     points: candidates.find(({ length }) => length > 0) ?? WORLD_CORNERS,
     headingDegrees: 0,
     insets: INSETS,
-    minSpanMeters: holePoints.length > 0 ? MIN_HOLE_SPAN_METERS : MIN_COURSE_SPAN_METERS,
+    minSpanMeters: holePoints.length > 0 ? MIN_HOLE_SPAN_METERS : minCourseSpanMeters,
   };
 }
 
@@ -69,6 +77,7 @@ export default function CourseMap({
   flights = [],
   selectedFlightId = null,
   selectedHoleNumber = null,
+  showsPins = false,
   position,
   editor,
   onFlightPress,
@@ -106,6 +115,7 @@ export default function CourseMap({
     viewport: state.size,
     theme,
   });
+  const pins = showsPins ? createPinMarkers(holes) : [];
   const positionMarkers = position ? [createPositionMarker(position, theme.map)] : [];
 
   return (
@@ -116,7 +126,7 @@ export default function CourseMap({
       backgroundColor={palette.ground}
       layers={layers}
       lines={[...centreLines, ...flightOverlay.lines]}
-      markers={[...holeNumbers, ...positionMarkers, ...flightOverlay.markers]}
+      markers={[...holeNumbers, ...pins, ...positionMarkers, ...flightOverlay.markers]}
       editor={editor}
       onPress={onPress}
       onMarkerPress={onFlightPress}

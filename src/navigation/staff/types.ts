@@ -15,7 +15,7 @@ export type StaffStackParamList = {
     flightId?: string;
   };
   DailyFlags: (StaffScopeParams & { date?: string }) | undefined;
-  CourseSetup: (StaffScopeParams & { tab?: string }) | undefined;
+  CourseSetup: (StaffScopeParams & { tab?: string; hole?: string }) | undefined;
   Sponsors: StaffScopeParams | undefined;
   StaffManagement: StaffScopeParams | undefined;
 };

@@ -1,3 +1,5 @@
+import { lazy } from 'react';
+
 import type { BrowserService } from './types';
 
 export const browserService: BrowserService = {
@@ -14,4 +16,12 @@ export const browserService: BrowserService = {
     const { printDocument } = await import('./printing/printDocument');
     printDocument(job);
   },
+
+  preventUnload: () => {
+    const handleUnload = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', handleUnload);
+    return () => window.removeEventListener('beforeunload', handleUnload);
+  },
+
+  ShapeEditor: lazy(() => import('../map/editor/TerraDrawEditor')),
 };

@@ -1,3 +1,7 @@
+import type { ComponentType } from 'react';
+
+import type { ShapeEditorProps } from '../map/editor/types';
+
 export interface PrintedPlayer {
   id: string;
   name: string;
@@ -31,4 +35,8 @@ export interface BrowserService {
   getFragmentToken: () => string | null;
   toggleFullScreen: () => Promise<void>;
   printDocument: (job: PrintJob) => Promise<void>;
+  /** Makes the browser ask before it leaves the page. Returns a function that undoes that. */
+  preventUnload: () => () => void;
+  /** For `CourseMap`'s `editor`. */
+  ShapeEditor: ComponentType<ShapeEditorProps>;
 }

@@ -1,4 +1,10 @@
-import type { CourseDraft, HoleDraft } from './types.ts';
+import { capitalize } from 'es-toolkit';
+
+import { fillHoleDrafts } from './drafts.ts';
+import { type CourseDraft, type HoleDraft, TEE_COLOURS } from './types.ts';
+
+/** The most common colours come first. */
+const NEW_TEE_COLOURS = ['white', 'yellow', 'red', 'blue', ...TEE_COLOURS] as const;
 
 /** Nine-hole cards use 1-9, odd numbers or even numbers, so only the order of indexes counts. */
 function calculateOddStrokeIndex({ strokeIndex }: HoleDraft, nine: HoleDraft[]): number | null {
@@ -36,4 +42,31 @@ export function removeTeeSet(course: CourseDraft, teeSetId: string): CourseDraft
       teePoints: hole.teePoints.filter((teePoint) => teePoint.teeSetId !== teeSetId),
     })),
   };
+}
+
+/** Adds an unrated tee set with a colour that the course does not use yet. */
+export function addTeeSet(course: CourseDraft, id: string): CourseDraft {
+  const usedColours = course.teeSets.map(({ colour }) => colour);
+  const colour = NEW_TEE_COLOURS.find((candidate) => !usedColours.includes(candidate)) ?? 'white';
+  const teeSet = { id, name: capitalize(colour), colour, courseRating: null, slope: null };
+  return { ...course, teeSets: [...course.teeSets, teeSet] };
+}
+
+/** Also removes a halfway break that would no longer come before the last hole. */
+export function setHoleCount(
+  course: CourseDraft,
+  holeCount: CourseDraft['holeCount'],
+): CourseDraft {
+  const { halfwayBreak, holes } = course;
+  return {
+    ...course,
+    holeCount,
+    holes: fillHoleDrafts(holes, holeCount),
+    halfwayBreak: halfwayBreak && halfwayBreak.afterHole < holeCount ? halfwayBreak : null,
+  };
+}
+
+export function replaceHole(course: CourseDraft, hole: HoleDraft): CourseDraft {
+  const holes = course.holes.map((other) => (other.number === hole.number ? hole : other));
+  return { ...course, holes };
 }

@@ -9,7 +9,7 @@ import type { CourseDraft, CourseProblem, HoleDraft, TeeSet } from './types.ts';
 const MAX_RATING_TO_PAR_STROKES = 15;
 
 /** The point that most others are near, so that one misplaced point is the one reported. */
-function findCourseLocation({ centre, holes }: CourseDraft): LatLng | null {
+export function findCourseLocation({ centre, holes }: CourseDraft): LatLng | null {
   const points = compact([centre, ...holes.flatMap((hole) => [hole.tee, hole.greenCentre])]);
   return (
     maxBy(points, (point) => points.filter((other) => isNearCourseLocation(other, point)).length) ??

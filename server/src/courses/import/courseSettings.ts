@@ -6,6 +6,7 @@ import {
   TEE_COLOURS,
   type TeeSet,
   roundPoint,
+  UNNAMED_COURSE_NAME,
 } from '@fairpace/domain';
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { capitalize, compact, maxBy, meanBy, partition, uniq } from 'es-toolkit';
@@ -13,7 +14,6 @@ import { capitalize, compact, maxBy, meanBy, partition, uniq } from 'es-toolkit'
 import type { CourseHole } from './groupCourses.ts';
 
 const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
-const DEFAULT_NAME = 'Imported course';
 
 type CourseSettings = Pick<CourseDraft, 'name' | 'timeZone'> & Partial<CourseDraft>;
 
@@ -71,7 +71,7 @@ export function inferCourseSettings(sourceHoles: CourseHole[], holes: HoleDraft[
   const [firstPhone] = (boundary.phone ?? boundary['contact:phone'] ?? '').split(';');
   const teeSets = listTeeSets(holes);
   return {
-    name: cleanText(createName(sourceHoles, boundary.name), MAX_NAME_LENGTH) || DEFAULT_NAME,
+    name: cleanText(createName(sourceHoles, boundary.name), MAX_NAME_LENGTH) || UNNAMED_COURSE_NAME,
     town: cleanText(boundary['addr:city'] ?? boundary['addr:suburb'] ?? '', MAX_NAME_LENGTH),
     centre,
     timeZone: lookUpTimeZone(centre.lat, centre.lng),

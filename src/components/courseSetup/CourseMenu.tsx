@@ -1,0 +1,102 @@
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import { getErrorMessage } from '@/api/errors';
+import type { CourseSetup } from '@/api/generated';
+import { IconButton, Menu, type MenuItem, useConfirm, useToast } from '@/components/common';
+import { useConfirmDiscard } from '@/components/forms';
+import { useCourseExport } from '@/hooks/useCourseFiles';
+import { useDeleteCourse, useUnpublishCourse } from '@/hooks/useCourseSetup';
+import { useServices } from '@/hooks/useServices';
+
+import type { CourseForm } from './useCourseForm';
+
+interface CourseMenuProps {
+  setup: CourseSetup;
+  form: CourseForm;
+  onImport: () => void;
+  onAddCourse: () => void;
+}
+
+const LABEL = 'More course actions';
+
+export default function CourseMenu({
+  setup: { id, course, isPublished, isInUse },
+  form: { isDirty, discardEdits },
+  onImport,
+  onAddCourse,
+}: CourseMenuProps): ReactElement {
+  const { browser } = useServices();
+  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
+  const showToast = useToast();
+  const { exportCourse, isExporting } = useCourseExport(id, course.name);
+  const unpublication = useUnpublishCourse(id);
+  const deletion = useDeleteCourse(id);
+
+  function reportOutcome(request: Promise<unknown>, successMessage: string): void {
+    request.then(
+      () => showToast(successMessage),
+      (error) => showToast(getErrorMessage(error), { isError: true }),
+    );
+  }
+
+  async function handleDiscard(): Promise<void> {
+    if (await confirmDiscard()) discardEdits();
+  }
+
+  async function handleUnpublish(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Unpublish ${course.name}?`,
+      message: 'Golfers can no longer find it or start a round. Rounds in progress carry on.',
+      confirmLabel: 'Unpublish',
+      isDestructive: true,
+    });
+    if (isConfirmed) reportOutcome(unpublication.mutateAsync(), `${course.name} is a draft again`);
+  }
+
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Delete ${course.name}?`,
+      message: 'Its holes and map are deleted for good.',
+      confirmLabel: 'Delete course',
+      isDestructive: true,
+    });
+    if (isConfirmed) reportOutcome(deletion.mutateAsync(), `${course.name} was deleted`);
+  }
+
+  const items = compact<MenuItem | false | null>([
+    browser && { label: 'Import a file', icon: 'tray-arrow-up', onPress: onImport },
+    {
+      label: 'Export GeoJSON',
+      description: isDirty ? 'Without your unsaved edits' : undefined,
+      icon: 'tray-arrow-down',
+      onPress: exportCourse,
+    },
+    { label: 'Add another course', icon: 'plus', onPress: onAddCourse },
+    isDirty && { label: 'Discard my edits', icon: 'restore', onPress: handleDiscard },
+    isPublished && {
+      label: 'Unpublish',
+      icon: 'eye-off-outline',
+      isDestructive: true,
+      onPress: handleUnpublish,
+    },
+    !(isPublished || isInUse) && {
+      label: 'Delete course',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: handleDelete,
+    },
+  ]);
+  const isBusy = isExporting || unpublication.isPending || deletion.isPending;
+
+  return (
+    <Menu
+      label={LABEL}
+      items={items}
+      renderAnchor={(openMenu) => (
+        <IconButton icon="dots-vertical" label={LABEL} isBusy={isBusy} onPress={openMenu} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  type CourseDraft,
+  type CourseProblem,
+  listChangedHoleNumbers,
+  repeatFrontNine,
+  setHoleCount,
+  suggestStrokeIndexes,
+} from '@fairpace/domain';
+import { chunk } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import { Button, SectionHeading, SegmentedChoice, TileGrid, useConfirm } from '@/components/common';
+import { useDistanceUnit } from '@/hooks/usePreferences';
+import { formatDistance, formatDuration, joinDetails } from '@/utils';
+
+import { calculateTotals } from './courseWording';
+import { HOLE_COUNT_OPTIONS } from './holeCountOptions';
+import HolesTable from './HolesTable';
+import type { CourseForm } from './useCourseForm';
+
+interface HolesTabProps {
+  form: CourseForm;
+  problems: CourseProblem[];
+}
+
+export default function HolesTab({
+  form: { control, draft, editDraft },
+  problems,
+}: HolesTabProps): ReactElement {
+  const confirm = useConfirm();
+  const unit = useDistanceUnit();
+  const { par, parTimeMin, lengthMeters } = calculateTotals(draft.holes);
+
+  async function editBackNine(
+    verb: 'Remove' | 'Replace',
+    edit: (course: CourseDraft) => CourseDraft,
+  ): Promise<void> {
+    const isBackNineEmpty = listChangedHoleNumbers(draft, setHoleCount(draft, 9)).length === 0;
+    const question = {
+      title: `${verb} holes 10–18?`,
+      message: 'What you entered and drew for these holes will be lost.',
+      confirmLabel: verb,
+      isDestructive: true,
+    };
+    if (isBackNineEmpty || (await confirm(question))) editDraft(edit);
+  }
+
+  const actions = (
+    <>
+      {draft.holes.some(({ strokeIndex }) => strokeIndex === null) && (
+        <Button
+          label="Suggest stroke indexes"
+          icon="auto-fix"
+          variant="tonal"
+          onPress={() =>
+            editDraft((course) => ({ ...course, holes: suggestStrokeIndexes(course.holes) }))
+          }
+        />
+      )}
+      <Button
+        label="Repeat 1–9 as 10–18"
+        variant="outlined"
+        onPress={() => editBackNine('Replace', repeatFrontNine)}
+      />
+      <SegmentedChoice
+        label="Number of holes"
+        options={HOLE_COUNT_OPTIONS}
+        value={draft.holeCount}
+        onChange={(count) =>
+          count !== draft.holeCount &&
+          editBackNine('Remove', (course) => setHoleCount(course, count))
+        }
+      />
+    </>
+  );
+
+  return (
+    <>
+      <SectionHeading
+        title={
+          joinDetails(
+            par > 0 && `Par ${par}`,
+            parTimeMin > 0 && `${formatDuration(parTimeMin)} in total`,
+            lengthMeters > 0 && formatDistance(lengthMeters, unit),
+          ) || 'Copy your scorecard'
+        }
+        subtitle="An empty par time is 11, 14 or 17 minutes for a par 3, 4 or 5."
+        trailing={actions}
+      />
+      <TileGrid minTileWidth={460}>
+        {chunk(draft.holes, 9).map((holes, index) => (
+          <HolesTable
+            key={index}
+            title={index === 0 ? 'Holes 1–9' : 'Holes 10–18'}
+            control={control}
+            holes={holes}
+            problems={problems}
+          />
+        ))}
+      </TileGrid>
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { type CourseDraft, type CourseProblem, type HoleDraft } from '@fairpace/domain';
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+
+import { Card, DataTable, type DataTableColumn, Text } from '@/components/common';
+import { useDistanceUnit } from '@/hooks/usePreferences';
+import { formatDistance, MISSING_VALUE } from '@/utils';
+
+import { calculateTotals, describeTotals } from './courseWording';
+import HoleCell from './HoleCell';
+
+interface HolesTableProps {
+  title: string;
+  control: Control<CourseDraft>;
+  holes: HoleDraft[];
+  problems: CourseProblem[];
+}
+
+export default function HolesTable({
+  title,
+  control,
+  holes,
+  problems,
+}: HolesTableProps): ReactElement {
+  const unit = useDistanceUnit();
+  const repetitions = problems.filter(({ code }) => code === 'repeated_stroke_index');
+
+  const columns: DataTableColumn<HoleDraft>[] = [
+    { title: 'Hole', width: 40, variant: 'headlineSmall', renderCell: ({ number }) => number },
+    {
+      title: 'Par',
+      renderCell: ({ number }) => <HoleCell control={control} holeNumber={number} field="par" />,
+    },
+    {
+      title: 'Stroke index',
+      renderCell: ({ number }) => (
+        <HoleCell
+          control={control}
+          holeNumber={number}
+          field="strokeIndex"
+          warning={repetitions.find(({ holeNumber }) => holeNumber === number)?.message}
+        />
+      ),
+    },
+    {
+      title: 'Par time, min',
+      renderCell: (hole) => (
+        <HoleCell
+          control={control}
+          holeNumber={hole.number}
+          field="parTimeMin"
+          placeholder={String(calculateTotals([hole]).parTimeMin || '')}
+        />
+      ),
+    },
+    {
+      title: 'Length',
+      width: 64,
+      align: 'right',
+      variant: 'titleLarge',
+      minTableWidth: 520,
+      renderCell: (hole) => {
+        const { lengthMeters } = calculateTotals([hole]);
+        return lengthMeters > 0 ? formatDistance(lengthMeters, unit) : MISSING_VALUE;
+      },
+    },
+  ];
+
+  return (
+    <Card
+      isFlush
+      title={title}
+      trailing={
+        <Text variant="labelMedium" color="onSurfaceVariant">
+          {describeTotals(holes)}
+        </Text>
+      }
+    >
+      <DataTable
+        label={title}
+        columns={columns}
+        items={holes}
+        getKey={({ number }) => String(number)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { type CourseDraft, UNNAMED_COURSE_NAME } from '@fairpace/domain';
+import { noop } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
+
+import { ConsolePage } from '@/components/layout';
+import { useCreateCourse } from '@/hooks/useCourseSetup';
+import { useStaffScope } from '@/hooks/useStaffScope';
+
+import ImportDialog from './import/ImportDialog';
+import NewCourseDialog from './NewCourseDialog';
+import SetupMethods from './SetupMethods';
+
+interface NewCoursePageProps {
+  onCreated: (courseId: string) => void;
+  onBack?: () => void;
+}
+
+export default function NewCoursePage({ onCreated, onBack }: NewCoursePageProps): ReactElement {
+  const { club, course: existingCourse } = useStaffScope();
+  const creation = useCreateCourse();
+  const [openDialog, setOpenDialog] = useState<'import' | 'details' | null>(null);
+
+  function createCourse(course: CourseDraft): void {
+    const name = course.name === UNNAMED_COURSE_NAME ? club.name : course.name;
+    // The club's first course unmounts this page, which would drop the callbacks of `mutate`.
+    creation.mutateAsync({ ...course, name }).then(({ id }) => onCreated(id), noop);
+  }
+
+  const dialogProps = {
+    isSaving: creation.isPending,
+    saveError: creation.error,
+    onDismiss: () => {
+      setOpenDialog(null);
+      creation.reset();
+    },
+  };
+
+  return (
+    <ConsolePage
+      title={existingCourse ? 'New course' : 'Course setup'}
+      subtitle={club.name}
+      onBack={onBack}
+    >
+      <SetupMethods
+        onImport={() => setOpenDialog('import')}
+        onStart={() => setOpenDialog('details')}
+      />
+      {openDialog === 'import' && <ImportDialog {...dialogProps} onImport={createCourse} />}
+      {openDialog === 'details' && <NewCourseDialog {...dialogProps} onCreate={createCourse} />}
+    </ConsolePage>
+  );
+}

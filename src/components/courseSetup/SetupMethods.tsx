@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { SectionHeading, TileGrid } from '@/components/common';
+import { useServices } from '@/hooks/useServices';
+
+import SetupMethodCard from './SetupMethodCard';
+
+interface SetupMethodsProps {
+  onImport: () => void;
+  /** Walking and drawing both start on the map. */
+  onStart: () => void;
+}
+
+export default function SetupMethods({ onImport, onStart }: SetupMethodsProps): ReactElement {
+  const { browser, locator } = useServices();
+  const importCard = (
+    <SetupMethodCard
+      method="import"
+      title="Import a file"
+      effort="About 5 minutes"
+      description="Many courses are already mapped on OpenStreetMap. One file brings in the holes, greens, fairways and hazards."
+      action={browser && { label: 'Import a file', onPress: onImport }}
+      requirement="Needs a computer"
+    />
+  );
+
+  return (
+    <>
+      <SectionHeading
+        title="Put your course on the map"
+        subtitle="Each hole needs only a tee, a green, a par and a stroke index. You can mix the three ways."
+      />
+      <TileGrid minTileWidth={210}>
+        {browser && importCard}
+        <SetupMethodCard
+          method="walk"
+          title="Walk the course"
+          effort="One lap"
+          description="Open Course setup in the Fairpace app, and tap “Use my position” on each tee and in the middle of each green."
+          action={locator && { label: 'Start walking', onPress: onStart }}
+          requirement="Needs the phone app"
+        />
+        <SetupMethodCard
+          method="draw"
+          title="Draw it"
+          effort="Two points a hole"
+          description="Place each tee and green on the map, or paste their coordinates. Add fairways and hazards whenever you like."
+          action={{ label: 'Start drawing', variant: 'outlined', onPress: onStart }}
+        />
+        {!browser && importCard}
+      </TileGrid>
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import {
+  calculateLineLengthMeters,
+  type CourseDraft,
+  getCentreLine,
+  getParTimeMin,
+  type HoleDraft,
+  type LatLng,
+  listChangedHoleNumbers,
+} from '@fairpace/domain';
+import { compact, isEqual, omit, sumBy } from 'es-toolkit';
+
+import { formatCount, formatDuration, joinDetails } from '@/utils';
+
+/** About one metre. */
+const COORDINATE_DECIMALS = 5;
+const MAX_LISTED_HOLE_COUNT = 6;
+
+interface HoleTotals {
+  par: number;
+  parTimeMin: number;
+  lengthMeters: number;
+}
+
+/** A missing value, and one that is not a positive number while it is typed, counts as 0. */
+export function calculateTotals(holes: HoleDraft[]): HoleTotals {
+  const sumPositive = (getValue: (hole: HoleDraft) => number | null): number =>
+    sumBy(holes, (hole) => Math.max(getValue(hole) || 0, 0));
+  return {
+    par: sumPositive(({ par }) => par),
+    parTimeMin: sumPositive(getParTimeMin),
+    lengthMeters: sumPositive((hole) => calculateLineLengthMeters(getCentreLine(hole) ?? [])),
+  };
+}
+
+/** "Par 72 · Par time 4 h 12" */
+export function describeTotals(holes: HoleDraft[]): string {
+  const { par, parTimeMin } = calculateTotals(holes);
+  return joinDetails(
+    par > 0 && `Par ${par}`,
+    parTimeMin > 0 && `Par time ${formatDuration(parTimeMin)}`,
+  );
+}
+
+export function describeHoles(holes: HoleDraft[]): string {
+  return joinDetails(formatCount(holes.length, 'hole'), describeTotals(holes));
+}
+
+export function formatCoordinates({ lat, lng }: LatLng): string {
+  return `${lat.toFixed(COORDINATE_DECIMALS)}, ${lng.toFixed(COORDINATE_DECIMALS)}`;
+}
+
+function formatList(items: string[]): string {
+  return compact([items.slice(0, -1).join(', '), items.at(-1)]).join(' and ');
+}
+
+/** "hole 3", "holes 3, 5 and 7", "12 holes" */
+export function formatHoleNumbers(numbers: number[]): string {
+  if (numbers.length > MAX_LISTED_HOLE_COUNT) return formatCount(numbers.length, 'hole');
+  return `${numbers.length === 1 ? 'hole' : 'holes'} ${formatList(numbers.map(String))}`;
+}
+
+/** "the details and holes 3 and 5" */
+export function describeChanges(base: CourseDraft, changed: CourseDraft): string {
+  const holeNumbers = listChangedHoleNumbers(base, changed);
+  const getDetails = (course: CourseDraft): object => omit(course, ['holes', 'teeSets']);
+  return formatList(
+    compact([
+      !isEqual(getDetails(base), getDetails(changed)) && 'the details',
+      !isEqual(base.teeSets, changed.teeSets) && 'the tee sets',
+      holeNumbers.length > 0 && formatHoleNumbers(holeNumbers),
+    ]),
+  );
+}

@@ -1,0 +1,101 @@
+import { BYTES_PER_MEGABYTE, type CourseDraft, MAX_IMPORT_FILE_BYTES } from '@fairpace/domain';
+import { type ReactElement, useState } from 'react';
+
+import { getErrorMessage } from '@/api/errors';
+import { Dialog, Notice } from '@/components/common';
+import { useCoursePreview } from '@/hooks/useCourseFiles';
+import { useServices } from '@/hooks/useServices';
+
+import ImportInstructions from './ImportInstructions';
+import ImportPreview from './ImportPreview';
+import ImportProgress from './ImportProgress';
+
+interface ImportDialogProps {
+  /** The course whose holes the import replaces. */
+  replacedCourseName?: string;
+  isSaving?: boolean;
+  saveError?: unknown;
+  onImport: (course: CourseDraft) => void;
+  onDismiss: () => void;
+}
+
+/** The server recognises a format by its content, and some exports have no extension. */
+const FILE_TYPES = ['*/*'];
+const OVERSIZE_MESSAGE = `This file is over ${MAX_IMPORT_FILE_BYTES / BYTES_PER_MEGABYTE} MB. Export a smaller area.`;
+
+export default function ImportDialog({
+  replacedCourseName,
+  isSaving,
+  saveError,
+  onImport,
+  onDismiss,
+}: ImportDialogProps): ReactElement {
+  const { files } = useServices();
+  const { upload, uploadedRatio } = useCoursePreview();
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [isOversized, setIsOversized] = useState(false);
+  const selected = upload.data?.[selectedIndex];
+
+  async function chooseFile(): Promise<void> {
+    const file = await files.pickFile(FILE_TYPES);
+    if (!file) return;
+    const exceedsLimit = file.sizeBytes > MAX_IMPORT_FILE_BYTES;
+    setIsOversized(exceedsLimit);
+    if (exceedsLimit) return;
+    setSelectedIndex(0);
+    upload.mutate(file);
+  }
+
+  const error = upload.error ?? saveError;
+  const notice = (isOversized || Boolean(error)) && (
+    <Notice tone="behind">{isOversized ? OVERSIZE_MESSAGE : getErrorMessage(error)}</Notice>
+  );
+
+  if (upload.isPending) {
+    return (
+      <Dialog title="Import a course" dismissLabel="Cancel" maxWidth={560} onDismiss={onDismiss}>
+        <ImportProgress fileName={upload.variables.name} uploadedRatio={uploadedRatio} />
+      </Dialog>
+    );
+  }
+  if (!upload.isSuccess || !selected) {
+    return (
+      <Dialog
+        title="Import a course"
+        description="Get your course from OpenStreetMap, the free map of the world."
+        maxWidth={560}
+        notice={notice}
+        action={{ label: 'Choose a file', icon: 'tray-arrow-up', onPress: chooseFile }}
+        onDismiss={onDismiss}
+      >
+        <ImportInstructions />
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog
+      title={upload.data.length > 1 ? 'Choose your course' : 'Check the course'}
+      description={
+        replacedCourseName
+          ? `Nothing is saved yet. This replaces the holes of ${replacedCourseName}, and any tee sets and details that the file has.`
+          : 'Nothing is saved yet. You can correct everything before you publish.'
+      }
+      maxWidth={1040}
+      notice={notice}
+      action={{
+        label: 'Use this course',
+        isBusy: isSaving,
+        onPress: () => onImport(selected.course),
+      }}
+      onDismiss={onDismiss}
+    >
+      <ImportPreview
+        fileName={upload.variables.name}
+        courses={upload.data}
+        selected={selected}
+        onSelect={setSelectedIndex}
+        onChooseFile={chooseFile}
+      />
+    </Dialog>
+  );
+}

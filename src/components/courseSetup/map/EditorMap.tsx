@@ -1,0 +1,58 @@
+import { findMissingPoint } from '@fairpace/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CourseMap } from '@/components/map';
+import MapButton from '@/components/map/MapButton';
+import { useServices } from '@/hooks/useServices';
+import { spacing } from '@/theme';
+
+import { TARGET_APPEARANCES } from './holeShapes';
+import type { MapEditor } from './useMapEditor';
+
+interface EditorMapProps {
+  editor: MapEditor;
+}
+
+export default function EditorMap({ editor }: EditorMapProps): ReactElement {
+  const { browser } = useServices();
+  const { course, hole, target } = editor;
+  const drawingType = target && TARGET_APPEARANCES[target.kind].type;
+
+  return (
+    <>
+      <CourseMap
+        courseId={String(editor.cameraVersion)}
+        holes={course.holes}
+        centre={course.centre}
+        attribution={course.attribution}
+        showsPins
+        // The camera stays where it is while one hole after another is placed.
+        selectedHoleNumber={hole && !findMissingPoint(hole) ? hole.number : null}
+        onPress={(point) => drawingType === 'point' && editor.setTargetPoints([point])}
+        editor={
+          browser && (
+            <browser.ShapeEditor
+              shapes={editor.shapes}
+              selectedId={editor.selectedShape?.id ?? null}
+              drawingType={drawingType}
+              onSelect={editor.selectShape}
+              onChange={editor.setShapePoints}
+              onDraw={editor.setTargetPoints}
+              onCancel={() => editor.chooseTarget(null)}
+            />
+          )
+        }
+      />
+      {editor.canUndo && (
+        <View style={styles.undo}>
+          <MapButton icon="undo" label="Undo" onPress={editor.undoEdit} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  undo: { position: 'absolute', top: spacing.md, right: spacing.md },
+});

@@ -1,0 +1,50 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { exportCourseFile, type ImportedCourse, previewCourseFile } from '@/api/generated';
+import type { PickedFile } from '@/services/files/types';
+
+import { useFileExport } from './useFileExport';
+import { useStaffScope } from './useStaffScope';
+
+interface CoursePreview {
+  upload: UseMutationResult<ImportedCourse[], Error, PickedFile>;
+  /** From 0 to 1. At 1, the server is parsing the file. */
+  uploadedRatio: number;
+}
+
+interface CourseExport {
+  exportCourse: () => void;
+  isExporting: boolean;
+}
+
+/** Finds the courses in a file. Nothing is saved. */
+export function useCoursePreview(): CoursePreview {
+  const path = { clubId: useStaffScope().club.id };
+  const [uploadedRatio, setUploadedRatio] = useState(0);
+  const upload = useMutation({
+    mutationFn: async ({ requestOptions }: PickedFile) => {
+      setUploadedRatio(0);
+      const { data } = await previewCourseFile({
+        ...requestOptions,
+        path,
+        onUploadProgress: ({ progress = 0 }) => setUploadedRatio(progress),
+      });
+      return data;
+    },
+  });
+  return { upload, uploadedRatio };
+}
+
+export function useCourseExport(courseId: string, courseName: string): CourseExport {
+  const { exportFile, isExporting } = useFileExport();
+  return {
+    isExporting,
+    exportCourse: () =>
+      exportFile({
+        title: courseName,
+        extension: 'geojson',
+        download: (options) => exportCourseFile({ ...options, path: { courseId } }),
+      }),
+  };
+}
