@@ -1,10 +1,14 @@
 export { accountHandlers } from './accounts';
+export { broadcastHandlers } from './broadcasts';
 export { courseHandlers } from './courses';
 export { courseSetupHandlers } from './courseSetup';
 export { fixHandlers } from './fixes';
 export { flagHandlers } from './flags';
 export { flightHandlers } from './flights';
+export { interventionHandlers } from './interventions';
+export { liveFlightHandlers } from './liveFlights';
 export { messageHandlers } from './messages';
 export { scoreHandlers } from './scores';
 export { sponsorHandlers } from './sponsors';
+export { suspensionHandlers } from './suspensions';
 export { systemHandlers } from './system';

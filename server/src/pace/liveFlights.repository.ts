@@ -1,16 +1,27 @@
 import { Injectable } from '@nestjs/common';
-import { inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
-import { flights } from '../database/schema/index.ts';
+import { flights, interventions, rounds } from '../database/schema/index.ts';
 import { countUnreadReplies } from '../messages/messages.sql.ts';
+import type { LiveFlights } from './pace.schemas.ts';
 import { selectPlayerNames } from './pace.sql.ts';
 
-interface FlightDetails {
-  id: string;
-  playerNames: string[];
-  unreadReplyCount: number;
-}
+type FlightDetails = Pick<
+  LiveFlights['flights'][number],
+  'id' | 'playerNames' | 'hasPhone' | 'unreadReplyCount' | 'dispatchedAt'
+>;
+
+const IS_ROUND_OF_USER = and(
+  eq(rounds.flightId, flights.id),
+  isNotNull(rounds.userId),
+  isNull(rounds.leftAt),
+);
+const IS_DISPATCH = and(
+  eq(interventions.flightId, flights.id),
+  eq(interventions.type, 'dispatched'),
+);
+const LAST_DISPATCH_TIME = sql`(select max(${interventions.at}) from ${interventions} where ${IS_DISPATCH})`;
 
 @Injectable()
 export class LiveFlightsRepository {
@@ -22,7 +33,9 @@ export class LiveFlightsRepository {
       .select({
         id: flights.id,
         playerNames: selectPlayerNames(flights.id),
+        hasPhone: sql<boolean>`exists (select from ${rounds} where ${IS_ROUND_OF_USER})`,
         unreadReplyCount: countUnreadReplies(flights.id),
+        dispatchedAt: LAST_DISPATCH_TIME.mapWith(interventions.at),
       })
       .from(flights)
       .where(inArray(flights.id, flightIds));

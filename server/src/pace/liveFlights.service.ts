@@ -4,7 +4,11 @@ import { keyBy } from 'es-toolkit';
 
 import { getUtcOffsetMinutes } from '../courses/localTime.ts';
 import { ApiError } from '../errors/apiError.ts';
-import { CourseSnapshotsService, type DaySnapshot, isOnCourseToday } from './courseSnapshots.service.ts';
+import {
+  CourseSnapshotsService,
+  type DaySnapshot,
+  isOnCourseToday,
+} from './courseSnapshots.service.ts';
 import { LiveFlightsRepository } from './liveFlights.repository.ts';
 import { type CourseFlight, PaceRepository } from './pace.repository.ts';
 import type { LiveFlights } from './pace.schemas.ts';
@@ -52,6 +56,8 @@ export class LiveFlightsService {
         currentHole: flight.holeLogs.at(-1)?.holeNumber ?? flight.startHole,
         playerNames: details[flight.id]?.playerNames ?? [],
         unreadReplyCount: details[flight.id]?.unreadReplyCount ?? 0,
+        hasPhone: details[flight.id]?.hasPhone ?? false,
+        dispatchedAt: details[flight.id]?.dispatchedAt ?? null,
         pace,
         blockingFlightId: flightIds.find((id) => id === blockingFlightId) ?? null,
       })),

@@ -1,7 +1,12 @@
 import { DELAY_CAUSES, FLIGHT_STATUSES, HOLE_LOG_SOURCES, PACE_STATUSES } from '@fairpace/domain';
 import * as z from 'zod';
 
-import { idSchema, localDateSchema, timedPositionSchema, timestampSchema } from '../http/schemas.ts';
+import {
+  idSchema,
+  localDateSchema,
+  timedPositionSchema,
+  timestampSchema,
+} from '../http/schemas.ts';
 
 export const holeLogSchema = z
   .object({
@@ -81,6 +86,8 @@ const liveFlightSchema = z
     pace: flightPaceSchema,
     blockingFlightId: idSchema.nullable().describe('The listed flight that holds this one up'),
     unreadReplyCount: z.int(),
+    hasPhone: z.boolean().describe('False when no player uses the app'),
+    dispatchedAt: timestampSchema.nullable().describe('When a marshal was last dispatched'),
   })
   .meta({ id: 'LiveFlight' });
 

@@ -6,7 +6,6 @@ import { Database } from '../database/database.ts';
 import {
   flights,
   messages,
-  rounds,
   suspensionAcknowledgements,
   suspensions,
 } from '../database/schema/index.ts';
@@ -76,16 +75,6 @@ export class SuspensionsRepository {
       .from(suspensionAcknowledgements)
       .where(eq(suspensionAcknowledgements.suspensionId, suspensionId))
       .union(acknowledgedMessages);
-    return rows.map((row) => row.flightId);
-  }
-
-  async listFlightIdsWithPhone(flightIds: string[]): Promise<string[]> {
-    const rows = await this.database.client
-      .selectDistinct({ flightId: rounds.flightId })
-      .from(rounds)
-      .where(
-        and(inArray(rounds.flightId, flightIds), isNotNull(rounds.userId), isNull(rounds.leftAt)),
-      );
     return rows.map((row) => row.flightId);
   }
 }

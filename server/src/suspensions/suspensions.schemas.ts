@@ -17,8 +17,8 @@ const unacknowledgedFlightSchema = liveFlightsSchema.shape.flights.element
     shotgunLabel: true,
     currentHole: true,
     playerNames: true,
+    hasPhone: true,
   })
-  .extend({ hasPhone: z.boolean().describe('False when no player uses the app') })
   .meta({ id: 'UnacknowledgedFlight' });
 
 export const suspensionAcknowledgementsSchema = z

@@ -86,11 +86,8 @@ export class SuspensionsService {
       suspensionId,
       flightIds,
     );
-    const idsWithPhone = await this.repository.listFlightIdsWithPhone(flightIds);
 
-    const unacknowledgedFlights = flights
-      .filter((flight) => !acknowledgedIds.includes(flight.id))
-      .map((flight) => ({ ...flight, hasPhone: idsWithPhone.includes(flight.id) }));
+    const unacknowledgedFlights = flights.filter((flight) => !acknowledgedIds.includes(flight.id));
     const acknowledgedFlightCount = flights.length - unacknowledgedFlights.length;
     return { utcOffsetMinutes, acknowledgedFlightCount, unacknowledgedFlights };
   }

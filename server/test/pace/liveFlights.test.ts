@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it, vi } from 'vitest';
 
-import { suspensions } from '../../src/database/schema/index.ts';
+import { interventions, suspensions } from '../../src/database/schema/index.ts';
 import { createClub, createStaff, createUser } from '../support/accounts.ts';
 import { buildCourse, createCourse } from '../support/courses.ts';
 import { createEvent } from '../support/events.ts';
@@ -21,7 +21,12 @@ async function getOverview(course) {
 describe('GET /courses/:courseId/flights', () => {
   it('says which flight causes a delay and which is held up', async () => {
     const course = await createCourse(server);
-    const slow = await createPlayingFlight(server, course, [await createUser(server), 'Pat Reyes'], [28]);
+    const slow = await createPlayingFlight(
+      server,
+      course,
+      [await createUser(server), 'Pat Reyes'],
+      [28],
+    );
     await createPlayingFlight(server, course, ['Lee Novak'], [18]);
 
     expect(await getOverview(course)).toMatchObject({
@@ -36,7 +41,11 @@ describe('GET /courses/:courseId/flights', () => {
           lastFix: { at: NOW },
           pace: { deltaMin: 14, delayCause: 'own_pace', blockedFlightCount: 1 },
         },
-        { playerNames: ['Lee Novak'], pace: { delayCause: 'flight_ahead' }, blockingFlightId: slow.id },
+        {
+          playerNames: ['Lee Novak'],
+          pace: { delayCause: 'flight_ahead' },
+          blockingFlightId: slow.id,
+        },
       ],
     });
   });
@@ -46,17 +55,48 @@ describe('GET /courses/:courseId/flights', () => {
     const golfer = await createUser(server);
     const flight = await createPlayingFlight(server, course, [golfer], [12]);
     await createPlayingFlight(server, course, ['Lee Novak'], [2]);
-    await golfer.api.post(`/flights/${flight.id}/replies`).send({ id: randomUUID(), body: 'We are held up' });
+    await golfer.api
+      .post(`/flights/${flight.id}/replies`)
+      .send({ id: randomUUID(), body: 'We are held up' });
 
     const { flights } = await getOverview(course);
 
     expect(flights.map((liveFlight) => liveFlight.unreadReplyCount)).toEqual([1, 0]);
   });
 
+  it('marks a flight of guests as having no phone', async () => {
+    const course = await createCourse(server);
+    await createPlayingFlight(server, course, [await createUser(server)], [12]);
+    await createPlayingFlight(server, course, ['Lee Novak'], [2]);
+
+    const { flights } = await getOverview(course);
+
+    expect(flights.map((liveFlight) => liveFlight.hasPhone)).toEqual([true, false]);
+  });
+
+  it("gives the time of each flight's last dispatch", async () => {
+    const course = await createCourse(server);
+    const marshal = await createUser(server);
+    const flight = await createPlayingFlight(server, course, ['Pat Reyes'], [12]);
+    await createPlayingFlight(server, course, ['Lee Novak'], [2]);
+    const intervention = { flightId: flight.id, staffId: marshal.id };
+    await server.database.insert(interventions).values([
+      { ...intervention, type: 'dispatched', at: 1_800_000_000_000 },
+      { ...intervention, type: 'dispatched', at: 1_800_000_060_000 },
+      { ...intervention, type: 'message', at: 1_800_000_120_000 },
+    ]);
+
+    const { flights } = await getOverview(course);
+
+    expect(flights.map((liveFlight) => liveFlight.dispatchedAt)).toEqual([1_800_000_060_000, null]);
+  });
+
   it('stops the pace clock during a suspension', async () => {
     const course = await createCourse(server);
     await createPlayingFlight(server, course, ['Pat Reyes'], [45]);
-    await server.database.insert(suspensions).values({ courseId: course.id, reason: 'Lightning', startedAt: getTimeAgo(30) });
+    await server.database
+      .insert(suspensions)
+      .values({ courseId: course.id, reason: 'Lightning', startedAt: getTimeAgo(30) });
 
     expect(await getOverview(course)).toMatchObject({
       suspensions: [{ reason: 'Lightning', endedAt: null }],
@@ -67,7 +107,9 @@ describe('GET /courses/:courseId/flights', () => {
   it('keeps a flight that is still playing after midnight, and no other of that date', async () => {
     vi.setSystemTime(Date.UTC(2027, 5, 12, 23, 5));
     const course = await createCourse(server);
-    await createPlayingFlight(server, course, ['Ari Stone'], [90], { progress: { status: 'abandoned' } });
+    await createPlayingFlight(server, course, ['Ari Stone'], [90], {
+      progress: { status: 'abandoned' },
+    });
     await createPlayingFlight(server, course, ['Pat Reyes'], [13]);
     await createPlayingFlight(server, course, ['Lee Novak'], [2]);
 
@@ -79,9 +121,15 @@ describe('GET /courses/:courseId/flights', () => {
 
   it('treats holes 1 and 10 of a repeated nine as one hole', async () => {
     const nine = buildCourse({ holeCount: 9 }).holes;
-    const holes = [...nine, ...nine].map((hole, index) => ({ ...hole, number: index + 1, strokeIndex: index + 1 }));
+    const holes = [...nine, ...nine].map((hole, index) => ({
+      ...hole,
+      number: index + 1,
+      strokeIndex: index + 1,
+    }));
     const course = await createCourse(server, undefined, { holes });
-    await createFlight(server, course, ['Pat Reyes'], { holeLogs: [{ holeNumber: 10, enteredAt: getTimeAgo(9) }] });
+    await createFlight(server, course, ['Pat Reyes'], {
+      holeLogs: [{ holeNumber: 10, enteredAt: getTimeAgo(9) }],
+    });
     await createPlayingFlight(server, course, ['Lee Novak'], [1]);
 
     expect((await getOverview(course)).flights[1].pace.gapAheadMin).toBe(-2);
@@ -93,7 +141,9 @@ describe('GET /courses/:courseId/flights', () => {
     await createFlight(server, course, ['Pat Reyes'], { eventId: event.id });
     const waitingFlight = await createFlight(server, course, ['Lee Novak']);
 
-    expect((await getOverview(course)).flights).toMatchObject([{ id: waitingFlight.id, status: 'waiting' }]);
+    expect((await getOverview(course)).flights).toMatchObject([
+      { id: waitingFlight.id, status: 'waiting' },
+    ]);
   });
 
   it("rejects a golfer on the course, the club's organiser and another club's admin", async () => {
@@ -113,11 +163,15 @@ describe('GET /events/:eventId/live-flights', () => {
     const course = await createCourse(server);
     const event = await createEvent(server, { course, status: 'live' });
     await createPlayingFlight(server, course, ['Pat Reyes'], [28]);
-    const flight = await createPlayingFlight(server, course, ['Lee Novak'], [18], { eventId: event.id });
+    const flight = await createPlayingFlight(server, course, ['Lee Novak'], [18], {
+      eventId: event.id,
+    });
 
     const { body } = await event.organiser.api.get(`/events/${event.id}/live-flights`).expect(200);
 
-    expect(body.flights).toMatchObject([{ id: flight.id, pace: { delayCause: 'flight_ahead' }, blockingFlightId: null }]);
+    expect(body.flights).toMatchObject([
+      { id: flight.id, pace: { delayCause: 'flight_ahead' }, blockingFlightId: null },
+    ]);
   });
 
   it('rejects a player of the event and another organiser of the club', async () => {

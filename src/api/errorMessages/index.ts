@@ -4,6 +4,7 @@ import { COURSE_SETUP_ERROR_MESSAGES } from './courseSetup';
 import { OUTBOX_ERROR_MESSAGES } from './outbox';
 import { JOINING_ERROR_MESSAGES } from './joining';
 import { SPONSOR_ERROR_MESSAGES } from './sponsors';
+import { MARSHALLING_ERROR_MESSAGES } from './marshalling';
 import type { ErrorMessages } from './types';
 
 export const ERROR_MESSAGES: ErrorMessages = {
@@ -13,4 +14,5 @@ export const ERROR_MESSAGES: ErrorMessages = {
   ...OUTBOX_ERROR_MESSAGES,
   ...JOINING_ERROR_MESSAGES,
   ...SPONSOR_ERROR_MESSAGES,
+  ...MARSHALLING_ERROR_MESSAGES,
 };

@@ -24,6 +24,7 @@ export const STAFF_ROUTES: Record<StaffRouteName, StaffRoute> = {
     path: 'flights/:flightId',
     title: 'Flight',
     roles: ['marshal', 'admin'],
+    requiresPublishedCourse: true,
     parent: 'CourseOverview',
   },
   Statistics: {

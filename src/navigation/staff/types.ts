@@ -4,7 +4,8 @@ import type { StackScreenProps } from '@react-navigation/stack';
 export type StaffScopeParams = { clubId?: string; courseId?: string };
 
 export type StaffStackParamList = {
-  CourseOverview: (StaffScopeParams & { flightId?: string }) | undefined;
+  CourseOverview:
+    (StaffScopeParams & { flightId?: string; filter?: string; view?: string }) | undefined;
   FlightDetail: StaffScopeParams & { flightId: string };
   Statistics: (StaffScopeParams & { from?: string; to?: string; tab?: string }) | undefined;
   EventList: StaffScopeParams | undefined;

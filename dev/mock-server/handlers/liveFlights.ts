@@ -1,0 +1,107 @@
+import { MS_PER_MINUTE } from '@fairpace/domain';
+import { sum } from 'es-toolkit';
+
+import type * as Api from '@/api/generated';
+
+import { createHandler } from '../createHandler';
+import { defineRecords } from '../records';
+import { MOCK_COURSE } from './courses';
+import { applyMockInputs, createMockFlight } from './flights';
+
+interface LiveFlightRecords {
+  flights: Api.LiveFlight[];
+  suspensions: Api.Suspension[];
+  untrackedFlightRequests: Api.UntrackedFlightRequest[];
+}
+
+interface LiveFlightOverrides extends Partial<Omit<Api.LiveFlight, 'pace'>> {
+  /** The time on each hole from hole 1. The last is the current hole. */
+  holeMinutes?: number[];
+  pace?: Partial<Api.FlightPace>;
+}
+
+export const liveFlightRecords = defineRecords<LiveFlightRecords>(() => ({
+  flights: [],
+  suspensions: [],
+  untrackedFlightRequests: [],
+}));
+
+function createHoleLogs(holeMinutes: number[]): Api.HoleLog[] {
+  const now = Date.now();
+  const getEntryTime = (index: number): number =>
+    now - sum(holeMinutes.slice(index)) * MS_PER_MINUTE;
+  return MOCK_COURSE.holes.slice(0, holeMinutes.length).map(({ number, parTimeMin }, index) => ({
+    holeNumber: number,
+    enteredAt: getEntryTime(index),
+    leftAt: number < holeMinutes.length ? getEntryTime(index + 1) : null,
+    parTimeMin,
+    source: 'gps',
+    isEstimated: false,
+    breakEndsAt: null,
+  }));
+}
+
+/** Stores a playing flight, by default 5 minutes into hole 1, and returns it. */
+export function addMockLiveFlight({
+  holeMinutes = [5],
+  pace,
+  ...overrides
+}: LiveFlightOverrides = {}): Api.LiveFlight {
+  const holeLogs = createHoleLogs(holeMinutes);
+  const tee = MOCK_COURSE.holes[holeLogs.length - 1]?.tee;
+  const flight: Api.LiveFlight = {
+    id: `flight-${liveFlightRecords.flights.length + 1}`,
+    eventId: null,
+    status: holeLogs.length > 0 ? 'playing' : 'waiting',
+    teeTime: holeLogs[0]?.enteredAt ?? Date.now(),
+    startHole: 1,
+    holeCount: 18,
+    shotgunLabel: null,
+    currentHole: holeLogs.at(-1)?.holeNumber ?? 1,
+    playerNames: ['Jordan Vale', 'Pat Reyes'],
+    holeLogs,
+    lastFix: tee ? { ...tee, at: Date.now() } : null,
+    isPositionUnavailable: false,
+    version: 1,
+    pace: { ...createMockFlight().pace, ...pace },
+    blockingFlightId: null,
+    unreadReplyCount: 0,
+    hasPhone: true,
+    dispatchedAt: null,
+    ...overrides,
+  };
+  liveFlightRecords.flights.push(flight);
+  return flight;
+}
+
+export function getMockLiveFlights(): Api.LiveFlights {
+  const { flights, suspensions } = liveFlightRecords;
+  const { today: date, utcOffsetMinutes } = MOCK_COURSE;
+  return { serverTime: Date.now(), date, utcOffsetMinutes, suspensions, flights };
+}
+
+export const liveFlightHandlers = [
+  createHandler<Api.GetCourseLiveFlightsData, Api.GetCourseLiveFlightsResponse>(
+    'get',
+    '/courses/{courseId}/flights',
+    getMockLiveFlights,
+  ),
+  createHandler<Api.GetEventLiveFlightsData, Api.GetEventLiveFlightsResponse>(
+    'get',
+    '/events/{eventId}/live-flights',
+    getMockLiveFlights,
+  ),
+  createHandler<Api.CreateUntrackedFlightData, Api.CreateUntrackedFlightResponse>(
+    'post',
+    '/courses/{courseId}/flights',
+    ({ body }) => {
+      liveFlightRecords.untrackedFlightRequests.push(body);
+      return createMockFlight({ id: body.id });
+    },
+  ),
+  createHandler<Api.CorrectStartTimeData, Api.CorrectStartTimeResponse>(
+    'put',
+    '/flights/{flightId}/start-time',
+    ({ body }) => applyMockInputs([{ type: 'correct_start_time', ...body }]),
+  ),
+];

@@ -1,0 +1,9 @@
+import type { ErrorMessages } from './types';
+
+export const MARSHALLING_ERROR_MESSAGES = {
+  already_suspended: 'Someone else has already suspended play.',
+  duplicate_id: 'That could not be sent. Close it and try again.',
+  hole_not_skippable: ({ holeNumber }) => `This flight is no longer on hole ${Number(holeNumber)}.`,
+  invalid_start_time:
+    'Choose a time near the tee time that is not in the future, and not after the flight left its first hole.',
+} satisfies ErrorMessages;

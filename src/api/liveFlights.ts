@@ -1,0 +1,78 @@
+import { toLocalDate } from '@/utils';
+
+import {
+  type Flight,
+  type FlightUpdate,
+  getCourseLiveFlights,
+  getEventLiveFlights,
+  getFlight,
+  type LiveFlight,
+  type LiveFlights,
+} from './generated';
+
+/** Staff address a course, and an organiser an event. */
+export type FlightScope = { courseId: string } | { eventId: string };
+
+/** `flightId` selects one flight of any day. */
+export type FlightSource = FlightScope | { flightId: string };
+
+type VersionedPosition = Pick<FlightUpdate, 'flightId' | 'version' | 'lastFix'>;
+
+function toLiveFlight({ plan, players, progress, ...flight }: Flight): LiveFlight {
+  return {
+    id: flight.id,
+    eventId: flight.event?.id ?? null,
+    status: progress.status,
+    teeTime: plan.teeTime,
+    startHole: plan.startHole,
+    holeCount: plan.holeCount,
+    shotgunLabel: flight.shotgunLabel,
+    currentHole: progress.holeLogs.at(-1)?.holeNumber ?? plan.startHole,
+    playerNames: players.map(({ name }) => name),
+    holeLogs: progress.holeLogs,
+    lastFix: progress.lastFix,
+    isPositionUnavailable: flight.isPositionUnavailable,
+    version: flight.version,
+    pace: flight.pace,
+    hasPhone: players.some(({ userId }) => userId !== null),
+    blockingFlightId: null,
+    unreadReplyCount: 0,
+    dispatchedAt: null,
+  };
+}
+
+export async function fetchLiveFlights(
+  source: FlightSource,
+  signal: AbortSignal,
+): Promise<LiveFlights> {
+  if ('courseId' in source) return (await getCourseLiveFlights({ path: source, signal })).data;
+  if ('eventId' in source) return (await getEventLiveFlights({ path: source, signal })).data;
+
+  const { data: flight } = await getFlight({ path: source, signal });
+  const { serverTime, utcOffsetMinutes, suspensions } = flight;
+  const date = toLocalDate(flight.plan.teeTime, utcOffsetMinutes);
+  return { serverTime, date, utcOffsetMinutes, suspensions, flights: [toLiveFlight(flight)] };
+}
+
+/** Each flight keeps the position with the highest version, whatever the order of arrival. */
+export function applyPositions(
+  live: LiveFlights,
+  positions: readonly VersionedPosition[],
+): LiveFlights {
+  const flights = live.flights.map((storedFlight) =>
+    positions.reduce(
+      (flight, { flightId, version, lastFix }) =>
+        flightId === flight.id && version > flight.version
+          ? { ...flight, version, lastFix }
+          : flight,
+      storedFlight,
+    ),
+  );
+  return { ...live, flights };
+}
+
+/** True when more than a position changed, or when a gap in the versions shows a lost event. */
+export function requiresRefetch(live: LiveFlights | undefined, update: FlightUpdate): boolean {
+  const flight = live?.flights.find(({ id }) => id === update.flightId);
+  return !update.isPositionOnly || (flight !== undefined && update.version > flight.version + 1);
+}

@@ -1,0 +1,97 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column } from '@/components/common';
+import {
+  MessageComposer,
+  type MessageDraft,
+  MessageThread,
+  ThreadScrollView,
+} from '@/components/messages';
+import {
+  isUnreadReply,
+  useFlightMessages,
+  useReadReceipts,
+  useSendMessage,
+} from '@/hooks/useFlightMessages';
+import { spacing } from '@/theme';
+
+import SectionQueryView from './SectionQueryView';
+
+interface FlightConversationProps {
+  flightId: string;
+  utcOffsetMinutes: number;
+  /** False hides the composer. */
+  canSend?: boolean;
+  /** Scrolls with the thread, above it. */
+  header?: ReactNode;
+  /** Replaces the thread. Replies stay unread while it is shown. */
+  content?: ReactNode;
+  /** Pinned above the composer. */
+  footer?: ReactNode;
+  onSent?: () => void;
+}
+
+const TEMPLATES: MessageDraft[] = [
+  { template: 'close_gap', body: 'Please close the gap' },
+  { template: 'thank_you', body: 'Thank you' },
+  { template: 'let_through', body: 'Let the next flight through' },
+  { template: 'ready_golf', body: 'Please play ready golf' },
+  { template: 'delay_ahead', body: 'We are dealing with the delay ahead' },
+];
+
+/** Staff's thread with one flight. Fills a flush card; render it with `key={flightId}`. */
+export default function FlightConversation({
+  flightId,
+  utcOffsetMinutes,
+  canSend = true,
+  header,
+  content,
+  footer,
+  onSent,
+}: FlightConversationProps): ReactElement {
+  const query = useFlightMessages(flightId);
+  const sendMessage = useSendMessage(flightId);
+  useReadReceipts(flightId, query, { isEnabled: !content });
+
+  // A header stays in view until there is a message that staff have not seen.
+  const [seenMessageCount, setSeenMessageCount] = useState<number>();
+  if (query.data && seenMessageCount === undefined)
+    setSeenMessageCount(query.data.filter((message) => !isUnreadReply(message)).length);
+  const followsThread = !content && (!header || query.data?.length !== seenMessageCount);
+
+  return (
+    <Column flex={1} style={styles.conversation}>
+      <ThreadScrollView
+        latestMessageId={followsThread ? query.data?.at(-1)?.id : undefined}
+        contentStyle={styles.content}
+      >
+        {header}
+        {content ?? (
+          <SectionQueryView query={query} emptyMessage="No messages with this flight.">
+            {(messages) => (
+              <MessageThread
+                messages={messages}
+                viewer="staff"
+                utcOffsetMinutes={utcOffsetMinutes}
+              />
+            )}
+          </SectionQueryView>
+        )}
+      </ThreadScrollView>
+      {footer}
+      {canSend && (
+        <MessageComposer
+          label="Message this flight"
+          templates={TEMPLATES}
+          onSend={(draft) => sendMessage.mutateAsync(draft, { onSuccess: onSent })}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  conversation: { paddingBottom: spacing.lg },
+  content: { paddingVertical: spacing.sm },
+});

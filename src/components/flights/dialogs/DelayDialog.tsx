@@ -1,0 +1,60 @@
+import { startDelayMinutesField } from '@fairpace/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
+
+import type { FlightScope } from '@/api/liveFlights';
+import { useToast } from '@/components/common';
+import { FormDialog, NumberField } from '@/components/forms';
+import { useDelayFlights } from '@/hooks/useBroadcasts';
+import { formatCount } from '@/utils';
+
+import PresetChips from './PresetChips';
+
+interface DelayDialogProps {
+  scope: FlightScope;
+  onDismiss: () => void;
+}
+
+const schema = z.object({ minutes: startDelayMinutesField });
+
+const PRESETS = [15, 30, 60].map((value) => ({ value, label: `${value} min` }));
+
+export default function DelayDialog({ scope, onDismiss }: DelayDialogProps): ReactElement {
+  const showToast = useToast();
+  const { mutate, isPending, error } = useDelayFlights(scope);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { minutes: 30 },
+  });
+
+  const submitForm = handleSubmit(({ minutes }) =>
+    mutate(minutes, {
+      onSuccess: ({ flightCount }) => {
+        showToast(`${formatCount(flightCount, 'flight')} delayed by ${minutes} min`);
+        onDismiss();
+      },
+    }),
+  );
+
+  return (
+    <FormDialog
+      title="Delay waiting flights"
+      description="For frost or fog. Every flight that has not started gets a later tee time, and an alert that gives it."
+      control={control}
+      error={error}
+      action={{ label: 'Delay flights', isBusy: isPending, onPress: submitForm }}
+      onDismiss={onDismiss}
+    >
+      <PresetChips control={control} name="minutes" presets={PRESETS} />
+      <NumberField
+        control={control}
+        name="minutes"
+        label="Delay by"
+        unit="min"
+        inputMode="numeric"
+      />
+    </FormDialog>
+  );
+}

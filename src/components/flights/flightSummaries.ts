@@ -1,0 +1,90 @@
+import {
+  calculateDeltaMinutes,
+  getFlightClockTime,
+  getPaceStatus,
+  MS_PER_MINUTE,
+  PACE_STATUSES,
+  type Timestamp,
+} from '@fairpace/domain';
+import { sortBy } from 'es-toolkit';
+
+import type { LiveFlight, LiveFlights } from '@/api/generated';
+import type { PaceDisplayStatus } from '@/components/common';
+import type { MapFlight } from '@/components/map';
+import { formatClockTime } from '@/utils';
+
+import { describeFlight, describeMissingPosition, formatFlightLabel } from './flightWording';
+
+/** What staff screens show of a flight at one instant. */
+export interface FlightSummary {
+  flight: LiveFlight;
+  label: string;
+  description: string;
+  status: PaceDisplayStatus;
+  /** Rounded, so that a row or marker changes only with its text. Null before the start. */
+  deltaMin: number | null;
+  /** The forecast while the flight plays, and then the actual time. */
+  finishTime: string | null;
+  isEnded: boolean;
+  needsMarshal: boolean;
+  isMarshalDispatched: boolean;
+}
+
+/** About one hole. After that, a flight that is still slow needs another visit. */
+const DISPATCH_EXPIRY_MS = 15 * MS_PER_MINUTE;
+const STATUS_ORDER: LiveFlight['status'][] = ['playing', 'waiting', 'abandoned', 'finished'];
+
+function getDisplayStatus(flight: LiveFlight, deltaMin: number, now: Timestamp): PaceDisplayStatus {
+  if (flight.status === 'waiting') return 'waiting';
+  if (flight.status === 'abandoned') return 'no_position';
+  if (flight.status === 'playing' && describeMissingPosition(flight, now)) return 'no_position';
+  return getPaceStatus(deltaMin);
+}
+
+export function summarizeFlight(
+  flight: LiveFlight,
+  live: LiveFlights,
+  now: Timestamp,
+): FlightSummary {
+  const { holeLogs, pace, dispatchedAt } = flight;
+  const deltaMin = calculateDeltaMinutes(
+    holeLogs,
+    live.suspensions,
+    getFlightClockTime(flight, now),
+  );
+  const finishAt = flight.status === 'finished' ? holeLogs.at(-1)?.leftAt : pace.forecastFinishAt;
+
+  return {
+    flight,
+    label: formatFlightLabel(flight, live.utcOffsetMinutes),
+    description: describeFlight(flight, live, now),
+    status: getDisplayStatus(flight, deltaMin, now),
+    deltaMin: holeLogs.length > 0 ? Math.round(deltaMin) : null,
+    finishTime: finishAt ? formatClockTime(finishAt, live.utcOffsetMinutes) : null,
+    isEnded: flight.status === 'finished' || flight.status === 'abandoned',
+    needsMarshal: pace.delayCause === 'own_pace',
+    isMarshalDispatched: dispatchedAt !== null && now - dispatchedAt < DISPATCH_EXPIRY_MS,
+  };
+}
+
+/** Playing flights by descending delta, then waiting flights by tee time, then ended flights. */
+export function summarizeFlights(live: LiveFlights, now: Timestamp): FlightSummary[] {
+  return sortBy(
+    live.flights.map((flight) => summarizeFlight(flight, live, now)),
+    [
+      ({ flight }) => STATUS_ORDER.indexOf(flight.status),
+      ({ deltaMin }) => -(deltaMin ?? 0),
+      ({ status }) => -PACE_STATUSES.findIndex((paceStatus) => paceStatus === status),
+      ({ flight }) => flight.teeTime,
+    ],
+  );
+}
+
+/** A flight without a current position keeps a marker where it was last seen. */
+export function toMapFlights(summaries: readonly FlightSummary[]): MapFlight[] {
+  return summaries.flatMap(({ flight: { id, lastFix }, label, status, deltaMin, isEnded }) =>
+    lastFix && !isEnded
+      ? { id, label, status, deltaMin, position: { lat: lastFix.lat, lng: lastFix.lng } }
+      : [],
+  );
+}

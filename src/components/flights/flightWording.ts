@@ -1,0 +1,49 @@
+import { hasRecentPosition, type Timestamp } from '@fairpace/domain';
+
+import type { LiveFlight, LiveFlights } from '@/api/generated';
+import { formatAge, formatClockTime, formatCount, formatDelta } from '@/utils';
+
+/** "7:50", or "7A" after a shotgun start. */
+export function formatFlightLabel(
+  { shotgunLabel, teeTime }: Pick<LiveFlight, 'shotgunLabel' | 'teeTime'>,
+  utcOffsetMinutes: number,
+): string {
+  return shotgunLabel ?? formatClockTime(teeTime, utcOffsetMinutes);
+}
+
+/** Returns null while the flight has a current position. */
+export function describeMissingPosition(flight: LiveFlight, now: Timestamp): string | null {
+  if (!flight.hasPhone) return 'No phone';
+  if (flight.isPositionUnavailable || flight.lastFix === null) return 'No position';
+  return hasRecentPosition(flight, now) ? null : `Last seen ${formatAge(flight.lastFix.at, now)}`;
+}
+
+/** "Held up by 7:50", or "Held up ahead" when no single flight causes the queue. */
+export function describeBlockedFlight({ blockingFlightId }: LiveFlight, live: LiveFlights): string {
+  const blockingFlight = live.flights.find(({ id }) => id === blockingFlightId);
+  return blockingFlight
+    ? `Held up by ${formatFlightLabel(blockingFlight, live.utcOffsetMinutes)}`
+    : 'Held up ahead';
+}
+
+function describePace(flight: LiveFlight, live: LiveFlights): string {
+  const { delayCause, blockedFlightCount, gapAheadMin } = flight.pace;
+  if (delayCause === 'flight_ahead') return describeBlockedFlight(flight, live);
+  if (blockedFlightCount > 0) return `Holding up ${formatCount(blockedFlightCount, 'flight')}`;
+  if (delayCause === 'own_pace') return 'Slow, no queue yet';
+  return gapAheadMin === null ? 'No flight ahead' : `Gap ${formatDelta(gapAheadMin)} min`;
+}
+
+/** The second line of a flight's row. */
+export function describeFlight(flight: LiveFlight, live: LiveFlights, now: Timestamp): string {
+  switch (flight.status) {
+    case 'waiting':
+      return 'Waiting to start';
+    case 'playing':
+      return describeMissingPosition(flight, now) ?? describePace(flight, live);
+    case 'finished':
+      return 'Finished';
+    case 'abandoned':
+      return flight.holeLogs.length > 0 ? 'Lost contact' : 'Did not start';
+  }
+}

@@ -1,0 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import type { LiveFlights } from '@/api/generated';
+import { useToast } from '@/components/common';
+import { useServices } from '@/hooks/useServices';
+import { useSocketEvent } from '@/hooks/useSocket';
+
+import { formatFlightLabel } from './flightWording';
+
+/** Announces each reply from a flight of `live`, and offers to open one that is not open. */
+export function useReplyAlerts(
+  live: LiveFlights | undefined,
+  openFlightId: string | undefined,
+  onOpenFlight: (flightId: string) => void,
+): void {
+  const { feedback } = useServices();
+  const showToast = useToast();
+  const isFocused = useIsFocused();
+
+  useSocketEvent('message:new', ({ message: { flightId, senderRole, body } }) => {
+    const flight = live?.flights.find(({ id }) => id === flightId);
+    if (!isFocused || !live || !flight || senderRole !== 'golfer') return;
+
+    feedback.announceMessage();
+    if (flightId === openFlightId) return;
+    showToast(`${formatFlightLabel(flight, live.utcOffsetMinutes)} flight: ${body}`, {
+      action: { label: 'Open', onPress: () => onOpenFlight(flightId) },
+    });
+  });
+}

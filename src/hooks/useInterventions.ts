@@ -1,0 +1,41 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import { dispatchMarshal, type Intervention } from '@/api/generated';
+import {
+  listInterventionsOptions,
+  listInterventionsQueryKey,
+} from '@/api/generated/@tanstack/react-query.gen';
+import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
+import { refetchAfterChange } from '@/api/refetchAfterChange';
+
+import { type Mutation, useIdempotentMutation } from './useIdempotentMutation';
+import { useLiveFlightsRefetch } from './useLiveFlights';
+import { useSocketEvent } from './useSocket';
+
+function useInterventionsRefetch(flightId: string): () => Promise<void> {
+  const client = useQueryClient();
+  return () => refetchAfterChange(client, listInterventionsQueryKey({ path: { flightId } }));
+}
+
+export function useInterventions(flightId: string): UseQueryResult<Intervention[], unknown> {
+  const refetchInterventions = useInterventionsRefetch(flightId);
+
+  useSocketEvent('connect', refetchInterventions);
+  useSocketEvent('intervention:new', (event) => {
+    if (event.flightId === flightId) void refetchInterventions();
+  });
+  return useQuery({
+    ...listInterventionsOptions({ path: { flightId } }),
+    refetchInterval: LIVE_REFETCH_INTERVAL_MS,
+  });
+}
+
+export function useDispatchMarshal(flightId: string): Mutation<void> {
+  const refetchInterventions = useInterventionsRefetch(flightId);
+  const refetchFlights = useLiveFlightsRefetch();
+
+  return useIdempotentMutation(
+    (id) => dispatchMarshal({ path: { flightId }, body: { id } }),
+    () => Promise.all([refetchInterventions(), refetchFlights()]),
+  );
+}

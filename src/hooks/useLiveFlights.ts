@@ -1,0 +1,78 @@
+import { queryOptions, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import type { LiveFlights, SocketEvents } from '@/api/generated';
+import {
+  applyPositions,
+  fetchLiveFlights,
+  type FlightSource,
+  requiresRefetch,
+} from '@/api/liveFlights';
+import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
+import { refetchAfterChange } from '@/api/refetchAfterChange';
+
+import { useSocketEvent } from './useSocket';
+
+const LIVE_FLIGHTS_KEY = 'liveFlights';
+
+/** The flights of `source`. Positions come from the socket; any other change is refetched. */
+export function useLiveFlights(
+  source: FlightSource,
+  { isEnabled = true } = {},
+): UseQueryResult<LiveFlights> {
+  const client = useQueryClient();
+  const { queryKey } = queryOptions<LiveFlights>({ queryKey: [LIVE_FLIGHTS_KEY, source] });
+
+  function refetchFlights(): void {
+    void refetchAfterChange(client, queryKey);
+  }
+
+  // Pace depends on every flight of a course, also on those that `source` does not list.
+  function isInScope({ courseId }: { courseId: string }): boolean {
+    return !('courseId' in source) || source.courseId === courseId;
+  }
+
+  function handleMessage({ message }: SocketEvents['message:new']): void {
+    if (message.senderRole === 'golfer') refetchFlights();
+  }
+
+  useSocketEvent('flight:update', ({ flights }) => {
+    const updates = flights.filter(isInScope);
+    const live = client.getQueryData(queryKey);
+    if (live && updates.length > 0) client.setQueryData(queryKey, applyPositions(live, updates));
+    if (updates.some((update) => requiresRefetch(live, update))) refetchFlights();
+  });
+  useSocketEvent('course:update', (update) => {
+    if (isInScope(update)) refetchFlights();
+  });
+  useSocketEvent('message:new', handleMessage);
+  useSocketEvent('message:ack', handleMessage);
+  useSocketEvent('intervention:new', refetchFlights);
+  useSocketEvent('connect', refetchFlights);
+
+  // Each `setQueryData` restarts `refetchInterval`, so it would never fire on a busy course.
+  const pollFlights = useEffectEvent(refetchFlights);
+  useEffect(() => {
+    const timer = setInterval(() => pollFlights(), LIVE_REFETCH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return useQuery({
+    queryKey,
+    queryFn: async ({ signal }) => {
+      const response = await fetchLiveFlights(source, signal);
+      const storedFlights = client.getQueryData(queryKey)?.flights ?? [];
+      // A position that arrived during the request can be newer than the response.
+      return applyPositions(
+        response,
+        storedFlights.map((flight) => ({ ...flight, flightId: flight.id })),
+      );
+    },
+    enabled: isEnabled,
+  });
+}
+
+export function useLiveFlightsRefetch(): () => Promise<void> {
+  const client = useQueryClient();
+  return () => refetchAfterChange(client, [LIVE_FLIGHTS_KEY]);
+}
