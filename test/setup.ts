@@ -1,4 +1,6 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -10,5 +12,16 @@ jest.mock(
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 // An icon whose font is not loaded yet sets its state after the render, outside `act`.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
+// The preset reports version 1000, for which React Navigation loads a deprecated module.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
+
+// An unmounted query starts a 5-minute garbage collection timer, which would keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 configure({ asyncUtilTimeout: 15_000 });

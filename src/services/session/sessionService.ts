@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import type { SignInResponse, User } from '@/api/generated';
 import { useClockStore } from '@/stores/clockStore';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -31,7 +33,7 @@ export class SessionService {
 
   async updateUser(user: User): Promise<void> {
     const { session } = useSessionStore.getState();
-    if (session?.user.id !== user.id) return;
+    if (session?.user.id !== user.id || isEqual(session.user, user)) return;
     useSessionStore.setState({ session: { ...session, user } });
     await writeStoredValue(USER_KEY, user);
   }
