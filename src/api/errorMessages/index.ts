@@ -1,5 +1,6 @@
 import { ACCOUNT_ERROR_MESSAGES } from './accounts';
 import { COMMON_ERROR_MESSAGES } from './common';
+import { EVENT_ERROR_MESSAGES } from './events';
 import { COURSE_SETUP_ERROR_MESSAGES } from './courseSetup';
 import { OUTBOX_ERROR_MESSAGES } from './outbox';
 import { JOINING_ERROR_MESSAGES } from './joining';
@@ -11,6 +12,7 @@ export const ERROR_MESSAGES: ErrorMessages = {
   ...COMMON_ERROR_MESSAGES,
   ...COURSE_SETUP_ERROR_MESSAGES,
   ...ACCOUNT_ERROR_MESSAGES,
+  ...EVENT_ERROR_MESSAGES,
   ...OUTBOX_ERROR_MESSAGES,
   ...JOINING_ERROR_MESSAGES,
   ...SPONSOR_ERROR_MESSAGES,

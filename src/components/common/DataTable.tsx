@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import DataTableRow, { type DataTableColumn } from './DataTableRow';
 import PagingFooter, { loadNextPage, type Paging } from './PagingFooter';
@@ -8,6 +9,7 @@ import { useLayoutWidth } from './useLayoutWidth';
 interface DataTableProps<Item> {
   /** Read by screen readers. */
   label: string;
+  /** While this keeps its identity, only the rows of changed items render again. */
   columns: DataTableColumn<Item>[];
   items: readonly Item[];
   getKey: (item: Item) => string;
@@ -17,6 +19,9 @@ interface DataTableProps<Item> {
   isVirtualized?: boolean;
   paging?: Paging;
 }
+
+/** The visible rows, and two screenfuls above and below. */
+const WINDOW_SCREEN_COUNT = 5;
 
 export default function DataTable<Item>({
   label,
@@ -29,7 +34,11 @@ export default function DataTable<Item>({
   paging,
 }: DataTableProps<Item>): ReactElement {
   const { width, onLayout } = useLayoutWidth();
-  const visibleColumns = columns.filter(({ minTableWidth = 0 }) => width >= minTableWidth);
+  const visibleColumns = useMemo(
+    () => columns.filter(({ minTableWidth = 0 }) => width >= minTableWidth),
+    [columns, width],
+  );
+  const handleRowPress = useLatestCallback((item: Item) => onRowPress?.(item));
 
   function renderRow(item: Item): ReactElement {
     const key = getKey(item);
@@ -39,7 +48,7 @@ export default function DataTable<Item>({
         columns={visibleColumns}
         item={item}
         isSelected={key === selectedKey}
-        onPress={onRowPress && (() => onRowPress(item))}
+        onPress={onRowPress && handleRowPress}
       />
     );
   }
@@ -59,6 +68,7 @@ export default function DataTable<Item>({
             tabIndex={0}
             data={items}
             keyExtractor={getKey}
+            windowSize={WINDOW_SCREEN_COUNT}
             renderItem={({ item }) => renderRow(item)}
             keyboardShouldPersistTaps="handled"
             onEndReached={() => loadNextPage(paging)}

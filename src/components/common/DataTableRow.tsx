@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing, useAppTheme, type TextVariant } from '@/theme';
@@ -25,7 +25,7 @@ interface DataTableRowProps<Item> {
   /** Omitted for the header row. */
   item?: Item;
   isSelected?: boolean;
-  onPress?: () => void;
+  onPress?: (item: Item) => void;
 }
 
 const CELL_ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
@@ -51,7 +51,7 @@ function renderCellContent<Item>(column: DataTableColumn<Item>, item: Item | und
   );
 }
 
-export default function DataTableRow<Item>({
+function DataTableRow<Item>({
   columns,
   item,
   isSelected,
@@ -71,7 +71,7 @@ export default function DataTableRow<Item>({
     </View>
   ));
 
-  if (!onPress) {
+  if (!onPress || isHeader) {
     return (
       <View role="row" style={rowStyle}>
         {cells}
@@ -79,11 +79,14 @@ export default function DataTableRow<Item>({
     );
   }
   return (
-    <Touchable role="row" isCurrent={isSelected} onPress={onPress} style={rowStyle}>
+    <Touchable role="row" isCurrent={isSelected} onPress={() => onPress(item)} style={rowStyle}>
       {cells}
     </Touchable>
   );
 }
+
+// `memo` drops the type parameter.
+export default memo(DataTableRow) as typeof DataTableRow;
 
 const styles = StyleSheet.create({
   row: {

@@ -13,6 +13,7 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   maxLength?: number;
+  autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +22,7 @@ export default function SearchField({
   value,
   onChangeText,
   maxLength,
+  autoFocus,
   style,
 }: SearchFieldProps): ReactElement {
   const { colors, fonts } = useAppTheme();
@@ -47,6 +49,7 @@ export default function SearchField({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         maxLength={maxLength}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

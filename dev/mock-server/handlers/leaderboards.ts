@@ -1,0 +1,133 @@
+import { applyScoreCorrection, createScoreEntry } from '@fairpace/domain';
+import { HttpResponse } from 'msw';
+
+import type * as Api from '@/api/generated';
+
+import { createHandler, findRecord } from '../createHandler';
+import { defineRecords } from '../records';
+import { accountRecords } from './accounts';
+import { MOCK_COURSE } from './courses';
+import { createMockEvent, eventRecords } from './events';
+import { addMockParticipant, participantRecords } from './participants';
+import { sponsorRecords } from './sponsors';
+
+interface LeaderboardRecords {
+  rows: Api.LeaderboardRow[];
+  /** The card of every row. */
+  entries: Api.ScoreEntry[];
+  incompleteCards: Api.IncompleteCard[];
+  lateScores: Api.LateScore[];
+  resolutions: Api.LateScoreResolution[];
+}
+
+export const leaderboardRecords = defineRecords<LeaderboardRecords>(() => ({
+  rows: [],
+  entries: [],
+  incompleteCards: [],
+  lateScores: [],
+  resolutions: [],
+}));
+
+/** Stores a participant and their row, by default in the next position. */
+export function addMockLeaderboardRow(
+  overrides: Partial<Api.LeaderboardRow> = {},
+): Api.LeaderboardRow {
+  const { id, playerNumber, name, status } = addMockParticipant(overrides);
+  const row = {
+    participantId: id,
+    playerNumber,
+    name,
+    status,
+    position: playerNumber,
+    isTied: false,
+    isDecidedByCountback: false,
+    thru: 9,
+    gross: 42,
+    toPar: 6,
+    net: 37,
+    netToPar: 1,
+    fairwayPoints: 4,
+    handicap: 9.5,
+    playingHandicap: 10,
+    flightId: 'flight-1',
+    roundId: `round-${playerNumber}`,
+    ...overrides,
+  };
+  leaderboardRecords.rows.push(row);
+  return row;
+}
+
+function getLeaderboard(eventId: string): Api.Leaderboard {
+  return {
+    event: findRecord(eventRecords.events, eventId),
+    rows: leaderboardRecords.rows.map((row) => ({
+      ...row,
+      status: findRecord(participantRecords.participants, row.participantId).status,
+    })),
+    sponsors: sponsorRecords.event,
+  };
+}
+
+export const leaderboardHandlers = [
+  createHandler<Api.GetLeaderboardData, Api.GetLeaderboardResponse>(
+    'get',
+    '/events/{eventId}/leaderboard',
+    ({ path }) => getLeaderboard(path.eventId),
+  ),
+  createHandler<Api.GetClubhouseLeaderboardData, Api.GetClubhouseLeaderboardResponse>(
+    'post',
+    '/clubhouse/leaderboard',
+    () => {
+      const event = findRecord(eventRecords.events, createMockEvent().id);
+      return { ...getLeaderboard(event.id), isVisible: event.isLiveScoringEnabled };
+    },
+  ),
+  createHandler<Api.ListIncompleteCardsData, Api.ListIncompleteCardsResponse>(
+    'get',
+    '/events/{eventId}/incomplete-cards',
+    () => leaderboardRecords.incompleteCards,
+  ),
+  createHandler<Api.ExportEventResultsData, never>('get', '/events/{eventId}/results.csv', () =>
+    HttpResponse.text('Position,Name\r\n'),
+  ),
+  createHandler<Api.GetPlayerCardData, Api.GetPlayerCardResponse>(
+    'get',
+    '/rounds/{roundId}/scores',
+    ({ path: { roundId } }) => ({
+      roundId,
+      userId: null,
+      name: leaderboardRecords.rows.find((row) => row.roundId === roundId)?.name ?? '',
+      teeSetName: 'Yellow',
+      playingHandicap: 10,
+      holes: MOCK_COURSE.holes,
+      entries: leaderboardRecords.entries,
+    }),
+  ),
+  createHandler<Api.CorrectScoreData, Api.CorrectScoreResponse>(
+    'put',
+    '/rounds/{roundId}/scores/{holeNumber}/correction',
+    ({ path, body }) => {
+      const entry = {
+        ...applyScoreCorrection(createScoreEntry(Number(path.holeNumber)), body, Date.now()),
+        correctedByName: accountRecords.user.displayName,
+      };
+      leaderboardRecords.entries.push(entry);
+      return entry;
+    },
+  ),
+  createHandler<Api.ListLateScoresData, Api.ListLateScoresResponse>(
+    'get',
+    '/events/{eventId}/late-scores',
+    () => leaderboardRecords.lateScores,
+  ),
+  createHandler<Api.ResolveLateScoresData, void>(
+    'post',
+    '/events/{eventId}/late-scores/resolution',
+    ({ body }) => {
+      leaderboardRecords.resolutions.push(body);
+      leaderboardRecords.lateScores = leaderboardRecords.lateScores.filter(
+        ({ editIds }) => !editIds.some((editId) => body.editIds.includes(editId)),
+      );
+    },
+  ),
+];

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+
+import { toLocalDate, toLocalTime } from '../../src/utils/dates';
+import { callApi, createCourse, registerGolfer } from './api';
+
+/** A draft for today on a course of its own. `callEvent` calls a route under /events/:eventId. */
+export async function createDraftEvent(settings = {}) {
+  const { course, organiser } = await createCourse();
+  const summaries = await callApi(organiser, 'GET', `/clubs/${course.clubId}/courses`);
+  const { utcOffsetMinutes } = summaries.find(({ id }) => id === course.id);
+  const now = Date.now();
+  const event = await callApi(organiser, 'POST', '/events', {
+    id: randomUUID(),
+    courseId: course.id,
+    name: 'Autumn Trophy',
+    date: toLocalDate(now, utcOffsetMinutes),
+    format: 'stroke',
+    rankingBasis: 'net',
+    teeSetId: course.teeSets[0].id,
+    handicapAllowancePercent: 95,
+    isLiveScoringEnabled: true,
+    isOpenEntryEnabled: false,
+    ...settings,
+  });
+  const callEvent = (method, path, body) =>
+    callApi(organiser, method, `/events/${event.id}${path}`, body);
+  return { event, course, organiser, callEvent, localTime: toLocalTime(now, utcOffsetMinutes) };
+}
+
+/** Enters `names`, draws a shotgun start for now and goes live. Returns the flights. */
+export async function startShotgun({ callEvent, localTime }, names) {
+  for (const [index, name] of names.entries()) {
+    await callEvent('PUT', `/participants/${randomUUID()}`, {
+      name,
+      email: null,
+      handicap: 4.5 + index,
+      teeSetId: null,
+    });
+  }
+  const { flights } = await callEvent('POST', '/draw', {
+    startType: 'shotgun',
+    order: 'handicap',
+    firstLocalTime: localTime,
+    intervalMinutes: 10,
+    flightSize: 4,
+  });
+  await callEvent('PUT', '/status', { status: 'live' });
+  return flights;
+}
+
+/** Registers a golfer who joins as the first participant of `flight`, and returns their session. */
+export async function joinEventFlight({ code, participants: [{ id, name }] }) {
+  const golfer = await registerGolfer(name);
+  await callApi(golfer, 'POST', '/event-entries', { code, participantId: id });
+  return golfer;
+}
+
+/** Scores each of `holes` with the edit that `getEdit(hole)` returns. */
+export function scoreHoles(golfer, { roundId }, holes, getEdit) {
+  return Promise.all(
+    holes.map((hole) =>
+      callApi(golfer, 'PUT', `/rounds/${roundId}/scores/${hole.number}`, getEdit(hole)),
+    ),
+  );
+}
+
+export function clickButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).last().click();
+}
+
+export async function chooseStartList(page, lines) {
+  const chooser = page.waitForEvent('filechooser');
+  await clickButton(page, 'Choose file');
+  await (
+    await chooser
+  ).setFiles({
+    name: 'start-list.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\n')),
+  });
+}

@@ -1,0 +1,120 @@
+import { type FairwayResult, type HoleScore, summarizeHoles } from '@fairpace/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Column,
+  Icon,
+  type IconName,
+  Row,
+  Text,
+  Touchable,
+  useBreakpoint,
+} from '@/components/common';
+import { radii, spacing, useAppTheme } from '@/theme';
+import { formatCount, formatScoreToPar, MISSING_VALUE } from '@/utils';
+
+import { describeHoleResult } from './holeResults';
+
+interface NineHoleGridProps {
+  scores: HoleScore[];
+  totalLabel: string;
+  isDisabled: boolean;
+  onSelect: (holeNumber: number) => void;
+}
+
+const FAIRWAY_ICONS: Partial<Record<FairwayResult, IconName>> = {
+  hit: 'check-bold',
+  left: 'arrow-top-left',
+  right: 'arrow-top-right',
+};
+
+/** Nine holes and their total: one row of ten cells, or two rows of five on a phone. */
+export default function NineHoleGrid({
+  scores,
+  totalLabel,
+  isDisabled,
+  onSelect,
+}: NineHoleGridProps): ReactElement {
+  const { colors, tones } = useAppTheme();
+  const cellStyle = useBreakpoint() === 'compact' ? styles.compactCell : styles.cell;
+  const totals = summarizeHoles(scores);
+
+  function renderHeader(title: string | number, par: number): ReactElement {
+    return (
+      <Column align="center" style={[styles.header, { backgroundColor: colors.brand }]}>
+        <Text variant="titleLarge" color="onBrand">
+          {title}
+        </Text>
+        <Text variant="caption" color="onBrandVariant">
+          Par {par}
+        </Text>
+      </Column>
+    );
+  }
+
+  function renderHole(score: HoleScore): ReactElement {
+    const fairwayIcon = score.fairway && FAIRWAY_ICONS[score.fairway];
+    return (
+      <Touchable
+        key={score.holeNumber}
+        aria-label={`Hole ${score.holeNumber}, par ${score.par}: ${describeHoleResult(score)}`}
+        disabled={isDisabled}
+        onPress={() => onSelect(score.holeNumber)}
+        style={[cellStyle, score.isLocked && { backgroundColor: tones.info.tint }]}
+      >
+        {renderHeader(score.holeNumber, score.par)}
+        <View style={styles.score}>
+          <Text>{score.strokes}</Text>
+        </View>
+        <Row gap="xs" justify="center" style={styles.details}>
+          {fairwayIcon && (
+            <Icon
+              name={fairwayIcon}
+              size={12}
+              color={score.fairway === 'hit' ? tones.ok.text : undefined}
+            />
+          )}
+          {score.putts !== null && (
+            <Text variant="caption" color="onSurfaceVariant">
+              {formatCount(score.putts, 'putt')}
+            </Text>
+          )}
+        </Row>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={[styles.grid, { borderColor: colors.outlineVariant }]}>
+      {scores.map(renderHole)}
+      <View style={[cellStyle, { backgroundColor: colors.surfaceVariant }]}>
+        {renderHeader(totalLabel, totals.par)}
+        <View style={styles.score}>
+          <Text variant="headlineMedium">{totals.thru > 0 ? totals.gross : MISSING_VALUE}</Text>
+        </View>
+        {totals.thru > 0 && (
+          <Text variant="caption" color="onSurfaceVariant" align="center">
+            {formatScoreToPar(totals.toPar)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderWidth: 1,
+    borderRadius: radii.banner,
+    overflow: 'hidden',
+  },
+  // Each basis is below the cell's share, so that rounding cannot wrap the last cell of a row.
+  cell: { flexGrow: 1, flexBasis: '9.5%' },
+  compactCell: { flexGrow: 1, flexBasis: '19%' },
+  header: { paddingVertical: spacing.xs },
+  score: { minHeight: 52, alignItems: 'center', justifyContent: 'center', paddingTop: spacing.sm },
+  details: { minHeight: 22, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  addMockParticipant,
+  participantRecords,
+} from '../../../../dev/mock-server/handlers/participants';
+import {
+  addMockEventFlight,
+  startSheetRecords,
+} from '../../../../dev/mock-server/handlers/startSheets';
+import { enterText, pressLabel, pressText, renderEvent } from '../../../../test/support/events';
+
+const PARAMS = { tab: 'flights' };
+
+function addPlayer(name, localTime, overrides) {
+  return addMockParticipant({ name, flightId: addMockEventFlight(localTime).id, ...overrides });
+}
+
+describe('FlightsTab', () => {
+  it("draws a shotgun start at the course's tee interval", async () => {
+    addMockParticipant();
+    await renderEvent(PARAMS);
+
+    await pressLabel('Draw flights');
+    await pressLabel('Shotgun');
+    await enterText('First tee time', '930');
+    await pressLabel('Draw');
+
+    await screen.findByText('1 flight drawn');
+    expect(startSheetRecords.drawRequests).toEqual([
+      {
+        startType: 'shotgun',
+        order: 'random',
+        firstLocalTime: '09:30',
+        intervalMinutes: 10,
+        flightSize: 4,
+      },
+    ]);
+  });
+
+  it('moves a player to another flight', async () => {
+    const player = addPlayer('Jordan Vale', '08:00');
+    addMockEventFlight('08:10');
+    await renderEvent(PARAMS);
+
+    await pressText('Jordan Vale');
+    await pressLabel('Move here: 8:10, hole 1');
+
+    await screen.findByText('Jordan Vale moved');
+    expect(player.flightId).toBe('flight-2');
+  });
+
+  it('replaces a player who has scores, and marks them as withdrawn', async () => {
+    addPlayer('Jordan Vale', '08:00', { hasScores: true });
+    await renderEvent(PARAMS);
+
+    await pressText('Jordan Vale');
+    await pressLabel('Replace');
+    await enterText('Name', 'Kim Dahl');
+    await pressLabel('Add and replace');
+    await pressLabel('Withdraw and replace');
+
+    await screen.findByText('Kim Dahl replaces Jordan Vale');
+    expect(participantRecords.participants).toMatchObject([
+      { name: 'Jordan Vale', flightId: 'flight-1', status: 'withdrawn' },
+      { name: 'Kim Dahl', flightId: 'flight-1', status: 'active' },
+    ]);
+  });
+
+  it('prints flight cards with the link to join', async () => {
+    addPlayer('Jordan Vale', '08:00');
+    const { browser } = await renderEvent(PARAMS);
+
+    await pressLabel('Print');
+    await pressText('Flight cards');
+
+    expect(browser.printDocument.mock.lastCall[0]).toMatchObject({
+      layout: 'flightCards',
+      flights: [
+        {
+          teeTime: '8:00',
+          joinUrl: 'https://fairpace.example/console/join?code=FKT4W2',
+          players: [{ name: 'Jordan Vale' }],
+        },
+      ],
+    });
+  });
+});

@@ -1,0 +1,20 @@
+import { describeLeaders } from './leaders';
+
+const EVENT = { format: 'stroke', rankingBasis: 'net', status: 'live' };
+const LEADER = { name: 'Jordan Vale', position: 1, netToPar: -3, fairwayPoints: 7 };
+
+describe('describeLeaders', () => {
+  it('names a sole leader', () => {
+    expect(describeLeaders(EVENT, [LEADER])).toBe('Jordan Vale leads with −3 net');
+  });
+
+  it('counts joint winners', () => {
+    const event = { ...EVENT, format: 'fairway', status: 'closed' };
+
+    expect(describeLeaders(event, [LEADER, LEADER])).toBe('2 players share the win with 7 points');
+  });
+
+  it('returns undefined while no card is ranked', () => {
+    expect(describeLeaders(EVENT, [{ ...LEADER, position: null }])).toBeUndefined();
+  });
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { IconButton, IconCircle, ListRow, PACE_APPEARANCES, Text } from '@/components/common';
+import { FlightConversation } from '@/components/flights';
+import type { FlightSummary } from '@/components/flights/flightSummaries';
+import { formatDelta, joinDetails } from '@/utils';
+
+interface EventFlightPanelProps {
+  summary: FlightSummary;
+  utcOffsetMinutes: number;
+  onClose: () => void;
+}
+
+export default function EventFlightPanel({
+  summary: { flight, label, status, deltaMin },
+  utcOffsetMinutes,
+  onClose,
+}: EventFlightPanelProps): ReactElement {
+  const appearance = PACE_APPEARANCES[status];
+
+  return (
+    <>
+      <ListRow
+        title={joinDetails(`${label} flight`, `Hole ${flight.currentHole}`)}
+        subtitle={flight.playerNames.join(', ')}
+        leading={<IconCircle {...appearance} />}
+        trailing={
+          deltaMin !== null && (
+            <Text variant="headlineSmall" tone={appearance.tone}>
+              {formatDelta(deltaMin)} min
+            </Text>
+          )
+        }
+        actions={<IconButton icon="close" label="Close flight" onPress={onClose} />}
+      />
+      <FlightConversation
+        key={flight.id}
+        flightId={flight.id}
+        canSend={flight.hasPhone}
+        utcOffsetMinutes={utcOffsetMinutes}
+      />
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { orderBy } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import type { EventDetail, IncompleteCard } from '@/api/generated';
+import {
+  type DataTableColumn,
+  Dialog,
+  Icon,
+  Notice,
+  QueryView,
+  SkeletonList,
+  useToast,
+} from '@/components/common';
+import { FormError } from '@/components/forms';
+import { formatHoleNumbers } from '@/components/sponsors/placements';
+import { useSetEventStatus } from '@/hooks/useEvents';
+import { useIncompleteCards } from '@/hooks/useLeaderboard';
+import { formatCount } from '@/utils';
+
+import DialogTable from '../DialogTable';
+
+interface CloseEventDialogProps {
+  event: EventDetail;
+  onOpenCard: (participantId: string) => void;
+  onDismiss: () => void;
+}
+
+const COLUMNS: DataTableColumn<IncompleteCard>[] = [
+  { title: 'Player', variant: 'titleSmall', renderCell: ({ name }) => name },
+  {
+    title: 'Missing',
+    renderCell: ({ thru, missingHoleNumbers }) =>
+      thru === 0 ? 'Every hole' : formatHoleNumbers(missingHoleNumbers),
+  },
+  { title: 'Card', width: 44, align: 'right', renderCell: () => <Icon name="chevron-right" /> },
+];
+
+export default function CloseEventDialog({
+  event,
+  onOpenCard,
+  onDismiss,
+}: CloseEventDialogProps): ReactElement {
+  const showToast = useToast();
+  const query = useIncompleteCards(event.id);
+  const { mutate, isPending, error } = useSetEventStatus(event.id);
+  const hasIncompleteCards = Boolean(query.data?.length);
+
+  function handleClosed(): void {
+    onDismiss();
+    showToast('Event closed. The result is final.');
+  }
+
+  return (
+    <Dialog
+      title={`Close ${event.name}?`}
+      description="Closing locks the scores and shows everyone the result. You can reopen the event later."
+      maxWidth={560}
+      onDismiss={onDismiss}
+      notice={Boolean(error) && <FormError error={error} />}
+      action={{
+        label: hasIncompleteCards ? 'Close anyway' : 'Close event',
+        isBusy: isPending,
+        isDisabled: !query.data,
+        onPress: () =>
+          mutate(
+            { status: 'closed', acceptIncompleteCards: hasIncompleteCards },
+            { onSuccess: handleClosed },
+          ),
+      }}
+    >
+      <QueryView
+        query={query}
+        skeleton={<SkeletonList variant="rows" count={2} />}
+        isEmpty={(cards) => cards.length === 0}
+        empty={<Notice tone="ok">Every card is complete.</Notice>}
+      >
+        {(cards) => (
+          <>
+            <Notice tone="warning" title={formatCount(cards.length, 'incomplete card')}>
+              An incomplete card is not ranked. Open it to enter the missing scores, or to mark the
+              player as withdrawn or a no-show.
+            </Notice>
+            <DialogTable
+              label="Incomplete cards"
+              columns={COLUMNS}
+              items={orderBy(cards, ['thru'], ['desc'])}
+              getKey={({ participantId }) => participantId}
+              onRowPress={({ participantId }) => onOpenCard(participantId)}
+            />
+          </>
+        )}
+      </QueryView>
+    </Dialog>
+  );
+}

@@ -1,0 +1,39 @@
+import type { EventDetail } from '@/api/generated';
+import { useConfirm } from '@/components/common';
+import { useSetEventStatus } from '@/hooks/useEvents';
+
+import type { Action } from '../ActionBar';
+import { useResultToasts } from '../useResultToasts';
+
+const START_TEXTS = {
+  label: 'Go live',
+  icon: 'play',
+  title: 'Go live?',
+  message:
+    'Golfers can then join with their codes and enter scores. You can still change participants and flights.',
+  confirmLabel: 'Go live',
+} as const;
+
+const REOPEN_TEXTS = {
+  label: 'Reopen event',
+  icon: 'lock-open-variant-outline',
+  title: 'Reopen this event?',
+  message:
+    'The result is no longer final: you and the golfers can change scores until you close it again.',
+  confirmLabel: 'Reopen',
+} as const;
+
+/** Starts a draft or reopens a closed event, after a confirmation. */
+export function useGoLiveAction(event: EventDetail): Action {
+  const confirm = useConfirm();
+  const reportResult = useResultToasts();
+  const { mutate, isPending } = useSetEventStatus(event.id);
+  const { label, icon, ...confirmation } = event.status === 'closed' ? REOPEN_TEXTS : START_TEXTS;
+
+  async function setLiveStatus(): Promise<void> {
+    if (await confirm(confirmation))
+      mutate({ status: 'live' }, reportResult(`${event.name} is live`));
+  }
+
+  return { label, icon, isBusy: isPending, onPress: setLiveStatus };
+}

@@ -1,0 +1,112 @@
+import { type ReactElement, useState } from 'react';
+
+import type { Participant } from '@/api/generated';
+import { Button, EmptyView, QueryView, useToast } from '@/components/common';
+import { useServices } from '@/hooks/useServices';
+import { useStartSheet } from '@/hooks/useStartSheet';
+
+import ActionBar, { type Action } from '../ActionBar';
+import { listParticipants } from '../flights/startSheet';
+import SearchToolbar from '../SearchToolbar';
+import ImportDialog from '../startList/ImportDialog';
+import TableSkeleton from '../TableSkeleton';
+import type { EventProps } from '../types';
+import AddParticipantsDialog from './AddParticipantsDialog';
+import ParticipantDialog from './ParticipantDialog';
+import ParticipantTable from './ParticipantTable';
+import { useParticipantMenu } from './useParticipantMenu';
+
+interface ParticipantsTabProps extends EventProps {
+  onOpenCard: (participantId: string) => void;
+}
+
+export default function ParticipantsTab({
+  event,
+  course,
+  onOpenCard,
+}: ParticipantsTabProps): ReactElement {
+  const { browser } = useServices();
+  const showToast = useToast();
+  const query = useStartSheet(event.id);
+  const [searchText, setSearchText] = useState('');
+  const [openDialog, setOpenDialog] = useState<'add' | 'import'>();
+  const [editedParticipant, setEditedParticipant] = useState<Participant>();
+  const listMenuItems = useParticipantMenu(event, { onEdit: setEditedParticipant, onOpenCard });
+  const isEditable = event.status !== 'closed';
+  const closeDialog = (): void => setOpenDialog(undefined);
+
+  const addAction: Action = {
+    label: 'Add participant',
+    icon: 'plus',
+    onPress: () => setOpenDialog('add'),
+  };
+  const importAction: Action = {
+    label: 'Import start list',
+    icon: 'tray-arrow-up',
+    onPress: () =>
+      browser
+        ? setOpenDialog('import')
+        : showToast('To import a file, open Fairpace on a computer.'),
+  };
+
+  function handleEdited({ name }: Participant): void {
+    setEditedParticipant(undefined);
+    showToast(`${name} saved`);
+  }
+
+  return (
+    <>
+      <QueryView
+        query={query}
+        skeleton={<TableSkeleton />}
+        isEmpty={(sheet) => listParticipants(sheet).length === 0}
+        empty={
+          <EmptyView
+            illustration="people"
+            title="No participants yet"
+            message="Import your start list from a CSV or Excel file, or add players one by one."
+            action={isEditable ? importAction : undefined}
+          >
+            {isEditable && <Button {...addAction} variant="text" />}
+          </EmptyView>
+        }
+      >
+        {(sheet) => (
+          <>
+            <SearchToolbar searchText={searchText} onSearch={setSearchText}>
+              <ActionBar
+                actions={isEditable ? [{ ...addAction, variant: 'tonal' }, importAction] : []}
+                buttonCounts={{ compact: 0, medium: 2, expanded: 2 }}
+                menuLabel="Add participants"
+              />
+            </SearchToolbar>
+            <ParticipantTable
+              event={event}
+              course={course}
+              sheet={sheet}
+              searchText={searchText}
+              listMenuItems={listMenuItems}
+            />
+          </>
+        )}
+      </QueryView>
+      {openDialog === 'add' && (
+        <AddParticipantsDialog event={event} course={course} onDismiss={closeDialog} />
+      )}
+      {openDialog === 'import' && (
+        <ImportDialog event={event} course={course} onDismiss={closeDialog} />
+      )}
+      {editedParticipant && (
+        <ParticipantDialog
+          event={event}
+          course={course}
+          participant={editedParticipant}
+          title="Edit participant"
+          submitLabel="Save"
+          onSaved={handleEdited}
+          onDismiss={() => setEditedParticipant(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { PARTICIPANT_STATUSES } from '@fairpace/domain';
+import { compact } from 'es-toolkit';
+
+import type { EventDetail, Participant, ParticipantStatus } from '@/api/generated';
+import { type IconName, type MenuItem, useConfirm } from '@/components/common';
+import {
+  useReleaseParticipant,
+  useRemoveParticipant,
+  useSetParticipantStatus,
+} from '@/hooks/useParticipants';
+
+import { useResultToasts } from '../useResultToasts';
+import { PARTICIPANT_STATUS_LABELS } from '../wording';
+
+interface ParticipantMenuHandlers {
+  onEdit: (participant: Participant) => void;
+  onOpenCard: (participantId: string) => void;
+}
+
+const STATUS_ICONS: Record<ParticipantStatus, IconName> = {
+  active: 'golf',
+  withdrawn: 'exit-run',
+  disqualified: 'cancel',
+  no_show: 'account-question-outline',
+};
+
+/** Returns a function that lists the actions on one participant. */
+export function useParticipantMenu(
+  event: EventDetail,
+  { onEdit, onOpenCard }: ParticipantMenuHandlers,
+): (participant: Participant) => MenuItem[] {
+  const confirm = useConfirm();
+  const reportResult = useResultToasts();
+  const statusChange = useSetParticipantStatus(event.id);
+  const release = useReleaseParticipant(event.id);
+  const removal = useRemoveParticipant(event.id);
+
+  async function releaseParticipant({ id, name, accountName }: Participant): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Release ${name}?`,
+      message: `${accountName} joined under this name and will leave the flight. The card keeps its scores, and the right golfer can then pick the name.`,
+      confirmLabel: 'Release',
+      isDestructive: true,
+    });
+    if (isConfirmed) release.mutate(id, reportResult(`${name} released`));
+  }
+
+  async function removeParticipant({ id, name }: Participant): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Remove ${name}?`,
+      message: 'They leave the start list and their flight.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) removal.mutate(id, reportResult(`${name} removed`));
+  }
+
+  function createStatusItem({ id, name }: Participant, status: ParticipantStatus): MenuItem {
+    const statusText = PARTICIPANT_STATUS_LABELS[status].toLowerCase();
+    return {
+      label: `Mark as ${statusText}`,
+      icon: STATUS_ICONS[status],
+      onPress: () =>
+        statusChange.mutate(
+          { participantId: id, status },
+          reportResult(`${name} marked as ${statusText}`),
+        ),
+    };
+  }
+
+  return (participant) => {
+    const cardItem: MenuItem = {
+      label: 'Open card',
+      icon: 'table-large',
+      onPress: () => onOpenCard(participant.id),
+    };
+    if (event.status === 'closed') return [cardItem];
+
+    return compact<MenuItem | false>([
+      { label: 'Edit', icon: 'pencil-outline', onPress: () => onEdit(participant) },
+      event.status === 'live' && cardItem,
+      participant.accountName !== null && {
+        label: 'Release name',
+        description: `Picked by ${participant.accountName}`,
+        icon: 'link-variant-off',
+        onPress: () => releaseParticipant(participant),
+      },
+      ...PARTICIPANT_STATUSES.map(
+        (status) => status !== participant.status && createStatusItem(participant, status),
+      ),
+      !participant.hasScores && {
+        label: 'Remove',
+        icon: 'trash-can-outline',
+        isDestructive: true,
+        onPress: () => removeParticipant(participant),
+      },
+    ]);
+  };
+}

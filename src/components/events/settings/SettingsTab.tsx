@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import type { EventSettings } from '@/api/generated';
+import { Card, Notice } from '@/components/common';
+import { SwitchRow } from '@/components/forms';
+import { useUpdateEvent } from '@/hooks/useEvents';
+
+import TabScrollView from '../TabScrollView';
+import type { EventProps } from '../types';
+import { useResultToasts } from '../useResultToasts';
+import DeleteEventCard from './DeleteEventCard';
+import EventDetailsCard from './EventDetailsCard';
+import { eventSettingsSchema } from './eventSettings';
+
+interface SettingsTabProps extends EventProps {
+  onDeleted: () => void;
+}
+
+export default function SettingsTab({ event, course, onDeleted }: SettingsTabProps): ReactElement {
+  const reportResult = useResultToasts();
+  const update = useUpdateEvent(event.id);
+  const settings = update.isPending ? update.variables : event;
+  const isClosed = event.status === 'closed';
+
+  function saveSettings(changes: Partial<EventSettings>): void {
+    update.mutate(eventSettingsSchema.parse({ ...settings, ...changes }), reportResult('Saved'));
+  }
+
+  return (
+    <TabScrollView maxWidth={760}>
+      {isClosed && (
+        <Notice tone="neutral" icon="lock-outline">
+          This event is closed. Reopen it to make changes.
+        </Notice>
+      )}
+      <EventDetailsCard event={event} course={course} />
+      <Card title="For golfers">
+        <SwitchRow
+          label="Live scoring"
+          hint="When this is off, golfers and the clubhouse screen see the ranking only after you close the event."
+          value={settings.isLiveScoringEnabled}
+          isDisabled={isClosed}
+          onChange={(isLiveScoringEnabled) => saveSettings({ isLiveScoringEnabled })}
+        />
+        <SwitchRow
+          label="Open entry"
+          hint="Anyone with the event code can enter, and start or join a flight themselves."
+          value={settings.isOpenEntryEnabled}
+          isDisabled={isClosed}
+          onChange={(isOpenEntryEnabled) => saveSettings({ isOpenEntryEnabled })}
+        />
+      </Card>
+      {!isClosed && <DeleteEventCard event={event} onDeleted={onDeleted} />}
+    </TabScrollView>
+  );
+}

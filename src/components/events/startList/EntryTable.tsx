@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import type { StartListEntry, TeeSet } from '@/api/generated';
+import { Chip, type DataTableColumn } from '@/components/common';
+import { formatNumber, MISSING_VALUE } from '@/utils';
+
+import DialogTable from '../DialogTable';
+import { findTeeSetName } from '../settings/teeSetOptions';
+import { formatStartHole } from '../wording';
+import { CHANGE_LABELS } from './importSummary';
+
+interface EntryTableProps {
+  entries: StartListEntry[];
+  teeSets: TeeSet[];
+}
+
+const CHANGE_TONES = { added: 'ok', updated: 'info', unchanged: 'neutral' } as const;
+
+export default function EntryTable({ entries, teeSets }: EntryTableProps): ReactElement {
+  const columns: DataTableColumn<StartListEntry>[] = [
+    { title: 'Row', width: 40, renderCell: ({ rowNumber }) => rowNumber },
+    { title: 'Name', variant: 'titleSmall', renderCell: ({ name }) => name },
+    { title: 'E-mail', minTableWidth: 700, renderCell: ({ email }) => email ?? MISSING_VALUE },
+    {
+      title: 'Handicap',
+      width: 80,
+      minTableWidth: 520,
+      renderCell: ({ handicap }) => (handicap === null ? MISSING_VALUE : formatNumber(handicap, 1)),
+    },
+    {
+      title: 'Tee',
+      width: 72,
+      minTableWidth: 820,
+      renderCell: ({ teeSetId }) => findTeeSetName(teeSets, teeSetId) ?? MISSING_VALUE,
+    },
+    {
+      title: 'Start',
+      width: 120,
+      minTableWidth: 520,
+      renderCell: ({ start }) =>
+        start ? `${start.localTime}, hole ${formatStartHole(start)}` : MISSING_VALUE,
+    },
+    {
+      title: 'Change',
+      width: 96,
+      align: 'right',
+      renderCell: ({ change }) => (
+        <Chip label={CHANGE_LABELS[change]} tone={CHANGE_TONES[change]} />
+      ),
+    },
+  ];
+
+  return (
+    <DialogTable
+      label="Players in the file"
+      columns={columns}
+      items={entries}
+      getKey={({ rowNumber }) => String(rowNumber)}
+    />
+  );
+}

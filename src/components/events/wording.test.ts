@@ -1,0 +1,30 @@
+import { formatPlayingHandicap, formatStart, matchesSearch } from './wording';
+
+describe('formatStart', () => {
+  const teeTime = Date.parse('2027-06-12T06:00:00Z');
+
+  it("gives the course's time and the starting hole", () => {
+    expect(formatStart({ teeTime, startHole: 10, shotgunLabel: null }, 120)).toBe('8:00, hole 10');
+  });
+
+  it('gives the label of a shotgun flight', () => {
+    expect(formatStart({ teeTime, startHole: 7, shotgunLabel: '7B' }, 0)).toBe('6:00, hole 7B');
+  });
+});
+
+describe('matchesSearch', () => {
+  it.each([
+    ['rene', true],
+    ['Sample, René', true],
+    ['', true],
+    ['rene other', false],
+  ])('matches "%s" against René Sample: %s', (searchText, expected) => {
+    expect(matchesSearch('René Sample', searchText)).toBe(expected);
+  });
+});
+
+describe('formatPlayingHandicap', () => {
+  it('writes a handicap below zero with a plus', () => {
+    expect(formatPlayingHandicap(-2)).toBe('+2');
+  });
+});

@@ -1,0 +1,43 @@
+import { deburr } from 'es-toolkit';
+
+import type { EventHeader, ParticipantStatus, StartSlot } from '@/api/generated';
+import { formatClockTime, formatEventFormat, formatLocalDate, joinDetails } from '@/utils';
+
+export const PARTICIPANT_STATUS_LABELS: Record<ParticipantStatus, string> = {
+  active: 'Playing',
+  withdrawn: 'Withdrawn',
+  disqualified: 'Disqualified',
+  no_show: 'No-show',
+};
+
+/** "Fairway challenge · Heron Lakes · Saturday 12 June". */
+export function describeEvent(event: EventHeader): string {
+  return joinDetails(
+    formatEventFormat(event),
+    event.courseName,
+    formatLocalDate(event.date, 'long'),
+  );
+}
+
+/** "10", or "7A" in a shotgun start. */
+export function formatStartHole({ startHole, shotgunLabel }: Omit<StartSlot, 'teeTime'>): string {
+  return shotgunLabel ?? String(startHole);
+}
+
+/** "8:00, hole 7A". */
+export function formatStart(slot: StartSlot, utcOffsetMinutes: number): string {
+  return `${formatClockTime(slot.teeTime, utcOffsetMinutes)}, hole ${formatStartHole(slot)}`;
+}
+
+/** True when `name` contains every word of `searchText`, ignoring case and accents. */
+export function matchesSearch(name: string, searchText: string): boolean {
+  const normalizeText = (text: string): string => deburr(text).toLowerCase();
+  return normalizeText(searchText)
+    .split(/[\s,]+/)
+    .every((word) => normalizeText(name).includes(word));
+}
+
+/** Golfers write a handicap below zero with a plus: "+2". */
+export function formatPlayingHandicap(playingHandicap: number): string {
+  return playingHandicap < 0 ? `+${-playingHandicap}` : String(playingHandicap);
+}

@@ -1,0 +1,108 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  createEvent,
+  type CreateEventRequest,
+  deleteEvent,
+  type EventDetail,
+  type EventSettings,
+  type EventStatusRequest,
+  setEventStatus,
+  updateEvent,
+} from '@/api/generated';
+import {
+  getEventOptions,
+  listEventsOptions,
+  listEventsQueryKey,
+} from '@/api/generated/@tanstack/react-query.gen';
+import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
+import { refetchAfterChange } from '@/api/refetchAfterChange';
+
+import { useSocketEvent } from './useSocket';
+
+export type EventMutation<Variables, Result = unknown> = UseMutationResult<
+  Result,
+  unknown,
+  Variables
+>;
+
+/** Matches the query of every operation under /events/{eventId}. */
+function createEventQueryKey(eventId: string): unknown[] {
+  return [{ path: { eventId } }];
+}
+
+/** The events that the user organises at one club. */
+export function useEvents(
+  clubId: string,
+  isVisible: boolean,
+): UseQueryResult<EventDetail[], unknown> {
+  return useQuery({
+    ...listEventsOptions(),
+    select: (events) => events.filter((event) => event.clubId === clubId),
+    // Subscribing again refetches, so the list is current after an event's page closes.
+    subscribed: isVisible,
+  });
+}
+
+/** The event. While this is mounted, all of the event's queries follow `leaderboard:update`. */
+export function useEvent(eventId: string): UseQueryResult<EventDetail, unknown> {
+  const queryClient = useQueryClient();
+  useSocketEvent('leaderboard:update', (update) => {
+    if (update.eventId === eventId)
+      void refetchAfterChange(queryClient, createEventQueryKey(eventId));
+  });
+  return useQuery({
+    ...getEventOptions({ path: { eventId } }),
+    refetchInterval: LIVE_REFETCH_INTERVAL_MS,
+  });
+}
+
+/** A write that stays pending until the event's visible queries show its result. */
+export function useEventMutation<Variables, Result>(
+  eventId: string,
+  sendRequest: (variables: Variables) => Promise<{ data: Result }>,
+): EventMutation<Variables, Result> {
+  const queryClient = useQueryClient();
+  const refetchQueries = (): Promise<void> =>
+    refetchAfterChange(queryClient, createEventQueryKey(eventId));
+  return useMutation({
+    mutationFn: async (variables: Variables) => (await sendRequest(variables)).data,
+    onSuccess: refetchQueries,
+    // A refusal usually means that the page is out of date.
+    onError: () => void refetchQueries(),
+  });
+}
+
+export function useCreateEvent(): EventMutation<CreateEventRequest, EventDetail> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (body: CreateEventRequest) => (await createEvent({ body })).data,
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: listEventsQueryKey() }),
+  });
+}
+
+export function useUpdateEvent(eventId: string): EventMutation<EventSettings> {
+  return useEventMutation(eventId, (body: EventSettings) =>
+    updateEvent({ path: { eventId }, body }),
+  );
+}
+
+export function useSetEventStatus(eventId: string): EventMutation<EventStatusRequest> {
+  return useEventMutation(eventId, (body: EventStatusRequest) =>
+    setEventStatus({ path: { eventId }, body }),
+  );
+}
+
+export function useDeleteEvent(eventId: string): EventMutation<void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteEvent({ path: { eventId } }),
+    onSuccess: () => queryClient.resetQueries({ queryKey: listEventsQueryKey() }),
+  });
+}

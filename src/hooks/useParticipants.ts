@@ -1,0 +1,38 @@
+import {
+  type Participant,
+  type ParticipantRequest,
+  type ParticipantStatus,
+  releaseParticipant,
+  removeParticipant,
+  saveParticipant,
+  setParticipantStatus,
+} from '@/api/generated';
+
+import { type EventMutation, useEventMutation } from './useEvents';
+
+type ParticipantValues = ParticipantRequest & { participantId: string };
+type StatusChange = { participantId: string; status: ParticipantStatus };
+
+export function useSaveParticipant(eventId: string): EventMutation<ParticipantValues, Participant> {
+  return useEventMutation(eventId, ({ participantId, ...body }: ParticipantValues) =>
+    saveParticipant({ path: { eventId, participantId }, body }),
+  );
+}
+
+export function useSetParticipantStatus(eventId: string): EventMutation<StatusChange> {
+  return useEventMutation(eventId, ({ participantId, status }: StatusChange) =>
+    setParticipantStatus({ path: { eventId, participantId }, body: { status } }),
+  );
+}
+
+export function useReleaseParticipant(eventId: string): EventMutation<string> {
+  return useEventMutation(eventId, (participantId: string) =>
+    releaseParticipant({ path: { eventId, participantId } }),
+  );
+}
+
+export function useRemoveParticipant(eventId: string): EventMutation<string> {
+  return useEventMutation(eventId, (participantId: string) =>
+    removeParticipant({ path: { eventId, participantId } }),
+  );
+}

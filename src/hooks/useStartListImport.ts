@@ -1,0 +1,56 @@
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  importStartList,
+  previewStartList,
+  readStartListFile,
+  type ReadStartListFileData,
+  type StartListFile,
+  type StartListPreview,
+  type StartListRequest,
+} from '@/api/generated';
+import type { PickedFile } from '@/services/files/types';
+
+import { type EventMutation, useEventMutation } from './useEvents';
+
+export type StartListFileOptions = NonNullable<ReadStartListFileData['query']>;
+
+export interface StartListSource {
+  file: PickedFile;
+  options: StartListFileOptions;
+}
+
+export function useReadStartListFile(
+  eventId: string,
+): EventMutation<StartListSource, StartListFile> {
+  return useMutation({
+    mutationFn: async ({ file, options }: StartListSource) =>
+      (await readStartListFile({ ...file.requestOptions, path: { eventId }, query: options })).data,
+  });
+}
+
+export function useStartListPreview(
+  eventId: string,
+  body: StartListRequest,
+): UseQueryResult<StartListPreview, unknown> {
+  const options = { path: { eventId }, body };
+  return useQuery({
+    queryKey: [{ _id: 'previewStartList', ...options }],
+    queryFn: async ({ signal }) => (await previewStartList({ ...options, signal })).data,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+export function useImportStartList(
+  eventId: string,
+): EventMutation<StartListRequest, StartListPreview> {
+  return useEventMutation(eventId, (body: StartListRequest) =>
+    importStartList({ path: { eventId }, body }),
+  );
+}

@@ -1,0 +1,141 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { eventRecords, updateMockEvent } from '../../../dev/mock-server/handlers/events';
+import {
+  addMockLeaderboardRow,
+  leaderboardRecords,
+} from '../../../dev/mock-server/handlers/leaderboards';
+import { enterText, pressLabel, pressText, renderEvent } from '../../../test/support/events';
+import { failRoute } from '../../../test/support/mockApi';
+
+function createLateScore(holeNumber, isLocked = false) {
+  const result = { status: 'holed', putts: null, fairway: null, penalties: null };
+  return {
+    editIds: [`edit-${holeNumber}`],
+    roundId: 'round-1',
+    name: 'Jordan Vale',
+    holeNumber,
+    par: 4,
+    isLocked,
+    current: { ...result, strokes: 6 },
+    proposed: { ...result, strokes: 5 },
+    editedAt: 0,
+    receivedAt: 0,
+  };
+}
+
+describe('EventDetailScreen', () => {
+  it('shows a new score after leaderboard:update', async () => {
+    const row = addMockLeaderboardRow({ netToPar: 1 });
+    const { socket } = await renderEvent();
+    await screen.findByText('+1');
+
+    row.netToPar = -2;
+    await act(async () => socket.emit('leaderboard:update', { eventId: 'event-1', version: 2 }));
+
+    expect(await screen.findByText('−2')).toBeOnTheScreen();
+  });
+
+  it('shows who corrected a score', async () => {
+    addMockLeaderboardRow({ name: 'Jordan Vale' });
+    await renderEvent();
+
+    await pressText('Jordan Vale');
+    await pressLabel('Hole 3, par 3: no score');
+    await enterText('Strokes', '4');
+    await pressLabel('Save correction');
+
+    expect(
+      await screen.findByText(/^Hole 3 corrected by Alex Moreau on \d+ \w+ at \d+:\d\d$/),
+    ).toBeOnTheScreen();
+  });
+
+  it('marks a player as disqualified from their card', async () => {
+    const { participantId } = addMockLeaderboardRow();
+    await renderEvent({ participantId });
+
+    await pressLabel('Status: Playing');
+    await pressText('Disqualified');
+
+    expect((await screen.findAllByText('DQ'))[0]).toBeOnTheScreen();
+  });
+
+  it('lists the missing holes before it closes an event', async () => {
+    leaderboardRecords.incompleteCards = [
+      { ...addMockLeaderboardRow(), missingHoleNumbers: [3, 16, 17, 18] },
+    ];
+    await renderEvent();
+
+    await pressLabel('Close event');
+
+    expect(await screen.findByText('Holes 3, 16–18')).toBeOnTheScreen();
+    expect(eventRecords.events[0].status).toBe('live');
+  });
+
+  it('applies all late scores except those on corrected holes', async () => {
+    updateMockEvent({ status: 'closed' });
+    leaderboardRecords.lateScores = [
+      createLateScore(16),
+      createLateScore(17, true),
+      createLateScore(18),
+    ];
+    await renderEvent();
+
+    await pressLabel('Review');
+    await pressLabel('Apply all');
+
+    await waitFor(() => expect(screen.queryByLabelText('Apply all')).not.toBeOnTheScreen());
+    expect(leaderboardRecords.resolutions).toEqual([
+      { editIds: ['edit-16', 'edit-18'], status: 'applied' },
+    ]);
+  });
+
+  it('reopens a closed event after a confirmation', async () => {
+    updateMockEvent({ status: 'closed' });
+    await renderEvent();
+
+    await pressLabel('More event actions');
+    await pressText('Reopen event');
+    await pressLabel('Reopen');
+
+    expect(await screen.findByText('Live scoring on')).toBeOnTheScreen();
+  });
+
+  it('turns live scoring off', async () => {
+    await renderEvent({ tab: 'settings' });
+
+    await pressText('Live scoring');
+
+    expect(await screen.findByText('Live scoring off')).toBeOnTheScreen();
+  });
+
+  it('revokes the clubhouse link after a confirmation', async () => {
+    const event = updateMockEvent({ hasClubhouseLink: true });
+    await renderEvent();
+
+    await pressLabel('More event actions');
+    await pressText('Clubhouse screen');
+    await pressLabel('Revoke link');
+    await pressLabel('Revoke');
+
+    await screen.findByText('The link no longer works.');
+    expect(event.hasClubhouseLink).toBe(false);
+  });
+
+  it('returns to the list after deleting the event', async () => {
+    await renderEvent({ tab: 'settings' });
+
+    await pressLabel('Delete event');
+    await pressLabel('Delete');
+
+    expect(await screen.findByText('No events yet')).toBeOnTheScreen();
+  });
+
+  it("refuses another organiser's event", async () => {
+    failRoute('get', '/events/:eventId', 403, 'forbidden');
+
+    await renderEvent();
+
+    expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
+  });
+});
