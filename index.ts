@@ -5,6 +5,7 @@ import { registerApp } from '@/registerApp';
 import { createSentryCrashReporter } from '@/services/crashReports/sentryCrashReporter';
 import { hapticFeedback } from '@/services/feedback/hapticFeedback';
 import { phoneFiles } from '@/services/files/phoneFiles';
+import { phoneLinks } from '@/services/links/phoneLinks';
 import { defineTrackingTask, expoLocation } from '@/services/location/expoLocation';
 import { createLocator } from '@/services/location/locator';
 import PhoneMapView from '@/services/map/phone/PhoneMapView';
@@ -28,6 +29,7 @@ const services = {
   files: phoneFiles,
   feedback: hapticFeedback,
   crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+  links: phoneLinks,
   browser: null,
   locator: createLocator(expoLocation),
 };

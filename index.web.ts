@@ -4,6 +4,7 @@ import ConsoleNavigator from '@/navigation/ConsoleNavigator';
 import { CONSOLE_LINKING } from '@/navigation/linking';
 import { registerApp } from '@/registerApp';
 import { browserService } from '@/services/browser/browserService';
+import { handleNavigationKey } from '@/services/browser/keyboardNavigation';
 import { browserCrashReporter } from '@/services/crashReports/browserCrashReporter';
 import { browserFeedback } from '@/services/feedback/browserFeedback';
 import { browserFiles } from '@/services/files/browserFiles';
@@ -13,6 +14,10 @@ import { browserTokenStorage } from '@/services/storage/browserTokenStorage';
 
 const apiUrl = process.env.EXPO_PUBLIC_BROWSER_API_URL ?? window.location.origin;
 
+document.addEventListener('keydown', handleNavigationKey);
+// Pasting a second link to the same page changes only the fragment, which holds its token.
+window.addEventListener('hashchange', () => window.location.reload());
+
 registerApp({
   services: {
     ...connectToApi(apiUrl, browserTokenStorage),
@@ -20,6 +25,7 @@ registerApp({
     files: browserFiles,
     feedback: browserFeedback,
     crashReporter: browserCrashReporter,
+    links: null,
     browser: browserService,
     locator: null,
     roundRuntime: null,

@@ -14,6 +14,7 @@ import { readStoredValue } from '@/services/storage/storage';
 
 import { deviceStore } from './deviceStore';
 import { publishPreviewPhone } from './previewPhone';
+import { previewLinks } from './standIns/previewLinks';
 import { createPreviewLocation } from './standIns/previewLocation';
 import { connectPreviewNetwork } from './standIns/previewNetwork';
 import { previewNotifications } from './standIns/previewNotifications';
@@ -34,6 +35,7 @@ export async function startPhoneApp(): Promise<void> {
     files: browserFiles,
     feedback: browserFeedback,
     crashReporter: browserCrashReporter,
+    links: previewLinks,
     browser: null,
     locator: createLocator(location),
   };

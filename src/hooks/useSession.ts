@@ -1,5 +1,5 @@
 import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { createContext, use, useEffect } from 'react';
 
 import type { User } from '@/api/generated';
 import { getCurrentUserOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -7,6 +7,9 @@ import { useSessionStore } from '@/stores/sessionStore';
 
 import { useServices } from './useServices';
 import { useSocketEvent } from './useSocket';
+
+/** Unlike the store, it never changes to null or to another user under a mounted screen. */
+export const UserContext = createContext<User | null>(null);
 
 /** The signed-in user. Use it on screens that require a session. */
 export function useCurrentUser(): User {
@@ -16,6 +19,11 @@ export function useCurrentUser(): User {
 }
 
 export function useOptionalUser(): User | null {
+  return use(UserContext);
+}
+
+/** The source of `UserContext`. */
+export function useSessionUser(): User | null {
   return useSessionStore((state) => state.session?.user ?? null);
 }
 

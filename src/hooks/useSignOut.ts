@@ -1,15 +1,44 @@
 import { signOut } from '@/api/generated';
 import { removePersistedQueries } from '@/api/queryPersistence';
+import { useConfirm } from '@/components/common';
+import type { RoundClient } from '@/services/round/roundClient';
 import { getSessionToken } from '@/stores/sessionStore';
 
 import { useServices } from './useServices';
 import { useCurrentUser } from './useSession';
+import { summarizeOperations } from './useSyncStatus';
 
-/** Signs out at once, also without a connection. */
+function getSignOutWarning(client: RoundClient): string | null {
+  const pendingSummary = summarizeOperations(
+    client.store.getState().entries.filter(({ type }) => type !== 'fix'),
+  );
+  if (pendingSummary)
+    return `Not sent yet: ${pendingSummary}. Nothing more is sent until you sign in on this phone again.`;
+  return client.tracker.isTracking()
+    ? 'Your round is still in play. This phone stops tracking it when you sign out.'
+    : null;
+}
+
+/** Signs out, also without a connection. It asks first during a round or with unsent changes. */
 export function useSignOut(): () => Promise<void> {
-  const { session } = useServices();
+  const { session, roundRuntime } = useServices();
   const user = useCurrentUser();
+  const confirm = useConfirm();
+
+  async function confirmSignOut(): Promise<boolean> {
+    const client = roundRuntime?.store.getState().client;
+    const message = client && getSignOutWarning(client);
+    if (!message) return true;
+    return confirm({
+      title: 'Sign out?',
+      message,
+      confirmLabel: 'Sign out anyway',
+      isDestructive: true,
+    });
+  }
+
   return async () => {
+    if (!(await confirmSignOut())) return;
     void signOut({ auth: getSessionToken(), throwOnError: false });
     await session.endSession();
     await removePersistedQueries(user.id);

@@ -37,7 +37,7 @@ export function useOutbox(): OutboxView {
   };
 }
 
-function summarizeOperations(entries: OutboxEntry[]): string | null {
+export function summarizeOperations(entries: OutboxEntry[]): string | null {
   const counts = countBy(entries, ({ type }) => (type === 'score' ? 'score' : 'update'));
   const parts = Object.entries(counts).map(([noun, count]) => formatCount(count, noun));
   return parts.length > 0 ? parts.join(' and ') : null;

@@ -2,13 +2,20 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { lazy, type ReactElement, Suspense } from 'react';
 
 import { useOptionalUser } from '@/hooks/useSession';
+import DeleteAccountScreen from '@/screens/auth/DeleteAccountScreen';
+import InvitationScreen from '@/screens/auth/InvitationScreen';
+import MagicLinkScreen from '@/screens/auth/MagicLinkScreen';
+import PrivacyScreen from '@/screens/auth/PrivacyScreen';
 import SignInScreen from '@/screens/auth/SignInScreen';
+import VerifyEmailScreen from '@/screens/auth/VerifyEmailScreen';
 
+import RootLayout from './RootLayout';
 import { STACK_OPTIONS } from './stackOptions';
 import StaffNavigator from './staff/StaffNavigator';
 import type { RootStackParamList } from './types';
 
 const ClubhouseScreen = lazy(() => import('@/screens/events/ClubhouseScreen'));
+const JoinLinkScreen = lazy(() => import('@/screens/golfer/JoinLinkScreen'));
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -18,10 +25,33 @@ export default function ConsoleNavigator(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={STACK_OPTIONS}
+      layout={(props) => <RootLayout {...props} />}
       screenLayout={({ children }) => <Suspense>{children}</Suspense>}
     >
       {/* Sign-in takes the place of the requested page, so that its URL survives. */}
       <Stack.Screen name="Staff" component={isSignedIn ? StaffNavigator : SignInScreen} />
+      <Stack.Screen
+        name="DeleteAccount"
+        component={isSignedIn ? DeleteAccountScreen : SignInScreen}
+        options={{ title: 'Delete my data' }}
+      />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: 'Privacy' }} />
+      <Stack.Screen name="MagicLink" component={MagicLinkScreen} options={{ title: 'Sign in' }} />
+      <Stack.Screen
+        name="VerifyEmail"
+        component={VerifyEmailScreen}
+        options={{ title: 'Confirm your address' }}
+      />
+      <Stack.Screen
+        name="Invitation"
+        component={InvitationScreen}
+        options={{ title: 'Invitation' }}
+      />
+      <Stack.Screen
+        name="StartRound"
+        component={JoinLinkScreen}
+        options={{ title: 'Join the round' }}
+      />
       <Stack.Screen
         name="Clubhouse"
         component={ClubhouseScreen}

@@ -4,7 +4,13 @@ import type { ReactElement } from 'react';
 import FullScreenError from '@/components/app/FullScreenError';
 import { useRoundRouting } from '@/hooks/useRoundRouting';
 import { useOptionalUser } from '@/hooks/useSession';
+import DeleteAccountScreen from '@/screens/auth/DeleteAccountScreen';
+import InvitationScreen from '@/screens/auth/InvitationScreen';
+import MagicLinkScreen from '@/screens/auth/MagicLinkScreen';
+import PrivacyScreen from '@/screens/auth/PrivacyScreen';
+import RegisterScreen from '@/screens/auth/RegisterScreen';
 import SignInScreen from '@/screens/auth/SignInScreen';
+import VerifyEmailScreen from '@/screens/auth/VerifyEmailScreen';
 import ChallengeScreen from '@/screens/golfer/ChallengeScreen';
 import FlightPlayersScreen from '@/screens/golfer/FlightPlayersScreen';
 import PastScorecardScreen from '@/screens/golfer/PastScorecardScreen';
@@ -13,12 +19,18 @@ import StartRoundScreen from '@/screens/golfer/StartRoundScreen';
 import SyncStatusScreen from '@/screens/golfer/SyncStatusScreen';
 
 import HomeTabs from './HomeTabs';
+import RootLayout from './RootLayout';
 import RoundTabs from './RoundTabs';
 import { STACK_OPTIONS } from './stackOptions';
 import StaffNavigator from './staff/StaffNavigator';
-import type { RootStackParamList } from './types';
+import type { LinkParams, RootStackParamList } from './types';
 
 const Stack = createStackNavigator<RootStackParamList>();
+
+/** Gives a second link a screen of its own, without the first link's result. */
+function getLinkId({ params }: { params: LinkParams }): string | undefined {
+  return params?.token;
+}
 
 export default function PhoneNavigator(): ReactElement | null {
   const isSignedIn = useOptionalUser() !== null;
@@ -43,6 +55,7 @@ export default function PhoneNavigator(): ReactElement | null {
   return (
     <Stack.Navigator
       screenOptions={STACK_OPTIONS}
+      layout={(props) => <RootLayout {...props} />}
       initialRouteName={isSignedIn && isRoundInProgress ? 'Round' : undefined}
     >
       {isSignedIn ? (
@@ -61,13 +74,25 @@ export default function PhoneNavigator(): ReactElement | null {
           <Stack.Screen name="Challenge" component={ChallengeScreen} />
           <Stack.Screen name="PastScorecard" component={PastScorecardScreen} />
           <Stack.Screen name="RoundSummary" component={RoundSummaryScreen} />
-          <Stack.Screen name="StartRound" component={StartRoundScreen} />
+          <Stack.Screen
+            name="StartRound"
+            component={StartRoundScreen}
+            getId={({ params }) => params?.code}
+          />
           <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="Staff" component={StaffNavigator} />
         </>
       ) : (
-        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="Register" component={RegisterScreen} />
+        </>
       )}
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="MagicLink" component={MagicLinkScreen} getId={getLinkId} />
+      <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} getId={getLinkId} />
+      <Stack.Screen name="Invitation" component={InvitationScreen} getId={getLinkId} />
     </Stack.Navigator>
   );
 }

@@ -9,7 +9,13 @@ export const CONSOLE_LINKING: LinkingOptions<RootStackParamList> = {
   config: {
     path: 'console',
     screens: {
-      Staff: { screens: mapValues(STAFF_ROUTES, (route) => route.path) },
+      Staff: { path: '', screens: mapValues(STAFF_ROUTES, (route) => route.path) },
+      DeleteAccount: 'delete-account',
+      Privacy: 'privacy',
+      MagicLink: 'magic-link',
+      VerifyEmail: 'verify-email',
+      Invitation: 'invitation',
+      StartRound: 'join',
       Clubhouse: 'clubhouse',
     },
   },

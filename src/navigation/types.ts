@@ -15,15 +15,23 @@ export type RoundTabParamList = {
   Messages: undefined;
 };
 
+/** In the console the token stays in the URL's fragment, which is never sent to a server. */
+export type LinkParams = { token: string } | undefined;
+
 /** The routes of the phone's and the console's root stacks. */
 export type RootStackParamList = {
-  SignIn: undefined;
   DeleteAccount: undefined;
+  Privacy: undefined;
+  MagicLink: LinkParams;
+  VerifyEmail: LinkParams;
+  Invitation: LinkParams;
+  StartRound: { code?: string } | undefined;
   Staff: NavigatorScreenParams<StaffStackParamList> | undefined;
 
   // Phone only
+  SignIn: undefined;
+  Register: { email: string };
   HomeTabs: NavigatorScreenParams<HomeTabParamList> | undefined;
-  StartRound: { code?: string } | undefined;
   Round: NavigatorScreenParams<RoundTabParamList> | undefined;
   FlightPlayers: undefined;
   SyncStatus: undefined;

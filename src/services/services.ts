@@ -6,6 +6,7 @@ import type { BrowserService } from './browser/types';
 import type { CrashReporter } from './crashReports/types';
 import type { FeedbackService } from './feedback/types';
 import type { FileService } from './files/types';
+import type { LinkService } from './links/types';
 import type { Locator } from './location/locator';
 import type { MapViewProps } from './map/types';
 import type { RoundRuntime } from './round/roundRuntime';
@@ -19,6 +20,8 @@ export interface Services {
   files: FileService;
   feedback: FeedbackService;
   crashReporter: CrashReporter;
+  /** Null in the staff console, whose navigator reads the page's URL. */
+  links: LinkService | null;
   /** Null in the phone app. */
   browser: BrowserService | null;
   /** Null in the staff console: a computer's position is too coarse. */

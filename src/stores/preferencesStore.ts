@@ -24,3 +24,7 @@ export const usePreferencesStore = create(
 export function getLocaleDistanceUnit(): DistanceUnit {
   return YARD_REGION_CODES.includes(getLocales()[0].regionCode ?? '') ? 'yards' : 'meters';
 }
+
+export function clearPreferences(): void {
+  usePreferencesStore.setState(usePreferencesStore.getInitialState());
+}

@@ -2,6 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { http, HttpResponse } from 'msw';
 
+import { useAccountPromptStore } from '@/stores/accountPromptStore';
+import { usePendingRouteStore } from '@/stores/pendingRouteStore';
+import { usePreferencesStore } from '@/stores/preferencesStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { createErrorResponse, MOCK_API_URL } from '../../dev/mock-server/createHandler';
@@ -19,7 +22,13 @@ beforeEach(async () => {
   mockServer.resetHandlers();
   mockServer.use(http.all('*', () => (isOffline ? HttpResponse.error() : undefined)));
   resetRecords();
-  useSessionStore.setState(useSessionStore.getInitialState());
+  for (const store of [
+    useSessionStore,
+    usePendingRouteStore,
+    useAccountPromptStore,
+    usePreferencesStore,
+  ])
+    store.setState(store.getInitialState());
   await AsyncStorage.clear();
 });
 

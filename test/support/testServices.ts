@@ -8,6 +8,7 @@ import { connectToApi } from '@/services/session/connectToApi';
 import { MOCK_API_URL } from '../../dev/mock-server/createHandler';
 import { accountRecords } from '../../dev/mock-server/handlers/accounts';
 import { flightRecords } from '../../dev/mock-server/handlers/flights';
+import { createFakeLinks } from '../fakes/fakeLinks';
 import { createFakeLocation } from '../fakes/fakeLocation';
 import FakeMapView from '../fakes/FakeMapView';
 import { createFakeNotifications } from '../fakes/fakeNotifications';
@@ -32,6 +33,7 @@ export function createTestServices({ tokenStorage = createFakeTokenStorage(), ..
     files: { pickFile: jest.fn(), saveFile: jest.fn() },
     feedback: { confirmSelection: jest.fn(), announceMessage: jest.fn() },
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
+    links: createFakeLinks(),
     browser: null,
     location: createFakeLocation(),
     notifications: createFakeNotifications(),

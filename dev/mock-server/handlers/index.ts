@@ -1,7 +1,7 @@
 export { accountHandlers } from './accounts';
 export { broadcastHandlers } from './broadcasts';
-export { courseHandlers } from './courses';
 export { courseSetupHandlers } from './courseSetup';
+export { courseHandlers } from './courses';
 export { fixHandlers } from './fixes';
 export { flagHandlers } from './flags';
 export { flightHandlers } from './flights';
@@ -10,5 +10,6 @@ export { liveFlightHandlers } from './liveFlights';
 export { messageHandlers } from './messages';
 export { scoreHandlers } from './scores';
 export { sponsorHandlers } from './sponsors';
+export { staffHandlers } from './staff';
 export { suspensionHandlers } from './suspensions';
 export { systemHandlers } from './system';

@@ -30,6 +30,6 @@ export const clubStaffSchema = z
 export type ClubStaff = z.infer<typeof clubStaffSchema>;
 
 export const invitationPreviewSchema = invitationRequestSchema
-  .extend({ clubName: z.string(), hasAccount: z.boolean() })
+  .extend({ clubId: idSchema, clubName: z.string(), hasAccount: z.boolean() })
   .meta({ id: 'InvitationPreview' });
 export type InvitationPreview = z.infer<typeof invitationPreviewSchema>;

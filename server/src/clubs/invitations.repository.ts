@@ -43,6 +43,7 @@ export class InvitationsRepository {
       .select({
         email: invitations.email,
         role: invitations.role,
+        clubId: clubs.id,
         clubName: clubs.name,
         hasAccount: isNotNull(users.id).mapWith(Boolean),
       })

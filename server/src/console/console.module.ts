@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { ServeStaticModule } from '@nestjs/serve-static';
 
 import { SERVER_CONFIG, type ServerConfig } from '../config/serverConfig.ts';
+import { AppLinksController } from './appLinks.controller.ts';
 import { CONSOLE_PATH, ConsoleController } from './console.controller.ts';
 
 /** Serves the staff console's web build. */
@@ -18,6 +19,6 @@ import { CONSOLE_PATH, ConsoleController } from './console.controller.ts';
       ],
     }),
   ],
-  controllers: [ConsoleController],
+  controllers: [ConsoleController, AppLinksController],
 })
 export class ConsoleModule {}

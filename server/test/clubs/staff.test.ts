@@ -52,6 +52,7 @@ describe('invitations', () => {
     const response = await server.api.post('/invitations/preview').send({ token });
 
     expect(response.body).toEqual({
+      clubId: expect.any(String),
       clubName: 'Saltmarsh',
       role: 'marshal',
       email,

@@ -1,8 +1,14 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 
+import { useIncomingLinks } from '@/hooks/useLinks';
 import { useServices } from '@/hooks/useServices';
-import { useOptionalUser, useSessionRestoration, useSessionSync } from '@/hooks/useSession';
+import {
+  UserContext,
+  useSessionRestoration,
+  useSessionSync,
+  useSessionUser,
+} from '@/hooks/useSession';
 import { useAppFonts } from '@/theme';
 
 import FullScreenError from './FullScreenError';
@@ -21,8 +27,10 @@ function SessionSync(): null {
 export default function SessionProvider({ children }: SessionProviderProps): ReactElement | null {
   const { session } = useServices();
   const status = useSessionRestoration();
-  const userId = useOptionalUser()?.id ?? null;
+  const user = useSessionUser();
+  const userId = user?.id ?? null;
   const isReady = useAppFonts() && status !== 'restoring';
+  useIncomingLinks();
 
   useEffect(() => {
     if (isReady) hideSplashScreen();
@@ -39,8 +47,10 @@ export default function SessionProvider({ children }: SessionProviderProps): Rea
   }
   return (
     <QueryProvider key={userId} userId={userId}>
-      <SessionSync />
-      {children}
+      <UserContext value={user}>
+        <SessionSync />
+        {children}
+      </UserContext>
     </QueryProvider>
   );
 }

@@ -18,6 +18,8 @@ interface AuthLayoutProps {
   title: string;
   description?: string;
   tagline?: string;
+  /** Keeps the hero small on every phone, so that a long form's button is in view. */
+  hasTallContent?: boolean;
   onBack?: () => void;
   children: ReactNode;
 }
@@ -29,6 +31,7 @@ export default function AuthLayout({
   title,
   description,
   tagline = DEFAULT_TAGLINE,
+  hasTallContent = false,
   onBack,
   children,
 }: AuthLayoutProps): ReactElement {
@@ -52,7 +55,9 @@ export default function AuthLayout({
           style={styles.fill}
           contentContainerStyle={[isWide && styles.centered, { paddingBottom: insets.bottom }]}
         >
-          {!isWide && <AuthHero size={isTall ? 'medium' : 'small'} tagline={tagline} />}
+          {!isWide && (
+            <AuthHero size={isTall && !hasTallContent ? 'medium' : 'small'} tagline={tagline} />
+          )}
           <Column gap="md" style={styles.form}>
             <Row gap="xs">
               {onBack && (

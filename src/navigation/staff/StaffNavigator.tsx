@@ -2,8 +2,11 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { lazy, type ReactElement } from 'react';
 
 import { useCurrentUser } from '@/hooks/useSession';
+import AccountScreen from '@/screens/auth/AccountScreen';
 
 import { STACK_OPTIONS } from '../stackOptions';
+import { createStaffNavigate } from './createStaffNavigate';
+import MountOnFocus from './MountOnFocus';
 import { getStartRouteName, STAFF_ROUTES } from './staffRoutes';
 import StaffScreenGuard from './StaffScreenGuard';
 import StaffShell from './StaffShell';
@@ -33,20 +36,16 @@ export default function StaffNavigator(): ReactElement {
         title: STAFF_ROUTES[route.name].title,
       })}
       layout={({ state, navigation, children }) => (
-        <StaffShell
-          route={state.routes[state.index]}
-          onNavigate={(name, params) => navigation.reset({ routes: [{ name, params }] })}
-        >
+        <StaffShell route={state.routes[state.index]} onNavigate={createStaffNavigate(navigation)}>
           {children}
         </StaffShell>
       )}
       screenLayout={({ route, navigation, children }) => (
-        <StaffScreenGuard
-          route={route}
-          onNavigate={(name, params) => navigation.reset({ routes: [{ name, params }] })}
-        >
-          {children}
-        </StaffScreenGuard>
+        <MountOnFocus>
+          <StaffScreenGuard route={route} onNavigate={createStaffNavigate(navigation)}>
+            {children}
+          </StaffScreenGuard>
+        </MountOnFocus>
       )}
     >
       <Stack.Screen name="CourseOverview" component={CourseOverviewScreen} />
@@ -58,6 +57,12 @@ export default function StaffNavigator(): ReactElement {
       <Stack.Screen name="CourseSetup" component={CourseSetupScreen} />
       <Stack.Screen name="Sponsors" component={SponsorsScreen} />
       <Stack.Screen name="StaffManagement" component={StaffManagementScreen} />
+      {/* It needs no role, so its layout has no guard. */}
+      <Stack.Screen
+        name="Account"
+        component={AccountScreen}
+        layout={({ children }) => <MountOnFocus>{children}</MountOnFocus>}
+      />
     </Stack.Navigator>
   );
 }

@@ -41,6 +41,7 @@ export default function StaffScreenGuard({
         illustration="people"
         title="This console is for club staff"
         message="Ask your club for an invitation. To play, open the Fairpace app on your phone."
+        action={{ label: 'Open my account', onPress: () => onNavigate('Account', {}) }}
       />
     );
   }

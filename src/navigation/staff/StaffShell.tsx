@@ -9,7 +9,7 @@ import { formatRoles } from '@/utils/roles';
 
 import { useRootNavigation } from '../useRootNavigation';
 import { getStartRouteName, listSidebarItems, STAFF_ROUTES } from './staffRoutes';
-import type { StaffLocation, StaffNavigate } from './types';
+import type { StaffLocation, StaffNavigate, StaffRouteName } from './types';
 
 interface StaffShellProps {
   route?: StaffLocation;
@@ -47,7 +47,13 @@ export default function StaffShell({
     }));
   const hasChoice = courseItems.length > 1 || otherClubItems.length > 0;
 
-  const accountItems: MenuItem[] = [{ label: 'Sign out', icon: 'logout', onPress: signOut }];
+  const openSection = (name: StaffRouteName): void =>
+    onNavigate(name, { clubId: route.params?.clubId, courseId: route.params?.courseId });
+
+  const accountItems: MenuItem[] = [
+    { label: 'My account', icon: 'account-outline', onPress: () => openSection('Account') },
+    { label: 'Sign out', icon: 'logout', onPress: signOut },
+  ];
   if (rootNavigation.getState().routeNames.includes('HomeTabs')) {
     accountItems.unshift({
       label: 'Back to my golf',
@@ -60,9 +66,7 @@ export default function StaffShell({
     <ConsoleShell
       items={listSidebarItems(club)}
       activeKey={sectionName}
-      onSelect={(name) =>
-        onNavigate(name, { clubId: route.params?.clubId, courseId: route.params?.courseId })
-      }
+      onSelect={openSection}
       switcher={
         hasChoice
           ? {

@@ -2,7 +2,7 @@ import type { ClubRole, UserClub } from '@/api/generated';
 import type { IconName } from '@/components/common';
 import type { NavigationItem } from '@/components/layout';
 
-import type { StaffRouteName } from './types';
+import type { StaffRouteName, StaffSectionName } from './types';
 
 interface StaffRoute {
   path: string;
@@ -49,9 +49,10 @@ export const STAFF_ROUTES: Record<StaffRouteName, StaffRoute> = {
   CourseSetup: { path: 'setup', title: 'Course setup', roles: ['admin'] },
   Sponsors: { path: 'sponsors', title: 'Sponsors', roles: ['admin'] },
   StaffManagement: { path: 'staff', title: 'Staff', roles: ['admin'] },
+  Account: { path: 'account', title: 'My account', roles: [] },
 };
 
-const SIDEBAR_SECTIONS: { key: StaffRouteName; icon: IconName }[] = [
+const SIDEBAR_SECTIONS: { key: StaffSectionName; icon: IconName }[] = [
   { key: 'CourseOverview', icon: 'map-outline' },
   { key: 'Statistics', icon: 'chart-bar' },
   { key: 'EventList', icon: 'trophy-outline' },
@@ -65,13 +66,13 @@ export function canOpenRoute(club: UserClub | undefined, routeName: StaffRouteNa
   return STAFF_ROUTES[routeName].roles.some((role) => club?.roles.includes(role));
 }
 
-export function listSidebarItems(club: UserClub | undefined): NavigationItem<StaffRouteName>[] {
+export function listSidebarItems(club: UserClub | undefined): NavigationItem<StaffSectionName>[] {
   return SIDEBAR_SECTIONS.filter(({ key }) => canOpenRoute(club, key)).map((section) => ({
     ...section,
     label: STAFF_ROUTES[section.key].title,
   }));
 }
 
-export function getStartRouteName(club: UserClub | undefined): StaffRouteName {
+export function getStartRouteName(club: UserClub | undefined): StaffSectionName {
   return listSidebarItems(club)[0]?.key ?? 'CourseOverview';
 }

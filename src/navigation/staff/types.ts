@@ -19,9 +19,13 @@ export type StaffStackParamList = {
   CourseSetup: (StaffScopeParams & { tab?: string; hole?: string }) | undefined;
   Sponsors: StaffScopeParams | undefined;
   StaffManagement: StaffScopeParams | undefined;
+  Account: StaffScopeParams | undefined;
 };
 
 export type StaffRouteName = keyof StaffStackParamList;
+
+/** The routes that require no id. */
+export type StaffSectionName = Exclude<StaffRouteName, 'FlightDetail' | 'EventDetail'>;
 
 export type StaffScreenProps<Name extends StaffRouteName> = StackScreenProps<
   StaffStackParamList,
@@ -33,5 +37,5 @@ export interface StaffLocation {
   params?: StaffScopeParams;
 }
 
-/** Replaces the staff stack with one screen. */
+/** Opens a section, and unmounts the screens of the current one. */
 export type StaffNavigate = (name: StaffRouteName, params: StaffScopeParams) => void;

@@ -1,7 +1,26 @@
 import type { ReactElement } from 'react';
 
+import AccountCard from '@/components/account/AccountCard';
+import DistanceUnitCard from '@/components/account/DistanceUnitCard';
+import PrivacyCard from '@/components/account/PrivacyCard';
+import ProfileHero from '@/components/account/ProfileHero';
+import StaffAccessCard from '@/components/account/StaffAccessCard';
+import { Button } from '@/components/common';
 import { Screen } from '@/components/layout';
+import { useCurrentUser } from '@/hooks/useSession';
+import { useSignOut } from '@/hooks/useSignOut';
 
 export default function ProfileScreen(): ReactElement {
-  return <Screen title="Profile">{null}</Screen>;
+  const user = useCurrentUser();
+  const signOut = useSignOut();
+
+  return (
+    <Screen hasHillFooter hero={<ProfileHero user={user} />}>
+      {user.clubs.length > 0 && <StaffAccessCard clubs={user.clubs} />}
+      <AccountCard />
+      <DistanceUnitCard />
+      <PrivacyCard />
+      <Button variant="outlined" icon="logout" label="Sign out" onPress={signOut} />
+    </Screen>
+  );
 }

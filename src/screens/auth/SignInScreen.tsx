@@ -1,7 +1,74 @@
-import type { ReactElement } from 'react';
+import { emailField } from '@fairpace/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 
-import { Screen } from '@/components/layout';
+import AccountDeletedView from '@/components/account/AccountDeletedView';
+import EmailCodeStep from '@/components/account/EmailCodeStep';
+import SignInForm from '@/components/account/SignInForm';
+import TextLink from '@/components/account/TextLink';
+import { Notice } from '@/components/common';
+import { AuthLayout } from '@/components/layout';
+import { useAccountPrompt } from '@/hooks/useAccountPrompt';
+import { useHasPendingJoinLink } from '@/hooks/useLinks';
+import type { RootScreenProps } from '@/navigation/types';
 
-export default function SignInScreen(): ReactElement {
-  return <Screen title="Sign in">{null}</Screen>;
+const credentialsSchema = z.object({
+  email: emailField,
+  password: z.string().min(1, 'Enter your password'),
+});
+
+/** In the console, sign-in takes the place of a route that requires a session. */
+const TEXTS_BY_ROUTE = {
+  SignIn: { title: 'Sign in' },
+  Staff: {
+    title: 'Sign in',
+    description: 'For club staff. New here? Ask your club for an invitation.',
+    tagline: 'See every flight.\nKeep the whole course moving.',
+  },
+  DeleteAccount: {
+    title: 'Delete my data',
+    description:
+      'Sign in first, so that we know the account is yours. Nothing is deleted until you confirm.',
+  },
+};
+
+export default function SignInScreen({
+  route,
+  navigation,
+}: RootScreenProps<keyof typeof TEXTS_BY_ROUTE>): ReactElement {
+  const isAccountDeleted = useAccountPrompt() === 'account_deleted';
+  const hasPendingJoinLink = useHasPendingJoinLink();
+  const [linkEmail, setLinkEmail] = useState<string>();
+  const form = useForm({
+    resolver: zodResolver(credentialsSchema),
+    defaultValues: { email: '', password: '' },
+  });
+
+  if (isAccountDeleted) return <AccountDeletedView />;
+  if (linkEmail) return <EmailCodeStep email={linkEmail} onBack={() => setLinkEmail(undefined)} />;
+  return (
+    <AuthLayout {...TEXTS_BY_ROUTE[route.name]}>
+      {hasPendingJoinLink && (
+        <Notice tone="ok" icon="account-group">
+          Sign in or create an account, and we take you to your flight.
+        </Notice>
+      )}
+      <SignInForm form={form} onLinkSent={setLinkEmail} />
+      {route.name === 'SignIn' ? (
+        <TextLink
+          prefix="New here?"
+          label="Create an account"
+          onPress={() => navigation.navigate('Register', { email: form.getValues('email') })}
+        />
+      ) : (
+        <TextLink
+          prefix="Your data:"
+          label="Privacy and deletion"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      )}
+    </AuthLayout>
+  );
 }

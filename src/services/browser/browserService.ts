@@ -7,6 +7,10 @@ export const browserService: BrowserService = {
 
   getFragmentToken: () => new URLSearchParams(window.location.hash.slice(1)).get('token'),
 
+  resetUrl: () => window.history.replaceState(window.history.state, '', browserService.consoleUrl),
+
+  openPhoneApp: (path) => window.location.assign(`fairpace://console${path}`),
+
   toggleFullScreen: async () =>
     document.fullscreenElement
       ? document.exitFullscreen()

@@ -33,6 +33,10 @@ export interface BrowserService {
   consoleUrl: string;
   /** The `token` in the fragment of the page's URL. */
   getFragmentToken: () => string | null;
+  /** Replaces the page's URL with `consoleUrl`, without navigating. */
+  resetUrl: () => void;
+  /** `path` is relative to `consoleUrl`. */
+  openPhoneApp: (path: string) => void;
   toggleFullScreen: () => Promise<void>;
   printDocument: (job: PrintJob) => Promise<void>;
   /** Makes the browser ask before it leaves the page. Returns a function that undoes that. */

@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 import Dialog from './Dialog';
 import { FeedbackContext, type ConfirmOptions, type Feedback } from './feedbackContext';
 import Toast, { type ToastContent } from './Toast';
+import ToastLayer from './ToastLayer';
 
 interface FeedbackProviderProps {
   children: ReactNode;
@@ -53,7 +54,11 @@ export default function FeedbackProvider({ children }: FeedbackProviderProps): R
           />
         )}
       </Portal.Host>
-      {toast && <Toast toast={toast} onDismiss={dismissToast} />}
+      {toast && (
+        <ToastLayer>
+          <Toast toast={toast} onDismiss={dismissToast} />
+        </ToastLayer>
+      )}
     </FeedbackContext>
   );
 }

@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { Animated, BackHandler, StyleSheet, useAnimatedValue } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { Animated, StyleSheet, useAnimatedValue } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { durationsMs, useAppTheme } from '@/theme';
 
+import { useHardwareBack } from '../useHardwareBack';
 import type { OverlayProps } from './overlayProps';
 
 /**
@@ -18,15 +19,7 @@ export default function Overlay({ label, onDismiss, children }: OverlayProps): R
     Animated.timing(opacity, { toValue: 1, duration, useNativeDriver: true }).start();
   }, [opacity, duration]);
 
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
-  // Subscribes once: the latest subscriber handles the button, and it must be the top overlay.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useHardwareBack(onDismiss);
 
   return (
     <Portal>

@@ -1,0 +1,131 @@
+import {
+  fillFields,
+  inviteMarshal,
+  pressButton,
+  readConsolePath,
+  requestMagicLink,
+} from '../support/account';
+import { createEmail, DEMO_LOGINS, registerGolfer, signInDemoUser } from '../support/api';
+import { URLS } from '../support/environment';
+import { expect } from '../support/fixtures';
+import { readMailLink } from '../support/mail';
+import { failRequests } from '../support/network';
+
+function waitForHeading(page, name) {
+  return expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+}
+
+export async function showSignIn({ openPhone, inspect }) {
+  const email = createEmail();
+  const phone = await openPhone();
+  await waitForHeading(phone, 'Sign in');
+  await inspect(phone, 'sign-in');
+
+  await pressButton(phone, /Create an account/);
+  await waitForHeading(phone, 'Create an account');
+  await inspect(phone, 'register');
+  await pressButton(phone, 'Create account');
+  await expect(phone.getByText('Enter a name')).toBeVisible();
+  await inspect(phone, 'register-invalid');
+  await pressButton(phone, 'Back');
+
+  await fillFields(phone, { 'E-mail': email, Password: 'wrong' });
+  await pressButton(phone, 'Sign in');
+  await expect(phone.getByText(/do not match/)).toBeVisible();
+  await inspect(phone, 'sign-in-error');
+
+  await pressButton(phone, 'E-mail me a sign-in link');
+  await fillFields(phone, { Code: (await readMailLink(email, 'magic-link')).code });
+  await inspect(phone, 'sign-in-code');
+  await pressButton(phone, 'Sign in');
+  await waitForHeading(phone, 'Welcome to Fairpace');
+  await inspect(phone, 'sign-in-new-address');
+}
+
+export async function showProfile({ openPhone, inspect }) {
+  const phone = await openPhone(await signInDemoUser(DEMO_LOGINS.heronLakes.marshal));
+  await pressButton(phone, 'Profile');
+  await waitForHeading(phone, 'Morgan Hale');
+  await inspect(phone, 'profile');
+
+  await pressButton(phone, /Name and handicap/);
+  await inspect(phone, 'profile-edit');
+  await pressButton(phone, 'Cancel');
+  await pressButton(phone, 'Change password');
+  await inspect(phone, 'profile-password');
+  await pressButton(phone, 'Cancel');
+  await pressButton(phone, /Privacy/);
+  await waitForHeading(phone, 'Your position');
+  await inspect(phone, 'privacy');
+}
+
+export async function showDeletion({ openPhone, inspect }) {
+  const phone = await openPhone(await registerGolfer('Maximiliane Featherstonehaugh-Cholmondeley'));
+  await pressButton(phone, 'Profile');
+  await expect(phone.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  await inspect(phone, 'profile-unverified');
+
+  await pressButton(phone, 'Delete my data');
+  await waitForHeading(phone, 'Deleted at once');
+  await inspect(phone, 'delete-account');
+  await pressButton(phone, 'Delete my account and data');
+  await inspect(phone, 'delete-account-confirm');
+  await pressButton(phone, 'Delete for good');
+  await waitForHeading(phone, 'Your data is deleted');
+  await inspect(phone, 'delete-account-done');
+}
+
+export async function showLinkPages({ openConsole, inspect }) {
+  const { email } = (await registerGolfer()).user;
+  const page = await openConsole(null, await requestMagicLink(email));
+  await waitForHeading(page, 'Your sign-in link');
+  await inspect(page, 'magic-link');
+  await pressButton(page, 'Sign in with this browser');
+  await waitForHeading(page, 'Set a new password?');
+  await inspect(page, 'password-offer');
+
+  await page.goto(URLS.console + (await readConsolePath(email, 'verify-email')));
+  await waitForHeading(page, 'Confirm your address');
+  await inspect(page, 'verify-email');
+  await pressButton(page, 'Confirm my address');
+  await waitForHeading(page, 'Address confirmed');
+  await inspect(page, 'verify-email-done');
+
+  await page.goto(`${URLS.console}/invitation#token=expired`);
+  await waitForHeading(page, 'This link no longer works');
+  await inspect(page, 'invitation-expired');
+  await page.goto(URLS.console + (await inviteMarshal(createEmail())));
+  await waitForHeading(page, /^Join /);
+  await inspect(page, 'invitation');
+}
+
+export async function showConsoleAccount({ openConsole, inspect }) {
+  const page = await openConsole(await registerGolfer(), '/account');
+  await waitForHeading(page, 'My account');
+  await inspect(page, 'console-account');
+  await pressButton(page, 'Delete my data');
+  await waitForHeading(page, 'Deleted at once');
+  await inspect(page, 'console-delete-account');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Sign out');
+  await waitForHeading(page, 'Sign in');
+  await inspect(page, 'console-sign-in');
+}
+
+export async function showStaff({ openConsole, inspect }) {
+  const page = await openConsole(await signInDemoUser(DEMO_LOGINS.heronLakes.admin), '/staff');
+  await waitForHeading(page, 'Team');
+  await inspect(page, 'staff');
+
+  await pressButton(page, 'Invite staff');
+  await fillFields(page, { 'E-mail': createEmail() });
+  await inspect(page, 'staff-invite');
+  await pressButton(page, 'Send invitation');
+  await waitForHeading(page, 'Pending invitations');
+  await inspect(page, 'staff-pending');
+
+  await failRequests(page, '/clubs/*/staff');
+  await page.reload();
+  await waitForHeading(page, 'That did not load');
+  await inspect(page, 'staff-error');
+}

@@ -1,0 +1,32 @@
+import { callApi, DEMO_LOGINS, signInDemoUser } from './api';
+import { readMailLink } from './mail';
+
+export async function requestMagicLink(email) {
+  await callApi(null, 'POST', '/auth/magic', { email });
+  return readConsolePath(email, 'magic-link');
+}
+
+export async function inviteMarshal(email) {
+  const admin = await signInDemoUser(DEMO_LOGINS.saltmarshLinks.admin);
+  await callApi(admin, 'POST', `/clubs/${admin.user.clubs[0].id}/invitations`, {
+    email,
+    role: 'marshal',
+  });
+  return readConsolePath(email, 'invitation');
+}
+
+/** An e-mailed link as the path that `openConsole` and `openPhone` take. */
+export async function readConsolePath(email, page) {
+  const { url } = await readMailLink(email, page);
+  return `/${page}${new URL(url).hash}`;
+}
+
+/** Ignores the fields of the screens beneath the current one. */
+export async function fillFields(page, textsByLabel) {
+  for (const [name, text] of Object.entries(textsByLabel))
+    await page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { setAccountPrompt, useAccountPrompt } from '@/hooks/useAccountPrompt';
+import { useOptionalUser } from '@/hooks/useSession';
+
+import PasswordDialog from './PasswordDialog';
+
+const DESCRIPTIONS = {
+  password_cleared:
+    'Your address was not confirmed until now, so we removed the old password to keep the account yours. You can also keep signing in by e-mail.',
+  password_reset: 'You are signed in. If you forgot your password, choose a new one now.',
+};
+
+/** Follows a sign-in by e-mail, when the API accepts a new password without the current one. */
+export default function PasswordOffer(): ReactElement | null {
+  const prompt = useAccountPrompt();
+  const isSignedIn = useOptionalUser() !== null;
+  if (!isSignedIn || prompt === null || prompt === 'account_deleted') return null;
+
+  return (
+    <PasswordDialog
+      title="Set a new password?"
+      description={DESCRIPTIONS[prompt]}
+      dismissLabel="Not now"
+      onDismiss={() => setAccountPrompt(null)}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { handicapField, nameField } from '@fairpace/domain';
+import { z } from 'zod';
+
+export const profileSchema = z.object({
+  displayName: nameField,
+  handicap: handicapField.nullable(),
+});

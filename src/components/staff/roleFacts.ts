@@ -1,0 +1,21 @@
+import type { ClubRole } from '@/api/generated';
+import type { Fact } from '@/components/account/FactList';
+import { ROLE_LABELS } from '@/utils/roles';
+
+export const ROLE_FACTS: Record<ClubRole, Fact> = {
+  marshal: {
+    icon: 'golf-cart',
+    title: ROLE_LABELS.marshal,
+    description: 'Follows and messages flights, sets the daily flags and reads statistics.',
+  },
+  organiser: {
+    icon: 'trophy-outline',
+    title: ROLE_LABELS.organiser,
+    description: 'Runs their own events, with start lists, leaderboards and sponsors.',
+  },
+  admin: {
+    icon: 'shield-account-outline',
+    title: ROLE_LABELS.admin,
+    description: 'Can do everything, including course setup, sponsors and staff.',
+  },
+};

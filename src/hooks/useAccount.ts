@@ -1,0 +1,65 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+
+import {
+  changePassword,
+  type ChangePasswordRequest,
+  deleteAccount,
+  type Profile,
+  sendVerificationLink,
+  updateProfile,
+  type User,
+  verifyEmail,
+} from '@/api/generated';
+import { getCurrentUserQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import { removeUserValues } from '@/services/storage/storage';
+import { clearPreferences } from '@/stores/preferencesStore';
+
+import { setAccountPrompt } from './useAccountPrompt';
+import { useServices } from './useServices';
+import { useCurrentUser } from './useSession';
+
+function useInvalidateUser(): () => void {
+  const queryClient = useQueryClient();
+  return () => void queryClient.invalidateQueries({ queryKey: getCurrentUserQueryKey() });
+}
+
+export function useUpdateProfile(): UseMutationResult<User, Error, Profile> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (body) => (await updateProfile({ body })).data,
+    onSuccess: (user) => queryClient.setQueryData(getCurrentUserQueryKey(), user),
+  });
+}
+
+export function useChangePassword(): UseMutationResult<unknown, Error, ChangePasswordRequest> {
+  return useMutation({
+    mutationFn: (body) => changePassword({ body }),
+    onSuccess: useInvalidateUser(),
+  });
+}
+
+export function useSendVerificationLink(): UseMutationResult<unknown, Error, void> {
+  return useMutation({ mutationFn: () => sendVerificationLink() });
+}
+
+export function useVerifyEmail(): UseMutationResult<unknown, Error, string> {
+  return useMutation({
+    mutationFn: (token) => verifyEmail({ body: { token } }),
+    onSuccess: useInvalidateUser(),
+  });
+}
+
+/** Deletes the account, then the user's data on this device. Another user's outbox stays. */
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const { session } = useServices();
+  const user = useCurrentUser();
+  return useMutation({
+    mutationFn: async () => {
+      await deleteAccount();
+      setAccountPrompt('account_deleted');
+      await session.endSession();
+      await removeUserValues(user.id);
+      clearPreferences();
+    },
+  });
+}

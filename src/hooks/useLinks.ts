@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+
+import type { LinkParams } from '@/navigation/types';
+import { parseAppLink } from '@/services/links/parseAppLink';
+import { addPendingRoute, usePendingRouteStore } from '@/stores/pendingRouteStore';
+
+import { useServices } from './useServices';
+
+/** Queues each link's route. A caller that remounts would receive the launch URL again. */
+export function useIncomingLinks(): void {
+  const { links } = useServices();
+  useEffect(
+    () =>
+      links?.subscribe((url) => {
+        const route = parseAppLink(url);
+        if (route) addPendingRoute(route);
+      }),
+    [links],
+  );
+}
+
+/** True while a join link waits for the user to sign in. */
+export function useHasPendingJoinLink(): boolean {
+  return usePendingRouteStore(({ routes }) => routes.some(({ name }) => name === 'StartRound'));
+}
+
+/** An e-mailed link's token: a route parameter on a phone, and the URL's fragment in a browser. */
+export function useLinkToken(params: LinkParams): string {
+  const { browser } = useServices();
+  const [fragmentToken] = useState(() => browser?.getFragmentToken());
+  return fragmentToken ?? params?.token ?? '';
+}

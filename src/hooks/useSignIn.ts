@@ -1,0 +1,92 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import {
+  type EmailSignInResponse,
+  type LoginRequest,
+  type RedeemCodeRequest,
+  type RedeemLinkRequest,
+  redeemMagicCode,
+  redeemMagicLink,
+  type RegisterRequest,
+  registerUser,
+  sendMagicLink,
+  signIn,
+  type SignInResponse,
+  signOut,
+} from '@/api/generated';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
+import type { AccountPrompt } from '@/stores/accountPromptStore';
+import { getSessionToken } from '@/stores/sessionStore';
+
+import { setAccountPrompt } from './useAccountPrompt';
+import { useServices } from './useServices';
+
+type StartSession = (response: SignInResponse, prompt: AccountPrompt | null) => Promise<void>;
+
+function useStartSession(): StartSession {
+  const { session } = useServices();
+  return async (response, prompt) => {
+    // An e-mailed link can be redeemed while a user is signed in.
+    const previousToken = getSessionToken();
+    await session.startSession(response);
+    setAccountPrompt(prompt);
+    if (previousToken) void signOut({ auth: previousToken, throwOnError: false });
+  };
+}
+
+/** Closes a used link's screen, then starts the session that the link granted. */
+export function useStartLinkSession(): StartSession {
+  const { browser } = useServices();
+  const closeScreen = useCloseScreen();
+  const startSession = useStartSession();
+  return (response, prompt) => {
+    closeScreen();
+    // The next user's navigation container reads the URL before this one has updated it.
+    browser?.resetUrl();
+    return startSession(response, prompt);
+  };
+}
+
+/** The magic link is also the password reset. */
+function selectPasswordPrompt(response: EmailSignInResponse): AccountPrompt | null {
+  if (response.wasPasswordCleared) return 'password_cleared';
+  return response.user.hasPassword ? 'password_reset' : null;
+}
+
+export function useSignIn(): UseMutationResult<void, Error, LoginRequest> {
+  const startSession = useStartSession();
+  return useMutation({
+    mutationFn: async (body) => startSession((await signIn({ body })).data, null),
+  });
+}
+
+export function useRegisterUser(): UseMutationResult<void, Error, RegisterRequest> {
+  const startSession = useStartSession();
+  return useMutation({
+    mutationFn: async (body) => startSession((await registerUser({ body })).data, null),
+  });
+}
+
+export function useSendMagicLink(): UseMutationResult<unknown, Error, string> {
+  return useMutation({ mutationFn: (email) => sendMagicLink({ body: { email } }) });
+}
+
+export function useRedeemMagicCode(): UseMutationResult<void, Error, RedeemCodeRequest> {
+  const startSession = useStartSession();
+  return useMutation({
+    mutationFn: async (body) => {
+      const { data } = await redeemMagicCode({ body });
+      await startSession(data, selectPasswordPrompt(data));
+    },
+  });
+}
+
+export function useRedeemMagicLink(): UseMutationResult<void, Error, RedeemLinkRequest> {
+  const startLinkSession = useStartLinkSession();
+  return useMutation({
+    mutationFn: async (body) => {
+      const { data } = await redeemMagicLink({ body });
+      await startLinkSession(data, selectPasswordPrompt(data));
+    },
+  });
+}

@@ -1,0 +1,11 @@
+import { useRootNavigation } from './useRootNavigation';
+
+/** Closes a root screen. One that a URL opened has nothing beneath it, so the first screen follows. */
+export function useCloseScreen(): () => void {
+  const navigation = useRootNavigation();
+  return () => {
+    if (!navigation.isFocused()) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.reset({ routes: [{ name: navigation.getState().routeNames[0] ?? 'Staff' }] });
+  };
+}

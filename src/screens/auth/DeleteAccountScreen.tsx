@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+
+import FactList, { type Fact } from '@/components/account/FactList';
+import { Button, Card, useConfirm } from '@/components/common';
+import { FormError } from '@/components/forms';
+import { Screen } from '@/components/layout';
+import { useDeleteAccount } from '@/hooks/useAccount';
+import { useCurrentUser } from '@/hooks/useSession';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
+
+const DELETED_FACTS: Fact[] = [
+  {
+    icon: 'account-outline',
+    title: 'Your account',
+    description: 'Name, e-mail address, handicap and any staff roles.',
+  },
+  {
+    icon: 'map-marker-outline',
+    title: 'Your position history',
+    description: 'Every position that your phone has sent.',
+  },
+  {
+    icon: 'message-text-outline',
+    title: 'Your messages',
+    description: 'What you wrote, and anything that this device has not sent yet.',
+  },
+];
+
+const RETAINED_FACTS: Fact[] = [
+  {
+    icon: 'table-large',
+    title: 'Scores and hole times',
+    description: 'They show as “Deleted user”, so that your partners’ cards stay whole.',
+  },
+];
+
+export default function DeleteAccountScreen(): ReactElement {
+  const { email } = useCurrentUser();
+  const deleteAccount = useDeleteAccount();
+  const closeScreen = useCloseScreen();
+  const confirm = useConfirm();
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Delete your data?',
+      message: `This deletes the account of ${email}. It cannot be undone.`,
+      confirmLabel: 'Delete for good',
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteAccount.mutate();
+  }
+
+  return (
+    <Screen
+      title="Delete my data"
+      subtitle={email}
+      onBack={closeScreen}
+      actions={
+        <>
+          <FormError error={deleteAccount.error} />
+          <Button
+            size="large"
+            variant="danger"
+            icon="trash-can-outline"
+            label="Delete my account and data"
+            isBusy={deleteAccount.isPending}
+            onPress={confirmDeletion}
+          />
+        </>
+      }
+    >
+      <Card title="Deleted at once">
+        <FactList facts={DELETED_FACTS} tone="behind" />
+      </Card>
+      <Card title="Kept without your name">
+        <FactList facts={RETAINED_FACTS} tone="neutral" />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { emailField, MIN_PASSWORD_LENGTH, passwordField } from '@fairpace/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+
+import ProfileFields from '@/components/account/ProfileFields';
+import { profileSchema } from '@/components/account/profileSchema';
+import TextLink from '@/components/account/TextLink';
+import { Button } from '@/components/common';
+import { EmailField, FormError, PasswordField, useConfirmDiscard } from '@/components/forms';
+import { AuthLayout } from '@/components/layout';
+import { useRegisterUser } from '@/hooks/useSignIn';
+import type { RootScreenProps } from '@/navigation/types';
+
+const registrationSchema = profileSchema.extend({ email: emailField, password: passwordField });
+
+export default function RegisterScreen({
+  route,
+  navigation,
+}: RootScreenProps<'Register'>): ReactElement {
+  const registerUser = useRegisterUser();
+  const confirmDiscard = useConfirmDiscard();
+  const form = useForm({
+    resolver: zodResolver(registrationSchema),
+    defaultValues: { email: route.params.email, password: '', displayName: '', handicap: null },
+  });
+  const submitForm = form.handleSubmit((registration) => registerUser.mutate(registration));
+
+  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+
+  return (
+    <AuthLayout title="Create an account" hasTallContent onBack={navigation.goBack}>
+      <EmailField
+        control={form.control}
+        name="email"
+        label="E-mail"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+        autoComplete="new-password"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('displayName')}
+      />
+      <FormProvider {...form}>
+        <ProfileFields onSubmit={submitForm} />
+      </FormProvider>
+      <FormError error={registerUser.error} />
+      <Button
+        size="large"
+        label="Create account"
+        isBusy={registerUser.isPending}
+        onPress={submitForm}
+      />
+      <TextLink
+        prefix="What we keep and why:"
+        label="Privacy"
+        onPress={() => navigation.navigate('Privacy')}
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { getErrorCode } from '@/api/errors';
+import InvalidLinkView from '@/components/account/InvalidLinkView';
+import OpenAppButton from '@/components/account/OpenAppButton';
+import { Button, Notice } from '@/components/common';
+import { FormError } from '@/components/forms';
+import { AuthLayout } from '@/components/layout';
+import { useVerifyEmail } from '@/hooks/useAccount';
+import { useLinkToken } from '@/hooks/useLinks';
+import { useServices } from '@/hooks/useServices';
+import type { RootScreenProps } from '@/navigation/types';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
+
+export default function VerifyEmailScreen({ route }: RootScreenProps<'VerifyEmail'>): ReactElement {
+  const token = useLinkToken(route.params);
+  const verifyEmail = useVerifyEmail();
+  const closeScreen = useCloseScreen();
+  const isBrowser = useServices().browser !== null;
+
+  if (!token || getErrorCode(verifyEmail.error) === 'invalid_link')
+    return (
+      <InvalidLinkView advice="If your address still needs confirming, your profile offers a new one." />
+    );
+  if (verifyEmail.isSuccess) {
+    return (
+      <AuthLayout title="Address confirmed">
+        <Notice tone="ok">You are all set. Events can now find your flight by this address.</Notice>
+        {isBrowser ? (
+          <OpenAppButton path="/" />
+        ) : (
+          <Button size="large" label="Continue" onPress={closeScreen} />
+        )}
+      </AuthLayout>
+    );
+  }
+  return (
+    <AuthLayout
+      title="Confirm your address"
+      description="Confirm that you created a Fairpace account with this e-mail address."
+      onBack={isBrowser ? undefined : closeScreen}
+    >
+      <FormError error={verifyEmail.error} />
+      <Button
+        size="large"
+        label="Confirm my address"
+        isBusy={verifyEmail.isPending}
+        onPress={() => verifyEmail.mutate(token)}
+      />
+    </AuthLayout>
+  );
+}
