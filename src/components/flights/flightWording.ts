@@ -19,7 +19,7 @@ export function describeMissingPosition(flight: LiveFlight, now: Timestamp): str
 }
 
 /** "Held up by 7:50", or "Held up ahead" when no single flight causes the queue. */
-export function describeBlockedFlight({ blockingFlightId }: LiveFlight, live: LiveFlights): string {
+function describeBlockedFlight({ blockingFlightId }: LiveFlight, live: LiveFlights): string {
   const blockingFlight = live.flights.find(({ id }) => id === blockingFlightId);
   return blockingFlight
     ? `Held up by ${formatFlightLabel(blockingFlight, live.utcOffsetMinutes)}`

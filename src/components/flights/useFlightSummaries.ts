@@ -8,8 +8,8 @@ import { type FlightSummary, summarizeFlights } from './flightSummaries';
 const PACE_CLOCK_INTERVAL_MS = 5 * MS_PER_SECOND;
 
 /** The current time, which is never earlier than `live` itself. */
-export function usePaceClock(live: LiveFlights): Timestamp {
-  return Math.max(useNow(PACE_CLOCK_INTERVAL_MS), live.serverTime);
+export function usePaceClock(live: LiveFlights | undefined): Timestamp {
+  return Math.max(useNow(PACE_CLOCK_INTERVAL_MS), live?.serverTime ?? 0);
 }
 
 /** The flights of `live` in list order, with deltas that advance with the clock. */

@@ -1,7 +1,79 @@
 import type { ReactElement } from 'react';
 
+import { Column, QueryView, SkeletonList, SkeletonTiles } from '@/components/common';
+import { useReplyAlerts } from '@/components/flights';
+import { createFlightDetail } from '@/components/flights/detail/flightDetail';
+import FlightMenu from '@/components/flights/detail/FlightMenu';
+import FlightPage from '@/components/flights/detail/FlightPage';
+import FlightStatusChip from '@/components/flights/detail/FlightStatusChip';
+import ScreenWakeLock from '@/components/flights/ScreenWakeLock';
+import { usePaceClock } from '@/components/flights/useFlightSummaries';
 import { ConsolePage } from '@/components/layout';
+import { useLiveFlights } from '@/hooks/useLiveFlights';
+import { useStaffCourse } from '@/hooks/useStaffScope';
+import type { StaffScreenProps } from '@/navigation/staff/types';
+import { formatDate } from '@/utils';
 
-export default function FlightDetailScreen(): ReactElement {
-  return <ConsolePage title="Flight">{null}</ConsolePage>;
+export default function FlightDetailScreen({
+  navigation,
+  route,
+}: StaffScreenProps<'FlightDetail'>): ReactElement {
+  const { flightId } = route.params;
+  const { id: courseId, clubId, holeCount } = useStaffCourse();
+
+  // Today's flights are usually cached, and only they name the flight that causes a queue.
+  const todayQuery = useLiveFlights({ courseId });
+  const isToday = todayQuery.data?.flights.some(({ id }) => id === flightId) ?? false;
+  const flightQuery = useLiveFlights({ flightId }, { isEnabled: !isToday });
+  const query = isToday ? todayQuery : flightQuery;
+
+  const now = usePaceClock(query.data);
+  const flight = query.data?.flights.find(({ id }) => id === flightId);
+  const detail = query.data && flight && createFlightDetail(flight, query.data, holeCount, now);
+
+  function openFlight(otherFlightId: string): void {
+    navigation.setParams({ flightId: otherFlightId });
+  }
+
+  function goBack(): void {
+    if (navigation.getState().index > 0) navigation.goBack();
+    else navigation.popTo('CourseOverview', { clubId, courseId });
+  }
+
+  function showOnMap(): void {
+    navigation.popTo('CourseOverview', { clubId, courseId, flightId, view: 'map' });
+  }
+
+  useReplyAlerts(todayQuery.data, flightId, openFlight);
+
+  return (
+    <ConsolePage
+      layout="fixed"
+      title={detail ? `${detail.label} flight` : 'Flight'}
+      subtitle={detail && formatDate(detail.flight.teeTime, detail.utcOffsetMinutes)}
+      onBack={goBack}
+      actions={
+        detail && (
+          <>
+            <FlightStatusChip summary={detail} />
+            <FlightMenu key={flightId} detail={detail} onShowOnMap={showOnMap} />
+          </>
+        )
+      }
+    >
+      {detail && !detail.isEnded && <ScreenWakeLock />}
+      <QueryView
+        query={query}
+        onBack={goBack}
+        skeleton={
+          <Column gap="md">
+            <SkeletonTiles />
+            <SkeletonList count={3} />
+          </Column>
+        }
+      >
+        {() => detail && <FlightPage key={flightId} detail={detail} onOpenFlight={openFlight} />}
+      </QueryView>
+    </ConsolePage>
+  );
 }

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBreakpoint } from '@/components/common';
+import { PageTabs } from '@/components/layout';
+import { spacing } from '@/theme';
+
+import FlightActions from './FlightActions';
+import FlightConversation from './FlightConversation';
+import type { FlightDetail } from './flightDetail';
+import FlightPace from './FlightPace';
+import HoleTimesTable from './HoleTimesTable';
+import InterventionLog from './InterventionLog';
+
+interface FlightTabsProps {
+  detail: FlightDetail;
+  onOpenFlight: (flightId: string) => void;
+}
+
+const TABS = [
+  { key: 'messages', label: 'Messages' },
+  { key: 'holes', label: 'Holes' },
+  { key: 'interventions', label: 'Interventions' },
+] as const;
+
+/** Flight detail in one column, for the overview's panel and for a phone. */
+export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): ReactElement {
+  const { flight, timeline, utcOffsetMinutes, isPast } = detail;
+  const isCompact = useBreakpoint() === 'compact';
+  const [tabKey, setTabKey] = useState<(typeof TABS)[number]['key']>('messages');
+
+  const table = (
+    <View style={styles.table}>
+      {tabKey === 'holes' ? (
+        <HoleTimesTable timeline={timeline} utcOffsetMinutes={utcOffsetMinutes} />
+      ) : (
+        <InterventionLog flightId={flight.id} utcOffsetMinutes={utcOffsetMinutes} />
+      )}
+    </View>
+  );
+
+  return (
+    <FlightConversation
+      flightId={flight.id}
+      utcOffsetMinutes={utcOffsetMinutes}
+      canSend={flight.hasPhone && !isPast}
+      header={
+        <View style={[styles.header, isCompact && styles.compactHeader]}>
+          <FlightPace detail={detail} onOpenFlight={onOpenFlight} />
+          {!isCompact && <FlightActions detail={detail} style={styles.actions} />}
+          <PageTabs tabs={TABS} activeKey={tabKey} onSelect={setTabKey} />
+        </View>
+      }
+      content={tabKey === 'messages' ? undefined : table}
+      footer={isCompact && <FlightActions detail={detail} style={styles.pinnedActions} />}
+      onSent={() => setTabKey('messages')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs },
+  compactHeader: { paddingTop: spacing.sm },
+  actions: { paddingTop: spacing.sm },
+  pinnedActions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  table: { flexGrow: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.md },
+});

@@ -1,0 +1,48 @@
+import { orderBy } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import type { InterventionType } from '@/api/generated';
+import { Column, IconCircle, type IconName, ListRow, Text } from '@/components/common';
+import { useInterventions } from '@/hooks/useInterventions';
+import { formatClockTime, joinDetails } from '@/utils';
+
+import SectionQueryView from './SectionQueryView';
+
+interface InterventionLogProps {
+  flightId: string;
+  utcOffsetMinutes: number;
+}
+
+const APPEARANCES: Record<InterventionType, { title: string; icon: IconName }> = {
+  message: { title: 'Message sent', icon: 'message-text-outline' },
+  dispatched: { title: 'Marshal dispatched', icon: 'golf-cart' },
+  skip: { title: 'Asked to skip the hole', icon: 'skip-next-outline' },
+};
+
+export default function InterventionLog({
+  flightId,
+  utcOffsetMinutes,
+}: InterventionLogProps): ReactElement {
+  const query = useInterventions(flightId);
+
+  return (
+    <SectionQueryView query={query} emptyMessage="Nobody has had to step in.">
+      {(interventions) => (
+        <Column>
+          {orderBy(interventions, ['at'], ['desc']).map(
+            ({ id, type, staffName, holeNumber, at }, index) => (
+              <ListRow
+                key={id}
+                title={APPEARANCES[type].title}
+                subtitle={joinDetails(staffName, holeNumber !== null && `Hole ${holeNumber}`)}
+                hasDivider={index > 0}
+                leading={<IconCircle icon={APPEARANCES[type].icon} tone="neutral" />}
+                trailing={<Text variant="titleLarge">{formatClockTime(at, utcOffsetMinutes)}</Text>}
+              />
+            ),
+          )}
+        </Column>
+      )}
+    </SectionQueryView>
+  );
+}

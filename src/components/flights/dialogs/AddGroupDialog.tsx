@@ -1,0 +1,147 @@
+import { MAX_NAME_LENGTH, MAX_PLAYERS_PER_FLIGHT, MS_PER_MINUTE } from '@fairpace/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { compact, range } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import * as z from 'zod';
+
+import type { CourseSummary } from '@/api/generated';
+import { Row, useToast } from '@/components/common';
+import { FormDialog, SegmentedField, SelectField, TextField } from '@/components/forms';
+import { TimeField } from '@/components/forms/dates';
+import { useCreateUntrackedFlight } from '@/hooks/useFlightCorrections';
+import { useNow } from '@/hooks/useNow';
+import { toLocalTime } from '@/utils';
+
+import { listPlannedHoleNumbers } from '../detail/holeTimeline';
+import { localTimeField, toHoleOption, toNearestTimestamp } from './flightFields';
+
+interface AddGroupDialogProps {
+  course: CourseSummary;
+  onDismiss: () => void;
+}
+
+const fieldsSchema = z
+  .object({
+    playerCount: z.int(),
+    names: z
+      .string()
+      .transform((text) => compact(text.split(',').map((name) => name.trim())))
+      .refine(
+        (names) => names.every(({ length }) => length <= MAX_NAME_LENGTH),
+        `Use at most ${MAX_NAME_LENGTH} characters for a name`,
+      ),
+    teeTime: localTimeField,
+    holeCount: z.literal([9, 18]),
+    startHole: z.int(),
+    currentHole: z.int().nullable(),
+  })
+  .refine(({ names, playerCount }) => names.length <= playerCount, {
+    path: ['names'],
+    error: 'There are more names than players',
+  });
+
+const PLAYER_COUNT_OPTIONS = range(1, MAX_PLAYERS_PER_FLIGHT + 1).map((value) => ({
+  value,
+  label: String(value),
+}));
+const HOLE_COUNT_OPTIONS = [9, 18].map((value) => ({ value, label: `${value} holes` }));
+
+export default function AddGroupDialog({ course, onDismiss }: AddGroupDialogProps): ReactElement {
+  const showToast = useToast();
+  const now = useNow(MS_PER_MINUTE);
+  const { mutate, isPending, error } = useCreateUntrackedFlight(course.id);
+  const schema = fieldsSchema.refine(
+    ({ currentHole, ...plan }) =>
+      currentHole === null || listPlannedHoleNumbers(course.holeCount, plan).includes(currentHole),
+    { path: ['currentHole'], error: 'Choose a hole that the group plays' },
+  );
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      playerCount: 4,
+      names: '',
+      teeTime: toLocalTime(now, course.utcOffsetMinutes),
+      holeCount: course.holeCount,
+      startHole: 1,
+      currentHole: null,
+    },
+  });
+  const [startHole, holeCount] = useWatch({ control, name: ['startHole', 'holeCount'] });
+  const laterHoleNumbers = listPlannedHoleNumbers(course.holeCount, { startHole, holeCount }).slice(
+    1,
+  );
+
+  const submitForm = handleSubmit(({ playerCount, names, teeTime, currentHole, ...plan }) =>
+    mutate(
+      {
+        ...plan,
+        playerNames: range(playerCount).map((index) => names[index] ?? `Player ${index + 1}`),
+        teeTime: toNearestTimestamp(teeTime, now, course.utcOffsetMinutes),
+        currentHole: currentHole ?? undefined,
+      },
+      {
+        onSuccess: () => {
+          showToast('Group added');
+          onDismiss();
+        },
+      },
+    ),
+  );
+
+  return (
+    <FormDialog
+      title="Add a group"
+      description="For golfers without a phone, so that the gaps of the flights around them stay true."
+      control={control}
+      error={error}
+      action={{ label: 'Add group', isBusy: isPending, onPress: submitForm }}
+      onDismiss={onDismiss}
+    >
+      <SegmentedField
+        control={control}
+        name="playerCount"
+        label="Players"
+        options={PLAYER_COUNT_OPTIONS}
+      />
+      <TextField
+        control={control}
+        name="names"
+        label="Names (optional)"
+        hint="Separate them with commas"
+        autoCapitalize="words"
+      />
+      <Row gap="md" align="flex-start">
+        <TimeField control={control} name="teeTime" label="Tee time" style={styles.field} />
+        <SelectField
+          control={control}
+          name="holeCount"
+          label="Plays"
+          options={HOLE_COUNT_OPTIONS.filter(({ value }) => value <= course.holeCount)}
+          style={styles.field}
+        />
+      </Row>
+      <Row gap="md" align="flex-start">
+        <SelectField
+          control={control}
+          name="startHole"
+          label="Starts on"
+          options={range(1, course.holeCount + 1).map(toHoleOption)}
+          style={styles.field}
+        />
+        <SelectField
+          control={control}
+          name="currentHole"
+          label="Now on"
+          options={[{ value: null, label: 'First hole' }, ...laterHoleNumbers.map(toHoleOption)]}
+          style={styles.field}
+        />
+      </Row>
+    </FormDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+});

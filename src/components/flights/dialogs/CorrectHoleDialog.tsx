@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useToast } from '@/components/common';
+import { FormDialog, SelectField } from '@/components/forms';
+import { useSendFlightCommand } from '@/hooks/useFlightCorrections';
+
+import type { FlightDetail } from '../detail/flightDetail';
+import { toHoleOption } from './flightFields';
+
+interface CorrectHoleDialogProps {
+  detail: FlightDetail;
+  onDismiss: () => void;
+}
+
+export default function CorrectHoleDialog({
+  detail: { flight, label, plannedHoleNumbers },
+  onDismiss,
+}: CorrectHoleDialogProps): ReactElement {
+  const showToast = useToast();
+  const { mutate, isPending, error } = useSendFlightCommand(flight.id);
+  const { control, handleSubmit } = useForm({ defaultValues: { holeNumber: flight.currentHole } });
+
+  const submitForm = handleSubmit(({ holeNumber }) =>
+    mutate(
+      { type: 'set_hole', holeNumber },
+      {
+        onSuccess: () => {
+          showToast(`The flight is now on hole ${holeNumber}`);
+          onDismiss();
+        },
+      },
+    ),
+  );
+
+  return (
+    <FormDialog
+      title="Correct the hole"
+      description={`Which hole is the ${label} flight playing now?`}
+      control={control}
+      error={error}
+      action={{ label: 'Save', isBusy: isPending, onPress: submitForm }}
+      onDismiss={onDismiss}
+    >
+      <SelectField
+        control={control}
+        name="holeNumber"
+        label="Now on"
+        options={plannedHoleNumbers.map(toHoleOption)}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+
+import type { LiveFlights } from '@/api/generated';
+import { Button, IconButton, Menu, type MenuItem, useBreakpoint } from '@/components/common';
+import { formatCount } from '@/utils';
+
+import { findActiveSuspension } from './activeSuspension';
+import type { CourseDialogName } from './CourseDialog';
+import ResumePlayButton from './ResumePlayButton';
+
+interface CourseActionsProps {
+  courseId: string;
+  live: LiveFlights;
+  onOpenDialog: (name: CourseDialogName) => void;
+}
+
+const MENU_LABEL = 'Whole course';
+
+/** Buttons and a menu on a wide screen, and only the menu on a phone. */
+export default function CourseActions({
+  courseId,
+  live,
+  onOpenDialog,
+}: CourseActionsProps): ReactElement {
+  const isCompact = useBreakpoint() === 'compact';
+  const suspension = findActiveSuspension(live);
+  const waitingFlightCount = live.flights.filter(({ status }) => status === 'waiting').length;
+
+  const broadcastItem: MenuItem = {
+    label: 'Message all flights',
+    icon: 'bullhorn-outline',
+    onPress: () => onOpenDialog('broadcast'),
+  };
+  const suspendItem: MenuItem = {
+    label: 'Suspend play',
+    icon: 'weather-lightning',
+    isDisabled: suspension !== undefined,
+    onPress: () => onOpenDialog('suspend'),
+  };
+  const otherItems: MenuItem[] = [
+    {
+      label: 'Delay waiting flights',
+      description: `${formatCount(waitingFlightCount, 'flight')} waiting`,
+      icon: 'snowflake',
+      isDisabled: waitingFlightCount === 0,
+      onPress: () => onOpenDialog('delay'),
+    },
+    {
+      label: 'Add a group without a phone',
+      icon: 'account-multiple-plus-outline',
+      onPress: () => onOpenDialog('add_group'),
+    },
+  ];
+
+  if (isCompact) {
+    return (
+      <Menu
+        label={MENU_LABEL}
+        items={[broadcastItem, suspendItem, ...otherItems]}
+        renderAnchor={(openMenu) => (
+          <Button label={MENU_LABEL} trailingIcon="chevron-up" onPress={openMenu} />
+        )}
+      />
+    );
+  }
+  return (
+    <>
+      {suspension ? (
+        <ResumePlayButton courseId={courseId} suspensionId={suspension.id} />
+      ) : (
+        <Button {...suspendItem} variant="outlined" />
+      )}
+      <Button {...broadcastItem} variant={suspension ? 'outlined' : 'primary'} />
+      <Menu
+        label={MENU_LABEL}
+        items={otherItems}
+        renderAnchor={(openMenu) => (
+          <IconButton
+            icon="dots-vertical"
+            label={MENU_LABEL}
+            variant="outlined"
+            onPress={openMenu}
+          />
+        )}
+      />
+    </>
+  );
+}

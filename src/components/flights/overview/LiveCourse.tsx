@@ -1,0 +1,161 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import type { Course, LiveFlights } from '@/api/generated';
+import { Row, SegmentedChoice, useBreakpoint } from '@/components/common';
+import { CourseMap } from '@/components/map';
+import type { StaffStackParamList } from '@/navigation/staff/types';
+
+import { createFlightDetail } from '../detail/flightDetail';
+import FlightPanel from '../detail/FlightPanel';
+import { summarizeFlights, toMapFlights } from '../flightSummaries';
+import EmptyFlightList from '../list/EmptyFlightList';
+import FlightFilterBar from '../list/FlightFilterBar';
+import { getFlightFilter, NEEDS_MARSHAL_FILTER, selectMappedFlights } from '../list/flightFilters';
+import FlightList from '../list/FlightList';
+import { usePaceClock } from '../useFlightSummaries';
+import { findActiveSuspension } from './activeSuspension';
+import { calculateCourseTotals } from './courseTotals';
+import NeedsMarshalButton from './NeedsMarshalButton';
+import OverviewPanes from './OverviewPanes';
+import ResumePlayButton from './ResumePlayButton';
+import SummaryTiles from './SummaryTiles';
+import SuspensionNotice from './SuspensionNotice';
+
+type OverviewParams = NonNullable<StaffStackParamList['CourseOverview']>;
+
+interface LiveCourseProps {
+  course: Course;
+  live: LiveFlights;
+  params: OverviewParams;
+  /** Shown at the bottom on a phone. */
+  courseActions: ReactNode;
+  onChangeParams: (params: OverviewParams) => void;
+  onOpenFlight: (flightId: string) => void;
+  onAddGroup: () => void;
+}
+
+const VIEW_OPTIONS = [
+  { value: false, label: 'List', icon: 'format-list-bulleted' },
+  { value: true, label: 'Map', icon: 'map-outline' },
+] as const;
+
+export default function LiveCourse({
+  course,
+  live,
+  params,
+  courseActions,
+  onChangeParams,
+  onOpenFlight,
+  onAddGroup,
+}: LiveCourseProps): ReactElement {
+  const breakpoint = useBreakpoint();
+  const now = usePaceClock(live);
+  const summaries = summarizeFlights(live, now);
+  const filter = getFlightFilter(params.filter);
+  const slowFlights = NEEDS_MARSHAL_FILTER.selectFlights(summaries);
+  const selectedSummary = summaries.find(({ flight }) => flight.id === params.flightId);
+  const suspension = findActiveSuspension(live);
+  const isCompact = breakpoint === 'compact';
+  const showsMapOnly = params.view === 'map';
+
+  const showSlowFlights = useLatestCallback(() => {
+    const [worstFlight, ...otherFlights] = slowFlights;
+    // Without the panel, opening a flight would hide the list of the others.
+    if (otherFlights.length > 0)
+      onChangeParams({ filter: NEEDS_MARSHAL_FILTER.key, view: undefined });
+    if (worstFlight && (otherFlights.length === 0 || breakpoint === 'expanded'))
+      onOpenFlight(worstFlight.flight.id);
+  });
+
+  return (
+    <>
+      {suspension && (
+        <SuspensionNotice
+          courseId={course.id}
+          suspension={suspension}
+          utcOffsetMinutes={live.utcOffsetMinutes}
+          onFlightPress={onOpenFlight}
+        />
+      )}
+      {!(isCompact && (suspension || showsMapOnly)) && (
+        <SummaryTiles
+          {...calculateCourseTotals(summaries, course, live.suspensions)}
+          onNeedsMarshalPress={showSlowFlights}
+        />
+      )}
+      <OverviewPanes
+        showsMapOnly={showsMapOnly}
+        listTitle={filter.key && filter.label}
+        filterBar={
+          summaries.length > 0 && (
+            <FlightFilterBar
+              summaries={summaries}
+              activeFilter={filter}
+              onSelect={({ key }) => onChangeParams({ filter: key })}
+            />
+          )
+        }
+        list={
+          <FlightList
+            key={filter.key}
+            summaries={filter.selectFlights(summaries)}
+            selectedFlightId={params.flightId}
+            onFlightPress={onOpenFlight}
+            empty={
+              <EmptyFlightList
+                isFiltered={filter.key !== undefined}
+                onClearFilter={() => onChangeParams({ filter: undefined })}
+                onAddGroup={onAddGroup}
+              />
+            }
+          />
+        }
+        map={
+          <CourseMap
+            courseId={course.id}
+            holes={course.holes}
+            attribution={course.attribution}
+            flights={toMapFlights(selectMappedFlights(summaries, filter))}
+            selectedFlightId={params.flightId}
+            onFlightPress={onOpenFlight}
+          />
+        }
+        panel={
+          selectedSummary && (
+            <FlightPanel
+              key={selectedSummary.flight.id}
+              detail={createFlightDetail(selectedSummary.flight, live, course.holeCount, now)}
+              onOpenFlight={onOpenFlight}
+              onClose={() => onChangeParams({ flightId: undefined })}
+            />
+          )
+        }
+      />
+      {isCompact && (
+        <>
+          {suspension ? (
+            <ResumePlayButton courseId={course.id} suspensionId={suspension.id} />
+          ) : (
+            <NeedsMarshalButton slowFlights={slowFlights} onPress={showSlowFlights} />
+          )}
+          <Row>
+            <SegmentedChoice
+              label="View"
+              options={VIEW_OPTIONS}
+              value={showsMapOnly}
+              onChange={(showsMap) => onChangeParams({ view: showsMap ? 'map' : undefined })}
+              style={styles.viewChoice}
+            />
+            {courseActions}
+          </Row>
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewChoice: { flex: 1 },
+});

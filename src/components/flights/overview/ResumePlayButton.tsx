@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { Button, useBreakpoint } from '@/components/common';
+import { useResumePlay } from '@/hooks/useSuspensions';
+
+import { useStaffAction } from '../useStaffAction';
+
+interface ResumePlayButtonProps {
+  courseId: string;
+  suspensionId: string;
+}
+
+export default function ResumePlayButton({
+  courseId,
+  suspensionId,
+}: ResumePlayButtonProps): ReactElement {
+  const size = useBreakpoint() === 'compact' ? 'large' : 'medium';
+  const runAction = useStaffAction();
+  const { mutateAsync, isPending } = useResumePlay(courseId, suspensionId);
+
+  function resumePlay(): Promise<void> {
+    return runAction({
+      confirmation: {
+        title: 'Resume play?',
+        message: 'Every flight is told to play on, and the pace clocks run again.',
+        confirmLabel: 'Resume now',
+      },
+      sendRequest: mutateAsync,
+      successMessage: 'Play has resumed',
+    });
+  }
+
+  return (
+    <Button label="Resume play" icon="play" size={size} isBusy={isPending} onPress={resumePlay} />
+  );
+}

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+
+import type { Suspension, SuspensionAcknowledgements } from '@/api/generated';
+import { Notice } from '@/components/common';
+import { useSuspensionAcknowledgements } from '@/hooks/useSuspensions';
+import { formatClockTime, formatCount, joinDetails } from '@/utils';
+
+import UnacknowledgedFlightsDialog from '../dialogs/UnacknowledgedFlightsDialog';
+
+interface SuspensionNoticeProps {
+  courseId: string;
+  suspension: Suspension;
+  utcOffsetMinutes: number;
+  onFlightPress: (flightId: string) => void;
+}
+
+function describeAcknowledgements({
+  unacknowledgedFlights: { length },
+}: SuspensionAcknowledgements): string {
+  if (length === 0) return 'Every flight has acknowledged';
+  return `${formatCount(length, 'flight has', 'flights have')} not acknowledged`;
+}
+
+export default function SuspensionNotice({
+  courseId,
+  suspension,
+  utcOffsetMinutes,
+  onFlightPress,
+}: SuspensionNoticeProps): ReactElement {
+  const query = useSuspensionAcknowledgements(courseId, suspension.id);
+  const [isListOpen, setIsListOpen] = useState(false);
+  const isComplete = query.data?.unacknowledgedFlights.length === 0;
+
+  function handleFlightPress(flightId: string): void {
+    setIsListOpen(false);
+    onFlightPress(flightId);
+  }
+
+  return (
+    <>
+      <Notice
+        tone="behind"
+        icon="weather-lightning"
+        title={`Play suspended at ${formatClockTime(suspension.startedAt, utcOffsetMinutes)}`}
+        action={
+          isComplete
+            ? undefined
+            : {
+                label: 'See who',
+                variant: 'dangerText',
+                trailingIcon: 'chevron-right',
+                onPress: () => setIsListOpen(true),
+              }
+        }
+      >
+        {joinDetails(suspension.reason, query.data && describeAcknowledgements(query.data))}
+      </Notice>
+      {isListOpen && (
+        <UnacknowledgedFlightsDialog
+          query={query}
+          onFlightPress={handleFlightPress}
+          onDismiss={() => setIsListOpen(false)}
+        />
+      )}
+    </>
+  );
+}
