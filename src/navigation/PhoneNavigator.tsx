@@ -12,6 +12,7 @@ import RegisterScreen from '@/screens/auth/RegisterScreen';
 import SignInScreen from '@/screens/auth/SignInScreen';
 import VerifyEmailScreen from '@/screens/auth/VerifyEmailScreen';
 import ChallengeScreen from '@/screens/golfer/ChallengeScreen';
+import EventRankingScreen from '@/screens/golfer/EventRankingScreen';
 import FlightPlayersScreen from '@/screens/golfer/FlightPlayersScreen';
 import PastScorecardScreen from '@/screens/golfer/PastScorecardScreen';
 import RoundSummaryScreen from '@/screens/golfer/RoundSummaryScreen';
@@ -72,6 +73,7 @@ export default function PhoneNavigator(): ReactElement | null {
             </>
           )}
           <Stack.Screen name="Challenge" component={ChallengeScreen} />
+          <Stack.Screen name="EventRanking" component={EventRankingScreen} />
           <Stack.Screen name="PastScorecard" component={PastScorecardScreen} />
           <Stack.Screen name="RoundSummary" component={RoundSummaryScreen} />
           <Stack.Screen

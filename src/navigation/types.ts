@@ -13,6 +13,7 @@ export type RoundTabParamList = {
   Scorecard: undefined;
   FlightsAhead: undefined;
   Messages: undefined;
+  LiveChallenge: undefined;
 };
 
 /** In the console the token stays in the URL's fragment, which is never sent to a server. */
@@ -36,6 +37,7 @@ export type RootStackParamList = {
   FlightPlayers: undefined;
   SyncStatus: undefined;
   Challenge: { roundId: string };
+  EventRanking: { eventId: string };
   RoundSummary: { roundId: string };
   PastScorecard: { roundId: string };
 

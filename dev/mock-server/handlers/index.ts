@@ -8,6 +8,8 @@ export { flightHandlers } from './flights';
 export { interventionHandlers } from './interventions';
 export { liveFlightHandlers } from './liveFlights';
 export { messageHandlers } from './messages';
+export { rankingHandlers } from './rankings';
+export { roundSummaryHandlers } from './roundSummaries';
 export { scoreHandlers } from './scores';
 export { sponsorHandlers } from './sponsors';
 export { staffHandlers } from './staff';

@@ -1,4 +1,4 @@
-import { summarizeRound } from '@fairpace/domain';
+import { calculateRoundTime, getFlightClockTime, summarizeRound } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { uniq } from 'es-toolkit';
 
@@ -23,7 +23,6 @@ import type {
   PastRoundsQuery,
   RoundSummary,
 } from './roundHistory.schemas.ts';
-import { calculateRoundTime } from './roundTime.ts';
 import { ScorecardsService } from './scorecards.service.ts';
 import { ScoreEntriesRepository } from './scoreEntries.repository.ts';
 import { requireRound } from './scoreRules.ts';
@@ -102,7 +101,10 @@ export class RoundHistoryService {
     const states = await this.flightStates.listStates(rounds.map((round) => round.flightId));
     return rounds.map((round) => {
       const state = states.find(({ id }) => id === round.flightId);
-      return { ...round, time: state ? calculateRoundTime(state, round.leftAt, Date.now()) : null };
+      if (!state) return { ...round, time: null };
+const { progress, suspensions } = state;
+const endedAt = Math.min(getFlightClockTime(progress, Date.now()), round.leftAt ?? Infinity);
+return { ...round, time: calculateRoundTime(progress.holeLogs, suspensions, endedAt) };
     });
   }
 }

@@ -11,6 +11,7 @@ export interface ChoiceOption<Value> {
   value: Value;
   label: string;
   icon?: IconName;
+  isDisabled?: boolean;
 }
 
 interface SegmentedChoiceProps<Value> {
@@ -42,14 +43,15 @@ export default function SegmentedChoice<Value>({
     >
       {options.map((option, index) => {
         const isChecked = option.value === value;
-        const color = isChecked ? 'onPrimaryContainer' : 'onSurface';
+        const uncheckedColor = option.isDisabled ? 'onSurfaceDisabled' : 'onSurface';
+        const color = isChecked ? 'onPrimaryContainer' : uncheckedColor;
         return (
           <Touchable
             key={option.label}
             role="radio"
             aria-label={option.label}
             aria-checked={isChecked}
-            disabled={isDisabled}
+            disabled={isDisabled || option.isDisabled}
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,

@@ -9,6 +9,7 @@ export {
   getPaceStatus,
 } from './delta.ts';
 export { listFlightsAhead } from './flightsAhead.ts';
+export { calculateRoundTime } from './roundTime.ts';
 export { planTeeIntervals, type TeeIntervalPlan } from './teeIntervalPlanner.ts';
 export * from './types.ts';
 export { calculateHoleTimes } from './waiting.ts';

@@ -1,15 +1,18 @@
-import {
-  calculateDeltaMinutes,
-  calculateHoleMinutes,
-  getFlightClockTime,
-  getPaceStatus,
-  type HoleLog,
-  type Timestamp,
-} from '@fairpace/domain';
 import { sumBy } from 'es-toolkit';
 
-import type { FlightState } from '../flights/flightState.ts';
-import type { RoundTime } from './roundHistory.schemas.ts';
+import type { HoleLog, Suspension } from '../progress/index.ts';
+import type { Timestamp } from '../time.ts';
+import { calculateDeltaMinutes, calculateHoleMinutes, getPaceStatus } from './delta.ts';
+import type { PaceStatus } from './types.ts';
+
+interface RoundTime {
+  /** Without suspensions and the halfway break. */
+  totalMinutes: number;
+  deltaMin: number;
+  paceStatus: PaceStatus;
+  /** `overParMinutes` is null for a hole that was not timed. */
+  holes: { holeNumber: number; overParMinutes: number | null }[];
+}
 
 /** The hole logs as they were at `endedAt`. */
 function truncateHoleLogs(holeLogs: HoleLog[], endedAt: Timestamp): HoleLog[] {
@@ -22,14 +25,13 @@ function isTimed({ leftAt, isEstimated, source }: HoleLog): boolean {
   return leftAt !== null && !isEstimated && source !== 'skipped';
 }
 
-/** The flight's times, up to `playerLeftAt` for a player who left it. */
+/** The flight's times up to `endedAt`. Null when its clock had not started by then. */
 export function calculateRoundTime(
-  { progress, suspensions }: FlightState,
-  playerLeftAt: Timestamp | null,
-  now: Timestamp,
+  flightHoleLogs: HoleLog[],
+  suspensions: readonly Suspension[],
+  endedAt: Timestamp,
 ): RoundTime | null {
-  const endedAt = Math.min(getFlightClockTime(progress, now), playerLeftAt ?? Infinity);
-  const holeLogs = truncateHoleLogs(progress.holeLogs, endedAt);
+  const holeLogs = truncateHoleLogs(flightHoleLogs, endedAt);
   if (holeLogs.length === 0) return null;
 
   const getMinutes = (log: HoleLog): number => calculateHoleMinutes(log, suspensions, endedAt);

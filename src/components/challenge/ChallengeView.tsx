@@ -1,0 +1,79 @@
+import { listHoleScores, type RoundCard, summarizeRound } from '@fairpace/domain';
+import type { ReactElement } from 'react';
+
+import type { EventHeader } from '@/api/generated';
+import { Card } from '@/components/common';
+import { Screen } from '@/components/layout';
+import { SponsorLogo } from '@/components/sponsors';
+import { useNearbyRanking } from '@/hooks/useEventRanking';
+import { useFlightSponsors } from '@/hooks/useSponsors';
+import { formatCount } from '@/utils';
+
+import { describeFairways, formatRankedValue } from './challengeLabels';
+import FairwayGrid from './FairwayGrid';
+import RankingCard from './RankingCard';
+import RankingView from './RankingView';
+import ResultHeading from './ResultHeading';
+
+interface ChallengeViewProps {
+  flightId: string;
+  courseName: string;
+  event: (Pick<EventHeader, 'id' | 'name'> & Partial<Pick<EventHeader, 'format'>>) | null;
+  card: RoundCard;
+  /** Undefined once the round has ended. */
+  currentHoleNumber?: number;
+  hasHillFooter?: boolean;
+  onBack?: () => void;
+}
+
+/** The golfer's own figures come from `card`, so only the ranking needs a connection. */
+export default function ChallengeView({
+  flightId,
+  courseName,
+  event,
+  card,
+  currentHoleNumber,
+  ...screenProps
+}: ChallengeViewProps): ReactElement {
+  const sponsor = useFlightSponsors(flightId).find(({ isOnLeaderboard }) => isOnLeaderboard);
+  const rankingQuery = useNearbyRanking(event?.id);
+  const ranking = rankingQuery.data;
+  const totals = summarizeRound(card);
+  const isStrokeEvent = (ranking?.event ?? event)?.format === 'stroke';
+  const rankingView = event && (
+    <RankingView query={rankingQuery}>{(data) => <RankingCard ranking={data} />}</RankingView>
+  );
+
+  return (
+    <Screen
+      {...screenProps}
+      title={isStrokeEvent ? 'Leaderboard' : 'Fairway challenge'}
+      subtitle={event?.name ?? courseName}
+      trailing={
+        sponsor && <SponsorLogo sponsor={sponsor} height={screenProps.onBack ? 20 : 28} isOnBrand />
+      }
+    >
+      {isStrokeEvent && ranking && totals.thru > 0 && (
+        <Card>
+          <ResultHeading
+            value={formatRankedValue(totals, ranking.event)}
+            unit={ranking.event.rankingBasis}
+            description={`${formatCount(totals.gross, 'stroke')} after ${formatCount(totals.thru, 'hole')}`}
+            ranking={ranking}
+          />
+        </Card>
+      )}
+      {isStrokeEvent && rankingView}
+      <Card title={isStrokeEvent ? 'Fairway challenge' : undefined}>
+        <ResultHeading
+          value={totals.fairwayPoints}
+          unit={totals.fairwayPoints === 1 ? 'point' : 'points'}
+          description={describeFairways(totals, currentHoleNumber !== undefined)}
+          ranking={isStrokeEvent ? undefined : ranking}
+        />
+        <FairwayGrid scores={listHoleScores(card)} currentHoleNumber={currentHoleNumber} />
+      </Card>
+      {!isStrokeEvent && rankingView}
+    </Screen>
+  );
+}

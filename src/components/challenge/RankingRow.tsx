@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { EventHeader, EventRankingRow } from '@/api/generated';
+import { Icon, Row, Text } from '@/components/common';
+import { MIN_TOUCH_SIZE, spacing, useAppTheme } from '@/theme';
+import { formatPosition, formatThru } from '@/utils/standings';
+
+import { formatRankedValue } from './challengeLabels';
+
+interface RankingRowProps {
+  row: EventRankingRow;
+  event: EventHeader;
+}
+
+export default function RankingRow({ row, event }: RankingRowProps): ReactElement {
+  const { colors } = useAppTheme();
+  const isPlaying = row.thru > 0 && row.thru < event.holeCount;
+
+  return (
+    <Row accessible style={[styles.row, row.isOwn && { backgroundColor: colors.selected }]}>
+      <Text variant="titleLarge" style={styles.figure}>
+        {formatPosition(row)}
+      </Text>
+      <Row flex={1} gap="xs">
+        <Text variant="titleMedium" numberOfLines={1} style={styles.name}>
+          {row.isOwn ? 'You' : (row.name ?? `Player ${row.playerNumber}`)}
+        </Text>
+        {row.position === 1 && <Icon name="crown" size={18} color={colors.crown} label="Leader" />}
+      </Row>
+      {row.thru > 0 && (
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          {row.isDecidedByCountback && 'countback · '}
+          {isPlaying && 'thru '}
+          {formatThru(row.thru, event.holeCount)}
+        </Text>
+      )}
+      <Text variant="headlineSmall" align="right" style={styles.figure}>
+        {formatRankedValue(row, event)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
+  figure: { minWidth: spacing.xxxl },
+  name: { flexShrink: 1 },
+});

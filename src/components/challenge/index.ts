@@ -1,0 +1,4 @@
+export { default as ChallengeChip } from './ChallengeChip';
+export { default as ChallengeView } from './ChallengeView';
+export { default as RankingRow } from './RankingRow';
+export { default as RankingView } from './RankingView';

@@ -1,0 +1,45 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+
+import { useActiveRound } from '@/hooks/useActiveRound';
+import { useScorecard } from '@/hooks/useScorecard';
+
+import { findHoleToScore } from './holeToScore';
+import { listPlayerColumns } from './playerColumns';
+import { ScoreSheetContext } from './scoreSheetContext';
+import ScoreSheet from './sheet/ScoreSheet';
+
+interface ScoreSheetProviderProps {
+  children: ReactNode;
+}
+
+/** Gives the screens of the open round one score sheet. */
+export default function ScoreSheetProvider({ children }: ScoreSheetProviderProps): ReactElement {
+  const { roundId, flight, progress, currentHole } = useActiveRound();
+  const scorecard = useScorecard();
+  const [holeNumber, setHoleNumber] = useState<number | null>(null);
+  const openScoreSheet = useLatestCallback((requestedHoleNumber?: number) => {
+    const columns = listPlayerColumns(scorecard.players, roundId);
+    setHoleNumber(
+      requestedHoleNumber ?? findHoleToScore(columns, progress.holeLogs, currentHole.number),
+    );
+  });
+  const isOpen = holeNumber !== null;
+  const controls = useMemo(() => ({ isOpen, openScoreSheet }), [isOpen, openScoreSheet]);
+
+  return (
+    <ScoreSheetContext value={controls}>
+      {children}
+      {holeNumber !== null && (
+        <ScoreSheet
+          scorecard={scorecard}
+          ownRoundId={roundId}
+          holeNumber={holeNumber}
+          isFairwayEvent={flight.event?.format === 'fairway'}
+          onHoleChange={setHoleNumber}
+          onClose={() => setHoleNumber(null)}
+        />
+      )}
+    </ScoreSheetContext>
+  );
+}

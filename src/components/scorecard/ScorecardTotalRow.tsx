@@ -1,0 +1,83 @@
+import { type RoundTotals, summarizeNines } from '@fairpace/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/common';
+import { type ColorName, type TextVariant, useAppTheme } from '@/theme';
+import { formatScoreToPar, MISSING_VALUE } from '@/utils';
+
+import type { PlayerColumn } from './playerColumns';
+import ScorecardRow, { MAX_GRID_FONT_SCALE } from './ScorecardRow';
+
+const TITLES = { out: 'Out', in: 'In', total: 'Total' };
+
+interface ScorecardTotalRowProps {
+  section: keyof typeof TITLES;
+  columns: PlayerColumn[];
+  height: number;
+}
+
+type PlayerTotals = PlayerColumn & { totals: RoundTotals };
+
+function describeTotals({ label, totals }: PlayerTotals): string {
+  if (totals.thru === 0) return `${label}: no score`;
+  return `${label}: ${totals.gross}, ${formatScoreToPar(totals.toPar)}`;
+}
+
+function renderText(
+  value: string | number | undefined,
+  variant: TextVariant = 'figureSmall',
+  color?: ColorName,
+): ReactElement {
+  return (
+    <Text variant={variant} color={color} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+      {value}
+    </Text>
+  );
+}
+
+function renderSubtotal({ totals }: PlayerTotals): ReactElement {
+  return renderText(totals.thru === 0 ? MISSING_VALUE : totals.gross);
+}
+
+function renderTotal({ card, totals }: PlayerTotals): ReactElement {
+  if (totals.thru === 0) return renderText(MISSING_VALUE);
+  return (
+    <>
+      <View style={styles.gross}>
+        {renderText(totals.gross, 'headlineSmall')}
+        {renderText(formatScoreToPar(totals.toPar), 'figureSmall', 'onSurfaceVariant')}
+      </View>
+      {card.playingHandicap !== null &&
+        renderText(`Net ${totals.net}`, 'caption', 'onSurfaceVariant')}
+    </>
+  );
+}
+
+export default function ScorecardTotalRow({
+  section,
+  columns,
+  height,
+}: ScorecardTotalRowProps): ReactElement {
+  const { colors } = useAppTheme();
+  const players = columns.map((column) => ({
+    ...column,
+    totals: summarizeNines(column.card)[section],
+  }));
+  const isTotal = section === 'total';
+
+  return (
+    <ScorecardRow
+      accessibilityLabel={[TITLES[section], ...players.map(describeTotals)].join('. ')}
+      hole={renderText(TITLES[section])}
+      par={renderText(players[0]?.totals.par)}
+      players={players}
+      renderPlayer={isTotal ? renderTotal : renderSubtotal}
+      style={[{ height }, !isTotal && { backgroundColor: colors.surfaceVariant }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gross: { flexDirection: 'row', alignItems: 'baseline', gap: 2, marginBottom: -3 },
+});

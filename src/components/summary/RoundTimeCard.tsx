@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import type { RoundTime } from '@/api/generated';
+import { HoleMinutesChart } from '@/components/charts';
+import { Card, Chip, Column, PACE_APPEARANCES, Row, Text } from '@/components/common';
+import { formatDuration } from '@/utils';
+
+import { describePaceDelta } from './summaryLabels';
+
+interface RoundTimeCardProps {
+  time: RoundTime;
+  waitMinutes: number | null;
+}
+
+export default function RoundTimeCard({ time, waitMinutes }: RoundTimeCardProps): ReactElement {
+  const { icon, tone } = PACE_APPEARANCES[time.paceStatus];
+  const holes = time.holes.map(({ holeNumber, overParMinutes }) => ({
+    holeNumber,
+    deltaMinutes: overParMinutes,
+  }));
+  const hasHoleTimes = holes.some(({ deltaMinutes }) => deltaMinutes !== null);
+  const roundedWaitMinutes = Math.round(waitMinutes ?? 0);
+
+  return (
+    <Card>
+      <Row wrap justify="space-between">
+        <Column accessible>
+          <Text variant="overline" color="onSurfaceVariant">
+            Total time
+          </Text>
+          <Text variant="displaySmall">{formatDuration(time.totalMinutes)}</Text>
+        </Column>
+        <Chip label={describePaceDelta(time.deltaMin)} icon={icon} tone={tone} />
+      </Row>
+      {hasHoleTimes && <HoleMinutesChart holes={holes} plotHeight={72} />}
+      <Text variant="bodySmall" color="onSurfaceVariant">
+        {hasHoleTimes ? 'Minutes against par time.' : 'No hole was timed from tee to green.'}
+        {roundedWaitMinutes > 0 && ` You waited ${roundedWaitMinutes} min for the flight ahead.`}
+      </Text>
+    </Card>
+  );
+}

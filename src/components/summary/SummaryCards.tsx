@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import type { RoundSummary } from '@/api/generated';
+import { Card, Icon, ListRow } from '@/components/common';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useAppTheme } from '@/theme';
+import { formatCount } from '@/utils';
+
+import GameStatisticsCard from './GameStatisticsCard';
+import RoundTimeCard from './RoundTimeCard';
+import { describeFairwayComparison } from './summaryLabels';
+import SummarySponsors from './SummarySponsors';
+
+interface SummaryCardsProps {
+  summary: RoundSummary;
+}
+
+export default function SummaryCards({ summary }: SummaryCardsProps): ReactElement {
+  const { colors } = useAppTheme();
+  const navigation = useRootNavigation();
+  const { totals, time, event } = summary;
+
+  return (
+    <>
+      <GameStatisticsCard totals={totals} />
+      {time && <RoundTimeCard time={time} waitMinutes={summary.waitMinutes} />}
+      <Card isFlush>
+        <ListRow
+          title={formatCount(totals.fairwayPoints, 'fairway point')}
+          subtitle={describeFairwayComparison(totals, summary.averageFairwayPoints)}
+          leading={<Icon name="trophy" size={28} color={colors.crown} />}
+          onPress={() => navigation.navigate('Challenge', { roundId: summary.id })}
+        />
+        {event && (
+          <ListRow
+            hasDivider
+            title={event.name}
+            subtitle="See the ranking"
+            leading={<Icon name="podium" size={28} color={colors.primary} />}
+            onPress={() => navigation.navigate('EventRanking', { eventId: event.id })}
+          />
+        )}
+      </Card>
+      <SummarySponsors flightId={summary.flightId} />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { Share, StyleSheet } from 'react-native';
+
+import type { RoundSummary } from '@/api/generated';
+import { IconButton, LeaderChip, Row, Text, useToast } from '@/components/common';
+import { spacing } from '@/theme';
+import { formatLocalDate, formatScoreToPar, joinDetails } from '@/utils';
+
+import { createShareMessage, describeRoundStatus } from './summaryLabels';
+
+interface SummaryHeroProps {
+  summary: RoundSummary;
+  onClose: () => void;
+}
+
+export default function SummaryHero({ summary, onClose }: SummaryHeroProps): ReactElement {
+  const showToast = useToast();
+  const { totals, card, event, courseName, playDate, isPersonalBest } = summary;
+  const hasScore = totals.thru > 0;
+
+  function shareRound(): void {
+    Share.share({ message: createShareMessage(summary) }).catch(() =>
+      showToast('This round could not be shared.', { isError: true }),
+    );
+  }
+
+  return (
+    <>
+      <Row justify="space-between" style={styles.buttons}>
+        <IconButton icon="close" label="Close summary" variant="onBrand" onPress={onClose} />
+        {hasScore && (
+          <IconButton
+            icon="share-variant"
+            label="Share round"
+            variant="onBrand"
+            onPress={shareRound}
+          />
+        )}
+      </Row>
+      <Text variant="overline" color="accent" headingLevel={1}>
+        {describeRoundStatus(summary)}
+      </Text>
+      {hasScore ? (
+        <Row wrap justify="space-between">
+          <Row accessible gap="md" align="baseline">
+            <Text variant="displayLarge" color="onBrand">
+              {totals.gross}
+            </Text>
+            <Text variant="displaySmall" color="onBrandVariant">
+              {formatScoreToPar(totals.toPar)}
+            </Text>
+          </Row>
+          {isPersonalBest && <LeaderChip label="Your best here" />}
+        </Row>
+      ) : (
+        <Text variant="displayMedium" color="onBrand">
+          No score
+        </Text>
+      )}
+      <Text color="onBrandVariant">
+        {joinDetails(
+          event?.name,
+          courseName,
+          formatLocalDate(playDate),
+          hasScore && card.playingHandicap !== null && `Net\u00A0${totals.net}`,
+        )}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { marginHorizontal: -spacing.md, marginVertical: spacing.xs },
+});

@@ -1,0 +1,12 @@
+import type { RoundCard } from '@fairpace/domain';
+
+import { useActiveRound } from './useActiveRound';
+import { useScorecard } from './useScorecard';
+
+/** The user's column of the open round's scorecard, with unsent edits. */
+export function useOwnCard(): RoundCard {
+  const { roundId, holes } = useActiveRound();
+  const card = useScorecard().players.find((player) => player.roundId === roundId);
+  // After a change of players, the flight arrives before its scorecard.
+  return card ?? { holes, playingHandicap: null, entries: [] };
+}

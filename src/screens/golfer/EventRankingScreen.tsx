@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { RankingRow, RankingView } from '@/components/challenge';
+import { PagedList } from '@/components/common';
+import { Screen } from '@/components/layout';
+import { useFullRanking } from '@/hooks/useEventRanking';
+import type { RootScreenProps } from '@/navigation/types';
+import { joinDetails } from '@/utils';
+import { formatEventFormat } from '@/utils/standings';
+
+export default function EventRankingScreen({
+  navigation,
+  route,
+}: RootScreenProps<'EventRanking'>): ReactElement {
+  const query = useFullRanking(route.params.eventId);
+  const event = query.data?.event;
+
+  return (
+    <Screen
+      title={event?.status === 'closed' ? 'Final result' : 'Leaderboard'}
+      subtitle={event && joinDetails(event.name, formatEventFormat(event))}
+      layout="fullBleed"
+      onBack={() => navigation.goBack()}
+    >
+      <RankingView query={query} isInset>
+        {(ranking) => (
+          <PagedList
+            isFlush
+            data={ranking.rows}
+            keyExtractor={(row) => String(row.playerNumber)}
+            renderItem={({ item }) => <RankingRow row={item} event={ranking.event} />}
+          />
+        )}
+      </RankingView>
+    </Screen>
+  );
+}

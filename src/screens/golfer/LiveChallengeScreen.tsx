@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { ChallengeView } from '@/components/challenge';
+import { useActiveRound } from '@/hooks/useActiveRound';
+import { useOwnCard } from '@/hooks/useOwnCard';
+
+/** The Challenge card of the open round, above the round's footer. */
+export default function LiveChallengeScreen(): ReactElement {
+  const { flight, currentHole, progress } = useActiveRound();
+  const card = useOwnCard();
+  return (
+    <ChallengeView
+      flightId={flight.id}
+      courseName={flight.courseName}
+      event={flight.event}
+      card={card}
+      currentHoleNumber={progress.status === 'finished' ? undefined : currentHole.number}
+      hasHillFooter
+    />
+  );
+}
