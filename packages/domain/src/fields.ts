@@ -65,3 +65,6 @@ export const suspensionReasonField = z
   .trim()
   .min(1, 'Enter a reason')
   .max(MAX_SUSPENSION_REASON_LENGTH, `Use at most ${MAX_SUSPENSION_REASON_LENGTH} characters`);
+
+/** Replaces the name of a user who deleted their account. */
+export const DELETED_USER_NAME = 'Deleted user';

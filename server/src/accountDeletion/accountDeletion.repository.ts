@@ -1,3 +1,4 @@
+import { DELETED_USER_NAME } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { eq, inArray, or, sql } from 'drizzle-orm';
 
@@ -14,8 +15,6 @@ import {
   users,
 } from '../database/schema/index.ts';
 import type { UserRow } from '../users/users.repository.ts';
-
-const DELETED_USER_NAME = 'Deleted user';
 
 @Injectable()
 export class AccountDeletionRepository {

@@ -17,7 +17,8 @@ function renderTitle(title: string): ReactElement {
     <Text
       variant="labelSmall"
       color="onBrand"
-      numberOfLines={1}
+      align="center"
+      numberOfLines={title.includes(' ') ? 2 : 1}
       maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
     >
       {title}
@@ -34,7 +35,7 @@ export default function ScorecardHeaderRow({ columns }: ScorecardHeaderRowProps)
       strokeIndex={renderTitle('SI')}
       players={columns}
       renderPlayer={({ label }) => renderTitle(label)}
-      style={{ height: ROW_HEIGHT, backgroundColor: colors.brandRaised }}
+      style={{ minHeight: ROW_HEIGHT, backgroundColor: colors.brandRaised }}
     />
   );
 }

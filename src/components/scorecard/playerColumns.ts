@@ -1,4 +1,4 @@
-import { type HoleScore, listHoleScores } from '@fairpace/domain';
+import { DELETED_USER_NAME, type HoleScore, listHoleScores } from '@fairpace/domain';
 import { partition } from 'es-toolkit';
 
 import type { PlayerCard } from '@/api/generated';
@@ -24,6 +24,7 @@ function getFirstName(name: string): string {
 }
 
 function formatShortName({ name }: PlayerCard, partners: PlayerCard[]): string {
+  if (name === DELETED_USER_NAME) return name;
   const firstName = getFirstName(name);
   const isUnique = partners.filter((card) => getFirstName(card.name) === firstName).length === 1;
   const [, lastInitial] = getInitials(name);
