@@ -2,8 +2,12 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import type { ReactElement } from 'react';
 
 import { HillFooter, type NavigationItem } from '@/components/layout';
+import { useRoundCompletion } from '@/components/round/useRoundCompletion';
+import { ScoreSheetProvider, useScoreSheet } from '@/components/scorecard';
+import { useRoundMessages } from '@/hooks/useRoundMessages';
 import FlightsAheadScreen from '@/screens/golfer/FlightsAheadScreen';
 import HoleScreen from '@/screens/golfer/HoleScreen';
+import LiveChallengeScreen from '@/screens/golfer/LiveChallengeScreen';
 import MessagesScreen from '@/screens/golfer/MessagesScreen';
 import ScorecardScreen from '@/screens/golfer/ScorecardScreen';
 
@@ -12,36 +16,38 @@ import type { RoundTabParamList } from './types';
 const Tabs = createBottomTabNavigator<RoundTabParamList>();
 
 function RoundFooter({ state, navigation }: BottomTabBarProps): ReactElement {
+  useRoundCompletion();
+  const { openScoreSheet } = useScoreSheet();
+  const { unreadCount } = useRoundMessages();
   const tabs: NavigationItem<keyof RoundTabParamList>[] = [
     { key: 'Hole', label: 'Hole', icon: 'golf' },
     { key: 'Scorecard', label: 'Card', icon: 'table-large' },
     { key: 'FlightsAhead', label: 'Ahead', icon: 'account-group' },
-    { key: 'Messages', label: 'Messages', icon: 'message-text' },
+    { key: 'Messages', label: 'Messages', icon: 'message-text', badgeCount: unreadCount },
   ];
   return (
     <HillFooter
       tabs={tabs}
       activeKey={state.routeNames[state.index]}
       onSelect={(name) => navigation.navigate(name)}
-      mainAction={{
-        label: 'Score',
-        icon: 'pencil',
-        onPress: () => navigation.navigate('Scorecard'),
-      }}
+      mainAction={{ label: 'Score', icon: 'pencil', onPress: openScoreSheet }}
     />
   );
 }
 
 export default function RoundTabs(): ReactElement {
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <RoundFooter {...props} />}
-    >
-      <Tabs.Screen name="Hole" component={HoleScreen} />
-      <Tabs.Screen name="Scorecard" component={ScorecardScreen} />
-      <Tabs.Screen name="FlightsAhead" component={FlightsAheadScreen} />
-      <Tabs.Screen name="Messages" component={MessagesScreen} />
-    </Tabs.Navigator>
+    <ScoreSheetProvider>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <RoundFooter {...props} />}
+      >
+        <Tabs.Screen name="Hole" component={HoleScreen} />
+        <Tabs.Screen name="Scorecard" component={ScorecardScreen} />
+        <Tabs.Screen name="FlightsAhead" component={FlightsAheadScreen} />
+        <Tabs.Screen name="Messages" component={MessagesScreen} />
+        <Tabs.Screen name="LiveChallenge" component={LiveChallengeScreen} />
+      </Tabs.Navigator>
+    </ScoreSheetProvider>
   );
 }

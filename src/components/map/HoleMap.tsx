@@ -36,6 +36,8 @@ interface HoleMapProps {
   position: LatLng | null;
   /** The edges that the screen's overlays cover. The controls sit above `insets.bottom`. */
   insets?: MapInsets;
+  /** Raises the controls above an overlay that covers only the bottom right corner. */
+  controlsOffset?: number;
   attribution: string | null;
   /** False while distances are hidden. */
   canMeasure?: boolean;
@@ -50,6 +52,7 @@ export default function HoleMap({
   flag,
   position,
   insets = NO_INSETS,
+  controlsOffset = 0,
   attribution,
   canMeasure = true,
 }: HoleMapProps): ReactElement {
@@ -61,7 +64,7 @@ export default function HoleMap({
   const [lastFramedPosition, setLastFramedPosition] = useState<LatLng | null>(null);
   const framedPosition = getNextFramedPosition(lastFramedPosition, followsGolfer ? golfer : null);
   if (framedPosition !== lastFramedPosition) setLastFramedPosition(framedPosition);
-  const framingBottom = insets.bottom + (attribution ? ATTRIBUTION_HEIGHT : 0);
+  const framingBottom = insets.bottom + (attribution ? controlsOffset + ATTRIBUTION_HEIGHT : 0);
   const state = useMapState(
     createHoleFraming(hole, framedPosition, { ...insets, bottom: framingBottom }),
     JSON.stringify([hole.tee, hole.greenCentre, framedPosition]),
@@ -98,6 +101,7 @@ export default function HoleMap({
       accessibilityLabel={`Map of hole ${hole.number}`}
       attribution={attribution}
       bottomInset={insets.bottom}
+      controlsOffset={controlsOffset}
       backgroundColor={colors.hole.rough}
       layers={layers}
       lines={targetOverlay?.lines ?? buildCentreLines([hole], colors.hole)}

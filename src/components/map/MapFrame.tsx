@@ -25,6 +25,7 @@ interface MapFrameProps extends Pick<
   attribution: string | null;
   /** The height of whatever covers the map's bottom edge. */
   bottomInset?: number;
+  controlsOffset?: number;
   /** `MapButton`s, shown below the imagery toggle. */
   children?: ReactNode;
 }
@@ -34,6 +35,7 @@ export default function MapFrame({
   state,
   attribution,
   bottomInset = 0,
+  controlsOffset = 0,
   children,
   onMarkerPress,
   ...mapProps
@@ -67,7 +69,7 @@ export default function MapFrame({
           onMarkerPress={handleMarkerPress}
         />
       </View>
-      <View style={[styles.controls, { bottom: bottomInset + spacing.md }]}>
+      <View style={[styles.controls, { bottom: bottomInset + controlsOffset + spacing.md }]}>
         {state.hasImagery && (
           <MapButton
             icon={state.showsImagery ? 'layers' : 'layers-outline'}

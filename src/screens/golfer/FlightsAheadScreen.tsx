@@ -1,7 +1,52 @@
 import type { ReactElement } from 'react';
 
+import FlightQueue from '@/components/ahead/FlightQueue';
+import QueueNotice from '@/components/ahead/QueueNotice';
+import { EmptyView, QueryView } from '@/components/common';
+import { findRelativeHole } from '@/components/hole/holeSequence';
 import { Screen } from '@/components/layout';
+import { useActiveRound } from '@/hooks/useActiveRound';
+import { useFlightsAhead } from '@/hooks/useFlightsAhead';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { formatCount } from '@/utils';
 
 export default function FlightsAheadScreen(): ReactElement {
-  return <Screen title="Flights ahead">{null}</Screen>;
+  const navigation = useRootNavigation();
+  const { flight, holes, currentHole } = useActiveRound();
+  const query = useFlightsAhead(flight.id);
+  const flightCount = query.data?.flights.length;
+
+  return (
+    <Screen
+      title="Flights ahead"
+      subtitle={
+        flightCount ? `${formatCount(flightCount, 'flight')} in front of you` : flight.courseName
+      }
+      hasHillFooter
+    >
+      <QueryView query={query}>
+        {(flightsAhead) => (
+          <>
+            <QueueNotice
+              flightsAhead={flightsAhead}
+              nextHoleNumber={findRelativeHole(holes, currentHole, 1)?.number}
+            />
+            <FlightQueue flightsAhead={flightsAhead} />
+            {flightCount === 0 && (
+              <EmptyView
+                illustration="flag"
+                title="Nobody in front of you"
+                message="No flight is playing the holes that you have left."
+                action={{
+                  label: `Back to hole ${currentHole.number}`,
+                  variant: 'tonal',
+                  onPress: () => navigation.navigate('Round', { screen: 'Hole' }),
+                }}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

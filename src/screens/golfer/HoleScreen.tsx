@@ -1,7 +1,55 @@
+import { calculateHoleLengthMeters } from '@fairpace/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import ScreenWakeLock from '@/components/app/ScreenWakeLock';
+import { Row } from '@/components/common';
+import HoleStepButton from '@/components/hole/HoleStepButton';
+import HoleView from '@/components/hole/HoleView';
+import { useViewedHole } from '@/components/hole/useViewedHole';
 import { Screen } from '@/components/layout';
+import { findHoleSponsor, SponsorLogo } from '@/components/sponsors';
+import { useActiveRound } from '@/hooks/useActiveRound';
+import { useDistanceUnit } from '@/hooks/usePreferences';
+import { useFlightSponsors } from '@/hooks/useSponsors';
+import { spacing } from '@/theme';
+import { formatDistance, joinDetails } from '@/utils';
 
 export default function HoleScreen(): ReactElement {
-  return <Screen title="Hole">{null}</Screen>;
+  const round = useActiveRound();
+  const { flight, holes } = round;
+  const { hole, isBrowsing, viewHole } = useViewedHole(round);
+  const unit = useDistanceUnit();
+  const sponsor = findHoleSponsor(useFlightSponsors(flight.id), hole.number);
+  const player = flight.players.find(({ roundId }) => roundId === round.roundId);
+  const teeSetId = player?.teeSetId ?? flight.plan.teeSetId;
+
+  return (
+    <Screen
+      title={`Hole ${hole.number}`}
+      subtitle={joinDetails(
+        `Par ${hole.par}`,
+        formatDistance(calculateHoleLengthMeters(hole, teeSetId), unit),
+        `Index ${hole.strokeIndex}`,
+      )}
+      leading={
+        <HoleStepButton direction="previous" holes={holes} hole={hole} onViewHole={viewHole} />
+      }
+      trailing={
+        <Row style={styles.trailing}>
+          {sponsor && <SponsorLogo sponsor={sponsor} height={24} isOnBrand />}
+          <HoleStepButton direction="next" holes={holes} hole={hole} onViewHole={viewHole} />
+        </Row>
+      }
+      layout="fullBleed"
+      hasHillFooter
+    >
+      <ScreenWakeLock />
+      <HoleView hole={hole} teeSetId={teeSetId} isBrowsing={isBrowsing} onViewHole={viewHole} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  trailing: { gap: 0, marginRight: -spacing.sm },
+});

@@ -1,7 +1,95 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import type { Message } from '@/api/generated';
+import { Button, EmptyView } from '@/components/common';
 import { Screen } from '@/components/layout';
+import {
+  MessageComposer,
+  type MessageDraft,
+  MessageThread,
+  ThreadScrollView,
+} from '@/components/messages';
+import CallProShopButton from '@/components/round/CallProShopButton';
+import RoundOfflineNotice from '@/components/round/RoundOfflineNotice';
+import SkipRequestActions from '@/components/round/SkipRequestActions';
+import { useActiveRound, useRoundPolling } from '@/hooks/useActiveRound';
+import { useErrorToast } from '@/hooks/useErrorToast';
+import { useRoundMessages } from '@/hooks/useRoundMessages';
+import { isUnread } from '@/services/round/messages';
+import { spacing } from '@/theme';
+
+const QUICK_REPLIES: MessageDraft[] = [
+  { body: 'We are held up' },
+  { body: 'Looking for a ball' },
+  { body: 'We need help' },
+  { body: 'We will catch up' },
+  { body: 'Thank you' },
+];
 
 export default function MessagesScreen(): ReactElement {
-  return <Screen title="Messages">{null}</Screen>;
+  useRoundPolling('messages');
+  const { course, flight } = useActiveRound();
+  const { messages, sendReply, acknowledgeMessage, answerSkipRequest } = useRoundMessages();
+  const showError = useErrorToast();
+
+  function renderActions(message: Message): ReactElement | null {
+    if (message.skipHoleNumber !== null && message.skipAnswer === null) {
+      return (
+        <SkipRequestActions
+          holeNumber={message.skipHoleNumber}
+          onAnswer={(answer) => answerSkipRequest(message, answer).catch(showError)}
+        />
+      );
+    }
+    if (!isUnread(message)) return null;
+    return (
+      <Button
+        label="Acknowledge"
+        icon="check"
+        onPress={() => acknowledgeMessage(message.id).catch(showError)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="Messages"
+      subtitle={`${course.name} staff`}
+      trailing={
+        course.proShopPhone ? <CallProShopButton phoneNumber={course.proShopPhone} /> : null
+      }
+      layout="fixed"
+      hasHillFooter
+    >
+      <RoundOfflineNotice />
+      <ThreadScrollView latestMessageId={messages.at(-1)?.id}>
+        {messages.length > 0 ? (
+          <MessageThread
+            messages={messages}
+            viewer="golfer"
+            utcOffsetMinutes={flight.utcOffsetMinutes}
+            renderActions={renderActions}
+          />
+        ) : (
+          <EmptyView
+            illustration="messages"
+            title="No messages yet"
+            message="Held up, or need a hand? Tell the staff below."
+          />
+        )}
+      </ThreadScrollView>
+      <View style={styles.composer}>
+        <MessageComposer
+          label="Message the staff"
+          templates={QUICK_REPLIES}
+          onSend={({ body }) => sendReply(body)}
+        />
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  composer: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,50 @@
+import { getPaceStatus } from '@fairpace/domain';
+import type { ReactElement } from 'react';
+
+import type { FlightsAhead } from '@/api/generated';
+import { Column } from '@/components/common';
+import { useActiveRound } from '@/hooks/useActiveRound';
+import { useRoundPace } from '@/hooks/useRoundPace';
+
+import { describeFlightState, formatFlightTitle } from './aheadWording';
+import QueueRow from './QueueRow';
+
+interface FlightQueueProps {
+  flightsAhead: FlightsAhead;
+}
+
+/** The golfer's flight, with the same delta as the pace banner, then the flights in front of it. */
+export default function FlightQueue({
+  flightsAhead: { pace, flights },
+}: FlightQueueProps): ReactElement {
+  const round = useActiveRound();
+  const { deltaMin } = useRoundPace(round);
+  const hasStarted = round.progress.holeLogs.length > 0;
+
+  return (
+    <Column role="list" aria-label="Flights">
+      <QueueRow
+        isOwnFlight
+        title="Your flight"
+        holeNumber={round.currentHole.number}
+        status={hasStarted ? getPaceStatus(deltaMin) : 'waiting'}
+        note={pace.delayCause === 'flight_ahead' ? 'Held up' : null}
+        deltaMin={hasStarted ? deltaMin : null}
+        gapAheadMin={flights.length > 0 ? pace.gapAheadMin : null}
+        isLast={flights.length === 0}
+      />
+      {flights.map((flight, index) => (
+        <QueueRow
+          key={index}
+          title={formatFlightTitle(index)}
+          holeNumber={flight.holeNumber}
+          status={flight.paceStatus}
+          note={describeFlightState(flight)}
+          deltaMin={flight.deltaMin}
+          gapAheadMin={flight.gapAheadMin}
+          isLast={index === flights.length - 1}
+        />
+      ))}
+    </Column>
+  );
+}

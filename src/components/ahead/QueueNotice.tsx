@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import type { FlightsAhead } from '@/api/generated';
+import { Notice, Strong } from '@/components/common';
+import { formatDuration, formatOrdinal } from '@/utils';
+
+import { describeDelaySource } from './aheadWording';
+
+interface QueueNoticeProps {
+  flightsAhead: FlightsAhead;
+  /** Undefined on the last hole. */
+  nextHoleNumber: number | undefined;
+}
+
+/** The source of the delay, and the likely wait on the next tee. */
+export default function QueueNotice({
+  flightsAhead,
+  nextHoleNumber,
+}: QueueNoticeProps): ReactElement | null {
+  const { delayCause, nextTeeWaitMinutes } = flightsAhead.pace;
+  const delaySource = describeDelaySource(flightsAhead);
+  const tone = delayCause === 'own_pace' ? 'warning' : 'info';
+  if (nextTeeWaitMinutes === null || nextHoleNumber === undefined)
+    return delaySource === null ? null : <Notice tone={tone}>{delaySource}</Notice>;
+
+  const teeName = `the ${formatOrdinal(nextHoleNumber)} tee`;
+  return (
+    <Notice tone={tone}>
+      {delaySource !== null && `${delaySource} `}
+      {Math.round(nextTeeWaitMinutes) > 0 ? (
+        <>
+          Expect to wait about <Strong>{formatDuration(nextTeeWaitMinutes)}</Strong> on {teeName}.
+        </>
+      ) : (
+        `No wait expected on ${teeName}.`
+      )}
+    </Notice>
+  );
+}

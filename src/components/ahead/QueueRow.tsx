@@ -1,0 +1,118 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Card,
+  Column,
+  Figure,
+  Icon,
+  PACE_APPEARANCES,
+  type PaceDisplayStatus,
+  PaceStatusChip,
+  Row,
+  Text,
+} from '@/components/common';
+import { radii, spacing, useAppTheme } from '@/theme';
+import { formatDelta } from '@/utils';
+
+interface QueueRowProps {
+  title: string;
+  holeNumber: number;
+  status: PaceDisplayStatus;
+  note: string | null;
+  /** Null before the start. */
+  deltaMin: number | null;
+  /** The gap to the flight in the next row. */
+  gapAheadMin: number | null;
+  isOwnFlight?: boolean;
+  isLast: boolean;
+}
+
+const MARKER_SIZE = 48;
+const MARKER_OFFSET = spacing.md;
+
+export default function QueueRow({
+  title,
+  holeNumber,
+  status,
+  note,
+  deltaMin,
+  gapAheadMin,
+  isOwnFlight = false,
+  isLast,
+}: QueueRowProps): ReactElement {
+  const { colors, tones } = useAppTheme();
+  const { label, tone } = PACE_APPEARANCES[status];
+  const backgroundColor = isOwnFlight ? colors.primary : tones[tone].solid;
+  const color = isOwnFlight ? colors.onPrimary : tones[tone].onSolid;
+  const gapText = gapAheadMin !== null && `Gap ${formatDelta(gapAheadMin)} min`;
+  const deltaText = deltaMin !== null && `${formatDelta(deltaMin)} min`;
+  const labelParts = [title, `hole ${holeNumber}`, label, deltaText, note, gapText];
+
+  return (
+    <Row
+      accessible
+      role="listitem"
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      gap="md"
+      align="stretch"
+    >
+      <Column align="center">
+        <View style={[styles.marker, { backgroundColor }]}>
+          <Text
+            variant="overline"
+            maxFontSizeMultiplier={1}
+            style={[styles.markerLabel, { color }]}
+          >
+            Hole
+          </Text>
+          <Text variant="headlineSmall" maxFontSizeMultiplier={1} style={{ color }}>
+            {holeNumber}
+          </Text>
+        </View>
+        {!isLast && <View style={[styles.connector, { backgroundColor: colors.outline }]} />}
+      </Column>
+      <Column flex={1}>
+        <Card isSelected={isOwnFlight} style={styles.card}>
+          <Column flex={1} gap="xs">
+            <Text variant="titleMedium">{title}</Text>
+            <Row wrap>
+              <PaceStatusChip status={status} />
+              {note !== null && (
+                <Text variant="bodySmall" color="onSurfaceVariant">
+                  {note}
+                </Text>
+              )}
+            </Row>
+          </Column>
+          {deltaMin !== null && <Figure value={formatDelta(deltaMin)} unit="min" />}
+        </Card>
+        <Row gap="xs" style={styles.gap}>
+          {gapText !== false && (
+            <>
+              <Icon name="arrow-up-down" size={14} />
+              <Text variant="bodySmall" color="onSurfaceVariant">
+                {gapText}
+              </Text>
+            </>
+          )}
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    marginTop: MARKER_OFFSET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  markerLabel: { fontSize: 9, letterSpacing: 0.4, marginBottom: -6 },
+  connector: { flex: 1, width: 3, marginBottom: -MARKER_OFFSET },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.md },
+  gap: { minHeight: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,21 @@
+import { describeDelaySource } from './aheadWording';
+
+describe('describeDelaySource', () => {
+  it.each([
+    ['flight_ahead', 0, [true], 'The delay starts with the next flight.'],
+    ['flight_ahead', 0, [false, true], 'The delay starts 2 flights ahead.'],
+    ['flight_ahead', 0, [false], 'The course is busy. The delay is not yours.'],
+    ['own_pace', 2, [false], 'You are holding up 2 flights. Please pick up the pace.'],
+    ['own_pace', 0, [], 'Your flight has lost time. Please pick up the pace.'],
+    ['unknown', 0, [false], null],
+  ])(
+    'describes cause %s with %i blocked flights and blocking flags %j',
+    (delayCause, blockedFlightCount, blockingFlags, expected) => {
+      const flights = blockingFlags.map((isBlocking) => ({ isBlocking }));
+
+      expect(describeDelaySource({ pace: { delayCause, blockedFlightCount }, flights })).toBe(
+        expected,
+      );
+    },
+  );
+});

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+
+import type { ButtonProps } from '@/components/common';
+import { useErrorToast } from '@/hooks/useErrorToast';
+import { useLocationAccess } from '@/hooks/useLocation';
+import type { LocationAccess } from '@/services/location/types';
+
+import PromptCard, { type PromptContent } from './PromptCard';
+
+interface LocationPromptProps {
+  /** Moves the flight on, which is a manual step without a position. */
+  advanceAction?: ButtonProps;
+}
+
+const PROMPTS: Record<Exclude<LocationAccess, 'granted'>, PromptContent> = {
+  undetermined: {
+    icon: 'map-marker-radius',
+    title: 'See your distances',
+    message:
+      'Fairpace uses your location until the round ends, also with the screen off. Club staff see where your flight is.',
+  },
+  denied: {
+    icon: 'map-marker-off',
+    title: 'Location is off',
+    message:
+      'Turn it on to see distances. You can still keep score and move to the next hole yourself.',
+  },
+  approximate: {
+    icon: 'map-marker-question',
+    title: 'Location is approximate',
+    message: 'Distances need your exact position. Turn on precise location for Fairpace.',
+  },
+  services_off: {
+    icon: 'crosshairs-off',
+    title: 'Location services are off',
+    message: 'They are off for the whole phone. Turn them on to see distances.',
+  },
+};
+
+/** Renders nothing while location is available. */
+export default function LocationPrompt({
+  advanceAction,
+}: LocationPromptProps): ReactElement | null {
+  const { access, requestAccess, openSettings } = useLocationAccess();
+  const showError = useErrorToast();
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  if (access === 'granted') return null;
+
+  const enableAction =
+    access === 'undetermined'
+      ? { label: 'Use my location', onPress: () => requestAccess().catch(showError) }
+      : { label: 'Open settings', onPress: () => openSettings().catch(showError) };
+
+  if (isCollapsed && advanceAction) {
+    return (
+      <PromptCard
+        primaryAction={advanceAction}
+        secondaryAction={{
+          label: 'No distances',
+          icon: PROMPTS[access].icon,
+          onPress: () => setIsCollapsed(false),
+        }}
+      />
+    );
+  }
+  return (
+    <PromptCard
+      content={PROMPTS[access]}
+      primaryAction={enableAction}
+      secondaryAction={advanceAction}
+      onCollapse={advanceAction && (() => setIsCollapsed(true))}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { Column, Figure, Icon, Text, Touchable } from '@/components/common';
+import { useActiveRound } from '@/hooks/useActiveRound';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useRoundPace } from '@/hooks/useRoundPace';
+import { useSyncedAt, useSyncStatus } from '@/hooks/useSyncStatus';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { durationsMs, radii, spacing, useAppTheme } from '@/theme';
+
+import { describePace, getPaceFigure } from './paceWording';
+
+export const PACE_BANNER_HEIGHT = 56;
+
+export default function PaceBanner(): ReactElement {
+  const { animation, shadows, tones } = useAppTheme();
+  const navigation = useRootNavigation();
+  const round = useActiveRound();
+  const { now, deltaMin } = useRoundPace(round);
+  const syncedAt = useSyncedAt();
+  const isOnline = useIsOnline();
+  const { pendingSummary } = useSyncStatus();
+
+  const state = { round, now, deltaMin, syncedAt, isOnline, pendingSummary };
+  const { tone, icon, title, detail } = describePace(state);
+  const figure = getPaceFigure(state);
+  const { solid: backgroundColor, onSolid: color } = tones[tone];
+
+  function openDetails(): void {
+    if (!isOnline && pendingSummary) navigation.navigate('SyncStatus');
+    else navigation.navigate('Round', { screen: 'FlightsAhead' });
+  }
+
+  return (
+    <Animated.View
+      style={{
+        backgroundColor,
+        borderRadius: radii.banner,
+        boxShadow: shadows.raised,
+        transitionProperty: 'backgroundColor',
+        transitionDuration: durationsMs.medium * animation.scale,
+      }}
+    >
+      <Touchable overlayColor={color} onPress={openDetails} style={styles.content}>
+        {figure && <Figure {...figure} maxFontSizeMultiplier={1} style={{ color }} />}
+        <Column flex={1}>
+          <Text variant="labelLarge" style={{ color }}>
+            {title}
+          </Text>
+          <Text variant="bodySmall" numberOfLines={2} style={{ color }}>
+            {detail}
+          </Text>
+        </Column>
+        <Icon name={icon} size={22} color={color} />
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: PACE_BANNER_HEIGHT,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.banner,
+  },
+});

@@ -1,0 +1,104 @@
+import { compact } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CountBadge, Menu, type MenuItem, useToast } from '@/components/common';
+import MapButton from '@/components/map/MapButton';
+import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
+import { useErrorToast } from '@/hooks/useErrorToast';
+import { useLocationAccess } from '@/hooks/useLocation';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { formatCount, joinDetails } from '@/utils';
+
+import HoleGridDialog from './HoleGridDialog';
+import { useFlightCommands } from './useFlightCommands';
+
+interface RoundMenuProps {
+  onViewHole: (holeNumber: number) => void;
+}
+
+export default function RoundMenu({ onViewHole }: RoundMenuProps): ReactElement {
+  const navigation = useRootNavigation();
+  const { flight, progress, holes, currentHole } = useActiveRound();
+  const { trackWithThisPhone } = useRoundActions();
+  const { finishAction } = useFlightCommands();
+  const { access } = useLocationAccess();
+  const { pendingSummary, deadLetterCount } = useSyncStatus();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const [isGridOpen, setIsGridOpen] = useState(false);
+
+  const isFinished = progress.status === 'finished';
+  const canTrack = flight.deviceRole !== 'primary' && access === 'granted' && !isFinished;
+  const canFinish = progress.holeLogs.length > 0 && !isFinished;
+  const syncDescription =
+    deadLetterCount > 0
+      ? `${formatCount(deadLetterCount, 'change')} could not be saved`
+      : pendingSummary && `${pendingSummary} saved on this phone`;
+
+  const items = compact<MenuItem | false>([
+    {
+      label: 'Players',
+      description: joinDetails(
+        formatCount(flight.players.length, 'player'),
+        `Flight code ${flight.code}`,
+      ),
+      icon: 'account-multiple',
+      onPress: () => navigation.navigate('FlightPlayers'),
+    },
+    {
+      label: 'All holes',
+      description: 'Look at another hole, or move your flight',
+      icon: 'view-grid',
+      onPress: () => setIsGridOpen(true),
+    },
+    canTrack && {
+      label: 'Track with this phone',
+      description: 'Send your flight’s position from this phone',
+      icon: 'cellphone-marker',
+      onPress: () =>
+        trackWithThisPhone().then(() => showToast('This phone now tracks your flight'), showError),
+    },
+    syncDescription !== null && {
+      label: 'Unsent changes',
+      description: syncDescription,
+      icon: 'cloud-upload',
+      onPress: () => navigation.navigate('SyncStatus'),
+    },
+    {
+      label: 'Home',
+      description: isFinished ? undefined : 'Your round carries on',
+      icon: 'home',
+      onPress: () => navigation.popTo('HomeTabs'),
+    },
+    canFinish && { ...finishAction, icon: 'flag-checkered' },
+  ]);
+
+  return (
+    <>
+      <Menu
+        label={flight.event?.name ?? flight.courseName}
+        items={items}
+        renderAnchor={(openMenu) => (
+          <>
+            <MapButton icon="menu" label="Round menu" onPress={openMenu} />
+            <CountBadge count={deadLetterCount} style={styles.badge} />
+          </>
+        )}
+      />
+      {isGridOpen && (
+        <HoleGridDialog
+          holes={holes}
+          currentHoleNumber={currentHole.number}
+          onSelect={onViewHole}
+          onDismiss={() => setIsGridOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
+});

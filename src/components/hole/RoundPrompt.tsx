@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/common';
+import { useActiveRound, useRoundActions, useTrackingStatus } from '@/hooks/useActiveRound';
+import { useErrorToast } from '@/hooks/useErrorToast';
+import { useLocationAccess } from '@/hooks/useLocation';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import type { TrackingStatus } from '@/services/round/types';
+
+import { findRelativeHole } from './holeSequence';
+import LocationPrompt from './LocationPrompt';
+import PromptCard, { type PromptContent } from './PromptCard';
+import TeeOffCard from './TeeOffCard';
+import { useFlightCommands } from './useFlightCommands';
+
+const FINISHED_PROMPT: PromptContent = {
+  icon: 'flag-checkered',
+  title: 'Well played',
+  message: 'Not done yet? You can resume this round today.',
+};
+
+const ABANDONED_PROMPT: PromptContent = {
+  icon: 'pause',
+  title: 'Still playing?',
+  message: 'The club has not heard from your flight for a while, so the round is paused.',
+};
+
+const TRACKING_STOP_MESSAGES: Partial<Record<TrackingStatus, string>> = {
+  away_from_course: 'You left the course, so this phone stopped sharing its position.',
+  time_limit: 'This round has been open for 8 hours, so this phone stopped sharing its position.',
+};
+
+/** What the round needs from the golfer, if anything: the most urgent request only. */
+export default function RoundPrompt(): ReactElement | null {
+  const navigation = useRootNavigation();
+  const { roundId, flight, progress, holes, currentHole, suspension } = useActiveRound();
+  const { startTracking } = useRoundActions();
+  const { advanceAction, finishAction, resumeAction } = useFlightCommands();
+  const { access } = useLocationAccess();
+  const trackingStopMessage = TRACKING_STOP_MESSAGES[useTrackingStatus()];
+  const showError = useErrorToast();
+  const exitAction = progress.holeLogs.length > 0 ? finishAction : undefined;
+
+  if (progress.status === 'finished') {
+    return (
+      <PromptCard
+        content={FINISHED_PROMPT}
+        primaryAction={{
+          label: 'See summary',
+          onPress: () => navigation.navigate('RoundSummary', { roundId }),
+        }}
+        secondaryAction={resumeAction}
+      />
+    );
+  }
+  if (progress.status === 'abandoned') {
+    return (
+      <PromptCard
+        content={ABANDONED_PROMPT}
+        primaryAction={resumeAction}
+        secondaryAction={exitAction}
+      />
+    );
+  }
+  if (trackingStopMessage) {
+    return (
+      <PromptCard
+        content={{
+          icon: 'map-marker-off',
+          title: 'Tracking stopped',
+          message: trackingStopMessage,
+        }}
+        primaryAction={{ label: 'Start tracking', onPress: () => startTracking().catch(showError) }}
+        secondaryAction={exitAction}
+      />
+    );
+  }
+  if (progress.status === 'waiting') {
+    return (
+      <>
+        <LocationPrompt />
+        <TeeOffCard
+          flightCode={flight.code}
+          teeOffAction={{ ...advanceAction, isDisabled: suspension !== null }}
+        />
+      </>
+    );
+  }
+  if (access !== 'granted') return <LocationPrompt advanceAction={advanceAction} />;
+  if (findRelativeHole(holes, currentHole, 1)) return null;
+  return <Button {...finishAction} variant="floating" icon="flag-checkered" />;
+}

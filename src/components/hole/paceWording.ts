@@ -1,0 +1,142 @@
+import { getPaceStatus, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
+
+import type { FlightPace } from '@/api/generated';
+import { type IconName, PACE_APPEARANCES } from '@/components/common';
+import type { ActiveRound } from '@/hooks/useActiveRound';
+import type { Tone } from '@/theme';
+import {
+  formatAge,
+  formatClockTime,
+  formatCount,
+  formatDelta,
+  formatDuration,
+  formatOrdinal,
+  joinDetails,
+} from '@/utils';
+
+export interface PaceBannerState {
+  round: Pick<ActiveRound, 'flight' | 'progress' | 'suspension'>;
+  now: Timestamp;
+  /** From the phone's clock. `round.flight.pace` can be 30 s older, so it gives only the cause. */
+  deltaMin: number;
+  syncedAt: Timestamp | null;
+  isOnline: boolean;
+  pendingSummary: string | null;
+}
+
+export interface PaceBannerContent {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  detail: string;
+}
+
+const MAX_DATA_AGE_MS = 2 * MS_PER_MINUTE;
+
+function describeStaleData({ syncedAt, now }: PaceBannerState): string | null {
+  const isStale = syncedAt !== null && now - syncedAt > MAX_DATA_AGE_MS;
+  return isStale ? `Last update ${formatAge(syncedAt, now)}` : null;
+}
+
+function describeConnection({ isOnline, pendingSummary }: PaceBannerState): string {
+  return joinDetails(
+    isOnline ? 'Reconnecting' : 'Offline',
+    pendingSummary ? `${pendingSummary} saved on this phone` : 'you can keep scoring',
+  );
+}
+
+function describeWaiting({ round, now }: PaceBannerState): PaceBannerContent {
+  const { teeTime, startHole } = round.flight.plan;
+  const remainingMinutes = Math.ceil((teeTime - now) / MS_PER_MINUTE);
+  return {
+    ...PACE_APPEARANCES.waiting,
+    title:
+      remainingMinutes > 0 ? `Tee time in ${formatDuration(remainingMinutes)}` : 'Ready to tee off',
+    detail: `Your clock starts on the ${formatOrdinal(startHole)} tee`,
+  };
+}
+
+function describeDelayCause(pace: FlightPace): { summary: string; explanation?: string } {
+  const { delayCause, blockedFlightCount, gapAheadMin } = pace;
+  if (delayCause === 'flight_ahead')
+    return { summary: 'held up ahead', explanation: 'Not your delay' };
+  if (delayCause !== 'own_pace') return { summary: 'over par time' };
+  return {
+    summary: gapAheadMin === null ? 'please speed up' : 'close the gap',
+    explanation:
+      blockedFlightCount > 0 ? `${formatCount(blockedFlightCount, 'flight')} waiting` : undefined,
+  };
+}
+
+function describePlaying({ round, now, deltaMin }: PaceBannerState): PaceBannerContent {
+  const { pace, utcOffsetMinutes } = round.flight;
+  const currentLog = round.progress.holeLogs.at(-1);
+  if (currentLog?.breakEndsAt && currentLog.breakEndsAt > now) {
+    const endTime = formatClockTime(currentLog.breakEndsAt, utcOffsetMinutes);
+    return {
+      tone: 'info',
+      icon: 'coffee-outline',
+      title: 'Halfway break',
+      detail: `Be on the ${formatOrdinal(currentLog.holeNumber)} tee by ${endTime}`,
+    };
+  }
+
+  const status = getPaceStatus(deltaMin);
+  const { label, icon, tone } = PACE_APPEARANCES[status];
+  const cause = status === 'ok' ? null : describeDelayCause(pace);
+  const forecast =
+    pace.forecastFinishAt !== null &&
+    `Finish about ${formatClockTime(Math.max(pace.forecastFinishAt, now), utcOffsetMinutes)}`;
+  return {
+    tone,
+    icon,
+    title: joinDetails(label, cause?.summary),
+    detail: [cause?.explanation, forecast].filter(Boolean).join('. ') || 'Your clock is running',
+  };
+}
+
+function describeFlightStatus(state: PaceBannerState): PaceBannerContent {
+  switch (state.round.progress.status) {
+    case 'waiting':
+      return describeWaiting(state);
+    case 'playing':
+      return describePlaying(state);
+    case 'abandoned':
+      return { tone: 'neutral', icon: 'pause', title: 'Round paused', detail: 'Nothing is lost' };
+    case 'finished':
+      return {
+        tone: 'neutral',
+        icon: 'flag-checkered',
+        title: 'Round finished',
+        detail: 'Tracking has stopped',
+      };
+  }
+}
+
+export function describePace(state: PaceBannerState): PaceBannerContent {
+  const staleDataTitle = describeStaleData(state);
+  if (state.round.suspension) {
+    return {
+      tone: 'behind',
+      icon: 'alert-octagon',
+      title: 'Play suspended · clock paused',
+      detail: joinDetails(staleDataTitle, state.round.suspension.reason),
+    };
+  }
+
+  const connection = { icon: 'cloud-off-outline', detail: describeConnection(state) } as const;
+  if (staleDataTitle) return { ...connection, tone: 'neutral', title: staleDataTitle };
+  const content = describeFlightStatus(state);
+  return state.isOnline ? content : { ...content, ...connection };
+}
+
+/** The delta, or the tee time before the start. Null while play is suspended. */
+export function getPaceFigure({
+  round: { flight, progress, suspension },
+  deltaMin,
+}: PaceBannerState): { value: string; unit: string } | null {
+  if (suspension) return null;
+  return progress.holeLogs.length > 0
+    ? { value: formatDelta(deltaMin), unit: 'min' }
+    : { value: formatClockTime(flight.plan.teeTime, flight.utcOffsetMinutes), unit: '' };
+}

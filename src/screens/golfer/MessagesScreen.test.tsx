@@ -1,0 +1,71 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
+import { applyMockInputs } from '../../../dev/mock-server/handlers/flights';
+import { addMockMessage, messageRecords } from '../../../dev/mock-server/handlers/messages';
+import { setOffline } from '../../../test/support/mockApi';
+import { renderRound } from '../../../test/support/renderApp';
+
+const SKIP_REQUEST = { body: 'Please move on to the next hole', skipHoleNumber: 1 };
+
+beforeEach(() => void applyMockInputs([{ type: 'tee_off', at: Date.now() }]));
+
+it('clears the unread badge when a message is acknowledged', async () => {
+  const message = addMockMessage();
+  await renderRound({ tab: 'Messages' });
+  expect(screen.getByLabelText('Messages, 1 unread')).toBeOnTheScreen();
+
+  await fireEventAsync.press(screen.getByText('Acknowledge'));
+
+  await waitFor(() => expect(message.ackAt).not.toBeNull());
+  expect(screen.queryByLabelText(/unread/)).toBeNull();
+});
+
+it('sends a quick reply with one press', async () => {
+  await renderRound({ tab: 'Messages' });
+
+  await fireEventAsync.press(screen.getByText('Looking for a ball'));
+
+  await waitFor(() =>
+    expect(messageRecords.messages).toMatchObject([{ body: 'Looking for a ball' }]),
+  );
+});
+
+it('keeps a reply on the phone while offline', async () => {
+  await renderRound({ tab: 'Messages' });
+  await act(async () => setOffline());
+
+  await fireEventAsync.press(screen.getByText('We need help'));
+
+  expect(await screen.findByText(/· Saved on this phone/)).toBeOnTheScreen();
+});
+
+it('accepts a skip request after a confirmation', async () => {
+  const message = addMockMessage(SKIP_REQUEST);
+  await renderRound({ tab: 'Messages' });
+
+  await fireEventAsync.press(screen.getByText('Accept'));
+  await fireEventAsync.press(await screen.findByText('Skip hole 1'));
+
+  await waitFor(() => expect(message.skipAnswer).toBe('accepted'));
+});
+
+it('declines a skip request that was already acknowledged', async () => {
+  const message = addMockMessage({ ...SKIP_REQUEST, ackAt: Date.now() });
+  await renderRound({ tab: 'Messages' });
+
+  await fireEventAsync.press(screen.getByText('Decline'));
+
+  await waitFor(() => expect(message.skipAnswer).toBe('declined'));
+});
+
+it('dials the pro shop without the trunk prefix', async () => {
+  courseRecords.courses = [{ ...MOCK_COURSE, proShopPhone: '+44 (0)1632 960123' }];
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderRound({ tab: 'Messages' });
+
+  await fireEventAsync.press(screen.getByLabelText('Call the pro shop'));
+
+  expect(openUrl).toHaveBeenCalledWith('tel:+441632960123');
+});
