@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import FullScreenError from '@/components/app/FullScreenError';
+import SuspensionNotice from '@/components/round/SuspensionNotice';
 import { useRoundRouting } from '@/hooks/useRoundRouting';
 import { useOptionalUser } from '@/hooks/useSession';
 import DeleteAccountScreen from '@/screens/auth/DeleteAccountScreen';
@@ -56,7 +57,12 @@ export default function PhoneNavigator(): ReactElement | null {
   return (
     <Stack.Navigator
       screenOptions={STACK_OPTIONS}
-      layout={(props) => <RootLayout {...props} />}
+      layout={(props) => (
+        <>
+          <RootLayout {...props} />
+          {isSignedIn && <SuspensionNotice />}
+        </>
+      )}
       initialRouteName={isSignedIn && isRoundInProgress ? 'Round' : undefined}
     >
       {isSignedIn ? (
