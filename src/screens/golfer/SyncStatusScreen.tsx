@@ -49,7 +49,7 @@ export default function SyncStatusScreen({
 
   return (
     <Screen
-      title="Saved on this phone"
+      title="Unsent changes"
       onBack={navigation.goBack}
       actions={
         isWaiting && (
