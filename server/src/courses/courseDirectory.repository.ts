@@ -1,3 +1,4 @@
+import type { LatLng } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { and, eq, exists, getTableColumns, like, max, or, sql } from 'drizzle-orm';
 
@@ -25,6 +26,14 @@ const SUMMARY_FIELDS = {
   ),
 };
 
+const CENTRE_OR_FIRST_TEE = sql<LatLng>`coalesce(
+  ${courses.centre},
+  (select ${holes.tee} from ${holes} where ${eq(holes.courseId, courses.id)} and ${holes.number} = 1)
+)`;
+
+const LAST_TEE_SET_ID = sql<string | null>`
+  (array_agg(${rounds.teeSetId} order by ${flights.teeTime} desc))[1]`;
+
 @Injectable()
 export class CourseDirectoryRepository {
   constructor(private readonly database: Database) {}
@@ -39,6 +48,7 @@ export class CourseDirectoryRepository {
       .select({
         courseId: flights.courseId,
         lastPlayedAt: max(flights.teeTime).as('last_played_at'),
+        lastTeeSetId: LAST_TEE_SET_ID.as('last_tee_set_id'),
       })
       .from(rounds)
       .innerJoin(flights, eq(flights.id, rounds.flightId))
@@ -46,7 +56,12 @@ export class CourseDirectoryRepository {
       .groupBy(flights.courseId)
       .as('played_courses');
     return client
-      .select({ ...SUMMARY_FIELDS, lastPlayedAt: playedCourses.lastPlayedAt })
+      .select({
+        ...SUMMARY_FIELDS,
+        centre: CENTRE_OR_FIRST_TEE,
+        lastPlayedAt: playedCourses.lastPlayedAt,
+        lastTeeSetId: playedCourses.lastTeeSetId,
+      })
       .from(courses)
       .innerJoin(clubs, eq(clubs.id, courses.clubId))
       .leftJoin(playedCourses, eq(playedCourses.courseId, courses.id))

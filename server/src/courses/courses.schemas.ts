@@ -21,7 +21,7 @@ const MAX_ATTRIBUTION_LENGTH = 200;
 
 export const holeCountSchema = z.literal([9, 18]);
 
-const teeSetSchema = z
+export const teeSetSchema = z
   .object({
     id: teeSetIdSchema,
     name: teeSetNameField,
@@ -82,6 +82,10 @@ export const courseSearchQuerySchema = z.object({
 export type CourseSearchQuery = z.infer<typeof courseSearchQuerySchema>;
 
 export const courseSearchResultSchema = courseSummarySchema
-  .extend({ lastPlayedAt: timestampSchema.nullable().describe("The caller's latest tee time") })
+  .extend({
+    centre: latLngSchema,
+    lastPlayedAt: timestampSchema.nullable().describe("The caller's latest tee time"),
+    lastTeeSetId: z.string().nullable().describe("The caller's tee set in that round"),
+  })
   .meta({ id: 'CourseSearchResult' });
 export type CourseSearchResult = z.infer<typeof courseSearchResultSchema>;

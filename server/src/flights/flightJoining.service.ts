@@ -38,19 +38,21 @@ export class FlightJoiningService {
     private readonly rateLimits: RateLimitsService,
   ) {}
 
+  /** `code` must not belong to an event's flight, which is previewed through its event. */
   async previewFlight(userId: string, code: string): Promise<FlightPreview> {
     const flightId = await this.resolveCode(userId, code);
-    const { courseId, courseRevision, eventId, plan } = await this.states.getState(flightId);
+    const { courseId, courseRevision, plan } = await this.states.getState(flightId);
     const course = await this.courses.getPublishedCourse(courseId, courseRevision);
     const players = await this.playersRepository.listPlayers(flightId);
     return {
+      type: 'flight',
       courseId,
-      eventId,
       plan,
       courseName: course.name,
+      teeSets: course.teeSets,
       utcOffsetMinutes: getUtcOffsetMinutes(plan.teeTime, course.timeZone),
       playerCount: players.length,
-      guests: eventId ? [] : players.filter((player) => player.userId === null),
+      guests: players.filter((player) => player.userId === null),
     };
   }
 

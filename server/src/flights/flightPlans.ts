@@ -1,11 +1,14 @@
-import { type FlightContext, listHolesInPlayingOrder, MS_PER_HOUR } from '@fairpace/domain';
+import {
+  type FlightContext,
+  listHolesInPlayingOrder,
+  MAX_TEE_TIME_OFFSET_HOURS,
+  MS_PER_HOUR,
+} from '@fairpace/domain';
 
 import type { PublishedCourse } from '../courses/courses.schemas.ts';
 import { ApiError } from '../errors/apiError.ts';
 import type { PlanRequest } from './flights.schemas.ts';
 import type { FlightState } from './flightState.ts';
-
-const MAX_TEE_TIME_OFFSET_HOURS = 24;
 
 export type PlanValues = Omit<FlightState['plan'], 'isShotgunStart'>;
 

@@ -8,10 +8,6 @@ import { FlightJoiningService } from './flightJoining.service.ts';
 import { FlightPlayersService } from './flightPlayers.service.ts';
 import {
   type Flight,
-  type FlightCodeRequest,
-  flightCodeRequestSchema,
-  type FlightPreview,
-  flightPreviewSchema,
   flightSchema,
   type GuestRequest,
   guestRequestSchema,
@@ -26,17 +22,6 @@ export class FlightPlayersController {
     private readonly players: FlightPlayersService,
     private readonly details: FlightDetailsService,
   ) {}
-
-  /** A POST, so that the code stays out of URLs and proxy logs. */
-  @Post('preview')
-  @AllowSignedIn()
-  @Returns(flightPreviewSchema)
-  previewFlight(
-    @CurrentSession() session: Session,
-    @Body({ schema: flightCodeRequestSchema }) { code }: FlightCodeRequest,
-  ): Promise<FlightPreview> {
-    return this.joining.previewFlight(session.userId, code);
-  }
 
   @Post('join')
   @AllowSignedIn()

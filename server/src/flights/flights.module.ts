@@ -40,6 +40,7 @@ import { FlightWritesRepository } from './flightWrites.repository.ts';
   exports: [
     ActiveFlightsService,
     FlightDetailsService,
+    FlightJoiningService,
     FlightPlayersRepository,
     FlightPlayersService,
     FlightProgressService,

@@ -1,7 +1,7 @@
 import { codeField, handicapField, MAX_PLAYERS_PER_FLIGHT, nameField } from '@fairpace/domain';
 import * as z from 'zod';
 
-import { holeCountSchema } from '../courses/courses.schemas.ts';
+import { holeCountSchema, teeSetSchema } from '../courses/courses.schemas.ts';
 import { holeNumberSchema, teeSetIdSchema } from '../courses/holes.schemas.ts';
 import { events } from '../database/schema/index.ts';
 import { idSchema, timestampSchema } from '../http/schemas.ts';
@@ -92,16 +92,12 @@ export const untrackedFlightRequestSchema = planRequestSchema
   .meta({ id: 'UntrackedFlightRequest' });
 export type UntrackedFlightRequest = z.infer<typeof untrackedFlightRequestSchema>;
 
-export const flightCodeRequestSchema = z
-  .object({ code: codeField })
-  .meta({ id: 'FlightCodeRequest' });
-export type FlightCodeRequest = z.infer<typeof flightCodeRequestSchema>;
-
 export const flightPreviewSchema = z
   .object({
+    type: z.literal('flight'),
     courseId: idSchema,
     courseName: z.string(),
-    eventId: idSchema.nullable().describe('When set, the golfer joins through the event'),
+    teeSets: z.array(teeSetSchema),
     plan: flightPlanSchema,
     utcOffsetMinutes: z.number(),
     playerCount: z.int(),
@@ -110,8 +106,9 @@ export const flightPreviewSchema = z
   .meta({ id: 'FlightPreview' });
 export type FlightPreview = z.infer<typeof flightPreviewSchema>;
 
-export const joinFlightRequestSchema = flightCodeRequestSchema
-  .extend({
+export const joinFlightRequestSchema = z
+  .object({
+    code: codeField,
     guestRoundId: idSchema.optional().describe("The guest's column to take over"),
     teeSetId: teeSetIdSchema.optional().describe("Default: the guest's or the flight's"),
   })

@@ -41,6 +41,33 @@ describe('search', () => {
     expect(await searchNames(golfer, 'fenby')).toEqual(['Willow', 'Alder']);
     expect(await searchNames(otherGolfer, 'fenby')).toEqual(['Alder', 'Willow']);
   });
+
+  it("returns the tee set of the golfer's latest round", async () => {
+    const golfer = await createUser(server);
+    const teeSets = ['yellow', 'red'].map((id) => ({
+      id,
+      name: id,
+      colour: id,
+      courseRating: null,
+      slope: null,
+    }));
+    const course = await createCourse(server, undefined, { name: 'Rowan', teeSets });
+    await createFlight(server, course, [golfer], { teeSetId: 'red' });
+    await createFlight(server, course, [golfer], { teeSetId: 'yellow', teeTime: 0 });
+
+    const { body } = await golfer.api.get('/courses?search=rowan');
+
+    expect(body[0].lastTeeSetId).toBe('red');
+  });
+
+  it('returns the first tee as the centre of a course without one', async () => {
+    const golfer = await createUser(server);
+    const course = await createCourse(server, undefined, { name: 'Larch', centre: null });
+
+    const { body } = await golfer.api.get('/courses?search=larch');
+
+    expect(body[0].centre).toEqual(course.holes[0].tee);
+  });
 });
 
 describe('a draft', () => {

@@ -19,7 +19,7 @@ function joinEvent(golfer, request) {
 }
 
 function lookUpCode(golfer, code) {
-  return golfer.api.post('/event-entries/lookup').send({ code });
+  return golfer.api.post('/codes/lookup').send({ code });
 }
 
 async function createListedGolfer(event, participant, overrides = {}) {

@@ -5,30 +5,31 @@ import type { Session } from '../../access/sessions.repository.ts';
 import { type Flight, flightSchema } from '../../flights/flights.schemas.ts';
 import { Returns } from '../../http/decorators.ts';
 import {
-  type EntryLookupRequest,
-  entryLookupRequestSchema,
-  type EntryPreview,
-  entryPreviewSchema,
+  type CodeLookupRequest,
+  codeLookupRequestSchema,
+  type CodePreview,
+  codePreviewSchema,
   type EntryRequest,
   entryRequestSchema,
 } from './entries.schemas.ts';
 import { EntriesService } from './entries.service.ts';
 
-@Controller('event-entries')
+@Controller()
 export class EntriesController {
   constructor(private readonly entries: EntriesService) {}
 
-  @Post('lookup')
+  /** A POST, so that the code stays out of URLs and proxy logs. */
+  @Post('codes/lookup')
   @AllowSignedIn()
-  @Returns(entryPreviewSchema)
-  previewEventEntry(
+  @Returns(codePreviewSchema)
+  lookUpCode(
     @CurrentSession() session: Session,
-    @Body({ schema: entryLookupRequestSchema }) { code }: EntryLookupRequest,
-  ): Promise<EntryPreview> {
-    return this.entries.previewEntry(session.userId, code);
+    @Body({ schema: codeLookupRequestSchema }) { code }: CodeLookupRequest,
+  ): Promise<CodePreview> {
+    return this.entries.lookUpCode(session.userId, code);
   }
 
-  @Post()
+  @Post('event-entries')
   @AllowSignedIn()
   @Returns(flightSchema)
   joinEvent(

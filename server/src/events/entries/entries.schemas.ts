@@ -2,18 +2,21 @@ import { codeField } from '@fairpace/domain';
 import * as z from 'zod';
 
 import { holeNumberSchema } from '../../courses/holes.schemas.ts';
-import { idSchema, timestampSchema } from '../../http/schemas.ts';
+import { flightPreviewSchema } from '../../flights/flights.schemas.ts';
+import { idSchema, latLngSchema, timestampSchema } from '../../http/schemas.ts';
 import { eventHeaderSchema } from '../events.schemas.ts';
 import { startSlotSchema } from '../flights/eventFlights.schemas.ts';
 
-export const entryLookupRequestSchema = z
-  .object({ code: codeField.describe("An event's code, or the code of one of its flights") })
-  .meta({ id: 'EventEntryLookupRequest' });
-export type EntryLookupRequest = z.infer<typeof entryLookupRequestSchema>;
+export const codeLookupRequestSchema = z
+  .object({ code: codeField.describe("A flight's or an event's code") })
+  .meta({ id: 'CodeLookupRequest' });
+export type CodeLookupRequest = z.infer<typeof codeLookupRequestSchema>;
 
 export const entryPreviewSchema = z
   .object({
+    type: z.literal('event'),
     event: eventHeaderSchema,
+    courseCentre: latLngSchema,
     isOpenEntryEnabled: z.boolean(),
     utcOffsetMinutes: z.number(),
     ownParticipantId: idSchema
@@ -30,8 +33,14 @@ export const entryPreviewSchema = z
   .meta({ id: 'EventEntryPreview' });
 export type EntryPreview = z.infer<typeof entryPreviewSchema>;
 
-export const entryRequestSchema = entryLookupRequestSchema
-  .extend({
+export const codePreviewSchema = z
+  .discriminatedUnion('type', [flightPreviewSchema, entryPreviewSchema])
+  .meta({ id: 'CodePreview' });
+export type CodePreview = z.infer<typeof codePreviewSchema>;
+
+export const entryRequestSchema = z
+  .object({
+    code: codeField.describe("An event's code, or the code of one of its flights"),
     participantId: idSchema.optional().describe("With a flight code: the caller's name"),
     newFlight: z
       .object({ teeTime: timestampSchema, startHole: holeNumberSchema })

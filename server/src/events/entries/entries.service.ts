@@ -9,6 +9,7 @@ import { ApiError } from '../../errors/apiError.ts';
 import { ActiveFlightsService } from '../../flights/activeFlights.service.ts';
 import { FlightDetailsService } from '../../flights/flightDetails.service.ts';
 import { createFieldError } from '../../flights/flightPlans.ts';
+import { FlightJoiningService } from '../../flights/flightJoining.service.ts';
 import { FlightPlayersRepository } from '../../flights/flightPlayers.repository.ts';
 import type { Flight } from '../../flights/flights.schemas.ts';
 import { RateLimitsService } from '../../rateLimits/rateLimits.service.ts';
@@ -21,7 +22,7 @@ import { EventFlightsRepository } from '../flights/eventFlights.repository.ts';
 import { EventFlightsService } from '../flights/eventFlights.service.ts';
 import { getEventUtcOffsetMinutes } from '../flights/startSlots.ts';
 import { ParticipantsService } from '../participants/participants.service.ts';
-import type { EntryPreview, EntryRequest } from './entries.schemas.ts';
+import type { CodePreview, EntryPreview, EntryRequest } from './entries.schemas.ts';
 import { createEntryError, findOwnParticipant, selectParticipant } from './entryRules.ts';
 
 @Injectable()
@@ -36,12 +37,20 @@ export class EntriesService {
     private readonly flightsRepository: EventFlightsRepository,
     private readonly activeFlights: ActiveFlightsService,
     private readonly flightDetails: FlightDetailsService,
+    private readonly joining: FlightJoiningService,
     private readonly players: FlightPlayersRepository,
     private readonly users: UsersService,
     private readonly rateLimits: RateLimitsService,
   ) {}
 
-  async previewEntry(userId: string, code: string): Promise<EntryPreview> {
+  /** One route takes both kinds of code, because a try on the wrong route would count as a guess. */
+  async lookUpCode(userId: string, code: string): Promise<CodePreview> {
+    return (await this.events.findCodeTarget(code))
+      ? this.previewEntry(userId, code)
+      : this.joining.previewFlight(userId, code);
+  }
+
+  private async previewEntry(userId: string, code: string): Promise<EntryPreview> {
     const target = await this.resolveCode(userId, code);
     const context = await this.editor.readContext(target.eventId);
     requireLiveEvent(context.event);
@@ -53,7 +62,9 @@ export class EntriesService {
       .filter(({ flightId }) => flightId === flight?.id)
       .map((participant) => ({ ...participant, isClaimed: participant.userId !== null }));
     return {
+      type: 'event',
       event: context.event,
+      courseCentre: context.course.centre,
       isOpenEntryEnabled: context.event.isOpenEntryEnabled,
       utcOffsetMinutes: getEventUtcOffsetMinutes(context),
       ownParticipantId: ownParticipant?.id ?? null,
