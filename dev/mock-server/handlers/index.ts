@@ -8,6 +8,7 @@ export { flightHandlers } from './flights';
 export { interventionHandlers } from './interventions';
 export { liveFlightHandlers } from './liveFlights';
 export { messageHandlers } from './messages';
+export { pastRoundHandlers } from './pastRounds';
 export { rankingHandlers } from './rankings';
 export { roundSummaryHandlers } from './roundSummaries';
 export { scoreHandlers } from './scores';

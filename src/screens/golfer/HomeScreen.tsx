@@ -1,7 +1,124 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import {
+  Button,
+  Column,
+  EmptyView,
+  PagedList,
+  QueryView,
+  SectionHeading,
+  SkeletonList,
+  SkeletonTiles,
+} from '@/components/common';
+import PagingFooter from '@/components/common/PagingFooter';
+import ActiveRoundCard from '@/components/home/ActiveRoundCard';
+import HomeGreeting from '@/components/home/HomeGreeting';
+import PastRoundCard from '@/components/home/PastRoundCard';
+import StaffEntryCard from '@/components/home/StaffEntryCard';
+import StatisticsTiles, { MIN_TILE_WIDTH } from '@/components/home/StatisticsTiles';
+import SyncNotice from '@/components/home/SyncNotice';
 import { Screen } from '@/components/layout';
+import { useOptionalActiveRound } from '@/hooks/useActiveRound';
+import { usePastRounds, useRoundHistorySync } from '@/hooks/usePastRounds';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { spacing } from '@/theme';
 
 export default function HomeScreen(): ReactElement {
-  return <Screen title="Home">{null}</Screen>;
+  const navigation = useRootNavigation();
+  const isFocused = useIsFocused();
+  const activeRound = useOptionalActiveRound();
+  const query = usePastRounds();
+  useRoundHistorySync();
+  // The server lists an abandoned round as past while it can still resume.
+  const pastRounds = (query.data ?? []).filter(
+    ({ id }) => id !== activeRound?.roundId || activeRound.progress.status === 'finished',
+  );
+
+  const header = (
+    <>
+      <HomeGreeting />
+      {activeRound && <ActiveRoundCard round={activeRound} />}
+      <SyncNotice />
+      <StaffEntryCard />
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <SkeletonTiles count={3} minTileWidth={MIN_TILE_WIDTH} />
+            <SkeletonList />
+          </>
+        }
+        isEmpty={() => pastRounds.length === 0}
+        empty={
+          activeRound ? (
+            <EmptyView
+              illustration="scorecard"
+              title="Enjoy your round"
+              message="Your scores and averages will appear here afterwards."
+            />
+          ) : (
+            <EmptyView
+              illustration="flag"
+              title="No rounds yet"
+              message="Tap Start round for distances, your pace and one scorecard for the whole flight."
+              action={{
+                label: 'Join with a code',
+                icon: 'account-multiple-plus-outline',
+                variant: 'outlined',
+                onPress: () => navigation.navigate('StartRound', { code: '' }),
+              }}
+            />
+          )
+        }
+      >
+        {() => (
+          <>
+            <StatisticsTiles />
+            <SectionHeading title="Past rounds" style={styles.heading} />
+          </>
+        )}
+      </QueryView>
+    </>
+  );
+
+  // Pages load on request: endless scrolling would keep "Delete my data" out of reach.
+  const footer = (
+    <Column align="center">
+      {query.hasNextPage && <PagingFooter paging={query} />}
+      <Button
+        variant="text"
+        icon="trash-can-outline"
+        label="Delete my data"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </Column>
+  );
+
+  return (
+    <Screen layout="fullBleed" hasHillFooter>
+      {isFocused && <StatusBar style="auto" />}
+      <PagedList
+        data={pastRounds}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <PastRoundCard
+            round={item}
+            onPress={() => navigation.navigate('RoundSummary', { roundId: item.id })}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={[styles.header, pastRounds.length === 0 && styles.grow]}
+        ListFooterComponent={footer}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  grow: { flexGrow: 1 },
+  heading: { marginTop: spacing.xs, marginBottom: -spacing.xs, paddingHorizontal: spacing.xs },
+});

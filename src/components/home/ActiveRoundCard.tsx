@@ -1,0 +1,87 @@
+import {
+  calculateDeltaMinutes,
+  getPaceStatus,
+  MS_PER_SECOND,
+  summarizeRound,
+} from '@fairpace/domain';
+import type { ReactElement } from 'react';
+
+import { Button, Card, Column, Icon, PaceStatusChip, Row, Text } from '@/components/common';
+import type { ActiveRound } from '@/hooks/useActiveRound';
+import { useNow } from '@/hooks/useNow';
+import { useScorecard } from '@/hooks/useScorecard';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useAppTheme } from '@/theme';
+import { formatDelta } from '@/utils';
+
+import HoleProgressBar from './HoleProgressBar';
+import { describeActiveRound } from './homeText';
+
+interface ActiveRoundCardProps {
+  round: ActiveRound;
+}
+
+const DELTA_REFRESH_INTERVAL_MS = 15 * MS_PER_SECOND;
+
+const STATUS_LABELS: Record<ActiveRound['progress']['status'], string> = {
+  waiting: 'Ready to tee off',
+  playing: 'Round in play',
+  abandoned: 'Round paused',
+  finished: 'Round finished',
+};
+
+export default function ActiveRoundCard({ round }: ActiveRoundCardProps): ReactElement {
+  const { colors } = useAppTheme();
+  const navigation = useRootNavigation();
+  const now = useNow(DELTA_REFRESH_INTERVAL_MS);
+  const { roundId, flight, holes, currentHole, progress, clockStoppedAt } = round;
+  const card = useScorecard().players.find((player) => player.roundId === roundId);
+
+  const hasStarted = progress.holeLogs.length > 0;
+  const isFinished = progress.status === 'finished';
+  const deltaMinutes = calculateDeltaMinutes(
+    progress.holeLogs,
+    flight.suspensions,
+    clockStoppedAt ?? now,
+  );
+  const holeIndex = holes.findIndex(({ number }) => number === currentHole.number);
+  const action = isFinished
+    ? { label: 'View summary', onPress: () => navigation.navigate('RoundSummary', { roundId }) }
+    : {
+        label: `${hasStarted ? 'Back to' : 'Go to'} hole ${currentHole.number}`,
+        onPress: () => navigation.navigate('Round'),
+      };
+
+  return (
+    <Card color="brand">
+      <Row justify="space-between" wrap>
+        <Row gap="xs">
+          <Icon name="circle" size={10} color={colors.accent} />
+          <Text variant="overline" color="accent">
+            {round.suspension ? 'Play suspended' : STATUS_LABELS[progress.status]}
+          </Text>
+        </Row>
+        {hasStarted && (
+          <PaceStatusChip
+            status={getPaceStatus(deltaMinutes)}
+            label={`${formatDelta(deltaMinutes)} min`}
+          />
+        )}
+      </Row>
+      <Column>
+        <Text variant="headlineMedium" color="onBrand" headingLevel={2} numberOfLines={2}>
+          {flight.event?.name ?? flight.courseName}
+        </Text>
+        {card && (
+          <Text color="onBrandVariant">
+            {describeActiveRound(round, summarizeRound(card), now)}
+          </Text>
+        )}
+      </Column>
+      {!isFinished && (
+        <HoleProgressBar holeCount={holes.length} currentIndex={hasStarted ? holeIndex : -1} />
+      )}
+      <Button variant="accent" trailingIcon="arrow-right" {...action} />
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { PastRound } from '@/api/generated';
+import { Card, Chip, Column, LeaderChip, PaceStatusChip, Row, Text } from '@/components/common';
+import { spacing } from '@/theme';
+import { formatHoursMinutes, formatScoreToPar, MISSING_VALUE } from '@/utils';
+
+import { describePastRound, describeScoredHoles } from './homeText';
+
+interface PastRoundCardProps {
+  round: PastRound;
+  onPress: () => void;
+}
+
+export default function PastRoundCard({ round, onPress }: PastRoundCardProps): ReactElement {
+  const { courseName, totals, time, isPersonalBest } = round;
+  const hasScores = totals.thru > 0;
+  const scoredHoles = describeScoredHoles(totals);
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Row gap="md">
+        <Column flex={1}>
+          <Text variant="titleMedium" numberOfLines={2}>
+            {courseName}
+          </Text>
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {describePastRound(round, new Date().getFullYear())}
+          </Text>
+          <Row wrap gap="xs" style={styles.chips}>
+            {time && (
+              <PaceStatusChip
+                status={time.paceStatus}
+                label={formatHoursMinutes(time.totalMinutes)}
+              />
+            )}
+            {totals.recordedFairwayCount > 0 && (
+              <Chip label={`${totals.fairwayPoints}/${totals.recordedFairwayCount} fairways`} />
+            )}
+            {scoredHoles !== null && <Chip label={scoredHoles} />}
+            {isPersonalBest && <LeaderChip label="Best" />}
+          </Row>
+        </Column>
+        <Column align="flex-end">
+          <Text variant="displaySmall">{hasScores ? totals.gross : MISSING_VALUE}</Text>
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {hasScores ? formatScoreToPar(totals.toPar) : 'No score'}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  chips: { marginTop: spacing.sm },
+});

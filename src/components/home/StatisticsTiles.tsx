@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { StatTile, TileGrid } from '@/components/common';
+import { useGolferStatistics } from '@/hooks/usePastRounds';
+import { formatHoursMinutes, formatNumber, formatPercent, MISSING_VALUE } from '@/utils';
+
+export const MIN_TILE_WIDTH = 96;
+
+function formatOptional(
+  value: number | null | undefined,
+  format: (value: number) => string,
+): string {
+  return typeof value === 'number' ? format(value) : MISSING_VALUE;
+}
+
+export default function StatisticsTiles(): ReactElement {
+  const { data: statistics } = useGolferStatistics();
+
+  return (
+    <TileGrid minTileWidth={MIN_TILE_WIDTH}>
+      <StatTile
+        isCompact
+        label={statistics?.holeCount === 9 ? 'Avg 9 holes' : 'Avg score'}
+        value={formatOptional(statistics?.averageScore, (score) => formatNumber(score, 1))}
+      />
+      <StatTile
+        isCompact
+        label="Fairways"
+        value={formatOptional(statistics?.fairwayHitRate, formatPercent)}
+      />
+      <StatTile
+        isCompact
+        label="Avg time"
+        value={formatOptional(statistics?.averageTotalMinutes, formatHoursMinutes)}
+      />
+    </TileGrid>
+  );
+}

@@ -1,0 +1,46 @@
+import type { RoundTotals, Timestamp } from '@fairpace/domain';
+
+import type { PastRound } from '@/api/generated';
+import type { ActiveRound } from '@/hooks/useActiveRound';
+import { formatFlightStart, formatLocalDate, formatScoreToPar, joinDetails } from '@/utils';
+
+const AFTERNOON_START_HOUR = 12;
+const EVENING_START_HOUR = 18;
+
+export function formatGreeting(displayName: string, hour: number): string {
+  const [firstName] = displayName.split(/\s+/);
+  if (hour < AFTERNOON_START_HOUR) return `Good morning, ${firstName}`;
+  return `Good ${hour < EVENING_START_HOUR ? 'afternoon' : 'evening'}, ${firstName}`;
+}
+
+/** "Hole 7 of 18 · +4 after 6 · Flight K7M2QD". */
+export function describeActiveRound(
+  { flight, progress, holes, currentHole }: ActiveRound,
+  { toPar, thru }: RoundTotals,
+  now: Timestamp,
+): string {
+  const score = thru > 0 && `${formatScoreToPar(toPar)} after ${thru}`;
+  const code = `Flight ${flight.code}`;
+  if (progress.status === 'finished') return joinDetails(score, code);
+  if (progress.holeLogs.length === 0)
+    return joinDetails(formatFlightStart({ ...flight, ...flight.plan }, now), code);
+
+  // "Hole 12 of 9" would be wrong for a flight that starts on another tee.
+  const holeTotal = flight.plan.startHole === 1 ? ` of ${holes.length}` : '';
+  return joinDetails(`Hole ${currentHole.number}${holeTotal}`, score, code);
+}
+
+/** "Sun 6 June · Yellow tees", with the year when it is not `currentYear`. */
+export function describePastRound(round: PastRound, currentYear: number): string {
+  const { playDate, event, teeSetName } = round;
+  return joinDetails(
+    formatLocalDate(playDate, playDate.startsWith(String(currentYear)) ? 'medium' : 'withYear'),
+    event?.name ?? (teeSetName && `${teeSetName} tees`),
+  );
+}
+
+/** Null for a complete 18-hole card, and for a card without scores. */
+export function describeScoredHoles({ thru, holeCount }: PastRound['totals']): string | null {
+  if (thru === 0 || thru === 18) return null;
+  return thru === holeCount ? `${holeCount} holes` : `${thru} of ${holeCount} holes`;
+}
