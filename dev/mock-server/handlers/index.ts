@@ -6,6 +6,7 @@ export { fixHandlers } from './fixes';
 export { flagHandlers } from './flags';
 export { flightHandlers } from './flights';
 export { interventionHandlers } from './interventions';
+export { joiningHandlers } from './joining';
 export { liveFlightHandlers } from './liveFlights';
 export { messageHandlers } from './messages';
 export { pastRoundHandlers } from './pastRounds';

@@ -1,0 +1,73 @@
+import { handicapField, nameField } from '@fairpace/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import * as z from 'zod';
+
+import type { GuestRequest, TeeSet } from '@/api/generated';
+import { FormDialog, NumberField, TextField } from '@/components/forms';
+
+import TeeSetChoice from './TeeSetChoice';
+
+interface GuestDialogProps {
+  teeSets: TeeSet[];
+  flightTeeSetId: string | null | undefined;
+  isSaving?: boolean;
+  error?: unknown;
+  onSubmit: (guest: GuestRequest) => void;
+  onDismiss: () => void;
+}
+
+const guestSchema = z.object({
+  name: nameField,
+  handicap: handicapField.nullable(),
+  teeSetId: z.string().optional(),
+});
+
+export default function GuestDialog({
+  teeSets,
+  flightTeeSetId,
+  isSaving,
+  error,
+  onSubmit,
+  onDismiss,
+}: GuestDialogProps): ReactElement {
+  const [roundId] = useState(() => randomUUID());
+  const { control, handleSubmit } = useForm<z.infer<typeof guestSchema>>({
+    resolver: zodResolver(guestSchema),
+    defaultValues: { name: '', handicap: null },
+  });
+  const { field: teeSetId } = useController({ control, name: 'teeSetId' });
+  const submitGuest = handleSubmit((guest) => onSubmit({ ...guest, roundId }));
+
+  return (
+    <FormDialog
+      title="Add a guest"
+      description="You keep their score. If they join later with the flight code, they can take it over."
+      control={control}
+      error={error}
+      onDismiss={onDismiss}
+      action={{ label: 'Add', isBusy: isSaving, onPress: submitGuest }}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={() => submitGuest()}
+      />
+      <NumberField control={control} name="handicap" label="Handicap (optional)" />
+      {teeSets.length > 1 && (
+        <TeeSetChoice
+          teeSets={teeSets}
+          value={teeSetId.value ?? flightTeeSetId}
+          onChange={teeSetId.onChange}
+        />
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,80 @@
+import { MAX_PLAYERS_PER_FLIGHT } from '@fairpace/domain';
+import type { ReactElement } from 'react';
+
+import type { FlightPlayer } from '@/api/generated';
+import { Avatar, Card, IconButton, IconCircle, ListRow, Text } from '@/components/common';
+import { useCurrentUser } from '@/hooks/useSession';
+import { joinDetails } from '@/utils';
+
+export type ListedPlayer = Pick<
+  FlightPlayer,
+  'roundId' | 'userId' | 'name' | 'handicap' | 'teeSetName'
+>;
+
+interface PlayerListProps {
+  players: ListedPlayer[];
+  /** Omitted in an event, whose organiser manages the players. */
+  guestActions?: {
+    onAdd: () => void;
+    onRemove: (guest: ListedPlayer) => void;
+    removingRoundId?: string;
+  };
+}
+
+export default function PlayerList({ players, guestActions }: PlayerListProps): ReactElement {
+  const user = useCurrentUser();
+
+  function describePlayer({ userId, handicap, teeSetName }: ListedPlayer): string {
+    return joinDetails(
+      userId === user.id && 'You',
+      userId === null && (guestActions ? 'Guest' : 'Not joined'),
+      handicap !== null && `Handicap ${handicap}`,
+      teeSetName,
+    );
+  }
+
+  return (
+    <Card
+      isFlush
+      title="Players"
+      trailing={
+        guestActions && (
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {`${players.length} of ${MAX_PLAYERS_PER_FLIGHT}`}
+          </Text>
+        )
+      }
+    >
+      {players.map((player, index) => (
+        <ListRow
+          key={player.roundId}
+          hasDivider={index > 0}
+          title={player.name}
+          subtitle={describePlayer(player)}
+          leading={<Avatar name={player.name} />}
+          actions={
+            guestActions &&
+            player.userId === null && (
+              <IconButton
+                icon="close"
+                label={`Remove ${player.name}`}
+                isBusy={guestActions.removingRoundId === player.roundId}
+                onPress={() => guestActions.onRemove(player)}
+              />
+            )
+          }
+        />
+      ))}
+      {guestActions && players.length < MAX_PLAYERS_PER_FLIGHT && (
+        <ListRow
+          hasDivider
+          title="Add a guest"
+          subtitle="For a partner without the app"
+          accessibilityLabel="Add a guest"
+          leading={<IconCircle icon="plus" tone="neutral" />}
+          onPress={guestActions.onAdd}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Share } from 'react-native';
+
+import { resolveApiUrl } from '@/api/apiClient';
+import type { Flight } from '@/api/generated';
+import { useToast } from '@/components/common';
+import { createJoinUrl } from '@/utils';
+
+interface FlightInvitation {
+  shareCode: (flight: Pick<Flight, 'code' | 'courseName'>) => Promise<void>;
+  copyCode: (code: string) => Promise<void>;
+}
+
+export function createFlightUrl(code: string): string {
+  return createJoinUrl(resolveApiUrl('/console'), code);
+}
+
+export function useFlightInvitation(): FlightInvitation {
+  const showToast = useToast();
+  return {
+    shareCode: async ({ code, courseName }) => {
+      const message = `Join my flight at ${courseName} in Fairpace with the code ${code}: ${createFlightUrl(code)}`;
+      await Share.share({ message }).catch(() =>
+        showToast(`Sharing did not work. The code is ${code}.`, { isError: true }),
+      );
+    },
+    copyCode: async (code) => {
+      if (await setStringAsync(code)) showToast('Code copied');
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { CourseSearchResult } from '@/api/generated';
+import { IconCircle, ListRow } from '@/components/common';
+import { joinDetails } from '@/utils';
+
+interface CourseRowProps {
+  course: CourseSearchResult;
+  onPress: () => void;
+  hasDivider?: boolean;
+  trailing?: ReactNode;
+}
+
+export default function CourseRow({ course, ...rowProps }: CourseRowProps): ReactElement {
+  return (
+    <ListRow
+      title={course.name}
+      subtitle={joinDetails(course.town, `${course.holeCount} holes`, `Par ${course.par}`)}
+      leading={<IconCircle icon="golf" />}
+      {...rowProps}
+    />
+  );
+}

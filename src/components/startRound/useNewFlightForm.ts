@@ -1,0 +1,76 @@
+import { memoize, omit } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import type { CourseSearchResult, GuestRequest } from '@/api/generated';
+import { useCourseSearch } from '@/hooks/useCourseSearch';
+import type { FlightEntry } from '@/hooks/useFlightEntry';
+
+import { type TeeTimeForm, useTeeTimeForm } from './useTeeTimeForm';
+
+interface PlanOptions {
+  teeSetId: string | undefined;
+  startHole: number;
+  holeCount: CourseSearchResult['holeCount'] | undefined;
+}
+
+export interface NewFlightForm {
+  /** Undefined while the user has to choose one. */
+  course: CourseSearchResult | undefined;
+  /** Null returns to the search. */
+  selectCourse: (course: CourseSearchResult | null) => void;
+  plan: PlanOptions;
+  changePlan: (changes: Partial<PlanOptions>) => void;
+  teeTimeForm: TeeTimeForm;
+  guests: GuestRequest[];
+  setGuests: (guests: GuestRequest[]) => void;
+  createEntry: () => Promise<FlightEntry | null>;
+}
+
+function createDefaultPlan(course: CourseSearchResult | undefined): PlanOptions {
+  const teeSet = course?.teeSets.find(({ id }) => id === course.lastTeeSetId) ?? course?.teeSets[0];
+  return { teeSetId: teeSet?.id, startHole: 1, holeCount: course?.holeCount };
+}
+
+/** Opens on the course and the tee set of the user's latest round. */
+export function useNewFlightForm(): NewFlightForm {
+  const recentCourse = useCourseSearch('').data?.find(({ lastPlayedAt }) => lastPlayedAt !== null);
+  const [selectedCourse, setSelectedCourse] = useState<CourseSearchResult | null>();
+  const [planChanges, setPlanChanges] = useState<Partial<PlanOptions>>({});
+  const [guests, setGuests] = useState<GuestRequest[]>([]);
+  // A retry repeats its flight id. With changed options, that id would return the earlier flight.
+  const [getFlightId] = useState(() =>
+    memoize<(requestJson: string) => string>(() => randomUUID()),
+  );
+
+  const course = selectedCourse === null ? undefined : (selectedCourse ?? recentCourse);
+  const plan = { ...createDefaultPlan(course), ...planChanges };
+  const teeTimeForm = useTeeTimeForm(course);
+
+  return {
+    course,
+    selectCourse: (nextCourse) => {
+      setSelectedCourse(nextCourse);
+      setPlanChanges({});
+      setGuests(guests.map((guest) => omit(guest, ['teeSetId'])));
+    },
+    plan,
+    changePlan: (changes) => {
+      setSelectedCourse(course);
+      setPlanChanges({ ...planChanges, ...changes });
+    },
+    teeTimeForm,
+    guests,
+    setGuests,
+    createEntry: async () => {
+      const choice = await teeTimeForm.submitTeeTime();
+      if (!course || !choice) return null;
+      const request = { courseId: course.id, ...plan, ...choice };
+      return {
+        type: 'new_flight',
+        body: { ...request, id: getFlightId(JSON.stringify(request)) },
+        guests,
+      };
+    },
+  };
+}

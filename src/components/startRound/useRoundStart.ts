@@ -1,0 +1,63 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useConfirm, useToast } from '@/components/common';
+import { useFlightInvitation } from '@/components/players/useFlightInvitation';
+import { type FlightEntry, useEnterFlight } from '@/hooks/useFlightEntry';
+import { useLocationAccess } from '@/hooks/useLocation';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+/** Resolves to null when the form shows a validation message. */
+type EntryFactory = () => Promise<FlightEntry | null>;
+type ExplanationResolver = (isAccepted: boolean) => void;
+
+interface RoundStart {
+  submission: UseMutationResult<void, Error, EntryFactory>;
+  /** Set while the location explanation must be shown. */
+  answerExplanation: ExplanationResolver | null;
+}
+
+/** Explains and requests location access, enters the flight, and opens the round. */
+export function useRoundStart(): RoundStart {
+  const navigation = useRootNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const { shareCode } = useFlightInvitation();
+  const { access, requestAccess } = useLocationAccess();
+  const [answerExplanation, setAnswerExplanation] = useState<ExplanationResolver | null>(null);
+  const enterFlight = useEnterFlight(() =>
+    confirm({
+      title: 'Leave your current flight?',
+      message: 'You can be in one flight at a time. Your scores so far are kept.',
+      confirmLabel: 'Leave and continue',
+      isDestructive: true,
+    }),
+  );
+
+  async function explainLocation(): Promise<void> {
+    Keyboard.dismiss();
+    const isAccepted = await new Promise<boolean>((resolve) => setAnswerExplanation(() => resolve));
+    setAnswerExplanation(null);
+    if (isAccepted) await requestAccess();
+  }
+
+  async function startRound(createEntry: EntryFactory): Promise<void> {
+    // First, because the position decides whether the form asks for a tee time.
+    if (access === 'undetermined') await explainLocation();
+    const entry = await createEntry();
+    if (!entry) return;
+
+    const { flight, isTracking } = await enterFlight(entry);
+    navigation.reset({
+      routes: isTracking ? [{ name: 'HomeTabs' }, { name: 'Round' }] : [{ name: 'HomeTabs' }],
+    });
+    if (entry.type === 'new_flight' || 'newFlight' in entry.body) {
+      showToast(`Your flight code is ${flight.code}`, {
+        action: { label: 'Share', onPress: () => shareCode(flight) },
+      });
+    }
+  }
+
+  return { submission: useMutation({ mutationFn: startRound }), answerExplanation };
+}

@@ -1,0 +1,69 @@
+import {
+  calculateDistanceMeters,
+  type LatLng,
+  MS_PER_MINUTE,
+  MS_PER_SECOND,
+} from '@fairpace/domain';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import type { DevicePosition, LocationService } from '@/services/location/types';
+
+import { useLocationAccess } from './useLocation';
+import { useRoundClient, useRoundRuntime } from './useRoundClient';
+
+/** From the centre, it covers the clubhouse and the car park of a long links course. */
+const COURSE_RADIUS_METERS = 2500;
+const MAX_POSITION_AGE_MS = MS_PER_MINUTE;
+/** Starting a round waits at most this long for GPS. */
+const POSITION_TIMEOUT_MS = 2 * MS_PER_SECOND;
+
+interface CoursePresence {
+  /** False while the position is unknown. */
+  isAway: boolean;
+  /** Waits for a position, also just after the permission was granted. */
+  checkIsAway: () => Promise<boolean>;
+}
+
+/** Any accuracy is accepted, because a round is often started indoors. */
+async function findFirstPosition(location: LocationService): Promise<DevicePosition | null> {
+  let finishSearch: (position: DevicePosition | null) => void;
+  const search = new Promise<DevicePosition | null>((resolve) => {
+    finishSearch = resolve;
+  });
+  const stopWatch = await location.watchPosition((position) => {
+    if (Date.now() - position.recordedAt <= MAX_POSITION_AGE_MS) finishSearch(position);
+  });
+  const timer = setTimeout(() => finishSearch(null), POSITION_TIMEOUT_MS);
+  return search.finally(() => {
+    clearTimeout(timer);
+    stopWatch();
+  });
+}
+
+/** Compares one position with `courseCentre`. The position never leaves the phone. */
+export function useCoursePresence(courseCentre: LatLng | undefined): CoursePresence {
+  const queryClient = useQueryClient();
+  const { location } = useRoundClient().services;
+  const { access } = useRoundRuntime();
+  const isGranted = useLocationAccess().access === 'granted';
+  const positionQuery = queryOptions({
+    queryKey: ['firstPosition'],
+    queryFn: () => findFirstPosition(location).catch(() => null),
+    networkMode: 'always',
+    staleTime: MAX_POSITION_AGE_MS,
+    gcTime: 0,
+  });
+  const { data } = useQuery({ ...positionQuery, enabled: isGranted });
+
+  function isPositionAway(position: DevicePosition | null | undefined): boolean {
+    if (!position || !courseCentre) return false;
+    const distanceMeters = calculateDistanceMeters(position, courseCentre);
+    return distanceMeters > COURSE_RADIUS_METERS + (position.accuracyMeters ?? 0);
+  }
+
+  return {
+    isAway: isPositionAway(data),
+    checkIsAway: async () =>
+      access.isGranted() && isPositionAway(await queryClient.fetchQuery(positionQuery)),
+  };
+}

@@ -1,0 +1,68 @@
+import { MS_PER_HOUR } from '@fairpace/domain';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+
+import { getErrorResponse } from '@/api/errors';
+import * as api from '@/api/generated';
+import { searchCoursesQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import { getServerTime } from '@/stores/clockStore';
+
+import { useRoundActions } from './useActiveRound';
+import { useRoundClient } from './useRoundClient';
+
+/** Tracking that started earlier would drain the battery, and reach its time limit mid-round. */
+const TRACKING_LEAD_TIME_MS = 2 * MS_PER_HOUR;
+
+export type FlightEntry =
+  | { type: 'new_flight'; body: api.FlightRequest; guests: api.GuestRequest[] }
+  | { type: 'flight'; body: api.JoinFlightRequest }
+  | { type: 'event'; body: api.EventEntryRequest };
+
+interface EntryResult {
+  flight: api.Flight;
+  /** False for a later tee time: tracking then starts when the user opens the round. */
+  isTracking: boolean;
+}
+
+/** A mutation, because each automatic refetch of a wrong code would count as a failed guess. */
+export function useCodeLookup(): UseMutationResult<api.CodePreview, Error, string> {
+  return useMutation({
+    mutationFn: async (code: string) => (await api.lookUpCode({ body: { code } })).data,
+  });
+}
+
+async function sendEntry(entry: FlightEntry): Promise<api.Flight> {
+  if (entry.type === 'flight') return (await api.joinFlight({ body: entry.body })).data;
+  if (entry.type === 'event') return (await api.joinEvent({ body: entry.body })).data;
+
+  let flight = (await api.createFlight({ body: entry.body })).data;
+  for (const body of entry.guests)
+    flight = (await api.addGuest({ path: { flightId: flight.id }, body })).data;
+  return flight;
+}
+
+/** Creates or joins a flight and opens its round. `confirmLeaving` runs if the user has another. */
+export function useEnterFlight(
+  confirmLeaving: () => Promise<boolean>,
+): (entry: FlightEntry) => Promise<EntryResult> {
+  const queryClient = useQueryClient();
+  const { sender, fetcher } = useRoundClient();
+  const { startRound, closeRound } = useRoundActions();
+
+  async function switchFlight(entry: FlightEntry, error: unknown): Promise<api.Flight> {
+    const response = getErrorResponse(error);
+    if (response?.code !== 'already_in_flight' || !(await confirmLeaving())) throw error;
+    await api.leaveFlight({ path: { flightId: String(response.params.flightId) } });
+    await closeRound();
+    return sendEntry(entry);
+  }
+
+  return async (entry) => {
+    // The previous round's scores and its finish can still be queued.
+    await sender.flushOutbox();
+    const flight = await sendEntry(entry).catch((error: unknown) => switchFlight(entry, error));
+    const isTracking = flight.plan.teeTime - getServerTime() <= TRACKING_LEAD_TIME_MS;
+    await (isTracking ? startRound(flight) : fetcher.openFlight(flight));
+    void queryClient.invalidateQueries({ queryKey: searchCoursesQueryKey() });
+    return { flight, isTracking };
+  };
+}

@@ -1,0 +1,21 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { addGuest, type GuestRequest, removeGuest } from '@/api/generated';
+
+import { useRoundActions } from './useActiveRound';
+
+export function useAddGuest(flightId: string): UseMutationResult<void, Error, GuestRequest> {
+  const { updateFlight } = useRoundActions();
+  return useMutation({
+    mutationFn: async (body: GuestRequest) =>
+      updateFlight((await addGuest({ path: { flightId }, body })).data),
+  });
+}
+
+export function useRemoveGuest(flightId: string): UseMutationResult<void, Error, string> {
+  const { updateFlight } = useRoundActions();
+  return useMutation({
+    mutationFn: async (roundId: string) =>
+      updateFlight((await removeGuest({ path: { flightId, roundId } })).data),
+  });
+}
