@@ -7,6 +7,8 @@ const ESM_PACKAGES = [
   '@expo',
   '@sentry',
   '@notifee',
+  // Babel must compile its worklets.
+  '@gorhom',
   'cheap-ruler',
   'color',
   'd3-',

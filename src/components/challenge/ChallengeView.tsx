@@ -11,6 +11,7 @@ import { formatCount } from '@/utils';
 
 import { describeFairways, formatRankedValue } from './challengeLabels';
 import FairwayGrid from './FairwayGrid';
+import FairwayInsightNotice from './FairwayInsightNotice';
 import RankingCard from './RankingCard';
 import RankingView from './RankingView';
 import ResultHeading from './ResultHeading';
@@ -73,6 +74,7 @@ export default function ChallengeView({
         />
         <FairwayGrid scores={listHoleScores(card)} currentHoleNumber={currentHoleNumber} />
       </Card>
+      <FairwayInsightNotice />
       {!isStrokeEvent && rankingView}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RoundSummary } from '@/api/generated';
@@ -16,11 +16,10 @@ export default function SummaryActions({ summary }: SummaryActionsProps): ReactE
   const navigation = useRootNavigation();
   const { canResume, resumption } = useRoundResumption(summary);
 
-  function resumeRound(): void {
-    resumption.mutate(undefined, {
-      onSuccess: () => navigation.popTo('Round', { screen: 'Hole' }),
-    });
-  }
+  // An effect, because the `Round` route of a reopened round exists only after the next render.
+  useEffect(() => {
+    if (resumption.isSuccess) navigation.popTo('Round', { screen: 'Hole' });
+  }, [resumption.isSuccess, navigation]);
 
   return (
     <>
@@ -32,7 +31,7 @@ export default function SummaryActions({ summary }: SummaryActionsProps): ReactE
             variant="outlined"
             size="large"
             isBusy={resumption.isPending}
-            onPress={resumeRound}
+            onPress={() => resumption.mutate()}
             style={styles.button}
           />
         )}

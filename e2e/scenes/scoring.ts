@@ -1,0 +1,163 @@
+import {
+  callApi,
+  createCourse,
+  createFlight,
+  DEMO_LOGINS,
+  registerGolfer,
+  signInDemoUser,
+} from '../support/api';
+import { expect } from '../support/fixtures';
+import { setOnline } from '../support/phone';
+import {
+  addGuests,
+  closeScoreSheet,
+  createOpenEvent,
+  enterEvent,
+  getButton,
+  openHoleSheet,
+  openRound,
+} from '../support/scoring';
+
+const STROKES_TO_PAR = [1, 0, 1, 0, 2, 0, -1, 1, 0, 3, 1, 0, -2];
+const FAIRWAYS = ['hit', 'hit', 'left', 'hit', 'right'];
+
+/** Scores the first `holeCount` holes for every player, and moves the flight to the next hole. */
+async function playHoles(golfer, flight, holeCount) {
+  const { players } = await callApi(golfer, 'GET', `/flights/${flight.id}/scorecard`);
+  for (const [playerIndex, { roundId, holes }] of players.entries()) {
+    for (const [holeIndex, { number, par }] of holes.slice(0, holeCount).entries()) {
+      const index = holeIndex + playerIndex * 3;
+      const toPar = STROKES_TO_PAR[index % STROKES_TO_PAR.length];
+      await callApi(golfer, 'PUT', `/rounds/${roundId}/scores/${number}`, {
+        strokes: par + toPar,
+        putts: toPar < 0 ? 1 : 2,
+        fairway: FAIRWAYS[index % FAIRWAYS.length],
+        penalties: toPar > 1 ? 1 : 0,
+      });
+    }
+  }
+  await callApi(golfer, 'POST', `/flights/${flight.id}/commands`, {
+    type: 'set_hole',
+    holeNumber: players[0].holes[holeCount].number,
+  });
+}
+
+async function openChallengeCard(page) {
+  await getButton(page, 'Hole').click();
+  await getButton(page, /^Challenge card/).click();
+}
+
+export async function showFairwayEvent({ openPhone, inspect }) {
+  const { event, organiser } = await createOpenEvent({ format: 'fairway' });
+  const [golfer, otherGolfer] = await Promise.all([
+    registerGolfer(),
+    registerGolfer('Jordan Vale'),
+  ]);
+  const flight = await enterEvent(golfer, event);
+  await addGuests(golfer, flight, ['Robin Achterberg', 'Sam Okafor', 'Kim Dahl']);
+  await playHoles(golfer, flight, 6);
+  const otherFlight = await enterEvent(otherGolfer, event);
+  await addGuests(otherGolfer, otherFlight, ['Ann', 'Ben', 'Cat', 'Dan']);
+  await playHoles(otherGolfer, otherFlight, 9);
+  await callApi(organiser, 'PUT', `/rounds/${flight.players[0].roundId}/scores/2/correction`, {
+    strokes: 6,
+  });
+  const page = await openPhone(golfer);
+  await openRound(page);
+
+  await getButton(page, 'Card').click();
+  await expect(getButton(page, 'Saved')).toBeVisible();
+  await inspect(page, 'scorecard');
+
+  await getButton(page, 'Score').click();
+  await getButton(page, '3 strokes').click();
+  await page.getByRole('radio', { name: 'Hit' }).click();
+  await page.getByRole('radiogroup', { name: 'Putts' }).getByRole('radio', { name: '1' }).click();
+  await inspect(page, 'score-sheet');
+  await getButton(page, '10 or more').click();
+  await inspect(page, 'score-sheet-high');
+  await closeScoreSheet(page);
+
+  await openHoleSheet(page, 2);
+  await expect(page.getByText('Corrected by the organiser')).toBeVisible();
+  await inspect(page, 'score-sheet-locked');
+  await closeScoreSheet(page);
+
+  await openChallengeCard(page);
+  await expect(getButton(page, 'Show all 9 players')).toBeVisible();
+  await inspect(page, 'challenge-event');
+  await getButton(page, 'Show all 9 players').click();
+  await expect(page.getByText('Midsummer Cup · Fairway challenge')).toBeVisible();
+  await inspect(page, 'challenge-whole-field');
+}
+
+export async function showStrokeEvent({ openPhone, inspect }) {
+  const { event, organiser } = await createOpenEvent({ format: 'stroke', rankingBasis: 'net' });
+  const golfer = await registerGolfer();
+  const flight = await enterEvent(golfer, event);
+  await addGuests(golfer, flight, [
+    'Maximiliana Featherstonehaugh-Cholmondeley',
+    'Sam Okafor',
+    'Sam Dahl',
+    'Kim',
+  ]);
+  await playHoles(golfer, flight, 17);
+  const page = await openPhone(golfer);
+  await openRound(page);
+
+  await getButton(page, 'Card').click();
+  await expect(getButton(page, 'Saved')).toBeVisible();
+  await inspect(page, 'scorecard-five-players');
+
+  await openChallengeCard(page);
+  await expect(page.getByText(/strokes after 17 holes/)).toBeVisible();
+  await inspect(page, 'challenge-stroke-event');
+
+  await callApi(organiser, 'PUT', `/events/${event.id}`, { ...event, isLiveScoringEnabled: false });
+  await expect(page.getByText('Results come at the end')).toBeVisible();
+  await inspect(page, 'challenge-live-scoring-off');
+}
+
+export async function showOfflineNineHoles({ openPhone, inspect }) {
+  const { course } = await createCourse();
+  const golfer = await registerGolfer();
+  await playHoles(golfer, await createFlight(golfer, course, { startHole: 10, holeCount: 9 }), 7);
+  const page = await openPhone(golfer);
+  await openRound(page);
+  await getButton(page, 'Card').click();
+  await setOnline(page, false);
+  await getButton(page, 'Score').click();
+  await getButton(page, 'Picked up').click();
+  await closeScoreSheet(page);
+  await inspect(page, 'scorecard-nine-holes-offline');
+
+  await openChallengeCard(page);
+  await expect(page.getByRole('heading', { name: 'Fairway challenge' })).toBeVisible();
+  await inspect(page, 'challenge-open-round');
+
+  await getButton(page, 'Hole').click();
+  await getButton(page, 'Round menu').click();
+  await page.getByRole('menuitem', { name: 'Finish round' }).click();
+  await getButton(page, 'Finish').click();
+  await expect(getButton(page, 'Resume round')).toBeVisible();
+  await inspect(page, 'summary-offline');
+}
+
+export async function showPastRound({ openPhone, inspect }) {
+  const page = await openPhone(await signInDemoUser(DEMO_LOGINS.heronLakes.golfer));
+  await page.getByText('Best', { exact: true }).first().click();
+  await expect(page.getByText('Your best here')).toBeVisible();
+  await inspect(page, 'summary');
+
+  await page.getByText(/fairway points?$/).click();
+  await expect(page.getByText(/of \d+ fairways/)).toBeVisible();
+  await inspect(page, 'challenge-past-round');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'View scorecard').click();
+  await expect(page.getByText(/Card closed/)).toBeVisible();
+  await inspect(page, 'scorecard-past-round');
+  await openHoleSheet(page, 1);
+  await expect(page.getByText('This card is closed')).toBeVisible();
+  await inspect(page, 'score-sheet-closed');
+}

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+
+import { callApi, createCourse } from './api';
+import { expect } from './fixtures';
+
+/** Today's live event with open entry, on a course of its own. */
+export async function createOpenEvent(settings) {
+  const { course, organiser } = await createCourse();
+  const event = await callApi(organiser, 'POST', '/events', {
+    id: randomUUID(),
+    courseId: course.id,
+    name: 'Midsummer Cup',
+    date: course.today,
+    rankingBasis: 'gross',
+    teeSetId: course.teeSets[0].id,
+    handicapAllowancePercent: 95,
+    isLiveScoringEnabled: true,
+    isOpenEntryEnabled: true,
+    ...settings,
+  });
+  await callApi(organiser, 'PUT', `/events/${event.id}/status`, { status: 'live' });
+  return { event, organiser };
+}
+
+/** Resolves to the new flight of `golfer`. */
+export function enterEvent(golfer, event, teeTime = Date.now()) {
+  return callApi(golfer, 'POST', '/event-entries', {
+    code: event.code,
+    newFlight: { teeTime, startHole: 1 },
+  });
+}
+
+export async function addGuests(golfer, flight, names) {
+  for (const name of names)
+    await callApi(golfer, 'POST', `/flights/${flight.id}/guests`, { roundId: randomUUID(), name });
+}
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Opens the round from Home. */
+export function openRound(page) {
+  return getButton(page, /^(Back to|Go to) hole/).click();
+}
+
+export function openHoleSheet(page, holeNumber) {
+  return getButton(page, new RegExp(`^Hole ${holeNumber}, par`)).click();
+}
+
+export async function closeScoreSheet(page) {
+  await getButton(page, 'Done').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}

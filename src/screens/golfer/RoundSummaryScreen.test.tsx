@@ -1,0 +1,100 @@
+import { MS_PER_DAY, MS_PER_MINUTE } from '@fairpace/domain';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { createRoundActions } from '@/services/round/roundActions';
+
+import { applyMockInputs, flightRecords } from '../../../dev/mock-server/handlers/flights';
+import { roundSummaryRecords } from '../../../dev/mock-server/handlers/roundSummaries';
+import { addMockScore, getMockScorecard } from '../../../dev/mock-server/handlers/scores';
+import { setOffline } from '../../../test/support/mockApi';
+import { renderPhoneApp } from '../../../test/support/renderApp';
+import { startRound } from '../../../test/support/testServices';
+
+function renderSummary(prepare) {
+  return renderPhoneApp({
+    routes: [{ name: 'RoundSummary', params: { roundId: 'round-1' } }],
+    prepare,
+  });
+}
+
+function finishFlight(at = Date.now()) {
+  flightRecords.flight.plan.teeTime = at - MS_PER_MINUTE;
+  applyMockInputs([
+    { type: 'tee_off', at: at - MS_PER_MINUTE },
+    { type: 'finish', at },
+  ]);
+}
+
+it('shows the time against par time and the minutes waited', async () => {
+  roundSummaryRecords.overrides = {
+    time: { totalMinutes: 238, deltaMin: -3, paceStatus: 'ok', holes: [] },
+    waitMinutes: 6.2,
+  };
+
+  await renderSummary();
+
+  expect(await screen.findByText('3 h 58')).toBeOnTheScreen();
+  expect(screen.getByText('3 min under par time')).toBeOnTheScreen();
+  expect(screen.getByText(/You waited 6 min for the flight ahead/)).toBeOnTheScreen();
+});
+
+it('counts only recorded fairways, greens and putts', async () => {
+  addMockScore('round-1', 1, { strokes: 4, putts: 2, fairway: 'hit' });
+  addMockScore('round-1', 2, { strokes: 7 });
+
+  await renderSummary();
+
+  expect(await screen.findByLabelText('Fairways: 1/1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Greens: 1/1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Putts: 2')).toBeOnTheScreen();
+});
+
+it('summarises a round that was scored and finished without signal', async () => {
+  applyMockInputs([{ type: 'tee_off', at: Date.now() - 12 * MS_PER_MINUTE }]);
+
+  await renderSummary(async (services) => {
+    await startRound(services);
+    setOffline();
+    const actions = createRoundActions(await services.roundRuntime.loadClient());
+    await actions.saveScore('flight-1', getMockScorecard().players[0], 1, { strokes: 6 });
+    await actions.finishRound();
+  });
+
+  expect(await screen.findByText('Round ended · 1 of 18 holes scored')).toBeOnTheScreen();
+  expect(screen.getByText('+2')).toBeOnTheScreen();
+  expect(screen.getByText('12 min')).toBeOnTheScreen();
+});
+
+it("shares the golfer's own figures", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  roundSummaryRecords.overrides = { playDate: '2027-06-06' };
+  addMockScore('round-1', 1, { strokes: 5, putts: 2, fairway: 'hit' });
+  await renderSummary();
+
+  await fireEventAsync.press(await screen.findByLabelText('Share round'));
+
+  expect(share).toHaveBeenCalledWith({
+    message:
+      'I shot 5 (+1) over 1 hole at Heron Lakes on Sun 6 June.\n1/1 fairways · 0/1 greens · 2 putts\nScored with Fairpace',
+  });
+});
+
+it("resumes today's round that is no longer open on this phone", async () => {
+  finishFlight();
+  await renderSummary();
+
+  await fireEventAsync.press(await screen.findByLabelText('Resume round'));
+
+  expect(await screen.findByLabelText('Score')).toBeOnTheScreen();
+  await waitFor(() => expect(flightRecords.flight.progress.status).toBe('playing'));
+});
+
+it('does not offer to resume a round of an earlier day', async () => {
+  finishFlight(Date.now() - 2 * MS_PER_DAY);
+
+  await renderSummary();
+
+  expect(await screen.findByLabelText('View scorecard')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Resume round')).toBeNull();
+});
