@@ -1,5 +1,3 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-
 import { createFakeBrowser } from '../fakes/fakeBrowser';
 import { renderStaffScreen } from './renderApp';
 
@@ -10,17 +8,4 @@ export function renderEvent(params = {}, browser = createFakeBrowser()) {
     roles: ['organiser'],
     services: { browser },
   });
-}
-
-/** Waits for the control with this accessibility label, and presses it. */
-export async function pressLabel(label) {
-  await fireEventAsync.press(await screen.findByLabelText(label));
-}
-
-export async function pressText(text) {
-  await fireEventAsync.press(await screen.findByText(text));
-}
-
-export async function enterText(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

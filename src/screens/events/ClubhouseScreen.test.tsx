@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { updateMockEvent } from '../../../dev/mock-server/handlers/events';
 import { addMockLeaderboardRow } from '../../../dev/mock-server/handlers/leaderboards';
 import { createFakeBrowser } from '../../../test/fakes/fakeBrowser';
-import { pressLabel } from '../../../test/support/events';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderConsole } from '../../../test/support/renderApp';
+import { pressControl } from '../../../test/support/userActions';
 
 function renderClubhouse() {
   return renderConsole({
@@ -20,7 +20,7 @@ describe('ClubhouseScreen', () => {
     Array.from({ length: 30 }, () => addMockLeaderboardRow());
     await renderClubhouse();
 
-    await pressLabel('Next page');
+    await pressControl('Next page');
 
     expect(screen.getByText('Golfer 30')).toBeOnTheScreen();
     expect(screen.queryByText('Golfer 2')).not.toBeOnTheScreen();

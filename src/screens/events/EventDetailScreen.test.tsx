@@ -1,12 +1,13 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { eventRecords, updateMockEvent } from '../../../dev/mock-server/handlers/events';
 import {
   addMockLeaderboardRow,
   leaderboardRecords,
 } from '../../../dev/mock-server/handlers/leaderboards';
-import { enterText, pressLabel, pressText, renderEvent } from '../../../test/support/events';
+import { renderEvent } from '../../../test/support/events';
 import { failRoute } from '../../../test/support/mockApi';
+import { fillFields, pressControl } from '../../../test/support/userActions';
 
 function createLateScore(holeNumber, isLocked = false) {
   const result = { status: 'holed', putts: null, fairway: null, penalties: null };
@@ -40,10 +41,10 @@ describe('EventDetailScreen', () => {
     addMockLeaderboardRow({ name: 'Jordan Vale' });
     await renderEvent();
 
-    await pressText('Jordan Vale');
-    await pressLabel('Hole 3, par 3: no score');
-    await enterText('Strokes', '4');
-    await pressLabel('Save correction');
+    await pressControl(/Jordan Vale/, 'row');
+    await pressControl('Hole 3, par 3: no score');
+    await fillFields({ Strokes: '4' });
+    await pressControl('Save correction');
 
     expect(
       await screen.findByText(/^Hole 3 corrected by Alex Moreau on \d+ \w+ at \d+:\d\d$/),
@@ -54,8 +55,8 @@ describe('EventDetailScreen', () => {
     const { participantId } = addMockLeaderboardRow();
     await renderEvent({ participantId });
 
-    await pressLabel('Status: Playing');
-    await pressText('Disqualified');
+    await pressControl('Status: Playing');
+    await pressControl('Disqualified', 'menuitem');
 
     expect((await screen.findAllByText('DQ'))[0]).toBeOnTheScreen();
   });
@@ -66,7 +67,7 @@ describe('EventDetailScreen', () => {
     ];
     await renderEvent();
 
-    await pressLabel('Close event');
+    await pressControl('Close event');
 
     expect(await screen.findByText('Holes 3, 16–18')).toBeOnTheScreen();
     expect(eventRecords.events[0].status).toBe('live');
@@ -81,8 +82,8 @@ describe('EventDetailScreen', () => {
     ];
     await renderEvent();
 
-    await pressLabel('Review');
-    await pressLabel('Apply all');
+    await pressControl('Review');
+    await pressControl('Apply all');
 
     await waitFor(() => expect(screen.queryByLabelText('Apply all')).not.toBeOnTheScreen());
     expect(leaderboardRecords.resolutions).toEqual([
@@ -94,9 +95,9 @@ describe('EventDetailScreen', () => {
     updateMockEvent({ status: 'closed' });
     await renderEvent();
 
-    await pressLabel('More event actions');
-    await pressText('Reopen event');
-    await pressLabel('Reopen');
+    await pressControl('More event actions');
+    await pressControl('Reopen event', 'menuitem');
+    await pressControl('Reopen');
 
     expect(await screen.findByText('Live scoring on')).toBeOnTheScreen();
   });
@@ -104,7 +105,7 @@ describe('EventDetailScreen', () => {
   it('turns live scoring off', async () => {
     await renderEvent({ tab: 'settings' });
 
-    await pressText('Live scoring');
+    await fireEventAsync.press(await screen.findByText('Live scoring'));
 
     expect(await screen.findByText('Live scoring off')).toBeOnTheScreen();
   });
@@ -113,10 +114,10 @@ describe('EventDetailScreen', () => {
     const event = updateMockEvent({ hasClubhouseLink: true });
     await renderEvent();
 
-    await pressLabel('More event actions');
-    await pressText('Clubhouse screen');
-    await pressLabel('Revoke link');
-    await pressLabel('Revoke');
+    await pressControl('More event actions');
+    await pressControl('Clubhouse screen', 'menuitem');
+    await pressControl('Revoke link');
+    await pressControl('Revoke');
 
     await screen.findByText('The link no longer works.');
     expect(event.hasClubhouseLink).toBe(false);
@@ -125,8 +126,8 @@ describe('EventDetailScreen', () => {
   it('returns to the list after deleting the event', async () => {
     await renderEvent({ tab: 'settings' });
 
-    await pressLabel('Delete event');
-    await pressLabel('Delete');
+    await pressControl('Delete event');
+    await pressControl('Delete');
 
     expect(await screen.findByText('No events yet')).toBeOnTheScreen();
   });

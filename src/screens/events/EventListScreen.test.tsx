@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMockEvent, eventRecords } from '../../../dev/mock-server/handlers/events';
-import { enterText, pressLabel } from '../../../test/support/events';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../test/support/renderApp';
+import { fillFields, pressControl } from '../../../test/support/userActions';
 
 async function createEvent(name) {
   await renderStaffScreen('EventList');
-  await pressLabel('New event');
-  await enterText('Event name', name);
-  await pressLabel('Create event');
+  await pressControl('New event');
+  await fillFields({ 'Event name': name });
+  await pressControl('Create event');
 }
 
 describe('EventListScreen', () => {

@@ -11,6 +11,7 @@ import {
   Touchable,
   useBreakpoint,
 } from '@/components/common';
+import ScoreMark from '@/components/scorecard/ScoreMark';
 import { radii, spacing, useAppTheme } from '@/theme';
 import { formatCount, formatScoreToPar, MISSING_VALUE } from '@/utils';
 
@@ -65,7 +66,7 @@ export default function NineHoleGrid({
       >
         {renderHeader(score.holeNumber, score.par)}
         <View style={styles.score}>
-          <Text>{score.strokes}</Text>
+          <ScoreMark score={score} size={34} />
         </View>
         <Row gap="xs" justify="center" style={styles.details}>
           {fairwayIcon && (

@@ -8,7 +8,8 @@ import {
   addMockEventFlight,
   startSheetRecords,
 } from '../../../../dev/mock-server/handlers/startSheets';
-import { enterText, pressLabel, pressText, renderEvent } from '../../../../test/support/events';
+import { renderEvent } from '../../../../test/support/events';
+import { fillFields, pressControl } from '../../../../test/support/userActions';
 
 const PARAMS = { tab: 'flights' };
 
@@ -21,10 +22,10 @@ describe('FlightsTab', () => {
     addMockParticipant();
     await renderEvent(PARAMS);
 
-    await pressLabel('Draw flights');
-    await pressLabel('Shotgun');
-    await enterText('First tee time', '930');
-    await pressLabel('Draw');
+    await pressControl('Draw flights');
+    await pressControl('Shotgun', 'radio');
+    await fillFields({ 'First tee time': '930' });
+    await pressControl('Draw');
 
     await screen.findByText('1 flight drawn');
     expect(startSheetRecords.drawRequests).toEqual([
@@ -43,8 +44,8 @@ describe('FlightsTab', () => {
     addMockEventFlight('08:10');
     await renderEvent(PARAMS);
 
-    await pressText('Jordan Vale');
-    await pressLabel('Move here: 8:10, hole 1');
+    await pressControl('Jordan Vale');
+    await pressControl('Move here: 8:10, hole 1');
 
     await screen.findByText('Jordan Vale moved');
     expect(player.flightId).toBe('flight-2');
@@ -54,11 +55,11 @@ describe('FlightsTab', () => {
     addPlayer('Jordan Vale', '08:00', { hasScores: true });
     await renderEvent(PARAMS);
 
-    await pressText('Jordan Vale');
-    await pressLabel('Replace');
-    await enterText('Name', 'Kim Dahl');
-    await pressLabel('Add and replace');
-    await pressLabel('Withdraw and replace');
+    await pressControl('Jordan Vale');
+    await pressControl('Replace');
+    await fillFields({ Name: 'Kim Dahl' });
+    await pressControl('Add and replace');
+    await pressControl('Withdraw and replace');
 
     await screen.findByText('Kim Dahl replaces Jordan Vale');
     expect(participantRecords.participants).toMatchObject([
@@ -71,8 +72,8 @@ describe('FlightsTab', () => {
     addPlayer('Jordan Vale', '08:00');
     const { browser } = await renderEvent(PARAMS);
 
-    await pressLabel('Print');
-    await pressText('Flight cards');
+    await pressControl('Print');
+    await pressControl('Flight cards', 'menuitem');
 
     expect(browser.printDocument.mock.lastCall[0]).toMatchObject({
       layout: 'flightCards',

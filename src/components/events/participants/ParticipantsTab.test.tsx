@@ -5,25 +5,27 @@ import {
   participantRecords,
 } from '../../../../dev/mock-server/handlers/participants';
 import { startListRecords } from '../../../../dev/mock-server/handlers/startLists';
-import { enterText, pressLabel, pressText, renderEvent } from '../../../../test/support/events';
+import { renderEvent } from '../../../../test/support/events';
 import { failRoute } from '../../../../test/support/mockApi';
+import { fillFields, pressControl } from '../../../../test/support/userActions';
 
 const PARAMS = { tab: 'participants' };
 
 async function chooseFile() {
+  addMockParticipant({ id: 'absent' });
   const { files } = await renderEvent(PARAMS);
   files.pickFile.mockResolvedValue({
     name: 'field.csv',
     requestOptions: { body: {}, bodySerializer: () => '' },
   });
-  if (participantRecords.participants.length > 0) await pressLabel('Add participants');
-  await pressText('Import start list');
-  await pressLabel('Choose file');
+  await pressControl('Add participants');
+  await pressControl('Import start list', 'menuitem');
+  await pressControl('Choose file');
 }
 
 async function submitImport(label = 'Import') {
   await waitFor(() => expect(screen.getByLabelText(label)).toBeEnabled());
-  await pressLabel(label);
+  await pressControl(label);
   await screen.findByText(/players? imported/);
   return startListRecords.importRequests[0];
 }
@@ -32,10 +34,10 @@ describe('participants', () => {
   it('adds a participant without an e-mail address', async () => {
     await renderEvent(PARAMS);
 
-    await pressLabel('Add participant');
-    await enterText('Name', 'Mika Laine');
-    await enterText('Handicap index', '6,4');
-    await pressLabel('Add');
+    await pressControl('Add participant');
+    await fillFields({ Name: 'Mika Laine' });
+    await fillFields({ 'Handicap index': '6,4' });
+    await pressControl('Add');
 
     await screen.findByText('Mika Laine added. Who is next?');
     expect(participantRecords.participants).toMatchObject([
@@ -47,9 +49,9 @@ describe('participants', () => {
     const participant = addMockParticipant({ name: 'Mika Laine', accountName: 'Pat Reyes' });
     await renderEvent(PARAMS);
 
-    await pressLabel('Actions for Mika Laine');
-    await pressText('Release name');
-    await pressLabel('Release');
+    await pressControl('Actions for Mika Laine');
+    await pressControl('Release name', 'menuitem');
+    await pressControl('Release');
 
     await screen.findByText('Mika Laine released');
     expect(participant.accountName).toBeNull();
@@ -60,8 +62,8 @@ describe('start list import', () => {
   it('uses the column that the organiser chooses', async () => {
     await chooseFile();
 
-    await pressLabel('Name: Name');
-    await pressText('Nickname');
+    await pressControl('Name: Name');
+    await pressControl('Nickname', 'menuitem');
 
     expect((await submitImport()).mapping.columns.name).toBe(1);
   });
@@ -79,16 +81,15 @@ describe('start list import', () => {
     startListRecords.problems = { 3: 'Enter a handicap from 0 to 54' };
     await chooseFile();
 
-    await pressLabel('Skip row 3');
+    await pressControl('Skip row 3');
 
     expect((await submitImport()).skippedRowNumbers).toEqual([3]);
   });
 
   it('removes a participant who is not in the file on request', async () => {
-    addMockParticipant({ id: 'absent' });
     await chooseFile();
 
-    await pressLabel('Remove');
+    await pressControl('Remove', 'radio');
 
     expect((await submitImport('Import and remove 1')).removedParticipantIds).toEqual(['absent']);
   });
@@ -107,7 +108,7 @@ describe('start list import', () => {
   it('asks for a computer on a phone', async () => {
     await renderEvent(PARAMS, null);
 
-    await pressLabel('Import start list');
+    await pressControl('Import start list');
 
     expect(screen.getByText('To import a file, open Fairpace on a computer.')).toBeOnTheScreen();
   });
