@@ -8,7 +8,9 @@ import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fa
 
 import { AppModule } from './app.module.ts';
 import type { ServerConfig } from './config/serverConfig.ts';
+import { serveConsoleFiles } from './console/consoleFiles.ts';
 import { migrateDatabase } from './database/migrateDatabase.ts';
+import { registerDefaultHeaders } from './http/defaultHeaders.ts';
 import { JsonLogger } from './logging/jsonLogger.ts';
 import { registerRequestLogging } from './logging/requestLogging.ts';
 import { PostgresIoAdapter } from './realtime/postgresIoAdapter.ts';
@@ -32,8 +34,10 @@ export async function createApp(config: ServerConfig): Promise<NestFastifyApplic
   );
 
   registerRequestLogging(adapter.getInstance());
+  registerDefaultHeaders(adapter.getInstance());
   await app.register(compress, { globalDecompression: false });
   await app.register(multipart);
+  await app.register(serveConsoleFiles, config);
   if (config.CORS_ORIGINS) {
     app.enableCors({
       origin: config.CORS_ORIGINS,

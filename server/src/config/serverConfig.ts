@@ -28,6 +28,7 @@ const environmentSchema = z
   })
   .transform((environment) => ({
     ...environment,
+    CONSOLE_DIRECTORY: path.resolve(environment.CONSOLE_DIRECTORY),
     CONSOLE_URL: environment.CONSOLE_URL ?? `${environment.PUBLIC_URL}/console`,
     MAIL_FROM:
       environment.MAIL_FROM ?? `Fairpace <no-reply@${new URL(environment.PUBLIC_URL).hostname}>`,

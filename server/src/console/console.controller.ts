@@ -6,8 +6,6 @@ import { AllowAnonymous, AllowSignedIn } from '../access/accessRules.ts';
 import { SERVER_CONFIG, type ServerConfig } from '../config/serverConfig.ts';
 import { Returns } from '../http/decorators.ts';
 
-export const CONSOLE_PATH = '/console';
-
 const mapSettingsSchema = z.object({ tileUrl: z.string().nullable() }).meta({ id: 'MapSettings' });
 
 @Controller()
