@@ -22,7 +22,10 @@ export function getTimeAgo(minutes) {
 
 /** Logs from hole 1 on, for `setHoleLogs`. */
 export function buildHoleLogs(entryMinutesAgo) {
-  return entryMinutesAgo.map((minutes, index) => ({ holeNumber: index + 1, enteredAt: getTimeAgo(minutes) }));
+  return entryMinutesAgo.map((minutes, index) => ({
+    holeNumber: index + 1,
+    enteredAt: getTimeAgo(minutes),
+  }));
 }
 
 /** A playing flight with a current position. */
