@@ -133,7 +133,7 @@ export const EVENT_PREPARATION_STEPS = [
   createStep('getEvent', 'organiser', undefined, { eventCode: 'code' }),
   createStep('joinEvent', 'player', ({ values }) => ({ body: { code: values.eventCode } })),
   createStep('joinEvent', 'otherPlayer', ({ values }) => ({ body: { code: values.eventCode } })),
-  createStep('previewEventEntry', 'otherPlayer', ({ values }) => ({
+  createStep('lookUpCode', 'otherPlayer', ({ values }) => ({
     body: { code: values.eventCode },
   })),
   createStep('listParticipants', 'organiser'),

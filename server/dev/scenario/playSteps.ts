@@ -113,7 +113,7 @@ export const PLAY_STEPS = [
   createStep('acknowledgeSuspension', 'player', () => ({ body: { at: Date.now() } })),
   createStep('resumePlay', 'marshal'),
 
-  createStep('previewFlight', 'visitor', ({ values }) => ({
+  createStep('lookUpCode', 'visitor', ({ values }) => ({
     body: { code: values.openFlightCode },
   })),
   createStep('joinFlight', 'visitor', ({ values }) => ({ body: { code: values.openFlightCode } })),

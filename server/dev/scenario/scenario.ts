@@ -71,15 +71,13 @@ async function insertMailedSecrets(
     },
     { ...validity, purpose: 'verification', tokenHash: hashToken(secrets.verificationToken) },
   ]);
-  await client
-    .insert(invitations)
-    .values({
-      ...validity,
-      clubId,
-      role: 'marshal',
-      tokenHash: hashToken(secrets.invitationToken),
-      sentAt: Date.now(),
-    });
+  await client.insert(invitations).values({
+    ...validity,
+    clubId,
+    role: 'marshal',
+    tokenHash: hashToken(secrets.invitationToken),
+    sentAt: Date.now(),
+  });
   return secrets;
 }
 

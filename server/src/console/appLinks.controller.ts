@@ -3,7 +3,7 @@ import { ApiExcludeController } from '@nestjs/swagger';
 
 import { AllowAnonymous } from '../access/accessRules.ts';
 import { SERVER_CONFIG, type ServerConfig } from '../config/serverConfig.ts';
-import { CONSOLE_PATH } from './console.controller.ts';
+import { CONSOLE_PATH } from './consoleFiles.ts';
 
 // Both must match app.config.ts.
 const APPLICATION_ID = 'golf.fairpace.app';

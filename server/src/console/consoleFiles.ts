@@ -7,6 +7,8 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerConfig } from '../config/serverConfig.ts';
 import { createHelmetOptions } from './securityHeaders.ts';
 
+export const CONSOLE_PATH = '/console';
+
 /** Every file name in these directories of the web build contains a hash of its content. */
 const HASHED_DIRECTORIES = ['_expo', 'assets'];
 
@@ -20,7 +22,7 @@ export async function serveConsoleFiles(
   for (const directory of HASHED_DIRECTORIES) {
     await fastify.register(fastifyStatic, {
       root: path.join(config.CONSOLE_DIRECTORY, directory),
-      prefix: `/console/${directory}/`,
+      prefix: `${CONSOLE_PATH}/${directory}/`,
       decorateReply: false,
       immutable: true,
       maxAge: '1y',
@@ -28,8 +30,8 @@ export async function serveConsoleFiles(
   }
 
   await fastify.register(fastifyStatic, { root: config.CONSOLE_DIRECTORY, serve: false });
-  fastify.get('/console/favicon.ico', (_request, reply) => reply.sendFile('favicon.ico'));
-  for (const url of ['/console', '/console/*']) {
+  fastify.get(`${CONSOLE_PATH}/favicon.ico`, (_request, reply) => reply.sendFile('favicon.ico'));
+  for (const url of [CONSOLE_PATH, `${CONSOLE_PATH}/*`]) {
     fastify.get(url, (_request, reply) => reply.sendFile('index.html'));
   }
 }
