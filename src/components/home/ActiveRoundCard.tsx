@@ -1,14 +1,9 @@
-import {
-  calculateDeltaMinutes,
-  getPaceStatus,
-  MS_PER_SECOND,
-  summarizeRound,
-} from '@fairpace/domain';
+import { getPaceStatus, summarizeRound } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
 import { Button, Card, Column, Icon, PaceStatusChip, Row, Text } from '@/components/common';
 import type { ActiveRound } from '@/hooks/useActiveRound';
-import { useNow } from '@/hooks/useNow';
+import { useRoundPace } from '@/hooks/useRoundPace';
 import { useScorecard } from '@/hooks/useScorecard';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { useAppTheme } from '@/theme';
@@ -21,8 +16,6 @@ interface ActiveRoundCardProps {
   round: ActiveRound;
 }
 
-const DELTA_REFRESH_INTERVAL_MS = 15 * MS_PER_SECOND;
-
 const STATUS_LABELS: Record<ActiveRound['progress']['status'], string> = {
   waiting: 'Ready to tee off',
   playing: 'Round in play',
@@ -33,17 +26,12 @@ const STATUS_LABELS: Record<ActiveRound['progress']['status'], string> = {
 export default function ActiveRoundCard({ round }: ActiveRoundCardProps): ReactElement {
   const { colors } = useAppTheme();
   const navigation = useRootNavigation();
-  const now = useNow(DELTA_REFRESH_INTERVAL_MS);
-  const { roundId, flight, holes, currentHole, progress, clockStoppedAt } = round;
+  const { now, deltaMin } = useRoundPace(round);
+  const { roundId, flight, holes, currentHole, progress } = round;
   const card = useScorecard().players.find((player) => player.roundId === roundId);
 
   const hasStarted = progress.holeLogs.length > 0;
   const isFinished = progress.status === 'finished';
-  const deltaMinutes = calculateDeltaMinutes(
-    progress.holeLogs,
-    flight.suspensions,
-    clockStoppedAt ?? now,
-  );
   const holeIndex = holes.findIndex(({ number }) => number === currentHole.number);
   const action = isFinished
     ? { label: 'View summary', onPress: () => navigation.navigate('RoundSummary', { roundId }) }
@@ -62,10 +50,7 @@ export default function ActiveRoundCard({ round }: ActiveRoundCardProps): ReactE
           </Text>
         </Row>
         {hasStarted && (
-          <PaceStatusChip
-            status={getPaceStatus(deltaMinutes)}
-            label={`${formatDelta(deltaMinutes)} min`}
-          />
+          <PaceStatusChip status={getPaceStatus(deltaMin)} label={`${formatDelta(deltaMin)} min`} />
         )}
       </Row>
       <Column>

@@ -1,14 +1,12 @@
 import { codeField } from '@fairpace/domain';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
-import { Button, Card } from '@/components/common';
+import OpenAppButton from '@/components/account/OpenAppButton';
+import { Card } from '@/components/common';
 import { AuthLayout } from '@/components/layout';
 import JoinCode from '@/components/players/JoinCode';
 import type { RootScreenProps } from '@/navigation/types';
 import { createJoinUrl } from '@/utils';
-
-const APP_BASE_URL = 'fairpace://console';
 
 /** What a browser shows for a shared link or a QR code that did not open the phone app. */
 export default function JoinLinkScreen({ route }: RootScreenProps<'StartRound'>): ReactElement {
@@ -32,12 +30,7 @@ export default function JoinLinkScreen({ route }: RootScreenProps<'StartRound'>)
       <Card color="brand">
         <JoinCode label="Your code" code={code} />
       </Card>
-      <Button
-        size="large"
-        label="Open the app"
-        trailingIcon="arrow-right"
-        onPress={() => Linking.openURL(createJoinUrl(APP_BASE_URL, code))}
-      />
+      <OpenAppButton path={createJoinUrl('', code)} />
     </AuthLayout>
   );
 }

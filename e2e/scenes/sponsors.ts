@@ -1,0 +1,35 @@
+import { fillFields, pressButton } from '../support/account';
+import { DEMO_LOGINS, signInDemoUser } from '../support/api';
+import { expect } from '../support/fixtures';
+
+const DARK_LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 300 60" fill="#1B2A5C">
+  <circle cx="30" cy="30" r="24"/>
+  <text x="66" y="43" font-family="sans-serif" font-weight="bold" font-size="36">Tidewell</text>
+</svg>`;
+
+export async function showSponsors({ openConsole, inspect }) {
+  const page = await openConsole(await signInDemoUser(DEMO_LOGINS.heronLakes.admin), '/sponsors');
+  await pressButton(page, 'Add sponsor');
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Choose a logo')).toBeVisible();
+  await inspect(page, 'sponsor-invalid');
+
+  const chooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Upload logo');
+  await (
+    await chooser
+  ).setFiles({ name: 'logo.svg', mimeType: 'image/svg+xml', buffer: Buffer.from(DARK_LOGO_SVG) });
+  await fillFields(page, { Name: 'Tidewell' });
+  await page.getByRole('checkbox', { name: 'Hole 16' }).click();
+  await expect(page.getByText('What golfers see')).toBeVisible();
+  await inspect(page, 'sponsor-preview');
+
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Tidewell saved')).toBeVisible();
+  await inspect(page, 'sponsors');
+
+  await pressButton(page, 'Remove Tidewell');
+  await pressButton(page, 'Remove');
+  await expect(page.getByText('Tidewell removed')).toBeVisible();
+  await inspect(page, 'sponsors-after-removal');
+}

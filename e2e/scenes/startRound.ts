@@ -1,0 +1,79 @@
+import { fillFields, pressButton } from '../support/account';
+import { callApi, createCourse, registerGolfer } from '../support/api';
+import { createDraftEvent, joinEventFlight, startShotgun } from '../support/events';
+import { expect } from '../support/fixtures';
+import { setPosition } from '../support/phone';
+
+const CODE_LABEL = 'Flight or event code';
+const FAR_POSITION = { lat: 10, lng: 10 };
+
+export async function showNewFlight({ openPhone, inspect }) {
+  const { course } = await createCourse();
+  const golfer = await registerGolfer();
+  const page = await openPhone(golfer);
+  await setPosition(page, FAR_POSITION);
+  await pressButton(page, 'Start round');
+  await expect(page.getByRole('button', { name: 'Heron Lakes' })).toBeVisible();
+  await inspect(page, 'start-round-search');
+
+  await page.getByRole('searchbox').fill(course.name);
+  await page.getByRole('button', { name: course.name }).click();
+  await inspect(page, 'start-round');
+
+  await pressButton(page, 'Start round');
+  await expect(page.getByText('Use your location?')).toBeVisible();
+  await inspect(page, 'start-round-location');
+
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('Enter your tee time')).toBeVisible();
+  await inspect(page, 'start-round-tee-time');
+
+  await page.getByRole('radio', { name: 'Now' }).click();
+  await pressButton(page, 'Add a guest');
+  await fillFields(page, { Name: 'Maximiliana Featherstonehaugh-Cholmondeley' });
+  await inspect(page, 'start-round-guest');
+
+  await pressButton(page, 'Add');
+  await setPosition(page, course.holes[0].tee);
+  await pressButton(page, 'Start round');
+  await pressButton(page, 'Round menu');
+  await page.getByRole('menuitem', { name: 'Players' }).click();
+  await expect(page.getByText('2 of 5')).toBeVisible();
+  await inspect(page, 'flight-players');
+
+  await pressButton(page, 'Show QR code');
+  await inspect(page, 'flight-players-qr-code');
+
+  const { flight } = await callApi(golfer, 'GET', '/me/active-flight');
+  const partnerPage = await openPhone(
+    await registerGolfer('Robin Ashby'),
+    `/join?code=${flight.code}`,
+  );
+  await partnerPage.getByRole('radio', { name: 'Join as a new player' }).click();
+  await inspect(partnerPage, 'join-flight');
+}
+
+export async function showEventEntry({ openPhone, inspect }) {
+  const draft = await createDraftEvent({ isOpenEntryEnabled: true });
+  const [flight] = await startShotgun(draft, ['Jordan Vale', 'Noor Haddad', 'Alex Moreau']);
+  await joinEventFlight(flight);
+  const page = await openPhone(await registerGolfer());
+  await pressButton(page, 'Join with a code');
+  await fillFields(page, { [CODE_LABEL]: '000000' });
+  await expect(page.getByText('No flight or event has this code')).toBeVisible();
+  await inspect(page, 'join-unknown-code');
+
+  await fillFields(page, { [CODE_LABEL]: draft.event.code });
+  await expect(page.getByText('Start your own flight')).toBeVisible();
+  await inspect(page, 'join-open-event');
+
+  await fillFields(page, { [CODE_LABEL]: flight.code });
+  await expect(page.getByText('Which player are you?')).toBeVisible();
+  await inspect(page, 'join-event-flight');
+}
+
+export async function showJoinLink({ openConsole, inspect }) {
+  const page = await openConsole(null, '/join?code=k7m2qd');
+  await expect(page.getByText('K7M2QD')).toBeVisible();
+  await inspect(page, 'join-link');
+}

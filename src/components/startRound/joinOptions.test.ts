@@ -1,0 +1,70 @@
+import {
+  createMockEntryPreview,
+  createMockFlightPreview,
+} from '../../../dev/mock-server/handlers/joining';
+import { getJoinOptions } from './joinOptions';
+
+const USER = { displayName: 'Zoë Moreau', email: 'zoe@example.com', isEmailVerified: true };
+const EVENT_FLIGHT = {
+  participants: [
+    { id: 'ann', name: 'Ann Lee', isClaimed: true },
+    { id: 'ben', name: 'Ben Roy', isClaimed: false },
+    { id: 'cat', name: 'Cat Fox', isClaimed: false },
+  ],
+};
+
+function createGuestsPreview(names, playerCount = names.length + 1) {
+  return createMockFlightPreview({
+    playerCount,
+    guests: names.map((name) => ({ roundId: name, name })),
+  });
+}
+
+function listEnabledIds(preview) {
+  return getJoinOptions(preview, USER)
+    .players.filter(({ isDisabled }) => !isDisabled)
+    .map(({ id }) => id);
+}
+
+describe('a flight code', () => {
+  test('adds a new player to a flight without guests', () => {
+    expect(getJoinOptions(createGuestsPreview([]), USER).defaultPlayerId).toBe('new');
+  });
+
+  test("suggests the guest with the user's first name, ignoring case and accents", () => {
+    expect(getJoinOptions(createGuestsPreview(['Sam', 'zoe']), USER).defaultPlayerId).toBe('zoe');
+  });
+
+  test('suggests no guest with another surname', () => {
+    expect(getJoinOptions(createGuestsPreview(['Zoë Park']), USER).defaultPlayerId).toBeUndefined();
+  });
+
+  test("offers only the guests' columns in a full flight", () => {
+    expect(listEnabledIds(createGuestsPreview(['Sam'], 5))).toEqual(['Sam']);
+  });
+});
+
+describe("an event's code", () => {
+  test.each([
+    [{}, ['ben', 'cat']],
+    [{ isOpenEntryEnabled: true }, ['ben', 'cat', 'new']],
+    [{ ownParticipantId: 'ann', isOpenEntryEnabled: true }, ['ann']],
+  ])('with %j offers the players %j', (overrides, expected) => {
+    expect(listEnabledIds(createMockEntryPreview({ flight: EVENT_FLIGHT, ...overrides }))).toEqual(
+      expected,
+    );
+  });
+
+  test.each([
+    [{ ownParticipantId: 'ann' }, true, 'not in a flight yet'],
+    [{}, true, 'zoe@example.com is not on the start list'],
+    [{}, false, 'verify your e-mail address'],
+  ])('with %j and isEmailVerified %s explains "%s"', (overrides, isEmailVerified, expected) => {
+    const { notice } = getJoinOptions(createMockEntryPreview(overrides), {
+      ...USER,
+      isEmailVerified,
+    });
+
+    expect(notice).toContain(expected);
+  });
+});

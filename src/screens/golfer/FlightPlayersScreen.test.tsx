@@ -1,0 +1,80 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { flightRecords } from '../../../dev/mock-server/handlers/flights';
+import { failRoute } from '../../../test/support/mockApi';
+import { renderRound } from '../../../test/support/renderApp';
+
+function renderPlayers() {
+  return renderRound({ routes: [{ name: 'FlightPlayers' }] });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function addGuest(name) {
+  await pressButton('Add a guest');
+  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  await pressButton('Add');
+}
+
+test('shares the code with its link', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await renderPlayers();
+
+  await pressButton('Share code');
+
+  expect(share.mock.calls[0][0].message).toContain('/console/join?code=K7M2QX');
+});
+
+test('adds a guest', async () => {
+  await renderPlayers();
+
+  await addGuest('Robin Ashby');
+
+  expect(await screen.findByText('3 of 5')).toBeOnTheScreen();
+});
+
+test("keeps a guest's name when saving fails", async () => {
+  failRoute('post', '/flights/:flightId/guests', 409, 'flight_full', { limit: 5 });
+  await renderPlayers();
+
+  await addGuest('Robin Ashby');
+
+  expect(await screen.findByText('This flight is full. It holds 5 players.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Robin Ashby')).toBeOnTheScreen();
+});
+
+test('removes a guest after a confirmation', async () => {
+  await renderPlayers();
+
+  await pressButton('Remove Sam Okafor');
+  await pressButton('Remove');
+
+  expect(await screen.findByText('1 of 5')).toBeOnTheScreen();
+});
+
+test("offers no guests in an event's flight", async () => {
+  flightRecords.flight.event = {
+    id: 'event-1',
+    name: 'Midsummer Cup',
+    format: 'stroke',
+    status: 'live',
+  };
+
+  await renderPlayers();
+
+  expect(await screen.findByText('Not joined · Yellow')).toBeOnTheScreen();
+  expect(screen.queryByText('Add a guest')).toBeNull();
+});
+
+test('returns to Home and stops tracking after leaving', async () => {
+  const { location } = await renderPlayers();
+
+  await pressButton('Leave flight');
+  await pressButton('Leave');
+
+  expect(await screen.findByText('No rounds yet')).toBeOnTheScreen();
+  expect(location.isTracking()).toBe(false);
+});

@@ -1,0 +1,90 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { FlatList } from 'react-native';
+
+import { createRoundActions } from '@/services/round/roundActions';
+
+import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/accounts';
+import { applyMockInputs } from '../../../dev/mock-server/handlers/flights';
+import {
+  createMockPastRound,
+  pastRoundRecords,
+} from '../../../dev/mock-server/handlers/pastRounds';
+import { addMockScore } from '../../../dev/mock-server/handlers/scores';
+import { failRoute, setOffline } from '../../../test/support/mockApi';
+import { renderPhoneApp } from '../../../test/support/renderApp';
+import { startRound } from '../../../test/support/testServices';
+
+async function renderHomeDuringRound() {
+  applyMockInputs([{ type: 'tee_off', at: Date.now() }]);
+  const { roundRuntime } = await renderPhoneApp({
+    routes: [{ name: 'HomeTabs' }],
+    prepare: startRound,
+  });
+  await screen.findByText('Round in play');
+  return createRoundActions(await roundRuntime.loadClient());
+}
+
+test('shows "No rounds yet" to a new golfer', async () => {
+  await renderPhoneApp();
+
+  expect(await screen.findByText('No rounds yet')).toBeOnTheScreen();
+  expect(screen.queryByText('Staff console')).toBeNull();
+});
+
+test('shows the averages and the past rounds', async () => {
+  pastRoundRecords.rounds = [createMockPastRound()];
+  pastRoundRecords.statistics.averageScore = 86.42;
+
+  await renderPhoneApp();
+
+  expect(await screen.findByText('86.4')).toBeOnTheScreen();
+  expect(screen.getByText('9/14 fairways')).toBeOnTheScreen();
+});
+
+test('loads the next page of rounds on request', async () => {
+  pastRoundRecords.rounds = range(11).map((index) => createMockPastRound({ id: `past-${index}` }));
+  await renderPhoneApp();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Show more', busy: false }));
+
+  await waitFor(() => expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(11));
+});
+
+test('shows the round in play when the past rounds fail to load', async () => {
+  failRoute('get', '/me/rounds', 500, 'internal_error');
+  addMockScore('round-1', 1, { strokes: 5 });
+
+  await renderHomeDuringRound();
+
+  expect(await screen.findByText('Try again')).toBeOnTheScreen();
+  expect(screen.getByText('Hole 1 of 18 · +1 after 1 · Flight K7M2QX')).toBeOnTheScreen();
+});
+
+test('lists a round once its finish is sent', async () => {
+  const { finishRound } = await renderHomeDuringRound();
+  await screen.findByText('Enjoy your round');
+  pastRoundRecords.rounds = [createMockPastRound({ id: 'round-1' })];
+
+  await act(finishRound);
+
+  expect(await screen.findByText('9/14 fairways')).toBeOnTheScreen();
+});
+
+test('leads from an unsent change to the list of unsent changes', async () => {
+  const { setHole } = await renderHomeDuringRound();
+  act(() => setOffline());
+  await act(() => setHole(2));
+
+  fireEvent.press(await screen.findByText('Review'));
+
+  expect(await screen.findByText('Unsent changes')).toBeOnTheScreen();
+});
+
+test('offers staff the console', async () => {
+  accountRecords.user.clubs = [{ ...MOCK_CLUB, roles: ['marshal'] }];
+
+  await renderPhoneApp();
+
+  expect(await screen.findByText('Heron Lakes Golf Club · Marshal')).toBeOnTheScreen();
+});

@@ -1,0 +1,193 @@
+import { movePoint, MS_PER_HOUR } from '@fairpace/domain';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { http } from 'msw';
+
+import { createErrorResponse, MOCK_API_URL } from '../../../dev/mock-server/createHandler';
+import { MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
+import { flightRecords } from '../../../dev/mock-server/handlers/flights';
+import {
+  createMockEntryPreview,
+  createMockFlightPreview,
+  joiningRecords,
+} from '../../../dev/mock-server/handlers/joining';
+import { mockServer } from '../../../dev/mock-server/server';
+import { createFakeLocation } from '../../../test/fakes/fakeLocation';
+import { renderPhoneApp } from '../../../test/support/renderApp';
+
+const CODE_TOAST = 'Your flight code is K7M2QX';
+
+function renderStartRound({ code, access = 'granted', position = MOCK_COURSE.centre } = {}) {
+  const location = createFakeLocation();
+  location.setAccess(access);
+  location.watchPosition = async (listener) => {
+    listener({ ...position, accuracyMeters: 50, recordedAt: Date.now() });
+    return () => undefined;
+  };
+  return renderPhoneApp({
+    routes: [{ name: 'StartRound', params: { code } }],
+    services: { location },
+  });
+}
+
+function markCourseAsRecent() {
+  Object.assign(joiningRecords.searchResults[0], { lastPlayedAt: 1, lastTeeSetId: 'red' });
+}
+
+function failOnce(path, status, code, params) {
+  mockServer.use(
+    http.post(MOCK_API_URL + path, () => createErrorResponse(status, code, params), { once: true }),
+  );
+}
+
+async function pressControl(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+describe('a new flight', () => {
+  test('starts now on the latest course and tee set with one tap', async () => {
+    markCourseAsRecent();
+    const { location } = await renderStartRound();
+
+    await pressControl('button', 'Start round');
+
+    await screen.findByText(CODE_TOAST);
+    expect(joiningRecords.requests).toEqual([
+      {
+        id: expect.any(String),
+        courseId: 'course-1',
+        teeSetId: 'red',
+        startHole: 1,
+        holeCount: 18,
+      },
+    ]);
+    expect(location.isTracking()).toBe(true);
+  });
+
+  test('is created with the chosen course, holes and guests', async () => {
+    await renderStartRound();
+    await pressControl('button', /Heron Lakes/);
+    await pressControl('radio', '9 holes');
+    await pressControl('button', 'Start on: Hole 1');
+    await pressControl('menuitem', 'Hole 10');
+    await pressControl('button', 'Add a guest');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Robin');
+    await pressControl('button', 'Add');
+
+    await pressControl('button', 'Start round');
+
+    await screen.findByText(CODE_TOAST);
+    expect(joiningRecords.requests).toMatchObject([{ startHole: 10, holeCount: 9 }]);
+    expect(flightRecords.flight.players.at(-1).name).toBe('Robin');
+  });
+
+  test('shows an empty state for a search without results', async () => {
+    await renderStartRound();
+
+    fireEvent.changeText(await screen.findByLabelText('Search by course or town'), 'Nowhere');
+
+    expect(await screen.findByText('No course found')).toBeOnTheScreen();
+  });
+
+  test('needs a tee time once the first position is away from the course', async () => {
+    markCourseAsRecent();
+    await renderStartRound({
+      access: 'undetermined',
+      position: movePoint(MOCK_COURSE.centre, 20_000, 0),
+    });
+
+    await pressControl('button', 'Start round');
+    await pressControl('button', 'Continue');
+
+    expect(await screen.findByText('Enter your tee time, like 08:30')).toBeOnTheScreen();
+    expect(joiningRecords.requests).toEqual([]);
+  });
+
+  test('starts without the system prompt when the explanation is declined', async () => {
+    markCourseAsRecent();
+    const { location } = await renderStartRound({ access: 'undetermined' });
+
+    await pressControl('button', 'Start round');
+    await pressControl('button', 'Not now');
+
+    expect(await screen.findByText(CODE_TOAST)).toBeOnTheScreen();
+    expect(location.requestPermission).not.toHaveBeenCalled();
+  });
+
+  test('waits on Home without tracking when its tee time is hours away', async () => {
+    markCourseAsRecent();
+    flightRecords.flight.plan.teeTime += 5 * MS_PER_HOUR;
+    const { location } = await renderStartRound();
+
+    await pressControl('button', 'Start round');
+
+    expect(await screen.findByText('Go to hole 1')).toBeOnTheScreen();
+    expect(location.isTracking()).toBe(false);
+  });
+
+  test('keeps its id when the start is repeated after a failure', async () => {
+    markCourseAsRecent();
+    failOnce('/flights/:flightId/guests', 500, 'internal_error');
+    await renderStartRound();
+    await pressControl('button', 'Add a guest');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Robin');
+    await pressControl('button', 'Add');
+    await pressControl('button', 'Start round');
+    await screen.findByText(/Something went wrong on our side/);
+
+    await pressControl('button', 'Start round');
+
+    await screen.findByText(CODE_TOAST);
+    expect(joiningRecords.requests[1].id).toBe(joiningRecords.requests[0].id);
+  });
+});
+
+describe('a code', () => {
+  test('shows its error beside the field', async () => {
+    await renderStartRound({ code: 'ZZZZZZ' });
+
+    expect(await screen.findByText(/No flight or event has this code/)).toBeOnTheScreen();
+  });
+
+  test("takes over a guest's column", async () => {
+    joiningRecords.previewsByCode.K7M2QX = createMockFlightPreview({
+      guests: [{ roundId: 'round-2', name: 'Al' }],
+    });
+    await renderStartRound();
+    await pressControl('radio', 'Join with a code');
+    fireEvent.changeText(screen.getByLabelText('Flight or event code'), 'k7m 2qx');
+    await pressControl('radio', /Take over/);
+
+    await pressControl('button', 'Join flight');
+
+    await screen.findByText('Score');
+    expect(joiningRecords.requests).toEqual([{ code: 'K7M2QX', guestRoundId: 'round-2' }]);
+  });
+
+  test('moves a golfer out of their current flight after a confirmation', async () => {
+    joiningRecords.previewsByCode.K7M2QX = createMockFlightPreview();
+    failOnce('/flights/join', 409, 'already_in_flight', { flightId: 'flight-0' });
+    await renderStartRound({ code: 'K7M2QX' });
+
+    await pressControl('button', 'Join flight');
+    await pressControl('button', 'Leave and continue');
+
+    expect(await screen.findByText('Score')).toBeOnTheScreen();
+  });
+
+  test('creates a flight in an event with open entry', async () => {
+    joiningRecords.previewsByCode.MC7X4P = createMockEntryPreview({ isOpenEntryEnabled: true });
+    await renderStartRound({ code: 'MC7X4P' });
+    await pressControl('radio', 'Today');
+    fireEvent.changeText(screen.getByLabelText('Tee time'), '830');
+
+    await pressControl('button', 'Join event');
+
+    await screen.findByText(CODE_TOAST);
+    expect(joiningRecords.requests).toEqual([
+      {
+        code: 'MC7X4P',
+        newFlight: { teeTime: Date.parse(`${MOCK_COURSE.today}T08:30Z`), startHole: 1 },
+      },
+    ]);
+  });
+});
