@@ -17,7 +17,7 @@ export type FlightEntry =
   | { type: 'flight'; body: api.JoinFlightRequest }
   | { type: 'event'; body: api.EventEntryRequest };
 
-interface EntryResult {
+export interface EntryResult {
   flight: api.Flight;
   /** False for a later tee time: tracking then starts when the user opens the round. */
   isTracking: boolean;

@@ -1,10 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useConfirm, useToast } from '@/components/common';
 import { useFlightInvitation } from '@/components/players/useFlightInvitation';
-import { type FlightEntry, useEnterFlight } from '@/hooks/useFlightEntry';
+import { type EntryResult, type FlightEntry, useEnterFlight } from '@/hooks/useFlightEntry';
 import { useLocationAccess } from '@/hooks/useLocation';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
@@ -13,7 +13,7 @@ type EntryFactory = () => Promise<FlightEntry | null>;
 type ExplanationResolver = (isAccepted: boolean) => void;
 
 interface RoundStart {
-  submission: UseMutationResult<void, Error, EntryFactory>;
+  submission: UseMutationResult<EntryResult | null, Error, EntryFactory>;
   /** Set while the location explanation must be shown. */
   answerExplanation: ExplanationResolver | null;
 }
@@ -42,22 +42,30 @@ export function useRoundStart(): RoundStart {
     if (isAccepted) await requestAccess();
   }
 
-  async function startRound(createEntry: EntryFactory): Promise<void> {
+  async function startRound(createEntry: EntryFactory): Promise<EntryResult | null> {
     // First, because the position decides whether the form asks for a tee time.
     if (access === 'undetermined') await explainLocation();
     const entry = await createEntry();
-    if (!entry) return;
+    if (!entry) return null;
 
-    const { flight, isTracking } = await enterFlight(entry);
+    const result = await enterFlight(entry);
+    if (entry.type === 'new_flight' || 'newFlight' in entry.body) {
+      showToast(`Your flight code is ${result.flight.code}`, {
+        action: { label: 'Share', onPress: () => shareCode(result.flight) },
+      });
+    }
+    return result;
+  }
+
+  const submission = useMutation({ mutationFn: startRound });
+  const isTracking = submission.data?.isTracking;
+  // An effect, because the navigator has the Round route only after it has rendered the open round.
+  useEffect(() => {
+    if (isTracking === undefined) return;
     navigation.reset({
       routes: isTracking ? [{ name: 'HomeTabs' }, { name: 'Round' }] : [{ name: 'HomeTabs' }],
     });
-    if (entry.type === 'new_flight' || 'newFlight' in entry.body) {
-      showToast(`Your flight code is ${flight.code}`, {
-        action: { label: 'Share', onPress: () => shareCode(flight) },
-      });
-    }
-  }
+  }, [navigation, isTracking]);
 
-  return { submission: useMutation({ mutationFn: startRound }), answerExplanation };
+  return { submission, answerExplanation };
 }
