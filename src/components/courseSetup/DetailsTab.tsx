@@ -35,7 +35,7 @@ export default function DetailsTab({
           control={control}
           name="proShopPhone"
           label="Pro shop phone"
-          hint="Optional. Golfers can call it from the course."
+          hint="Optional. For golfers who need to call the club."
           inputMode="tel"
           parseText={(text) => text.trim() || null}
         />

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
 import { createCirclePolygon, movePoint } from '../geometry/index.ts';
+import { addTeeSet, setHoleCount } from './courseEdits.ts';
 import { createCourseDraft, createHoleDraft } from './drafts.ts';
-import { findUnplacedHole, listHoleParts, setHolePart } from './holeParts.ts';
+import { findHoleAtPoint, findUnplacedHole, listHoleParts, setHolePart } from './holeParts.ts';
 import { applyImportedCourse, listChangedHoleNumbers, mergeCourseChanges } from './mergeDrafts.ts';
 
 const TEE = { lat: 52, lng: 5 };
@@ -35,6 +36,27 @@ describe('hole parts', () => {
     ]);
 
     expect(hole.centreLine).toEqual([tee, BEND, GREEN]);
+  });
+
+  it("moves a tee set's marker that is on the tee with the tee", () => {
+    const teePoints = [
+      { teeSetId: 'white', point: TEE },
+      { teeSetId: 'red', point: BEND },
+    ];
+    const tee = movePoint(TEE, 30, 90);
+
+    const hole = setHolePart(createHole({ teePoints }), { kind: 'tee' }, [tee]);
+
+    expect(hole.teePoints.map(({ point }) => point)).toEqual([tee, BEND]);
+  });
+
+  it.each([
+    [40, 1],
+    [60, undefined],
+  ])('at %i m from a centre line finds hole %s', (meters, expected) => {
+    const holes = [createHole(), createHoleDraft(2)];
+
+    expect(findHoleAtPoint(holes, movePoint(TEE, meters, 90))?.number).toBe(expected);
   });
 
   it('reverses a centre line that is drawn from the green', () => {
@@ -74,6 +96,21 @@ describe('hole parts', () => {
     const holes = [createHole(), createHoleDraft(2), createHole({ number: 3 })];
 
     expect(findUnplacedHole(holes, 3).number).toBe(2);
+  });
+});
+
+describe('course settings', () => {
+  it('gives a new tee set an unused colour', () => {
+    expect(addTeeSet(createCourse(), 'second').teeSets[1]).toMatchObject({
+      name: 'Yellow',
+      colour: 'yellow',
+    });
+  });
+
+  it('removes a break after hole 9 when the course becomes nine holes', () => {
+    const course = createCourse({ holeCount: 18, halfwayBreak: { afterHole: 9, maxMinutes: 10 } });
+
+    expect(setHoleCount(course, 9).halfwayBreak).toBeNull();
   });
 });
 

@@ -1,9 +1,16 @@
-import { meanBy } from 'es-toolkit';
+import { isEqual, meanBy, minBy } from 'es-toolkit';
 
-import { calculateDistanceMeters, isInsidePolygon, type LatLng } from '../geometry/index.ts';
+import {
+  calculateDistanceMeters,
+  isInsidePolygon,
+  type LatLng,
+  projectOntoLine,
+} from '../geometry/index.ts';
 import { roundPoint } from './coordinates.ts';
 import { getCentreLine, getGreenPolygon } from './drafts.ts';
 import type { Area, HazardType, HoleDraft } from './types.ts';
+
+const MAX_HOLE_OFFSET_METERS = 50;
 
 /** Identifies one point, line or outline of a hole. Without an `index`, it is a new outline. */
 export type HolePart =
@@ -50,6 +57,18 @@ function reshapeArea(area: Area | undefined, polygon: LatLng[]): Area {
   return { polygon, innerRings };
 }
 
+function moveTee(hole: HoleDraft, tee: LatLng): HoleDraft {
+  return {
+    ...hole,
+    tee,
+    centreLine: hole.centreLine && [tee, ...hole.centreLine.slice(1)],
+    // A marker at the same point is hidden under the tee, and would be left behind unnoticed.
+    teePoints: hole.teePoints.map((teePoint) =>
+      isEqual(teePoint.point, hole.tee) ? { ...teePoint, point: tee } : teePoint,
+    ),
+  };
+}
+
 function findGreenCentre({ greenCentre }: HoleDraft, polygon: LatLng[]): LatLng {
   if (greenCentre && isInsidePolygon(greenCentre, polygon)) return greenCentre;
   return roundPoint({
@@ -76,11 +95,7 @@ export function setHolePart(hole: HoleDraft, part: HolePart, points: LatLng[]): 
 
   switch (part.kind) {
     case 'tee':
-      return {
-        ...hole,
-        tee: point,
-        centreLine: point && centreLine && [point, ...centreLine.slice(1)],
-      };
+      return point ? moveTee(hole, point) : { ...hole, tee: null };
     case 'greenCentre':
       return {
         ...hole,
@@ -95,8 +110,11 @@ export function setHolePart(hole: HoleDraft, part: HolePart, points: LatLng[]): 
       return { ...hole, centreLine: point && orientFromTee(hole, points) };
     case 'teePoint': {
       const { teeSetId } = part;
-      const others = hole.teePoints.filter((teePoint) => teePoint.teeSetId !== teeSetId);
-      return { ...hole, teePoints: point ? [...others, { teeSetId, point }] : others };
+      const index = hole.teePoints.findIndex((teePoint) => teePoint.teeSetId === teeSetId);
+      const teePoints = replaceItem(hole.teePoints, index < 0 ? undefined : index, () =>
+        point ? [{ teeSetId, point }] : [],
+      );
+      return { ...hole, teePoints };
     }
     case 'teeBox':
       return { ...hole, teeBoxes: replaceItem(hole.teeBoxes, part.index, () => polygons) };
@@ -127,4 +145,16 @@ export function findMissingPoint({ tee, greenCentre }: HoleDraft): HolePart | nu
 export function findUnplacedHole(holes: HoleDraft[], startNumber = 1): HoleDraft | undefined {
   const unplacedHoles = holes.filter(findMissingPoint);
   return unplacedHoles.find(({ number }) => number >= startNumber) ?? unplacedHoles[0];
+}
+
+/** The hole with the nearest centre line, if `point` is on or beside one. */
+export function findHoleAtPoint(holes: HoleDraft[], point: LatLng): HoleDraft | undefined {
+  const getOffsetMeters = (hole: HoleDraft): number => {
+    const centreLine = getCentreLine(hole);
+    return centreLine ? projectOntoLine(point, centreLine).offsetMeters : Infinity;
+  };
+  return minBy(
+    holes.filter((hole) => getOffsetMeters(hole) <= MAX_HOLE_OFFSET_METERS),
+    getOffsetMeters,
+  );
 }

@@ -1,4 +1,4 @@
-import { findMissingPoint } from '@fairpace/domain';
+import { findHoleAtPoint, findMissingPoint, type LatLng } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +19,11 @@ export default function EditorMap({ editor }: EditorMapProps): ReactElement {
   const { course, hole, target } = editor;
   const drawingType = target && TARGET_APPEARANCES[target.kind].type;
 
+  function handlePress(point: LatLng): void {
+    if (drawingType === 'point') editor.setTargetPoints([point]);
+    else if (!hole) editor.selectHole(findHoleAtPoint(course.holes, point)?.number ?? null);
+  }
+
   return (
     <>
       <CourseMap
@@ -29,7 +34,7 @@ export default function EditorMap({ editor }: EditorMapProps): ReactElement {
         showsPins
         // The camera stays where it is while one hole after another is placed.
         selectedHoleNumber={hole && !findMissingPoint(hole) ? hole.number : null}
-        onPress={(point) => drawingType === 'point' && editor.setTargetPoints([point])}
+        onPress={handlePress}
         editor={
           browser && (
             <browser.ShapeEditor

@@ -37,11 +37,13 @@ export default function TerraDrawEditor({
   const handlePointerDown = useEffectEvent((event: PointerEvent) => {
     const isReshaping = shapes.some(({ id, type }) => id === selectedId && type !== 'point');
     if (drawingType || isReshaping) return;
-    const pointIds = draw
-      .getFeaturesAtPointerEvent(event, { pointerDistance: POINT_RADIUS_PIXELS })
-      .filter(({ geometry }) => geometry.type === 'Point')
-      .map(({ id }) => String(id));
-    if (pointIds[0] && !pointIds.some((id) => id === selectedId)) draw.selectFeature(pointIds[0]);
+    const features = draw.getFeaturesAtPointerEvent(event, {
+      pointerDistance: POINT_RADIUS_PIXELS,
+    });
+    const points = shapes.filter(
+      ({ id, type }) => type === 'point' && features.some((feature) => feature.id === id),
+    );
+    if (points[0] && !points.some(({ id }) => id === selectedId)) draw.selectFeature(points[0].id);
   });
 
   useEffect(() => {

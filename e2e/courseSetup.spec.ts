@@ -1,0 +1,151 @@
+import { range } from 'es-toolkit';
+
+import { callApi, createCourse } from './support/api';
+import { createClubAdmin } from './support/clubs';
+import {
+  chooseCourseAction,
+  chooseCourseFile,
+  clickButton,
+  clickMap,
+  createDraftCourse,
+  publishCourse,
+} from './support/courseSetup';
+import { expect, test } from './support/fixtures';
+
+async function getSavedCourse(admin, page) {
+  const courseId = new URL(page.url()).searchParams.get('courseId');
+  return (await callApi(admin, 'GET', `/courses/${courseId}/setup`)).course;
+}
+
+async function saveCourse(page) {
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Saved' })).toBeVisible();
+}
+
+/** Opens hole 1 of a new course, once the editor's chunk has loaded. */
+async function openFirstHole(openConsole, tool) {
+  const { course, admin } = await createCourse();
+  const page = await openConsole(admin, `/setup?courseId=${course.id}&tab=map&hole=1`);
+  await clickButton(page, tool);
+  await expect(page.getByRole('region', { name: 'Course map' })).toHaveCSS('cursor', 'crosshair');
+  return { page, admin, hole: course.holes[0] };
+}
+
+test('acceptance 2: a new 18-hole course with par times shows every hole with its pin', async ({
+  openConsole,
+}) => {
+  const admin = await createClubAdmin();
+  const page = await openConsole(admin, '/setup');
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+
+  await clickButton(page, 'Start drawing');
+  await clickButton(page, 'Create course');
+  await page.getByRole('textbox', { name: 'Coordinates' }).fill('52.1, 5.2');
+  await clickButton(page, 'Use these coordinates');
+  await expect(page.getByRole('region', { name: 'Course map' })).toHaveCSS('cursor', 'crosshair');
+  for (const number of range(1, 19)) {
+    await page.getByText(`Place the tee of hole ${number}`).waitFor();
+    await clickMap(page, [40 * number, 400], [40 * number, 200]);
+  }
+  await page.getByRole('tab', { name: 'Holes' }).click();
+  for (const number of range(1, 19)) {
+    await page.getByLabel(`Par of hole ${number}`, { exact: true }).fill('4');
+    await page.getByLabel(`Par time of hole ${number}`, { exact: true }).fill('13');
+  }
+  await clickButton(page, 'Suggest stroke indexes');
+  await publishCourse(page);
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await page.reload();
+
+  await expect(page.getByText('18 holes · Par 72 · Par time 3 h 54')).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Hole \d+$/ })).toHaveCount(18);
+  await expect(page.getByRole('img', { name: /^Pin of hole \d+$/ })).toHaveCount(18);
+});
+
+test('a bunker is drawn and reshaped on the map', async ({ openConsole }) => {
+  const { page, admin, hole } = await openFirstHole(openConsole, 'Draw bunker');
+
+  await clickMap(page, [100, 100], [200, 100], [200, 200], [100, 100]);
+  await page
+    .getByRole('button', { name: /^Bunker/ })
+    .last()
+    .click();
+  await clickMap(page, [150, 100]);
+  await saveCourse(page);
+
+  const { hazards } = (await getSavedCourse(admin, page)).holes[0];
+  expect(hazards.slice(0, -1)).toEqual(hole.hazards);
+  expect([hazards.at(-1).type, hazards.at(-1).polygon.length]).toEqual(['bunker', 4]);
+});
+
+test('a tee is dragged on the map', async ({ openConsole }) => {
+  const { page, admin, hole } = await openFirstHole(openConsole, 'Place tee');
+  await clickButton(page, 'Cancel');
+  const marker = await page.getByRole('img', { name: 'Hole 1', exact: true }).boundingBox();
+
+  await page.mouse.move(marker.x + 10, marker.y + 10);
+  await page.mouse.down();
+  await page.mouse.move(marker.x + 10, marker.y - 50, { steps: 8 });
+  await page.mouse.up();
+  await saveCourse(page);
+
+  expect((await getSavedCourse(admin, page)).holes[0].tee.lat).toBeGreaterThan(
+    hole.tee.lat + 0.0001,
+  );
+});
+
+test('a green outline that crosses itself gets its own message', async ({ openConsole }) => {
+  const { page } = await openFirstHole(openConsole, 'Draw green');
+
+  await clickMap(page, [100, 100], [200, 200], [200, 100], [100, 200]);
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText('The green outline crosses itself.')).toBeVisible();
+});
+
+test('an exported course imports as the same course', async ({ openConsole }) => {
+  const { course, admin } = await createCourse();
+  const page = await openConsole(admin, `/setup?courseId=${course.id}&tab=details`);
+  const expectedCourse = await getSavedCourse(admin, page);
+
+  const download = page.waitForEvent('download');
+  await chooseCourseAction(page, 'Export GeoJSON');
+  const filePath = await (await download).path();
+  await chooseCourseAction(page, 'Add another course');
+  await clickButton(page, 'Import a file');
+  await chooseCourseFile(page, filePath);
+  await clickButton(page, 'Use this course');
+  await expect(page).toHaveURL(/tab=map/);
+
+  expect(page.url()).not.toContain(course.id);
+  expect(await getSavedCourse(admin, page)).toEqual(expectedCourse);
+});
+
+test("a second admin's stale save is refused, and both edits survive", async ({ openConsole }) => {
+  const { admin, courseId } = await createDraftCourse();
+  const page = await openConsole(admin, `/setup?courseId=${courseId}&tab=details`);
+  await page.getByLabel('Tee interval').fill('8');
+  const { revision, course } = await callApi(admin, 'GET', `/courses/${courseId}/setup`);
+  await callApi(admin, 'PUT', `/courses/${courseId}/setup`, {
+    revision,
+    course: { ...course, town: 'Eastmere' },
+  });
+
+  await clickButton(page, 'Save');
+  await expect(page.getByText('Not saved: another admin changed this course first.')).toBeVisible();
+  await clickButton(page, 'Combine changes');
+  await saveCourse(page);
+
+  expect(await getSavedCourse(admin, page)).toMatchObject({ town: 'Eastmere', teeIntervalMin: 8 });
+});
+
+test('closing the tab with unsaved edits asks first', async ({ openConsole }) => {
+  const { admin, courseId } = await createDraftCourse();
+  const page = await openConsole(admin, `/setup?courseId=${courseId}&tab=details`);
+  await page.getByRole('switch', { name: 'Halfway break' }).click();
+
+  const dialog = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+
+  expect((await dialog).type()).toBe('beforeunload');
+});

@@ -1,0 +1,157 @@
+import { callApi, createCourse } from '../support/api';
+import { createClubAdmin } from '../support/clubs';
+import {
+  chooseCourseAction,
+  chooseCourseFile,
+  clickButton,
+  clickMap,
+  createDraftCourse,
+  createOsmFile,
+} from '../support/courseSetup';
+import { failRequests, stallRequests } from '../support/network';
+
+function waitForMap(page) {
+  return page.getByRole('img', { name: 'Hole 1', exact: true }).waitFor();
+}
+
+export async function showNewCourse({ openConsole, inspect }) {
+  const page = await openConsole(await createClubAdmin(), '/setup');
+  await page.getByText('Put your course on the map').waitFor();
+  await inspect(page, 'setup-empty');
+
+  await clickButton(page, 'Start drawing');
+  await inspect(page, 'setup-new-course');
+
+  await clickButton(page, /^Time zone/);
+  await page.getByRole('searchbox').fill('austral');
+  await inspect(page, 'setup-time-zone');
+
+  await clickButton(page, /Sydney/);
+  await clickButton(page, 'Create course');
+  await page.getByRole('textbox', { name: 'Coordinates' }).fill('151.22, -33.9');
+  await clickButton(page, 'Use these coordinates');
+  await inspect(page, 'setup-centre');
+
+  await page.getByRole('textbox', { name: 'Coordinates' }).fill('-33.9, 151.22');
+  await clickButton(page, 'Use these coordinates');
+  for (const coordinates of ['-33.902, 151.218', '-33.899, 151.219', '-33.8988, 151.2198']) {
+    await page.getByRole('textbox', { name: 'Coordinates' }).fill(coordinates);
+    await page.keyboard.press('Enter');
+  }
+  await waitForMap(page);
+  await inspect(page, 'setup-placing');
+
+  await clickButton(page, 'Publish');
+  await page.getByText('Not ready to publish').waitFor();
+  await inspect(page, 'setup-problems');
+
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Hole 1 / })
+    .click();
+  await page.getByLabel('Par of hole 1', { exact: true }).fill('4');
+  await page.getByLabel('Par of hole 2', { exact: true }).fill('7');
+  await page.getByLabel('Stroke index of hole 1', { exact: true }).fill('5');
+  await page.getByLabel('Stroke index of hole 3', { exact: true }).fill('5');
+  await page.getByText('Stroke index 5 is also on hole 3').waitFor();
+  await inspect(page, 'setup-holes-invalid');
+
+  await clickButton(page, 'Sponsors');
+  await page.getByText('Discard your changes?').waitFor();
+  await inspect(page, 'setup-unsaved');
+}
+
+export async function showImport({ openConsole, inspect }) {
+  const { admin, courseId } = await createDraftCourse();
+  const page = await openConsole(admin, `/setup?courseId=${courseId}`);
+  await clickButton(page, 'Import a file');
+  await inspect(page, 'setup-import');
+
+  await chooseCourseFile(page, {
+    name: 'card.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from('hole,par'),
+  });
+  await page.getByText('cannot read this kind of file').waitFor();
+  await inspect(page, 'setup-import-error');
+
+  await stallRequests(page, '/clubs/*/course-previews');
+  await chooseCourseFile(page, createOsmFile());
+  await page.getByRole('progressbar', { name: 'Import progress' }).waitFor();
+  await inspect(page, 'setup-import-progress');
+
+  await clickButton(page, 'Cancel');
+  await page.unrouteAll();
+  await clickButton(page, 'Import a file');
+  await chooseCourseFile(page, createOsmFile({ missingHoleNumbers: [6] }));
+  await waitForMap(page);
+  await inspect(page, 'setup-import-preview');
+
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Import a file');
+  await chooseCourseFile(page, createOsmFile());
+  await clickButton(page, 'Use this course');
+  await clickButton(page, 'Publish');
+  await page.getByText('Publish Curlew Nine?').waitFor();
+  await inspect(page, 'setup-publish');
+}
+
+export async function showEditor({ openConsole, inspect }) {
+  const { course, admin } = await createCourse();
+  const page = await openConsole(admin, `/setup?courseId=${course.id}`);
+  await waitForMap(page);
+  await inspect(page, 'setup-map');
+
+  await clickButton(page, 'Hole 4, ready');
+  await inspect(page, 'setup-hole');
+
+  await page
+    .getByRole('button', { name: /^Fairway/ })
+    .first()
+    .click();
+  await inspect(page, 'setup-reshaping');
+
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Draw bunker');
+  await clickMap(page, [200, 160], [250, 140], [280, 190]);
+  await inspect(page, 'setup-drawing');
+
+  await page.getByRole('tab', { name: 'Holes' }).click();
+  await inspect(page, 'setup-holes');
+
+  await page.getByRole('tab', { name: 'Tee sets' }).click();
+  await clickButton(page, 'Add a tee set');
+  await inspect(page, 'setup-tee-sets');
+
+  await page.getByRole('tab', { name: 'Details' }).click();
+  await callApi(admin, 'PUT', `/courses/${course.id}/par-times`, {
+    parTimes: [{ holeNumber: 3, parTimeMin: 20 }],
+  });
+  await page.getByText('Another admin changed hole 3').waitFor();
+  await inspect(page, 'setup-details-stale');
+
+  await chooseCourseAction(page, 'Unpublish');
+  await page.getByText('Rounds in progress carry on').waitFor();
+  await inspect(page, 'setup-unpublish');
+}
+
+export async function showLoadingStates({ openConsole, inspect }) {
+  const { admin, courseId } = await createDraftCourse();
+  const page = await openConsole(admin, `/setup?courseId=${courseId}&tab=details`);
+  await stallRequests(page, '/courses/*/setup');
+  await page.reload();
+  await page.getByRole('heading', { name: 'Curlew Nine' }).waitFor();
+  await inspect(page, 'setup-loading');
+
+  await failRequests(page, '/courses/*/setup');
+  await page.reload();
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await inspect(page, 'setup-error');
+
+  await page.unrouteAll();
+  await clickButton(page, 'Try again');
+  await page.getByLabel('Town').waitFor();
+  await page.context().setOffline(true);
+  await page.getByText('Offline').waitFor();
+  await inspect(page, 'setup-offline');
+}

@@ -1,0 +1,24 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+import { callApi, createEmail } from './api';
+import { SERVER_ENVIRONMENT } from './environment';
+import { readMailLink } from './mail';
+
+/** Runs the operator's command, and returns the URL in the first admin's invitation. */
+export async function createClub(name, environment = SERVER_ENVIRONMENT) {
+  const email = createEmail();
+  await promisify(execFile)('npm', ['run', 'club:create', '--', '--name', name, '--admin', email], {
+    env: { ...process.env, ...environment },
+  });
+  return (await readMailLink(email, 'invitation')).url;
+}
+
+/** The session of the admin of a new club without courses. */
+export async function createClubAdmin() {
+  const { hash } = new URL(await createClub('Curlew Heath Golf Club'));
+  return callApi(null, 'POST', '/invitations/acceptance', {
+    token: new URLSearchParams(hash.slice(1)).get('token'),
+    profile: { displayName: 'Robin Ashby', handicap: 12 },
+  });
+}

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+
+import { createCourseDraft } from '@fairpace/domain';
+
+import { createSaltmarshLinksCourse } from '../../server/dev/demoCourses';
+import { listHoleWays, serializeOsmXml } from '../../server/dev/demoCourses/osmFiles';
+import { callApi, DEMO_LOGINS, signInDemoUser } from './api';
+
+/** Adds an empty nine-hole draft to the second demo club. Returns `{ admin, courseId }`. */
+export async function createDraftCourse(values = {}) {
+  const admin = await signInDemoUser(DEMO_LOGINS.saltmarshLinks.admin);
+  const { id } = await callApi(admin, 'POST', `/clubs/${admin.user.clubs[0].id}/courses`, {
+    id: randomUUID(),
+    course: createCourseDraft({
+      name: 'Curlew Nine',
+      timeZone: 'Europe/London',
+      holeCount: 9,
+      ...values,
+    }),
+  });
+  return { admin, courseId: id };
+}
+
+/** Saltmarsh Links as an OpenStreetMap export. */
+export function createOsmFile({ missingHoleNumbers = [] } = {}) {
+  const { holes } = createSaltmarshLinksCourse();
+  const ways = holes
+    .filter(({ number }) => !missingHoleNumbers.includes(number))
+    .flatMap(listHoleWays);
+  return {
+    name: 'map.osm',
+    mimeType: 'application/xml',
+    buffer: Buffer.from(serializeOsmXml(ways)),
+  };
+}
+
+export function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function chooseCourseAction(page, name) {
+  await clickButton(page, 'More course actions');
+  await page.getByRole('menuitem', { name }).click();
+}
+
+export async function chooseCourseFile(page, file) {
+  const chooser = page.waitForEvent('filechooser');
+  await clickButton(page, 'Choose a file');
+  await (await chooser).setFiles(file);
+}
+
+/** Each position is `[x, y]`, in pixels from the map's top left corner. */
+export async function clickMap(page, ...positions) {
+  const map = await page.getByRole('region', { name: 'Course map' }).boundingBox();
+  for (const [x, y] of positions) await page.mouse.click(map.x + x, map.y + y);
+}
+
+export async function publishCourse(page) {
+  await clickButton(page, 'Publish');
+  await clickButton(page, 'Publish course');
+  await page.getByText('Published', { exact: true }).waitFor();
+}

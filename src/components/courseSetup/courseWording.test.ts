@@ -1,0 +1,34 @@
+import { createCourseDraft, createHoleDraft } from '@fairpace/domain';
+
+import { describeChanges, describeHoles, formatHoleNumbers } from './courseWording';
+
+const createHole = (number, values) => ({ ...createHoleDraft(number), ...values });
+
+it('totals entered and default par times, and skips text that is not a number', () => {
+  const holes = [
+    createHole(1, { par: 4 }),
+    createHole(2, { par: 3, parTimeMin: 9 }),
+    createHole(3, { par: NaN }),
+  ];
+
+  expect(describeHoles(holes)).toBe('3 holes · Par 7 · Par time 23 min');
+});
+
+it.each([
+  [[3], 'hole 3'],
+  [[3, 5, 7], 'holes 3, 5 and 7'],
+  [[1, 2, 3, 4, 5, 6, 7], '7 holes'],
+])('formats the hole numbers %j', (numbers, expected) => {
+  expect(formatHoleNumbers(numbers)).toBe(expected);
+});
+
+it('names the parts of a course that changed', () => {
+  const base = createCourseDraft({ name: 'Curlew Nine', timeZone: 'UTC', holeCount: 9 });
+  const changed = createCourseDraft({
+    ...base,
+    town: 'Eastmere',
+    holes: [createHole(2, { par: 3 })],
+  });
+
+  expect(describeChanges(base, changed)).toBe('the details and hole 2');
+});

@@ -1,0 +1,192 @@
+import { createCourseDraft } from '@fairpace/domain';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { courseRecords } from '../../../dev/mock-server/handlers/courses';
+import {
+  MOCK_SETUP,
+  setupRecords,
+  updateMockSetup,
+} from '../../../dev/mock-server/handlers/courseSetup';
+import { failRoute } from '../../../test/support/mockApi';
+import { renderStaffScreen } from '../../../test/support/renderApp';
+
+const CENTRE = { lat: 52, lng: 5 };
+
+function storeDraft(values = {}) {
+  const course = createCourseDraft({
+    name: 'Curlew Nine',
+    timeZone: 'UTC',
+    holeCount: 9,
+    centre: CENTRE,
+    ...values,
+  });
+  updateMockSetup(MOCK_SETUP.id, { course, isPublished: false });
+}
+
+const renderSetup = (params) => renderStaffScreen('CourseSetup', { params });
+const getSavedCourse = () => setupRecords.setups[0].course;
+
+async function pressControl(label) {
+  await fireEventAsync.press(await screen.findByLabelText(label));
+}
+
+async function typeText(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+it('offers walking on a phone, and says that an import needs a computer', async () => {
+  courseRecords.courses = [];
+
+  await renderSetup();
+
+  expect(await screen.findByLabelText('Start walking')).toBeOnTheScreen();
+  expect(screen.getByText('Needs a computer')).toBeOnTheScreen();
+});
+
+it("saves the phone's position as the tee, then asks for the green", async () => {
+  storeDraft();
+  const { location } = await renderSetup({ hole: '1' });
+
+  await pressControl('Use my position');
+  await waitFor(() => expect(location.isWatching()).toBe(true));
+  await act(async () => location.emitPosition({ lat: 52.001, lng: 5.002 }));
+
+  expect(await screen.findByText('Draft saved')).toBeOnTheScreen();
+  expect(getSavedCourse().holes[0].tee).toEqual({ lat: 52.001, lng: 5.002 });
+  expect(screen.getByText('Place the green centre of hole 1')).toBeOnTheScreen();
+});
+
+it('offers the settings when location is denied', async () => {
+  storeDraft();
+  const { location } = await renderSetup({ hole: '1' });
+  location.setAccess('denied');
+
+  await pressControl('Use my position');
+  fireEvent.press(await screen.findByText('Open settings'));
+
+  expect(location.openSettings).toHaveBeenCalledWith('denied');
+});
+
+it('refuses coordinates that are swapped', async () => {
+  storeDraft();
+  await renderSetup({ hole: '1' });
+
+  await typeText('Coordinates', '5.001, 52.001');
+  await pressControl('Use these coordinates');
+
+  expect(screen.getByText(/Latitude and longitude look swapped/)).toBeOnTheScreen();
+});
+
+it('returns to the previous hole when its green is undone', async () => {
+  storeDraft();
+  await renderSetup({ hole: '1' });
+  await fireEventAsync.press(await screen.findByTestId('map'), CENTRE);
+  await fireEventAsync.press(screen.getByTestId('map'), { lat: 52.003, lng: 5 });
+  await screen.findByText('Place the tee of hole 2');
+
+  await pressControl('Undo');
+
+  expect(screen.getByText('Place the green centre of hole 1')).toBeOnTheScreen();
+});
+
+it('lists what a hole lacks when publishing', async () => {
+  storeDraft({
+    holes: MOCK_SETUP.course.holes.map((hole) =>
+      hole.number === 6 ? { ...hole, tee: null } : hole,
+    ),
+  });
+  await renderSetup({ tab: 'details' });
+
+  await pressControl('Publish');
+
+  expect(await screen.findByText('Hole 6')).toBeOnTheScreen();
+  expect(screen.getByText('The tee is missing.')).toBeOnTheScreen();
+});
+
+it('does not save a published course with a repeated stroke index', async () => {
+  await renderSetup({ tab: 'holes' });
+
+  await typeText('Stroke index of hole 2', '1');
+  await pressControl('Save');
+
+  expect(await screen.findByText('Stroke index 1 is also on hole 2.')).toBeOnTheScreen();
+  expect(getSavedCourse().holes[1].strokeIndex).toBe(2);
+});
+
+it('opens the tab of an invalid field on save', async () => {
+  await renderSetup({ tab: 'details' });
+  await typeText('Tee interval', '99');
+  await fireEventAsync.press(screen.getByText('Tee sets'));
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('Enter minutes from 5 to 30')).toBeOnTheScreen();
+});
+
+it('repeats nine holes as 10 to 18', async () => {
+  storeDraft({ holes: MOCK_SETUP.course.holes });
+  await renderSetup({ tab: 'holes' });
+
+  await pressControl('Repeat 1–9 as 10–18');
+
+  expect(await screen.findByText('18 holes · Par 72 · Par time 4 h 12')).toBeOnTheScreen();
+});
+
+it('keeps the other tee set when the first is removed', async () => {
+  await renderSetup({ tab: 'tees' });
+
+  fireEvent.press(await screen.findByLabelText('Remove the Yellow tees'));
+  await pressControl('Remove');
+  await pressControl('Save');
+
+  await screen.findByLabelText('Saved');
+  expect(getSavedCourse().teeSets).toEqual([
+    { id: 'red', name: 'Red', colour: 'red', courseRating: null, slope: null },
+  ]);
+});
+
+it('saves no halfway break after it is switched off', async () => {
+  storeDraft({ halfwayBreak: { afterHole: 4, maxMinutes: 10 } });
+  await renderSetup({ tab: 'details' });
+
+  await fireEventAsync(await screen.findByLabelText('Halfway break'), 'valueChange', false);
+  await pressControl('Save');
+
+  await screen.findByLabelText('Saved');
+  expect(getSavedCourse().halfwayBreak).toBeNull();
+});
+
+it('keeps the edits when a save fails', async () => {
+  failRoute('put', '/courses/:courseId/setup', 500, 'internal_error');
+  await renderSetup({ tab: 'details' });
+
+  await typeText('Town', 'Westmere');
+  await pressControl('Save');
+
+  expect(await screen.findByText(/Your edits are still here/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Town')).toHaveDisplayValue('Westmere');
+});
+
+it("shows another admin's change when there are no unsaved edits", async () => {
+  const { socket } = await renderSetup({ tab: 'details' });
+  await screen.findByLabelText('Town');
+  const { id } = updateMockSetup(MOCK_SETUP.id, {
+    course: { ...MOCK_SETUP.course, town: 'Westmere' },
+  });
+
+  act(() => socket.emit('course:update', { courseId: id, change: 'setup' }));
+
+  expect(await screen.findByDisplayValue('Westmere')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Saved')).toBeDisabled();
+});
+
+it('asks before leaving with unsaved edits', async () => {
+  await renderSetup({ tab: 'details' });
+  await typeText('Town', 'Westmere');
+
+  await pressControl('More course actions');
+  await fireEventAsync.press(screen.getByText('Add another course'));
+  await pressControl('Keep editing');
+
+  expect(screen.getByLabelText('Town')).toHaveDisplayValue('Westmere');
+});
