@@ -1,3 +1,4 @@
+import { UNNAMED_COURSE_NAME } from '@fairpace/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -20,17 +21,20 @@ interface CourseExport {
 
 /** Finds the courses in a file. Nothing is saved. */
 export function useCoursePreview(): CoursePreview {
-  const path = { clubId: useStaffScope().club.id };
+  const { club } = useStaffScope();
   const [uploadedRatio, setUploadedRatio] = useState(0);
   const upload = useMutation({
     mutationFn: async ({ requestOptions }: PickedFile) => {
       setUploadedRatio(0);
       const { data } = await previewCourseFile({
         ...requestOptions,
-        path,
+        path: { clubId: club.id },
         onUploadProgress: ({ progress = 0 }) => setUploadedRatio(progress),
       });
-      return data;
+      return data.map(({ course, warnings }) => ({
+        course: course.name === UNNAMED_COURSE_NAME ? { ...course, name: club.name } : course,
+        warnings,
+      }));
     },
   });
   return { upload, uploadedRatio };

@@ -1,4 +1,4 @@
-import { type CourseDraft, UNNAMED_COURSE_NAME } from '@fairpace/domain';
+import type { CourseDraft } from '@fairpace/domain';
 import { noop } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 
@@ -21,9 +21,8 @@ export default function NewCoursePage({ onCreated, onBack }: NewCoursePageProps)
   const [openDialog, setOpenDialog] = useState<'import' | 'details' | null>(null);
 
   function createCourse(course: CourseDraft): void {
-    const name = course.name === UNNAMED_COURSE_NAME ? club.name : course.name;
     // The club's first course unmounts this page, which would drop the callbacks of `mutate`.
-    creation.mutateAsync({ ...course, name }).then(({ id }) => onCreated(id), noop);
+    creation.mutateAsync(course).then(({ id }) => onCreated(id), noop);
   }
 
   const dialogProps = {

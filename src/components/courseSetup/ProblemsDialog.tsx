@@ -6,6 +6,7 @@ import { Dialog, IconCircle, ListRow } from '@/components/common';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils';
 
+import { describeProblems } from './courseWording';
 import { getProblemView, type SetupView } from './setupTabs';
 import type { CourseCheck } from './useCourseSubmission';
 
@@ -40,10 +41,9 @@ export default function ProblemsDialog({
           <ListRow
             key={first.holeNumber}
             title={first.holeNumber === null ? 'Course' : `Hole ${first.holeNumber}`}
-            subtitle={problems
-              .filter(({ holeNumber }) => holeNumber === first.holeNumber)
-              .map(({ message }) => `${message}.`)
-              .join(' ')}
+            subtitle={describeProblems(
+              problems.filter(({ holeNumber }) => holeNumber === first.holeNumber),
+            )}
             leading={<IconCircle icon="alert-outline" tone="warning" />}
             hasDivider
             onPress={() => {

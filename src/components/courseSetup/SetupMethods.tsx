@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { SectionHeading, TileGrid } from '@/components/common';
+import { Column, Text, TileGrid } from '@/components/common';
 import { useServices } from '@/hooks/useServices';
+import { spacing } from '@/theme';
 
 import SetupMethodCard from './SetupMethodCard';
 
@@ -25,11 +27,15 @@ export default function SetupMethods({ onImport, onStart }: SetupMethodsProps): 
   );
 
   return (
-    <>
-      <SectionHeading
-        title="Put your course on the map"
-        subtitle="Each hole needs only a tee, a green, a par and a stroke index. You can mix the three ways."
-      />
+    <Column gap="xxl" style={styles.page}>
+      <Column gap="xs">
+        <Text variant="displaySmall" headingLevel={2} align="center">
+          Put your course on the map
+        </Text>
+        <Text variant="bodyLarge" color="onSurfaceVariant" align="center">
+          Each hole needs only a tee, a green, a par and a stroke index. You can mix the three ways.
+        </Text>
+      </Column>
       <TileGrid minTileWidth={210}>
         {browser && importCard}
         <SetupMethodCard
@@ -49,6 +55,15 @@ export default function SetupMethods({ onImport, onStart }: SetupMethodsProps): 
         />
         {!browser && importCard}
       </TileGrid>
-    </>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingTop: spacing.md,
+    paddingBottom: 2 * spacing.xxxl,
+  },
+});

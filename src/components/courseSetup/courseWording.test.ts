@@ -1,6 +1,11 @@
 import { createCourseDraft, createHoleDraft } from '@fairpace/domain';
 
-import { describeChanges, describeHoles, formatHoleNumbers } from './courseWording';
+import {
+  describeChanges,
+  describeHoles,
+  describeProblems,
+  formatHoleNumbers,
+} from './courseWording';
 
 const createHole = (number, values) => ({ ...createHoleDraft(number), ...values });
 
@@ -20,6 +25,18 @@ it.each([
   [[1, 2, 3, 4, 5, 6, 7], '7 holes'],
 ])('formats the hole numbers %j', (numbers, expected) => {
   expect(formatHoleNumbers(numbers)).toBe(expected);
+});
+
+it('joins the missing values into one line', () => {
+  const problems = [
+    { code: 'missing_value', field: 'strokeIndex' },
+    { code: 'missing_value', field: 'greenCentre' },
+    { code: 'self_crossing_polygon', message: 'A tee box crosses itself' },
+  ];
+
+  expect(describeProblems(problems)).toBe(
+    'Missing: stroke index and green centre.\nA tee box crosses itself.',
+  );
 });
 
 it('names the parts of a course that changed', () => {

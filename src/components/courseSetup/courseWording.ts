@@ -1,13 +1,14 @@
 import {
   calculateLineLengthMeters,
   type CourseDraft,
+  type CourseProblem,
   getCentreLine,
   getParTimeMin,
   type HoleDraft,
   type LatLng,
   listChangedHoleNumbers,
 } from '@fairpace/domain';
-import { compact, isEqual, omit, sumBy } from 'es-toolkit';
+import { compact, isEqual, lowerCase, omit, partition, sumBy } from 'es-toolkit';
 
 import { formatCount, formatDuration, joinDetails } from '@/utils';
 
@@ -57,6 +58,16 @@ function formatList(items: string[]): string {
 export function formatHoleNumbers(numbers: number[]): string {
   if (numbers.length > MAX_LISTED_HOLE_COUNT) return formatCount(numbers.length, 'hole');
   return `${numbers.length === 1 ? 'hole' : 'holes'} ${formatList(numbers.map(String))}`;
+}
+
+/** One line for all missing values, then one for each other problem. */
+export function describeProblems(problems: CourseProblem[]): string {
+  const [missing, others] = partition(problems, ({ code }) => code === 'missing_value');
+  const missingNames = formatList(missing.map(({ field }) => lowerCase(field)));
+  return compact([
+    missingNames && `Missing: ${missingNames}.`,
+    ...others.map(({ message }) => `${message}.`),
+  ]).join('\n');
 }
 
 /** "the details and holes 3 and 5" */

@@ -57,9 +57,8 @@ function createFraming(
     .filter(({ number }) => number === selectedHoleNumber)
     .flatMap(listFramingPoints);
   const candidates = [holePoints, holes.flatMap(listFramingPoints), centre ? [centre] : []];
-  const minCourseSpanMeters = holes.some(findMissingPoint)
-    ? MIN_DRAFT_SPAN_METERS
-    : MIN_COURSE_SPAN_METERS;
+  const isMostlyUnplaced = holes.filter(findMissingPoint).length > holes.length / 2;
+  const minCourseSpanMeters = isMostlyUnplaced ? MIN_DRAFT_SPAN_METERS : MIN_COURSE_SPAN_METERS;
   return {
     points: candidates.find(({ length }) => length > 0) ?? WORLD_CORNERS,
     headingDegrees: 0,

@@ -100,7 +100,7 @@ it('lists what a hole lacks when publishing', async () => {
   await pressControl('Publish');
 
   expect(await screen.findByText('Hole 6')).toBeOnTheScreen();
-  expect(screen.getByText('The tee is missing.')).toBeOnTheScreen();
+  expect(screen.getByText('Missing: tee.')).toBeOnTheScreen();
 });
 
 it('does not save a published course with a repeated stroke index', async () => {

@@ -50,9 +50,11 @@ export default function ImportPreview({
   const { course, warnings } = selected;
   const findings =
     warnings.length > 0 ? (
-      <Notice tone="warning" title="Worth checking">
-        {warnings.join('\n')}
-      </Notice>
+      warnings.map((warning) => (
+        <Notice key={warning} tone="warning">
+          {warning}
+        </Notice>
+      ))
     ) : (
       <Notice tone="ok">The file was read without warnings.</Notice>
     );
