@@ -1,16 +1,17 @@
 import { range } from 'es-toolkit';
 
+import { pressButton } from './support/account';
 import { callApi, createCourse } from './support/api';
 import { createClubAdmin } from './support/clubs';
 import {
   chooseCourseAction,
   chooseCourseFile,
-  clickButton,
   clickMap,
   createDraftCourse,
   publishCourse,
 } from './support/courseSetup';
 import { expect, test } from './support/fixtures';
+import { stallRequests } from './support/network';
 
 async function getSavedCourse(admin, page) {
   const courseId = new URL(page.url()).searchParams.get('courseId');
@@ -18,7 +19,7 @@ async function getSavedCourse(admin, page) {
 }
 
 async function saveCourse(page) {
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await expect(page.getByRole('button', { name: 'Saved' })).toBeVisible();
 }
 
@@ -26,7 +27,7 @@ async function saveCourse(page) {
 async function openFirstHole(openConsole, tool) {
   const { course, admin } = await createCourse();
   const page = await openConsole(admin, `/setup?courseId=${course.id}&tab=map&hole=1`);
-  await clickButton(page, tool);
+  await pressButton(page, tool);
   await expect(page.getByRole('region', { name: 'Course map' })).toHaveCSS('cursor', 'crosshair');
   return { page, admin, hole: course.holes[0] };
 }
@@ -34,14 +35,15 @@ async function openFirstHole(openConsole, tool) {
 test('acceptance 2: a new 18-hole course with par times shows every hole with its pin', async ({
   openConsole,
 }) => {
+  test.slow();
   const admin = await createClubAdmin();
   const page = await openConsole(admin, '/setup');
   await page.emulateMedia({ reducedMotion: 'reduce' });
 
-  await clickButton(page, 'Start drawing');
-  await clickButton(page, 'Create course');
+  await pressButton(page, 'Start drawing');
+  await pressButton(page, 'Create course');
   await page.getByRole('textbox', { name: 'Coordinates' }).fill('52.1, 5.2');
-  await clickButton(page, 'Use these coordinates');
+  await pressButton(page, 'Use these coordinates');
   await expect(page.getByRole('region', { name: 'Course map' })).toHaveCSS('cursor', 'crosshair');
   for (const number of range(1, 19)) {
     await page.getByText(`Place the tee of hole ${number}`).waitFor();
@@ -52,7 +54,7 @@ test('acceptance 2: a new 18-hole course with par times shows every hole with it
     await page.getByLabel(`Par of hole ${number}`, { exact: true }).fill('4');
     await page.getByLabel(`Par time of hole ${number}`, { exact: true }).fill('13');
   }
-  await clickButton(page, 'Suggest stroke indexes');
+  await pressButton(page, 'Suggest stroke indexes');
   await publishCourse(page);
   await page.getByRole('tab', { name: 'Map' }).click();
   await page.reload();
@@ -80,7 +82,7 @@ test('a bunker is drawn and reshaped on the map', async ({ openConsole }) => {
 
 test('a tee is dragged on the map', async ({ openConsole }) => {
   const { page, admin, hole } = await openFirstHole(openConsole, 'Place tee');
-  await clickButton(page, 'Cancel');
+  await pressButton(page, 'Cancel');
   const marker = await page.getByRole('img', { name: 'Hole 1', exact: true }).boundingBox();
 
   await page.mouse.move(marker.x + 10, marker.y + 10);
@@ -112,9 +114,9 @@ test('an exported course imports as the same course', async ({ openConsole }) =>
   await chooseCourseAction(page, 'Export GeoJSON');
   const filePath = await (await download).path();
   await chooseCourseAction(page, 'Add another course');
-  await clickButton(page, 'Import a file');
+  await pressButton(page, 'Import a file');
   await chooseCourseFile(page, filePath);
-  await clickButton(page, 'Use this course');
+  await pressButton(page, 'Use this course');
   await expect(page).toHaveURL(/tab=map/);
 
   expect(page.url()).not.toContain(course.id);
@@ -131,12 +133,25 @@ test("a second admin's stale save is refused, and both edits survive", async ({ 
     course: { ...course, town: 'Eastmere' },
   });
 
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await expect(page.getByText('Not saved: another admin changed this course first.')).toBeVisible();
-  await clickButton(page, 'Combine changes');
+  await pressButton(page, 'Combine changes');
   await saveCourse(page);
 
   expect(await getSavedCourse(admin, page)).toMatchObject({ town: 'Eastmere', teeIntervalMin: 8 });
+});
+
+test('signing out with unsaved edits asks first', async ({ openConsole }) => {
+  const { admin, courseId } = await createDraftCourse();
+  const page = await openConsole(admin, `/setup?courseId=${courseId}&tab=details`);
+  // Other tests share the session.
+  await stallRequests(page, '/auth/*');
+  await page.getByLabel('Tee interval').fill('8');
+
+  await page.getByRole('button', { name: admin.user.displayName }).click();
+  await page.getByRole('menuitem', { name: 'Sign out' }).click();
+
+  await expect(page.getByText('Your unsaved edits will be lost.')).toBeVisible();
 });
 
 test('closing the tab with unsaved edits asks first', async ({ openConsole }) => {

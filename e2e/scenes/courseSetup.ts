@@ -1,14 +1,15 @@
+import { pressButton } from '../support/account';
 import { callApi, createCourse } from '../support/api';
 import { createClubAdmin } from '../support/clubs';
 import {
   chooseCourseAction,
   chooseCourseFile,
-  clickButton,
   clickMap,
   createDraftCourse,
   createOsmFile,
 } from '../support/courseSetup';
 import { failRequests, stallRequests } from '../support/network';
+import { setPosition } from '../support/phone';
 
 function waitForMap(page) {
   return page.getByRole('img', { name: 'Hole 1', exact: true }).waitFor();
@@ -19,21 +20,21 @@ export async function showNewCourse({ openConsole, inspect }) {
   await page.getByText('Put your course on the map').waitFor();
   await inspect(page, 'setup-empty');
 
-  await clickButton(page, 'Start drawing');
+  await pressButton(page, 'Start drawing');
   await inspect(page, 'setup-new-course');
 
-  await clickButton(page, /^Time zone/);
+  await pressButton(page, /^Time zone/);
   await page.getByRole('searchbox').fill('austral');
   await inspect(page, 'setup-time-zone');
 
-  await clickButton(page, /Sydney/);
-  await clickButton(page, 'Create course');
+  await pressButton(page, /Sydney/);
+  await pressButton(page, 'Create course');
   await page.getByRole('textbox', { name: 'Coordinates' }).fill('151.22, -33.9');
-  await clickButton(page, 'Use these coordinates');
+  await pressButton(page, 'Use these coordinates');
   await inspect(page, 'setup-centre');
 
   await page.getByRole('textbox', { name: 'Coordinates' }).fill('-33.9, 151.22');
-  await clickButton(page, 'Use these coordinates');
+  await pressButton(page, 'Use these coordinates');
   for (const coordinates of ['-33.902, 151.218', '-33.899, 151.219', '-33.8988, 151.2198']) {
     await page.getByRole('textbox', { name: 'Coordinates' }).fill(coordinates);
     await page.keyboard.press('Enter');
@@ -41,7 +42,7 @@ export async function showNewCourse({ openConsole, inspect }) {
   await waitForMap(page);
   await inspect(page, 'setup-placing');
 
-  await clickButton(page, 'Publish');
+  await pressButton(page, 'Publish');
   await page.getByText('Not ready to publish').waitFor();
   await inspect(page, 'setup-problems');
 
@@ -56,7 +57,7 @@ export async function showNewCourse({ openConsole, inspect }) {
   await page.getByText('Stroke index 5 is also on hole 3').waitFor();
   await inspect(page, 'setup-holes-invalid');
 
-  await clickButton(page, 'Sponsors');
+  await pressButton(page, 'Sponsors');
   await page.getByText('Discard your changes?').waitFor();
   await inspect(page, 'setup-unsaved');
 }
@@ -64,7 +65,7 @@ export async function showNewCourse({ openConsole, inspect }) {
 export async function showImport({ openConsole, inspect }) {
   const { admin, courseId } = await createDraftCourse();
   const page = await openConsole(admin, `/setup?courseId=${courseId}`);
-  await clickButton(page, 'Import a file');
+  await pressButton(page, 'Import a file');
   await inspect(page, 'setup-import');
 
   await chooseCourseFile(page, {
@@ -80,18 +81,18 @@ export async function showImport({ openConsole, inspect }) {
   await page.getByRole('progressbar', { name: 'Import progress' }).waitFor();
   await inspect(page, 'setup-import-progress');
 
-  await clickButton(page, 'Cancel');
+  await pressButton(page, 'Cancel');
   await page.unrouteAll();
-  await clickButton(page, 'Import a file');
+  await pressButton(page, 'Import a file');
   await chooseCourseFile(page, createOsmFile({ missingHoleNumbers: [6] }));
   await waitForMap(page);
   await inspect(page, 'setup-import-preview');
 
-  await clickButton(page, 'Cancel');
-  await clickButton(page, 'Import a file');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Import a file');
   await chooseCourseFile(page, createOsmFile());
-  await clickButton(page, 'Use this course');
-  await clickButton(page, 'Publish');
+  await pressButton(page, 'Use this course');
+  await pressButton(page, 'Publish');
   await page.getByText('Publish Curlew Nine?').waitFor();
   await inspect(page, 'setup-publish');
 }
@@ -102,7 +103,7 @@ export async function showEditor({ openConsole, inspect }) {
   await waitForMap(page);
   await inspect(page, 'setup-map');
 
-  await clickButton(page, 'Hole 4, ready');
+  await pressButton(page, 'Hole 4, ready');
   await inspect(page, 'setup-hole');
 
   await page
@@ -111,8 +112,8 @@ export async function showEditor({ openConsole, inspect }) {
     .click();
   await inspect(page, 'setup-reshaping');
 
-  await clickButton(page, 'Done');
-  await clickButton(page, 'Draw bunker');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Draw bunker');
   await clickMap(page, [200, 160], [250, 140], [280, 190]);
   await inspect(page, 'setup-drawing');
 
@@ -120,7 +121,7 @@ export async function showEditor({ openConsole, inspect }) {
   await inspect(page, 'setup-holes');
 
   await page.getByRole('tab', { name: 'Tee sets' }).click();
-  await clickButton(page, 'Add a tee set');
+  await pressButton(page, 'Add a tee set');
   await inspect(page, 'setup-tee-sets');
 
   await page.getByRole('tab', { name: 'Details' }).click();
@@ -133,6 +134,28 @@ export async function showEditor({ openConsole, inspect }) {
   await chooseCourseAction(page, 'Unpublish');
   await page.getByText('Rounds in progress carry on').waitFor();
   await inspect(page, 'setup-unpublish');
+}
+
+export async function showWalk({ openPhone, inspect }) {
+  const phone = await openPhone(await createClubAdmin());
+  await pressButton(phone, /Staff console/);
+  await pressButton(phone, 'Set up the course');
+  await phone.getByText('Put your course on the map').waitFor();
+  await inspect(phone, 'setup-phone-empty');
+
+  await pressButton(phone, 'Start walking');
+  await pressButton(phone, 'Create course');
+  for (const [lat, nextTarget] of [
+    [52.1, 'tee of hole 1'],
+    [52.1005, 'green centre of hole 1'],
+    [52.1036, 'tee of hole 2'],
+  ]) {
+    await setPosition(phone, { lat, lng: 5.2 });
+    await pressButton(phone, 'Use my position');
+    await phone.getByText(`Place the ${nextTarget}`).waitFor();
+    await phone.getByRole('button', { name: 'Saved' }).waitFor();
+  }
+  await inspect(phone, 'setup-phone-walk');
 }
 
 export async function showLoadingStates({ openConsole, inspect }) {
@@ -149,7 +172,7 @@ export async function showLoadingStates({ openConsole, inspect }) {
   await inspect(page, 'setup-error');
 
   await page.unrouteAll();
-  await clickButton(page, 'Try again');
+  await pressButton(page, 'Try again');
   await page.getByLabel('Town').waitFor();
   await page.context().setOffline(true);
   await page.getByText('Offline').waitFor();

@@ -4,6 +4,7 @@ import { createCourseDraft } from '@fairpace/domain';
 
 import { createSaltmarshLinksCourse } from '../../server/dev/demoCourses';
 import { listHoleWays, serializeOsmXml } from '../../server/dev/demoCourses/osmFiles';
+import { pressButton } from './account';
 import { callApi, DEMO_LOGINS, signInDemoUser } from './api';
 
 /** Adds an empty nine-hole draft to the second demo club. Returns `{ admin, courseId }`. */
@@ -34,18 +35,14 @@ export function createOsmFile({ missingHoleNumbers = [] } = {}) {
   };
 }
 
-export function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function chooseCourseAction(page, name) {
-  await clickButton(page, 'More course actions');
+  await pressButton(page, 'More course actions');
   await page.getByRole('menuitem', { name }).click();
 }
 
 export async function chooseCourseFile(page, file) {
   const chooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Choose a file');
+  await pressButton(page, 'Choose a file');
   await (await chooser).setFiles(file);
 }
 
@@ -56,7 +53,7 @@ export async function clickMap(page, ...positions) {
 }
 
 export async function publishCourse(page) {
-  await clickButton(page, 'Publish');
-  await clickButton(page, 'Publish course');
+  await pressButton(page, 'Publish');
+  await pressButton(page, 'Publish course');
   await page.getByText('Published', { exact: true }).waitFor();
 }

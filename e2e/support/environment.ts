@@ -8,6 +8,7 @@ export const PORTS = {
   preview: DEVELOPMENT_PORTS.api + 11,
   smtp: DEVELOPMENT_PORTS.api + 12,
   inbox: DEVELOPMENT_PORTS.api + 13,
+  unseededApi: DEVELOPMENT_PORTS.api + 14,
 };
 
 const BUILD_URLS = {

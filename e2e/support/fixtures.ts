@@ -4,9 +4,9 @@ import { URLS } from './environment';
 
 export { expect };
 
-function createStorageState(url, session) {
+function createStorageState(url, apiUrl, session) {
   const values = {
-    'preview-api-url': URLS.api,
+    'preview-api-url': apiUrl,
     ...(session && { 'session-token': session.token, 'session-user': session.user }),
   };
   const localStorage = Object.entries(values).map(([name, state]) => ({
@@ -17,13 +17,16 @@ function createStorageState(url, session) {
 }
 
 export const test = base.extend({
+  /** The server that `openPhone` connects to. */
+  apiUrl: [URLS.api, { option: true }],
+
   /** Opens `url` on a device of its own. An uncaught error in the page fails the test. */
-  openDevice: async ({ browser }, provide) => {
+  openDevice: async ({ browser, apiUrl }, provide) => {
     const contexts = [];
     const pageErrors = [];
     await provide(async (url, session, contextOptions) => {
       const context = await browser.newContext({
-        storageState: createStorageState(url, session),
+        storageState: createStorageState(url, apiUrl, session),
         ...contextOptions,
       });
       contexts.push(context);

@@ -3,12 +3,15 @@ import { removePersistedQueries } from '@/api/queryPersistence';
 import { useConfirm } from '@/components/common';
 import type { RoundClient } from '@/services/round/roundClient';
 import { getSessionToken } from '@/stores/sessionStore';
+import { unsavedChangesStore } from '@/stores/unsavedChangesStore';
 
 import { useServices } from './useServices';
 import { useCurrentUser } from './useSession';
 import { summarizeOperations } from './useSyncStatus';
 
-function getSignOutWarning(client: RoundClient): string | null {
+function getSignOutWarning(client: RoundClient | null | undefined): string | null {
+  if (unsavedChangesStore.getState() > 0) return 'Your unsaved edits will be lost.';
+  if (!client) return null;
   const pendingSummary = summarizeOperations(
     client.store.getState().entries.filter(({ type }) => type !== 'fix'),
   );
@@ -27,7 +30,7 @@ export function useSignOut(): () => Promise<void> {
 
   async function confirmSignOut(): Promise<boolean> {
     const client = roundRuntime?.store.getState().client;
-    const message = client && getSignOutWarning(client);
+    const message = getSignOutWarning(client);
     if (!message) return true;
     return confirm({
       title: 'Sign out?',

@@ -2,10 +2,11 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useConfirmDiscard } from '@/components/forms';
+import { unsavedChangesStore } from '@/stores/unsavedChangesStore';
 
 import { useServices } from './useServices';
 
-/** While `isDirty`, asks before the user leaves the screen, reloads the page or closes its tab. */
+/** While `isDirty`, asks before the user leaves the screen, signs out or closes the tab. */
 export function useUnsavedChangesGuard(isDirty: boolean): void {
   const navigation = useNavigation();
   const { browser } = useServices();
@@ -14,5 +15,13 @@ export function useUnsavedChangesGuard(isDirty: boolean): void {
   usePreventRemove(isDirty, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
-  useEffect(() => (isDirty ? browser?.preventUnload() : undefined), [browser, isDirty]);
+  useEffect(() => {
+    if (!isDirty) return undefined;
+    const allowUnload = browser?.preventUnload();
+    unsavedChangesStore.setState((screenCount) => screenCount + 1);
+    return () => {
+      allowUnload?.();
+      unsavedChangesStore.setState((screenCount) => screenCount - 1);
+    };
+  }, [browser, isDirty]);
 }

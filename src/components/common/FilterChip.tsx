@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '100%',
+    flexShrink: 1,
     justifyContent: 'center',
     marginHorizontal: -spacing.xs,
     padding: spacing.xs,
