@@ -1,20 +1,20 @@
 import { onlineManager } from '@tanstack/react-query';
-import { AxiosError, getAdapter } from 'axios';
+import { AxiosError, type AxiosResponse, getAdapter, type InternalAxiosRequestConfig } from 'axios';
 
 import { client } from '@/api/generated/client.gen';
 import type { SocketClient } from '@/api/socketClient';
 
 import { deviceStore } from '../deviceStore';
 
+async function sendRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+  if (!deviceStore.getState().isOnline)
+    throw new AxiosError('The simulated phone is offline', AxiosError.ERR_NETWORK, config);
+  return getAdapter('xhr')(config);
+}
+
 /** Fails requests and closes the returned socket while the simulated phone is offline. */
 export function connectPreviewNetwork(socket: SocketClient): SocketClient {
-  const sendRequest = getAdapter('xhr');
-  client.instance.defaults.adapter = (config) =>
-    deviceStore.getState().isOnline
-      ? sendRequest(config)
-      : Promise.reject(
-          new AxiosError('The simulated phone is offline', AxiosError.ERR_NETWORK, config),
-        );
+  client.setConfig({ adapter: sendRequest });
 
   let shouldConnect = false;
   const applyNetworkState = (): void => {
