@@ -41,11 +41,11 @@ function createSettings({ course }: Scenario): object {
   };
 }
 
-function createEventStep(idName: string): Step {
+function createEventStep(getEventId: (scenario: Scenario) => string | undefined): Step {
   return createStep('createEvent', 'organiser', (scenario) => ({
     body: {
       ...createSettings(scenario),
-      id: scenario.values[idName],
+      id: getEventId(scenario),
       courseId: scenario.course.id,
     },
   }));
@@ -101,7 +101,8 @@ function createStartListInput(scenario: Scenario): OperationInput {
 }
 
 export const EVENT_PREPARATION_STEPS = [
-  createEventStep('draftEventId'),
+  createEventStep(() => randomUUID()),
+  createEventStep(({ values }) => values.draftEventId),
   createStep(
     'readStartListFile',
     'organiser',
@@ -124,7 +125,7 @@ export const EVENT_PREPARATION_STEPS = [
   createStep('deleteEventFlight', 'organiser', selectDraftEvent),
   createStep('deleteEvent', 'organiser', selectDraftEvent),
 
-  createEventStep('eventId'),
+  createEventStep(({ values }) => values.eventId),
   createStep('updateEvent', 'organiser', (scenario) => ({ body: createSettings(scenario) })),
   ...createEntrySteps('player', 'participantId', 'flightId'),
   ...createEntrySteps('otherPlayer', 'otherParticipantId', 'otherFlightId'),
