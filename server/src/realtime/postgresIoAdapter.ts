@@ -11,21 +11,6 @@ const POOL_SIZE = 4;
 /** Clients send only the handshake. */
 const MAX_CLIENT_PACKET_BYTES = 4096;
 
-/**
- * The adapter never releases its LISTEN client after a lost connection. Each loss would occupy
- * one slot of the pool permanently, and `pool.end()` would never resolve.
- */
-function releaseClosedClients(pool: pg.Pool): void {
-  const acquiredClients = new Set<pg.PoolClient>();
-  pool.on('acquire', (client) => acquiredClients.add(client));
-  pool.on('release', (_error, client) => acquiredClients.delete(client));
-  pool.on('connect', (client) =>
-    client.on('end', () => {
-      if (acquiredClients.has(client)) client.release(true);
-    }),
-  );
-}
-
 /** Relays Socket.IO events between server processes through PostgreSQL. */
 export class PostgresIoAdapter extends IoAdapter {
   private readonly pool: pg.Pool;
@@ -33,7 +18,6 @@ export class PostgresIoAdapter extends IoAdapter {
   constructor(app: INestApplication, databaseUrl: string) {
     super(app);
     this.pool = createPool(databaseUrl, POOL_SIZE);
-    releaseClosedClients(this.pool);
   }
 
   override createIOServer(port: number, options: ServerOptions): Server {
