@@ -43,7 +43,7 @@ export const STAFF_ROUTES: Record<StaffRouteName, StaffRoute> = {
   DailyFlags: {
     path: 'flags',
     title: 'Daily flags',
-    roles: ['marshal', 'admin'],
+    roles: ['admin'],
     requiresPublishedCourse: true,
   },
   CourseSetup: { path: 'setup', title: 'Course setup', roles: ['admin'] },
