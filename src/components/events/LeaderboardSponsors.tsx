@@ -1,11 +1,11 @@
-import { MS_PER_SECOND } from '@fairpace/domain';
 import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import type { Sponsor } from '@/api/generated';
 import { Row, Text } from '@/components/common';
 import { SponsorLogo } from '@/components/sponsors';
-import { useNow } from '@/hooks/useNow';
+
+import { usePageRotation } from './usePageRotation';
 
 interface LeaderboardSponsorsProps {
   sponsors: Sponsor[];
@@ -15,8 +15,6 @@ interface LeaderboardSponsorsProps {
   hasCaption: boolean;
 }
 
-const ROTATION_INTERVAL_MS = 15 * MS_PER_SECOND;
-
 /** For a dark green surface. */
 export default function LeaderboardSponsors({
   sponsors,
@@ -24,9 +22,8 @@ export default function LeaderboardSponsors({
   logoHeight,
   hasCaption,
 }: LeaderboardSponsorsProps): ReactElement | null {
-  const turnIndex = Math.floor(useNow(ROTATION_INTERVAL_MS) / ROTATION_INTERVAL_MS);
   const groups = chunk(sponsors, maxCount);
-  const group = groups[turnIndex % groups.length];
+  const group = groups[usePageRotation(groups.length).pageIndex];
   if (!group) return null;
 
   return (

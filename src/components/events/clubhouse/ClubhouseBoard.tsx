@@ -7,11 +7,11 @@ import { Hills } from '@/components/brand';
 import { Column, Icon, Row, Text } from '@/components/common';
 import { spacing, useAppTheme } from '@/theme';
 
+import { usePageRotation } from '../usePageRotation';
 import { calculateBoardLayout, FOOTER_HEIGHT, scaleFont } from './boardLayout';
 import ClubhouseFooter from './ClubhouseFooter';
 import ClubhouseHeader from './ClubhouseHeader';
 import ClubhouseTable from './ClubhouseTable';
-import { usePageRotation } from './usePageRotation';
 
 interface ClubhouseBoardProps {
   leaderboard: ClubhouseLeaderboard;

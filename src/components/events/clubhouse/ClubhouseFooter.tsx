@@ -7,8 +7,8 @@ import { IconButton, Row, Text, useToast } from '@/components/common';
 import { useServices } from '@/hooks/useServices';
 
 import { describeLeaders } from '../leaders';
+import type { PageRotation } from '../usePageRotation';
 import { type BoardLayout, FOOTER_HEIGHT, scaleFont } from './boardLayout';
-import type { PageRotation } from './usePageRotation';
 
 interface ClubhouseFooterProps {
   leaderboard: ClubhouseLeaderboard;

@@ -19,10 +19,10 @@ export function usePageRotation(pageCount: number): PageRotation {
   const nextIndex = pageIndex + 1 < pageCount ? pageIndex + 1 : 0;
 
   useEffect(() => {
-    if (isPaused) return;
+    if (isPaused || nextIndex === pageIndex) return;
     const timer = setTimeout(() => setStoredIndex(nextIndex), PAGE_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isPaused, nextIndex]);
+  }, [isPaused, nextIndex, pageIndex]);
 
   return {
     pageIndex,
