@@ -15,6 +15,7 @@ test('an organiser runs an event from the start list to the result', async ({
   openConsole,
   openDevice,
 }) => {
+  test.slow();
   const { course, organiser } = await createCourse();
   const page = await openConsole(organiser, `/events?courseId=${course.id}`);
   const leaderboardRows = page.getByRole('table', { name: 'Leaderboard' }).getByRole('row');

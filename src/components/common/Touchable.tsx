@@ -46,7 +46,9 @@ export default function Touchable({
       // ARIA forbids `aria-selected` on a button, and phones do not support `aria-current`.
       aria-current={isCurrent}
       accessibilityState={{ selected: isCurrent }}
-      onPress={() => onPress()}
+      onPress={() => {
+        onPress();
+      }}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
       style={containerStyle}

@@ -30,8 +30,10 @@ export default function PickerInput({
     <OutlinedInput
       {...inputProps}
       value={text}
-      render={() => (
+      render={({ onLayout }) => (
         <Touchable
+          // Paper truncates the label to the width that this reports.
+          onLayout={onLayout}
           aria-label={text === '' ? label : `${label}: ${text}`}
           disabled={isDisabled}
           onPress={onPress}
