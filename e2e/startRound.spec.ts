@@ -57,6 +57,6 @@ test('a golfer starts their own flight with the code of an open event', async ({
   await pressButton(phone, 'Join event');
   await pressButton(phone, 'Not now');
 
-  await expect(phone.getByText('Your flight code is')).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Score', exact: true })).toBeVisible();
   expect((await getActiveFlight(golfer)).event.id).toBe(event.id);
 });

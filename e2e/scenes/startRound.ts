@@ -55,9 +55,9 @@ export async function showNewFlight({ openPhone, inspect }) {
 
 export async function showEventEntry({ openPhone, inspect }) {
   const draft = await createDraftEvent({ isOpenEntryEnabled: true });
-  const [flight] = await startShotgun(draft, ['Jordan Vale', 'Noor Haddad', 'Alex Moreau']);
+  const [flight] = await startShotgun(draft, ['Jordan Vale', 'Noor Haddad', 'Robin Ashby']);
   await joinEventFlight(flight);
-  const page = await openPhone(await registerGolfer());
+  const page = await openPhone(await registerGolfer('Robin Ashby'));
   await pressButton(page, 'Join with a code');
   await fillFields(page, { [CODE_LABEL]: '000000' });
   await expect(page.getByText('No flight or event has this code')).toBeVisible();

@@ -53,7 +53,7 @@ export default function FlightCodeCard({ flight }: FlightCodeCardProps): ReactEl
       {isQrCodeOpen && (
         <Dialog
           title="Scan to join"
-          description="Your partners point their phone's camera at this."
+          description="Your partners can scan this with their phone's camera."
           onDismiss={() => setIsQrCodeOpen(false)}
         >
           <Column align="center">

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column, SegmentedChoice, Text } from '@/components/common';
 import { TimeField } from '@/components/forms/dates';
+import { spacing } from '@/theme';
 
 import { NOW } from './teeTimeSchema';
 import type { TeeTimeForm } from './useTeeTimeForm';
@@ -14,7 +16,7 @@ export default function TeeTimeFields({ form }: TeeTimeFieldsProps): ReactElemen
   return (
     <Column gap="xs">
       <Text variant="labelMedium" color="onSurfaceVariant">
-        Tee off
+        {form.isAway ? 'You are not at the course. When do you tee off?' : 'Tee off'}
       </Text>
       <SegmentedChoice
         label="Tee off"
@@ -23,13 +25,12 @@ export default function TeeTimeFields({ form }: TeeTimeFieldsProps): ReactElemen
         onChange={form.selectDate}
       />
       {form.date !== NOW && (
-        <TimeField
-          control={form.control}
-          name="time"
-          label="Tee time"
-          hint={form.isAway ? 'You are not at the course yet. When do you tee off?' : undefined}
-        />
+        <TimeField control={form.control} name="time" label="Tee time" style={styles.time} />
       )}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  time: { marginTop: spacing.xs },
+});

@@ -49,7 +49,8 @@ export function useRoundStart(): RoundStart {
     if (!entry) return null;
 
     const result = await enterFlight(entry);
-    if (entry.type === 'new_flight' || 'newFlight' in entry.body) {
+    // Otherwise the Hole view opens, which shows the code.
+    if (!result.isTracking) {
       showToast(`Your flight code is ${result.flight.code}`, {
         action: { label: 'Share', onPress: () => shareCode(result.flight) },
       });

@@ -52,7 +52,10 @@ export function useTeeTimeForm({
   const dates = eventDate ? [eventDate] : [today, addLocalDays(today, 1)];
   const dateOptions = [
     ...(firstDate === today ? [{ value: NOW, label: 'Now' }] : []),
-    ...dates.map((value) => ({ value, label: formatRelativeDate(value, today) })),
+    ...dates.map((value) => ({
+      value,
+      label: value === today ? 'Later today' : formatRelativeDate(value, today),
+    })),
   ];
   const selectedDate = useWatch({ control, name: 'date' });
 

@@ -14,8 +14,6 @@ import { mockServer } from '../../../dev/mock-server/server';
 import { createFakeLocation } from '../../../test/fakes/fakeLocation';
 import { renderPhoneApp } from '../../../test/support/renderApp';
 
-const CODE_TOAST = 'Your flight code is K7M2QX';
-
 function renderStartRound({ code, access = 'granted', position = MOCK_COURSE.centre } = {}) {
   const location = createFakeLocation();
   location.setAccess(access);
@@ -39,6 +37,10 @@ function failOnce(path, status, code, params) {
   );
 }
 
+function findRoundFooter() {
+  return screen.findByText('Score');
+}
+
 async function pressControl(role, name) {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
@@ -50,7 +52,7 @@ describe('a new flight', () => {
 
     await pressControl('button', 'Start round');
 
-    await screen.findByText(CODE_TOAST);
+    await findRoundFooter();
     expect(joiningRecords.requests).toEqual([
       {
         id: expect.any(String),
@@ -75,7 +77,7 @@ describe('a new flight', () => {
 
     await pressControl('button', 'Start round');
 
-    await screen.findByText(CODE_TOAST);
+    await findRoundFooter();
     expect(joiningRecords.requests).toMatchObject([{ startHole: 10, holeCount: 9 }]);
     expect(flightRecords.flight.players.at(-1).name).toBe('Robin');
   });
@@ -109,7 +111,7 @@ describe('a new flight', () => {
     await pressControl('button', 'Start round');
     await pressControl('button', 'Not now');
 
-    expect(await screen.findByText(CODE_TOAST)).toBeOnTheScreen();
+    expect(await findRoundFooter()).toBeOnTheScreen();
     expect(location.requestPermission).not.toHaveBeenCalled();
   });
 
@@ -136,7 +138,7 @@ describe('a new flight', () => {
 
     await pressControl('button', 'Start round');
 
-    await screen.findByText(CODE_TOAST);
+    await findRoundFooter();
     expect(joiningRecords.requests[1].id).toBe(joiningRecords.requests[0].id);
   });
 });
@@ -159,7 +161,7 @@ describe('a code', () => {
 
     await pressControl('button', 'Join flight');
 
-    await screen.findByText('Score');
+    await findRoundFooter();
     expect(joiningRecords.requests).toEqual([{ code: 'K7M2QX', guestRoundId: 'round-2' }]);
   });
 
@@ -171,18 +173,18 @@ describe('a code', () => {
     await pressControl('button', 'Join flight');
     await pressControl('button', 'Leave and continue');
 
-    expect(await screen.findByText('Score')).toBeOnTheScreen();
+    expect(await findRoundFooter()).toBeOnTheScreen();
   });
 
   test('creates a flight in an event with open entry', async () => {
     joiningRecords.previewsByCode.MC7X4P = createMockEntryPreview({ isOpenEntryEnabled: true });
     await renderStartRound({ code: 'MC7X4P' });
-    await pressControl('radio', 'Today');
+    await pressControl('radio', 'Later today');
     fireEvent.changeText(screen.getByLabelText('Tee time'), '830');
 
     await pressControl('button', 'Join event');
 
-    await screen.findByText(CODE_TOAST);
+    await findRoundFooter();
     expect(joiningRecords.requests).toEqual([
       {
         code: 'MC7X4P',
