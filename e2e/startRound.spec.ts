@@ -34,7 +34,7 @@ test("a golfer joins an event with their flight card's link and their name", asy
 }) => {
   const [flight] = await startShotgun(await createDraftEvent(), ['Jordan Vale', 'Noor Haddad']);
   const golfer = await registerGolfer('N. Haddad');
-  const phone = await openPhone(golfer, `/join?code=${flight.code}`);
+  const phone = await openPhone(golfer, `/console/join?code=${flight.code}`);
 
   await phone.getByRole('radio', { name: 'Noor Haddad' }).click();
   await pressButton(phone, 'Join event');

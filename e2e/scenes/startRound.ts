@@ -47,7 +47,7 @@ export async function showNewFlight({ openPhone, inspect }) {
   const { flight } = await callApi(golfer, 'GET', '/me/active-flight');
   const partnerPage = await openPhone(
     await registerGolfer('Robin Ashby'),
-    `/join?code=${flight.code}`,
+    `/console/join?code=${flight.code}`,
   );
   await partnerPage.getByRole('radio', { name: 'Join as a new player' }).click();
   await inspect(partnerPage, 'join-flight');

@@ -58,7 +58,7 @@ describe("an event's code", () => {
   test.each([
     [{ ownParticipantId: 'ann' }, true, 'not in a flight yet'],
     [{}, true, 'zoe@example.com is not on the start list'],
-    [{}, false, 'verify your e-mail address'],
+    [{}, false, 'confirm your e-mail address'],
   ])('with %j and isEmailVerified %s explains "%s"', (overrides, isEmailVerified, expected) => {
     const { notice } = getJoinOptions(createMockEntryPreview(overrides), {
       ...USER,

@@ -64,7 +64,7 @@ function explainMissingFlight({ ownParticipantId }: EventEntryPreview, user: Use
     return 'You are on the start list, but not in a flight yet. Try again after the draw.';
   return user.isEmailVerified
     ? `${user.email} is not on the start list. Enter the code on your flight's card instead, or ask the organiser.`
-    : "Enter the code on your flight's card instead. Or verify your e-mail address in Profile, so that we can find you on the start list.";
+    : "Enter the code on your flight's card instead. Or confirm your e-mail address in Profile, so that we can find you on the start list.";
 }
 
 function getEventOptions(preview: EventEntryPreview, user: User): JoinOptions {
