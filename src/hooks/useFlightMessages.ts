@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {
   markRepliesRead,
@@ -64,6 +65,14 @@ export function useReadReceipts(
   useEffect(() => {
     if (isDue) mutate();
   }, [isDue, mutate, query.dataUpdatedAt]);
+}
+
+/** Keeps a flight's unsent text in the user's query cache while another flight is open. */
+export function useUnsentText(flightId: string): [string | undefined, (text: string) => void] {
+  const client = useQueryClient();
+  const queryKey = ['unsentText', flightId];
+  const storeText = useLatestCallback((text: string) => client.setQueryData(queryKey, text));
+  return [client.getQueryData<string>(queryKey), storeText];
 }
 
 export function useSendMessage(flightId: string): Mutation<Omit<MessageRequest, 'id'>> {

@@ -6,7 +6,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsSocketConnected } from '@/hooks/useSocket';
 
 const APPEARANCES = {
-  connected: { label: 'Live', tone: 'ok', icon: 'circle-medium' },
+  connected: { label: 'Live', tone: 'ok', icon: 'access-point' },
   connecting: { label: 'Connecting', tone: 'warning', icon: 'sync' },
   offline: { label: 'Offline', tone: 'neutral', icon: 'cloud-off-outline' },
 } as const;

@@ -1,5 +1,5 @@
 import { messageBodyField } from '@fairpace/domain';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import {
@@ -27,19 +27,31 @@ interface MessageComposerProps {
   templates: readonly MessageDraft[];
   /** On rejection, the composer shows the error and keeps the typed text. */
   onSend: (draft: MessageDraft) => Promise<unknown>;
+  /** With `onChangeText`, keeps unsent text while the composer is unmounted. */
+  initialText?: string;
+  onChangeText?: (text: string) => void;
 }
+
+/** A mouse cannot swipe to chips that overflow, so a wide screen has the rest in a menu. */
+const WIDE_SCREEN_CHIP_COUNT = 2;
 
 /** Brings its own side padding, so that the templates scroll from edge to edge. */
 export default function MessageComposer({
   label,
   templates,
   onSend,
+  initialText = '',
+  onChangeText,
 }: MessageComposerProps): ReactElement {
   const isCompact = useBreakpoint() === 'compact';
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   const [isSending, setIsSending] = useState(false);
   const [sendError, setSendError] = useState<unknown>(null);
   const body = messageBodyField.safeParse(text);
+
+  useEffect(() => {
+    onChangeText?.(text);
+  }, [onChangeText, text]);
 
   async function sendDraft(draft: MessageDraft): Promise<boolean> {
     if (isSending) return false;
@@ -72,11 +84,10 @@ export default function MessageComposer({
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.templates}
         >
-          {templates.map((draft) => (
+          {(isCompact ? templates : templates.slice(0, WIDE_SCREEN_CHIP_COUNT)).map((draft) => (
             <FilterChip key={draft.body} label={draft.body} onPress={() => sendDraft(draft)} />
           ))}
         </ScrollView>
-        {/* A mouse cannot swipe to the templates that overflow. */}
         {!isCompact && (
           <Menu
             label="All ready-made messages"

@@ -13,11 +13,16 @@ import type { FlightDetail } from './flightDetail';
 
 interface FlightActionsProps {
   detail: FlightDetail;
+  onSkipRequested?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Dispatch, and the action that moves this flight on. */
-export default function FlightActions({ detail, style }: FlightActionsProps): ReactElement | null {
+export default function FlightActions({
+  detail,
+  onSkipRequested,
+  style,
+}: FlightActionsProps): ReactElement | null {
   const { flight, plannedHoleNumbers, isEnded, isMarshalDispatched } = detail;
   const runAction = useStaffAction();
   const dispatch = useDispatchMarshal(flight.id);
@@ -41,7 +46,8 @@ export default function FlightActions({ detail, style }: FlightActionsProps): Re
           'If the golfers accept, they move on, and anyone without a score gets net double bogey.',
         confirmLabel: 'Send request',
       },
-      sendRequest: () => skipRequest.mutateAsync(flight.currentHole),
+      sendRequest: () =>
+        skipRequest.mutateAsync(flight.currentHole, { onSuccess: onSkipRequested }),
     });
   }
 

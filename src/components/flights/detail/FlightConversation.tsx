@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column } from '@/components/common';
+import { Column, EmptyView } from '@/components/common';
 import {
   MessageComposer,
   type MessageDraft,
@@ -13,9 +13,11 @@ import {
   useFlightMessages,
   useReadReceipts,
   useSendMessage,
+  useUnsentText,
 } from '@/hooks/useFlightMessages';
 import { spacing } from '@/theme';
 
+import SectionMessage from './SectionMessage';
 import SectionQueryView from './SectionQueryView';
 
 interface FlightConversationProps {
@@ -52,6 +54,7 @@ export default function FlightConversation({
 }: FlightConversationProps): ReactElement {
   const query = useFlightMessages(flightId);
   const sendMessage = useSendMessage(flightId);
+  const [unsentText, storeUnsentText] = useUnsentText(flightId);
   useReadReceipts(flightId, query, { isEnabled: !content });
 
   // A header stays in view until there is a message that staff have not seen.
@@ -59,6 +62,15 @@ export default function FlightConversation({
   if (query.data && seenMessageCount === undefined)
     setSeenMessageCount(query.data.filter((message) => !isUnreadReply(message)).length);
   const followsThread = !content && (!header || query.data?.length !== seenMessageCount);
+
+  const emptyMessage = canSend
+    ? "A message alerts the golfers' phones, even in a pocket."
+    : 'Nothing was sent to or from this flight.';
+  const empty = header ? (
+    <SectionMessage text={emptyMessage} />
+  ) : (
+    <EmptyView illustration="messages" title="No messages" message={emptyMessage} />
+  );
 
   return (
     <Column flex={1} style={styles.conversation}>
@@ -68,7 +80,7 @@ export default function FlightConversation({
       >
         {header}
         {content ?? (
-          <SectionQueryView query={query} emptyMessage="No messages with this flight.">
+          <SectionQueryView query={query} empty={empty}>
             {(messages) => (
               <MessageThread
                 messages={messages}
@@ -84,6 +96,8 @@ export default function FlightConversation({
         <MessageComposer
           label="Message this flight"
           templates={TEMPLATES}
+          initialText={unsentText}
+          onChangeText={storeUnsentText}
           onSend={(draft) => sendMessage.mutateAsync(draft, { onSuccess: onSent })}
         />
       )}

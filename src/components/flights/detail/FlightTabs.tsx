@@ -29,6 +29,14 @@ export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): R
   const isCompact = useBreakpoint() === 'compact';
   const [tabKey, setTabKey] = useState<(typeof TABS)[number]['key']>('messages');
 
+  const showMessages = (): void => setTabKey('messages');
+  const actions = (
+    <FlightActions
+      detail={detail}
+      onSkipRequested={showMessages}
+      style={isCompact ? styles.pinnedActions : styles.actions}
+    />
+  );
   const table = (
     <View style={styles.table}>
       {tabKey === 'holes' ? (
@@ -47,13 +55,13 @@ export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): R
       header={
         <View style={[styles.header, isCompact && styles.compactHeader]}>
           <FlightPace detail={detail} onOpenFlight={onOpenFlight} />
-          {!isCompact && <FlightActions detail={detail} style={styles.actions} />}
+          {!isCompact && actions}
           <PageTabs tabs={TABS} activeKey={tabKey} onSelect={setTabKey} />
         </View>
       }
       content={tabKey === 'messages' ? undefined : table}
-      footer={isCompact && <FlightActions detail={detail} style={styles.pinnedActions} />}
-      onSent={() => setTabKey('messages')}
+      footer={isCompact && actions}
+      onSent={showMessages}
     />
   );
 }

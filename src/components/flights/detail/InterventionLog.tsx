@@ -6,6 +6,7 @@ import { Column, IconCircle, type IconName, ListRow, Text } from '@/components/c
 import { useInterventions } from '@/hooks/useInterventions';
 import { formatClockTime, joinDetails } from '@/utils';
 
+import SectionMessage from './SectionMessage';
 import SectionQueryView from './SectionQueryView';
 
 interface InterventionLogProps {
@@ -26,7 +27,7 @@ export default function InterventionLog({
   const query = useInterventions(flightId);
 
   return (
-    <SectionQueryView query={query} emptyMessage="Nobody has had to step in.">
+    <SectionQueryView query={query} empty={<SectionMessage text="Nobody has had to step in." />}>
       {(interventions) => (
         <Column>
           {orderBy(interventions, ['at'], ['desc']).map(

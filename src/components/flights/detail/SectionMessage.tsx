@@ -19,5 +19,5 @@ export default function SectionMessage({ text }: SectionMessageProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.sm },
+  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg, paddingTop: spacing.sm },
 });

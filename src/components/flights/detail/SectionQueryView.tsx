@@ -8,17 +8,17 @@ import SectionMessage from './SectionMessage';
 
 interface SectionQueryViewProps<Item> {
   query: UseQueryResult<Item[], unknown>;
-  emptyMessage: string;
+  empty: ReactElement;
   children: (items: Item[]) => ReactElement;
 }
 
 /** The states of a small list on a screen whose `QueryView` already shows the offline notice. */
 export default function SectionQueryView<Item>({
   query: { data, error, isPaused, refetch },
-  emptyMessage,
+  empty,
   children,
 }: SectionQueryViewProps<Item>): ReactElement {
-  if (data) return data.length > 0 ? children(data) : <SectionMessage text={emptyMessage} />;
+  if (data) return data.length > 0 ? children(data) : empty;
   if (isPaused) return <SectionMessage text="This will load as soon as you have a connection." />;
   if (error) {
     return (

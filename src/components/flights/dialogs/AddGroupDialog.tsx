@@ -126,7 +126,7 @@ export default function AddGroupDialog({ course, onDismiss }: AddGroupDialogProp
         <SelectField
           control={control}
           name="startHole"
-          label="Starts on"
+          label="Start"
           options={range(1, course.holeCount + 1).map(toHoleOption)}
           style={styles.field}
         />

@@ -47,6 +47,7 @@ function FlightRow(row: FlightRowProps): ReactElement {
       title={joinDetails(row.label, `Hole ${row.holeNumber}`)}
       subtitle={row.description}
       accessibilityLabel={formatAccessibilityLabel(row)}
+      tone={row.needsMarshal ? 'behind' : undefined}
       hasDivider
       isSelected={row.isSelected}
       onPress={() => row.onPress(row.flightId)}

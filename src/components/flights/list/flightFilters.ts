@@ -11,6 +11,8 @@ export interface FlightFilter {
   label: string;
   icon?: IconName;
   tone?: Tone;
+  /** Its chip is beside the list's title on a wide screen. */
+  isSecondary?: boolean;
   selectFlights: (summaries: readonly FlightSummary[]) => FlightSummary[];
 }
 
@@ -39,6 +41,7 @@ function createStatusFilter(key: PaceDisplayStatus): FlightFilter {
   return {
     key,
     ...PACE_APPEARANCES[key],
+    isSecondary: key === 'waiting',
     selectFlights: (summaries) =>
       summaries.filter(({ isEnded, status }) => !isEnded && status === key),
   };
@@ -53,17 +56,19 @@ export const FLIGHT_FILTERS: FlightFilter[] = [
   NEEDS_MARSHAL_FILTER,
   {
     key: 'unread',
-    label: 'Unread replies',
+    label: 'Unread',
     icon: 'message-text',
     tone: 'warning',
+    isSecondary: true,
     selectFlights: (summaries) => summaries.filter(({ flight }) => flight.unreadReplyCount > 0),
   },
   ...STATUS_FILTERS,
   {
     key: 'ended',
-    label: 'Ended today',
+    label: 'Ended',
     icon: 'flag-checkered',
     tone: 'neutral',
+    isSecondary: true,
     selectFlights: (summaries) =>
       sortBy(
         summaries.filter(({ isEnded }) => isEnded),

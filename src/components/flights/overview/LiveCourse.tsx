@@ -11,9 +11,9 @@ import { createFlightDetail } from '../detail/flightDetail';
 import FlightPanel from '../detail/FlightPanel';
 import { summarizeFlights, toMapFlights } from '../flightSummaries';
 import EmptyFlightList from '../list/EmptyFlightList';
-import FlightFilterBar from '../list/FlightFilterBar';
 import { getFlightFilter, NEEDS_MARSHAL_FILTER, selectMappedFlights } from '../list/flightFilters';
 import FlightList from '../list/FlightList';
+import FlightListHeader from '../list/FlightListHeader';
 import { usePaceClock } from '../useFlightSummaries';
 import { findActiveSuspension } from './activeSuspension';
 import { calculateCourseTotals } from './courseTotals';
@@ -87,10 +87,9 @@ export default function LiveCourse({
       )}
       <OverviewPanes
         showsMapOnly={showsMapOnly}
-        listTitle={filter.key && filter.label}
-        filterBar={
+        listHeader={
           summaries.length > 0 && (
-            <FlightFilterBar
+            <FlightListHeader
               summaries={summaries}
               activeFilter={filter}
               onSelect={({ key }) => onChangeParams({ filter: key })}

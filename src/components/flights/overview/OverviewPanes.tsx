@@ -5,8 +5,7 @@ import { Card, useBreakpoint } from '@/components/common';
 import { spacing } from '@/theme';
 
 interface OverviewPanesProps {
-  listTitle?: string;
-  filterBar?: ReactNode;
+  listHeader?: ReactNode;
   list: ReactNode;
   map: ReactNode;
   /** Shown on a wide screen only. */
@@ -16,8 +15,7 @@ interface OverviewPanesProps {
 }
 
 export default function OverviewPanes({
-  listTitle = 'Flights',
-  filterBar,
+  listHeader,
   list,
   map,
   panel,
@@ -29,7 +27,7 @@ export default function OverviewPanes({
   if (breakpoint === 'compact') {
     return (
       <Card isFlush style={styles.fill}>
-        {filterBar}
+        {listHeader}
         {showsMapOnly ? map : list}
       </Card>
     );
@@ -38,8 +36,8 @@ export default function OverviewPanes({
   const isStacked = breakpoint === 'medium' && height > width;
   return (
     <View style={[styles.panes, isStacked && styles.stacked]}>
-      <Card isFlush title={listTitle} style={isStacked ? styles.fill : styles.list}>
-        {filterBar}
+      <Card isFlush style={isStacked ? styles.fill : styles.list}>
+        {listHeader}
         {list}
       </Card>
       <Card isFlush style={styles.map}>
@@ -58,7 +56,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   panes: { flex: 1, flexDirection: 'row', gap: spacing.md },
   stacked: { flexDirection: 'column-reverse' },
-  list: { width: 284 },
+  list: { width: 300 },
   map: { flex: 1.25 },
   panel: { width: 332 },
 });

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { Suspension, SuspensionAcknowledgements } from '@/api/generated';
 import { Notice } from '@/components/common';
 import { useSuspensionAcknowledgements } from '@/hooks/useSuspensions';
-import { formatClockTime, formatCount, joinDetails } from '@/utils';
+import { formatClockTime, formatCount } from '@/utils';
 
 import UnacknowledgedFlightsDialog from '../dialogs/UnacknowledgedFlightsDialog';
 
@@ -53,7 +53,8 @@ export default function SuspensionNotice({
               }
         }
       >
-        {joinDetails(suspension.reason, query.data && describeAcknowledgements(query.data))}
+        {suspension.reason}
+        {query.data && `\n${describeAcknowledgements(query.data)}`}
       </Notice>
       {isListOpen && (
         <UnacknowledgedFlightsDialog

@@ -1,0 +1,115 @@
+import { callApi } from './support/api';
+import { expect, test } from './support/fixtures';
+import {
+  acknowledgeLatestMessage,
+  createFlightsInPlay,
+  createMorningCourse,
+  getLatestMessage,
+  QUEUE_PLANS,
+  sendReply,
+} from './support/flightsInPlay';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).click();
+}
+
+async function chooseMenuItem(page, menuName, name) {
+  await page.getByRole('button', { name: menuName, exact: true }).click();
+  await page.getByRole('menuitem', { name }).click();
+}
+
+test('a marshal clears a queue on a phone', async ({ openConsole }) => {
+  const { course, marshal } = await createMorningCourse();
+  const [slow] = await createFlightsInPlay(course, QUEUE_PLANS);
+  const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
+  await page.setViewportSize({ width: 390, height: 844 });
+
+  await expect(page.getByText(/^Held up by/)).toHaveCount(2);
+  await pressButton(page, 'Needs a marshal');
+  await expect(page.getByText('Holding up 2 flights. Most time lost on 5 and 6.')).toBeVisible();
+
+  await pressButton(page, 'Please close the gap');
+  await expect(page.getByText('Not acknowledged yet')).toBeInViewport();
+  await acknowledgeLatestMessage(slow);
+  await expect(page.getByText(/Acknowledged \d/)).toBeVisible();
+  await sendReply(slow, 'Lost a ball');
+  await expect(page.getByText('Lost a ball')).toBeInViewport();
+
+  await pressButton(page, 'Dispatch');
+  await pressButton(page, 'Ask to skip hole');
+  await pressButton(page, 'Send request');
+  await expect(page.getByText('Not answered yet')).toBeVisible();
+  const request = await getLatestMessage(slow);
+  await callApi(
+    slow.golfer,
+    'POST',
+    `/flights/${slow.flight.id}/skip-requests/${request.id}/answer`,
+    { answer: 'accepted' },
+  );
+  await expect(page.getByLabel('Hole: 10')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Interventions' }).click();
+  await expect(page.getByText('Ewan Pryce · Hole 9')).toHaveCount(3);
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('button', { name: /on hole 10/ })).toBeVisible();
+  await expect(page.getByText('Needs a marshal')).toBeHidden();
+});
+
+test('a marshal suspends play, sees who has not acknowledged, and resumes', async ({
+  openConsole,
+}) => {
+  const { course, marshal } = await createMorningCourse();
+  const [first, second] = await createFlightsInPlay(course, [
+    { startedMinutesAgo: 30 },
+    { startedMinutesAgo: 20 },
+  ]);
+  const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
+
+  await pressButton(page, 'Suspend play');
+  await pressButton(page, 'Lightning');
+  await pressButton(page, 'Suspend now');
+  await expect(page.getByText('2 flights have not acknowledged')).toBeVisible();
+  await acknowledgeLatestMessage(first);
+  await expect(page.getByText('1 flight has not acknowledged')).toBeVisible();
+
+  await pressButton(page, 'See who');
+  await pressButton(page, second.golfer.user.displayName);
+  await pressButton(page, 'Resume play');
+  await pressButton(page, 'Resume now');
+  await expect(page.getByRole('button', { name: 'Suspend play' })).toBeVisible();
+  expect((await getLatestMessage(second)).body).toBe('Play has resumed.');
+});
+
+test('a flight opened from the map by keyboard stays open after a reload', async ({
+  openConsole,
+}) => {
+  const { course, marshal } = await createMorningCourse();
+  await createFlightsInPlay(course, [{ startedMinutesAgo: 20 }]);
+  const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
+
+  await page.getByRole('button', { name: /flight, On pace/ }).press('Enter');
+  await expect(page).toHaveURL(/flightId=/);
+  await page.reload();
+
+  await expect(page.getByRole('region', { name: 'Flight detail' })).toContainText('Jordan Vale');
+});
+
+test('a marshal takes a group without a phone from its start to its finish', async ({
+  openConsole,
+}) => {
+  const { course, marshal } = await createMorningCourse();
+  const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
+
+  await chooseMenuItem(page, 'Whole course', 'Add a group without a phone');
+  await page.getByLabel('Names (optional)').fill('Una Marsh');
+  await pressButton(page, 'Add group');
+  await pressButton(page, /on hole 1, No position/);
+  await expect(page.getByText('Una Marsh, Player 2, Player 3, Player 4')).toBeVisible();
+
+  await pressButton(page, 'Move to hole 2');
+  await expect(page.getByLabel('Hole: 2')).toBeVisible();
+  await chooseMenuItem(page, 'Flight options', 'Finish the flight');
+  await page.getByRole('button', { name: 'Finish', exact: true }).click();
+
+  await expect(page.getByText('The course is clear')).toBeVisible();
+});

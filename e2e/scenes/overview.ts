@@ -1,0 +1,171 @@
+import { randomUUID } from 'node:crypto';
+
+import { range } from 'es-toolkit';
+
+import { callApi, DEMO_LOGINS, signInDemoUser } from '../support/api';
+import { expect } from '../support/fixtures';
+import {
+  acknowledgeLatestMessage,
+  createFlightsInPlay,
+  createMorningCourse,
+  QUEUE_PLANS,
+  sendReply,
+} from '../support/flightsInPlay';
+import { failRequests, stallRequests } from '../support/network';
+
+const FLIGHTS_PATH = '/courses/*/flights';
+
+const PLANS_AHEAD = [
+  { startedMinutesAgo: 235, lostMinutes: { 3: -2, 8: -2, 12: -2 } },
+  { startedMinutesAgo: 218, lostMinutes: { 4: -2, 10: -2 } },
+  { startedMinutesAgo: 200, lostMinutes: { 7: 1, 14: 2 } },
+  { startedMinutesAgo: 180 },
+  { startedMinutesAgo: 162, lostMinutes: { 6: -1 } },
+  { startedMinutesAgo: 145, lostMinutes: { 2: -2 } },
+].map((plan) => ({ ...plan, guestCount: 2 }));
+const PLANS_BEHIND = [80, 64, 48, 34, 20, 6, -4].map((startedMinutesAgo, index) => ({
+  startedMinutesAgo,
+  lostMinutes: { 1: (index % 4) - 1 },
+  guestCount: 3,
+}));
+
+async function openOverview(openConsole, plans) {
+  const { course, marshal } = await createMorningCourse();
+  const flights = await createFlightsInPlay(course, plans);
+  const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
+  await expect(page.getByText('Forecast round')).toBeVisible();
+  await expect(page.locator('canvas')).toBeVisible();
+  return { page, course, marshal, flights };
+}
+
+async function inspectDialog(page, inspect, title, name) {
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+  await inspect(page, name);
+  await page.getByRole('button', { name: /^(Cancel|Close)$/ }).click();
+}
+
+async function inspectMenuDialog(page, inspect, menuName, title, name) {
+  await page.getByRole('button', { name: menuName, exact: true }).click();
+  await page.getByRole('menuitem', { name: title }).click();
+  await inspectDialog(page, inspect, title, name);
+}
+
+export async function showFullCourse({ openConsole, inspect }) {
+  const { page, flights } = await openOverview(openConsole, [
+    ...PLANS_AHEAD,
+    ...QUEUE_PLANS,
+    ...PLANS_BEHIND,
+  ]);
+  const [slow, blocked] = flights.slice(PLANS_AHEAD.length);
+
+  await page.getByRole('button', { name: /flight, Behind, \+9/ }).click();
+  await page.getByRole('button', { name: 'Please close the gap' }).click();
+  await expect(page.getByText('Not acknowledged yet')).toBeVisible();
+  await acknowledgeLatestMessage(slow);
+  await sendReply(slow, 'Lost a ball, speeding up');
+  await expect(page.getByText('Lost a ball, speeding up')).toBeVisible();
+  await inspect(page, 'overview');
+
+  await sendReply(blocked, 'We are held up');
+  await page.goto(`${page.url()}&view=map`);
+  await page.getByRole('button', { name: 'Dispatch', exact: true }).click();
+  await page.getByRole('button', { name: 'Close flight detail' }).click();
+  await expect(page.getByRole('button', { name: /flight, Behind, \+9/ })).toBeVisible();
+  await inspect(page, 'overview-map');
+}
+
+export async function showSixtyFlights({ openConsole, inspect }) {
+  const plans = range(60).map((index) => ({
+    startedMinutesAgo: 238 - 4 * index,
+    lostMinutes: { 2: index === 48 ? 7 : 0, 4: index === 40 ? 3 : 0 },
+  }));
+  const { page } = await openOverview(openConsole, plans);
+  await expect(page.getByRole('button', { name: /^\S+ flight, / })).toHaveCount(60);
+  await inspect(page, 'overview-60-flights');
+}
+
+export async function showWholeCourseActions({ openConsole, inspect }) {
+  const { page, course, marshal } = await openOverview(openConsole, [
+    ...QUEUE_PLANS,
+    { startedMinutesAgo: -10 },
+  ]);
+  await callApi(marshal, 'POST', `/courses/${course.id}/flights`, {
+    id: randomUUID(),
+    playerNames: ['Maximiliane Featherstonehaugh-Cholmondeley', 'Player 2'],
+  });
+
+  await page.getByRole('button', { name: 'Message all flights' }).click();
+  await inspectDialog(page, inspect, 'Message all flights', 'overview-broadcast');
+  await inspectMenuDialog(page, inspect, 'Whole course', 'Delay waiting flights', 'overview-delay');
+  await inspectMenuDialog(page, inspect, 'Whole course', 'Add a group', 'overview-add-group');
+
+  await page.getByRole('button', { name: 'Suspend play' }).click();
+  await page.getByRole('button', { name: 'Suspend now' }).click();
+  await expect(page.getByText('Enter a reason')).toBeVisible();
+  await inspect(page, 'overview-suspend-invalid');
+  await page.getByRole('button', { name: 'Lightning' }).click();
+  await page.getByRole('button', { name: 'Suspend now' }).click();
+  await expect(page.getByText('5 flights have not acknowledged')).toBeVisible();
+  await page.getByRole('button', { name: /No phone/ }).click();
+  await inspect(page, 'overview-suspended');
+  await page.getByRole('button', { name: 'See who' }).click();
+  await inspectDialog(page, inspect, 'Not acknowledged', 'overview-unacknowledged');
+}
+
+export async function showOverviewStates({ openConsole, inspect }) {
+  const { page } = await openOverview(openConsole, []);
+  await inspect(page, 'overview-empty');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Last update/)).toBeVisible();
+  await inspect(page, 'overview-offline');
+  await page.context().setOffline(false);
+
+  await stallRequests(page, FLIGHTS_PATH);
+  await page.reload();
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+  await inspect(page, 'overview-loading');
+
+  await failRequests(page, FLIGHTS_PATH);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await inspect(page, 'overview-error');
+}
+
+export async function showFlightDetail({ openConsole, inspect }) {
+  const { course, marshal } = await createMorningCourse();
+  const [, blocked] = await createFlightsInPlay(course, QUEUE_PLANS);
+  const page = await openConsole(marshal, `/flights/${blocked.flight.id}?courseId=${course.id}`);
+  await expect(page.getByText('No messages')).toBeVisible();
+  await inspect(page, 'flight-held-up');
+
+  await page.getByRole('button', { name: /^Held up by/ }).click();
+  await page.getByRole('button', { name: 'Please close the gap' }).click();
+  await page.getByRole('button', { name: 'Dispatch' }).click();
+  await expect(page.getByText('Marshal dispatched')).toBeVisible();
+  await inspect(page, 'flight-slow');
+
+  await page.getByRole('button', { name: 'Ask to skip hole' }).click();
+  await inspectDialog(page, inspect, 'skip hole 9', 'flight-skip');
+  await inspectMenuDialog(
+    page,
+    inspect,
+    'Flight options',
+    'Correct the start time',
+    'flight-start-time',
+  );
+  await inspectMenuDialog(page, inspect, 'Flight options', 'Correct the hole', 'flight-hole');
+}
+
+export async function showPastFlight({ openConsole, inspect }) {
+  const golfer = await signInDemoUser(DEMO_LOGINS.heronLakes.golfer);
+  const { rounds } = await callApi(golfer, 'GET', '/me/rounds');
+  const marshal = await signInDemoUser(DEMO_LOGINS.heronLakes.marshal);
+  const page = await openConsole(marshal, `/flights/${rounds.at(-1).flightId}`);
+  await expect(page.getByText('Hole timeline')).toBeVisible();
+  await inspect(page, 'flight-past');
+
+  await page.goto(page.url().replace(rounds.at(-1).flightId, randomUUID()));
+  await expect(page.getByRole('button', { name: 'Go back' })).toBeVisible();
+  await inspect(page, 'flight-not-found');
+}

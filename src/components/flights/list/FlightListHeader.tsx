@@ -1,0 +1,82 @@
+import { partition } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { FilterChip, Row, Text, useBreakpoint } from '@/components/common';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+
+import type { FlightSummary } from '../flightSummaries';
+import { FLIGHT_FILTERS, type FlightFilter, NEEDS_MARSHAL_FILTER } from './flightFilters';
+
+interface FlightListHeaderProps {
+  summaries: readonly FlightSummary[];
+  activeFilter: FlightFilter;
+  onSelect: (filter: FlightFilter) => void;
+}
+
+/** A chip for each filter that has flights. The "Needs a marshal" filter is opened by its tile. */
+export default function FlightListHeader({
+  summaries,
+  activeFilter,
+  onSelect,
+}: FlightListHeaderProps): ReactElement {
+  const isCompact = useBreakpoint() === 'compact';
+  const [secondaryFilters, primaryFilters] = partition(
+    FLIGHT_FILTERS,
+    ({ isSecondary = false }) => isSecondary,
+  );
+
+  function renderChip(filter: FlightFilter): ReactElement | null {
+    const { key, label, icon, tone } = filter;
+    const isSelected = filter === activeFilter;
+    const flightCount = filter.selectFlights(summaries).length;
+    const isOffered = key === undefined || (flightCount > 0 && filter !== NEEDS_MARSHAL_FILTER);
+    if (!isOffered && !isSelected) return null;
+    // A phone has no title that names the selected filter.
+    const countLabel = isSelected && isCompact ? `${label} ${flightCount}` : String(flightCount);
+    return (
+      <FilterChip
+        key={label}
+        label={key === undefined ? label : countLabel}
+        accessibilityLabel={`${label}: ${flightCount}`}
+        icon={icon}
+        tone={tone}
+        isSelected={isSelected}
+        onPress={() => onSelect(filter)}
+      />
+    );
+  }
+
+  return (
+    <View role="group" aria-label="Filter flights" style={!isCompact && styles.header}>
+      {isCompact ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.line}
+        >
+          {FLIGHT_FILTERS.map(renderChip)}
+        </ScrollView>
+      ) : (
+        <>
+          <Row wrap gap="xs" style={styles.row}>
+            <Text variant="headlineSmall" headingLevel={2} style={styles.title}>
+              {activeFilter.key === undefined ? 'Flights' : activeFilter.label}
+            </Text>
+            {secondaryFilters.map(renderChip)}
+          </Row>
+          <Row wrap gap="xs" style={styles.row}>
+            {primaryFilters.map(renderChip)}
+          </Row>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  row: { minHeight: MIN_TOUCH_SIZE, marginTop: -spacing.xs, rowGap: 0, alignContent: 'center' },
+  title: { flexGrow: 1 },
+});
