@@ -13,11 +13,11 @@ const GIVEN_NAMES = ['Jordan', 'Pat', 'Lee', 'Ari', 'Maeve', 'Kenji', 'Rosa'];
 const FAMILY_NAMES = ['Vale', 'Reyes', 'Novak', 'Stone', 'Lindqvist'];
 
 /** A course where it is now about 10 o'clock, so that no back-dated round crosses midnight. */
-export function createMorningCourse() {
+export function createMorningCourse(editDraft = (draft) => draft) {
   const offsetHours = ((MORNING_HOUR - new Date().getUTCHours() + 36) % 24) - 12;
   // The sign in the name of an Etc zone is the opposite of its offset.
   const timeZone = `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`;
-  return createCourse((draft) => ({ ...draft, timeZone }));
+  return createCourse((draft) => editDraft({ ...draft, timeZone }));
 }
 
 function createPlayerName(index) {

@@ -10,11 +10,15 @@ interface StaffAction {
 }
 
 /** Returns a function that runs an action without a form, and reports its result in a toast. */
-export function useStaffAction(): (action: StaffAction) => Promise<void> {
+export function useStaffAction(): (action: StaffAction) => void {
   const confirm = useConfirm();
   const showToast = useToast();
 
-  return async ({ confirmation, sendRequest, successMessage }) => {
+  async function runAction({
+    confirmation,
+    sendRequest,
+    successMessage,
+  }: StaffAction): Promise<void> {
     if (confirmation && !(await confirm(confirmation))) return;
     try {
       await sendRequest();
@@ -22,5 +26,7 @@ export function useStaffAction(): (action: StaffAction) => Promise<void> {
     } catch (error) {
       showToast(getErrorMessage(error), { isError: true });
     }
-  };
+  }
+
+  return (action) => void runAction(action);
 }

@@ -1,13 +1,13 @@
 import { MS_PER_SECOND } from '@fairpace/domain';
 import { useState, type ReactElement } from 'react';
 
+import ScreenWakeLock from '@/components/app/ScreenWakeLock';
 import { QueryView, useBreakpoint } from '@/components/common';
 import { ConnectionChip, useReplyAlerts } from '@/components/flights';
 import CourseActions from '@/components/flights/overview/CourseActions';
 import CourseDialog, { type CourseDialogName } from '@/components/flights/overview/CourseDialog';
 import LiveCourse from '@/components/flights/overview/LiveCourse';
 import OverviewSkeleton from '@/components/flights/overview/OverviewSkeleton';
-import ScreenWakeLock from '@/components/flights/ScreenWakeLock';
 import { ConsolePage } from '@/components/layout';
 import { useCourse } from '@/hooks/useCourse';
 import { useLiveFlights } from '@/hooks/useLiveFlights';

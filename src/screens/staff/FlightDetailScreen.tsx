@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import ScreenWakeLock from '@/components/app/ScreenWakeLock';
 import { Column, QueryView, SkeletonList, SkeletonTiles } from '@/components/common';
 import { useReplyAlerts } from '@/components/flights';
 import { createFlightDetail } from '@/components/flights/detail/flightDetail';
 import FlightMenu from '@/components/flights/detail/FlightMenu';
 import FlightPage from '@/components/flights/detail/FlightPage';
 import FlightStatusChip from '@/components/flights/detail/FlightStatusChip';
-import ScreenWakeLock from '@/components/flights/ScreenWakeLock';
 import { usePaceClock } from '@/components/flights/useFlightSummaries';
 import { ConsolePage } from '@/components/layout';
 import { useLiveFlights } from '@/hooks/useLiveFlights';

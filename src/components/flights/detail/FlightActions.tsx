@@ -38,8 +38,8 @@ export default function FlightActions({
     };
   }
 
-  function requestSkip(): Promise<void> {
-    return runAction({
+  function requestSkip(): void {
+    runAction({
       confirmation: {
         title: `Ask the flight to skip hole ${flight.currentHole}?`,
         message:

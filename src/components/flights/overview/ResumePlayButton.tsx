@@ -18,8 +18,8 @@ export default function ResumePlayButton({
   const runAction = useStaffAction();
   const { mutateAsync, isPending } = useResumePlay(courseId, suspensionId);
 
-  function resumePlay(): Promise<void> {
-    return runAction({
+  function resumePlay(): void {
+    runAction({
       confirmation: {
         title: 'Resume play?',
         message: 'Every flight is told to play on, and the pace clocks run again.',
