@@ -10,7 +10,7 @@ export async function createOpenEvent(settings) {
     id: randomUUID(),
     courseId: course.id,
     name: 'Midsummer Cup',
-    date: course.today,
+    date: new Date().toLocaleDateString('en-CA', { timeZone: course.timeZone }),
     rankingBasis: 'gross',
     teeSetId: course.teeSets[0].id,
     handicapAllowancePercent: 95,
