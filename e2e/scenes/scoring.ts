@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   callApi,
   createCourse,
@@ -20,6 +22,22 @@ import {
 
 const STROKES_TO_PAR = [1, 0, 1, 0, 2, 0, -1, 1, 0, 3, 1, 0, -2];
 const FAIRWAYS = ['hit', 'hit', 'left', 'hit', 'right'];
+
+async function addParticipants(organiser, flight, names) {
+  const path = `/events/${flight.event.id}`;
+  for (const name of names) {
+    const participantId = randomUUID();
+    await callApi(organiser, 'PUT', `${path}/participants/${participantId}`, {
+      name,
+      email: null,
+      handicap: 18,
+      teeSetId: null,
+    });
+    await callApi(organiser, 'POST', `${path}/assignments`, {
+      assignments: [{ participantId, flightId: flight.id }],
+    });
+  }
+}
 
 /** Scores the first `holeCount` holes for every player, and moves the flight to the next hole. */
 async function playHoles(golfer, flight, holeCount) {
@@ -54,10 +72,10 @@ export async function showFairwayEvent({ openPhone, inspect }) {
     registerGolfer('Jordan Vale'),
   ]);
   const flight = await enterEvent(golfer, event);
-  await addGuests(golfer, flight, ['Robin Achterberg', 'Sam Okafor', 'Kim Dahl']);
+  await addParticipants(organiser, flight, ['Robin Achterberg', 'Sam Okafor', 'Kim Dahl']);
   await playHoles(golfer, flight, 6);
   const otherFlight = await enterEvent(otherGolfer, event);
-  await addGuests(otherGolfer, otherFlight, ['Ann', 'Ben', 'Cat', 'Dan']);
+  await addParticipants(organiser, otherFlight, ['Ann', 'Ben', 'Cat', 'Dan']);
   await playHoles(otherGolfer, otherFlight, 9);
   await callApi(organiser, 'PUT', `/rounds/${flight.players[0].roundId}/scores/2/correction`, {
     strokes: 6,
@@ -95,7 +113,7 @@ export async function showStrokeEvent({ openPhone, inspect }) {
   const { event, organiser } = await createOpenEvent({ format: 'stroke', rankingBasis: 'net' });
   const golfer = await registerGolfer();
   const flight = await enterEvent(golfer, event);
-  await addGuests(golfer, flight, [
+  await addParticipants(organiser, flight, [
     'Maximiliana Featherstonehaugh-Cholmondeley',
     'Sam Okafor',
     'Sam Dahl',
@@ -121,15 +139,22 @@ export async function showStrokeEvent({ openPhone, inspect }) {
 export async function showOfflineNineHoles({ openPhone, inspect }) {
   const { course } = await createCourse();
   const golfer = await registerGolfer();
-  await playHoles(golfer, await createFlight(golfer, course, { startHole: 10, holeCount: 9 }), 7);
+  const flight = await createFlight(golfer, course, { startHole: 10, holeCount: 9 });
+  await playHoles(golfer, flight, 7);
   const page = await openPhone(golfer);
   await openRound(page);
   await getButton(page, 'Card').click();
+  await inspect(page, 'scorecard-one-player');
+
+  await addGuests(golfer, flight, ['Sam Okafor']);
+  await playHoles(golfer, flight, 7);
+  await expect(getButton(page, /^Hole 16, .*Sam Okafor: \d/)).toBeVisible();
   await setOnline(page, false);
   await getButton(page, 'Score').click();
   await getButton(page, 'Picked up').click();
   await closeScoreSheet(page);
-  await inspect(page, 'scorecard-nine-holes-offline');
+  await expect(getButton(page, 'Saved on this phone')).toBeVisible();
+  await inspect(page, 'scorecard-offline');
 
   await openChallengeCard(page);
   await expect(page.getByRole('heading', { name: 'Fairway challenge' })).toBeVisible();

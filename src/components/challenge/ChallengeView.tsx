@@ -1,5 +1,5 @@
 import { listHoleScores, type RoundCard, summarizeRound } from '@fairpace/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { EventHeader } from '@/api/generated';
 import { Card } from '@/components/common';
@@ -25,6 +25,8 @@ interface ChallengeViewProps {
   currentHoleNumber?: number;
   hasHillFooter?: boolean;
   onBack?: () => void;
+  /** Further cards, at the end. */
+  children?: ReactNode;
 }
 
 /** The golfer's own figures come from `card`, so only the ranking needs a connection. */
@@ -34,6 +36,7 @@ export default function ChallengeView({
   event,
   card,
   currentHoleNumber,
+  children,
   ...screenProps
 }: ChallengeViewProps): ReactElement {
   const sponsor = useFlightSponsors(flightId).find(({ isOnLeaderboard }) => isOnLeaderboard);
@@ -76,6 +79,7 @@ export default function ChallengeView({
       </Card>
       <FairwayInsightNotice />
       {!isStrokeEvent && rankingView}
+      {children}
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { EventRanking } from '@/api/generated';
-import { Card, ListRow } from '@/components/common';
+import { Card, ListRow, Text } from '@/components/common';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { spacing } from '@/theme';
 import { formatCount } from '@/utils';
 
 import RankingRow from './RankingRow';
@@ -18,8 +20,13 @@ export default function RankingCard({
   return (
     <Card isFlush title={event.status === 'closed' ? 'Final result' : undefined}>
       {rows.map((row) => (
-        <RankingRow key={row.playerNumber} row={row} event={event} />
+        <RankingRow key={row.playerNumber} row={row} rules={event} />
       ))}
+      {rows.some(({ isDecidedByCountback }) => isDecidedByCountback) && (
+        <Text variant="bodySmall" color="onSurfaceVariant" style={styles.footnote}>
+          Equal scores are decided on countback.
+        </Text>
+      )}
       {participantCount > rows.length && (
         <ListRow
           hasDivider
@@ -30,3 +37,7 @@ export default function RankingCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  footnote: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

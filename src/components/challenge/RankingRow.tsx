@@ -10,16 +10,16 @@ import { formatRankedValue } from './challengeLabels';
 
 interface RankingRowProps {
   row: EventRankingRow;
-  event: EventHeader;
+  rules: Pick<EventHeader, 'format' | 'rankingBasis' | 'holeCount'>;
 }
 
-export default function RankingRow({ row, event }: RankingRowProps): ReactElement {
+export default function RankingRow({ row, rules }: RankingRowProps): ReactElement {
   const { colors } = useAppTheme();
-  const isPlaying = row.thru > 0 && row.thru < event.holeCount;
+  const isPlaying = row.thru > 0 && row.thru < rules.holeCount;
 
   return (
     <Row accessible style={[styles.row, row.isOwn && { backgroundColor: colors.selected }]}>
-      <Text variant="titleLarge" style={styles.figure}>
+      <Text variant="titleLarge" style={styles.position}>
         {formatPosition(row)}
       </Text>
       <Row flex={1} gap="xs">
@@ -30,13 +30,12 @@ export default function RankingRow({ row, event }: RankingRowProps): ReactElemen
       </Row>
       {row.thru > 0 && (
         <Text variant="bodySmall" color="onSurfaceVariant">
-          {row.isDecidedByCountback && 'countback · '}
           {isPlaying && 'thru '}
-          {formatThru(row.thru, event.holeCount)}
+          {formatThru(row.thru, rules.holeCount)}
         </Text>
       )}
-      <Text variant="headlineSmall" align="right" style={styles.figure}>
-        {formatRankedValue(row, event)}
+      <Text variant="headlineSmall" align="right" style={styles.value}>
+        {formatRankedValue(row, rules)}
       </Text>
     </Row>
   );
@@ -44,6 +43,7 @@ export default function RankingRow({ row, event }: RankingRowProps): ReactElemen
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
-  figure: { minWidth: spacing.xxxl },
+  position: { minWidth: spacing.xxxl },
+  value: { minWidth: 40 },
   name: { flexShrink: 1 },
 });

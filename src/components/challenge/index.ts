@@ -1,4 +1,5 @@
 export { default as ChallengeChip } from './ChallengeChip';
 export { default as ChallengeView } from './ChallengeView';
+export { default as FlightRankingCard } from './FlightRankingCard';
 export { default as RankingRow } from './RankingRow';
 export { default as RankingView } from './RankingView';

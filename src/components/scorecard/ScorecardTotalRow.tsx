@@ -37,7 +37,7 @@ function renderText(
 }
 
 function renderSubtotal({ totals }: PlayerTotals): ReactElement {
-  return renderText(totals.thru === 0 ? MISSING_VALUE : totals.gross);
+  return renderText(totals.thru === 0 ? MISSING_VALUE : totals.gross, 'titleLarge');
 }
 
 function renderTotal({ card, totals }: PlayerTotals): ReactElement {

@@ -15,7 +15,7 @@ interface SummaryHeroProps {
 
 export default function SummaryHero({ summary, onClose }: SummaryHeroProps): ReactElement {
   const showToast = useToast();
-  const { totals, card, event, courseName, playDate, isPersonalBest } = summary;
+  const { totals, card, courseName, playDate, isPersonalBest } = summary;
   const hasScore = totals.thru > 0;
 
   function shareRound(): void {
@@ -59,7 +59,6 @@ export default function SummaryHero({ summary, onClose }: SummaryHeroProps): Rea
       )}
       <Text color="onBrandVariant">
         {joinDetails(
-          event?.name,
           courseName,
           formatLocalDate(playDate),
           hasScore && card.playingHandicap !== null && `Net\u00A0${totals.net}`,

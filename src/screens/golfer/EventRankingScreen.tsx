@@ -28,7 +28,7 @@ export default function EventRankingScreen({
             isFlush
             data={ranking.rows}
             keyExtractor={(row) => String(row.playerNumber)}
-            renderItem={({ item }) => <RankingRow row={item} event={ranking.event} />}
+            renderItem={({ item }) => <RankingRow row={item} rules={ranking.event} />}
           />
         )}
       </RankingView>

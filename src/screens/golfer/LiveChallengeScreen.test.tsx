@@ -22,6 +22,16 @@ it('counts the fairways of an open round', async () => {
   expect(screen.getByLabelText('Hole 2: missed right')).toBeOnTheScreen();
 });
 
+it('ranks the flight of an open round by points', async () => {
+  addMockScore('round-1', 1, { strokes: 4, fairway: 'left' });
+  addMockScore('round-2', 1, { strokes: 6, fairway: 'hit' });
+
+  await renderRound({ tab: 'LiveChallenge' });
+
+  const names = await screen.findAllByText(/^(You|Sam Okafor)$/);
+  expect(names.map(({ props }) => props.children)).toEqual(['Sam Okafor', 'You']);
+});
+
 it('shows what a fairway saves and the usual miss', async () => {
   pastRoundRecords.statistics.fairwayInsight = {
     strokesSavedPerHole: 0.81,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ChallengeView } from '@/components/challenge';
+import { ChallengeView, FlightRankingCard } from '@/components/challenge';
 import { useActiveRound } from '@/hooks/useActiveRound';
 import { useOwnCard } from '@/hooks/useOwnCard';
 
@@ -16,6 +16,8 @@ export default function LiveChallengeScreen(): ReactElement {
       card={card}
       currentHoleNumber={progress.status === 'finished' ? undefined : currentHole.number}
       hasHillFooter
-    />
+    >
+      {!flight.event && <FlightRankingCard />}
+    </ChallengeView>
   );
 }
