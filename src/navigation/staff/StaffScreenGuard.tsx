@@ -77,7 +77,7 @@ export default function StaffScreenGuard({
 
   const loadingPage = (
     <ConsolePage title={title}>
-      <LoadingView isStatic>
+      <LoadingView>
         <SkeletonList />
       </LoadingView>
     </ConsolePage>

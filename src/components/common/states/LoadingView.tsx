@@ -4,26 +4,18 @@ import { Animated, Platform, StyleSheet } from 'react-native';
 import { spacing, useReducedMotion } from '@/theme';
 
 interface LoadingViewProps {
-  /**
-   * For a Suspense fallback. On the web the pulse renders on every frame, which restarts React's
-   * low-priority render of the loaded content, so that a slow device may never finish it.
-   */
-  isStatic?: boolean;
   /** Skeletons in the shape of the content. */
   children: ReactNode;
 }
 
 const PULSE_TIMING = { duration: 800, useNativeDriver: Platform.OS !== 'web' };
 
-export default function LoadingView({
-  isStatic = false,
-  children,
-}: LoadingViewProps): ReactElement {
+export default function LoadingView({ children }: LoadingViewProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
-    if (isMotionReduced || isStatic) return;
+    if (isMotionReduced) return;
     const animation = Animated.loop(
       Animated.sequence([
         Animated.timing(opacity, { ...PULSE_TIMING, toValue: 0.55 }),
@@ -32,7 +24,7 @@ export default function LoadingView({
     );
     animation.start();
     return () => animation.stop();
-  }, [isMotionReduced, isStatic, opacity]);
+  }, [isMotionReduced, opacity]);
 
   return (
     <Animated.View
