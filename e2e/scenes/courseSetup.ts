@@ -23,11 +23,6 @@ export async function showNewCourse({ openConsole, inspect }) {
   await pressButton(page, 'Start drawing');
   await inspect(page, 'setup-new-course');
 
-  await pressButton(page, /^Time zone/);
-  await page.getByRole('searchbox').fill('austral');
-  await inspect(page, 'setup-time-zone');
-
-  await pressButton(page, /Sydney/);
   await pressButton(page, 'Create course');
   await page.getByRole('textbox', { name: 'Coordinates' }).fill('151.22, -33.9');
   await pressButton(page, 'Use these coordinates');
@@ -125,6 +120,11 @@ export async function showEditor({ openConsole, inspect }) {
   await inspect(page, 'setup-tee-sets');
 
   await page.getByRole('tab', { name: 'Details' }).click();
+  await pressButton(page, /^Time zone/);
+  await page.getByRole('searchbox').fill('austral');
+  await inspect(page, 'setup-time-zone');
+
+  await pressButton(page, /Sydney/);
   await callApi(admin, 'PUT', `/courses/${course.id}/par-times`, {
     parTimes: [{ holeNumber: 3, parTimeMin: 20 }],
   });

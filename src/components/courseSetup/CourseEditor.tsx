@@ -20,6 +20,7 @@ import PublishDialog from './PublishDialog';
 import SetupMethods from './SetupMethods';
 import { SETUP_TABS, type SetupTab, type SetupView } from './setupTabs';
 import StaleCourseNotice from './StaleCourseNotice';
+import TabContent from './TabContent';
 import TeeSetsTab from './TeeSetsTab';
 import { useCourseForm } from './useCourseForm';
 import { useCourseProblems } from './useCourseProblems';
@@ -75,7 +76,7 @@ export default function CourseEditor({
       <ConsolePage
         title={setup.course.name}
         subtitle={describeHoles(draft.holes)}
-        layout={isExpanded && tab === 'map' ? 'fixed' : 'scroll'}
+        layout={isExpanded ? 'fixed' : 'scroll'}
         actions={
           <CourseActions
             isPublished={setup.isPublished}
@@ -95,20 +96,22 @@ export default function CourseEditor({
         {!isOnline && <OfflineNotice updatedAt={fetchedAt} />}
         {form.isStale && <StaleCourseNotice form={form} latestCourse={setup.course} />}
         <PageTabs tabs={SETUP_TABS} activeKey={view.tab ?? 'map'} onSelect={openTab} />
-        {tab === 'methods' && (
-          <SetupMethods onImport={() => setIsImporting(true)} onStart={() => openTab('map')} />
-        )}
-        {tab === 'map' && (
-          <MapTab
-            editor={mapEditor}
-            problems={problems}
-            onOpenHoles={() => openTab('holes')}
-            onPositionMarked={savesPositions ? saveCourse : undefined}
-          />
-        )}
-        {tab === 'holes' && <HolesTab form={form} problems={problems} />}
-        {tab === 'tees' && <TeeSetsTab form={form} problems={problems} />}
-        {tab === 'details' && <DetailsTab form={form} />}
+        <TabContent key={tab} isScrollable={isExpanded && tab !== 'map'}>
+          {tab === 'methods' && (
+            <SetupMethods onImport={() => setIsImporting(true)} onStart={() => openTab('map')} />
+          )}
+          {tab === 'map' && (
+            <MapTab
+              editor={mapEditor}
+              problems={problems}
+              onOpenHoles={() => openTab('holes')}
+              onPositionMarked={savesPositions ? saveCourse : undefined}
+            />
+          )}
+          {tab === 'holes' && <HolesTab form={form} problems={problems} />}
+          {tab === 'tees' && <TeeSetsTab form={form} problems={problems} />}
+          {tab === 'details' && <DetailsTab form={form} />}
+        </TabContent>
       </ConsolePage>
       {isImporting && (
         <ImportDialog

@@ -77,6 +77,17 @@ it('refuses coordinates that are swapped', async () => {
   expect(screen.getByText(/Latitude and longitude look swapped/)).toBeOnTheScreen();
 });
 
+it('accepts the correction of a swapped course centre', async () => {
+  storeDraft({ centre: { lat: 5, lng: 52 } });
+  await renderSetup({ tab: 'map' });
+
+  await fireEventAsync.press(await screen.findByText('Course centre'));
+  await typeText('Coordinates', '52, 5');
+  await pressControl('Use these coordinates');
+
+  expect(screen.getByText('52.00000, 5.00000')).toBeOnTheScreen();
+});
+
 it('returns to the previous hole when its green is undone', async () => {
   storeDraft();
   await renderSetup({ hole: '1' });

@@ -1,5 +1,6 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Platform, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { spacing, useReducedMotion } from '@/theme';
 
@@ -8,30 +9,24 @@ interface LoadingViewProps {
   children: ReactNode;
 }
 
-const PULSE_TIMING = { duration: 800, useNativeDriver: Platform.OS !== 'web' };
+// On the web, React Native's Animated renders on each frame. In a Suspense fallback that restarts
+// the render of the loaded screen, which then never completes on a slow computer.
+const PULSE: CSSAnimationProperties = {
+  animationName: { to: { opacity: 0.55 } },
+  animationDuration: '800ms',
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 
 export default function LoadingView({ children }: LoadingViewProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const [opacity] = useState(() => new Animated.Value(1));
-
-  useEffect(() => {
-    if (isMotionReduced) return;
-    const animation = Animated.loop(
-      Animated.sequence([
-        Animated.timing(opacity, { ...PULSE_TIMING, toValue: 0.55 }),
-        Animated.timing(opacity, { ...PULSE_TIMING, toValue: 1 }),
-      ]),
-    );
-    animation.start();
-    return () => animation.stop();
-  }, [isMotionReduced, opacity]);
 
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label="Loading"
-      style={[styles.container, { opacity }]}
+      style={[styles.container, !isMotionReduced && PULSE]}
     >
       {children}
     </Animated.View>

@@ -38,7 +38,7 @@ export default function HolePicker({ editor, problems }: HolePickerProps): React
   const readyCount = holes.filter((hole) => getHoleStatus(hole, problems) === 'ready').length;
 
   return (
-    <Column gap="sm" style={styles.picker}>
+    <Column gap="md" style={styles.picker}>
       <SectionHeading
         title="Holes"
         subtitle={`${readyCount} of ${holes.length} ready`}
@@ -81,7 +81,7 @@ export default function HolePicker({ editor, problems }: HolePickerProps): React
 }
 
 const styles = StyleSheet.create({
-  picker: { padding: spacing.lg, paddingTop: spacing.md },
+  picker: { padding: spacing.lg },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
   cell: { minHeight: MIN_TOUCH_SIZE, padding: 2, borderRadius: radii.field },
   sixth: { width: '16.66%' },

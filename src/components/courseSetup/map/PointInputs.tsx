@@ -29,7 +29,10 @@ export default function PointInputs({ editor, onPositionMarked }: PointInputsPro
   }
 
   function submitText(): void {
-    const { point, message } = parseCoordinates(text, findCourseLocation(editor.course));
+    const { course, target } = editor;
+    // A centre that was entered swapped must not make its own correction look swapped.
+    const centre = target?.kind === 'centre' ? null : course.centre;
+    const { point, message } = parseCoordinates(text, findCourseLocation({ ...course, centre }));
     if (point) setPoint(point);
     else setErrorMessage(message);
   }
