@@ -1,8 +1,13 @@
 import { calculateBearingDegrees, movePoint, MS_PER_MINUTE } from '@fairpace/domain';
 
-import { callApi, createCourse, createFlight, registerGolfer } from './support/api';
+import { callApi, createFlight, registerGolfer } from './support/api';
 import { expect, test } from './support/fixtures';
-import { createFlightsInPlay, getLatestMessage, QUEUE_PLANS } from './support/flightsInPlay';
+import {
+  createFlightsInPlay,
+  createMorningCourse,
+  getLatestMessage,
+  QUEUE_PLANS,
+} from './support/flightsInPlay';
 import { findFairwayPoint, openHoleView } from './support/holeView';
 import { setPosition } from './support/phone';
 import { getButton } from './support/scoring';
@@ -10,7 +15,7 @@ import { getButton } from './support/scoring';
 const BEHIND_COLOR = 'rgb(201, 40, 28)';
 
 test('acceptance 4: a fix near the second tee starts hole 2 and logs it', async ({ openPhone }) => {
-  const { course } = await createCourse();
+  const { course } = await createMorningCourse();
   const [{ golfer, flight }] = await createFlightsInPlay(course, [{ startedMinutesAgo: 12 }]);
   const page = await openHoleView(await openPhone(golfer));
   await expect(page.getByRole('heading', { name: 'Hole 1' })).toBeVisible();
@@ -28,7 +33,7 @@ test('acceptance 5: 19 minutes on a 12-minute hole is +7, behind, and red for st
   openPhone,
   openConsole,
 }) => {
-  const { course, marshal } = await createCourse((draft) => ({
+  const { course, marshal } = await createMorningCourse((draft) => ({
     ...draft,
     holes: draft.holes.map((hole) => ({ ...hole, parTimeMin: 12 })),
   }));
@@ -59,7 +64,7 @@ test('acceptance 6: a message arrives within 5 s, and staff see its acknowledgem
   openPhone,
   openConsole,
 }) => {
-  const { course, marshal } = await createCourse();
+  const { course, marshal } = await createMorningCourse();
   const [{ golfer, flight }] = await createFlightsInPlay(course, [{ startedMinutesAgo: 5 }]);
   const phone = await openHoleView(await openPhone(golfer));
   await getButton(phone, 'Messages').click();
@@ -79,7 +84,7 @@ test('acceptance 6: a message arrives within 5 s, and staff see its acknowledgem
 test('acceptance 8: with location denied, distances are hidden and scores still save', async ({
   openPhone,
 }) => {
-  const { course } = await createCourse();
+  const { course } = await createMorningCourse();
   const golfer = await registerGolfer();
   const flight = await createFlight(golfer, course);
 
@@ -108,7 +113,7 @@ test('acceptance 8: with location denied, distances are hidden and scores still 
 test("acceptance 9: 150 m from today's flag, the flag distance reads 150 m", async ({
   openPhone,
 }) => {
-  const { course, admin } = await createCourse();
+  const { course, admin } = await createMorningCourse();
   const { tee, greenCentre } = course.holes[0];
   const bearingToTee = calculateBearingDegrees(greenCentre, tee);
   const flag = movePoint(greenCentre, 6, bearingToTee);
@@ -128,7 +133,7 @@ test("acceptance 9: 150 m from today's flag, the flag distance reads 150 m", asy
 test('acceptance 11: Flights ahead shows each hole and delta, and no names', async ({
   openPhone,
 }) => {
-  const { course } = await createCourse();
+  const { course } = await createMorningCourse();
   const [first, second, own] = await createFlightsInPlay(course, QUEUE_PLANS);
   const page = await openHoleView(await openPhone(own.golfer));
   const response = page.waitForResponse('**/flights/ahead?*');

@@ -12,7 +12,7 @@ export function describeFlightState({
   delayCause,
 }: Pick<FlightAhead, 'hasPosition' | 'isBlocking' | 'delayCause'>): string | null {
   if (!hasPosition) return 'No position';
-  if (isBlocking) return 'Delay starts here';
+  if (isBlocking) return 'Slow play';
   return delayCause === 'flight_ahead' ? 'Held up' : null;
 }
 

@@ -15,7 +15,7 @@ export default function HazardIcon({ type }: HazardIconProps): ReactElement {
   const isWater = type === 'water';
   return (
     <View style={[styles.circle, { backgroundColor: isWater ? map.hole.water : map.hole.sand }]}>
-      <Icon name={isWater ? 'waves' : 'grain'} size={14} color={map.label} />
+      <Icon name={isWater ? 'waves' : 'dots-triangle'} size={14} color={map.label} />
     </View>
   );
 }

@@ -18,7 +18,7 @@ interface HazardListProps {
   unit: DistanceUnit;
 }
 
-const MAX_ROW_COUNT = 3;
+const MAX_ROW_COUNT = 4;
 const ROW_HEIGHT = 44;
 /** The padding, and the line that counts the hidden hazards. */
 const RESERVED_HEIGHT = 32;
@@ -47,10 +47,20 @@ export default function HazardList({ hazards, unit }: HazardListProps): ReactEle
           <Row key={hazard.hazardIndex} style={styles.row}>
             <HazardIcon type={hazard.type} />
             <Column>
-              <Text variant="labelSmall" color="onBrandVariant" maxFontSizeMultiplier={1.1}>
+              <Text
+                variant="labelSmall"
+                color="onBrandVariant"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+              >
                 {formatHazardName(hazard)}
               </Text>
-              <Text variant="titleLarge" color="onBrand" maxFontSizeMultiplier={1.1}>
+              <Text
+                variant="titleLarge"
+                color="onBrand"
+                maxFontSizeMultiplier={1.1}
+                style={styles.range}
+              >
                 {`${convertDistance(hazard.reachMeters, unit)} – ${convertDistance(hazard.carryMeters, unit)}`}
               </Text>
             </Column>
@@ -58,7 +68,9 @@ export default function HazardList({ hazards, unit }: HazardListProps): ReactEle
         ))}
         {hiddenCount > 0 && (
           <Text variant="labelSmall" color="accent" align="center" maxFontSizeMultiplier={1.1}>
-            {rowCount > 0 ? `${hiddenCount} more ahead` : formatCount(hiddenCount, 'hazard')}
+            {rowCount > 0
+              ? `${hiddenCount} more ahead`
+              : `See ${formatCount(hiddenCount, 'hazard')}`}
           </Text>
         )}
       </Touchable>
@@ -79,4 +91,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.banner,
   },
   row: { height: ROW_HEIGHT },
+  range: { lineHeight: 20 },
 });

@@ -22,6 +22,9 @@ interface LiveHoleMapProps {
   controlsOffset: number;
 }
 
+/** With the map's own margin, it keeps the hole clear of the buttons at the right. */
+const CORNER_CONTROLS_INSET = 36;
+
 /** The only subscriber to the position, so a GPS update renders nothing else on the screen. */
 export default function LiveHoleMap({
   hole,
@@ -38,7 +41,12 @@ export default function LiveHoleMap({
   const position = isBrowsing ? null : livePosition;
   const flag = flags.find(({ holeNumber }) => holeNumber === hole.number)?.point ?? null;
   const holeProps = { hole, holes: course.holes, teeSetId, unit, flag, position };
-  const leftInset = canMeasure ? SIDE_PANEL_WIDTH : 0;
+  const insets = {
+    top: topInset + spacing.sm,
+    right: CORNER_CONTROLS_INSET,
+    bottom: bottomInset,
+    left: canMeasure ? SIDE_PANEL_WIDTH : CORNER_CONTROLS_INSET,
+  };
 
   return (
     <>
@@ -46,7 +54,7 @@ export default function LiveHoleMap({
         {...holeProps}
         attribution={course.attribution}
         canMeasure={canMeasure}
-        insets={{ top: topInset, right: 0, bottom: bottomInset, left: leftInset }}
+        insets={insets}
         controlsOffset={controlsOffset}
       />
       {canMeasure && (

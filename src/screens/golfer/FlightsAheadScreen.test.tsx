@@ -22,9 +22,7 @@ it('shows the hole, status, delta and gap of a flight ahead', async () => {
   await renderRound({ tab: 'FlightsAhead' });
 
   expect(
-    await screen.findByLabelText(
-      'Next flight, hole 2, Behind, +9 min, Delay starts here, Gap +11 min',
-    ),
+    await screen.findByLabelText('Next flight, hole 2, Behind, +9 min, Slow play, Gap +11 min'),
   ).toBeOnTheScreen();
 });
 

@@ -36,7 +36,7 @@ export default function FlightsAheadScreen(): ReactElement {
               <EmptyView
                 illustration="flag"
                 title="Nobody in front of you"
-                message="No flight is playing the holes that you have left."
+                message="The rest of your holes are clear."
                 action={{
                   label: `Back to hole ${currentHole.number}`,
                   variant: 'tonal',

@@ -1,9 +1,10 @@
 import { createCirclePolygon, movePoint, MS_PER_MINUTE } from '@fairpace/domain';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 
 import * as paceWording from '@/components/hole/paceWording';
+import { setDistanceUnit } from '@/hooks/usePreferences';
 
 import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
 import { flagRecords } from '../../../dev/mock-server/handlers/flags';
@@ -29,12 +30,14 @@ function moveGolfer({ location }, metersFromTee) {
 }
 
 async function pressControl(name, role = 'button') {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 function waitForCommand(command) {
   return waitFor(() => expect(flightRecords.commands).toMatchObject([command]));
 }
+
+beforeEach(() => setDistanceUnit('meters'));
 
 describe('distances', () => {
   it('measures to the flag and to the front, centre and back of the green', async () => {

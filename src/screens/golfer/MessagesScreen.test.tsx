@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
@@ -16,7 +16,7 @@ it('clears the unread badge when a message is acknowledged', async () => {
   await renderRound({ tab: 'Messages' });
   expect(screen.getByLabelText('Messages, 1 unread')).toBeOnTheScreen();
 
-  await fireEventAsync.press(screen.getByText('Acknowledge'));
+  fireEvent.press(screen.getByText('Acknowledge'));
 
   await waitFor(() => expect(message.ackAt).not.toBeNull());
   expect(screen.queryByLabelText(/unread/)).toBeNull();
@@ -25,7 +25,7 @@ it('clears the unread badge when a message is acknowledged', async () => {
 it('sends a quick reply with one press', async () => {
   await renderRound({ tab: 'Messages' });
 
-  await fireEventAsync.press(screen.getByText('Looking for a ball'));
+  fireEvent.press(screen.getByText('Looking for a ball'));
 
   await waitFor(() =>
     expect(messageRecords.messages).toMatchObject([{ body: 'Looking for a ball' }]),
@@ -36,7 +36,7 @@ it('keeps a reply on the phone while offline', async () => {
   await renderRound({ tab: 'Messages' });
   await act(async () => setOffline());
 
-  await fireEventAsync.press(screen.getByText('We need help'));
+  fireEvent.press(screen.getByText('We need help'));
 
   expect(await screen.findByText(/· Saved on this phone/)).toBeOnTheScreen();
 });
@@ -45,8 +45,8 @@ it('accepts a skip request after a confirmation', async () => {
   const message = addMockMessage(SKIP_REQUEST);
   await renderRound({ tab: 'Messages' });
 
-  await fireEventAsync.press(screen.getByText('Accept'));
-  await fireEventAsync.press(await screen.findByText('Skip hole 1'));
+  fireEvent.press(screen.getByText('Accept'));
+  fireEvent.press(await screen.findByText('Skip hole 1'));
 
   await waitFor(() => expect(message.skipAnswer).toBe('accepted'));
 });
@@ -55,7 +55,7 @@ it('declines a skip request that was already acknowledged', async () => {
   const message = addMockMessage({ ...SKIP_REQUEST, ackAt: Date.now() });
   await renderRound({ tab: 'Messages' });
 
-  await fireEventAsync.press(screen.getByText('Decline'));
+  fireEvent.press(screen.getByText('Decline'));
 
   await waitFor(() => expect(message.skipAnswer).toBe('declined'));
 });
@@ -65,7 +65,7 @@ it('dials the pro shop without the trunk prefix', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderRound({ tab: 'Messages' });
 
-  await fireEventAsync.press(screen.getByLabelText('Call the pro shop'));
+  fireEvent.press(screen.getByLabelText('Call the pro shop'));
 
   expect(openUrl).toHaveBeenCalledWith('tel:+441632960123');
 });

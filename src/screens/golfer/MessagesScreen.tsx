@@ -75,7 +75,7 @@ export default function MessagesScreen(): ReactElement {
           <EmptyView
             illustration="messages"
             title="No messages yet"
-            message="Held up, or need a hand? Tell the staff below."
+            message="Need a hand? Tell the staff below."
           />
         )}
       </ThreadScrollView>
