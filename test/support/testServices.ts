@@ -53,6 +53,9 @@ export async function signIn(services, user = accountRecords.user, token = 'toke
 /** Starts the round of `flightRecords.flight`, as Start round does. */
 export async function startRound({ roundRuntime }) {
   await roundRuntime.access.refreshAccess();
-  await createRoundActions(await roundRuntime.loadClient()).openRound(flightRecords.flight.id);
+  const client = await roundRuntime.loadClient();
+  await createRoundActions(client).openRound(flightRecords.flight.id);
+  // The first heartbeat's response would otherwise update a rendered screen outside `act`.
+  await client.sendHeartbeat();
   flightRecords.isActive = true;
 }
