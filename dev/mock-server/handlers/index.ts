@@ -20,5 +20,6 @@ export { sponsorHandlers } from './sponsors';
 export { staffHandlers } from './staff';
 export { startListHandlers } from './startLists';
 export { startSheetHandlers } from './startSheets';
+export { statisticsHandlers } from './statistics';
 export { suspensionHandlers } from './suspensions';
 export { systemHandlers } from './system';

@@ -6,6 +6,8 @@ import { OUTBOX_ERROR_MESSAGES } from './outbox';
 import { JOINING_ERROR_MESSAGES } from './joining';
 import { SPONSOR_ERROR_MESSAGES } from './sponsors';
 import { MARSHALLING_ERROR_MESSAGES } from './marshalling';
+import { FLAG_ERROR_MESSAGES } from './flags';
+import { STATISTICS_ERROR_MESSAGES } from './statistics';
 import type { ErrorMessages } from './types';
 
 export const ERROR_MESSAGES: ErrorMessages = {
@@ -17,4 +19,6 @@ export const ERROR_MESSAGES: ErrorMessages = {
   ...JOINING_ERROR_MESSAGES,
   ...SPONSOR_ERROR_MESSAGES,
   ...MARSHALLING_ERROR_MESSAGES,
+  ...FLAG_ERROR_MESSAGES,
+  ...STATISTICS_ERROR_MESSAGES,
 };

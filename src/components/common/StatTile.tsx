@@ -12,8 +12,10 @@ interface StatTileProps {
   label: string;
   value: string;
   detail?: string;
+  /** A line below the value, such as the size of its sample. */
+  footnote?: string;
   tone?: Tone;
-  /** The phone form: the value above its label, without `detail`. */
+  /** The phone form: the value above its label, without `detail` or `footnote`. */
   isCompact?: boolean;
   onPress?: () => void;
 }
@@ -22,6 +24,7 @@ export default function StatTile({
   label,
   value,
   detail,
+  footnote,
   tone,
   isCompact = false,
   onPress,
@@ -59,6 +62,11 @@ export default function StatTile({
           </Text>
         )}
       </Row>
+      {footnote !== undefined && (
+        <Text variant="caption" color="onSurfaceVariant">
+          {footnote}
+        </Text>
+      )}
     </Card>
   );
 }

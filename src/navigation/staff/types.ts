@@ -7,7 +7,9 @@ export type StaffStackParamList = {
   CourseOverview:
     (StaffScopeParams & { flightId?: string; filter?: string; view?: string }) | undefined;
   FlightDetail: StaffScopeParams & { flightId: string };
-  Statistics: (StaffScopeParams & { from?: string; to?: string; tab?: string }) | undefined;
+  Statistics:
+    | (StaffScopeParams & { from?: string; to?: string; tab?: string; holeCount?: string })
+    | undefined;
   EventList: StaffScopeParams | undefined;
   EventDetail: StaffScopeParams & {
     eventId: string;

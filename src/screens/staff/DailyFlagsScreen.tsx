@@ -1,7 +1,42 @@
 import type { ReactElement } from 'react';
+import * as z from 'zod';
 
+import DateStepper from '@/components/flags/DateStepper';
+import GreenGrid from '@/components/flags/GreenGrid';
 import { ConsolePage } from '@/components/layout';
+import { useCourseToday } from '@/hooks/useCourseToday';
+import { useFlags } from '@/hooks/useFlags';
+import { useStaffCourse } from '@/hooks/useStaffScope';
+import type { StaffScreenProps } from '@/navigation/staff/types';
+import { formatLocalDate, joinDetails } from '@/utils';
 
-export default function DailyFlagsScreen(): ReactElement {
-  return <ConsolePage title="Daily flags">{null}</ConsolePage>;
+export default function DailyFlagsScreen({
+  navigation,
+  route,
+}: StaffScreenProps<'DailyFlags'>): ReactElement {
+  const course = useStaffCourse();
+  const today = useCourseToday();
+  const requestedDate = z.iso.date().safeParse(route.params?.date).data;
+  const date = requestedDate && requestedDate > today ? requestedDate : today;
+  const flagsQuery = useFlags(course.id, date);
+
+  return (
+    <ConsolePage
+      title="Daily flags"
+      subtitle={joinDetails(
+        course.name,
+        formatLocalDate(date),
+        flagsQuery.data && `${flagsQuery.data.flags.length} of ${course.holeCount} set`,
+      )}
+      actions={
+        <DateStepper
+          date={date}
+          today={today}
+          onChange={(newDate) => navigation.setParams({ date: newDate })}
+        />
+      }
+    >
+      <GreenGrid flagsQuery={flagsQuery} />
+    </ConsolePage>
+  );
 }

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Row, Text } from '@/components/common';
+
+interface ChartLegendProps {
+  items: { label: string; color: string; shape?: 'square' | 'line' }[];
+}
+
+export default function ChartLegend({ items }: ChartLegendProps): ReactElement {
+  return (
+    <Row wrap gap="md" style={styles.legend}>
+      {items.map(({ label, color, shape = 'square' }) => (
+        <Row key={label} gap="xs">
+          <View style={[styles[shape], { backgroundColor: color }]} />
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {label}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexShrink: 1, rowGap: 0 },
+  square: { width: 12, height: 12, borderRadius: 3 },
+  line: { width: 14, height: 2, borderRadius: 1 },
+});

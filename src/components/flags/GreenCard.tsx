@@ -1,0 +1,84 @@
+import type { Hole, LatLng } from '@fairpace/domain';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Card, Column, IconButton, Row, Text, useLayoutWidth } from '@/components/common';
+import PositionButton from '@/components/location/PositionButton';
+import { GreenMap } from '@/components/map';
+import { useDistanceUnit } from '@/hooks/usePreferences';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+
+import { describeFlag } from './flagWording';
+import { useFlagEditor } from './useFlagEditor';
+
+interface GreenCardProps {
+  hole: Hole;
+  date: string;
+  savedFlag: LatLng | null;
+}
+
+export const GREEN_MAP_HEIGHT = 176;
+
+function GreenCard({ hole, date, savedFlag }: GreenCardProps): ReactElement {
+  const unit = useDistanceUnit();
+  const { width, onLayout } = useLayoutWidth();
+  const { flag, isSaving, errorMessage, setFlag, retrySave } = useFlagEditor(hole, date, savedFlag);
+  const description = flag ? describeFlag(hole, flag, unit) : 'No flag yet';
+
+  return (
+    <Card style={styles.card}>
+      <View onLayout={onLayout} style={styles.map}>
+        <GreenMap
+          hole={hole}
+          flag={flag}
+          width={width}
+          height={GREEN_MAP_HEIGHT}
+          onPress={setFlag}
+        />
+      </View>
+      <Row style={styles.details}>
+        <Column flex={1}>
+          <Row align="baseline">
+            <Text variant="titleLarge" headingLevel={2}>
+              Hole {hole.number}
+            </Text>
+            <Text variant="bodySmall" color="onSurfaceVariant">
+              Par {hole.par}
+            </Text>
+          </Row>
+          <Text
+            aria-live="polite"
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            tone={errorMessage ? 'behind' : undefined}
+          >
+            {errorMessage ?? (isSaving ? 'Saving…' : description)}
+          </Text>
+        </Column>
+        {flag && (
+          <IconButton
+            icon="flag-remove-outline"
+            label={`Clear the flag of hole ${hole.number}`}
+            onPress={() => setFlag(null)}
+          />
+        )}
+      </Row>
+      {retrySave && (
+        <Button variant="outlined" icon="refresh" label="Try again" onPress={retrySave} />
+      )}
+      <PositionButton
+        variant="tonal"
+        accessibilityLabel={`Use my position for hole ${hole.number}`}
+        onPosition={setFlag}
+      />
+    </Card>
+  );
+}
+
+export default memo(GreenCard);
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: spacing.sm, gap: spacing.sm },
+  map: { overflow: 'hidden' },
+  details: { minHeight: MIN_TOUCH_SIZE, gap: 0, paddingLeft: spacing.sm },
+});

@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+
+import type { PastFlight } from '@/api/generated';
+import { Card, Chip, DataTable, QueryView, type DataTableColumn } from '@/components/common';
+import TableSkeleton from '@/components/events/TableSkeleton';
+import TwoLineCell from '@/components/events/TwoLineCell';
+import { usePastFlights } from '@/hooks/useStatistics';
+import {
+  formatClockTime,
+  formatDate,
+  formatDelta,
+  formatDuration,
+  formatHoursMinutes,
+  joinDetails,
+  MISSING_VALUE,
+} from '@/utils';
+
+import type { StatisticsTabProps } from './tabs';
+
+interface FlightsTabProps extends StatisticsTabProps {
+  onOpenFlight: (flightId: string) => void;
+}
+
+const COLUMNS: DataTableColumn<PastFlight>[] = [
+  {
+    title: 'Flight',
+    flex: 2,
+    renderCell: ({ teeTime, utcOffsetMinutes, shotgunLabel, playerNames }) => (
+      <TwoLineCell
+        title={joinDetails(
+          formatDate(teeTime, utcOffsetMinutes, 'short'),
+          formatClockTime(teeTime, utcOffsetMinutes),
+          shotgunLabel,
+        )}
+        detail={playerNames.join(', ')}
+      />
+    ),
+  },
+  {
+    title: 'Time',
+    renderCell: ({ totalMinutes, completedHoleCount, holeCount, isAbandoned }) => (
+      <TwoLineCell
+        title={totalMinutes === null ? MISSING_VALUE : formatHoursMinutes(totalMinutes)}
+        detail={joinDetails(
+          completedHoleCount < holeCount
+            ? `${completedHoleCount} of ${holeCount} holes`
+            : `${holeCount} holes`,
+          isAbandoned && 'Abandoned',
+        )}
+      />
+    ),
+  },
+  {
+    title: 'Waiting',
+    width: 96,
+    align: 'right',
+    minTableWidth: 520,
+    renderCell: ({ waitMinutes }) =>
+      waitMinutes === null ? MISSING_VALUE : formatDuration(waitMinutes),
+  },
+  {
+    title: 'To par time',
+    align: 'right',
+    renderCell: ({ deltaMin }) =>
+      deltaMin === null ? (
+        MISSING_VALUE
+      ) : (
+        <Chip
+          label={`${formatDelta(deltaMin)} min`}
+          tone={Math.round(deltaMin) > 0 ? 'warning' : 'ok'}
+        />
+      ),
+  },
+];
+
+export default function FlightsTab({ range, empty, onOpenFlight }: FlightsTabProps): ReactElement {
+  const query = usePastFlights(range);
+  return (
+    <QueryView
+      query={query}
+      skeleton={<TableSkeleton />}
+      isEmpty={(flights) => flights.length === 0}
+      empty={empty}
+    >
+      {(flights) => (
+        <Card
+          isFlush
+          title="Past flights"
+          subtitle="Latest first. Open one for its holes and messages."
+        >
+          <DataTable
+            label="Past flights"
+            columns={COLUMNS}
+            items={flights}
+            getKey={({ id }) => id}
+            onRowPress={({ id }) => onOpenFlight(id)}
+            paging={query}
+          />
+        </Card>
+      )}
+    </QueryView>
+  );
+}

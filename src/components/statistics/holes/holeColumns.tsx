@@ -1,0 +1,75 @@
+import type { HoleFigures } from '@/api/generated';
+import { Text, type DataTableColumn } from '@/components/common';
+import TwoLineCell from '@/components/events/TwoLineCell';
+import { formatNumber, joinDetails, MISSING_VALUE } from '@/utils';
+
+import {
+  formatDeltaMinutes,
+  formatFlightCount,
+  formatMinutes,
+  INSUFFICIENT_DATA_MESSAGE,
+} from '../wording';
+
+const MEDIUM_TABLE_WIDTH = 560;
+const WIDE_TABLE_WIDTH = 880;
+
+function createMinutesColumn(
+  title: string,
+  field: keyof HoleFigures,
+  minTableWidth: number,
+): DataTableColumn<HoleFigures> {
+  return {
+    title,
+    minTableWidth,
+    renderCell: ({ [field]: minutes }) =>
+      minutes === null ? MISSING_VALUE : formatMinutes(minutes),
+  };
+}
+
+export const HOLE_COLUMNS: DataTableColumn<HoleFigures>[] = [
+  {
+    title: 'Hole',
+    renderCell: ({ holeNumber, par, flightCount }) => (
+      <TwoLineCell
+        title={joinDetails(String(holeNumber), `Par ${par}`)}
+        detail={formatFlightCount(flightCount)}
+      />
+    ),
+  },
+  createMinutesColumn('Average', 'meanMinutes', MEDIUM_TABLE_WIDTH),
+  createMinutesColumn('Playing', 'meanPlayingMinutes', WIDE_TABLE_WIDTH),
+  {
+    title: 'Over par time',
+    renderCell: ({ meanOwnDelayMinutes, meanWaitMinutes }) =>
+      meanOwnDelayMinutes === null || meanWaitMinutes === null ? (
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          {INSUFFICIENT_DATA_MESSAGE}
+        </Text>
+      ) : (
+        <TwoLineCell
+          title={formatDeltaMinutes(meanOwnDelayMinutes)}
+          detail={`+ ${formatNumber(meanWaitMinutes, 1)} waiting`}
+        />
+      ),
+  },
+  {
+    title: 'Bottleneck rank',
+    variant: 'titleLarge',
+    minTableWidth: WIDE_TABLE_WIDTH,
+    renderCell: ({ bottleneckRank }) => bottleneckRank ?? MISSING_VALUE,
+  },
+  createMinutesColumn('Par time now', 'parTimeMin', MEDIUM_TABLE_WIDTH),
+  {
+    title: 'Suggested par time',
+    renderCell: ({ suggestedParTimeMin, unblockedFlightCount }) => (
+      <TwoLineCell
+        title={
+          suggestedParTimeMin === null
+            ? INSUFFICIENT_DATA_MESSAGE
+            : formatMinutes(suggestedParTimeMin)
+        }
+        detail={formatFlightCount(unblockedFlightCount)}
+      />
+    ),
+  },
+];

@@ -1,0 +1,46 @@
+import type { LatLng } from '@fairpace/domain';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { type DailyFlags, setFlags } from '@/api/generated';
+import { getFlagsOptions, getFlagsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import { refetchAfterChange } from '@/api/refetchAfterChange';
+
+import { useSocketEvent } from './useSocket';
+
+export function useFlags(courseId: string, date: string): UseQueryResult<DailyFlags, unknown> {
+  const queryClient = useQueryClient();
+  const options = getFlagsOptions({ path: { courseId }, query: { date } });
+  useSocketEvent('course:update', (update) => {
+    // A change of setup removes the flags that are no longer on a green.
+    if (update.courseId === courseId && ['flags', 'setup'].includes(update.change))
+      void refetchAfterChange(queryClient, options.queryKey);
+  });
+  return useQuery(options);
+}
+
+/** The variable is the flag's position, or null to clear it. */
+export function useSetFlag(
+  courseId: string,
+  date: string,
+  holeNumber: number,
+): UseMutationResult<DailyFlags, Error, LatLng | null> {
+  const queryClient = useQueryClient();
+  const request = { path: { courseId }, query: { date } };
+  const queryKey = getFlagsQueryKey(request);
+  return useMutation({
+    // Mutations of one scope run in series, so the last click is the last write.
+    scope: { id: `flags:${courseId}` },
+    mutationFn: async (point: LatLng | null) =>
+      (await setFlags({ ...request, body: { flags: [{ holeNumber, point }] } })).data,
+    onSuccess: async (flags) => {
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, flags);
+    },
+  });
+}
