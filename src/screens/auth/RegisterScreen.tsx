@@ -1,6 +1,5 @@
 import { emailField, MIN_PASSWORD_LENGTH, passwordField } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
@@ -8,9 +7,10 @@ import ProfileFields from '@/components/account/ProfileFields';
 import { profileSchema } from '@/components/account/profileSchema';
 import TextLink from '@/components/account/TextLink';
 import { Button } from '@/components/common';
-import { EmailField, FormError, PasswordField, useConfirmDiscard } from '@/components/forms';
+import { EmailField, FormError, PasswordField } from '@/components/forms';
 import { AuthLayout } from '@/components/layout';
 import { useRegisterUser } from '@/hooks/useSignIn';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { RootScreenProps } from '@/navigation/types';
 
 const registrationSchema = profileSchema.extend({ email: emailField, password: passwordField });
@@ -20,16 +20,12 @@ export default function RegisterScreen({
   navigation,
 }: RootScreenProps<'Register'>): ReactElement {
   const registerUser = useRegisterUser();
-  const confirmDiscard = useConfirmDiscard();
   const form = useForm({
     resolver: zodResolver(registrationSchema),
     defaultValues: { email: route.params.email, password: '', displayName: '', handicap: null },
   });
   const submitForm = form.handleSubmit((registration) => registerUser.mutate(registration));
-
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
+  useUnsavedChangesGuard(form.formState.isDirty);
 
   return (
     <AuthLayout title="Create an account" hasTallContent onBack={navigation.goBack}>
