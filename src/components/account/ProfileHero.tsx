@@ -36,5 +36,5 @@ export default function ProfileHero({ user }: ProfileHeroProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignSelf: 'stretch', paddingTop: spacing.md },
+  hero: { alignSelf: 'stretch', paddingTop: spacing.xl },
 });

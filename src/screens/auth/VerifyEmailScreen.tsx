@@ -37,7 +37,7 @@ export default function VerifyEmailScreen({ route }: RootScreenProps<'VerifyEmai
   return (
     <AuthLayout
       title="Confirm your address"
-      description="Confirm that you created a Fairpace account with this e-mail address."
+      description="Confirm that you created this Fairpace account."
       onBack={isBrowser ? undefined : closeScreen}
     >
       <FormError error={verifyEmail.error} />
