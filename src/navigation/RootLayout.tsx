@@ -19,7 +19,10 @@ export default function RootLayout({ state, navigation, children }: RootLayoutPr
   useEffect(() => {
     if (!pendingRoute) return;
     removePendingRoute(pendingRoute.name);
-    navigation.dispatch(CommonActions.navigate(pendingRoute.name, pendingRoute.params));
+    // The navigator's mount effect runs after this one, and would restore its initial state.
+    queueMicrotask(() =>
+      navigation.dispatch(CommonActions.navigate(pendingRoute.name, pendingRoute.params)),
+    );
   }, [navigation, pendingRoute]);
 
   return (
