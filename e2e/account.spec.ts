@@ -124,3 +124,13 @@ test('a golfer deletes their data on the web page', async ({ openConsole }) => {
   await expect(page.getByRole('heading', { name: 'Your data is deleted' })).toBeVisible();
   await expect(callApi(golfer, 'GET', '/me')).rejects.toThrow('unauthenticated');
 });
+
+test('a join link survives signing in', async ({ openPhone }) => {
+  const { user } = await registerGolfer();
+  const phone = await openPhone(null, '/join?code=K7M2QD');
+
+  await fillFields(phone, { 'E-mail': user.email, Password: DEMO_PASSWORD });
+  await pressButton(phone, 'Sign in');
+
+  await expect(phone.getByRole('textbox', { name: /code/i })).toHaveValue('K7M2QD');
+});

@@ -1,4 +1,5 @@
 import { createElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import PhoneNavigator from '@/navigation/PhoneNavigator';
 import { registerApp } from '@/registerApp';
@@ -48,6 +49,8 @@ export async function startPhoneApp(): Promise<void> {
   deviceStore.subscribe(() => void roundRuntime.access.refreshAccess());
   publishPreviewPhone({ ...services, roundRuntime });
 
+  // As on a phone, this detaches inactive tabs, whose controls would otherwise take the focus.
+  enableScreens();
   registerApp({
     services: { ...services, roundRuntime },
     navigator: createElement(PhoneNavigator),
