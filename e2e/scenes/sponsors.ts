@@ -31,5 +31,5 @@ export async function showSponsors({ openConsole, inspect }) {
   await pressButton(page, 'Remove Tidewell');
   await pressButton(page, 'Remove');
   await expect(page.getByText('Tidewell removed')).toBeVisible();
-  await inspect(page, 'sponsors-after-removal');
+  await inspect(page, 'sponsors-empty');
 }

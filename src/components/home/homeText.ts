@@ -6,6 +6,7 @@ import { formatFlightStart, formatLocalDate, formatScoreToPar, joinDetails } fro
 
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 18;
+const FULL_ROUND_HOLE_COUNT = 18;
 
 export function formatGreeting(displayName: string, hour: number): string {
   const [firstName] = displayName.split(/\s+/);
@@ -41,6 +42,6 @@ export function describePastRound(round: PastRound, currentYear: number): string
 
 /** Null for a complete 18-hole card, and for a card without scores. */
 export function describeScoredHoles({ thru, holeCount }: PastRound['totals']): string | null {
-  if (thru === 0 || thru === 18) return null;
+  if (thru === 0 || thru === FULL_ROUND_HOLE_COUNT) return null;
   return thru === holeCount ? `${holeCount} holes` : `${thru} of ${holeCount} holes`;
 }

@@ -1,29 +1,26 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { flightRecords } from '../../../dev/mock-server/handlers/flights';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderRound } from '../../../test/support/renderApp';
+import { fillFields, pressControl } from '../../../test/support/userActions';
 
 function renderPlayers() {
   return renderRound({ routes: [{ name: 'FlightPlayers' }] });
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function addGuest(name) {
-  await pressButton('Add a guest');
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
-  await pressButton('Add');
+  await pressControl('Add a guest');
+  await fillFields({ Name: name });
+  await pressControl('Add');
 }
 
 test('shares the code with its link', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await renderPlayers();
 
-  await pressButton('Share code');
+  await pressControl('Share code');
 
   expect(share.mock.calls[0][0].message).toContain('/console/join?code=K7M2QX');
 });
@@ -49,8 +46,8 @@ test("keeps a guest's name when saving fails", async () => {
 test('removes a guest after a confirmation', async () => {
   await renderPlayers();
 
-  await pressButton('Remove Sam Okafor');
-  await pressButton('Remove');
+  await pressControl('Remove Sam Okafor');
+  await pressControl('Remove');
 
   expect(await screen.findByText('1 of 5')).toBeOnTheScreen();
 });
@@ -72,8 +69,8 @@ test("offers no guests in an event's flight", async () => {
 test('returns to Home and stops tracking after leaving', async () => {
   const { location } = await renderPlayers();
 
-  await pressButton('Leave flight');
-  await pressButton('Leave');
+  await pressControl('Leave flight');
+  await pressControl('Leave');
 
   expect(await screen.findByText('No rounds yet')).toBeOnTheScreen();
   expect(location.isTracking()).toBe(false);

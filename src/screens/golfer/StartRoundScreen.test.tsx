@@ -1,5 +1,5 @@
 import { movePoint, MS_PER_HOUR } from '@fairpace/domain';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { http } from 'msw';
 
 import { createErrorResponse, MOCK_API_URL } from '../../../dev/mock-server/createHandler';
@@ -13,6 +13,7 @@ import {
 import { mockServer } from '../../../dev/mock-server/server';
 import { createFakeLocation } from '../../../test/fakes/fakeLocation';
 import { renderPhoneApp } from '../../../test/support/renderApp';
+import { fillFields, pressControl } from '../../../test/support/userActions';
 
 function renderStartRound({ code, access = 'granted', position = MOCK_COURSE.centre } = {}) {
   const location = createFakeLocation();
@@ -41,16 +42,12 @@ function findRoundFooter() {
   return screen.findByText('Score');
 }
 
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 describe('a new flight', () => {
   test('starts now on the latest course and tee set with one tap', async () => {
     markCourseAsRecent();
     const { location } = await renderStartRound();
 
-    await pressControl('button', 'Start round');
+    await pressControl('Start round');
 
     await findRoundFooter();
     expect(joiningRecords.requests).toEqual([
@@ -67,15 +64,15 @@ describe('a new flight', () => {
 
   test('is created with the chosen course, holes and guests', async () => {
     await renderStartRound();
-    await pressControl('button', /Heron Lakes/);
-    await pressControl('radio', '9 holes');
-    await pressControl('button', 'Start on: Hole 1');
-    await pressControl('menuitem', 'Hole 10');
-    await pressControl('button', 'Add a guest');
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Robin');
-    await pressControl('button', 'Add');
+    await pressControl(/Heron Lakes/);
+    await pressControl('9 holes', 'radio');
+    await pressControl('Start on: Hole 1');
+    await pressControl('Hole 10', 'menuitem');
+    await pressControl('Add a guest');
+    await fillFields({ Name: 'Robin' });
+    await pressControl('Add');
 
-    await pressControl('button', 'Start round');
+    await pressControl('Start round');
 
     await findRoundFooter();
     expect(joiningRecords.requests).toMatchObject([{ startHole: 10, holeCount: 9 }]);
@@ -85,7 +82,7 @@ describe('a new flight', () => {
   test('shows an empty state for a search without results', async () => {
     await renderStartRound();
 
-    fireEvent.changeText(await screen.findByLabelText('Search by course or town'), 'Nowhere');
+    await fillFields({ 'Search by course or town': 'Nowhere' });
 
     expect(await screen.findByText('No course found')).toBeOnTheScreen();
   });
@@ -97,8 +94,8 @@ describe('a new flight', () => {
       position: movePoint(MOCK_COURSE.centre, 20_000, 0),
     });
 
-    await pressControl('button', 'Start round');
-    await pressControl('button', 'Continue');
+    await pressControl('Start round');
+    await pressControl('Continue');
 
     expect(await screen.findByText('Enter your tee time, like 08:30')).toBeOnTheScreen();
     expect(joiningRecords.requests).toEqual([]);
@@ -108,8 +105,8 @@ describe('a new flight', () => {
     markCourseAsRecent();
     const { location } = await renderStartRound({ access: 'undetermined' });
 
-    await pressControl('button', 'Start round');
-    await pressControl('button', 'Not now');
+    await pressControl('Start round');
+    await pressControl('Not now');
 
     expect(await findRoundFooter()).toBeOnTheScreen();
     expect(location.requestPermission).not.toHaveBeenCalled();
@@ -120,7 +117,7 @@ describe('a new flight', () => {
     flightRecords.flight.plan.teeTime += 5 * MS_PER_HOUR;
     const { location } = await renderStartRound();
 
-    await pressControl('button', 'Start round');
+    await pressControl('Start round');
 
     expect(await screen.findByText('Go to hole 1')).toBeOnTheScreen();
     expect(location.isTracking()).toBe(false);
@@ -130,13 +127,13 @@ describe('a new flight', () => {
     markCourseAsRecent();
     failOnce('/flights/:flightId/guests', 500, 'internal_error');
     await renderStartRound();
-    await pressControl('button', 'Add a guest');
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Robin');
-    await pressControl('button', 'Add');
-    await pressControl('button', 'Start round');
+    await pressControl('Add a guest');
+    await fillFields({ Name: 'Robin' });
+    await pressControl('Add');
+    await pressControl('Start round');
     await screen.findByText(/Something went wrong on our side/);
 
-    await pressControl('button', 'Start round');
+    await pressControl('Start round');
 
     await findRoundFooter();
     expect(joiningRecords.requests[1].id).toBe(joiningRecords.requests[0].id);
@@ -155,11 +152,11 @@ describe('a code', () => {
       guests: [{ roundId: 'round-2', name: 'Al' }],
     });
     await renderStartRound();
-    await pressControl('radio', 'Join with a code');
-    fireEvent.changeText(screen.getByLabelText('Flight or event code'), 'k7m 2qx');
-    await pressControl('radio', /Take over/);
+    await pressControl('Join with a code', 'radio');
+    await fillFields({ 'Flight or event code': 'k7m 2qx' });
+    await pressControl(/Take over/, 'radio');
 
-    await pressControl('button', 'Join flight');
+    await pressControl('Join flight');
 
     await findRoundFooter();
     expect(joiningRecords.requests).toEqual([{ code: 'K7M2QX', guestRoundId: 'round-2' }]);
@@ -170,8 +167,8 @@ describe('a code', () => {
     failOnce('/flights/join', 409, 'already_in_flight', { flightId: 'flight-0' });
     await renderStartRound({ code: 'K7M2QX' });
 
-    await pressControl('button', 'Join flight');
-    await pressControl('button', 'Leave and continue');
+    await pressControl('Join flight');
+    await pressControl('Leave and continue');
 
     expect(await findRoundFooter()).toBeOnTheScreen();
   });
@@ -179,10 +176,10 @@ describe('a code', () => {
   test('creates a flight in an event with open entry', async () => {
     joiningRecords.previewsByCode.MC7X4P = createMockEntryPreview({ isOpenEntryEnabled: true });
     await renderStartRound({ code: 'MC7X4P' });
-    await pressControl('radio', 'Later today');
-    fireEvent.changeText(screen.getByLabelText('Tee time'), '830');
+    await pressControl('Later today', 'radio');
+    await fillFields({ 'Tee time': '830' });
 
-    await pressControl('button', 'Join event');
+    await pressControl('Join event');
 
     await findRoundFooter();
     expect(joiningRecords.requests).toEqual([

@@ -1,13 +1,10 @@
 import { MAX_LOGO_BYTES } from '@fairpace/domain';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createMockSponsor, sponsorRecords } from '../../../dev/mock-server/handlers/sponsors';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../test/support/renderApp';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+import { fillFields, pressControl } from '../../../test/support/userActions';
 
 async function uploadLogo(sizeBytes = 100) {
   const { files } = await renderStaffScreen('Sponsors');
@@ -16,18 +13,18 @@ async function uploadLogo(sizeBytes = 100) {
     sizeBytes,
     requestOptions: { bodySerializer: null },
   });
-  await pressButton('Add sponsor');
-  await pressButton('Upload logo');
+  await pressControl('Add sponsor');
+  await pressControl('Upload logo');
 }
 
 test('adds a sponsor with a logo and its placements', async () => {
   await uploadLogo();
   await screen.findByText('What golfers see');
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Northbank');
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Hole 7' }));
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Hole 2' }));
+  await fillFields({ Name: 'Northbank' });
+  await pressControl('Hole 7', 'checkbox');
+  await pressControl('Hole 2', 'checkbox');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Holes 2, 7')).toBeOnTheScreen();
 });
@@ -50,7 +47,7 @@ test("disables another sponsor's hole", async () => {
   sponsorRecords.club = [createMockSponsor()];
   await renderStaffScreen('Sponsors');
 
-  await pressButton('Add sponsor');
+  await pressControl('Add sponsor');
 
   expect(screen.getByRole('checkbox', { name: 'Hole 1, taken by Northbank' })).toBeDisabled();
 });
@@ -59,8 +56,8 @@ test('removes a sponsor after a confirmation', async () => {
   sponsorRecords.club = [createMockSponsor()];
   await renderStaffScreen('Sponsors');
 
-  await pressButton('Remove Northbank');
-  await pressButton('Remove');
+  await pressControl('Remove Northbank');
+  await pressControl('Remove');
 
   expect(await screen.findByText('No sponsors yet')).toBeOnTheScreen();
 });
