@@ -6,6 +6,12 @@ import { addMockScore } from '../../dev/mock-server/handlers/scores';
 import { failRoute } from '../../test/support/mockApi';
 import { renderRound } from '../../test/support/renderApp';
 
+// The real sheet closes at the end of an animation, which needs a layout that Jest does not have.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
 const SUSPENSION = {
   id: 'suspension-1',
   reason: 'Lightning',
@@ -41,7 +47,7 @@ describe('when the flight finishes', () => {
     await finishFlight(services);
     const doneButton = await screen.findByText('Done');
     expect(screen.queryByText('View scorecard')).toBeNull();
-    await fireEventAsync.press(doneButton);
+    await fireEventAsync(doneButton, 'close');
 
     expect(await screen.findByText('View scorecard')).toBeOnTheScreen();
   });
