@@ -7,8 +7,6 @@ const ESM_PACKAGES = [
   '@expo',
   '@sentry',
   '@notifee',
-  // Babel must compile its worklets.
-  '@gorhom',
   'cheap-ruler',
   'color',
   'd3-',

@@ -158,6 +158,44 @@ describe('the score sheet', () => {
   });
 });
 
+describe('after the last score of a hole', () => {
+  async function scoreLastPlayer() {
+    addMockScore('round-2', 2, { strokes: 5 });
+    await openSheet(2);
+    const strokesKey = await screen.findByLabelText('4 strokes');
+    jest.useFakeTimers();
+    await fireEventAsync.press(strokesKey);
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  it('closes the sheet in 3 seconds', async () => {
+    await scoreLastPlayer();
+
+    await act(async () => jest.advanceTimersByTime(3000));
+
+    expect(screen.queryByLabelText('Done')).toBeNull();
+  });
+
+  it('keeps the sheet open once a detail is tapped', async () => {
+    await scoreLastPlayer();
+
+    await fireEventAsync.press(getOption('Putts', '2'));
+    await act(async () => jest.advanceTimersByTime(3000));
+
+    expect(screen.getByLabelText('Done')).toBeOnTheScreen();
+  });
+
+  it('keeps the sheet open for a player who records putts', async () => {
+    addMockScore('round-1', 1, { strokes: 4, putts: 2 });
+    await scoreLastPlayer();
+
+    await act(async () => jest.advanceTimersByTime(3000));
+
+    expect(screen.getByLabelText('Done')).toBeOnTheScreen();
+  });
+});
+
 describe('the save status', () => {
   // The open sheet is modal, which hides the header from queries by default.
   const BEHIND_SHEET = { includeHiddenElements: true };
