@@ -24,9 +24,10 @@ export default function ClubhouseBoard({ leaderboard }: ClubhouseBoardProps): Re
   const [measuredSize, setMeasuredSize] = useState<LayoutRectangle>();
   const layout = calculateBoardLayout(measuredSize ?? windowSize, rows.length);
   const { scale, tableCount } = layout;
-  const pages = chunk(chunk(rows, layout.rowsPerTable), tableCount);
+  const pages = chunk(rows, layout.rowsPerTable * tableCount);
   const rotation = usePageRotation(pages.length);
-  const tables = pages[rotation.pageIndex];
+  const pageRows = pages[rotation.pageIndex];
+  const tables = pageRows && chunk(pageRows, Math.ceil(pageRows.length / tableCount));
   const gap = (layout.isNarrow ? spacing.lg : spacing.xxxl) * scale;
 
   return (
