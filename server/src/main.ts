@@ -1,10 +1,25 @@
+import { MS_PER_SECOND } from '@fairpace/domain';
+import { Logger } from '@nestjs/common';
+
 import { runCommand } from './commands/runCommand.ts';
 import { parseServerConfig } from './config/serverConfig.ts';
 import { createApp } from './createApp.ts';
 
+const SHUTDOWN_SIGNALS = ['SIGTERM', 'SIGINT'];
+const SHUTDOWN_TIMEOUT_MS = 15 * MS_PER_SECOND;
+
+/** A client that never completes its request would otherwise keep the process alive. */
+function startShutdownTimeout(): void {
+  setTimeout(() => {
+    Logger.error(`Shutdown exceeded the timeout of ${SHUTDOWN_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+}
+
 await runCommand(async () => {
   const config = parseServerConfig(process.env);
   const app = await createApp(config);
-  app.enableShutdownHooks();
+  app.enableShutdownHooks(SHUTDOWN_SIGNALS, { useProcessExit: true });
+  for (const signal of SHUTDOWN_SIGNALS) process.once(signal, startShutdownTimeout);
   await app.listen(config.PORT, config.HOST);
 });
