@@ -19,7 +19,8 @@ function startShutdownTimeout(): void {
 await runCommand(async () => {
   const config = parseServerConfig(process.env);
   const app = await createApp(config);
+  await app.listen(config.PORT, config.HOST);
+  // Enabled after the start, because a shutdown that overlaps the start never completes.
   app.enableShutdownHooks(SHUTDOWN_SIGNALS, { useProcessExit: true });
   for (const signal of SHUTDOWN_SIGNALS) process.once(signal, startShutdownTimeout);
-  await app.listen(config.PORT, config.HOST);
 });
