@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
 import type { EventDetail } from '@/api/generated';
-import { Button, Column, Dialog, Notice, Text, useConfirm } from '@/components/common';
+import { Column, Dialog, Notice, Text, useConfirm } from '@/components/common';
 import QrCode from '@/components/common/QrCode';
 import { FormError } from '@/components/forms';
 import { useCreateClubhouseLink, useRevokeClubhouseLink } from '@/hooks/useClubhouse';
