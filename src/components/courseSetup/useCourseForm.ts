@@ -27,7 +27,9 @@ export interface CourseForm extends Pick<UseFormReturn<CourseDraft>, 'control' |
 
 /** One form for all tabs. It follows `latest` as long as that affects no unsaved edit. */
 export function useCourseForm(latest: CourseSetup): CourseForm {
-  const [base, setBase] = useState(latest);
+  // The form's changes since `origin` are carried over to each new `base`.
+  const [rebase, setRebase] = useState({ base: latest, origin: latest.course });
+  const { base } = rebase;
   const save = useSaveCourse(latest.id);
   const { control, handleSubmit, getValues, reset } = useForm({
     defaultValues: latest.course,
@@ -48,15 +50,16 @@ export function useCourseForm(latest: CourseSetup): CourseForm {
   }
 
   function rebaseOnto(setup: CourseSetup, origin: CourseDraft): void {
-    editDraft((course) => mergeCourseChanges(origin, course, setup.course));
-    setBase(setup);
+    setRebase({ base: setup, origin });
   }
 
   const rebaseEdits = (): void => rebaseOnto(latest, base.course);
-  const followLatest = useEffectEvent(rebaseEdits);
-  useEffect(() => {
-    if (isOutdated && !isStale) followLatest();
-  }, [isOutdated, isStale, latest]);
+  if (isOutdated && !isStale) rebaseEdits();
+
+  const applyRebase = useEffectEvent(() =>
+    editDraft((course) => mergeCourseChanges(rebase.origin, course, base.course)),
+  );
+  useEffect(() => applyRebase(), [rebase]);
 
   return {
     control,

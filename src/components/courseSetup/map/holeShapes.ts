@@ -60,7 +60,7 @@ export function listHoleShapes(hole: HoleDraft, teeSets: TeeSet[]): HoleShape[] 
     const defaultDescription = describeDefault(hole, part);
     return {
       ...geometry,
-      id: [hole.number, ...Object.values(part)].join('-'),
+      id: JSON.stringify([hole.number, part]),
       type: TARGET_APPEARANCES[part.kind].type,
       label: siblings.length > 1 ? `${label} ${siblings.indexOf(geometry) + 1}` : label,
       defaultDescription,

@@ -3,7 +3,13 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useAppTheme } from '@/theme';
 
 import { useMapLibreMap } from '../web/mapLibreContext';
-import { createTerraDraw, getShapePoints, POINT_RADIUS_PIXELS, setShapes } from './terraDraw';
+import {
+  createTerraDraw,
+  getShapePoints,
+  omitCoveredShapes,
+  SELECTION_DISTANCE_PIXELS,
+  setShapes,
+} from './terraDraw';
 import type { ShapeEditorProps } from './types';
 
 const DELETE_KEYS = ['Delete', 'Backspace'];
@@ -38,7 +44,7 @@ export default function TerraDrawEditor({
     const isReshaping = shapes.some(({ id, type }) => id === selectedId && type !== 'point');
     if (drawingType || isReshaping) return;
     const features = draw.getFeaturesAtPointerEvent(event, {
-      pointerDistance: POINT_RADIUS_PIXELS,
+      pointerDistance: SELECTION_DISTANCE_PIXELS,
     });
     const points = shapes.filter(
       ({ id, type }) => type === 'point' && features.some((feature) => feature.id === id),
@@ -69,8 +75,8 @@ export default function TerraDrawEditor({
   }, [map, draw, drawingType]);
 
   useEffect(() => {
-    setShapes(draw, shapes);
-  }, [draw, shapes]);
+    setShapes(draw, omitCoveredShapes(shapes, selectedId));
+  }, [draw, shapes, selectedId]);
 
   useEffect(() => {
     if (selectedId) draw.selectFeature(selectedId);

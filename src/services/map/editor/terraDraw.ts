@@ -1,5 +1,5 @@
 import { closePolygon, type LatLng, roundPoint, toLatLng, toLngLatTuple } from '@fairpace/domain';
-import { isEqual } from 'es-toolkit';
+import { isEqual, partition, uniqBy } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import {
@@ -20,7 +20,9 @@ import type { EditableShape } from './types';
 /** With the default of 40 px, the third click would close a bunker. */
 const POINTER_DISTANCE_PIXELS = 8;
 /** Wide enough to show around a hole's number. */
-export const POINT_RADIUS_PIXELS = 14;
+const POINT_RADIUS_PIXELS = 14;
+/** terra-draw looks for points in a square of this width. */
+export const SELECTION_DISTANCE_PIXELS = 20;
 
 export function createTerraDraw(map: MapLibreMap, colors: MapColors): TerraDraw {
   // The theme's hex colours have the type string.
@@ -68,7 +70,7 @@ export function createTerraDraw(map: MapLibreMap, colors: MapColors): TerraDraw 
         },
       }),
       new TerraDrawSelectMode({
-        pointerDistance: POINT_RADIUS_PIXELS,
+        pointerDistance: SELECTION_DISTANCE_PIXELS,
         keyEvents: { deselect: 'Escape', delete: null, rotate: null, scale: null },
         flags: {
           point: { feature: { draggable: true } },
@@ -113,6 +115,15 @@ function listPositions(geometry: GeoJSONStoreGeometries): number[][] {
 export function getShapePoints(draw: TerraDraw, id: string): LatLng[] {
   const geometry = draw.getSnapshotFeature(id)?.geometry;
   return geometry ? listPositions(geometry).map(toLatLng).map(roundPoint) : [];
+}
+
+/** Of identical shapes, keeps the selected or the first: terra-draw cannot drag a covered point. */
+export function omitCoveredShapes(
+  shapes: readonly EditableShape[],
+  selectedId: string | null,
+): EditableShape[] {
+  const selectedFirst = partition(shapes, ({ id }) => id === selectedId).flat();
+  return uniqBy(selectedFirst, ({ points }) => JSON.stringify(points.map(roundPoint)));
 }
 
 /** Replaces only the shapes that differ, so that a drag in progress continues. */
