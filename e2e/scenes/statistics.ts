@@ -26,6 +26,12 @@ export async function showStatistics({ openConsole, inspect }) {
   await pressButton(page, 'Review and apply');
   await expect(page.getByText('Apply suggested par times')).toBeVisible();
   await inspect(page, 'statistics-par-times');
+
+  await pressButton(page, 'Cancel');
+  await page.getByRole('tab', { name: 'Rounds' }).click();
+  await page.getByRole('radio', { name: '9 holes' }).click();
+  await expect(page.getByText('Not enough rounds yet').first()).toBeVisible();
+  await inspect(page, 'statistics-insufficient-data');
 }
 
 export async function showStatisticsStates({ openConsole, inspect }) {

@@ -15,6 +15,13 @@ export interface Bar extends ChartCategory {
   referenceValue?: number;
 }
 
+interface BarBounds {
+  left: number;
+  width: number;
+  top: number;
+  bottom: number;
+}
+
 const BAR_WIDTH_RATIO = 0.64;
 const MAX_BAR_WIDTH = 44;
 const CORNER_RADIUS = 4;
@@ -25,8 +32,8 @@ function sumSegments(segments: Bar['segments']): number {
 }
 
 /** A rectangle with rounded top corners. */
-function createBarPath(left: number, width: number, top: number, bottom: number): string {
-  const radius = Math.min(CORNER_RADIUS, width / 2, bottom - top);
+function createBarPath({ left, width, top, bottom }: BarBounds, maxRadius: number): string {
+  const radius = Math.min(maxRadius, width / 2, bottom - top);
   return `M${left},${bottom} V${top + radius} q0,${-radius} ${radius},${-radius} h${width - 2 * radius} q${radius},0 ${radius},${radius} V${bottom} Z`;
 }
 
@@ -45,15 +52,18 @@ export default function BarChart(chartProps: ChartProps<Bar>): ReactElement {
   ): ReactElement {
     const width = Math.min(MAX_BAR_WIDTH, bandWidth * BAR_WIDTH_RATIO);
     const referenceWidth = width * REFERENCE_WIDTH_RATIO;
-    // Each segment reaches the baseline, so the lower ones are painted last.
-    const paths = segments
-      .map(({ color }, index) => {
-        const top = getY(sumSegments(segments.slice(0, index + 1)));
-        return (
-          <Path key={color} d={createBarPath(x - width / 2, width, top, getY(0))} fill={color} />
-        );
-      })
-      .reverse();
+    const paths = segments.map(({ color }, index) => {
+      const bottom = getY(sumSegments(segments.slice(0, index)));
+      const top = getY(sumSegments(segments.slice(0, index + 1)));
+      const maxRadius = index === segments.length - 1 ? CORNER_RADIUS : 0;
+      return (
+        <Path
+          key={color}
+          d={createBarPath({ left: x - width / 2, width, top, bottom }, maxRadius)}
+          fill={color}
+        />
+      );
+    });
     return (
       <G key={key}>
         {paths}

@@ -30,7 +30,7 @@ interface HeatMapProps {
 }
 
 const CELL_GAP = 3;
-const ROW_LABEL_WIDTH = 41;
+const ROW_LABEL_WIDTH = 44;
 
 export default function HeatMap({ caption, grid, ...figureProps }: HeatMapProps): ReactElement {
   const { chart, colors } = useAppTheme();
@@ -61,19 +61,6 @@ export default function HeatMap({ caption, grid, ...figureProps }: HeatMapProps)
 
   return (
     <ChartFigure {...figureProps} caption={selectedCell?.description ?? caption}>
-      {grid.rowLabels.map((rowLabel, rowIndex) => (
-        <View key={rowLabel} style={styles.row}>
-          <Text
-            variant="caption"
-            color="onSurfaceVariant"
-            allowFontScaling={false}
-            style={styles.rowLabel}
-          >
-            {rowLabel}
-          </Text>
-          {grid.rows[rowIndex]?.map(renderCell)}
-        </View>
-      ))}
       <View style={styles.columnLabels}>
         {grid.columnLabels.map((columnLabel) => (
           <Text
@@ -88,6 +75,19 @@ export default function HeatMap({ caption, grid, ...figureProps }: HeatMapProps)
           </Text>
         ))}
       </View>
+      {grid.rowLabels.map((rowLabel, rowIndex) => (
+        <View key={rowLabel} style={styles.row}>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            allowFontScaling={false}
+            style={styles.rowLabel}
+          >
+            {rowLabel}
+          </Text>
+          {grid.rows[rowIndex]?.map(renderCell)}
+        </View>
+      ))}
     </ChartFigure>
   );
 }
@@ -109,6 +109,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 6,
   },
-  columnLabels: { flexDirection: 'row', gap: CELL_GAP, marginLeft: ROW_LABEL_WIDTH + CELL_GAP },
+  columnLabels: {
+    flexDirection: 'row',
+    gap: CELL_GAP,
+    marginLeft: ROW_LABEL_WIDTH + CELL_GAP,
+    marginBottom: CELL_GAP,
+  },
   columnLabel: { flex: 1 },
 });

@@ -39,7 +39,8 @@ export default function GreenGrid({ flagsQuery }: GreenGridProps): ReactElement 
       {({ course, date, flags }) => (
         <>
           <Text color="onSurfaceVariant">
-            Choose the spot on each green, with its front at the bottom. Each flag is saved at once.
+            Choose each flag’s spot, and it is saved at once. The front of the green is at the
+            bottom.
           </Text>
           <TileGrid key={date} minTileWidth={MIN_CARD_WIDTH}>
             {course.holes.map((hole) => (

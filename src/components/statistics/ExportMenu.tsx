@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { DateRange, StatisticsTable } from '@/api/generated';
-import { Button, Menu } from '@/components/common';
+import { Button, IconButton, Menu, useBreakpoint } from '@/components/common';
 import { useStatisticsExport, type RoundLength } from '@/hooks/useStatistics';
 
 interface ExportMenuProps {
@@ -11,6 +11,7 @@ interface ExportMenuProps {
 
 export default function ExportMenu({ range, holeCount }: ExportMenuProps): ReactElement {
   const { exportTable, isExporting } = useStatisticsExport(range, holeCount);
+  const Anchor = useBreakpoint() === 'compact' ? IconButton : Button;
   const tables: { table: StatisticsTable; label: string }[] = [
     { table: 'holes', label: 'Holes and bottlenecks' },
     { table: 'heat-map', label: 'Holes by tee time' },
@@ -26,7 +27,13 @@ export default function ExportMenu({ range, holeCount }: ExportMenuProps): React
       label="Export CSV"
       items={tables.map(({ table, label }) => ({ label, onPress: () => exportTable(table) }))}
       renderAnchor={(openMenu) => (
-        <Button icon="download" label="Export CSV" isBusy={isExporting} onPress={openMenu} />
+        <Anchor
+          variant="primary"
+          icon="download"
+          label="Export CSV"
+          isBusy={isExporting}
+          onPress={openMenu}
+        />
       )}
     />
   );

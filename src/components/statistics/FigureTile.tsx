@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { StatTile } from '@/components/common';
-import { MISSING_VALUE } from '@/utils';
+import { formatNumber, joinDetails, MISSING_VALUE } from '@/utils';
 
 import { formatFlightCount, INSUFFICIENT_DATA_MESSAGE } from './wording';
 
@@ -11,6 +11,8 @@ interface FigureTileProps {
   formatValue: (value: number) => string;
   detail: string | undefined;
   flightCount: number;
+  /** The sample of the previous period, when `detail` compares with it. */
+  previousFlightCount?: number;
 }
 
 export default function FigureTile({
@@ -19,13 +21,17 @@ export default function FigureTile({
   formatValue,
   detail,
   flightCount,
+  previousFlightCount,
 }: FigureTileProps): ReactElement {
   return (
     <StatTile
       label={label}
       value={value === null ? MISSING_VALUE : formatValue(value)}
       detail={value === null ? INSUFFICIENT_DATA_MESSAGE : detail}
-      footnote={formatFlightCount(flightCount)}
+      footnote={joinDetails(
+        formatFlightCount(flightCount),
+        previousFlightCount !== undefined && `${formatNumber(previousFlightCount)} before`,
+      )}
     />
   );
 }

@@ -14,13 +14,15 @@ interface RoundTilesProps {
 export default function RoundTiles({ rounds }: RoundTilesProps): ReactElement {
   const { flightCount, meanRoundMinutes, withinParTimePercent, meanWaitMinutes } = rounds.total;
   const messageEffect = rounds.interventions.find(({ type }) => type === 'message');
+  const roundChange = describeRoundChange(rounds);
   return (
     <TileGrid>
       <FigureTile
         label="Average round"
         value={meanRoundMinutes}
         formatValue={formatHoursMinutes}
-        detail={describeRoundChange(rounds) ?? `for ${rounds.holeCount} holes`}
+        previousFlightCount={roundChange ? rounds.previousTotal.flightCount : undefined}
+        detail={roundChange ?? `for ${rounds.holeCount} holes`}
         flightCount={flightCount}
       />
       <FigureTile

@@ -8,7 +8,7 @@ import { useUpdateParTimes } from '@/hooks/useStatistics';
 import { formatCount } from '@/utils';
 
 import { formatFlightCount } from '../wording';
-import { describeRoundParTime, listParTimeChanges } from './parTimeChanges';
+import { describeParTimeChange, describeRoundParTime, listParTimeChanges } from './parTimeChanges';
 
 interface ParTimesDialogProps {
   holes: HoleFigures[];
@@ -58,7 +58,7 @@ export default function ParTimesDialog({ holes, onDismiss }: ParTimesDialogProps
         {changes.map(({ hole, parTimeMin }) => (
           <SwitchRow
             key={hole.holeNumber}
-            label={`Hole ${hole.holeNumber}: ${hole.parTimeMin} to ${parTimeMin} min`}
+            label={`Hole ${hole.holeNumber}: ${describeParTimeChange(hole.parTimeMin, parTimeMin)}`}
             hint={`${formatFlightCount(hole.unblockedFlightCount)} that did not wait`}
             value={!excludedHoleNumbers.includes(hole.holeNumber)}
             onChange={() => setExcludedHoleNumbers((numbers) => xor(numbers, [hole.holeNumber]))}

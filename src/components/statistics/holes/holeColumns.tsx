@@ -1,7 +1,7 @@
 import type { HoleFigures } from '@/api/generated';
 import { Text, type DataTableColumn } from '@/components/common';
 import TwoLineCell from '@/components/events/TwoLineCell';
-import { formatNumber, joinDetails, MISSING_VALUE } from '@/utils';
+import { joinDetails, MISSING_VALUE } from '@/utils';
 
 import {
   formatDeltaMinutes,
@@ -9,6 +9,7 @@ import {
   formatMinutes,
   INSUFFICIENT_DATA_MESSAGE,
 } from '../wording';
+import { describeParTimeChange } from './parTimeChanges';
 
 const MEDIUM_TABLE_WIDTH = 560;
 const WIDE_TABLE_WIDTH = 880;
@@ -38,6 +39,7 @@ export const HOLE_COLUMNS: DataTableColumn<HoleFigures>[] = [
   },
   createMinutesColumn('Average', 'meanMinutes', MEDIUM_TABLE_WIDTH),
   createMinutesColumn('Playing', 'meanPlayingMinutes', WIDE_TABLE_WIDTH),
+  createMinutesColumn('Par time', 'meanParTimeMinutes', MEDIUM_TABLE_WIDTH),
   {
     title: 'Over par time',
     renderCell: ({ meanOwnDelayMinutes, meanWaitMinutes }) =>
@@ -48,7 +50,7 @@ export const HOLE_COLUMNS: DataTableColumn<HoleFigures>[] = [
       ) : (
         <TwoLineCell
           title={formatDeltaMinutes(meanOwnDelayMinutes)}
-          detail={`+ ${formatNumber(meanWaitMinutes, 1)} waiting`}
+          detail={`${formatMinutes(meanWaitMinutes)} waiting`}
         />
       ),
   },
@@ -58,15 +60,14 @@ export const HOLE_COLUMNS: DataTableColumn<HoleFigures>[] = [
     minTableWidth: WIDE_TABLE_WIDTH,
     renderCell: ({ bottleneckRank }) => bottleneckRank ?? MISSING_VALUE,
   },
-  createMinutesColumn('Par time now', 'parTimeMin', MEDIUM_TABLE_WIDTH),
   {
     title: 'Suggested par time',
-    renderCell: ({ suggestedParTimeMin, unblockedFlightCount }) => (
+    renderCell: ({ parTimeMin, suggestedParTimeMin, unblockedFlightCount }) => (
       <TwoLineCell
         title={
           suggestedParTimeMin === null
             ? INSUFFICIENT_DATA_MESSAGE
-            : formatMinutes(suggestedParTimeMin)
+            : describeParTimeChange(parTimeMin, suggestedParTimeMin)
         }
         detail={formatFlightCount(unblockedFlightCount)}
       />

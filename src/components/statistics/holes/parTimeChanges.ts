@@ -16,6 +16,13 @@ export function listParTimeChanges(holes: HoleFigures[]): ParTimeChange[] {
   });
 }
 
+/** "14 → 13.5 min". */
+export function describeParTimeChange(currentMinutes: number, suggestedMinutes: number): string {
+  return currentMinutes === suggestedMinutes
+    ? `Keep ${currentMinutes} min`
+    : `${currentMinutes} → ${suggestedMinutes} min`;
+}
+
 export function describeRoundParTime(holes: HoleFigures[], changes: ParTimeChange[]): string {
   const currentMinutes = sumBy(holes, ({ parTimeMin }) => parTimeMin);
   const changeMinutes = sumBy(changes, ({ hole, parTimeMin }) => parTimeMin - hole.parTimeMin);

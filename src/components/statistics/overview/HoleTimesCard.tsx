@@ -53,7 +53,7 @@ export default function HoleTimesCard({
       {hasFigures ? (
         <BarChart
           label={TITLE}
-          caption={describeHoleSamples(holes)}
+          caption={`${describeHoleSamples(holes)}. Choose a bar for its figures.`}
           categories={holes.map(createBar)}
           formatTick={(minutes) => `${minutes} min`}
           height={272}

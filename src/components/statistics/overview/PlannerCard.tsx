@@ -46,7 +46,7 @@ export default function PlannerCard({
     <Card
       isFlush
       title="Tee interval planner"
-      subtitle={`A full day, simulated from ${plans ? formatFlightCount(flightCount) : 'your own hole times'}`}
+      subtitle={`A full day at the average pace of ${plans ? formatFlightCount(flightCount) : 'your flights'}. A slow flight adds waiting.`}
       style={pairStyles.card}
     >
       {plans ? (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { RoundStatistics, RoundTimeBand } from '@/api/generated';
 import BarChart, { type Bar } from '@/components/charts/BarChart';
+import ChartLegend from '@/components/charts/ChartLegend';
 import { Card } from '@/components/common';
 import { useAppTheme } from '@/theme';
 import { formatHoursMinutes, formatNumber, formatPercent, joinDetails } from '@/utils';
@@ -22,9 +23,14 @@ export default function DistributionCard({
   const { chart } = useAppTheme();
   const { meanParTimeMinutes } = total;
 
-  function createBar({ fromMinutes, toMinutes, flightCount }: RoundTimeBand): Bar {
+  function getBandColor({ fromMinutes, toMinutes }: RoundTimeBand): string {
+    if (meanParTimeMinutes === null || toMinutes <= meanParTimeMinutes) return chart.primary;
+    return fromMinutes >= meanParTimeMinutes ? chart.secondary : chart.muted;
+  }
+
+  function createBar(band: RoundTimeBand): Bar {
+    const { fromMinutes, toMinutes, flightCount } = band;
     const axisLabel = formatHoursMinutes(fromMinutes);
-    const isOverParTime = meanParTimeMinutes !== null && fromMinutes >= meanParTimeMinutes;
     return {
       key: axisLabel,
       axisLabel,
@@ -33,17 +39,31 @@ export default function DistributionCard({
         `${formatPercent(flightCount / total.flightCount)} of rounds`,
         flightCount,
       ),
-      segments: [{ value: flightCount, color: isOverParTime ? chart.secondary : chart.primary }],
+      segments: [{ value: flightCount, color: getBandColor(band) }],
     };
   }
 
+  const legend = (
+    <ChartLegend
+      items={[
+        { label: 'Under', color: chart.primary },
+        { label: 'About par time', color: chart.muted },
+        { label: 'Over', color: chart.secondary },
+      ]}
+    />
+  );
   return (
-    <Card title={TITLE} subtitle="Flights in each 10-minute band" style={pairStyles.card}>
+    <Card
+      title={TITLE}
+      trailing={distribution && legend}
+      subtitle="Flights in each 10-minute band"
+      style={pairStyles.card}
+    >
       {distribution && meanParTimeMinutes !== null ? (
         <BarChart
           label={TITLE}
           caption={joinDetails(
-            `Yellow bands are over the par time of ${formatHoursMinutes(meanParTimeMinutes)}`,
+            `Par time ${formatHoursMinutes(meanParTimeMinutes)}`,
             formatFlightCount(total.flightCount),
           )}
           categories={distribution.map(createBar)}
