@@ -12,7 +12,7 @@ export async function showDailyFlags({ openConsole, inspect }) {
   await failRequests(page, '/courses/*/flags*');
   await firstGreen.click({ position: { x: 12, y: 12 } });
   await pressButton(page, 'Clear the flag of hole 2');
-  await expect(page.getByText('That spot is off the green.')).toBeVisible();
+  await expect(page.getByText('That is off the green.')).toBeVisible();
   await expect(page.getByText('Not saved.')).toBeVisible();
   await inspect(page, 'daily-flags-refused');
 }

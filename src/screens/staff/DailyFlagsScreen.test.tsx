@@ -42,7 +42,7 @@ it('refuses a position off the green', async () => {
 
   await setFlagAtPosition(location, HOLE.tee);
 
-  expect(await screen.findByText('That spot is off the green.')).toBeOnTheScreen();
+  expect(await screen.findByText('That is off the green.')).toBeOnTheScreen();
   expect(flagRecords.flags).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { statisticsRecords } from '../../../dev/mock-server/handlers/statistics';
 import { failRoute } from '../../../test/support/mockApi';
@@ -38,7 +38,7 @@ it('applies only the selected par times', async () => {
   await renderStatistics({ tab: 'holes' });
   await pressControl('Review and apply');
 
-  await pressControl(/^Hole 1: 14 → 16 min/, 'switch');
+  await fireEventAsync(screen.getByLabelText('Hole 1: 14 → 16 min'), 'valueChange', false);
   await pressControl('Apply 1 par time');
 
   expect(await screen.findByText('A new par time is suggested for 1 hole')).toBeOnTheScreen();
