@@ -39,7 +39,10 @@ export class ApiClient {
     });
     const text = await response.text();
     if (!response.ok)
-      throw new ApiResponseError(response.status, `${method} ${path} returned ${response.status}: ${text}`);
+      throw new ApiResponseError(
+        response.status,
+        `${method} ${path} returned ${response.status}: ${text}`,
+      );
     return JSON.parse(text || 'null') as Result;
   }
 }

@@ -52,7 +52,11 @@ function observeFlight(flight: SimulatedFlight, id: string, now: Timestamp): Obs
 /** A course without history, whose hole times are its par times. */
 export function createPaceCourse(holes: readonly SimulationHole[]): PaceCourse {
   return {
-    holes: holes.map(({ number, par, parTimeMin }) => ({ number, par, playingMinutes: parTimeMin })),
+    holes: holes.map(({ number, par, parTimeMin }) => ({
+      number,
+      par,
+      playingMinutes: parTimeMin,
+    })),
     physicalHoleCount: holes.length,
     teeIntervalMin: TEE_INTERVAL_MINUTES,
     halfwayBreak: null,

@@ -36,7 +36,8 @@ describe('simulateDay', () => {
     const [slow, follower] = simulateSlowFlightAndFollower();
 
     const sharedGreens = follower.playedHoles.filter(
-      ({ stages }, index) => stages.at(-1).arrivedAt < slow.playedHoles[index].stages.at(-1).endedAt,
+      ({ stages }, index) =>
+        stages.at(-1).arrivedAt < slow.playedHoles[index].stages.at(-1).endedAt,
     );
 
     expect(sharedGreens).toEqual([]);
@@ -61,7 +62,8 @@ describe('simulateDay', () => {
 
     const extraMs = meanBy(
       flights,
-      ({ playedHoles: [normal, slow] }) => slow.leftAt - slow.enteredAt - (normal.leftAt - normal.enteredAt),
+      ({ playedHoles: [normal, slow] }) =>
+        slow.leftAt - slow.enteredAt - (normal.leftAt - normal.enteredAt),
     );
     expect(extraMs / MS_PER_MINUTE).toBeCloseTo(2, 0);
   });

@@ -35,7 +35,8 @@ export interface PlayedHole<CourseHole extends SimulationHole = SimulationHole> 
   stages: PlayedStage[];
 }
 
-export interface SimulatedFlight<CourseHole extends SimulationHole = SimulationHole>
-  extends FlightStart {
+export interface SimulatedFlight<
+  CourseHole extends SimulationHole = SimulationHole,
+> extends FlightStart {
   playedHoles: PlayedHole<CourseHole>[];
 }

@@ -94,13 +94,11 @@ export class SimulatedPhone {
 
   private async sendHoleChanges(until: Timestamp): Promise<void> {
     const { teeTime, playedHoles, finishedAt } = this.plan;
-    const holeChanges = playedHoles
-      .slice(1)
-      .map(({ hole, enteredAt }) => ({
-        type: 'set_hole' as const,
-        at: enteredAt,
-        holeNumber: hole.number,
-      }));
+    const holeChanges = playedHoles.slice(1).map(({ hole, enteredAt }) => ({
+      type: 'set_hole' as const,
+      at: enteredAt,
+      holeNumber: hole.number,
+    }));
     const commands: Required<FlightCommandRequest>[] = [
       { type: 'tee_off', at: teeTime },
       ...holeChanges,

@@ -9,7 +9,11 @@ import { pick } from 'es-toolkit';
 
 import { AccessService } from '../access/access.service.ts';
 import { ApiError } from '../errors/apiError.ts';
-import { CourseSnapshotsService, type DaySnapshot, isOnCourseToday } from './courseSnapshots.service.ts';
+import {
+  CourseSnapshotsService,
+  type DaySnapshot,
+  isOnCourseToday,
+} from './courseSnapshots.service.ts';
 import { PaceRepository } from './pace.repository.ts';
 import type { FlightsAhead } from './pace.schemas.ts';
 
@@ -44,7 +48,10 @@ export class PaceService {
     const snapshot = await this.loadSnapshotOfFlight(flightId);
     const paces = calculateCoursePace(snapshot);
     const own = paces.find(({ flight }) => flight.id === flightId);
-    const flightsAhead = own && isOnCourseToday(own.flight, snapshot) ? listFlightsAhead(own.flight, paces, snapshot.course) : [];
+    const flightsAhead =
+      own && isOnCourseToday(own.flight, snapshot)
+        ? listFlightsAhead(own.flight, paces, snapshot.course)
+        : [];
 
     return {
       serverTime: snapshot.now,

@@ -1,7 +1,14 @@
 import { and, type Column, eq, isNotNull, isNull, ne, not, type SQL, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 
-import { eventParticipants, events, flights, holeLogs, rounds, users } from '../database/schema/index.ts';
+import {
+  eventParticipants,
+  events,
+  flights,
+  holeLogs,
+  rounds,
+  users,
+} from '../database/schema/index.ts';
 
 /** A hole log whose stored minutes count in statistics and in the forecast's hole times. */
 export const IS_MEASURED_HOLE_LOG = and(

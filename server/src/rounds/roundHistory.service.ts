@@ -102,9 +102,9 @@ export class RoundHistoryService {
     return rounds.map((round) => {
       const state = states.find(({ id }) => id === round.flightId);
       if (!state) return { ...round, time: null };
-const { progress, suspensions } = state;
-const endedAt = Math.min(getFlightClockTime(progress, Date.now()), round.leftAt ?? Infinity);
-return { ...round, time: calculateRoundTime(progress.holeLogs, suspensions, endedAt) };
+      const { progress, suspensions } = state;
+      const endedAt = Math.min(getFlightClockTime(progress, Date.now()), round.leftAt ?? Infinity);
+      return { ...round, time: calculateRoundTime(progress.holeLogs, suspensions, endedAt) };
     });
   }
 }

@@ -81,7 +81,12 @@ describe('GET /flights/ahead', () => {
   });
 
   it('rejects a user who does not play in the flight', async () => {
-    const flight = await createPlayingFlight(server, await createCourse(server), ['Pat Reyes'], [2]);
+    const flight = await createPlayingFlight(
+      server,
+      await createCourse(server),
+      ['Pat Reyes'],
+      [2],
+    );
 
     await getFlightsAhead(await createUser(server), flight.id).expect(403);
   });

@@ -10,7 +10,13 @@ import { PaceService } from '../../src/pace/pace.service.ts';
 import { PlayingTimesRepository } from '../../src/pace/playingTimes.repository.ts';
 import { createCourse } from '../support/courses.ts';
 import { setHoleLogs } from '../support/flights.ts';
-import { buildHoleLogs, createPlayingFlight, getTimeAgo, NOW, useFixedClock } from '../support/pace.ts';
+import {
+  buildHoleLogs,
+  createPlayingFlight,
+  getTimeAgo,
+  NOW,
+  useFixedClock,
+} from '../support/pace.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();
@@ -20,8 +26,15 @@ function storeHoleTimes() {
   return server.app.get(HoleTimesService).storeHoleTimes();
 }
 
-function selectHoleLogs(flight, fields = { elapsed: holeLogs.elapsedMinutes, wait: holeLogs.waitMinutes }) {
-  return server.database.select(fields).from(holeLogs).where(eq(holeLogs.flightId, flight.id)).orderBy(holeLogs.sequenceIndex);
+function selectHoleLogs(
+  flight,
+  fields = { elapsed: holeLogs.elapsedMinutes, wait: holeLogs.waitMinutes },
+) {
+  return server.database
+    .select(fields)
+    .from(holeLogs)
+    .where(eq(holeLogs.flightId, flight.id))
+    .orderBy(holeLogs.sequenceIndex);
 }
 
 describe('storeHoleTimes', () => {
@@ -40,7 +53,14 @@ describe('storeHoleTimes', () => {
 
   it('leaves a suspension out of the elapsed minutes', async () => {
     const course = await createCourse(server);
-    await server.database.insert(suspensions).values({ courseId: course.id, reason: 'Fog', startedAt: getTimeAgo(55), endedAt: getTimeAgo(20) });
+    await server.database
+      .insert(suspensions)
+      .values({
+        courseId: course.id,
+        reason: 'Fog',
+        startedAt: getTimeAgo(55),
+        endedAt: getTimeAgo(20),
+      });
     const flight = await createPlayingFlight(server, course, ['Lee Novak'], [60, 10]);
 
     await storeHoleTimes();
@@ -68,14 +88,22 @@ describe('storeHoleTimes', () => {
     const flight = await createPlayingFlight(server, course, ['Lee Novak'], [30, 10]);
     await storeHoleTimes();
 
-    await setHoleLogs(server, flightAhead, buildHoleLogs([40]), { status: 'abandoned', lastFix: null });
+    await setHoleLogs(server, flightAhead, buildHoleLogs([40]), {
+      status: 'abandoned',
+      lastFix: null,
+    });
     await storeHoleTimes();
 
     expect((await selectHoleLogs(flight))[0].wait).toBe(0);
   });
 
   it('recalculates a hole log that was rewritten', async () => {
-    const flight = await createPlayingFlight(server, await createCourse(server), ['Lee Novak'], [30, 10]);
+    const flight = await createPlayingFlight(
+      server,
+      await createCourse(server),
+      ['Lee Novak'],
+      [30, 10],
+    );
     await storeHoleTimes();
 
     await setHoleLogs(server, flight, buildHoleLogs([22, 10]));
@@ -97,11 +125,23 @@ describe('storeHoleTimes', () => {
   });
 
   it('discards minutes that were calculated before the log was rewritten', async () => {
-    const flight = await createPlayingFlight(server, await createCourse(server), ['Lee Novak'], [22, 10]);
+    const flight = await createPlayingFlight(
+      server,
+      await createCourse(server),
+      ['Lee Novak'],
+      [22, 10],
+    );
     await storeHoleTimes();
-    const outdatedLog = { flightId: flight.id, holeNumber: 1, enteredAt: getTimeAgo(30), leftAt: getTimeAgo(10) };
+    const outdatedLog = {
+      flightId: flight.id,
+      holeNumber: 1,
+      enteredAt: getTimeAgo(30),
+      leftAt: getTimeAgo(10),
+    };
 
-    await server.app.get(HoleTimesRepository).updateHoleTimes([{ ...outdatedLog, elapsedMinutes: 20, waitMinutes: 0 }]);
+    await server.app
+      .get(HoleTimesRepository)
+      .updateHoleTimes([{ ...outdatedLog, elapsedMinutes: 20, waitMinutes: 0 }]);
 
     expect((await selectHoleLogs(flight))[0].elapsed).toBe(12);
   });
@@ -115,7 +155,12 @@ describe("the forecast's hole times", () => {
       const flight = await createPlayingFlight(server, course, [], [entryMinutesAgo]);
       await server.database
         .update(holeLogs)
-        .set({ leftAt: getTimeAgo(entryMinutesAgo - 23), elapsedMinutes: 23, waitMinutes: 3, ...logValues })
+        .set({
+          leftAt: getTimeAgo(entryMinutesAgo - 23),
+          elapsedMinutes: 23,
+          waitMinutes: 3,
+          ...logValues,
+        })
         .where(eq(holeLogs.flightId, flight.id));
     }
   }

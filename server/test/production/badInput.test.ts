@@ -41,14 +41,12 @@ function listPropertyPaths(operationId, { body }) {
 }
 
 function sampleMutations(operationId, input) {
-  const mutation = fc
-    .constantFrom(...listPropertyPaths(operationId, input))
-    .chain((path) =>
-      fc.record({
-        path: fc.constant(path),
-        value: fc.constantFrom(...(path.startsWith('body') ? INVALID_BODY_VALUES : INVALID_VALUES)),
-      }),
-    );
+  const mutation = fc.constantFrom(...listPropertyPaths(operationId, input)).chain((path) =>
+    fc.record({
+      path: fc.constant(path),
+      value: fc.constantFrom(...(path.startsWith('body') ? INVALID_BODY_VALUES : INVALID_VALUES)),
+    }),
+  );
   return fc.sample(fc.noBias(mutation), {
     seed: SEED + operationId.length,
     numRuns: MUTATIONS_PER_STEP,

@@ -1,4 +1,9 @@
-import { EVENT_FORMATS, EVENT_STATUSES, PARTICIPANT_STATUSES, RANKING_BASES } from '@fairpace/domain';
+import {
+  EVENT_FORMATS,
+  EVENT_STATUSES,
+  PARTICIPANT_STATUSES,
+  RANKING_BASES,
+} from '@fairpace/domain';
 import {
   boolean,
   date,
@@ -29,13 +34,9 @@ export const events = pgTable(
     code: text().notNull().unique(),
     teeSetId: text(),
     format: text({ enum: EVENT_FORMATS }).notNull(),
-    rankingBasis: text({ enum: RANKING_BASES })
-      .notNull()
-      .default('gross'),
+    rankingBasis: text({ enum: RANKING_BASES }).notNull().default('gross'),
     handicapAllowancePercent: integer().notNull().default(95),
-    status: text({ enum: EVENT_STATUSES })
-      .notNull()
-      .default('draft'),
+    status: text({ enum: EVENT_STATUSES }).notNull().default('draft'),
     isLiveScoringEnabled: boolean().notNull().default(true),
     isOpenEntryEnabled: boolean().notNull().default(false),
     closedAt: instant(),
@@ -58,9 +59,7 @@ export const eventParticipants = pgTable(
     handicap: doublePrecision(),
     /** Null selects the event's tee set. */
     teeSetId: text(),
-    status: text({ enum: PARTICIPANT_STATUSES })
-      .notNull()
-      .default('active'),
+    status: text({ enum: PARTICIPANT_STATUSES }).notNull().default('active'),
   },
   (table) => [index().on(table.eventId), index().on(table.email)],
 );
