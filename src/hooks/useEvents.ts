@@ -32,9 +32,10 @@ export type EventMutation<Variables, Result = unknown> = UseMutationResult<
   Variables
 >;
 
-/** Matches the query of every operation under /events/{eventId}. */
-function createEventQueryKey(eventId: string): unknown[] {
-  return [{ path: { eventId } }];
+/** Returns a function that refetches the query of every operation under /events/{eventId}. */
+function useEventRefetch(eventId: string): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => refetchAfterChange(queryClient, [{ path: { eventId } }]);
 }
 
 /** The events that the user organises at one club. */
@@ -52,10 +53,10 @@ export function useEvents(
 
 /** The event. While this is mounted, all of the event's queries follow `leaderboard:update`. */
 export function useEvent(eventId: string): UseQueryResult<EventDetail, unknown> {
-  const queryClient = useQueryClient();
+  const refetchQueries = useEventRefetch(eventId);
+  useSocketEvent('connect', refetchQueries);
   useSocketEvent('leaderboard:update', (update) => {
-    if (update.eventId === eventId)
-      void refetchAfterChange(queryClient, createEventQueryKey(eventId));
+    if (update.eventId === eventId) void refetchQueries();
   });
   return useQuery({
     ...getEventOptions({ path: { eventId } }),
@@ -68,9 +69,7 @@ export function useEventMutation<Variables, Result>(
   eventId: string,
   sendRequest: (variables: Variables) => Promise<{ data: Result }>,
 ): EventMutation<Variables, Result> {
-  const queryClient = useQueryClient();
-  const refetchQueries = (): Promise<void> =>
-    refetchAfterChange(queryClient, createEventQueryKey(eventId));
+  const refetchQueries = useEventRefetch(eventId);
   return useMutation({
     mutationFn: async (variables: Variables) => (await sendRequest(variables)).data,
     onSuccess: refetchQueries,

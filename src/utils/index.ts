@@ -2,6 +2,7 @@ export * from './dates';
 export * from './distances';
 export * from './durations';
 export * from './flightStart';
+export * from './holeRanges';
 export * from './joinUrl';
 export * from './numbers';
 export * from './standings';

@@ -10,6 +10,7 @@ import { FLAG_ERROR_MESSAGES } from './flags';
 import { STATISTICS_ERROR_MESSAGES } from './statistics';
 import type { ErrorMessages } from './types';
 
+/** `satisfies` fails to compile while an `ErrorCode` has no message. */
 export const ERROR_MESSAGES: ErrorMessages = {
   ...COMMON_ERROR_MESSAGES,
   ...COURSE_SETUP_ERROR_MESSAGES,
@@ -21,4 +22,4 @@ export const ERROR_MESSAGES: ErrorMessages = {
   ...MARSHALLING_ERROR_MESSAGES,
   ...FLAG_ERROR_MESSAGES,
   ...STATISTICS_ERROR_MESSAGES,
-};
+} satisfies Required<ErrorMessages>;

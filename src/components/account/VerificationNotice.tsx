@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Notice, useResultToast } from '@/components/common';
+import { Notice, useActionRunner } from '@/components/common';
 import { useSendVerificationLink } from '@/hooks/useAccount';
 
 export default function VerificationNotice(): ReactElement {
   const sendLink = useSendVerificationLink();
-  const showResult = useResultToast();
+  const runAction = useActionRunner();
 
   return (
     <Notice
@@ -15,7 +15,11 @@ export default function VerificationNotice(): ReactElement {
       action={{
         label: 'Send the link again',
         isBusy: sendLink.isPending,
-        onPress: () => showResult(sendLink.mutateAsync(), 'Link sent. Check your e-mail.'),
+        onPress: () =>
+          runAction({
+            sendRequest: () => sendLink.mutateAsync(),
+            successMessage: 'Link sent. Check your e-mail.',
+          }),
       }}
     >
       Open the link that we sent you, so that events can find your flight.

@@ -11,6 +11,8 @@ interface SectionHeadingProps {
   level?: 1 | 2;
   /** Wraps below the title when both do not fit on one line. */
   trailing?: ReactNode;
+  /** Truncates a small title, so that `trailing` never wraps. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,12 +21,17 @@ export default function SectionHeading({
   subtitle,
   level = 2,
   trailing,
+  isCompact = false,
   style,
 }: SectionHeadingProps): ReactElement {
   return (
     <Row wrap justify="space-between" style={style}>
-      <View style={styles.part}>
-        <Text variant={level === 1 ? 'headlineLarge' : 'headlineSmall'} headingLevel={level}>
+      <View style={isCompact ? styles.fill : styles.part}>
+        <Text
+          variant={level === 1 && !isCompact ? 'headlineLarge' : 'headlineSmall'}
+          headingLevel={level}
+          numberOfLines={isCompact ? 1 : undefined}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -44,4 +51,5 @@ export default function SectionHeading({
 
 const styles = StyleSheet.create({
   part: { maxWidth: '100%' },
+  fill: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import { applyImportedCourse, type CourseDraft, findCourseLocation } from '@fairpace/domain';
-import { type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 
 import type { CourseSetup } from '@/api/generated';
-import { OfflineNotice, useBreakpoint, useToast } from '@/components/common';
+import { CardScrollView, OfflineNotice, useBreakpoint, useToast } from '@/components/common';
 import { ConsolePage, PageTabs } from '@/components/layout';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
@@ -20,7 +20,6 @@ import PublishDialog from './PublishDialog';
 import SetupMethods from './SetupMethods';
 import { SETUP_TABS, type SetupTab, type SetupView } from './setupTabs';
 import StaleCourseNotice from './StaleCourseNotice';
-import TabContent from './TabContent';
 import TeeSetsTab from './TeeSetsTab';
 import { useCourseForm } from './useCourseForm';
 import { useCourseProblems } from './useCourseProblems';
@@ -61,6 +60,8 @@ export default function CourseEditor({
   useUnsavedChangesGuard(form.isDirty);
 
   const tab = view.tab ?? (findCourseLocation(draft) ? 'map' : 'methods');
+  // Scrolling below the header keeps Save in view.
+  const TabContent = isExpanded && tab !== 'map' ? CardScrollView : Fragment;
   // A walk takes an hour, during which the system can close the app.
   const savesPositions = !setup.isPublished && !setup.isInUse && isOnline && !form.isSaving;
 
@@ -96,7 +97,7 @@ export default function CourseEditor({
         {!isOnline && <OfflineNotice updatedAt={fetchedAt} />}
         {form.isStale && <StaleCourseNotice form={form} latestCourse={setup.course} />}
         <PageTabs tabs={SETUP_TABS} activeKey={view.tab ?? 'map'} onSelect={openTab} />
-        <TabContent key={tab} isScrollable={isExpanded && tab !== 'map'}>
+        <TabContent key={tab}>
           {tab === 'methods' && (
             <SetupMethods onImport={() => setIsImporting(true)} onStart={() => openTab('map')} />
           )}

@@ -1,9 +1,8 @@
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
 import type { CourseSetup } from '@/api/generated';
-import { IconButton, Menu, type MenuItem, useConfirm, useToast } from '@/components/common';
+import { IconButton, Menu, type MenuItem, useActionRunner } from '@/components/common';
 import { useConfirmDiscard } from '@/components/forms';
 import { useCourseExport } from '@/hooks/useCourseFiles';
 import { useDeleteCourse, useUnpublishCourse } from '@/hooks/useCourseSetup';
@@ -27,42 +26,40 @@ export default function CourseMenu({
   onAddCourse,
 }: CourseMenuProps): ReactElement {
   const { browser } = useServices();
-  const confirm = useConfirm();
   const confirmDiscard = useConfirmDiscard();
-  const showToast = useToast();
+  const runAction = useActionRunner();
   const { exportCourse, isExporting } = useCourseExport(id, course.name);
   const unpublication = useUnpublishCourse(id);
   const deletion = useDeleteCourse(id);
-
-  function reportOutcome(request: Promise<unknown>, successMessage: string): void {
-    request.then(
-      () => showToast(successMessage),
-      (error) => showToast(getErrorMessage(error), { isError: true }),
-    );
-  }
 
   async function handleDiscard(): Promise<void> {
     if (await confirmDiscard()) discardEdits();
   }
 
-  async function handleUnpublish(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Unpublish ${course.name}?`,
-      message: 'Golfers can no longer find it or start a round. Rounds in progress carry on.',
-      confirmLabel: 'Unpublish',
-      isDestructive: true,
+  function handleUnpublish(): void {
+    runAction({
+      confirmation: {
+        title: `Unpublish ${course.name}?`,
+        message: 'Golfers can no longer find it or start a round. Rounds in progress carry on.',
+        confirmLabel: 'Unpublish',
+        isDestructive: true,
+      },
+      sendRequest: () => unpublication.mutateAsync(),
+      successMessage: `${course.name} is a draft again`,
     });
-    if (isConfirmed) reportOutcome(unpublication.mutateAsync(), `${course.name} is a draft again`);
   }
 
-  async function handleDelete(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Delete ${course.name}?`,
-      message: 'Its holes and map are deleted for good.',
-      confirmLabel: 'Delete course',
-      isDestructive: true,
+  function handleDelete(): void {
+    runAction({
+      confirmation: {
+        title: `Delete ${course.name}?`,
+        message: 'Its holes and map are deleted for good.',
+        confirmLabel: 'Delete course',
+        isDestructive: true,
+      },
+      sendRequest: () => deletion.mutateAsync(),
+      successMessage: `${course.name} was deleted`,
     });
-    if (isConfirmed) reportOutcome(deletion.mutateAsync(), `${course.name} was deleted`);
   }
 
   const items = compact<MenuItem | false | null>([

@@ -1,9 +1,14 @@
-import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, Row, TileGrid } from '@/components/common';
-import { NumberField, SelectField, SwitchRow, TextField } from '@/components/forms';
+import {
+  listHoleOptions,
+  NumberField,
+  SelectField,
+  SwitchRow,
+  TextField,
+} from '@/components/forms';
 import ParsedField from '@/components/forms/ParsedField';
 
 import TimeZoneField from './TimeZoneField';
@@ -18,8 +23,6 @@ const DEFAULT_BREAK_MINUTES = 10;
 export default function DetailsTab({
   form: { control, draft, editDraft },
 }: DetailsTabProps): ReactElement {
-  const holeOptions = range(1, draft.holeCount).map((value) => ({ value, label: `Hole ${value}` }));
-
   function setHasBreak(hasBreak: boolean): void {
     const afterHole = Math.floor(draft.holeCount / 2);
     const halfwayBreak = hasBreak ? { afterHole, maxMinutes: DEFAULT_BREAK_MINUTES } : null;
@@ -62,7 +65,7 @@ export default function DetailsTab({
               control={control}
               name="halfwayBreak.afterHole"
               label="After"
-              options={holeOptions}
+              options={listHoleOptions(draft.holeCount - 1)}
               style={styles.field}
             />
             <NumberField

@@ -10,11 +10,11 @@ import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { Button, SectionHeading, SegmentedChoice, TileGrid, useConfirm } from '@/components/common';
+import { HOLE_COUNT_OPTIONS } from '@/components/forms';
 import { useDistanceUnit } from '@/hooks/usePreferences';
 import { formatDistance, formatDuration, joinDetails } from '@/utils';
 
 import { calculateTotals } from './courseWording';
-import { HOLE_COUNT_OPTIONS } from './holeCountOptions';
 import HolesTable from './HolesTable';
 import type { CourseForm } from './useCourseForm';
 

@@ -4,11 +4,10 @@ import { getCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { FormDialog, SegmentedField, TextField } from '@/components/forms';
+import { FormDialog, HOLE_COUNT_OPTIONS, SegmentedField, TextField } from '@/components/forms';
 import { useStaffScope } from '@/hooks/useStaffScope';
 
 import { courseFormSchema } from './courseSchema';
-import { HOLE_COUNT_OPTIONS } from './holeCountOptions';
 import TimeZoneField from './TimeZoneField';
 
 interface NewCourseDialogProps {

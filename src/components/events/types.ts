@@ -10,6 +10,8 @@ export type EventTab = 'live' | 'participants' | 'flights' | 'sponsors' | 'setti
 /** The state of the event page that is kept in the URL. */
 export interface EventSelection {
   tab?: string;
+  /** 'course' selects the map where it does not fit beside the leaderboard. */
+  view?: string;
   participantId?: string;
   flightId?: string;
 }

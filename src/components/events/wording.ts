@@ -1,6 +1,6 @@
 import { deburr } from 'es-toolkit';
 
-import type { EventHeader, ParticipantStatus, StartSlot } from '@/api/generated';
+import type { EventDetail, EventHeader, ParticipantStatus, StartSlot } from '@/api/generated';
 import { formatClockTime, formatEventFormat, formatLocalDate, joinDetails } from '@/utils';
 
 export const PARTICIPANT_STATUS_LABELS: Record<ParticipantStatus, string> = {
@@ -17,6 +17,11 @@ export function describeEvent(event: EventHeader): string {
     event.courseName,
     formatLocalDate(event.date, 'long'),
   );
+}
+
+export function describeEventStatus({ status, isLiveScoringEnabled }: EventDetail): string {
+  if (status === 'live') return `Live scoring ${isLiveScoringEnabled ? 'on' : 'off'}`;
+  return status === 'draft' ? 'Draft' : 'Closed';
 }
 
 /** "10", or "7A" in a shotgun start. */

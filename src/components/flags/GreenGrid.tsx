@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { Card, QueryView, Row, Skeleton, Text, TileGrid } from '@/components/common';
+import {
+  Card,
+  combineQueries,
+  QueryView,
+  Row,
+  Skeleton,
+  Text,
+  TileGrid,
+} from '@/components/common';
 import { MapAttribution } from '@/components/map';
 import { useCourse } from '@/hooks/useCourse';
 import type { useFlags } from '@/hooks/useFlags';
@@ -16,13 +24,7 @@ const MIN_CARD_WIDTH = 212;
 
 export default function GreenGrid({ flagsQuery }: GreenGridProps): ReactElement {
   const { id: courseId, holeCount } = useStaffCourse();
-  const courseQuery = useCourse(courseId);
-  const query = {
-    data: courseQuery.data && flagsQuery.data && { course: courseQuery.data, ...flagsQuery.data },
-    dataUpdatedAt: flagsQuery.dataUpdatedAt,
-    error: flagsQuery.error ?? courseQuery.error,
-    refetch: () => Promise.all([flagsQuery.refetch(), courseQuery.refetch()]),
-  };
+  const query = combineQueries(flagsQuery, useCourse(courseId));
   const skeleton = (
     <TileGrid minTileWidth={MIN_CARD_WIDTH}>
       {Array.from({ length: holeCount }, (_, index) => (
@@ -36,7 +38,7 @@ export default function GreenGrid({ flagsQuery }: GreenGridProps): ReactElement 
 
   return (
     <QueryView query={query} skeleton={skeleton}>
-      {({ course, date, flags }) => (
+      {([{ date, flags }, course]) => (
         <>
           <Text color="onSurfaceVariant">
             Choose each flag’s spot, and it is saved at once. The front of the green is at the

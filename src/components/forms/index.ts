@@ -2,6 +2,7 @@ export { default as CodeField } from './CodeField';
 export { default as EmailField } from './EmailField';
 export { default as FormDialog } from './FormDialog';
 export { default as FormError } from './FormError';
+export { HOLE_COUNT_OPTIONS, listHoleOptions, toHoleOption } from './holeOptions';
 export { default as NumberField } from './NumberField';
 export { default as OutlinedInput } from './OutlinedInput';
 export { default as PasswordField } from './PasswordField';

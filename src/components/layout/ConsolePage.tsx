@@ -11,6 +11,8 @@ interface ConsolePageProps {
   onBack?: () => void;
   /** Buttons and chips beside the title. They wrap below it on a narrow screen. */
   actions?: ReactNode;
+  /** Keeps the header to one row, with a smaller title. `actions` must be one icon button. */
+  isHeaderCompact?: boolean;
   /** `fixed` gives the content the remaining height, for maps and virtualised lists. */
   layout?: 'scroll' | 'fixed';
   children: ReactNode;
@@ -21,6 +23,7 @@ export default function ConsolePage({
   subtitle,
   onBack,
   actions,
+  isHeaderCompact,
   layout = 'scroll',
   children,
 }: ConsolePageProps): ReactElement {
@@ -45,6 +48,7 @@ export default function ConsolePage({
           title={title}
           subtitle={subtitle}
           trailing={actions}
+          isCompact={isHeaderCompact}
           style={styles.heading}
         />
       </Row>

@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Wordmark } from '@/components/brand';
-import { Backdrop, CountBadge, IconButton, Overlay, Row } from '@/components/common';
+import { Backdrop, IconButton, Overlay, Row } from '@/components/common';
 import { spacing, useAppTheme } from '@/theme';
 
 import Sidebar, { type SidebarContent } from './Sidebar';
@@ -20,7 +20,6 @@ export default function ConsoleTopBar<Key extends string>({
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
-  const totalBadgeCount = items.reduce((total, { badgeCount = 0 }) => total + badgeCount, 0);
 
   function openDrawer(): void {
     Keyboard.dismiss();
@@ -46,7 +45,6 @@ export default function ConsoleTopBar<Key extends string>({
   return (
     <Row gap="xs" style={[styles.bar, { backgroundColor: colors.brand }]}>
       <IconButton icon="menu" label="Open menu" variant="onBrand" onPress={openDrawer} />
-      <CountBadge count={totalBadgeCount} style={styles.badge} />
       <Wordmark size={26} isOnBrand />
       {isDrawerOpen && (
         <Overlay label="Menu" onDismiss={closeDrawer}>
@@ -69,6 +67,5 @@ export default function ConsoleTopBar<Key extends string>({
 
 const styles = StyleSheet.create({
   bar: { padding: spacing.xs },
-  badge: { position: 'absolute', top: spacing.sm, left: spacing.xxxl, pointerEvents: 'none' },
   drawer: { flex: 1, flexDirection: 'row', alignSelf: 'flex-start' },
 });

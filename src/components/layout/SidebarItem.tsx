@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CountBadge, Icon, Text, Touchable } from '@/components/common';
+import { Icon, Text, Touchable } from '@/components/common';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 
-import { getAccessibilityLabel, type NavigationItem } from './navigationItem';
+import type { NavigationItem } from './navigationItem';
 
 interface SidebarItemProps {
   item: NavigationItem;
@@ -24,7 +24,7 @@ export default function SidebarItem({
 
   return (
     <Touchable
-      aria-label={getAccessibilityLabel(item)}
+      aria-label={item.label}
       isCurrent={isActive}
       overlayColor={colors[color]}
       onPress={onPress}
@@ -41,7 +41,6 @@ export default function SidebarItem({
       >
         {item.label}
       </Text>
-      <CountBadge count={item.badgeCount} style={isRail && styles.railBadge} />
     </Touchable>
   );
 }
@@ -64,5 +63,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.banner,
   },
   railLabel: { textAlign: 'center' },
-  railBadge: { position: 'absolute', top: spacing.xs, right: spacing.md },
 });

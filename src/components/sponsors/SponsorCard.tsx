@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
 import type { Sponsor } from '@/api/generated';
-import { Card, IconButton, ListRow, useConfirm, useToast } from '@/components/common';
+import { Card, IconButton, ListRow, useActionRunner } from '@/components/common';
 import { type SponsorScope, useDeleteSponsor } from '@/hooks/useSponsors';
 import { useAppTheme } from '@/theme';
-import { joinDetails } from '@/utils';
+import { formatHoleRanges, joinDetails } from '@/utils';
 
-import { formatHoleNumbers } from './placements';
 import SponsorLogo from './SponsorLogo';
 
 interface SponsorCardProps {
@@ -25,23 +23,21 @@ export default function SponsorCard({
   onEdit,
 }: SponsorCardProps): ReactElement {
   const { colors } = useAppTheme();
-  const confirm = useConfirm();
-  const showToast = useToast();
+  const runAction = useActionRunner();
   const deletion = useDeleteSponsor(scope);
   const { id, name, holeNumbers, isOnLeaderboard } = sponsor;
 
-  async function removeSponsor(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Remove ${name}?`,
-      message: 'Golfers will no longer see this logo.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
+  function removeSponsor(): void {
+    runAction({
+      confirmation: {
+        title: `Remove ${name}?`,
+        message: 'Golfers will no longer see this logo.',
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      },
+      sendRequest: () => deletion.mutateAsync(id),
+      successMessage: `${name} removed`,
     });
-    if (!isConfirmed) return;
-    await deletion.mutateAsync(id).then(
-      () => showToast(`${name} removed`),
-      (error) => showToast(getErrorMessage(error), { isError: true }),
-    );
   }
 
   return (
@@ -53,7 +49,7 @@ export default function SponsorCard({
         title={name}
         subtitle={joinDetails(
           isOnLeaderboard && 'Leaderboard',
-          holeNumbers.length > 0 && formatHoleNumbers(holeNumbers),
+          holeNumbers.length > 0 && formatHoleRanges(holeNumbers),
         )}
         actions={
           !isReadOnly && (

@@ -1,21 +1,5 @@
 import type { Sponsor } from '@/api/generated';
 
-const MIN_RANGE_LENGTH = 3;
-
-/** "Hole 7", "Holes 1–9, 12". `holeNumbers` must be in ascending order. */
-export function formatHoleNumbers(holeNumbers: number[]): string {
-  const runs: number[][] = [];
-  for (const holeNumber of holeNumbers) {
-    const run = runs.at(-1);
-    if (run?.at(-1) === holeNumber - 1) run.push(holeNumber);
-    else runs.push([holeNumber]);
-  }
-  const ranges = runs.map((run) =>
-    run.length < MIN_RANGE_LENGTH ? run.join(', ') : `${run[0]}–${run.at(-1)}`,
-  );
-  return `${holeNumbers.length === 1 ? 'Hole' : 'Holes'} ${ranges.join(', ')}`;
-}
-
 export function findHoleSponsor(sponsors: Sponsor[], holeNumber: number): Sponsor | undefined {
   return sponsors.find(({ holeNumbers }) => holeNumbers.includes(holeNumber));
 }

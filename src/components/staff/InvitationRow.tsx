@@ -2,7 +2,7 @@ import { MS_PER_MINUTE } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
 import type { Invitation } from '@/api/generated';
-import { IconCircle, useConfirm, useResultToast } from '@/components/common';
+import { IconCircle, useActionRunner } from '@/components/common';
 import { useNow } from '@/hooks/useNow';
 import { useRevokeInvitation, useSendInvitation } from '@/hooks/useStaff';
 import { formatAge, joinDetails } from '@/utils';
@@ -19,22 +19,27 @@ export default function InvitationRow({ clubId, invitation }: InvitationRowProps
   const now = useNow(MS_PER_MINUTE);
   const sendInvitation = useSendInvitation(clubId);
   const revokeInvitation = useRevokeInvitation(clubId);
-  const confirm = useConfirm();
-  const showResult = useResultToast();
+  const runAction = useActionRunner();
   const isExpired = expiresAt <= now;
 
   function resendInvitation(): void {
-    showResult(sendInvitation.mutateAsync({ email, role }), `New invitation sent to ${email}`);
+    runAction({
+      sendRequest: () => sendInvitation.mutateAsync({ email, role }),
+      successMessage: `New invitation sent to ${email}`,
+    });
   }
 
-  async function confirmRevocation(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Revoke this invitation?',
-      message: `The link that was sent to ${email} stops working.`,
-      confirmLabel: 'Revoke',
-      isDestructive: true,
+  function confirmRevocation(): void {
+    runAction({
+      confirmation: {
+        title: 'Revoke this invitation?',
+        message: `The link that was sent to ${email} stops working.`,
+        confirmLabel: 'Revoke',
+        isDestructive: true,
+      },
+      sendRequest: () => revokeInvitation.mutateAsync(id),
+      successMessage: 'Invitation revoked',
     });
-    if (isConfirmed) showResult(revokeInvitation.mutateAsync(id), 'Invitation revoked');
   }
 
   return (

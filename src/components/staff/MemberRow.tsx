@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ClubRole, StaffMember } from '@/api/generated';
-import { Avatar, useConfirm, useResultToast } from '@/components/common';
+import { Avatar, useActionRunner } from '@/components/common';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useRemoveStaffRole } from '@/hooks/useStaff';
 
@@ -23,20 +23,22 @@ export default function MemberRow({
 }: MemberRowProps): ReactElement {
   const isCurrentUser = useCurrentUser().id === member.userId;
   const removeRole = useRemoveStaffRole(clubId);
-  const confirm = useConfirm();
-  const showResult = useResultToast();
+  const runAction = useActionRunner();
 
-  async function confirmRemoval(role: ClubRole): Promise<void> {
+  function confirmRemoval(role: ClubRole): void {
     const losesEvents =
       role !== 'marshal' && roles.every((other) => other === role || other === 'marshal');
     const subject = isCurrentUser ? 'You' : 'They';
-    const isConfirmed = await confirm({
-      title: `Remove ${isCurrentUser ? 'yourself' : member.displayName} as ${role}?`,
-      message: `${subject} lose this role at once${losesEvents ? ', and any events pass to an admin' : ''}. Only a new invitation brings it back.`,
-      confirmLabel: 'Remove',
-      isDestructive: true,
+    runAction({
+      confirmation: {
+        title: `Remove ${isCurrentUser ? 'yourself' : member.displayName} as ${role}?`,
+        message: `${subject} lose this role at once${losesEvents ? ', and any events pass to an admin' : ''}. Only a new invitation brings it back.`,
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      },
+      sendRequest: () => removeRole.mutateAsync({ ...member, role }),
+      successMessage: 'Role removed',
     });
-    if (isConfirmed) showResult(removeRole.mutateAsync({ ...member, role }), 'Role removed');
   }
 
   return (

@@ -6,7 +6,7 @@ export const ROLE_FACTS: Record<ClubRole, Fact> = {
   marshal: {
     icon: 'golf-cart',
     title: ROLE_LABELS.marshal,
-    description: 'Follows and messages flights, sets the daily flags and reads statistics.',
+    description: 'Follows and messages flights, suspends play and reads statistics.',
   },
   organiser: {
     icon: 'trophy-outline',
@@ -16,6 +16,6 @@ export const ROLE_FACTS: Record<ClubRole, Fact> = {
   admin: {
     icon: 'shield-account-outline',
     title: ROLE_LABELS.admin,
-    description: 'Can do everything, including course setup, sponsors and staff.',
+    description: 'Marshals, runs events, and manages courses, daily flags, sponsors and staff.',
   },
 };

@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
 
 import type { PastFlight } from '@/api/generated';
-import { Card, Chip, DataTable, QueryView, type DataTableColumn } from '@/components/common';
-import TableSkeleton from '@/components/events/TableSkeleton';
-import TwoLineCell from '@/components/events/TwoLineCell';
+import {
+  Card,
+  Chip,
+  DataTable,
+  type DataTableColumn,
+  QueryView,
+  SkeletonTable,
+  TwoLineCell,
+} from '@/components/common';
 import { usePastFlights } from '@/hooks/useStatistics';
 import {
   formatClockTime,
@@ -78,7 +84,7 @@ export default function FlightsTab({ range, empty, onOpenFlight }: FlightsTabPro
   return (
     <QueryView
       query={query}
-      skeleton={<TableSkeleton />}
+      skeleton={<SkeletonTable />}
       isEmpty={(flights) => flights.length === 0}
       empty={empty}
     >

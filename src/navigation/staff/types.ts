@@ -5,8 +5,9 @@ export type StaffScopeParams = { clubId?: string; courseId?: string };
 
 export type StaffStackParamList = {
   CourseOverview:
-    (StaffScopeParams & { flightId?: string; filter?: string; view?: string }) | undefined;
-  FlightDetail: StaffScopeParams & { flightId: string };
+    | (StaffScopeParams & { flightId?: string; tab?: string; filter?: string; view?: string })
+    | undefined;
+  FlightDetail: StaffScopeParams & { flightId: string; tab?: string };
   Statistics:
     | (StaffScopeParams & { from?: string; to?: string; tab?: string; holeCount?: string })
     | undefined;
@@ -14,6 +15,7 @@ export type StaffStackParamList = {
   EventDetail: StaffScopeParams & {
     eventId: string;
     tab?: string;
+    view?: string;
     participantId?: string;
     flightId?: string;
   };

@@ -1,10 +1,12 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
 import { eventRecords, updateMockEvent } from '../../../dev/mock-server/handlers/events';
 import {
   addMockLeaderboardRow,
   leaderboardRecords,
 } from '../../../dev/mock-server/handlers/leaderboards';
+import { addMockLiveFlight } from '../../../dev/mock-server/handlers/liveFlights';
+import { addMockMessage } from '../../../dev/mock-server/handlers/messages';
 import { renderEvent } from '../../../test/support/events';
 import { failRoute } from '../../../test/support/mockApi';
 import { fillFields, pressControl } from '../../../test/support/userActions';
@@ -37,6 +39,39 @@ describe('EventDetailScreen', () => {
     expect(await screen.findByText('−2')).toBeOnTheScreen();
   });
 
+  it('fetches a missed score when the socket reconnects', async () => {
+    const row = addMockLeaderboardRow({ netToPar: 1 });
+    const { socket } = await renderEvent();
+    await screen.findByText('+1');
+
+    row.netToPar = -2;
+    await act(async () => socket.emit('connect'));
+
+    expect(await screen.findByText('−2')).toBeOnTheScreen();
+  });
+
+  it("announces a golfer's reply while another tab is open", async () => {
+    addMockLiveFlight({ eventId: 'event-1', shotgunLabel: '1A' });
+    const { socket } = await renderEvent({ view: 'course' });
+    await screen.findByText('1 on pace');
+    await pressControl('Settings', 'tab');
+
+    const message = addMockMessage({ senderRole: 'golfer', body: 'We need a ruling' });
+    await act(async () => socket.emit('message:new', { message }));
+
+    expect(screen.getByText('1A flight: We need a ruling')).toBeOnTheScreen();
+  });
+
+  it('confirms that a draft is live after its checklist has closed', async () => {
+    updateMockEvent({ status: 'draft', name: 'Spring Cup' });
+    await renderEvent();
+
+    await pressControl('Go live');
+    await fireEventAsync.press(within(screen.getByLabelText('Go live?')).getByText('Go live'));
+
+    expect(await screen.findByText('Spring Cup is live')).toBeOnTheScreen();
+  });
+
   it('shows who corrected a score', async () => {
     addMockLeaderboardRow({ name: 'Jordan Vale' });
     await renderEvent();
@@ -67,7 +102,8 @@ describe('EventDetailScreen', () => {
     ];
     await renderEvent();
 
-    await pressControl('Close event');
+    await pressControl('More event actions');
+    await pressControl('Close event', 'menuitem');
 
     expect(await screen.findByText('Holes 3, 16–18')).toBeOnTheScreen();
     expect(eventRecords.events[0].status).toBe('live');
@@ -99,7 +135,7 @@ describe('EventDetailScreen', () => {
     await pressControl('Reopen event', 'menuitem');
     await pressControl('Reopen');
 
-    expect(await screen.findByText('Live scoring on')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Live scoring on/)).toBeOnTheScreen();
   });
 
   it('turns live scoring off', async () => {
@@ -107,7 +143,7 @@ describe('EventDetailScreen', () => {
 
     await fireEventAsync.press(await screen.findByText('Live scoring'));
 
-    expect(await screen.findByText('Live scoring off')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Live scoring off/)).toBeOnTheScreen();
   });
 
   it('revokes the clubhouse link after a confirmation', async () => {

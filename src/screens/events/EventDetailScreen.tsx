@@ -1,9 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { isRejectedRequest } from '@/api/errors';
-import { QueryView } from '@/components/common';
+import { QueryView, SkeletonTable } from '@/components/common';
 import EventPage from '@/components/events/page/EventPage';
-import TableSkeleton from '@/components/events/TableSkeleton';
 import { ConsolePage } from '@/components/layout';
 import { useEvent } from '@/hooks/useEvents';
 import { useResolvedStaffScope } from '@/hooks/useStaffScope';
@@ -19,12 +18,18 @@ export default function EventDetailScreen({
   const { course, coursesQuery } = useResolvedStaffScope(event ?? route.params);
   const openList = (): void => navigation.popTo('EventList', { clubId, courseId });
 
+  // The sidebar reads its club and course from the route, and a link can omit them.
+  useEffect(() => {
+    if (event && event.courseId !== courseId)
+      navigation.setParams({ clubId: event.clubId, courseId: event.courseId });
+  }, [navigation, event, courseId]);
+
   if (!event || !course) {
     return (
       <ConsolePage title="Event" onBack={openList}>
         <QueryView<unknown>
           query={event ? coursesQuery : query}
-          skeleton={<TableSkeleton />}
+          skeleton={<SkeletonTable />}
           onBack={openList}
         >
           {() => null}

@@ -9,8 +9,8 @@ import { failRoute } from '../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../test/support/renderApp';
 import { fillFields, pressControl, pressTexts } from '../../../test/support/userActions';
 
-function renderFlight(flightId = 'flight-1') {
-  return renderStaffScreen('FlightDetail', { roles: ['marshal'], params: { flightId } });
+function renderFlight(flightId = 'flight-1', tab = undefined) {
+  return renderStaffScreen('FlightDetail', { roles: ['marshal'], params: { flightId, tab } });
 }
 
 async function openOptions() {
@@ -69,6 +69,14 @@ it('marks the replies that it shows as read', async () => {
   await renderFlight();
 
   await waitFor(() => expect(reply.ackAt).not.toBeNull());
+});
+
+it('opens the tab that the route names', async () => {
+  addMockLiveFlight();
+
+  await renderFlight('flight-1', 'holes');
+
+  expect(await screen.findByLabelText('Hole times')).toBeOnTheScreen();
 });
 
 it('logs a dispatch', async () => {

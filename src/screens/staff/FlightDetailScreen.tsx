@@ -32,7 +32,7 @@ export default function FlightDetailScreen({
   const detail = query.data && flight && createFlightDetail(flight, query.data, holeCount, now);
 
   function openFlight(otherFlightId: string): void {
-    navigation.setParams({ flightId: otherFlightId });
+    navigation.setParams({ flightId: otherFlightId, tab: undefined });
   }
 
   function goBack(): void {

@@ -14,7 +14,7 @@ import OfflineNotice from './OfflineNotice';
 import SkeletonList from './SkeletonList';
 
 /** The part of a `useQuery` or `useInfiniteQuery` result that selects the state. */
-interface QueryState<Data> {
+export interface QueryState<Data> {
   dataUpdatedAt: Timestamp;
   data: Data | undefined;
   error: unknown;

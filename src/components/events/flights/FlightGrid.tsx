@@ -2,10 +2,16 @@ import { chunk, range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import type { StartSheet, StartSheetFlight } from '@/api/generated';
-import { Column, type MenuItem, PagedList, Row, useLayoutWidth } from '@/components/common';
+import {
+  cardListStyles,
+  Column,
+  type MenuItem,
+  PagedList,
+  Row,
+  useLayoutWidth,
+} from '@/components/common';
 
 import NoMatchView from '../NoMatchView';
-import { cardListStyles } from '../TabScrollView';
 import type { EventProps } from '../types';
 import { matchesSearch } from '../wording';
 import FlightCard from './FlightCard';

@@ -1,6 +1,5 @@
 import { localTimeField } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { range } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,7 +7,7 @@ import * as z from 'zod';
 
 import type { StartSheet, StartSheetFlight } from '@/api/generated';
 import { TileGrid, useToast } from '@/components/common';
-import { FormDialog, SegmentedField, SelectField } from '@/components/forms';
+import { FormDialog, listHoleOptions, SegmentedField, SelectField } from '@/components/forms';
 import { TimeField } from '@/components/forms/dates';
 import { useSaveEventFlight } from '@/hooks/useStartSheet';
 
@@ -50,10 +49,6 @@ export default function FlightStartDialog({
       ? getFlightValues(flight, sheet.utcOffsetMinutes)
       : getNewFlightValues(sheet, course.teeIntervalMin),
   });
-  const holeOptions = range(1, event.holeCount + 1).map((number) => ({
-    value: number,
-    label: `Hole ${number}`,
-  }));
 
   function handleSaved(): void {
     onDismiss();
@@ -76,7 +71,12 @@ export default function FlightStartDialog({
     >
       <TileGrid minTileWidth={140}>
         <TimeField control={control} name="localTime" label="Tee time" />
-        <SelectField control={control} name="startHole" label="Starts on" options={holeOptions} />
+        <SelectField
+          control={control}
+          name="startHole"
+          label="Starts on"
+          options={listHoleOptions(event.holeCount)}
+        />
       </TileGrid>
       <SegmentedField
         control={control}

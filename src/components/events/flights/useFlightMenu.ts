@@ -1,8 +1,7 @@
 import type { EventDetail, StartSheet, StartSheetFlight } from '@/api/generated';
-import { type MenuItem, useConfirm } from '@/components/common';
+import { type MenuItem, useActionRunner } from '@/components/common';
 import { useDeleteEventFlight } from '@/hooks/useStartSheet';
 
-import { useResultToasts } from '../useResultToasts';
 import { formatStart } from '../wording';
 import { isInPlay } from './startSheet';
 import { usePrintFlights } from './usePrintFlights';
@@ -13,19 +12,21 @@ export function useFlightMenu(
   sheet: StartSheet,
   onEdit: (flight: StartSheetFlight) => void,
 ): (flight: StartSheetFlight) => MenuItem[] {
-  const confirm = useConfirm();
-  const reportResult = useResultToasts();
+  const runAction = useActionRunner();
   const printFlights = usePrintFlights(event, sheet);
-  const { mutate } = useDeleteEventFlight(event.id);
+  const { mutateAsync } = useDeleteEventFlight(event.id);
 
-  async function deleteFlight(flight: StartSheetFlight): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Delete the flight at ${formatStart(flight, sheet.utcOffsetMinutes)}?`,
-      message: 'Its code stops working. Its players stay in the event, without a flight.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
+  function deleteFlight(flight: StartSheetFlight): void {
+    runAction({
+      confirmation: {
+        title: `Delete the flight at ${formatStart(flight, sheet.utcOffsetMinutes)}?`,
+        message: 'Its code stops working. Its players stay in the event, without a flight.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      },
+      sendRequest: () => mutateAsync(flight.id),
+      successMessage: 'Flight deleted',
     });
-    if (isConfirmed) mutate(flight.id, reportResult('Flight deleted'));
   }
 
   return (flight) => [

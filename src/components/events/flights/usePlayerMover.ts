@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
 import type { Participant, StartSheet } from '@/api/generated';
-import { useConfirm, useToast } from '@/components/common';
+import { useActionRunner } from '@/components/common';
 import { useAssignParticipants } from '@/hooks/useStartSheet';
 
-import { useResultToasts } from '../useResultToasts';
 import { planMove, planSwap, planUndo, type PlayerMove } from './playerMoves';
 import { listParticipants } from './startSheet';
 
@@ -23,34 +22,31 @@ export function usePlayerMover(
   sheet: StartSheet,
   onSelect: () => void,
 ): PlayerMover {
-  const confirm = useConfirm();
-  const showToast = useToast();
-  const reportResult = useResultToasts();
-  const { mutate, isPending } = useAssignParticipants(eventId);
+  const runAction = useActionRunner();
+  const { mutateAsync, isPending } = useAssignParticipants(eventId);
   const [selectedId, setSelectedId] = useState<string>();
   const participants = listParticipants(sheet);
   const selectedPlayer = participants.find(({ id }) => id === selectedId);
   const clearSelection = (): void => setSelectedId(undefined);
 
-  async function applyMove(move: PlayerMove): Promise<void> {
-    if (move.confirmation && !(await confirm(move.confirmation))) return;
-    const undoAction = {
-      label: 'Undo',
-      onPress: () => mutate(planUndo(move, participants), reportResult('Moved back')),
-    };
-    mutate(move, {
-      onError: reportResult(move.successMessage).onError,
-      onSuccess: () => {
-        clearSelection();
-        showToast(move.successMessage, { action: move.confirmation ? undefined : undoAction });
-      },
+  function applyMove(move: PlayerMove): void {
+    const undoMove = (): void =>
+      runAction({
+        sendRequest: () => mutateAsync(planUndo(move, participants)),
+        successMessage: 'Moved back',
+      });
+    runAction({
+      confirmation: move.confirmation,
+      sendRequest: () => mutateAsync(move, { onSuccess: clearSelection }),
+      successMessage: move.successMessage,
+      successAction: move.confirmation ? undefined : { label: 'Undo', onPress: undoMove },
     });
   }
 
   function choosePlayer(player: Participant): void {
     if (isPending) return;
     if (selectedPlayer && selectedPlayer.flightId !== player.flightId) {
-      void applyMove(planSwap(selectedPlayer, player));
+      applyMove(planSwap(selectedPlayer, player));
     } else {
       setSelectedId(player.id === selectedId ? undefined : player.id);
       onSelect();
@@ -58,7 +54,7 @@ export function usePlayerMover(
   }
 
   function moveSelectedPlayer(flightId: string | null): void {
-    if (selectedPlayer && !isPending) void applyMove(planMove(selectedPlayer, flightId));
+    if (selectedPlayer && !isPending) applyMove(planMove(selectedPlayer, flightId));
   }
 
   return { selectedPlayer, isSaving: isPending, choosePlayer, moveSelectedPlayer, clearSelection };

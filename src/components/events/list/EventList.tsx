@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { EventDetail, EventStatus } from '@/api/generated';
-import { PagedList, Text } from '@/components/common';
+import { cardListStyles, PagedList, Text } from '@/components/common';
 import { spacing } from '@/theme';
 
-import { cardListStyles } from '../TabScrollView';
 import EventCard from './EventCard';
 
 interface EventListProps {

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { EventHeader, LeaderboardRow } from '@/api/generated';
-import { Icon } from '@/components/common';
+import { Icon, TwoLineCell } from '@/components/common';
 import { useAppTheme } from '@/theme';
 import { joinDetails } from '@/utils';
 
-import TwoLineCell from '../TwoLineCell';
 import { PARTICIPANT_STATUS_LABELS } from '../wording';
 
 interface LeaderboardPlayerCellProps {

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { EventDetail } from '@/api/generated';
@@ -8,15 +8,16 @@ import {
   QueryView,
   Row,
   SegmentedChoice,
+  SkeletonTable,
   useBreakpoint,
 } from '@/components/common';
 import { useLeaderboard } from '@/hooks/useLeaderboard';
 
-import TableSkeleton from '../TableSkeleton';
 import type { EventSelection } from '../types';
 import CoursePanel from './CoursePanel';
 import LeaderboardCard from './LeaderboardCard';
 import Podium from './Podium';
+import { useIsCoursePanelVisible } from './useIsCoursePanelVisible';
 
 interface LiveTabProps {
   event: EventDetail;
@@ -24,9 +25,7 @@ interface LiveTabProps {
   onSelect: (selection: EventSelection) => void;
 }
 
-type Panel = 'leaderboard' | 'course';
-
-const PANEL_OPTIONS: ChoiceOption<Panel>[] = [
+const VIEW_OPTIONS: ChoiceOption<string>[] = [
   { value: 'leaderboard', label: 'Leaderboard', icon: 'trophy-outline' },
   { value: 'course', label: 'On the course', icon: 'map-outline' },
 ];
@@ -34,18 +33,12 @@ const PANEL_OPTIONS: ChoiceOption<Panel>[] = [
 export default function LiveTab({ event, selection, onSelect }: LiveTabProps): ReactElement {
   const breakpoint = useBreakpoint();
   const query = useLeaderboard(event.id);
-  const [chosenPanel, setChosenPanel] = useState<Panel>('leaderboard');
-  const panel = selection.flightId ? 'course' : chosenPanel;
+  const isCourseVisible = useIsCoursePanelVisible(selection);
   const isClosed = event.status === 'closed';
   const openCard = (participantId: string): void => onSelect({ participantId });
 
-  function choosePanel(nextPanel: Panel): void {
-    setChosenPanel(nextPanel);
-    onSelect({ flightId: undefined });
-  }
-
   const leaderboardPanel = (
-    <QueryView query={query} skeleton={<TableSkeleton />}>
+    <QueryView query={query} skeleton={<SkeletonTable />}>
       {(leaderboard) => (
         <>
           {isClosed && breakpoint !== 'compact' && (
@@ -62,7 +55,7 @@ export default function LiveTab({ event, selection, onSelect }: LiveTabProps): R
     <CoursePanel
       event={event}
       selectedFlightId={selection.flightId}
-      onSelectFlight={(flightId) => onSelect({ flightId })}
+      onSelectFlight={(flightId) => onSelect({ view: 'course', flightId })}
     />
   );
   if (breakpoint !== 'expanded') {
@@ -70,11 +63,11 @@ export default function LiveTab({ event, selection, onSelect }: LiveTabProps): R
       <>
         <SegmentedChoice
           label="View"
-          options={PANEL_OPTIONS}
-          value={panel}
-          onChange={choosePanel}
+          options={VIEW_OPTIONS}
+          value={isCourseVisible ? 'course' : 'leaderboard'}
+          onChange={(view) => onSelect({ view, flightId: undefined })}
         />
-        {panel === 'course' ? coursePanel : leaderboardPanel}
+        {isCourseVisible ? coursePanel : leaderboardPanel}
       </>
     );
   }

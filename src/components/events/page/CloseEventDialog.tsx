@@ -12,10 +12,9 @@ import {
   useToast,
 } from '@/components/common';
 import { FormError } from '@/components/forms';
-import { formatHoleNumbers } from '@/components/sponsors/placements';
 import { useSetEventStatus } from '@/hooks/useEvents';
 import { useIncompleteCards } from '@/hooks/useLeaderboard';
-import { formatCount } from '@/utils';
+import { formatCount, formatHoleRanges } from '@/utils';
 
 import DialogTable from '../DialogTable';
 
@@ -30,7 +29,7 @@ const COLUMNS: DataTableColumn<IncompleteCard>[] = [
   {
     title: 'Missing',
     renderCell: ({ thru, missingHoleNumbers }) =>
-      thru === 0 ? 'Every hole' : formatHoleNumbers(missingHoleNumbers),
+      thru === 0 ? 'Every hole' : formatHoleRanges(missingHoleNumbers),
   },
   { title: 'Card', width: 44, align: 'right', renderCell: () => <Icon name="chevron-right" /> },
 ];

@@ -7,6 +7,7 @@ import {
   Button,
   type ButtonProps,
   Card,
+  CardScrollView,
   Chip,
   Column,
   Row,
@@ -16,7 +17,6 @@ import {
 } from '@/components/common';
 import { formatCount } from '@/utils';
 
-import TabScrollView from '../TabScrollView';
 import type { EventTab } from '../types';
 import { useGoLiveAction } from './useGoLiveAction';
 
@@ -78,7 +78,7 @@ export default function DraftChecklist({
   const nextStep = steps.find(({ result, isOptional }) => !result && !isOptional);
 
   return (
-    <TabScrollView>
+    <CardScrollView>
       <TileGrid minTileWidth={230}>
         {steps.map((step, index) => (
           <Card key={step.title} isSelected={step === nextStep} style={styles.fill}>
@@ -107,7 +107,7 @@ export default function DraftChecklist({
           </Card>
         ))}
       </TileGrid>
-    </TabScrollView>
+    </CardScrollView>
   );
 }
 

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { EventDetail, EventStatus } from '@/api/generated';
+import { useBreakpoint } from '@/components/common';
 import { useResultsExport } from '@/hooks/useLeaderboard';
 
 import ActionBar, { type Action } from '../ActionBar';
@@ -16,6 +17,7 @@ interface EventActionsProps {
 }
 
 export default function EventActions({ event, onOpenCard }: EventActionsProps): ReactElement {
+  const isCompact = useBreakpoint() === 'compact';
   const [openDialog, setOpenDialog] = useState<'code' | 'clubhouse' | 'close'>();
   const { exportResults, isExporting } = useResultsExport(event);
   const closeDialog = (): void => setOpenDialog(undefined);
@@ -46,10 +48,10 @@ export default function EventActions({ event, onOpenCard }: EventActionsProps): 
 
   return (
     <>
-      <EventStatusChip event={event} />
+      {!isCompact && <EventStatusChip event={event} />}
       <ActionBar
         actions={actions[event.status]}
-        buttonCounts={{ compact: 1, medium: 1, expanded: 3 }}
+        buttonCounts={{ compact: 0, medium: 1, expanded: 3 }}
         menuLabel="More event actions"
       />
       {openDialog === 'code' && <EventCodeDialog event={event} onDismiss={closeDialog} />}

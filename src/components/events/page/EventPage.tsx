@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 
+import { CardScrollView, useBreakpoint } from '@/components/common';
 import { ConsolePage, PageTabs } from '@/components/layout';
 import SponsorManager from '@/components/sponsors/SponsorManager';
 import { useManagedSponsors } from '@/hooks/useSponsors';
+import { formatLocalDate, joinDetails } from '@/utils';
 
 import PlayerDialog from '../card/PlayerDialog';
 import FlightsTab from '../flights/FlightsTab';
 import LiveTab from '../live/LiveTab';
+import ReplyAlerts from '../live/ReplyAlerts';
+import { useIsCoursePanelVisible } from '../live/useIsCoursePanelVisible';
 import ParticipantsTab from '../participants/ParticipantsTab';
 import SettingsTab from '../settings/SettingsTab';
-import TabScrollView from '../TabScrollView';
 import type { EventProps, EventSelection, EventTab } from '../types';
-import { describeEvent } from '../wording';
+import { describeEvent, describeEventStatus } from '../wording';
 import DraftChecklist from './DraftChecklist';
 import EventActions from './EventActions';
 import LateScoresNotice from './LateScoresNotice';
@@ -32,6 +35,7 @@ export default function EventPage({
   onSelect,
   onBack,
 }: EventPageProps): ReactElement {
+  const isCompact = useBreakpoint() === 'compact';
   const sponsorScope = { clubId: event.clubId, eventId: event.id };
   const sponsorCount = useManagedSponsors(sponsorScope).data?.length;
   const tabs: { key: EventTab; label: string; count?: number }[] = [
@@ -42,6 +46,7 @@ export default function EventPage({
     { key: 'settings', label: 'Settings' },
   ];
   const activeTab = tabs.find(({ key }) => key === selection.tab)?.key ?? 'live';
+  const isCourseVisible = useIsCoursePanelVisible(selection) && activeTab === 'live';
   const openTab = (tab: EventTab): void => onSelect({ tab });
   const openCard = (participantId?: string): void => onSelect({ participantId });
 
@@ -55,13 +60,13 @@ export default function EventPage({
     participants: <ParticipantsTab event={event} course={course} onOpenCard={openCard} />,
     flights: <FlightsTab event={event} course={course} onOpenTab={openTab} />,
     sponsors: (
-      <TabScrollView>
+      <CardScrollView>
         <SponsorManager
           {...sponsorScope}
           holeCount={event.holeCount}
           isReadOnly={event.status === 'closed'}
         />
-      </TabScrollView>
+      </CardScrollView>
     ),
     settings: <SettingsTab event={event} course={course} onDeleted={onBack} />,
   };
@@ -69,7 +74,12 @@ export default function EventPage({
   return (
     <ConsolePage
       title={event.name}
-      subtitle={describeEvent(event)}
+      subtitle={
+        isCompact
+          ? joinDetails(describeEventStatus(event), formatLocalDate(event.date, 'short'))
+          : describeEvent(event)
+      }
+      isHeaderCompact={isCompact}
       layout="fixed"
       onBack={onBack}
       actions={<EventActions event={event} onOpenCard={openCard} />}
@@ -77,6 +87,12 @@ export default function EventPage({
       <PageTabs tabs={tabs} activeKey={activeTab} onSelect={openTab} />
       {event.status !== 'draft' && <LateScoresNotice event={event} course={course} />}
       {contents[activeTab]}
+      {event.status === 'live' && !isCourseVisible && (
+        <ReplyAlerts
+          eventId={event.id}
+          onOpenFlight={(flightId) => onSelect({ tab: 'live', view: 'course', flightId })}
+        />
+      )}
       {selection.participantId !== undefined && (
         <PlayerDialog
           event={event}

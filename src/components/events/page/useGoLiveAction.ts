@@ -1,9 +1,8 @@
 import type { EventDetail } from '@/api/generated';
-import { useConfirm } from '@/components/common';
+import { useActionRunner } from '@/components/common';
 import { useSetEventStatus } from '@/hooks/useEvents';
 
 import type { Action } from '../ActionBar';
-import { useResultToasts } from '../useResultToasts';
 
 const START_TEXTS = {
   label: 'Go live',
@@ -25,14 +24,16 @@ const REOPEN_TEXTS = {
 
 /** Starts a draft or reopens a closed event, after a confirmation. */
 export function useGoLiveAction(event: EventDetail): Action {
-  const confirm = useConfirm();
-  const reportResult = useResultToasts();
-  const { mutate, isPending } = useSetEventStatus(event.id);
+  const runAction = useActionRunner();
+  const { mutateAsync, isPending } = useSetEventStatus(event.id);
   const { label, icon, ...confirmation } = event.status === 'closed' ? REOPEN_TEXTS : START_TEXTS;
 
-  async function setLiveStatus(): Promise<void> {
-    if (await confirm(confirmation))
-      mutate({ status: 'live' }, reportResult(`${event.name} is live`));
+  function setLiveStatus(): void {
+    runAction({
+      confirmation,
+      sendRequest: () => mutateAsync({ status: 'live' }),
+      successMessage: `${event.name} is live`,
+    });
   }
 
   return { label, icon, isBusy: isPending, onPress: setLiveStatus };

@@ -11,6 +11,7 @@ import {
   Menu,
   type MenuItem,
   Text,
+  TwoLineCell,
   useBreakpoint,
 } from '@/components/common';
 import { spacing } from '@/theme';
@@ -19,7 +20,6 @@ import { formatNumber, joinDetails, MISSING_VALUE } from '@/utils';
 import { listParticipants } from '../flights/startSheet';
 import NoMatchView from '../NoMatchView';
 import { findTeeSetName } from '../settings/teeSetOptions';
-import TwoLineCell from '../TwoLineCell';
 import type { EventProps } from '../types';
 import { formatPlayingHandicap, formatStart, matchesSearch } from '../wording';
 import ParticipantStatusChip from './ParticipantStatusChip';

@@ -94,6 +94,15 @@ describe('start list import', () => {
     expect((await submitImport('Import and remove 1')).removedParticipantIds).toEqual(['absent']);
   });
 
+  it('asks before it discards the preview', async () => {
+    await chooseFile();
+    await screen.findByText(/players? ready/);
+
+    await pressControl('Cancel');
+
+    expect(screen.getByText('Discard this import?')).toBeOnTheScreen();
+  });
+
   it('explains why a file cannot be read', async () => {
     failRoute('post', '/events/:eventId/start-list/file', 422, 'start_list_unreadable', {
       reason: 'quotes',

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Participant } from '@/api/generated';
-import { Button, EmptyView, QueryView, useToast } from '@/components/common';
+import { Button, EmptyView, QueryView, SkeletonTable, useToast } from '@/components/common';
 import { useServices } from '@/hooks/useServices';
 import { useStartSheet } from '@/hooks/useStartSheet';
 
@@ -9,7 +9,6 @@ import ActionBar, { type Action } from '../ActionBar';
 import { listParticipants } from '../flights/startSheet';
 import SearchToolbar from '../SearchToolbar';
 import ImportDialog from '../startList/ImportDialog';
-import TableSkeleton from '../TableSkeleton';
 import type { EventProps } from '../types';
 import AddParticipantsDialog from './AddParticipantsDialog';
 import ParticipantDialog from './ParticipantDialog';
@@ -58,7 +57,7 @@ export default function ParticipantsTab({
     <>
       <QueryView
         query={query}
-        skeleton={<TableSkeleton />}
+        skeleton={<SkeletonTable />}
         isEmpty={(sheet) => listParticipants(sheet).length === 0}
         empty={
           <EmptyView

@@ -2,14 +2,13 @@ import { PARTICIPANT_STATUSES } from '@fairpace/domain';
 import { compact } from 'es-toolkit';
 
 import type { EventDetail, Participant, ParticipantStatus } from '@/api/generated';
-import { type IconName, type MenuItem, useConfirm } from '@/components/common';
+import { type IconName, type MenuItem, useActionRunner } from '@/components/common';
 import {
   useReleaseParticipant,
   useRemoveParticipant,
   useSetParticipantStatus,
 } from '@/hooks/useParticipants';
 
-import { useResultToasts } from '../useResultToasts';
 import { PARTICIPANT_STATUS_LABELS } from '../wording';
 
 interface ParticipantMenuHandlers {
@@ -29,30 +28,35 @@ export function useParticipantMenu(
   event: EventDetail,
   { onEdit, onOpenCard }: ParticipantMenuHandlers,
 ): (participant: Participant) => MenuItem[] {
-  const confirm = useConfirm();
-  const reportResult = useResultToasts();
+  const runAction = useActionRunner();
   const statusChange = useSetParticipantStatus(event.id);
   const release = useReleaseParticipant(event.id);
   const removal = useRemoveParticipant(event.id);
 
-  async function releaseParticipant({ id, name, accountName }: Participant): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Release ${name}?`,
-      message: `${accountName} joined under this name and will leave the flight. The card keeps its scores, and the right golfer can then pick the name.`,
-      confirmLabel: 'Release',
-      isDestructive: true,
+  function releaseParticipant({ id, name, accountName }: Participant): void {
+    runAction({
+      confirmation: {
+        title: `Release ${name}?`,
+        message: `${accountName} joined under this name and will leave the flight. The card keeps its scores, and the right golfer can then pick the name.`,
+        confirmLabel: 'Release',
+        isDestructive: true,
+      },
+      sendRequest: () => release.mutateAsync(id),
+      successMessage: `${name} released`,
     });
-    if (isConfirmed) release.mutate(id, reportResult(`${name} released`));
   }
 
-  async function removeParticipant({ id, name }: Participant): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Remove ${name}?`,
-      message: 'They leave the start list and their flight.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
+  function removeParticipant({ id, name }: Participant): void {
+    runAction({
+      confirmation: {
+        title: `Remove ${name}?`,
+        message: 'They leave the start list and their flight.',
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      },
+      sendRequest: () => removal.mutateAsync(id),
+      successMessage: `${name} removed`,
     });
-    if (isConfirmed) removal.mutate(id, reportResult(`${name} removed`));
   }
 
   function createStatusItem({ id, name }: Participant, status: ParticipantStatus): MenuItem {
@@ -61,10 +65,10 @@ export function useParticipantMenu(
       label: `Mark as ${statusText}`,
       icon: STATUS_ICONS[status],
       onPress: () =>
-        statusChange.mutate(
-          { participantId: id, status },
-          reportResult(`${name} marked as ${statusText}`),
-        ),
+        runAction({
+          sendRequest: () => statusChange.mutateAsync({ participantId: id, status }),
+          successMessage: `${name} marked as ${statusText}`,
+        }),
     };
   }
 

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 
 import type { EventSettings } from '@/api/generated';
-import { Card, Notice } from '@/components/common';
+import { Card, CardScrollView, Notice, useActionRunner } from '@/components/common';
 import { SwitchRow } from '@/components/forms';
 import { useUpdateEvent } from '@/hooks/useEvents';
 
-import TabScrollView from '../TabScrollView';
 import type { EventProps } from '../types';
-import { useResultToasts } from '../useResultToasts';
 import DeleteEventCard from './DeleteEventCard';
 import EventDetailsCard from './EventDetailsCard';
 import { eventSettingsSchema } from './eventSettings';
@@ -17,17 +15,20 @@ interface SettingsTabProps extends EventProps {
 }
 
 export default function SettingsTab({ event, course, onDeleted }: SettingsTabProps): ReactElement {
-  const reportResult = useResultToasts();
+  const runAction = useActionRunner();
   const update = useUpdateEvent(event.id);
   const settings = update.isPending ? update.variables : event;
   const isClosed = event.status === 'closed';
 
   function saveSettings(changes: Partial<EventSettings>): void {
-    update.mutate(eventSettingsSchema.parse({ ...settings, ...changes }), reportResult('Saved'));
+    runAction({
+      sendRequest: () => update.mutateAsync(eventSettingsSchema.parse({ ...settings, ...changes })),
+      successMessage: 'Saved',
+    });
   }
 
   return (
-    <TabScrollView maxWidth={760}>
+    <CardScrollView maxWidth={760}>
       {isClosed && (
         <Notice tone="neutral" icon="lock-outline">
           This event is closed. Reopen it to make changes.
@@ -51,6 +52,6 @@ export default function SettingsTab({ event, course, onDeleted }: SettingsTabPro
         />
       </Card>
       {!isClosed && <DeleteEventCard event={event} onDeleted={onDeleted} />}
-    </TabScrollView>
+    </CardScrollView>
   );
 }

@@ -8,6 +8,7 @@ import {
   QueryView,
   SectionHeading,
   SkeletonList,
+  useConfirm,
   useToast,
 } from '@/components/common';
 import { FormError } from '@/components/forms';
@@ -35,6 +36,7 @@ export default function ImportPreviewDialog({
   reader,
   onDismiss,
 }: ImportPreviewDialogProps): ReactElement {
+  const confirm = useConfirm();
   const showToast = useToast();
   const { file, table } = startList;
   const [request, setRequest] = useState<StartListRequest>({
@@ -49,6 +51,17 @@ export default function ImportPreviewDialog({
   const removalCount = request.removedParticipantIds.length;
   const updateRequest = (changes: Partial<StartListRequest>): void =>
     setRequest({ ...request, ...changes });
+
+  async function confirmDismissal(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Discard this import?',
+      message: 'Nothing from this file has been saved yet.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep checking',
+      isDestructive: true,
+    });
+    if (isConfirmed) onDismiss();
+  }
 
   function handleImported({ entries }: StartListPreview): void {
     onDismiss();
@@ -112,7 +125,7 @@ export default function ImportPreviewDialog({
     <Dialog
       title="Check the start list"
       maxWidth={1000}
-      onDismiss={onDismiss}
+      onDismiss={confirmDismissal}
       notice={Boolean(error) && <FormError error={error} />}
       action={{
         label: removalCount > 0 ? `Import and remove ${removalCount}` : 'Import',

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { StartListEntry } from '@/api/generated';
-import { Button, type DataTableColumn, Notice } from '@/components/common';
+import { Button, type DataTableColumn, Notice, TwoLineCell } from '@/components/common';
 import { formatCount } from '@/utils';
 
 import DialogTable from '../DialogTable';
-import TwoLineCell from '../TwoLineCell';
 
 interface ProblemRowsProps {
   entries: StartListEntry[];

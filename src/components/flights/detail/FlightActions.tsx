@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { FlightCommandRequest } from '@/api/generated';
-import { Button, type ButtonProps, Row } from '@/components/common';
+import { Button, type ButtonProps, Row, useActionRunner } from '@/components/common';
 import { useSendFlightCommand } from '@/hooks/useFlightCorrections';
 import { useSendSkipRequest } from '@/hooks/useFlightMessages';
 import { useDispatchMarshal } from '@/hooks/useInterventions';
 import { spacing } from '@/theme';
 
-import { useStaffAction } from '../useStaffAction';
 import type { FlightDetail } from './flightDetail';
 
 interface FlightActionsProps {
@@ -24,7 +23,7 @@ export default function FlightActions({
   style,
 }: FlightActionsProps): ReactElement | null {
   const { flight, plannedHoleNumbers, isEnded, isMarshalDispatched } = detail;
-  const runAction = useStaffAction();
+  const runAction = useActionRunner();
   const dispatch = useDispatchMarshal(flight.id);
   const skipRequest = useSendSkipRequest(flight.id);
   const command = useSendFlightCommand(flight.id);

@@ -1,10 +1,9 @@
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 
-import { Menu, type MenuItem } from '@/components/common';
+import { Menu, type MenuItem, useActionRunner } from '@/components/common';
 import { useSendFlightCommand } from '@/hooks/useFlightCorrections';
 
 import CorrectHoleDialog from '../dialogs/CorrectHoleDialog';
-import { useStaffAction } from '../useStaffAction';
 import type { FlightDetail } from './flightDetail';
 
 // Its time picker is too large for the console's first load.
@@ -17,7 +16,7 @@ interface FlightMenuProps {
 }
 
 export default function FlightMenu({ detail, onShowOnMap }: FlightMenuProps): ReactElement | null {
-  const runAction = useStaffAction();
+  const runAction = useActionRunner();
   const { mutateAsync: sendCommand } = useSendFlightCommand(detail.flight.id);
   const [dialogName, setDialogName] = useState<'start_time' | 'hole'>();
   if (detail.isPast) return null;

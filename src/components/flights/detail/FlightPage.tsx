@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Card, Row, useBreakpoint } from '@/components/common';
-import { spacing } from '@/theme';
+import { Card, CardScrollView, Column, Row, useBreakpoint } from '@/components/common';
 
 import FlightActions from './FlightActions';
 import FlightConversation from './FlightConversation';
@@ -30,18 +29,20 @@ export default function FlightPage({ detail, onOpenFlight }: FlightPageProps): R
   }
   return (
     <Row flex={1} gap="md" align="stretch">
-      <ScrollView tabIndex={0} style={styles.records} contentContainerStyle={styles.cards}>
-        <Card title="Pace">
-          <FlightPace detail={detail} plotHeight={96} onOpenFlight={onOpenFlight} />
-          <FlightActions detail={detail} />
-        </Card>
-        <Card isFlush title="Interventions">
-          <InterventionLog flightId={flight.id} utcOffsetMinutes={utcOffsetMinutes} />
-        </Card>
-        <Card isFlush title="Holes">
-          <HoleTimesTable timeline={timeline} utcOffsetMinutes={utcOffsetMinutes} />
-        </Card>
-      </ScrollView>
+      <Column flex={1}>
+        <CardScrollView>
+          <Card title="Pace">
+            <FlightPace detail={detail} plotHeight={96} onOpenFlight={onOpenFlight} />
+            <FlightActions detail={detail} />
+          </Card>
+          <Card isFlush title="Interventions">
+            <InterventionLog flightId={flight.id} utcOffsetMinutes={utcOffsetMinutes} />
+          </Card>
+          <Card isFlush title="Holes">
+            <HoleTimesTable timeline={timeline} utcOffsetMinutes={utcOffsetMinutes} />
+          </Card>
+        </CardScrollView>
+      </Column>
       <Card isFlush title="Messages" style={styles.messages}>
         <FlightConversation
           flightId={flight.id}
@@ -55,8 +56,5 @@ export default function FlightPage({ detail, onOpenFlight }: FlightPageProps): R
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // The margin and padding leave room for the cards' shadows inside the scroll view.
-  records: { flex: 1, margin: -spacing.xs },
-  cards: { gap: spacing.md, padding: spacing.xs },
   messages: { width: '44%', maxWidth: 480 },
 });

@@ -1,8 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBreakpoint } from '@/components/common';
 import { PageTabs } from '@/components/layout';
+import type { StaffScreenProps } from '@/navigation/staff/types';
 import { spacing } from '@/theme';
 
 import FlightActions from './FlightActions';
@@ -17,6 +19,9 @@ interface FlightTabsProps {
   onOpenFlight: (flightId: string) => void;
 }
 
+/** The CourseOverview route has the same `tab` parameter. */
+type ScreenProps = StaffScreenProps<'FlightDetail'>;
+
 const TABS = [
   { key: 'messages', label: 'Messages' },
   { key: 'holes', label: 'Holes' },
@@ -27,9 +32,11 @@ const TABS = [
 export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): ReactElement {
   const { flight, timeline, utcOffsetMinutes, isPast } = detail;
   const isCompact = useBreakpoint() === 'compact';
-  const [tabKey, setTabKey] = useState<(typeof TABS)[number]['key']>('messages');
-
-  const showMessages = (): void => setTabKey('messages');
+  const navigation = useNavigation<ScreenProps['navigation']>();
+  const { params } = useRoute<ScreenProps['route']>();
+  const tabKey = TABS.find(({ key }) => key === params.tab)?.key ?? 'messages';
+  const selectTab = (tab?: string): void => navigation.setParams({ tab });
+  const showMessages = (): void => selectTab(undefined);
   const actions = (
     <FlightActions
       detail={detail}
@@ -56,7 +63,7 @@ export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): R
         <View style={[styles.header, isCompact && styles.compactHeader]}>
           <FlightPace detail={detail} onOpenFlight={onOpenFlight} />
           {!isCompact && actions}
-          <PageTabs tabs={TABS} activeKey={tabKey} onSelect={setTabKey} />
+          <PageTabs tabs={TABS} activeKey={tabKey} onSelect={selectTab} />
         </View>
       }
       content={tabKey === 'messages' ? undefined : table}

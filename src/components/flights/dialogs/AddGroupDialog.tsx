@@ -1,4 +1,9 @@
-import { MAX_NAME_LENGTH, MAX_PLAYERS_PER_FLIGHT, MS_PER_MINUTE } from '@fairpace/domain';
+import {
+  localTimeField,
+  MAX_NAME_LENGTH,
+  MAX_PLAYERS_PER_FLIGHT,
+  MS_PER_MINUTE,
+} from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { compact, range } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -8,14 +13,22 @@ import * as z from 'zod';
 
 import type { CourseSummary } from '@/api/generated';
 import { Row, useToast } from '@/components/common';
-import { FormDialog, SegmentedField, SelectField, TextField } from '@/components/forms';
+import {
+  FormDialog,
+  HOLE_COUNT_OPTIONS,
+  listHoleOptions,
+  SegmentedField,
+  SelectField,
+  TextField,
+  toHoleOption,
+} from '@/components/forms';
 import { TimeField } from '@/components/forms/dates';
 import { useCreateUntrackedFlight } from '@/hooks/useFlightCorrections';
 import { useNow } from '@/hooks/useNow';
 import { toLocalTime } from '@/utils';
 
 import { listPlannedHoleNumbers } from '../detail/holeTimeline';
-import { localTimeField, toHoleOption, toNearestTimestamp } from './flightFields';
+import { toNearestTimestamp } from './nearestTimestamp';
 
 interface AddGroupDialogProps {
   course: CourseSummary;
@@ -46,7 +59,6 @@ const PLAYER_COUNT_OPTIONS = range(1, MAX_PLAYERS_PER_FLIGHT + 1).map((value) =>
   value,
   label: String(value),
 }));
-const HOLE_COUNT_OPTIONS = [9, 18].map((value) => ({ value, label: `${value} holes` }));
 
 export default function AddGroupDialog({ course, onDismiss }: AddGroupDialogProps): ReactElement {
   const showToast = useToast();
@@ -127,7 +139,7 @@ export default function AddGroupDialog({ course, onDismiss }: AddGroupDialogProp
           control={control}
           name="startHole"
           label="Start"
-          options={range(1, course.holeCount + 1).map(toHoleOption)}
+          options={listHoleOptions(course.holeCount)}
           style={styles.field}
         />
         <SelectField

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useToast } from '@/components/common';
-import { FormDialog, SelectField } from '@/components/forms';
+import { FormDialog, SelectField, toHoleOption } from '@/components/forms';
 import { useSendFlightCommand } from '@/hooks/useFlightCorrections';
 
 import type { FlightDetail } from '../detail/flightDetail';
-import { toHoleOption } from './flightFields';
 
 interface CorrectHoleDialogProps {
   detail: FlightDetail;

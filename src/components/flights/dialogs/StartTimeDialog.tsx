@@ -1,3 +1,4 @@
+import { localTimeField } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,7 +11,7 @@ import { useCorrectStartTime } from '@/hooks/useFlightCorrections';
 import { toLocalTime } from '@/utils';
 
 import type { FlightDetail } from '../detail/flightDetail';
-import { localTimeField, toNearestTimestamp } from './flightFields';
+import { toNearestTimestamp } from './nearestTimestamp';
 
 interface StartTimeDialogProps {
   detail: FlightDetail;

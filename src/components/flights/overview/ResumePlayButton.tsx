@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Button, useBreakpoint } from '@/components/common';
+import { Button, useActionRunner, useBreakpoint } from '@/components/common';
 import { useResumePlay } from '@/hooks/useSuspensions';
-
-import { useStaffAction } from '../useStaffAction';
 
 interface ResumePlayButtonProps {
   courseId: string;
@@ -15,7 +13,7 @@ export default function ResumePlayButton({
   suspensionId,
 }: ResumePlayButtonProps): ReactElement {
   const size = useBreakpoint() === 'compact' ? 'large' : 'medium';
-  const runAction = useStaffAction();
+  const runAction = useActionRunner();
   const { mutateAsync, isPending } = useResumePlay(courseId, suspensionId);
 
   function resumePlay(): void {

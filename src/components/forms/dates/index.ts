@@ -1,6 +1,5 @@
 // react-native-paper-dates is large: on the web, import this module only from lazily loaded screens.
 export { default as DateField } from './DateField';
 export { default as DatePickerDialog } from './DatePickerDialog';
-export { default as DateRangeField } from './DateRangeField';
 export { default as DateRangePickerDialog, type DateRange } from './DateRangePickerDialog';
 export { default as TimeField } from './TimeField';

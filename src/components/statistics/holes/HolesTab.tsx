@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Card, DataTable, QueryView } from '@/components/common';
-import TableSkeleton from '@/components/events/TableSkeleton';
+import { Card, DataTable, QueryView, SkeletonTable } from '@/components/common';
 import { useHoleStatistics } from '@/hooks/useStatistics';
 
 import type { StatisticsTabProps } from '../tabs';
@@ -13,7 +12,7 @@ export default function HolesTab({ range, empty }: StatisticsTabProps): ReactEle
   return (
     <QueryView
       query={query}
-      skeleton={<TableSkeleton />}
+      skeleton={<SkeletonTable />}
       isEmpty={({ flightCount }) => flightCount === 0}
       empty={empty}
     >

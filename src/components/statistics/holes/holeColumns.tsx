@@ -1,6 +1,5 @@
 import type { HoleFigures } from '@/api/generated';
-import { Text, type DataTableColumn } from '@/components/common';
-import TwoLineCell from '@/components/events/TwoLineCell';
+import { type DataTableColumn, Text, TwoLineCell } from '@/components/common';
 import { joinDetails, MISSING_VALUE } from '@/utils';
 
 import {

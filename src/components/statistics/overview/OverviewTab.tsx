@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { QueryView } from '@/components/common';
+import { combineQueries, QueryView } from '@/components/common';
 import { useStaffCourse } from '@/hooks/useStaffScope';
 import { useHoleStatistics, useRoundStatistics, useTeeIntervalPlans } from '@/hooks/useStatistics';
 
@@ -17,28 +17,16 @@ export default function OverviewTab({ range, empty }: StatisticsTabProps): React
   const holesQuery = useHoleStatistics(range);
   const roundsQuery = useRoundStatistics(range, useStaffCourse().holeCount);
   const plannerQuery = useTeeIntervalPlans(range);
-  const query = {
-    data: holesQuery.data &&
-      roundsQuery.data &&
-      plannerQuery.data && {
-        statistics: holesQuery.data,
-        rounds: roundsQuery.data,
-        planner: plannerQuery.data,
-      },
-    dataUpdatedAt: holesQuery.dataUpdatedAt,
-    error: holesQuery.error ?? roundsQuery.error ?? plannerQuery.error,
-    refetch: () =>
-      Promise.all([holesQuery.refetch(), roundsQuery.refetch(), plannerQuery.refetch()]),
-  };
+  const query = combineQueries(holesQuery, combineQueries(roundsQuery, plannerQuery));
 
   return (
     <QueryView
       query={query}
       skeleton={<ChartsSkeleton widthRatio={CHART_WIDTH_RATIO} />}
-      isEmpty={({ statistics }) => statistics.flightCount === 0}
+      isEmpty={([statistics]) => statistics.flightCount === 0}
       empty={empty}
     >
-      {({ statistics, rounds, planner }) => (
+      {([statistics, [rounds, planner]]) => (
         <>
           <RoundTiles rounds={rounds} />
           <CardPair widthRatio={CHART_WIDTH_RATIO}>

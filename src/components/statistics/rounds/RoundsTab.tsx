@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { QueryView, Row, SegmentedChoice } from '@/components/common';
-import { HOLE_COUNT_OPTIONS } from '@/components/courseSetup/holeCountOptions';
+import { HOLE_COUNT_OPTIONS } from '@/components/forms';
 import { useStaffCourse } from '@/hooks/useStaffScope';
 import { useRoundStatistics, type RoundLength } from '@/hooks/useStatistics';
 

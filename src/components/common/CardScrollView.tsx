@@ -3,13 +3,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme';
 
-interface TabScrollViewProps {
+interface CardScrollViewProps {
   maxWidth?: number;
   children: ReactNode;
 }
 
-/** Scrolls a tab's cards below the fixed header. */
-export default function TabScrollView({ maxWidth, children }: TabScrollViewProps): ReactElement {
+/** Scrolls a column of cards below a page's fixed header. */
+export default function CardScrollView({ maxWidth, children }: CardScrollViewProps): ReactElement {
   return (
     <ScrollView
       tabIndex={0}

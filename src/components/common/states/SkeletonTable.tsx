@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Card, SkeletonList } from '@/components/common';
+import Card from '../Card';
+import SkeletonList from './SkeletonList';
 
-export default function TableSkeleton(): ReactElement {
+export default function SkeletonTable(): ReactElement {
   return (
     <Card isFlush>
       <SkeletonList variant="rows" count={8} />

@@ -1,4 +1,4 @@
-import { toNearestTimestamp } from './flightFields';
+import { toNearestTimestamp } from './nearestTimestamp';
 
 it.each([
   ['08:30', '2027-06-12T09:00+02:00', '2027-06-12T08:30+02:00'],

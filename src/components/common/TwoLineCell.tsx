@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Row, Text } from '@/components/common';
 import type { Tone } from '@/theme';
+
+import Row from './Row';
+import Text from './Text';
 
 interface TwoLineCellProps {
   title: string;

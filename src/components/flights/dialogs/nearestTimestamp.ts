@@ -1,10 +1,7 @@
 import { MS_PER_DAY, type Timestamp } from '@fairpace/domain';
 import * as z from 'zod';
 
-import type { ChoiceOption } from '@/components/common';
 import { toLocalDate, toTimestamp } from '@/utils';
-
-export const localTimeField = z.iso.time({ precision: -1, error: 'Enter a time, like 8:30' });
 
 /** The instant with `localTime` that is nearest to `reference`, which can be across midnight. */
 export function toNearestTimestamp(
@@ -18,8 +15,4 @@ export function toNearestTimestamp(
     utcOffsetMinutes,
   );
   return sameDayTime + Math.round((reference - sameDayTime) / MS_PER_DAY) * MS_PER_DAY;
-}
-
-export function toHoleOption(holeNumber: number): ChoiceOption<number> {
-  return { value: holeNumber, label: `Hole ${holeNumber}` };
 }

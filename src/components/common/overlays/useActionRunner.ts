@@ -1,0 +1,37 @@
+import { getErrorMessage } from '@/api/errors';
+
+import { type ConfirmOptions, type ToastOptions, useConfirm, useToast } from './feedbackContext';
+
+interface ActionOptions {
+  confirmation?: ConfirmOptions;
+  sendRequest: () => Promise<unknown>;
+  /** Omitted when the screen itself shows the result. */
+  successMessage?: string;
+  successAction?: ToastOptions['action'];
+}
+
+/**
+ * Returns a function that runs an action without a form, and reports its result in a toast. Unlike
+ * the callbacks of `mutate`, the toast also appears when the result unmounts the caller.
+ */
+export function useActionRunner(): (options: ActionOptions) => void {
+  const confirm = useConfirm();
+  const showToast = useToast();
+
+  async function runAction({
+    confirmation,
+    sendRequest,
+    successMessage,
+    successAction,
+  }: ActionOptions): Promise<void> {
+    if (confirmation && !(await confirm(confirmation))) return;
+    try {
+      await sendRequest();
+      if (successMessage) showToast(successMessage, { action: successAction });
+    } catch (error) {
+      showToast(getErrorMessage(error), { isError: true });
+    }
+  }
+
+  return (options) => void runAction(options);
+}
