@@ -163,7 +163,8 @@ describe('after the last score of a hole', () => {
     addMockScore('round-2', 2, { strokes: 5 });
     await openSheet(2);
     const strokesKey = await screen.findByLabelText('4 strokes');
-    jest.useFakeTimers();
+    // Storage, the mock server and `act` need these to run.
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
     await fireEventAsync.press(strokesKey);
   }
 
