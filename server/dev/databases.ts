@@ -25,10 +25,14 @@ export async function ensureDevelopmentDatabase(): Promise<void> {
   if (rowCount === 0) await runMaintenanceQuery(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
 }
 
-/** Creates an empty database on the server that `DATABASE_URL` names. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** Creates a copy of `templateName`, empty by default, on the server that `DATABASE_URL` names. */
+export async function createTemporaryDatabase(
+  templateName = 'template0',
+): Promise<TemporaryDatabase> {
   const name = `fairpace_temporary_${randomBytes(6).toString('hex')}`;
-  await runMaintenanceQuery(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  await runMaintenanceQuery(
+    `CREATE DATABASE ${name} TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
+  );
   return {
     url: replaceDatabaseName(name),
     drop: async () => {
