@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, type Column, eq, exists, isNull, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import { Database } from '../database/database.ts';
+import { Database, type PreparableQuery } from '../database/database.ts';
 import {
   clubMemberships,
   type ClubRole,
@@ -26,6 +26,9 @@ export interface ResourceRelations {
   roundOwnerId?: string | null;
 }
 
+const USER_ID = sql.placeholder('userId');
+const RESOURCE_ID = sql.placeholder('resourceId');
+
 const ownRounds = alias(rounds, 'own_rounds');
 const ownFlights = alias(flights, 'own_flights');
 
@@ -34,44 +37,51 @@ export class AccessRepository {
   constructor(private readonly database: Database) {}
 
   /** Returns undefined when the resource does not exist. */
-  async findRelations(userId: string, resource: Resource): Promise<ResourceRelations | undefined> {
-    const [relations] = await this.selectRelations(userId, resource);
+  async findRelations(
+    userId: string,
+    { type, id }: Resource,
+  ): Promise<ResourceRelations | undefined> {
+    const [relations] = await this.database.runPreparedQuery(
+      `select_${type}_relations`,
+      { userId, resourceId: id },
+      () => this.selectRelations(type),
+    );
     return relations;
   }
 
-  private selectRelations(userId: string, { type, id }: Resource): Promise<ResourceRelations[]> {
+  private selectRelations(type: ResourceType): PreparableQuery<ResourceRelations[]> {
     const { client } = this.database;
-    const courseFields = { clubRoles: this.selectClubRoles(userId, courses.clubId) };
+    const courseFields = { clubRoles: this.selectClubRoles(courses.clubId) };
     const eventFields = { ...courseFields, organiserId: events.organiserId };
     const flightFields = {
       ...eventFields,
-      isPlayer: this.selectIsPlayer(userId, eq(ownFlights.id, flights.id)),
+      isPlayer: this.selectIsPlayer(eq(ownFlights.id, flights.id)),
     };
 
     switch (type) {
       case 'club':
         return client
-          .select({ clubRoles: this.selectClubRoles(userId, clubs.id) })
+          .select({ clubRoles: this.selectClubRoles(clubs.id) })
           .from(clubs)
-          .where(eq(clubs.id, id));
+          .where(eq(clubs.id, RESOURCE_ID));
       case 'course':
-        return client.select(courseFields).from(courses).where(eq(courses.id, id));
+        return client.select(courseFields).from(courses).where(eq(courses.id, RESOURCE_ID));
       case 'event':
         return client
           .select({
             ...eventFields,
-            isPlayer: this.selectIsPlayer(userId, eq(ownFlights.eventId, events.id)),
+            isPlayer: this.selectIsPlayer(eq(ownFlights.eventId, events.id)),
           })
           .from(events)
           .innerJoin(courses, eq(courses.id, events.courseId))
-          .where(eq(events.id, id));
+          .where(eq(events.id, RESOURCE_ID));
       case 'flight':
         return client
           .select(flightFields)
           .from(flights)
           .innerJoin(courses, eq(courses.id, flights.courseId))
           .leftJoin(events, eq(events.id, flights.eventId))
-          .where(eq(flights.id, id));
+          .where(eq(flights.id, RESOURCE_ID));
       case 'round':
         return client
           .select({ ...flightFields, roundOwnerId: rounds.userId })
@@ -79,25 +89,25 @@ export class AccessRepository {
           .innerJoin(flights, eq(flights.id, rounds.flightId))
           .innerJoin(courses, eq(courses.id, flights.courseId))
           .leftJoin(events, eq(events.id, flights.eventId))
-          .where(eq(rounds.id, id));
+          .where(eq(rounds.id, RESOURCE_ID));
     }
   }
 
-  private selectClubRoles(userId: string, clubId: Column): SQL<ClubRole[]> {
+  private selectClubRoles(clubId: Column): SQL<ClubRole[]> {
     const roles = this.database.client
       .select({ role: clubMemberships.role })
       .from(clubMemberships)
-      .where(and(eq(clubMemberships.userId, userId), eq(clubMemberships.clubId, clubId)));
+      .where(and(eq(clubMemberships.userId, USER_ID), eq(clubMemberships.clubId, clubId)));
     return sql`array${roles}`;
   }
 
-  private selectIsPlayer(userId: string, flightCondition: SQL): SQL<boolean> {
+  private selectIsPlayer(flightCondition: SQL): SQL<boolean> {
     return exists(
       this.database.client
         .select({ id: ownRounds.id })
         .from(ownRounds)
         .innerJoin(ownFlights, eq(ownFlights.id, ownRounds.flightId))
-        .where(and(eq(ownRounds.userId, userId), isNull(ownRounds.leftAt), flightCondition)),
+        .where(and(eq(ownRounds.userId, USER_ID), isNull(ownRounds.leftAt), flightCondition)),
     ).mapWith(Boolean);
   }
 }

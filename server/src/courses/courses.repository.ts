@@ -27,10 +27,15 @@ export class CoursesRepository {
   constructor(private readonly database: Database) {}
 
   async findRevision(courseId: string): Promise<number | undefined> {
-    const [course] = await this.database.client
-      .select({ revision: courses.revision })
-      .from(courses)
-      .where(eq(courses.id, courseId));
+    const [course] = await this.database.runPreparedQuery(
+      'select_course_revision',
+      { courseId },
+      (client) =>
+        client
+          .select({ revision: courses.revision })
+          .from(courses)
+          .where(eq(courses.id, sql.placeholder('courseId'))),
+    );
     return course?.revision;
   }
 

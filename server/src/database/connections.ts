@@ -11,21 +11,6 @@ function logConnectionError(error: Error): void {
   logger.warn(`PostgreSQL connection failed: ${error.message}`);
 }
 
-/**
- * After a lost connection, the Socket.IO adapter never releases its LISTEN client, and Drizzle never
- * releases one whose BEGIN failed. Each would occupy a slot of the pool permanently.
- */
-function releaseClosedClients(pool: pg.Pool): void {
-  const acquiredClients = new Set<pg.PoolClient>();
-  pool.on('acquire', (client) => acquiredClients.add(client));
-  pool.on('release', (_error, client) => acquiredClients.delete(client));
-  pool.on('connect', (client) =>
-    client.on('end', () => {
-      if (acquiredClients.has(client)) client.release(true);
-    }),
-  );
-}
-
 export function createPool(databaseUrl: string, maxConnections: number): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -37,7 +22,6 @@ export function createPool(databaseUrl: string, maxConnections: number): pg.Pool
   // The pool reports errors of idle clients only. An unhandled 'error' event ends the process.
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  releaseClosedClients(pool);
   return pool;
 }
 

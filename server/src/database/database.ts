@@ -10,25 +10,65 @@ import { createPool } from './connections.ts';
 
 export type DrizzleClient = PgDatabase<NodePgQueryResultHKT>;
 
-interface Transaction {
+type QueryParameters = Record<string, unknown>;
+
+interface PreparedQuery<Result> {
+  execute: (parameters: QueryParameters) => Promise<Result>;
+}
+
+export interface PreparableQuery<Result> {
+  prepare: (name: string) => PreparedQuery<Result>;
+}
+
+/** The pool or one of its connections, with the queries that were prepared for it. */
+interface Executor {
   client: DrizzleClient;
+  queriesByName: Map<string, PreparedQuery<unknown>>;
+}
+
+interface Transaction {
+  executor: Executor;
   commitCallbacks: (() => void)[];
+}
+
+function createExecutor(connection: pg.Pool | pg.PoolClient): Executor {
+  return { client: drizzle(connection, { casing: 'snake_case' }), queriesByName: new Map() };
 }
 
 @Injectable()
 export class Database implements OnApplicationShutdown {
   readonly pool: pg.Pool;
-  private readonly poolClient: DrizzleClient;
+  private readonly poolExecutor: Executor;
+  private readonly connectionExecutors = new WeakMap<pg.PoolClient, Executor>();
   private readonly currentTransaction = new AsyncLocalStorage<Transaction>();
 
   constructor(@Inject(SERVER_CONFIG) config: ServerConfig) {
     this.pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
-    this.poolClient = drizzle(this.pool, { casing: 'snake_case' });
+    this.poolExecutor = createExecutor(this.pool);
   }
 
   /** The enclosing transaction, or the pool outside one. */
   get client(): DrizzleClient {
-    return this.currentTransaction.getStore()?.client ?? this.poolClient;
+    return this.executor.client;
+  }
+
+  private get executor(): Executor {
+    return this.currentTransaction.getStore()?.executor ?? this.poolExecutor;
+  }
+
+  /**
+   * For frequent queries, which take longer to build and plan than to run. The result of
+   * `buildQuery` is cached by `name`, so it must read all of `parameters` with `sql.placeholder`.
+   */
+  runPreparedQuery<Result>(
+    name: string,
+    parameters: QueryParameters,
+    buildQuery: (client: DrizzleClient) => PreparableQuery<Result>,
+  ): Promise<Result> {
+    const { client, queriesByName } = this.executor;
+    const query = queriesByName.get(name) ?? buildQuery(client).prepare(name);
+    queriesByName.set(name, query);
+    return query.execute(parameters) as Promise<Result>;
   }
 
   /** Every repository call inside `work` joins one transaction. A nested call joins the outer one. */
@@ -36,9 +76,12 @@ export class Database implements OnApplicationShutdown {
     if (this.currentTransaction.getStore()) return work();
 
     const commitCallbacks: Transaction['commitCallbacks'] = [];
-    const result = await this.poolClient.transaction((client) =>
-      this.currentTransaction.run({ client, commitCallbacks }, work),
-    );
+    const connection = await this.pool.connect();
+    const executor = this.connectionExecutors.get(connection) ?? createExecutor(connection);
+    this.connectionExecutors.set(connection, executor);
+    const result = await executor.client
+      .transaction(() => this.currentTransaction.run({ executor, commitCallbacks }, work))
+      .finally(() => connection.release());
     for (const callback of commitCallbacks) callback();
     return result;
   }

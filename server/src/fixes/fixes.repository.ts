@@ -1,12 +1,16 @@
 import type { Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import DataLoader from 'dataloader';
-import { and, eq, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, lt } from 'drizzle-orm';
 import { keyBy, uniqBy } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
 import { courses, fixes, flights } from '../database/schema/index.ts';
-import { FLIGHT_STATE_FIELDS, NEXT_VERSION } from '../flights/flightState.sql.ts';
+import {
+  FLIGHT_STATE_FIELDS,
+  IS_REQUESTED_FLIGHT,
+  NEXT_VERSION,
+} from '../flights/flightState.sql.ts';
 import type { FlightState, FlightWrite } from '../flights/flightState.ts';
 import { FlightWritesRepository } from '../flights/flightWrites.repository.ts';
 import { hasUnacknowledgedMessages } from '../messages/messages.sql.ts';
@@ -34,7 +38,7 @@ export class FixesRepository {
       .select({ ...FLIGHT_STATE_FIELDS, hasMessages: hasUnacknowledgedMessages(flights.id) })
       .from(flights)
       .innerJoin(courses, eq(courses.id, flights.courseId))
-      .where(sql`${flights.id} = any(${sql.placeholder('flightIds')})`)
+      .where(IS_REQUESTED_FLIGHT)
       .prepare('select_tracked_flights');
 
     this.flightLoader = new DataLoader(async (flightIds) => {

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { eventParticipants, rounds, scoreEntries, users } from '../database/schema/index.ts';
@@ -24,21 +24,23 @@ export class FlightPlayersRepository {
 
   /** The players who have not left, in the order in which they joined. */
   listPlayers(flightId: string): Promise<FlightPlayer[]> {
-    return this.database.client
-      .select({
-        roundId: rounds.id,
-        userId: rounds.userId,
-        name: PLAYER_NAME,
-        handicap: rounds.handicap,
-        playingHandicap: rounds.playingHandicap,
-        teeSetId: rounds.teeSetId,
-        teeSetName: rounds.teeSetName,
-      })
-      .from(rounds)
-      .leftJoin(users, eq(users.id, rounds.userId))
-      .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
-      .where(and(eq(rounds.flightId, flightId), isNull(rounds.leftAt)))
-      .orderBy(rounds.joinedAt, rounds.id);
+    return this.database.runPreparedQuery('select_flight_players', { flightId }, (client) =>
+      client
+        .select({
+          roundId: rounds.id,
+          userId: rounds.userId,
+          name: PLAYER_NAME,
+          handicap: rounds.handicap,
+          playingHandicap: rounds.playingHandicap,
+          teeSetId: rounds.teeSetId,
+          teeSetName: rounds.teeSetName,
+        })
+        .from(rounds)
+        .leftJoin(users, eq(users.id, rounds.userId))
+        .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
+        .where(and(eq(rounds.flightId, sql.placeholder('flightId')), isNull(rounds.leftAt)))
+        .orderBy(rounds.joinedAt, rounds.id),
+    );
   }
 
   async hasScores(flightId: string): Promise<boolean> {

@@ -5,13 +5,13 @@ import {
   WAITING_TIMEOUT_MINUTES,
 } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, lte, not, or, sql } from 'drizzle-orm';
+import { and, eq, lte, not, or, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { courses, fixes, flights, rounds } from '../database/schema/index.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { IS_DRAFT_FLIGHT } from '../pace/pace.sql.ts';
-import { FLIGHT_STATE_FIELDS } from './flightState.sql.ts';
+import { FLIGHT_STATE_FIELDS, IS_REQUESTED_FLIGHT } from './flightState.sql.ts';
 import type { FlightState } from './flightState.ts';
 
 export function requireFlight<Row>(row: Row | undefined, flightId: string): Row {
@@ -24,11 +24,13 @@ export class FlightStatesRepository {
   constructor(private readonly database: Database) {}
 
   listStates(flightIds: string[]): Promise<FlightState[]> {
-    return this.database.client
-      .select(FLIGHT_STATE_FIELDS)
-      .from(flights)
-      .innerJoin(courses, eq(courses.id, flights.courseId))
-      .where(inArray(flights.id, flightIds));
+    return this.database.runPreparedQuery('select_flight_states', { flightIds }, (client) =>
+      client
+        .select(FLIGHT_STATE_FIELDS)
+        .from(flights)
+        .innerJoin(courses, eq(courses.id, flights.courseId))
+        .where(IS_REQUESTED_FLIGHT),
+    );
   }
 
   async getState(flightId: string): Promise<FlightState> {
@@ -41,12 +43,14 @@ export class FlightStatesRepository {
    * lock would combine the new flight row with the old hole logs.
    */
   async lockFlights(flightIds: string[]): Promise<void> {
-    await this.database.client
-      .select({ id: flights.id })
-      .from(flights)
-      .where(inArray(flights.id, flightIds))
-      .orderBy(flights.id)
-      .for('no key update');
+    await this.database.runPreparedQuery('lock_flights', { flightIds }, (client) =>
+      client
+        .select({ id: flights.id })
+        .from(flights)
+        .where(IS_REQUESTED_FLIGHT)
+        .orderBy(flights.id)
+        .for('no key update'),
+    );
   }
 
   async lockState(flightId: string): Promise<FlightState> {

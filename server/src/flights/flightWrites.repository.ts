@@ -3,7 +3,8 @@ import { Injectable } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 
-import { Database, type DrizzleClient } from '../database/database.ts';
+import { Database, type DrizzleClient, type PreparableQuery } from '../database/database.ts';
+import { IS_REQUESTED_FLIGHT } from './flightState.sql.ts';
 import type { FlightWrite } from './flightState.ts';
 
 // A locked row is skipped and reported as a conflict. The statement therefore never waits for a
@@ -28,7 +29,7 @@ const UPDATE_FLIGHTS = sql`
     and flights.version = input.version - 1
     and flights.id = any(array(
       select id from flights
-      where id = any(${sql.placeholder('flightIds')})
+      where ${IS_REQUESTED_FLIGHT}
       for no key update skip locked))
   returning flights.id, input."firstDeletedIndex"`;
 
@@ -66,11 +67,7 @@ const INSERT_FIXES = sql`
   join updated using (id)
   on conflict do nothing`;
 
-interface WriteStatement {
-  execute: (parameters: Record<string, unknown>) => Promise<{ id: string }[]>;
-}
-
-function prepareWriteStatement(client: DrizzleClient): WriteStatement {
+function buildWriteQuery(client: DrizzleClient): PreparableQuery<{ id: string }[]> {
   const updated = client.$with('updated', { id: sql<string>`id`.as('id') }).as(UPDATE_FLIGHTS);
   return client
     .with(
@@ -80,8 +77,7 @@ function prepareWriteStatement(client: DrizzleClient): WriteStatement {
       client.$with('inserted_fixes', {}).as(INSERT_FIXES),
     )
     .select()
-    .from(updated)
-    .prepare('write_flights');
+    .from(updated);
 }
 
 function toFlightRecord({ before, after }: FlightWrite): object {
@@ -113,8 +109,6 @@ function listFixRecords({ after, fixes }: FlightWrite): object[] {
 
 @Injectable()
 export class FlightWritesRepository {
-  private readonly statementsByClient = new WeakMap<DrizzleClient, WriteStatement>();
-
   constructor(private readonly database: Database) {}
 
   /**
@@ -123,16 +117,13 @@ export class FlightWritesRepository {
    */
   async writeFlights(writes: readonly FlightWrite[]): Promise<Set<string>> {
     if (writes.length === 0) return new Set();
-    const { client } = this.database;
-    const statement = this.statementsByClient.get(client) ?? prepareWriteStatement(client);
-    this.statementsByClient.set(client, statement);
-
-    const rows = await statement.execute({
+    const parameters = {
       flightIds: writes.map((write) => write.after.id),
       flights: JSON.stringify(writes.map(toFlightRecord)),
       holeLogs: JSON.stringify(writes.flatMap(listChangedHoleLogs)),
       fixes: JSON.stringify(writes.flatMap(listFixRecords)),
-    });
+    };
+    const rows = await this.database.runPreparedQuery('write_flights', parameters, buildWriteQuery);
     return new Set(rows.map((row) => row.id));
   }
 }

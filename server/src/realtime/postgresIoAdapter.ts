@@ -11,6 +11,18 @@ const POOL_SIZE = 4;
 /** Clients send only the handshake. */
 const MAX_CLIENT_PACKET_BYTES = 4096;
 
+/** The adapter never releases a LISTEN client that lost its connection, which would fill `pool`. */
+function releaseClosedClients(pool: pg.Pool): void {
+  const acquiredClients = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', (client) =>
+    client.on('end', () => {
+      if (acquiredClients.has(client)) client.release(true);
+    }),
+  );
+}
+
 /** Relays Socket.IO events between server processes through PostgreSQL. */
 export class PostgresIoAdapter extends IoAdapter {
   private readonly pool: pg.Pool;
@@ -18,6 +30,7 @@ export class PostgresIoAdapter extends IoAdapter {
   constructor(app: INestApplication, databaseUrl: string) {
     super(app);
     this.pool = createPool(databaseUrl, POOL_SIZE);
+    releaseClosedClients(this.pool);
   }
 
   override createIOServer(port: number, options: ServerOptions): Server {

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { eq, inArray, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
+import { matchAnyId } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
 import {
   courses,
@@ -26,70 +27,56 @@ export interface CardFlight extends Pick<FlightRow, 'id' | 'status' | 'teeTime' 
 
 export const HAS_LEFT = sql<boolean>`${rounds.leftAt} is not null`;
 
+const ID = sql.placeholder('id');
+const FLIGHT_ID_OF_ROUND = sql`(select ${rounds.flightId} from ${rounds} where ${rounds.id} = ${ID})`;
+
+/** Selects a flight by its own id, or by the id of one of its rounds. */
+const FLIGHT_CONDITIONS = { flight: eq(flights.id, ID), round: eq(flights.id, FLIGHT_ID_OF_ROUND) };
+
+type IdType = keyof typeof FLIGHT_CONDITIONS;
+
 @Injectable()
 export class RoundsRepository {
   constructor(private readonly database: Database) {}
 
-  /**
-   * Locks the flight against other score writes, and its event against closing, until the
-   * transaction ends. The event comes first, as in the organiser's writes.
-   */
-  async lockFlight(flightId: string | SQLWrapper): Promise<CardFlight | undefined> {
-    const { client } = this.database;
-    const isFlight = eq(flights.id, flightId);
-    const eventId = client.select({ id: flights.eventId }).from(flights).where(isFlight);
-    await client.select({ id: events.id }).from(events).where(eq(events.id, eventId)).for('share');
-    await client.select({ id: flights.id }).from(flights).where(isFlight).for('no key update');
-    return this.findFlight(flightId);
+  /** Locks the flight against other score writes, and its event against closing, until the transaction ends. */
+  lockFlight(flightId: string): Promise<CardFlight | undefined> {
+    return this.lockFlightBy('flight', flightId);
   }
 
   /** Each statement resolves the flight again, since the round can move until its event is locked. */
   lockFlightOfRound(roundId: string): Promise<CardFlight | undefined> {
-    const { client } = this.database;
-    return this.lockFlight(
-      client.select({ id: rounds.flightId }).from(rounds).where(eq(rounds.id, roundId)),
-    );
+    return this.lockFlightBy('round', roundId);
   }
 
-  async findFlight(flightId: string | SQLWrapper): Promise<CardFlight | undefined> {
-    const [flight] = await this.database.client
-      .select({
-        id: flights.id,
-        status: flights.status,
-        teeTime: flights.teeTime,
-        finishedAt: flights.finishedAt,
-        courseName: courses.name,
-        event: { id: events.id, status: events.status, closedAt: events.closedAt },
-      })
-      .from(flights)
-      .innerJoin(courses, eq(courses.id, flights.courseId))
-      .leftJoin(events, eq(events.id, flights.eventId))
-      .where(eq(flights.id, flightId));
-    return flight;
+  findFlight(flightId: string): Promise<CardFlight | undefined> {
+    return this.findFlightBy('flight', flightId);
   }
 
   /** In the order in which the players joined. Includes those who left. */
   listRounds(filter: { flightId: string } | { roundIds: string[] }): Promise<CardRound[]> {
-    return this.database.client
-      .select({
-        roundId: rounds.id,
-        flightId: rounds.flightId,
-        userId: rounds.userId,
-        name: PLAYER_NAME,
-        teeSetName: rounds.teeSetName,
-        playingHandicap: rounds.playingHandicap,
-        holes: rounds.holes,
-        hasLeft: HAS_LEFT,
-      })
-      .from(rounds)
-      .leftJoin(users, eq(users.id, rounds.userId))
-      .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
-      .where(
-        'flightId' in filter
-          ? eq(rounds.flightId, filter.flightId)
-          : inArray(rounds.id, filter.roundIds),
-      )
-      .orderBy(rounds.joinedAt, rounds.id);
+    const [name, condition] =
+      'flightId' in filter
+        ? ['select_flight_rounds', eq(rounds.flightId, sql.placeholder('flightId'))]
+        : ['select_rounds', matchAnyId(rounds.id, 'roundIds')];
+    return this.database.runPreparedQuery(name, filter, (client) =>
+      client
+        .select({
+          roundId: rounds.id,
+          flightId: rounds.flightId,
+          userId: rounds.userId,
+          name: PLAYER_NAME,
+          teeSetName: rounds.teeSetName,
+          playingHandicap: rounds.playingHandicap,
+          holes: rounds.holes,
+          hasLeft: HAS_LEFT,
+        })
+        .from(rounds)
+        .leftJoin(users, eq(users.id, rounds.userId))
+        .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
+        .where(condition)
+        .orderBy(rounds.joinedAt, rounds.id),
+    );
   }
 
   async listEventFlightIds(eventId: string): Promise<string[]> {
@@ -98,5 +85,44 @@ export class RoundsRepository {
       .from(flights)
       .where(eq(flights.eventId, eventId));
     return rows.map((flight) => flight.id);
+  }
+
+  /** The event comes first, as in the organiser's writes. */
+  private async lockFlightBy(idType: IdType, id: string): Promise<CardFlight | undefined> {
+    const isFlight = FLIGHT_CONDITIONS[idType];
+    await this.database.runPreparedQuery(`lock_event_by_${idType}`, { id }, (client) => {
+      const eventId = client.select({ id: flights.eventId }).from(flights).where(isFlight);
+      return client
+        .select({ id: events.id })
+        .from(events)
+        .where(eq(events.id, eventId))
+        .for('share');
+    });
+    await this.database.runPreparedQuery(`lock_flight_by_${idType}`, { id }, (client) =>
+      client.select({ id: flights.id }).from(flights).where(isFlight).for('no key update'),
+    );
+    return this.findFlightBy(idType, id);
+  }
+
+  private async findFlightBy(idType: IdType, id: string): Promise<CardFlight | undefined> {
+    const [flight] = await this.database.runPreparedQuery(
+      `select_card_flight_by_${idType}`,
+      { id },
+      (client) =>
+        client
+          .select({
+            id: flights.id,
+            status: flights.status,
+            teeTime: flights.teeTime,
+            finishedAt: flights.finishedAt,
+            courseName: courses.name,
+            event: { id: events.id, status: events.status, closedAt: events.closedAt },
+          })
+          .from(flights)
+          .innerJoin(courses, eq(courses.id, flights.courseId))
+          .leftJoin(events, eq(events.id, flights.eventId))
+          .where(FLIGHT_CONDITIONS[idType]),
+    );
+    return flight;
   }
 }

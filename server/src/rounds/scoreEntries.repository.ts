@@ -1,7 +1,8 @@
 import { createScoreEntry, type ScoreEntry, type ScoreValues } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
+import { matchAnyId } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
 import { scoreEntries, users } from '../database/schema/index.ts';
 import { toEpochMs } from '../flights/flightState.sql.ts';
@@ -21,10 +22,6 @@ const ROUND_SCORE_VALUES = sql<ScoreValues[]>`json_agg(json_build_object(
   'fairway', ${scoreEntries.fairway},
   'penalties', ${scoreEntries.penalties},
   'correctedAt', ${toEpochMs(scoreEntries.correctedAt)}))`;
-
-function matchRounds(roundIds: string[]): SQL {
-  return sql`${scoreEntries.roundId} = any(${sql.param(roundIds)})`;
-}
 
 /** The matching element of `entries`, or an empty entry. */
 export function selectEntry(
@@ -53,7 +50,7 @@ export class ScoreEntriesRepository {
     const rows = await this.database.client
       .select({ roundId: scoreEntries.roundId, entries: ROUND_SCORE_VALUES })
       .from(scoreEntries)
-      .where(matchRounds(rounds.map((round) => round.id)))
+      .where(sql`${scoreEntries.roundId} = any(${sql.param(rounds.map((round) => round.id))})`)
       .groupBy(scoreEntries.roundId);
     const entriesByRoundId = new Map(rows.map((row) => [row.roundId, row.entries]));
     return rounds.map((round) => ({ ...round, entries: entriesByRoundId.get(round.id) ?? [] }));
@@ -65,17 +62,25 @@ export class ScoreEntriesRepository {
   }
 
   listEntries(roundIds: string[], holeNumber?: number): Promise<StoredScoreEntry[]> {
-    return this.database.client
-      .select({ ...getTableColumns(scoreEntries), correctedByName: users.displayName })
-      .from(scoreEntries)
-      .leftJoin(users, eq(users.id, scoreEntries.correctedByUserId))
-      .where(
-        and(
-          matchRounds(roundIds),
-          holeNumber === undefined ? undefined : eq(scoreEntries.holeNumber, holeNumber),
-        ),
-      )
-      .orderBy(scoreEntries.roundId, scoreEntries.holeNumber);
+    return this.database.runPreparedQuery(
+      'select_score_entries',
+      { roundIds, holeNumber },
+      (client) =>
+        client
+          .select({ ...getTableColumns(scoreEntries), correctedByName: users.displayName })
+          .from(scoreEntries)
+          .leftJoin(users, eq(users.id, scoreEntries.correctedByUserId))
+          .where(
+            and(
+              matchAnyId(scoreEntries.roundId, 'roundIds'),
+              eq(
+                scoreEntries.holeNumber,
+                sql`coalesce(${sql.placeholder('holeNumber')}, ${scoreEntries.holeNumber})`,
+              ),
+            ),
+          )
+          .orderBy(scoreEntries.roundId, scoreEntries.holeNumber),
+    );
   }
 
   async upsertEntries(entries: (typeof scoreEntries.$inferInsert)[]): Promise<void> {
