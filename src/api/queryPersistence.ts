@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
 
 import {
   createUserKey,
@@ -13,6 +16,13 @@ const CACHE_NAME = 'query-cache';
 
 /** Spread into a query's options to keep its data on the device, for a start without signal. */
 export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
+
+/** Omits errors: an Axios error serializes its request, whose headers hold the session token. */
+function serializeCache(cache: PersistedClient): string {
+  return JSON.stringify(cache, (key, value: unknown) =>
+    key === 'error' || key === 'fetchFailureReason' ? null : value,
+  );
+}
 
 export function createQueryPersistOptions(
   userId: string | null,
@@ -27,7 +37,9 @@ export function createQueryPersistOptions(
   };
   return {
     persister: createAsyncStoragePersister(
-      userId ? { storage, key: createUserKey(userId, CACHE_NAME) } : { storage: null },
+      userId
+        ? { storage, key: createUserKey(userId, CACHE_NAME), serialize: serializeCache }
+        : { storage: null },
     ),
     buster: String(STORAGE_FORMAT_VERSION),
     maxAge: Infinity,
