@@ -11,10 +11,7 @@ import {
   verifyEmail,
 } from '@/api/generated';
 import { getCurrentUserQueryKey } from '@/api/generated/@tanstack/react-query.gen';
-import { removeUserValues } from '@/services/storage/storage';
-import { clearPreferences } from '@/stores/preferencesStore';
 
-import { setAccountPrompt } from './useAccountPrompt';
 import { useServices } from './useServices';
 import { useCurrentUser } from './useSession';
 
@@ -49,17 +46,17 @@ export function useVerifyEmail(): UseMutationResult<unknown, Error, string> {
   });
 }
 
-/** Deletes the account, then the user's data on this device. Another user's outbox stays. */
+/** Deletes the account, then the user's data on this device. */
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { session } = useServices();
   const user = useCurrentUser();
   return useMutation({
     mutationFn: async () => {
+      await session.recordDeletionRequest(user.id);
       await deleteAccount();
-      setAccountPrompt('account_deleted');
-      await session.endSession();
-      await removeUserValues(user.id);
-      clearPreferences();
+      await session.eraseUser(user.id);
     },
+    // If only the response was lost, this request gets a 401, which completes the deletion.
+    onError: useInvalidateUser(),
   });
 }

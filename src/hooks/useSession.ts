@@ -37,20 +37,24 @@ export function useSessionRestoration(): 'restoring' | 'unreadable' | 'ready' {
   return useSessionStore((state) => state.status);
 }
 
-/** Keeps the socket, the crash reporter and the stored user in step with the session. */
+/** Synchronizes the socket, the crash reporter and the stored user with the session. */
 export function useSessionSync(): void {
   const { session, socket, crashReporter } = useServices();
   const queryClient = useQueryClient();
   const token = useSessionStore((state) => state.session?.token);
   const userId = useOptionalUser()?.id ?? null;
 
-  const { data: user, refetch: refetchUser } = useQuery({
+  const {
+    data: user,
+    dataUpdatedAt,
+    refetch: refetchUser,
+  } = useQuery({
     ...getCurrentUserOptions(),
     enabled: token !== undefined,
   });
   useEffect(() => {
     if (user) void session.updateUser(user);
-  }, [session, user]);
+  }, [session, user, dataUpdatedAt]);
 
   useEffect(() => crashReporter.setUserId(userId), [crashReporter, userId]);
 

@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
 
+import { MOCK_API_URL } from '../../../dev/mock-server/createHandler';
+import { mockServer } from '../../../dev/mock-server/server';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderRound } from '../../../test/support/renderApp';
 import { pressControl } from '../../../test/support/userActions';
@@ -12,17 +15,43 @@ async function deleteAccountDuringRound() {
   return services;
 }
 
+async function listUserKeys() {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.includes('user'));
+}
+
 it("removes the user's token and stored values, and keeps another user's", async () => {
   await AsyncStorage.setItem('user:user-2:outbox:1', '{}');
 
   const { tokenStorage } = await deleteAccountDuringRound();
 
   await screen.findByText('Your data is deleted');
-  await waitFor(async () => {
-    const userKeys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes('user'));
-    expect(userKeys).toEqual(['user:user-2:outbox:1']);
-  });
+  await waitFor(async () => expect(await listUserKeys()).toEqual(['user:user-2:outbox:1']));
   expect(await tokenStorage.readToken()).toBeNull();
+});
+
+it('removes the stored values when the response to the deletion is lost', async () => {
+  mockServer.use(
+    http.post(`${MOCK_API_URL}/me/deletion`, () => {
+      failRoute('get', '/me', 401, 'unauthenticated');
+      return HttpResponse.error();
+    }),
+  );
+
+  await deleteAccountDuringRound();
+
+  await screen.findByText('Your data is deleted');
+  await waitFor(async () => expect(await listUserKeys()).toEqual([]));
+});
+
+it('discards the record of a deletion request that the server refused', async () => {
+  failRoute('post', '/me/deletion', 409, 'last_admin', { clubName: 'Heron Lakes' });
+
+  await deleteAccountDuringRound();
+
+  await screen.findByText(/needs at least one admin/);
+  await waitFor(async () =>
+    expect(await listUserKeys()).not.toContain('user:user-1:deletion-requested'),
+  );
 });
 
 it("tells a club's only admin to invite another one", async () => {

@@ -11,7 +11,7 @@ export function connectToApi(
   tokenStorage: TokenStorage,
 ): Pick<Services, 'session' | 'socket'> {
   const session = new SessionService(tokenStorage);
-  const endSession = (): void => void session.endSession();
+  const endSession = (): void => void session.endRejectedSession();
   configureApiClient(apiUrl, endSession);
   return { session, socket: createSocketClient(apiUrl, endSession) };
 }
