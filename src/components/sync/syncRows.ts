@@ -3,7 +3,8 @@ import { compact, groupBy } from 'es-toolkit';
 
 import { getResponseMessage } from '@/api/errors';
 import type { IconName } from '@/components/common';
-import type { DeadLetter, OutboxEntry, Rejection } from '@/services/sync/operations';
+import type { DeadLetter, OutboxEntry } from '@/services/sync/operations';
+import { isRetryable } from '@/services/sync/outbox';
 import { formatCount } from '@/utils';
 
 export interface SyncRow {
@@ -84,14 +85,17 @@ export function listSyncRows(entries: OutboxEntry[]): SyncRow[] {
   );
 }
 
-function describeRejection(rejection: Rejection): string {
+function describeRejection(deadLetter: DeadLetter): string {
+  const { rejection } = deadLetter;
   if (rejection === 'late_score')
     return 'The event had already closed. The organiser has these scores and decides whether they count.';
   if (rejection.code === 'forbidden') return 'You are no longer in this flight.';
+  if (isRetryable(deadLetter))
+    return 'Something went wrong on our side. Fairpace sends these again each time you open it.';
   return getResponseMessage(rejection);
 }
 
 export function groupDeadLetters(deadLetters: DeadLetter[]): { reason: string; rows: SyncRow[] }[] {
-  const groups = groupBy(deadLetters, ({ rejection }) => describeRejection(rejection));
+  const groups = groupBy(deadLetters, describeRejection);
   return Object.entries(groups).map(([reason, group]) => ({ reason, rows: listSyncRows(group) }));
 }

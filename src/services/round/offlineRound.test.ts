@@ -114,6 +114,55 @@ describe('scores', () => {
   });
 });
 
+describe('a server fault', () => {
+  async function exhaustAttempts() {
+    await restoreConnection();
+    await Promise.all(range(20).map(() => phone.client.sender.flushOutbox()));
+  }
+
+  it('does not block the entries behind one that always gets a 500', async () => {
+    for (const holeNumber of [1, 2]) await phone.saveStrokes(holeNumber, 5);
+    failRoute('put', '/rounds/round-1/scores/1', 500, 'internal_error');
+
+    await exhaustAttempts();
+
+    expect(listScoredHoles()).toEqual([2]);
+  });
+
+  it('delivers the failed score once the server is repaired', async () => {
+    await phone.saveStrokes(1, 5);
+    failRoute('put', '/rounds/round-1/scores/1', 500, 'internal_error');
+    await exhaustAttempts();
+    mockServer.resetHandlers();
+
+    await phone.client.synchronize();
+
+    expect(listScoredHoles()).toEqual([1]);
+    expect(phone.getState().deadLetters).toEqual([]);
+  });
+
+  it('does not send a failed command after later ones', async () => {
+    await phone.setHole(2);
+    failRoute('post', '/flights/flight-1/commands', 500, 'internal_error');
+    await exhaustAttempts();
+    mockServer.resetHandlers();
+    await phone.setHole(3);
+
+    await phone.client.synchronize();
+
+    expect(flightRecords.commands).toMatchObject([{ holeNumber: 3 }]);
+  });
+
+  it('keeps the queue during an outage of the database', async () => {
+    await phone.saveStrokes(1, 5);
+    failRoute('put', '/rounds/round-1/scores/1', 503, 'database_unavailable');
+
+    await exhaustAttempts();
+
+    expect(phone.getState().entries).toMatchObject([{ holeNumber: 1 }]);
+  });
+});
+
 describe('progress', () => {
   it('resumes with the right hole log after 25 minutes without signal', async () => {
     await playHole(phone, 1);

@@ -74,6 +74,7 @@ export class RoundClient {
   /** Sends what waits, then fetches what the phone may have missed. */
   async synchronize(): Promise<void> {
     await this.applyTimeouts().catch(this.handleError);
+    await this.outbox.requeueDeadLetters().catch(this.handleError);
     await this.uploadAndAlert();
     await this.fetcher.refreshRound().catch(this.handleError);
   }

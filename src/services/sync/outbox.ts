@@ -1,10 +1,11 @@
-import { difference, dropRight, maxBy, Mutex, sortBy } from 'es-toolkit';
+import { difference, dropRight, keyBy, maxBy, Mutex, partition, sortBy } from 'es-toolkit';
 
 import { type RoundState, type RoundStore, updateRoundState } from '@/stores/roundStore';
 
 import { runExclusive } from '../runExclusive';
 import type { UserStorage } from '../storage/userStorage';
 import type { Batch, DeadLetter, Operation, OutboxEntry, Rejection } from './operations';
+import { isOrderIndependent } from './selectBatch';
 
 /** One value for each entry, so that no write grows with the length of the queue. */
 const COLLECTION = 'outbox';
@@ -12,6 +13,16 @@ const MAX_DEAD_LETTER_COUNT = 200;
 
 function isDeadLetter(entry: OutboxEntry): entry is DeadLetter {
   return 'rejection' in entry;
+}
+
+/** A server fault can be repaired, but a command that is sent out of order would undo later ones. */
+export function isRetryable(deadLetter: DeadLetter): boolean {
+  const { rejection } = deadLetter;
+  return (
+    rejection !== 'late_score' &&
+    rejection.code === 'internal_error' &&
+    isOrderIndependent(deadLetter)
+  );
 }
 
 export async function readOutbox(
@@ -76,6 +87,24 @@ export class Outbox {
       updateRoundState(this.store, {
         entries: difference(state.entries, batch),
         deadLetters: deadLetters.slice(-MAX_DEAD_LETTER_COUNT),
+      });
+    });
+  }
+
+  /** Moves the retryable dead letters back into the queue. */
+  requeueDeadLetters(): Promise<void> {
+    return runExclusive(this.mutex, async () => {
+      const state = this.store.getState();
+      const [retryable, deadLetters] = partition(state.deadLetters, isRetryable);
+      if (retryable.length === 0) return;
+      const entries = retryable.map((deadLetter) => ({ ...deadLetter, rejection: undefined }));
+      await this.storage.writeValues(
+        COLLECTION,
+        keyBy(entries, ({ sequence }) => sequence),
+      );
+      updateRoundState(this.store, {
+        entries: sortBy([...entries, ...state.entries], ['sequence']),
+        deadLetters,
       });
     });
   }

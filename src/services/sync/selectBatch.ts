@@ -8,8 +8,7 @@ import { takeWhile } from 'es-toolkit';
 
 import type { Batch, Operation, OutboxEntry } from './operations';
 
-/** Their effect does not depend on earlier fixes, so they do not wait behind those. */
-const PRIORITY_TYPES: Operation['type'][] = [
+const ORDER_INDEPENDENT_TYPES: Operation['type'][] = [
   'score',
   'reply',
   'acknowledge_message',
@@ -19,9 +18,14 @@ const PRIORITY_TYPES: Operation['type'][] = [
 /** Allows for a fix that expires on its way to the server. */
 const EXPIRY_MARGIN_MS = MS_PER_MINUTE;
 
+/** True when the operation has the same effect before or after any other one. */
+export function isOrderIndependent({ type }: Operation): boolean {
+  return ORDER_INDEPENDENT_TYPES.includes(type);
+}
+
 /** The entries of the next request, or null when `entries` is empty. */
 export function selectBatch(entries: OutboxEntry[], now: Timestamp): Batch | null {
-  const first = entries.find(({ type }) => PRIORITY_TYPES.includes(type)) ?? entries[0];
+  const first = entries.find(isOrderIndependent) ?? entries[0];
   if (!first) return null;
   if (first.type !== 'fix') return [first];
 
