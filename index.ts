@@ -40,6 +40,6 @@ const roundRuntime = new RoundRuntime({
 });
 
 defineTrackingTask((positions) => roundRuntime.handlePositions(positions));
-registerAlertActions((alertId) => roundRuntime.handleAcknowledgement(alertId));
+registerAlertActions(roundRuntime);
 
 registerApp({ services: { ...services, roundRuntime }, navigator: createElement(PhoneNavigator) });

@@ -21,7 +21,9 @@ export default function RootLayout({ state, navigation, children }: RootLayoutPr
     removePendingRoute(pendingRoute.name);
     // The navigator's mount effect runs after this one, and would restore its initial state.
     queueMicrotask(() =>
-      navigation.dispatch(CommonActions.navigate(pendingRoute.name, pendingRoute.params)),
+      navigation.dispatch(
+        CommonActions.navigate(pendingRoute.name, pendingRoute.params, { pop: true }),
+      ),
     );
   }, [navigation, pendingRoute]);
 

@@ -64,16 +64,21 @@ it('requests the notification permission', async () => {
   expect(notifee.requestPermission).toHaveBeenCalled();
 });
 
-it.each(['onBackgroundEvent', 'onForegroundEvent'])(
-  'reports only the Acknowledge action from %s',
-  async (method) => {
-    const handleAcknowledgement = jest.fn();
-    registerAlertActions(handleAcknowledgement);
+describe.each(['onBackgroundEvent', 'onForegroundEvent'])('%s', (method) => {
+  it.each([
+    ['a press on the alert', EventType.PRESS, 'default', ['press message-1']],
+    ['the Acknowledge action', EventType.ACTION_PRESS, 'acknowledge', ['acknowledge message-1']],
+    ['nothing for a dismissal', EventType.DISMISSED, undefined, []],
+  ])('reports %s', async (_, type, actionId, expected) => {
+    const calls = [];
+    registerAlertActions({
+      handleAlertPress: (alertId) => calls.push(`press ${alertId}`),
+      handleAcknowledgement: (alertId) => calls.push(`acknowledge ${alertId}`),
+    });
     const [emitEvent] = notifee[method].mock.lastCall;
 
-    await emitEvent(createEvent(EventType.PRESS, 'default'));
-    await emitEvent(createEvent(EventType.ACTION_PRESS, 'acknowledge'));
+    await emitEvent(createEvent(type, actionId));
 
-    expect(handleAcknowledgement.mock.calls).toEqual([['message-1']]);
-  },
-);
+    expect(calls).toEqual(expected);
+  });
+});

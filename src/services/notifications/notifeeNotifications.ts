@@ -7,7 +7,7 @@ import notifee, {
 import { escape as escapeHtml } from 'es-toolkit';
 import { Platform } from 'react-native';
 
-import type { AcknowledgementHandler, Alert, NotificationService } from './types';
+import type { Alert, AlertHandlers, NotificationService } from './types';
 
 // Notifee is no longer maintained, so no other file imports it.
 
@@ -55,12 +55,13 @@ export const notifeeNotifications: NotificationService = {
 };
 
 /** Call it once, at the entry file's module scope: an action can start the app headless. */
-export function registerAlertActions(handleAcknowledgement: AcknowledgementHandler): void {
+export function registerAlertActions(handlers: AlertHandlers): void {
   async function handleEvent({ type, detail }: Event): Promise<void> {
-    const isAcknowledgement =
-      type === EventType.ACTION_PRESS && detail.pressAction?.id === ACKNOWLEDGE_ACTION.id;
-    if (isAcknowledgement && detail.notification?.id)
-      await handleAcknowledgement(detail.notification.id);
+    const alertId = detail.notification?.id;
+    if (!alertId) return;
+    if (type === EventType.PRESS) await handlers.handleAlertPress(alertId);
+    if (type === EventType.ACTION_PRESS && detail.pressAction?.id === ACKNOWLEDGE_ACTION.id)
+      await handlers.handleAcknowledgement(alertId);
   }
   notifee.onBackgroundEvent(handleEvent);
   notifee.onForegroundEvent(handleEvent);

@@ -7,8 +7,12 @@ export interface Alert {
   canAcknowledge: boolean;
 }
 
-/** Runs when the user presses an alert's Acknowledge action. */
-export type AcknowledgementHandler = (alertId: string) => Promise<void>;
+export interface AlertHandlers {
+  /** Runs when the user presses the alert itself, which also opens the app. */
+  handleAlertPress: (alertId: string) => Promise<void>;
+  /** Runs when the user presses the alert's Acknowledge action. */
+  handleAcknowledgement: (alertId: string) => Promise<void>;
+}
 
 export interface NotificationService {
   requestPermission: () => Promise<void>;

@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { Mutex } from 'es-toolkit';
 import { createStore } from 'zustand';
 
+import { addPendingRoute } from '@/stores/pendingRouteStore';
 import { createRoundStore } from '@/stores/roundStore';
 import { getSessionUserId, useSessionStore } from '@/stores/sessionStore';
 
@@ -51,17 +52,22 @@ export class RoundRuntime {
 
   /** The location task. It resolves after the upload, because Android then suspends the app. */
   async handlePositions(positions: DevicePosition[]): Promise<void> {
-    await this.services.session.restoreSession();
-    const client = await this.loadClient();
+    const client = await this.restoreClient();
     await client?.tracker.recordPositions(positions);
     // In the foreground, timers retry the upload, and iOS calls this once a second.
     if (!focusManager.isFocused()) await client?.uploadAndAlert();
     await this.updateTracking();
   }
 
+  /** Opens Messages for a message of the open round. A suspension's notice covers any screen. */
+  async handleAlertPress(alertId: string): Promise<void> {
+    const client = await this.restoreClient();
+    if (client?.store.getState().round?.messages.some(({ id }) => id === alertId))
+      addPendingRoute({ name: 'Round', params: { screen: 'Messages' } });
+  }
+
   async handleAcknowledgement(alertId: string): Promise<void> {
-    await this.services.session.restoreSession();
-    const client = await this.loadClient();
+    const client = await this.restoreClient();
     if (!client) return;
     await acknowledgeAlert(client, alertId);
     await client.uploadAndAlert();
@@ -85,6 +91,12 @@ export class RoundRuntime {
   stop(): void {
     for (const cleanUp of this.cleanupFunctions) cleanUp();
     this.stopClient();
+  }
+
+  /** A system callback can start the process, and then no component has restored the session. */
+  private async restoreClient(): Promise<RoundClient | null> {
+    await this.services.session.restoreSession();
+    return this.loadClient();
   }
 
   private async startClient(userId: string): Promise<void> {
