@@ -6,6 +6,7 @@ import {
 } from '@fairpace/domain';
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { collectPositions } from '@/services/location/collectPositions';
 import type { DevicePosition, LocationService } from '@/services/location/types';
 
 import { useLocationAccess } from './useLocation';
@@ -26,18 +27,12 @@ interface CoursePresence {
 
 /** Any accuracy is accepted, because a round is often started indoors. */
 async function findFirstPosition(location: LocationService): Promise<DevicePosition | null> {
-  let finishSearch: (position: DevicePosition | null) => void;
-  const search = new Promise<DevicePosition | null>((resolve) => {
-    finishSearch = resolve;
+  const [position] = await collectPositions(location, {
+    maxAgeMs: MAX_POSITION_AGE_MS,
+    timeoutMs: POSITION_TIMEOUT_MS,
+    isSufficient: () => true,
   });
-  const stopWatch = await location.watchPosition((position) => {
-    if (Date.now() - position.recordedAt <= MAX_POSITION_AGE_MS) finishSearch(position);
-  });
-  const timer = setTimeout(() => finishSearch(null), POSITION_TIMEOUT_MS);
-  return search.finally(() => {
-    clearTimeout(timer);
-    stopWatch();
-  });
+  return position ?? null;
 }
 
 /** Compares one position with `courseCentre`. The position never leaves the phone. */

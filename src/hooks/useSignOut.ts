@@ -12,9 +12,7 @@ import { summarizeOperations } from './useSyncStatus';
 function getSignOutWarning(client: RoundClient | null | undefined): string | null {
   if (unsavedChangesStore.getState() > 0) return 'Your unsaved edits will be lost.';
   if (!client) return null;
-  const pendingSummary = summarizeOperations(
-    client.store.getState().entries.filter(({ type }) => type !== 'fix'),
-  );
+  const pendingSummary = summarizeOperations(client.store.getState().entries);
   if (pendingSummary)
     return `Not sent yet: ${pendingSummary}. Nothing more is sent until you sign in on this phone again.`;
   return client.tracker.isTracking()

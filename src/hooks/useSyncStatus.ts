@@ -1,5 +1,5 @@
 import type { Timestamp } from '@fairpace/domain';
-import { countBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { DeadLetter, OutboxEntry } from '@/services/sync/operations';
@@ -10,9 +10,11 @@ import { useRoundClient, useRoundState } from './useRoundClient';
 interface SyncStatus {
   /** The number of the user's own changes that are not sent yet. Fixes do not count. */
   pendingCount: number;
-  /** Such as "3 scores and 1 update". */
+  /** Such as "3 scores and 1 update saved on this phone". */
   pendingSummary: string | null;
   deadLetterCount: number;
+  /** Such as "2 changes were not accepted". */
+  deadLetterSummary: string | null;
 }
 
 interface OutboxView {
@@ -37,20 +39,33 @@ export function useOutbox(): OutboxView {
   };
 }
 
+/** "3 scores and 1 update". All edits of one player's hole are one score, and fixes do not count. */
 export function summarizeOperations(entries: OutboxEntry[]): string | null {
-  const counts = countBy(entries, ({ type }) => (type === 'score' ? 'score' : 'update'));
-  const parts = Object.entries(counts).map(([noun, count]) => formatCount(count, noun));
+  const scoreCount = uniqBy(
+    entries.filter((entry) => entry.type === 'score'),
+    ({ roundId, holeNumber }) => `${roundId}:${holeNumber}`,
+  ).length;
+  const updateCount = entries.filter(({ type }) => type !== 'score' && type !== 'fix').length;
+  const parts = compact([
+    scoreCount > 0 && formatCount(scoreCount, 'score'),
+    updateCount > 0 && formatCount(updateCount, 'update'),
+  ]);
   return parts.length > 0 ? parts.join(' and ') : null;
 }
 
 export function useSyncStatus(): SyncStatus {
   return useRoundState(
     useShallow(({ entries, deadLetters }) => {
-      const operations = entries.filter(({ type }) => type !== 'fix');
+      const summary = summarizeOperations(entries);
+      const deadLetterCount = deadLetters.length;
       return {
-        pendingCount: operations.length,
-        pendingSummary: summarizeOperations(operations),
-        deadLetterCount: deadLetters.length,
+        pendingCount: entries.filter(({ type }) => type !== 'fix').length,
+        pendingSummary: summary && `${summary} saved on this phone`,
+        deadLetterCount,
+        deadLetterSummary:
+          deadLetterCount > 0
+            ? `${formatCount(deadLetterCount, 'change was', 'changes were')} not accepted`
+            : null,
       };
     }),
   );

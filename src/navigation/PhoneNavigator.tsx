@@ -73,6 +73,8 @@ export default function PhoneNavigator(): ReactElement | null {
               <Stack.Screen
                 name="Round"
                 component={RoundTabs}
+                // On iOS, a drag on the map that starts near the left edge would otherwise leave the round.
+                options={{ gestureEnabled: false }}
                 listeners={{ focus: handleRoundFocus }}
               />
               <Stack.Screen name="FlightPlayers" component={FlightPlayersScreen} />

@@ -1,6 +1,9 @@
 import { useRootNavigation } from './useRootNavigation';
 
-/** Closes a root screen. One that a URL opened has nothing beneath it, so the first screen follows. */
+/**
+ * Closes a root screen. One that a URL opened, or whose round has closed beneath it, has no screen
+ * to go back to, so the navigator's first screen follows.
+ */
 export function useCloseScreen(): () => void {
   const navigation = useRootNavigation();
   return () => {

@@ -19,3 +19,7 @@ export function getInitials(name: string): string {
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function getFirstName(name: string): string {
+  return name.trim().replace(/\s.*/, '');
+}

@@ -9,7 +9,7 @@ import { useOwnCard } from '@/hooks/useOwnCard';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 
-import { formatChipLabel } from './challengeLabels';
+import { formatChipLabel } from './challengeWording';
 
 /** The golfer's points and position in the open round. It opens the Challenge card. */
 export default function ChallengeChip(): ReactElement {

@@ -9,7 +9,7 @@ import { useNearbyRanking } from '@/hooks/useEventRanking';
 import { useFlightSponsors } from '@/hooks/useSponsors';
 import { formatCount } from '@/utils';
 
-import { describeFairways, formatRankedValue } from './challengeLabels';
+import { describeFairways, formatRankedValue } from './challengeWording';
 import FairwayGrid from './FairwayGrid';
 import FairwayInsightNotice from './FairwayInsightNotice';
 import RankingCard from './RankingCard';

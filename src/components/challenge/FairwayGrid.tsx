@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Column, Icon, Row, Text } from '@/components/common';
-import { FAIRWAY_APPEARANCES, getRecordedFairway } from '@/components/scorecard/scoreLabels';
+import { FAIRWAY_APPEARANCES, getRecordedFairway } from '@/components/scorecard/scoreWording';
 import { type AppTheme, radii, useAppTheme } from '@/theme';
 import { MISSING_VALUE } from '@/utils';
 

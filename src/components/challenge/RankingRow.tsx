@@ -6,7 +6,7 @@ import { Icon, Row, Text } from '@/components/common';
 import { MIN_TOUCH_SIZE, spacing, useAppTheme } from '@/theme';
 import { formatPosition, formatThru } from '@/utils/standings';
 
-import { formatRankedValue } from './challengeLabels';
+import { formatRankedValue } from './challengeWording';
 
 interface RankingRowProps {
   row: EventRankingRow;

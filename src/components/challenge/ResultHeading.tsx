@@ -5,7 +5,7 @@ import type { EventRanking } from '@/api/generated';
 import { Column, Figure, Row, Text } from '@/components/common';
 import { radii, spacing, useAppTheme } from '@/theme';
 
-import { findOwnStanding, formatOwnPosition } from './challengeLabels';
+import { findOwnStanding, formatOwnPosition } from './challengeWording';
 
 interface ResultHeadingProps {
   value: string | number;

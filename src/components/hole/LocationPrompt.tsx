@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import type { ButtonProps } from '@/components/common';
-import { useErrorToast } from '@/hooks/useErrorToast';
+import { type ButtonProps, useActionRunner } from '@/components/common';
 import { useLocationAccess } from '@/hooks/useLocation';
 import type { LocationAccess } from '@/services/location/types';
 
@@ -42,14 +41,14 @@ export default function LocationPrompt({
   advanceAction,
 }: LocationPromptProps): ReactElement | null {
   const { access, requestAccess, openSettings } = useLocationAccess();
-  const showError = useErrorToast();
+  const runAction = useActionRunner();
   const [isCollapsed, setIsCollapsed] = useState(false);
   if (access === 'granted') return null;
 
   const enableAction =
     access === 'undetermined'
-      ? { label: 'Use my location', onPress: () => requestAccess().catch(showError) }
-      : { label: 'Open settings', onPress: () => openSettings().catch(showError) };
+      ? { label: 'Use my location', onPress: () => runAction({ sendRequest: requestAccess }) }
+      : { label: 'Open settings', onPress: () => runAction({ sendRequest: openSettings }) };
 
   if (isCollapsed && advanceAction) {
     return (

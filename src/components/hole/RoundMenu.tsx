@@ -2,10 +2,9 @@ import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CountBadge, Menu, type MenuItem, useToast } from '@/components/common';
+import { CountBadge, Menu, type MenuItem, useActionRunner } from '@/components/common';
 import MapButton from '@/components/map/MapButton';
 import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
-import { useErrorToast } from '@/hooks/useErrorToast';
 import { useLocationAccess } from '@/hooks/useLocation';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -24,18 +23,14 @@ export default function RoundMenu({ onViewHole }: RoundMenuProps): ReactElement 
   const { trackWithThisPhone } = useRoundActions();
   const { finishAction } = useFlightCommands();
   const { access } = useLocationAccess();
-  const { pendingSummary, deadLetterCount } = useSyncStatus();
-  const showToast = useToast();
-  const showError = useErrorToast();
+  const { pendingSummary, deadLetterSummary, deadLetterCount } = useSyncStatus();
+  const runAction = useActionRunner();
   const [isGridOpen, setIsGridOpen] = useState(false);
 
   const isFinished = progress.status === 'finished';
   const canTrack = flight.deviceRole !== 'primary' && access === 'granted' && !isFinished;
   const canFinish = progress.holeLogs.length > 0 && !isFinished;
-  const syncDescription =
-    deadLetterCount > 0
-      ? `${formatCount(deadLetterCount, 'change')} could not be saved`
-      : pendingSummary && `${pendingSummary} saved on this phone`;
+  const syncDescription = deadLetterSummary ?? pendingSummary;
 
   const items = compact<MenuItem | false>([
     {
@@ -58,7 +53,10 @@ export default function RoundMenu({ onViewHole }: RoundMenuProps): ReactElement 
       description: 'Send your flight’s position from this phone',
       icon: 'cellphone-marker',
       onPress: () =>
-        trackWithThisPhone().then(() => showToast('This phone now tracks your flight'), showError),
+        runAction({
+          sendRequest: trackWithThisPhone,
+          successMessage: 'This phone now tracks your flight',
+        }),
     },
     syncDescription !== null && {
       label: 'Unsent changes',

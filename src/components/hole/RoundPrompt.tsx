@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/common';
+import { Button, useActionRunner } from '@/components/common';
 import { useActiveRound, useRoundActions, useTrackingStatus } from '@/hooks/useActiveRound';
-import { useErrorToast } from '@/hooks/useErrorToast';
 import { useLocationAccess } from '@/hooks/useLocation';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { TrackingStatus } from '@/services/round/types';
@@ -38,7 +37,7 @@ export default function RoundPrompt(): ReactElement | null {
   const { advanceAction, finishAction, resumeAction } = useFlightCommands();
   const { access } = useLocationAccess();
   const trackingStopMessage = TRACKING_STOP_MESSAGES[useTrackingStatus()];
-  const showError = useErrorToast();
+  const runAction = useActionRunner();
   const exitAction = progress.holeLogs.length > 0 ? finishAction : undefined;
 
   if (progress.status === 'finished') {
@@ -70,7 +69,10 @@ export default function RoundPrompt(): ReactElement | null {
           title: 'Tracking stopped',
           message: trackingStopMessage,
         }}
-        primaryAction={{ label: 'Start tracking', onPress: () => startTracking().catch(showError) }}
+        primaryAction={{
+          label: 'Start tracking',
+          onPress: () => runAction({ sendRequest: startTracking }),
+        }}
         secondaryAction={exitAction}
       />
     );

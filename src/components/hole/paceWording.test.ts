@@ -94,7 +94,11 @@ describe('describePace', () => {
     ],
     [
       'gives the age of older data, and what is unsent',
-      { syncedAt: NOW - 6 * MS_PER_MINUTE, isOnline: false, pendingSummary: '3 scores' },
+      {
+        syncedAt: NOW - 6 * MS_PER_MINUTE,
+        isOnline: false,
+        pendingSummary: '3 scores saved on this phone',
+      },
       {
         tone: 'neutral',
         title: 'Last update 6 min ago',

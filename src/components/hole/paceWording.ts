@@ -41,7 +41,7 @@ function describeStaleData({ syncedAt, now }: PaceBannerState): string | null {
 function describeConnection({ isOnline, pendingSummary }: PaceBannerState): string {
   return joinDetails(
     isOnline ? 'Reconnecting' : 'Offline',
-    pendingSummary ? `${pendingSummary} saved on this phone` : 'you can keep scoring',
+    pendingSummary ?? 'you can keep scoring',
   );
 }
 

@@ -1,12 +1,12 @@
-import { type ButtonProps, useConfirm } from '@/components/common';
+import { type ButtonProps, useActionRunner } from '@/components/common';
+import type { ConfirmOptions } from '@/components/common/overlays/feedbackContext';
 import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
-import { useErrorToast } from '@/hooks/useErrorToast';
 import { useServices } from '@/hooks/useServices';
 
 import { findRelativeHole } from './holeSequence';
 
 interface FlightCommands {
-  moveFlight: (holeNumber: number) => Promise<void>;
+  moveFlight: (holeNumber: number) => void;
   finishAction: ButtonProps;
   resumeAction: ButtonProps;
   /** Tee off, start the next hole, or finish on the last one. */
@@ -18,35 +18,31 @@ export function useFlightCommands(): FlightCommands {
   const { holes, currentHole, progress } = useActiveRound();
   const actions = useRoundActions();
   const { feedback } = useServices();
-  const confirm = useConfirm();
-  const showError = useErrorToast();
+  const runAction = useActionRunner();
   const hasStarted = progress.holeLogs.length > 0;
   const nextHole = findRelativeHole(holes, currentHole, 1);
 
-  function runCommand(command: () => Promise<void>): Promise<void> {
-    feedback.confirmSelection();
-    return command().catch(showError);
+  function runCommand(command: () => Promise<void>, confirmation?: ConfirmOptions): void {
+    runAction({ confirmation, sendRequest: () => command().then(feedback.confirmSelection) });
   }
 
-  async function moveFlight(holeNumber: number): Promise<void> {
-    const isConfirmed =
-      (hasStarted && holeNumber === nextHole?.number) ||
-      (await confirm({
-        title: `Move your flight to hole ${holeNumber}?`,
-        message: `Everyone in your flight moves from hole ${currentHole.number}, and your pace is worked out again. Your scores stay.`,
-        confirmLabel: 'Move flight',
-      }));
-    if (isConfirmed) await runCommand(() => actions.setHole(holeNumber));
+  function moveFlight(holeNumber: number): void {
+    const isNextHole = hasStarted && holeNumber === nextHole?.number;
+    const confirmation = {
+      title: `Move your flight to hole ${holeNumber}?`,
+      message: `Everyone in your flight moves from hole ${currentHole.number}, and your pace is worked out again. Your scores stay.`,
+      confirmLabel: 'Move flight',
+    };
+    runCommand(() => actions.setHole(holeNumber), isNextHole ? undefined : confirmation);
   }
 
-  async function finishRound(): Promise<void> {
-    const isConfirmed = await confirm({
+  function finishRound(): void {
+    runCommand(actions.finishRound, {
       title: nextHole ? `Finish on hole ${currentHole.number}?` : 'Finish the round?',
       message: 'This ends the round for your whole flight. You can still resume it today.',
       confirmLabel: 'Finish',
       cancelLabel: 'Keep playing',
     });
-    if (isConfirmed) await runCommand(actions.finishRound);
   }
 
   const finishAction = { label: 'Finish round', onPress: finishRound };

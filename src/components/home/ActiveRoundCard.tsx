@@ -10,7 +10,7 @@ import { useAppTheme } from '@/theme';
 import { formatDelta } from '@/utils';
 
 import HoleProgressBar from './HoleProgressBar';
-import { describeActiveRound } from './homeText';
+import { describeActiveRound } from './homeWording';
 
 interface ActiveRoundCardProps {
   round: ActiveRound;

@@ -9,7 +9,7 @@ import { useCurrentUser } from '@/hooks/useSession';
 import { spacing } from '@/theme';
 import { formatDate } from '@/utils';
 
-import { formatGreeting } from './homeText';
+import { formatGreeting } from './homeWording';
 
 export default function HomeGreeting(): ReactElement {
   const { displayName } = useCurrentUser();

@@ -6,7 +6,7 @@ import { Card, Chip, Column, LeaderChip, PaceStatusChip, Row, Text } from '@/com
 import { spacing } from '@/theme';
 import { formatHoursMinutes, formatScoreToPar, MISSING_VALUE } from '@/utils';
 
-import { describePastRound, describeScoredHoles } from './homeText';
+import { describePastRound, describeScoredHoles } from './homeWording';
 
 interface PastRoundCardProps {
   round: PastRound;

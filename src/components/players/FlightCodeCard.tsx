@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 import type { Flight } from '@/api/generated';
 import { Button, Card, Column, Dialog, IconButton, Row, Text } from '@/components/common';
 import QrCode from '@/components/common/QrCode';
+import { useJoinUrl } from '@/hooks/useJoinUrl';
 import { useAppTheme } from '@/theme';
 
 import JoinCode from './JoinCode';
-import { createFlightUrl, useFlightInvitation } from './useFlightInvitation';
+import { useFlightInvitation } from './useFlightInvitation';
 
 interface FlightCodeCardProps {
   flight: Pick<Flight, 'code' | 'courseName'>;
@@ -16,6 +17,7 @@ interface FlightCodeCardProps {
 export default function FlightCodeCard({ flight }: FlightCodeCardProps): ReactElement {
   const raisedStyle = { backgroundColor: useAppTheme().colors.brandRaised };
   const { shareCode, copyCode } = useFlightInvitation();
+  const getJoinUrl = useJoinUrl();
   const [isQrCodeOpen, setIsQrCodeOpen] = useState(false);
   const { code } = flight;
 
@@ -57,7 +59,7 @@ export default function FlightCodeCard({ flight }: FlightCodeCardProps): ReactEl
           onDismiss={() => setIsQrCodeOpen(false)}
         >
           <Column align="center">
-            <QrCode value={createFlightUrl(code)} label={`QR code of flight ${code}`} size={208} />
+            <QrCode value={getJoinUrl(code)} label={`QR code of flight ${code}`} size={208} />
           </Column>
         </Dialog>
       )}

@@ -1,25 +1,21 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
-import { resolveApiUrl } from '@/api/apiClient';
 import type { Flight } from '@/api/generated';
 import { useToast } from '@/components/common';
-import { createJoinUrl } from '@/utils';
+import { useJoinUrl } from '@/hooks/useJoinUrl';
 
 interface FlightInvitation {
   shareCode: (flight: Pick<Flight, 'code' | 'courseName'>) => Promise<void>;
   copyCode: (code: string) => Promise<void>;
 }
 
-export function createFlightUrl(code: string): string {
-  return createJoinUrl(resolveApiUrl('/console'), code);
-}
-
 export function useFlightInvitation(): FlightInvitation {
   const showToast = useToast();
+  const getJoinUrl = useJoinUrl();
   return {
     shareCode: async ({ code, courseName }) => {
-      const message = `Join my flight at ${courseName} in Fairpace with the code ${code}: ${createFlightUrl(code)}`;
+      const message = `Join my flight at ${courseName} in Fairpace with the code ${code}: ${getJoinUrl(code)}`;
       await Share.share({ message }).catch(() =>
         showToast(`Sharing did not work. The code is ${code}.`, { isError: true }),
       );

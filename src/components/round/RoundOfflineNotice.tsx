@@ -16,7 +16,7 @@ export default function RoundOfflineNotice(): ReactElement | null {
   return (
     <OfflineNotice
       updatedAt={syncedAt}
-      pendingSummary={pendingSummary ? `${pendingSummary} saved on this phone` : undefined}
+      pendingSummary={pendingSummary ?? undefined}
       style={styles.notice}
     />
   );

@@ -4,9 +4,17 @@ import { useEffect, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Button, Card, Column, IconCircle, Overlay, Row, Text } from '@/components/common';
+import {
+  Button,
+  Card,
+  Column,
+  IconCircle,
+  Overlay,
+  Row,
+  Text,
+  useActionRunner,
+} from '@/components/common';
 import { useOptionalActiveRound, useRoundActions } from '@/hooks/useActiveRound';
-import { useErrorToast } from '@/hooks/useErrorToast';
 import { spacing, useAppTheme } from '@/theme';
 import { formatClockTime, joinDetails } from '@/utils';
 
@@ -21,7 +29,7 @@ export default function SuspensionNotice(): ReactElement | null {
   const { solid: backgroundColor, onSolid: color } = useAppTheme().tones.behind;
   const round = useOptionalActiveRound();
   const { acknowledgeSuspension } = useRoundActions();
-  const showError = useErrorToast();
+  const runAction = useActionRunner();
   const suspension = round?.suspension?.isAcknowledged ? null : round?.suspension;
 
   useEffect(() => {
@@ -63,7 +71,7 @@ export default function SuspensionNotice(): ReactElement | null {
           icon="check"
           size="large"
           variant="floating"
-          onPress={() => acknowledgeSuspension(suspension.id).catch(showError)}
+          onPress={() => runAction({ sendRequest: () => acknowledgeSuspension(suspension.id) })}
           style={styles.action}
         />
       </SafeAreaView>

@@ -6,7 +6,7 @@ import { Icon, Text } from '@/components/common';
 import { spacing, useAppTheme } from '@/theme';
 import { formatCount } from '@/utils';
 
-import { FAIRWAY_APPEARANCES, getRecordedFairway } from './scoreLabels';
+import { FAIRWAY_APPEARANCES, getRecordedFairway } from './scoreWording';
 import ScoreMark from './ScoreMark';
 
 interface ScoreCellProps {

@@ -8,7 +8,7 @@ import { useAppTheme } from '@/theme';
 import { listPlayerScores, type PlayerColumn } from './playerColumns';
 import ScorecardRow, { MAX_GRID_FONT_SCALE } from './ScorecardRow';
 import ScoreCell from './ScoreCell';
-import { describeScore } from './scoreLabels';
+import { describeScore } from './scoreWording';
 
 interface ScorecardHoleRowProps {
   hole: CardHole;

@@ -2,7 +2,7 @@ import { DELETED_USER_NAME, type HoleScore, listHoleScores } from '@fairpace/dom
 import { partition } from 'es-toolkit';
 
 import type { PlayerCard } from '@/api/generated';
-import { getInitials } from '@/utils';
+import { getFirstName, getInitials } from '@/utils';
 
 const MAX_PLAYER_COUNT_WITH_FULL_NAMES = 2;
 
@@ -17,10 +17,6 @@ export interface PlayerColumn {
 
 export interface PlayerScore extends PlayerColumn {
   score: HoleScore;
-}
-
-function getFirstName(name: string): string {
-  return name.trim().split(/\s+/)[0] ?? name;
 }
 
 function formatShortName({ name }: PlayerCard, partners: PlayerCard[]): string {

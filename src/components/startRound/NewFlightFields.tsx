@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, Row, SegmentedChoice, Text } from '@/components/common';
+import { HOLE_COUNT_OPTIONS } from '@/components/forms';
 import TeeSetChoice from '@/components/players/TeeSetChoice';
 
 import CourseRow from './CourseRow';
@@ -14,11 +15,6 @@ import type { NewFlightForm } from './useNewFlightForm';
 interface NewFlightFieldsProps {
   form: NewFlightForm;
 }
-
-const HOLE_COUNT_OPTIONS = [
-  { value: 18, label: '18 holes' },
-  { value: 9, label: '9 holes' },
-] as const;
 
 export default function NewFlightFields({ form }: NewFlightFieldsProps): ReactElement {
   const { course, plan, changePlan } = form;

@@ -1,8 +1,7 @@
-import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Select } from '@/components/forms';
+import { listHoleOptions, Select } from '@/components/forms';
 
 interface StartHoleSelectProps {
   holeCount: number;
@@ -15,6 +14,5 @@ export default function StartHoleSelect({
   holeCount,
   ...selectProps
 }: StartHoleSelectProps): ReactElement {
-  const options = range(1, holeCount + 1).map((value) => ({ value, label: `Hole ${value}` }));
-  return <Select label="Start on" options={options} {...selectProps} />;
+  return <Select label="Start on" options={listHoleOptions(holeCount)} {...selectProps} />;
 }

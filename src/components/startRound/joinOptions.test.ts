@@ -27,25 +27,25 @@ function listEnabledIds(preview) {
 }
 
 describe('a flight code', () => {
-  test('adds a new player to a flight without guests', () => {
+  it('adds a new player to a flight without guests', () => {
     expect(getJoinOptions(createGuestsPreview([]), USER).defaultPlayerId).toBe('new');
   });
 
-  test("suggests the guest with the user's first name, ignoring case and accents", () => {
+  it("suggests the guest with the user's first name, ignoring case and accents", () => {
     expect(getJoinOptions(createGuestsPreview(['Sam', 'zoe']), USER).defaultPlayerId).toBe('zoe');
   });
 
-  test('suggests no guest with another surname', () => {
+  it('suggests no guest with another surname', () => {
     expect(getJoinOptions(createGuestsPreview(['Zoë Park']), USER).defaultPlayerId).toBeUndefined();
   });
 
-  test("offers only the guests' columns in a full flight", () => {
+  it("offers only the guests' columns in a full flight", () => {
     expect(listEnabledIds(createGuestsPreview(['Sam'], 5))).toEqual(['Sam']);
   });
 });
 
 describe("an event's code", () => {
-  test.each([
+  it.each([
     [{}, ['ben', 'cat']],
     [{ isOpenEntryEnabled: true }, ['ben', 'cat', 'new']],
     [{ ownParticipantId: 'ann', isOpenEntryEnabled: true }, ['ann']],
@@ -55,7 +55,7 @@ describe("an event's code", () => {
     );
   });
 
-  test.each([
+  it.each([
     [{ ownParticipantId: 'ann' }, true, 'not in a flight yet'],
     [{}, true, 'zoe@example.com is not on the start list'],
     [{}, false, 'confirm your e-mail address'],

@@ -2,6 +2,7 @@ import { MAX_PLAYERS_PER_FLIGHT } from '@fairpace/domain';
 import { deburr } from 'es-toolkit';
 
 import type { CodePreview, EventEntryPreview, FlightPreview, User } from '@/api/generated';
+import { getFirstName } from '@/utils';
 
 /** The id of the option that adds the user to the flight. */
 export const NEW_PLAYER_ID = 'new';
@@ -28,7 +29,7 @@ function normalizeName(name: string): string {
 
 /** The only available player who has the user's name, or just their first name. */
 function findPlayerIdByName(players: PlayerOption[], displayName: string): string | undefined {
-  const ownNames = [displayName, displayName.replace(/\s.*/, '')].map(normalizeName);
+  const ownNames = [displayName, getFirstName(displayName)].map(normalizeName);
   const matches = players.filter(
     ({ name, isDisabled }) => !isDisabled && ownNames.includes(normalizeName(name)),
   );

@@ -2,17 +2,17 @@ import { createTeeTimeSchema, NOW } from './teeTimeSchema';
 
 const schema = createTeeTimeSchema(120, Date.parse('2027-06-13T07:00:00Z'));
 
-test('needs no time for now', () => {
+it('needs no time for now', () => {
   expect(schema.parse({ date: NOW, time: '' })).toEqual({});
 });
 
-test("reads the time on the course's clock", () => {
+it("reads the time on the course's clock", () => {
   expect(schema.parse({ date: '2027-06-12', time: '08:30' })).toEqual({
     teeTime: Date.parse('2027-06-12T06:30:00Z'),
   });
 });
 
-test.each([
+it.each([
   ['', 'Enter your tee time, like 08:30'],
   ['25:00', 'Enter your tee time, like 08:30'],
   ['09:01', 'Choose a time in the next 24 hours'],

@@ -5,7 +5,7 @@ import { HoleMinutesChart } from '@/components/charts';
 import { Card, Chip, Column, PACE_APPEARANCES, Row, Text } from '@/components/common';
 import { formatDuration } from '@/utils';
 
-import { describePaceDelta } from './summaryLabels';
+import { describePaceDelta } from './summaryWording';
 
 interface RoundTimeCardProps {
   time: RoundTime;

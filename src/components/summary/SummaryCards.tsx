@@ -8,7 +8,7 @@ import { formatCount } from '@/utils';
 
 import GameStatisticsCard from './GameStatisticsCard';
 import RoundTimeCard from './RoundTimeCard';
-import { describeFairwayComparison } from './summaryLabels';
+import { describeFairwayComparison } from './summaryWording';
 import SummarySponsors from './SummarySponsors';
 
 interface SummaryCardsProps {

@@ -6,7 +6,7 @@ import { IconButton, LeaderChip, Row, Text, useToast } from '@/components/common
 import { spacing } from '@/theme';
 import { formatLocalDate, formatScoreToPar, joinDetails } from '@/utils';
 
-import { createShareMessage, describeRoundStatus } from './summaryLabels';
+import { createShareMessage, describeRoundStatus } from './summaryWording';
 
 interface SummaryHeroProps {
   summary: RoundSummary;

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
 import AccountCard from '@/components/account/AccountCard';
@@ -5,7 +6,7 @@ import DistanceUnitCard from '@/components/account/DistanceUnitCard';
 import PrivacyCard from '@/components/account/PrivacyCard';
 import ProfileHero from '@/components/account/ProfileHero';
 import StaffAccessCard from '@/components/account/StaffAccessCard';
-import { Button } from '@/components/common';
+import { Button, Text } from '@/components/common';
 import { Screen } from '@/components/layout';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
@@ -13,6 +14,7 @@ import { useSignOut } from '@/hooks/useSignOut';
 export default function ProfileScreen(): ReactElement {
   const user = useCurrentUser();
   const signOut = useSignOut();
+  const version = Constants.expoConfig?.version;
 
   return (
     <Screen hasHillFooter hero={<ProfileHero user={user} />}>
@@ -21,6 +23,13 @@ export default function ProfileScreen(): ReactElement {
       <DistanceUnitCard />
       <PrivacyCard />
       <Button variant="outlined" icon="logout" label="Sign out" onPress={signOut} />
+      {version !== undefined && (
+        <Text
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          align="center"
+        >{`Fairpace ${version}`}</Text>
+      )}
     </Screen>
   );
 }

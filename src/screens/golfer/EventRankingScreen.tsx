@@ -5,14 +5,15 @@ import { PagedList } from '@/components/common';
 import { Screen } from '@/components/layout';
 import { useFullRanking } from '@/hooks/useEventRanking';
 import type { RootScreenProps } from '@/navigation/types';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { joinDetails } from '@/utils';
 import { formatEventFormat } from '@/utils/standings';
 
 export default function EventRankingScreen({
-  navigation,
   route,
 }: RootScreenProps<'EventRanking'>): ReactElement {
   const query = useFullRanking(route.params.eventId);
+  const closeScreen = useCloseScreen();
   const event = query.data?.event;
 
   return (
@@ -20,7 +21,7 @@ export default function EventRankingScreen({
       title={event?.status === 'closed' ? 'Final result' : 'Leaderboard'}
       subtitle={event && joinDetails(event.name, formatEventFormat(event))}
       layout="fullBleed"
-      onBack={() => navigation.goBack()}
+      onBack={closeScreen}
     >
       <RankingView query={query} isInset>
         {(ranking) => (

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
-import { Button, Notice, useConfirm, useToast } from '@/components/common';
+import { Button, Notice, useActionRunner } from '@/components/common';
 import { Screen } from '@/components/layout';
 import FlightCodeCard from '@/components/players/FlightCodeCard';
 import GuestDialog from '@/components/players/GuestDialog';
@@ -18,42 +17,41 @@ export default function FlightPlayersScreen({
   const { flight, course } = useActiveRound();
   const { leaveRound } = useRoundActions();
   const isOnline = useIsOnline();
-  const confirm = useConfirm();
-  const showToast = useToast();
+  const runAction = useActionRunner();
   const addition = useAddGuest(flight.id);
   const removal = useRemoveGuest(flight.id);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-
-  function showError(error: unknown): void {
-    showToast(getErrorMessage(error), { isError: true });
-  }
 
   function closeDialog(): void {
     addition.reset();
     setIsDialogOpen(false);
   }
 
-  async function removeGuest({ roundId, name }: ListedPlayer): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Remove ${name}?`,
-      message: 'Their scores disappear from the card.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
+  function removeGuest({ roundId, name }: ListedPlayer): void {
+    runAction({
+      confirmation: {
+        title: `Remove ${name}?`,
+        message: 'Their scores disappear from the card.',
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      },
+      sendRequest: () => removal.mutateAsync(roundId),
     });
-    if (isConfirmed) removal.mutate(roundId, { onError: showError });
   }
 
-  async function leaveFlight(): Promise<void> {
+  function leaveFlight(): void {
     const isLastUser = !flight.event && flight.players.filter(({ userId }) => userId).length === 1;
-    const isConfirmed = await confirm({
-      title: 'Leave this flight?',
-      message: isLastUser
-        ? 'You are its only player with the app, so the round ends. Your scores so far are kept.'
-        : 'Your scores so far are kept, and you can come back with the flight code.',
-      confirmLabel: 'Leave',
-      isDestructive: true,
+    runAction({
+      confirmation: {
+        title: 'Leave this flight?',
+        message: isLastUser
+          ? 'You are its only player with the app, so the round ends. Your scores so far are kept.'
+          : 'Your scores so far are kept, and you can come back with the flight code.',
+        confirmLabel: 'Leave',
+        isDestructive: true,
+      },
+      sendRequest: leaveRound,
     });
-    if (isConfirmed) await leaveRound().catch(showError);
   }
 
   const guestActions = {

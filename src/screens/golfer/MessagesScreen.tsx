@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Message } from '@/api/generated';
-import { Button, EmptyView } from '@/components/common';
+import { Button, EmptyView, useActionRunner } from '@/components/common';
 import { Screen } from '@/components/layout';
 import {
   MessageComposer,
@@ -14,7 +14,6 @@ import CallProShopButton from '@/components/round/CallProShopButton';
 import RoundOfflineNotice from '@/components/round/RoundOfflineNotice';
 import SkipRequestActions from '@/components/round/SkipRequestActions';
 import { useActiveRound, useRoundPolling } from '@/hooks/useActiveRound';
-import { useErrorToast } from '@/hooks/useErrorToast';
 import { useRoundMessages } from '@/hooks/useRoundMessages';
 import { isUnread } from '@/services/round/messages';
 import { spacing } from '@/theme';
@@ -31,14 +30,16 @@ export default function MessagesScreen(): ReactElement {
   useRoundPolling('messages');
   const { course, flight } = useActiveRound();
   const { messages, sendReply, acknowledgeMessage, answerSkipRequest } = useRoundMessages();
-  const showError = useErrorToast();
+  const runAction = useActionRunner();
 
   function renderActions(message: Message): ReactElement | null {
     if (message.skipHoleNumber !== null && message.skipAnswer === null) {
       return (
         <SkipRequestActions
           holeNumber={message.skipHoleNumber}
-          onAnswer={(answer) => answerSkipRequest(message, answer).catch(showError)}
+          onAnswer={(answer) =>
+            runAction({ sendRequest: () => answerSkipRequest(message, answer) })
+          }
         />
       );
     }
@@ -47,7 +48,7 @@ export default function MessagesScreen(): ReactElement {
       <Button
         label="Acknowledge"
         icon="check"
-        onPress={() => acknowledgeMessage(message.id).catch(showError)}
+        onPress={() => runAction({ sendRequest: () => acknowledgeMessage(message.id) })}
       />
     );
   }

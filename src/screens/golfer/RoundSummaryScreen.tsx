@@ -36,7 +36,7 @@ export default function RoundSummaryScreen({
         query={query}
         skeleton={SKELETON}
         onBack={goHome}
-        pendingSummary={pendingSummary ? `${pendingSummary} saved on this phone` : undefined}
+        pendingSummary={pendingSummary ?? undefined}
       >
         {(summary) => <SummaryCards summary={summary} />}
       </QueryView>

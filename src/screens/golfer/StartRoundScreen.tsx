@@ -17,6 +17,7 @@ import { useJoinForm } from '@/components/startRound/useJoinForm';
 import { useNewFlightForm } from '@/components/startRound/useNewFlightForm';
 import { useRoundStart } from '@/components/startRound/useRoundStart';
 import { useOptionalActiveRound } from '@/hooks/useActiveRound';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { RootScreenProps } from '@/navigation/types';
 
 type Mode = 'create' | 'join';
@@ -37,6 +38,7 @@ export default function StartRoundScreen({
   const joinForm = useJoinForm(normalizeCode(String(initialCode ?? '')));
   const { submission, answerExplanation } = useRoundStart();
   const isBusy = submission.isPending;
+  useUnsavedChangesGuard(newFlightForm.guests.length > 0 && !isBusy && !submission.data);
 
   function getAction(): ButtonProps | undefined {
     if (mode === 'create') {

@@ -1,13 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { Fragment, type ReactElement } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
 import {
   Button,
   EmptyView,
   Notice,
   SectionHeading,
-  useConfirm,
+  useActionRunner,
   useToast,
 } from '@/components/common';
 import { Screen } from '@/components/layout';
@@ -15,22 +14,21 @@ import SyncRowList from '@/components/sync/SyncRowList';
 import { groupDeadLetters, listSyncRows } from '@/components/sync/syncRows';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOutbox } from '@/hooks/useSyncStatus';
-import type { RootScreenProps } from '@/navigation/types';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 
-const DISMISSAL_QUESTION = {
+const DISMISSAL_CONFIRMATION = {
   title: 'Clear this list?',
   message: 'The changes that were not accepted are removed from this phone.',
   confirmLabel: 'Clear',
   isDestructive: true,
 };
 
-export default function SyncStatusScreen({
-  navigation,
-}: RootScreenProps<'SyncStatus'>): ReactElement {
+export default function SyncStatusScreen(): ReactElement {
   const { entries, deadLetters, flushOutbox, dismissDeadLetters } = useOutbox();
   const isOnline = useIsOnline();
-  const confirm = useConfirm();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
+  const runAction = useActionRunner();
   const flush = useMutation({
     mutationFn: flushOutbox,
     onSuccess: (isEmpty) => {
@@ -38,19 +36,13 @@ export default function SyncStatusScreen({
         showToast('Could not send yet. Everything stays saved on this phone.', { isError: true });
     },
   });
-  const dismissal = useMutation({
-    mutationFn: async () => {
-      if (await confirm(DISMISSAL_QUESTION)) await dismissDeadLetters();
-    },
-    onError: (error) => showToast(getErrorMessage(error), { isError: true }),
-  });
   // A single fix is on its way, and would make the list flash every 15 s.
   const isWaiting = entries.length > 1 || entries.some(({ type }) => type !== 'fix');
 
   return (
     <Screen
       title="Unsent changes"
-      onBack={navigation.goBack}
+      onBack={closeScreen}
       actions={
         isWaiting && (
           <Button
@@ -68,7 +60,7 @@ export default function SyncStatusScreen({
           illustration="scorecard"
           title="Everything is sent"
           message="Without signal, your scores and messages wait here and are sent later."
-          action={{ label: 'Done', onPress: navigation.goBack }}
+          action={{ label: 'Done', onPress: closeScreen }}
         />
       )}
       {deadLetters.length > 0 && (
@@ -82,7 +74,13 @@ export default function SyncStatusScreen({
               <SyncRowList rows={rows} tone="warning" />
             </Fragment>
           ))}
-          <Button variant="outlined" label="Clear this list" onPress={() => dismissal.mutate()} />
+          <Button
+            variant="outlined"
+            label="Clear this list"
+            onPress={() =>
+              runAction({ confirmation: DISMISSAL_CONFIRMATION, sendRequest: dismissDeadLetters })
+            }
+          />
         </>
       )}
       {isWaiting && (

@@ -6,7 +6,7 @@ import { radii, spacing, useAppTheme } from '@/theme';
 import { MISSING_VALUE } from '@/utils';
 
 import type { PlayerScore } from '../playerColumns';
-import { describeStrokes } from '../scoreLabels';
+import { describeStrokes } from '../scoreWording';
 
 interface PlayerTilesProps {
   players: PlayerScore[];

@@ -15,7 +15,7 @@ import {
 import { MIN_TOUCH_SIZE, spacing, useAppTheme } from '@/theme';
 
 import type { PlayerScore } from '../playerColumns';
-import { describeStrokes, FAIRWAY_APPEARANCES, getRecordedFairway } from '../scoreLabels';
+import { describeStrokes, FAIRWAY_APPEARANCES, getRecordedFairway } from '../scoreWording';
 import { listCountOptions } from './countOptions';
 
 interface ScoreDetailsProps {

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@/utils';
 
 import type { PlayerScore } from '../playerColumns';
-import { formatScoreName } from '../scoreLabels';
+import { formatScoreName } from '../scoreWording';
 import StrokesKey, { KEY_HEIGHT, KEY_MARGIN } from './StrokesKey';
 import type { Strokes } from './useHoleScoring';
 

@@ -5,7 +5,7 @@ import { useRoundActions } from '@/hooks/useActiveRound';
 import { useServices } from '@/hooks/useServices';
 
 import type { PlayerScore } from '../playerColumns';
-import { getRecordedFairway } from '../scoreLabels';
+import { getRecordedFairway } from '../scoreWording';
 import { advanceCursor, createCursor, moveCursor } from './scoreCursor';
 
 export type Strokes = NonNullable<ScoreChanges['strokes']>;

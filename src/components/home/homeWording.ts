@@ -2,14 +2,20 @@ import type { RoundTotals, Timestamp } from '@fairpace/domain';
 
 import type { PastRound } from '@/api/generated';
 import type { ActiveRound } from '@/hooks/useActiveRound';
-import { formatFlightStart, formatLocalDate, formatScoreToPar, joinDetails } from '@/utils';
+import {
+  formatFlightStart,
+  formatLocalDate,
+  formatScoreToPar,
+  getFirstName,
+  joinDetails,
+} from '@/utils';
 
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 18;
 const FULL_ROUND_HOLE_COUNT = 18;
 
 export function formatGreeting(displayName: string, hour: number): string {
-  const [firstName] = displayName.split(/\s+/);
+  const firstName = getFirstName(displayName);
   if (hour < AFTERNOON_START_HOUR) return `Good morning, ${firstName}`;
   return `Good ${hour < EVENING_START_HOUR ? 'afternoon' : 'evening'}, ${firstName}`;
 }

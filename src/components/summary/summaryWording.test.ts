@@ -1,4 +1,4 @@
-import { describeFairwayComparison, describePaceDelta } from './summaryLabels';
+import { describeFairwayComparison, describePaceDelta } from './summaryWording';
 
 it.each([
   [-3.2, '3 min under par time'],

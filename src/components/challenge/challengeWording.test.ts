@@ -1,5 +1,5 @@
 import { createMockRankingRow } from '../../../dev/mock-server/handlers/rankings';
-import { formatChipLabel } from './challengeLabels';
+import { formatChipLabel } from './challengeWording';
 
 const TOTALS = { thru: 6, toPar: 4, netToPar: -1, fairwayPoints: 4 };
 

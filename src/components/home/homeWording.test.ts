@@ -4,7 +4,7 @@ import {
   describePastRound,
   describeScoredHoles,
   formatGreeting,
-} from './homeText';
+} from './homeWording';
 
 const TEE_TIME = Date.parse('2027-06-12T08:30:00Z');
 
@@ -22,7 +22,7 @@ function createRound({
   };
 }
 
-test.each([
+it.each([
   [11, 'Good morning, Alex'],
   [12, 'Good afternoon, Alex'],
   [18, 'Good evening, Alex'],
@@ -30,7 +30,7 @@ test.each([
   expect(formatGreeting('Alex Moreau', hour)).toBe(expected);
 });
 
-test.each([
+it.each([
   [{ status: 'waiting' }, 0, 'Today 9:30 · Hole 1 · Flight K7M2QD'],
   [{ holeNumber: 7 }, 6, 'Hole 7 of 18 · +4 after 6 · Flight K7M2QD'],
   [{ startHole: 10, holeCount: 9, holeNumber: 12 }, 2, 'Hole 12 · +4 after 2 · Flight K7M2QD'],
@@ -39,14 +39,14 @@ test.each([
   expect(describeActiveRound(createRound(options), { toPar: 4, thru }, TEE_TIME)).toBe(expected);
 });
 
-test.each([
+it.each([
   [2026, 'Sat 6 June · Yellow tees'],
   [2027, '6 Jun 2026 · Yellow tees'],
 ])('describes a round of 2026 in %i as "%s"', (currentYear, expected) => {
   expect(describePastRound(createMockPastRound(), currentYear)).toBe(expected);
 });
 
-test.each([
+it.each([
   [{ thru: 18, holeCount: 18 }, null],
   [{ thru: 9, holeCount: 9 }, '9 holes'],
   [{ thru: 12, holeCount: 18 }, '12 of 18 holes'],
