@@ -6,12 +6,6 @@ import { addMockScore } from '../../dev/mock-server/handlers/scores';
 import { failRoute } from '../../test/support/mockApi';
 import { renderRound } from '../../test/support/renderApp';
 
-// The real sheet closes at the end of an animation, which needs a layout that Jest does not have.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-
 const SUSPENSION = {
   id: 'suspension-1',
   reason: 'Lightning',
@@ -47,7 +41,7 @@ describe('when the flight finishes', () => {
     await finishFlight(services);
     const doneButton = await screen.findByText('Done');
     expect(screen.queryByText('View scorecard')).toBeNull();
-    await fireEventAsync(doneButton, 'close');
+    await fireEventAsync.press(doneButton);
 
     expect(await screen.findByText('View scorecard')).toBeOnTheScreen();
   });

@@ -1,11 +1,11 @@
-import { renderAsync } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 
 import App from '@/App';
 import ConsoleNavigator from '@/navigation/ConsoleNavigator';
 import PhoneNavigator from '@/navigation/PhoneNavigator';
 
 import { accountRecords, MOCK_CLUB } from '../../dev/mock-server/handlers/accounts';
-import { createTestServices, signIn, startRound } from './testServices';
+import { createTestServices, restartProcess, signIn, startRound } from './testServices';
 
 function createInitialLinking(routes) {
   return {
@@ -33,6 +33,14 @@ async function renderApp(navigator, { routes, isSignedIn = true, services: overr
 /** Renders the phone app, optionally on the stack `routes`, and returns its fake services. */
 export function renderPhoneApp(options = {}) {
   return renderApp(<PhoneNavigator />, options);
+}
+
+/** Replaces the rendered phone app with a cold start. `prepare` runs before anything renders. */
+export async function restartPhoneApp(previousServices, prepare) {
+  await screen.unmountAsync();
+  const services = restartProcess(previousServices);
+  await prepare?.(services);
+  await renderAsync(<App services={services} navigator={<PhoneNavigator />} />);
 }
 
 /** Starts the round of `flightRecords.flight`, and renders `tab` with `routes` stacked on top. */

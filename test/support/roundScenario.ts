@@ -4,12 +4,11 @@ import { focusManager } from '@tanstack/react-query';
 import { createMessageActions } from '@/services/round/messageActions';
 import { createRoundActions } from '@/services/round/roundActions';
 import { useClockStore } from '@/stores/clockStore';
-import { useSessionStore } from '@/stores/sessionStore';
 
 import { MOCK_COURSE } from '../../dev/mock-server/handlers/courses';
 import { createMockFlight, flightRecords } from '../../dev/mock-server/handlers/flights';
 import { fixRecords } from '../../dev/mock-server/handlers/fixes';
-import { createTestServices, signIn, startRound } from './testServices';
+import { createTestServices, restartProcess, signIn, startRound } from './testServices';
 
 // Drives the round runtime with no component mounted. The clock moves only by `advanceClock`.
 
@@ -55,13 +54,6 @@ export async function startPhone(overrides) {
   const phone = await createPhone(services);
   await phone.client.synchronize();
   return phone;
-}
-
-/** Ends the process and builds a new one's services. Storage and location updates survive. */
-export function restartProcess({ roundRuntime, tokenStorage, location }) {
-  roundRuntime.stop();
-  useSessionStore.setState(useSessionStore.getInitialState());
-  return createTestServices({ tokenStorage, location });
 }
 
 export async function restartPhone(phone) {

@@ -1,9 +1,8 @@
-import { cleanupAsync } from '@testing-library/react-native';
-
 import { createLocator } from '@/services/location/locator';
 import { createRoundActions } from '@/services/round/roundActions';
 import { RoundRuntime } from '@/services/round/roundRuntime';
 import { connectToApi } from '@/services/session/connectToApi';
+import { useSessionStore } from '@/stores/sessionStore';
 
 import { MOCK_API_URL } from '../../dev/mock-server/createHandler';
 import { accountRecords } from '../../dev/mock-server/handlers/accounts';
@@ -18,8 +17,7 @@ import './mockApi';
 
 const runtimes = [];
 
-afterEach(async () => {
-  await cleanupAsync();
+afterEach(() => {
   for (const runtime of runtimes.splice(0)) runtime.stop();
 });
 
@@ -42,6 +40,13 @@ export function createTestServices({ tokenStorage = createFakeTokenStorage(), ..
   const roundRuntime = new RoundRuntime(services);
   runtimes.push(roundRuntime);
   return { locator: createLocator(services.location), ...services, roundRuntime };
+}
+
+/** Ends the process and builds a new one's services. Storage and location updates survive. */
+export function restartProcess({ roundRuntime, tokenStorage, location }) {
+  roundRuntime.stop();
+  useSessionStore.setState(useSessionStore.getInitialState());
+  return createTestServices({ tokenStorage, location });
 }
 
 /** Resolves to the user's `RoundClient`. */

@@ -14,3 +14,9 @@ export async function fillFields(textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel))
     await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
+
+export async function addGuest(name) {
+  await pressControl('Add a guest');
+  await fillFields({ Name: name });
+  await pressControl('Add');
+}

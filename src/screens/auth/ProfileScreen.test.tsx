@@ -11,6 +11,8 @@ import { renderPhoneApp } from '../../../test/support/renderApp';
 import { startRound } from '../../../test/support/testServices';
 import { fillFields, pressControl } from '../../../test/support/userActions';
 
+jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
+
 function renderProfile(options) {
   const routes = [{ name: 'HomeTabs', state: { routes: [{ name: 'Profile' }] } }];
   return renderPhoneApp({ routes, ...options });
@@ -31,6 +33,12 @@ it('shows a saved name', async () => {
   await pressControl('Save');
 
   expect(await screen.findByRole('heading', { name: 'Alex Lee' })).toBeOnTheScreen();
+});
+
+it("shows the app's version", async () => {
+  await renderProfile();
+
+  expect(await screen.findByText('Fairpace 1.2.3')).toBeOnTheScreen();
 });
 
 it('stores the distance unit', async () => {

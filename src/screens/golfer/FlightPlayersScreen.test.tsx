@@ -4,19 +4,13 @@ import { Share } from 'react-native';
 import { flightRecords } from '../../../dev/mock-server/handlers/flights';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderRound } from '../../../test/support/renderApp';
-import { fillFields, pressControl } from '../../../test/support/userActions';
+import { addGuest, pressControl } from '../../../test/support/userActions';
 
 function renderPlayers() {
   return renderRound({ routes: [{ name: 'FlightPlayers' }] });
 }
 
-async function addGuest(name) {
-  await pressControl('Add a guest');
-  await fillFields({ Name: name });
-  await pressControl('Add');
-}
-
-test('shares the code with its link', async () => {
+it('shares the code with its link', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await renderPlayers();
 
@@ -25,7 +19,7 @@ test('shares the code with its link', async () => {
   expect(share.mock.calls[0][0].message).toContain('/console/join?code=K7M2QX');
 });
 
-test('adds a guest', async () => {
+it('adds a guest', async () => {
   await renderPlayers();
 
   await addGuest('Robin Ashby');
@@ -33,7 +27,7 @@ test('adds a guest', async () => {
   expect(await screen.findByText('3 of 5')).toBeOnTheScreen();
 });
 
-test("keeps a guest's name when saving fails", async () => {
+it("keeps a guest's name when saving fails", async () => {
   failRoute('post', '/flights/:flightId/guests', 409, 'flight_full', { limit: 5 });
   await renderPlayers();
 
@@ -43,7 +37,7 @@ test("keeps a guest's name when saving fails", async () => {
   expect(screen.getByDisplayValue('Robin Ashby')).toBeOnTheScreen();
 });
 
-test('removes a guest after a confirmation', async () => {
+it('removes a guest after a confirmation', async () => {
   await renderPlayers();
 
   await pressControl('Remove Sam Okafor');
@@ -52,7 +46,7 @@ test('removes a guest after a confirmation', async () => {
   expect(await screen.findByText('1 of 5')).toBeOnTheScreen();
 });
 
-test("offers no guests in an event's flight", async () => {
+it("offers no guests in an event's flight", async () => {
   flightRecords.flight.event = {
     id: 'event-1',
     name: 'Midsummer Cup',
@@ -66,7 +60,7 @@ test("offers no guests in an event's flight", async () => {
   expect(screen.queryByText('Add a guest')).toBeNull();
 });
 
-test('returns to Home and stops tracking after leaving', async () => {
+it('returns to Home and stops tracking after leaving', async () => {
   const { location } = await renderPlayers();
 
   await pressControl('Leave flight');

@@ -13,7 +13,7 @@ import {
 import { mockServer } from '../../../dev/mock-server/server';
 import { createFakeLocation } from '../../../test/fakes/fakeLocation';
 import { renderPhoneApp } from '../../../test/support/renderApp';
-import { fillFields, pressControl } from '../../../test/support/userActions';
+import { addGuest, fillFields, pressControl } from '../../../test/support/userActions';
 
 function renderStartRound({ code, access = 'granted', position = MOCK_COURSE.centre } = {}) {
   const location = createFakeLocation();
@@ -43,7 +43,7 @@ function findRoundFooter() {
 }
 
 describe('a new flight', () => {
-  test('starts now on the latest course and tee set with one tap', async () => {
+  it('starts now on the latest course and tee set with one tap', async () => {
     markCourseAsRecent();
     const { location } = await renderStartRound();
 
@@ -62,15 +62,13 @@ describe('a new flight', () => {
     expect(location.isTracking()).toBe(true);
   });
 
-  test('is created with the chosen course, holes and guests', async () => {
+  it('is created with the chosen course, holes and guests', async () => {
     await renderStartRound();
     await pressControl(/Heron Lakes/);
     await pressControl('9 holes', 'radio');
     await pressControl('Start on: Hole 1');
     await pressControl('Hole 10', 'menuitem');
-    await pressControl('Add a guest');
-    await fillFields({ Name: 'Robin' });
-    await pressControl('Add');
+    await addGuest('Robin');
 
     await pressControl('Start round');
 
@@ -79,7 +77,17 @@ describe('a new flight', () => {
     expect(flightRecords.flight.players.at(-1).name).toBe('Robin');
   });
 
-  test('shows an empty state for a search without results', async () => {
+  it('asks before it discards added guests', async () => {
+    markCourseAsRecent();
+    await renderStartRound();
+    await addGuest('Robin');
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
+  it('shows an empty state for a search without results', async () => {
     await renderStartRound();
 
     await fillFields({ 'Search by course or town': 'Nowhere' });
@@ -87,7 +95,7 @@ describe('a new flight', () => {
     expect(await screen.findByText('No course found')).toBeOnTheScreen();
   });
 
-  test('needs a tee time once the first position is away from the course', async () => {
+  it('needs a tee time once the first position is away from the course', async () => {
     markCourseAsRecent();
     await renderStartRound({
       access: 'undetermined',
@@ -101,7 +109,7 @@ describe('a new flight', () => {
     expect(joiningRecords.requests).toEqual([]);
   });
 
-  test('starts without the system prompt when the explanation is declined', async () => {
+  it('starts without the system prompt when the explanation is declined', async () => {
     markCourseAsRecent();
     const { location } = await renderStartRound({ access: 'undetermined' });
 
@@ -112,7 +120,7 @@ describe('a new flight', () => {
     expect(location.requestPermission).not.toHaveBeenCalled();
   });
 
-  test('waits on Home without tracking when its tee time is hours away', async () => {
+  it('waits on Home without tracking when its tee time is hours away', async () => {
     markCourseAsRecent();
     flightRecords.flight.plan.teeTime += 5 * MS_PER_HOUR;
     const { location } = await renderStartRound();
@@ -123,13 +131,11 @@ describe('a new flight', () => {
     expect(location.isTracking()).toBe(false);
   });
 
-  test('keeps its id when the start is repeated after a failure', async () => {
+  it('keeps its id when the start is repeated after a failure', async () => {
     markCourseAsRecent();
     failOnce('/flights/:flightId/guests', 500, 'internal_error');
     await renderStartRound();
-    await pressControl('Add a guest');
-    await fillFields({ Name: 'Robin' });
-    await pressControl('Add');
+    await addGuest('Robin');
     await pressControl('Start round');
     await screen.findByText(/Something went wrong on our side/);
 
@@ -141,13 +147,13 @@ describe('a new flight', () => {
 });
 
 describe('a code', () => {
-  test('shows its error beside the field', async () => {
+  it('shows its error beside the field', async () => {
     await renderStartRound({ code: 'ZZZZZZ' });
 
     expect(await screen.findByText(/No flight or event has this code/)).toBeOnTheScreen();
   });
 
-  test("takes over a guest's column", async () => {
+  it("takes over a guest's column", async () => {
     joiningRecords.previewsByCode.K7M2QX = createMockFlightPreview({
       guests: [{ roundId: 'round-2', name: 'Al' }],
     });
@@ -162,7 +168,7 @@ describe('a code', () => {
     expect(joiningRecords.requests).toEqual([{ code: 'K7M2QX', guestRoundId: 'round-2' }]);
   });
 
-  test('moves a golfer out of their current flight after a confirmation', async () => {
+  it('moves a golfer out of their current flight after a confirmation', async () => {
     joiningRecords.previewsByCode.K7M2QX = createMockFlightPreview();
     failOnce('/flights/join', 409, 'already_in_flight', { flightId: 'flight-0' });
     await renderStartRound({ code: 'K7M2QX' });
@@ -173,7 +179,7 @@ describe('a code', () => {
     expect(await findRoundFooter()).toBeOnTheScreen();
   });
 
-  test('creates a flight in an event with open entry', async () => {
+  it('creates a flight in an event with open entry', async () => {
     joiningRecords.previewsByCode.MC7X4P = createMockEntryPreview({ isOpenEntryEnabled: true });
     await renderStartRound({ code: 'MC7X4P' });
     await pressControl('Later today', 'radio');

@@ -9,10 +9,10 @@ import {
   createPosition,
   HOLES,
   listUploadedFixes,
-  restartProcess,
   startPhone,
   TEE_TIME,
 } from '../../../test/support/roundScenario';
+import { restartProcess } from '../../../test/support/testServices';
 
 const SUSPENSION = { id: 'suspension-1', reason: 'Lightning', startedAt: TEE_TIME, endedAt: null };
 

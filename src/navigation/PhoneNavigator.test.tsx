@@ -1,0 +1,89 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { applyMockInputs } from '../../dev/mock-server/handlers/flights';
+import { addMockMessage } from '../../dev/mock-server/handlers/messages';
+import { createMockPastRound, pastRoundRecords } from '../../dev/mock-server/handlers/pastRounds';
+import { failRoute, setOffline } from '../../test/support/mockApi';
+import { renderPhoneApp, renderRound, restartPhoneApp } from '../../test/support/renderApp';
+import { pressControl, pressTexts } from '../../test/support/userActions';
+
+function readQueryCache() {
+  return AsyncStorage.getItem('user:user-1:query-cache');
+}
+
+function waitForQueryCache(expected) {
+  return waitFor(async () => expect(await readQueryCache()).toContain(expected));
+}
+
+describe('a cold start without signal', () => {
+  it('shows the past rounds on Home', async () => {
+    pastRoundRecords.rounds = [createMockPastRound({ id: 'past-round' })];
+    const services = await renderPhoneApp();
+    await waitForQueryCache('past-round');
+
+    await restartPhoneApp(services, () => setOffline());
+
+    expect(await screen.findByText('9/14 fairways')).toBeOnTheScreen();
+  });
+
+  it('opens the Hole view of the round in play', async () => {
+    applyMockInputs([{ type: 'set_hole', holeNumber: 7, at: Date.now() }]);
+    const services = await renderRound();
+
+    await restartPhoneApp(services, () => setOffline());
+
+    expect(await screen.findByText('Hole 7')).toBeOnTheScreen();
+  });
+
+  it('shows an unsent score on the scorecard', async () => {
+    const services = await renderRound();
+    await act(async () => setOffline());
+    await pressTexts('Score', 'Bogey');
+
+    await restartPhoneApp(services);
+    await pressTexts('Card');
+
+    expect(await screen.findByLabelText(/^Hole 1, .*You: 5 strokes/)).toBeOnTheScreen();
+  });
+});
+
+it('stores no session token with a query whose refetch failed', async () => {
+  const { socket } = await renderPhoneApp();
+  await screen.findByText('No rounds yet');
+  failRoute('get', '/me/rounds', 500, 'internal_error');
+
+  await act(async () => socket.emit('connect'));
+  await waitForQueryCache('"status":"error"');
+
+  expect(await readQueryCache()).not.toContain('Bearer');
+});
+
+describe('a press on a message alert', () => {
+  it('opens Messages from another screen', async () => {
+    const { id } = addMockMessage();
+    const { roundRuntime } = await renderRound({ routes: [{ name: 'SyncStatus' }] });
+
+    await act(() => roundRuntime.handleAlertPress(id));
+
+    expect(await screen.findByText('Please close the gap')).toBeOnTheScreen();
+  });
+
+  it('opens Messages when it starts the app', async () => {
+    const { id } = addMockMessage();
+    const services = await renderRound();
+
+    await restartPhoneApp(services, ({ roundRuntime }) => roundRuntime.handleAlertPress(id));
+
+    expect(await screen.findByText('Please close the gap')).toBeOnTheScreen();
+  });
+});
+
+it('goes to Home from a screen whose round has closed beneath it', async () => {
+  const { roundRuntime } = await renderRound({ routes: [{ name: 'SyncStatus' }] });
+  await act(() => roundRuntime.store.getState().client.cache.closeRound('flight-1'));
+
+  await pressControl('Done');
+
+  expect(await screen.findByLabelText('Profile')).toBeOnTheScreen();
+});
