@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import {
   type BroadcastResult,
   delayCourseFlights,
@@ -5,7 +7,9 @@ import {
   sendCourseBroadcast,
   sendEventBroadcast,
 } from '@/api/generated';
+import { getStartSheetQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import type { FlightScope } from '@/api/liveFlights';
+import { refetchAfterChange } from '@/api/refetchAfterChange';
 
 import { type Mutation, useIdempotentMutation } from './useIdempotentMutation';
 import { useLiveFlightsRefetch } from './useLiveFlights';
@@ -19,11 +23,17 @@ export function useSendBroadcast(scope: FlightScope): Mutation<string, Broadcast
 }
 
 export function useDelayFlights(scope: FlightScope): Mutation<number, BroadcastResult> {
+  const client = useQueryClient();
+  const refetchFlights = useLiveFlightsRefetch();
   return useIdempotentMutation(
     (id, minutes: number) =>
       'courseId' in scope
         ? delayCourseFlights({ path: scope, body: { id, minutes } })
         : delayEventFlights({ path: scope, body: { id, minutes } }),
-    useLiveFlightsRefetch(),
+    () =>
+      Promise.all([
+        refetchFlights(),
+        'eventId' in scope && refetchAfterChange(client, getStartSheetQueryKey({ path: scope })),
+      ]),
   );
 }

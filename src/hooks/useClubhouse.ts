@@ -9,7 +9,8 @@ import {
   revokeClubhouseLink,
 } from '@/api/generated';
 
-import { type EventMutation, useEventMutation } from './useEvents';
+import { useEventMutation } from './useEvents';
+import type { Mutation } from './useIdempotentMutation';
 
 /** The clubhouse screen is not signed in, so it has no socket. */
 const CLUBHOUSE_REFETCH_INTERVAL_MS = 10 * MS_PER_SECOND;
@@ -25,10 +26,10 @@ export function useClubhouseLeaderboard(
   });
 }
 
-export function useCreateClubhouseLink(eventId: string): EventMutation<void, ClubhouseLink> {
+export function useCreateClubhouseLink(eventId: string): Mutation<void, ClubhouseLink> {
   return useEventMutation(eventId, () => createClubhouseLink({ path: { eventId } }));
 }
 
-export function useRevokeClubhouseLink(eventId: string): EventMutation<void> {
+export function useRevokeClubhouseLink(eventId: string): Mutation<void> {
   return useEventMutation(eventId, () => revokeClubhouseLink({ path: { eventId } }));
 }

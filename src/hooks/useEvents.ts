@@ -1,10 +1,4 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   createEvent,
@@ -24,13 +18,8 @@ import {
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
 
+import type { Mutation } from './useIdempotentMutation';
 import { useSocketEvent } from './useSocket';
-
-export type EventMutation<Variables, Result = unknown> = UseMutationResult<
-  Result,
-  unknown,
-  Variables
->;
 
 /** Returns a function that refetches the query of every operation under /events/{eventId}. */
 function useEventRefetch(eventId: string): () => Promise<void> {
@@ -68,7 +57,7 @@ export function useEvent(eventId: string): UseQueryResult<EventDetail, unknown> 
 export function useEventMutation<Variables, Result>(
   eventId: string,
   sendRequest: (variables: Variables) => Promise<{ data: Result }>,
-): EventMutation<Variables, Result> {
+): Mutation<Variables, Result> {
   const refetchQueries = useEventRefetch(eventId);
   return useMutation({
     mutationFn: async (variables: Variables) => (await sendRequest(variables)).data,
@@ -78,7 +67,7 @@ export function useEventMutation<Variables, Result>(
   });
 }
 
-export function useCreateEvent(): EventMutation<CreateEventRequest, EventDetail> {
+export function useCreateEvent(): Mutation<CreateEventRequest, EventDetail> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async (body: CreateEventRequest) => (await createEvent({ body })).data,
@@ -86,19 +75,19 @@ export function useCreateEvent(): EventMutation<CreateEventRequest, EventDetail>
   });
 }
 
-export function useUpdateEvent(eventId: string): EventMutation<EventSettings> {
+export function useUpdateEvent(eventId: string): Mutation<EventSettings> {
   return useEventMutation(eventId, (body: EventSettings) =>
     updateEvent({ path: { eventId }, body }),
   );
 }
 
-export function useSetEventStatus(eventId: string): EventMutation<EventStatusRequest> {
+export function useSetEventStatus(eventId: string): Mutation<EventStatusRequest> {
   return useEventMutation(eventId, (body: EventStatusRequest) =>
     setEventStatus({ path: { eventId }, body }),
   );
 }
 
-export function useDeleteEvent(eventId: string): EventMutation<void> {
+export function useDeleteEvent(eventId: string): Mutation<void> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => deleteEvent({ path: { eventId } }),

@@ -20,8 +20,9 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 
-import { type EventMutation, useEventMutation } from './useEvents';
+import { useEventMutation } from './useEvents';
 import { useFileExport } from './useFileExport';
+import type { Mutation } from './useIdempotentMutation';
 
 type HoleCorrection = ScoreCorrection & { roundId: string; holeNumber: number };
 
@@ -44,7 +45,7 @@ export function useParticipantCard(
   });
 }
 
-export function useCorrectScore(eventId: string): EventMutation<HoleCorrection> {
+export function useCorrectScore(eventId: string): Mutation<HoleCorrection> {
   return useEventMutation(eventId, ({ roundId, holeNumber, ...body }: HoleCorrection) =>
     correctScore({ path: { roundId, holeNumber }, body }),
   );
@@ -62,7 +63,7 @@ export function useLateScores(eventId: string): UseQueryResult<LateScore[], unkn
   });
 }
 
-export function useResolveLateScores(eventId: string): EventMutation<LateScoreResolution> {
+export function useResolveLateScores(eventId: string): Mutation<LateScoreResolution> {
   return useEventMutation(eventId, (body: LateScoreResolution) =>
     resolveLateScores({ path: { eventId }, body }),
   );

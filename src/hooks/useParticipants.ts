@@ -8,30 +8,31 @@ import {
   setParticipantStatus,
 } from '@/api/generated';
 
-import { type EventMutation, useEventMutation } from './useEvents';
+import { useEventMutation } from './useEvents';
+import type { Mutation } from './useIdempotentMutation';
 
 type ParticipantValues = ParticipantRequest & { participantId: string };
 type StatusChange = { participantId: string; status: ParticipantStatus };
 
-export function useSaveParticipant(eventId: string): EventMutation<ParticipantValues, Participant> {
+export function useSaveParticipant(eventId: string): Mutation<ParticipantValues, Participant> {
   return useEventMutation(eventId, ({ participantId, ...body }: ParticipantValues) =>
     saveParticipant({ path: { eventId, participantId }, body }),
   );
 }
 
-export function useSetParticipantStatus(eventId: string): EventMutation<StatusChange> {
+export function useSetParticipantStatus(eventId: string): Mutation<StatusChange> {
   return useEventMutation(eventId, ({ participantId, status }: StatusChange) =>
     setParticipantStatus({ path: { eventId, participantId }, body: { status } }),
   );
 }
 
-export function useReleaseParticipant(eventId: string): EventMutation<string> {
+export function useReleaseParticipant(eventId: string): Mutation<string> {
   return useEventMutation(eventId, (participantId: string) =>
     releaseParticipant({ path: { eventId, participantId } }),
   );
 }
 
-export function useRemoveParticipant(eventId: string): EventMutation<string> {
+export function useRemoveParticipant(eventId: string): Mutation<string> {
   return useEventMutation(eventId, (participantId: string) =>
     removeParticipant({ path: { eventId, participantId } }),
   );

@@ -16,7 +16,8 @@ import {
 } from '@/api/generated';
 import type { PickedFile } from '@/services/files/types';
 
-import { type EventMutation, useEventMutation } from './useEvents';
+import { useEventMutation } from './useEvents';
+import type { Mutation } from './useIdempotentMutation';
 
 export type StartListFileOptions = NonNullable<ReadStartListFileData['query']>;
 
@@ -25,9 +26,7 @@ export interface StartListSource {
   options: StartListFileOptions;
 }
 
-export function useReadStartListFile(
-  eventId: string,
-): EventMutation<StartListSource, StartListFile> {
+export function useReadStartListFile(eventId: string): Mutation<StartListSource, StartListFile> {
   return useMutation({
     mutationFn: async ({ file, options }: StartListSource) =>
       (await readStartListFile({ ...file.requestOptions, path: { eventId }, query: options })).data,
@@ -47,9 +46,7 @@ export function useStartListPreview(
   });
 }
 
-export function useImportStartList(
-  eventId: string,
-): EventMutation<StartListRequest, StartListPreview> {
+export function useImportStartList(eventId: string): Mutation<StartListRequest, StartListPreview> {
   return useEventMutation(eventId, (body: StartListRequest) =>
     importStartList({ path: { eventId }, body }),
   );

@@ -15,7 +15,8 @@ import { getStartSheetOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
 
-import { type EventMutation, useEventMutation } from './useEvents';
+import { useEventMutation } from './useEvents';
+import type { Mutation } from './useIdempotentMutation';
 import { useSocketEvent } from './useSocket';
 
 type FlightValues = EventFlightRequest & { flightId: string };
@@ -42,25 +43,25 @@ export function useStartSheet(eventId: string): UseQueryResult<StartSheet, unkno
   return query;
 }
 
-export function useDrawFlights(eventId: string): EventMutation<DrawRequest, StartSheet> {
+export function useDrawFlights(eventId: string): Mutation<DrawRequest, StartSheet> {
   return useEventMutation(eventId, (body: DrawRequest) =>
     drawEventFlights({ path: { eventId }, body }),
   );
 }
 
-export function useSaveEventFlight(eventId: string): EventMutation<FlightValues> {
+export function useSaveEventFlight(eventId: string): Mutation<FlightValues> {
   return useEventMutation(eventId, ({ flightId, ...body }: FlightValues) =>
     saveEventFlight({ path: { eventId, flightId }, body }),
   );
 }
 
-export function useDeleteEventFlight(eventId: string): EventMutation<string> {
+export function useDeleteEventFlight(eventId: string): Mutation<string> {
   return useEventMutation(eventId, (flightId: string) =>
     deleteEventFlight({ path: { eventId, flightId } }),
   );
 }
 
-export function useAssignParticipants(eventId: string): EventMutation<AssignmentPlan> {
+export function useAssignParticipants(eventId: string): Mutation<AssignmentPlan> {
   return useEventMutation(
     eventId,
     async ({ assignments, withdrawnParticipantId }: AssignmentPlan) => {

@@ -16,6 +16,8 @@ export interface DataTableColumn<Item> {
   width?: number;
   flex?: number;
   align?: 'left' | 'center' | 'right';
+  /** Keeps inputs on one line when a message below one of them makes the row taller. */
+  isTopAligned?: boolean;
   /** The column is hidden while the table is narrower than this. */
   minTableWidth?: number;
 }
@@ -66,7 +68,11 @@ function DataTableRow<Item>({
     isSelected && { backgroundColor: colors.selected },
   ];
   const cells = columns.map((column) => (
-    <View key={column.title} role={isHeader ? 'columnheader' : 'cell'} style={getCellStyle(column)}>
+    <View
+      key={column.title}
+      role={isHeader ? 'columnheader' : 'cell'}
+      style={[getCellStyle(column), column.isTopAligned && !isHeader && styles.topAligned]}
+    >
       <View style={styles.cellContent}>{renderCellContent(column, item)}</View>
     </View>
   ));
@@ -97,5 +103,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   bodyRow: { minHeight: MIN_TOUCH_SIZE, borderTopWidth: 1 },
+  topAligned: { alignSelf: 'flex-start' },
   cellContent: { maxWidth: '100%' },
 });

@@ -26,7 +26,6 @@ export { default as Overlay } from './overlays/Overlay';
 export { useActionRunner } from './overlays/useActionRunner';
 export { PACE_APPEARANCES, type PaceDisplayStatus } from './paceAppearances';
 export { default as PaceStatusChip } from './PaceStatusChip';
-export { default as PaceStatusIcon } from './PaceStatusIcon';
 export { default as PagedList } from './PagedList';
 export { default as Row } from './Row';
 export { default as SearchField } from './SearchField';

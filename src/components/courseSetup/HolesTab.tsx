@@ -36,13 +36,13 @@ export default function HolesTab({
     edit: (course: CourseDraft) => CourseDraft,
   ): Promise<void> {
     const isBackNineEmpty = listChangedHoleNumbers(draft, setHoleCount(draft, 9)).length === 0;
-    const question = {
+    const confirmation = {
       title: `${verb} holes 10–18?`,
       message: 'What you entered and drew for these holes will be lost.',
       confirmLabel: verb,
       isDestructive: true,
     };
-    if (isBackNineEmpty || (await confirm(question))) editDraft(edit);
+    if (isBackNineEmpty || (await confirm(confirmation))) editDraft(edit);
   }
 
   const actions = (

@@ -29,10 +29,12 @@ export default function HolesTable({
     { title: 'Hole', width: 40, variant: 'headlineSmall', renderCell: ({ number }) => number },
     {
       title: 'Par',
+      isTopAligned: true,
       renderCell: ({ number }) => <HoleCell control={control} holeNumber={number} field="par" />,
     },
     {
       title: 'Stroke index',
+      isTopAligned: true,
       renderCell: ({ number }) => (
         <HoleCell
           control={control}
@@ -44,6 +46,7 @@ export default function HolesTable({
     },
     {
       title: 'Par time, min',
+      isTopAligned: true,
       renderCell: (hole) => (
         <HoleCell
           control={control}

@@ -9,7 +9,7 @@ import { usePageRotation } from './usePageRotation';
 
 interface LeaderboardSponsorsProps {
   sponsors: Sponsor[];
-  /** Further sponsors take turns. */
+  /** More sponsors than this rotate in groups of `maxCount`. */
   maxCount: number;
   logoHeight: number;
   hasCaption: boolean;

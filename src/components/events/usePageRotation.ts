@@ -14,7 +14,7 @@ const PAGE_DURATION_MS = 12 * MS_PER_SECOND;
 export function usePageRotation(pageCount: number): PageRotation {
   const [storedIndex, setStoredIndex] = useState(0);
   const [isPaused, setIsPaused] = useState(false);
-  // The field or the window can shrink while a late page is shown.
+  // `pageCount` can fall to `storedIndex` or below when rows are removed or the window grows.
   const pageIndex = storedIndex < pageCount ? storedIndex : 0;
   const nextIndex = pageIndex + 1 < pageCount ? pageIndex + 1 : 0;
 

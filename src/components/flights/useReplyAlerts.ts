@@ -24,6 +24,7 @@ export function useReplyAlerts(
     feedback.announceMessage();
     if (flightId === openFlightId) return;
     showToast(`${formatFlightLabel(flight, live.utcOffsetMinutes)} flight: ${body}`, {
+      icon: 'message-text',
       action: { label: 'Open', onPress: () => onOpenFlight(flightId) },
     });
   });

@@ -8,7 +8,7 @@ import OutlinedInput, { type OutlinedInputProps } from './OutlinedInput';
 
 interface PickerInputProps extends Pick<
   OutlinedInputProps,
-  'label' | 'isLabelHidden' | 'hint' | 'errorMessage' | 'isDisabled' | 'style'
+  'label' | 'hint' | 'errorMessage' | 'isDisabled' | 'style'
 > {
   /** The displayed choice; empty when there is none. */
   text: string;

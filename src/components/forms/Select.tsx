@@ -14,7 +14,6 @@ interface SelectProps<Value> {
   options: readonly SelectOption<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  isLabelHidden?: boolean;
   hint?: string;
   errorMessage?: string;
   isDisabled?: boolean;

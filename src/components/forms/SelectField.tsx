@@ -6,7 +6,6 @@ import Select, { type SelectOption } from './Select';
 
 interface SelectFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   options: readonly SelectOption<unknown>[];
-  isLabelHidden?: boolean;
 }
 
 export default function SelectField<Values extends FieldValues, Output>({

@@ -20,7 +20,7 @@ interface StaffScreenGuardProps {
   children: ReactNode;
 }
 
-/** Renders a staff screen once its role, club and course are in place, or else the reason why not. */
+/** Renders a staff screen when the user has its role and its scope is loaded; otherwise a fallback. */
 export default function StaffScreenGuard({
   route,
   onNavigate,

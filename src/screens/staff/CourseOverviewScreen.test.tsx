@@ -66,17 +66,26 @@ it('opens the only flight that needs a marshal', async () => {
   expect(await screen.findByText('1A flight')).toBeOnTheScreen();
 });
 
-it('announces a reply and marks its flight', async () => {
-  const flight = addMockLiveFlight({ shotgunLabel: '1A' });
+it('announces a reply', async () => {
+  addMockLiveFlight({ shotgunLabel: '1A' });
   const { socket, feedback } = await renderOverview();
 
-  flight.unreadReplyCount = 1;
   const message = addMockMessage({ senderRole: 'golfer', body: 'We need help' });
-  act(() => socket.emit('message:new', { message }));
+  await act(async () => socket.emit('message:new', { message }));
 
   expect(screen.getByText('1A flight: We need help')).toBeOnTheScreen();
-  expect(await screen.findByLabelText(/1 unread reply$/)).toBeOnTheScreen();
   expect(feedback.announceMessage).toHaveBeenCalledTimes(1);
+});
+
+it('marks the flight of a new reply', async () => {
+  const flight = addMockLiveFlight();
+  const { socket } = await renderOverview();
+
+  flight.unreadReplyCount = 1;
+  const message = addMockMessage({ senderRole: 'golfer' });
+  await act(async () => socket.emit('message:new', { message }));
+
+  expect(await screen.findByLabelText(/1 unread reply$/)).toBeOnTheScreen();
 });
 
 it('shows that the socket is disconnected', async () => {

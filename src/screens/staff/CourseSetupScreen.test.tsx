@@ -9,6 +9,7 @@ import {
 } from '../../../dev/mock-server/handlers/courseSetup';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../test/support/renderApp';
+import { fillFields, pressControl } from '../../../test/support/userActions';
 
 const CENTRE = { lat: 52, lng: 5 };
 
@@ -26,14 +27,6 @@ function storeDraft(values = {}) {
 const renderSetup = (params) => renderStaffScreen('CourseSetup', { params });
 const getSavedCourse = () => setupRecords.setups[0].course;
 
-async function pressControl(label) {
-  await fireEventAsync.press(await screen.findByLabelText(label));
-}
-
-async function typeText(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
-}
-
 it('offers walking on a phone, and says that an import needs a computer', async () => {
   courseRecords.courses = [];
 
@@ -43,7 +36,7 @@ it('offers walking on a phone, and says that an import needs a computer', async 
   expect(screen.getByText('Needs a computer')).toBeOnTheScreen();
 });
 
-it("saves the phone's position as the tee, then asks for the green", async () => {
+it("saves the phone's position as the tee", async () => {
   storeDraft();
   const { location } = await renderSetup({ hole: '1' });
 
@@ -53,6 +46,14 @@ it("saves the phone's position as the tee, then asks for the green", async () =>
 
   expect(await screen.findByText('Draft saved')).toBeOnTheScreen();
   expect(getSavedCourse().holes[0].tee).toEqual({ lat: 52.001, lng: 5.002 });
+});
+
+it('asks for the green after the tee is placed', async () => {
+  storeDraft();
+  await renderSetup({ hole: '1' });
+
+  await fireEventAsync.press(await screen.findByTestId('map'), CENTRE);
+
   expect(screen.getByText('Place the green centre of hole 1')).toBeOnTheScreen();
 });
 
@@ -71,7 +72,7 @@ it('refuses coordinates that are swapped', async () => {
   storeDraft();
   await renderSetup({ hole: '1' });
 
-  await typeText('Coordinates', '5.001, 52.001');
+  await fillFields({ Coordinates: '5.001, 52.001' });
   await pressControl('Use these coordinates');
 
   expect(screen.getByText(/Latitude and longitude look swapped/)).toBeOnTheScreen();
@@ -82,7 +83,7 @@ it('accepts the correction of a swapped course centre', async () => {
   await renderSetup({ tab: 'map' });
 
   await fireEventAsync.press(await screen.findByText('Course centre'));
-  await typeText('Coordinates', '52, 5');
+  await fillFields({ Coordinates: '52, 5' });
   await pressControl('Use these coordinates');
 
   expect(screen.getByText('52.00000, 5.00000')).toBeOnTheScreen();
@@ -117,7 +118,7 @@ it('lists what a hole lacks when publishing', async () => {
 it('does not save a published course with a repeated stroke index', async () => {
   await renderSetup({ tab: 'holes' });
 
-  await typeText('Stroke index of hole 2', '1');
+  await fillFields({ 'Stroke index of hole 2': '1' });
   await pressControl('Save');
 
   expect(await screen.findByText('Stroke index 1 is also on hole 2.')).toBeOnTheScreen();
@@ -126,7 +127,7 @@ it('does not save a published course with a repeated stroke index', async () => 
 
 it('opens the tab of an invalid field on save', async () => {
   await renderSetup({ tab: 'details' });
-  await typeText('Tee interval', '99');
+  await fillFields({ 'Tee interval': '99' });
   await fireEventAsync.press(screen.getByText('Tee sets'));
 
   await pressControl('Save');
@@ -171,7 +172,7 @@ it('keeps the edits when a save fails', async () => {
   failRoute('put', '/courses/:courseId/setup', 500, 'internal_error');
   await renderSetup({ tab: 'details' });
 
-  await typeText('Town', 'Westmere');
+  await fillFields({ Town: 'Westmere' });
   await pressControl('Save');
 
   expect(await screen.findByText(/Your edits are still here/)).toBeOnTheScreen();
@@ -193,7 +194,7 @@ it("shows another admin's change when there are no unsaved edits", async () => {
 
 it('asks before leaving with unsaved edits', async () => {
   await renderSetup({ tab: 'details' });
-  await typeText('Town', 'Westmere');
+  await fillFields({ Town: 'Westmere' });
 
   await pressControl('More course actions');
   await fireEventAsync.press(screen.getByText('Add another course'));

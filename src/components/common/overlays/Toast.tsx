@@ -26,7 +26,7 @@ const LONG_TIMEOUT_MS = 8000;
 export default function Toast({ toast, onDismiss }: ToastProps): ReactElement {
   const { colors, shadows, tones } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const { message, isError, action } = toast;
+  const { message, isError, action, icon = isError ? 'alert-circle' : 'check-circle' } = toast;
   const backgroundColor = isError ? tones.behind.solid : colors.inverseSurface;
   const textColor = isError ? tones.behind.onSolid : colors.inverseOnSurface;
   const accentColor = isError ? tones.behind.onSolid : colors.inversePrimary;
@@ -48,7 +48,7 @@ export default function Toast({ toast, onDismiss }: ToastProps): ReactElement {
   return (
     <View style={[styles.container, !action && styles.inert, { top: insets.top + spacing.md }]}>
       <Row gap="md" style={[styles.toast, { backgroundColor, boxShadow: shadows.raised }]}>
-        <Icon name={isError ? 'alert-circle' : 'check-circle'} color={accentColor} />
+        <Icon name={icon} color={accentColor} />
         <Text role="alert" variant="titleSmall" style={[styles.message, { color: textColor }]}>
           {message}
         </Text>

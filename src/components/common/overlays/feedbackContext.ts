@@ -1,5 +1,7 @@
 import { createContext, use } from 'react';
 
+import type { IconName } from '../Icon';
+
 export interface ConfirmOptions {
   title: string;
   message: string;
@@ -10,6 +12,8 @@ export interface ConfirmOptions {
 
 export interface ToastOptions {
   isError?: boolean;
+  /** For a message that reports neither a success nor an error. */
+  icon?: IconName;
   action?: { label: string; onPress: () => void };
 }
 

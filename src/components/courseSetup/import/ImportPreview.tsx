@@ -48,7 +48,7 @@ export default function ImportPreview({
 }: ImportPreviewProps): ReactElement {
   const mapHeight = useBreakpoint() === 'compact' ? 280 : 440;
   const { course, warnings } = selected;
-  const findings =
+  const warningNotices =
     warnings.length > 0 ? (
       warnings.map((warning) => (
         <Notice key={warning} tone="warning">
@@ -87,7 +87,7 @@ export default function ImportPreview({
             />
           ))}
         </Card>
-        {!hasChoice && findings}
+        {!hasChoice && warningNotices}
         <Row>
           <Icon name="file-outline" />
           <Text
@@ -110,7 +110,7 @@ export default function ImportPreview({
             attribution={course.attribution}
           />
         </View>
-        {hasChoice && findings}
+        {hasChoice && warningNotices}
       </Column>
     </Row>
   );

@@ -19,7 +19,7 @@ function listProblemHoleNumbers(problems: CourseProblem[], tab: SetupTab): numbe
   return uniq(views.flatMap(({ holeNumber }) => holeNumber ?? []));
 }
 
-/** The steps to a publishable course. Each leads to the place where it is done. */
+/** The steps to a publishable course. Each row opens the tool or tab that completes its step. */
 export default function CoursePanel({
   editor,
   problems,

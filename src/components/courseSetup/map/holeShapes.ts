@@ -17,7 +17,7 @@ interface TargetAppearance {
 export interface HoleShape extends EditableShape {
   part: HolePart;
   label: string;
-  /** Describes a default that stands in for a shape that is not drawn. */
+  /** Describes the default geometry of a shape that is not drawn. */
   defaultDescription?: string;
   isRemovable: boolean;
 }

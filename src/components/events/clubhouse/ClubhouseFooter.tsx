@@ -27,7 +27,9 @@ export default function ClubhouseFooter({
   const fontStyle = scaleFont(18, layout);
 
   function toggleFullScreen(): void {
-    browser?.toggleFullScreen().catch(() => showToast('This browser does not allow full screen.'));
+    browser
+      ?.toggleFullScreen()
+      .catch(() => showToast('This browser does not allow full screen.', { isError: true }));
   }
 
   return (

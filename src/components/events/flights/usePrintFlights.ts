@@ -9,7 +9,7 @@ import { describeEvent, formatPlayingHandicap, formatStartHole } from '../wordin
 
 type PrintFlights = (layout: PrintJob['layout'], flights?: StartSheetFlight[]) => void;
 
-/** Returns a function that prints `flights` (by default all), without players who are out. */
+/** Returns a function that prints `flights` (by default all), with active participants only. */
 export function usePrintFlights(event: EventDetail, sheet: StartSheet): PrintFlights {
   const { browser } = useServices();
   const showToast = useToast();
@@ -34,7 +34,7 @@ export function usePrintFlights(event: EventDetail, sheet: StartSheet): PrintFli
   }
 
   return (layout, flights = sheet.flights) => {
-    if (!browser) return showToast('To print, open Fairpace on a computer.');
+    if (!browser) return showToast('To print, open Fairpace on a computer.', { icon: 'laptop' });
     browser
       .printDocument({
         layout,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { EventDetail } from '@/api/generated';
-import { QueryView, Skeleton } from '@/components/common';
+import type { Course, EventDetail, LiveFlights } from '@/api/generated';
+import { combineQueries, QueryView, Skeleton, useBreakpoint } from '@/components/common';
 import { useReplyAlerts } from '@/components/flights';
 import { useCourse } from '@/hooks/useCourse';
 import { useLiveFlights } from '@/hooks/useLiveFlights';
@@ -15,27 +15,20 @@ interface CoursePanelProps {
 }
 
 export default function CoursePanel({ event, ...selectionProps }: CoursePanelProps): ReactElement {
-  const courseQuery = useCourse(event.courseId);
+  const isExpanded = useBreakpoint() === 'expanded';
   const liveQuery = useLiveFlights({ eventId: event.id });
+  const query = combineQueries(liveQuery, useCourse(event.courseId));
   useReplyAlerts(liveQuery.data, selectionProps.selectedFlightId, selectionProps.onSelectFlight);
 
-  // Outside `QueryView`, because the leaderboard beside this panel shows the offline notice.
-  if (courseQuery.data && liveQuery.data) {
-    return (
-      <LiveFlightsView
-        eventId={event.id}
-        course={courseQuery.data}
-        live={liveQuery.data}
-        {...selectionProps}
-      />
-    );
+  function renderFlights([live, course]: [LiveFlights, Course]): ReactElement {
+    return <LiveFlightsView eventId={event.id} course={course} live={live} {...selectionProps} />;
   }
+
+  // Beside the leaderboard, `QueryView` would repeat its offline notice.
+  if (isExpanded && query.data) return renderFlights(query.data);
   return (
-    <QueryView<unknown>
-      query={courseQuery.data ? liveQuery : courseQuery}
-      skeleton={<Skeleton flex={1} radius="card" />}
-    >
-      {() => null}
+    <QueryView query={query} skeleton={<Skeleton flex={1} radius="card" />}>
+      {renderFlights}
     </QueryView>
   );
 }

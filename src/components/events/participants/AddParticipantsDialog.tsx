@@ -10,7 +10,7 @@ interface AddParticipantsDialogProps extends EventProps {
   onDismiss: () => void;
 }
 
-/** Stays open with an empty form after each save, so that a list can be typed in one go. */
+/** Stays open with an empty form after each save, for entering several participants. */
 export default function AddParticipantsDialog(props: AddParticipantsDialogProps): ReactElement {
   const [lastParticipant, setLastParticipant] = useState<Participant>();
 

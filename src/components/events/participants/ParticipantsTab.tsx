@@ -45,7 +45,7 @@ export default function ParticipantsTab({
     onPress: () =>
       browser
         ? setOpenDialog('import')
-        : showToast('To import a file, open Fairpace on a computer.'),
+        : showToast('To import a file, open Fairpace on a computer.', { icon: 'laptop' }),
   };
 
   function handleEdited({ name }: Participant): void {
