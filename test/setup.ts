@@ -1,5 +1,7 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
+
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { Platform, ReactNativeVersion } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -24,5 +26,8 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delayMs) => setInterval(callback, delayMs),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+// The default clean-up yields to the event loop first, so a due timer would set state outside `act`.
+afterEach(() => cleanupAsync());
 
 configure({ asyncUtilTimeout: 15_000 });
