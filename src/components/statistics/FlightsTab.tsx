@@ -1,11 +1,12 @@
+import { getPaceStatus } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
 import type { PastFlight } from '@/api/generated';
 import {
   Card,
-  Chip,
   DataTable,
   type DataTableColumn,
+  PaceStatusChip,
   QueryView,
   SkeletonTable,
   TwoLineCell,
@@ -66,15 +67,13 @@ const COLUMNS: DataTableColumn<PastFlight>[] = [
   },
   {
     title: 'To par time',
+    width: 92,
     align: 'right',
     renderCell: ({ deltaMin }) =>
       deltaMin === null ? (
         MISSING_VALUE
       ) : (
-        <Chip
-          label={`${formatDelta(deltaMin)} min`}
-          tone={Math.round(deltaMin) > 0 ? 'warning' : 'ok'}
-        />
+        <PaceStatusChip status={getPaceStatus(deltaMin)} label={`${formatDelta(deltaMin)} min`} />
       ),
   },
 ];
