@@ -33,6 +33,8 @@ function convertLimitError(error: NodeJS.ErrnoException): Error {
 export class WorkerPool implements OnApplicationShutdown {
   private readonly pool = new Piscina<ParseTask, ParseOutcome<unknown>>({
     filename: WORKER_PATH,
+    // An inherited module loader would load a second ApiError class, and slow the start.
+    execArgv: [],
     minThreads: 0,
     maxThreads: MAX_THREADS,
     idleTimeout: MS_PER_MINUTE,
