@@ -37,7 +37,7 @@ export type RootStackParamList = {
   FlightPlayers: undefined;
   SyncStatus: undefined;
   Challenge: { roundId: string };
-  EventRanking: { eventId: string };
+  EventRanking: { eventId: string; flightId: string };
   RoundSummary: { roundId: string };
   PastScorecard: { roundId: string };
 

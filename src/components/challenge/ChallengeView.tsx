@@ -4,14 +4,13 @@ import type { ReactElement, ReactNode } from 'react';
 import type { EventHeader } from '@/api/generated';
 import { Card } from '@/components/common';
 import { Screen } from '@/components/layout';
-import { SponsorLogo } from '@/components/sponsors';
 import { useNearbyRanking } from '@/hooks/useEventRanking';
-import { useFlightSponsors } from '@/hooks/useSponsors';
 import { formatCount } from '@/utils';
 
 import { describeFairways, formatRankedValue } from './challengeWording';
 import FairwayGrid from './FairwayGrid';
 import FairwayInsightNotice from './FairwayInsightNotice';
+import LeaderboardSponsor from './LeaderboardSponsor';
 import RankingCard from './RankingCard';
 import RankingView from './RankingView';
 import ResultHeading from './ResultHeading';
@@ -39,13 +38,14 @@ export default function ChallengeView({
   children,
   ...screenProps
 }: ChallengeViewProps): ReactElement {
-  const sponsor = useFlightSponsors(flightId).find(({ isOnLeaderboard }) => isOnLeaderboard);
   const rankingQuery = useNearbyRanking(event?.id);
   const ranking = rankingQuery.data;
   const totals = summarizeRound(card);
   const isStrokeEvent = (ranking?.event ?? event)?.format === 'stroke';
   const rankingView = event && (
-    <RankingView query={rankingQuery}>{(data) => <RankingCard ranking={data} />}</RankingView>
+    <RankingView query={rankingQuery}>
+      {(data) => <RankingCard ranking={data} flightId={flightId} />}
+    </RankingView>
   );
 
   return (
@@ -53,9 +53,7 @@ export default function ChallengeView({
       {...screenProps}
       title={isStrokeEvent ? 'Leaderboard' : 'Fairway challenge'}
       subtitle={event?.name ?? courseName}
-      trailing={
-        sponsor && <SponsorLogo sponsor={sponsor} height={screenProps.onBack ? 20 : 28} isOnBrand />
-      }
+      trailing={<LeaderboardSponsor flightId={flightId} height={screenProps.onBack ? 20 : 28} />}
     >
       {isStrokeEvent && ranking && totals.thru > 0 && (
         <Card>

@@ -11,10 +11,13 @@ import RankingRow from './RankingRow';
 
 interface RankingCardProps {
   ranking: EventRanking;
+  /** The user's flight. */
+  flightId: string;
 }
 
 export default function RankingCard({
   ranking: { event, rows, participantCount },
+  flightId,
 }: RankingCardProps): ReactElement {
   const navigation = useRootNavigation();
   return (
@@ -31,7 +34,7 @@ export default function RankingCard({
         <ListRow
           hasDivider
           title={`Show all ${formatCount(participantCount, 'player')}`}
-          onPress={() => navigation.navigate('EventRanking', { eventId: event.id })}
+          onPress={() => navigation.navigate('EventRanking', { eventId: event.id, flightId })}
         />
       )}
     </Card>

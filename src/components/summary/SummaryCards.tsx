@@ -18,7 +18,7 @@ interface SummaryCardsProps {
 export default function SummaryCards({ summary }: SummaryCardsProps): ReactElement {
   const { colors } = useAppTheme();
   const navigation = useRootNavigation();
-  const { totals, time, event } = summary;
+  const { totals, time, event, flightId } = summary;
 
   return (
     <>
@@ -37,11 +37,11 @@ export default function SummaryCards({ summary }: SummaryCardsProps): ReactEleme
             title={event.name}
             subtitle="See the ranking"
             leading={<Icon name="podium" size={28} color={colors.primary} />}
-            onPress={() => navigation.navigate('EventRanking', { eventId: event.id })}
+            onPress={() => navigation.navigate('EventRanking', { eventId: event.id, flightId })}
           />
         )}
       </Card>
-      <SummarySponsors flightId={summary.flightId} />
+      <SummarySponsors flightId={flightId} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { RankingRow, RankingView } from '@/components/challenge';
+import { LeaderboardSponsor, RankingRow, RankingView } from '@/components/challenge';
 import { PagedList } from '@/components/common';
 import { Screen } from '@/components/layout';
 import { useFullRanking } from '@/hooks/useEventRanking';
@@ -20,6 +20,7 @@ export default function EventRankingScreen({
     <Screen
       title={event?.status === 'closed' ? 'Final result' : 'Leaderboard'}
       subtitle={event && joinDetails(event.name, formatEventFormat(event))}
+      trailing={<LeaderboardSponsor flightId={route.params.flightId} height={28} />}
       layout="fullBleed"
       onBack={closeScreen}
     >
