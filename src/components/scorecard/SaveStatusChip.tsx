@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName, Row, Text, Touchable } from '@/components/common';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
@@ -9,9 +10,11 @@ import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 function getAppearance(
   pendingCount: number,
   deadLetterCount: number,
+  isOnline: boolean,
 ): { label: string; icon: IconName } {
-  if (pendingCount > 0) return { label: 'Saved on this phone', icon: 'cellphone-check' };
   if (deadLetterCount > 0) return { label: `${deadLetterCount} not saved`, icon: 'alert-outline' };
+  if (pendingCount > 0) return { label: 'Saved on this phone', icon: 'cellphone-check' };
+  if (!isOnline) return { label: 'Offline', icon: 'cloud-off-outline' };
   return { label: 'Saved', icon: 'cloud-check-outline' };
 }
 
@@ -19,7 +22,8 @@ export default function SaveStatusChip(): ReactElement {
   const { colors, tones } = useAppTheme();
   const navigation = useRootNavigation();
   const { pendingCount, deadLetterCount } = useSyncStatus();
-  const { label, icon } = getAppearance(pendingCount, deadLetterCount);
+  const isOnline = useIsOnline();
+  const { label, icon } = getAppearance(pendingCount, deadLetterCount, isOnline);
   const [color, backgroundColor] =
     deadLetterCount > 0
       ? [tones.warning.onSolid, tones.warning.solid]
