@@ -46,9 +46,9 @@ function deriveProgress(previous: RoundState, { round, entries }: StoredState): 
   if (flight.id !== previous.round?.flight.id)
     return applyFlightInputs(flight.progress, pendingInputs, context);
 
-  const hasServerAnswered =
+  const hasServerResponded =
     flight !== previous.round.flight || entries.length < previous.entries.length;
-  if (hasServerAnswered && pendingInputs.length === 0) return flight.progress;
+  if (hasServerResponded && pendingInputs.length === 0) return flight.progress;
 
   const newInputs = listFlightInputs(flight.id, difference(entries, previous.entries));
   return applyFlightInputs(previous.progress, newInputs, context);
@@ -70,7 +70,7 @@ export function updateRoundState(store: RoundStore, changes: Partial<StoredState
   });
 }
 
-/** Applies a fix that will not be uploaded. The server's next answer replaces its effect. */
+/** Applies a fix that will not be uploaded. The server's next response replaces its effect. */
 export function applyLocalFix(store: RoundStore, fix: Fix): void {
   store.setState((state) => {
     if (!state.round) return state;

@@ -23,7 +23,7 @@ interface NewProfileFormProps {
   onSubmit: (profile: Profile) => void;
 }
 
-/** True once the API has answered that the address has no account, and during each further attempt. */
+/** True once the API has reported that the address has no account, and during each further attempt. */
 export function isProfileRequired({ error, variables }: Redemption): boolean {
   return getErrorCode(error) === 'profile_required' || variables?.profile !== undefined;
 }

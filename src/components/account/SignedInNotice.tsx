@@ -15,8 +15,8 @@ export default function SignedInNotice({ linkEmail }: SignedInNoticeProps): Reac
 
   return (
     <Notice>
-      You are signed in as <Strong>{user.email}</Strong>. Going on switches to the account that this
-      link was sent to.
+      You are signed in as <Strong>{user.email}</Strong>. If you continue, you switch to the account
+      that this link was sent to.
     </Notice>
   );
 }

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 
-import type { UserClub } from '@/api/generated';
 import { Card, IconCircle, ListRow } from '@/components/common';
+import { useCurrentUser } from '@/hooks/useSession';
 import { getStartRouteName } from '@/navigation/staff/staffRoutes';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { joinDetails } from '@/utils';
 import { formatRoles } from '@/utils/roles';
 
-interface StaffAccessCardProps {
-  clubs: UserClub[];
-}
-
-export default function StaffAccessCard({ clubs }: StaffAccessCardProps): ReactElement {
+export default function StaffAccessCard(): ReactElement | null {
   const navigation = useRootNavigation();
+  const { clubs } = useCurrentUser();
+  if (clubs.length === 0) return null;
 
   return (
     <Card isFlush>

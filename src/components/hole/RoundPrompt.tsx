@@ -29,7 +29,7 @@ const TRACKING_STOP_MESSAGES: Partial<Record<TrackingStatus, string>> = {
   time_limit: 'This round has been open for 8 hours, so this phone stopped sharing its position.',
 };
 
-/** What the round needs from the golfer, if anything: the most urgent request only. */
+/** The prompt with the highest priority for the round's state, if any. */
 export default function RoundPrompt(): ReactElement | null {
   const navigation = useRootNavigation();
   const { roundId, flight, progress, holes, currentHole, suspension } = useActiveRound();

@@ -5,7 +5,7 @@ import type { PlayerColumn } from './playerColumns';
 /** A player who has already scored the following hole left `holeNumber` blank on purpose. */
 function isScoreDue({ scores, isOwn }: PlayerColumn, holeNumber: number): boolean {
   const index = scores.findIndex((score) => score.holeNumber === holeNumber);
-  // A partner who also left the hole before blank keeps no score, and must not hold the sheet back.
+  // A partner whose previous hole is also unscored is assumed to keep no score.
   const isKeepingScore = isOwn || scores[index - 1]?.status !== 'unscored';
   return (
     isKeepingScore &&

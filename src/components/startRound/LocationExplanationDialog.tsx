@@ -1,26 +1,27 @@
 import type { ReactElement } from 'react';
 
-import { Column, Dialog, IconCircle, type IconName, Row, Text } from '@/components/common';
+import FactList, { type Fact } from '@/components/account/FactList';
+import { Dialog } from '@/components/common';
 
 interface LocationExplanationDialogProps {
   onAnswer: (isAccepted: boolean) => void;
 }
 
-const EXPLANATIONS: { icon: IconName; title: string; detail: string }[] = [
+const LOCATION_FACTS: Fact[] = [
   {
     icon: 'cellphone-lock',
     title: 'It works from your pocket',
-    detail: 'Tracking continues with the screen off.',
+    description: 'Tracking continues with the screen off.',
   },
   {
     icon: 'shield-account',
     title: 'Club staff see your flight',
-    detail: 'So does the organiser of your event. Other flights see only your hole and pace.',
+    description: 'So does the organiser of your event. Other flights see only your hole and pace.',
   },
   {
     icon: 'flag-checkered',
     title: 'It ends with your round',
-    detail: 'Positions away from the course never leave your phone.',
+    description: 'Positions away from the course never leave your phone.',
   },
 ];
 
@@ -36,17 +37,7 @@ export default function LocationExplanationDialog({
       onDismiss={() => onAnswer(false)}
       action={{ label: 'Continue', onPress: () => onAnswer(true) }}
     >
-      {EXPLANATIONS.map(({ icon, title, detail }) => (
-        <Row key={title} gap="md" align="flex-start">
-          <IconCircle icon={icon} />
-          <Column flex={1}>
-            <Text variant="titleMedium">{title}</Text>
-            <Text variant="bodySmall" color="onSurfaceVariant">
-              {detail}
-            </Text>
-          </Column>
-        </Row>
-      ))}
+      <FactList facts={LOCATION_FACTS} />
     </Dialog>
   );
 }

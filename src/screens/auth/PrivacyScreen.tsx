@@ -11,7 +11,7 @@ const POSITION_FACTS: Fact[] = [
     icon: 'map-marker-outline',
     title: 'Only during a round',
     description:
-      'Tracking goes on with the screen off, and ends with the round. Positions away from the course never leave your phone.',
+      'Tracking continues with the screen off, and ends with the round. Positions away from the course never leave your phone.',
   },
   {
     icon: 'golf-cart',

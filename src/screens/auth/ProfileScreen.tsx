@@ -18,7 +18,7 @@ export default function ProfileScreen(): ReactElement {
 
   return (
     <Screen hasHillFooter hero={<ProfileHero user={user} />}>
-      {user.clubs.length > 0 && <StaffAccessCard clubs={user.clubs} />}
+      <StaffAccessCard />
       <AccountCard />
       <DistanceUnitCard />
       <PrivacyCard />

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import StaffAccessCard from '@/components/account/StaffAccessCard';
 import {
   Button,
   Column,
@@ -17,7 +18,6 @@ import PagingFooter from '@/components/common/PagingFooter';
 import ActiveRoundCard from '@/components/home/ActiveRoundCard';
 import HomeGreeting from '@/components/home/HomeGreeting';
 import PastRoundCard from '@/components/home/PastRoundCard';
-import StaffEntryCard from '@/components/home/StaffEntryCard';
 import StatisticsTiles, { MIN_TILE_WIDTH } from '@/components/home/StatisticsTiles';
 import SyncNotice from '@/components/home/SyncNotice';
 import { Screen } from '@/components/layout';
@@ -42,7 +42,7 @@ export default function HomeScreen(): ReactElement {
       <HomeGreeting />
       {activeRound && <ActiveRoundCard round={activeRound} />}
       <SyncNotice />
-      <StaffEntryCard />
+      <StaffAccessCard />
       <QueryView
         query={query}
         skeleton={

@@ -4,9 +4,9 @@ import { minBy } from 'es-toolkit';
 import { collectPositions } from './collectPositions';
 import type { DevicePosition, LocationAccess, LocationService } from './types';
 
-/** What a phone reaches under an open sky. */
+/** Typical GPS accuracy without obstructions. */
 const TARGET_ACCURACY_METERS = 5;
-/** A less accurate position can miss a green. */
+/** A less accurate position can be outside the green that it marks. */
 const MAX_ACCURACY_METERS = 12;
 const SAMPLING_TIMEOUT_MS = 12 * MS_PER_SECOND;
 const MAX_SAMPLE_AGE_MS = 2 * MS_PER_SECOND;

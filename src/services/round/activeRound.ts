@@ -28,7 +28,7 @@ export interface ActiveRound {
   currentHole: Hole;
   /** Includes the changes that are still in the outbox. */
   progress: Pick<FlightProgress, 'status' | 'holeLogs' | 'finishedAt'>;
-  /** Where the pace clock stands after the flight finished or was abandoned. */
+  /** The time at which the pace clock stopped, for a finished or abandoned flight. */
   clockStoppedAt: Timestamp | null;
   /** The suspension in force, until the flight has finished. */
   suspension: (Suspension & { isAcknowledged: boolean }) | null;
@@ -48,7 +48,7 @@ export function createFlightContext({
   };
 }
 
-/** True once the flight has ended and can no longer resume. It needs no answer from the server. */
+/** True once the flight has ended and can no longer resume. It needs no request. */
 export function isRoundExpired(
   round: CachedRound,
   progress: FlightProgress,

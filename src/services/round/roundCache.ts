@@ -27,7 +27,7 @@ function applyInputs(round: CachedRound, inputs: FlightInput[]): Flight {
   return { ...round.flight, progress };
 }
 
-/** Keeps what the server said about the open round, in the store and on disk. */
+/** Caches the server's state of the open round, in the store and on disk. */
 export class RoundCache {
   constructor(
     private readonly store: RoundStore,

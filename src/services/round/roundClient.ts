@@ -66,12 +66,12 @@ export class RoundClient {
     ];
   }
 
-  /** For work that no screen awaits. A failed request is repeated later, so it is not reported. */
+  /** For promises that no screen awaits. A failed request is repeated later, so it is not reported. */
   readonly handleError = (error: unknown): void => {
     if (!isAxiosError(error)) this.services.crashReporter.reportError(error);
   };
 
-  /** Sends what waits, then fetches what the phone may have missed. */
+  /** Flushes the outbox, then refetches the round to recover lost socket events. */
   async synchronize(): Promise<void> {
     await this.applyTimeouts().catch(this.handleError);
     await this.outbox.requeueDeadLetters().catch(this.handleError);

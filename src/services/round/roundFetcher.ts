@@ -113,7 +113,7 @@ export class RoundFetcher {
       await this.openFlight(flight);
   }
 
-  /** Such a round must not give way to a later flight that an organiser assigns. */
+  /** A later flight that an organiser assigns must not replace such a round. */
   private isRoundInPlay(): boolean {
     const state = this.store.getState();
     if (!state.round) return false;
@@ -139,7 +139,7 @@ export class RoundFetcher {
     await this.cache.storeResponse(flightId, () => ({ scorecard: { ...data, players } }));
   }
 
-  /** The server calls a flight active until it learns that the user finished or left it. */
+  /** The server reports a flight as active until it receives the queued `finish` or `leave`. */
   private isEndPending(flightId: string): boolean {
     const { entries } = this.store.getState();
     return entries.some(
