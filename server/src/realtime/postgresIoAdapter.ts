@@ -26,11 +26,16 @@ function releaseClosedClients(pool: pg.Pool): void {
 /** Relays Socket.IO events between server processes through PostgreSQL. */
 export class PostgresIoAdapter extends IoAdapter {
   private readonly pool: pg.Pool;
+  /** Resolves once the first query on the pool, the adapter's LISTEN, has completed. */
+  private readonly subscription: Promise<void>;
 
   constructor(app: INestApplication, databaseUrl: string) {
     super(app);
     this.pool = createPool(databaseUrl, POOL_SIZE);
     releaseClosedClients(this.pool);
+    this.subscription = new Promise((resolve) => {
+      this.pool.once('acquire', (client: pg.PoolClient) => client.once('drain', () => setImmediate(resolve)));
+    });
   }
 
   override createIOServer(port: number, options: ServerOptions): Server {
@@ -47,6 +52,12 @@ export class PostgresIoAdapter extends IoAdapter {
       }),
     );
     return server;
+  }
+
+  /** An adapter that is closed while it subscribes keeps its client, and `pool.end` never resolves. */
+  override async close(server: Server): Promise<void> {
+    await this.subscription;
+    await super.close(server);
   }
 
   override async dispose(): Promise<void> {
