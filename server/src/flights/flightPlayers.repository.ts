@@ -39,7 +39,7 @@ export class FlightPlayersRepository {
         .leftJoin(users, eq(users.id, rounds.userId))
         .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
         .where(and(eq(rounds.flightId, sql.placeholder('flightId')), isNull(rounds.leftAt)))
-        .orderBy(rounds.joinedAt, rounds.id),
+        .orderBy(rounds.sequenceNumber),
     );
   }
 

@@ -32,6 +32,6 @@ export function selectPlayerNames(flightId: Column): SQL<string[]> {
     .leftJoin(users, eq(users.id, rounds.userId))
     .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
     .where(and(eq(rounds.flightId, flightId), isNull(rounds.leftAt)))
-    .orderBy(rounds.joinedAt, rounds.id);
+    .orderBy(rounds.sequenceNumber);
   return sql`array${names}`;
 }

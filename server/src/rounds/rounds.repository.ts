@@ -75,7 +75,7 @@ export class RoundsRepository {
         .leftJoin(users, eq(users.id, rounds.userId))
         .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
         .where(condition)
-        .orderBy(rounds.joinedAt, rounds.id),
+        .orderBy(rounds.sequenceNumber),
     );
   }
 

@@ -112,6 +112,15 @@ describe('a flight code', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
 
+  it("keeps the order of the card's columns when a golfer picks a name", async () => {
+    const event = await createEventWithFlights(server);
+
+    const golfer = await joinAsParticipant(server, event, event.ann);
+
+    const { body } = await golfer.api.get(`/flights/${event.ann.flightId}/scorecard`);
+    expect(body.players.map((player) => player.name)).toEqual(['Ann', 'Ben']);
+  });
+
   it('refuses a second name for one golfer', async () => {
     const event = await createEventWithFlights(server);
     const golfer = await joinAsParticipant(server, event, event.ann);

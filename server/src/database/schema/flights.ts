@@ -9,6 +9,7 @@ import {
 } from '@fairpace/domain';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   date,
   doublePrecision,
@@ -127,6 +128,10 @@ export const rounds = pgTable(
     /** The holes in playing order, as they were when the round was played. */
     holes: jsonb().$type<Pick<Hole, 'number' | 'par' | 'strokeIndex'>[]>().notNull(),
     joinedAt: instant().notNull().default(NOW),
+    /** Orders a flight's players. `joinedAt` can be equal, and changes when a name is claimed. */
+    sequenceNumber: bigint({ mode: 'number' }).generatedByDefaultAsIdentity({
+      name: 'rounds_sequence_number_seq',
+    }),
     leftAt: instant(),
   },
   (table) => [
