@@ -4,7 +4,7 @@ import { and, eq, getTableColumns, gte, inArray, ne, or, sql } from 'drizzle-orm
 import { omit } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
-import { courses, events, flights, holes } from '../database/schema/index.ts';
+import { courses, eventParticipants, events, flights, holes } from '../database/schema/index.ts';
 import type { CourseSetup } from './courseSetup.schemas.ts';
 import { createSearchText } from './searchText.ts';
 
@@ -74,6 +74,7 @@ export class CoursesRepository {
       gte(flights.playDate, today),
       inArray(flights.status, ['waiting', 'playing']),
     );
+    const isOpenEvent = and(eq(events.courseId, courseId), ne(events.status, 'closed'));
     return client
       .select({
         teeSetId: flights.teeSetId,
@@ -85,7 +86,14 @@ export class CoursesRepository {
         client
           .select({ teeSetId: events.teeSetId, isPlaying: sql<boolean>`false` })
           .from(events)
-          .where(and(eq(events.courseId, courseId), ne(events.status, 'closed'))),
+          .where(isOpenEvent),
+      )
+      .union(
+        client
+          .select({ teeSetId: eventParticipants.teeSetId, isPlaying: sql<boolean>`false` })
+          .from(eventParticipants)
+          .innerJoin(events, eq(events.id, eventParticipants.eventId))
+          .where(isOpenEvent),
       );
   }
 

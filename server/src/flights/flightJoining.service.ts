@@ -1,5 +1,6 @@
 import { MS_PER_DAY } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
+import { omit } from 'es-toolkit';
 
 import { CoursesService } from '../courses/courses.service.ts';
 import { getUtcOffsetMinutes } from '../courses/localTime.ts';
@@ -88,11 +89,13 @@ export class FlightJoiningService {
 
     const course = await this.courses.getPublishedCourse(state.courseId, state.courseRevision);
     validateTeeSetId(course, user.teeSetId);
+    const values = buildRoundValues(course, state.plan, {
+      handicap: user.handicap ?? guest.handicap,
+      teeSetId: user.teeSetId ?? guest.teeSetId,
+    });
     await this.playersRepository.updateRound(roundId, {
-      ...buildRoundValues(course, state.plan, {
-        handicap: user.handicap ?? guest.handicap,
-        teeSetId: user.teeSetId ?? guest.teeSetId,
-      }),
+      // The round keeps its pars, because the course can have changed since it started.
+      ...omit(values, ['holes']),
       userId: user.userId,
       guestName: null,
     });

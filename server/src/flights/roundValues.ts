@@ -24,7 +24,7 @@ interface RoundValues {
 
 /** The pars, tee set and handicap that a round keeps, whatever later happens to the course. */
 export function buildRoundValues(
-  course: Pick<PublishedCourse, 'holes' | 'teeSets'>,
+  course: Pick<PublishedCourse, 'teeSets'> & { holes: CardHole[] },
   plan: Pick<FlightPlan, 'startHole' | 'holeCount'>,
   { handicap, teeSetId, allowancePercent }: PlayerSettings,
 ): RoundValues {

@@ -1,4 +1,4 @@
-import { listHolesInPlayingOrder, MAX_PLAYERS_PER_FLIGHT } from '@fairpace/domain';
+import { MAX_PLAYERS_PER_FLIGHT } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { compact, countBy, sortBy, uniq } from 'es-toolkit';
 
@@ -42,15 +42,15 @@ function buildRound(
   flight: EventFlight,
   scoredRounds: RoundRow[],
 ): NewRound {
-  const values = buildRoundValues(course, flight, {
+  const playedHoles = scoredRounds.find((round) => round.id === participant.roundId)?.holes;
+  const holes = playedHoles ? sortBy(playedHoles, ['number']) : course.holes;
+  const values = buildRoundValues({ ...course, holes }, flight, {
     handicap: participant.handicap,
     teeSetId: participant.teeSetId ?? event.teeSetId,
     allowancePercent: event.handicapAllowancePercent,
   });
-  const playedHoles = scoredRounds.find((round) => round.id === participant.roundId)?.holes;
   return {
     ...values,
-    ...(playedHoles && { holes: listHolesInPlayingOrder(sortBy(playedHoles, ['number']), flight) }),
     flightId: flight.id,
     participantId: participant.id,
     guestName: participant.name,
