@@ -139,6 +139,27 @@ describe('clock start away from the tee', () => {
     expect(listEntries(progress)).toEqual([[1, 300]]);
   });
 
+  it('starts from the tee time when the flight is first seen on the first green', () => {
+    const progress = reduceInputs(createWalk([600, 720], getGreen(1), getGreen(1)));
+
+    expect(listEntries(progress)).toEqual([[1, 0]]);
+  });
+
+  it('ignores the first green before the tee time', () => {
+    const progress = reduceInputs(createWalk([-300, -60], getGreen(1), getGreen(1)));
+
+    expect(progress.status).toBe('waiting');
+  });
+
+  it('recovers a flight whose only fixes before the third hole are on the first green', () => {
+    const progress = reduceInputs([
+      createWalk([600, 720], getGreen(1), getGreen(1)),
+      createHoleWalk(3, 1680),
+    ]);
+
+    expect(progress.holeLogs.at(-1).holeNumber).toBe(3);
+  });
+
   it('starts from the tee time when the flight plays the second hole', () => {
     const progress = reduceInputs(createWalk([900, 1020], getPosition(2, 60), getPosition(2, 180)));
 

@@ -5,6 +5,7 @@ import {
   isDownHole,
   isInHoleDirection,
   isOnAnyTee,
+  isOnGreen,
 } from './holeAreas.ts';
 import { advanceToHole, startClock, undoClockStart } from './holeChanges.ts';
 import { findHole, listPlannedHoles } from './plannedHoles.ts';
@@ -36,9 +37,12 @@ function recoverClockStart(
 
   const { holeIndex, firstFixAt, isEstimated } = recovery;
   const entry = { at: firstFixAt, source: 'recovered', isEstimated } as const;
-  return holeIndex === 0
-    ? startClock(progress, entry, context)
-    : advanceToHole(startFromTeeTime(progress, context), holeIndex, entry, context);
+  if (holeIndex > 0)
+    return advanceToHole(startFromTeeTime(progress, context), holeIndex, entry, context);
+  const isFirstSeenAtGreen = isEstimated && openingHoles.some((hole) => isOnGreen(fix, hole));
+  return isFirstSeenAtGreen
+    ? startFromTeeTime(progress, context)
+    : startClock(progress, entry, context);
 }
 
 export function detectClockStart(

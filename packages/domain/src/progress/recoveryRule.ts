@@ -30,11 +30,13 @@ interface RecoveryEvidence {
 function calculateExpectedIndex(
   progress: FlightProgress,
   fix: Fix,
-  { holes, suspensions }: FlightContext,
+  { holes, plan, suspensions }: FlightContext,
 ): number {
-  const enteredAt = progress.holeLogs.at(-1)?.enteredAt ?? fix.at;
+  const enteredAt = progress.holeLogs.at(-1)?.enteredAt ?? plan.teeTime;
   const minutes = calculateActiveMinutes(enteredAt, fix.at, suspensions);
-  return getCurrentIndex(progress) + minutes / meanBy(holes, (hole) => hole.parTimeMin);
+  return (
+    Math.max(0, getCurrentIndex(progress)) + minutes / meanBy(holes, (hole) => hole.parTimeMin)
+  );
 }
 
 /**
