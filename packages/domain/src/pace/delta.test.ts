@@ -69,6 +69,41 @@ describe('calculateDeltaMinutes', () => {
   });
 });
 
+describe('a manual change from hole 2 to hole 4', () => {
+  const overridesByHole = {
+    2: { isEstimated: true },
+    3: { isEstimated: true, source: 'manual' },
+    4: { source: 'manual' },
+  };
+
+  it('keeps the delta when there was no time to play those holes', () => {
+    const holeLogs = buildHoleLogs([0, 15, 16, 17], { overridesByHole });
+
+    expect(calculateDeltaMinutes(holeLogs, [], toTimestamp(17))).toBe(3);
+  });
+
+  it('counts those holes as completed when there was time to play them', () => {
+    const holeLogs = buildHoleLogs([0, 15, 25, 35], { overridesByHole });
+
+    expect(calculateDeltaMinutes(holeLogs, [], toTimestamp(35))).toBe(-1);
+  });
+
+  it('does not make the flight the one ahead on a hole that it bypassed', () => {
+    const flights = [
+      buildFlight('moved', [0, 15, 16, 17], { overridesByHole }),
+      buildFlight('own', [18], { startHole: 3 }),
+    ];
+
+    expect(calculatePaceById(flights, 19).own.gapAheadMin).toBeNull();
+  });
+
+  it('does not shorten the forecast of the remaining holes', () => {
+    const flight = buildFlight('moved', [0, 12, 13, 14], { overridesByHole, holeCount: 4 });
+
+    expect(calculatePaceById([flight], 14).moved.forecastFinishAt).toBe(toTimestamp(26));
+  });
+});
+
 describe('the delta of a flight', () => {
   it('grows with the clock when no fix arrives', () => {
     const flight = buildFlight('silent', [0], { lastFix: { at: toTimestamp(2) } });

@@ -6,6 +6,8 @@ import type { PaceFlight, PaceStatus } from './types.ts';
 
 const MAX_OK_DELTA_MINUTES = 2;
 const MAX_WARNING_DELTA_MINUTES = 5;
+/** Below one half, which is the ratio when a flight plays one hole and skips the next. */
+const MIN_PLAYED_PAR_TIME_RATIO = 0.4;
 
 /** The minutes from `from` to `to` in which play was not suspended. Negative when `to < from`. */
 export function calculateActiveMinutes(
@@ -45,10 +47,18 @@ export function calculateHoleMinutes(
   return Math.max(0, calculateActiveMinutes(getHoleClockStart(holeLog), end, suspensions));
 }
 
-/** False for the current hole, and for a last hole that the flight was not seen to play out. */
-function isCompleted(holeLog: HoleLog, holeLogs: readonly HoleLog[]): boolean {
-  if (holeLog.leftAt === null) return false;
-  return holeLog !== holeLogs.at(-1) || !holeLog.isEstimated || holeLog.source === 'skipped';
+/** True for a hole that a manual change passed in too little time for it to have been played. */
+export function isBypassed(holeLog: HoleLog, nextLog: HoleLog | undefined): boolean {
+  if (!holeLog.isEstimated || holeLog.source === 'skipped' || nextLog?.source !== 'manual')
+    return false;
+  const minutes = (nextLog.enteredAt - holeLog.enteredAt) / MS_PER_MINUTE;
+  return minutes < holeLog.parTimeMin * MIN_PLAYED_PAR_TIME_RATIO;
+}
+
+/** False for the current hole, a bypassed hole, and a last hole that was not played out. */
+function isCompleted(holeLog: HoleLog, nextLog: HoleLog | undefined): boolean {
+  if (holeLog.leftAt === null || isBypassed(holeLog, nextLog)) return false;
+  return nextLog !== undefined || !holeLog.isEstimated || holeLog.source === 'skipped';
 }
 
 /** Actual minus expected time. Until a hole is completed, it can only add to the delta. */
@@ -57,9 +67,9 @@ export function calculateDeltaMinutes(
   suspensions: readonly Suspension[],
   now: Timestamp,
 ): number {
-  return sumBy(holeLogs, (holeLog) => {
+  return sumBy(holeLogs, (holeLog, index) => {
     const overParMinutes = calculateHoleMinutes(holeLog, suspensions, now) - holeLog.parTimeMin;
-    return isCompleted(holeLog, holeLogs) ? overParMinutes : Math.max(0, overParMinutes);
+    return isCompleted(holeLog, holeLogs[index + 1]) ? overParMinutes : Math.max(0, overParMinutes);
   });
 }
 

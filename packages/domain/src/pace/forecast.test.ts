@@ -50,6 +50,22 @@ describe('forecastFinishAt', () => {
     ]);
   });
 
+  it('adds the mean wait of a flight that is exactly one headway behind', () => {
+    const flights = [buildFlight('ahead', [0]), buildFlight('own', [7], { holeCount: 1 })];
+
+    expect(calculatePaceById(flights, 8).own.forecastFinishAt).toBe(toTimestamp(19.75));
+  });
+
+  it("scales the headway by the following flight's pace", () => {
+    // The pace factor is 1.1, and the flight ahead leaves hole 2 at minute 30.
+    const flights = [
+      buildFlight('ahead', [18], { startHole: 2 }),
+      buildFlight('own', [0, 18.2], TWO_HOLES),
+    ];
+
+    expect(calculatePaceById(flights, 19).own.forecastFinishAt).toBe(toTimestamp(37.7));
+  });
+
   it('is never in the past', () => {
     const { own } = calculatePaceById([buildFlight('own', [0], { holeCount: 1 })], 40);
 
@@ -115,7 +131,7 @@ describe('nextTeeWaitMinutes', () => {
       buildFlight('own', [7], { startHole: 2 }),
     ];
 
-    expect(calculatePaceById(flights, 8).own.nextTeeWaitMinutes).toBe(2);
+    expect(calculatePaceById(flights, 8).own.nextTeeWaitMinutes).toBeCloseTo(1.505);
   });
 
   it('is null on the last hole', () => {

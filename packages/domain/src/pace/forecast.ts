@@ -9,16 +9,19 @@ import { calculateHoleTime, getHeadwayMinutes } from './waiting.ts';
 /** Minutes of average play added to a flight's record, so that one slow hole predicts little. */
 const PACE_PRIOR_MINUTES = 50;
 
-/** Holes that a golfer advances through by hand take no time, and must not predict the rest. */
+/** Holes that a golfer advances through manually take no time, and must not predict the rest. */
 const MIN_PACE_FACTOR = 0.7;
+
+/** Tuned on simulated days. Without it, the forecast of a flight in a queue is too early. */
+const HOLE_TIME_DEVIATION_MINUTES = 3;
 
 /** The flight's own playing time as a multiple of the course's, from the holes so far. */
 function calculatePaceFactor(visits: HoleVisit[], snapshot: CourseSnapshot): number {
   let ownDelayMinutes = 0;
   let completedMinutes = 0;
   for (const visit of visits) {
-    const { holeNumber, parTimeMin, leftAt, source } = visit.holeLog;
-    if (source === 'skipped') continue;
+    if (!visit.isPlayed) continue;
+    const { holeNumber, parTimeMin, leftAt } = visit.holeLog;
     const { elapsedMinutes, waitMinutes } = calculateHoleTime(visit, snapshot);
     const holeMinutes = snapshot.course.holes[holeNumber - 1]?.playingMinutes ?? parTimeMin;
     const holeDelayMinutes = elapsedMinutes - waitMinutes - holeMinutes;
@@ -37,7 +40,7 @@ function createRoute({ flight, visits }: FlightVisits, snapshot: CourseSnapshot)
   return holes.map((hole) => ({
     physicalHoleNumber: getPhysicalHoleNumber(hole.number, course),
     playingMinutes: hole.playingMinutes * paceFactor,
-    headwayMinutes: getHeadwayMinutes(hole.par),
+    headwayMinutes: getHeadwayMinutes(hole.par) * paceFactor,
     breakMinutes:
       hole.number === halfwayBreak?.afterHole && hole !== holes.at(-1)
         ? halfwayBreak.maxMinutes
@@ -46,15 +49,14 @@ function createRoute({ flight, visits }: FlightVisits, snapshot: CourseSnapshot)
 }
 
 /** By physical hole, when a flight last left it, in minutes from now. */
-function findLastExitMinutes({
-  course,
-  flights,
-  suspensions,
-  now,
-}: CourseSnapshot): Map<number, number> {
+function findLastExitMinutes(
+  flightVisits: FlightVisits[],
+  { course, suspensions, now }: CourseSnapshot,
+): Map<number, number> {
   const exitMinutes = new Map<number, number>();
-  for (const { holeNumber, leftAt, source } of flights.flatMap((flight) => flight.holeLogs)) {
-    if (leftAt === null || source === 'skipped') continue;
+  for (const { holeLog, isPlayed } of flightVisits.flatMap(({ visits }) => visits)) {
+    const { holeNumber, leftAt } = holeLog;
+    if (leftAt === null || !isPlayed) continue;
     const physicalHoleNumber = getPhysicalHoleNumber(holeNumber, course);
     const exitMinute = calculateActiveMinutes(now, leftAt, suspensions);
     const latestMinute = exitMinutes.get(physicalHoleNumber) ?? exitMinute;
@@ -80,7 +82,10 @@ export function forecastFlights(
       route: createRoute({ flight, visits }, snapshot),
     };
   });
-  const results = simulateQueue(queueFlights, findLastExitMinutes(snapshot));
+  const results = simulateQueue(queueFlights, {
+    previousExitMinutes: findLastExitMinutes(flightVisits, snapshot),
+    deviationMinutes: HOLE_TIME_DEVIATION_MINUTES,
+  });
   return new Map(
     results.map(({ flight, finishMinute, waitMinutesByStep }) => [
       flight.id,

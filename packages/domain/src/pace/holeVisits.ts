@@ -3,16 +3,18 @@ import { groupBy, sortBy } from 'es-toolkit';
 import type { HoleLog } from '../progress/index.ts';
 import { MS_PER_HOUR } from '../time.ts';
 import { getPhysicalHoleNumber } from './courseLayout.ts';
-import { getHoleClockStart } from './delta.ts';
+import { getHoleClockStart, isBypassed } from './delta.ts';
 import type { CourseSnapshot, PaceFlight } from './types.ts';
 
 /** Flights with different dates follow each other only when play continues through midnight. */
 const MAX_GAP_ACROSS_DATES_MS = MS_PER_HOUR;
 
-/** One flight's stay on one hole. */
+/** One flight's interval on one hole. */
 export interface HoleVisit {
   flight: PaceFlight;
   holeLog: HoleLog;
+  /** False for a skipped or bypassed hole. */
+  isPlayed: boolean;
   /** The visit of the flight ahead: the one that last entered this hole before. */
   visitAhead?: HoleVisit;
 }
@@ -38,7 +40,7 @@ function linkVisitsOfHole(visits: HoleVisit[]): void {
   ]);
   for (const visit of visitsInEntryOrder) {
     if (previousVisit && canFollow(visit, previousVisit)) visit.visitAhead = previousVisit;
-    if (visit.holeLog.source !== 'skipped') previousVisit = visit;
+    if (visit.isPlayed) previousVisit = visit;
   }
 }
 
@@ -49,7 +51,11 @@ export function listHoleVisits<Flight extends PaceFlight>({
 }: CourseSnapshot<Flight>): FlightVisits<Flight>[] {
   const flightVisits = flights.map((flight) => ({
     flight,
-    visits: flight.holeLogs.map((holeLog): HoleVisit => ({ flight, holeLog })),
+    visits: flight.holeLogs.map((holeLog, index, holeLogs): HoleVisit => ({
+      flight,
+      holeLog,
+      isPlayed: holeLog.source !== 'skipped' && !isBypassed(holeLog, holeLogs[index + 1]),
+    })),
   }));
   const visitsByHole = groupBy(
     flightVisits.flatMap(({ visits }) => visits),

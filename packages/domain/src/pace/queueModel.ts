@@ -23,14 +23,29 @@ interface QueueResult<Flight> {
   waitMinutesByStep: number[];
 }
 
+interface QueueOptions {
+  /** By physical hole, the last exit before the simulation starts. */
+  previousExitMinutes?: ReadonlyMap<number, number>;
+  /** How far a flight's time on a hole can deviate, relative to the flight ahead. */
+  deviationMinutes?: number;
+}
+
+/**
+ * The mean wait when `shortfallMinutes` deviates uniformly by up to `deviationMinutes`. A flight
+ * that just keeps its headway loses time when the one ahead is slow, and gains none when it is fast.
+ */
+function calculateMeanWaitMinutes(shortfallMinutes: number, deviationMinutes: number): number {
+  if (Math.abs(shortfallMinutes) >= deviationMinutes) return Math.max(0, shortfallMinutes);
+  return (shortfallMinutes + deviationMinutes) ** 2 / (4 * deviationMinutes);
+}
+
 /**
  * Moves flights through their routes, first come, first served on each hole. A flight leaves a hole
  * at the latest of minute 0, its entry plus its playing time, and the previous exit plus the headway.
- * `previousExitMinutes` holds, by physical hole, the last exit before the simulation starts.
  */
 export function simulateQueue<Flight extends QueueFlight>(
   flights: readonly Flight[],
-  previousExitMinutes: ReadonlyMap<number, number> = new Map(),
+  { previousExitMinutes, deviationMinutes = 0 }: QueueOptions = {},
 ): QueueResult<Flight>[] {
   const lastExitMinutes = new Map(previousExitMinutes);
   const states = flights.map((flight) => ({
@@ -50,9 +65,11 @@ export function simulateQueue<Flight extends QueueFlight>(
     }
     const unblockedExitMinute = Math.max(0, state.minute + step.playingMinutes);
     const previousExitMinute = lastExitMinutes.get(step.physicalHoleNumber) ?? -Infinity;
-    const exitMinute = Math.max(unblockedExitMinute, previousExitMinute + step.headwayMinutes);
+    const shortfallMinutes = previousExitMinute + step.headwayMinutes - unblockedExitMinute;
+    const waitMinutes = calculateMeanWaitMinutes(shortfallMinutes, deviationMinutes);
+    const exitMinute = unblockedExitMinute + waitMinutes;
     lastExitMinutes.set(step.physicalHoleNumber, exitMinute);
-    state.waitMinutesByStep.push(exitMinute - unblockedExitMinute);
+    state.waitMinutesByStep.push(waitMinutes);
     state.minute = exitMinute + step.breakMinutes;
   }
 
