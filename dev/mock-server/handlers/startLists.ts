@@ -7,15 +7,17 @@ import { participantRecords } from './participants';
 interface StartListRecords {
   /** The message that the preview reports, by row number. */
   problems: Record<number, string>;
+  encoding: string;
   importRequests: Api.StartListRequest[];
 }
 
 export const startListRecords = defineRecords<StartListRecords>(() => ({
   problems: {},
+  encoding: 'UTF-8',
   importRequests: [],
 }));
 
-const MOCK_FILE: Api.StartListFile = {
+const MOCK_FILE: Omit<Api.StartListFile, 'encoding'> = {
   rows: [
     { rowNumber: 1, cells: ['Name', 'Nickname'] },
     { rowNumber: 2, cells: ['Jordan Vale', 'Jordy'] },
@@ -36,7 +38,6 @@ const MOCK_FILE: Api.StartListFile = {
   },
   sheetName: null,
   sheetNames: [],
-  encoding: 'utf-8',
 };
 
 function createPreview({
@@ -76,7 +77,7 @@ export const startListHandlers = [
   createHandler<Api.ReadStartListFileData, Api.ReadStartListFileResponse>(
     'post',
     '/events/{eventId}/start-list/file',
-    () => MOCK_FILE,
+    () => ({ ...MOCK_FILE, encoding: startListRecords.encoding }),
   ),
   createHandler<Api.PreviewStartListData, Api.PreviewStartListResponse>(
     'post',

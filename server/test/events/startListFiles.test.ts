@@ -97,6 +97,12 @@ describe('file formats', () => {
     expect(entries[0].problems[0].message).toContain('Some characters are unreadable');
   });
 
+  it('reports UTF-8 for a file of ASCII characters', async () => {
+    const file = await readStartListFile(Buffer.from('Name\nKim Dahl'), {});
+
+    expect(file.encoding).toBe('UTF-8');
+  });
+
   it('reads the chosen encoding', async () => {
     const { entries } = await previewFile(
       iconv.encode('Name;HCP\nŁukasz Wałek;4', 'windows-1250'),

@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import chardet from 'chardet';
 import { maxBy, trimEnd } from 'es-toolkit';
 import iconv from 'iconv-lite';
@@ -47,11 +49,16 @@ function selectDelimiter(sample: string): string | undefined {
   return maxBy(results, (result) => countKnownColumns(result.data))?.meta.delimiter;
 }
 
+/** chardet can rank a legacy code page above UTF-8 in a file with few non-ASCII characters. */
+function detectEncoding(content: Buffer): string | null {
+  return isUtf8(content) ? 'UTF-8' : chardet.detect(content.subarray(0, SAMPLE_LENGTH));
+}
+
 export function readCsv(
   content: Buffer,
   options: FileOptions,
 ): { rows: TableRow[]; encoding: string } {
-  const encoding = options.encoding ?? chardet.detect(content.subarray(0, SAMPLE_LENGTH));
+  const encoding = options.encoding ?? detectEncoding(content);
   if (!encoding || !iconv.encodingExists(encoding)) throw createBinaryError();
   const text = prepareText(iconv.decode(content, encoding));
 

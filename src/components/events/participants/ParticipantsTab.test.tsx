@@ -77,6 +77,14 @@ describe('start list import', () => {
     expect(screen.getByLabelText('Import')).toBeDisabled();
   });
 
+  it('asks the organiser to check the names of a file in a legacy encoding', async () => {
+    startListRecords.encoding = 'ISO-8859-1';
+
+    await chooseFile();
+
+    expect(await screen.findByText('Check the names with accents')).toBeOnTheScreen();
+  });
+
   it('leaves out a skipped row', async () => {
     startListRecords.problems = { 3: 'Enter a handicap from 0 to 54' };
     await chooseFile();

@@ -29,6 +29,11 @@ interface ImportPreviewDialogProps extends EventProps {
   onDismiss: () => void;
 }
 
+/** Only a Unicode file reveals its encoding. Any other detected encoding can be wrong. */
+function isEncodingUncertain({ table, options }: LoadedStartList): boolean {
+  return !options.encoding && table.encoding !== null && !/^utf/i.test(table.encoding);
+}
+
 export default function ImportPreviewDialog({
   event,
   course,
@@ -152,6 +157,12 @@ export default function ImportPreviewDialog({
         onChangeMapping={(mapping) => updateRequest({ mapping, removedParticipantIds: [] })}
         onChangeOptions={(options) => reader.readFile({ file, options })}
       />
+      {isEncodingUncertain(startList) && (
+        <Notice tone="warning" title="Check the names with accents">
+          This file does not say which alphabet it uses. If a name looks wrong, choose another under
+          Alphabet.
+        </Notice>
+      )}
       <QueryView query={query} skeleton={<SkeletonList variant="rows" />}>
         {renderPreview}
       </QueryView>
