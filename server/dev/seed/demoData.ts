@@ -9,6 +9,7 @@ import { seedClub } from './clubs.ts';
 import { seedEvents } from './events.ts';
 import { seedHistory } from './history.ts';
 import { DEMO_LOGINS } from './logins.ts';
+import { seedClubSponsor } from './sponsors.ts';
 
 async function seedDemoData(app: INestApplicationContext): Promise<void> {
   const heronLakes = await seedClub(app, {
@@ -23,6 +24,7 @@ async function seedDemoData(app: INestApplicationContext): Promise<void> {
   });
   await seedHistory(app, heronLakes);
   await seedHistory(app, saltmarshLinks);
+  await seedClubSponsor(app, heronLakes.course.clubId);
   await seedEvents(app, heronLakes);
 }
 

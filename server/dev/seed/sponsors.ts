@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { SponsorFields } from '@fairpace/domain';
 import type { INestApplicationContext } from '@nestjs/common';
 
 import { LogosService } from '#server/sponsors/logos.service';
@@ -14,7 +15,15 @@ interface DemoSponsor {
   isOnLeaderboard: boolean;
 }
 
-const SPONSORS: DemoSponsor[] = [
+const CLUB_SPONSOR: DemoSponsor = {
+  name: 'Oakridge',
+  colour: '#4A2C6B',
+  symbolPath: 'M4 84 36 22 54 56 66 38 96 84Z',
+  holeNumbers: [1, 5, 14],
+  isOnLeaderboard: true,
+};
+
+const EVENT_SPONSORS: DemoSponsor[] = [
   {
     name: 'Northbank',
     colour: '#1B3A6B',
@@ -47,15 +56,26 @@ function drawLogo({ name, colour, symbolPath }: DemoSponsor): Buffer {
   </svg>`);
 }
 
+async function createSponsorFields(
+  app: INestApplicationContext,
+  sponsor: DemoSponsor,
+): Promise<SponsorFields> {
+  const { name, holeNumbers, isOnLeaderboard } = sponsor;
+  const { id: logoId } = await app.get(LogosService).uploadLogo(drawLogo(sponsor));
+  return { name, logoId, holeNumbers, isOnLeaderboard };
+}
+
+export async function seedClubSponsor(app: INestApplicationContext, clubId: string): Promise<void> {
+  const fields = await createSponsorFields(app, CLUB_SPONSOR);
+  await app.get(SponsorsService).saveClubSponsor(clubId, randomUUID(), fields);
+}
+
 export async function seedEventSponsors(
   app: INestApplicationContext,
   eventId: string,
 ): Promise<void> {
-  for (const sponsor of SPONSORS) {
-    const { name, holeNumbers, isOnLeaderboard } = sponsor;
-    const { id: logoId } = await app.get(LogosService).uploadLogo(drawLogo(sponsor));
-    await app
-      .get(SponsorsService)
-      .saveEventSponsor(eventId, randomUUID(), { name, logoId, holeNumbers, isOnLeaderboard });
+  for (const sponsor of EVENT_SPONSORS) {
+    const fields = await createSponsorFields(app, sponsor);
+    await app.get(SponsorsService).saveEventSponsor(eventId, randomUUID(), fields);
   }
 }
