@@ -43,6 +43,12 @@ it("returns the importer's error", async () => {
   expect([response.status, response.body.code]).toEqual([422, 'course_file_malformed']);
 });
 
+it('names the limit for a file over 20 MB', async () => {
+  const { body } = await previewFile(await createClub(server), Buffer.alloc(20_971_521));
+
+  expect(body).toMatchObject({ code: 'payload_too_large', params: { limitBytes: 20_971_520 } });
+});
+
 it('exports a file that imports back to the same course', async () => {
   const { id, club } = await createCourse(server);
 

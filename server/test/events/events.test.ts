@@ -88,13 +88,17 @@ describe('editing', () => {
     expect((await event.api.get('/events')).body).toEqual([]);
   });
 
-  it('refuses to delete an event with scores or to change its date', async () => {
+  it.each([
+    ['delete', (event) => event.api.delete(event.path)],
+    ['change the date of', (event) => updateEvent(event, { date: '2030-06-01' })],
+  ])('refuses to %s an event with scores', async (_action, sendRequest) => {
     const event = await createEventWithFlights(server);
     const golfer = await joinAsParticipant(server, event, event.ann);
     await scoreParticipant(golfer, event.ann, 1, { strokes: 4 }).expect(200);
 
-    expect((await event.api.delete(event.path)).body.code).toBe('event_started');
-    expect((await updateEvent(event, { date: '2030-06-01' })).body.code).toBe('event_started');
+    const { body } = await sendRequest(event);
+
+    expect(body.code).toBe('event_started');
   });
 });
 

@@ -175,6 +175,16 @@ it('imports 1,000 participants into 250 flights, and refuses one more', async ()
   });
 });
 
+it('names the limit for a file over 20 MB', async () => {
+  const event = await createEvent(server);
+
+  const { body } = await event.api
+    .post(`${event.path}/start-list/file`)
+    .attach('file', Buffer.alloc(20_971_521), 'start-list.csv');
+
+  expect(body).toMatchObject({ code: 'payload_too_large', params: { limitBytes: 20_971_520 } });
+});
+
 it('names the limit for a file with 1,001 participants', async () => {
   const { body } = await sendStartList(await createEvent(server), 'preview', createLargeCsv(1001));
 

@@ -37,6 +37,17 @@ async function pollRole(user, options) {
 }
 
 describe('primary device', () => {
+  it('is one of two devices that post their first fixes concurrently', async () => {
+    const users = [await createUser(server), await createUser(server)];
+    const newFlight = await createFlight(server, course, users);
+
+    const responses = await Promise.all(
+      users.map((user) => postFixes(user, newFlight, [createFix(tee)])),
+    );
+
+    expect(responses.map(({ body }) => body.deviceRole).sort()).toEqual(['primary', 'standby']);
+  });
+
   it("drops a standby device's fixes", async () => {
     const { body } = await postFixes(standby, flight, [createFix(tee)]);
 
