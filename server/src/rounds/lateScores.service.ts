@@ -10,7 +10,7 @@ import {
   selectEntry,
   type StoredScoreEntry,
 } from './scoreEntries.repository.ts';
-import { assertUnlocked } from './scoreRules.ts';
+import { requireUnlockedEntry } from './scoreRules.ts';
 import type { LateScore, LateScoreResolution } from './scores.schemas.ts';
 import { ScoresNotifier } from './scoresNotifier.ts';
 
@@ -80,7 +80,7 @@ export class LateScoresService {
       await this.repository.lockEvent(eventId);
       const lateEdits = await this.repository.listPendingEdits(eventId, editIds);
       const changes = status === 'applied' ? await this.loadChanges(lateEdits) : [];
-      for (const { current } of changes) assertUnlocked(current);
+      for (const { current } of changes) requireUnlockedEntry(current);
 
       await this.entries.upsertEntries(changes.map((change) => change.proposed));
       await this.repository.updateStatus(

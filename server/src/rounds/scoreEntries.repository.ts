@@ -5,6 +5,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { matchAnyId } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
 import { scoreEntries, users } from '../database/schema/index.ts';
+import { pickExcludedColumns } from '../database/upserts.ts';
 import { toEpochMs } from '../flights/flightState.sql.ts';
 
 export interface StoredScoreEntry extends ScoreEntry {
@@ -90,17 +91,17 @@ export class ScoreEntriesRepository {
       .values(entries)
       .onConflictDoUpdate({
         target: [scoreEntries.roundId, scoreEntries.holeNumber],
-        set: {
-          status: sql`excluded.status`,
-          strokes: sql`excluded.strokes`,
-          putts: sql`excluded.putts`,
-          fairway: sql`excluded.fairway`,
-          penalties: sql`excluded.penalties`,
-          edits: sql`excluded.edits`,
-          skippedAt: sql`excluded.skipped_at`,
-          correctedAt: sql`excluded.corrected_at`,
-          correctedByUserId: sql`excluded.corrected_by_user_id`,
-        },
+        set: pickExcludedColumns([
+          'status',
+          'strokes',
+          'putts',
+          'fairway',
+          'penalties',
+          'edits',
+          'skippedAt',
+          'correctedAt',
+          'correctedByUserId',
+        ]),
       });
   }
 }

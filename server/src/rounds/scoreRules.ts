@@ -20,7 +20,11 @@ export function hasHole(round: CardRound, holeNumber: number): boolean {
   return round.holes.some((hole) => hole.number === holeNumber);
 }
 
-export function assertScorable(flight: CardFlight, round: CardRound, holeNumber: number): void {
+export function requireScorableHole(
+  flight: CardFlight,
+  round: CardRound,
+  holeNumber: number,
+): void {
   if (flight.event?.status === 'draft')
     throw new ApiError('flight_not_live', `Event ${flight.event.id} has status draft`);
   if (!hasHole(round, holeNumber))
@@ -32,7 +36,7 @@ export function assertScorable(flight: CardFlight, round: CardRound, holeNumber:
 }
 
 /** Judges an edit by when it was made, so that time without signal costs the golfer nothing. */
-export function assertWithinEditWindow(
+export function requireOpenEditWindow(
   flight: CardFlight,
   editedAt: Timestamp,
   now: Timestamp,
@@ -53,7 +57,7 @@ export function assertWithinEditWindow(
     );
 }
 
-export function assertEventNotClosed(flight: CardFlight): void {
+export function requireEventNotClosed(flight: CardFlight): void {
   const closedAt = getEventClosedAt(flight);
   if (closedAt !== null)
     throw new ApiError('card_closed', `The event of flight ${flight.id} has status closed`, {
@@ -61,7 +65,7 @@ export function assertEventNotClosed(flight: CardFlight): void {
     });
 }
 
-export function assertUnlocked({ correctedAt, holeNumber }: ScoreEntry): void {
+export function requireUnlockedEntry({ correctedAt, holeNumber }: ScoreEntry): void {
   if (correctedAt !== null)
     throw new ApiError(
       'score_locked',

@@ -19,10 +19,10 @@ import {
   type StoredScoreEntry,
 } from './scoreEntries.repository.ts';
 import {
-  assertEventNotClosed,
-  assertScorable,
-  assertUnlocked,
-  assertWithinEditWindow,
+  requireEventNotClosed,
+  requireScorableHole,
+  requireUnlockedEntry,
+  requireOpenEditWindow,
   getEventClosedAt,
   hasHole,
   requireRound,
@@ -55,8 +55,8 @@ export class ScoresService {
       const { flight, entry } = await this.lockEntry(roundId, holeNumber);
       // Checked first, so that a repeated request succeeds after a correction or the closing.
       if (isEditSuperseded(entry, edit)) return { entry, isLate: false };
-      assertUnlocked(entry);
-      assertWithinEditWindow(flight, edit.editedAt, now);
+      requireUnlockedEntry(entry);
+      requireOpenEditWindow(flight, edit.editedAt, now);
 
       if (flight.event?.status === 'closed') {
         await this.lateScores.insertEdit({ roundId, holeNumber, edit });
@@ -79,7 +79,7 @@ export class ScoresService {
   ): Promise<StoredScoreEntry> {
     return this.database.runInTransaction(async () => {
       const { flight, entry } = await this.lockEntry(roundId, holeNumber);
-      assertEventNotClosed(flight);
+      requireEventNotClosed(flight);
       const correctedEntry = applyScoreCorrection(entry, changes, Date.now());
       await this.storeEntries(flight, [{ ...correctedEntry, correctedByUserId: organiserId }]);
       return this.entries.getEntry(roundId, holeNumber);
@@ -112,7 +112,7 @@ export class ScoresService {
   ): Promise<{ flight: CardFlight; entry: StoredScoreEntry }> {
     const flight = requireRound(await this.rounds.lockFlightOfRound(roundId), roundId);
     const [round] = await this.rounds.listRounds({ roundIds: [roundId] });
-    assertScorable(flight, requireRound(round, roundId), holeNumber);
+    requireScorableHole(flight, requireRound(round, roundId), holeNumber);
     return { flight, entry: await this.entries.getEntry(roundId, holeNumber) };
   }
 

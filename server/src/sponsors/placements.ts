@@ -20,7 +20,7 @@ export function mergeSponsors(eventSponsors: Sponsor[], clubSponsors: Sponsor[])
 }
 
 /** The Hole view header has room for one logo, so a hole has one sponsor in each scope. */
-export function assertPlacementAvailable(holeNumbers: number[], otherSponsors: Sponsor[]): void {
+export function requireAvailablePlacement(holeNumbers: number[], otherSponsors: Sponsor[]): void {
   if (otherSponsors.length >= MAX_SPONSORS_PER_SCOPE)
     throw new ApiError(
       'too_many_sponsors',

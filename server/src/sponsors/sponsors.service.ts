@@ -5,7 +5,7 @@ import { uniq } from 'es-toolkit';
 import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { LogosRepository } from './logos.repository.ts';
-import { assertPlacementAvailable, mergeSponsors } from './placements.ts';
+import { requireAvailablePlacement, mergeSponsors } from './placements.ts';
 import { type EventScope, type SponsorScope, SponsorsRepository } from './sponsors.repository.ts';
 import type { Sponsor } from './sponsors.schemas.ts';
 
@@ -90,7 +90,7 @@ export class SponsorsService {
 
       const holeNumbers = uniq(fields.holeNumbers).sort((first, second) => first - second);
       const storedSponsors = await this.repository.listSponsors(scope);
-      assertPlacementAvailable(
+      requireAvailablePlacement(
         holeNumbers,
         storedSponsors.filter(({ id }) => id !== sponsorId),
       );

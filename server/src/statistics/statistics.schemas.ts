@@ -1,12 +1,12 @@
 import * as z from 'zod';
 
+import { holeCountSchema } from '../courses/courses.schemas.ts';
 import { idSchema, localDateSchema, timestampSchema } from '../http/schemas.ts';
 import { interventionTypeSchema } from '../messages/messages.schemas.ts';
 
 const flightCount = z.int().describe('The number of flights that the figures beside it rest on');
 const figure = z.number().nullable().describe('Null when too few flights support it');
 const teeHour = z.int().describe("The hour of the tee time, 0 to 23, in the course's time zone");
-const holeCount = z.literal([9, 18]);
 
 const dateRangeSchema = z
   .object({ from: localDateSchema, to: localDateSchema })
@@ -22,7 +22,7 @@ export type DateRangeQuery = z.infer<typeof dateRangeQuerySchema>;
 export const roundStatisticsQuerySchema = dateRangeQuerySchema.extend({
   holeCount: z.coerce
     .number()
-    .pipe(holeCount)
+    .pipe(holeCountSchema)
     .optional()
     .describe("The length of the rounds, 9 or 18. Defaults to the course's"),
 });
@@ -136,7 +136,7 @@ export type InterventionEffect = z.infer<typeof interventionEffectSchema>;
 export const roundStatisticsSchema = z
   .object({
     range: dateRangeSchema,
-    holeCount,
+    holeCount: holeCountSchema,
     total: roundFiguresSchema,
     previousRange: dateRangeSchema,
     previousTotal: roundFiguresSchema,
@@ -177,7 +177,7 @@ const pastFlightSchema = z
     shotgunLabel: z.string().nullable(),
     playerNames: z.array(z.string()),
     isAbandoned: z.boolean(),
-    holeCount,
+    holeCount: holeCountSchema,
     completedHoleCount: z.int(),
     totalMinutes: z.number().nullable().describe('Over the completed holes, like the next two'),
     deltaMin: z.number().nullable(),

@@ -99,7 +99,7 @@ export class SuspensionsService {
     return suspension;
   }
 
-  /** The message reaches a phone in a pocket, whose socket is stale, through `POST /fixes`. */
+  /** The message reaches a backgrounded app, whose socket is stale, through `POST /fixes`. */
   private async announceChange(
     courseId: string,
     staffId: string,

@@ -43,7 +43,7 @@ export class EntriesService {
     private readonly rateLimits: RateLimitsService,
   ) {}
 
-  /** One route takes both kinds of code, because a try on the wrong route would count as a guess. */
+  /** One route takes both kinds of code, because a request to the wrong route would count as a guess. */
   async lookUpCode(userId: string, code: string): Promise<CodePreview> {
     return (await this.events.findCodeTarget(code))
       ? this.previewEntry(userId, code)

@@ -45,7 +45,7 @@ export function selectParticipant(
   return participant;
 }
 
-/** Explains why `user` has no place in the flight that they asked for. */
+/** Explains why `user` cannot join the requested flight. */
 export function createEntryError(user: User, participant: StoredParticipant | undefined): ApiError {
   if (!participant)
     return new ApiError(

@@ -4,6 +4,7 @@ import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.ts';
 import { flights, type PrimaryDevice, rounds } from '../../database/schema/index.ts';
+import { pickExcludedColumns } from '../../database/upserts.ts';
 import type { RoundRow } from '../../flights/flightPlayers.repository.ts';
 
 export interface EventFlight extends StartSlot {
@@ -63,15 +64,15 @@ export class EventFlightsRepository {
       .values(newRounds)
       .onConflictDoUpdate({
         target: rounds.participantId,
-        set: {
-          flightId: sql`excluded.flight_id`,
-          guestName: sql`excluded.guest_name`,
-          teeSetId: sql`excluded.tee_set_id`,
-          teeSetName: sql`excluded.tee_set_name`,
-          handicap: sql`excluded.handicap`,
-          playingHandicap: sql`excluded.playing_handicap`,
-          holes: sql`excluded.holes`,
-        },
+        set: pickExcludedColumns([
+          'flightId',
+          'guestName',
+          'teeSetId',
+          'teeSetName',
+          'handicap',
+          'playingHandicap',
+          'holes',
+        ]),
       });
   }
 

@@ -3,6 +3,7 @@ import { and, eq, exists, getTableColumns, inArray, isNotNull, ne, or, sql } fro
 
 import { Database } from '../../database/database.ts';
 import { eventParticipants, rounds, scoreEntries, users } from '../../database/schema/index.ts';
+import { pickExcludedColumns } from '../../database/upserts.ts';
 import type { Participant } from './participants.schemas.ts';
 
 export interface StoredParticipant extends Participant {
@@ -54,13 +55,7 @@ export class ParticipantsRepository {
       .values(participants)
       .onConflictDoUpdate({
         target: eventParticipants.id,
-        set: {
-          name: sql`excluded.name`,
-          email: sql`excluded.email`,
-          handicap: sql`excluded.handicap`,
-          teeSetId: sql`excluded.tee_set_id`,
-          status: sql`excluded.status`,
-        },
+        set: pickExcludedColumns(['name', 'email', 'handicap', 'teeSetId', 'status']),
         setWhere: sql`${eventParticipants.eventId} = excluded.event_id`,
       });
   }

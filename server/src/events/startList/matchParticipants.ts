@@ -41,7 +41,7 @@ function indexByEmail<Item extends { email: string | null }>(
 function findDuplicateProblem(
   entry: StartListEntry,
   firstWithEmail: StartListEntry | undefined,
-  namesakes: StartListEntry[],
+  sameNameEntries: StartListEntry[],
 ): RowProblem | undefined {
   if (firstWithEmail && firstWithEmail !== entry) {
     return {
@@ -49,8 +49,8 @@ function findDuplicateProblem(
       message: `Row ${firstWithEmail.rowNumber} has the same e-mail address. If two players share it, keep it for one of them`,
     };
   }
-  const duplicate = namesakes
-    .slice(0, namesakes.indexOf(entry))
+  const duplicate = sameNameEntries
+    .slice(0, sameNameEntries.indexOf(entry))
     .find((other) => !other.email || !entry.email);
   return (
     duplicate && {

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { idSchema } from '../../http/schemas.ts';
 
-/** Leaves room for title rows and for a header on every printed page. */
+/** Allows for title rows and a header on every printed page. */
 export const MAX_TABLE_ROWS = MAX_PARTICIPANTS_PER_EVENT + 100;
 export const MAX_TABLE_COLUMNS = 100;
 /** The client sends the rows back, so they must fit in a JSON body. */
