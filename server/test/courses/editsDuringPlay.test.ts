@@ -22,10 +22,10 @@ async function editCourse({ id, club }, changeDraft) {
     .send({ revision: body.revision, course: changeDraft(body.course) });
 }
 
-async function setEveryParToFive(course) {
+async function raiseFirstPar(course) {
   const { status } = await editCourse(course, (draft) => ({
     ...draft,
-    holes: draft.holes.map((hole) => ({ ...hole, par: 5 })),
+    holes: draft.holes.with(0, { ...draft.holes[0], par: 5 }),
   }));
   expect(status).toBe(200);
 }
@@ -33,7 +33,7 @@ async function setEveryParToFive(course) {
 it("keeps the pars of a guest's round that a user takes over after an edit", async () => {
   const [course, user] = [await createCourse(server), await createUser(server)];
   const { code, rounds } = await createFlight(server, course, ['Pat Reyes']);
-  await setEveryParToFive(course);
+  await raiseFirstPar(course);
 
   await user.api.post('/flights/join').send({ code, guestRoundId: rounds[0].id }).expect(200);
 
@@ -48,7 +48,7 @@ it("calculates a scored round's playing handicap from the pars that it was playe
   });
   const golfer = await joinAsParticipant(server, event, event.ann);
   await scoreParticipant(golfer, event.ann, 1, { strokes: 4 }).expect(200);
-  await setEveryParToFive(event.course);
+  await raiseFirstPar(event.course);
 
   const { body } = await saveParticipant(event, { ...event.ann, handicap: 27.7 });
 
