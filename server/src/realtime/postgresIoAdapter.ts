@@ -23,19 +23,27 @@ function releaseClosedClients(pool: pg.Pool): void {
   );
 }
 
+/** Resolves once the client that handles notifications has completed its LISTEN query. */
+function waitForSubscription(pool: pg.Pool): Promise<void> {
+  return new Promise((resolve) => {
+    pool.on('connect', (client) =>
+      client.on('drain', () => {
+        if (client.listenerCount('notification') > 0) setImmediate(resolve);
+      }),
+    );
+  });
+}
+
 /** Relays Socket.IO events between server processes through PostgreSQL. */
 export class PostgresIoAdapter extends IoAdapter {
   private readonly pool: pg.Pool;
-  /** Resolves once the first query on the pool, the adapter's LISTEN, has completed. */
   private readonly subscription: Promise<void>;
 
   constructor(app: INestApplication, databaseUrl: string) {
     super(app);
     this.pool = createPool(databaseUrl, POOL_SIZE);
     releaseClosedClients(this.pool);
-    this.subscription = new Promise((resolve) => {
-      this.pool.once('acquire', (client: pg.PoolClient) => client.once('drain', () => setImmediate(resolve)));
-    });
+    this.subscription = waitForSubscription(this.pool);
   }
 
   override createIOServer(port: number, options: ServerOptions): Server {
