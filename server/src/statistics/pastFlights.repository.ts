@@ -6,8 +6,8 @@ import { flights, holeLogs } from '../database/schema/index.ts';
 import { selectPlayerNames } from '../pace/pace.sql.ts';
 import type { PastFlight } from './statistics.schemas.ts';
 import {
+  DELTA_MINUTES,
   isFlightInScope,
-  OVER_PAR_MINUTES,
   roundToHundredths,
   type StatisticsScope,
 } from './statistics.sql.ts';
@@ -28,7 +28,7 @@ export class PastFlightsRepository {
       .select({
         holeCount: count(holeLogs.leftAt).as('completed_hole_count'),
         minutes: roundToHundredths(sql`sum(${holeLogs.elapsedMinutes})`).as('minutes'),
-        deltaMin: roundToHundredths(sql`sum(${OVER_PAR_MINUTES})`).as('delta_min'),
+        deltaMin: roundToHundredths(sql`sum(${DELTA_MINUTES})`).as('delta_min'),
         waitMinutes: roundToHundredths(sql`sum(${holeLogs.waitMinutes})`).as('wait_minutes'),
       })
       .from(holeLogs)

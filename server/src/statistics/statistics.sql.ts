@@ -1,3 +1,4 @@
+import { MIN_PLAYED_PAR_TIME_RATIO } from '@fairpace/domain';
 import { and, between, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { PublishedCourse } from '../courses/courses.schemas.ts';
@@ -13,6 +14,18 @@ export interface StatisticsScope {
 }
 
 export const OVER_PAR_MINUTES = sql<number>`${holeLogs.elapsedMinutes} - ${holeLogs.parTimeMin}`;
+
+const NEXT_LOG_SOURCE = sql`(
+  select next_log.source from ${holeLogs} as next_log
+  where next_log.flight_id = ${holeLogs.flightId} and next_log.sequence_index = ${holeLogs.sequenceIndex} + 1)`;
+
+/** As in `calculateDeltaMinutes`, a bypassed hole and an unfinished last hole gain no time. */
+export const DELTA_MINUTES = sql<number>`case
+  when not ${holeLogs.isEstimated} or ${holeLogs.source} = 'skipped' then ${OVER_PAR_MINUTES}
+  when ${OVER_PAR_MINUTES} < 0 and ${NEXT_LOG_SOURCE} is null then 0
+  when ${holeLogs.elapsedMinutes} < ${holeLogs.parTimeMin} * ${MIN_PLAYED_PAR_TIME_RATIO}
+    and ${NEXT_LOG_SOURCE} = 'manual' then 0
+  else ${OVER_PAR_MINUTES} end`;
 
 export function isFlightInScope({ course, range }: StatisticsScope): SQL | undefined {
   return and(eq(flights.courseId, course.id), between(flights.playDate, range.from, range.to));

@@ -76,6 +76,26 @@ describe('past flights', () => {
     ]);
   });
 
+  it.each([
+    [
+      'the hole on which a flight stopped early',
+      { extraMinutes: { 9: -13 }, logOverrides: { 9: { isEstimated: true } } },
+    ],
+    [
+      'a hole that a manual change bypassed',
+      {
+        extraMinutes: { 1: -13 },
+        logOverrides: { 1: { isEstimated: true }, 2: { source: 'manual' } },
+      },
+    ],
+  ])('gain no time on %s', async (_description, options) => {
+    await createPastFlights(server, course, [options]);
+
+    const { flights } = await getStatistics(course, 'flights');
+
+    expect(flights[0].deltaMin).toBe(0);
+  });
+
   it('are paged without loss or repetition when tee times are equal', async () => {
     await createPastFlights(server, course, Array(52).fill({ teeTime: FIRST_TEE_TIME }));
 

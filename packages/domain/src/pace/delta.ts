@@ -7,7 +7,7 @@ import type { PaceFlight, PaceStatus } from './types.ts';
 const MAX_OK_DELTA_MINUTES = 2;
 const MAX_WARNING_DELTA_MINUTES = 5;
 /** Below one half, which is the ratio when a flight plays one hole and skips the next. */
-const MIN_PLAYED_PAR_TIME_RATIO = 0.4;
+export const MIN_PLAYED_PAR_TIME_RATIO = 0.4;
 
 /** The minutes from `from` to `to` in which play was not suspended. Negative when `to < from`. */
 export function calculateActiveMinutes(

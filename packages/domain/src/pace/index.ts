@@ -7,6 +7,7 @@ export {
   calculateHoleMinutes,
   getFlightClockTime,
   getPaceStatus,
+  MIN_PLAYED_PAR_TIME_RATIO,
 } from './delta.ts';
 export { listFlightsAhead } from './flightsAhead.ts';
 export { calculateRoundTime } from './roundTime.ts';
