@@ -9,7 +9,7 @@ interface ChartLegendProps {
 
 export default function ChartLegend({ items }: ChartLegendProps): ReactElement {
   return (
-    <Row wrap gap="md" style={styles.legend}>
+    <Row wrap gap="md" rowGap={0} style={styles.legend}>
       {items.map(({ label, color, shape = 'square' }) => (
         <Row key={label} gap="xs">
           <View style={[styles[shape], { backgroundColor: color }]} />
@@ -23,7 +23,7 @@ export default function ChartLegend({ items }: ChartLegendProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexShrink: 1, rowGap: 0 },
+  legend: { flexShrink: 1 },
   square: { width: 12, height: 12, borderRadius: 3 },
   line: { width: 14, height: 2, borderRadius: 1 },
 });

@@ -8,6 +8,8 @@ interface RowProps extends ViewProps {
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   wrap?: boolean;
+  /** The gap between wrapped lines. On the web, `gap` would override a `rowGap` in `style`. */
+  rowGap?: number;
   flex?: number;
 }
 
@@ -16,6 +18,7 @@ export default function Row({
   align = 'center',
   justify,
   wrap = false,
+  rowGap,
   flex,
   style,
   ...viewProps
@@ -27,6 +30,7 @@ export default function Row({
     alignItems: align,
     justifyContent: justify,
     gap: spacing[gap],
+    rowGap,
   };
   return <View style={[layout, style]} {...viewProps} />;
 }

@@ -52,7 +52,7 @@ export default function StatTile({
           <Icon name="chevron-right" size={16} />
         </View>
       )}
-      <Row wrap align="baseline" style={styles.valueRow}>
+      <Row wrap align="baseline" rowGap={0}>
         <Text variant="displaySmall" tone={tone} style={styles.text}>
           {value}
         </Text>
@@ -75,6 +75,5 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 0, paddingVertical: spacing.md },
   compact: { paddingHorizontal: spacing.md },
   chevron: { position: 'absolute', top: spacing.md, right: spacing.sm },
-  valueRow: { rowGap: 0 },
   text: { flexShrink: 1 },
 });

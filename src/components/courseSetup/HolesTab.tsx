@@ -84,7 +84,7 @@ export default function HolesTab({
             lengthMeters > 0 && formatDistance(lengthMeters, unit),
           ) || 'Copy your scorecard'
         }
-        subtitle="An empty par time is 11, 14 or 17 minutes for a par 3, 4 or 5."
+        subtitle="An empty par time is 11, 14 or 17 min for par 3, 4 or 5."
         trailing={actions}
       />
       <TileGrid minTileWidth={460}>

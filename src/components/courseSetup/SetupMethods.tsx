@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Text, TileGrid } from '@/components/common';
+import { Column, Text, TileGrid, useBreakpoint } from '@/components/common';
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme';
 
@@ -15,6 +15,7 @@ interface SetupMethodsProps {
 
 export default function SetupMethods({ onImport, onStart }: SetupMethodsProps): ReactElement {
   const { browser, locator } = useServices();
+  const titleVariant = useBreakpoint() === 'compact' ? 'headlineSmall' : 'displaySmall';
   const importCard = (
     <SetupMethodCard
       method="import"
@@ -29,7 +30,7 @@ export default function SetupMethods({ onImport, onStart }: SetupMethodsProps): 
   return (
     <Column gap="xxl" style={styles.page}>
       <Column gap="xs">
-        <Text variant="displaySmall" headingLevel={2} align="center">
+        <Text variant={titleVariant} headingLevel={2} align="center">
           Put your course on the map
         </Text>
         <Text variant="bodyLarge" color="onSurfaceVariant" align="center">

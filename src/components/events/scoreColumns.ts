@@ -32,12 +32,17 @@ function createColumn(key: ScoreKey, priority: ScoreColumn['priority']): ScoreCo
 }
 
 /** The figures of a leaderboard row, ending with the one that ranks the event. */
-export function listScoreColumns({ format, rankingBasis, holeCount }: EventHeader): ScoreColumn[] {
+export function listScoreColumns({
+  format,
+  rankingBasis,
+  holeCount,
+  status,
+}: EventHeader): ScoreColumn[] {
   const thruColumn: ScoreColumn = {
     title: 'Thru',
     formatValue: ({ thru }) => formatThru(thru, holeCount),
     isUnderPar: () => false,
-    priority: 'primary',
+    priority: status === 'closed' ? 'secondary' : 'primary',
   };
   if (format === 'fairway') {
     return [

@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     marginBottom: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.banner,
   },

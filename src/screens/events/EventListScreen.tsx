@@ -32,7 +32,7 @@ export default function EventListScreen({
   return (
     <ConsolePage
       title="Events"
-      subtitle={`Competitions that you organise at ${club.name}`}
+      subtitle={club.name}
       layout="fixed"
       actions={createAction && query.data?.length !== 0 && <Button {...createAction} />}
     >

@@ -29,7 +29,7 @@ export default function ToolPicker({ teeSets, onChoose }: ToolPickerProps): Reac
   if (canDraw) menuTools.push({ kind: 'teeBox' });
 
   return (
-    <Row wrap style={styles.tools}>
+    <Row wrap rowGap={0} style={styles.tools}>
       {tools.map((part) => {
         const { label, type, icon, tone } = TARGET_APPEARANCES[part.kind];
         return (
@@ -59,5 +59,5 @@ export default function ToolPicker({ teeSets, onChoose }: ToolPickerProps): Reac
 }
 
 const styles = StyleSheet.create({
-  tools: { rowGap: 0, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  tools: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

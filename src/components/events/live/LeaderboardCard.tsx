@@ -26,6 +26,7 @@ interface LeaderboardCardProps {
 
 const HEADER_WIDTH_PER_SPONSOR = 340;
 const MIN_WIDTH_FOR_CAPTION = 460;
+const MIN_WIDTH_FOR_WIDE_FIGURES = 900;
 
 export default function LeaderboardCard({
   leaderboard: { event, rows, sponsors },
@@ -35,7 +36,8 @@ export default function LeaderboardCard({
   const { width, onLayout } = useLayoutWidth();
   // Null while the search field is hidden.
   const [searchText, setSearchText] = useState<string | null>(null);
-  const columns = useMemo(() => listLeaderboardColumns(event), [event]);
+  const figureWidth = width >= MIN_WIDTH_FOR_WIDE_FIGURES ? 104 : 50;
+  const columns = useMemo(() => listLeaderboardColumns(event, figureWidth), [event, figureWidth]);
   const matchingRows = searchText
     ? rows.filter(({ name }) => matchesSearch(name, searchText))
     : rows;

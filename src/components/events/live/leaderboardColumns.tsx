@@ -7,17 +7,15 @@ import LeaderboardPlayerCell from './LeaderboardPlayerCell';
 
 const MIN_TABLE_WIDTHS = { ranking: 0, primary: 0, secondary: 440, tertiary: 540 };
 
-function toTableColumn({
-  title,
-  priority,
-  formatValue,
-  isUnderPar,
-}: ScoreColumn): DataTableColumn<LeaderboardRow> {
+function toTableColumn(
+  { title, priority, formatValue, isUnderPar }: ScoreColumn,
+  width: number,
+): DataTableColumn<LeaderboardRow> {
   const isRanking = priority === 'ranking';
   const color = isRanking ? 'onSurface' : 'onSurfaceVariant';
   return {
     title,
-    width: 50,
+    width,
     align: 'right',
     minTableWidth: MIN_TABLE_WIDTHS[priority],
     renderCell: (row) => (
@@ -31,10 +29,13 @@ function toTableColumn({
   };
 }
 
-export function listLeaderboardColumns(event: EventHeader): DataTableColumn<LeaderboardRow>[] {
+export function listLeaderboardColumns(
+  event: EventHeader,
+  figureWidth: number,
+): DataTableColumn<LeaderboardRow>[] {
   return [
     { title: 'Pos', width: 44, variant: 'titleLarge', renderCell: formatPosition },
     { title: 'Player', renderCell: (row) => <LeaderboardPlayerCell event={event} row={row} /> },
-    ...listScoreColumns(event).map(toTableColumn),
+    ...listScoreColumns(event).map((column) => toTableColumn(column, figureWidth)),
   ];
 }

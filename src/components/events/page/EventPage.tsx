@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { CardScrollView, useBreakpoint } from '@/components/common';
@@ -84,7 +85,11 @@ export default function EventPage({
       onBack={onBack}
       actions={<EventActions event={event} onOpenCard={openCard} />}
     >
-      <PageTabs tabs={tabs} activeKey={activeTab} onSelect={openTab} />
+      <PageTabs
+        tabs={isCompact ? tabs.map((tab) => omit(tab, ['count'])) : tabs}
+        activeKey={activeTab}
+        onSelect={openTab}
+      />
       {event.status !== 'draft' && <LateScoresNotice event={event} course={course} />}
       {contents[activeTab]}
       {event.status === 'live' && !isCourseVisible && (

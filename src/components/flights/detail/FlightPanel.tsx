@@ -24,7 +24,7 @@ export default function FlightPanel({
   return (
     <Column role="region" aria-label="Flight detail" flex={1}>
       <Row style={styles.header}>
-        <Row wrap flex={1} style={styles.title}>
+        <Row wrap flex={1} rowGap={0}>
           <Text variant="headlineSmall" headingLevel={2}>
             {detail.label} flight
           </Text>
@@ -40,5 +40,4 @@ export default function FlightPanel({
 
 const styles = StyleSheet.create({
   header: { gap: 0, marginBottom: -spacing.xs, paddingTop: spacing.xs, paddingLeft: spacing.lg },
-  title: { rowGap: 0 },
 });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { type ChoiceOption, FilterChip, Row } from '@/components/common';
 
@@ -19,7 +18,7 @@ export default function PresetChips<Values extends FieldValues, Output>({
   const { field } = useController({ control, name });
 
   return (
-    <Row wrap style={styles.chips}>
+    <Row wrap rowGap={0}>
       {presets.map(({ label, value, icon }) => (
         <FilterChip
           key={label}
@@ -32,7 +31,3 @@ export default function PresetChips<Values extends FieldValues, Output>({
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
-});

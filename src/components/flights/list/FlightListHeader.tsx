@@ -59,13 +59,13 @@ export default function FlightListHeader({
         </ScrollView>
       ) : (
         <>
-          <Row wrap gap="xs" style={styles.row}>
+          <Row wrap gap="xs" rowGap={0} style={styles.row}>
             <Text variant="headlineSmall" headingLevel={2} style={styles.title}>
               {activeFilter.key === undefined ? 'Flights' : activeFilter.label}
             </Text>
             {secondaryFilters.map(renderChip)}
           </Row>
-          <Row wrap gap="xs" style={styles.row}>
+          <Row wrap gap="xs" rowGap={0} style={styles.row}>
             {primaryFilters.map(renderChip)}
           </Row>
         </>
@@ -77,6 +77,6 @@ export default function FlightListHeader({
 const styles = StyleSheet.create({
   line: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   header: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
-  row: { minHeight: MIN_TOUCH_SIZE, marginTop: -spacing.xs, rowGap: 0, alignContent: 'center' },
+  row: { minHeight: MIN_TOUCH_SIZE, marginTop: -spacing.xs, alignContent: 'center' },
   title: { flexGrow: 1 },
 });
