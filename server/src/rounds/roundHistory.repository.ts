@@ -1,6 +1,21 @@
 import type { CardHole, Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, exists, inArray, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  exists,
+  gte,
+  inArray,
+  isNotNull,
+  lt,
+  lte,
+  ne,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { courses, events, flights, rounds, scoreEntries } from '../database/schema/index.ts';
@@ -17,9 +32,13 @@ interface PastRoundsFilter {
   /** Selects the rounds that were played before this one. */
   beforeRoundId?: string;
   excludedFlightId?: string;
-  courseIds?: string[];
   limit?: number;
 }
+
+const IS_SCORED_ENTRY_OF_ROUND = and(
+  eq(scoreEntries.roundId, rounds.id),
+  ne(scoreEntries.status, 'unscored'),
+);
 
 @Injectable()
 export class RoundHistoryRepository {
@@ -32,20 +51,55 @@ export class RoundHistoryRepository {
 
   /** The user's ended rounds, newest first, except those with neither a start nor a score. */
   listPastRounds(userId: string, filter: PastRoundsFilter): Promise<HistoryRow[]> {
-    const { beforeRoundId, excludedFlightId, courseIds, limit } = filter;
+    const { beforeRoundId, excludedFlightId, limit } = filter;
+    const condition = and(
+      this.matchPastRounds(userId),
+      beforeRoundId ? this.matchEarlierRounds(userId, beforeRoundId) : undefined,
+      excludedFlightId ? ne(flights.id, excludedFlightId) : undefined,
+    );
+    return this.selectRounds(condition, limit);
+  }
+
+  /**
+   * The complete rounds that decide the user's personal bests, newest first: the two lowest of each
+   * layout, and those with a net double bogey, whose total only the domain can calculate.
+   */
+  listPersonalBestCandidates(userId: string, courseIds: string[]): Promise<HistoryRow[]> {
+    const { client } = this.database;
+    const card = client
+      .select({
+        holeNumberBits: sql`bit_or(1 << ${scoreEntries.holeNumber})`.as('hole_number_bits'),
+        strokeSum: sql`sum(${scoreEntries.strokes})`.as('stroke_sum'),
+        hasNetDoubleBogey: lt(count(scoreEntries.strokes), count()).as('has_net_double_bogey'),
+      })
+      .from(scoreEntries)
+      .where(IS_SCORED_ENTRY_OF_ROUND)
+      .having(gte(count(), sql`jsonb_array_length(${rounds.holes})`))
+      .as('card');
+    const rank = sql`row_number() over (
+      partition by ${flights.courseId}, ${card.holeNumberBits}, ${card.hasNetDoubleBogey}
+      order by ${card.strokeSum}, ${flights.teeTime}, ${rounds.id})`;
+    const candidateIds = client
+      .select({
+        id: sql`case when ${or(lte(rank, 2), card.hasNetDoubleBogey)} then ${rounds.id} end`,
+      })
+      .from(rounds)
+      .innerJoin(flights, eq(flights.id, rounds.flightId))
+      .crossJoinLateral(card)
+      .where(and(this.matchPastRounds(userId), inArray(flights.courseId, courseIds)));
+    return this.selectRounds(sql`${rounds.id} = any(array${candidateIds})`);
+  }
+
+  private matchPastRounds(userId: string): SQL | undefined {
     const scoredEntries = this.database.client
       .select()
       .from(scoreEntries)
-      .where(and(eq(scoreEntries.roundId, rounds.id), ne(scoreEntries.status, 'unscored')));
-    const condition = and(
+      .where(IS_SCORED_ENTRY_OF_ROUND);
+    return and(
       eq(rounds.userId, userId),
       or(inArray(flights.status, ['finished', 'abandoned']), HAS_LEFT),
       or(isNotNull(flights.startedAt), exists(scoredEntries)),
-      beforeRoundId ? this.matchEarlierRounds(userId, beforeRoundId) : undefined,
-      excludedFlightId ? ne(flights.id, excludedFlightId) : undefined,
-      courseIds && inArray(flights.courseId, courseIds),
     );
-    return this.selectRounds(condition, limit);
   }
 
   private matchEarlierRounds(userId: string, roundId: string): SQL {

@@ -86,8 +86,8 @@ export class RoundHistoryService {
 
   private async describeRounds(userId: string, rows: HistoryRow[]): Promise<PastRound[]> {
     const courseIds = uniq(rows.map((row) => row.courseId));
-    const courseRows = await this.repository.listPastRounds(userId, { courseIds });
-    const bestIds = findPersonalBestIds(await this.attachTotals(courseRows));
+    const candidateRows = await this.repository.listPersonalBestCandidates(userId, courseIds);
+    const bestIds = findPersonalBestIds(await this.attachTotals(candidateRows));
     const rounds = await this.attachTimes(await this.attachTotals(rows));
     return rounds.map((round) => ({ ...round, isPersonalBest: bestIds.includes(round.id) }));
   }

@@ -89,6 +89,26 @@ describe('past rounds', () => {
 
     expect(rounds.map((round) => round.isPersonalBest)).toEqual([false, false, true]);
   });
+
+  it('makes the earliest of equal rounds the best', async () => {
+    for (const daysAgo of [2, 3, 4]) await playRound({ daysAgo, score: { strokes: 5 } });
+
+    const { rounds } = await getBody('/me/rounds');
+
+    expect(rounds.map((round) => round.isPersonalBest)).toEqual([false, false, true]);
+  });
+
+  it.each([
+    { strokes: 5, expected: [false, false, true] },
+    { strokes: 12, expected: [true, false, false] },
+  ])('compares net double bogeys with $strokes strokes a hole', async ({ strokes, expected }) => {
+    await playRound({ daysAgo: 2, score: { strokes: 'picked_up' } });
+    for (const daysAgo of [3, 4]) await playRound({ daysAgo, score: { strokes } });
+
+    const { rounds } = await getBody('/me/rounds');
+
+    expect(rounds.map((round) => round.isPersonalBest)).toEqual(expected);
+  });
 });
 
 describe('the round summary', () => {
