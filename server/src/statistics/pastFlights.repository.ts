@@ -1,8 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { and, count, desc, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { mapValues } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
 import { flights, holeLogs } from '../database/schema/index.ts';
+import { toEpochMs } from '../flights/flightState.sql.ts';
 import { selectPlayerNames } from '../pace/pace.sql.ts';
 import type { PastFlight } from './statistics.schemas.ts';
 import {
@@ -22,11 +24,11 @@ export class PastFlightsRepository {
   constructor(private readonly database: Database) {}
 
   /** The flights that teed off and are no longer playing, latest first. All without `page`. */
-  listPastFlights(scope: StatisticsScope, page?: Page): Promise<PastFlight[]> {
+  async listPastFlights(scope: StatisticsScope, page?: Page): Promise<PastFlight[]> {
     const { client } = this.database;
     const totals = client
       .select({
-        holeCount: count(holeLogs.leftAt).as('completed_hole_count'),
+        holeCount: sql`count(${holeLogs.leftAt})::int`.as('completed_hole_count'),
         minutes: roundToHundredths(sql`sum(${holeLogs.elapsedMinutes})`).as('minutes'),
         deltaMin: roundToHundredths(sql`sum(${DELTA_MINUTES})`).as('delta_min'),
         waitMinutes: roundToHundredths(sql`sum(${holeLogs.waitMinutes})`).as('wait_minutes'),
@@ -36,21 +38,22 @@ export class PastFlightsRepository {
       .as('totals');
     const utcOffset = sql`${flights.teeTime} at time zone ${scope.course.timeZone} - ${flights.teeTime} at time zone 'UTC'`;
 
+    const fields: Record<keyof PastFlight, SQLWrapper> = {
+      id: flights.id,
+      teeTime: sql`${toEpochMs(flights.teeTime)}::float8`,
+      utcOffsetMinutes: sql`date_part('epoch', ${utcOffset})::int / 60`,
+      shotgunLabel: flights.shotgunLabel,
+      // The driver parses JSON faster than a PostgreSQL array.
+      playerNames: sql`to_json(${selectPlayerNames(flights.id)})`,
+      isAbandoned: eq(flights.status, 'abandoned'),
+      holeCount: flights.holeCount,
+      completedHoleCount: totals.holeCount,
+      totalMinutes: totals.minutes,
+      deltaMin: totals.deltaMin,
+      waitMinutes: totals.waitMinutes,
+    };
     const query = client
-      .select({
-        id: flights.id,
-        teeTime: flights.teeTime,
-        utcOffsetMinutes: sql<number>`date_part('epoch', ${utcOffset})::int / 60`,
-        shotgunLabel: flights.shotgunLabel,
-        // The driver parses JSON faster than a PostgreSQL array.
-        playerNames: sql<string[]>`to_json(${selectPlayerNames(flights.id)})`,
-        isAbandoned: eq(flights.status, 'abandoned').mapWith(Boolean),
-        holeCount: flights.holeCount,
-        completedHoleCount: totals.holeCount,
-        totalMinutes: totals.minutes,
-        deltaMin: totals.deltaMin,
-        waitMinutes: totals.waitMinutes,
-      })
+      .select(mapValues(fields, (field, name) => sql`${field}`.as(name)))
       .from(flights)
       .crossJoinLateral(totals)
       .where(
@@ -63,7 +66,9 @@ export class PastFlightsRepository {
       )
       // The date comes first so that a page reads the index in order and stops early.
       .orderBy(desc(flights.playDate), desc(flights.teeTime), desc(flights.id));
-    return page ? query.limit(page.limit) : query;
+    // `execute` skips Drizzle's row mapping, which for a season takes as long as the query.
+    const { rows } = await client.execute<PastFlight>(page ? query.limit(page.limit) : query);
+    return rows;
   }
 
   private isAtOrAfterCursor(flightId: string): SQL {
