@@ -1,5 +1,16 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Jest cannot evaluate the `import()` of a lazily loaded screen.
-  env: { test: { plugins: ['dynamic-import-node'] } },
+  overrides: [
+    {
+      test: (fileName) => fileName?.startsWith(`${__dirname}/src/`) && !fileName.includes('.test.'),
+      env: {
+        test: {
+          // A test then loads only the screens that it shows.
+          presets: [['babel-preset-expo', { lazyImports: () => true }]],
+          // Jest cannot evaluate `import()`.
+          plugins: ['dynamic-import-node'],
+        },
+      },
+    },
+  ],
 };

@@ -16,11 +16,12 @@ const ESM_PACKAGES = [
   '@open-draft/deferred-promise',
 ];
 
-function createProject(platform) {
+function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+    testMatch,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
@@ -36,7 +37,14 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('ios', ['**/*.test.{ts,tsx}']),
+    // Only components and device adapters can differ between the platforms.
+    createProject('android', [
+      '**/*.test.tsx',
+      '**/services/{location,notifications,storage}/*.test.ts',
+    ]),
+  ],
   // With a cold cache, the first test of a file also compiles the React Native modules that it uses.
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
