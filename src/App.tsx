@@ -1,9 +1,9 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import ErrorBoundary from '@/components/app/ErrorBoundary';
+import GestureRoot from '@/components/app/GestureRoot';
 import SessionProvider from '@/components/app/SessionProvider';
 import { FeedbackProvider } from '@/components/common';
 import { ServicesContext } from '@/hooks/useServices';
@@ -20,7 +20,7 @@ export interface AppProps {
 
 export default function App({ services, navigator, linking }: AppProps): ReactElement {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <AppThemeProvider>
@@ -36,6 +36,6 @@ export default function App({ services, navigator, linking }: AppProps): ReactEl
           </AppThemeProvider>
         </ServicesContext>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Column, IconButton, Row, Text, useLayoutWidth } from '@/components/common';
 import PositionButton from '@/components/location/PositionButton';
-import { GreenMap } from '@/components/map';
+import GreenMap from '@/components/map/GreenMap';
 import { useDistanceUnit } from '@/hooks/usePreferences';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 

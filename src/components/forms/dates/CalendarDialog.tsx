@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Suspense, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Dialog, type DialogProps } from '@/components/common';
@@ -7,7 +7,9 @@ import { spacing } from '@/theme';
 export default function CalendarDialog({ children, ...dialogProps }: DialogProps): ReactElement {
   return (
     <Dialog maxWidth={400} {...dialogProps}>
-      <View style={styles.calendar}>{children}</View>
+      <View style={styles.calendar}>
+        <Suspense>{children}</Suspense>
+      </View>
     </Dialog>
   );
 }

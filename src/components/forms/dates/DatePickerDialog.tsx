@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Calendar } from 'react-native-paper-dates';
 
 import {
   fromCalendarDate,
@@ -9,6 +8,7 @@ import {
   type DateLimits,
 } from './calendarDates';
 import CalendarDialog from './CalendarDialog';
+import { Calendar } from './lazyPickers';
 
 interface DatePickerDialogProps extends DateLimits {
   title: string;

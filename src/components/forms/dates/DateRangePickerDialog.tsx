@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Calendar } from 'react-native-paper-dates';
 
 import { formatDateRange } from '@/utils';
 
@@ -11,6 +10,7 @@ import {
   type DateLimits,
 } from './calendarDates';
 import CalendarDialog from './CalendarDialog';
+import { Calendar } from './lazyPickers';
 
 /** Inclusive, as 'YYYY-MM-DD'. */
 export interface DateRange {

@@ -1,11 +1,11 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { Suspense, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TimePicker } from 'react-native-paper-dates';
 
 import { Dialog } from '@/components/common';
 import { spacing } from '@/theme';
 
 import { PICKER_LOCALE } from './calendarDates';
+import { TimePicker } from './lazyPickers';
 
 interface TimePickerDialogProps {
   title: string;
@@ -54,14 +54,16 @@ export default function TimePickerDialog({
       onDismiss={onDismiss}
     >
       <View style={styles.clock}>
-        <TimePicker
-          {...clock}
-          inputType="picker"
-          use24HourClock
-          locale={PICKER_LOCALE}
-          onChange={updateClock}
-          onFocusInput={(focused) => updateClock({ ...clock, focused })}
-        />
+        <Suspense>
+          <TimePicker
+            {...clock}
+            inputType="picker"
+            use24HourClock
+            locale={PICKER_LOCALE}
+            onChange={updateClock}
+            onFocusInput={(focused) => updateClock({ ...clock, focused })}
+          />
+        </Suspense>
       </View>
     </Dialog>
   );

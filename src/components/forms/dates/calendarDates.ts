@@ -1,9 +1,7 @@
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import { enGB, registerTranslation } from 'react-native-paper-dates';
 
 export const PICKER_LOCALE = 'en-GB';
-registerTranslation(PICKER_LOCALE, enGB);
 
 /** Inclusive bounds, as 'YYYY-MM-DD'. */
 export interface DateLimits {

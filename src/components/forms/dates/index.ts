@@ -1,4 +1,3 @@
-// react-native-paper-dates is large: on the web, import this module only from lazily loaded screens.
 export { default as DateField } from './DateField';
 export { default as DatePickerDialog } from './DatePickerDialog';
 export { default as DateRangePickerDialog, type DateRange } from './DateRangePickerDialog';
