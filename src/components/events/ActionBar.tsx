@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { Button, type ButtonProps, Menu, type MenuItem, useBreakpoint } from '@/components/common';
+import {
+  Button,
+  type ButtonProps,
+  IconButton,
+  type IconName,
+  Menu,
+  type MenuItem,
+  useBreakpoint,
+} from '@/components/common';
 
 export type Action = MenuItem & Pick<ButtonProps, 'variant' | 'isBusy'>;
 
@@ -10,12 +18,15 @@ interface ActionBarProps {
   /** How many actions are buttons. The others go into a menu. */
   buttonCounts: Record<ReturnType<typeof useBreakpoint>, number>;
   menuLabel: string;
+  /** Distinguishes a toolbar's menu from the page's, which has three dots. */
+  menuIcon?: IconName;
 }
 
 export default function ActionBar({
   actions,
   buttonCounts,
   menuLabel,
+  menuIcon,
 }: ActionBarProps): ReactElement {
   const buttonCount = buttonCounts[useBreakpoint()];
   const menuItems = actions.slice(buttonCount);
@@ -28,7 +39,18 @@ export default function ActionBar({
         .map((action) => (
           <Button key={action.label} variant="outlined" {...action} />
         ))}
-      {menuItems.length > 0 && <Menu label={menuLabel} items={menuItems} />}
+      {menuItems.length > 0 && (
+        <Menu
+          label={menuLabel}
+          items={menuItems}
+          renderAnchor={
+            menuIcon &&
+            ((openMenu) => (
+              <IconButton variant="tonal" icon={menuIcon} label={menuLabel} onPress={openMenu} />
+            ))
+          }
+        />
+      )}
     </>
   );
 }

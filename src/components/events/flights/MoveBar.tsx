@@ -25,7 +25,7 @@ export default function MoveBar({ event, course, player, mover }: MoveBarProps):
 
   return (
     <Card color="brand" style={styles.card}>
-      <Row wrap>
+      <Row wrap justify="flex-end">
         <Column role="status" aria-live="polite" style={styles.text}>
           <Text variant="titleMedium" color="onBrand" numberOfLines={1}>
             Moving {player.name}

@@ -68,6 +68,7 @@ export default function StartSheetEditor(props: StartSheetEditorProps): ReactEle
               actions={isEditable ? actions : []}
               buttonCounts={{ compact: 0, medium: 1, expanded: 3 }}
               menuLabel="More flight actions"
+              menuIcon="playlist-edit"
             />
           </SearchToolbar>
           <FlightGrid

@@ -12,7 +12,7 @@ interface EventFlightPanelProps {
 }
 
 export default function EventFlightPanel({
-  summary: { flight, label, status, deltaMin },
+  summary: { flight, label, description, status, deltaMin },
   utcOffsetMinutes,
   onClose,
 }: EventFlightPanelProps): ReactElement {
@@ -22,7 +22,7 @@ export default function EventFlightPanel({
     <>
       <ListRow
         title={joinDetails(`${label} flight`, `Hole ${flight.currentHole}`)}
-        subtitle={flight.playerNames.join(', ')}
+        subtitle={description}
         leading={<IconCircle {...appearance} />}
         trailing={
           deltaMin !== null && (
@@ -36,6 +36,7 @@ export default function EventFlightPanel({
       <FlightConversation
         key={flight.id}
         flightId={flight.id}
+        header={<Text color="onSurfaceVariant">{flight.playerNames.join(', ')}</Text>}
         canSend={flight.hasPhone}
         utcOffsetMinutes={utcOffsetMinutes}
       />

@@ -61,12 +61,14 @@ export default function LiveTab({ event, selection, onSelect }: LiveTabProps): R
   if (breakpoint !== 'expanded') {
     return (
       <>
-        <SegmentedChoice
-          label="View"
-          options={VIEW_OPTIONS}
-          value={isCourseVisible ? 'course' : 'leaderboard'}
-          onChange={(view) => onSelect({ view, flightId: undefined })}
-        />
+        {(breakpoint === 'medium' || !selection.flightId) && (
+          <SegmentedChoice
+            label="View"
+            options={VIEW_OPTIONS}
+            value={isCourseVisible ? 'course' : 'leaderboard'}
+            onChange={(view) => onSelect({ view, flightId: undefined })}
+          />
+        )}
         {isCourseVisible ? coursePanel : leaderboardPanel}
       </>
     );

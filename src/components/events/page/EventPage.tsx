@@ -48,6 +48,9 @@ export default function EventPage({
   ];
   const activeTab = tabs.find(({ key }) => key === selection.tab)?.key ?? 'live';
   const isCourseVisible = useIsCoursePanelVisible(selection) && activeTab === 'live';
+  // On a phone, a thread and the keyboard need the height of the tabs.
+  const isThreadFullPage =
+    isCompact && event.status === 'live' && activeTab === 'live' && Boolean(selection.flightId);
   const openTab = (tab: EventTab): void => onSelect({ tab });
   const openCard = (participantId?: string): void => onSelect({ participantId });
 
@@ -82,14 +85,16 @@ export default function EventPage({
       }
       isHeaderCompact={isCompact}
       layout="fixed"
-      onBack={onBack}
+      onBack={isThreadFullPage ? () => onSelect({ flightId: undefined }) : onBack}
       actions={<EventActions event={event} onOpenCard={openCard} />}
     >
-      <PageTabs
-        tabs={isCompact ? tabs.map((tab) => omit(tab, ['count'])) : tabs}
-        activeKey={activeTab}
-        onSelect={openTab}
-      />
+      {!isThreadFullPage && (
+        <PageTabs
+          tabs={isCompact ? tabs.map((tab) => omit(tab, ['count'])) : tabs}
+          activeKey={activeTab}
+          onSelect={openTab}
+        />
+      )}
       {event.status !== 'draft' && <LateScoresNotice event={event} course={course} />}
       {contents[activeTab]}
       {event.status === 'live' && !isCourseVisible && (

@@ -77,6 +77,7 @@ export default function ParticipantsTab({
                 actions={isEditable ? [{ ...addAction, variant: 'tonal' }, importAction] : []}
                 buttonCounts={{ compact: 0, medium: 2, expanded: 2 }}
                 menuLabel="Add participants"
+                menuIcon="plus"
               />
             </SearchToolbar>
             <ParticipantTable
