@@ -56,5 +56,5 @@ export default function FlightPage({ detail, onOpenFlight }: FlightPageProps): R
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  messages: { width: '44%', maxWidth: 480 },
+  messages: { width: '44%', minWidth: 332, maxWidth: 480 },
 });
