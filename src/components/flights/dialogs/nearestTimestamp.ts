@@ -1,5 +1,4 @@
 import { MS_PER_DAY, type Timestamp } from '@fairpace/domain';
-import * as z from 'zod';
 
 import { toLocalDate, toTimestamp } from '@/utils';
 
