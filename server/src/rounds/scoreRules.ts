@@ -16,6 +16,11 @@ export function getEventClosedAt({ event }: CardFlight): Timestamp | null {
   return event?.status === 'closed' ? event.closedAt : null;
 }
 
+/** A participant who left the flight in the app is still ranked, so a partner keeps their score. */
+export function isOnScorecard(round: CardRound, flight: CardFlight): boolean {
+  return !round.hasLeft || flight.event !== null;
+}
+
 export function hasHole(round: CardRound, holeNumber: number): boolean {
   return round.holes.some((hole) => hole.number === holeNumber);
 }

@@ -5,7 +5,7 @@ import { groupBy } from 'es-toolkit';
 import { requireFlight } from '../flights/flightStates.repository.ts';
 import { type CardRound, RoundsRepository } from './rounds.repository.ts';
 import { ScoreEntriesRepository } from './scoreEntries.repository.ts';
-import { getEventClosedAt, requireRound } from './scoreRules.ts';
+import { getEventClosedAt, isOnScorecard, requireRound } from './scoreRules.ts';
 import type { PlayerCard, Scorecard } from './scores.schemas.ts';
 
 @Injectable()
@@ -22,7 +22,7 @@ export class ScorecardsService {
       flightId,
       courseName: flight.courseName,
       editDeadline: getEditDeadline(flight, getEventClosedAt(flight)),
-      players: await this.loadCards(rounds.filter((round) => !round.hasLeft)),
+      players: await this.loadCards(rounds.filter((round) => isOnScorecard(round, flight))),
     };
   }
 

@@ -25,6 +25,7 @@ import {
   requireOpenEditWindow,
   getEventClosedAt,
   hasHole,
+  isOnScorecard,
   requireRound,
 } from './scoreRules.ts';
 import type { SavedScore, ScoreEditRequest } from './scores.schemas.ts';
@@ -96,7 +97,7 @@ export class ScoresService {
       if (getEventClosedAt(flight) !== null) return;
 
       const roundIds = (await this.rounds.listRounds({ flightId }))
-        .filter((round) => !round.hasLeft && hasHole(round, holeNumber))
+        .filter((round) => isOnScorecard(round, flight) && hasHole(round, holeNumber))
         .map((round) => round.roundId);
       const entries = await this.entries.listEntries(roundIds, holeNumber);
       await this.storeEntries(

@@ -158,6 +158,17 @@ describe('a flight code', () => {
     expect((await scoreParticipant(golfer, event.ann, 1, { strokes: 4 })).status).toBe(200);
   });
 
+  it("keeps a golfer who left the flight on a partner's card", async () => {
+    const event = await createEventWithFlights(server);
+    const golfer = await joinAsParticipant(server, event, event.ann);
+    const partner = await joinAsParticipant(server, event, event.ben);
+
+    await golfer.api.post(`/flights/${event.ann.flightId}/leave`).expect(204);
+
+    const { body } = await partner.api.get(`/flights/${event.ann.flightId}/scorecard`);
+    expect(body.players.map((player) => player.name)).toEqual(['Ann', 'Ben']);
+  });
+
   it('adds nobody without open entry', async () => {
     const event = await createEventWithFlights(server);
 
