@@ -19,7 +19,7 @@ export function mergeSponsors(eventSponsors: Sponsor[], clubSponsors: Sponsor[])
   return [...eventSponsors, ...remainingSponsors];
 }
 
-/** The Hole view header has room for one logo, so a hole has one sponsor in each scope. */
+/** The Hole view header shows one logo, so a hole has one sponsor in each scope. */
 export function requireAvailablePlacement(holeNumbers: number[], otherSponsors: Sponsor[]): void {
   if (otherSponsors.length >= MAX_SPONSORS_PER_SCOPE)
     throw new ApiError(

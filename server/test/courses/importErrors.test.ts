@@ -117,7 +117,12 @@ it.each([
   ['deeply nested XML', '<osm>'.repeat(100_000), 'file_too_complex', /nesting/],
   ['millions of empty objects', `[${'{},'.repeat(3_000_000)}{}]`, 'file_too_complex', /objects/],
   ['a relation that repeats a long way', createRepeatedWayFile(), 'file_too_complex', /vertices/],
-  ['stacked holes', serializeGeoJson(range(2000).map(() => HOLE)), 'file_too_complex', /one place/],
+  [
+    'stacked holes',
+    serializeGeoJson(range(2000).map(() => HOLE)),
+    'file_too_complex',
+    /one location/,
+  ],
 ])('names the cause for %s', (_kind, content, code, messagePattern) => {
   expect(() => parseText(content)).toThrow(
     expect.objectContaining({ code, message: expect.stringMatching(messagePattern) }),

@@ -121,14 +121,21 @@ it('deletes a flight that the import empties', async () => {
   expect((await getEventResource(event, 'flights')).flights).toHaveLength(1);
 });
 
-it('offers missing participants for removal, and removes only the chosen ones', async () => {
+it('offers the participants who are not in the file for removal', async () => {
   const event = await createEventWithFlights(server);
 
-  const { body } = await sendStartList(event, 'import', 'Name\nAnn\nBen', {
+  const { body } = await sendStartList(event, 'preview', 'Name\nAnn\nBen');
+
+  expect(body.missingParticipants).toMatchObject([{ name: 'Cat' }, { name: 'Dan' }]);
+});
+
+it('removes only the chosen participants', async () => {
+  const event = await createEventWithFlights(server);
+
+  await sendStartList(event, 'import', 'Name\nAnn\nBen', {
     removedParticipantIds: [event.cat.id],
   });
 
-  expect(body.missingParticipants).toMatchObject([{ name: 'Cat' }, { name: 'Dan' }]);
   expect(await getEventResource(event, 'participants')).toMatchObject([
     { name: 'Ann' },
     { name: 'Ben' },
@@ -160,7 +167,7 @@ it('does not move a participant who has started', async () => {
   expect(body.entries[0].problems[0].message).toContain('already started');
 });
 
-it('imports 1,000 participants into 250 flights, and refuses one more', async () => {
+it('imports 1,000 participants into 250 flights', async () => {
   const event = await createEvent(server);
 
   await sendStartList(event, 'import', createLargeCsv(1000));
@@ -169,7 +176,15 @@ it('imports 1,000 participants into 250 flights, and refuses one more', async ()
     participantCount: 1000,
     flightCount: 250,
   });
-  expect((await saveParticipant(event)).body).toMatchObject({
+});
+
+it('refuses a participant past the limit of 1,000', async () => {
+  const event = await createEvent(server);
+  await sendStartList(event, 'import', createLargeCsv(1000));
+
+  const { body } = await saveParticipant(event);
+
+  expect(body).toMatchObject({
     code: 'event_full',
     params: { limit: 1000 },
   });

@@ -62,7 +62,7 @@ function moveTee(hole: HoleDraft, tee: LatLng): HoleDraft {
     ...hole,
     tee,
     centreLine: hole.centreLine && [tee, ...hole.centreLine.slice(1)],
-    // A marker at the same point is hidden under the tee, and would be left behind unnoticed.
+    // A marker at the same point is hidden under the tee, so it moves with it.
     teePoints: hole.teePoints.map((teePoint) =>
       isEqual(teePoint.point, hole.tee) ? { ...teePoint, point: tee } : teePoint,
     ),

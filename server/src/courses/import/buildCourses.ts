@@ -17,7 +17,7 @@ import { appendNameSuffix, inferCourseSettings } from './courseSettings.ts';
 import { listCourseWarnings } from './courseWarnings.ts';
 import type { CourseHole } from './groupCourses.ts';
 
-/** Leaves room in one request for later edits, and for repeating a nine. */
+/** Reserves part of the request limit for later edits, and for repeating a nine. */
 const MAX_GEOMETRY_BYTES = 0.4 * MAX_JSON_BODY_BYTES;
 const MAX_TOLERANCE_METERS = 4;
 

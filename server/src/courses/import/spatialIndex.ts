@@ -3,7 +3,7 @@ import Flatbush from 'flatbush';
 import { ApiError } from '../../errors/apiError.ts';
 import type { Bounds } from './planarGeometry.ts';
 
-/** Far above any real density. It keeps the time linear when a file stacks features in one place. */
+/** Far above any real density. It keeps the time linear when a file stacks features at one location. */
 const MAX_MEAN_RESULT_COUNT = 150;
 const INITIAL_RESULT_BUDGET = 20_000;
 
@@ -28,7 +28,7 @@ export class SpatialIndex<Item> {
     if (this.resultBudget < 0)
       throw new ApiError(
         'file_too_complex',
-        `file has ${indexes.length} holes or boundaries in one place`,
+        `file has ${indexes.length} holes or boundaries at one location`,
       );
     return indexes
       .sort((first, second) => first - second)
