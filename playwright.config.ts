@@ -1,7 +1,11 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 import { PORTS, TARGETS_DEVELOPMENT } from './e2e/support/environment';
+
+const MAX_WORKER_COUNT = 3;
 
 const WEB_SERVERS = [
   {
@@ -24,7 +28,7 @@ export default defineConfig({
     { name: 'screenshots', testMatch: 'captureScreenshots.ts' },
   ],
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -32,6 +36,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     // A metric locale, so that distances default to metres.
     locale: 'en-AU',
+    contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },

@@ -1,6 +1,10 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { defineConfig } from 'vitest/config';
+
+/** Each worker opens up to 14 connections, and PostgreSQL allows 100 by default. */
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   resolve: {
@@ -12,6 +16,9 @@ export default defineConfig({
   },
   test: {
     include: ['{src,dev,test,benchmark}/**/*.test.ts'],
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    // Each file starts its own application, so files can share loaded modules.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },
