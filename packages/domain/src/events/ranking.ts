@@ -107,7 +107,8 @@ export function rankCards<Card extends RankingCard>(
         isTied: group.length > 1,
         isDecidedByCountback: groups.length > 1,
       };
-      rankedCards.push(...group.map((card) => ({ ...card, ...rank })));
+      // Two spreads are slower in V8, and a leaderboard is ranked after every score.
+      rankedCards.push(...group.map((card) => Object.assign({}, card, rank)));
     }
   }
   return [...rankedCards, ...unrankedCards.map((card) => ({ ...card, ...UNRANKED }))];

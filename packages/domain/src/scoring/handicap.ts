@@ -1,4 +1,4 @@
-import { sortBy, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import type { Hole, TeeSet } from '../course/index.ts';
 
@@ -55,8 +55,11 @@ export function allocateHandicapStrokes(
 ): Map<number, number> {
   const strokesOnEveryHole = Math.floor(playingHandicap / holes.length);
   const remainingStrokes = playingHandicap - strokesOnEveryHole * holes.length;
+  const sortedHoles = [...holes].sort(
+    (first, second) => first.strokeIndex - second.strokeIndex || first.number - second.number,
+  );
   return new Map(
-    sortBy(holes, ['strokeIndex', 'number']).map((hole, index) => [
+    sortedHoles.map((hole, index) => [
       hole.number,
       strokesOnEveryHole + (index < remainingStrokes ? 1 : 0),
     ]),

@@ -1,4 +1,5 @@
 import {
+  type HoleScore,
   listHoleScores,
   type Rank,
   rankCards,
@@ -9,7 +10,7 @@ import {
 
 import type { ParticipantCard } from './leaderboard.repository.ts';
 
-interface ScoredCard extends Omit<ParticipantCard, 'holes' | 'entryTuples'>, RankingCard {
+interface ScoredCard extends ParticipantCard, RankingCard {
   thru: number;
   gross: number;
   net: number;
@@ -17,11 +18,12 @@ interface ScoredCard extends Omit<ParticipantCard, 'holes' | 'entryTuples'>, Ran
 
 export type Standing = ScoredCard & Rank;
 
-function scoreCard(
-  { holes, entryTuples, ...participant }: ParticipantCard,
-  holeCount: number,
-): ScoredCard {
-  const entries = (entryTuples ?? []).map(([holeNumber, status, strokes, fairway]) => ({
+function hasStrokes(score: HoleScore): score is HoleScore & { strokes: number } {
+  return score.strokes !== null;
+}
+
+function scoreCard(card: ParticipantCard, holeCount: number): ScoredCard {
+  const entries = (card.entryTuples ?? []).map(([holeNumber, status, strokes, fairway]) => ({
     holeNumber,
     status,
     strokes,
@@ -31,15 +33,14 @@ function scoreCard(
     correctedAt: null,
   }));
   const holeScores = listHoleScores({
-    holes: holes ?? [],
-    playingHandicap: participant.playingHandicap,
+    holes: card.holes ?? [],
+    playingHandicap: card.playingHandicap,
     entries,
   });
   const { thru, gross, toPar, net, netToPar, fairwayPoints } = summarizeHoles(holeScores);
-  const scores = holeScores.flatMap(({ holeNumber, strokes }) =>
-    strokes === null ? [] : { holeNumber, strokes },
-  );
-  return { ...participant, holeCount, scores, thru, gross, toPar, net, netToPar, fairwayPoints };
+  const scores = holeScores.filter(hasStrokes);
+  // The spread comes last, because V8 is slow to add properties to the result of a spread.
+  return { holeCount, scores, thru, gross, toPar, net, netToPar, fairwayPoints, ...card };
 }
 
 export function calculateStandings(
