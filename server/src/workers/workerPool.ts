@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { MS_PER_MINUTE, MS_PER_SECOND } from '@fairpace/domain';
+import { MS_PER_SECOND } from '@fairpace/domain';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { Piscina } from 'piscina';
 
@@ -31,15 +31,22 @@ function convertLimitError(error: NodeJS.ErrnoException): Error {
 /** Parses uploaded files off the main thread, so that a large file stalls no other request. */
 @Injectable()
 export class WorkerPool implements OnApplicationShutdown {
-  private readonly pool = new Piscina<ParseTask, ParseOutcome<unknown>>({
+  private readonly pool = new Piscina<ParseTask | undefined, ParseOutcome<unknown>>({
     filename: WORKER_PATH,
     // An inherited module loader would load a second ApiError class, and slow the start.
     execArgv: [],
     minThreads: 0,
     maxThreads: MAX_THREADS,
-    idleTimeout: MS_PER_MINUTE,
+    idleTimeout: Infinity,
+    // An idle thread that blocks in Atomics.wait never collects the garbage of its last file.
+    atomics: 'disabled',
     resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
   });
+
+  /** Starts a thread ahead of the first upload. Its modules load as slowly as a 2 MB file parses. */
+  async preloadParsers(): Promise<void> {
+    await this.pool.run(undefined, { name: 'loadParsers' });
+  }
 
   /**
    * Calls the function that is named like its module, with `content` and `options`.
