@@ -6,6 +6,7 @@ import { useConfirm, useToast } from '@/components/common';
 import { useFlightInvitation } from '@/components/players/useFlightInvitation';
 import { type EntryResult, type FlightEntry, useEnterFlight } from '@/hooks/useFlightEntry';
 import { useLocationAccess } from '@/hooks/useLocation';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 /** Resolves to null when the form shows a validation message. */
@@ -19,7 +20,7 @@ interface RoundStart {
 }
 
 /** Explains and requests location access, enters the flight, and opens the round. */
-export function useRoundStart(): RoundStart {
+export function useRoundStart({ hasUnsavedInput }: { hasUnsavedInput: boolean }): RoundStart {
   const navigation = useRootNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -60,6 +61,7 @@ export function useRoundStart(): RoundStart {
 
   const submission = useMutation({ mutationFn: startRound });
   const isTracking = submission.data?.isTracking;
+  useUnsavedChangesGuard(hasUnsavedInput && !submission.isPending && !submission.data);
   // An effect, because the navigator has the Round route only after it has rendered the open round.
   useEffect(() => {
     if (isTracking === undefined) return;

@@ -17,7 +17,6 @@ import { useJoinForm } from '@/components/startRound/useJoinForm';
 import { useNewFlightForm } from '@/components/startRound/useNewFlightForm';
 import { useRoundStart } from '@/components/startRound/useRoundStart';
 import { useOptionalActiveRound } from '@/hooks/useActiveRound';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { RootScreenProps } from '@/navigation/types';
 
 type Mode = 'create' | 'join';
@@ -36,9 +35,10 @@ export default function StartRoundScreen({
   const activeRound = useOptionalActiveRound();
   const newFlightForm = useNewFlightForm();
   const joinForm = useJoinForm(normalizeCode(String(initialCode ?? '')));
-  const { submission, answerExplanation } = useRoundStart();
+  const { submission, answerExplanation } = useRoundStart({
+    hasUnsavedInput: newFlightForm.guests.length > 0,
+  });
   const isBusy = submission.isPending;
-  useUnsavedChangesGuard(newFlightForm.guests.length > 0 && !isBusy && !submission.data);
 
   function getAction(): ButtonProps | undefined {
     if (mode === 'create') {
