@@ -95,7 +95,7 @@ export async function showLocationStates({ openPhone, inspect }) {
   await setLocationAccess(page, 'denied');
   await inspectState('hole-location-denied', 'Location is off');
   await getButton(page, 'Show more of the map').click();
-  await inspectState('hole-location-collapsed', 'No distances');
+  await inspectState('hole-location-collapsed', 'Get distances');
   await getButton(page, 'Ahead').click();
   await inspectState('ahead-empty', 'Nobody in front of you');
 }

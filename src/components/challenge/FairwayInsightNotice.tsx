@@ -12,8 +12,8 @@ export default function FairwayInsightNotice(): ReactElement {
   if (!insight) {
     return (
       <Notice tone="ok" icon="lightbulb-on-outline">
-        Each fairway hit on a par 4 or 5 earns <Strong>1&nbsp;point</Strong>. Record your misses
-        too, and after a few rounds you will see what they cost you.
+        Each fairway hit on a par 4 or 5 earns <Strong>1&nbsp;point</Strong>. Record misses too, to
+        learn what they cost you.
       </Notice>
     );
   }

@@ -55,7 +55,7 @@ export default function LocationPrompt({
       <PromptCard
         primaryAction={advanceAction}
         secondaryAction={{
-          label: 'No distances',
+          label: 'Get distances',
           icon: PROMPTS[access].icon,
           onPress: () => setIsCollapsed(false),
         }}

@@ -23,5 +23,5 @@ export default function RoundOfflineNotice(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+  notice: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.sm },
 });
