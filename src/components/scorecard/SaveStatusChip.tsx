@@ -12,8 +12,8 @@ function getAppearance(
   deadLetterCount: number,
   isOnline: boolean,
 ): { label: string; icon: IconName } {
-  if (deadLetterCount > 0) return { label: `${deadLetterCount} not saved`, icon: 'alert-outline' };
   if (pendingCount > 0) return { label: 'Saved on this phone', icon: 'cellphone-check' };
+  if (deadLetterCount > 0) return { label: `${deadLetterCount} not saved`, icon: 'alert-outline' };
   if (!isOnline) return { label: 'Offline', icon: 'cloud-off-outline' };
   return { label: 'Saved', icon: 'cloud-check-outline' };
 }
