@@ -2,7 +2,7 @@ export { default as AppThemeProvider } from './AppThemeProvider';
 export type { ColorName } from './colors';
 export type { MapColors } from './mapColors';
 export { DISABLED_OPACITY, durationsMs, MIN_TOUCH_SIZE, radii, spacing } from './metrics';
-export { darkTheme, lightTheme, useAppTheme, useReducedMotion, type AppTheme } from './theme';
+export { lightTheme, useAppTheme, useReducedMotion, type AppTheme } from './theme';
 export type { Tone } from './tones';
 export { fontFamilies, type TextVariant } from './typography';
 export { useAppFonts } from './useAppFonts';

@@ -8,7 +8,7 @@ export interface Way {
   points: LatLng[];
 }
 
-export function createAreaWay(golf: string, polygon: LatLng[]): Way {
+function createAreaWay(golf: string, polygon: LatLng[]): Way {
   return { tags: { golf }, points: closePolygon(polygon) };
 }
 

@@ -25,7 +25,7 @@ export interface TrackPoint {
   accuracyMeters: number;
 }
 
-export function readInputFile(filePath: string): Promise<Buffer> {
+function readInputFile(filePath: string): Promise<Buffer> {
   return readFile(filePath).catch((error: Error) => {
     throw new StartupError(`Cannot read ${filePath}: ${error.message}`);
   });

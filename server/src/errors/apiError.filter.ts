@@ -8,10 +8,11 @@ import {
 } from '@nestjs/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
+import type * as z from 'zod';
 
 import { redactQueryParameters } from '../logging/jsonLogger.ts';
 import { ApiError } from './apiError.ts';
-import { ERROR_STATUSES } from './errorCodes.ts';
+import { ERROR_STATUSES, type errorResponseSchema } from './errorCodes.ts';
 
 /** The SQLSTATE codes with which `text` and `jsonb` columns reject the NUL character. */
 const NUL_CHARACTER_SQL_STATES = ['22021', '22P05'];
@@ -57,7 +58,7 @@ export class ApiErrorFilter implements ExceptionFilter {
       .status(ERROR_STATUSES[code])
       .type('application/json')
       .header('x-request-id', requestId)
-      .send({ code, message, params });
+      .send({ code, message, params } satisfies z.infer<typeof errorResponseSchema>);
   }
 
   private reportInternalError(error: unknown, requestId: string): ApiError {

@@ -47,7 +47,7 @@ function removeLoops(polygon: LatLng[], remainingRemovals = MAX_LOOP_REMOVALS): 
 }
 
 /** An outline that passes the rules for publishing, or null. */
-export function cleanPolygon(polygon: LatLng[], toleranceMeters?: number): LatLng[] | null {
+function cleanPolygon(polygon: LatLng[], toleranceMeters?: number): LatLng[] | null {
   return removeLoops(simplifyLine(closePolygon(polygon), toleranceMeters).slice(0, -1));
 }
 

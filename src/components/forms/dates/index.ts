@@ -1,4 +1,4 @@
 export { default as DateField } from './DateField';
 export { default as DatePickerDialog } from './DatePickerDialog';
-export { default as DateRangePickerDialog, type DateRange } from './DateRangePickerDialog';
+export { default as DateRangePickerDialog } from './DateRangePickerDialog';
 export { default as TimeField } from './TimeField';

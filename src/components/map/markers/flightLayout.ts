@@ -19,7 +19,7 @@ export interface PillPlacement extends Size {
   isDisplaced: boolean;
 }
 
-export const PILL_HEIGHT = 26;
+const PILL_HEIGHT = 26;
 export const POINTER_HEIGHT = 6;
 const COMPACT_SIZE = 22;
 const PILL_GAP = 7;

@@ -1,8 +1,8 @@
 declare module 'world-atlas/countries-110m.json' {
   import type { MultiPolygon, Polygon, Topology } from 'topojson-specification';
 
-  const world: Topology<{
+  const topology: Topology<{
     countries: { type: 'GeometryCollection'; geometries: (Polygon | MultiPolygon)[] };
   }>;
-  export default world;
+  export default topology;
 }
