@@ -1,4 +1,11 @@
-import { queryOptions, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  type QueryFunction,
+  type QueryKey,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { LiveFlights, SocketEvents } from '@/api/generated';
@@ -15,13 +22,33 @@ import { useSocketEvent } from './useSocket';
 
 const LIVE_FLIGHTS_KEY = 'liveFlights';
 
+function createQueryOptions(
+  client: QueryClient,
+  source: FlightSource,
+): { queryKey: QueryKey; queryFn: QueryFunction<LiveFlights> } {
+  const queryKey = [LIVE_FLIGHTS_KEY, source];
+  return {
+    queryKey,
+    queryFn: async ({ signal }) => {
+      const response = await fetchLiveFlights(source, signal);
+      const storedFlights = client.getQueryData<LiveFlights>(queryKey)?.flights ?? [];
+      // A position that arrived during the request can be newer than the response.
+      return applyPositions(
+        response,
+        storedFlights.map((flight) => ({ ...flight, flightId: flight.id })),
+      );
+    },
+  };
+}
+
 /** The flights of `source`. Positions come from the socket; any other change is refetched. */
 export function useLiveFlights(
   source: FlightSource,
   { isEnabled = true } = {},
 ): UseQueryResult<LiveFlights> {
   const client = useQueryClient();
-  const { queryKey } = queryOptions<LiveFlights>({ queryKey: [LIVE_FLIGHTS_KEY, source] });
+  const options = createQueryOptions(client, source);
+  const { queryKey } = options;
 
   function refetchFlights(): void {
     void refetchAfterChange(client, queryKey);
@@ -38,7 +65,7 @@ export function useLiveFlights(
 
   useSocketEvent('flight:update', ({ flights }) => {
     const updates = flights.filter(isInScope);
-    const live = client.getQueryData(queryKey);
+    const live = client.getQueryData<LiveFlights>(queryKey);
     if (live && updates.length > 0) client.setQueryData(queryKey, applyPositions(live, updates));
     if (updates.some((update) => requiresRefetch(live, update))) refetchFlights();
   });
@@ -57,19 +84,16 @@ export function useLiveFlights(
     return () => clearInterval(timer);
   }, []);
 
-  return useQuery({
-    queryKey,
-    queryFn: async ({ signal }) => {
-      const response = await fetchLiveFlights(source, signal);
-      const storedFlights = client.getQueryData(queryKey)?.flights ?? [];
-      // A position that arrived during the request can be newer than the response.
-      return applyPositions(
-        response,
-        storedFlights.map((flight) => ({ ...flight, flightId: flight.id })),
-      );
-    },
-    enabled: isEnabled,
-  });
+  return useQuery({ ...options, enabled: isEnabled });
+}
+
+/** A value derived from what `useLiveFlights` has loaded. The caller renders only when it changes. */
+export function useLiveFlightsSelector<Value>(
+  source: FlightSource,
+  select: (live: LiveFlights) => Value,
+): Value | undefined {
+  const client = useQueryClient();
+  return useQuery({ ...createQueryOptions(client, source), enabled: false, select }).data;
 }
 
 export function useLiveFlightsRefetch(): () => Promise<void> {

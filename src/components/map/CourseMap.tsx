@@ -1,5 +1,6 @@
 import { findMissingPoint, type HoleDraft, type LatLng } from '@fairpace/domain';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { MapFraming } from '@/services/map/camera';
 import { MIN_TOUCH_SIZE, spacing, useAppTheme } from '@/theme';
@@ -90,6 +91,9 @@ export default function CourseMap({
   );
   const state = useMapState(framing, JSON.stringify([courseId, centre, selectedHoleNumber]));
   const { showsImagery } = state;
+  const zoomIn = useLatestCallback(() => state.changeZoom(ZOOM_FACTOR));
+  const zoomOut = useLatestCallback(() => state.changeZoom(1 / ZOOM_FACTOR));
+  const resetCamera = useLatestCallback(state.resetCamera);
 
   const [revealedFlightId, setRevealedFlightId] = useState(selectedFlightId);
   if (revealedFlightId !== selectedFlightId) {
@@ -130,12 +134,12 @@ export default function CourseMap({
       onPress={onPress}
       onMarkerPress={onFlightPress}
     >
-      <MapButton icon="plus" label="Zoom in" onPress={() => state.changeZoom(ZOOM_FACTOR)} />
-      <MapButton icon="minus" label="Zoom out" onPress={() => state.changeZoom(1 / ZOOM_FACTOR)} />
+      <MapButton icon="plus" label="Zoom in" onPress={zoomIn} />
+      <MapButton icon="minus" label="Zoom out" onPress={zoomOut} />
       <MapButton
         icon="fit-to-screen-outline"
         label={selectedHoleNumber === null ? 'Show the whole course' : 'Show the whole hole'}
-        onPress={state.resetCamera}
+        onPress={resetCamera}
       />
     </MapFrame>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Linking, Pressable, StyleSheet } from 'react-native';
 
 import { Text } from '@/components/common';
@@ -14,7 +14,7 @@ export const ATTRIBUTION_HEIGHT = 24;
 const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 /** The credit that the ODbL requires wherever a course imported from OpenStreetMap is shown. */
-export default function MapAttribution({ attribution }: MapAttributionProps): ReactElement {
+function MapAttribution({ attribution }: MapAttributionProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Pressable
@@ -39,3 +39,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
 });
+
+export default memo(MapAttribution);

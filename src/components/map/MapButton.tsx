@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import IconButton, { type IconButtonProps } from '@/components/common/IconButton';
@@ -6,7 +6,7 @@ import { useAppTheme } from '@/theme';
 
 type MapButtonProps = Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>;
 
-export default function MapButton(props: MapButtonProps): ReactElement {
+function MapButton(props: MapButtonProps): ReactElement {
   const { colors, shadows } = useAppTheme();
   return (
     <IconButton
@@ -20,3 +20,5 @@ export default function MapButton(props: MapButtonProps): ReactElement {
     />
   );
 }
+
+export default memo(MapButton);

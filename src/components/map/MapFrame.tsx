@@ -44,6 +44,7 @@ export default function MapFrame({
   const [isMeasured, setIsMeasured] = useState(false);
   // A new function would re-render every marker.
   const handleMarkerPress = useLatestCallback((markerId: string) => onMarkerPress?.(markerId));
+  const toggleImagery = useLatestCallback(state.toggleImagery);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A navigator lays out a hidden screen at size 0.
@@ -74,7 +75,7 @@ export default function MapFrame({
           <MapButton
             icon={state.showsImagery ? 'layers' : 'layers-outline'}
             label={state.showsImagery ? 'Show the drawn map' : 'Show satellite view'}
-            onPress={state.toggleImagery}
+            onPress={toggleImagery}
           />
         )}
         {children}

@@ -1,10 +1,12 @@
 import { movePoint, MS_PER_MINUTE } from '@fairpace/domain';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range, uniq } from 'es-toolkit';
 import { Dimensions } from 'react-native';
 
+import IconButton from '@/components/common/IconButton';
 import ListRow from '@/components/common/ListRow';
 import StatTile from '@/components/common/StatTile';
+import Text from '@/components/common/Text';
 import MarkerContent from '@/services/map/MarkerContent';
 import SvgMapView from '@/services/map/svg/SvgMapView';
 
@@ -13,9 +15,12 @@ import { addMockLiveFlight } from '../../../dev/mock-server/handlers/liveFlights
 import { renderStaffScreen } from '../../../test/support/renderApp';
 
 function mockRenderSpy(modulePath) {
-  return { __esModule: true, default: jest.fn(jest.requireActual(modulePath).default) };
+  const actual = jest.requireActual(modulePath);
+  return { ...actual, __esModule: true, default: jest.fn(actual.default) };
 }
 
+jest.mock('@/components/common/IconButton', () => mockRenderSpy('@/components/common/IconButton'));
+jest.mock('@/components/common/Text', () => mockRenderSpy('@/components/common/Text'));
 jest.mock('@/components/common/ListRow', () => mockRenderSpy('@/components/common/ListRow'));
 jest.mock('@/components/common/StatTile', () => mockRenderSpy('@/components/common/StatTile'));
 jest.mock('@/services/map/MarkerContent', () => mockRenderSpy('@/services/map/MarkerContent'));
@@ -69,6 +74,18 @@ it("renders only a flight's marker when it moves", async () => {
 
   await waitFor(() => expect(MarkerContent).toHaveBeenCalled());
   expect(listRenders()).toEqual({ rows: [], markers: ['flight-1'], tiles: [] });
+});
+
+it('renders no heading or button of the header, filters, map or panel when a flight moves', async () => {
+  const { flight, updateFlight } = await renderSixtyFlights();
+  fireEvent.press(screen.getByText('2A · Hole 1'));
+  await screen.findByText(/^No messages/);
+
+  updateFlight({ lastFix: { ...movePoint(flight.lastFix, 10, 180), at: Date.now() } }, true);
+
+  await waitFor(() => expect(MarkerContent).toHaveBeenCalled());
+  expect(IconButton.mock.calls.map(([{ label }]) => label)).toEqual([]);
+  expect(Text.mock.calls.filter(([{ headingLevel }]) => headingLevel)).toEqual([]);
 });
 
 it("renders only a flight's row and marker when its delta changes", async () => {

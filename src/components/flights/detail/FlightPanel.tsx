@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, IconButton, Row, Text } from '@/components/common';
@@ -16,11 +17,7 @@ interface FlightPanelProps {
 }
 
 /** Flight detail beside the overview's map. */
-export default function FlightPanel({
-  detail,
-  onOpenFlight,
-  onClose,
-}: FlightPanelProps): ReactElement {
+function FlightPanel({ detail, onOpenFlight, onClose }: FlightPanelProps): ReactElement {
   return (
     <Column role="region" aria-label="Flight detail" flex={1}>
       <Row style={styles.header}>
@@ -41,3 +38,5 @@ export default function FlightPanel({
 const styles = StyleSheet.create({
   header: { gap: 0, marginBottom: -spacing.xs, paddingTop: spacing.xs, paddingLeft: spacing.lg },
 });
+
+export default memo(FlightPanel, isEqual);

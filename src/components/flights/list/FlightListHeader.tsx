@@ -1,22 +1,22 @@
-import { partition } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { isEqual, partition } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FilterChip, Row, Text, useBreakpoint } from '@/components/common';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
-import type { FlightSummary } from '../flightSummaries';
 import { FLIGHT_FILTERS, type FlightFilter, NEEDS_MARSHAL_FILTER } from './flightFilters';
 
 interface FlightListHeaderProps {
-  summaries: readonly FlightSummary[];
+  /** In the order of `FLIGHT_FILTERS`. */
+  flightCounts: readonly number[];
   activeFilter: FlightFilter;
   onSelect: (filter: FlightFilter) => void;
 }
 
 /** A chip for each filter that has flights. The "Needs a marshal" filter is opened by its tile. */
-export default function FlightListHeader({
-  summaries,
+function FlightListHeader({
+  flightCounts,
   activeFilter,
   onSelect,
 }: FlightListHeaderProps): ReactElement {
@@ -29,7 +29,7 @@ export default function FlightListHeader({
   function renderChip(filter: FlightFilter): ReactElement | null {
     const { key, label, icon, tone } = filter;
     const isSelected = filter === activeFilter;
-    const flightCount = filter.selectFlights(summaries).length;
+    const flightCount = flightCounts[FLIGHT_FILTERS.indexOf(filter)] ?? 0;
     const isOffered = key === undefined || (flightCount > 0 && filter !== NEEDS_MARSHAL_FILTER);
     if (!isOffered && !isSelected) return null;
     // A phone has no title that names the selected filter.
@@ -80,3 +80,5 @@ const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, marginTop: -spacing.xs, alignContent: 'center' },
   title: { flexGrow: 1 },
 });
+
+export default memo(FlightListHeader, isEqual);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { LiveFlights } from '@/api/generated';
 import { Button, IconButton, Menu, type MenuItem, useBreakpoint } from '@/components/common';
+import { useLiveFlightsSelector } from '@/hooks/useLiveFlights';
 import { formatCount } from '@/utils';
 
 import { findActiveSuspension } from './activeSuspension';
@@ -10,7 +10,6 @@ import ResumePlayButton from './ResumePlayButton';
 
 interface CourseActionsProps {
   courseId: string;
-  live: LiveFlights;
   onOpenDialog: (name: CourseDialogName) => void;
 }
 
@@ -19,12 +18,15 @@ const MENU_LABEL = 'Whole course';
 /** Buttons and a menu on a wide screen, and only the menu on a phone. */
 export default function CourseActions({
   courseId,
-  live,
   onOpenDialog,
-}: CourseActionsProps): ReactElement {
+}: CourseActionsProps): ReactElement | null {
   const isCompact = useBreakpoint() === 'compact';
-  const suspension = findActiveSuspension(live);
-  const waitingFlightCount = live.flights.filter(({ status }) => status === 'waiting').length;
+  const courseState = useLiveFlightsSelector({ courseId }, (live) => ({
+    suspension: findActiveSuspension(live),
+    waitingFlightCount: live.flights.filter(({ status }) => status === 'waiting').length,
+  }));
+  if (!courseState) return null;
+  const { suspension, waitingFlightCount } = courseState;
 
   const broadcastItem: MenuItem = {
     label: 'Message all flights',

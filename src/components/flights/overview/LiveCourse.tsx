@@ -11,7 +11,13 @@ import { createFlightDetail } from '../detail/flightDetail';
 import FlightPanel from '../detail/FlightPanel';
 import { summarizeFlights, toMapFlights } from '../flightSummaries';
 import EmptyFlightList from '../list/EmptyFlightList';
-import { getFlightFilter, NEEDS_MARSHAL_FILTER, selectMappedFlights } from '../list/flightFilters';
+import {
+  FLIGHT_FILTERS,
+  type FlightFilter,
+  getFlightFilter,
+  NEEDS_MARSHAL_FILTER,
+  selectMappedFlights,
+} from '../list/flightFilters';
 import FlightList from '../list/FlightList';
 import FlightListHeader from '../list/FlightListHeader';
 import { usePaceClock } from '../useFlightSummaries';
@@ -25,7 +31,7 @@ import SuspensionNotice from './SuspensionNotice';
 
 type OverviewParams = NonNullable<StaffStackParamList['CourseOverview']>;
 
-interface LiveCourseProps {
+export interface LiveCourseProps {
   course: Course;
   live: LiveFlights;
   params: OverviewParams;
@@ -60,6 +66,10 @@ export default function LiveCourse({
   const isCompact = breakpoint === 'compact';
   const showsMapOnly = params.view === 'map';
 
+  const selectFilter = useLatestCallback(({ key }: FlightFilter) =>
+    onChangeParams({ filter: key }),
+  );
+  const closePanel = useLatestCallback(() => onChangeParams({ flightId: undefined }));
   const showSlowFlights = useLatestCallback(() => {
     const [worstFlight, ...otherFlights] = slowFlights;
     // Without the panel, opening a flight would hide the list of the others.
@@ -90,9 +100,11 @@ export default function LiveCourse({
         listHeader={
           summaries.length > 0 && (
             <FlightListHeader
-              summaries={summaries}
+              flightCounts={FLIGHT_FILTERS.map(
+                ({ selectFlights }) => selectFlights(summaries).length,
+              )}
               activeFilter={filter}
-              onSelect={({ key }) => onChangeParams({ filter: key })}
+              onSelect={selectFilter}
             />
           )
         }
@@ -127,7 +139,7 @@ export default function LiveCourse({
               key={selectedSummary.flight.id}
               detail={createFlightDetail(selectedSummary.flight, live, course.holeCount, now)}
               onOpenFlight={onOpenFlight}
-              onClose={() => onChangeParams({ flightId: undefined })}
+              onClose={closePanel}
             />
           )
         }

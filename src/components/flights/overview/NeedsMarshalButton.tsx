@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Text, Touchable } from '@/components/common';
@@ -14,7 +15,7 @@ interface NeedsMarshalButtonProps {
 }
 
 /** The phone's form of the "Needs a marshal" tile. */
-export default function NeedsMarshalButton({
+function NeedsMarshalButton({
   slowFlights,
   onPress,
 }: NeedsMarshalButtonProps): ReactElement | null {
@@ -55,3 +56,5 @@ const styles = StyleSheet.create({
   },
   count: { minWidth: 36 },
 });
+
+export default memo(NeedsMarshalButton, isEqual);

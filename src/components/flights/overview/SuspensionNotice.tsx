@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import type { Suspension, SuspensionAcknowledgements } from '@/api/generated';
 import { Notice } from '@/components/common';
@@ -21,7 +21,7 @@ function describeAcknowledgements({
   return `${formatCount(length, 'flight has', 'flights have')} not acknowledged`;
 }
 
-export default function SuspensionNotice({
+function SuspensionNotice({
   courseId,
   suspension,
   utcOffsetMinutes,
@@ -66,3 +66,5 @@ export default function SuspensionNotice({
     </>
   );
 }
+
+export default memo(SuspensionNotice);

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { combineQueries, QueryView } from '@/components/common';
+import { useCourse } from '@/hooks/useCourse';
+import { useLiveFlights } from '@/hooks/useLiveFlights';
+
+import { useReplyAlerts } from '../useReplyAlerts';
+import LiveCourse, { type LiveCourseProps } from './LiveCourse';
+import OverviewSkeleton from './OverviewSkeleton';
+
+interface OverviewContentProps extends Omit<LiveCourseProps, 'course' | 'live'> {
+  courseId: string;
+  /** The flight whose messages are visible in the panel. */
+  openFlightId: string | undefined;
+}
+
+/** Subscribes to the flights below the page header, so that a position does not render the header. */
+export default function OverviewContent({
+  courseId,
+  openFlightId,
+  ...props
+}: OverviewContentProps): ReactElement {
+  const courseQuery = useCourse(courseId);
+  const liveQuery = useLiveFlights({ courseId });
+  useReplyAlerts(liveQuery.data, openFlightId, props.onOpenFlight);
+
+  return (
+    <QueryView query={combineQueries(liveQuery, courseQuery)} skeleton={<OverviewSkeleton />}>
+      {([live, course]) => <LiveCourse {...props} live={live} course={course} />}
+    </QueryView>
+  );
+}
