@@ -2,7 +2,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'benchmark/**'];
 
 const DEVELOPMENT_IMPORTS = {
   regex: '(^|/)(dev|test|e2e|server)/',

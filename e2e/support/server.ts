@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 
-/** Serves the production build on a temporary database. Returns `{ databaseUrl, stopServer }`. */
+/** Serves the production build on a temporary database. Returns `{ server, databaseUrl, stopServer }`. */
 export async function startServer(environment, { isSeeded }) {
   const server = fork('dev/startTemporaryServer.ts', isSeeded ? ['--seed'] : [], {
     cwd: 'server',
@@ -17,5 +17,5 @@ export async function startServer(environment, { isSeeded }) {
     server.disconnect();
     await once(server, 'exit');
   }
-  return { databaseUrl, stopServer };
+  return { server, databaseUrl, stopServer };
 }
