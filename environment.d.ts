@@ -1,6 +1,8 @@
 // Expo types every other variable as `any`.
 declare namespace NodeJS {
   interface ProcessEnv {
+    CHROMIUM_PATH?: string;
+    DATABASE_URL?: string;
     EAS_BUILD_PROFILE?: string;
     EXPO_PUBLIC_API_URL?: string;
     EXPO_PUBLIC_BROWSER_API_URL?: string;

@@ -42,6 +42,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['src/**', 'packages/**'], rules: { 'no-console': 'error' } },
   restrictImports(['index.ts', 'index.web.ts', 'src/**'], []),
   restrictImports(

@@ -43,6 +43,8 @@ export function createQueryPersistOptions(
     ),
     buster: String(STORAGE_FORMAT_VERSION),
     maxAge: Infinity,
+    // A restored query that no screen has used yet would otherwise be dropped after 5 minutes.
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>
         query.meta?.isPersisted === true && query.state.data !== undefined,
