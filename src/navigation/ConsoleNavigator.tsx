@@ -15,7 +15,7 @@ import StaffNavigator from './staff/StaffNavigator';
 import type { RootStackParamList } from './types';
 
 const ClubhouseScreen = lazy(() => import('@/screens/events/ClubhouseScreen'));
-const JoinLinkScreen = lazy(() => import('@/screens/golfer/JoinLinkScreen'));
+const JoinLinkScreen = lazy(() => import('@/screens/auth/JoinLinkScreen'));
 
 const Stack = createStackNavigator<RootStackParamList>();
 
