@@ -6,6 +6,7 @@ import { LRUCache } from 'lru-cache';
 import { ApiError } from '../errors/apiError.ts';
 import { CoursesRepository } from './courses.repository.ts';
 import type { PublishedCourse } from './courses.schemas.ts';
+import { packHole } from './packHole.ts';
 
 const MAX_CACHED_COURSES = 1000;
 
@@ -45,8 +46,9 @@ export class CoursesService {
 
   private async refreshCache(courseId: string): Promise<PublishedCourse> {
     const course = await this.loadCourse(courseId, { includeMapAreas: false });
-    this.cache.set(courseId, course);
-    return course;
+    const packedCourse = { ...course, holes: course.holes.map(packHole) };
+    this.cache.set(courseId, packedCourse);
+    return packedCourse;
   }
 
   private async loadCourse(
