@@ -1,6 +1,6 @@
 import type { CourseDraft, HoleDraft } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, gte, inArray, ne, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, inArray, min, ne, or, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
@@ -16,8 +16,9 @@ export interface CourseBooking {
   isPlaying: boolean;
 }
 
+/** `min` always reads the index. For `exists`, PostgreSQL scans all flights when courses are few. */
 const IS_IN_USE = sql<boolean>`
-  exists (select from ${flights} where ${eq(flights.courseId, courses.id)})
+  (select ${min(flights.playDate)} from ${flights} where ${eq(flights.courseId, courses.id)}) is not null
   or exists (select from ${events} where ${eq(events.courseId, courses.id)})`;
 
 const EMPTY_MAP_AREAS = { fairways: sql<never[]>`'[]'::jsonb`, hazards: sql<never[]>`'[]'::jsonb` };

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, exists, getTableColumns, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.ts';
 import { eventParticipants, rounds, scoreEntries, users } from '../../database/schema/index.ts';
@@ -19,15 +19,14 @@ export class ParticipantsRepository {
   /** Sorted by name. */
   async listParticipants(eventId: string): Promise<StoredParticipant[]> {
     const { client } = this.database;
-    const recordedEntries = client
-      .select({ holeNumber: scoreEntries.holeNumber })
-      .from(scoreEntries)
-      .where(
-        and(
-          eq(scoreEntries.roundId, rounds.id),
-          or(ne(scoreEntries.status, 'unscored'), isNotNull(scoreEntries.fairway)),
-        ),
-      );
+    // For `exists`, PostgreSQL can choose to hash the entries of every round.
+    const recordedEntryCount = client.$count(
+      scoreEntries,
+      and(
+        eq(scoreEntries.roundId, rounds.id),
+        or(ne(scoreEntries.status, 'unscored'), isNotNull(scoreEntries.fairway)),
+      ),
+    );
     const participants = await client
       .select({
         ...getTableColumns(eventParticipants),
@@ -37,7 +36,7 @@ export class ParticipantsRepository {
         teeSetName: rounds.teeSetName,
         userId: rounds.userId,
         accountName: users.displayName,
-        hasScores: exists(recordedEntries).mapWith(Boolean),
+        hasScores: gt(recordedEntryCount, 0).mapWith(Boolean),
       })
       .from(eventParticipants)
       .leftJoin(rounds, eq(rounds.participantId, eventParticipants.id))
