@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import DataLoader from 'dataloader';
 import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
 
+import { BATCH_OPTIONS } from '../database/batchOptions.ts';
 import { Database } from '../database/database.ts';
 import { NOW } from '../database/schema/columns.ts';
 import { sessions } from '../database/schema/index.ts';
@@ -27,17 +28,14 @@ export class SessionsRepository {
       )
       .prepare('select_sessions');
 
-    // Every request needs this lookup, so those of one event loop iteration share one query.
-    this.sessionLoader = new DataLoader(
-      async (tokenHashes) => {
-        const rows = await selectSessions.execute({ tokenHashes });
-        const sessionsByTokenHash = new Map(
-          rows.map(({ tokenHash, ...session }) => [tokenHash, session]),
-        );
-        return tokenHashes.map((tokenHash) => sessionsByTokenHash.get(tokenHash));
-      },
-      { cache: false, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
-    );
+    // Every request needs this lookup, so it is batched.
+    this.sessionLoader = new DataLoader(async (tokenHashes) => {
+      const rows = await selectSessions.execute({ tokenHashes });
+      const sessionsByTokenHash = new Map(
+        rows.map(({ tokenHash, ...session }) => [tokenHash, session]),
+      );
+      return tokenHashes.map((tokenHash) => sessionsByTokenHash.get(tokenHash));
+    }, BATCH_OPTIONS);
   }
 
   findSession(tokenHash: string): Promise<Session | undefined> {

@@ -54,7 +54,7 @@ export function applyFixBatch(
     // A device that lost its role while it was offline still delivers what it recorded before.
     const isFromPrimary = isPrimary || fix.at < device.assignedAt;
     if (!isFromPrimary || !isFixReportable(progress, fix, context)) continue;
-    fixes.push({ ...fix, userId });
+    fixes.push({ userId, ...fix });
     progress = applyFlightInput(progress, { type: 'fix', ...fix }, context);
   }
 
@@ -71,5 +71,5 @@ export function applyFixBatch(
   }
   // Only a fix renews the role, so a phone that was left at home or has no GPS signal loses it.
   const lastUploadAt = fixes.length > 0 ? upload.receivedAt : device.lastUploadAt;
-  return { ...change, primaryDevice: { ...device, lastUploadAt }, isPositionUnavailable: false };
+  return { primaryDevice: { ...device, lastUploadAt }, isPositionUnavailable: false, ...change };
 }

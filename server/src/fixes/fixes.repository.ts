@@ -2,8 +2,9 @@ import type { Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import DataLoader from 'dataloader';
 import { and, eq, isNotNull, lt } from 'drizzle-orm';
-import { keyBy, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
+import { BATCH_OPTIONS } from '../database/batchOptions.ts';
 import { Database } from '../database/database.ts';
 import { courses, fixes, flights } from '../database/schema/index.ts';
 import {
@@ -14,12 +15,6 @@ import {
 import type { FlightState, FlightWrite } from '../flights/flightState.ts';
 import { FlightWritesRepository } from '../flights/flightWrites.repository.ts';
 import { hasUnacknowledgedMessages } from '../messages/messages.sql.ts';
-
-/** The requests of one event loop iteration share one read and one write. */
-const LOADER_OPTIONS = {
-  cache: false,
-  batchScheduleFn: (dispatch: () => void) => setImmediate(dispatch),
-} satisfies DataLoader.Options<unknown, unknown>;
 
 interface TrackedFlight extends FlightState {
   hasMessages: boolean;
@@ -42,15 +37,16 @@ export class FixesRepository {
       .prepare('select_tracked_flights');
 
     this.flightLoader = new DataLoader(async (flightIds) => {
-      const flightsById = keyBy(await selectFlights.execute({ flightIds }), (flight) => flight.id);
-      return flightIds.map((flightId) => flightsById[flightId]);
-    }, LOADER_OPTIONS);
+      const rows = await selectFlights.execute({ flightIds });
+      const flightsById = new Map(rows.map((flight) => [flight.id, flight]));
+      return flightIds.map((flightId) => flightsById.get(flightId));
+    }, BATCH_OPTIONS);
 
     this.flightWriter = new DataLoader(async (writes) => {
       const firstWrites = uniqBy(writes, (write) => write.after.id);
       const writtenIds = await flightWrites.writeFlights(firstWrites);
       return writes.map((write) => writtenIds.has(write.after.id) && firstWrites.includes(write));
-    }, LOADER_OPTIONS);
+    }, BATCH_OPTIONS);
   }
 
   findFlight(flightId: string): Promise<TrackedFlight | undefined> {

@@ -81,10 +81,13 @@ function buildWriteQuery(client: DrizzleClient): PreparableQuery<{ id: string }[
 }
 
 function toFlightRecord({ before, after }: FlightWrite): object {
-  const { holeLogs, ...progress } = after.progress;
+  const { status, holeLogs, finishedAt, lastFix, detector } = after.progress;
   return {
-    ...progress,
     id: after.id,
+    status,
+    finishedAt,
+    lastFix,
+    detector,
     version: after.version,
     changeVersion: after.changeVersion,
     startedAt: holeLogs[0]?.enteredAt,
@@ -104,7 +107,7 @@ function listChangedHoleLogs({ before, after }: FlightWrite): object[] {
 }
 
 function listFixRecords({ after, fixes }: FlightWrite): object[] {
-  return fixes.map((fix) => ({ ...fix, id: after.id, bucket: getFixBucket(fix.at) }));
+  return fixes.map((fix) => ({ id: after.id, bucket: getFixBucket(fix.at), ...fix }));
 }
 
 @Injectable()

@@ -1,6 +1,11 @@
 import { MS_PER_MINUTE, MS_PER_SECOND, type Timestamp } from '../time.ts';
 import { followsSignalGap, updateDetector } from './detectorState.ts';
-import { calculateGreenDistanceMeters, isNearerToGreen, ON_GREEN_METERS } from './holeAreas.ts';
+import {
+  calculateGreenDistanceMeters,
+  isNearerToGreen,
+  isNearGreen,
+  isOnGreen,
+} from './holeAreas.ts';
 import { finishFlight } from './holeChanges.ts';
 import { findHole, getCurrentIndex } from './plannedHoles.ts';
 import { advanceAutomatically } from './revertRule.ts';
@@ -32,12 +37,11 @@ export function trackGreenVisit(
   const hole = findHole(progress, context);
   if (!hole || blockedIndex !== null || isTransferringToTee(progress, fix.at)) return progress;
 
-  const distanceMeters = calculateGreenDistanceMeters(fix, hole);
-  if (distanceMeters > NEAR_GREEN_METERS) return progress;
+  if (!isNearGreen(fix, hole, NEAR_GREEN_METERS)) return progress;
   const previousHole = findHole(progress, context, -1);
   if (!greenVisit && previousHole && isNearerToGreen(fix, previousHole, hole)) return progress;
 
-  const wasOnGreen = distanceMeters <= ON_GREEN_METERS || greenVisit?.wasOnGreen === true;
+  const wasOnGreen = greenVisit?.wasOnGreen === true || isOnGreen(fix, hole);
   return updateDetector(progress, { greenVisit: { lastFixAt: fix.at, wasOnGreen } });
 }
 

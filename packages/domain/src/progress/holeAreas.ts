@@ -15,6 +15,8 @@ export const ON_HOLE_METERS = 35;
 /** Beyond this distance from its centre line, a flight is not on a hole. */
 export const OFF_HOLE_METERS = 60;
 
+/** Covers a double green from either of its centres. */
+const MAX_GREEN_RADIUS_METERS = 100;
 const TEE_BOX_MARGIN_METERS = 10;
 const DOWN_HOLE_METERS = 100;
 /** Applies to holes that are too short for `DOWN_HOLE_METERS`. */
@@ -32,8 +34,16 @@ export function calculateLineDistanceMeters(point: LatLng, hole: Hole): number {
   return projectOntoLine(point, hole.centreLine).offsetMeters;
 }
 
+export function isNearGreen(point: LatLng, hole: Hole, marginMeters: number): boolean {
+  // The first test is the cheaper one, and decides for most fixes.
+  return (
+    calculateDistanceMeters(point, hole.greenCentre) <= MAX_GREEN_RADIUS_METERS + marginMeters &&
+    calculateGreenDistanceMeters(point, hole) <= marginMeters
+  );
+}
+
 export function isOnGreen(point: LatLng, hole: Hole): boolean {
-  return calculateGreenDistanceMeters(point, hole) <= ON_GREEN_METERS;
+  return isNearGreen(point, hole, ON_GREEN_METERS);
 }
 
 /** Separates two holes whose greens are shared or adjacent. */
