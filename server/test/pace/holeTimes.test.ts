@@ -53,14 +53,12 @@ describe('storeHoleTimes', () => {
 
   it('leaves a suspension out of the elapsed minutes', async () => {
     const course = await createCourse(server);
-    await server.database
-      .insert(suspensions)
-      .values({
-        courseId: course.id,
-        reason: 'Fog',
-        startedAt: getTimeAgo(55),
-        endedAt: getTimeAgo(20),
-      });
+    await server.database.insert(suspensions).values({
+      courseId: course.id,
+      reason: 'Fog',
+      startedAt: getTimeAgo(55),
+      endedAt: getTimeAgo(20),
+    });
     const flight = await createPlayingFlight(server, course, ['Lee Novak'], [60, 10]);
 
     await storeHoleTimes();
