@@ -46,7 +46,7 @@ module.exports = {
     ]),
   ],
   // With a cold cache, the first test of a file also compiles the React Native modules that it uses.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
 };

@@ -1,9 +1,8 @@
-import { callApi } from './support/api';
+import { callApi, createCourse } from './support/api';
 import { expect, test } from './support/fixtures';
 import {
   acknowledgeLatestMessage,
   createFlightsInPlay,
-  createMorningCourse,
   getLatestMessage,
   QUEUE_PLANS,
   sendReply,
@@ -19,7 +18,7 @@ async function chooseMenuItem(page, menuName, name) {
 }
 
 test('a marshal clears a queue on a phone', async ({ openConsole }) => {
-  const { course, marshal } = await createMorningCourse();
+  const { course, marshal } = await createCourse();
   const [slow] = await createFlightsInPlay(course, QUEUE_PLANS);
   const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
   await page.setViewportSize({ width: 390, height: 844 });
@@ -58,7 +57,7 @@ test('a marshal clears a queue on a phone', async ({ openConsole }) => {
 test('a marshal suspends play, sees who has not acknowledged, and resumes', async ({
   openConsole,
 }) => {
-  const { course, marshal } = await createMorningCourse();
+  const { course, marshal } = await createCourse();
   const [first, second] = await createFlightsInPlay(course, [
     { startedMinutesAgo: 30 },
     { startedMinutesAgo: 20 },
@@ -83,7 +82,7 @@ test('a marshal suspends play, sees who has not acknowledged, and resumes', asyn
 test('a flight opened from the map by keyboard stays open after a reload', async ({
   openConsole,
 }) => {
-  const { course, marshal } = await createMorningCourse();
+  const { course, marshal } = await createCourse();
   await createFlightsInPlay(course, [{ startedMinutesAgo: 20 }]);
   const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
 
@@ -97,7 +96,7 @@ test('a flight opened from the map by keyboard stays open after a reload', async
 test('a marshal takes a group without a phone from its start to its finish', async ({
   openConsole,
 }) => {
-  const { course, marshal } = await createMorningCourse();
+  const { course, marshal } = await createCourse();
   const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
 
   await chooseMenuItem(page, 'Whole course', 'Add a group without a phone');

@@ -1,13 +1,8 @@
 import { calculateBearingDegrees, movePoint, MS_PER_MINUTE } from '@fairpace/domain';
 
-import { callApi, createFlight, registerGolfer } from './support/api';
+import { callApi, createCourse, createFlight, registerGolfer } from './support/api';
 import { expect, test } from './support/fixtures';
-import {
-  createFlightsInPlay,
-  createMorningCourse,
-  getLatestMessage,
-  QUEUE_PLANS,
-} from './support/flightsInPlay';
+import { createFlightsInPlay, getLatestMessage, QUEUE_PLANS } from './support/flightsInPlay';
 import { findFairwayPoint, openHoleView } from './support/holeView';
 import { setPosition } from './support/phone';
 import { getButton } from './support/scoring';
@@ -15,7 +10,7 @@ import { getButton } from './support/scoring';
 const BEHIND_COLOR = 'rgb(201, 40, 28)';
 
 test('acceptance 4: a fix near the second tee starts hole 2 and logs it', async ({ openPhone }) => {
-  const { course } = await createMorningCourse();
+  const { course } = await createCourse();
   const [{ golfer, flight }] = await createFlightsInPlay(course, [{ startedMinutesAgo: 12 }]);
   const page = await openHoleView(await openPhone(golfer));
   await expect(page.getByRole('heading', { name: 'Hole 1' })).toBeVisible();
@@ -33,7 +28,7 @@ test('acceptance 5: 19 minutes on a 12-minute hole is +7, behind, and red for st
   openPhone,
   openConsole,
 }) => {
-  const { course, marshal } = await createMorningCourse((draft) => ({
+  const { course, marshal } = await createCourse((draft) => ({
     ...draft,
     holes: draft.holes.map((hole) => ({ ...hole, parTimeMin: 12 })),
   }));
@@ -64,7 +59,7 @@ test('acceptance 6: a message arrives within 5 s, and staff see its acknowledgem
   openPhone,
   openConsole,
 }) => {
-  const { course, marshal } = await createMorningCourse();
+  const { course, marshal } = await createCourse();
   const [{ golfer, flight }] = await createFlightsInPlay(course, [{ startedMinutesAgo: 5 }]);
   const phone = await openHoleView(await openPhone(golfer));
   await getButton(phone, 'Messages').click();
@@ -84,7 +79,7 @@ test('acceptance 6: a message arrives within 5 s, and staff see its acknowledgem
 test('acceptance 8: with location denied, distances are hidden and scores still save', async ({
   openPhone,
 }) => {
-  const { course } = await createMorningCourse();
+  const { course } = await createCourse();
   const golfer = await registerGolfer();
   const flight = await createFlight(golfer, course);
 
@@ -113,7 +108,7 @@ test('acceptance 8: with location denied, distances are hidden and scores still 
 test("acceptance 9: 150 m from today's flag, the flag distance reads 150 m", async ({
   openPhone,
 }) => {
-  const { course, admin } = await createMorningCourse();
+  const { course, admin } = await createCourse();
   const { tee, greenCentre } = course.holes[0];
   const bearingToTee = calculateBearingDegrees(greenCentre, tee);
   const flag = movePoint(greenCentre, 6, bearingToTee);
@@ -133,7 +128,7 @@ test("acceptance 9: 150 m from today's flag, the flag distance reads 150 m", asy
 test('acceptance 11: Flights ahead shows each hole and delta, and no names', async ({
   openPhone,
 }) => {
-  const { course } = await createMorningCourse();
+  const { course } = await createCourse();
   const [first, second, own] = await createFlightsInPlay(course, QUEUE_PLANS);
   const page = await openHoleView(await openPhone(own.golfer));
   const response = page.waitForResponse('**/flights/ahead?*');

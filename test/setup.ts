@@ -30,4 +30,5 @@ timeoutManager.setTimeoutProvider({
 // The default clean-up yields to the event loop first, so a due timer would set state outside `act`.
 afterEach(() => cleanupAsync());
 
-configure({ asyncUtilTimeout: 15_000 });
+// With a cold cache, a screen is compiled while a test waits for it.
+configure({ asyncUtilTimeout: 90_000 });

@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { range } from 'es-toolkit';
 
-import { callApi, DEMO_LOGINS, signInDemoUser } from '../support/api';
+import { callApi, createCourse, DEMO_LOGINS, signInDemoUser } from '../support/api';
 import { expect } from '../support/fixtures';
 import {
   acknowledgeLatestMessage,
   createFlightsInPlay,
-  createMorningCourse,
   QUEUE_PLANS,
   sendReply,
 } from '../support/flightsInPlay';
@@ -30,7 +29,7 @@ const PLANS_BEHIND = [80, 64, 48, 34, 20, 6, -4].map((startedMinutesAgo, index) 
 }));
 
 async function openOverview(openConsole, plans) {
-  const { course, marshal } = await createMorningCourse();
+  const { course, marshal } = await createCourse();
   const flights = await createFlightsInPlay(course, plans);
   const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
   await expect(page.getByText('Forecast round')).toBeVisible();
@@ -133,7 +132,7 @@ export async function showOverviewStates({ openConsole, inspect }) {
 }
 
 export async function showFlightDetail({ openConsole, inspect }) {
-  const { course, marshal } = await createMorningCourse();
+  const { course, marshal } = await createCourse();
   const [, blocked] = await createFlightsInPlay(course, QUEUE_PLANS);
   const page = await openConsole(marshal, `/flights/${blocked.flight.id}?courseId=${course.id}`);
   await expect(page.getByText('No messages')).toBeVisible();

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { movePoint, MS_PER_MINUTE } from '@fairpace/domain';
 
-import { callApi, createFlight, registerGolfer } from '../support/api';
+import { callApi, createCourse, createFlight, registerGolfer } from '../support/api';
 import { expect } from '../support/fixtures';
-import { createFlightsInPlay, createMorningCourse } from '../support/flightsInPlay';
+import { createFlightsInPlay } from '../support/flightsInPlay';
 import { findFairwayPoint, openHoleView, selectRoundMenuItem } from '../support/holeView';
 import { failRequests, stallRequests } from '../support/network';
 import { setLocationAccess, setOnline, setPosition } from '../support/phone';
@@ -27,7 +27,7 @@ function createStateInspector(page, inspect) {
 }
 
 async function createCourseWithFlags() {
-  const { course, admin, marshal } = await createMorningCourse((draft) => ({
+  const { course, admin, marshal } = await createCourse((draft) => ({
     ...draft,
     halfwayBreak: { afterHole: 9, maxMinutes: 10 },
   }));
@@ -73,7 +73,7 @@ export async function showPlay({ openPhone, inspect }) {
 }
 
 export async function showLocationStates({ openPhone, inspect }) {
-  const { course } = await createMorningCourse();
+  const { course } = await createCourse();
   const golfer = await registerGolfer();
   await createFlight(golfer, course, { teeTime: Date.now() + 12 * MS_PER_MINUTE });
   const page = await openHoleView(await openPhone(golfer), { locationAccess: 'undetermined' });

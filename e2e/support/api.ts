@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { memoize } from 'es-toolkit';
 
+import { MIDDAY_TIME_ZONE } from '../../server/dev/middayTimeZone';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../server/dev/seed/logins';
 import { URLS } from './environment';
 
@@ -60,7 +61,11 @@ export async function createCourse(editDraft = (draft) => draft) {
   const id = randomUUID();
   const { revision } = await callApi(admin, 'POST', `/clubs/${admin.user.clubs[0].id}/courses`, {
     id,
-    course: editDraft({ ...draft, name: `Kestrel Park ${id.slice(0, 4)}` }),
+    course: editDraft({
+      ...draft,
+      timeZone: MIDDAY_TIME_ZONE,
+      name: `Kestrel Park ${id.slice(0, 4)}`,
+    }),
   });
   await callApi(admin, 'POST', `/courses/${id}/publish`, { revision });
   return { course: await callApi(admin, 'GET', `/courses/${id}`), admin, marshal, organiser };

@@ -3,22 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { calculateLineLengthMeters, findPointAlongLine, MS_PER_MINUTE } from '@fairpace/domain';
 import { range } from 'es-toolkit';
 
-import { callApi, createCourse, createFlight, registerGolfer } from './api';
+import { callApi, createFlight, registerGolfer } from './api';
 
-const MORNING_HOUR = 10;
 const HEADWAY_MINUTES = 7;
 /** Short of the green, so that only the next tee changes the hole. */
 const MAX_HOLE_PROGRESS = 0.8;
 const GIVEN_NAMES = ['Jordan', 'Pat', 'Lee', 'Ari', 'Maeve', 'Kenji', 'Rosa'];
 const FAMILY_NAMES = ['Vale', 'Reyes', 'Novak', 'Stone', 'Lindqvist'];
-
-/** A course where it is now about 10 o'clock, so that no back-dated round crosses midnight. */
-export function createMorningCourse(editDraft = (draft) => draft) {
-  const offsetHours = ((MORNING_HOUR - new Date().getUTCHours() + 36) % 24) - 12;
-  // The sign in the name of an Etc zone is the opposite of its offset.
-  const timeZone = `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`;
-  return createCourse((draft) => editDraft({ ...draft, timeZone }));
-}
 
 function createPlayerName(index) {
   return `${GIVEN_NAMES[index % GIVEN_NAMES.length]} ${FAMILY_NAMES[index % FAMILY_NAMES.length]}`;

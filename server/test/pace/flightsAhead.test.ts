@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createUser } from '../support/accounts.ts';
-import { createCourse } from '../support/courses.ts';
+import { createLondonCourse } from '../support/courses.ts';
 import { createEvent } from '../support/events.ts';
 import { createFlight } from '../support/flights.ts';
 import { createPlayingFlight, getTimeAgo, NOW, useFixedClock } from '../support/pace.ts';
@@ -16,7 +16,7 @@ function getFlightsAhead(user, flightId) {
 
 describe('GET /flights/ahead', () => {
   it('lists hole and pace of the flights in front, and nothing that identifies them', async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const golfer = await createUser(server);
     await createPlayingFlight(server, course, ['Lee Novak'], [50, 37, 10]);
     await createPlayingFlight(server, course, ['Pat Reyes'], [28]);
@@ -47,9 +47,14 @@ describe('GET /flights/ahead', () => {
   });
 
   it('leaves out the flights of another course of the club', async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const golfer = await createUser(server);
-    await createPlayingFlight(server, await createCourse(server, course.club), ['Pat Reyes'], [12]);
+    await createPlayingFlight(
+      server,
+      await createLondonCourse(server, course.club),
+      ['Pat Reyes'],
+      [12],
+    );
     const flight = await createPlayingFlight(server, course, [golfer], [2]);
 
     const { body } = await getFlightsAhead(golfer, flight.id).expect(200);
@@ -58,7 +63,7 @@ describe('GET /flights/ahead', () => {
   });
 
   it("shows nothing of today's play to a flight of tomorrow", async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const golfer = await createUser(server);
     await createPlayingFlight(server, course, ['Pat Reyes'], [12]);
     const flight = await createFlight(server, course, [golfer], { teeTime: getTimeAgo(-22 * 60) });
@@ -69,7 +74,7 @@ describe('GET /flights/ahead', () => {
   });
 
   it('shows nothing to a flight of a draft event', async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const golfer = await createUser(server);
     const event = await createEvent(server, { course, status: 'draft' });
     await createPlayingFlight(server, course, ['Pat Reyes'], [12]);
@@ -83,7 +88,7 @@ describe('GET /flights/ahead', () => {
   it('rejects a user who does not play in the flight', async () => {
     const flight = await createPlayingFlight(
       server,
-      await createCourse(server),
+      await createLondonCourse(server),
       ['Pat Reyes'],
       [2],
     );

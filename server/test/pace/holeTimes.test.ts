@@ -8,7 +8,7 @@ import { HoleTimesRepository } from '../../src/pace/holeTimes.repository.ts';
 import { HoleTimesService } from '../../src/pace/holeTimes.service.ts';
 import { PaceService } from '../../src/pace/pace.service.ts';
 import { PlayingTimesRepository } from '../../src/pace/playingTimes.repository.ts';
-import { createCourse } from '../support/courses.ts';
+import { createLondonCourse } from '../support/courses.ts';
 import { setHoleLogs } from '../support/flights.ts';
 import {
   buildHoleLogs,
@@ -39,7 +39,7 @@ function selectHoleLogs(
 
 describe('storeHoleTimes', () => {
   it('stores the elapsed and waiting minutes of closed hole logs only', async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     await createPlayingFlight(server, course, ['Pat Reyes'], [40, 20]);
     const flight = await createPlayingFlight(server, course, ['Lee Novak'], [30, 10]);
 
@@ -52,7 +52,7 @@ describe('storeHoleTimes', () => {
   });
 
   it('leaves a suspension out of the elapsed minutes', async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     await server.database.insert(suspensions).values({
       courseId: course.id,
       reason: 'Fog',
@@ -67,7 +67,7 @@ describe('storeHoleTimes', () => {
   });
 
   it('corrects the waiting when the logs of the flight ahead arrive late', async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const flightAhead = await createPlayingFlight(server, course, ['Pat Reyes'], [40]);
     const flight = await createPlayingFlight(server, course, ['Lee Novak'], [30, 10]);
     await storeHoleTimes();
@@ -81,7 +81,7 @@ describe('storeHoleTimes', () => {
   });
 
   it('corrects the waiting when the flight ahead is abandoned', async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const flightAhead = await createPlayingFlight(server, course, ['Pat Reyes'], [40]);
     const flight = await createPlayingFlight(server, course, ['Lee Novak'], [30, 10]);
     await storeHoleTimes();
@@ -98,7 +98,7 @@ describe('storeHoleTimes', () => {
   it('recalculates a hole log that was rewritten', async () => {
     const flight = await createPlayingFlight(
       server,
-      await createCourse(server),
+      await createLondonCourse(server),
       ['Lee Novak'],
       [30, 10],
     );
@@ -111,7 +111,7 @@ describe('storeHoleTimes', () => {
   });
 
   it('writes no unchanged row when it recalculates a day, also in parallel runs', async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const flight = await createPlayingFlight(server, course, ['Pat Reyes'], [40, 20]);
     await storeHoleTimes();
     const rowVersions = await selectHoleLogs(flight, { rowVersion: sql`xmin` });
@@ -125,7 +125,7 @@ describe('storeHoleTimes', () => {
   it('discards minutes that were calculated before the log was rewritten', async () => {
     const flight = await createPlayingFlight(
       server,
-      await createCourse(server),
+      await createLondonCourse(server),
       ['Lee Novak'],
       [22, 10],
     );
@@ -169,7 +169,7 @@ describe("the forecast's hole times", () => {
   }
 
   it('are the historical means without waiting', async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     await createHistory(course, {});
     const flight = await createPlayingFlight(server, course, ['Lee Novak'], [0]);
 
@@ -179,7 +179,7 @@ describe("the forecast's hole times", () => {
   it.each([{ flightCount: 19 }, { daysAgo: 29 }, { source: 'skipped' }, { isEstimated: true }])(
     'are the par times when the history has %o',
     async (history) => {
-      const course = await createCourse(server);
+      const course = await createLondonCourse(server);
       await createHistory(course, history);
       const flight = await createPlayingFlight(server, course, ['Lee Novak'], [0]);
 
@@ -188,7 +188,7 @@ describe("the forecast's hole times", () => {
   );
 
   it('are queried once for many reads', async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const flight = await createPlayingFlight(server, course, ['Lee Novak'], [0]);
     const query = vi.spyOn(server.app.get(PlayingTimesRepository), 'getMeanPlayingMinutes');
 

@@ -4,7 +4,7 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { interventions, suspensions } from '../../src/database/schema/index.ts';
 import { createClub, createStaff, createUser } from '../support/accounts.ts';
-import { buildCourse, createCourse } from '../support/courses.ts';
+import { buildCourse, createLondonCourse } from '../support/courses.ts';
 import { createEvent } from '../support/events.ts';
 import { createFlight } from '../support/flights.ts';
 import { createPlayingFlight, getTimeAgo, NOW, useFixedClock } from '../support/pace.ts';
@@ -20,7 +20,7 @@ async function getOverview(course) {
 
 describe('GET /courses/:courseId/flights', () => {
   it('says which flight causes a delay and which is held up', async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const slow = await createPlayingFlight(
       server,
       course,
@@ -51,7 +51,7 @@ describe('GET /courses/:courseId/flights', () => {
   });
 
   it("counts each flight's unread replies", async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const golfer = await createUser(server);
     const flight = await createPlayingFlight(server, course, [golfer], [12]);
     await createPlayingFlight(server, course, ['Lee Novak'], [2]);
@@ -65,7 +65,7 @@ describe('GET /courses/:courseId/flights', () => {
   });
 
   it('marks a flight of guests as having no phone', async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     await createPlayingFlight(server, course, [await createUser(server)], [12]);
     await createPlayingFlight(server, course, ['Lee Novak'], [2]);
 
@@ -75,7 +75,7 @@ describe('GET /courses/:courseId/flights', () => {
   });
 
   it("gives the time of each flight's last dispatch", async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const marshal = await createUser(server);
     const flight = await createPlayingFlight(server, course, ['Pat Reyes'], [12]);
     await createPlayingFlight(server, course, ['Lee Novak'], [2]);
@@ -92,7 +92,7 @@ describe('GET /courses/:courseId/flights', () => {
   });
 
   it('stops the pace clock during a suspension', async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     await createPlayingFlight(server, course, ['Pat Reyes'], [45]);
     await server.database
       .insert(suspensions)
@@ -106,7 +106,7 @@ describe('GET /courses/:courseId/flights', () => {
 
   it('keeps a flight that is still playing after midnight, and no other of that date', async () => {
     vi.setSystemTime(Date.UTC(2027, 5, 12, 23, 5));
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     await createPlayingFlight(server, course, ['Ari Stone'], [90], {
       progress: { status: 'abandoned' },
     });
@@ -126,7 +126,7 @@ describe('GET /courses/:courseId/flights', () => {
       number: index + 1,
       strokeIndex: index + 1,
     }));
-    const course = await createCourse(server, undefined, { holes });
+    const course = await createLondonCourse(server, undefined, { holes });
     await createFlight(server, course, ['Pat Reyes'], {
       holeLogs: [{ holeNumber: 10, enteredAt: getTimeAgo(9) }],
     });
@@ -136,7 +136,7 @@ describe('GET /courses/:courseId/flights', () => {
   });
 
   it('leaves out the flights of a draft event', async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const event = await createEvent(server, { course, status: 'draft' });
     await createFlight(server, course, ['Pat Reyes'], { eventId: event.id });
     const waitingFlight = await createFlight(server, course, ['Lee Novak']);
@@ -147,7 +147,7 @@ describe('GET /courses/:courseId/flights', () => {
   });
 
   it("rejects a golfer on the course, the club's organiser and another club's admin", async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const golfer = await createUser(server);
     await createPlayingFlight(server, course, [golfer], [2]);
     const organiser = await createStaff(server, course.club, 'organiser');
@@ -160,7 +160,7 @@ describe('GET /courses/:courseId/flights', () => {
 
 describe('GET /events/:eventId/live-flights', () => {
   it("lists only the event's flights, and does not identify another flight that holds them up", async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const event = await createEvent(server, { course, status: 'live' });
     await createPlayingFlight(server, course, ['Pat Reyes'], [28]);
     const flight = await createPlayingFlight(server, course, ['Lee Novak'], [18], {
@@ -175,7 +175,7 @@ describe('GET /events/:eventId/live-flights', () => {
   });
 
   it('rejects a player of the event and another organiser of the club', async () => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const event = await createEvent(server, { course, status: 'live' });
     const golfer = await createUser(server);
     await createFlight(server, course, [golfer], { eventId: event.id });

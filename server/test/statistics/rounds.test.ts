@@ -2,7 +2,7 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@fairpace/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { interventions } from '../../src/database/schema/index.ts';
-import { createCourse } from '../support/courses.ts';
+import { createLondonCourse } from '../support/courses.ts';
 import {
   ABANDONED_ON_HOLE_3,
   createNineHoleCourse,
@@ -89,7 +89,7 @@ describe('round figures', () => {
   });
 
   it('keep nine- and eighteen-hole rounds apart', async () => {
-    const fullCourse = await createCourse(server);
+    const fullCourse = await createLondonCourse(server);
     await createPastFlights(server, fullCourse, [
       ...Array(5).fill({}),
       ...Array(6).fill({ holeCount: 9 }),

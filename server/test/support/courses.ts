@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { completeHole, createCourseDraft, createHoleDraft, movePoint } from '@fairpace/domain';
 
+import { MIDDAY_TIME_ZONE } from '../../dev/middayTimeZone.ts';
 import { CoursesRepository } from '../../src/courses/courses.repository.ts';
 import { createClub } from './accounts.ts';
 
@@ -29,7 +30,7 @@ export function buildCourse(overrides = {}) {
     name: 'Heron Lakes',
     town: 'Ashby Fen',
     centre: FIRST_TEE,
-    timeZone: 'Europe/London',
+    timeZone: MIDDAY_TIME_ZONE,
     holeCount,
     teeSets: [
       { id: 'yellow', name: 'Yellow', colour: 'yellow', courseRating: null, slope: null },
@@ -57,4 +58,9 @@ export async function createCourse(server, club, overrides = {}) {
   };
   await server.app.get(CoursesRepository).insertCourse(course);
   return { ...course, revision: 1, club: owner };
+}
+
+/** For tests with fixed dates or a fixed clock. */
+export function createLondonCourse(server, club, overrides = {}) {
+  return createCourse(server, club, { timeZone: 'Europe/London', ...overrides });
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getLocalDate } from '../../src/courses/localTime.ts';
 import { createStaff, createUser } from './accounts.ts';
-import { createCourse } from './courses.ts';
+import { createCourse, createLondonCourse } from './courses.ts';
 
 export const DRAW = {
   startType: 'one_tee',
@@ -21,7 +21,9 @@ export function setEventStatus(event, status, acceptIncompleteCards = true) {
  * `event.api` sends requests as `event.organiser`, and its routes start with `event.path`.
  */
 export async function createEvent(server, { course, status = 'live', ...overrides } = {}) {
-  const eventCourse = course ?? (await createCourse(server));
+  // A test with a fixed date needs a fixed zone.
+  const createEventCourse = overrides.date ? createLondonCourse : createCourse;
+  const eventCourse = course ?? (await createEventCourse(server));
   const organiser = await createStaff(server, eventCourse.club, 'organiser');
   const settings = {
     name: 'Spring Medal',

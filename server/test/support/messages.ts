@@ -7,15 +7,9 @@ import { createCourse } from './courses.ts';
 import { createEvent } from './events.ts';
 import { createFlight } from './flights.ts';
 
-/** A zone in which it is now between 12:00 and 13:00, so that nearby tee times fall on today. */
-function getMiddayTimeZone() {
-  const hoursWest = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
-}
-
 /** A course with a marshal, and a golfer's flight that is playing hole 2. */
 export async function createPlayingFlight(server) {
-  const course = await createCourse(server, undefined, { timeZone: getMiddayTimeZone() });
+  const course = await createCourse(server);
   const marshal = await createStaff(server, course.club, 'marshal');
   const golfer = await createUser(server);
   const flight = await createFlight(server, course, [golfer, 'Pat Reyes'], {

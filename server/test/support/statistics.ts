@@ -2,7 +2,7 @@ import { MS_PER_DAY, MS_PER_MINUTE } from '@fairpace/domain';
 
 import { suspensions } from '../../src/database/schema/index.ts';
 import { HoleTimesService } from '../../src/pace/holeTimes.service.ts';
-import { createCourse } from './courses.ts';
+import { createLondonCourse } from './courses.ts';
 import { createFlight } from './flights.ts';
 
 /** 9:00 at the course. */
@@ -10,7 +10,7 @@ export const FIRST_TEE_TIME = Date.parse('2026-06-01T08:00Z');
 
 /** In London, with par times of 14, 17, 11, 14, 14, 11, 14, 17 and 14 minutes: 126 in total. */
 export function createNineHoleCourse(server) {
-  return createCourse(server, undefined, { holeCount: 9 });
+  return createLondonCourse(server, undefined, { holeCount: 9 });
 }
 
 /**
