@@ -32,7 +32,7 @@ export class SessionsRepository {
     this.sessionLoader = new DataLoader(async (tokenHashes) => {
       const rows = await selectSessions.execute({ tokenHashes });
       const sessionsByTokenHash = new Map(
-        rows.map(({ tokenHash, ...session }) => [tokenHash, session]),
+        rows.map(({ id, userId, tokenHash }) => [tokenHash, { id, userId }]),
       );
       return tokenHashes.map((tokenHash) => sessionsByTokenHash.get(tokenHash));
     }, BATCH_OPTIONS);
