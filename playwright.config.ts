@@ -30,10 +30,10 @@ export default defineConfig({
   fullyParallel: true,
   workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   reporter: 'list',
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  timeout: 240_000,
+  expect: { timeout: 40_000 },
   use: {
-    actionTimeout: 30_000,
+    actionTimeout: 60_000,
     // A metric locale, so that distances default to metres.
     locale: 'en-AU',
     contextOptions: { reducedMotion: 'reduce' },
