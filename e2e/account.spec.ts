@@ -1,4 +1,4 @@
-import { fillFields, inviteMarshal, pressButton, requestMagicLink } from './support/account';
+import { inviteMarshal, requestMagicLink } from './support/account';
 import {
   callApi,
   createCourse,
@@ -8,6 +8,7 @@ import {
   DEMO_PASSWORD,
   registerGolfer,
 } from './support/api';
+import { fillFields, pressButton } from './support/controls';
 import { queryDatabase } from './support/database';
 import { expect, test } from './support/fixtures';
 import { readMailLink } from './support/mail';

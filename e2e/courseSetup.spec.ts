@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 
-import { pressButton } from './support/account';
 import { callApi, createCourse } from './support/api';
 import { createClubAdmin } from './support/clubs';
+import { pressButton } from './support/controls';
 import {
   chooseCourseAction,
   chooseCourseFile,

@@ -1,6 +1,6 @@
-import { fillFields, pressButton } from './support/account';
 import { createEmail, DEMO_PASSWORD } from './support/api';
 import { createClub } from './support/clubs';
+import { fillFields, pressButton } from './support/controls';
 import { chooseCourseFile, createOsmFile, publishCourse } from './support/courseSetup';
 import { PORTS, SERVER_ENVIRONMENT, TARGETS_DEVELOPMENT } from './support/environment';
 import { expect, test } from './support/fixtures';

@@ -1,11 +1,11 @@
 import { calculateBearingDegrees, movePoint, MS_PER_MINUTE } from '@fairpace/domain';
 
 import { callApi, createCourse, createFlight, registerGolfer } from './support/api';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createFlightsInPlay, getLatestMessage, QUEUE_PLANS } from './support/flightsInPlay';
 import { findFairwayPoint, openHoleView } from './support/holeView';
 import { setPosition } from './support/phone';
-import { getButton } from './support/scoring';
 
 const BEHIND_COLOR = 'rgb(201, 40, 28)';
 

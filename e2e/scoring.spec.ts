@@ -1,4 +1,5 @@
 import { callApi, createCourse, createFlight, registerGolfer } from './support/api';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { setOnline } from './support/phone';
 import {
@@ -6,7 +7,6 @@ import {
   closeScoreSheet,
   createOpenEvent,
   enterEvent,
-  getButton,
   openHoleSheet,
   openRound,
 } from './support/scoring';

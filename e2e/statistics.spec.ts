@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { pressButton } from './support/account';
 import { DEMO_LOGINS, signInDemoUser } from './support/api';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('the holes table downloads as UTF-8 CSV with a byte order mark', async ({ openConsole }) => {

@@ -1,11 +1,6 @@
-import {
-  fillFields,
-  inviteMarshal,
-  pressButton,
-  readConsolePath,
-  requestMagicLink,
-} from '../support/account';
+import { inviteMarshal, readConsolePath, requestMagicLink } from '../support/account';
 import { createEmail, DEMO_LOGINS, registerGolfer, signInDemoUser } from '../support/api';
+import { fillFields, pressButton } from '../support/controls';
 import { URLS } from '../support/environment';
 import { expect } from '../support/fixtures';
 import { readMailLink } from '../support/mail';

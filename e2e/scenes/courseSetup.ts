@@ -1,6 +1,6 @@
-import { pressButton } from '../support/account';
 import { callApi, createCourse } from '../support/api';
 import { createClubAdmin } from '../support/clubs';
+import { pressButton } from '../support/controls';
 import {
   chooseCourseAction,
   chooseCourseFile,

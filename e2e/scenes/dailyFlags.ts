@@ -1,5 +1,5 @@
-import { pressButton } from '../support/account';
 import { DEMO_LOGINS, signInDemoUser } from '../support/api';
+import { pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { failRequests } from '../support/network';
 

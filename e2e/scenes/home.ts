@@ -1,5 +1,4 @@
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../packages/domain/src/time';
-import { pressButton } from '../support/account';
 import {
   callApi,
   createCourse,
@@ -8,6 +7,7 @@ import {
   registerGolfer,
   signInDemoUser,
 } from '../support/api';
+import { pressButton } from '../support/controls';
 import { scoreHoles } from '../support/events';
 import { expect } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';

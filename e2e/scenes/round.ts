@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { movePoint, MS_PER_MINUTE } from '@fairpace/domain';
 
 import { callApi, createCourse, createFlight, registerGolfer } from '../support/api';
+import { getButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { createFlightsInPlay } from '../support/flightsInPlay';
 import { findFairwayPoint, openHoleView, selectRoundMenuItem } from '../support/holeView';
 import { failRequests, stallRequests } from '../support/network';
 import { setLocationAccess, setOnline, setPosition } from '../support/phone';
-import { getButton } from '../support/scoring';
 
 /** The last flight is on hole 7, held up by the one two flights ahead of it. */
 const FLIGHT_PLANS = [

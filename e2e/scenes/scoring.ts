@@ -8,6 +8,7 @@ import {
   registerGolfer,
   signInDemoUser,
 } from '../support/api';
+import { getButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { setOnline } from '../support/phone';
 import {
@@ -15,7 +16,6 @@ import {
   closeScoreSheet,
   createOpenEvent,
   enterEvent,
-  getButton,
   openHoleSheet,
   openRound,
 } from '../support/scoring';

@@ -1,5 +1,5 @@
-import { fillFields, pressButton } from '../support/account';
 import { DEMO_LOGINS, signInDemoUser } from '../support/api';
+import { fillFields, pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 
 const DARK_LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 300 60" fill="#1B2A5C">

@@ -1,5 +1,5 @@
-import { fillFields, pressButton } from '../support/account';
 import { callApi, createCourse, registerGolfer } from '../support/api';
+import { fillFields, pressButton } from '../support/controls';
 import { createDraftEvent, joinEventFlight, startShotgun } from '../support/events';
 import { expect } from '../support/fixtures';
 import { setPosition } from '../support/phone';

@@ -1,14 +1,9 @@
 import { createCourse, createFlight, registerGolfer } from '../support/api';
+import { getButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { failRequests } from '../support/network';
 import { setOnline } from '../support/phone';
-import {
-  addGuests,
-  closeScoreSheet,
-  getButton,
-  openHoleSheet,
-  openRound,
-} from '../support/scoring';
+import { addGuests, closeScoreSheet, openHoleSheet, openRound } from '../support/scoring';
 
 async function enterStrokes(page, holeNumber, strokeCounts) {
   await openHoleSheet(page, holeNumber);

@@ -20,13 +20,3 @@ export async function readConsolePath(email, page) {
   const { url } = await readMailLink(email, page);
   return `/${page}${new URL(url).hash}`;
 }
-
-/** Ignores the fields of the screens beneath the current one. */
-export async function fillFields(page, textsByLabel) {
-  for (const [name, text] of Object.entries(textsByLabel))
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}

@@ -4,8 +4,8 @@ import { createCourseDraft } from '@fairpace/domain';
 
 import { createSaltmarshLinksCourse } from '../../server/dev/demoCourses';
 import { listHoleWays, serializeOsmXml } from '../../server/dev/demoCourses/osmFiles';
-import { pressButton } from './account';
 import { callApi, DEMO_LOGINS, signInDemoUser } from './api';
+import { chooseFile, pressButton } from './controls';
 
 /** Adds an empty nine-hole draft to the second demo club. Returns `{ admin, courseId }`. */
 export async function createDraftCourse(values = {}) {
@@ -40,10 +40,8 @@ export async function chooseCourseAction(page, name) {
   await page.getByRole('menuitem', { name }).click();
 }
 
-export async function chooseCourseFile(page, file) {
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a file');
-  await (await chooser).setFiles(file);
+export function chooseCourseFile(page, file) {
+  return chooseFile(page, 'Choose a file', file);
 }
 
 /** Each position is `[x, y]`, in pixels from the map's top left corner. */

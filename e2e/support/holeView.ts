@@ -1,8 +1,9 @@
 import { calculateLineLengthMeters, findPointAlongLine } from '@fairpace/domain';
 
+import { getButton } from './controls';
 import { expect } from './fixtures';
 import { setLocationAccess, setPosition } from './phone';
-import { getButton, openRound } from './scoring';
+import { openRound } from './scoring';
 
 /** Opens the Hole view of the signed-in golfer's flight on the phone `page`, and returns `page`. */
 export async function openHoleView(page, { position = null, locationAccess = 'granted' } = {}) {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { callApi, createCourse } from './api';
+import { getButton } from './controls';
 import { expect } from './fixtures';
 
 /** Today's live event with open entry, on a course of its own. */
@@ -33,10 +34,6 @@ export function enterEvent(golfer, event, teeTime = Date.now()) {
 export async function addGuests(golfer, flight, names) {
   for (const name of names)
     await callApi(golfer, 'POST', `/flights/${flight.id}/guests`, { roundId: randomUUID(), name });
-}
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** Opens the round from Home. */
