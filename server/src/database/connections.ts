@@ -5,6 +5,13 @@ import { StartupError } from '../config/serverConfig.ts';
 
 const CONNECTION_TIMEOUT_MS = 8000;
 
+const PLANNER_OPTIONS = [
+  // JIT compilation of a season's statistics query takes longer than the query itself.
+  '-c jit=off',
+  // The default assumes a spinning disk, and scans every season's hole logs to report on one.
+  '-c random_page_cost=1.1',
+];
+
 const logger = new Logger('Database');
 
 function logConnectionError(error: Error): void {
@@ -15,8 +22,7 @@ export function createPool(databaseUrl: string, maxConnections: number): pg.Pool
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxConnections,
-    // JIT compilation of a season's statistics query takes longer than the query itself.
-    options: '-c jit=off',
+    options: PLANNER_OPTIONS.join(' '),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   // The pool reports errors of idle clients only. An unhandled 'error' event ends the process.

@@ -105,6 +105,16 @@ export const holeLogs = pgTable(
     index('hole_logs_uncalculated_index')
       .on(table.leftAt, table.enteredAt)
       .where(sql`elapsed_minutes is null`),
+    // Statistics read only this index. In the table, a flight's logs are spread over many pages.
+    index('hole_logs_measured_index')
+      .on(
+        table.flightId,
+        table.holeNumber,
+        table.elapsedMinutes,
+        table.waitMinutes,
+        table.parTimeMin,
+      )
+      .where(sql`elapsed_minutes is not null and source <> 'skipped' and not is_estimated`),
   ],
 );
 

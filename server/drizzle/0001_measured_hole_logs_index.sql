@@ -1,0 +1,1 @@
+CREATE INDEX "hole_logs_measured_index" ON "hole_logs" USING btree ("flight_id","hole_number","elapsed_minutes","wait_minutes","par_time_min") WHERE elapsed_minutes is not null and source <> 'skipped' and not is_estimated;
