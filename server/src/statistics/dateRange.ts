@@ -1,3 +1,4 @@
+import { range as createRange } from 'es-toolkit';
 import { DateTime } from 'luxon';
 
 import { ApiError } from '../errors/apiError.ts';
@@ -35,4 +36,13 @@ export function resolveDateRange(query: Partial<DateRange>, today: string): Date
 /** The range of equal length that ends on the day before `range` starts. */
 export function getPreviousDateRange(range: DateRange): DateRange {
   return { from: subtractDays(range.from, countDays(range)), to: subtractDays(range.from, 1) };
+}
+
+/** Consecutive ranges of at most `maxDayCount` days that cover `range`, latest first. */
+export function splitDateRange(range: DateRange, maxDayCount: number): DateRange[] {
+  const dayCount = countDays(range);
+  return createRange(0, dayCount, maxDayCount).map((dayOffset) => ({
+    from: subtractDays(range.to, Math.min(dayOffset + maxDayCount, dayCount) - 1),
+    to: subtractDays(range.to, dayOffset),
+  }));
 }

@@ -1,10 +1,16 @@
 import { Injectable, type StreamableFile } from '@nestjs/common';
+import { limitAsync } from 'es-toolkit';
 
-import { createCsvFile } from '../csv/csv.ts';
+import { createCsvFile, formatCsvRows, joinCsvFile } from '../csv/csv.ts';
+import { splitDateRange } from './dateRange.ts';
 import { PastFlightsRepository } from './pastFlights.repository.ts';
 import * as columns from './statistics.columns.ts';
-import type { RoundStatisticsQuery, StatisticsTable } from './statistics.schemas.ts';
+import type { DateRange, RoundStatisticsQuery, StatisticsTable } from './statistics.schemas.ts';
 import { StatisticsService } from './statistics.service.ts';
+import type { StatisticsScope } from './statistics.sql.ts';
+
+const DAYS_PER_PART = 21;
+const CONCURRENT_PART_COUNT = 3;
 
 @Injectable()
 export class StatisticsExportService {
@@ -58,11 +64,16 @@ export class StatisticsExportService {
         return createCsvFile(title, columns.TEE_INTERVAL_COLUMNS, plans ?? []);
       }
       case 'flights':
-        return createCsvFile(
-          title,
-          columns.FLIGHT_COLUMNS,
-          await this.pastFlights.listPastFlights(scope),
-        );
+        return joinCsvFile(title, columns.FLIGHT_COLUMNS, await this.formatFlights(scope));
     }
+  }
+
+  /** Works in parts, so that queries overlap with formatting and other requests run in between. */
+  private formatFlights(scope: StatisticsScope): Promise<string[]> {
+    const formatPart = limitAsync(async (range: DateRange) => {
+      const flights = await this.pastFlights.listPastFlights({ ...scope, range });
+      return formatCsvRows(columns.FLIGHT_COLUMNS, flights);
+    }, CONCURRENT_PART_COUNT);
+    return Promise.all(splitDateRange(scope.range, DAYS_PER_PART).map(formatPart));
   }
 }
