@@ -115,7 +115,7 @@ export class CourseSetupService {
     );
     if (after.isPublished || after.isInUse) requirePublishable(after.course);
 
-    await this.repository.updateSetup(after);
+    await this.repository.updateSetup(before, after);
     await this.deleteFlagsOffGreens(after, today);
     this.notifier.emitUpdate(after, 'setup');
     return after;

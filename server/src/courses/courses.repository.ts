@@ -1,7 +1,7 @@
 import type { CourseDraft, HoleDraft } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, gte, inArray, min, ne, or, sql } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { and, eq, getTableColumns, gte, inArray, min, ne, notInArray, or, sql } from 'drizzle-orm';
+import { isEqual, omit, partition } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
 import { courses, eventParticipants, events, flights, holes } from '../database/schema/index.ts';
@@ -109,15 +109,23 @@ export class CoursesRepository {
     });
   }
 
-  /** The caller holds the course's lock. */
-  async updateSetup({ id, revision, isPublished, course }: CourseSetup): Promise<void> {
+  /** Rewrites only the holes that differ from `before`. The caller holds the course's lock. */
+  async updateSetup(before: CourseSetup, after: CourseSetup): Promise<void> {
+    const { id, revision, isPublished, course } = after;
     const { holes: holeDrafts, ...settings } = course;
     await this.database.client
       .update(courses)
       .set({ ...settings, revision, isPublished, searchText: createSearchText(course) })
       .where(eq(courses.id, id));
-    await this.database.client.delete(holes).where(eq(holes.courseId, id));
-    await this.insertHoles(id, holeDrafts);
+
+    const [unchangedHoles, changedHoles] = partition(holeDrafts, (hole) =>
+      isEqual(hole, before.course.holes[hole.number - 1]),
+    );
+    const unchangedNumbers = unchangedHoles.map(({ number }) => number);
+    await this.database.client
+      .delete(holes)
+      .where(and(eq(holes.courseId, id), notInArray(holes.number, unchangedNumbers)));
+    if (changedHoles.length > 0) await this.insertHoles(id, changedHoles);
   }
 
   async deleteCourse(courseId: string): Promise<void> {

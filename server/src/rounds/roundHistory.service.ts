@@ -59,18 +59,23 @@ export class RoundHistoryService {
 
   async getRoundSummary(userId: string, roundId: string): Promise<RoundSummary> {
     const row = requireRound(await this.repository.findRound(roundId), roundId);
-    const round = getSingleRow(await this.describeRounds(userId, [row]));
-    const hitRate = calculateFairwayHitRate(await this.listRecentRounds(userId, roundId));
+    const [describedRounds, earlierRounds, card, pace, sponsors] = await Promise.all([
+      this.describeRounds(userId, [row]),
+      this.listRecentRounds(userId, roundId),
+      this.scorecards.getPlayerCard(roundId),
+      row.hasLeft ? null : this.pace.getFlightPace(row.flightId),
+      this.sponsors.listFlightSponsors(row.flightId),
+    ]);
+    const round = getSingleRow(describedRounds);
+    const hitRate = calculateFairwayHitRate(earlierRounds);
     const { recordedFairwayCount } = round.totals;
     return {
       ...round,
-      card: await this.scorecards.getPlayerCard(roundId),
-      waitMinutes: round.hasLeft
-        ? null
-        : (await this.pace.getFlightPace(round.flightId)).waitMinutes,
+      card,
+      waitMinutes: pace?.waitMinutes ?? null,
       averageFairwayPoints:
         hitRate === null || recordedFairwayCount === 0 ? null : hitRate * recordedFairwayCount,
-      sponsors: await this.sponsors.listFlightSponsors(round.flightId),
+      sponsors,
     };
   }
 
@@ -85,11 +90,16 @@ export class RoundHistoryService {
   }
 
   private async describeRounds(userId: string, rows: HistoryRow[]): Promise<PastRound[]> {
-    const courseIds = uniq(rows.map((row) => row.courseId));
-    const candidateRows = await this.repository.listPersonalBestCandidates(userId, courseIds);
-    const bestIds = findPersonalBestIds(await this.attachTotals(candidateRows));
-    const rounds = await this.attachTimes(await this.attachTotals(rows));
+    const [bestIds, rounds] = await Promise.all([
+      this.listPersonalBestIds(userId, uniq(rows.map((row) => row.courseId))),
+      this.attachTotals(rows).then((scoredRounds) => this.attachTimes(scoredRounds)),
+    ]);
     return rounds.map((round) => ({ ...round, isPersonalBest: bestIds.includes(round.id) }));
+  }
+
+  private async listPersonalBestIds(userId: string, courseIds: string[]): Promise<string[]> {
+    const candidateRows = await this.repository.listPersonalBestCandidates(userId, courseIds);
+    return findPersonalBestIds(await this.attachTotals(candidateRows));
   }
 
   private async attachTotals(rows: HistoryRow[]): Promise<ScoredRound[]> {
