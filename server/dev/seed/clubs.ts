@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { type CompleteCourse, movePoint, MS_PER_DAY } from '@fairpace/domain';
 import type { INestApplicationContext } from '@nestjs/common';
 import * as argon2 from '@node-rs/argon2';
-import { range, uniq } from 'es-toolkit';
+import { once, range, uniq } from 'es-toolkit';
 
 import { ClubsRepository } from '#server/clubs/clubs.repository';
 import type { PublishedCourse } from '#server/courses/courses.schemas';
@@ -13,6 +13,8 @@ import { getLocalDate } from '#server/courses/localTime';
 import type { ClubRole } from '#server/database/schema/index';
 import { UsersRepository } from '#server/users/users.repository';
 
+import { createSimulatedLogin } from '../simulator/accounts.ts';
+import { ACCOUNT_COUNT } from '../simulator/teeSheet.ts';
 import { type ClubLogins, DEMO_PASSWORD, type DemoLogin } from './logins.ts';
 
 const FLAG_DAY_COUNT = 30;
@@ -34,11 +36,13 @@ export interface SeededClub {
   organiserId: string;
 }
 
+const hashDemoPassword = once(() => argon2.hash(DEMO_PASSWORD));
+
 async function seedUser(app: INestApplicationContext, login: DemoLogin): Promise<string> {
   const user = await app.get(UsersRepository).insertUser({
     ...login,
     emailVerifiedAt: Date.now(),
-    passwordHash: await argon2.hash(DEMO_PASSWORD),
+    passwordHash: await hashDemoPassword(),
   });
   if (!user) throw new Error(`An account with email ${login.email} exists`);
   return user.id;
@@ -66,7 +70,7 @@ async function seedFlags(app: INestApplicationContext, course: PublishedCourse):
   );
 }
 
-/** A club with one published course, its daily flags and a login for each role. */
+/** A club with one published course, its daily flags, a login for each role and the simulator's golfers. */
 export async function seedClub(
   app: INestApplicationContext,
   { name, course, logins }: DemoClub,
@@ -85,6 +89,8 @@ export async function seedClub(
   const { id, revision, isPublished } = await setup.publishCourse(draft.id, draft.revision);
   const publishedCourse = { ...course, id, clubId, revision, isPublished };
   await seedFlags(app, publishedCourse);
+  for (const accountIndex of range(ACCOUNT_COUNT))
+    await seedUser(app, createSimulatedLogin(course.name, accountIndex));
 
   return {
     course: publishedCourse,

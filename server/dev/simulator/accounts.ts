@@ -3,7 +3,7 @@ import { kebabCase } from 'es-toolkit';
 import type { SignInResponse } from '#server/auth/auth.schemas';
 
 import { type ApiClient, ApiResponseError } from '../apiClient.ts';
-import { DEMO_PASSWORD } from '../seed/logins.ts';
+import { DEMO_PASSWORD, type DemoLogin } from '../seed/logins.ts';
 import { drawPlayer } from '../simulation/players.ts';
 import { createRandomSource } from '../simulation/random.ts';
 
@@ -17,19 +17,24 @@ export async function signIn(api: ApiClient, email: string): Promise<ApiClient> 
   return api.withToken(token);
 }
 
-/** Registers the course's fictional golfer with this index on first use. */
+export function createSimulatedLogin(courseName: string, accountIndex: number): DemoLogin {
+  const email = `${kebabCase(courseName)}-golfer-${accountIndex}@example.com`;
+  const { name, handicap } = drawPlayer(createRandomSource('golfer', email));
+  return { email, displayName: name, handicap };
+}
+
+/** The seed creates these accounts. One that is missing, as after a deletion, is registered. */
 export async function signInGolfer(
   api: ApiClient,
   courseName: string,
   accountIndex: number,
 ): Promise<ApiClient> {
-  const email = `${kebabCase(courseName)}-golfer-${accountIndex}@example.com`;
+  const login = createSimulatedLogin(courseName, accountIndex);
   try {
-    return await signIn(api, email);
+    return await signIn(api, login.email);
   } catch (error) {
     if (!isUnauthorizedError(error)) throw error;
-    const { name, handicap } = drawPlayer(createRandomSource('golfer', email));
-    const account = { email, password: DEMO_PASSWORD, displayName: name, handicap };
+    const account = { ...login, password: DEMO_PASSWORD };
     const { token } = await api.sendRequest<SignInResponse>('POST', '/auth/register', account);
     return api.withToken(token);
   }

@@ -15,7 +15,7 @@ const NORMAL_PACE_FACTOR = 0.98;
 const NO_POSITION_FLIGHT_INDEX = 10;
 
 /** An account is free again two cycles after its tee time. */
-const ACCOUNT_COUNT = 2 * TEE_TIME_OFFSETS_MINUTES.length;
+export const ACCOUNT_COUNT = 2 * TEE_TIME_OFFSETS_MINUTES.length;
 
 export interface PlannedFlight<
   CourseHole extends SimulationHole,
