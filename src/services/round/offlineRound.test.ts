@@ -15,6 +15,7 @@ import { failRoute, setOffline } from '../../../test/support/mockApi';
 import {
   advanceClock,
   createPhone,
+  listUploadedFixes,
   playHole,
   restartPhone,
   startPhone,
@@ -115,7 +116,7 @@ describe('scores', () => {
 });
 
 describe('a server fault', () => {
-  async function exhaustAttempts() {
+  async function repeatAttempts() {
     await restoreConnection();
     await Promise.all(range(20).map(() => phone.client.sender.flushOutbox()));
   }
@@ -124,7 +125,7 @@ describe('a server fault', () => {
     for (const holeNumber of [1, 2]) await phone.saveStrokes(holeNumber, 5);
     failRoute('put', '/rounds/round-1/scores/1', 500, 'internal_error');
 
-    await exhaustAttempts();
+    await repeatAttempts();
 
     expect(listScoredHoles()).toEqual([2]);
   });
@@ -132,7 +133,7 @@ describe('a server fault', () => {
   it('delivers the failed score once the server is repaired', async () => {
     await phone.saveStrokes(1, 5);
     failRoute('put', '/rounds/round-1/scores/1', 500, 'internal_error');
-    await exhaustAttempts();
+    await repeatAttempts();
     mockServer.resetHandlers();
 
     await phone.client.synchronize();
@@ -141,23 +142,54 @@ describe('a server fault', () => {
     expect(phone.getState().deadLetters).toEqual([]);
   });
 
-  it('does not send a failed command after later ones', async () => {
+  it('delivers a failed hole change before later ones once the server is repaired', async () => {
     await phone.setHole(2);
     failRoute('post', '/flights/flight-1/commands', 500, 'internal_error');
-    await exhaustAttempts();
-    mockServer.resetHandlers();
+    await repeatAttempts();
     await phone.setHole(3);
+    mockServer.resetHandlers();
 
     await phone.client.synchronize();
 
-    expect(flightRecords.commands).toMatchObject([{ holeNumber: 3 }]);
+    expect(flightRecords.commands).toMatchObject([{ holeNumber: 2 }, { holeNumber: 3 }]);
+  });
+
+  it('delivers every failed fix once the server is repaired', async () => {
+    await playHole(phone, 1);
+    failRoute('post', '/fixes', 500, 'internal_error');
+    await repeatAttempts();
+    mockServer.resetHandlers();
+
+    await phone.client.synchronize();
+
+    expect(listUploadedFixes()).toHaveLength(25);
+  });
+
+  it("does not block a hole change behind an earlier flight's failed command", async () => {
+    failRoute('post', '/flights/flight-0/commands', 500, 'internal_error');
+    await phone.client.outbox.addOperation({ type: 'finish', flightId: 'flight-0', at: TEE_TIME });
+    await phone.setHole(2);
+
+    await restoreConnection();
+
+    expect(flightRecords.commands).toMatchObject([{ holeNumber: 2 }]);
+  });
+
+  it('moves a failing hole change to the dead letters after 24 hours', async () => {
+    await phone.setHole(2);
+    failRoute('post', '/flights/flight-1/commands', 500, 'internal_error');
+    advanceClock(25 * MS_PER_HOUR);
+
+    await restoreConnection();
+
+    expect(phone.getState()).toMatchObject({ entries: [], deadLetters: [{ type: 'set_hole' }] });
   });
 
   it('keeps the queue during an outage of the database', async () => {
     await phone.saveStrokes(1, 5);
     failRoute('put', '/rounds/round-1/scores/1', 503, 'database_unavailable');
 
-    await exhaustAttempts();
+    await repeatAttempts();
 
     expect(phone.getState().entries).toMatchObject([{ holeNumber: 1 }]);
   });

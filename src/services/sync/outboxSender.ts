@@ -1,4 +1,4 @@
-import { MS_PER_SECOND } from '@fairpace/domain';
+import { MAX_FIX_AGE_MS, MS_PER_SECOND } from '@fairpace/domain';
 import { Mutex, random } from 'es-toolkit';
 
 import { getErrorCode, getErrorResponse, isRejectedRequest } from '@/api/errors';
@@ -12,9 +12,12 @@ import { isOrderIndependent, selectBatch } from './selectBatch';
 
 const INITIAL_RETRY_DELAY_MS = 2 * MS_PER_SECOND;
 const MAX_RETRY_DELAY_MS = 30 * MS_PER_SECOND;
-// An entry that always makes the server fail would block every entry behind it. An order-independent
-// dead letter is queued again later, so it gets fewer attempts than one that is dropped.
-const MAX_INTERNAL_ERROR_COUNTS = { orderIndependent: 3, orderDependent: 20 };
+/** An order-independent entry then becomes a dead letter, which is queued again later. */
+const MAX_INTERNAL_ERROR_COUNT = 3;
+
+function isInternalError(error: unknown): boolean {
+  return getErrorCode(error) === 'internal_error';
+}
 
 /** Sends the outbox one request at a time, with exponential backoff after a retryable failure. */
 export class OutboxSender {
@@ -43,6 +46,11 @@ export class OutboxSender {
     });
   }
 
+  /** Resolves when no request is in progress. */
+  waitUntilIdle(): Promise<void> {
+    return runExclusive(this.mutex, () => Promise.resolve());
+  }
+
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.retryTimer);
@@ -50,25 +58,32 @@ export class OutboxSender {
 
   private async sendEntries(): Promise<void> {
     clearTimeout(this.retryTimer);
-    try {
-      while (!this.isStopped) {
-        const batch = selectBatch(this.store.getState().entries, getServerTime());
-        if (batch) await this.deliverBatch(batch);
+    // Order matters only within a flight, so a server fault on one flight blocks no other.
+    const blockedFlightIds = new Set<string>();
+    while (!this.isStopped) {
+      const entries = this.store
+        .getState()
+        .entries.filter(({ flightId }) => !blockedFlightIds.has(flightId));
+      const batch = selectBatch(entries, getServerTime());
+      if (!batch) break;
+      try {
+        await this.deliverBatch(batch);
         this.failureCount = 0;
-        if (!batch) return;
+      } catch (error) {
+        this.handleError(error);
+        if (!isInternalError(error)) return this.scheduleRetry();
+        blockedFlightIds.add(batch[0].flightId);
       }
-    } catch (error) {
-      this.handleError(error);
-      this.scheduleRetry();
     }
+    if (blockedFlightIds.size > 0) this.scheduleRetry();
+    else this.failureCount = 0;
   }
 
   private async deliverBatch(batch: Batch): Promise<void> {
     const rejection = await this.sendBatch(batch).catch((error: unknown) => {
-      const isFinal =
-        getErrorCode(error) === 'internal_error'
-          ? this.recordInternalError(batch)
-          : isRejectedRequest(error);
+      const isFinal = isInternalError(error)
+        ? this.recordInternalError(batch)
+        : isRejectedRequest(error);
       if (!isFinal) throw error;
       return getErrorResponse(error);
     });
@@ -76,12 +91,13 @@ export class OutboxSender {
     else await this.outbox.removeEntries(batch);
   }
 
-  /** Returns true once the batch has reached its limit of internal errors. */
+  /** Returns true when the batch must become a dead letter. */
   private recordInternalError([entry]: Batch): boolean {
+    // It cannot be sent after later entries, so it stays queued until it is too old for the server.
+    if (!isOrderIndependent(entry)) return getServerTime() - entry.at > MAX_FIX_AGE_MS;
     const errorCount = (this.internalErrorCountsBySequence.get(entry.sequence) ?? 0) + 1;
     this.internalErrorCountsBySequence.set(entry.sequence, errorCount);
-    const { orderIndependent, orderDependent } = MAX_INTERNAL_ERROR_COUNTS;
-    return errorCount >= (isOrderIndependent(entry) ? orderIndependent : orderDependent);
+    return errorCount >= MAX_INTERNAL_ERROR_COUNT;
   }
 
   private scheduleRetry(): void {
