@@ -18,6 +18,8 @@ export function configureApiClient(apiUrl: string, onSessionExpired: () => void)
   response.clear();
 
   request.use((config) => {
+    // The API does not negotiate content, and a phone sends about 1,300 requests in a round.
+    config.headers.delete('Accept');
     sendTimes.set(config, Date.now());
     return config;
   });

@@ -52,7 +52,6 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const user = useCurrentUser();
   return useMutation({
     mutationFn: async () => {
-      await session.recordDeletionRequest(user.id);
       await deleteAccount();
       await session.eraseUser(user.id);
     },

@@ -29,11 +29,14 @@ export function useSessionUser(): User | null {
 
 /** Restores the stored session, and tries again on each foregrounding if that failed. */
 export function useSessionRestoration(): 'restoring' | 'unreadable' | 'ready' {
-  const { session } = useServices();
+  const { session, crashReporter } = useServices();
   useEffect(() => {
-    void session.restoreSession();
+    session
+      .restoreSession()
+      .then(() => session.eraseDeletedUsers())
+      .catch(crashReporter.reportError);
     return focusManager.subscribe(() => void session.restoreSession());
-  }, [session]);
+  }, [session, crashReporter]);
   return useSessionStore((state) => state.status);
 }
 

@@ -31,7 +31,7 @@ export interface RoundState extends StoredState {
   progress: FlightProgress;
   /** It outlasts a closed `round`, whose screens stay mounted during their exit animation. */
   activeRound: ActiveRound | null;
-  /** Recent responses to score edits. A card that was fetched before them lacks their edits. */
+  /** The entries of recent score edits. A card that was fetched before them lacks their edits. */
   savedEntries: SavedEntry[];
 }
 

@@ -9,6 +9,7 @@ interface AccountRecords {
   user: Api.User;
   /** False makes a link or a code ask for a profile. */
   hasAccount: boolean;
+  deletedUserIds: string[];
   mailRecipients: string[];
   /** The tokens and codes that were accepted. */
   redeemedSecrets: string[];
@@ -27,6 +28,7 @@ export const accountRecords = defineRecords<AccountRecords>(() => ({
     createdAt: 0,
   },
   hasAccount: true,
+  deletedUserIds: [],
   mailRecipients: [],
   redeemedSecrets: [],
   passwordChanges: [],
@@ -64,7 +66,13 @@ export const accountHandlers = [
   ),
   createHandler<Api.DeleteAccountData, void>('post', '/me/deletion', () => {
     accountRecords.hasAccount = false;
+    accountRecords.deletedUserIds.push(accountRecords.user.id);
   }),
+  createHandler<Api.GetDeletionStatusData, Api.GetDeletionStatusResponse>(
+    'get',
+    '/users/{userId}/deletion',
+    ({ path }) => ({ isDeleted: accountRecords.deletedUserIds.includes(path.userId) }),
+  ),
   createHandler<Api.RegisterUserData, Api.RegisterUserResponse>(
     'post',
     '/auth/register',

@@ -11,7 +11,7 @@ export const fixRecords = defineRecords<{ batches: Api.FixBatch[] }>(() => ({ ba
 export const fixHandlers = [
   createHandler<Api.UploadFixesData, Api.UploadFixesResponse>('post', '/fixes', ({ body }) => {
     fixRecords.batches.push(body);
-    const { deviceRole, version, suspensions, plan, progress } = applyMockInputs(
+    const { deviceRole, version, suspensions, plan, progress, pace } = applyMockInputs(
       body.fixes.map((fix) => ({ type: 'fix', ...fix })),
     );
     return {
@@ -21,6 +21,7 @@ export const fixHandlers = [
       serverTime: Date.now(),
       lastFixAt: progress.lastFix?.at ?? null,
       messages: messageRecords.messages.filter(isUnread),
+      pace: body.needsPace ? pace : undefined,
       update: { plan, progress },
     };
   }),

@@ -53,6 +53,9 @@ export const ACCOUNT_STEPS = [
     path: { userId: actors.leavingMarshal.id, role: 'marshal' },
   })),
 
+  createStep('getDeletionStatus', 'accountOwner', ({ actors }) => ({
+    path: { userId: actors.accountOwner.id },
+  })),
   createStep('signOut', 'leavingUser'),
   createStep('deleteAccount', 'player'),
 ];

@@ -1,6 +1,6 @@
 import { DELETED_USER_NAME } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { getSingleRow } from '../database/rows.ts';
@@ -29,6 +29,11 @@ export class AccountDeletionRepository {
         .where(eq(users.id, userId))
         .for('no key update'),
     );
+  }
+
+  async isUserDeleted(userId: string): Promise<boolean> {
+    const condition = and(eq(users.id, userId), isNotNull(users.deletionRequestedAt));
+    return (await this.database.client.$count(users, condition)) > 0;
   }
 
   async anonymizeUser(userId: string): Promise<void> {

@@ -8,6 +8,7 @@ import { FlightsService } from '../flights/flights.service.ts';
 import { ScoresNotifier } from '../rounds/scoresNotifier.ts';
 import { UsersRepository } from '../users/users.repository.ts';
 import { AccountDeletionRepository } from './accountDeletion.repository.ts';
+import type { DeletionStatus } from './accountDeletion.schemas.ts';
 
 @Injectable()
 export class AccountDeletionService {
@@ -40,6 +41,10 @@ export class AccountDeletionService {
       await this.repository.eraseMessageTexts(userId);
       await this.sessions.endUserSessions(userId);
     });
+  }
+
+  async getDeletionStatus(userId: string): Promise<DeletionStatus> {
+    return { isDeleted: await this.repository.isUserDeleted(userId) };
   }
 
   private async removeRoles(userId: string): Promise<void> {

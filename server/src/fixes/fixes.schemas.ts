@@ -5,7 +5,7 @@ import { deviceRoleSchema, flightPlanSchema } from '../flights/flights.schemas.t
 import { flightProgressSchema } from '../flights/progress.schemas.ts';
 import { idSchema, timedPositionSchema, timestampSchema } from '../http/schemas.ts';
 import { messageSchema } from '../messages/messages.schemas.ts';
-import { suspensionSchema } from '../pace/pace.schemas.ts';
+import { flightPaceSchema, suspensionSchema } from '../pace/pace.schemas.ts';
 
 const fixSchema = timedPositionSchema.extend({ accuracyMeters: z.number() }).meta({ id: 'Fix' });
 
@@ -23,6 +23,7 @@ export const fixBatchSchema = z
       .boolean()
       .optional()
       .describe('False when location is denied, approximate or switched off. Default: true'),
+    needsPace: z.boolean().optional().describe("Adds the flight's pace to the response"),
   })
   .meta({ id: 'FixBatch' });
 export type FixBatch = z.infer<typeof fixBatchSchema>;
@@ -35,6 +36,7 @@ export const fixBatchResultSchema = z
     lastFixAt: timestampSchema.nullable(),
     messages: z.array(messageSchema).describe('The unacknowledged messages from staff'),
     suspensions: z.array(suspensionSchema),
+    pace: flightPaceSchema.optional(),
     update: z
       .object({ plan: flightPlanSchema, progress: flightProgressSchema })
       .optional()

@@ -11,6 +11,7 @@ import { requireFlight } from '../flights/flightStates.repository.ts';
 import { getDeviceRole } from '../flights/primaryDevice.ts';
 import { resolveRecordedTime } from '../flights/recordedTime.ts';
 import { MessagesService } from '../messages/messages.service.ts';
+import { PaceService } from '../pace/pace.service.ts';
 import { applyFixBatch, type FixUpload } from './applyFixBatch.ts';
 import { FixesRepository } from './fixes.repository.ts';
 import type { FixBatch, FixBatchResult } from './fixes.schemas.ts';
@@ -24,6 +25,7 @@ export class FixesService {
     private readonly progress: FlightProgressService,
     private readonly notifier: FlightsNotifier,
     private readonly messages: MessagesService,
+    private readonly pace: PaceService,
   ) {}
 
   async uploadFixes(session: Session, batch: FixBatch): Promise<FixBatchResult> {
@@ -52,6 +54,7 @@ export class FixesService {
       lastFixAt: progress.lastFix?.at ?? null,
       messages: flight.hasMessages ? await this.messages.listUnacknowledgedMessages(flightId) : [],
       suspensions: after.suspensions,
+      pace: batch.needsPace ? await this.pace.getFlightPace(flightId) : undefined,
       update: needsUpdate ? { plan, progress } : undefined,
     };
   }

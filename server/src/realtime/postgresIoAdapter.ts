@@ -11,6 +11,9 @@ const POOL_SIZE = 4;
 /** Clients send only the handshake. */
 const MAX_CLIENT_PACKET_BYTES = 4096;
 
+/** Each ping costs a phone mobile data. Proxies close a connection that is idle for 60 s. */
+const PING_INTERVAL_MS = 50_000;
+
 /** The adapter never releases a LISTEN client that lost its connection, which would fill `pool`. */
 function releaseClosedClients(pool: pg.Pool): void {
   const acquiredClients = new Set<pg.PoolClient>();
@@ -51,6 +54,7 @@ export class PostgresIoAdapter extends IoAdapter {
       ...options,
       transports: ['websocket'],
       serveClient: false,
+      pingInterval: PING_INTERVAL_MS,
       maxHttpBufferSize: MAX_CLIENT_PACKET_BYTES,
     });
     server.adapter(

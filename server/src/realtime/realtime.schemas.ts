@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { idSchema, timedPositionSchema, timestampSchema } from '../http/schemas.ts';
 import { messageSchema } from '../messages/messages.schemas.ts';
+import { scoreEntrySchema } from '../rounds/scores.schemas.ts';
 
 const flightUpdateSchema = z
   .object({
@@ -24,7 +25,14 @@ export const socketEventsSchema = z
     'message:new': z.object({ message: messageSchema, version }),
     'message:ack': z.object({ message: messageSchema, version }),
     'intervention:new': z.object({ flightId: idSchema, version }),
-    'scorecard:update': z.object({ flightId: idSchema, version }),
+    'scorecard:update': z.object({
+      flightId: idSchema,
+      savedEntry: z
+        .object({ roundId: idSchema, entry: scoreEntrySchema })
+        .optional()
+        .describe("Present after a player's edit, which clients can merge without a refetch"),
+      version,
+    }),
     'leaderboard:update': z.object({ eventId: idSchema, version }),
     'course:update': z.object({
       courseId: idSchema,

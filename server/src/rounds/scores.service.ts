@@ -66,7 +66,8 @@ export class ScoresService {
       }
 
       const editedEntry = applyScoreEdit(entry, edit);
-      await this.storeEntries(flight, [editedEntry]);
+      await this.entries.upsertEntries([editedEntry]);
+      await this.notifier.notifyEdit(flight, editedEntry);
       await this.flightProgress.applyInputs(flight.id, [{ type: 'score', at: edit.editedAt }]);
       return { entry: editedEntry, isLate: false };
     });

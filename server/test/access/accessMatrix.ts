@@ -26,6 +26,7 @@ export const ALLOWED_CALLERS = {
   redeemMagicLink: EVERYONE,
   redeemMagicCode: EVERYONE,
   verifyEmail: EVERYONE,
+  getDeletionStatus: EVERYONE,
   previewInvitation: EVERYONE,
   acceptInvitation: EVERYONE,
   getSponsorLogo: EVERYONE,

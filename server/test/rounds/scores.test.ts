@@ -42,13 +42,16 @@ describe('the shared card', () => {
     ]);
   });
 
-  it("notifies the flight's other phones", async () => {
+  it("sends the saved entry to the flight's other phones", async () => {
     const { golfer, partner, flight, round } = await createCard();
     const socket = await connectSocket(server, partner);
 
     await putScore(golfer, round, 1, { strokes: 4 });
 
-    expect(await socket.waitForEvent('scorecard:update')).toMatchObject({ flightId: flight.id });
+    expect(await socket.waitForEvent('scorecard:update')).toMatchObject({
+      flightId: flight.id,
+      savedEntry: { roundId: round.id, entry: { holeNumber: 1, strokes: 4 } },
+    });
   });
 
   it('refuses a golfer of another flight', async () => {

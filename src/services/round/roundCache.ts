@@ -2,7 +2,7 @@ import { applyFlightInputs, type Fix, type FlightInput } from '@fairpace/domain'
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { pickBy, union } from 'es-toolkit';
 
-import type { FixBatchResult, Flight, Message, ScoreEntry } from '@/api/generated';
+import type { FixBatchResult, Flight, Message } from '@/api/generated';
 import { getServerTime } from '@/stores/clockStore';
 import { type RoundStore, updateRoundState } from '@/stores/roundStore';
 
@@ -10,7 +10,7 @@ import type { UserStorage } from '../storage/userStorage';
 import { listFlightInputs, type Operation } from '../sync/operations';
 import { createFlightContext } from './activeRound';
 import { applyMessageOperations, mergeMessages } from './messages';
-import { applyScoreOperation, mergeSavedEntry } from './scores';
+import { applyScoreOperation, mergeSavedEntry, type SavedEntry } from './scores';
 import type { CachedRound } from './types';
 
 /** One value for each property of `CachedRound`, so that a fix does not rewrite the course. */
@@ -92,9 +92,10 @@ export class RoundCache {
             round,
             fixes.map((fix) => ({ type: 'fix', ...fix })),
           );
+      const { pace = flight.pace } = result;
       return {
         messages,
-        flight: { ...flight, deviceRole, version, serverTime, suspensions },
+        flight: { ...flight, deviceRole, version, serverTime, suspensions, pace },
         syncedAt: getServerTime(),
       };
     });
@@ -126,8 +127,7 @@ export class RoundCache {
     }));
   }
 
-  storeScoreEntry(flightId: string, roundId: string, entry: ScoreEntry): Promise<void> {
-    const savedEntry = { roundId, entry };
+  storeScoreEntry(flightId: string, savedEntry: SavedEntry): Promise<void> {
     this.store.setState(({ savedEntries }) => ({
       savedEntries: [...savedEntries, savedEntry].slice(-MAX_SAVED_ENTRY_COUNT),
     }));

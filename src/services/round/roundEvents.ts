@@ -7,12 +7,12 @@ import type { SocketClient } from '@/api/socketClient';
 import type { RoundClient } from './roundClient';
 import type { RoundResource } from './roundFetcher';
 
-/** The scores of one hole arrive in a burst, and each refetch downloads the whole card. */
+/** Corrections can arrive in a burst, and each refetch downloads the whole card. */
 const SCORECARD_DEBOUNCE_MS = MS_PER_SECOND;
 
 /** Applies socket events to the round. Returns the functions that remove the listeners. */
 export function subscribeToRoundEvents(socket: SocketClient, client: RoundClient): (() => void)[] {
-  const { store, cache, fetcher, handleError } = client;
+  const { store, cache, fetcher, sender, handleError } = client;
   const refreshResource = (resource: RoundResource): void =>
     void fetcher.refreshResource(resource).catch(handleError);
   const refreshRound = (): void => void fetcher.refreshRound().catch(handleError);
@@ -29,10 +29,15 @@ export function subscribeToRoundEvents(socket: SocketClient, client: RoundClient
     socket.subscribe('message:new', storeMessage),
     socket.subscribe('message:ack', storeMessage),
     socket.subscribe('flight:update', ({ flights }) => {
-      if (flights.some(isOpenFlight)) refreshResource('flight');
+      // The phone's own upload causes most of these, and is then still using the connection.
+      if (flights.some(isOpenFlight))
+        void sender.waitUntilIdle().then(() => refreshResource('flight'));
     }),
     socket.subscribe('scorecard:update', (update) => {
-      if (isOpenFlight(update)) refreshScorecard();
+      if (!isOpenFlight(update)) return;
+      if (update.savedEntry)
+        cache.storeScoreEntry(update.flightId, update.savedEntry).catch(handleError);
+      else refreshScorecard();
     }),
     socket.subscribe('course:update', ({ courseId, change }) => {
       if (courseId === store.getState().round?.course.id)

@@ -1,5 +1,5 @@
 import { FIX_INTERVAL_MS } from '@fairpace/domain';
-import { isEqual } from 'es-toolkit';
+import { isEqual, Mutex } from 'es-toolkit';
 
 import { getErrorCode } from '@/api/errors';
 import * as api from '@/api/generated';
@@ -7,10 +7,16 @@ import { getServerTime } from '@/stores/clockStore';
 import { getTrackingStatus, type RoundStore } from '@/stores/roundStore';
 import { toLocalDate } from '@/utils';
 
+import { runExclusive } from '../runExclusive';
 import type { RoundCache } from './roundCache';
 import { mergeSavedEntry } from './scores';
 
-export type RoundResource = 'flight' | 'scorecard' | 'messages' | 'flags';
+const ROUND_RESOURCES = ['flight', 'messages', 'scorecard', 'flags'] as const;
+
+export type RoundResource = (typeof ROUND_RESOURCES)[number];
+
+/** With a poll every 30 s, an uploading phone refetches the whole flight every 5 minutes. */
+const MAX_SKIPPED_POLL_COUNT = 9;
 
 async function fetchFlags({
   courseId,
@@ -24,7 +30,9 @@ async function fetchFlags({
 
 /** Reads the open round from the server into the cache. */
 export class RoundFetcher {
-  private wasPollSkipped = false;
+  /** A socket event and the user's own request can open the same flight at once. */
+  private readonly openingMutex = new Mutex();
+  private skippedPollCount = 0;
 
   constructor(
     private readonly store: RoundStore,
@@ -32,28 +40,10 @@ export class RoundFetcher {
   ) {}
 
   /** Downloads everything that the round of `flight` needs without a connection, and opens it. */
-  async openFlight(flight: api.Flight): Promise<void> {
-    if (this.getFlight()?.id === flight.id) return this.updateFlight(flight);
-    const path = { flightId: flight.id };
-    const [course, scorecard, messages, flags] = await Promise.all([
-      api.getCourse({ path: { courseId: flight.courseId } }),
-      api.getScorecard({ path }),
-      api.listMessages({ path }),
-      fetchFlags(flight),
-    ]);
-    // A socket event can have opened the same flight in the meantime.
-    if (this.getFlight()?.id === flight.id) return;
-    await this.cache.openRound({
-      flight,
-      course: course.data,
-      flags,
-      scorecard: scorecard.data,
-      messages: messages.data,
-      syncedAt: getServerTime(),
-      tracking: null,
-      alertedIds: [],
-      acknowledgedSuspensionIds: [],
-    });
+  openFlight(flight: api.Flight): Promise<void> {
+    return runExclusive(this.openingMutex, () =>
+      this.getFlight()?.id === flight.id ? this.updateFlight(flight) : this.downloadRound(flight),
+    );
   }
 
   /** Stores `flight`, and fetches what its changes have made outdated. */
@@ -71,20 +61,17 @@ export class RoundFetcher {
 
   /** Refreshes the open round, then opens the user's active flight if the phone does not know it. */
   async refreshRound(): Promise<void> {
-    await this.refreshResource('flight');
-    await Promise.all([
-      this.refreshResource('scorecard'),
-      this.refreshResource('messages'),
-      this.refreshResource('flags'),
-      this.openActiveFlight(),
-    ]);
+    // In sequence, because each parallel HTTP/1.1 request costs a TLS handshake.
+    for (const resource of ROUND_RESOURCES) await this.refreshResource(resource);
+    await this.openActiveFlight();
   }
 
-  /** While fix responses keep all but the pace current, every second poll is skipped to save data. */
+  /** While fix responses keep the progress and the pace current, most polls are skipped. */
   async pollFlight(): Promise<void> {
     const ageMs = getServerTime() - (this.store.getState().round?.syncedAt ?? 0);
-    this.wasPollSkipped = !this.wasPollSkipped && ageMs <= FIX_INTERVAL_MS;
-    if (!this.wasPollSkipped) await this.refreshResource('flight');
+    const isSkipped = ageMs <= FIX_INTERVAL_MS && this.skippedPollCount < MAX_SKIPPED_POLL_COUNT;
+    this.skippedPollCount = isSkipped ? this.skippedPollCount + 1 : 0;
+    if (!isSkipped) await this.refreshResource('flight');
   }
 
   async refreshResource(resource: RoundResource): Promise<void> {
@@ -104,6 +91,27 @@ export class RoundFetcher {
         return this.cache.storeResponse(flight.id, () => ({ flags }));
       }
     }
+  }
+
+  private async downloadRound(flight: api.Flight): Promise<void> {
+    const path = { flightId: flight.id };
+    const [course, scorecard, messages, flags] = await Promise.all([
+      api.getCourse({ path: { courseId: flight.courseId } }),
+      api.getScorecard({ path }),
+      api.listMessages({ path }),
+      fetchFlags(flight),
+    ]);
+    await this.cache.openRound({
+      flight,
+      course: course.data,
+      flags,
+      scorecard: scorecard.data,
+      messages: messages.data,
+      syncedAt: getServerTime(),
+      tracking: null,
+      alertedIds: [],
+      acknowledgedSuspensionIds: [],
+    });
   }
 
   private async openActiveFlight(): Promise<void> {

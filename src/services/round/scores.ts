@@ -5,7 +5,7 @@ import type { PlayerCard, ScoreEntry } from '@/api/generated';
 
 import type { Operation } from '../sync/operations';
 
-/** The server's response to a score edit. */
+/** The server's entry after a player's edit, from a response or a socket event. */
 export interface SavedEntry {
   roundId: string;
   entry: ScoreEntry;

@@ -2,7 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { useSessionStore } from '@/stores/sessionStore';
 
+import { MOCK_API_URL } from '../../../dev/mock-server/createHandler';
+import { accountRecords } from '../../../dev/mock-server/handlers/accounts';
 import { createFakeTokenStorage } from '../../../test/fakes/fakeTokenStorage';
+import { setOffline } from '../../../test/support/mockApi';
+import { listStoredUserIds } from '../storage/storage';
+import { connectToApi } from './connectToApi';
 import { SessionService } from './sessionService';
 
 const SESSION = { token: 'token', user: { id: 'user-1' } };
@@ -39,4 +44,46 @@ it('keeps the session through a keychain read error', async () => {
   await service.restoreSession();
 
   expect(useSessionStore.getState().session).toEqual(SESSION);
+});
+
+describe('with unsent changes of two users', () => {
+  let service;
+
+  beforeEach(async () => {
+    service = connectToApi(MOCK_API_URL, createFakeTokenStorage()).session;
+    await service.startSession(SESSION);
+    await AsyncStorage.setItem('user:user-1:outbox:1', '{}');
+    await AsyncStorage.setItem('user:user-2:outbox:1', '{}');
+  });
+
+  it('erases the data of a rejected session whose account was deleted elsewhere', async () => {
+    accountRecords.deletedUserIds = ['user-1'];
+
+    await service.endRejectedSession();
+
+    expect(await listStoredUserIds()).toEqual(['user-2']);
+  });
+
+  it('keeps the data of a rejected session whose account exists', async () => {
+    await service.endRejectedSession();
+
+    expect(await listStoredUserIds()).toEqual(['user-1', 'user-2']);
+  });
+
+  it('keeps the data of a rejected session while the deletion status is unknown', async () => {
+    accountRecords.deletedUserIds = ['user-1'];
+    setOffline();
+
+    await service.endRejectedSession();
+
+    expect(await listStoredUserIds()).toEqual(['user-1', 'user-2']);
+  });
+
+  it('erases the data of a signed-out user whose account was deleted', async () => {
+    accountRecords.deletedUserIds = ['user-2'];
+
+    await service.eraseDeletedUsers();
+
+    expect(await listStoredUserIds()).toEqual(['user-1']);
+  });
 });

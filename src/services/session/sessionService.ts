@@ -1,13 +1,13 @@
 import { isEqual } from 'es-toolkit';
 
-import type { SignInResponse, User } from '@/api/generated';
+import { getDeletionStatus, type SignInResponse, type User } from '@/api/generated';
 import { useAccountPromptStore } from '@/stores/accountPromptStore';
 import { useClockStore } from '@/stores/clockStore';
 import { clearPreferences } from '@/stores/preferencesStore';
 import { getSessionUserId, useSessionStore } from '@/stores/sessionStore';
 
 import {
-  createUserKey,
+  listStoredUserIds,
   readStoredValue,
   removeStoredValue,
   removeUserValues,
@@ -17,8 +17,16 @@ import type { TokenStorage } from '../storage/types';
 
 const USER_KEY = 'session-user';
 
-function createDeletionKey(userId: string): string {
-  return createUserKey(userId, 'deletion-requested');
+/** False without a connection. The next launch repeats the request. */
+async function isAccountDeleted(userId: string): Promise<boolean> {
+  const { data } = await getDeletionStatus({ path: { userId }, throwOnError: false });
+  return data?.isDeleted === true;
+}
+
+async function removeUserData(userId: string): Promise<void> {
+  await removeUserValues(userId);
+  // The preferences belong to the device, so they stay for another user who is signed in.
+  if (!getSessionUserId()) clearPreferences();
 }
 
 /** Synchronizes the session store with the device's storage. */
@@ -43,9 +51,7 @@ export class SessionService {
     useSessionStore.setState({ status: 'ready', session: { token, user } });
   }
 
-  /** Stores the server's `user`, which also shows that no deletion request has succeeded. */
   async updateUser(user: User): Promise<void> {
-    void removeStoredValue(createDeletionKey(user.id));
     const { session } = useSessionStore.getState();
     if (session?.user.id !== user.id || isEqual(session.user, user)) return;
     useSessionStore.setState({ session: { ...session, user } });
@@ -58,24 +64,28 @@ export class SessionService {
     await this.tokenStorage.removeToken();
   }
 
-  /** Ends a session that the server has rejected. After a deletion request, that confirms it. */
+  /** Ends a session that the server has rejected. The outbox stays unless the account is deleted. */
   async endRejectedSession(): Promise<void> {
     const userId = getSessionUserId();
     await this.endSession();
-    if (userId && (await readStoredValue(createDeletionKey(userId)))) await this.eraseUser(userId);
-  }
-
-  /** Call it before the request, whose response can be lost. */
-  recordDeletionRequest(userId: string): Promise<void> {
-    return writeStoredValue(createDeletionKey(userId), true);
+    if (!userId || !(await isAccountDeleted(userId))) return;
+    useAccountPromptStore.setState({ prompt: 'account_deleted' });
+    await removeUserData(userId);
   }
 
   /** Removes a deleted user's session and data from this device. Another user's outbox stays. */
   async eraseUser(userId: string): Promise<void> {
     useAccountPromptStore.setState({ prompt: 'account_deleted' });
     await this.endSession();
-    await removeUserValues(userId);
-    clearPreferences();
+    await removeUserData(userId);
+  }
+
+  /** Removes the data of signed-out users who have since deleted their accounts elsewhere. */
+  async eraseDeletedUsers(): Promise<void> {
+    for (const userId of await listStoredUserIds()) {
+      if (userId !== getSessionUserId() && (await isAccountDeleted(userId)))
+        await removeUserData(userId);
+    }
   }
 
   private async readSession(): Promise<SignInResponse | null> {

@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { uniq } from 'es-toolkit';
 
 /** Increase it, and migrate in `parseValue`, when the shape of a stored value changes. */
 export const STORAGE_FORMAT_VERSION = 1;
+
+const USER_KEY_PREFIX = 'user:';
 
 interface StoredValue<Value> {
   version: number;
@@ -10,7 +13,7 @@ interface StoredValue<Value> {
 
 /** The key of data that belongs to one user. */
 export function createUserKey(userId: string, name: string): string {
-  return `user:${userId}:${name}`;
+  return `${USER_KEY_PREFIX}${userId}:${name}`;
 }
 
 function serializeValue<Value>(state: Value): string {
@@ -60,4 +63,10 @@ export async function removeStoredValues(keys: string[]): Promise<void> {
 
 export async function removeUserValues(userId: string): Promise<void> {
   await removeStoredValues(await listKeys(createUserKey(userId, '')));
+}
+
+/** The users who have a value on this device. */
+export async function listStoredUserIds(): Promise<string[]> {
+  const keys = await listKeys(USER_KEY_PREFIX);
+  return uniq(keys.flatMap((key) => key.slice(USER_KEY_PREFIX.length).split(':', 1)));
 }

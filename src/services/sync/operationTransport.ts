@@ -1,4 +1,5 @@
 import { type Fix, MS_PER_SECOND } from '@fairpace/domain';
+import { focusManager } from '@tanstack/react-query';
 import { Mutex, pick } from 'es-toolkit';
 
 import * as api from '@/api/generated';
@@ -7,10 +8,12 @@ import type { RoundStore } from '@/stores/roundStore';
 import type { LocationAccessMonitor } from '../location/locationAccessMonitor';
 import type { RoundCache } from '../round/roundCache';
 import { runExclusive } from '../runExclusive';
-import { type Batch, type Operation, type Rejection } from './operations';
+import type { Batch, Operation, Rejection } from './operations';
 
 /** Under a minute, so that every second run of a 30 s timer or task sends one despite jitter. */
 const HEARTBEAT_INTERVAL_MS = 55 * MS_PER_SECOND;
+/** Under a minute, so that every fourth fix requests the pace despite jitter. */
+const PACE_INTERVAL_MS = 55 * MS_PER_SECOND;
 
 function listFixes(batch: Batch): Fix[] {
   return batch
@@ -22,6 +25,7 @@ function listFixes(batch: Batch): Fix[] {
 export class OperationTransport {
   private readonly heartbeatMutex = new Mutex();
   private lastUpload: { flightId: string; hasPosition: boolean; sentAt: number } | null = null;
+  private paceRequestedAt = 0;
 
   constructor(
     private readonly store: RoundStore,
@@ -91,8 +95,22 @@ export class OperationTransport {
     const flight = this.store.getState().round?.flight;
     const version = flight?.id === flightId ? flight.version : undefined;
     const hasPosition = this.access.isGranted();
-    this.lastUpload = { flightId, hasPosition, sentAt: Date.now() };
-    const { data } = await api.uploadFixes({ body: { flightId, fixes, version, hasPosition } });
+    const sentAt = Date.now();
+    const needsPace =
+      focusManager.isFocused() && Math.abs(sentAt - this.paceRequestedAt) >= PACE_INTERVAL_MS;
+    // A field with its default value is omitted, because a round has about 1,000 uploads.
+    const { data } = await api.uploadFixes({
+      body: {
+        flightId,
+        fixes,
+        version,
+        ...(!hasPosition && { hasPosition }),
+        ...(needsPace && { needsPace }),
+      },
+    });
+    if (needsPace) this.paceRequestedAt = sentAt;
+    // Only after a success, so that heartbeats fetch the messages while a batch keeps failing.
+    this.lastUpload = { flightId, hasPosition, sentAt };
     await this.cache.storeFixResult(flightId, fixes, data);
   }
 
@@ -108,7 +126,7 @@ export class OperationTransport {
       body: { ...changes, editedAt: at },
     });
     if (data.isLate) return 'late_score';
-    await this.cache.storeScoreEntry(flightId, roundId, data.entry);
+    await this.cache.storeScoreEntry(flightId, { roundId, entry: data.entry });
     await this.cache.storeInputs(flightId, [{ type: 'score', at }]);
   }
 }
