@@ -42,6 +42,14 @@ test('an arrow key selects the next segment', async ({ staffPage: page }) => {
   await expect(page.getByRole('radio', { name: 'Organiser' })).toBeChecked();
 });
 
+test('the Tab key stops once in a group of segments', async ({ staffPage: page }) => {
+  await page.getByRole('button', { name: 'Invite staff' }).click();
+
+  await page.getByRole('radio', { name: 'Marshal' }).press('Tab');
+
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeFocused();
+});
+
 test('a dialog with an autoFocus field returns the focus', async ({ staffPage: page }) => {
   const inviteButton = page.getByRole('button', { name: 'Invite staff' });
   await inviteButton.press('Enter');

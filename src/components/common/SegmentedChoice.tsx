@@ -34,6 +34,9 @@ export default function SegmentedChoice<Value>({
 }: SegmentedChoiceProps<Value>): ReactElement {
   const { colors } = useAppTheme();
   const borderStyle = { borderColor: colors.outline };
+  const enabledOptions = options.filter((option) => !option.isDisabled);
+  const tabStopOption =
+    enabledOptions.find((option) => option.value === value) ?? enabledOptions[0];
 
   return (
     <View
@@ -51,6 +54,7 @@ export default function SegmentedChoice<Value>({
             role="radio"
             aria-label={option.label}
             aria-checked={isChecked}
+            isTabStop={option === tabStopOption}
             disabled={isDisabled || option.isDisabled}
             onPress={() => onChange(option.value)}
             style={[

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   View,
@@ -16,6 +17,8 @@ interface TouchableProps extends Omit<PressableProps, 'children' | 'style' | 'on
   overlayColor?: string;
   /** Marks the current item of a list or of the navigation. */
   isCurrent?: boolean;
+  /** False for an item of a group that a browser's arrow keys reach, and its Tab key skips. */
+  isTabStop?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -28,6 +31,7 @@ export default function Touchable({
   onPress,
   overlayColor,
   isCurrent,
+  isTabStop = true,
   style,
   children,
   ...pressableProps
@@ -46,6 +50,8 @@ export default function Touchable({
       // ARIA forbids `aria-selected` on a button, and phones do not support `aria-current`.
       aria-current={isCurrent}
       accessibilityState={{ selected: isCurrent }}
+      // On Android, a negative `tabIndex` would also hide the control from a hardware keyboard.
+      tabIndex={Platform.OS === 'web' && !isTabStop ? -1 : undefined}
       onPress={() => {
         onPress();
       }}

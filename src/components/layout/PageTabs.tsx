@@ -26,6 +26,7 @@ export default function PageTabs<Key extends string>({
             key={key}
             role="tab"
             aria-selected={key === activeKey}
+            isTabStop={key === activeKey}
             onPress={() => onSelect(key)}
             style={styles.tab}
           >

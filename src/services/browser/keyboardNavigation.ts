@@ -30,7 +30,8 @@ function moveFocus(event: KeyboardEvent, focusedElement: HTMLElement): void {
   if (!item) return;
   event.preventDefault();
   item.focus();
-  if (item.matches('[role=radio][aria-checked=false]')) item.click();
+  if (item.matches('[role=radio][aria-checked=false], [role=tab][aria-selected=false]'))
+    item.click();
 }
 
 /** The document's `keydown` listener. It gives segments, tabs and menus their standard keys. */
