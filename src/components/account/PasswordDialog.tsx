@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { type DialogProps, useToast } from '@/components/common';
 import { FormDialog, PasswordField } from '@/components/forms';
 import { useChangePassword } from '@/hooks/useAccount';
+import { useCurrentUser } from '@/hooks/useSession';
 
 interface PasswordDialogProps extends Pick<
   DialogProps,
@@ -24,6 +25,7 @@ export default function PasswordDialog({
   requiresCurrentPassword = false,
   ...dialogProps
 }: PasswordDialogProps): ReactElement {
+  const { email } = useCurrentUser();
   const changePassword = useChangePassword();
   const showToast = useToast();
   const { control, handleSubmit, setFocus } = useForm({
@@ -44,6 +46,7 @@ export default function PasswordDialog({
     <FormDialog
       {...dialogProps}
       control={control}
+      username={email}
       error={changePassword.error}
       action={{ label: 'Save password', isBusy: changePassword.isPending, onPress: submitForm }}
     >

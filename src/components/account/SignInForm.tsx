@@ -3,7 +3,7 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import type { LoginRequest } from '@/api/generated';
 import { Button } from '@/components/common';
-import { EmailField, FormError, PasswordField } from '@/components/forms';
+import { EmailField, Form, FormError, PasswordField } from '@/components/forms';
 import { useSendMagicLink, useSignIn } from '@/hooks/useSignIn';
 
 interface SignInFormProps {
@@ -29,7 +29,7 @@ export default function SignInForm({ form, onLinkSent }: SignInFormProps): React
   }
 
   return (
-    <>
+    <Form onSubmit={submitPassword}>
       <EmailField
         control={form.control}
         name="email"
@@ -54,6 +54,6 @@ export default function SignInForm({ form, onLinkSent }: SignInFormProps): React
         isBusy={sendLink.isPending}
         onPress={requestLink}
       />
-    </>
+    </Form>
   );
 }

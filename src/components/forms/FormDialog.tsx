@@ -3,6 +3,7 @@ import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 
 import { Dialog, type DialogProps } from '@/components/common';
 
+import Form from './Form';
 import FormError from './FormError';
 import { useConfirmDiscard } from './useConfirmDiscard';
 
@@ -10,6 +11,8 @@ interface FormDialogProps<Values extends FieldValues, Output> extends Omit<Dialo
   control: Control<Values, unknown, Output>;
   /** The submit mutation's `error`. */
   error?: unknown;
+  /** The account whose password the form sets. */
+  username?: string;
 }
 
 /** A dialog that shows a failed save, and asks before it discards edited fields. */
@@ -17,6 +20,8 @@ export default function FormDialog<Values extends FieldValues, Output>({
   control,
   error,
   onDismiss,
+  username,
+  children,
   ...dialogProps
 }: FormDialogProps<Values, Output>): ReactElement {
   const { isDirty } = useFormState({ control });
@@ -26,11 +31,20 @@ export default function FormDialog<Values extends FieldValues, Output>({
     if (!isDirty || (await confirmDiscard())) onDismiss();
   }
 
+  function submitForm(): void {
+    const { action } = dialogProps;
+    if (action && !action.isBusy && !action.isDisabled) action.onPress();
+  }
+
   return (
     <Dialog
       {...dialogProps}
       notice={Boolean(error) && <FormError error={error} />}
       onDismiss={handleDismiss}
-    />
+    >
+      <Form username={username} onSubmit={submitForm}>
+        {children}
+      </Form>
+    </Dialog>
   );
 }

@@ -1,93 +1,99 @@
-import { use, type ComponentProps, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { TextInput } from 'react-native-paper';
+import { useState, type ReactElement, type Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  type StyleProp,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native';
 
-import { IconButton, SurfaceColorContext, Text, type IconButtonProps } from '@/components/common';
-import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
+import { IconButton, Text, type IconButtonProps } from '@/components/common';
+import { spacing, useAppTheme } from '@/theme';
 
-import FieldMessage from './FieldMessage';
+import FieldFrame, { type FieldFrameProps } from './FieldFrame';
 
-export interface OutlinedInputProps extends Omit<
-  ComponentProps<typeof TextInput>,
-  'label' | 'style' | 'error' | 'disabled'
-> {
-  label: string;
-  /** For a table cell, whose column title is the visible label. */
-  isLabelHidden?: boolean;
-  errorMessage?: string;
-  hint?: string;
+export interface OutlinedInputProps
+  extends Omit<TextInputProps, 'style'>, Omit<FieldFrameProps, 'isFocused' | 'children'> {
+  ref?: Ref<TextInput>;
   /** A short unit after the text: "min". */
   unit?: string;
   button?: IconButtonProps;
-  isDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
+  contentStyle?: StyleProp<TextStyle>;
 }
 
-/** The look of every field, without a form binding. */
+/** A text input without a form binding. */
 export default function OutlinedInput({
   label,
-  isLabelHidden = false,
+  isLabelHidden,
   errorMessage,
   hint,
+  isDisabled = false,
+  outlineStyle,
+  style,
   unit,
   button,
-  isDisabled,
-  style,
   contentStyle,
+  onFocus,
+  onBlur,
   ...inputProps
 }: OutlinedInputProps): ReactElement {
-  const backgroundColor = useAppTheme().colors[use(SurfaceColorContext)];
-  const hasAdornment = button !== undefined || unit !== undefined;
+  const { colors, fonts } = useAppTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const { fontFamily, fontSize } = fonts.bodyLarge;
+  const frameProps = { label, isLabelHidden, errorMessage, hint, isDisabled, outlineStyle, style };
 
   return (
-    <View style={style}>
-      <View>
-        <TextInput
-          mode="outlined"
-          label={isLabelHidden ? undefined : label}
-          aria-label={label}
-          aria-invalid={errorMessage !== undefined}
-          accessibilityHint={errorMessage ?? hint}
-          error={errorMessage !== undefined}
-          disabled={isDisabled}
-          outlineStyle={styles.outline}
-          contentStyle={[
-            hasAdornment && styles.adorned,
-            inputProps.multiline && styles.multiline,
-            contentStyle,
-          ]}
-          style={[{ backgroundColor }, isLabelHidden && styles.dense]}
-          {...inputProps}
-        />
-        {hasAdornment && (
-          <View style={[styles.adornment, !isLabelHidden && styles.belowLabel]}>
-            {unit !== undefined && (
-              <Text color="onSurfaceVariant" style={styles.unit}>
-                {unit}
-              </Text>
-            )}
-            {button && <IconButton isDisabled={isDisabled} {...button} />}
-          </View>
-        )}
-      </View>
-      <FieldMessage errorMessage={errorMessage} hint={hint} />
-    </View>
+    <FieldFrame {...frameProps} isFocused={isFocused}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={errorMessage !== undefined}
+        aria-disabled={isDisabled}
+        accessibilityHint={errorMessage ?? hint}
+        readOnly={isDisabled}
+        placeholderTextColor={colors.onSurfaceVariant}
+        selectionColor={colors.primary}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          { fontFamily, fontSize, color: isDisabled ? colors.onSurfaceDisabled : colors.onSurface },
+          (button !== undefined || unit !== undefined) && styles.adorned,
+          inputProps.multiline && styles.multiline,
+          contentStyle,
+        ]}
+        {...inputProps}
+      />
+      {unit !== undefined && (
+        <Text color="onSurfaceVariant" style={styles.unit}>
+          {unit}
+        </Text>
+      )}
+      {button && <IconButton isDisabled={isDisabled} style={styles.button} {...button} />}
+    </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  outline: { borderRadius: radii.field },
-  dense: { height: MIN_TOUCH_SIZE },
-  multiline: { minHeight: 96 },
-  adorned: { paddingRight: MIN_TOUCH_SIZE },
-  adornment: {
-    position: 'absolute',
-    top: 0,
-    right: spacing.xs,
-    bottom: 0,
-    justifyContent: 'center',
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    // Overrides the intrinsic width of a browser's input.
+    width: 0,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.lg,
+    paddingVertical: spacing.sm,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
-  // Paper offsets the outline by this much to make room for the floating label.
-  belowLabel: { top: 6 },
-  unit: { paddingRight: spacing.md },
+  adorned: { paddingRight: spacing.xs },
+  multiline: { minHeight: 96, paddingVertical: spacing.lg, verticalAlign: 'top' },
+  unit: { paddingRight: spacing.lg },
+  // Overlaps the outline, so that a field has the same height with and without a button.
+  button: { marginVertical: -1, marginRight: spacing.xs },
 });

@@ -4,12 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable, type IconName } from '@/components/common';
 import { radii, spacing, useAppTheme } from '@/theme';
 
-import OutlinedInput, { type OutlinedInputProps } from './OutlinedInput';
+import FieldFrame, { type FieldFrameProps } from './FieldFrame';
 
-interface PickerInputProps extends Pick<
-  OutlinedInputProps,
-  'label' | 'hint' | 'errorMessage' | 'isDisabled' | 'style'
-> {
+interface PickerInputProps extends Omit<FieldFrameProps, 'isFocused' | 'children'> {
   /** The displayed choice; empty when there is none. */
   text: string;
   icon: IconName;
@@ -21,46 +18,46 @@ export default function PickerInput({
   text,
   icon,
   onPress,
-  ...inputProps
+  ...frameProps
 }: PickerInputProps): ReactElement {
   const { colors } = useAppTheme();
-  const { label, isDisabled } = inputProps;
+  const { label, isDisabled } = frameProps;
 
   return (
-    <OutlinedInput
-      {...inputProps}
-      value={text}
-      render={({ onLayout }) => (
-        <Touchable
-          // Paper truncates the label to the width that this reports.
-          onLayout={onLayout}
-          aria-label={text === '' ? label : `${label}: ${text}`}
-          disabled={isDisabled}
-          onPress={onPress}
-          style={styles.button}
+    <FieldFrame {...frameProps}>
+      <Touchable
+        aria-label={text === '' ? label : `${label}: ${text}`}
+        disabled={isDisabled}
+        onPress={onPress}
+        style={styles.button}
+      >
+        <Text
+          variant="bodyLarge"
+          color={isDisabled ? 'onSurfaceDisabled' : 'onSurface'}
+          numberOfLines={2}
+          style={styles.text}
         >
-          <Text
-            variant="bodyLarge"
-            color={isDisabled ? 'onSurfaceDisabled' : 'onSurface'}
-            numberOfLines={2}
-            style={styles.text}
-          >
-            {text}
-          </Text>
-          <Icon name={icon} size={24} color={colors.primary} />
-        </Touchable>
-      )}
-    />
+          {text}
+        </Text>
+        <Icon
+          name={icon}
+          size={24}
+          color={isDisabled ? colors.onSurfaceDisabled : colors.primary}
+        />
+      </Touchable>
+    </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    flexGrow: 1,
+    flex: 1,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     borderRadius: radii.field,
   },
   text: { flex: 1 },

@@ -1,5 +1,6 @@
 export { default as CodeField } from './CodeField';
 export { default as EmailField } from './EmailField';
+export { default as Form } from './Form';
 export { default as FormDialog } from './FormDialog';
 export { default as FormError } from './FormError';
 export { HOLE_COUNT_OPTIONS, listHoleOptions, toHoleOption } from './holeOptions';

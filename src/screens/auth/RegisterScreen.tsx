@@ -7,7 +7,7 @@ import ProfileFields from '@/components/account/ProfileFields';
 import { profileSchema } from '@/components/account/profileSchema';
 import TextLink from '@/components/account/TextLink';
 import { Button } from '@/components/common';
-import { EmailField, FormError, PasswordField } from '@/components/forms';
+import { EmailField, Form, FormError, PasswordField } from '@/components/forms';
 import { AuthLayout } from '@/components/layout';
 import { useRegisterUser } from '@/hooks/useSignIn';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
@@ -29,25 +29,27 @@ export default function RegisterScreen({
 
   return (
     <AuthLayout title="Create an account" hasTallContent onBack={navigation.goBack}>
-      <EmailField
-        control={form.control}
-        name="email"
-        label="E-mail"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="Password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
-        autoComplete="new-password"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('displayName')}
-      />
-      <FormProvider {...form}>
-        <ProfileFields onSubmit={submitForm} />
-      </FormProvider>
+      <Form onSubmit={submitForm}>
+        <EmailField
+          control={form.control}
+          name="email"
+          label="E-mail"
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label="Password"
+          hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+          autoComplete="new-password"
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('displayName')}
+        />
+        <FormProvider {...form}>
+          <ProfileFields onSubmit={submitForm} />
+        </FormProvider>
+      </Form>
       <FormError error={registerUser.error} />
       <Button
         size="large"

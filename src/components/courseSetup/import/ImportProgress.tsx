@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import MeterBar from '@/components/charts/MeterBar';
 import { EmptyView } from '@/components/common';
-import { radii, spacing } from '@/theme';
+import { useAppTheme } from '@/theme';
 import { formatPercent } from '@/utils';
 
 interface ImportProgressProps {
@@ -15,6 +15,7 @@ export default function ImportProgress({
   fileName,
   uploadedRatio,
 }: ImportProgressProps): ReactElement {
+  const { colors } = useAppTheme();
   const isUploaded = uploadedRatio >= 1;
   return (
     <EmptyView
@@ -22,19 +23,23 @@ export default function ImportProgress({
       title={isUploaded ? 'Finding the holes…' : `Uploading… ${formatPercent(uploadedRatio)}`}
       message={fileName}
     >
-      <View style={styles.track}>
-        <ProgressBar
+      {isUploaded ? (
+        <ActivityIndicator aria-label="Import progress" color={colors.primary} />
+      ) : (
+        <View
+          accessible
+          role="progressbar"
           aria-label="Import progress"
-          progress={uploadedRatio}
-          indeterminate={isUploaded}
-          style={styles.bar}
-        />
-      </View>
+          aria-valuenow={Math.round(uploadedRatio * 100)}
+          style={styles.track}
+        >
+          <MeterBar ratio={uploadedRatio} tone="ok" />
+        </View>
+      )}
     </EmptyView>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { alignSelf: 'stretch', height: spacing.sm },
-  bar: { height: spacing.sm, borderRadius: radii.pill },
+  track: { alignSelf: 'stretch' },
 });
