@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import { watchBrowserConsole } from './browserConsole';
 import { URLS } from './environment';
 
 export { expect };
@@ -20,10 +21,10 @@ export const test = base.extend({
   /** The server that `openPhone` connects to. */
   apiUrl: [URLS.api, { option: true }],
 
-  /** Opens `url` on a device of its own. An uncaught error in the page fails the test. */
+  /** Opens `url` on a device of its own. An uncaught error or a console warning fails the test. */
   openDevice: async ({ browser, apiUrl }, provide) => {
     const contexts = [];
-    const pageErrors = [];
+    const consoleProblems = [];
     await provide(async (url, session, contextOptions) => {
       const context = await browser.newContext({
         storageState: createStorageState(url, apiUrl, session),
@@ -31,12 +32,12 @@ export const test = base.extend({
       });
       contexts.push(context);
       const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error));
+      watchBrowserConsole(page, (problem) => consoleProblems.push(problem));
       await page.goto(url);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
-    expect(pageErrors).toEqual([]);
+    expect(consoleProblems, 'browser console').toEqual([]);
   },
 
   /** `openPhone(session)` opens the phone app's preview, signed in if a session is given. */
