@@ -66,7 +66,23 @@ describe('a press on a message alert', () => {
 
     await act(() => roundRuntime.handleAlertPress(id));
 
-    expect(await screen.findByText('Please close the gap')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Message the staff')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Hole', 'Score', 'Enter scores'],
+    ['Messages', 'Score', 'Enter scores'],
+    ['Hole', 'Round menu', 'Heron Lakes'],
+  ])('on the %s tab closes what "%s" opened', async (tab, buttonName, dialogLabel) => {
+    const { id } = addMockMessage();
+    const { roundRuntime } = await renderRound({ tab });
+    await pressControl(buttonName);
+    await screen.findByLabelText(dialogLabel);
+
+    await act(() => roundRuntime.handleAlertPress(id));
+
+    expect(await screen.findByLabelText('Message the staff')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(dialogLabel)).toBeNull();
   });
 
   it('opens Messages when it starts the app', async () => {
@@ -75,7 +91,7 @@ describe('a press on a message alert', () => {
 
     await restartPhoneApp(services, ({ roundRuntime }) => roundRuntime.handleAlertPress(id));
 
-    expect(await screen.findByText('Please close the gap')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Message the staff')).toBeOnTheScreen();
   });
 });
 

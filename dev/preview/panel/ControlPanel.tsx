@@ -3,12 +3,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Wordmark } from '@/components/brand';
-import { Card, Chip, EmptyView, Notice, Row } from '@/components/common';
-import { useRoundRuntime } from '@/hooks/useRoundClient';
+import { Card, Chip, EmptyView, Row } from '@/components/common';
 import { useRoundRouting } from '@/hooks/useRoundRouting';
 import { spacing } from '@/theme';
 
 import type { PreviewPhone } from '../previewPhone';
+import AlertNotice from './AlertNotice';
 import DeviceControls from './DeviceControls';
 import PositionCard from './PositionCard';
 
@@ -17,7 +17,6 @@ interface ControlPanelProps {
 }
 
 export default function ControlPanel({ phone }: ControlPanelProps): ReactElement {
-  const runtime = useRoundRuntime();
   const { isRestored } = useRoundRouting();
   const { alerts } = useStore(phone.alertStore);
 
@@ -27,20 +26,8 @@ export default function ControlPanel({ phone }: ControlPanelProps): ReactElement
         <Wordmark size={32} />
         <Chip label="Phone preview" tone="neutral" />
       </Row>
-      {alerts.map(({ id, title, body, canAcknowledge }) => (
-        <Notice
-          key={id}
-          tone="warning"
-          icon="bell-ring"
-          title={title}
-          action={
-            canAcknowledge
-              ? { label: 'Acknowledge', onPress: () => runtime.handleAcknowledgement(id) }
-              : undefined
-          }
-        >
-          {body}
-        </Notice>
+      {alerts.map((alert) => (
+        <AlertNotice key={alert.id} alert={alert} />
       ))}
       <Card style={styles.position}>
         {isRestored ? (

@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, Row, Text, Touchable } from '@/components/common';
+import { useLayoutHeight } from '@/components/common/useLayoutHeight';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 import { convertDistance, type DistanceUnit, formatCount } from '@/utils';
 
 import HazardIcon from './HazardIcon';
 import HazardsDialog from './HazardsDialog';
 import { describeHazard, formatHazardName } from './hazardWording';
-import { useLayoutHeight } from './useLayoutHeight';
 
 interface HazardListProps {
   /** Nearest first. */

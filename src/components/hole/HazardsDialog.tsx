@@ -14,6 +14,9 @@ interface HazardsDialogProps {
   onDismiss: () => void;
 }
 
+/** Larger figures would outgrow their columns. */
+const MAX_CELL_FONT_SCALE = 1.1;
+
 export default function HazardsDialog({
   hazards,
   unit,
@@ -24,6 +27,7 @@ export default function HazardsDialog({
       variant="headlineSmall"
       value={convertDistance(meters, unit)}
       unit={DISTANCE_UNIT_SYMBOLS[unit]}
+      maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
       style={styles.cell}
     />
   );
@@ -32,7 +36,13 @@ export default function HazardsDialog({
     <Dialog title="Hazards ahead" onDismiss={onDismiss}>
       <Row aria-hidden justify="flex-end">
         {['Reach', 'Carry'].map((title) => (
-          <Text key={title} variant="overline" color="onSurfaceVariant" style={styles.cell}>
+          <Text
+            key={title}
+            variant="overline"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            style={styles.cell}
+          >
             {title}
           </Text>
         ))}
@@ -58,5 +68,5 @@ export default function HazardsDialog({
 
 const styles = StyleSheet.create({
   name: { flex: 1 },
-  cell: { minWidth: 60, textAlign: 'right' },
+  cell: { minWidth: 64, textAlign: 'right' },
 });

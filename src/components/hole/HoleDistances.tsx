@@ -13,6 +13,7 @@ import type { DistanceUnit } from '@/utils';
 import DistanceCard from './DistanceCard';
 import HazardList from './HazardList';
 import PositionStatusCard from './PositionStatusCard';
+import ResetOnBlur from './ResetOnBlur';
 
 interface HoleDistancesProps {
   hole: Hole;
@@ -47,7 +48,11 @@ export default function HoleDistances({
         unit={unit}
         isFromTee={origin.isTee}
       />
-      {hazards.length > 0 && <HazardList hazards={hazards} unit={unit} />}
+      {hazards.length > 0 && (
+        <ResetOnBlur>
+          <HazardList hazards={hazards} unit={unit} />
+        </ResetOnBlur>
+      )}
     </>
   );
 }

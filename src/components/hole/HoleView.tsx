@@ -1,18 +1,22 @@
 import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Hole } from '@/api/generated';
+import type { Hole, Message } from '@/api/generated';
 import { ChallengeChip } from '@/components/challenge';
 import { BottomInsetContext } from '@/components/common';
+import { useLayoutHeight } from '@/components/common/useLayoutHeight';
 import { useActiveRound } from '@/hooks/useActiveRound';
+import { useRoundMessages } from '@/hooks/useRoundMessages';
+import { isUnread } from '@/services/round/messages';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import BrowsingPrompt from './BrowsingPrompt';
 import LiveHoleMap from './LiveHoleMap';
+import MessagePrompt from './MessagePrompt';
 import PaceBanner, { PACE_BANNER_HEIGHT } from './PaceBanner';
+import ResetOnBlur from './ResetOnBlur';
 import RoundMenu from './RoundMenu';
 import RoundPrompt from './RoundPrompt';
-import { useLayoutHeight } from './useLayoutHeight';
 
 interface HoleViewProps {
   hole: Hole;
@@ -21,16 +25,33 @@ interface HoleViewProps {
   onViewHole: (holeNumber: number) => void;
 }
 
+/** The round menu's button with its margins. A tall prompt ends below it. */
+const MENU_HEIGHT = spacing.md + MIN_TOUCH_SIZE + spacing.sm;
+
+/** A suspension has a notice of its own. */
+function needsPrompt(message: Message): boolean {
+  return isUnread(message) && message.template !== 'play_suspended';
+}
+
 /** The map and its overlays. The hole is fitted between the banner and the prompt. */
 export default function HoleView({ onViewHole, ...mapProps }: HoleViewProps): ReactElement {
   const { hole, isBrowsing } = mapProps;
-  const showsChallenge = useActiveRound().progress.status === 'playing' && !isBrowsing;
+  const { status } = useActiveRound().progress;
+  const { messages } = useRoundMessages();
+  const unreadMessage = status === 'finished' ? undefined : messages.filter(needsPrompt).at(-1);
+  const showsChallenge = status === 'playing' && !isBrowsing && !unreadMessage;
   const footerHeight = use(BottomInsetContext);
   const banner = useLayoutHeight(PACE_BANNER_HEIGHT);
   const prompt = useLayoutHeight(0);
   const topInset = spacing.md + banner.height;
   const promptBottom = footerHeight + spacing.sm;
   const bottomInset = prompt.height > 0 ? promptBottom + prompt.height : footerHeight;
+
+  function renderPrompt(): ReactElement {
+    if (isBrowsing)
+      return <BrowsingPrompt viewedHoleNumber={hole.number} onViewHole={onViewHole} />;
+    return unreadMessage ? <MessagePrompt message={unreadMessage} /> : <RoundPrompt />;
+  }
 
   return (
     <>
@@ -44,25 +65,33 @@ export default function HoleView({ onViewHole, ...mapProps }: HoleViewProps): Re
         <PaceBanner />
       </View>
       <View style={[styles.corner, { top: topInset }]}>
-        <RoundMenu onViewHole={onViewHole} />
+        <ResetOnBlur>
+          <RoundMenu onViewHole={onViewHole} />
+        </ResetOnBlur>
       </View>
       {showsChallenge && (
         <View style={[styles.corner, { bottom: bottomInset }]}>
           <ChallengeChip />
         </View>
       )}
-      <View onLayout={prompt.onLayout} style={[styles.fullWidth, { bottom: promptBottom }]}>
-        {isBrowsing ? (
-          <BrowsingPrompt viewedHoleNumber={hole.number} onViewHole={onViewHole} />
-        ) : (
-          <RoundPrompt />
-        )}
+      <View
+        style={[
+          styles.fullWidth,
+          styles.promptArea,
+          { top: topInset + MENU_HEIGHT, bottom: promptBottom },
+        ]}
+      >
+        <View onLayout={prompt.onLayout} style={styles.prompt}>
+          {renderPrompt()}
+        </View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  fullWidth: { position: 'absolute', left: spacing.md, right: spacing.md, gap: spacing.sm },
+  fullWidth: { position: 'absolute', left: spacing.md, right: spacing.md },
+  promptArea: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  prompt: { flexShrink: 1, gap: spacing.sm },
   corner: { position: 'absolute', right: spacing.md, marginVertical: spacing.md },
 });

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
-import { type ButtonProps, useActionRunner } from '@/components/common';
+import { Button, type ButtonProps, useActionRunner } from '@/components/common';
 import { useLocationAccess } from '@/hooks/useLocation';
 import type { LocationAccess } from '@/services/location/types';
 
 import PromptCard, { type PromptContent } from './PromptCard';
 
 interface LocationPromptProps {
-  /** Moves the flight on, which is a manual step without a position. */
+  /** Moves the flight on, which is a manual step without a position. Omitted before the start. */
   advanceAction?: ButtonProps;
 }
 
@@ -50,16 +50,16 @@ export default function LocationPrompt({
       ? { label: 'Use my location', onPress: () => runAction({ sendRequest: requestAccess }) }
       : { label: 'Open settings', onPress: () => runAction({ sendRequest: openSettings }) };
 
-  if (isCollapsed && advanceAction) {
-    return (
-      <PromptCard
-        primaryAction={advanceAction}
-        secondaryAction={{
-          label: 'Get distances',
-          icon: PROMPTS[access].icon,
-          onPress: () => setIsCollapsed(false),
-        }}
-      />
+  if (isCollapsed) {
+    const expandAction = {
+      label: 'Get distances',
+      icon: PROMPTS[access].icon,
+      onPress: () => setIsCollapsed(false),
+    };
+    return advanceAction ? (
+      <PromptCard primaryAction={advanceAction} secondaryAction={expandAction} />
+    ) : (
+      <Button variant="floating" {...expandAction} />
     );
   }
   return (
@@ -67,7 +67,7 @@ export default function LocationPrompt({
       content={PROMPTS[access]}
       primaryAction={enableAction}
       secondaryAction={advanceAction}
-      onCollapse={advanceAction && (() => setIsCollapsed(true))}
+      onCollapse={() => setIsCollapsed(true)}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -35,17 +35,19 @@ export default function PromptCard({
   onCollapse,
 }: PromptCardProps): ReactElement {
   return (
-    <Card style={!content && styles.compact}>
+    <Card style={content ? styles.card : styles.compact}>
       {content && (
-        <Row gap="md" align="flex-start">
-          <IconCircle icon={content.icon} size={44} />
-          <Column flex={1} aria-live="polite">
-            <Text variant="headlineSmall" headingLevel={2} style={onCollapse && styles.title}>
-              {content.title}
-            </Text>
-            <Text color="onSurfaceVariant">{content.message}</Text>
+        <ScrollView tabIndex={0} alwaysBounceVertical={false}>
+          <Column gap="xs" aria-live="polite">
+            <Row style={onCollapse && styles.collapsibleHeading}>
+              <IconCircle icon={content.icon} size={32} />
+              <Text variant="headlineSmall" headingLevel={2} style={styles.title}>
+                {content.title}
+              </Text>
+            </Row>
+            <Text>{content.message}</Text>
           </Column>
-        </Row>
+        </ScrollView>
       )}
       <Row wrap>
         <Button {...primaryAction} style={styles.action} />
@@ -66,8 +68,11 @@ export default function PromptCard({
 }
 
 const styles = StyleSheet.create({
+  // With large text on a small phone, the content scrolls and the buttons stay visible.
+  card: { flexShrink: 1 },
   compact: { padding: spacing.sm, borderRadius: spacing.xxxl },
-  title: { marginRight: spacing.xxl },
-  action: { flexGrow: 1, minWidth: '45%' },
-  collapseButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  collapsibleHeading: { marginRight: spacing.xxxl },
+  title: { flex: 1 },
+  action: { flexGrow: 1, paddingHorizontal: spacing.md },
+  collapseButton: { position: 'absolute', top: spacing.sm, right: spacing.xs },
 });

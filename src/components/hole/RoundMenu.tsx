@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { CountBadge, Menu, type MenuItem, useActionRunner } from '@/components/common';
 import MapButton from '@/components/map/MapButton';
+import { hasFlightStarted } from '@/components/round/hasFlightStarted';
 import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
 import { useLocationAccess } from '@/hooks/useLocation';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
@@ -29,7 +30,7 @@ export default function RoundMenu({ onViewHole }: RoundMenuProps): ReactElement 
 
   const isFinished = progress.status === 'finished';
   const canTrack = flight.deviceRole !== 'primary' && access === 'granted' && !isFinished;
-  const canFinish = progress.holeLogs.length > 0 && !isFinished;
+  const canFinish = hasFlightStarted(progress) && !isFinished;
   const syncDescription = deadLetterSummary ?? pendingSummary;
 
   const items = compact<MenuItem | false>([

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, useActionRunner } from '@/components/common';
+import { hasFlightStarted } from '@/components/round/hasFlightStarted';
 import { useActiveRound, useRoundActions, useTrackingStatus } from '@/hooks/useActiveRound';
 import { useLocationAccess } from '@/hooks/useLocation';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -38,7 +39,7 @@ export default function RoundPrompt(): ReactElement | null {
   const { access } = useLocationAccess();
   const trackingStopMessage = TRACKING_STOP_MESSAGES[useTrackingStatus()];
   const runAction = useActionRunner();
-  const exitAction = progress.holeLogs.length > 0 ? finishAction : undefined;
+  const exitAction = hasFlightStarted(progress) ? finishAction : undefined;
 
   if (progress.status === 'finished') {
     return (

@@ -78,6 +78,11 @@ describe('describePace', () => {
       { title: 'Tee time in 12 min' },
     ],
     [
+      'asks a flight that is still waiting 10 minutes after its tee time',
+      { progress: WAITING, teeTime: NOW - 10 * MS_PER_MINUTE },
+      { title: 'Already playing?' },
+    ],
+    [
       'gives the end of the halfway break',
       { progress: { holeLogs: [{ holeNumber: 10, breakEndsAt: NOW + 8 * MS_PER_MINUTE }] } },
       { title: 'Halfway break', detail: 'Be on the 10th tee by 9:48' },

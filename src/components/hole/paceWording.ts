@@ -2,6 +2,7 @@ import { getPaceStatus, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 
 import type { FlightPace } from '@/api/generated';
 import { type IconName, PACE_APPEARANCES } from '@/components/common';
+import { hasFlightStarted } from '@/components/round/hasFlightStarted';
 import type { ActiveRound } from '@/hooks/useActiveRound';
 import type { Tone } from '@/theme';
 import {
@@ -32,6 +33,8 @@ export interface PaceBannerContent {
 }
 
 const MAX_DATA_AGE_MS = 2 * MS_PER_MINUTE;
+/** This long after the tee time, a waiting flight has probably started without being detected. */
+const OVERDUE_START_MS = 10 * MS_PER_MINUTE;
 
 function describeStaleData({ syncedAt, now }: PaceBannerState): string | null {
   const isStale = syncedAt !== null && now - syncedAt > MAX_DATA_AGE_MS;
@@ -47,6 +50,14 @@ function describeConnection({ isOnline, pendingSummary }: PaceBannerState): stri
 
 function describeWaiting({ round, now }: PaceBannerState): PaceBannerContent {
   const { teeTime, startHole } = round.flight.plan;
+  if (now - teeTime >= OVERDUE_START_MS) {
+    return {
+      ...PACE_APPEARANCES.waiting,
+      title: 'Already playing?',
+      detail: 'Tap Tee off to start your clock',
+    };
+  }
+
   const remainingMinutes = Math.ceil((teeTime - now) / MS_PER_MINUTE);
   return {
     ...PACE_APPEARANCES.waiting,
@@ -136,7 +147,7 @@ export function getPaceFigure({
   deltaMin,
 }: PaceBannerState): { value: string; unit: string } | null {
   if (suspension) return null;
-  return progress.holeLogs.length > 0
+  return hasFlightStarted(progress)
     ? { value: formatDelta(deltaMin), unit: 'min' }
     : { value: formatClockTime(flight.plan.teeTime, flight.utcOffsetMinutes), unit: '' };
 }

@@ -1,5 +1,6 @@
 import { type ButtonProps, useActionRunner } from '@/components/common';
 import type { ConfirmOptions } from '@/components/common/overlays/feedbackContext';
+import { hasFlightStarted } from '@/components/round/hasFlightStarted';
 import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
 import { useServices } from '@/hooks/useServices';
 
@@ -19,7 +20,7 @@ export function useFlightCommands(): FlightCommands {
   const actions = useRoundActions();
   const { feedback } = useServices();
   const runAction = useActionRunner();
-  const hasStarted = progress.holeLogs.length > 0;
+  const hasStarted = hasFlightStarted(progress);
   const nextHole = findRelativeHole(holes, currentHole, 1);
 
   function runCommand(command: () => Promise<void>, confirmation?: ConfirmOptions): void {

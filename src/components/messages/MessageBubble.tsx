@@ -4,7 +4,13 @@ import { StyleSheet } from 'react-native';
 import { Column, Icon, Row, SurfaceColorContext, Text } from '@/components/common';
 import { radii, spacing, useAppTheme } from '@/theme';
 
-import { formatMessageCaption, type ThreadMessage, type ThreadViewer } from './messageWording';
+import {
+  formatMessageCaption,
+  formatMessageText,
+  formatSenderName,
+  type ThreadMessage,
+  type ThreadViewer,
+} from './messageWording';
 
 interface MessageBubbleProps {
   message: ThreadMessage;
@@ -44,7 +50,7 @@ export default function MessageBubble({
           <Row gap="xs">
             <Icon name="shield-account" size={14} color={tones.ok.text} />
             <Text variant="overline" tone="ok">
-              {message.senderRole === 'organiser' ? 'Organiser' : 'Marshal'}
+              {formatSenderName(message)}
             </Text>
           </Row>
         )}
@@ -53,7 +59,7 @@ export default function MessageBubble({
           variant={viewer === 'golfer' ? 'bodyLarge' : 'bodyMedium'}
           color={isOutgoing ? 'onPrimary' : 'onSurface'}
         >
-          {message.body ?? 'This message was deleted'}
+          {formatMessageText(message)}
         </Text>
         {Boolean(actions) && (
           <Column gap="sm" style={styles.actions}>

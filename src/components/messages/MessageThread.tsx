@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { Column } from '@/components/common';
+import { Button, Column } from '@/components/common';
 
 import MessageBubble from './MessageBubble';
 import type { ThreadMessage, ThreadViewer } from './messageWording';
@@ -14,16 +14,27 @@ interface MessageThreadProps {
   renderActions?: (message: ThreadMessage) => ReactNode;
 }
 
-/** Does not scroll: place it in a `ThreadScrollView`. */
+const PAGE_SIZE = 30;
+
+/** Shows the latest page at first. It does not scroll: place it in a `ThreadScrollView`. */
 export default function MessageThread({
   messages,
   viewer,
   utcOffsetMinutes,
   renderActions,
 }: MessageThreadProps): ReactElement {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+
   return (
     <Column role="log" aria-label="Messages" aria-live="polite" gap="sm">
-      {messages.map((message) => (
+      {messages.length > visibleCount && (
+        <Button
+          variant="text"
+          label="Show earlier messages"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+      {messages.slice(-visibleCount).map((message) => (
         <MessageBubble
           key={message.id}
           message={message}

@@ -8,6 +8,15 @@ export type ThreadViewer = 'golfer' | 'staff';
 
 const SKIP_ANSWER_LABELS = { accepted: 'Accepted', declined: 'Declined' };
 
+/** Golfers are not told which member of staff wrote. */
+export function formatSenderName({ senderRole }: Message): string {
+  return senderRole === 'organiser' ? 'Organiser' : 'Marshal';
+}
+
+export function formatMessageText({ body }: Message): string {
+  return body ?? 'This message was deleted';
+}
+
 function describeDelivery(
   { senderRole, ackAt, skipHoleNumber, skipAnswer }: Message,
   viewer: ThreadViewer,

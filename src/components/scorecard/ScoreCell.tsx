@@ -12,28 +12,30 @@ import ScoreMark from './ScoreMark';
 interface ScoreCellProps {
   score: HoleScore;
   rowHeight: number;
-  /** A wide cell names the putts and adds the penalties. */
-  isWide: boolean;
+  /** A single column names the putts and adds the penalties. */
+  columnCount: number;
 }
 
 const MARK_SIZE_RATIO = 0.88;
 const MAX_MARK_SIZE = 30;
 const MIN_STACKED_ROW_HEIGHT = 25;
 const ICON_SIZE = 12;
+/** An event flight has a sixth column after a withdrawal, which leaves no room beside the marks. */
+const MAX_DETAILED_COLUMN_COUNT = 5;
 
-export default function ScoreCell({ score, rowHeight, isWide }: ScoreCellProps): ReactElement {
+export default function ScoreCell({ score, rowHeight, columnCount }: ScoreCellProps): ReactElement {
   const { colors, tones } = useAppTheme();
   const { putts, penalties, isLocked } = score;
   const fairway = getRecordedFairway(score);
   const icon = isLocked ? 'lock' : fairway && FAIRWAY_APPEARANCES[fairway].icon;
   const narrowStyle = rowHeight >= MIN_STACKED_ROW_HEIGHT ? styles.stacked : styles.inline;
+  const isWide = columnCount === 1;
+  const markSize = Math.min(MAX_MARK_SIZE, Math.round(rowHeight * MARK_SIZE_RATIO));
+  if (columnCount > MAX_DETAILED_COLUMN_COUNT) return <ScoreMark score={score} size={markSize} />;
 
   return (
     <View style={styles.cell}>
-      <ScoreMark
-        score={score}
-        size={Math.min(MAX_MARK_SIZE, Math.round(rowHeight * MARK_SIZE_RATIO))}
-      />
+      <ScoreMark score={score} size={markSize} />
       <View style={isWide ? styles.wide : narrowStyle}>
         <View style={styles.icon}>
           {icon && (

@@ -1,9 +1,10 @@
 import type { CardHole } from '@fairpace/domain';
 import { clamp, sortBy } from 'es-toolkit';
-import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Scorecard } from '@/api/generated';
+import { useLayoutHeight } from '@/components/common/useLayoutHeight';
 
 import { listPlayerColumns } from './playerColumns';
 import ScorecardHeaderRow from './ScorecardHeaderRow';
@@ -20,7 +21,8 @@ interface ScorecardGridProps {
 const HOLES_PER_NINE = 9;
 const MIN_ROW_HEIGHT = 18;
 const MAX_ROW_HEIGHT = 64;
-const TOTAL_ROW_HEIGHT = 44;
+/** The marks grow with their rows. Beyond this scale, those of neighbouring players would touch. */
+const MAX_ROW_FONT_SCALE = 1.6;
 
 /** Eighteen holes read like a printed card, whatever the starting hole. Nine are in playing order. */
 function listRows(holes: CardHole[]): (CardHole | 'out' | 'in')[] {
@@ -34,24 +36,36 @@ function listRows(holes: CardHole[]): (CardHole | 'out' | 'in')[] {
   ];
 }
 
-/** The whole card, with rows that share the height of its parent. */
+/** The whole card, with rows that share the height of its parent. They scroll if they do not fit. */
 export default function ScorecardGrid({
   scorecard,
   ownRoundId,
   currentHoleNumber,
   onHolePress,
 }: ScorecardGridProps): ReactElement {
-  const [availableHeight, setAvailableHeight] = useState(0);
+  const scrollView = useRef<ScrollView>(null);
+  const { height: availableHeight, onLayout } = useLayoutHeight(0);
+  const minRowHeight =
+    MIN_ROW_HEIGHT * clamp(useWindowDimensions().fontScale, 1, MAX_ROW_FONT_SCALE);
   const columns = listPlayerColumns(scorecard.players, ownRoundId);
   const rows = listRows(columns[0]?.card.holes ?? []);
-  const rowHeight = clamp(availableHeight / rows.length, MIN_ROW_HEIGHT, MAX_ROW_HEIGHT);
+  const rowHeight = clamp(availableHeight / rows.length, minRowHeight, MAX_ROW_HEIGHT);
+  const currentIndex = rows.findIndex(
+    (row) => typeof row !== 'string' && row.number === currentHoleNumber,
+  );
+
+  useEffect(() => {
+    const y = Math.max(0, (currentIndex + 1) * rowHeight - availableHeight);
+    scrollView.current?.scrollTo({ y, animated: false });
+  }, [currentIndex, rowHeight, availableHeight]);
 
   return (
     <>
       <ScorecardHeaderRow columns={columns} />
       <ScrollView
+        ref={scrollView}
         alwaysBounceVertical={false}
-        onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
+        onLayout={onLayout}
         style={[styles.rows, { maxHeight: rows.length * MAX_ROW_HEIGHT }]}
       >
         {rows.map((row) =>
@@ -69,7 +83,7 @@ export default function ScorecardGrid({
           ),
         )}
       </ScrollView>
-      <ScorecardTotalRow section="total" columns={columns} height={TOTAL_ROW_HEIGHT} />
+      <ScorecardTotalRow section="total" columns={columns} />
     </>
   );
 }

@@ -65,7 +65,7 @@ export default function ScorecardHoleRow({
         strokeIndex={renderHoleDetail(hole.strokeIndex)}
         players={players}
         renderPlayer={({ score }) => (
-          <ScoreCell score={score} rowHeight={height} isWide={players.length === 1} />
+          <ScoreCell score={score} rowHeight={height} columnCount={players.length} />
         )}
       />
     </Touchable>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common';
-import { type ColorName, type TextVariant, useAppTheme } from '@/theme';
+import { type ColorName, spacing, type TextVariant, useAppTheme } from '@/theme';
 import { formatScoreToPar, MISSING_VALUE } from '@/utils';
 
 import type { PlayerColumn } from './playerColumns';
@@ -14,7 +14,8 @@ const TITLES = { out: 'Out', in: 'In', total: 'Total' };
 interface ScorecardTotalRowProps {
   section: keyof typeof TITLES;
   columns: PlayerColumn[];
-  height: number;
+  /** Omitted for the total, which is as tall as its content. */
+  height?: number;
 }
 
 type PlayerTotals = PlayerColumn & { totals: RoundTotals };
@@ -73,11 +74,21 @@ export default function ScorecardTotalRow({
       par={renderText(players[0]?.totals.par)}
       players={players}
       renderPlayer={isTotal ? renderTotal : renderSubtotal}
-      style={[{ height }, !isTotal && { backgroundColor: colors.surfaceVariant }]}
+      style={isTotal ? styles.total : { height, backgroundColor: colors.surfaceVariant }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  gross: { flexDirection: 'row', alignItems: 'baseline', gap: 2, marginBottom: -3 },
+  total: { minHeight: 48, paddingBottom: spacing.xs },
+  // In a narrow column, the score to par wraps below the strokes.
+  gross: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: 2,
+    marginBottom: -3,
+    paddingHorizontal: 2,
+  },
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { Linking } from 'react-native';
 
 import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
@@ -6,6 +7,7 @@ import { applyMockInputs } from '../../../dev/mock-server/handlers/flights';
 import { addMockMessage, messageRecords } from '../../../dev/mock-server/handlers/messages';
 import { setOffline } from '../../../test/support/mockApi';
 import { renderRound } from '../../../test/support/renderApp';
+import { pressControl } from '../../../test/support/userActions';
 
 const SKIP_REQUEST = { body: 'Please move on to the next hole', skipHoleNumber: 1 };
 
@@ -58,6 +60,28 @@ it('declines a skip request that was already acknowledged', async () => {
   fireEvent.press(screen.getByText('Decline'));
 
   await waitFor(() => expect(message.skipAnswer).toBe('declined'));
+});
+
+describe('a long thread', () => {
+  beforeEach(() => {
+    for (const index of range(35))
+      addMockMessage({ senderRole: 'golfer', body: `Reply ${index}`, sentAt: index });
+  });
+
+  it('opens on its latest 30 messages', async () => {
+    await renderRound({ tab: 'Messages' });
+
+    expect(screen.getByText('Reply 5')).toBeOnTheScreen();
+    expect(screen.queryByText('Reply 4')).toBeNull();
+  });
+
+  it('shows earlier messages on request', async () => {
+    await renderRound({ tab: 'Messages' });
+
+    await pressControl('Show earlier messages');
+
+    expect(screen.getByText('Reply 0')).toBeOnTheScreen();
+  });
 });
 
 it('dials the pro shop without the trunk prefix', async () => {

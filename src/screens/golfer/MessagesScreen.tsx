@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Message } from '@/api/generated';
-import { Button, EmptyView, useActionRunner } from '@/components/common';
+import { Button, EmptyView } from '@/components/common';
 import { Screen } from '@/components/layout';
 import {
   MessageComposer,
@@ -12,10 +12,9 @@ import {
 } from '@/components/messages';
 import CallProShopButton from '@/components/round/CallProShopButton';
 import RoundOfflineNotice from '@/components/round/RoundOfflineNotice';
-import SkipRequestActions from '@/components/round/SkipRequestActions';
+import { useMessageActions } from '@/components/round/useMessageActions';
 import { useActiveRound, useRoundPolling } from '@/hooks/useActiveRound';
 import { useRoundMessages } from '@/hooks/useRoundMessages';
-import { isUnread } from '@/services/round/messages';
 import { spacing } from '@/theme';
 
 const QUICK_REPLIES: MessageDraft[] = [
@@ -29,28 +28,13 @@ const QUICK_REPLIES: MessageDraft[] = [
 export default function MessagesScreen(): ReactElement {
   useRoundPolling('messages');
   const { course, flight } = useActiveRound();
-  const { messages, sendReply, acknowledgeMessage, answerSkipRequest } = useRoundMessages();
-  const runAction = useActionRunner();
+  const { messages, sendReply } = useRoundMessages();
+  const listActions = useMessageActions();
 
-  function renderActions(message: Message): ReactElement | null {
-    if (message.skipHoleNumber !== null && message.skipAnswer === null) {
-      return (
-        <SkipRequestActions
-          holeNumber={message.skipHoleNumber}
-          onAnswer={(answer) =>
-            runAction({ sendRequest: () => answerSkipRequest(message, answer) })
-          }
-        />
-      );
-    }
-    if (!isUnread(message)) return null;
-    return (
-      <Button
-        label="Acknowledge"
-        icon="check"
-        onPress={() => runAction({ sendRequest: () => acknowledgeMessage(message.id) })}
-      />
-    );
+  function renderActions(message: Message): ReactElement[] | null {
+    const actions = listActions(message);
+    if (actions.length === 0) return null;
+    return actions.map((action) => <Button key={action.label} {...action} />);
   }
 
   return (
