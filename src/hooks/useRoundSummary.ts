@@ -1,31 +1,16 @@
-import { calculateRoundTime, summarizeRound, type Timestamp } from '@fairpace/domain';
+import { calculateRoundTime, summarizeRound } from '@fairpace/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { PlayerCard, RoundSummary, Scorecard } from '@/api/generated';
-import {
-  getRoundSummaryOptions,
-  getScorecardOptions,
-} from '@/api/generated/@tanstack/react-query.gen';
+import type { PlayerCard, RoundSummary } from '@/api/generated';
+import { getRoundSummaryOptions } from '@/api/generated/@tanstack/react-query.gen';
+import type { QueryState } from '@/components/common/states/QueryView';
 import { getServerTime } from '@/stores/clockStore';
 import { toLocalDate } from '@/utils';
 
 import { type ActiveRound, useOptionalActiveRound } from './useActiveRound';
-import { useRoundState } from './useRoundClient';
-import { useEditedScorecard } from './useScorecard';
-import { useSocketEvent } from './useSocket';
+import { useEditedCards, useStoredScorecard } from './useScorecard';
 import { useSyncedAt, useSyncStatus } from './useSyncStatus';
-
-/** The part of a query's result that `QueryView` reads. */
-interface RoundQuery<Data> {
-  data: Data | undefined;
-  dataUpdatedAt: Timestamp;
-  error: unknown;
-  refetch: () => unknown;
-}
-
-/** A deadline in the past, for the card of a player who left the flight. */
-const EXPIRED_DEADLINE = 0;
 
 /** Only the comparisons with earlier rounds need the server's `fetched` summary. */
 function createOpenRoundSummary(
@@ -58,18 +43,8 @@ function createOpenRoundSummary(
   };
 }
 
-/** The stored scorecard of the open round, if `roundId` is one of its columns. */
-function useStoredScorecard(roundId: string): Scorecard | undefined {
-  const scorecard = useRoundState(({ round }) => round?.scorecard);
-  return scorecard?.players.some((card) => card.roundId === roundId) ? scorecard : undefined;
-}
-
-function useEditedCards(flightId: string | undefined, players: PlayerCard[]): PlayerCard[] {
-  return useEditedScorecard({ flightId: flightId ?? '', players }).players;
-}
-
 /** The summary of one of the user's rounds, with unsent edits. The open round needs no signal. */
-export function useRoundSummary(roundId: string): RoundQuery<RoundSummary> {
+export function useRoundSummary(roundId: string): QueryState<RoundSummary> {
   const {
     data: fetched,
     dataUpdatedAt,
@@ -92,30 +67,4 @@ export function useRoundSummary(roundId: string): RoundQuery<RoundSummary> {
   return storedCard && syncedAt !== null
     ? { data, dataUpdatedAt: syncedAt, error: null, refetch }
     : { data, dataUpdatedAt, error, refetch };
-}
-
-/** The scorecard of the flight of `roundId`, with unsent edits. The open round needs no signal. */
-export function useRoundScorecard(roundId: string): RoundQuery<Scorecard> {
-  const summaryQuery = useRoundSummary(roundId);
-  const summary = summaryQuery.data;
-  const storedScorecard = useStoredScorecard(roundId);
-  const query = useQuery({
-    ...getScorecardOptions({ path: { flightId: summary?.flightId ?? '' } }),
-    enabled: !storedScorecard && summary?.hasLeft === false,
-  });
-  useSocketEvent('scorecard:update', ({ flightId }) => {
-    if (query.isEnabled && flightId === summary?.flightId) void query.refetch();
-  });
-  const scorecard = storedScorecard ?? query.data;
-  const players = useEditedCards(scorecard?.flightId, scorecard?.players ?? []);
-
-  if (summary?.hasLeft) {
-    const { flightId, courseName, card } = summary;
-    return {
-      ...summaryQuery,
-      data: { flightId, courseName, editDeadline: EXPIRED_DEADLINE, players: [card] },
-    };
-  }
-  const { dataUpdatedAt, error, refetch } = query.isEnabled ? query : summaryQuery;
-  return { data: scorecard && { ...scorecard, players }, dataUpdatedAt, error, refetch };
 }

@@ -1,27 +1,32 @@
 import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { Scorecard } from '@/api/generated';
+import type { PlayerCard, Scorecard } from '@/api/generated';
 import { applyScoreOperation, changesScorecard, mergeSavedEntry } from '@/services/round/scores';
 
 import { useRoundState } from './useRoundClient';
 
-/** Adds this phone's unsent and just-sent edits to a fetched scorecard of any flight. */
-export function useEditedScorecard<Card extends Pick<Scorecard, 'flightId' | 'players'>>(
-  scorecard: Card,
-): Card {
+/** Adds this phone's unsent and just-sent edits to the fetched cards of any flight. */
+export function useEditedCards(flightId: string | undefined, cards: PlayerCard[]): PlayerCard[] {
   const savedEntries = useRoundState((state) => state.savedEntries);
   const operations = useRoundState(
     useShallow(({ entries }) =>
-      entries.filter((entry) => entry.flightId === scorecard.flightId && changesScorecard(entry)),
+      entries.filter((entry) => entry.flightId === flightId && changesScorecard(entry)),
     ),
   );
-  return useMemo(() => {
-    const players = scorecard.players.map((card) =>
-      operations.reduce(applyScoreOperation, savedEntries.reduce(mergeSavedEntry, card)),
-    );
-    return { ...scorecard, players };
-  }, [scorecard, savedEntries, operations]);
+  return useMemo(
+    () =>
+      cards.map((card) =>
+        operations.reduce(applyScoreOperation, savedEntries.reduce(mergeSavedEntry, card)),
+      ),
+    [cards, savedEntries, operations],
+  );
+}
+
+/** The stored scorecard of the open round, if `roundId` is one of its columns. */
+export function useStoredScorecard(roundId: string): Scorecard | undefined {
+  const scorecard = useRoundState(({ round }) => round?.scorecard);
+  return scorecard?.players.some((card) => card.roundId === roundId) ? scorecard : undefined;
 }
 
 /** The open round's scorecard, with the edits that are still in the outbox. */
@@ -32,5 +37,5 @@ export function useScorecard(): Scorecard {
   if (current && current !== latest) setLatest(current);
   const scorecard = current ?? latest;
   if (!scorecard) throw new Error('useScorecard must be called while a round is open');
-  return useEditedScorecard(scorecard);
+  return { ...scorecard, players: useEditedCards(scorecard.flightId, scorecard.players) };
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { FlightsAhead } from '@/api/generated';
 import { Column } from '@/components/common';
+import { hasFlightStarted } from '@/components/round/hasFlightStarted';
 import { useActiveRound } from '@/hooks/useActiveRound';
 import { useRoundPace } from '@/hooks/useRoundPace';
 
@@ -19,7 +20,7 @@ export default function FlightQueue({
 }: FlightQueueProps): ReactElement {
   const round = useActiveRound();
   const { deltaMin } = useRoundPace(round);
-  const hasStarted = round.progress.holeLogs.length > 0;
+  const hasStarted = hasFlightStarted(round.progress);
 
   return (
     <Column role="list" aria-label="Flights">

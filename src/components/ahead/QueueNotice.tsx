@@ -20,7 +20,8 @@ export default function QueueNotice({
   const { delayCause, nextTeeWaitMinutes } = flightsAhead.pace;
   const delaySource = describeDelaySource(flightsAhead);
   const tone = delayCause === 'own_pace' ? 'warning' : 'info';
-  if (nextTeeWaitMinutes === null || nextHoleNumber === undefined)
+  const hasFlightAhead = flightsAhead.flights.length > 0;
+  if (!hasFlightAhead || nextTeeWaitMinutes === null || nextHoleNumber === undefined)
     return delaySource === null ? null : <Notice tone={tone}>{delaySource}</Notice>;
 
   const teeName = `the ${formatOrdinal(nextHoleNumber)} tee`;

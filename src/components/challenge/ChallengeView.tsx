@@ -53,7 +53,7 @@ export default function ChallengeView({
       {...screenProps}
       title={isStrokeEvent ? 'Leaderboard' : 'Fairway challenge'}
       subtitle={event?.name ?? courseName}
-      trailing={<LeaderboardSponsor flightId={flightId} height={screenProps.onBack ? 20 : 28} />}
+      trailing={<LeaderboardSponsor flightId={flightId} />}
     >
       {isStrokeEvent && ranking && totals.thru > 0 && (
         <Card>

@@ -1,22 +1,28 @@
 import type { ReactElement } from 'react';
 
+import type { PlayerCard } from '@/api/generated';
 import { Card } from '@/components/common';
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { useScorecard } from '@/hooks/useScorecard';
 
 import { OPEN_ROUND_RULES, rankFlight } from './flightRanking';
 import RankingRow from './RankingRow';
 
-/** The challenge between the players of the open round's flight. */
-export default function FlightRankingCard(): ReactElement | null {
-  const { roundId, flight } = useActiveRound();
-  const { players } = useScorecard();
-  if (players.length === 1) return null;
+interface FlightRankingCardProps {
+  players: PlayerCard[];
+  ownRoundId: string;
+}
 
-  const rules = { ...OPEN_ROUND_RULES, holeCount: flight.plan.holeCount };
+/** The challenge between the players of one flight outside an event. */
+export default function FlightRankingCard({
+  players,
+  ownRoundId,
+}: FlightRankingCardProps): ReactElement | null {
+  const [firstPlayer, secondPlayer] = players;
+  if (!firstPlayer || !secondPlayer) return null;
+
+  const rules = { ...OPEN_ROUND_RULES, holeCount: firstPlayer.holes.length };
   return (
     <Card isFlush title="Your flight">
-      {rankFlight(players, roundId).map((row) => (
+      {rankFlight(players, ownRoundId).map((row) => (
         <RankingRow key={row.playerNumber} row={row} rules={rules} />
       ))}
     </Card>

@@ -5,14 +5,15 @@ import { useFlightSponsors } from '@/hooks/useSponsors';
 
 interface LeaderboardSponsorProps {
   flightId: string;
-  height: number;
 }
+
+/** A larger logo leaves too little room for the title on a small phone. */
+const LOGO_HEIGHT = 20;
 
 /** For the screen header. */
 export default function LeaderboardSponsor({
   flightId,
-  height,
 }: LeaderboardSponsorProps): ReactElement | null {
   const sponsor = useFlightSponsors(flightId).find(({ isOnLeaderboard }) => isOnLeaderboard);
-  return sponsor ? <SponsorLogo sponsor={sponsor} height={height} isOnBrand /> : null;
+  return sponsor ? <SponsorLogo sponsor={sponsor} height={LOGO_HEIGHT} isOnBrand /> : null;
 }

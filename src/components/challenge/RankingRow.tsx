@@ -10,7 +10,7 @@ import { formatRankedValue } from './challengeWording';
 
 interface RankingRowProps {
   row: EventRankingRow;
-  rules: Pick<EventHeader, 'format' | 'rankingBasis' | 'holeCount'>;
+  rules: Pick<EventHeader, 'format' | 'rankingBasis'> & { holeCount: number };
 }
 
 export default function RankingRow({ row, rules }: RankingRowProps): ReactElement {
@@ -44,6 +44,6 @@ export default function RankingRow({ row, rules }: RankingRowProps): ReactElemen
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
   position: { minWidth: spacing.xxxl },
-  value: { minWidth: 40 },
+  value: { minWidth: 48 },
   name: { flexShrink: 1 },
 });

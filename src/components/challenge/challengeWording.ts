@@ -28,6 +28,12 @@ export function formatRankedValue(
   return formatScoreToPar(event.rankingBasis === 'net' ? totals.netToPar : totals.toPar);
 }
 
+/** The column title of `formatRankedValue`. */
+export function formatRankedTitle(event: Pick<EventHeader, 'format' | 'rankingBasis'>): string {
+  if (event.format === 'fairway') return 'Points';
+  return event.rankingBasis === 'net' ? 'Net to par' : 'To par';
+}
+
 /** "4 pts", "4 pts · T3", and "+2 · T3" in a stroke event. */
 export function formatChipLabel(totals: RankedTotals, ranking: EventRanking | undefined): string {
   const standing = findOwnStanding(ranking);

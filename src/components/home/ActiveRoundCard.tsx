@@ -2,9 +2,10 @@ import { getPaceStatus, summarizeRound } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
 import { Button, Card, Column, Icon, PaceStatusChip, Row, Text } from '@/components/common';
+import { hasFlightStarted } from '@/components/round/hasFlightStarted';
 import type { ActiveRound } from '@/hooks/useActiveRound';
+import { useOwnCard } from '@/hooks/useOwnCard';
 import { useRoundPace } from '@/hooks/useRoundPace';
-import { useScorecard } from '@/hooks/useScorecard';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { useAppTheme } from '@/theme';
 import { formatDelta } from '@/utils';
@@ -28,9 +29,9 @@ export default function ActiveRoundCard({ round }: ActiveRoundCardProps): ReactE
   const navigation = useRootNavigation();
   const { now, deltaMin } = useRoundPace(round);
   const { roundId, flight, holes, currentHole, progress } = round;
-  const card = useScorecard().players.find((player) => player.roundId === roundId);
+  const totals = summarizeRound(useOwnCard());
 
-  const hasStarted = progress.holeLogs.length > 0;
+  const hasStarted = hasFlightStarted(progress);
   const isFinished = progress.status === 'finished';
   const holeIndex = holes.findIndex(({ number }) => number === currentHole.number);
   const action = isFinished
@@ -57,11 +58,7 @@ export default function ActiveRoundCard({ round }: ActiveRoundCardProps): ReactE
         <Text variant="headlineMedium" color="onBrand" headingLevel={2} numberOfLines={2}>
           {flight.event?.name ?? flight.courseName}
         </Text>
-        {card && (
-          <Text color="onBrandVariant">
-            {describeActiveRound(round, summarizeRound(card), now)}
-          </Text>
-        )}
+        <Text color="onBrandVariant">{describeActiveRound(round, totals, now)}</Text>
       </Column>
       {!isFinished && (
         <HoleProgressBar holeCount={holes.length} currentIndex={hasStarted ? holeIndex : -1} />

@@ -1,6 +1,7 @@
 import type { RoundTotals, Timestamp } from '@fairpace/domain';
 
 import type { PastRound } from '@/api/generated';
+import { hasFlightStarted } from '@/components/round/hasFlightStarted';
 import type { ActiveRound } from '@/hooks/useActiveRound';
 import {
   formatFlightStart,
@@ -29,7 +30,7 @@ export function describeActiveRound(
   const score = thru > 0 && `${formatScoreToPar(toPar)} after ${thru}`;
   const code = `Flight ${flight.code}`;
   if (progress.status === 'finished') return joinDetails(score, code);
-  if (progress.holeLogs.length === 0)
+  if (!hasFlightStarted(progress))
     return joinDetails(formatFlightStart({ ...flight, ...flight.plan }, now), code);
 
   // "Hole 12 of 9" would be wrong for a flight that starts on another tee.

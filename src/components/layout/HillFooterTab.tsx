@@ -34,7 +34,7 @@ export default function HillFooterTab({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={1.1}
       >
         {tab.label}
       </Text>

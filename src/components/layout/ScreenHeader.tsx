@@ -38,7 +38,7 @@ export default function ScreenHeader({
       <StatusBar style="light" />
       {Boolean(leading) && <Row style={styles.leading}>{leading}</Row>}
       <Column flex={1} style={styles.titles}>
-        <Text variant="headlineLarge" color="onBrand" headingLevel={1} numberOfLines={1}>
+        <Text variant="headlineLarge" color="onBrand" headingLevel={1} numberOfLines={2}>
           {title}
         </Text>
         {subtitle !== undefined && (

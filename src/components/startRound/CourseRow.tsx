@@ -15,7 +15,11 @@ export default function CourseRow({ course, ...rowProps }: CourseRowProps): Reac
   return (
     <ListRow
       title={course.name}
-      subtitle={joinDetails(course.town, `${course.holeCount} holes`, `Par ${course.par}`)}
+      subtitle={joinDetails(
+        course.town,
+        `${course.holeCount}\u00A0holes`,
+        `Par\u00A0${course.par}`,
+      )}
       leading={<IconCircle icon="golf" />}
       {...rowProps}
     />

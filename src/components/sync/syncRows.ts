@@ -3,6 +3,7 @@ import { compact, groupBy } from 'es-toolkit';
 
 import { getResponseMessage } from '@/api/errors';
 import type { IconName } from '@/components/common';
+import { FAIRWAY_APPEARANCES } from '@/components/scorecard/scoreWording';
 import type { DeadLetter, OutboxEntry } from '@/services/sync/operations';
 import { isRetryable } from '@/services/sync/outbox';
 import { formatCount } from '@/utils';
@@ -16,14 +17,12 @@ export interface SyncRow {
 
 type ScoreOperation = OutboxEntry & { type: 'score' };
 
-const FAIRWAY_LABELS = { hit: 'fairway hit', left: 'missed left', right: 'missed right', na: null };
-
 function describeChanges({ strokes, putts, fairway, penalties }: ScoreChanges): string {
   const parts = compact([
     strokes === 'picked_up' && 'picked up',
     typeof strokes === 'number' && formatCount(strokes, 'stroke'),
     typeof putts === 'number' && formatCount(putts, 'putt'),
-    fairway && FAIRWAY_LABELS[fairway],
+    fairway && fairway !== 'na' && FAIRWAY_APPEARANCES[fairway].description,
     typeof penalties === 'number' && formatCount(penalties, 'penalty stroke'),
   ]);
   return parts.length > 0 ? parts.join(', ') : 'cleared';

@@ -1,23 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { ChallengeView } from '@/components/challenge';
+import { ChallengeView, FlightRankingCard } from '@/components/challenge';
 import { QueryView } from '@/components/common';
 import { Screen } from '@/components/layout';
+import { useRoundScorecard } from '@/hooks/useRoundScorecard';
 import { useRoundSummary } from '@/hooks/useRoundSummary';
 import type { RootScreenProps } from '@/navigation/types';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 
 /** The Challenge card that a round's summary opens. */
-export default function ChallengeScreen({
-  navigation,
-  route,
-}: RootScreenProps<'Challenge'>): ReactElement {
-  const query = useRoundSummary(route.params.roundId);
-  const goBack = (): void => navigation.goBack();
+export default function ChallengeScreen({ route }: RootScreenProps<'Challenge'>): ReactElement {
+  const { roundId } = route.params;
+  const query = useRoundSummary(roundId);
+  const scorecard = useRoundScorecard(roundId).data;
+  const closeScreen = useCloseScreen();
 
   if (!query.data) {
     return (
-      <Screen title="Fairway challenge" onBack={goBack}>
-        <QueryView query={query} onBack={goBack}>
+      <Screen title="Fairway challenge" onBack={closeScreen}>
+        <QueryView query={query} onBack={closeScreen}>
           {() => null}
         </QueryView>
       </Screen>
@@ -30,7 +31,11 @@ export default function ChallengeScreen({
       courseName={courseName}
       event={event}
       card={card}
-      onBack={goBack}
-    />
+      onBack={closeScreen}
+    >
+      {!event && scorecard && (
+        <FlightRankingCard players={scorecard.players} ownRoundId={roundId} />
+      )}
+    </ChallengeView>
   );
 }

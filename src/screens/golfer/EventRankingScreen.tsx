@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LeaderboardSponsor, RankingRow, RankingView } from '@/components/challenge';
-import { PagedList } from '@/components/common';
+import { LeaderboardSponsor, RankingList, RankingView } from '@/components/challenge';
 import { Screen } from '@/components/layout';
 import { useFullRanking } from '@/hooks/useEventRanking';
 import type { RootScreenProps } from '@/navigation/types';
@@ -20,19 +19,12 @@ export default function EventRankingScreen({
     <Screen
       title={event?.status === 'closed' ? 'Final result' : 'Leaderboard'}
       subtitle={event && joinDetails(event.name, formatEventFormat(event))}
-      trailing={<LeaderboardSponsor flightId={route.params.flightId} height={28} />}
+      trailing={<LeaderboardSponsor flightId={route.params.flightId} />}
       layout="fullBleed"
       onBack={closeScreen}
     >
       <RankingView query={query} isInset>
-        {(ranking) => (
-          <PagedList
-            isFlush
-            data={ranking.rows}
-            keyExtractor={(row) => String(row.playerNumber)}
-            renderItem={({ item }) => <RankingRow row={item} rules={ranking.event} />}
-          />
-        )}
+        {(ranking) => <RankingList ranking={ranking} />}
       </RankingView>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { flightRecords } from '../../../dev/mock-server/handlers/flights';
@@ -60,12 +60,23 @@ it("offers no guests in an event's flight", async () => {
   expect(screen.queryByText('Add a guest')).toBeNull();
 });
 
-it('returns to Home and stops tracking after leaving', async () => {
-  const { location } = await renderPlayers();
+describe('leaving the flight', () => {
+  async function leaveFlight() {
+    const services = await renderPlayers();
+    await pressControl('Leave flight');
+    await pressControl('Leave');
+    return services;
+  }
 
-  await pressControl('Leave flight');
-  await pressControl('Leave');
+  it('returns to Home', async () => {
+    await leaveFlight();
 
-  expect(await screen.findByText('No rounds yet')).toBeOnTheScreen();
-  expect(location.isTracking()).toBe(false);
+    expect(await screen.findByText('No rounds yet')).toBeOnTheScreen();
+  });
+
+  it('stops tracking', async () => {
+    const { location } = await leaveFlight();
+
+    await waitFor(() => expect(location.isTracking()).toBe(false));
+  });
 });

@@ -8,12 +8,11 @@ import PlayerList, { type ListedPlayer } from '@/components/players/PlayerList';
 import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
 import { useAddGuest, useRemoveGuest } from '@/hooks/useGuests';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { RootScreenProps } from '@/navigation/types';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { formatClockTime, joinDetails } from '@/utils';
 
-export default function FlightPlayersScreen({
-  navigation,
-}: RootScreenProps<'FlightPlayers'>): ReactElement {
+export default function FlightPlayersScreen(): ReactElement {
+  const closeScreen = useCloseScreen();
   const { flight, course } = useActiveRound();
   const { leaveRound } = useRoundActions();
   const isOnline = useIsOnline();
@@ -67,7 +66,7 @@ export default function FlightPlayersScreen({
         flight.event?.name ?? flight.courseName,
         `Tee time ${formatClockTime(flight.plan.teeTime, flight.utcOffsetMinutes)}`,
       )}
-      onBack={() => navigation.goBack()}
+      onBack={closeScreen}
     >
       <FlightCodeCard flight={flight} />
       {!isOnline && !flight.event && (

@@ -41,6 +41,15 @@ it('says when no flight is ahead', async () => {
   expect(await screen.findByText('Nobody in front of you')).toBeOnTheScreen();
 });
 
+it('forecasts no wait without a flight ahead', async () => {
+  flightRecords.flight.pace.nextTeeWaitMinutes = 0;
+
+  await renderRound({ tab: 'FlightsAhead' });
+
+  await screen.findByText('Nobody in front of you');
+  expect(screen.queryByText(/No wait expected/)).toBeNull();
+});
+
 it('offers a retry after an error', async () => {
   failRoute('get', '/flights/ahead', 500, 'internal_error');
 

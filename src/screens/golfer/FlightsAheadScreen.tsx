@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 
 import FlightQueue from '@/components/ahead/FlightQueue';
 import QueueNotice from '@/components/ahead/QueueNotice';
-import { EmptyView, QueryView } from '@/components/common';
+import { EmptyView, QueryView, Text } from '@/components/common';
 import { findRelativeHole } from '@/components/hole/holeSequence';
 import { Screen } from '@/components/layout';
 import { useActiveRound } from '@/hooks/useActiveRound';
 import { useFlightsAhead } from '@/hooks/useFlightsAhead';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { formatCount } from '@/utils';
 
@@ -14,6 +15,7 @@ export default function FlightsAheadScreen(): ReactElement {
   const navigation = useRootNavigation();
   const { flight, holes, currentHole } = useActiveRound();
   const query = useFlightsAhead(flight.id);
+  const { pendingSummary } = useSyncStatus();
   const flightCount = query.data?.flights.length;
 
   return (
@@ -24,7 +26,7 @@ export default function FlightsAheadScreen(): ReactElement {
       }
       hasHillFooter
     >
-      <QueryView query={query}>
+      <QueryView query={query} pendingSummary={pendingSummary ?? undefined}>
         {(flightsAhead) => (
           <>
             <QueueNotice
@@ -32,7 +34,7 @@ export default function FlightsAheadScreen(): ReactElement {
               nextHoleNumber={findRelativeHole(holes, currentHole, 1)?.number}
             />
             <FlightQueue flightsAhead={flightsAhead} />
-            {flightCount === 0 && (
+            {flightCount === 0 ? (
               <EmptyView
                 illustration="flag"
                 title="Nobody in front of you"
@@ -43,6 +45,11 @@ export default function FlightsAheadScreen(): ReactElement {
                   onPress: () => navigation.navigate('Round', { screen: 'Hole' }),
                 }}
               />
+            ) : (
+              <Text variant="bodySmall" color="onSurfaceVariant" align="center">
+                A gap of 0 is one tee interval. Above 0 there is room to catch up; below 0 the
+                flights are close together.
+              </Text>
             )}
           </>
         )}

@@ -15,6 +15,10 @@ import { failRoute, setOffline } from '../../../test/support/mockApi';
 import { renderPhoneApp } from '../../../test/support/renderApp';
 import { startRound } from '../../../test/support/testServices';
 
+function createPastRounds(roundCount) {
+  return range(roundCount).map((index) => createMockPastRound({ id: `past-${index}` }));
+}
+
 async function renderHomeDuringRound() {
   applyMockInputs([{ type: 'tee_off', at: Date.now() }]);
   const { roundRuntime } = await renderPhoneApp({
@@ -40,8 +44,17 @@ it('shows the average score to one decimal', async () => {
   expect(await screen.findByText('86.4')).toBeOnTheScreen();
 });
 
+it('loads only the first page of rounds', async () => {
+  pastRoundRecords.rounds = createPastRounds(25);
+
+  await renderPhoneApp();
+
+  await screen.findByText('Past rounds');
+  expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(10);
+});
+
 it('loads the next page of rounds on request', async () => {
-  pastRoundRecords.rounds = range(11).map((index) => createMockPastRound({ id: `past-${index}` }));
+  pastRoundRecords.rounds = createPastRounds(11);
   await renderPhoneApp();
 
   await userEvent.press(await screen.findByRole('button', { name: 'Show more', busy: false }));
@@ -59,7 +72,7 @@ it('shows the round in play when the past rounds fail to load', async () => {
   expect(screen.getByText('Hole 1 of 18 · +1 after 1 · Flight K7M2QX')).toBeOnTheScreen();
 });
 
-it('lists a round once its finish is sent', async () => {
+it('moves a round to the past rounds once its finish is sent', async () => {
   const { finishRound } = await renderHomeDuringRound();
   await screen.findByText('Enjoy your round');
   pastRoundRecords.rounds = [createMockPastRound({ id: 'round-1' })];
@@ -67,6 +80,16 @@ it('lists a round once its finish is sent', async () => {
   await act(finishRound);
 
   expect(await screen.findByText('9/14 fairways')).toBeOnTheScreen();
+  expect(screen.queryByText('Round finished')).toBeNull();
+});
+
+it('keeps the card of a round that was finished without signal', async () => {
+  const { finishRound } = await renderHomeDuringRound();
+  act(() => setOffline());
+
+  await act(finishRound);
+
+  expect(await screen.findByText('View summary')).toBeOnTheScreen();
 });
 
 it('leads from an unsent change to the list of unsent changes', async () => {

@@ -36,11 +36,13 @@ export default function HomeScreen(): ReactElement {
   const pastRounds = (query.data ?? []).filter(
     ({ id }) => id !== activeRound?.roundId || activeRound.progress.status === 'finished',
   );
+  // A finished round keeps its card until the server lists it.
+  const showsActiveRound = activeRound && pastRounds.every(({ id }) => id !== activeRound.roundId);
 
   const header = (
     <>
       <HomeGreeting />
-      {activeRound && <ActiveRoundCard round={activeRound} />}
+      {showsActiveRound && <ActiveRoundCard round={activeRound} />}
       <SyncNotice />
       <StaffAccessCard />
       <QueryView

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { ChallengeView, FlightRankingCard } from '@/components/challenge';
 import { useActiveRound } from '@/hooks/useActiveRound';
 import { useOwnCard } from '@/hooks/useOwnCard';
+import { useScorecard } from '@/hooks/useScorecard';
 
 /** The Challenge card of the open round, above the round's footer. */
 export default function LiveChallengeScreen(): ReactElement {
-  const { flight, currentHole, progress } = useActiveRound();
+  const { roundId, flight, currentHole, progress } = useActiveRound();
+  const { players } = useScorecard();
   const card = useOwnCard();
   return (
     <ChallengeView
@@ -17,7 +19,7 @@ export default function LiveChallengeScreen(): ReactElement {
       currentHoleNumber={progress.status === 'finished' ? undefined : currentHole.number}
       hasHillFooter
     >
-      {!flight.event && <FlightRankingCard />}
+      {!flight.event && <FlightRankingCard players={players} ownRoundId={roundId} />}
     </ChallengeView>
   );
 }

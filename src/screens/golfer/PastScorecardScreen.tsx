@@ -9,18 +9,18 @@ import {
   ScoreSheet,
 } from '@/components/scorecard';
 import { useHasPassed } from '@/hooks/useHasPassed';
-import { useRoundScorecard } from '@/hooks/useRoundSummary';
+import { useRoundScorecard } from '@/hooks/useRoundScorecard';
 import type { RootScreenProps } from '@/navigation/types';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 
 export default function PastScorecardScreen({
-  navigation,
   route,
 }: RootScreenProps<'PastScorecard'>): ReactElement {
   const { roundId } = route.params;
   const query = useRoundScorecard(roundId);
   const isClosed = useHasPassed(query.data?.editDeadline ?? null);
   const [holeNumber, setHoleNumber] = useState<number | null>(null);
-  const goBack = (): void => navigation.goBack();
+  const closeScreen = useCloseScreen();
 
   return (
     <Screen
@@ -28,9 +28,14 @@ export default function PastScorecardScreen({
       subtitle={query.data && describeScorecard(query.data, roundId, isClosed)}
       trailing={query.data && !isClosed && <SaveStatusChip />}
       layout="fixed"
-      onBack={goBack}
+      onBack={closeScreen}
     >
-      <QueryView query={query} skeleton={<SkeletonList variant="rows" />} onBack={goBack} isInset>
+      <QueryView
+        query={query}
+        skeleton={<SkeletonList variant="rows" />}
+        onBack={closeScreen}
+        isInset
+      >
         {(scorecard) => (
           <>
             <ScorecardGrid scorecard={scorecard} ownRoundId={roundId} onHolePress={setHoleNumber} />

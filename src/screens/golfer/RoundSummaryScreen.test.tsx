@@ -11,6 +11,8 @@ import { setOffline } from '../../../test/support/mockApi';
 import { renderPhoneApp } from '../../../test/support/renderApp';
 import { startRound } from '../../../test/support/testServices';
 
+const ROUND_TIME = { totalMinutes: 238, deltaMin: -3, paceStatus: 'ok', holes: [] };
+
 function renderSummary(prepare) {
   return renderPhoneApp({
     routes: [{ name: 'RoundSummary', params: { roundId: 'round-1' } }],
@@ -26,17 +28,32 @@ function finishFlight(at = Date.now()) {
   ]);
 }
 
-it('shows the time against par time and the minutes waited', async () => {
-  roundSummaryRecords.overrides = {
-    time: { totalMinutes: 238, deltaMin: -3, paceStatus: 'ok', holes: [] },
-    waitMinutes: 6.2,
-  };
+it('shows the time against par time', async () => {
+  roundSummaryRecords.overrides = { time: ROUND_TIME };
 
   await renderSummary();
 
   expect(await screen.findByText('3 h 58')).toBeOnTheScreen();
   expect(screen.getByText('3 min under par time')).toBeOnTheScreen();
-  expect(screen.getByText(/You waited 6 min for the flight ahead/)).toBeOnTheScreen();
+});
+
+it('shows the minutes waited', async () => {
+  roundSummaryRecords.overrides = { time: ROUND_TIME, waitMinutes: 6.2 };
+
+  await renderSummary();
+
+  expect(await screen.findByText(/You waited 6 min for the flight ahead/)).toBeOnTheScreen();
+});
+
+it("leads to the flight's ranking in the fairway challenge", async () => {
+  addMockScore('round-1', 1, { strokes: 4, fairway: 'left' });
+  addMockScore('round-2', 1, { strokes: 6, fairway: 'hit' });
+  await renderSummary();
+
+  await fireEventAsync.press(await screen.findByText('0 fairway points'));
+
+  const names = await screen.findAllByText(/^(You|Sam Okafor)$/);
+  expect(names.map(({ props }) => props.children)).toEqual(['Sam Okafor', 'You']);
 });
 
 it('counts only recorded fairways, greens and putts', async () => {

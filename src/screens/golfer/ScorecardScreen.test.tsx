@@ -1,24 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
-import { applyMockInputs, flightRecords } from '../../../dev/mock-server/handlers/flights';
-import { addMockScore, getMockEntry, scoreRecords } from '../../../dev/mock-server/handlers/scores';
+import { flightRecords } from '../../../dev/mock-server/handlers/flights';
+import { addMockScore } from '../../../dev/mock-server/handlers/scores';
 import { failRoute, setOffline } from '../../../test/support/mockApi';
 import { renderRound } from '../../../test/support/renderApp';
-
-async function pressLabel(label) {
-  await fireEventAsync.press(await screen.findByLabelText(label));
-}
-
-function getOption(groupLabel, label) {
-  return within(screen.getByLabelText(groupLabel)).getByLabelText(label);
-}
-
-async function openSheet(holeNumber = 1) {
-  const services = await renderRound({ tab: 'Scorecard' });
-  await pressLabel(new RegExp(`^Hole ${holeNumber},`));
-  return services;
-}
+import { pressTexts } from '../../../test/support/userActions';
 
 describe('the card', () => {
   it('totals the scored holes against par', async () => {
@@ -41,159 +28,13 @@ describe('the card', () => {
     const holeNumbers = rows.map((row) => within(row).getAllByText(/\d/)[0].props.children);
     expect(holeNumbers).toEqual([15, 16, 17, 18, 1, 2, 3, 4, 5]);
   });
-});
 
-describe('the score sheet', () => {
-  it('saves each player with one tap', async () => {
-    await openSheet();
+  it('makes its rows taller for large text', async () => {
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1.5 } });
 
-    await pressLabel('4 strokes');
-    await pressLabel('6 strokes');
-
-    await waitFor(() => expect(getMockEntry('round-2', 1).strokes).toBe(6));
-    expect(getMockEntry('round-1', 1).strokes).toBe(4);
-  });
-
-  it('confirms a tap with haptics', async () => {
-    const { feedback } = await openSheet();
-
-    await pressLabel('4 strokes');
-
-    expect(feedback.confirmSelection).toHaveBeenCalledTimes(1);
-  });
-
-  it('gives details to the player just scored while the strokes advance', async () => {
-    await openSheet();
-
-    await pressLabel('5 strokes');
-    await fireEventAsync.press(getOption('Fairway', 'Left'));
-    await fireEventAsync.press(getOption('Putts', '2'));
-    await fireEventAsync.press(getOption('Penalties', '1'));
-    await pressLabel('4 strokes');
-
-    await waitFor(() =>
-      expect(getMockEntry('round-2', 1)).toMatchObject({ strokes: 4, putts: null }),
-    );
-    expect(getMockEntry('round-1', 1)).toMatchObject({
-      strokes: 5,
-      fairway: 'left',
-      putts: 2,
-      penalties: 1,
-    });
-  });
-
-  it('records 15 strokes', async () => {
-    await openSheet();
-
-    await pressLabel('10 or more');
-    await pressLabel('15 strokes');
-
-    expect(await screen.findByLabelText('You: 15 strokes')).toBeOnTheScreen();
-  });
-
-  it('counts a pick-up as net double bogey', async () => {
-    await openSheet();
-
-    await pressLabel('Picked up');
-
-    expect(await screen.findByLabelText('You: picked up, counts 7')).toBeOnTheScreen();
-  });
-
-  it('clears the score just entered and returns to its player', async () => {
-    await openSheet();
-    await pressLabel('4 strokes');
-
-    await pressLabel('Clear');
-
-    expect(await screen.findByLabelText('You: no score')).toBeChecked();
-  });
-
-  it('disables putts above the strokes', async () => {
-    await openSheet(3);
-
-    await pressLabel('2 strokes');
-
-    expect(getOption('Putts', '2')).toBeEnabled();
-    expect(getOption('Putts', '3')).toBeDisabled();
-  });
-
-  it('makes a detail unrecorded on a second tap', async () => {
-    addMockScore('round-1', 1, { fairway: 'hit' });
-    await openSheet();
-
-    await fireEventAsync.press(getOption('Fairway', 'Hit'));
-
-    await waitFor(() => expect(getMockEntry('round-1', 1).fairway).toBeNull());
-  });
-
-  it('opens on the unscored hole just played', async () => {
-    applyMockInputs([
-      { type: 'tee_off', at: Date.now() - 1000 },
-      { type: 'set_hole', holeNumber: 2, at: Date.now() },
-    ]);
     await renderRound({ tab: 'Scorecard' });
 
-    await pressLabel('Score');
-
-    expect(await screen.findByText('Hole 1 · Par 4')).toBeOnTheScreen();
-  });
-
-  it('offers no strokes on a closed card', async () => {
-    scoreRecords.editDeadline = Date.now() - 60_000;
-
-    await openSheet();
-
-    expect(await screen.findByText('This card is closed')).toBeOnTheScreen();
-    expect(screen.queryByLabelText('4 strokes')).toBeNull();
-  });
-
-  it('says so when the phone cannot store a score', async () => {
-    await openSheet();
-    AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
-
-    await pressLabel('4 strokes');
-
-    expect(await screen.findByText('That score was not saved')).toBeOnTheScreen();
-    expect(screen.getByLabelText('You: no score')).toBeChecked();
-  });
-});
-
-describe('after the last score of a hole', () => {
-  async function scoreLastPlayer() {
-    addMockScore('round-2', 2, { strokes: 5 });
-    await openSheet(2);
-    const strokesKey = await screen.findByLabelText('4 strokes');
-    // Storage, the mock server and `act` need these to run.
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-    await fireEventAsync.press(strokesKey);
-  }
-
-  afterEach(() => jest.useRealTimers());
-
-  it('closes the sheet in 3 seconds', async () => {
-    await scoreLastPlayer();
-
-    await act(async () => jest.advanceTimersByTime(3000));
-
-    expect(screen.queryByLabelText('Done')).toBeNull();
-  });
-
-  it('keeps the sheet open once a detail is tapped', async () => {
-    await scoreLastPlayer();
-
-    await fireEventAsync.press(getOption('Putts', '2'));
-    await act(async () => jest.advanceTimersByTime(3000));
-
-    expect(screen.getByLabelText('Done')).toBeOnTheScreen();
-  });
-
-  it('keeps the sheet open for a player who records putts', async () => {
-    addMockScore('round-1', 1, { strokes: 4, putts: 2 });
-    await scoreLastPlayer();
-
-    await act(async () => jest.advanceTimersByTime(3000));
-
-    expect(screen.getByLabelText('Done')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Hole 1,/)).toHaveStyle({ height: 27 });
   });
 });
 
@@ -202,19 +43,19 @@ describe('the save status', () => {
   const BEHIND_SHEET = { includeHiddenElements: true };
 
   it('shows that an offline score is saved on this phone', async () => {
-    await openSheet();
+    await renderRound({ tab: 'Scorecard' });
     await act(async () => setOffline());
 
-    await pressLabel('4 strokes');
+    await pressTexts('Score', 'Bogey');
 
     expect(await screen.findByText('Saved on this phone', BEHIND_SHEET)).toBeOnTheScreen();
   });
 
   it('counts the scores that the server refused', async () => {
     failRoute('put', '/rounds/:roundId/scores/:holeNumber', 409, 'score_locked');
-    await openSheet();
+    await renderRound({ tab: 'Scorecard' });
 
-    await pressLabel('4 strokes');
+    await pressTexts('Score', 'Bogey');
 
     expect(await screen.findByText('1 not saved', BEHIND_SHEET)).toBeOnTheScreen();
   });

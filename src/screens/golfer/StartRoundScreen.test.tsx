@@ -1,5 +1,5 @@
 import { movePoint, MS_PER_HOUR } from '@fairpace/domain';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { http } from 'msw';
 
 import { createErrorResponse, MOCK_API_URL } from '../../../dev/mock-server/createHandler';
@@ -12,6 +12,7 @@ import {
 } from '../../../dev/mock-server/handlers/joining';
 import { mockServer } from '../../../dev/mock-server/server';
 import { createFakeLocation } from '../../../test/fakes/fakeLocation';
+import { setOffline } from '../../../test/support/mockApi';
 import { renderPhoneApp } from '../../../test/support/renderApp';
 import { addGuest, fillFields, pressControl } from '../../../test/support/userActions';
 
@@ -85,6 +86,16 @@ describe('a new flight', () => {
     await pressControl('Back');
 
     expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
+  it('says that it needs a connection while the phone is offline', async () => {
+    markCourseAsRecent();
+    await renderStartRound();
+    await screen.findByText('Change');
+
+    await act(async () => setOffline());
+
+    expect(screen.getByText(/^Starting needs a connection/)).toBeOnTheScreen();
   });
 
   it('shows an empty state for a search without results', async () => {

@@ -17,6 +17,7 @@ import { useJoinForm } from '@/components/startRound/useJoinForm';
 import { useNewFlightForm } from '@/components/startRound/useNewFlightForm';
 import { useRoundStart } from '@/components/startRound/useRoundStart';
 import { useOptionalActiveRound } from '@/hooks/useActiveRound';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { RootScreenProps } from '@/navigation/types';
 
 type Mode = 'create' | 'join';
@@ -33,6 +34,7 @@ export default function StartRoundScreen({
   const initialCode = route.params?.code;
   const [mode, setMode] = useState<Mode>(initialCode === undefined ? 'create' : 'join');
   const activeRound = useOptionalActiveRound();
+  const isOnline = useIsOnline();
   const newFlightForm = useNewFlightForm();
   const joinForm = useJoinForm(normalizeCode(String(initialCode ?? '')));
   const { submission, answerExplanation } = useRoundStart({
@@ -80,6 +82,11 @@ export default function StartRoundScreen({
       {activeRound && activeRound.progress.status !== 'finished' && !isBusy && (
         <Notice icon="golf" action={{ label: 'Open', onPress: () => navigation.popTo('Round') }}>
           {`You already have a round at ${activeRound.flight.courseName}.`}
+        </Notice>
+      )}
+      {!isOnline && mode === 'create' && newFlightForm.course && (
+        <Notice tone="neutral" icon="cloud-off-outline" title="Offline">
+          Starting needs a connection. After that, the round works without one.
         </Notice>
       )}
       <SegmentedChoice

@@ -32,7 +32,14 @@ it("lists each hole's unsent scores by player", async () => {
   expect(
     screen.getByText('Alex Moreau: 5 strokes, 2 putts Sam Okafor: picked up'),
   ).toBeOnTheScreen();
-  expect(screen.getByText('No signal')).toBeOnTheScreen();
+});
+
+it('says when there is no signal', async () => {
+  setOffline();
+
+  await renderSyncStatus();
+
+  expect(await screen.findByText('No signal')).toBeOnTheScreen();
 });
 
 it('sends the outbox on "Send now"', async () => {

@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { Scorecard } from '@/api/generated';
+import { getScorecardOptions } from '@/api/generated/@tanstack/react-query.gen';
+import type { QueryState } from '@/components/common/states/QueryView';
+
+import { useRoundSummary } from './useRoundSummary';
+import { useEditedCards, useStoredScorecard } from './useScorecard';
+import { useSocketEvent } from './useSocket';
+
+/** A deadline in the past, for the card of a player who left the flight. */
+const EXPIRED_DEADLINE = 0;
+
+/** The scorecard of the flight of `roundId`, with unsent edits. The open round needs no signal. */
+export function useRoundScorecard(roundId: string): QueryState<Scorecard> {
+  const summaryQuery = useRoundSummary(roundId);
+  const summary = summaryQuery.data;
+  const storedScorecard = useStoredScorecard(roundId);
+  const query = useQuery({
+    ...getScorecardOptions({ path: { flightId: summary?.flightId ?? '' } }),
+    enabled: !storedScorecard && summary?.hasLeft === false,
+  });
+  useSocketEvent('scorecard:update', ({ flightId }) => {
+    if (query.isEnabled && flightId === summary?.flightId) void query.refetch();
+  });
+  const scorecard = storedScorecard ?? query.data;
+  const players = useEditedCards(scorecard?.flightId, scorecard?.players ?? []);
+
+  if (summary?.hasLeft) {
+    const { flightId, courseName, card } = summary;
+    return {
+      ...summaryQuery,
+      data: { flightId, courseName, editDeadline: EXPIRED_DEADLINE, players: [card] },
+    };
+  }
+  const { dataUpdatedAt, error, refetch } = query.isEnabled ? query : summaryQuery;
+  return { data: scorecard && { ...scorecard, players }, dataUpdatedAt, error, refetch };
+}
