@@ -121,6 +121,19 @@ describe('filter and throttle', () => {
   );
 });
 
+describe('a flight without a signal on its first two holes', () => {
+  it('starts from its tee time and finds the hole that it plays', async () => {
+    advanceClock(90 * MS_PER_MINUTE);
+
+    await playHole(phone, 5);
+
+    await phone.client.sender.flushOutbox();
+    const { holeLogs } = flightRecords.flight.progress;
+    expect(holeLogs[0].enteredAt).toBe(TEE_TIME);
+    expect(holeLogs[4]).toMatchObject({ holeNumber: 5, source: 'recovered' });
+  });
+});
+
 describe('a standby device', () => {
   beforeEach(async () => {
     flightRecords.flight.deviceRole = 'standby';

@@ -1,8 +1,10 @@
 import {
   BACKGROUND_FIX_INTERVAL_MS,
+  detectMissedStart,
   type Fix,
   FIX_INTERVAL_MS,
   getTrackingStopReason,
+  INITIAL_MISSED_START_STATE,
   isFixDue,
   isFixReportable,
   MS_PER_SECOND,
@@ -37,6 +39,7 @@ function toFix({ lat, lng, accuracyMeters, recordedAt }: DevicePosition): Fix {
 /** Turns the device's positions into the flight's fixes, and decides when tracking ends. */
 export class Tracker {
   private readonly mutex = new Mutex();
+  private missedStart = INITIAL_MISSED_START_STATE;
 
   constructor(
     private readonly store: RoundStore,
@@ -49,6 +52,7 @@ export class Tracker {
   }
 
   startTracking(): Promise<void> {
+    this.missedStart = INITIAL_MISSED_START_STATE;
     const timers = { startedAt: getServerTime(), awaySince: null };
     return this.cache.updateRound({ tracking: { timers, stopReason: null } });
   }
@@ -81,7 +85,12 @@ export class Tracker {
 
     const intervalMs = focusManager.isFocused() ? FIX_INTERVAL_MS : BACKGROUND_FIX_INTERVAL_MS;
     if (!isFixDue(fix.at, progress.detector.lastFixAt, intervalMs)) return;
-    if (!isFixReportable(progress, fix, context)) return;
+    if (!isFixReportable(progress, fix, context)) {
+      this.missedStart = detectMissedStart(this.missedStart, fix, progress, context);
+      const { command } = this.missedStart;
+      if (command) await this.outbox.addOperation({ ...command, flightId: round.flight.id });
+      return;
+    }
 
     if (round.flight.deviceRole === 'primary')
       await this.outbox.addOperation({ type: 'fix', flightId: round.flight.id, ...fix });

@@ -6,6 +6,7 @@ export {
 export * from './applyFlightInput.ts';
 export { createFlightProgress } from './detectorState.ts';
 export * from './fixFilter.ts';
+export * from './missedStart.ts';
 export { isPlaySuspended } from './suspensions.ts';
 export * from './trackingStop.ts';
 export * from './types.ts';

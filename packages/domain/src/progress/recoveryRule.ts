@@ -24,10 +24,12 @@ const RECOVERY_PROGRESS_METERS = 50;
 interface RecoveryEvidence {
   recovery: DetectorState['recovery'];
   isConclusive: boolean;
+  /** False while the flight has stayed in one spot. */
+  hasAdvanced: boolean;
 }
 
 /** The fractional hole index at which a flight that keeps to par time would be. */
-function calculateExpectedIndex(
+export function calculateExpectedIndex(
   progress: FlightProgress,
   fix: Fix,
   { holes, plan, suspensions }: FlightContext,
@@ -68,7 +70,7 @@ export function collectRecoveryEvidence(
   const expectedIndex = calculateExpectedIndex(progress, fix, context);
   const holeIndex = findOccupiedIndex(progress, fix, holes, expectedIndex) ?? -1;
   const hole = holes[holeIndex];
-  if (!hole) return { recovery: null, isConclusive: false };
+  if (!hole) return { recovery: null, isConclusive: false, hasAdvanced: false };
 
   const { progressMeters } = projectOntoLine(fix, hole.centreLine);
   const { recovery } = progress.detector;
@@ -77,6 +79,7 @@ export function collectRecoveryEvidence(
     return {
       recovery: { holeIndex, firstFixAt: fix.at, minProgressMeters: progressMeters, isEstimated },
       isConclusive: false,
+      hasAdvanced: false,
     };
   }
   const minProgressMeters = Math.min(recovery.minProgressMeters, progressMeters);
@@ -88,6 +91,7 @@ export function collectRecoveryEvidence(
     recovery: { ...recovery, minProgressMeters },
     isConclusive:
       fix.at - recovery.firstFixAt >= RECOVERY_DURATION_MS && (hasAdvanced || isAtHoleEnd),
+    hasAdvanced,
   };
 }
 
