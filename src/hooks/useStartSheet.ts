@@ -65,15 +65,14 @@ export function useAssignParticipants(eventId: string): Mutation<AssignmentPlan>
   return useEventMutation(
     eventId,
     async ({ assignments, withdrawnParticipantId }: AssignmentPlan) => {
-      // First, because a full flight refuses it.
-      const response = await assignParticipants({ path: { eventId }, body: { assignments } });
+      // First, because a withdrawn participant does not count towards the flight's limit.
       if (withdrawnParticipantId) {
         await setParticipantStatus({
           path: { eventId, participantId: withdrawnParticipantId },
           body: { status: 'withdrawn' },
         });
       }
-      return response;
+      return assignParticipants({ path: { eventId }, body: { assignments } });
     },
   );
 }

@@ -12,6 +12,7 @@ import {
   saveParticipant,
   scoreParticipant,
   setEventStatus,
+  setParticipantStatus,
   updateEvent,
 } from '../support/events.ts';
 import { useTestServer } from '../support/testServer.ts';
@@ -109,9 +110,7 @@ describe('closing', () => {
     await Promise.all(
       range(2, 18).map((hole) => scoreParticipant(golfer, event.ann, hole, { strokes: 4 })),
     );
-    await event.api
-      .put(`${event.path}/participants/${event.dan.id}/status`)
-      .send({ status: 'no_show' });
+    await setParticipantStatus(event, event.dan, 'no_show');
 
     const cards = await getEventResource(event, 'incomplete-cards');
 

@@ -8,6 +8,7 @@ import {
   saveParticipant,
   scoreParticipant,
   setEventStatus,
+  setParticipantStatus,
 } from '../support/events.ts';
 import { connectSocket } from '../support/sockets.ts';
 import { useTestServer } from '../support/testServer.ts';
@@ -23,9 +24,6 @@ async function createScoredEvent(overrides) {
   return { ...event, golfer };
 }
 
-function setParticipantStatus(event, participant, status) {
-  return event.api.put(`${event.path}/participants/${participant.id}/status`).send({ status });
-}
 
 async function createClubhouseToken(event) {
   const { body } = await event.api.post(`${event.path}/clubhouse-link`).expect(200);

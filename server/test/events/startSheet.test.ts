@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { range } from 'es-toolkit';
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createCourse } from '../support/courses.ts';
 import {
@@ -13,6 +13,7 @@ import {
   saveParticipant,
   scoreParticipant,
   sendStartList,
+  setParticipantStatus,
 } from '../support/events.ts';
 import { useTestServer } from '../support/testServer.ts';
 
@@ -100,9 +101,7 @@ describe('the draw', () => {
 
   it('leaves out a withdrawn participant', async () => {
     const event = await createEventWithFlights(server);
-    await event.api
-      .put(`${event.path}/participants/${event.ben.id}/status`)
-      .send({ status: 'withdrawn' });
+    await setParticipantStatus(event, event.ben, 'withdrawn');
 
     expect(listNames((await drawFlights(event)).body)).toEqual(['Ann Cat Dan']);
   });
@@ -198,21 +197,45 @@ describe('flights', () => {
     expect((await event.golfer.api.get(`/flights/${event.flights[0].id}`)).status).toBe(403);
     expect((await event.golfer.api.get(`/flights/${event.flights[1].id}`)).status).toBe(200);
   });
+});
+
+describe('a flight of five', () => {
+  let event, substitute;
+
+  beforeEach(async () => {
+    event = await createEventInPlay();
+    await sendStartList(event, 'import', 'Name,Time\nEd,8:00\nFay,8:00\nGus,8:00');
+    ({ body: substitute } = await saveParticipant(event));
+  });
 
   it('refuses a sixth player', async () => {
-    const event = await createEventWithFlights(server);
-    const newcomers = [
-      (await saveParticipant(event)).body,
-      (await saveParticipant(event)).body,
-      event.cat,
-      event.dan,
-    ];
-
-    const { body } = await assignParticipants(
-      event,
-      ...newcomers.map((participant) => [participant, event.flights[0]]),
-    );
+    const { body } = await assignParticipants(event, [substitute, event.flights[0]]);
 
     expect(body).toMatchObject({ code: 'flight_full', params: { limit: 5 } });
+  });
+
+  it('takes a substitute for a withdrawn player who has scores', async () => {
+    await setParticipantStatus(event, event.ann, 'withdrawn');
+
+    const { body } = await assignParticipants(event, [substitute, event.flights[0]]);
+
+    expect(listNames(body)[0]).toBe('Ann Ben Ed Fay Gus Kim Dahl');
+  });
+
+  it('takes an imported substitute for a withdrawn player', async () => {
+    await setParticipantStatus(event, event.ann, 'withdrawn');
+
+    const { status } = await sendStartList(event, 'import', 'Name,Time\nKim Dahl,8:00');
+
+    expect(status).toBe(200);
+  });
+
+  it('refuses to reinstate a replaced player', async () => {
+    await setParticipantStatus(event, event.ann, 'withdrawn');
+    await assignParticipants(event, [substitute, event.flights[0]]);
+
+    const { body } = await setParticipantStatus(event, event.ann, 'active');
+
+    expect(body.code).toBe('flight_full');
   });
 });

@@ -63,6 +63,10 @@ export function saveParticipant(event, { id = randomUUID(), ...values } = {}) {
     .send({ name: 'Kim Dahl', email: null, handicap: null, teeSetId: null, ...values });
 }
 
+export function setParticipantStatus(event, participant, status) {
+  return event.api.put(`${event.path}/participants/${participant.id}/status`).send({ status });
+}
+
 /** Uploads `csv`, and sends its rows to the `step` 'preview' or 'import'. */
 export async function sendStartList(event, step, csv, overrides = {}) {
   const { body: file } = await event.api

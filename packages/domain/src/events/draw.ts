@@ -2,7 +2,7 @@ import { orderBy, range, sortBy } from 'es-toolkit';
 
 import type { Hole } from '../course/index.ts';
 import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
-import type { StartType } from './types.ts';
+import type { ParticipantStatus, StartType } from './types.ts';
 
 const SHOTGUN_FLIGHTS_PER_HOLE = 2;
 
@@ -24,6 +24,11 @@ export interface StartSlot {
 
 export interface DrawnFlight<Player> extends StartSlot {
   players: Player[];
+}
+
+/** Only an active participant is drawn, and counts towards a flight's player limit. */
+export function isActiveParticipant({ status }: { status: ParticipantStatus }): boolean {
+  return status === 'active';
 }
 
 export function calculateShotgunCapacity(holeCount: number, flightSize: number): number {

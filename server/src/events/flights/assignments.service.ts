@@ -1,8 +1,6 @@
-import { MAX_PLAYERS_PER_FLIGHT } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { compact, countBy, sortBy, uniq } from 'es-toolkit';
+import { compact, sortBy, uniq } from 'es-toolkit';
 
-import { ApiError } from '../../errors/apiError.ts';
 import type { RoundRow } from '../../flights/flightPlayers.repository.ts';
 import { FlightProgressService } from '../../flights/flightProgress.service.ts';
 import { FlightsService } from '../../flights/flights.service.ts';
@@ -11,7 +9,7 @@ import { releaseUserDevice } from '../../flights/primaryDevice.ts';
 import { buildRoundValues } from '../../flights/roundValues.ts';
 import { RealtimeService } from '../../realtime/realtime.service.ts';
 import type { EventContext } from '../eventEditor.ts';
-import { getParticipant, requireNoScores } from '../participants/participantChecks.ts';
+import { getParticipant, requireFlightCapacity, requireNoScores } from '../participants/participantChecks.ts';
 import {
   ParticipantsRepository,
   type StoredParticipant,
@@ -22,18 +20,6 @@ import {
   type NewRound,
 } from './eventFlights.repository.ts';
 import type { FlightAssignment } from './eventFlights.schemas.ts';
-
-function requireFlightCapacity(flightIds: (string | null)[]): void {
-  const limit = MAX_PLAYERS_PER_FLIGHT;
-  for (const [flightId, playerCount] of Object.entries(countBy(compact(flightIds), String))) {
-    if (playerCount <= limit) continue;
-    throw new ApiError(
-      'flight_full',
-      `${playerCount} players in flight ${flightId} exceed the limit of ${limit}`,
-      { limit },
-    );
-  }
-}
 
 /** A round with scores keeps the pars and stroke indexes with which it was played. */
 function buildRound(
@@ -88,11 +74,12 @@ export class AssignmentsService {
       flight ? [] : participant,
     );
     unassignedParticipants.forEach(requireNoScores);
-    const otherParticipants = participants.filter(({ id }) => !newFlightIds.has(id));
-    requireFlightCapacity([
-      ...newFlightIds.values(),
-      ...otherParticipants.map(({ flightId }) => flightId),
-    ]);
+    requireFlightCapacity(
+      participants.map((participant) => {
+        const flightId = newFlightIds.get(participant.id);
+        return flightId === undefined ? participant : { ...participant, flightId };
+      }),
+    );
 
     await this.flights.markFlightsChanged(
       uniq(

@@ -3,6 +3,7 @@ import {
   drawFlights,
   type DrawnFlight,
   type DrawOrder,
+  isActiveParticipant,
 } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { groupBy, shuffle, sortBy } from 'es-toolkit';
@@ -36,7 +37,7 @@ function drawParticipants(
   request: DrawRequest,
 ): DrawnFlight<Participant>[] {
   const { event, course } = context;
-  const players = SORTERS[request.order](participants.filter(({ status }) => status === 'active'));
+  const players = SORTERS[request.order](participants.filter(isActiveParticipant));
   const firstTeeTime = getEventTime(context, request.firstLocalTime);
   const flights = drawFlights(players, { ...request, firstTeeTime, holes: course.holes });
   if (!flights) {

@@ -1,3 +1,6 @@
+import { isActiveParticipant, MAX_PLAYERS_PER_FLIGHT } from '@fairpace/domain';
+import { countBy } from 'es-toolkit';
+
 import { ApiError } from '../../errors/apiError.ts';
 import type { Participant } from './participants.schemas.ts';
 
@@ -17,4 +20,17 @@ export function requireNoScores({ id, name, hasScores }: Participant): void {
     `Participant ${id} has scores and must stay in a flight`,
     { name },
   );
+}
+
+export function requireFlightCapacity(participants: Participant[]): void {
+  const limit = MAX_PLAYERS_PER_FLIGHT;
+  const flightIds = participants.filter(isActiveParticipant).flatMap(({ flightId }) => flightId ?? []);
+  for (const [flightId, playerCount] of Object.entries(countBy(flightIds, String))) {
+    if (playerCount <= limit) continue;
+    throw new ApiError(
+      'flight_full',
+      `${playerCount} active players in flight ${flightId} exceed the limit of ${limit}`,
+      { limit },
+    );
+  }
 }

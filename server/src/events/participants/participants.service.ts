@@ -6,7 +6,7 @@ import { ApiError } from '../../errors/apiError.ts';
 import { validateTeeSetId } from '../../flights/flightPlans.ts';
 import { type EventContext, EventEditor } from '../eventEditor.ts';
 import { AssignmentsService } from '../flights/assignments.service.ts';
-import { getParticipant } from './participantChecks.ts';
+import { getParticipant, requireFlightCapacity } from './participantChecks.ts';
 import { ParticipantsRepository, type StoredParticipant } from './participants.repository.ts';
 import type { Participant, ParticipantRequest } from './participants.schemas.ts';
 
@@ -63,6 +63,7 @@ export class ParticipantsService {
     return this.editor.editEvent(eventId, async () => {
       const participant = getParticipant(await this.listParticipants(eventId), participantId);
       await this.repository.upsertParticipants([{ ...participant, eventId, status }]);
+      requireFlightCapacity(await this.listParticipants(eventId));
     });
   }
 

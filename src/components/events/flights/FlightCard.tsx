@@ -1,4 +1,4 @@
-import { MAX_PLAYERS_PER_FLIGHT } from '@fairpace/domain';
+import { isActiveParticipant, MAX_PLAYERS_PER_FLIGHT } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -30,7 +30,7 @@ export default function FlightCard({
   const isMoveTarget =
     mover?.selectedPlayer !== undefined &&
     mover.selectedPlayer.flightId !== id &&
-    participants.length < MAX_PLAYERS_PER_FLIGHT;
+    participants.filter(isActiveParticipant).length < MAX_PLAYERS_PER_FLIGHT;
 
   return (
     <Card isFlush style={styles.card}>
