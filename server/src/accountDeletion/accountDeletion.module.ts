@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 
 import { AuthModule } from '../auth/auth.module.ts';
 import { ClubsModule } from '../clubs/clubs.module.ts';
+import { EventsModule } from '../events/events.module.ts';
 import { FlightsModule } from '../flights/flights.module.ts';
 import { RoundsModule } from '../rounds/rounds.module.ts';
 import { UsersModule } from '../users/users.module.ts';
@@ -10,7 +11,7 @@ import { AccountDeletionRepository } from './accountDeletion.repository.ts';
 import { AccountDeletionService } from './accountDeletion.service.ts';
 
 @Module({
-  imports: [AuthModule, ClubsModule, FlightsModule, RoundsModule, UsersModule],
+  imports: [AuthModule, ClubsModule, EventsModule, FlightsModule, RoundsModule, UsersModule],
   controllers: [AccountDeletionController],
   providers: [AccountDeletionRepository, AccountDeletionService],
 })

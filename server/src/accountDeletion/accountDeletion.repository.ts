@@ -78,7 +78,7 @@ export class AccountDeletionRepository {
       .from(events)
       .where(inArray(events.id, eventIds))
       .orderBy(events.id)
-      .for('share');
+      .for('no key update');
   }
 
   async anonymizeParticipants(participantIds: string[]): Promise<void> {

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { SessionsService } from '../auth/sessions.service.ts';
 import { ClubsService } from '../clubs/clubs.service.ts';
 import { Database } from '../database/database.ts';
+import { LeaderboardService } from '../events/leaderboard/leaderboard.service.ts';
 import { FlightProgressService } from '../flights/flightProgress.service.ts';
 import { FlightsService } from '../flights/flights.service.ts';
 import { ScoresNotifier } from '../rounds/scoresNotifier.ts';
@@ -20,6 +21,7 @@ export class AccountDeletionService {
     private readonly sessions: SessionsService,
     private readonly flights: FlightsService,
     private readonly flightProgress: FlightProgressService,
+    private readonly leaderboard: LeaderboardService,
     private readonly scoresNotifier: ScoresNotifier,
   ) {}
 
@@ -61,6 +63,8 @@ export class AccountDeletionService {
     const participantIds = participants.map((participant) => participant.id);
     const eventIds = participants.map((participant) => participant.eventId);
     await this.repository.lockEvents(eventIds);
+    // Erasing a handicap changes its card's score, and would thereby move the other players.
+    for (const eventId of eventIds) await this.leaderboard.freezeRanks(eventId);
     await this.repository.anonymizeParticipants(participantIds);
 
     const rounds = await this.repository.listRounds(userId, participantIds);

@@ -53,5 +53,6 @@ import { StartListService } from './startList/startList.service.ts';
     StartListService,
     StartSheetService,
   ],
+  exports: [LeaderboardService],
 })
 export class EventsModule {}

@@ -90,6 +90,7 @@ export class EventsService {
         status,
         closedAt: status === 'closed' ? Date.now() : null,
       });
+      if (previousStatus === 'closed') await this.leaderboard.unfreezeRanks(eventId);
       // The course's pars and ratings can have changed since the draw.
       if (previousStatus === 'draft') await this.assignments.recalculateRounds(context);
       else await this.flights.notifyAllFlights(eventId);

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
-import { events, flights, lateScores, rounds } from '../database/schema/index.ts';
+import { eventParticipants, events, flights, lateScores, rounds } from '../database/schema/index.ts';
 
 export type LateEdit = typeof lateScores.$inferSelect;
 
@@ -36,6 +36,14 @@ export class LateScoresRepository {
           editIds && inArray(lateScores.id, editIds),
         ),
       );
+  }
+
+  /** Positions follow from the scores again. */
+  async clearFrozenRanks(eventId: string): Promise<void> {
+    await this.database.client
+      .update(eventParticipants)
+      .set({ frozenRank: null })
+      .where(eq(eventParticipants.eventId, eventId));
   }
 
   async updateStatus(editIds: string[], status: LateEdit['status']): Promise<void> {

@@ -83,6 +83,7 @@ export class LateScoresService {
       for (const { current } of changes) requireUnlockedEntry(current);
 
       await this.entries.upsertEntries(changes.map((change) => change.proposed));
+      if (changes.length > 0) await this.repository.clearFrozenRanks(eventId);
       await this.repository.updateStatus(
         lateEdits.map((lateEdit) => lateEdit.id),
         status,

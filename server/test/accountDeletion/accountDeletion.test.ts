@@ -219,15 +219,22 @@ describe('POST /me/deletion', () => {
   });
 
   it("deletes nothing of a club's only admin", async () => {
-    const { admin } = await createClub(server);
+    const { admin, id: clubId } = await createClub(server);
 
     const { body } = await deleteAccount(admin);
 
     expect(body).toMatchObject({
       code: 'last_admin',
-      params: { clubName: 'Heron Lakes Golf Club' },
+      params: { clubId, clubName: 'Heron Lakes Golf Club' },
     });
     expect((await admin.api.get('/me')).body.clubs).toMatchObject([{ roles: ['admin'] }]);
+  });
+
+  it('deletes an admin once the club has another', async () => {
+    const club = await createClub(server);
+    await createStaff(server, club, 'admin');
+
+    expect((await deleteAccount(club.admin)).status).toBe(204);
   });
 
   it('keeps the start list row of an address that the account never verified', async () => {

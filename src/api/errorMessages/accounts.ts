@@ -11,5 +11,6 @@ export const ACCOUNT_ERROR_MESSAGES = {
   already_staff: 'This person already has that role.',
   invalid_invitation:
     'This invitation has expired or was already used. Ask the club for a new one.',
-  last_admin: ({ clubName }) => `${clubName} needs at least one admin. Invite another one first.`,
+  last_admin: ({ clubName }) =>
+    `${clubName} needs at least one admin. Invite another one under Staff, and try again once they have accepted.`,
 } satisfies ErrorMessages;

@@ -2,6 +2,7 @@ import {
   EVENT_FORMATS,
   EVENT_STATUSES,
   PARTICIPANT_STATUSES,
+  type Rank,
   RANKING_BASES,
 } from '@fairpace/domain';
 import {
@@ -10,6 +11,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   uuid,
@@ -60,6 +62,8 @@ export const eventParticipants = pgTable(
     /** Null selects the event's tee set. */
     teeSetId: text(),
     status: text({ enum: PARTICIPANT_STATUSES }).notNull().default('active'),
+    /** Replaces the calculated rank in a closed event from which a handicap was erased. */
+    frozenRank: jsonb().$type<Rank>(),
   },
   (table) => [index().on(table.eventId), index().on(table.email)],
 );

@@ -1,4 +1,4 @@
-import type { CardHole, FairwayResult, ParticipantStatus, ScoreStatus } from '@fairpace/domain';
+import type { CardHole, FairwayResult, ParticipantStatus, Rank, ScoreStatus } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 
@@ -20,6 +20,7 @@ export interface ParticipantCard {
   name: string;
   handicap: number | null;
   status: ParticipantStatus;
+  frozenRank: Rank | null;
   flightId: string | null;
   roundId: string | null;
   userId: string | null;
@@ -43,6 +44,7 @@ export class LeaderboardRepository {
         name: eventParticipants.name,
         handicap: eventParticipants.handicap,
         status: eventParticipants.status,
+        frozenRank: eventParticipants.frozenRank,
         flightId: rounds.flightId,
         roundId: rounds.id,
         userId: rounds.userId,
@@ -56,6 +58,13 @@ export class LeaderboardRepository {
       })
       .from(eventParticipants)
       .leftJoin(rounds, eq(rounds.participantId, eventParticipants.id))
+      .where(eq(eventParticipants.eventId, eventId));
+  }
+
+  async updateFrozenRanks(eventId: string, ranksByParticipantId: Record<string, Rank>): Promise<void> {
+    await this.database.client
+      .update(eventParticipants)
+      .set({ frozenRank: sql`${JSON.stringify(ranksByParticipantId)}::jsonb -> ${eventParticipants.id}::text` })
       .where(eq(eventParticipants.eventId, eventId));
   }
 }

@@ -93,6 +93,21 @@ export class LeaderboardService {
     return createCsvFile(`${event.name} results`, listResultColumns(event.holeCount), rows);
   }
 
+  /** Keeps a closed event's positions until it is reopened or rescored. The caller locks the event. */
+  async freezeRanks(eventId: string): Promise<void> {
+    const { event, rows } = await this.readStandings(eventId);
+    if (event.status !== 'closed') return;
+    const entries = rows.map(({ participantId, position, isTied, isDecidedByCountback }) => [
+      participantId,
+      { position, isTied, isDecidedByCountback },
+    ] as const);
+    await this.repository.updateFrozenRanks(eventId, Object.fromEntries(entries));
+  }
+
+  unfreezeRanks(eventId: string): Promise<void> {
+    return this.repository.updateFrozenRanks(eventId, {});
+  }
+
   private async readStandings(eventId: string): Promise<EventStandings> {
     const event = await this.events.getEvent(eventId);
     return { event, rows: calculateStandings(await this.repository.listCards(eventId), event) };

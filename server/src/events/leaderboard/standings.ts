@@ -7,6 +7,7 @@ import {
   type RankingRules,
   summarizeHoles,
 } from '@fairpace/domain';
+import { sortBy } from 'es-toolkit';
 
 import type { ParticipantCard } from './leaderboard.repository.ts';
 
@@ -43,12 +44,21 @@ function scoreCard(card: ParticipantCard, holeCount: number): ScoredCard {
   return { holeCount, scores, thru, gross, toPar, net, netToPar, fairwayPoints, ...card };
 }
 
+/** Unranked cards keep their order. Ties are in the order of `playerNumber`, as in `rankCards`. */
+function applyFrozenRanks(standings: Standing[]): Standing[] {
+  return sortBy(
+    standings.map((standing) => ({ ...standing, ...standing.frozenRank })),
+    [({ position }) => position ?? Infinity, ({ position, playerNumber }) => (position ? playerNumber : 0)],
+  );
+}
+
 export function calculateStandings(
   cards: ParticipantCard[],
   event: RankingRules & { holeCount: number },
 ): Standing[] {
-  return rankCards(
+  const standings = rankCards(
     cards.map((card) => scoreCard(card, event.holeCount)),
     event,
   );
+  return cards.some((card) => card.frozenRank) ? applyFrozenRanks(standings) : standings;
 }

@@ -1,0 +1,1 @@
+ALTER TABLE "event_participants" ADD COLUMN "frozen_rank" jsonb;
