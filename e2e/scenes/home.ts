@@ -1,4 +1,5 @@
-import { MS_PER_HOUR, MS_PER_MINUTE } from '../../packages/domain/src/time';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@fairpace/domain';
+
 import {
   callApi,
   createCourse,
@@ -12,6 +13,7 @@ import { scoreHoles } from '../support/events';
 import { expect } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import { setOnline } from '../support/phone';
+import { createStateInspector } from '../support/stateInspector';
 
 /** Plays and scores `holeCount` holes, and finishes the round after the last hole of the course. */
 async function playRound(golfer, course, { teeTime, holeCount, holeMinutes, bogeyCount }) {
@@ -34,6 +36,15 @@ async function playRound(golfer, course, { teeTime, holeCount, holeMinutes, boge
   }));
 }
 
+/** Otherwise Home would show its stored rounds while it fetches them. */
+async function restartWithoutQueryCache(page) {
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage))
+      if (key.endsWith(':query-cache')) localStorage.removeItem(key);
+  });
+  await page.reload();
+}
+
 export async function showHomeWithRounds({ openPhone, inspect }) {
   const { course } = await createCourse();
   const golfer = await registerGolfer();
@@ -46,27 +57,49 @@ export async function showHomeWithRounds({ openPhone, inspect }) {
     await playRound(golfer, course, { teeTime, holeCount, holeMinutes, bogeyCount });
   }
   const page = await openPhone(golfer);
+  const inspectState = createStateInspector(page, inspect);
   await expect(page.getByText('Back to hole 7')).toBeVisible();
-  await expect(page.getByText('Past rounds')).toBeVisible();
-  await inspect(page, 'home');
+  await inspectState('home', 'Past rounds');
 
+  await stallRequests(page, '/rounds/*');
+  await page.getByText('Best', { exact: true }).click();
+  await inspectState('summary-loading', 'Round summary');
+  await pressButton(page, 'Back');
+  await failRequests(page, '/rounds/*');
+  await page.getByText('+16', { exact: true }).click();
+  await inspectState('summary-error', 'That did not load');
+  await failRequests(page, '/rounds/*', 403, 'forbidden');
+  await pressButton(page, 'Try again');
+  await inspectState('summary-forbidden', 'Not allowed');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Start round');
+  await expect(page.getByText('Change', { exact: true })).toBeVisible();
   await setOnline(page, false);
-  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
-  await inspect(page, 'home-offline');
+  await inspectState('start-round-offline', 'Starting needs a connection');
+  await pressButton(page, 'Back');
+  await inspectState('home-offline', /^Last update/);
 }
 
 export async function showHomeWithoutRounds({ openPhone, inspect }) {
   const page = await openPhone(await signInDemoUser(DEMO_LOGINS.saltmarshLinks.marshal));
-  await expect(page.getByText('No rounds yet')).toBeVisible();
-  await inspect(page, 'home-empty');
+  const inspectState = createStateInspector(page, inspect);
+  await inspectState('home-empty', 'No rounds yet');
 
   await stallRequests(page, '/courses?*');
   await pressButton(page, 'Start round');
-  await expect(page.getByRole('searchbox')).toBeVisible();
-  await inspect(page, 'start-round-loading');
-
+  await inspectState('start-round-loading', 'New flight');
   await failRequests(page, '/courses?*');
   await page.getByRole('searchbox').fill('Heron');
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await inspect(page, 'start-round-error');
+  await inspectState('start-round-error', 'Try again');
+  await page.unrouteAll();
+  await page.getByRole('searchbox').fill('Atlantis');
+  await inspectState('start-round-no-course', 'No course found');
+
+  await stallRequests(page, '/me/rounds?*');
+  await restartWithoutQueryCache(page);
+  await inspectState('home-loading', /^Good /);
+  await failRequests(page, '/me/rounds?*');
+  await restartWithoutQueryCache(page);
+  await inspectState('home-error', 'Try again');
 }

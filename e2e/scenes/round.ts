@@ -3,12 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { movePoint, MS_PER_MINUTE } from '@fairpace/domain';
 
 import { callApi, createCourse, createFlight, registerGolfer } from '../support/api';
-import { getButton } from '../support/controls';
+import { fillFields, getButton } from '../support/controls';
+import { queryDatabase } from '../support/database';
 import { expect } from '../support/fixtures';
 import { createFlightsInPlay } from '../support/flightsInPlay';
 import { findFairwayPoint, openHoleView, selectRoundMenuItem } from '../support/holeView';
 import { failRequests, stallRequests } from '../support/network';
 import { setLocationAccess, setOnline, setPosition } from '../support/phone';
+import { createStateInspector } from '../support/stateInspector';
 
 /** The last flight is on hole 7, held up by the one two flights ahead of it. */
 const FLIGHT_PLANS = [
@@ -18,13 +20,6 @@ const FLIGHT_PLANS = [
   { startedMinutesAgo: 103 },
   { startedMinutesAgo: 93, guestCount: 3 },
 ];
-
-function createStateInspector(page, inspect) {
-  return async (name, text) => {
-    await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-    await inspect(page, name);
-  };
-}
 
 async function createCourseWithFlags() {
   const { course, admin, marshal } = await createCourse((draft) => ({
@@ -81,6 +76,7 @@ export async function showLocationStates({ openPhone, inspect }) {
 
   await inspectState('hole-location-request', 'See your distances');
   await getButton(page, 'Use my location').click();
+  await getButton(page, 'Continue').click();
   await inspectState('hole-waiting-for-gps', 'Waiting for GPS');
   await setPosition(page, movePoint(course.centre, 9000, 0));
   await inspectState('hole-far-away', 'Far from the course');
@@ -139,6 +135,23 @@ export async function showManualControls({ openPhone, inspect }) {
   await expect(page.getByRole('heading', { name: 'Hole 18' })).toBeVisible();
 }
 
+export async function showOverdueStart({ openPhone, inspect }) {
+  const { course } = await createCourse();
+  const golfer = await registerGolfer();
+  const { id } = await createFlight(golfer, course, { teeTime: Date.now() - 15 * MS_PER_MINUTE });
+  const page = await openHoleView(await openPhone(golfer));
+  const inspectState = createStateInspector(page, inspect);
+  await inspectState('hole-overdue-start', 'Already playing?');
+
+  // The server's own timeout check runs only once a minute.
+  await queryDatabase(
+    "UPDATE flights SET status = 'abandoned', version = version + 1 WHERE id = $1",
+    [id],
+  );
+  await page.reload();
+  await inspectState('hole-paused', 'Still playing?');
+}
+
 export async function showMessages({ openPhone, inspect }) {
   const { course, marshal } = await createCourseWithFlags();
   const [{ golfer, flight }] = await createFlightsInPlay(course, [
@@ -157,7 +170,10 @@ export async function showMessages({ openPhone, inspect }) {
   await getButton(page, 'Messages').click();
   await inspectState('messages-empty', 'No messages yet');
   await getButton(page, 'Looking for a ball').click();
+  await getButton(page, 'Hole').click();
   await postAsMarshal(`/flights/${flight.id}/messages`, { body: 'Please close the gap' });
+  await inspectState('hole-message', 'Please close the gap');
+  await getButton(page, 'Reply').click();
   await inspectState('messages', 'Please close the gap');
   await getButton(thread, 'Acknowledge').click();
   await postAsMarshal(`/flights/${flight.id}/skip-requests`, { holeNumber: 2 });
@@ -168,6 +184,8 @@ export async function showMessages({ openPhone, inspect }) {
   await getButton(page, 'Skip hole 2').click();
   await inspectState('messages-offline', 'Accepted');
   await setOnline(page, true);
+  await fillFields(page, { 'Message the staff': 'Sorry. '.repeat(41) });
+  await inspectState('messages-too-long', 'Use at most 280 characters');
 
   await getButton(page, 'Hole').click();
   await selectRoundMenuItem(page, 'Home');

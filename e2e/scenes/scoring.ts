@@ -10,6 +10,8 @@ import {
 } from '../support/api';
 import { getButton } from '../support/controls';
 import { expect } from '../support/fixtures';
+import { selectRoundMenuItem } from '../support/holeView';
+import { failRequests } from '../support/network';
 import { setOnline } from '../support/phone';
 import {
   addGuests,
@@ -104,7 +106,12 @@ export async function showFairwayEvent({ openPhone, inspect }) {
   await openChallengeCard(page);
   await expect(getButton(page, 'Show all 9 players')).toBeVisible();
   await inspect(page, 'challenge-event');
+  await failRequests(page, '/events/*/ranking?scope=all');
   await getButton(page, 'Show all 9 players').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await inspect(page, 'challenge-whole-field-error');
+  await page.unrouteAll();
+  await getButton(page, 'Try again').click();
   await expect(page.getByText('Midsummer Cup · Fairway challenge')).toBeVisible();
   await inspect(page, 'challenge-whole-field');
 }
@@ -134,6 +141,14 @@ export async function showStrokeEvent({ openPhone, inspect }) {
   await callApi(organiser, 'PUT', `/events/${event.id}`, { ...event, isLiveScoringEnabled: false });
   await expect(page.getByText('Results come at the end')).toBeVisible();
   await inspect(page, 'challenge-live-scoring-off');
+
+  await getButton(page, 'Hole').click();
+  await selectRoundMenuItem(page, 'Players');
+  await expect(page.getByText('The organiser manages this flight.')).toBeVisible();
+  await inspect(page, 'flight-players-event');
+  await getButton(page, 'Leave flight').click();
+  await expect(page.getByText('Leave this flight?')).toBeVisible();
+  await inspect(page, 'flight-players-leave-confirmation');
 }
 
 export async function showOfflineNineHoles({ openPhone, inspect }) {
@@ -161,8 +176,12 @@ export async function showOfflineNineHoles({ openPhone, inspect }) {
   await inspect(page, 'challenge-open-round');
 
   await getButton(page, 'Hole').click();
-  await getButton(page, 'Round menu').click();
-  await page.getByRole('menuitem', { name: 'Finish round' }).click();
+  await selectRoundMenuItem(page, 'Players');
+  await expect(page.getByText('Adding or removing a guest needs a connection.')).toBeVisible();
+  await inspect(page, 'flight-players-offline');
+  await getButton(page, 'Back').click();
+
+  await selectRoundMenuItem(page, 'Finish round');
   await getButton(page, 'Finish').click();
   await expect(getButton(page, 'Resume round')).toBeVisible();
   await inspect(page, 'summary-offline');
@@ -176,6 +195,7 @@ export async function showPastRound({ openPhone, inspect }) {
 
   await page.getByText(/fairway points?$/).click();
   await expect(page.getByText(/of \d+ fairways/)).toBeVisible();
+  await expect(page.getByText('Your flight')).toBeVisible();
   await inspect(page, 'challenge-past-round');
   await getButton(page, 'Back').click();
 

@@ -1,7 +1,9 @@
 import { callApi, createCourse, registerGolfer } from '../support/api';
-import { fillFields, pressButton } from '../support/controls';
+import { fillFields, getButton, pressButton } from '../support/controls';
 import { createDraftEvent, joinEventFlight, startShotgun } from '../support/events';
 import { expect } from '../support/fixtures';
+import { selectRoundMenuItem } from '../support/holeView';
+import { stallRequests } from '../support/network';
 import { setPosition } from '../support/phone';
 
 const CODE_LABEL = 'Flight or event code';
@@ -30,14 +32,16 @@ export async function showNewFlight({ openPhone, inspect }) {
 
   await page.getByRole('radio', { name: 'Now' }).click();
   await pressButton(page, 'Add a guest');
+  await pressButton(page, 'Add');
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveAttribute('aria-invalid', 'true');
+  await inspect(page, 'start-round-guest-invalid');
   await fillFields(page, { Name: 'Maximiliana Featherstonehaugh-Cholmondeley' });
   await inspect(page, 'start-round-guest');
 
   await pressButton(page, 'Add');
   await setPosition(page, course.holes[0].tee);
   await pressButton(page, 'Start round');
-  await pressButton(page, 'Round menu');
-  await page.getByRole('menuitem', { name: 'Players' }).click();
+  await selectRoundMenuItem(page, 'Players');
   await expect(page.getByText('2 of 5')).toBeVisible();
   await inspect(page, 'flight-players');
 
@@ -70,6 +74,12 @@ export async function showEventEntry({ openPhone, inspect }) {
   await fillFields(page, { [CODE_LABEL]: flight.code });
   await expect(page.getByText('Which player are you?')).toBeVisible();
   await inspect(page, 'join-event-flight');
+
+  await stallRequests(page, '/event-entries');
+  await pressButton(page, 'Join event');
+  await pressButton(page, 'Not now');
+  await expect(getButton(page, 'Join event')).toBeDisabled();
+  await inspect(page, 'join-saving');
 }
 
 export async function showJoinLink({ openConsole, inspect }) {

@@ -7,11 +7,7 @@ import { addGuests, closeScoreSheet, openHoleSheet, openRound } from '../support
 
 async function enterStrokes(page, holeNumber, strokeCounts) {
   await openHoleSheet(page, holeNumber);
-  for (const strokes of strokeCounts)
-    await page
-      .getByRole('group', { name: 'Strokes' })
-      .getByText(String(strokes), { exact: true })
-      .click();
+  for (const strokes of strokeCounts) await getButton(page, `${strokes} strokes`).click();
   await closeScoreSheet(page);
 }
 
