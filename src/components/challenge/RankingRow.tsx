@@ -43,7 +43,7 @@ export default function RankingRow({ row, rules }: RankingRowProps): ReactElemen
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
-  position: { minWidth: spacing.xxxl },
+  position: { minWidth: 36 },
   value: { minWidth: 48 },
   name: { flexShrink: 1 },
 });

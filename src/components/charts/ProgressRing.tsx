@@ -43,7 +43,7 @@ export default function ProgressRing({ label, value, ratio = 0 }: ProgressRingPr
             )}
           </Svg>
         </View>
-        <Text variant="headlineSmall" maxFontSizeMultiplier={1.1}>
+        <Text variant="headlineSmall" maxFontSizeMultiplier={1}>
           {value}
         </Text>
       </View>

@@ -22,6 +22,8 @@ const MAX_ROW_COUNT = 4;
 const ROW_HEIGHT = 44;
 /** The padding, and the line that counts the hidden hazards. */
 const RESERVED_HEIGHT = 32;
+/** In a lower area, even the list without rows would reach the prompt below it. */
+const MIN_AREA_HEIGHT = 24;
 
 /** The nearest hazards that fit its height, in the map's order. A press lists all of them. */
 export default function HazardList({ hazards, unit }: HazardListProps): ReactElement {
@@ -41,7 +43,11 @@ export default function HazardList({ hazards, unit }: HazardListProps): ReactEle
         ].join('. ')}
         overlayColor={map.onLabel}
         onPress={() => setIsDialogOpen(true)}
-        style={[styles.list, { backgroundColor: map.label }]}
+        style={[
+          styles.list,
+          { backgroundColor: map.label },
+          height < MIN_AREA_HEIGHT && styles.hidden,
+        ]}
       >
         {visibleHazards.map((hazard) => (
           <Row key={hazard.hazardIndex} style={styles.row}>
@@ -90,6 +96,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radii.banner,
   },
+  hidden: { display: 'none' },
   row: { height: ROW_HEIGHT },
   range: { lineHeight: 20 },
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button, type ButtonProps, useActionRunner } from '@/components/common';
+import LocationExplanationDialog from '@/components/location/LocationExplanationDialog';
 import { useLocationAccess } from '@/hooks/useLocation';
 import type { LocationAccess } from '@/services/location/types';
 
@@ -15,8 +16,7 @@ const PROMPTS: Record<Exclude<LocationAccess, 'granted'>, PromptContent> = {
   undetermined: {
     icon: 'map-marker-radius',
     title: 'See your distances',
-    message:
-      'Fairpace uses your location until the round ends, also with the screen off. Club staff see where your flight is.',
+    message: 'Location gives you distances and your pace.',
   },
   denied: {
     icon: 'map-marker-off',
@@ -43,11 +43,17 @@ export default function LocationPrompt({
   const { access, requestAccess, openSettings } = useLocationAccess();
   const runAction = useActionRunner();
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const [isExplaining, setIsExplaining] = useState(false);
   if (access === 'granted') return null;
+
+  function handleAnswer(isAccepted: boolean): void {
+    setIsExplaining(false);
+    if (isAccepted) runAction({ sendRequest: requestAccess });
+  }
 
   const enableAction =
     access === 'undetermined'
-      ? { label: 'Use my location', onPress: () => runAction({ sendRequest: requestAccess }) }
+      ? { label: 'Use my location', onPress: () => setIsExplaining(true) }
       : { label: 'Open settings', onPress: () => runAction({ sendRequest: openSettings }) };
 
   if (isCollapsed) {
@@ -63,11 +69,14 @@ export default function LocationPrompt({
     );
   }
   return (
-    <PromptCard
-      content={PROMPTS[access]}
-      primaryAction={enableAction}
-      secondaryAction={advanceAction}
-      onCollapse={() => setIsCollapsed(true)}
-    />
+    <>
+      <PromptCard
+        content={PROMPTS[access]}
+        primaryAction={enableAction}
+        secondaryAction={advanceAction}
+        onCollapse={() => setIsCollapsed(true)}
+      />
+      {isExplaining && <LocationExplanationDialog onAnswer={handleAnswer} />}
+    </>
   );
 }

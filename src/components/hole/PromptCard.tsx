@@ -12,7 +12,7 @@ import {
   Row,
   Text,
 } from '@/components/common';
-import { spacing } from '@/theme';
+import { spacing, useAppTheme } from '@/theme';
 
 export interface PromptContent {
   icon: IconName;
@@ -34,10 +34,11 @@ export default function PromptCard({
   secondaryAction,
   onCollapse,
 }: PromptCardProps): ReactElement {
+  const { shadows } = useAppTheme();
   return (
-    <Card style={content ? styles.card : styles.compact}>
+    <Card style={[content ? styles.card : styles.compact, { boxShadow: shadows.raised }]}>
       {content && (
-        <ScrollView tabIndex={0} alwaysBounceVertical={false}>
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} persistentScrollbar>
           <Column gap="xs" aria-live="polite">
             <Row style={onCollapse && styles.collapsibleHeading}>
               <IconCircle icon={content.icon} size={32} />

@@ -22,7 +22,7 @@ export default function RoundMenu({ onViewHole }: RoundMenuProps): ReactElement 
   const navigation = useRootNavigation();
   const { flight, progress, holes, currentHole } = useActiveRound();
   const { trackWithThisPhone } = useRoundActions();
-  const { finishAction } = useFlightCommands();
+  const { exitAction } = useFlightCommands();
   const { access } = useLocationAccess();
   const { pendingSummary, deadLetterSummary, deadLetterCount } = useSyncStatus();
   const runAction = useActionRunner();
@@ -30,7 +30,6 @@ export default function RoundMenu({ onViewHole }: RoundMenuProps): ReactElement 
 
   const isFinished = progress.status === 'finished';
   const canTrack = flight.deviceRole !== 'primary' && access === 'granted' && !isFinished;
-  const canFinish = hasFlightStarted(progress) && !isFinished;
   const syncDescription = deadLetterSummary ?? pendingSummary;
 
   const items = compact<MenuItem | false>([
@@ -71,7 +70,10 @@ export default function RoundMenu({ onViewHole }: RoundMenuProps): ReactElement 
       icon: 'home',
       onPress: () => navigation.popTo('HomeTabs'),
     },
-    canFinish && { ...finishAction, icon: 'flag-checkered' },
+    !isFinished && {
+      ...exitAction,
+      icon: hasFlightStarted(progress) ? 'flag-checkered' : 'exit-run',
+    },
   ]);
 
   return (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Button, useActionRunner } from '@/components/common';
-import { hasFlightStarted } from '@/components/round/hasFlightStarted';
 import { useActiveRound, useRoundActions, useTrackingStatus } from '@/hooks/useActiveRound';
 import { useLocationAccess } from '@/hooks/useLocation';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -35,11 +34,10 @@ export default function RoundPrompt(): ReactElement | null {
   const navigation = useRootNavigation();
   const { roundId, flight, progress, holes, currentHole, suspension } = useActiveRound();
   const { startTracking } = useRoundActions();
-  const { advanceAction, finishAction, resumeAction } = useFlightCommands();
+  const { advanceAction, exitAction, finishAction, resumeAction } = useFlightCommands();
   const { access } = useLocationAccess();
   const trackingStopMessage = TRACKING_STOP_MESSAGES[useTrackingStatus()];
   const runAction = useActionRunner();
-  const exitAction = hasFlightStarted(progress) ? finishAction : undefined;
 
   if (progress.status === 'finished') {
     return (

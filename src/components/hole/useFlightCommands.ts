@@ -1,6 +1,7 @@
 import { type ButtonProps, useActionRunner } from '@/components/common';
 import type { ConfirmOptions } from '@/components/common/overlays/feedbackContext';
 import { hasFlightStarted } from '@/components/round/hasFlightStarted';
+import { useLeaveAction } from '@/components/round/useLeaveAction';
 import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
 import { useServices } from '@/hooks/useServices';
 
@@ -9,6 +10,8 @@ import { findRelativeHole } from './holeSequence';
 interface FlightCommands {
   moveFlight: (holeNumber: number) => void;
   finishAction: ButtonProps;
+  /** Finish the round, or leave a flight that has not started. */
+  exitAction: ButtonProps;
   resumeAction: ButtonProps;
   /** Tee off, start the next hole, or finish on the last one. */
   advanceAction: ButtonProps;
@@ -20,6 +23,7 @@ export function useFlightCommands(): FlightCommands {
   const actions = useRoundActions();
   const { feedback } = useServices();
   const runAction = useActionRunner();
+  const leaveAction = useLeaveAction();
   const hasStarted = hasFlightStarted(progress);
   const nextHole = findRelativeHole(holes, currentHole, 1);
 
@@ -57,6 +61,7 @@ export function useFlightCommands(): FlightCommands {
   return {
     moveFlight,
     finishAction,
+    exitAction: hasStarted ? finishAction : leaveAction,
     resumeAction: { label: 'Resume round', onPress: () => runCommand(actions.resumeRound) },
     advanceAction: getAdvanceAction(),
   };

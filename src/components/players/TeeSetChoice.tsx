@@ -36,6 +36,7 @@ export default function TeeSetChoice({
             role="radio"
             aria-label={`${name} tees`}
             aria-checked={id === value}
+            isTabStop={id === (value ?? teeSets[0]?.id)}
             onPress={() => onChange(id)}
             style={[styles.option, { borderColor: colors.outline }, id === value && checkedStyle]}
           >

@@ -49,8 +49,13 @@ function renderTotal({ card, totals }: PlayerTotals): ReactElement {
         {renderText(totals.gross, 'headlineSmall')}
         {renderText(formatScoreToPar(totals.toPar), 'figureSmall', 'onSurfaceVariant')}
       </View>
-      {card.playingHandicap !== null &&
-        renderText(`Net ${totals.net}`, 'caption', 'onSurfaceVariant')}
+      {card.playingHandicap !== null && (
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          allowFontScaling={false}
+        >{`Net ${totals.net}`}</Text>
+      )}
     </>
   );
 }

@@ -20,7 +20,8 @@ export default function PlayerChoice({
   onChange,
 }: PlayerChoiceProps): ReactElement {
   const { colors } = useAppTheme();
-  const hasChoice = value === null || players.filter(({ isDisabled }) => !isDisabled).length > 1;
+  const enabledPlayers = players.filter(({ isDisabled }) => !isDisabled);
+  const hasChoice = value === null || enabledPlayers.length > 1;
 
   return (
     <Card
@@ -34,6 +35,7 @@ export default function PlayerChoice({
             key={id}
             role="radio"
             aria-checked={id === value}
+            isTabStop={id === (value ?? enabledPlayers[0]?.id)}
             disabled={isDisabled}
             onPress={() => onChange(id)}
             style={[

@@ -5,7 +5,8 @@ import { Screen } from '@/components/layout';
 import FlightCodeCard from '@/components/players/FlightCodeCard';
 import GuestDialog from '@/components/players/GuestDialog';
 import PlayerList, { type ListedPlayer } from '@/components/players/PlayerList';
-import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
+import { useLeaveAction } from '@/components/round/useLeaveAction';
+import { useActiveRound } from '@/hooks/useActiveRound';
 import { useAddGuest, useRemoveGuest } from '@/hooks/useGuests';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useCloseScreen } from '@/navigation/useCloseScreen';
@@ -14,7 +15,7 @@ import { formatClockTime, joinDetails } from '@/utils';
 export default function FlightPlayersScreen(): ReactElement {
   const closeScreen = useCloseScreen();
   const { flight, course } = useActiveRound();
-  const { leaveRound } = useRoundActions();
+  const leaveAction = useLeaveAction();
   const isOnline = useIsOnline();
   const runAction = useActionRunner();
   const addition = useAddGuest(flight.id);
@@ -35,21 +36,6 @@ export default function FlightPlayersScreen(): ReactElement {
         isDestructive: true,
       },
       sendRequest: () => removal.mutateAsync(roundId),
-    });
-  }
-
-  function leaveFlight(): void {
-    const isLastUser = !flight.event && flight.players.filter(({ userId }) => userId).length === 1;
-    runAction({
-      confirmation: {
-        title: 'Leave this flight?',
-        message: isLastUser
-          ? 'You are its only player with the app, so the round ends. Your scores so far are kept.'
-          : 'Your scores so far are kept, and you can come back with the flight code.',
-        confirmLabel: 'Leave',
-        isDestructive: true,
-      },
-      sendRequest: leaveRound,
     });
   }
 
@@ -80,7 +66,7 @@ export default function FlightPlayersScreen(): ReactElement {
           The organiser manages this flight. You can keep the score of anyone who has not joined.
         </Notice>
       )}
-      <Button variant="dangerText" icon="exit-run" label="Leave flight" onPress={leaveFlight} />
+      <Button variant="dangerText" icon="exit-run" {...leaveAction} />
       {isDialogOpen && (
         <GuestDialog
           teeSets={course.teeSets}

@@ -103,6 +103,7 @@ describe('without location', () => {
     const services = await renderRound({ locationAccess: 'undetermined' });
 
     await pressControl('Use my location');
+    await pressControl('Continue');
     await screen.findByText('Waiting for GPS');
     await moveGolfer(services, 200);
 
@@ -134,6 +135,16 @@ describe('the flight', () => {
     await renderRound();
 
     expect(screen.getByText('K7M2QX')).toBeOnTheScreen();
+  });
+
+  it('can be left from the round menu before the start', async () => {
+    await renderRound();
+
+    await pressControl('Round menu');
+    await pressControl(/^Leave flight/, 'menuitem');
+    await pressControl('Leave');
+
+    expect(await screen.findByText('No rounds yet')).toBeOnTheScreen();
   });
 
   it('shows its pace after "Tee off"', async () => {

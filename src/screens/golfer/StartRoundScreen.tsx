@@ -10,8 +10,8 @@ import {
 } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { Screen } from '@/components/layout';
+import LocationExplanationDialog from '@/components/location/LocationExplanationDialog';
 import JoinFields from '@/components/startRound/JoinFields';
-import LocationExplanationDialog from '@/components/startRound/LocationExplanationDialog';
 import NewFlightFields from '@/components/startRound/NewFlightFields';
 import { useJoinForm } from '@/components/startRound/useJoinForm';
 import { useNewFlightForm } from '@/components/startRound/useNewFlightForm';

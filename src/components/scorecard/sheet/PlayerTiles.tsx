@@ -33,6 +33,7 @@ export default function PlayerTiles({
             role="radio"
             aria-label={`${label}: ${describeStrokes(score)}`}
             aria-checked={isSelected}
+            isTabStop={isSelected}
             overlayColor={colors[color]}
             onPress={() => onSelect(player)}
             style={[
@@ -40,7 +41,12 @@ export default function PlayerTiles({
               { backgroundColor: isSelected ? colors.primary : colors.surfaceVariant },
             ]}
           >
-            <Text variant="labelMedium" color={color} numberOfLines={1}>
+            <Text
+              variant="labelMedium"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+            >
               {label}
             </Text>
             <Row gap="xs">
