@@ -11,6 +11,7 @@ import type { ServerConfig } from './config/serverConfig.ts';
 import { serveConsoleFiles } from './console/consoleFiles.ts';
 import { migrateDatabase } from './database/migrateDatabase.ts';
 import { registerDefaultHeaders } from './http/defaultHeaders.ts';
+import { registerResponseFilter } from './http/responseFilter.ts';
 import { JsonLogger } from './logging/jsonLogger.ts';
 import { registerRequestLogging } from './logging/requestLogging.ts';
 import { PostgresIoAdapter } from './realtime/postgresIoAdapter.ts';
@@ -35,6 +36,7 @@ export async function createApp(config: ServerConfig): Promise<NestFastifyApplic
 
   registerRequestLogging(adapter.getInstance());
   registerDefaultHeaders(adapter.getInstance());
+  registerResponseFilter(adapter.getInstance());
   await app.register(compress, { globalDecompression: false });
   await app.register(multipart);
   await app.register(serveConsoleFiles, config);

@@ -1,24 +1,21 @@
-import { applyDecorators, HttpCode, HttpStatus, Param, SerializeOptions } from '@nestjs/common';
+import { applyDecorators, HttpCode, HttpStatus, Param } from '@nestjs/common';
+import { RouteConfig } from '@nestjs/platform-fastify';
 import { ApiResponse } from '@nestjs/swagger';
 import * as z from 'zod';
 
 import { idSchema } from './schemas.ts';
 
-function declareResponse(itemSchema: z.ZodType, bodySchema: z.ZodType): MethodDecorator {
+/** Documents the response, and removes every property that `schema` does not declare. */
+export function Returns(schema: z.ZodType): MethodDecorator {
   return applyDecorators(
     HttpCode(HttpStatus.OK),
-    SerializeOptions({ schema: itemSchema }),
-    ApiResponse({ status: HttpStatus.OK, standardSchema: bodySchema }),
+    RouteConfig({ responseSchema: schema }),
+    ApiResponse({ status: HttpStatus.OK, standardSchema: schema }),
   );
 }
 
-/** Documents the response, and removes every property that `schema` does not declare. */
-export function Returns(schema: z.ZodType): MethodDecorator {
-  return declareResponse(schema, schema);
-}
-
 export function ReturnsList(itemSchema: z.ZodType): MethodDecorator {
-  return declareResponse(itemSchema, z.array(itemSchema));
+  return Returns(z.array(itemSchema));
 }
 
 export function ReturnsNoContent(): MethodDecorator {

@@ -1,9 +1,5 @@
-import {
-  Module,
-  StandardSchemaSerializerInterceptor,
-  StandardSchemaValidationPipe,
-} from '@nestjs/common';
-import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { Module, StandardSchemaValidationPipe } from '@nestjs/common';
+import { APP_FILTER, APP_PIPE } from '@nestjs/core';
 
 import { ApiErrorFilter } from '../errors/apiError.filter.ts';
 import { ApiError } from '../errors/apiError.ts';
@@ -21,11 +17,10 @@ const validationPipe = new StandardSchemaValidationPipe({
   },
 });
 
-/** Validates every request and filters every response with the route's zod schemas. */
+/** Validates every request with the route's zod schemas, and formats every error. */
 @Module({
   providers: [
     { provide: APP_PIPE, useValue: validationPipe },
-    { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
     { provide: APP_FILTER, useClass: ApiErrorFilter },
   ],
 })
