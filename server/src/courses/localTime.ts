@@ -1,5 +1,11 @@
-import type { Timestamp } from '@fairpace/domain';
+import { MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
+import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
+
+/** Time zones change their offset only at multiples of this interval. */
+const OFFSET_INTERVAL_MS = 15 * MS_PER_MINUTE;
+
+const offsetCache = new LRUCache<string, number>({ max: 10_000 });
 
 /** The date at `timestamp` in `timeZone`, as YYYY-MM-DD. */
 export function getLocalDate(timestamp: Timestamp, timeZone: string): string {
@@ -8,7 +14,10 @@ export function getLocalDate(timestamp: Timestamp, timeZone: string): string {
   return date;
 }
 
-/** Positive east of Greenwich. */
+/** Positive east of Greenwich. Cached, because every fix needs it and the zone lookup is slow. */
 export function getUtcOffsetMinutes(timestamp: Timestamp, timeZone: string): number {
-  return DateTime.fromMillis(timestamp, { zone: timeZone }).offset;
+  const key = `${timeZone} ${Math.floor(timestamp / OFFSET_INTERVAL_MS)}`;
+  const offset = offsetCache.get(key) ?? DateTime.fromMillis(timestamp, { zone: timeZone }).offset;
+  offsetCache.set(key, offset);
+  return offset;
 }

@@ -44,10 +44,7 @@ export class FlightProgressService {
       suspensions: state.suspensions,
       holes: course.holes,
       halfwayBreak: course.halfwayBreak,
-      // Lazy: the zone lookup is slow, and only resuming a flight needs it.
-      get utcOffsetMinutes(): number {
-        return getUtcOffsetMinutes(state.plan.teeTime, course.timeZone);
-      },
+      utcOffsetMinutes: getUtcOffsetMinutes(state.plan.teeTime, course.timeZone),
     };
   }
 
