@@ -14,8 +14,9 @@ export class HoleTimesRepository {
   /**
    * The days with a closed hole log that has no minutes, which is how every new or rewritten log is
    * stored, or with a flight that was abandoned on a hole that it entered after `abandonedSince`.
+   * `day` limits the result to that day.
    */
-  listOutdatedDays(abandonedSince: Timestamp): Promise<CourseDay[]> {
+  listOutdatedDays(abandonedSince: Timestamp, day?: CourseDay): Promise<CourseDay[]> {
     return this.database.client
       .selectDistinct({ courseId: flights.courseId, playDate: flights.playDate })
       .from(holeLogs)
@@ -28,6 +29,7 @@ export class HoleTimesRepository {
             and(eq(flights.status, 'abandoned'), gte(holeLogs.enteredAt, abandonedSince)),
           ),
           not(IS_DRAFT_FLIGHT),
+          day && and(eq(flights.courseId, day.courseId), eq(flights.playDate, day.playDate)),
         ),
       );
   }

@@ -1,6 +1,7 @@
 import { calculateHoleTimes, MS_PER_HOUR } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
+import { shuffle } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
 import { CourseSnapshotsService } from './courseSnapshots.service.ts';
@@ -22,15 +23,21 @@ export class HoleTimesService {
     private readonly snapshots: CourseSnapshotsService,
   ) {}
 
+  /** All processes run this at the same time. Each takes the days in its own order, so they share them. */
   @Cron(CronExpression.EVERY_MINUTE, { waitForCompletion: true })
   async storeHoleTimes(): Promise<void> {
-    const days = await this.repository.listOutdatedDays(Date.now() - ABANDONMENT_WINDOW_MS);
-    for (const day of days) await this.database.runInTransaction(() => this.recalculateDay(day));
+    const abandonedSince = Date.now() - ABANDONMENT_WINDOW_MS;
+    for (const day of shuffle(await this.repository.listOutdatedDays(abandonedSince))) {
+      await this.database.runInTransaction(async () => {
+        await this.repository.lockCourse(day.courseId);
+        const [outdatedDay] = await this.repository.listOutdatedDays(abandonedSince, day);
+        if (outdatedDay) await this.recalculateDay(outdatedDay);
+      });
+    }
   }
 
   /** The whole day, because a log that arrives late changes the waiting of the flight behind. */
   private async recalculateDay({ courseId, playDate }: CourseDay): Promise<void> {
-    await this.repository.lockCourse(courseId);
     const snapshot = await this.snapshots.loadSnapshot(courseId, playDate);
     const closedLogs = calculateHoleTimes(snapshot)
       // The snapshot can lack the flights ahead of another date's flights.

@@ -1,6 +1,7 @@
 import { Logger } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { type OnGatewayInit, WebSocketGateway, WebSocketServer } from '@nestjs/websockets';
+import { chunk } from 'es-toolkit';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 
 import { AccessService } from '../access/access.service.ts';
@@ -11,6 +12,8 @@ import { RoomsRepository } from './rooms.repository.ts';
 
 /** Bounds how long a revocation can be missed while the relay between processes reconnects. */
 const ROOM_SYNC_INTERVAL_MS = 30_000;
+/** Requests and events are handled between batches. */
+const ROOM_SYNC_BATCH_SIZE = 200;
 
 export interface Broadcast<Name extends keyof SocketEvents = keyof SocketEvents> {
   rooms: Room[];
@@ -63,7 +66,8 @@ export class RealtimeGateway implements OnGatewayInit {
 
   @Interval(ROOM_SYNC_INTERVAL_MS)
   async syncAllSockets(): Promise<void> {
-    await this.syncRooms(this.listLocalSockets());
+    for (const sockets of chunk(this.listLocalSockets(), ROOM_SYNC_BATCH_SIZE))
+      await this.syncRooms(sockets);
   }
 
   private async admitSocket(socket: SessionSocket): Promise<void> {
