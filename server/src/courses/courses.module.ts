@@ -29,6 +29,6 @@ import { FlagsService } from './flags.service.ts';
     FlagsRepository,
     FlagsService,
   ],
-  exports: [CourseNotifier, CoursesService],
+  exports: [CoursesService],
 })
 export class CoursesModule {}

@@ -35,12 +35,12 @@ export class FlagsService {
           { today },
         );
 
-      const placedFlags = flags.flatMap(({ holeNumber, point }) =>
+      const newFlags = flags.flatMap(({ holeNumber, point }) =>
         point ? { courseId, date, holeNumber, point } : [],
       );
-      const misplacedFlag = placedFlags.find((flag) => !isFlagOnGreen(flag, setup.course.holes));
-      if (misplacedFlag) {
-        const { holeNumber, point } = misplacedFlag;
+      const offGreenFlag = newFlags.find((flag) => !isFlagOnGreen(flag, setup.course.holes));
+      if (offGreenFlag) {
+        const { holeNumber, point } = offGreenFlag;
         throw new ApiError(
           'flag_off_green',
           `point ${point.lat}, ${point.lng} is not on the green of hole ${holeNumber}`,
@@ -52,7 +52,7 @@ export class FlagsService {
         courseId,
         flags.map(({ holeNumber }) => ({ date, holeNumber })),
       );
-      await this.repository.insertFlags(placedFlags);
+      await this.repository.insertFlags(newFlags);
       this.notifier.emitUpdate(setup, 'flags');
       return { date, flags: await this.repository.listFlags(courseId, date) };
     });

@@ -68,6 +68,7 @@ export class Database implements OnApplicationShutdown {
     const { client, queriesByName } = this.executor;
     const query = queriesByName.get(name) ?? buildQuery(client).prepare(name);
     queriesByName.set(name, query);
+    // A name always belongs to the same `buildQuery`, and so to the same `Result`.
     return query.execute(parameters) as Promise<Result>;
   }
 

@@ -8,7 +8,7 @@ import { Injectable } from '@nestjs/common';
 import { pick } from 'es-toolkit';
 
 import { AccessService } from '../access/access.service.ts';
-import { ApiError } from '../errors/apiError.ts';
+import { requireFlight } from '../flights/flightStates.repository.ts';
 import {
   CourseSnapshotsService,
   type DaySnapshot,
@@ -66,8 +66,7 @@ export class PaceService {
   }
 
   private async loadSnapshotOfFlight(flightId: string): Promise<DaySnapshot> {
-    const day = await this.repository.findFlightDay(flightId);
-    if (!day) throw new ApiError('not_found', `No flight has id ${flightId}`);
+    const day = requireFlight(await this.repository.findFlightDay(flightId), flightId);
     return this.snapshots.loadSnapshot(day.courseId, day.playDate);
   }
 }

@@ -1,4 +1,4 @@
-import { MS_PER_SECOND } from '@fairpace/domain';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
@@ -38,7 +38,7 @@ export class RateLimitsService {
       tableName: 'rate_limits',
       tableCreated: true,
       points: Number.MAX_SAFE_INTEGER,
-      duration: WINDOW_MINUTES * 60,
+      duration: (WINDOW_MINUTES * MS_PER_MINUTE) / MS_PER_SECOND,
     });
   }
 

@@ -1,11 +1,16 @@
-import { FAIRWAY_RESULTS, SCORE_STATUSES, scoreChangesSchema } from '@fairpace/domain';
+import {
+  FAIRWAY_RESULTS,
+  MAX_HOLE_COUNT,
+  SCORE_STATUSES,
+  scoreChangesSchema,
+} from '@fairpace/domain';
 import * as z from 'zod';
 
 import { idSchema, timestampSchema } from '../http/schemas.ts';
 
 const MAX_LATE_EDITS_PER_REQUEST = 5000;
 
-export const holeNumberParameterSchema = z.coerce.number().int().min(1).max(18);
+export const holeNumberParameterSchema = z.coerce.number().int().min(1).max(MAX_HOLE_COUNT);
 
 export const scoreEditRequestSchema = scoreChangesSchema
   .safeExtend({

@@ -4,6 +4,7 @@ import { uniq } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
+import { requireFlight } from '../flights/flightStates.repository.ts';
 import { LogosRepository } from './logos.repository.ts';
 import { requireAvailablePlacement, mergeSponsors } from './placements.ts';
 import { type EventScope, type SponsorScope, SponsorsRepository } from './sponsors.repository.ts';
@@ -55,8 +56,7 @@ export class SponsorsService {
 
   /** The sponsors that a flight sees, each with the placements that it has there. */
   async listFlightSponsors(flightId: string): Promise<Sponsor[]> {
-    const scope = await this.repository.findFlightScope(flightId);
-    if (!scope) throw new ApiError('not_found', `No flight has id ${flightId}`);
+    const scope = requireFlight(await this.repository.findFlightScope(flightId), flightId);
     return this.listVisibleSponsors(scope);
   }
 

@@ -4,7 +4,7 @@ import { holeCountSchema } from '../courses/courses.schemas.ts';
 import { idSchema, localDateSchema, timestampSchema } from '../http/schemas.ts';
 import { interventionTypeSchema } from '../messages/messages.schemas.ts';
 
-const flightCount = z.int().describe('The number of flights that the figures beside it rest on');
+const flightCount = z.int().describe('The sample size of the sibling figures');
 const figure = z.number().nullable().describe('Null when too few flights support it');
 const teeHour = z.int().describe("The hour of the tee time, 0 to 23, in the course's time zone");
 

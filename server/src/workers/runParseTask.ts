@@ -8,7 +8,7 @@ export interface ParseTask {
   options: unknown;
 }
 
-/** An error loses its class and properties between threads, so an `ApiError` travels as data. */
+/** An error loses its class and properties between threads, so an `ApiError` is sent as plain data. */
 export type ParseOutcome<Result> =
   { result: Result } | { error: Pick<ApiError, 'code' | 'message' | 'params'> };
 
@@ -22,6 +22,7 @@ export async function loadParsers(): Promise<void> {
 /** The entry point of a worker thread. */
 export default async function runParseTask(task: ParseTask): Promise<ParseOutcome<unknown>> {
   const exportName = path.basename(task.modulePath);
+  // A computed import has no type.
   const parserModule = (await import(`../${task.modulePath}.js`)) as ParserModule;
   const parseContent = parserModule[exportName];
   if (!parseContent) throw new Error(`Module ${task.modulePath} does not export ${exportName}`);

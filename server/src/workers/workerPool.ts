@@ -57,6 +57,7 @@ export class WorkerPool implements OnApplicationShutdown {
     const outcome = await this.pool
       .run({ modulePath, content, options }, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) })
       .catch((error: Error) => Promise.reject(convertLimitError(error)));
+    // Types do not cross threads, so the caller declares what its parser returns.
     if ('result' in outcome) return outcome.result as Result;
     throw new ApiError(outcome.error.code, outcome.error.message, outcome.error.params);
   }
