@@ -9,6 +9,8 @@ import type { ParseOutcome, ParseTask } from './runParseTask.ts';
 
 const MAX_THREADS = 2;
 const MAX_HEAP_MEGABYTES = 512;
+/** With the default of 48, collecting garbage takes a third of a large file's time. */
+const YOUNG_GENERATION_MEGABYTES = 192;
 const TASK_TIMEOUT_MS = 30 * MS_PER_SECOND;
 
 /** Threads run the compiled output, also when the main thread runs the source. */
@@ -40,7 +42,10 @@ export class WorkerPool implements OnApplicationShutdown {
     idleTimeout: Infinity,
     // An idle thread that blocks in Atomics.wait never collects the garbage of its last file.
     atomics: 'disabled',
-    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
+    resourceLimits: {
+      maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES,
+      maxYoungGenerationSizeMb: YOUNG_GENERATION_MEGABYTES,
+    },
   });
 
   /** Starts a thread ahead of the first upload. Its modules load as slowly as a 2 MB file parses. */

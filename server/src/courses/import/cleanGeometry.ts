@@ -10,7 +10,7 @@ import {
   roundPoint,
 } from '@fairpace/domain';
 import { bboxClip } from '@turf/bbox-clip';
-import { chunk, compact } from 'es-toolkit';
+import { chunk, compact, flatten } from 'es-toolkit';
 import simplify from 'simplify-js';
 
 import { type Bounds, measurePolygon } from './planarGeometry.ts';
@@ -25,9 +25,10 @@ const MAX_LOOP_REMOVALS = 10;
 /** Raises the tolerance until the line is within the vertex limit. */
 export function simplifyLine(line: LatLng[], toleranceMeters = DEFAULT_TOLERANCE_METERS): LatLng[] {
   const points = line.map(({ lat, lng }) => ({ x: lng, y: lat }));
-  const simplifiedLine = chunk(points, SIMPLIFICATION_CHUNK_LENGTH)
-    .flatMap((section) => simplify(section, toleranceMeters / METERS_PER_DEGREE))
-    .map(({ x, y }) => roundPoint({ lat: y, lng: x }));
+  const sections = chunk(points, SIMPLIFICATION_CHUNK_LENGTH).map((section) =>
+    simplify(section, toleranceMeters / METERS_PER_DEGREE),
+  );
+  const simplifiedLine = flatten(sections).map(({ x, y }) => roundPoint({ lat: y, lng: x }));
   return simplifiedLine.length > MAX_POLYGON_VERTICES
     ? simplifyLine(simplifiedLine, toleranceMeters * 2)
     : simplifiedLine;

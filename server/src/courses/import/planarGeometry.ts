@@ -15,6 +15,11 @@ export function calculateBounds(points: readonly LatLng[], marginMeters = 0): Bo
   return [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
 }
 
+export function containsBounds(outer: Bounds, [west, south, east, north]: Bounds): boolean {
+  const [outerWest, outerSouth, outerEast, outerNorth] = outer;
+  return outerWest <= west && outerSouth <= south && east <= outerEast && north <= outerNorth;
+}
+
 /** The shoelace formula. `size` is in square degrees, so it only compares nearby polygons. */
 export function measurePolygon(polygon: readonly LatLng[]): { size: number; centroid: LatLng } {
   // Relative coordinates keep the precision that small polygons need.

@@ -5,13 +5,13 @@ import {
   listRings,
   roundPoint,
 } from '@fairpace/domain';
-import { uniqBy } from 'es-toolkit';
+import { flatten, uniqBy } from 'es-toolkit';
 
 import { assembleAreas, getPointKey } from './assembleRings.ts';
 import { cleanArea, clipArea } from './cleanGeometry.ts';
 import type { HoleLine } from './holeLines.ts';
 import type { FeatureKind, MapFeature, Tags } from './mapFeatures.ts';
-import { calculateBounds, measurePolygon } from './planarGeometry.ts';
+import { calculateBounds, containsBounds, measurePolygon } from './planarGeometry.ts';
 import { findCoordinateFault, type SkippedFeature, type SkipReason } from './skippedFeatures.ts';
 import { SpatialIndex } from './spatialIndex.ts';
 
@@ -29,7 +29,7 @@ export interface Shape {
 }
 
 function findAreaFault(kind: FeatureKind, area: Area): SkipReason | undefined {
-  const points = listRings(area).flat();
+  const points = flatten(listRings(area));
   const coordinateFault = findCoordinateFault(points);
   if (coordinateFault || kind === 'water' || kind === 'boundary') return coordinateFault;
 
@@ -49,11 +49,12 @@ export function extractShapes(
   );
 
   function clipWater(area: Area): Area | null {
-    const nearbyPoints = holeIndex
-      .findItems(calculateBounds(area.polygon))
-      .flatMap(({ points }) => points);
+    const areaBounds = calculateBounds(area.polygon);
+    const nearbyPoints = holeIndex.findItems(areaBounds).flatMap(({ points }) => points);
     if (nearbyPoints.length === 0) return null;
-    const clippedArea = clipArea(area, calculateBounds(nearbyPoints, WATER_MARGIN_METERS));
+    const clipBounds = calculateBounds(nearbyPoints, WATER_MARGIN_METERS);
+    if (containsBounds(clipBounds, areaBounds)) return area;
+    const clippedArea = clipArea(area, clipBounds);
     return clippedArea.polygon.length > 0 ? clippedArea : null;
   }
 
