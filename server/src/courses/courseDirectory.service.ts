@@ -5,7 +5,7 @@ import {
   type LocalTimeField,
   type VisibleCourse,
 } from './courseDirectory.repository.ts';
-import type { CourseSearchResult, CourseSummary, PublishedCourse } from './courses.schemas.ts';
+import type { CourseSearchResult, CourseSummary } from './courses.schemas.ts';
 import { CoursesService, createCourseNotFoundError } from './courses.service.ts';
 import { getLocalDate, getUtcOffsetMinutes } from './localTime.ts';
 import { listSearchTerms } from './searchText.ts';
@@ -36,9 +36,9 @@ export class CourseDirectoryService {
     return courses.map((course) => ({ ...course, ...getLocalTime(course.timeZone) }));
   }
 
-  async getCourse(courseId: string, userId: string): Promise<PublishedCourse> {
+  async getCourseJson(courseId: string, userId: string): Promise<string> {
     await this.requireVisibleCourse(courseId, userId);
-    return this.courses.getCourseWithMapAreas(courseId);
+    return this.courses.getCourseJson(courseId);
   }
 
   async requireVisibleCourse(courseId: string, userId: string): Promise<VisibleCourse> {

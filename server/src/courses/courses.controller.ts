@@ -1,4 +1,4 @@
-import { Controller, Get, Query } from '@nestjs/common';
+import { Controller, Get, Header, Query } from '@nestjs/common';
 
 import { AllowRoles, AllowSignedIn, CurrentSession } from '../access/accessRules.ts';
 import type { Session } from '../access/sessions.repository.ts';
@@ -13,7 +13,6 @@ import {
   courseSearchResultSchema,
   type CourseSummary,
   courseSummarySchema,
-  type PublishedCourse,
 } from './courses.schemas.ts';
 
 @Controller()
@@ -32,12 +31,13 @@ export class CoursesController {
 
   @Get('courses/:courseId')
   @AllowSignedIn()
+  @Header('Content-Type', 'application/json')
   @Returns(courseSchema)
   getCourse(
     @CurrentSession() session: Session,
     @IdParam('courseId') courseId: string,
-  ): Promise<PublishedCourse> {
-    return this.directory.getCourse(courseId, session.userId);
+  ): Promise<string> {
+    return this.directory.getCourseJson(courseId, session.userId);
   }
 
   @Get('clubs/:clubId/courses')

@@ -5,10 +5,12 @@ import { LRUCache } from 'lru-cache';
 
 import { ApiError } from '../errors/apiError.ts';
 import { CoursesRepository } from './courses.repository.ts';
-import type { PublishedCourse } from './courses.schemas.ts';
+import { courseSchema, type PublishedCourse } from './courses.schemas.ts';
 import { packHole } from './packHole.ts';
 
 const MAX_CACHED_COURSES = 1000;
+/** About 30 courses. The players of a flight or an event fetch their course within minutes. */
+const MAX_CACHED_JSON_LENGTH = 10_000_000;
 
 export function createCourseNotFoundError(courseId: string): ApiError {
   return new ApiError('not_found', `No published course has id ${courseId}`);
@@ -17,6 +19,10 @@ export function createCourseNotFoundError(courseId: string): ApiError {
 @Injectable()
 export class CoursesService {
   private readonly cache = new LRUCache<string, PublishedCourse>({ max: MAX_CACHED_COURSES });
+  private readonly jsonCache = new LRUCache<string, string>({
+    maxSize: MAX_CACHED_JSON_LENGTH,
+    sizeCalculation: (json) => json.length,
+  });
 
   constructor(private readonly repository: CoursesRepository) {}
 
@@ -39,9 +45,17 @@ export class CoursesService {
     return course;
   }
 
-  /** Like `getPublishedCourse`, but with fairways and hazards, and not cached. */
-  getCourseWithMapAreas(courseId: string): Promise<PublishedCourse> {
-    return this.loadCourse(courseId, { includeMapAreas: true });
+  /** The JSON text of a published course with its fairways and hazards, as `courseSchema` declares it. */
+  async getCourseJson(courseId: string): Promise<string> {
+    const cachedJson = this.jsonCache.get(
+      `${courseId} ${await this.repository.findRevision(courseId)}`,
+    );
+    if (cachedJson) return cachedJson;
+
+    const course = await this.loadCourse(courseId, { includeMapAreas: true });
+    const json = JSON.stringify(courseSchema.parse(course));
+    this.jsonCache.set(`${courseId} ${course.revision}`, json);
+    return json;
   }
 
   private async refreshCache(courseId: string): Promise<PublishedCourse> {

@@ -129,6 +129,17 @@ describe('the course cache', () => {
     expect((await club.admin.api.get(`/courses/${id}`)).body.holes[0].fairways).toHaveLength(1);
   });
 
+  it('returns the new revision of a course that was fetched before an edit', async () => {
+    const { id, club } = await createCourse(server);
+    await club.admin.api.get(`/courses/${id}`).expect(200);
+
+    await club.admin.api
+      .put(`/courses/${id}/par-times`)
+      .send({ parTimes: [{ holeNumber: 1, parTimeMin: 20 }] });
+
+    expect((await club.admin.api.get(`/courses/${id}`)).body.holes[0].parTimeMin).toBe(20);
+  });
+
   it('sees a change from another process', async () => {
     const { id, club } = await createCourse(server);
     const service = new CoursesService(server.app.get(CoursesRepository));
