@@ -6,6 +6,7 @@ import {
   type TimedHoleLog,
   type Timestamp,
 } from '@fairpace/domain';
+import { meanBy } from 'es-toolkit';
 
 import type { SimulatedFlight, SimulationHole } from './types.ts';
 
@@ -86,4 +87,23 @@ export function recordDay(
     startHole: flight.startHole,
     holeLogs,
   }));
+}
+
+/** A course with the hole times that the server would derive from the hole logs of `days`. */
+export function createCourseWithHistory(
+  days: readonly SimulatedFlight[][],
+  holes: readonly SimulationHole[],
+): PaceCourse {
+  const holeLogs = days
+    .flatMap((flights) => recordDay(flights, holes))
+    .flatMap((flight) => flight.holeLogs);
+  const measuredHoles = holes.map(({ number, par }) => ({
+    number,
+    par,
+    playingMinutes: meanBy(
+      holeLogs.filter((holeLog) => holeLog.holeNumber === number),
+      (holeLog) => holeLog.elapsedMinutes - holeLog.waitMinutes,
+    ),
+  }));
+  return { ...createPaceCourse(holes), holes: measuredHoles };
 }

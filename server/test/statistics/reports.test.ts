@@ -126,7 +126,7 @@ describe('the CSV export', () => {
       days: '2026-06-01,2,,,,',
       'late-starts': '9:00,10,0,0,0',
       interventions: 'Message,0,',
-      'tee-intervals': '7,68,217.25,83.75',
+      'tee-intervals': '7,68,212.35,78.8',
       flights: '2026-06-05 09:10,,Finished,9,9,138,12,3',
     });
   });

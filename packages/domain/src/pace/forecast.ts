@@ -2,18 +2,15 @@ import { MS_PER_MINUTE } from '../time.ts';
 import { getPhysicalHoleNumber, listRemainingHoles } from './courseLayout.ts';
 import { calculateActiveMinutes, getHoleClockStart } from './delta.ts';
 import type { FlightVisits, HoleVisit } from './holeVisits.ts';
-import { type QueueStep, simulateQueue } from './queueModel.ts';
+import { calculateHeadwayMinutes, type QueueStep, simulateQueue } from './queueModel.ts';
 import type { CourseSnapshot, FlightForecast } from './types.ts';
-import { calculateHoleTime, getHeadwayMinutes } from './waiting.ts';
+import { calculateHoleTime } from './waiting.ts';
 
 /** Minutes of average play added to a flight's record, so that one slow hole predicts little. */
-const PACE_PRIOR_MINUTES = 50;
+const PACE_PRIOR_MINUTES = 35;
 
 /** Holes that a golfer advances through manually take no time, and must not predict the rest. */
 const MIN_PACE_FACTOR = 0.7;
-
-/** Tuned on simulated days. Without it, the forecast of a flight in a queue is too early. */
-const HOLE_TIME_DEVIATION_MINUTES = 3;
 
 /** The flight's own playing time as a multiple of the course's, from the holes so far. */
 function calculatePaceFactor(visits: HoleVisit[], snapshot: CourseSnapshot): number {
@@ -40,7 +37,7 @@ function createRoute({ flight, visits }: FlightVisits, snapshot: CourseSnapshot)
   return holes.map((hole) => ({
     physicalHoleNumber: getPhysicalHoleNumber(hole.number, course),
     playingMinutes: hole.playingMinutes * paceFactor,
-    headwayMinutes: getHeadwayMinutes(hole.par) * paceFactor,
+    headwayMinutes: calculateHeadwayMinutes(hole) * paceFactor,
     breakMinutes:
       hole.number === halfwayBreak?.afterHole && hole !== holes.at(-1)
         ? halfwayBreak.maxMinutes
@@ -84,7 +81,6 @@ export function forecastFlights(
   });
   const results = simulateQueue(queueFlights, {
     previousExitMinutes: findLastExitMinutes(flightVisits, snapshot),
-    deviationMinutes: HOLE_TIME_DEVIATION_MINUTES,
   });
   return new Map(
     results.map(({ flight, finishMinute, waitMinutesByStep }) => [

@@ -1,5 +1,18 @@
 import { minBy } from 'es-toolkit';
 
+import type { PaceHole } from './types.ts';
+import { getHeadwayMinutes } from './waiting.ts';
+
+// Both values are tuned on simulated days.
+
+/** A hole's time ends at the next tee, so the hole is free for this much of it. */
+const WALK_TO_NEXT_TEE_MINUTES = 2.3;
+
+/** Without it, the finish of a flight in a queue is too early. */
+const HOLE_TIME_DEVIATION_MINUTES = 3;
+
+export type QueueHole = Pick<PaceHole, 'par' | 'playingMinutes'>;
+
 /** One hole of one flight's route. All times are minutes on a clock that the caller chooses. */
 export interface QueueStep {
   physicalHoleNumber: number;
@@ -31,6 +44,15 @@ interface QueueOptions {
 }
 
 /**
+ * A hole of par k holds k - 2 flights, so a slow hole needs more than the usual headway. No hole
+ * needs more than its playing time.
+ */
+export function calculateHeadwayMinutes({ par, playingMinutes }: QueueHole): number {
+  const capacityHeadwayMinutes = (playingMinutes - WALK_TO_NEXT_TEE_MINUTES) / (par - 2);
+  return Math.min(playingMinutes, Math.max(getHeadwayMinutes(par), capacityHeadwayMinutes));
+}
+
+/**
  * The mean wait when `shortfallMinutes` deviates uniformly by up to `deviationMinutes`. A flight
  * that just keeps its headway loses time when the one ahead is slow, and gains none when it is fast.
  */
@@ -45,7 +67,7 @@ function calculateMeanWaitMinutes(shortfallMinutes: number, deviationMinutes: nu
  */
 export function simulateQueue<Flight extends QueueFlight>(
   flights: readonly Flight[],
-  { previousExitMinutes, deviationMinutes = 0 }: QueueOptions = {},
+  { previousExitMinutes, deviationMinutes = HOLE_TIME_DEVIATION_MINUTES }: QueueOptions = {},
 ): QueueResult<Flight>[] {
   const lastExitMinutes = new Map(previousExitMinutes);
   const states = flights.map((flight) => ({

@@ -46,7 +46,7 @@ export default function PlannerCard({
     <Card
       isFlush
       title="Tee interval planner"
-      subtitle={`A full day at the average pace of ${plans ? formatFlightCount(flightCount) : 'your flights'}. A slow flight adds waiting.`}
+      subtitle={`A full day at the pace of ${plans ? formatFlightCount(flightCount) : 'your flights'}, some a little faster or slower.`}
       style={pairStyles.card}
     >
       {plans ? (
