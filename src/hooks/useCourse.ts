@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Course } from '@/api/generated';
 import { getCourseOptions } from '@/api/generated/@tanstack/react-query.gen';
 
-import { useSocketEvent } from './useSocket';
+import { useCourseChanges } from './useCourseChanges';
 
 /** A published course with its geometry, for staff screens. */
 export function useCourse(courseId: string): UseQueryResult<Course, unknown> {
@@ -11,8 +11,6 @@ export function useCourse(courseId: string): UseQueryResult<Course, unknown> {
     ...getCourseOptions({ path: { courseId } }),
     refetchOnWindowFocus: false,
   });
-  useSocketEvent('course:update', (update) => {
-    if (update.courseId === courseId && update.change === 'setup') void query.refetch();
-  });
+  useCourseChanges(courseId, ['setup'], query.refetch);
   return query;
 }

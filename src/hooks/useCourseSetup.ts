@@ -24,8 +24,9 @@ import {
   listClubCoursesQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
 
-import { useSocketEvent } from './useSocket';
+import { useCourseChanges } from './useCourseChanges';
 import { useStaffScope } from './useStaffScope';
+import { useWriteStoredCourse } from './useStoredCourse';
 
 type SetupMutation<Variables> = UseMutationResult<CourseSetup, Error, Variables>;
 
@@ -34,9 +35,7 @@ export function useCourseSetup(courseId: string): UseQueryResult<CourseSetup, un
     ...getCourseSetupOptions({ path: { courseId } }),
     refetchOnWindowFocus: false,
   });
-  useSocketEvent('course:update', (update) => {
-    if (update.courseId === courseId && update.change === 'setup') void query.refetch();
-  });
+  useCourseChanges(courseId, ['setup'], query.refetch);
   return query;
 }
 
@@ -86,8 +85,13 @@ export function useUnpublishCourse(courseId: string): SetupMutation<void> {
 }
 
 export function useDeleteCourse(courseId: string): UseMutationResult<unknown, Error, void> {
+  const invalidateCourseList = useInvalidateCourseList();
+  const { mutate: writeStoredCourse } = useWriteStoredCourse(courseId);
   return useMutation({
     mutationFn: () => deleteCourse({ path: { courseId } }),
-    onSuccess: useInvalidateCourseList(),
+    onSuccess: () => {
+      writeStoredCourse(null);
+      return invalidateCourseList();
+    },
   });
 }

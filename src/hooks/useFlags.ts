@@ -11,16 +11,15 @@ import { type DailyFlags, setFlags } from '@/api/generated';
 import { getFlagsOptions, getFlagsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
 
-import { useSocketEvent } from './useSocket';
+import { useCourseChanges } from './useCourseChanges';
 
 export function useFlags(courseId: string, date: string): UseQueryResult<DailyFlags, unknown> {
   const queryClient = useQueryClient();
   const options = getFlagsOptions({ path: { courseId }, query: { date } });
-  useSocketEvent('course:update', (update) => {
-    // A change of setup removes the flags that are no longer on a green.
-    if (update.courseId === courseId && ['flags', 'setup'].includes(update.change))
-      void refetchAfterChange(queryClient, options.queryKey);
-  });
+  // A change of setup removes the flags that are no longer on a green.
+  useCourseChanges(courseId, ['flags', 'setup'], () =>
+    refetchAfterChange(queryClient, options.queryKey),
+  );
   return useQuery(options);
 }
 

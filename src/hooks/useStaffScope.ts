@@ -3,8 +3,10 @@ import { createContext, useContext } from 'react';
 
 import type { CourseSummary, UserClub } from '@/api/generated';
 import { listClubCoursesOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { PERSISTED_QUERY_OPTIONS } from '@/api/queryPersistence';
 import type { StaffScopeParams } from '@/navigation/staff/types';
 
+import { useServices } from './useServices';
 import { useCurrentUser } from './useSession';
 
 interface StaffScope {
@@ -27,9 +29,12 @@ export function useResolvedStaffScope({
   courseId,
 }: StaffScopeParams = {}): ResolvedStaffScope {
   const { clubs } = useCurrentUser();
+  const isPhoneApp = useServices().browser === null;
   const club = clubId ? clubs.find(({ id }) => id === clubId) : clubs[0];
   const coursesQuery = useQuery({
     ...listClubCoursesOptions({ path: { clubId: club?.id ?? '' } }),
+    // Course setup must open after a cold start without a connection.
+    ...(isPhoneApp && PERSISTED_QUERY_OPTIONS),
     enabled: club !== undefined,
   });
   const courses = coursesQuery.data ?? [];

@@ -3,6 +3,7 @@ export function createFakeBrowser({ fragmentToken = null } = {}) {
     consoleUrl: 'https://fairpace.example/console',
     getFragmentToken: () => fragmentToken,
     resetUrl: jest.fn(),
+    preventUnload: jest.fn(),
     openPhoneApp: jest.fn(),
     toggleFullScreen: jest.fn().mockResolvedValue(undefined),
     printDocument: jest.fn().mockResolvedValue(undefined),

@@ -1,16 +1,23 @@
-import { applyImportedCourse, type CourseDraft, findCourseLocation } from '@fairpace/domain';
-import { Fragment, type ReactElement, useState } from 'react';
+import {
+  applyImportedCourse,
+  type CourseDraft,
+  findCourseLocation,
+  type Timestamp,
+} from '@fairpace/domain';
+import { type ReactElement, useState } from 'react';
 
 import type { CourseSetup } from '@/api/generated';
-import { CardScrollView, OfflineNotice, useBreakpoint, useToast } from '@/components/common';
+import { CardScrollView, useBreakpoint, useToast } from '@/components/common';
 import { ConsolePage, PageTabs } from '@/components/layout';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import type { StoredCourse } from '@/hooks/useStoredCourse';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { formatCount, joinDetails } from '@/utils';
 
-import CourseActions from './CourseActions';
 import CourseMenu from './CourseMenu';
 import { describeHoles } from './courseWording';
 import DetailsTab from './DetailsTab';
+import EditorActions from './EditorActions';
+import EditorNotices from './EditorNotices';
 import HolesTab from './HolesTab';
 import ImportDialog from './import/ImportDialog';
 import MapTab from './map/MapTab';
@@ -19,15 +26,17 @@ import ProblemsDialog from './ProblemsDialog';
 import PublishDialog from './PublishDialog';
 import SetupMethods from './SetupMethods';
 import { SETUP_TABS, type SetupTab, type SetupView } from './setupTabs';
-import StaleCourseNotice from './StaleCourseNotice';
 import TeeSetsTab from './TeeSetsTab';
 import { useCourseForm } from './useCourseForm';
 import { useCourseProblems } from './useCourseProblems';
 import { useCourseSubmission } from './useCourseSubmission';
+import { useDraftAutosave } from './useDraftAutosave';
+import { useEditStorage } from './useEditStorage';
 
 export interface CourseEditorProps {
   setup: CourseSetup;
-  fetchedAt: number;
+  fetchedAt: Timestamp;
+  stored: StoredCourse | null;
   view: SetupView;
   onViewChange: (view: SetupView) => void;
   onAddCourse: () => void;
@@ -36,17 +45,17 @@ export interface CourseEditorProps {
 export default function CourseEditor({
   setup,
   fetchedAt,
+  stored,
   view,
   onViewChange,
   onAddCourse,
 }: CourseEditorProps): ReactElement {
   const showToast = useToast();
-  const isOnline = useIsOnline();
-  const isExpanded = useBreakpoint() === 'expanded';
+  const isCompact = useBreakpoint() === 'compact';
   const [isImporting, setIsImporting] = useState(false);
   const openTab = (tab: SetupTab): void => onViewChange({ ...view, tab });
 
-  const form = useCourseForm(setup);
+  const form = useCourseForm(setup, stored);
   const { draft } = form;
   const problems = useCourseProblems(draft);
   const { check, dismissCheck, saveCourse, startPublishing } = useCourseSubmission(
@@ -57,13 +66,11 @@ export default function CourseEditor({
   const mapEditor = useMapEditor(form, view.holeNumber, (holeNumber) =>
     onViewChange({ tab: 'map', holeNumber }),
   );
-  useUnsavedChangesGuard(form.isDirty);
+  const hasStoredEdits = useEditStorage(form, fetchedAt);
+  const requestAutosave = useDraftAutosave(setup, form, saveCourse);
+  useUnsavedChangesGuard(form.isDirty && !hasStoredEdits);
 
   const tab = view.tab ?? (findCourseLocation(draft) ? 'map' : 'methods');
-  // Scrolling below the header keeps Save in view.
-  const TabContent = isExpanded && tab !== 'map' ? CardScrollView : Fragment;
-  // A walk takes an hour, during which the system can close the app.
-  const savesPositions = !setup.isPublished && !setup.isInUse && isOnline && !form.isSaving;
 
   function handleImport(imported: CourseDraft): void {
     form.editDraft((course) => applyImportedCourse(course, imported));
@@ -76,10 +83,18 @@ export default function CourseEditor({
     <>
       <ConsolePage
         title={setup.course.name}
-        subtitle={describeHoles(draft.holes)}
-        layout={isExpanded ? 'fixed' : 'scroll'}
+        subtitle={
+          isCompact
+            ? joinDetails(
+                setup.isPublished ? 'Published' : 'Draft',
+                formatCount(draft.holeCount, 'hole'),
+              )
+            : describeHoles(draft.holes)
+        }
+        layout="fixed"
+        isHeaderCompact={isCompact}
         actions={
-          <CourseActions
+          <EditorActions
             isPublished={setup.isPublished}
             form={form}
             onSave={saveCourse}
@@ -91,13 +106,20 @@ export default function CourseEditor({
               onImport={() => setIsImporting(true)}
               onAddCourse={onAddCourse}
             />
-          </CourseActions>
+          </EditorActions>
         }
       >
-        {!isOnline && <OfflineNotice updatedAt={fetchedAt} />}
-        {form.isStale && <StaleCourseNotice form={form} latestCourse={setup.course} />}
         <PageTabs tabs={SETUP_TABS} activeKey={view.tab ?? 'map'} onSelect={openTab} />
-        <TabContent key={tab}>
+        <CardScrollView key={tab}>
+          <EditorNotices
+            form={form}
+            latestCourse={setup.course}
+            fetchedAt={fetchedAt}
+            hasStoredEdits={hasStoredEdits}
+            hasRestoredEdits={
+              form.isDirty && form.base === stored?.setup && stored.editedCourse !== null
+            }
+          />
           {tab === 'methods' && (
             <SetupMethods onImport={() => setIsImporting(true)} onStart={() => openTab('map')} />
           )}
@@ -106,13 +128,13 @@ export default function CourseEditor({
               editor={mapEditor}
               problems={problems}
               onOpenHoles={() => openTab('holes')}
-              onPositionMarked={savesPositions ? saveCourse : undefined}
+              onPositionMarked={requestAutosave}
             />
           )}
           {tab === 'holes' && <HolesTab form={form} problems={problems} />}
           {tab === 'tees' && <TeeSetsTab form={form} problems={problems} />}
           {tab === 'details' && <DetailsTab form={form} />}
-        </TabContent>
+        </CardScrollView>
       </ConsolePage>
       {isImporting && (
         <ImportDialog

@@ -2,36 +2,38 @@ import type { ReactElement } from 'react';
 
 import { isRejectedRequest } from '@/api/errors';
 import type { CourseSummary } from '@/api/generated';
-import { QueryView, Row, Skeleton, useBreakpoint } from '@/components/common';
+import { QueryView } from '@/components/common';
 import { ConsolePage } from '@/components/layout';
 import { useCourseSetup } from '@/hooks/useCourseSetup';
+import { useStoredCourse } from '@/hooks/useStoredCourse';
 
 import CourseEditor, { type CourseEditorProps } from './CourseEditor';
+import EditorSkeleton from './EditorSkeleton';
 
-interface CourseLoaderProps extends Omit<CourseEditorProps, 'setup' | 'fetchedAt'> {
+interface CourseLoaderProps extends Omit<CourseEditorProps, 'setup' | 'fetchedAt' | 'stored'> {
   course: CourseSummary;
 }
 
-/** A failed refetch leaves the editor mounted, with its unsaved edits. */
+/** Without a response it uses the phone's copy. A failed refetch leaves the editor mounted. */
 export default function CourseLoader({ course, ...editorProps }: CourseLoaderProps): ReactElement {
   const query = useCourseSetup(course.id);
-  const isExpanded = useBreakpoint() === 'expanded';
-  if (query.data && !isRejectedRequest(query.error))
-    return <CourseEditor setup={query.data} fetchedAt={query.dataUpdatedAt} {...editorProps} />;
+  const { data: stored = null, isPending: isReadingStorage } = useStoredCourse(course.id);
+  const latest = query.data ? { setup: query.data, fetchedAt: query.dataUpdatedAt } : stored;
 
-  const skeleton = (
-    <>
-      <Skeleton width={280} height={40} radius="chip" />
-      <Row gap="md">
-        {isExpanded && <Skeleton flex={2} height={560} radius="card" />}
-        <Skeleton flex={5} height={560} radius="card" />
-      </Row>
-    </>
-  );
+  if (latest && !isReadingStorage && !isRejectedRequest(query.error)) {
+    return (
+      <CourseEditor
+        setup={latest.setup}
+        fetchedAt={latest.fetchedAt}
+        stored={stored}
+        {...editorProps}
+      />
+    );
+  }
   return (
     <ConsolePage title={course.name}>
-      <QueryView query={query} skeleton={skeleton}>
-        {() => null}
+      <QueryView query={query} skeleton={<EditorSkeleton />}>
+        {() => <EditorSkeleton />}
       </QueryView>
     </ConsolePage>
   );

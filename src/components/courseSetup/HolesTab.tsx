@@ -14,8 +14,8 @@ import { HOLE_COUNT_OPTIONS } from '@/components/forms';
 import { useDistanceUnit } from '@/hooks/usePreferences';
 import { formatDistance, formatDuration, joinDetails } from '@/utils';
 
-import { calculateTotals } from './courseWording';
 import HolesTable from './HolesTable';
+import { calculateTotals } from './holeTotals';
 import type { CourseForm } from './useCourseForm';
 
 interface HolesTabProps {

@@ -6,8 +6,9 @@ import { Card, DataTable, type DataTableColumn, Text } from '@/components/common
 import { useDistanceUnit } from '@/hooks/usePreferences';
 import { formatDistance, MISSING_VALUE } from '@/utils';
 
-import { calculateTotals, describeTotals } from './courseWording';
+import { describeTotals } from './courseWording';
 import HoleCell from './HoleCell';
+import { calculateTotals } from './holeTotals';
 
 interface HolesTableProps {
   title: string;

@@ -1,12 +1,10 @@
-import { uniqBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Dialog, IconCircle, ListRow } from '@/components/common';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils';
 
-import { describeProblems } from './courseWording';
+import { groupProblems } from './problemGroups';
 import { getProblemView, type SetupView } from './setupTabs';
 import type { CourseCheck } from './useCourseSubmission';
 
@@ -21,7 +19,7 @@ const WORDING = {
   save: { title: 'Not saved yet', advice: 'A course that golfers play has to stay complete.' },
 };
 
-/** One row for each hole, which leads to the hole's first problem. */
+/** Each row leads to the first problem of its first hole. */
 export default function ProblemsDialog({
   check: { purpose, problems },
   onOpenView,
@@ -32,23 +30,21 @@ export default function ProblemsDialog({
   return (
     <Dialog
       title={title}
-      description={`${formatCount(problems.length, 'thing')} to fix. ${advice}`}
+      description={`Choose a line to fix it. ${advice}`}
       maxWidth={520}
       onDismiss={onDismiss}
     >
       <View style={styles.list}>
-        {uniqBy(problems, ({ holeNumber }) => holeNumber).map((first) => (
+        {groupProblems(problems).map((group) => (
           <ListRow
-            key={first.holeNumber}
-            title={first.holeNumber === null ? 'Course' : `Hole ${first.holeNumber}`}
-            subtitle={describeProblems(
-              problems.filter(({ holeNumber }) => holeNumber === first.holeNumber),
-            )}
+            key={group.title}
+            title={group.title}
+            subtitle={group.description}
             leading={<IconCircle icon="alert-outline" tone="warning" />}
             hasDivider
             onPress={() => {
               onDismiss();
-              onOpenView(getProblemView(first));
+              onOpenView(getProblemView(group.firstProblem));
             }}
           />
         ))}

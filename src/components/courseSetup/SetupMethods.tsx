@@ -43,7 +43,7 @@ export default function SetupMethods({ onImport, onStart }: SetupMethodsProps): 
           method="walk"
           title="Walk the course"
           effort="One lap"
-          description="Open Course setup in the Fairpace app, and tap “Use my position” on each tee and in the middle of each green."
+          description="With the phone app, tap “Use my position” on each tee and in the middle of each green. It also works where there is no signal."
           action={locator && { label: 'Start walking', onPress: onStart }}
           requirement="Needs the phone app"
         />

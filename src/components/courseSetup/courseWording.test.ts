@@ -9,14 +9,16 @@ import {
 
 const createHole = (number, values) => ({ ...createHoleDraft(number), ...values });
 
-it('totals entered and default par times, and skips text that is not a number', () => {
-  const holes = [
-    createHole(1, { par: 4 }),
-    createHole(2, { par: 3, parTimeMin: 9 }),
-    createHole(3, { par: NaN }),
-  ];
+it('totals entered and default par times', () => {
+  const holes = [createHole(1, { par: 4 }), createHole(2, { par: 3, parTimeMin: 9 })];
 
-  expect(describeHoles(holes)).toBe('3 holes · Par 7 · Par time 23 min');
+  expect(describeHoles(holes)).toBe('2 holes · Par 7 · Par time 23 min');
+});
+
+it.each([NaN, 7])('leaves the invalid par %d out of the totals', (par) => {
+  const holes = [createHole(1, { par: 4 }), createHole(2, { par })];
+
+  expect(describeHoles(holes)).toBe('2 holes · Par 4 · Par time 14 min');
 });
 
 it.each([

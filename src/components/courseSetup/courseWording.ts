@@ -1,37 +1,19 @@
 import {
-  calculateLineLengthMeters,
   type CourseDraft,
   type CourseProblem,
-  getCentreLine,
-  getParTimeMin,
   type HoleDraft,
   type LatLng,
   listChangedHoleNumbers,
 } from '@fairpace/domain';
-import { compact, isEqual, lowerCase, omit, partition, sumBy } from 'es-toolkit';
+import { compact, isEqual, lowerCase, omit, partition } from 'es-toolkit';
 
 import { formatCount, formatDuration, joinDetails } from '@/utils';
+
+import { calculateTotals } from './holeTotals';
 
 /** About one metre. */
 const COORDINATE_DECIMALS = 5;
 const MAX_LISTED_HOLE_COUNT = 6;
-
-interface HoleTotals {
-  par: number;
-  parTimeMin: number;
-  lengthMeters: number;
-}
-
-/** A missing value, and one that is not a positive number while it is typed, counts as 0. */
-export function calculateTotals(holes: HoleDraft[]): HoleTotals {
-  const sumPositive = (getValue: (hole: HoleDraft) => number | null): number =>
-    sumBy(holes, (hole) => Math.max(getValue(hole) || 0, 0));
-  return {
-    par: sumPositive(({ par }) => par),
-    parTimeMin: sumPositive(getParTimeMin),
-    lengthMeters: sumPositive((hole) => calculateLineLengthMeters(getCentreLine(hole) ?? [])),
-  };
-}
 
 /** "Par 72 · Par time 4 h 12" */
 export function describeTotals(holes: HoleDraft[]): string {

@@ -6,7 +6,9 @@ import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import type { CourseSetup } from '@/api/generated';
 import { useSaveCourse } from '@/hooks/useCourseSetup';
+import type { StoredCourse } from '@/hooks/useStoredCourse';
 
+import { includesChanges } from './courseChanges';
 import { courseFormSchema } from './courseSchema';
 
 export interface CourseForm extends Pick<UseFormReturn<CourseDraft>, 'control' | 'handleSubmit'> {
@@ -25,14 +27,18 @@ export interface CourseForm extends Pick<UseFormReturn<CourseDraft>, 'control' |
   discardEdits: () => void;
 }
 
-/** One form for all tabs. It follows `latest` as long as that affects no unsaved edit. */
-export function useCourseForm(latest: CourseSetup): CourseForm {
+/**
+ * One form for all tabs. It starts with the unsaved edits of `stored`, if any, and follows `latest`
+ * as long as that affects no unsaved edit.
+ */
+export function useCourseForm(latest: CourseSetup, stored: StoredCourse | null): CourseForm {
+  const initialBase = stored?.editedCourse ? stored.setup : latest;
   // The form's changes since `origin` are carried over to each new `base`.
-  const [rebase, setRebase] = useState({ base: latest, origin: latest.course });
+  const [rebase, setRebase] = useState({ base: initialBase, origin: initialBase.course });
   const { base } = rebase;
   const save = useSaveCourse(latest.id);
   const { control, handleSubmit, getValues, reset } = useForm({
-    defaultValues: latest.course,
+    defaultValues: stored?.editedCourse ?? latest.course,
     resolver: zodResolver(courseFormSchema),
     mode: 'onTouched',
   });
@@ -40,8 +46,8 @@ export function useCourseForm(latest: CourseSetup): CourseForm {
   const draft = useWatch({ control, compute: (values) => cloneDeep(values) });
   const isDirty = useMemo(() => !isEqual(draft, base.course), [draft, base]);
   const isOutdated = latest.revision > base.revision && !save.isPending;
-  const isStale =
-    isOutdated && isDirty && ![base.course, draft].some((course) => isEqual(course, latest.course));
+  // The newer revision can be this form's own save, whose response was lost.
+  const isStale = isOutdated && isDirty && !includesChanges(draft, base.course, latest.course);
 
   function editDraft(edit: (course: CourseDraft) => CourseDraft): void {
     const current = getValues();

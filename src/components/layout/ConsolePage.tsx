@@ -11,7 +11,7 @@ interface ConsolePageProps {
   onBack?: () => void;
   /** Buttons and chips beside the title. They wrap below it on a narrow screen. */
   actions?: ReactNode;
-  /** Keeps the header to one row, with a smaller title. `actions` must be one icon button. */
+  /** Keeps the header to one row, with a smaller title. `actions` must fit beside it. */
   isHeaderCompact?: boolean;
   /** `fixed` gives the content the remaining height, for maps and virtualised lists. */
   layout?: 'scroll' | 'fixed';

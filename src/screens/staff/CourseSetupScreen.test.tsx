@@ -7,6 +7,7 @@ import {
   setupRecords,
   updateMockSetup,
 } from '../../../dev/mock-server/handlers/courseSetup';
+import { createFakeBrowser } from '../../../test/fakes/fakeBrowser';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../test/support/renderApp';
 import { fillFields, pressControl } from '../../../test/support/userActions';
@@ -141,7 +142,7 @@ it('repeats nine holes as 10 to 18', async () => {
 
   await pressControl('Repeat 1–9 as 10–18');
 
-  expect(await screen.findByText('18 holes · Par 72 · Par time 4 h 12')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Par 72 · 4 h 12 in total/)).toBeOnTheScreen();
 });
 
 it('keeps the other tee set when the first is removed', async () => {
@@ -164,7 +165,7 @@ it('saves no halfway break after it is switched off', async () => {
   await fireEventAsync(await screen.findByLabelText('Halfway break'), 'valueChange', false);
   await pressControl('Save');
 
-  await screen.findByLabelText('Saved');
+  await screen.findByText('Draft saved');
   expect(getSavedCourse().halfwayBreak).toBeNull();
 });
 
@@ -192,8 +193,11 @@ it("shows another admin's change when there are no unsaved edits", async () => {
   expect(screen.getByLabelText('Saved')).toBeDisabled();
 });
 
-it('asks before leaving with unsaved edits', async () => {
-  await renderSetup({ tab: 'details' });
+it('asks before leaving with unsaved edits in a browser', async () => {
+  await renderStaffScreen('CourseSetup', {
+    params: { tab: 'details' },
+    services: { browser: createFakeBrowser() },
+  });
   await fillFields({ Town: 'Westmere' });
 
   await pressControl('More course actions');

@@ -18,7 +18,7 @@ import { CourseMap, CourseThumbnail } from '@/components/map';
 import { radii } from '@/theme';
 import { joinDetails } from '@/utils';
 
-import { calculateTotals } from '../courseWording';
+import { calculateTotals } from '../holeTotals';
 
 interface ImportPreviewProps {
   fileName: string;

@@ -17,7 +17,8 @@ import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme';
 import { formatDistance, formatDuration, joinDetails } from '@/utils';
 
-import { calculateTotals, formatCoordinates } from '../courseWording';
+import { formatCoordinates } from '../courseWording';
+import { calculateTotals } from '../holeTotals';
 import ProblemNotice from '../ProblemNotice';
 import { type HoleShape, TARGET_APPEARANCES } from './holeShapes';
 import type { MapEditor } from './useMapEditor';

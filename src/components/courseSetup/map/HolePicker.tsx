@@ -33,7 +33,7 @@ function getHoleStatus(hole: HoleDraft, problems: CourseProblem[]): keyof typeof
 
 export default function HolePicker({ editor, problems }: HolePickerProps): ReactElement {
   const { colors, tones } = useAppTheme();
-  const columnStyle = useBreakpoint() === 'medium' ? styles.ninth : styles.sixth;
+  const columnStyle = useBreakpoint() === 'medium' ? styles.nineColumns : styles.sixColumns;
   const { holes } = editor.course;
   const readyCount = holes.filter((hole) => getHoleStatus(hole, problems) === 'ready').length;
 
@@ -84,8 +84,8 @@ const styles = StyleSheet.create({
   picker: { padding: spacing.lg },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
   cell: { minHeight: MIN_TOUCH_SIZE, padding: 2, borderRadius: radii.field },
-  sixth: { width: '16.66%' },
-  ninth: { width: '11.11%' },
+  sixColumns: { width: '16.66%' },
+  nineColumns: { width: '11.11%' },
   tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.chip },
   badge: { position: 'absolute', top: 3, right: 3 },
 });

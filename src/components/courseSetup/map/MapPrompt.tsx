@@ -43,5 +43,6 @@ export default function MapPrompt({
 
 const styles = StyleSheet.create({
   prompt: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 380, minHeight: MIN_TOUCH_SIZE },
+  // The large factor leaves the controls their own width, until they wrap and fill a row.
+  message: { flexGrow: 100, flexShrink: 1, flexBasis: 380, minHeight: MIN_TOUCH_SIZE },
 });

@@ -1,5 +1,7 @@
+import { findUnplacedHole } from '@fairpace/domain';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common';
 import { useServices } from '@/hooks/useServices';
@@ -12,7 +14,7 @@ import type { MapEditor } from './useMapEditor';
 
 interface MapToolbarProps {
   editor: MapEditor;
-  onPositionMarked?: () => void;
+  onPositionMarked: () => void;
 }
 
 const DRAWING_HINTS = {
@@ -56,16 +58,31 @@ export default function MapToolbar({ editor, onPositionMarked }: MapToolbarProps
         title={selectedShape.label}
         hint={selectedShape.type === 'point' ? 'Drag it to move it.' : RESHAPING_HINT}
       >
-        <Button label="Done" variant="tonal" onPress={closeTool} />
+        <Button label="Done" variant="tonal" onPress={closeTool} style={styles.button} />
       </MapPrompt>
     );
   }
   if (hole) return <ToolPicker teeSets={course.teeSets} onChoose={editor.chooseTarget} />;
+
+  const unplacedHole = findUnplacedHole(course.holes);
   return (
     <MapPrompt
       icon="map-outline"
       title="Whole course"
       hint="Choose a hole to change its tee, green and hazards."
-    />
+    >
+      {unplacedHole && (
+        <Button
+          label={`Continue with hole ${unplacedHole.number}`}
+          variant="tonal"
+          onPress={() => editor.selectHole(unplacedHole.number)}
+          style={styles.button}
+        />
+      )}
+    </MapPrompt>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -9,7 +9,7 @@ import type { MapEditor } from './useMapEditor';
 
 interface PointInputsProps {
   editor: MapEditor;
-  onPositionMarked?: () => void;
+  onPositionMarked: () => void;
 }
 
 /** The ways to set a point besides the map. The field keeps the focus for the next point. */
@@ -45,7 +45,7 @@ export default function PointInputs({ editor, onPositionMarked }: PointInputsPro
         style={styles.input}
         onPosition={(position) => {
           setPoint(position);
-          onPositionMarked?.();
+          onPositionMarked();
         }}
       />
       <OutlinedInput
@@ -67,5 +67,5 @@ export default function PointInputs({ editor, onPositionMarked }: PointInputsPro
 }
 
 const styles = StyleSheet.create({
-  input: { flexGrow: 1, flexBasis: 220 },
+  input: { flexGrow: 1, flexBasis: 260 },
 });

@@ -1,7 +1,7 @@
 import { type CourseDraft, listChangedHoleNumbers, mergeCourseChanges } from '@fairpace/domain';
-import { isEqual } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 
+import { includesChanges } from '../courseChanges';
 import type { CourseForm } from '../useCourseForm';
 
 /** Each step holds a copy of the course. */
@@ -27,7 +27,7 @@ export function useEditHistory({ draft, editDraft }: CourseForm): EditHistory {
   const canUndo = useMemo(
     () =>
       lastStep !== undefined &&
-      isEqual(mergeCourseChanges(lastStep.before, lastStep.after, draft), draft),
+      includesChanges(draft, lastStep.before, lastStep.after),
     [lastStep, draft],
   );
 
