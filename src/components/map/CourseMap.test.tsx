@@ -17,8 +17,8 @@ import * as flightPillModule from './markers/FlightPill';
 const HOLES = range(1, 10).map((number) => createMapHole(number));
 
 const getMap = () => screen.getByTestId('map');
-/** The centre of the area to the left of the controls. */
-const getFramedCentre = () => unprojectOffset({ x: -18, y: 0 }, getMap().props.camera);
+/** The centre of the area above the controls, in Jest's portrait window. */
+const getFramedCentre = () => unprojectOffset({ x: 0, y: -12 }, getMap().props.camera);
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 function createFlight(overrides = {}) {
@@ -120,6 +120,14 @@ it('frames the selected hole', () => {
   renderCourseMap({ selectedHoleNumber: 2 });
 
   expect(getFramedCentre()).toEqual(matchPoint(182.5, 100));
+});
+
+it('frames the course to the left of the controls on a landscape map', () => {
+  renderCourseMap({ selectedHoleNumber: 2 });
+
+  fireEvent(getMap(), 'layout', { nativeEvent: { layout: { width: 900, height: 600 } } });
+
+  expect(unprojectOffset({ x: -18, y: 6 }, getMap().props.camera)).toEqual(matchPoint(182.5, 100));
 });
 
 it('shows the centre of a draft that has no positions', () => {

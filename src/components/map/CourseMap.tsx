@@ -1,13 +1,11 @@
-import { findMissingPoint, type HoleDraft, type LatLng } from '@fairpace/domain';
+import type { HoleDraft, LatLng } from '@fairpace/domain';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import type { MapFraming } from '@/services/map/camera';
-import { MIN_TOUCH_SIZE, spacing, useAppTheme } from '@/theme';
+import { useAppTheme } from '@/theme';
 
-import { addMargin, NO_INSETS } from './insets';
+import { createCourseFraming, getControlsDirection, getCourseInsets } from './courseFraming';
 import { buildCentreLines, buildCourseLayers, toOutlineLayers } from './layers/courseLayers';
-import { listFramingPoints } from './layers/holeGeometry';
 import MapButton from './MapButton';
 import MapFrame from './MapFrame';
 import { createPinMarkers } from './markers/FlagPin';
@@ -37,36 +35,7 @@ interface CourseMapProps {
   onPress?: (position: LatLng) => void;
 }
 
-/** The right inset keeps the course clear of the controls. */
-const INSETS = { ...addMargin(NO_INSETS, spacing.xxxl), right: MIN_TOUCH_SIZE + spacing.xl };
 const ZOOM_FACTOR = 2;
-const MIN_HOLE_SPAN_METERS = 250;
-const MIN_COURSE_SPAN_METERS = 500;
-/** Leaves room for the holes that are still to be placed. */
-const MIN_DRAFT_SPAN_METERS = 1000;
-const WORLD_CORNERS = [
-  { lat: -55, lng: -170 },
-  { lat: 70, lng: 179 },
-];
-
-function createFraming(
-  holes: readonly HoleDraft[],
-  centre: LatLng | null,
-  selectedHoleNumber: number | null,
-): MapFraming {
-  const holePoints = holes
-    .filter(({ number }) => number === selectedHoleNumber)
-    .flatMap(listFramingPoints);
-  const candidates = [holePoints, holes.flatMap(listFramingPoints), centre ? [centre] : []];
-  const isMostlyUnplaced = holes.filter(findMissingPoint).length > holes.length / 2;
-  const minCourseSpanMeters = isMostlyUnplaced ? MIN_DRAFT_SPAN_METERS : MIN_COURSE_SPAN_METERS;
-  return {
-    points: candidates.find(({ length }) => length > 0) ?? WORLD_CORNERS,
-    headingDegrees: 0,
-    insets: INSETS,
-    minSpanMeters: holePoints.length > 0 ? MIN_HOLE_SPAN_METERS : minCourseSpanMeters,
-  };
-}
 
 /** The whole course, north up, with its flights. Fills its parent. */
 export default function CourseMap({
@@ -86,10 +55,13 @@ export default function CourseMap({
   const theme = useAppTheme();
   const palette = theme.map.course;
   const framing = useMemo(
-    () => createFraming(holes, centre, selectedHoleNumber),
+    () => createCourseFraming(holes, centre, selectedHoleNumber),
     [holes, centre, selectedHoleNumber],
   );
-  const state = useMapState(framing, JSON.stringify([courseId, centre, selectedHoleNumber]));
+  const state = useMapState(
+    (size) => ({ ...framing, insets: getCourseInsets(size, attribution !== null) }),
+    JSON.stringify([courseId, centre, selectedHoleNumber]),
+  );
   const { showsImagery } = state;
   const zoomIn = useLatestCallback(() => state.changeZoom(ZOOM_FACTOR));
   const zoomOut = useLatestCallback(() => state.changeZoom(1 / ZOOM_FACTOR));
@@ -126,10 +98,11 @@ export default function CourseMap({
       state={state}
       accessibilityLabel="Course map"
       attribution={attribution}
+      controlsDirection={getControlsDirection(state.size)}
       backgroundColor={palette.ground}
       layers={layers}
       lines={[...centreLines, ...flightOverlay.lines]}
-      markers={[...holeNumbers, ...pins, ...positionMarkers, ...flightOverlay.markers]}
+      markers={[...pins, ...holeNumbers, ...positionMarkers, ...flightOverlay.markers]}
       editor={editor}
       onPress={onPress}
       onMarkerPress={onFlightPress}

@@ -66,7 +66,7 @@ export default function HoleMap({
   if (framedPosition !== lastFramedPosition) setLastFramedPosition(framedPosition);
   const framingBottom = insets.bottom + (attribution ? controlsOffset + ATTRIBUTION_HEIGHT : 0);
   const state = useMapState(
-    createHoleFraming(hole, framedPosition, { ...insets, bottom: framingBottom }),
+    () => createHoleFraming(hole, framedPosition, { ...insets, bottom: framingBottom }),
     JSON.stringify([hole.tee, hole.greenCentre, framedPosition]),
   );
   const { showsImagery } = state;

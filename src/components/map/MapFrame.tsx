@@ -26,7 +26,8 @@ interface MapFrameProps extends Pick<
   /** The height of whatever covers the map's bottom edge. */
   bottomInset?: number;
   controlsOffset?: number;
-  /** `MapButton`s, shown below the imagery toggle. */
+  controlsDirection?: 'row' | 'column';
+  /** `MapButton`s, shown after the imagery toggle. */
   children?: ReactNode;
 }
 
@@ -36,6 +37,7 @@ export default function MapFrame({
   attribution,
   bottomInset = 0,
   controlsOffset = 0,
+  controlsDirection = 'column',
   children,
   onMarkerPress,
   ...mapProps
@@ -71,14 +73,16 @@ export default function MapFrame({
         />
       </View>
       <View style={[styles.controls, { bottom: bottomInset + controlsOffset + spacing.md }]}>
-        {state.hasImagery && (
-          <MapButton
-            icon={state.showsImagery ? 'layers' : 'layers-outline'}
-            label={state.showsImagery ? 'Show the drawn map' : 'Show satellite view'}
-            onPress={toggleImagery}
-          />
-        )}
-        {children}
+        <View style={[styles.buttons, { flexDirection: controlsDirection }]}>
+          {state.hasImagery && (
+            <MapButton
+              icon={state.showsImagery ? 'layers' : 'layers-outline'}
+              label={state.showsImagery ? 'Show the drawn map' : 'Show satellite view'}
+              onPress={toggleImagery}
+            />
+          )}
+          {children}
+        </View>
         {attribution ? <MapAttribution attribution={attribution} /> : null}
       </View>
     </View>
@@ -95,4 +99,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  buttons: { gap: spacing.sm, pointerEvents: 'box-none' },
 });

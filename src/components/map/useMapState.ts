@@ -37,14 +37,18 @@ export interface MapState {
 }
 
 /**
- * The size, camera and imagery of a map. The camera is fitted to `framing` when `framingKey`
+ * The size, camera and imagery of a map. The camera is fitted to the framing when `framingKey`
  * changes, and after a layout change unless the user has moved the map.
  */
-export function useMapState(framing: MapFraming, framingKey: string): MapState {
+export function useMapState(
+  createFraming: (size: Size) => MapFraming,
+  framingKey: string,
+): MapState {
   const [size, setSize] = useState<Size>(() => Dimensions.get('window'));
   const [{ hasImagery }, setCapabilities] = useState<MapCapabilities>({ hasImagery: false });
   const [prefersImagery, setPrefersImagery] = useState(false);
 
+  const framing = createFraming(size);
   const layoutKey = JSON.stringify([size, framing.insets]);
   const createFittedState = (): CameraState => ({
     framingKey,

@@ -41,13 +41,14 @@ function isClockwise(ring: Ring): boolean {
 
 /** Keeps the last vertex, so that a line keeps its length. */
 function dropCloseVertices(points: Ring, minSpacingMeters: number): LatLng[] {
-  const kept: LatLng[] = [];
+  const keptPoints: LatLng[] = [];
   for (const point of points) {
-    const previous = kept.at(-1);
+    const previous = keptPoints.at(-1);
     const spacingMeters = point === points.at(-1) ? 0 : minSpacingMeters;
-    if (!previous || calculateDistanceMeters(previous, point) > spacingMeters) kept.push(point);
+    if (!previous || calculateDistanceMeters(previous, point) > spacingMeters)
+      keptPoints.push(point);
   }
-  return kept;
+  return keptPoints;
 }
 
 /** Moves each edge of a clockwise ring outwards, with an arc around each convex corner. */

@@ -6,7 +6,7 @@ import { layOutPills } from './flightLayout';
 const VIEWPORT = { width: 600, height: 700 };
 
 function createRequest(x, y, overrides = {}) {
-  return { point: { x, y }, width: 76, isEssential: false, ...overrides };
+  return { point: { x, y }, width: 76, isHighPriority: false, ...overrides };
 }
 
 function listPlacements(requests, viewport = VIEWPORT) {
@@ -44,9 +44,9 @@ it('moves a pill at the edge into the viewport', () => {
   ]);
 });
 
-it('keeps only the text of essential flights on a crowded map', () => {
+it('keeps only the text of high-priority flights on a dense map', () => {
   const requests = range(30).map((index) =>
-    createRequest(index * 8 - 120, 0, { isEssential: index === 0 }),
+    createRequest(index * 8 - 120, 0, { isHighPriority: index === 0 }),
   );
 
   const placements = listPlacements(requests, { width: 360, height: 300 });

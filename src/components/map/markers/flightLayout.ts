@@ -7,8 +7,8 @@ export interface PillRequest {
   /** The flight's offset from the centre of the viewport. */
   point: ScreenPoint;
   width: number;
-  /** An essential flight keeps its text on a crowded map. */
-  isEssential: boolean;
+  /** A high-priority flight keeps its text on a dense map. */
+  isHighPriority: boolean;
 }
 
 export interface PillPlacement extends Size {
@@ -25,7 +25,7 @@ const COMPACT_SIZE = 22;
 const PILL_GAP = 7;
 const MAX_COVERED_SHARE = 0.2;
 /** Fewer flights than this fit around a single point. */
-const MIN_CROWD_COUNT = 10;
+const MIN_DENSE_PILL_COUNT = 10;
 
 const SHIFT_STEP = 17;
 const MAX_SHIFT = 85;
@@ -40,9 +40,9 @@ function createPlacement(
   isCompact: boolean,
   shift: ScreenPoint,
 ): PillPlacement {
-  const lift = isCompact ? 0 : PILL_HEIGHT / 2 + POINTER_HEIGHT;
+  const offsetY = isCompact ? 0 : PILL_HEIGHT / 2 + POINTER_HEIGHT;
   return {
-    centre: { x: point.x + shift.x, y: point.y + shift.y - lift },
+    centre: { x: point.x + shift.x, y: point.y + shift.y - offsetY },
     width: isCompact ? COMPACT_SIZE : width,
     height: isCompact ? COMPACT_SIZE : PILL_HEIGHT,
     isCompact,
@@ -80,9 +80,9 @@ function findFreePlacement(
 }
 
 /** Whether full pills would hide the part of the map that the flights occupy. */
-function isMapCrowded(requests: readonly PillRequest[], viewport: Size): boolean {
+function isMapDense(requests: readonly PillRequest[], viewport: Size): boolean {
   const visibleRequests = requests.filter(({ point }) => isInViewport(point, viewport));
-  if (visibleRequests.length < MIN_CROWD_COUNT) return false;
+  if (visibleRequests.length < MIN_DENSE_PILL_COUNT) return false;
 
   const calculateSpan = (axis: keyof ScreenPoint, maxSpan: number): number => {
     const values = visibleRequests.map(({ point }) => point[axis]);
@@ -102,12 +102,12 @@ export function layOutPills<Request extends PillRequest>(
   requests: readonly Request[],
   viewport: Size,
 ): (Request & { placement: PillPlacement })[] {
-  const isCrowded = isMapCrowded(requests, viewport);
+  const isDense = isMapDense(requests, viewport);
   const placements: PillPlacement[] = [];
 
   return requests.map((request) => {
     const placement =
-      findFreePlacement(request, isCrowded && !request.isEssential, placements, viewport) ??
+      findFreePlacement(request, isDense && !request.isHighPriority, placements, viewport) ??
       findFreePlacement(request, true, placements, viewport) ??
       createPlacement(request, true, { x: 0, y: 0 });
     placements.push(placement);

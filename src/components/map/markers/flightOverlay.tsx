@@ -30,7 +30,7 @@ interface FlightOverlayOptions {
   theme: AppTheme;
 }
 
-interface PlacedFlight {
+interface PositionedFlight {
   flight: MapFlight;
   text: string;
   isSelected: boolean;
@@ -46,12 +46,12 @@ function formatSignedDelta(deltaMin: number): string {
   return text === '0' ? '±0' : text;
 }
 
-function placeFlights({
+function positionFlights({
   flights,
   selectedFlightId,
   camera,
   viewport,
-}: FlightOverlayOptions): PlacedFlight[] {
+}: FlightOverlayOptions): PositionedFlight[] {
   const requests = flights.map((flight) => {
     const { id, label, position, status, deltaMin } = flight;
     const text = deltaMin === null ? label : `${label} ${formatSignedDelta(deltaMin)}`;
@@ -62,18 +62,18 @@ function placeFlights({
       isSelected,
       point: projectPosition(position, camera),
       width: calculatePillWidth(text),
-      isEssential: isSelected || status === 'behind',
+      isHighPriority: isSelected || status === 'behind',
     };
   });
   // The order does not depend on the delta, so that pills do not swap positions as the clock runs.
   return layOutPills(
-    sortBy(requests, [({ isEssential }) => !isEssential, ({ flight }) => flight.id]),
+    sortBy(requests, [({ isHighPriority }) => !isHighPriority, ({ flight }) => flight.id]),
     viewport,
   );
 }
 
 function createPillMarker(
-  { flight, text, isSelected, placement }: PlacedFlight,
+  { flight, text, isSelected, placement }: PositionedFlight,
   camera: MapCamera,
 ): MapMarker {
   const { isCompact, isDisplaced } = placement;
@@ -114,11 +114,11 @@ export function buildFlightOverlay(
 ): Pick<MapViewProps, 'lines' | 'markers'> {
   const { camera, theme } = options;
   // A constant order keeps the tab order, and lets the phone's map keep its native markers.
-  const placedFlights = sortBy(placeFlights(options), [({ flight }) => flight.id]);
+  const positionedFlights = sortBy(positionFlights(options), [({ flight }) => flight.id]);
   const getColor = ({ status }: MapFlight): string =>
     theme.tones[PACE_APPEARANCES[status].tone].solid;
 
-  const halos = placedFlights
+  const halos = positionedFlights
     .filter(({ isSelected }) => isSelected)
     .map(({ flight }) => ({
       id: `halo-${flight.id}`,
@@ -128,7 +128,7 @@ export function buildFlightOverlay(
       zIndex: MARKER_Z_INDEXES.halo,
       isAnimated: true,
     }));
-  const lines = placedFlights
+  const lines = positionedFlights
     .filter(({ placement }) => placement.isDisplaced)
     .map(({ flight, placement }) => ({
       id: `leader-${flight.id}`,
@@ -139,6 +139,6 @@ export function buildFlightOverlay(
     }));
   return {
     lines,
-    markers: [...halos, ...placedFlights.map((placed) => createPillMarker(placed, camera))],
+    markers: [...halos, ...positionedFlights.map((flight) => createPillMarker(flight, camera))],
   };
 }

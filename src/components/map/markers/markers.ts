@@ -2,8 +2,8 @@ import type { MapMarker } from '@/services/map/types';
 
 export const MARKER_Z_INDEXES = {
   halo: 1,
-  holeNumber: 2,
-  flag: 3,
+  flag: 2,
+  holeNumber: 3,
   target: 4,
   position: 5,
   label: 6,

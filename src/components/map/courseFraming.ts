@@ -1,0 +1,53 @@
+import { findMissingPoint, type HoleDraft, type LatLng } from '@fairpace/domain';
+
+import type { MapFraming } from '@/services/map/camera';
+import type { MapInsets, Size } from '@/services/map/types';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+
+import { addMargin, NO_INSETS } from './insets';
+import { listFramingPoints } from './layers/holeGeometry';
+import { ATTRIBUTION_HEIGHT } from './MapAttribution';
+
+/** The top margin has room for a flight's pill. */
+const MARGINS = { ...addMargin(NO_INSETS, spacing.xxxl), top: 44 };
+const CONTROLS_INSET = MIN_TOUCH_SIZE + spacing.xl;
+const MIN_PORTRAIT_ASPECT_RATIO = 1.2;
+const MIN_HOLE_SPAN_METERS = 250;
+const MIN_COURSE_SPAN_METERS = 400;
+/** Leaves room for the holes that are still to be placed. */
+const MIN_DRAFT_SPAN_METERS = 1000;
+const WORLD_CORNERS = [
+  { lat: -55, lng: -170 },
+  { lat: 70, lng: 179 },
+];
+
+/** The controls are along the edge where the map has room to spare. */
+export function getControlsDirection({ width, height }: Size): 'row' | 'column' {
+  return height / width >= MIN_PORTRAIT_ASPECT_RATIO ? 'row' : 'column';
+}
+
+/** Keeps the course clear of the controls. */
+export function getCourseInsets(size: Size, hasAttribution: boolean): MapInsets {
+  if (getControlsDirection(size) === 'column') return { ...MARGINS, right: CONTROLS_INSET };
+  const attributionInset = hasAttribution ? ATTRIBUTION_HEIGHT + spacing.sm : 0;
+  return { ...MARGINS, bottom: CONTROLS_INSET + attributionInset };
+}
+
+/** Frames the first that has a position: the selected hole, the course, `centre` or the world. */
+export function createCourseFraming(
+  holes: readonly HoleDraft[],
+  centre: LatLng | null,
+  selectedHoleNumber: number | null,
+): Omit<MapFraming, 'insets'> {
+  const holePoints = holes
+    .filter(({ number }) => number === selectedHoleNumber)
+    .flatMap(listFramingPoints);
+  const candidates = [holePoints, holes.flatMap(listFramingPoints), centre ? [centre] : []];
+  const isMostlyUnplaced = holes.filter(findMissingPoint).length > holes.length / 2;
+  const minCourseSpanMeters = isMostlyUnplaced ? MIN_DRAFT_SPAN_METERS : MIN_COURSE_SPAN_METERS;
+  return {
+    points: candidates.find(({ length }) => length > 0) ?? WORLD_CORNERS,
+    headingDegrees: 0,
+    minSpanMeters: holePoints.length > 0 ? MIN_HOLE_SPAN_METERS : minCourseSpanMeters,
+  };
+}
