@@ -35,6 +35,8 @@ export function useSetFlag(
   return useMutation({
     // Mutations of one scope run in series, so the last click is the last write.
     scope: { id: `flags:${courseId}` },
+    // A flag that is set on a green without a signal is sent when the connection returns.
+    networkMode: 'online',
     mutationFn: async (point: LatLng | null) =>
       (await setFlags({ ...request, body: { flags: [{ holeNumber, point }] } })).data,
     onSuccess: async (flags) => {

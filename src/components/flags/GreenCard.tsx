@@ -22,7 +22,11 @@ export const GREEN_MAP_HEIGHT = 176;
 function GreenCard({ hole, date, savedFlag }: GreenCardProps): ReactElement {
   const unit = useDistanceUnit();
   const { width, onLayout } = useLayoutWidth();
-  const { flag, isSaving, errorMessage, setFlag, retrySave } = useFlagEditor(hole, date, savedFlag);
+  const { flag, savingMessage, errorMessage, setFlag, retrySave } = useFlagEditor(
+    hole,
+    date,
+    savedFlag,
+  );
   const description = flag ? describeFlag(hole, flag, unit) : 'No flag yet';
 
   return (
@@ -52,7 +56,7 @@ function GreenCard({ hole, date, savedFlag }: GreenCardProps): ReactElement {
             color="onSurfaceVariant"
             tone={errorMessage ? 'behind' : undefined}
           >
-            {errorMessage ?? (isSaving ? 'Saving…' : description)}
+            {errorMessage ?? savingMessage ?? description}
           </Text>
         </Column>
         {flag && (

@@ -4,12 +4,14 @@ import { useState } from 'react';
 import { FLAG_ERROR_MESSAGES } from '@/api/errorMessages/flags';
 import { getErrorMessage } from '@/api/errors';
 import { useSetFlag } from '@/hooks/useFlags';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStaffCourse } from '@/hooks/useStaffScope';
 
 interface FlagEditor {
   /** The position that is being saved, or else the saved one. */
   flag: LatLng | null;
-  isSaving: boolean;
+  /** Defined while `flag` is not saved yet. */
+  savingMessage: string | undefined;
   errorMessage: string | undefined;
   /** A null `point` clears the flag. */
   setFlag: (point: LatLng | null) => void;
@@ -20,6 +22,7 @@ interface FlagEditor {
 export function useFlagEditor(hole: Hole, date: string, savedFlag: LatLng | null): FlagEditor {
   const save = useSetFlag(useStaffCourse().id, date, hole.number);
   const [isOffGreen, setIsOffGreen] = useState(false);
+  const pendingMessage = useIsOnline() ? 'Saving…' : 'Waiting for a signal. Keep the app open.';
   const saveErrorMessage = save.isError ? `Not saved. ${getErrorMessage(save.error)}` : undefined;
 
   function setFlag(point: LatLng | null): void {
@@ -30,7 +33,7 @@ export function useFlagEditor(hole: Hole, date: string, savedFlag: LatLng | null
 
   return {
     flag: save.isPending ? save.variables : savedFlag,
-    isSaving: save.isPending,
+    savingMessage: save.isPending ? pendingMessage : undefined,
     errorMessage: isOffGreen ? FLAG_ERROR_MESSAGES.flag_off_green : saveErrorMessage,
     setFlag,
     retrySave: save.isError && !isOffGreen ? () => setFlag(save.variables) : undefined,

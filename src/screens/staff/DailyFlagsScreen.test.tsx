@@ -1,7 +1,9 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
 
 import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
 import { flagRecords } from '../../../dev/mock-server/handlers/flags';
+import { mockServer } from '../../../dev/mock-server/server';
 import { setOffline } from '../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../test/support/renderApp';
 import { pressControl } from '../../../test/support/userActions';
@@ -65,13 +67,24 @@ it("sets a later date's flag without changing today's", async () => {
   expect(flagRecords).toEqual({ flags: [], laterFlagsByDate: { '2099-06-12': [CENTRE_FLAG] } });
 });
 
-it('keeps the position of a failed save for a retry', async () => {
+it('saves a flag that was set offline when the connection returns', async () => {
   await renderFlags();
   await screen.findByText('No flag yet');
   await act(async () => setOffline());
   await setFlagAtMiddle();
-  await screen.findByText(/^Not saved/);
+  await screen.findByText(/^Waiting for a signal/);
+
   await act(async () => setOffline(false));
+
+  expect(await screen.findByText(/1 of 18 set/)).toBeOnTheScreen();
+  expect(flagRecords.flags).toEqual([CENTRE_FLAG]);
+});
+
+it('keeps the position of a failed save for a retry', async () => {
+  mockServer.use(http.put('*/flags', () => HttpResponse.error(), { once: true }));
+  await renderFlags();
+  await setFlagAtMiddle();
+  await screen.findByText(/^Not saved/);
 
   await pressControl('Try again');
 
