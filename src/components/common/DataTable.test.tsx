@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
 import { DataTable } from '.';
 import { renderThemed } from '../../../test/renderThemed';
@@ -38,4 +39,10 @@ it('reports the item of a pressed row', async () => {
   await userEvent.press(screen.getByText('Sam'));
 
   expect(onRowPress).toHaveBeenCalledWith('Sam');
+});
+
+it('mounts only the first rows of 1,000 when it is virtualised', async () => {
+  await renderTable({ isVirtualized: true, items: range(1000).map((index) => `Golfer ${index}`) });
+
+  expect(screen.getAllByText(/^Golfer/)).toHaveLength(10);
 });

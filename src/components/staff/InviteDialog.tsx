@@ -2,7 +2,7 @@ import { emailField } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { ClubRole, InvitationRequest } from '@/api/generated';
 import { useToast } from '@/components/common';

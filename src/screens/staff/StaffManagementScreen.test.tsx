@@ -1,5 +1,6 @@
 import { MS_PER_DAY } from '@fairpace/domain';
 import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
 import { addMockInvitation, staffRecords } from '../../../dev/mock-server/handlers/staff';
 import { renderStaffScreen } from '../../../test/support/renderApp';
@@ -57,4 +58,17 @@ it("disables the removal of a club's only admin", async () => {
   await pressControl('Actions for Alex Moreau (you)');
 
   expect(await screen.findByRole('menuitem', { name: /Remove as admin/ })).toBeDisabled();
+});
+
+it('mounts only the first rows of 200 members', async () => {
+  staffRecords.members = range(200).map((index) => ({
+    userId: `marshal-${index}`,
+    displayName: `Marshal ${index}`,
+    email: `marshal${index}@example.com`,
+    role: 'marshal',
+  }));
+
+  await renderStaffScreen('StaffManagement');
+
+  expect(await screen.findAllByLabelText(/^Actions for /)).toHaveLength(14);
 });

@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button, QueryView } from '@/components/common';
+import { Button, QueryView, SkeletonList } from '@/components/common';
 import { ConsolePage } from '@/components/layout';
 import InviteDialog from '@/components/staff/InviteDialog';
-import StaffLists from '@/components/staff/StaffLists';
+import StaffList from '@/components/staff/StaffList';
+import StaffPanes from '@/components/staff/StaffPanes';
 import { useStaff } from '@/hooks/useStaff';
 import { useStaffScope } from '@/hooks/useStaffScope';
 
@@ -15,14 +16,29 @@ export default function StaffManagementScreen(): ReactElement {
 
   return (
     <ConsolePage
+      layout="fixed"
       title="Staff"
       subtitle={club.name}
       actions={
         <Button icon="account-plus-outline" label="Invite staff" onPress={openInviteDialog} />
       }
     >
-      <QueryView query={staffQuery}>
-        {(staff) => <StaffLists clubId={club.id} staff={staff} onInvite={openInviteDialog} />}
+      <QueryView
+        query={staffQuery}
+        skeleton={<StaffPanes renderList={() => <SkeletonList variant="rows" />} />}
+      >
+        {(staff) => (
+          <StaffPanes
+            renderList={(footer) => (
+              <StaffList
+                clubId={club.id}
+                staff={staff}
+                footer={footer}
+                onInvite={openInviteDialog}
+              />
+            )}
+          />
+        )}
       </QueryView>
       {isInviting && <InviteDialog clubId={club.id} onDismiss={() => setIsInviting(false)} />}
     </ConsolePage>
