@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/accounts';
 import { courseRecords } from '../../../dev/mock-server/handlers/courses';
 import { failRoute } from '../../../test/support/mockApi';
-import { renderConsole, renderStaffScreen } from '../../../test/support/renderApp';
+import { renderConsole, renderPhoneApp, renderStaffScreen } from '../../../test/support/renderApp';
+import { pressControl } from '../../../test/support/userActions';
 
 it('tells a golfer that the console is for staff', async () => {
   await renderConsole();
@@ -28,6 +30,26 @@ it('loads the requested screen', async () => {
   await renderStaffScreen('Sponsors');
 
   expect(await screen.findByRole('heading', { name: 'Sponsors' })).toBeOnTheScreen();
+});
+
+it('closes the drawer when a section is selected', async () => {
+  await renderStaffScreen('Sponsors');
+
+  await pressControl('Open menu');
+  await pressControl('Staff');
+
+  await screen.findByRole('heading', { name: 'Team' });
+  expect(screen.queryByText('Daily flags')).toBeNull();
+});
+
+it("leads from the phone app's drawer back to Home", async () => {
+  accountRecords.user.clubs = [{ ...MOCK_CLUB, roles: ['marshal'] }];
+  await renderPhoneApp({ routes: [{ name: 'HomeTabs' }, { name: 'Staff' }] });
+
+  await pressControl('Open menu');
+  await pressControl('Back to my golf');
+
+  expect(await screen.findByRole('button', { name: 'Start round' })).toBeOnTheScreen();
 });
 
 it('returns to sign-in when the API rejects the token', async () => {

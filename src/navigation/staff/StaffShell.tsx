@@ -17,6 +17,8 @@ interface StaffShellProps {
   children: ReactNode;
 }
 
+const HOME_ITEM = { key: 'HomeTabs', label: 'Back to my golf', icon: 'golf-tee' } as const;
+
 export default function StaffShell({
   route = { name: 'CourseOverview' },
   onNavigate,
@@ -54,19 +56,13 @@ export default function StaffShell({
     { label: 'My account', icon: 'account-outline', onPress: () => openSection('Account') },
     { label: 'Sign out', icon: 'logout', onPress: signOut },
   ];
-  if (rootNavigation.getState().routeNames.includes('HomeTabs')) {
-    accountItems.unshift({
-      label: 'Back to my golf',
-      icon: 'golf-tee',
-      onPress: () => rootNavigation.popTo('HomeTabs'),
-    });
-  }
+  const isPhoneApp = rootNavigation.getState().routeNames.includes('HomeTabs');
 
   return (
     <ConsoleShell
-      items={listSidebarItems(club)}
+      items={[...listSidebarItems(club), ...(isPhoneApp ? [HOME_ITEM] : [])]}
       activeKey={sectionName}
-      onSelect={openSection}
+      onSelect={(key) => (key === HOME_ITEM.key ? rootNavigation.popTo(key) : openSection(key))}
       switcher={
         hasChoice
           ? {

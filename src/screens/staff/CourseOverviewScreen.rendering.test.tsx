@@ -104,3 +104,12 @@ it("renders only a flight's row and marker when its delta changes", async () => 
   await screen.findByText('1A +1');
   expect(listRenders()).toEqual({ rows: ['1A · Hole 1'], markers: ['flight-1'], tiles: [] });
 });
+
+it("renders only a flight's row when it gets an unread reply", async () => {
+  const { updateFlight } = await renderSixtyFlights();
+
+  updateFlight({ unreadReplyCount: 1 }, false);
+
+  await screen.findByLabelText(/1 unread reply$/);
+  expect(listRenders()).toEqual({ rows: ['1A · Hole 1'], markers: [], tiles: [] });
+});

@@ -29,7 +29,7 @@ function addQueue() {
 
 async function renderOverview(options) {
   const services = await renderStaffScreen('CourseOverview', { roles: ['marshal'], ...options });
-  await screen.findByLabelText('Whole course');
+  await screen.findByLabelText('View');
   return services;
 }
 
@@ -114,6 +114,17 @@ it('keeps the text of a broadcast that fails', async () => {
 
   expect(await screen.findByText(/wrong on our side/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Buggies on paths only, please.')).toBeOnTheScreen();
+});
+
+it('suspends play although the flights fail to load', async () => {
+  failRoute('get', '/courses/:courseId/flights', 500, 'internal_error');
+  await renderStaffScreen('CourseOverview', { roles: ['marshal'] });
+  await screen.findByText('That did not load');
+
+  await pressTexts('Whole course', 'Suspend play', 'Lightning', 'Suspend now');
+
+  expect(await screen.findByText('Play is suspended')).toBeOnTheScreen();
+  expect(liveFlightRecords.suspensions).toMatchObject([{ reason: 'Lightning. Take shelter now.' }]);
 });
 
 it('delays the waiting flights', async () => {

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
 import ScreenWakeLock from '@/components/app/ScreenWakeLock';
-import { Column, QueryView, SkeletonList, SkeletonTiles } from '@/components/common';
+import { QueryView } from '@/components/common';
 import { useReplyAlerts } from '@/components/flights';
 import { createFlightDetail } from '@/components/flights/detail/flightDetail';
 import FlightMenu from '@/components/flights/detail/FlightMenu';
 import FlightPage from '@/components/flights/detail/FlightPage';
+import FlightSkeleton from '@/components/flights/detail/FlightSkeleton';
 import FlightStatusChip from '@/components/flights/detail/FlightStatusChip';
-import { usePaceClock } from '@/components/flights/useFlightSummaries';
+import { usePaceClock } from '@/components/flights/usePaceClock';
 import { ConsolePage } from '@/components/layout';
 import { useLiveFlights } from '@/hooks/useLiveFlights';
 import { useStaffCourse } from '@/hooks/useStaffScope';
@@ -62,16 +63,7 @@ export default function FlightDetailScreen({
       }
     >
       {detail && !detail.isEnded && <ScreenWakeLock />}
-      <QueryView
-        query={query}
-        onBack={goBack}
-        skeleton={
-          <Column gap="md">
-            <SkeletonTiles />
-            <SkeletonList count={3} />
-          </Column>
-        }
-      >
+      <QueryView query={query} onBack={goBack} skeleton={<FlightSkeleton />}>
         {() => detail && <FlightPage key={flightId} detail={detail} onOpenFlight={openFlight} />}
       </QueryView>
     </ConsolePage>

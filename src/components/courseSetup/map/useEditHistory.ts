@@ -25,9 +25,7 @@ export function useEditHistory({ draft, editDraft }: CourseForm): EditHistory {
   const lastStep = steps.at(-1);
   // An import or a discard can have overwritten the edit.
   const canUndo = useMemo(
-    () =>
-      lastStep !== undefined &&
-      includesChanges(draft, lastStep.before, lastStep.after),
+    () => lastStep !== undefined && includesChanges(draft, lastStep.before, lastStep.after),
     [lastStep, draft],
   );
 

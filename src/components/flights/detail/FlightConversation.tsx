@@ -67,7 +67,7 @@ export default function FlightConversation({
     ? "A message alerts the golfers' phones, even in a pocket."
     : 'Nothing was sent to or from this flight.';
   const empty = header ? (
-    <SectionMessage text={emptyMessage} />
+    <SectionMessage icon="message-text-outline" text={emptyMessage} />
   ) : (
     <EmptyView illustration="messages" title="No messages" message={emptyMessage} />
   );

@@ -22,7 +22,7 @@ export default function FlightPage({ detail, onOpenFlight }: FlightPageProps): R
 
   if (useBreakpoint() === 'compact') {
     return (
-      <Card isFlush style={styles.fill}>
+      <Card isFlush style={pageStyles.fill}>
         <FlightTabs detail={detail} onOpenFlight={onOpenFlight} />
       </Card>
     );
@@ -43,7 +43,7 @@ export default function FlightPage({ detail, onOpenFlight }: FlightPageProps): R
           </Card>
         </CardScrollView>
       </Column>
-      <Card isFlush title="Messages" style={styles.messages}>
+      <Card isFlush title="Messages" style={pageStyles.messages}>
         <FlightConversation
           flightId={flight.id}
           utcOffsetMinutes={utcOffsetMinutes}
@@ -54,7 +54,7 @@ export default function FlightPage({ detail, onOpenFlight }: FlightPageProps): R
   );
 }
 
-const styles = StyleSheet.create({
+export const pageStyles = StyleSheet.create({
   fill: { flex: 1 },
   messages: { width: '44%', minWidth: 332, maxWidth: 480 },
 });

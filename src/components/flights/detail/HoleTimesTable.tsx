@@ -20,7 +20,10 @@ export default function HoleTimesTable({
   timeline,
   utcOffsetMinutes,
 }: HoleTimesTableProps): ReactElement {
-  if (timeline.length === 0) return <SectionMessage text="No holes played." />;
+  if (timeline.length === 0)
+    return (
+      <SectionMessage icon="flag-outline" text="Hole times appear once the flight tees off." />
+    );
 
   const columns: DataTableColumn<TimelineHole>[] = [
     { title: 'Hole', flex: 2, variant: 'titleLarge', renderCell: (hole) => hole.holeNumber },

@@ -27,7 +27,10 @@ export default function InterventionLog({
   const query = useInterventions(flightId);
 
   return (
-    <SectionQueryView query={query} empty={<SectionMessage text="Nobody has had to step in." />}>
+    <SectionQueryView
+      query={query}
+      empty={<SectionMessage icon="golf-cart" text="No message, dispatch or skip request." />}
+    >
       {(interventions) => (
         <Column>
           {orderBy(interventions, ['at'], ['desc']).map(

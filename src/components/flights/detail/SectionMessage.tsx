@@ -1,23 +1,27 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Text } from '@/components/common';
+import { IconCircle, type IconName, Row, Text } from '@/components/common';
 import { spacing } from '@/theme';
 
 interface SectionMessageProps {
+  icon: IconName;
   text: string;
 }
 
-export default function SectionMessage({ text }: SectionMessageProps): ReactElement {
+/** The empty state of a section that is too short for `EmptyView`. */
+export default function SectionMessage({ icon, text }: SectionMessageProps): ReactElement {
   return (
-    <View style={styles.container}>
-      <Text color="onSurfaceVariant" align="center">
+    <Row gap="md" justify="center" style={styles.container}>
+      <IconCircle icon={icon} tone="neutral" />
+      <Text color="onSurfaceVariant" style={styles.text}>
         {text}
       </Text>
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg, paddingTop: spacing.sm },
+  container: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.sm },
+  text: { flexShrink: 1 },
 });

@@ -19,7 +19,13 @@ export default function SectionQueryView<Item>({
   children,
 }: SectionQueryViewProps<Item>): ReactElement {
   if (data) return data.length > 0 ? children(data) : empty;
-  if (isPaused) return <SectionMessage text="This will load as soon as you have a connection." />;
+  if (isPaused)
+    return (
+      <SectionMessage
+        icon="cloud-off-outline"
+        text="This will load as soon as you have a connection."
+      />
+    );
   if (error) {
     return (
       <Notice tone="behind" action={{ label: 'Try again', onPress: refetch }}>

@@ -1,15 +1,9 @@
-import {
-  localTimeField,
-  MAX_NAME_LENGTH,
-  MAX_PLAYERS_PER_FLIGHT,
-  MS_PER_MINUTE,
-} from '@fairpace/domain';
+import { MAX_PLAYERS_PER_FLIGHT, MS_PER_MINUTE } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { compact, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import * as z from 'zod';
 
 import type { CourseSummary } from '@/api/generated';
 import { Row, useToast } from '@/components/common';
@@ -28,32 +22,13 @@ import { useNow } from '@/hooks/useNow';
 import { toLocalTime } from '@/utils';
 
 import { listPlannedHoleNumbers } from '../detail/holeTimeline';
+import { createGroupSchema } from './groupSchema';
 import { toNearestTimestamp } from './nearestTimestamp';
 
 interface AddGroupDialogProps {
   course: CourseSummary;
   onDismiss: () => void;
 }
-
-const fieldsSchema = z
-  .object({
-    playerCount: z.int(),
-    names: z
-      .string()
-      .transform((text) => compact(text.split(',').map((name) => name.trim())))
-      .refine(
-        (names) => names.every(({ length }) => length <= MAX_NAME_LENGTH),
-        `Use at most ${MAX_NAME_LENGTH} characters for a name`,
-      ),
-    teeTime: localTimeField,
-    holeCount: z.literal([9, 18]),
-    startHole: z.int(),
-    currentHole: z.int().nullable(),
-  })
-  .refine(({ names, playerCount }) => names.length <= playerCount, {
-    path: ['names'],
-    error: 'There are more names than players',
-  });
 
 const PLAYER_COUNT_OPTIONS = range(1, MAX_PLAYERS_PER_FLIGHT + 1).map((value) => ({
   value,
@@ -64,13 +39,8 @@ export default function AddGroupDialog({ course, onDismiss }: AddGroupDialogProp
   const showToast = useToast();
   const now = useNow(MS_PER_MINUTE);
   const { mutate, isPending, error } = useCreateUntrackedFlight(course.id);
-  const schema = fieldsSchema.refine(
-    ({ currentHole, ...plan }) =>
-      currentHole === null || listPlannedHoleNumbers(course.holeCount, plan).includes(currentHole),
-    { path: ['currentHole'], error: 'Choose a hole that the group plays' },
-  );
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(createGroupSchema(course.holeCount)),
     defaultValues: {
       playerCount: 4,
       names: '',

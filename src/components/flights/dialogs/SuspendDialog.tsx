@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
+import { useToast } from '@/components/common';
 import { FormDialog, TextField } from '@/components/forms';
 import { useSuspendPlay } from '@/hooks/useSuspensions';
 
@@ -23,12 +24,20 @@ const PRESETS = [
 ] as const;
 
 export default function SuspendDialog({ courseId, onDismiss }: SuspendDialogProps): ReactElement {
+  const showToast = useToast();
   const { mutate, isPending, error } = useSuspendPlay(courseId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { reason: '' },
   });
-  const submitForm = handleSubmit(({ reason }) => mutate(reason, { onSuccess: onDismiss }));
+  const submitForm = handleSubmit(({ reason }) =>
+    mutate(reason, {
+      onSuccess: () => {
+        showToast('Play is suspended');
+        onDismiss();
+      },
+    }),
+  );
 
   return (
     <FormDialog

@@ -15,18 +15,25 @@ interface CourseActionsProps {
 
 const MENU_LABEL = 'Whole course';
 
+function describeWaitingFlights(flightCount: number | undefined): string | undefined {
+  if (flightCount === undefined) return undefined;
+  return flightCount === 0
+    ? 'No flight is waiting'
+    : `${formatCount(flightCount, 'flight')} waiting`;
+}
+
 /** Buttons and a menu on a wide screen, and only the menu on a phone. */
 export default function CourseActions({
   courseId,
   onOpenDialog,
-}: CourseActionsProps): ReactElement | null {
+}: CourseActionsProps): ReactElement {
   const isCompact = useBreakpoint() === 'compact';
   const courseState = useLiveFlightsSelector({ courseId }, (live) => ({
     suspension: findActiveSuspension(live),
     waitingFlightCount: live.flights.filter(({ status }) => status === 'waiting').length,
   }));
-  if (!courseState) return null;
-  const { suspension, waitingFlightCount } = courseState;
+  // The actions stay available while the flights fail to load: a suspension cannot wait.
+  const { suspension, waitingFlightCount } = courseState ?? {};
 
   const broadcastItem: MenuItem = {
     label: 'Message all flights',
@@ -42,7 +49,7 @@ export default function CourseActions({
   const otherItems: MenuItem[] = [
     {
       label: 'Delay waiting flights',
-      description: `${formatCount(waitingFlightCount, 'flight')} waiting`,
+      description: describeWaitingFlights(waitingFlightCount),
       icon: 'snowflake',
       isDisabled: waitingFlightCount === 0,
       onPress: () => onOpenDialog('delay'),

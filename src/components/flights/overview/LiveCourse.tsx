@@ -20,7 +20,7 @@ import {
 } from '../list/flightFilters';
 import FlightList from '../list/FlightList';
 import FlightListHeader from '../list/FlightListHeader';
-import { usePaceClock } from '../useFlightSummaries';
+import { usePaceClock } from '../usePaceClock';
 import { findActiveSuspension } from './activeSuspension';
 import { calculateCourseTotals } from './courseTotals';
 import NeedsMarshalButton from './NeedsMarshalButton';
@@ -71,12 +71,12 @@ export default function LiveCourse({
   );
   const closePanel = useLatestCallback(() => onChangeParams({ flightId: undefined }));
   const showSlowFlights = useLatestCallback(() => {
-    const [worstFlight, ...otherFlights] = slowFlights;
+    const [firstFlight, ...otherFlights] = slowFlights;
     // Without the panel, opening a flight would hide the list of the others.
     if (otherFlights.length > 0)
       onChangeParams({ filter: NEEDS_MARSHAL_FILTER.key, view: undefined });
-    if (worstFlight && (otherFlights.length === 0 || breakpoint === 'expanded'))
-      onOpenFlight(worstFlight.flight.id);
+    if (firstFlight && (otherFlights.length === 0 || breakpoint === 'expanded'))
+      onOpenFlight(firstFlight.flight.id);
   });
 
   return (

@@ -9,7 +9,7 @@ import { joinDetails } from '@/utils';
 import type { FlightSummary } from '../flightSummaries';
 
 interface NeedsMarshalButtonProps {
-  /** Worst first. */
+  /** In order of priority. */
   slowFlights: readonly FlightSummary[];
   onPress: () => void;
 }
@@ -20,8 +20,8 @@ function NeedsMarshalButton({
   onPress,
 }: NeedsMarshalButtonProps): ReactElement | null {
   const { solid, onSolid: color } = useAppTheme().tones.behind;
-  const [worstFlight] = slowFlights;
-  if (!worstFlight) return null;
+  const [firstFlight] = slowFlights;
+  if (!firstFlight) return null;
 
   return (
     <Touchable
@@ -37,7 +37,7 @@ function NeedsMarshalButton({
           Needs a marshal
         </Text>
         <Text variant="bodySmall" numberOfLines={1} style={{ color }}>
-          {joinDetails(worstFlight.label, worstFlight.description)}
+          {joinDetails(firstFlight.label, firstFlight.description)}
         </Text>
       </Column>
       <Icon name="chevron-right" size={24} color={color} />

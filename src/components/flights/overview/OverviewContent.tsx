@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { combineQueries, QueryView } from '@/components/common';
+import { combineQueries, QueryView, useBreakpoint } from '@/components/common';
 import { useCourse } from '@/hooks/useCourse';
 import { useLiveFlights } from '@/hooks/useLiveFlights';
 
@@ -22,11 +22,16 @@ export default function OverviewContent({
 }: OverviewContentProps): ReactElement {
   const courseQuery = useCourse(courseId);
   const liveQuery = useLiveFlights({ courseId });
+  const query = combineQueries(liveQuery, courseQuery);
+  const isCompact = useBreakpoint() === 'compact';
   useReplyAlerts(liveQuery.data, openFlightId, props.onOpenFlight);
 
   return (
-    <QueryView query={combineQueries(liveQuery, courseQuery)} skeleton={<OverviewSkeleton />}>
-      {([live, course]) => <LiveCourse {...props} live={live} course={course} />}
-    </QueryView>
+    <>
+      <QueryView query={query} skeleton={<OverviewSkeleton />}>
+        {([live, course]) => <LiveCourse {...props} live={live} course={course} />}
+      </QueryView>
+      {isCompact && !query.data && props.courseActions}
+    </>
   );
 }

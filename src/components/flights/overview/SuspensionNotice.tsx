@@ -1,8 +1,10 @@
 import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Suspension, SuspensionAcknowledgements } from '@/api/generated';
-import { Notice } from '@/components/common';
+import { Notice, useBreakpoint } from '@/components/common';
 import { useSuspensionAcknowledgements } from '@/hooks/useSuspensions';
+import { spacing } from '@/theme';
 import { formatClockTime, formatCount } from '@/utils';
 
 import UnacknowledgedFlightsDialog from '../dialogs/UnacknowledgedFlightsDialog';
@@ -29,6 +31,7 @@ function SuspensionNotice({
 }: SuspensionNoticeProps): ReactElement {
   const query = useSuspensionAcknowledgements(courseId, suspension.id);
   const [isListOpen, setIsListOpen] = useState(false);
+  const isCompact = useBreakpoint() === 'compact';
   const isComplete = query.data?.unacknowledgedFlights.length === 0;
 
   function handleFlightPress(flightId: string): void {
@@ -50,6 +53,7 @@ function SuspensionNotice({
                 variant: 'dangerText',
                 trailingIcon: 'chevron-right',
                 onPress: () => setIsListOpen(true),
+                ...(isCompact && { style: styles.compactAction }),
               }
         }
       >
@@ -66,5 +70,10 @@ function SuspensionNotice({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Beside the text, the button would leave it a few words a line.
+  compactAction: { width: '100%', marginTop: -spacing.md, marginBottom: -spacing.md },
+});
 
 export default memo(SuspensionNotice);

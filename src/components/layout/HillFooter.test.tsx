@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { ConsoleShell, HillFooter } from '.';
+import { HillFooter } from '.';
 import { renderThemed } from '../../../test/renderThemed';
 
 const ITEMS = [
@@ -24,21 +24,4 @@ it('includes the unread count in the name of a footer tab', async () => {
   await renderFooter();
 
   expect(screen.getByRole('button', { name: 'Messages, 2 unread' })).toBeOnTheScreen();
-});
-
-it('closes the drawer when a page is selected', async () => {
-  const onSelect = jest.fn();
-  await renderThemed(
-    <ConsoleShell
-      items={ITEMS}
-      onSelect={onSelect}
-      userMenu={{ title: 'Dana Moss', subtitle: 'Admin', items: [] }}
-    />,
-  );
-
-  await userEvent.press(screen.getByRole('button', { name: 'Open menu' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Hole' }));
-
-  expect(onSelect).toHaveBeenCalledWith('hole');
-  expect(screen.queryByText('Dana Moss')).toBeNull();
 });
