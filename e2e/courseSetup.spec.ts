@@ -12,6 +12,7 @@ import {
 } from './support/courseSetup';
 import { expect, test } from './support/fixtures';
 import { stallRequests } from './support/network';
+import { setOnline, setPosition } from './support/phone';
 
 async function getSavedCourse(admin, page) {
   const courseId = new URL(page.url()).searchParams.get('courseId');
@@ -163,4 +164,29 @@ test('closing the tab with unsaved edits asks first', async ({ openConsole }) =>
   await page.close({ runBeforeUnload: true });
 
   expect((await dialog).type()).toBe('beforeunload');
+});
+
+test('a position walked without a signal survives a cold start', async ({ openPhone }) => {
+  const admin = await createClubAdmin();
+  const { courseId } = await createDraftCourse({ centre: { lat: 52.1, lng: 5.2 } }, admin);
+  const phone = await openPhone(admin);
+  async function continueWalk() {
+    await pressButton(phone, /Staff console/);
+    await pressButton(phone, 'Set up the course');
+    await pressButton(phone, 'Continue with hole 1');
+  }
+  await continueWalk();
+  await setOnline(phone, false);
+  await setPosition(phone, { lat: 52.1005, lng: 5.2 });
+  await pressButton(phone, 'Use my position');
+  await phone.getByText('Edits saved on this phone').waitFor();
+  await phone.waitForFunction(() => JSON.stringify(localStorage).includes('listClubCourses'));
+
+  await phone.reload();
+  await continueWalk();
+  await setOnline(phone, true);
+
+  await expect(phone.getByText('Draft saved')).toBeVisible();
+  const { course } = await callApi(admin, 'GET', `/courses/${courseId}/setup`);
+  expect(course.holes[0].tee).toEqual({ lat: 52.1005, lng: 5.2 });
 });

@@ -1,6 +1,6 @@
 import { callApi, createCourse } from '../support/api';
 import { createClubAdmin } from '../support/clubs';
-import { pressButton } from '../support/controls';
+import { getButton, pressButton } from '../support/controls';
 import {
   chooseCourseAction,
   chooseCourseFile,
@@ -9,14 +9,18 @@ import {
   createOsmFile,
 } from '../support/courseSetup';
 import { failRequests, stallRequests } from '../support/network';
-import { setPosition } from '../support/phone';
+import { setOnline, setPosition } from '../support/phone';
 
 function waitForMap(page) {
   return page.getByRole('img', { name: 'Hole 1', exact: true }).waitFor();
 }
 
 export async function showNewCourse({ openConsole, inspect }) {
-  const page = await openConsole(await createClubAdmin(), '/setup');
+  const page = await openConsole(await createClubAdmin());
+  await page.getByText('No course yet').waitFor();
+  await inspect(page, 'console-no-course');
+
+  await pressButton(page, 'Set up the course');
   await page.getByText('Put your course on the map').waitFor();
   await inspect(page, 'setup-empty');
 
@@ -153,9 +157,18 @@ export async function showWalk({ openPhone, inspect }) {
     await setPosition(phone, { lat, lng: 5.2 });
     await pressButton(phone, 'Use my position');
     await phone.getByText(`Place the ${nextTarget}`).waitFor();
-    await phone.getByRole('button', { name: 'Saved' }).waitFor();
+    await getButton(phone, 'Publish').waitFor();
   }
   await inspect(phone, 'setup-phone-walk');
+
+  await setOnline(phone, false);
+  await setPosition(phone, { lat: 52.104, lng: 5.2 });
+  await pressButton(phone, 'Use my position');
+  await phone.getByText('Edits saved on this phone').waitFor();
+  await inspect(phone, 'setup-phone-offline');
+
+  await pressButton(phone, 'Open menu');
+  await inspect(phone, 'console-drawer');
 }
 
 export async function showLoadingStates({ openConsole, inspect }) {
@@ -173,8 +186,13 @@ export async function showLoadingStates({ openConsole, inspect }) {
 
   await page.unrouteAll();
   await pressButton(page, 'Try again');
-  await page.getByLabel('Town').waitFor();
+  await page.getByLabel('Town').fill('Eastmere');
   await page.context().setOffline(true);
-  await page.getByText('Offline').waitFor();
+  await page.getByText('Edits not saved yet').waitFor();
   await inspect(page, 'setup-offline');
+
+  await stallRequests(page, '/courses/*/setup');
+  await page.context().setOffline(false);
+  await pressButton(page, 'Save');
+  await inspect(page, 'setup-saving');
 }

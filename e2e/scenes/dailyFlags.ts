@@ -1,7 +1,9 @@
 import { DEMO_LOGINS, signInDemoUser } from '../support/api';
 import { pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
-import { failRequests } from '../support/network';
+import { failRequests, stallRequests } from '../support/network';
+
+const FLAGS_PATH = '/courses/*/flags*';
 
 export async function showDailyFlags({ openConsole, inspect }) {
   const page = await openConsole(await signInDemoUser(DEMO_LOGINS.heronLakes.admin), '/flags');
@@ -9,10 +11,27 @@ export async function showDailyFlags({ openConsole, inspect }) {
   await expect(firstGreen).toBeVisible();
   await inspect(page, 'daily-flags');
 
-  await failRequests(page, '/courses/*/flags*');
+  await failRequests(page, FLAGS_PATH);
   await firstGreen.click({ position: { x: 12, y: 12 } });
   await pressButton(page, 'Clear the flag of hole 2');
   await expect(page.getByText('That is off the green.')).toBeVisible();
   await expect(page.getByText('Not saved.')).toBeVisible();
   await inspect(page, 'daily-flags-refused');
+
+  await pressButton(page, 'Next day');
+  await expect(page.getByText('That did not load')).toBeVisible();
+  await inspect(page, 'daily-flags-error');
+
+  await stallRequests(page, FLAGS_PATH);
+  await pressButton(page, 'Next day');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await inspect(page, 'daily-flags-loading');
+
+  await page.unrouteAll();
+  await pressButton(page, 'Next day');
+  await expect(page.getByText('0 of 18 set')).toBeVisible();
+  await page.context().setOffline(true);
+  await firstGreen.click();
+  await expect(page.getByText('Waiting for a signal')).toBeVisible();
+  await inspect(page, 'daily-flags-offline');
 }

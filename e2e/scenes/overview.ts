@@ -154,6 +154,11 @@ export async function showFlightDetail({ openConsole, inspect }) {
     'flight-start-time',
   );
   await inspectMenuDialog(page, inspect, 'Flight options', 'Correct the hole', 'flight-hole');
+
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Thank you' }).click();
+  await expect(page.getByText('No connection.')).toBeVisible();
+  await inspect(page, 'flight-offline');
 }
 
 export async function showPastFlight({ openConsole, inspect }) {
@@ -167,4 +172,14 @@ export async function showPastFlight({ openConsole, inspect }) {
   await page.goto(page.url().replace(rounds.at(-1).flightId, randomUUID()));
   await expect(page.getByRole('button', { name: 'Go back' })).toBeVisible();
   await inspect(page, 'flight-not-found');
+
+  await stallRequests(page, '/flights/*');
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Back', exact: true })).toBeVisible();
+  await inspect(page, 'flight-loading');
+
+  await failRequests(page, '/flights/*');
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await inspect(page, 'flight-error');
 }

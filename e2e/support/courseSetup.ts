@@ -7,9 +7,12 @@ import { listHoleWays, serializeOsmXml } from '../../server/dev/demoCourses/osmF
 import { callApi, DEMO_LOGINS, signInDemoUser } from './api';
 import { chooseFile, pressButton } from './controls';
 
-/** Adds an empty nine-hole draft to the second demo club. Returns `{ admin, courseId }`. */
-export async function createDraftCourse(values = {}) {
-  const admin = await signInDemoUser(DEMO_LOGINS.saltmarshLinks.admin);
+/**
+ * Adds an empty nine-hole draft to the club of `clubAdmin`, or else the second demo club.
+ * Returns `{ admin, courseId }`.
+ */
+export async function createDraftCourse(values = {}, clubAdmin = undefined) {
+  const admin = clubAdmin ?? (await signInDemoUser(DEMO_LOGINS.saltmarshLinks.admin));
   const { id } = await callApi(admin, 'POST', `/clubs/${admin.user.clubs[0].id}/courses`, {
     id: randomUUID(),
     course: createCourseDraft({
