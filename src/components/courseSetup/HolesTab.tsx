@@ -12,8 +12,9 @@ import type { ReactElement } from 'react';
 import { Button, SectionHeading, SegmentedChoice, TileGrid, useConfirm } from '@/components/common';
 import { HOLE_COUNT_OPTIONS } from '@/components/forms';
 import { useDistanceUnit } from '@/hooks/usePreferences';
-import { formatDistance, formatDuration, joinDetails } from '@/utils';
+import { formatDistance, joinDetails } from '@/utils';
 
+import { describeTotals } from './courseWording';
 import HolesTable from './HolesTable';
 import { calculateTotals } from './holeTotals';
 import type { CourseForm } from './useCourseForm';
@@ -29,7 +30,7 @@ export default function HolesTab({
 }: HolesTabProps): ReactElement {
   const confirm = useConfirm();
   const unit = useDistanceUnit();
-  const { par, parTimeMin, lengthMeters } = calculateTotals(draft.holes);
+  const { lengthMeters } = calculateTotals(draft.holes);
 
   async function editBackNine(
     verb: 'Remove' | 'Replace',
@@ -77,14 +78,11 @@ export default function HolesTab({
   return (
     <>
       <SectionHeading
-        title={
-          joinDetails(
-            par > 0 && `Par ${par}`,
-            parTimeMin > 0 && `${formatDuration(parTimeMin)} in total`,
-            lengthMeters > 0 && formatDistance(lengthMeters, unit),
-          ) || 'Copy your scorecard'
-        }
-        subtitle="An empty par time is 11, 14 or 17 min for par 3, 4 or 5."
+        title={describeTotals(draft.holes) || 'Copy your scorecard'}
+        subtitle={joinDetails(
+          lengthMeters > 0 && formatDistance(lengthMeters, unit),
+          'An empty par time is 11, 14 or 17 min for par 3, 4 or 5.',
+        )}
         trailing={actions}
       />
       <TileGrid minTileWidth={460}>

@@ -27,7 +27,7 @@ export default function HolesTable({
   const repetitions = problems.filter(({ code }) => code === 'repeated_stroke_index');
 
   const columns: DataTableColumn<HoleDraft>[] = [
-    { title: 'Hole', width: 40, variant: 'headlineSmall', renderCell: ({ number }) => number },
+    { title: 'Hole', width: 48, variant: 'headlineSmall', renderCell: ({ number }) => number },
     {
       title: 'Par',
       isTopAligned: true,

@@ -34,9 +34,7 @@ export default function StaffRow({
       {leading}
       <Row wrap gap="xs" flex={1}>
         <Column style={styles.text}>
-          <Text variant="titleMedium" numberOfLines={2}>
-            {title}
-          </Text>
+          <Text variant="titleMedium">{title}</Text>
           <Text variant="bodySmall" color="onSurfaceVariant" tone={subtitleTone}>
             {subtitle}
           </Text>

@@ -25,6 +25,7 @@ export default function CourseOverviewScreen({
   const breakpoint = useBreakpoint();
   const now = useNow(CLOCK_INTERVAL_MS);
   const [dialogName, setDialogName] = useState<CourseDialogName>();
+  const isCompact = breakpoint === 'compact';
   const hasPanel = breakpoint === 'expanded';
 
   const openFlight = useLatestCallback((flightId: string) => {
@@ -37,6 +38,7 @@ export default function CourseOverviewScreen({
   return (
     <ConsolePage
       layout="fixed"
+      isHeaderCompact={isCompact}
       title={course.name}
       subtitle={joinDetails(
         formatDate(now, utcOffsetMinutes, 'long'),
@@ -45,7 +47,7 @@ export default function CourseOverviewScreen({
       actions={
         <>
           <ConnectionChip />
-          {breakpoint !== 'compact' && courseActions}
+          {!isCompact && courseActions}
         </>
       }
     >

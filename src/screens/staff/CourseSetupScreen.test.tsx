@@ -142,7 +142,7 @@ it('repeats nine holes as 10 to 18', async () => {
 
   await pressControl('Repeat 1–9 as 10–18');
 
-  expect(await screen.findByText(/^Par 72 · 4 h 12 in total/)).toBeOnTheScreen();
+  expect(await screen.findByText('Par 72 · Par time 4 h 12')).toBeOnTheScreen();
 });
 
 it('keeps the other tee set when the first is removed', async () => {

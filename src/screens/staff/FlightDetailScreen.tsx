@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import ScreenWakeLock from '@/components/app/ScreenWakeLock';
-import { QueryView } from '@/components/common';
+import { QueryView, useBreakpoint } from '@/components/common';
 import { useReplyAlerts } from '@/components/flights';
 import { createFlightDetail } from '@/components/flights/detail/flightDetail';
 import FlightMenu from '@/components/flights/detail/FlightMenu';
@@ -21,6 +21,7 @@ export default function FlightDetailScreen({
 }: StaffScreenProps<'FlightDetail'>): ReactElement {
   const { flightId } = route.params;
   const { id: courseId, clubId, holeCount } = useStaffCourse();
+  const isCompact = useBreakpoint() === 'compact';
 
   // Today's flights are usually cached, and only they name the flight that causes a queue.
   const todayQuery = useLiveFlights({ courseId });
@@ -50,6 +51,7 @@ export default function FlightDetailScreen({
   return (
     <ConsolePage
       layout="fixed"
+      isHeaderCompact={isCompact}
       title={detail ? `${detail.label} flight` : 'Flight'}
       subtitle={detail && formatDate(detail.flight.teeTime, detail.utcOffsetMinutes)}
       onBack={goBack}

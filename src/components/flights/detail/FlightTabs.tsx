@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useBreakpoint } from '@/components/common';
 import { PageTabs } from '@/components/layout';
 import type { StaffScreenProps } from '@/navigation/staff/types';
-import { spacing } from '@/theme';
+import { spacing, useAppTheme } from '@/theme';
 
 import FlightActions from './FlightActions';
 import FlightConversation from './FlightConversation';
@@ -32,6 +32,7 @@ const TABS = [
 export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): ReactElement {
   const { flight, timeline, utcOffsetMinutes, isPast } = detail;
   const isCompact = useBreakpoint() === 'compact';
+  const { colors } = useAppTheme();
   const navigation = useNavigation<ScreenProps['navigation']>();
   const { params } = useRoute<ScreenProps['route']>();
   const tabKey = TABS.find(({ key }) => key === params.tab)?.key ?? 'messages';
@@ -41,7 +42,9 @@ export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): R
     <FlightActions
       detail={detail}
       onSkipRequested={showMessages}
-      style={isCompact ? styles.pinnedActions : styles.actions}
+      style={
+        isCompact ? [styles.pinnedActions, { borderColor: colors.outlineVariant }] : styles.actions
+      }
     />
   );
   const table = (
@@ -77,6 +80,6 @@ const styles = StyleSheet.create({
   header: { gap: spacing.xs },
   compactHeader: { paddingTop: spacing.sm },
   actions: { paddingTop: spacing.sm },
-  pinnedActions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  pinnedActions: { borderTopWidth: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   table: { flexGrow: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.md },
 });

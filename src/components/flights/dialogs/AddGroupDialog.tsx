@@ -116,7 +116,10 @@ export default function AddGroupDialog({ course, onDismiss }: AddGroupDialogProp
           control={control}
           name="currentHole"
           label="Now on"
-          options={[{ value: null, label: 'First hole' }, ...laterHoleNumbers.map(toHoleOption)]}
+          options={[
+            { ...toHoleOption(startHole), value: null },
+            ...laterHoleNumbers.map(toHoleOption),
+          ]}
           style={styles.field}
         />
       </Row>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Skeleton, SkeletonList, SkeletonTiles, useBreakpoint } from '@/components/common';
 
@@ -7,6 +8,12 @@ import { COMPACT_TILE_WIDTH } from './SummaryTiles';
 
 export default function OverviewSkeleton(): ReactElement {
   const isCompact = useBreakpoint() === 'compact';
+  // Absolute, so that the rows are clipped on a short screen instead of making it taller.
+  const list = (
+    <View style={StyleSheet.absoluteFill}>
+      <SkeletonList count={9} variant="rows" />
+    </View>
+  );
 
   return (
     <Column flex={1} gap="md">
@@ -15,7 +22,7 @@ export default function OverviewSkeleton(): ReactElement {
       ) : (
         <SkeletonTiles />
       )}
-      <OverviewPanes list={<SkeletonList count={9} variant="rows" />} map={<Skeleton flex={1} />} />
+      <OverviewPanes list={list} map={<Skeleton flex={1} />} />
     </Column>
   );
 }

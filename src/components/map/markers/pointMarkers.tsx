@@ -46,7 +46,7 @@ export function createHoleNumberMarkers(
           text={numbers.join('/')}
           variant="figureSmall"
           color={isSelected ? colors.onPrimary : colors.onSurface}
-          backgroundColor={isSelected ? colors.primary : colors.surface}
+          backgroundColor={isSelected ? colors.primary : colors.background}
         />
       ),
       ...createCentredBox(HOLE_NUMBER_SIZE * numbers.length, HOLE_NUMBER_SIZE),
