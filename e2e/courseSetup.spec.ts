@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { callApi, createCourse } from './support/api';
 import { createClubAdmin } from './support/clubs';
-import { pressButton } from './support/controls';
+import { chooseMenuItem, pressButton } from './support/controls';
 import {
   chooseCourseAction,
   chooseCourseFile,
@@ -149,8 +149,7 @@ test('signing out with unsaved edits asks first', async ({ openConsole }) => {
   await stallRequests(page, '/auth/*');
   await page.getByLabel('Tee interval').fill('8');
 
-  await page.getByRole('button', { name: admin.user.displayName }).click();
-  await page.getByRole('menuitem', { name: 'Sign out' }).click();
+  await chooseMenuItem(page, /^Account: /, 'Sign out');
 
   await expect(page.getByText('Your unsaved edits will be lost.')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { callApi, createCourse } from './support/api';
+import { chooseMenuItem, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   acknowledgeLatestMessage,
@@ -8,15 +9,6 @@ import {
   sendReply,
 } from './support/flightsInPlay';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
-
-async function chooseMenuItem(page, menuName, name) {
-  await page.getByRole('button', { name: menuName, exact: true }).click();
-  await page.getByRole('menuitem', { name }).click();
-}
-
 test('a marshal clears a queue on a phone', async ({ openConsole }) => {
   const { course, marshal } = await createCourse();
   const [slow] = await createFlightsInPlay(course, QUEUE_PLANS);
@@ -24,7 +16,7 @@ test('a marshal clears a queue on a phone', async ({ openConsole }) => {
   await page.setViewportSize({ width: 390, height: 844 });
 
   await expect(page.getByText(/^Held up by/)).toHaveCount(2);
-  await pressButton(page, 'Needs a marshal');
+  await pressButton(page, /Needs a marshal/);
   await expect(page.getByText('Holding up 2 flights. Most time lost on 5 and 6.')).toBeVisible();
 
   await pressButton(page, 'Please close the gap');
@@ -72,7 +64,7 @@ test('a marshal suspends play, sees who has not acknowledged, and resumes', asyn
   await expect(page.getByText('1 flight has not acknowledged')).toBeVisible();
 
   await pressButton(page, 'See who');
-  await pressButton(page, second.golfer.user.displayName);
+  await pressButton(page, new RegExp(second.golfer.user.displayName));
   await pressButton(page, 'Resume play');
   await pressButton(page, 'Resume now');
   await expect(page.getByRole('button', { name: 'Suspend play' })).toBeVisible();

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 
 import { callApi, createCourse, DEMO_LOGINS, signInDemoUser } from '../support/api';
+import { chooseMenuItem, getButton, pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import {
   acknowledgeLatestMessage,
@@ -40,12 +41,11 @@ async function openOverview(openConsole, plans) {
 async function inspectDialog(page, inspect, title, name) {
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
   await inspect(page, name);
-  await page.getByRole('button', { name: /^(Cancel|Close)$/ }).click();
+  await pressButton(page, /^(Cancel|Close)$/);
 }
 
 async function inspectMenuDialog(page, inspect, menuName, title, name) {
-  await page.getByRole('button', { name: menuName, exact: true }).click();
-  await page.getByRole('menuitem', { name: title }).click();
+  await chooseMenuItem(page, menuName, title);
   await inspectDialog(page, inspect, title, name);
 }
 
@@ -57,8 +57,8 @@ export async function showFullCourse({ openConsole, inspect }) {
   ]);
   const [slow, blocked] = flights.slice(PLANS_AHEAD.length);
 
-  await page.getByRole('button', { name: /flight, Behind, \+9/ }).click();
-  await page.getByRole('button', { name: 'Please close the gap' }).click();
+  await pressButton(page, /flight, Behind, \+9/);
+  await pressButton(page, 'Please close the gap');
   await expect(page.getByText('Not acknowledged yet')).toBeVisible();
   await acknowledgeLatestMessage(slow);
   await sendReply(slow, 'Lost a ball, speeding up');
@@ -67,9 +67,9 @@ export async function showFullCourse({ openConsole, inspect }) {
 
   await sendReply(blocked, 'We are held up');
   await page.goto(`${page.url()}&view=map`);
-  await page.getByRole('button', { name: 'Dispatch', exact: true }).click();
-  await page.getByRole('button', { name: 'Close flight detail' }).click();
-  await expect(page.getByRole('button', { name: /flight, Behind, \+9/ })).toBeVisible();
+  await pressButton(page, 'Dispatch');
+  await pressButton(page, 'Close flight detail');
+  await expect(getButton(page, /flight, Behind, \+9/)).toBeVisible();
   await inspect(page, 'overview-map');
 }
 
@@ -79,7 +79,8 @@ export async function showSixtyFlights({ openConsole, inspect }) {
     lostMinutes: { 2: index === 48 ? 7 : 0, 4: index === 40 ? 3 : 0 },
   }));
   const { page } = await openOverview(openConsole, plans);
-  await expect(page.getByRole('button', { name: /^\S+ flight, / })).toHaveCount(60);
+  await expect(getButton(page, /^\S+ flight, /)).toHaveCount(60);
+  expect(await getButton(page, / on hole /).count()).toBeLessThan(40);
   await inspect(page, 'overview-60-flights');
 }
 
@@ -93,21 +94,21 @@ export async function showWholeCourseActions({ openConsole, inspect }) {
     playerNames: ['Maximiliane Featherstonehaugh-Cholmondeley', 'Player 2'],
   });
 
-  await page.getByRole('button', { name: 'Message all flights' }).click();
+  await pressButton(page, 'Message all flights');
   await inspectDialog(page, inspect, 'Message all flights', 'overview-broadcast');
   await inspectMenuDialog(page, inspect, 'Whole course', 'Delay waiting flights', 'overview-delay');
   await inspectMenuDialog(page, inspect, 'Whole course', 'Add a group', 'overview-add-group');
 
-  await page.getByRole('button', { name: 'Suspend play' }).click();
-  await page.getByRole('button', { name: 'Suspend now' }).click();
+  await pressButton(page, 'Suspend play');
+  await pressButton(page, 'Suspend now');
   await expect(page.getByText('Enter a reason')).toBeVisible();
   await inspect(page, 'overview-suspend-invalid');
-  await page.getByRole('button', { name: 'Lightning' }).click();
-  await page.getByRole('button', { name: 'Suspend now' }).click();
+  await pressButton(page, 'Lightning');
+  await pressButton(page, 'Suspend now');
   await expect(page.getByText('5 flights have not acknowledged')).toBeVisible();
-  await page.getByRole('button', { name: /No phone/ }).click();
+  await pressButton(page, /No phone/);
   await inspect(page, 'overview-suspended');
-  await page.getByRole('button', { name: 'See who' }).click();
+  await pressButton(page, 'See who');
   await inspectDialog(page, inspect, 'Not acknowledged', 'overview-unacknowledged');
 }
 
@@ -127,7 +128,7 @@ export async function showOverviewStates({ openConsole, inspect }) {
 
   await failRequests(page, FLIGHTS_PATH);
   await page.reload();
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeVisible();
   await inspect(page, 'overview-error');
 }
 
@@ -138,13 +139,13 @@ export async function showFlightDetail({ openConsole, inspect }) {
   await expect(page.getByText('No messages')).toBeVisible();
   await inspect(page, 'flight-held-up');
 
-  await page.getByRole('button', { name: /^Held up by/ }).click();
-  await page.getByRole('button', { name: 'Please close the gap' }).click();
-  await page.getByRole('button', { name: 'Dispatch' }).click();
+  await pressButton(page, /^Held up by/);
+  await pressButton(page, 'Please close the gap');
+  await pressButton(page, 'Dispatch');
   await expect(page.getByText('Marshal dispatched')).toBeVisible();
   await inspect(page, 'flight-slow');
 
-  await page.getByRole('button', { name: 'Ask to skip hole' }).click();
+  await pressButton(page, 'Ask to skip hole');
   await inspectDialog(page, inspect, 'skip hole 9', 'flight-skip');
   await inspectMenuDialog(
     page,
@@ -156,7 +157,7 @@ export async function showFlightDetail({ openConsole, inspect }) {
   await inspectMenuDialog(page, inspect, 'Flight options', 'Correct the hole', 'flight-hole');
 
   await page.context().setOffline(true);
-  await page.getByRole('button', { name: 'Thank you' }).click();
+  await pressButton(page, 'Thank you');
   await expect(page.getByText('No connection.')).toBeVisible();
   await inspect(page, 'flight-offline');
 }
@@ -170,16 +171,16 @@ export async function showPastFlight({ openConsole, inspect }) {
   await inspect(page, 'flight-past');
 
   await page.goto(page.url().replace(rounds.at(-1).flightId, randomUUID()));
-  await expect(page.getByRole('button', { name: 'Go back' })).toBeVisible();
+  await expect(getButton(page, 'Go back')).toBeVisible();
   await inspect(page, 'flight-not-found');
 
   await stallRequests(page, '/flights/*');
   await page.reload();
-  await expect(page.getByRole('button', { name: 'Back', exact: true })).toBeVisible();
+  await expect(getButton(page, 'Back')).toBeVisible();
   await inspect(page, 'flight-loading');
 
   await failRequests(page, '/flights/*');
   await page.reload();
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeVisible();
   await inspect(page, 'flight-error');
 }

@@ -1,5 +1,5 @@
 import { createEmail, DEMO_LOGINS, signInDemoUser } from '../support/api';
-import { fillFields, pressButton } from '../support/controls';
+import { chooseMenuItem, fillFields, pressButton } from '../support/controls';
 import { failRequests, stallRequests } from '../support/network';
 
 const STAFF_PATH = '/clubs/*/staff';
@@ -21,8 +21,7 @@ export async function showStaff({ openConsole, inspect }) {
   await inspect(page, 'staff-pending');
 
   await page.context().setOffline(true);
-  await pressButton(page, 'Actions for Morgan Hale');
-  await page.getByRole('menuitem', { name: 'Remove as marshal' }).click();
+  await chooseMenuItem(page, 'Actions for Morgan Hale', 'Remove as marshal');
   await page.getByText('Remove Morgan Hale as marshal?').waitFor();
   await inspect(page, 'staff-offline-remove');
   await page.context().setOffline(false);

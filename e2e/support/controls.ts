@@ -8,6 +8,11 @@ export function pressButton(scope, name) {
   return getButton(scope, name).click();
 }
 
+export async function chooseMenuItem(page, menuName, itemName) {
+  await pressButton(page, menuName);
+  await page.getByRole('menuitem', { name: itemName }).click();
+}
+
 export async function fillFields(scope, textsByLabel) {
   for (const [name, text] of Object.entries(textsByLabel))
     await scope.getByRole('textbox', { name, exact: true }).fill(text);

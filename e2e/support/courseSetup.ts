@@ -5,7 +5,7 @@ import { createCourseDraft } from '@fairpace/domain';
 import { createSaltmarshLinksCourse } from '../../server/dev/demoCourses';
 import { listHoleWays, serializeOsmXml } from '../../server/dev/demoCourses/osmFiles';
 import { callApi, DEMO_LOGINS, signInDemoUser } from './api';
-import { chooseFile, pressButton } from './controls';
+import { chooseFile, chooseMenuItem, pressButton } from './controls';
 
 /**
  * Adds an empty nine-hole draft to the club of `clubAdmin`, or else the second demo club.
@@ -38,9 +38,8 @@ export function createOsmFile({ missingHoleNumbers = [] } = {}) {
   };
 }
 
-export async function chooseCourseAction(page, name) {
-  await pressButton(page, 'More course actions');
-  await page.getByRole('menuitem', { name }).click();
+export function chooseCourseAction(page, name) {
+  return chooseMenuItem(page, 'More course actions', name);
 }
 
 export function chooseCourseFile(page, file) {
