@@ -110,8 +110,9 @@ export async function showFairwayEvent({ openPhone, inspect }) {
   await getButton(page, 'Show all 9 players').click();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await inspect(page, 'challenge-whole-field-error');
+  await getButton(page, 'Back').click();
   await page.unrouteAll();
-  await getButton(page, 'Try again').click();
+  await getButton(page, 'Show all 9 players').click();
   await expect(page.getByText('Midsummer Cup · Fairway challenge')).toBeVisible();
   await inspect(page, 'challenge-whole-field');
 }

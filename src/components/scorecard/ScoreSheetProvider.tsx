@@ -1,9 +1,9 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { useActiveRound } from '@/hooks/useActiveRound';
+import { useRouteRequestListener } from '@/hooks/useRouteRequestListener';
 import { useScorecard } from '@/hooks/useScorecard';
-import { usePendingRouteStore } from '@/stores/pendingRouteStore';
 
 import { findHoleToScore } from './holeToScore';
 import { listPlayerColumns } from './playerColumns';
@@ -29,13 +29,7 @@ export default function ScoreSheetProvider({ children }: ScoreSheetProviderProps
   const controls = useMemo(() => ({ isOpen, openScoreSheet }), [isOpen, openScoreSheet]);
 
   // The sheet would cover the screen that an alert or a link opens. Its scores are already saved.
-  useEffect(
-    () =>
-      usePendingRouteStore.subscribe(({ routes }, previous) => {
-        if (routes.length > previous.routes.length) setHoleNumber(null);
-      }),
-    [],
-  );
+  useRouteRequestListener(() => setHoleNumber(null));
 
   return (
     <ScoreSheetContext value={controls}>
