@@ -150,10 +150,17 @@ describe('listHazardsAhead', () => {
 
   it.each([
     ['behind the golfer', createHazard('bunker', [-10, 10], [80, 95])],
-    ['far from the line of play', createHazard('water', [50, 90], [200, 250])],
+    ['of sand, over 35 m from the line of play', createHazard('bunker', [40, 50], [200, 250])],
+    ['of water, over 55 m from the line of play', createHazard('water', [60, 90], [200, 250])],
     ['in which the golfer stands', createHazard('bunker', [-5, 5], [95, 110])],
   ])('omits a hazard %s', (_, hazard) => {
     expect(listHazardsAhead(createPoint(0, 100), createHole({ hazards: [hazard] }))).toEqual([]);
+  });
+
+  it('lists a lake that lies 50 m beside the line of play', () => {
+    const hazards = [createHazard('water', [50, 90], [200, 250])];
+
+    expect(listHazardsAhead(TEE, createHole({ hazards }))).toMatchObject([{ side: 'right' }]);
   });
 
   it('measures a long ditch where it crosses the hole', () => {

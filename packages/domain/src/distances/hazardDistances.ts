@@ -1,6 +1,6 @@
 import { minBy, range, sortBy } from 'es-toolkit';
 
-import type { Hazard, HazardType, Hole } from '../course/index.ts';
+import { type Hazard, type HazardType, type Hole, listRings } from '../course/index.ts';
 import {
   calculateDistanceMeters,
   findPointAlongLine,
@@ -14,6 +14,8 @@ import { calculateRayOffset, listRayCrossingsMeters } from './rayCrossings.ts';
 
 /** The part of a hazard within this distance of the line of play is in play. */
 const IN_PLAY_OFFSET_METERS = 35;
+/** Water costs a stroke, so beside the hole it matters from farther away. */
+const LATERAL_WATER_OFFSET_METERS = 55;
 /** From within this distance a golfer aims straight at the green. */
 const APPROACH_METERS = 180;
 const EDGE_SAMPLE_METERS = 3;
@@ -51,13 +53,13 @@ function sampleEdges(ring: readonly LatLng[]): LatLng[] {
   });
 }
 
-function listSamplesInPlay(rings: readonly LatLng[][], line: readonly LatLng[]): EdgeSample[] {
+function listSamplesNearLine(rings: readonly LatLng[][], line: readonly LatLng[]): EdgeSample[] {
   return rings
     .flatMap(sampleEdges)
     .map((point) => ({ point, projection: projectOntoLine(point, line) }))
     .filter(
       ({ projection }) =>
-        projection.progressMeters > 0 && projection.offsetMeters <= IN_PLAY_OFFSET_METERS,
+        projection.progressMeters > 0 && projection.offsetMeters <= LATERAL_WATER_OFFSET_METERS,
     );
 }
 
@@ -76,13 +78,20 @@ export function listHazardsAhead(origin: LatLng, hole: Hole): HazardDistances[] 
     greenMeters <= APPROACH_METERS ? [origin, hole.greenCentre] : buildLineOfPlay(origin, hole);
 
   const hazards = hole.hazards.flatMap((hazard, hazardIndex) => {
-    const rings = [hazard.polygon, ...hazard.innerRings];
-    const samples = listSamplesInPlay(rings, line);
+    const rings = listRings(hazard);
+    const samples = listSamplesNearLine(rings, line);
     const nearestSample = minBy(samples, ({ projection }) => projection.offsetMeters);
     if (!nearestSample || isInsideHazard(origin, hazard)) return [];
 
     const side = getSide(nearestSample, line);
-    const edgeMeters = samples.map(({ point }) => calculateDistanceMeters(origin, point));
+    const isLateralWater = hazard.type === 'water' && (side === 'left' || side === 'right');
+    const edgeMeters = samples
+      .filter(
+        ({ projection }) => isLateralWater || projection.offsetMeters <= IN_PLAY_OFFSET_METERS,
+      )
+      .map(({ point }) => calculateDistanceMeters(origin, point));
+    if (edgeMeters.length === 0) return [];
+
     const crossingsMeters = rings
       .flatMap((ring) => listRayCrossingsMeters(origin, hole.greenCentre, ring))
       .filter((meters) => meters < greenMeters);
