@@ -33,9 +33,8 @@ await runCommand(async () => {
   const steps = detectHoles(course, track, teeTime);
 
   const apiUrl = args.values.api;
-  const fixes = steps.map((step) => step.fix);
   const progress = apiUrl
-    ? await uploadTrack(new ApiClient(apiUrl), course, fixes, teeTime).catch((error: Error) => {
+    ? await uploadTrack(new ApiClient(apiUrl), course, steps, teeTime).catch((error: Error) => {
         throw new StartupError(`Replay through --api ${apiUrl} failed: ${error.message}`);
       })
     : steps.at(-1)?.progress;

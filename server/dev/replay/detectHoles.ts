@@ -3,10 +3,13 @@ import {
   completeHole,
   type CourseDraft,
   createFlightProgress,
+  detectMissedStart,
   type Fix,
   FIX_INTERVAL_MS,
+  type FlightCommand,
   type FlightContext,
   type FlightProgress,
+  INITIAL_MISSED_START_STATE,
   isFixDue,
   isFixReportable,
   MS_PER_SECOND,
@@ -17,6 +20,8 @@ import { isNotNil } from 'es-toolkit';
 import type { TrackPoint } from './inputFiles.ts';
 
 export interface ReplayStep {
+  /** A command that the phone sends before `fix`. */
+  command: FlightCommand | null;
   fix: Fix;
   progress: FlightProgress;
 }
@@ -46,12 +51,19 @@ export function detectHoles(
   };
   const steps: ReplayStep[] = [];
   let progress = createFlightProgress();
+  let missedStart = INITIAL_MISSED_START_STATE;
   for (const { elapsedSeconds, ...point } of track) {
     const fix = { ...point, at: teeTime + Math.round(elapsedSeconds * MS_PER_SECOND) };
     if (!isFixDue(fix.at, progress.lastFix?.at ?? null, intervalMs)) continue;
-    if (!isFixReportable(progress, fix, context)) continue;
+    if (!isFixReportable(progress, fix, context)) {
+      if (missedStart.command) continue;
+      missedStart = detectMissedStart(missedStart, fix, progress, context);
+      if (missedStart.command) progress = applyFlightInput(progress, missedStart.command, context);
+      continue;
+    }
     progress = applyFlightInput(progress, { type: 'fix', ...fix }, context);
-    steps.push({ fix, progress });
+    steps.push({ command: missedStart.command, fix, progress });
+    if (missedStart.command) missedStart = INITIAL_MISSED_START_STATE;
   }
   return steps;
 }

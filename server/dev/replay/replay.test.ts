@@ -59,6 +59,18 @@ describe('detectHoles', () => {
     },
   );
 
+  it('finds the last hole of a track that has no point on the first two', () => {
+    const course = createSaltmarshLinksCourse();
+    const track = createTrack({ holes: course.holes.slice(2) }).map((point) => ({
+      ...point,
+      elapsedSeconds: point.elapsedSeconds + 1800,
+    }));
+
+    const { progress } = detectHoles(course, track, 0).at(-1);
+
+    expect(progress.holeLogs.at(-1).holeNumber).toBe(9);
+  });
+
   it('reports one fix every 15 s', () => {
     const course = createSaltmarshLinksCourse();
 

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import {
   type CourseDraft,
-  type Fix,
   type FlightProgress,
   MAX_FIXES_PER_REQUEST,
   type Timestamp,
@@ -15,6 +14,7 @@ import type { Flight } from '#server/flights/flights.schemas';
 
 import type { ApiClient } from '../apiClient.ts';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../seed/logins.ts';
+import type { ReplayStep } from './detectHoles.ts';
 
 async function publishCourse(api: ApiClient, course: CourseDraft): Promise<string> {
   const { token, user } = await api.sendRequest<SignInResponse>('POST', '/auth/login', {
@@ -43,19 +43,24 @@ async function registerGolfer(api: ApiClient): Promise<ApiClient> {
   return api.withToken(token);
 }
 
-/** Publishes `course` in the first demo club and plays `fixes` on it. */
+/** Publishes `course` in the first demo club and plays `steps` on it. */
 export async function uploadTrack(
   api: ApiClient,
   course: CourseDraft,
-  fixes: Fix[],
+  steps: ReplayStep[],
   teeTime: Timestamp,
 ): Promise<FlightProgress> {
   const courseId = await publishCourse(api, course);
   const golfer = await registerGolfer(api);
   const flightId = randomUUID();
   await golfer.sendRequest('POST', '/flights', { id: flightId, courseId, teeTime });
-  for (const batch of chunk(fixes, MAX_FIXES_PER_REQUEST))
-    await golfer.sendRequest('POST', '/fixes', { flightId, fixes: batch });
+  const commandIndex = Math.max(0, steps.findIndex((step) => step.command));
+  for (const part of [steps.slice(0, commandIndex), steps.slice(commandIndex)]) {
+    const command = part[0]?.command;
+    if (command) await golfer.sendRequest('POST', `/flights/${flightId}/commands`, command);
+    for (const batch of chunk(part, MAX_FIXES_PER_REQUEST))
+      await golfer.sendRequest('POST', '/fixes', { flightId, fixes: batch.map(({ fix }) => fix) });
+  }
   const { progress } = await golfer.sendRequest<Flight>('GET', `/flights/${flightId}`);
   return progress;
 }
