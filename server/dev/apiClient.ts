@@ -43,6 +43,7 @@ export class ApiClient {
         response.status,
         `${method} ${path} returned ${response.status}: ${text}`,
       );
+    // The caller names the type that the route declares.
     return JSON.parse(text || 'null') as Result;
   }
 }

@@ -1,7 +1,8 @@
 import { type LatLng, movePoint, roundPoint } from '@fairpace/domain';
 import { range } from 'es-toolkit';
 
-import { createBlob, createWave, type RandomSource } from './outlines.ts';
+import type { RandomSource } from '../simulation/random.ts';
+import { createBlob, createWave } from './outlines.ts';
 
 const GREEN_RADIUS_METERS = 15.5;
 /** Relative amplitudes for two and three lobes. */

@@ -7,8 +7,9 @@ import {
 } from '@fairpace/domain';
 import { range, sumBy } from 'es-toolkit';
 
+import type { RandomSource } from '../simulation/random.ts';
 import type { HoleLayout } from './layout.ts';
-import { createBlob, type RandomSource, smoothPolygon } from './outlines.ts';
+import { createBlob, smoothPolygon } from './outlines.ts';
 
 const TEE_BOX_HALF_LENGTH_METERS = 6;
 const TEE_BOX_HALF_WIDTH_METERS = 5;

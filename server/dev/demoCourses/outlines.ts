@@ -1,8 +1,7 @@
 import { type LatLng, roundPoint } from '@fairpace/domain';
 import { range, sumBy } from 'es-toolkit';
 
-/** Returns a number from 0 to 1. */
-export type RandomSource = () => number;
+import type { RandomSource } from '../simulation/random.ts';
 
 const BLOB_VERTEX_COUNT = 36;
 const BLOB_HARMONICS = { 3: 0.11, 4: 0.03 };

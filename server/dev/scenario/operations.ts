@@ -24,6 +24,7 @@ interface OpenApiDocument {
   >;
 }
 
+// `npm run openapi:write` generates the file, so its shape needs no validation.
 const document = JSON.parse(
   readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'),
 ) as OpenApiDocument;

@@ -49,7 +49,7 @@ const EVENT_SPONSORS: DemoSponsor[] = [
 ];
 
 /** The upload trims the unused width. */
-function drawLogo({ name, colour, symbolPath }: DemoSponsor): Buffer {
+function createLogoSvg({ name, colour, symbolPath }: DemoSponsor): Buffer {
   return Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="720" height="100" fill="${colour}">
     <path d="${symbolPath}" fill-rule="evenodd"/>
     <text x="108" y="73" font-family="sans-serif" font-size="64" font-weight="bold">${name.toUpperCase()}</text>
@@ -61,7 +61,7 @@ async function createSponsorFields(
   sponsor: DemoSponsor,
 ): Promise<SponsorFields> {
   const { name, holeNumbers, isOnLeaderboard } = sponsor;
-  const { id: logoId } = await app.get(LogosService).uploadLogo(drawLogo(sponsor));
+  const { id: logoId } = await app.get(LogosService).uploadLogo(createLogoSvg(sponsor));
   return { name, logoId, holeNumbers, isOnLeaderboard };
 }
 

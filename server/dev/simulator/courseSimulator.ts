@@ -14,7 +14,7 @@ import { listPlannedFlights, type PlannedFlight } from './teeSheet.ts';
 /** A restart completes the flights that should have finished this recently. Older ones time out. */
 const CATCH_UP_WINDOW_MS = 30 * MS_PER_MINUTE;
 
-function isRefusal(error: unknown): boolean {
+function isClientError(error: unknown): boolean {
   return error instanceof ApiResponseError && error.status < 500 && !isUnauthorizedError(error);
 }
 
@@ -50,7 +50,7 @@ export class CourseSimulator {
     await Promise.all(plans.map((plan) => this.runOnPhone(plan, (phone) => phone.sendScores(now))));
   }
 
-  /** A refusal, as after an organiser closes the flight's event, stops only that flight. */
+  /** A 4xx response, as after an organiser closes the flight's event, stops only that flight. */
   private async runOnPhone(
     plan: PlannedFlight<Hole>,
     action: (phone: SimulatedPhone) => Promise<void>,
@@ -61,7 +61,7 @@ export class CourseSimulator {
       const phone = this.phones.get(teeTime);
       if (phone) await action(phone);
     } catch (error) {
-      if (!isRefusal(error)) throw error;
+      if (!isClientError(error)) throw error;
       console.warn(
         `Stopped the flight with teeTime ${new Date(teeTime).toISOString()}: ${String(error)}`,
       );

@@ -9,7 +9,7 @@ import { RateLimitsService } from '../rateLimits/rateLimits.service.ts';
 import { type UserRow, UsersRepository } from '../users/users.repository.ts';
 import type { Profile } from '../users/users.schemas.ts';
 import type { EmailSignInResponse, RedeemCodeRequest, RedeemLinkRequest } from './auth.schemas.ts';
-import { LoginTokensRepository } from './loginTokens.repository.ts';
+import { LoginTokensRepository, MAX_CODE_ATTEMPTS } from './loginTokens.repository.ts';
 import { SessionsService } from './sessions.service.ts';
 
 const MAGIC_LINK_LIFETIME_MINUTES = 15;
@@ -58,7 +58,7 @@ export class EmailSignInService {
     if (!loginToken)
       throw new ApiError(
         'invalid_login_code',
-        'code is incorrect, used, expired or past its limit of 5 attempts',
+        `code is incorrect, used, expired or past its limit of ${MAX_CODE_ATTEMPTS} attempts`,
       );
     return this.redeemToken(loginToken.tokenHash, profile);
   }

@@ -8,7 +8,7 @@ import { loginTokens } from '../database/schema/index.ts';
 
 type LoginToken = typeof loginTokens.$inferSelect;
 
-const MAX_CODE_ATTEMPTS = 5;
+export const MAX_CODE_ATTEMPTS = 5;
 
 @Injectable()
 export class LoginTokensRepository {

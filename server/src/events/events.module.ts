@@ -6,6 +6,7 @@ import { RoundsModule } from '../rounds/rounds.module.ts';
 import { SponsorsModule } from '../sponsors/sponsors.module.ts';
 import { UsersModule } from '../users/users.module.ts';
 import { WorkersModule } from '../workers/workers.module.ts';
+import { CodeLookupService } from './entries/codeLookup.service.ts';
 import { EntriesController } from './entries/entries.controller.ts';
 import { EntriesService } from './entries/entries.service.ts';
 import { EventEditor } from './eventEditor.ts';
@@ -40,6 +41,7 @@ import { StartListService } from './startList/startList.service.ts';
   providers: [
     AssignmentsService,
     ClubhouseService,
+    CodeLookupService,
     EntriesService,
     EventEditor,
     EventFlightsRepository,

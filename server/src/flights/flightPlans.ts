@@ -1,20 +1,11 @@
-import {
-  type FlightContext,
-  listHolesInPlayingOrder,
-  MAX_TEE_TIME_OFFSET_HOURS,
-  MS_PER_HOUR,
-} from '@fairpace/domain';
+import { type FlightContext, listHolesInPlayingOrder, MAX_TEE_TIME_OFFSET_HOURS, MS_PER_HOUR } from '@fairpace/domain';
 
 import type { PublishedCourse } from '../courses/courses.schemas.ts';
-import { ApiError } from '../errors/apiError.ts';
+import { createFieldError } from '../errors/fieldError.ts';
 import type { PlanRequest } from './flights.schemas.ts';
 import type { FlightState } from './flightState.ts';
 
 export type PlanValues = Omit<FlightState['plan'], 'isShotgunStart'>;
-
-export function createFieldError(path: string, value: string | number, reason: string): ApiError {
-  return new ApiError('invalid_input', `Invalid ${path} ${value}: ${reason}`, { path, reason });
-}
 
 export function validateTeeSetId(course: PublishedCourse, teeSetId?: string | null): void {
   if (teeSetId && !course.teeSets.some((teeSet) => teeSet.id === teeSetId))

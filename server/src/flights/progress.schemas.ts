@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { timedPositionSchema, timestampSchema } from '../http/schemas.ts';
 import { holeLogSchema } from '../pace/pace.schemas.ts';
 
-const nullableTimestamp = timestampSchema.nullable();
+const nullableTimestampSchema = timestampSchema.nullable();
 
 const detectorStateSchema = z
   .object({
@@ -23,7 +23,7 @@ const detectorStateSchema = z
       .nullable(),
     recoveredFromIndex: z.int().nullable(),
     blockedIndex: z.int().nullable(),
-    lastFixAt: nullableTimestamp,
+    lastFixAt: nullableTimestampSchema,
     lastCommand: z
       .union([
         z.object({ type: z.enum(['tee_off', 'finish', 'resume']), at: timestampSchema }),
@@ -34,9 +34,9 @@ const detectorStateSchema = z
         }),
       ])
       .nullable(),
-    lastActionAt: nullableTimestamp,
-    firstScoreAt: nullableTimestamp,
-    teeVisitAt: nullableTimestamp,
+    lastActionAt: nullableTimestampSchema,
+    firstScoreAt: nullableTimestampSchema,
+    teeVisitAt: nullableTimestampSchema,
     provisionalStart: z.enum(PROVISIONAL_STARTS).nullable(),
     estimatedEntryIndexes: z.array(z.int()),
     isFinishProvisional: z.boolean(),
@@ -47,7 +47,7 @@ export const flightProgressSchema = z
   .object({
     status: z.enum(FLIGHT_STATUSES),
     holeLogs: z.array(holeLogSchema),
-    finishedAt: nullableTimestamp,
+    finishedAt: nullableTimestampSchema,
     lastFix: timedPositionSchema.nullable(),
     detector: detectorStateSchema,
   })

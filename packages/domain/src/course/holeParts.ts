@@ -25,19 +25,23 @@ export interface HolePartGeometry {
 
 /** The parts that have a position, including the default green outline and centre line. */
 export function listHoleParts(hole: HoleDraft): HolePartGeometry[] {
-  const include = (part: HolePart, points: LatLng[] | null): HolePartGeometry[] =>
+  const createGeometries = (part: HolePart, points: LatLng[] | null): HolePartGeometry[] =>
     points ? [{ part, points }] : [];
   return [
-    include({ kind: 'tee' }, hole.tee && [hole.tee]),
+    createGeometries({ kind: 'tee' }, hole.tee && [hole.tee]),
     ...hole.teePoints.map(({ teeSetId, point }) =>
-      include({ kind: 'teePoint', teeSetId }, [point]),
+      createGeometries({ kind: 'teePoint', teeSetId }, [point]),
     ),
-    include({ kind: 'greenCentre' }, hole.greenCentre && [hole.greenCentre]),
-    include({ kind: 'green' }, getGreenPolygon(hole)),
-    include({ kind: 'centreLine' }, getCentreLine(hole)),
-    ...hole.fairways.map(({ polygon }, index) => include({ kind: 'fairway', index }, polygon)),
-    ...hole.hazards.map(({ type, polygon }, index) => include({ kind: type, index }, polygon)),
-    ...hole.teeBoxes.map((polygon, index) => include({ kind: 'teeBox', index }, polygon)),
+    createGeometries({ kind: 'greenCentre' }, hole.greenCentre && [hole.greenCentre]),
+    createGeometries({ kind: 'green' }, getGreenPolygon(hole)),
+    createGeometries({ kind: 'centreLine' }, getCentreLine(hole)),
+    ...hole.fairways.map(({ polygon }, index) =>
+      createGeometries({ kind: 'fairway', index }, polygon),
+    ),
+    ...hole.hazards.map(({ type, polygon }, index) =>
+      createGeometries({ kind: type, index }, polygon),
+    ),
+    ...hole.teeBoxes.map((polygon, index) => createGeometries({ kind: 'teeBox', index }, polygon)),
   ].flat();
 }
 

@@ -2,9 +2,10 @@ import { compact } from 'es-toolkit';
 
 import { calculateDistanceMeters, isInsidePolygon, type LatLng } from '../geometry/index.ts';
 import { MAX_POLYGON_VERTICES } from '../limits.ts';
+import { listRings } from './areas.ts';
 import { findLocationProblem } from './coordinates.ts';
 import { findSelfCrossing } from './selfCrossing.ts';
-import type { Area, CourseProblem, HoleDraft } from './types.ts';
+import type { CourseProblem, HoleDraft } from './types.ts';
 
 export const MIN_HOLE_LENGTH_METERS = 10;
 export const MAX_HOLE_LENGTH_METERS = 1000;
@@ -36,10 +37,6 @@ const SUBJECTS = {
 };
 
 type HoleProblem = Omit<CourseProblem, 'holeNumber'>;
-
-export function listRings({ polygon, innerRings }: Area): LatLng[][] {
-  return [polygon, ...innerRings];
-}
 
 function getVertexLists(hole: HoleDraft): Record<GeometryField, LatLng[][]> {
   return {

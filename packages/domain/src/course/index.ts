@@ -1,3 +1,4 @@
+export * from './areas.ts';
 export { isValidLatLng, roundPoint, swapLatLng } from './coordinates.ts';
 export * from './courseEdits.ts';
 export * from './courseFields.ts';
@@ -5,7 +6,7 @@ export * from './courseProblems.ts';
 export * from './drafts.ts';
 export * from './flags.ts';
 export * from './holeParts.ts';
-export { listRings, MAX_HOLE_LENGTH_METERS, MIN_HOLE_LENGTH_METERS } from './holeProblems.ts';
+export { MAX_HOLE_LENGTH_METERS, MIN_HOLE_LENGTH_METERS } from './holeProblems.ts';
 export * from './mergeDrafts.ts';
 export * from './parseCoordinates.ts';
 export * from './playingOrder.ts';

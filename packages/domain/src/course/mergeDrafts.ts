@@ -7,6 +7,7 @@ import type { CourseDraft, HoleDraft } from './types.ts';
 export const UNNAMED_COURSE_NAME = 'Imported course';
 
 function pickChangedFields<Values extends object>(base: Values, changed: Values): Partial<Values> {
+  // `pickBy` types each key as a string.
   return pickBy(changed, (value, key) => !isEqual(value, base[key as keyof Values]));
 }
 

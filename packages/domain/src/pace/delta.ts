@@ -1,6 +1,6 @@
 import { clamp, sumBy } from 'es-toolkit';
 
-import type { HoleLog, Suspension } from '../progress/index.ts';
+import type { HoleLog, Suspension } from '../progress/types.ts';
 import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
 import type { PaceFlight, PaceStatus } from './types.ts';
 

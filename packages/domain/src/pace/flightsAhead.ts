@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import type { HoleLog } from '../progress/index.ts';
+import type { HoleLog } from '../progress/types.ts';
 import { getPhysicalHoleNumber, listRemainingHoles } from './courseLayout.ts';
 import { getHoleClockStart } from './delta.ts';
 import type { PaceCourse, PaceFlight } from './types.ts';

@@ -1,6 +1,6 @@
 import { groupBy, sortBy } from 'es-toolkit';
 
-import type { HoleLog } from '../progress/index.ts';
+import type { HoleLog } from '../progress/types.ts';
 import { MS_PER_HOUR } from '../time.ts';
 import { getPhysicalHoleNumber } from './courseLayout.ts';
 import { getHoleClockStart, isBypassed } from './delta.ts';

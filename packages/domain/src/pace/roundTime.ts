@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
-import type { HoleLog, Suspension } from '../progress/index.ts';
+import type { HoleLog, Suspension } from '../progress/types.ts';
 import type { Timestamp } from '../time.ts';
 import { calculateDeltaMinutes, calculateHoleMinutes, getPaceStatus } from './delta.ts';
 import type { PaceStatus } from './types.ts';

@@ -1,5 +1,5 @@
 import type { HalfwayBreak, Hole } from '../course/index.ts';
-import type { FlightStatus, HoleLog, Suspension } from '../progress/index.ts';
+import type { FlightStatus, HoleLog, Suspension } from '../progress/types.ts';
 import type { Timestamp } from '../time.ts';
 
 export const PACE_STATUSES = ['ok', 'warning', 'behind'] as const;

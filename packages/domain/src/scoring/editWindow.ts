@@ -1,4 +1,4 @@
-import type { FlightStatus } from '../progress/index.ts';
+import type { FlightStatus } from '../progress/types.ts';
 import { MS_PER_DAY, type Timestamp } from '../time.ts';
 
 const EDIT_WINDOW_MS = MS_PER_DAY;

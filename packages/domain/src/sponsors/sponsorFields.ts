@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
+import { MAX_HOLE_COUNT } from '../course/index.ts';
 import { nameField } from '../fields.ts';
 
-const MAX_HOLE_NUMBER = 18;
 const LOGO_MESSAGE = 'Choose a logo';
 
 /** The SHA-256 digest of the stored image, in hexadecimal. */
@@ -12,7 +12,7 @@ export const sponsorFieldsSchema = z
   .object({
     name: nameField,
     logoId: logoIdField,
-    holeNumbers: z.array(z.int().min(1).max(MAX_HOLE_NUMBER)).max(MAX_HOLE_NUMBER),
+    holeNumbers: z.array(z.int().min(1).max(MAX_HOLE_COUNT)).max(MAX_HOLE_COUNT),
     isOnLeaderboard: z.boolean(),
   })
   .refine((sponsor) => sponsor.isOnLeaderboard || sponsor.holeNumbers.length > 0, {

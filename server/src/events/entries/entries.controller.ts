@@ -4,6 +4,7 @@ import { AllowSignedIn, CurrentSession } from '../../access/accessRules.ts';
 import type { Session } from '../../access/sessions.repository.ts';
 import { type Flight, flightSchema } from '../../flights/flights.schemas.ts';
 import { Returns } from '../../http/decorators.ts';
+import { CodeLookupService } from './codeLookup.service.ts';
 import {
   type CodeLookupRequest,
   codeLookupRequestSchema,
@@ -16,7 +17,7 @@ import { EntriesService } from './entries.service.ts';
 
 @Controller()
 export class EntriesController {
-  constructor(private readonly entries: EntriesService) {}
+  constructor(private readonly codeLookup: CodeLookupService, private readonly entries: EntriesService) {}
 
   /** A POST, so that the code stays out of URLs and proxy logs. */
   @Post('codes/lookup')
@@ -26,7 +27,7 @@ export class EntriesController {
     @CurrentSession() session: Session,
     @Body({ schema: codeLookupRequestSchema }) { code }: CodeLookupRequest,
   ): Promise<CodePreview> {
-    return this.entries.lookUpCode(session.userId, code);
+    return this.codeLookup.lookUpCode(session.userId, code);
   }
 
   @Post('event-entries')

@@ -5,75 +5,39 @@ import { Injectable } from '@nestjs/common';
 import type { Session } from '../../access/sessions.repository.ts';
 import { getLocalDate } from '../../courses/localTime.ts';
 import { Database } from '../../database/database.ts';
-import { ApiError } from '../../errors/apiError.ts';
+import { createFieldError } from '../../errors/fieldError.ts';
 import { ActiveFlightsService } from '../../flights/activeFlights.service.ts';
 import { FlightDetailsService } from '../../flights/flightDetails.service.ts';
-import { createFieldError } from '../../flights/flightPlans.ts';
-import { FlightJoiningService } from '../../flights/flightJoining.service.ts';
 import { FlightPlayersRepository } from '../../flights/flightPlayers.repository.ts';
 import type { Flight } from '../../flights/flights.schemas.ts';
-import { RateLimitsService } from '../../rateLimits/rateLimits.service.ts';
 import type { User } from '../../users/users.schemas.ts';
 import { UsersService } from '../../users/users.service.ts';
 import { type EventContext, EventEditor, requireLiveEvent } from '../eventEditor.ts';
-import { type CodeTarget, EventsRepository } from '../events.repository.ts';
+import type { CodeTarget } from '../events.repository.ts';
 import { AssignmentsService } from '../flights/assignments.service.ts';
-import { EventFlightsRepository } from '../flights/eventFlights.repository.ts';
 import { EventFlightsService } from '../flights/eventFlights.service.ts';
-import { getEventUtcOffsetMinutes } from '../flights/startSlots.ts';
 import { ParticipantsService } from '../participants/participants.service.ts';
-import type { CodePreview, EntryPreview, EntryRequest } from './entries.schemas.ts';
-import { createEntryError, findOwnParticipant, selectParticipant } from './entryRules.ts';
+import { CodeLookupService } from './codeLookup.service.ts';
+import type { EntryRequest } from './entries.schemas.ts';
+import { createEntryError, selectParticipant } from './entryRules.ts';
 
 @Injectable()
 export class EntriesService {
   constructor(
     private readonly database: Database,
-    private readonly events: EventsRepository,
+    private readonly codeLookup: CodeLookupService,
     private readonly editor: EventEditor,
     private readonly participants: ParticipantsService,
     private readonly assignments: AssignmentsService,
     private readonly flights: EventFlightsService,
-    private readonly flightsRepository: EventFlightsRepository,
     private readonly activeFlights: ActiveFlightsService,
     private readonly flightDetails: FlightDetailsService,
-    private readonly joining: FlightJoiningService,
     private readonly players: FlightPlayersRepository,
     private readonly users: UsersService,
-    private readonly rateLimits: RateLimitsService,
   ) {}
 
-  /** One route takes both kinds of code, because a request to the wrong route would count as a guess. */
-  async lookUpCode(userId: string, code: string): Promise<CodePreview> {
-    return (await this.events.findCodeTarget(code))
-      ? this.previewEntry(userId, code)
-      : this.joining.previewFlight(userId, code);
-  }
-
-  private async previewEntry(userId: string, code: string): Promise<EntryPreview> {
-    const target = await this.resolveCode(userId, code);
-    const context = await this.editor.readContext(target.eventId);
-    requireLiveEvent(context.event);
-    const participants = await this.participants.listParticipants(target.eventId);
-    const flights = await this.flightsRepository.listFlights(target.eventId);
-    const ownParticipant = findOwnParticipant(participants, await this.users.getUser(userId));
-    const flight = flights.find(({ id }) => id === (target.flightId ?? ownParticipant?.flightId));
-    const flightParticipants = participants
-      .filter(({ flightId }) => flightId === flight?.id)
-      .map((participant) => ({ ...participant, isClaimed: participant.userId !== null }));
-    return {
-      type: 'event',
-      event: context.event,
-      courseCentre: context.course.centre,
-      isOpenEntryEnabled: context.event.isOpenEntryEnabled,
-      utcOffsetMinutes: getEventUtcOffsetMinutes(context),
-      ownParticipantId: ownParticipant?.id ?? null,
-      flight: flight ? { ...flight, participants: flightParticipants } : null,
-    };
-  }
-
   async joinEvent(session: Session, request: EntryRequest): Promise<Flight> {
-    const target = await this.resolveCode(session.userId, request.code);
+    const target = await this.codeLookup.resolveEventCode(session.userId, request.code);
     const flightId = await this.database.runInTransaction(async () => {
       // Account deletion also locks the user before the event.
       await this.players.lockUser(session.userId);
@@ -134,12 +98,4 @@ export class EntriesService {
     return id;
   }
 
-  private async resolveCode(userId: string, code: string): Promise<CodeTarget> {
-    const target = await this.rateLimits.limitGuesses(userId, () =>
-      this.events.findCodeTarget(code),
-    );
-    if (!target)
-      throw new ApiError('unknown_event_code', `No event or event flight has code "${code}"`);
-    return target;
-  }
 }

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { compact, differenceBy, keyBy, uniqBy } from 'es-toolkit';
 
 import { ApiError } from '../../errors/apiError.ts';
-import { createFieldError } from '../../flights/flightPlans.ts';
+import { createFieldError } from '../../errors/fieldError.ts';
 import { FlightsService, type NewFlight } from '../../flights/flights.service.ts';
 import { FlightStatesRepository } from '../../flights/flightStates.repository.ts';
 import type { EventContext } from '../eventEditor.ts';

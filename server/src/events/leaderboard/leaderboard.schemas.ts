@@ -47,7 +47,7 @@ export const incompleteCardSchema = leaderboardRowSchema
   .meta({ id: 'IncompleteCard' });
 export type IncompleteCard = z.infer<typeof incompleteCardSchema>;
 
-const isVisible = z
+const isVisibleSchema = z
   .boolean()
   .describe('False, with no rows, while live scoring is off and the event is not closed');
 
@@ -62,7 +62,7 @@ export type RankingQuery = z.infer<typeof rankingQuerySchema>;
 export const eventRankingSchema = z
   .object({
     event: eventHeaderSchema,
-    isVisible,
+    isVisible: isVisibleSchema,
     rankedCount: z.int(),
     participantCount: z.int(),
     rows: z.array(
@@ -90,7 +90,7 @@ export type ClubhouseRequest = z.infer<typeof clubhouseRequestSchema>;
 export const clubhouseLeaderboardSchema = z
   .object({
     event: eventHeaderSchema,
-    isVisible,
+    isVisible: isVisibleSchema,
     rows: z.array(clubhouseRowSchema),
     sponsors: z.array(sponsorSchema),
   })

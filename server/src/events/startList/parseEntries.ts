@@ -1,32 +1,14 @@
 import { compact, isEqual } from 'es-toolkit';
-import { DateTime } from 'luxon';
 
 import type { PublishedCourse } from '../../courses/courses.schemas.ts';
-import {
-  type CellResult,
-  parseEmail,
-  parseHandicap,
-  parseName,
-  parseStartHole,
-  parseTeeSet,
-  parseTeeTime,
-} from './parseCells.ts';
-import type {
-  ColumnName,
-  Columns,
-  RowProblem,
-  StartListEntry,
-  StartListRequest,
-  TableRow,
-} from './startList.schemas.ts';
+import { type CellResult, parseEmail, parseHandicap, parseName, parseStartHole, parseTeeSet, parseTeeTime } from './parseCells.ts';
+import { resolveShotgunStarts } from './shotgunStarts.ts';
+import type { ColumnName, Columns, RowProblem, StartListEntry, StartListRequest, TableRow } from './startList.schemas.ts';
 
 type CourseSettings = Pick<PublishedCourse, 'holeCount' | 'teeSets' | 'teeIntervalMin'>;
 
 const EMPTY_CELL_PATTERN = /^(-*|n\/a|n\.a\.|tb[acd])$/i;
 const TENTH_HOLE = 10;
-/** One or two starting holes are a one-tee or two-tee start. */
-const MIN_SHOTGUN_HOLE_COUNT = 3;
-
 /** Reads the mapped cells of one row, and collects their problems. */
 class RowReader {
   readonly problems: RowProblem[] = [];
@@ -87,40 +69,6 @@ function readStart(reader: RowReader, holeCount: number): StartListEntry['start'
       `The asterisk means the tenth tee, but the starting hole is ${start.startHole}`,
     );
   return start;
-}
-
-/** Labels a shotgun's flights. A B flight that is listed with A's time starts one interval later. */
-function resolveShotgunStarts(
-  entries: StartListEntry[],
-  intervalMinutes: number,
-): StartListEntry[] {
-  const starts = compact(entries.map((entry) => entry.start));
-  const holeCount = new Set(starts.map((start) => start.startHole)).size;
-  if (holeCount < MIN_SHOTGUN_HOLE_COUNT && !starts.some((start) => start.shotgunLabel))
-    return entries;
-
-  const firstFlightKeys = new Set(
-    starts
-      .filter((start) => !start.shotgunLabel?.endsWith('B'))
-      .map((start) => `${start.localTime} ${start.startHole}`),
-  );
-  return entries.map((entry) => {
-    if (!entry.start) return entry;
-    const { localTime, startHole } = entry.start;
-    const hasEarlierFlight = starts.some(
-      (start) => start.startHole === startHole && start.localTime < localTime,
-    );
-    const shotgunLabel = entry.start.shotgunLabel ?? `${startHole}${hasEarlierFlight ? 'B' : 'A'}`;
-    const minutes =
-      shotgunLabel.endsWith('B') && firstFlightKeys.has(`${localTime} ${startHole}`)
-        ? intervalMinutes
-        : 0;
-    const delayedTime = DateTime.fromISO(localTime, { zone: 'utc' }).plus({ minutes });
-    return {
-      ...entry,
-      start: { localTime: delayedTime.toFormat('HH:mm'), startHole, shotgunLabel },
-    };
-  });
 }
 
 /** One entry per row with a mapped value, except skipped rows and repetitions of the header. */

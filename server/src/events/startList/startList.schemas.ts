@@ -19,18 +19,18 @@ const tableRowSchema = z
   .meta({ id: 'StartListTableRow' });
 export type TableRow = z.infer<typeof tableRowSchema>;
 
-const columnIndex = z.int().min(0).lt(MAX_TABLE_COLUMNS).nullable();
+const columnIndexSchema = z.int().min(0).lt(MAX_TABLE_COLUMNS).nullable();
 
 const columnsSchema = z
   .object({
-    name: columnIndex,
-    firstName: columnIndex,
-    lastName: columnIndex,
-    email: columnIndex,
-    handicap: columnIndex,
-    teeSet: columnIndex,
-    teeTime: columnIndex,
-    startHole: columnIndex,
+    name: columnIndexSchema,
+    firstName: columnIndexSchema,
+    lastName: columnIndexSchema,
+    email: columnIndexSchema,
+    handicap: columnIndexSchema,
+    teeSet: columnIndexSchema,
+    teeTime: columnIndexSchema,
+    startHole: columnIndexSchema,
   })
   .meta({ id: 'StartListColumns' });
 export type Columns = z.infer<typeof columnsSchema>;
