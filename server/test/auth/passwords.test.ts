@@ -110,6 +110,12 @@ describe('sessions', () => {
     expect(response.body.code).toBe('unauthenticated');
   });
 
+  it('stores no token in clear text', async () => {
+    const { token } = await registerUser(server);
+
+    expect(JSON.stringify(await server.database.select().from(sessions))).not.toContain(token);
+  });
+
   it('rejects an expired token', async () => {
     const user = await registerUser(server);
     await server.database

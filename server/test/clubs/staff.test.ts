@@ -1,6 +1,9 @@
+import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
-import { createClub, createEmail, createStaff, createUser } from '../support/accounts.ts';
+import { invitations } from '../../src/database/schema/index.ts';
+import { createClub, createEmail, createStaff, createUser, registerUser } from '../support/accounts.ts';
+import { createEvent } from '../support/events.ts';
 import { readMailLink } from '../support/mail.ts';
 import { useTestServer } from '../support/testServer.ts';
 
@@ -70,6 +73,31 @@ describe('invitations', () => {
     expect(response.body.code).toBe('invalid_invitation');
   });
 
+  it('works once', async () => {
+    const invitation = await inviteMarshal(await createClub(server), createEmail());
+    await acceptInvitation(invitation).expect(200);
+
+    expect((await acceptInvitation(invitation)).body.code).toBe('invalid_invitation');
+  });
+
+  it('expires after 7 days', async () => {
+    const invitation = await inviteMarshal(await createClub(server), createEmail());
+    await server.database
+      .update(invitations)
+      .set({ expiresAt: sql`${invitations.expiresAt} - interval '168 hours'` })
+      .where(eq(invitations.id, invitation.id));
+
+    expect((await acceptInvitation(invitation)).body.code).toBe('invalid_invitation');
+  });
+
+  it('clears the password of an unverified account', async () => {
+    const { email } = await registerUser(server);
+
+    const { body } = await acceptInvitation(await inviteMarshal(await createClub(server), email));
+
+    expect(body).toMatchObject({ wasPasswordCleared: true, user: { hasPassword: false } });
+  });
+
   it('rejects a revoked invitation', async () => {
     const club = await createClub(server);
     const invitation = await inviteMarshal(club, createEmail());
@@ -101,6 +129,16 @@ describe('removing a role', () => {
 
     const { body } = await club.admin.api.get(`/clubs/${club.id}/staff`);
     expect(body.members.map(({ role }) => role)).toEqual(['admin']);
+  });
+
+  it("passes an organiser's events to the admin who removes them", async () => {
+    const event = await createEvent(server);
+    const { club } = event.course;
+    const admin = await createStaff(server, club, 'admin', { displayName: 'Zoë Yates' });
+
+    await removeRole(club, admin, event.organiser, 'organiser').expect(204);
+
+    expect((await admin.api.get('/events')).body).toMatchObject([{ id: event.id }]);
   });
 
   it('rejects removing the only admin', async () => {

@@ -24,6 +24,19 @@ function createLargeCsv(playerCount) {
   return ['Name,Time', ...rows].join('\n');
 }
 
+it('reads an uploaded file into rows and a mapping', async () => {
+  const event = await createEvent(server);
+
+  const { body } = await event.api
+    .post(`${event.path}/start-list/file`)
+    .attach('file', Buffer.from('Name\nKim Dahl'), 'start-list.csv');
+
+  expect(body).toMatchObject({
+    rows: [{ cells: ['Name'] }, { cells: ['Kim Dahl'] }],
+    mapping: { headerRowNumber: 1, columns: { name: 0 } },
+  });
+});
+
 it('saves nothing in a preview', async () => {
   const event = await createEvent(server);
 

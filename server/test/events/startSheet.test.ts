@@ -65,14 +65,13 @@ describe('participants', () => {
     expect(body).toMatchObject({ code: 'participant_email_taken', params: { name: 'Kim Dahl' } });
   });
 
-  it('refuses to remove or unassign a participant with scores', async () => {
-    const event = await createEventInPlay();
+  it.each([
+    ['remove', (event) => event.api.delete(`${event.path}/participants/${event.ann.id}`)],
+    ['unassign', (event) => assignParticipants(event, [event.ann, null])],
+  ])('refuses to %s a participant with scores', async (_action, sendRequest) => {
+    const { body } = await sendRequest(await createEventInPlay());
 
-    const removal = await event.api.delete(`${event.path}/participants/${event.ann.id}`);
-    const assignment = await assignParticipants(event, [event.ann, null]);
-
-    expect(removal.body.code).toBe('participant_has_scores');
-    expect(assignment.body.code).toBe('participant_has_scores');
+    expect(body.code).toBe('participant_has_scores');
   });
 
   it("refuses the ids of another event's participants and flights", async () => {

@@ -8,7 +8,7 @@ import { createCourse } from '../support/courses.ts';
 import { createFlight } from '../support/flights.ts';
 import {
   createEventFlight,
-  createPlayingFlight,
+  createFlightWithMarshal,
   listInterventions,
   listMessages,
 } from '../support/messages.ts';
@@ -27,7 +27,7 @@ function delayFlights(user, scopePath, overrides = {}) {
 
 describe('a broadcast', () => {
   it("reaches the course's players and is not an intervention", async () => {
-    const { course, marshal, golfer, flight } = await createPlayingFlight(server);
+    const { course, marshal, golfer, flight } = await createFlightWithMarshal(server);
     const connection = await connectSocket(server, golfer);
 
     await sendBroadcast(marshal, `/courses/${course.id}`).expect(200, { flightCount: 1 });
@@ -45,7 +45,7 @@ describe('a broadcast', () => {
   ])(
     'sends $messageCount messages to a flight with status $status, hasStarted $hasStarted',
     async ({ status, hasStarted, messageCount }) => {
-      const { course, marshal } = await createPlayingFlight(server);
+      const { course, marshal } = await createFlightWithMarshal(server);
       const holeLogs = hasStarted ? [{ holeNumber: 1, enteredAt: Date.now() - MS_PER_MINUTE }] : [];
       const flight = await createFlight(server, course, ['Lee'], {
         holeLogs,
@@ -59,7 +59,7 @@ describe('a broadcast', () => {
   );
 
   it('is sent once when the request is repeated', async () => {
-    const { course, marshal, flight } = await createPlayingFlight(server);
+    const { course, marshal, flight } = await createFlightWithMarshal(server);
     const id = randomUUID();
     await sendBroadcast(marshal, `/courses/${course.id}`, id);
 
@@ -77,7 +77,7 @@ describe('a broadcast', () => {
   });
 
   it("goes from an organiser to the event's flights only", async () => {
-    const { course, marshal, flight } = await createPlayingFlight(server);
+    const { course, marshal, flight } = await createFlightWithMarshal(server);
     const { organiser, event, eventFlight } = await createEventFlight(server, course);
 
     await sendBroadcast(organiser, `/events/${event.id}`).expect(200);
@@ -87,7 +87,7 @@ describe('a broadcast', () => {
   });
 
   it('cannot go from an organiser to the whole course', async () => {
-    const { course } = await createPlayingFlight(server);
+    const { course } = await createFlightWithMarshal(server);
     const { organiser } = await createEventFlight(server, course);
 
     const { status } = await sendBroadcast(organiser, `/courses/${course.id}`);
@@ -103,7 +103,7 @@ describe('a start delay', () => {
   }
 
   it('tells only the waiting flights their new local tee time', async () => {
-    const { course, marshal, flight } = await createPlayingFlight(server);
+    const { course, marshal, flight } = await createFlightWithMarshal(server);
     const waitingFlight = await createWaitingFlight(course);
 
     await delayFlights(marshal, `/courses/${course.id}`).expect(200, { flightCount: 1 });
@@ -115,7 +115,7 @@ describe('a start delay', () => {
   });
 
   it('moves the tee time once when the request is repeated concurrently', async () => {
-    const { course, marshal } = await createPlayingFlight(server);
+    const { course, marshal } = await createFlightWithMarshal(server);
     const waitingFlight = await createWaitingFlight(course);
     const id = randomUUID();
 
@@ -130,7 +130,7 @@ describe('a start delay', () => {
   });
 
   it("applies to the organiser's event only", async () => {
-    const { course, marshal } = await createPlayingFlight(server);
+    const { course, marshal } = await createFlightWithMarshal(server);
     const waitingFlight = await createWaitingFlight(course);
     const { organiser, event } = await createEventFlight(server, course);
 
@@ -140,7 +140,7 @@ describe('a start delay', () => {
   });
 
   it.each([0, 1.5, 361])('is rejected for %d minutes', async (minutes) => {
-    const { course, marshal } = await createPlayingFlight(server);
+    const { course, marshal } = await createFlightWithMarshal(server);
 
     const { body } = await delayFlights(marshal, `/courses/${course.id}`, { minutes }).expect(400);
 

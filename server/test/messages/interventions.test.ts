@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { getFlight, postCommand } from '../support/flights.ts';
 import {
-  createPlayingFlight,
+  createFlightWithMarshal,
   listInterventions,
   listMessages,
   sendMessage,
@@ -31,7 +31,7 @@ function answerSkipRequest(user, message, answer) {
 }
 
 async function createSkipRequest() {
-  const fixture = await createPlayingFlight(server);
+  const fixture = await createFlightWithMarshal(server);
   const { body: message } = await sendSkipRequest(fixture.marshal, fixture.flight).expect(200);
   return { ...fixture, message };
 }
@@ -43,7 +43,7 @@ async function listHoleSources(user, flight) {
 
 describe('a dispatch', () => {
   it('is logged once with the staff name and the hole', async () => {
-    const { marshal, flight } = await createPlayingFlight(server);
+    const { marshal, flight } = await createFlightWithMarshal(server);
     const { body: intervention } = await dispatchMarshal(marshal, flight);
 
     await dispatchMarshal(marshal, flight, intervention.id).expect(200, intervention);
@@ -54,7 +54,7 @@ describe('a dispatch', () => {
   });
 
   it("reaches the club's other staff", async () => {
-    const { course, marshal, flight } = await createPlayingFlight(server);
+    const { course, marshal, flight } = await createFlightWithMarshal(server);
     const connection = await connectSocket(server, course.club.admin);
 
     await dispatchMarshal(marshal, flight);
@@ -72,7 +72,7 @@ describe('a skip request', () => {
   });
 
   it('is rejected for a hole that the flight is not on', async () => {
-    const { marshal, flight } = await createPlayingFlight(server);
+    const { marshal, flight } = await createFlightWithMarshal(server);
 
     const { body } = await sendSkipRequest(marshal, flight, { holeNumber: 1 }).expect(409);
 
@@ -137,7 +137,7 @@ describe('a skip request', () => {
   });
 
   it('is not found for an ordinary message', async () => {
-    const { marshal, golfer, flight } = await createPlayingFlight(server);
+    const { marshal, golfer, flight } = await createFlightWithMarshal(server);
     const { body: message } = await sendMessage(marshal, flight);
 
     const { status } = await answerSkipRequest(golfer, message, 'accepted');

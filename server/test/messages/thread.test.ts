@@ -11,7 +11,7 @@ import { createFlight, postFixes } from '../support/flights.ts';
 import {
   acknowledgeMessage,
   createEventFlight,
-  createPlayingFlight,
+  createFlightWithMarshal,
   listInterventions,
   listMessages,
   sendMessage,
@@ -29,7 +29,7 @@ function sendReply(golfer, flight, overrides = {}) {
 
 describe('a staff message', () => {
   it("reaches the flight's players without the sender's user id", async () => {
-    const { marshal, golfer, flight } = await createPlayingFlight(server);
+    const { marshal, golfer, flight } = await createFlightWithMarshal(server);
     const connection = await connectSocket(server, golfer);
 
     await sendMessage(marshal, flight, { template: 'close_gap' }).expect(200);
@@ -45,7 +45,7 @@ describe('a staff message', () => {
   });
 
   it("reaches the organiser only for the event's flights", async () => {
-    const { course, marshal, flight } = await createPlayingFlight(server);
+    const { course, marshal, flight } = await createFlightWithMarshal(server);
     const { organiser, eventFlight } = await createEventFlight(server, course);
     const connection = await connectSocket(server, organiser);
 
@@ -56,7 +56,7 @@ describe('a staff message', () => {
   });
 
   it("carries the organiser's role", async () => {
-    const { course } = await createPlayingFlight(server);
+    const { course } = await createFlightWithMarshal(server);
     const { organiser, eventFlight } = await createEventFlight(server, course);
 
     const { body } = await sendMessage(organiser, eventFlight).expect(200);
@@ -65,7 +65,7 @@ describe('a staff message', () => {
   });
 
   it('is stored and logged once when the request is repeated concurrently', async () => {
-    const { marshal, flight } = await createPlayingFlight(server);
+    const { marshal, flight } = await createFlightWithMarshal(server);
     const id = randomUUID();
 
     const responses = await Promise.all([1, 2].map(() => sendMessage(marshal, flight, { id })));
@@ -76,7 +76,7 @@ describe('a staff message', () => {
   });
 
   it("is rejected with the id of another flight's message", async () => {
-    const { course, marshal, flight } = await createPlayingFlight(server);
+    const { course, marshal, flight } = await createFlightWithMarshal(server);
     const otherFlight = await createFlight(server, course, ['Lee Novak']);
     const { body: message } = await sendMessage(marshal, otherFlight);
 
@@ -90,7 +90,7 @@ describe('a staff message', () => {
     ['281 characters', 'x'.repeat(281)],
     ['a NUL character', 'a\0b'],
   ])('is rejected with %s', async (_description, text) => {
-    const { marshal, flight } = await createPlayingFlight(server);
+    const { marshal, flight } = await createFlightWithMarshal(server);
 
     const { body } = await sendMessage(marshal, flight, { body: text }).expect(400);
 
@@ -100,7 +100,7 @@ describe('a staff message', () => {
 
 describe('an acknowledgement', () => {
   it('reaches the staff', async () => {
-    const { marshal, golfer, flight } = await createPlayingFlight(server);
+    const { marshal, golfer, flight } = await createFlightWithMarshal(server);
     const { body: message } = await sendMessage(marshal, flight);
     const connection = await connectSocket(server, marshal);
 
@@ -112,7 +112,7 @@ describe('an acknowledgement', () => {
   });
 
   it('keeps its first time when repeated', async () => {
-    const { marshal, golfer, flight } = await createPlayingFlight(server);
+    const { marshal, golfer, flight } = await createFlightWithMarshal(server);
     const { body: message } = await sendMessage(marshal, flight);
     await acknowledgeMessage(golfer, flight, message, { at: message.sentAt + 1 });
 
@@ -122,7 +122,7 @@ describe('an acknowledgement', () => {
   });
 
   it('never precedes the message', async () => {
-    const { marshal, golfer, flight } = await createPlayingFlight(server);
+    const { marshal, golfer, flight } = await createFlightWithMarshal(server);
     const { body: message } = await sendMessage(marshal, flight);
 
     const { body } = await acknowledgeMessage(golfer, flight, message, { at: 0 });
@@ -131,7 +131,7 @@ describe('an acknowledgement', () => {
   });
 
   it('removes the message from the response of POST /fixes', async () => {
-    const { marshal, golfer, flight } = await createPlayingFlight(server);
+    const { marshal, golfer, flight } = await createFlightWithMarshal(server);
     const { body: message } = await sendMessage(marshal, flight);
     await sendMessage(marshal, flight, { body: 'Thank you' });
     await sendReply(golfer, flight);
@@ -143,7 +143,7 @@ describe('an acknowledgement', () => {
   });
 
   it("does not apply to another flight's message", async () => {
-    const { course, marshal, golfer, flight } = await createPlayingFlight(server);
+    const { course, marshal, golfer, flight } = await createFlightWithMarshal(server);
     const otherFlight = await createFlight(server, course, ['Lee Novak']);
     const { body: message } = await sendMessage(marshal, otherFlight);
 
@@ -155,7 +155,7 @@ describe('an acknowledgement', () => {
 
 describe('a reply', () => {
   it('keeps the time at which it was written offline', async () => {
-    const { marshal, golfer, flight } = await createPlayingFlight(server);
+    const { marshal, golfer, flight } = await createFlightWithMarshal(server);
     const sentAt = Date.now() - 10 * MS_PER_MINUTE;
     await sendMessage(marshal, flight);
 
@@ -168,7 +168,7 @@ describe('a reply', () => {
   });
 
   it('has a future time clamped to now', async () => {
-    const { golfer, flight } = await createPlayingFlight(server);
+    const { golfer, flight } = await createFlightWithMarshal(server);
 
     const { body } = await sendReply(golfer, flight, { sentAt: Date.now() + MS_PER_HOUR });
 
@@ -176,7 +176,7 @@ describe('a reply', () => {
   });
 
   it('is marked read without acknowledging staff messages', async () => {
-    const { marshal, golfer, flight } = await createPlayingFlight(server);
+    const { marshal, golfer, flight } = await createFlightWithMarshal(server);
     await sendMessage(marshal, flight);
     await sendReply(golfer, flight);
 
@@ -189,7 +189,7 @@ describe('a reply', () => {
   });
 
   it('is not stored when the account was deleted after authentication', async () => {
-    const { marshal, golfer, flight } = await createPlayingFlight(server);
+    const { marshal, golfer, flight } = await createFlightWithMarshal(server);
     await server.database
       .update(users)
       .set({ deletionRequestedAt: Date.now() })
@@ -204,7 +204,7 @@ describe('a reply', () => {
   });
 
   it('is rejected past 200 replies', async () => {
-    const { golfer, flight } = await createPlayingFlight(server);
+    const { golfer, flight } = await createFlightWithMarshal(server);
     const reply = { flightId: flight.id, fromUserId: golfer.id, senderRole: 'golfer', sentAt: 1 };
     await server.database.insert(messages).values(Array(200).fill(reply));
 
@@ -217,8 +217,8 @@ describe('a reply', () => {
 
 describe('access', () => {
   it("hides the thread from other golfers, other clubs and other events' organisers", async () => {
-    const { course, flight } = await createPlayingFlight(server);
-    const { marshal: otherMarshal } = await createPlayingFlight(server);
+    const { course, flight } = await createFlightWithMarshal(server);
+    const { marshal: otherMarshal } = await createFlightWithMarshal(server);
     const { organiser } = await createEventFlight(server, course);
     const outsiders = [await createUser(server), otherMarshal, organiser];
 
@@ -230,7 +230,7 @@ describe('access', () => {
   });
 
   it('does not let a golfer write as staff', async () => {
-    const { golfer, flight } = await createPlayingFlight(server);
+    const { golfer, flight } = await createFlightWithMarshal(server);
 
     const { status } = await sendMessage(golfer, flight);
 

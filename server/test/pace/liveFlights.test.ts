@@ -31,7 +31,7 @@ describe('GET /courses/:courseId/flights', () => {
 
     expect(await getOverview(course)).toMatchObject({
       serverTime: NOW,
-      date: '2027-06-12',
+      date: '2127-06-12',
       utcOffsetMinutes: 60,
       flights: [
         {
@@ -105,7 +105,7 @@ describe('GET /courses/:courseId/flights', () => {
   });
 
   it('keeps a flight that is still playing after midnight, and no other of that date', async () => {
-    vi.setSystemTime(Date.UTC(2027, 5, 12, 23, 5));
+    vi.setSystemTime(Date.UTC(2127, 5, 12, 23, 5));
     const course = await createLondonCourse(server);
     await createPlayingFlight(server, course, ['Ari Stone'], [90], {
       progress: { status: 'abandoned' },

@@ -1,4 +1,4 @@
-import { cloneDeep, flattenObject, uniq } from 'es-toolkit';
+import { cloneDeep, flattenObject, isEqual, uniq, uniqWith } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
 import fc from 'fast-check';
 import { beforeAll, expect, it } from 'vitest';
@@ -36,21 +36,23 @@ function listPropertyPaths(operationId, { body }) {
   const bodyPaths = leafPaths.flatMap((path) =>
     path.split('.').map((_key, index, keys) => keys.slice(0, index + 1).join('.')),
   );
-  const paths = uniq([...getOperation(operationId).parameterPaths, ...bodyPaths]);
-  return paths.length > 0 ? paths : ['query.unknown'];
+  return uniq([...getOperation(operationId).parameterPaths, ...bodyPaths]);
 }
 
 function sampleMutations(operationId, input) {
-  const mutation = fc.constantFrom(...listPropertyPaths(operationId, input)).chain((path) =>
+  const paths = listPropertyPaths(operationId, input);
+  if (paths.length === 0) return [{ path: 'query.unknown', value: 'text' }];
+  const mutation = fc.constantFrom(...paths).chain((path) =>
     fc.record({
       path: fc.constant(path),
       value: fc.constantFrom(...(path.startsWith('body') ? INVALID_BODY_VALUES : INVALID_VALUES)),
     }),
   );
-  return fc.sample(fc.noBias(mutation), {
+  const mutations = fc.sample(fc.noBias(mutation), {
     seed: SEED + operationId.length,
     numRuns: MUTATIONS_PER_STEP,
   });
+  return uniqWith(mutations, isEqual);
 }
 
 // Some mutated requests are valid and change data, so the database is restored before the real step.

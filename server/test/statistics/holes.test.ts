@@ -1,23 +1,11 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '@fairpace/domain';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import {
-  ABANDONED_ON_HOLE_3,
-  createNineHoleCourse,
-  createPastFlights,
-  createPastSuspension,
-  createQueuedFlights,
-  FIRST_TEE_TIME,
-  getStatistics,
-} from '../support/statistics.ts';
+import { ABANDONED_ON_HOLE_3, createPastFlights, createPastSuspension, createQueuedFlights, FIRST_TEE_TIME, getStatistics, useNineHoleCourse } from '../support/statistics.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();
-let course;
-
-beforeEach(async () => {
-  course = await createNineHoleCourse(server);
-});
+const course = useNineHoleCourse(server);
 
 describe('hole figures', () => {
   it('split the time into playing and waiting', async () => {

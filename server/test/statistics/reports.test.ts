@@ -1,24 +1,12 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { statisticsTableSchema } from '../../src/statistics/statistics.schemas.ts';
 import { createClub } from '../support/accounts.ts';
-import {
-  ABANDONED_ON_HOLE_3,
-  createNineHoleCourse,
-  createPastFlights,
-  createQueuedFlights,
-  FIRST_TEE_TIME,
-  getStatistics,
-  requestStatistics,
-} from '../support/statistics.ts';
+import { ABANDONED_ON_HOLE_3, createNineHoleCourse, createPastFlights, createQueuedFlights, FIRST_TEE_TIME, getStatistics, requestStatistics, useNineHoleCourse } from '../support/statistics.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();
-let course;
-
-beforeEach(async () => {
-  course = await createNineHoleCourse(server);
-});
+const course = useNineHoleCourse(server);
 
 describe('the date range', () => {
   it('covers all 25 local hours of the day on which daylight saving ends', async () => {

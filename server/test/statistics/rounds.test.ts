@@ -1,25 +1,13 @@
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@fairpace/domain';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { interventions } from '../../src/database/schema/index.ts';
 import { createLondonCourse } from '../support/courses.ts';
-import {
-  ABANDONED_ON_HOLE_3,
-  createNineHoleCourse,
-  createPastFlights,
-  createPastSuspension,
-  createQueuedFlights,
-  FIRST_TEE_TIME,
-  getStatistics,
-} from '../support/statistics.ts';
+import { ABANDONED_ON_HOLE_3, createPastFlights, createPastSuspension, createQueuedFlights, FIRST_TEE_TIME, getStatistics, useNineHoleCourse } from '../support/statistics.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();
-let course;
-
-beforeEach(async () => {
-  course = await createNineHoleCourse(server);
-});
+const course = useNineHoleCourse(server);
 
 /** Rounds of 120, 126, 129, 130 and 155 minutes, an hour apart on 1 June. */
 const VARIED_ROUNDS = [-6, 0, 3, 4, 29].map((minutes, index) => ({

@@ -8,7 +8,7 @@ import { createEvent } from './events.ts';
 import { createFlight } from './flights.ts';
 
 /** A course with a marshal, and a golfer's flight that is playing hole 2. */
-export async function createPlayingFlight(server) {
+export async function createFlightWithMarshal(server) {
   const course = await createCourse(server);
   const marshal = await createStaff(server, course.club, 'marshal');
   const golfer = await createUser(server);

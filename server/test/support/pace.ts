@@ -3,8 +3,8 @@ import { afterEach, beforeEach, vi } from 'vitest';
 
 import { createFlight } from './flights.ts';
 
-/** 10:00 at the test course, which is one hour ahead of UTC in June. */
-export const NOW = Date.UTC(2027, 5, 12, 9);
+/** 10:00 in London. Far ahead, because PostgreSQL checks a session's expiry on the real clock. */
+export const NOW = Date.UTC(2127, 5, 12, 9);
 
 /** Stops `Date.now()` at `NOW` in every test, so that pace figures are exact. */
 export function useFixedClock() {

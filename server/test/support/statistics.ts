@@ -1,4 +1,5 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '@fairpace/domain';
+import { beforeEach } from 'vitest';
 
 import { suspensions } from '../../src/database/schema/index.ts';
 import { HoleTimesService } from '../../src/pace/holeTimes.service.ts';
@@ -11,6 +12,15 @@ export const FIRST_TEE_TIME = Date.parse('2026-06-01T08:00Z');
 /** In London, with par times of 14, 17, 11, 14, 14, 11, 14, 17 and 14 minutes: 126 in total. */
 export function createNineHoleCourse(server) {
   return createLondonCourse(server, undefined, { holeCount: 9 });
+}
+
+/** The returned object is a new `createNineHoleCourse` in each test. */
+export function useNineHoleCourse(server) {
+  const course = {};
+  beforeEach(async () => {
+    Object.assign(course, await createNineHoleCourse(server));
+  });
+  return course;
 }
 
 /**

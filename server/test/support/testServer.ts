@@ -1,3 +1,4 @@
+import { SchedulerRegistry } from '@nestjs/schedule';
 import request from 'supertest';
 import { afterAll, beforeAll } from 'vitest';
 
@@ -11,6 +12,8 @@ import { Database } from '../../src/database/database.ts';
 export async function startInstance(environment) {
   const app = await createApp(parseServerConfig(environment));
   await app.listen(0, '127.0.0.1');
+  // A job would change a test's data whenever the test spans a full minute. Tests call jobs directly.
+  for (const job of app.get(SchedulerRegistry).getCronJobs().values()) await job.stop();
   const url = await app.getUrl();
   return { app, url, api: request.agent(url), database: app.get(Database).client };
 }

@@ -7,7 +7,7 @@ import { createFlight, getFlight, postFixes } from '../support/flights.ts';
 import {
   acknowledgeMessage,
   createEventFlight,
-  createPlayingFlight,
+  createFlightWithMarshal,
   listMessages,
 } from '../support/messages.ts';
 import { connectSocket } from '../support/sockets.ts';
@@ -36,14 +36,14 @@ async function getAcknowledgements({ marshal, course, suspension }) {
 }
 
 async function createSuspendedFlight() {
-  const fixture = await createPlayingFlight(server);
+  const fixture = await createFlightWithMarshal(server);
   const { body: suspension } = await suspendPlay(fixture).expect(200);
   return { ...fixture, suspension };
 }
 
 describe('suspending play', () => {
   it('notifies players, staff and the organiser', async () => {
-    const fixture = await createPlayingFlight(server);
+    const fixture = await createFlightWithMarshal(server);
     const { organiser } = await createEventFlight(server, fixture.course);
     const users = [fixture.golfer, fixture.marshal, organiser];
     const connections = await Promise.all(users.map((user) => connectSocket(server, user)));
@@ -73,7 +73,7 @@ describe('suspending play', () => {
   });
 
   it('accepts one of two concurrent suspensions', async () => {
-    const fixture = await createPlayingFlight(server);
+    const fixture = await createFlightWithMarshal(server);
 
     const responses = await Promise.all([suspendPlay(fixture), suspendPlay(fixture)]);
 
@@ -93,8 +93,8 @@ describe('suspending play', () => {
   });
 
   it("is forbidden to another club's marshal", async () => {
-    const { course } = await createPlayingFlight(server);
-    const { marshal } = await createPlayingFlight(server);
+    const { course } = await createFlightWithMarshal(server);
+    const { marshal } = await createFlightWithMarshal(server);
 
     const { status } = await suspendPlay({ marshal, course });
 
@@ -128,7 +128,7 @@ describe('resuming play', () => {
 
   it("does not end another course's suspension", async () => {
     const { golfer, flight, suspension } = await createSuspendedFlight();
-    const { marshal, course } = await createPlayingFlight(server);
+    const { marshal, course } = await createFlightWithMarshal(server);
 
     await resumePlay({ marshal, course, suspension }).expect(404);
 
@@ -186,7 +186,7 @@ describe('acknowledgements', () => {
 
   it("reject another course's suspension", async () => {
     const { suspension } = await createSuspendedFlight();
-    const { golfer, flight } = await createPlayingFlight(server);
+    const { golfer, flight } = await createFlightWithMarshal(server);
 
     const { status } = await acknowledgeSuspension({ golfer, flight, suspension });
 
