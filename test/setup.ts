@@ -2,7 +2,7 @@ import '@testing-library/react-native/dont-cleanup-after-each';
 
 import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
-import { Platform, ReactNativeVersion } from 'react-native';
+import { Dimensions, Platform, ReactNativeVersion } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -18,6 +18,9 @@ jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: ()
 
 // The preset reports version 1000, for which React Navigation loads a deprecated module.
 Platform.constants.reactNativeVersion = ReactNativeVersion;
+
+// The preset's font scale is 2, at which tables omit columns.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // An unmounted query starts a 5-minute garbage collection timer, which would keep Jest running.
 timeoutManager.setTimeoutProvider({

@@ -53,7 +53,7 @@ export const lightColors = {
   selected: '#EEFAD0',
   skeleton: '#E1E9E0',
   crown: '#B98500',
-  // QR codes and sponsors' logos need a white ground in both themes.
+  // QR codes and sponsors' logos need a white background in both themes.
   fixedLight: '#FFFFFF',
   onFixedLight: '#132019',
   scoreUnderPar: '#C9281C',
@@ -101,7 +101,8 @@ export const darkColors: ThemeColors = {
     level0: 'transparent',
     level1: '#17231C',
     level2: '#1E2C24',
-    level3: '#1E2C24',
+    // The calendar paints its header with this, inside a dialog that has the `surface` colour.
+    level3: '#17231C',
     level4: '#233129',
     level5: '#233129',
   },

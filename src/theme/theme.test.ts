@@ -1,19 +1,8 @@
+import Color from 'color';
+
 import { darkTheme, lightTheme } from './theme';
 
 const MIN_AA_CONTRAST = 4.5;
-
-function calculateLuminance(hexColor) {
-  const [red, green, blue] = hexColor.match(/\w\w/g).map((hex) => {
-    const channel = parseInt(hex, 16) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function calculateContrast(pair) {
-  const luminances = pair.map(calculateLuminance);
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
 
 function combineColors(textColors, backgrounds) {
   return textColors.flatMap((text) => backgrounds.map((background) => [text, background]));
@@ -59,7 +48,7 @@ it.each([
   ['dark', darkTheme],
 ])('meets WCAG AA for every text colour of the %s theme', (_name, theme) => {
   const failingPairs = listTextPairs(theme).filter(
-    (pair) => calculateContrast(pair) < MIN_AA_CONTRAST,
+    ([text, background]) => Color(text).contrast(Color(background)) < MIN_AA_CONTRAST,
   );
 
   expect(failingPairs).toEqual([]);

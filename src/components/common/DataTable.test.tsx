@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { Dimensions } from 'react-native';
 
 import { DataTable } from '.';
 import { renderThemed } from '../../../test/renderThemed';
@@ -30,6 +31,16 @@ it.each([
   fireEvent(screen.getByLabelText('Leaderboard'), 'layout', { nativeEvent: { layout: { width } } });
 
   expect(screen.queryAllByText('Thru')).toHaveLength(expectedCount);
+});
+
+it('omits a column that larger text leaves no room for', async () => {
+  const window = { ...Dimensions.get('window'), width: 600, fontScale: 1.3 };
+  const getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+
+  await renderTable();
+  getDimensions.mockRestore();
+
+  expect(screen.queryByText('Thru')).toBeNull();
 });
 
 it('reports the item of a pressed row', async () => {

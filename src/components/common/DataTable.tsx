@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import DataTableRow, { type DataTableColumn } from './DataTableRow';
@@ -17,11 +17,24 @@ interface DataTableProps<Item> {
   onRowPress?: (item: Item) => void;
   /** Scrolls the rows under a fixed header. The parent must have a bounded height. */
   isVirtualized?: boolean;
+  /** Short rows, for a table that is only read. */
+  isDense?: boolean;
   paging?: Paging;
 }
 
 /** The visible rows, and two screenfuls above and below. */
 const WINDOW_SCREEN_COUNT = 5;
+
+/** Scales the columns' widths with their text, and omits those that `tableWidth` cannot hold. */
+function fitColumns<Item>(
+  columns: DataTableColumn<Item>[],
+  tableWidth: number,
+  fontScale: number,
+): DataTableColumn<Item>[] {
+  return columns
+    .filter(({ minTableWidth = 0 }) => tableWidth >= minTableWidth * fontScale)
+    .map((column) => ({ ...column, width: column.width && column.width * fontScale }));
+}
 
 export default function DataTable<Item>({
   label,
@@ -31,12 +44,14 @@ export default function DataTable<Item>({
   selectedKey,
   onRowPress,
   isVirtualized = false,
+  isDense,
   paging,
 }: DataTableProps<Item>): ReactElement {
   const { width, onLayout } = useLayoutWidth();
+  const { fontScale } = useWindowDimensions();
   const visibleColumns = useMemo(
-    () => columns.filter(({ minTableWidth = 0 }) => width >= minTableWidth),
-    [columns, width],
+    () => fitColumns(columns, width, fontScale),
+    [columns, width, fontScale],
   );
   const handleRowPress = useLatestCallback((item: Item) => onRowPress?.(item));
 
@@ -47,6 +62,7 @@ export default function DataTable<Item>({
         key={key}
         columns={visibleColumns}
         item={item}
+        isDense={isDense}
         isSelected={key === selectedKey}
         onPress={onRowPress && handleRowPress}
       />

@@ -12,7 +12,7 @@ export interface DataTableColumn<Item> {
   /** A string or a number is set in `variant`; an element is rendered as it is. */
   renderCell: (item: Item) => ReactNode;
   variant?: TextVariant;
-  /** A fixed width. Columns without one share the remaining width by `flex`. */
+  /** A fixed width, at the default font size. Columns without one share the remaining width by `flex`. */
   width?: number;
   flex?: number;
   align?: 'left' | 'center' | 'right';
@@ -26,6 +26,7 @@ interface DataTableRowProps<Item> {
   columns: DataTableColumn<Item>[];
   /** Omitted for the header row. */
   item?: Item;
+  isDense?: boolean;
   isSelected?: boolean;
   onPress?: (item: Item) => void;
 }
@@ -56,6 +57,7 @@ function renderCellContent<Item>(column: DataTableColumn<Item>, item: Item | und
 function DataTableRow<Item>({
   columns,
   item,
+  isDense,
   isSelected,
   onPress,
 }: DataTableRowProps<Item>): ReactElement {
@@ -64,6 +66,7 @@ function DataTableRow<Item>({
   const rowStyle = [
     styles.row,
     !isHeader && styles.bodyRow,
+    isDense && styles.denseRow,
     { borderColor: colors.outlineVariant },
     isSelected && { backgroundColor: colors.selected },
   ];
@@ -103,6 +106,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   bodyRow: { minHeight: MIN_TOUCH_SIZE, borderTopWidth: 1 },
+  denseRow: { minHeight: 28, paddingVertical: 0, borderTopWidth: 0 },
   topAligned: { alignSelf: 'flex-start' },
   cellContent: { maxWidth: '100%' },
 });

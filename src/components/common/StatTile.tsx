@@ -12,10 +12,8 @@ interface StatTileProps {
   label: string;
   value: string;
   detail?: string;
-  /** A line below the value, such as the size of its sample. */
-  footnote?: string;
   tone?: Tone;
-  /** The phone form: the value above its label, without `detail` or `footnote`. */
+  /** The phone form: the value above its label, without `detail`. */
   isCompact?: boolean;
   onPress?: () => void;
 }
@@ -24,7 +22,6 @@ export default function StatTile({
   label,
   value,
   detail,
-  footnote,
   tone,
   isCompact = false,
   onPress,
@@ -62,11 +59,6 @@ export default function StatTile({
           </Text>
         )}
       </Row>
-      {footnote !== undefined && (
-        <Text variant="caption" color="onSurfaceVariant">
-          {footnote}
-        </Text>
-      )}
     </Card>
   );
 }

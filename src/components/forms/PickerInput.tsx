@@ -9,6 +9,8 @@ import FieldFrame, { type FieldFrameProps } from './FieldFrame';
 interface PickerInputProps extends Omit<FieldFrameProps, 'isFocused' | 'children'> {
   /** The displayed choice; empty when there is none. */
   text: string;
+  /** Shown while `text` is empty. */
+  placeholder?: string;
   icon: IconName;
   onPress: () => void;
 }
@@ -16,12 +18,14 @@ interface PickerInputProps extends Omit<FieldFrameProps, 'isFocused' | 'children
 /** A button that looks like a field, and opens a menu or a calendar. */
 export default function PickerInput({
   text,
+  placeholder,
   icon,
   onPress,
   ...frameProps
 }: PickerInputProps): ReactElement {
   const { colors } = useAppTheme();
   const { label, isDisabled } = frameProps;
+  const textColor = text === '' ? 'onSurfaceVariant' : 'onSurface';
 
   return (
     <FieldFrame {...frameProps}>
@@ -33,11 +37,11 @@ export default function PickerInput({
       >
         <Text
           variant="bodyLarge"
-          color={isDisabled ? 'onSurfaceDisabled' : 'onSurface'}
+          color={isDisabled ? 'onSurfaceDisabled' : textColor}
           numberOfLines={2}
           style={styles.text}
         >
-          {text}
+          {text || placeholder}
         </Text>
         <Icon
           name={icon}
@@ -55,8 +59,9 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.field,
   },

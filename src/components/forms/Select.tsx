@@ -14,6 +14,7 @@ interface SelectProps<Value> {
   options: readonly SelectOption<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
+  placeholder?: string;
   hint?: string;
   errorMessage?: string;
   isDisabled?: boolean;

@@ -17,6 +17,7 @@ import {
   TextField,
 } from '.';
 import { renderThemed } from '../../../test/renderThemed';
+import { pressControl } from '../../../test/support/userActions';
 import { TimeField } from './dates';
 
 const OPTIONS = [
@@ -26,7 +27,7 @@ const OPTIONS = [
 const onSubmit = jest.fn();
 const onDismiss = jest.fn();
 
-function Form({ Field, schema = z.unknown(), ...fieldProps }) {
+function TestForm({ Field, schema = z.unknown(), ...fieldProps }) {
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(z.object({ value: schema })),
     defaultValues: { value: '' },
@@ -48,62 +49,58 @@ async function typeValue(text) {
   await userEvent.type(screen.getByLabelText('Value'), text, { skipBlur: true });
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 it.each([
   ['a number with a decimal comma', NumberField, '12,4', 12.4],
   ['a code in lower case with a hyphen', CodeField, 'k7m-2qd', 'K7M2QD'],
   ['a time without a colon', TimeField, '830', '08:30'],
 ])('normalises %s', async (_description, Field, text, expected) => {
-  await renderThemed(<Form Field={Field} />);
+  await renderThemed(<TestForm Field={Field} />);
 
   await typeValue(text);
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(onSubmit).toHaveBeenCalledWith(expected);
 });
 
 it('keeps invalid text beside its error', async () => {
-  await renderThemed(<Form Field={NumberField} schema={handicapField} />);
+  await renderThemed(<TestForm Field={NumberField} schema={handicapField} />);
 
   await userEvent.type(screen.getByLabelText('Value'), '1,2,');
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a handicap from 0 to 54');
   expect(screen.getByLabelText('Value')).toHaveDisplayValue('1,2,');
 });
 
 it('replaces typed text when the form is reset', async () => {
-  await renderThemed(<Form Field={NumberField} />);
+  await renderThemed(<TestForm Field={NumberField} />);
 
   await typeValue('12,');
-  await pressButton('Reset');
+  await pressControl('Reset');
 
   expect(screen.getByLabelText('Value')).toHaveDisplayValue('7');
 });
 
 it('reveals a password on request', async () => {
-  await renderThemed(<Form Field={PasswordField} />);
+  await renderThemed(<TestForm Field={PasswordField} />);
 
-  await pressButton('Show password');
+  await pressControl('Show password');
 
   expect(screen.getByLabelText('Value')).toHaveProp('secureTextEntry', false);
 });
 
 it('submits the selected option', async () => {
-  await renderThemed(<Form Field={SelectField} options={OPTIONS} />);
+  await renderThemed(<TestForm Field={SelectField} options={OPTIONS} />);
 
-  await pressButton('Value');
-  await userEvent.press(await screen.findByRole('menuitem', { name: '18 holes' }));
-  await pressButton('Save');
+  await pressControl('Value');
+  await pressControl('18 holes', 'menuitem');
+  await pressControl('Save');
 
   expect(onSubmit).toHaveBeenCalledWith(18);
 });
 
 it('checks the pressed segment', async () => {
-  await renderThemed(<Form Field={SegmentedField} options={OPTIONS} />);
+  await renderThemed(<TestForm Field={SegmentedField} options={OPTIONS} />);
 
   await userEvent.press(screen.getByRole('radio', { name: '9 holes' }));
 
@@ -111,19 +108,19 @@ it('checks the pressed segment', async () => {
 });
 
 it('toggles a switch when its label is pressed', async () => {
-  await renderThemed(<Form Field={SwitchField} />);
+  await renderThemed(<TestForm Field={SwitchField} />);
 
   await userEvent.press(screen.getByText('Value'));
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(onSubmit).toHaveBeenCalledWith(true);
 });
 
 describe('FormDialog', () => {
   it('closes an unedited form at once', async () => {
-    await renderThemed(<Form Field={TextField} />);
+    await renderThemed(<TestForm Field={TextField} />);
 
-    await pressButton('Cancel');
+    await pressControl('Cancel');
 
     expect(onDismiss).toHaveBeenCalledTimes(1);
   });
@@ -132,11 +129,11 @@ describe('FormDialog', () => {
     ['Keep editing', 0],
     ['Discard', 1],
   ])('after an edit and "%s", closes %d times', async (label, expectedCount) => {
-    await renderThemed(<Form Field={TextField} />);
+    await renderThemed(<TestForm Field={TextField} />);
 
     await typeValue('Kim');
-    await pressButton('Cancel');
-    await pressButton(label);
+    await pressControl('Cancel');
+    await pressControl(label);
 
     expect(onDismiss).toHaveBeenCalledTimes(expectedCount);
   });

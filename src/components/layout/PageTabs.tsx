@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Text, Touchable } from '@/components/common';
+import { Text, Touchable, useBreakpoint } from '@/components/common';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 import { joinDetails } from '@/utils';
 
@@ -17,10 +17,25 @@ export default function PageTabs<Key extends string>({
   onSelect,
 }: PageTabsProps<Key>): ReactElement {
   const { colors } = useAppTheme();
+  const isCompact = useBreakpoint() === 'compact';
+  const scrollView = useRef<ScrollView>(null);
+  const isInLastHalf = tabs.findIndex(({ key }) => key === activeKey) >= tabs.length / 2;
+
+  // Keeps the active tab in view when the tabs overflow.
+  useEffect(() => {
+    if (isInLastHalf) scrollView.current?.scrollToEnd({ animated: false });
+    else scrollView.current?.scrollTo({ x: 0, animated: false });
+  }, [isInLastHalf, isCompact]);
 
   return (
     <View style={[styles.container, { borderColor: colors.outlineVariant }]}>
-      <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        role="tablist"
+        contentContainerStyle={styles.tabs}
+        showsHorizontalScrollIndicator={false}
+      >
         {tabs.map(({ key, label, count }) => (
           <Touchable
             key={key}
@@ -28,7 +43,7 @@ export default function PageTabs<Key extends string>({
             aria-selected={key === activeKey}
             isTabStop={key === activeKey}
             onPress={() => onSelect(key)}
-            style={styles.tab}
+            style={[styles.tab, isCompact && styles.compactTab]}
           >
             <Text variant="titleSmall" color={key === activeKey ? 'onSurface' : 'onSurfaceVariant'}>
               {joinDetails(label, count?.toString())}
@@ -45,12 +60,14 @@ export default function PageTabs<Key extends string>({
 
 const styles = StyleSheet.create({
   container: { borderBottomWidth: 1 },
+  tabs: { flexGrow: 1 },
   tab: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     borderRadius: radii.chip,
   },
+  compactTab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
   indicator: {
     position: 'absolute',
     left: spacing.sm,

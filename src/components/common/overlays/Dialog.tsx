@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, useAppTheme } from '@/theme';
@@ -8,6 +8,7 @@ import Button, { type ButtonProps } from '../Button';
 import { SurfaceColorContext } from '../contexts';
 import Row from '../Row';
 import Text from '../Text';
+import DialogBody from './DialogBody';
 import Overlay from './Overlay';
 
 export interface DialogProps {
@@ -60,15 +61,10 @@ export default function Dialog({
                 {title}
               </Text>
             </View>
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
+            <DialogBody contentStyle={styles.content}>
               {description !== undefined && <Text color="onSurfaceVariant">{description}</Text>}
               <SurfaceColorContext value="surface">{children}</SurfaceColorContext>
-            </ScrollView>
+            </DialogBody>
             {Boolean(notice) && <View style={styles.content}>{notice}</View>}
             <Row wrap justify="flex-end" style={styles.actions}>
               <Button

@@ -8,6 +8,7 @@ import Icon from '../Icon';
 import Row from '../Row';
 import Text from '../Text';
 import Touchable from '../Touchable';
+import { useBreakpoint } from '../useBreakpoint';
 import type { ToastOptions } from './feedbackContext';
 
 export interface ToastContent extends ToastOptions {
@@ -22,10 +23,17 @@ interface ToastProps {
 const SHORT_TIMEOUT_MS = 3500;
 const LONG_TIMEOUT_MS = 8000;
 
-/** Shown at the top, where neither the keyboard nor the hill footer covers it. */
+/**
+ * Shown at the top, where neither the keyboard nor the hill footer covers it. On a wide screen it
+ * is at the bottom, because the page's actions are at the top.
+ */
 export default function Toast({ toast, onDismiss }: ToastProps): ReactElement {
   const { colors, shadows, tones } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const position =
+    useBreakpoint() === 'expanded'
+      ? { bottom: insets.bottom + spacing.xxl }
+      : { top: insets.top + spacing.md };
   const { message, isError, action, icon = isError ? 'alert-circle' : 'check-circle' } = toast;
   const backgroundColor = isError ? tones.behind.solid : colors.inverseSurface;
   const textColor = isError ? tones.behind.onSolid : colors.inverseOnSurface;
@@ -46,7 +54,7 @@ export default function Toast({ toast, onDismiss }: ToastProps): ReactElement {
   }
 
   return (
-    <View style={[styles.container, !action && styles.inert, { top: insets.top + spacing.md }]}>
+    <View style={[styles.container, !action && styles.inert, position]}>
       <Row gap="md" style={[styles.toast, { backgroundColor, boxShadow: shadows.raised }]}>
         <Icon name={icon} color={accentColor} />
         <Text role="alert" variant="titleSmall" style={[styles.message, { color: textColor }]}>

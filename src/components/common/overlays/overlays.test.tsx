@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderThemed } from '../../../../test/renderThemed';
+import { pressControl } from '../../../../test/support/userActions';
 import { Button, Dialog, Menu, useConfirm, useToast } from '..';
 
 function ConfirmButton({ onResult }) {
@@ -19,10 +20,6 @@ function ToastButton({ onUndo }) {
   );
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 it.each([
   ['Leave', true],
   ['Cancel', false],
@@ -30,8 +27,8 @@ it.each([
   const onResult = jest.fn();
   await renderThemed(<ConfirmButton onResult={onResult} />);
 
-  await pressButton('Open');
-  await pressButton(label);
+  await pressControl('Open');
+  await pressControl(label);
 
   expect(onResult).toHaveBeenCalledWith(expected);
 });
@@ -40,8 +37,8 @@ it('closes a toast when its action runs', async () => {
   const onUndo = jest.fn();
   await renderThemed(<ToastButton onUndo={onUndo} />);
 
-  await pressButton('Save');
-  await pressButton('Undo');
+  await pressControl('Save');
+  await pressControl('Undo');
 
   expect(onUndo).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Saved')).toBeNull();
@@ -53,7 +50,7 @@ it.each(['Save', 'Cancel'])('ignores %s while the action of a dialog is busy', a
     <Dialog title="Guest" action={{ label: 'Save', isBusy: true, onPress }} onDismiss={onPress} />,
   );
 
-  await pressButton(label);
+  await pressControl(label);
 
   expect(onPress).not.toHaveBeenCalled();
 });
@@ -62,8 +59,8 @@ it('closes a menu when an item runs', async () => {
   const onPress = jest.fn();
   await renderThemed(<Menu label="More" items={[{ label: 'Remove', onPress }]} />);
 
-  await pressButton('More');
-  await userEvent.press(await screen.findByRole('menuitem', { name: 'Remove' }));
+  await pressControl('More');
+  await pressControl('Remove', 'menuitem');
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByRole('menuitem')).toBeNull();

@@ -5,18 +5,10 @@ import {
   PICKER_LOCALE,
   toCalendarDate,
   toValidRange,
-  type DateLimits,
+  type PickerDialogProps,
 } from './calendarDates';
 import CalendarDialog from './CalendarDialog';
 import { Calendar } from './lazyPickers';
-
-interface DatePickerDialogProps extends DateLimits {
-  title: string;
-  value: string | null | undefined;
-  onChange: (localDate: string) => void;
-  /** Also called after `onChange`. */
-  onDismiss: () => void;
-}
 
 export default function DatePickerDialog({
   title,
@@ -24,7 +16,7 @@ export default function DatePickerDialog({
   onChange,
   onDismiss,
   ...limits
-}: DatePickerDialogProps): ReactElement {
+}: PickerDialogProps<string>): ReactElement {
   function selectDate({ date }: { date: Date | undefined }): void {
     if (date) onChange(fromCalendarDate(date));
     onDismiss();

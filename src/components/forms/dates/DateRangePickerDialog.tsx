@@ -7,7 +7,7 @@ import {
   PICKER_LOCALE,
   toCalendarDate,
   toValidRange,
-  type DateLimits,
+  type PickerDialogProps,
 } from './calendarDates';
 import CalendarDialog from './CalendarDialog';
 import { Calendar } from './lazyPickers';
@@ -18,21 +18,13 @@ export interface DateRange {
   to: string;
 }
 
-interface DateRangePickerDialogProps extends DateLimits {
-  title: string;
-  value: DateRange | null | undefined;
-  onChange: (range: DateRange) => void;
-  /** Also called after `onChange`. */
-  onDismiss: () => void;
-}
-
 export default function DateRangePickerDialog({
   title,
   value,
   onChange,
   onDismiss,
   ...limits
-}: DateRangePickerDialogProps): ReactElement {
+}: PickerDialogProps<DateRange>): ReactElement {
   const [{ startDate, endDate }, setSelection] = useState({
     startDate: toCalendarDate(value?.from),
     endDate: toCalendarDate(value?.to),
@@ -49,6 +41,7 @@ export default function DateRangePickerDialog({
 
   return (
     <CalendarDialog
+      isScrolling
       title={title}
       description={
         range && endDate

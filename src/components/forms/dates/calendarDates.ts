@@ -9,6 +9,14 @@ export interface DateLimits {
   maxDate?: string;
 }
 
+export interface PickerDialogProps<Value> extends DateLimits {
+  title: string;
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** Also called after `onChange`. */
+  onDismiss: () => void;
+}
+
 /** Converts 'YYYY-MM-DD' to midnight in the device's zone, which the calendar works in. */
 export function toCalendarDate(localDate: string | null | undefined): Date | undefined {
   return localDate ? parseISO(localDate) : undefined;
