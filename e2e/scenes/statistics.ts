@@ -1,5 +1,5 @@
 import { createCourse, DEMO_LOGINS, signInDemoUser } from '../support/api';
-import { pressButton } from '../support/controls';
+import { getButton, pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 
@@ -32,6 +32,11 @@ export async function showStatistics({ openConsole, inspect }) {
   await page.getByRole('radio', { name: '9 holes' }).click();
   await expect(page.getByText('Not enough rounds yet').first()).toBeVisible();
   await inspect(page, 'statistics-insufficient-data');
+
+  await page.getByRole('tab', { name: 'Overview' }).click();
+  await page.context().setOffline(true);
+  await expect(page.getByText('Last update')).toBeVisible();
+  await inspect(page, 'statistics-offline');
 }
 
 export async function showStatisticsStates({ openConsole, inspect }) {
@@ -39,6 +44,11 @@ export async function showStatisticsStates({ openConsole, inspect }) {
   const page = await openConsole(marshal, `/statistics?courseId=${course.id}`);
   await expect(page.getByText('No rounds in this period')).toBeVisible();
   await inspect(page, 'statistics-empty');
+
+  await pressButton(page, 'Choose other dates');
+  await expect(getButton(page, '15').first()).toBeVisible();
+  await inspect(page, 'statistics-dates');
+  await pressButton(page, 'Cancel');
 
   await failRequests(page, '/courses/*/statistics/*');
   await choosePeriod(page, 'Last 7 days');

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Text, useBreakpoint } from '@/components/common';
 
@@ -8,7 +8,6 @@ interface ChartFigureProps {
   /** One per data point. Together they are the chart's text alternative. */
   descriptions: string[];
   caption: string;
-  onLayout?: ViewProps['onLayout'];
   children: ReactNode;
 }
 
@@ -16,7 +15,6 @@ export default function ChartFigure({
   label,
   descriptions,
   caption,
-  onLayout,
   children,
 }: ChartFigureProps): ReactElement {
   const isCompact = useBreakpoint() === 'compact';
@@ -26,7 +24,6 @@ export default function ChartFigure({
         accessible
         role="img"
         aria-label={[label, ...descriptions].join('. ')}
-        onLayout={onLayout}
         style={styles.fill}
       >
         {children}

@@ -1,9 +1,8 @@
 import { scaleLinear } from 'd3-scale';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import Svg, { G, Line, Rect } from 'react-native-svg';
 
-import { useLayoutWidth } from '@/components/common';
 import { radii, spacing, useAppTheme } from '@/theme';
 
 import ChartFigure from './ChartFigure';
@@ -22,7 +21,6 @@ export interface ChartProps<Category> {
   caption: string;
   categories: Category[];
   formatTick: (value: number) => string;
-  height?: number;
 }
 
 export interface PlotScales {
@@ -39,22 +37,23 @@ interface ChartFrameProps extends ChartProps<ChartCategory> {
 }
 
 const MARGINS = { top: 8, right: 8, bottom: 24, left: 44 };
+const MIN_HEIGHT = 200;
 const TICK_COUNT = 4;
 const LABEL_CHARACTER_WIDTH = 7;
 
-/** The axes, grid and selection of a chart with categories along x. */
+/** The axes, grid and selection of a chart with categories along x. It fills its parent. */
 export default function ChartFrame({
   label,
   caption,
   categories,
   formatTick,
-  height = 240,
   minValue,
   maxValue,
   children,
 }: ChartFrameProps): ReactElement {
   const { colors } = useAppTheme();
-  const { width, onLayout } = useLayoutWidth();
+  const windowWidth = useWindowDimensions().width;
+  const [{ width, height }, setSize] = useState({ width: windowWidth, height: MIN_HEIGHT });
   const [selectedKey, setSelectedKey] = useState<string>();
   const selectedIndex = categories.findIndex(({ key }) => key === selectedKey);
 
@@ -72,15 +71,19 @@ export default function ChartFrame({
   const hasLabel = (index: number): boolean =>
     index % labelInterval === 0 && getX(index) + labelWidth / 2 <= width;
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen beneath the current one has no size in a browser.
+    if (layout.width > 0) setSize(layout);
+  }
+
   return (
     <ChartFigure
       label={label}
       descriptions={categories.map(({ description }) => description)}
       caption={categories[selectedIndex]?.description ?? caption}
-      onLayout={onLayout}
     >
-      <View>
-        <Svg width="100%" height={height}>
+      <View style={styles.plot} onLayout={handleLayout}>
+        <Svg width="100%" height={height} style={styles.drawing}>
           {selectedIndex >= 0 && (
             <Rect
               x={getX(selectedIndex - 0.5)}
@@ -129,6 +132,9 @@ export default function ChartFrame({
 }
 
 const styles = StyleSheet.create({
+  plot: { flexGrow: 1, minHeight: MIN_HEIGHT },
+  // Out of the layout, so that the measured height can also decrease.
+  drawing: { position: 'absolute' },
   targets: { position: 'absolute', ...MARGINS, bottom: 0, flexDirection: 'row' },
   target: { flex: 1 },
 });

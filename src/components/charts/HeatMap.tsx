@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/common';
+import { Text, useBreakpoint } from '@/components/common';
 import { useAppTheme } from '@/theme';
 
 import ChartFigure from './ChartFigure';
@@ -30,10 +30,14 @@ interface HeatMapProps {
 }
 
 const CELL_GAP = 3;
+const ROW_HEIGHT = 28;
+/** On a wide screen the rows share the card's height. */
+const MIN_FILLING_ROW_HEIGHT = 20;
 const ROW_LABEL_WIDTH = 44;
 
 export default function HeatMap({ caption, grid, ...figureProps }: HeatMapProps): ReactElement {
   const { chart, colors } = useAppTheme();
+  const minHeight = useBreakpoint() === 'expanded' ? MIN_FILLING_ROW_HEIGHT : ROW_HEIGHT;
   const [selectedKey, setSelectedKey] = useState<string>();
   const selectedCell = grid.rows.flat().find(({ key }) => key === selectedKey);
 
@@ -76,7 +80,7 @@ export default function HeatMap({ caption, grid, ...figureProps }: HeatMapProps)
         ))}
       </View>
       {grid.rowLabels.map((rowLabel, rowIndex) => (
-        <View key={rowLabel} style={styles.row}>
+        <View key={rowLabel} style={[styles.row, { minHeight }]}>
           <Text
             variant="caption"
             color="onSurfaceVariant"
@@ -97,7 +101,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     gap: CELL_GAP,
-    minHeight: 28,
     maxHeight: 56,
     marginBottom: CELL_GAP,
   },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, useAppTheme, type Tone } from '@/theme';
+import { radii, useAppTheme, type Tone } from '@/theme';
 
 interface MeterBarProps {
   /** From 0 to 1. */
@@ -22,5 +22,5 @@ export default function MeterBar({ ratio, tone }: MeterBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: spacing.sm, borderRadius: radii.pill },
+  bar: { height: 6, borderRadius: radii.pill },
 });

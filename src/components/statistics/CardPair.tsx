@@ -12,7 +12,7 @@ interface CardPairProps {
 /** The `widthRatio` of a chart beside a list. */
 export const CHART_WIDTH_RATIO = 2.2;
 
-/** Two cards: side by side on a wide screen, otherwise stacked. */
+/** Two cards: side by side and filling the page on a wide screen, otherwise stacked. */
 export default function CardPair({
   widthRatio = 1,
   children: [first, second],
@@ -25,14 +25,14 @@ export default function CardPair({
       </Column>
     );
   return (
-    <Row gap="md" align="stretch">
+    <Row gap="md" align="stretch" style={pairStyles.card}>
       <Column flex={widthRatio}>{first}</Column>
       <Column flex={1}>{second}</Column>
     </Row>
   );
 }
 
-/** Gives both cards of a pair the same height. */
+/** Lets a card fill the height of its pair. */
 export const pairStyles = StyleSheet.create({
   card: { flexGrow: 1 },
 });

@@ -12,7 +12,7 @@ export default function ChartsSkeleton({ widthRatio }: ChartsSkeletonProps): Rea
   const card = (
     <Card>
       <Skeleton width="40%" height={20} />
-      <Skeleton height={260} />
+      <Skeleton height={248} />
     </Card>
   );
   const pair = (

@@ -28,7 +28,7 @@ export default function MeterRow({
         <Row>
           <Column flex={1}>
             <Text variant="titleSmall">{title}</Text>
-            <Text variant="bodySmall" color="onSurfaceVariant">
+            <Text variant="caption" color="onSurfaceVariant">
               {detail}
             </Text>
           </Column>

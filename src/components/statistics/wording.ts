@@ -15,6 +15,13 @@ export function formatFlightCount(flightCount: number): string {
   return formatCount(flightCount, 'flight');
 }
 
+/** "40 flights", or "40 vs 32 flights" for a comparison with the previous period. */
+export function describeSampleSizes(flightCount: number, previousFlightCount?: number): string {
+  return previousFlightCount === undefined
+    ? formatFlightCount(flightCount)
+    : `${formatNumber(flightCount)} vs ${formatFlightCount(previousFlightCount)}`;
+}
+
 /** "2.4 min". */
 export function formatMinutes(minutes: number): string {
   return `${formatNumber(minutes, 1)} min`;

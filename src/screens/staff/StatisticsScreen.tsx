@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { DateRange } from '@/api/generated';
-import { EmptyView } from '@/components/common';
+import { EmptyView, useBreakpoint } from '@/components/common';
 import { DateRangePickerDialog } from '@/components/forms/dates';
 import { ConsolePage, PageTabs } from '@/components/layout';
 import DateRangeMenu from '@/components/statistics/DateRangeMenu';
@@ -17,6 +18,7 @@ import { useCourseToday } from '@/hooks/useCourseToday';
 import { useStaffCourse } from '@/hooks/useStaffScope';
 import { useHoleStatistics } from '@/hooks/useStatistics';
 import type { StaffScreenProps } from '@/navigation/staff/types';
+import { spacing } from '@/theme';
 import { joinDetails } from '@/utils';
 
 export default function StatisticsScreen({
@@ -25,6 +27,7 @@ export default function StatisticsScreen({
 }: StaffScreenProps<'Statistics'>): ReactElement {
   const course = useStaffCourse();
   const today = useCourseToday();
+  const hasTabsInHeader = useBreakpoint() === 'expanded';
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const range = parseDateRange(params, today);
   const tab = STATISTICS_TABS.find(({ key }) => key === params.tab)?.key ?? 'overview';
@@ -38,6 +41,13 @@ export default function StatisticsScreen({
     navigation.navigate('FlightDetail', { clubId: course.clubId, courseId: course.id, flightId });
   }
 
+  const tabs = (
+    <PageTabs
+      tabs={STATISTICS_TABS}
+      activeKey={tab}
+      onSelect={(key) => navigation.setParams({ tab: key })}
+    />
+  );
   const empty = (
     <EmptyView
       illustration="chart"
@@ -53,6 +63,7 @@ export default function StatisticsScreen({
       subtitle={joinDetails(course.name, statistics && formatFlightCount(statistics.flightCount))}
       actions={
         <>
+          {hasTabsInHeader && <View style={styles.headerTabs}>{tabs}</View>}
           <DateRangeMenu
             range={range}
             today={today}
@@ -63,11 +74,7 @@ export default function StatisticsScreen({
         </>
       }
     >
-      <PageTabs
-        tabs={STATISTICS_TABS}
-        activeKey={tab}
-        onSelect={(key) => navigation.setParams({ tab: key })}
-      />
+      {!hasTabsInHeader && tabs}
       {tab === 'overview' && <OverviewTab range={range} empty={empty} />}
       {tab === 'holes' && <HolesTab range={range} empty={empty} />}
       {tab === 'rounds' && (
@@ -91,3 +98,7 @@ export default function StatisticsScreen({
     </ConsolePage>
   );
 }
+
+const styles = StyleSheet.create({
+  headerTabs: { marginRight: spacing.lg },
+});

@@ -61,6 +61,7 @@ export const HOLE_COLUMNS: DataTableColumn<HoleFigures>[] = [
   },
   {
     title: 'Suggested par time',
+    flex: 1.2,
     renderCell: ({ parTimeMin, suggestedParTimeMin, unblockedFlightCount }) => (
       <TwoLineCell
         title={

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HoleStatistics } from '@/api/generated';
-import { Card, Notice, Text } from '@/components/common';
+import { Card, Column, Notice, Text } from '@/components/common';
 import { radii, useAppTheme } from '@/theme';
 import { joinDetails } from '@/utils';
 
@@ -35,26 +35,28 @@ export default function BottlenecksCard({
       {isRanked && bottlenecks.length === 0 && (
         <Notice tone="ok">No hole takes longer to play than its par time.</Notice>
       )}
-      {bottlenecks.map(({ hole, rank, delayMinutes, waitMinutes }) => (
-        <MeterRow
-          key={hole.holeNumber}
-          title={joinDetails(`Hole ${hole.holeNumber}`, `Par ${hole.par}`)}
-          detail={joinDetails(
-            `${formatMinutes(waitMinutes)} waiting`,
-            formatFlightCount(hole.flightCount),
-          )}
-          value={formatDeltaMinutes(delayMinutes)}
-          ratio={delayMinutes / scaleMinutes}
-          tone={delayMinutes >= SEVERE_DELAY_MINUTES ? 'behind' : 'warning'}
-          leading={
-            <View style={[styles.rank, { backgroundColor: tones.ok.tint }]}>
-              <Text variant="titleLarge" tone="ok">
-                {rank}
-              </Text>
-            </View>
-          }
-        />
-      ))}
+      <Column gap="sm">
+        {bottlenecks.map(({ hole, rank, delayMinutes, waitMinutes }) => (
+          <MeterRow
+            key={hole.holeNumber}
+            title={joinDetails(`Hole ${hole.holeNumber}`, `Par ${hole.par}`)}
+            detail={joinDetails(
+              `${formatMinutes(waitMinutes)} waiting`,
+              formatFlightCount(hole.flightCount),
+            )}
+            value={formatDeltaMinutes(delayMinutes)}
+            ratio={delayMinutes / scaleMinutes}
+            tone={delayMinutes >= SEVERE_DELAY_MINUTES ? 'behind' : 'warning'}
+            leading={
+              <View style={[styles.rank, { backgroundColor: tones.ok.tint }]}>
+                <Text variant="titleLarge" tone="ok">
+                  {rank}
+                </Text>
+              </View>
+            }
+          />
+        ))}
+      </Column>
     </Card>
   );
 }

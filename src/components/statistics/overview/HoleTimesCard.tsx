@@ -56,7 +56,6 @@ export default function HoleTimesCard({
           caption={`${describeHoleSamples(holes)}. Choose a bar for its figures.`}
           categories={holes.map(createBar)}
           formatTick={(minutes) => `${minutes} min`}
-          height={272}
         />
       ) : (
         <InsufficientDataView flightCount={flightCount} />

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { TeeIntervalPlan, TeeIntervalPlans } from '@/api/generated';
 import { Card, DataTable, type DataTableColumn } from '@/components/common';
+import { spacing } from '@/theme';
 import { formatDuration, formatHoursMinutes, joinDetails } from '@/utils';
 
 import { pairStyles } from '../CardPair';
@@ -47,10 +49,11 @@ export default function PlannerCard({
       isFlush
       title="Tee interval planner"
       subtitle={`A full day at the pace of ${plans ? formatFlightCount(flightCount) : 'your flights'}, some a little faster or slower.`}
-      style={pairStyles.card}
+      style={[pairStyles.card, styles.card]}
     >
       {plans ? (
         <DataTable
+          isDense
           label="Tee interval planner"
           columns={columns}
           items={plans}
@@ -63,3 +66,7 @@ export default function PlannerCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.sm },
+});

@@ -45,7 +45,6 @@ export default function LateStartsCard({
           caption={describeStarts('All day', total)}
           categories={hours.map(createBar)}
           formatTick={(percent) => `${percent}%`}
-          height={184}
         />
       )}
     </Card>
