@@ -3,15 +3,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { Button, Strong, Text, useHardwareBack, useToast } from '@/components/common';
 import { CodeField, FormError } from '@/components/forms';
 import { AuthLayout } from '@/components/layout';
 import { useRedeemMagicCode, useSendMagicLink } from '@/hooks/useSignIn';
 
-import { isProfileRequired } from './NewProfileForm';
 import NewProfileStep from './NewProfileStep';
+import { isProfileRequired } from './redemption';
 
 interface EmailCodeStepProps {
   email: string;

@@ -9,23 +9,12 @@ import { FormError } from '@/components/forms';
 
 import ProfileFields from './ProfileFields';
 import { profileSchema } from './profileSchema';
-
-/** The state of a mutation that redeems a link or a code. */
-interface Redemption {
-  error: unknown;
-  isPending: boolean;
-  variables: { profile?: Profile } | undefined;
-}
+import type { Redemption } from './redemption';
 
 interface NewProfileFormProps {
   redemption: Redemption;
   submitLabel: string;
   onSubmit: (profile: Profile) => void;
-}
-
-/** True once the API has reported that the address has no account, and during each further attempt. */
-export function isProfileRequired({ error, variables }: Redemption): boolean {
-  return getErrorCode(error) === 'profile_required' || variables?.profile !== undefined;
 }
 
 /** Completes the account of an address that an e-mailed link or code has proved. */

@@ -2,7 +2,7 @@ import { MIN_PASSWORD_LENGTH, passwordField } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { type DialogProps, useToast } from '@/components/common';
 import { FormDialog, PasswordField } from '@/components/forms';

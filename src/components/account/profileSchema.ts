@@ -1,5 +1,5 @@
 import { handicapField, nameField } from '@fairpace/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const profileSchema = z.object({
   displayName: nameField,

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { MOCK_API_URL } from '../../../dev/mock-server/createHandler';
-import { accountRecords } from '../../../dev/mock-server/handlers/accounts';
+import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/accounts';
 import { mockServer } from '../../../dev/mock-server/server';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderRound } from '../../../test/support/renderApp';
@@ -51,4 +51,17 @@ it("tells a club's only admin to invite another one", async () => {
   await deleteAccountDuringRound();
 
   expect(await screen.findByText(/Heron Lakes needs at least one admin/)).toBeOnTheScreen();
+});
+
+it("leads a club's only admin to its Staff screen", async () => {
+  accountRecords.user.clubs = [{ ...MOCK_CLUB, roles: ['admin'] }];
+  failRoute('post', '/me/deletion', 409, 'last_admin', {
+    clubId: MOCK_CLUB.id,
+    clubName: MOCK_CLUB.name,
+  });
+  await deleteAccountDuringRound();
+
+  await pressControl('Invite an admin');
+
+  expect(await screen.findByRole('button', { name: 'Invite staff' })).toBeOnTheScreen();
 });

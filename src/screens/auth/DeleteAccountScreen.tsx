@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import DeletionError from '@/components/account/DeletionError';
 import FactList, { type Fact } from '@/components/account/FactList';
-import { Button, Card, useConfirm } from '@/components/common';
-import { FormError } from '@/components/forms';
+import { Button, Card, useBreakpoint, useConfirm } from '@/components/common';
 import { Screen } from '@/components/layout';
 import { useDeleteAccount } from '@/hooks/useAccount';
 import { useCurrentUser } from '@/hooks/useSession';
@@ -39,6 +39,7 @@ export default function DeleteAccountScreen(): ReactElement {
   const deleteAccount = useDeleteAccount();
   const closeScreen = useCloseScreen();
   const confirm = useConfirm();
+  const isCompact = useBreakpoint() === 'compact';
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
@@ -50,24 +51,26 @@ export default function DeleteAccountScreen(): ReactElement {
     if (isConfirmed) deleteAccount.mutate();
   }
 
+  const actions = (
+    <>
+      <DeletionError error={deleteAccount.error} />
+      <Button
+        size="large"
+        variant="danger"
+        icon="trash-can-outline"
+        label="Delete my account and data"
+        isBusy={deleteAccount.isPending}
+        onPress={confirmDeletion}
+      />
+    </>
+  );
+
   return (
     <Screen
       title="Delete my data"
       subtitle={email}
       onBack={closeScreen}
-      actions={
-        <>
-          <FormError error={deleteAccount.error} />
-          <Button
-            size="large"
-            variant="danger"
-            icon="trash-can-outline"
-            label="Delete my account and data"
-            isBusy={deleteAccount.isPending}
-            onPress={confirmDeletion}
-          />
-        </>
-      }
+      actions={isCompact && actions}
     >
       <Card title="Deleted at once">
         <FactList facts={DELETED_FACTS} tone="behind" />
@@ -75,6 +78,7 @@ export default function DeleteAccountScreen(): ReactElement {
       <Card title="Kept without your name">
         <FactList facts={RETAINED_FACTS} tone="neutral" />
       </Card>
+      {!isCompact && actions}
     </Screen>
   );
 }

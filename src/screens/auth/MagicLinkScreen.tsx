@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { getErrorCode } from '@/api/errors';
 import InvalidLinkView from '@/components/account/InvalidLinkView';
-import { isProfileRequired } from '@/components/account/NewProfileForm';
 import NewProfileStep from '@/components/account/NewProfileStep';
 import OpenAppButton from '@/components/account/OpenAppButton';
+import { isProfileRequired } from '@/components/account/redemption';
 import SignedInNotice from '@/components/account/SignedInNotice';
 import { Button, useBreakpoint } from '@/components/common';
 import { FormError } from '@/components/forms';

@@ -2,7 +2,7 @@ import { emailField } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import AccountDeletedView from '@/components/account/AccountDeletedView';
 import EmailCodeStep from '@/components/account/EmailCodeStep';

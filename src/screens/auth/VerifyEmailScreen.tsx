@@ -26,11 +26,13 @@ export default function VerifyEmailScreen({ route }: RootScreenProps<'VerifyEmai
     return (
       <AuthLayout title="Address confirmed">
         <Notice tone="ok">You are all set. Events can now find your flight by this address.</Notice>
-        {isBrowser ? (
-          <OpenAppButton path="/" />
-        ) : (
-          <Button size="large" label="Continue" onPress={closeScreen} />
-        )}
+        <OpenAppButton path="/" />
+        <Button
+          size="large"
+          variant={isBrowser ? 'outlined' : 'primary'}
+          label={isBrowser ? 'Continue in this browser' : 'Continue'}
+          onPress={closeScreen}
+        />
       </AuthLayout>
     );
   }
