@@ -1,5 +1,3 @@
-import { deburr } from 'es-toolkit';
-
 import type { EventDetail, EventHeader, ParticipantStatus, StartSlot } from '@/api/generated';
 import { formatClockTime, formatEventFormat, formatLocalDate, joinDetails } from '@/utils';
 
@@ -32,14 +30,6 @@ export function formatStartHole({ startHole, shotgunLabel }: Omit<StartSlot, 'te
 /** "8:00, hole 7A". */
 export function formatStart(slot: StartSlot, utcOffsetMinutes: number): string {
   return `${formatClockTime(slot.teeTime, utcOffsetMinutes)}, hole ${formatStartHole(slot)}`;
-}
-
-/** True when `name` contains every word of `searchText`, ignoring case and accents. */
-export function matchesSearch(name: string, searchText: string): boolean {
-  const normalizeText = (text: string): string => deburr(text).toLowerCase();
-  return normalizeText(searchText)
-    .split(/[\s,]+/)
-    .every((word) => normalizeText(name).includes(word));
 }
 
 /** Golfers write a handicap below zero with a plus: "+2". */

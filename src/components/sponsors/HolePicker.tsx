@@ -62,7 +62,7 @@ export default function HolePicker({
   return (
     <View>
       <Text variant="labelMedium" color="onSurfaceVariant">
-        Holes
+        Show on holes
       </Text>
       <View role="group" aria-label="Holes" style={styles.grid}>
         {range(1, holeCount + 1).map(renderHole)}

@@ -78,7 +78,13 @@ export default function SponsorDialog({
         onPress: handleSubmit(saveSponsor),
       }}
     >
-      <TextField control={control} name="name" label="Name" autoCapitalize="words" />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        autoFocus={!sponsor}
+      />
       <LogoPicker
         upload={upload}
         hasLogo={logo !== undefined}
@@ -90,7 +96,7 @@ export default function SponsorDialog({
           sponsor={{ name: 'Logo', logo, holeNumbers: holeNumbers.field.value, isOnLeaderboard }}
         />
       )}
-      <SwitchField control={control} name="isOnLeaderboard" label="Leaderboard header" />
+      <SwitchField control={control} name="isOnLeaderboard" label="Show on the leaderboard" />
       <HolePicker
         holeCount={holeCount}
         otherSponsors={sponsors.filter(({ id }) => id !== sponsorId)}

@@ -23,14 +23,17 @@ export default function SponsorLogo({
 }: SponsorLogoProps): ReactElement {
   const { dark, colors } = useAppTheme();
   const surfaceTone = isOnBrand || dark ? 'dark' : 'light';
-  const { plateColor, padding, ...size } = calculateLogoLayout(logo, height, surfaceTone);
+  const { backgroundColor, padding, ...size } = calculateLogoLayout(logo, height, surfaceTone);
 
   return (
     <View
       accessible
       role="img"
       aria-label={name}
-      style={[styles.rounded, plateColor && { padding, backgroundColor: colors[plateColor] }]}
+      style={[
+        styles.rounded,
+        backgroundColor && { padding, backgroundColor: colors[backgroundColor] },
+      ]}
     >
       <Image
         accessibilityLabel=""

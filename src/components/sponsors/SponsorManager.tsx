@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import {
   Card,
   EmptyView,
   QueryView,
+  Skeleton,
   useBreakpoint,
 } from '@/components/common';
 import { type SponsorScope, useManagedSponsors } from '@/hooks/useSponsors';
@@ -23,7 +24,8 @@ interface SponsorManagerProps extends SponsorScope {
 }
 
 const CELL_WIDTHS = { compact: '100%', medium: '50%', expanded: '33.33%' } as const;
-const CLUB_NOTE = "In an event, the event's own sponsors go first.";
+const SKELETON_CARD_COUNT = 3;
+const CLUB_NOTE = 'Where an event has its own sponsor, its golfers see that one.';
 const EVENT_NOTE = "Where this event has no sponsor, golfers see the club's.";
 
 /** Lists and edits a club's or an event's sponsors. Its parent scrolls. */
@@ -44,6 +46,18 @@ export default function SponsorManager({
     <>
       <QueryView
         query={query}
+        skeleton={
+          <View style={styles.grid}>
+            <View style={[styles.cell, styles.summary]}>
+              <Skeleton height={80} radius="card" />
+            </View>
+            {range(SKELETON_CARD_COUNT).map((index) => (
+              <View key={index} style={[styles.cell, { width }]}>
+                <Skeleton height={168} radius="card" />
+              </View>
+            ))}
+          </View>
+        }
         isEmpty={(sponsors) => sponsors.length === 0}
         empty={
           <EmptyView

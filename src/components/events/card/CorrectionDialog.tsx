@@ -33,7 +33,7 @@ const FAIRWAY_OPTIONS = [
   { value: 'left', label: 'Left' },
   { value: 'hit', label: 'Hit' },
   { value: 'right', label: 'Right' },
-  { value: null, label: 'Not noted' },
+  { value: null, label: 'Unknown' },
 ];
 
 export default function CorrectionDialog({

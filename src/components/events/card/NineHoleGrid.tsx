@@ -68,7 +68,7 @@ export default function NineHoleGrid({
         <View style={styles.score}>
           <ScoreMark score={score} size={34} />
         </View>
-        <Row gap="xs" justify="center" style={styles.details}>
+        <Row wrap gap="xs" rowGap={0} justify="center" style={styles.details}>
           {fairwayIcon && (
             <Icon
               name={fairwayIcon}

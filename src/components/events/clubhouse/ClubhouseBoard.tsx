@@ -7,6 +7,7 @@ import { Hills } from '@/components/brand';
 import { Column, Icon, Row, Text } from '@/components/common';
 import { spacing, useAppTheme } from '@/theme';
 
+import { sortUnstartedRows } from '../sortUnstartedRows';
 import { usePageRotation } from '../usePageRotation';
 import { calculateBoardLayout, FOOTER_HEIGHT, scaleFont } from './boardLayout';
 import ClubhouseFooter from './ClubhouseFooter';
@@ -24,7 +25,7 @@ export default function ClubhouseBoard({ leaderboard }: ClubhouseBoardProps): Re
   const [measuredSize, setMeasuredSize] = useState<LayoutRectangle>();
   const layout = calculateBoardLayout(measuredSize ?? windowSize, rows.length);
   const { scale, tableCount } = layout;
-  const pages = chunk(rows, layout.rowsPerTable * tableCount);
+  const pages = chunk(sortUnstartedRows(rows), layout.rowsPerTable * tableCount);
   const rotation = usePageRotation(pages.length);
   const pageRows = pages[rotation.pageIndex];
   const tables = pageRows && chunk(pageRows, Math.ceil(pageRows.length / tableCount));

@@ -16,6 +16,8 @@ interface ClubhouseTableProps {
 }
 
 const FIGURE_COLUMN_WIDTH = 58;
+/** For one table across a wide screen. */
+const WIDE_FIGURE_COLUMN_WIDTH = 96;
 
 export default function ClubhouseTable({ event, rows, layout }: ClubhouseTableProps): ReactElement {
   const { colors, tones } = useAppTheme();
@@ -23,7 +25,8 @@ export default function ClubhouseTable({ event, rows, layout }: ClubhouseTablePr
   const columns = listScoreColumns(event).filter(
     ({ priority }) => priority !== 'tertiary' && !(priority === 'secondary' && layout.isNarrow),
   );
-  const cellStyle = { width: FIGURE_COLUMN_WIDTH * scale };
+  const isWide = layout.tableCount === 1 && !layout.isNarrow;
+  const cellStyle = { width: (isWide ? WIDE_FIGURE_COLUMN_WIDTH : FIGURE_COLUMN_WIDTH) * scale };
   const paddingHorizontal = spacing.lg * scale;
   const rowGap = spacing.xs * scale;
   const rowStyle = {

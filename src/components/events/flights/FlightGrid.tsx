@@ -12,8 +12,8 @@ import {
 } from '@/components/common';
 
 import NoMatchView from '../NoMatchView';
+import { matchesSearch } from '../search';
 import type { EventProps } from '../types';
-import { matchesSearch } from '../wording';
 import FlightCard from './FlightCard';
 import MoveBar from './MoveBar';
 import UnassignedPlayers from './UnassignedPlayers';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Participant } from '@/api/generated';
-import { Button, Card, Column, Row, Text } from '@/components/common';
+import { Button, Card, Column, IconButton, Row, Text } from '@/components/common';
 import { spacing } from '@/theme';
 
 import ParticipantDialog from '../participants/ParticipantDialog';
@@ -44,9 +44,10 @@ export default function MoveBar({ event, course, player, mover }: MoveBarProps):
             onPress={() => mover.moveSelectedPlayer(null)}
           />
         )}
-        <Button
-          variant="accent"
-          label="Cancel"
+        <IconButton
+          variant="onBrand"
+          icon="close"
+          label="Cancel the move"
           isBusy={mover.isSaving}
           onPress={mover.clearSelection}
         />

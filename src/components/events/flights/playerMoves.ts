@@ -1,5 +1,5 @@
 import type { Participant } from '@/api/generated';
-import type { ConfirmOptions } from '@/components/common/overlays/feedbackContext';
+import type { ConfirmOptions } from '@/components/common';
 import type { AssignmentPlan } from '@/hooks/useStartSheet';
 
 export interface PlayerMove extends AssignmentPlan {

@@ -16,7 +16,8 @@ import { spacing, useAppTheme } from '@/theme';
 
 import LeaderboardSponsors from '../LeaderboardSponsors';
 import NoMatchView from '../NoMatchView';
-import { matchesSearch } from '../wording';
+import { matchesSearch } from '../search';
+import { sortUnstartedRows } from '../sortUnstartedRows';
 import { listLeaderboardColumns } from './leaderboardColumns';
 
 interface LeaderboardCardProps {
@@ -36,11 +37,11 @@ export default function LeaderboardCard({
   const { width, onLayout } = useLayoutWidth();
   // Null while the search field is hidden.
   const [searchText, setSearchText] = useState<string | null>(null);
-  const figureWidth = width >= MIN_WIDTH_FOR_WIDE_FIGURES ? 104 : 50;
-  const columns = useMemo(() => listLeaderboardColumns(event, figureWidth), [event, figureWidth]);
-  const matchingRows = searchText
-    ? rows.filter(({ name }) => matchesSearch(name, searchText))
-    : rows;
+  const isWide = width >= MIN_WIDTH_FOR_WIDE_FIGURES;
+  const columns = useMemo(() => listLeaderboardColumns(event, isWide), [event, isWide]);
+  const matchingRows = sortUnstartedRows(
+    searchText ? rows.filter(({ name }) => matchesSearch(name, searchText)) : rows,
+  );
 
   function renderRows(): ReactElement {
     if (rows.length === 0) {

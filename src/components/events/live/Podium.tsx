@@ -35,7 +35,7 @@ export default function Podium({
               variant="overline"
               color="onSurfaceVariant"
             >{`${isTied ? 'Joint ' : ''}${formatOrdinal(position)} place`}</Text>
-            <Text variant="headlineSmall" numberOfLines={1}>
+            <Text variant="headlineSmall" numberOfLines={2}>
               {row.name}
             </Text>
             <Text variant="bodySmall" color="onSurfaceVariant">

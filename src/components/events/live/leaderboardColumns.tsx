@@ -6,16 +6,18 @@ import { listScoreColumns, type ScoreColumn } from '../scoreColumns';
 import LeaderboardPlayerCell from './LeaderboardPlayerCell';
 
 const MIN_TABLE_WIDTHS = { ranking: 0, primary: 0, secondary: 440, tertiary: 540 };
+const NARROW_COLUMN_WIDTHS = { ranking: 56, primary: 38, secondary: 50, tertiary: 54 };
+const WIDE_COLUMN_WIDTH = 104;
 
 function toTableColumn(
   { title, priority, formatValue, isUnderPar }: ScoreColumn,
-  width: number,
+  isWide: boolean,
 ): DataTableColumn<LeaderboardRow> {
   const isRanking = priority === 'ranking';
   const color = isRanking ? 'onSurface' : 'onSurfaceVariant';
   return {
     title,
-    width,
+    width: isWide ? WIDE_COLUMN_WIDTH : NARROW_COLUMN_WIDTHS[priority],
     align: 'right',
     minTableWidth: MIN_TABLE_WIDTHS[priority],
     renderCell: (row) => (
@@ -31,11 +33,11 @@ function toTableColumn(
 
 export function listLeaderboardColumns(
   event: EventHeader,
-  figureWidth: number,
+  isWide: boolean,
 ): DataTableColumn<LeaderboardRow>[] {
   return [
-    { title: 'Pos', width: 44, variant: 'titleLarge', renderCell: formatPosition },
+    { title: 'Pos', width: 38, variant: 'titleLarge', renderCell: formatPosition },
     { title: 'Player', renderCell: (row) => <LeaderboardPlayerCell event={event} row={row} /> },
-    ...listScoreColumns(event).map((column) => toTableColumn(column, figureWidth)),
+    ...listScoreColumns(event).map((column) => toTableColumn(column, isWide)),
   ];
 }

@@ -1,11 +1,10 @@
-import { omit } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { CardScrollView, useBreakpoint } from '@/components/common';
 import { ConsolePage, PageTabs } from '@/components/layout';
 import SponsorManager from '@/components/sponsors/SponsorManager';
 import { useManagedSponsors } from '@/hooks/useSponsors';
-import { formatLocalDate, joinDetails } from '@/utils';
+import { formatEventFormat, formatLocalDate, joinDetails } from '@/utils';
 
 import PlayerDialog from '../card/PlayerDialog';
 import FlightsTab from '../flights/FlightsTab';
@@ -18,6 +17,7 @@ import type { EventProps, EventSelection, EventTab } from '../types';
 import { describeEvent, describeEventStatus } from '../wording';
 import DraftChecklist from './DraftChecklist';
 import EventActions from './EventActions';
+import { listEventTabs } from './eventTabs';
 import LateScoresNotice from './LateScoresNotice';
 
 interface EventPageProps extends EventProps {
@@ -27,8 +27,6 @@ interface EventPageProps extends EventProps {
   onBack: () => void;
 }
 
-const FIRST_TAB_LABELS = { draft: 'Get ready', live: 'Live', closed: 'Results' };
-
 export default function EventPage({
   event,
   course,
@@ -36,16 +34,11 @@ export default function EventPage({
   onSelect,
   onBack,
 }: EventPageProps): ReactElement {
-  const isCompact = useBreakpoint() === 'compact';
+  const breakpoint = useBreakpoint();
+  const isCompact = breakpoint === 'compact';
   const sponsorScope = { clubId: event.clubId, eventId: event.id };
   const sponsorCount = useManagedSponsors(sponsorScope).data?.length;
-  const tabs: { key: EventTab; label: string; count?: number }[] = [
-    { key: 'live', label: FIRST_TAB_LABELS[event.status] },
-    { key: 'participants', label: 'Participants', count: event.participantCount },
-    { key: 'flights', label: 'Flights', count: event.flightCount },
-    { key: 'sponsors', label: 'Sponsors', count: sponsorCount },
-    { key: 'settings', label: 'Settings' },
-  ];
+  const tabs = listEventTabs(event, sponsorCount, isCompact);
   const activeTab = tabs.find(({ key }) => key === selection.tab)?.key ?? 'live';
   const isCourseVisible = useIsCoursePanelVisible(selection) && activeTab === 'live';
   // On a phone, a thread and the keyboard need the height of the tabs.
@@ -53,6 +46,12 @@ export default function EventPage({
     isCompact && event.status === 'live' && activeTab === 'live' && Boolean(selection.flightId);
   const openTab = (tab: EventTab): void => onSelect({ tab });
   const openCard = (participantId?: string): void => onSelect({ participantId });
+  const shortDate = formatLocalDate(event.date, 'short');
+  const subtitles = {
+    compact: joinDetails(describeEventStatus(event), shortDate),
+    medium: joinDetails(formatEventFormat(event), shortDate),
+    expanded: describeEvent(event),
+  };
 
   const contents: Record<EventTab, ReactElement> = {
     live:
@@ -78,23 +77,13 @@ export default function EventPage({
   return (
     <ConsolePage
       title={event.name}
-      subtitle={
-        isCompact
-          ? joinDetails(describeEventStatus(event), formatLocalDate(event.date, 'short'))
-          : describeEvent(event)
-      }
+      subtitle={subtitles[breakpoint]}
       isHeaderCompact={isCompact}
       layout="fixed"
       onBack={isThreadFullPage ? () => onSelect({ flightId: undefined }) : onBack}
       actions={<EventActions event={event} onOpenCard={openCard} />}
     >
-      {!isThreadFullPage && (
-        <PageTabs
-          tabs={isCompact ? tabs.map((tab) => omit(tab, ['count'])) : tabs}
-          activeKey={activeTab}
-          onSelect={openTab}
-        />
-      )}
+      {!isThreadFullPage && <PageTabs tabs={tabs} activeKey={activeTab} onSelect={openTab} />}
       {event.status !== 'draft' && <LateScoresNotice event={event} course={course} />}
       {contents[activeTab]}
       {event.status === 'live' && !isCourseVisible && (

@@ -19,9 +19,10 @@ import { formatNumber, joinDetails, MISSING_VALUE } from '@/utils';
 
 import { listParticipants } from '../flights/startSheet';
 import NoMatchView from '../NoMatchView';
+import { matchesSearch } from '../search';
 import { findTeeSetName } from '../settings/teeSetOptions';
 import type { EventProps } from '../types';
-import { formatPlayingHandicap, formatStart, matchesSearch } from '../wording';
+import { formatPlayingHandicap, formatStart } from '../wording';
 import ParticipantStatusChip from './ParticipantStatusChip';
 
 interface ParticipantTableProps extends EventProps {

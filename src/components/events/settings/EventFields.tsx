@@ -39,7 +39,13 @@ export default function EventFields({
 
   return (
     <>
-      <TextField control={control} name="name" label="Event name" autoCapitalize="words" />
+      <TextField
+        control={control}
+        name="name"
+        label="Event name"
+        autoCapitalize="words"
+        autoFocus={courseField !== undefined}
+      />
       {courseField}
       <TileGrid minTileWidth={200}>
         <DateField control={control} name="date" label="Date" />

@@ -11,6 +11,7 @@ import {
   ENCODING_OPTIONS,
   listColumnOptions,
   listHeaderRowOptions,
+  UNUSED_COLUMN_LABEL,
 } from './mappingOptions';
 import type { LoadedStartList } from './useStartListFile';
 
@@ -36,7 +37,8 @@ export default function MappingFields({
           key={columnName}
           label={COLUMN_LABELS[columnName]}
           options={columnOptions}
-          // An unused field stays blank, so that the mapped ones stand out.
+          // An unused field shows the muted placeholder, so that the mapped ones stand out.
+          placeholder={UNUSED_COLUMN_LABEL}
           value={mapping.columns[columnName] ?? undefined}
           onChange={(index) =>
             onChangeMapping({ ...mapping, columns: { ...mapping.columns, [columnName]: index } })

@@ -9,6 +9,8 @@ const SAMPLE_VALUE_COUNT = 2;
 const HEADER_OPTION_COUNT = 20;
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
+export const UNUSED_COLUMN_LABEL = 'Not used';
+
 export const COLUMN_NAMES = [
   'name',
   'firstName',
@@ -70,7 +72,7 @@ export function listColumnOptions(
       description: sample || 'Empty',
     };
   });
-  return [{ value: null, label: 'Not used' }, ...options];
+  return [{ value: null, label: UNUSED_COLUMN_LABEL }, ...options];
 }
 
 export function listHeaderRowOptions(rows: StartListTableRow[]): SelectOption<number>[] {

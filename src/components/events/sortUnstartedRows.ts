@@ -1,0 +1,18 @@
+import type { ClubhouseRow } from '@/api/generated';
+
+const NAME_COLLATOR = new Intl.Collator();
+
+function isUnstarted({ status, thru }: ClubhouseRow): boolean {
+  return status === 'active' && thru === 0;
+}
+
+/**
+ * Sorts the players without a score by name, and leaves every other row at its index. The API
+ * orders them by player number, which is random so that it reveals no name to other flights.
+ */
+export function sortUnstartedRows<Row extends ClubhouseRow>(rows: Row[]): Row[] {
+  const unstartedRows = rows
+    .filter(isUnstarted)
+    .sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
+  return rows.map((row) => (isUnstarted(row) ? (unstartedRows.shift() ?? row) : row));
+}
