@@ -1,4 +1,4 @@
-import { inviteMarshal, requestMagicLink } from './support/account';
+import { inviteMarshal, registerOnPhone, requestMagicLink } from './support/account';
 import {
   callApi,
   createCourse,
@@ -22,14 +22,7 @@ test('acceptance 1: registering a golfer leads to Home showing "No rounds yet"',
 }) => {
   const phone = await openPhone();
 
-  await pressButton(phone, /Create an account/);
-  await fillFields(phone, {
-    Name: 'Kim Lee',
-    Handicap: '18',
-    'E-mail': createEmail(),
-    Password: DEMO_PASSWORD,
-  });
-  await pressButton(phone, 'Create account');
+  await registerOnPhone(phone);
 
   await expect(phone.getByText('No rounds yet')).toBeVisible();
 });

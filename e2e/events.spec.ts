@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
 import { callApi, createCourse } from './support/api';
+import { pressButton } from './support/controls';
 import {
   chooseStartList,
-  clickButton,
   createDraftEvent,
   joinEventFlight,
   scoreHoles,
@@ -21,27 +21,27 @@ test('an organiser runs an event from the start list to the result', async ({
   const leaderboardRows = page.getByRole('table', { name: 'Leaderboard' }).getByRole('row');
 
   await test.step('create the event', async () => {
-    await clickButton(page, 'New event');
+    await pressButton(page, 'New event');
     await page.getByLabel('Event name').fill('Club Championship');
     await page.getByRole('radio', { name: 'Gross' }).click();
-    await clickButton(page, 'Create event');
+    await page.getByLabel('Event name').press('Enter');
   });
 
   await test.step('import the start list without its bad row', async () => {
-    await clickButton(page, 'Open participants');
-    await clickButton(page, 'Import start list');
+    await pressButton(page, 'Open participants');
+    await pressButton(page, 'Import start list');
     await chooseStartList(page, ['Player;HCP', 'Jordan Vale;8,2', 'Kim Dahl;99', 'Noor Haddad;14']);
-    await clickButton(page, 'Skip row 3');
-    await clickButton(page, 'Import');
+    await pressButton(page, 'Skip row 3');
+    await pressButton(page, 'Import');
     await expect(page.getByRole('tab', { name: 'Participants · 2' })).toBeVisible();
   });
 
   await test.step('draw the flights and go live', async () => {
     await page.getByRole('tab', { name: 'Flights' }).click();
-    await clickButton(page, 'Draw flights');
-    await clickButton(page, 'Draw');
-    await clickButton(page, 'Go live');
-    await clickButton(page.getByRole('dialog'), 'Go live');
+    await pressButton(page, 'Draw flights');
+    await pressButton(page, 'Draw');
+    await pressButton(page, 'Go live');
+    await pressButton(page.getByRole('dialog'), 'Go live');
     await page.getByRole('tab', { name: 'Live' }).click();
   });
 
@@ -56,17 +56,17 @@ test('an organiser runs an event from the start list to the result', async ({
   });
 
   await test.step('complete the last card and close the event', async () => {
-    await clickButton(page, 'Close event');
+    await pressButton(page, 'Close event');
     await page.getByRole('row', { name: 'Noor Haddad Hole 18' }).click();
     await page.getByRole('button', { name: 'Hole 18, par' }).click();
     await page.getByRole('textbox', { name: 'Strokes' }).fill(String(course.holes[17].par + 2));
-    await clickButton(page, 'Save correction');
+    await pressButton(page, 'Save correction');
     await expect(
       page.getByText(`Hole 18 corrected by ${organiser.user.displayName}`),
     ).toBeVisible();
-    await clickButton(page, 'Close');
+    await pressButton(page, 'Close');
     await expect(page.getByText('Every card is complete.')).toBeVisible();
-    await clickButton(page.getByRole('dialog'), 'Close event');
+    await pressButton(page.getByRole('dialog'), 'Close event');
     await expect(page.getByRole('button', { name: '1st place' })).toContainText(
       'Noor Haddad+2 gross',
     );
@@ -74,13 +74,13 @@ test('an organiser runs an event from the start list to the result', async ({
 
   await test.step('export the results', async () => {
     const download = page.waitForEvent('download');
-    await clickButton(page, 'Export results');
+    await pressButton(page, 'Export results');
     expect(await readFile(await (await download).path(), 'utf8')).toMatch(/^1,.*Noor Haddad/m);
   });
 
   await test.step('show the result in the clubhouse, also after a reload', async () => {
-    await clickButton(page, 'Clubhouse screen');
-    await clickButton(page, 'Create link');
+    await pressButton(page, 'Clubhouse screen');
+    await pressButton(page, 'Create link');
     const clubhousePage = await openDevice(await page.getByText('#token=').innerText());
     await expect(clubhousePage.getByText('Final result')).toBeVisible();
     await clubhousePage.reload();
@@ -97,7 +97,7 @@ test.describe('printing', () => {
     const page = await openConsole(draft.organiser, `/events/${draft.event.id}?tab=flights`);
     // Keeps the document mounted, as an open print dialog does.
     await page.evaluate('window.print = () => {}');
-    await clickButton(page, 'Print');
+    await pressButton(page, 'Print');
     await page.getByRole('menuitem', { name: documentName }).click();
     await page.emulateMedia({ media: 'print' });
     await expect(page.locator('#print')).toBeVisible();

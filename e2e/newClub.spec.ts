@@ -1,36 +1,34 @@
-import { createEmail, DEMO_PASSWORD } from './support/api';
+import { registerOnPhone } from './support/account';
 import { createClub } from './support/clubs';
 import { fillFields, pressButton } from './support/controls';
 import { chooseCourseFile, createOsmFile, publishCourse } from './support/courseSetup';
-import { PORTS, SERVER_ENVIRONMENT, TARGETS_DEVELOPMENT } from './support/environment';
-import { expect, test } from './support/fixtures';
+import { PORTS, SERVER_ENVIRONMENT } from './support/environment';
+import { test as base, expect } from './support/fixtures';
 import { startServer } from './support/server';
 
-const API_URL = `http://127.0.0.1:${PORTS.unseededApi}`;
-const ENVIRONMENT = {
-  ...SERVER_ENVIRONMENT,
-  PORT: String(PORTS.unseededApi),
-  PUBLIC_URL: API_URL,
-  CONSOLE_URL: `${API_URL}/console`,
-};
+const test = base.extend({
+  apiUrl: `http://127.0.0.1:${PORTS.unseededApi}`,
 
-test.skip(TARGETS_DEVELOPMENT, 'The development console cannot use a second server');
-test.use({ apiUrl: API_URL });
-
-let server;
-test.beforeAll(async () => {
-  server = await startServer(ENVIRONMENT, { isSeeded: false });
+  /** Starts the production build on an empty database, and provides that server's environment. */
+  emptyServerEnvironment: async ({ apiUrl }, provide) => {
+    const environment = {
+      ...SERVER_ENVIRONMENT,
+      PORT: new URL(apiUrl).port,
+      PUBLIC_URL: apiUrl,
+      CONSOLE_URL: `${apiUrl}/console`,
+    };
+    const { databaseUrl, stopServer } = await startServer(environment, { isSeeded: false });
+    await provide({ ...environment, DATABASE_URL: databaseUrl });
+    await stopServer();
+  },
 });
-test.afterAll(() => server?.stopServer());
 
 test('club:create on an empty database leads to a course that a golfer starts', async ({
+  emptyServerEnvironment,
   openDevice,
   openPhone,
 }) => {
-  const invitationUrl = await createClub('Curlew Heath', {
-    ...ENVIRONMENT,
-    DATABASE_URL: server.databaseUrl,
-  });
+  const invitationUrl = await createClub('Curlew Heath', emptyServerEnvironment);
 
   const page = await openDevice(invitationUrl);
   await fillFields(page, { Name: 'Robin Ashby' });
@@ -42,14 +40,7 @@ test('club:create on an empty database leads to a course that a golfer starts', 
   await publishCourse(page);
 
   const phone = await openPhone();
-  await pressButton(phone, /Create an account/);
-  await fillFields(phone, {
-    Name: 'Kim Lee',
-    Handicap: '18',
-    'E-mail': createEmail(),
-    Password: DEMO_PASSWORD,
-  });
-  await pressButton(phone, 'Create account');
+  await registerOnPhone(phone);
   await pressButton(phone, 'Start round');
   await pressButton(phone, /Curlew Heath/);
   await pressButton(phone, 'Start round');

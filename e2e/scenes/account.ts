@@ -1,5 +1,11 @@
 import { inviteMarshal, readConsolePath, requestMagicLink } from '../support/account';
-import { createEmail, DEMO_LOGINS, registerGolfer, signInDemoUser } from '../support/api';
+import {
+  createEmail,
+  DEMO_LOGINS,
+  DEMO_PASSWORD,
+  registerGolfer,
+  signInDemoUser,
+} from '../support/api';
 import { fillFields, pressButton } from '../support/controls';
 import { URLS } from '../support/environment';
 import { expect } from '../support/fixtures';
@@ -91,6 +97,9 @@ export async function showLinkPages({ openConsole, inspect }) {
   await page.goto(URLS.console + (await inviteMarshal(createEmail())));
   await waitForHeading(page, /^Join /);
   await inspect(page, 'invitation');
+  await page.goto(`${URLS.console}/join?code=K7M2QD`);
+  await waitForHeading(page, 'Join the round');
+  await inspect(page, 'join-link');
 }
 
 export async function showConsoleAccount({ openConsole, inspect }) {
@@ -104,4 +113,10 @@ export async function showConsoleAccount({ openConsole, inspect }) {
   await pressButton(page, 'Sign out');
   await waitForHeading(page, 'Sign in');
   await inspect(page, 'console-sign-in');
+
+  await fillFields(page, { 'E-mail': createEmail(), Password: DEMO_PASSWORD });
+  await page.context().setOffline(true);
+  await pressButton(page, 'Sign in');
+  await expect(page.getByText(/^No connection/)).toBeVisible();
+  await inspect(page, 'console-sign-in-offline');
 }

@@ -1,7 +1,10 @@
+import { range } from 'es-toolkit';
+
 import { callApi, DEMO_LOGINS, signInDemoUser } from '../support/api';
+import { getButton, pressButton } from '../support/controls';
+import { URLS } from '../support/environment';
 import {
   chooseStartList,
-  clickButton,
   createDraftEvent,
   joinEventFlight,
   scoreHoles,
@@ -10,6 +13,7 @@ import {
 import { expect } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 
+const LARGE_FIELD_SIZE = 288;
 const NAMES = [
   'Jordan Vale',
   'Noor Haddad',
@@ -64,10 +68,10 @@ export async function showListAndResults({ openConsole, inspect }) {
   const inspectAfter = createInspector(page, inspect);
   await inspectAfter('list', 'Midsummer Cup');
 
-  await clickButton(page, 'New event');
-  await clickButton(page, 'Create event');
+  await pressButton(page, 'New event');
+  await pressButton(page, 'Create event');
   await inspectAfter('create-invalid', 'Enter a name');
-  await clickButton(page, 'Cancel');
+  await pressButton(page, 'Cancel');
 
   await page.getByText("Captain's Medal").click();
   await inspectAfter('results', 'Final result');
@@ -81,6 +85,13 @@ export async function showListAndResults({ openConsole, inspect }) {
   await failRequests(page, '/events/*/flights');
   await openTab(page, 'Flights');
   await inspectAfter('error', 'Something went wrong on our side');
+
+  await failRequests(page, '/events/*', 403, 'forbidden');
+  await page.reload();
+  await inspectAfter('forbidden', 'Not allowed');
+  await page.route(`${URLS.api}/events`, (route) => route.fulfill({ json: [] }));
+  await pressButton(page, 'Go back');
+  await inspectAfter('list-empty', 'No events yet');
 }
 
 export async function showPreparation({ openConsole, inspect }) {
@@ -91,13 +102,13 @@ export async function showPreparation({ openConsole, inspect }) {
 
   await openTab(page, 'Participants');
   await inspectAfter('participants-empty', 'No participants yet');
-  await clickButton(page, 'Add participant');
+  await pressButton(page, 'Add participant');
   await page.getByRole('textbox', { name: 'Name' }).fill('Billie Frost');
-  await clickButton(page, 'Add');
+  await pressButton(page, 'Add');
   await inspectAfter('participant-added', 'Who is next?');
-  await clickButton(page, 'Done');
+  await pressButton(page, 'Done');
 
-  await clickButton(page, 'Import start list');
+  await pressButton(page, 'Import start list');
   await inspectAfter('import', 'Choose file');
   await chooseStartList(page, [
     'Name,Email,HCP',
@@ -105,27 +116,56 @@ export async function showPreparation({ openConsole, inspect }) {
     ...NAMES.map((name, index) => `${name},player${index}@example.com,${index + 4}.2`),
   ]);
   await inspectAfter('import-problems', '1 row has a problem');
-  await clickButton(page, 'Skip row 2');
-  await clickButton(page, 'Import');
+  await pressButton(page, 'Skip row 2');
+  await pressButton(page, 'Import');
   await inspectAfter('participants', '12 players imported');
 
   await openTab(page, 'Flights');
-  await clickButton(page, 'Draw flights');
+  await pressButton(page, 'Draw flights');
   await inspectAfter('draw', 'The last flight tees off');
-  await clickButton(page, 'Draw');
+  await pressButton(page, 'Draw');
   await page.getByRole('button', { name: 'Pat Reyes' }).click();
-  await clickButton(page, 'Take out');
+  await pressButton(page, 'Take out');
   await page.getByText('1 player without a flight').waitFor();
   await page.getByRole('button', { name: 'Jordan Vale' }).click();
   await inspectAfter('flights-moving', '1 player without a flight');
-  await clickButton(page, 'Add flight');
+  await pressButton(page, 'Add flight');
   await inspectAfter('flight-start', 'Shotgun flight');
-  await clickButton(page, 'Cancel');
+  await pressButton(page, 'Cancel');
 
   await openTab(page, 'Sponsors');
   await inspectAfter('sponsors', 'No sponsors yet');
   await openTab(page, 'Settings');
   await inspectAfter('settings', 'Open entry');
+
+  await stallRequests(page, '/events/*');
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Save');
+  await expect(getButton(page, 'Save')).toBeDisabled();
+  await inspect(page, 'events-saving');
+}
+
+export async function showLargeField({ openConsole, inspect }) {
+  const { event, organiser, callEvent } = await createDraftEvent({
+    name: 'The Kestrel Park Invitational Charity Pro-Am Championship',
+  });
+  const page = await openConsole(organiser, `/events/${event.id}?tab=participants`);
+  const inspectAfter = createInspector(page, inspect);
+  await pressButton(page, 'Import start list');
+  await chooseStartList(page, [
+    'Name',
+    ...range(LARGE_FIELD_SIZE).map((index) => `Golfer ${index + 1}`),
+  ]);
+  await pressButton(page, 'Import');
+  await inspectAfter('large-field', 'Not joined');
+  expect(await page.getByRole('row').count(), 'mounted rows').toBeLessThan(LARGE_FIELD_SIZE / 2);
+
+  const { url } = await callEvent('POST', '/clubhouse-link');
+  await page.goto(url);
+  await inspectAfter('clubhouse-paged', 'Page 1 of');
+  await callEvent('DELETE', '/clubhouse-link');
+  await page.reload();
+  await inspectAfter('clubhouse-revoked', 'This link no longer works');
 }
 
 export async function showPlayAndClosing({ openConsole, inspect }) {
@@ -142,36 +182,35 @@ export async function showPlayAndClosing({ openConsole, inspect }) {
   await page.getByRole('button', { name: 'Hole 10, par' }).click();
   await page.getByRole('textbox', { name: 'Strokes' }).fill('5');
   await inspectAfter('correction', 'Correct hole 10');
-  await clickButton(page, 'Save correction');
+  await pressButton(page, 'Save correction');
   await expect(page.getByText('Correct hole 10')).toBeHidden();
   await inspectAfter('card', 'Hole 10 corrected by');
-  await clickButton(page, 'Close');
+  await pressButton(page, 'Close');
 
   await marker.click();
   await inspectAfter('live-flight', 'Please close the gap');
-  await clickButton(page, `Event code ${draft.event.code}`);
+  await pressButton(page, `Event code ${draft.event.code}`);
   await inspectAfter('code', 'Copy invitation');
-  await clickButton(page, 'Close');
+  await pressButton(page, 'Close');
 
-  await clickButton(page, 'Clubhouse screen');
-  await clickButton(page, 'Create link');
+  await pressButton(page, 'Clubhouse screen');
+  await pressButton(page, 'Create link');
   await inspectAfter('clubhouse-link', 'Copy link');
   const { hash } = new URL(await page.getByText('#token=').innerText());
-  await clickButton(page, 'Close');
-  await createInspector(await openConsole(null, `/clubhouse${hash}`), inspect)(
-    'clubhouse',
-    'Live leaderboard',
-  );
+  await pressButton(page, 'Close');
+  const clubhousePage = await openConsole(null, `/clubhouse${hash}`);
+  await expect(clubhousePage.getByText('Live leaderboard')).toBeVisible();
+  await inspect(clubhousePage, 'events-clubhouse');
 
   const editedAt = Date.now();
-  await clickButton(page, 'Close event');
+  await pressButton(page, 'Close event');
   await inspectAfter('close', '12 incomplete cards');
-  await clickButton(page, 'Close anyway');
+  await pressButton(page, 'Close anyway');
   await expect(page.getByText('Final result')).toBeVisible();
   await scoreHoles(golfer, flights[0].participants[0], draft.course.holes.slice(3, 5), () => ({
     strokes: 8,
     editedAt,
   }));
-  await clickButton(page, 'Review');
+  await pressButton(page, 'Review');
   await inspectAfter('late-scores', 'Apply all');
 }

@@ -1,6 +1,7 @@
 import { DEMO_LOGINS, signInDemoUser } from '../support/api';
-import { fillFields, pressButton } from '../support/controls';
+import { chooseFile, fillFields, pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
+import { stallRequests } from '../support/network';
 
 const DARK_LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 300 60" fill="#1B2A5C">
   <circle cx="30" cy="30" r="24"/>
@@ -17,11 +18,11 @@ export async function showSponsors({ openConsole, inspect }) {
   await expect(page.getByText('Choose a logo')).toBeVisible();
   await inspect(page, 'sponsor-invalid');
 
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Upload logo');
-  await (
-    await chooser
-  ).setFiles({ name: 'logo.svg', mimeType: 'image/svg+xml', buffer: Buffer.from(DARK_LOGO_SVG) });
+  await chooseFile(page, 'Upload logo', {
+    name: 'logo.svg',
+    mimeType: 'image/svg+xml',
+    buffer: Buffer.from(DARK_LOGO_SVG),
+  });
   await fillFields(page, { Name: 'Tidewell' });
   await page.getByRole('checkbox', { name: 'Hole 6' }).click();
   await expect(page.getByText('What golfers see')).toBeVisible();
@@ -35,4 +36,9 @@ export async function showSponsors({ openConsole, inspect }) {
   await pressButton(page, 'Remove');
   await expect(page.getByText('Tidewell removed')).toBeVisible();
   await inspect(page, 'sponsors-empty');
+
+  await stallRequests(page, '/clubs/*/sponsors');
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Sponsors' })).toBeVisible();
+  await inspect(page, 'sponsors-loading');
 }

@@ -1,4 +1,5 @@
-import { callApi, DEMO_LOGINS, signInDemoUser } from './api';
+import { callApi, createEmail, DEMO_LOGINS, DEMO_PASSWORD, signInDemoUser } from './api';
+import { fillFields, pressButton } from './controls';
 import { readMailLink } from './mail';
 
 export async function requestMagicLink(email) {
@@ -19,4 +20,16 @@ export async function inviteMarshal(email) {
 export async function readConsolePath(email, page) {
   const { url } = await readMailLink(email, page);
   return `/${page}${new URL(url).hash}`;
+}
+
+/** Registers a new golfer through the phone's screens, starting from Sign in. */
+export async function registerOnPhone(phone) {
+  await pressButton(phone, /Create an account/);
+  await fillFields(phone, {
+    Name: 'Kim Lee',
+    Handicap: '18',
+    'E-mail': createEmail(),
+    Password: DEMO_PASSWORD,
+  });
+  await pressButton(phone, 'Create account');
 }

@@ -1,6 +1,6 @@
 import { PORTS as DEVELOPMENT_PORTS, URLS as DEVELOPMENT_URLS } from '../../dev/environment';
 
-/** With `E2E_TARGET=dev` the tests use a running `npm run dev`, and need no build. */
+/** With `E2E_TARGET=dev` the tests use a running `npm run dev` as their shared server. */
 export const TARGETS_DEVELOPMENT = process.env.E2E_TARGET === 'dev';
 
 export const PORTS = {

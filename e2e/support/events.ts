@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { toLocalDate, toLocalTime } from '../../src/utils/dates';
 import { callApi, createCourse, registerGolfer } from './api';
+import { chooseFile } from './controls';
 
 /** A draft for today on a course of its own. `callEvent` calls a route under /events/:eventId. */
 export async function createDraftEvent(settings = {}) {
@@ -64,16 +65,8 @@ export function scoreHoles(golfer, { roundId }, holes, getEdit) {
   );
 }
 
-export function clickButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).last().click();
-}
-
-export async function chooseStartList(page, lines) {
-  const chooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Choose file');
-  await (
-    await chooser
-  ).setFiles({
+export function chooseStartList(page, lines) {
+  return chooseFile(page, 'Choose file', {
     name: 'start-list.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(lines.join('\n')),
