@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { User } from '@/api/generated';
 import { Avatar, Column, Row, Text } from '@/components/common';
@@ -9,7 +9,12 @@ interface ProfileHeroProps {
   user: User;
 }
 
+/** Above this, the name needs the whole width. The card below also shows the handicap. */
+const MAX_FONT_SCALE_WITH_HANDICAP = 1.15;
+
 export default function ProfileHero({ user }: ProfileHeroProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <Row gap="md" style={styles.hero}>
       <Avatar name={user.displayName} size={56} />
@@ -21,7 +26,7 @@ export default function ProfileHero({ user }: ProfileHeroProps): ReactElement {
           {user.displayName}
         </Text>
       </Column>
-      {user.handicap !== null && (
+      {user.handicap !== null && fontScale <= MAX_FONT_SCALE_WITH_HANDICAP && (
         <Column align="flex-end">
           <Text variant="overline" color="onBrandVariant">
             Handicap

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text, Touchable, useBreakpoint } from '@/components/common';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
-import { joinDetails } from '@/utils';
+import { formatNumber, joinDetails } from '@/utils';
 
 interface PageTabsProps<Key extends string> {
   tabs: readonly { key: Key; label: string; count?: number }[];
@@ -46,7 +46,7 @@ export default function PageTabs<Key extends string>({
             style={[styles.tab, isCompact && styles.compactTab]}
           >
             <Text variant="titleSmall" color={key === activeKey ? 'onSurface' : 'onSurfaceVariant'}>
-              {joinDetails(label, count?.toString())}
+              {joinDetails(label, count !== undefined && formatNumber(count))}
             </Text>
             {key === activeKey && (
               <View style={[styles.indicator, { backgroundColor: colors.primary }]} />

@@ -82,7 +82,7 @@ export default function CloseEventDialog({
             <DialogTable
               label="Incomplete cards"
               columns={COLUMNS}
-              items={orderBy(cards, ['thru'], ['desc'])}
+              items={orderBy(cards, ['thru', 'name'], ['desc', 'asc'])}
               getKey={({ participantId }) => participantId}
               onRowPress={({ participantId }) => onOpenCard(participantId)}
             />

@@ -1,5 +1,5 @@
 import type { StartListEntry } from '@/api/generated';
-import { formatCount, joinDetails } from '@/utils';
+import { formatCount, formatNumber, joinDetails } from '@/utils';
 
 const MAX_LISTED_ROW_COUNT = 12;
 
@@ -9,7 +9,7 @@ export const CHANGE_LABELS = { added: 'New', updated: 'Updated', unchanged: 'Unc
 export function summarizeEntries(entries: StartListEntry[], flightCount: number): string {
   const changeCounts = Object.entries(CHANGE_LABELS).map(([change, label]) => {
     const entryCount = entries.filter((entry) => entry.change === change).length;
-    return entryCount > 0 && `${entryCount} ${label.toLowerCase()}`;
+    return entryCount > 0 && `${formatNumber(entryCount)} ${label.toLowerCase()}`;
   });
   return joinDetails(...changeCounts, flightCount > 0 && formatCount(flightCount, 'flight'));
 }
