@@ -25,7 +25,7 @@ export default function ClubhouseTable({ event, rows, layout }: ClubhouseTablePr
   const columns = listScoreColumns(event).filter(
     ({ priority }) => priority !== 'tertiary' && !(priority === 'secondary' && layout.isNarrow),
   );
-  const isWide = layout.tableCount === 1 && !layout.isNarrow;
+  const isWide = layout.isWide && layout.tableCount === 1;
   const cellStyle = { width: (isWide ? WIDE_FIGURE_COLUMN_WIDTH : FIGURE_COLUMN_WIDTH) * scale };
   const paddingHorizontal = spacing.lg * scale;
   const rowGap = spacing.xs * scale;

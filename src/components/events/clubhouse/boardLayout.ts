@@ -7,6 +7,8 @@ export interface BoardLayout {
   rowsPerTable: number;
   rowHeight: number;
   isNarrow: boolean;
+  /** True when two tables would fit side by side. */
+  isWide: boolean;
 }
 
 // Sizes at scale 1.
@@ -31,12 +33,14 @@ export function calculateBoardLayout(
   const rowsHeight = height / scale - HEADER_HEIGHT - COLUMN_HEADER_HEIGHT - FOOTER_HEIGHT;
   const rowsPerTable = Math.max(1, Math.floor(rowsHeight / MIN_ROW_HEIGHT));
   const fittingTableCount = Math.floor(width / scale / MIN_TABLE_WIDTH);
+  const isWide = fittingTableCount >= 2;
   return {
     scale,
-    tableCount: fittingTableCount >= 2 && rowCount > rowsPerTable ? 2 : 1,
+    tableCount: isWide && rowCount > rowsPerTable ? 2 : 1,
     rowsPerTable,
     rowHeight: (rowsHeight / rowsPerTable) * scale,
     isNarrow: fittingTableCount === 0,
+    isWide,
   };
 }
 
