@@ -26,11 +26,12 @@ export function getControlsDirection({ width, height }: Size): 'row' | 'column' 
   return height / width >= MIN_PORTRAIT_ASPECT_RATIO ? 'row' : 'column';
 }
 
-/** Keeps the course clear of the controls. */
+/** Keeps the course clear of the controls and the attribution. */
 export function getCourseInsets(size: Size, hasAttribution: boolean): MapInsets {
-  if (getControlsDirection(size) === 'column') return { ...MARGINS, right: CONTROLS_INSET };
   const attributionInset = hasAttribution ? ATTRIBUTION_HEIGHT + spacing.sm : 0;
-  return { ...MARGINS, bottom: CONTROLS_INSET + attributionInset };
+  return getControlsDirection(size) === 'row'
+    ? { ...MARGINS, bottom: CONTROLS_INSET + attributionInset }
+    : { ...MARGINS, right: CONTROLS_INSET, bottom: MARGINS.bottom + attributionInset };
 }
 
 /** Frames the first that has a position: the selected hole, the course, `centre` or the world. */
