@@ -26,11 +26,15 @@ interface CoursePresence {
 }
 
 /** Any accuracy is accepted, because a round is often started indoors. */
-async function findFirstPosition(location: LocationService): Promise<DevicePosition | null> {
+async function findFirstPosition(
+  location: LocationService,
+  signal: AbortSignal,
+): Promise<DevicePosition | null> {
   const [position] = await collectPositions(location, {
     maxAgeMs: MAX_POSITION_AGE_MS,
     timeoutMs: POSITION_TIMEOUT_MS,
     isSufficient: () => true,
+    signal,
   });
   return position ?? null;
 }
@@ -43,7 +47,7 @@ export function useCoursePresence(courseCentre: LatLng | undefined): CoursePrese
   const isGranted = useLocationAccess().access === 'granted';
   const positionQuery = queryOptions({
     queryKey: ['firstPosition'],
-    queryFn: () => findFirstPosition(location).catch(() => null),
+    queryFn: ({ signal }) => findFirstPosition(location, signal).catch(() => null),
     networkMode: 'always',
     staleTime: MAX_POSITION_AGE_MS,
     gcTime: 0,

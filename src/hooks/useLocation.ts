@@ -53,7 +53,8 @@ export function usePosition(): LatLng | null {
       const watch = services.location.watchPosition(handlePosition).catch(handleError);
       return () => {
         void watch.then((stopWatch) => stopWatch?.());
-        scheduleExpiry.flush();
+        scheduleExpiry.cancel();
+        setPosition(null);
       };
     }, [isGranted, services, tracker, handleError]),
   );

@@ -6,18 +6,21 @@ interface SamplingOptions {
   timeoutMs: number;
   /** Ends the sampling before the timeout. */
   isSufficient: (position: DevicePosition) => boolean;
+  /** Ends the sampling when the caller no longer needs a position. */
+  signal?: AbortSignal;
 }
 
 /** Watches the position for at most `timeoutMs`, and resolves to the recent ones, oldest first. */
 export async function collectPositions(
   location: LocationService,
-  { maxAgeMs, timeoutMs, isSufficient }: SamplingOptions,
+  { maxAgeMs, timeoutMs, isSufficient, signal }: SamplingOptions,
 ): Promise<DevicePosition[]> {
   const positions: DevicePosition[] = [];
   let finishSampling: () => void;
   const sampling = new Promise<void>((resolve) => {
     finishSampling = resolve;
   });
+  signal?.addEventListener('abort', () => finishSampling());
   const stopWatch = await location.watchPosition((position) => {
     if (Date.now() - position.recordedAt > maxAgeMs) return;
     positions.push(position);
