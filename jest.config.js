@@ -26,9 +26,18 @@ function createProject(platform, testMatch) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: { '^msw/node$': '<rootDir>/node_modules/msw/lib/node/index.js' },
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      // As for a release. Without `engine`, Babel also compiles away classes and async functions.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } },
+      ],
+      '\\.mjs$': 'babel-jest',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
+      // These files are already compiled.
+      '/node_modules/.+/lib/commonjs/',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],

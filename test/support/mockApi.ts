@@ -1,3 +1,5 @@
+import { URL } from 'node:url';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { http, HttpResponse } from 'msw';
@@ -12,6 +14,9 @@ import { resetRecords } from '../../dev/mock-server/records';
 import { mockServer } from '../../dev/mock-server/server';
 
 // Importing this module gives each test of the file a fresh mock server and empty storage.
+
+// MSW parses a request's URL again for every handler, which is slow with Expo's polyfill.
+globalThis.URL = URL;
 
 let isOffline = false;
 
