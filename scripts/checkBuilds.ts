@@ -3,6 +3,7 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { sumBy } from 'es-toolkit';
+import * as z from 'zod';
 
 // Checks the output of `npm run build` and `npm run build:phone`.
 
@@ -10,17 +11,13 @@ const BUILD_DIRECTORIES = ['build/console', 'build/phone', 'server/dist'];
 const DEVELOPMENT_SOURCE_PATTERN = /(^|\/)(dev|test|e2e|benchmark)\//;
 const FIRST_LOAD_LIMIT_KILOBYTES = 800;
 
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+
 function listSources(buildDirectory: string): string[] {
   const sources = readdirSync(buildDirectory, { recursive: true, encoding: 'utf8' })
     .filter((fileName) => fileName.endsWith('.js.map'))
-    .flatMap(
-      (fileName) =>
-        (
-          JSON.parse(readFileSync(path.join(buildDirectory, fileName), 'utf8')) as {
-            sources: string[];
-          }
-        ).sources,
-    );
+    .map((fileName) => readFileSync(path.join(buildDirectory, fileName), 'utf8'))
+    .flatMap((json) => sourceMapSchema.parse(JSON.parse(json)).sources);
   if (sources.length === 0) throw new Error(`${buildDirectory} has no source maps`);
   return sources.filter((source) => !source.includes('node_modules'));
 }

@@ -3,6 +3,7 @@ import { execSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 
 import type { AndroidConfig, InfoPlist } from 'expo/config-plugins';
+import * as z from 'zod';
 
 const EXPECTED_CONFIGURATION = {
   androidPermissions: [
@@ -51,6 +52,7 @@ function introspectConfiguration(): ModResults {
       EXPO_NO_TELEMETRY: '1',
     },
   });
+  // Expo exports no type for this output. The assertion below fails if its shape changes.
   return (JSON.parse(json) as { _internal: { modResults: ModResults } })._internal.modResults;
 }
 
@@ -63,9 +65,8 @@ function listPermissions({ manifest }: ModResults['android'], isBlocked: boolean
 
 function hasNotifeeRepository({ gradleProperties }: ModResults['android']): boolean {
   const json = gradleProperties.find(({ key }) => key === 'android.extraMavenRepos')?.value ?? '[]';
-  return (JSON.parse(json) as { url: string }[]).some(({ url }) =>
-    existsSync(`${url}/app/notifee/core`),
-  );
+  const repositories = z.array(z.object({ url: z.string() })).parse(JSON.parse(json));
+  return repositories.some(({ url }) => existsSync(`${url}/app/notifee/core`));
 }
 
 const { android, ios } = introspectConfiguration();

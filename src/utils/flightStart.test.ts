@@ -2,7 +2,7 @@ import { formatFlightStart } from './flightStart';
 
 const NOW = Date.parse('2027-06-11T20:00:00Z');
 
-test.each([
+it.each([
   ['2027-06-11T21:00:00Z', 'Today 23:00 · Hole 1'],
   ['2027-06-11T23:00:00Z', 'Tomorrow 1:00 · Hole 1'],
   ['2027-06-13T06:30:00Z', 'Sun 13 June 8:30 · Hole 1'],
@@ -12,7 +12,7 @@ test.each([
   expect(formatFlightStart(start, NOW)).toBe(expected);
 });
 
-test('prefers the shotgun label to the hole number', () => {
+it('prefers the shotgun label to the hole number', () => {
   const start = { teeTime: NOW, startHole: 7, shotgunLabel: '7B', utcOffsetMinutes: 0 };
 
   expect(formatFlightStart(start, NOW)).toBe('Today 20:00 · Hole 7B');

@@ -29,6 +29,19 @@ export function createMockEvent(overrides: Partial<Api.EventDetail> = {}): Api.E
   };
 }
 
+/** A live fairway challenge of today, as a golfer receives it. */
+export const MOCK_EVENT_SUMMARY: Api.EventRanking['event'] = {
+  id: 'event-1',
+  name: 'Midsummer Cup',
+  date: MOCK_COURSE.today,
+  format: 'fairway',
+  rankingBasis: 'gross',
+  status: 'live',
+  courseId: MOCK_COURSE.id,
+  courseName: MOCK_COURSE.name,
+  holeCount: 18,
+};
+
 export const eventRecords = defineRecords(() => ({ events: [createMockEvent()] }));
 
 export function updateMockEvent(

@@ -3,6 +3,7 @@ import type * as Api from '@/api/generated';
 import { createErrorResponse, createHandler } from '../createHandler';
 import { defineRecords } from '../records';
 import { MOCK_COURSE } from './courses';
+import { MOCK_EVENT_SUMMARY } from './events';
 import { createMockFlight, flightRecords } from './flights';
 
 export function createMockFlightPreview(
@@ -27,17 +28,7 @@ export function createMockEntryPreview(
 ): Api.EventEntryPreview {
   return {
     type: 'event',
-    event: {
-      id: 'event-1',
-      name: 'Midsummer Cup',
-      date: MOCK_COURSE.today,
-      format: 'fairway',
-      rankingBasis: 'gross',
-      status: 'live',
-      courseId: MOCK_COURSE.id,
-      courseName: MOCK_COURSE.name,
-      holeCount: 18,
-    },
+    event: { ...MOCK_EVENT_SUMMARY },
     courseCentre: MOCK_COURSE.centre,
     isOpenEntryEnabled: false,
     utcOffsetMinutes: 0,

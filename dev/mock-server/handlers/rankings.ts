@@ -2,7 +2,7 @@ import type * as Api from '@/api/generated';
 
 import { createHandler } from '../createHandler';
 import { defineRecords } from '../records';
-import { MOCK_COURSE } from './courses';
+import { MOCK_EVENT_SUMMARY } from './events';
 
 export function createMockRankingRow(
   overrides: Partial<Api.EventRankingRow> = {},
@@ -26,17 +26,7 @@ export function createMockRankingRow(
 }
 
 export const rankingRecords = defineRecords<Api.EventRanking>(() => ({
-  event: {
-    id: 'event-1',
-    name: 'Midsummer Cup',
-    date: MOCK_COURSE.today,
-    format: 'fairway',
-    rankingBasis: 'gross',
-    status: 'live',
-    courseId: MOCK_COURSE.id,
-    courseName: MOCK_COURSE.name,
-    holeCount: 18,
-  },
+  event: { ...MOCK_EVENT_SUMMARY },
   isVisible: true,
   rankedCount: 48,
   participantCount: 52,

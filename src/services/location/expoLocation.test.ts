@@ -82,34 +82,55 @@ it.each([
   },
 );
 
-it('watches the position once a second until it is stopped', async () => {
+describe('watchPosition', () => {
   const remove = jest.fn();
-  const listener = jest.fn();
-  Location.watchPositionAsync.mockResolvedValue({ remove });
 
-  const stopWatch = await expoLocation.watchPosition(listener);
-  const [options, emitLocation] = Location.watchPositionAsync.mock.lastCall;
-  emitLocation(createLocation(1000));
-  stopWatch();
+  beforeEach(() => {
+    Location.watchPositionAsync.mockResolvedValue({ remove });
+  });
 
-  expect(options).toMatchObject({ timeInterval: 1000, distanceInterval: 0 });
-  expect(listener).toHaveBeenCalledWith({ lat: 52, lng: 5, accuracyMeters: 4, recordedAt: 1000 });
-  expect(remove).toHaveBeenCalled();
+  it('requests one position a second', async () => {
+    await expoLocation.watchPosition(jest.fn());
+
+    const [options] = Location.watchPositionAsync.mock.lastCall;
+    expect(options).toMatchObject({ timeInterval: 1000, distanceInterval: 0 });
+  });
+
+  it('passes each location to the listener as a position', async () => {
+    const listener = jest.fn();
+    await expoLocation.watchPosition(listener);
+    const [, emitLocation] = Location.watchPositionAsync.mock.lastCall;
+
+    emitLocation(createLocation(1000));
+
+    expect(listener).toHaveBeenCalledWith({ lat: 52, lng: 5, accuracyMeters: 4, recordedAt: 1000 });
+  });
+
+  it('returns a function that removes the subscription', async () => {
+    const stopWatch = await expoLocation.watchPosition(jest.fn());
+
+    stopWatch();
+
+    expect(remove).toHaveBeenCalled();
+  });
 });
 
-it("passes a deferred batch whole to the handler, and returns the handler's promise", () => {
-  const upload = Promise.resolve();
-  const handlePositions = jest.fn(() => upload);
+it('passes every location of a deferred batch to the handler', () => {
+  const handlePositions = jest.fn();
 
-  const result = runTask(handlePositions, {
-    data: { locations: [1000, 2000].map(createLocation) },
-    error: null,
-  });
+  runTask(handlePositions, { data: { locations: [1000, 2000].map(createLocation) }, error: null });
 
   expect(handlePositions.mock.lastCall[0]).toMatchObject([
     { recordedAt: 1000 },
     { recordedAt: 2000 },
   ]);
+});
+
+it("returns the handler's promise from the task", () => {
+  const upload = Promise.resolve();
+
+  const result = runTask(() => upload, { data: { locations: [] }, error: null });
+
   expect(result).toBe(upload);
 });
 

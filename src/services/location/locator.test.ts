@@ -12,13 +12,21 @@ function startSearch() {
   return { location, search: createLocator(location).findPosition() };
 }
 
-it('returns the first position within 5 m and stops the watch', async () => {
+it('returns the first position within 5 m', async () => {
   const { location, search } = startSearch();
 
   location.emitPosition(CAR_PARK, { accuracyMeters: 25 });
   location.emitPosition(TEE, { accuracyMeters: 4 });
 
   expect(await search).toEqual(TEE);
+});
+
+it('stops the watch once it has a position', async () => {
+  const { location, search } = startSearch();
+
+  location.emitPosition(TEE);
+  await search;
+
   expect(location.isWatching()).toBe(false);
 });
 

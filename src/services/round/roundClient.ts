@@ -100,7 +100,7 @@ export class RoundClient {
   }
 
   stop(): void {
-    for (const cleanUp of this.cleanupFunctions) cleanUp();
+    for (const runCleanup of this.cleanupFunctions) runCleanup();
     this.sender.stop();
     this.storage.close();
     // Work that is still running finds no round, so it sends nothing with the next user's token.

@@ -89,7 +89,7 @@ export class RoundRuntime {
   }
 
   stop(): void {
-    for (const cleanUp of this.cleanupFunctions) cleanUp();
+    for (const runCleanup of this.cleanupFunctions) runCleanup();
     this.stopClient();
   }
 

@@ -37,6 +37,7 @@ export async function readStoredValue<Value>(key: string): Promise<Value | null>
 /** The values whose keys start with `prefix`, by the rest of their keys. */
 export async function readStoredValues<Values extends object>(prefix: string): Promise<Values> {
   const pairs = await AsyncStorage.multiGet(await listKeys(prefix));
+  // The caller wrote these values with the property names and types of `Values`.
   return Object.fromEntries(
     pairs.map(([key, json]) => [key.slice(prefix.length), parseValue(json)]),
   ) as Values;
