@@ -13,8 +13,6 @@ jest.mock(
 );
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./fakes/fakeBottomSheet'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-// An icon whose font is not loaded yet sets its state after the render, outside `act`.
-jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
 // The preset reports version 1000, for which React Navigation loads a deprecated module.
 Platform.constants.reactNativeVersion = ReactNativeVersion;

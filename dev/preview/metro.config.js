@@ -2,4 +2,9 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.join(__dirname, '../..')] };
+const config = getDefaultConfig(__dirname);
+
+config.resolver.assetExts.push('woff2');
+config.watchFolders = [path.join(__dirname, '../..')];
+
+module.exports = config;

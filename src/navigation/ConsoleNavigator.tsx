@@ -2,12 +2,6 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { lazy, type ReactElement, Suspense } from 'react';
 
 import { useOptionalUser } from '@/hooks/useSession';
-import DeleteAccountScreen from '@/screens/auth/DeleteAccountScreen';
-import InvitationScreen from '@/screens/auth/InvitationScreen';
-import MagicLinkScreen from '@/screens/auth/MagicLinkScreen';
-import PrivacyScreen from '@/screens/auth/PrivacyScreen';
-import SignInScreen from '@/screens/auth/SignInScreen';
-import VerifyEmailScreen from '@/screens/auth/VerifyEmailScreen';
 
 import RootLayout from './RootLayout';
 import { STACK_OPTIONS } from './stackOptions';
@@ -15,7 +9,13 @@ import StaffNavigator from './staff/StaffNavigator';
 import type { RootStackParamList } from './types';
 
 const ClubhouseScreen = lazy(() => import('@/screens/events/ClubhouseScreen'));
+const DeleteAccountScreen = lazy(() => import('@/screens/auth/DeleteAccountScreen'));
+const InvitationScreen = lazy(() => import('@/screens/auth/InvitationScreen'));
 const JoinLinkScreen = lazy(() => import('@/screens/auth/JoinLinkScreen'));
+const MagicLinkScreen = lazy(() => import('@/screens/auth/MagicLinkScreen'));
+const PrivacyScreen = lazy(() => import('@/screens/auth/PrivacyScreen'));
+const SignInScreen = lazy(() => import('@/screens/auth/SignInScreen'));
+const VerifyEmailScreen = lazy(() => import('@/screens/auth/VerifyEmailScreen'));
 
 const Stack = createStackNavigator<RootStackParamList>();
 

@@ -1,31 +1,23 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import {
-  useEffect,
-  useMemo,
-  useState,
   type ComponentProps,
   type ReactElement,
   type ReactNode,
+  useEffect,
+  useMemo,
+  useState,
 } from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
 import { PaperProvider, ThemeProvider } from 'react-native-paper';
 
+import IconGlyph from './icons/IconGlyph';
 import { darkTheme, lightTheme } from './theme';
 
 interface AppThemeProviderProps {
   children: ReactNode;
 }
 
-type PaperIconProps = Pick<
-  ComponentProps<typeof MaterialCommunityIcons>,
-  'name' | 'size' | 'color'
->;
-
-// Paper's default icon is an unlabelled image to a browser's screen reader.
 const PAPER_SETTINGS = {
-  icon: ({ name, size, color }: PaperIconProps) => (
-    <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />
-  ),
+  icon: (props: ComponentProps<typeof IconGlyph>) => <IconGlyph {...props} />,
 };
 
 function useReduceMotionSetting(): boolean {

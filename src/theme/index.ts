@@ -1,5 +1,6 @@
 export { default as AppThemeProvider } from './AppThemeProvider';
 export type { ColorName } from './colors';
+export { default as IconGlyph, type IconName } from './icons/IconGlyph';
 export type { MapColors } from './mapColors';
 export { DISABLED_OPACITY, durationsMs, MIN_TOUCH_SIZE, radii, spacing } from './metrics';
 export { lightTheme, useAppTheme, useReducedMotion, type AppTheme } from './theme';

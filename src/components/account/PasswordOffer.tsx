@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement, Suspense } from 'react';
 
 import { setAccountPrompt, useAccountPrompt } from '@/hooks/useAccountPrompt';
 import { useOptionalUser } from '@/hooks/useSession';
 
-import PasswordDialog from './PasswordDialog';
+// Loaded on demand, so that the console starts without the form libraries.
+const PasswordDialog = lazy(() => import('./PasswordDialog'));
 
 const DESCRIPTIONS = {
   password_cleared:
@@ -18,11 +19,13 @@ export default function PasswordOffer(): ReactElement | null {
   if (!isSignedIn || prompt === null || prompt === 'account_deleted') return null;
 
   return (
-    <PasswordDialog
-      title="Set a new password?"
-      description={DESCRIPTIONS[prompt]}
-      dismissLabel="Not now"
-      onDismiss={() => setAccountPrompt(null)}
-    />
+    <Suspense>
+      <PasswordDialog
+        title="Set a new password?"
+        description={DESCRIPTIONS[prompt]}
+        dismissLabel="Not now"
+        onDismiss={() => setAccountPrompt(null)}
+      />
+    </Suspense>
   );
 }

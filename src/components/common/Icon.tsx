@@ -1,10 +1,9 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppTheme } from '@/theme';
+import { IconGlyph, type IconName, useAppTheme } from '@/theme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type { IconName };
 
 interface IconProps {
   name: IconName;
@@ -26,7 +25,7 @@ export default function Icon({ name, size = 20, color, label }: IconProps): Reac
       aria-hidden={!hasLabel}
       style={[styles.container, { width: size, height: size }]}
     >
-      <MaterialCommunityIcons name={name} size={size} color={color ?? colors.onSurfaceVariant} />
+      <IconGlyph name={name} size={size} color={color ?? colors.onSurfaceVariant} />
     </View>
   );
 }

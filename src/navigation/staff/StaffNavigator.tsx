@@ -1,8 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { lazy, type ReactElement } from 'react';
+import { lazy, type ReactElement, Suspense } from 'react';
 
 import { useCurrentUser } from '@/hooks/useSession';
-import AccountScreen from '@/screens/auth/AccountScreen';
 
 import { STACK_OPTIONS } from '../stackOptions';
 import { createStaffNavigate } from './createStaffNavigate';
@@ -21,6 +20,7 @@ const DailyFlagsScreen = lazy(() => import('@/screens/staff/DailyFlagsScreen'));
 const CourseSetupScreen = lazy(() => import('@/screens/staff/CourseSetupScreen'));
 const SponsorsScreen = lazy(() => import('@/screens/staff/SponsorsScreen'));
 const StaffManagementScreen = lazy(() => import('@/screens/staff/StaffManagementScreen'));
+const AccountScreen = lazy(() => import('@/screens/auth/AccountScreen'));
 
 const Stack = createStackNavigator<StaffStackParamList>();
 
@@ -61,7 +61,11 @@ export default function StaffNavigator(): ReactElement {
       <Stack.Screen
         name="Account"
         component={AccountScreen}
-        layout={({ children }) => <MountOnFocus>{children}</MountOnFocus>}
+        layout={({ children }) => (
+          <MountOnFocus>
+            <Suspense>{children}</Suspense>
+          </MountOnFocus>
+        )}
       />
     </Stack.Navigator>
   );
