@@ -148,12 +148,19 @@ describe('the score sheet', () => {
 
   it('says so when the phone cannot store a score', async () => {
     await openSheet();
-    AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
+    const multiSet = AsyncStorage.multiSet.getMockImplementation();
+    // The round's cache is written in the background, so the failure is selected by its key.
+    const failOutboxWrite = (pairs) =>
+      pairs.some(([key]) => key.includes(':outbox:'))
+        ? Promise.reject(new Error('SQLITE_FULL'))
+        : multiSet(pairs);
 
-    await pressLabel('4 strokes');
+    await AsyncStorage.multiSet.withImplementation(failOutboxWrite, async () => {
+      await pressLabel('4 strokes');
 
-    expect(await screen.findByText('That score was not saved')).toBeOnTheScreen();
-    expect(screen.getByLabelText('You: no score')).toBeChecked();
+      expect(await screen.findByText('That score was not saved')).toBeOnTheScreen();
+      expect(screen.getByLabelText('You: no score')).toBeChecked();
+    });
   });
 });
 
