@@ -37,7 +37,7 @@ function createProject(platform, testMatch) {
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
       // These files are already compiled.
-      '/node_modules/.+/lib/commonjs/',
+      '/node_modules/.+/lib/commonjs/.+\\.js$',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
