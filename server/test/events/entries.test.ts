@@ -9,6 +9,7 @@ import {
   joinAsParticipant,
   saveParticipant,
   scoreParticipant,
+  setParticipantStatus,
 } from '../support/events.ts';
 import { useTestServer } from '../support/testServer.ts';
 
@@ -100,6 +101,15 @@ describe('a flight code', () => {
       { id: event.ann.id, name: 'Ann', isClaimed: true },
       { id: event.ben.id, name: 'Ben', isClaimed: false },
     ]);
+  });
+
+  it('counts no withdrawn participant as a player', async () => {
+    const event = await createEventWithFlights(server);
+    await setParticipantStatus(event, event.ben, 'withdrawn');
+
+    const { body } = await lookUpCode(await createUser(server), event.flights[0].code);
+
+    expect(body.flight.playerCount).toBe(1);
   });
 
   it('gives a name to one of two golfers who pick it at once', async () => {

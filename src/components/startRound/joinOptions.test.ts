@@ -6,6 +6,7 @@ import { getJoinOptions } from './joinOptions';
 
 const USER = { displayName: 'Zoë Moreau', email: 'zoe@example.com', isEmailVerified: true };
 const EVENT_FLIGHT = {
+  playerCount: 3,
   participants: [
     { id: 'ann', name: 'Ann Lee', isClaimed: true },
     { id: 'ben', name: 'Ben Roy', isClaimed: false },
@@ -48,6 +49,7 @@ describe("an event's code", () => {
   it.each([
     [{}, ['ben', 'cat']],
     [{ isOpenEntryEnabled: true }, ['ben', 'cat', 'new']],
+    [{ isOpenEntryEnabled: true, flight: { ...EVENT_FLIGHT, playerCount: 5 } }, ['ben', 'cat']],
     [{ ownParticipantId: 'ann', isOpenEntryEnabled: true }, ['ann']],
   ])('with %j offers the players %j', (overrides, expected) => {
     expect(listEnabledIds(createMockEntryPreview({ flight: EVENT_FLIGHT, ...overrides }))).toEqual(

@@ -88,7 +88,7 @@ function getEventOptions(preview: EventEntryPreview, user: User): JoinOptions {
   });
   if (ownId) return { players, defaultPlayerId: ownId };
   return {
-    players: isOpenEntryEnabled ? [...players, createNewPlayerOption(players.length)] : players,
+    players: isOpenEntryEnabled ? [...players, createNewPlayerOption(flight.playerCount)] : players,
     defaultPlayerId: findPlayerIdByName(players, user.displayName),
     notice: ownParticipantId
       ? 'The start list does not have you in this flight. The event code leads to your own.'

@@ -1,3 +1,4 @@
+import { isActiveParticipant } from '@fairpace/domain';
 
 import { Injectable } from '@nestjs/common';
 
@@ -43,6 +44,7 @@ export class CodeLookupService {
     const flightParticipants = participants
       .filter(({ flightId }) => flightId === flight?.id)
       .map((participant) => ({ ...participant, isClaimed: participant.userId !== null }));
+    const playerCount = flightParticipants.filter(isActiveParticipant).length;
     return {
       type: 'event',
       event: context.event,
@@ -50,12 +52,12 @@ export class CodeLookupService {
       isOpenEntryEnabled: context.event.isOpenEntryEnabled,
       utcOffsetMinutes: getEventUtcOffsetMinutes(context),
       ownParticipantId: ownParticipant?.id ?? null,
-      flight: flight ? { ...flight, participants: flightParticipants } : null,
+      flight: flight ? { ...flight, participants: flightParticipants, playerCount } : null,
     };
   }
 
   /** A wrong `code` counts as a failed guess of the user. */
-async resolveEventCode(userId: string, code: string): Promise<CodeTarget> {
+  async resolveEventCode(userId: string, code: string): Promise<CodeTarget> {
     const target = await this.rateLimits.limitGuesses(userId, () =>
       this.events.findCodeTarget(code),
     );

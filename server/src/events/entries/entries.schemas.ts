@@ -25,6 +25,7 @@ export const entryPreviewSchema = z
     flight: startSlotSchema
       .extend({
         participants: z.array(z.object({ id: idSchema, name: z.string(), isClaimed: z.boolean() })),
+        playerCount: z.int().describe('The participants who count towards the limit of a flight'),
       })
       .meta({ id: 'EventEntryFlight' })
       .nullable()
