@@ -54,7 +54,10 @@ export async function uploadTrack(
   const golfer = await registerGolfer(api);
   const flightId = randomUUID();
   await golfer.sendRequest('POST', '/flights', { id: flightId, courseId, teeTime });
-  const commandIndex = Math.max(0, steps.findIndex((step) => step.command));
+  const commandIndex = Math.max(
+    0,
+    steps.findIndex((step) => step.command),
+  );
   for (const part of [steps.slice(0, commandIndex), steps.slice(commandIndex)]) {
     const command = part[0]?.command;
     if (command) await golfer.sendRequest('POST', `/flights/${flightId}/commands`, command);

@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import DataLoader from 'dataloader';
-import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, ne } from 'drizzle-orm';
 
 import { BATCH_OPTIONS } from '../database/batchOptions.ts';
+import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
 import { NOW } from '../database/schema/columns.ts';
 import { sessions } from '../database/schema/index.ts';
@@ -20,12 +21,7 @@ export class SessionsRepository {
     const selectSessions = database.client
       .select({ id: sessions.id, userId: sessions.userId, tokenHash: sessions.tokenHash })
       .from(sessions)
-      .where(
-        and(
-          sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`,
-          gt(sessions.expiresAt, NOW),
-        ),
-      )
+      .where(and(matchAnyValue(sessions.tokenHash, 'tokenHashes'), gt(sessions.expiresAt, NOW)))
       .prepare('select_sessions');
 
     // Every request needs this lookup, so it is batched.

@@ -53,7 +53,8 @@ export class ClubsService {
       const successor = admins.find((admin) => admin.userId === requestedByUserId) ?? admins[0];
       if (!successor)
         throw new ApiError('last_admin', `User ${userId} is the only admin of club ${clubId}`, {
-          clubId, clubName: club.name,
+          clubId,
+          clubName: club.name,
         });
 
       const canOrganise = members.some(

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, getTableColumns, inArray, isNotNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 
-import { Database } from '../database/database.ts';
+import { Database, type PreparableQuery } from '../database/database.ts';
 import {
   clubMemberships,
   courses,
@@ -24,7 +24,9 @@ export class EventsRepository {
   constructor(private readonly database: Database) {}
 
   async getEvent(eventId: string): Promise<EventDetail> {
-    const [event] = await this.selectEvents(eq(events.id, eventId));
+    const [event] = await this.database.runPreparedQuery('select_event', { eventId }, () =>
+      this.selectEvents(eq(events.id, sql.placeholder('eventId'))),
+    );
     if (!event) throw new ApiError('not_found', `No event has id ${eventId}`);
     return event;
   }
@@ -89,7 +91,9 @@ export class EventsRepository {
     await this.database.client.delete(events).where(eq(events.id, eventId));
   }
 
-  private selectEvents(condition: SQL | undefined): Promise<EventDetail[]> {
+  private selectEvents(
+    condition: SQL | undefined,
+  ): Promise<EventDetail[]> & PreparableQuery<EventDetail[]> {
     const { client } = this.database;
     return client
       .select({

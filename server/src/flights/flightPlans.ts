@@ -1,4 +1,9 @@
-import { type FlightContext, listHolesInPlayingOrder, MAX_TEE_TIME_OFFSET_HOURS, MS_PER_HOUR } from '@fairpace/domain';
+import {
+  type FlightContext,
+  listHolesInPlayingOrder,
+  MAX_TEE_TIME_OFFSET_HOURS,
+  MS_PER_HOUR,
+} from '@fairpace/domain';
 
 import type { PublishedCourse } from '../courses/courses.schemas.ts';
 import { createFieldError } from '../errors/fieldError.ts';

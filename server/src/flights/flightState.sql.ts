@@ -1,7 +1,7 @@
 import type { FlightProgress, HoleLog } from '@fairpace/domain';
 import { type Column, type SQL, sql } from 'drizzle-orm';
 
-import { matchAnyId } from '../database/conditions.ts';
+import { matchAnyValue } from '../database/conditions.ts';
 import {
   courses,
   flights,
@@ -17,7 +17,7 @@ export function toEpochMs(column: Column): SQL {
   return sql`(date_part('epoch', ${column}) * 1000)::bigint`;
 }
 
-export const IS_REQUESTED_FLIGHT = matchAnyId(flights.id, 'flightIds');
+export const IS_REQUESTED_FLIGHT = matchAnyValue(flights.id, 'flightIds');
 
 export const HOLE_LOGS = sql<HoleLog[]>`to_json(array(
   select json_build_object(

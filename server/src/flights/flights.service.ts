@@ -94,6 +94,7 @@ export class FlightsService {
 
   /** Call after a change to the flights' players, so that clients refetch them. */
   async markFlightsChanged(flightIds: string[]): Promise<void> {
+    if (flightIds.length === 0) return;
     await this.database.runInTransaction(async () => {
       await this.states.lockFlights(flightIds);
       await this.repository.updateFlights(flightIds);

@@ -42,7 +42,9 @@ export class InterventionsService {
   async dispatchMarshal(action: StaffAction): Promise<Intervention> {
     await this.recordIntervention(action, 'dispatched');
     const interventions = await this.repository.listInterventions(action.flightId);
-    const intervention = interventions.find(({ id, type }) => id === action.id && type === 'dispatched');
+    const intervention = interventions.find(
+      ({ id, type }) => id === action.id && type === 'dispatched',
+    );
     if (!intervention)
       throw new ApiError('duplicate_id', `Id ${action.id} belongs to another intervention`);
     return intervention;

@@ -2,7 +2,13 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
-import { eventParticipants, events, flights, lateScores, rounds } from '../database/schema/index.ts';
+import {
+  eventParticipants,
+  events,
+  flights,
+  lateScores,
+  rounds,
+} from '../database/schema/index.ts';
 
 export type LateEdit = typeof lateScores.$inferSelect;
 

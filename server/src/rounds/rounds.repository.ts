@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 
-import { matchAnyId } from '../database/conditions.ts';
+import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
 import {
   courses,
@@ -58,7 +58,7 @@ export class RoundsRepository {
     const [name, condition] =
       'flightId' in filter
         ? ['select_flight_rounds', eq(rounds.flightId, sql.placeholder('flightId'))]
-        : ['select_rounds', matchAnyId(rounds.id, 'roundIds')];
+        : ['select_rounds', matchAnyValue(rounds.id, 'roundIds')];
     return this.database.runPreparedQuery(name, filter, (client) =>
       client
         .select({

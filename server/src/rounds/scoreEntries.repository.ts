@@ -2,7 +2,7 @@ import { createScoreEntry, type ScoreEntry, type ScoreValues } from '@fairpace/d
 import { Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
-import { matchAnyId } from '../database/conditions.ts';
+import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
 import { scoreEntries, users } from '../database/schema/index.ts';
 import { pickExcludedColumns } from '../database/upserts.ts';
@@ -73,7 +73,7 @@ export class ScoreEntriesRepository {
           .leftJoin(users, eq(users.id, scoreEntries.correctedByUserId))
           .where(
             and(
-              matchAnyId(scoreEntries.roundId, 'roundIds'),
+              matchAnyValue(scoreEntries.roundId, 'roundIds'),
               eq(
                 scoreEntries.holeNumber,
                 sql`coalesce(${sql.placeholder('holeNumber')}, ${scoreEntries.holeNumber})`,

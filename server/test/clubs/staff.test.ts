@@ -2,7 +2,13 @@ import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { invitations } from '../../src/database/schema/index.ts';
-import { createClub, createEmail, createStaff, createUser, registerUser } from '../support/accounts.ts';
+import {
+  createClub,
+  createEmail,
+  createStaff,
+  createUser,
+  registerUser,
+} from '../support/accounts.ts';
 import { createEvent } from '../support/events.ts';
 import { readMailLink } from '../support/mail.ts';
 import { useTestServer } from '../support/testServer.ts';

@@ -17,59 +17,59 @@ const server = useTestServer({
   MAP_TILE_URL: 'https://tiles.example.com/{z}/{x}/{y}.png',
 });
 
-  it('redirects the root to the console', async () => {
-    const response = await server.api.get('/');
+it('redirects the root to the console', async () => {
+  const response = await server.api.get('/');
 
-    expect(response.headers.location).toBe('https://pace.example.com/console');
-  });
+  expect(response.headers.location).toBe('https://pace.example.com/console');
+});
 
-  it.each(['/console', '/console/', '/console/events/1?tab=live'])(
-    'serves the page at %s',
-    async (url) => {
-      const response = await server.api.get(url);
+it.each(['/console', '/console/', '/console/events/1?tab=live'])(
+  'serves the page at %s',
+  async (url) => {
+    const response = await server.api.get(url);
 
-      expect(response.text).toBe('<title>Fairpace</title>');
-    },
+    expect(response.text).toBe('<title>Fairpace</title>');
+  },
+);
+
+it('allows scripts from its own origin only', async () => {
+  const response = await server.api.get('/console');
+
+  expect(response.headers['content-security-policy']).toContain(
+    "default-src 'none';script-src 'self';",
   );
+});
 
-  it('allows scripts from its own origin only', async () => {
-    const response = await server.api.get('/console');
+it('allows connections to the origin of MAP_TILE_URL', async () => {
+  const response = await server.api.get('/console');
 
-    expect(response.headers['content-security-policy']).toContain(
-      "default-src 'none';script-src 'self';",
-    );
-  });
+  expect(response.headers['content-security-policy']).toContain(
+    "connect-src 'self' https://tiles.example.com;",
+  );
+});
 
-  it('allows connections to the origin of MAP_TILE_URL', async () => {
-    const response = await server.api.get('/console');
+it('has browsers revalidate the page', async () => {
+  const response = await server.api.get('/console');
 
-    expect(response.headers['content-security-policy']).toContain(
-      "connect-src 'self' https://tiles.example.com;",
-    );
-  });
+  expect(response.headers['cache-control']).toBe('public, max-age=0');
+});
 
-  it('has browsers revalidate the page', async () => {
-    const response = await server.api.get('/console');
+it('marks a bundle as immutable', async () => {
+  const response = await server.api.get('/console/_expo/index-1a2b.js');
 
-    expect(response.headers['cache-control']).toBe('public, max-age=0');
-  });
+  expect(response.headers['cache-control']).toContain('immutable');
+});
 
-  it('marks a bundle as immutable', async () => {
-    const response = await server.api.get('/console/_expo/index-1a2b.js');
+it('compresses a bundle', async () => {
+  const response = await server.api
+    .get('/console/_expo/index-1a2b.js')
+    .set('accept-encoding', 'gzip');
 
-    expect(response.headers['cache-control']).toContain('immutable');
-  });
+  expect(response.headers['content-encoding']).toBe('gzip');
+});
 
-  it('compresses a bundle', async () => {
-    const response = await server.api
-      .get('/console/_expo/index-1a2b.js')
-      .set('accept-encoding', 'gzip');
+it('responds 404 for a bundle of another release', async () => {
+  const response = await server.api.get('/console/_expo/index-0000.js');
 
-    expect(response.headers['content-encoding']).toBe('gzip');
-  });
-
-  it('responds 404 for a bundle of another release', async () => {
-    const response = await server.api.get('/console/_expo/index-0000.js');
-
-    expect(response.status).toBe(404);
-  });
+  expect(response.status).toBe(404);
+});

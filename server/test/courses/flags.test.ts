@@ -27,17 +27,17 @@ async function getFlags(course, date) {
   return (await golfer.api.get(`/courses/${course.id}/flags`).query({ date })).body;
 }
 
-it.each([['Pacific/Kiritimati', '2127-06-12'], ['Pacific/Pago_Pago', '2127-06-11']])(
-  'defaults to the current date in %s',
-  async (timeZone, expectedDate) => {
-    const course = await createCourse(server, undefined, { timeZone });
-    const flags = [createFlag(course, 1)];
+it.each([
+  ['Pacific/Kiritimati', '2127-06-12'],
+  ['Pacific/Pago_Pago', '2127-06-11'],
+])('defaults to the current date in %s', async (timeZone, expectedDate) => {
+  const course = await createCourse(server, undefined, { timeZone });
+  const flags = [createFlag(course, 1)];
 
-    await setFlags(course, flags).expect(200);
+  await setFlags(course, flags).expect(200);
 
-    expect(await getFlags(course)).toEqual({ date: expectedDate, flags });
-  },
-);
+  expect(await getFlags(course)).toEqual({ date: expectedDate, flags });
+});
 
 it('moves and removes only the listed flags', async () => {
   const course = await createCourse(server);

@@ -24,7 +24,6 @@ async function createScoredEvent(overrides) {
   return { ...event, golfer };
 }
 
-
 async function createClubhouseToken(event) {
   const { body } = await event.api.post(`${event.path}/clubhouse-link`).expect(200);
   return body.url.replace('https://pace.example.com/console/clubhouse#token=', '');

@@ -4,11 +4,17 @@ import { range, sum } from 'es-toolkit';
 import { expect, it } from 'vitest';
 
 import { ScoreEntriesRepository } from '../../src/rounds/scoreEntries.repository.ts';
-import { createEvent, DRAW, getEventResource, joinAsParticipant, sendStartList, setEventStatus } from '../support/events.ts';
+import {
+  createEvent,
+  DRAW,
+  getEventResource,
+  joinAsParticipant,
+  sendStartList,
+  setEventStatus,
+} from '../support/events.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();
-
 
 function createPlayers(playerCount) {
   const createGenerator = randomInt.source(randomLcg(0.5));
@@ -41,10 +47,12 @@ function insertScores(flights, players) {
   const entries = flights
     .flatMap((flight) => flight.participants)
     .flatMap(({ name, roundId }) =>
-      players.find((player) => player.name === name).strokes.map((strokes, index) => ({
-        roundId,
-        ...applyScoreEdit(createScoreEntry(index + 1), { strokes, editedAt: Date.now() }),
-      })),
+      players
+        .find((player) => player.name === name)
+        .strokes.map((strokes, index) => ({
+          roundId,
+          ...applyScoreEdit(createScoreEntry(index + 1), { strokes, editedAt: Date.now() }),
+        })),
     );
   return server.app.get(ScoreEntriesRepository).upsertEntries(entries);
 }

@@ -1,8 +1,14 @@
-
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { messages, suspensions } from '../../src/database/schema/index.ts';
-import { createFixAt, createWaitingFlight, FIRST_FAIRWAY, FIRST_TEE, startFlight, TEE_TIME } from '../support/fixes.ts';
+import {
+  createFixAt,
+  createWaitingFlight,
+  FIRST_FAIRWAY,
+  FIRST_TEE,
+  startFlight,
+  TEE_TIME,
+} from '../support/fixes.ts';
 import { postCommand, postFixes } from '../support/flights.ts';
 import { connectSocket } from '../support/sockets.ts';
 import { useTestServer } from '../support/testServer.ts';
@@ -54,7 +60,6 @@ describe('response', () => {
   });
 
   it('carries the suspension that pauses detection', async () => {
-    
     await server.database
       .insert(suspensions)
       .values({ courseId: course.id, reason: 'Lightning', startedAt: TEE_TIME });

@@ -1,4 +1,3 @@
-
 import { MS_PER_DAY } from '@fairpace/domain';
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
@@ -17,45 +16,42 @@ beforeEach(async () => {
   ({ golfer, flight } = await createWaitingFlight(server));
 });
 
-  async function setAge(days) {
-    const at = Date.now() - days * MS_PER_DAY;
-    await server.database
-      .update(fixes)
-      .set({ recordedAt: at })
-      .where(eq(fixes.flightId, flight.id));
-    await server.database.update(flights).set({ teeTime: at }).where(eq(flights.id, flight.id));
-  }
+async function setAge(days) {
+  const at = Date.now() - days * MS_PER_DAY;
+  await server.database.update(fixes).set({ recordedAt: at }).where(eq(fixes.flightId, flight.id));
+  await server.database.update(flights).set({ teeTime: at }).where(eq(flights.id, flight.id));
+}
 
-  it('deletes positions after 30 days and keeps the hole log', async () => {
-    await startFlight(golfer, flight);
-    await setAge(31);
+it('deletes positions after 30 days and keeps the hole log', async () => {
+  await startFlight(golfer, flight);
+  await setAge(31);
 
-    await server.app.get(FixesService).deleteExpiredFixes();
+  await server.app.get(FixesService).deleteExpiredFixes();
 
-    expect(await listStoredSeconds(server, flight)).toEqual([]);
-    expect((await getFlight(golfer, flight)).progress).toMatchObject({
-      lastFix: null,
-      holeLogs: [{ holeNumber: 1 }],
-    });
+  expect(await listStoredSeconds(server, flight)).toEqual([]);
+  expect((await getFlight(golfer, flight)).progress).toMatchObject({
+    lastFix: null,
+    holeLogs: [{ holeNumber: 1 }],
   });
+});
 
-  it('keeps a fix for 29 days', async () => {
-    await startFlight(golfer, flight);
-    await setAge(29);
+it('keeps a fix for 29 days', async () => {
+  await startFlight(golfer, flight);
+  await setAge(29);
 
-    await server.app.get(FixesService).deleteExpiredFixes();
+  await server.app.get(FixesService).deleteExpiredFixes();
 
-    expect(await listStoredSeconds(server, flight)).toHaveLength(1);
+  expect(await listStoredSeconds(server, flight)).toHaveLength(1);
+});
+
+it("erases a user's fixes and the flight's last fix", async () => {
+  await startFlight(golfer, flight);
+
+  await server.app.get(FlightProgressService).erasePositions(golfer.id);
+
+  expect(await listStoredSeconds(server, flight)).toEqual([]);
+  expect(await getFlight(golfer, flight)).toMatchObject({
+    deviceRole: 'standby',
+    progress: { lastFix: null },
   });
-
-  it("erases a user's fixes and the flight's last fix", async () => {
-    await startFlight(golfer, flight);
-
-    await server.app.get(FlightProgressService).erasePositions(golfer.id);
-
-    expect(await listStoredSeconds(server, flight)).toEqual([]);
-    expect(await getFlight(golfer, flight)).toMatchObject({
-      deviceRole: 'standby',
-      progress: { lastFix: null },
-    });
-  });
+});

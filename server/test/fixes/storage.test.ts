@@ -5,7 +5,14 @@ import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createUser } from '../support/accounts.ts';
-import { createFixAt, createWaitingFlight, FIRST_TEE, listStoredSeconds, startFlight, TEE_TIME } from '../support/fixes.ts';
+import {
+  createFixAt,
+  createWaitingFlight,
+  FIRST_TEE,
+  listStoredSeconds,
+  startFlight,
+  TEE_TIME,
+} from '../support/fixes.ts';
 import { createFix, createFlight, postFixes } from '../support/flights.ts';
 import { useTestServer } from '../support/testServer.ts';
 
@@ -76,10 +83,10 @@ describe('storage', () => {
       postFixes(otherGolfer, otherFlight, [createFixAt(FIRST_TEE, 45)]),
     ]);
 
-    expect([await listStoredSeconds(server, flight), await listStoredSeconds(server, otherFlight)]).toEqual([
-      [0],
-      [45],
-    ]);
+    expect([
+      await listStoredSeconds(server, flight),
+      await listStoredSeconds(server, otherFlight),
+    ]).toEqual([[0], [45]]);
   });
 });
 

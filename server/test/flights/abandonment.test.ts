@@ -22,40 +22,40 @@ beforeEach(async () => {
   flight = await createFlight(server, course, [golfer], { teeTime: TEE_TIME, holeCount: 9 });
 });
 
-  async function getStatusAfterJob(checkedFlight = flight) {
-    await server.app.get(FlightProgressService).abandonInactiveFlights();
-    return (await getFlight(marshal, checkedFlight)).progress.status;
-  }
+async function getStatusAfterJob(checkedFlight = flight) {
+  await server.app.get(FlightProgressService).abandonInactiveFlights();
+  return (await getFlight(marshal, checkedFlight)).progress.status;
+}
 
-  it.each([
-    [21, 'abandoned'],
-    [18, 'playing'],
-  ])('leaves a flight whose last fix is %d minutes old %s', async (minutes, expectedStatus) => {
-    await postFixes(golfer, flight, [
-      createFix(course.holes[0].tee, Date.now() - minutes * MS_PER_MINUTE),
-    ]);
+it.each([
+  [21, 'abandoned'],
+  [18, 'playing'],
+])('leaves a flight whose last fix is %d minutes old %s', async (minutes, expectedStatus) => {
+  await postFixes(golfer, flight, [
+    createFix(course.holes[0].tee, Date.now() - minutes * MS_PER_MINUTE),
+  ]);
 
-    expect(await getStatusAfterJob()).toBe(expectedStatus);
-  });
+  expect(await getStatusAfterJob()).toBe(expectedStatus);
+});
 
-  it('keeps a flight without a position after 30 minutes', async () => {
-    await postCommand(golfer, flight, { type: 'tee_off', at: TEE_TIME });
+it('keeps a flight without a position after 30 minutes', async () => {
+  await postCommand(golfer, flight, { type: 'tee_off', at: TEE_TIME });
 
-    expect(await getStatusAfterJob()).toBe('playing');
-  });
+  expect(await getStatusAfterJob()).toBe('playing');
+});
 
-  it.each([
-    ['live', 'abandoned'],
-    ['draft', 'waiting'],
-  ])(
-    'leaves a flight of a %s event %s 3 hours after its tee time',
-    async (status, expectedStatus) => {
-      const event = await createEvent(server, { course, status });
-      const eventFlight = await createFlight(server, course, ['Kim'], {
-        eventId: event.id,
-        teeTime: Date.now() - 3 * MS_PER_HOUR,
-      });
+it.each([
+  ['live', 'abandoned'],
+  ['draft', 'waiting'],
+])(
+  'leaves a flight of a %s event %s 3 hours after its tee time',
+  async (status, expectedStatus) => {
+    const event = await createEvent(server, { course, status });
+    const eventFlight = await createFlight(server, course, ['Kim'], {
+      eventId: event.id,
+      teeTime: Date.now() - 3 * MS_PER_HOUR,
+    });
 
-      expect(await getStatusAfterJob(eventFlight)).toBe(expectedStatus);
-    },
-  );
+    expect(await getStatusAfterJob(eventFlight)).toBe(expectedStatus);
+  },
+);

@@ -1,7 +1,15 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '@fairpace/domain';
 import { describe, expect, it } from 'vitest';
 
-import { ABANDONED_ON_HOLE_3, createPastFlights, createPastSuspension, createQueuedFlights, FIRST_TEE_TIME, getStatistics, useNineHoleCourse } from '../support/statistics.ts';
+import {
+  ABANDONED_ON_HOLE_3,
+  createPastFlights,
+  createPastSuspension,
+  createQueuedFlights,
+  FIRST_TEE_TIME,
+  getStatistics,
+  useNineHoleCourse,
+} from '../support/statistics.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();

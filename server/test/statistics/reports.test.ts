@@ -2,7 +2,16 @@ import { describe, expect, it } from 'vitest';
 
 import { statisticsTableSchema } from '../../src/statistics/statistics.schemas.ts';
 import { createClub } from '../support/accounts.ts';
-import { ABANDONED_ON_HOLE_3, createNineHoleCourse, createPastFlights, createQueuedFlights, FIRST_TEE_TIME, getStatistics, requestStatistics, useNineHoleCourse } from '../support/statistics.ts';
+import {
+  ABANDONED_ON_HOLE_3,
+  createNineHoleCourse,
+  createPastFlights,
+  createQueuedFlights,
+  FIRST_TEE_TIME,
+  getStatistics,
+  requestStatistics,
+  useNineHoleCourse,
+} from '../support/statistics.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();

@@ -3,7 +3,15 @@ import { describe, expect, it } from 'vitest';
 
 import { interventions } from '../../src/database/schema/index.ts';
 import { createLondonCourse } from '../support/courses.ts';
-import { ABANDONED_ON_HOLE_3, createPastFlights, createPastSuspension, createQueuedFlights, FIRST_TEE_TIME, getStatistics, useNineHoleCourse } from '../support/statistics.ts';
+import {
+  ABANDONED_ON_HOLE_3,
+  createPastFlights,
+  createPastSuspension,
+  createQueuedFlights,
+  FIRST_TEE_TIME,
+  getStatistics,
+  useNineHoleCourse,
+} from '../support/statistics.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();

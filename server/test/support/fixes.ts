@@ -15,7 +15,11 @@ export const FIRST_FAIRWAY = movePoint(FIRST_TEE, 150, 0);
 export async function createWaitingFlight(server) {
   const course = await createCourse(server);
   const golfer = await createUser(server);
-  return { course, golfer, flight: await createFlight(server, course, [golfer], { teeTime: TEE_TIME }) };
+  return {
+    course,
+    golfer,
+    flight: await createFlight(server, course, [golfer], { teeTime: TEE_TIME }),
+  };
 }
 
 /** A fix `seconds` after `TEE_TIME`. */
@@ -31,6 +35,10 @@ export async function startFlight(golfer, flight) {
 
 /** The time of each stored fix, in seconds after `TEE_TIME`. */
 export async function listStoredSeconds(server, flight) {
-  const rows = await server.database.select().from(fixes).where(eq(fixes.flightId, flight.id)).orderBy(fixes.bucket);
+  const rows = await server.database
+    .select()
+    .from(fixes)
+    .where(eq(fixes.flightId, flight.id))
+    .orderBy(fixes.bucket);
   return rows.map((row) => (row.recordedAt - TEE_TIME) / MS_PER_SECOND);
 }

@@ -17,7 +17,10 @@ import { EntriesService } from './entries.service.ts';
 
 @Controller()
 export class EntriesController {
-  constructor(private readonly codeLookup: CodeLookupService, private readonly entries: EntriesService) {}
+  constructor(
+    private readonly codeLookup: CodeLookupService,
+    private readonly entries: EntriesService,
+  ) {}
 
   /** A POST, so that the code stays out of URLs and proxy logs. */
   @Post('codes/lookup')

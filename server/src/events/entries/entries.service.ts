@@ -97,5 +97,4 @@ export class EntriesService {
     ]);
     return id;
   }
-
 }

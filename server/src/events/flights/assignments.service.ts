@@ -9,7 +9,11 @@ import { releaseUserDevice } from '../../flights/primaryDevice.ts';
 import { buildRoundValues } from '../../flights/roundValues.ts';
 import { RealtimeService } from '../../realtime/realtime.service.ts';
 import type { EventContext } from '../eventEditor.ts';
-import { getParticipant, requireFlightCapacity, requireNoScores } from '../participants/participantChecks.ts';
+import {
+  getParticipant,
+  requireFlightCapacity,
+  requireNoScores,
+} from '../participants/participantChecks.ts';
 import {
   ParticipantsRepository,
   type StoredParticipant,

@@ -1,4 +1,10 @@
-import type { CardHole, FairwayResult, ParticipantStatus, Rank, ScoreStatus } from '@fairpace/domain';
+import type {
+  CardHole,
+  FairwayResult,
+  ParticipantStatus,
+  Rank,
+  ScoreStatus,
+} from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 
@@ -61,10 +67,15 @@ export class LeaderboardRepository {
       .where(eq(eventParticipants.eventId, eventId));
   }
 
-  async updateFrozenRanks(eventId: string, ranksByParticipantId: Record<string, Rank>): Promise<void> {
+  async updateFrozenRanks(
+    eventId: string,
+    ranksByParticipantId: Record<string, Rank>,
+  ): Promise<void> {
     await this.database.client
       .update(eventParticipants)
-      .set({ frozenRank: sql`${JSON.stringify(ranksByParticipantId)}::jsonb -> ${eventParticipants.id}::text` })
+      .set({
+        frozenRank: sql`${JSON.stringify(ranksByParticipantId)}::jsonb -> ${eventParticipants.id}::text`,
+      })
       .where(eq(eventParticipants.eventId, eventId));
   }
 }

@@ -97,10 +97,10 @@ export class LeaderboardService {
   async freezeRanks(eventId: string): Promise<void> {
     const { event, rows } = await this.readStandings(eventId);
     if (event.status !== 'closed') return;
-    const entries = rows.map(({ participantId, position, isTied, isDecidedByCountback }) => [
-      participantId,
-      { position, isTied, isDecidedByCountback },
-    ] as const);
+    const entries = rows.map(
+      ({ participantId, position, isTied, isDecidedByCountback }) =>
+        [participantId, { position, isTied, isDecidedByCountback }] as const,
+    );
     await this.repository.updateFrozenRanks(eventId, Object.fromEntries(entries));
   }
 

@@ -48,7 +48,10 @@ function scoreCard(card: ParticipantCard, holeCount: number): ScoredCard {
 function applyFrozenRanks(standings: Standing[]): Standing[] {
   return sortBy(
     standings.map((standing) => ({ ...standing, ...standing.frozenRank })),
-    [({ position }) => position ?? Infinity, ({ position, playerNumber }) => (position ? playerNumber : 0)],
+    [
+      ({ position }) => position ?? Infinity,
+      ({ position, playerNumber }) => (position ? playerNumber : 0),
+    ],
   );
 }
 

@@ -24,7 +24,9 @@ export function requireNoScores({ id, name, hasScores }: Participant): void {
 
 export function requireFlightCapacity(participants: Participant[]): void {
   const limit = MAX_PLAYERS_PER_FLIGHT;
-  const flightIds = participants.filter(isActiveParticipant).flatMap(({ flightId }) => flightId ?? []);
+  const flightIds = participants
+    .filter(isActiveParticipant)
+    .flatMap(({ flightId }) => flightId ?? []);
   for (const [flightId, playerCount] of Object.entries(countBy(flightIds, String))) {
     if (playerCount <= limit) continue;
     throw new ApiError(

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, gt, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
 
-import { Database } from '../../database/database.ts';
+import { Database, type DrizzleClient, type PreparableQuery } from '../../database/database.ts';
 import { eventParticipants, rounds, scoreEntries, users } from '../../database/schema/index.ts';
 import { pickExcludedColumns } from '../../database/upserts.ts';
 import type { Participant } from './participants.schemas.ts';
@@ -12,37 +12,44 @@ export interface StoredParticipant extends Participant {
 
 const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
 
+function selectParticipants(client: DrizzleClient): PreparableQuery<StoredParticipant[]> {
+  // For `exists`, PostgreSQL can choose to hash the entries of every round.
+  const recordedEntryCount = client.$count(
+    scoreEntries,
+    and(
+      eq(scoreEntries.roundId, rounds.id),
+      or(ne(scoreEntries.status, 'unscored'), isNotNull(scoreEntries.fairway)),
+    ),
+  );
+  return client
+    .select({
+      ...getTableColumns(eventParticipants),
+      flightId: rounds.flightId,
+      roundId: rounds.id,
+      playingHandicap: rounds.playingHandicap,
+      teeSetName: rounds.teeSetName,
+      userId: rounds.userId,
+      accountName: users.displayName,
+      hasScores: gt(recordedEntryCount, 0).mapWith(Boolean),
+    })
+    .from(eventParticipants)
+    .leftJoin(rounds, eq(rounds.participantId, eventParticipants.id))
+    .leftJoin(users, eq(users.id, rounds.userId))
+    .where(eq(eventParticipants.eventId, sql.placeholder('eventId')))
+    .orderBy(eventParticipants.playerNumber);
+}
+
 @Injectable()
 export class ParticipantsRepository {
   constructor(private readonly database: Database) {}
 
   /** Sorted by name. */
   async listParticipants(eventId: string): Promise<StoredParticipant[]> {
-    const { client } = this.database;
-    // For `exists`, PostgreSQL can choose to hash the entries of every round.
-    const recordedEntryCount = client.$count(
-      scoreEntries,
-      and(
-        eq(scoreEntries.roundId, rounds.id),
-        or(ne(scoreEntries.status, 'unscored'), isNotNull(scoreEntries.fairway)),
-      ),
+    const participants = await this.database.runPreparedQuery(
+      'select_participants',
+      { eventId },
+      selectParticipants,
     );
-    const participants = await client
-      .select({
-        ...getTableColumns(eventParticipants),
-        flightId: rounds.flightId,
-        roundId: rounds.id,
-        playingHandicap: rounds.playingHandicap,
-        teeSetName: rounds.teeSetName,
-        userId: rounds.userId,
-        accountName: users.displayName,
-        hasScores: gt(recordedEntryCount, 0).mapWith(Boolean),
-      })
-      .from(eventParticipants)
-      .leftJoin(rounds, eq(rounds.participantId, eventParticipants.id))
-      .leftJoin(users, eq(users.id, rounds.userId))
-      .where(eq(eventParticipants.eventId, eventId))
-      .orderBy(eventParticipants.playerNumber);
     return participants.sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
   }
 

@@ -1,9 +1,24 @@
 import { compact, isEqual } from 'es-toolkit';
 
 import type { PublishedCourse } from '../../courses/courses.schemas.ts';
-import { type CellResult, parseEmail, parseHandicap, parseName, parseStartHole, parseTeeSet, parseTeeTime } from './parseCells.ts';
+import {
+  type CellResult,
+  parseEmail,
+  parseHandicap,
+  parseName,
+  parseStartHole,
+  parseTeeSet,
+  parseTeeTime,
+} from './parseCells.ts';
 import { resolveShotgunStarts } from './shotgunStarts.ts';
-import type { ColumnName, Columns, RowProblem, StartListEntry, StartListRequest, TableRow } from './startList.schemas.ts';
+import type {
+  ColumnName,
+  Columns,
+  RowProblem,
+  StartListEntry,
+  StartListRequest,
+  TableRow,
+} from './startList.schemas.ts';
 
 type CourseSettings = Pick<PublishedCourse, 'holeCount' | 'teeSets' | 'teeIntervalMin'>;
 

@@ -1,5 +1,6 @@
 import {
-  isActiveParticipant, MAX_PARTICIPANTS_PER_EVENT,
+  isActiveParticipant,
+  MAX_PARTICIPANTS_PER_EVENT,
   MAX_PLAYERS_PER_FLIGHT,
   type StartSlot,
 } from '@fairpace/domain';
@@ -76,10 +77,15 @@ function addFlightSizeProblems(
   target: ImportTarget,
 ): PlannedEntry[] {
   const keptFlights = compact(
-    keptParticipants.filter(isActiveParticipant).map((participant) => findFlight(target, participant)),
+    keptParticipants
+      .filter(isActiveParticipant)
+      .map((participant) => findFlight(target, participant)),
   );
   const keptCounts = countBy(keptFlights, getSlotKey);
-  const entryCounts = countBy(entries.filter(({ participant }) => !participant || isActiveParticipant(participant)), (entry) => entry.slotKey ?? '');
+  const entryCounts = countBy(
+    entries.filter(({ participant }) => !participant || isActiveParticipant(participant)),
+    (entry) => entry.slotKey ?? '',
+  );
 
   return entries.map((entry) => {
     if (!entry.newSlot || !entry.slotKey) return entry;
