@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -61,7 +61,9 @@ export default function LiveCourse({
   const summaries = summarizeFlights(live, now);
   const filter = getFlightFilter(params.filter);
   const slowFlights = NEEDS_MARSHAL_FILTER.selectFlights(summaries);
-  const selectedSummary = summaries.find(({ flight }) => flight.id === params.flightId);
+  // Mounting the panel within the click would block the main thread for over 100 ms.
+  const panelFlightId = useDeferredValue(params.flightId);
+  const selectedSummary = summaries.find(({ flight }) => flight.id === panelFlightId);
   const suspension = findActiveSuspension(live);
   const isCompact = breakpoint === 'compact';
   const showsMapOnly = params.view === 'map';
