@@ -22,18 +22,20 @@ interface ToastProps {
 
 const SHORT_TIMEOUT_MS = 3500;
 const LONG_TIMEOUT_MS = 8000;
+/** Keeps the toast above a bar at the bottom of the page. */
+const ACTION_BAR_CLEARANCE = 104;
 
 /**
- * Shown at the top, where neither the keyboard nor the hill footer covers it. On a wide screen it
- * is at the bottom, because the page's actions are at the top.
+ * Shown at the top, where neither the keyboard nor the hill footer covers it. On a wider screen it
+ * is at the bottom, because the page's title and actions are at the top.
  */
 export default function Toast({ toast, onDismiss }: ToastProps): ReactElement {
   const { colors, shadows, tones } = useAppTheme();
   const insets = useSafeAreaInsets();
   const position =
-    useBreakpoint() === 'expanded'
-      ? { bottom: insets.bottom + spacing.xxl }
-      : { top: insets.top + spacing.md };
+    useBreakpoint() === 'compact'
+      ? { top: insets.top + spacing.md }
+      : { bottom: insets.bottom + ACTION_BAR_CLEARANCE };
   const { message, isError, action, icon = isError ? 'alert-circle' : 'check-circle' } = toast;
   const backgroundColor = isError ? tones.behind.solid : colors.inverseSurface;
   const textColor = isError ? tones.behind.onSolid : colors.inverseOnSurface;
