@@ -1,4 +1,10 @@
-import { formatCount, getInitials, joinDetails } from './text';
+import { compareNames, formatCount, getInitials, joinDetails } from './text';
+
+it('sorts numbers in names by value', () => {
+  const players = [{ name: 'Guest 10' }, { name: 'Guest 2' }];
+
+  expect(players.sort(compareNames)).toEqual([{ name: 'Guest 2' }, { name: 'Guest 10' }]);
+});
 
 it.each([
   [0, '0 flights'],

@@ -1,5 +1,12 @@
 import { formatNumber } from './numbers';
 
+const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
+
+/** Alphabetical order, with "Guest 2" before "Guest 10". */
+export function compareNames(first: { name: string }, second: { name: string }): number {
+  return NAME_COLLATOR.compare(first.name, second.name);
+}
+
 /** "1 flight", "1,284 flights". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;

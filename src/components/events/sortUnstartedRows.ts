@@ -1,6 +1,5 @@
 import type { ClubhouseRow } from '@/api/generated';
-
-const NAME_COLLATOR = new Intl.Collator();
+import { compareNames } from '@/utils';
 
 function isUnstarted({ status, thru }: ClubhouseRow): boolean {
   return status === 'active' && thru === 0;
@@ -11,8 +10,6 @@ function isUnstarted({ status, thru }: ClubhouseRow): boolean {
  * orders them by player number, which is random so that it reveals no name to other flights.
  */
 export function sortUnstartedRows<Row extends ClubhouseRow>(rows: Row[]): Row[] {
-  const unstartedRows = rows
-    .filter(isUnstarted)
-    .sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
+  const unstartedRows = rows.filter(isUnstarted).sort(compareNames);
   return rows.map((row) => (isUnstarted(row) ? (unstartedRows.shift() ?? row) : row));
 }

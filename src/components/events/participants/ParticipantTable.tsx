@@ -15,7 +15,7 @@ import {
   useBreakpoint,
 } from '@/components/common';
 import { spacing } from '@/theme';
-import { formatNumber, joinDetails, MISSING_VALUE } from '@/utils';
+import { compareNames, formatNumber, joinDetails, MISSING_VALUE } from '@/utils';
 
 import { listParticipants } from '../flights/startSheet';
 import NoMatchView from '../NoMatchView';
@@ -53,7 +53,7 @@ export default function ParticipantTable({
   const flightsById = keyBy(sheet.flights, ({ id }) => id);
   const participants = listParticipants(sheet)
     .filter(({ name, email }) => matchesSearch(`${name} ${email ?? ''}`, searchText))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort(compareNames);
 
   function formatFlight({ flightId }: Participant): string | undefined {
     const flight = flightsById[flightId ?? ''];

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { compareNames } from '@/utils';
+
 import type { PrintJob } from '../types';
 import PrintedTable from './PrintedTable';
 
 export default function PrintedPlayerList({ title, subtitle, flights }: PrintJob): ReactElement {
   const rows = flights
     .flatMap((flight) => flight.players.map((player) => ({ flight, player })))
-    .sort((first, second) => first.player.name.localeCompare(second.player.name));
+    .sort((first, second) => compareNames(first.player, second.player));
 
   return (
     <PrintedTable
