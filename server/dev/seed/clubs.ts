@@ -70,7 +70,7 @@ async function seedFlags(app: INestApplicationContext, course: PublishedCourse):
   );
 }
 
-/** A club with one published course, its daily flags, a login for each role and the simulator's golfers. */
+/** A club with one published course, its daily flags and a login for each role. */
 export async function seedClub(
   app: INestApplicationContext,
   { name, course, logins }: DemoClub,
@@ -89,8 +89,6 @@ export async function seedClub(
   const { id, revision, isPublished } = await setup.publishCourse(draft.id, draft.revision);
   const publishedCourse = { ...course, id, clubId, revision, isPublished };
   await seedFlags(app, publishedCourse);
-  for (const accountIndex of range(ACCOUNT_COUNT))
-    await seedUser(app, createSimulatedLogin(course.name, accountIndex));
 
   return {
     course: publishedCourse,
@@ -99,4 +97,12 @@ export async function seedClub(
     adminId: await seedStaff('admin'),
     organiserId: await seedStaff('organiser'),
   };
+}
+
+export async function seedSimulatedGolfers(
+  app: INestApplicationContext,
+  courseName: string,
+): Promise<void> {
+  for (const accountIndex of range(ACCOUNT_COUNT))
+    await seedUser(app, createSimulatedLogin(courseName, accountIndex));
 }

@@ -5,7 +5,7 @@ import { Database } from '#server/database/database';
 import { clubs, users } from '#server/database/schema/index';
 
 import { createHeronLakesCourse, createSaltmarshLinksCourse } from '../demoCourses/index.ts';
-import { seedClub } from './clubs.ts';
+import { seedClub, seedSimulatedGolfers } from './clubs.ts';
 import { seedEvents } from './events.ts';
 import { seedHistory } from './history.ts';
 import { DEMO_LOGINS } from './logins.ts';
@@ -22,6 +22,8 @@ async function seedDemoData(app: INestApplicationContext): Promise<void> {
     course: createSaltmarshLinksCourse(),
     logins: DEMO_LOGINS.saltmarshLinks,
   });
+  await seedSimulatedGolfers(app, heronLakes.course.name);
+  await seedSimulatedGolfers(app, saltmarshLinks.course.name);
   await seedHistory(app, heronLakes);
   await seedHistory(app, saltmarshLinks);
   await seedClubSponsor(app, heronLakes.course.clubId);
