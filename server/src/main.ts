@@ -4,7 +4,6 @@ import { Logger } from '@nestjs/common';
 import { runCommand } from './commands/runCommand.ts';
 import { parseServerConfig } from './config/serverConfig.ts';
 import { createApp } from './createApp.ts';
-import { WorkerPool } from './workers/workerPool.ts';
 
 const SHUTDOWN_SIGNALS = ['SIGTERM', 'SIGINT'];
 const SHUTDOWN_TIMEOUT_MS = 15 * MS_PER_SECOND;
@@ -20,7 +19,6 @@ function startShutdownTimeout(): void {
 await runCommand(async () => {
   const config = parseServerConfig(process.env);
   const app = await createApp(config);
-  await app.get(WorkerPool).preloadParsers();
   await app.listen(config.PORT, config.HOST);
   // Enabled after the start, because a shutdown that overlaps the start never completes.
   app.enableShutdownHooks(SHUTDOWN_SIGNALS, { useProcessExit: true });

@@ -14,11 +14,6 @@ export type ParseOutcome<Result> =
 
 type ParserModule = Record<string, (content: Buffer, options: unknown) => unknown>;
 
-export async function loadParsers(): Promise<void> {
-  await import('../courses/import/previewCourseFile.ts');
-  await import('../events/startList/readStartListFile.ts');
-}
-
 /** The entry point of a worker thread. */
 export default async function runParseTask(task: ParseTask): Promise<ParseOutcome<unknown>> {
   const exportName = path.basename(task.modulePath);

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { MS_PER_SECOND } from '@fairpace/domain';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@fairpace/domain';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { Piscina } from 'piscina';
 
@@ -12,6 +12,8 @@ const MAX_HEAP_MEGABYTES = 512;
 /** With the default of 48, collecting garbage takes a third of a large file's time. */
 const YOUNG_GENERATION_MEGABYTES = 192;
 const TASK_TIMEOUT_MS = 30 * MS_PER_SECOND;
+/** An idle thread holds over 50 MB, and most processes parse no file for days. */
+const IDLE_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 
 /** Threads run the compiled output, also when the main thread runs the source. */
 const WORKER_PATH = path.join(import.meta.dirname, '../../dist/workers/runParseTask.js');
@@ -33,13 +35,13 @@ function convertLimitError(error: NodeJS.ErrnoException): Error {
 /** Parses uploaded files off the main thread, so that a large file stalls no other request. */
 @Injectable()
 export class WorkerPool implements OnApplicationShutdown {
-  private readonly pool = new Piscina<ParseTask | undefined, ParseOutcome<unknown>>({
+  private readonly pool = new Piscina<ParseTask, ParseOutcome<unknown>>({
     filename: WORKER_PATH,
     // An inherited module loader would load a second ApiError class, and slow the start.
     execArgv: [],
     minThreads: 0,
     maxThreads: MAX_THREADS,
-    idleTimeout: Infinity,
+    idleTimeout: IDLE_TIMEOUT_MS,
     // An idle thread that blocks in Atomics.wait never collects the garbage of its last file.
     atomics: 'disabled',
     resourceLimits: {
@@ -47,11 +49,6 @@ export class WorkerPool implements OnApplicationShutdown {
       maxYoungGenerationSizeMb: YOUNG_GENERATION_MEGABYTES,
     },
   });
-
-  /** Starts a thread ahead of the first upload. Its modules load as slowly as a 2 MB file parses. */
-  async preloadParsers(): Promise<void> {
-    await this.pool.run(undefined, { name: 'loadParsers' });
-  }
 
   /**
    * Calls the function that is named like its module, with `content` and `options`.
