@@ -8,6 +8,8 @@ import { useClockStore } from '@/stores/clockStore';
 import { MOCK_COURSE } from '../../dev/mock-server/handlers/courses';
 import { createMockFlight, flightRecords } from '../../dev/mock-server/handlers/flights';
 import { fixRecords } from '../../dev/mock-server/handlers/fixes';
+import { scoreRecords } from '../../dev/mock-server/handlers/scores';
+import { setOffline } from './mockApi';
 import { createTestServices, restartProcess, signIn, startRound } from './testServices';
 
 // Drives the round runtime with no component mounted. The clock moves only by `advanceClock`.
@@ -78,4 +80,13 @@ export async function playHole(phone, holeNumber) {
 
 export function listUploadedFixes() {
   return fixRecords.batches.flatMap(({ fixes }) => fixes);
+}
+
+export async function restoreConnection(phone) {
+  setOffline(false);
+  await phone.client.synchronize();
+}
+
+export function listScoredHoles() {
+  return scoreRecords.edits.map(({ holeNumber }) => holeNumber);
 }
