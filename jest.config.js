@@ -48,10 +48,12 @@ function createProject(platform, testMatch) {
 module.exports = {
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
-    // Only components and device adapters can differ between the platforms.
+    // The golfer's screens, and the shared components and adapters that hold all platform branches.
     createProject('android', [
-      '**/*.test.tsx',
-      '**/services/{location,notifications,storage}/*.test.ts',
+      '**/src/{navigation,theme,screens/golfer}/**/*.test.tsx',
+      '**/src/components/{common,forms,map}/**/*.test.tsx',
+      '**/src/services/map/**/*.test.tsx',
+      '**/src/services/{location,notifications,storage}/*.test.ts',
     ]),
   ],
   // With a cold cache, the first test of a file also compiles the React Native modules that it uses.
