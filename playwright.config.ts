@@ -5,7 +5,7 @@ import which from 'which';
 
 import { PORTS, TARGETS_DEVELOPMENT } from './e2e/support/environment';
 
-const MAX_WORKER_COUNT = 3;
+const MAX_WORKER_COUNT = 4;
 
 const WEB_SERVERS = [
   {

@@ -4,7 +4,10 @@ import { expect } from './support/fixtures';
 import { defineSceneTests } from './support/scenes';
 
 defineSceneTests(async (page, name) => {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
 
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
