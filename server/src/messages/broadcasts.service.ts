@@ -54,15 +54,25 @@ export class BroadcastsService {
     return { ...overview, flights };
   }
 
-  sendBroadcast(
+  async sendBroadcast(
+    scope: BroadcastScope,
+    fromUserId: string,
+    request: BroadcastRequest,
+  ): Promise<BroadcastResult> {
+    const { flights } = await this.getRecipients(scope);
+    return this.sendToFlights(scope, fromUserId, request, flights);
+  }
+
+  /** For a caller that already has the result of `getRecipients`. */
+  sendToFlights(
     scope: BroadcastScope,
     fromUserId: string,
     { id, ...content }: BroadcastRequest & { template?: string },
+    flights: { id: string }[],
   ): Promise<BroadcastResult> {
-    return this.sendBroadcastOnce({ id, scope, fromUserId }, async () => {
-      const { flights } = await this.getRecipients(scope);
-      return flights.map((flight) => ({ ...content, flightId: flight.id }));
-    });
+    return this.sendBroadcastOnce({ id, scope, fromUserId }, () =>
+      flights.map((flight) => ({ ...content, flightId: flight.id })),
+    );
   }
 
   delayWaitingFlights(
@@ -80,7 +90,7 @@ export class BroadcastsService {
   /** Runs `createContents`, with its side effects, only for an `id` that is new. */
   private sendBroadcastOnce(
     { id, scope, fromUserId }: Broadcast,
-    createContents: () => Promise<MessageContent[]>,
+    createContents: () => MessageContent[] | Promise<MessageContent[]>,
   ): Promise<BroadcastResult> {
     return this.database.runInTransaction(async () => {
       if (!(await this.repository.insertBroadcast(id))) return this.repository.getResult(id);

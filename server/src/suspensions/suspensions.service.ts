@@ -105,10 +105,10 @@ export class SuspensionsService {
     staffId: string,
     message: BroadcastRequest & { template: string },
   ): Promise<void> {
-    await this.broadcasts.sendBroadcast({ courseId }, staffId, message);
+    const { flights } = await this.broadcasts.getRecipients({ courseId });
+    await this.broadcasts.sendToFlights({ courseId }, staffId, message, flights);
 
     const { clubId } = await this.courses.getPublishedCourse(courseId);
-    const { flights } = await this.broadcasts.getRecipients({ courseId });
     const eventIds = uniq(compact(flights.map((flight) => flight.eventId)));
     const eventRooms = eventIds.map((eventId): Room => `event:${eventId}`);
     this.realtime.emitEvent(
