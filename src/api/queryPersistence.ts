@@ -12,16 +12,17 @@ import {
 } from '@/services/storage/storage';
 import { getSessionUserId } from '@/stores/sessionStore';
 
+import { isQueuedFlag } from './flagMutation';
+
 const CACHE_NAME = 'query-cache';
+const ERROR_KEYS = ['error', 'failureReason', 'fetchFailureReason'];
 
 /** Spread into a query's options to keep its data on the device, for a start without signal. */
 export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
 
 /** Omits errors: an Axios error serializes its request, whose headers hold the session token. */
 function serializeCache(cache: PersistedClient): string {
-  return JSON.stringify(cache, (key, value: unknown) =>
-    key === 'error' || key === 'fetchFailureReason' ? null : value,
-  );
+  return JSON.stringify(cache, (key, value: unknown) => (ERROR_KEYS.includes(key) ? null : value));
 }
 
 export function createQueryPersistOptions(
@@ -46,6 +47,7 @@ export function createQueryPersistOptions(
     // A restored query that no screen has used yet would otherwise be dropped after 5 minutes.
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     dehydrateOptions: {
+      shouldDehydrateMutation: isQueuedFlag,
       shouldDehydrateQuery: (query) =>
         query.meta?.isPersisted === true && query.state.data !== undefined,
     },

@@ -1,14 +1,16 @@
 import type { LatLng } from '@fairpace/domain';
 import {
+  type MutationState,
   useMutation,
-  type UseMutationResult,
+  useMutationState,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { type DailyFlags, setFlags } from '@/api/generated';
-import { getFlagsOptions, getFlagsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import { FLAG_MUTATION_KEY, type FlagChange } from '@/api/flagMutation';
+import type { DailyFlags } from '@/api/generated';
+import { getFlagsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
 
 import { useCourseChanges } from './useCourseChanges';
@@ -23,25 +25,21 @@ export function useFlags(courseId: string, date: string): UseQueryResult<DailyFl
   return useQuery(options);
 }
 
-/** The variable is the flag's position, or null to clear it. */
-export function useSetFlag(
-  courseId: string,
-  date: string,
-  holeNumber: number,
-): UseMutationResult<DailyFlags, Error, LatLng | null> {
-  const queryClient = useQueryClient();
-  const request = { path: { courseId }, query: { date } };
-  const queryKey = getFlagsQueryKey(request);
-  return useMutation({
-    // Mutations of one scope run in series, so the last click is the last write.
-    scope: { id: `flags:${courseId}` },
-    // A flag that is set on a green without a signal is sent when the connection returns.
-    networkMode: 'online',
-    mutationFn: async (point: LatLng | null) =>
-      (await setFlags({ ...request, body: { flags: [{ holeNumber, point }] } })).data,
-    onSuccess: async (flags) => {
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, flags);
-    },
+interface FlagSaver {
+  /** The hole's latest change, which can be from before a restart of the app. */
+  lastChange: MutationState<DailyFlags, Error, FlagChange> | undefined;
+  /** A null `point` clears the flag. */
+  saveFlag: (point: LatLng | null) => void;
+}
+
+export function useFlagSaver(courseId: string, date: string, holeNumber: number): FlagSaver {
+  const mutationKey = [...FLAG_MUTATION_KEY, courseId, date, holeNumber];
+  const { mutate } = useMutation<DailyFlags, Error, FlagChange>({ mutationKey });
+  const changes = useMutationState<MutationState<DailyFlags, Error, FlagChange>>({
+    filters: { mutationKey },
   });
+  return {
+    lastChange: changes.at(-1),
+    saveFlag: (point) => mutate({ courseId, date, holeNumber, point }),
+  };
 }

@@ -1,3 +1,6 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { countUnsentFlags } from '@/api/flagMutation';
 import { signOut } from '@/api/generated';
 import { removePersistedQueries } from '@/api/queryPersistence';
 import { useConfirm } from '@/components/common';
@@ -9,7 +12,11 @@ import { useServices } from './useServices';
 import { useCurrentUser } from './useSession';
 import { summarizeOperations } from './useSyncStatus';
 
-function getSignOutWarning(client: RoundClient | null | undefined): string | null {
+function getSignOutWarning(
+  client: RoundClient | null | undefined,
+  unsentFlagCount: number,
+): string | null {
+  if (unsentFlagCount > 0) return 'Flags that are still waiting for a signal will be lost.';
   if (unsavedChangesStore.getState() > 0) return 'Your unsaved edits will be lost.';
   if (!client) return null;
   const pendingSummary = summarizeOperations(client.store.getState().entries);
@@ -25,10 +32,11 @@ export function useSignOut(): () => Promise<void> {
   const { session, roundRuntime } = useServices();
   const user = useCurrentUser();
   const confirm = useConfirm();
+  const queryClient = useQueryClient();
 
   async function confirmSignOut(): Promise<boolean> {
     const client = roundRuntime?.store.getState().client;
-    const message = getSignOutWarning(client);
+    const message = getSignOutWarning(client, countUnsentFlags(queryClient));
     if (!message) return true;
     return confirm({
       title: 'Sign out?',

@@ -1,6 +1,7 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
+import { resumeQueuedFlags } from '@/api/flagMutation';
 import { createQueryClient } from '@/api/queryClient';
 import { createQueryPersistOptions } from '@/api/queryPersistence';
 
@@ -16,7 +17,11 @@ export default function QueryProvider({ userId, children }: QueryProviderProps):
   useEffect(() => () => client.clear(), [client]);
 
   return (
-    <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={client}
+      persistOptions={persistOptions}
+      onSuccess={() => resumeQueuedFlags(client)}
+    >
       {children}
     </PersistQueryClientProvider>
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { FLAG_ERROR_MESSAGES } from '@/api/errorMessages/flags';
 import { getErrorMessage } from '@/api/errors';
-import { useSetFlag } from '@/hooks/useFlags';
+import { useFlagSaver } from '@/hooks/useFlags';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStaffCourse } from '@/hooks/useStaffScope';
 
@@ -20,22 +20,28 @@ interface FlagEditor {
 }
 
 export function useFlagEditor(hole: Hole, date: string, savedFlag: LatLng | null): FlagEditor {
-  const save = useSetFlag(useStaffCourse().id, date, hole.number);
+  const { lastChange, saveFlag } = useFlagSaver(useStaffCourse().id, date, hole.number);
   const [isOffGreen, setIsOffGreen] = useState(false);
-  const pendingMessage = useIsOnline() ? 'Saving…' : 'Waiting for a signal. Keep the app open.';
-  const saveErrorMessage = save.isError ? `Not saved. ${getErrorMessage(save.error)}` : undefined;
+  const isConnected = useIsOnline() && !lastChange?.failureCount;
+  const pendingMessage = isConnected ? 'Saving…' : 'Waiting for a signal. Saved on this device.';
+  const isPending = lastChange?.status === 'pending';
+  const hasFailed = lastChange?.status === 'error';
+  const lastPoint = lastChange?.variables?.point ?? null;
+  const saveErrorMessage = hasFailed
+    ? `Not saved. ${getErrorMessage(lastChange.error)}`
+    : undefined;
 
   function setFlag(point: LatLng | null): void {
     const isValid = point === null || isInsidePolygon(point, hole.greenPolygon);
     setIsOffGreen(!isValid);
-    if (isValid) save.mutate(point);
+    if (isValid) saveFlag(point);
   }
 
   return {
-    flag: save.isPending ? save.variables : savedFlag,
-    savingMessage: save.isPending ? pendingMessage : undefined,
+    flag: isPending ? lastPoint : savedFlag,
+    savingMessage: isPending ? pendingMessage : undefined,
     errorMessage: isOffGreen ? FLAG_ERROR_MESSAGES.flag_off_green : saveErrorMessage,
     setFlag,
-    retrySave: save.isError && !isOffGreen ? () => setFlag(save.variables) : undefined,
+    retrySave: hasFailed && !isOffGreen ? () => setFlag(lastPoint) : undefined,
   };
 }

@@ -1,11 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
+import { createErrorResponse } from '../../../dev/mock-server/createHandler';
+import { accountRecords } from '../../../dev/mock-server/handlers/accounts';
 import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
 import { flagRecords } from '../../../dev/mock-server/handlers/flags';
 import { mockServer } from '../../../dev/mock-server/server';
 import { setOffline } from '../../../test/support/mockApi';
-import { renderStaffScreen } from '../../../test/support/renderApp';
+import { renderStaffScreen, restartPhoneApp } from '../../../test/support/renderApp';
 import { pressControl } from '../../../test/support/userActions';
 
 const [HOLE] = MOCK_COURSE.holes;
@@ -28,6 +31,14 @@ async function setFlagAtMiddle() {
     'click',
     {},
   );
+}
+
+function readQueryCache() {
+  return AsyncStorage.getItem(`user:${accountRecords.user.id}:query-cache`);
+}
+
+function waitUntilFlagIsStored() {
+  return waitFor(async () => expect(await readQueryCache()).toContain('setFlag'));
 }
 
 it("saves the phone's position as the flag", async () => {
@@ -80,8 +91,53 @@ it('saves a flag that was set offline when the connection returns', async () => 
   expect(flagRecords.flags).toEqual([CENTRE_FLAG]);
 });
 
-it('keeps the position of a failed save for a retry', async () => {
+it('repeats a save that got no response', async () => {
   mockServer.use(http.put('*/flags', () => HttpResponse.error(), { once: true }));
+  await renderFlags();
+
+  await setFlagAtMiddle();
+
+  expect(await screen.findByText(/1 of 18 set/)).toBeOnTheScreen();
+  expect(flagRecords.flags).toEqual([CENTRE_FLAG]);
+});
+
+it('sends a flag that was set offline after a restart', async () => {
+  const services = await renderFlags();
+  await screen.findByText('No flag yet');
+  await act(async () => setOffline());
+  await setFlagAtMiddle();
+  await waitUntilFlagIsStored();
+
+  await restartPhoneApp(services, () => setOffline(false));
+
+  await waitFor(() => expect(flagRecords.flags).toEqual([CENTRE_FLAG]));
+});
+
+it('sends a flag that got no response after a restart', async () => {
+  mockServer.use(http.put('*/flags', () => HttpResponse.error()));
+  const services = await renderFlags();
+  await setFlagAtMiddle();
+  await waitUntilFlagIsStored();
+
+  await restartPhoneApp(services, () => mockServer.resetHandlers());
+
+  await waitFor(() => expect(flagRecords.flags).toEqual([CENTRE_FLAG]));
+});
+
+it('stores no session token with a flag that got no response', async () => {
+  mockServer.use(http.put('*/flags', () => HttpResponse.error()));
+  await renderFlags();
+
+  await setFlagAtMiddle();
+  await waitUntilFlagIsStored();
+
+  expect(await readQueryCache()).not.toContain('Bearer');
+});
+
+it('keeps the position of a refused save for a retry', async () => {
+  mockServer.use(
+    http.put('*/flags', () => createErrorResponse(500, 'internal_error'), { once: true }),
+  );
   await renderFlags();
   await setFlagAtMiddle();
   await screen.findByText(/^Not saved/);
