@@ -41,6 +41,7 @@ export function addMockLeaderboardRow(
     position: playerNumber,
     isTied: false,
     isDecidedByCountback: false,
+    isNetUnknown: false,
     thru: 9,
     gross: 42,
     toPar: 6,

@@ -12,6 +12,7 @@ export function createMockRankingRow(
     position: 1,
     isTied: false,
     isDecidedByCountback: false,
+    isNetUnknown: false,
     status: 'active',
     thru: 12,
     gross: 50,

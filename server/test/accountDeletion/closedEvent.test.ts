@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import Papa from 'papaparse';
 import { beforeEach, expect, it } from 'vitest';
 
 import { createCourse } from '../support/courses.ts';
@@ -63,6 +64,24 @@ it("keeps the deleted player's position without a handicap", async () => {
     handicap: null,
     playingHandicap: null,
     net: 45,
+  });
+});
+
+it("marks only the deleted player's net score as unknown", async () => {
+  await deleteAccount(annAccount);
+
+  expect((await listRows()).map((row) => row.isNetUnknown)).toEqual([true, false, false]);
+});
+
+it('exports no net score for the deleted player', async () => {
+  await deleteAccount(annAccount);
+
+  const { text } = await event.api.get(`${event.path}/results.csv`);
+
+  expect(Papa.parse(text, { header: true }).data[0]).toMatchObject({
+    Gross: '45',
+    Net: '',
+    'Net to par': '',
   });
 });
 

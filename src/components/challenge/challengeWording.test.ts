@@ -1,5 +1,5 @@
 import { createMockRankingRow } from '../../../dev/mock-server/handlers/rankings';
-import { formatChipLabel } from './challengeWording';
+import { formatChipLabel, formatRankedValue } from './challengeWording';
 
 const TOTALS = { thru: 6, toPar: 4, netToPar: -1, fairwayPoints: 4 };
 
@@ -22,5 +22,13 @@ describe('formatChipLabel', () => {
     const ranking = createRanking({ format: 'stroke', rankingBasis: 'net' }, { position: 2 });
 
     expect(formatChipLabel(TOTALS, ranking)).toBe('−1 · 2nd');
+  });
+});
+
+describe('formatRankedValue', () => {
+  it('shows no net score for an erased handicap', () => {
+    const totals = { ...TOTALS, isNetUnknown: true };
+
+    expect(formatRankedValue(totals, { format: 'stroke', rankingBasis: 'net' })).toBe('–');
   });
 });

@@ -4,7 +4,9 @@ import type { EventHeader, EventRanking, EventRankingRow } from '@/api/generated
 import { formatCount, formatOrdinal, formatScoreToPar, joinDetails, MISSING_VALUE } from '@/utils';
 import { formatPosition } from '@/utils/standings';
 
-type RankedTotals = Pick<RoundTotals, 'thru' | 'toPar' | 'netToPar' | 'fairwayPoints'>;
+type RankedTotals = Pick<RoundTotals, 'thru' | 'toPar' | 'netToPar' | 'fairwayPoints'> & {
+  isNetUnknown?: boolean;
+};
 
 /** The user's row, once it has a position or a status to show. */
 export function findOwnStanding(ranking: EventRanking | undefined): EventRankingRow | undefined {
@@ -25,7 +27,8 @@ export function formatRankedValue(
 ): string {
   if (event.format === 'fairway') return String(totals.fairwayPoints);
   if (totals.thru === 0) return MISSING_VALUE;
-  return formatScoreToPar(event.rankingBasis === 'net' ? totals.netToPar : totals.toPar);
+  if (event.rankingBasis === 'gross') return formatScoreToPar(totals.toPar);
+  return totals.isNetUnknown ? MISSING_VALUE : formatScoreToPar(totals.netToPar);
 }
 
 /** The column title of `formatRankedValue`. */

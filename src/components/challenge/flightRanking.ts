@@ -17,6 +17,7 @@ export function rankFlight(cards: PlayerCard[], ownRoundId: string): EventRankin
     isOwn: card.roundId === ownRoundId,
     status: 'active' as const,
     playingHandicap: card.playingHandicap,
+    isNetUnknown: false,
     scores: listHoleScores(card).flatMap(({ holeNumber, strokes }) =>
       strokes === null ? [] : { holeNumber, strokes },
     ),

@@ -8,6 +8,12 @@ describe('describeLeaders', () => {
     expect(describeLeaders(EVENT, [LEADER])).toBe('Jordan Vale leads with −3 net');
   });
 
+  it('gives the gross score of a leader whose handicap is erased', () => {
+    const leader = { ...LEADER, name: 'Deleted user', isNetUnknown: true, toPar: 9 };
+
+    expect(describeLeaders(EVENT, [leader])).toBe('Deleted user leads with +9 gross');
+  });
+
   it('counts joint winners', () => {
     const event = { ...EVENT, format: 'fairway', status: 'closed' };
 

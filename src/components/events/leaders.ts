@@ -7,7 +7,9 @@ export function describeRankingScore(
   row: ClubhouseRow,
 ): string {
   if (format === 'fairway') return formatCount(row.fairwayPoints, 'point');
-  return `${formatScoreToPar(rankingBasis === 'net' ? row.netToPar : row.toPar)} ${rankingBasis}`;
+  return rankingBasis === 'net' && !row.isNetUnknown
+    ? `${formatScoreToPar(row.netToPar)} net`
+    : `${formatScoreToPar(row.toPar)} gross`;
 }
 
 /** "Jordan Vale leads with 7 points". Undefined while no card is ranked. */

@@ -17,6 +17,12 @@ describe('listScoreColumns', () => {
     expect(formatRow(format, rankingBasis)).toBe(expected);
   });
 
+  it('shows no net score for an erased handicap', () => {
+    const row = { ...ROW, isNetUnknown: true };
+
+    expect(formatRow('stroke', 'net', row)).toBe('Thru F, Points 7, Gross 82, Net –, To par –');
+  });
+
   it('shows dashes instead of level par before the first score', () => {
     const row = { thru: 0, gross: 0, toPar: 0, net: 0, netToPar: 0, fairwayPoints: 0 };
 

@@ -19,14 +19,18 @@ const TITLES: Record<ScoreKey, string> = {
   fairwayPoints: 'Points',
 };
 
+function hasValue(row: ClubhouseRow, key: ScoreKey): boolean {
+  if (row.isNetUnknown && (key === 'net' || key === 'netToPar')) return false;
+  // A fairway hit earns its point before the hole has a score.
+  return row.thru > 0 || row[key] !== 0;
+}
+
 function createColumn(key: ScoreKey, priority: ScoreColumn['priority']): ScoreColumn {
   const formatScore = key === 'toPar' || key === 'netToPar' ? formatScoreToPar : String;
   return {
     title: TITLES[key],
-    // A fairway hit earns its point before the hole has a score.
-    formatValue: (row) =>
-      row.thru === 0 && row[key] === 0 ? MISSING_VALUE : formatScore(row[key]),
-    isUnderPar: (row) => row[key] < 0,
+    formatValue: (row) => (hasValue(row, key) ? formatScore(row[key]) : MISSING_VALUE),
+    isUnderPar: (row) => hasValue(row, key) && row[key] < 0,
     priority,
   };
 }

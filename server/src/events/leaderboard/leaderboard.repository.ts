@@ -1,9 +1,10 @@
-import type {
-  CardHole,
-  FairwayResult,
-  ParticipantStatus,
-  Rank,
-  ScoreStatus,
+import {
+  type CardHole,
+  DELETED_USER_NAME,
+  type FairwayResult,
+  type ParticipantStatus,
+  type Rank,
+  type ScoreStatus,
 } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
@@ -25,6 +26,7 @@ export interface ParticipantCard {
   playerNumber: number;
   name: string;
   handicap: number | null;
+  isNetUnknown: boolean;
   status: ParticipantStatus;
   frozenRank: Rank | null;
   flightId: string | null;
@@ -35,6 +37,9 @@ export interface ParticipantCard {
   holes: CardHole[] | null;
   entryTuples: EntryTuple[] | null;
 }
+
+const IS_HANDICAP_ERASED = sql<boolean>`
+  ${eventParticipants.name} = ${DELETED_USER_NAME} and ${eventParticipants.handicap} is null`;
 
 @Injectable()
 export class LeaderboardRepository {
@@ -49,6 +54,7 @@ export class LeaderboardRepository {
         playerNumber: eventParticipants.playerNumber,
         name: eventParticipants.name,
         handicap: eventParticipants.handicap,
+        isNetUnknown: IS_HANDICAP_ERASED,
         status: eventParticipants.status,
         frozenRank: eventParticipants.frozenRank,
         flightId: rounds.flightId,

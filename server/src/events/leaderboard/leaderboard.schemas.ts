@@ -16,6 +16,9 @@ const standingSchema = z.object({
   toPar: z.int(),
   net: z.int(),
   netToPar: z.int(),
+  isNetUnknown: z
+    .boolean()
+    .describe("True for a deleted account, whose net and netToPar are not the player's result"),
   fairwayPoints: z.int(),
 });
 

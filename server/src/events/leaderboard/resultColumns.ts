@@ -18,6 +18,11 @@ const TOTAL_COLUMNS = [
   ['Fairway points', 'fairwayPoints'],
 ] as const;
 
+function getTotal(standing: Standing, key: (typeof TOTAL_COLUMNS)[number][1]): number | null {
+  const isUnknown = standing.isNetUnknown && (key === 'net' || key === 'netToPar');
+  return standing.thru === 0 || isUnknown ? null : standing[key];
+}
+
 function getNote(standing: Standing): string | null {
   if (standing.status !== 'active') return UNRANKED_STATUS_NOTES[standing.status];
   if (!isCardComplete(standing)) return 'Incomplete card';
@@ -35,7 +40,7 @@ export function listResultColumns(holeCount: number): CsvColumn<Standing>[] {
     ['Holes played', (standing) => standing.thru],
     ...TOTAL_COLUMNS.map(([header, key]): CsvColumn<Standing> => [
       header,
-      (standing) => (standing.thru > 0 ? standing[key] : null),
+      (standing) => getTotal(standing, key),
     ]),
     ...range(1, holeCount + 1).map((holeNumber): CsvColumn<Standing> => [
       `Hole ${holeNumber}`,
