@@ -27,6 +27,39 @@ describe('set_hole', () => {
     ]);
   });
 
+  it('logs quick steps through holes like one jump', () => {
+    const steps = [2, 3, 4].map((holeNumber) =>
+      createInput('set_hole', 2400 + holeNumber, holeNumber),
+    );
+
+    const progress = reduceInputs([TEE_OFF, ...steps]);
+
+    expect(progress.holeLogs).toEqual(reduceInputs([TEE_OFF, steps.at(-1)]).holeLogs);
+  });
+
+  it('keeps the measured hole when a jump is corrected at once', () => {
+    const progress = reduceInputs([
+      TEE_OFF,
+      createInput('set_hole', 600, 5),
+      createInput('set_hole', 610, 2),
+    ]);
+
+    expect(progress.holeLogs).toMatchObject([
+      { holeNumber: 1, leftAt: toTimestamp(610), isEstimated: false },
+      { holeNumber: 2, leftAt: null, isEstimated: false },
+    ]);
+  });
+
+  it('keeps a skipped hole through a change right after it', () => {
+    const progress = reduceInputs([
+      TEE_OFF,
+      createInput('skip_hole', 600, 1),
+      createInput('set_hole', 610, 3),
+    ]);
+
+    expect(progress.holeLogs[0]).toMatchObject({ source: 'skipped', leftAt: toTimestamp(600) });
+  });
+
   it('moves the flight back to the original entry of a hole', () => {
     const progress = reduceInputs([
       TEE_OFF,

@@ -1,4 +1,4 @@
-import type { Timestamp } from '../time.ts';
+import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
 import { updateDetector } from './detectorState.ts';
 import {
   calculateLineDistanceMeters,
@@ -16,6 +16,9 @@ import {
 import { findHole, getCurrentIndex, listPlannedHoles } from './plannedHoles.ts';
 import type { Fix, FlightContext, FlightProgress } from './types.ts';
 
+/** No hole is played in less time. */
+const REPLACEMENT_WINDOW_MS = MS_PER_MINUTE;
+
 function ensureClockStarted(
   progress: FlightProgress,
   at: Timestamp,
@@ -26,7 +29,7 @@ function ensureClockStarted(
   return startClock(progress, { at: startedAt, source: 'manual', isEstimated: true }, context);
 }
 
-export function setHole(
+function moveToHole(
   progress: FlightProgress,
   holeIndex: number,
   at: Timestamp,
@@ -41,6 +44,38 @@ export function setHole(
   return updateDetector(started, { revert: null, recoveredFromIndex: null });
 }
 
+/** The index of the hole that a manual change left just before `at`, or null without one. */
+function findRecentOriginIndex(
+  { holeLogs, detector }: FlightProgress,
+  at: Timestamp,
+): number | null {
+  const currentLog = holeLogs.at(-1);
+  if (currentLog?.source !== 'manual' || at - currentLog.enteredAt >= REPLACEMENT_WINDOW_MS)
+    return null;
+
+  const wasPassedOver = (index: number): boolean =>
+    holeLogs[index]?.source === 'manual' && detector.estimatedEntryIndexes.includes(index);
+  let index = holeLogs.length - 2;
+  while (index > 0 && wasPassedOver(index)) index -= 1;
+  return index < 0 || holeLogs[index]?.source === 'skipped' ? null : index;
+}
+
+/** A change right after another replaces it, so stepping through holes equals one jump. */
+export function setHole(
+  progress: FlightProgress,
+  holeIndex: number,
+  at: Timestamp,
+  context: FlightContext,
+): FlightProgress {
+  const currentIndex = getCurrentIndex(progress);
+  const originIndex = findRecentOriginIndex(progress, at);
+  if (originIndex === null || holeIndex <= originIndex || holeIndex === currentIndex)
+    return moveToHole(progress, holeIndex, at, context);
+
+  const result = moveToHole(returnToHole(progress, originIndex), holeIndex, at, context);
+  return holeIndex < currentIndex ? updateDetector(result, { blockedIndex: currentIndex }) : result;
+}
+
 /** Moves the flight past `holeIndex`, unless it is there already, and marks the hole as skipped. */
 export function skipHole(
   progress: FlightProgress,
@@ -50,9 +85,9 @@ export function skipHole(
 ): FlightProgress {
   let result = progress;
   if (holeIndex >= getCurrentIndex(progress)) {
-    result = setHole(progress, holeIndex, at, context);
+    result = moveToHole(progress, holeIndex, at, context);
     result = findHole(result, context, 1)
-      ? setHole(result, holeIndex + 1, at, context)
+      ? moveToHole(result, holeIndex + 1, at, context)
       : finishFlight(result, { at, isEstimated: false });
   }
   return updateHoleLog(result, holeIndex, { source: 'skipped' });
