@@ -10,7 +10,8 @@ import MapButton from './MapButton';
 import MapFrame from './MapFrame';
 import { createPinMarkers } from './markers/FlagPin';
 import { buildFlightOverlay, type MapFlight } from './markers/flightOverlay';
-import { createHoleNumberMarkers, createPositionMarker } from './markers/pointMarkers';
+import { createHoleNumberMarkers } from './markers/holeNumberMarkers';
+import { createPositionMarker } from './markers/positionMarker';
 import { useMapState } from './useMapState';
 
 interface CourseMapProps {
@@ -79,9 +80,10 @@ export default function CourseMap({
     return showsImagery ? toOutlineLayers(courseLayers) : courseLayers;
   }, [holes, palette, showsImagery]);
   const centreLines = useMemo(() => buildCentreLines(holes, palette), [holes, palette]);
+  const { metersPerPoint } = state.visibleCamera;
   const holeNumbers = useMemo(
-    () => createHoleNumberMarkers(holes, selectedHoleNumber, theme),
-    [holes, selectedHoleNumber, theme],
+    () => createHoleNumberMarkers(holes, selectedHoleNumber, metersPerPoint, theme),
+    [holes, selectedHoleNumber, metersPerPoint, theme],
   );
   const flightOverlay = buildFlightOverlay({
     flights,

@@ -19,7 +19,7 @@ import { ATTRIBUTION_HEIGHT } from './MapAttribution';
 import MapButton from './MapButton';
 import MapFrame from './MapFrame';
 import { createFlagMarker } from './markers/FlagPin';
-import { createPositionMarker } from './markers/pointMarkers';
+import { createPositionMarker } from './markers/positionMarker';
 import { buildTargetOverlay, TARGET_SIZE } from './markers/targetOverlay';
 import { useMapState } from './useMapState';
 
