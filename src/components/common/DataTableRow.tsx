@@ -16,7 +16,7 @@ export interface DataTableColumn<Item> {
   width?: number;
   flex?: number;
   align?: 'left' | 'center' | 'right';
-  /** Keeps inputs on one line when a message below one of them makes the row taller. */
+  /** Keeps the cell level with the row's inputs when a message below one makes the row taller. */
   isTopAligned?: boolean;
   /** The column is hidden while the table is narrower than this. */
   minTableWidth?: number;
@@ -107,6 +107,6 @@ const styles = StyleSheet.create({
   },
   bodyRow: { minHeight: MIN_TOUCH_SIZE, borderTopWidth: 1 },
   denseRow: { minHeight: 28, paddingVertical: 0, borderTopWidth: 0 },
-  topAligned: { alignSelf: 'flex-start' },
+  topAligned: { alignSelf: 'flex-start', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   cellContent: { maxWidth: '100%' },
 });

@@ -33,6 +33,7 @@ function HoleCell({
         isLabelHidden
         inputMode={field === 'parTimeMin' ? 'decimal' : 'numeric'}
         placeholder={placeholder}
+        messageStyle={styles.message}
       />
       {warning !== undefined && (
         <Text role="status" variant="bodySmall" tone="warning">
@@ -48,4 +49,5 @@ export default memo(HoleCell);
 
 const styles = StyleSheet.create({
   cell: { width: 128, maxWidth: '100%' },
+  message: { paddingHorizontal: 0 },
 });

@@ -27,7 +27,13 @@ export default function HolesTable({
   const repetitions = problems.filter(({ code }) => code === 'repeated_stroke_index');
 
   const columns: DataTableColumn<HoleDraft>[] = [
-    { title: 'Hole', width: 48, variant: 'headlineSmall', renderCell: ({ number }) => number },
+    {
+      title: 'Hole',
+      width: 40,
+      isTopAligned: true,
+      variant: 'headlineSmall',
+      renderCell: ({ number }) => number,
+    },
     {
       title: 'Par',
       isTopAligned: true,
@@ -63,6 +69,7 @@ export default function HolesTable({
       align: 'right',
       variant: 'titleLarge',
       minTableWidth: 520,
+      isTopAligned: true,
       renderCell: (hole) => {
         const { lengthMeters } = calculateTotals([hole]);
         return lengthMeters > 0 ? formatDistance(lengthMeters, unit) : MISSING_VALUE;

@@ -1,5 +1,5 @@
 import { use, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 
 import { SurfaceColorContext, Text } from '@/components/common';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme, type ColorName } from '@/theme';
@@ -15,6 +15,7 @@ export interface FieldFrameProps {
   isDisabled?: boolean;
   isFocused?: boolean;
   outlineStyle?: StyleProp<ViewStyle>;
+  messageStyle?: StyleProp<TextStyle>;
   style?: StyleProp<ViewStyle>;
   /** A row that contains the control, which carries the accessible name. */
   children: ReactNode;
@@ -32,6 +33,7 @@ export default function FieldFrame({
   isDisabled = false,
   isFocused = false,
   outlineStyle,
+  messageStyle,
   style,
   children,
 }: FieldFrameProps): ReactElement {
@@ -65,7 +67,7 @@ export default function FieldFrame({
           </Text>
         </View>
       )}
-      <FieldMessage errorMessage={errorMessage} hint={hint} />
+      <FieldMessage errorMessage={errorMessage} hint={hint} style={messageStyle} />
     </View>
   );
 }

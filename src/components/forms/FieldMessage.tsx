@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
 
 import { Text } from '@/components/common';
 import { spacing } from '@/theme';
@@ -7,11 +7,13 @@ import { spacing } from '@/theme';
 interface FieldMessageProps {
   errorMessage?: string;
   hint?: string;
+  style?: StyleProp<TextStyle>;
 }
 
 export default function FieldMessage({
   errorMessage,
   hint,
+  style,
 }: FieldMessageProps): ReactElement | null {
   if (errorMessage !== undefined) {
     return (
@@ -20,7 +22,7 @@ export default function FieldMessage({
         aria-live="polite"
         variant="bodySmall"
         color="error"
-        style={styles.message}
+        style={[styles.message, style]}
       >
         {errorMessage}
       </Text>
@@ -28,7 +30,7 @@ export default function FieldMessage({
   }
   if (hint === undefined) return null;
   return (
-    <Text variant="bodySmall" color="onSurfaceVariant" style={styles.message}>
+    <Text variant="bodySmall" color="onSurfaceVariant" style={[styles.message, style]}>
       {hint}
     </Text>
   );

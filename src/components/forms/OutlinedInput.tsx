@@ -29,6 +29,7 @@ export default function OutlinedInput({
   hint,
   isDisabled = false,
   outlineStyle,
+  messageStyle,
   style,
   unit,
   button,
@@ -43,7 +44,7 @@ export default function OutlinedInput({
   const frameProps = { label, isLabelHidden, errorMessage, hint, isDisabled, outlineStyle, style };
 
   return (
-    <FieldFrame {...frameProps} isFocused={isFocused}>
+    <FieldFrame {...frameProps} messageStyle={messageStyle} isFocused={isFocused}>
       <TextInput
         aria-label={label}
         aria-invalid={errorMessage !== undefined}

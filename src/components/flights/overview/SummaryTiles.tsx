@@ -49,7 +49,7 @@ function SummaryTiles({ onNeedsMarshalPress, ...totals }: SummaryTilesProps): Re
         }
         detail={
           locatedFlightCount > 0
-            ? `${onPaceFlightCount} of ${locatedFlightCount} with a position`
+            ? `${onPaceFlightCount} of ${formatCount(locatedFlightCount, 'tracked flight')}`
             : 'no positions yet'
         }
       />
