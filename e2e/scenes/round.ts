@@ -94,6 +94,15 @@ export async function showLocationStates({ openPhone, inspect }) {
   await inspectState('hole-location-collapsed', 'Get distances');
   await getButton(page, 'Ahead').click();
   await inspectState('ahead-empty', 'Nobody in front of you');
+
+  await getButton(page, 'Hole').click();
+  await setPosition(page, movePoint(course.centre, 9000, 0));
+  await setLocationAccess(page, 'granted');
+  await expect(page.getByText('Far from the course')).toBeVisible();
+  // Offline, because a response would correct the phone's clock.
+  await setOnline(page, false);
+  await page.clock.setSystemTime(Date.now() + 11 * MS_PER_MINUTE);
+  await inspectState('hole-tracking-stopped', 'Tracking stopped');
 }
 
 export async function showManualControls({ openPhone, inspect }) {

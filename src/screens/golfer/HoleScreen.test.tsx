@@ -188,6 +188,15 @@ describe('the flight', () => {
     await waitForCommand({ type: 'set_hole', holeNumber: 5 });
   });
 
+  it('offers the summary when it is opened after its finish', async () => {
+    startFlight(20);
+    applyMockInputs([{ type: 'finish', at: Date.now() }]);
+
+    await renderRound();
+
+    expect(await screen.findByRole('button', { name: 'See summary' })).toBeOnTheScreen();
+  });
+
   it('resumes after it was abandoned', async () => {
     startFlight(70);
     applyMockInputs([{ type: 'check_timeout', at: Date.now() }]);

@@ -124,6 +124,19 @@ it('sends a flag that got no response after a restart', async () => {
   await waitFor(() => expect(flagRecords.flags).toEqual([CENTRE_FLAG]));
 });
 
+it('warns before signing out with an unsent flag', async () => {
+  await renderFlags();
+  await screen.findByText('No flag yet');
+  await act(async () => setOffline());
+  await setFlagAtMiddle();
+
+  await pressControl('Open menu');
+  await pressControl(/^Account:/);
+  await pressControl('Sign out', 'menuitem');
+
+  expect(await screen.findByText(/^Flags that are still waiting/)).toBeOnTheScreen();
+});
+
 it('stores no session token with a flag that got no response', async () => {
   mockServer.use(http.put('*/flags', () => HttpResponse.error()));
   await renderFlags();
