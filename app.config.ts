@@ -33,7 +33,7 @@ const config: ExpoConfig = {
   name: 'Fairpace',
   slug: 'fairpace',
   scheme: 'fairpace',
-  version: '1.1.0',
+  version: '1.1.1',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
