@@ -1,5 +1,4 @@
 import {
-  type CardHole,
   DELETED_USER_NAME,
   type FairwayResult,
   type ParticipantStatus,
@@ -34,7 +33,8 @@ export interface ParticipantCard {
   userId: string | null;
   teeSetName: string | null;
   playingHandicap: number | null;
-  holes: CardHole[] | null;
+  /** The JSON text of `CardHole[]`. Most cards of an event have the same. */
+  holesJson: string | null;
   entryTuples: EntryTuple[] | null;
 }
 
@@ -48,29 +48,31 @@ export class LeaderboardRepository {
   /** One row per participant: decoding a row per score would take most of the request's time. */
   listCards(eventId: string): Promise<ParticipantCard[]> {
     const { holeNumber, status, strokes, fairway, roundId } = scoreEntries;
-    return this.database.client
-      .select({
-        participantId: eventParticipants.id,
-        playerNumber: eventParticipants.playerNumber,
-        name: eventParticipants.name,
-        handicap: eventParticipants.handicap,
-        isNetUnknown: IS_HANDICAP_ERASED,
-        status: eventParticipants.status,
-        frozenRank: eventParticipants.frozenRank,
-        flightId: rounds.flightId,
-        roundId: rounds.id,
-        userId: rounds.userId,
-        teeSetName: rounds.teeSetName,
-        playingHandicap: rounds.playingHandicap,
-        holes: rounds.holes,
-        entryTuples: sql<EntryTuple[] | null>`(
+    return this.database.runPreparedQuery('select_event_cards', { eventId }, (client) =>
+      client
+        .select({
+          participantId: eventParticipants.id,
+          playerNumber: eventParticipants.playerNumber,
+          name: eventParticipants.name,
+          handicap: eventParticipants.handicap,
+          isNetUnknown: IS_HANDICAP_ERASED,
+          status: eventParticipants.status,
+          frozenRank: eventParticipants.frozenRank,
+          flightId: rounds.flightId,
+          roundId: rounds.id,
+          userId: rounds.userId,
+          teeSetName: rounds.teeSetName,
+          playingHandicap: rounds.playingHandicap,
+          holesJson: sql<string | null>`${rounds.holes}::text`,
+          entryTuples: sql<EntryTuple[] | null>`(
           select json_agg(json_build_array(${holeNumber}, ${status}, ${strokes}, ${fairway}))
           from ${scoreEntries} where ${roundId} = ${rounds.id}
         )`,
-      })
-      .from(eventParticipants)
-      .leftJoin(rounds, eq(rounds.participantId, eventParticipants.id))
-      .where(eq(eventParticipants.eventId, eventId));
+        })
+        .from(eventParticipants)
+        .leftJoin(rounds, eq(rounds.participantId, eventParticipants.id))
+        .where(eq(eventParticipants.eventId, sql.placeholder('eventId'))),
+    );
   }
 
   async updateFrozenRanks(

@@ -1,4 +1,5 @@
 import {
+  type CardHole,
   type HoleScore,
   listHoleScores,
   type Rank,
@@ -7,7 +8,7 @@ import {
   type RankingRules,
   summarizeHoles,
 } from '@fairpace/domain';
-import { sortBy } from 'es-toolkit';
+import { memoize, sortBy } from 'es-toolkit';
 
 import type { ParticipantCard } from './leaderboard.repository.ts';
 
@@ -23,7 +24,7 @@ function hasStrokes(score: HoleScore): score is HoleScore & { strokes: number } 
   return score.strokes !== null;
 }
 
-function scoreCard(card: ParticipantCard, holeCount: number): ScoredCard {
+function scoreCard(card: ParticipantCard, holes: CardHole[], holeCount: number): ScoredCard {
   const entries = (card.entryTuples ?? []).map(([holeNumber, status, strokes, fairway]) => ({
     holeNumber,
     status,
@@ -34,7 +35,7 @@ function scoreCard(card: ParticipantCard, holeCount: number): ScoredCard {
     correctedAt: null,
   }));
   const holeScores = listHoleScores({
-    holes: card.holes ?? [],
+    holes,
     playingHandicap: card.playingHandicap,
     entries,
   });
@@ -59,8 +60,10 @@ export function calculateStandings(
   cards: ParticipantCard[],
   event: RankingRules & { holeCount: number },
 ): Standing[] {
+  // The column's type is `CardHole[]`.
+  const parseHoles = memoize((json: string) => JSON.parse(json) as CardHole[]);
   const standings = rankCards(
-    cards.map((card) => scoreCard(card, event.holeCount)),
+    cards.map((card) => scoreCard(card, parseHoles(card.holesJson ?? '[]'), event.holeCount)),
     event,
   );
   return cards.some((card) => card.frozenRank) ? applyFrozenRanks(standings) : standings;
