@@ -40,11 +40,13 @@ function drawGolferScore(par: number, handicap: number, random: RandomSource): S
   return { ...drawScore(par, handicap + shift, random), fairway: score.fairway };
 }
 
+/** The random key holds no time, so that the golfer's cards are the same whenever the seed runs. */
 function drawCard(
   flight: HistoryFlight,
+  flightIndex: number,
   round: typeof rounds.$inferSelect,
 ): (typeof scoreEntries.$inferInsert)[] {
-  const random = createRandomSource('card', flight.teeTime, round.guestName ?? '');
+  const random = createRandomSource('card', flightIndex, round.guestName ?? '');
   return zip(round.holes, flight.holeLogs).map(([hole, holeLog]) => ({
     roundId: round.id,
     ...applyScoreEdit(createScoreEntry(hole.number), {
@@ -86,10 +88,10 @@ export async function insertGolferRounds(
 
   const flightIds = history.map((flight) => flight.id);
   const players = await client.select().from(rounds).where(inArray(rounds.flightId, flightIds));
-  const entries = history.flatMap((flight) =>
+  const entries = history.flatMap((flight, flightIndex) =>
     players
       .filter((round) => round.flightId === flight.id)
-      .flatMap((round) => drawCard(flight, round)),
+      .flatMap((round) => drawCard(flight, flightIndex, round)),
   );
   await insertRows(client, scoreEntries, entries);
 }

@@ -24,21 +24,26 @@ export interface ScoredFlight {
 
 type EventValues = Pick<CreateEventRequest, 'name' | 'date' | 'format'>;
 
-async function seedScores(app: INestApplicationContext, flight: ScoredFlight): Promise<void> {
+/** The random key holds no time, so that a player's card is the same whenever the seed runs. */
+async function seedScores(
+  app: INestApplicationContext,
+  eventName: string,
+  flight: ScoredFlight,
+): Promise<void> {
   const rounds = await app
     .get(EventFlightsRepository)
     .listRounds(flight.players.map(({ id }) => id));
-  const random = createRandomSource('scores', flight.teeTime);
   await app.get(ScoreEntriesRepository).upsertEntries(
-    rounds.flatMap((round) =>
-      flight.scoredHoles.map(({ hole, leftAt }) => ({
+    rounds.flatMap((round) => {
+      const random = createRandomSource('scores', eventName, round.guestName ?? '');
+      return flight.scoredHoles.map(({ hole, leftAt }) => ({
         roundId: round.id,
         ...applyScoreEdit(createScoreEntry(hole.number), {
           ...drawScore(hole.par, round.handicap ?? 0, random),
           editedAt: leftAt,
         }),
-      })),
-    ),
+      }));
+    }),
   );
 }
 
@@ -72,6 +77,6 @@ export async function seedScoredEvent(
     );
   });
   await events.setStatus(eventId, { status: 'live' });
-  for (const flight of flights) await seedScores(app, flight);
+  for (const flight of flights) await seedScores(app, values.name, flight);
   return eventId;
 }

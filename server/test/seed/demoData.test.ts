@@ -6,6 +6,13 @@ import { FlagsRepository } from '../../src/courses/flags.repository.ts';
 import { clubs } from '../../src/database/schema/index.ts';
 import { useTestServer } from '../support/testServer.ts';
 
+async function listGolferRounds({ api }) {
+  const { email } = DEMO_LOGINS.heronLakes.golfer;
+  const login = await api.post('/auth/login').send({ email, password: DEMO_PASSWORD });
+  const { body } = await api.get('/me/rounds').auth(login.body.token, { type: 'bearer' });
+  return body.rounds;
+}
+
 describe('a failed seed', () => {
   const server = useTestServer();
 
@@ -26,6 +33,18 @@ describe('two concurrent seeds', () => {
 
   it('create each club once', async () => {
     expect(await server.database.$count(clubs)).toBe(2);
+  });
+
+  it('give the golfer the same scores at any time', async () => {
+    const rounds = await listGolferRounds(server);
+
+    expect(rounds.map((round) => round.totals.gross)).toEqual([83, 83, 85, 77, 85, 89, 78, 84, 88]);
+  });
+
+  it('give the golfer a best round outside an event', async () => {
+    const rounds = await listGolferRounds(server);
+
+    expect(rounds.filter((round) => round.isPersonalBest)).toMatchObject([{ event: null }]);
   });
 
   it.each(Object.values(DEMO_LOGINS).flatMap(Object.entries))(
