@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import ErrorBoundary from '@/components/app/ErrorBoundary';
+import FlagFailureToast from '@/components/app/FlagFailureToast';
 import GestureRoot from '@/components/app/GestureRoot';
 import SessionProvider from '@/components/app/SessionProvider';
 import { FeedbackProvider } from '@/components/common';
@@ -27,6 +28,7 @@ export default function App({ services, navigator, linking }: AppProps): ReactEl
             <ErrorBoundary onError={services.crashReporter.reportError}>
               <SessionProvider>
                 <FeedbackProvider>
+                  <FlagFailureToast />
                   <ThemedNavigationContainer linking={linking}>
                     {navigator}
                   </ThemedNavigationContainer>

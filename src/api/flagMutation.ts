@@ -26,10 +26,27 @@ export function countUnsentFlags(queryClient: QueryClient): number {
   return queryClient.isMutating({ mutationKey: FLAG_MUTATION_KEY });
 }
 
+function isFlagMutation({ options }: Mutation): boolean {
+  return options.mutationKey?.[0] === FLAG_MUTATION_KEY[0];
+}
+
 /** True for a flag that waits for a connection. It is stored with the query cache. */
-export function isQueuedFlag({ options, state }: Mutation): boolean {
-  const isQueued = state.status === 'pending' && (state.isPaused || state.failureCount > 0);
-  return isQueued && options.mutationKey?.[0] === FLAG_MUTATION_KEY[0];
+export function isQueuedFlag(mutation: Mutation): boolean {
+  const { status, isPaused, failureCount } = mutation.state;
+  return isFlagMutation(mutation) && status === 'pending' && (isPaused || failureCount > 0);
+}
+
+/** Calls `listener` for each flag that fails without a further retry. Returns the unsubscriber. */
+export function subscribeToFlagFailures(
+  queryClient: QueryClient,
+  listener: (change: FlagChange, error: unknown) => void,
+): () => void {
+  return queryClient.getMutationCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'error') return;
+    // The cache does not know the type of a mutation's variables.
+    if (isFlagMutation(event.mutation))
+      listener(event.mutation.state.variables as FlagChange, event.action.error);
+  });
 }
 
 /** `resumePausedMutations` would omit a flag that was stored between two attempts. */

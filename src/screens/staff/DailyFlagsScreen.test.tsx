@@ -124,6 +124,21 @@ it('sends a flag that got no response after a restart', async () => {
   await waitFor(() => expect(flagRecords.flags).toEqual([CENTRE_FLAG]));
 });
 
+it('reports a queued flag that the server refuses after a restart', async () => {
+  const services = await renderFlags();
+  await screen.findByText('No flag yet');
+  await act(async () => setOffline());
+  await setFlagAtMiddle();
+  await waitUntilFlagIsStored();
+  mockServer.use(http.put('*/flags', () => createErrorResponse(422, 'flag_date_in_past')));
+
+  await restartPhoneApp(services, () => setOffline(false));
+
+  expect(
+    await screen.findByText(/^The flag of hole 1 could not be saved. That day is over./),
+  ).toBeOnTheScreen();
+});
+
 it('warns before signing out with an unsent flag', async () => {
   await renderFlags();
   await screen.findByText('No flag yet');
