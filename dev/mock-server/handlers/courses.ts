@@ -39,7 +39,10 @@ export const MOCK_COURSE: Api.Course & Api.CourseSummary = {
   centre: FIRST_TEE,
   timeZone: 'UTC',
   utcOffsetMinutes: 0,
-  today: new Date().toISOString().slice(0, 10),
+  // A getter, because a test file can run past midnight or replace the clock.
+  get today(): string {
+    return new Date().toISOString().slice(0, 10);
+  },
   holeCount: 18,
   par: 72,
   teeIntervalMin: 10,

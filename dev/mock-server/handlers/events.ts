@@ -33,7 +33,9 @@ export function createMockEvent(overrides: Partial<Api.EventDetail> = {}): Api.E
 export const MOCK_EVENT_SUMMARY: Api.EventRanking['event'] = {
   id: 'event-1',
   name: 'Midsummer Cup',
-  date: MOCK_COURSE.today,
+  get date(): string {
+    return MOCK_COURSE.today;
+  },
   format: 'fairway',
   rankingBasis: 'gross',
   status: 'live',

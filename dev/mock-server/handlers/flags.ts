@@ -1,10 +1,10 @@
 import { uniqBy } from 'es-toolkit';
 
 import type * as Api from '@/api/generated';
-import { toLocalDate } from '@/utils';
 
 import { createHandler } from '../createHandler';
 import { defineRecords } from '../records';
+import { MOCK_COURSE } from './courses';
 
 interface FlagRecords {
   /** Today's flags. */
@@ -14,14 +14,9 @@ interface FlagRecords {
 
 export const flagRecords = defineRecords<FlagRecords>(() => ({ flags: [], laterFlagsByDate: {} }));
 
-/** Read on each request, because a test can replace the clock. */
-function getToday(): string {
-  return toLocalDate(Date.now(), 0);
-}
-
 function getDailyFlags(query: URLSearchParams): Api.DailyFlags {
-  const date = query.get('date') ?? getToday();
-  const flags = date > getToday() ? flagRecords.laterFlagsByDate[date] : flagRecords.flags;
+  const date = query.get('date') ?? MOCK_COURSE.today;
+  const flags = date > MOCK_COURSE.today ? flagRecords.laterFlagsByDate[date] : flagRecords.flags;
   return { date, flags: flags ?? [] };
 }
 
@@ -39,7 +34,7 @@ export const flagHandlers = [
       const flags = uniqBy([...body.flags, ...storedFlags], ({ holeNumber }) => holeNumber).flatMap(
         ({ holeNumber, point }) => (point ? { holeNumber, point } : []),
       );
-      if (date > getToday()) flagRecords.laterFlagsByDate[date] = flags;
+      if (date > MOCK_COURSE.today) flagRecords.laterFlagsByDate[date] = flags;
       else flagRecords.flags = flags;
       return { date, flags };
     },
