@@ -1,5 +1,5 @@
 import { DEMO_LOGINS, signInDemoUser } from '../support/api';
-import { pressButton } from '../support/controls';
+import { chooseMenuItem, pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 
@@ -34,4 +34,8 @@ export async function showDailyFlags({ openConsole, inspect }) {
   await firstGreen.click();
   await expect(page.getByText('Waiting for a signal')).toBeVisible();
   await inspect(page, 'daily-flags-offline');
+
+  await chooseMenuItem(page, /^Account: /, 'Sign out');
+  await expect(page.getByText('Flags that are still waiting')).toBeVisible();
+  await inspect(page, 'daily-flags-sign-out');
 }

@@ -213,4 +213,8 @@ export async function showPlayAndClosing({ openConsole, inspect }) {
   }));
   await pressButton(page, 'Review');
   await inspectAfter('late-scores', 'Apply all');
+
+  await callApi(golfer, 'POST', '/me/deletion');
+  await page.reload();
+  await inspectAfter('results-deleted-player', 'Deleted user');
 }

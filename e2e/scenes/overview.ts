@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { movePoint } from '@fairpace/domain';
 import { range } from 'es-toolkit';
 
 import { callApi, createCourse, DEMO_LOGINS, signInDemoUser } from '../support/api';
@@ -29,8 +30,8 @@ const PLANS_BEHIND = [80, 64, 48, 34, 20, 6, -4].map((startedMinutesAgo, index) 
   guestCount: 3,
 }));
 
-async function openOverview(openConsole, plans) {
-  const { course, marshal } = await createCourse();
+async function openOverview(openConsole, plans, editDraft) {
+  const { course, marshal } = await createCourse(editDraft);
   const flights = await createFlightsInPlay(course, plans);
   const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
   await expect(page.getByText('Forecast round')).toBeVisible();
@@ -82,6 +83,22 @@ export async function showSixtyFlights({ openConsole, inspect }) {
   await expect(getButton(page, /^\S+ flight, /)).toHaveCount(60);
   expect(await getButton(page, / on hole /).count()).toBeLessThan(40);
   await inspect(page, 'overview-60-flights');
+}
+
+function moveTenthTeeBesideFirst(draft) {
+  const tee = movePoint(draft.holes[0].centreLine[0], 12, 90);
+  const tenthHole = draft.holes[9];
+  const centreLine = tenthHole.centreLine.with(0, tee);
+  return { ...draft, holes: draft.holes.with(9, { ...tenthHole, tee, centreLine }) };
+}
+
+export async function showCloseTees({ openConsole, inspect }) {
+  const { page } = await openOverview(
+    openConsole,
+    [{ startedMinutesAgo: 60 }],
+    moveTenthTeeBesideFirst,
+  );
+  await inspect(page, 'overview-close-tees');
 }
 
 export async function showWholeCourseActions({ openConsole, inspect }) {
