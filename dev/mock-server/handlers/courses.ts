@@ -1,6 +1,7 @@
 import { createCirclePolygon, movePoint } from '@fairpace/domain';
 
 import type * as Api from '@/api/generated';
+import { toLocalDate } from '@/utils';
 
 import { createHandler, findRecord } from '../createHandler';
 import { defineRecords } from '../records';
@@ -41,7 +42,7 @@ export const MOCK_COURSE: Api.Course & Api.CourseSummary = {
   utcOffsetMinutes: 0,
   // A getter, because a test file can run past midnight or replace the clock.
   get today(): string {
-    return new Date().toISOString().slice(0, 10);
+    return toLocalDate(Date.now(), 0);
   },
   holeCount: 18,
   par: 72,
