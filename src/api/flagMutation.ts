@@ -1,5 +1,10 @@
 import type { LatLng } from '@fairpace/domain';
-import { CancelledError, type Mutation, type QueryClient } from '@tanstack/react-query';
+import {
+  CancelledError,
+  type Mutation,
+  type MutationKey,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { isAxiosError } from 'axios';
 import { noop } from 'es-toolkit';
 
@@ -26,14 +31,18 @@ export function countUnsentFlags(queryClient: QueryClient): number {
   return queryClient.isMutating({ mutationKey: FLAG_MUTATION_KEY });
 }
 
-function isFlagMutation({ options }: Mutation): boolean {
-  return options.mutationKey?.[0] === FLAG_MUTATION_KEY[0];
+function isFlagMutationKey(mutationKey: MutationKey | undefined): boolean {
+  return mutationKey?.[0] === FLAG_MUTATION_KEY[0];
 }
 
 /** True for a flag that waits for a connection. It is stored with the query cache. */
 export function isQueuedFlag(mutation: Mutation): boolean {
   const { status, isPaused, failureCount } = mutation.state;
-  return isFlagMutation(mutation) && status === 'pending' && (isPaused || failureCount > 0);
+  return (
+    isFlagMutationKey(mutation.options.mutationKey) &&
+    status === 'pending' &&
+    (isPaused || failureCount > 0)
+  );
 }
 
 /** Calls `listener` for each flag that fails without a further retry. Returns the unsubscriber. */
@@ -44,7 +53,7 @@ export function subscribeToFlagFailures(
   return queryClient.getMutationCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'error') return;
     // The cache does not know the type of a mutation's variables.
-    if (isFlagMutation(event.mutation))
+    if (isFlagMutationKey(event.mutation.options.mutationKey))
       listener(event.mutation.state.variables as FlagChange, event.action.error);
   });
 }
