@@ -1,17 +1,25 @@
 import { get } from 'es-toolkit/compat';
 
 import { ACCOUNT_STEPS } from './accountSteps.ts';
+import { COURSE_ACTION_STEPS } from './courseActionSteps.ts';
 import { COURSE_STEPS } from './courseSteps.ts';
 import { EVENT_PREPARATION_STEPS, EVENT_RESULT_STEPS } from './eventSteps.ts';
+import { JOINING_STEPS } from './joiningSteps.ts';
+import { MESSAGE_STEPS } from './messageSteps.ts';
 import { callOperation, type OperationInput } from './operations.ts';
 import { PLAY_STEPS } from './playSteps.ts';
 import type { Scenario } from './scenario.ts';
+import { SCORE_STEPS } from './scoreSteps.ts';
 import type { Step } from './step.ts';
 
 export const SCENARIO_STEPS = [
   ...COURSE_STEPS,
   ...EVENT_PREPARATION_STEPS,
   ...PLAY_STEPS,
+  ...SCORE_STEPS,
+  ...MESSAGE_STEPS,
+  ...COURSE_ACTION_STEPS,
+  ...JOINING_STEPS,
   ...EVENT_RESULT_STEPS,
   ...ACCOUNT_STEPS,
 ];

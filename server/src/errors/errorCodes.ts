@@ -1,16 +1,16 @@
 import * as z from 'zod';
 
-import { AUTH_ERROR_STATUSES } from '../auth/auth.errors.ts';
-import { CLUBS_ERROR_STATUSES } from '../clubs/clubs.errors.ts';
-import { COURSES_ERROR_STATUSES } from '../courses/courses.errors.ts';
-import { EVENTS_ERROR_STATUSES } from '../events/events.errors.ts';
-import { FLIGHTS_ERROR_STATUSES } from '../flights/flights.errors.ts';
-import { MESSAGES_ERROR_STATUSES } from '../messages/messages.errors.ts';
-import { ROUNDS_ERROR_STATUSES } from '../rounds/rounds.errors.ts';
-import { SPONSORS_ERROR_STATUSES } from '../sponsors/sponsors.errors.ts';
-import { STATISTICS_ERROR_STATUSES } from '../statistics/statistics.errors.ts';
-import { SUSPENSIONS_ERROR_STATUSES } from '../suspensions/suspensions.errors.ts';
-import { COMMON_ERROR_STATUSES } from './common.errors.ts';
+import { AUTH_ERROR_STATUSES } from './codes/auth.errors.ts';
+import { CLUBS_ERROR_STATUSES } from './codes/clubs.errors.ts';
+import { COURSES_ERROR_STATUSES } from './codes/courses.errors.ts';
+import { EVENTS_ERROR_STATUSES } from './codes/events.errors.ts';
+import { FLIGHTS_ERROR_STATUSES } from './codes/flights.errors.ts';
+import { MESSAGES_ERROR_STATUSES } from './codes/messages.errors.ts';
+import { ROUNDS_ERROR_STATUSES } from './codes/rounds.errors.ts';
+import { SPONSORS_ERROR_STATUSES } from './codes/sponsors.errors.ts';
+import { STATISTICS_ERROR_STATUSES } from './codes/statistics.errors.ts';
+import { SUSPENSIONS_ERROR_STATUSES } from './codes/suspensions.errors.ts';
+import { COMMON_ERROR_STATUSES } from './codes/common.errors.ts';
 
 /** The HTTP status of every error code. The app maps each code to the user's words. */
 export const ERROR_STATUSES = {

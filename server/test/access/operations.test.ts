@@ -5,7 +5,8 @@ import { getPlayerPosition } from '../../dev/scenario/playSteps.ts';
 import { createStepInput, runStep, SCENARIO_STEPS } from '../../dev/scenario/runStep.ts';
 import { SessionsService } from '../../src/auth/sessions.service.ts';
 import { useTestServer } from '../support/testServer.ts';
-import { ALLOWED_CALLERS, EVERYONE, OUTSIDERS, SIGNED_IN } from './accessMatrix.ts';
+import { ALLOWED_CALLERS } from './accessMatrix.ts';
+import { EVERYONE, OUTSIDERS, SIGNED_IN } from './callerGroups.ts';
 import { createScenarioWithCallers } from './callers.ts';
 
 const SCENARIO_TIMEOUT_MS = 300_000;

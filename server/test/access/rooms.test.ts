@@ -6,7 +6,8 @@ import { runStep } from '../../dev/scenario/runStep.ts';
 import { RealtimeService } from '../../src/realtime/realtime.service.ts';
 import { connectSocket } from '../support/sockets.ts';
 import { useTestServer } from '../support/testServer.ts';
-import { ROOM_MEMBERS, SIGNED_IN } from './accessMatrix.ts';
+import { ROOM_MEMBERS } from './accessMatrix.ts';
+import { SIGNED_IN } from './callerGroups.ts';
 import { createScenarioWithCallers } from './callers.ts';
 
 const server = useTestServer();

@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+
+import { createStep } from './step.ts';
+
+export const COURSE_ACTION_STEPS = [
+  createStep('createUntrackedFlight', 'marshal', () => ({
+    body: { id: randomUUID(), playerNames: ['Mika Laine'], currentHole: 4 },
+  })),
+  createStep('sendCourseBroadcast', 'marshal', () => ({
+    body: { id: randomUUID(), body: 'Buggies on paths only' },
+  })),
+  createStep('delayCourseFlights', 'marshal', () => ({ body: { id: randomUUID(), minutes: 5 } })),
+  createStep('suspendPlay', 'marshal', ({ values }) => ({
+    body: { id: values.suspensionId, reason: 'Lightning' },
+  })),
+  createStep('getSuspensionAcknowledgements', 'marshal'),
+  createStep('acknowledgeSuspension', 'player', () => ({ body: { at: Date.now() } })),
+  createStep('resumePlay', 'marshal'),
+];

@@ -1,0 +1,16 @@
+import { ORGANISER, PLAYER, SIGNED_IN, STAFF } from '../callerGroups.ts';
+
+export default {
+  createFlight: SIGNED_IN,
+  joinFlight: SIGNED_IN,
+  leaveFlight: SIGNED_IN,
+  getActiveFlight: SIGNED_IN,
+  createUntrackedFlight: STAFF,
+  correctStartTime: STAFF,
+  uploadFixes: PLAYER,
+  claimPrimaryDevice: PLAYER,
+  addGuest: ['openPlayer'],
+  removeGuest: ['openPlayer'],
+  sendFlightCommand: [...PLAYER, ...STAFF],
+  getFlight: [...PLAYER, ...STAFF, ...ORGANISER],
+};

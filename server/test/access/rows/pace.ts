@@ -1,0 +1,7 @@
+import { ORGANISER, PLAYER, STAFF } from '../callerGroups.ts';
+
+export default {
+  getCourseLiveFlights: STAFF,
+  getEventLiveFlights: ORGANISER,
+  getFlightsAhead: PLAYER,
+};

@@ -1,0 +1,7 @@
+import { ORGANISER } from '../callerGroups.ts';
+
+export default {
+  readStartListFile: ORGANISER,
+  previewStartList: ORGANISER,
+  importStartList: ORGANISER,
+};
