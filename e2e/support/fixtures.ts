@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { watchBrowserConsole } from './browserConsole';
 import { URLS } from './environment';
+import { spreadPressTimes } from './pressTimes';
 
 export { expect };
 
@@ -31,6 +32,7 @@ export const test = base.extend({
         ...contextOptions,
       });
       contexts.push(context);
+      await context.addInitScript(spreadPressTimes);
       const page = await context.newPage();
       watchBrowserConsole(page, (problem) => consoleProblems.push(problem));
       await page.goto(url);

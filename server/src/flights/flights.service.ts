@@ -92,6 +92,15 @@ export class FlightsService {
     });
   }
 
+  /** Moves the tee times of waiting flights. `minutes` is negative for an earlier time. */
+  async moveTeeTimes(flightIds: string[], minutes: number): Promise<void> {
+    await this.database.runInTransaction(async () => {
+      await this.states.lockFlights(flightIds);
+      await this.repository.delayTeeTimes(flightIds, minutes);
+      await this.notifyChanges(flightIds);
+    });
+  }
+
   /** Call after a change to the flights' players, so that clients refetch them. */
   async markFlightsChanged(flightIds: string[]): Promise<void> {
     if (flightIds.length === 0) return;

@@ -15,6 +15,8 @@ export interface IconButtonProps {
   variant?: ButtonVariant;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Acts on both taps of a double tap. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,6 +27,7 @@ export default function IconButton({
   variant = 'text',
   isBusy = false,
   isDisabled = false,
+  isRepeatable,
   style,
 }: IconButtonProps): ReactElement {
   const { color, ...surfaceStyle } = getButtonColors(useAppTheme(), variant);
@@ -34,6 +37,7 @@ export default function IconButton({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       overlayColor={color}
       style={[styles.button, surfaceStyle, isDisabled && styles.disabled, style]}

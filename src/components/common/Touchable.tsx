@@ -11,6 +11,8 @@ import {
 
 import { useAppTheme } from '@/theme';
 
+import { useDoubleTapGuard } from './useDoubleTapGuard';
+
 interface TouchableProps extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   onPress: () => void;
   /** The colour of the hover and press overlay; normally the content's colour. */
@@ -19,6 +21,8 @@ interface TouchableProps extends Omit<PressableProps, 'children' | 'style' | 'on
   isCurrent?: boolean;
   /** False for an item of a group that a browser's arrow keys reach, and its Tab key skips. */
   isTabStop?: boolean;
+  /** For a stepper, where quick taps are meant. Any other control acts once on a double tap. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -32,11 +36,13 @@ export default function Touchable({
   overlayColor,
   isCurrent,
   isTabStop = true,
+  isRepeatable = false,
   style,
   children,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const { colors } = useAppTheme();
+  const acceptPress = useDoubleTapGuard();
   const [isHovered, setIsHovered] = useState(false);
   const containerStyle = StyleSheet.flatten<ViewStyle>([styles.container, style]);
   const overlayStyle = {
@@ -52,8 +58,8 @@ export default function Touchable({
       accessibilityState={{ selected: isCurrent }}
       // On Android, a negative `tabIndex` would also hide the control from a hardware keyboard.
       tabIndex={Platform.OS === 'web' && !isTabStop ? -1 : undefined}
-      onPress={() => {
-        onPress();
+      onPress={(event) => {
+        if (isRepeatable || acceptPress(event)) onPress();
       }}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}

@@ -19,6 +19,7 @@ export default function DateStepper({ date, today, onChange }: DateStepperProps)
       <IconButton
         variant="outlined"
         icon="chevron-left"
+        isRepeatable
         label="Previous day"
         isDisabled={date === today}
         onPress={() => onChange(addLocalDays(date, -1))}
@@ -33,6 +34,7 @@ export default function DateStepper({ date, today, onChange }: DateStepperProps)
       <IconButton
         variant="outlined"
         icon="chevron-right"
+        isRepeatable
         label="Next day"
         onPress={() => onChange(addLocalDays(date, 1))}
       />

@@ -31,6 +31,7 @@ export default function HoleStepButton({
       icon={icon}
       label={label}
       variant="onBrand"
+      isRepeatable
       isDisabled={!targetHole}
       onPress={() => targetHole && onViewHole(targetHole.number)}
     />

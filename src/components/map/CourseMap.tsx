@@ -109,8 +109,8 @@ export default function CourseMap({
       onPress={onPress}
       onMarkerPress={onFlightPress}
     >
-      <MapButton icon="plus" label="Zoom in" onPress={zoomIn} />
-      <MapButton icon="minus" label="Zoom out" onPress={zoomOut} />
+      <MapButton icon="plus" label="Zoom in" isRepeatable onPress={zoomIn} />
+      <MapButton icon="minus" label="Zoom out" isRepeatable onPress={zoomOut} />
       <MapButton
         icon="fit-to-screen-outline"
         label={selectedHoleNumber === null ? 'Show the whole course' : 'Show the whole hole'}

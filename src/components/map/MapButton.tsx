@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import IconButton, { type IconButtonProps } from '@/components/common/IconButton';
 import { useAppTheme } from '@/theme';
 
-type MapButtonProps = Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>;
+type MapButtonProps = Pick<IconButtonProps, 'icon' | 'label' | 'onPress' | 'isRepeatable'>;
 
 function MapButton(props: MapButtonProps): ReactElement {
   const { colors, shadows } = useAppTheme();

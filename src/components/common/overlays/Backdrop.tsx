@@ -3,6 +3,8 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { useAppTheme } from '@/theme';
 
+import { useDoubleTapGuard } from '../useDoubleTapGuard';
+
 interface BackdropProps {
   onPress: () => void;
   isDimmed?: boolean;
@@ -11,12 +13,15 @@ interface BackdropProps {
 /** Closes a menu on a press outside it. Render it last, so that the menu receives focus first. */
 export default function Backdrop({ onPress, isDimmed = true }: BackdropProps): ReactElement {
   const { colors } = useAppTheme();
+  const acceptPress = useDoubleTapGuard();
 
   return (
     <Pressable
       role="button"
       aria-label="Close menu"
-      onPress={onPress}
+      onPress={(event) => {
+        if (acceptPress(event)) onPress();
+      }}
       style={[
         StyleSheet.absoluteFill,
         styles.backdrop,

@@ -51,7 +51,7 @@ export default function EditorMap({ editor }: EditorMapProps): ReactElement {
       />
       {editor.canUndo && (
         <View style={styles.undo}>
-          <MapButton icon="undo" label="Undo" onPress={editor.undoEdit} />
+          <MapButton icon="undo" label="Undo" isRepeatable onPress={editor.undoEdit} />
         </View>
       )}
     </>

@@ -60,6 +60,7 @@ export default function ClubhouseFooter({
           <IconButton
             variant="onBrand"
             icon="chevron-right"
+            isRepeatable
             label="Next page"
             onPress={rotation.showNextPage}
           />

@@ -31,12 +31,14 @@ export default function ScoreSheetHeader({
       </Text>
       <IconButton
         icon="chevron-left"
+        isRepeatable
         label="Score the previous hole"
         isDisabled={!previousHole}
         onPress={() => previousHole && onHoleChange(previousHole.number)}
       />
       <IconButton
         icon="chevron-right"
+        isRepeatable
         label="Score the next hole"
         isDisabled={!nextHole}
         onPress={() => nextHole && onHoleChange(nextHole.number)}
