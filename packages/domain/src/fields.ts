@@ -6,6 +6,7 @@ import {
   MAX_MESSAGE_LENGTH,
   MAX_NAME_LENGTH,
   MAX_PASSWORD_LENGTH,
+  MAX_PLUS_HANDICAP,
   MIN_PASSWORD_LENGTH,
 } from './limits.ts';
 
@@ -19,6 +20,7 @@ const MAX_SUSPENSION_REASON_LENGTH = 200;
 const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com';
 const START_DELAY_MESSAGE = `Enter whole minutes from 1 to ${MAX_START_DELAY_MINUTES}`;
 const HANDICAP_MESSAGE = `Enter a handicap from 0 to ${MAX_HANDICAP}`;
+const LISTED_HANDICAP_MESSAGE = `Enter a handicap from +${MAX_PLUS_HANDICAP} to ${MAX_HANDICAP}`;
 
 export const emailField = z
   .string()
@@ -44,6 +46,12 @@ export const handicapField = z
   .min(0, HANDICAP_MESSAGE)
   .max(MAX_HANDICAP, HANDICAP_MESSAGE);
 
+/** A handicap on a tee sheet or start list. Unlike a profile's, it can be a plus handicap. */
+export const listedHandicapField = z
+  .number(LISTED_HANDICAP_MESSAGE)
+  .min(-MAX_PLUS_HANDICAP, LISTED_HANDICAP_MESSAGE)
+  .max(MAX_HANDICAP, LISTED_HANDICAP_MESSAGE);
+
 export const codeField = z
   .string()
   .overwrite(normalizeCode)
@@ -65,6 +73,9 @@ export const suspensionReasonField = z
   .trim()
   .min(1, 'Enter a reason')
   .max(MAX_SUSPENSION_REASON_LENGTH, `Use at most ${MAX_SUSPENSION_REASON_LENGTH} characters`);
+
+/** The name of a player whom a sheet does not name. Several players can have it. */
+export const GUEST_NAME = 'Guest';
 
 /** Replaces the name of a user who deleted their account. */
 export const DELETED_USER_NAME = 'Deleted user';

@@ -22,3 +22,5 @@ export const MAX_MESSAGE_LENGTH = 280;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 export const MAX_HANDICAP = 54;
+/** A plus handicap is a negative number: +10 is -10. */
+export const MAX_PLUS_HANDICAP = 10;

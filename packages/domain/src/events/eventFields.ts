@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { emailField, handicapField, nameField } from '../fields.ts';
+import { emailField, listedHandicapField, nameField } from '../fields.ts';
 import { MAX_PLAYERS_PER_FLIGHT } from '../limits.ts';
 import { DRAW_ORDERS, EVENT_FORMATS, RANKING_BASES, START_TYPES } from './types.ts';
 
@@ -32,7 +32,7 @@ export const eventSettingsFields = {
 export const participantFields = {
   name: nameField,
   email: emailField.nullable(),
-  handicap: handicapField.nullable(),
+  handicap: listedHandicapField.nullable(),
   /** Null selects the event's tee set. */
   teeSetId: z.string().nullable(),
 };

@@ -8,3 +8,4 @@ export * from './messages.ts';
 export * from './scores.ts';
 export * from './sponsors.ts';
 export * from './suspensions.ts';
+export * from './teeSheet.ts';

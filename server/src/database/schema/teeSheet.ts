@@ -1,0 +1,51 @@
+import {
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { clubs } from './clubs.ts';
+import { instant } from './columns.ts';
+import { flights } from './flights.ts';
+
+/** Marks a flight as a group on the club's tee sheet. */
+export const bookings = pgTable('bookings', {
+  flightId: uuid()
+    .primaryKey()
+    .references(() => flights.id, { onDelete: 'cascade' }),
+  /** The booking system's id. */
+  reference: text(),
+  /** The start in the last imported file, before delays and swaps. Null if staff added the group. */
+  listedTeeTime: instant(),
+  listedStartHole: integer(),
+});
+
+/** These are not rounds, so a golfer who joins a booking by its time alone sees no names. */
+export const bookingPlayers = pgTable(
+  'booking_players',
+  {
+    flightId: uuid()
+      .notNull()
+      .references(() => bookings.flightId, { onDelete: 'cascade' }),
+    sequenceIndex: integer().notNull(),
+    name: text().notNull(),
+    email: text(),
+    handicap: doublePrecision(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.flightId, table.sequenceIndex] }),
+    index().on(table.email),
+  ],
+);
+
+/** The code on a club's first-tee poster. */
+export const posters = pgTable('posters', {
+  clubId: uuid()
+    .primaryKey()
+    .references(() => clubs.id),
+  code: text().notNull().unique(),
+});
