@@ -5,8 +5,8 @@ import { useCallback, useMemo } from 'react';
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 import type { ActiveRound } from '@/services/round/activeRound';
 import { createRoundActions, type RoundActions } from '@/services/round/roundActions';
+import { getTrackingStatus } from '@/services/round/roundStore';
 import type { TrackingStatus } from '@/services/round/types';
-import { getTrackingStatus } from '@/stores/roundStore';
 
 import { useRoundClient, useRoundState } from './useRoundClient';
 

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import type { RoundClient } from '@/services/round/roundClient';
 import type { RoundRuntime } from '@/services/round/roundRuntime';
-import type { RoundState } from '@/stores/roundStore';
+import type { RoundState } from '@/services/round/roundStore';
 
 import { useServices } from './useServices';
 

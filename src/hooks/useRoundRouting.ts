@@ -3,7 +3,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { createRoundActions } from '@/services/round/roundActions';
-import { getTrackingStatus } from '@/stores/roundStore';
+import { getTrackingStatus } from '@/services/round/roundStore';
 
 import { useRoundRuntime } from './useRoundClient';
 

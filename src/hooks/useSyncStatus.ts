@@ -2,7 +2,7 @@ import type { Timestamp } from '@fairpace/domain';
 import { compact, uniqBy } from 'es-toolkit';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { DeadLetter, OutboxEntry } from '@/services/sync/operations';
+import type { DeadLetter, OutboxEntry } from '@/services/round/operations';
 import { formatCount } from '@/utils';
 
 import { useRoundClient, useRoundState } from './useRoundClient';

@@ -4,8 +4,8 @@ import { compact, groupBy } from 'es-toolkit';
 import { getResponseMessage } from '@/api/errors';
 import type { IconName } from '@/components/common';
 import { FAIRWAY_APPEARANCES } from '@/components/scorecard/scoreWording';
-import type { DeadLetter, OutboxEntry } from '@/services/sync/operations';
-import { isRetryable } from '@/services/sync/outbox';
+import type { DeadLetter, OutboxEntry } from '@/services/round/operations';
+import { isRetryable } from '@/services/round/outbox';
 import { formatCount } from '@/utils';
 
 export interface SyncRow {

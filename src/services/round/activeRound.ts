@@ -11,8 +11,8 @@ import { omit } from 'es-toolkit';
 
 import type { Course, FlagPosition, Flight, Hole, Suspension } from '@/api/generated';
 
-import type { Operation } from '../sync/operations';
 import { applyMessageOperations } from './messages';
+import type { Operation } from './operations';
 import type { CachedRound } from './types';
 
 /** What screens show of the open round. It omits every value that changes with each fix. */

@@ -2,7 +2,7 @@ import { sortBy, unionBy } from 'es-toolkit';
 
 import type { Message } from '@/api/generated';
 
-import type { Operation } from '../sync/operations';
+import type { Operation } from './operations';
 
 export function isUnread({ senderRole, ackAt }: Message): boolean {
   return senderRole !== 'golfer' && ackAt === null;

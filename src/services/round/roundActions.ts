@@ -3,7 +3,7 @@ import { createScoreEdit, type ScoreChanges, scoreChangesSchema } from '@fairpac
 import { claimPrimaryDevice, type Flight, getFlight, type PlayerCard } from '@/api/generated';
 import { getServerTime } from '@/stores/clockStore';
 
-import type { OperationContent } from '../sync/operations';
+import type { OperationContent } from './operations';
 import type { RoundClient } from './roundClient';
 import { getScoreEntry } from './scores';
 

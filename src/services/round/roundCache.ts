@@ -4,12 +4,12 @@ import { pickBy, union } from 'es-toolkit';
 
 import type { FixBatchResult, Flight, Message } from '@/api/generated';
 import { getServerTime } from '@/stores/clockStore';
-import { type RoundStore, updateRoundState } from '@/stores/roundStore';
 
 import type { UserStorage } from '../storage/userStorage';
-import { listFlightInputs, type Operation } from '../sync/operations';
 import { createFlightContext } from './activeRound';
 import { applyMessageOperations, mergeMessages } from './messages';
+import { listFlightInputs, type Operation } from './operations';
+import { type RoundStore, updateRoundState } from './roundStore';
 import { applyScoreOperation, mergeSavedEntry, type SavedEntry } from './scores';
 import type { CachedRound } from './types';
 

@@ -3,19 +3,19 @@ import { isAxiosError } from 'axios';
 
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 import { getServerTime } from '@/stores/clockStore';
-import type { RoundStore } from '@/stores/roundStore';
 
 import type { LocationAccessMonitor } from '../location/locationAccessMonitor';
-import { Tracker } from '../location/tracker';
-import { AlertPresenter } from '../notifications/alertPresenter';
 import type { UserStorage } from '../storage/userStorage';
-import { OperationTransport } from '../sync/operationTransport';
-import { Outbox } from '../sync/outbox';
-import { OutboxSender } from '../sync/outboxSender';
 import { isRoundExpired } from './activeRound';
+import { AlertPresenter } from './alertPresenter';
+import { OperationTransport } from './operationTransport';
+import { Outbox } from './outbox';
+import { OutboxSender } from './outboxSender';
 import { RoundCache } from './roundCache';
 import { subscribeToRoundEvents } from './roundEvents';
 import { RoundFetcher } from './roundFetcher';
+import type { RoundStore } from './roundStore';
+import { Tracker } from './tracker';
 import type { RoundServices } from './types';
 
 /** One user's round, outbox, tracker and alerts. It exists from sign-in to sign-out. */

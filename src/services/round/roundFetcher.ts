@@ -4,11 +4,11 @@ import { isEqual, Mutex } from 'es-toolkit';
 import { getErrorCode } from '@/api/errors';
 import * as api from '@/api/generated';
 import { getServerTime } from '@/stores/clockStore';
-import { getTrackingStatus, type RoundStore } from '@/stores/roundStore';
 import { toLocalDate } from '@/utils';
 
 import { runExclusive } from '../runExclusive';
 import type { RoundCache } from './roundCache';
+import { getTrackingStatus, type RoundStore } from './roundStore';
 import { mergeSavedEntry } from './scores';
 
 const ROUND_RESOURCES = ['flight', 'messages', 'scorecard', 'flags'] as const;

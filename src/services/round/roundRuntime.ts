@@ -3,7 +3,6 @@ import { Mutex } from 'es-toolkit';
 import { createStore } from 'zustand';
 
 import { addPendingRoute } from '@/stores/pendingRouteStore';
-import { createRoundStore } from '@/stores/roundStore';
 import { getSessionUserId, useSessionStore } from '@/stores/sessionStore';
 
 import { LocationAccessMonitor } from '../location/locationAccessMonitor';
@@ -11,10 +10,11 @@ import { TrackingSwitch } from '../location/trackingSwitch';
 import type { DevicePosition } from '../location/types';
 import { runExclusive } from '../runExclusive';
 import { UserStorage } from '../storage/userStorage';
-import { readOutbox } from '../sync/outbox';
 import { acknowledgeAlert } from './messageActions';
+import { readOutbox } from './outbox';
 import { readCachedRound } from './roundCache';
 import { RoundClient } from './roundClient';
+import { createRoundStore } from './roundStore';
 import type { RoundServices } from './types';
 
 interface RuntimeState {

@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 
 import type { PlayerCard, ScoreEntry } from '@/api/generated';
 
-import type { Operation } from '../sync/operations';
+import type { Operation } from './operations';
 
 /** The server's entry after a player's edit, from a response or a socket event. */
 export interface SavedEntry {

@@ -1,10 +1,13 @@
 import type { Timestamp, TrackingStopReason, TrackingTimers } from '@fairpace/domain';
 
 import type { Course, FlagPosition, Flight, Message, Scorecard } from '@/api/generated';
+import type { SocketClient } from '@/api/socketClient';
 
+import type { CrashReporter } from '../crashReports/types';
+import type { FeedbackService } from '../feedback/types';
 import type { LocationService } from '../location/types';
 import type { NotificationService } from '../notifications/types';
-import type { Services } from '../services';
+import type { SessionService } from '../session/sessionService';
 
 /** The open round as it is stored on the phone. It holds no change that is still in the outbox. */
 export interface CachedRound {
@@ -23,10 +26,11 @@ export interface CachedRound {
 
 export type TrackingStatus = 'not_started' | 'tracking' | TrackingStopReason;
 
-export interface RoundServices extends Pick<
-  Services,
-  'session' | 'socket' | 'feedback' | 'crashReporter'
-> {
+export interface RoundServices {
+  session: SessionService;
+  socket: SocketClient;
+  feedback: FeedbackService;
+  crashReporter: CrashReporter;
   location: LocationService;
   notifications: NotificationService;
 }

@@ -14,13 +14,13 @@ import { focusManager } from '@tanstack/react-query';
 import { isEqual, Mutex, round as roundNumber, sortBy } from 'es-toolkit';
 
 import { getServerTime, toServerTime } from '@/stores/clockStore';
-import { applyLocalFix, getTrackingStatus, type RoundStore } from '@/stores/roundStore';
 
-import { createFlightContext } from '../round/activeRound';
-import type { RoundCache } from '../round/roundCache';
+import type { DevicePosition } from '../location/types';
 import { runExclusive } from '../runExclusive';
-import type { Outbox } from '../sync/outbox';
-import type { DevicePosition } from './types';
+import { createFlightContext } from './activeRound';
+import type { Outbox } from './outbox';
+import type { RoundCache } from './roundCache';
+import { applyLocalFix, getTrackingStatus, type RoundStore } from './roundStore';
 
 /** About 10 cm. */
 const COORDINATE_DECIMALS = 6;

@@ -2,11 +2,10 @@ import { MS_PER_DAY, MS_PER_SECOND } from '@fairpace/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { range } from 'es-toolkit';
 
-import { createRoundStore } from '@/stores/roundStore';
-
 import { UserStorage } from '../storage/userStorage';
 import { Outbox, readOutbox } from './outbox';
 import { OutboxSender } from './outboxSender';
+import { createRoundStore } from './roundStore';
 
 const storage = new UserStorage('user-1');
 

@@ -3,12 +3,12 @@ import { focusManager } from '@tanstack/react-query';
 import { Mutex, pick } from 'es-toolkit';
 
 import * as api from '@/api/generated';
-import type { RoundStore } from '@/stores/roundStore';
 
 import type { LocationAccessMonitor } from '../location/locationAccessMonitor';
-import type { RoundCache } from '../round/roundCache';
 import { runExclusive } from '../runExclusive';
 import type { Batch, Operation, Rejection } from './operations';
+import type { RoundCache } from './roundCache';
+import type { RoundStore } from './roundStore';
 
 /** Under a minute, so that every second run of a 30 s timer or task sends one despite jitter. */
 const HEARTBEAT_INTERVAL_MS = 55 * MS_PER_SECOND;

@@ -4,7 +4,6 @@ import { waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { useClockStore } from '@/stores/clockStore';
-import { getTrackingStatus } from '@/stores/roundStore';
 
 import { fixRecords } from '../../../dev/mock-server/handlers/fixes';
 import { applyMockInputs, flightRecords } from '../../../dev/mock-server/handlers/flights';
@@ -18,6 +17,7 @@ import {
   startPhone,
   TEE_TIME,
 } from '../../../test/support/roundScenario';
+import { getTrackingStatus } from './roundStore';
 
 const FIRST_TEE = HOLES[0].tee;
 const DISTANT_POINT = movePoint(FIRST_TEE, 3000, 180);

@@ -16,8 +16,8 @@ import {
   startPhone,
   TEE_TIME,
 } from '../../../test/support/roundScenario';
-import { createFlightContext } from '../round/activeRound';
-import { applyScoreOperation } from '../round/scores';
+import { createFlightContext } from './activeRound';
+import { applyScoreOperation } from './scores';
 
 const sendRequest = axios.getAdapter(axios.defaults.adapter);
 const injectedFaults = new Set();

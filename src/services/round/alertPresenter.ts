@@ -2,13 +2,13 @@ import { focusManager } from '@tanstack/react-query';
 import { difference, Mutex } from 'es-toolkit';
 
 import type { Message } from '@/api/generated';
-import type { RoundState, RoundStore } from '@/stores/roundStore';
 
 import type { FeedbackService } from '../feedback/types';
-import { applyMessageOperations, isUnread } from '../round/messages';
-import type { RoundCache } from '../round/roundCache';
+import type { Alert, NotificationService } from '../notifications/types';
 import { runExclusive } from '../runExclusive';
-import type { Alert, NotificationService } from './types';
+import { applyMessageOperations, isUnread } from './messages';
+import type { RoundCache } from './roundCache';
+import type { RoundState, RoundStore } from './roundStore';
 
 function createMessageAlerts({ id, senderRole, body, template, skipHoleNumber }: Message): Alert[] {
   // A suspension has an alert of its own, which also reaches a flight that got no message.

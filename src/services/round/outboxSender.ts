@@ -3,11 +3,11 @@ import { Mutex, random } from 'es-toolkit';
 
 import { getErrorCode, getErrorResponse, isRejectedRequest } from '@/api/errors';
 import { getServerTime } from '@/stores/clockStore';
-import type { RoundStore } from '@/stores/roundStore';
 
 import { runExclusive } from '../runExclusive';
 import type { Batch, Rejection } from './operations';
 import type { Outbox } from './outbox';
+import type { RoundStore } from './roundStore';
 import { isOrderIndependent, selectBatch } from './selectBatch';
 
 const INITIAL_RETRY_DELAY_MS = 2 * MS_PER_SECOND;

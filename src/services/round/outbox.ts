@@ -1,10 +1,9 @@
 import { difference, dropRight, keyBy, maxBy, Mutex, partition, sortBy } from 'es-toolkit';
 
-import { type RoundState, type RoundStore, updateRoundState } from '@/stores/roundStore';
-
 import { runExclusive } from '../runExclusive';
 import type { UserStorage } from '../storage/userStorage';
 import type { Batch, DeadLetter, Operation, OutboxEntry, Rejection } from './operations';
+import { type RoundState, type RoundStore, updateRoundState } from './roundStore';
 import { isOrderIndependent } from './selectBatch';
 
 /** One value for each entry, so that no write grows with the length of the queue. */

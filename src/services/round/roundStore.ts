@@ -9,14 +9,10 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { difference } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 
-import {
-  type ActiveRound,
-  createActiveRound,
-  createFlightContext,
-} from '@/services/round/activeRound';
-import type { SavedEntry } from '@/services/round/scores';
-import type { CachedRound, TrackingStatus } from '@/services/round/types';
-import { type DeadLetter, listFlightInputs, type OutboxEntry } from '@/services/sync/operations';
+import { type ActiveRound, createActiveRound, createFlightContext } from './activeRound';
+import { type DeadLetter, listFlightInputs, type OutboxEntry } from './operations';
+import type { SavedEntry } from './scores';
+import type { CachedRound, TrackingStatus } from './types';
 
 interface StoredState {
   round: CachedRound | null;
