@@ -14,7 +14,11 @@ export const MOCK_SETUP: Api.CourseSetup = {
   revision,
   isPublished,
   isInUse: false,
-  course: omit(courseValues, ['clubName', 'par', 'today', 'utcOffsetMinutes']),
+  course: {
+    ...omit(courseValues, ['clubName', 'par', 'today', 'utcOffsetMinutes', 'conditions']),
+    holes: MOCK_COURSE.holes.map((hole) => omit(hole, ['id', 'label'])),
+  },
+  holeIds: MOCK_COURSE.holes.map((hole) => hole.id),
 };
 
 export const setupRecords = defineRecords<{

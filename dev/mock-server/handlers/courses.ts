@@ -16,6 +16,8 @@ function createHole(par: number, index: number): Api.Hole {
   const tee = movePoint(FIRST_TEE, index * HOLE_SPACING_METERS, 90);
   const greenCentre = movePoint(tee, 350 + (par - 4) * 150, 0);
   return {
+    id: `hole-${index + 1}`,
+    label: String(index + 1),
     number: index + 1,
     par,
     strokeIndex: index + 1,
@@ -47,6 +49,11 @@ export const MOCK_COURSE: Api.Course & Api.CourseSummary = {
   holeCount: 18,
   par: 72,
   teeIntervalMin: 10,
+  nines: [
+    { id: 'nine-1', name: '' },
+    { id: 'nine-2', name: '' },
+  ],
+  conditions: [],
   teeSets: [
     { id: 'yellow', name: 'Yellow', colour: 'yellow', courseRating: 71.1, slope: 129 },
     { id: 'red', name: 'Red', colour: 'red', courseRating: null, slope: null },

@@ -25,6 +25,9 @@ export function createMockFlight(overrides: Partial<Api.Flight> = {}): Api.Fligh
       holeCount: 18,
       teeSetId: TEE_SET.teeSetId,
       isShotgunStart: false,
+      groupSize: 1,
+      usesCarts: false,
+      closedHoleNumbers: [],
     },
     shotgunLabel: null,
     players: [

@@ -30,15 +30,18 @@ function createHoleLogs(holeMinutes: number[]): Api.HoleLog[] {
   const now = Date.now();
   const getEntryTime = (index: number): number =>
     now - sum(holeMinutes.slice(index)) * MS_PER_MINUTE;
-  return MOCK_COURSE.holes.slice(0, holeMinutes.length).map(({ number, parTimeMin }, index) => ({
-    holeNumber: number,
-    enteredAt: getEntryTime(index),
-    leftAt: number < holeMinutes.length ? getEntryTime(index + 1) : null,
-    parTimeMin,
-    source: 'gps',
-    isEstimated: false,
-    breakEndsAt: null,
-  }));
+  return MOCK_COURSE.holes
+    .slice(0, holeMinutes.length)
+    .map(({ id, number, parTimeMin }, index) => ({
+      holeId: id,
+      holeNumber: number,
+      enteredAt: getEntryTime(index),
+      leftAt: number < holeMinutes.length ? getEntryTime(index + 1) : null,
+      parTimeMin,
+      source: 'gps',
+      isEstimated: false,
+      breakEndsAt: null,
+    }));
 }
 
 /** Stores a playing flight, by default 5 minutes into hole 1, and returns it. */

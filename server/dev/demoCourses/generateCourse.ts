@@ -57,6 +57,8 @@ function generateHole(course: CourseLayout, layout: HoleLayout, number: number):
     ...layout.greenBunkers.map((clockHour) => createGreenBunker(greenFrame, clockHour, random)),
   ];
   return {
+    id: String(number),
+    label: String(number),
     number,
     par: layout.par,
     strokeIndex: layout.strokeIndex,

@@ -45,6 +45,7 @@ export async function insertFlights(
   const logRows = history.flatMap((flight) =>
     flight.holeLogs.map((holeLog, sequenceIndex) => ({
       ...holeLog,
+      holeId: course.holes[holeLog.holeNumber - 1]?.id ?? holeLog.holeId,
       flightId: flight.id,
       sequenceIndex,
     })),

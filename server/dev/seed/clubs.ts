@@ -7,6 +7,7 @@ import { once, range, uniq } from 'es-toolkit';
 
 import { ClubsRepository } from '#server/clubs/clubs.repository';
 import type { PublishedCourse } from '#server/courses/courses.schemas';
+import { CoursesService } from '#server/courses/courses.service';
 import { CourseSetupService } from '#server/courses/courseSetup.service';
 import { FlagsRepository } from '#server/courses/flags.repository';
 import { getLocalDate } from '#server/courses/localTime';
@@ -56,10 +57,9 @@ async function seedFlags(app: INestApplicationContext, course: PublishedCourse):
   );
   await app.get(FlagsRepository).insertFlags(
     dates.flatMap((date, dayIndex) =>
-      course.holes.map(({ number, greenCentre }) => ({
-        courseId: course.id,
+      course.holes.map(({ id, number, greenCentre }) => ({
+        holeId: id,
         date,
-        holeNumber: number,
         point: movePoint(
           greenCentre,
           FLAG_OFFSET_METERS,
@@ -86,8 +86,8 @@ export async function seedClub(
 
   const setup = app.get(CourseSetupService);
   const draft = await setup.createCourse(clubId, { id: randomUUID(), course });
-  const { id, revision, isPublished } = await setup.publishCourse(draft.id, draft.revision);
-  const publishedCourse = { ...course, id, clubId, revision, isPublished };
+  await setup.publishCourse(draft.id, draft.revision);
+  const publishedCourse = await app.get(CoursesService).getPublishedCourse(draft.id);
   await seedFlags(app, publishedCourse);
 
   return {

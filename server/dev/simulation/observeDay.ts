@@ -39,6 +39,7 @@ function observeFlight(flight: SimulatedFlight, id: string, now: Timestamp): Obs
     holeCount: flight.playedHoles.length,
     lastFix: { at: now },
     holeLogs: enteredHoles.map(({ hole, enteredAt, leftAt }) => ({
+      holeId: String(hole.number),
       holeNumber: hole.number,
       enteredAt,
       leftAt: leftAt <= now ? leftAt : null,

@@ -17,14 +17,14 @@ export function requireRevision(
   );
 }
 
-export function requirePublishable(course: CourseDraft): void {
+export function requirePublishable(course: CourseDraft, reasonPrefix = ''): void {
   const reasons = listCourseProblems(course).map(({ holeNumber, message }) =>
     holeNumber === null ? message : `Hole ${holeNumber}: ${message}`,
   );
   if (!reasons[0]) return;
   throw new ApiError('course_incomplete', `course is not publishable. ${reasons.join('. ')}`, {
     problemCount: reasons.length,
-    reason: reasons[0],
+    reason: reasonPrefix + reasons[0],
   });
 }
 

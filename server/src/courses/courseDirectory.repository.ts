@@ -6,12 +6,14 @@ import { Database } from '../database/database.ts';
 import {
   clubMemberships,
   clubs,
+  courseHoles,
   courses,
   flights,
   holes,
   rounds,
 } from '../database/schema/index.ts';
 import type { CourseSearchResult, CourseSummary } from './courses.schemas.ts';
+import { COURSE_NINES } from './courses.sql.ts';
 
 const MAX_SEARCH_RESULTS = 50;
 
@@ -21,14 +23,17 @@ export type VisibleCourse = Pick<CourseSummary, 'timeZone'>;
 const SUMMARY_FIELDS = {
   ...getTableColumns(courses),
   clubName: clubs.name,
-  par: sql`(select coalesce(sum(${holes.par}), 0) from ${holes} where ${eq(holes.courseId, courses.id)})`.mapWith(
+  nines: COURSE_NINES,
+  par: sql`(select coalesce(sum(${courseHoles.par}), 0) from ${courseHoles} where ${eq(courseHoles.courseId, courses.id)})`.mapWith(
     Number,
   ),
 };
 
 const CENTRE_OR_FIRST_TEE = sql<LatLng>`coalesce(
   ${courses.centre},
-  (select ${holes.tee} from ${holes} where ${eq(holes.courseId, courses.id)} and ${holes.number} = 1)
+  (select ${holes.tee}
+    from ${courseHoles} join ${holes} on ${eq(holes.id, courseHoles.holeId)}
+    where ${eq(courseHoles.courseId, courses.id)} and ${courseHoles.number} = 1)
 )`;
 
 const LAST_TEE_SET_ID = sql<string | null>`

@@ -33,6 +33,7 @@ export const courseSetupSchema = storedCourseSchema
       .boolean()
       .describe('A course with flights or events must stay complete, and cannot be deleted'),
     course: courseDraftSchema,
+    holeIds: z.array(idSchema).describe('The physical hole of each entry in course.holes'),
   })
   .meta({ id: 'CourseSetup' });
 export type CourseSetup = z.infer<typeof courseSetupSchema>;

@@ -10,7 +10,7 @@ import {
   requireRevision,
 } from './courseChangeRules.ts';
 import { CourseNotifier } from './courseNotifier.ts';
-import { CoursesRepository } from './courses.repository.ts';
+import { CoursesRepository, type NewCourse, type StoredSetup } from './courses.repository.ts';
 import type {
   CourseSetup,
   CreateCourseRequest,
@@ -18,6 +18,7 @@ import type {
   SaveCourseRequest,
 } from './courseSetup.schemas.ts';
 import { FlagsRepository } from './flags.repository.ts';
+import { LayoutService } from './layout/layout.service.ts';
 import { getLocalDate } from './localTime.ts';
 
 type SetupChange = Partial<Pick<CourseSetup, 'course' | 'isPublished'>>;
@@ -27,11 +28,12 @@ export class CourseSetupService {
   constructor(
     private readonly database: Database,
     private readonly repository: CoursesRepository,
+    private readonly layout: LayoutService,
     private readonly flagsRepository: FlagsRepository,
     private readonly notifier: CourseNotifier,
   ) {}
 
-  async getSetup(courseId: string): Promise<CourseSetup> {
+  async getSetup(courseId: string): Promise<StoredSetup> {
     const setup = await this.repository.findSetup(courseId);
     if (!setup) throw new ApiError('not_found', `No course has id ${courseId}`);
     return setup;
@@ -40,7 +42,7 @@ export class CourseSetupService {
   /** Runs `work` in a transaction in which no one else can change the course. */
   runWithLock<Result>(
     courseId: string,
-    work: (setup: CourseSetup) => Promise<Result>,
+    work: (setup: StoredSetup) => Promise<Result>,
   ): Promise<Result> {
     return this.database.runInTransaction(async () => {
       await this.repository.lockCourse(courseId);
@@ -49,7 +51,7 @@ export class CourseSetupService {
   }
 
   async createCourse(clubId: string, { id, course }: CreateCourseRequest): Promise<CourseSetup> {
-    await this.repository.insertCourse({ ...course, id, clubId, isPublished: false });
+    await this.insertCourse({ ...course, id, clubId, isPublished: false });
     const setup = await this.getSetup(id);
     if (setup.clubId !== clubId)
       throw new ApiError('forbidden', `id ${id} belongs to a course of another club`);
@@ -57,8 +59,24 @@ export class CourseSetupService {
     return setup;
   }
 
+  /** Does nothing when a course with this id exists. */
+  insertCourse(course: NewCourse): Promise<void> {
+    return this.database.runInTransaction(async () => {
+      await this.repository.lockClub(course.clubId);
+      if (!(await this.repository.insertCourse(course))) return;
+      await this.updateLinkedCourses(await this.layout.saveHoles(course, course));
+    });
+  }
+
   saveCourse(courseId: string, { revision, course }: SaveCourseRequest): Promise<CourseSetup> {
-    return this.runWithLock(courseId, (setup) => this.applyChange(setup, { course }, revision));
+    return this.runWithLock(courseId, (setup) =>
+      // A request without the optional settings keeps them.
+      this.applyChange(
+        setup,
+        { course: { parTimeFactors: setup.course.parTimeFactors, ...course } },
+        revision,
+      ),
+    );
   }
 
   publishCourse(courseId: string, revision: number): Promise<CourseSetup> {
@@ -93,17 +111,19 @@ export class CourseSetupService {
           `Course ${courseId} is published, or has flights or events`,
         );
       await this.repository.deleteCourse(courseId);
+      await this.layout.deleteUnusedNines(setup.clubId);
       this.notifier.emitUpdate(setup, 'setup');
     });
   }
 
   private async applyChange(
-    before: CourseSetup,
+    before: StoredSetup,
     change: SetupChange,
     expectedRevision = before.revision,
   ): Promise<CourseSetup> {
     // A request that is repeated after a lost response has a stale revision, but changes nothing.
-    if (isEqual(before, { ...before, ...change })) return before;
+    const course = { nines: before.course.nines, ...(change.course ?? before.course) };
+    if (isEqual(before, { ...before, ...change, course })) return before;
     requireRevision(before, expectedRevision);
 
     const after = { ...before, ...change, revision: before.revision + 1 };
@@ -115,16 +135,28 @@ export class CourseSetupService {
     );
     if (after.isPublished || after.isInUse) requirePublishable(after.course);
 
-    await this.repository.updateSetup(before, after);
-    await this.deleteFlagsOffGreens(after, today);
-    this.notifier.emitUpdate(after, 'setup');
-    return after;
+    await this.repository.updateSettings(after);
+    await this.updateLinkedCourses(await this.layout.saveHoles(after, after.course, before.course));
+    const saved = await this.getSetup(after.id);
+    await this.deleteFlagsOffGreens(saved, today);
+    this.notifier.emitUpdate(saved, 'setup');
+    return saved;
+  }
+
+  /** For courses whose shared holes have changed. Throws when that leaves a playable one incomplete. */
+  private async updateLinkedCourses(courseIds: string[]): Promise<void> {
+    await this.repository.incrementRevisions(courseIds);
+    for (const courseId of courseIds) {
+      const setup = await this.getSetup(courseId);
+      if (setup.isPublished || setup.isInUse)
+        requirePublishable(setup.course, `${setup.course.name}: `);
+      this.notifier.emitUpdate(setup, 'setup');
+    }
   }
 
   private async deleteFlagsOffGreens({ id, course }: CourseSetup, today: string): Promise<void> {
     const flags = await this.flagsRepository.listFlagsFromDate(id, today);
     await this.flagsRepository.deleteFlags(
-      id,
       flags.filter((flag) => !isFlagOnGreen(flag, course.holes)),
     );
   }

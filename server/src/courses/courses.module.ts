@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 
 import { WorkersModule } from '../workers/workers.module.ts';
+import { ConditionsRepository } from './conditions.repository.ts';
 import { CourseDirectoryRepository } from './courseDirectory.repository.ts';
 import { CourseDirectoryService } from './courseDirectory.service.ts';
 import { CourseFilesController } from './courseFiles.controller.ts';
@@ -14,11 +15,14 @@ import { CourseSetupService } from './courseSetup.service.ts';
 import { FlagsController } from './flags.controller.ts';
 import { FlagsRepository } from './flags.repository.ts';
 import { FlagsService } from './flags.service.ts';
+import { LayoutRepository } from './layout/layout.repository.ts';
+import { LayoutService } from './layout/layout.service.ts';
 
 @Module({
   imports: [WorkersModule],
   controllers: [CourseFilesController, CoursesController, CourseSetupController, FlagsController],
   providers: [
+    ConditionsRepository,
     CourseDirectoryRepository,
     CourseDirectoryService,
     CourseFilesService,
@@ -28,6 +32,8 @@ import { FlagsService } from './flags.service.ts';
     CourseSetupService,
     FlagsRepository,
     FlagsService,
+    LayoutRepository,
+    LayoutService,
   ],
   exports: [CoursesService],
 })

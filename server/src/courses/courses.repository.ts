@@ -1,25 +1,40 @@
-import type { CourseDraft, HoleDraft } from '@fairpace/domain';
+import type { CourseDraft, Nine } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, gte, inArray, min, ne, notInArray, or, sql } from 'drizzle-orm';
-import { isEqual, omit, partition } from 'es-toolkit';
+import { and, eq, getTableColumns, gte, inArray, ne, or, sql } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
-import { courses, eventParticipants, events, flights, holes } from '../database/schema/index.ts';
+import {
+  clubs,
+  courseHoles,
+  courses,
+  eventParticipants,
+  events,
+  flights,
+  holes,
+} from '../database/schema/index.ts';
+import { COURSE_NINES, IS_IN_USE } from './courses.sql.ts';
 import type { CourseSetup } from './courseSetup.schemas.ts';
+import { createHoleDraftFromRows } from './layout/holeRows.ts';
 import { createSearchText } from './searchText.ts';
 
-type NewCourse = CourseDraft & Pick<CourseSetup, 'id' | 'clubId' | 'isPublished'>;
+export type NewCourse = CourseDraft & Pick<CourseSetup, 'id' | 'clubId' | 'isPublished'>;
+
+export interface StoredSetup extends CourseSetup {
+  course: Omit<CourseDraft, 'nines'> & { nines: Nine[] };
+}
+
+interface ClubCourse extends Pick<CourseSetup, 'id' | 'revision'> {
+  nines: Nine[];
+  /** Published, or with flights or events. */
+  isPlayable: boolean;
+}
 
 /** A flight or an event that can still be played. */
 export interface CourseBooking {
   teeSetId: string | null;
   isPlaying: boolean;
 }
-
-/** `min` always reads the index. For `exists`, PostgreSQL scans all flights when courses are few. */
-const IS_IN_USE = sql<boolean>`
-  (select ${min(flights.playDate)} from ${flights} where ${eq(flights.courseId, courses.id)}) is not null
-  or exists (select from ${events} where ${eq(events.courseId, courses.id)})`;
 
 const EMPTY_MAP_AREAS = { fairways: sql<never[]>`'[]'::jsonb`, hazards: sql<never[]>`'[]'::jsonb` };
 
@@ -44,28 +59,72 @@ export class CoursesRepository {
   async findSetup(
     courseId: string,
     { includeMapAreas } = { includeMapAreas: true },
-  ): Promise<CourseSetup | undefined> {
+  ): Promise<StoredSetup | undefined> {
     const holeFields = { ...getTableColumns(holes), ...(!includeMapAreas && EMPTY_MAP_AREAS) };
     const rows = await this.database.client
-      .select({ course: courses, isInUse: IS_IN_USE, hole: holeFields })
+      .select({
+        course: courses,
+        isInUse: IS_IN_USE,
+        nines: COURSE_NINES,
+        courseHole: courseHoles,
+        hole: holeFields,
+      })
       .from(courses)
-      .innerJoin(holes, eq(holes.courseId, courses.id))
+      .innerJoin(courseHoles, eq(courseHoles.courseId, courses.id))
+      .innerJoin(holes, eq(holes.id, courseHoles.holeId))
       .where(eq(courses.id, courseId))
-      .orderBy(holes.number);
+      .orderBy(courseHoles.number);
     if (!rows[0]) return undefined;
 
     const { id, clubId, revision, isPublished, ...settings } = omit(rows[0].course, ['searchText']);
-    const course = { ...settings, holes: rows.map(({ hole }) => omit(hole, ['courseId'])) };
-    return { id, clubId, revision, isPublished, isInUse: rows[0].isInUse, course };
+    const { isInUse, nines } = rows[0];
+    const holeDrafts = rows.map((row) =>
+      createHoleDraftFromRows(row.courseHole, row.hole, settings.teeSets),
+    );
+    const course = { ...settings, nines, holes: holeDrafts };
+    const holeIds = rows.map(({ hole }) => hole.id);
+    return { id, clubId, revision, isPublished, isInUse, course, holeIds };
   }
 
-  /** Blocks other edits, and new flights and events, until the transaction ends. */
-  async lockCourse(courseId: string): Promise<void> {
+  /** Every course of the club that owns `courseId`. */
+  listClubCourses(courseId: string): Promise<ClubCourse[]> {
+    return this.database.runPreparedQuery('select_club_courses', { courseId }, (client) =>
+      client
+        .select({
+          id: courses.id,
+          revision: courses.revision,
+          nines: COURSE_NINES,
+          isPlayable: sql<boolean>`${courses.isPublished} or ${IS_IN_USE}`,
+        })
+        .from(courses)
+        .where(
+          eq(
+            courses.clubId,
+            sql`(select club_id from courses where id = ${sql.placeholder('courseId')})`,
+          ),
+        )
+        .orderBy(courses.searchText, courses.id),
+    );
+  }
+
+  /** Serialises the edits of a club's courses, which can share holes, until the transaction ends. */
+  async lockClub(clubId: string): Promise<void> {
     await this.database.client
-      .select({ id: courses.id })
-      .from(courses)
-      .where(eq(courses.id, courseId))
-      .for('update');
+      .select({ id: clubs.id })
+      .from(clubs)
+      .where(eq(clubs.id, clubId))
+      .for('no key update');
+  }
+
+  /** Blocks other edits in the club, and the course's new flights and events, until the transaction ends. */
+  async lockCourse(courseId: string): Promise<void> {
+    const { client } = this.database;
+    const selectCourse = () =>
+      client.select({ clubId: courses.clubId }).from(courses).where(eq(courses.id, courseId));
+    const [course] = await selectCourse();
+    if (!course) return;
+    await this.lockClub(course.clubId);
+    await selectCourse().for('update');
   }
 
   /** Includes today's finished and abandoned flights, because they can resume. */
@@ -98,43 +157,32 @@ export class CoursesRepository {
       );
   }
 
-  /** Does nothing when a course with this id exists. */
-  async insertCourse({ holes: holeDrafts, ...course }: NewCourse): Promise<void> {
-    await this.database.runInTransaction(async () => {
-      const { rowCount } = await this.database.client
-        .insert(courses)
-        .values({ ...course, searchText: createSearchText(course) })
-        .onConflictDoNothing();
-      if (rowCount) await this.insertHoles(course.id, holeDrafts);
-    });
+  /** Stores the course without its holes. Returns false when a course with this id exists. */
+  async insertCourse(course: NewCourse): Promise<boolean> {
+    const { rowCount } = await this.database.client
+      .insert(courses)
+      .values({ ...omit(course, ['holes', 'nines']), searchText: createSearchText(course) })
+      .onConflictDoNothing();
+    return rowCount === 1;
   }
 
-  /** Rewrites only the holes that differ from `before`. The caller holds the course's lock. */
-  async updateSetup(before: CourseSetup, after: CourseSetup): Promise<void> {
-    const { id, revision, isPublished, course } = after;
-    const { holes: holeDrafts, ...settings } = course;
+  /** Stores all but the holes. The caller holds the course's lock. */
+  async updateSettings({ id, revision, isPublished, course }: CourseSetup): Promise<void> {
+    const settings = omit(course, ['holes', 'nines']);
     await this.database.client
       .update(courses)
       .set({ ...settings, revision, isPublished, searchText: createSearchText(course) })
       .where(eq(courses.id, id));
+  }
 
-    const [unchangedHoles, changedHoles] = partition(holeDrafts, (hole) =>
-      isEqual(hole, before.course.holes[hole.number - 1]),
-    );
-    const unchangedNumbers = unchangedHoles.map(({ number }) => number);
+  async incrementRevisions(courseIds: string[]): Promise<void> {
     await this.database.client
-      .delete(holes)
-      .where(and(eq(holes.courseId, id), notInArray(holes.number, unchangedNumbers)));
-    if (changedHoles.length > 0) await this.insertHoles(id, changedHoles);
+      .update(courses)
+      .set({ revision: sql`${courses.revision} + 1` })
+      .where(inArray(courses.id, courseIds));
   }
 
   async deleteCourse(courseId: string): Promise<void> {
     await this.database.client.delete(courses).where(eq(courses.id, courseId));
-  }
-
-  private async insertHoles(courseId: string, holeDrafts: HoleDraft[]): Promise<void> {
-    await this.database.client
-      .insert(holes)
-      .values(holeDrafts.map((hole) => ({ ...hole, courseId })));
   }
 }

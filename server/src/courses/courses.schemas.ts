@@ -1,35 +1,56 @@
 import {
-  courseRatingField,
   halfwayBreakMinutesField,
+  HOLE_CONDITION_TYPES,
   MAX_NAME_LENGTH,
   MAX_TEE_SETS,
   nameField,
+  nineNameField,
+  parTimeFactorField,
   phoneField,
-  slopeField,
-  TEE_COLOURS,
   teeIntervalField,
-  teeSetNameField,
   townField,
 } from '@fairpace/domain';
 import { IANAZone } from 'luxon';
 import * as z from 'zod';
 
 import { idSchema, latLngSchema, localDateSchema, timestampSchema } from '../http/schemas.ts';
-import { holeNumberSchema, holeSchema, teeSetIdSchema } from './holes.schemas.ts';
+import { teeSetSchema } from './cards.schemas.ts';
+import { holeNumberSchema, holeSchema } from './holes.schemas.ts';
 
 const MAX_ATTRIBUTION_LENGTH = 200;
 
 export const holeCountSchema = z.literal([9, 18]);
 
-export const teeSetSchema = z
-  .object({
-    id: teeSetIdSchema,
-    name: teeSetNameField,
-    colour: z.enum(TEE_COLOURS),
-    courseRating: courseRatingField.nullable(),
-    slope: slopeField.nullable(),
+const nineSchema = z.object({ id: idSchema, name: nineNameField }).meta({ id: 'Nine' });
+
+const nineDraftSchema = nineSchema
+  .extend({
+    id: idSchema.optional().describe('Default: the nine with the same greens, or a new one'),
   })
-  .meta({ id: 'TeeSet' });
+  .meta({ id: 'NineDraft' });
+
+const groupSizeFactorsSchema = z
+  .object({
+    twoBall: parTimeFactorField,
+    threeBall: parTimeFactorField,
+    fourBall: parTimeFactorField,
+  })
+  .meta({ id: 'GroupSizeFactors' });
+
+const parTimeFactorsSchema = z
+  .object({ walking: groupSizeFactorsSchema, carts: groupSizeFactorsSchema })
+  .meta({ id: 'ParTimeFactors' });
+
+export const holeConditionSchema = z
+  .object({
+    id: idSchema,
+    holeId: idSchema,
+    type: z.enum(HOLE_CONDITION_TYPES),
+    firstDate: localDateSchema,
+    lastDate: localDateSchema,
+    greenCentre: latLngSchema.nullable(),
+  })
+  .meta({ id: 'HoleCondition' });
 
 export const courseSettingsSchema = z.object({
   name: nameField,
@@ -40,7 +61,13 @@ export const courseSettingsSchema = z.object({
     .refine((name) => IANAZone.isValidZone(name), 'Choose a time zone, like Europe/London'),
   holeCount: holeCountSchema,
   teeIntervalMin: teeIntervalField,
+  nines: z
+    .array(nineDraftSchema)
+    .max(2)
+    .optional()
+    .describe('A nine that is played twice is listed twice'),
   teeSets: z.array(teeSetSchema).min(1).max(MAX_TEE_SETS),
+  parTimeFactors: parTimeFactorsSchema.nullish(),
   halfwayBreak: z
     .object({ afterHole: holeNumberSchema, maxMinutes: halfwayBreakMinutesField })
     .meta({ id: 'HalfwayBreak' })
@@ -54,12 +81,17 @@ export const storedCourseSchema = courseSettingsSchema.extend({
   clubId: idSchema,
   revision: z.int(),
   isPublished: z.boolean(),
+  nines: z.array(nineSchema),
   // Validating a zone name is slow, and a stored name is valid.
   timeZone: z.string(),
 });
 
 export const courseSchema = storedCourseSchema
-  .extend({ centre: latLngSchema, holes: z.array(holeSchema) })
+  .extend({
+    centre: latLngSchema,
+    holes: z.array(holeSchema),
+    conditions: z.array(holeConditionSchema),
+  })
   .meta({ id: 'Course' });
 export type PublishedCourse = z.infer<typeof courseSchema>;
 

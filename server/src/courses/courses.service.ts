@@ -1,9 +1,10 @@
-import { completeCourse } from '@fairpace/domain';
+import { completeCourse, listLinkedCourses } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { omit } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { ApiError } from '../errors/apiError.ts';
+import { ConditionsRepository } from './conditions.repository.ts';
 import { CoursesRepository } from './courses.repository.ts';
 import { courseSchema, type PublishedCourse } from './courses.schemas.ts';
 import { packHole } from './packHole.ts';
@@ -24,7 +25,10 @@ export class CoursesService {
     sizeCalculation: (json) => json.length,
   });
 
-  constructor(private readonly repository: CoursesRepository) {}
+  constructor(
+    private readonly repository: CoursesRepository,
+    private readonly conditions: ConditionsRepository,
+  ) {}
 
   /**
    * A course that is published, or was when its flights and events were created. Runs no query
@@ -36,6 +40,19 @@ export class CoursesService {
     if (!cachedCourse) return this.refreshCache(courseId);
     const currentRevision = revision ?? (await this.repository.findRevision(courseId));
     return cachedCourse.revision === currentRevision ? cachedCourse : this.refreshCache(courseId);
+  }
+
+  /** The course, and the playable courses that share a nine with it, directly or through another. */
+  async listLinkedCourses(courseId: string): Promise<PublishedCourse[]> {
+    const clubCourses = await this.repository.listClubCourses(courseId);
+    const linkedCourses = listLinkedCourses(
+      clubCourses.filter(({ isPlayable }) => isPlayable),
+      courseId,
+    );
+    if (linkedCourses.length === 0) throw createCourseNotFoundError(courseId);
+    return Promise.all(
+      linkedCourses.map(({ id, revision }) => this.getPublishedCourse(id, revision)),
+    );
   }
 
   /** A course that is published now, and so accepts new flights and events. */
@@ -70,9 +87,14 @@ export class CoursesService {
     options: { includeMapAreas: boolean },
   ): Promise<PublishedCourse> {
     const setup = await this.repository.findSetup(courseId, options);
-    const completedCourse = setup && completeCourse(setup.course);
+    const completedCourse = setup && completeCourse(setup.course, setup.holeIds);
     if (!completedCourse || !(setup.isPublished || setup.isInUse))
       throw createCourseNotFoundError(courseId);
-    return { ...omit(setup, ['course', 'isInUse']), ...completedCourse };
+    return {
+      ...omit(setup, ['course', 'isInUse', 'holeIds']),
+      ...completedCourse,
+      nines: setup.course.nines,
+      conditions: await this.conditions.listConditions(setup.holeIds),
+    };
   }
 }

@@ -56,10 +56,11 @@ function listHoleFeatures(hole: HoleDraft): CourseFeature[] {
 }
 
 /** GeoJSON with OpenStreetMap's golf tags, and the course's settings in a `fairpace` member. */
-export function exportCourse({ holes, ...settings }: CourseDraft): ExportedCourse {
+export function exportCourse({ holes, nines, ...settings }: CourseDraft): ExportedCourse {
   return {
     type: 'FeatureCollection',
-    fairpace: settings,
+    // A nine's id means nothing to another club, so an import identifies it by its greens.
+    fairpace: { ...settings, nines: nines?.map(({ name }) => ({ name })) },
     features: holes.flatMap(listHoleFeatures),
   };
 }

@@ -1,5 +1,6 @@
 import { isFlagOnGreen } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
+import { uniqBy } from 'es-toolkit';
 
 import { ApiError } from '../errors/apiError.ts';
 import { CourseDirectoryService } from './courseDirectory.service.ts';
@@ -36,7 +37,7 @@ export class FlagsService {
         );
 
       const newFlags = flags.flatMap(({ holeNumber, point }) =>
-        point ? { courseId, date, holeNumber, point } : [],
+        point ? { holeNumber, point } : [],
       );
       const offGreenFlag = newFlags.find((flag) => !isFlagOnGreen(flag, setup.course.holes));
       if (offGreenFlag) {
@@ -48,12 +49,18 @@ export class FlagsService {
         );
       }
 
-      await this.repository.deleteFlags(
-        courseId,
-        flags.map(({ holeNumber }) => ({ date, holeNumber })),
+      const changes = uniqBy(
+        flags.flatMap(({ holeNumber, point }) => {
+          const holeId = setup.holeIds[holeNumber - 1];
+          return holeId ? { holeId, date, point } : [];
+        }),
+        ({ holeId }) => holeId,
       );
-      await this.repository.insertFlags(newFlags);
-      this.notifier.emitUpdate(setup, 'flags');
+      await this.repository.deleteFlags(changes);
+      await this.repository.insertFlags(
+        changes.flatMap(({ point, ...key }) => (point ? { ...key, point } : [])),
+      );
+      await this.notifier.emitLinkedUpdate(setup, 'flags');
       return { date, flags: await this.repository.listFlags(courseId, date) };
     });
   }

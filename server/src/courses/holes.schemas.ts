@@ -31,6 +31,8 @@ const hazardSchema = areaSchema.extend({ type: z.enum(HAZARD_TYPES) }).meta({ id
 
 export const holeSchema = z
   .object({
+    id: z.string().describe('The physical hole, in every course and loop that plays it'),
+    label: z.string().describe('"Red 4" on a named nine, otherwise the number'),
     number: holeNumberSchema,
     par: parField,
     strokeIndex: strokeIndexField,
@@ -49,6 +51,7 @@ export const holeSchema = z
   .meta({ id: 'Hole' });
 
 export const holeDraftSchema = holeSchema
+  .omit({ id: true, label: true })
   .extend({
     par: parField.nullable(),
     strokeIndex: strokeIndexField.nullable(),

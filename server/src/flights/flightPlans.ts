@@ -10,7 +10,11 @@ import { createFieldError } from '../errors/fieldError.ts';
 import type { PlanRequest } from './flights.schemas.ts';
 import type { FlightState } from './flightState.ts';
 
-export type PlanValues = Omit<FlightState['plan'], 'isShotgunStart'>;
+export type PlanValues = Pick<
+  FlightState['plan'],
+  'teeTime' | 'startHole' | 'holeCount' | 'teeSetId'
+> &
+  Pick<PlanRequest, 'groupSize' | 'usesCarts'>;
 
 export function validateTeeSetId(course: PublishedCourse, teeSetId?: string | null): void {
   if (teeSetId && !course.teeSets.some((teeSet) => teeSet.id === teeSetId))
@@ -34,5 +38,6 @@ export function resolvePlan(course: PublishedCourse, request: PlanRequest): Plan
     throw createFieldError('teeTime', teeTime, reason);
   }
   validateTeeSetId(course, teeSetId);
-  return { teeTime, startHole, holeCount, teeSetId };
+  const { groupSize, usesCarts } = request;
+  return { teeTime, startHole, holeCount, teeSetId, groupSize, usesCarts };
 }

@@ -21,6 +21,7 @@ export const IS_REQUESTED_FLIGHT = matchAnyValue(flights.id, 'flightIds');
 
 export const HOLE_LOGS = sql<HoleLog[]>`to_json(array(
   select json_build_object(
+    'holeId', ${holeLogs.holeId},
     'holeNumber', ${holeLogs.holeNumber},
     'enteredAt', ${toEpochMs(holeLogs.enteredAt)},
     'leftAt', ${toEpochMs(holeLogs.leftAt)},
@@ -55,6 +56,11 @@ const PLAYER_IDS = sql<string[]>`to_json(array(
     and ${users.deletionRequestedAt} is null
     and ${rounds.leftAt} is null))`;
 
+export const GROUP_SIZE = sql<number>`greatest(${flights.groupSize}, (
+  select count(*)::int
+  from ${rounds}
+  where ${rounds.flightId} = ${flights.id} and ${rounds.leftAt} is null))`;
+
 /** Selects a `FlightState` from `flights` joined with `courses`. */
 export const FLIGHT_STATE_FIELDS = {
   id: flights.id,
@@ -69,6 +75,9 @@ export const FLIGHT_STATE_FIELDS = {
     holeCount: flights.holeCount,
     teeSetId: flights.teeSetId,
     isShotgunStart: sql<boolean>`${flights.shotgunLabel} is not null`,
+    groupSize: GROUP_SIZE,
+    usesCarts: flights.usesCarts,
+    closedHoleNumbers: flights.closedHoleNumbers,
   },
   playerIds: PLAYER_IDS,
   suspensions: SUSPENSIONS,

@@ -40,17 +40,19 @@ const DELETE_HOLE_LOGS = sql`
     and sequence_index >= updated."firstDeletedIndex"`;
 
 const UPSERT_HOLE_LOGS = sql`
-  insert into hole_logs (flight_id, sequence_index, hole_number, entered_at, left_at,
+  insert into hole_logs (flight_id, sequence_index, hole_id, hole_number, entered_at, left_at,
     par_time_min, source, is_estimated, break_ends_at)
-  select id, "sequenceIndex", "holeNumber", to_timestamp("enteredAt" / 1000),
+  select id, "sequenceIndex", "holeId", "holeNumber", to_timestamp("enteredAt" / 1000),
     to_timestamp("leftAt" / 1000), "parTimeMin", source, "isEstimated",
     to_timestamp("breakEndsAt" / 1000)
   from jsonb_to_recordset(${sql.placeholder('holeLogs')}) as input (
-    id uuid, "sequenceIndex" int, "holeNumber" int, "enteredAt" float8, "leftAt" float8,
-    "parTimeMin" float8, source text, "isEstimated" boolean, "breakEndsAt" float8)
+    id uuid, "sequenceIndex" int, "holeId" uuid, "holeNumber" int, "enteredAt" float8,
+    "leftAt" float8, "parTimeMin" float8, source text, "isEstimated" boolean, "breakEndsAt" float8)
   join updated using (id)
   on conflict (flight_id, sequence_index) do update
-  set entered_at = excluded.entered_at,
+  set hole_id = excluded.hole_id,
+    hole_number = excluded.hole_number,
+    entered_at = excluded.entered_at,
     left_at = excluded.left_at,
     par_time_min = excluded.par_time_min,
     source = excluded.source,

@@ -1,7 +1,8 @@
 import { codeField, handicapField, MAX_PLAYERS_PER_FLIGHT, nameField } from '@fairpace/domain';
 import * as z from 'zod';
 
-import { holeCountSchema, teeSetSchema } from '../courses/courses.schemas.ts';
+import { teeSetSchema } from '../courses/cards.schemas.ts';
+import { holeCountSchema } from '../courses/courses.schemas.ts';
 import { holeNumberSchema, teeSetIdSchema } from '../courses/holes.schemas.ts';
 import { events } from '../database/schema/index.ts';
 import { idSchema, timestampSchema } from '../http/schemas.ts';
@@ -18,6 +19,9 @@ export const flightPlanSchema = z
     holeCount: holeCountSchema,
     teeSetId: z.string().nullable(),
     isShotgunStart: z.boolean(),
+    groupSize: z.int(),
+    usesCarts: z.boolean(),
+    closedHoleNumbers: z.array(z.int()),
   })
   .meta({ id: 'FlightPlan' });
 
@@ -76,6 +80,13 @@ const planRequestSchema = z.object({
   startHole: holeNumberSchema.optional().describe('Default: 1'),
   holeCount: holeCountSchema.optional().describe('Default: all holes of the course'),
   teeSetId: teeSetIdSchema.nullish(),
+  groupSize: z
+    .int()
+    .min(1)
+    .max(MAX_PLAYERS_PER_FLIGHT)
+    .optional()
+    .describe('Default: the number of players'),
+  usesCarts: z.boolean().optional().describe('Default: false'),
 });
 export type PlanRequest = z.infer<typeof planRequestSchema>;
 

@@ -1,16 +1,17 @@
 import {
   calculatePlayingHandicap,
   type CardHole,
-  type FlightPlan,
+  type CourseCards,
+  type Gender,
+  getCard,
   listHolesInPlayingOrder,
+  type PlayingOrder,
 } from '@fairpace/domain';
-import { pick } from 'es-toolkit';
-
-import type { PublishedCourse } from '../courses/courses.schemas.ts';
 
 interface PlayerSettings {
   handicap: number | null;
   teeSetId: string | null;
+  gender?: Gender | null;
   allowancePercent?: number;
 }
 
@@ -19,29 +20,29 @@ interface RoundValues {
   playingHandicap: number | null;
   teeSetId: string | null;
   teeSetName: string | null;
+  gender: Gender | null;
   holes: CardHole[];
 }
 
 /** The pars, tee set and handicap that a round keeps, whatever later happens to the course. */
 export function buildRoundValues(
-  course: Pick<PublishedCourse, 'teeSets'> & { holes: CardHole[] },
-  plan: Pick<FlightPlan, 'startHole' | 'holeCount'>,
-  { handicap, teeSetId, allowancePercent }: PlayerSettings,
+  cards: CourseCards,
+  plan: PlayingOrder,
+  { handicap, teeSetId, gender = null, allowancePercent }: PlayerSettings,
 ): RoundValues {
-  const teeSet = course.teeSets.find((candidate) => candidate.id === teeSetId);
+  const teeSet = cards.teeSets.find((candidate) => candidate.id === teeSetId);
+  const card = getCard(cards, teeSetId, gender);
   return {
     handicap,
     playingHandicap: calculatePlayingHandicap({
       handicapIndex: handicap,
-      teeSet,
-      courseHoles: course.holes,
-      holeCount: plan.holeCount,
+      card,
+      plan,
       allowancePercent,
     }),
     teeSetId: teeSet?.id ?? null,
     teeSetName: teeSet?.name ?? null,
-    holes: listHolesInPlayingOrder(course.holes, plan).map((hole) =>
-      pick(hole, ['number', 'par', 'strokeIndex']),
-    ),
+    gender,
+    holes: listHolesInPlayingOrder(card.holes, plan),
   };
 }

@@ -10,6 +10,7 @@ import {
 
 export const holeLogSchema = z
   .object({
+    holeId: z.string(),
     holeNumber: z.int(),
     enteredAt: timestampSchema,
     leftAt: timestampSchema.nullable(),

@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { createSaltmarshLinksCourse } from '../../dev/demoCourses/index.ts';
+import { ConditionsRepository } from '../../src/courses/conditions.repository.ts';
 import { CoursesRepository } from '../../src/courses/courses.repository.ts';
 import { CoursesService } from '../../src/courses/courses.service.ts';
 import { createStaff, createUser } from '../support/accounts.ts';
@@ -112,7 +113,7 @@ describe('the course cache', () => {
     const { id } = await createCourse(server);
     const setup = await server.app.get(CoursesRepository).findSetup(id);
     const findSetup = vi.fn().mockResolvedValue(setup);
-    const service = new CoursesService({ findSetup });
+    const service = new CoursesService({ findSetup }, server.app.get(ConditionsRepository));
 
     await service.getPublishedCourse(id, 1);
     await service.getPublishedCourse(id, 1);
@@ -142,7 +143,10 @@ describe('the course cache', () => {
 
   it('sees a change from another process', async () => {
     const { id, club } = await createCourse(server);
-    const service = new CoursesService(server.app.get(CoursesRepository));
+    const service = new CoursesService(
+      server.app.get(CoursesRepository),
+      server.app.get(ConditionsRepository),
+    );
     await service.getOpenCourse(id);
 
     await club.admin.api.post(`/courses/${id}/unpublish`);

@@ -126,7 +126,10 @@ describe('GET /courses/:courseId/flights', () => {
       number: index + 1,
       strokeIndex: index + 1,
     }));
-    const course = await createLondonCourse(server, undefined, { holes });
+    const course = await createLondonCourse(server, undefined, {
+      holes,
+      nines: Array(2).fill({ id: crypto.randomUUID(), name: '' }),
+    });
     await createFlight(server, course, ['Pat Reyes'], {
       holeLogs: [{ holeNumber: 10, enteredAt: getTimeAgo(9) }],
     });

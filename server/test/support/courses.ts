@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { completeHole, createCourseDraft, createHoleDraft, movePoint } from '@fairpace/domain';
+import {
+  completeCourse,
+  completeHole,
+  createCourseDraft,
+  createHoleDraft,
+  listNines,
+  movePoint,
+} from '@fairpace/domain';
+import { omit } from 'es-toolkit';
 
 import { MIDDAY_TIME_ZONE } from '../../dev/middayTimeZone.ts';
-import { CoursesRepository } from '../../src/courses/courses.repository.ts';
+import { CourseSetupService } from '../../src/courses/courseSetup.service.ts';
 import { createClub } from './accounts.ts';
 
 const FIRST_TEE = { lat: 52, lng: -1 };
@@ -14,13 +22,14 @@ function createHole(index) {
   const southEnd = movePoint(FIRST_TEE, index * 100, 90);
   const northEnd = movePoint(southEnd, 300, 0);
   const [tee, greenCentre] = index % 2 === 0 ? [southEnd, northEnd] : [northEnd, southEnd];
-  return completeHole({
+  const hole = completeHole({
     ...createHoleDraft(index + 1),
     par: PARS[index % PARS.length],
     strokeIndex: index + 1,
     tee,
     greenCentre,
   });
+  return omit(hole, ['id', 'label']);
 }
 
 /** A complete course with par 36 on each nine, default par times and greens of radius 14 m. */
@@ -47,17 +56,25 @@ export function buildCourse(overrides = {}) {
   });
 }
 
-/** Stores `buildCourse(overrides)` as a published course. `course.club.admin` manages it. */
+/**
+ * Stores `buildCourse(overrides)` as a published course. `course.club.admin` manages it. Its nines
+ * are new, unless `overrides.nines` names those of another course.
+ */
 export async function createCourse(server, club, overrides = {}) {
   const owner = club ?? (await createClub(server));
-  const course = {
-    id: randomUUID(),
-    clubId: owner.id,
-    isPublished: true,
-    ...buildCourse(overrides),
+  const draft = buildCourse(overrides);
+  const nines = listNines(draft).map((nine) => ({ id: randomUUID(), ...nine }));
+  const course = { id: randomUUID(), clubId: owner.id, isPublished: true, ...draft, nines };
+  const setup = server.app.get(CourseSetupService);
+  await setup.insertCourse(course);
+  const { holeIds } = await setup.getSetup(course.id);
+  return {
+    ...course,
+    ...completeCourse(course, holeIds),
+    conditions: [],
+    revision: 1,
+    club: owner,
   };
-  await server.app.get(CoursesRepository).insertCourse(course);
-  return { ...course, revision: 1, club: owner };
 }
 
 /** For tests with fixed dates or a fixed clock. */

@@ -9,6 +9,7 @@ import { FlightsService } from '../../src/flights/flights.service.ts';
 export async function setHoleLogs(server, flight, logs, progressOverrides = {}) {
   await server.app.get(FlightProgressService).changeFlight(flight.id, ({ progress }, { holes }) => {
     const holeLogs = logs.map((log, index) => ({
+      holeId: holes[log.holeNumber - 1].id,
       leftAt: logs[index + 1]?.enteredAt ?? null,
       parTimeMin: holes[log.holeNumber - 1].parTimeMin,
       source: 'gps',

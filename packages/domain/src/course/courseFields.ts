@@ -10,6 +10,7 @@ export const MAX_TEE_SETS = 10;
 export const MAX_SHAPES_PER_HOLE = 200;
 
 const MAX_TEE_SET_NAME_LENGTH = 30;
+const MAX_NINE_NAME_LENGTH = 16;
 const PHONE_PATTERN = /^\+?[\d ()./-]{5,25}$/;
 
 function createRangeField(label: string, min: number, max: number): z.ZodNumber {
@@ -28,6 +29,13 @@ export const teeIntervalField = createIntegerField('minutes', 5, 30);
 export const halfwayBreakMinutesField = createIntegerField('minutes', 1, 90);
 export const courseRatingField = createRangeField('a course rating', 20, 90);
 export const slopeField = createIntegerField('a slope', 55, 155);
+export const holeLengthField = createRangeField('a length', 10, 1000);
+export const parTimeFactorField = createRangeField('a factor', 0.5, 1.5);
+
+export const nineNameField = z
+  .string()
+  .trim()
+  .max(MAX_NINE_NAME_LENGTH, `Use at most ${MAX_NINE_NAME_LENGTH} characters`);
 
 export const townField = z
   .string()

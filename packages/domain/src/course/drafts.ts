@@ -1,6 +1,7 @@
 import { isNotNil, range } from 'es-toolkit';
 
 import { createCirclePolygon, type LatLng } from '../geometry/index.ts';
+import { getHoleLabel } from './nines.ts';
 import type { CompleteCourse, CourseDraft, Hole, HoleDraft } from './types.ts';
 
 const DEFAULT_TEE_INTERVAL_MINUTES = 10;
@@ -69,7 +70,8 @@ export function getGreenPolygon({ greenPolygon, greenCentre }: HoleDraft): LatLn
 
 /**
  * Applies the default par time, centre line and green outline. Defaults are not stored, so they
- * follow later edits. Returns null while a value without a default is missing.
+ * follow later edits. Returns null while a value without a default is missing. The hole's number
+ * is its id and label, until `completeCourse` replaces them.
  */
 export function completeHole(draft: HoleDraft): Hole | null {
   const { par, strokeIndex, tee, greenCentre } = draft;
@@ -78,12 +80,26 @@ export function completeHole(draft: HoleDraft): Hole | null {
   const greenPolygon = getGreenPolygon(draft);
   if (!par || !strokeIndex || !parTimeMin) return null;
   if (!tee || !greenCentre || !centreLine || !greenPolygon) return null;
-  return { ...draft, par, strokeIndex, parTimeMin, tee, centreLine, greenCentre, greenPolygon };
+  const values = { par, strokeIndex, parTimeMin, tee, centreLine, greenCentre, greenPolygon };
+  return { ...draft, ...values, id: String(draft.number), label: String(draft.number) };
 }
 
-/** The centre defaults to the first tee. Returns null while a hole is incomplete. */
-export function completeCourse(draft: CourseDraft): CompleteCourse | null {
-  const holes = draft.holes.map(completeHole).filter(isNotNil);
+/**
+ * The centre defaults to the first tee. Returns null while a hole is incomplete. `holeIds` are the
+ * physical ids of a stored course's holes, in order.
+ */
+export function completeCourse(
+  draft: CourseDraft,
+  holeIds: readonly string[] = [],
+): CompleteCourse | null {
+  const holes = draft.holes
+    .map(completeHole)
+    .filter(isNotNil)
+    .map((hole) => ({
+      ...hole,
+      id: holeIds[hole.number - 1] ?? hole.id,
+      label: getHoleLabel(draft, hole.number),
+    }));
   const centre = draft.centre ?? holes[0]?.tee;
   return centre && holes.length === draft.holeCount ? { ...draft, centre, holes } : null;
 }

@@ -1,13 +1,17 @@
 export * from './areas.ts';
+export * from './cards.ts';
 export { isValidLatLng, roundPoint, swapLatLng } from './coordinates.ts';
 export * from './courseEdits.ts';
 export * from './courseFields.ts';
 export * from './courseProblems.ts';
 export * from './drafts.ts';
 export * from './flags.ts';
+export * from './flightHoles.ts';
+export * from './holeGeometry.ts';
 export * from './holeParts.ts';
 export { MAX_HOLE_LENGTH_METERS, MIN_HOLE_LENGTH_METERS } from './holeProblems.ts';
 export * from './mergeDrafts.ts';
+export * from './nines.ts';
 export * from './parseCoordinates.ts';
 export * from './playingOrder.ts';
 export * from './selfCrossing.ts';

@@ -31,17 +31,77 @@ export interface TeePoint {
   point: LatLng;
 }
 
-export interface TeeSet {
-  id: string;
-  name: string;
-  colour: TeeColour;
-  /** The rating for all holes of the course. */
+export const GENDERS = ['men', 'women'] as const;
+export type Gender = (typeof GENDERS)[number];
+
+export interface Rating {
   courseRating: number | null;
   slope: number | null;
 }
 
+/** One tee set's card for one gender. Its own rating is for all holes of the course. */
+export interface TeeCard extends Rating {
+  /** The first and the second nine of an 18-hole course. */
+  nineRatings?: Rating[];
+  /** Indexed by hole number - 1. A null or absent entry selects the hole's own value. */
+  pars?: (number | null)[];
+  strokeIndexes?: (number | null)[];
+}
+
+/** Its own card is the men's, which also applies to women while `womensCard` is unset. */
+export interface TeeSet extends TeeCard {
+  id: string;
+  name: string;
+  colour: TeeColour;
+  /** The printed lengths, indexed by hole number - 1. */
+  lengthsMeters?: (number | null)[];
+  womensCard?: TeeCard | null;
+}
+
+/** Nine physical holes of a club, which any of its courses can play. */
+export interface Nine {
+  id: string;
+  /** Empty where the hole numbers suffice. */
+  name: string;
+}
+
+export interface NineDraft extends Pick<Nine, 'name'> {
+  /** Without it, the server identifies the nine by its greens or creates it. */
+  id?: string;
+}
+
+export interface GroupSizeFactors {
+  twoBall: number;
+  threeBall: number;
+  fourBall: number;
+}
+
+/** Multipliers of each hole's par time. */
+export interface ParTimeFactors {
+  walking: GroupSizeFactors;
+  carts: GroupSizeFactors;
+}
+
+export const HOLE_CONDITION_TYPES = ['closed', 'temporary_green'] as const;
+
+/** Applies from `firstDate` to `lastDate` inclusive. */
+export interface HoleCondition {
+  id: string;
+  holeId: string;
+  type: (typeof HOLE_CONDITION_TYPES)[number];
+  firstDate: string;
+  lastDate: string;
+  /** The centre of a temporary green, otherwise null. */
+  greenCentre: LatLng | null;
+}
+
 /** A hole of a published course. */
 export interface Hole {
+  /** Identifies the physical hole, in every course and loop that plays it. */
+  id: string;
+  /** What users call the hole: "Red 4" on a named nine, otherwise its number. */
+  label: string;
+  /** The position on the course, from 1. */
   number: number;
   par: number;
   strokeIndex: number;
@@ -60,7 +120,7 @@ type NullableInDraft =
   'par' | 'strokeIndex' | 'parTimeMin' | 'tee' | 'centreLine' | 'greenCentre' | 'greenPolygon';
 
 /** A hole in Course setup, where values can still be missing. */
-export type HoleDraft = Omit<Hole, NullableInDraft> & {
+export type HoleDraft = Omit<Hole, NullableInDraft | 'id' | 'label'> & {
   [Key in NullableInDraft]: Hole[Key] | null;
 };
 
@@ -77,7 +137,10 @@ export interface CourseDraft {
   timeZone: string;
   holeCount: 9 | 18;
   teeIntervalMin: number;
+  /** One entry for each nine holes, in order. A nine that is played twice is listed twice. */
+  nines?: NineDraft[];
   teeSets: TeeSet[];
+  parTimeFactors?: ParTimeFactors | null;
   halfwayBreak: HalfwayBreak | null;
   proShopPhone: string | null;
   /** The credit that maps of the course must show. */

@@ -57,6 +57,7 @@ function enterNextHole(
   const { halfwayBreak } = context;
   const hasBreak = halfwayBreak !== null && halfwayBreak.afterHole === previousLog?.holeNumber;
   const holeLog: HoleLog = {
+    holeId: hole.id,
     holeNumber: hole.number,
     enteredAt,
     leftAt: null,

@@ -29,9 +29,16 @@ export interface FlightPlan {
   holeCount: number;
   teeSetId: string | null;
   isShotgunStart: boolean;
+  /** The stated size of the group, or its number of players if that is larger. */
+  groupSize: number;
+  usesCarts: boolean;
+  /** The holes that the flight passes over. */
+  closedHoleNumbers: number[];
 }
 
 export interface HoleLog {
+  /** The physical hole. */
+  holeId: string;
   holeNumber: number;
   enteredAt: Timestamp;
   leftAt: Timestamp | null;

@@ -1,6 +1,7 @@
 import { sum } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
+import { getCard } from '../course/index.ts';
 import { allocateHandicapStrokes, calculatePlayingHandicap } from './handicap.ts';
 
 function createHoles(holeCount, getStrokeIndex = (index) => index + 1) {
@@ -11,12 +12,20 @@ function createHoles(holeCount, getStrokeIndex = (index) => index + 1) {
   }));
 }
 
-function createInput(overrides) {
+function createInput({
+  teeSet = { courseRating: 71.1, slope: 129 },
+  courseHoles = createHoles(18),
+  gender = null,
+  handicapIndex,
+  allowancePercent,
+  ...plan
+}) {
+  const teeSets = teeSet ? [{ id: 'tee', ...teeSet }] : [];
   return {
-    teeSet: { courseRating: 71.1, slope: 129 },
-    courseHoles: createHoles(18),
-    holeCount: 18,
-    ...overrides,
+    handicapIndex,
+    allowancePercent,
+    card: getCard({ teeSets, holes: courseHoles }, 'tee', gender),
+    plan: { startHole: 1, holeCount: 18, ...plan },
   };
 }
 
@@ -34,13 +43,55 @@ describe('calculatePlayingHandicap', () => {
     const teeSet = { courseRating: 35.3, slope: 121 };
 
     expect(
-      calculatePlayingHandicap({
-        handicapIndex: 8.7,
-        teeSet,
-        courseHoles: createHoles(9),
-        holeCount: 9,
-      }),
+      calculatePlayingHandicap(
+        createInput({
+          handicapIndex: 8.7,
+          teeSet,
+          courseHoles: createHoles(9),
+          holeCount: 9,
+        }),
+      ),
     ).toBe(4);
+  });
+
+  it.each([
+    [1, 4],
+    [10, 6],
+  ])('uses the rating of the nine that starts on hole %d', (startHole, expected) => {
+    const nineRatings = [
+      { courseRating: 31.5, slope: 121 },
+      { courseRating: 33.8, slope: 123 },
+    ];
+    const pars = [3, ...Array(8).fill(4), 3];
+    const teeSet = { courseRating: 65.3, slope: 122, nineRatings, pars };
+
+    expect(
+      calculatePlayingHandicap(createInput({ handicapIndex: 14, teeSet, startHole, holeCount: 9 })),
+    ).toBe(expected);
+  });
+
+  it("uses the par, rating and slope of the women's card", () => {
+    const teeSet = {
+      courseRating: 67,
+      slope: 118,
+      womensCard: { courseRating: 73.3, slope: 132, pars: [5] },
+    };
+    const input = createInput({ handicapIndex: 20, teeSet, gender: 'women', allowancePercent: 95 });
+
+    expect(calculatePlayingHandicap(input)).toBe(22);
+  });
+
+  it("uses the tee set's own card for a woman where it has no other", () => {
+    expect(calculatePlayingHandicap(createInput({ handicapIndex: 20, gender: 'women' }))).toBe(22);
+  });
+
+  it.each([
+    [3, 9],
+    [15, 10],
+  ])('leaves out only the stroke of closed hole %d', (holeNumber, expected) => {
+    const input = createInput({ handicapIndex: 10, teeSet: null, closedHoleNumbers: [holeNumber] });
+
+    expect(calculatePlayingHandicap(input)).toBe(expected);
   });
 
   it('halves the rating difference for nine holes of an 18-hole course', () => {

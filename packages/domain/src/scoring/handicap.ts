@@ -1,6 +1,14 @@
-import { sumBy } from 'es-toolkit';
+import { difference, sumBy } from 'es-toolkit';
 
-import type { Hole, TeeSet } from '../course/index.ts';
+import {
+  type Card,
+  type CardHole,
+  findSingleNineIndex,
+  HOLES_PER_NINE,
+  listHolesInPlayingOrder,
+  type PlayingOrder,
+  sumPars,
+} from '../course/index.ts';
 
 const STANDARD_SLOPE = 113;
 const FULL_ALLOWANCE_PERCENT = 100;
@@ -8,15 +16,11 @@ const FULL_ALLOWANCE_PERCENT = 100;
 /** Larger than the binary floating-point error of a product whose exact value ends in .5. */
 const ROUNDING_TOLERANCE = 1e-9;
 
-export type CardHole = Pick<Hole, 'number' | 'par' | 'strokeIndex'>;
-
 interface PlayingHandicapInput {
   handicapIndex: number | null;
-  teeSet: Pick<TeeSet, 'courseRating' | 'slope'> | null | undefined;
-  /** Every hole of the course, because `courseRating` covers all of them. */
-  courseHoles: readonly Pick<Hole, 'par'>[];
-  /** The number of holes that the round plays. */
-  holeCount: number;
+  /** The card of the player's own tee set and gender. */
+  card: Card;
+  plan: PlayingOrder;
   /** The event's allowance. An open round has the full allowance. */
   allowancePercent?: number;
 }
@@ -25,24 +29,42 @@ function roundHalfUp(value: number): number {
   return Math.floor(value + 0.5 + ROUNDING_TOLERANCE);
 }
 
-function calculateCourseHandicap(
+/**
+ * Unrounded, for all holes of `plan`, closed ones included. Nine holes use that nine's own rating;
+ * without one, they take their share of the whole course's.
+ */
+export function calculateCourseHandicap(
   handicapIndex: number,
-  { teeSet, courseHoles, holeCount }: PlayingHandicapInput,
+  card: Card,
+  { startHole, holeCount }: PlayingOrder,
 ): number {
-  const roundIndex = holeCount === 9 ? roundHalfUp((handicapIndex / 2) * 10) / 10 : handicapIndex;
-  if (!teeSet || teeSet.courseRating === null || teeSet.slope === null) return roundIndex;
+  const isNineHoles = holeCount === HOLES_PER_NINE;
+  const roundIndex = isNineHoles ? roundHalfUp((handicapIndex / 2) * 10) / 10 : handicapIndex;
+  const holes = listHolesInPlayingOrder(card.holes, { startHole, holeCount });
+  const nineIndex = findSingleNineIndex(holes);
+  const nineRating = nineIndex === null ? undefined : card.nineRatings[nineIndex];
+  const [{ courseRating, slope }, ratedHoles] =
+    nineRating && nineRating.courseRating !== null ? [nineRating, holes] : [card, card.holes];
+  if (courseRating === null || slope === null) return roundIndex;
 
-  const ratingOverPar = teeSet.courseRating - sumBy(courseHoles, (hole) => hole.par);
-  const playedShare = holeCount / courseHoles.length;
-  return (roundIndex * teeSet.slope) / STANDARD_SLOPE + ratingOverPar * playedShare;
+  const ratingOverPar = courseRating - sumPars(ratedHoles);
+  return (roundIndex * slope) / STANDARD_SLOPE + ratingOverPar * (holeCount / ratedHoles.length);
 }
 
-/** Null without a `handicapIndex`. Negative for a low index on a tee that is rated below par. */
+/**
+ * Null without a `handicapIndex`. Negative for a low index on a tee that is rated below par.
+ * The strokes that fall on closed holes are left out, so every other hole keeps its own.
+ */
 export function calculatePlayingHandicap(input: PlayingHandicapInput): number | null {
-  const { handicapIndex, allowancePercent = FULL_ALLOWANCE_PERCENT } = input;
+  const { handicapIndex, card, plan, allowancePercent = FULL_ALLOWANCE_PERCENT } = input;
   if (handicapIndex === null) return null;
-  const courseHandicap = calculateCourseHandicap(handicapIndex, input);
-  return roundHalfUp((courseHandicap * allowancePercent) / FULL_ALLOWANCE_PERCENT);
+  const courseHandicap = calculateCourseHandicap(handicapIndex, card, plan);
+  const fullHandicap = roundHalfUp((courseHandicap * allowancePercent) / FULL_ALLOWANCE_PERCENT);
+
+  const allHoles = listHolesInPlayingOrder(card.holes, { ...plan, closedHoleNumbers: [] });
+  const closedHoles = difference(allHoles, listHolesInPlayingOrder(card.holes, plan));
+  const strokesByHole = allocateHandicapStrokes(fullHandicap, allHoles);
+  return fullHandicap - sumBy(closedHoles, ({ number }) => strokesByHole.get(number) ?? 0);
 }
 
 /**

@@ -1,4 +1,5 @@
-import { allocateHandicapStrokes, type CardHole } from './handicap.ts';
+import type { CardHole } from '../course/index.ts';
+import { allocateHandicapStrokes } from './handicap.ts';
 import { createScoreEntry, type ScoreEntry, type ScoreStatus } from './scoreEntry.ts';
 import type { FairwayResult } from './scoreFields.ts';
 

@@ -1,3 +1,4 @@
+import { GENDERS } from '@fairpace/domain';
 import { doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, NOW } from './columns.ts';
@@ -9,6 +10,8 @@ export const users = pgTable('users', {
   emailVerifiedAt: instant(),
   displayName: text().notNull(),
   handicap: doublePrecision(),
+  /** Selects the card of a tee set. Null selects the men's. */
+  gender: text({ enum: GENDERS }),
   passwordHash: text(),
   createdAt: instant().notNull().default(NOW),
   deletionRequestedAt: instant(),

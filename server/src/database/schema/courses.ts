@@ -1,4 +1,14 @@
-import type { Area, HalfwayBreak, Hazard, LatLng, TeePoint, TeeSet } from '@fairpace/domain';
+import {
+  type Area,
+  type HalfwayBreak,
+  type Hazard,
+  HOLE_CONDITION_TYPES,
+  type HoleTees,
+  type LatLng,
+  type ParTimeFactors,
+  type TeePoint,
+  type TeeSet,
+} from '@fairpace/domain';
 import {
   boolean,
   date,
@@ -9,6 +19,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 
@@ -30,6 +41,7 @@ export const courses = pgTable(
     holeCount: integer().$type<9 | 18>().notNull(),
     teeIntervalMin: integer().notNull(),
     teeSets: jsonb().$type<TeeSet[]>().notNull(),
+    parTimeFactors: jsonb().$type<ParTimeFactors>(),
     halfwayBreak: jsonb().$type<HalfwayBreak>(),
     proShopPhone: text(),
     attribution: text(),
@@ -39,17 +51,30 @@ export const courses = pgTable(
   (table) => [index().on(table.clubId)],
 );
 
+export const nines = pgTable(
+  'nines',
+  {
+    id: uuid().primaryKey(),
+    clubId: uuid()
+      .notNull()
+      .references(() => clubs.id),
+    name: text().notNull(),
+  },
+  (table) => [index().on(table.clubId)],
+);
+
+/** The physical holes. */
 export const holes = pgTable(
   'holes',
   {
-    courseId: uuid()
+    id: uuid().primaryKey(),
+    nineId: uuid()
       .notNull()
-      .references(() => courses.id, { onDelete: 'cascade' }),
-    number: integer().notNull(),
-    par: integer(),
-    strokeIndex: integer(),
-    parTimeMin: doublePrecision(),
+      .references(() => nines.id, { onDelete: 'cascade' }),
+    /** From 1 to 9. */
+    numberInNine: integer().notNull(),
     tee: jsonb().$type<LatLng>(),
+    /** For the tee sets of every course that plays the hole. */
     teePoints: jsonb().$type<TeePoint[]>().notNull(),
     teeBoxes: jsonb().$type<LatLng[][]>().notNull(),
     centreLine: jsonb().$type<LatLng[]>(),
@@ -58,18 +83,53 @@ export const holes = pgTable(
     fairways: jsonb().$type<Area[]>().notNull(),
     hazards: jsonb().$type<Hazard[]>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.courseId, table.number] })],
+  (table) => [unique('holes_position_unique').on(table.nineId, table.numberInNine)],
+);
+
+/** A physical hole at its position on a course. */
+export const courseHoles = pgTable(
+  'course_holes',
+  {
+    courseId: uuid()
+      .notNull()
+      .references(() => courses.id, { onDelete: 'cascade' }),
+    number: integer().notNull(),
+    holeId: uuid()
+      .notNull()
+      .references(() => holes.id),
+    par: integer(),
+    strokeIndex: integer(),
+    parTimeMin: doublePrecision(),
+    /** Replaces the physical hole's tees, as on a second loop. */
+    ownTees: jsonb().$type<HoleTees>(),
+  },
+  (table) => [primaryKey({ columns: [table.courseId, table.number] }), index().on(table.holeId)],
+);
+
+export const holeConditions = pgTable(
+  'hole_conditions',
+  {
+    /** Chosen by the client, so that a repeated request stores one condition. */
+    id: uuid().primaryKey(),
+    holeId: uuid()
+      .notNull()
+      .references(() => holes.id, { onDelete: 'cascade' }),
+    type: text({ enum: HOLE_CONDITION_TYPES }).notNull(),
+    firstDate: date().notNull(),
+    lastDate: date().notNull(),
+    greenCentre: jsonb().$type<LatLng>(),
+  },
+  (table) => [index().on(table.holeId)],
 );
 
 export const flagPositions = pgTable(
   'flag_positions',
   {
-    courseId: uuid()
+    holeId: uuid()
       .notNull()
-      .references(() => courses.id, { onDelete: 'cascade' }),
+      .references(() => holes.id, { onDelete: 'cascade' }),
     date: date().notNull(),
-    holeNumber: integer().notNull(),
     point: jsonb().$type<LatLng>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.courseId, table.date, table.holeNumber] })],
+  (table) => [primaryKey({ columns: [table.holeId, table.date] })],
 );

@@ -1,6 +1,7 @@
 import {
   EVENT_FORMATS,
   EVENT_STATUSES,
+  GENDERS,
   PARTICIPANT_STATUSES,
   type Rank,
   RANKING_BASES,
@@ -59,6 +60,7 @@ export const eventParticipants = pgTable(
     name: text().notNull(),
     email: text(),
     handicap: doublePrecision(),
+    gender: text({ enum: GENDERS }),
     /** Null selects the event's tee set. */
     teeSetId: text(),
     status: text({ enum: PARTICIPANT_STATUSES }).notNull().default('active'),

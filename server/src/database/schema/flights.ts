@@ -2,6 +2,7 @@ import {
   createFlightProgress,
   type DetectorState,
   type FlightStatus,
+  GENDERS,
   type Hole,
   type HoleLogSource,
   type TimedPosition,
@@ -25,7 +26,7 @@ import {
 
 import { users } from './accounts.ts';
 import { instant, NOW } from './columns.ts';
-import { courses } from './courses.ts';
+import { courses, holes } from './courses.ts';
 import { eventParticipants, events } from './events.ts';
 
 /** The device that uploads a flight's fixes. A session identifies a device. */
@@ -54,6 +55,10 @@ export const flights = pgTable(
     teeSetId: text(),
     /** "7A" or "7B" in a shotgun start, otherwise null. */
     shotgunLabel: text(),
+    /** The stated number of players, for a group in which not all of them keep a card. */
+    groupSize: integer(),
+    usesCarts: boolean().notNull().default(false),
+    closedHoleNumbers: integer().array().notNull().default([]),
     status: text().$type<FlightStatus>().notNull().default('waiting'),
     startedAt: instant(),
     finishedAt: instant(),
@@ -89,6 +94,9 @@ export const holeLogs = pgTable(
     /** The hole's index in the flight's playing order, from 0. */
     sequenceIndex: integer().notNull(),
     holeNumber: integer().notNull(),
+    holeId: uuid()
+      .notNull()
+      .references(() => holes.id),
     enteredAt: instant().notNull(),
     leftAt: instant(),
     parTimeMin: doublePrecision().notNull(),
@@ -102,6 +110,7 @@ export const holeLogs = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.flightId, table.sequenceIndex] }),
+    index().on(table.holeId),
     index('hole_logs_uncalculated_index')
       .on(table.leftAt, table.enteredAt)
       .where(sql`elapsed_minutes is null`),
@@ -133,6 +142,7 @@ export const rounds = pgTable(
       .references(() => eventParticipants.id, { onDelete: 'cascade' }),
     teeSetId: text(),
     teeSetName: text(),
+    gender: text({ enum: GENDERS }),
     handicap: doublePrecision(),
     playingHandicap: integer(),
     /** The holes in playing order, as they were when the round was played. */

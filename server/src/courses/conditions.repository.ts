@@ -1,0 +1,28 @@
+import type { HoleCondition } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { and, gte, inArray, sql } from 'drizzle-orm';
+
+import { Database } from '../database/database.ts';
+import { holeConditions } from '../database/schema/index.ts';
+
+/** Covers every time zone, and a phone that uploads yesterday's fixes. */
+const OLDEST_LAST_DATE = sql`current_date - 3`;
+
+@Injectable()
+export class ConditionsRepository {
+  constructor(private readonly database: Database) {}
+
+  /** The conditions that can still apply to a flight. */
+  listConditions(holeIds: string[]): Promise<HoleCondition[]> {
+    return this.database.client
+      .select()
+      .from(holeConditions)
+      .where(
+        and(
+          inArray(holeConditions.holeId, holeIds),
+          gte(holeConditions.lastDate, OLDEST_LAST_DATE),
+        ),
+      )
+      .orderBy(holeConditions.firstDate, holeConditions.id);
+  }
+}
