@@ -21,6 +21,7 @@ import { RateLimitsModule } from './rateLimits/rateLimits.module.ts';
 import { RealtimeModule } from './realtime/realtime.module.ts';
 import { RoundsModule } from './rounds/rounds.module.ts';
 import { SponsorsModule } from './sponsors/sponsors.module.ts';
+import { StartDelaysModule } from './startDelays/startDelays.module.ts';
 import { StatisticsModule } from './statistics/statistics.module.ts';
 import { SuspensionsModule } from './suspensions/suspensions.module.ts';
 import { UsersModule } from './users/users.module.ts';
@@ -43,6 +44,7 @@ import { UsersModule } from './users/users.module.ts';
     FixesModule,
     PaceModule,
     MessagesModule,
+    StartDelaysModule,
     SuspensionsModule,
     RoundsModule,
     EventsModule,

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Message } from '@/api/generated';
 import { createMessageActions, type MessageActions } from '@/services/round/messageActions';
-import { applyMessageOperations, isUnread } from '@/services/round/messages';
+import { applyMessageOperations, isUnread, markIfLapsed } from '@/services/round/messages';
 
 import { useActiveRound } from './useActiveRound';
 import { useRoundClient, useRoundState } from './useRoundClient';
@@ -17,7 +17,11 @@ interface RoundMessages extends MessageActions {
 
 export function useRoundMessages(): RoundMessages {
   const client = useRoundClient();
-  const flightId = useActiveRound().flight.id;
+  const {
+    flight,
+    progress: { holeLogs },
+  } = useActiveRound();
+  const flightId = flight.id;
   const stored = useRoundState(({ round }) => round?.messages);
   const operations = useRoundState(
     useShallow(({ entries }) =>
@@ -27,7 +31,7 @@ export function useRoundMessages(): RoundMessages {
 
   return useMemo(() => {
     const messages = applyMessageOperations(flightId, stored ?? [], operations).map((message) => ({
-      ...message,
+      ...markIfLapsed(message, holeLogs),
       isPending: !stored?.includes(message),
     }));
     return {
@@ -35,5 +39,5 @@ export function useRoundMessages(): RoundMessages {
       unreadCount: messages.filter(isUnread).length,
       ...createMessageActions(client),
     };
-  }, [client, flightId, stored, operations]);
+  }, [client, flightId, stored, operations, holeLogs]);
 }

@@ -4,13 +4,11 @@ import { createHandler } from '../createHandler';
 import { defineRecords } from '../records';
 import { liveFlightRecords } from './liveFlights';
 
-type BroadcastBody = Api.BroadcastRequest | Api.StartDelayRequest;
-
-export const broadcastRecords = defineRecords<{ requests: BroadcastBody[] }>(() => ({
+export const broadcastRecords = defineRecords<{ requests: Api.BroadcastRequest[] }>(() => ({
   requests: [],
 }));
 
-function storeBroadcast({ body }: { body: BroadcastBody }): Api.BroadcastResult {
+function storeBroadcast({ body }: { body: Api.BroadcastRequest }): Api.BroadcastResult {
   broadcastRecords.requests.push(body);
   return { flightCount: liveFlightRecords.flights.length };
 }
@@ -24,16 +22,6 @@ export const broadcastHandlers = [
   createHandler<Api.SendEventBroadcastData, Api.SendEventBroadcastResponse>(
     'post',
     '/events/{eventId}/broadcasts',
-    storeBroadcast,
-  ),
-  createHandler<Api.DelayCourseFlightsData, Api.DelayCourseFlightsResponse>(
-    'post',
-    '/courses/{courseId}/delays',
-    storeBroadcast,
-  ),
-  createHandler<Api.DelayEventFlightsData, Api.DelayEventFlightsResponse>(
-    'post',
-    '/events/{eventId}/delays',
     storeBroadcast,
   ),
 ];

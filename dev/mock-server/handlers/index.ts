@@ -18,6 +18,7 @@ export { roundSummaryHandlers } from './roundSummaries';
 export { scoreHandlers } from './scores';
 export { sponsorHandlers } from './sponsors';
 export { staffHandlers } from './staff';
+export { startDelayHandlers } from './startDelays';
 export { startListHandlers } from './startLists';
 export { startSheetHandlers } from './startSheets';
 export { statisticsHandlers } from './statistics';

@@ -22,6 +22,7 @@ export function addMockMessage(overrides: Partial<Api.Message> = {}): Api.Messag
     flightId: 'flight-1',
     broadcastId: null,
     senderRole: 'marshal',
+    senderName: null,
     body: 'Please close the gap',
     template: null,
     skipHoleNumber: null,
@@ -47,7 +48,15 @@ export const messageHandlers = [
   createHandler<Api.SendReplyData, Api.SendReplyResponse>(
     'post',
     '/flights/{flightId}/replies',
-    ({ path, body }) => addMockMessage({ ...body, flightId: path.flightId, senderRole: 'golfer' }),
+    ({ path, body }) => {
+      for (const id of body.readMessageIds ?? []) updateMessage(id, { ackAt: Date.now() });
+      return addMockMessage({
+        id: body.id,
+        body: body.body,
+        flightId: path.flightId,
+        senderRole: 'golfer',
+      });
+    },
   ),
   createHandler<Api.AcknowledgeMessageData, Api.AcknowledgeMessageResponse>(
     'post',

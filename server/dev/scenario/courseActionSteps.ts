@@ -9,7 +9,13 @@ export const COURSE_ACTION_STEPS = [
   createStep('sendCourseBroadcast', 'marshal', () => ({
     body: { id: randomUUID(), body: 'Buggies on paths only' },
   })),
-  createStep('delayCourseFlights', 'marshal', () => ({ body: { id: randomUUID(), minutes: 5 } })),
+  createStep('delayCourseFlights', 'marshal', ({ values }) => ({
+    body: { id: values.delayId, minutes: 5 },
+  })),
+  createStep('listCourseDelays', 'marshal'),
+  createStep('listEventDelays', 'organiser'),
+  createStep('shortenCourseDelay', 'marshal', () => ({ body: { minutes: 0 } })),
+  createStep('shortenEventDelay', 'organiser', () => ({ body: { minutes: 0 } })),
   createStep('suspendPlay', 'marshal', ({ values }) => ({
     body: { id: values.suspensionId, reason: 'Lightning' },
   })),

@@ -122,6 +122,7 @@ export async function createScenario(
       guestRoundId: randomUUID(),
       messageId: randomUUID(),
       skipRequestId: randomUUID(),
+      delayId: randomUUID(),
       suspensionId: randomUUID(),
       sponsorId: randomUUID(),
       eventSponsorId: randomUUID(),

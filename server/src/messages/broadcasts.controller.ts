@@ -8,8 +8,6 @@ import {
   broadcastRequestSchema,
   type BroadcastResult,
   broadcastResultSchema,
-  type StartDelayRequest,
-  startDelayRequestSchema,
 } from './broadcasts.schemas.ts';
 import { BroadcastsService } from './broadcasts.service.ts';
 
@@ -28,17 +26,6 @@ export class BroadcastsController {
     return this.broadcasts.sendBroadcast({ courseId }, session.userId, request);
   }
 
-  @Post('courses/:courseId/delays')
-  @AllowRoles('course', STAFF_ROLES)
-  @Returns(broadcastResultSchema)
-  delayCourseFlights(
-    @CurrentSession() session: Session,
-    @IdParam('courseId') courseId: string,
-    @Body({ schema: startDelayRequestSchema }) request: StartDelayRequest,
-  ): Promise<BroadcastResult> {
-    return this.broadcasts.delayWaitingFlights({ courseId }, session.userId, request);
-  }
-
   @Post('events/:eventId/broadcasts')
   @AllowRoles('event', ['event_organiser'])
   @Returns(broadcastResultSchema)
@@ -48,16 +35,5 @@ export class BroadcastsController {
     @Body({ schema: broadcastRequestSchema }) request: BroadcastRequest,
   ): Promise<BroadcastResult> {
     return this.broadcasts.sendBroadcast({ eventId }, session.userId, request);
-  }
-
-  @Post('events/:eventId/delays')
-  @AllowRoles('event', ['event_organiser'])
-  @Returns(broadcastResultSchema)
-  delayEventFlights(
-    @CurrentSession() session: Session,
-    @IdParam('eventId') eventId: string,
-    @Body({ schema: startDelayRequestSchema }) request: StartDelayRequest,
-  ): Promise<BroadcastResult> {
-    return this.broadcasts.delayWaitingFlights({ eventId }, session.userId, request);
   }
 }

@@ -1,17 +1,10 @@
-import type { Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { getSingleRow } from '../database/rows.ts';
-import { broadcasts, courses, flights } from '../database/schema/index.ts';
+import { broadcasts } from '../database/schema/index.ts';
 import type { BroadcastResult } from './broadcasts.schemas.ts';
-
-export interface FlightTeeTime {
-  flightId: string;
-  teeTime: Timestamp;
-  timeZone: string;
-}
 
 @Injectable()
 export class BroadcastsRepository {
@@ -37,13 +30,5 @@ export class BroadcastsRepository {
 
   async updateResult(id: string, result: BroadcastResult): Promise<void> {
     await this.database.client.update(broadcasts).set(result).where(eq(broadcasts.id, id));
-  }
-
-  listTeeTimes(flightIds: string[]): Promise<FlightTeeTime[]> {
-    return this.database.client
-      .select({ flightId: flights.id, teeTime: flights.teeTime, timeZone: courses.timeZone })
-      .from(flights)
-      .innerJoin(courses, eq(courses.id, flights.courseId))
-      .where(inArray(flights.id, flightIds));
   }
 }

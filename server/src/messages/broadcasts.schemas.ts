@@ -1,4 +1,4 @@
-import { messageBodyField, startDelayMinutesField } from '@fairpace/domain';
+import { messageBodyField } from '@fairpace/domain';
 import * as z from 'zod';
 
 import { requestIdSchema } from './messages.schemas.ts';
@@ -7,11 +7,6 @@ export const broadcastRequestSchema = z
   .object({ id: requestIdSchema, body: messageBodyField })
   .meta({ id: 'BroadcastRequest' });
 export type BroadcastRequest = z.infer<typeof broadcastRequestSchema>;
-
-export const startDelayRequestSchema = z
-  .object({ id: requestIdSchema, minutes: startDelayMinutesField })
-  .meta({ id: 'StartDelayRequest' });
-export type StartDelayRequest = z.infer<typeof startDelayRequestSchema>;
 
 export const broadcastResultSchema = z
   .object({ flightCount: z.int().describe('The number of flights that were notified') })

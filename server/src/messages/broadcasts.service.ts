@@ -1,17 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import { DateTime } from 'luxon';
 
 import { Database } from '../database/database.ts';
-import { FlightsService } from '../flights/flights.service.ts';
 import { LiveFlightsService } from '../pace/liveFlights.service.ts';
 import type { LiveFlights } from '../pace/pace.schemas.ts';
-import { BroadcastsRepository, type FlightTeeTime } from './broadcasts.repository.ts';
-import type { BroadcastRequest, BroadcastResult, StartDelayRequest } from './broadcasts.schemas.ts';
+import { BroadcastsRepository } from './broadcasts.repository.ts';
+import type { BroadcastRequest, BroadcastResult } from './broadcasts.schemas.ts';
 import type { NewMessage } from './messages.repository.ts';
 import { MessagesService } from './messages.service.ts';
 
 /** Staff address a course, and an organiser an event. */
-type BroadcastScope = { courseId: string } | { eventId: string };
+export type BroadcastScope = { courseId: string } | { eventId: string };
 
 interface Broadcast {
   id: string;
@@ -19,16 +17,7 @@ interface Broadcast {
   fromUserId: string;
 }
 
-type MessageContent = Pick<NewMessage, 'flightId' | 'body' | 'template'>;
-
-function createDelayMessage(
-  { flightId, teeTime, timeZone }: FlightTeeTime,
-  minutes: number,
-): MessageContent {
-  const localTime = DateTime.fromMillis(teeTime, { zone: timeZone }).toFormat('H:mm');
-  const body = `The start is delayed by ${minutes} min. Your new tee time is ${localTime}.`;
-  return { flightId, body, template: 'start_delayed' };
-}
+export type MessageContent = Pick<NewMessage, 'flightId' | 'body' | 'template'>;
 
 /** A broadcast is not aimed at one flight's pace, so it records no intervention. */
 @Injectable()
@@ -37,7 +26,6 @@ export class BroadcastsService {
     private readonly database: Database,
     private readonly repository: BroadcastsRepository,
     private readonly messages: MessagesService,
-    private readonly flights: FlightsService,
     private readonly liveFlights: LiveFlightsService,
   ) {}
 
@@ -75,20 +63,8 @@ export class BroadcastsService {
     );
   }
 
-  delayWaitingFlights(
-    scope: BroadcastScope,
-    fromUserId: string,
-    { id, minutes }: StartDelayRequest,
-  ): Promise<BroadcastResult> {
-    return this.sendBroadcastOnce({ id, scope, fromUserId }, async () => {
-      const flightIds = await this.flights.delayWaitingFlights(scope, minutes);
-      const teeTimes = await this.repository.listTeeTimes(flightIds);
-      return teeTimes.map((teeTime) => createDelayMessage(teeTime, minutes));
-    });
-  }
-
   /** Runs `createContents`, with its side effects, only for an `id` that is new. */
-  private sendBroadcastOnce(
+  sendBroadcastOnce(
     { id, scope, fromUserId }: Broadcast,
     createContents: () => MessageContent[] | Promise<MessageContent[]>,
   ): Promise<BroadcastResult> {

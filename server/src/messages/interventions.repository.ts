@@ -1,3 +1,4 @@
+import type { Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, isNull, lte, or } from 'drizzle-orm';
 
@@ -25,6 +26,15 @@ export class InterventionsRepository {
       .from(holeLogs)
       .where(and(eq(holeLogs.flightId, flightId), isNull(holeLogs.leftAt)));
     return openLog?.holeNumber;
+  }
+
+  async hasLeftHole(flightId: string, holeNumber: number, at: Timestamp): Promise<boolean> {
+    const isLeft = and(
+      eq(holeLogs.flightId, flightId),
+      eq(holeLogs.holeNumber, holeNumber),
+      lte(holeLogs.leftAt, at),
+    );
+    return (await this.database.client.$count(holeLogs, isLeft)) > 0;
   }
 
   listInterventions(flightId: string): Promise<Intervention[]> {

@@ -1,11 +1,11 @@
 import type { Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, type SQL, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { courses, flights, messages, users } from '../database/schema/index.ts';
 import type { Message, SkipAnswerRequest } from './messages.schemas.ts';
-import { IS_UNACKNOWLEDGED, IS_UNREAD_REPLY } from './messages.sql.ts';
+import { IS_LAPSED, IS_UNACKNOWLEDGED, IS_UNREAD_REPLY } from './messages.sql.ts';
 
 export type NewMessage = typeof messages.$inferInsert;
 
@@ -15,16 +15,23 @@ export interface FlightAudience {
   eventId: string | null;
 }
 
+const IS_GOLFER_SENDER = and(eq(users.id, messages.fromUserId), eq(messages.senderRole, 'golfer'));
+
 /** Socket payloads pass no serializer, so the sender's user id is never selected. */
 const MESSAGE_FIELDS = {
   id: messages.id,
   flightId: messages.flightId,
   broadcastId: messages.broadcastId,
   senderRole: messages.senderRole,
+  senderName: sql<
+    string | null
+  >`(select ${users.displayName} from ${users} where ${IS_GOLFER_SENDER})`,
   body: messages.body,
   template: messages.template,
   skipHoleNumber: messages.skipHoleNumber,
-  skipAnswer: messages.skipAnswer,
+  skipAnswer: sql<
+    Message['skipAnswer']
+  >`case when ${IS_LAPSED} then 'lapsed' else ${messages.skipAnswer} end`,
   sentAt: messages.sentAt,
   ackAt: messages.ackAt,
 };
@@ -85,6 +92,16 @@ export class MessagesRepository {
   acknowledgeBroadcast(flightId: string, broadcastId: string, at: Timestamp): Promise<Message[]> {
     const condition = and(eq(messages.broadcastId, broadcastId), IS_UNACKNOWLEDGED);
     return this.updateAckAt(flightId, condition, at);
+  }
+
+  /** Acknowledges `messageIds`, or without them every message up to `at`. */
+  acknowledgeReadMessages(
+    flightId: string,
+    messageIds: string[] | undefined,
+    at: Timestamp,
+  ): Promise<Message[]> {
+    const isRead = messageIds ? inArray(messages.id, messageIds) : lte(messages.sentAt, at);
+    return this.updateAckAt(flightId, and(isRead, IS_UNACKNOWLEDGED), at);
   }
 
   markRepliesRead(flightId: string, at: Timestamp): Promise<Message[]> {

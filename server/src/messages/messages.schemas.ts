@@ -5,6 +5,7 @@ import { INTERVENTION_TYPES, SENDER_ROLES, SKIP_ANSWERS } from '../database/sche
 import { idSchema, timestampSchema } from '../http/schemas.ts';
 
 const MAX_TEMPLATE_LENGTH = 40;
+const MAX_READ_MESSAGE_COUNT = 500;
 
 export const requestIdSchema = idSchema.describe(
   'Chosen by the client. A request repeated with the same id takes effect once',
@@ -20,6 +21,7 @@ export const messageSchema = z
     flightId: idSchema,
     broadcastId: idSchema.nullable().describe('Set when the message went to many flights'),
     senderRole: z.enum(SENDER_ROLES),
+    senderName: z.string().nullable().describe('The golfer who replied. Null for staff'),
     body: z.string().nullable().describe("Null after the sender's account is deleted"),
     template: z
       .string()
@@ -28,7 +30,10 @@ export const messageSchema = z
         "The client's template key, or skip_hole, start_delayed, play_suspended or play_resumed",
       ),
     skipHoleNumber: z.int().nullable().describe('The hole that staff ask the flight to skip'),
-    skipAnswer: z.enum(SKIP_ANSWERS).nullable(),
+    skipAnswer: z
+      .enum([...SKIP_ANSWERS, 'lapsed'])
+      .nullable()
+      .describe('lapsed: the flight left the hole without an answer'),
     sentAt: timestampSchema,
     ackAt: timestampSchema.nullable().describe('When the other side acknowledged or read it'),
   })
@@ -45,7 +50,18 @@ export const messageRequestSchema = z
 export type MessageRequest = z.infer<typeof messageRequestSchema>;
 
 export const replyRequestSchema = z
-  .object({ id: requestIdSchema, body: messageBodyField, sentAt: clientTimeSchema })
+  .object({
+    id: requestIdSchema,
+    body: messageBodyField,
+    sentAt: clientTimeSchema,
+    readMessageIds: z
+      .array(idSchema)
+      .max(MAX_READ_MESSAGE_COUNT)
+      .optional()
+      .describe(
+        'The staff messages that the golfer saw, which the reply acknowledges. Defaults to all before sentAt',
+      ),
+  })
   .meta({ id: 'ReplyRequest' });
 export type ReplyRequest = z.infer<typeof replyRequestSchema>;
 

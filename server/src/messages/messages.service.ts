@@ -67,11 +67,24 @@ export class MessagesService {
     });
   }
 
-  sendReply(flightId: string, fromUserId: string, request: ReplyRequest): Promise<Message> {
+  /** A reply also acknowledges the messages that it answers. */
+  sendReply(
+    flightId: string,
+    fromUserId: string,
+    { readMessageIds, ...request }: ReplyRequest,
+  ): Promise<Message> {
     const sentAt = resolveClientTime(request.sentAt);
     return this.sendMessageOnce(
       { ...request, flightId, fromUserId, senderRole: 'golfer', sentAt },
-      () => this.checkReplyLimit(flightId),
+      async () => {
+        await this.checkReplyLimit(flightId);
+        const messages = await this.repository.acknowledgeReadMessages(
+          flightId,
+          readMessageIds,
+          sentAt,
+        );
+        await this.notifier.emitMessages('message:ack', messages);
+      },
     );
   }
 

@@ -1,10 +1,23 @@
-import { and, type Column, eq, isNull, ne, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, eq, isNotNull, isNull, ne, not, type SQL, sql } from 'drizzle-orm';
 
-import { messages } from '../database/schema/index.ts';
+import { holeLogs, messages } from '../database/schema/index.ts';
+
+const HAS_LEFT_SKIP_HOLE = and(
+  eq(holeLogs.flightId, messages.flightId),
+  eq(holeLogs.holeNumber, messages.skipHoleNumber),
+  isNotNull(holeLogs.leftAt),
+);
+
+/** An unanswered skip request lapses when the flight leaves its hole. */
+export const IS_LAPSED = sql`(${isNull(messages.skipAnswer)} and exists (select from ${holeLogs} where ${HAS_LEFT_SKIP_HOLE}))`;
 
 // Subqueries that other features add to their own reads of a flight, to save a round trip.
 
-export const IS_UNACKNOWLEDGED = and(ne(messages.senderRole, 'golfer'), isNull(messages.ackAt));
+export const IS_UNACKNOWLEDGED = and(
+  ne(messages.senderRole, 'golfer'),
+  isNull(messages.ackAt),
+  not(IS_LAPSED),
+);
 export const IS_UNREAD_REPLY = and(eq(messages.senderRole, 'golfer'), isNull(messages.ackAt));
 
 export function hasUnacknowledgedMessages(flightId: Column): SQL<boolean> {

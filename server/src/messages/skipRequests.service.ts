@@ -53,7 +53,10 @@ export class SkipRequestsService {
     );
   }
 
-  /** The flight's first answer is final. A later one returns the message unchanged. */
+  /**
+   * The flight's first answer is final, and a later one returns the message unchanged. A request
+   * lapses when the flight leaves its hole; an answer after that changes nothing.
+   */
   answerSkipRequest(
     flightId: string,
     messageId: string,
@@ -68,6 +71,9 @@ export class SkipRequestsService {
         throw new ApiError('not_found', `Message ${messageId} is not a skip request`);
 
       const at = Math.max(sentAt, resolveClientTime(request.at));
+      if (await this.interventionsRepository.hasLeftHole(flightId, holeNumber, at))
+        return this.messages.getMessage(flightId, messageId);
+
       const message = await this.messagesRepository.answerSkipRequest(messageId, {
         ...request,
         at,

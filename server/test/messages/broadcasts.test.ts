@@ -5,7 +5,7 @@ import { DateTime } from 'luxon';
 import { describe, expect, it } from 'vitest';
 
 import { createCourse } from '../support/courses.ts';
-import { createFlight } from '../support/flights.ts';
+import { createFlight, getFlight } from '../support/flights.ts';
 import {
   createEventFlight,
   createFlightWithMarshal,
@@ -127,6 +127,56 @@ describe('a start delay', () => {
 
     const { body } = await marshal.api.get(`/courses/${course.id}/flights`);
     expect(body.flights.at(-1).teeTime).toBe(waitingFlight.teeTime + 20 * MS_PER_MINUTE);
+  });
+
+  async function createDelay() {
+    const { course, marshal } = await createFlightWithMarshal(server);
+    const flight = await createWaitingFlight(course);
+    const [id, path] = [randomUUID(), `/courses/${course.id}`];
+    await delayFlights(marshal, path, { id, minutes: 30 });
+    const shortenDelay = (minutes) => marshal.api.put(`${path}/delays/${id}`).send({ minutes });
+    const getDelayMinutes = async () =>
+      ((await getFlight(marshal, flight)).teeTime - flight.teeTime) / MS_PER_MINUTE;
+    return { marshal, flight, path, shortenDelay, getDelayMinutes };
+  }
+
+  it('is listed while it is in force', async () => {
+    const { marshal, path } = await createDelay();
+
+    const { body } = await marshal.api.get(`${path}/delays`);
+
+    expect(body).toMatchObject([{ minutes: 30, authorName: marshal.displayName, flightCount: 1 }]);
+  });
+
+  it('applies once when two marshals confirm one at the same time', async () => {
+    const { course, marshal } = await createFlightWithMarshal(server);
+    await createWaitingFlight(course);
+
+    const responses = await Promise.all(
+      [marshal, course.club.admin].map((staff) =>
+        delayFlights(staff, `/courses/${course.id}`, { knownDelayIds: [] }),
+      ),
+    );
+
+    expect(responses.map(({ status }) => status).toSorted()).toEqual([200, 409]);
+  });
+
+  it('is shortened once when the request is repeated', async () => {
+    const { shortenDelay, getDelayMinutes } = await createDelay();
+
+    await Promise.all([shortenDelay(10), shortenDelay(10)]);
+
+    expect(await getDelayMinutes()).toBe(10);
+  });
+
+  it('tells the flight its first tee time when undone', async () => {
+    const { marshal, flight, shortenDelay } = await createDelay();
+
+    await shortenDelay(0).expect(200);
+
+    expect((await listMessages(marshal, flight)).at(-1).body).toBe(
+      'The 30 min delay is cancelled. Your new tee time is 14:50.',
+    );
   });
 
   it("applies to the organiser's event only", async () => {

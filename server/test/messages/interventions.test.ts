@@ -109,6 +109,16 @@ describe('a skip request', () => {
     expect(await listHoleSources(golfer, flight)).toEqual(['gps', 'manual']);
   });
 
+  it('lapses when the flight leaves its hole', async () => {
+    const { golfer, flight, message } = await createSkipRequest();
+    await postCommand(golfer, flight, { type: 'set_hole', holeNumber: 3, at: Date.now() });
+
+    const { body } = await answerSkipRequest(golfer, message, 'accepted').expect(200);
+
+    expect(body.skipAnswer).toBe('lapsed');
+    expect(await listHoleSources(golfer, flight)).toEqual(['gps', 'gps', 'manual']);
+  });
+
   it('stays declined after a later acceptance', async () => {
     const { golfer, flight, message } = await createSkipRequest();
     await answerSkipRequest(golfer, message, 'declined');

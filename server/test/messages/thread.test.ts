@@ -167,6 +167,28 @@ describe('a reply', () => {
     ]);
   });
 
+  it('names its author', async () => {
+    const { marshal, golfer, flight } = await createFlightWithMarshal(server);
+    await sendMessage(marshal, flight);
+
+    await sendReply(golfer, flight);
+
+    const names = (await listMessages(marshal, flight)).map(({ senderName }) => senderName);
+    expect(names).toEqual([null, golfer.displayName]);
+  });
+
+  it.each([
+    ['acknowledges an earlier staff message', {}, expect.any(Number)],
+    ['leaves a message that the phone had not shown', { readMessageIds: [] }, null],
+  ])('%s', async (_name, overrides, expectedAckAt) => {
+    const { marshal, golfer, flight } = await createFlightWithMarshal(server);
+    await sendMessage(marshal, flight);
+
+    await sendReply(golfer, flight, overrides);
+
+    expect((await listMessages(marshal, flight))[0].ackAt).toEqual(expectedAckAt);
+  });
+
   it('has a future time clamped to now', async () => {
     const { golfer, flight } = await createFlightWithMarshal(server);
 
@@ -178,7 +200,7 @@ describe('a reply', () => {
   it('is marked read without acknowledging staff messages', async () => {
     const { marshal, golfer, flight } = await createFlightWithMarshal(server);
     await sendMessage(marshal, flight);
-    await sendReply(golfer, flight);
+    await sendReply(golfer, flight, { readMessageIds: [] });
 
     await marshal.api.post(`/flights/${flight.id}/replies/read`).expect(204);
 

@@ -2,6 +2,8 @@ import type { ErrorMessages } from './types';
 
 export const MARSHALLING_ERROR_MESSAGES = {
   already_suspended: 'Someone else has already suspended play.',
+  delay_in_force: ({ authorName, minutes }) =>
+    `${String(authorName)} has just delayed play by ${Number(minutes)} min. Yours was not added.`,
   duplicate_id: 'That could not be sent. Close it and try again.',
   hole_not_skippable: ({ holeNumber }) => `This flight is no longer on hole ${Number(holeNumber)}.`,
   invalid_start_time:

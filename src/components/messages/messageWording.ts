@@ -6,7 +6,11 @@ export type ThreadMessage = Message & { isPending?: boolean };
 
 export type ThreadViewer = 'golfer' | 'staff';
 
-const SKIP_ANSWER_LABELS = { accepted: 'Accepted', declined: 'Declined' };
+const SKIP_ANSWER_LABELS = {
+  accepted: 'Accepted',
+  declined: 'Declined',
+  lapsed: 'Lapsed, the hole is over',
+};
 
 /** Golfers are not told which member of staff wrote. */
 export function formatSenderName({ senderRole }: Message): string {
@@ -38,6 +42,7 @@ export function formatMessageCaption(
   utcOffsetMinutes: number,
 ): string {
   return joinDetails(
+    message.senderName,
     formatClockTime(message.sentAt, utcOffsetMinutes),
     message.broadcastId !== null && message.template !== 'start_delayed' && 'To all flights',
     describeDelivery(message, viewer, utcOffsetMinutes),

@@ -93,3 +93,23 @@ it('dials the pro shop without the trunk prefix', async () => {
 
   expect(openUrl).toHaveBeenCalledWith('tel:+441632960123');
 });
+
+it('acknowledges the shown message with a reply', async () => {
+  const message = addMockMessage();
+  await renderRound({ tab: 'Messages' });
+
+  fireEvent.press(screen.getByText('We will catch up'));
+
+  await waitFor(() => expect(message.ackAt).not.toBeNull());
+  expect(screen.queryByText('Acknowledge')).toBeNull();
+});
+
+it('offers no answer to a skip request after its hole', async () => {
+  applyMockInputs([{ type: 'set_hole', holeNumber: 2, at: Date.now() + 1 }]);
+  addMockMessage(SKIP_REQUEST);
+
+  await renderRound({ tab: 'Messages' });
+
+  expect(screen.getByText(/Lapsed/)).toBeOnTheScreen();
+  expect(screen.queryByText('Accept')).toBeNull();
+});

@@ -15,6 +15,7 @@ import RoundOfflineNotice from '@/components/round/RoundOfflineNotice';
 import { useMessageActions } from '@/components/round/useMessageActions';
 import { useActiveRound, useRoundPolling } from '@/hooks/useActiveRound';
 import { useRoundMessages } from '@/hooks/useRoundMessages';
+import { isUnread } from '@/services/round/messages';
 import { spacing } from '@/theme';
 
 const QUICK_REPLIES: MessageDraft[] = [
@@ -68,7 +69,12 @@ export default function MessagesScreen(): ReactElement {
         <MessageComposer
           label="Message the staff"
           templates={QUICK_REPLIES}
-          onSend={({ body }) => sendReply(body)}
+          onSend={({ body }) =>
+            sendReply(
+              body,
+              messages.filter(isUnread).map(({ id }) => id),
+            )
+          }
         />
       </View>
     </Screen>

@@ -6,6 +6,7 @@ import {
   liveFlightRecords,
 } from '../../../dev/mock-server/handlers/liveFlights';
 import { addMockMessage } from '../../../dev/mock-server/handlers/messages';
+import { delayRecords } from '../../../dev/mock-server/handlers/startDelays';
 import { acknowledgementRecords } from '../../../dev/mock-server/handlers/suspensions';
 import { failRoute, setOffline } from '../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../test/support/renderApp';
@@ -134,7 +135,7 @@ it('delays the waiting flights', async () => {
   await pressTexts('Whole course', 'Delay waiting flights', '60 min', 'Delay flights');
 
   expect(await screen.findByText('1 flight delayed by 60 min')).toBeOnTheScreen();
-  expect(broadcastRecords.requests).toMatchObject([{ minutes: 60 }]);
+  expect(delayRecords.delays).toMatchObject([{ minutes: 60 }]);
 });
 
 it('lists the flights that have not acknowledged a suspension', async () => {

@@ -8,18 +8,20 @@ import type { RoundClient } from './roundClient';
 
 /** Each action resolves once it is on disk, and needs no connection. */
 export interface MessageActions {
-  sendReply: (body: string) => Promise<void>;
+  /** Also acknowledges `readMessageIds`. */
+  sendReply: (body: string, readMessageIds: string[]) => Promise<void>;
   acknowledgeMessage: (messageId: string) => Promise<void>;
   answerSkipRequest: (message: Message, answer: SkipAnswerRequest['answer']) => Promise<void>;
 }
 
 export function createMessageActions(client: RoundClient): MessageActions {
   return {
-    sendReply: async (body) => {
+    sendReply: async (body, readMessageIds) => {
       await addRoundOperation(client, {
         type: 'reply',
         messageId: randomUUID(),
         body: messageBodyField.parse(body),
+        readMessageIds,
       });
     },
     acknowledgeMessage: (messageId) =>

@@ -1,11 +1,20 @@
+import type { HoleLog } from '@fairpace/domain';
 import { sortBy, unionBy } from 'es-toolkit';
 
 import type { Message } from '@/api/generated';
 
 import type { Operation } from './operations';
 
-export function isUnread({ senderRole, ackAt }: Message): boolean {
-  return senderRole !== 'golfer' && ackAt === null;
+export function isUnread({ senderRole, ackAt, skipAnswer }: Message): boolean {
+  return senderRole !== 'golfer' && ackAt === null && skipAnswer !== 'lapsed';
+}
+
+/** Marks a skip request whose hole the flight has left, before the server knows of it. */
+export function markIfLapsed(message: Message, holeLogs: readonly HoleLog[]): Message {
+  const hasLeftHole = holeLogs.some(
+    ({ holeNumber, leftAt }) => holeNumber === message.skipHoleNumber && leftAt !== null,
+  );
+  return hasLeftHole && !message.skipAnswer ? { ...message, skipAnswer: 'lapsed' } : message;
 }
 
 /** An acknowledgement or answer is never undone, so responses and events can arrive in any order. */
@@ -30,6 +39,7 @@ function createReply({ messageId, flightId, body, at }: Operation & { type: 'rep
     flightId,
     broadcastId: null,
     senderRole: 'golfer',
+    senderName: null,
     body,
     template: null,
     skipHoleNumber: null,
@@ -56,7 +66,11 @@ function applyMessageOperation(messages: Message[], operation: Operation): Messa
 
   switch (operation.type) {
     case 'reply':
-      return unionBy(messages, [createReply(operation)], ({ id }) => id);
+      return unionBy(
+        acknowledgeMessages(({ id }) => operation.readMessageIds?.includes(id) ?? false),
+        [createReply(operation)],
+        ({ id }) => id,
+      );
     case 'acknowledge_message':
       return acknowledgeMessages(({ id }) => id === operation.messageId);
     case 'answer_skip':

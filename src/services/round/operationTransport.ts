@@ -51,9 +51,11 @@ export class OperationTransport {
         await api.leaveFlight({ path: { flightId } });
         return this.cache.closeRound(flightId);
       case 'reply': {
-        const body = { id: operation.messageId, body: operation.body, sentAt: at };
-        const { data } = await api.sendReply({ path: { flightId }, body });
-        return this.cache.storeMessages(flightId, [data]);
+        const { messageId: id, readMessageIds = [] } = operation;
+        const body = { id, body: operation.body, sentAt: at, readMessageIds };
+        await api.sendReply({ path: { flightId }, body });
+        const { data: messages } = await api.listMessages({ path: { flightId } });
+        return this.cache.storeMessages(flightId, messages);
       }
       case 'acknowledge_message': {
         const path = { flightId, messageId: operation.messageId };

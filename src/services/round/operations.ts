@@ -14,7 +14,7 @@ export type OperationContent =
   | { type: 'tee_off' | 'finish' | 'resume' }
   | { type: 'set_hole'; holeNumber: number }
   | { type: 'leave' }
-  | { type: 'reply'; messageId: string; body: string }
+  | { type: 'reply'; messageId: string; body: string; readMessageIds?: string[] }
   | { type: 'acknowledge_message'; messageId: string }
   | { type: 'acknowledge_suspension'; suspensionId: string }
   | {

@@ -1,8 +1,9 @@
 import { isNull } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { users } from './accounts.ts';
 import { instant } from './columns.ts';
+import { events } from './events.ts';
 import { flights } from './flights.ts';
 
 export const SENDER_ROLES = ['golfer', 'marshal', 'organiser'] as const;
@@ -60,4 +61,31 @@ export const interventions = pgTable(
     at: instant().notNull(),
   },
   (table) => [index().on(table.flightId)],
+);
+
+/** Later tee times for the flights that have not started, as after frost. */
+export const startDelays = pgTable('start_delays', {
+  /** Chosen by the client. The broadcast that announces the delay has the same id. */
+  id: uuid().primaryKey(),
+  /** Set when an organiser delayed only this event's flights. */
+  eventId: uuid().references(() => events.id, { onDelete: 'cascade' }),
+  /** 0 after the delay was undone. */
+  minutes: integer().notNull(),
+  createdByUserId: uuid()
+    .notNull()
+    .references(() => users.id),
+  createdAt: instant().notNull(),
+});
+
+export const delayedFlights = pgTable(
+  'delayed_flights',
+  {
+    flightId: uuid()
+      .notNull()
+      .references(() => flights.id, { onDelete: 'cascade' }),
+    delayId: uuid()
+      .notNull()
+      .references(() => startDelays.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.flightId, table.delayId] }), index().on(table.delayId)],
 );

@@ -5,6 +5,8 @@ export const MESSAGES_ERROR_STATUSES = {
   duplicate_id: HttpStatus.CONFLICT,
   /** params: `limit` */
   too_many_replies: HttpStatus.CONFLICT,
+  /** params: `minutes`, `authorName` */
+  delay_in_force: HttpStatus.CONFLICT,
   /** params: `holeNumber` */
   hole_not_skippable: HttpStatus.CONFLICT,
 };

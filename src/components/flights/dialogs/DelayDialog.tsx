@@ -7,9 +7,10 @@ import * as z from 'zod';
 import type { FlightScope } from '@/api/liveFlights';
 import { useToast } from '@/components/common';
 import { FormDialog, NumberField } from '@/components/forms';
-import { useDelayFlights } from '@/hooks/useBroadcasts';
+import { useAddDelay, useStartDelays } from '@/hooks/flights/useStartDelays';
 import { formatCount } from '@/utils';
 
+import DelayInForce from './DelayInForce';
 import PresetChips from './PresetChips';
 
 interface DelayDialogProps {
@@ -23,30 +24,42 @@ const PRESETS = [15, 30, 60].map((value) => ({ value, label: `${value} min` }));
 
 export default function DelayDialog({ scope, onDismiss }: DelayDialogProps): ReactElement {
   const showToast = useToast();
-  const { mutate, isPending, error } = useDelayFlights(scope);
+  const { mutate, isPending, error } = useAddDelay(scope);
+  const { data: delays = [], refetch } = useStartDelays(scope);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { minutes: 30 },
   });
 
   const submitForm = handleSubmit(({ minutes }) =>
-    mutate(minutes, {
-      onSuccess: ({ flightCount }) => {
-        showToast(`${formatCount(flightCount, 'flight')} delayed by ${minutes} min`);
-        onDismiss();
+    mutate(
+      { minutes, knownDelayIds: delays.map(({ id }) => id) },
+      {
+        onError: () => void refetch(),
+        onSuccess: ({ flightCount }) => {
+          showToast(`${formatCount(flightCount, 'flight')} delayed by ${minutes} min`);
+          onDismiss();
+        },
       },
-    }),
+    ),
   );
 
   return (
     <FormDialog
       title="Delay waiting flights"
-      description="For frost or fog. Every flight that has not started gets a later tee time, and an alert that gives it."
+      description="For frost or fog. Every flight that has not left its first tee gets a later tee time, and an alert that gives it."
       control={control}
       error={error}
-      action={{ label: 'Delay flights', isBusy: isPending, onPress: submitForm }}
+      action={{
+        label: delays.length > 0 ? 'Delay further' : 'Delay flights',
+        isBusy: isPending,
+        onPress: submitForm,
+      }}
       onDismiss={onDismiss}
     >
+      {delays.map((delay) => (
+        <DelayInForce key={delay.id} scope={scope} delay={delay} />
+      ))}
       <PresetChips control={control} name="minutes" presets={PRESETS} />
       <NumberField
         control={control}
