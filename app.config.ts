@@ -2,11 +2,16 @@ import path from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
 
-const APPLICATION_ID = 'golf.fairpace.app';
+/** It must equal the server's `APPLICATION_ID`. */
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'golf.fairpace.app';
 const BRAND_COLOR = '#0A4A2A';
 
 const LOCATION_EXPLANATION =
   'Fairpace uses your position during a round, also with the screen off, for distances and pace of play. Club staff see where your flight is. Tracking ends with the round.';
+
+// expo-location links Core Motion, so App Store Connect requires a description of its use.
+const MOTION_EXPLANATION =
+  'Fairpace does not read your motion or fitness activity. It only uses your location during a round.';
 
 const NOTIFEE_MAVEN_DIRECTORY = path.join(
   path.dirname(require.resolve('@notifee/react-native/package.json')),
@@ -41,6 +46,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     associatedDomains: appLinkHosts.map((host) => `applinks:${host}`),
+    // A suspension of play must pass Focus and Scheduled Summary.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -57,7 +64,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      // Notifee declares these for scheduled alerts and Do Not Disturb, which the app does not use.
+      // Notifee declares these for exactly timed alerts and Do Not Disturb, which the app does not use.
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.ACCESS_NOTIFICATION_POLICY',
     ],
@@ -77,7 +84,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_EXPLANATION,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_EXPLANATION,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         isAndroidBackgroundLocationEnabled: false,
@@ -89,7 +96,14 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
     ],
-    ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN_DIRECTORY] } }],
+    [
+      'expo-build-properties',
+      {
+        android: { extraMavenRepos: [NOTIFEE_MAVEN_DIRECTORY] },
+        // A build with the iOS 27 SDK crashes at launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY }],
     'expo-localization',
     // The plugin uploads source maps during the build, which needs a Sentry project.

@@ -1,6 +1,7 @@
 // Expo types every other variable as `any`.
 declare namespace NodeJS {
   interface ProcessEnv {
+    APPLICATION_ID?: string;
     CHROMIUM_PATH?: string;
     DATABASE_URL?: string;
     EAS_BUILD_PROFILE?: string;

@@ -1,6 +1,7 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
-const config = getDefaultConfig(__dirname);
+// Expo's defaults, plus the debug ids by which Sentry matches a bundle to its source map.
+const config = getSentryExpoConfig(__dirname, { injectReleaseForWeb: false });
 
 config.resolver.assetExts.push('woff2');
 

@@ -9,6 +9,7 @@ import * as z from 'zod';
 
 const BUILD_DIRECTORIES = ['build/console', 'build/phone', 'server/dist'];
 const DEVELOPMENT_SOURCE_PATTERN = /(^|\/)(dev|test|e2e|benchmark)\//;
+const DEBUG_ID_PATTERN = /sentry-dbid-[0-9a-f]{8}/;
 const FIRST_LOAD_LIMIT_KILOBYTES = 800;
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
@@ -28,6 +29,16 @@ function assertNoSourceMatches(buildDirectory: string, pattern: RegExp): void {
     throw new Error(`${buildDirectory} must not contain ${matches.join(', ')}`);
 }
 
+function assertSentryDebugIds(buildDirectory: string): void {
+  const bundleNames = readdirSync(buildDirectory, { recursive: true, encoding: 'utf8' }).filter(
+    (fileName) => fileName.endsWith('.js'),
+  );
+  for (const bundleName of bundleNames) {
+    if (!DEBUG_ID_PATTERN.test(readFileSync(path.join(buildDirectory, bundleName), 'utf8')))
+      throw new Error(`${bundleName} has no Sentry debug id; check metro.config.js`);
+  }
+}
+
 function measureFirstLoadKilobytes(): number {
   const scripts = [
     ...readFileSync('build/console/index.html', 'utf8').matchAll(/<script src="([^"]+)"/g),
@@ -42,6 +53,7 @@ for (const buildDirectory of BUILD_DIRECTORIES)
 assertNoSourceMatches('build/console', /screens\/golfer\//);
 assertNoSourceMatches('build/phone', /services\/map\/web\//);
 console.log('No build contains development code.');
+assertSentryDebugIds('build/phone');
 
 const firstLoadKilobytes = measureFirstLoadKilobytes();
 if (firstLoadKilobytes > FIRST_LOAD_LIMIT_KILOBYTES) {

@@ -3,7 +3,11 @@ import { execSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 
 import type { AndroidConfig, InfoPlist } from 'expo/config-plugins';
+import mapsPackage from 'react-native-maps/package.json';
 import * as z from 'zod';
+
+/** Earlier versions, such as Expo's default, keep removed markers on Android after a tab change. */
+const MIN_MAPS_VERSION = '1.28.2';
 
 const EXPECTED_CONFIGURATION = {
   androidPermissions: [
@@ -27,10 +31,18 @@ const EXPECTED_CONFIGURATION = {
   androidAllowBackup: 'false',
   hasNotifeeRepository: true,
   // expo-dev-client adds the local network description, and strips it from release builds.
-  iosUsageDescriptions: ['NSLocalNetworkUsageDescription', 'NSLocationWhenInUseUsageDescription'],
+  iosUsageDescriptions: [
+    'NSLocalNetworkUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
+  ],
   // expo-task-manager always adds `fetch`.
   iosBackgroundModes: ['fetch', 'location'],
-  iosEntitlements: ['com.apple.developer.associated-domains'],
+  iosEntitlements: [
+    'com.apple.developer.associated-domains',
+    'com.apple.developer.usernotifications.time-sensitive',
+  ],
+  hasIosSceneManifest: true,
 };
 
 interface ModResults {
@@ -81,7 +93,12 @@ assert.deepEqual(
       .sort(),
     iosBackgroundModes: ios.infoPlist.UIBackgroundModes.toSorted(),
     iosEntitlements: Object.keys(ios.entitlements).sort(),
+    hasIosSceneManifest: 'UIApplicationSceneManifest' in ios.infoPlist,
   },
   EXPECTED_CONFIGURATION,
+);
+assert.ok(
+  mapsPackage.version.localeCompare(MIN_MAPS_VERSION, 'en', { numeric: true }) >= 0,
+  `react-native-maps is ${mapsPackage.version}; expected ${MIN_MAPS_VERSION} or later`,
 );
 console.log('The native configuration has the expected permissions and no others.');

@@ -11,5 +11,6 @@ export const systemHandlers = [
   })),
   createHandler<Api.GetMapSettingsData, Api.GetMapSettingsResponse>('get', '/map-settings', () => ({
     tileUrl: null,
+    tileAttribution: null,
   })),
 ];

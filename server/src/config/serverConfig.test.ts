@@ -19,3 +19,11 @@ it('derives CONSOLE_URL from PUBLIC_URL', () => {
     'https://pace.example.com/console',
   );
 });
+
+it('rejects a MAP_TILE_URL with a subdomain placeholder', () => {
+  const MAP_TILE_URL = 'https://{s}.tiles.example.com/{z}/{x}/{y}.png';
+
+  expect(() => parseServerConfig({ ...REQUIRED_VARIABLES, MAP_TILE_URL })).toThrow(
+    'MAP_TILE_URL: must name one subdomain in place of {s}',
+  );
+});

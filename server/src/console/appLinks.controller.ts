@@ -5,8 +5,7 @@ import { AllowAnonymous } from '../access/accessRules.ts';
 import { SERVER_CONFIG, type ServerConfig } from '../config/serverConfig.ts';
 import { CONSOLE_PATH } from './consoleFiles.ts';
 
-// Both must match app.config.ts.
-const APPLICATION_ID = 'golf.fairpace.app';
+// It must match APP_LINK_PATHS in app.config.ts.
 const APP_LINK_PAGES = ['magic-link', 'verify-email', 'invitation', 'join'];
 
 /** iOS and Android open an HTTPS link in the app only if its host serves these files. */
@@ -18,9 +17,9 @@ export class AppLinksController {
   @Get('apple-app-site-association')
   @AllowAnonymous()
   getAppleAssociation(): object {
-    const teamId = this.config.APPLE_TEAM_ID;
+    const { APPLE_TEAM_ID: teamId, APPLICATION_ID: applicationId } = this.config;
     const components = APP_LINK_PAGES.map((page) => ({ '/': `${CONSOLE_PATH}/${page}` }));
-    const details = teamId ? [{ appIDs: [`${teamId}.${APPLICATION_ID}`], components }] : [];
+    const details = teamId ? [{ appIDs: [`${teamId}.${applicationId}`], components }] : [];
     return { applinks: { details } };
   }
 
@@ -31,7 +30,7 @@ export class AppLinksController {
       relation: ['delegate_permission/common.handle_all_urls'],
       target: {
         namespace: 'android_app',
-        package_name: APPLICATION_ID,
+        package_name: this.config.APPLICATION_ID,
         sha256_cert_fingerprints: [fingerprint],
       },
     }));

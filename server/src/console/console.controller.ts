@@ -6,7 +6,9 @@ import { AllowAnonymous, AllowSignedIn } from '../access/accessRules.ts';
 import { SERVER_CONFIG, type ServerConfig } from '../config/serverConfig.ts';
 import { Returns } from '../http/decorators.ts';
 
-const mapSettingsSchema = z.object({ tileUrl: z.string().nullable() }).meta({ id: 'MapSettings' });
+const mapSettingsSchema = z
+  .object({ tileUrl: z.string().nullable(), tileAttribution: z.string().nullable() })
+  .meta({ id: 'MapSettings' });
 
 @Controller()
 export class ConsoleController {
@@ -24,6 +26,9 @@ export class ConsoleController {
   @AllowSignedIn()
   @Returns(mapSettingsSchema)
   getMapSettings(): z.infer<typeof mapSettingsSchema> {
-    return { tileUrl: this.config.MAP_TILE_URL ?? null };
+    return {
+      tileUrl: this.config.MAP_TILE_URL ?? null,
+      tileAttribution: this.config.MAP_TILE_ATTRIBUTION ?? null,
+    };
   }
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { idSchema, timedPositionSchema, timestampSchema } from '../http/schemas.ts';
 import { messageSchema } from '../messages/messages.schemas.ts';
+import { suspensionSchema } from '../pace/pace.schemas.ts';
 import { scoreEntrySchema } from '../rounds/scores.schemas.ts';
 
 const flightUpdateSchema = z
@@ -37,6 +38,7 @@ export const socketEventsSchema = z
     'course:update': z.object({
       courseId: idSchema,
       change: z.enum(['setup', 'flags', 'suspension']),
+      suspension: suspensionSchema.optional().describe('The suspension that started or ended'),
       version,
     }),
     'access:update': z.object({ version }),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { compact, uniq } from 'es-toolkit';
+import { compact, pick, uniq } from 'es-toolkit';
 
 import { CoursesService } from '../courses/courses.service.ts';
 import { Database } from '../database/database.ts';
@@ -38,7 +38,7 @@ export class SuspensionsService {
       const startedAt = Date.now();
       if (await this.repository.insertSuspension({ id, courseId, reason, startedAt })) {
         const body = `Play is suspended: ${reason}`;
-        await this.announceChange(courseId, staffId, { id, body, template: 'play_suspended' });
+        await this.announceChange(courseId, id, staffId, { id, body, template: 'play_suspended' });
       }
       const suspension = await this.repository.findSuspension(courseId, id);
       if (!suspension)
@@ -52,7 +52,7 @@ export class SuspensionsService {
       const { startedAt } = await this.getSuspension(courseId, suspensionId);
       if (await this.repository.endSuspension(suspensionId, Math.max(startedAt, Date.now()))) {
         const message = { id: randomUUID(), body: 'Play has resumed.', template: 'play_resumed' };
-        await this.announceChange(courseId, staffId, message);
+        await this.announceChange(courseId, suspensionId, staffId, message);
       }
       return this.getSuspension(courseId, suspensionId);
     });
@@ -102,12 +102,14 @@ export class SuspensionsService {
   /** The message reaches a backgrounded app, whose socket is stale, through `POST /fixes`. */
   private async announceChange(
     courseId: string,
+    suspensionId: string,
     staffId: string,
     message: BroadcastRequest & { template: string },
   ): Promise<void> {
     const { flights } = await this.broadcasts.getRecipients({ courseId });
     await this.broadcasts.sendToFlights({ courseId }, staffId, message, flights);
 
+    const suspension = await this.getSuspension(courseId, suspensionId);
     const { clubId } = await this.courses.getPublishedCourse(courseId);
     const eventIds = uniq(compact(flights.map((flight) => flight.eventId)));
     const eventRooms = eventIds.map((eventId): Room => `event:${eventId}`);
@@ -117,6 +119,7 @@ export class SuspensionsService {
       {
         courseId,
         change: 'suspension',
+        suspension: pick(suspension, ['id', 'reason', 'startedAt', 'endedAt']),
         version: Date.now(),
       },
     );

@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer({
+  APPLICATION_ID: 'com.example.pace',
   APPLE_TEAM_ID: 'ABCDE12345',
   ANDROID_CERTIFICATE_FINGERPRINTS: 'AA:BB, CC:DD',
 });
@@ -12,7 +13,7 @@ it('associates only the link pages with the iOS app', async () => {
 
   expect(body.applinks.details).toEqual([
     {
-      appIDs: ['ABCDE12345.golf.fairpace.app'],
+      appIDs: ['ABCDE12345.com.example.pace'],
       components: [
         { '/': '/console/magic-link' },
         { '/': '/console/verify-email' },

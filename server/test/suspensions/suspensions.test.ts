@@ -53,7 +53,9 @@ describe('suspending play', () => {
     const events = await Promise.all(
       connections.map((connection) => connection.waitForEvent('course:update')),
     );
-    expect(events).toMatchObject(Array(3).fill({ change: 'suspension' }));
+    expect(events).toMatchObject(
+      Array(3).fill({ change: 'suspension', suspension: { reason: 'Lightning', endedAt: null } }),
+    );
   });
 
   it("shows in the golfer's flight", async () => {

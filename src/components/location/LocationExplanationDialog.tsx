@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import FactList, { type Fact } from '@/components/account/FactList';
 import { Dialog } from '@/components/common';
@@ -29,12 +30,14 @@ const LOCATION_FACTS: Fact[] = [
 export default function LocationExplanationDialog({
   onAnswer,
 }: LocationExplanationDialogProps): ReactElement {
+  // Apple rejects an explanation that does not lead to the system's prompt. Google requires a way out.
+  const canDecline = Platform.OS !== 'ios';
   return (
     <Dialog
       title="Use your location?"
       description="It gives you distances and your pace. Without it you can still keep score."
-      dismissLabel="Not now"
-      onDismiss={() => onAnswer(false)}
+      dismissLabel={canDecline ? 'Not now' : null}
+      onDismiss={() => onAnswer(!canDecline)}
       action={{ label: 'Continue', onPress: () => onAnswer(true) }}
     >
       <FactList facts={LOCATION_FACTS} />

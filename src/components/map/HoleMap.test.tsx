@@ -150,6 +150,16 @@ it('draws only the mapped shapes over imagery', () => {
   expect(getMap().props.layers.map(({ id }) => id)).toEqual(['fairways', 'tee-boxes', 'greens']);
 });
 
+it('credits the imagery while it is shown', () => {
+  renderHoleMap();
+  fireEvent(getMap(), 'ready', { hasImagery: true, imageryAttribution: '© Aerial Survey' });
+  expect(screen.queryByText('© Aerial Survey')).toBeNull();
+
+  pressButton('Show satellite view');
+
+  expect(screen.getByText('© Aerial Survey')).toBeOnTheScreen();
+});
+
 it("shows the course's attribution", () => {
   renderHoleMap({ attribution: '© OpenStreetMap contributors' });
 

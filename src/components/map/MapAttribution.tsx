@@ -8,19 +8,22 @@ import { setOpacity } from './colors';
 
 interface MapAttributionProps {
   attribution: string;
+  /** Null for a credit without a link. */
+  url?: string | null;
 }
 
 export const ATTRIBUTION_HEIGHT = 24;
 const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
-/** The credit that the ODbL requires wherever a course imported from OpenStreetMap is shown. */
-function MapAttribution({ attribution }: MapAttributionProps): ReactElement {
+/** By default, the credit that the ODbL requires for a course imported from OpenStreetMap. */
+function MapAttribution({ attribution, url = COPYRIGHT_URL }: MapAttributionProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Pressable
-      role="link"
+      role={url ? 'link' : undefined}
+      disabled={!url}
       hitSlop={spacing.sm}
-      onPress={() => Linking.openURL(COPYRIGHT_URL)}
+      onPress={() => url && Linking.openURL(url)}
       style={({ pressed }) => [
         styles.link,
         { backgroundColor: setOpacity(colors.surface, pressed ? 1 : 0.7) },

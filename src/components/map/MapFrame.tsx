@@ -83,6 +83,9 @@ export default function MapFrame({
           )}
           {children}
         </View>
+        {state.imageryAttribution && (
+          <MapAttribution attribution={state.imageryAttribution} url={null} />
+        )}
         {attribution ? <MapAttribution attribution={attribution} /> : null}
       </View>
     </View>

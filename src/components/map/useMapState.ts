@@ -27,6 +27,8 @@ export interface MapState {
   isFitted: boolean;
   hasImagery: boolean;
   showsImagery: boolean;
+  /** Null while no imagery is shown. */
+  imageryAttribution: string | null;
   setSize: (size: Size) => void;
   setCapabilities: (capabilities: MapCapabilities) => void;
   setUserCamera: (camera: MapCamera) => void;
@@ -45,7 +47,9 @@ export function useMapState(
   framingKey: string,
 ): MapState {
   const [size, setSize] = useState<Size>(() => Dimensions.get('window'));
-  const [{ hasImagery }, setCapabilities] = useState<MapCapabilities>({ hasImagery: false });
+  const [{ hasImagery, imageryAttribution = null }, setCapabilities] = useState<MapCapabilities>({
+    hasImagery: false,
+  });
   const [prefersImagery, setPrefersImagery] = useState(false);
 
   const framing = createFraming(size);
@@ -72,6 +76,7 @@ export function useMapState(
     isFitted: !state.userCamera,
     hasImagery,
     showsImagery: hasImagery && prefersImagery,
+    imageryAttribution: prefersImagery ? imageryAttribution : null,
     setSize,
     setCapabilities,
     setUserCamera: (userCamera) => setState((current) => ({ ...current, userCamera })),

@@ -1,5 +1,6 @@
 import { movePoint, MS_PER_HOUR } from '@fairpace/domain';
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { http } from 'msw';
 
 import { createErrorResponse, MOCK_API_URL } from '../../../dev/mock-server/createHandler';
@@ -120,12 +121,14 @@ describe('a new flight', () => {
     expect(joiningRecords.requests).toEqual([]);
   });
 
-  it('starts without the system prompt when the explanation is declined', async () => {
+  it('starts without the system prompt when the explanation is declined on Android', async () => {
     markCourseAsRecent();
     const { location } = await renderStartRound({ access: 'undetermined' });
 
+    const replacement = jest.replaceProperty(Platform, 'OS', 'android');
     await pressControl('Start round');
     await pressControl('Not now');
+    replacement.restore();
 
     expect(await findRoundFooter()).toBeOnTheScreen();
     expect(location.requestPermission).not.toHaveBeenCalled();

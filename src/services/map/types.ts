@@ -62,6 +62,8 @@ export interface MapMarker {
 
 export interface MapCapabilities {
   hasImagery: boolean;
+  /** The credit of imagery whose map does not show one itself. */
+  imageryAttribution?: string | null;
 }
 
 export interface MapViewProps {

@@ -17,7 +17,8 @@ export interface DialogProps {
   onDismiss: () => void;
   /** The main action. The dialog cannot be dismissed while it is busy. */
   action?: ButtonProps;
-  dismissLabel?: string;
+  /** Null omits the button. */
+  dismissLabel?: string | null;
   maxWidth?: number;
   /** Pinned above the actions, so that it is visible at any scroll position. */
   notice?: ReactNode;
@@ -67,12 +68,14 @@ export default function Dialog({
             </DialogBody>
             {Boolean(notice) && <View style={styles.content}>{notice}</View>}
             <Row wrap justify="flex-end" style={styles.actions}>
-              <Button
-                variant="text"
-                label={dismissLabel}
-                isDisabled={action?.isBusy}
-                onPress={handleDismiss}
-              />
+              {dismissLabel !== null && (
+                <Button
+                  variant="text"
+                  label={dismissLabel}
+                  isDisabled={action?.isBusy}
+                  onPress={handleDismiss}
+                />
+              )}
               {action && <Button {...action} />}
             </Row>
           </View>

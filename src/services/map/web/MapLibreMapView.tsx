@@ -22,6 +22,7 @@ import { MAP_STYLE } from './mapStyle';
 
 interface MapLibreMapViewProps extends MapViewProps {
   tileUrl: string | null;
+  tileAttribution: string | null;
 }
 
 const TILE_SIZE = 512;
@@ -72,6 +73,7 @@ export default function MapLibreMapView({
   markers,
   showsImagery,
   tileUrl,
+  tileAttribution,
   editor,
   onReady,
   onPress,
@@ -119,8 +121,8 @@ export default function MapLibreMapView({
   }, [map, accessibilityLabel]);
 
   useEffect(() => {
-    onReady?.({ hasImagery: tileUrl !== null });
-  }, [onReady, tileUrl]);
+    onReady?.({ hasImagery: tileUrl !== null, imageryAttribution: tileAttribution });
+  }, [onReady, tileUrl, tileAttribution]);
 
   useCameraMoves(camera, size, (nextCamera, duration) => {
     hasWheelInputRef.current = false;

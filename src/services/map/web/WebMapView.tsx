@@ -15,7 +15,11 @@ export default function WebMapView(props: MapViewProps): ReactElement {
   return (
     <View style={[styles.map, { backgroundColor: props.backgroundColor }]}>
       <Suspense>
-        <MapLibreMapView {...props} tileUrl={settings?.tileUrl ?? null} />
+        <MapLibreMapView
+          {...props}
+          tileUrl={settings?.tileUrl ?? null}
+          tileAttribution={settings?.tileAttribution ?? null}
+        />
       </Suspense>
     </View>
   );
