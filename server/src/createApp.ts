@@ -16,12 +16,16 @@ import { JsonLogger } from './logging/jsonLogger.ts';
 import { registerRequestLogging } from './logging/requestLogging.ts';
 import { PostgresIoAdapter } from './realtime/postgresIoAdapter.ts';
 
+/** Closes the connection of a stalled request. WebSockets and keep-alive have their own timeouts. */
+const SOCKET_IDLE_TIMEOUT_MS = 30_000;
+
 /** Migrates the database and builds the application. The caller starts it. */
 export async function createApp(config: ServerConfig): Promise<NestFastifyApplication> {
   await migrateDatabase(config.DATABASE_URL);
 
   const adapter = new FastifyAdapter({
     bodyLimit: MAX_JSON_BODY_BYTES,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES,
     genReqId: () => randomUUID(),
   });

@@ -3,7 +3,15 @@ import pg from 'pg';
 
 import { StartupError } from '../config/serverConfig.ts';
 
-const CONNECTION_TIMEOUT_MS = 8000;
+const CONNECTION_TIMEOUT_MS = 7000;
+
+/** A connection whose query exceeds this is closed, so that one that hangs is replaced. */
+const QUERY_TIMEOUT_MS = 7000;
+
+/** PostgreSQL then releases the locks of a transaction whose process is gone. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+
+const KEEPALIVE_DELAY_MS = 5000;
 
 const PLANNER_OPTIONS = [
   // JIT compilation of a season's statistics query takes longer than the query itself.
@@ -24,6 +32,10 @@ export function createPool(databaseUrl: string, maxConnections: number): pg.Pool
     max: maxConnections,
     options: PLANNER_OPTIONS.join(' '),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
   });
   // The pool reports errors of idle clients only. An unhandled 'error' event ends the process.
   pool.on('error', logConnectionError);

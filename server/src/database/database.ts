@@ -6,6 +6,7 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
 
 import { SERVER_CONFIG, type ServerConfig } from '../config/serverConfig.ts';
+import { isConnectionFailure } from './connectionFailure.ts';
 import { createPool } from './connections.ts';
 
 export type DrizzleClient = PgDatabase<NodePgQueryResultHKT>;
@@ -82,7 +83,12 @@ export class Database implements OnApplicationShutdown {
     this.connectionExecutors.set(connection, executor);
     const result = await executor.client
       .transaction(() => this.currentTransaction.run({ executor, commitCallbacks }, work))
-      .finally(() => connection.release());
+      .catch((error: unknown) => {
+        // `true` closes the connection, which may still be inside the transaction.
+        connection.release(isConnectionFailure(error));
+        throw error;
+      });
+    connection.release();
     for (const callback of commitCallbacks) callback();
     return result;
   }

@@ -1,8 +1,8 @@
 import { Module, StandardSchemaValidationPipe } from '@nestjs/common';
 import { APP_FILTER, APP_PIPE } from '@nestjs/core';
 
-import { ApiErrorFilter } from '../errors/apiError.filter.ts';
 import { ApiError } from '../errors/apiError.ts';
+import { ApiErrorFilter } from './apiError.filter.ts';
 
 const validationPipe = new StandardSchemaValidationPipe({
   exceptionFactory: ([issue]) => {

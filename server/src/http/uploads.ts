@@ -24,16 +24,16 @@ async function readUploadedFile(
   request: FastifyRequest,
   limitBytes: number,
 ): Promise<Buffer | undefined> {
-  try {
-    const file = await request.file({ limits: { fileSize: limitBytes, files: 1 } });
-    return await file?.toBuffer();
-  } catch (error) {
-    if (!(error instanceof request.server.multipartErrors.RequestFileTooLargeError))
-      return undefined;
+  const limits = { fileSize: limitBytes, files: 1 };
+  const part = await request.file({ limits, throwFileSizeLimit: false }).catch(() => undefined);
+  const content = await part?.toBuffer().catch(() => undefined);
+  // `toBuffer` misses a truncation that follows its last chunk.
+  if (part?.file.truncated) {
     throw new ApiError('payload_too_large', `file exceeds the limit of ${limitBytes} bytes`, {
       limitBytes,
     });
   }
+  return content;
 }
 
 /** The content of the uploaded file. The argument is the size limit in bytes. */

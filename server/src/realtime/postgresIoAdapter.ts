@@ -7,6 +7,7 @@ import type { Server, ServerOptions } from 'socket.io';
 import { createPool } from '../database/connections.ts';
 
 const POOL_SIZE = 4;
+const PROBE_INTERVAL_MS = 4000;
 
 /** Clients send only the handshake. */
 const MAX_CLIENT_PACKET_BYTES = 4096;
@@ -24,6 +25,17 @@ function releaseClosedClients(pool: pg.Pool): void {
       if (acquiredClients.has(client)) client.release(true);
     }),
   );
+}
+
+/** A LISTEN client sends no query, so it would never notice that its connection hangs. */
+function probeListeningClients(pool: pg.Pool): void {
+  pool.on('connect', (client) => {
+    const timer = setInterval(() => {
+      if (client.listenerCount('notification') === 0) return;
+      client.query('SELECT 1').catch(() => client.connection.stream.destroy());
+    }, PROBE_INTERVAL_MS).unref();
+    client.on('end', () => clearInterval(timer));
+  });
 }
 
 /** Resolves once the client that handles notifications has completed its LISTEN query. */
@@ -46,6 +58,7 @@ export class PostgresIoAdapter extends IoAdapter {
     super(app);
     this.pool = createPool(databaseUrl, POOL_SIZE);
     releaseClosedClients(this.pool);
+    probeListeningClients(this.pool);
     this.subscription = waitForSubscription(this.pool);
   }
 

@@ -134,7 +134,7 @@ describe('an acknowledgement', () => {
     const { marshal, golfer, flight } = await createFlightWithMarshal(server);
     const { body: message } = await sendMessage(marshal, flight);
     await sendMessage(marshal, flight, { body: 'Thank you' });
-    await sendReply(golfer, flight);
+    await sendReply(golfer, flight, { readMessageIds: [] });
 
     await acknowledgeMessage(golfer, flight, message);
 

@@ -10,9 +10,10 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 import type * as z from 'zod';
 
+import { isConnectionFailure } from '../database/connectionFailure.ts';
+import { ApiError } from '../errors/apiError.ts';
+import { ERROR_STATUSES, type errorResponseSchema } from '../errors/errorCodes.ts';
 import { redactQueryParameters } from '../logging/jsonLogger.ts';
-import { ApiError } from './apiError.ts';
-import { ERROR_STATUSES, type errorResponseSchema } from './errorCodes.ts';
 
 /** The SQLSTATE codes with which `text` and `jsonb` columns reject the NUL character. */
 const NUL_CHARACTER_SQL_STATES = ['22021', '22P05'];
@@ -51,7 +52,7 @@ export class ApiErrorFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
     const requestId = host.switchToHttp().getRequest<FastifyRequest>().id;
     const { code, message, params } =
-      convertClientError(error) ?? this.reportInternalError(error, requestId);
+      convertClientError(error) ?? this.reportServerError(error, requestId);
     host
       .switchToHttp()
       .getResponse<FastifyReply>()
@@ -61,12 +62,14 @@ export class ApiErrorFilter implements ExceptionFilter {
       .send({ code, message, params } satisfies z.infer<typeof errorResponseSchema>);
   }
 
-  private reportInternalError(error: unknown, requestId: string): ApiError {
+  private reportServerError(error: unknown, requestId: string): ApiError {
     const redactedError = redactQueryParameters(error);
     this.logger.error({
       requestId,
       error: redactedError instanceof Error ? redactedError.stack : redactedError,
     });
+    if (isConnectionFailure(error))
+      return new ApiError('database_unavailable', 'The database at DATABASE_URL does not respond');
     return new ApiError('internal_error', `Request ${requestId} failed; see the server log`, {
       requestId,
     });
