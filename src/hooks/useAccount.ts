@@ -1,6 +1,8 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
 import {
+  changeEmail,
+  type ChangeEmailRequest,
   changePassword,
   type ChangePasswordRequest,
   deleteAccount,
@@ -31,6 +33,13 @@ export function useUpdateProfile(): UseMutationResult<User, Error, Profile> {
 export function useChangePassword(): UseMutationResult<unknown, Error, ChangePasswordRequest> {
   return useMutation({
     mutationFn: (body) => changePassword({ body }),
+    onSuccess: useInvalidateUser(),
+  });
+}
+
+export function useChangeEmail(): UseMutationResult<unknown, Error, ChangeEmailRequest> {
+  return useMutation({
+    mutationFn: (body) => changeEmail({ body }),
     onSuccess: useInvalidateUser(),
   });
 }

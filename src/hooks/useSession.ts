@@ -1,9 +1,9 @@
-import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect } from 'react';
 
 import type { User } from '@/api/generated';
 import { getCurrentUserOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { useSessionStore } from '@/stores/sessionStore';
+import { type EndedSession, useSessionStore } from '@/stores/sessionStore';
 
 import { useServices } from './useServices';
 import { useSocketEvent } from './useSocket';
@@ -27,6 +27,10 @@ export function useSessionUser(): User | null {
   return useSessionStore((state) => state.session?.user ?? null);
 }
 
+export function useEndedSession(): EndedSession | null {
+  return useSessionStore((state) => state.endedSession);
+}
+
 /** Restores the stored session, and tries again on each foregrounding if that failed. */
 export function useSessionRestoration(): 'restoring' | 'unreadable' | 'ready' {
   const { session, crashReporter } = useServices();
@@ -37,6 +41,14 @@ export function useSessionRestoration(): 'restoring' | 'unreadable' | 'ready' {
       .catch(crashReporter.reportError);
     return focusManager.subscribe(() => void session.restoreSession());
   }, [session, crashReporter]);
+  useEffect(() => {
+    const completeSignOuts = (): void => void session.completeSignOuts();
+    completeSignOuts();
+    const cleanupFunctions = [onlineManager, focusManager].map((manager) =>
+      manager.subscribe(completeSignOuts),
+    );
+    return () => cleanupFunctions.forEach((runCleanup) => runCleanup());
+  }, [session]);
   return useSessionStore((state) => state.status);
 }
 

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import {
@@ -12,11 +13,10 @@ import {
   sendMagicLink,
   signIn,
   type SignInResponse,
-  signOut,
 } from '@/api/generated';
 import { useCloseScreen } from '@/navigation/useCloseScreen';
 import type { AccountPrompt } from '@/stores/accountPromptStore';
-import { getSessionToken } from '@/stores/sessionStore';
+import { addPendingRoute } from '@/stores/pendingRouteStore';
 
 import { setAccountPrompt } from './useAccountPrompt';
 import { useServices } from './useServices';
@@ -26,11 +26,8 @@ type StartSession = (response: SignInResponse, prompt: AccountPrompt | null) => 
 function useStartSession(): StartSession {
   const { session } = useServices();
   return async (response, prompt) => {
-    // An e-mailed link can be redeemed while a user is signed in.
-    const previousToken = getSessionToken();
     await session.startSession(response);
     setAccountPrompt(prompt);
-    if (previousToken) void signOut({ auth: previousToken, throwOnError: false });
   };
 }
 
@@ -49,6 +46,7 @@ export function useStartLinkSession(): StartSession {
 
 /** The magic link is also the password reset. */
 function selectPasswordPrompt(response: EmailSignInResponse): AccountPrompt | null {
+  if (response.destination === 'delete_account') return null;
   if (response.wasPasswordCleared) return 'password_cleared';
   return response.user.hasPassword ? 'password_reset' : null;
 }
@@ -67,8 +65,10 @@ export function useRegisterUser(): UseMutationResult<void, Error, RegisterReques
   });
 }
 
+/** A link that is requested on the deletion page leads back to it. */
 export function useSendMagicLink(): UseMutationResult<unknown, Error, string> {
-  return useMutation({ mutationFn: (email) => sendMagicLink({ body: { email } }) });
+  const destination = useRoute().name === 'DeleteAccount' ? 'delete_account' : undefined;
+  return useMutation({ mutationFn: (email) => sendMagicLink({ body: { email, destination } }) });
 }
 
 export function useRedeemMagicCode(): UseMutationResult<void, Error, RedeemCodeRequest> {
@@ -87,6 +87,8 @@ export function useRedeemMagicLink(): UseMutationResult<void, Error, RedeemLinkR
     mutationFn: async (body) => {
       const { data } = await redeemMagicLink({ body });
       await startLinkSession(data, selectPasswordPrompt(data));
+      if (data.destination === 'delete_account')
+        addPendingRoute({ name: 'DeleteAccount', params: undefined });
     },
   });
 }

@@ -1,11 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { countUnsentFlags } from '@/api/flagMutation';
-import { signOut } from '@/api/generated';
 import { removePersistedQueries } from '@/api/queryPersistence';
 import { useConfirm } from '@/components/common';
 import type { RoundClient } from '@/services/round/roundClient';
-import { getSessionToken } from '@/stores/sessionStore';
 import { unsavedChangesStore } from '@/stores/unsavedChangesStore';
 
 import { useServices } from './useServices';
@@ -48,7 +46,6 @@ export function useSignOut(): () => Promise<void> {
 
   return async () => {
     if (!(await confirmSignOut())) return;
-    void signOut({ auth: getSessionToken(), throwOnError: false });
     await session.endSession();
     await removePersistedQueries(user.id);
   };

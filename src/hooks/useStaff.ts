@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import {
+  changeStaffRole,
   type ClubStaff,
   type InvitationRequest,
   removeStaffRole,
@@ -27,7 +28,8 @@ function useStaffMutation<Variables>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: () =>
+    // A refusal usually means that the list is outdated.
+    onSettled: () =>
       void queryClient.invalidateQueries({ queryKey: getStaffQueryKey({ path: { clubId } }) }),
   });
 }
@@ -48,5 +50,12 @@ export function useRevokeInvitation(clubId: string): UseMutationResult<unknown, 
 export function useRemoveStaffRole(clubId: string): UseMutationResult<unknown, Error, StaffMember> {
   return useStaffMutation(clubId, ({ userId, role }) =>
     removeStaffRole({ path: { clubId, userId, role } }),
+  );
+}
+
+/** Replaces all of the member's roles with `role`. */
+export function useChangeStaffRole(clubId: string): UseMutationResult<unknown, Error, StaffMember> {
+  return useStaffMutation(clubId, ({ userId, role }) =>
+    changeStaffRole({ path: { clubId, userId }, body: { role } }),
   );
 }

@@ -1,12 +1,8 @@
 export function createFakeTokenStorage() {
-  let storedToken = null;
+  const tokensByKey = new Map();
   return {
-    readToken: async () => storedToken,
-    writeToken: async (token) => {
-      storedToken = token;
-    },
-    removeToken: async () => {
-      storedToken = null;
-    },
+    readToken: async (key) => tokensByKey.get(key) ?? null,
+    writeToken: async (key, token) => void tokensByKey.set(key, token),
+    removeToken: async (key) => void tokensByKey.delete(key),
   };
 }

@@ -11,9 +11,11 @@ interface AccountRecords {
   hasAccount: boolean;
   deletedUserIds: string[];
   mailRecipients: string[];
+  linkDestination?: Api.MagicLinkRequest['destination'];
   /** The tokens and codes that were accepted. */
   redeemedSecrets: string[];
   passwordChanges: Api.ChangePasswordRequest[];
+  signOutCount: number;
 }
 
 export const accountRecords = defineRecords<AccountRecords>(() => ({
@@ -30,8 +32,10 @@ export const accountRecords = defineRecords<AccountRecords>(() => ({
   hasAccount: true,
   deletedUserIds: [],
   mailRecipients: [],
+  linkDestination: undefined,
   redeemedSecrets: [],
   passwordChanges: [],
+  signOutCount: 0,
 }));
 
 function updateUser(changes: Partial<Api.User>): Api.User {
@@ -50,6 +54,7 @@ export function signInByEmail(
     token: 'email-token',
     user: updateUser({ ...profile, isEmailVerified: true }),
     wasPasswordCleared,
+    destination: accountRecords.linkDestination,
   };
 }
 
@@ -89,8 +94,13 @@ export const accountHandlers = [
     accountRecords.passwordChanges.push(body);
     updateUser({ hasPassword: true });
   }),
+  createHandler<Api.ChangeEmailData, void>('put', '/auth/email', ({ body: { email } }) => {
+    accountRecords.mailRecipients.push(email);
+    if (!accountRecords.user.isEmailVerified) updateUser({ email });
+  }),
   createHandler<Api.SendMagicLinkData, void>('post', '/auth/magic', ({ body }) => {
     accountRecords.mailRecipients.push(body.email);
+    accountRecords.linkDestination = body.destination;
   }),
   createHandler<Api.RedeemMagicLinkData, Api.RedeemMagicLinkResponse>(
     'post',
@@ -109,5 +119,7 @@ export const accountHandlers = [
     accountRecords.redeemedSecrets.push(body.token);
     updateUser({ isEmailVerified: true });
   }),
-  createHandler<Api.SignOutData, void>('post', '/auth/logout', () => undefined),
+  createHandler<Api.SignOutData, void>('post', '/auth/logout', () => {
+    accountRecords.signOutCount++;
+  }),
 ];

@@ -54,6 +54,15 @@ export const staffHandlers = [
       );
     },
   ),
+  createHandler<Api.ChangeStaffRoleData, void>(
+    'put',
+    '/clubs/{clubId}/staff/{userId}/role',
+    ({ path, body }) => {
+      staffRecords.members = staffRecords.members.map((member) =>
+        member.userId === path.userId ? { ...member, ...body } : member,
+      );
+    },
+  ),
   createHandler<Api.SendInvitationData, Api.SendInvitationResponse>(
     'post',
     '/clubs/{clubId}/invitations',

@@ -33,3 +33,14 @@ describe('handicapField', () => {
     expect(handicapField.safeParse(handicap).success).toBe(false);
   });
 });
+
+it.each(['\u200B', '\u3164', '\u2800 \u2060', 'Al \u202Eeno', 'Al \u2067One'])(
+  'rejects the invisible or reordering name %j',
+  (name) => {
+    expect(nameField.safeParse(name).success).toBe(false);
+  },
+);
+
+it.each(['李', 'علي', 'مهر\u200Cناز', 'Zoë'])('accepts the name %s', (name) => {
+  expect(nameField.safeParse(name).success).toBe(true);
+});

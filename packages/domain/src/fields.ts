@@ -21,6 +21,10 @@ const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com';
 const START_DELAY_MESSAGE = `Enter whole minutes from 1 to ${MAX_START_DELAY_MINUTES}`;
 const HANDICAP_MESSAGE = `Enter a handicap from 0 to ${MAX_HANDICAP}`;
 const LISTED_HANDICAP_MESSAGE = `Enter a handicap from +${MAX_PLUS_HANDICAP} to ${MAX_HANDICAP}`;
+/** Excludes the Hangul fillers and the braille blank, which are letters or symbols without ink. */
+const VISIBLE_CHARACTER_PATTERN = /(?![\u115F\u1160\u2800\u3164\uFFA0])[\p{L}\p{N}\p{P}\p{S}]/u;
+/** Bidirectional embeddings, overrides and isolates also reorder the text around a name. */
+const DIRECTION_CONTROL_PATTERN = /[\u202A-\u202E\u2066-\u2069]/;
 
 export const emailField = z
   .string()
@@ -39,7 +43,12 @@ export const nameField = z
   .trim()
   .min(1, 'Enter a name')
   .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`)
-  .refine((name) => !/[\r\n]/.test(name), 'Keep the name on one line');
+  .refine((name) => !/[\r\n]/.test(name), 'Keep the name on one line')
+  .refine((name) => name === '' || VISIBLE_CHARACTER_PATTERN.test(name), 'Enter a name')
+  .refine(
+    (name) => !DIRECTION_CONTROL_PATTERN.test(name),
+    'The name has hidden formatting. Type it instead of pasting it',
+  );
 
 export const handicapField = z
   .number(HANDICAP_MESSAGE)

@@ -18,9 +18,6 @@ export const ACCOUNT_STEPS = [
   createStep('signIn', 'accountOwner', ({ actors }) => ({
     body: { email: actors.accountOwner.email, password: SCENARIO_PASSWORD },
   })),
-  createStep('changePassword', 'accountOwner', () => ({
-    body: { currentPassword: SCENARIO_PASSWORD, newPassword: SCENARIO_PASSWORD },
-  })),
   createStep('sendMagicLink', 'accountOwner', () => ({ body: { email: createEmail() } })),
   createStep('redeemMagicLink', 'accountOwner', ({ secrets }) => ({
     body: { token: secrets.magicToken },
@@ -31,6 +28,12 @@ export const ACCOUNT_STEPS = [
   createStep('sendVerificationLink', 'accountOwner'),
   createStep('verifyEmail', 'accountOwner', ({ secrets }) => ({
     body: { token: secrets.verificationToken },
+  })),
+  createStep('changePassword', 'accountOwner', () => ({
+    body: { currentPassword: SCENARIO_PASSWORD, newPassword: SCENARIO_PASSWORD },
+  })),
+  createStep('changeEmail', 'accountOwner', () => ({
+    body: { currentPassword: SCENARIO_PASSWORD, email: createEmail() },
   })),
   createStep('getCurrentUser', 'accountOwner'),
   createStep('updateProfile', 'accountOwner', () => ({ body: PROFILE })),
@@ -48,6 +51,10 @@ export const ACCOUNT_STEPS = [
   })),
   createStep('acceptInvitation', 'accountOwner', ({ secrets }) => ({
     body: { token: secrets.invitationToken },
+  })),
+  createStep('changeStaffRole', 'admin', ({ actors }) => ({
+    path: { userId: actors.leavingMarshal.id },
+    body: { role: 'marshal' },
   })),
   createStep('removeStaffRole', 'admin', ({ actors }) => ({
     path: { userId: actors.leavingMarshal.id, role: 'marshal' },

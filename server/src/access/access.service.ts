@@ -23,11 +23,16 @@ export class AccessService {
   ) {}
 
   async authenticateToken(token: unknown): Promise<Session> {
-    const session =
-      typeof token === 'string' && (await this.sessions.findSession(hashToken(token)));
-    if (!session)
-      throw new ApiError('unauthenticated', 'The bearer token is missing, unknown or expired');
-    return session;
+    const tokenHash = typeof token === 'string' ? hashToken(token) : undefined;
+    const session = tokenHash && (await this.sessions.findSession(tokenHash));
+    if (session) return session;
+
+    const reason = tokenHash && (await this.sessions.findEndReason(tokenHash));
+    throw new ApiError(
+      'unauthenticated',
+      'The bearer token is missing, unknown or expired',
+      reason ? { reason } : {},
+    );
   }
 
   /** Returns all of the user's roles for `resource`. Throws unless one is in `allowedRoles`. */

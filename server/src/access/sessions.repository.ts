@@ -1,12 +1,13 @@
+import type { Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import DataLoader from 'dataloader';
-import { and, eq, gt, lt, ne } from 'drizzle-orm';
+import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
 
 import { BATCH_OPTIONS } from '../database/batchOptions.ts';
 import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
 import { NOW } from '../database/schema/columns.ts';
-import { sessions } from '../database/schema/index.ts';
+import { type SessionEndReason, sessions } from '../database/schema/index.ts';
 
 export interface Session {
   id: string;
@@ -42,27 +43,51 @@ export class SessionsRepository {
     await this.database.client.insert(sessions).values(session);
   }
 
-  async canResetPassword(sessionId: string): Promise<boolean> {
-    const condition = and(eq(sessions.id, sessionId), gt(sessions.passwordResetExpiresAt, NOW));
-    return (await this.database.client.$count(sessions, condition)) > 0;
+  /** Why the expired session with this token ended. Undefined for an unknown token. */
+  async findEndReason(tokenHash: string): Promise<SessionEndReason | 'expired' | undefined> {
+    const [session] = await this.database.client
+      .select({ endReason: sessions.endReason })
+      .from(sessions)
+      .where(eq(sessions.tokenHash, tokenHash));
+    return session && (session.endReason ?? 'expired');
+  }
+
+  /** Null for a session that did not start from an e-mail. */
+  async findPasswordResetDeadline(sessionId: string): Promise<Timestamp | null> {
+    const [session] = await this.database.client
+      .select({ deadline: sessions.passwordResetExpiresAt })
+      .from(sessions)
+      .where(eq(sessions.id, sessionId));
+    return session?.deadline ?? null;
   }
 
   async deleteSession(sessionId: string): Promise<void> {
     await this.database.client.delete(sessions).where(eq(sessions.id, sessionId));
   }
 
-  async deleteUserSessions(userId: string, retainedSessionId?: string): Promise<void> {
+  async expireUserSessions(
+    userId: string,
+    endReason: SessionEndReason,
+    retainedSessionId?: string,
+  ): Promise<void> {
     await this.database.client
-      .delete(sessions)
+      .update(sessions)
+      // The column rounds to milliseconds, which could otherwise put the expiry in the future.
+      .set({ endReason, expiresAt: sql`date_trunc('second', ${NOW})` })
       .where(
         and(
           eq(sessions.userId, userId),
+          gt(sessions.expiresAt, NOW),
           retainedSessionId ? ne(sessions.id, retainedSessionId) : undefined,
         ),
       );
   }
 
-  async deleteExpiredSessions(): Promise<void> {
-    await this.database.client.delete(sessions).where(lt(sessions.expiresAt, NOW));
+  async deleteUserSessions(userId: string): Promise<void> {
+    await this.database.client.delete(sessions).where(eq(sessions.userId, userId));
+  }
+
+  async deleteSessionsExpiredBefore(time: Timestamp): Promise<void> {
+    await this.database.client.delete(sessions).where(lt(sessions.expiresAt, time));
   }
 }

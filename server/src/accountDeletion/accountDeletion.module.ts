@@ -4,6 +4,7 @@ import { AuthModule } from '../auth/auth.module.ts';
 import { ClubsModule } from '../clubs/clubs.module.ts';
 import { EventsModule } from '../events/events.module.ts';
 import { FlightsModule } from '../flights/flights.module.ts';
+import { MessagesModule } from '../messages/messages.module.ts';
 import { RoundsModule } from '../rounds/rounds.module.ts';
 import { UsersModule } from '../users/users.module.ts';
 import { AccountDeletionController } from './accountDeletion.controller.ts';
@@ -11,7 +12,15 @@ import { AccountDeletionRepository } from './accountDeletion.repository.ts';
 import { AccountDeletionService } from './accountDeletion.service.ts';
 
 @Module({
-  imports: [AuthModule, ClubsModule, EventsModule, FlightsModule, RoundsModule, UsersModule],
+  imports: [
+    AuthModule,
+    ClubsModule,
+    EventsModule,
+    FlightsModule,
+    MessagesModule,
+    RoundsModule,
+    UsersModule,
+  ],
   controllers: [AccountDeletionController],
   providers: [AccountDeletionRepository, AccountDeletionService],
 })

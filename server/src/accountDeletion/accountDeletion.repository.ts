@@ -109,15 +109,18 @@ export class AccountDeletionRepository {
       .where(inArray(rounds.id, roundIds));
   }
 
-  async eraseMessageTexts(userId: string): Promise<void> {
-    await this.database.client
+  eraseMessageTexts(userId: string): Promise<(typeof messages.$inferSelect)[]> {
+    return this.database.client
       .update(messages)
       .set({ body: null, template: null })
-      .where(eq(messages.fromUserId, userId));
+      .where(eq(messages.fromUserId, userId))
+      .returning();
   }
 
-  async deleteLoginTokens(email: string): Promise<void> {
-    await this.database.client.delete(loginTokens).where(eq(loginTokens.email, email));
+  async deleteLoginTokens(userId: string, email: string): Promise<void> {
+    await this.database.client
+      .delete(loginTokens)
+      .where(or(eq(loginTokens.email, email), eq(loginTokens.userId, userId)));
   }
 
   async deleteInvitations(email: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 
 import { SessionsService } from '../auth/sessions.service.ts';
@@ -6,10 +7,14 @@ import { Database } from '../database/database.ts';
 import { LeaderboardService } from '../events/leaderboard/leaderboard.service.ts';
 import { FlightProgressService } from '../flights/flightProgress.service.ts';
 import { FlightsService } from '../flights/flights.service.ts';
+import { MessagesNotifier } from '../messages/messages.notifier.ts';
+import { messageSchema } from '../messages/messages.schemas.ts';
 import { ScoresNotifier } from '../rounds/scoresNotifier.ts';
 import { UsersRepository } from '../users/users.repository.ts';
 import { AccountDeletionRepository } from './accountDeletion.repository.ts';
 import type { DeletionStatus } from './accountDeletion.schemas.ts';
+/** An older message belongs to a round that no phone has open. */
+const STORED_MESSAGE_AGE_MS = 2 * MS_PER_DAY;
 
 @Injectable()
 export class AccountDeletionService {
@@ -22,6 +27,7 @@ export class AccountDeletionService {
     private readonly flights: FlightsService,
     private readonly flightProgress: FlightProgressService,
     private readonly leaderboard: LeaderboardService,
+    private readonly messagesNotifier: MessagesNotifier,
     private readonly scoresNotifier: ScoresNotifier,
   ) {}
 
@@ -37,11 +43,11 @@ export class AccountDeletionService {
       await this.removeRoles(userId);
       await this.anonymizePlayerRecords(userId, verifiedEmail);
       if (verifiedEmail) await this.repository.deleteInvitations(verifiedEmail);
-      await this.repository.deleteLoginTokens(email);
+      await this.repository.deleteLoginTokens(userId, email);
       await this.repository.anonymizeUser(userId);
       // The update above waits for every uncommitted insert that references the user.
-      await this.repository.eraseMessageTexts(userId);
-      await this.sessions.endUserSessions(userId);
+      await this.eraseMessages(userId);
+      await this.sessions.deleteUserSessions(userId);
     });
   }
 
@@ -49,9 +55,20 @@ export class AccountDeletionService {
     return { isDeleted: await this.repository.isUserDeleted(userId) };
   }
 
+  /** Phones store the thread of their open round, and replace each message that they receive again. */
+  private async eraseMessages(userId: string): Promise<void> {
+    const rows = await this.repository.eraseMessageTexts(userId);
+    const recentRows = rows.filter(({ sentAt }) => sentAt > Date.now() - STORED_MESSAGE_AGE_MS);
+    // The schema removes the sender's id.
+    await this.messagesNotifier.emitMessages(
+      'message:ack',
+      recentRows.map((row) => messageSchema.parse(row)),
+    );
+  }
+
   private async removeRoles(userId: string): Promise<void> {
     for (const { id: clubId, roles } of await this.usersRepository.listUserClubs(userId))
-      await this.clubs.removeRoles({ clubId, userId, roles, requestedByUserId: userId });
+      await this.clubs.removeRoles({ clubId, userId, requestedByUserId: userId }, roles);
   }
 
   /** Locks events, then flights, then rounds, in the same order as every other writer. */

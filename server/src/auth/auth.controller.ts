@@ -5,6 +5,8 @@ import type { Session } from '../access/sessions.repository.ts';
 import { Returns, ReturnsNoContent } from '../http/decorators.ts';
 import { SignInRateLimitGuard } from '../rateLimits/signInRateLimit.guard.ts';
 import {
+  type ChangeEmailRequest,
+  changeEmailRequestSchema,
   type ChangePasswordRequest,
   changePasswordRequestSchema,
   type LoginRequest,
@@ -57,5 +59,16 @@ export class AuthController {
     @Body({ schema: changePasswordRequestSchema }) request: ChangePasswordRequest,
   ): Promise<void> {
     return this.passwords.changePassword(session, request);
+  }
+
+  @Put('email')
+  @AllowSignedIn()
+  @UseGuards(SignInRateLimitGuard)
+  @ReturnsNoContent()
+  changeEmail(
+    @CurrentSession() session: Session,
+    @Body({ schema: changeEmailRequestSchema }) request: ChangeEmailRequest,
+  ): Promise<void> {
+    return this.passwords.changeEmail(session, request);
   }
 }

@@ -1,9 +1,17 @@
 import { codeField, emailField, MAX_PASSWORD_LENGTH, passwordField } from '@fairpace/domain';
 import * as z from 'zod';
 
+import { LINK_DESTINATIONS } from '../database/schema/index.ts';
 import { profileSchema, userSchema } from '../users/users.schemas.ts';
 
 const existingPasswordField = z.string().max(MAX_PASSWORD_LENGTH);
+const currentPasswordField = existingPasswordField
+  .optional()
+  .describe('Not required without a password, or within 15 minutes of signing in by e-mail');
+const destinationSchema = z
+  .enum(LINK_DESTINATIONS)
+  .optional()
+  .describe('The page to open after signing in');
 
 export const registerRequestSchema = profileSchema
   .extend({ email: emailField, password: passwordField })
@@ -16,7 +24,7 @@ export const loginRequestSchema = z
 export type LoginRequest = z.infer<typeof loginRequestSchema>;
 
 export const magicLinkRequestSchema = z
-  .object({ email: emailField })
+  .object({ email: emailField, destination: destinationSchema })
   .meta({ id: 'MagicLinkRequest' });
 export type MagicLinkRequest = z.infer<typeof magicLinkRequestSchema>;
 
@@ -34,14 +42,14 @@ export const redeemCodeRequestSchema = z
 export type RedeemCodeRequest = z.infer<typeof redeemCodeRequestSchema>;
 
 export const changePasswordRequestSchema = z
-  .object({
-    currentPassword: existingPasswordField
-      .optional()
-      .describe('Not required without a password, or within 15 minutes of signing in by e-mail'),
-    newPassword: passwordField,
-  })
+  .object({ currentPassword: currentPasswordField, newPassword: passwordField })
   .meta({ id: 'ChangePasswordRequest' });
 export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
+
+export const changeEmailRequestSchema = z
+  .object({ currentPassword: currentPasswordField, email: emailField })
+  .meta({ id: 'ChangeEmailRequest' });
+export type ChangeEmailRequest = z.infer<typeof changeEmailRequestSchema>;
 
 export const signInResponseSchema = z
   .object({ token: z.string(), user: userSchema })
@@ -49,6 +57,6 @@ export const signInResponseSchema = z
 export type SignInResponse = z.infer<typeof signInResponseSchema>;
 
 export const emailSignInResponseSchema = signInResponseSchema
-  .extend({ wasPasswordCleared: z.boolean() })
+  .extend({ wasPasswordCleared: z.boolean(), destination: destinationSchema })
   .meta({ id: 'EmailSignInResponse' });
 export type EmailSignInResponse = z.infer<typeof emailSignInResponseSchema>;

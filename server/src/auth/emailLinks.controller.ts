@@ -31,9 +31,9 @@ export class EmailLinksController {
   @AllowAnonymous()
   @ReturnsNoContent()
   sendMagicLink(
-    @Body({ schema: magicLinkRequestSchema }) { email }: MagicLinkRequest,
+    @Body({ schema: magicLinkRequestSchema }) request: MagicLinkRequest,
   ): Promise<void> {
-    return this.emailSignIn.sendMagicLink(email);
+    return this.emailSignIn.sendMagicLink(request);
   }
 
   @Post('magic/link')

@@ -8,7 +8,12 @@ import { MailService } from '../mail/mail.service.ts';
 import { RateLimitsService } from '../rateLimits/rateLimits.service.ts';
 import { type UserRow, UsersRepository } from '../users/users.repository.ts';
 import type { Profile } from '../users/users.schemas.ts';
-import type { EmailSignInResponse, RedeemCodeRequest, RedeemLinkRequest } from './auth.schemas.ts';
+import type {
+  EmailSignInResponse,
+  MagicLinkRequest,
+  RedeemCodeRequest,
+  RedeemLinkRequest,
+} from './auth.schemas.ts';
 import { LoginTokensRepository, MAX_CODE_ATTEMPTS } from './loginTokens.repository.ts';
 import { SessionsService } from './sessions.service.ts';
 
@@ -25,7 +30,7 @@ export class EmailSignInService {
     private readonly rateLimits: RateLimitsService,
   ) {}
 
-  async sendMagicLink(email: string): Promise<void> {
+  async sendMagicLink({ email, destination }: MagicLinkRequest): Promise<void> {
     const token = generateToken();
     const code = generateCode();
     await this.mail.sendMail(email, {
@@ -40,6 +45,7 @@ export class EmailSignInService {
     await this.loginTokens.insertToken({
       purpose: 'magic_link',
       email,
+      destination,
       tokenHash: hashToken(token),
       codeHash: hashToken(code),
       expiresAt: Date.now() + MAGIC_LINK_LIFETIME_MINUTES * MS_PER_MINUTE,
@@ -51,10 +57,14 @@ export class EmailSignInService {
   }
 
   async redeemCode({ email, code, profile }: RedeemCodeRequest): Promise<EmailSignInResponse> {
-    const loginToken = await this.rateLimits.limitGuesses(email, async () => {
-      const candidates = await this.loginTokens.recordCodeAttempt(email);
-      return candidates.find(({ codeHash }) => codeHash === hashToken(code));
-    });
+    const loginToken = await this.rateLimits.limitGuesses(
+      email,
+      async () => {
+        const candidates = await this.loginTokens.recordCodeAttempt(email);
+        return candidates.find(({ codeHash }) => codeHash === hashToken(code));
+      },
+      'failedLoginCodes',
+    );
     if (!loginToken)
       throw new ApiError(
         'invalid_login_code',
@@ -71,7 +81,7 @@ export class EmailSignInService {
     if (isFirstVerification) {
       // Someone else may have registered this address, so their credentials stop working.
       await this.users.updateUser(user.id, { emailVerifiedAt: Date.now(), passwordHash: null });
-      await this.sessions.endUserSessions(user.id);
+      await this.sessions.endUserSessions(user.id, 'address_claimed');
     }
     return {
       ...(await this.sessions.startSession(user.id, 'email')),
@@ -81,9 +91,10 @@ export class EmailSignInService {
 
   private redeemToken(tokenHash: string, profile?: Profile): Promise<EmailSignInResponse> {
     return this.database.runInTransaction(async () => {
-      const email = await this.loginTokens.consumeToken(tokenHash, 'magic_link');
-      if (!email) throw new ApiError('invalid_link', 'token is unknown, used or expired');
-      return this.signInAddressOwner(email, profile);
+      const token = await this.loginTokens.consumeToken(tokenHash, 'magic_link');
+      if (!token) throw new ApiError('invalid_link', 'token is unknown, used or expired');
+      const response = await this.signInAddressOwner(token.email, profile);
+      return { ...response, destination: token.destination ?? undefined };
     });
   }
 

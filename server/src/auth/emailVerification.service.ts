@@ -5,8 +5,7 @@ import { generateToken, hashToken } from '../access/tokens.ts';
 import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { MailService } from '../mail/mail.service.ts';
-import { UsersRepository } from '../users/users.repository.ts';
-import { UsersService } from '../users/users.service.ts';
+import { type AccountRow, UsersRepository } from '../users/users.repository.ts';
 import { LoginTokensRepository } from './loginTokens.repository.ts';
 
 const LINK_LIFETIME_DAYS = 7;
@@ -18,30 +17,13 @@ export class EmailVerificationService {
   constructor(
     private readonly database: Database,
     private readonly loginTokens: LoginTokensRepository,
-    private readonly usersRepository: UsersRepository,
-    private readonly users: UsersService,
+    private readonly users: UsersRepository,
     private readonly mail: MailService,
   ) {}
 
   async sendLink(userId: string): Promise<void> {
-    const { email, isEmailVerified } = await this.users.getUser(userId);
-    if (isEmailVerified) return;
-
-    const token = generateToken();
-    await this.loginTokens.insertToken({
-      purpose: 'verification',
-      email,
-      tokenHash: hashToken(token),
-      expiresAt: Date.now() + LINK_LIFETIME_DAYS * MS_PER_DAY,
-    });
-    await this.mail.sendMail(email, {
-      subject: 'Confirm your e-mail address',
-      introduction:
-        'Welcome to Fairpace. Confirm your address, so that events can find your flight.',
-      actionLabel: 'Confirm my address',
-      actionUrl: this.mail.createLink('verify-email', token),
-      footnote: `The link works for ${LINK_LIFETIME_DAYS} days. If you did not create an account, ignore this e-mail.`,
-    });
+    const { email, emailVerifiedAt } = await this.users.getAccount(userId);
+    if (emailVerifiedAt === null) await this.sendToken({ email });
   }
 
   /** Registration succeeds while mail is down; the user can request the link again. */
@@ -51,12 +33,64 @@ export class EmailVerificationService {
     );
   }
 
-  async verifyEmail(token: string): Promise<void> {
+  /**
+   * An unverified address is replaced at once. A verified one stays until the link to `email` is
+   * opened, so that a typing error cannot lock the user out.
+   */
+  async changeEmail(user: AccountRow, email: string): Promise<void> {
+    if (email === user.email) return;
+    await this.rejectTakenEmail(email);
+    if (user.emailVerifiedAt !== null) {
+      await this.loginTokens.deleteTokens(user, []);
+      return this.sendToken({ email, userId: user.id });
+    }
+    await this.replaceEmail(user, { email, emailVerifiedAt: null });
+    this.sendLinkInBackground(user.id);
+  }
+
+  async verifyEmail(tokenText: string): Promise<void> {
     await this.database.runInTransaction(async () => {
-      const email = await this.loginTokens.consumeToken(hashToken(token), 'verification');
-      const user = email && (await this.usersRepository.findUserByEmail(email));
+      const token = await this.loginTokens.consumeToken(hashToken(tokenText), 'verification');
+      if (token?.userId) {
+        await this.rejectTakenEmail(token.email);
+        const account = await this.users.getAccount(token.userId);
+        return this.replaceEmail(account, { email: token.email, emailVerifiedAt: Date.now() });
+      }
+      const user = token && (await this.users.findUserByEmail(token.email));
       if (!user) throw new ApiError('invalid_link', 'token is unknown, used or expired');
-      await this.usersRepository.updateUser(user.id, { emailVerifiedAt: Date.now() });
+      await this.users.updateUser(user.id, { emailVerifiedAt: Date.now() });
+    });
+  }
+
+  async rejectTakenEmail(email: string): Promise<void> {
+    if (await this.users.findUserByEmail(email))
+      throw new ApiError('email_taken', `An account with email ${email} exists`);
+  }
+
+  private async replaceEmail(
+    user: AccountRow,
+    changes: Pick<AccountRow, 'email' | 'emailVerifiedAt'>,
+  ): Promise<void> {
+    await this.loginTokens.deleteTokens(user, ['magic_link', 'verification']);
+    await this.users.updateUser(user.id, changes);
+  }
+
+  private async sendToken(recipient: { email: string; userId?: string }): Promise<void> {
+    const token = generateToken();
+    await this.loginTokens.insertToken({
+      ...recipient,
+      purpose: 'verification',
+      tokenHash: hashToken(token),
+      expiresAt: Date.now() + LINK_LIFETIME_DAYS * MS_PER_DAY,
+    });
+    await this.mail.sendMail(recipient.email, {
+      subject: 'Confirm your e-mail address',
+      introduction: recipient.userId
+        ? 'Confirm this address, and it replaces the old one on your Fairpace account.'
+        : 'Welcome to Fairpace. Confirm your address, so that bookings and events can find you.',
+      actionLabel: 'Confirm my address',
+      actionUrl: this.mail.createLink('verify-email', token),
+      footnote: `The link works for ${LINK_LIFETIME_DAYS} days. If you did not ask for it, ignore this e-mail.`,
     });
   }
 }

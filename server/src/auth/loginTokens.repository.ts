@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, or, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { NOW } from '../database/schema/columns.ts';
@@ -18,11 +18,11 @@ export class LoginTokensRepository {
     await this.database.client.insert(loginTokens).values(token);
   }
 
-  /** Deletes a valid token and returns its address. Of concurrent callers, one gets it. */
+  /** Deletes a valid token and returns it. Of concurrent callers, one gets it. */
   async consumeToken(
     tokenHash: string,
     purpose: LoginToken['purpose'],
-  ): Promise<string | undefined> {
+  ): Promise<LoginToken | undefined> {
     const [token] = await this.database.client
       .delete(loginTokens)
       .where(
@@ -33,7 +33,21 @@ export class LoginTokensRepository {
         ),
       )
       .returning();
-    return token?.email;
+    return token;
+  }
+
+  /** Invalidates the address's unused links, and the user's pending changes of address. */
+  async deleteTokens(
+    user: { id: string; email: string },
+    purposes: LoginToken['purpose'][],
+  ): Promise<void> {
+    const isOwnToken = and(
+      eq(loginTokens.email, user.email),
+      inArray(loginTokens.purpose, purposes),
+    );
+    await this.database.client
+      .delete(loginTokens)
+      .where(or(isOwnToken, eq(loginTokens.userId, user.id)));
   }
 
   /** Counts one attempt against each of the address's codes, and returns those that allowed it. */

@@ -6,15 +6,16 @@ import { generateToken } from '../access/tokens.ts';
 import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { RateLimitsService } from '../rateLimits/rateLimits.service.ts';
-import { type UserRow, UsersRepository } from '../users/users.repository.ts';
-import { UsersService } from '../users/users.service.ts';
+import { type AccountRow, type UserRow, UsersRepository } from '../users/users.repository.ts';
 import type {
+  ChangeEmailRequest,
   ChangePasswordRequest,
   LoginRequest,
   RegisterRequest,
   SignInResponse,
 } from './auth.schemas.ts';
 import { EmailVerificationService } from './emailVerification.service.ts';
+import { LoginTokensRepository } from './loginTokens.repository.ts';
 import { SessionsService } from './sessions.service.ts';
 
 @Injectable()
@@ -25,7 +26,7 @@ export class PasswordsService {
   constructor(
     private readonly database: Database,
     private readonly usersRepository: UsersRepository,
-    private readonly users: UsersService,
+    private readonly loginTokens: LoginTokensRepository,
     private readonly sessions: SessionsService,
     private readonly emailVerification: EmailVerificationService,
     private readonly rateLimits: RateLimitsService,
@@ -50,19 +51,36 @@ export class PasswordsService {
 
   async changePassword(
     session: Session,
-    { currentPassword = '', newPassword }: ChangePasswordRequest,
+    { currentPassword, newPassword }: ChangePasswordRequest,
   ): Promise<void> {
-    const { email, hasPassword } = await this.users.getUser(session.userId);
-    const requiresCurrentPassword = hasPassword && !(await this.sessions.canResetPassword(session));
-    if (requiresCurrentPassword && !(await this.findUserByPassword(email, currentPassword))) {
-      throw new ApiError('incorrect_password', 'currentPassword is missing or incorrect');
-    }
-
+    const user = await this.confirmIdentity(session, currentPassword);
     const passwordHash = await argon2.hash(newPassword);
     await this.database.runInTransaction(async () => {
-      await this.usersRepository.updateUser(session.userId, { passwordHash });
-      await this.sessions.endUserSessions(session.userId, session.id);
+      await this.loginTokens.deleteTokens(user, ['magic_link']);
+      await this.usersRepository.updateUser(user.id, { passwordHash });
+      await this.sessions.endUserSessions(user.id, 'password_changed', session.id);
     });
+  }
+
+  async changeEmail(session: Session, request: ChangeEmailRequest): Promise<void> {
+    const user = await this.confirmIdentity(session, request.currentPassword);
+    await this.emailVerification.changeEmail(user, request.email);
+  }
+
+  /** Returns the session's user. Throws unless the caller may change their credentials. */
+  private async confirmIdentity(session: Session, currentPassword = ''): Promise<AccountRow> {
+    const user = await this.usersRepository.getAccount(session.userId);
+    const resetStatus = await this.sessions.getPasswordResetStatus(session);
+    if (user.passwordHash === null || resetStatus === 'open') return user;
+
+    if (resetStatus === 'expired' && currentPassword === '')
+      throw new ApiError(
+        'password_reset_expired',
+        'currentPassword is required, because the sign-in by e-mail is too old',
+      );
+    if (!(await this.findUserByPassword(user.email, currentPassword)))
+      throw new ApiError('incorrect_password', 'currentPassword is missing or incorrect');
+    return user;
   }
 
   private findUserByPassword(email: string, password: string): Promise<UserRow | undefined> {

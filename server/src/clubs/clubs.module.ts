@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 
 import { AuthModule } from '../auth/auth.module.ts';
 import { UsersModule } from '../users/users.module.ts';
+import { ClubOnboardingService } from './clubOnboarding.service.ts';
 import { ClubsRepository } from './clubs.repository.ts';
 import { ClubsService } from './clubs.service.ts';
 import { InvitationsController } from './invitations.controller.ts';
@@ -12,7 +13,13 @@ import { StaffController } from './staff.controller.ts';
 @Module({
   imports: [AuthModule, UsersModule],
   controllers: [InvitationsController, StaffController],
-  providers: [ClubsRepository, ClubsService, InvitationsRepository, InvitationsService],
+  providers: [
+    ClubOnboardingService,
+    ClubsRepository,
+    ClubsService,
+    InvitationsRepository,
+    InvitationsService,
+  ],
   exports: [ClubsService],
 })
 export class ClubsModule {}

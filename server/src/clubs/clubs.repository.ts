@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { getSingleRow } from '../database/rows.ts';
@@ -29,6 +29,15 @@ export class ClubsRepository {
     );
   }
 
+  /** Ignores case. Earlier releases allowed several clubs with one name. */
+  listClubsByName(name: string): Promise<Club[]> {
+    return this.database.client
+      .select()
+      .from(clubs)
+      .where(sql`lower(${clubs.name}) = lower(${name})`)
+      .orderBy(clubs.createdAt);
+  }
+
   /** Serialises changes to the club's staff until the transaction ends. */
   async lockClub(clubId: string): Promise<Club> {
     return getSingleRow(
@@ -54,6 +63,17 @@ export class ClubsRepository {
       .orderBy(users.displayName, users.id, clubMemberships.role);
   }
 
+  async findInvitedMemberName(clubId: string, invitationId: string): Promise<string | undefined> {
+    const [member] = await this.database.client
+      .select({ name: users.displayName })
+      .from(clubMemberships)
+      .innerJoin(users, eq(users.id, clubMemberships.userId))
+      .where(
+        and(eq(clubMemberships.clubId, clubId), eq(clubMemberships.invitationId, invitationId)),
+      );
+    return member?.name;
+  }
+
   async insertMembership(membership: typeof clubMemberships.$inferInsert): Promise<void> {
     await this.database.client.insert(clubMemberships).values(membership).onConflictDoNothing();
   }
@@ -66,6 +86,19 @@ export class ClubsRepository {
           eq(clubMemberships.clubId, clubId),
           eq(clubMemberships.userId, userId),
           inArray(clubMemberships.role, roles),
+        ),
+      );
+  }
+
+  async changeRole(clubId: string, userId: string, from: ClubRole, to: ClubRole): Promise<void> {
+    await this.database.client
+      .update(clubMemberships)
+      .set({ role: to })
+      .where(
+        and(
+          eq(clubMemberships.clubId, clubId),
+          eq(clubMemberships.userId, userId),
+          eq(clubMemberships.role, from),
         ),
       );
   }

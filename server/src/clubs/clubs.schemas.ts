@@ -14,6 +14,9 @@ const staffMemberSchema = z
   .meta({ id: 'StaffMember' });
 export type StaffMember = z.infer<typeof staffMemberSchema>;
 
+export const roleRequestSchema = z.object({ role: clubRoleSchema }).meta({ id: 'RoleRequest' });
+export type RoleRequest = z.infer<typeof roleRequestSchema>;
+
 export const invitationRequestSchema = z
   .object({ email: emailField, role: clubRoleSchema })
   .meta({ id: 'InvitationRequest' });

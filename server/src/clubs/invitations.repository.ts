@@ -63,9 +63,21 @@ export class InvitationsRepository {
     return invitation;
   }
 
-  async deleteInvitation(clubId: string, invitationId: string): Promise<void> {
+  /** Deletes the club's invitations that match every given value. */
+  async deleteInvitations(
+    clubId: string,
+    { id, email, role, senderId }: Partial<InvitationRow>,
+  ): Promise<void> {
     await this.database.client
       .delete(invitations)
-      .where(and(eq(invitations.clubId, clubId), eq(invitations.id, invitationId)));
+      .where(
+        and(
+          eq(invitations.clubId, clubId),
+          id ? eq(invitations.id, id) : undefined,
+          email ? eq(invitations.email, email) : undefined,
+          role ? eq(invitations.role, role) : undefined,
+          senderId ? eq(invitations.senderId, senderId) : undefined,
+        ),
+      );
   }
 }

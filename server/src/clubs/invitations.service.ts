@@ -36,7 +36,11 @@ export class InvitationsService {
   ) {}
 
   /** Repeating a request sends a new link and invalidates the earlier one. */
-  async sendInvitation(clubId: string, { email, role }: InvitationRequest): Promise<Invitation> {
+  async sendInvitation(
+    clubId: string,
+    { email, role }: InvitationRequest,
+    senderId: string | null,
+  ): Promise<Invitation> {
     const members = await this.clubs.listMembers(clubId);
     if (members.some((member) => member.email === email && member.role === role)) {
       throw new ApiError(
@@ -60,14 +64,19 @@ export class InvitationsService {
       clubId,
       email,
       role,
+      senderId,
       tokenHash: hashToken(token),
       sentAt,
       expiresAt,
     });
   }
 
-  revokeInvitation(clubId: string, invitationId: string): Promise<void> {
-    return this.repository.deleteInvitation(clubId, invitationId);
+  async revokeInvitation(clubId: string, invitationId: string): Promise<void> {
+    // The deletion waits for a concurrent acceptance, so the query below sees its membership.
+    await this.repository.deleteInvitations(clubId, { id: invitationId });
+    const name = await this.clubs.findInvitedMemberName(clubId, invitationId);
+    if (name !== undefined)
+      throw new ApiError('invitation_accepted', `Invitation ${invitationId} is accepted`, { name });
   }
 
   async previewInvitation(token: string): Promise<InvitationPreview> {
@@ -87,6 +96,7 @@ export class InvitationsService {
         userId,
         clubId: invitation.clubId,
         role: invitation.role,
+        invitationId: invitation.id,
       });
       this.realtime.syncUserRooms([userId]);
       return { ...response, user: await this.users.getUser(userId) };

@@ -1,4 +1,4 @@
-import { Body, Controller, Delete, Get, Param, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Param, Post, Put } from '@nestjs/common';
 
 import { AllowRoles, CurrentSession } from '../access/accessRules.ts';
 import type { Session } from '../access/sessions.repository.ts';
@@ -12,6 +12,8 @@ import {
   type InvitationRequest,
   invitationRequestSchema,
   invitationSchema,
+  type RoleRequest,
+  roleRequestSchema,
 } from './clubs.schemas.ts';
 import { ClubsService } from './clubs.service.ts';
 import { InvitationsService } from './invitations.service.ts';
@@ -39,22 +41,30 @@ export class StaffController {
     @IdParam('userId') userId: string,
     @Param('role', { schema: clubRoleSchema }) role: ClubRole,
   ): Promise<void> {
-    return this.clubs.removeRoles({
-      clubId,
-      userId,
-      roles: [role],
-      requestedByUserId: session.userId,
-    });
+    return this.clubs.removeRoles({ clubId, userId, requestedByUserId: session.userId }, [role]);
+  }
+
+  @Put('staff/:userId/role')
+  @AllowRoles('club', ['admin'])
+  @ReturnsNoContent()
+  changeStaffRole(
+    @CurrentSession() session: Session,
+    @IdParam('clubId') clubId: string,
+    @IdParam('userId') userId: string,
+    @Body({ schema: roleRequestSchema }) { role }: RoleRequest,
+  ): Promise<void> {
+    return this.clubs.changeRole({ clubId, userId, requestedByUserId: session.userId }, role);
   }
 
   @Post('invitations')
   @AllowRoles('club', ['admin'])
   @Returns(invitationSchema)
   sendInvitation(
+    @CurrentSession() session: Session,
     @IdParam('clubId') clubId: string,
     @Body({ schema: invitationRequestSchema }) request: InvitationRequest,
   ): Promise<Invitation> {
-    return this.invitations.sendInvitation(clubId, request);
+    return this.invitations.sendInvitation(clubId, request, session.userId);
   }
 
   @Delete('invitations/:invitationId')

@@ -41,7 +41,8 @@ export class MailService {
         text: renderMailText(content),
         html: renderMailHtml(content),
       })
-      .catch((error: NodeJS.ErrnoException) => {
+      .catch(async (error: NodeJS.ErrnoException) => {
+        await this.rateLimits.refundLimit('emails', recipient);
         // An SMTP reply can quote the recipient, so only the error code is logged.
         const message = `The server at SMTP_URL did not accept the message (${error.code})`;
         this.logger.warn(message);

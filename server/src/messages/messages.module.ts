@@ -28,6 +28,6 @@ import { SkipRequestsService } from './skipRequests.service.ts';
     MessagesService,
     SkipRequestsService,
   ],
-  exports: [BroadcastsService, MessagesService],
+  exports: [MessagesNotifier, BroadcastsService, MessagesService],
 })
 export class MessagesModule {}

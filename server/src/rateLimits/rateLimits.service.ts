@@ -9,7 +9,9 @@ import { ApiError } from '../errors/apiError.ts';
 const WINDOW_MINUTES = 15;
 
 const RATE_LIMITS = {
-  failedGuesses: { limit: 10, description: 'failed password or code guesses per account' },
+  failedGuesses: { limit: 10, description: 'failed password or join code guesses per account' },
+  /** Apart from `failedGuesses`, so that wrong passwords do not block an e-mailed code. */
+  failedLoginCodes: { limit: 10, description: 'failed sign-in code guesses per address' },
   emails: { limit: 5, description: 'e-mails to one address' },
   /** High enough for a whole field that registers on one clubhouse network. */
   signInRequests: { limit: 2000, description: 'sign-in requests per client address' },
@@ -57,17 +59,23 @@ export class RateLimitsService {
     );
   }
 
+  /** Returns a use that `consumeLimit` counted. */
+  async refundLimit(name: RateLimitName, subject: string): Promise<void> {
+    await this.counters.reward(createKey(name, subject));
+  }
+
   /**
-   * Runs a password or code check for `account`. A result of undefined is a failed guess.
+   * Runs a password or code check for `subject`. A result of undefined is a failed guess.
    * The guess is counted first and refunded on success, so parallel requests cannot pass the limit.
    */
   async limitGuesses<Result>(
-    account: string,
+    subject: string,
     checkGuess: () => Promise<Result | undefined>,
+    name: RateLimitName = 'failedGuesses',
   ): Promise<Result | undefined> {
-    await this.consumeLimit('failedGuesses', account);
+    await this.consumeLimit(name, subject);
     const result = await checkGuess();
-    if (result !== undefined) await this.counters.reward(createKey('failedGuesses', account));
+    if (result !== undefined) await this.refundLimit(name, subject);
     return result;
   }
 }

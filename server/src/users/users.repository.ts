@@ -4,9 +4,11 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import { Database } from '../database/database.ts';
 import { getSingleRow } from '../database/rows.ts';
 import { clubMemberships, type ClubRole, clubs, users } from '../database/schema/index.ts';
+import { ApiError } from '../errors/apiError.ts';
 import type { UserClub } from './users.schemas.ts';
 
 export type UserRow = typeof users.$inferSelect;
+export type AccountRow = UserRow & { email: string };
 
 @Injectable()
 export class UsersRepository {
@@ -26,6 +28,13 @@ export class UsersRepository {
     return getSingleRow(
       await this.database.client.select().from(users).where(eq(users.id, userId)),
     );
+  }
+
+  /** Throws `unauthenticated` for a user without an address. */
+  async getAccount(userId: string): Promise<AccountRow> {
+    const { email, ...user } = await this.getUser(userId);
+    if (email === null) throw new ApiError('unauthenticated', `User ${userId} has no account`);
+    return { ...user, email };
   }
 
   async findUserByEmail(email: string): Promise<UserRow | undefined> {

@@ -246,3 +246,14 @@ describe('POST /me/deletion', () => {
     expect(await listTablesContaining(user.email)).toEqual(['event_participants']);
   });
 });
+
+it("sends a deleted golfer's message to partners again, without its text", async () => {
+  const [author, partner] = [await createUser(server), await createUser(server)];
+  const flight = await createFlight(server, await createCourse(server), [author, partner]);
+  await author.api.post(`/flights/${flight.id}/replies`).send({ id: randomUUID(), body: 'Sorry' });
+  const connection = await connectSocket(server, partner);
+
+  await deleteAccount(author).expect(204);
+
+  expect((await connection.waitForEvent('message:ack')).message.body).toBeNull();
+});

@@ -2,7 +2,13 @@ import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { loginTokens } from '../../src/database/schema/index.ts';
-import { createApiClient, createEmail, createUser, registerUser } from '../support/accounts.ts';
+import {
+  createApiClient,
+  createEmail,
+  createUser,
+  PASSWORD,
+  registerUser,
+} from '../support/accounts.ts';
 import { readMailLink } from '../support/mail.ts';
 import { useTestServer } from '../support/testServer.ts';
 
@@ -139,6 +145,79 @@ describe('e-mailed code', () => {
     const response = await redeemCode(email, code);
 
     expect(response.body.code).toBe('invalid_login_code');
+  });
+});
+
+it('invalidates unused sign-in links when a password is set', async () => {
+  const user = await createUser(server);
+  const link = await requestMagicLink(user.email);
+
+  await user.api.put('/auth/password').send({ newPassword: PASSWORD }).expect(204);
+
+  expect((await redeemLink(link)).body.code).toBe('invalid_link');
+});
+
+it('accepts the e-mailed code after ten wrong passwords', async () => {
+  const { email } = await createUser(server);
+  for (let attempt = 0; attempt < 10; attempt++)
+    await server.api.post('/auth/login').send({ email, password: 'incorrect' });
+  const { code } = await requestMagicLink(email);
+
+  expect((await redeemCode(email, code)).status).toBe(200);
+});
+
+it('returns the destination that a link was requested with', async () => {
+  const { email } = await createUser(server);
+  await server.api.post('/auth/magic').send({ email, destination: 'delete_account' });
+
+  const response = await redeemLink(await readMailLink(server, email, 'magic-link'));
+
+  expect(response.body.destination).toBe('delete_account');
+});
+
+describe('PUT /auth/email', () => {
+  function changeEmail(user, email, currentPassword = PASSWORD) {
+    return user.api.put('/auth/email').send({ email, currentPassword });
+  }
+
+  it('replaces an unverified address at once', async () => {
+    const user = await registerUser(server);
+    const email = createEmail();
+
+    await changeEmail(user, email).expect(204);
+
+    expect((await user.api.get('/me')).body).toMatchObject({ email, isEmailVerified: false });
+  });
+
+  it('keeps a verified address until the link is opened', async () => {
+    const user = await registerVerifiedUser();
+
+    await changeEmail(user, createEmail()).expect(204);
+
+    expect((await user.api.get('/me')).body.email).toBe(user.email);
+  });
+
+  it('replaces a verified address when the link is opened', async () => {
+    const user = await registerVerifiedUser();
+    const email = createEmail();
+    await changeEmail(user, email);
+    const { token } = await readMailLink(server, email, 'verify-email');
+
+    await server.api.post('/auth/verification/link').send({ token }).expect(204);
+
+    expect((await user.api.get('/me')).body).toMatchObject({ email, isEmailVerified: true });
+  });
+
+  it('requires the password', async () => {
+    const response = await changeEmail(await registerUser(server), createEmail(), 'incorrect');
+
+    expect(response.body.code).toBe('incorrect_password');
+  });
+
+  it("rejects another account's address", async () => {
+    const { email } = await createUser(server);
+
+    expect((await changeEmail(await registerUser(server), email)).body.code).toBe('email_taken');
   });
 });
 

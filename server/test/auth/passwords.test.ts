@@ -148,6 +148,28 @@ describe('PUT /auth/password', () => {
     expect(response.body.code).toBe('incorrect_password');
   });
 
+  it('tells the other sessions why they ended', async () => {
+    const user = await registerUser(server);
+    const { body: otherSession } = await signIn(user.email, PASSWORD);
+    await user.api.put('/auth/password').send(change);
+
+    const response = await createApiClient(server, otherSession.token).get('/me');
+
+    expect(response.body.params).toEqual({ reason: 'password_changed' });
+  });
+
+  it('reports an expired offer to set a password', async () => {
+    const user = await registerUser(server);
+    await server.database
+      .update(sessions)
+      .set({ passwordResetExpiresAt: Date.now() - 1000 })
+      .where(eq(sessions.userId, user.id));
+
+    const response = await user.api.put('/auth/password').send({ newPassword: 'a new password' });
+
+    expect(response.body.code).toBe('password_reset_expired');
+  });
+
   it("ends the user's other sessions", async () => {
     const user = await registerUser(server);
     const { body: otherSession } = await signIn(user.email, PASSWORD);

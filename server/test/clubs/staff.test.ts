@@ -167,3 +167,65 @@ describe('removing a role', () => {
     expect(responses.filter(({ status }) => status === 204)).toHaveLength(1);
   });
 });
+
+describe('pending invitations', () => {
+  it('revokes those to a removed member', async () => {
+    const club = await createClub(server);
+    const organiser = await createStaff(server, club, 'organiser');
+    const invitation = await inviteMarshal(club, organiser.email);
+
+    await removeRole(club, club.admin, organiser, 'organiser');
+
+    expect((await acceptInvitation(invitation)).body.code).toBe('invalid_invitation');
+  });
+
+  it('revokes those that a removed admin sent', async () => {
+    const club = await createClub(server);
+    const successor = await createStaff(server, club, 'admin');
+    const invitation = await inviteMarshal(club, createEmail());
+
+    await removeRole(club, successor, club.admin, 'admin');
+
+    expect((await acceptInvitation(invitation)).body.code).toBe('invalid_invitation');
+  });
+
+  it('reports the revocation of an accepted invitation', async () => {
+    const club = await createClub(server);
+    const invitation = await inviteMarshal(club, createEmail());
+    await acceptInvitation(invitation);
+
+    const response = await club.admin.api.delete(`/clubs/${club.id}/invitations/${invitation.id}`);
+
+    expect(response.body).toMatchObject({
+      code: 'invitation_accepted',
+      params: { name: 'Sam Ferreira' },
+    });
+  });
+});
+
+describe('changing a role', () => {
+  function changeRole(club, user, role) {
+    return club.admin.api.put(`/clubs/${club.id}/staff/${user.id}/role`).send({ role });
+  }
+
+  it("replaces the member's role", async () => {
+    const club = await createClub(server);
+    const marshal = await createStaff(server, club, 'marshal');
+
+    await changeRole(club, marshal, 'admin').expect(204);
+
+    expect((await marshal.api.get('/me')).body.clubs[0].roles).toEqual(['admin']);
+  });
+
+  it('keeps the only admin', async () => {
+    const club = await createClub(server);
+
+    expect((await changeRole(club, club.admin, 'marshal')).body.code).toBe('last_admin');
+  });
+
+  it('grants no role to a user who is not a member', async () => {
+    const club = await createClub(server);
+
+    expect((await changeRole(club, await createUser(server), 'admin')).status).toBe(404);
+  });
+});

@@ -18,3 +18,12 @@ it('reports that a magic link was not sent', async () => {
 
   expect(response.body.code).toBe('mail_unavailable');
 });
+
+it('does not count failed mail against the limit', async () => {
+  const body = { email: createEmail() };
+  for (let attempt = 0; attempt < 5; attempt++) await server.api.post('/auth/magic').send(body);
+
+  const response = await server.api.post('/auth/magic').send(body);
+
+  expect(response.body.code).toBe('mail_unavailable');
+});

@@ -5,6 +5,7 @@ import { useCurrentUser } from '@/hooks/useSession';
 import { useAppTheme } from '@/theme';
 import { joinDetails } from '@/utils';
 
+import EmailDialog from './EmailDialog';
 import PasswordDialog from './PasswordDialog';
 import ProfileDialog from './ProfileDialog';
 import VerificationNotice from './VerificationNotice';
@@ -12,7 +13,7 @@ import VerificationNotice from './VerificationNotice';
 export default function AccountCard(): ReactElement {
   const { tones } = useAppTheme();
   const { displayName, handicap, email, isEmailVerified, hasPassword } = useCurrentUser();
-  const [openDialog, setOpenDialog] = useState<'profile' | 'password'>();
+  const [openDialog, setOpenDialog] = useState<'profile' | 'email' | 'password'>();
   const closeDialog = (): void => setOpenDialog(undefined);
   const passwordTitle = hasPassword ? 'Change password' : 'Set a password';
 
@@ -31,6 +32,7 @@ export default function AccountCard(): ReactElement {
           leading={<IconCircle icon="email-outline" />}
           title="E-mail"
           subtitle={email}
+          onPress={() => setOpenDialog('email')}
           trailing={
             isEmailVerified && (
               <Icon name="check-decagram" size={22} color={tones.ok.solid} label="Confirmed" />
@@ -46,6 +48,7 @@ export default function AccountCard(): ReactElement {
         />
       </Card>
       {openDialog === 'profile' && <ProfileDialog onDismiss={closeDialog} />}
+      {openDialog === 'email' && <EmailDialog onDismiss={closeDialog} />}
       {openDialog === 'password' && (
         <PasswordDialog
           title={passwordTitle}

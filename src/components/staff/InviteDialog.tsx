@@ -4,20 +4,19 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
-import type { ClubRole, InvitationRequest } from '@/api/generated';
+import type { InvitationRequest } from '@/api/generated';
 import { useToast } from '@/components/common';
 import { EmailField, FormDialog, SegmentedField } from '@/components/forms';
 import { useSendInvitation } from '@/hooks/useStaff';
 import { ROLE_LABELS } from '@/utils/roles';
 
-import { ROLE_FACTS } from './roleFacts';
+import { ROLE_FACTS, ROLES } from './roleFacts';
 
 interface InviteDialogProps {
   clubId: string;
   onDismiss: () => void;
 }
 
-const ROLES: ClubRole[] = ['marshal', 'organiser', 'admin'];
 const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
 
 const invitationSchema = z.object({ email: emailField, role: z.enum(ROLES) });

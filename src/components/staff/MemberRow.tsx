@@ -1,10 +1,12 @@
+import { isEqual, without } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import type { ClubRole, StaffMember } from '@/api/generated';
-import { Avatar, useActionRunner } from '@/components/common';
+import { Avatar, type MenuItem, useActionRunner } from '@/components/common';
 import { useCurrentUser } from '@/hooks/useSession';
-import { useRemoveStaffRole } from '@/hooks/useStaff';
+import { useChangeStaffRole, useRemoveStaffRole } from '@/hooks/useStaff';
 
+import { ROLE_FACTS, ROLES } from './roleFacts';
 import StaffRow from './StaffRow';
 
 interface MemberRowProps {
@@ -15,6 +17,10 @@ interface MemberRowProps {
   adminCount: number;
 }
 
+function canOrganise(roles: ClubRole[]): boolean {
+  return roles.some((role) => role !== 'marshal');
+}
+
 export default function MemberRow({
   clubId,
   member,
@@ -23,16 +29,39 @@ export default function MemberRow({
 }: MemberRowProps): ReactElement {
   const isCurrentUser = useCurrentUser().id === member.userId;
   const removeRole = useRemoveStaffRole(clubId);
+  const changeRole = useChangeStaffRole(clubId);
   const runAction = useActionRunner();
+  const name = isCurrentUser ? 'yourself' : member.displayName;
+  const isLastAdmin = roles.includes('admin') && adminCount === 1;
 
-  function confirmRemoval(role: ClubRole): void {
-    const losesEvents =
-      role !== 'marshal' && roles.every((other) => other === role || other === 'marshal');
-    const subject = isCurrentUser ? 'You' : 'They';
+  function describeLosses(remainingRoles: ClubRole[]): string {
+    const losesEvents = canOrganise(roles) && !canOrganise(remainingRoles);
+    const losesInvitations = roles.includes('admin') && !remainingRoles.includes('admin');
+    return [
+      losesEvents && 'Any events pass to an admin.',
+      losesInvitations && `Invitations that ${isCurrentUser ? 'you' : 'they'} sent are revoked.`,
+    ]
+      .filter(Boolean)
+      .join(' ');
+  }
+
+  function confirmChange(role: ClubRole): void {
     runAction({
       confirmation: {
-        title: `Remove ${isCurrentUser ? 'yourself' : member.displayName} as ${role}?`,
-        message: `${subject} lose this role at once${losesEvents ? ', and any events pass to an admin' : ''}. Only a new invitation brings it back.`,
+        title: `Change ${name} to ${role}?`,
+        message: `${ROLE_FACTS[role].description} ${describeLosses([role])}`,
+        confirmLabel: 'Change role',
+      },
+      sendRequest: () => changeRole.mutateAsync({ ...member, role }),
+      successMessage: 'Role changed',
+    });
+  }
+
+  function confirmRemoval(role: ClubRole): void {
+    runAction({
+      confirmation: {
+        title: `Remove ${name} as ${role}?`,
+        message: `The role ends at once. ${describeLosses(without(roles, role))}`,
         confirmLabel: 'Remove',
         isDestructive: true,
       },
@@ -41,24 +70,32 @@ export default function MemberRow({
     });
   }
 
+  const newRoles = ROLES.filter((role) => !isLastAdmin && !isEqual(roles, [role]));
+  const changeItems = newRoles.map((role): MenuItem => ({
+    label: `Change to ${role}`,
+    icon: ROLE_FACTS[role].icon,
+    onPress: () => confirmChange(role),
+  }));
+  const removalItems = roles.map((role): MenuItem => {
+    const isDisabled = role === 'admin' && isLastAdmin;
+    return {
+      label: `Remove as ${role}`,
+      description: isDisabled ? 'A club needs one admin' : undefined,
+      icon: 'account-remove-outline',
+      isDestructive: true,
+      isDisabled,
+      onPress: () => confirmRemoval(role),
+    };
+  });
+
   return (
     <StaffRow
       leading={<Avatar name={member.displayName} />}
       title={isCurrentUser ? `${member.displayName} (you)` : member.displayName}
       subtitle={member.email}
       roles={roles}
-      isBusy={removeRole.isPending}
-      menuItems={roles.map((role) => {
-        const isLastAdmin = role === 'admin' && adminCount === 1;
-        return {
-          label: `Remove as ${role}`,
-          description: isLastAdmin ? 'A club needs one admin' : undefined,
-          icon: 'account-remove-outline',
-          isDestructive: true,
-          isDisabled: isLastAdmin,
-          onPress: () => confirmRemoval(role),
-        };
-      })}
+      isBusy={removeRole.isPending || changeRole.isPending}
+      menuItems={[...changeItems, ...removalItems]}
     />
   );
 }

@@ -2,6 +2,8 @@ import type { ClubRole } from '@/api/generated';
 import type { Fact } from '@/components/account/FactList';
 import { ROLE_LABELS } from '@/utils/roles';
 
+export const ROLES: ClubRole[] = ['marshal', 'organiser', 'admin'];
+
 export const ROLE_FACTS: Record<ClubRole, Fact> = {
   marshal: {
     icon: 'golf-cart',

@@ -27,7 +27,7 @@ it("removes the user's token and stored values, and keeps another user's", async
 
   await screen.findByText('Your data is deleted');
   await waitFor(async () => expect(await listUserKeys()).toEqual(['user:user-2:outbox:1']));
-  expect(await tokenStorage.readToken()).toBeNull();
+  expect(await tokenStorage.readToken('session-token')).toBeNull();
 });
 
 it('removes the stored values when the response to the deletion is lost', async () => {

@@ -46,3 +46,17 @@ it('passes the link from a browser to the app without redeeming it', async () =>
   expect(browser.openPhoneApp).toHaveBeenCalledWith('/magic-link#token=secret');
   expect(accountRecords.redeemedSecrets).toEqual([]);
 });
+
+it('returns to the deletion page that the link was requested on', async () => {
+  accountRecords.linkDestination = 'delete_account';
+  const browser = createFakeBrowser({ fragmentToken: 'secret' });
+  await renderConsole({
+    isSignedIn: false,
+    routes: [{ name: 'MagicLink' }],
+    services: { browser },
+  });
+
+  await pressControl('Sign in with this browser');
+
+  expect(await screen.findByText('Delete my account and data')).toBeOnTheScreen();
+});

@@ -96,3 +96,24 @@ it('warns before signing out with an unsent score', async () => {
 
   expect(await screen.findByText(/Not sent yet: 1 score/)).toBeOnTheScreen();
 });
+
+it('corrects an unconfirmed address', async () => {
+  accountRecords.user.isEmailVerified = false;
+  await renderProfile();
+
+  await pressControl(/E-mail/);
+  await fillFields({ 'New e-mail': 'alex.moreau@example.com', Password: 'secret' });
+  await pressControl('Change address');
+
+  expect(await screen.findByText('alex.moreau@example.com')).toBeOnTheScreen();
+});
+
+it('explains a sign-out by the server, and that the scores are safe', async () => {
+  failRoute('get', '/me', 401, 'unauthenticated', { reason: 'password_changed' });
+
+  await renderProfile();
+
+  expect(
+    await screen.findByText(/password was changed on another device. Your scores are safe/),
+  ).toBeOnTheScreen();
+});

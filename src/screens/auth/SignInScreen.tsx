@@ -6,12 +6,14 @@ import * as z from 'zod';
 
 import AccountDeletedView from '@/components/account/AccountDeletedView';
 import EmailCodeStep from '@/components/account/EmailCodeStep';
+import EndedSessionNotice from '@/components/account/EndedSessionNotice';
 import SignInForm from '@/components/account/SignInForm';
 import TextLink from '@/components/account/TextLink';
 import { Notice } from '@/components/common';
 import { AuthLayout } from '@/components/layout';
 import { useAccountPrompt } from '@/hooks/useAccountPrompt';
 import { useHasPendingJoinLink } from '@/hooks/useLinks';
+import { useEndedSession } from '@/hooks/useSession';
 import type { RootScreenProps } from '@/navigation/types';
 
 const credentialsSchema = z.object({
@@ -40,16 +42,18 @@ export default function SignInScreen({
 }: RootScreenProps<keyof typeof TEXTS_BY_ROUTE>): ReactElement {
   const isAccountDeleted = useAccountPrompt() === 'account_deleted';
   const hasPendingJoinLink = useHasPendingJoinLink();
+  const endedSession = useEndedSession();
   const [linkEmail, setLinkEmail] = useState<string>();
   const form = useForm({
     resolver: zodResolver(credentialsSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: endedSession?.email ?? '', password: '' },
   });
 
   if (isAccountDeleted) return <AccountDeletedView />;
   if (linkEmail) return <EmailCodeStep email={linkEmail} onBack={() => setLinkEmail(undefined)} />;
   return (
     <AuthLayout {...TEXTS_BY_ROUTE[route.name]}>
+      <EndedSessionNotice />
       {hasPendingJoinLink && (
         <Notice tone="ok" icon="account-group">
           Sign in or create an account, and we take you to your flight.

@@ -72,3 +72,13 @@ it('mounts only the first rows of 200 members', async () => {
 
   expect(await screen.findAllByLabelText(/^Actions for /)).toHaveLength(14);
 });
+
+it("changes a member's role", async () => {
+  await renderStaffScreen('StaffManagement');
+
+  await pressControl('Actions for Morgan Hale');
+  await pressControl('Change to organiser', 'menuitem');
+  await pressControl('Change role');
+
+  await waitFor(() => expect(staffRecords.members[1].role).toBe('organiser'));
+});

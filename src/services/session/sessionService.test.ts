@@ -5,7 +5,7 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { MOCK_API_URL } from '../../../dev/mock-server/createHandler';
 import { accountRecords } from '../../../dev/mock-server/handlers/accounts';
 import { createFakeTokenStorage } from '../../../test/fakes/fakeTokenStorage';
-import { setOffline } from '../../../test/support/mockApi';
+import { failRoute, setOffline } from '../../../test/support/mockApi';
 import { listStoredUserIds } from '../storage/storage';
 import { connectToApi } from './connectToApi';
 import { SessionService } from './sessionService';
@@ -33,7 +33,7 @@ it('removes a token that survived a reinstall', async () => {
 
   await service.restoreSession();
 
-  expect(await tokenStorage.readToken()).toBeNull();
+  expect(await tokenStorage.readToken('session-token')).toBeNull();
 });
 
 it('keeps the session through a keychain read error', async () => {
@@ -86,4 +86,31 @@ describe('with unsent changes of two users', () => {
 
     expect(await listStoredUserIds()).toEqual(['user-1']);
   });
+});
+
+it('ends the server session of an offline sign-out after a restart', async () => {
+  const tokenStorage = createFakeTokenStorage();
+  const { session } = connectToApi(MOCK_API_URL, tokenStorage);
+  await session.startSession(SESSION);
+  setOffline();
+  await session.endSession();
+  await session.completeSignOuts();
+
+  setOffline(false);
+  await new SessionService(tokenStorage).completeSignOuts();
+
+  expect(accountRecords.signOutCount).toBe(1);
+  expect(await tokenStorage.readToken('signed-out-tokens')).toBeNull();
+});
+
+it('remembers why the server ended a session after a restart', async () => {
+  const { session } = connectToApi(MOCK_API_URL, createFakeTokenStorage());
+  await session.startSession(SESSION);
+  failRoute('get', '/me', 401, 'unauthenticated', { reason: 'password_changed' });
+  await session.endRejectedSession();
+  useSessionStore.setState(useSessionStore.getInitialState());
+
+  await session.restoreSession();
+
+  expect(useSessionStore.getState().endedSession.reason).toBe('password_changed');
 });

@@ -8,7 +8,7 @@ jest.mock('expo-secure-store', () => ({
 }));
 
 it('stores the token so that a locked phone can read it', async () => {
-  await secureTokenStorage.writeToken('token');
+  await secureTokenStorage.writeToken('session-token', 'token');
 
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session-token', 'token', {
     keychainAccessible: 'after-first-unlock',

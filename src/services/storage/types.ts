@@ -1,5 +1,8 @@
+/** `signed-out-tokens` holds the tokens, separated by spaces, that the server still accepts. */
+export type TokenKey = 'session-token' | 'signed-out-tokens';
+
 export interface TokenStorage {
-  readToken: () => Promise<string | null>;
-  writeToken: (token: string) => Promise<void>;
-  removeToken: () => Promise<void>;
+  readToken: (key: TokenKey) => Promise<string | null>;
+  writeToken: (key: TokenKey, token: string) => Promise<void>;
+  removeToken: (key: TokenKey) => Promise<void>;
 }

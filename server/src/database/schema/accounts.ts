@@ -17,6 +17,12 @@ export const users = pgTable('users', {
   deletionRequestedAt: instant(),
 });
 
+export const SESSION_END_REASONS = ['password_changed', 'address_claimed'] as const;
+export type SessionEndReason = (typeof SESSION_END_REASONS)[number];
+
+/** The pages that a magic link can open after signing in. */
+export const LINK_DESTINATIONS = ['delete_account'] as const;
+
 export const sessions = pgTable(
   'sessions',
   {
@@ -28,6 +34,8 @@ export const sessions = pgTable(
     /** Until this time the session can set a password without the current one. */
     passwordResetExpiresAt: instant(),
     expiresAt: instant().notNull(),
+    /** Set when an action on another device ended the session. */
+    endReason: text({ enum: SESSION_END_REASONS }),
   },
   (table) => [index().on(table.userId)],
 );
@@ -38,6 +46,9 @@ export const loginTokens = pgTable(
     tokenHash: text().primaryKey(),
     purpose: text({ enum: ['magic_link', 'verification'] }).notNull(),
     email: text().notNull(),
+    /** For a verification token: the user whose address changes to `email` when it is redeemed. */
+    userId: uuid().references(() => users.id),
+    destination: text({ enum: LINK_DESTINATIONS }),
     codeHash: text(),
     codeAttemptCount: integer().notNull().default(0),
     expiresAt: instant().notNull(),

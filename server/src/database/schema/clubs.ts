@@ -22,6 +22,8 @@ export const clubMemberships = pgTable(
       .notNull()
       .references(() => clubs.id),
     role: text({ enum: CLUB_ROLES }).notNull(),
+    /** The accepted invitation, whose own row is deleted. */
+    invitationId: uuid(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.clubId, table.role] }),
@@ -39,6 +41,8 @@ export const invitations = pgTable(
     email: text().notNull(),
     role: text({ enum: CLUB_ROLES }).notNull(),
     tokenHash: text().notNull().unique('invitations_token_hash_unique'),
+    /** Null when the operator sent it. */
+    senderId: uuid().references(() => users.id),
     sentAt: instant().notNull(),
     expiresAt: instant().notNull(),
   },

@@ -9,6 +9,7 @@ export default {
   verifyEmail: EVERYONE,
   getDeletionStatus: EVERYONE,
   signOut: SIGNED_IN,
+  changeEmail: SIGNED_IN,
   changePassword: SIGNED_IN,
   sendVerificationLink: SIGNED_IN,
   getCurrentUser: SIGNED_IN,

@@ -4,6 +4,7 @@ export default {
   previewInvitation: EVERYONE,
   acceptInvitation: EVERYONE,
   getStaff: ADMIN,
+  changeStaffRole: ADMIN,
   removeStaffRole: ADMIN,
   sendInvitation: ADMIN,
   revokeInvitation: ADMIN,
