@@ -4,6 +4,8 @@ import { runCommand } from '#server/commands/runCommand';
 import { StartupError } from '#server/config/serverConfig';
 import { parseCourseFile } from '#server/courses/import/parseCourseFile';
 
+import { summarizeCourseFile } from './summarizeCourseFile.ts';
+
 await runCommand(async () => {
   const [filePath, ...extraArguments] = process.argv.slice(2);
   if (!filePath || extraArguments.length > 0)
@@ -12,12 +14,5 @@ await runCommand(async () => {
   const content = await readFile(filePath).catch((error: Error) => {
     throw new StartupError(`Cannot read ${filePath}: ${error.message}`);
   });
-  const courses = parseCourseFile(content).map(({ course, warnings }) => ({
-    name: course.name,
-    holes: course.holes
-      .filter(({ tee }) => tee !== null)
-      .map(({ number, par }) => ({ number, par })),
-    warnings,
-  }));
-  console.log(JSON.stringify({ courses }));
+  console.log(JSON.stringify(summarizeCourseFile(parseCourseFile(content))));
 });

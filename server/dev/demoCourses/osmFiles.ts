@@ -35,7 +35,7 @@ export function serializeGeoJson(ways: Way[]): string {
   const features = ways.map(({ tags, points }) => {
     const positions = points.map(toLngLatTuple);
     const geometry =
-      tags.golf === 'hole'
+      tags.golf === 'hole' || points[0] !== points.at(-1)
         ? { type: 'LineString', coordinates: positions }
         : { type: 'Polygon', coordinates: [positions] };
     return { type: 'Feature', properties: tags, geometry };

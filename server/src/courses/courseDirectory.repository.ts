@@ -1,6 +1,7 @@
 import type { LatLng } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { and, eq, exists, getTableColumns, like, max, or, sql } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
 import {
@@ -21,7 +22,7 @@ export type LocalTimeField = 'today' | 'utcOffsetMinutes';
 export type VisibleCourse = Pick<CourseSummary, 'timeZone'>;
 
 const SUMMARY_FIELDS = {
-  ...getTableColumns(courses),
+  ...omit(getTableColumns(courses), ['scenery', 'unassignedShapes']),
   clubName: clubs.name,
   nines: COURSE_NINES,
   par: sql`(select coalesce(sum(${courseHoles.par}), 0) from ${courseHoles} where ${eq(courseHoles.courseId, courses.id)})`.mapWith(

@@ -5,9 +5,10 @@ import * as z from 'zod';
 import { idSchema } from '../http/schemas.ts';
 import { courseSettingsSchema, storedCourseSchema } from './courses.schemas.ts';
 import { holeDraftSchema, holeNumberSchema } from './holes.schemas.ts';
+import { courseShapesSchema } from './mapShapes.schemas.ts';
 
 export const courseDraftSchema = courseSettingsSchema
-  .extend({ holes: z.array(holeDraftSchema).max(MAX_HOLE_COUNT) })
+  .extend({ ...courseShapesSchema.shape, holes: z.array(holeDraftSchema).max(MAX_HOLE_COUNT) })
   .refine(
     ({ holes, holeCount }) =>
       holes.length === holeCount && holes.every((hole, index) => hole.number === index + 1),

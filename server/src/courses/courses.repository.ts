@@ -1,6 +1,17 @@
-import type { CourseDraft, Nine } from '@fairpace/domain';
+import type { CourseDraft, Nine, SceneryShape, UnassignedShape } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, gte, inArray, ne, or, sql } from 'drizzle-orm';
+import {
+  and,
+  type Column,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  ne,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
@@ -38,6 +49,11 @@ export interface CourseBooking {
 
 const EMPTY_MAP_AREAS = { fairways: sql<never[]>`'[]'::jsonb`, hazards: sql<never[]>`'[]'::jsonb` };
 
+/** Reads a large list of the course in the first hole's row only. */
+function selectOnce<Item>(column: Column, isIncluded: boolean): SQL<Item[]> {
+  return sql`case when ${isIncluded} and ${courseHoles.number} = 1 then ${column} else '[]'::jsonb end`;
+}
+
 @Injectable()
 export class CoursesRepository {
   constructor(private readonly database: Database) {}
@@ -61,9 +77,14 @@ export class CoursesRepository {
     { includeMapAreas } = { includeMapAreas: true },
   ): Promise<StoredSetup | undefined> {
     const holeFields = { ...getTableColumns(holes), ...(!includeMapAreas && EMPTY_MAP_AREAS) };
+    const courseFields = {
+      ...getTableColumns(courses),
+      scenery: selectOnce<SceneryShape>(courses.scenery, includeMapAreas),
+      unassignedShapes: selectOnce<UnassignedShape>(courses.unassignedShapes, includeMapAreas),
+    };
     const rows = await this.database.client
       .select({
-        course: courses,
+        course: courseFields,
         isInUse: IS_IN_USE,
         nines: COURSE_NINES,
         courseHole: courseHoles,

@@ -16,6 +16,7 @@ import * as z from 'zod';
 import { idSchema, latLngSchema, localDateSchema, timestampSchema } from '../http/schemas.ts';
 import { teeSetSchema } from './cards.schemas.ts';
 import { holeNumberSchema, holeSchema } from './holes.schemas.ts';
+import { courseShapesSchema } from './mapShapes.schemas.ts';
 
 const MAX_ATTRIBUTION_LENGTH = 200;
 
@@ -90,6 +91,7 @@ export const courseSchema = storedCourseSchema
   .extend({
     centre: latLngSchema,
     holes: z.array(holeSchema),
+    scenery: courseShapesSchema.shape.scenery,
     conditions: z.array(holeConditionSchema),
   })
   .meta({ id: 'Course' });

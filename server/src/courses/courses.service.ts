@@ -33,7 +33,7 @@ export class CoursesService {
   /**
    * A course that is published, or was when its flights and events were created. Runs no query
    * when `revision` is the cached one. Callers share the result and must not change it.
-   * `fairways` and `hazards` are empty: only maps need them, and they are most of a course's size.
+   * `fairways`, `hazards` and `scenery` are empty: only maps need them, and they are most of a course's size.
    */
   async getPublishedCourse(courseId: string, revision?: number): Promise<PublishedCourse> {
     const cachedCourse = this.cache.get(courseId);

@@ -20,10 +20,10 @@ export const teeSetIdSchema = z.string().regex(/^[\w-]{1,40}$/);
 const verticesSchema = z
   .array(latLngSchema)
   .max(MAX_POLYGON_VERTICES, `Expected at most ${MAX_POLYGON_VERTICES} vertices`);
-const lineSchema = verticesSchema.min(2);
+export const lineSchema = verticesSchema.min(2);
 const polygonSchema = verticesSchema.min(3);
 
-const areaSchema = z
+export const areaSchema = z
   .object({ polygon: polygonSchema, innerRings: z.array(polygonSchema).max(MAX_SHAPES_PER_HOLE) })
   .meta({ id: 'Area' });
 

@@ -59,3 +59,16 @@ it('exports a file that imports back to the same course', async () => {
   );
   expect((await previewFile(club, download.text)).body[0].course).toMatchObject(buildCourse());
 });
+
+it('gives a golfer the scenery, and only an admin the unassigned shapes', async () => {
+  const { centre, holes } = buildCourse();
+  const scenery = [{ type: 'tree', points: [centre] }];
+  const unassignedShapes = [{ type: 'green', polygon: holes[0].greenPolygon, innerRings: [] }];
+  const { id, club } = await createCourse(server, undefined, { scenery, unassignedShapes });
+
+  const { body: course } = await (await createUser(server)).api.get(`/courses/${id}`);
+  const { body: setup } = await club.admin.api.get(`/courses/${id}/setup`);
+
+  expect([course.scenery, course.unassignedShapes]).toEqual([scenery, undefined]);
+  expect(setup.course).toMatchObject({ scenery, unassignedShapes });
+});

@@ -127,3 +127,43 @@ it('warns about a course in the open sea', () => {
 
   expect(importWays([hole])[0].warnings).toContainEqual(expect.stringMatching(/may be swapped/));
 });
+
+function createNamedNines(names, spacingMeters = 20) {
+  return names.flatMap((name, index) =>
+    range(1, 10).map((number) =>
+      createHoleWay(number, spacingMeters * index + 70 * number, {
+        'course:name': name,
+        handicap: String(10 - number),
+      }),
+    ),
+  );
+}
+
+it('offers each pair of three nines as 18 holes', () => {
+  expect(countHolesByCourse(createNamedNines(['Red', 'White', 'Blue']))).toEqual({
+    Blue: 9,
+    'Blue / Red': 18,
+    'Blue / White': 18,
+    Red: 9,
+    'Red / White': 18,
+    White: 9,
+  });
+});
+
+it('names the nines of a combination', () => {
+  const { course } = importWays(createNamedNines(['Red', 'White']))[1];
+
+  expect(course.nines).toEqual([{ name: 'Red' }, { name: 'White' }]);
+});
+
+it('gives the first nine of a combination the odd stroke indexes', () => {
+  const { course } = importWays(createNamedNines(['Red', 'White']))[1];
+
+  expect(course.holes.map(({ strokeIndex }) => strokeIndex)).toEqual([
+    17, 15, 13, 11, 9, 7, 5, 3, 1, 18, 16, 14, 12, 10, 8, 6, 4, 2,
+  ]);
+});
+
+it('does not combine the nines of two clubs', () => {
+  expect(importWays(createNamedNines(['Red', 'White'], 5000))).toHaveLength(2);
+});

@@ -23,6 +23,7 @@ import { buildCourse } from '../support/courses.ts';
 
 const HOLE = createHoleWay(1, 0);
 const GREEN = createCircleWay({ golf: 'green' }, 0, 300, 12);
+const BUNKER = createCircleWay({ golf: 'bunker' }, 0, 250, 5);
 
 function serializeHole(points) {
   return serializeGeoJson([{ ...HOLE, points }]);
@@ -66,13 +67,7 @@ it.each([
     'course_file_malformed',
     /entity/,
   ],
-  ['a file without holes', serializeGeoJson([GREEN]), 'course_file_without_holes', /golf=hole/],
-  [
-    'unnumbered holes',
-    serializeGeoJson([createHoleWay('', 0)]),
-    'course_file_unusable_holes',
-    /no hole number/,
-  ],
+  ['a file without holes', serializeGeoJson([BUNKER]), 'course_file_without_holes', /golf=hole/],
   [
     'holes without geometry',
     serializeOverpassJson([{ ...HOLE, points: [] }]),
@@ -134,6 +129,9 @@ const WAYS = [
   GREEN,
   createCircleWay({ golf: 'tee', tee: 'red' }, 0, 0, 5),
   createCircleWay({ golf: 'fairway' }, 0, 200, 30),
+  createCircleWay({ natural: 'wood' }, -60, 150, 20),
+  createCircleWay({ golf: 'green' }, 200, 300, 12),
+  createHoleWay('', 200),
   createCircleWay({ natural: 'water' }, 50, 150, 20),
   createCircleWay({ leisure: 'golf_course', name: 'Dunes' }, 0, 0, 900),
 ];

@@ -1,4 +1,5 @@
 import { createCourseDraft, createHoleDraft, listCourseProblems } from '@fairpace/domain';
+import { omit } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { createHeronLakesCourse } from '../../dev/demoCourses/index.ts';
@@ -156,8 +157,13 @@ describe('an exported course', () => {
     ],
   });
 
+  const completeDraft = {
+    ...HERON_LAKES,
+    holes: HERON_LAKES.holes.map((hole) => omit(hole, ['id', 'label'])),
+  };
+
   it.each([
-    ['complete', HERON_LAKES],
+    ['complete', completeDraft],
     ['incomplete', incompleteDraft],
   ])('imports back unchanged when %s', (_state, course) => {
     expect(parseText(JSON.stringify(exportCourse(course)))).toEqual([{ course, warnings: [] }]);

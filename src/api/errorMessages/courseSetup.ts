@@ -19,6 +19,6 @@ export const COURSE_SETUP_ERROR_MESSAGES = {
     'Fairpace cannot read this kind of file. Use an OpenStreetMap export (.osm), Overpass JSON or GeoJSON.',
   course_file_malformed: 'This file is damaged or was cut short. Export it again.',
   course_file_without_holes:
-    'This file has no golf holes. Check that the export covers the course and that OpenStreetMap shows its hole numbers.',
+    'This file has no holes, greens, tees or fairways. Check that the export covers the course and that OpenStreetMap shows it.',
   course_file_unusable_holes: ({ reason }) => `No hole in this file can be used. ${reason}`,
 } satisfies ErrorMessages;

@@ -49,6 +49,8 @@ export function createCourseDraft(
     halfwayBreak: null,
     proShopPhone: null,
     attribution: null,
+    scenery: [],
+    unassignedShapes: [],
     ...values,
     holes: fillHoleDrafts(values.holes ?? [], values.holeCount),
   };

@@ -17,3 +17,8 @@ export * from './playingOrder.ts';
 export * from './selfCrossing.ts';
 export * from './strokeIndexes.ts';
 export * from './types.ts';
+export * from './holeNumbering.ts';
+export * from './scenery.ts';
+export * from './shapeOwners.ts';
+export * from './suggestPar.ts';
+export * from './unassignedShapes.ts';

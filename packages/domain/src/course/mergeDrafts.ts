@@ -46,8 +46,26 @@ export function listChangedHoleNumbers(base: CourseDraft, changed: CourseDraft):
 
 /** Replaces the map and the holes. The name stays, as does each setting that the file lacks. */
 export function applyImportedCourse(course: CourseDraft, imported: CourseDraft): CourseDraft {
-  const { name, timeZone, holeCount, centre, attribution, holes } = imported;
+  const {
+    name,
+    timeZone,
+    holeCount,
+    centre,
+    attribution,
+    scenery = [],
+    unassignedShapes = [],
+    holes,
+  } = imported;
   const defaults = createCourseDraft({ name, timeZone, holeCount, holes });
-  const target = { ...course, timeZone, holeCount, centre, attribution, holes };
+  const target = {
+    ...course,
+    timeZone,
+    holeCount,
+    centre,
+    attribution,
+    scenery,
+    unassignedShapes,
+    holes,
+  };
   return mergeCourseChanges(defaults, imported, target);
 }

@@ -1,7 +1,8 @@
-import { difference, range, sortBy } from 'es-toolkit';
+import { difference, range, sortBy, uniq } from 'es-toolkit';
 
 import { calculateLineLengthMeters } from '../geometry/index.ts';
 import { getCentreLine } from './drafts.ts';
+import { getNineIndex } from './nines.ts';
 import type { HoleDraft } from './types.ts';
 
 const TYPICAL_LENGTH_METERS_BY_PAR: Record<number, number> = { 3: 165, 4: 340, 5: 460 };
@@ -34,4 +35,23 @@ export function suggestStrokeIndexes(holes: readonly HoleDraft[]): HoleDraft[] {
     suggestions.set(hole, index);
   }
   return holes.map((hole) => ({ ...hole, strokeIndex: suggestions.get(hole) ?? hole.strokeIndex }));
+}
+
+/**
+ * Where two nines use the same indexes, the first gets the odd ones and the second the even ones,
+ * each in its own order of difficulty.
+ */
+export function interleaveStrokeIndexes(holes: HoleDraft[]): HoleDraft[] {
+  const indexes = holes.flatMap(({ strokeIndex }) => strokeIndex ?? []);
+  if (uniq(indexes).length === indexes.length) return holes;
+  return holes.map((hole) => {
+    const { number, strokeIndex } = hole;
+    if (strokeIndex === null) return hole;
+    const harderHoles = holes.filter(
+      (other) =>
+        getNineIndex(other.number) === getNineIndex(number) &&
+        (other.strokeIndex ?? Infinity) < strokeIndex,
+    );
+    return { ...hole, strokeIndex: 2 * harderHoles.length + 1 + getNineIndex(number) };
+  });
 }

@@ -1,4 +1,5 @@
 import type { LatLng } from '../geometry/index.ts';
+import type { SceneryShape } from './scenery.ts';
 
 export const HAZARD_TYPES = ['bunker', 'water'] as const;
 export type HazardType = (typeof HAZARD_TYPES)[number];
@@ -25,6 +26,21 @@ export interface Area {
 export interface Hazard extends Area {
   type: HazardType;
 }
+
+export interface UnassignedArea extends Area {
+  type: 'green' | 'tee' | 'fairway' | HazardType;
+}
+
+/** A hole line without a number. It can run in either direction. */
+export interface UnassignedLine {
+  type: 'line';
+  points: LatLng[];
+  par: number | null;
+  strokeIndex: number | null;
+}
+
+/** An imported outline or line that belongs to no hole yet. */
+export type UnassignedShape = UnassignedArea | UnassignedLine;
 
 export interface TeePoint {
   teeSetId: string;
@@ -145,6 +161,8 @@ export interface CourseDraft {
   proShopPhone: string | null;
   /** The credit that maps of the course must show. */
   attribution: string | null;
+  scenery?: SceneryShape[];
+  unassignedShapes?: UnassignedShape[];
   holes: HoleDraft[];
 }
 

@@ -1,25 +1,42 @@
 import {
-  type Area,
+  applySuggestedPars,
+  type CourseDraft,
   createCourseDraft,
   fillHoleDrafts,
   type HoleDraft,
+  HOLES_PER_NINE,
+  interleaveStrokeIndexes,
+  type LatLng,
   MAX_HOLE_COUNT,
-  MAX_JSON_BODY_BYTES,
   suggestStrokeIndexes,
 } from '@fairpace/domain';
 import { groupBy, sortBy } from 'es-toolkit';
 
-import { ApiError } from '../../errors/apiError.ts';
 import type { ImportedCourse } from '../courseSetup.schemas.ts';
 import { buildHole } from './buildHole.ts';
-import { cleanArea, DEFAULT_TOLERANCE_METERS } from './cleanGeometry.ts';
-import { appendNameSuffix, inferCourseSettings } from './courseSettings.ts';
+import { getNineLabel } from './combineNines.ts';
+import { appendNameSuffix, inferCourseSettings, inferSiteSettings } from './courseSettings.ts';
 import { listCourseWarnings } from './courseWarnings.ts';
 import type { CourseHole } from './groupCourses.ts';
+import { limitGeometrySize } from './limitGeometry.ts';
+import type { SceneryIndex } from './scenery.ts';
+import {
+  estimateHoleCount,
+  listAdjoiningSites,
+  type LocatedShape,
+  selectSiteShapes,
+} from './unassignedShapes.ts';
 
-/** Reserves part of the request limit for later edits, and for repeating a nine. */
-const MAX_GEOMETRY_BYTES = 0.4 * MAX_JSON_BODY_BYTES;
-const MAX_TOLERANCE_METERS = 4;
+/** A nine-hole club has up to three practice greens. */
+const MAX_NINE_HOLE_GREEN_COUNT = 12;
+
+/** What a file holds besides its numbered holes. */
+export interface CourseContext {
+  unassignedShapes: LocatedShape[];
+  /** The unassigned greens and lines, grouped by the course that they can belong to. */
+  sites: LocatedShape[][];
+  scenery: SceneryIndex;
+}
 
 interface NumberedHole {
   source: CourseHole;
@@ -44,55 +61,70 @@ function clearRepeatedStrokeIndexes(holes: HoleDraft[]): HoleDraft[] {
   );
 }
 
-/** Simplifies fairways and hazards until the course fits in a request. */
-function limitGeometrySize(
-  holes: HoleDraft[],
-  toleranceMeters = 2 * DEFAULT_TOLERANCE_METERS,
-): HoleDraft[] {
-  if (JSON.stringify(holes).length <= MAX_GEOMETRY_BYTES) return holes;
-  if (toleranceMeters > MAX_TOLERANCE_METERS)
-    throw new ApiError(
-      'file_too_complex',
-      `A course in file exceeds the limit of ${Math.floor(MAX_GEOMETRY_BYTES)} bytes of geometry`,
-    );
-
-  function simplifyArea<Shape extends Area>(area: Shape): Shape {
-    return { ...area, ...cleanArea(area, toleranceMeters) };
-  }
-  const simplifiedHoles = holes.map((hole) => ({
+/** The pars stay unset, so that the admin has to check the suggested ones. */
+function fillStrokeIndexes(holes: HoleDraft[]): HoleDraft[] {
+  return suggestStrokeIndexes(applySuggestedPars(holes)).map((hole, index) => ({
     ...hole,
-    fairways: hole.fairways.map(simplifyArea),
-    hazards: hole.hazards.map(simplifyArea),
+    par: holes[index]?.par ?? null,
   }));
-  return limitGeometrySize(simplifiedHoles, 2 * toleranceMeters);
 }
 
-function buildCourse(numberedHoles: NumberedHole[]): ImportedCourse {
+function createSurroundings(
+  siteShapes: LocatedShape[],
+  playPoints: LatLng[],
+  scenery: SceneryIndex,
+): Pick<CourseDraft, 'scenery' | 'unassignedShapes'> {
+  return {
+    scenery: scenery.findScenery(playPoints),
+    unassignedShapes: siteShapes.map(({ shape }) => shape),
+  };
+}
+
+function buildCourse(
+  numberedHoles: NumberedHole[],
+  context: CourseContext,
+  adjustHoles = (holes: HoleDraft[]): HoleDraft[] => holes,
+): ImportedCourse {
+  const sources = numberedHoles.map(({ source }) => source);
   const foundHoles = clearRepeatedStrokeIndexes(
-    numberedHoles.map(({ source, number, loopIndex }) => buildHole(source, number, loopIndex)),
-  );
-  const holeCount = foundHoles.every(({ number }) => number <= 9) ? 9 : 18;
-  const course = createCourseDraft({
-    ...inferCourseSettings(
-      numberedHoles.map(({ source }) => source),
-      foundHoles,
+    adjustHoles(
+      numberedHoles.map(({ source, number, loopIndex }) => buildHole(source, number, loopIndex)),
     ),
+  );
+  const holePoints = sources.flatMap(({ points }) => points);
+  const boundaryNames = sources.map(({ boundary }) => boundary?.name);
+  const spareHoles = listAdjoiningSites(context.sites, holePoints, boundaryNames);
+  const hasOneNine =
+    foundHoles.every(({ number }) => number <= HOLES_PER_NINE) &&
+    (foundHoles.length === HOLES_PER_NINE ||
+      foundHoles.length + estimateHoleCount(spareHoles) <= MAX_NINE_HOLE_GREEN_COUNT);
+  const holeCount = hasOneNine ? 9 : 18;
+  const sparePoints =
+    foundHoles.length < holeCount ? spareHoles.map(({ position }) => position) : [];
+  const points = [...holePoints, ...sparePoints];
+  const siteShapes = selectSiteShapes(context.unassignedShapes, points, boundaryNames);
+  const course = createCourseDraft({
+    ...inferCourseSettings(sources, foundHoles),
+    ...createSurroundings(siteShapes, points, context.scenery),
     holeCount,
-    holes: suggestStrokeIndexes(fillHoleDrafts(limitGeometrySize(foundHoles), holeCount)),
+    holes: fillStrokeIndexes(fillHoleDrafts(foundHoles, holeCount)),
   });
   const reversedHoles = numberedHoles.filter(({ source }) => source.wasReversed);
-  return { course, warnings: listCourseWarnings(course, foundHoles, reversedHoles) };
+  return {
+    course: limitGeometrySize(course),
+    warnings: listCourseWarnings(course, foundHoles, reversedHoles),
+  };
 }
 
 /** Holes that are numbered past 18 give one course for each block of 18. */
-export function buildCourses(group: CourseHole[]): ImportedCourse[] {
+export function buildCourses(group: CourseHole[], context: CourseContext): ImportedCourse[] {
   const numberedHoles = sortBy(group.flatMap(listNumberedHoles), ['number']);
   const blocks = Object.entries(groupBy(numberedHoles, ({ numberOffset }) => numberOffset));
   if (numberedHoles.every(({ numberOffset }) => numberOffset === 0))
-    return [buildCourse(numberedHoles)];
+    return [buildCourse(numberedHoles, context)];
 
   return blocks.map(([key, block]) => {
-    const { course, warnings } = buildCourse(block);
+    const { course, warnings } = buildCourse(block, context);
     const numberOffset = Number(key);
     const numberRange = `${numberOffset + 1}–${numberOffset + course.holeCount}`;
     if (numberOffset > 0)
@@ -102,4 +134,41 @@ export function buildCourses(group: CourseHole[]): ImportedCourse[] {
       warnings,
     };
   });
+}
+
+/** An 18-hole course that plays `first` and then `second`, which are both numbered from 1. */
+export function buildCombination(
+  [first, second]: [CourseHole[], CourseHole[]],
+  context: CourseContext,
+): ImportedCourse {
+  const renumberedHoles = second.map((hole) => ({
+    ...hole,
+    numbers: hole.numbers.map((number) => number + HOLES_PER_NINE),
+  }));
+  const numberedHoles = sortBy([...first, ...renumberedHoles].flatMap(listNumberedHoles), [
+    'number',
+  ]);
+  const { course, warnings } = buildCourse(numberedHoles, context, interleaveStrokeIndexes);
+  const nines = [first, second].map((nine) => ({ name: getNineLabel(nine) }));
+  return { course: { ...course, nines }, warnings };
+}
+
+/** A draft without holes, for the admin to number. `site` holds its greens and lines. */
+export function buildUnnumberedCourse(
+  site: LocatedShape[],
+  context: CourseContext,
+): ImportedCourse {
+  const points = site.map(({ position }) => position);
+  const boundaries = site.map(({ boundary }) => boundary);
+  const boundaryNames = boundaries.map((boundary) => boundary?.name);
+  const siteShapes = selectSiteShapes(context.unassignedShapes, points, boundaryNames);
+  const playPoints = siteShapes
+    .filter(({ shape }) => shape.type !== 'water')
+    .map(({ position }) => position);
+  const course = createCourseDraft({
+    ...inferSiteSettings(boundaries, points),
+    ...createSurroundings(siteShapes, playPoints, context.scenery),
+    holeCount: estimateHoleCount(site) <= MAX_NINE_HOLE_GREEN_COUNT ? 9 : 18,
+  });
+  return { course: limitGeometrySize(course), warnings: listCourseWarnings(course, [], []) };
 }

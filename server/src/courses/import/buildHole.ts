@@ -1,10 +1,8 @@
 import {
-  calculateDistanceMeters,
   type Hazard,
   type HoleDraft,
-  isInsidePolygon,
-  type LatLng,
   MAX_SHAPES_PER_HOLE,
+  selectGreenCentre,
   TEE_COLOURS,
   type TeePoint,
 } from '@fairpace/domain';
@@ -12,18 +10,6 @@ import {
 import { parsePar, parseStrokeIndex } from './holeTags.ts';
 import type { MatchedHole } from './matchShapes.ts';
 import type { Shape } from './shapes.ts';
-
-/** Farther from the end of the line, the centroid lies in another hole's half of a double green. */
-const MAX_CENTROID_OFFSET_METERS = 25;
-
-/** Undefined when the hole has no green, or neither candidate is on it. */
-function findGreenCentre({ green, isGreenShared, end }: MatchedHole): LatLng | undefined {
-  if (!green) return undefined;
-  const isDoubleGreen =
-    isGreenShared || calculateDistanceMeters(end, green.centroid) > MAX_CENTROID_OFFSET_METERS;
-  const candidates = isDoubleGreen ? [end, green.centroid] : [green.centroid, end];
-  return candidates.find((point) => isInsidePolygon(point, green.area.polygon));
-}
 
 /** From tags such as tee=white;yellow. A tee set's id is its colour. */
 function listTeePoints(teeBoxes: Shape[]): TeePoint[] {
@@ -39,7 +25,9 @@ function listTeePoints(teeBoxes: Shape[]): TeePoint[] {
 export function buildHole(hole: MatchedHole, number: number, loopIndex: number): HoleDraft {
   const shapes = hole.shapes.slice(0, MAX_SHAPES_PER_HOLE);
   const teeBoxes = shapes.filter(({ kind }) => kind === 'tee');
-  const greenCentre = findGreenCentre(hole);
+  const { green, end, isGreenShared } = hole;
+  const greenCentre =
+    green && selectGreenCentre({ ...green.area, centroid: green.centroid }, end, isGreenShared);
   return {
     number,
     par: parsePar(hole.tags, loopIndex),
@@ -49,8 +37,8 @@ export function buildHole(hole: MatchedHole, number: number, loopIndex: number):
     teePoints: listTeePoints(teeBoxes),
     teeBoxes: teeBoxes.map(({ area }) => area.polygon),
     centreLine: hole.points,
-    greenCentre: greenCentre ?? hole.end,
-    greenPolygon: greenCentre && hole.green ? hole.green.area.polygon : null,
+    greenCentre: greenCentre ?? end,
+    greenPolygon: greenCentre && green ? green.area.polygon : null,
     fairways: shapes.filter(({ kind }) => kind === 'fairway').map(({ area }) => area),
     hazards: shapes.flatMap(({ kind, area }): Hazard[] =>
       kind === 'bunker' || kind === 'water' ? [{ type: kind, ...area }] : [],

@@ -1,10 +1,12 @@
 import {
   type Area,
+  type Bounds,
   closePolygon,
   findSelfCrossing,
   type LatLng,
   MAX_POLYGON_VERTICES,
   MAX_SHAPES_PER_HOLE,
+  measurePolygon,
   toLatLng,
   toLngLatTuple,
   roundPoint,
@@ -12,8 +14,6 @@ import {
 import { bboxClip } from '@turf/bbox-clip';
 import { chunk, compact, flatten } from 'es-toolkit';
 import simplify from 'simplify-js';
-
-import { type Bounds, measurePolygon } from './planarGeometry.ts';
 
 /** Below the accuracy of a traced outline, and invisible at the scale of a green. */
 export const DEFAULT_TOLERANCE_METERS = 0.1;

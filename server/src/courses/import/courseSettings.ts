@@ -1,6 +1,7 @@
 import {
   type CourseDraft,
   type HoleDraft,
+  type LatLng,
   MAX_NAME_LENGTH,
   phoneField,
   TEE_COLOURS,
@@ -12,6 +13,7 @@ import lookUpTimeZone from '@photostructure/tz-lookup';
 import { capitalize, compact, maxBy, meanBy, partition, uniq } from 'es-toolkit';
 
 import type { CourseHole } from './groupCourses.ts';
+import type { Tags } from './mapFeatures.ts';
 
 const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
 
@@ -34,16 +36,20 @@ export function appendNameSuffix(name: string, suffix: string): string {
   return `${cleanText(name, MAX_NAME_LENGTH - suffix.length - 1)} ${suffix}`;
 }
 
-/** A course's own name, such as "North", follows the club's unless the club's contains it. */
-function createName(holes: CourseHole[], boundaryName = ''): string {
+/** The name tag of most holes, or else the words that all have before their number. */
+export function findNineName(holes: CourseHole[]): string | undefined {
   const prefix = findMostFrequent(holes.map(({ labelPrefix }) => labelPrefix));
-  const commonPrefix = holes.every(({ labelPrefix }) => labelPrefix === prefix)
-    ? prefix
-    : undefined;
-  const nineNames = partition(holes, ({ numbers }) => numbers.some((number) => number <= 9)).map(
-    (nine) => findMostFrequent(nine.map(({ courseName }) => courseName)),
+  const hasCommonPrefix = holes.every(({ labelPrefix }) => labelPrefix === prefix);
+  return (
+    findMostFrequent(holes.map(({ courseName }) => courseName)) ??
+    (hasCommonPrefix ? prefix : undefined)
   );
-  const ownName = uniq(compact(nineNames)).join(' / ') || (commonPrefix ?? '');
+}
+
+/** A course's own name, such as "North", follows the club's unless the club's contains it. */
+function createName(holes: CourseHole[], boundaryName: string): string {
+  const nines = partition(holes, ({ numbers }) => numbers.some((number) => number <= 9));
+  const ownName = uniq(compact(nines.map(findNineName))).join(' / ');
   if (boundaryName.toLowerCase().includes(ownName.toLowerCase())) return boundaryName;
   return ownName.toLowerCase().includes(boundaryName.toLowerCase())
     ? ownName
@@ -61,22 +67,36 @@ function listTeeSets(holes: HoleDraft[]): TeeSet[] {
   }));
 }
 
-export function inferCourseSettings(sourceHoles: CourseHole[], holes: HoleDraft[]): CourseSettings {
-  const boundary = findMostFrequent(sourceHoles.map((hole) => hole.boundary)) ?? {};
-  const ends = sourceHoles.flatMap(({ start, end }) => [start, end]);
+/** The settings that follow from a course's boundary and from the positions of its holes. */
+export function inferSiteSettings(
+  boundaries: (Tags | undefined)[],
+  points: LatLng[],
+  createCourseName = (boundaryName: string): string => boundaryName,
+): CourseSettings {
+  const boundary = findMostFrequent(boundaries) ?? {};
   const centre = roundPoint({
-    lat: meanBy(ends, ({ lat }) => lat),
-    lng: meanBy(ends, ({ lng }) => lng),
+    lat: meanBy(points, ({ lat }) => lat),
+    lng: meanBy(points, ({ lng }) => lng),
   });
   const [firstPhone] = (boundary.phone ?? boundary['contact:phone'] ?? '').split(';');
-  const teeSets = listTeeSets(holes);
   return {
-    name: cleanText(createName(sourceHoles, boundary.name), MAX_NAME_LENGTH) || UNNAMED_COURSE_NAME,
+    name: cleanText(createCourseName(boundary.name ?? ''), MAX_NAME_LENGTH) || UNNAMED_COURSE_NAME,
     town: cleanText(boundary['addr:city'] ?? boundary['addr:suburb'] ?? '', MAX_NAME_LENGTH),
     centre,
     timeZone: lookUpTimeZone(centre.lat, centre.lng),
     proShopPhone: phoneField.safeParse(firstPhone).data ?? null,
     attribution: OSM_ATTRIBUTION,
+  };
+}
+
+export function inferCourseSettings(sourceHoles: CourseHole[], holes: HoleDraft[]): CourseSettings {
+  const teeSets = listTeeSets(holes);
+  return {
+    ...inferSiteSettings(
+      sourceHoles.map(({ boundary }) => boundary),
+      sourceHoles.flatMap(({ start, end }) => [start, end]),
+      (boundaryName) => createName(sourceHoles, boundaryName),
+    ),
     ...(teeSets.length > 0 && { teeSets }),
   };
 }

@@ -1,4 +1,9 @@
-import type { CourseDraft, HoleDraft } from '@fairpace/domain';
+import {
+  type CourseDraft,
+  type HoleDraft,
+  listUnassignedAreas,
+  listUnassignedLines,
+} from '@fairpace/domain';
 import { compact, uniq, zip } from 'es-toolkit';
 
 const LIST_FORMAT = new Intl.ListFormat('en-GB');
@@ -31,6 +36,19 @@ function describeStrokeIndexes(foundHoles: HoleDraft[]): string | null {
       );
 }
 
+function describeUnnumberedCourse({ unassignedShapes }: CourseDraft): string {
+  const counts: [count: number, singular: string, plural: string][] = [
+    [listUnassignedLines(unassignedShapes).length, 'hole line', 'hole lines'],
+    [listUnassignedAreas(unassignedShapes, 'green').length, 'green', 'greens'],
+    [listUnassignedAreas(unassignedShapes, 'tee').length, 'tee box', 'tee boxes'],
+    [listUnassignedAreas(unassignedShapes, 'fairway').length, 'fairway', 'fairways'],
+  ];
+  const contents = counts
+    .filter(([count]) => count > 0)
+    .map(([count, singular, plural]) => `${count} ${count === 1 ? singular : plural}`);
+  return `The file has ${LIST_FORMAT.format(contents)}, but no hole numbers. You number the holes on the map: each tee, then its green.`;
+}
+
 /** `foundHoles` are the holes as the file gives them. The warnings are in the user's words. */
 export function listCourseWarnings(
   course: CourseDraft,
@@ -38,20 +56,22 @@ export function listCourseWarnings(
   reversedHoles: Pick<HoleDraft, 'number'>[],
 ): string[] {
   return compact([
-    describeHoles(
-      course.holes.filter(({ tee }) => tee === null),
-      'missing from the file',
-    ),
+    foundHoles.length > 0
+      ? describeHoles(
+          course.holes.filter(({ tee }) => tee === null),
+          'missing from the file',
+        )
+      : describeUnnumberedCourse(course),
     describeHoles(
       foundHoles.filter(({ par }) => par === null),
-      'no par from 3 to 5 in the file',
+      'no par from 3 to 5 in the file, so you check the one that the length suggests',
     ),
     describeHoles(
       foundHoles.filter(({ greenPolygon }) => greenPolygon === null),
       'no green in the file, so a round outline is used',
     ),
     describeHoles(reversedHoles, 'drawn from the green to the tee, and turned around'),
-    describeStrokeIndexes(foundHoles),
+    foundHoles.length > 0 && describeStrokeIndexes(foundHoles),
     // Only the open sea has a zone that is named after its offset.
     course.timeZone.startsWith('Etc/') &&
       'The course lies in the open sea. Latitude and longitude may be swapped.',

@@ -1,11 +1,10 @@
-import { calculateDistanceMeters } from '@fairpace/domain';
+import { calculateBounds, calculateDistanceMeters, countCoveredSamples } from '@fairpace/domain';
 import { sortBy } from 'es-toolkit';
 
 import { listSearchTerms } from '../searchText.ts';
 import { parseCourseName, parseLabelPrefix } from './holeTags.ts';
 import type { Tags } from './mapFeatures.ts';
-import { countCoveredSamples, type MatchedHole } from './matchShapes.ts';
-import { calculateBounds } from './planarGeometry.ts';
+import type { MatchedHole } from './matchShapes.ts';
 import type { Shape } from './shapes.ts';
 import { SpatialIndex } from './spatialIndex.ts';
 
@@ -51,7 +50,8 @@ function findBoundary(hole: MatchedHole, boundaryIndex: SpatialIndex<Shape>): Ta
 
   const enclosingBoundaries = boundaries.filter(
     (boundary) =>
-      countCoveredSamples(boundary, hole) >= hole.samples.length * MIN_BOUNDARY_COVERAGE,
+      countCoveredSamples(boundary.area.polygon, hole) >=
+      hole.samples.length * MIN_BOUNDARY_COVERAGE,
   );
   return sortBy(enclosingBoundaries, [({ tags }) => Number(!tags.name), 'size'])[0]?.tags;
 }

@@ -1,57 +1,39 @@
 import {
+  calculateBounds,
   calculateDistanceMeters,
-  calculateLineLengthMeters,
-  findPointAlongLine,
   type LatLng,
   MAX_HOLE_LENGTH_METERS,
+  type MeasuredLine,
+  measureLine,
   MIN_HOLE_LENGTH_METERS,
 } from '@fairpace/domain';
-import { groupBy, maxBy, range } from 'es-toolkit';
+import { groupBy, maxBy } from 'es-toolkit';
 
 import { getPointKey, isClosedLine } from './assembleRings.ts';
 import { simplifyLine } from './cleanGeometry.ts';
 import { parseCourseName, parseHoleNumbers } from './holeTags.ts';
-import type { MapFeature, Tags } from './mapFeatures.ts';
-import { calculateBounds } from './planarGeometry.ts';
+import type { PlayFeature, Tags } from './mapFeatures.ts';
 import { findCoordinateFault, type SkippedFeature, type SkipReason } from './skippedFeatures.ts';
 import { SpatialIndex } from './spatialIndex.ts';
 
-const SAMPLE_SPACING_METERS = 10;
 const MAX_PARTS_PER_HOLE = 10;
 const SAME_GREEN_RADIUS_METERS = 20;
 
 /** A line tagged golf=hole. */
-export interface HoleLine {
+export interface HoleLine extends MeasuredLine {
   tags: Tags;
-  /** Two numbers when the hole is played on both loops of a nine. */
+  /** Empty for a line without a number. Two numbers when the hole is played on both loops of a nine. */
   numbers: number[];
-  points: LatLng[];
-  start: LatLng;
-  end: LatLng;
-  lengthMeters: number;
-  /** Evenly spaced points, for measuring how much of the line an area covers. */
-  samples: LatLng[];
 }
 
 export function createHoleLine(tags: Tags, points: LatLng[]): HoleLine {
-  const lengthMeters = calculateLineLengthMeters(points);
-  return {
-    tags,
-    numbers: parseHoleNumbers(tags),
-    points,
-    start: findPointAlongLine(points, 0),
-    end: findPointAlongLine(points, Infinity),
-    lengthMeters,
-    samples: range(0, Math.min(lengthMeters, MAX_HOLE_LENGTH_METERS), SAMPLE_SPACING_METERS).map(
-      (meters) => findPointAlongLine(points, meters),
-    ),
-  };
+  return { ...measureLine(points), tags, numbers: parseHoleNumbers(tags) };
 }
 
-function findFeatureFault({ tags, lines, areas }: MapFeature): SkipReason | undefined {
+function findFeatureFault({ tags, lines, areas }: PlayFeature): SkipReason | undefined {
   if (areas.length > 0 || lines.some(isClosedLine)) return 'not_a_line';
   if (lines.length === 0 || lines.some((line) => line.length < 2)) return 'no_geometry';
-  return parseHoleNumbers(tags).length === 0 ? 'no_number' : findCoordinateFault(lines.flat());
+  return findCoordinateFault(lines.flat());
 }
 
 function getHoleKey(tags: Tags): string {
@@ -62,7 +44,7 @@ function getHoleKey(tags: Tags): string {
  * Joins the parts of a hole that is drawn as several ways. Parts join only head to tail, because
  * the lines from two tees can end at one point.
  */
-function joinHoleParts(features: MapFeature[]): HoleLine[] {
+function joinHoleParts(features: PlayFeature[]): HoleLine[] {
   const parts = features.flatMap(({ tags, lines }) =>
     lines.map((points) => ({ tags, points: simplifyLine(points) })),
   );
@@ -95,7 +77,7 @@ function removeForwardTeeLines(holeLines: HoleLine[]): HoleLine[] {
 
 /** Appends each hole that cannot be used to `skippedFeatures`. */
 export function extractHoleLines(
-  features: MapFeature[],
+  features: PlayFeature[],
   skippedFeatures: SkippedFeature[],
 ): HoleLine[] {
   const usableFeatures = features.filter((feature) => {

@@ -28,10 +28,13 @@ export class OsmElements {
   private readonly nodes = new Map<string, LatLng>();
   private readonly ways = new Map<string, OsmWay>();
   private readonly relations = new Map<string, OsmRelation>();
+  private readonly trees: MapFeature[] = [];
   private resolvedVertexCount = 0;
 
-  addNode(id: string, position: LatLng): void {
-    this.nodes.set(id, position);
+  addNode(id: string, point: LatLng, tags: Tags): void {
+    this.nodes.set(id, point);
+    if (getFeatureKind(tags) === 'tree')
+      this.trees.push({ kind: 'tree', tags, point, lines: [], areas: [] });
   }
 
   /** `out body; >; out skel` lists a relation's ways a second time, without tags. */
@@ -49,7 +52,7 @@ export class OsmElements {
   }
 
   listFeatures(): MapFeature[] {
-    return [...this.listWayFeatures(), ...this.listRelationFeatures()];
+    return [...this.listWayFeatures(), ...this.listRelationFeatures(), ...this.trees];
   }
 
   private listWayFeatures(): MapFeature[] {
@@ -62,7 +65,7 @@ export class OsmElements {
       const kind = getFeatureKind(way.tags);
       if (!kind) return [];
       const tags = { 'golf:course:name': courseNamesByWayId.get(id), ...way.tags };
-      return { kind, tags, lines: this.resolveLines([way]), areas: [] };
+      return { kind, tags, point: null, lines: this.resolveLines([way]), areas: [] };
     });
   }
 
@@ -73,7 +76,7 @@ export class OsmElements {
       if (!kind || kind === 'hole') return [];
       const outerWays = this.resolveMembers(members.filter(({ role }) => role !== 'inner'));
       const innerWays = this.resolveMembers(members.filter(({ role }) => role === 'inner'));
-      return { kind, tags, lines: [], areas: assembleAreas(outerWays, innerWays) };
+      return { kind, tags, point: null, lines: [], areas: assembleAreas(outerWays, innerWays) };
     });
   }
 

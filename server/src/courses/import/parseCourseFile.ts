@@ -21,17 +21,12 @@ const documentSchema = z.object({
   remark: z.string().nullish(),
 });
 
-function importGeoJson(values: unknown[]): ImportedCourse[] {
-  // A tee or a green that is mapped as a point has no outline to import.
-  return importFeatures(readGeoJson(values).filter(({ point }) => point === null));
-}
-
 function importJson(json: unknown): ImportedCourse[] {
-  if (Array.isArray(json)) return importGeoJson(json);
+  if (Array.isArray(json)) return importFeatures(readGeoJson(json));
 
   const { type, features, fairpace, elements, remark } = parseValue(documentSchema, json, 'file');
   if (features && fairpace) return [readExportedCourse(fairpace, readGeoJson(features))];
-  if (features || type === 'Feature') return importGeoJson(features ?? [json]);
+  if (features || type === 'Feature') return importFeatures(readGeoJson(features ?? [json]));
   if (remark?.includes('error'))
     throw new ApiError(
       'course_file_malformed',

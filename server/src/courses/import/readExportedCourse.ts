@@ -3,17 +3,19 @@ import { range } from 'es-toolkit';
 
 import { courseSettingsSchema } from '../courses.schemas.ts';
 import { courseDraftSchema, type ImportedCourse } from '../courseSetup.schemas.ts';
+import { courseShapesSchema } from '../mapShapes.schemas.ts';
 import { isClosedLine } from './assembleRings.ts';
-import type { FeatureKind } from './mapFeatures.ts';
+import { isPlayFeature, type MapFeature, type PlayFeature, type PlayKind } from './mapFeatures.ts';
 import { parseValue } from './parseJson.ts';
-import type { GeoJsonFeature } from './readGeoJson.ts';
 import { describeSkippedFeatures } from './skippedFeatures.ts';
+
+const exportedSettingsSchema = courseSettingsSchema.extend(courseShapesSchema.shape);
 
 function openRing(ring: LatLng[]): LatLng[] {
   return isClosedLine(ring) ? ring.slice(0, -1) : ring;
 }
 
-function listAreas({ areas }: GeoJsonFeature): Area[] {
+function listAreas({ areas }: PlayFeature): Area[] {
   return areas.map(({ polygon, innerRings }) => ({
     polygon: openRing(polygon),
     innerRings: innerRings.map(openRing),
@@ -24,8 +26,8 @@ function parseNumber(text: string | undefined): number | null {
   return text === undefined ? null : Number(text);
 }
 
-function readHole(number: number, features: GeoJsonFeature[]): HoleDraft {
-  const selectKind = (kind: FeatureKind): GeoJsonFeature[] =>
+function readHole(number: number, features: PlayFeature[]): HoleDraft {
+  const selectKind = (kind: PlayKind): PlayFeature[] =>
     features.filter((feature) => feature.kind === kind);
   const [hole] = selectKind('hole');
   const tees = selectKind('tee');
@@ -56,9 +58,10 @@ function readHole(number: number, features: GeoJsonFeature[]): HoleDraft {
 /** The inverse of `exportCourse`. Each feature names its hole, so nothing is matched or simplified. */
 export function readExportedCourse(
   settingsValue: unknown,
-  features: GeoJsonFeature[],
+  allFeatures: MapFeature[],
 ): ImportedCourse {
-  const settings = parseValue(courseSettingsSchema, settingsValue, 'fairpace');
+  const features = allFeatures.filter(isPlayFeature);
+  const settings = parseValue(exportedSettingsSchema, settingsValue, 'fairpace');
   const holes = range(1, settings.holeCount + 1).map((number) =>
     readHole(
       number,

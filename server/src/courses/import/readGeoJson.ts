@@ -2,12 +2,8 @@ import type { Area, LatLng } from '@fairpace/domain';
 import { isPlainObject } from 'es-toolkit';
 import * as z from 'zod';
 
-import { getFeatureKind, type MapFeature, tagsSchema } from './mapFeatures.ts';
+import { getFeatureKind, isSceneryKind, type MapFeature, tagsSchema } from './mapFeatures.ts';
 import { coordinateSchema, createListSchema, parseValue } from './parseJson.ts';
-
-export interface GeoJsonFeature extends MapFeature {
-  point: LatLng | null;
-}
 
 const positionSchema = z
   .tuple([coordinateSchema, coordinateSchema], z.unknown())
@@ -56,8 +52,8 @@ function listAreas(geometry: Geometry): Area[] {
   return geometry.type === 'MultiPolygon' ? geometry.coordinates : [];
 }
 
-/** Reads the golf features, and does not validate the geometry of any other. */
-export function readGeoJson(values: unknown[]): GeoJsonFeature[] {
+/** Reads the golf features and the scenery. Only invalid geometry of a golf feature is an error. */
+export function readGeoJson(values: unknown[]): MapFeature[] {
   return values.flatMap((value, index) => {
     const { properties, geometry } = parseValue(featureSchema, value, `features.${index}`);
     // Some converters nest the tags in a property of their own.
@@ -65,7 +61,9 @@ export function readGeoJson(values: unknown[]): GeoJsonFeature[] {
     const kind = getFeatureKind(tags);
     if (!kind) return [];
 
-    const geometries = parseValue(geometriesSchema, geometry, `features.${index}.geometry`);
+    const geometries = isSceneryKind(kind)
+      ? (geometriesSchema.safeParse(geometry).data ?? [])
+      : parseValue(geometriesSchema, geometry, `features.${index}.geometry`);
     return {
       kind,
       tags,

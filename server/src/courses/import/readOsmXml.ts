@@ -38,7 +38,7 @@ function addElement(elements: OsmElements, element: XmlElement): void {
 
   if (element.name === 'node') {
     const position = readPosition(element);
-    if (position) elements.addNode(id, position);
+    if (position) elements.addNode(id, position, readTags(element));
   } else if (element.name === 'way') {
     const nodeIds = listChildren(element, 'nd').map(({ attributes }) => attributes.ref ?? '');
     elements.addWay(id, { tags: readTags(element), nodeIds, geometry: readGeometry(element) });

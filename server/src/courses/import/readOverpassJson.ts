@@ -52,7 +52,7 @@ export function readOverpassJson(values: unknown[]): MapFeature[] {
       members,
     } = parseValue(elementSchema, value, path);
     if (type === 'node' && lat !== undefined && lon !== undefined)
-      elements.addNode(id, { lat, lng: lon });
+      elements.addNode(id, { lat, lng: lon }, tags);
     if (type === 'way') elements.addWay(id, { tags, nodeIds: nodes, geometry });
     if (type === 'relation') {
       const wayMembers = members

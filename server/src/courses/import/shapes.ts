@@ -1,17 +1,19 @@
 import {
   type Area,
+  calculateBounds,
   calculateDistanceMeters,
+  containsBounds,
   type LatLng,
   listRings,
+  measurePolygon,
   roundPoint,
 } from '@fairpace/domain';
-import { flatten, uniqBy } from 'es-toolkit';
+import { flatten, partition, uniqBy } from 'es-toolkit';
 
 import { assembleAreas, getPointKey } from './assembleRings.ts';
 import { cleanArea, clipArea } from './cleanGeometry.ts';
 import type { HoleLine } from './holeLines.ts';
-import type { FeatureKind, MapFeature, Tags } from './mapFeatures.ts';
-import { calculateBounds, containsBounds, measurePolygon } from './planarGeometry.ts';
+import type { PlayFeature, PlayKind, Tags } from './mapFeatures.ts';
 import { findCoordinateFault, type SkippedFeature, type SkipReason } from './skippedFeatures.ts';
 import { SpatialIndex } from './spatialIndex.ts';
 
@@ -21,14 +23,14 @@ const MAX_SHAPE_SPAN_METERS = 4000;
 
 /** One valid outline of a feature. */
 export interface Shape {
-  kind: FeatureKind;
+  kind: PlayKind;
   tags: Tags;
   area: Area;
   centroid: LatLng;
   size: number;
 }
 
-function findAreaFault(kind: FeatureKind, area: Area): SkipReason | undefined {
+function findAreaFault(kind: PlayKind, area: Area): SkipReason | undefined {
   const points = flatten(listRings(area));
   const coordinateFault = findCoordinateFault(points);
   if (coordinateFault || kind === 'water' || kind === 'boundary') return coordinateFault;
@@ -38,54 +40,56 @@ function findAreaFault(kind: FeatureKind, area: Area): SkipReason | undefined {
   return spanMeters > MAX_SHAPE_SPAN_METERS ? 'implausible_size' : undefined;
 }
 
+function clipWater(area: Area, playIndex: SpatialIndex<LatLng[]>): Area | null {
+  const areaBounds = calculateBounds(area.polygon);
+  const nearbyPoints = playIndex.findItems(areaBounds).flat();
+  if (nearbyPoints.length === 0) return null;
+  const clipBounds = calculateBounds(nearbyPoints, WATER_MARGIN_METERS);
+  if (containsBounds(clipBounds, areaBounds)) return area;
+  const clippedArea = clipArea(area, clipBounds);
+  return clippedArea.polygon.length > 0 ? clippedArea : null;
+}
+
 /** Appends each outline that cannot be used to `skippedFeatures`. */
 export function extractShapes(
-  features: MapFeature[],
+  features: PlayFeature[],
   holeLines: HoleLine[],
   skippedFeatures: SkippedFeature[],
 ): Shape[] {
-  const holeIndex = new SpatialIndex(holeLines, ({ points }) =>
-    calculateBounds(points, WATER_MARGIN_METERS),
-  );
-
-  function clipWater(area: Area): Area | null {
-    const areaBounds = calculateBounds(area.polygon);
-    const nearbyPoints = holeIndex.findItems(areaBounds).flatMap(({ points }) => points);
-    if (nearbyPoints.length === 0) return null;
-    const clipBounds = calculateBounds(nearbyPoints, WATER_MARGIN_METERS);
-    if (containsBounds(clipBounds, areaBounds)) return area;
-    const clippedArea = clipArea(area, clipBounds);
-    return clippedArea.polygon.length > 0 ? clippedArea : null;
-  }
-
-  function createShapes({ kind, tags }: MapFeature, sourceArea: Area): Shape[] {
-    const reason = findAreaFault(kind, sourceArea);
-    if (reason) {
+  function createShapes(feature: PlayFeature, clip: (area: Area) => Area | null): Shape[] {
+    const { kind, tags, lines } = feature;
+    const skipFeature = (reason: SkipReason): Shape[] => {
       skippedFeatures.push({ kind, reason });
       return [];
-    }
-    const relevantArea = kind === 'water' ? clipWater(sourceArea) : sourceArea;
-    if (!relevantArea) return [];
+    };
+    const areas = [...feature.areas, ...assembleAreas(lines, [])];
+    if (areas.length === 0) return skipFeature(lines.length > 0 ? 'not_an_outline' : 'no_geometry');
 
-    const area = cleanArea(relevantArea);
-    if (!area) {
-      skippedFeatures.push({ kind, reason: 'self_crossing' });
-      return [];
-    }
-    const { size, centroid } = measurePolygon(area.polygon);
-    return [{ kind, tags, area, size, centroid: roundPoint(centroid) }];
+    return areas.flatMap((sourceArea) => {
+      const reason = findAreaFault(kind, sourceArea);
+      if (reason) return skipFeature(reason);
+      const clippedArea = clip(sourceArea);
+      if (!clippedArea) return [];
+      const area = cleanArea(clippedArea);
+      if (!area) return skipFeature('self_crossing');
+      const { size, centroid } = measurePolygon(area.polygon);
+      return [{ kind, tags, area, size, centroid: roundPoint(centroid) }];
+    });
   }
 
-  const shapes = features.flatMap((feature) => {
-    const { kind, lines } = feature;
-    const areas = [...feature.areas, ...assembleAreas(lines, [])];
-    if (areas.length === 0)
-      skippedFeatures.push({ kind, reason: lines.length > 0 ? 'not_an_outline' : 'no_geometry' });
-    return areas.flatMap((area) => createShapes(feature, area));
-  });
+  const [waterFeatures, landFeatures] = partition(features, ({ kind }) => kind === 'water');
+  const landShapes = landFeatures.flatMap((feature) => createShapes(feature, (area) => area));
+  const greens = landShapes.filter(({ kind }) => kind === 'green');
+  const playIndex = new SpatialIndex(
+    [...holeLines.map(({ points }) => points), ...greens.map(({ centroid }) => [centroid])],
+    (points) => calculateBounds(points, WATER_MARGIN_METERS),
+  );
+  const waterShapes = waterFeatures.flatMap((feature) =>
+    createShapes(feature, (area) => clipWater(area, playIndex)),
+  );
   // A multipolygon and its outer way can both carry the tags.
   return uniqBy(
-    shapes,
+    [...waterShapes, ...landShapes],
     ({ kind, tags, centroid }) => `${kind} ${getPointKey(centroid)} ${tags.name}`,
   );
 }

@@ -1,9 +1,9 @@
 import { isValidLatLng, type LatLng, swapLatLng } from '@fairpace/domain';
 import { groupBy } from 'es-toolkit';
 
-import type { FeatureKind } from './mapFeatures.ts';
+import type { PlayKind } from './mapFeatures.ts';
 
-const NOUNS: Record<FeatureKind, [singular: string, plural: string]> = {
+const NOUNS: Record<PlayKind, [singular: string, plural: string]> = {
   hole: ['hole', 'holes'],
   green: ['green', 'greens'],
   tee: ['tee box', 'tee boxes'],
@@ -28,7 +28,7 @@ const REASONS = {
 export type SkipReason = keyof typeof REASONS;
 
 export interface SkippedFeature {
-  kind: FeatureKind;
+  kind: PlayKind;
   reason: SkipReason;
 }
 

@@ -1,7 +1,7 @@
+import type { Bounds } from '@fairpace/domain';
 import Flatbush from 'flatbush';
 
 import { ApiError } from '../../errors/apiError.ts';
-import type { Bounds } from './planarGeometry.ts';
 
 /** Far above any real density. It keeps the time linear when a file stacks features at one location. */
 const MAX_MEAN_RESULT_COUNT = 150;
@@ -22,16 +22,21 @@ export class SpatialIndex<Item> {
   }
 
   /** The items whose bounds intersect `bounds`, in their original order. */
+  searchItems(bounds: Bounds): Item[] {
+    return (this.tree?.search(...bounds) ?? [])
+      .sort((first, second) => first - second)
+      .flatMap((index) => this.items[index] ?? []);
+  }
+
+  /** `searchItems` for a caller that searches once for each feature. Throws when they are stacked. */
   findItems(bounds: Bounds): Item[] {
-    const indexes = this.tree?.search(...bounds) ?? [];
-    this.resultBudget += MAX_MEAN_RESULT_COUNT - indexes.length;
+    const items = this.searchItems(bounds);
+    this.resultBudget += MAX_MEAN_RESULT_COUNT - items.length;
     if (this.resultBudget < 0)
       throw new ApiError(
         'file_too_complex',
-        `file has ${indexes.length} holes or boundaries at one location`,
+        `file has ${items.length} holes or boundaries at one location`,
       );
-    return indexes
-      .sort((first, second) => first - second)
-      .flatMap((index) => this.items[index] ?? []);
+    return items;
   }
 }

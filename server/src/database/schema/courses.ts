@@ -6,7 +6,9 @@ import {
   type HoleTees,
   type LatLng,
   type ParTimeFactors,
-  type TeePoint,
+  type SceneryShape,
+  TeePoint,
+  UnassignedShape,
   type TeeSet,
 } from '@fairpace/domain';
 import {
@@ -45,6 +47,8 @@ export const courses = pgTable(
     halfwayBreak: jsonb().$type<HalfwayBreak>(),
     proShopPhone: text(),
     attribution: text(),
+    scenery: jsonb().$type<SceneryShape[]>().notNull().default([]),
+    unassignedShapes: jsonb().$type<UnassignedShape[]>().notNull().default([]),
     isPublished: boolean().notNull().default(false),
     revision: integer().notNull().default(1),
   },

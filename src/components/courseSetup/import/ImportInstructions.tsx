@@ -8,7 +8,10 @@ const GOLF_QUERY = `[out:json];
 (
   nwr[golf]({{bbox}});
   wr[leisure=golf_course]({{bbox}});
-  wr[natural=water]({{bbox}});
+  nwr[natural~"^(water|wood|scrub|tree|tree_row)$"]({{bbox}});
+  wr[landuse=forest]({{bbox}});
+  way[waterway]({{bbox}});
+  way[golf_cart]({{bbox}});
 );
 out geom;`;
 const OVERPASS_URL = `https://overpass-turbo.eu/?Q=${encodeURIComponent(GOLF_QUERY)}`;

@@ -1,4 +1,4 @@
-import { type LatLng, movePoint } from '@fairpace/domain';
+import { type LatLng, movePoint } from './geometry.ts';
 
 export type Bounds = [west: number, south: number, east: number, north: number];
 
@@ -13,6 +13,10 @@ export function calculateBounds(points: readonly LatLng[], marginMeters = 0): Bo
   const southWest = movePoint({ lat: south, lng: west }, marginMeters * Math.SQRT2, 225);
   const northEast = movePoint({ lat: north, lng: east }, marginMeters * Math.SQRT2, 45);
   return [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
+}
+
+export function isInsideBounds({ lat, lng }: LatLng, [west, south, east, north]: Bounds): boolean {
+  return lng >= west && lng <= east && lat >= south && lat <= north;
 }
 
 export function containsBounds(outer: Bounds, [west, south, east, north]: Bounds): boolean {

@@ -1,0 +1,42 @@
+import { calculateDistanceMeters, HOLES_PER_NINE, nineNameField } from '@fairpace/domain';
+import { sortBy } from 'es-toolkit';
+
+import { findNineName } from './courseSettings.ts';
+import type { CourseHole } from './groupCourses.ts';
+
+/** The nines of one club start and end near one clubhouse. */
+const MAX_TURN_WALK_METERS = 1000;
+/** A resort with more nines has too many pairs to list. */
+const MAX_COMBINED_NINES = 5;
+const MIN_FOUND_HOLE_COUNT = 7;
+
+function isNine(group: CourseHole[]): boolean {
+  return (
+    group.length >= MIN_FOUND_HOLE_COUNT &&
+    group.every(({ numbers }) => numbers.every((number) => number <= HOLES_PER_NINE))
+  );
+}
+
+function canCombine(first: CourseHole[], second: CourseHole[]): boolean {
+  const lastHole = sortBy(first, [({ numbers }) => numbers[0]]).at(-1);
+  const [firstHole] = sortBy(second, [({ numbers }) => numbers[0]]);
+  if (!lastHole || !firstHole) return false;
+  return calculateDistanceMeters(lastHole.end, firstHole.start) <= MAX_TURN_WALK_METERS;
+}
+
+/** The name that a nine has in the club's hole labels, or '' when the file gives no usable one. */
+export function getNineLabel(nine: CourseHole[]): string {
+  return nineNameField.safeParse(findNineName(nine)).data ?? '';
+}
+
+/** Each pair of neighbouring nines that are both numbered from 1, in order of name. */
+export function listNinePairs(groups: CourseHole[][]): [CourseHole[], CourseHole[]][] {
+  const nines = sortBy(groups.filter(isNine), [getNineLabel]);
+  return nines.flatMap((first, index) => {
+    const neighbours = nines.filter((other) => other !== first && canCombine(first, other));
+    if (neighbours.length >= MAX_COMBINED_NINES) return [];
+    return neighbours
+      .filter((second) => nines.indexOf(second) > index)
+      .map((second): [CourseHole[], CourseHole[]] => [first, second]);
+  });
+}
