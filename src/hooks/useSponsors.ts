@@ -15,6 +15,8 @@ import { listFlightSponsorsOptions } from '@/api/generated/@tanstack/react-query
 import { PERSISTED_QUERY_OPTIONS } from '@/api/queryPersistence';
 import type { PickedFile } from '@/services/files/types';
 
+import { useSocketEvent } from './useSocket';
+
 /** With `eventId`, the event's own sponsors; without it, the club's. */
 export interface SponsorScope {
   clubId: string;
@@ -28,11 +30,14 @@ interface SponsorChange {
 
 /** The sponsors that a flight sees, with the event's placements already preferred to the club's. */
 export function useFlightSponsors(flightId: string): api.Sponsor[] {
-  const { data: sponsors } = useQuery({
+  const { data: sponsors, refetch } = useQuery({
     ...listFlightSponsorsOptions({ path: { flightId } }),
     ...PERSISTED_QUERY_OPTIONS,
     staleTime: MS_PER_HOUR,
   });
+  useSocketEvent('course:update', ({ change }) => change === 'sponsors' && refetch());
+  // The event of a change is lost while the phone has no signal.
+  useSocketEvent('connect', () => refetch());
   // A later hole may have no signal.
   useEffect(() => {
     for (const { logo } of sponsors ?? []) void Image.prefetch(resolveApiUrl(logo.path));

@@ -1,13 +1,15 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 
 import type { CourseSummary, UserClub } from '@/api/generated';
 import { listClubCoursesOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { PERSISTED_QUERY_OPTIONS } from '@/api/queryPersistence';
 import type { StaffScopeParams } from '@/navigation/staff/types';
+import { usePreferencesStore } from '@/stores/preferencesStore';
 
 import { useServices } from './useServices';
 import { useCurrentUser } from './useSession';
+import { useSocketEvent } from './useSocket';
 
 interface StaffScope {
   club: UserClub;
@@ -23,7 +25,12 @@ interface ResolvedStaffScope {
 
 export const StaffScopeContext = createContext<StaffScope | null>(null);
 
-/** Finds the club and the course that a staff route's parameters select. */
+/** An unpublished course that has flights or events can still have golfers on it. */
+export function isCoursePlayable(course: CourseSummary | undefined): boolean {
+  return course !== undefined && (course.isPublished || course.isInUse);
+}
+
+/** Finds the club and the course that a staff route's parameters select, else the last one shown. */
 export function useResolvedStaffScope({
   clubId,
   courseId,
@@ -37,12 +44,29 @@ export function useResolvedStaffScope({
     ...(isPhoneApp && PERSISTED_QUERY_OPTIONS),
     enabled: club !== undefined,
   });
+  const lastCourseId = usePreferencesStore(({ staffCourseIds }) => staffCourseIds[club?.id ?? '']);
   const courses = coursesQuery.data ?? [];
   const course =
     courses.find(({ id }) => id === courseId) ??
+    courses.find(({ id }) => id === lastCourseId) ??
     courses.find(({ isPublished }) => isPublished) ??
+    courses.find(isCoursePlayable) ??
     courses[0];
   return { club, course, coursesQuery };
+}
+
+/** Follows changes to the club's courses, and keeps the shown one selected through them and a restart. */
+export function useStaffScopeSync({ course, coursesQuery }: ResolvedStaffScope): void {
+  useSocketEvent('connect', () => coursesQuery.refetch());
+  useSocketEvent('course:update', ({ change }) => change === 'setup' && coursesQuery.refetch());
+
+  const { id, clubId } = (isCoursePlayable(course) && course) || {};
+  useEffect(() => {
+    if (!id || !clubId) return;
+    usePreferencesStore.setState(({ staffCourseIds }) => ({
+      staffCourseIds: { ...staffCourseIds, [clubId]: id },
+    }));
+  }, [id, clubId]);
 }
 
 /** The club and the course that the current staff screen shows. */

@@ -12,11 +12,13 @@ const YARD_REGION_CODES = ['US', 'GB', 'CA', 'JP'];
 interface Preferences {
   /** Null until the user chooses. */
   distanceUnit: DistanceUnit | null;
+  /** The playable course that staff screens last showed, by club id. */
+  staffCourseIds: Record<string, string>;
 }
 
 export const usePreferencesStore = create(
   persist(
-    (): Preferences => ({ distanceUnit: null }),
+    (): Preferences => ({ distanceUnit: null, staffCourseIds: {} }),
     createPersistOptions<Preferences>('preferences'),
   ),
 );

@@ -1,7 +1,7 @@
 const MIN_RANGE_LENGTH = 3;
 
 /** "Hole 7", "Holes 1–9, 12". `holeNumbers` must be in ascending order. */
-export function formatHoleRanges(holeNumbers: number[]): string {
+export function formatHoleRanges(holeNumbers: number[], prefix = holeNumbers.length === 1 ? 'Hole' : 'Holes'): string {
   const runs: number[][] = [];
   for (const holeNumber of holeNumbers) {
     const run = runs.at(-1);
@@ -11,5 +11,5 @@ export function formatHoleRanges(holeNumbers: number[]): string {
   const ranges = runs.map((run) =>
     run.length < MIN_RANGE_LENGTH ? run.join(', ') : `${run[0]}–${run.at(-1)}`,
   );
-  return `${holeNumbers.length === 1 ? 'Hole' : 'Holes'} ${ranges.join(', ')}`;
+  return `${prefix} ${ranges.join(', ')}`;
 }

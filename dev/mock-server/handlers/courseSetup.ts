@@ -6,19 +6,19 @@ import { createHandler, findRecord } from '../createHandler';
 import { defineRecords } from '../records';
 import { courseRecords, MOCK_COURSE } from './courses';
 
-const { id, clubId, revision, isPublished, ...courseValues } = MOCK_COURSE;
+const { id, clubId, revision, isPublished, isInUse, holeIds, ...courseValues } = MOCK_COURSE;
 
 export const MOCK_SETUP: Api.CourseSetup = {
   id,
   clubId,
   revision,
   isPublished,
-  isInUse: false,
+  isInUse,
   course: {
     ...omit(courseValues, ['clubName', 'par', 'today', 'utcOffsetMinutes', 'conditions']),
     holes: MOCK_COURSE.holes.map((hole) => omit(hole, ['id', 'label'])),
   },
-  holeIds: MOCK_COURSE.holes.map((hole) => hole.id),
+  holeIds,
 };
 
 export const setupRecords = defineRecords<{

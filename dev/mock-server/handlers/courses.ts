@@ -63,12 +63,35 @@ export const MOCK_COURSE: Api.Course & Api.CourseSummary = {
   attribution: null,
   revision: 1,
   isPublished: true,
+  isInUse: false,
+  holeIds: PARS.map((_par, index) => `hole-${index + 1}`),
   holes: PARS.map(createHole),
 };
 
 export const courseRecords = defineRecords(() => ({ courses: [MOCK_COURSE] }));
 
+function updateConditions(courseId: string, conditionId: string, added: Api.HoleCondition[]): void {
+  courseRecords.courses = courseRecords.courses.map((course) => {
+    const conditions = [...course.conditions.filter(({ id }) => id !== conditionId), ...added];
+    return course.id === courseId ? { ...course, conditions } : course;
+  });
+}
+
 export const courseHandlers = [
+  createHandler<Api.SaveHoleConditionData, Api.SaveHoleConditionResponse>(
+    'put',
+    '/courses/{courseId}/conditions/{conditionId}',
+    ({ path, body }) => {
+      const condition = { ...body, id: path.conditionId };
+      updateConditions(path.courseId, path.conditionId, [condition]);
+      return condition;
+    },
+  ),
+  createHandler<Api.DeleteHoleConditionData, void>(
+    'delete',
+    '/courses/{courseId}/conditions/{conditionId}',
+    ({ path }) => updateConditions(path.courseId, path.conditionId, []),
+  ),
   createHandler<Api.ListClubCoursesData, Api.ListClubCoursesResponse>(
     'get',
     '/clubs/{clubId}/courses',

@@ -2,6 +2,7 @@ import type * as Api from '@/api/generated';
 
 import { createHandler } from '../createHandler';
 import { defineRecords } from '../records';
+import { MOCK_COURSE } from './courses';
 
 const LOGO_ID = 'a'.repeat(64);
 
@@ -19,6 +20,7 @@ export function createMockSponsor(overrides: Partial<Api.Sponsor> = {}): Api.Spo
     id: 'sponsor-1',
     name: 'Northbank',
     logo: MOCK_LOGO,
+    holeIds: ['hole-1'],
     holeNumbers: [1],
     isOnLeaderboard: true,
     ...overrides,
@@ -40,9 +42,10 @@ function deleteSponsor(scope: SponsorScope, sponsorId: string): void {
 function saveSponsor(
   scope: SponsorScope,
   id: string,
-  { name, holeNumbers, isOnLeaderboard }: Api.SponsorRequest,
+  { name, holeIds = [], isOnLeaderboard }: Api.SponsorRequest,
 ): Api.Sponsor {
-  const sponsor = createMockSponsor({ id, name, holeNumbers, isOnLeaderboard });
+  const holeNumbers = holeIds.map((holeId) => MOCK_COURSE.holeIds.indexOf(holeId) + 1);
+  const sponsor = createMockSponsor({ id, name, holeIds, holeNumbers, isOnLeaderboard });
   deleteSponsor(scope, id);
   sponsorRecords[scope].push(sponsor);
   return sponsor;

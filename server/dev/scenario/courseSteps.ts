@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { DateTime } from 'luxon';
 
 import { createSaltmarshLinksCourse } from '../demoCourses/index.ts';
@@ -6,6 +8,7 @@ import type { Scenario } from './scenario.ts';
 import { createStep } from './step.ts';
 
 const DRAFT_COURSE = createSaltmarshLinksCourse();
+const CONDITION_PATH = { conditionId: randomUUID() };
 const SEASON_DAY_COUNT = 250;
 
 function selectDraft({ values }: Scenario): OperationInput {
@@ -45,6 +48,12 @@ export const COURSE_STEPS = [
   createStep('listClubCourses', 'marshal'),
   createStep('getCourse', 'player'),
   createStep('getMapSettings', 'marshal'),
+  createStep('saveHoleCondition', 'admin', ({ course }) => {
+    const date = DateTime.now().plus({ days: 7 }).toISODate();
+    const holeId = course.holes[0]?.id;
+    return { path: CONDITION_PATH, body: { holeId, type: 'closed', firstDate: date, lastDate: date, greenCentre: null } };
+  }),
+  createStep('deleteHoleCondition', 'admin', () => ({ path: CONDITION_PATH })),
   createStep('setFlags', 'admin', ({ course }) => ({
     body: {
       flags: course.holes.map((hole) => ({ holeNumber: hole.number, point: hole.greenCentre })),

@@ -1,6 +1,6 @@
 import type { HoleCondition } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, gte, inArray, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { holeConditions } from '../database/schema/index.ts';
@@ -24,5 +24,20 @@ export class ConditionsRepository {
         ),
       )
       .orderBy(holeConditions.firstDate, holeConditions.id);
+  }
+
+  /** Returns false when the id belongs to a condition outside `holeIds`. */
+  async upsertCondition(condition: HoleCondition, holeIds: string[]): Promise<boolean> {
+    const { rowCount } = await this.database.client
+      .insert(holeConditions)
+      .values(condition)
+      .onConflictDoUpdate({ target: holeConditions.id, set: condition, setWhere: inArray(holeConditions.holeId, holeIds) });
+    return rowCount === 1;
+  }
+
+  async deleteCondition(conditionId: string, holeIds: string[]): Promise<void> {
+    await this.database.client
+      .delete(holeConditions)
+      .where(and(eq(holeConditions.id, conditionId), inArray(holeConditions.holeId, holeIds)));
   }
 }

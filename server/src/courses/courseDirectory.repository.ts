@@ -14,7 +14,7 @@ import {
   rounds,
 } from '../database/schema/index.ts';
 import type { CourseSearchResult, CourseSummary } from './courses.schemas.ts';
-import { COURSE_NINES } from './courses.sql.ts';
+import { COURSE_HOLE_IDS, COURSE_NINES, IS_IN_USE } from './courses.sql.ts';
 
 const MAX_SEARCH_RESULTS = 50;
 
@@ -25,6 +25,8 @@ const SUMMARY_FIELDS = {
   ...omit(getTableColumns(courses), ['scenery', 'unassignedShapes']),
   clubName: clubs.name,
   nines: COURSE_NINES,
+  holeIds: COURSE_HOLE_IDS,
+  isInUse: IS_IN_USE,
   par: sql`(select coalesce(sum(${courseHoles.par}), 0) from ${courseHoles} where ${eq(courseHoles.courseId, courses.id)})`.mapWith(
     Number,
   ),

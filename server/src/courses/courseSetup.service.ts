@@ -1,4 +1,3 @@
-import { isFlagOnGreen } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { isEqual } from 'es-toolkit';
 
@@ -9,6 +8,7 @@ import {
   requirePublishable,
   requireRevision,
 } from './courseChangeRules.ts';
+import { CourseChanges } from './courseChanges.ts';
 import { CourseNotifier } from './courseNotifier.ts';
 import { CoursesRepository, type NewCourse, type StoredSetup } from './courses.repository.ts';
 import type {
@@ -17,7 +17,7 @@ import type {
   ParTimesRequest,
   SaveCourseRequest,
 } from './courseSetup.schemas.ts';
-import { FlagsRepository } from './flags.repository.ts';
+import { FlagPlacement } from './flagPlacement.ts';
 import { LayoutService } from './layout/layout.service.ts';
 import { getLocalDate } from './localTime.ts';
 
@@ -29,7 +29,8 @@ export class CourseSetupService {
     private readonly database: Database,
     private readonly repository: CoursesRepository,
     private readonly layout: LayoutService,
-    private readonly flagsRepository: FlagsRepository,
+    private readonly flagPlacement: FlagPlacement,
+    private readonly changes: CourseChanges,
     private readonly notifier: CourseNotifier,
   ) {}
 
@@ -64,7 +65,7 @@ export class CourseSetupService {
     return this.database.runInTransaction(async () => {
       await this.repository.lockClub(course.clubId);
       if (!(await this.repository.insertCourse(course))) return;
-      await this.updateLinkedCourses(await this.layout.saveHoles(course, course));
+      await this.reviseCourses(await this.layout.saveHoles(course, course));
     });
   }
 
@@ -116,6 +117,19 @@ export class CourseSetupService {
     });
   }
 
+  /**
+   * Gives a new revision to courses whose physical holes have changed. Throws when that leaves a
+   * playable one incomplete. The caller holds the club's lock.
+   */
+  async reviseCourses(courseIds: string[]): Promise<void> {
+    await this.repository.incrementRevisions(courseIds);
+    for (const courseId of courseIds) {
+      const setup = await this.getSetup(courseId);
+      if (setup.isPublished || setup.isInUse) requirePublishable(setup.course, `${setup.course.name}: `);
+      await this.completeChange(setup);
+    }
+  }
+
   private async applyChange(
     before: StoredSetup,
     change: SetupChange,
@@ -136,28 +150,15 @@ export class CourseSetupService {
     if (after.isPublished || after.isInUse) requirePublishable(after.course);
 
     await this.repository.updateSettings(after);
-    await this.updateLinkedCourses(await this.layout.saveHoles(after, after.course, before.course));
+    await this.reviseCourses(await this.layout.saveHoles(after, after.course, before.course));
     const saved = await this.getSetup(after.id);
-    await this.deleteFlagsOffGreens(saved, today);
-    this.notifier.emitUpdate(saved, 'setup');
+    await this.completeChange(saved);
     return saved;
   }
 
-  /** For courses whose shared holes have changed. Throws when that leaves a playable one incomplete. */
-  private async updateLinkedCourses(courseIds: string[]): Promise<void> {
-    await this.repository.incrementRevisions(courseIds);
-    for (const courseId of courseIds) {
-      const setup = await this.getSetup(courseId);
-      if (setup.isPublished || setup.isInUse)
-        requirePublishable(setup.course, `${setup.course.name}: `);
-      this.notifier.emitUpdate(setup, 'setup');
-    }
-  }
-
-  private async deleteFlagsOffGreens({ id, course }: CourseSetup, today: string): Promise<void> {
-    const flags = await this.flagsRepository.listFlagsFromDate(id, today);
-    await this.flagsRepository.deleteFlags(
-      flags.filter((flag) => !isFlagOnGreen(flag, course.holes)),
-    );
+  private async completeChange(setup: CourseSetup): Promise<void> {
+    await this.flagPlacement.deleteFlagsOffGreens(setup);
+    if (setup.isPublished || setup.isInUse) await this.changes.publishChange(setup.id);
+    this.notifier.emitUpdate(setup, 'setup');
   }
 }

@@ -1,7 +1,10 @@
 import { Module } from '@nestjs/common';
 
 import { WorkersModule } from '../workers/workers.module.ts';
+import { ConditionsController } from './conditions.controller.ts';
 import { ConditionsRepository } from './conditions.repository.ts';
+import { ConditionsService } from './conditions.service.ts';
+import { CourseChanges } from './courseChanges.ts';
 import { CourseDirectoryRepository } from './courseDirectory.repository.ts';
 import { CourseDirectoryService } from './courseDirectory.service.ts';
 import { CourseFilesController } from './courseFiles.controller.ts';
@@ -12,6 +15,7 @@ import { CoursesRepository } from './courses.repository.ts';
 import { CoursesService } from './courses.service.ts';
 import { CourseSetupController } from './courseSetup.controller.ts';
 import { CourseSetupService } from './courseSetup.service.ts';
+import { FlagPlacement } from './flagPlacement.ts';
 import { FlagsController } from './flags.controller.ts';
 import { FlagsRepository } from './flags.repository.ts';
 import { FlagsService } from './flags.service.ts';
@@ -20,9 +24,11 @@ import { LayoutService } from './layout/layout.service.ts';
 
 @Module({
   imports: [WorkersModule],
-  controllers: [CourseFilesController, CoursesController, CourseSetupController, FlagsController],
+  controllers: [ConditionsController, CourseFilesController, CoursesController, CourseSetupController, FlagsController],
   providers: [
     ConditionsRepository,
+    ConditionsService,
+    CourseChanges,
     CourseDirectoryRepository,
     CourseDirectoryService,
     CourseFilesService,
@@ -30,11 +36,12 @@ import { LayoutService } from './layout/layout.service.ts';
     CoursesRepository,
     CoursesService,
     CourseSetupService,
+    FlagPlacement,
     FlagsRepository,
     FlagsService,
     LayoutRepository,
     LayoutService,
   ],
-  exports: [CoursesService],
+  exports: [CourseChanges, CourseNotifier, CoursesService],
 })
 export class CoursesModule {}

@@ -100,6 +100,8 @@ export type PublishedCourse = z.infer<typeof courseSchema>;
 export const courseSummarySchema = storedCourseSchema
   .extend({
     clubName: z.string(),
+    isInUse: z.boolean().describe('The course has flights or events'),
+    holeIds: z.array(idSchema).describe('The physical hole at each number'),
     par: z.int().describe('The sum of the pars that are set'),
     today: localDateSchema,
     utcOffsetMinutes: z.int(),

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { omit } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
+import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { ConditionsRepository } from './conditions.repository.ts';
 import { CoursesRepository } from './courses.repository.ts';
@@ -28,6 +29,7 @@ export class CoursesService {
   constructor(
     private readonly repository: CoursesRepository,
     private readonly conditions: ConditionsRepository,
+    private readonly database: Database,
   ) {}
 
   /**
@@ -78,7 +80,8 @@ export class CoursesService {
   private async refreshCache(courseId: string): Promise<PublishedCourse> {
     const course = await this.loadCourse(courseId, { includeMapAreas: false });
     const packedCourse = { ...course, holes: course.holes.map(packHole) };
-    this.cache.set(courseId, packedCourse);
+    // A transaction that is rolled back would leave a revision that a later edit reuses.
+    this.database.runAfterCommit(() => this.cache.set(courseId, packedCourse));
     return packedCourse;
   }
 

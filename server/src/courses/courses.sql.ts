@@ -16,3 +16,10 @@ export const COURSE_NINES = sql<Nine[]>`to_json(array(${sql`
   join ${nines} on ${eq(nines.id, holes.nineId)}
   where ${eq(courseHoles.courseId, courses.id)} and ${holes.numberInNine} = 1
   order by ${courseHoles.number}`}))`;
+
+/** The physical holes of the enclosing query's course, in playing order. */
+export const COURSE_HOLE_IDS = sql<string[]>`to_json(array(${sql`
+  select ${courseHoles.holeId}
+  from ${courseHoles}
+  where ${eq(courseHoles.courseId, courses.id)}
+  order by ${courseHoles.number}`}))`;

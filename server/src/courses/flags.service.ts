@@ -1,4 +1,3 @@
-import { isFlagOnGreen } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { uniqBy } from 'es-toolkit';
 
@@ -6,6 +5,7 @@ import { ApiError } from '../errors/apiError.ts';
 import { CourseDirectoryService } from './courseDirectory.service.ts';
 import { CourseNotifier } from './courseNotifier.ts';
 import { CourseSetupService } from './courseSetup.service.ts';
+import { FlagPlacement } from './flagPlacement.ts';
 import { FlagsRepository } from './flags.repository.ts';
 import type { DailyFlags, FlagsRequest } from './flags.schemas.ts';
 import { getLocalDate } from './localTime.ts';
@@ -16,6 +16,7 @@ export class FlagsService {
     private readonly repository: FlagsRepository,
     private readonly directory: CourseDirectoryService,
     private readonly setup: CourseSetupService,
+    private readonly placement: FlagPlacement,
     private readonly notifier: CourseNotifier,
   ) {}
 
@@ -37,9 +38,9 @@ export class FlagsService {
         );
 
       const newFlags = flags.flatMap(({ holeNumber, point }) =>
-        point ? { holeNumber, point } : [],
+        point ? { date, holeNumber, point } : [],
       );
-      const offGreenFlag = newFlags.find((flag) => !isFlagOnGreen(flag, setup.course.holes));
+      const [offGreenFlag] = await this.placement.listFlagsOffGreens(setup, newFlags);
       if (offGreenFlag) {
         const { holeNumber, point } = offGreenFlag;
         throw new ApiError(

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 
+import { CoursesModule } from '../courses/courses.module.ts';
 import { LogoEncoder } from './logoEncoder.ts';
 import { LogosController } from './logos.controller.ts';
 import { LogosRepository } from './logos.repository.ts';
@@ -9,6 +10,7 @@ import { SponsorsRepository } from './sponsors.repository.ts';
 import { SponsorsService } from './sponsors.service.ts';
 
 @Module({
+  imports: [CoursesModule],
   controllers: [LogosController, SponsorsController],
   providers: [LogoEncoder, LogosRepository, LogosService, SponsorsRepository, SponsorsService],
   exports: [SponsorsService],

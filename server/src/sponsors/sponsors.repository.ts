@@ -4,6 +4,7 @@ import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { Database } from '../database/database.ts';
 import {
   clubs,
+  courseHoles,
   courses,
   events,
   flights,
@@ -11,16 +12,15 @@ import {
   sponsors,
 } from '../database/schema/index.ts';
 import { LOGO_FIELDS } from './logos.repository.ts';
-import type { Sponsor } from './sponsors.schemas.ts';
+import type { ScopeHole } from './placements.ts';
+import type { StoredSponsor } from './sponsors.schemas.ts';
 
 /** An event, or the whole club when `eventId` is null. */
 export interface SponsorScope {
   clubId: string;
   eventId: string | null;
-}
-
-export interface EventScope extends SponsorScope {
-  holeCount: number;
+  /** The event's or flight's course. Without it, all courses of the club. */
+  courseId?: string;
 }
 
 function matchScope({ clubId, eventId }: SponsorScope): SQL | undefined {
@@ -33,9 +33,9 @@ function matchScope({ clubId, eventId }: SponsorScope): SQL | undefined {
 export class SponsorsRepository {
   constructor(private readonly database: Database) {}
 
-  async findEventScope(eventId: string): Promise<EventScope | undefined> {
+  async findEventScope(eventId: string): Promise<SponsorScope | undefined> {
     const [scope] = await this.database.client
-      .select({ clubId: courses.clubId, eventId: events.id, holeCount: courses.holeCount })
+      .select({ clubId: courses.clubId, eventId: events.id, courseId: courses.id })
       .from(events)
       .innerJoin(courses, eq(courses.id, events.courseId))
       .where(eq(events.id, eventId));
@@ -44,7 +44,7 @@ export class SponsorsRepository {
 
   async findFlightScope(flightId: string): Promise<SponsorScope | undefined> {
     const [scope] = await this.database.client
-      .select({ clubId: courses.clubId, eventId: flights.eventId })
+      .select({ clubId: courses.clubId, eventId: flights.eventId, courseId: courses.id })
       .from(flights)
       .innerJoin(courses, eq(courses.id, flights.courseId))
       .where(eq(flights.id, flightId));
@@ -62,13 +62,23 @@ export class SponsorsRepository {
     return rows.length > 0;
   }
 
-  listSponsors(scope: SponsorScope): Promise<Sponsor[]> {
+  /** Sorted by number. */
+  listHoles({ clubId, courseId }: SponsorScope): Promise<ScopeHole[]> {
+    return this.database.client
+      .select({ courseId: courses.id, holeId: courseHoles.holeId, number: courseHoles.number })
+      .from(courseHoles)
+      .innerJoin(courses, eq(courses.id, courseHoles.courseId))
+      .where(courseId ? eq(courses.id, courseId) : eq(courses.clubId, clubId))
+      .orderBy(courseHoles.number, courses.id);
+  }
+
+  listSponsors(scope: SponsorScope): Promise<StoredSponsor[]> {
     return this.database.client
       .select({
         id: sponsors.id,
         name: sponsors.name,
         logo: LOGO_FIELDS,
-        holeNumbers: sponsors.holeNumbers,
+        holeIds: sponsors.holeIds,
         isOnLeaderboard: sponsors.isOnLeaderboard,
       })
       .from(sponsors)
@@ -78,7 +88,7 @@ export class SponsorsRepository {
   }
 
   /** Returns false when the sponsor's id exists in another scope. */
-  async upsertSponsor(scope: SponsorScope, { id, logo, ...fields }: Sponsor): Promise<boolean> {
+  async upsertSponsor(scope: SponsorScope, { id, logo, ...fields }: StoredSponsor): Promise<boolean> {
     const values = { ...fields, logoId: logo.id };
     const rows = await this.database.client
       .insert(sponsors)

@@ -23,8 +23,11 @@ export const sponsorSchema = z
     id: idSchema,
     name: z.string(),
     logo: sponsorLogoSchema,
-    holeNumbers: z.array(z.int()),
+    holeIds: z.array(idSchema),
+    holeNumbers: z.array(z.int()).describe("On the flight's or event's course, else on any of the club's"),
     isOnLeaderboard: z.boolean(),
   })
   .meta({ id: 'Sponsor' });
 export type Sponsor = z.infer<typeof sponsorSchema>;
+
+export type StoredSponsor = Omit<Sponsor, 'holeNumbers'>;

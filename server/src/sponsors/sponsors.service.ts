@@ -2,12 +2,13 @@ import type { SponsorFields } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { uniq } from 'es-toolkit';
 
+import { CourseNotifier } from '../courses/courseNotifier.ts';
 import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { requireFlight } from '../flights/flightStates.repository.ts';
 import { LogosRepository } from './logos.repository.ts';
-import { requireAvailablePlacement, mergeSponsors } from './placements.ts';
-import { type EventScope, type SponsorScope, SponsorsRepository } from './sponsors.repository.ts';
+import { mergeSponsors, placeSponsor, requireAvailablePlacement, type ScopeHole, selectHoles } from './placements.ts';
+import { type SponsorScope, SponsorsRepository } from './sponsors.repository.ts';
 import type { Sponsor } from './sponsors.schemas.ts';
 
 @Injectable()
@@ -16,10 +17,11 @@ export class SponsorsService {
     private readonly database: Database,
     private readonly repository: SponsorsRepository,
     private readonly logosRepository: LogosRepository,
+    private readonly notifier: CourseNotifier,
   ) {}
 
   listClubSponsors(clubId: string): Promise<Sponsor[]> {
-    return this.repository.listSponsors({ clubId, eventId: null });
+    return this.listSponsors({ clubId, eventId: null });
   }
 
   saveClubSponsor(clubId: string, sponsorId: string, fields: SponsorFields): Promise<Sponsor> {
@@ -27,11 +29,11 @@ export class SponsorsService {
   }
 
   deleteClubSponsor(clubId: string, sponsorId: string): Promise<void> {
-    return this.repository.deleteSponsor({ clubId, eventId: null }, sponsorId);
+    return this.deleteSponsor({ clubId, eventId: null }, sponsorId);
   }
 
   async listEventSponsors(eventId: string): Promise<Sponsor[]> {
-    return this.repository.listSponsors(await this.getEventScope(eventId));
+    return this.listSponsors(await this.getEventScope(eventId));
   }
 
   async saveEventSponsor(
@@ -39,19 +41,11 @@ export class SponsorsService {
     sponsorId: string,
     fields: SponsorFields,
   ): Promise<Sponsor> {
-    const scope = await this.getEventScope(eventId);
-    const holeNumber = fields.holeNumbers.find((number) => number > scope.holeCount);
-    if (holeNumber !== undefined)
-      throw new ApiError(
-        'invalid_input',
-        `holeNumbers contains ${holeNumber}, but the course has ${scope.holeCount} holes`,
-        { path: 'holeNumbers', reason: `Choose holes from 1 to ${scope.holeCount}` },
-      );
-    return this.saveSponsor(scope, sponsorId, fields);
+    return this.saveSponsor(await this.getEventScope(eventId), sponsorId, fields);
   }
 
   async deleteEventSponsor(eventId: string, sponsorId: string): Promise<void> {
-    await this.repository.deleteSponsor(await this.getEventScope(eventId), sponsorId);
+    await this.deleteSponsor(await this.getEventScope(eventId), sponsorId);
   }
 
   /** The sponsors that a flight sees, each with the placements that it has there. */
@@ -68,10 +62,32 @@ export class SponsorsService {
 
   private async listVisibleSponsors(scope: SponsorScope): Promise<Sponsor[]> {
     const eventSponsors = scope.eventId === null ? [] : await this.repository.listSponsors(scope);
-    return mergeSponsors(eventSponsors, await this.listClubSponsors(scope.clubId));
+    const clubSponsors = await this.repository.listSponsors({ ...scope, eventId: null });
+    const sponsors = mergeSponsors(eventSponsors, clubSponsors);
+    if (sponsors.length === 0) return [];
+    const holes = await this.repository.listHoles(scope);
+    return sponsors
+      .map((sponsor) => placeSponsor(sponsor, holes))
+      .filter(({ isOnLeaderboard, holeIds }) => isOnLeaderboard || holeIds.length > 0);
   }
 
-  private async getEventScope(eventId: string): Promise<EventScope> {
+  private async listSponsors(scope: SponsorScope): Promise<Sponsor[]> {
+    const holes = await this.repository.listHoles(scope);
+    const sponsors = await this.repository.listSponsors(scope);
+    return sponsors.map((sponsor) => placeSponsor(sponsor, holes));
+  }
+
+  private async deleteSponsor(scope: SponsorScope, sponsorId: string): Promise<void> {
+    await this.repository.deleteSponsor(scope, sponsorId);
+    this.notifyPlayers(scope, await this.repository.listHoles(scope));
+  }
+
+  private notifyPlayers({ clubId }: SponsorScope, holes: ScopeHole[]): void {
+    for (const id of uniq(holes.map(({ courseId }) => courseId)))
+      this.notifier.emitUpdate({ id, clubId }, 'sponsors');
+  }
+
+  private async getEventScope(eventId: string): Promise<SponsorScope> {
     const scope = await this.repository.findEventScope(eventId);
     if (!scope) throw new ApiError('not_found', `No event has id ${eventId}`);
     return scope;
@@ -80,25 +96,29 @@ export class SponsorsService {
   private saveSponsor(
     scope: SponsorScope,
     sponsorId: string,
-    { logoId, ...fields }: SponsorFields,
+    fields: SponsorFields,
   ): Promise<Sponsor> {
+    const { name, logoId, isOnLeaderboard } = fields;
     return this.database.runInTransaction(async () => {
       if (!(await this.repository.lockScope(scope)))
         throw new ApiError('not_found', `No event has id ${scope.eventId}`);
       const logo = await this.logosRepository.lockLogo(logoId);
       if (!logo) throw new ApiError('logo_expired', `logoId ${logoId} matches no stored logo`);
 
-      const holeNumbers = uniq(fields.holeNumbers).sort((first, second) => first - second);
+      const holes = await this.repository.listHoles(scope);
+      const selectedHoles = selectHoles(fields, holes);
       const storedSponsors = await this.repository.listSponsors(scope);
       requireAvailablePlacement(
-        holeNumbers,
+        selectedHoles,
         storedSponsors.filter(({ id }) => id !== sponsorId),
       );
 
-      const sponsor = { ...fields, id: sponsorId, logo, holeNumbers };
+      const holeIds = uniq(selectedHoles.map(({ holeId }) => holeId));
+      const sponsor = { id: sponsorId, name, logo, holeIds, isOnLeaderboard };
       if (!(await this.repository.upsertSponsor(scope, sponsor)))
         throw new ApiError('not_found', `Sponsor ${sponsorId} is not in this club or event`);
-      return sponsor;
+      this.notifyPlayers(scope, holes);
+      return placeSponsor(sponsor, holes);
     });
   }
 }

@@ -4,6 +4,7 @@ import { createSaltmarshLinksCourse } from '../../dev/demoCourses/index.ts';
 import { ConditionsRepository } from '../../src/courses/conditions.repository.ts';
 import { CoursesRepository } from '../../src/courses/courses.repository.ts';
 import { CoursesService } from '../../src/courses/courses.service.ts';
+import { Database } from '../../src/database/database.ts';
 import { createStaff, createUser } from '../support/accounts.ts';
 import { createCourse } from '../support/courses.ts';
 import { createFlight } from '../support/flights.ts';
@@ -113,7 +114,7 @@ describe('the course cache', () => {
     const { id } = await createCourse(server);
     const setup = await server.app.get(CoursesRepository).findSetup(id);
     const findSetup = vi.fn().mockResolvedValue(setup);
-    const service = new CoursesService({ findSetup }, server.app.get(ConditionsRepository));
+    const service = new CoursesService({ findSetup }, server.app.get(ConditionsRepository), server.app.get(Database));
 
     await service.getPublishedCourse(id, 1);
     await service.getPublishedCourse(id, 1);
@@ -145,7 +146,7 @@ describe('the course cache', () => {
     const { id, club } = await createCourse(server);
     const service = new CoursesService(
       server.app.get(CoursesRepository),
-      server.app.get(ConditionsRepository),
+      server.app.get(ConditionsRepository), server.app.get(Database),
     );
     await service.getOpenCourse(id);
 

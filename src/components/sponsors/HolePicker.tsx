@@ -1,4 +1,4 @@
-import { range, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,19 +7,19 @@ import { Text, Touchable, useBreakpoint } from '@/components/common';
 import FieldMessage from '@/components/forms/FieldMessage';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 
-import { findHoleSponsor } from './placements';
+import type { GroupHole, HoleGroup } from './holeGroups';
 
 interface HolePickerProps {
-  holeCount: number;
+  groups: HoleGroup[];
   /** Their holes cannot be selected. */
   otherSponsors: Sponsor[];
-  value: number[];
-  onChange: (holeNumbers: number[]) => void;
+  value: string[];
+  onChange: (holeIds: string[]) => void;
   errorMessage?: string;
 }
 
 export default function HolePicker({
-  holeCount,
+  groups,
   otherSponsors,
   value,
   onChange,
@@ -27,20 +27,21 @@ export default function HolePicker({
 }: HolePickerProps): ReactElement {
   const { colors } = useAppTheme();
   const columnCount = useBreakpoint() === 'compact' ? 6 : 9;
-  const hasUnavailableHoles = otherSponsors.some(({ holeNumbers }) => holeNumbers.length > 0);
+  const hasUnavailableHoles = otherSponsors.some(({ holeIds }) => holeIds.length > 0);
 
-  function renderHole(holeNumber: number): ReactElement {
-    const isChecked = value.includes(holeNumber);
-    const owner = isChecked ? undefined : findHoleSponsor(otherSponsors, holeNumber);
+  function renderHole({ id, number }: GroupHole, groupName: string): ReactElement {
+    const label = `${groupName || 'Hole'} ${number}`;
+    const isChecked = value.includes(id);
+    const owner = isChecked ? undefined : otherSponsors.find(({ holeIds }) => holeIds.includes(id));
     const uncheckedColor = owner ? 'onSurfaceDisabled' : 'onSurface';
     return (
       <Touchable
-        key={holeNumber}
+        key={id}
         role="checkbox"
-        aria-label={owner ? `Hole ${holeNumber}, taken by ${owner.name}` : `Hole ${holeNumber}`}
+        aria-label={owner ? `${label}, taken by ${owner.name}` : label}
         aria-checked={isChecked}
         disabled={owner !== undefined}
-        onPress={() => onChange(xor(value, [holeNumber]).sort((first, second) => first - second))}
+        onPress={() => onChange(xor(value, [id]))}
         style={[styles.target, { flexBasis: `${Math.floor(100 / columnCount)}%` }]}
       >
         <View
@@ -52,7 +53,7 @@ export default function HolePicker({
           ]}
         >
           <Text variant="titleLarge" color={isChecked ? 'onPrimary' : uncheckedColor}>
-            {holeNumber}
+            {number}
           </Text>
         </View>
       </Touchable>
@@ -61,12 +62,16 @@ export default function HolePicker({
 
   return (
     <View>
-      <Text variant="labelMedium" color="onSurfaceVariant">
-        Show on holes
-      </Text>
-      <View role="group" aria-label="Holes" style={styles.grid}>
-        {range(1, holeCount + 1).map(renderHole)}
-      </View>
+      {groups.map(({ name, holes }) => (
+        <View key={name}>
+          <Text variant="labelMedium" color="onSurfaceVariant">
+            {name ? `Show on ${name}` : 'Show on holes'}
+          </Text>
+          <View role="group" aria-label={name || 'Holes'} style={styles.grid}>
+            {holes.map((hole) => renderHole(hole, name))}
+          </View>
+        </View>
+      ))}
       <FieldMessage
         errorMessage={errorMessage}
         hint={hasUnavailableHoles ? 'Grey holes already have a sponsor.' : undefined}

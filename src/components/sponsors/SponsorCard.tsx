@@ -5,13 +5,15 @@ import type { Sponsor } from '@/api/generated';
 import { Card, IconButton, ListRow, useActionRunner } from '@/components/common';
 import { type SponsorScope, useDeleteSponsor } from '@/hooks/useSponsors';
 import { useAppTheme } from '@/theme';
-import { formatHoleRanges, joinDetails } from '@/utils';
+import { joinDetails } from '@/utils';
 
+import { describeHoleIds, type HoleGroup } from './holeGroups';
 import SponsorLogo from './SponsorLogo';
 
 interface SponsorCardProps {
   scope: SponsorScope;
   sponsor: Sponsor;
+  holeGroups: HoleGroup[];
   isReadOnly: boolean;
   onEdit: () => void;
 }
@@ -19,13 +21,14 @@ interface SponsorCardProps {
 export default function SponsorCard({
   scope,
   sponsor,
+  holeGroups,
   isReadOnly,
   onEdit,
 }: SponsorCardProps): ReactElement {
   const { colors } = useAppTheme();
   const runAction = useActionRunner();
   const deletion = useDeleteSponsor(scope);
-  const { id, name, holeNumbers, isOnLeaderboard } = sponsor;
+  const { id, name, holeIds, isOnLeaderboard } = sponsor;
 
   function removeSponsor(): void {
     runAction({
@@ -49,8 +52,8 @@ export default function SponsorCard({
         title={name}
         subtitle={joinDetails(
           isOnLeaderboard && 'Leaderboard',
-          holeNumbers.length > 0 && formatHoleRanges(holeNumbers),
-        )}
+          holeIds.length > 0 && describeHoleIds(holeGroups, holeIds),
+        ) || 'Not shown. Choose a hole.'}
         actions={
           !isReadOnly && (
             <>

@@ -9,13 +9,14 @@ import { useToast } from '@/components/common';
 import { FormDialog, SwitchField, TextField } from '@/components/forms';
 import { type SponsorScope, useSaveSponsor, useUploadSponsorLogo } from '@/hooks/useSponsors';
 
+import { describeHoleIds, type HoleGroup } from './holeGroups';
 import HolePicker from './HolePicker';
 import LogoPicker from './LogoPicker';
 import SponsorPreview from './SponsorPreview';
 
 interface SponsorDialogProps {
   scope: SponsorScope;
-  holeCount: number;
+  holeGroups: HoleGroup[];
   /** Undefined for a new sponsor. */
   sponsor?: Sponsor;
   sponsors: Sponsor[];
@@ -24,7 +25,7 @@ interface SponsorDialogProps {
 
 export default function SponsorDialog({
   scope,
-  holeCount,
+  holeGroups,
   sponsor,
   sponsors,
   onDismiss,
@@ -34,17 +35,17 @@ export default function SponsorDialog({
   const upload = useUploadSponsorLogo(scope.clubId);
   const [sponsorId] = useState(() => sponsor?.id ?? randomUUID());
   const [logo, setLogo] = useState(sponsor?.logo);
-  const { control, handleSubmit } = useForm<SponsorFields>({
+  const { control, handleSubmit, formState } = useForm<SponsorFields>({
     resolver: zodResolver(sponsorFieldsSchema),
     defaultValues: {
       name: sponsor?.name ?? '',
       logoId: sponsor?.logo.id,
-      holeNumbers: sponsor?.holeNumbers ?? [],
+      holeIds: sponsor?.holeIds ?? [],
       isOnLeaderboard: sponsor?.isOnLeaderboard ?? false,
     },
   });
   const logoId = useController({ control, name: 'logoId' });
-  const holeNumbers = useController({ control, name: 'holeNumbers' });
+  const { value: holeIds = [], onChange: setHoleIds } = useController({ control, name: 'holeIds' }).field;
   const isOnLeaderboard = useWatch({ control, name: 'isOnLeaderboard' });
 
   function changeLogo(uploadedLogo: SponsorLogo): void {
@@ -93,16 +94,17 @@ export default function SponsorDialog({
       />
       {logo && (
         <SponsorPreview
-          sponsor={{ name: 'Logo', logo, holeNumbers: holeNumbers.field.value, isOnLeaderboard }}
+          sponsor={{ name: 'Logo', logo, isOnLeaderboard }}
+ holeTitle={describeHoleIds(holeGroups, holeIds.slice(0, 1))}
         />
       )}
       <SwitchField control={control} name="isOnLeaderboard" label="Show on the leaderboard" />
       <HolePicker
-        holeCount={holeCount}
+        groups={holeGroups}
         otherSponsors={sponsors.filter(({ id }) => id !== sponsorId)}
-        value={holeNumbers.field.value}
-        onChange={holeNumbers.field.onChange}
-        errorMessage={isOnLeaderboard ? undefined : holeNumbers.fieldState.error?.message}
+        value={holeIds}
+        onChange={setHoleIds}
+        errorMessage={isOnLeaderboard || holeIds.length > 0 ? undefined : formState.errors.holeNumbers?.message}
       />
     </FormDialog>
   );

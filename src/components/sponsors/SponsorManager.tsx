@@ -2,7 +2,7 @@ import { range, sumBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Sponsor } from '@/api/generated';
+import type { CourseSummary, Sponsor } from '@/api/generated';
 import {
   Button,
   type ButtonProps,
@@ -15,11 +15,13 @@ import {
 import { type SponsorScope, useManagedSponsors } from '@/hooks/useSponsors';
 import { spacing } from '@/theme';
 
+import { listHoleGroups } from './holeGroups';
 import SponsorCard from './SponsorCard';
 import SponsorDialog from './SponsorDialog';
 
 interface SponsorManagerProps extends SponsorScope {
-  holeCount: number;
+  /** The courses whose holes can be sponsored. */
+  courses: CourseSummary[];
   isReadOnly?: boolean;
 }
 
@@ -30,13 +32,15 @@ const EVENT_NOTE = "Where this event has no sponsor, golfers see the club's.";
 
 /** Lists and edits a club's or an event's sponsors. Its parent scrolls. */
 export default function SponsorManager({
-  holeCount,
+  courses,
   isReadOnly = false,
   ...scope
 }: SponsorManagerProps): ReactElement {
   const query = useManagedSponsors(scope);
   const width = CELL_WIDTHS[useBreakpoint()];
   const [dialog, setDialog] = useState<{ sponsor?: Sponsor } | null>(null);
+  const holeGroups = listHoleGroups(courses);
+  const holeCount = sumBy(holeGroups, ({ holes }) => holes.length);
   const note = scope.eventId ? EVENT_NOTE : CLUB_NOTE;
   const addAction: ButtonProps | undefined = isReadOnly
     ? undefined
@@ -72,7 +76,7 @@ export default function SponsorManager({
           <View style={styles.grid}>
             <View style={[styles.cell, styles.summary]}>
               <Card
-                title={`${sumBy(sponsors, ({ holeNumbers }) => holeNumbers.length)} of ${holeCount} holes sponsored`}
+                title={`${sumBy(sponsors, ({ holeIds }) => holeIds.length)} of ${holeCount} holes sponsored`}
                 subtitle={note}
                 trailing={addAction && <Button {...addAction} />}
               />
@@ -82,6 +86,7 @@ export default function SponsorManager({
                 <SponsorCard
                   scope={scope}
                   sponsor={sponsor}
+ holeGroups={holeGroups}
                   isReadOnly={isReadOnly}
                   onEdit={() => setDialog({ sponsor })}
                 />
@@ -93,7 +98,7 @@ export default function SponsorManager({
       {dialog && (
         <SponsorDialog
           scope={scope}
-          holeCount={holeCount}
+          holeGroups={holeGroups}
           sponsor={dialog.sponsor}
           sponsors={query.data ?? []}
           onDismiss={() => setDialog(null)}

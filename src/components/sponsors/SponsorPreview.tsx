@@ -8,13 +8,15 @@ import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 import SponsorLogo from './SponsorLogo';
 
 interface SponsorPreviewProps {
-  sponsor: Omit<Sponsor, 'id'>;
+  sponsor: Pick<Sponsor, 'name' | 'logo' | 'isOnLeaderboard'>;
+  /** Empty without a hole. */
+  holeTitle: string;
 }
 
 /** The logo at the size and on the surfaces where golfers see it. */
-export default function SponsorPreview({ sponsor }: SponsorPreviewProps): ReactElement {
+export default function SponsorPreview({ sponsor, holeTitle }: SponsorPreviewProps): ReactElement {
   const { colors } = useAppTheme();
-  const { holeNumbers, isOnLeaderboard } = sponsor;
+  const { isOnLeaderboard } = sponsor;
 
   function renderPlacement(title: string, isOnBrand: boolean): ReactElement {
     const backgroundColor = isOnBrand ? colors.brand : colors.background;
@@ -33,8 +35,8 @@ export default function SponsorPreview({ sponsor }: SponsorPreviewProps): ReactE
       <Text variant="labelMedium" color="onSurfaceVariant">
         What golfers see
       </Text>
-      {(holeNumbers.length > 0 || !isOnLeaderboard) &&
-        renderPlacement(`Hole ${holeNumbers[0] ?? 'view'}`, true)}
+      {(holeTitle !== '' || !isOnLeaderboard) &&
+        renderPlacement(holeTitle || 'Hole view', true)}
       {isOnLeaderboard && renderPlacement('Leaderboard', true)}
       {renderPlacement('Round summary', false)}
     </Column>

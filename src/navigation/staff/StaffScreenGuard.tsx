@@ -9,7 +9,7 @@ import {
 } from '@/components/common';
 import { ConsolePage } from '@/components/layout';
 import { useCurrentUser } from '@/hooks/useSession';
-import { StaffScopeContext, useResolvedStaffScope } from '@/hooks/useStaffScope';
+import { isCoursePlayable, StaffScopeContext, useResolvedStaffScope } from '@/hooks/useStaffScope';
 
 import { canOpenRoute, getStartRouteName, STAFF_ROUTES } from './staffRoutes';
 import type { StaffLocation, StaffNavigate } from './types';
@@ -55,7 +55,7 @@ export default function StaffScreenGuard({
       </ConsolePage>
     );
   }
-  if (requiresPublishedCourse && !course?.isPublished) {
+  if (requiresPublishedCourse && !isCoursePlayable(course)) {
     const canSetUp = canOpenRoute(club, 'CourseSetup');
     const openSetup = (): void =>
       onNavigate('CourseSetup', { clubId: scope.club.id, courseId: course?.id });

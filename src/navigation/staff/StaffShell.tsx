@@ -4,7 +4,7 @@ import type { MenuItem } from '@/components/common';
 import { ConsoleShell } from '@/components/layout';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
-import { useResolvedStaffScope } from '@/hooks/useStaffScope';
+import { useResolvedStaffScope, useStaffScopeSync } from '@/hooks/useStaffScope';
 import { formatRoles } from '@/utils/roles';
 
 import { useRootNavigation } from '../useRootNavigation';
@@ -27,13 +27,15 @@ export default function StaffShell({
   const user = useCurrentUser();
   const signOut = useSignOut();
   const rootNavigation = useRootNavigation();
-  const { club, course, coursesQuery } = useResolvedStaffScope(route.params);
+  const scope = useResolvedStaffScope(route.params);
+  const { club, course, coursesQuery } = scope;
+  useStaffScopeSync(scope);
   const sectionName = STAFF_ROUTES[route.name].parent ?? route.name;
 
   const courseItems = (coursesQuery.data ?? []).map(
-    ({ id, clubId, name, isPublished }): MenuItem => ({
+    ({ id, clubId, name, isPublished, isInUse }): MenuItem => ({
       label: name,
-      description: isPublished ? undefined : 'Draft',
+      description: (!isPublished && (isInUse ? 'Unpublished' : 'Draft')) || undefined,
       icon: 'golf',
       isSelected: id === course?.id,
       onPress: () => onNavigate(sectionName, { clubId, courseId: id }),

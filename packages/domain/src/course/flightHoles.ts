@@ -1,4 +1,4 @@
-import { createCirclePolygon } from '../geometry/index.ts';
+import { createCirclePolygon, type LatLng, projectOntoLine } from '../geometry/index.ts';
 import type { Hole, HoleCondition, ParTimeFactors } from './types.ts';
 
 /** A temporary green is mown into the approach, and is much smaller than a real one. */
@@ -26,9 +26,9 @@ export function getParTimeFactor(
   return groupSize === 3 ? threeBall : fourBall;
 }
 
-export function findHoleCondition(
+function findHoleCondition(
   conditions: readonly HoleCondition[],
-  { holeId, type }: Pick<HoleCondition, 'holeId' | 'type'>,
+  { holeId, type }: { holeId: string | undefined; type: HoleCondition['type'] },
   date: string,
 ): HoleCondition | undefined {
   return conditions.find(
@@ -49,18 +49,31 @@ export function listClosedHoleNumbers(
     .map(({ number }) => number);
 }
 
+export function findTemporaryGreen(
+  conditions: readonly HoleCondition[],
+  holeId: string | undefined,
+  date: string,
+): Pick<Hole, 'greenCentre' | 'greenPolygon'> | undefined {
+  const greenCentre = findHoleCondition(conditions, { holeId, type: 'temporary_green' }, date)?.greenCentre;
+  if (!greenCentre) return undefined;
+  return { greenCentre, greenPolygon: createCirclePolygon(greenCentre, TEMPORARY_GREEN_RADIUS_METERS) };
+}
+
+/** Ends the line at `greenCentre`, without the points that lie beyond it. */
+function shortenCentreLine(centreLine: LatLng[], greenCentre: LatLng): LatLng[] {
+  const { progressMeters } = projectOntoLine(greenCentre, centreLine);
+  const earlierPoints = centreLine
+    .slice(0, -1)
+    .filter((point, index) => index === 0 || projectOntoLine(point, centreLine).progressMeters < progressMeters);
+  return [...earlierPoints, greenCentre];
+}
+
 /** The course's holes, each with the temporary green that it has on `date`. */
 export function listHolesOnDate({ holes, conditions }: CourseWithConditions, date: string): Hole[] {
   return holes.map((hole) => {
-    const target = { holeId: hole.id, type: 'temporary_green' } as const;
-    const greenCentre = findHoleCondition(conditions, target, date)?.greenCentre;
-    if (!greenCentre) return hole;
-    return {
-      ...hole,
-      greenCentre,
-      greenPolygon: createCirclePolygon(greenCentre, TEMPORARY_GREEN_RADIUS_METERS),
-      centreLine: [...hole.centreLine.slice(0, -1), greenCentre],
-    };
+    const green = findTemporaryGreen(conditions, hole.id, date);
+    if (!green) return hole;
+    return { ...hole, ...green, centreLine: shortenCentreLine(hole.centreLine, green.greenCentre) };
   });
 }
 

@@ -1,5 +1,6 @@
 export * from './areas.ts';
 export * from './cards.ts';
+export * from './conditionRules.ts';
 export { isValidLatLng, roundPoint, swapLatLng } from './coordinates.ts';
 export * from './courseEdits.ts';
 export * from './courseFields.ts';

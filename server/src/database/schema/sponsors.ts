@@ -30,7 +30,8 @@ export const sponsors = pgTable(
     logoId: text()
       .notNull()
       .references(() => sponsorLogos.id),
-    holeNumbers: integer().array().notNull(),
+    /** Physical holes. One that no course plays any more is ignored. */
+    holeIds: uuid().array().notNull(),
     isOnLeaderboard: boolean().notNull(),
     createdAt: instant().notNull().default(NOW),
   },

@@ -13,6 +13,8 @@ export default {
   unpublishCourse: ADMIN,
   updateParTimes: ADMIN,
   deleteCourse: ADMIN,
+  saveHoleCondition: ADMIN,
+  deleteHoleCondition: ADMIN,
   setFlags: ADMIN,
   listClubCourses: ['marshal', ...EVENT_CREATORS],
 };

@@ -66,7 +66,7 @@ export default function EventPage({
       <CardScrollView>
         <SponsorManager
           {...sponsorScope}
-          holeCount={event.holeCount}
+          courses={[course]}
           isReadOnly={event.status === 'closed'}
         />
       </CardScrollView>
