@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
-import { resumePlay, suspendPlay, type SuspensionAcknowledgements } from '@/api/generated';
+import { resumePlay, suspendPlay, type SuspensionAcknowledgements, type SuspensionRequest } from '@/api/generated';
 import { getSuspensionAcknowledgementsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
@@ -9,9 +9,9 @@ import { type Mutation, useIdempotentMutation } from './useIdempotentMutation';
 import { useLiveFlightsRefetch } from './useLiveFlights';
 import { useSocketEvent } from './useSocket';
 
-export function useSuspendPlay(courseId: string): Mutation<string> {
+export function useSuspendPlay(courseId: string): Mutation<Omit<SuspensionRequest, 'id'>> {
   return useIdempotentMutation(
-    (id, reason: string) => suspendPlay({ path: { courseId }, body: { id, reason } }),
+    (id, request) => suspendPlay({ path: { courseId }, body: { ...request, id } }),
     useLiveFlightsRefetch(),
   );
 }

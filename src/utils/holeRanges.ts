@@ -1,5 +1,10 @@
 const MIN_RANGE_LENGTH = 3;
 
+/** "Hole 4", or "Red 4" for a label that names its nine. */
+export function formatHoleTitle(label: string): string {
+  return /^\d+$/.test(label) ? `Hole ${label}` : label;
+}
+
 /** "Hole 7", "Holes 1–9, 12". `holeNumbers` must be in ascending order. */
 export function formatHoleRanges(holeNumbers: number[], prefix = holeNumbers.length === 1 ? 'Hole' : 'Holes'): string {
   const runs: number[][] = [];

@@ -15,7 +15,7 @@ export const suspensionHandlers = [
     'post',
     '/courses/{courseId}/suspensions',
     ({ body }) => {
-      const suspension = { ...body, startedAt: Date.now(), endedAt: null };
+      const suspension = { id: body.id, reason: body.reason, startedAt: Date.now(), endedAt: null };
       liveFlightRecords.suspensions.push(suspension);
       return suspension;
     },

@@ -35,7 +35,7 @@ export interface StoredSetup extends CourseSetup {
   course: Omit<CourseDraft, 'nines'> & { nines: Nine[] };
 }
 
-interface ClubCourse extends Pick<CourseSetup, 'id' | 'revision'> {
+export interface ClubCourse extends Pick<CourseSetup, 'id' | 'revision'> {
   nines: Nine[];
   /** Published, or with flights or events. */
   isPlayable: boolean;

@@ -6,7 +6,7 @@ import { LRUCache } from 'lru-cache';
 import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { ConditionsRepository } from './conditions.repository.ts';
-import { CoursesRepository } from './courses.repository.ts';
+import { type ClubCourse, CoursesRepository } from './courses.repository.ts';
 import { courseSchema, type PublishedCourse } from './courses.schemas.ts';
 import { packHole } from './packHole.ts';
 
@@ -42,6 +42,11 @@ export class CoursesService {
     if (!cachedCourse) return this.refreshCache(courseId);
     const currentRevision = revision ?? (await this.repository.findRevision(courseId));
     return cachedCourse.revision === currentRevision ? cachedCourse : this.refreshCache(courseId);
+  }
+
+  /** Every course of the club that owns `courseId`, drafts included. */
+  listClubCourses(courseId: string): Promise<ClubCourse[]> {
+    return this.repository.listClubCourses(courseId);
   }
 
   /** The course, and the playable courses that share a nine with it, directly or through another. */

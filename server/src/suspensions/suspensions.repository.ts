@@ -15,22 +15,31 @@ import type { CourseSuspension } from '../pace/pace.schemas.ts';
 export class SuspensionsRepository {
   constructor(private readonly database: Database) {}
 
-  /** Returns false when the id is already stored, or the course has an active suspension. */
-  async insertSuspension(suspension: typeof suspensions.$inferInsert): Promise<boolean> {
-    const { rowCount } = await this.database.client
+  /** Leaves out the courses that have an active suspension. Returns the ids of the others. */
+  async insertSuspension(suspension: Omit<CourseSuspension, 'endedAt'>, courseIds: string[]): Promise<string[]> {
+    const rows = await this.database.client
       .insert(suspensions)
-      .values(suspension)
-      .onConflictDoNothing();
-    return rowCount === 1;
+      .values(courseIds.map((courseId) => ({ ...suspension, courseId })))
+      .onConflictDoNothing()
+      .returning({ courseId: suspensions.courseId });
+    return rows.map(({ courseId }) => courseId);
   }
 
-  /** Returns false when the suspension has already ended. */
+  async listCourseIds(suspensionId: string): Promise<string[]> {
+    const rows = await this.database.client
+      .select({ courseId: suspensions.courseId })
+      .from(suspensions)
+      .where(eq(suspensions.id, suspensionId));
+    return rows.map(({ courseId }) => courseId);
+  }
+
+  /** Ends it on all of its courses. Returns false when it has already ended. */
   async endSuspension(suspensionId: string, endedAt: Timestamp): Promise<boolean> {
     const { rowCount } = await this.database.client
       .update(suspensions)
       .set({ endedAt })
       .where(and(eq(suspensions.id, suspensionId), isNull(suspensions.endedAt)));
-    return rowCount === 1;
+    return Boolean(rowCount);
   }
 
   async findSuspension(

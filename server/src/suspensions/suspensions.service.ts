@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Timestamp } from '@fairpace/domain';
+import { listLinkedCourses, type Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { compact, pick, uniq } from 'es-toolkit';
+import { compact, pick, sortBy, uniq, uniqBy } from 'es-toolkit';
 
 import { CoursesService } from '../courses/courses.service.ts';
 import { Database } from '../database/database.ts';
@@ -11,7 +11,7 @@ import type { BroadcastRequest } from '../messages/broadcasts.schemas.ts';
 import { BroadcastsService } from '../messages/broadcasts.service.ts';
 import { resolveClientTime } from '../messages/clientTime.ts';
 import { MessagesService } from '../messages/messages.service.ts';
-import type { CourseSuspension } from '../pace/pace.schemas.ts';
+import type { CourseSuspension, LiveFlights } from '../pace/pace.schemas.ts';
 import type { Room } from '../realtime/realtime.schemas.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import { SuspensionsRepository } from './suspensions.repository.ts';
@@ -32,14 +32,23 @@ export class SuspensionsService {
   suspendPlay(
     courseId: string,
     staffId: string,
-    { id, reason }: SuspensionRequest,
+    { id, reason, scope = 'club' }: SuspensionRequest,
   ): Promise<CourseSuspension> {
     return this.database.runInTransaction(async () => {
-      const startedAt = Date.now();
-      if (await this.repository.insertSuspension({ id, courseId, reason, startedAt })) {
+      const storedSuspension = await this.repository.findSuspension(courseId, id);
+      if (storedSuspension) return storedSuspension;
+
+      const clubCourses = await this.courses.listClubCourses(courseId);
+      const courses = scope === 'club' ? clubCourses : listLinkedCourses(clubCourses, courseId);
+      const suspendedIds = await this.repository.insertSuspension(
+        { id, reason, startedAt: Date.now() },
+        courses.map((course) => course.id),
+      );
+      if (suspendedIds.includes(courseId)) {
         const body = `Play is suspended: ${reason}`;
         await this.announceChange(courseId, id, staffId, { id, body, template: 'play_suspended' });
       }
+      // A concurrent request with the same id can have stored it.
       const suspension = await this.repository.findSuspension(courseId, id);
       if (!suspension)
         throw new ApiError('already_suspended', `Course ${courseId} has an active suspension`);
@@ -80,7 +89,7 @@ export class SuspensionsService {
     suspensionId: string,
   ): Promise<SuspensionAcknowledgements> {
     await this.getSuspension(courseId, suspensionId);
-    const { flights, utcOffsetMinutes } = await this.broadcasts.getRecipients({ courseId });
+    const { flights, utcOffsetMinutes } = await this.getRecipients(courseId, suspensionId);
     const flightIds = flights.map((flight) => flight.id);
     const acknowledgedIds = await this.repository.listAcknowledgedFlightIds(
       suspensionId,
@@ -99,6 +108,21 @@ export class SuspensionsService {
     return suspension;
   }
 
+  /** The flights and the playable courses that a suspension covers. */
+  private async getRecipients(
+    courseId: string,
+    suspensionId: string,
+  ): Promise<Pick<LiveFlights, 'flights' | 'utcOffsetMinutes'> & { courseIds: string[] }> {
+    const coveredIds = await this.repository.listCourseIds(suspensionId);
+    const courseIds = (await this.courses.listClubCourses(courseId))
+      .filter(({ id, isPlayable }) => isPlayable && coveredIds.includes(id))
+      .map(({ id }) => id);
+    const { flights, utcOffsetMinutes } = await this.broadcasts.getRecipients({ courseId });
+    for (const otherId of courseIds.filter((id) => id !== courseId))
+      flights.push(...(await this.broadcasts.getRecipients({ courseId: otherId })).flights);
+    return { courseIds, utcOffsetMinutes, flights: sortBy(uniqBy(flights, ({ id }) => id), ['teeTime']) };
+  }
+
   /** The message reaches a backgrounded app, whose socket is stale, through `POST /fixes`. */
   private async announceChange(
     courseId: string,
@@ -106,18 +130,18 @@ export class SuspensionsService {
     staffId: string,
     message: BroadcastRequest & { template: string },
   ): Promise<void> {
-    const { flights } = await this.broadcasts.getRecipients({ courseId });
+    const { flights, courseIds } = await this.getRecipients(courseId, suspensionId);
     await this.broadcasts.sendToFlights({ courseId }, staffId, message, flights);
 
     const suspension = await this.getSuspension(courseId, suspensionId);
     const { clubId } = await this.courses.getPublishedCourse(courseId);
     const eventIds = uniq(compact(flights.map((flight) => flight.eventId)));
     const eventRooms = eventIds.map((eventId): Room => `event:${eventId}`);
-    this.realtime.emitEvent(
-      [`course:${courseId}`, `club:${clubId}`, ...eventRooms],
+    for (const id of courseIds) this.realtime.emitEvent(
+      [`course:${id}`, `club:${clubId}`, ...eventRooms],
       'course:update',
       {
-        courseId,
+        courseId: id,
         change: 'suspension',
         suspension: pick(suspension, ['id', 'reason', 'startedAt', 'endedAt']),
         version: Date.now(),

@@ -12,6 +12,7 @@ import { omit } from 'es-toolkit';
 
 import { MIDDAY_TIME_ZONE } from '../../dev/middayTimeZone.ts';
 import { CourseSetupService } from '../../src/courses/courseSetup.service.ts';
+import { getLocalDate } from '../../src/courses/localTime.ts';
 import { createClub } from './accounts.ts';
 
 const FIRST_TEE = { lat: 52, lng: -1 };
@@ -80,4 +81,32 @@ export async function createCourse(server, club, overrides = {}) {
 /** For tests with fixed dates or a fixed clock. */
 export function createLondonCourse(server, club, overrides = {}) {
   return createCourse(server, club, { timeZone: 'Europe/London', ...overrides });
+}
+
+/** Closes the hole for today, unless `overrides` says otherwise. */
+export function saveCondition(course, holeNumber, { id = randomUUID(), ...overrides } = {}) {
+  const today = getLocalDate(Date.now(), course.timeZone);
+  return course.club.admin.api.put(`/courses/${course.id}/conditions/${id}`).send({
+    holeId: course.holes[holeNumber - 1].id,
+    type: 'closed',
+    firstDate: today,
+    lastDate: today,
+    greenCentre: null,
+    ...overrides,
+  });
+}
+
+/** Saves the result of `edit` on the course's current draft. */
+export async function editCourse(course, edit) {
+  const path = `/courses/${course.id}/setup`;
+  const { body } = await course.club.admin.api.get(path).expect(200);
+  return course.club.admin.api.put(path).send({ revision: body.revision, course: edit(body.course) });
+}
+
+/** Saves `values` on one hole of the course. */
+export function editHole(course, holeNumber, values) {
+  return editCourse(course, (draft) => ({
+    ...draft,
+    holes: draft.holes.with(holeNumber - 1, { ...draft.holes[holeNumber - 1], ...values }),
+  }));
 }

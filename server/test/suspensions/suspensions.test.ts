@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { createUser } from '../support/accounts.ts';
+import { createCourse } from '../support/courses.ts';
 import { createFlight, getFlight, postFixes } from '../support/flights.ts';
 import {
   acknowledgeMessage,
@@ -15,8 +16,8 @@ import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();
 
-function suspendPlay({ marshal, course }, id = randomUUID()) {
-  return marshal.api.post(`/courses/${course.id}/suspensions`).send({ id, reason: 'Lightning' });
+function suspendPlay({ marshal, course }, id = randomUUID(), scope = undefined) {
+  return marshal.api.post(`/courses/${course.id}/suspensions`).send({ id, reason: 'Lightning', scope });
 }
 
 function resumePlay({ marshal, course, suspension }) {
@@ -193,5 +194,60 @@ describe('acknowledgements', () => {
     const { status } = await acknowledgeSuspension({ golfer, flight, suspension });
 
     expect(status).toBe(404);
+  });
+});
+
+describe('a club with several courses', () => {
+  /** `other` plays another course of the club, on which `isNineShared` puts the first one's back nine. */
+  async function createTwoCourses({ isNineShared }) {
+    const fixture = await createFlightWithMarshal(server);
+    const nines = isNineShared ? [fixture.course.nines[1]] : [];
+    const course = await createCourse(server, fixture.course.club, { nines });
+    const golfer = await createUser(server);
+    const flight = await createFlight(server, course, [golfer]);
+    return { fixture, other: { ...fixture, course, golfer, flight } };
+  }
+
+  async function listSuspensions({ golfer, flight }) {
+    return (await getFlight(golfer, flight)).suspensions;
+  }
+
+  it('tells the flights of every course by default', async () => {
+    const { fixture, other } = await createTwoCourses({ isNineShared: false });
+
+    const { body: suspension } = await suspendPlay(fixture).expect(200);
+
+    const { body } = await postFixes(other.golfer, other.flight, []);
+    expect(body.messages).toMatchObject([{ broadcastId: suspension.id }]);
+    expect(await listSuspensions(other)).toMatchObject([{ id: suspension.id, endedAt: null }]);
+  });
+
+  it.each([
+    [true, 1],
+    [false, 0],
+  ])('limited to a course, covers one that shares a nine: %s', async (isNineShared, expectedCount) => {
+    const { fixture, other } = await createTwoCourses({ isNineShared });
+
+    await suspendPlay(fixture, randomUUID(), 'course').expect(200);
+
+    expect(await listSuspensions(other)).toHaveLength(expectedCount);
+  });
+
+  it('resumes every course from any of them', async () => {
+    const { fixture, other } = await createTwoCourses({ isNineShared: false });
+    const { body: suspension } = await suspendPlay(fixture);
+
+    await resumePlay({ ...other, suspension }).expect(200);
+
+    expect(await listSuspensions(fixture)).toMatchObject([{ endedAt: expect.any(Number) }]);
+  });
+
+  it('lists each unacknowledged flight of the club once', async () => {
+    const { fixture } = await createTwoCourses({ isNineShared: true });
+    const { body: suspension } = await suspendPlay(fixture);
+
+    const { unacknowledgedFlights } = await getAcknowledgements({ ...fixture, suspension });
+
+    expect(unacknowledgedFlights).toHaveLength(2);
   });
 });

@@ -2,11 +2,12 @@ import type { Hole, LatLng } from '@fairpace/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Column, IconButton, Row, Text, useLayoutWidth } from '@/components/common';
+import { Button, Card, Chip, Column, IconButton, Row, Text, useLayoutWidth } from '@/components/common';
 import PositionButton from '@/components/location/PositionButton';
 import GreenMap from '@/components/map/GreenMap';
 import { useDistanceUnit } from '@/hooks/usePreferences';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { formatHoleTitle } from '@/utils';
 
 import { describeFlag } from './flagWording';
 import { useFlagEditor } from './useFlagEditor';
@@ -14,12 +15,15 @@ import { useFlagEditor } from './useFlagEditor';
 interface GreenCardProps {
   hole: Hole;
   date: string;
+  isClosed: boolean;
+  /** `hole` has a temporary green. */
+  isTemporary: boolean;
   savedFlag: LatLng | null;
 }
 
 export const GREEN_MAP_HEIGHT = 176;
 
-function GreenCard({ hole, date, savedFlag }: GreenCardProps): ReactElement {
+function GreenCard({ hole, date, isClosed, isTemporary, savedFlag }: GreenCardProps): ReactElement {
   const unit = useDistanceUnit();
   const { width, onLayout } = useLayoutWidth();
   const { flag, savingMessage, errorMessage, setFlag, retrySave } = useFlagEditor(
@@ -39,12 +43,15 @@ function GreenCard({ hole, date, savedFlag }: GreenCardProps): ReactElement {
           height={GREEN_MAP_HEIGHT}
           onPress={setFlag}
         />
+        {(isClosed || isTemporary) && (
+          <Chip label={isClosed ? 'Closed' : 'Temporary green'} tone="warning" isSolid style={styles.condition} />
+        )}
       </View>
       <Row style={styles.details}>
         <Column flex={1}>
           <Row align="baseline">
             <Text variant="titleLarge" headingLevel={2}>
-              Hole {hole.number}
+              {formatHoleTitle(hole.label)}
             </Text>
             <Text variant="bodySmall" color="onSurfaceVariant">
               Par {hole.par}
@@ -62,7 +69,7 @@ function GreenCard({ hole, date, savedFlag }: GreenCardProps): ReactElement {
         {flag && (
           <IconButton
             icon="flag-remove-outline"
-            label={`Clear the flag of hole ${hole.number}`}
+            label={`Clear the flag of hole ${hole.label}`}
             onPress={() => setFlag(null)}
           />
         )}
@@ -72,7 +79,7 @@ function GreenCard({ hole, date, savedFlag }: GreenCardProps): ReactElement {
       )}
       <PositionButton
         variant="tonal"
-        accessibilityLabel={`Use my position for hole ${hole.number}`}
+        accessibilityLabel={`Use my position for hole ${hole.label}`}
         onPosition={setFlag}
       />
     </Card>
@@ -84,5 +91,6 @@ export default memo(GreenCard);
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: spacing.sm, gap: spacing.sm },
   map: { overflow: 'hidden' },
+  condition: { position: 'absolute', top: spacing.sm, left: spacing.sm, pointerEvents: 'none' },
   details: { minHeight: MIN_TOUCH_SIZE, gap: 0, paddingLeft: spacing.sm },
 });

@@ -1,3 +1,5 @@
+import { listClosedHoleNumbers, listHolesOnDate } from '@fairpace/domain';
+import { uniqBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import {
@@ -14,6 +16,7 @@ import { useCourse } from '@/hooks/useCourse';
 import type { useFlags } from '@/hooks/useFlags';
 import { useStaffCourse } from '@/hooks/useStaffScope';
 
+import ConditionsCard from './ConditionsCard';
 import GreenCard, { GREEN_MAP_HEIGHT } from './GreenCard';
 
 interface GreenGridProps {
@@ -40,16 +43,19 @@ export default function GreenGrid({ flagsQuery }: GreenGridProps): ReactElement 
     <QueryView query={query} skeleton={skeleton}>
       {([{ date, flags }, course]) => (
         <>
+          <ConditionsCard course={course} date={date} />
           <Text color="onSurfaceVariant">
             Choose each flag’s spot, and it is saved at once. The front of the green is at the
             bottom.
           </Text>
           <TileGrid key={date} minTileWidth={MIN_CARD_WIDTH}>
-            {course.holes.map((hole) => (
+            {uniqBy(listHolesOnDate(course, date), ({ id }) => id).map((hole) => (
               <GreenCard
                 key={hole.number}
                 hole={hole}
                 date={date}
+                isClosed={listClosedHoleNumbers(course, date).includes(hole.number)}
+                isTemporary={!course.holes.includes(hole)}
                 savedFlag={
                   flags.find(({ holeNumber }) => holeNumber === hole.number)?.point ?? null
                 }

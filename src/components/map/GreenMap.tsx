@@ -18,6 +18,8 @@ interface GreenMapProps {
   flag: LatLng | null;
   width: number;
   height: number;
+  /** A larger span also shows the approach. */
+  minSpanMeters?: number;
   /** `position` can be off the green. */
   onPress: (position: LatLng) => void;
 }
@@ -34,6 +36,7 @@ export default function GreenMap({
   flag,
   width,
   height,
+  minSpanMeters = MIN_SPAN_METERS,
   onPress,
 }: GreenMapProps): ReactElement {
   const palette = useAppTheme().map.hole;
@@ -44,7 +47,7 @@ export default function GreenMap({
       points: hole.greenPolygon,
       headingDegrees: calculateApproachDegrees(hole),
       insets: addMargin(NO_INSETS, spacing.xxl),
-      minSpanMeters: MIN_SPAN_METERS,
+      minSpanMeters,
     },
     size,
   );
@@ -58,7 +61,7 @@ export default function GreenMap({
   return (
     <View
       role="group"
-      aria-label={`Green of hole ${hole.number}`}
+      aria-label={`Green of hole ${hole.label}`}
       style={[styles.map, size, { backgroundColor: palette.firstCut }]}
     >
       <GestureDetector gesture={tap} touchAction="pan-y">
@@ -73,7 +76,7 @@ export default function GreenMap({
           <Pressable
             key={name}
             role="button"
-            aria-label={`Put the flag of hole ${hole.number} at the ${name}`}
+            aria-label={`Put the flag of hole ${hole.label} at the ${name}`}
             onPress={() => onPress(position)}
             style={[
               styles.preset,

@@ -19,6 +19,7 @@ export default function DailyFlagsScreen({
   const requestedDate = z.iso.date().safeParse(route.params?.date).data;
   const date = requestedDate && requestedDate > today ? requestedDate : today;
   const flagsQuery = useFlags(course.id, date);
+  const flaggedHoleIds = flagsQuery.data?.flags.map(({ holeNumber }) => course.holeIds[holeNumber - 1]);
 
   return (
     <ConsolePage
@@ -26,7 +27,7 @@ export default function DailyFlagsScreen({
       subtitle={joinDetails(
         course.name,
         formatLocalDate(date),
-        flagsQuery.data && `${flagsQuery.data.flags.length} of ${course.holeCount} set`,
+        flaggedHoleIds && `${new Set(flaggedHoleIds).size} of ${new Set(course.holeIds).size} set`,
       )}
       actions={
         <DateStepper

@@ -5,11 +5,12 @@ import { instant } from './columns.ts';
 import { courses } from './courses.ts';
 import { flights } from './flights.ts';
 
+/** One row for each course that a suspension covers. */
 export const suspensions = pgTable(
   'suspensions',
   {
     /** Chosen by the client. The broadcast that announces the suspension has the same id. */
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().notNull().defaultRandom(),
     courseId: uuid()
       .notNull()
       .references(() => courses.id, { onDelete: 'cascade' }),
@@ -18,6 +19,7 @@ export const suspensions = pgTable(
     endedAt: instant(),
   },
   (table) => [
+    primaryKey({ columns: [table.id, table.courseId] }),
     index().on(table.courseId, table.endedAt),
     uniqueIndex('suspensions_active_index').on(table.courseId).where(isNull(table.endedAt)),
   ],
@@ -26,9 +28,7 @@ export const suspensions = pgTable(
 export const suspensionAcknowledgements = pgTable(
   'suspension_acknowledgements',
   {
-    suspensionId: uuid()
-      .notNull()
-      .references(() => suspensions.id, { onDelete: 'cascade' }),
+    suspensionId: uuid().notNull(),
     flightId: uuid()
       .notNull()
       .references(() => flights.id, { onDelete: 'cascade' }),

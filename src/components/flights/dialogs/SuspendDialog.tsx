@@ -1,11 +1,12 @@
-import { suspensionReasonField } from '@fairpace/domain';
+import { listLinkedCourses, suspensionReasonField } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
-import { useToast } from '@/components/common';
-import { FormDialog, TextField } from '@/components/forms';
+import { Notice, useToast } from '@/components/common';
+import { FormDialog, SegmentedField, TextField } from '@/components/forms';
+import { isCoursePlayable, useStaffScope } from '@/hooks/useStaffScope';
 import { useSuspendPlay } from '@/hooks/useSuspensions';
 
 import PresetChips from './PresetChips';
@@ -15,7 +16,12 @@ interface SuspendDialogProps {
   onDismiss: () => void;
 }
 
-const schema = z.object({ reason: suspensionReasonField });
+const schema = z.object({ reason: suspensionReasonField, scope: z.enum(['club', 'course']) });
+
+const SCOPE_OPTIONS = [
+  { value: 'club', label: 'Whole club' },
+  { value: 'course', label: 'This course' },
+];
 
 const PRESETS = [
   { label: 'Lightning', icon: 'weather-lightning', value: 'Lightning. Take shelter now.' },
@@ -26,12 +32,15 @@ const PRESETS = [
 export default function SuspendDialog({ courseId, onDismiss }: SuspendDialogProps): ReactElement {
   const showToast = useToast();
   const { mutate, isPending, error } = useSuspendPlay(courseId);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<z.infer<typeof schema>>({
     resolver: zodResolver(schema),
-    defaultValues: { reason: '' },
+    defaultValues: { reason: '', scope: 'club' },
   });
-  const submitForm = handleSubmit(({ reason }) =>
-    mutate(reason, {
+  const clubCourses = useStaffScope().courses.filter(isCoursePlayable);
+  const linkedCourses = listLinkedCourses(clubCourses, courseId);
+  const coveredCourses = useWatch({ control, name: 'scope' }) === 'club' ? clubCourses : linkedCourses;
+  const submitForm = handleSubmit((request) =>
+    mutate(request, {
       onSuccess: () => {
         showToast('Play is suspended');
         onDismiss();
@@ -42,12 +51,18 @@ export default function SuspendDialog({ courseId, onDismiss }: SuspendDialogProp
   return (
     <FormDialog
       title="Suspend play"
-      description="Every phone on the course shows a full-screen notice with this reason. Pace clocks stop until you resume play."
+      description="Every golfer’s phone shows a full-screen notice with this reason. Pace clocks stop until you resume play."
       control={control}
       error={error}
       action={{ label: 'Suspend now', variant: 'danger', isBusy: isPending, onPress: submitForm }}
       onDismiss={onDismiss}
     >
+      {linkedCourses.length < clubCourses.length && (
+        <SegmentedField control={control} name="scope" label="Where" options={SCOPE_OPTIONS} />
+      )}
+      <Notice tone="warning" icon="timer-pause" title="Stops play on">
+        {coveredCourses.map(({ name }) => name).join(', ')}
+      </Notice>
       <PresetChips control={control} name="reason" presets={PRESETS} />
       <TextField control={control} name="reason" label="Reason" onSubmitEditing={submitForm} />
     </FormDialog>
