@@ -1,6 +1,11 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
-import { resumePlay, suspendPlay, type SuspensionAcknowledgements, type SuspensionRequest } from '@/api/generated';
+import {
+  resumePlay,
+  suspendPlay,
+  type SuspensionAcknowledgements,
+  type SuspensionRequest,
+} from '@/api/generated';
 import { getSuspensionAcknowledgementsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 import { refetchAfterChange } from '@/api/refetchAfterChange';

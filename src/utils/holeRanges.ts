@@ -6,7 +6,10 @@ export function formatHoleTitle(label: string): string {
 }
 
 /** "Hole 7", "Holes 1–9, 12". `holeNumbers` must be in ascending order. */
-export function formatHoleRanges(holeNumbers: number[], prefix = holeNumbers.length === 1 ? 'Hole' : 'Holes'): string {
+export function formatHoleRanges(
+  holeNumbers: number[],
+  prefix = holeNumbers.length === 1 ? 'Hole' : 'Holes',
+): string {
   const runs: number[][] = [];
   for (const holeNumber of holeNumbers) {
     const run = runs.at(-1);

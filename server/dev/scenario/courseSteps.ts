@@ -51,7 +51,10 @@ export const COURSE_STEPS = [
   createStep('saveHoleCondition', 'admin', ({ course }) => {
     const date = DateTime.now().plus({ days: 7 }).toISODate();
     const holeId = course.holes[0]?.id;
-    return { path: CONDITION_PATH, body: { holeId, type: 'closed', firstDate: date, lastDate: date, greenCentre: null } };
+    return {
+      path: CONDITION_PATH,
+      body: { holeId, type: 'closed', firstDate: date, lastDate: date, greenCentre: null },
+    };
   }),
   createStep('deleteHoleCondition', 'admin', () => ({ path: CONDITION_PATH })),
   createStep('setFlags', 'admin', ({ course }) => ({

@@ -31,7 +31,11 @@ export class ConditionsRepository {
     const { rowCount } = await this.database.client
       .insert(holeConditions)
       .values(condition)
-      .onConflictDoUpdate({ target: holeConditions.id, set: condition, setWhere: inArray(holeConditions.holeId, holeIds) });
+      .onConflictDoUpdate({
+        target: holeConditions.id,
+        set: condition,
+        setWhere: inArray(holeConditions.holeId, holeIds),
+      });
     return rowCount === 1;
   }
 

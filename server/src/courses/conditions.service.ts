@@ -28,7 +28,10 @@ export class ConditionsService {
       const problem = findConditionProblem(condition, { ...course, today });
       if (problem) {
         const { field, message } = problem;
-        throw new ApiError('invalid_input', `${field} of condition ${id} is invalid: ${message}`, { path: field, reason: message });
+        throw new ApiError('invalid_input', `${field} of condition ${id} is invalid: ${message}`, {
+          path: field,
+          reason: message,
+        });
       }
       if (!(await this.repository.upsertCondition(condition, holeIds)))
         throw new ApiError('not_found', `Condition ${id} is not on course ${courseId}`);

@@ -125,7 +125,8 @@ export class CourseSetupService {
     await this.repository.incrementRevisions(courseIds);
     for (const courseId of courseIds) {
       const setup = await this.getSetup(courseId);
-      if (setup.isPublished || setup.isInUse) requirePublishable(setup.course, `${setup.course.name}: `);
+      if (setup.isPublished || setup.isInUse)
+        requirePublishable(setup.course, `${setup.course.name}: `);
       await this.completeChange(setup);
     }
   }

@@ -24,7 +24,13 @@ import { LayoutService } from './layout/layout.service.ts';
 
 @Module({
   imports: [WorkersModule],
-  controllers: [ConditionsController, CourseFilesController, CoursesController, CourseSetupController, FlagsController],
+  controllers: [
+    ConditionsController,
+    CourseFilesController,
+    CoursesController,
+    CourseSetupController,
+    FlagsController,
+  ],
   providers: [
     ConditionsRepository,
     ConditionsService,

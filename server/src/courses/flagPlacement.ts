@@ -16,11 +16,21 @@ export class FlagPlacement {
     private readonly conditions: ConditionsRepository,
   ) {}
 
-  async listFlagsOffGreens<Flag extends DatedFlag>({ course, holeIds }: CourseSetup, flags: Flag[]): Promise<Flag[]> {
+  async listFlagsOffGreens<Flag extends DatedFlag>(
+    { course, holeIds }: CourseSetup,
+    flags: Flag[],
+  ): Promise<Flag[]> {
     const conditions = await this.conditions.listConditions(holeIds);
     return flags.filter((flag) => {
-      const temporaryGreen = findTemporaryGreen(conditions, holeIds[flag.holeNumber - 1], flag.date);
-      return !isFlagOnGreen(flag, course.holes.map((hole) => ({ ...hole, ...temporaryGreen })));
+      const temporaryGreen = findTemporaryGreen(
+        conditions,
+        holeIds[flag.holeNumber - 1],
+        flag.date,
+      );
+      return !isFlagOnGreen(
+        flag,
+        course.holes.map((hole) => ({ ...hole, ...temporaryGreen })),
+      );
     });
   }
 

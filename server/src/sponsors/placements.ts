@@ -24,7 +24,10 @@ export function placeSponsor(sponsor: StoredSponsor, holes: ScopeHole[]): Sponso
 }
 
 /** A club sponsor keeps only the placements that no event sponsor has. */
-export function mergeSponsors(eventSponsors: StoredSponsor[], clubSponsors: StoredSponsor[]): StoredSponsor[] {
+export function mergeSponsors(
+  eventSponsors: StoredSponsor[],
+  clubSponsors: StoredSponsor[],
+): StoredSponsor[] {
   const eventHoleIds = eventSponsors.flatMap((sponsor) => sponsor.holeIds);
   const hasEventLeaderboardSponsor = eventSponsors.some((sponsor) => sponsor.isOnLeaderboard);
   const remainingSponsors = clubSponsors.map((sponsor) => ({
@@ -36,21 +39,39 @@ export function mergeSponsors(eventSponsors: StoredSponsor[], clubSponsors: Stor
 }
 
 /** The entries of `holes` that a request names. Throws when it names any other hole. */
-export function selectHoles({ holeIds = [], holeNumbers = [] }: SponsorFields, holes: ScopeHole[]): ScopeHole[] {
+export function selectHoles(
+  { holeIds = [], holeNumbers = [] }: SponsorFields,
+  holes: ScopeHole[],
+): ScopeHole[] {
   const [unknownHole] = [
-    ...difference(holeIds, holes.map(({ holeId }) => holeId)),
-    ...difference(holeNumbers, holes.map(({ number }) => number)),
+    ...difference(
+      holeIds,
+      holes.map(({ holeId }) => holeId),
+    ),
+    ...difference(
+      holeNumbers,
+      holes.map(({ number }) => number),
+    ),
   ];
   if (unknownHole !== undefined)
-    throw new ApiError('invalid_input', `Hole ${unknownHole} is on no course of the club or event`, {
-      path: 'holeNumbers',
-      reason: 'Choose holes that the course has',
-    });
-  return holes.filter(({ holeId, number }) => holeIds.includes(holeId) || holeNumbers.includes(number));
+    throw new ApiError(
+      'invalid_input',
+      `Hole ${unknownHole} is on no course of the club or event`,
+      {
+        path: 'holeNumbers',
+        reason: 'Choose holes that the course has',
+      },
+    );
+  return holes.filter(
+    ({ holeId, number }) => holeIds.includes(holeId) || holeNumbers.includes(number),
+  );
 }
 
 /** The Hole view header shows one logo, so a hole has one sponsor in each scope. */
-export function requireAvailablePlacement(holes: ScopeHole[], otherSponsors: StoredSponsor[]): void {
+export function requireAvailablePlacement(
+  holes: ScopeHole[],
+  otherSponsors: StoredSponsor[],
+): void {
   if (otherSponsors.length >= MAX_SPONSORS_PER_SCOPE)
     throw new ApiError(
       'too_many_sponsors',
@@ -61,9 +82,13 @@ export function requireAvailablePlacement(holes: ScopeHole[], otherSponsors: Sto
   for (const sponsor of otherSponsors) {
     const hole = holes.find(({ holeId }) => sponsor.holeIds.includes(holeId));
     if (hole)
-      throw new ApiError('hole_already_sponsored', `Sponsor ${sponsor.id} has hole ${hole.holeId}`, {
-        holeNumber: hole.number,
-        sponsorName: sponsor.name,
-      });
+      throw new ApiError(
+        'hole_already_sponsored',
+        `Sponsor ${sponsor.id} has hole ${hole.holeId}`,
+        {
+          holeNumber: hole.number,
+          sponsorName: sponsor.name,
+        },
+      );
   }
 }

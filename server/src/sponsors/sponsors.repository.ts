@@ -88,7 +88,10 @@ export class SponsorsRepository {
   }
 
   /** Returns false when the sponsor's id exists in another scope. */
-  async upsertSponsor(scope: SponsorScope, { id, logo, ...fields }: StoredSponsor): Promise<boolean> {
+  async upsertSponsor(
+    scope: SponsorScope,
+    { id, logo, ...fields }: StoredSponsor,
+  ): Promise<boolean> {
     const values = { ...fields, logoId: logo.id };
     const rows = await this.database.client
       .insert(sponsors)

@@ -24,7 +24,9 @@ export const sponsorSchema = z
     name: z.string(),
     logo: sponsorLogoSchema,
     holeIds: z.array(idSchema),
-    holeNumbers: z.array(z.int()).describe("On the flight's or event's course, else on any of the club's"),
+    holeNumbers: z
+      .array(z.int())
+      .describe("On the flight's or event's course, else on any of the club's"),
     isOnLeaderboard: z.boolean(),
   })
   .meta({ id: 'Sponsor' });

@@ -7,7 +7,13 @@ import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { requireFlight } from '../flights/flightStates.repository.ts';
 import { LogosRepository } from './logos.repository.ts';
-import { mergeSponsors, placeSponsor, requireAvailablePlacement, type ScopeHole, selectHoles } from './placements.ts';
+import {
+  mergeSponsors,
+  placeSponsor,
+  requireAvailablePlacement,
+  type ScopeHole,
+  selectHoles,
+} from './placements.ts';
 import { type SponsorScope, SponsorsRepository } from './sponsors.repository.ts';
 import type { Sponsor } from './sponsors.schemas.ts';
 

@@ -16,7 +16,10 @@ export class SuspensionsRepository {
   constructor(private readonly database: Database) {}
 
   /** Leaves out the courses that have an active suspension. Returns the ids of the others. */
-  async insertSuspension(suspension: Omit<CourseSuspension, 'endedAt'>, courseIds: string[]): Promise<string[]> {
+  async insertSuspension(
+    suspension: Omit<CourseSuspension, 'endedAt'>,
+    courseIds: string[],
+  ): Promise<string[]> {
     const rows = await this.database.client
       .insert(suspensions)
       .values(courseIds.map((courseId) => ({ ...suspension, courseId })))

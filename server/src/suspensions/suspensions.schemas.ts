@@ -5,8 +5,14 @@ import { requestIdSchema } from '../messages/messages.schemas.ts';
 import { liveFlightsSchema } from '../pace/pace.schemas.ts';
 
 export const suspensionRequestSchema = z
-  .object({ id: requestIdSchema, reason: suspensionReasonField,
- scope: z.enum(['club', 'course']).optional().describe('Default: club. A course includes those that share a nine with it') })
+  .object({
+    id: requestIdSchema,
+    reason: suspensionReasonField,
+    scope: z
+      .enum(['club', 'course'])
+      .optional()
+      .describe('Default: club. A course includes those that share a nine with it'),
+  })
   .meta({ id: 'SuspensionRequest' });
 export type SuspensionRequest = z.infer<typeof suspensionRequestSchema>;
 

@@ -120,7 +120,14 @@ export class SuspensionsService {
     const { flights, utcOffsetMinutes } = await this.broadcasts.getRecipients({ courseId });
     for (const otherId of courseIds.filter((id) => id !== courseId))
       flights.push(...(await this.broadcasts.getRecipients({ courseId: otherId })).flights);
-    return { courseIds, utcOffsetMinutes, flights: sortBy(uniqBy(flights, ({ id }) => id), ['teeTime']) };
+    return {
+      courseIds,
+      utcOffsetMinutes,
+      flights: sortBy(
+        uniqBy(flights, ({ id }) => id),
+        ['teeTime'],
+      ),
+    };
   }
 
   /** The message reaches a backgrounded app, whose socket is stale, through `POST /fixes`. */
@@ -137,15 +144,12 @@ export class SuspensionsService {
     const { clubId } = await this.courses.getPublishedCourse(courseId);
     const eventIds = uniq(compact(flights.map((flight) => flight.eventId)));
     const eventRooms = eventIds.map((eventId): Room => `event:${eventId}`);
-    for (const id of courseIds) this.realtime.emitEvent(
-      [`course:${id}`, `club:${clubId}`, ...eventRooms],
-      'course:update',
-      {
+    for (const id of courseIds)
+      this.realtime.emitEvent([`course:${id}`, `club:${clubId}`, ...eventRooms], 'course:update', {
         courseId: id,
         change: 'suspension',
         suspension: pick(suspension, ['id', 'reason', 'startedAt', 'endedAt']),
         version: Date.now(),
-      },
-    );
+      });
   }
 }

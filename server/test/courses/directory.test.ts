@@ -114,7 +114,11 @@ describe('the course cache', () => {
     const { id } = await createCourse(server);
     const setup = await server.app.get(CoursesRepository).findSetup(id);
     const findSetup = vi.fn().mockResolvedValue(setup);
-    const service = new CoursesService({ findSetup }, server.app.get(ConditionsRepository), server.app.get(Database));
+    const service = new CoursesService(
+      { findSetup },
+      server.app.get(ConditionsRepository),
+      server.app.get(Database),
+    );
 
     await service.getPublishedCourse(id, 1);
     await service.getPublishedCourse(id, 1);
@@ -146,7 +150,8 @@ describe('the course cache', () => {
     const { id, club } = await createCourse(server);
     const service = new CoursesService(
       server.app.get(CoursesRepository),
-      server.app.get(ConditionsRepository), server.app.get(Database),
+      server.app.get(ConditionsRepository),
+      server.app.get(Database),
     );
     await service.getOpenCourse(id);
 

@@ -17,13 +17,18 @@ beforeEach(async () => {
 });
 
 function joinNines(...nines) {
-  return nines.flat().map((hole, index) => ({ ...hole, number: index + 1, strokeIndex: index + 1 }));
+  return nines
+    .flat()
+    .map((hole, index) => ({ ...hole, number: index + 1, strokeIndex: index + 1 }));
 }
 
 /** Creates and publishes a course through the API. */
 async function postCourse(overrides) {
   const id = randomUUID();
-  await club.admin.api.post(`/clubs/${club.id}/courses`).send({ id, course: buildCourse(overrides) }).expect(200);
+  await club.admin.api
+    .post(`/clubs/${club.id}/courses`)
+    .send({ id, course: buildCourse(overrides) })
+    .expect(200);
   await club.admin.api.post(`/courses/${id}/publish`).send({ revision: 1 }).expect(200);
   return getCourse({ id });
 }
@@ -46,13 +51,20 @@ describe('two combinations', () => {
   });
 
   it('share the nines that have the same greens', () => {
-    expect(whiteRed.holes[12]).toMatchObject({ id: redWhite.holes[3].id, label: 'Red 4', number: 13 });
+    expect(whiteRed.holes[12]).toMatchObject({
+      id: redWhite.holes[3].id,
+      label: 'Red 4',
+      number: 13,
+    });
   });
 
   it('share a flag', async () => {
     const flag = { holeNumber: 4, point: HOLES[3].greenCentre };
 
-    await club.admin.api.put(`/courses/${redWhite.id}/flags`).send({ flags: [flag] }).expect(200);
+    await club.admin.api
+      .put(`/courses/${redWhite.id}/flags`)
+      .send({ flags: [flag] })
+      .expect(200);
 
     const { body } = await club.admin.api.get(`/courses/${whiteRed.id}/flags`);
     expect(body.flags).toEqual([{ ...flag, holeNumber: 13 }]);
@@ -73,7 +85,10 @@ describe('two combinations', () => {
   });
 
   it('share a new name', async () => {
-    await editCourse(redWhite, (draft) => ({ ...draft, nines: draft.nines.with(0, { ...draft.nines[0], name: 'Lake' }) }));
+    await editCourse(redWhite, (draft) => ({
+      ...draft,
+      nines: draft.nines.with(0, { ...draft.nines[0], name: 'Lake' }),
+    }));
 
     expect((await getCourse(whiteRed)).holes[12].label).toBe('Lake 4');
   });

@@ -5,7 +5,7 @@ import { sponsorLogos } from '../../src/database/schema/index.ts';
 import { LogosService } from '../../src/sponsors/logos.service.ts';
 import { SponsorsService } from '../../src/sponsors/sponsors.service.ts';
 import { createClub, createUser } from '../support/accounts.ts';
-import { createCourse } from '../support/courses.ts';
+import { createCourse, createReversedCourse } from '../support/courses.ts';
 import { createEvent, getEventResource } from '../support/events.ts';
 import { createFlight } from '../support/flights.ts';
 import { connectSocket } from '../support/sockets.ts';
@@ -134,8 +134,7 @@ describe('deleting', () => {
 describe('placements', () => {
   it('follows the physical hole to its number on another combination', async () => {
     await putClubSponsor({ holeIds: [event.course.holes[3].id] });
-    const nines = event.course.nines.toReversed();
-    const course = await createCourse(server, club, { nines });
+    const course = await createReversedCourse(server, event.course);
     const golfer = await createUser(server);
     const flight = await createFlight(server, course, [golfer]);
 

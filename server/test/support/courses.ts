@@ -78,6 +78,19 @@ export async function createCourse(server, club, overrides = {}) {
   };
 }
 
+/** Another course of the same club, which plays the nines of `course` in the other order. */
+export function createReversedCourse(server, course) {
+  const holes = [...course.holes.slice(9), ...course.holes.slice(0, 9)].map((hole, index) => ({
+    ...hole,
+    number: index + 1,
+  }));
+  return createCourse(server, course.club, {
+    timeZone: course.timeZone,
+    nines: course.nines.toReversed(),
+    holes,
+  });
+}
+
 /** For tests with fixed dates or a fixed clock. */
 export function createLondonCourse(server, club, overrides = {}) {
   return createCourse(server, club, { timeZone: 'Europe/London', ...overrides });
@@ -100,7 +113,9 @@ export function saveCondition(course, holeNumber, { id = randomUUID(), ...overri
 export async function editCourse(course, edit) {
   const path = `/courses/${course.id}/setup`;
   const { body } = await course.club.admin.api.get(path).expect(200);
-  return course.club.admin.api.put(path).send({ revision: body.revision, course: edit(body.course) });
+  return course.club.admin.api
+    .put(path)
+    .send({ revision: body.revision, course: edit(body.course) });
 }
 
 /** Saves `values` on one hole of the course. */

@@ -17,7 +17,9 @@ import { useTestServer } from '../support/testServer.ts';
 const server = useTestServer();
 
 function suspendPlay({ marshal, course }, id = randomUUID(), scope = undefined) {
-  return marshal.api.post(`/courses/${course.id}/suspensions`).send({ id, reason: 'Lightning', scope });
+  return marshal.api
+    .post(`/courses/${course.id}/suspensions`)
+    .send({ id, reason: 'Lightning', scope });
 }
 
 function resumePlay({ marshal, course, suspension }) {
@@ -225,13 +227,16 @@ describe('a club with several courses', () => {
   it.each([
     [true, 1],
     [false, 0],
-  ])('limited to a course, covers one that shares a nine: %s', async (isNineShared, expectedCount) => {
-    const { fixture, other } = await createTwoCourses({ isNineShared });
+  ])(
+    'limited to a course, covers one that shares a nine: %s',
+    async (isNineShared, expectedCount) => {
+      const { fixture, other } = await createTwoCourses({ isNineShared });
 
-    await suspendPlay(fixture, randomUUID(), 'course').expect(200);
+      await suspendPlay(fixture, randomUUID(), 'course').expect(200);
 
-    expect(await listSuspensions(other)).toHaveLength(expectedCount);
-  });
+      expect(await listSuspensions(other)).toHaveLength(expectedCount);
+    },
+  );
 
   it('resumes every course from any of them', async () => {
     const { fixture, other } = await createTwoCourses({ isNineShared: false });

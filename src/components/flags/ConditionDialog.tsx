@@ -46,22 +46,41 @@ const HINTS = {
 };
 
 function getDefaultGreenCentre({ centreLine }: Hole): LatLng {
-  return findPointAlongLine(centreLine, calculateLineLengthMeters(centreLine) - DEFAULT_GREEN_ADVANCE_METERS);
+  return findPointAlongLine(
+    centreLine,
+    calculateLineLengthMeters(centreLine) - DEFAULT_GREEN_ADVANCE_METERS,
+  );
 }
 
-export default function ConditionDialog({ course, date, condition, onDismiss }: ConditionDialogProps): ReactElement {
+export default function ConditionDialog({
+  course,
+  date,
+  condition,
+  onDismiss,
+}: ConditionDialogProps): ReactElement {
   const showToast = useToast();
   const today = useCourseToday();
   const save = useSaveCondition(course.id);
   const schema = z.custom<HoleCondition>().superRefine((values, context) => {
     const problem = findConditionProblem(values, { ...course, today });
-    if (problem) context.addIssue({ code: 'custom', path: [problem.field], message: problem.message });
+    if (problem)
+      context.addIssue({ code: 'custom', path: [problem.field], message: problem.message });
   });
   const { control, handleSubmit, setValue, formState } = useForm<HoleCondition>({
     resolver: zodResolver(schema),
-    defaultValues: condition ?? { id: randomUUID(), holeId: '', type: 'closed', firstDate: date, lastDate: date, greenCentre: null },
+    defaultValues: condition ?? {
+      id: randomUUID(),
+      holeId: '',
+      type: 'closed',
+      firstDate: date,
+      lastDate: date,
+      greenCentre: null,
+    },
   });
-  const [holeId, type, greenCentre] = useWatch({ control, name: ['holeId', 'type', 'greenCentre'] });
+  const [holeId, type, greenCentre] = useWatch({
+    control,
+    name: ['holeId', 'type', 'greenCentre'],
+  });
   const hole = course.holes.find(({ id }) => id === holeId);
   const editOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
 
@@ -89,15 +108,36 @@ export default function ConditionDialog({ course, date, condition, onDismiss }: 
     >
       <Select
         label="Hole"
-        options={uniqBy(course.holes, ({ id }) => id).map((value) => ({ value, label: formatHoleTitle(value.label) }))}
+        options={uniqBy(course.holes, ({ id }) => id).map((value) => ({
+          value,
+          label: formatHoleTitle(value.label),
+        }))}
         value={hole}
         onChange={selectHole}
         errorMessage={formState.errors.holeId?.message}
       />
-      <SegmentedField control={control} name="type" label="Condition" options={TYPE_OPTIONS} hint={HINTS[type]} />
+      <SegmentedField
+        control={control}
+        name="type"
+        label="Condition"
+        options={TYPE_OPTIONS}
+        hint={HINTS[type]}
+      />
       <Row gap="md" align="flex-start">
-        <DateField control={control} name="firstDate" label="First day" minDate={today} style={styles.field} />
-        <DateField control={control} name="lastDate" label="Last day" minDate={today} style={styles.field} />
+        <DateField
+          control={control}
+          name="firstDate"
+          label="First day"
+          minDate={today}
+          style={styles.field}
+        />
+        <DateField
+          control={control}
+          name="lastDate"
+          label="Last day"
+          minDate={today}
+          style={styles.field}
+        />
       </Row>
       {hole && type === 'temporary_green' && (
         <TemporaryGreenPicker

@@ -51,8 +51,16 @@ export default function ConditionsCard({ course, date }: ConditionsCardProps): R
         subtitle={describeDates(condition)}
         actions={
           <>
-            <IconButton icon="pencil-outline" label={`Edit: ${title}`} onPress={() => setDialog({ condition })} />
-            <IconButton icon="trash-can-outline" label={`Remove: ${title}`} onPress={removeCondition} />
+            <IconButton
+              icon="pencil-outline"
+              label={`Edit: ${title}`}
+              onPress={() => setDialog({ condition })}
+            />
+            <IconButton
+              icon="trash-can-outline"
+              label={`Remove: ${title}`}
+              onPress={removeCondition}
+            />
           </>
         }
       />
@@ -64,11 +72,20 @@ export default function ConditionsCard({ course, date }: ConditionsCardProps): R
       isFlush
       title="Conditions"
       subtitle={conditions.length === 0 ? 'No closed holes or temporary greens' : undefined}
-      trailing={<Button label="Add a condition" icon="plus" variant="tonal" onPress={() => setDialog({})} />}
+      trailing={
+        <Button label="Add a condition" icon="plus" variant="tonal" onPress={() => setDialog({})} />
+      }
     >
       {conditions.map(renderCondition)}
       <Suspense>
-        {dialog && <ConditionDialog course={course} date={date} {...dialog} onDismiss={() => setDialog(null)} />}
+        {dialog && (
+          <ConditionDialog
+            course={course}
+            date={date}
+            {...dialog}
+            onDismiss={() => setDialog(null)}
+          />
+        )}
       </Suspense>
     </Card>
   );

@@ -2,7 +2,16 @@ import type { Hole, LatLng } from '@fairpace/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Chip, Column, IconButton, Row, Text, useLayoutWidth } from '@/components/common';
+import {
+  Button,
+  Card,
+  Chip,
+  Column,
+  IconButton,
+  Row,
+  Text,
+  useLayoutWidth,
+} from '@/components/common';
 import PositionButton from '@/components/location/PositionButton';
 import GreenMap from '@/components/map/GreenMap';
 import { useDistanceUnit } from '@/hooks/usePreferences';
@@ -44,7 +53,12 @@ function GreenCard({ hole, date, isClosed, isTemporary, savedFlag }: GreenCardPr
           onPress={setFlag}
         />
         {(isClosed || isTemporary) && (
-          <Chip label={isClosed ? 'Closed' : 'Temporary green'} tone="warning" isSolid style={styles.condition} />
+          <Chip
+            label={isClosed ? 'Closed' : 'Temporary green'}
+            tone="warning"
+            isSolid
+            style={styles.condition}
+          />
         )}
       </View>
       <Row style={styles.details}>

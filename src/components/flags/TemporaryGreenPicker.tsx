@@ -19,15 +19,28 @@ interface TemporaryGreenPickerProps {
 const MAP_HEIGHT = 240;
 const APPROACH_SPAN_METERS = 120;
 
-export default function TemporaryGreenPicker({ hole, value, onChange, errorMessage }: TemporaryGreenPickerProps): ReactElement {
+export default function TemporaryGreenPicker({
+  hole,
+  value,
+  onChange,
+  errorMessage,
+}: TemporaryGreenPickerProps): ReactElement {
   const unit = useDistanceUnit();
   const { width, onLayout } = useLayoutWidth();
-  const distanceText = value && formatDistance(calculateDistanceMeters(value, hole.greenCentre), unit);
+  const distanceText =
+    value && formatDistance(calculateDistanceMeters(value, hole.greenCentre), unit);
 
   return (
     <Column gap="xs">
       <View onLayout={onLayout}>
-        <GreenMap hole={hole} flag={value} width={width} height={MAP_HEIGHT} minSpanMeters={APPROACH_SPAN_METERS} onPress={onChange} />
+        <GreenMap
+          hole={hole}
+          flag={value}
+          width={width}
+          height={MAP_HEIGHT}
+          minSpanMeters={APPROACH_SPAN_METERS}
+          onPress={onChange}
+        />
       </View>
       <FieldMessage
         errorMessage={errorMessage}

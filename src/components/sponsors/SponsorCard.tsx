@@ -50,10 +50,12 @@ export default function SponsorCard({
       </View>
       <ListRow
         title={name}
-        subtitle={joinDetails(
-          isOnLeaderboard && 'Leaderboard',
-          holeIds.length > 0 && describeHoleIds(holeGroups, holeIds),
-        ) || 'Not shown. Choose a hole.'}
+        subtitle={
+          joinDetails(
+            isOnLeaderboard && 'Leaderboard',
+            holeIds.length > 0 && describeHoleIds(holeGroups, holeIds),
+          ) || 'Not shown. Choose a hole.'
+        }
         actions={
           !isReadOnly && (
             <>

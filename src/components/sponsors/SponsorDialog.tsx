@@ -45,7 +45,10 @@ export default function SponsorDialog({
     },
   });
   const logoId = useController({ control, name: 'logoId' });
-  const { value: holeIds = [], onChange: setHoleIds } = useController({ control, name: 'holeIds' }).field;
+  const { value: holeIds = [], onChange: setHoleIds } = useController({
+    control,
+    name: 'holeIds',
+  }).field;
   const isOnLeaderboard = useWatch({ control, name: 'isOnLeaderboard' });
 
   function changeLogo(uploadedLogo: SponsorLogo): void {
@@ -95,7 +98,7 @@ export default function SponsorDialog({
       {logo && (
         <SponsorPreview
           sponsor={{ name: 'Logo', logo, isOnLeaderboard }}
- holeTitle={describeHoleIds(holeGroups, holeIds.slice(0, 1))}
+          holeTitle={describeHoleIds(holeGroups, holeIds.slice(0, 1))}
         />
       )}
       <SwitchField control={control} name="isOnLeaderboard" label="Show on the leaderboard" />
@@ -104,7 +107,9 @@ export default function SponsorDialog({
         otherSponsors={sponsors.filter(({ id }) => id !== sponsorId)}
         value={holeIds}
         onChange={setHoleIds}
-        errorMessage={isOnLeaderboard || holeIds.length > 0 ? undefined : formState.errors.holeNumbers?.message}
+        errorMessage={
+          isOnLeaderboard || holeIds.length > 0 ? undefined : formState.errors.holeNumbers?.message
+        }
       />
     </FormDialog>
   );

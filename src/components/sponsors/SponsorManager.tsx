@@ -86,7 +86,7 @@ export default function SponsorManager({
                 <SponsorCard
                   scope={scope}
                   sponsor={sponsor}
- holeGroups={holeGroups}
+                  holeGroups={holeGroups}
                   isReadOnly={isReadOnly}
                   onEdit={() => setDialog({ sponsor })}
                 />

@@ -35,8 +35,7 @@ export default function SponsorPreview({ sponsor, holeTitle }: SponsorPreviewPro
       <Text variant="labelMedium" color="onSurfaceVariant">
         What golfers see
       </Text>
-      {(holeTitle !== '' || !isOnLeaderboard) &&
-        renderPlacement(holeTitle || 'Hole view', true)}
+      {(holeTitle !== '' || !isOnLeaderboard) && renderPlacement(holeTitle || 'Hole view', true)}
       {isOnLeaderboard && renderPlacement('Leaderboard', true)}
       {renderPlacement('Round summary', false)}
     </Column>

@@ -18,7 +18,9 @@ export interface HoleGroup {
 
 /** Lists each physical hole of `courses` once. */
 export function listHoleGroups(courses: CourseSummary[]): HoleGroup[] {
-  const hasSeparateCourses = courses.some(({ id }) => listLinkedCourses(courses, id).length < courses.length);
+  const hasSeparateCourses = courses.some(
+    ({ id }) => listLinkedCourses(courses, id).length < courses.length,
+  );
   const holes = courses.flatMap((course) =>
     course.holeIds.map((id, index) => {
       const nineName = course.nines[getNineIndex(index + 1)]?.name;
@@ -27,7 +29,10 @@ export function listHoleGroups(courses: CourseSummary[]): HoleGroup[] {
         : { id, number: index + 1, groupName: hasSeparateCourses ? course.name : '' };
     }),
   );
-  const holesByGroup = groupBy(uniqBy(holes, ({ id }) => id), ({ groupName }) => groupName);
+  const holesByGroup = groupBy(
+    uniqBy(holes, ({ id }) => id),
+    ({ groupName }) => groupName,
+  );
   return Object.entries(holesByGroup).map(([name, groupHoles]) => ({ name, holes: groupHoles }));
 }
 

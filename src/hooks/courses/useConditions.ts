@@ -10,10 +10,14 @@ function useConditionMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<unknown>,
 ): Mutation<Variables> {
   const queryClient = useQueryClient();
-  const queryKeys = [getCourseQueryKey({ path: { courseId } }), getFlagsQueryKey({ path: { courseId } })];
+  const queryKeys = [
+    getCourseQueryKey({ path: { courseId } }),
+    getFlagsQueryKey({ path: { courseId } }),
+  ];
   return useMutation({
     mutationFn,
-    onSuccess: () => Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
+    onSuccess: () =>
+      Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
   });
 }
 

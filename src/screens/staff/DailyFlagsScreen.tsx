@@ -19,7 +19,9 @@ export default function DailyFlagsScreen({
   const requestedDate = z.iso.date().safeParse(route.params?.date).data;
   const date = requestedDate && requestedDate > today ? requestedDate : today;
   const flagsQuery = useFlags(course.id, date);
-  const flaggedHoleIds = flagsQuery.data?.flags.map(({ holeNumber }) => course.holeIds[holeNumber - 1]);
+  const flaggedHoleIds = flagsQuery.data?.flags.map(
+    ({ holeNumber }) => course.holeIds[holeNumber - 1],
+  );
 
   return (
     <ConsolePage

@@ -25,7 +25,9 @@ function findGreenProblem({ greenCentre }: HoleCondition, hole: Hole): Condition
     greenCentre !== null &&
     projectOntoLine(greenCentre, hole.centreLine).offsetMeters <= MAX_GREEN_OFFSET_METERS &&
     calculateDistanceMeters(greenCentre, hole.tee) >= MIN_GREEN_TO_TEE_METERS;
-  return isOnHole ? null : { field: 'greenCentre', message: 'Place the green on this hole, away from its tee' };
+  return isOnHole
+    ? null
+    : { field: 'greenCentre', message: 'Place the green on this hole, away from its tee' };
 }
 
 /** The reason why `condition` cannot be stored, or null. */
@@ -36,7 +38,8 @@ export function findConditionProblem(
   const { id, holeId, type, firstDate, lastDate } = condition;
   const hole = holes.find((candidate) => candidate.id === holeId);
   if (!hole) return { field: 'holeId', message: 'Choose a hole of this course' };
-  if (lastDate < firstDate) return { field: 'lastDate', message: 'The last day is before the first' };
+  if (lastDate < firstDate)
+    return { field: 'lastDate', message: 'The last day is before the first' };
   if (lastDate < today) return { field: 'lastDate', message: 'Choose today or a later day' };
 
   const overlappingHoleIds = conditions

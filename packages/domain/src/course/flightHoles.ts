@@ -54,9 +54,16 @@ export function findTemporaryGreen(
   holeId: string | undefined,
   date: string,
 ): Pick<Hole, 'greenCentre' | 'greenPolygon'> | undefined {
-  const greenCentre = findHoleCondition(conditions, { holeId, type: 'temporary_green' }, date)?.greenCentre;
+  const greenCentre = findHoleCondition(
+    conditions,
+    { holeId, type: 'temporary_green' },
+    date,
+  )?.greenCentre;
   if (!greenCentre) return undefined;
-  return { greenCentre, greenPolygon: createCirclePolygon(greenCentre, TEMPORARY_GREEN_RADIUS_METERS) };
+  return {
+    greenCentre,
+    greenPolygon: createCirclePolygon(greenCentre, TEMPORARY_GREEN_RADIUS_METERS),
+  };
 }
 
 /** Ends the line at `greenCentre`, without the points that lie beyond it. */
@@ -64,7 +71,10 @@ function shortenCentreLine(centreLine: LatLng[], greenCentre: LatLng): LatLng[] 
   const { progressMeters } = projectOntoLine(greenCentre, centreLine);
   const earlierPoints = centreLine
     .slice(0, -1)
-    .filter((point, index) => index === 0 || projectOntoLine(point, centreLine).progressMeters < progressMeters);
+    .filter(
+      (point, index) =>
+        index === 0 || projectOntoLine(point, centreLine).progressMeters < progressMeters,
+    );
   return [...earlierPoints, greenCentre];
 }
 

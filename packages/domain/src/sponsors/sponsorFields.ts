@@ -18,8 +18,12 @@ export const sponsorFieldsSchema = z
     holeNumbers: z.array(z.int().min(1).max(MAX_HOLE_COUNT)).max(MAX_HOLE_COUNT).optional(),
     isOnLeaderboard: z.boolean(),
   })
-  .refine(({ isOnLeaderboard, holeIds = [], holeNumbers = [] }) => isOnLeaderboard || holeIds.length + holeNumbers.length > 0, {
-    path: ['holeNumbers'],
-    error: 'Choose a hole or the leaderboard',
-  });
+  .refine(
+    ({ isOnLeaderboard, holeIds = [], holeNumbers = [] }) =>
+      isOnLeaderboard || holeIds.length + holeNumbers.length > 0,
+    {
+      path: ['holeNumbers'],
+      error: 'Choose a hole or the leaderboard',
+    },
+  );
 export type SponsorFields = z.infer<typeof sponsorFieldsSchema>;

@@ -38,7 +38,8 @@ export default function SuspendDialog({ courseId, onDismiss }: SuspendDialogProp
   });
   const clubCourses = useStaffScope().courses.filter(isCoursePlayable);
   const linkedCourses = listLinkedCourses(clubCourses, courseId);
-  const coveredCourses = useWatch({ control, name: 'scope' }) === 'club' ? clubCourses : linkedCourses;
+  const coveredCourses =
+    useWatch({ control, name: 'scope' }) === 'club' ? clubCourses : linkedCourses;
   const submitForm = handleSubmit((request) =>
     mutate(request, {
       onSuccess: () => {
