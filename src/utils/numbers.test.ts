@@ -1,4 +1,6 @@
 import {
+  formatHandicap,
+  parseHandicap,
   formatDelta,
   formatNumber,
   formatOrdinal,
@@ -59,4 +61,14 @@ it.each([
   ['+2', NaN],
 ])('parses "%s" as %p', (text, expected) => {
   expect(parseDecimal(text)).toBe(expected);
+});
+
+describe('plus handicaps', () => {
+  it('formats a negative handicap with a plus', () => {
+    expect(formatHandicap(-2.3)).toBe('+2.3');
+  });
+
+  it('parses a leading plus as a negative handicap', () => {
+    expect(parseHandicap('+2,3')).toBe(-2.3);
+  });
 });

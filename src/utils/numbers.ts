@@ -40,3 +40,20 @@ export function parseDecimal(text: string): number | null {
   // A leading plus is refused: a handicap of "+2" means 2 below zero.
   return /^-?(\d+(\.\d*)?|\.\d+)$/.test(normalized) ? Number(normalized) : NaN;
 }
+
+/** Golfers write a handicap below zero with a plus: "+2". */
+export function formatHandicap(handicap: number): string {
+  return handicap < 0 ? `+${-handicap}` : String(handicap);
+}
+
+/** "12.0", "+2.3". */
+export function formatHandicapIndex(index: number): string {
+  return (index < 0 ? '+' : '') + Math.abs(index).toFixed(1);
+}
+
+/** Like `parseDecimal`, but "+2.3" gives -2.3. */
+export function parseHandicap(text: string): number | null {
+  const handicap = parseDecimal(text.trim().replace(/^\+/, '-'));
+  // "+0" would give -0.
+  return handicap === 0 ? 0 : handicap;
+}

@@ -12,6 +12,8 @@ export function addMockParticipant(overrides: Partial<Api.Participant> = {}): Ap
   const participant: Api.Participant = {
     id: `participant-${playerNumber}`,
     playerNumber,
+    courseHandicap: null,
+    gender: null,
     name: `Golfer ${playerNumber}`,
     email: null,
     handicap: null,

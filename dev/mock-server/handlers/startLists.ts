@@ -7,17 +7,19 @@ import { participantRecords } from './participants';
 interface StartListRecords {
   /** The message that the preview reports, by row number. */
   problems: Record<number, string>;
+  questions: Api.SheetQuestion[];
   encoding: string;
   importRequests: Api.StartListRequest[];
 }
 
 export const startListRecords = defineRecords<StartListRecords>(() => ({
   problems: {},
+  questions: [],
   encoding: 'UTF-8',
   importRequests: [],
 }));
 
-const MOCK_FILE: Omit<Api.StartListFile, 'encoding'> = {
+const MOCK_FILE: Omit<Api.SheetFile, 'encoding'> = {
   rows: [
     { rowNumber: 1, cells: ['Name', 'Nickname'] },
     { rowNumber: 2, cells: ['Jordan Vale', 'Jordy'] },
@@ -44,6 +46,7 @@ function createPreview({
   rows,
   mapping,
   skippedRowNumbers,
+  answers,
 }: Api.StartListRequest): Api.StartListPreview {
   const entries = rows
     .filter(
@@ -57,19 +60,32 @@ function createPreview({
         name: cells[mapping.columns.name ?? 0] ?? '',
         email: null,
         handicap: null,
+        courseHandicap: null,
         teeSetId: null,
+        gender: null,
+        team: null,
+        division: null,
         start: null,
         problems: message ? [{ column: null, message }] : [],
         change: 'added',
       };
     });
+  const questions = startListRecords.questions.map((question) => ({
+    ...question,
+    isAnswered: answers?.[question.name] !== undefined,
+  }));
   return {
     entries,
     problems: [],
     ignoredRowNumbers: skippedRowNumbers,
+    cancelledRowCount: 0,
+    otherDateRowCount: 0,
+    questions,
     flightCount: 0,
     missingParticipants: participantRecords.participants,
-    canImport: entries.every(({ problems }) => problems.length === 0),
+    canImport:
+      entries.every(({ problems }) => problems.length === 0) &&
+      questions.every(({ isAnswered }) => isAnswered),
   };
 }
 

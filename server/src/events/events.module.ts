@@ -4,6 +4,7 @@ import { CoursesModule } from '../courses/courses.module.ts';
 import { FlightsModule } from '../flights/flights.module.ts';
 import { RoundsModule } from '../rounds/rounds.module.ts';
 import { SponsorsModule } from '../sponsors/sponsors.module.ts';
+import { StartDelaysModule } from '../startDelays/startDelays.module.ts';
 import { UsersModule } from '../users/users.module.ts';
 import { WorkersModule } from '../workers/workers.module.ts';
 import { CodeLookupService } from './entries/codeLookup.service.ts';
@@ -29,7 +30,15 @@ import { StartListController } from './startList/startList.controller.ts';
 import { StartListService } from './startList/startList.service.ts';
 
 @Module({
-  imports: [CoursesModule, FlightsModule, RoundsModule, SponsorsModule, UsersModule, WorkersModule],
+  imports: [
+    CoursesModule,
+    FlightsModule,
+    RoundsModule,
+    SponsorsModule,
+    StartDelaysModule,
+    UsersModule,
+    WorkersModule,
+  ],
   controllers: [
     EntriesController,
     EventsController,

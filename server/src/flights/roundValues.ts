@@ -10,6 +10,7 @@ import {
 
 interface PlayerSettings {
   handicap: number | null;
+  courseHandicap?: number | null;
   teeSetId: string | null;
   gender?: Gender | null;
   allowancePercent?: number;
@@ -28,7 +29,7 @@ interface RoundValues {
 export function buildRoundValues(
   cards: CourseCards,
   plan: PlayingOrder,
-  { handicap, teeSetId, gender = null, allowancePercent }: PlayerSettings,
+  { handicap, courseHandicap, teeSetId, gender = null, allowancePercent }: PlayerSettings,
 ): RoundValues {
   const teeSet = cards.teeSets.find((candidate) => candidate.id === teeSetId);
   const card = getCard(cards, teeSetId, gender);
@@ -36,6 +37,7 @@ export function buildRoundValues(
     handicap,
     playingHandicap: calculatePlayingHandicap({
       handicapIndex: handicap,
+      courseHandicap,
       card,
       plan,
       allowancePercent,

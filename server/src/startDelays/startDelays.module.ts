@@ -10,5 +10,6 @@ import { StartDelaysService } from './startDelays.service.ts';
   imports: [FlightsModule, MessagesModule],
   controllers: [StartDelaysController],
   providers: [StartDelaysRepository, StartDelaysService],
+  exports: [StartDelaysRepository],
 })
 export class StartDelaysModule {}

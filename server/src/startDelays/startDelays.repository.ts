@@ -1,6 +1,6 @@
 import type { Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql, sum } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { courses, delayedFlights, flights, startDelays, users } from '../database/schema/index.ts';
@@ -73,6 +73,36 @@ export class StartDelaysRepository {
       )
       .groupBy(startDelays.id, users.id)
       .orderBy(startDelays.createdAt);
+  }
+
+  /** The sum of each flight's delays. A flight that was never delayed has no entry. */
+  async getDelayMinutes(flightIds: string[]): Promise<Map<string, number>> {
+    const rows = await this.database.client
+      .select({
+        flightId: delayedFlights.flightId,
+        minutes: sum(startDelays.minutes).mapWith(Number),
+      })
+      .from(delayedFlights)
+      .innerJoin(startDelays, eq(startDelays.id, delayedFlights.delayId))
+      .where(inArray(delayedFlights.flightId, flightIds))
+      .groupBy(delayedFlights.flightId);
+    return new Map(rows.map(({ flightId, minutes }) => [flightId, minutes]));
+  }
+
+  /** Puts each new flight under the delays of its neighbour, without changing its tee time. */
+  async shareDelays(newFlights: { flightId: string; neighbourId: string }[]): Promise<void> {
+    const { client } = this.database;
+    const neighbourIds = newFlights.map(({ neighbourId }) => neighbourId);
+    const neighbourRows = await client
+      .select()
+      .from(delayedFlights)
+      .where(inArray(delayedFlights.flightId, neighbourIds));
+    const rows = newFlights.flatMap(({ flightId, neighbourId }) =>
+      neighbourRows
+        .filter((row) => row.flightId === neighbourId)
+        .map(({ delayId }) => ({ flightId, delayId })),
+    );
+    if (rows.length > 0) await client.insert(delayedFlights).values(rows).onConflictDoNothing();
   }
 
   listTeeTimes(flightIds: string[]): Promise<FlightTeeTime[]> {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getLocalDate } from '../../src/courses/localTime.ts';
-import { readStartListFile } from '../../src/events/startList/readStartListFile.ts';
+import { readSheetFile } from '../../src/sheets/files/readSheetFile.ts';
 import { createStaff, createUser } from './accounts.ts';
 import { createCourse, createLondonCourse } from './courses.ts';
 
@@ -70,7 +70,7 @@ export function setParticipantStatus(event, participant, status) {
 
 /** Reads `csv` without starting a worker thread, and sends its rows to the `step` 'preview' or 'import'. */
 export async function sendStartList(event, step, csv, overrides = {}) {
-  const file = await readStartListFile(Buffer.from(csv), {});
+  const file = await readSheetFile(Buffer.from(csv), {});
   return event.api
     .post(`${event.path}/start-list/${step}`)
     .send({ ...file, skippedRowNumbers: [], removedParticipantIds: [], ...overrides });

@@ -35,11 +35,7 @@ describe('a parser that exceeds the memory limit', () => {
   });
 
   it('does not affect the next file', async () => {
-    const { rows } = await pool.parseFile(
-      'events/startList/readStartListFile',
-      Buffer.from('Name'),
-      {},
-    );
+    const { rows } = await pool.parseFile('sheets/files/readSheetFile', Buffer.from('Name'), {});
 
     expect(rows).toEqual([{ rowNumber: 1, cells: ['Name'] }]);
   });

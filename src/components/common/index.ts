@@ -8,6 +8,7 @@ export { BottomInsetContext, SurfaceColorContext } from './contexts';
 export { default as CountBadge } from './CountBadge';
 export { default as DataTable } from './DataTable';
 export type { DataTableColumn } from './DataTableRow';
+export { default as DialogTable } from './DialogTable';
 export { default as Figure } from './Figure';
 export { default as FilterChip } from './FilterChip';
 export { default as Icon, type IconName } from './Icon';

@@ -31,8 +31,3 @@ export function formatStartHole({ startHole, shotgunLabel }: Omit<StartSlot, 'te
 export function formatStart(slot: StartSlot, utcOffsetMinutes: number): string {
   return `${formatClockTime(slot.teeTime, utcOffsetMinutes)}, hole ${formatStartHole(slot)}`;
 }
-
-/** Golfers write a handicap below zero with a plus: "+2". */
-export function formatPlayingHandicap(playingHandicap: number): string {
-  return playingHandicap < 0 ? `+${-playingHandicap}` : String(playingHandicap);
-}

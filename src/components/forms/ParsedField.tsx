@@ -10,6 +10,8 @@ export type InputFieldProps<Values extends FieldValues, Output> = FieldProps<Val
 type ParsedFieldProps<Values extends FieldValues, Output> = InputFieldProps<Values, Output> & {
   /** Converts the typed text to the form value. */
   parseText: (text: string) => string | number | null;
+  /** The inverse of `parseText` for a number. */
+  formatNumber?: (value: number) => string;
 };
 
 /** Binds an input to a form value, and shows the text as typed ("12,") until the field is left. */
@@ -17,6 +19,7 @@ export default function ParsedField<Values extends FieldValues, Output>({
   control,
   name,
   parseText,
+  formatNumber = String,
   ...inputProps
 }: ParsedFieldProps<Values, Output>): ReactElement {
   const {
@@ -26,7 +29,8 @@ export default function ParsedField<Values extends FieldValues, Output>({
   const [typedText, setTypedText] = useState<string>();
   // After `reset` or `setValue`, the typed text no longer represents the form value.
   const isTypedTextCurrent = typedText !== undefined && Object.is(parseText(typedText), value);
-  const valueText = Number.isNaN(value) ? '' : String(value ?? '');
+  const numberText = Number.isNaN(value) ? '' : formatNumber(Number(value));
+  const valueText = typeof value === 'number' ? numberText : String(value ?? '');
 
   function handleChangeText(text: string): void {
     setTypedText(text);

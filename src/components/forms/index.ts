@@ -3,6 +3,7 @@ export { default as EmailField } from './EmailField';
 export { default as Form } from './Form';
 export { default as FormDialog } from './FormDialog';
 export { default as FormError } from './FormError';
+export { default as HandicapField } from './HandicapField';
 export { HOLE_COUNT_OPTIONS, listHoleOptions, toHoleOption } from './holeOptions';
 export { default as NumberField } from './NumberField';
 export { default as OutlinedInput } from './OutlinedInput';

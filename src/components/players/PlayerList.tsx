@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { FlightPlayer } from '@/api/generated';
 import { Avatar, Card, IconButton, IconCircle, ListRow, Text } from '@/components/common';
 import { useCurrentUser } from '@/hooks/useSession';
-import { joinDetails } from '@/utils';
+import { formatHandicap, joinDetails } from '@/utils';
 
 export type ListedPlayer = Pick<
   FlightPlayer,
@@ -28,7 +28,7 @@ export default function PlayerList({ players, guestActions }: PlayerListProps): 
     return joinDetails(
       userId === user.id && 'You',
       userId === null && (guestActions ? 'Guest' : 'Not joined'),
-      handicap !== null && `Handicap ${handicap}`,
+      handicap !== null && `Handicap ${formatHandicap(handicap)}`,
       teeSetName,
     );
   }

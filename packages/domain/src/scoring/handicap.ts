@@ -18,6 +18,8 @@ const ROUNDING_TOLERANCE = 1e-9;
 
 interface PlayingHandicapInput {
   handicapIndex: number | null;
+  /** A start list's figure for this tee and these holes. `handicapIndex` takes precedence. */
+  courseHandicap?: number | null;
   /** The card of the player's own tee set and gender. */
   card: Card;
   plan: PlayingOrder;
@@ -52,13 +54,16 @@ export function calculateCourseHandicap(
 }
 
 /**
- * Null without a `handicapIndex`. Negative for a low index on a tee that is rated below par.
+ * Null without a handicap. Negative for a low index on a tee that is rated below par.
  * The strokes that fall on closed holes are left out, so every other hole keeps its own.
  */
 export function calculatePlayingHandicap(input: PlayingHandicapInput): number | null {
   const { handicapIndex, card, plan, allowancePercent = FULL_ALLOWANCE_PERCENT } = input;
-  if (handicapIndex === null) return null;
-  const courseHandicap = calculateCourseHandicap(handicapIndex, card, plan);
+  const courseHandicap =
+    handicapIndex === null
+      ? (input.courseHandicap ?? null)
+      : calculateCourseHandicap(handicapIndex, card, plan);
+  if (courseHandicap === null) return null;
   const fullHandicap = roundHalfUp((courseHandicap * allowancePercent) / FULL_ALLOWANCE_PERCENT);
 
   const allHoles = listHolesInPlayingOrder(card.holes, { ...plan, closedHoleNumbers: [] });

@@ -60,6 +60,8 @@ export const eventParticipants = pgTable(
     name: text().notNull(),
     email: text(),
     handicap: doublePrecision(),
+    /** From a start list that gives no index. It is not adjusted for slope and rating again. */
+    courseHandicap: doublePrecision(),
     gender: text({ enum: GENDERS }),
     /** Null selects the event's tee set. */
     teeSetId: text(),

@@ -28,7 +28,7 @@ export const EVENTS_ERROR_STATUSES = {
   /** params: `reason` (`legacy_excel`, `damaged`, `binary` or `quotes`); `rowNumber` for `quotes` */
   start_list_unreadable: HttpStatus.UNPROCESSABLE_ENTITY,
   start_list_empty: HttpStatus.UNPROCESSABLE_ENTITY,
-  /** params: `limit`, `unit` (`participants`, `columns` or `bytes`) */
+  /** params: `limit`, `unit` (`rows`, `columns` or `bytes`) */
   start_list_too_large: HttpStatus.UNPROCESSABLE_ENTITY,
   /** The preview names each problem. */
   start_list_has_problems: HttpStatus.UNPROCESSABLE_ENTITY,

@@ -36,6 +36,8 @@ function buildRound(
   const holes = playedHoles ? sortBy(playedHoles, ['number']) : course.holes;
   const values = buildRoundValues({ ...course, holes }, flight, {
     handicap: participant.handicap,
+    courseHandicap: participant.courseHandicap,
+    gender: participant.gender,
     teeSetId: participant.teeSetId ?? event.teeSetId,
     allowancePercent: event.handicapAllowancePercent,
   });

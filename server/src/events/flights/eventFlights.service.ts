@@ -15,6 +15,8 @@ import { getSlotKey, moveToEventDate } from './startSlots.ts';
 interface SlotAssignment {
   participantId: string;
   slot: StartSlot;
+  /** Selects one of several flights that have `slot`. */
+  flightId?: string;
 }
 
 function buildFlight({ event, course }: EventContext, slot: StartSlot): NewFlight {
@@ -84,9 +86,9 @@ export class EventFlightsService {
     const flightsBySlotKey = keyBy([...existingFlights, ...newFlights], getSlotKey);
     await this.assignments.assignParticipants(
       context,
-      assignments.map(({ participantId, slot }) => ({
+      assignments.map(({ participantId, slot, flightId }) => ({
         participantId,
-        flightId: flightsBySlotKey[getSlotKey(slot)]?.id ?? null,
+        flightId: flightId ?? flightsBySlotKey[getSlotKey(slot)]?.id ?? null,
       })),
     );
     await this.deleteEmptyFlights(

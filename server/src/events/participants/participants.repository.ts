@@ -61,7 +61,15 @@ export class ParticipantsRepository {
       .values(participants)
       .onConflictDoUpdate({
         target: eventParticipants.id,
-        set: pickExcludedColumns(['name', 'email', 'handicap', 'teeSetId', 'status']),
+        set: pickExcludedColumns([
+          'name',
+          'email',
+          'handicap',
+          'courseHandicap',
+          'gender',
+          'teeSetId',
+          'status',
+        ]),
         setWhere: sql`${eventParticipants.eventId} = excluded.event_id`,
       });
   }

@@ -1,4 +1,4 @@
-import { PARTICIPANT_STATUSES, participantFields } from '@fairpace/domain';
+import { GENDERS, PARTICIPANT_STATUSES, participantFields } from '@fairpace/domain';
 import * as z from 'zod';
 
 import { idSchema } from '../../http/schemas.ts';
@@ -21,6 +21,8 @@ export const participantSchema = participantRequestSchema
   .extend({
     id: idSchema,
     playerNumber: z.int().describe('The number in "Player 17", which other flights see'),
+    courseHandicap: z.number().nullable().describe('From a start list that gave no index'),
+    gender: z.enum(GENDERS).nullable(),
     status: participantStatusSchema,
     flightId: idSchema.nullable(),
     roundId: idSchema.nullable().describe('Null without a flight, like the next two properties'),

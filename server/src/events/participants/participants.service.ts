@@ -10,7 +10,9 @@ import { getParticipant, requireFlightCapacity } from './participantChecks.ts';
 import { ParticipantsRepository, type StoredParticipant } from './participants.repository.ts';
 import type { Participant, ParticipantRequest } from './participants.schemas.ts';
 
-type ParticipantValues = ParticipantRequest & { id: string };
+type ParticipantValues = ParticipantRequest &
+  Pick<Participant, 'id'> &
+  Partial<Pick<Participant, 'courseHandicap' | 'gender'>>;
 
 @Injectable()
 export class ParticipantsService {
@@ -51,8 +53,9 @@ export class ParticipantsService {
     // Numbers in start list order would let golfers identify "Player 17" from the start sheet.
     let lastPlayerNumber = Math.max(0, ...participants.map(({ playerNumber }) => playerNumber));
     const rows = shuffle(valuesList).map((values) => {
-      const { playerNumber = ++lastPlayerNumber, status } = participantsById[values.id] ?? {};
-      return { ...values, eventId, playerNumber, status };
+      const stored = participantsById[values.id];
+      const playerNumber = stored?.playerNumber ?? ++lastPlayerNumber;
+      return { ...stored, ...values, eventId, playerNumber };
     });
     await this.repository.upsertParticipants(rows);
     const savedIds = new Set(rows.map(({ id }) => id));

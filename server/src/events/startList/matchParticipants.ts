@@ -1,27 +1,24 @@
-import { deburr } from 'es-toolkit';
+import { GUEST_NAME } from '@fairpace/domain';
 
+import { getNameKey } from '../../sheets/cells/parseNames.ts';
+import type { RowProblem, SheetEntry } from '../../sheets/sheets.schemas.ts';
 import type { Participant } from '../participants/participants.schemas.ts';
-import type { RowProblem, StartListEntry } from './startList.schemas.ts';
 
-export interface MatchedEntry extends StartListEntry {
+export interface MatchedEntry extends SheetEntry {
   /** Undefined for a new participant. */
   participant: Participant | undefined;
 }
 
-/** Equal for names that differ only in case, accents, punctuation or word order. */
-function getNameKey(name: string): string {
-  const words = deburr(name)
-    .toLowerCase()
-    .replace(/['’]/g, '')
-    .match(/[\p{L}\p{M}\p{N}]+/gu);
-  return words?.sort().join(' ') ?? '';
+export function isUnnamedGuest({ name, email }: Pick<SheetEntry, 'name' | 'email'>): boolean {
+  return name === GUEST_NAME && email === null;
 }
 
 function indexByName<Item extends { name: string }>(items: Item[]): Map<string, Item[]> {
   const itemsByName = new Map<string, Item[]>();
   for (const item of items) {
     const key = getNameKey(item.name);
-    if (key) itemsByName.set(key, [...(itemsByName.get(key) ?? []), item]);
+    if (key && item.name !== GUEST_NAME)
+      itemsByName.set(key, [...(itemsByName.get(key) ?? []), item]);
   }
   return itemsByName;
 }
@@ -39,9 +36,9 @@ function indexByEmail<Item extends { email: string | null }>(
 }
 
 function findDuplicateProblem(
-  entry: StartListEntry,
-  firstWithEmail: StartListEntry | undefined,
-  sameNameEntries: StartListEntry[],
+  entry: SheetEntry,
+  firstWithEmail: SheetEntry | undefined,
+  sameNameEntries: SheetEntry[],
 ): RowProblem | undefined {
   if (firstWithEmail && firstWithEmail !== entry) {
     return {
@@ -62,7 +59,7 @@ function findDuplicateProblem(
 
 /** Finds each entry's participant by e-mail address, or else by name, and reports duplicates. */
 export function matchParticipants(
-  entries: StartListEntry[],
+  entries: SheetEntry[],
   participants: Participant[],
 ): MatchedEntry[] {
   const entriesByEmail = indexByEmail(entries);
@@ -91,4 +88,22 @@ export function matchParticipants(
           );
     return { ...entry, participant: candidates[0], problems: entry.problems.concat(problem ?? []) };
   });
+}
+
+/** Guests share a name, so each takes a stored guest of the flight that `getFlightId` gives it. */
+export function matchGuests(
+  entries: MatchedEntry[],
+  participants: Participant[],
+  getFlightId: (entry: MatchedEntry) => string | undefined,
+): Map<MatchedEntry, Participant> {
+  const matches = new Map<MatchedEntry, Participant>();
+  let guests = participants.filter(isUnnamedGuest);
+  for (const entry of entries.filter(isUnnamedGuest)) {
+    const guest = guests.find(
+      ({ flightId }) => !entry.start || !flightId || flightId === getFlightId(entry),
+    );
+    if (guest) matches.set(entry, guest);
+    guests = guests.filter((candidate) => candidate !== guest);
+  }
+  return matches;
 }

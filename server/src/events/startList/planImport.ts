@@ -2,71 +2,78 @@ import {
   isActiveParticipant,
   MAX_PARTICIPANTS_PER_EVENT,
   MAX_PLAYERS_PER_FLIGHT,
-  type StartSlot,
 } from '@fairpace/domain';
-import { compact, countBy, differenceBy, isEqual, partition, pick, uniq } from 'es-toolkit';
+import { compact, countBy, isEqual, partition, pick, uniq } from 'es-toolkit';
 
-import type { EventContext } from '../eventEditor.ts';
-import type { EventFlight } from '../flights/eventFlights.repository.ts';
-import { getEventTime, getSlotKey } from '../flights/startSlots.ts';
+import { findFirstProblem, readEntries } from '../../sheets/entries/readEntries.ts';
+import type { RowProblem } from '../../sheets/sheets.schemas.ts';
+import { getSlotKey } from '../flights/startSlots.ts';
 import type { Participant } from '../participants/participants.schemas.ts';
-import { type MatchedEntry, matchParticipants } from './matchParticipants.ts';
-import { parseEntries } from './parseEntries.ts';
-import type { RowProblem, StartListPreview, StartListRequest } from './startList.schemas.ts';
+import { type MatchedEntry, matchGuests, matchParticipants } from './matchParticipants.ts';
+import { type ImportTarget, type PlannedFlight, planFlights } from './planFlights.ts';
+import type { StartListPreview, StartListRequest } from './startList.schemas.ts';
 
-const IMPORTED_FIELDS = ['name', 'email', 'handicap', 'teeSetId'] as const;
-
-export interface ImportTarget extends EventContext {
-  participants: Participant[];
-  flights: EventFlight[];
-}
+const IMPORTED_FIELDS = [
+  'name',
+  'email',
+  'handicap',
+  'courseHandicap',
+  'teeSetId',
+  'gender',
+] as const;
 
 interface PlannedEntry extends MatchedEntry {
   change: StartListPreview['entries'][number]['change'];
-  /** Set when the import moves the participant. */
-  newSlot: StartSlot | null;
+  /** Set when the import moves the participant to another flight. */
+  newFlight: PlannedFlight | undefined;
   /** Identifies the participant's flight after the import. */
-  slotKey: string | undefined;
+  flightKey: string | null;
 }
 
 export interface ImportPlan extends StartListPreview {
   entries: PlannedEntry[];
+  flights: PlannedFlight[];
   removedParticipants: Participant[];
 }
 
-function findFlight(
-  { flights }: ImportTarget,
-  participant: Participant | undefined,
-): EventFlight | undefined {
-  return flights.find((flight) => flight.id === participant?.flightId);
-}
-
 /** An empty cell or an unmapped column keeps the participant's stored value. */
-function planEntry(entry: MatchedEntry, target: ImportTarget): PlannedEntry {
-  const { participant, start } = entry;
-  const values = {
+function mergeValues(entry: MatchedEntry): Pick<MatchedEntry, (typeof IMPORTED_FIELDS)[number]> {
+  const { participant } = entry;
+  const handicaps = (entry.handicap ?? entry.courseHandicap) === null ? participant : entry;
+  return {
     name: entry.name,
     email: entry.email ?? participant?.email ?? null,
-    handicap: entry.handicap ?? participant?.handicap ?? null,
+    handicap: handicaps?.handicap ?? null,
+    courseHandicap: handicaps?.courseHandicap ?? null,
     teeSetId: entry.teeSetId ?? participant?.teeSetId ?? null,
+    gender: entry.gender ?? participant?.gender ?? null,
   };
-  const flight = findFlight(target, participant);
-  const slot = start && { ...start, teeTime: getEventTime(target, start.localTime) };
-  const currentSlotKey = flight && getSlotKey(flight);
-  const slotKey = slot ? getSlotKey(slot) : currentSlotKey;
-  const newSlot = slotKey === currentSlotKey ? null : slot;
+}
+
+function planEntry(
+  entry: MatchedEntry,
+  flight: PlannedFlight | undefined,
+  target: ImportTarget,
+): PlannedEntry {
+  const { participant } = entry;
+  const values = mergeValues(entry);
+  const currentFlightId = participant?.flightId ?? null;
+  const flightKey = flight ? (flight.flightId ?? getSlotKey(flight.slot)) : currentFlightId;
+  const newFlight = flightKey === currentFlightId ? undefined : flight;
 
   const problems = [...entry.problems];
-  if (newSlot && (flight?.hasStarted || participant?.hasScores)) {
+  const hasStarted = target.flights.find(({ id }) => id === currentFlightId)?.hasStarted;
+  if (newFlight && (hasStarted || participant?.hasScores)) {
     problems.push({
       column: 'teeTime',
       message:
         'This player has already started in another flight. Skip the row, or import without tee times',
     });
   }
-  const plannedEntry = { ...entry, ...values, newSlot, slotKey, problems };
+  const plannedEntry = { ...entry, ...values, newFlight, flightKey, problems };
   if (!participant) return { ...plannedEntry, change: 'added' };
-  const isUnchanged = !newSlot && isEqual(values, pick(participant, IMPORTED_FIELDS));
+  const isUnchanged =
+    !newFlight && !flight?.isRescheduled && isEqual(values, pick(participant, IMPORTED_FIELDS));
   return { ...plannedEntry, change: isUnchanged ? 'unchanged' : 'updated' };
 }
 
@@ -74,23 +81,20 @@ function planEntry(entry: MatchedEntry, target: ImportTarget): PlannedEntry {
 function addFlightSizeProblems(
   entries: PlannedEntry[],
   keptParticipants: Participant[],
-  target: ImportTarget,
 ): PlannedEntry[] {
-  const keptFlights = compact(
-    keptParticipants
-      .filter(isActiveParticipant)
-      .map((participant) => findFlight(target, participant)),
+  const keptCounts = countBy(
+    keptParticipants.filter(isActiveParticipant),
+    ({ flightId }) => flightId ?? '',
   );
-  const keptCounts = countBy(keptFlights, getSlotKey);
   const entryCounts = countBy(
     entries.filter(({ participant }) => !participant || isActiveParticipant(participant)),
-    (entry) => entry.slotKey ?? '',
+    (entry) => entry.flightKey ?? '',
   );
 
   return entries.map((entry) => {
-    if (!entry.newSlot || !entry.slotKey) return entry;
-    const keptCount = keptCounts[entry.slotKey] ?? 0;
-    const playerCount = keptCount + (entryCounts[entry.slotKey] ?? 0);
+    if (!entry.newFlight || !entry.flightKey) return entry;
+    const keptCount = keptCounts[entry.flightKey] ?? 0;
+    const playerCount = keptCount + (entryCounts[entry.flightKey] ?? 0);
     if (playerCount <= MAX_PLAYERS_PER_FLIGHT) return entry;
     const keptNote = keptCount > 0 ? `, including ${keptCount} not in this file` : '';
     const problem: RowProblem = {
@@ -102,27 +106,34 @@ function addFlightSizeProblems(
 }
 
 export function planImport(request: StartListRequest, target: ImportTarget): ImportPlan {
-  const { name, firstName, lastName } = request.mapping.columns;
-  const hasNameColumn = (name ?? firstName ?? lastName) !== null;
-  const matchedEntries = matchParticipants(
-    hasNameColumn ? parseEntries(request, target.course) : [],
-    target.participants,
+  const content = readEntries(request, { ...target.course, date: target.event.date });
+  const namedEntries = matchParticipants(content.entries, target.participants);
+  const flights = planFlights(namedEntries, target);
+  const flightsByEntry = new Map(
+    flights.flatMap((flight) => flight.entries.map((entry) => [entry, flight])),
   );
-  const matchedIds = new Set(matchedEntries.map((entry) => entry.participant?.id));
+  const guests = matchGuests(
+    namedEntries,
+    target.participants,
+    (entry) => flightsByEntry.get(entry)?.flightId,
+  );
+  const plannedEntries = namedEntries.map((entry) =>
+    planEntry(
+      { ...entry, participant: entry.participant ?? guests.get(entry) },
+      flightsByEntry.get(entry),
+      target,
+    ),
+  );
+
+  const matchedIds = new Set(plannedEntries.map((entry) => entry.participant?.id));
   const missingParticipants = target.participants.filter(({ id }) => !matchedIds.has(id));
   const [removedParticipants, keptParticipants] = partition(missingParticipants, ({ id }) =>
     request.removedParticipantIds.includes(id),
   );
-  const entries = addFlightSizeProblems(
-    matchedEntries.map((entry) => planEntry(entry, target)),
-    keptParticipants,
-    target,
-  );
-
+  const entries = addFlightSizeProblems(plannedEntries, keptParticipants);
   const participantCount = entries.length + keptParticipants.length;
   const problems = compact([
-    !hasNameColumn && "Choose the column that holds the players' names",
-    hasNameColumn && entries.length === 0 && 'The file has no players below its headings',
+    ...content.problems,
     participantCount > MAX_PARTICIPANTS_PER_EVENT &&
       `The event would have ${participantCount} participants. The limit is ${MAX_PARTICIPANTS_PER_EVENT}`,
     ...removedParticipants.map(
@@ -131,15 +142,10 @@ export function planImport(request: StartListRequest, target: ImportTarget): Imp
         `${participant.name} has scores and cannot be removed. Mark them as withdrawn`,
     ),
   ]);
+  const plan = { ...content, entries, problems, flights, missingParticipants, removedParticipants };
   return {
-    entries,
-    problems,
-    ignoredRowNumbers: differenceBy(request.rows, entries, (row) => row.rowNumber)
-      .map((row) => row.rowNumber)
-      .filter((rowNumber) => rowNumber > request.mapping.headerRowNumber),
-    flightCount: uniq(compact(entries.map((entry) => entry.slotKey))).length,
-    missingParticipants,
-    removedParticipants,
-    canImport: problems.length === 0 && entries.every((entry) => entry.problems.length === 0),
+    ...plan,
+    flightCount: uniq(compact(entries.map((entry) => entry.flightKey))).length,
+    canImport: !findFirstProblem(plan),
   };
 }

@@ -7,8 +7,10 @@ import { AcceptsFile, FileContent } from '../../http/uploads.ts';
 import {
   type FileOptions,
   fileOptionsSchema,
-  type StartListFile,
-  startListFileSchema,
+  type SheetFile,
+  sheetFileSchema,
+} from '../../sheets/sheets.schemas.ts';
+import {
   type StartListPreview,
   startListPreviewSchema,
   type StartListRequest,
@@ -23,12 +25,12 @@ export class StartListController {
   @Post('file')
   @AllowRoles('event', ['event_organiser'])
   @AcceptsFile()
-  @Returns(startListFileSchema)
+  @Returns(sheetFileSchema)
   readStartListFile(
     @IdParam('eventId') _eventId: string,
     @Query({ schema: fileOptionsSchema }) options: FileOptions,
     @FileContent(MAX_IMPORT_FILE_BYTES) content: Buffer,
-  ): Promise<StartListFile> {
+  ): Promise<SheetFile> {
     return this.startList.readFile(content, options);
   }
 

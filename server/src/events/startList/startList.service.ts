@@ -1,30 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import { Injectable } from '@nestjs/common';
+import { keyBy } from 'es-toolkit';
 
-import { ApiError } from '../../errors/apiError.ts';
+import { requireNoProblems } from '../../sheets/entries/readEntries.ts';
+import type { FileOptions, SheetFile } from '../../sheets/sheets.schemas.ts';
+import { StartDelaysRepository } from '../../startDelays/startDelays.repository.ts';
 import { WorkerPool } from '../../workers/workerPool.ts';
 import { type EventContext, EventEditor } from '../eventEditor.ts';
 import { EventFlightsRepository } from '../flights/eventFlights.repository.ts';
 import { EventFlightsService } from '../flights/eventFlights.service.ts';
+import { getSlotKey } from '../flights/startSlots.ts';
 import { ParticipantsService } from '../participants/participants.service.ts';
+import type { PlannedFlight } from './planFlights.ts';
 import { type ImportPlan, planImport } from './planImport.ts';
-import type {
-  FileOptions,
-  StartListFile,
-  StartListPreview,
-  StartListRequest,
-} from './startList.schemas.ts';
-
-function requireNoProblems({ canImport, problems, entries }: ImportPlan): void {
-  if (canImport) return;
-  const entry = entries.find((candidate) => candidate.problems.length > 0);
-  const firstProblem = problems[0] ?? `row ${entry?.rowNumber}: ${entry?.problems[0]?.message}`;
-  throw new ApiError(
-    'start_list_has_problems',
-    `No rows were imported. First problem: ${firstProblem}`,
-  );
-}
+import type { StartListPreview, StartListRequest } from './startList.schemas.ts';
 
 @Injectable()
 export class StartListService {
@@ -34,10 +24,11 @@ export class StartListService {
     private readonly participants: ParticipantsService,
     private readonly flights: EventFlightsService,
     private readonly flightsRepository: EventFlightsRepository,
+    private readonly delays: StartDelaysRepository,
   ) {}
 
-  readFile(content: Buffer, options: FileOptions): Promise<StartListFile> {
-    return this.workers.parseFile('events/startList/readStartListFile', content, options);
+  readFile(content: Buffer, options: FileOptions): Promise<SheetFile> {
+    return this.workers.parseFile('sheets/files/readSheetFile', content, options);
   }
 
   async previewImport(eventId: string, request: StartListRequest): Promise<StartListPreview> {
@@ -55,12 +46,17 @@ export class StartListService {
         .map((entry) => ({ ...entry, id: entry.participant?.id ?? randomUUID() }));
       await this.participants.deleteParticipants(context, plan.removedParticipants);
       await this.participants.upsertParticipants(context, changedEntries);
+      for (const { flightId, slot, isRescheduled } of plan.flights)
+        if (flightId && isRescheduled) await this.flights.saveFlight(context, flightId, slot);
       await this.flights.assignToSlots(
         context,
-        changedEntries.flatMap(({ id, newSlot }) =>
-          newSlot ? { participantId: id, slot: newSlot } : [],
+        changedEntries.flatMap(({ id, newFlight }) =>
+          newFlight
+            ? { participantId: id, slot: newFlight.slot, flightId: newFlight.flightId }
+            : [],
         ),
       );
+      await this.delayNewFlights(eventId, plan.flights);
       return plan;
     });
   }
@@ -68,6 +64,18 @@ export class StartListService {
   private async createPlan(context: EventContext, request: StartListRequest): Promise<ImportPlan> {
     const participants = await this.participants.listParticipants(context.event.id);
     const flights = await this.flightsRepository.listFlights(context.event.id);
-    return planImport(request, { ...context, participants, flights });
+    const delayMinutesByFlightId = await this.delays.getDelayMinutes(flights.map(({ id }) => id));
+    return planImport(request, { ...context, participants, flights, delayMinutesByFlightId });
+  }
+
+  /** Their tee times already include the delays. This lets a shortened delay move them too. */
+  private async delayNewFlights(eventId: string, plannedFlights: PlannedFlight[]): Promise<void> {
+    const flightsBySlotKey = keyBy(await this.flightsRepository.listFlights(eventId), getSlotKey);
+    await this.delays.shareDelays(
+      plannedFlights.flatMap(({ flightId, slot, neighbourId }) => {
+        const flight = flightsBySlotKey[getSlotKey(slot)];
+        return !flightId && flight && neighbourId ? { flightId: flight.id, neighbourId } : [];
+      }),
+    );
   }
 }

@@ -5,10 +5,9 @@ import { type ReactElement, useState } from 'react';
 import type { PlayerCard } from '@/api/generated';
 import { QueryView, Skeleton, Text } from '@/components/common';
 import { useParticipantCard } from '@/hooks/useLeaderboard';
-import { joinDetails } from '@/utils';
+import { formatHandicap, joinDetails } from '@/utils';
 
 import type { EventProps } from '../types';
-import { formatPlayingHandicap } from '../wording';
 import CorrectionDialog from './CorrectionDialog';
 import CorrectionLog from './CorrectionLog';
 import NineHoleGrid from './NineHoleGrid';
@@ -44,8 +43,7 @@ export default function PlayerScorecard({
         ))}
         <Text variant="bodySmall" color="onSurfaceVariant">
           {joinDetails(
-            card.playingHandicap !== null &&
-              `Plays off ${formatPlayingHandicap(card.playingHandicap)}`,
+            card.playingHandicap !== null && `Plays off ${formatHandicap(card.playingHandicap)}`,
             card.teeSetName && `${card.teeSetName} tee`,
             isClosed ? 'Reopen the event to correct a score' : 'Choose a hole to correct its score',
           )}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Participant } from '@/api/generated';
 import { Icon, Row, Text, Touchable } from '@/components/common';
 import { MIN_TOUCH_SIZE, spacing, useAppTheme } from '@/theme';
-import { formatNumber } from '@/utils';
+import { formatHandicapIndex } from '@/utils';
 
 import ParticipantStatusChip from '../participants/ParticipantStatusChip';
 import type { PlayerMover } from './usePlayerMover';
@@ -40,7 +40,7 @@ export default function FlightPlayerRow({ player, mover }: FlightPlayerRowProps)
       <ParticipantStatusChip status={player.status} />
       {player.handicap !== null && (
         <Text variant="bodySmall" color="onSurfaceVariant">
-          Hcp {formatNumber(player.handicap, 1)}
+          Hcp {formatHandicapIndex(player.handicap)}
         </Text>
       )}
       {mover && (

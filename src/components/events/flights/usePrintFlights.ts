@@ -3,9 +3,9 @@ import { useToast } from '@/components/common';
 import { useJoinUrl } from '@/hooks/useJoinUrl';
 import { useServices } from '@/hooks/useServices';
 import type { PrintedFlight, PrintJob } from '@/services/browser/types';
-import { formatClockTime } from '@/utils';
+import { formatHandicap, formatClockTime } from '@/utils';
 
-import { describeEvent, formatPlayingHandicap, formatStartHole } from '../wording';
+import { describeEvent, formatStartHole } from '../wording';
 
 type PrintFlights = (layout: PrintJob['layout'], flights?: StartSheetFlight[]) => void;
 
@@ -27,7 +27,7 @@ export function usePrintFlights(event: EventDetail, sheet: StartSheet): PrintFli
         .map(({ id, name, playingHandicap, teeSetName }) => ({
           id,
           name,
-          playingHandicap: playingHandicap === null ? '' : formatPlayingHandicap(playingHandicap),
+          playingHandicap: playingHandicap === null ? '' : formatHandicap(playingHandicap),
           teeSetName: teeSetName ?? '',
         })),
     };

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { EventHeader, LeaderboardRow } from '@/api/generated';
 import { Icon, TwoLineCell } from '@/components/common';
 import { useAppTheme } from '@/theme';
-import { joinDetails } from '@/utils';
+import { formatHandicap, joinDetails } from '@/utils';
 
 import { PARTICIPANT_STATUS_LABELS } from '../wording';
 
@@ -16,7 +16,7 @@ function describeRow(event: EventHeader, row: LeaderboardRow): string {
   if (row.status !== 'active') return PARTICIPANT_STATUS_LABELS[row.status];
   if (event.status === 'closed' && row.position === null) return 'Incomplete card';
   return joinDetails(
-    row.handicap === null ? 'No handicap' : `Handicap ${row.handicap}`,
+    row.handicap === null ? 'No handicap' : `Handicap ${formatHandicap(row.handicap)}`,
     row.isDecidedByCountback && 'Countback',
   );
 }

@@ -10,13 +10,12 @@ import {
   QueryView,
   SkeletonList,
   useToast,
+  DialogTable,
 } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { useSetEventStatus } from '@/hooks/useEvents';
 import { useIncompleteCards } from '@/hooks/useLeaderboard';
 import { formatCount, formatHoleRanges } from '@/utils';
-
-import DialogTable from '../DialogTable';
 
 interface CloseEventDialogProps {
   event: EventDetail;

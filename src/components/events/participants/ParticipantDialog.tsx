@@ -7,7 +7,7 @@ import * as z from 'zod';
 
 import type { Participant } from '@/api/generated';
 import type { DialogProps } from '@/components/common';
-import { EmailField, FormDialog, NumberField, SelectField, TextField } from '@/components/forms';
+import { EmailField, FormDialog, HandicapField, SelectField, TextField } from '@/components/forms';
 import { useSaveParticipant } from '@/hooks/useParticipants';
 
 import { listTeeSetOptions } from '../settings/teeSetOptions';
@@ -70,11 +70,11 @@ export default function ParticipantDialog({
         autoComplete="off"
         autoFocus={!participant}
       />
-      <NumberField
+      <HandicapField
         {...inputProps}
         name="handicap"
         label="Handicap index"
-        hint="Counts in this event, whatever the golfer's profile says."
+        hint="Counts in this event, whatever the golfer's profile says. A plus handicap is like +2.3."
       />
       <EmailField
         {...inputProps}

@@ -15,14 +15,20 @@ import {
   useBreakpoint,
 } from '@/components/common';
 import { spacing } from '@/theme';
-import { compareNames, formatNumber, joinDetails, MISSING_VALUE } from '@/utils';
+import {
+  compareNames,
+  formatHandicap,
+  formatHandicapIndex,
+  joinDetails,
+  MISSING_VALUE,
+} from '@/utils';
 
 import { listParticipants } from '../flights/startSheet';
 import NoMatchView from '../NoMatchView';
 import { matchesSearch } from '../search';
 import { findTeeSetName } from '../settings/teeSetOptions';
 import type { EventProps } from '../types';
-import { formatPlayingHandicap, formatStart } from '../wording';
+import { formatStart } from '../wording';
 import ParticipantStatusChip from './ParticipantStatusChip';
 
 interface ParticipantTableProps extends EventProps {
@@ -64,7 +70,7 @@ export default function ParticipantTable({
     const { name, email, handicap, status } = participant;
     const summary = joinDetails(
       formatFlight(participant) ?? 'No flight',
-      handicap !== null && `Handicap ${handicap}`,
+      handicap !== null && `Handicap ${formatHandicap(handicap)}`,
     );
     return (
       <TwoLineCell
@@ -80,7 +86,8 @@ export default function ParticipantTable({
       title: 'Handicap',
       width: 88,
       variant: 'titleLarge',
-      renderCell: ({ handicap }) => (handicap === null ? MISSING_VALUE : formatNumber(handicap, 1)),
+      renderCell: ({ handicap }) =>
+        handicap === null ? MISSING_VALUE : formatHandicapIndex(handicap),
     },
     {
       title: 'Plays off',
@@ -88,7 +95,7 @@ export default function ParticipantTable({
       variant: 'titleLarge',
       minTableWidth: 900,
       renderCell: ({ playingHandicap }) =>
-        playingHandicap === null ? MISSING_VALUE : formatPlayingHandicap(playingHandicap),
+        playingHandicap === null ? MISSING_VALUE : formatHandicap(playingHandicap),
     },
     {
       title: 'Tee',

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { StartListEntry, TeeSet } from '@/api/generated';
-import { Chip, type DataTableColumn } from '@/components/common';
-import { formatNumber, MISSING_VALUE } from '@/utils';
+import { Chip, type DataTableColumn, DialogTable } from '@/components/common';
+import { formatHandicap, formatHandicapIndex, MISSING_VALUE } from '@/utils';
 
-import DialogTable from '../DialogTable';
 import { findTeeSetName } from '../settings/teeSetOptions';
 import { formatStartHole } from '../wording';
 import { CHANGE_LABELS } from './importSummary';
@@ -16,6 +15,11 @@ interface EntryTableProps {
 
 const CHANGE_TONES = { added: 'ok', updated: 'info', unchanged: 'neutral' } as const;
 
+function describeHandicap({ handicap, courseHandicap }: StartListEntry): string {
+  if (handicap !== null) return formatHandicapIndex(handicap);
+  return courseHandicap === null ? MISSING_VALUE : `Course ${formatHandicap(courseHandicap)}`;
+}
+
 export default function EntryTable({ entries, teeSets }: EntryTableProps): ReactElement {
   const columns: DataTableColumn<StartListEntry>[] = [
     { title: 'Row', width: 40, renderCell: ({ rowNumber }) => rowNumber },
@@ -23,9 +27,9 @@ export default function EntryTable({ entries, teeSets }: EntryTableProps): React
     { title: 'E-mail', minTableWidth: 700, renderCell: ({ email }) => email ?? MISSING_VALUE },
     {
       title: 'Handicap',
-      width: 80,
+      width: 88,
       minTableWidth: 520,
-      renderCell: ({ handicap }) => (handicap === null ? MISSING_VALUE : formatNumber(handicap, 1)),
+      renderCell: describeHandicap,
     },
     {
       title: 'Tee',
@@ -38,7 +42,9 @@ export default function EntryTable({ entries, teeSets }: EntryTableProps): React
       width: 120,
       minTableWidth: 520,
       renderCell: ({ start }) =>
-        start ? `${start.localTime}, hole ${formatStartHole(start)}` : MISSING_VALUE,
+        start
+          ? `${start.localTime ?? MISSING_VALUE}, hole ${formatStartHole(start)}`
+          : MISSING_VALUE,
     },
     {
       title: 'Change',
@@ -50,12 +56,5 @@ export default function EntryTable({ entries, teeSets }: EntryTableProps): React
     },
   ];
 
-  return (
-    <DialogTable
-      label="Players in the file"
-      columns={columns}
-      items={entries}
-      getKey={({ rowNumber }) => String(rowNumber)}
-    />
-  );
+  return <DialogTable label="Players in the file" columns={columns} items={entries} />;
 }

@@ -54,6 +54,17 @@ describe('ImportDialog', () => {
     expect(await screen.findByText('Check the names with accents')).toBeOnTheScreen();
   });
 
+  it('sends the answer to a question about the file', async () => {
+    const options = [{ value: '3', label: 'Round 3' }];
+    startListRecords.questions = [{ name: 'round', text: 'Which round is this?', options }];
+    await chooseFile();
+
+    await pressControl(/^Round/);
+    await pressControl('Round 3', 'menuitem');
+
+    expect((await submitImport()).answers).toEqual({ round: '3' });
+  });
+
   it('leaves out a skipped row', async () => {
     startListRecords.problems = { 3: 'Enter a handicap from 0 to 54' };
     await chooseFile();

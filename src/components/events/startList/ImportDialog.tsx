@@ -2,35 +2,29 @@ import type { ReactElement } from 'react';
 
 import { Chip, Dialog, Row, Text } from '@/components/common';
 import { FormError } from '@/components/forms';
+import { COLUMN_LABELS } from '@/components/sheets/mappingOptions';
+import { useSheetReader } from '@/components/sheets/useSheetReader';
+import { useReadStartListFile } from '@/hooks/sheets/useStartListImport';
 
 import type { EventProps } from '../types';
 import ImportPreviewDialog from './ImportPreviewDialog';
-import { COLUMN_LABELS } from './mappingOptions';
-import { useStartListFile } from './useStartListFile';
 
 interface ImportDialogProps extends EventProps {
   onDismiss: () => void;
 }
 
-const OPTIONAL_COLUMNS = ['email', 'handicap', 'teeSet', 'teeTime', 'startHole'] as const;
+const OPTIONAL_COLUMNS = ['email', 'handicap', 'teeSet', 'gender', 'teeTime', 'startHole'] as const;
 
 export default function ImportDialog(props: ImportDialogProps): ReactElement {
-  const reader = useStartListFile(props.event.id);
-  const { startList, error, isReading, pickFile } = reader;
+  const reader = useSheetReader(useReadStartListFile(props.event.id));
+  const { sheet, error, isReading, pickFile } = reader;
 
-  if (startList)
-    return (
-      <ImportPreviewDialog
-        key={startList.version}
-        {...props}
-        startList={startList}
-        reader={reader}
-      />
-    );
+  if (sheet)
+    return <ImportPreviewDialog key={sheet.version} {...props} sheet={sheet} reader={reader} />;
   return (
     <Dialog
       title="Import start list"
-      description="Choose a CSV or Excel (xlsx) file with one player per row. Only the name is needed; these columns are read in any order."
+      description="Choose a CSV or Excel (xlsx) file with one player or one flight per row. Only the name is needed; these columns are read in any order."
       maxWidth={520}
       onDismiss={props.onDismiss}
       notice={Boolean(error) && <FormError error={error} />}

@@ -2,10 +2,8 @@ import { union, without } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import type { StartListPreview } from '@/api/generated';
-import { Button, SectionHeading, SegmentedChoice } from '@/components/common';
+import { Button, SectionHeading, SegmentedChoice, DialogTable } from '@/components/common';
 import { formatCount } from '@/utils';
-
-import DialogTable from '../DialogTable';
 
 type MissingParticipant = StartListPreview['missingParticipants'][number];
 

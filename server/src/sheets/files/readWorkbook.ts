@@ -5,8 +5,9 @@ import { DateTime } from 'luxon';
 import readXlsxFile, { type Row, type Sheet } from 'read-excel-file/node';
 
 import { ApiError } from '../../errors/apiError.ts';
-import { countKnownColumns, HEADER_SEARCH_ROW_COUNT } from './detectMapping.ts';
-import type { FileOptions, StartListFile, TableRow } from './startList.schemas.ts';
+import { countKnownColumns, HEADER_SEARCH_ROW_COUNT } from '../mapping/headers.ts';
+import type { FileOptions, SheetFile, TableRow } from '../sheets.schemas.ts';
+import { convertPlusCellsToText, listPlusStyleIndexes } from './plusFormats.ts';
 import { appendTableRow, createTooLargeError } from './tableRows.ts';
 
 /** Deflate expands at most about 1,000 times, so one chunk gives at most 16 MB. */
@@ -39,18 +40,24 @@ function extractXmlFiles(content: Buffer): Map<string, Uint8Array[]> {
   return chunksByFileName;
 }
 
-/** The library reads an error cell such as #N/A as empty. As text, it is reported with its row. */
-function convertErrorCellsToText(content: Buffer): Buffer {
-  const files = Array.from(extractXmlFiles(content), ([fileName, chunks]): [string, Buffer] => {
-    const xml = Buffer.concat(chunks).toString();
-    return [fileName, Buffer.from(xml.replaceAll(' t="e"', ' t="str"'))];
-  });
+/** The library reads an error cell such as #N/A as empty, and ignores number formats. */
+function convertCellsToText(content: Buffer): Buffer {
+  const xmlFiles = Array.from(extractXmlFiles(content), ([fileName, chunks]) => ({
+    fileName,
+    xml: Buffer.concat(chunks).toString(),
+  }));
+  const styles = xmlFiles.find(({ fileName }) => fileName.endsWith('styles.xml'));
+  const plusStyleIndexes = styles ? listPlusStyleIndexes(styles.xml) : [];
+  const files = xmlFiles.map(({ fileName, xml }): [string, Buffer] => [
+    fileName,
+    Buffer.from(convertPlusCellsToText(xml.replaceAll(' t="e"', ' t="str"'), plusStyleIndexes)),
+  ]);
   return Buffer.from(zipSync(Object.fromEntries(files), { level: 0 }));
 }
 
 async function readSheets(content: Buffer): Promise<Sheet[]> {
   try {
-    const sheets = await readXlsxFile(convertErrorCellsToText(content));
+    const sheets = await readXlsxFile(convertCellsToText(content));
     // Contrary to its types, the library returns a sheet without data for a missing archive entry.
     if (!sheets.every(({ sheet, data }) => sheet && data)) throw new Error('A sheet is missing');
     return sheets;
@@ -85,7 +92,7 @@ function formatCells(row: Row): string[] {
 export async function readWorkbook(
   content: Buffer,
   { sheetName }: FileOptions,
-): Promise<Pick<StartListFile, 'rows' | 'sheetName' | 'sheetNames'>> {
+): Promise<Pick<SheetFile, 'rows' | 'sheetName' | 'sheetNames'>> {
   const sheets = await readSheets(content);
   const candidates = sheets.filter(
     ({ sheet, data }) => data.length > 0 && sheet === (sheetName ?? sheet),

@@ -1,8 +1,8 @@
 import { compact, range } from 'es-toolkit';
 
-import type { StartListColumns, StartListTableRow } from '@/api/generated';
+import type { SheetColumns, SheetRow } from '@/api/generated';
 import type { SelectOption } from '@/components/forms/Select';
-import type { StartListFileOptions } from '@/hooks/useStartListImport';
+import type { SheetFileOptions } from '@/hooks/sheets/sheetSource';
 import { joinDetails } from '@/utils';
 
 const SAMPLE_VALUE_COUNT = 2;
@@ -11,29 +11,32 @@ const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 export const UNUSED_COLUMN_LABEL = 'Not used';
 
-export const COLUMN_NAMES = [
-  'name',
-  'firstName',
-  'lastName',
-  'email',
-  'handicap',
-  'teeSet',
-  'teeTime',
-  'startHole',
-] as const;
-
-export const COLUMN_LABELS: Record<keyof StartListColumns, string> = {
+export const COLUMN_LABELS: Record<keyof SheetColumns, string> = {
   name: 'Name',
   firstName: 'First name',
   lastName: 'Last name',
   email: 'E-mail',
-  handicap: 'Handicap',
+  handicap: 'Handicap index',
+  courseHandicap: 'Course handicap',
+  gender: 'Gender',
+  team: 'Team',
+  division: 'Division',
   teeSet: 'Tee',
   teeTime: 'Tee time',
   startHole: 'Start hole',
+  date: 'Date',
+  round: 'Round',
+  group: 'Group',
+  reference: 'Booking number',
+  status: 'Status',
+  cancelled: 'Cancelled',
+  playerCount: 'Group size',
+  holeCount: 'Holes',
+  cart: 'Carts',
+  course: 'Course',
 };
 
-export const ENCODING_OPTIONS: SelectOption<StartListFileOptions['encoding']>[] = [
+export const ENCODING_OPTIONS: SelectOption<SheetFileOptions['encoding']>[] = [
   { value: undefined, label: 'Automatic', description: 'Choose another if accents look wrong' },
   { value: 'utf-8', label: 'Unicode' },
   { value: 'windows-1252', label: 'Western European' },
@@ -57,7 +60,7 @@ function formatSample(values: (string | undefined)[]): string {
 
 /** One option for each column that has a heading or a value, described by its first values. */
 export function listColumnOptions(
-  rows: StartListTableRow[],
+  rows: SheetRow[],
   headerRowNumber: number,
 ): SelectOption<number | null>[] {
   const headings = rows.find(({ rowNumber }) => rowNumber === headerRowNumber)?.cells ?? [];
@@ -75,7 +78,7 @@ export function listColumnOptions(
   return [{ value: null, label: UNUSED_COLUMN_LABEL }, ...options];
 }
 
-export function listHeaderRowOptions(rows: StartListTableRow[]): SelectOption<number>[] {
+export function listHeaderRowOptions(rows: SheetRow[]): SelectOption<number>[] {
   return [
     { value: 0, label: 'None' },
     ...rows.slice(0, HEADER_OPTION_COUNT).map(({ rowNumber, cells }) => ({

@@ -4,11 +4,9 @@ import { describe, expect, it } from 'vitest';
 
 import { ApiError } from '../../src/errors/apiError.ts';
 import { planImport } from '../../src/events/startList/planImport.ts';
-import { readStartListFile } from '../../src/events/startList/readStartListFile.ts';
-import {
-  startListFileSchema,
-  startListPreviewSchema,
-} from '../../src/events/startList/startList.schemas.ts';
+import { readSheetFile } from '../../src/sheets/files/readSheetFile.ts';
+import { startListPreviewSchema } from '../../src/events/startList/startList.schemas.ts';
+import { sheetFileSchema } from '../../src/sheets/sheets.schemas.ts';
 import { buildCourse } from '../support/courses.ts';
 import { createWorkbook } from '../support/workbooks.ts';
 
@@ -17,6 +15,7 @@ const TARGET = {
   course: buildCourse(),
   participants: [],
   flights: [],
+  delayMinutesByFlightId: new Map(),
 };
 const CSV =
   "Name,Email,Handicap,Tee time,Start hole\nSøren Vale,soren@example.com,8.2,08:00,1\nInès D'Arcy,,21,13:10,10\n";
@@ -48,7 +47,7 @@ const EXPECTED_ENTRIES = [
 ];
 
 async function previewFile(content, options = {}) {
-  const file = startListFileSchema.parse(await readStartListFile(Buffer.from(content), options));
+  const file = sheetFileSchema.parse(await readSheetFile(Buffer.from(content), options));
   return startListPreviewSchema.parse(
     planImport({ ...file, skippedRowNumbers: [], removedParticipantIds: [] }, TARGET),
   );
@@ -83,7 +82,7 @@ describe('file formats', () => {
   });
 
   it('reads the chosen sheet', async () => {
-    const file = await readStartListFile(WORKBOOK, { sheetName: 'Notes' });
+    const file = await readSheetFile(WORKBOOK, { sheetName: 'Notes' });
 
     expect(file.rows).toEqual([{ rowNumber: 1, cells: ['Prizes at six'] }]);
   });
@@ -98,7 +97,7 @@ describe('file formats', () => {
   });
 
   it('reports UTF-8 for a file of ASCII characters', async () => {
-    const file = await readStartListFile(Buffer.from('Name\nKim Dahl'), {});
+    const file = await readSheetFile(Buffer.from('Name\nKim Dahl'), {});
 
     expect(file.encoding).toBe('UTF-8');
   });
@@ -128,6 +127,9 @@ describe('cells', () => {
     ['8h05', '08:05'],
     ['12:05 p.m.', '12:05'],
     ['12/06/2027 8:05', '08:05'],
+    ['Sat 12 Jun 2027 8:05a', '08:05'],
+    ['2027-06-12T08:05:00+01:00', '08:05'],
+    ['0.336806', '08:05'],
   ])('reads the tee time %s', async (text, expectedTime) => {
     expect((await previewCell('Time', text)).start.localTime).toBe(expectedTime);
   });
@@ -138,15 +140,52 @@ describe('cells', () => {
     ['Time', '1:10', 'Add AM or PM'],
     ['Time;Hole', '8:00;19', 'from 1 to 18'],
     ['Time;Hole', '8:00*;1', 'The asterisk means the tenth tee'],
-    ['Time;Hole', ';10', 'no tee time'],
-    ['Handicap', '+2.1', 'Plus handicaps'],
-    ['Handicap', '55', 'from 0 to 54'],
-    ['Handicap', '12-Apr', 'from 0 to 54'],
+    ['Time', '2027-06-12T07:00:00Z', 'in UTC'],
+    ['Handicap', '+10.1', 'from +10 to 54'],
+    ['Handicap', '55', 'from +10 to 54'],
+    ['Handicap', '12-Apr', 'from +10 to 54'],
     ['Handicap', '12;4', 'column without a heading'],
     ['Email', 'kim at example.com', 'e-mail address'],
     ['Tee', 'Purple', 'It has: Yellow, White'],
   ])('refuses %s "%s"', async (header, text, expectedMessage) => {
     expect((await previewCell(header, text)).problems[0].message).toContain(expectedMessage);
+  });
+
+  it.each([
+    ['+2.3', -2.3],
+    ['-2,3', -2.3],
+    ['+0', 0],
+    ['12.4M', 12.4],
+    ['NH', null],
+    ['WD', null],
+  ])('reads the handicap %s', async (text, handicap) => {
+    expect(await previewCell('Index', text)).toMatchObject({ handicap, problems: [] });
+  });
+
+  it('reads a number that its format shows with a plus as a plus handicap', async () => {
+    const rows = [
+      ['Name', 'Index'],
+      ['Kim Dahl', { plus: 2.3 }],
+      ['Lee Novak', 2.3],
+    ];
+
+    const { entries } = await previewFile(createWorkbook({ Players: rows }));
+
+    expect(entries).toMatchObject([{ handicap: -2.3 }, { handicap: 2.3 }]);
+  });
+
+  it('reads team, gender and division', async () => {
+    expect(await previewCell('Team;Sex;Flight', 'Herons;F;B')).toMatchObject({
+      team: 'Herons',
+      gender: 'women',
+      division: 'B',
+    });
+  });
+
+  it('reads the index and the tee set that follow a name', async () => {
+    const { entries } = await previewFile('Player\n"Dahl, Kim (26.9 / 21 / 25) White"');
+
+    expect(entries).toMatchObject([{ name: 'Kim Dahl', handicap: 26.9, teeSetId: 'white' }]);
   });
 
   it('reads a Tee column of colours as the tee set', async () => {
@@ -163,7 +202,7 @@ describe('cells', () => {
       }),
     );
 
-    expect(entries[0].problems[0].message).toBe('"#N/A": Enter a handicap from 0 to 54');
+    expect(entries[0].problems[0].message).toBe('"#N/A": Enter a handicap from +10 to 54');
   });
 
   it('refuses a totals row', async () => {
@@ -206,7 +245,7 @@ describe('refused files', () => {
       'Name\n"Kim Dahl\nLee Novak',
       { params: { reason: 'quotes', rowNumber: 2 } },
     ],
-    ['too many rows', 'Kim Dahl\n'.repeat(5000), { params: { limit: 1000, unit: 'participants' } }],
+    ['too many rows', 'Kim Dahl\n'.repeat(5000), { params: { limit: 3000, unit: 'rows' } }],
     ['too much text', 'a'.repeat(2_000_000), { params: { limit: 1_572_864, unit: 'bytes' } }],
     ['too many columns', 'a,'.repeat(101), { params: { limit: 100, unit: 'columns' } }],
   ])('refuses %s', async (_description, content, expectedError) => {

@@ -1,4 +1,3 @@
-import { MAX_PARTICIPANTS_PER_EVENT } from '@fairpace/domain';
 import { dropRightWhile } from 'es-toolkit';
 
 import { ApiError } from '../../errors/apiError.ts';
@@ -7,12 +6,9 @@ import {
   MAX_TABLE_COLUMNS,
   MAX_TABLE_ROWS,
   type TableRow,
-} from './startList.schemas.ts';
+} from '../sheets.schemas.ts';
 
-export function createTooLargeError(
-  limit: number,
-  unit: 'participants' | 'columns' | 'bytes',
-): ApiError {
+export function createTooLargeError(limit: number, unit: 'rows' | 'columns' | 'bytes'): ApiError {
   return new ApiError(
     'start_list_too_large',
     `The content of file exceeds the limit of ${limit} ${unit}`,
@@ -20,13 +16,13 @@ export function createTooLargeError(
   );
 }
 
-/** NFKC also converts no-break spaces and full-width digits. */
+/** NFKC also converts no-break spaces and full-width digits. A line break can separate names. */
 function normalizeCell(text: string): string {
   return text
     .trim()
     .slice(0, MAX_CELL_LENGTH)
     .normalize('NFKC')
-    .replace(/[\s\0\u200B]+/g, ' ')
+    .replace(/[\s\0\u200B]+/g, (spaces) => (spaces.includes('\n') ? '\n' : ' '))
     .replace(/[‘’]/g, "'")
     .replace(/\p{Dash}/gu, '-')
     .trim()
@@ -40,6 +36,5 @@ export function appendTableRow(rows: TableRow[], rowNumber: number, rawCells: st
     throw createTooLargeError(MAX_TABLE_COLUMNS, 'columns');
   const cells = filledCells.map(normalizeCell);
   if (cells.some(Boolean)) rows.push({ rowNumber, cells });
-  if (rows.length > MAX_TABLE_ROWS)
-    throw createTooLargeError(MAX_PARTICIPANTS_PER_EVENT, 'participants');
+  if (rows.length > MAX_TABLE_ROWS) throw createTooLargeError(MAX_TABLE_ROWS, 'rows');
 }

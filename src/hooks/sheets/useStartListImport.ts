@@ -9,26 +9,18 @@ import {
   importStartList,
   previewStartList,
   readStartListFile,
-  type ReadStartListFileData,
-  type StartListFile,
+  type SheetFile,
   type StartListPreview,
   type StartListRequest,
 } from '@/api/generated';
-import type { PickedFile } from '@/services/files/types';
 
-import { useEventMutation } from './useEvents';
-import type { Mutation } from './useIdempotentMutation';
+import { useEventMutation } from '../useEvents';
+import type { Mutation } from '../useIdempotentMutation';
+import type { FileSource } from './sheetSource';
 
-export type StartListFileOptions = NonNullable<ReadStartListFileData['query']>;
-
-export interface StartListSource {
-  file: PickedFile;
-  options: StartListFileOptions;
-}
-
-export function useReadStartListFile(eventId: string): Mutation<StartListSource, StartListFile> {
+export function useReadStartListFile(eventId: string): Mutation<FileSource, SheetFile> {
   return useMutation({
-    mutationFn: async ({ file, options }: StartListSource) =>
+    mutationFn: async ({ file, options }: FileSource) =>
       (await readStartListFile({ ...file.requestOptions, path: { eventId }, query: options })).data,
   });
 }

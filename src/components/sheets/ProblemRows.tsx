@@ -1,22 +1,30 @@
+import { uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import type { StartListEntry } from '@/api/generated';
-import { Button, type DataTableColumn, Notice, TwoLineCell } from '@/components/common';
+import {
+  Button,
+  type DataTableColumn,
+  Notice,
+  TwoLineCell,
+  DialogTable,
+} from '@/components/common';
 import { formatCount } from '@/utils';
 
-import DialogTable from '../DialogTable';
+export type ProblemEntry = Pick<StartListEntry, 'rowNumber' | 'name' | 'problems'>;
 
 interface ProblemRowsProps {
-  entries: StartListEntry[];
+  entries: ProblemEntry[];
   onSkip: (rowNumbers: number[]) => void;
 }
 
 export default function ProblemRows({ entries, onSkip }: ProblemRowsProps): ReactElement {
+  const rowNumbers = uniq(entries.map(({ rowNumber }) => rowNumber));
   const skipAllAction = {
     label: 'Skip them all',
-    onPress: () => onSkip(entries.map(({ rowNumber }) => rowNumber)),
+    onPress: () => onSkip(rowNumbers),
   };
-  const columns: DataTableColumn<StartListEntry>[] = [
+  const columns: DataTableColumn<ProblemEntry>[] = [
     { title: 'Row', width: 40, renderCell: ({ rowNumber }) => rowNumber },
     {
       title: 'Problem',
@@ -47,17 +55,12 @@ export default function ProblemRows({ entries, onSkip }: ProblemRowsProps): Reac
     <>
       <Notice
         tone="behind"
-        title={formatCount(entries.length, 'row has a problem', 'rows have a problem')}
-        action={entries.length > 1 ? skipAllAction : undefined}
+        title={formatCount(rowNumbers.length, 'row has a problem', 'rows have a problem')}
+        action={rowNumbers.length > 1 ? skipAllAction : undefined}
       >
         Correct the file and choose it again, change a column above, or skip the row.
       </Notice>
-      <DialogTable
-        label="Rows with problems"
-        columns={columns}
-        items={entries}
-        getKey={({ rowNumber }) => String(rowNumber)}
-      />
+      <DialogTable label="Rows with problems" columns={columns} items={entries} />
     </>
   );
 }

@@ -6,14 +6,14 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
 import { ApiError } from '../../errors/apiError.ts';
-import { countKnownColumns, HEADER_SEARCH_ROW_COUNT } from './detectMapping.ts';
-import { type FileOptions, MAX_TABLE_BYTES, type TableRow } from './startList.schemas.ts';
+import { countKnownColumns, HEADER_SEARCH_ROW_COUNT } from '../mapping/headers.ts';
+import { type FileOptions, MAX_TABLE_BYTES, type TableRow } from '../sheets.schemas.ts';
 import { appendTableRow, createTooLargeError } from './tableRows.ts';
 
 /** Covers a start list with the maximum number of participants. */
 const SAMPLE_LENGTH = 200_000;
 /** The empty string selects papaparse's guess, which title rows and decimal commas mislead. */
-const DELIMITERS = ['', ',', ';', '\t'];
+const DELIMITERS = ['', ',', ';', '|'];
 const MAX_CONTROL_CHARACTER_RATIO = 0.05;
 
 function createBinaryError(): ApiError {
@@ -39,7 +39,9 @@ function prepareText(decodedText: string): string {
 }
 
 function selectDelimiter(sample: string): string | undefined {
-  const results = DELIMITERS.map((delimiter) =>
+  // Copied spreadsheet cells can have no header, and commas in their names.
+  const delimiters = sample.includes('\t') ? ['\t', ...DELIMITERS] : DELIMITERS;
+  const results = delimiters.map((delimiter) =>
     Papa.parse<string[]>(sample, {
       delimiter,
       skipEmptyLines: true,

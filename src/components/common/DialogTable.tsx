@@ -1,14 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DataTable, type DataTableColumn } from '@/components/common';
 import { radii, useAppTheme } from '@/theme';
+
+import DataTable from './DataTable';
+import type { DataTableColumn } from './DataTableRow';
 
 interface DialogTableProps<Item> {
   label: string;
   columns: DataTableColumn<Item>[];
   items: readonly Item[];
-  getKey: (item: Item) => string;
+  /** Defaults to the item's index. */
+  getKey?: (item: Item) => string;
   onRowPress?: (item: Item) => void;
 }
 
@@ -17,6 +20,7 @@ const PAGE_ROW_COUNT = 40;
 /** A dialog scrolls as a whole and cannot virtualise, so its table grows one page at a time. */
 export default function DialogTable<Item>({
   items,
+  getKey = (item) => String(items.indexOf(item)),
   ...tableProps
 }: DialogTableProps<Item>): ReactElement {
   const { colors } = useAppTheme();
@@ -26,6 +30,7 @@ export default function DialogTable<Item>({
     <View style={[styles.frame, { borderColor: colors.outlineVariant }]}>
       <DataTable
         {...tableProps}
+        getKey={getKey}
         items={items.slice(0, rowCount)}
         paging={{
           hasNextPage: items.length > rowCount,

@@ -1,8 +1,8 @@
 import { ApiError } from '../../errors/apiError.ts';
-import { detectMapping } from './detectMapping.ts';
+import { detectMapping } from '../mapping/detectMapping.ts';
 import { readCsv } from './readCsv.ts';
 import { readWorkbook } from './readWorkbook.ts';
-import { type FileOptions, MAX_TABLE_BYTES, type StartListFile } from './startList.schemas.ts';
+import { type FileOptions, MAX_TABLE_BYTES, type SheetFile } from '../sheets.schemas.ts';
 import { createTooLargeError } from './tableRows.ts';
 
 const ZIP_SIGNATURE = '504b0304';
@@ -10,10 +10,7 @@ const ZIP_SIGNATURE = '504b0304';
 const XLS_SIGNATURE = 'd0cf11e0';
 
 /** Reads a CSV or xlsx file into rows of text, and proposes a mapping. Runs in the `WorkerPool`. */
-export async function readStartListFile(
-  content: Buffer,
-  options: FileOptions,
-): Promise<StartListFile> {
+export async function readSheetFile(content: Buffer, options: FileOptions): Promise<SheetFile> {
   const signature = content.toString('hex', 0, 4);
   if (signature === XLS_SIGNATURE) {
     throw new ApiError(

@@ -1,0 +1,1 @@
+ALTER TABLE "event_participants" ADD COLUMN "course_handicap" double precision;
