@@ -9,6 +9,9 @@ const MAX_WARNING_DELTA_MINUTES = 5;
 /** Below one half, which is the ratio when a flight plays one hole and skips the next. */
 export const MIN_PLAYED_PAR_TIME_RATIO = 0.4;
 
+/** The longest time after a suspension that a flight's clock waits for it to walk back. */
+export const MAX_RETURN_MS = 20 * MS_PER_MINUTE;
+
 /** The minutes from `from` to `to` in which play was not suspended. Negative when `to < from`. */
 export function calculateActiveMinutes(
   from: Timestamp,
@@ -37,14 +40,30 @@ export function getFlightClockTime(
   return lastLog.leftAt ?? Math.max(lastLog.enteredAt, lastFix?.at ?? lastLog.enteredAt);
 }
 
-/** The time on one hole, without suspensions and the halfway break. */
+/** Each suspension, extended until the flight was back on the hole. The results do not overlap. */
+function listClockPauses(
+  { absences }: HoleLog,
+  suspensions: readonly Suspension[],
+): readonly Suspension[] {
+  if (!absences) return suspensions;
+  return suspensions.map((suspension, index) => {
+    const { startedAt, endedAt } = suspension;
+    const absence = absences.findLast((candidate) => candidate.startedAt <= startedAt);
+    if (endedAt === null || !absence) return suspension;
+    const latestEnd = Math.min(endedAt + MAX_RETURN_MS, suspensions[index + 1]?.startedAt ?? Infinity);
+    return { startedAt, endedAt: clamp(absence.endedAt ?? Infinity, endedAt, latestEnd) };
+  });
+}
+
+/** The time on one hole, without suspensions, the walk back after them and the halfway break. */
 export function calculateHoleMinutes(
   holeLog: HoleLog,
   suspensions: readonly Suspension[],
   now: Timestamp,
 ): number {
   const end = holeLog.leftAt ?? now;
-  return Math.max(0, calculateActiveMinutes(getHoleClockStart(holeLog), end, suspensions));
+  const pauses = listClockPauses(holeLog, suspensions);
+  return Math.max(0, calculateActiveMinutes(getHoleClockStart(holeLog), end, pauses));
 }
 
 /** True for a hole that a manual change passed in too little time for it to have been played. */
@@ -68,6 +87,8 @@ export function calculateDeltaMinutes(
   now: Timestamp,
 ): number {
   return sumBy(holeLogs, (holeLog, index) => {
+    // The flight may be going home. If it plays on, its time at the turn counts from then.
+    if (holeLog.isAtTurn) return 0;
     const overParMinutes = calculateHoleMinutes(holeLog, suspensions, now) - holeLog.parTimeMin;
     return isCompleted(holeLog, holeLogs[index + 1]) ? overParMinutes : Math.max(0, overParMinutes);
   });

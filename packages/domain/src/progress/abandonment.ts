@@ -2,7 +2,7 @@ import { calculateActiveMinutes } from '../pace/delta.ts';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, type Timestamp } from '../time.ts';
 import { updateDetector } from './detectorState.ts';
 import { getGreenExitTime } from './greenExitRule.ts';
-import { finishFlight, reopenHoleLog } from './holeChanges.ts';
+import { finishFlight, markCurrentHoleEstimated, reopenHoleLog } from './holeChanges.ts';
 import { findHole, getCurrentIndex } from './plannedHoles.ts';
 import { isPlaySuspended } from './suspensions.ts';
 import type { FlightContext, FlightProgress } from './types.ts';
@@ -33,11 +33,24 @@ export function getLastActivityTime({ detector, holeLogs }: FlightProgress): Tim
   );
 }
 
+export function hasPosition(
+  { lastFix }: FlightProgress,
+  at: Timestamp,
+  { suspensions }: FlightContext,
+): boolean {
+  return (
+    lastFix !== null && calculateActiveMinutes(lastFix.at, at, suspensions) < NO_FIX_TIMEOUT_MINUTES
+  );
+}
+
 export function hasTimedOut(
   progress: FlightProgress,
   at: Timestamp,
-  { plan, suspensions }: FlightContext,
+  context: FlightContext,
 ): boolean {
+  const { plan, suspensions, isWithoutPhone } = context;
+  if (isWithoutPhone && progress.placement !== 'gps') return !canResume(at, context);
+
   const hasElapsed = (minutes: number, from: Timestamp, to: Timestamp): boolean =>
     calculateActiveMinutes(from, to, suspensions) >= minutes;
   const lastActivityAt = getLastActivityTime(progress);
@@ -49,10 +62,15 @@ export function hasTimedOut(
   }
 
   // A flight that scores or changes holes after its fixes timed out plays on without a position.
-  const lastFixAt = progress.lastFix?.at;
-  return lastFixAt === undefined || hasElapsed(NO_FIX_TIMEOUT_MINUTES, lastFixAt, lastActivityAt)
+  // At the turn, the clubhouse blocks GPS.
+  return !hasPosition(progress, lastActivityAt, context) || progress.holeLogs.at(-1)?.isAtTurn
     ? hasElapsed(NO_POSITION_TIMEOUT_MINUTES, lastActivityAt, at)
-    : hasElapsed(NO_FIX_TIMEOUT_MINUTES, lastFixAt, at);
+    : !hasPosition(progress, at, context);
+}
+
+/** When the flight left the current green or, without a position, scored its last hole. */
+export function getHoleEndTime(progress: FlightProgress): Timestamp | null {
+  return getGreenExitTime(progress) ?? progress.detector.holedOutAt;
 }
 
 /** Fixes often end at the last green, because the clubhouse blocks GPS. That is a finish. */
@@ -65,10 +83,10 @@ export function applyTimeout(
   if (!isActive || isPlaySuspended(at, context.suspensions) || !hasTimedOut(progress, at, context))
     return progress;
 
-  const greenExitAt = getGreenExitTime(progress);
-  if (greenExitAt === null || findHole(progress, context, 1))
+  const holeEndedAt = getHoleEndTime(progress);
+  if (holeEndedAt === null || findHole(progress, context, 1))
     return { ...progress, status: 'abandoned' };
-  return updateDetector(finishFlight(progress, { at: greenExitAt, isEstimated: true }), {
+  return updateDetector(finishFlight(progress, { at: holeEndedAt, isEstimated: true }), {
     isFinishProvisional: true,
   });
 }
@@ -93,4 +111,15 @@ export function undoTimeout(
   return updateDetector(reopenHoleLog(progress, getCurrentIndex(progress)), {
     isFinishProvisional: false,
   });
+}
+
+/** For an input that continues the current hole: time in which it was abandoned is not play. */
+export function estimateAbandonedHole(
+  progress: FlightProgress,
+  at: Timestamp,
+  context: FlightContext,
+): FlightProgress {
+  return progress.status === 'playing' && hasTimedOut(progress, at, context)
+    ? markCurrentHoleEstimated(progress)
+    : progress;
 }

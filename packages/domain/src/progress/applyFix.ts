@@ -1,15 +1,19 @@
-import { undoTimeout } from './abandonment.ts';
+import { estimateAbandonedHole, undoTimeout } from './abandonment.ts';
 import { detectClockStart, verifyEarlyStart, verifyTeeStart } from './clockStart.ts';
 import { updateDetector } from './detectorState.ts';
 import { isFixDue, isFixReportable } from './fixFilter.ts';
-import { applyGreenExitRule, trackGreenVisit } from './greenExitRule.ts';
+import { applyGreenExitRule, extendGreenVisit, trackGreenVisit } from './greenExitRule.ts';
+import { calculateLineDistanceMeters, isOnAnyTee, OFF_HOLE_METERS } from './holeAreas.ts';
 import { releaseBlockedHole } from './manualRule.ts';
+import { findHole } from './plannedHoles.ts';
+import { trackGreenApproach } from './puttingRule.ts';
 import { applyRecoveryRule } from './recoveryRule.ts';
 import { applyRevertRule } from './revertRule.ts';
-import { resolveScoreStart } from './scoreStart.ts';
+import { detectReturn, detectShelter } from './shelterRule.ts';
 import { discardInterruptedEvidence, isPlaySuspended } from './suspensions.ts';
 import { detectTeeArrival, endHalfwayBreak } from './teeArrival.ts';
 import { applyTeeRule } from './teeRule.ts';
+import { detectTeeShot } from './turnRule.ts';
 import type { Fix, FlightContext, FlightProgress } from './types.ts';
 
 /** A green exit is dated before the fix that reveals it, so that rule precedes the tee rule. */
@@ -18,6 +22,8 @@ const DETECTION_STEPS = [
   detectClockStart,
   releaseBlockedHole,
   applyRevertRule,
+  trackGreenApproach,
+  extendGreenVisit,
   applyGreenExitRule,
   detectTeeArrival,
   applyTeeRule,
@@ -25,6 +31,7 @@ const DETECTION_STEPS = [
   applyRecoveryRule,
   trackGreenVisit,
   endHalfwayBreak,
+  detectTeeShot,
 ];
 
 function isStaleFix({ detector }: FlightProgress, fix: Fix): boolean {
@@ -32,12 +39,27 @@ function isStaleFix({ detector }: FlightProgress, fix: Fix): boolean {
 }
 
 function isDetectionPaused(
-  { holeLogs }: FlightProgress,
+  { holeLogs, detector }: FlightProgress,
   fix: Fix,
   { plan, suspensions }: FlightContext,
 ): boolean {
   const detectionStartsAt = holeLogs[0]?.enteredAt ?? (plan.isShotgunStart ? plan.teeTime : fix.at);
-  return fix.at < detectionStartsAt || isPlaySuspended(fix.at, suspensions);
+  return (
+    fix.at < detectionStartsAt || isPlaySuspended(fix.at, suspensions) || detector.shelter !== null
+  );
+}
+
+function detectPlacement(
+  progress: FlightProgress,
+  fix: Fix,
+  context: FlightContext,
+): FlightProgress {
+  const hole = progress.placement === 'gps' ? undefined : findHole(progress, context);
+  const isOnHole =
+    hole !== undefined &&
+    (calculateLineDistanceMeters(fix, hole) <= OFF_HOLE_METERS ||
+      isOnAnyTee(fix, hole, context.plan));
+  return isOnHole ? { ...progress, placement: 'gps' } : progress;
 }
 
 export function applyFix(
@@ -47,13 +69,15 @@ export function applyFix(
 ): FlightProgress {
   if (isStaleFix(progress, fix) || !isFixReportable(progress, fix, context)) return progress;
 
-  let result = resolveScoreStart(undoTimeout(progress, fix.at, context), fix.at);
+  let result = estimateAbandonedHole(undoTimeout(progress, fix.at, context), fix.at, context);
+  result = detectReturn(detectShelter(result, fix, context), fix, context);
   result = discardInterruptedEvidence(result, fix, context);
   if (!isDetectionPaused(result, fix, context)) {
     for (const applyStep of DETECTION_STEPS) {
       if (result.status !== 'finished') result = applyStep(result, fix, context);
     }
   }
+  result = detectPlacement(result, fix, context);
   const { lat, lng, at } = fix;
   return updateDetector({ ...result, lastFix: { lat, lng, at } }, { lastFixAt: at });
 }

@@ -1,37 +1,32 @@
 import { applyTimeout } from './abandonment.ts';
 import { applyFix } from './applyFix.ts';
-import { applyCommand, correctStartTime } from './commands.ts';
-import { applyScoreStart, recordScore } from './scoreStart.ts';
+import { applyCommand } from './commands.ts';
+import { applyScore } from './scoreRule.ts';
 import type { FlightContext, FlightInput, FlightProgress } from './types.ts';
 
-function dispatchInput(
-  progress: FlightProgress,
-  input: FlightInput,
-  context: FlightContext,
-): FlightProgress {
-  switch (input.type) {
-    case 'fix':
-      return applyFix(progress, input, context);
-    case 'score':
-      return recordScore(progress, input.at, context);
-    case 'correct_start_time':
-      return correctStartTime(progress, input.startedAt, context);
-    case 'clear_position':
-      return { ...progress, lastFix: null };
-    case 'check_timeout':
-      return applyTimeout(progress, input.at, context);
-    default:
-      return applyCommand(progress, input, context);
-  }
-}
-
-/** The reducer that phone and server both run. A repeated or outdated input changes nothing. */
+/**
+ * The reducer that phone and server both run, on inputs in recorded order. A repeated or outdated
+ * input changes nothing.
+ */
 export function applyFlightInput(
   progress: FlightProgress,
   input: FlightInput,
   context: FlightContext,
 ): FlightProgress {
-  return applyScoreStart(dispatchInput(progress, input, context), context);
+  // The result must not depend on whether a scheduled `check_timeout` preceded the input.
+  const current = applyTimeout(progress, input.at, context);
+  switch (input.type) {
+    case 'fix':
+      return applyFix(current, input, context);
+    case 'score':
+      return applyScore(current, input, context);
+    case 'clear_position':
+      return { ...current, lastFix: null };
+    case 'check_timeout':
+      return current;
+    default:
+      return applyCommand(current, input, context);
+  }
 }
 
 export function applyFlightInputs(

@@ -6,16 +6,22 @@ const SIGNAL_GAP_MS = 3 * MS_PER_MINUTE;
 
 export const INITIAL_HOLE_STATE: HoleDetectorState = {
   isTeePending: false,
+  isTeeShotPending: false,
+  greenApproach: null,
   greenVisit: null,
   revert: null,
   recovery: null,
   recoveredFromIndex: null,
   blockedIndex: null,
+  rewind: null,
+  shelter: null,
+  holedOutAt: null,
 };
 
 export function createFlightProgress(): FlightProgress {
   return {
     status: 'waiting',
+    placement: 'none',
     holeLogs: [],
     finishedAt: null,
     lastFix: null,
@@ -24,7 +30,6 @@ export function createFlightProgress(): FlightProgress {
       lastFixAt: null,
       lastCommand: null,
       lastActionAt: null,
-      firstScoreAt: null,
       teeVisitAt: null,
       provisionalStart: null,
       estimatedEntryIndexes: [],

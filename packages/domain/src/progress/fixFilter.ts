@@ -4,7 +4,6 @@ import { MS_PER_SECOND, type Timestamp } from '../time.ts';
 import { undoTimeout } from './abandonment.ts';
 import { calculateLineDistanceMeters, calculateTeeDistanceMeters } from './holeAreas.ts';
 import { listPlannedHoles } from './plannedHoles.ts';
-import { resolveScoreStart } from './scoreStart.ts';
 import type { Fix, FlightContext, FlightProgress } from './types.ts';
 
 export const FIX_INTERVAL_MS = 15 * MS_PER_SECOND;
@@ -58,10 +57,7 @@ export function isFixReportable(
   context: FlightContext,
 ): boolean {
   if (!isAccuracyAcceptable(fix.accuracyMeters)) return false;
-  const { status, holeLogs, finishedAt } = resolveScoreStart(
-    undoTimeout(progress, fix.at, context),
-    fix.at,
-  );
+  const { status, holeLogs, finishedAt } = undoTimeout(progress, fix.at, context);
   if (status === 'abandoned' || fix.at > (finishedAt ?? fix.at)) return false;
 
   const hasStarted = holeLogs[0] !== undefined && holeLogs[0].enteredAt <= fix.at;

@@ -5,14 +5,15 @@ import {
   isNearerToGreen,
   isNearGreen,
   isOnGreen,
+  NEAR_GREEN_METERS,
 } from './holeAreas.ts';
 import { finishFlight } from './holeChanges.ts';
 import { findHole, getCurrentIndex } from './plannedHoles.ts';
+import { getPuttingEndTime } from './puttingRule.ts';
 import { advanceAutomatically } from './revertRule.ts';
 import { isTransferringToTee } from './teeArrival.ts';
 import type { Fix, FlightContext, FlightProgress } from './types.ts';
 
-const NEAR_GREEN_METERS = 20;
 const GREEN_EXIT_DELAY_MS = 60 * MS_PER_SECOND;
 
 // A finish stops tracking, so no later fix can revert it. A flight that was only near its last
@@ -43,6 +44,21 @@ export function trackGreenVisit(
 
   const wasOnGreen = greenVisit?.wasOnGreen === true || isOnGreen(fix, hole);
   return updateDetector(progress, { greenVisit: { lastFixAt: fix.at, wasOnGreen } });
+}
+
+/** While the flight can be putting without its phone, it has not left the green. */
+export function extendGreenVisit(
+  progress: FlightProgress,
+  fix: Fix,
+  context: FlightContext,
+): FlightProgress {
+  const { greenVisit } = progress.detector;
+  const puttingEndsAt = greenVisit && getPuttingEndTime(progress, fix, context);
+  if (!greenVisit || puttingEndsAt === null) return progress;
+  const at = Math.min(fix.at, puttingEndsAt - GREEN_EXIT_DELAY_MS);
+  return updateDetector(progress, {
+    greenVisit: { ...greenVisit, lastFixAt: Math.max(greenVisit.lastFixAt, at) },
+  });
 }
 
 /** Leaving a green starts the next hole, or finishes the flight after its last hole. */

@@ -10,6 +10,7 @@ import type { FlightPlan } from './types.ts';
 
 export const TEE_RADIUS_METERS = 25;
 export const ON_GREEN_METERS = 5;
+export const NEAR_GREEN_METERS = 20;
 /** Within this distance of its centre line, a flight is on a hole. */
 export const ON_HOLE_METERS = 35;
 /** Beyond this distance from its centre line, a flight is not on a hole. */

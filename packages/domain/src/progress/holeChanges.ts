@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { omit, sumBy, union } from 'es-toolkit';
 
 import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
 import { INITIAL_HOLE_STATE, updateDetector } from './detectorState.ts';
@@ -10,6 +10,9 @@ import type {
   HoleLog,
   HoleLogSource,
 } from './types.ts';
+
+/** A hole that took less of its par time was not played, or one of its two times is wrong. */
+const MIN_MEASURED_PAR_TIME_RATIO = 0.25;
 
 interface HoleExit {
   at: Timestamp;
@@ -32,13 +35,46 @@ export function updateHoleLog(
   return { ...progress, holeLogs };
 }
 
+export function isImplausiblyShort({ enteredAt, leftAt, parTimeMin }: HoleLog): boolean {
+  const minutes = ((leftAt ?? Infinity) - enteredAt) / MS_PER_MINUTE;
+  return minutes < parTimeMin * MIN_MEASURED_PAR_TIME_RATIO;
+}
+
+export function replaceCurrentHoleLog(progress: FlightProgress, holeLog: HoleLog): FlightProgress {
+  return { ...progress, holeLogs: [...progress.holeLogs.slice(0, -1), holeLog] };
+}
+
+/** The current hole stays estimated, also when it is reopened. */
+export function markCurrentHoleEstimated(progress: FlightProgress): FlightProgress {
+  const holeIndex = getCurrentIndex(progress);
+  if (holeIndex < 0) return progress;
+  return updateDetector(updateHoleLog(progress, holeIndex, { isEstimated: true }), {
+    estimatedEntryIndexes: union(progress.detector.estimatedEntryIndexes, [holeIndex]),
+  });
+}
+
+/** Ends the current hole's open absence, if it has one. */
+export function endAbsence(progress: FlightProgress, at: Timestamp): FlightProgress {
+  const absences = progress.holeLogs.at(-1)?.absences?.map(({ startedAt, endedAt }) => ({
+    startedAt,
+    endedAt: endedAt ?? Math.max(startedAt, at),
+  }));
+  if (!absences) return progress;
+  return updateDetector(updateHoleLog(progress, getCurrentIndex(progress), { absences }), {
+    shelter: null,
+  });
+}
+
 function closeCurrentHole(progress: FlightProgress, exit: HoleExit): FlightProgress {
-  const holeLog = progress.holeLogs.at(-1);
+  const returned = endAbsence(progress, exit.at);
+  const holeLog = returned.holeLogs.at(-1);
   if (!holeLog) return progress;
   const leftAt = Math.max(exit.at, holeLog.enteredAt);
-  return updateHoleLog(progress, getCurrentIndex(progress), {
+  return replaceCurrentHoleLog(returned, {
+    ...omit(holeLog, ['isAtTurn']),
     leftAt,
-    isEstimated: holeLog.isEstimated || exit.isEstimated,
+    isEstimated:
+      holeLog.isEstimated || exit.isEstimated || isImplausiblyShort({ ...holeLog, leftAt }),
     breakEndsAt: holeLog.breakEndsAt === null ? null : Math.min(holeLog.breakEndsAt, leftAt),
   });
 }
@@ -90,8 +126,8 @@ export function startClock(
 
 export function undoClockStart(progress: FlightProgress): FlightProgress {
   return updateDetector(
-    { ...progress, status: 'waiting', holeLogs: [] },
-    { provisionalStart: null },
+    { ...progress, status: 'waiting', placement: 'none', holeLogs: [] },
+    { ...INITIAL_HOLE_STATE, provisionalStart: null },
   );
 }
 

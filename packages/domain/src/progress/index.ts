@@ -5,8 +5,12 @@ export {
 } from './abandonment.ts';
 export * from './applyFlightInput.ts';
 export { createFlightProgress } from './detectorState.ts';
+export { FAILOVER_TIMEOUT_MS, isRedundantFix } from './deviceSelection.ts';
 export * from './fixFilter.ts';
+export * from './flightRecord.ts';
 export * from './missedStart.ts';
+export * from './startHole.ts';
+export * from './startRules.ts';
 export { isPlaySuspended } from './suspensions.ts';
 export * from './trackingStop.ts';
 export * from './types.ts';

@@ -1,5 +1,8 @@
+import { sumBy } from 'es-toolkit';
+
+import { MIN_PLAYED_PAR_TIME_RATIO } from '../pace/delta.ts';
 import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
-import { updateDetector } from './detectorState.ts';
+import { INITIAL_HOLE_STATE, updateDetector } from './detectorState.ts';
 import {
   calculateLineDistanceMeters,
   isOnGreen,
@@ -39,9 +42,31 @@ function moveToHole(
   const currentIndex = getCurrentIndex(started);
   if (holeIndex > currentIndex)
     return advanceToHole(started, holeIndex, { at, source: 'manual', isEstimated: false }, context);
-  if (holeIndex < currentIndex)
-    return updateDetector(returnToHole(started, holeIndex), { blockedIndex: currentIndex });
-  return updateDetector(started, { revert: null, recoveredFromIndex: null });
+  if (holeIndex === currentIndex)
+    return updateDetector(started, { revert: null, recoveredFromIndex: null });
+
+  const { holeLogs, detector } = started;
+  return updateDetector(returnToHole(started, holeIndex), {
+    blockedIndex: currentIndex,
+    rewind: detector.rewind ?? { at, holeLogs, estimatedEntryIndexes: detector.estimatedEntryIndexes },
+  });
+}
+
+/** A move forward that leaves no time to play the holes again shows that the move back was wrong. */
+function restoreRewoundHoles(
+  progress: FlightProgress,
+  holeIndex: number,
+  at: Timestamp,
+): FlightProgress {
+  const { rewind } = progress.detector;
+  const currentIndex = getCurrentIndex(progress);
+  if (!rewind || holeIndex <= currentIndex) return progress;
+
+  const { holeLogs, estimatedEntryIndexes } = rewind;
+  const parMinutes = sumBy(holeLogs.slice(currentIndex + 1, holeIndex), (log) => log.parTimeMin);
+  const playingMs = parMinutes * MIN_PLAYED_PAR_TIME_RATIO * MS_PER_MINUTE;
+  if (at - rewind.at >= Math.max(playingMs, REPLACEMENT_WINDOW_MS)) return progress;
+  return updateDetector({ ...progress, holeLogs }, { ...INITIAL_HOLE_STATE, estimatedEntryIndexes });
 }
 
 /** The index of the hole that a manual change left just before `at`, or null without one. */
@@ -67,6 +92,9 @@ export function setHole(
   at: Timestamp,
   context: FlightContext,
 ): FlightProgress {
+  const restored = restoreRewoundHoles(progress, holeIndex, at);
+  if (restored !== progress) return moveToHole(restored, holeIndex, at, context);
+
   const currentIndex = getCurrentIndex(progress);
   const originIndex = findRecentOriginIndex(progress, at);
   if (originIndex === null || holeIndex <= originIndex || holeIndex === currentIndex)
@@ -76,20 +104,18 @@ export function setHole(
   return holeIndex < currentIndex ? updateDetector(result, { blockedIndex: currentIndex }) : result;
 }
 
-/** Moves the flight past `holeIndex`, unless it is there already, and marks the hole as skipped. */
+/** Moves the flight past `holeIndex` and marks it as skipped, unless the flight has left it. */
 export function skipHole(
   progress: FlightProgress,
   holeIndex: number,
   at: Timestamp,
   context: FlightContext,
 ): FlightProgress {
-  let result = progress;
-  if (holeIndex >= getCurrentIndex(progress)) {
-    result = moveToHole(progress, holeIndex, at, context);
-    result = findHole(result, context, 1)
-      ? moveToHole(result, holeIndex + 1, at, context)
-      : finishFlight(result, { at, isEstimated: false });
-  }
+  if (holeIndex < getCurrentIndex(progress)) return progress;
+  const onHole = moveToHole(progress, holeIndex, at, context);
+  const result = findHole(onHole, context, 1)
+    ? moveToHole(onHole, holeIndex + 1, at, context)
+    : finishFlight(onHole, { at, isEstimated: false });
   return updateHoleLog(result, holeIndex, { source: 'skipped' });
 }
 

@@ -28,6 +28,7 @@ export function advanceAutomatically(
     calculateGreenDistanceMeters(fix, hole) <= REVERT_RANGE_METERS;
   return updateDetector(advanceToHole(progress, holeIndex, entry, context), {
     revert: { holeIndex: getCurrentIndex(progress), greenFixCount: 0, isRangeLimited },
+    isTeeShotPending: true,
   });
 }
 

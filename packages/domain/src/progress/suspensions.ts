@@ -33,6 +33,6 @@ export function discardInterruptedEvidence(
   { suspensions }: FlightContext,
 ): FlightProgress {
   return overlapsSuspension(progress.detector.lastFixAt ?? fix.at, fix.at, suspensions)
-    ? updateDetector(progress, { greenVisit: null, recovery: null })
+    ? updateDetector(progress, { greenApproach: null, greenVisit: null, recovery: null })
     : progress;
 }

@@ -24,7 +24,7 @@ export function detectTeeArrival(
   const hole = findHole(progress, context);
   if (!hole || !progress.detector.isTeePending || !isOnAnyTee(fix, hole, context.plan))
     return progress;
-  return updateDetector(progress, { isTeePending: false, greenVisit: null });
+  return updateDetector(progress, { isTeePending: false, greenApproach: null, greenVisit: null });
 }
 
 export function endHalfwayBreak(

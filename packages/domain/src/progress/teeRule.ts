@@ -3,6 +3,7 @@ import type { LatLng } from '../geometry/index.ts';
 import { followsSignalGap } from './detectorState.ts';
 import { calculateTeeDistanceMeters, isOnGreen, TEE_RADIUS_METERS } from './holeAreas.ts';
 import { findHole, getCurrentIndex } from './plannedHoles.ts';
+import { getPuttingEndTime } from './puttingRule.ts';
 import { advanceAutomatically } from './revertRule.ts';
 import { isTransferringToTee } from './teeArrival.ts';
 import type { Fix, FlightContext, FlightPlan, FlightProgress } from './types.ts';
@@ -26,6 +27,7 @@ export function applyTeeRule(
   const nextHole = findHole(progress, context, 1);
   if (!hole || !nextHole || isTransferringToTee(progress, fix.at)) return progress;
   if (!isOnNextTee(fix, hole, nextHole, context.plan)) return progress;
+  if (getPuttingEndTime(progress, fix, context) !== null) return progress;
 
   const holeIndex = getCurrentIndex(progress) + 1;
   const isEstimated = followsSignalGap(progress, fix.at);

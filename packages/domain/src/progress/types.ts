@@ -8,6 +8,10 @@ export type FlightStatus = (typeof FLIGHT_STATUSES)[number];
 export const HOLE_LOG_SOURCES = ['gps', 'manual', 'recovered', 'skipped'] as const;
 export type HoleLogSource = (typeof HOLE_LOG_SOURCES)[number];
 
+/** What showed that the flight is on the course. With `none`, it affects no other flight. */
+export const FLIGHT_PLACEMENTS = ['none', 'staff', 'gps'] as const;
+export type FlightPlacement = (typeof FLIGHT_PLACEMENTS)[number];
+
 export interface TimedPosition extends LatLng {
   /** The recorded time, on the server's clock. */
   at: Timestamp;
@@ -52,19 +56,31 @@ export interface HoleLog {
    * no delta or statistic. While the break lasts, it is the latest time that the break can end.
    */
   breakEndsAt: Timestamp | null;
+  /** From the start of each suspension until the flight was back where it had stopped. */
+  absences?: Suspension[];
+  /** Set while a flight that has played nine holes is neither on this hole's tee nor down it. */
+  isAtTurn?: boolean;
 }
 
 /** What a golfer or a member of staff did, at the time `at` that they did it. */
-export type FlightCommand =
-  | { type: 'tee_off' | 'finish' | 'resume'; at: Timestamp }
-  | { type: 'set_hole' | 'skip_hole'; at: Timestamp; holeNumber: number };
+export type FlightCommand = { at: Timestamp; isFromStaff?: boolean } & (
+  | { type: 'tee_off' | 'finish' | 'resume' | 'return_to_waiting' }
+  | { type: 'set_hole' | 'skip_hole'; holeNumber: number }
+  | { type: 'correct_start_time'; startedAt: Timestamp }
+);
+
+export interface ScoreInput {
+  type: 'score';
+  at: Timestamp;
+  /** Set when the edit gave a player's strokes, which shows that the hole is over. */
+  holeNumber?: number;
+}
 
 export type FlightInput =
   | ({ type: 'fix' } & Fix)
   | FlightCommand
-  | { type: 'score'; at: Timestamp }
-  | { type: 'correct_start_time'; startedAt: Timestamp }
-  | { type: 'clear_position' }
+  | ScoreInput
+  | { type: 'clear_position'; at: Timestamp }
   | { type: 'check_timeout'; at: Timestamp };
 
 export interface FlightContext {
@@ -75,14 +91,20 @@ export interface FlightContext {
   suspensions: readonly Suspension[];
   /** The course's offset at the tee time. */
   utcOffsetMinutes: number;
+  /** True when no player uses the app, so that no input is expected. */
+  isWithoutPhone?: boolean;
 }
 
-export const PROVISIONAL_STARTS = ['tee', 'early', 'score'] as const;
+export const PROVISIONAL_STARTS = ['tee', 'early'] as const;
 
 /** Reset on every hole change. An index is a hole's index in the playing order. */
 export interface HoleDetectorState {
   /** True from a green exit until the flight reaches the tee of the hole that it entered. */
   isTeePending: boolean;
+  /** True from a hole change that nobody asked for until the flight is seen playing the hole. */
+  isTeeShotPending: boolean;
+  /** Set once the phone has come to the area beside the current green. */
+  greenApproach: { arrivedAt: Timestamp; greenFixCount: number } | null;
   /** Set once the flight has been near the current green. */
   greenVisit: { lastFixAt: Timestamp; wasOnGreen: boolean } | null;
   /** Set while the last automatic change can be undone. */
@@ -98,16 +120,20 @@ export interface HoleDetectorState {
   recoveredFromIndex: number | null;
   /** The hole from which the flight was moved back manually. */
   blockedIndex: number | null;
+  /** What a manual move back replaced. */
+  rewind: { at: Timestamp; holeLogs: HoleLog[]; estimatedEntryIndexes: number[] } | null;
+  /** Set from a suspension until the flight is back. Distances run along the hole's centre line. */
+  shelter: { stopProgressMeters: number; minProgressMeters: number | null } | null;
+  /** When a flight without a position first scored its last hole. */
+  holedOutAt: Timestamp | null;
 }
 
 /** Private to the reducer. It holds no coordinates, so erasing `lastFix` erases the position. */
 export interface DetectorState extends HoleDetectorState {
   lastFixAt: Timestamp | null;
-  lastCommand: FlightCommand | null;
+  lastCommand: { type: string; at: Timestamp; holeNumber?: number } | null;
   /** The time of the latest score or command. */
   lastActionAt: Timestamp | null;
-  /** The time of the earliest score at or after the tee time. */
-  firstScoreAt: Timestamp | null;
   /** The time of the last fix on the starting tee while the flight was waiting. */
   teeVisitAt: Timestamp | null;
   /** The cause of a clock start that a later input can still undo. */
@@ -120,6 +146,7 @@ export interface DetectorState extends HoleDetectorState {
 
 export interface FlightProgress {
   status: FlightStatus;
+  placement: FlightPlacement;
   /** One log for each hole of the playing order up to the current one, which is the last. */
   holeLogs: HoleLog[];
   finishedAt: Timestamp | null;
