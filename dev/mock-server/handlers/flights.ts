@@ -49,6 +49,8 @@ export function createMockFlight(overrides: Partial<Api.Flight> = {}): Api.Fligh
       },
     ],
     progress: createFlightProgress(),
+    lastCommand: null,
+    removalReason: null,
     pace: {
       deltaMin: 0,
       paceStatus: 'ok',

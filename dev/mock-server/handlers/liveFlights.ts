@@ -105,6 +105,6 @@ export const liveFlightHandlers = [
   createHandler<Api.CorrectStartTimeData, Api.CorrectStartTimeResponse>(
     'put',
     '/flights/{flightId}/start-time',
-    ({ body }) => applyMockInputs([{ type: 'correct_start_time', ...body }]),
+    ({ body }) => applyMockInputs([{ type: 'correct_start_time', at: Date.now(), ...body }]),
   ),
 ];

@@ -13,6 +13,8 @@ export const MAX_FIX_AGE_MS = 24 * MS_PER_HOUR;
 /** How far before or after now a new flight's tee time can be. */
 export const MAX_TEE_TIME_OFFSET_HOURS = 24;
 
+/** The flights that one account can create with tee times on one date. */
+export const MAX_FLIGHTS_PER_DAY = 10;
 export const MAX_PLAYERS_PER_FLIGHT = 5;
 export const MAX_PARTICIPANTS_PER_EVENT = 1000;
 export const MAX_POLYGON_VERTICES = 2000;

@@ -50,6 +50,13 @@ export const PLAY_STEPS = [
   createStep('correctStartTime', 'marshal', ({ values }) => ({
     body: { startedAt: Number(values.startTime) },
   })),
+  createStep('sendFlightCommand', 'player', () => ({ body: { type: 'finish' } }), {
+    commandId: 'lastCommand.id',
+  }),
+  createStep('undoFlightCommand', 'player'),
+  createStep('changeFlightPlan', 'marshal', () => ({ body: { startHole: 1 } })),
+  createStep('removeFlight', 'marshal'),
+  createStep('restoreFlight', 'marshal'),
   createStep('sendFlightCommand', 'player', () => ({
     body: { type: 'set_hole', holeNumber: 2, at: Date.now() },
   })),

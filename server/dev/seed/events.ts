@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { type FlightInput, MS_PER_DAY, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
+import { type FlightCommand, MS_PER_DAY, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import type { INestApplicationContext } from '@nestjs/common';
 import { range, uniqBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
@@ -53,10 +53,10 @@ function planFlights(course: PublishedCourse, firstTeeTime: Timestamp): ScoredFl
   }));
 }
 
-function listRoundInputs({ teeTime, scoredHoles }: ScoredFlight): FlightInput[] {
+function listRoundInputs({ teeTime, scoredHoles }: ScoredFlight): FlightCommand[] {
   return [
     { type: 'tee_off', at: teeTime },
-    ...scoredHoles.map(({ hole, leftAt: at }): FlightInput =>
+    ...scoredHoles.map(({ hole, leftAt: at }): FlightCommand =>
       hole.number < scoredHoles.length
         ? { type: 'set_hole', holeNumber: hole.number + 1, at }
         : { type: 'finish', at },

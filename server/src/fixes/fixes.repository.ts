@@ -1,12 +1,12 @@
-import type { Timestamp } from '@fairpace/domain';
+import { INITIAL_TRACKING_STATE, type Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import DataLoader from 'dataloader';
-import { and, eq, isNotNull, lt } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lt, or } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 
 import { BATCH_OPTIONS } from '../database/batchOptions.ts';
 import { Database } from '../database/database.ts';
-import { courses, fixes, flights } from '../database/schema/index.ts';
+import { courses, fixes, flightBaselines, flights } from '../database/schema/index.ts';
 import {
   FLIGHT_STATE_FIELDS,
   IS_REQUESTED_FLIGHT,
@@ -58,11 +58,30 @@ export class FixesRepository {
     return this.flightWriter.load(write);
   }
 
+  /** Changes no hole log: each flight's next recalculation starts from its present progress. */
   async deletePositionsBefore(cutoff: Timestamp): Promise<void> {
-    await this.database.client
+    const { client } = this.database;
+    const isExpiredFix = lt(fixes.recordedAt, cutoff);
+    const hasExpiredPosition = or(
+      and(isNotNull(flights.lastFix), lt(flights.teeTime, cutoff)),
+      inArray(flights.id, client.select({ id: fixes.flightId }).from(fixes).where(isExpiredFix)),
+    );
+    const updatedFlights = client
       .update(flights)
-      .set({ lastFix: null, lastFixUserId: null, ...NEXT_VERSION })
-      .where(and(isNotNull(flights.lastFix), lt(flights.teeTime, cutoff)));
-    await this.database.client.delete(fixes).where(lt(fixes.recordedAt, cutoff));
+      .set({
+        lastFix: null,
+        lastFixUserId: null,
+        tracking: INITIAL_TRACKING_STATE,
+        isBaselinePending: true,
+        ...NEXT_VERSION,
+      })
+      .where(hasExpiredPosition)
+      .returning({ id: flights.id });
+    const updated = client.$with('updated').as(updatedFlights);
+    await client
+      .with(updated)
+      .delete(flightBaselines)
+      .where(inArray(flightBaselines.flightId, client.select().from(updated)));
+    await client.delete(fixes).where(isExpiredFix);
   }
 }

@@ -1,7 +1,6 @@
 import { MS_PER_DAY } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { sortBy } from 'es-toolkit';
 
 import type { Session } from '../access/sessions.repository.ts';
 import { FlightProgressService } from '../flights/flightProgress.service.ts';
@@ -9,12 +8,17 @@ import { FlightsNotifier } from '../flights/flights.notifier.ts';
 import { createFlightWrite, type FlightState, type FlightWrite } from '../flights/flightState.ts';
 import { requireFlight } from '../flights/flightStates.repository.ts';
 import { getDeviceRole } from '../flights/primaryDevice.ts';
+import {
+  appendInputs,
+  canAppendInputs,
+  FlightRecordService,
+} from '../flights/record/flightRecord.service.ts';
 import { resolveRecordedTime } from '../flights/recordedTime.ts';
 import { MessagesService } from '../messages/messages.service.ts';
 import { PaceService } from '../pace/pace.service.ts';
-import { applyFixBatch, type FixUpload } from './applyFixBatch.ts';
 import { FixesRepository } from './fixes.repository.ts';
 import type { FixBatch, FixBatchResult } from './fixes.schemas.ts';
+import { completeUpload, type FixUpload, listUploadInputs } from './fixUpload.ts';
 
 const FIX_RETENTION_MS = 30 * MS_PER_DAY;
 
@@ -23,6 +27,7 @@ export class FixesService {
   constructor(
     private readonly repository: FixesRepository,
     private readonly progress: FlightProgressService,
+    private readonly records: FlightRecordService,
     private readonly notifier: FlightsNotifier,
     private readonly messages: MessagesService,
     private readonly pace: PaceService,
@@ -31,7 +36,7 @@ export class FixesService {
   async uploadFixes(session: Session, batch: FixBatch): Promise<FixBatchResult> {
     const { flightId, version = 0, hasPosition = true } = batch;
     const receivedAt = Date.now();
-    const fixes = sortBy(batch.fixes, ['at']).map((fix) => ({
+    const fixes = batch.fixes.map((fix) => ({
       ...fix,
       at: resolveRecordedTime(fix.at, receivedAt),
     }));
@@ -64,17 +69,23 @@ export class FixesService {
     await this.repository.deletePositionsBefore(Date.now() - FIX_RETENTION_MS);
   }
 
-  /** Tries a versioned write without a lock. After a conflict, repeats the work under the lock. */
+  /** Fixes in order take a versioned write. A conflict or any other upload takes the flight's lock. */
   private async storeUpload(flight: FlightState, upload: FixUpload): Promise<FlightWrite> {
-    const change = applyFixBatch(flight, await this.progress.createContext(flight), upload);
-    const write = createFlightWrite(flight, change);
-    if (write.after === write.before) return write;
-    if (await this.repository.tryWrite(write)) {
-      this.notifier.notifyWrites([write]);
-      return write;
+    const inputs = listUploadInputs(flight, upload);
+    if (inputs.every(({ type }) => type === 'fix') && canAppendInputs(flight, inputs)) {
+      const record = appendInputs(flight, await this.progress.createContext(flight), inputs);
+      const write = createFlightWrite(flight, completeUpload(flight, record, upload));
+      if (write.after === write.before) return write;
+      if (await this.repository.tryWrite(write)) {
+        this.notifier.notifyWrites([write]);
+        return write;
+      }
     }
-    return this.progress.changeFlight(flight.id, (state, context) =>
-      applyFixBatch(state, context, upload),
-    );
+    const author = { userId: upload.session.userId, role: 'player' } as const;
+    return this.progress.changeFlight(flight.id, async (state, context) => {
+      const lockedInputs = listUploadInputs(state, upload);
+      const record = await this.records.addInputs(state, context, lockedInputs, author);
+      return completeUpload(state, record, upload);
+    });
   }
 }

@@ -1,12 +1,16 @@
+import { MAX_FLIGHTS_PER_DAY } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 
 import type { Session } from '../access/sessions.repository.ts';
 import { CoursesService } from '../courses/courses.service.ts';
+import { getLocalDate } from '../courses/localTime.ts';
 import { Database } from '../database/database.ts';
+import { ApiError } from '../errors/apiError.ts';
 import { ActiveFlightsService } from './activeFlights.service.ts';
-import { FlightCommandsService } from './flightCommands.service.ts';
+import { FlightCommandsService } from './commands/flightCommands.service.ts';
 import { resolvePlan } from './flightPlans.ts';
 import { FlightPlayersService } from './flightPlayers.service.ts';
+import { FlightsRepository } from './flights.repository.ts';
 import type { FlightRequest, UntrackedFlightRequest } from './flights.schemas.ts';
 import { FlightsService } from './flights.service.ts';
 import { FlightStatesRepository } from './flightStates.repository.ts';
@@ -16,6 +20,7 @@ import { createPrimaryDevice } from './primaryDevice.ts';
 export class FlightCreationService {
   constructor(
     private readonly database: Database,
+    private readonly repository: FlightsRepository,
     private readonly states: FlightStatesRepository,
     private readonly flights: FlightsService,
     private readonly players: FlightPlayersService,
@@ -33,10 +38,13 @@ export class FlightCreationService {
       if (existingFlight?.playerIds.includes(userId)) return;
 
       const course = await this.courses.getOpenCourse(request.courseId);
+      const plan = resolvePlan(course, request);
+      await this.enforceDailyLimit(userId, getLocalDate(plan.teeTime, course.timeZone));
       const primaryDevice = createPrimaryDevice(session, Date.now());
       await this.flights.insertFlight(course, {
-        ...resolvePlan(course, request),
+        ...plan,
         id,
+        createdByUserId: userId,
         primaryDevice,
       });
       await this.players.addPlayer(id, { userId, handicap });
@@ -44,7 +52,7 @@ export class FlightCreationService {
   }
 
   /** A group without a phone. With a tee time in the past, it has been playing since then. */
-  async createUntrackedFlight(courseId: string, request: UntrackedFlightRequest): Promise<void> {
+  async createUntrackedFlight(courseId: string, staffId: string, request: UntrackedFlightRequest): Promise<void> {
     const { id, playerNames, currentHole } = request;
     await this.database.runInTransaction(async () => {
       const [existingFlight] = await this.states.listStates([id]);
@@ -54,9 +62,18 @@ export class FlightCreationService {
       const plan = resolvePlan(course, request);
       await this.flights.insertFlight(course, { ...plan, id, isPositionUnavailable: true });
       for (const guestName of playerNames) await this.players.addPlayer(id, { guestName });
-      if (plan.teeTime <= Date.now()) await this.commands.correctStartTime(id, plan.teeTime);
+      const author = { userId: staffId, role: 'staff' } as const;
+      if (plan.teeTime <= Date.now())
+        await this.commands.correctStartTime(id, { startedAt: plan.teeTime }, author);
       if (currentHole)
-        await this.commands.executeCommand(id, { type: 'set_hole', holeNumber: currentHole });
+        await this.commands.executeCommand(id, { type: 'set_hole', holeNumber: currentHole }, author);
     });
+  }
+
+  private async enforceDailyLimit(userId: string, playDate: string): Promise<void> {
+    const limit = MAX_FLIGHTS_PER_DAY;
+    if ((await this.repository.countCreatedFlights(userId, playDate)) < limit) return;
+    const message = `User ${userId} has created the limit of ${limit} flights for ${playDate}`;
+    throw new ApiError('flight_limit_reached', message, { limit });
   }
 }

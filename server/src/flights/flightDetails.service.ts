@@ -9,6 +9,7 @@ import { FlightsRepository } from './flights.repository.ts';
 import type { Flight } from './flights.schemas.ts';
 import { FlightStatesRepository, requireFlight } from './flightStates.repository.ts';
 import { getDeviceRole } from './primaryDevice.ts';
+import { FlightInputsRepository } from './record/flightInputs.repository.ts';
 
 @Injectable()
 export class FlightDetailsService {
@@ -16,16 +17,18 @@ export class FlightDetailsService {
     private readonly repository: FlightsRepository,
     private readonly states: FlightStatesRepository,
     private readonly players: FlightPlayersRepository,
+    private readonly inputs: FlightInputsRepository,
     private readonly courses: CoursesService,
     private readonly pace: PaceService,
   ) {}
 
   async getFlight(flightId: string, session: Session): Promise<Flight> {
-    const [state, labels, players, pace] = await Promise.all([
+    const [state, labels, players, pace, lastCommand = null] = await Promise.all([
       this.states.getState(flightId),
       this.repository.findLabels(flightId),
       this.players.listPlayers(flightId),
       this.pace.getFlightPace(flightId),
+      this.inputs.findLastUndoableCommand(flightId),
     ]);
     const course = await this.courses.getPublishedCourse(state.courseId, state.courseRevision);
     return {
@@ -33,6 +36,7 @@ export class FlightDetailsService {
       ...requireFlight(labels, flightId),
       players,
       pace,
+      lastCommand,
       courseName: course.name,
       deviceRole: getDeviceRole(state.primaryDevice, session),
       utcOffsetMinutes: getUtcOffsetMinutes(state.plan.teeTime, course.timeZone),

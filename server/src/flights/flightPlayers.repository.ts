@@ -43,6 +43,10 @@ export class FlightPlayersRepository {
     );
   }
 
+  listRounds(flightId: string): Promise<RoundRow[]> {
+    return this.database.client.select().from(rounds).where(eq(rounds.flightId, flightId));
+  }
+
   async hasScores(flightId: string): Promise<boolean> {
     const rows = await this.database.client
       .select({ id: rounds.id })

@@ -1,4 +1,4 @@
-import { applyFlightInput, MAX_PLAYERS_PER_FLIGHT } from '@fairpace/domain';
+import { MAX_PLAYERS_PER_FLIGHT } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 
 import { CoursesService } from '../courses/courses.service.ts';
@@ -100,12 +100,10 @@ export class FlightPlayersService {
 
       const isEnding = state.eventId === null && state.playerIds.length === 1;
       if (isEnding && !(await this.hasRecords(state))) return this.flights.deleteFlight(flightId);
-      await this.progress.changeFlight(flightId, ({ primaryDevice, progress }, context) => ({
+      await this.progress.changeFlight(flightId, ({ primaryDevice }) => ({
         primaryDevice: releaseUserDevice(primaryDevice, userId),
-        progress: isEnding
-          ? applyFlightInput(progress, { type: 'finish', at: Date.now() }, context)
-          : progress,
       }));
+      if (isEnding) await this.progress.applyInputs(flightId, [{ type: 'finish', at: Date.now() }]);
     });
   }
 

@@ -1,9 +1,9 @@
 import {
   applyFlightInput,
-  applyFlightInputs,
   type FlightContext,
-  type FlightInput,
   type FlightProgress,
+  INITIAL_TRACKING_STATE,
+  listFlightHoles,
 } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
@@ -12,6 +12,8 @@ import { chunk } from 'es-toolkit';
 import { CoursesService } from '../courses/courses.service.ts';
 import { getUtcOffsetMinutes } from '../courses/localTime.ts';
 import { Database } from '../database/database.ts';
+import { ApiError } from '../errors/apiError.ts';
+import { UNDOABLE_COMMAND_TYPES } from './commands/commands.schemas.ts';
 import { FlightsNotifier } from './flights.notifier.ts';
 import {
   createFlightWrite,
@@ -22,10 +24,17 @@ import {
 import { FlightStatesRepository, requireFlight } from './flightStates.repository.ts';
 import { FlightWritesRepository } from './flightWrites.repository.ts';
 import { releaseUserDevice } from './primaryDevice.ts';
+import { FlightInputsRepository } from './record/flightInputs.repository.ts';
+import {
+  type CommandAuthor,
+  FlightRecordService,
+  type NewCommand,
+} from './record/flightRecord.service.ts';
 
 const TIMEOUT_BATCH_SIZE = 200;
+const UNNAMED_PLAYER: CommandAuthor = { userId: null, role: 'player' };
 
-type CreateChange = (state: FlightState, context: FlightContext) => FlightChange;
+type CreateChange = (state: FlightState, context: FlightContext) => FlightChange | Promise<FlightChange>;
 
 @Injectable()
 export class FlightProgressService {
@@ -33,6 +42,8 @@ export class FlightProgressService {
     private readonly database: Database,
     private readonly states: FlightStatesRepository,
     private readonly writes: FlightWritesRepository,
+    private readonly inputs: FlightInputsRepository,
+    private readonly records: FlightRecordService,
     private readonly courses: CoursesService,
     private readonly notifier: FlightsNotifier,
   ) {}
@@ -42,18 +53,39 @@ export class FlightProgressService {
     return {
       plan: state.plan,
       suspensions: state.suspensions,
-      holes: course.holes,
+      holes: listFlightHoles(course, state.plan, state.playDate),
       halfwayBreak: course.halfwayBreak,
       utcOffsetMinutes: getUtcOffsetMinutes(state.plan.teeTime, course.timeZone),
+      isWithoutPhone: state.playerIds.length === 0,
     };
   }
 
-  /** Joins the caller's transaction. A flight of a draft event ignores inputs. */
-  async applyInputs(flightId: string, inputs: readonly FlightInput[]): Promise<FlightProgress> {
-    const { after } = await this.changeFlight(flightId, ({ isDraft, progress }, context) =>
-      isDraft ? {} : { progress: applyFlightInputs(progress, inputs, context) },
+  /** Stores and applies commands. Joins the caller's transaction. A draft's flight ignores them. */
+  async applyInputs(
+    flightId: string,
+    commands: readonly NewCommand[],
+    author = UNNAMED_PLAYER,
+  ): Promise<FlightProgress> {
+    const { after } = await this.changeFlight(flightId, (state, context) =>
+      state.isDraft ? {} : this.records.addInputs(state, context, commands, author),
     );
     return after.progress;
+  }
+
+  /** Recalculates the flight as if the command had never been sent. Idempotent. */
+  async undoCommand(flightId: string, commandId: string): Promise<void> {
+    await this.changeFlight(flightId, async (state, context) => {
+      const command = await this.inputs.findCommand(flightId, commandId);
+      if (!command)
+        throw new ApiError('not_found', `Flight ${flightId} has no command with id ${commandId}`);
+      if (command.undoneAt !== null) return {};
+      const isUndoableType = UNDOABLE_COMMAND_TYPES.some((type) => type === command.input.type);
+      if (!isUndoableType || command.isInBaseline || state.isBaselinePending)
+        throw new ApiError('command_not_undoable', `Command ${commandId} is final`);
+
+      await this.inputs.markCommandsUndone(flightId, [commandId], Date.now());
+      return { ...(await this.records.recalculateRecord(state, context)), isBroadcast: true };
+    });
   }
 
   /** Locks the flight, stores the change and emits `flight:update`. */
@@ -62,16 +94,19 @@ export class FlightProgressService {
     return requireFlight(write, flightId);
   }
 
-  /** Deletes every position of the user. Joins the caller's transaction. */
+  /** Deletes every position of the user, and changes no hole log. Joins the caller's transaction. */
   async erasePositions(userId: string): Promise<void> {
-    await this.changeFlights(await this.states.listUserFlightIds(userId), (state, context) => ({
+    const flightIds = await this.states.listUserFlightIds(userId);
+    await this.changeFlights(flightIds, (state) => ({
       primaryDevice: releaseUserDevice(state.primaryDevice, userId),
+      tracking: INITIAL_TRACKING_STATE,
+      isBaselinePending: true,
       ...(state.lastFixUserId === userId && {
         lastFixUserId: null,
-        progress: applyFlightInput(state.progress, { type: 'clear_position' }, context),
+        progress: { ...state.progress, lastFix: null },
       }),
     }));
-    await this.states.deleteUserFixes(userId);
+    await this.inputs.eraseUserInputs(userId, flightIds);
   }
 
   /** Idempotent and done under row locks, so every process can run it. */
@@ -90,8 +125,10 @@ export class FlightProgressService {
     return this.database.runInTransaction(async () => {
       await this.states.lockFlights(flightIds);
       const writes: FlightWrite[] = [];
-      for (const state of await this.states.listStates(flightIds))
-        writes.push(createFlightWrite(state, createChange(state, await this.createContext(state))));
+      for (const state of await this.states.listStates(flightIds)) {
+        const change = await createChange(state, await this.createContext(state));
+        writes.push(createFlightWrite(state, change));
+      }
 
       await this.writes.writeFlights(writes.filter(({ before, after }) => after !== before));
       this.notifier.notifyWrites(writes);

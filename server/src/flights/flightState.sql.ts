@@ -19,7 +19,19 @@ export function toEpochMs(column: Column): SQL {
 
 export const IS_REQUESTED_FLIGHT = matchAnyValue(flights.id, 'flightIds');
 
-export const HOLE_LOGS = sql<HoleLog[]>`to_json(array(
+type HoleLogRow = Omit<HoleLog, 'absences' | 'isAtTurn' | 'stageTimes'> &
+  Pick<typeof holeLogs.$inferSelect, 'absences' | 'isAtTurn' | 'stageTimes'>;
+
+function toHoleLog({ absences, isAtTurn, stageTimes, ...holeLog }: HoleLogRow): HoleLog {
+  return {
+    ...holeLog,
+    ...(absences && { absences }),
+    ...(isAtTurn && { isAtTurn }),
+    ...(stageTimes && { stageTimes }),
+  };
+}
+
+export const HOLE_LOGS = sql`to_json(array(
   select json_build_object(
     'holeId', ${holeLogs.holeId},
     'holeNumber', ${holeLogs.holeNumber},
@@ -28,10 +40,13 @@ export const HOLE_LOGS = sql<HoleLog[]>`to_json(array(
     'parTimeMin', ${holeLogs.parTimeMin},
     'source', ${holeLogs.source},
     'isEstimated', ${holeLogs.isEstimated},
-    'breakEndsAt', ${toEpochMs(holeLogs.breakEndsAt)})
+    'breakEndsAt', ${toEpochMs(holeLogs.breakEndsAt)},
+    'absences', ${holeLogs.absences},
+    'isAtTurn', ${holeLogs.isAtTurn},
+    'stageTimes', ${holeLogs.stageTimes})
   from ${holeLogs}
   where ${holeLogs.flightId} = ${flights.id}
-  order by ${holeLogs.sequenceIndex}))`;
+  order by ${holeLogs.sequenceIndex}))`.mapWith((rows: HoleLogRow[]) => rows.map(toHoleLog));
 
 /** The range covers an early start, and resuming until the end of the day. */
 const SUSPENSIONS = sql<CourseSuspension[]>`to_json(array(
@@ -69,6 +84,8 @@ export const FLIGHT_STATE_FIELDS = {
   courseRevision: courses.revision,
   eventId: flights.eventId,
   isDraft: IS_DRAFT_FLIGHT,
+  playDate: flights.playDate,
+  removalReason: flights.removalReason,
   plan: {
     teeTime: flights.teeTime,
     startHole: flights.startHole,
@@ -83,11 +100,14 @@ export const FLIGHT_STATE_FIELDS = {
   suspensions: SUSPENSIONS,
   progress: {
     status: flights.status,
+    placement: flights.placement,
     holeLogs: HOLE_LOGS,
     finishedAt: flights.finishedAt,
     lastFix: flights.lastFix,
     detector: flights.detector,
   } satisfies Record<keyof FlightProgress, unknown>,
+  tracking: flights.tracking,
+  isBaselinePending: flights.isBaselinePending,
   primaryDevice: flights.primaryDevice,
   lastFixUserId: flights.lastFixUserId,
   isPositionUnavailable: flights.isPositionUnavailable,

@@ -1,11 +1,11 @@
-import type { Fix, FlightPlan, FlightProgress } from '@fairpace/domain';
+import type { FlightPlan, FlightRecord, RecordedFix } from '@fairpace/domain';
 import { isEqual } from 'es-toolkit';
 
-import type { PrimaryDevice } from '../database/schema/index.ts';
+import type { PrimaryDevice, RemovalReason } from '../database/schema/index.ts';
 import type { CourseSuspension } from '../pace/pace.schemas.ts';
 
-interface MutableFlightState {
-  progress: FlightProgress;
+interface MutableFlightState extends FlightRecord {
+  isBaselinePending: boolean;
   primaryDevice: PrimaryDevice | null;
   lastFixUserId: string | null;
   isPositionUnavailable: boolean;
@@ -19,6 +19,8 @@ export interface FlightState extends MutableFlightState {
   courseRevision: number;
   eventId: string | null;
   isDraft: boolean;
+  playDate: string;
+  removalReason: RemovalReason | null;
   plan: FlightPlan & { holeCount: 9 | 18 };
   playerIds: string[];
   suspensions: CourseSuspension[];
@@ -26,12 +28,14 @@ export interface FlightState extends MutableFlightState {
   changeVersion: number;
 }
 
-export interface UserFix extends Fix {
+export interface UserFix extends RecordedFix {
   userId: string;
 }
 
 export interface FlightChange extends Partial<MutableFlightState> {
   fixes?: UserFix[];
+  /** True when a device cannot repeat the change by applying its own fixes. */
+  isBroadcast?: boolean;
 }
 
 export interface FlightWrite {
@@ -43,12 +47,14 @@ export interface FlightWrite {
 
 export function createFlightWrite(
   before: FlightState,
-  { fixes = [], ...changes }: FlightChange,
+  { fixes = [], isBroadcast = false, ...changes }: FlightChange,
 ): FlightWrite {
   const changed = { ...before, ...changes };
-  if (fixes.length === 0 && isEqual(before, changed)) return { before, after: before, fixes };
+  if (fixes.length === 0 && !isBroadcast && isEqual(before, changed)) return { before, after: before, fixes };
 
   const isPositionOnly =
+    !isBroadcast &&
+    before.progress.placement === changed.progress.placement &&
     before.progress.status === changed.progress.status &&
     before.isPositionUnavailable === changed.isPositionUnavailable &&
     isEqual(before.progress.holeLogs, changed.progress.holeLogs);

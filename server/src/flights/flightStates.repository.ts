@@ -1,4 +1,5 @@
 import {
+  MIN_RESUME_WINDOW_MS,
   MS_PER_MINUTE,
   NO_FIX_TIMEOUT_MINUTES,
   type Timestamp,
@@ -13,6 +14,9 @@ import { ApiError } from '../errors/apiError.ts';
 import { IS_DRAFT_FLIGHT } from '../pace/pace.sql.ts';
 import { FLIGHT_STATE_FIELDS, IS_REQUESTED_FLIGHT } from './flightState.sql.ts';
 import type { FlightState } from './flightState.ts';
+
+const HAS_PHONE = sql`(${flights.placement} = 'gps' or exists (
+  select from ${rounds} where ${rounds.flightId} = ${flights.id} and ${rounds.userId} is not null))`;
 
 export function requireFlight<Row>(row: Row | undefined, flightId: string): Row {
   if (row === undefined) throw new ApiError('not_found', `No flight has id ${flightId}`);
@@ -77,6 +81,7 @@ export class FlightStatesRepository {
             ),
           ),
           not(IS_DRAFT_FLIGHT),
+          or(HAS_PHONE, lte(flights.teeTime, now - MIN_RESUME_WINDOW_MS)),
         ),
       );
     return rows.map((row) => row.id);
@@ -93,7 +98,4 @@ export class FlightStatesRepository {
     return rows.map((row) => row.id);
   }
 
-  async deleteUserFixes(userId: string): Promise<void> {
-    await this.database.client.delete(fixes).where(eq(fixes.userId, userId));
-  }
 }

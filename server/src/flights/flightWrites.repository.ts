@@ -14,17 +14,21 @@ const UPDATE_FLIGHTS = sql`
   set version = input.version,
     change_version = input."changeVersion",
     status = input.status,
+    placement = input.placement,
     started_at = to_timestamp(input."startedAt" / 1000),
     finished_at = to_timestamp(input."finishedAt" / 1000),
     last_fix = input."lastFix",
     last_fix_user_id = input."lastFixUserId",
     detector = input.detector,
+    tracking = input.tracking,
+    is_baseline_pending = input."isBaselinePending",
     primary_device = input."primaryDevice",
     is_position_unavailable = input."isPositionUnavailable"
   from jsonb_to_recordset(${sql.placeholder('flights')}) as input (
-    id uuid, version int, "changeVersion" int, status text, "startedAt" float8,
-    "finishedAt" float8, "lastFix" jsonb, "lastFixUserId" uuid, detector jsonb,
-    "primaryDevice" jsonb, "isPositionUnavailable" boolean, "firstDeletedIndex" int)
+    id uuid, version int, "changeVersion" int, status text, placement text, "startedAt" float8,
+    "finishedAt" float8, "lastFix" jsonb, "lastFixUserId" uuid, detector jsonb, tracking jsonb,
+    "isBaselinePending" boolean, "primaryDevice" jsonb, "isPositionUnavailable" boolean,
+    "firstDeletedIndex" int)
   where flights.id = input.id
     and flights.version = input.version - 1
     and flights.id = any(array(
@@ -41,13 +45,14 @@ const DELETE_HOLE_LOGS = sql`
 
 const UPSERT_HOLE_LOGS = sql`
   insert into hole_logs (flight_id, sequence_index, hole_id, hole_number, entered_at, left_at,
-    par_time_min, source, is_estimated, break_ends_at)
+    par_time_min, source, is_estimated, break_ends_at, absences, is_at_turn, stage_times)
   select id, "sequenceIndex", "holeId", "holeNumber", to_timestamp("enteredAt" / 1000),
     to_timestamp("leftAt" / 1000), "parTimeMin", source, "isEstimated",
-    to_timestamp("breakEndsAt" / 1000)
+    to_timestamp("breakEndsAt" / 1000), absences, "isAtTurn" is true, "stageTimes"
   from jsonb_to_recordset(${sql.placeholder('holeLogs')}) as input (
     id uuid, "sequenceIndex" int, "holeId" uuid, "holeNumber" int, "enteredAt" float8,
-    "leftAt" float8, "parTimeMin" float8, source text, "isEstimated" boolean, "breakEndsAt" float8)
+    "leftAt" float8, "parTimeMin" float8, source text, "isEstimated" boolean, "breakEndsAt" float8,
+    absences jsonb, "isAtTurn" boolean, "stageTimes" jsonb)
   join updated using (id)
   on conflict (flight_id, sequence_index) do update
   set hole_id = excluded.hole_id,
@@ -58,14 +63,18 @@ const UPSERT_HOLE_LOGS = sql`
     source = excluded.source,
     is_estimated = excluded.is_estimated,
     break_ends_at = excluded.break_ends_at,
+    absences = excluded.absences,
+    is_at_turn = excluded.is_at_turn,
+    stage_times = excluded.stage_times,
     elapsed_minutes = null,
     wait_minutes = null`;
 
 const INSERT_FIXES = sql`
-  insert into fixes (flight_id, bucket, user_id, recorded_at, lat, lng, accuracy_meters)
-  select id, bucket, "userId", to_timestamp(at / 1000), lat, lng, "accuracyMeters"
+  insert into fixes (flight_id, bucket, device_id, user_id, recorded_at, lat, lng, accuracy_meters)
+  select id, bucket, "deviceId", "userId", to_timestamp(at / 1000), lat, lng, "accuracyMeters"
   from jsonb_to_recordset(${sql.placeholder('fixes')}) as input (
-    id uuid, bucket int, "userId" uuid, at float8, lat float8, lng float8, "accuracyMeters" float8)
+    id uuid, bucket int, "deviceId" uuid, "userId" uuid, at float8, lat float8, lng float8,
+    "accuracyMeters" float8)
   join updated using (id)
   on conflict do nothing`;
 
@@ -83,13 +92,16 @@ function buildWriteQuery(client: DrizzleClient): PreparableQuery<{ id: string }[
 }
 
 function toFlightRecord({ before, after }: FlightWrite): object {
-  const { status, holeLogs, finishedAt, lastFix, detector } = after.progress;
+  const { status, placement, holeLogs, finishedAt, lastFix, detector } = after.progress;
   return {
     id: after.id,
     status,
+    placement,
     finishedAt,
     lastFix,
     detector,
+    tracking: after.tracking,
+    isBaselinePending: after.isBaselinePending,
     version: after.version,
     changeVersion: after.changeVersion,
     startedAt: holeLogs[0]?.enteredAt,

@@ -44,7 +44,7 @@ export class FlightsController {
     @IdParam('courseId') courseId: string,
     @Body({ schema: untrackedFlightRequestSchema }) request: UntrackedFlightRequest,
   ): Promise<Flight> {
-    await this.creation.createUntrackedFlight(courseId, request);
+    await this.creation.createUntrackedFlight(courseId, session.userId, request);
     return this.details.getFlight(request.id, session);
   }
 

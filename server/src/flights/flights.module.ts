@@ -3,8 +3,9 @@ import { Module } from '@nestjs/common';
 import { CoursesModule } from '../courses/courses.module.ts';
 import { PaceModule } from '../pace/pace.module.ts';
 import { ActiveFlightsService } from './activeFlights.service.ts';
-import { FlightCommandsController } from './flightCommands.controller.ts';
-import { FlightCommandsService } from './flightCommands.service.ts';
+import { FlightCommandsController } from './commands/flightCommands.controller.ts';
+import { FlightCommandsService } from './commands/flightCommands.service.ts';
+import { PlanChangesService } from './commands/planChanges.service.ts';
 import { FlightCreationService } from './flightCreation.service.ts';
 import { FlightDetailsService } from './flightDetails.service.ts';
 import { FlightJoiningService } from './flightJoining.service.ts';
@@ -18,6 +19,8 @@ import { FlightsRepository } from './flights.repository.ts';
 import { FlightsService } from './flights.service.ts';
 import { FlightStatesRepository } from './flightStates.repository.ts';
 import { FlightWritesRepository } from './flightWrites.repository.ts';
+import { FlightInputsRepository } from './record/flightInputs.repository.ts';
+import { FlightRecordService } from './record/flightRecord.service.ts';
 
 @Module({
   imports: [CoursesModule, PaceModule],
@@ -27,15 +30,18 @@ import { FlightWritesRepository } from './flightWrites.repository.ts';
     FlightCommandsService,
     FlightCreationService,
     FlightDetailsService,
+    FlightInputsRepository,
     FlightJoiningService,
     FlightPlayersRepository,
     FlightPlayersService,
     FlightProgressService,
+    FlightRecordService,
     FlightsNotifier,
     FlightsRepository,
     FlightsService,
     FlightStatesRepository,
     FlightWritesRepository,
+    PlanChangesService,
   ],
   exports: [
     ActiveFlightsService,
@@ -44,6 +50,7 @@ import { FlightWritesRepository } from './flightWrites.repository.ts';
     FlightPlayersRepository,
     FlightPlayersService,
     FlightProgressService,
+    FlightRecordService,
     FlightsNotifier,
     FlightsService,
     FlightStatesRepository,

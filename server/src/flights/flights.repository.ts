@@ -12,7 +12,7 @@ import { NEXT_VERSION } from './flightState.sql.ts';
 export type FlightRow = typeof flights.$inferSelect;
 export type NewFlightRow = typeof flights.$inferInsert;
 
-type WaitingFlightsFilter = { eventId: string } | { courseId: string; lastPlayDate: string };
+type FlightsFilter = { eventId: string } | { courseId: string; lastPlayDate: string };
 
 const IS_ACTIVE = inArray(flights.status, ['waiting', 'playing']);
 
@@ -70,7 +70,14 @@ export class FlightsRepository {
     return row;
   }
 
-  async lockWaitingFlights(filter: WaitingFlightsFilter): Promise<string[]> {
+  countCreatedFlights(userId: string, playDate: string): Promise<number> {
+    return this.database.client.$count(
+      flights,
+      and(eq(flights.createdByUserId, userId), eq(flights.playDate, playDate)),
+    );
+  }
+
+  async lockActiveFlights(filter: FlightsFilter): Promise<string[]> {
     const isInScope =
       'eventId' in filter
         ? eq(flights.eventId, filter.eventId)
@@ -82,7 +89,7 @@ export class FlightsRepository {
     const rows = await this.database.client
       .select({ id: flights.id })
       .from(flights)
-      .where(and(eq(flights.status, 'waiting'), isInScope))
+      .where(and(IS_ACTIVE, isNull(flights.removalReason), isInScope))
       .orderBy(flights.id)
       .for('no key update');
     return rows.map((row) => row.id);
@@ -91,6 +98,7 @@ export class FlightsRepository {
   delayTeeTimes(flightIds: string[], minutes: number): Promise<void> {
     return this.updateFlights(flightIds, {
       teeTime: sql`${flights.teeTime} + make_interval(mins => ${minutes})`,
+      isBaselinePending: true,
     });
   }
 

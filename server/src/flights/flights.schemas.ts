@@ -4,9 +4,10 @@ import * as z from 'zod';
 import { teeSetSchema } from '../courses/cards.schemas.ts';
 import { holeCountSchema } from '../courses/courses.schemas.ts';
 import { holeNumberSchema, teeSetIdSchema } from '../courses/holes.schemas.ts';
-import { events } from '../database/schema/index.ts';
+import { events, REMOVAL_REASONS } from '../database/schema/index.ts';
 import { idSchema, timestampSchema } from '../http/schemas.ts';
 import { flightPaceSchema, suspensionSchema } from '../pace/pace.schemas.ts';
+import { undoableCommandSchema } from './commands/commands.schemas.ts';
 import { flightProgressSchema } from './progress.schemas.ts';
 
 export const deviceRoleSchema = z.enum(['primary', 'standby']).meta({ id: 'DeviceRole' });
@@ -58,6 +59,8 @@ export const flightSchema = z
     shotgunLabel: z.string().nullable(),
     players: z.array(flightPlayerSchema),
     progress: flightProgressSchema,
+    lastCommand: undoableCommandSchema.nullable().describe('The latest one that can be undone'),
+    removalReason: z.enum(REMOVAL_REASONS).nullable(),
     pace: flightPaceSchema,
     suspensions: z.array(suspensionSchema),
     isPositionUnavailable: z.boolean(),
@@ -135,18 +138,3 @@ export const guestRequestSchema = z
   })
   .meta({ id: 'GuestRequest' });
 export type GuestRequest = z.infer<typeof guestRequestSchema>;
-
-const commandTimeSchema = timestampSchema.optional().describe('When the user acted. Default: now');
-
-export const flightCommandRequestSchema = z
-  .discriminatedUnion('type', [
-    z.object({ type: z.enum(['tee_off', 'finish', 'resume']), at: commandTimeSchema }),
-    z.object({ type: z.literal('set_hole'), at: commandTimeSchema, holeNumber: holeNumberSchema }),
-  ])
-  .meta({ id: 'FlightCommandRequest' });
-export type FlightCommandRequest = z.infer<typeof flightCommandRequestSchema>;
-
-export const startTimeRequestSchema = z
-  .object({ startedAt: timestampSchema })
-  .meta({ id: 'StartTimeRequest' });
-export type StartTimeRequest = z.infer<typeof startTimeRequestSchema>;

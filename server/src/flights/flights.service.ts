@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { hasLeftFirstTee } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { differenceBy, sortBy } from 'es-toolkit';
 
@@ -9,11 +10,14 @@ import { CoursesService } from '../courses/courses.service.ts';
 import { getLocalDate } from '../courses/localTime.ts';
 import { Database } from '../database/database.ts';
 import { getSingleRow } from '../database/rows.ts';
+import type { RemovalReason } from '../database/schema/index.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { createFieldError } from '../errors/fieldError.ts';
 import type { PlanValues } from './flightPlans.ts';
+import { FlightProgressService } from './flightProgress.service.ts';
 import { FlightsNotifier } from './flights.notifier.ts';
 import { type FlightRow, FlightsRepository, type NewFlightRow } from './flights.repository.ts';
+import type { FlightState } from './flightState.ts';
 import { FlightStatesRepository } from './flightStates.repository.ts';
 
 const MAX_CODE_ATTEMPTS = 6;
@@ -21,7 +25,7 @@ const MAX_CODE_ATTEMPTS = 6;
 type FlightCourse = Pick<PublishedCourse, 'id' | 'timeZone'>;
 
 export type NewFlight = PlanValues &
-  Pick<NewFlightRow, 'id' | 'eventId' | 'shotgunLabel' | 'primaryDevice' | 'isPositionUnavailable'>;
+  Pick<NewFlightRow, 'id' | 'eventId' | 'shotgunLabel' | 'primaryDevice' | 'isPositionUnavailable' | 'createdByUserId'>;
 
 /** Creates and schedules flights. Every method joins the caller's transaction. */
 @Injectable()
@@ -30,6 +34,7 @@ export class FlightsService {
     private readonly database: Database,
     private readonly repository: FlightsRepository,
     private readonly states: FlightStatesRepository,
+    private readonly progress: FlightProgressService,
     private readonly courses: CoursesService,
     private readonly notifier: FlightsNotifier,
   ) {}
@@ -44,6 +49,7 @@ export class FlightsService {
       ...flight,
       id,
       courseId: course.id,
+      isBaselinePending: false,
       playDate: getLocalDate(flight.teeTime, course.timeZone),
     }));
     const flightIds = pendingRows.map((row) => row.id);
@@ -70,22 +76,25 @@ export class FlightsService {
       if (progress.holeLogs.length > 0 || progress.status === 'finished')
         throw new ApiError('flight_started', `Flight ${flightId} has status ${progress.status}`);
       const playDate = getLocalDate(changes.teeTime ?? plan.teeTime, course.timeZone);
-      await this.repository.updateFlights([flightId], { ...changes, playDate, status: 'waiting' });
+      await this.repository.updateFlights([flightId], { ...changes, playDate, status: 'waiting', isBaselinePending: true });
       await this.notifyChanges([flightId]);
     });
   }
 
-  /** Delays an event's waiting flights, or those of a course today. Returns their ids. */
+  /** Delays the flights of an event, or of a course today, that have not left their first tee. Returns their ids. */
   delayWaitingFlights(
     scope: { courseId: string } | { eventId: string },
     minutes: number,
   ): Promise<string[]> {
     return this.database.runInTransaction(async () => {
-      const flightIds = await this.repository.lockWaitingFlights(
+      const activeIds = await this.repository.lockActiveFlights(
         'eventId' in scope
           ? scope
           : { ...scope, lastPlayDate: await this.getToday(scope.courseId) },
       );
+      const flightIds: string[] = [];
+      for (const state of await this.states.listStates(activeIds))
+        if (await this.returnToWaitingFromTee(state)) flightIds.push(state.id);
       await this.repository.delayTeeTimes(flightIds, minutes);
       await this.notifyChanges(flightIds);
       return flightIds;
@@ -101,19 +110,40 @@ export class FlightsService {
     });
   }
 
+  /** Stops the clock of a locked flight that is still on its first tee. False when it has left. */
+  async returnToWaitingFromTee(state: FlightState): Promise<boolean> {
+    if (hasLeftFirstTee(state.progress, await this.progress.createContext(state))) return false;
+    if (state.progress.holeLogs.length > 0)
+      await this.progress.applyInputs(state.id, [{ type: 'return_to_waiting', at: Date.now() }]);
+    return true;
+  }
+
+  /** Takes flights off the course. Their rows, codes and cards stay. */
+  removeFlights(flightIds: string[], removalReason: RemovalReason): Promise<void> {
+    return this.updateFlights(flightIds, { removalReason });
+  }
+
+  restoreFlights(flightIds: string[]): Promise<void> {
+    return this.updateFlights(flightIds, { removalReason: null });
+  }
+
   /** Call after a change to the flights' players, so that clients refetch them. */
-  async markFlightsChanged(flightIds: string[]): Promise<void> {
-    if (flightIds.length === 0) return;
-    await this.database.runInTransaction(async () => {
-      await this.states.lockFlights(flightIds);
-      await this.repository.updateFlights(flightIds);
-      await this.notifyChanges(flightIds);
-    });
+  markFlightsChanged(flightIds: string[]): Promise<void> {
+    return this.updateFlights(flightIds, {});
   }
 
   async deleteFlight(flightId: string): Promise<void> {
     await this.markFlightsChanged([flightId]);
     await this.repository.deleteFlight(flightId);
+  }
+
+  private async updateFlights(flightIds: string[], changes: Partial<FlightRow>): Promise<void> {
+    if (flightIds.length === 0) return;
+    await this.database.runInTransaction(async () => {
+      await this.states.lockFlights(flightIds);
+      await this.repository.updateFlights(flightIds, changes);
+      await this.notifyChanges(flightIds);
+    });
   }
 
   private async getToday(courseId: string): Promise<string> {

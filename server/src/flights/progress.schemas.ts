@@ -1,4 +1,4 @@
-import { FLIGHT_STATUSES, type FlightProgress, PROVISIONAL_STARTS } from '@fairpace/domain';
+import { FLIGHT_PLACEMENTS, FLIGHT_STATUSES, type FlightProgress, PROVISIONAL_STARTS } from '@fairpace/domain';
 import * as z from 'zod';
 
 import { timedPositionSchema, timestampSchema } from '../http/schemas.ts';
@@ -6,9 +6,20 @@ import { holeLogSchema } from '../pace/pace.schemas.ts';
 
 const nullableTimestampSchema = timestampSchema.nullable();
 
+const stageTrackerSchema = z.object({
+  lastFixAt: nullableTimestampSchema,
+  greenSeconds: z.number(),
+  greensideSeconds: z.number(),
+  hasGapAtGreen: z.boolean(),
+  segmentStart: z.object({ at: timestampSchema, progressMeters: z.number() }).nullable(),
+  segments: z.array(z.object({ meters: z.number(), seconds: z.number() })),
+});
+
 const detectorStateSchema = z
   .object({
     isTeePending: z.boolean(),
+    isTeeShotPending: z.boolean(),
+    greenApproach: z.object({ arrivedAt: timestampSchema, greenFixCount: z.int() }).nullable(),
     greenVisit: z.object({ lastFixAt: timestampSchema, wasOnGreen: z.boolean() }).nullable(),
     revert: z
       .object({ holeIndex: z.int(), greenFixCount: z.int(), isRangeLimited: z.boolean() })
@@ -23,29 +34,34 @@ const detectorStateSchema = z
       .nullable(),
     recoveredFromIndex: z.int().nullable(),
     blockedIndex: z.int().nullable(),
+    rewind: z
+      .object({
+        at: timestampSchema,
+        holeLogs: z.array(holeLogSchema),
+        estimatedEntryIndexes: z.array(z.int()),
+      })
+      .nullable(),
+    shelter: z
+      .object({ stopProgressMeters: z.number(), minProgressMeters: z.number().nullable() })
+      .nullable(),
+    holedOutAt: nullableTimestampSchema,
     lastFixAt: nullableTimestampSchema,
     lastCommand: z
-      .union([
-        z.object({ type: z.enum(['tee_off', 'finish', 'resume']), at: timestampSchema }),
-        z.object({
-          type: z.enum(['set_hole', 'skip_hole']),
-          at: timestampSchema,
-          holeNumber: z.int(),
-        }),
-      ])
+      .object({ type: z.string(), at: timestampSchema, holeNumber: z.int().optional() })
       .nullable(),
     lastActionAt: nullableTimestampSchema,
-    firstScoreAt: nullableTimestampSchema,
     teeVisitAt: nullableTimestampSchema,
     provisionalStart: z.enum(PROVISIONAL_STARTS).nullable(),
     estimatedEntryIndexes: z.array(z.int()),
     isFinishProvisional: z.boolean(),
+    stageTracker: stageTrackerSchema,
   })
   .meta({ id: 'DetectorState' });
 
 export const flightProgressSchema = z
   .object({
     status: z.enum(FLIGHT_STATUSES),
+    placement: z.enum(FLIGHT_PLACEMENTS),
     holeLogs: z.array(holeLogSchema),
     finishedAt: nullableTimestampSchema,
     lastFix: timedPositionSchema.nullable(),

@@ -18,6 +18,11 @@ export const holeLogSchema = z
     source: z.enum(HOLE_LOG_SOURCES),
     isEstimated: z.boolean(),
     breakEndsAt: timestampSchema.nullable(),
+    absences: z
+      .array(z.object({ startedAt: timestampSchema, endedAt: timestampSchema.nullable() }))
+      .optional()
+      .describe('From the start of each suspension until the flight was back where it stopped'),
+    isAtTurn: z.boolean().optional().describe('Between the ninth green and the next tee'),
   })
   .meta({ id: 'HoleLog' });
 

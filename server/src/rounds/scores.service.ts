@@ -68,7 +68,9 @@ export class ScoresService {
       const editedEntry = applyScoreEdit(entry, edit);
       await this.entries.upsertEntries([editedEntry]);
       await this.notifier.notifyEdit(flight, editedEntry);
-      await this.flightProgress.applyInputs(flight.id, [{ type: 'score', at: edit.editedAt }]);
+      await this.flightProgress.applyInputs(flight.id, [
+        { type: 'score', at: edit.editedAt, ...(edit.strokes && { holeNumber }) },
+      ]);
       return { entry: editedEntry, isLate: false };
     });
   }

@@ -20,7 +20,11 @@ export async function setHoleLogs(server, flight, logs, progressOverrides = {}) 
     const finishedAt = holeLogs.at(-1)?.leftAt ?? null;
     const activeStatus = logs.length > 0 ? 'playing' : 'waiting';
     const status = finishedAt ? 'finished' : activeStatus;
-    return { progress: { ...progress, holeLogs, status, finishedAt, ...progressOverrides } };
+    const placement = logs.length > 0 ? 'gps' : 'none';
+    return {
+      progress: { ...progress, holeLogs, status, placement, finishedAt, ...progressOverrides },
+      isBaselinePending: true,
+    };
   });
 }
 
@@ -45,7 +49,7 @@ export async function createFlight(server, course, players, overrides = {}) {
         : { userId: player.id, handicap: player.handicap };
     rounds.push(await server.app.get(FlightPlayersService).addPlayer(flight.id, identity));
   }
-  await setHoleLogs(server, flight, holeLogs, progress);
+  if (holeLogs.length > 0 || progress) await setHoleLogs(server, flight, holeLogs, progress);
   return { ...flight, rounds };
 }
 

@@ -48,7 +48,7 @@ function listClockPauses(
   if (!absences) return suspensions;
   return suspensions.map((suspension, index) => {
     const { startedAt, endedAt } = suspension;
-    const absence = absences.findLast((candidate) => candidate.startedAt <= startedAt);
+    const absence = absences.filter((candidate) => candidate.startedAt <= startedAt).at(-1);
     if (endedAt === null || !absence) return suspension;
     const latestEnd = Math.min(endedAt + MAX_RETURN_MS, suspensions[index + 1]?.startedAt ?? Infinity);
     return { startedAt, endedAt: clamp(absence.endedAt ?? Infinity, endedAt, latestEnd) };

@@ -25,7 +25,7 @@ describe.each([
   ['a playing flight without a fix', 20, [FIRST_FIX]],
   ['a flight that scores while its fixes are missing', 20, [FIRST_FIX, createInput('score', 600)]],
   ['a flight without a position', 60, [TEE_OFF]],
-  ['a flight that lost its position', 60, [FIRST_FIX, { type: 'clear_position' }]],
+  ['a flight that lost its position', 60, [FIRST_FIX, createInput('clear_position', 0)]],
   ['a flight without a position that scored', 70, [TEE_OFF, createInput('score', 600)]],
   ['a flight without a position that changed hole', 70, [TEE_OFF, createInput('set_hole', 600, 2)]],
   ['a flight that scores after its fixes timed out', 90, [FIRST_FIX, createInput('score', 1800)]],

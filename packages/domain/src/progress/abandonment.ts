@@ -12,7 +12,7 @@ export const WAITING_TIMEOUT_MINUTES = 120;
 const NO_POSITION_TIMEOUT_MINUTES = 60;
 
 /** Lets a round that starts in the evening continue past midnight. */
-const MIN_RESUME_WINDOW_MS = 8 * MS_PER_HOUR;
+export const MIN_RESUME_WINDOW_MS = 8 * MS_PER_HOUR;
 
 /** The end of the flight's day, until which a finished or abandoned flight can resume. */
 export function getResumeDeadline(teeTime: Timestamp, utcOffsetMinutes: number): Timestamp {

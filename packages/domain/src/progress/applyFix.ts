@@ -10,11 +10,23 @@ import { trackGreenApproach } from './puttingRule.ts';
 import { applyRecoveryRule } from './recoveryRule.ts';
 import { applyRevertRule } from './revertRule.ts';
 import { detectReturn, detectShelter } from './shelterRule.ts';
+import { trackStages } from './stageTimes.ts';
 import { discardInterruptedEvidence, isPlaySuspended } from './suspensions.ts';
 import { detectTeeArrival, endHalfwayBreak } from './teeArrival.ts';
 import { applyTeeRule } from './teeRule.ts';
 import { detectTeeShot } from './turnRule.ts';
 import type { Fix, FlightContext, FlightProgress } from './types.ts';
+
+function trackStageTimes(
+  progress: FlightProgress,
+  fix: Fix,
+  context: FlightContext,
+): FlightProgress {
+  const hole = findHole(progress, context);
+  if (!hole) return progress;
+  const stageTracker = trackStages(progress.detector.stageTracker, fix, hole);
+  return updateDetector(progress, { stageTracker });
+}
 
 /** A green exit is dated before the fix that reveals it, so that rule precedes the tee rule. */
 const DETECTION_STEPS = [
@@ -32,6 +44,7 @@ const DETECTION_STEPS = [
   trackGreenVisit,
   endHalfwayBreak,
   detectTeeShot,
+  trackStageTimes,
 ];
 
 function isStaleFix({ detector }: FlightProgress, fix: Fix): boolean {

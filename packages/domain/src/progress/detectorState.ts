@@ -1,4 +1,5 @@
 import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
+import { createStageTracker } from './stageTimes.ts';
 import type { DetectorState, FlightProgress, HoleDetectorState } from './types.ts';
 
 /** After this long without a fix, the time of a hole change is not known. */
@@ -34,6 +35,7 @@ export function createFlightProgress(): FlightProgress {
       provisionalStart: null,
       estimatedEntryIndexes: [],
       isFinishProvisional: false,
+      stageTracker: createStageTracker(),
     },
   };
 }

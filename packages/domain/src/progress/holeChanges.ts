@@ -3,6 +3,7 @@ import { omit, sumBy, union } from 'es-toolkit';
 import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
 import { INITIAL_HOLE_STATE, updateDetector } from './detectorState.ts';
 import { findHole, getCurrentIndex, listPlannedHoles } from './plannedHoles.ts';
+import { calculateStageTimes, createStageTracker } from './stageTimes.ts';
 import type {
   DetectorState,
   FlightContext,
@@ -70,8 +71,10 @@ function closeCurrentHole(progress: FlightProgress, exit: HoleExit): FlightProgr
   const holeLog = returned.holeLogs.at(-1);
   if (!holeLog) return progress;
   const leftAt = Math.max(exit.at, holeLog.enteredAt);
+  const stageTimes = calculateStageTimes(progress.detector.stageTracker);
   return replaceCurrentHoleLog(returned, {
     ...omit(holeLog, ['isAtTurn']),
+    ...(stageTimes && { stageTimes }),
     leftAt,
     isEstimated:
       holeLog.isEstimated || exit.isEstimated || isImplausiblyShort({ ...holeLog, leftAt }),
@@ -110,7 +113,7 @@ function enterNextHole(
   if (holeLog.isEstimated) estimatedEntryIndexes.push(holeIndex);
   return updateDetector(
     { ...progress, status: 'playing', holeLogs: [...holeLogs, holeLog] },
-    { estimatedEntryIndexes },
+    { estimatedEntryIndexes, stageTracker: createStageTracker() },
   );
 }
 
@@ -162,19 +165,25 @@ export function advanceToHole(
 
 /** Makes `holeIndex` the open, current hole again, and drops the logs after it. */
 export function reopenHoleLog(progress: FlightProgress, holeIndex: number): FlightProgress {
-  const holeLogs = progress.holeLogs.slice(0, holeIndex + 1);
-  const isEstimated = progress.detector.estimatedEntryIndexes.includes(holeIndex);
-  const source = holeLogs[holeIndex]?.source;
-  const status = holeLogs.length > 0 ? 'playing' : 'waiting';
-  return updateHoleLog({ ...progress, status, holeLogs, finishedAt: null }, holeIndex, {
+  const holeLog = progress.holeLogs[holeIndex];
+  if (!holeLog) return { ...progress, status: 'waiting', holeLogs: [], finishedAt: null };
+
+  const reopenedLog: HoleLog = {
+    ...omit(holeLog, ['stageTimes', 'isAtTurn']),
     leftAt: null,
-    isEstimated,
-    source: source === 'skipped' ? 'manual' : source,
-  });
+    isEstimated: progress.detector.estimatedEntryIndexes.includes(holeIndex),
+    source: holeLog.source === 'skipped' ? 'manual' : holeLog.source,
+  };
+  const holeLogs = [...progress.holeLogs.slice(0, holeIndex), reopenedLog];
+  const reopened = { ...progress, status: 'playing', holeLogs, finishedAt: null } as const;
+  return holeLog.leftAt === null
+    ? reopened
+    : updateDetector(reopened, { stageTracker: createStageTracker(holeLog.stageTimes) });
 }
 
 export function returnToHole(progress: FlightProgress, holeIndex: number): FlightProgress {
-  return updateDetector(reopenHoleLog(progress, holeIndex), INITIAL_HOLE_STATE);
+  const returned = endAbsence(progress, progress.detector.lastFixAt ?? 0);
+  return updateDetector(reopenHoleLog(returned, holeIndex), INITIAL_HOLE_STATE);
 }
 
 export function finishFlight(progress: FlightProgress, exit: HoleExit): FlightProgress {

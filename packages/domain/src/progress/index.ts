@@ -1,5 +1,6 @@
 export {
   getResumeDeadline,
+  MIN_RESUME_WINDOW_MS,
   NO_FIX_TIMEOUT_MINUTES,
   WAITING_TIMEOUT_MINUTES,
 } from './abandonment.ts';
@@ -9,6 +10,7 @@ export { FAILOVER_TIMEOUT_MS, isRedundantFix } from './deviceSelection.ts';
 export * from './fixFilter.ts';
 export * from './flightRecord.ts';
 export * from './missedStart.ts';
+export type { StageTimes } from './stageTimes.ts';
 export * from './startHole.ts';
 export * from './startRules.ts';
 export { isPlaySuspended } from './suspensions.ts';

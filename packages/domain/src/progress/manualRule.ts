@@ -11,12 +11,14 @@ import {
 } from './holeAreas.ts';
 import {
   advanceToHole,
+  endAbsence,
   finishFlight,
   returnToHole,
   startClock,
   updateHoleLog,
 } from './holeChanges.ts';
 import { findHole, getCurrentIndex, listPlannedHoles } from './plannedHoles.ts';
+import { createStageTracker } from './stageTimes.ts';
 import type { Fix, FlightContext, FlightProgress } from './types.ts';
 
 /** No hole is played in less time. */
@@ -45,7 +47,7 @@ function moveToHole(
   if (holeIndex === currentIndex)
     return updateDetector(started, { revert: null, recoveredFromIndex: null });
 
-  const { holeLogs, detector } = started;
+  const { holeLogs, detector } = endAbsence(started, at);
   return updateDetector(returnToHole(started, holeIndex), {
     blockedIndex: currentIndex,
     rewind: detector.rewind ?? { at, holeLogs, estimatedEntryIndexes: detector.estimatedEntryIndexes },
@@ -66,7 +68,7 @@ function restoreRewoundHoles(
   const parMinutes = sumBy(holeLogs.slice(currentIndex + 1, holeIndex), (log) => log.parTimeMin);
   const playingMs = parMinutes * MIN_PLAYED_PAR_TIME_RATIO * MS_PER_MINUTE;
   if (at - rewind.at >= Math.max(playingMs, REPLACEMENT_WINDOW_MS)) return progress;
-  return updateDetector({ ...progress, holeLogs }, { ...INITIAL_HOLE_STATE, estimatedEntryIndexes });
+  return updateDetector({ ...progress, holeLogs }, { ...INITIAL_HOLE_STATE, estimatedEntryIndexes, stageTracker: createStageTracker() });
 }
 
 /** The index of the hole that a manual change left just before `at`, or null without one. */

@@ -10,13 +10,13 @@ import type { Fix, FlightContext, FlightProgress } from './types.ts';
 // A phone that stays in a cart or a bag does not reach the green. It waits beside the green or on
 // the way to the next tee, where the other rules would change the hole while the flight putts.
 
-const PUTTING_TIME_MS = Number(process.env.PT ?? 4) * MS_PER_MINUTE;
+const PUTTING_TIME_MS = 4 * MS_PER_MINUTE;
 const MAX_PARKING_DISTANCE_METERS = 80;
-const MAX_APPROACH_INTERVAL_MS = 75 * MS_PER_SECOND;
+const MAX_APPROACH_INTERVAL_MS = 45 * MS_PER_SECOND;
 const MAX_CART_METERS_PER_SECOND = 9;
 /** GPS noise puts a cart beside the green on its edge, but not this close to its centre. */
 const GREEN_CENTRE_RADIUS_METERS = 6;
-const GREEN_FIX_COUNT = Number(process.env.GC ?? 2);
+const GREEN_FIX_COUNT = 2;
 
 function isInParkingArea(
   progress: FlightProgress,

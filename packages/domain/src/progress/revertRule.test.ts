@@ -14,7 +14,8 @@ import {
   reduceInputs,
 } from '../../test/progressFactories.ts';
 
-const APPROACH = createWalk([0, 240], getTee(1), [0, 240]);
+/** It ends a minute before the next fix, so that no putting time is allowed. */
+const APPROACH = createWalk([0, 210], getTee(1), [0, 240]);
 
 function createPutts(startSeconds) {
   return [createFix(startSeconds, getGreen(1)), createFix(startSeconds + 15, getGreen(1))];

@@ -1,6 +1,7 @@
 import type { HalfwayBreak, Hole } from '../course/index.ts';
 import type { LatLng } from '../geometry/index.ts';
 import type { Timestamp } from '../time.ts';
+import type { StageTimes, StageTracker } from './stageTimes.ts';
 
 export const FLIGHT_STATUSES = ['waiting', 'playing', 'finished', 'abandoned'] as const;
 export type FlightStatus = (typeof FLIGHT_STATUSES)[number];
@@ -60,6 +61,8 @@ export interface HoleLog {
   absences?: Suspension[];
   /** Set while a flight that has played nine holes is neither on this hole's tee nor down it. */
   isAtTurn?: boolean;
+  /** Set once a hole with fixes is closed. */
+  stageTimes?: StageTimes;
 }
 
 /** What a golfer or a member of staff did, at the time `at` that they did it. */
@@ -142,6 +145,7 @@ export interface DetectorState extends HoleDetectorState {
   estimatedEntryIndexes: number[];
   /** True when a timeout, and not a fix or a command, finished the flight. */
   isFinishProvisional: boolean;
+  stageTracker: StageTracker;
 }
 
 export interface FlightProgress {

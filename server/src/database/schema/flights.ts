@@ -1,12 +1,17 @@
 import {
   createFlightProgress,
   type DetectorState,
+  type FlightPlacement,
   type FlightStatus,
   GENDERS,
   type Hole,
   type HoleLogSource,
+  INITIAL_TRACKING_STATE,
+  type StageTimes,
+  type Suspension,
   type TimedPosition,
   type Timestamp,
+  type TrackingState,
 } from '@fairpace/domain';
 import { sql } from 'drizzle-orm';
 import {
@@ -38,6 +43,9 @@ export interface PrimaryDevice {
   lastUploadAt: Timestamp;
 }
 
+export const REMOVAL_REASONS = ['removed', 'no_show', 'cancelled', 'merged'] as const;
+export type RemovalReason = (typeof REMOVAL_REASONS)[number];
+
 export const flights = pgTable(
   'flights',
   {
@@ -60,6 +68,11 @@ export const flights = pgTable(
     usesCarts: boolean().notNull().default(false),
     closedHoleNumbers: integer().array().notNull().default([]),
     status: text().$type<FlightStatus>().notNull().default('waiting'),
+    placement: text().$type<FlightPlacement>().notNull().default('none'),
+    /** The golfer who created the flight. Null when staff or an organiser scheduled it. */
+    createdByUserId: uuid().references(() => users.id),
+    /** Set while staff have taken the flight off the course. Its players keep their cards. */
+    removalReason: text({ enum: REMOVAL_REASONS }),
     startedAt: instant(),
     finishedAt: instant(),
     lastFix: jsonb().$type<TimedPosition>(),
@@ -68,6 +81,12 @@ export const flights = pgTable(
       .$type<DetectorState>()
       .notNull()
       .$default(() => createFlightProgress().detector),
+    tracking: jsonb().$type<TrackingState>().notNull().default(INITIAL_TRACKING_STATE),
+    /**
+     * True when the stored inputs no longer reproduce the progress, as after fixes were deleted.
+     * The next input first saves the progress as the flight's baseline.
+     */
+    isBaselinePending: boolean().notNull().default(true),
     primaryDevice: jsonb().$type<PrimaryDevice>(),
     /** True for a group without a phone, or whose phones cannot provide a position. */
     isPositionUnavailable: boolean().notNull().default(false),
@@ -79,6 +98,7 @@ export const flights = pgTable(
   (table) => [
     index().on(table.courseId, table.playDate),
     index().on(table.eventId),
+    index().on(table.createdByUserId, table.playDate),
     index('flights_active_index')
       .on(table.status, table.teeTime)
       .where(sql`status in ('waiting', 'playing')`),
@@ -103,6 +123,9 @@ export const holeLogs = pgTable(
     source: text().$type<HoleLogSource>().notNull(),
     isEstimated: boolean().notNull().default(false),
     breakEndsAt: instant(),
+    absences: jsonb().$type<Suspension[]>(),
+    isAtTurn: boolean().notNull().default(false),
+    stageTimes: jsonb().$type<StageTimes>(),
     /** The time on the hole without suspensions and the halfway break. Null until calculated. */
     elapsedMinutes: doublePrecision(),
     /** The part of `elapsedMinutes` that the flight ahead caused. Null until calculated. */
@@ -157,26 +180,5 @@ export const rounds = pgTable(
   (table) => [
     unique('rounds_player_unique').on(table.flightId, table.userId),
     index().on(table.userId, table.joinedAt),
-  ],
-);
-
-export const fixes = pgTable(
-  'fixes',
-  {
-    flightId: uuid()
-      .notNull()
-      .references(() => flights.id, { onDelete: 'cascade' }),
-    /** The index of the 15-second interval since the Unix epoch that contains `recordedAt`. */
-    bucket: integer().notNull(),
-    userId: uuid().notNull(),
-    recordedAt: instant().notNull(),
-    lat: doublePrecision().notNull(),
-    lng: doublePrecision().notNull(),
-    accuracyMeters: doublePrecision().notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.flightId, table.bucket] }),
-    index().on(table.userId),
-    index().using('brin', table.recordedAt),
   ],
 );

@@ -2,6 +2,7 @@ export * from './accounts.ts';
 export * from './clubs.ts';
 export * from './courses.ts';
 export * from './events.ts';
+export * from './flightInputs.ts';
 export * from './flights.ts';
 export * from './infrastructure.ts';
 export * from './messages.ts';

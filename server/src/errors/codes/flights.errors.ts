@@ -13,6 +13,11 @@ export const FLIGHTS_ERROR_STATUSES = {
   /** The flight's players are managed through its event. */
   flight_belongs_to_event: HttpStatus.CONFLICT,
   guest_unavailable: HttpStatus.CONFLICT,
+  /** params: `limit` */
+  flight_limit_reached: HttpStatus.CONFLICT,
+  /** params: `limitHours` */
+  tee_off_too_early: HttpStatus.CONFLICT,
+  command_not_undoable: HttpStatus.CONFLICT,
   /** params: `earliest`, `latest` */
   invalid_start_time: HttpStatus.BAD_REQUEST,
   /** A fix or command. params: `limitHours` */

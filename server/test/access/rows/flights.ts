@@ -11,6 +11,10 @@ export default {
   claimPrimaryDevice: PLAYER,
   addGuest: ['openPlayer'],
   removeGuest: ['openPlayer'],
-  sendFlightCommand: [...PLAYER, ...STAFF],
+  removeFlight: STAFF,
+  restoreFlight: STAFF,
+  sendFlightCommand: [...PLAYER, ...STAFF, ...ORGANISER],
+  undoFlightCommand: [...PLAYER, ...STAFF, ...ORGANISER],
+  changeFlightPlan: [...PLAYER, ...STAFF, ...ORGANISER],
   getFlight: [...PLAYER, ...STAFF, ...ORGANISER],
 };

@@ -1,0 +1,139 @@
+import {
+  type FlightContext,
+  type FlightPlan,
+  getResumeDeadline,
+  listHolesInPlayingOrder,
+  MAX_TEE_TIME_OFFSET_HOURS,
+  MS_PER_HOUR,
+  type Timestamp,
+} from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { sortBy } from 'es-toolkit';
+
+import type { PublishedCourse } from '../../courses/courses.schemas.ts';
+import { CoursesService } from '../../courses/courses.service.ts';
+import { Database } from '../../database/database.ts';
+import type { StoredCommand } from '../../database/schema/index.ts';
+import { ApiError } from '../../errors/apiError.ts';
+import { createFieldError } from '../../errors/fieldError.ts';
+import { FlightPlayersRepository } from '../flightPlayers.repository.ts';
+import { rejectEventFlight } from '../flightPlayers.service.ts';
+import { FlightProgressService } from '../flightProgress.service.ts';
+import { FlightsRepository } from '../flights.repository.ts';
+import { FlightsService } from '../flights.service.ts';
+import type { FlightState } from '../flightState.ts';
+import { FlightStatesRepository } from '../flightStates.repository.ts';
+import { FlightInputsRepository } from '../record/flightInputs.repository.ts';
+import { type CommandAuthor, FlightRecordService } from '../record/flightRecord.service.ts';
+import { buildRoundValues } from '../roundValues.ts';
+import type { PlanChangeRequest } from './commands.schemas.ts';
+import { rejectDraftFlight } from './flightCommands.service.ts';
+
+function getPlayingIndex({ holes }: FlightContext, plan: FlightPlan, holeNumber: number): number {
+  const index = listHolesInPlayingOrder(holes, plan).findIndex(({ number }) => number === holeNumber);
+  return index < 0 ? Infinity : index;
+}
+
+/** True for a command whose hole was counted from the wrong start, and would now be a jump ahead. */
+function followsOldStart(
+  command: StoredCommand,
+  oldPlan: FlightPlan,
+  context: FlightContext,
+): boolean {
+  const holeNumber = 'holeNumber' in command ? command.holeNumber : undefined;
+  return (
+    holeNumber !== undefined &&
+    getPlayingIndex(context, context.plan, holeNumber) > getPlayingIndex(context, oldPlan, holeNumber)
+  );
+}
+
+/** Corrects the tee time or the starting hole of a flight on its day. */
+@Injectable()
+export class PlanChangesService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: FlightsRepository,
+    private readonly states: FlightStatesRepository,
+    private readonly inputs: FlightInputsRepository,
+    private readonly players: FlightPlayersRepository,
+    private readonly flights: FlightsService,
+    private readonly progress: FlightProgressService,
+    private readonly records: FlightRecordService,
+    private readonly courses: CoursesService,
+  ) {}
+
+  async changePlan(
+    flightId: string,
+    { teeTime, startHole }: PlanChangeRequest,
+    author: CommandAuthor,
+  ): Promise<void> {
+    await this.database.runInTransaction(async () => {
+      const state = await this.states.lockState(flightId);
+      rejectDraftFlight(state);
+      if (author.role === 'player') rejectEventFlight(state);
+      const { utcOffsetMinutes } = await this.progress.createContext(state);
+      const deadline = getResumeDeadline(state.plan.teeTime, utcOffsetMinutes);
+      if (Date.now() >= deadline)
+        throw new ApiError('flight_ended', `Flight ${flightId} is final since ${deadline}`);
+
+      const course = await this.courses.getPublishedCourse(state.courseId, state.courseRevision);
+      if (teeTime !== undefined && teeTime !== state.plan.teeTime)
+        await this.changeTeeTime(state, course, teeTime);
+      if (startHole !== undefined && startHole !== state.plan.startHole)
+        await this.changeStartHole(state, course, startHole);
+    });
+  }
+
+  private async changeTeeTime(
+    state: FlightState,
+    course: PublishedCourse,
+    teeTime: Timestamp,
+  ): Promise<void> {
+    const offsetMs = Math.min(Math.abs(teeTime - Date.now()), Math.abs(teeTime - state.plan.teeTime));
+    if (offsetMs > MAX_TEE_TIME_OFFSET_HOURS * MS_PER_HOUR) {
+      const reason = `Expected a time within ${MAX_TEE_TIME_OFFSET_HOURS} hours of now`;
+      throw createFieldError('teeTime', teeTime, reason);
+    }
+    await this.flights.returnToWaitingFromTee(state);
+    await this.flights.updateFlightPlan(course, state.id, { teeTime });
+  }
+
+  private async changeStartHole(
+    state: FlightState,
+    course: PublishedCourse,
+    startHole: number,
+  ): Promise<void> {
+    if (startHole > course.holeCount)
+      throw createFieldError('startHole', startHole, `Expected at most ${course.holeCount}`);
+    await this.repository.updateFlights([state.id], { startHole });
+    await this.updateRoundHoles(state, course, { ...state.plan, startHole });
+
+    // The baseline's hole logs follow the old playing order.
+    await this.inputs.replaceBaseline(state.id, null);
+    await this.progress.changeFlight(state.id, async (changedState, context) => {
+      const commands = await this.inputs.listCommands(state.id);
+      const outdatedIds = commands
+        .filter(({ input }) => followsOldStart(input, state.plan, context))
+        .map(({ id }) => id);
+      await this.inputs.markCommandsUndone(state.id, outdatedIds, Date.now());
+      return { ...(await this.records.recalculateRecord(changedState, context)), isBroadcast: true };
+    });
+  }
+
+  /** A full round keeps its card in the new order. A half round needs the card of other holes. */
+  private async updateRoundHoles(
+    state: FlightState,
+    course: PublishedCourse,
+    plan: FlightPlan,
+  ): Promise<void> {
+    const isFullRound = plan.holeCount === course.holeCount;
+    if (!isFullRound) rejectEventFlight(state);
+    for (const round of await this.players.listRounds(state.id)) {
+      const holes = sortBy(round.holes, [({ number }) => number < plan.startHole, 'number']);
+      await this.players.updateRound(
+        round.id,
+        isFullRound ? { holes } : buildRoundValues(course, plan, round),
+      );
+    }
+  }
+}
