@@ -5,6 +5,7 @@ export { courseSetupHandlers } from './courseSetup';
 export { eventHandlers } from './events';
 export { fixHandlers } from './fixes';
 export { flagHandlers } from './flags';
+export { flightCorrectionHandlers } from './flightCorrections';
 export { flightHandlers } from './flights';
 export { interventionHandlers } from './interventions';
 export { joiningHandlers } from './joining';

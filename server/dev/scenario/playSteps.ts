@@ -50,7 +50,7 @@ export const PLAY_STEPS = [
   createStep('correctStartTime', 'marshal', ({ values }) => ({
     body: { startedAt: Number(values.startTime) },
   })),
-  createStep('sendFlightCommand', 'player', () => ({ body: { type: 'finish' } }), {
+  createStep('sendFlightCommand', 'player', () => ({ body: { type: 'set_hole', holeNumber: 3 } }), {
     commandId: 'lastCommand.id',
   }),
   createStep('undoFlightCommand', 'player'),

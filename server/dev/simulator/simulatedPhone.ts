@@ -100,7 +100,7 @@ export class SimulatedPhone {
       at: enteredAt,
       holeNumber: hole.number,
     }));
-    const commands: Required<FlightCommandRequest>[] = [
+    const commands: (FlightCommandRequest & { at: Timestamp })[] = [
       { type: 'tee_off', at: teeTime },
       ...holeChanges,
       { type: 'finish', at: finishedAt },

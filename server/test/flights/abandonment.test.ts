@@ -51,7 +51,7 @@ it.each([
   'leaves a flight of a %s event %s 3 hours after its tee time',
   async (status, expectedStatus) => {
     const event = await createEvent(server, { course, status });
-    const eventFlight = await createFlight(server, course, ['Kim'], {
+    const eventFlight = await createFlight(server, course, [golfer], {
       eventId: event.id,
       teeTime: Date.now() - 3 * MS_PER_HOUR,
     });
@@ -59,3 +59,14 @@ it.each([
     expect(await getStatusAfterJob(eventFlight)).toBe(expectedStatus);
   },
 );
+
+it.each([
+  [3, 'waiting'],
+  [33, 'abandoned'],
+])('leaves a group without a phone, %d hours after its tee time, %s', async (hours, expectedStatus) => {
+  const group = await createFlight(server, course, ['Kim'], {
+    teeTime: Date.now() - hours * MS_PER_HOUR,
+  });
+
+  expect(await getStatusAfterJob(group)).toBe(expectedStatus);
+});

@@ -182,7 +182,7 @@ describe("the flight's status", () => {
 
     expect((await getFlight(golfer, flight)).progress).toMatchObject({
       status: 'playing',
-      holeLogs: [{ enteredAt: teeTime }],
+      holeLogs: [{ enteredAt: teeTime }, { holeNumber: 2 }],
     });
   });
 

@@ -3,6 +3,7 @@ import { COMMON_ERROR_MESSAGES } from './common';
 import { COURSE_SETUP_ERROR_MESSAGES } from './courseSetup';
 import { EVENT_ERROR_MESSAGES } from './events';
 import { FLAG_ERROR_MESSAGES } from './flags';
+import { FLIGHT_ERROR_MESSAGES } from './flights';
 import { JOINING_ERROR_MESSAGES } from './joining';
 import { MARSHALLING_ERROR_MESSAGES } from './marshalling';
 import { OUTBOX_ERROR_MESSAGES } from './outbox';
@@ -17,6 +18,7 @@ export const ERROR_MESSAGES: ErrorMessages = {
   ...COURSE_SETUP_ERROR_MESSAGES,
   ...EVENT_ERROR_MESSAGES,
   ...FLAG_ERROR_MESSAGES,
+  ...FLIGHT_ERROR_MESSAGES,
   ...JOINING_ERROR_MESSAGES,
   ...MARSHALLING_ERROR_MESSAGES,
   ...OUTBOX_ERROR_MESSAGES,

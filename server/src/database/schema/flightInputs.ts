@@ -1,4 +1,5 @@
 import type { FlightRecord, RecordedInput } from '@fairpace/domain';
+import { isNotNull } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -64,7 +65,10 @@ export const flightCommands = pgTable(
     /** True once the flight's baseline includes its effect, so that it cannot be undone. */
     isInBaseline: boolean().notNull().default(false),
   },
-  (table) => [primaryKey({ columns: [table.flightId, table.id] })],
+  (table) => [
+    primaryKey({ columns: [table.flightId, table.id] }),
+    index().on(table.authorId).where(isNotNull(table.authorId)),
+  ],
 );
 
 /** Where a recalculation starts, for a flight whose earlier inputs are not all stored. */
