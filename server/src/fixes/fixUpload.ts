@@ -28,7 +28,8 @@ export function listUploadInputs(
   // The usual upload of a standby device changes nothing, and must not cause a recalculation.
   const isRedundant = fixes.every((fix) => isRedundantFix(state.tracking, state.progress, fix));
   const inputs = isRedundant ? [] : fixes;
-  const isPrimary = !state.primaryDevice || getDeviceRole(state.primaryDevice, session) === 'primary';
+  const isPrimary =
+    !state.primaryDevice || getDeviceRole(state.primaryDevice, session) === 'primary';
   const losesPosition = isPrimary && !hasPosition && (state.progress.lastFix || inputs.length > 0);
   return losesPosition ? [...inputs, { type: 'clear_position', at: receivedAt }] : inputs;
 }

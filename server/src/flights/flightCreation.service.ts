@@ -52,7 +52,11 @@ export class FlightCreationService {
   }
 
   /** A group without a phone. With a tee time in the past, it has been playing since then. */
-  async createUntrackedFlight(courseId: string, staffId: string, request: UntrackedFlightRequest): Promise<void> {
+  async createUntrackedFlight(
+    courseId: string,
+    staffId: string,
+    request: UntrackedFlightRequest,
+  ): Promise<void> {
     const { id, playerNames, currentHole } = request;
     await this.database.runInTransaction(async () => {
       const [existingFlight] = await this.states.listStates([id]);
@@ -66,7 +70,11 @@ export class FlightCreationService {
       if (plan.teeTime <= Date.now())
         await this.commands.correctStartTime(id, { startedAt: plan.teeTime }, author);
       if (currentHole)
-        await this.commands.executeCommand(id, { type: 'set_hole', holeNumber: currentHole }, author);
+        await this.commands.executeCommand(
+          id,
+          { type: 'set_hole', holeNumber: currentHole },
+          author,
+        );
     });
   }
 

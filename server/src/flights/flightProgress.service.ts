@@ -34,7 +34,10 @@ import {
 const TIMEOUT_BATCH_SIZE = 200;
 const UNNAMED_PLAYER: CommandAuthor = { userId: null, role: 'player' };
 
-type CreateChange = (state: FlightState, context: FlightContext) => FlightChange | Promise<FlightChange>;
+type CreateChange = (
+  state: FlightState,
+  context: FlightContext,
+) => FlightChange | Promise<FlightChange>;
 
 @Injectable()
 export class FlightProgressService {

@@ -50,7 +50,8 @@ export function createFlightWrite(
   { fixes = [], isBroadcast = false, ...changes }: FlightChange,
 ): FlightWrite {
   const changed = { ...before, ...changes };
-  if (fixes.length === 0 && !isBroadcast && isEqual(before, changed)) return { before, after: before, fixes };
+  if (fixes.length === 0 && !isBroadcast && isEqual(before, changed))
+    return { before, after: before, fixes };
 
   const isPositionOnly =
     !isBroadcast &&

@@ -97,5 +97,4 @@ export class FlightStatesRepository {
       .union(client.select({ id: fixes.flightId }).from(fixes).where(eq(fixes.userId, userId)));
     return rows.map((row) => row.id);
   }
-
 }

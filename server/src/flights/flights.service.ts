@@ -25,7 +25,15 @@ const MAX_CODE_ATTEMPTS = 6;
 type FlightCourse = Pick<PublishedCourse, 'id' | 'timeZone'>;
 
 export type NewFlight = PlanValues &
-  Pick<NewFlightRow, 'id' | 'eventId' | 'shotgunLabel' | 'primaryDevice' | 'isPositionUnavailable' | 'createdByUserId'>;
+  Pick<
+    NewFlightRow,
+    | 'id'
+    | 'eventId'
+    | 'shotgunLabel'
+    | 'primaryDevice'
+    | 'isPositionUnavailable'
+    | 'createdByUserId'
+  >;
 
 /** Creates and schedules flights. Every method joins the caller's transaction. */
 @Injectable()
@@ -76,7 +84,12 @@ export class FlightsService {
       if (progress.holeLogs.length > 0 || progress.status === 'finished')
         throw new ApiError('flight_started', `Flight ${flightId} has status ${progress.status}`);
       const playDate = getLocalDate(changes.teeTime ?? plan.teeTime, course.timeZone);
-      await this.repository.updateFlights([flightId], { ...changes, playDate, status: 'waiting', isBaselinePending: true });
+      await this.repository.updateFlights([flightId], {
+        ...changes,
+        playDate,
+        status: 'waiting',
+        isBaselinePending: true,
+      });
       await this.notifyChanges([flightId]);
     });
   }

@@ -1,4 +1,9 @@
-import { FLIGHT_PLACEMENTS, FLIGHT_STATUSES, type FlightProgress, PROVISIONAL_STARTS } from '@fairpace/domain';
+import {
+  FLIGHT_PLACEMENTS,
+  FLIGHT_STATUSES,
+  type FlightProgress,
+  PROVISIONAL_STARTS,
+} from '@fairpace/domain';
 import * as z from 'zod';
 
 import { timedPositionSchema, timestampSchema } from '../http/schemas.ts';

@@ -63,10 +63,13 @@ it.each([
 it.each([
   [3, 'waiting'],
   [33, 'abandoned'],
-])('leaves a group without a phone, %d hours after its tee time, %s', async (hours, expectedStatus) => {
-  const group = await createFlight(server, course, ['Kim'], {
-    teeTime: Date.now() - hours * MS_PER_HOUR,
-  });
+])(
+  'leaves a group without a phone, %d hours after its tee time, %s',
+  async (hours, expectedStatus) => {
+    const group = await createFlight(server, course, ['Kim'], {
+      teeTime: Date.now() - hours * MS_PER_HOUR,
+    });
 
-  expect(await getStatusAfterJob(group)).toBe(expectedStatus);
-});
+    expect(await getStatusAfterJob(group)).toBe(expectedStatus);
+  },
+);

@@ -50,7 +50,10 @@ function listClockPauses(
     const { startedAt, endedAt } = suspension;
     const absence = absences.filter((candidate) => candidate.startedAt <= startedAt).at(-1);
     if (endedAt === null || !absence) return suspension;
-    const latestEnd = Math.min(endedAt + MAX_RETURN_MS, suspensions[index + 1]?.startedAt ?? Infinity);
+    const latestEnd = Math.min(
+      endedAt + MAX_RETURN_MS,
+      suspensions[index + 1]?.startedAt ?? Infinity,
+    );
     return { startedAt, endedAt: clamp(absence.endedAt ?? Infinity, endedAt, latestEnd) };
   });
 }

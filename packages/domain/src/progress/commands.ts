@@ -62,7 +62,10 @@ function executeCommand(
       if (!canResume(at, context) || at < (finishedAt ?? at)) return progress;
       return estimateAbandonedHole(returnToHole(progress, getCurrentIndex(progress)), at, context);
     case 'return_to_waiting':
-      return updateDetector({ ...createFlightProgress(), lastFix }, { lastFixAt: detector.lastFixAt });
+      return updateDetector(
+        { ...createFlightProgress(), lastFix },
+        { lastFixAt: detector.lastFixAt },
+      );
     case 'correct_start_time':
       return correctStartTime(progress, command.startedAt, context);
     case 'set_hole':

@@ -3,6 +3,7 @@ import { getHoleEndTime, getLastActivityTime, hasTimedOut } from './abandonment.
 import { INITIAL_HOLE_STATE, updateDetector } from './detectorState.ts';
 import { finishFlight } from './holeChanges.ts';
 import { findHole } from './plannedHoles.ts';
+import { createStageTracker } from './stageTimes.ts';
 import { isCurrentHoleUnplayed } from './turnRule.ts';
 import type { FlightContext, FlightProgress } from './types.ts';
 
@@ -11,7 +12,7 @@ function finishAtPreviousHole(progress: FlightProgress, at: Timestamp): FlightPr
   const finishedAt = holeLogs.at(-1)?.leftAt ?? at;
   return updateDetector(
     { ...progress, status: 'finished', holeLogs, finishedAt },
-    INITIAL_HOLE_STATE,
+    { ...INITIAL_HOLE_STATE, stageTracker: createStageTracker(holeLogs.at(-1)?.stageTimes) },
   );
 }
 

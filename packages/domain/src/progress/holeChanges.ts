@@ -176,7 +176,7 @@ export function reopenHoleLog(progress: FlightProgress, holeIndex: number): Flig
   };
   const holeLogs = [...progress.holeLogs.slice(0, holeIndex), reopenedLog];
   const reopened = { ...progress, status: 'playing', holeLogs, finishedAt: null } as const;
-  return holeLog.leftAt === null
+  return holeIndex === getCurrentIndex(progress)
     ? reopened
     : updateDetector(reopened, { stageTracker: createStageTracker(holeLog.stageTimes) });
 }

@@ -156,10 +156,7 @@ describe('skip_hole', () => {
   it('lapses when the flight has left the hole', () => {
     const progress = reduceInputs([createRound([1, 2]), createInput('skip_hole', 700, 1)]);
 
-    expect(progress.holeLogs).toMatchObject([
-      { source: 'gps' },
-      { source: 'gps', leftAt: null },
-    ]);
+    expect(progress.holeLogs).toMatchObject([{ source: 'gps' }, { source: 'gps', leftAt: null }]);
   });
 
   it('finishes the flight on its last hole', () => {

@@ -50,7 +50,11 @@ function moveToHole(
   const { holeLogs, detector } = endAbsence(started, at);
   return updateDetector(returnToHole(started, holeIndex), {
     blockedIndex: currentIndex,
-    rewind: detector.rewind ?? { at, holeLogs, estimatedEntryIndexes: detector.estimatedEntryIndexes },
+    rewind: detector.rewind ?? {
+      at,
+      holeLogs,
+      estimatedEntryIndexes: detector.estimatedEntryIndexes,
+    },
   });
 }
 
@@ -68,7 +72,10 @@ function restoreRewoundHoles(
   const parMinutes = sumBy(holeLogs.slice(currentIndex + 1, holeIndex), (log) => log.parTimeMin);
   const playingMs = parMinutes * MIN_PLAYED_PAR_TIME_RATIO * MS_PER_MINUTE;
   if (at - rewind.at >= Math.max(playingMs, REPLACEMENT_WINDOW_MS)) return progress;
-  return updateDetector({ ...progress, holeLogs }, { ...INITIAL_HOLE_STATE, estimatedEntryIndexes, stageTracker: createStageTracker() });
+  return updateDetector(
+    { ...progress, holeLogs },
+    { ...INITIAL_HOLE_STATE, estimatedEntryIndexes, stageTracker: createStageTracker() },
+  );
 }
 
 /** The index of the hole that a manual change left just before `at`, or null without one. */

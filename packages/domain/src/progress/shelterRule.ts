@@ -63,7 +63,9 @@ export function detectReturn(
   const { shelter } = progress.detector;
   if (!shelter || isPlaySuspended(fix.at, context.suspensions)) return progress;
   const hole = findHole(progress, context);
-  const resumedAt = context.suspensions.filter(({ startedAt }) => startedAt <= fix.at).at(-1)?.endedAt;
+  const resumedAt = context.suspensions
+    .filter(({ startedAt }) => startedAt <= fix.at)
+    .at(-1)?.endedAt;
   const deadline = (resumedAt ?? -Infinity) + MAX_RETURN_MS;
   if (!hole || fix.at >= deadline || isOnTeeAfterStop(progress, fix, hole, context))
     return endAbsence(progress, Math.min(fix.at, deadline));

@@ -55,7 +55,8 @@ export function detectStartHole(
   context: FlightContext,
 ): StartHoleState {
   const { holes, plan } = context;
-  if (state.offer) return state.offer.holeNumber === plan.startHole ? INITIAL_START_HOLE_STATE : state;
+  if (state.offer)
+    return state.offer.holeNumber === plan.startHole ? INITIAL_START_HOLE_STATE : state;
   if (!isAccuracyAcceptable(position.accuracyMeters)) return state;
   if (!isInOpeningPeriod(progress, position.at, context)) return INITIAL_START_HOLE_STATE;
 

@@ -30,7 +30,9 @@ import type { PlanChangeRequest } from './commands.schemas.ts';
 import { rejectDraftFlight } from './flightCommands.service.ts';
 
 function getPlayingIndex({ holes }: FlightContext, plan: FlightPlan, holeNumber: number): number {
-  const index = listHolesInPlayingOrder(holes, plan).findIndex(({ number }) => number === holeNumber);
+  const index = listHolesInPlayingOrder(holes, plan).findIndex(
+    ({ number }) => number === holeNumber,
+  );
   return index < 0 ? Infinity : index;
 }
 
@@ -43,7 +45,8 @@ function followsOldStart(
   const holeNumber = 'holeNumber' in command ? command.holeNumber : undefined;
   return (
     holeNumber !== undefined &&
-    getPlayingIndex(context, context.plan, holeNumber) > getPlayingIndex(context, oldPlan, holeNumber)
+    getPlayingIndex(context, context.plan, holeNumber) >
+      getPlayingIndex(context, oldPlan, holeNumber)
   );
 }
 
@@ -89,7 +92,10 @@ export class PlanChangesService {
     course: PublishedCourse,
     teeTime: Timestamp,
   ): Promise<void> {
-    const offsetMs = Math.min(Math.abs(teeTime - Date.now()), Math.abs(teeTime - state.plan.teeTime));
+    const offsetMs = Math.min(
+      Math.abs(teeTime - Date.now()),
+      Math.abs(teeTime - state.plan.teeTime),
+    );
     if (offsetMs > MAX_TEE_TIME_OFFSET_HOURS * MS_PER_HOUR) {
       const reason = `Expected a time within ${MAX_TEE_TIME_OFFSET_HOURS} hours of now`;
       throw createFieldError('teeTime', teeTime, reason);
@@ -116,7 +122,10 @@ export class PlanChangesService {
         .filter(({ input }) => followsOldStart(input, state.plan, context))
         .map(({ id }) => id);
       await this.inputs.markCommandsUndone(state.id, outdatedIds, Date.now());
-      return { ...(await this.records.recalculateRecord(changedState, context)), isBroadcast: true };
+      return {
+        ...(await this.records.recalculateRecord(changedState, context)),
+        isBroadcast: true,
+      };
     });
   }
 

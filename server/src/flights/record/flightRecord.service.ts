@@ -28,12 +28,18 @@ export type RecordChange = FlightRecord &
 
 type NewInput = UserFix | NewCommand;
 
-function selectFixes(inputs: readonly NewInput[], acceptedFixes: readonly RecordedFix[]): UserFix[] {
+function selectFixes(
+  inputs: readonly NewInput[],
+  acceptedFixes: readonly RecordedFix[],
+): UserFix[] {
   const accepted = new Set(acceptedFixes);
   return inputs.filter((input) => input.type === 'fix').filter((fix) => accepted.has(fix));
 }
 
-function findLastFixUserId({ progress }: FlightRecord, fixes: readonly UserFix[]): string | undefined {
+function findLastFixUserId(
+  { progress }: FlightRecord,
+  fixes: readonly UserFix[],
+): string | undefined {
   const { lastFix } = progress;
   return fixes.find(({ at, lat }) => at === lastFix?.at && lat === lastFix.lat)?.userId;
 }
@@ -83,7 +89,9 @@ export class FlightRecordService {
     const state = inputs.length > 0 ? await this.saveBaseline(lockedState) : lockedState;
     const fixes = inputs.filter((input) => input.type === 'fix');
     const commands: StoredCommand[] = [];
-    for (const { id = randomUUID(), ...command } of inputs.filter((input) => input.type !== 'fix')) {
+    for (const { id = randomUUID(), ...command } of inputs.filter(
+      (input) => input.type !== 'fix',
+    )) {
       const input = { ...command, ...(author.role === 'staff' && { isFromStaff: true }) };
       const row = { id, input, authorId: author.userId, authorRole: author.role };
       if (await this.repository.insertCommand(state.id, row)) commands.push(input);
