@@ -40,6 +40,9 @@ const roundRuntime = new RoundRuntime({
 });
 
 defineTrackingTask((positions) => roundRuntime.handlePositions(positions));
-registerAlertActions(roundRuntime);
+registerAlertActions(roundRuntime).catch((error) => services.crashReporter.reportError(error));
 
-registerApp({ services: { ...services, roundRuntime }, navigator: createElement(PhoneNavigator) });
+registerApp({
+  services: { ...services, roundRuntime, outboxClientStore: roundRuntime.store },
+  navigator: createElement(PhoneNavigator),
+});

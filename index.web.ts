@@ -9,6 +9,7 @@ import { browserCrashReporter } from '@/services/crashReports/browserCrashReport
 import { browserFeedback } from '@/services/feedback/browserFeedback';
 import { browserFiles } from '@/services/files/browserFiles';
 import WebMapView from '@/services/map/web/WebMapView';
+import { startConsoleOutbox } from '@/services/round/outboxClient';
 import { connectToApi } from '@/services/session/connectToApi';
 import { browserTokenStorage } from '@/services/storage/browserTokenStorage';
 
@@ -29,6 +30,7 @@ registerApp({
     browser: browserService,
     locator: null,
     roundRuntime: null,
+    outboxClientStore: startConsoleOutbox(browserCrashReporter),
   },
   navigator: createElement(ConsoleNavigator),
   linking: CONSOLE_LINKING,

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import ErrorBoundary from '@/components/app/ErrorBoundary';
-import FlagFailureToast from '@/components/app/FlagFailureToast';
 import GestureRoot from '@/components/app/GestureRoot';
+import RejectionToast from '@/components/app/RejectionToast';
 import SessionProvider from '@/components/app/SessionProvider';
 import { FeedbackProvider } from '@/components/common';
 import { ServicesContext } from '@/hooks/useServices';
@@ -28,7 +28,7 @@ export default function App({ services, navigator, linking }: AppProps): ReactEl
             <ErrorBoundary onError={services.crashReporter.reportError}>
               <SessionProvider>
                 <FeedbackProvider>
-                  <FlagFailureToast />
+                  <RejectionToast />
                   <ThemedNavigationContainer linking={linking}>
                     {navigator}
                   </ThemedNavigationContainer>

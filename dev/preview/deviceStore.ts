@@ -10,6 +10,7 @@ interface DeviceState {
   position: LatLng | null;
   accuracyMeters: number;
   locationAccess: LocationAccess;
+  areAlertsEnabled: boolean;
   isOnline: boolean;
 }
 
@@ -24,6 +25,7 @@ export const deviceStore = createStore(
       position: null,
       accuracyMeters: ACCURATE_GPS_METERS,
       locationAccess: 'undetermined',
+      areAlertsEnabled: true,
       isOnline: true,
     }),
     {

@@ -46,13 +46,17 @@ export async function startPhoneApp(): Promise<void> {
     notifications: previewNotifications,
   });
   // On a phone, the app reads the access again when the user returns from the system's settings.
-  deviceStore.subscribe(() => void roundRuntime.access.refreshAccess());
-  publishPreviewPhone({ ...services, roundRuntime });
+  deviceStore.subscribe(() => {
+    void roundRuntime.access.refreshAccess();
+    void roundRuntime.alertAccess.refreshAccess();
+  });
+  const appServices = { ...services, roundRuntime, outboxClientStore: roundRuntime.store };
+  publishPreviewPhone(appServices);
 
   // As on a phone, this detaches inactive tabs, whose controls would otherwise take the focus.
   enableScreens();
   registerApp({
-    services: { ...services, roundRuntime },
+    services: appServices,
     navigator: createElement(PhoneNavigator),
   });
 }

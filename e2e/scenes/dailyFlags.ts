@@ -11,13 +11,14 @@ export async function showDailyFlags({ openConsole, inspect }) {
   await expect(firstGreen).toBeVisible();
   await inspect(page, 'daily-flags');
 
-  await failRequests(page, FLAGS_PATH);
+  await failRequests(page, FLAGS_PATH, 422, 'flag_date_in_past');
   await firstGreen.click({ position: { x: 12, y: 12 } });
   await pressButton(page, 'Clear the flag of hole 2');
   await expect(page.getByText('That is off the green.')).toBeVisible();
   await expect(page.getByText('Not saved.')).toBeVisible();
   await inspect(page, 'daily-flags-refused');
 
+  await failRequests(page, FLAGS_PATH);
   await pressButton(page, 'Next day');
   await expect(page.getByText('That did not load')).toBeVisible();
   await inspect(page, 'daily-flags-error');
@@ -36,6 +37,6 @@ export async function showDailyFlags({ openConsole, inspect }) {
   await inspect(page, 'daily-flags-offline');
 
   await chooseMenuItem(page, /^Account: /, 'Sign out');
-  await expect(page.getByText('Flags that are still waiting')).toBeVisible();
+  await expect(page.getByText('Not sent yet: 1 update')).toBeVisible();
   await inspect(page, 'daily-flags-sign-out');
 }

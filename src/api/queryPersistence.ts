@@ -12,9 +12,7 @@ import {
 } from '@/services/storage/storage';
 import { getSessionUserId } from '@/stores/sessionStore';
 
-import { isQueuedFlag } from './flagMutation';
-
-const CACHE_NAME = 'query-cache';
+const CACHE_NAME = 'queries';
 const ERROR_KEYS = ['error', 'failureReason', 'fetchFailureReason'];
 
 /** Spread into a query's options to keep its data on the device, for a start without signal. */
@@ -47,7 +45,7 @@ export function createQueryPersistOptions(
     // A restored query that no screen has used yet would otherwise be dropped after 5 minutes.
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     dehydrateOptions: {
-      shouldDehydrateMutation: isQueuedFlag,
+      shouldDehydrateMutation: () => false,
       shouldDehydrateQuery: (query) =>
         query.meta?.isPersisted === true && query.state.data !== undefined,
     },

@@ -1,19 +1,32 @@
 import type { LatLng } from '@fairpace/domain';
-import {
-  type MutationState,
-  useMutation,
-  useMutationState,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { FLAG_MUTATION_KEY, type FlagChange } from '@/api/flagMutation';
 import type { DailyFlags } from '@/api/generated';
-import { getFlagsOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { getFlagsOptions, getFlagsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
+import type { DeadLetter, Operation, OutboxEntry } from '@/services/round/operations';
+import { getServerTime } from '@/stores/clockStore';
 
+import { useOutboxClient, useOutboxState } from './outbox/useOutboxClient';
 import { useCourseChanges } from './useCourseChanges';
+
+/** Shows the response to a delivered flag at once, so that the flag does not jump back. */
+function useSavedFlags(): void {
+  const queryClient = useQueryClient();
+  const store = useOutboxClient()?.store;
+  useEffect(
+    () =>
+      store?.subscribe(({ savedFlags }, previous) => {
+        if (!savedFlags || savedFlags === previous.savedFlags) return;
+        const { courseId, date, flags } = savedFlags;
+        const queryKey = getFlagsQueryKey({ path: { courseId }, query: { date } });
+        void queryClient.cancelQueries({ queryKey }, { revert: false });
+        queryClient.setQueryData(queryKey, { date, flags });
+      }),
+    [queryClient, store],
+  );
+}
 
 export function useFlags(courseId: string, date: string): UseQueryResult<DailyFlags, unknown> {
   const queryClient = useQueryClient();
@@ -22,24 +35,42 @@ export function useFlags(courseId: string, date: string): UseQueryResult<DailyFl
   useCourseChanges(courseId, ['flags', 'setup'], () =>
     refetchAfterChange(queryClient, options.queryKey),
   );
+  useSavedFlags();
   return useQuery(options);
 }
 
+type FlagOperation = Operation & { type: 'set_flag' };
+
 interface FlagSaver {
-  /** The hole's latest change, which can be from before a restart of the app. */
-  lastChange: MutationState<DailyFlags, Error, FlagChange> | undefined;
-  /** A null `point` clears the flag. */
-  saveFlag: (point: LatLng | null) => void;
+  /** The hole's latest unsent change, which can be from before a restart of the app. */
+  pendingChange: FlagOperation | undefined;
+  rejectedChange: (DeadLetter & FlagOperation) | undefined;
+  /** A null `point` clears the flag. It resolves once the change is on disk. */
+  saveFlag: (point: LatLng | null) => Promise<void>;
 }
 
 export function useFlagSaver(courseId: string, date: string, holeNumber: number): FlagSaver {
-  const mutationKey = [...FLAG_MUTATION_KEY, courseId, date, holeNumber];
-  const { mutate } = useMutation<DailyFlags, Error, FlagChange>({ mutationKey });
-  const changes = useMutationState<MutationState<DailyFlags, Error, FlagChange>>({
-    filters: { mutationKey },
-  });
+  const client = useOutboxClient();
+  const isOwnChange = <Entry extends OutboxEntry>(entry: Entry): entry is Entry & FlagOperation =>
+    entry.type === 'set_flag' &&
+    entry.courseId === courseId &&
+    entry.date === date &&
+    entry.holeNumber === holeNumber;
+
   return {
-    lastChange: changes.at(-1),
-    saveFlag: (point) => mutate({ courseId, date, holeNumber, point }),
+    pendingChange: useOutboxState(({ entries }) => entries.filter(isOwnChange).at(-1)),
+    rejectedChange: useOutboxState(({ deadLetters }) => deadLetters.filter(isOwnChange).at(-1)),
+    saveFlag: async (point) => {
+      if (!client) throw new Error('saveFlag was called before the outbox was read');
+      const { outbox, store } = client;
+      const change = { courseId, date, holeNumber, point };
+      await outbox.removeEntries(store.getState().deadLetters.filter(isOwnChange));
+      await outbox.addOperation({
+        type: 'set_flag',
+        flightId: null,
+        at: getServerTime(),
+        ...change,
+      });
+    },
   };
 }

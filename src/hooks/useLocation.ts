@@ -37,15 +37,11 @@ export function usePosition(): LatLng | null {
   useFocusEffect(
     useCallback(() => {
       if (!isGranted) return;
-      let isFirstPosition = true;
       const scheduleExpiry = debounce(() => setPosition(null), POSITION_TIMEOUT_MS);
       const handlePosition = (devicePosition: DevicePosition): void => {
         tracker.recordPositions([devicePosition]).catch(handleError);
         const { lat, lng, accuracyMeters, recordedAt } = devicePosition;
-        // Only the first position can be a cached one. Android can date the others by the satellites'
-        // clock, which differs from that of a device whose time was set by hand.
-        const isCached = isFirstPosition && Date.now() - recordedAt > POSITION_TIMEOUT_MS;
-        isFirstPosition = false;
+        const isCached = Date.now() - recordedAt > POSITION_TIMEOUT_MS;
         if (isCached || !isAccuracyAcceptable(accuracyMeters)) return;
         setPosition((previous) => replaceEqualDeep(previous, { lat, lng }));
         scheduleExpiry();

@@ -9,6 +9,7 @@ import type { FileService } from './files/types';
 import type { LinkService } from './links/types';
 import type { Locator } from './location/locator';
 import type { MapViewProps } from './map/types';
+import type { OutboxClientStore } from './round/outboxClient';
 import type { RoundRuntime } from './round/roundRuntime';
 import type { SessionService } from './session/sessionService';
 
@@ -28,4 +29,6 @@ export interface Services {
   locator: Locator | null;
   /** Null in the staff console, where nobody plays a round. */
   roundRuntime: RoundRuntime | null;
+  /** In the phone app, the store of `roundRuntime`. */
+  outboxClientStore: OutboxClientStore;
 }

@@ -39,7 +39,12 @@ export function createTestServices({ tokenStorage = createFakeTokenStorage(), ..
   };
   const roundRuntime = new RoundRuntime(services);
   runtimes.push(roundRuntime);
-  return { locator: createLocator(services.location), ...services, roundRuntime };
+  return {
+    locator: createLocator(services.location),
+    outboxClientStore: roundRuntime.store,
+    ...services,
+    roundRuntime,
+  };
 }
 
 /** Ends the process and builds a new one's services. Storage and location updates survive. */

@@ -3,7 +3,7 @@ import { isUnread } from '@/services/round/messages';
 
 import { createHandler } from '../createHandler';
 import { defineRecords } from '../records';
-import { applyMockInputs } from './flights';
+import { applyMockInputs, flightRecords } from './flights';
 import { messageRecords } from './messages';
 
 export const fixRecords = defineRecords<{ batches: Api.FixBatch[] }>(() => ({ batches: [] }));
@@ -11,8 +11,9 @@ export const fixRecords = defineRecords<{ batches: Api.FixBatch[] }>(() => ({ ba
 export const fixHandlers = [
   createHandler<Api.UploadFixesData, Api.UploadFixesResponse>('post', '/fixes', ({ body }) => {
     fixRecords.batches.push(body);
+    const countedFixes = flightRecords.flight.deviceRole === 'primary' ? body.fixes : [];
     const { deviceRole, version, suspensions, plan, progress, pace } = applyMockInputs(
-      body.fixes.map((fix) => ({ type: 'fix', ...fix })),
+      countedFixes.map((fix) => ({ type: 'fix', ...fix })),
     );
     return {
       deviceRole,
@@ -22,7 +23,7 @@ export const fixHandlers = [
       lastFixAt: progress.lastFix?.at ?? null,
       messages: messageRecords.messages.filter(isUnread),
       pace: body.needsPace ? pace : undefined,
-      update: { plan, progress },
+      update: (body.version ?? 0) < flightRecords.changeVersion ? { plan, progress } : undefined,
     };
   }),
 ];

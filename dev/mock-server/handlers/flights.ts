@@ -1,4 +1,5 @@
 import { applyFlightInputs, createFlightProgress, type FlightInput } from '@fairpace/domain';
+import { isEqual } from 'es-toolkit';
 
 import type * as Api from '@/api/generated';
 import { createFlightContext } from '@/services/round/activeRound';
@@ -76,6 +77,8 @@ interface FlightRecords {
   flight: Api.Flight;
   /** Whether `flight` is the signed-in user's active flight. */
   isActive: boolean;
+  /** The version at which more than the position last changed. */
+  changeVersion: number;
   commands: Api.FlightCommandRequest[];
   flightsAhead: Api.FlightAhead[];
 }
@@ -83,6 +86,7 @@ interface FlightRecords {
 export const flightRecords = defineRecords<FlightRecords>(() => ({
   flight: createMockFlight(),
   isActive: false,
+  changeVersion: 1,
   commands: [],
   flightsAhead: [],
 }));
@@ -96,7 +100,13 @@ export function applyMockInputs(inputs: FlightInput[]): Api.Flight {
     inputs,
     createFlightContext({ flight, course }),
   );
-  flightRecords.flight = { ...flight, progress, version: flight.version + 1 };
+  if (isEqual(progress, flight.progress)) return flight;
+  const version = flight.version + 1;
+  const isPositionOnly =
+    progress.status === flight.progress.status &&
+    isEqual(progress.holeLogs, flight.progress.holeLogs);
+  if (!isPositionOnly) flightRecords.changeVersion = version;
+  flightRecords.flight = { ...flight, progress, version };
   return flightRecords.flight;
 }
 

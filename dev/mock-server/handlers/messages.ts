@@ -53,6 +53,7 @@ export const messageHandlers = [
       return addMockMessage({
         id: body.id,
         body: body.body,
+        sentAt: body.sentAt ?? Date.now(),
         flightId: path.flightId,
         senderRole: 'golfer',
       });

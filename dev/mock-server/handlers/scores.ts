@@ -11,7 +11,7 @@ import type * as Api from '@/api/generated';
 import { createHandler, findRecord } from '../createHandler';
 import { defineRecords } from '../records';
 import { courseRecords } from './courses';
-import { flightRecords } from './flights';
+import { applyMockInputs, flightRecords } from './flights';
 
 interface ScoreRecords {
   /** Every edit, in the order of arrival. */
@@ -65,9 +65,10 @@ export const scoreHandlers = [
   createHandler<Api.SaveScoreData, Api.SaveScoreResponse>(
     'put',
     '/rounds/{roundId}/scores/{holeNumber}',
-    ({ path, body }) => ({
-      entry: addMockScore(path.roundId, Number(path.holeNumber), body),
-      isLate: false,
-    }),
+    ({ path, body }) => {
+      const entry = addMockScore(path.roundId, Number(path.holeNumber), body);
+      applyMockInputs([{ type: 'score', at: body.editedAt ?? Date.now() }]);
+      return { entry, isLate: false };
+    },
   ),
 ];

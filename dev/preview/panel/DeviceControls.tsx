@@ -21,7 +21,7 @@ const ACCESS_OPTIONS = [
 ] as const;
 
 export default function DeviceControls({ store }: DeviceControlsProps): ReactElement {
-  const { locationAccess, accuracyMeters, isOnline } = useStore(store);
+  const { locationAccess, accuracyMeters, areAlertsEnabled, isOnline } = useStore(store);
   return (
     <Card>
       <Column gap="sm">
@@ -39,6 +39,11 @@ export default function DeviceControls({ store }: DeviceControlsProps): ReactEle
           onChange={(isWeak) =>
             store.setState({ accuracyMeters: isWeak ? WEAK_GPS_METERS : ACCURATE_GPS_METERS })
           }
+        />
+        <SwitchRow
+          label="Notifications off"
+          value={!areAlertsEnabled}
+          onChange={(isOff) => store.setState({ areAlertsEnabled: !isOff })}
         />
         <SwitchRow
           label="Offline"

@@ -1,7 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
-import { resumeQueuedFlags } from '@/api/flagMutation';
 import { createQueryClient } from '@/api/queryClient';
 import { createQueryPersistOptions } from '@/api/queryPersistence';
 
@@ -17,11 +16,7 @@ export default function QueryProvider({ userId, children }: QueryProviderProps):
   useEffect(() => () => client.clear(), [client]);
 
   return (
-    <PersistQueryClientProvider
-      client={client}
-      persistOptions={persistOptions}
-      onSuccess={() => resumeQueuedFlags(client)}
-    >
+    <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
       {children}
     </PersistQueryClientProvider>
   );

@@ -2,7 +2,9 @@ import { isInsidePolygon, type Hole, type LatLng } from '@fairpace/domain';
 import { useState } from 'react';
 
 import { FLAG_ERROR_MESSAGES } from '@/api/errorMessages/flags';
-import { getErrorMessage } from '@/api/errors';
+import { useActionRunner } from '@/components/common';
+import { describeRejection } from '@/components/sync/syncRows';
+import { useOutboxState } from '@/hooks/outbox/useOutboxClient';
 import { useFlagSaver } from '@/hooks/useFlags';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStaffCourse } from '@/hooks/useStaffScope';
@@ -20,28 +22,29 @@ interface FlagEditor {
 }
 
 export function useFlagEditor(hole: Hole, date: string, savedFlag: LatLng | null): FlagEditor {
-  const { lastChange, saveFlag } = useFlagSaver(useStaffCourse().id, date, hole.number);
+  const { pendingChange, rejectedChange, saveFlag } = useFlagSaver(
+    useStaffCourse().id,
+    date,
+    hole.number,
+  );
   const [isOffGreen, setIsOffGreen] = useState(false);
-  const isConnected = useIsOnline() && !lastChange?.failureCount;
+  const runAction = useActionRunner();
+  const isRetrying = useOutboxState((state) => state.isRetrying);
+  const isConnected = useIsOnline() && !isRetrying;
   const pendingMessage = isConnected ? 'Saving…' : 'Waiting for a signal. Saved on this device.';
-  const isPending = lastChange?.status === 'pending';
-  const hasFailed = lastChange?.status === 'error';
-  const lastPoint = lastChange?.variables?.point ?? null;
-  const saveErrorMessage = hasFailed
-    ? `Not saved. ${getErrorMessage(lastChange.error)}`
-    : undefined;
+  const saveErrorMessage = rejectedChange && `Not saved. ${describeRejection(rejectedChange)}`;
 
   function setFlag(point: LatLng | null): void {
     const isValid = point === null || isInsidePolygon(point, hole.greenPolygon);
     setIsOffGreen(!isValid);
-    if (isValid) saveFlag(point);
+    if (isValid) runAction({ sendRequest: () => saveFlag(point) });
   }
 
   return {
-    flag: isPending ? lastPoint : savedFlag,
-    savingMessage: isPending ? pendingMessage : undefined,
+    flag: pendingChange ? pendingChange.point : savedFlag,
+    savingMessage: pendingChange && pendingMessage,
     errorMessage: isOffGreen ? FLAG_ERROR_MESSAGES.flag_off_green : saveErrorMessage,
     setFlag,
-    retrySave: hasFailed && !isOffGreen ? () => setFlag(lastPoint) : undefined,
+    retrySave: rejectedChange && !isOffGreen ? () => setFlag(rejectedChange.point) : undefined,
   };
 }

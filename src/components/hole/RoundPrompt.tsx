@@ -6,6 +6,7 @@ import { useLocationAccess } from '@/hooks/useLocation';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { TrackingStatus } from '@/services/round/types';
 
+import AlertsOffPrompt from './AlertsOffPrompt';
 import { findRelativeHole } from './holeSequence';
 import LocationPrompt from './LocationPrompt';
 import PromptCard, { type PromptContent } from './PromptCard';
@@ -79,7 +80,7 @@ export default function RoundPrompt(): ReactElement | null {
   if (progress.status === 'waiting') {
     return (
       <>
-        <LocationPrompt />
+        {access === 'granted' ? <AlertsOffPrompt /> : <LocationPrompt />}
         <TeeOffCard
           flightCode={flight.code}
           teeOffAction={{ ...advanceAction, isDisabled: suspension !== null }}
@@ -88,6 +89,6 @@ export default function RoundPrompt(): ReactElement | null {
     );
   }
   if (access !== 'granted') return <LocationPrompt advanceAction={advanceAction} />;
-  if (findRelativeHole(holes, currentHole, 1)) return null;
+  if (findRelativeHole(holes, currentHole, 1)) return <AlertsOffPrompt />;
   return <Button {...finishAction} variant="floating" icon="flag-checkered" />;
 }

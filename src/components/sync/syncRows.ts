@@ -5,8 +5,7 @@ import { getResponseMessage } from '@/api/errors';
 import type { IconName } from '@/components/common';
 import { FAIRWAY_APPEARANCES } from '@/components/scorecard/scoreWording';
 import type { DeadLetter, OutboxEntry } from '@/services/round/operations';
-import { isRetryable } from '@/services/round/outbox';
-import { formatCount } from '@/utils';
+import { formatCount, formatLocalDate } from '@/utils';
 
 export interface SyncRow {
   key: number;
@@ -65,6 +64,12 @@ function describeGroup(entry: OutboxEntry, group: OutboxEntry[]): Omit<SyncRow, 
       return { icon: 'check', title: 'Acknowledged a message' };
     case 'acknowledge_suspension':
       return { icon: 'check', title: 'Acknowledged the suspension of play' };
+    case 'set_flag':
+      return {
+        icon: 'flag',
+        title: `The flag of hole ${entry.holeNumber}`,
+        detail: formatLocalDate(entry.date),
+      };
     case 'answer_skip': {
       const verb = entry.answer === 'accepted' ? 'Agreed' : 'Declined';
       return { icon: 'skip-next', title: `${verb} to skip hole ${entry.holeNumber}` };
@@ -84,13 +89,12 @@ export function listSyncRows(entries: OutboxEntry[]): SyncRow[] {
   );
 }
 
-function describeRejection(deadLetter: DeadLetter): string {
+export function describeRejection(deadLetter: DeadLetter): string {
   const { rejection } = deadLetter;
   if (rejection === 'late_score')
     return 'The event had already closed. The organiser has these scores and decides whether they count.';
-  if (rejection.code === 'forbidden') return 'You are no longer in this flight.';
-  if (isRetryable(deadLetter))
-    return 'Something went wrong on our side. Fairpace sends these again each time you open it.';
+  if (rejection.code === 'forbidden' && deadLetter.flightId !== null)
+    return 'You are no longer in this flight.';
   return getResponseMessage(rejection);
 }
 

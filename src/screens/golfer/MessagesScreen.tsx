@@ -10,6 +10,7 @@ import {
   MessageThread,
   ThreadScrollView,
 } from '@/components/messages';
+import AlertsOffNotice from '@/components/round/AlertsOffNotice';
 import CallProShopButton from '@/components/round/CallProShopButton';
 import RoundOfflineNotice from '@/components/round/RoundOfflineNotice';
 import { useMessageActions } from '@/components/round/useMessageActions';
@@ -49,6 +50,7 @@ export default function MessagesScreen(): ReactElement {
       hasHillFooter
     >
       <RoundOfflineNotice />
+      <AlertsOffNotice style={styles.notice} />
       <ThreadScrollView latestMessageId={messages.at(-1)?.id}>
         {messages.length > 0 ? (
           <MessageThread
@@ -82,5 +84,6 @@ export default function MessagesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.lg, marginTop: spacing.md },
   composer: { paddingBottom: spacing.sm },
 });

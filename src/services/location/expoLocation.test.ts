@@ -2,6 +2,8 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
+import { useClockStore } from '@/stores/clockStore';
+
 import { defineTrackingTask, expoLocation } from './expoLocation';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: jest.fn() }));
@@ -125,6 +127,28 @@ it('passes every location of a deferred batch to the handler', () => {
     { recordedAt: 2000 },
   ]);
 });
+
+it.each([
+  ['fast', 'satellite', -300_000, -300_000],
+  ['fast', 'device', -300_000, 0],
+  ['slow', 'satellite', 300_000, 300_000],
+  ['slow', 'device', 300_000, 0],
+])(
+  'dates positions by a %s device clock when they carry %s time',
+  (_speed, _clock, offsetMs, skewMs) => {
+    const handlePositions = jest.fn();
+    const deviceTimes = [Date.now() - 16_000, Date.now() - 1000];
+    const locations = deviceTimes.map((time) => createLocation(time + skewMs));
+    useClockStore.setState({ offsetMs });
+
+    runTask(handlePositions, { data: { locations }, error: null });
+    useClockStore.setState({ offsetMs: 0 });
+
+    expect(handlePositions.mock.lastCall[0].map(({ recordedAt }) => recordedAt)).toEqual(
+      deviceTimes,
+    );
+  },
+);
 
 it("returns the handler's promise from the task", () => {
   const upload = Promise.resolve();

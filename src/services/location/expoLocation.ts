@@ -3,6 +3,9 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
+import { useClockStore } from '@/stores/clockStore';
+
+import { alignPositionTimes } from './alignPositionTimes';
 import type { DevicePosition, LocationAccess, LocationService, TrackingHandler } from './types';
 
 const TASK_NAME = 'round-tracking';
@@ -31,13 +34,14 @@ const TRACKING_OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
-function toDevicePosition({ coords, timestamp }: Location.LocationObject): DevicePosition {
-  return {
+function toDevicePositions(locations: Location.LocationObject[]): DevicePosition[] {
+  const positions = locations.map(({ coords, timestamp }) => ({
     lat: coords.latitude,
     lng: coords.longitude,
     accuracyMeters: coords.accuracy,
     recordedAt: timestamp,
-  };
+  }));
+  return alignPositionTimes(positions, useClockStore.getState().offsetMs);
 }
 
 async function getAccess(): Promise<LocationAccess> {
@@ -60,7 +64,7 @@ export const expoLocation: LocationService = {
       : Linking.openSettings(),
   watchPosition: async (listener) => {
     const subscription = await Location.watchPositionAsync(WATCH_OPTIONS, (location) =>
-      listener(toDevicePosition(location)),
+      toDevicePositions([location]).forEach((position) => listener(position)),
     );
     return () => subscription.remove();
   },
@@ -75,6 +79,6 @@ export const expoLocation: LocationService = {
 export function defineTrackingTask(handlePositions: TrackingHandler): void {
   TaskManager.defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, ({ data, error }) =>
     // A run without positions can still upload and alert.
-    handlePositions(error ? [] : data.locations.map(toDevicePosition)),
+    handlePositions(error ? [] : toDevicePositions(data.locations)),
   );
 }

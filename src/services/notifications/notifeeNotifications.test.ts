@@ -1,4 +1,4 @@
-import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
+import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native';
 import { NativeModules, Platform } from 'react-native';
 
 import { notifeeNotifications, registerAlertActions } from './notifeeNotifications';
@@ -11,6 +11,7 @@ function loadRealNotifee() {
     addListener: jest.fn(),
     removeListeners: jest.fn(),
     displayNotification: jest.fn(async () => undefined),
+    createTriggerNotification: jest.fn(async () => undefined),
   };
   return jest.requireActual('@notifee/react-native').default;
 }
@@ -18,6 +19,7 @@ function loadRealNotifee() {
 async function showAlert(overrides) {
   await notifeeNotifications.showAlert({
     id: 'message-1',
+    channel: 'messages',
     title: 'Marshal',
     body: 'Hello',
     canAcknowledge: true,
@@ -39,7 +41,7 @@ it.each([true, false])(
   },
 );
 
-it('uses a high-importance channel, a press action and an Acknowledge action on Android', async () => {
+it('uses a high-importance channel, a press action and an action that opens the app on Android', async () => {
   const { android } = await showAlert();
 
   expect(notifee.createChannel.mock.lastCall).toMatchObject([
@@ -48,17 +50,70 @@ it('uses a high-importance channel, a press action and an Acknowledge action on 
   expect(android).toMatchObject({
     channelId: 'club-messages',
     pressAction: { id: 'default' },
-    actions: [{ title: 'Acknowledge', pressAction: { id: 'acknowledge' } }],
+    actions: [
+      { title: 'Acknowledge', pressAction: { id: 'acknowledge', launchActivity: 'default' } },
+    ],
   });
 });
 
-it('uses a category with an Acknowledge action on iOS', async () => {
+it('uses a category with an action that opens the app on iOS', async () => {
   const { ios } = await showAlert();
 
   expect(ios.categoryId).toBe('acknowledgeable');
   expect(notifee.setNotificationCategories).toHaveBeenCalledWith([
-    { id: 'acknowledgeable', actions: [{ id: 'acknowledge', title: 'Acknowledge' }] },
+    {
+      id: 'acknowledgeable',
+      actions: [{ id: 'acknowledge', title: 'Acknowledge', foreground: true }],
+    },
   ]);
+});
+
+it('makes a safety alert time-sensitive, on a channel of its own', async () => {
+  const notification = await showAlert({ channel: 'safety' });
+
+  expect(notification).toMatchObject({
+    android: { channelId: 'safety' },
+    ios: { interruptionLevel: 'timeSensitive' },
+  });
+});
+
+it("schedules an alert that passes Notifee's validation without an exact alarm", async () => {
+  const alert = { id: 'stopped', channel: 'tracking', title: 'Stopped', body: 'Open the app' };
+
+  await notifeeNotifications.scheduleAlert(alert, Date.now() + 300_000);
+
+  const [notification, trigger] = notifee.createTriggerNotification.mock.lastCall;
+  expect(await loadRealNotifee().createTriggerNotification(notification, trigger)).toBe('stopped');
+  expect(trigger.alarmManager).toBeUndefined();
+});
+
+it.each([
+  [true, 'AUTHORIZED', false],
+  [false, 'AUTHORIZED', true],
+  [false, 'DENIED', false],
+  [false, 'NOT_DETERMINED', false],
+])(
+  'reports isEnabled %p for status %s and a blocked channel %p',
+  async (expected, status, isBlocked) => {
+    notifee.getNotificationSettings.mockResolvedValue({
+      authorizationStatus: AuthorizationStatus[status],
+    });
+    notifee.isChannelBlocked.mockResolvedValue(isBlocked);
+
+    expect(await notifeeNotifications.isEnabled()).toBe(expected);
+  },
+);
+
+it('handles the Acknowledge action that started the app on Android', async () => {
+  const handleAcknowledgement = jest.fn();
+  notifee.getInitialNotification.mockResolvedValue(createEvent(null, 'acknowledge').detail);
+
+  await registerAlertActions({ handleAcknowledgement });
+  notifee.getInitialNotification.mockResolvedValue(null);
+
+  expect(handleAcknowledgement.mock.calls).toEqual(
+    Platform.select({ ios: [], android: [['message-1']] }),
+  );
 });
 
 it('shows markup in a message as text', async () => {

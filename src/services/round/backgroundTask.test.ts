@@ -1,9 +1,12 @@
 import { MS_PER_MINUTE } from '@fairpace/domain';
 import { focusManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
+import { http } from 'msw';
 
-import { flightRecords } from '../../../dev/mock-server/handlers/flights';
+import { applyMockInputs, flightRecords } from '../../../dev/mock-server/handlers/flights';
 import { addMockMessage, messageRecords } from '../../../dev/mock-server/handlers/messages';
+import { mockServer } from '../../../dev/mock-server/server';
+import { setOffline } from '../../../test/support/mockApi';
 import {
   advanceClock,
   createPosition,
@@ -41,6 +44,7 @@ describe('after a headless start', () => {
     ]);
     expect(services.notifications.showAlert).toHaveBeenCalledWith({
       id: 'message-1',
+      channel: 'messages',
       title: 'Message from the marshal',
       body: 'Please close the gap',
       canAcknowledge: true,
@@ -66,8 +70,77 @@ describe('after a headless start', () => {
     await runTask();
 
     expect(services.notifications.showAlert.mock.calls).toMatchObject([
-      [{ title: 'Play is suspended', body: 'Lightning' }],
+      [{ channel: 'safety', title: 'Play is suspended', body: 'Lightning' }],
     ]);
+  });
+
+  it('repeats a suspension every 2 minutes until it is acknowledged', async () => {
+    flightRecords.flight.suspensions = [SUSPENSION];
+    for (let minute = 0; minute < 5; minute += 1) await runTask();
+    await services.roundRuntime.handleAcknowledgement(SUSPENSION.id);
+
+    for (let minute = 0; minute < 5; minute += 1) await runTask();
+
+    expect(services.notifications.showAlert).toHaveBeenCalledTimes(3);
+  });
+
+  it('shows an alert again that the system failed to show', async () => {
+    addMockMessage();
+    services.notifications.showAlert.mockRejectedValue(new Error('display failed'));
+    await runTask();
+    services = restartProcess(services);
+
+    await runTask();
+
+    expect(services.notifications.showAlert).toHaveBeenCalledTimes(1);
+  });
+
+  it('holds an alert until notifications are turned on', async () => {
+    addMockMessage();
+    services.notifications.isEnabled.mockResolvedValue(false);
+    await runTask();
+    const disabledCallCount = services.notifications.showAlert.mock.calls.length;
+    services.notifications.isEnabled.mockResolvedValue(true);
+
+    await runTask();
+
+    expect(disabledCallCount).toBe(0);
+    expect(services.notifications.showAlert).toHaveBeenCalledTimes(1);
+  });
+
+  it('resolves with the fix on disk while the upload has no response', async () => {
+    let releaseResponse;
+    const response = new Promise((resolve) => (releaseResponse = resolve));
+    mockServer.use(http.post('*/fixes', () => response));
+
+    await runTask();
+
+    const client = await services.roundRuntime.loadClient();
+    expect(client.store.getState()).toMatchObject({
+      entries: [{ type: 'fix' }],
+      isRetrying: false,
+    });
+    releaseResponse();
+    await client.sender.waitUntilIdle();
+  });
+
+  it('postpones the "Tracking has stopped" alert to 5 minutes after each run', async () => {
+    await runTask();
+    await runTask();
+
+    expect(services.notifications.scheduleAlert.mock.calls).toMatchObject([
+      [{ title: 'Tracking has stopped' }, TEE_TIME + 6 * MS_PER_MINUTE],
+      [{ title: 'Tracking has stopped' }, TEE_TIME + 7 * MS_PER_MINUTE],
+    ]);
+  });
+
+  it('cancels the "Tracking has stopped" alert when the round finishes', async () => {
+    await runTask();
+    applyMockInputs([{ type: 'finish', at: Date.now() }]);
+
+    await runTask();
+
+    expect(services.notifications.cancelAlert).toHaveBeenLastCalledWith('tracking-stopped');
   });
 
   it("sends a message's Acknowledge action", async () => {
@@ -109,7 +182,7 @@ describe('after a headless start', () => {
   });
 
   it('stops tracking when no session is stored', async () => {
-    await services.tokenStorage.removeToken();
+    await services.tokenStorage.removeToken('session-token');
 
     await runTask();
 
@@ -140,6 +213,32 @@ describe('in the foreground', () => {
 
     await waitFor(() => expect(phone.notifications.cancelAlert).toHaveBeenCalledWith('message-1'));
     expect(phone.getState().round.messages[0].ackAt).toBe(TEE_TIME);
+  });
+
+  it('alerts for a suspension from its socket event, without a request', async () => {
+    setOffline();
+
+    phone.socket.emit('course:update', {
+      courseId: 'course-1',
+      change: 'suspension',
+      suspension: SUSPENSION,
+    });
+
+    await waitFor(() =>
+      expect(phone.notifications.showAlert.mock.lastCall[0].id).toBe(SUSPENSION.id),
+    );
+  });
+
+  it('keeps a suspension that a response in transit does not have yet', async () => {
+    phone.socket.emit('course:update', {
+      courseId: 'course-1',
+      change: 'suspension',
+      suspension: SUSPENSION,
+    });
+
+    await phone.client.fetcher.refreshResource('flight');
+
+    expect(phone.getState().activeRound.suspension).toMatchObject(SUSPENSION);
   });
 
   it('cancels the alert on sign-out', async () => {

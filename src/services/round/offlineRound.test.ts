@@ -92,6 +92,19 @@ describe('scores', () => {
     expect(phone.getState().deadLetters).toMatchObject([{ rejection: 'late_score' }]);
   });
 
+  it('clears a late score from the list once the organiser has applied it', async () => {
+    await phone.saveStrokes(1, 5);
+    const lateResponse = () =>
+      HttpResponse.json({ entry: getMockEntry('round-1', 1), isLate: true });
+    mockServer.use(http.put('*/scores/1', lateResponse));
+    await restoreConnection(phone);
+    mockServer.resetHandlers();
+
+    await phone.client.synchronize();
+
+    expect(phone.getState()).toMatchObject({ entries: [], deadLetters: [] });
+  });
+
   it('rejects 16 strokes without queueing them', async () => {
     await expect(phone.saveStrokes(1, 16)).rejects.toThrow('Enter 1 to 15 strokes');
 

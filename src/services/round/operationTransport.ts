@@ -6,9 +6,10 @@ import * as api from '@/api/generated';
 
 import type { LocationAccessMonitor } from '../location/locationAccessMonitor';
 import { runExclusive } from '../runExclusive';
-import type { Batch, Operation, Rejection } from './operations';
+import { type Batch, listFlightInputs, type Operation, type Rejection } from './operations';
 import type { RoundCache } from './roundCache';
 import type { RoundStore } from './roundStore';
+import { sendStaffOperation } from './staffOperations';
 
 /** Under a minute, so that every second run of a 30 s timer or task sends one despite jitter. */
 const HEARTBEAT_INTERVAL_MS = 55 * MS_PER_SECOND;
@@ -35,6 +36,7 @@ export class OperationTransport {
 
   async sendBatch(batch: Batch): Promise<Rejection | void> {
     const [operation] = batch;
+    if (operation.flightId === null) return sendStaffOperation(this.store, operation);
     const { flightId, at } = operation;
     switch (operation.type) {
       case 'score':
@@ -129,6 +131,6 @@ export class OperationTransport {
     });
     if (data.isLate) return 'late_score';
     await this.cache.storeScoreEntry(flightId, { roundId, entry: data.entry });
-    await this.cache.storeInputs(flightId, [{ type: 'score', at }]);
+    await this.cache.storeInputs(flightId, listFlightInputs(flightId, [operation]));
   }
 }

@@ -1,4 +1,4 @@
-import type { Fix, FlightInput, ScoreChanges, Timestamp } from '@fairpace/domain';
+import type { Fix, FlightInput, LatLng, ScoreChanges, Timestamp } from '@fairpace/domain';
 
 import type { ErrorResponse, SkipAnswerRequest } from '@/api/generated';
 
@@ -10,7 +10,11 @@ export type OperationContent =
       holeNumber: number;
       changes: ScoreChanges;
     }
-  | ({ type: 'fix' } & Fix)
+  | ({
+      type: 'fix';
+      /** Only reports where a standby device is, so it does not move the phone's own progress. */
+      isStandby?: true;
+    } & Fix)
   | { type: 'tee_off' | 'finish' | 'resume' }
   | { type: 'set_hole'; holeNumber: number }
   | { type: 'leave' }
@@ -24,8 +28,23 @@ export type OperationContent =
       answer: SkipAnswerRequest['answer'];
     };
 
-/** A write that the phone recorded `at`. The server applies a repeated one once. */
-export type Operation = OperationContent & { flightId: string; at: Timestamp };
+export type FlightOperation = OperationContent & { flightId: string; at: Timestamp };
+
+export interface FlagChange {
+  courseId: string;
+  date: string;
+  holeNumber: number;
+  /** Null clears the flag. */
+  point: LatLng | null;
+}
+
+/** A write by staff. It is no input of the user's own flight. */
+export type StaffOperation = { flightId: null; at: Timestamp } & ({
+  type: 'set_flag';
+} & FlagChange);
+
+/** A write that the device recorded `at`. The server applies a repeated one once. */
+export type Operation = FlightOperation | StaffOperation;
 
 export type OutboxEntry = Operation & { sequence: number };
 
@@ -41,7 +60,7 @@ function toFlightInputs(operation: Operation): FlightInput[] {
   const { at } = operation;
   switch (operation.type) {
     case 'fix':
-      return [operation];
+      return operation.isStandby ? [] : [operation];
     case 'score':
     case 'tee_off':
     case 'finish':

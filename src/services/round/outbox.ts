@@ -3,8 +3,13 @@ import { difference, dropRight, keyBy, maxBy, Mutex, partition, sortBy } from 'e
 import { runExclusive } from '../runExclusive';
 import type { UserStorage } from '../storage/userStorage';
 import type { Batch, DeadLetter, Operation, OutboxEntry, Rejection } from './operations';
-import { type RoundState, type RoundStore, updateRoundState } from './roundStore';
-import { isOrderIndependent } from './selectBatch';
+import {
+  appendEntry,
+  reconcileRound,
+  replayOutbox,
+  type RoundState,
+  type RoundStore,
+} from './roundStore';
 
 /** One value for each entry, so that no write grows with the length of the queue. */
 const COLLECTION = 'outbox';
@@ -12,16 +17,6 @@ const MAX_DEAD_LETTER_COUNT = 200;
 
 function isDeadLetter(entry: OutboxEntry): entry is DeadLetter {
   return 'rejection' in entry;
-}
-
-/** A server fault can be repaired, but a command that is sent out of order would undo later ones. */
-export function isRetryable(deadLetter: DeadLetter): boolean {
-  const { rejection } = deadLetter;
-  return (
-    rejection !== 'late_score' &&
-    rejection.code === 'internal_error' &&
-    isOrderIndependent(deadLetter)
-  );
 }
 
 export async function readOutbox(
@@ -43,6 +38,7 @@ export class Outbox {
   constructor(
     private readonly store: RoundStore,
     private readonly storage: UserStorage,
+    private readonly requestFlush: () => void,
   ) {
     const { entries, deadLetters } = store.getState();
     this.lastSequence =
@@ -51,11 +47,11 @@ export class Outbox {
 
   addOperation(operation: Operation): Promise<void> {
     return runExclusive(this.mutex, async () => {
-      const { entries } = this.store.getState();
       this.lastSequence += 1;
       const entry = { ...operation, sequence: this.lastSequence };
       await this.storage.writeValues(COLLECTION, { [entry.sequence]: entry });
-      updateRoundState(this.store, { entries: [...entries, entry] });
+      appendEntry(this.store, entry);
+      this.requestFlush();
     });
   }
 
@@ -64,7 +60,7 @@ export class Outbox {
     return runExclusive(this.mutex, async () => {
       const { entries, deadLetters } = this.store.getState();
       await this.removeStoredEntries(removedEntries);
-      updateRoundState(this.store, {
+      reconcileRound(this.store, {
         entries: difference(entries, removedEntries),
         deadLetters: deadLetters.filter((deadLetter) => !removedEntries.includes(deadLetter)),
       });
@@ -83,28 +79,33 @@ export class Outbox {
         ...otherEntries,
         ...dropRight(deadLetters, MAX_DEAD_LETTER_COUNT),
       ]);
-      updateRoundState(this.store, {
+      replayOutbox(this.store, {
         entries: difference(state.entries, batch),
         deadLetters: deadLetters.slice(-MAX_DEAD_LETTER_COUNT),
       });
+      this.store.setState({ lastRejection: deadLetter });
     });
   }
 
-  /** Moves the retryable dead letters back into the queue. */
-  requeueDeadLetters(): Promise<void> {
+  /** Queues the scores that arrived after their event closed again: its organiser can apply them. */
+  requeueLateScores(): Promise<void> {
     return runExclusive(this.mutex, async () => {
       const state = this.store.getState();
-      const [retryable, deadLetters] = partition(state.deadLetters, isRetryable);
-      if (retryable.length === 0) return;
-      const entries = retryable.map((deadLetter) => ({ ...deadLetter, rejection: undefined }));
+      const [lateScores, deadLetters] = partition(
+        state.deadLetters,
+        ({ rejection }) => rejection === 'late_score',
+      );
+      if (lateScores.length === 0) return;
+      const entries = lateScores.map((deadLetter) => ({ ...deadLetter, rejection: undefined }));
       await this.storage.writeValues(
         COLLECTION,
         keyBy(entries, ({ sequence }) => sequence),
       );
-      updateRoundState(this.store, {
+      reconcileRound(this.store, {
         entries: sortBy([...entries, ...state.entries], ['sequence']),
         deadLetters,
       });
+      this.requestFlush();
     });
   }
 

@@ -18,7 +18,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   const store = createRoundStore('user-1', { round: null, entries: [], deadLetters: [] });
   sendBatch = jest.fn(async () => undefined);
-  outbox = new Outbox(store, storage);
+  outbox = new Outbox(store, storage, jest.fn());
   sender = new OutboxSender(store, outbox, sendBatch, jest.fn());
 });
 
@@ -121,7 +121,7 @@ it('stores each entry under its user, with the format version', async () => {
   await addOperations(['finish']);
 
   expect(JSON.parse(await AsyncStorage.getItem('user:user-1:outbox:1'))).toEqual({
-    version: 1,
+    version: 2,
     state: { type: 'finish', flightId: 'flight-1', at: 0, sequence: 1 },
   });
 });

@@ -8,21 +8,23 @@ import { runExclusive } from '../runExclusive';
 import type { Batch, Rejection } from './operations';
 import type { Outbox } from './outbox';
 import type { RoundStore } from './roundStore';
-import { isOrderIndependent, selectBatch } from './selectBatch';
+import { getOrderingKey, isOrderIndependent, selectBatch } from './selectBatch';
 
 const INITIAL_RETRY_DELAY_MS = 2 * MS_PER_SECOND;
 const MAX_RETRY_DELAY_MS = 30 * MS_PER_SECOND;
-/** An order-independent entry then becomes a dead letter, which is queued again later. */
-const MAX_INTERNAL_ERROR_COUNT = 3;
 
 function isInternalError(error: unknown): boolean {
   return getErrorCode(error) === 'internal_error';
 }
 
+/** Such an entry is too old for the server, and would hold back later ones for ever. */
+function isBlockingAndExpired([entry]: Batch): boolean {
+  return !isOrderIndependent(entry) && getServerTime() - entry.at > MAX_FIX_AGE_MS;
+}
+
 /** Sends the outbox one request at a time, with exponential backoff after a retryable failure. */
 export class OutboxSender {
   private readonly mutex = new Mutex();
-  private readonly internalErrorCountsBySequence = new Map<number, number>();
   private failureCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private isStopped = false;
@@ -58,12 +60,12 @@ export class OutboxSender {
 
   private async sendEntries(): Promise<void> {
     clearTimeout(this.retryTimer);
-    // Order matters only within a flight, so a server fault on one flight blocks no other.
-    const blockedFlightIds = new Set<string>();
+    // A server fault on one entry holds back only those that must follow it.
+    const blockedKeys = new Set<string>();
     while (!this.isStopped) {
       const entries = this.store
         .getState()
-        .entries.filter(({ flightId }) => !blockedFlightIds.has(flightId));
+        .entries.filter((entry) => !blockedKeys.has(getOrderingKey(entry)));
       const batch = selectBatch(entries, getServerTime());
       if (!batch) break;
       try {
@@ -72,17 +74,18 @@ export class OutboxSender {
       } catch (error) {
         this.handleError(error);
         if (!isInternalError(error)) return this.scheduleRetry();
-        blockedFlightIds.add(batch[0].flightId);
+        blockedKeys.add(getOrderingKey(batch[0]));
       }
     }
-    if (blockedFlightIds.size > 0) this.scheduleRetry();
-    else this.failureCount = 0;
+    if (blockedKeys.size > 0) return this.scheduleRetry();
+    this.failureCount = 0;
+    if (this.store.getState().isRetrying) this.store.setState({ isRetrying: false });
   }
 
   private async deliverBatch(batch: Batch): Promise<void> {
     const rejection = await this.sendBatch(batch).catch((error: unknown) => {
       const isFinal = isInternalError(error)
-        ? this.recordInternalError(batch)
+        ? isBlockingAndExpired(batch)
         : isRejectedRequest(error);
       if (!isFinal) throw error;
       return getErrorResponse(error);
@@ -91,19 +94,11 @@ export class OutboxSender {
     else await this.outbox.removeEntries(batch);
   }
 
-  /** Returns true when the batch must become a dead letter. */
-  private recordInternalError([entry]: Batch): boolean {
-    // It cannot be sent after later entries, so it stays queued until it is too old for the server.
-    if (!isOrderIndependent(entry)) return getServerTime() - entry.at > MAX_FIX_AGE_MS;
-    const errorCount = (this.internalErrorCountsBySequence.get(entry.sequence) ?? 0) + 1;
-    this.internalErrorCountsBySequence.set(entry.sequence, errorCount);
-    return errorCount >= MAX_INTERNAL_ERROR_COUNT;
-  }
-
   private scheduleRetry(): void {
     if (this.isStopped) return;
     const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
     this.failureCount += 1;
+    this.store.setState({ isRetrying: true });
     // The jitter spreads the retries of all phones after a server outage.
     this.retryTimer = setTimeout(() => void this.flushOutbox(), random(delayMs / 2, delayMs));
   }

@@ -47,12 +47,12 @@ export async function addRoundOperation(
 }
 
 export function createRoundActions(client: RoundClient): RoundActions {
-  const { store, cache, fetcher, outbox, tracker, services, handleError } = client;
+  const { store, cache, fetcher, outbox, tracker, handleError } = client;
 
   async function startTracking(): Promise<void> {
     await tracker.startTracking();
     void client.sendHeartbeat();
-    services.notifications.requestPermission().catch(handleError);
+    client.alertAccess.requestAccess().catch(handleError);
   }
 
   async function startRound(flight: Flight): Promise<void> {

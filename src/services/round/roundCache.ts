@@ -2,15 +2,16 @@ import { applyFlightInputs, type Fix, type FlightInput } from '@fairpace/domain'
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { pickBy, union } from 'es-toolkit';
 
-import type { FixBatchResult, Flight, Message } from '@/api/generated';
+import type { FixBatchResult, Flight, Message, Suspension } from '@/api/generated';
 import { getServerTime } from '@/stores/clockStore';
 
 import type { UserStorage } from '../storage/userStorage';
 import { createFlightContext } from './activeRound';
 import { applyMessageOperations, mergeMessages } from './messages';
-import { listFlightInputs, type Operation } from './operations';
-import { type RoundStore, updateRoundState } from './roundStore';
+import { type FlightOperation, listFlightInputs, type Operation } from './operations';
+import { reconcileRound, replayOutbox, type RoundStore } from './roundStore';
 import { applyScoreOperation, mergeSavedEntry, type SavedEntry } from './scores';
+import { keepRecentSuspensions, mergeSuspensions } from './suspensions';
 import type { CachedRound } from './types';
 
 /** One value for each property of `CachedRound`, so that a fix does not rewrite the course. */
@@ -35,14 +36,14 @@ export class RoundCache {
   ) {}
 
   openRound(round: CachedRound): Promise<void> {
-    updateRoundState(this.store, { round });
+    replayOutbox(this.store, { round });
     return this.storage.writeValues(COLLECTION, { ...round });
   }
 
   async closeRound(flightId: string): Promise<void> {
     const { round } = this.store.getState();
     if (round?.flight.id !== flightId) return;
-    updateRoundState(this.store, { round: null });
+    this.store.setState({ round: null });
     await this.storage.removeValues(COLLECTION, Object.keys(round));
   }
 
@@ -51,7 +52,7 @@ export class RoundCache {
     if (!previous) return;
     const round = replaceEqualDeep(previous, { ...previous, ...changes });
     if (round === previous) return;
-    updateRoundState(this.store, { round });
+    reconcileRound(this.store, { round });
     await this.storage.writeValues(
       COLLECTION,
       pickBy(round, (value, name) => value !== previous[name]),
@@ -71,9 +72,17 @@ export class RoundCache {
     // Staff can still read a flight after they were removed from it.
     if (!flight.players.some(({ userId }) => userId === this.store.getState().userId))
       return this.closeRound(flight.id);
-    return this.storeResponse(flight.id, (round) =>
-      flight.version < round.flight.version ? {} : { flight, syncedAt: getServerTime() },
-    );
+    return this.storeResponse(flight.id, (round) => {
+      if (flight.version < round.flight.version) return {};
+      const suspensions = keepRecentSuspensions(round.flight.suspensions, flight);
+      return { flight: { ...flight, suspensions }, syncedAt: getServerTime() };
+    });
+  }
+
+  storeSuspension(flightId: string, suspension: Suspension): Promise<void> {
+    return this.storeResponse(flightId, ({ flight }) => ({
+      flight: { ...flight, suspensions: mergeSuspensions(flight.suspensions, [suspension]) },
+    }));
   }
 
   /** Repeats what the server did with `inputs`, for a response that does not return the progress. */
@@ -82,16 +91,19 @@ export class RoundCache {
   }
 
   storeFixResult(flightId: string, fixes: Fix[], result: FixBatchResult): Promise<void> {
-    const { deviceRole, version, serverTime, suspensions, update } = result;
+    const { deviceRole, version, serverTime, update } = result;
     return this.storeResponse(flightId, (round) => {
       const messages = mergeMessages(round.messages, result.messages);
       if (version < round.flight.version) return { messages };
+      // Without `update`, only the position changed, and a standby device's fixes did not count.
+      const countedFixes = deviceRole === 'primary' ? fixes : [];
       const flight = update
         ? { ...round.flight, ...update }
         : applyInputs(
             round,
-            fixes.map((fix) => ({ type: 'fix', ...fix })),
+            countedFixes.map((fix) => ({ type: 'fix', ...fix })),
           );
+      const suspensions = keepRecentSuspensions(flight.suspensions, result);
       const { pace = flight.pace } = result;
       return {
         messages,
@@ -117,7 +129,7 @@ export class RoundCache {
     }));
   }
 
-  storeAcceptedSkip(operation: Operation): Promise<void> {
+  storeAcceptedSkip(operation: FlightOperation): Promise<void> {
     return this.storeResponse(operation.flightId, (round) => ({
       flight: applyInputs(round, listFlightInputs(operation.flightId, [operation])),
       scorecard: {

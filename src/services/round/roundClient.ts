@@ -5,6 +5,7 @@ import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 import { getServerTime } from '@/stores/clockStore';
 
 import type { LocationAccessMonitor } from '../location/locationAccessMonitor';
+import type { AlertAccessMonitor } from '../notifications/alertAccessMonitor';
 import type { UserStorage } from '../storage/userStorage';
 import { isRoundExpired } from './activeRound';
 import { AlertPresenter } from './alertPresenter';
@@ -33,11 +34,12 @@ export class RoundClient {
     readonly store: RoundStore,
     private readonly storage: UserStorage,
     private readonly access: LocationAccessMonitor,
+    readonly alertAccess: AlertAccessMonitor,
     readonly services: RoundServices,
   ) {
     this.cache = new RoundCache(store, storage);
     this.fetcher = new RoundFetcher(store, this.cache);
-    this.outbox = new Outbox(store, storage);
+    this.outbox = new Outbox(store, storage, () => this.sender.requestFlush());
     this.transport = new OperationTransport(store, this.cache, access);
     this.sender = new OutboxSender(
       store,
@@ -46,7 +48,7 @@ export class RoundClient {
       this.handleError,
     );
     this.tracker = new Tracker(store, this.cache, this.outbox);
-    this.alerts = new AlertPresenter(store, this.cache, services.notifications, services.feedback);
+    this.alerts = new AlertPresenter(store, this.cache, alertAccess, services);
 
     const timer = setInterval(
       () => void this.runPeriodicTasks().catch(this.handleError),
@@ -54,10 +56,9 @@ export class RoundClient {
     );
     this.cleanupFunctions = [
       () => clearInterval(timer),
-      store.subscribe((state, previous) => {
-        if (state.entries.length > previous.entries.length) this.sender.requestFlush();
-        this.alerts.updateAlerts().catch(this.handleError);
-      }),
+      store.subscribe(() => void this.updateAlerts()),
+      alertAccess.store.subscribe(() => void this.updateAlerts()),
+      services.socket.subscribe('connect', () => void this.synchronize()),
       access.store.subscribe(() => void this.sendHeartbeat()),
       onlineManager.subscribe((isOnline) => {
         if (isOnline) void this.synchronize();
@@ -74,7 +75,7 @@ export class RoundClient {
   /** Flushes the outbox, then refetches the round to recover lost socket events. */
   async synchronize(): Promise<void> {
     await this.applyTimeouts().catch(this.handleError);
-    await this.outbox.requeueDeadLetters().catch(this.handleError);
+    await this.outbox.requeueLateScores().catch(this.handleError);
     await this.uploadAndAlert();
     await this.fetcher.refreshRound().catch(this.handleError);
   }
@@ -83,7 +84,7 @@ export class RoundClient {
   async uploadAndAlert(): Promise<void> {
     await this.sender.flushOutbox();
     await this.sendHeartbeat();
-    await this.alerts.updateAlerts().catch(this.handleError);
+    await this.updateAlerts();
   }
 
   async sendHeartbeat(): Promise<void> {
@@ -108,8 +109,13 @@ export class RoundClient {
     this.alerts.cancelAlerts().catch(this.handleError);
   }
 
+  private updateAlerts(): Promise<void> {
+    return this.alerts.updateAlerts().catch(this.handleError);
+  }
+
   private async runPeriodicTasks(): Promise<void> {
     if (!this.store.getState().round) return;
+    await this.updateAlerts();
     await this.applyTimeouts();
     await this.access.refreshAccess();
     await this.sendHeartbeat();

@@ -1,3 +1,4 @@
+import { MS_PER_SECOND } from '@fairpace/domain';
 import { focusManager } from '@tanstack/react-query';
 import { Mutex } from 'es-toolkit';
 import { createStore } from 'zustand';
@@ -8,14 +9,31 @@ import { getSessionUserId, useSessionStore } from '@/stores/sessionStore';
 import { LocationAccessMonitor } from '../location/locationAccessMonitor';
 import { TrackingSwitch } from '../location/trackingSwitch';
 import type { DevicePosition } from '../location/types';
+import { AlertAccessMonitor } from '../notifications/alertAccessMonitor';
+import { TrackingWatchdog } from '../notifications/trackingWatchdog';
 import { runExclusive } from '../runExclusive';
 import { UserStorage } from '../storage/userStorage';
 import { acknowledgeAlert } from './messageActions';
 import { readOutbox } from './outbox';
+import { queueVersion1Flags } from './queueVersion1Flags';
 import { readCachedRound } from './roundCache';
 import { RoundClient } from './roundClient';
 import { createRoundStore } from './roundStore';
 import type { RoundServices } from './types';
+
+/** Android 16 charges each run of the location task to a daily job quota. */
+const UPLOAD_WAIT_TIMEOUT_MS = 2 * MS_PER_SECOND;
+
+/** Resolves when `task` has settled or after `timeoutMs`. It does not cancel `task`. */
+function waitAtMost(task: Promise<void>, timeoutMs: number): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, timeoutMs);
+    void task.finally(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
 
 interface RuntimeState {
   /** Null while nobody is signed in, and until the user's round and outbox are read from disk. */
@@ -30,13 +48,17 @@ interface RuntimeState {
 export class RoundRuntime {
   readonly store = createStore<RuntimeState>(() => ({ client: null, isUnreadable: false }));
   readonly access: LocationAccessMonitor;
+  readonly alertAccess: AlertAccessMonitor;
   private readonly trackingSwitch: TrackingSwitch;
+  private readonly watchdog: TrackingWatchdog;
   private readonly mutex = new Mutex();
   private readonly cleanupFunctions: (() => void)[];
 
   constructor(private readonly services: RoundServices) {
     this.access = new LocationAccessMonitor(services.location);
     this.trackingSwitch = new TrackingSwitch(services.location);
+    this.alertAccess = new AlertAccessMonitor(services.notifications);
+    this.watchdog = new TrackingWatchdog(services.notifications);
     this.cleanupFunctions = [
       useSessionStore.subscribe(() => {
         if (this.store.getState().client?.store.getState().userId !== getSessionUserId())
@@ -50,13 +72,14 @@ export class RoundRuntime {
     ];
   }
 
-  /** The location task. It resolves after the upload, because Android then suspends the app. */
+  /** The location task. It resolves once the fixes are on disk, and waits only briefly for the upload. */
   async handlePositions(positions: DevicePosition[]): Promise<void> {
     const client = await this.restoreClient();
     await client?.tracker.recordPositions(positions);
     // In the foreground, timers retry the upload, and iOS calls this once a second.
-    if (!focusManager.isFocused()) await client?.uploadAndAlert();
-    await this.updateTracking();
+    if (!client || focusManager.isFocused()) return this.updateTracking();
+    const upload = client.uploadAndAlert().then(() => this.updateTracking());
+    await waitAtMost(upload, UPLOAD_WAIT_TIMEOUT_MS);
   }
 
   /** Opens Messages for a message of the open round. A suspension's notice covers any screen. */
@@ -107,11 +130,12 @@ export class RoundRuntime {
       // Unlike the outbox, an unreadable round can be downloaded again.
       readCachedRound(storage).catch(reportError),
       this.access.refreshAccess().catch(reportError),
+      this.alertAccess.refreshAccess().catch(reportError),
     ]);
     if (userId !== getSessionUserId()) return;
 
     const store = createRoundStore(userId, { ...outbox, round: round ?? null });
-    const client = new RoundClient(store, storage, this.access, this.services);
+    const client = new RoundClient(store, storage, this.access, this.alertAccess, this.services);
     store.subscribe(() => {
       // In the background, `handlePositions` stops the updates after the last upload, because iOS
       // suspends an app that receives none.
@@ -119,6 +143,7 @@ export class RoundRuntime {
     });
     if (focusManager.isFocused()) void client.synchronize();
     this.store.setState({ client, isUnreadable: false });
+    await queueVersion1Flags(userId, client.outbox).catch(reportError);
   }
 
   private stopClient(): void {
@@ -128,6 +153,7 @@ export class RoundRuntime {
 
   private async handleForegrounding(): Promise<void> {
     await this.access.refreshAccess();
+    await this.alertAccess.refreshAccess();
     this.trackingSwitch.invalidateState();
     const client = await this.loadClient();
     await client?.synchronize();
@@ -139,8 +165,14 @@ export class RoundRuntime {
     // Storage that is not read yet, or is unreadable, does not show that the round has ended.
     if (status !== 'ready' || (session && !client)) return;
     const shouldRun = client?.tracker.isTracking() ?? false;
+    const { reportError } = this.services.crashReporter;
+    const expectsPositions = shouldRun && this.access.isGranted();
+    const watchdogUpdate = expectsPositions
+      ? this.watchdog.postponeAlert()
+      : this.watchdog.cancelAlert();
     // Lost access does not stop the updates, so that they resume by themselves in the background.
-    if (shouldRun && !this.access.isGranted()) return;
-    await this.trackingSwitch.setRunning(shouldRun).catch(this.services.crashReporter.reportError);
+    const switchUpdate =
+      shouldRun && !expectsPositions ? null : this.trackingSwitch.setRunning(shouldRun);
+    await Promise.all([watchdogUpdate, switchUpdate]).catch(reportError);
   }
 }

@@ -1,13 +1,8 @@
-import {
-  applyFlightInput,
-  applyFlightInputs,
-  createFlightProgress,
-  type Fix,
-  type FlightProgress,
-} from '@fairpace/domain';
+import { applyFlightInputs, createFlightProgress, type FlightProgress } from '@fairpace/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { difference } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
+
+import type { DailyFlags } from '@/api/generated';
 
 import { type ActiveRound, createActiveRound, createFlightContext } from './activeRound';
 import { type DeadLetter, listFlightInputs, type OutboxEntry } from './operations';
@@ -29,26 +24,16 @@ export interface RoundState extends StoredState {
   activeRound: ActiveRound | null;
   /** The entries of recent score edits. A card that was fetched before them lacks their edits. */
   savedEntries: SavedEntry[];
+  /** The response to the latest flag that the outbox delivered. */
+  savedFlags: (DailyFlags & { courseId: string }) | null;
+  /** The latest dead letter since the process started. */
+  lastRejection: DeadLetter | null;
+  /** True from a failed request until the outbox is empty. */
+  isRetrying: boolean;
 }
 
 /** One user's round and outbox. */
 export type RoundStore = StoreApi<RoundState>;
-
-function deriveProgress(previous: RoundState, { round, entries }: StoredState): FlightProgress {
-  if (!round) return previous.progress;
-  const { flight } = round;
-  const context = createFlightContext(round);
-  const pendingInputs = listFlightInputs(flight.id, entries);
-  if (flight.id !== previous.round?.flight.id)
-    return applyFlightInputs(flight.progress, pendingInputs, context);
-
-  const hasServerResponded =
-    flight !== previous.round.flight || entries.length < previous.entries.length;
-  if (hasServerResponded && pendingInputs.length === 0) return flight.progress;
-
-  const newInputs = listFlightInputs(flight.id, difference(entries, previous.entries));
-  return applyFlightInputs(previous.progress, newInputs, context);
-}
 
 /** Keeps the identity of each unchanged part, so that its consumers do not render again. */
 function deriveActiveRound(state: RoundState): RoundState {
@@ -59,24 +44,39 @@ function deriveActiveRound(state: RoundState): RoundState {
     : state;
 }
 
-export function updateRoundState(store: RoundStore, changes: Partial<StoredState>): void {
+/** Shows the server's progress, with every unsent input applied on top. */
+export function replayOutbox(store: RoundStore, changes: Partial<StoredState> = {}): void {
   store.setState((previous) => {
     const state = { ...previous, ...changes };
-    return deriveActiveRound({ ...state, progress: deriveProgress(previous, state) });
+    const { round, entries } = state;
+    if (!round) return state;
+    const inputs = listFlightInputs(round.flight.id, entries);
+    const progress = applyFlightInputs(round.flight.progress, inputs, createFlightContext(round));
+    return deriveActiveRound({ ...state, progress });
   });
 }
 
-/** Applies a fix that will not be uploaded. The server's next response replaces its effect. */
-export function applyLocalFix(store: RoundStore, fix: Fix): void {
-  store.setState((state) => {
-    if (!state.round) return state;
-    const progress = applyFlightInput(
-      state.progress,
-      { type: 'fix', ...fix },
-      createFlightContext(state.round),
-    );
+/** Advances the shown progress by a new entry, without replaying the earlier ones. */
+export function appendEntry(store: RoundStore, entry: OutboxEntry): void {
+  store.setState((previous) => {
+    const state = { ...previous, entries: [...previous.entries, entry] };
+    const { round } = state;
+    if (!round) return state;
+    const inputs = listFlightInputs(round.flight.id, [entry]);
+    const progress = applyFlightInputs(state.progress, inputs, createFlightContext(round));
     return deriveActiveRound({ ...state, progress });
   });
+}
+
+/**
+ * Stores a response, or the removal of delivered entries. While a fix or a command is unsent, the
+ * phone keeps its own progress: the server's lacks that input, and may have timed out without it.
+ */
+export function reconcileRound(store: RoundStore, changes: Partial<StoredState>): void {
+  const state = { ...store.getState(), ...changes };
+  const inputs = state.round ? listFlightInputs(state.round.flight.id, state.entries) : [];
+  if (inputs.every(({ type }) => type === 'score')) replayOutbox(store, changes);
+  else store.setState(deriveActiveRound(state));
 }
 
 export function createRoundStore(userId: string, storedState: StoredState): RoundStore {
@@ -88,8 +88,11 @@ export function createRoundStore(userId: string, storedState: StoredState): Roun
     progress: createFlightProgress(),
     activeRound: null,
     savedEntries: [],
+    savedFlags: null,
+    lastRejection: null,
+    isRetrying: false,
   }));
-  updateRoundState(store, storedState);
+  replayOutbox(store, storedState);
   return store;
 }
 

@@ -23,6 +23,11 @@ export function isOrderIndependent({ type }: Operation): boolean {
   return ORDER_INDEPENDENT_TYPES.includes(type);
 }
 
+/** Entries with the same key must reach the server in their recorded order. */
+export function getOrderingKey(entry: OutboxEntry): string {
+  return isOrderIndependent(entry) ? `entry:${entry.sequence}` : (entry.flightId ?? entry.type);
+}
+
 /** The entries of the next request, or null when `entries` is empty. */
 export function selectBatch(entries: OutboxEntry[], now: Timestamp): Batch | null {
   const first = entries.find(isOrderIndependent) ?? entries[0];

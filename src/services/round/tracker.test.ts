@@ -14,6 +14,7 @@ import {
   HOLES,
   listUploadedFixes,
   playHole,
+  restartPhone,
   startPhone,
   TEE_TIME,
 } from '../../../test/support/roundScenario';
@@ -121,6 +122,23 @@ describe('filter and throttle', () => {
   );
 });
 
+describe('a response without `update`', () => {
+  beforeEach(async () => {
+    await phone.recordPosition(FIRST_TEE);
+    await phone.client.synchronize();
+    advanceClock(15 * MS_PER_SECOND);
+  });
+
+  it("leaves the phone with the server's progress", async () => {
+    await phone.recordPosition(movePoint(FIRST_TEE, 20, 0));
+    await phone.client.sender.flushOutbox();
+
+    expect(flightRecords.changeVersion).toBeLessThanOrEqual(fixRecords.batches.at(-1).version);
+    expect(phone.getState().progress.lastFix.at).toBe(TEE_TIME + 15 * MS_PER_SECOND);
+    expect(phone.getState().round.flight.progress).toEqual(flightRecords.flight.progress);
+  });
+});
+
 describe('a flight without a signal on its first two holes', () => {
   it('starts from its tee time and finds the hole that it plays', async () => {
     advanceClock(90 * MS_PER_MINUTE);
@@ -142,13 +160,14 @@ describe('a standby device', () => {
     focusManager.setFocused(false);
   });
 
-  it('posts one empty batch a minute', async () => {
+  it('posts one fix a minute, which does not move its own progress', async () => {
     for (let runIndex = 0; runIndex < 4; runIndex += 1) {
       advanceClock(30 * MS_PER_SECOND);
       await phone.recordPosition(FIRST_TEE);
     }
 
-    expect(fixRecords.batches.map(({ fixes }) => fixes)).toEqual([[], []]);
+    expect(await listUploadedSeconds()).toEqual([30, 60, 120]);
+    expect(phone.getState().progress.status).toBe('waiting');
   });
 
   it('uploads fixes after the server fails over to it', async () => {
@@ -159,7 +178,7 @@ describe('a standby device', () => {
 
     await phone.recordPosition(FIRST_TEE);
 
-    expect(await listUploadedSeconds()).toEqual([90]);
+    expect(await listUploadedSeconds()).toEqual([60, 90]);
   });
 
   it('uploads fixes after "Track with this phone"', async () => {
@@ -170,17 +189,29 @@ describe('a standby device', () => {
     expect(await listUploadedSeconds()).toEqual([0]);
   });
 
-  it('detects holes itself without signal, and queues no fix', async () => {
-    await phone.teeOff();
-    await phone.client.sender.flushOutbox();
-    setOffline();
+  describe('without signal', () => {
+    beforeEach(async () => {
+      await phone.teeOff();
+      await phone.client.sender.flushOutbox();
+      setOffline();
+      await playHole(phone, 1);
+      await playHole(phone, 2);
+    });
 
-    await playHole(phone, 1);
-    await playHole(phone, 2);
+    it('detects holes itself', () => {
+      expect(phone.getState().activeRound.currentHole.number).toBe(2);
+    });
 
-    expect(phone.getState()).toMatchObject({
-      activeRound: { currentHole: { number: 2 } },
-      entries: [],
+    it('opens on the detected hole after a restart', async () => {
+      phone = await restartPhone(phone);
+
+      expect(phone.getState().activeRound.currentHole.number).toBe(2);
+    });
+
+    it('uploads the holes that it played when it reconnects', async () => {
+      setOffline(false);
+
+      expect(await listUploadedSeconds()).toHaveLength(48);
     });
   });
 });

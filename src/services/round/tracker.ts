@@ -7,7 +7,9 @@ import {
   INITIAL_MISSED_START_STATE,
   isFixDue,
   isFixReportable,
+  MS_PER_MINUTE,
   MS_PER_SECOND,
+  type Timestamp,
   updateTrackingTimers,
 } from '@fairpace/domain';
 import { focusManager } from '@tanstack/react-query';
@@ -20,12 +22,14 @@ import { runExclusive } from '../runExclusive';
 import { createFlightContext } from './activeRound';
 import type { Outbox } from './outbox';
 import type { RoundCache } from './roundCache';
-import { applyLocalFix, getTrackingStatus, type RoundStore } from './roundStore';
+import { getTrackingStatus, type RoundStore } from './roundStore';
 
 /** About 10 cm. */
 const COORDINATE_DECIMALS = 6;
-/** A standby device that has missed its heartbeat detects holes itself. */
+/** A standby device that has missed its heartbeat detects holes itself, at the full rate. */
 const STANDBY_OFFLINE_TIMEOUT_MS = 90 * MS_PER_SECOND;
+/** Enough for the server to tell whether a standby device is with the flight. */
+const STANDBY_FIX_INTERVAL_MS = MS_PER_MINUTE;
 
 function toFix({ lat, lng, accuracyMeters, recordedAt }: DevicePosition): Fix {
   return {
@@ -36,10 +40,16 @@ function toFix({ lat, lng, accuracyMeters, recordedAt }: DevicePosition): Fix {
   };
 }
 
+function getFixIntervalMs(isStandby: boolean): number {
+  if (isStandby) return STANDBY_FIX_INTERVAL_MS;
+  return focusManager.isFocused() ? FIX_INTERVAL_MS : BACKGROUND_FIX_INTERVAL_MS;
+}
+
 /** Turns the device's positions into the flight's fixes, and decides when tracking ends. */
 export class Tracker {
   private readonly mutex = new Mutex();
   private missedStart = INITIAL_MISSED_START_STATE;
+  private lastFixAt: Timestamp | null = null;
 
   constructor(
     private readonly store: RoundStore,
@@ -83,8 +93,10 @@ export class Tracker {
     if (!isEqual(timers, round.tracking.timers))
       await this.cache.updateRound({ tracking: { timers, stopReason: null } });
 
-    const intervalMs = focusManager.isFocused() ? FIX_INTERVAL_MS : BACKGROUND_FIX_INTERVAL_MS;
-    if (!isFixDue(fix.at, progress.detector.lastFixAt, intervalMs)) return;
+    const isStandby =
+      round.flight.deviceRole !== 'primary' &&
+      fix.at - round.syncedAt <= STANDBY_OFFLINE_TIMEOUT_MS;
+    if (!isFixDue(fix.at, this.lastFixAt, getFixIntervalMs(isStandby))) return;
     if (!isFixReportable(progress, fix, context)) {
       this.missedStart = detectMissedStart(this.missedStart, fix, progress, context);
       const { command } = this.missedStart;
@@ -92,8 +104,12 @@ export class Tracker {
       return;
     }
 
-    if (round.flight.deviceRole === 'primary')
-      await this.outbox.addOperation({ type: 'fix', flightId: round.flight.id, ...fix });
-    else if (fix.at - round.syncedAt > STANDBY_OFFLINE_TIMEOUT_MS) applyLocalFix(this.store, fix);
+    await this.outbox.addOperation({
+      type: 'fix',
+      flightId: round.flight.id,
+      ...fix,
+      ...(isStandby && { isStandby }),
+    });
+    this.lastFixAt = fix.at;
   }
 }

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { uniq } from 'es-toolkit';
 
+import { migrateVersion1 } from './migrateVersion1';
+
 /** Increase it, and migrate in `parseValue`, when the shape of a stored value changes. */
-export const STORAGE_FORMAT_VERSION = 1;
+export const STORAGE_FORMAT_VERSION = 2;
 
 const USER_KEY_PREFIX = 'user:';
 
@@ -21,9 +23,11 @@ function serializeValue<Value>(state: Value): string {
   return JSON.stringify(storedValue);
 }
 
-function parseValue<Value>(json: string | null): Value | null {
+function parseValue<Value>(key: string, json: string | null): Value | null {
+  if (json === null) return null;
   // Only `serializeValue` produces these values.
-  return json === null ? null : (JSON.parse(json) as StoredValue<Value>).state;
+  const { version, state } = JSON.parse(json) as StoredValue<Value>;
+  return version === 1 ? (migrateVersion1(key, state) as Value) : state;
 }
 
 async function listKeys(prefix: string): Promise<string[]> {
@@ -31,7 +35,7 @@ async function listKeys(prefix: string): Promise<string[]> {
 }
 
 export async function readStoredValue<Value>(key: string): Promise<Value | null> {
-  return parseValue<Value>(await AsyncStorage.getItem(key));
+  return parseValue<Value>(key, await AsyncStorage.getItem(key));
 }
 
 /** The values whose keys start with `prefix`, by the rest of their keys. */
@@ -39,7 +43,7 @@ export async function readStoredValues<Values extends object>(prefix: string): P
   const pairs = await AsyncStorage.multiGet(await listKeys(prefix));
   // The caller wrote these values with the property names and types of `Values`.
   return Object.fromEntries(
-    pairs.map(([key, json]) => [key.slice(prefix.length), parseValue(json)]),
+    pairs.map(([key, json]) => [key.slice(prefix.length), parseValue(key, json)]),
   ) as Values;
 }
 

@@ -1,0 +1,28 @@
+import { useState, type ReactElement } from 'react';
+
+import { useActionRunner } from '@/components/common';
+import { useAlertAccess } from '@/hooks/alerts/useAlertAccess';
+
+import PromptCard, { type PromptContent } from './PromptCard';
+
+const PROMPT: PromptContent = {
+  icon: 'bell-off',
+  title: 'Notifications are off',
+  message: 'With the phone in your pocket, you will not hear when play is suspended for lightning.',
+};
+
+/** Renders nothing while notifications are enabled, or after "Not now". */
+export default function AlertsOffPrompt(): ReactElement | null {
+  const { isEnabled, enableAlerts } = useAlertAccess();
+  const runAction = useActionRunner();
+  const [isDismissed, setIsDismissed] = useState(false);
+  if (isEnabled || isDismissed) return null;
+
+  return (
+    <PromptCard
+      content={PROMPT}
+      primaryAction={{ label: 'Turn on', onPress: () => runAction({ sendRequest: enableAlerts }) }}
+      secondaryAction={{ label: 'Not now', onPress: () => setIsDismissed(true) }}
+    />
+  );
+}
