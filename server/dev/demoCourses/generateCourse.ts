@@ -13,6 +13,7 @@ import {
 } from '@fairpace/domain';
 import { randomLcg } from 'd3-random';
 
+import { generateScenery } from './generateScenery.ts';
 import { createCollar, createGreen, createGreenBunker, createGreenFrame } from './greenShapes.ts';
 import { createFairway, createFairwayBunker, createTeeBox, getBearingAt } from './holeShapes.ts';
 import type { CourseLayout, HoleLayout } from './layout.ts';
@@ -87,6 +88,7 @@ function generateHole(course: CourseLayout, layout: HoleLayout, number: number):
 /** The same layout always gives the same course. */
 export function generateCourse(layout: CourseLayout): CompleteCourse {
   const { name, town, holeCount, teeSets, halfwayBreak, proShopPhone } = layout;
+  const holes = layout.holes.map((hole, index) => generateHole(layout, hole, index + 1));
   return {
     ...createCourseDraft({
       name,
@@ -98,6 +100,7 @@ export function generateCourse(layout: CourseLayout): CompleteCourse {
       timeZone: 'Europe/London',
     }),
     centre: layout.clubhouse,
-    holes: layout.holes.map((hole, index) => generateHole(layout, hole, index + 1)),
+    scenery: generateScenery(holes, layout.treeShare),
+    holes,
   };
 }

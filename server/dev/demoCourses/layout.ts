@@ -21,6 +21,8 @@ export interface CourseLayout extends Pick<
   holes: HoleLayout[];
   /** The control points of each shoreline, in the notation of `route`. " | " starts an island. */
   lakes: string[];
+  /** From 0 on open land to 1 in parkland. */
+  treeShare: number;
 }
 
 /** One row of a layout table. */

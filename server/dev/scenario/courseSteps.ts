@@ -63,6 +63,7 @@ export const COURSE_STEPS = [
     },
   })),
   createStep('getFlags', 'player'),
+  createStep('listUpcomingFlags', 'admin'),
 
   createStep('getHoleStatistics', 'admin', selectSeason),
   createStep('getRoundStatistics', 'admin', selectSeason),

@@ -6,6 +6,8 @@ import { IdParam, Returns } from '../http/decorators.ts';
 import {
   type DailyFlags,
   dailyFlagsSchema,
+  type DatedFlag,
+  datedFlagSchema,
   type FlagsQuery,
   flagsQuerySchema,
   type FlagsRequest,
@@ -26,6 +28,16 @@ export class FlagsController {
     @Query({ schema: flagsQuerySchema }) query: FlagsQuery,
   ): Promise<DailyFlags> {
     return this.flags.getFlags(courseId, session.userId, query.date);
+  }
+
+  @Get('upcoming')
+  @AllowRoles('course', ['admin'])
+  @Returns(datedFlagSchema.array())
+  listUpcomingFlags(
+    @CurrentSession() session: Session,
+    @IdParam('courseId') courseId: string,
+  ): Promise<DatedFlag[]> {
+    return this.flags.listUpcomingFlags(courseId, session.userId);
   }
 
   @Put()

@@ -20,6 +20,11 @@ export const dailyFlagsSchema = z
   .meta({ id: 'DailyFlags' });
 export type DailyFlags = z.infer<typeof dailyFlagsSchema>;
 
+export const datedFlagSchema = z
+  .object({ date: localDateSchema, holeNumber: holeNumberSchema, point: latLngSchema })
+  .meta({ id: 'DatedFlag' });
+export type DatedFlag = z.infer<typeof datedFlagSchema>;
+
 export const flagsRequestSchema = z
   .object({
     flags: z

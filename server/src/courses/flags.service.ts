@@ -7,7 +7,7 @@ import { CourseNotifier } from './courseNotifier.ts';
 import { CourseSetupService } from './courseSetup.service.ts';
 import { FlagPlacement } from './flagPlacement.ts';
 import { FlagsRepository } from './flags.repository.ts';
-import type { DailyFlags, FlagsRequest } from './flags.schemas.ts';
+import type { DailyFlags, DatedFlag, FlagsRequest } from './flags.schemas.ts';
 import { getLocalDate } from './localTime.ts';
 
 @Injectable()
@@ -24,6 +24,12 @@ export class FlagsService {
     const { timeZone } = await this.directory.requireVisibleCourse(courseId, userId);
     const date = requestedDate ?? getLocalDate(Date.now(), timeZone);
     return { date, flags: await this.repository.listFlags(courseId, date) };
+  }
+
+  /** The flags of today and later dates. */
+  async listUpcomingFlags(courseId: string, userId: string): Promise<DatedFlag[]> {
+    const { timeZone } = await this.directory.requireVisibleCourse(courseId, userId);
+    return this.repository.listFlagsFromDate(courseId, getLocalDate(Date.now(), timeZone));
   }
 
   setFlags(courseId: string, { flags }: FlagsRequest, requestedDate?: string): Promise<DailyFlags> {

@@ -1,4 +1,4 @@
-import sharp, { type OutputInfo } from 'sharp';
+import sharp, { type OutputInfo, type Region, type Sharp } from 'sharp';
 
 import type { SponsorLogo } from './sponsors.schemas.ts';
 
@@ -8,6 +8,10 @@ const MAX_OUTPUT_HEIGHT_PIXELS = 240;
 const MAX_DECODED_SIDE_PIXELS = 1440;
 /** libvips cannot trim a smaller image. */
 const MIN_TRIM_SIDE_PIXELS = 3;
+/** Compression leaves faint blocks in a plain background. */
+const JPEG_NOISE_THRESHOLD = 24;
+/** Keeps a mark clear of the rounded corners of its background. */
+const OPAQUE_PADDING_SHARE = 0.12;
 
 const CHANNEL_COUNT = 4;
 const ALPHA_OFFSET = 3;
@@ -71,21 +75,45 @@ function measureAppearance(pixels: Buffer): Pick<EncodedLogo, 'tone' | 'isOpaque
   };
 }
 
-/** Converts `file` to a bounded PNG image without metadata or transparent margins. */
+function createImage({ data, info: { width, height } }: RgbaImage): Sharp {
+  return sharp(data, { raw: { width, height, channels: CHANNEL_COUNT } });
+}
+
+/** The part inside the margins of the top left pixel's colour. An opaque mark keeps a narrow one. */
+async function findContentRegion(image: RgbaImage): Promise<Region> {
+  const { width, height } = image.info;
+  if (Math.min(width, height) < MIN_TRIM_SIDE_PIXELS) return { left: 0, top: 0, width, height };
+
+  const isTransparent = image.data[ALPHA_OFFSET] === 0;
+  const { info } = await createImage(image)
+    .trim(isTransparent ? { lineArt: true } : { lineArt: true, threshold: JPEG_NOISE_THRESHOLD })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const [markLeft, markTop] = [
+    Math.abs(info.trimOffsetLeft ?? 0),
+    Math.abs(info.trimOffsetTop ?? 0),
+  ];
+  const padding = isTransparent
+    ? 0
+    : Math.round(Math.min(info.width, info.height) * OPAQUE_PADDING_SHARE);
+  const [left, top] = [Math.max(markLeft - padding, 0), Math.max(markTop - padding, 0)];
+  return {
+    left,
+    top,
+    width: Math.min(markLeft + info.width + padding, width) - left,
+    height: Math.min(markTop + info.height + padding, height) - top,
+  };
+}
+
+/** Converts `file` to a bounded PNG image without metadata or empty margins. */
 export async function encodeLogo(task: LogoTask): Promise<EncodedLogo | LogoErrorCode> {
   const decoded = await decodeImage(task).catch((): LogoErrorCode => 'logo_unreadable');
   if (typeof decoded === 'string') return decoded;
-  const { data: pixels, info } = decoded;
-  const appearance = measureAppearance(pixels);
+  const appearance = measureAppearance(decoded.data);
   if (!appearance) return 'logo_blank';
 
-  const image = sharp(pixels, {
-    raw: { width: info.width, height: info.height, channels: CHANNEL_COUNT },
-  });
-  const canTrim =
-    pixels[ALPHA_OFFSET] === 0 && Math.min(info.width, info.height) >= MIN_TRIM_SIDE_PIXELS;
-  if (canTrim) image.trim({ lineArt: true });
-  const output = await image
+  const output = await createImage(decoded)
+    .extract(await findContentRegion(decoded))
     .resize(MAX_OUTPUT_WIDTH_PIXELS, MAX_OUTPUT_HEIGHT_PIXELS, {
       fit: 'inside',
       withoutEnlargement: true,

@@ -76,6 +76,19 @@ describe('an upload', () => {
     expect(body).toMatchObject({ width: 240, height: 240, tone: 'light', isOpaque: false });
   });
 
+  it('of a JPEG file loses its white margins, except a narrow one', async () => {
+    const background = { width: 900, height: 900, channels: 3, background: 'white' };
+    const mark = { width: 400, height: 100, channels: 3, background: 'navy' };
+    const file = await sharp({ create: background })
+      .composite([{ input: { create: mark } }])
+      .jpeg()
+      .toBuffer();
+
+    const { body } = await uploadLogo(club, file);
+
+    expect([body.width, body.height]).toEqual([expect.closeTo(424, -1), expect.closeTo(124, -1)]);
+  });
+
   it('gives the same logo when it is repeated', async () => {
     const [first, second] = await Promise.all([uploadLogo(club).expect(200), uploadLogo(club)]);
 

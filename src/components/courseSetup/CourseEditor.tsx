@@ -24,8 +24,10 @@ import MapTab from './map/MapTab';
 import { useMapEditor } from './map/useMapEditor';
 import ProblemsDialog from './ProblemsDialog';
 import PublishDialog from './PublishDialog';
+import RemovedFlagsNotice from './RemovedFlagsNotice';
 import SetupMethods from './SetupMethods';
 import { SETUP_TABS, type SetupTab, type SetupView } from './setupTabs';
+import SuggestedParsNotice from './SuggestedParsNotice';
 import TeeSetsTab from './TeeSetsTab';
 import { useCourseForm } from './useCourseForm';
 import { useCourseProblems } from './useCourseProblems';
@@ -120,6 +122,8 @@ export default function CourseEditor({
               form.isDirty && form.base === stored?.setup && stored.editedCourse !== null
             }
           />
+          <RemovedFlagsNotice form={form} />
+          <SuggestedParsNotice form={form} />
           {tab === 'methods' && (
             <SetupMethods onImport={() => setIsImporting(true)} onStart={() => openTab('map')} />
           )}
@@ -138,7 +142,7 @@ export default function CourseEditor({
       </ConsolePage>
       {isImporting && (
         <ImportDialog
-          replacedCourseName={findCourseLocation(draft) ? setup.course.name : undefined}
+          replacedCourse={draft}
           onImport={handleImport}
           onDismiss={() => setIsImporting(false)}
         />

@@ -8,7 +8,6 @@ import { FormDialog, HOLE_COUNT_OPTIONS, SegmentedField, TextField } from '@/com
 import { useStaffScope } from '@/hooks/useStaffScope';
 
 import { courseFormSchema } from './courseSchema';
-import TimeZoneField from './TimeZoneField';
 
 interface NewCourseDialogProps {
   isSaving: boolean;
@@ -29,6 +28,7 @@ export default function NewCourseDialog({
     defaultValues: createCourseDraft({
       name: existingCourse ? '' : club.name,
       town: existingCourse?.town ?? '',
+      // The course's first position replaces it.
       timeZone: existingCourse?.timeZone ?? getCalendars()[0].timeZone ?? 'UTC',
       holeCount: 18,
     }),
@@ -59,7 +59,6 @@ export default function NewCourseDialog({
         hint="Golfers search by name or town."
         onSubmitEditing={() => submitForm()}
       />
-      <TimeZoneField control={control} />
       <SegmentedField
         control={control}
         name="holeCount"

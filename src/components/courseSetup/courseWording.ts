@@ -2,10 +2,11 @@ import {
   type CourseDraft,
   type CourseProblem,
   type HoleDraft,
+  HOLES_PER_NINE,
   type LatLng,
   listChangedHoleNumbers,
 } from '@fairpace/domain';
-import { compact, isEqual, lowerCase, omit, partition } from 'es-toolkit';
+import { chunk, compact, isEqual, lowerCase, omit, partition, sumBy } from 'es-toolkit';
 
 import { formatCount, formatDuration, joinDetails } from '@/utils';
 
@@ -42,6 +43,16 @@ export function formatHoleNumbers(numbers: number[]): string {
   return `${numbers.length === 1 ? 'hole' : 'holes'} ${formatList(numbers.map(String))}`;
 }
 
+/** The pars hole by hole, or as the rows of a card when there are many. */
+export function describeParSuggestions(suggestions: { number: number; par: number }[]): string {
+  if (suggestions.length % HOLES_PER_NINE !== 0) {
+    const pars = suggestions.map(({ number, par }) => `par ${par} on hole ${number}`);
+    return `Suggested from the length: ${formatList(pars)}.`;
+  }
+  const rows = chunk(suggestions, HOLES_PER_NINE).map((row) => row.map(({ par }) => par).join(' '));
+  return `Suggested from the lengths: ${rows.join(' | ')}, in total ${sumBy(suggestions, ({ par }) => par)}.`;
+}
+
 /** One line for all missing values, then one for each other problem. */
 export function describeProblems(problems: CourseProblem[]): string {
   const [missing, others] = partition(problems, ({ code }) => code === 'missing_value');
@@ -55,7 +66,8 @@ export function describeProblems(problems: CourseProblem[]): string {
 /** "the details and holes 3 and 5" */
 export function describeChanges(base: CourseDraft, changed: CourseDraft): string {
   const holeNumbers = listChangedHoleNumbers(base, changed);
-  const getDetails = (course: CourseDraft): object => omit(course, ['holes', 'teeSets']);
+  const getDetails = (course: CourseDraft): object =>
+    omit(course, ['holes', 'teeSets', 'unassignedShapes']);
   return formatList(
     compact([
       !isEqual(getDetails(base), getDetails(changed)) && 'the details',

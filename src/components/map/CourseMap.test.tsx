@@ -2,7 +2,7 @@ import { createHoleDraft } from '@fairpace/domain';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { unprojectOffset } from '@/services/map/camera';
+import { projectPosition, unprojectOffset } from '@/services/map/camera';
 import SvgMapView from '@/services/map/svg/SvgMapView';
 
 import {
@@ -13,6 +13,7 @@ import {
 } from '../../../test/support/maps';
 import CourseMap from './CourseMap';
 import * as flightPillModule from './markers/FlightPill';
+import { getMarkerBox, isOverlapping } from './markers/labelBoxes';
 
 const HOLES = range(1, 10).map((number) => createMapHole(number));
 
@@ -33,7 +34,13 @@ function createFlight(overrides = {}) {
 }
 
 function renderCourseMap(overrides = {}, MapView = undefined) {
-  const props = { courseId: 'course-1', holes: HOLES, attribution: null, ...overrides };
+  const props = {
+    courseId: 'course-1',
+    holes: HOLES,
+    attribution: null,
+    isNorthUp: true,
+    ...overrides,
+  };
   render(<CourseMap {...props} />, { wrapper: createMapWrapper(MapView) });
   return (changes) => screen.rerender(<CourseMap {...props} {...changes} />);
 }
@@ -146,4 +153,58 @@ it('gives holes that share a tee one label', () => {
   renderCourseMap({ holes: [HOLES[0], { ...HOLES[0], number: 10 }] });
 
   expect(screen.getByText('1/10')).toBeOnTheScreen();
+});
+
+it('turns a long course to fill a landscape panel', () => {
+  renderCourseMap({ isNorthUp: false });
+
+  fireEvent(getMap(), 'layout', { nativeEvent: { layout: { width: 1200, height: 500 } } });
+
+  const { x, y } = projectPosition(HOLES[8].tee, getMap().props.camera);
+  expect(Math.abs(x)).toBeGreaterThan(2 * Math.abs(y));
+  expect(screen.getByLabelText('Direction of north')).toBeOnTheScreen();
+});
+
+it('keeps pills off the hole numbers', () => {
+  const flights = HOLES.map(({ number }) =>
+    createFlight({ id: `flight-${number}`, position: createPoint(10, number * 100 - 115) }),
+  );
+  renderCourseMap({ flights });
+
+  const { markers, camera } = getMap().props;
+  const listBoxes = (prefix) =>
+    markers.filter(({ id }) => id.startsWith(prefix)).map((marker) => getMarkerBox(marker, camera));
+  const coveredNumbers = listBoxes('hole').filter((number) =>
+    listBoxes('flight').some((pill) => isOverlapping(pill, number, -flightPillModule.PILL_MARGIN)),
+  );
+  expect(coveredNumbers).toEqual([]);
+});
+
+it.each([
+  [{ isHeldUp: true }, '7:50 flight, Behind, held up, +9 min', 'outlined'],
+  [{ isEstimated: true, deltaMin: null }, '7:50 flight, estimated position', 'dashed'],
+])('marks a flight with %j', (values, label, variant) => {
+  renderCourseMap({ flights: [createFlight(values)] });
+
+  const marker = getMap().props.markers.find(({ id }) => id === 'flight-1');
+  expect([marker.accessibilityLabel, marker.content.props.variant]).toEqual([label, variant]);
+});
+
+it('shades the holes on which a delay starts', () => {
+  renderCourseMap({ delaySections: [{ holeNumbers: [8, 9] }] });
+
+  expect(getMap().props.layers.at(-1)).toMatchObject({ id: 'delays', polygons: { length: 2 } });
+});
+
+it('draws trees below the fairways, and paths as lines', () => {
+  const scenery = [
+    { type: 'tree', points: [createPoint(100, 40)] },
+    { type: 'path', points: [createPoint(0, 40), createPoint(90, 40)] },
+  ];
+
+  renderCourseMap({ scenery });
+
+  const { layers, lines } = getMap().props;
+  expect(layers.slice(0, 3).map(({ id }) => id)).toEqual(['first-cut', 'trees', 'fairways']);
+  expect(lines[0].points).toEqual(scenery[1].points);
 });

@@ -1,28 +1,44 @@
-import type { HoleDraft, LatLng } from '@fairpace/domain';
+import type { LatLng, SceneryShape, UnassignedShape } from '@fairpace/domain';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
+import { fitCamera, fitRotatedCamera } from '@/services/map/camera';
 import { useAppTheme } from '@/theme';
 
 import { createCourseFraming, getControlsDirection, getCourseInsets } from './courseFraming';
-import { buildCentreLines, buildCourseLayers, toOutlineLayers } from './layers/courseLayers';
 import MapButton from './MapButton';
 import MapFrame from './MapFrame';
 import { createPinMarkers } from './markers/FlagPin';
 import { buildFlightOverlay, type MapFlight } from './markers/flightOverlay';
-import { createHoleNumberMarkers } from './markers/holeNumberMarkers';
+import { createHoleNumberMarkers, type MapHole } from './markers/holeNumberMarkers';
+import { getMarkerBox } from './markers/labelBoxes';
 import { createPositionMarker } from './markers/positionMarker';
+import {
+  createHelpCallMarker,
+  createStaffMarker,
+  type MapHelpCall,
+  type MapStaffMember,
+} from './markers/staffMarkers';
+import { useCourseShapes } from './useCourseShapes';
 import { useMapState } from './useMapState';
 
 interface CourseMapProps {
   /** The camera is fitted again when this changes, but not when `holes` are edited. */
   courseId: string;
-  /** Published or draft holes. Keep the array's identity between renders. */
-  holes: readonly HoleDraft[];
+  /** Published or draft holes. Keep the identity of this and the next two arrays between renders. */
+  holes: readonly MapHole[];
+  scenery?: readonly SceneryShape[];
+  unassignedShapes?: readonly UnassignedShape[];
+  /** Keeps the map from turning the course to fill its panel. */
+  isNorthUp?: boolean;
   /** Shown while no hole has a position. Without it, such a course shows the world. */
   centre?: LatLng | null;
   attribution: string | null;
   flights?: readonly MapFlight[];
+  /** The stretches on which a delay starts. */
+  delaySections?: readonly { holeNumbers: number[] }[];
+  staff?: readonly MapStaffMember[];
+  helpCalls?: readonly MapHelpCall[];
   selectedFlightId?: string | null;
   /** Highlighted and framed. */
   selectedHoleNumber?: number | null;
@@ -37,14 +53,21 @@ interface CourseMapProps {
 }
 
 const ZOOM_FACTOR = 2;
+const NO_SHAPES: readonly never[] = [];
 
-/** The whole course, north up, with its flights. Fills its parent. */
+/** The whole course with its flights. Fills its parent. */
 export default function CourseMap({
   courseId,
   holes,
+  scenery = NO_SHAPES,
+  unassignedShapes = NO_SHAPES,
+  isNorthUp = false,
   centre = null,
   attribution,
   flights = [],
+  delaySections = [],
+  staff = [],
+  helpCalls = [],
   selectedFlightId = null,
   selectedHoleNumber = null,
   showsPins = false,
@@ -54,16 +77,16 @@ export default function CourseMap({
   onPress,
 }: CourseMapProps): ReactElement {
   const theme = useAppTheme();
-  const palette = theme.map.course;
   const framing = useMemo(
-    () => createCourseFraming(holes, centre, selectedHoleNumber),
-    [holes, centre, selectedHoleNumber],
+    () => createCourseFraming(holes, centre, selectedHoleNumber, unassignedShapes),
+    [holes, centre, selectedHoleNumber, unassignedShapes],
   );
   const state = useMapState(
     (size) => ({ ...framing, insets: getCourseInsets(size, attribution !== null) }),
     JSON.stringify([courseId, centre, selectedHoleNumber]),
+    isNorthUp ? fitCamera : fitRotatedCamera,
   );
-  const { showsImagery } = state;
+  const camera = state.visibleCamera;
   const zoomIn = useLatestCallback(() => state.changeZoom(ZOOM_FACTOR));
   const zoomOut = useLatestCallback(() => state.changeZoom(1 / ZOOM_FACTOR));
   const resetCamera = useLatestCallback(state.resetCamera);
@@ -75,20 +98,21 @@ export default function CourseMap({
     if (selectedFlight) state.revealPosition(selectedFlight.position);
   }
 
-  const layers = useMemo(() => {
-    const courseLayers = buildCourseLayers(holes, palette);
-    return showsImagery ? toOutlineLayers(courseLayers) : courseLayers;
-  }, [holes, palette, showsImagery]);
-  const centreLines = useMemo(() => buildCentreLines(holes, palette), [holes, palette]);
-  const { metersPerPoint } = state.visibleCamera;
-  const holeNumbers = useMemo(
-    () => createHoleNumberMarkers(holes, selectedHoleNumber, metersPerPoint, theme),
-    [holes, selectedHoleNumber, metersPerPoint, theme],
+  const delayedHoleNumbers = delaySections.flatMap(({ holeNumbers }) => holeNumbers);
+  const { layers, lines } = useCourseShapes(
+    { holes, scenery, unassignedShapes, delayedHoleNumbers },
+    state,
   );
+  const holeNumbers = useMemo(
+    () => createHoleNumberMarkers(holes, selectedHoleNumber, camera, theme),
+    [holes, selectedHoleNumber, camera, theme],
+  );
+  const dutyMarkers = [...staff.map(createStaffMarker), ...helpCalls.map(createHelpCallMarker)];
   const flightOverlay = buildFlightOverlay({
     flights,
     selectedFlightId,
-    camera: state.visibleCamera,
+    obstacles: [...holeNumbers, ...dutyMarkers].map((marker) => getMarkerBox(marker, camera)),
+    camera,
     viewport: state.size,
     theme,
   });
@@ -101,10 +125,17 @@ export default function CourseMap({
       accessibilityLabel="Course map"
       attribution={attribution}
       controlsDirection={getControlsDirection(state.size)}
-      backgroundColor={palette.ground}
+      backgroundColor={theme.map.course.ground}
+      hasNorthArrow
       layers={layers}
-      lines={[...centreLines, ...flightOverlay.lines]}
-      markers={[...pins, ...holeNumbers, ...positionMarkers, ...flightOverlay.markers]}
+      lines={[...lines, ...flightOverlay.lines]}
+      markers={[
+        ...pins,
+        ...holeNumbers,
+        ...positionMarkers,
+        ...dutyMarkers,
+        ...flightOverlay.markers,
+      ]}
       editor={editor}
       onPress={onPress}
       onMarkerPress={onFlightPress}

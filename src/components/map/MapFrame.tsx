@@ -8,6 +8,7 @@ import { spacing } from '@/theme';
 
 import MapAttribution from './MapAttribution';
 import MapButton from './MapButton';
+import NorthArrow from './NorthArrow';
 import type { MapState } from './useMapState';
 
 interface MapFrameProps extends Pick<
@@ -27,6 +28,8 @@ interface MapFrameProps extends Pick<
   bottomInset?: number;
   controlsOffset?: number;
   controlsDirection?: 'row' | 'column';
+  /** Shown while the map is not north up. */
+  hasNorthArrow?: boolean;
   /** `MapButton`s, shown after the imagery toggle. */
   children?: ReactNode;
 }
@@ -38,12 +41,14 @@ export default function MapFrame({
   bottomInset = 0,
   controlsOffset = 0,
   controlsDirection = 'column',
+  hasNorthArrow = false,
   children,
   onMarkerPress,
   ...mapProps
 }: MapFrameProps): ReactElement {
   const { MapView } = useServices();
   const [isMeasured, setIsMeasured] = useState(false);
+  const { headingDegrees } = state.visibleCamera;
   // A new function would re-render every marker.
   const handleMarkerPress = useLatestCallback((markerId: string) => onMarkerPress?.(markerId));
   const toggleImagery = useLatestCallback(state.toggleImagery);
@@ -72,6 +77,9 @@ export default function MapFrame({
           onMarkerPress={handleMarkerPress}
         />
       </View>
+      {hasNorthArrow && Math.round(headingDegrees) % 360 !== 0 && (
+        <NorthArrow headingDegrees={headingDegrees} />
+      )}
       <View style={[styles.controls, { bottom: bottomInset + controlsOffset + spacing.md }]}>
         <View style={[styles.buttons, { flexDirection: controlsDirection }]}>
           {state.hasImagery && (

@@ -1,4 +1,9 @@
-import { findMissingPoint, type HoleDraft, type LatLng } from '@fairpace/domain';
+import {
+  findMissingPoint,
+  type HoleDraft,
+  type LatLng,
+  type UnassignedShape,
+} from '@fairpace/domain';
 
 import type { MapFraming } from '@/services/map/camera';
 import type { MapInsets, Size } from '@/services/map/types';
@@ -6,6 +11,7 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { addMargin, NO_INSETS } from './insets';
 import { listFramingPoints } from './layers/holeGeometry';
+import { listUnassignedPoints } from './layers/unassignedLayers';
 import { ATTRIBUTION_HEIGHT } from './MapAttribution';
 
 /** The top margin has room for a flight's pill. */
@@ -39,12 +45,18 @@ export function createCourseFraming(
   holes: readonly HoleDraft[],
   centre: LatLng | null,
   selectedHoleNumber: number | null,
+  unassignedShapes: readonly UnassignedShape[],
 ): Omit<MapFraming, 'insets'> {
   const holePoints = holes
     .filter(({ number }) => number === selectedHoleNumber)
     .flatMap(listFramingPoints);
-  const candidates = [holePoints, holes.flatMap(listFramingPoints), centre ? [centre] : []];
-  const isMostlyUnplaced = holes.filter(findMissingPoint).length > holes.length / 2;
+  const unassignedPoints = holes.some(findMissingPoint)
+    ? listUnassignedPoints(unassignedShapes)
+    : [];
+  const coursePoints = [...holes.flatMap(listFramingPoints), ...unassignedPoints];
+  const candidates = [holePoints, coursePoints, centre ? [centre] : []];
+  const isMostlyUnplaced =
+    unassignedPoints.length === 0 && holes.filter(findMissingPoint).length > holes.length / 2;
   const minCourseSpanMeters = isMostlyUnplaced ? MIN_DRAFT_SPAN_METERS : MIN_COURSE_SPAN_METERS;
   return {
     points: candidates.find(({ length }) => length > 0) ?? WORLD_CORNERS,

@@ -45,6 +45,7 @@ export interface MapState {
 export function useMapState(
   createFraming: (size: Size) => MapFraming,
   framingKey: string,
+  fitFraming = fitCamera,
 ): MapState {
   const [size, setSize] = useState<Size>(() => Dimensions.get('window'));
   const [{ hasImagery, imageryAttribution = null }, setCapabilities] = useState<MapCapabilities>({
@@ -57,7 +58,7 @@ export function useMapState(
   const createFittedState = (): CameraState => ({
     framingKey,
     layoutKey,
-    camera: fitCamera(framing, size),
+    camera: fitFraming(framing, size),
     userCamera: null,
   });
   const [state, setState] = useState(createFittedState);

@@ -1,5 +1,5 @@
 import type { LatLng } from '@fairpace/domain';
-import { clamp, mean } from 'es-toolkit';
+import { clamp, mean, minBy, range } from 'es-toolkit';
 
 import type { MapCamera, MapInsets, ScreenPoint, Size } from './types';
 
@@ -9,6 +9,9 @@ export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 const MIN_METERS_PER_POINT = 0.04;
 const MAX_METERS_PER_POINT = 50_000;
+
+const FITTED_HEADINGS_DEGREES = range(-90, 90, 5);
+const MIN_ROTATION_GAIN = 1.06;
 
 export interface MapFraming {
   /** Must not be empty. */
@@ -88,6 +91,16 @@ export function fitCamera(
     y: (top + bottom + (insets.bottom - insets.top) * metersPerPoint) / 2,
   };
   return { centre: unprojectOffset(centreOffset, meterCamera), headingDegrees, metersPerPoint };
+}
+
+/** `fitCamera` at the heading that shows `points` largest. A turn from north must gain enough. */
+export function fitRotatedCamera(framing: MapFraming, size: Size): MapCamera {
+  const cameras = FITTED_HEADINGS_DEGREES.map((headingDegrees) =>
+    fitCamera({ ...framing, headingDegrees }, size),
+  );
+  const getCost = ({ metersPerPoint, headingDegrees }: MapCamera): number =>
+    metersPerPoint * (headingDegrees === 0 ? 1 : MIN_ROTATION_GAIN);
+  return minBy(cameras, getCost) ?? fitCamera(framing, size);
 }
 
 /** Moves the map's content by `change`. */

@@ -1,7 +1,7 @@
 export * from './areas.ts';
 export * from './cards.ts';
 export * from './conditionRules.ts';
-export { isValidLatLng, roundPoint, swapLatLng } from './coordinates.ts';
+export { isNearCourseLocation, isValidLatLng, roundPoint, swapLatLng } from './coordinates.ts';
 export * from './courseEdits.ts';
 export * from './courseFields.ts';
 export * from './courseProblems.ts';
@@ -23,3 +23,4 @@ export * from './scenery.ts';
 export * from './shapeOwners.ts';
 export * from './suggestPar.ts';
 export * from './unassignedShapes.ts';
+export * from './pointPlacement.ts';

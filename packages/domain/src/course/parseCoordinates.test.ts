@@ -42,3 +42,10 @@ it("recognises a swapped pair by the course's location", () => {
 it('refuses values that are out of range', () => {
   expect(parseCoordinates('200, 300').message).toMatch(/-90 to 90/);
 });
+
+it.each(['https://maps.app.goo.gl/AbC123', 'osm.org/go/euu4oY'])(
+  'says why the short link %s is refused',
+  (link) => {
+    expect(parseCoordinates(link).message).toMatch(/link has no coordinates/);
+  },
+);

@@ -5,6 +5,8 @@ import { findLocationProblem, isValidLatLng, swapLatLng } from './coordinates.ts
 export type ParsedCoordinates = { point: LatLng; message: null } | { point: null; message: string };
 
 const FORMAT_MESSAGE = 'Enter latitude and longitude, like 56.3433, -2.8027';
+const LINK_MESSAGE =
+  'This link has no coordinates. Open it, then copy the full address from the browser, or the coordinates of the pin';
 const SWAPPED_MESSAGE = 'Latitude and longitude look swapped. Put the latitude first';
 const RANGE_MESSAGE = 'Latitude runs from -90 to 90, and longitude from -180 to 180';
 
@@ -14,6 +16,9 @@ const MAP_LINK_PATTERNS = [
   /mlat=(-?[\d.]+)&mlon=(-?[\d.]+)/,
   /(?:@|geo:|[?&](?:q|ll|query|coordinate)=|#map=[\d.]+\/)(-?[\d.]+)(?:[,/]|%2C)(-?[\d.]+)/,
 ];
+
+/** A short link, such as maps.app.goo.gl/…, only redirects to one with coordinates. */
+const LINK_PATTERN = /:\/\/|\.[a-z]{2,}\//i;
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const ANGLE = String.raw`[+-]?${NUMBER}(?: ?°(?: ?${NUMBER} ?'(?: ?${NUMBER} ?")?)?)?`;
@@ -61,7 +66,8 @@ export function parseCoordinates(
   courseLocation: LatLng | null = null,
 ): ParsedCoordinates {
   const point = matchPoint(normalizeSymbols(text));
-  if (!point) return { point: null, message: FORMAT_MESSAGE };
+  if (!point)
+    return { point: null, message: LINK_PATTERN.test(text) ? LINK_MESSAGE : FORMAT_MESSAGE };
   if (!isValidLatLng(point))
     return {
       point: null,

@@ -15,6 +15,7 @@ export default {
   deleteCourse: ADMIN,
   saveHoleCondition: ADMIN,
   deleteHoleCondition: ADMIN,
+  listUpcomingFlags: ADMIN,
   setFlags: ADMIN,
   listClubCourses: ['marshal', ...EVENT_CREATORS],
 };

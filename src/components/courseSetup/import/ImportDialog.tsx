@@ -1,18 +1,27 @@
-import { BYTES_PER_MEGABYTE, type CourseDraft, MAX_IMPORT_FILE_BYTES } from '@fairpace/domain';
+import {
+  BYTES_PER_MEGABYTE,
+  type CourseDraft,
+  findCourseLocation,
+  MAX_IMPORT_FILE_BYTES,
+} from '@fairpace/domain';
+import { noop } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
 import { Dialog, Notice } from '@/components/common';
+import { SwitchRow } from '@/components/forms';
+import { useCreateCourses } from '@/hooks/courses/useCreateCourses';
 import { useCoursePreview } from '@/hooks/useCourseFiles';
 import { useServices } from '@/hooks/useServices';
 
+import { listOtherCombinations, listReplacementWarnings } from './importEffects';
 import ImportInstructions from './ImportInstructions';
 import ImportPreview from './ImportPreview';
 import ImportProgress from './ImportProgress';
 
 interface ImportDialogProps {
   /** The course whose holes the import replaces. */
-  replacedCourseName?: string;
+  replacedCourse?: CourseDraft;
   isSaving?: boolean;
   saveError?: unknown;
   onImport: (course: CourseDraft) => void;
@@ -24,7 +33,7 @@ const FILE_TYPES = ['*/*'];
 const OVERSIZE_MESSAGE = `This file is over ${MAX_IMPORT_FILE_BYTES / BYTES_PER_MEGABYTE} MB. Export a smaller area.`;
 
 export default function ImportDialog({
-  replacedCourseName,
+  replacedCourse,
   isSaving,
   saveError,
   onImport,
@@ -34,6 +43,8 @@ export default function ImportDialog({
   const { upload, uploadedRatio } = useCoursePreview();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isOversized, setIsOversized] = useState(false);
+  const [addsCombinations, setAddsCombinations] = useState(true);
+  const combinationCreation = useCreateCourses();
   const selected = upload.data?.[selectedIndex];
 
   async function chooseFile(): Promise<void> {
@@ -46,7 +57,7 @@ export default function ImportDialog({
     upload.mutate(file);
   }
 
-  const error = upload.error ?? saveError;
+  const error = upload.error ?? combinationCreation.error ?? saveError;
   const notice = (isOversized || Boolean(error)) && (
     <Notice tone="behind">{isOversized ? OVERSIZE_MESSAGE : getErrorMessage(error)}</Notice>
   );
@@ -72,20 +83,28 @@ export default function ImportDialog({
       </Dialog>
     );
   }
+
+  const combinations = listOtherCombinations(upload.data, selected);
+  function importCourses(course: CourseDraft): void {
+    if (!addsCombinations || combinations.length === 0) return onImport(course);
+    // The club's first course unmounts this dialog, which would drop the callbacks of `mutate`.
+    combinationCreation.mutateAsync(combinations).then(() => onImport(course), noop);
+  }
+
   return (
     <Dialog
       title={upload.data.length > 1 ? 'Choose your course' : 'Check the course'}
       description={
-        replacedCourseName
-          ? `Nothing is saved yet. This replaces the holes of ${replacedCourseName}, and any tee sets and details that the file has.`
+        replacedCourse && findCourseLocation(replacedCourse)
+          ? `Nothing is saved yet. This replaces the holes of ${replacedCourse.name}, and any tee sets and details that the file has.`
           : 'Nothing is saved yet. You can correct everything before you publish.'
       }
       maxWidth={1040}
       notice={notice}
       action={{
         label: 'Use this course',
-        isBusy: isSaving,
-        onPress: () => onImport(selected.course),
+        isBusy: isSaving || combinationCreation.isPending,
+        onPress: () => importCourses(selected.course),
       }}
       onDismiss={onDismiss}
     >
@@ -93,9 +112,21 @@ export default function ImportDialog({
         fileName={upload.variables.name}
         courses={upload.data}
         selected={selected}
+        replacementWarnings={
+          replacedCourse ? listReplacementWarnings(replacedCourse, selected.course) : []
+        }
         onSelect={setSelectedIndex}
         onChooseFile={chooseFile}
-      />
+      >
+        {combinations.length > 0 && (
+          <SwitchRow
+            label="Also add the other combinations"
+            hint={`${combinations.map(({ name }) => name).join(', ')}. They share their nines with this course.`}
+            value={addsCombinations}
+            onChange={setAddsCombinations}
+          />
+        )}
+      </ImportPreview>
     </Dialog>
   );
 }

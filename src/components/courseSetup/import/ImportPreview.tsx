@@ -1,5 +1,5 @@
 import type { CourseDraft } from '@fairpace/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImportedCourse } from '@/api/generated';
@@ -24,6 +24,9 @@ interface ImportPreviewProps {
   fileName: string;
   courses: ImportedCourse[];
   selected: ImportedCourse;
+  replacementWarnings: string[];
+  /** Options for the selected course. */
+  children: ReactNode;
   onSelect: (index: number) => void;
   onChooseFile: () => void;
 }
@@ -32,6 +35,7 @@ const THUMBNAIL_SIZE = 48;
 
 function describeCourse({ holes, holeCount }: CourseDraft): string {
   const foundCount = holes.filter(({ tee }) => tee).length;
+  if (foundCount === 0) return `${holeCount} holes for you to number`;
   const { par } = calculateTotals(holes);
   return joinDetails(
     foundCount < holeCount ? `${foundCount} of ${holeCount} holes` : `${holeCount} holes`,
@@ -43,11 +47,14 @@ export default function ImportPreview({
   fileName,
   courses,
   selected,
+  replacementWarnings,
+  children,
   onSelect,
   onChooseFile,
 }: ImportPreviewProps): ReactElement {
-  const mapHeight = useBreakpoint() === 'compact' ? 280 : 440;
-  const { course, warnings } = selected;
+  const mapHeight = useBreakpoint() === 'compact' ? 280 : 380;
+  const { course } = selected;
+  const warnings = [...replacementWarnings, ...selected.warnings];
   const warningNotices =
     warnings.length > 0 ? (
       warnings.map((warning) => (
@@ -102,10 +109,13 @@ export default function ImportPreview({
         </Row>
       </Column>
       <Column gap="md" style={styles.preview}>
+        {children}
         <View style={[styles.map, { height: mapHeight }]}>
           <CourseMap
             courseId={String(courses.indexOf(selected))}
             holes={course.holes}
+            scenery={course.scenery}
+            unassignedShapes={course.unassignedShapes}
             centre={course.centre}
             attribution={course.attribution}
           />

@@ -29,6 +29,9 @@ export default function EditorMap({ editor }: EditorMapProps): ReactElement {
       <CourseMap
         courseId={String(editor.cameraVersion)}
         holes={course.holes}
+        scenery={course.scenery}
+        unassignedShapes={course.unassignedShapes}
+        isNorthUp
         centre={course.centre}
         attribution={course.attribution}
         showsPins

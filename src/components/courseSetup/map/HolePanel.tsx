@@ -1,8 +1,9 @@
-import type { CourseProblem, HoleDraft } from '@fairpace/domain';
+import { type CourseProblem, type HoleDraft, suggestPar } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
+  Button,
   Column,
   IconButton,
   IconCircle,
@@ -43,6 +44,7 @@ export default function HolePanel({ editor, hole, problems }: HolePanelProps): R
   const canDraw = useServices().browser !== null;
   const unit = useDistanceUnit();
   const { lengthMeters, parTimeMin } = calculateTotals([hole]);
+  const suggestedPar = hole.par === null ? suggestPar(hole) : null;
   // The toolbar already asks for missing values while a hole is being placed.
   const isPlacing = editor.target !== null && !editor.isTargetChosen;
   const holeProblems = problems.filter(
@@ -70,6 +72,11 @@ export default function HolePanel({ editor, hole, problems }: HolePanelProps): R
           value={hole.par}
           onChange={editor.setPar}
         />
+        {suggestedPar !== null && (
+          <Text variant="bodySmall" tone="warning">
+            Its length suggests par {suggestedPar}. Check your scorecard.
+          </Text>
+        )}
         <ProblemNotice problems={holeProblems} />
       </Column>
       {editor.shapes.map((shape) => {
@@ -78,7 +85,11 @@ export default function HolePanel({ editor, hole, problems }: HolePanelProps): R
           <ListRow
             key={shape.id}
             title={shape.label}
-            subtitle={describeShape(shape)}
+            subtitle={
+              shape === editor.selectedShape && shape.type === 'point'
+                ? 'Drag it on the map'
+                : describeShape(shape)
+            }
             leading={<IconCircle icon={icon} tone={tone} />}
             hasDivider
             isSelected={shape === editor.selectedShape}
@@ -95,6 +106,15 @@ export default function HolePanel({ editor, hole, problems }: HolePanelProps): R
           />
         );
       })}
+      {editor.shapes.length > 0 && (
+        <Button
+          label="Place this hole again"
+          icon="restore"
+          variant="text"
+          onPress={editor.clearHole}
+          style={styles.note}
+        />
+      )}
       {!canDraw && (
         <Notice tone="neutral" icon="laptop" style={styles.note}>
           To draw greens, fairways and hazards, open Course setup on a computer.

@@ -1,4 +1,4 @@
-import { findUnplacedHole } from '@fairpace/domain';
+import { findUnplacedHole, listUnassignedAreas } from '@fairpace/domain';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -23,17 +23,29 @@ const DRAWING_HINTS = {
   polygon: 'Click around its edge. Click the first point or press Enter to finish.',
 };
 const WALKING_HINT = 'Stand there and use your position, or tap the map.';
+const NUMBERING_HINT = 'Click it on the map. The outlines attach themselves.';
 const RESHAPING_HINT =
   'Drag a corner, or a small dot to add one. Right-click a corner to remove it.';
+const WHOLE_COURSE_PROMPT = {
+  title: 'Whole course',
+  hint: 'Choose a hole to change its tee, green and hazards.',
+};
+const NUMBERING_PROMPT = {
+  title: 'Number the holes',
+  hint: 'In playing order, choose each hole’s tee and then its green. Blue outlines have no hole yet.',
+};
 
 /** Above the map: what to do next, or the tools when nothing is in progress. */
 export default function MapToolbar({ editor, onPositionMarked }: MapToolbarProps): ReactElement {
   const { locator } = useServices();
   const { course, hole, target, selectedShape } = editor;
   const closeTool = (): void => editor.chooseTarget(null);
+  const hasSpareGreens = listUnassignedAreas(course.unassignedShapes, 'green').length > 0;
 
   if (target) {
+    const isNumbering = hasSpareGreens && !editor.isTargetChosen;
     const { type, icon } = TARGET_APPEARANCES[target.kind];
+    const browserHint = isNumbering ? NUMBERING_HINT : DRAWING_HINTS[type];
     const isPoint = type === 'point';
     const title = compact([
       isPoint ? 'Place the' : 'Draw the',
@@ -44,19 +56,20 @@ export default function MapToolbar({ editor, onPositionMarked }: MapToolbarProps
       <MapPrompt
         icon={icon}
         title={title}
-        hint={locator ? WALKING_HINT : DRAWING_HINTS[type]}
+        hint={locator ? WALKING_HINT : browserHint}
         onCancel={editor.isTargetChosen ? closeTool : undefined}
       >
         {isPoint && <PointInputs editor={editor} onPositionMarked={onPositionMarked} />}
       </MapPrompt>
     );
   }
-  if (selectedShape) {
+  // A press selects a point and starts its drag, which a change of the toolbar's height would end.
+  if (selectedShape && selectedShape.type !== 'point') {
     return (
       <MapPrompt
         icon={TARGET_APPEARANCES[selectedShape.part.kind].icon}
         title={selectedShape.label}
-        hint={selectedShape.type === 'point' ? 'Drag it to move it.' : RESHAPING_HINT}
+        hint={RESHAPING_HINT}
       >
         <Button label="Done" variant="tonal" onPress={closeTool} style={styles.button} />
       </MapPrompt>
@@ -65,12 +78,9 @@ export default function MapToolbar({ editor, onPositionMarked }: MapToolbarProps
   if (hole) return <ToolPicker teeSets={course.teeSets} onChoose={editor.chooseTarget} />;
 
   const unplacedHole = findUnplacedHole(course.holes);
+  const prompt = unplacedHole && hasSpareGreens ? NUMBERING_PROMPT : WHOLE_COURSE_PROMPT;
   return (
-    <MapPrompt
-      icon="map-outline"
-      title="Whole course"
-      hint="Choose a hole to change its tee, green and hazards."
-    >
+    <MapPrompt icon="map-outline" {...prompt}>
       {unplacedHole && (
         <Button
           label={`Continue with hole ${unplacedHole.number}`}

@@ -22,10 +22,11 @@ export default function PointInputs({ editor, onPositionMarked }: PointInputsPro
     setErrorMessage(undefined);
   }
 
-  function setPoint(point: LatLng): void {
+  function setPoint(point: LatLng): boolean {
+    if (!editor.setTargetPoints([point])) return false;
     changeText('');
-    editor.setTargetPoints([point]);
     editor.fitCamera();
+    return true;
   }
 
   function submitText(): void {
@@ -44,8 +45,7 @@ export default function PointInputs({ editor, onPositionMarked }: PointInputsPro
         key={JSON.stringify([editor.hole?.number, editor.target])}
         style={styles.input}
         onPosition={(position) => {
-          setPoint(position);
-          onPositionMarked();
+          if (setPoint(position)) onPositionMarked();
         }}
       />
       <OutlinedInput

@@ -1,7 +1,9 @@
 import {
   type CourseDraft,
+  detachHoleShapes,
   findCourseLocation,
   findMissingPoint,
+  findPlacementProblem,
   findUnplacedHole,
   type HoleDraft,
   type LatLng,
@@ -11,8 +13,11 @@ import {
 } from '@fairpace/domain';
 import { useMemo, useState } from 'react';
 
+import { useToast } from '@/components/common';
+
 import type { CourseForm } from '../useCourseForm';
 import { type HoleShape, listHoleShapes, type MapTarget } from './holeShapes';
+import { placePoints } from './placePoints';
 import { useEditHistory } from './useEditHistory';
 
 export interface MapEditor {
@@ -30,11 +35,13 @@ export interface MapEditor {
   selectHole: (holeNumber: number | null) => void;
   selectShape: (id: string | null) => void;
   chooseTarget: (target: MapTarget | null) => void;
-  /** Sets `target`, then moves on to the next hole if that completed a new one. */
-  setTargetPoints: (points: LatLng[]) => void;
+  /** Sets `target`, then moves on to the next hole if that completed a new one. False if refused. */
+  setTargetPoints: (points: LatLng[]) => boolean;
   /** Empty `points` remove the shape. */
   setShapePoints: (id: string, points: LatLng[]) => void;
   setPar: (par: number) => void;
+  /** Takes the hole off the map, and frees its outlines for any hole. */
+  clearHole: () => void;
   undoEdit: () => void;
   fitCamera: () => void;
   showWholeCourse: () => void;
@@ -51,6 +58,7 @@ export function useMapEditor(
   onSelectHole: (holeNumber: number | null) => void,
 ): MapEditor {
   const { draft: course } = form;
+  const showToast = useToast();
   const { canUndo, applyEdit, undoEdit } = useEditHistory(form);
   const [chosenTarget, setChosenTarget] = useState<MapTarget | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -80,17 +88,23 @@ export function useMapEditor(
     if (id) setChosenTarget(null);
   }
 
-  function setTargetPoints(exactPoints: LatLng[]): void {
-    if (!target) return;
+  function setTargetPoints(exactPoints: LatLng[]): boolean {
+    if (!target) return false;
     const points = exactPoints.map(roundPoint);
-    const edited =
-      target.kind === 'centre'
-        ? { ...course, centre: points[0] ?? null }
-        : hole && replaceHole(course, setHolePart(hole, target, points));
-    if (!edited) return;
+    const problem =
+      hole &&
+      points[0] &&
+      target.kind !== 'centre' &&
+      findPlacementProblem(course.holes, hole.number, target, points[0]);
+    if (problem) {
+      showToast(problem, { isError: true });
+      return false;
+    }
+    const edited = placePoints(course, hole, target, points);
     applyEdit(edited);
     if (chosenTarget) chooseTarget(null);
     else selectHole(findUnplacedHole(edited.holes, hole?.number)?.number ?? null);
+    return true;
   }
 
   function setShapePoints(id: string, points: LatLng[]): void {
@@ -117,6 +131,10 @@ export function useMapEditor(
     setTargetPoints,
     setShapePoints,
     setPar: (par) => hole && applyEdit(replaceHole(course, { ...hole, par })),
+    clearHole: () => {
+      chooseTarget(null);
+      if (hole) applyEdit(detachHoleShapes(course, hole));
+    },
     undoEdit: () => selectHole(undoEdit()),
     fitCamera,
     showWholeCourse: () => {

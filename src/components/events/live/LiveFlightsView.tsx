@@ -45,6 +45,7 @@ export default function LiveFlightsView({
           <CourseMap
             courseId={course.id}
             holes={course.holes}
+            scenery={course.scenery}
             attribution={course.attribution}
             flights={toMapFlights(summaries)}
             selectedFlightId={selectedFlightId}

@@ -129,6 +129,7 @@ export default function LiveCourse({
           <CourseMap
             courseId={course.id}
             holes={course.holes}
+            scenery={course.scenery}
             attribution={course.attribution}
             flights={toMapFlights(selectMappedFlights(summaries, filter))}
             selectedFlightId={params.flightId}

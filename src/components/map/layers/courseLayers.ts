@@ -21,7 +21,7 @@ const FRINGE_METERS = 2.5;
 const MIN_VERTEX_COUNT = 3;
 
 /** Holes share lakes, fairways and double greens; each is drawn once. */
-function createLayer(
+export function createLayer(
   id: string,
   polygons: LatLng[][],
   fillColor: string,
@@ -89,8 +89,8 @@ export function toOutlineLayers(layers: readonly MapLayer[]): MapLayer[] {
 export function buildCentreLines(holes: readonly HoleDraft[], palette: Palette): MapLine[] {
   const color = setOpacity(palette.line, 0.6);
   return holes
-    .map((hole) => ({
-      id: `centre-line-${hole.number}`,
+    .map((hole, index) => ({
+      id: `centre-line-${index}`,
       points: getCentreLine(hole) ?? [],
       color,
       width: 1.2,

@@ -1,12 +1,29 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, PACE_APPEARANCES, Text, type PaceDisplayStatus } from '@/components/common';
-import { radii, useAppTheme } from '@/theme';
+import {
+  Icon,
+  type IconName,
+  PACE_APPEARANCES,
+  Text,
+  type PaceDisplayStatus,
+} from '@/components/common';
+import { type AppTheme, radii, useAppTheme } from '@/theme';
 
 import { POINTER_HEIGHT } from './flightLayout';
 
+/** Solid for a flight's own pace, outlined when it is held up, dashed when it is estimated. */
+export type PillVariant = 'solid' | 'outlined' | 'dashed';
+
+interface PillStyle {
+  icon: IconName;
+  color: string;
+  backgroundColor: string;
+  borderColor: string;
+}
+
 interface FlightPillProps {
+  variant: PillVariant;
   status: PaceDisplayStatus;
   /** Null shows only the status icon. */
   text: string | null;
@@ -25,17 +42,35 @@ export function calculatePillWidth(text: string): number {
   return Math.ceil(WIDTH_WITHOUT_TEXT + text.length * CHARACTER_WIDTH);
 }
 
+function getPillStyle(
+  variant: PillVariant,
+  status: PaceDisplayStatus,
+  { tones, colors, map }: AppTheme,
+): PillStyle {
+  const { icon, tone } = PACE_APPEARANCES[status];
+  const { solid, onSolid, text } = tones[tone];
+  const backgroundColor = colors.surface;
+  const { solid: borderColor, text: color } = tones.neutral;
+  const pillStyles: Record<PillVariant, PillStyle> = {
+    solid: { icon, color: onSolid, backgroundColor: solid, borderColor: map.markerOutline },
+    outlined: { icon: 'timer-sand', color: text, backgroundColor, borderColor: solid },
+    dashed: { icon: 'help', color, backgroundColor, borderColor },
+  };
+  return pillStyles[variant];
+}
+
 export default function FlightPill({
+  variant,
   status,
   text,
   hasPointer,
   isSelected,
 }: FlightPillProps): ReactElement {
   const theme = useAppTheme();
-  const { icon, tone } = PACE_APPEARANCES[status];
-  const { solid, onSolid } = theme.tones[tone];
+  const pillStyle = getPillStyle(variant, status, theme);
+  const { icon, color, backgroundColor } = pillStyle;
   const selectedColor = theme.dark ? theme.colors.accent : theme.colors.onSurface;
-  const borderColor = isSelected ? selectedColor : theme.map.markerOutline;
+  const borderColor = isSelected ? selectedColor : pillStyle.borderColor;
 
   return (
     <>
@@ -43,17 +78,13 @@ export default function FlightPill({
       <View
         style={[
           styles.pill,
-          { backgroundColor: solid, borderColor, boxShadow: theme.shadows.card },
+          { backgroundColor, borderColor, boxShadow: theme.shadows.card },
+          variant === 'dashed' && styles.dashed,
         ]}
       >
-        <Icon name={icon} size={13} color={onSolid} />
+        <Icon name={icon} size={13} color={color} />
         {text !== null && (
-          <Text
-            variant="figureSmall"
-            allowFontScaling={false}
-            numberOfLines={1}
-            style={{ color: onSolid }}
-          >
+          <Text variant="figureSmall" allowFontScaling={false} numberOfLines={1} style={{ color }}>
             {text}
           </Text>
         )}
@@ -73,6 +104,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.pill,
   },
+  dashed: { borderStyle: 'dashed' },
   pointer: {
     position: 'absolute',
     bottom: 2,

@@ -3,6 +3,8 @@ import { range, sortBy, sumBy } from 'es-toolkit';
 import { isInViewport } from '@/services/map/camera';
 import type { ScreenPoint, Size } from '@/services/map/types';
 
+import { isOverlapping, type LabelBox } from './labelBoxes';
+
 export interface PillRequest {
   /** The flight's offset from the centre of the viewport. */
   point: ScreenPoint;
@@ -11,8 +13,7 @@ export interface PillRequest {
   isHighPriority: boolean;
 }
 
-export interface PillPlacement extends Size {
-  centre: ScreenPoint;
+export interface PillPlacement extends LabelBox {
   /** Shows only the status icon. */
   isCompact: boolean;
   /** Moved away from its flight, so it needs a leader line. */
@@ -23,6 +24,7 @@ const PILL_HEIGHT = 26;
 export const POINTER_HEIGHT = 6;
 const COMPACT_SIZE = 22;
 const PILL_GAP = 7;
+const OBSTACLE_GAP = 1;
 const MAX_COVERED_SHARE = 0.2;
 /** Fewer flights than this fit around a single point. */
 const MIN_DENSE_PILL_COUNT = 10;
@@ -50,17 +52,11 @@ function createPlacement(
   };
 }
 
-function isOverlapping(first: PillPlacement, second: PillPlacement): boolean {
-  return (
-    Math.abs(first.centre.x - second.centre.x) < (first.width + second.width) / 2 + PILL_GAP &&
-    Math.abs(first.centre.y - second.centre.y) < (first.height + second.height) / 2 + PILL_GAP
-  );
-}
-
 function findFreePlacement(
   request: PillRequest,
   isCompact: boolean,
   placements: readonly PillPlacement[],
+  obstacles: readonly LabelBox[],
   viewport: Size,
 ): PillPlacement | null {
   for (const shift of SHIFTS_NEAREST_FIRST) {
@@ -71,7 +67,8 @@ function findFreePlacement(
     };
     if (
       isInViewport(placement.centre, centreBounds) &&
-      !placements.some((other) => isOverlapping(placement, other))
+      !placements.some((other) => isOverlapping(placement, other, PILL_GAP)) &&
+      !obstacles.some((obstacle) => isOverlapping(placement, obstacle, OBSTACLE_GAP))
     ) {
       return placement;
     }
@@ -96,19 +93,26 @@ function isMapDense(requests: readonly PillRequest[], viewport: Size): boolean {
 
 /**
  * Gives each pill the free position nearest to its flight; earlier requests have priority. A pill
- * with no free position becomes compact.
+ * with no free position becomes compact. No pill covers one of `obstacles`.
  */
 export function layOutPills<Request extends PillRequest>(
   requests: readonly Request[],
   viewport: Size,
+  obstacles: readonly LabelBox[] = [],
 ): (Request & { placement: PillPlacement })[] {
   const isDense = isMapDense(requests, viewport);
   const placements: PillPlacement[] = [];
 
   return requests.map((request) => {
     const placement =
-      findFreePlacement(request, isDense && !request.isHighPriority, placements, viewport) ??
-      findFreePlacement(request, true, placements, viewport) ??
+      findFreePlacement(
+        request,
+        isDense && !request.isHighPriority,
+        placements,
+        obstacles,
+        viewport,
+      ) ??
+      findFreePlacement(request, true, placements, obstacles, viewport) ??
       createPlacement(request, true, { x: 0, y: 0 });
     placements.push(placement);
     return { ...request, placement };

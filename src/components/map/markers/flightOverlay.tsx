@@ -9,7 +9,8 @@ import { formatDelta } from '@/utils';
 
 import Dot from './Dot';
 import { layOutPills, type PillPlacement } from './flightLayout';
-import FlightPill, { calculatePillWidth, PILL_MARGIN } from './FlightPill';
+import FlightPill, { calculatePillWidth, PILL_MARGIN, type PillVariant } from './FlightPill';
+import type { LabelBox } from './labelBoxes';
 import { createCentredBox, MARKER_Z_INDEXES } from './markers';
 
 export interface MapFlight {
@@ -20,11 +21,16 @@ export interface MapFlight {
   status: PaceDisplayStatus;
   /** Null before the flight has started. */
   deltaMin: number | null;
+  /** Its delay is the fault of a flight ahead. */
+  isHeldUp?: boolean;
+  /** No phone reports `position`. */
+  isEstimated?: boolean;
 }
 
 interface FlightOverlayOptions {
   flights: readonly MapFlight[];
   selectedFlightId: string | null;
+  obstacles: readonly LabelBox[];
   camera: MapCamera;
   viewport: Size;
   theme: AppTheme;
@@ -46,9 +52,15 @@ function formatSignedDelta(deltaMin: number): string {
   return text === '0' ? '±0' : text;
 }
 
+function getPillVariant({ isEstimated, isHeldUp }: MapFlight): PillVariant {
+  if (isEstimated) return 'dashed';
+  return isHeldUp ? 'outlined' : 'solid';
+}
+
 function positionFlights({
   flights,
   selectedFlightId,
+  obstacles,
   camera,
   viewport,
 }: FlightOverlayOptions): PositionedFlight[] {
@@ -62,13 +74,14 @@ function positionFlights({
       isSelected,
       point: projectPosition(position, camera),
       width: calculatePillWidth(text),
-      isHighPriority: isSelected || status === 'behind',
+      isHighPriority: isSelected || (status === 'behind' && !flight.isHeldUp),
     };
   });
   // The order does not depend on the delta, so that pills do not swap positions as the clock runs.
   return layOutPills(
     sortBy(requests, [({ isHighPriority }) => !isHighPriority, ({ flight }) => flight.id]),
     viewport,
+    obstacles,
   );
 }
 
@@ -84,7 +97,8 @@ function createPillMarker(
   );
   const descriptions = [
     `${flight.label} flight`,
-    PACE_APPEARANCES[flight.status].label,
+    flight.isEstimated ? 'estimated position' : PACE_APPEARANCES[flight.status].label,
+    flight.isHeldUp && 'held up',
     flight.deltaMin !== null && `${formatDelta(flight.deltaMin)} min`,
     isSelected && 'selected',
   ];
@@ -94,6 +108,7 @@ function createPillMarker(
     content: (
       <FlightPill
         status={flight.status}
+        variant={getPillVariant(flight)}
         text={isCompact ? null : text}
         hasPointer={hasPointer}
         isSelected={isSelected}

@@ -10,7 +10,8 @@ const SECOND_HOLE = createMapHole(2, {
 });
 
 function listPositions(metersPerPoint) {
-  return createHoleNumberMarkers([createMapHole(1), SECOND_HOLE], null, metersPerPoint, THEME).map(
+  const camera = { centre: createPoint(0, 0), headingDegrees: 0, metersPerPoint };
+  return createHoleNumberMarkers([createMapHole(1), SECOND_HOLE], null, camera, THEME).map(
     (marker) => marker.position,
   );
 }

@@ -1,31 +1,25 @@
-import {
-  calculateDistanceMeters,
-  findPointAlongLine,
-  getCentreLine,
-  type HoleDraft,
-  type LatLng,
-} from '@fairpace/domain';
-import { groupBy } from 'es-toolkit';
+import { findPointAlongLine, getCentreLine, type HoleDraft, type LatLng } from '@fairpace/domain';
+import { groupBy, uniq } from 'es-toolkit';
 
-import type { MapMarker } from '@/services/map/types';
+import type { MapCamera, MapMarker } from '@/services/map/types';
 import type { AppTheme } from '@/theme';
+import { formatHoleTitle } from '@/utils';
 
 import { listFramingPoints } from '../layers/holeGeometry';
+import { getMarkerBox, isOverlapping } from './labelBoxes';
 import MapLabel from './MapLabel';
 import { createCentredBox, MARKER_Z_INDEXES } from './markers';
 
-const HOLE_NUMBER_SIZE = 21;
-/** How far down its centre line a label can move, as multiples of its size. */
-const SHIFT_FACTORS = [0.5, 1, 1.5, 2];
+/** A draft has neither a physical id nor a label. */
+export type MapHole = HoleDraft & { id?: string; label?: string };
 
-interface HoleLabel {
-  holeNumbers: number[];
-  position: LatLng;
-  centreLine: LatLng[] | null;
-}
+const HOLE_NUMBER_SIZE = 21;
+const CHARACTER_WIDTH = 6.5;
+/** How far down its centre line a label can move, as multiples of its height. */
+const SHIFT_FACTORS = [0.5, 1, 1.5, 2, 2.5, 3];
 
 /** Holes that start at the same point, as on nine holes played twice, share a label: "1/10". */
-function listLabels(holes: readonly HoleDraft[]): HoleLabel[] {
+function groupByStart(holes: readonly MapHole[]): { position: LatLng; holes: MapHole[] }[] {
   const starts = holes.flatMap((hole) =>
     listFramingPoints(hole)
       .slice(0, 1)
@@ -33,57 +27,58 @@ function listLabels(holes: readonly HoleDraft[]): HoleLabel[] {
   );
   const groups = groupBy(starts, ({ position }) => `${position.lat},${position.lng}`);
   return Object.values(groups).flatMap((group) =>
-    group.slice(0, 1).map(({ hole, position }) => ({
-      holeNumbers: group.map((start) => start.hole.number),
-      position,
-      centreLine: getCentreLine(hole),
-    })),
+    group.slice(0, 1).map(({ position }) => ({ position, holes: group.map(({ hole }) => hole) })),
   );
 }
 
-/** Moves each label that would overlap an earlier one down its own hole. */
-function separateLabels(labels: HoleLabel[], metersPerPoint: number): HoleLabel[] {
-  const sizeMeters = HOLE_NUMBER_SIZE * metersPerPoint;
-  const separatedLabels: HoleLabel[] = [];
-  for (const label of labels) {
-    const { holeNumbers, position, centreLine } = label;
-    const shiftedPositions = centreLine
-      ? SHIFT_FACTORS.map((factor) => findPointAlongLine(centreLine, factor * sizeMeters))
-      : [];
-    const freePosition = [position, ...shiftedPositions].find((candidate) =>
-      separatedLabels.every(
-        (other) =>
-          calculateDistanceMeters(candidate, other.position) >=
-          (sizeMeters * (holeNumbers.length + other.holeNumbers.length)) / 2,
-      ),
-    );
-    separatedLabels.push({ ...label, position: freePosition ?? position });
-  }
-  return separatedLabels;
+function createMarker(
+  holes: MapHole[],
+  position: LatLng,
+  isSelected: boolean,
+  { colors }: AppTheme,
+): MapMarker {
+  const labels = uniq(holes.map(({ label, number }) => label ?? String(number)));
+  const text = labels.join('/');
+  const width = HOLE_NUMBER_SIZE + Math.max(0, text.length - 2) * CHARACTER_WIDTH;
+  return {
+    id: `hole-${holes[0]?.id ?? text}`,
+    position,
+    content: (
+      <MapLabel
+        text={text}
+        variant="figureSmall"
+        color={isSelected ? colors.onPrimary : colors.onSurface}
+        backgroundColor={isSelected ? colors.primary : colors.background}
+      />
+    ),
+    ...createCentredBox(Math.ceil(width), HOLE_NUMBER_SIZE),
+    zIndex: MARKER_Z_INDEXES.holeNumber,
+    accessibilityLabel: formatHoleTitle(labels.join(' and ')),
+  };
 }
 
+/** A label at each tee. One that would overlap an earlier label moves down its own hole. */
 export function createHoleNumberMarkers(
-  holes: readonly HoleDraft[],
+  allHoles: readonly MapHole[],
   selectedHoleNumber: number | null,
-  metersPerPoint: number,
-  { colors }: AppTheme,
+  camera: MapCamera,
+  theme: AppTheme,
 ): MapMarker[] {
-  return separateLabels(listLabels(holes), metersPerPoint).map(({ holeNumbers, position }) => {
-    const isSelected = holeNumbers.some((number) => number === selectedHoleNumber);
-    return {
-      id: `hole-${holeNumbers[0]}`,
-      position,
-      content: (
-        <MapLabel
-          text={holeNumbers.join('/')}
-          variant="figureSmall"
-          color={isSelected ? colors.onPrimary : colors.onSurface}
-          backgroundColor={isSelected ? colors.primary : colors.background}
-        />
-      ),
-      ...createCentredBox(HOLE_NUMBER_SIZE * holeNumbers.length, HOLE_NUMBER_SIZE),
-      zIndex: MARKER_Z_INDEXES.holeNumber,
-      accessibilityLabel: `Hole ${holeNumbers.join(' and ')}`,
-    };
-  });
+  const markers: MapMarker[] = [];
+  const isFree = (marker: MapMarker): boolean =>
+    markers.every(
+      (other) => !isOverlapping(getMarkerBox(marker, camera), getMarkerBox(other, camera), -1),
+    );
+
+  for (const { position, holes } of groupByStart(allHoles)) {
+    const isSelected = holes.some(({ number }) => number === selectedHoleNumber);
+    const marker = createMarker(holes, position, isSelected, theme);
+    const centreLine = (holes[0] && getCentreLine(holes[0])) ?? [position];
+    const shiftedMarkers = SHIFT_FACTORS.map((factor) => ({
+      ...marker,
+      position: findPointAlongLine(centreLine, factor * HOLE_NUMBER_SIZE * camera.metersPerPoint),
+    }));
+    markers.push([marker, ...shiftedMarkers].find(isFree) ?? marker);
+  }
+  return markers;
 }
