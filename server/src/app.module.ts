@@ -21,6 +21,7 @@ import { RateLimitsModule } from './rateLimits/rateLimits.module.ts';
 import { RealtimeModule } from './realtime/realtime.module.ts';
 import { RoundsModule } from './rounds/rounds.module.ts';
 import { SponsorsModule } from './sponsors/sponsors.module.ts';
+import { StaffAlertsModule } from './staffAlerts/staffAlerts.module.ts';
 import { StartDelaysModule } from './startDelays/startDelays.module.ts';
 import { StatisticsModule } from './statistics/statistics.module.ts';
 import { SuspensionsModule } from './suspensions/suspensions.module.ts';
@@ -44,6 +45,7 @@ import { UsersModule } from './users/users.module.ts';
     FixesModule,
     PaceModule,
     MessagesModule,
+    StaffAlertsModule,
     StartDelaysModule,
     SuspensionsModule,
     RoundsModule,

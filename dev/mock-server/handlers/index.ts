@@ -11,6 +11,7 @@ export { interventionHandlers } from './interventions';
 export { joiningHandlers } from './joining';
 export { leaderboardHandlers } from './leaderboards';
 export { liveFlightHandlers } from './liveFlights';
+export { marshallingHandlers } from './marshalling';
 export { messageHandlers } from './messages';
 export { participantHandlers } from './participants';
 export { pastRoundHandlers } from './pastRounds';

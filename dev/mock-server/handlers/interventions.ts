@@ -1,3 +1,5 @@
+import { remove } from 'es-toolkit';
+
 import type * as Api from '@/api/generated';
 
 import { createHandler } from '../createHandler';
@@ -6,7 +8,7 @@ import { accountRecords } from './accounts';
 import { liveFlightRecords } from './liveFlights';
 import { addMockMessage, messageRecords } from './messages';
 
-const interventionRecords = defineRecords<{ interventions: Api.Intervention[] }>(() => ({
+export const interventionRecords = defineRecords<{ interventions: Api.Intervention[] }>(() => ({
   interventions: [],
 }));
 
@@ -30,12 +32,34 @@ export const interventionHandlers = [
         id: body.id,
         type: 'dispatched',
         staffName: accountRecords.user.displayName,
+        marshalName: null,
+        outcome: null,
+        note: null,
         holeNumber: null,
         at: Date.now(),
       };
       interventionRecords.interventions.push(intervention);
       updateLiveFlight(path.flightId, { dispatchedAt: intervention.at });
       return intervention;
+    },
+  ),
+  createHandler<Api.LogVisitData, void>('post', '/flights/{flightId}/visits', ({ body }) => {
+    interventionRecords.interventions.push({
+      id: body.id,
+      type: 'visit',
+      staffName: accountRecords.user.displayName,
+      marshalName: null,
+      outcome: body.outcome,
+      note: body.note ?? null,
+      holeNumber: null,
+      at: body.at ?? Date.now(),
+    });
+  }),
+  createHandler<Api.DeleteVisitData, void>(
+    'delete',
+    '/flights/{flightId}/visits/{visitId}',
+    ({ path }) => {
+      remove(interventionRecords.interventions, ({ id }) => id === path.visitId);
     },
   ),
   createHandler<Api.SendMessageData, Api.SendMessageResponse>(

@@ -5,6 +5,7 @@ export * from './events/index.ts';
 export * from './fields.ts';
 export * from './geometry/index.ts';
 export * from './limits.ts';
+export * from './marshalling/index.ts';
 export * from './pace/index.ts';
 export * from './progress/index.ts';
 export * from './scoring/index.ts';

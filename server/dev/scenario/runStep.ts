@@ -5,6 +5,7 @@ import { COURSE_ACTION_STEPS } from './courseActionSteps.ts';
 import { COURSE_STEPS } from './courseSteps.ts';
 import { EVENT_PREPARATION_STEPS, EVENT_RESULT_STEPS } from './eventSteps.ts';
 import { JOINING_STEPS } from './joiningSteps.ts';
+import { MARSHALLING_STEPS } from './marshallingSteps.ts';
 import { MESSAGE_STEPS } from './messageSteps.ts';
 import { callOperation, type OperationInput } from './operations.ts';
 import { PLAY_STEPS } from './playSteps.ts';
@@ -18,6 +19,7 @@ export const SCENARIO_STEPS = [
   ...PLAY_STEPS,
   ...SCORE_STEPS,
   ...MESSAGE_STEPS,
+  ...MARSHALLING_STEPS,
   ...COURSE_ACTION_STEPS,
   ...JOINING_STEPS,
   ...EVENT_RESULT_STEPS,

@@ -2,9 +2,11 @@ import { Module } from '@nestjs/common';
 
 import { AuthModule } from '../auth/auth.module.ts';
 import { ClubsModule } from '../clubs/clubs.module.ts';
+import { DutyModule } from '../duty/duty.module.ts';
 import { EventsModule } from '../events/events.module.ts';
 import { FlightsModule } from '../flights/flights.module.ts';
 import { MessagesModule } from '../messages/messages.module.ts';
+import { HelpCallsModule } from '../helpCalls/helpCalls.module.ts';
 import { RoundsModule } from '../rounds/rounds.module.ts';
 import { UsersModule } from '../users/users.module.ts';
 import { AccountDeletionController } from './accountDeletion.controller.ts';
@@ -13,6 +15,8 @@ import { AccountDeletionService } from './accountDeletion.service.ts';
 
 @Module({
   imports: [
+    DutyModule,
+    HelpCallsModule,
     AuthModule,
     ClubsModule,
     EventsModule,

@@ -10,7 +10,6 @@ import {
   events,
   invitations,
   loginTokens,
-  messages,
   rounds,
   users,
 } from '../database/schema/index.ts';
@@ -107,14 +106,6 @@ export class AccountDeletionRepository {
         playingHandicap: null,
       })
       .where(inArray(rounds.id, roundIds));
-  }
-
-  eraseMessageTexts(userId: string): Promise<(typeof messages.$inferSelect)[]> {
-    return this.database.client
-      .update(messages)
-      .set({ body: null, template: null })
-      .where(eq(messages.fromUserId, userId))
-      .returning();
   }
 
   async deleteLoginTokens(userId: string, email: string): Promise<void> {

@@ -1,21 +1,19 @@
-import { MS_PER_DAY } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 
 import { SessionsService } from '../auth/sessions.service.ts';
 import { ClubsService } from '../clubs/clubs.service.ts';
 import { Database } from '../database/database.ts';
+import { DutiesService } from '../duty/duties.service.ts';
 import { LeaderboardService } from '../events/leaderboard/leaderboard.service.ts';
 import { FlightProgressService } from '../flights/flightProgress.service.ts';
 import { FlightsService } from '../flights/flights.service.ts';
-import { MessagesNotifier } from '../messages/messages.notifier.ts';
-import { messageSchema } from '../messages/messages.schemas.ts';
+import { MessagesService } from '../messages/messages.service.ts';
+import { HelpCallsService } from '../helpCalls/helpCalls.service.ts';
+import { VisitsService } from '../messages/visits.service.ts';
 import { ScoresNotifier } from '../rounds/scoresNotifier.ts';
 import { UsersRepository } from '../users/users.repository.ts';
 import { AccountDeletionRepository } from './accountDeletion.repository.ts';
 import type { DeletionStatus } from './accountDeletion.schemas.ts';
-/** An older message belongs to a round that no phone has open. */
-const STORED_MESSAGE_AGE_MS = 2 * MS_PER_DAY;
-
 @Injectable()
 export class AccountDeletionService {
   constructor(
@@ -27,8 +25,11 @@ export class AccountDeletionService {
     private readonly flights: FlightsService,
     private readonly flightProgress: FlightProgressService,
     private readonly leaderboard: LeaderboardService,
-    private readonly messagesNotifier: MessagesNotifier,
+    private readonly messages: MessagesService,
     private readonly scoresNotifier: ScoresNotifier,
+    private readonly duties: DutiesService,
+    private readonly helpCalls: HelpCallsService,
+    private readonly visits: VisitsService,
   ) {}
 
   /** Throws `last_admin`, and deletes nothing, when the user is the only admin of a club. */
@@ -46,24 +47,16 @@ export class AccountDeletionService {
       await this.repository.deleteLoginTokens(userId, email);
       await this.repository.anonymizeUser(userId);
       // The update above waits for every uncommitted insert that references the user.
-      await this.eraseMessages(userId);
+      await this.messages.eraseUserMessages(userId);
+      await this.visits.eraseUserNotes(userId);
+      await this.helpCalls.eraseUserCalls(userId);
+      await this.duties.eraseDuty(userId);
       await this.sessions.deleteUserSessions(userId);
     });
   }
 
   async getDeletionStatus(userId: string): Promise<DeletionStatus> {
     return { isDeleted: await this.repository.isUserDeleted(userId) };
-  }
-
-  /** Phones store the thread of their open round, and replace each message that they receive again. */
-  private async eraseMessages(userId: string): Promise<void> {
-    const rows = await this.repository.eraseMessageTexts(userId);
-    const recentRows = rows.filter(({ sentAt }) => sentAt > Date.now() - STORED_MESSAGE_AGE_MS);
-    // The schema removes the sender's id.
-    await this.messagesNotifier.emitMessages(
-      'message:ack',
-      recentRows.map((row) => messageSchema.parse(row)),
-    );
   }
 
   private async removeRoles(userId: string): Promise<void> {

@@ -36,8 +36,11 @@ export class InterventionsController {
   @Get('interventions')
   @AllowRoles('flight', [...STAFF_ROLES, 'event_organiser'])
   @ReturnsList(interventionSchema)
-  listInterventions(@IdParam('flightId') flightId: string): Promise<Intervention[]> {
-    return this.interventions.listInterventions(flightId);
+  listInterventions(
+    @CurrentRoles() roles: ResourceRole[],
+    @IdParam('flightId') flightId: string,
+  ): Promise<Intervention[]> {
+    return this.interventions.listInterventions(flightId, roles);
   }
 
   @Post('messages')
@@ -62,9 +65,9 @@ export class InterventionsController {
   dispatchMarshal(
     @CurrentSession() session: Session,
     @IdParam('flightId') flightId: string,
-    @Body({ schema: dispatchRequestSchema }) { id }: DispatchRequest,
+    @Body({ schema: dispatchRequestSchema }) request: DispatchRequest,
   ): Promise<Intervention> {
-    return this.interventions.dispatchMarshal({ id, flightId, staffId: session.userId });
+    return this.interventions.dispatchMarshal({ ...request, flightId, staffId: session.userId });
   }
 
   @Post('skip-requests')

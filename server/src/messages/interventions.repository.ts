@@ -1,10 +1,22 @@
 import type { Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, isNull, lte, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, lt, lte, or, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
+import { STAFF_ROLES } from '../access/accessRules.ts';
 import { Database } from '../database/database.ts';
-import { holeLogs, interventions, users } from '../database/schema/index.ts';
+import {
+  clubMemberships,
+  courses,
+  flights,
+  holeLogs,
+  interventions,
+  rounds,
+  users,
+} from '../database/schema/index.ts';
 import type { Intervention } from './messages.schemas.ts';
+
+const marshals = alias(users, 'marshals');
 
 @Injectable()
 export class InterventionsRepository {
@@ -43,11 +55,15 @@ export class InterventionsRepository {
         id: interventions.id,
         type: interventions.type,
         staffName: users.displayName,
+        marshalName: marshals.displayName,
+        outcome: interventions.outcome,
+        note: interventions.note,
         holeNumber: holeLogs.holeNumber,
         at: interventions.at,
       })
       .from(interventions)
       .innerJoin(users, eq(users.id, interventions.staffId))
+      .leftJoin(marshals, eq(marshals.id, interventions.marshalId))
       .leftJoin(
         holeLogs,
         and(
@@ -58,5 +74,54 @@ export class InterventionsRepository {
       )
       .where(eq(interventions.flightId, flightId))
       .orderBy(interventions.at);
+  }
+
+  async isFlightStaff(flightId: string, userId: string): Promise<boolean> {
+    const rows = await this.database.client
+      .select({ role: clubMemberships.role })
+      .from(flights)
+      .innerJoin(courses, eq(courses.id, flights.courseId))
+      .innerJoin(clubMemberships, eq(clubMemberships.clubId, courses.clubId))
+      .where(
+        and(
+          eq(flights.id, flightId),
+          eq(clubMemberships.userId, userId),
+          inArray(clubMemberships.role, STAFF_ROLES),
+        ),
+      );
+    return rows.length > 0;
+  }
+
+  async deleteVisit(flightId: string, visitId: string): Promise<void> {
+    await this.database.client
+      .delete(interventions)
+      .where(
+        and(
+          eq(interventions.id, visitId),
+          eq(interventions.flightId, flightId),
+          eq(interventions.type, 'visit'),
+        ),
+      );
+  }
+
+  eraseUserNotes(userId: string): Promise<void> {
+    const flightIds = this.database.client
+      .select({ id: rounds.flightId })
+      .from(rounds)
+      .where(eq(rounds.userId, userId));
+    return this.eraseNotes(
+      or(eq(interventions.staffId, userId), inArray(interventions.flightId, flightIds)),
+    );
+  }
+
+  eraseNotesBefore(cutoff: Timestamp): Promise<void> {
+    return this.eraseNotes(lt(interventions.at, cutoff));
+  }
+
+  private async eraseNotes(condition: SQL | undefined): Promise<void> {
+    await this.database.client
+      .update(interventions)
+      .set({ note: null })
+      .where(and(isNotNull(interventions.note), condition));
   }
 }

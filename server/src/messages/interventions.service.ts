@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 
 import { type ResourceRole, STAFF_ROLES } from '../access/accessRules.ts';
 import { ApiError } from '../errors/apiError.ts';
+import { createFieldError } from '../errors/fieldError.ts';
 import { InterventionsRepository } from './interventions.repository.ts';
 import { MessagesNotifier } from './messages.notifier.ts';
 import type { Intervention, Message, MessageRequest } from './messages.schemas.ts';
@@ -12,6 +13,11 @@ export interface StaffAction {
   id: string;
   flightId: string;
   staffId: string;
+  marshalId?: string;
+}
+
+function isStaff(roles: ResourceRole[]): boolean {
+  return STAFF_ROLES.some((role) => roles.includes(role));
 }
 
 @Injectable()
@@ -22,8 +28,11 @@ export class InterventionsService {
     private readonly notifier: MessagesNotifier,
   ) {}
 
-  listInterventions(flightId: string): Promise<Intervention[]> {
-    return this.repository.listInterventions(flightId);
+  async listInterventions(flightId: string, roles: ResourceRole[]): Promise<Intervention[]> {
+    const interventions = await this.repository.listInterventions(flightId);
+    return isStaff(roles)
+      ? interventions
+      : interventions.map((entry) => ({ ...entry, note: null }));
   }
 
   sendMessage(
@@ -32,7 +41,7 @@ export class InterventionsService {
     content: Omit<MessageRequest, 'id'>,
   ): Promise<Message> {
     const { id, flightId, staffId } = action;
-    const senderRole = STAFF_ROLES.some((role) => roles.includes(role)) ? 'marshal' : 'organiser';
+    const senderRole = isStaff(roles) ? 'marshal' : 'organiser';
     return this.messages.sendMessageOnce(
       { ...content, id, flightId, fromUserId: staffId, senderRole, sentAt: Date.now() },
       () => this.recordIntervention(action, 'message'),
@@ -40,6 +49,9 @@ export class InterventionsService {
   }
 
   async dispatchMarshal(action: StaffAction): Promise<Intervention> {
+    const { flightId, marshalId } = action;
+    if (marshalId && !(await this.repository.isFlightStaff(flightId, marshalId)))
+      throw createFieldError('marshalId', marshalId, 'Expected a marshal or admin of the club');
     await this.recordIntervention(action, 'dispatched');
     const interventions = await this.repository.listInterventions(action.flightId);
     const intervention = interventions.find(

@@ -14,10 +14,17 @@ import { MessagesNotifier } from './messages.notifier.ts';
 import { MessagesRepository } from './messages.repository.ts';
 import { MessagesService } from './messages.service.ts';
 import { SkipRequestsService } from './skipRequests.service.ts';
+import { VisitsController } from './visits.controller.ts';
+import { VisitsService } from './visits.service.ts';
 
 @Module({
   imports: [FlightsModule, PaceModule, RoundsModule],
-  controllers: [BroadcastsController, InterventionsController, MessagesController],
+  controllers: [
+    BroadcastsController,
+    InterventionsController,
+    MessagesController,
+    VisitsController,
+  ],
   providers: [
     BroadcastsRepository,
     BroadcastsService,
@@ -27,7 +34,8 @@ import { SkipRequestsService } from './skipRequests.service.ts';
     MessagesRepository,
     MessagesService,
     SkipRequestsService,
+    VisitsService,
   ],
-  exports: [MessagesNotifier, BroadcastsService, MessagesService],
+  exports: [BroadcastsService, MessagesService, VisitsService],
 })
 export class MessagesModule {}

@@ -121,6 +121,14 @@ export class MessagesRepository {
     return message;
   }
 
+  eraseTexts(userId: string): Promise<Message[]> {
+    return this.database.client
+      .update(messages)
+      .set({ body: null, template: null })
+      .where(eq(messages.fromUserId, userId))
+      .returning(MESSAGE_FIELDS);
+  }
+
   listAudiences(flightIds: string[]): Promise<FlightAudience[]> {
     return this.database.client
       .select({ flightId: flights.id, clubId: courses.clubId, eventId: flights.eventId })

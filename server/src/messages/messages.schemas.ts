@@ -1,4 +1,4 @@
-import { MAX_HOLE_COUNT, messageBodyField } from '@fairpace/domain';
+import { MAX_HOLE_COUNT, messageBodyField, VISIT_OUTCOMES, visitNoteField } from '@fairpace/domain';
 import * as z from 'zod';
 
 import { INTERVENTION_TYPES, SENDER_ROLES, SKIP_ANSWERS } from '../database/schema/index.ts';
@@ -13,7 +13,7 @@ export const requestIdSchema = idSchema.describe(
 
 const clientTimeSchema = timestampSchema
   .optional()
-  .describe('When the golfer acted, if the request was queued offline. Defaults to now');
+  .describe('When the user acted, if the request was queued offline. Defaults to now');
 
 export const messageSchema = z
   .object({
@@ -71,7 +71,10 @@ export const acknowledgementRequestSchema = z
 export type AcknowledgementRequest = z.infer<typeof acknowledgementRequestSchema>;
 
 export const dispatchRequestSchema = z
-  .object({ id: requestIdSchema })
+  .object({
+    id: requestIdSchema,
+    marshalId: idSchema.optional().describe('Who is to go. They get an alert'),
+  })
   .meta({ id: 'DispatchRequest' });
 export type DispatchRequest = z.infer<typeof dispatchRequestSchema>;
 
@@ -88,6 +91,18 @@ export const skipAnswerRequestSchema = z
   .meta({ id: 'SkipAnswerRequest' });
 export type SkipAnswerRequest = z.infer<typeof skipAnswerRequestSchema>;
 
+const visitOutcomeSchema = z.enum(VISIT_OUTCOMES).meta({ id: 'VisitOutcome' });
+
+export const visitRequestSchema = z
+  .object({
+    id: requestIdSchema,
+    outcome: visitOutcomeSchema,
+    note: visitNoteField.nullish(),
+    at: clientTimeSchema,
+  })
+  .meta({ id: 'VisitRequest' });
+export type VisitRequest = z.infer<typeof visitRequestSchema>;
+
 export const interventionTypeSchema = z.enum(INTERVENTION_TYPES).meta({ id: 'InterventionType' });
 
 export const interventionSchema = z
@@ -95,6 +110,9 @@ export const interventionSchema = z
     id: idSchema,
     type: interventionTypeSchema,
     staffName: z.string(),
+    marshalName: z.string().nullable().describe('The marshal whom a dispatch names'),
+    outcome: visitOutcomeSchema.nullable(),
+    note: z.string().nullable().describe("A visit's note. Null for an organiser"),
     holeNumber: z.int().nullable().describe('The hole that the flight was on, if it was playing'),
     at: timestampSchema,
   })

@@ -1,4 +1,4 @@
-import type { Timestamp } from '@fairpace/domain';
+import { MS_PER_DAY, type Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 
 import { Database } from '../database/database.ts';
@@ -10,6 +10,9 @@ import type { Message, ReplyRequest } from './messages.schemas.ts';
 
 /** Bounds the thread, which is not paged. */
 const MAX_REPLIES_PER_FLIGHT = 200;
+
+/** A phone stores only the messages of its open round. */
+const STORED_MESSAGE_AGE_MS = 2 * MS_PER_DAY;
 
 @Injectable()
 export class MessagesService {
@@ -103,6 +106,15 @@ export class MessagesService {
   async markRepliesRead(flightId: string): Promise<void> {
     const messages = await this.repository.markRepliesRead(flightId, Date.now());
     await this.notifier.emitMessages('message:ack', messages);
+  }
+
+  /** Also sends the emptied messages to the phones that may have stored them. */
+  async eraseUserMessages(userId: string): Promise<void> {
+    const messages = await this.repository.eraseTexts(userId);
+    const recentMessages = messages.filter(
+      ({ sentAt }) => sentAt > Date.now() - STORED_MESSAGE_AGE_MS,
+    );
+    await this.notifier.emitMessages('message:ack', recentMessages);
   }
 
   private async checkReplyLimit(flightId: string): Promise<void> {

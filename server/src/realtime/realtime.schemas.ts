@@ -41,6 +41,7 @@ export const socketEventsSchema = z
       suspension: suspensionSchema.optional().describe('The suspension that started or ended'),
       version,
     }),
+    'marshalling:update': z.object({ version }),
     'access:update': z.object({ version }),
   })
   .meta({ id: 'SocketEvents' });

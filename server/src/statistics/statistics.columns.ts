@@ -16,6 +16,7 @@ const INTERVENTION_LABELS: Record<InterventionEffect['type'], string> = {
   message: 'Message',
   dispatched: 'Marshal dispatched',
   skip: 'Asked to skip a hole',
+  visit: 'Marshal visit',
 };
 
 const FLIGHT_COUNT_COLUMN: CsvColumn<{ flightCount: number }> = [

@@ -136,7 +136,7 @@ describe('a start delay', () => {
     await delayFlights(marshal, path, { id, minutes: 30 });
     const shortenDelay = (minutes) => marshal.api.put(`${path}/delays/${id}`).send({ minutes });
     const getDelayMinutes = async () =>
-      ((await getFlight(marshal, flight)).teeTime - flight.teeTime) / MS_PER_MINUTE;
+      ((await getFlight(marshal, flight)).plan.teeTime - flight.teeTime) / MS_PER_MINUTE;
     return { marshal, flight, path, shortenDelay, getDelayMinutes };
   }
 

@@ -183,6 +183,7 @@ describe('the effect of an intervention', () => {
       { type: 'message', flightCount: 5, meanDeltaChangeMinutes: -2.5 },
       { type: 'dispatched', flightCount: 5, meanDeltaChangeMinutes: 2.5 },
       { type: 'skip', flightCount: 0, meanDeltaChangeMinutes: null },
+      { type: 'visit', flightCount: 0, meanDeltaChangeMinutes: null },
     ]);
   });
 

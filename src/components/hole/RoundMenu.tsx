@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CountBadge, Menu, type MenuItem, useActionRunner } from '@/components/common';
+import HelpDialog from '@/components/help/HelpDialog';
 import MapButton from '@/components/map/MapButton';
 import { hasFlightStarted } from '@/components/round/hasFlightStarted';
 import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
@@ -27,6 +28,7 @@ export default function RoundMenu({ onViewHole }: RoundMenuProps): ReactElement 
   const { pendingSummary, deadLetterSummary, deadLetterCount } = useSyncStatus();
   const runAction = useActionRunner();
   const [isGridOpen, setIsGridOpen] = useState(false);
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
 
   const isFinished = progress.status === 'finished';
   const canTrack = flight.deviceRole !== 'primary' && access === 'granted' && !isFinished;
@@ -47,6 +49,12 @@ export default function RoundMenu({ onViewHole }: RoundMenuProps): ReactElement 
       description: 'Look at another hole, or move your flight',
       icon: 'view-grid',
       onPress: () => setIsGridOpen(true),
+    },
+    {
+      label: 'Call for help',
+      description: 'An injury, a ruling or a cart',
+      icon: 'lifebuoy',
+      onPress: () => setIsHelpOpen(true),
     },
     canTrack && {
       label: 'Track with this phone',
@@ -88,6 +96,7 @@ export default function RoundMenu({ onViewHole }: RoundMenuProps): ReactElement 
           </>
         )}
       />
+      {isHelpOpen && <HelpDialog onDismiss={() => setIsHelpOpen(false)} />}
       {isGridOpen && (
         <HoleGridDialog
           holes={holes}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { MenuItem } from '@/components/common';
+import { type MenuItem, useBreakpoint } from '@/components/common';
+import StaffAlerts from '@/components/duty/StaffAlerts';
 import { ConsoleShell } from '@/components/layout';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
@@ -58,6 +59,8 @@ export default function StaffShell({
     { label: 'My account', icon: 'account-outline', onPress: () => openSection('Account') },
     { label: 'Sign out', icon: 'logout', onPress: signOut },
   ];
+  const canMarshal = club?.roles.some((role) => role !== 'organiser');
+  const isNarrow = useBreakpoint() !== 'expanded';
   const isPhoneApp = rootNavigation.getState().routeNames.includes('HomeTabs');
 
   return (
@@ -80,6 +83,19 @@ export default function StaffShell({
         items: accountItems,
       }}
     >
+      {club && canMarshal && (
+        <StaffAlerts
+          key={club.id}
+          clubId={club.id}
+          onOpen={({ courseId, flightId }) =>
+            onNavigate(flightId && isNarrow ? 'FlightDetail' : 'CourseOverview', {
+              clubId: club.id,
+              courseId,
+              flightId: flightId ?? undefined,
+            })
+          }
+        />
+      )}
       {children}
     </ConsoleShell>
   );

@@ -24,7 +24,7 @@ export function createStaffNavigate(navigation: StaffNavigation): StaffNavigate 
     const { clubId, courseId }: StaffScopeParams = current?.params ?? {};
     const isCurrent =
       current?.name === name && clubId === params.clubId && courseId === params.courseId;
-    if (isCurrent) return;
+    if (isCurrent && !params.flightId) return;
 
     const routes = [...state.routes, { name, params }].map((route) => ({
       ...route,

@@ -42,4 +42,7 @@ export interface StaffLocation {
 }
 
 /** Opens a section, and unmounts the screens of the current one. */
-export type StaffNavigate = (name: StaffRouteName, params: StaffScopeParams) => void;
+export type StaffNavigate = (
+  name: StaffRouteName,
+  params: StaffScopeParams & { flightId?: string },
+) => void;

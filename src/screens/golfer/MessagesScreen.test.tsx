@@ -89,7 +89,8 @@ it('dials the pro shop without the trunk prefix', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderRound({ tab: 'Messages' });
 
-  fireEvent.press(screen.getByLabelText('Call the pro shop'));
+  await pressControl('Call for help');
+  await pressControl(/^Pro shop/);
 
   expect(openUrl).toHaveBeenCalledWith('tel:+441632960123');
 });

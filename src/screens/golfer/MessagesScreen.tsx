@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Message } from '@/api/generated';
 import { Button, EmptyView } from '@/components/common';
+import HelpButton from '@/components/help/HelpButton';
 import { Screen } from '@/components/layout';
 import {
   MessageComposer,
@@ -11,7 +12,6 @@ import {
   ThreadScrollView,
 } from '@/components/messages';
 import AlertsOffNotice from '@/components/round/AlertsOffNotice';
-import CallProShopButton from '@/components/round/CallProShopButton';
 import RoundOfflineNotice from '@/components/round/RoundOfflineNotice';
 import { useMessageActions } from '@/components/round/useMessageActions';
 import { useActiveRound, useRoundPolling } from '@/hooks/useActiveRound';
@@ -43,9 +43,7 @@ export default function MessagesScreen(): ReactElement {
     <Screen
       title="Messages"
       subtitle={`${course.name} staff`}
-      trailing={
-        course.proShopPhone ? <CallProShopButton phoneNumber={course.proShopPhone} /> : null
-      }
+      trailing={<HelpButton />}
       layout="fixed"
       hasHillFooter
     >

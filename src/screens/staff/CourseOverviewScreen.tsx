@@ -54,7 +54,6 @@ export default function CourseOverviewScreen({
       <ScreenWakeLock />
       <OverviewContent
         courseId={courseId}
-        openFlightId={hasPanel ? params.flightId : undefined}
         params={params}
         courseActions={courseActions}
         onChangeParams={(changes) => navigation.setParams(changes)}

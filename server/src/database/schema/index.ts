@@ -5,6 +5,7 @@ export * from './events.ts';
 export * from './flightInputs.ts';
 export * from './flights.ts';
 export * from './infrastructure.ts';
+export * from './marshalling.ts';
 export * from './messages.ts';
 export * from './scores.ts';
 export * from './sponsors.ts';

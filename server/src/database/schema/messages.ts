@@ -1,3 +1,4 @@
+import { VISIT_OUTCOMES } from '@fairpace/domain';
 import { isNull } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
@@ -8,7 +9,7 @@ import { flights } from './flights.ts';
 
 export const SENDER_ROLES = ['golfer', 'marshal', 'organiser'] as const;
 export const SKIP_ANSWERS = ['accepted', 'declined'] as const;
-export const INTERVENTION_TYPES = ['message', 'dispatched', 'skip'] as const;
+export const INTERVENTION_TYPES = ['message', 'dispatched', 'skip', 'visit'] as const;
 
 /** One message to many flights. The row makes a repeated request return the first result. */
 export const broadcasts = pgTable('broadcasts', {
@@ -59,6 +60,11 @@ export const interventions = pgTable(
       .references(() => users.id),
     type: text({ enum: INTERVENTION_TYPES }).notNull(),
     at: instant().notNull(),
+    /** The marshal whom a dispatch names. */
+    marshalId: uuid().references(() => users.id),
+    outcome: text({ enum: VISIT_OUTCOMES }),
+    /** A visit's note, for the club's staff only. */
+    note: text(),
   },
   (table) => [index().on(table.flightId)],
 );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { InterventionType } from '@/api/generated';
 import { Column, IconCircle, type IconName, ListRow, Text } from '@/components/common';
+import { VISIT_APPEARANCES } from '@/components/duty/visitWording';
 import { useInterventions } from '@/hooks/useInterventions';
 import { formatClockTime, joinDetails } from '@/utils';
 
@@ -18,6 +19,7 @@ const APPEARANCES: Record<InterventionType, { title: string; icon: IconName }> =
   message: { title: 'Message sent', icon: 'message-text-outline' },
   dispatched: { title: 'Marshal dispatched', icon: 'golf-cart' },
   skip: { title: 'Asked to skip the hole', icon: 'skip-next-outline' },
+  visit: { title: 'Visit', icon: 'clipboard-check-outline' },
 };
 
 export default function InterventionLog({
@@ -29,16 +31,22 @@ export default function InterventionLog({
   return (
     <SectionQueryView
       query={query}
-      empty={<SectionMessage icon="golf-cart" text="No message, dispatch or skip request." />}
+      empty={
+        <SectionMessage icon="golf-cart" text="No message, dispatch, visit or skip request." />
+      }
     >
       {(interventions) => (
         <Column>
           {orderBy(interventions, ['at'], ['desc']).map(
-            ({ id, type, staffName, holeNumber, at }, index) => (
+            ({ id, type, staffName, marshalName, outcome, note, holeNumber, at }, index) => (
               <ListRow
                 key={id}
-                title={APPEARANCES[type].title}
-                subtitle={joinDetails(staffName, holeNumber !== null && `Hole ${holeNumber}`)}
+                title={outcome ? VISIT_APPEARANCES[outcome].label : APPEARANCES[type].title}
+                subtitle={joinDetails(
+                  marshalName ?? staffName,
+                  holeNumber !== null && `Hole ${holeNumber}`,
+                  note,
+                )}
                 hasDivider={index > 0}
                 leading={<IconCircle icon={APPEARANCES[type].icon} tone="neutral" />}
                 trailing={<Text variant="titleLarge">{formatClockTime(at, utcOffsetMinutes)}</Text>}

@@ -4,27 +4,22 @@ import { combineQueries, QueryView, useBreakpoint } from '@/components/common';
 import { useCourse } from '@/hooks/useCourse';
 import { useLiveFlights } from '@/hooks/useLiveFlights';
 
-import { useReplyAlerts } from '../useReplyAlerts';
 import LiveCourse, { type LiveCourseProps } from './LiveCourse';
 import OverviewSkeleton from './OverviewSkeleton';
 
 interface OverviewContentProps extends Omit<LiveCourseProps, 'course' | 'live'> {
   courseId: string;
-  /** The flight whose messages are visible in the panel. */
-  openFlightId: string | undefined;
 }
 
 /** Subscribes to the flights below the page header, so that a position does not render the header. */
 export default function OverviewContent({
   courseId,
-  openFlightId,
   ...props
 }: OverviewContentProps): ReactElement {
   const courseQuery = useCourse(courseId);
   const liveQuery = useLiveFlights({ courseId });
   const query = combineQueries(liveQuery, courseQuery);
   const isCompact = useBreakpoint() === 'compact';
-  useReplyAlerts(liveQuery.data, openFlightId, props.onOpenFlight);
 
   return (
     <>

@@ -16,6 +16,7 @@ const APPEARANCES: Record<InterventionEffect['type'], { title: string; icon: Ico
   message: { title: 'After a message', icon: 'message-text-outline' },
   dispatched: { title: 'After sending a marshal', icon: 'golf-cart' },
   skip: { title: 'After asking to skip a hole', icon: 'debug-step-over' },
+  visit: { title: 'After a visit', icon: 'clipboard-check-outline' },
 };
 
 const MIN_SCALE_MINUTES = 2;

@@ -1,0 +1,3 @@
+export * from './duty.ts';
+export * from './episodes.ts';
+export * from './visits.ts';

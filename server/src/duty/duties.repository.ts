@@ -1,0 +1,70 @@
+import { DUTY_REPORT_TIMEOUT_MS } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { and, eq, exists, gt, inArray } from 'drizzle-orm';
+
+import { STAFF_ROLES } from '../access/accessRules.ts';
+import { Database } from '../database/database.ts';
+import { clubMemberships, duties, users } from '../database/schema/index.ts';
+import type { StaffOnDuty } from './duty.schemas.ts';
+
+export type DutyRow = typeof duties.$inferSelect;
+
+@Injectable()
+export class DutiesRepository {
+  constructor(private readonly database: Database) {}
+
+  async saveDuty(duty: DutyRow): Promise<void> {
+    await this.database.client
+      .insert(duties)
+      .values(duty)
+      .onConflictDoUpdate({ target: duties.userId, set: duty });
+  }
+
+  /** Does not restore a duty that has ended meanwhile. */
+  async updateDuty(duty: DutyRow): Promise<void> {
+    await this.database.client.update(duties).set(duty).where(eq(duties.userId, duty.userId));
+  }
+
+  async findDuty(userId: string, clubId: string): Promise<DutyRow | undefined> {
+    const [duty] = await this.database.client
+      .select()
+      .from(duties)
+      .where(and(eq(duties.userId, userId), eq(duties.clubId, clubId)));
+    return duty;
+  }
+
+  listDuties(): Promise<DutyRow[]> {
+    return this.database.client.select().from(duties);
+  }
+
+  async deleteDuties(userIds: string[]): Promise<void> {
+    await this.database.client.delete(duties).where(inArray(duties.userId, userIds));
+  }
+
+  /** Those whose phone still reports, and who still have a staff role. */
+  listStaffOnDuty(clubId: string): Promise<StaffOnDuty[]> {
+    const { client } = this.database;
+    const staffRoles = client
+      .select({ role: clubMemberships.role })
+      .from(clubMemberships)
+      .where(
+        and(
+          eq(clubMemberships.userId, duties.userId),
+          eq(clubMemberships.clubId, clubId),
+          inArray(clubMemberships.role, STAFF_ROLES),
+        ),
+      );
+    return client
+      .select({ userId: duties.userId, name: users.displayName, position: duties.position })
+      .from(duties)
+      .innerJoin(users, eq(users.id, duties.userId))
+      .where(
+        and(
+          eq(duties.clubId, clubId),
+          gt(duties.reportedAt, Date.now() - DUTY_REPORT_TIMEOUT_MS),
+          exists(staffRoles),
+        ),
+      )
+      .orderBy(users.displayName);
+  }
+}

@@ -1,0 +1,86 @@
+import type { HelpReason } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { uniqBy } from 'es-toolkit';
+
+import { DutiesService } from '../duty/duties.service.ts';
+import type { DutyReport } from '../duty/duty.schemas.ts';
+import type { HelpCall } from '../helpCalls/helpCalls.schemas.ts';
+import { HelpCallsService } from '../helpCalls/helpCalls.service.ts';
+import { formatFlightLabel } from './flightLabel.ts';
+import { StaffAlertsRepository } from './staffAlerts.repository.ts';
+import type { DutyReportResult, MarshallingStatus, StaffAlert } from './staffAlerts.schemas.ts';
+
+const HELP_TITLES: Record<HelpReason, string> = {
+  injury: 'Call for help: injury',
+  ruling: 'Call for help: ruling',
+  cart: 'Call for help: cart',
+};
+
+function createHelpAlert(call: HelpCall): StaffAlert {
+  const body = call.holeLabel ? `${call.callerName}, hole ${call.holeLabel}` : call.callerName;
+  return { ...call, kind: 'help', title: HELP_TITLES[call.reason], body };
+}
+
+@Injectable()
+export class StaffAlertsService {
+  constructor(
+    private readonly repository: StaffAlertsRepository,
+    private readonly duties: DutiesService,
+    private readonly helpCalls: HelpCallsService,
+  ) {}
+
+  async reportDuty(
+    courseId: string,
+    userId: string,
+    report: DutyReport,
+  ): Promise<DutyReportResult> {
+    const clubId = await this.duties.recordReport(courseId, userId, report);
+    if (clubId === null) return { isOnDuty: false, alerts: [] };
+    const calls = await this.helpCalls.listClubCalls(clubId);
+    return { isOnDuty: true, alerts: await this.listAlerts(clubId, userId, calls) };
+  }
+
+  async getStatus(clubId: string, userId: string): Promise<MarshallingStatus> {
+    const helpCalls = await this.helpCalls.listClubCalls(clubId);
+    return {
+      helpCalls,
+      staffOnDuty: await this.duties.listStaffOnDuty(clubId),
+      alerts: await this.listAlerts(clubId, userId, helpCalls),
+    };
+  }
+
+  private async listAlerts(
+    clubId: string,
+    userId: string,
+    calls: HelpCall[],
+  ): Promise<StaffAlert[]> {
+    const [suspensions, dispatches, replies] = await Promise.all([
+      this.repository.listSuspensions(clubId),
+      this.repository.listDispatches(clubId, userId),
+      this.repository.listUnreadReplies(clubId, userId),
+    ]);
+    return [
+      ...calls.filter(({ takenBy }) => !takenBy).map(createHelpAlert),
+      // A suspension of the whole club has a row for each course.
+      ...uniqBy(suspensions, ({ id }) => id).map((suspension): StaffAlert => ({
+        ...suspension,
+        kind: 'suspension',
+        title: 'Play suspended',
+        body: suspension.reason,
+        flightId: null,
+      })),
+      ...dispatches.map((dispatch): StaffAlert => ({
+        ...dispatch,
+        kind: 'dispatch',
+        title: `Go to the ${formatFlightLabel(dispatch)} flight`,
+        body: `${dispatch.authorName} has dispatched you.`,
+      })),
+      ...replies.map((reply): StaffAlert => ({
+        ...reply,
+        kind: 'reply',
+        title: `${formatFlightLabel(reply)} flight`,
+        body: reply.body ?? 'This message was deleted',
+      })),
+    ];
+  }
+}

@@ -1,0 +1,91 @@
+import { HELP_REASONS, isNearCourse } from '@fairpace/domain';
+import { type ReactElement, useState } from 'react';
+
+import type { HelpReason } from '@/api/generated';
+import { Button, type ButtonProps, Dialog, Notice, SegmentedChoice } from '@/components/common';
+import { FormError } from '@/components/forms';
+import { useHelpCall } from '@/hooks/duty/useHelpCall';
+import { useActiveRound } from '@/hooks/useActiveRound';
+import { usePosition } from '@/hooks/useLocation';
+
+import { describeHelpStatus, HELP_APPEARANCES } from './helpWording';
+import { usePhoneCall } from './usePhoneCall';
+
+interface HelpDialogProps {
+  onDismiss: () => void;
+}
+
+const REASON_OPTIONS = HELP_REASONS.map((value) => ({ value, ...HELP_APPEARANCES[value] }));
+
+export default function HelpDialog({ onDismiss }: HelpDialogProps): ReactElement {
+  const { course, flight } = useActiveRound();
+  const position = usePosition();
+  const startPhoneCall = usePhoneCall();
+  const { status, call, cancellation } = useHelpCall(flight.id);
+  const [chosenReason, setChosenReason] = useState<HelpReason>();
+  const reason = chosenReason ?? status?.call?.reason ?? 'injury';
+  const sentCall = status?.call?.reason === reason ? status.call : null;
+  const wording = status && describeHelpStatus({ ...status, call: sentCall });
+  const { proShopPhone } = course;
+
+  const action: ButtonProps = sentCall
+    ? {
+        label: 'Cancel the call',
+        variant: 'outlined',
+        isBusy: cancellation.isPending,
+        onPress: () => cancellation.mutate(sentCall.id),
+      }
+    : {
+        label: call.isError ? 'Try again' : 'Alert the staff',
+        isBusy: call.isPending,
+        onPress: () =>
+          call.mutate({
+            reason,
+            position: position && isNearCourse(position, course.holes) ? position : null,
+          }),
+      };
+
+  return (
+    <Dialog
+      title="Call for help"
+      dismissLabel="Close"
+      action={action}
+      notice={
+        call.isError && !sentCall ? (
+          <Notice tone="behind" title="Your call may not have arrived">
+            Try again, or phone for help.
+          </Notice>
+        ) : (
+          cancellation.isError && <FormError error={cancellation.error} />
+        )
+      }
+      onDismiss={onDismiss}
+    >
+      <SegmentedChoice
+        label="Reason"
+        options={REASON_OPTIONS}
+        value={reason}
+        onChange={setChosenReason}
+      />
+      {reason === 'injury' && (
+        <Notice tone="behind" icon="phone" title="Call the emergency services first">
+          If someone is badly hurt or unwell, dial your emergency number now. Then alert the staff,
+          who can guide them to you.
+        </Notice>
+      )}
+      {wording && (
+        <Notice tone={wording.tone} title={wording.title}>
+          {wording.message}
+        </Notice>
+      )}
+      {proShopPhone !== null && (
+        <Button
+          variant="tonal"
+          icon="phone"
+          label={`Pro shop: ${proShopPhone}`}
+          onPress={() => startPhoneCall(proShopPhone)}
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,34 @@
+import type { HelpReason, HelpStatus } from '@/api/generated';
+import type { IconName } from '@/components/common';
+import type { Tone } from '@/theme';
+
+export const HELP_APPEARANCES: Record<HelpReason, { label: string; icon: IconName }> = {
+  injury: { label: 'Injury', icon: 'medical-bag' },
+  ruling: { label: 'Ruling', icon: 'book-open-variant' },
+  cart: { label: 'Cart', icon: 'golf-cart' },
+};
+
+interface HelpStatusWording {
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+export function describeHelpStatus({ call, isStaffOnDuty }: HelpStatus): HelpStatusWording {
+  if (call?.isTaken)
+    return {
+      tone: 'ok',
+      title: 'Staff have taken your call',
+      message: 'They know which hole you are on.',
+    };
+  if (!isStaffOnDuty) {
+    return {
+      tone: 'warning',
+      title: call ? 'Sent, but nobody is on duty' : 'Nobody is on duty now',
+      message: "Your call stays on the staff's screens, but it may not be seen soon.",
+    };
+  }
+  return call
+    ? { tone: 'info', title: 'Sent to the staff on duty', message: 'Nobody has taken it yet.' }
+    : { tone: 'ok', title: 'Staff are on duty', message: 'They get an alert with your position.' };
+}
