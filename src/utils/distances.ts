@@ -2,13 +2,13 @@ import { formatNumber } from './numbers';
 
 export type DistanceUnit = 'meters' | 'yards';
 
-const METERS_PER_YARD = 0.9144;
+export const METERS_PER_UNIT: Record<DistanceUnit, number> = { meters: 1, yards: 0.9144 };
 
 export const DISTANCE_UNIT_SYMBOLS: Record<DistanceUnit, string> = { meters: 'm', yards: 'yd' };
 
 /** Converts `meters` to a whole number of `unit`. */
 export function convertDistance(meters: number, unit: DistanceUnit): number {
-  return Math.round(unit === 'yards' ? meters / METERS_PER_YARD : meters);
+  return Math.round(meters / METERS_PER_UNIT[unit]);
 }
 
 /** "352 m", "385 yd". */

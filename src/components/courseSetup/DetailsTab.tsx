@@ -11,6 +11,7 @@ import {
 } from '@/components/forms';
 import ParsedField from '@/components/forms/ParsedField';
 
+import ParTimeFactorsCard from './ParTimeFactorsCard';
 import TimeZoneField from './TimeZoneField';
 import type { CourseForm } from './useCourseForm';
 
@@ -20,9 +21,9 @@ interface DetailsTabProps {
 
 const DEFAULT_BREAK_MINUTES = 10;
 
-export default function DetailsTab({
-  form: { control, draft, editDraft },
-}: DetailsTabProps): ReactElement {
+export default function DetailsTab({ form }: DetailsTabProps): ReactElement {
+  const { control, draft, editDraft } = form;
+
   function setHasBreak(hasBreak: boolean): void {
     const afterHole = Math.floor(draft.holeCount / 2);
     const halfwayBreak = hasBreak ? { afterHole, maxMinutes: DEFAULT_BREAK_MINUTES } : null;
@@ -79,6 +80,7 @@ export default function DetailsTab({
           </Row>
         )}
       </Card>
+      <ParTimeFactorsCard form={form} />
     </TileGrid>
   );
 }

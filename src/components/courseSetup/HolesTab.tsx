@@ -1,8 +1,9 @@
 import {
   type CourseDraft,
   type CourseProblem,
+  isNineRepeated,
+  joinNines,
   listChangedHoleNumbers,
-  repeatFrontNine,
   setHoleCount,
   suggestStrokeIndexes,
 } from '@fairpace/domain';
@@ -17,6 +18,7 @@ import { formatDistance, joinDetails } from '@/utils';
 import { describeTotals } from './courseWording';
 import HolesTable from './HolesTable';
 import { calculateTotals } from './holeTotals';
+import NineNameField from './NineNameField';
 import type { CourseForm } from './useCourseForm';
 
 interface HolesTabProps {
@@ -24,10 +26,12 @@ interface HolesTabProps {
   problems: CourseProblem[];
 }
 
-export default function HolesTab({
-  form: { control, draft, editDraft },
-  problems,
-}: HolesTabProps): ReactElement {
+function repeatFirstNine(course: CourseDraft): CourseDraft {
+  return joinNines({ course, nineIndex: 0 }, { course, nineIndex: 0 });
+}
+
+export default function HolesTab({ form, problems }: HolesTabProps): ReactElement {
+  const { control, draft, editDraft } = form;
   const confirm = useConfirm();
   const unit = useDistanceUnit();
   const { lengthMeters } = calculateTotals(draft.holes);
@@ -39,7 +43,7 @@ export default function HolesTab({
     const isBackNineEmpty = listChangedHoleNumbers(draft, setHoleCount(draft, 9)).length === 0;
     const confirmation = {
       title: `${verb} holes 10–18?`,
-      message: 'What you entered and drew for these holes will be lost.',
+      message: 'Unless another course plays them, what you entered and drew for these holes will be lost.',
       confirmLabel: verb,
       isDestructive: true,
     };
@@ -58,11 +62,11 @@ export default function HolesTab({
           }
         />
       )}
-      <Button
+      {!isNineRepeated(draft) && <Button
         label="Repeat 1–9 as 10–18"
         variant="outlined"
-        onPress={() => editBackNine('Replace', repeatFrontNine)}
-      />
+        onPress={() => editBackNine('Replace', repeatFirstNine)}
+      />}
       <SegmentedChoice
         label="Number of holes"
         options={HOLE_COUNT_OPTIONS}
@@ -93,7 +97,9 @@ export default function HolesTab({
             control={control}
             holes={holes}
             problems={problems}
-          />
+          >
+<NineNameField form={form} nineIndex={index} />
+</HolesTable>
         ))}
       </TileGrid>
     </>

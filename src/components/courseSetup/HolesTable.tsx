@@ -1,5 +1,5 @@
-import { type CourseDraft, type CourseProblem, type HoleDraft } from '@fairpace/domain';
-import type { ReactElement } from 'react';
+import { type CourseDraft, type CourseProblem, type HoleDraft, suggestPar } from '@fairpace/domain';
+import type { ReactElement, ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { Card, DataTable, type DataTableColumn, Text } from '@/components/common';
@@ -12,6 +12,8 @@ import { calculateTotals } from './holeTotals';
 
 interface HolesTableProps {
   title: string;
+  /** Shown between the title and the table. */
+  children: ReactNode;
   control: Control<CourseDraft>;
   holes: HoleDraft[];
   problems: CourseProblem[];
@@ -22,6 +24,7 @@ export default function HolesTable({
   control,
   holes,
   problems,
+  children,
 }: HolesTableProps): ReactElement {
   const unit = useDistanceUnit();
   const repetitions = problems.filter(({ code }) => code === 'repeated_stroke_index');
@@ -37,7 +40,7 @@ export default function HolesTable({
     {
       title: 'Par',
       isTopAligned: true,
-      renderCell: ({ number }) => <HoleCell control={control} holeNumber={number} field="par" />,
+      renderCell: (hole) => <HoleCell control={control} holeNumber={hole.number} field="par" placeholder={String(suggestPar(hole) ?? '')} />,
     },
     {
       title: 'Stroke index',
@@ -87,6 +90,7 @@ export default function HolesTable({
         </Text>
       }
     >
+      {children}
       <DataTable
         label={title}
         columns={columns}

@@ -21,7 +21,7 @@ import {
   TileGrid,
   useConfirm,
 } from '@/components/common';
-import { NumberField, SelectField, TextField } from '@/components/forms';
+import { SelectField, TextField } from '@/components/forms';
 
 import ProblemNotice from './ProblemNotice';
 import TeeSwatch from './TeeSwatch';
@@ -39,12 +39,12 @@ export default function TeeSetsTab({
   problems,
 }: TeeSetsTabProps): ReactElement {
   const confirm = useConfirm();
-  const { teeSets, holeCount } = draft;
+  const { teeSets } = draft;
 
   async function handleRemove({ id, name }: TeeSet): Promise<void> {
     const isConfirmed = await confirm({
       title: `Remove the ${name} tees?`,
-      message: 'Their rating and their markers on the map are removed too.',
+      message: 'Their cards and their markers on the map are removed too.',
       confirmLabel: 'Remove',
       isDestructive: true,
     });
@@ -55,7 +55,7 @@ export default function TeeSetsTab({
     <>
       <SectionHeading
         title="Tee sets"
-        subtitle={`Rating and slope are optional, for all ${holeCount} holes. They turn a handicap into strokes.`}
+        subtitle="Each has a card for men and one for women. Enter their ratings under Cards."
         trailing={
           <Button
             label="Add a tee set"
@@ -97,25 +97,10 @@ export default function TeeSetsTab({
                 style={styles.fill}
               />
             </Row>
-            <Row gap="md" align="flex-start">
-              <NumberField
-                control={control}
-                name={`teeSets.${index}.courseRating`}
-                label="Course rating"
-                style={styles.fill}
-              />
-              <NumberField
-                control={control}
-                name={`teeSets.${index}.slope`}
-                label="Slope"
-                inputMode="numeric"
-                style={styles.fill}
-              />
-            </Row>
           </Card>
         ))}
       </TileGrid>
-      <ProblemNotice problems={problems.filter(({ field }) => field === 'teeSets')} />
+      <ProblemNotice problems={problems.filter(({ code }) => code === 'repeated_tee_set_name')} />
     </>
   );
 }

@@ -2,8 +2,11 @@ import {
   type CourseDraft,
   courseRatingField,
   halfwayBreakMinutesField,
+  holeLengthField,
   nameField,
+  nineNameField,
   parField,
+  parTimeFactorField,
   parTimeField,
   phoneField,
   slopeField,
@@ -14,17 +17,30 @@ import {
 } from '@fairpace/domain';
 import * as z from 'zod';
 
+const ratingSchema = z.object({
+  courseRating: courseRatingField.nullable(),
+  slope: slopeField.nullable(),
+});
+
+const cardSchema = ratingSchema.extend({
+  nineRatings: z.array(ratingSchema).optional(),
+  pars: z.array(parField.nullable()).optional(),
+  strokeIndexes: z.array(strokeIndexField.nullable()).optional(),
+});
+
 const typedFieldsSchema = z.object({
   name: nameField,
   town: townField,
   proShopPhone: phoneField.nullable(),
   teeIntervalMin: teeIntervalField,
   halfwayBreak: z.object({ maxMinutes: halfwayBreakMinutesField }).nullable(),
+  parTimeFactors: z.record(z.string(), z.record(z.string(), parTimeFactorField)).nullish(),
+  nines: z.array(z.object({ name: nineNameField })).optional(),
   teeSets: z.array(
-    z.object({
+    cardSchema.extend({
       name: teeSetNameField,
-      courseRating: courseRatingField.nullable(),
-      slope: slopeField.nullable(),
+      lengthsMeters: z.array(holeLengthField.nullable()).optional(),
+      womensCard: cardSchema.nullish(),
     }),
   ),
   holes: z.array(

@@ -76,3 +76,8 @@ export function describeChanges(base: CourseDraft, changed: CourseDraft): string
     ]),
   );
 }
+
+/** The nine's name, else "Holes 1–9" or "Holes 10–18". */
+export function getNineTitle({ nines }: Pick<CourseDraft, 'nines'>, nineIndex: number): string {
+  return nines?.[nineIndex]?.name || (nineIndex === 0 ? 'Holes 1–9' : 'Holes 10–18');
+}

@@ -4,6 +4,7 @@ export const SETUP_TABS = [
   { key: 'map', label: 'Map' },
   { key: 'holes', label: 'Holes' },
   { key: 'tees', label: 'Tee sets' },
+  { key: 'cards', label: 'Cards' },
   { key: 'details', label: 'Details' },
 ] as const;
 
@@ -19,11 +20,12 @@ export interface SetupView {
 const FORM_TABS: Partial<Record<CourseProblem['field'], SetupTab>> = {
   par: 'holes',
   strokeIndex: 'holes',
-  teeSets: 'tees',
+  teeSets: 'cards',
   halfwayBreak: 'details',
 };
 
 /** Where the user fixes `problem`. */
-export function getProblemView({ field, holeNumber }: CourseProblem): SetupView {
+export function getProblemView({ code, field, holeNumber }: CourseProblem): SetupView {
+  if (code === 'repeated_tee_set_name') return { tab: 'tees', holeNumber };
   return { tab: FORM_TABS[field] ?? 'map', holeNumber };
 }

@@ -23,8 +23,9 @@ interface CourseSubmission {
 }
 
 function findInvalidTab(errors: FieldErrors<CourseDraft>): SetupTab {
-  if (errors.holes) return 'holes';
-  return errors.teeSets ? 'tees' : 'details';
+  if (errors.holes ?? errors.nines) return 'holes';
+  if (!errors.teeSets) return 'details';
+  return errors.teeSets.some?.((teeSet) => teeSet?.name) ? 'tees' : 'cards';
 }
 
 /** What Save and Publish do: validate the fields, check the course, and report the outcome. */

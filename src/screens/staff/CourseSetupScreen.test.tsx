@@ -1,4 +1,4 @@
-import { createCourseDraft } from '@fairpace/domain';
+import { createCourseDraft, getCard } from '@fairpace/domain';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { courseRecords } from '../../../dev/mock-server/handlers/courses';
@@ -205,4 +205,44 @@ it('asks before leaving with unsaved edits in a browser', async () => {
   await pressControl('Keep editing');
 
   expect(screen.getByLabelText('Town')).toHaveDisplayValue('Westmere');
+});
+
+it("saves a women's card with its own par and rating", async () => {
+  await renderSetup({ tab: 'cards' });
+  await pressControl('Women', 'radio');
+  await pressControl('Add a women’s card');
+
+  await fillFields({ 'Par of hole 1': '5', 'Course rating, All 18 holes': '73.3', 'Slope, All 18 holes': '132' });
+  await pressControl('Save');
+
+  await screen.findByLabelText('Saved');
+  const card = getCard(getSavedCourse(), 'yellow', 'women');
+  expect([card.holes[0].par, card.courseRating, card.slope]).toEqual([5, 73.3, 132]);
+});
+
+it('spreads a row that is pasted into a cell, without its total', async () => {
+  await renderSetup({ tab: 'cards' });
+
+  await fillFields({ 'Par of hole 1': '3 3 3 3 3 3 3 3 3 27 5' });
+
+  expect(screen.getByLabelText('Par of hole 10')).toHaveDisplayValue('5');
+});
+
+it('creates a course from two nines that the club has', async () => {
+  await renderSetup({ tab: 'new' });
+  await pressControl('Combine two nines');
+  for (const [field, option] of [[/^First nine/, /holes 10–18/], [/^Second nine/, /holes 1–9/]]) {
+    await pressControl(field);
+    await fireEventAsync.press(screen.getAllByText(option).at(-1));
+  }
+
+  await fillFields({ 'Name of the first nine': 'Lake', 'Name of the second nine': 'Wood', 'Course name': 'Lake/Wood' });
+  await pressControl('Create course');
+
+  await waitFor(() =>
+    expect(setupRecords.setups.at(-1).course.nines).toEqual([
+      { id: 'nine-2', name: 'Lake' },
+      { id: 'nine-1', name: 'Wood' },
+    ]),
+  );
 });

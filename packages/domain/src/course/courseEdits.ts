@@ -1,36 +1,12 @@
-import { capitalize } from 'es-toolkit';
+import { capitalize, pick } from 'es-toolkit';
 
 import { fillHoleDrafts } from './drafts.ts';
-import { type CourseDraft, type HoleDraft, TEE_COLOURS } from './types.ts';
+import { hasEqualTees, pickHoleGeometry, SHARED_FIELDS } from './holeGeometry.ts';
+import { getNumberInNine, HOLES_PER_NINE, isNineRepeated, listNines } from './nines.ts';
+import { type CourseDraft, type HoleDraft, TEE_COLOURS, type TeeCard, type TeeSet } from './types.ts';
 
 /** The most common colours come first. */
 const NEW_TEE_COLOURS = ['white', 'yellow', 'red', 'blue', ...TEE_COLOURS] as const;
-
-/** Nine-hole cards use 1-9, odd numbers or even numbers, so only the order of indexes counts. */
-function calculateOddStrokeIndex({ strokeIndex }: HoleDraft, nine: HoleDraft[]): number | null {
-  if (strokeIndex === null) return null;
-  const harderHoles = nine.filter(
-    (hole) => hole.strokeIndex !== null && hole.strokeIndex < strokeIndex,
-  );
-  return 2 * harderHoles.length + 1;
-}
-
-/** Makes holes 10-18 a second loop of 1-9. Stroke indexes interleave, and nine-hole ratings double. */
-export function repeatFrontNine(course: CourseDraft): CourseDraft {
-  const frontNine = course.holes
-    .slice(0, 9)
-    .map((hole, _index, nine) => ({ ...hole, strokeIndex: calculateOddStrokeIndex(hole, nine) }));
-  const backNine = frontNine.map((hole) => ({
-    ...hole,
-    number: hole.number + 9,
-    strokeIndex: hole.strokeIndex && hole.strokeIndex + 1,
-  }));
-  const teeSets = course.teeSets.map((teeSet) => ({
-    ...teeSet,
-    courseRating: teeSet.courseRating && teeSet.courseRating * (18 / course.holeCount),
-  }));
-  return { ...course, holeCount: 18, teeSets, holes: [...frontNine, ...backNine] };
-}
 
 /** Also removes the tee set's point from every hole. */
 export function removeTeeSet(course: CourseDraft, teeSetId: string): CourseDraft {
@@ -52,21 +28,62 @@ export function addTeeSet(course: CourseDraft, id: string): CourseDraft {
   return { ...course, teeSets: [...course.teeSets, teeSet] };
 }
 
-/** Also removes a halfway break that would no longer come before the last hole. */
+/** The rating of a nine and that of the whole course change places. */
+function resizeCard(card: TeeCard, holeCount: CourseDraft['holeCount']): TeeCard {
+  const noRating = { courseRating: null, slope: null };
+  const isOneNine = holeCount === HOLES_PER_NINE;
+  return {
+    ...(isOneNine ? (card.nineRatings?.[0] ?? noRating) : noRating),
+    nineRatings: isOneNine ? [] : [pick(card, ['courseRating', 'slope'])],
+    pars: card.pars?.slice(0, HOLES_PER_NINE) ?? [],
+    strokeIndexes: card.strokeIndexes?.slice(0, HOLES_PER_NINE) ?? [],
+  };
+}
+
+/** Removes the second nine or adds an empty one. Also removes a halfway break after the last hole. */
 export function setHoleCount(
   course: CourseDraft,
   holeCount: CourseDraft['holeCount'],
 ): CourseDraft {
+  if (holeCount === course.holeCount) return course;
   const { halfwayBreak, holes } = course;
+  const teeSets = course.teeSets.map(
+    (teeSet): TeeSet => ({
+      ...teeSet,
+      ...resizeCard(teeSet, holeCount),
+      lengthsMeters: teeSet.lengthsMeters?.slice(0, HOLES_PER_NINE) ?? [],
+      womensCard: teeSet.womensCard ? resizeCard(teeSet.womensCard, holeCount) : null,
+    }),
+  );
   return {
     ...course,
     holeCount,
+    teeSets,
+    nines: listNines({ ...course, holeCount }),
     holes: fillHoleDrafts(holes, holeCount),
     halfwayBreak: halfwayBreak && halfwayBreak.afterHole < holeCount ? halfwayBreak : null,
   };
 }
 
+/** Names both entries of a nine that is played twice. */
+export function setNineName(course: CourseDraft, nineIndex: number, name: string): CourseDraft {
+  const nines = listNines(course).map((nine, index) =>
+    index === nineIndex || isNineRepeated(course) ? { ...nine, name } : nine,
+  );
+  return { ...course, nines };
+}
+
+/**
+ * On a nine that is played twice, the hole's other loop shows the same green and outlines. The
+ * second loop follows the first one's tees until it is given its own.
+ */
 export function replaceHole(course: CourseDraft, hole: HoleDraft): CourseDraft {
-  const holes = course.holes.map((other) => (other.number === hole.number ? hole : other));
+  const before = course.holes[hole.number - 1] ?? hole;
+  const holes = course.holes.map((other) => {
+    if (other.number === hole.number) return hole;
+    if (!isNineRepeated(course) || getNumberInNine(other.number) !== getNumberInNine(hole.number)) return other;
+    const followsTees = other.number > hole.number && hasEqualTees(other, before);
+    return { ...other, ...(followsTees ? pickHoleGeometry(hole) : pick(hole, SHARED_FIELDS)) };
+  });
   return { ...course, holes };
 }

@@ -1,12 +1,10 @@
-import { compact, maxBy, sumBy } from 'es-toolkit';
+import { compact, maxBy } from 'es-toolkit';
 
 import type { LatLng } from '../geometry/index.ts';
+import { listCardProblems } from './cardProblems.ts';
 import { findLocationProblem, isNearCourseLocation } from './coordinates.ts';
 import { listHoleProblems } from './holeProblems.ts';
 import type { CourseDraft, CourseProblem, HoleDraft, TeeSet } from './types.ts';
-
-/** Wider than any real course, and narrower than a nine-hole rating on 18 holes. */
-const MAX_RATING_TO_PAR_STROKES = 15;
 
 /** The point that most others are near, so that one misplaced point is the one reported. */
 export function findCourseLocation({ centre, holes }: CourseDraft): LatLng | null {
@@ -17,22 +15,11 @@ export function findCourseLocation({ centre, holes }: CourseDraft): LatLng | nul
   );
 }
 
-function findTeeSetProblem(teeSet: TeeSet, { teeSets, holes }: CourseDraft): CourseProblem | null {
-  const { name, courseRating, slope } = teeSet;
-  const target = { holeNumber: null, field: 'teeSets' } as const;
-  if (teeSets.find((other) => other.name.toLowerCase() === name.toLowerCase()) !== teeSet) {
-    return { ...target, code: 'repeated_tee_set_name', message: `Two tee sets are named ${name}` };
-  }
-  if ((courseRating === null) !== (slope === null)) {
-    const message = `The ${name} tees need both a course rating and a slope, or neither`;
-    return { ...target, code: 'invalid_rating', message };
-  }
-  if (courseRating === null || holes.some((hole) => hole.par === null)) return null;
-
-  const par = sumBy(holes, (hole) => hole.par ?? 0);
-  if (Math.abs(courseRating - par) <= MAX_RATING_TO_PAR_STROKES) return null;
-  const message = `The ${name} tees are rated ${courseRating}, but par is ${par}. Enter the rating for ${holes.length} holes`;
-  return { ...target, code: 'invalid_rating', message };
+function findTeeSetNameProblem(teeSet: TeeSet, { teeSets }: CourseDraft): CourseProblem | null {
+  const { name } = teeSet;
+  if (teeSets.find((other) => other.name.toLowerCase() === name.toLowerCase()) === teeSet) return null;
+  const message = `Two tee sets are named ${name}`;
+  return { code: 'repeated_tee_set_name', holeNumber: null, field: 'teeSets', message };
 }
 
 function findHalfwayBreakProblem({ halfwayBreak, holeCount }: CourseDraft): CourseProblem | null {
@@ -66,7 +53,7 @@ export function listCourseProblems(course: CourseDraft): CourseProblem[] {
   );
   return compact([
     centreProblem && { ...centreProblem, holeNumber: null, field: 'centre' as const },
-    ...course.teeSets.map((teeSet) => findTeeSetProblem(teeSet, course)),
+    ...course.teeSets.flatMap((teeSet) => [findTeeSetNameProblem(teeSet, course), ...listCardProblems(teeSet, course)]),
     findHalfwayBreakProblem(course),
     ...course.holes.flatMap((hole) => [
       ...listHoleProblems(hole, location),

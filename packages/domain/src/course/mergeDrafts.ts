@@ -1,6 +1,7 @@
 import { isEqual, pickBy } from 'es-toolkit';
 
 import { createCourseDraft, createHoleDraft, fillHoleDrafts } from './drafts.ts';
+import { listNines } from './nines.ts';
 import type { CourseDraft, HoleDraft } from './types.ts';
 
 /** The name of an imported course whose file has none. */
@@ -65,6 +66,8 @@ export function applyImportedCourse(course: CourseDraft, imported: CourseDraft):
     attribution,
     scenery,
     unassignedShapes,
+    // Without their ids, the server decides by the greens whether these are still the same nines.
+    nines: listNines(imported),
     holes,
   };
   return mergeCourseChanges(defaults, imported, target);
