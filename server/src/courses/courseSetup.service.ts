@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
+import { CardHistoryRepository } from './cardHistory.repository.ts';
 import {
   requireCompatibleChange,
   requirePublishable,
@@ -30,6 +31,7 @@ export class CourseSetupService {
     private readonly repository: CoursesRepository,
     private readonly layout: LayoutService,
     private readonly flagPlacement: FlagPlacement,
+    private readonly cardHistory: CardHistoryRepository,
     private readonly changes: CourseChanges,
     private readonly notifier: CourseNotifier,
   ) {}
@@ -150,6 +152,7 @@ export class CourseSetupService {
     );
     if (after.isPublished || after.isInUse) requirePublishable(after.course);
 
+    await this.cardHistory.keepReplacedCards(before, after.course);
     await this.repository.updateSettings(after);
     await this.reviseCourses(await this.layout.saveHoles(after, after.course, before.course));
     const saved = await this.getSetup(after.id);

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 
 import { WorkersModule } from '../workers/workers.module.ts';
+import { CardHistoryRepository } from './cardHistory.repository.ts';
 import { ConditionsController } from './conditions.controller.ts';
 import { ConditionsRepository } from './conditions.repository.ts';
 import { ConditionsService } from './conditions.service.ts';
@@ -32,6 +33,7 @@ import { LayoutService } from './layout/layout.service.ts';
     FlagsController,
   ],
   providers: [
+    CardHistoryRepository,
     ConditionsRepository,
     ConditionsService,
     CourseChanges,
@@ -48,6 +50,6 @@ import { LayoutService } from './layout/layout.service.ts';
     LayoutRepository,
     LayoutService,
   ],
-  exports: [CourseChanges, CourseNotifier, CoursesService],
+  exports: [CardHistoryRepository, CourseChanges, CourseNotifier, CoursesService],
 })
 export class CoursesModule {}

@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import type { Session } from '../access/sessions.repository.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { FlightDetailsService } from './flightDetails.service.ts';
-import { FlightPlayersRepository } from './flightPlayers.repository.ts';
+import { FlightPlayersRepository, type PlayerProfile } from './flightPlayers.repository.ts';
 import { FlightsRepository } from './flights.repository.ts';
 import type { Flight } from './flights.schemas.ts';
 
@@ -30,12 +30,12 @@ export class ActiveFlightsService {
 
   /**
    * Throws when the user is in a waiting or playing flight other than `flightId`. Locks the user
-   * until the transaction ends, so call it before locking a flight. Returns the user's handicap.
+   * until the transaction ends, so call it before locking a flight. Returns the user's profile.
    */
   async requireNoOtherFlight(
     userId: string,
     flightId?: string,
-  ): Promise<{ handicap: number | null }> {
+  ): Promise<PlayerProfile> {
     const user = await this.players.lockUser(userId);
     if (!user) throw new ApiError('unauthenticated', `User ${userId} is deleted`);
     const latest = await this.findLatestFlight(userId);

@@ -33,7 +33,7 @@ export class FlightCreationService {
     const { id } = request;
     const { userId } = session;
     await this.database.runInTransaction(async () => {
-      const { handicap } = await this.activeFlights.requireNoOtherFlight(userId, id);
+      const profile = await this.activeFlights.requireNoOtherFlight(userId, id);
       const [existingFlight] = await this.states.listStates([id]);
       if (existingFlight?.playerIds.includes(userId)) return;
 
@@ -47,7 +47,7 @@ export class FlightCreationService {
         createdByUserId: userId,
         primaryDevice,
       });
-      await this.players.addPlayer(id, { userId, handicap });
+      await this.players.addPlayer(id, { userId, ...profile });
     });
   }
 

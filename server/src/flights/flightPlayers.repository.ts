@@ -7,15 +7,16 @@ import { PLAYER_NAME } from '../pace/pace.sql.ts';
 import type { FlightPlayer } from './flights.schemas.ts';
 
 export type RoundRow = typeof rounds.$inferSelect;
+export type PlayerProfile = Pick<RoundRow, 'handicap' | 'gender'>;
 
 @Injectable()
 export class FlightPlayersRepository {
   constructor(private readonly database: Database) {}
 
   /** Serialises the user's joins until the transaction ends. Undefined for a deleted account. */
-  async lockUser(userId: string): Promise<{ handicap: number | null } | undefined> {
+  async lockUser(userId: string): Promise<PlayerProfile | undefined> {
     const [user] = await this.database.client
-      .select({ handicap: users.handicap })
+      .select({ handicap: users.handicap, gender: users.gender })
       .from(users)
       .where(and(eq(users.id, userId), isNull(users.deletionRequestedAt)))
       .for('no key update');

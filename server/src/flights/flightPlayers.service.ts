@@ -6,6 +6,7 @@ import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { createFieldError } from '../errors/fieldError.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
+import { FlightCardsService } from './cards/flightCards.service.ts';
 import { validateTeeSetId } from './flightPlans.ts';
 import { FlightPlayersRepository, type RoundRow } from './flightPlayers.repository.ts';
 import { FlightProgressService } from './flightProgress.service.ts';
@@ -16,7 +17,7 @@ import { FlightStatesRepository } from './flightStates.repository.ts';
 import { releaseUserDevice } from './primaryDevice.ts';
 import { buildRoundValues } from './roundValues.ts';
 
-type NewPlayer = Partial<Pick<RoundRow, 'id' | 'userId' | 'guestName' | 'handicap' | 'teeSetId'>>;
+type NewPlayer = Partial<Pick<RoundRow, 'id' | 'userId' | 'guestName' | 'handicap' | 'teeSetId' | 'gender'>>;
 
 export function rejectEventFlight({ id, eventId }: FlightState): void {
   if (eventId)
@@ -31,6 +32,7 @@ export class FlightPlayersService {
     private readonly states: FlightStatesRepository,
     private readonly flights: FlightsService,
     private readonly progress: FlightProgressService,
+    private readonly cards: FlightCardsService,
     private readonly courses: CoursesService,
     private readonly realtime: RealtimeService,
   ) {}
@@ -38,13 +40,15 @@ export class FlightPlayersService {
   /** Joins the caller's transaction. The tee set defaults to the flight's. */
   addPlayer(flightId: string, player: NewPlayer): Promise<RoundRow> {
     return this.database.runInTransaction(async () => {
-      const { courseId, courseRevision, plan } = await this.states.lockState(flightId);
+      const state = await this.states.lockState(flightId);
+      const { courseId, courseRevision, plan } = state;
       const course = await this.courses.getPublishedCourse(courseId, courseRevision);
       validateTeeSetId(course, player.teeSetId);
-      const { handicap = null, teeSetId = plan.teeSetId } = player;
+      const { handicap = null, teeSetId = plan.teeSetId, gender } = player;
+      const cards = await this.cards.getCards(course, state);
       const round = await this.repository.insertRound({
         ...player,
-        ...buildRoundValues(course, plan, { handicap, teeSetId }),
+        ...buildRoundValues(cards, plan, { handicap, teeSetId, gender }),
         flightId,
         joinedAt: Date.now(),
       });

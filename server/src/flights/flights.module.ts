@@ -3,6 +3,8 @@ import { Module } from '@nestjs/common';
 import { CoursesModule } from '../courses/courses.module.ts';
 import { PaceModule } from '../pace/pace.module.ts';
 import { ActiveFlightsService } from './activeFlights.service.ts';
+import { FlightCardsRepository } from './cards/flightCards.repository.ts';
+import { FlightCardsService } from './cards/flightCards.service.ts';
 import { FlightCommandsController } from './commands/flightCommands.controller.ts';
 import { FlightCommandsService } from './commands/flightCommands.service.ts';
 import { PlanChangesService } from './commands/planChanges.service.ts';
@@ -27,6 +29,8 @@ import { FlightRecordService } from './record/flightRecord.service.ts';
   controllers: [FlightCommandsController, FlightPlayersController, FlightsController],
   providers: [
     ActiveFlightsService,
+    FlightCardsRepository,
+    FlightCardsService,
     FlightCommandsService,
     FlightCreationService,
     FlightDetailsService,

@@ -1,7 +1,7 @@
 import { codeField, handicapField, MAX_PLAYERS_PER_FLIGHT, nameField } from '@fairpace/domain';
 import * as z from 'zod';
 
-import { teeSetSchema } from '../courses/cards.schemas.ts';
+import { genderSchema, teeSetSchema } from '../courses/cards.schemas.ts';
 import { holeCountSchema } from '../courses/courses.schemas.ts';
 import { holeNumberSchema, teeSetIdSchema } from '../courses/holes.schemas.ts';
 import { events, REMOVAL_REASONS } from '../database/schema/index.ts';
@@ -134,6 +134,7 @@ export const guestRequestSchema = z
     roundId: idSchema.describe('Chosen by the client, so that a repeated request adds one guest'),
     name: nameField,
     handicap: handicapField.nullish(),
+    gender: genderSchema.nullish().describe("Selects the tee set's card. Default: the men's"),
     teeSetId: teeSetIdSchema.optional().describe("Default: the flight's"),
   })
   .meta({ id: 'GuestRequest' });

@@ -13,6 +13,7 @@ import { getSingleRow } from '../database/rows.ts';
 import type { RemovalReason } from '../database/schema/index.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { createFieldError } from '../errors/fieldError.ts';
+import { FlightCardsService } from './cards/flightCards.service.ts';
 import type { PlanValues } from './flightPlans.ts';
 import { FlightProgressService } from './flightProgress.service.ts';
 import { FlightsNotifier } from './flights.notifier.ts';
@@ -43,6 +44,7 @@ export class FlightsService {
     private readonly repository: FlightsRepository,
     private readonly states: FlightStatesRepository,
     private readonly progress: FlightProgressService,
+    private readonly cards: FlightCardsService,
     private readonly courses: CoursesService,
     private readonly notifier: FlightsNotifier,
   ) {}
@@ -53,13 +55,18 @@ export class FlightsService {
 
   /** Inserts flights without players, each with an unused code. The result keeps their order. */
   async insertFlights(course: FlightCourse, flights: readonly NewFlight[]): Promise<FlightRow[]> {
-    let pendingRows = flights.map(({ id = randomUUID(), ...flight }) => ({
-      ...flight,
-      id,
-      courseId: course.id,
-      isBaselinePending: false,
-      playDate: getLocalDate(flight.teeTime, course.timeZone),
-    }));
+    const publishedCourse = await this.courses.getPublishedCourse(course.id);
+    let pendingRows = [];
+    for (const { id = randomUUID(), ...flight } of flights) {
+      pendingRows.push({
+        ...flight,
+        id,
+        courseId: course.id,
+        isBaselinePending: false,
+        playDate: getLocalDate(flight.teeTime, course.timeZone),
+        closedHoleNumbers: await this.cards.getClosedHoleNumbers(publishedCourse, flight),
+      });
+    }
     const flightIds = pendingRows.map((row) => row.id);
     const insertedRows: FlightRow[] = [];
     for (let attempt = 0; attempt < MAX_CODE_ATTEMPTS && pendingRows.length > 0; attempt++) {
@@ -90,6 +97,8 @@ export class FlightsService {
         status: 'waiting',
         isBaselinePending: true,
       });
+      // Another day can have other closed holes.
+      await this.cards.refreshFlights(await this.courses.getPublishedCourse(course.id), [flightId]);
       await this.notifyChanges([flightId]);
     });
   }

@@ -26,3 +26,26 @@ export function getTeePoint(
 ): LatLng {
   return hole.teePoints.find((teePoint) => teePoint.teeSetId === teeSetId)?.point ?? hole.tee;
 }
+
+interface HoleClosures {
+  /** The holes that the course has closed now. */
+  closedHoleNumbers: readonly number[];
+  /** The holes that the flight has entered or scored. */
+  reachedHoleNumbers: readonly number[];
+}
+
+/**
+ * The flight's closed holes, in ascending order. Up to the last hole that it has reached they stay
+ * as in `plan`, so that its hole logs and scores keep their holes.
+ */
+export function mergeClosedHoles(
+  holes: readonly { number: number }[],
+  plan: PlayingOrder,
+  { closedHoleNumbers, reachedHoleNumbers }: HoleClosures,
+): number[] {
+  const order = listHolesInPlayingOrder(holes, { ...plan, closedHoleNumbers: [] }).map(({ number }) => number);
+  const passedNumbers = order.slice(0, Math.max(0, ...reachedHoleNumbers.map((number) => order.indexOf(number) + 1)));
+  return holes
+    .map(({ number }) => number)
+    .filter((number) => (passedNumbers.includes(number) ? plan.closedHoleNumbers : closedHoleNumbers)?.includes(number));
+}

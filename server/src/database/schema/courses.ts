@@ -1,5 +1,6 @@
 import {
   type Area,
+  type CourseCards,
   type HalfwayBreak,
   type Hazard,
   HOLE_CONDITION_TYPES,
@@ -26,6 +27,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { clubs } from './clubs.ts';
+import { instant } from './columns.ts';
 
 export const courses = pgTable(
   'courses',
@@ -108,6 +110,20 @@ export const courseHoles = pgTable(
     ownTees: jsonb().$type<HoleTees>(),
   },
   (table) => [primaryKey({ columns: [table.courseId, table.number] }), index().on(table.holeId)],
+);
+
+/** The cards that a course had until an edit, for the flights that had started by then. */
+export const replacedCards = pgTable(
+  'replaced_cards',
+  {
+    courseId: uuid()
+      .notNull()
+      .references(() => courses.id, { onDelete: 'cascade' }),
+    revision: integer().notNull(),
+    replacedAt: instant().notNull(),
+    cards: jsonb().$type<CourseCards>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.courseId, table.revision] })],
 );
 
 export const holeConditions = pgTable(

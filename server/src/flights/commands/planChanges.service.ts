@@ -16,6 +16,7 @@ import { Database } from '../../database/database.ts';
 import type { StoredCommand } from '../../database/schema/index.ts';
 import { ApiError } from '../../errors/apiError.ts';
 import { createFieldError } from '../../errors/fieldError.ts';
+import { FlightCardsService } from '../cards/flightCards.service.ts';
 import { FlightPlayersRepository } from '../flightPlayers.repository.ts';
 import { rejectEventFlight } from '../flightPlayers.service.ts';
 import { FlightProgressService } from '../flightProgress.service.ts';
@@ -62,6 +63,7 @@ export class PlanChangesService {
     private readonly flights: FlightsService,
     private readonly progress: FlightProgressService,
     private readonly records: FlightRecordService,
+    private readonly cards: FlightCardsService,
     private readonly courses: CoursesService,
   ) {}
 
@@ -137,11 +139,12 @@ export class PlanChangesService {
   ): Promise<void> {
     const isFullRound = plan.holeCount === course.holeCount;
     if (!isFullRound) rejectEventFlight(state);
+    const cards = await this.cards.getCards(course, state);
     for (const round of await this.players.listRounds(state.id)) {
       const holes = sortBy(round.holes, [({ number }) => number < plan.startHole, 'number']);
       await this.players.updateRound(
         round.id,
-        isFullRound ? { holes } : buildRoundValues(course, plan, round),
+        isFullRound ? { holes } : buildRoundValues(cards, plan, round),
       );
     }
   }
