@@ -13,6 +13,7 @@ import type { StoredCourse } from '@/hooks/useStoredCourse';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { formatCount, joinDetails } from '@/utils';
 
+import CardsTab from './cards/CardsTab';
 import CourseMenu from './CourseMenu';
 import { describeHoles } from './courseWording';
 import DetailsTab from './DetailsTab';
@@ -137,6 +138,7 @@ export default function CourseEditor({
           )}
           {tab === 'holes' && <HolesTab form={form} problems={problems} />}
           {tab === 'tees' && <TeeSetsTab form={form} problems={problems} />}
+          {tab === 'cards' && <CardsTab form={form} problems={problems} />}
           {tab === 'details' && <DetailsTab form={form} />}
         </CardScrollView>
       </ConsolePage>

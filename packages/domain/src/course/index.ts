@@ -1,5 +1,8 @@
 export * from './areas.ts';
+export * from './cardEdits.ts';
+export * from './cardPaste.ts';
 export * from './cards.ts';
+export { removeTotals } from './cardText.ts';
 export * from './conditionRules.ts';
 export { isNearCourseLocation, isValidLatLng, roundPoint, swapLatLng } from './coordinates.ts';
 export * from './courseEdits.ts';
@@ -11,6 +14,7 @@ export * from './flightHoles.ts';
 export * from './holeGeometry.ts';
 export * from './holeParts.ts';
 export { MAX_HOLE_LENGTH_METERS, MIN_HOLE_LENGTH_METERS } from './holeProblems.ts';
+export * from './joinNines.ts';
 export * from './mergeDrafts.ts';
 export * from './nines.ts';
 export * from './parseCoordinates.ts';
