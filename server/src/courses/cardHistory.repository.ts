@@ -1,4 +1,10 @@
-import { completeCourse, type CourseCards, type CourseDraft, pickCourseCards, type Timestamp } from '@fairpace/domain';
+import {
+  completeCourse,
+  type CourseCards,
+  type CourseDraft,
+  pickCourseCards,
+  type Timestamp,
+} from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
@@ -17,10 +23,15 @@ export class CardHistoryRepository {
   constructor(private readonly database: Database) {}
 
   /** Keeps the cards of `before` when the course has flights and `after` changes them. */
-  async keepReplacedCards({ id: courseId, revision, isInUse, course }: CourseSetup, after: CourseDraft): Promise<void> {
+  async keepReplacedCards(
+    { id: courseId, revision, isInUse, course }: CourseSetup,
+    after: CourseDraft,
+  ): Promise<void> {
     const cards = findCards(course);
     if (!isInUse || !cards || isEqual(cards, findCards(after))) return;
-    await this.database.client.insert(replacedCards).values({ courseId, revision, cards, replacedAt: Date.now() });
+    await this.database.client
+      .insert(replacedCards)
+      .values({ courseId, revision, cards, replacedAt: Date.now() });
   }
 
   /** Undefined when the cards have not changed since `time`. */

@@ -32,10 +32,7 @@ export class ActiveFlightsService {
    * Throws when the user is in a waiting or playing flight other than `flightId`. Locks the user
    * until the transaction ends, so call it before locking a flight. Returns the user's profile.
    */
-  async requireNoOtherFlight(
-    userId: string,
-    flightId?: string,
-  ): Promise<PlayerProfile> {
+  async requireNoOtherFlight(userId: string, flightId?: string): Promise<PlayerProfile> {
     const user = await this.players.lockUser(userId);
     if (!user) throw new ApiError('unauthenticated', `User ${userId} is deleted`);
     const latest = await this.findLatestFlight(userId);

@@ -17,7 +17,9 @@ import { FlightStatesRepository } from './flightStates.repository.ts';
 import { releaseUserDevice } from './primaryDevice.ts';
 import { buildRoundValues } from './roundValues.ts';
 
-type NewPlayer = Partial<Pick<RoundRow, 'id' | 'userId' | 'guestName' | 'handicap' | 'teeSetId' | 'gender'>>;
+type NewPlayer = Partial<
+  Pick<RoundRow, 'id' | 'userId' | 'guestName' | 'handicap' | 'teeSetId' | 'gender'>
+>;
 
 export function rejectEventFlight({ id, eventId }: FlightState): void {
   if (eventId)

@@ -32,7 +32,9 @@ async function raiseFirstPar(course) {
 
 it("keeps the pars of a guest's round that a user takes over after an edit", async () => {
   const [course, user] = [await createCourse(server), await createUser(server)];
-  const { code, rounds } = await createFlight(server, course, ['Pat Reyes']);
+  const { code, rounds } = await createFlight(server, course, ['Pat Reyes'], {
+    holeLogs: [{ holeNumber: 1, enteredAt: Date.now() }],
+  });
   await raiseFirstPar(course);
 
   await user.api.post('/flights/join').send({ code, guestRoundId: rounds[0].id }).expect(200);

@@ -30,17 +30,25 @@ async function listCards(flight) {
 }
 
 function addGuest(flight, values) {
-  return golfer.api.post(`/flights/${flight.id}/guests`).send({ roundId: randomUUID(), name: 'Mia', ...values }).expect(200);
+  return golfer.api
+    .post(`/flights/${flight.id}/guests`)
+    .send({ roundId: randomUUID(), name: 'Mia', ...values })
+    .expect(200);
 }
 
 async function setHole(flight, holeNumber) {
-  await golfer.api.post(`/flights/${flight.id}/commands`).send({ type: 'set_hole', holeNumber }).expect(200);
+  await golfer.api
+    .post(`/flights/${flight.id}/commands`)
+    .send({ type: 'set_hole', holeNumber })
+    .expect(200);
   return (await getFlight(golfer, flight)).progress.holeLogs;
 }
 
 describe('a corrected par', () => {
   it('reaches a flight that has not started', async () => {
-    const flight = await createFlight(server, course, [golfer], { teeTime: Date.now() + 20 * 60 * MS_PER_MINUTE });
+    const flight = await createFlight(server, course, [golfer], {
+      teeTime: Date.now() + 20 * 60 * MS_PER_MINUTE,
+    });
 
     await editHole(course, 1, { par: 3 });
 
@@ -60,7 +68,10 @@ describe('a corrected par', () => {
 it("gives a woman the pars and rating of the women's card", async () => {
   const key = { teeSetId: 'white', gender: 'women' };
   await editCourse(course, (draft) =>
-    setCardRating(setCardValues(draft, key, 'par', [5]), key, null, { courseRating: 73.3, slope: 132 }),
+    setCardRating(setCardValues(draft, key, 'par', [5]), key, null, {
+      courseRating: 73.3,
+      slope: 132,
+    }),
   );
   const flight = await createFlight(server, course, [golfer]);
 
@@ -84,7 +95,10 @@ describe('a closed hole', () => {
 
     await saveCondition(course, 2).expect(200);
 
-    expect((await listCards(flight))[0].holes.slice(0, 2)).toMatchObject([{ number: 1 }, { number: 3 }]);
+    expect((await listCards(flight))[0].holes.slice(0, 2)).toMatchObject([
+      { number: 1 },
+      { number: 3 },
+    ]);
   });
 
   it('stays on the card of a flight that has reached it', async () => {
@@ -115,7 +129,9 @@ it.each([
     carts: { twoBall: 0.6, threeBall: 0.5, fourBall: 0.9 },
   };
   await editCourse(course, (draft) => ({ ...draft, parTimeFactors }));
-  const { body: flight } = await golfer.api.post('/flights').send({ id: randomUUID(), courseId: course.id, ...group });
+  const { body: flight } = await golfer.api
+    .post('/flights')
+    .send({ id: randomUUID(), courseId: course.id, ...group });
 
   await golfer.api.post(`/flights/${flight.id}/commands`).send({ type: 'tee_off' }).expect(200);
 

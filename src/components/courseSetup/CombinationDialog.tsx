@@ -33,7 +33,11 @@ const schema = z
     if (first.id === second.id) return;
     for (const [key, { name }] of Object.entries({ first, second })) {
       if (name !== '' && (key === 'first' || name !== first.name)) continue;
-      context.addIssue({ code: 'custom', path: [key, 'name'], message: 'Give this nine a name of its own, like Red' });
+      context.addIssue({
+        code: 'custom',
+        path: [key, 'name'],
+        message: 'Give this nine a name of its own, like Red',
+      });
     }
   });
 
@@ -49,10 +53,16 @@ function listClubNines(courses: CourseSummary[]): (ClubNine & { title: string })
   return uniqBy(nines, ({ id }) => id);
 }
 
-export default function CombinationDialog({ onCreated, onDismiss }: CombinationDialogProps): ReactElement {
+export default function CombinationDialog({
+  onCreated,
+  onDismiss,
+}: CombinationDialogProps): ReactElement {
   const clubNines = listClubNines(useStaffScope().courses);
   const creation = useCreateCombination();
-  const { control, handleSubmit, setValue, formState } = useForm({ resolver: zodResolver(schema), defaultValues: { name: '' } });
+  const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { name: '' },
+  });
   const values = useWatch({ control });
   const submitForm = handleSubmit((combination) =>
     creation.mutate(combination, { onSuccess: ({ id }) => onCreated(id) }),
@@ -75,7 +85,13 @@ export default function CombinationDialog({ onCreated, onDismiss }: CombinationD
             label={label}
             options={clubNines.map((nine) => ({ value: nine, label: nine.title }))}
             value={selectedNine}
-            onChange={(nine) => setValue(key, { ...nine }, { shouldDirty: true, shouldValidate: formState.isSubmitted })}
+            onChange={(nine) =>
+              setValue(
+                key,
+                { ...nine },
+                { shouldDirty: true, shouldValidate: formState.isSubmitted },
+              )
+            }
             errorMessage={formState.errors[key]?.message}
           />,
           selectedNine?.name === '' && (
@@ -90,7 +106,13 @@ export default function CombinationDialog({ onCreated, onDismiss }: CombinationD
           ),
         ];
       })}
-      <TextField control={control} name="name" label="Course name" hint="What golfers choose, like Sugar Creek Red/Blue." autoCapitalize="words" />
+      <TextField
+        control={control}
+        name="name"
+        label="Course name"
+        hint="What golfers choose, like Sugar Creek Red/Blue."
+        autoCapitalize="words"
+      />
     </FormDialog>
   );
 }

@@ -43,7 +43,8 @@ export default function HolesTab({ form, problems }: HolesTabProps): ReactElemen
     const isBackNineEmpty = listChangedHoleNumbers(draft, setHoleCount(draft, 9)).length === 0;
     const confirmation = {
       title: `${verb} holes 10–18?`,
-      message: 'Unless another course plays them, what you entered and drew for these holes will be lost.',
+      message:
+        'Unless another course plays them, what you entered and drew for these holes will be lost.',
       confirmLabel: verb,
       isDestructive: true,
     };
@@ -62,11 +63,13 @@ export default function HolesTab({ form, problems }: HolesTabProps): ReactElemen
           }
         />
       )}
-      {!isNineRepeated(draft) && <Button
-        label="Repeat 1–9 as 10–18"
-        variant="outlined"
-        onPress={() => editBackNine('Replace', repeatFirstNine)}
-      />}
+      {!isNineRepeated(draft) && (
+        <Button
+          label="Repeat 1–9 as 10–18"
+          variant="outlined"
+          onPress={() => editBackNine('Replace', repeatFirstNine)}
+        />
+      )}
       <SegmentedChoice
         label="Number of holes"
         options={HOLE_COUNT_OPTIONS}
@@ -98,8 +101,8 @@ export default function HolesTab({ form, problems }: HolesTabProps): ReactElemen
             holes={holes}
             problems={problems}
           >
-<NineNameField form={form} nineIndex={index} />
-</HolesTable>
+            <NineNameField form={form} nineIndex={index} />
+          </HolesTable>
         ))}
       </TileGrid>
     </>

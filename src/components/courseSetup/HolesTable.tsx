@@ -40,7 +40,14 @@ export default function HolesTable({
     {
       title: 'Par',
       isTopAligned: true,
-      renderCell: (hole) => <HoleCell control={control} holeNumber={hole.number} field="par" placeholder={String(suggestPar(hole) ?? '')} />,
+      renderCell: (hole) => (
+        <HoleCell
+          control={control}
+          holeNumber={hole.number}
+          field="par"
+          placeholder={String(suggestPar(hole) ?? '')}
+        />
+      ),
     },
     {
       title: 'Stroke index',

@@ -57,7 +57,9 @@ export default function NewCoursePage({ onCreated, onBack }: NewCoursePageProps)
       />
       {openDialog === 'import' && <ImportDialog {...dialogProps} onImport={createCourse} />}
       {openDialog === 'details' && <NewCourseDialog {...dialogProps} onCreate={createCourse} />}
-      {openDialog === 'combination' && <CombinationDialog onCreated={onCreated} onDismiss={dialogProps.onDismiss} />}
+      {openDialog === 'combination' && (
+        <CombinationDialog onCreated={onCreated} onDismiss={dialogProps.onDismiss} />
+      )}
     </ConsolePage>
   );
 }

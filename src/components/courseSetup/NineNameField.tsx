@@ -14,10 +14,15 @@ interface NineNameFieldProps {
 }
 
 /** Names a nine, and says where else it is played. */
-export default function NineNameField({ form: { base, draft, editDraft }, nineIndex }: NineNameFieldProps): ReactElement {
+export default function NineNameField({
+  form: { base, draft, editDraft },
+  nineIndex,
+}: NineNameFieldProps): ReactElement {
   const { id, name = '' } = listNines(draft)[nineIndex] ?? {};
   const otherNames = useStaffScope()
-    .courses.filter((course) => course.id !== base.id && course.nines.some((nine) => nine.id === id))
+    .courses.filter(
+      (course) => course.id !== base.id && course.nines.some((nine) => nine.id === id),
+    )
     .map((course) => course.name);
 
   function getHint(): string {

@@ -25,12 +25,16 @@ const GROUP_SIZES = [
   { key: 'fourBall', label: 'Four-ball' },
 ] as const;
 
-export default function ParTimeFactorsCard({ form: { control, draft, editDraft } }: ParTimeFactorsCardProps): ReactElement {
+export default function ParTimeFactorsCard({
+  form: { control, draft, editDraft },
+}: ParTimeFactorsCardProps): ReactElement {
   const { parTimeFactors } = draft;
   const { parTimeMin } = calculateTotals(draft.holes);
 
   function setHasFactors(hasFactors: boolean): void {
-    const factors = hasFactors ? { walking: { ...NEUTRAL_FACTORS }, carts: { ...NEUTRAL_FACTORS } } : null;
+    const factors = hasFactors
+      ? { walking: { ...NEUTRAL_FACTORS }, carts: { ...NEUTRAL_FACTORS } }
+      : null;
     editDraft((course) => ({ ...course, parTimeFactors: factors }));
   }
 

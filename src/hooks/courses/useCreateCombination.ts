@@ -27,7 +27,9 @@ export function useCreateCombination(): Mutation<Combination, CourseSetup> {
   const creation = useCreateCourse();
   return useMutation({
     mutationFn: async ({ name, first, second }: Combination) => {
-      const course = joinNines(...(await Promise.all([fetchNineSource(first), fetchNineSource(second)])));
+      const course = joinNines(
+        ...(await Promise.all([fetchNineSource(first), fetchNineSource(second)])),
+      );
       const nines = [first, second].map((nine) => ({ id: nine.id, name: nine.name }));
       return creation.mutateAsync({ ...course, name, nines, unassignedShapes: [] });
     },

@@ -212,7 +212,11 @@ it("saves a women's card with its own par and rating", async () => {
   await pressControl('Women', 'radio');
   await pressControl('Add a women’s card');
 
-  await fillFields({ 'Par of hole 1': '5', 'Course rating, All 18 holes': '73.3', 'Slope, All 18 holes': '132' });
+  await fillFields({
+    'Par of hole 1': '5',
+    'Course rating, All 18 holes': '73.3',
+    'Slope, All 18 holes': '132',
+  });
   await pressControl('Save');
 
   await screen.findByLabelText('Saved');
@@ -231,12 +235,19 @@ it('spreads a row that is pasted into a cell, without its total', async () => {
 it('creates a course from two nines that the club has', async () => {
   await renderSetup({ tab: 'new' });
   await pressControl('Combine two nines');
-  for (const [field, option] of [[/^First nine/, /holes 10–18/], [/^Second nine/, /holes 1–9/]]) {
+  for (const [field, option] of [
+    [/^First nine/, /holes 10–18/],
+    [/^Second nine/, /holes 1–9/],
+  ]) {
     await pressControl(field);
     await fireEventAsync.press(screen.getAllByText(option).at(-1));
   }
 
-  await fillFields({ 'Name of the first nine': 'Lake', 'Name of the second nine': 'Wood', 'Course name': 'Lake/Wood' });
+  await fillFields({
+    'Name of the first nine': 'Lake',
+    'Name of the second nine': 'Wood',
+    'Course name': 'Lake/Wood',
+  });
   await pressControl('Create course');
 
   await waitFor(() =>

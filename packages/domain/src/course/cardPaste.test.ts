@@ -10,7 +10,9 @@ const LENGTHS = PARS.map((par) => par * 90);
 const INDEXES = [7, 3, 15, 1, 11, 17, 9, 5, 13, 8, 2, 16, 6, 12, 4, 18, 10, 14];
 
 function createLine(label, values, totals = ['', '', '']) {
-  return [label, ...values.slice(0, 9), totals[0], ...values.slice(9), totals[1], totals[2]].join('\t');
+  return [label, ...values.slice(0, 9), totals[0], ...values.slice(9), totals[1], totals[2]].join(
+    '\t',
+  );
 }
 
 function listPars({ holes }) {
@@ -20,7 +22,11 @@ function listPars({ holes }) {
 describe('pasteCard', () => {
   it('reads rows with Out, In and Total columns', () => {
     const text = [
-      createLine('Hole', PARS.map((_par, index) => index + 1), ['Out', 'In', 'Total']),
+      createLine(
+        'Hole',
+        PARS.map((_par, index) => index + 1),
+        ['Out', 'In', 'Total'],
+      ),
       createLine('White 71.1/129', LENGTHS, ['3,240', '3,240', '6,480']),
       createLine('Par', PARS, [36, 36, 72]),
       createLine('S.I.', INDEXES),
@@ -29,13 +35,19 @@ describe('pasteCard', () => {
     const { course, skippedLabels } = pasteCard(COURSE, text, 1);
 
     expect(skippedLabels).toEqual([]);
-    expect(course.holes).toMatchObject(PARS.map((par, index) => ({ par, strokeIndex: INDEXES[index] })));
-    expect(course.teeSets).toMatchObject([{ lengthsMeters: LENGTHS, courseRating: 71.1, slope: 129 }]);
+    expect(course.holes).toMatchObject(
+      PARS.map((par, index) => ({ par, strokeIndex: INDEXES[index] })),
+    );
+    expect(course.teeSets).toMatchObject([
+      { lengthsMeters: LENGTHS, courseRating: 71.1, slope: 129 },
+    ]);
   });
 
   it('reads one line for each hole', () => {
     const lines = PARS.map((par, index) => `${index + 1},${LENGTHS[index]},${par}`);
-    const text = ['Hole,White,Par', ...lines.slice(0, 9), 'Out,3240,36', ...lines.slice(9)].join('\r\n');
+    const text = ['Hole,White,Par', ...lines.slice(0, 9), 'Out,3240,36', ...lines.slice(9)].join(
+      '\r\n',
+    );
 
     expect(listPars(pasteCard(COURSE, text, 1).course)).toEqual(PARS);
   });
@@ -66,6 +78,10 @@ describe('pasteCard', () => {
   it('names the rows that it cannot use, and changes nothing for them', () => {
     const text = [createLine('Pace', INDEXES), createLine('Par', INDEXES)].join('\n');
 
-    expect(pasteCard(COURSE, text, 1)).toEqual({ course: COURSE, usedLabels: [], skippedLabels: ['Pace', 'Par'] });
+    expect(pasteCard(COURSE, text, 1)).toEqual({
+      course: COURSE,
+      usedLabels: [],
+      skippedLabels: ['Pace', 'Par'],
+    });
   });
 });

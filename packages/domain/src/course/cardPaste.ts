@@ -26,14 +26,18 @@ function hasWord(label: string, word: string): boolean {
 }
 
 function findTeeSet({ teeSets }: CourseDraft, label: string): TeeSet | undefined {
-  return teeSets.find(({ name }) => hasWord(label, name)) ?? teeSets.find(({ colour }) => hasWord(label, colour));
+  return (
+    teeSets.find(({ name }) => hasWord(label, name)) ??
+    teeSets.find(({ colour }) => hasWord(label, colour))
+  );
 }
 
 /** Adds the tee set of a row that is named after a colour which the course lacks. */
 function addMissingTeeSet(course: CourseDraft, { label }: TextRow): CourseDraft {
   const colour = TEE_COLOURS.find((candidate) => hasWord(label, candidate));
   const isIdTaken = course.teeSets.some(({ id }) => id === colour);
-  if (!colour || isIdTaken || findTeeSet(course, label) || course.teeSets.length >= MAX_TEE_SETS) return course;
+  if (!colour || isIdTaken || findTeeSet(course, label) || course.teeSets.length >= MAX_TEE_SETS)
+    return course;
   const teeSet = { id: colour, name: capitalize(colour), colour, courseRating: null, slope: null };
   return { ...course, teeSets: [...course.teeSets, teeSet] };
 }
@@ -46,16 +50,22 @@ function listCardKeys(course: CourseDraft, label: string, gender: Gender): CardK
   if (getRowName(label) === 'length') return [];
   const womensTeeSets = teeSets.filter(({ womensCard }) => womensCard);
   const womensTargets = womensTeeSets.length > 0 ? womensTeeSets : teeSets.slice(-1);
-  return (gender === 'men' ? teeSets.slice(0, 1) : womensTargets).map(({ id }) => ({ teeSetId: id, gender }));
+  return (gender === 'men' ? teeSets.slice(0, 1) : womensTargets).map(({ id }) => ({
+    teeSetId: id,
+    gender,
+  }));
 }
 
 /** Null when the row is not understood, or holds a value that its kind cannot have. */
 function applyRow(course: CourseDraft, row: TextRow, metersPerUnit: number): CourseDraft | null {
   const rowName = getRowName(row.label);
   const gender = WOMEN_PATTERN.test(row.label) ? 'women' : 'men';
-  const values = rowName === 'length' ? row.values.map((value) => round(value * metersPerUnit, 1)) : row.values;
+  const values =
+    rowName === 'length' ? row.values.map((value) => round(value * metersPerUnit, 1)) : row.values;
   const keys = listCardKeys(course, row.label, gender);
-  const isValid = [...values, ...(row.womensValues ?? [])].every((value) => ROW_FIELDS[rowName].safeParse(value).success);
+  const isValid = [...values, ...(row.womensValues ?? [])].every(
+    (value) => ROW_FIELDS[rowName].safeParse(value).success,
+  );
   if (keys.length === 0 || !isValid) return null;
 
   let result = course;
@@ -64,18 +74,25 @@ function applyRow(course: CourseDraft, row: TextRow, metersPerUnit: number): Cou
     if (row.rating) result = setCardRating(result, key, null, row.rating);
   }
   if (!row.womensValues || rowName === 'length') return result;
-  for (const key of listCardKeys(result, row.label, 'women')) result = setCardValues(result, key, rowName, row.womensValues);
+  for (const key of listCardKeys(result, row.label, 'women'))
+    result = setCardValues(result, key, rowName, row.womensValues);
   return result;
 }
 
 /** Applies the lengths, pars, stroke indexes and ratings ("71.1/129") of a printed card. */
 export function pasteCard(course: CourseDraft, text: string, metersPerUnit: number): PastedCard {
   const rows = parseCardText(text).filter(({ label }) => !/^(holes?|no\.?|#)$/i.test(label));
-  const result: PastedCard = { course: rows.reduce(addMissingTeeSet, course), usedLabels: [], skippedLabels: [] };
+  const result: PastedCard = {
+    course: rows.reduce(addMissingTeeSet, course),
+    usedLabels: [],
+    skippedLabels: [],
+  };
   for (const row of rows) {
     const editedCourse = applyRow(result.course, row, metersPerUnit);
     result.course = editedCourse ?? result.course;
-    (editedCourse ? result.usedLabels : result.skippedLabels).push(row.label || 'A row without a label');
+    (editedCourse ? result.usedLabels : result.skippedLabels).push(
+      row.label || 'A row without a label',
+    );
   }
   return result;
 }

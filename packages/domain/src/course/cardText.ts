@@ -22,7 +22,9 @@ const MIN_TOTAL_SHARE = 0.9;
 /** Removes the Out, In and Total columns, and anything after hole 18. */
 export function removeTotals(values: number[]): number[] {
   const firstNine = values.slice(0, HOLES_PER_NINE);
-  const rest = values.slice(HOLES_PER_NINE).filter((value) => value < sum(firstNine) * MIN_TOTAL_SHARE);
+  const rest = values
+    .slice(HOLES_PER_NINE)
+    .filter((value) => value < sum(firstNine) * MIN_TOTAL_SHARE);
   return [...firstNine, ...rest.slice(0, HOLES_PER_NINE)];
 }
 
@@ -31,7 +33,8 @@ function transposeHoleLines(lines: string[]): string[] {
   const separator = lines.some((line) => line.includes('\t')) ? '\t' : /\s*[;,]\s*|\s+/;
   const [titles = [], ...rows] = lines.map((line) => line.split(separator));
   const holeRows = rows.filter(([firstCell = '']) => /^\d{1,2}$/.test(firstCell.trim()));
-  const isHolePerLine = titles.length >= MIN_COLUMN_TITLE_COUNT && holeRows.length >= HOLES_PER_NINE;
+  const isHolePerLine =
+    titles.length >= MIN_COLUMN_TITLE_COUNT && holeRows.length >= HOLES_PER_NINE;
   return isHolePerLine ? unzip([titles, ...holeRows]).map((cells) => cells.join('\t')) : lines;
 }
 
@@ -40,12 +43,17 @@ function parseLine(line: string): TextRow {
   const text = line.replace(RATING_PATTERN, ' ').replaceAll(THOUSANDS_SEPARATOR_PATTERN, '');
   const cells = [...text.matchAll(CELL_PATTERN)];
   return {
-    label: text.slice(0, cells[0]?.index).replaceAll(/[\s;,:|]+/g, ' ').trim(),
+    label: text
+      .slice(0, cells[0]?.index)
+      .replaceAll(/[\s;,:|]+/g, ' ')
+      .trim(),
     values: removeTotals(cells.map(([, value]) => Number(value))),
     womensValues: cells.some(([, , womensValue]) => womensValue)
       ? removeTotals(cells.map(([, value, womensValue]) => Number(womensValue ?? value)))
       : null,
-    rating: courseRating ? { courseRating: Number(courseRating.replace(',', '.')), slope: Number(slope) } : null,
+    rating: courseRating
+      ? { courseRating: Number(courseRating.replace(',', '.')), slope: Number(slope) }
+      : null,
   };
 }
 
@@ -55,14 +63,18 @@ function parseLine(line: string): TextRow {
  */
 export function parseCardText(text: string): TextRow[] {
   const lines = text.split(/\r?\n/).filter((line) => line.trim() !== '');
-  const rows = transposeHoleLines(lines).map(parseLine).filter(({ values }) => values.length >= HOLES_PER_NINE);
-  return Object.values(groupBy(rows, ({ label }) => `row ${label.toLowerCase()}`)).flatMap(([first, second]) => {
-    if (!first || !second || first.values.length > HOLES_PER_NINE) return first ?? [];
-    const womensValues = [first, second].flatMap((row) => row.womensValues ?? row.values);
-    return {
-      ...first,
-      values: [...first.values, ...second.values],
-      womensValues: (first.womensValues ?? second.womensValues) && womensValues,
-    };
-  });
+  const rows = transposeHoleLines(lines)
+    .map(parseLine)
+    .filter(({ values }) => values.length >= HOLES_PER_NINE);
+  return Object.values(groupBy(rows, ({ label }) => `row ${label.toLowerCase()}`)).flatMap(
+    ([first, second]) => {
+      if (!first || !second || first.values.length > HOLES_PER_NINE) return first ?? [];
+      const womensValues = [first, second].flatMap((row) => row.womensValues ?? row.values);
+      return {
+        ...first,
+        values: [...first.values, ...second.values],
+        womensValues: (first.womensValues ?? second.womensValues) && womensValues,
+      };
+    },
+  );
 }

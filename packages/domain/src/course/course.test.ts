@@ -188,7 +188,9 @@ describe('a nine played twice', () => {
   });
 
   it('adds the ratings of its nines', () => {
-    expect(repeatNine(createNine({}, { teeSets: [RATED_TEES] })).teeSets[0].courseRating).toBe(70.6);
+    expect(repeatNine(createNine({}, { teeSets: [RATED_TEES] })).teeSets[0].courseRating).toBe(
+      70.6,
+    );
   });
 
   it('has its nine-hole rating again when the second loop is removed', () => {
@@ -221,7 +223,9 @@ it("reports a stroke index that the women's card repeats", () => {
   const key = { teeSetId: 'red', gender: 'women' };
   const course = setCardValues(createNine({}, { teeSets: [RATED_TEES] }), key, 'strokeIndex', [2]);
 
-  expect(listCourseProblems(course)).toMatchObject([{ message: 'The Red tees for women have one stroke index on two holes' }]);
+  expect(listCourseProblems(course)).toMatchObject([
+    { message: 'The Red tees for women have one stroke index on two holes' },
+  ]);
 });
 
 it('removes a tee set together with its points', () => {

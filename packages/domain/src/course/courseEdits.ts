@@ -3,7 +3,13 @@ import { capitalize, pick } from 'es-toolkit';
 import { fillHoleDrafts } from './drafts.ts';
 import { hasEqualTees, pickHoleGeometry, SHARED_FIELDS } from './holeGeometry.ts';
 import { getNumberInNine, HOLES_PER_NINE, isNineRepeated, listNines } from './nines.ts';
-import { type CourseDraft, type HoleDraft, TEE_COLOURS, type TeeCard, type TeeSet } from './types.ts';
+import {
+  type CourseDraft,
+  type HoleDraft,
+  TEE_COLOURS,
+  type TeeCard,
+  type TeeSet,
+} from './types.ts';
 
 /** The most common colours come first. */
 const NEW_TEE_COLOURS = ['white', 'yellow', 'red', 'blue', ...TEE_COLOURS] as const;
@@ -47,14 +53,12 @@ export function setHoleCount(
 ): CourseDraft {
   if (holeCount === course.holeCount) return course;
   const { halfwayBreak, holes } = course;
-  const teeSets = course.teeSets.map(
-    (teeSet): TeeSet => ({
-      ...teeSet,
-      ...resizeCard(teeSet, holeCount),
-      lengthsMeters: teeSet.lengthsMeters?.slice(0, HOLES_PER_NINE) ?? [],
-      womensCard: teeSet.womensCard ? resizeCard(teeSet.womensCard, holeCount) : null,
-    }),
-  );
+  const teeSets = course.teeSets.map((teeSet): TeeSet => ({
+    ...teeSet,
+    ...resizeCard(teeSet, holeCount),
+    lengthsMeters: teeSet.lengthsMeters?.slice(0, HOLES_PER_NINE) ?? [],
+    womensCard: teeSet.womensCard ? resizeCard(teeSet.womensCard, holeCount) : null,
+  }));
   return {
     ...course,
     holeCount,
@@ -81,7 +85,8 @@ export function replaceHole(course: CourseDraft, hole: HoleDraft): CourseDraft {
   const before = course.holes[hole.number - 1] ?? hole;
   const holes = course.holes.map((other) => {
     if (other.number === hole.number) return hole;
-    if (!isNineRepeated(course) || getNumberInNine(other.number) !== getNumberInNine(hole.number)) return other;
+    if (!isNineRepeated(course) || getNumberInNine(other.number) !== getNumberInNine(hole.number))
+      return other;
     const followsTees = other.number > hole.number && hasEqualTees(other, before);
     return { ...other, ...(followsTees ? pickHoleGeometry(hole) : pick(hole, SHARED_FIELDS)) };
   });

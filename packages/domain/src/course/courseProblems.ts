@@ -17,7 +17,8 @@ export function findCourseLocation({ centre, holes }: CourseDraft): LatLng | nul
 
 function findTeeSetNameProblem(teeSet: TeeSet, { teeSets }: CourseDraft): CourseProblem | null {
   const { name } = teeSet;
-  if (teeSets.find((other) => other.name.toLowerCase() === name.toLowerCase()) === teeSet) return null;
+  if (teeSets.find((other) => other.name.toLowerCase() === name.toLowerCase()) === teeSet)
+    return null;
   const message = `Two tee sets are named ${name}`;
   return { code: 'repeated_tee_set_name', holeNumber: null, field: 'teeSets', message };
 }
@@ -53,7 +54,10 @@ export function listCourseProblems(course: CourseDraft): CourseProblem[] {
   );
   return compact([
     centreProblem && { ...centreProblem, holeNumber: null, field: 'centre' as const },
-    ...course.teeSets.flatMap((teeSet) => [findTeeSetNameProblem(teeSet, course), ...listCardProblems(teeSet, course)]),
+    ...course.teeSets.flatMap((teeSet) => [
+      findTeeSetNameProblem(teeSet, course),
+      ...listCardProblems(teeSet, course),
+    ]),
     findHalfwayBreakProblem(course),
     ...course.holes.flatMap((hole) => [
       ...listHoleProblems(hole, location),

@@ -33,7 +33,9 @@ function joinHoleValues<Value>(
   getValues: (value: Value) => (number | null)[] | undefined,
 ): (number | null)[] {
   const values = parts.flatMap(({ course, nineIndex, value }) =>
-    listNineHoles(course.holes, nineIndex).map(({ number }) => (value && getValues(value)?.[number - 1]) ?? null),
+    listNineHoles(course.holes, nineIndex).map(
+      ({ number }) => (value && getValues(value)?.[number - 1]) ?? null,
+    ),
   );
   return values.some((value) => value !== null) ? values : [];
 }
@@ -50,12 +52,18 @@ function joinHoles(sources: NineSource[]): HoleDraft[] {
 function joinCards(parts: NinePart<TeeCard>[]): TeeCard {
   const nineRatings = parts.map(getNineRating);
   const ownIndexes = joinHoleValues(parts, (card) => card.strokeIndexes);
-  const holes = joinHoles(parts).map((hole, index) => ({ ...hole, strokeIndex: ownIndexes[index] ?? hole.strokeIndex }));
+  const holes = joinHoles(parts).map((hole, index) => ({
+    ...hole,
+    strokeIndex: ownIndexes[index] ?? hole.strokeIndex,
+  }));
   return {
     ...joinRatings(nineRatings),
     nineRatings,
     pars: joinHoleValues(parts, (card) => card.pars),
-    strokeIndexes: ownIndexes.length > 0 ? interleaveStrokeIndexes(holes).map(({ strokeIndex }) => strokeIndex) : [],
+    strokeIndexes:
+      ownIndexes.length > 0
+        ? interleaveStrokeIndexes(holes).map(({ strokeIndex }) => strokeIndex)
+        : [],
   };
 }
 
@@ -65,7 +73,10 @@ function findTeeSet(teeSets: TeeSet[], { id, name }: TeeSet): TeeSet | undefined
 }
 
 function joinTeeSet(teeSet: TeeSet, sources: NineSource[]): TeeSet {
-  const parts = sources.map((source) => ({ ...source, value: findTeeSet(source.course.teeSets, teeSet) }));
+  const parts = sources.map((source) => ({
+    ...source,
+    value: findTeeSet(source.course.teeSets, teeSet),
+  }));
   const womensParts = parts.map((part) => ({ ...part, value: part.value?.womensCard }));
   return {
     ...teeSet,
@@ -98,7 +109,10 @@ export function joinNines(first: NineSource, second: NineSource): CourseDraft {
     holeCount: 18,
     nines: sources.map(({ course, nineIndex }) => listNines(course)[nineIndex] ?? { name: '' }),
     teeSets: first.course.teeSets.map((teeSet) => joinTeeSet(teeSet, sources)),
-    scenery: uniqBy(sources.flatMap(({ course }) => course.scenery ?? []), (shape) => JSON.stringify(shape)),
+    scenery: uniqBy(
+      sources.flatMap(({ course }) => course.scenery ?? []),
+      (shape) => JSON.stringify(shape),
+    ),
     holes: interleaveStrokeIndexes(joinHoles(sources)),
   };
 }

@@ -43,9 +43,18 @@ export function mergeClosedHoles(
   plan: PlayingOrder,
   { closedHoleNumbers, reachedHoleNumbers }: HoleClosures,
 ): number[] {
-  const order = listHolesInPlayingOrder(holes, { ...plan, closedHoleNumbers: [] }).map(({ number }) => number);
-  const passedNumbers = order.slice(0, Math.max(0, ...reachedHoleNumbers.map((number) => order.indexOf(number) + 1)));
+  const order = listHolesInPlayingOrder(holes, { ...plan, closedHoleNumbers: [] }).map(
+    ({ number }) => number,
+  );
+  const passedNumbers = order.slice(
+    0,
+    Math.max(0, ...reachedHoleNumbers.map((number) => order.indexOf(number) + 1)),
+  );
   return holes
     .map(({ number }) => number)
-    .filter((number) => (passedNumbers.includes(number) ? plan.closedHoleNumbers : closedHoleNumbers)?.includes(number));
+    .filter((number) =>
+      (passedNumbers.includes(number) ? plan.closedHoleNumbers : closedHoleNumbers)?.includes(
+        number,
+      ),
+    );
 }

@@ -12,7 +12,13 @@ export class FlightCardsRepository {
     const rows = await this.database.client
       .select({ id: flights.id })
       .from(flights)
-      .where(and(eq(flights.courseId, courseId), gte(flights.playDate, firstPlayDate), ne(flights.status, 'finished')));
+      .where(
+        and(
+          eq(flights.courseId, courseId),
+          gte(flights.playDate, firstPlayDate),
+          ne(flights.status, 'finished'),
+        ),
+      );
     return rows.map(({ id }) => id);
   }
 

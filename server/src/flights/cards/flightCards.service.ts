@@ -1,4 +1,10 @@
-import { type CourseCards, listClosedHoleNumbers, mergeClosedHoles, MS_PER_DAY, type Timestamp } from '@fairpace/domain';
+import {
+  type CourseCards,
+  listClosedHoleNumbers,
+  mergeClosedHoles,
+  MS_PER_DAY,
+  type Timestamp,
+} from '@fairpace/domain';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { isEqual } from 'es-toolkit';
 
@@ -42,7 +48,9 @@ export class FlightCardsService implements OnModuleInit {
   /** The cards that the course had when the flight started, or has now. */
   async getCards(course: PublishedCourse, { progress }: FlightState): Promise<CourseCards> {
     const [firstLog] = progress.holeLogs;
-    return (firstLog && (await this.cardHistory.findCardsAt(course.id, firstLog.enteredAt))) ?? course;
+    return (
+      (firstLog && (await this.cardHistory.findCardsAt(course.id, firstLog.enteredAt))) ?? course
+    );
   }
 
   /** For a flight that has not started. */
@@ -50,8 +58,12 @@ export class FlightCardsService implements OnModuleInit {
     course: PublishedCourse,
     { eventId, teeTime }: { eventId?: string | null; teeTime: Timestamp },
   ): Promise<number[]> {
-    const eventHoleNumbers = eventId ? await this.repository.findEventClosedHoleNumbers(eventId) : undefined;
-    return eventHoleNumbers ?? listClosedHoleNumbers(course, getLocalDate(teeTime, course.timeZone));
+    const eventHoleNumbers = eventId
+      ? await this.repository.findEventClosedHoleNumbers(eventId)
+      : undefined;
+    return (
+      eventHoleNumbers ?? listClosedHoleNumbers(course, getLocalDate(teeTime, course.timeZone))
+    );
   }
 
   /** Joins the caller's transaction. */
@@ -66,14 +78,20 @@ export class FlightCardsService implements OnModuleInit {
   private async followCourse(courseId: string): Promise<void> {
     const course = await this.courses.getPublishedCourse(courseId);
     const yesterday = getLocalDate(Date.now() - MS_PER_DAY, course.timeZone);
-    await this.refreshFlights(course, await this.repository.listUnfinishedFlightIds(courseId, yesterday));
+    await this.refreshFlights(
+      course,
+      await this.repository.listUnfinishedFlightIds(courseId, yesterday),
+    );
   }
 
   /** Returns true when the flight changed. */
   private async refreshFlight(course: PublishedCourse, state: FlightState): Promise<boolean> {
     const { id: flightId, eventId, plan, progress } = state;
     const closedHoleNumbers = mergeClosedHoles(course.holes, plan, {
-      closedHoleNumbers: await this.getClosedHoleNumbers(course, { eventId, teeTime: plan.teeTime }),
+      closedHoleNumbers: await this.getClosedHoleNumbers(course, {
+        eventId,
+        teeTime: plan.teeTime,
+      }),
       reachedHoleNumbers: [
         ...progress.holeLogs.map(({ holeNumber }) => holeNumber),
         ...(await this.repository.listScoredHoleNumbers(flightId)),
@@ -81,11 +99,16 @@ export class FlightCardsService implements OnModuleInit {
     });
     const hasNewHoles = !isEqual(closedHoleNumbers, plan.closedHoleNumbers);
     const canRebuild = eventId === null && (hasNewHoles || progress.holeLogs.length === 0);
-    const hasNewCards = canRebuild && (await this.rebuildRounds(course, { ...state, plan: { ...plan, closedHoleNumbers } }));
+    const hasNewCards =
+      canRebuild &&
+      (await this.rebuildRounds(course, { ...state, plan: { ...plan, closedHoleNumbers } }));
     if (!hasNewHoles && !hasNewCards) return false;
 
     await this.flights.updateFlights([flightId], { closedHoleNumbers });
-    this.realtime.emitEvent([`flight:${flightId}`], 'scorecard:update', { flightId, version: Date.now() });
+    this.realtime.emitEvent([`flight:${flightId}`], 'scorecard:update', {
+      flightId,
+      version: Date.now(),
+    });
     return true;
   }
 

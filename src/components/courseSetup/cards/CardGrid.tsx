@@ -47,7 +47,9 @@ export default function CardGrid({ title, nineIndex, rows, onEdit }: CardGridPro
             onChange={(values) => onEdit({ rowName: name, holeIndex: firstIndex + index, values })}
             style={styles.cell}
             contentStyle={styles.input}
-            outlineStyle={cell.errorMessage !== undefined && { borderColor: colors.error, borderWidth: 2 }}
+            outlineStyle={
+              cell.errorMessage !== undefined && { borderColor: colors.error, borderWidth: 2 }
+            }
           />
         ))}
         <Text variant="titleLarge" align="center" style={styles.cell}>
@@ -65,7 +67,10 @@ export default function CardGrid({ title, nineIndex, rows, onEdit }: CardGridPro
             <Text variant="titleSmall" numberOfLines={1} style={styles.rowTitle}>
               {title}
             </Text>
-            {[...range(firstIndex + 1, firstIndex + HOLES_PER_NINE + 1), TOTAL_TITLES[nineIndex]].map((heading) => (
+            {[
+              ...range(firstIndex + 1, firstIndex + HOLES_PER_NINE + 1),
+              TOTAL_TITLES[nineIndex],
+            ].map((heading) => (
               <Text key={heading} variant="titleLarge" align="center" style={styles.cell}>
                 {heading}
               </Text>

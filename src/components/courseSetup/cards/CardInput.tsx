@@ -11,13 +11,22 @@ interface CardInputProps extends Omit<OutlinedInputProps, 'value' | 'onChange' |
 }
 
 /** A number input for a card's optional values, which a form field would add to the draft on mount. */
-export default function CardInput({ value, onChange, ...inputProps }: CardInputProps): ReactElement {
+export default function CardInput({
+  value,
+  onChange,
+  ...inputProps
+}: CardInputProps): ReactElement {
   const [typedText, setTypedText] = useState<string>();
   const isTypedTextCurrent = typedText !== undefined && Object.is(parseDecimal(typedText), value);
 
   function handleChangeText(text: string): void {
     setTypedText(text);
-    onChange(text.trim().split(/[\s;]+/).map(parseDecimal));
+    onChange(
+      text
+        .trim()
+        .split(/[\s;]+/)
+        .map(parseDecimal),
+    );
   }
 
   return (

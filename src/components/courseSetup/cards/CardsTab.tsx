@@ -42,7 +42,10 @@ const GENDER_OPTIONS = [
   { value: 'women', label: 'Women' },
 ] as const;
 
-export default function CardsTab({ form: { draft, editDraft }, problems }: CardsTabProps): ReactElement | null {
+export default function CardsTab({
+  form: { draft, editDraft },
+  problems,
+}: CardsTabProps): ReactElement | null {
   const unit = useDistanceUnit();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -55,7 +58,8 @@ export default function CardsTab({ form: { draft, editDraft }, problems }: Cards
   const key = { teeSetId: teeSet.id, gender };
   const nineIndexes = [...listNines(draft).keys()];
   const rows = listCardRows(draft, key, unit);
-  const addWomensCard = (): void => editDraft((course) => setHasWomensCard(course, key.teeSetId, true));
+  const addWomensCard = (): void =>
+    editDraft((course) => setHasWomensCard(course, key.teeSetId, true));
 
   async function removeWomensCard(): Promise<void> {
     const isConfirmed = await confirm({
@@ -72,7 +76,11 @@ export default function CardsTab({ form: { draft, editDraft }, problems }: Cards
       key={`${teeSet.id} ${gender}`}
       title={`${teeSet.name} tees, ${gender}`}
       subtitle="Grey values come from the first card and the map. Paste a row into its first cell."
-      trailing={gender === 'women' && <Button label="Remove card" variant="text" onPress={removeWomensCard} />}
+      trailing={
+        gender === 'women' && (
+          <Button label="Remove card" variant="text" onPress={removeWomensCard} />
+        )
+      }
     >
       {nineIndexes.map((nineIndex) => (
         <CardGrid
@@ -87,9 +95,13 @@ export default function CardsTab({ form: { draft, editDraft }, problems }: Cards
         {[null, ...(nineIndexes.length > 1 ? nineIndexes : [])].map((nineIndex) => (
           <RatingFields
             key={String(nineIndex)}
-            title={nineIndex === null ? `All ${draft.holeCount} holes` : getNineTitle(draft, nineIndex)}
+            title={
+              nineIndex === null ? `All ${draft.holeCount} holes` : getNineTitle(draft, nineIndex)
+            }
             rating={getCardRating(draft, key, nineIndex)}
-            onChange={(changes) => editDraft((course) => setCardRating(course, key, nineIndex, changes))}
+            onChange={(changes) =>
+              editDraft((course) => setCardRating(course, key, nineIndex, changes))
+            }
           />
         ))}
       </TileGrid>
@@ -108,17 +120,36 @@ export default function CardsTab({ form: { draft, editDraft }, problems }: Cards
       <SectionHeading
         title="Cards"
         subtitle="Rating and slope are optional. They turn a handicap into strokes."
-        trailing={<Button label="Paste a card" icon="content-copy" variant="tonal" onPress={() => setIsPasting(true)} />}
+        trailing={
+          <Button
+            label="Paste a card"
+            icon="content-copy"
+            variant="tonal"
+            onPress={() => setIsPasting(true)}
+          />
+        }
       />
       <Row wrap justify="space-between">
         <Row wrap gap="md" role="group" aria-label="Tee set">
           {draft.teeSets.map(({ id, name }) => (
-            <FilterChip key={id} label={name} isSelected={id === teeSet.id} onPress={() => setSelectedId(id)} />
+            <FilterChip
+              key={id}
+              label={name}
+              isSelected={id === teeSet.id}
+              onPress={() => setSelectedId(id)}
+            />
           ))}
         </Row>
-        <SegmentedChoice label="Card" options={GENDER_OPTIONS} value={gender} onChange={setGender} />
+        <SegmentedChoice
+          label="Card"
+          options={GENDER_OPTIONS}
+          value={gender}
+          onChange={setGender}
+        />
       </Row>
-      <ProblemNotice problems={problems.filter((problem) => getProblemView(problem).tab === 'cards')} />
+      <ProblemNotice
+        problems={problems.filter((problem) => getProblemView(problem).tab === 'cards')}
+      />
       {content}
       {isPasting && (
         <PasteCardDialog

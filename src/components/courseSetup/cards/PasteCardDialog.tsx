@@ -18,9 +18,14 @@ const UNIT_OPTIONS = [
   { value: 'yards', label: 'Yards' },
 ];
 
-const EXAMPLE = 'White 71.1/129  352 478 164 …\nPar  4 5 3 …\nStroke index  7 3 15 …\nWomen’s par  5 5 3 …';
+const EXAMPLE =
+  'White 71.1/129  352 478 164 …\nPar  4 5 3 …\nStroke index  7 3 15 …\nWomen’s par  5 5 3 …';
 
-export default function PasteCardDialog({ course, onApply, onDismiss }: PasteCardDialogProps): ReactElement {
+export default function PasteCardDialog({
+  course,
+  onApply,
+  onDismiss,
+}: PasteCardDialogProps): ReactElement {
   const { control } = useForm({ defaultValues: { text: '', unit: useDistanceUnit() } });
   const [text, unit] = useWatch({ control, name: ['text', 'unit'] });
   const pasted = pasteCard(course, text, METERS_PER_UNIT[unit]);
@@ -32,10 +37,22 @@ export default function PasteCardDialog({ course, onApply, onDismiss }: PasteCar
       description="Copy the whole table from a spreadsheet, your website or a PDF. The holes can run across or down."
       control={control}
       maxWidth={640}
-      action={{ label: 'Use these rows', isDisabled: usedLabels.length === 0, onPress: () => onApply(pasted.course) }}
+      action={{
+        label: 'Use these rows',
+        isDisabled: usedLabels.length === 0,
+        onPress: () => onApply(pasted.course),
+      }}
       onDismiss={onDismiss}
     >
-      <TextField control={control} name="text" label="Card" placeholder={EXAMPLE} multiline numberOfLines={7} autoFocus />
+      <TextField
+        control={control}
+        name="text"
+        label="Card"
+        placeholder={EXAMPLE}
+        multiline
+        numberOfLines={7}
+        autoFocus
+      />
       <SegmentedField control={control} name="unit" label="Lengths are in" options={UNIT_OPTIONS} />
       {usedLabels.length > 0 && (
         <Notice tone="ok" title="Ready to use">
@@ -43,7 +60,12 @@ export default function PasteCardDialog({ course, onApply, onDismiss }: PasteCar
         </Notice>
       )}
       {text.trim() !== '' && (skippedLabels.length > 0 || usedLabels.length === 0) && (
-        <Notice tone="warning" title={skippedLabels.length > 0 ? `Left out: ${skippedLabels.join(', ')}` : 'No rows found'}>
+        <Notice
+          tone="warning"
+          title={
+            skippedLabels.length > 0 ? `Left out: ${skippedLabels.join(', ')}` : 'No rows found'
+          }
+        >
           Start each row with a tee’s name, Par or Stroke index, and give it at least nine holes.
         </Notice>
       )}

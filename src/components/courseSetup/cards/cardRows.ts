@@ -13,7 +13,12 @@ import {
 } from '@fairpace/domain';
 import { isNotNil, round } from 'es-toolkit';
 
-import { convertDistance, DISTANCE_UNIT_SYMBOLS, type DistanceUnit, METERS_PER_UNIT } from '@/utils';
+import {
+  convertDistance,
+  DISTANCE_UNIT_SYMBOLS,
+  type DistanceUnit,
+  METERS_PER_UNIT,
+} from '@/utils';
 
 export interface CardCell {
   /** In the user's unit. */
@@ -33,7 +38,11 @@ export interface CardRow {
 const ROW_FIELDS = { length: holeLengthField, par: parField, strokeIndex: strokeIndexField };
 
 export function listCardRows(course: CourseDraft, key: CardKey, unit: DistanceUnit): CardRow[] {
-  const titles = { length: `Length, ${DISTANCE_UNIT_SYMBOLS[unit]}`, par: 'Par', strokeIndex: 'Stroke index' };
+  const titles = {
+    length: `Length, ${DISTANCE_UNIT_SYMBOLS[unit]}`,
+    par: 'Par',
+    strokeIndex: 'Stroke index',
+  };
   return (['length', 'par', 'strokeIndex'] as const).map((name) => {
     const values = getCardRow(course, key, name);
     const convertValue = (value: number | null): number | null =>
@@ -43,7 +52,9 @@ export function listCardRows(course: CourseDraft, key: CardKey, unit: DistanceUn
       const centreLine = getCentreLine(hole);
       return {
         value: convertValue(value),
-        fallback: convertValue(name === 'length' ? centreLine && calculateLineLengthMeters(centreLine) : hole[name]),
+        fallback: convertValue(
+          name === 'length' ? centreLine && calculateLineLengthMeters(centreLine) : hole[name],
+        ),
         errorMessage: ROW_FIELDS[name].nullable().safeParse(value).error?.issues[0]?.message,
       };
     });
@@ -58,8 +69,14 @@ export interface CellEdit {
   values: (number | null)[];
 }
 
-export function applyCellEdit(course: CourseDraft, key: CardKey, { rowName, holeIndex, values }: CellEdit, unit: DistanceUnit): CourseDraft {
-  const holeValues = values.length > 1 ? removeTotals(values.filter(isNotNil).filter(Number.isFinite)) : values;
+export function applyCellEdit(
+  course: CourseDraft,
+  key: CardKey,
+  { rowName, holeIndex, values }: CellEdit,
+  unit: DistanceUnit,
+): CourseDraft {
+  const holeValues =
+    values.length > 1 ? removeTotals(values.filter(isNotNil).filter(Number.isFinite)) : values;
   const storedValues = holeValues.map((value) =>
     rowName === 'length' && value !== null ? round(value * METERS_PER_UNIT[unit], 1) : value,
   );
