@@ -3,6 +3,9 @@ import { useEffect, useState } from 'react';
 
 import { getServerTime } from '@/stores/clockStore';
 
+/** For event handlers, which need the time of the event. */
+export { getServerTime };
+
 /** The time on the server's clock. The component renders again every `intervalMs`. */
 export function useNow(intervalMs: number): Timestamp {
   const [now, setNow] = useState(getServerTime);

@@ -2,7 +2,7 @@ import type * as Api from '@/api/generated';
 
 import { createHandler } from '../createHandler';
 import { defineRecords } from '../records';
-import { flightRecords } from './flights';
+import { changeMockPlan, flightRecords, undoMockCommand } from './flights';
 
 export const correctionRecords = defineRecords<{ undoneCommandIds: string[] }>(() => ({
   undoneCommandIds: [],
@@ -20,13 +20,13 @@ export const flightCorrectionHandlers = [
     '/flights/{flightId}/commands/{commandId}',
     ({ path }) => {
       correctionRecords.undoneCommandIds.push(path.commandId);
-      return updateMockFlight({ lastCommand: null });
+      return undoMockCommand(path.commandId);
     },
   ),
   createHandler<Api.ChangeFlightPlanData, Api.ChangeFlightPlanResponse>(
     'patch',
     '/flights/{flightId}/plan',
-    ({ body }) => updateMockFlight({ plan: { ...flightRecords.flight.plan, ...body } }),
+    ({ body }) => changeMockPlan(body),
   ),
   createHandler<Api.RemoveFlightData, Api.RemoveFlightResponse>(
     'put',

@@ -1,4 +1,4 @@
-import { applyFlightInputs, createFlightProgress, type FlightInput } from '@fairpace/domain';
+import { calculateFlightProgress, createFlightProgress, type FlightInput } from '@fairpace/domain';
 import { isEqual } from 'es-toolkit';
 
 import type * as Api from '@/api/generated';
@@ -91,23 +91,57 @@ export const flightRecords = defineRecords<FlightRecords>(() => ({
   flightsAhead: [],
 }));
 
-/** Advances the stored flight with the domain's reducer. */
-export function applyMockInputs(inputs: FlightInput[]): Api.Flight {
+/** A command has the id that its request gave it. */
+type StoredInput = FlightInput & { id?: string };
+
+const inputRecords = defineRecords<{ inputs: StoredInput[] }>(() => ({ inputs: [] }));
+
+function findLastCommand(): Api.Flight['lastCommand'] {
+  const command = inputRecords.inputs.findLast(({ id }) => id !== undefined);
+  if (!command?.id) return null;
+  const holeNumber = command.type === 'set_hole' ? command.holeNumber : null;
+  // Only the command route stores an id.
+  const type = command.type as Api.UndoableCommand['type'];
+  return { id: command.id, type, at: command.at, holeNumber, authorRole: 'player' };
+}
+
+/** As on the server, the progress is a function of the stored inputs. */
+function recalculateFlight(isAppended: boolean): Api.Flight {
   const { flight } = flightRecords;
   const course = findRecord(courseRecords.courses, flight.courseId);
-  const progress = applyFlightInputs(
-    flight.progress,
-    inputs,
+  const progress = calculateFlightProgress(
+    inputRecords.inputs,
     createFlightContext({ flight, course }),
   );
-  if (isEqual(progress, flight.progress)) return flight;
+  if (isAppended && isEqual(progress, flight.progress)) return flight;
+
   const version = flight.version + 1;
   const isPositionOnly =
+    isAppended &&
     progress.status === flight.progress.status &&
     isEqual(progress.holeLogs, flight.progress.holeLogs);
   if (!isPositionOnly) flightRecords.changeVersion = version;
-  flightRecords.flight = { ...flight, progress, version };
+  flightRecords.flight = { ...flight, progress, lastCommand: findLastCommand(), version };
   return flightRecords.flight;
+}
+
+export function applyMockInputs(inputs: StoredInput[]): Api.Flight {
+  const stored = inputRecords.inputs;
+  const isAppended = inputs.every((input) => stored.every(({ at }) => at <= input.at));
+  const newInputs = inputs.filter((input) => !stored.some((other) => isEqual(other, input)));
+  inputRecords.inputs = [...stored, ...newInputs];
+  return recalculateFlight(isAppended);
+}
+
+export function undoMockCommand(commandId: string): Api.Flight {
+  inputRecords.inputs = inputRecords.inputs.filter(({ id }) => id !== commandId);
+  return recalculateFlight(false);
+}
+
+export function changeMockPlan(changes: Api.PlanChangeRequest): Api.Flight {
+  const { flight } = flightRecords;
+  flightRecords.flight = { ...flight, plan: { ...flight.plan, ...changes } };
+  return recalculateFlight(false);
 }
 
 export const flightHandlers = [

@@ -66,8 +66,11 @@ export const scoreHandlers = [
     'put',
     '/rounds/{roundId}/scores/{holeNumber}',
     ({ path, body }) => {
-      const entry = addMockScore(path.roundId, Number(path.holeNumber), body);
-      applyMockInputs([{ type: 'score', at: body.editedAt ?? Date.now() }]);
+      const holeNumber = Number(path.holeNumber);
+      const entry = addMockScore(path.roundId, holeNumber, body);
+      applyMockInputs([
+        { type: 'score', at: body.editedAt ?? Date.now(), ...(body.strokes && { holeNumber }) },
+      ]);
       return { entry, isLate: false };
     },
   ),

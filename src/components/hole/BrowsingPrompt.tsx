@@ -1,31 +1,33 @@
+import type { Hole } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
 import { useActiveRound } from '@/hooks/useActiveRound';
+import { formatHoleName } from '@/utils/holeName';
 
 import PromptCard from './PromptCard';
 import { useFlightCommands } from './useFlightCommands';
 
 interface BrowsingPromptProps {
-  viewedHoleNumber: number;
+  viewedHole: Hole;
   onViewHole: (holeNumber: number) => void;
 }
 
 /** Returns to the flight's hole, or moves the flight to the hole on the screen. */
 export default function BrowsingPrompt({
-  viewedHoleNumber,
+  viewedHole,
   onViewHole,
 }: BrowsingPromptProps): ReactElement {
   const { currentHole, progress } = useActiveRound();
   const { moveFlight } = useFlightCommands();
   const moveAction = {
-    label: `Play hole ${viewedHoleNumber}`,
-    onPress: () => moveFlight(viewedHoleNumber),
+    label: `Play ${formatHoleName(viewedHole.label)}`,
+    onPress: () => moveFlight(viewedHole),
   };
 
   return (
     <PromptCard
       primaryAction={{
-        label: `Back to hole ${currentHole.number}`,
+        label: `Back to ${formatHoleName(currentHole.label)}`,
         onPress: () => onViewHole(currentHole.number),
       }}
       secondaryAction={progress.status === 'finished' ? undefined : moveAction}

@@ -48,8 +48,7 @@ export default function HoleView({ onViewHole, ...mapProps }: HoleViewProps): Re
   const bottomInset = prompt.height > 0 ? promptBottom + prompt.height : footerHeight;
 
   function renderPrompt(): ReactElement {
-    if (isBrowsing)
-      return <BrowsingPrompt viewedHoleNumber={hole.number} onViewHole={onViewHole} />;
+    if (isBrowsing) return <BrowsingPrompt viewedHole={hole} onViewHole={onViewHole} />;
     return unreadMessage ? <MessagePrompt message={unreadMessage} /> : <RoundPrompt />;
   }
 

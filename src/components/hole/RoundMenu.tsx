@@ -13,6 +13,8 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { formatCount, joinDetails } from '@/utils';
 
 import HoleGridDialog from './HoleGridDialog';
+import StartDialog from './StartDialog';
+import { useCorrectionMenuItems } from './useCorrectionMenuItems';
 import { useFlightCommands } from './useFlightCommands';
 
 interface RoundMenuProps {
@@ -29,6 +31,8 @@ export default function RoundMenu({ onViewHole }: RoundMenuProps): ReactElement 
   const runAction = useActionRunner();
   const [isGridOpen, setIsGridOpen] = useState(false);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const [isStartOpen, setIsStartOpen] = useState(false);
+  const correctionItems = useCorrectionMenuItems(() => setIsStartOpen(true));
 
   const isFinished = progress.status === 'finished';
   const canTrack = flight.deviceRole !== 'primary' && access === 'granted' && !isFinished;
@@ -56,6 +60,7 @@ export default function RoundMenu({ onViewHole }: RoundMenuProps): ReactElement 
       icon: 'lifebuoy',
       onPress: () => setIsHelpOpen(true),
     },
+    ...correctionItems,
     canTrack && {
       label: 'Track with this phone',
       description: 'Send your flight’s position from this phone',
@@ -97,6 +102,7 @@ export default function RoundMenu({ onViewHole }: RoundMenuProps): ReactElement 
         )}
       />
       {isHelpOpen && <HelpDialog onDismiss={() => setIsHelpOpen(false)} />}
+      {isStartOpen && <StartDialog onDismiss={() => setIsStartOpen(false)} />}
       {isGridOpen && (
         <HoleGridDialog
           holes={holes}

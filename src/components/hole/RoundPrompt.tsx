@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, useActionRunner } from '@/components/common';
 import { useActiveRound, useRoundActions, useTrackingStatus } from '@/hooks/useActiveRound';
 import { useLocationAccess } from '@/hooks/useLocation';
+import { useRoundState } from '@/hooks/useRoundClient';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { TrackingStatus } from '@/services/round/types';
 
@@ -10,6 +11,7 @@ import AlertsOffPrompt from './AlertsOffPrompt';
 import { findRelativeHole } from './holeSequence';
 import LocationPrompt from './LocationPrompt';
 import PromptCard, { type PromptContent } from './PromptCard';
+import StartHolePrompt from './StartHolePrompt';
 import TeeOffCard from './TeeOffCard';
 import { useFlightCommands } from './useFlightCommands';
 
@@ -38,6 +40,7 @@ export default function RoundPrompt(): ReactElement | null {
   const { advanceAction, exitAction, finishAction, resumeAction } = useFlightCommands();
   const { access } = useLocationAccess();
   const trackingStopMessage = TRACKING_STOP_MESSAGES[useTrackingStatus()];
+  const startHoleOffer = useRoundState((state) => state.startHoleOffer);
   const runAction = useActionRunner();
 
   if (progress.status === 'finished') {
@@ -61,6 +64,7 @@ export default function RoundPrompt(): ReactElement | null {
       />
     );
   }
+  if (startHoleOffer) return <StartHolePrompt offer={startHoleOffer} />;
   if (trackingStopMessage) {
     return (
       <PromptCard
@@ -89,6 +93,15 @@ export default function RoundPrompt(): ReactElement | null {
     );
   }
   if (access !== 'granted') return <LocationPrompt advanceAction={advanceAction} />;
+  if (progress.holeLogs.at(-1)?.isAtTurn)
+    return (
+      <Button
+        {...finishAction}
+        label="Finish after nine"
+        variant="floating"
+        icon="flag-checkered"
+      />
+    );
   if (findRelativeHole(holes, currentHole, 1)) return <AlertsOffPrompt />;
   return <Button {...finishAction} variant="floating" icon="flag-checkered" />;
 }

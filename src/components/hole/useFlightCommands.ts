@@ -1,14 +1,19 @@
+import type { Hole } from '@fairpace/domain';
+
 import { type ButtonProps, useActionRunner } from '@/components/common';
 import type { ConfirmOptions } from '@/components/common/overlays/feedbackContext';
 import { hasFlightStarted } from '@/components/round/hasFlightStarted';
 import { useLeaveAction } from '@/components/round/useLeaveAction';
 import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
 import { useServices } from '@/hooks/useServices';
+import { formatHoleName } from '@/utils/holeName';
 
 import { findRelativeHole } from './holeSequence';
+import { useEarlyStartCheck } from './useEarlyStartCheck';
+import { useUndoToast } from './useUndoToast';
 
 interface FlightCommands {
-  moveFlight: (holeNumber: number) => void;
+  moveFlight: (hole: Hole) => void;
   finishAction: ButtonProps;
   /** Finish the round, or leave a flight that has not started. */
   exitAction: ButtonProps;
@@ -24,26 +29,42 @@ export function useFlightCommands(): FlightCommands {
   const { feedback } = useServices();
   const runAction = useActionRunner();
   const leaveAction = useLeaveAction();
+  const confirmEarlyStart = useEarlyStartCheck();
+  const showUndoToast = useUndoToast();
   const hasStarted = hasFlightStarted(progress);
   const nextHole = findRelativeHole(holes, currentHole, 1);
+  const currentName = formatHoleName(currentHole.label);
 
   function runCommand(command: () => Promise<void>, confirmation?: ConfirmOptions): void {
     runAction({ confirmation, sendRequest: () => command().then(feedback.confirmSelection) });
   }
 
-  function moveFlight(holeNumber: number): void {
-    const isNextHole = hasStarted && holeNumber === nextHole?.number;
+  async function teeOff(): Promise<void> {
+    if (await confirmEarlyStart()) await actions.teeOff();
+  }
+
+  function moveFlight({ number, label }: Hole): void {
+    const name = formatHoleName(label);
     const confirmation = {
-      title: `Move your flight to hole ${holeNumber}?`,
-      message: `Everyone in your flight moves from hole ${currentHole.number}, and your pace is worked out again. Your scores stay.`,
+      title: `Move your flight to ${name}?`,
+      message: `Everyone in your flight moves from ${currentName}, and your pace is worked out again. Your scores stay.`,
       confirmLabel: 'Move flight',
     };
-    runCommand(() => actions.setHole(holeNumber), isNextHole ? undefined : confirmation);
+    const setHole = async (): Promise<void> => {
+      if (hasStarted || (await confirmEarlyStart()))
+        showUndoToast(`Your flight is on ${name}`, await actions.setHole(number));
+    };
+    runCommand(setHole, hasStarted && number === nextHole?.number ? undefined : confirmation);
+  }
+
+  function getFinishTitle(): string {
+    if (progress.holeLogs.at(-1)?.isAtTurn) return 'Finish after nine holes?';
+    return nextHole ? `Finish on ${currentName}?` : 'Finish the round?';
   }
 
   function finishRound(): void {
     runCommand(actions.finishRound, {
-      title: nextHole ? `Finish on hole ${currentHole.number}?` : 'Finish the round?',
+      title: getFinishTitle(),
       message: 'This ends the round for your whole flight. You can still resume it today.',
       confirmLabel: 'Finish',
       cancelLabel: 'Keep playing',
@@ -53,9 +74,12 @@ export function useFlightCommands(): FlightCommands {
   const finishAction = { label: 'Finish round', onPress: finishRound };
 
   function getAdvanceAction(): ButtonProps {
-    if (!hasStarted) return { label: 'Tee off', onPress: () => runCommand(actions.teeOff) };
+    if (!hasStarted) return { label: 'Tee off', onPress: () => runCommand(teeOff) };
     if (!nextHole) return finishAction;
-    return { label: `Start hole ${nextHole.number}`, onPress: () => moveFlight(nextHole.number) };
+    return {
+      label: `Start ${formatHoleName(nextHole.label)}`,
+      onPress: () => moveFlight(nextHole),
+    };
   }
 
   return {

@@ -56,6 +56,10 @@ function describeGroup(entry: OutboxEntry, group: OutboxEntry[]): Omit<SyncRow, 
       return { icon: 'flag-checkered', title: 'Finished the round' };
     case 'resume':
       return { icon: 'play', title: 'Resumed the round' };
+    case 'return_to_waiting':
+      return { icon: 'timer-sand', title: 'Went back to waiting' };
+    case 'undo_command':
+      return { icon: 'undo', title: 'Undid a change' };
     case 'leave':
       return { icon: 'exit-run', title: 'Left the flight' };
     case 'reply':

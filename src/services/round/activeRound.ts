@@ -30,6 +30,8 @@ export interface ActiveRound {
   progress: Pick<FlightProgress, 'status' | 'holeLogs' | 'finishedAt'>;
   /** The time at which the pace clock stopped, for a finished or abandoned flight. */
   clockStoppedAt: Timestamp | null;
+  /** The id of a golfer's command that put the flight on its current hole. */
+  undoableMoveId: string | null;
   /** The suspension in force, until the flight has finished. */
   suspension: (Suspension & { isAcknowledged: boolean }) | null;
 }
@@ -78,6 +80,24 @@ function findSuspension(round: CachedRound, operations: Operation[]): ActiveRoun
   return { ...suspension, isAcknowledged };
 }
 
+function findUndoableMoveId(
+  flight: Flight,
+  currentHole: Hole,
+  operations: Operation[],
+): string | null {
+  const unsent = operations
+    .filter((operation) => operation.flightId === flight.id && 'commandId' in operation)
+    .at(-1);
+  if (unsent)
+    return unsent.type === 'set_hole' && unsent.holeNumber === currentHole.number
+      ? unsent.commandId
+      : null;
+  const { lastCommand } = flight;
+  return lastCommand?.authorRole === 'player' && lastCommand.holeNumber === currentHole.number
+    ? lastCommand.id
+    : null;
+}
+
 /** Null when the user does not play in the flight. */
 export function createActiveRound(
   userId: string,
@@ -103,6 +123,8 @@ export function createActiveRound(
     progress: { status, holeLogs, finishedAt },
     clockStoppedAt:
       lastLog && status !== 'playing' ? getFlightClockTime(progress, lastLog.enteredAt) : null,
+    undoableMoveId:
+      status === 'playing' ? findUndoableMoveId(flight, currentHole, operations) : null,
     suspension: status === 'finished' ? null : findSuspension(round, operations),
   };
 }

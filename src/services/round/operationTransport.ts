@@ -46,9 +46,16 @@ export class OperationTransport {
       case 'tee_off':
       case 'finish':
       case 'resume':
-        return this.sendCommand(flightId, { type: operation.type, at });
-      case 'set_hole':
-        return this.sendCommand(flightId, pick(operation, ['type', 'at', 'holeNumber']));
+      case 'return_to_waiting':
+        return this.sendCommand(flightId, { id: operation.commandId, type: operation.type, at });
+      case 'set_hole': {
+        const { commandId: id, type, holeNumber } = operation;
+        return this.sendCommand(flightId, { id, type, at, holeNumber });
+      }
+      case 'undo_command': {
+        const path = { flightId, commandId: operation.commandId };
+        return this.cache.storeFlight((await api.undoFlightCommand({ path })).data);
+      }
       case 'leave':
         await api.leaveFlight({ path: { flightId } });
         return this.cache.closeRound(flightId);

@@ -2,6 +2,10 @@ import type { Fix, FlightInput, LatLng, ScoreChanges, Timestamp } from '@fairpac
 
 import type { ErrorResponse, SkipAnswerRequest } from '@/api/generated';
 
+export type CommandContent =
+  | { type: 'tee_off' | 'finish' | 'resume' | 'return_to_waiting' }
+  | { type: 'set_hole'; holeNumber: number };
+
 export type OperationContent =
   | {
       type: 'score';
@@ -15,8 +19,13 @@ export type OperationContent =
       /** Only reports where a standby device is, so it does not move the phone's own progress. */
       isStandby?: true;
     } & Fix)
-  | { type: 'tee_off' | 'finish' | 'resume' }
-  | { type: 'set_hole'; holeNumber: number }
+  | (CommandContent & { commandId: string })
+  | {
+      type: 'undo_command';
+      commandId: string;
+      /** Shows the effect until the server has recalculated. Null when the phone does not know it. */
+      inverse: CommandContent | null;
+    }
   | { type: 'leave' }
   | { type: 'reply'; messageId: string; body: string; readMessageIds?: string[] }
   | { type: 'acknowledge_message'; messageId: string }
@@ -62,6 +71,16 @@ function toFlightInputs(operation: Operation): FlightInput[] {
     case 'fix':
       return operation.isStandby ? [] : [operation];
     case 'score':
+      return [
+        {
+          type: 'score',
+          at,
+          ...(operation.changes.strokes && { holeNumber: operation.holeNumber }),
+        },
+      ];
+    case 'undo_command':
+      return operation.inverse ? [{ ...operation.inverse, at }] : [];
+    case 'return_to_waiting':
     case 'tee_off':
     case 'finish':
     case 'resume':

@@ -75,6 +75,7 @@ async function runStep(phone, { type, holeNumber, strokes }, expected) {
   switch (type) {
     case 'score':
       expected.strokes[holeNumber] = strokes;
+      expected.inputs.push({ type, at, holeNumber });
       return phone.saveStrokes(holeNumber, strokes);
     case 'fix':
       expected.inputs.push({ type, at, ...tee, accuracyMeters: 5 });

@@ -36,17 +36,17 @@ function listSentBatches() {
   return sendBatch.mock.calls.map(([batch]) => `${batch.length} ${batch[0].type}`);
 }
 
-it('sends scores first, then fixes and commands in recorded order', async () => {
-  await addOperations(['fix', 'score', 'fix', 'set_hole', 'fix', 'score', 'finish']);
+it('sends replies first, then everything else in recorded order', async () => {
+  await addOperations(['fix', 'reply', 'fix', 'set_hole', 'fix', 'score', 'finish']);
 
   await sender.flushOutbox();
 
   expect(listSentBatches()).toEqual([
-    '1 score',
-    '1 score',
+    '1 reply',
     '2 fix',
     '1 set_hole',
     '1 fix',
+    '1 score',
     '1 finish',
   ]);
 });

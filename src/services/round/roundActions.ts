@@ -1,11 +1,30 @@
-import { createScoreEdit, type ScoreChanges, scoreChangesSchema } from '@fairpace/domain';
+import {
+  createScoreEdit,
+  type ScoreChanges,
+  scoreChangesSchema,
+  type Timestamp,
+} from '@fairpace/domain';
+import { randomUUID } from 'expo-crypto';
 
-import { claimPrimaryDevice, type Flight, getFlight, type PlayerCard } from '@/api/generated';
+import {
+  changeFlightPlan,
+  claimPrimaryDevice,
+  type Flight,
+  getFlight,
+  type PlanChangeRequest,
+  type PlayerCard,
+} from '@/api/generated';
 import { getServerTime } from '@/stores/clockStore';
 
-import type { OperationContent } from './operations';
+import type { CommandContent, OperationContent } from './operations';
 import type { RoundClient } from './roundClient';
 import { getScoreEntry } from './scores';
+
+/** What undoes a command. */
+export type CommandUndo = Pick<
+  OperationContent & { type: 'undo_command' },
+  'commandId' | 'inverse'
+>;
 
 /** Each action resolves once it is on disk, and needs no connection unless it says so. */
 export interface RoundActions {
@@ -16,7 +35,14 @@ export interface RoundActions {
   /** Stores the flight that a request returned, such as after adding a guest. */
   updateFlight: (flight: Flight) => Promise<void>;
   teeOff: () => Promise<void>;
-  setHole: (holeNumber: number) => Promise<void>;
+  setHole: (holeNumber: number) => Promise<CommandUndo>;
+  returnToWaiting: () => Promise<CommandUndo>;
+  undoCommand: (undo: CommandUndo) => Promise<void>;
+  /** Changes the tee time or the starting hole. It needs a connection. */
+  changePlan: (changes: PlanChangeRequest) => Promise<void>;
+  /** Makes the offered hole the first one, and starts the clock. It needs a connection. */
+  acceptStartHole: (offer: { holeNumber: number; startedAt: Timestamp }) => Promise<void>;
+  declineStartHole: () => void;
   /** The round stays open, so that it can resume, until it is closed or its day ends. */
   finishRound: () => Promise<void>;
   resumeRound: () => Promise<void>;
@@ -37,17 +63,18 @@ export interface RoundActions {
   ) => Promise<void>;
 }
 
-/** Queues an operation of the open flight, timed now. */
+/** Queues an operation of the open flight. */
 export async function addRoundOperation(
   { store, outbox }: RoundClient,
   content: OperationContent,
+  at: Timestamp = getServerTime(),
 ): Promise<void> {
   const flightId = store.getState().round?.flight.id;
-  if (flightId) await outbox.addOperation({ ...content, flightId, at: getServerTime() });
+  if (flightId) await outbox.addOperation({ ...content, flightId, at });
 }
 
 export function createRoundActions(client: RoundClient): RoundActions {
-  const { store, cache, fetcher, outbox, tracker, handleError } = client;
+  const { store, cache, fetcher, outbox, sender, tracker, handleError } = client;
 
   async function startTracking(): Promise<void> {
     await tracker.startTracking();
@@ -71,16 +98,53 @@ export function createRoundActions(client: RoundClient): RoundActions {
     if (round) await cache.closeRound(round.flight.id);
   }
 
+  async function addCommand(command: CommandContent, at?: Timestamp): Promise<string> {
+    const commandId = randomUUID();
+    await addRoundOperation(client, { ...command, commandId }, at);
+    return commandId;
+  }
+
+  async function setHole(holeNumber: number): Promise<CommandUndo> {
+    const currentLog = store.getState().progress.holeLogs.at(-1);
+    return {
+      commandId: await addCommand({ type: 'set_hole', holeNumber }),
+      inverse: currentLog
+        ? { type: 'set_hole', holeNumber: currentLog.holeNumber }
+        : { type: 'return_to_waiting' },
+    };
+  }
+
+  async function changePlan(body: PlanChangeRequest): Promise<void> {
+    const flightId = store.getState().round?.flight.id;
+    if (!flightId) return;
+    // The server accepts a new tee time only after a queued "Back to waiting".
+    await sender.flushOutbox();
+    await fetcher.updateFlight((await changeFlightPlan({ path: { flightId }, body })).data);
+  }
+
   return {
     startRound,
     openRound: async (flightId) => startRound((await getFlight({ path: { flightId } })).data),
     updateFlight: (flight) => fetcher.updateFlight(flight).catch(handleError),
-    teeOff: () => addRoundOperation(client, { type: 'tee_off' }),
-    setHole: (holeNumber) => addRoundOperation(client, { type: 'set_hole', holeNumber }),
-    finishRound: () => addRoundOperation(client, { type: 'finish' }),
+    teeOff: async () => void (await addCommand({ type: 'tee_off' })),
+    setHole,
+    returnToWaiting: async () => ({
+      commandId: await addCommand({ type: 'return_to_waiting' }),
+      inverse: null,
+    }),
+    undoCommand: (undo) => addRoundOperation(client, { type: 'undo_command', ...undo }),
+    changePlan,
+    acceptStartHole: async ({ holeNumber, startedAt }) => {
+      await changePlan({ startHole: holeNumber });
+      tracker.closeStartHoleOffer();
+      if (store.getState().progress.status === 'waiting')
+        await addCommand({ type: 'tee_off' }, startedAt);
+    },
+    declineStartHole: () => tracker.closeStartHoleOffer(),
+    finishRound: async () => void (await addCommand({ type: 'finish' })),
     resumeRound: async () => {
       await tracker.startTracking();
-      await addRoundOperation(client, { type: 'resume' });
+      await addCommand({ type: 'resume' });
     },
     closeRound,
     leaveRound: async () => {

@@ -52,7 +52,10 @@ export class RoundCache {
     if (!previous) return;
     const round = replaceEqualDeep(previous, { ...previous, ...changes });
     if (round === previous) return;
-    reconcileRound(this.store, { round });
+    // The phone's own progress follows the playing order of the previous starting hole.
+    if (round.flight.plan.startHole !== previous.flight.plan.startHole)
+      replayOutbox(this.store, { round });
+    else reconcileRound(this.store, { round });
     await this.storage.writeValues(
       COLLECTION,
       pickBy(round, (value, name) => value !== previous[name]),

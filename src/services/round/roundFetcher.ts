@@ -28,6 +28,10 @@ async function fetchFlags({
   return (await api.getFlags({ path: { courseId }, query })).data.flags;
 }
 
+function listScorecardInputs({ players, event, plan }: api.Flight): unknown[] {
+  return [players, event, plan.startHole, plan.closedHoleNumbers];
+}
+
 /** Reads the open round from the server into the cache. */
 export class RoundFetcher {
   /** A socket event and the user's own request can open the same flight at once. */
@@ -51,7 +55,7 @@ export class RoundFetcher {
     const { round } = this.store.getState();
     if (round?.flight.id !== flight.id) return;
     await this.cache.storeFlight(flight);
-    if (!isEqual([flight.players, flight.event], [round.flight.players, round.flight.event]))
+    if (!isEqual(listScorecardInputs(flight), listScorecardInputs(round.flight)))
       await this.refreshResource('scorecard');
     if (flight.courseRevision > round.course.revision) {
       const { data: course } = await api.getCourse({ path: { courseId: flight.courseId } });

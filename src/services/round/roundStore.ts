@@ -1,4 +1,9 @@
-import { applyFlightInputs, createFlightProgress, type FlightProgress } from '@fairpace/domain';
+import {
+  applyFlightInputs,
+  createFlightProgress,
+  type FlightProgress,
+  type StartHoleState,
+} from '@fairpace/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -24,6 +29,8 @@ export interface RoundState extends StoredState {
   activeRound: ActiveRound | null;
   /** The entries of recent score edits. A card that was fetched before them lacks their edits. */
   savedEntries: SavedEntry[];
+  /** Set while the phone sees the flight start on another hole than the planned one. */
+  startHoleOffer: StartHoleState['offer'];
   /** The response to the latest flag that the outbox delivered. */
   savedFlags: (DailyFlags & { courseId: string }) | null;
   /** The latest dead letter since the process started. */
@@ -88,6 +95,7 @@ export function createRoundStore(userId: string, storedState: StoredState): Roun
     progress: createFlightProgress(),
     activeRound: null,
     savedEntries: [],
+    startHoleOffer: null,
     savedFlags: null,
     lastRejection: null,
     isRetrying: false,

@@ -8,8 +8,8 @@ import { takeWhile } from 'es-toolkit';
 
 import type { Batch, Operation, OutboxEntry } from './operations';
 
-const ORDER_INDEPENDENT_TYPES: Operation['type'][] = [
-  'score',
+/** Staff wait for these, so they go first. */
+const MESSAGE_TYPES: Operation['type'][] = [
   'reply',
   'acknowledge_message',
   'acknowledge_suspension',
@@ -18,9 +18,9 @@ const ORDER_INDEPENDENT_TYPES: Operation['type'][] = [
 /** Allows for a fix that expires on its way to the server. */
 const EXPIRY_MARGIN_MS = MS_PER_MINUTE;
 
-/** True when the operation has the same effect before or after any other one. */
+/** True when the server reaches the same result whenever the operation arrives. */
 export function isOrderIndependent({ type }: Operation): boolean {
-  return ORDER_INDEPENDENT_TYPES.includes(type);
+  return type === 'score' || MESSAGE_TYPES.includes(type);
 }
 
 /** Entries with the same key must reach the server in their recorded order. */
@@ -30,7 +30,7 @@ export function getOrderingKey(entry: OutboxEntry): string {
 
 /** The entries of the next request, or null when `entries` is empty. */
 export function selectBatch(entries: OutboxEntry[], now: Timestamp): Batch | null {
-  const first = entries.find(isOrderIndependent) ?? entries[0];
+  const first = entries.find(({ type }) => MESSAGE_TYPES.includes(type)) ?? entries[0];
   if (!first) return null;
   if (first.type !== 'fix') return [first];
 

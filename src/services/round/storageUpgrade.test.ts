@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE } from '@fairpace/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { omit } from 'es-toolkit';
 
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
@@ -48,7 +49,8 @@ it('has every field of a current response', () => {
   const { course, flight, messages, scorecard } = phone.getState().round;
   const currentFlight = createMockFlight();
   const pairs = [
-    [course, courseRecords.courses[0]],
+    // The mock's record also has the fields of a course summary.
+    [course, omit(courseRecords.courses[0], ['isInUse', 'holeIds'])],
     [course.holes[0], HOLES[0]],
     [flight, currentFlight],
     [flight.plan, currentFlight.plan],

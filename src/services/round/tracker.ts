@@ -1,19 +1,23 @@
 import {
   BACKGROUND_FIX_INTERVAL_MS,
   detectMissedStart,
+  detectStartHole,
   type Fix,
   FIX_INTERVAL_MS,
   getTrackingStopReason,
   INITIAL_MISSED_START_STATE,
+  INITIAL_START_HOLE_STATE,
   isFixDue,
   isFixReportable,
   MS_PER_MINUTE,
   MS_PER_SECOND,
+  type StartHoleState,
   type Timestamp,
   updateTrackingTimers,
 } from '@fairpace/domain';
 import { focusManager } from '@tanstack/react-query';
 import { isEqual, Mutex, round as roundNumber, sortBy } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
 
 import { getServerTime, toServerTime } from '@/stores/clockStore';
 
@@ -49,6 +53,8 @@ function getFixIntervalMs(isStandby: boolean): number {
 export class Tracker {
   private readonly mutex = new Mutex();
   private missedStart = INITIAL_MISSED_START_STATE;
+  /** Null once the golfer has answered the offer. */
+  private startHole: StartHoleState | null = INITIAL_START_HOLE_STATE;
   private lastFixAt: Timestamp | null = null;
 
   constructor(
@@ -63,8 +69,13 @@ export class Tracker {
 
   startTracking(): Promise<void> {
     this.missedStart = INITIAL_MISSED_START_STATE;
+    this.setStartHole(INITIAL_START_HOLE_STATE);
     const timers = { startedAt: getServerTime(), awaySince: null };
     return this.cache.updateRound({ tracking: { timers, stopReason: null } });
+  }
+
+  closeStartHoleOffer(): void {
+    this.setStartHole(null);
   }
 
   recordPositions(positions: DevicePosition[]): Promise<void> {
@@ -83,6 +94,13 @@ export class Tracker {
     if (stopReason) await this.cache.updateRound({ tracking: { timers, stopReason } });
   }
 
+  private setStartHole(startHole: StartHoleState | null): void {
+    this.startHole = startHole;
+    const startHoleOffer = startHole?.offer ?? null;
+    if (startHoleOffer !== this.store.getState().startHoleOffer)
+      this.store.setState({ startHoleOffer });
+  }
+
   private async recordFix(fix: Fix): Promise<void> {
     const { round, progress } = this.store.getState();
     // The system's first position can be a cached one from before the round.
@@ -93,6 +111,10 @@ export class Tracker {
     if (!isEqual(timers, round.tracking.timers))
       await this.cache.updateRound({ tracking: { timers, stopReason: null } });
 
+    // Only the organiser can change the starting hole of an event's flight.
+    if (this.startHole && !round.flight.event)
+      this.setStartHole(detectStartHole(this.startHole, fix, progress, context));
+
     const isStandby =
       round.flight.deviceRole !== 'primary' &&
       fix.at - round.syncedAt <= STANDBY_OFFLINE_TIMEOUT_MS;
@@ -100,7 +122,12 @@ export class Tracker {
     if (!isFixReportable(progress, fix, context)) {
       this.missedStart = detectMissedStart(this.missedStart, fix, progress, context);
       const { command } = this.missedStart;
-      if (command) await this.outbox.addOperation({ ...command, flightId: round.flight.id });
+      if (command)
+        await this.outbox.addOperation({
+          ...command,
+          commandId: randomUUID(),
+          flightId: round.flight.id,
+        });
       return;
     }
 

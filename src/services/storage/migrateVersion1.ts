@@ -1,4 +1,6 @@
+import { createFlightProgress } from '@fairpace/domain';
 import { omit } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
 
 import type { Course, CourseSetup, Flight, Message } from '@/api/generated';
 
@@ -20,7 +22,14 @@ function migrateFlight(flight: Flight): Flight {
   return {
     ...flight,
     plan: { ...plan, groupSize: players.length, usesCarts: false, closedHoleNumbers: [] },
-    progress: { ...progress, holeLogs },
+    progress: {
+      ...progress,
+      holeLogs,
+      placement: progress.lastFix ? 'gps' : 'none',
+      detector: { ...createFlightProgress().detector, ...progress.detector },
+    },
+    lastCommand: null,
+    removalReason: null,
   };
 }
 
@@ -28,8 +37,10 @@ function migrateMessages(messages: Message[]): Message[] {
   return messages.map((message) => ({ ...message, senderName: null }));
 }
 
-/** Version 1 gave up on a score or a message after three server faults. It is queued again. */
 function migrateOutboxEntry(entry: { type: string; rejection?: { code?: string } }): object {
+  if (/^(tee_off|set_hole|finish|resume)$/.test(entry.type))
+    return { ...entry, commandId: randomUUID() };
+  // Version 1 gave up on a score or a message after three server faults.
   const isRequeued =
     entry.rejection?.code === 'internal_error' && /^(score|reply|acknowledge)/.test(entry.type);
   return isRequeued ? omit(entry, ['rejection']) : entry;

@@ -1,0 +1,23 @@
+import { useActionRunner, useToast } from '@/components/common';
+import { useRoundActions } from '@/hooks/useActiveRound';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { CommandUndo } from '@/services/round/roundActions';
+
+export function useUndoCommand(): (undo: CommandUndo) => void {
+  const { undoCommand } = useRoundActions();
+  const runAction = useActionRunner();
+  const isOnline = useIsOnline();
+  return (undo) =>
+    runAction({
+      sendRequest: () => undoCommand(undo),
+      successMessage: isOnline || undo.inverse ? 'Undone' : 'This is undone once you have a signal',
+    });
+}
+
+/** Returns a function that reports a command in a toast with Undo. */
+export function useUndoToast(): (message: string, undo: CommandUndo) => void {
+  const showToast = useToast();
+  const undoCommand = useUndoCommand();
+  return (message, undo) =>
+    showToast(message, { action: { label: 'Undo', onPress: () => undoCommand(undo) } });
+}
