@@ -19,15 +19,20 @@ export type FlightSource = FlightScope | { flightId: string };
 type VersionedPosition = Pick<FlightUpdate, 'flightId' | 'version' | 'lastFix'>;
 
 function toLiveFlight({ plan, players, progress, ...flight }: Flight): LiveFlight {
+  const currentHole = progress.holeLogs.at(-1)?.holeNumber ?? plan.startHole;
   return {
     id: flight.id,
+    courseId: flight.courseId,
     eventId: flight.event?.id ?? null,
     status: progress.status,
     teeTime: plan.teeTime,
     startHole: plan.startHole,
     holeCount: plan.holeCount,
     shotgunLabel: flight.shotgunLabel,
-    currentHole: progress.holeLogs.at(-1)?.holeNumber ?? plan.startHole,
+    currentHole,
+    currentHoleLabel: String(currentHole),
+    isTracked: progress.placement === 'gps',
+    estimate: null,
     playerNames: players.map(({ name }) => name),
     holeLogs: progress.holeLogs,
     lastFix: progress.lastFix,
@@ -36,6 +41,7 @@ function toLiveFlight({ plan, players, progress, ...flight }: Flight): LiveFligh
     pace: flight.pace,
     hasPhone: players.some(({ userId }) => userId !== null),
     blockingFlightId: null,
+    blockingSectionId: null,
     unreadReplyCount: 0,
     dispatchedAt: null,
   };
@@ -51,7 +57,16 @@ export async function fetchLiveFlights(
   const { data: flight } = await getFlight({ path: source, signal });
   const { serverTime, utcOffsetMinutes, suspensions } = flight;
   const date = toLocalDate(flight.plan.teeTime, utcOffsetMinutes);
-  return { serverTime, date, utcOffsetMinutes, suspensions, flights: [toLiveFlight(flight)] };
+  return {
+    serverTime,
+    date,
+    utcOffsetMinutes,
+    courseIds: [flight.courseId],
+    suspensions,
+    flights: [toLiveFlight(flight)],
+    inferredGroups: [],
+    delaySections: [],
+  };
 }
 
 /** Each flight keeps the position with the highest version, whatever the order of arrival. */

@@ -54,9 +54,11 @@ export function useLiveFlights(
     void refetchAfterChange(client, queryKey);
   }
 
-  // Pace depends on every flight of a course, also on those that `source` does not list.
+  // Pace depends on every flight of the courses that share holes, also on those that `source` does not list.
   function isInScope({ courseId }: { courseId: string }): boolean {
-    return !('courseId' in source) || source.courseId === courseId;
+    if (!('courseId' in source)) return true;
+    const courseIds = client.getQueryData<LiveFlights>(queryKey)?.courseIds ?? [source.courseId];
+    return courseIds.includes(courseId);
   }
 
   function handleMessage({ message }: SocketEvents['message:new']): void {

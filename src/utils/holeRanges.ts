@@ -21,3 +21,10 @@ export function formatHoleRanges(
   );
   return `${prefix} ${ranges.join(', ')}`;
 }
+
+/** "hole 8", "holes Red 8 to White 1". `holeLabels` must be consecutive holes in playing order. */
+export function formatHoleSpan(holeLabels: readonly string[]): string {
+  return holeLabels.length > 1
+    ? `holes ${holeLabels[0]} to ${holeLabels.at(-1)}`
+    : `hole ${holeLabels[0]}`;
+}

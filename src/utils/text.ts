@@ -30,3 +30,8 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 export function getFirstName(name: string): string {
   return name.trim().replace(/\s.*/, '');
 }
+
+/** "A, B and C". */
+export function formatList(items: readonly string[], conjunction: 'and' | 'or' = 'and'): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(` ${conjunction} `);
+}

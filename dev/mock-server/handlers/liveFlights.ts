@@ -11,6 +11,9 @@ import { applyMockInputs, createMockFlight } from './flights';
 interface LiveFlightRecords {
   flights: Api.LiveFlight[];
   suspensions: Api.Suspension[];
+  inferredGroups: Api.InferredGroup[];
+  delaySections: Api.DelaySection[];
+  sightings: Map<string, Api.SightingRequest>;
   untrackedFlightRequests: Api.UntrackedFlightRequest[];
 }
 
@@ -23,6 +26,9 @@ interface LiveFlightOverrides extends Partial<Omit<Api.LiveFlight, 'pace'>> {
 export const liveFlightRecords = defineRecords<LiveFlightRecords>(() => ({
   flights: [],
   suspensions: [],
+  inferredGroups: [],
+  delaySections: [],
+  sightings: new Map(),
   untrackedFlightRequests: [],
 }));
 
@@ -54,6 +60,7 @@ export function addMockLiveFlight({
   const tee = MOCK_COURSE.holes[holeLogs.length - 1]?.tee;
   const flight: Api.LiveFlight = {
     id: `flight-${liveFlightRecords.flights.length + 1}`,
+    courseId: MOCK_COURSE.id,
     eventId: null,
     status: holeLogs.length > 0 ? 'playing' : 'waiting',
     teeTime: holeLogs[0]?.enteredAt ?? Date.now(),
@@ -61,6 +68,9 @@ export function addMockLiveFlight({
     holeCount: 18,
     shotgunLabel: null,
     currentHole: holeLogs.at(-1)?.holeNumber ?? 1,
+    currentHoleLabel: String(holeLogs.at(-1)?.holeNumber ?? 1),
+    isTracked: holeLogs.length > 0,
+    estimate: null,
     playerNames: ['Jordan Vale', 'Pat Reyes'],
     holeLogs,
     lastFix: tee ? { ...tee, at: Date.now() } : null,
@@ -68,6 +78,7 @@ export function addMockLiveFlight({
     version: 1,
     pace: { ...createMockFlight().pace, ...pace },
     blockingFlightId: null,
+    blockingSectionId: null,
     unreadReplyCount: 0,
     hasPhone: true,
     dispatchedAt: null,
@@ -78,12 +89,31 @@ export function addMockLiveFlight({
 }
 
 export function getMockLiveFlights(): Api.LiveFlights {
-  const { flights, suspensions } = liveFlightRecords;
+  const { flights, suspensions, inferredGroups, delaySections } = liveFlightRecords;
   const { today: date, utcOffsetMinutes } = MOCK_COURSE;
-  return { serverTime: Date.now(), date, utcOffsetMinutes, suspensions, flights };
+  return {
+    serverTime: Date.now(),
+    date,
+    utcOffsetMinutes,
+    courseIds: [MOCK_COURSE.id],
+    suspensions,
+    flights,
+    inferredGroups,
+    delaySections,
+  };
 }
 
 export const liveFlightHandlers = [
+  createHandler<Api.SaveSightingData, Api.SaveSightingResponse>(
+    'put',
+    '/courses/{courseId}/sightings/{sightingId}',
+    ({ path, body }) => void liveFlightRecords.sightings.set(path.sightingId, body),
+  ),
+  createHandler<Api.DeleteSightingData, Api.DeleteSightingResponse>(
+    'delete',
+    '/courses/{courseId}/sightings/{sightingId}',
+    ({ path }) => void liveFlightRecords.sightings.delete(path.sightingId),
+  ),
   createHandler<Api.GetCourseLiveFlightsData, Api.GetCourseLiveFlightsResponse>(
     'get',
     '/courses/{courseId}/flights',

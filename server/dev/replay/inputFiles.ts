@@ -12,7 +12,7 @@ import { latLngSchema } from '#server/http/schemas';
 const DEFAULT_PAR = 4;
 const DEFAULT_ACCURACY_METERS = 5;
 
-const trackRowSchema = latLngSchema.extend({
+export const trackRowSchema = latLngSchema.extend({
   elapsed_s: z.number().min(0),
   // An empty cell is an unknown accuracy, which the detector rejects.
   accuracy_m: z.number().nullable().default(DEFAULT_ACCURACY_METERS),
@@ -37,7 +37,8 @@ export async function readCsvFile<Row>(
 ): Promise<Row[]> {
   const { data } = Papa.parse((await readInputFile(filePath)).toString(), {
     header: true,
-    dynamicTyping: true,
+    // A flight's name stays text, so that "007" is not 7.
+    dynamicTyping: (column) => column !== 'flight',
     skipEmptyLines: 'greedy',
     transformHeader: (header) => header.trim().toLowerCase(),
   });
@@ -53,7 +54,10 @@ export async function readCsvFile<Row>(
 }
 
 export async function readTrackFile(filePath: string): Promise<TrackPoint[]> {
-  const rows = await readCsvFile(filePath, trackRowSchema);
+  return toTrackPoints(await readCsvFile(filePath, trackRowSchema));
+}
+
+export function toTrackPoints(rows: z.infer<typeof trackRowSchema>[]): TrackPoint[] {
   return sortBy(rows, ['elapsed_s']).map((row) => ({
     elapsedSeconds: row.elapsed_s,
     lat: row.lat,

@@ -6,6 +6,13 @@ export const COURSE_ACTION_STEPS = [
   createStep('createUntrackedFlight', 'marshal', () => ({
     body: { id: randomUUID(), playerNames: ['Mika Laine'], currentHole: 4 },
   })),
+  createStep('saveSighting', 'marshal', ({ values }) => ({
+    path: { sightingId: values.flightId },
+    body: { groupId: values.flightId, holeNumber: 1 },
+  })),
+  createStep('deleteSighting', 'marshal', ({ values }) => ({
+    path: { sightingId: values.flightId },
+  })),
   createStep('sendCourseBroadcast', 'marshal', () => ({
     body: { id: randomUUID(), body: 'Buggies on paths only' },
   })),

@@ -10,7 +10,6 @@ import { meanBy } from 'es-toolkit';
 
 import type { SimulatedFlight, SimulationHole } from './types.ts';
 
-/** Only the gap depends on it, and no caller reads the gap. */
 const TEE_INTERVAL_MINUTES = 10;
 
 /** The pace rules only compare the dates of flights, so every simulated day can use the same. */
@@ -22,22 +21,37 @@ export interface ObservedFlight extends PaceFlight {
 }
 
 export interface RecordedFlight {
+  id: string;
   teeTime: Timestamp;
   startHole: number;
+  /** Empty for a group without a phone. */
   holeLogs: TimedHoleLog[];
 }
 
-function observeFlight(flight: SimulatedFlight, id: string, now: Timestamp): ObservedFlight {
-  const enteredHoles = flight.playedHoles.filter(({ enteredAt }) => enteredAt <= now);
-  const isFinished = flight.playedHoles.every(({ leftAt }) => leftAt <= now);
+function observeFlight(
+  flight: SimulatedFlight,
+  id: string,
+  course: PaceCourse,
+  now: Timestamp,
+): ObservedFlight {
+  const { playedHoles, isUntracked } = flight;
+  const enteredHoles = isUntracked ? [] : playedHoles.filter(({ enteredAt }) => enteredAt <= now);
+  const playingStatus = playedHoles.every(({ leftAt }) => leftAt <= now) ? 'finished' : 'playing';
+  const untrackedPlacement = flight.isBooked ? 'staff' : 'none';
   return {
     id,
     simulatedFlight: flight,
-    status: isFinished ? 'finished' : 'playing',
+    status: isUntracked ? 'waiting' : playingStatus,
+    placement: isUntracked ? untrackedPlacement : 'gps',
+    isRemoved: false,
+    booking: flight.isBooked ? 'tee_sheet' : null,
+    course,
     playDate: PLAY_DATE,
+    teeTime: flight.teeTime,
     startHole: flight.startHole,
-    holeCount: flight.playedHoles.length,
-    lastFix: { at: now },
+    holeCount: playedHoles.length,
+    closedHoleNumbers: [],
+    lastFix: isUntracked ? null : { at: now },
     holeLogs: enteredHoles.map(({ hole, enteredAt, leftAt }) => ({
       holeId: String(hole.number),
       holeNumber: hole.number,
@@ -51,15 +65,16 @@ function observeFlight(flight: SimulatedFlight, id: string, now: Timestamp): Obs
   };
 }
 
-/** A course without history, whose hole times are its par times. */
+/** A course without history. */
 export function createPaceCourse(holes: readonly SimulationHole[]): PaceCourse {
   return {
     holes: holes.map(({ number, par, parTimeMin }) => ({
+      id: String(number),
       number,
       par,
-      playingMinutes: parTimeMin,
+      parTimeMin,
+      history: null,
     })),
-    physicalHoleCount: holes.length,
     teeIntervalMin: TEE_INTERVAL_MINUTES,
     halfwayBreak: null,
   };
@@ -72,9 +87,9 @@ export function observeDay(
   now: Timestamp,
 ): CourseSnapshot<ObservedFlight> {
   const observedFlights = flights
-    .map((flight, index) => observeFlight(flight, String(index), now))
-    .filter(({ holeLogs }) => holeLogs.length > 0);
-  return { course, flights: observedFlights, suspensions: [], now };
+    .map((flight, index) => observeFlight(flight, flight.id ?? String(index), course, now))
+    .filter(({ teeTime }) => teeTime <= now);
+  return { flights: observedFlights, sightings: [], suspensions: [], now };
 }
 
 /** The hole logs that the server would store for the finished day, waiting minutes included. */
@@ -82,10 +97,12 @@ export function recordDay(
   flights: readonly SimulatedFlight[],
   holes: readonly SimulationHole[],
 ): RecordedFlight[] {
-  const snapshot = observeDay(flights, createPaceCourse(holes), Infinity);
-  return calculateHoleTimes(snapshot).map(({ flight, holeLogs }) => ({
-    teeTime: flight.simulatedFlight.teeTime,
-    startHole: flight.startHole,
+  const endOfPlay = Math.max(...flights.map(({ playedHoles }) => playedHoles.at(-1)?.leftAt ?? 0));
+  const snapshot = observeDay(flights, createPaceCourse(holes), endOfPlay);
+  return calculateHoleTimes(snapshot).map(({ flight: { id, teeTime, startHole }, holeLogs }) => ({
+    id,
+    teeTime,
+    startHole,
     holeLogs,
   }));
 }
@@ -97,14 +114,18 @@ export function createCourseWithHistory(
 ): PaceCourse {
   const holeLogs = days
     .flatMap((flights) => recordDay(flights, holes))
-    .flatMap((flight) => flight.holeLogs);
-  const measuredHoles = holes.map(({ number, par }) => ({
-    number,
-    par,
-    playingMinutes: meanBy(
-      holeLogs.filter((holeLog) => holeLog.holeNumber === number),
+    .flatMap((flight) => flight.holeLogs)
+    .filter((holeLog) => holeLog.isWaitMeasured);
+  const course = createPaceCourse(holes);
+  const measuredHoles = course.holes.map((hole) => {
+    const playingMinutes = meanBy(
+      holeLogs.filter((holeLog) => holeLog.holeNumber === hole.number),
       (holeLog) => holeLog.elapsedMinutes - holeLog.waitMinutes,
-    ),
-  }));
-  return { ...createPaceCourse(holes), holes: measuredHoles };
+    );
+    return {
+      ...hole,
+      history: { playingMinutes, greenSeconds: null, walkingSecondsPerMeter: null },
+    };
+  });
+  return { ...course, holes: measuredHoles };
 }

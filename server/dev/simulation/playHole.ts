@@ -3,7 +3,7 @@ import { randomLogNormal } from 'd3-random';
 import { sumBy } from 'es-toolkit';
 
 import type { RandomSource } from './random.ts';
-import type { PlayedHole, PlayedStage, SimulationHole } from './types.ts';
+import type { PlayedHole, PlayedStage, SimulationHole, StageFactors } from './types.ts';
 
 interface StagePlan {
   progress: number;
@@ -39,6 +39,7 @@ interface HoleOptions<CourseHole> {
   hole: CourseHole;
   enteredAt: Timestamp;
   paceFactor: number;
+  stageFactors: StageFactors;
   /** The stages of the flight that teed off on this hole before. */
   stagesAhead: readonly PlayedStage[];
   random: RandomSource;
@@ -54,6 +55,7 @@ export function playHole<CourseHole extends SimulationHole>({
   hole,
   enteredAt,
   paceFactor,
+  stageFactors,
   stagesAhead,
   random,
 }: HoleOptions<CourseHole>): PlayedHole<CourseHole> {
@@ -69,10 +71,11 @@ export function playHole<CourseHole extends SimulationHole>({
   let arrivedAt = enteredAt;
   for (const [index, { progress, shotMinutes, walkMinutes }] of plans.entries()) {
     const startedAt = Math.max(arrivedAt, stagesAhead[index + 1]?.endedAt ?? arrivedAt);
-    const shotMs = drawDurationMs(shotMinutes, SHOT_TIME_LOG_DEVIATION);
+    const shotMs = drawDurationMs(shotMinutes * stageFactors.shots, SHOT_TIME_LOG_DEVIATION);
     const endedAt = startedAt + shotMs + (index === 1 ? searchMs : 0);
     stages.push({ progress, arrivedAt, startedAt, endedAt });
-    arrivedAt = endedAt + drawDurationMs(walkMinutes, WALK_TIME_LOG_DEVIATION);
+    arrivedAt =
+      endedAt + drawDurationMs(walkMinutes * stageFactors.moving, WALK_TIME_LOG_DEVIATION);
   }
 
   const waitMs = sumBy(stages, (stage) => stage.startedAt - stage.arrivedAt);

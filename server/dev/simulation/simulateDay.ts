@@ -4,9 +4,18 @@ import { minBy } from 'es-toolkit';
 
 import { playHole } from './playHole.ts';
 import { createRandomSource, type RandomSource } from './random.ts';
-import type { FlightStart, PlayedStage, SimulatedFlight, SimulationHole } from './types.ts';
+import type {
+  FlightStart,
+  PlayedStage,
+  SimulatedFlight,
+  SimulationHole,
+  StageFactors,
+} from './types.ts';
 
 const PACE_FACTOR_DEVIATION = 0.04;
+const TWO_BALL_SHOT_FACTOR = 0.6;
+/** A cart is fast between shots, but its players walk from it to their balls and back. */
+const CART_FACTORS: StageFactors = { shots: 1.5, moving: 0.45 };
 
 interface DayOptions<CourseHole> {
   seed: number;
@@ -23,6 +32,20 @@ interface FlightState<CourseHole extends SimulationHole> {
   teeArrivalAt: Timestamp;
   /** True until another flight has teed off on `playThroughHoleNumber` in front of this one. */
   isPlayThroughPending: boolean;
+}
+
+function getStageFactors(flight: SimulatedFlight): StageFactors {
+  const { slowness, isTwoBall, usesCart, playedHoles } = flight;
+  const factors = { shots: isTwoBall ? TWO_BALL_SHOT_FACTOR : 1, moving: 1 };
+  if (usesCart) {
+    factors.shots *= CART_FACTORS.shots;
+    factors.moving *= CART_FACTORS.moving;
+  }
+  if (slowness && playedHoles.length >= slowness.fromHoleIndex) {
+    factors.shots *= slowness.shots;
+    factors.moving *= slowness.moving;
+  }
+  return factors;
 }
 
 function isYielding(state: FlightState<SimulationHole>): boolean {
@@ -68,7 +91,13 @@ export function simulateDay<CourseHole extends SimulationHole>({
     if (!state || !hole) return states.map(({ flight }) => flight);
 
     const stagesAhead = lastStagesByHole.get(hole) ?? [];
-    const playedHole = playHole({ ...state, hole, enteredAt: state.teeArrivalAt, stagesAhead });
+    const playedHole = playHole({
+      ...state,
+      hole,
+      enteredAt: state.teeArrivalAt,
+      stageFactors: getStageFactors(state.flight),
+      stagesAhead,
+    });
     lastStagesByHole.set(hole, playedHole.stages);
     state.flight.playedHoles.push(playedHole);
     state.teeArrivalAt = playedHole.leftAt;

@@ -1,9 +1,13 @@
 import { MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import { range } from 'es-toolkit';
 
+import { createRandomSource } from './random.ts';
 import type { FlightStart, SimulationHole } from './types.ts';
 
 const SECOND_TEE_HOLE_NUMBER = 10;
+const EMPTY_TEE_TIME_PROBABILITY = 0.1;
+const CART_PROBABILITY = 0.25;
+const TWO_BALL_PROBABILITY = 0.15;
 
 interface StartOptions {
   firstTeeTime: Timestamp;
@@ -40,4 +44,26 @@ export function createShotgunStarts(
       startHole: number,
     })),
   );
+}
+
+/** Leaves each start tracked with the probability `trackedShare`. */
+export function hideStarts<Start extends FlightStart>(
+  starts: readonly Start[],
+  trackedShare: number,
+  seed: number,
+): Start[] {
+  const random = createRandomSource('tracked', seed);
+  return starts.map((start) => ({ ...start, isUntracked: random() >= trackedShare }));
+}
+
+/** Leaves tee times empty, and mixes carts and two-balls among the walking four-balls. */
+export function varyStarts(starts: readonly FlightStart[], seed: number): FlightStart[] {
+  const random = createRandomSource('variety', seed);
+  return starts
+    .filter(() => random() >= EMPTY_TEE_TIME_PROBABILITY)
+    .map((start) => ({
+      ...start,
+      usesCart: random() < CART_PROBABILITY,
+      isTwoBall: random() < TWO_BALL_PROBABILITY,
+    }));
 }

@@ -5,11 +5,28 @@ export interface SimulationHole extends Pick<Hole, 'number' | 'par' | 'parTimeMi
   extraMinutes?: number;
 }
 
+/** Multiples of a flight's usual times for its shots and for moving between them. */
+export interface StageFactors {
+  shots: number;
+  moving: number;
+}
+
 export interface FlightStart {
+  /** Default: the flight's index. */
+  id?: string;
   teeTime: Timestamp;
   startHole: number;
   /** Playing time as a multiple of an average flight's. Drawn at random when omitted. */
   paceFactor?: number;
+  /** Makes it the slow flight of the day, from the hole with this index in its playing order. */
+  slowness?: StageFactors & { fromHoleIndex: number };
+  /** No phone shows the group. */
+  isUntracked?: boolean;
+  /** The server has it from the tee sheet. */
+  isBooked?: boolean;
+  isTwoBall?: boolean;
+  /** The phone stays in the cart. */
+  usesCart?: boolean;
   /** On this hole's tee, the flight lets the next one play through. */
   playThroughHoleNumber?: number;
 }

@@ -16,6 +16,7 @@ import { createRandomSource } from '../simulation/random.ts';
 import type { SimulatedFlight } from '../simulation/types.ts';
 
 const ACCURACY_METERS = 5;
+const CART_PARKING_METERS = 35;
 
 /** A walk along `line`, between two fractions of its length. */
 interface Walk {
@@ -26,12 +27,26 @@ interface Walk {
   endedAt: Timestamp;
 }
 
+/** Beside the green, on the way to `nextTee`. */
+function findCartParking(hole: Hole, nextTee: LatLng): LatLng {
+  const line = [hole.greenCentre, nextTee];
+  return findPointAlongLine(
+    line,
+    Math.min(CART_PARKING_METERS, calculateLineLengthMeters(line) / 2),
+  );
+}
+
 /** After its last green, a flight walks back to its first tee, where the clubhouse is. */
-function listWalks({ playedHoles }: SimulatedFlight<Hole>, teeSetId: string | null): Walk[] {
+export function listWalks(
+  { playedHoles, usesCart }: SimulatedFlight<Hole>,
+  teeSetId: string | null,
+): Walk[] {
   return playedHoles.flatMap(({ hole, stages, leftAt }, holeIndex) => {
-    const holeLine = [getTeePoint(hole, teeSetId), ...hole.centreLine.slice(1)];
     const nextHole = playedHoles[(holeIndex + 1) % playedHoles.length]?.hole ?? hole;
-    const transferLine = [hole.greenCentre, getTeePoint(nextHole, teeSetId)];
+    const nextTee = getTeePoint(nextHole, teeSetId);
+    const greenStop = usesCart ? findCartParking(hole, nextTee) : hole.greenCentre;
+    const holeLine = [getTeePoint(hole, teeSetId), ...hole.centreLine.slice(1, -1), greenStop];
+    const transferLine = [greenStop, nextTee];
     return stages.map(({ progress, endedAt: startedAt }, stageIndex): Walk => {
       const nextStage = stages[stageIndex + 1];
       if (!nextStage)
@@ -42,8 +57,10 @@ function listWalks({ playedHoles }: SimulatedFlight<Hole>, teeSetId: string | nu
   });
 }
 
-/** Before the walk starts and after it ends, the flight stands at that end of it. */
-function findPosition(walk: Walk, at: Timestamp): LatLng {
+/** Before a walk starts and after the last one ends, the flight stands at that end of it. */
+export function findPosition(walks: readonly Walk[], at: Timestamp): LatLng {
+  const walk = walks.find(({ endedAt }) => endedAt > at) ?? walks.at(-1);
+  if (!walk) throw new RangeError('walks must not be empty');
   const timeFraction = clamp((at - walk.startedAt) / (walk.endedAt - walk.startedAt), 0, 1);
   const progress = walk.fromProgress + timeFraction * (walk.toProgress - walk.fromProgress);
   return findPointAlongLine(walk.line, progress * calculateLineLengthMeters(walk.line));
@@ -57,12 +74,10 @@ export function listFixes(
   to: Timestamp,
 ): Fix[] {
   const walks = listWalks(flight, teeSetId);
-  return range(getFixBucket(from) + 1, getFixBucket(to) + 1).flatMap((bucket) => {
+  return range(getFixBucket(from) + 1, getFixBucket(to) + 1).map((bucket) => {
     const at = bucket * FIX_INTERVAL_MS;
-    const walk = walks.find(({ endedAt }) => endedAt > at) ?? walks.at(-1);
-    if (!walk) return [];
     const random = createRandomSource('fix', flight.teeTime, bucket);
-    const point = movePoint(findPosition(walk, at), random() * ACCURACY_METERS, random() * 360);
+    const point = movePoint(findPosition(walks, at), random() * ACCURACY_METERS, random() * 360);
     return { ...point, at, accuracyMeters: ACCURACY_METERS };
   });
 }

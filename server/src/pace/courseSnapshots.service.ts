@@ -1,33 +1,42 @@
 import {
-  countPhysicalHoles,
   type CourseSnapshot,
+  type Hole,
+  type HoleHistory,
   MS_PER_DAY,
   MS_PER_HOUR,
   type PaceCourse,
+  type PaceHole,
 } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
+import { pick } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 
 import type { PublishedCourse } from '../courses/courses.schemas.ts';
 import { CoursesService } from '../courses/courses.service.ts';
 import { getLocalDate } from '../courses/localTime.ts';
-import {
-  type CourseDay,
-  type CourseFlight,
-  PaceRepository,
-  type TimeRange,
-} from './pace.repository.ts';
+import { HoleHistoryRepository } from './holeHistory.repository.ts';
+import { type FlightRow, PaceRepository, type TimeRange } from './pace.repository.ts';
 import type { CourseSuspension } from './pace.schemas.ts';
-import { PlayingTimesRepository } from './playingTimes.repository.ts';
+import { SightingsRepository } from './sightings.repository.ts';
 
 /** Flights that tee off this close to midnight can share the course with those of the other date. */
 const MAX_ROUND_DURATION_MS = 8 * MS_PER_HOUR;
 const MAX_CACHED_COURSES = 1000;
-const PLAYING_TIMES_TTL_MS = MS_PER_HOUR;
+const HISTORY_TTL_MS = MS_PER_HOUR;
+
+interface LabelledCourse extends PaceCourse {
+  holes: (PaceHole & Pick<Hole, 'label' | 'centreLine'>)[];
+}
+
+export interface CourseFlight extends FlightRow {
+  course: LabelledCourse;
+}
 
 export interface DaySnapshot extends CourseSnapshot<CourseFlight> {
   suspensions: CourseSuspension[];
+  /** The requested course and those that share a nine with it. */
+  courseIds: string[];
   timeZone: string;
   playDate: string;
   today: string;
@@ -45,55 +54,72 @@ function getTeeTimeRange(playDate: string, timeZone: string): TimeRange {
   };
 }
 
+function createPaceCourse(
+  { holes, teeIntervalMin, halfwayBreak }: PublishedCourse,
+  histories: ReadonlyMap<string, HoleHistory>,
+): LabelledCourse {
+  return {
+    holes: holes.map((hole) => ({
+      ...pick(hole, ['id', 'number', 'label', 'par', 'parTimeMin', 'centreLine']),
+      history: histories.get(hole.id) ?? null,
+    })),
+    teeIntervalMin,
+    halfwayBreak,
+  };
+}
+
 @Injectable()
 export class CourseSnapshotsService {
-  private readonly playingMinutesCache = new LRUCache<string, Map<number, number>, CourseDay>({
+  private readonly historyCache = new LRUCache<
+    string,
+    Map<string, HoleHistory>,
+    { courseIds: string[]; playDate: string }
+  >({
     max: MAX_CACHED_COURSES,
-    ttl: PLAYING_TIMES_TTL_MS,
+    ttl: HISTORY_TTL_MS,
     // An entry that is evicted while it loads must still answer the requests that wait for it.
     ignoreFetchAbort: true,
-    fetchMethod: (_courseId, _staleValue, { context }) =>
-      this.playingTimes.getMeanPlayingMinutes(context),
+    fetchMethod: (_key, _staleValue, { context }) =>
+      this.holeHistory.getHoleHistories(context.courseIds, context.playDate),
   });
 
   constructor(
     private readonly repository: PaceRepository,
-    private readonly playingTimes: PlayingTimesRepository,
+    private readonly holeHistory: HoleHistoryRepository,
+    private readonly sightings: SightingsRepository,
     private readonly courses: CoursesService,
   ) {}
 
-  /** The input of the pace rules for one date at a course. The date defaults to today. */
+  /**
+   * The input of the pace rules for one date at a course and those that share a nine with it. The
+   * date defaults to today.
+   */
   async loadSnapshot(courseId: string, date?: string): Promise<DaySnapshot> {
-    const publishedCourse = await this.courses.getPublishedCourse(courseId);
-    const { timeZone } = publishedCourse;
+    const linkedCourses = await this.courses.listLinkedCourses(courseId);
+    const courseIds = linkedCourses.map(({ id }) => id);
+    const timeZone = linkedCourses.find(({ id }) => id === courseId)?.timeZone ?? 'UTC';
     const now = Date.now();
     const today = getLocalDate(now, timeZone);
     const playDate = date ?? today;
     const range = getTeeTimeRange(playDate, timeZone);
 
-    const course = await this.getPaceCourse(publishedCourse, today);
-    const flights = await this.repository.listFlights({ courseId, playDate }, range);
+    const histories = await this.historyCache.forceFetch(courseIds.join(), {
+      context: { courseIds, playDate: today },
+    });
+    const coursesById = new Map(
+      linkedCourses.map((course) => [course.id, createPaceCourse(course, histories)]),
+    );
+    const rows = await this.repository.listFlights(courseIds, playDate, range);
+    const flights = rows.flatMap((row) => {
+      const course = coursesById.get(row.courseId);
+      return course ? { ...row, course } : [];
+    });
+    const sightings = await this.sightings.listSightings(courseIds, range);
     // A flight that an overnight suspension interrupts plays outside `range`.
     const suspensions = await this.repository.listSuspensions(courseId, {
       from: range.from - MS_PER_DAY,
       to: range.to + MS_PER_DAY,
     });
-    return { course, flights, suspensions, now, timeZone, playDate, today };
-  }
-
-  private async getPaceCourse(course: PublishedCourse, today: string): Promise<PaceCourse> {
-    const playingMinutes = await this.playingMinutesCache.forceFetch(course.id, {
-      context: { courseId: course.id, playDate: today },
-    });
-    return {
-      holes: course.holes.map(({ number, par, parTimeMin }) => ({
-        number,
-        par,
-        playingMinutes: playingMinutes.get(number) ?? parTimeMin,
-      })),
-      physicalHoleCount: countPhysicalHoles(course.holes),
-      teeIntervalMin: course.teeIntervalMin,
-      halfwayBreak: course.halfwayBreak,
-    };
+    return { flights, sightings, suspensions, now, courseIds, timeZone, playDate, today };
   }
 }

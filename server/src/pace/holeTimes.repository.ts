@@ -1,11 +1,32 @@
-import type { TimedHoleLog, Timestamp } from '@fairpace/domain';
+import type { HoleTime, TimedHoleLog, Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gte, isNotNull, isNull, not, or, sql } from 'drizzle-orm';
+import { and, type Column, eq, gte, isNotNull, isNull, not, or, type SQL, sql } from 'drizzle-orm';
+import { snakeCase } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
 import { flights, holeLogs } from '../database/schema/index.ts';
 import type { CourseDay } from './pace.repository.ts';
 import { IS_DRAFT_FLIGHT } from './pace.sql.ts';
+
+type StoredTotals = Pick<HoleTime, 'waitMinutes' | 'unattributedMinutes' | 'gapAheadMin'>;
+
+const HOLE_TIME_COLUMNS = {
+  elapsedMinutes: holeLogs.elapsedMinutes,
+  waitMinutes: holeLogs.waitMinutes,
+  unattributedMinutes: holeLogs.unattributedMinutes,
+  isWaitMeasured: holeLogs.isWaitMeasured,
+  untrackedAheadCount: holeLogs.untrackedAheadCount,
+  gapAheadMin: holeLogs.gapAheadMin,
+  isSlow: holeLogs.isSlow,
+  waitCause: holeLogs.waitCause,
+} satisfies Record<keyof HoleTime, Column>;
+
+function listHoleTimeColumns(formatColumn: (name: string, column: Column) => SQL): SQL {
+  const items = Object.entries(HOLE_TIME_COLUMNS).map(([name, column]) =>
+    formatColumn(name, column),
+  );
+  return sql.join(items, sql`, `);
+}
 
 @Injectable()
 export class HoleTimesRepository {
@@ -45,23 +66,40 @@ export class HoleTimesRepository {
   async updateHoleTimes(timedLogs: (TimedHoleLog & { flightId: string })[]): Promise<void> {
     await this.database.client.execute(sql`
       with changed as (
-        select stored.flight_id, stored.sequence_index, timed."elapsedMinutes", timed."waitMinutes"
+        select stored.flight_id, stored.sequence_index, timed.*
         from json_to_recordset(${JSON.stringify(timedLogs)}) as timed(
           "flightId" uuid, "holeNumber" int, "enteredAt" bigint, "leftAt" bigint,
-          "elapsedMinutes" float8, "waitMinutes" float8)
+          ${listHoleTimeColumns((name, column) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`)})
         join ${holeLogs} as stored
           on stored.flight_id = timed."flightId"
           and stored.hole_number = timed."holeNumber"
           and extract(epoch from stored.entered_at) * 1000 = timed."enteredAt"
           and extract(epoch from stored.left_at) * 1000 = timed."leftAt"
-        where (stored.elapsed_minutes, stored.wait_minutes)
-          is distinct from (timed."elapsedMinutes", timed."waitMinutes")
+        where (${listHoleTimeColumns((name) => sql`stored.${sql.identifier(snakeCase(name))}`)})
+          is distinct from (${listHoleTimeColumns((name) => sql`timed.${sql.identifier(name)}`)})
         for update of stored skip locked
       )
       update ${holeLogs}
-      set elapsed_minutes = changed."elapsedMinutes", wait_minutes = changed."waitMinutes"
+      set ${listHoleTimeColumns((name) => sql`${sql.identifier(snakeCase(name))} = changed.${sql.identifier(name)}`)}
       from changed
       where ${holeLogs.flightId} = changed.flight_id
         and ${holeLogs.sequenceIndex} = changed.sequence_index`);
+  }
+
+  /** Undefined until every hole log of the flight has its minutes. The gap is that of its last hole. */
+  async findStoredTotals(flightId: string): Promise<StoredTotals | undefined> {
+    const { elapsedMinutes, waitMinutes, unattributedMinutes, gapAheadMin } = holeLogs;
+    const [totals] = await this.database.client
+      .select({
+        waitMinutes: sql<number>`sum(${waitMinutes})`,
+        unattributedMinutes: sql<number>`sum(${unattributedMinutes})`,
+        gapAheadMin: sql<
+          number | null
+        >`(array_agg(${gapAheadMin} order by ${holeLogs.sequenceIndex} desc))[1]`,
+      })
+      .from(holeLogs)
+      .where(eq(holeLogs.flightId, flightId))
+      .having(sql`bool_and(${elapsedMinutes} is not null)`);
+    return totals;
   }
 }

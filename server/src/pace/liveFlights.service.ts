@@ -1,16 +1,19 @@
-import { calculateCoursePace } from '@fairpace/domain';
+import { isTracked } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { keyBy } from 'es-toolkit';
 
 import { getUtcOffsetMinutes } from '../courses/localTime.ts';
 import { ApiError } from '../errors/apiError.ts';
-import {
-  CourseSnapshotsService,
-  type DaySnapshot,
-  isOnCourseToday,
-} from './courseSnapshots.service.ts';
+import { CoursePaceService, type DayPace } from './coursePace.service.ts';
+import { type CourseFlight, isOnCourseToday } from './courseSnapshots.service.ts';
 import { LiveFlightsRepository } from './liveFlights.repository.ts';
-import { type CourseFlight, PaceRepository } from './pace.repository.ts';
+import {
+  describeEstimate,
+  describeSection,
+  findFlightOfGroup,
+  getHoleLabel,
+} from './liveGroups.ts';
+import { PaceRepository } from './pace.repository.ts';
 import type { LiveFlights } from './pace.schemas.ts';
 
 @Injectable()
@@ -18,49 +21,87 @@ export class LiveFlightsService {
   constructor(
     private readonly repository: LiveFlightsRepository,
     private readonly paceRepository: PaceRepository,
-    private readonly snapshots: CourseSnapshotsService,
+    private readonly coursePace: CoursePaceService,
   ) {}
 
-  /** Today's flights, and yesterday's that are still playing. */
+  /** Today's flights, and yesterday's that are still playing, on every course that shares a nine. */
   async getCourseFlights(courseId: string): Promise<LiveFlights> {
-    const snapshot = await this.snapshots.loadSnapshot(courseId);
-    return this.describeFlights(snapshot, (flight) => isOnCourseToday(flight, snapshot));
+    const dayPace = await this.coursePace.getCoursePace(courseId);
+    const liveFlights = await this.describeFlights(dayPace, (flight) =>
+      isOnCourseToday(flight, dayPace.snapshot),
+    );
+    const inferredGroups = dayPace.inferredGroups.flatMap((group) => {
+      const flight = findFlightOfGroup(group.id, dayPace);
+      const estimate = flight && describeEstimate(group.estimate, flight);
+      return estimate?.hasFinished === false && flight
+        ? { ...group, courseId: flight.courseId, estimate }
+        : [];
+    });
+    return { ...liveFlights, inferredGroups };
   }
 
   async getEventFlights(eventId: string): Promise<LiveFlights> {
     const day = await this.paceRepository.findEventDay(eventId);
     if (!day) throw new ApiError('not_found', `No event has id ${eventId}`);
-    const snapshot = await this.snapshots.loadSnapshot(day.courseId, day.playDate);
-    return this.describeFlights(snapshot, (flight) => flight.eventId === eventId);
+    const dayPace = await this.coursePace.getCoursePace(day.courseId, day.playDate);
+    const liveFlights = await this.describeFlights(dayPace, (flight) => flight.eventId === eventId);
+
+    // An organiser learns of no flight outside the event.
+    const findListedId = (flightId: string | null): string | null =>
+      liveFlights.flights.find(({ id }) => id === flightId)?.id ?? null;
+    const delaySections = liveFlights.delaySections
+      .filter(({ id }) => findListedId(id))
+      .map((section) => ({
+        ...section,
+        flightAheadId: findListedId(section.flightAheadId),
+        groupIds: section.groupIds.filter(findListedId),
+      }));
+    const flights = liveFlights.flights.map((flight) => ({
+      ...flight,
+      blockingFlightId: findListedId(flight.blockingFlightId),
+      blockingSectionId: findListedId(flight.blockingSectionId),
+    }));
+    return { ...liveFlights, flights, delaySections };
   }
 
-  /** Pace depends on all flights of `snapshot`, but the result names only the listed ones. */
+  /** Pace depends on all flights of the day, but the result has only the listed ones. */
   private async describeFlights(
-    snapshot: DaySnapshot,
+    dayPace: DayPace,
     isListed: (flight: CourseFlight) => boolean,
   ): Promise<LiveFlights> {
-    const paces = calculateCoursePace(snapshot).filter(({ flight }) => isListed(flight));
-    const flightIds = paces.map(({ flight }) => flight.id);
+    const { snapshot } = dayPace;
+    const entries = dayPace.flights.filter(({ flight }) => !flight.isRemoved && isListed(flight));
+    const flightIds = entries.map(({ flight }) => flight.id);
     const details = keyBy(await this.repository.listFlightDetails(flightIds), ({ id }) => id);
 
     return {
       serverTime: snapshot.now,
       date: snapshot.playDate,
       utcOffsetMinutes: getUtcOffsetMinutes(
-        paces.at(-1)?.flight.teeTime ?? snapshot.now,
+        entries.at(-1)?.flight.teeTime ?? snapshot.now,
         snapshot.timeZone,
       ),
+      courseIds: snapshot.courseIds,
       suspensions: snapshot.suspensions,
-      flights: paces.map(({ flight, pace, blockingFlightId }) => ({
-        ...flight,
-        currentHole: flight.holeLogs.at(-1)?.holeNumber ?? flight.startHole,
-        playerNames: details[flight.id]?.playerNames ?? [],
-        unreadReplyCount: details[flight.id]?.unreadReplyCount ?? 0,
-        hasPhone: details[flight.id]?.hasPhone ?? false,
-        dispatchedAt: details[flight.id]?.dispatchedAt ?? null,
-        pace,
-        blockingFlightId: flightIds.find((id) => id === blockingFlightId) ?? null,
-      })),
+      flights: entries.map(({ flight, estimate, ...entry }) => {
+        const currentHole = flight.holeLogs.at(-1)?.holeNumber ?? flight.startHole;
+        return {
+          ...flight,
+          ...entry,
+          currentHole,
+          currentHoleLabel: getHoleLabel(flight, currentHole),
+          isTracked: isTracked(flight),
+          estimate: estimate && describeEstimate(estimate, flight),
+          playerNames: details[flight.id]?.playerNames ?? [],
+          unreadReplyCount: details[flight.id]?.unreadReplyCount ?? 0,
+          hasPhone: details[flight.id]?.hasPhone ?? false,
+          dispatchedAt: details[flight.id]?.dispatchedAt ?? null,
+        };
+      }),
+      inferredGroups: [],
+      delaySections: dayPace.delaySections.flatMap(
+        (section) => describeSection(section, dayPace) ?? [],
+      ),
     };
   }
 }

@@ -1,7 +1,9 @@
 import { Module } from '@nestjs/common';
 
 import { CoursesModule } from '../courses/courses.module.ts';
+import { CoursePaceService } from './coursePace.service.ts';
 import { CourseSnapshotsService } from './courseSnapshots.service.ts';
+import { HoleHistoryRepository } from './holeHistory.repository.ts';
 import { HoleTimesRepository } from './holeTimes.repository.ts';
 import { HoleTimesService } from './holeTimes.service.ts';
 import { LiveFlightsRepository } from './liveFlights.repository.ts';
@@ -9,20 +11,25 @@ import { LiveFlightsService } from './liveFlights.service.ts';
 import { PaceController } from './pace.controller.ts';
 import { PaceRepository } from './pace.repository.ts';
 import { PaceService } from './pace.service.ts';
-import { PlayingTimesRepository } from './playingTimes.repository.ts';
+import { SightingsController } from './sightings.controller.ts';
+import { SightingsRepository } from './sightings.repository.ts';
+import { SightingsService } from './sightings.service.ts';
 
 @Module({
   imports: [CoursesModule],
-  controllers: [PaceController],
+  controllers: [PaceController, SightingsController],
   providers: [
+    CoursePaceService,
     CourseSnapshotsService,
+    HoleHistoryRepository,
     HoleTimesRepository,
     HoleTimesService,
     LiveFlightsRepository,
     LiveFlightsService,
     PaceRepository,
     PaceService,
-    PlayingTimesRepository,
+    SightingsRepository,
+    SightingsService,
   ],
   exports: [LiveFlightsService, PaceRepository, PaceService],
 })

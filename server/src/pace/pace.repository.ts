@@ -2,11 +2,12 @@ import type { HoleLog, PaceFlight, TimedPosition, Timestamp } from '@fairpace/do
 import { Injectable } from '@nestjs/common';
 import { and, between, eq, gte, isNull, lte, not, or, sql } from 'drizzle-orm';
 
+import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
 import { events, flights, suspensions } from '../database/schema/index.ts';
 import { HOLE_LOGS } from '../flights/flightState.sql.ts';
 import type { CourseSuspension } from './pace.schemas.ts';
-import { IS_DRAFT_FLIGHT } from './pace.sql.ts';
+import { BOOKING, IS_DRAFT_FLIGHT, PLACEMENT } from './pace.sql.ts';
 
 export interface CourseDay {
   courseId: string;
@@ -18,9 +19,9 @@ export interface TimeRange {
   to: Timestamp;
 }
 
-export interface CourseFlight extends PaceFlight {
+export interface FlightRow extends Omit<PaceFlight, 'course'> {
+  courseId: string;
   eventId: string | null;
-  teeTime: Timestamp;
   shotgunLabel: string | null;
   lastFix: TimedPosition | null;
   isPositionUnavailable: boolean;
@@ -62,12 +63,18 @@ export class PaceRepository {
    * The flights with a tee time in `range`, by tee time, and those of the dates next to `playDate`
    * that are still playing. Flights of a draft event are left out.
    */
-  listFlights(day: CourseDay, range: TimeRange): Promise<CourseFlight[]> {
-    return this.database.runPreparedQuery('select_course_flights', { ...day, ...range }, (client) =>
+  listFlights(courseIds: string[], playDate: string, range: TimeRange): Promise<FlightRow[]> {
+    const parameters = { courseIds, playDate, ...range };
+    return this.database.runPreparedQuery('select_course_flights', parameters, (client) =>
       client
         .select({
           id: flights.id,
+          courseId: flights.courseId,
           eventId: flights.eventId,
+          placement: PLACEMENT,
+          isRemoved: sql<boolean>`${flights.removalReason} is not null`,
+          booking: BOOKING,
+          closedHoleNumbers: flights.closedHoleNumbers,
           status: flights.status,
           playDate: flights.playDate,
           teeTime: flights.teeTime,
@@ -82,7 +89,7 @@ export class PaceRepository {
         .from(flights)
         .where(
           and(
-            eq(flights.courseId, COURSE_ID),
+            matchAnyValue(flights.courseId, 'courseIds'),
             between(flights.playDate, sql`${PLAY_DATE} - 1`, sql`${PLAY_DATE} + 1`),
             or(between(flights.teeTime, RANGE_START, RANGE_END), eq(flights.status, 'playing')),
             not(IS_DRAFT_FLIGHT),

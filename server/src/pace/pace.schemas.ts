@@ -1,4 +1,10 @@
-import { DELAY_CAUSES, FLIGHT_STATUSES, HOLE_LOG_SOURCES, PACE_STATUSES } from '@fairpace/domain';
+import {
+  DELAY_CAUSES,
+  DELAY_EVIDENCE_TYPES,
+  FLIGHT_STATUSES,
+  HOLE_LOG_SOURCES,
+  PACE_STATUSES,
+} from '@fairpace/domain';
 import * as z from 'zod';
 
 import {
@@ -7,6 +13,7 @@ import {
   timedPositionSchema,
   timestampSchema,
 } from '../http/schemas.ts';
+import { delaySectionSchema, groupEstimateSchema, inferredGroupSchema } from './groups.schemas.ts';
 
 export const holeLogSchema = z
   .object({
@@ -40,10 +47,14 @@ export const flightPaceSchema = z
   .object({
     deltaMin: z.number(),
     paceStatus: z.enum(PACE_STATUSES).meta({ id: 'PaceStatus' }),
-    gapAheadMin: z.number().nullable().describe('Null without a flight ahead'),
+    gapAheadMin: z
+      .number()
+      .nullable()
+      .describe('Null without a tracked flight ahead, or with a known group in between'),
     waitMinutes: z.number(),
     ownDelayMinutes: z.number(),
     delayCause: z.enum(DELAY_CAUSES).meta({ id: 'DelayCause' }),
+    delayEvidence: z.enum(DELAY_EVIDENCE_TYPES).nullish().describe('Set for own_pace'),
     blockedFlightCount: z.int(),
     forecastFinishAt: timestampSchema
       .nullable()
@@ -61,6 +72,7 @@ const flightAheadSchema = flightPaceSchema
   .extend({
     holeNumber: z.int(),
     hasPosition: z.boolean().describe('False when the last fix is missing or over 3 minutes old'),
+    isEstimated: z.boolean().describe('True for a group without a phone, which has no pace'),
     isBlocking: z.boolean().describe("True for the flight that holds up the caller's flight"),
   })
   .meta({ id: 'FlightAhead' });
@@ -69,6 +81,10 @@ export const flightsAheadSchema = z
   .object({
     serverTime: timestampSchema,
     pace: flightPaceSchema,
+    delayHoleLabels: z
+      .array(z.string())
+      .optional()
+      .describe("The holes of the delay section that holds up the caller's flight"),
     flights: z.array(flightAheadSchema).describe('Nearest first'),
   })
   .meta({ id: 'FlightsAhead' });
@@ -77,6 +93,7 @@ export type FlightsAhead = z.infer<typeof flightsAheadSchema>;
 const liveFlightSchema = z
   .object({
     id: idSchema,
+    courseId: idSchema,
     eventId: idSchema.nullable(),
     status: z.enum(FLIGHT_STATUSES),
     teeTime: timestampSchema,
@@ -84,6 +101,9 @@ const liveFlightSchema = z
     holeCount: z.int(),
     shotgunLabel: z.string().nullable(),
     currentHole: z.int().describe('The starting hole until the flight starts'),
+    currentHoleLabel: z.string(),
+    isTracked: z.boolean().describe('True once a phone has placed the flight on the course'),
+    estimate: groupEstimateSchema.nullable().describe('Set from the start of an untracked group'),
     playerNames: z.array(z.string()),
     holeLogs: z.array(holeLogSchema),
     lastFix: timedPositionSchema.nullable(),
@@ -91,6 +111,7 @@ const liveFlightSchema = z
     version: z.int(),
     pace: flightPaceSchema,
     blockingFlightId: idSchema.nullable().describe('The listed flight that holds this one up'),
+    blockingSectionId: z.string().nullable().describe('The delay section that holds it up'),
     unreadReplyCount: z.int(),
     hasPhone: z.boolean().describe('False when no player uses the app'),
     dispatchedAt: timestampSchema.nullable().describe('When a marshal was last dispatched'),
@@ -102,8 +123,11 @@ export const liveFlightsSchema = z
     serverTime: timestampSchema,
     date: localDateSchema,
     utcOffsetMinutes: z.int(),
+    courseIds: z.array(idSchema).describe('The course and those that share a nine with it'),
     suspensions: z.array(suspensionSchema),
     flights: z.array(liveFlightSchema).describe('Flights of every status, by tee time'),
+    inferredGroups: z.array(inferredGroupSchema),
+    delaySections: z.array(delaySectionSchema),
   })
   .meta({ id: 'LiveFlights' });
 export type LiveFlights = z.infer<typeof liveFlightsSchema>;

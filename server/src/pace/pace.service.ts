@@ -1,30 +1,25 @@
-import {
-  calculateCoursePace,
-  type FlightPace,
-  hasRecentPosition,
-  listFlightsAhead,
-} from '@fairpace/domain';
+import { type FlightPace, hasRecentPosition, listFlightsAhead } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { pick } from 'es-toolkit';
 
 import { AccessService } from '../access/access.service.ts';
 import { requireFlight } from '../flights/flightStates.repository.ts';
-import {
-  CourseSnapshotsService,
-  type DaySnapshot,
-  isOnCourseToday,
-} from './courseSnapshots.service.ts';
+import { CoursePaceService, type DayPace } from './coursePace.service.ts';
+import { isOnCourseToday } from './courseSnapshots.service.ts';
+import { HoleTimesRepository } from './holeTimes.repository.ts';
+import { getHoleLabel } from './liveGroups.ts';
 import { PaceRepository } from './pace.repository.ts';
 import type { FlightsAhead } from './pace.schemas.ts';
 
-/** Snapshots hold no flight of a draft event. */
-const DRAFT_FLIGHT_PACE: FlightPace = {
+/** For a flight of a draft event, which no snapshot holds, and for a group that is only estimated. */
+const NEUTRAL_PACE: FlightPace = {
   deltaMin: 0,
   paceStatus: 'ok',
   gapAheadMin: null,
   waitMinutes: 0,
   ownDelayMinutes: 0,
   delayCause: 'none',
+  delayEvidence: null,
   blockedFlightCount: 0,
   forecastFinishAt: null,
   nextTeeWaitMinutes: null,
@@ -34,39 +29,57 @@ const DRAFT_FLIGHT_PACE: FlightPace = {
 export class PaceService {
   constructor(
     private readonly repository: PaceRepository,
-    private readonly snapshots: CourseSnapshotsService,
+    private readonly coursePace: CoursePaceService,
+    private readonly holeTimes: HoleTimesRepository,
     private readonly access: AccessService,
   ) {}
 
+  /** An ended flight keeps its stored waiting and gap, whatever has since changed on the course. */
   async getFlightPace(flightId: string): Promise<FlightPace> {
-    const paces = calculateCoursePace(await this.loadSnapshotOfFlight(flightId));
-    return paces.find(({ flight }) => flight.id === flightId)?.pace ?? DRAFT_FLIGHT_PACE;
+    const { flights } = await this.getDayPaceOfFlight(flightId);
+    const entry = flights.find(({ flight }) => flight.id === flightId);
+    if (!entry) return NEUTRAL_PACE;
+    const { flight, pace } = entry;
+    const totals =
+      flight.status === 'finished' && (await this.holeTimes.findStoredTotals(flightId));
+    if (!totals) return pace;
+    const { waitMinutes, unattributedMinutes, gapAheadMin } = totals;
+    const ownDelayMinutes = pace.deltaMin - waitMinutes - unattributedMinutes;
+    return { ...pace, waitMinutes, ownDelayMinutes, gapAheadMin };
   }
 
   async getFlightsAhead(userId: string, flightId: string): Promise<FlightsAhead> {
     await this.access.requireRole(userId, { type: 'flight', id: flightId }, ['player']);
-    const snapshot = await this.loadSnapshotOfFlight(flightId);
-    const paces = calculateCoursePace(snapshot);
-    const own = paces.find(({ flight }) => flight.id === flightId);
-    const flightsAhead =
-      own && isOnCourseToday(own.flight, snapshot)
-        ? listFlightsAhead(own.flight, paces, snapshot.course)
-        : [];
+    const { snapshot, flights, delaySections } = await this.getDayPaceOfFlight(flightId);
+    const own = flights.find(({ flight }) => flight.id === flightId);
+    if (!own) return { serverTime: snapshot.now, pace: NEUTRAL_PACE, flights: [] };
 
+    const flightsAhead = isOnCourseToday(own.flight, snapshot)
+      ? listFlightsAhead(own.flight, flights)
+      : [];
+    const section = delaySections.find(({ id }) => id === own.blockingSectionId);
+    const sectionFlight = snapshot.flights.find(({ id }) => id === section?.id) ?? own.flight;
     return {
       serverTime: snapshot.now,
-      pace: own?.pace ?? DRAFT_FLIGHT_PACE,
-      flights: flightsAhead.map(({ flight, pace, holeNumber }) => ({
-        ...pick(pace, ['deltaMin', 'paceStatus', 'gapAheadMin', 'delayCause']),
+      pace: own.pace,
+      delayHoleLabels: section?.holeNumbers.map((number) => getHoleLabel(sectionFlight, number)),
+      flights: flightsAhead.map(({ flight, pace, estimate, holeNumber }) => ({
+        ...pick(estimate ? NEUTRAL_PACE : pace, [
+          'deltaMin',
+          'paceStatus',
+          'gapAheadMin',
+          'delayCause',
+        ]),
         holeNumber,
         hasPosition: hasRecentPosition(flight, snapshot.now),
-        isBlocking: flight.id === own?.blockingFlightId,
+        isEstimated: estimate !== null,
+        isBlocking: flight.id === own.blockingFlightId,
       })),
     };
   }
 
-  private async loadSnapshotOfFlight(flightId: string): Promise<DaySnapshot> {
+  private async getDayPaceOfFlight(flightId: string): Promise<DayPace> {
     const day = requireFlight(await this.repository.findFlightDay(flightId), flightId);
-    return this.snapshots.loadSnapshot(day.courseId, day.playDate);
+    return this.coursePace.getCoursePace(day.courseId, day.playDate);
   }
 }

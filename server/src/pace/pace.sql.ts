@@ -1,7 +1,9 @@
+import type { PaceFlight } from '@fairpace/domain';
 import { and, type Column, eq, isNotNull, isNull, ne, not, type SQL, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 
 import {
+  bookings,
   eventParticipants,
   events,
   flights,
@@ -16,6 +18,19 @@ export const IS_MEASURED_HOLE_LOG = and(
   ne(holeLogs.source, 'skipped'),
   not(holeLogs.isEstimated),
 );
+
+const IS_SCHEDULED_BY_STAFF = isNull(flights.createdByUserId);
+
+export const PLACEMENT = sql<PaceFlight['placement']>`case
+  when ${and(eq(flights.placement, 'none'), IS_SCHEDULED_BY_STAFF)} then 'staff'
+  else ${flights.placement} end`;
+
+/** A flight that GPS or staff placed on the course. No other counts in a history or a statistic. */
+export const IS_PLACED_FLIGHT = and(sql`${PLACEMENT} <> 'none'`, isNull(flights.removalReason));
+
+export const BOOKING = sql<PaceFlight['booking']>`case
+  when exists (select from ${bookings} where ${eq(bookings.flightId, flights.id)}) then 'tee_sheet'
+  when ${and(isNotNull(flights.eventId), IS_SCHEDULED_BY_STAFF)} then 'event' end`;
 
 const IS_DRAFT_EVENT_OF_FLIGHT = and(eq(events.id, flights.eventId), eq(events.status, 'draft'));
 

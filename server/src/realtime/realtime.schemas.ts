@@ -37,7 +37,7 @@ export const socketEventsSchema = z
     'leaderboard:update': z.object({ eventId: idSchema, version }),
     'course:update': z.object({
       courseId: idSchema,
-      change: z.enum(['setup', 'flags', 'sponsors', 'suspension']),
+      change: z.enum(['setup', 'flags', 'sponsors', 'suspension', 'sighting']),
       suspension: suspensionSchema.optional().describe('The suspension that started or ended'),
       version,
     }),

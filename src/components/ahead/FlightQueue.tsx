@@ -16,11 +16,13 @@ interface FlightQueueProps {
 
 /** The golfer's flight, with the same delta as the pace banner, then the flights in front of it. */
 export default function FlightQueue({
-  flightsAhead: { pace, flights },
+  flightsAhead: { pace, flights, delayHoleLabels = [] },
 }: FlightQueueProps): ReactElement {
   const round = useActiveRound();
   const { deltaMin } = useRoundPace(round);
   const hasStarted = hasFlightStarted(round.progress);
+  // Behind a delay section, groups without a phone fill the gap to the next tracked flight.
+  const isGapKnown = flights.length > 0 && delayHoleLabels.length === 0;
 
   return (
     <Column role="list" aria-label="Flights">
@@ -31,7 +33,7 @@ export default function FlightQueue({
         status={hasStarted ? getPaceStatus(deltaMin) : 'waiting'}
         note={pace.delayCause === 'flight_ahead' ? 'Held up' : null}
         deltaMin={hasStarted ? deltaMin : null}
-        gapAheadMin={flights.length > 0 ? pace.gapAheadMin : null}
+        gapAheadMin={isGapKnown ? pace.gapAheadMin : null}
         isLast={flights.length === 0}
       />
       {flights.map((flight, index) => (
@@ -41,7 +43,8 @@ export default function FlightQueue({
           holeNumber={flight.holeNumber}
           status={flight.paceStatus}
           note={describeFlightState(flight)}
-          deltaMin={flight.deltaMin}
+          isEstimated={flight.isEstimated}
+          deltaMin={flight.isEstimated ? null : flight.deltaMin}
           gapAheadMin={flight.gapAheadMin}
           isLast={index === flights.length - 1}
         />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Card,
+  Chip,
   Column,
   Figure,
   Icon,
@@ -25,6 +26,8 @@ interface QueueRowProps {
   /** The gap to the flight in the next row. */
   gapAheadMin: number | null;
   isOwnFlight?: boolean;
+  /** A group without a phone. It has no status, and its hole is an estimate. */
+  isEstimated?: boolean;
   isLast: boolean;
 }
 
@@ -39,15 +42,22 @@ export default function QueueRow({
   deltaMin,
   gapAheadMin,
   isOwnFlight = false,
+  isEstimated = false,
   isLast,
 }: QueueRowProps): ReactElement {
   const { colors, tones } = useAppTheme();
   const { label, tone } = PACE_APPEARANCES[status];
-  const backgroundColor = isOwnFlight ? colors.primary : tones[tone].solid;
-  const color = isOwnFlight ? colors.onPrimary : tones[tone].onSolid;
+  const solidColors = isOwnFlight
+    ? { backgroundColor: colors.primary, color: colors.onPrimary }
+    : { backgroundColor: tones[tone].solid, color: tones[tone].onSolid };
+  const { backgroundColor, color } = isEstimated
+    ? { backgroundColor: colors.surface, color: colors.onSurfaceVariant }
+    : solidColors;
   const gapText = gapAheadMin !== null && `Gap ${formatDelta(gapAheadMin)} min`;
   const deltaText = deltaMin !== null && `${formatDelta(deltaMin)} min`;
-  const labelParts = [title, `hole ${holeNumber}`, label, deltaText, note, gapText];
+  const labelParts = isEstimated
+    ? [title, `about hole ${holeNumber}`, 'estimated', note]
+    : [title, `hole ${holeNumber}`, label, deltaText, note, gapText];
 
   return (
     <Row
@@ -58,13 +68,19 @@ export default function QueueRow({
       align="stretch"
     >
       <Column align="center">
-        <View style={[styles.marker, { backgroundColor }]}>
+        <View
+          style={[
+            styles.marker,
+            isEstimated && styles.estimatedMarker,
+            { backgroundColor, borderColor: color },
+          ]}
+        >
           <Text
             variant="overline"
             maxFontSizeMultiplier={1}
             style={[styles.markerLabel, { color }]}
           >
-            Hole
+            {isEstimated ? 'About' : 'Hole'}
           </Text>
           <Text variant="headlineSmall" maxFontSizeMultiplier={1} style={{ color }}>
             {holeNumber}
@@ -77,7 +93,11 @@ export default function QueueRow({
           <Column flex={1} gap="xs">
             <Text variant="titleMedium">{title}</Text>
             <Row wrap>
-              <PaceStatusChip status={status} />
+              {isEstimated ? (
+                <Chip label="Estimate" icon="help" />
+              ) : (
+                <PaceStatusChip status={status} />
+              )}
               {note !== null && (
                 <Text variant="bodySmall" color="onSurfaceVariant">
                   {note}
@@ -111,6 +131,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
+  estimatedMarker: { borderWidth: 2, borderStyle: 'dashed' },
   markerLabel: { fontSize: 9, letterSpacing: 0.4, marginBottom: -6 },
   connector: { flex: 1, width: 3, marginBottom: -MARKER_OFFSET },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.md },

@@ -1,7 +1,7 @@
 import { hasRecentPosition, type Timestamp } from '@fairpace/domain';
 
-import type { LiveFlight, LiveFlights } from '@/api/generated';
-import { formatAge, formatClockTime, formatCount, formatDelta } from '@/utils';
+import type { GroupEstimate, LiveFlight, LiveFlights } from '@/api/generated';
+import { formatAge, formatClockTime, formatCount, formatDelta, joinDetails } from '@/utils';
 
 /** "7:50", or "7A" after a shotgun start. */
 export function formatFlightLabel(
@@ -9,6 +9,25 @@ export function formatFlightLabel(
   utcOffsetMinutes: number,
 ): string {
   return shotgunLabel ?? formatClockTime(teeTime, utcOffsetMinutes);
+}
+
+export function describeSighting(
+  { lastSighting }: GroupEstimate,
+  utcOffsetMinutes: number,
+): string | null {
+  return lastSighting && `seen ${formatClockTime(lastSighting.at, utcOffsetMinutes)}`;
+}
+
+function describeUntrackedFlight(
+  flight: LiveFlight,
+  estimate: GroupEstimate,
+  live: LiveFlights,
+): string {
+  const source = flight.hasPhone ? 'No position' : 'No phone';
+  if (estimate.hasFinished) return joinDetails(source, 'probably finished');
+  if (flight.pace.delayCause === 'own_pace')
+    return joinDetails(describePace(flight, live), source.toLowerCase());
+  return joinDetails(source, describeSighting(estimate, live.utcOffsetMinutes));
 }
 
 /** Returns null while the flight has a current position. */
@@ -27,15 +46,19 @@ function describeBlockedFlight({ blockingFlightId }: LiveFlight, live: LiveFligh
 }
 
 function describePace(flight: LiveFlight, live: LiveFlights): string {
-  const { delayCause, blockedFlightCount, gapAheadMin } = flight.pace;
+  const { paceStatus, delayCause, blockedFlightCount, gapAheadMin } = flight.pace;
   if (delayCause === 'flight_ahead') return describeBlockedFlight(flight, live);
   if (blockedFlightCount > 0) return `Holding up ${formatCount(blockedFlightCount, 'flight')}`;
   if (delayCause === 'own_pace') return 'Slow, no queue yet';
-  return gapAheadMin === null ? 'No flight ahead' : `Gap ${formatDelta(gapAheadMin)} min`;
+  if (delayCause === 'unknown') return 'Cause unclear';
+  // Groups without a phone can fill a long gap, so only a late flight's gap is worth showing.
+  if (paceStatus === 'ok') return 'On pace';
+  return gapAheadMin === null ? 'Over par time' : `Gap ${formatDelta(gapAheadMin)} min`;
 }
 
 /** The second line of a flight's row. */
 export function describeFlight(flight: LiveFlight, live: LiveFlights, now: Timestamp): string {
+  if (flight.estimate) return describeUntrackedFlight(flight, flight.estimate, live);
   switch (flight.status) {
     case 'waiting':
       return 'Waiting to start';

@@ -68,12 +68,14 @@ function describeWaiting({ round, now }: PaceBannerState): PaceBannerContent {
 }
 
 function describeDelayCause(pace: FlightPace): { summary: string; explanation?: string } {
-  const { delayCause, blockedFlightCount, gapAheadMin } = pace;
+  const { delayCause, delayEvidence, blockedFlightCount, gapAheadMin } = pace;
   if (delayCause === 'flight_ahead')
     return { summary: 'held up ahead', explanation: 'Not your delay' };
   if (delayCause !== 'own_pace') return { summary: 'over par time' };
+  // With a group that has no phone in between, the gap to the tracked flight is not the golfer's.
+  const hasOwnGap = gapAheadMin !== null && delayEvidence !== 'slow_play';
   return {
-    summary: gapAheadMin === null ? 'please speed up' : 'close the gap',
+    summary: hasOwnGap ? 'close the gap' : 'please speed up',
     explanation:
       blockedFlightCount > 0 ? `${formatCount(blockedFlightCount, 'flight')} waiting` : undefined,
   };

@@ -37,8 +37,8 @@ export default function FlightsAheadScreen(): ReactElement {
             {flightCount === 0 ? (
               <EmptyView
                 illustration="flag"
-                title="Nobody in front of you"
-                message="The rest of your holes are clear."
+                title="No flights known ahead"
+                message="Groups without the app can still be in front of you."
                 action={{
                   label: `Back to hole ${currentHole.number}`,
                   variant: 'tonal',

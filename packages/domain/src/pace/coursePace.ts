@@ -1,83 +1,117 @@
 import { sumBy } from 'es-toolkit';
 
-import { findBlockingFlight, getDelayCause } from './delayCause.ts';
-import {
-  calculateActiveMinutes,
-  calculateDeltaMinutes,
-  getFlightClockTime,
-  getPaceStatus,
-} from './delta.ts';
-import { forecastFlights } from './forecast.ts';
-import { type FlightVisits, type HoleVisit, listHoleVisits } from './holeVisits.ts';
+import type { Timestamp } from '../time.ts';
+import { buildCourseModel, type CourseModel } from './courseModel.ts';
+import { findBlocker, getDelayCause } from './delayCause.ts';
+import { type DelayOrigins, type EstimatesByGroup, findDelayOrigins } from './delayOrigins.ts';
+import { calculateDeltaMinutes, getFlightClockTime, getPaceStatus } from './delta.ts';
+import { forecastGroups } from './forecast.ts';
+import { estimateGroup } from './groupEstimates.ts';
+import type { Group } from './groups.ts';
+import { hasRecentPosition } from './tracking.ts';
 import type {
+  CoursePace,
   CourseSnapshot,
   FlightForecast,
   FlightPace,
   FlightWithPace,
+  GroupEstimate,
   PaceFlight,
+  HoleTime,
 } from './types.ts';
-import { calculateHoleTime } from './waiting.ts';
+import { calculateHoleTime, listFindingsInHindsight } from './waiting.ts';
 
-function calculateGapMinutes(
-  visit: HoleVisit | undefined,
-  { course, suspensions }: CourseSnapshot,
-): number | null {
-  if (!visit?.visitAhead) return null;
-  const { holeLog, visitAhead } = visit;
-  return (
-    calculateActiveMinutes(visitAhead.holeLog.enteredAt, holeLog.enteredAt, suspensions) -
-    course.teeIntervalMin
-  );
+/** A recent position of a flight that is not tracked shows that it has not started. */
+function needsEstimate({ isPlaced, isTracked, flight }: Group, now: Timestamp): boolean {
+  return isPlaced && !isTracked && flight.status !== 'finished' && !hasRecentPosition(flight, now);
+}
+
+export function estimateUntrackedGroups(model: CourseModel): EstimatesByGroup {
+  const estimates = new Map<Group, GroupEstimate>();
+  for (const group of [...model.flightGroups, ...model.inferredGroups]) {
+    const estimate = needsEstimate(group, model.clock.now) ? estimateGroup(group, model) : null;
+    if (estimate) estimates.set(group, estimate);
+  }
+  return estimates;
 }
 
 /** Leaves `blockedFlightCount` at 0, because it depends on the pace of the flights behind. */
 function calculateFlightPace(
-  { flight, visits }: FlightVisits,
+  group: Group,
+  holeTimes: readonly HoleTime[],
   forecast: FlightForecast | undefined,
-  snapshot: CourseSnapshot,
+  origins: DelayOrigins,
+  { suspensions, now }: CourseSnapshot,
 ): FlightPace {
-  const { suspensions, now } = snapshot;
-  const currentVisit = visits.at(-1);
-  const flightAhead = currentVisit?.visitAhead?.flight;
+  const { flight } = group;
   const clockTime = getFlightClockTime(flight, now);
   const deltaMin = calculateDeltaMinutes(flight.holeLogs, suspensions, clockTime);
   const paceStatus = getPaceStatus(deltaMin);
-  const waitMinutes = sumBy(visits, (visit) => calculateHoleTime(visit, snapshot).waitMinutes);
-  const ownDelayMinutes = deltaMin - waitMinutes;
-  const evidence = { flight, flightAhead, paceStatus, waitMinutes, ownDelayMinutes };
+  const waitMinutes = sumBy(holeTimes, (time) => time.waitMinutes);
+  const delayCause = getDelayCause(
+    group,
+    holeTimes,
+    { paceStatus, deltaMin, waitMinutes },
+    origins,
+  );
   return {
     deltaMin,
     paceStatus,
-    gapAheadMin: calculateGapMinutes(currentVisit, snapshot),
+    gapAheadMin: holeTimes.at(-1)?.gapAheadMin ?? null,
     waitMinutes,
-    ownDelayMinutes,
-    delayCause: getDelayCause(evidence, now),
+    ownDelayMinutes: deltaMin - waitMinutes - sumBy(holeTimes, (time) => time.unattributedMinutes),
+    delayCause,
+    delayEvidence: delayCause === 'own_pace' ? (origins.evidenceByGroup.get(group) ?? null) : null,
     blockedFlightCount: 0,
     forecastFinishAt: forecast?.forecastFinishAt ?? null,
     nextTeeWaitMinutes: forecast?.nextTeeWaitMinutes ?? null,
   };
 }
 
-/** The pace of every flight, in the order of `snapshot.flights`. */
+/** The pace of every flight, the groups without a phone, and where delays start. */
 export function calculateCoursePace<Flight extends PaceFlight>(
   snapshot: CourseSnapshot<Flight>,
-): FlightWithPace<Flight>[] {
-  const flightVisits = listHoleVisits(snapshot);
-  const forecasts = forecastFlights(flightVisits, snapshot);
-  const entries = flightVisits.map(({ flight, visits }) => ({
-    flight,
-    pace: calculateFlightPace({ flight, visits }, forecasts.get(flight.id), snapshot),
-    flightAheadId: visits.at(-1)?.visitAhead?.flight.id,
-  }));
-  const entriesById = new Map(entries.map((entry) => [entry.flight.id, entry]));
+): CoursePace<Flight> {
+  const model = buildCourseModel(snapshot);
+  const findings = listFindingsInHindsight(model);
+  const estimates = estimateUntrackedGroups(model);
+  const origins = findDelayOrigins(model, estimates);
+  const forecasts = forecastGroups({ model, estimates, findings });
 
-  return entries.map((entry) => {
-    const blockingEntry = findBlockingFlight(entry, entriesById);
-    if (blockingEntry) blockingEntry.pace.blockedFlightCount += 1;
-    return {
-      flight: entry.flight,
-      pace: entry.pace,
-      blockingFlightId: blockingEntry?.flight.id ?? null,
-    };
-  });
+  const holeTimesByGroup = new Map<Group, HoleTime[]>();
+  const entries = new Map<Group, FlightWithPace<Flight>>();
+  for (const group of model.flightGroups) {
+    const holeTimes = group.visits.map((visit) => calculateHoleTime(visit, findings));
+    holeTimesByGroup.set(group, holeTimes);
+    entries.set(group, {
+      flight: group.flight,
+      pace: calculateFlightPace(group, holeTimes, forecasts.get(group), origins, snapshot),
+      estimate: estimates.get(group) ?? null,
+      blockingFlightId: null,
+      blockingSectionId: null,
+    });
+  }
+
+  for (const [group, entry] of entries) {
+    if (entry.pace.delayCause !== 'flight_ahead') continue;
+    const blocker = findBlocker(group, holeTimesByGroup, origins);
+    if (blocker && 'groupIds' in blocker) {
+      if (origins.sections.includes(blocker)) entry.blockingSectionId = blocker.id;
+      continue;
+    }
+    const blockingEntry = blocker && entries.get(blocker);
+    if (blockingEntry?.pace.delayCause !== 'own_pace') continue;
+    entry.blockingFlightId = blockingEntry.flight.id;
+    blockingEntry.pace.blockedFlightCount += 1;
+  }
+
+  return {
+    flights: [...entries.values()],
+    inferredGroups: model.inferredGroups.flatMap((group) => {
+      const { id, previousFlightId, teeTime } = group.flight;
+      const estimate = estimates.get(group);
+      return estimate ? { id, previousFlightId, teeTime, estimate } : [];
+    }),
+    delaySections: origins.sections,
+  };
 }

@@ -1,50 +1,81 @@
-import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
-import type { DelayCause, FlightPace, PaceFlight } from './types.ts';
+import { sumBy } from 'es-toolkit';
 
-const MAX_POSITION_AGE_MS = 3 * MS_PER_MINUTE;
-const MAX_TOLERATED_OWN_DELAY_MINUTES = 3;
+import type { DelayOrigins } from './delayOrigins.ts';
+import type { Group } from './groups.ts';
+import type { DelayCause, DelaySection, FlightPace, HoleTime } from './types.ts';
 
-interface DelayEvidence extends Pick<FlightPace, 'paceStatus' | 'waitMinutes' | 'ownDelayMinutes'> {
-  flight: PaceFlight;
-  flightAhead: PaceFlight | undefined;
+/** The current hole and the three before it. */
+const RECENT_HOLE_COUNT = 4;
+const MIN_QUEUE_WAIT_MINUTES = 1;
+/** A flight that lost more on the recent holes is no longer late only from earlier waiting. */
+const MAX_RECENT_LOSS_MINUTES = 3;
+
+/** One for each of a group's visits. */
+export type HoleTimesByGroup = ReadonlyMap<Group, readonly HoleTime[]>;
+
+function summarizeRecentHoles(
+  { visits }: Group,
+  holeTimes: readonly HoleTime[],
+): { waitMinutes: number; lostMinutes: number } {
+  const recentTimes = holeTimes.slice(-RECENT_HOLE_COUNT);
+  return {
+    waitMinutes: sumBy(recentTimes, (holeTime) => holeTime.waitMinutes),
+    lostMinutes: sumBy(visits.slice(-RECENT_HOLE_COUNT), (visit, index) => {
+      const waitMinutes = recentTimes[index]?.waitMinutes ?? 0;
+      const minutes = visit.elapsedMinutes - waitMinutes - visit.holeLog.parTimeMin;
+      return visit.exitMinute === null ? Math.max(0, minutes) : minutes;
+    }),
+  };
 }
 
-interface LinkedFlight {
-  flight: PaceFlight;
-  pace: FlightPace;
-  flightAheadId: string | undefined;
-}
-
-export function hasRecentPosition(
-  { lastFix }: Pick<PaceFlight, 'lastFix'>,
-  now: Timestamp,
-): boolean {
-  return lastFix !== null && now - lastFix.at <= MAX_POSITION_AGE_MS;
+function isQueuing(group: Group, holeTimes: readonly HoleTime[]): boolean {
+  const { waitMinutes, lostMinutes } = summarizeRecentHoles(group, holeTimes);
+  return waitMinutes >= Math.max(MIN_QUEUE_WAIT_MINUTES, lostMinutes);
 }
 
 export function getDelayCause(
-  { flight, flightAhead, paceStatus, waitMinutes, ownDelayMinutes }: DelayEvidence,
-  now: Timestamp,
+  group: Group,
+  holeTimes: readonly HoleTime[],
+  {
+    paceStatus,
+    deltaMin,
+    waitMinutes,
+  }: Pick<FlightPace, 'paceStatus' | 'deltaMin' | 'waitMinutes'>,
+  origins: DelayOrigins,
 ): DelayCause {
-  if (flight.status !== 'playing' || paceStatus === 'ok') return 'none';
-  if (!hasRecentPosition(flight, now)) return 'unknown';
-  if (flightAhead?.status === 'playing' && !hasRecentPosition(flightAhead, now)) return 'unknown';
-  if (waitMinutes >= ownDelayMinutes) return 'flight_ahead';
-  return ownDelayMinutes > MAX_TOLERATED_OWN_DELAY_MINUTES ? 'own_pace' : 'none';
+  const isNamed = origins.evidenceByGroup.has(group);
+  if (isNamed && !group.isTracked) return 'own_pace';
+  if (group.flight.status !== 'playing' || paceStatus === 'ok') return 'none';
+  if (group.visits.at(-1)?.holeLog.isAtTurn) return 'none';
+  if (group.isUnobserved) return 'unknown';
+  if (isNamed) return 'own_pace';
+
+  const blocker = origins.blockersByGroup.get(group);
+  if (blocker && 'groupIds' in blocker && blocker.groupIds.includes(group.flight.id))
+    return 'unknown';
+  const wasHeldUpEarlier =
+    waitMinutes >= deltaMin / 2 &&
+    summarizeRecentHoles(group, holeTimes).lostMinutes <= MAX_RECENT_LOSS_MINUTES;
+  if (blocker || isQueuing(group, holeTimes) || wasHeldUpEarlier) return 'flight_ahead';
+  return group.visits.at(-1)?.traffic.isFullyKnown ? 'none' : 'unknown';
 }
 
-/** Follows consecutive `flight_ahead` flights forward to the `own_pace` flight in front of them. */
-export function findBlockingFlight(
-  follower: LinkedFlight,
-  flightsById: ReadonlyMap<string | undefined, LinkedFlight>,
-): LinkedFlight | undefined {
+/** Follows the queue in which `follower` waits forward to the named group or section that leads it. */
+export function findBlocker(
+  follower: Group,
+  holeTimesByGroup: HoleTimesByGroup,
+  origins: DelayOrigins,
+): Group | DelaySection | null {
   // After a shotgun start the flights form a cycle.
-  const visitedFlights = new Set<LinkedFlight>();
-  let current: LinkedFlight | undefined = follower;
-  while (current?.pace.delayCause === 'flight_ahead' && !visitedFlights.has(current)) {
-    visitedFlights.add(current);
-    current = flightsById.get(current.flightAheadId);
-    if (current?.pace.delayCause === 'own_pace') return current;
+  const visitedGroups = new Set<Group>();
+  let group: Group | undefined = follower;
+  while (group?.flight.status === 'playing' && !visitedGroups.has(group)) {
+    if (origins.evidenceByGroup.has(group)) return group;
+    const blocker = origins.blockersByGroup.get(group);
+    if (blocker) return blocker;
+    if (!isQueuing(group, holeTimesByGroup.get(group) ?? [])) return null;
+    visitedGroups.add(group);
+    group = group.visits.at(-1)?.traffic.visitAhead?.step.group;
   }
-  return undefined;
+  return null;
 }

@@ -1,9 +1,10 @@
 import { sortBy } from 'es-toolkit';
 
-import type { HoleLog } from '../progress/types.ts';
-import { getPhysicalHoleNumber, listRemainingHoles } from './courseLayout.ts';
+import { listHolesInPlayingOrder } from '../course/index.ts';
+import type { Timestamp } from '../time.ts';
 import { getHoleClockStart } from './delta.ts';
-import type { PaceCourse, PaceFlight } from './types.ts';
+import { isPlaced } from './tracking.ts';
+import type { FlightWithPace, PaceFlight } from './types.ts';
 
 /**
  * On a repeated nine, the flights just behind are also on holes that remain to be played. Up to
@@ -11,41 +12,57 @@ import type { PaceCourse, PaceFlight } from './types.ts';
  */
 const HALF_LOOP_HOLE_COUNT = 4;
 
-function isFollowing(otherLog: HoleLog, flight: PaceFlight): boolean {
-  const [currentLog, ...previousLogs] = flight.holeLogs.slice(-HALF_LOOP_HOLE_COUNT - 1).reverse();
-  if (otherLog.holeNumber === currentLog?.holeNumber) return !hasEnteredFirst(otherLog, flight);
-  return previousLogs.some(({ holeNumber }) => holeNumber === otherLog.holeNumber);
+type FlightEntry = Pick<FlightWithPace, 'flight' | 'estimate'>;
+
+interface CoursePosition {
+  physicalHoleId: string | undefined;
+  enteredAt: Timestamp;
 }
 
-function hasEnteredFirst(otherLog: HoleLog, flight: PaceFlight): boolean {
-  const currentLog = flight.holeLogs.at(-1);
-  return !currentLog || getHoleClockStart(otherLog) < getHoleClockStart(currentLog);
+function getPhysicalHoleId({ course }: PaceFlight, holeNumber: number): string | undefined {
+  return course.holes[holeNumber - 1]?.id;
+}
+
+/** Null for a flight that is not on the course. */
+function findPosition({ flight, estimate }: FlightEntry): CoursePosition | null {
+  const holeLog = flight.status === 'playing' ? flight.holeLogs.at(-1) : undefined;
+  const hole =
+    estimate?.holes.at(-1) ?? (holeLog && { ...holeLog, enteredAt: getHoleClockStart(holeLog) });
+  if (!isPlaced(flight) || hole?.leftAt !== null) return null;
+  return { physicalHoleId: getPhysicalHoleId(flight, hole.holeNumber), enteredAt: hole.enteredAt };
 }
 
 /**
- * The playing flights in front of `flight` on its current and remaining holes, nearest first.
- * `holeNumber` is the number under which `flight` will play the hole that the other flight is on.
+ * The groups in front of `flight` on its current and remaining holes, nearest first. `holeNumber`
+ * is the number under which `flight` will play the hole that the other group is on.
  */
-export function listFlightsAhead<Entry extends { flight: PaceFlight }>(
+export function listFlightsAhead<Entry extends FlightEntry>(
   flight: PaceFlight,
   entries: readonly Entry[],
-  course: PaceCourse,
 ): (Entry & { holeNumber: number })[] {
   if (flight.status === 'finished') return [];
-  const remainingHoles = listRemainingHoles(flight, course);
+  const currentLog = flight.holeLogs.at(-1);
+  const route = listHolesInPlayingOrder(flight.course.holes, flight);
+  const currentIndex = Math.max(
+    0,
+    route.findIndex(({ number }) => number === currentLog?.holeNumber),
+  );
+  const enteredAt = currentLog ? getHoleClockStart(currentLog) : Infinity;
 
   const candidates = entries.flatMap((entry) => {
-    const otherLog = entry.flight.holeLogs.at(-1);
-    if (entry.flight.status !== 'playing' || !otherLog || isFollowing(otherLog, flight)) return [];
-    const physicalHoleNumber = getPhysicalHoleNumber(otherLog.holeNumber, course);
-    const hole = remainingHoles
-      .slice(hasEnteredFirst(otherLog, flight) ? 0 : 1)
-      .find(({ number }) => getPhysicalHoleNumber(number, course) === physicalHoleNumber);
-    return hole ? { entry, hole, enteredAt: getHoleClockStart(otherLog) } : [];
+    const position = entry.flight.id === flight.id ? null : findPosition(entry);
+    if (!position) return [];
+    const routeIndex = route.findIndex(
+      ({ id }, index) =>
+        id === position.physicalHoleId && index >= currentIndex - HALF_LOOP_HOLE_COUNT,
+    );
+    const hole = route[routeIndex];
+    const isAhead =
+      routeIndex > currentIndex || (routeIndex === currentIndex && position.enteredAt < enteredAt);
+    return hole && isAhead ? { entry, hole, routeIndex, enteredAt: position.enteredAt } : [];
   });
 
-  return sortBy(candidates, [
-    ({ hole }) => remainingHoles.indexOf(hole),
-    ({ enteredAt }) => -enteredAt,
-  ]).map(({ entry, hole }) => ({ ...entry, holeNumber: hole.number }));
+  return sortBy(candidates, ['routeIndex', (candidate) => -candidate.enteredAt]).map(
+    ({ entry, hole }) => ({ ...entry, holeNumber: hole.number }),
+  );
 }

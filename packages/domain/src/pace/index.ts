@@ -1,6 +1,5 @@
-export { countPhysicalHoles } from './courseLayout.ts';
 export { calculateCoursePace } from './coursePace.ts';
-export { hasRecentPosition } from './delayCause.ts';
+export { TUNE } from './delayFindings.ts';
 export {
   calculateActiveMinutes,
   calculateDeltaMinutes,
@@ -11,6 +10,12 @@ export {
 } from './delta.ts';
 export { listFlightsAhead } from './flightsAhead.ts';
 export { calculateRoundTime } from './roundTime.ts';
+export {
+  MIN_CART_METERS_PER_SECOND,
+  MIN_GREEN_SECONDS,
+  MIN_MOVING_METERS,
+} from './stageSamples.ts';
 export { planTeeIntervals, type TeeIntervalPlan } from './teeIntervalPlanner.ts';
+export { hasRecentPosition, isTracked } from './tracking.ts';
 export * from './types.ts';
 export { calculateHoleTimes } from './waiting.ts';

@@ -1,9 +1,9 @@
 import { minBy } from 'es-toolkit';
 
-import type { PaceHole } from './types.ts';
-import { getHeadwayMinutes } from './waiting.ts';
+const PAR_3_HEADWAY_MINUTES = 9;
+const DEFAULT_HEADWAY_MINUTES = 7;
 
-// Both values are tuned on simulated days.
+// The next two values are tuned on simulated days.
 
 /** A hole's time ends at the next tee, so the hole is free for this much of it. */
 const WALK_TO_NEXT_TEE_MINUTES = 2.3;
@@ -11,11 +11,15 @@ const WALK_TO_NEXT_TEE_MINUTES = 2.3;
 /** Without it, the finish of a flight in a queue is too early. */
 const HOLE_TIME_DEVIATION_MINUTES = 3;
 
-export type QueueHole = Pick<PaceHole, 'par' | 'playingMinutes'>;
+export interface QueueHole {
+  par: number;
+  /** The usual time on the hole without waiting. */
+  playingMinutes: number;
+}
 
 /** One hole of one flight's route. All times are minutes on a clock that the caller chooses. */
 export interface QueueStep {
-  physicalHoleNumber: number;
+  physicalHoleId: string;
   playingMinutes: number;
   /** The minimum time between two flights leaving the hole. */
   headwayMinutes: number;
@@ -38,9 +42,14 @@ interface QueueResult<Flight> {
 
 interface QueueOptions {
   /** By physical hole, the last exit before the simulation starts. */
-  previousExitMinutes?: ReadonlyMap<number, number>;
+  previousExitMinutes?: ReadonlyMap<string, number>;
   /** How far a flight's time on a hole can deviate, relative to the flight ahead. */
   deviationMinutes?: number;
+}
+
+/** How long after the flight ahead a flight directly behind it can leave the same hole. */
+export function getHeadwayMinutes(par: number): number {
+  return par === 3 ? PAR_3_HEADWAY_MINUTES : DEFAULT_HEADWAY_MINUTES;
 }
 
 /**
@@ -86,11 +95,11 @@ export function simulateQueue<Flight extends QueueFlight>(
       continue;
     }
     const unblockedExitMinute = Math.max(0, state.minute + step.playingMinutes);
-    const previousExitMinute = lastExitMinutes.get(step.physicalHoleNumber) ?? -Infinity;
+    const previousExitMinute = lastExitMinutes.get(step.physicalHoleId) ?? -Infinity;
     const shortfallMinutes = previousExitMinute + step.headwayMinutes - unblockedExitMinute;
     const waitMinutes = calculateMeanWaitMinutes(shortfallMinutes, deviationMinutes);
     const exitMinute = unblockedExitMinute + waitMinutes;
-    lastExitMinutes.set(step.physicalHoleNumber, exitMinute);
+    lastExitMinutes.set(step.physicalHoleId, exitMinute);
     state.waitMinutesByStep.push(waitMinutes);
     state.minute = exitMinute + step.breakMinutes;
   }

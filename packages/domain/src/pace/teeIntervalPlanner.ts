@@ -37,7 +37,7 @@ export function simulateTeeSheet(
     // The slower of two consecutive flights sets the headway between them.
     const headwayFactor = Math.max(paceFactor, getPaceFactor(flightIndex - 1));
     const route = holes.map((hole, holeIndex) => ({
-      physicalHoleNumber: holeIndex + 1,
+      physicalHoleId: String(holeIndex),
       playingMinutes: hole.playingMinutes * paceFactor,
       headwayMinutes: calculateHeadwayMinutes(hole) * headwayFactor,
       breakMinutes: 0,

@@ -12,6 +12,7 @@ import {
   type TimedPosition,
   type Timestamp,
   type TrackingState,
+  type WaitCause,
 } from '@fairpace/domain';
 import { sql } from 'drizzle-orm';
 import {
@@ -128,8 +129,15 @@ export const holeLogs = pgTable(
     stageTimes: jsonb().$type<StageTimes>(),
     /** The time on the hole without suspensions and the halfway break. Null until calculated. */
     elapsedMinutes: doublePrecision(),
-    /** The part of `elapsedMinutes` that the flight ahead caused. Null until calculated. */
+    /** The part of `elapsedMinutes` that the groups ahead caused. Null until calculated. */
     waitMinutes: doublePrecision(),
+    // The other fields of `HoleTime`, which are calculated with the minutes.
+    unattributedMinutes: doublePrecision().notNull().default(0),
+    isWaitMeasured: boolean().notNull().default(true),
+    untrackedAheadCount: integer().notNull().default(0),
+    gapAheadMin: doublePrecision(),
+    isSlow: boolean().notNull().default(false),
+    waitCause: jsonb().$type<WaitCause>(),
   },
   (table) => [
     primaryKey({ columns: [table.flightId, table.sequenceIndex] }),
@@ -141,9 +149,10 @@ export const holeLogs = pgTable(
     index('hole_logs_measured_index')
       .on(
         table.flightId,
-        table.holeNumber,
+        table.holeId,
         table.elapsedMinutes,
         table.waitMinutes,
+        table.isWaitMeasured,
         table.parTimeMin,
       )
       .where(sql`elapsed_minutes is not null and source <> 'skipped' and not is_estimated`),

@@ -8,6 +8,7 @@ export * from './infrastructure.ts';
 export * from './marshalling.ts';
 export * from './messages.ts';
 export * from './scores.ts';
+export * from './sightings.ts';
 export * from './sponsors.ts';
 export * from './suspensions.ts';
 export * from './teeSheet.ts';

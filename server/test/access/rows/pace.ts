@@ -4,4 +4,6 @@ export default {
   getCourseLiveFlights: STAFF,
   getEventLiveFlights: ORGANISER,
   getFlightsAhead: PLAYER,
+  saveSighting: STAFF,
+  deleteSighting: STAFF,
 };

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { FlightCommandRequest } from '@/api/generated';
 import { Button, type ButtonProps, Row, useActionRunner } from '@/components/common';
 import { useSendFlightCommand } from '@/hooks/useFlightCorrections';
 import { useSendSkipRequest } from '@/hooks/useFlightMessages';
 import { useDispatchMarshal } from '@/hooks/useInterventions';
 import { spacing } from '@/theme';
 
+import SeenControls from '../delays/SeenControls';
+import { toUntrackedGroup } from '../delays/untrackedGroups';
 import type { FlightDetail } from './flightDetail';
 
 interface FlightActionsProps {
@@ -22,19 +23,15 @@ export default function FlightActions({
   onSkipRequested,
   style,
 }: FlightActionsProps): ReactElement | null {
-  const { flight, plannedHoleNumbers, isEnded, isMarshalDispatched } = detail;
+  const { flight, utcOffsetMinutes, isEnded, isMarshalDispatched } = detail;
   const runAction = useActionRunner();
   const dispatch = useDispatchMarshal(flight.id);
   const skipRequest = useSendSkipRequest(flight.id);
   const command = useSendFlightCommand(flight.id);
   if (isEnded) return null;
 
-  function createCommandButton(label: string, request: FlightCommandRequest): ButtonProps {
-    return {
-      label,
-      isBusy: command.isPending,
-      onPress: () => runAction({ sendRequest: () => command.mutateAsync(request) }),
-    };
+  function startClock(): void {
+    runAction({ sendRequest: () => command.mutateAsync({ type: 'tee_off' }) });
   }
 
   function requestSkip(): void {
@@ -50,15 +47,14 @@ export default function FlightActions({
     });
   }
 
-  function getAdvanceButton(): ButtonProps {
-    if (flight.status === 'waiting')
-      return createCommandButton('Start the clock', { type: 'tee_off' });
-    if (flight.hasPhone)
-      return { label: 'Ask to skip hole', isBusy: skipRequest.isPending, onPress: requestSkip };
-    const holeNumber = plannedHoleNumbers[plannedHoleNumbers.indexOf(flight.currentHole) + 1];
-    return holeNumber === undefined
-      ? createCommandButton('Mark as finished', { type: 'finish' })
-      : createCommandButton(`Move to hole ${holeNumber}`, { type: 'set_hole', holeNumber });
+  function renderAdvanceControl(): ReactElement {
+    const untrackedGroup = toUntrackedGroup(flight, utcOffsetMinutes);
+    if (untrackedGroup) return <SeenControls group={untrackedGroup} />;
+    const button: ButtonProps =
+      flight.status === 'waiting'
+        ? { label: 'Start the clock', isBusy: command.isPending, onPress: startClock }
+        : { label: 'Ask to skip hole', isBusy: skipRequest.isPending, onPress: requestSkip };
+    return <Button {...button} variant="outlined" style={styles.button} />;
   }
 
   return (
@@ -71,7 +67,7 @@ export default function FlightActions({
         onPress={() => runAction({ sendRequest: dispatch.mutateAsync })}
         style={styles.button}
       />
-      <Button {...getAdvanceButton()} variant="outlined" style={styles.button} />
+      {renderAdvanceControl()}
     </Row>
   );
 }

@@ -21,7 +21,7 @@ function formatOptionalDelta(minutes: number | null): string {
 
 function listFigures({ flight, deltaMin, finishTime, isEnded }: FlightDetail): [string, string][] {
   return [
-    ['Hole', String(flight.currentHole)],
+    flight.estimate ? ['About hole', flight.estimate.holeLabel] : ['Hole', flight.currentHoleLabel],
     ['Delta, min', formatOptionalDelta(deltaMin)],
     isEnded
       ? ['Waited, min', formatNumber(flight.pace.waitMinutes)]
@@ -64,7 +64,7 @@ export default function FlightPace({
           onPress={blockingFlightId ? () => onOpenFlight(blockingFlightId) : undefined}
         />
       )}
-      {timeline.length > 0 && (
+      {timeline.length > 0 && detail.deltaMin !== null && (
         <Column>
           <Text variant="overline" color="onSurfaceVariant">
             Hole timeline

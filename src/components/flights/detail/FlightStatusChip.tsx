@@ -9,6 +9,7 @@ interface FlightStatusChipProps {
 }
 
 export default function FlightStatusChip({ summary }: FlightStatusChipProps): ReactElement {
-  const { isEnded, description, status } = summary;
+  const { isEnded, description, status, flight } = summary;
+  if (flight.estimate && !isEnded) return <Chip label="Estimate" icon="help" />;
   return isEnded ? <Chip label={description} /> : <PaceStatusChip status={status} />;
 }

@@ -1,4 +1,4 @@
-import type { Timestamp } from '@fairpace/domain';
+import type { DelayEvidence, Timestamp } from '@fairpace/domain';
 import { compact, sortBy } from 'es-toolkit';
 
 import type { LiveFlight, LiveFlights } from '@/api/generated';
@@ -13,6 +13,12 @@ export interface FlightDiagnosis {
   title: string;
   text: string;
 }
+
+const EVIDENCE_TEXTS: Record<DelayEvidence, string> = {
+  lost_touch: 'It has lost time with nobody in its way.',
+  slow_play: 'It is slower than the others where nobody waits: on the greens or between shots.',
+  sighting: 'Staff saw where the gap opens.',
+};
 
 const MIN_NOTABLE_LOSS_MINUTES = 1.5;
 const NAMED_HOLE_COUNT = 2;
@@ -37,15 +43,23 @@ function diagnoseDelay(
         pace.blockedFlightCount > 0
           ? `Holding up ${formatCount(pace.blockedFlightCount, 'flight')}.`
           : 'No queue behind it yet.';
-      const text = compact([queue, describeSlowestHoles(timeline)]).join(' ');
+      const text = compact([
+        pace.delayEvidence && EVIDENCE_TEXTS[pace.delayEvidence],
+        queue,
+        describeSlowestHoles(timeline),
+      ]).join(' ');
       return { tone: 'behind', title: 'Cause of the delay', text };
     }
     case 'flight_ahead': {
-      const text = `It has waited ${formatDuration(pace.waitMinutes)} for the flight ahead.`;
+      const text = `It has waited ${formatDuration(pace.waitMinutes)} for the groups ahead.`;
       return { tone: 'warning', title: description, text };
     }
     case 'unknown':
-      return { tone: 'neutral', title: 'Cause unknown', text: 'The flight ahead has no position.' };
+      return {
+        tone: 'neutral',
+        title: 'Cause unclear',
+        text: 'It may be waiting for a group without a phone.',
+      };
     case 'none':
       return null;
   }
@@ -59,6 +73,12 @@ export function diagnoseFlight(
   now: Timestamp,
 ): FlightDiagnosis | null {
   const title = describeFlight(flight, live, now);
+  if (flight.estimate) {
+    const text = 'Its hole is estimated from the flights around it. It needs no updates from you.';
+    return flight.pace.delayCause === 'own_pace'
+      ? diagnoseDelay(flight, title, [])
+      : { tone: 'neutral', title, text };
+  }
   switch (flight.status) {
     case 'waiting': {
       const teeTime = formatClockTime(flight.teeTime, live.utcOffsetMinutes);
@@ -67,10 +87,7 @@ export function diagnoseFlight(
     case 'playing': {
       if (describeMissingPosition(flight, now) === null)
         return diagnoseDelay(flight, title, timeline);
-      const text = flight.hasPhone
-        ? 'Its hole and delta may be out of date.'
-        : 'Move it to the next hole as it plays, so that gaps stay true.';
-      return { tone: 'neutral', title, text };
+      return { tone: 'neutral', title, text: 'Its hole and delta may be out of date.' };
     }
     case 'abandoned':
       return { tone: 'neutral', title, text: 'It was taken off the course after a long silence.' };

@@ -1,3 +1,4 @@
+import { lowerFirst } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import {
   CountBadge,
   Icon,
   IconCircle,
+  type IconName,
   ListRow,
   PACE_APPEARANCES,
   Row,
@@ -17,18 +19,20 @@ import { formatCount, formatDelta, joinDetails } from '@/utils';
 import type { FlightSummary } from '../flightSummaries';
 
 /** Primitives only, so that `memo` skips every row whose text has not changed. */
-interface FlightRowProps extends Omit<FlightSummary, 'flight'> {
+export interface FlightRowContent extends Omit<FlightSummary, 'flight'> {
   flightId: string;
-  holeNumber: number;
   unreadReplyCount: number;
+}
+
+interface FlightRowProps extends FlightRowContent {
   isSelected: boolean;
   onPress: (flightId: string) => void;
 }
 
 function formatAccessibilityLabel(row: FlightRowProps): string {
   const parts = [
-    `${row.label} on hole ${row.holeNumber}`,
-    !row.isEnded && PACE_APPEARANCES[row.status].label,
+    `${row.label} on ${lowerFirst(row.holeText)}`,
+    !row.isEnded && !row.isEstimated && PACE_APPEARANCES[row.status].label,
     row.deltaMin !== null && `${formatDelta(row.deltaMin)} min`,
     row.description,
     row.finishTime !== null && `finish ${row.finishTime}`,
@@ -38,13 +42,18 @@ function formatAccessibilityLabel(row: FlightRowProps): string {
   return [...new Set(parts)].filter(Boolean).join(', ');
 }
 
+function getStatusIcon({ isEstimated, isHeldUp, status }: FlightRowProps): IconName {
+  if (isEstimated) return 'help';
+  return isHeldUp && status !== 'no_position' ? 'timer-sand' : PACE_APPEARANCES[status].icon;
+}
+
 function FlightRow(row: FlightRowProps): ReactElement {
-  const { icon, tone } = PACE_APPEARANCES[row.status];
+  const { tone } = PACE_APPEARANCES[row.status];
   const isFinished = row.isEnded && row.status !== 'no_position';
 
   return (
     <ListRow
-      title={joinDetails(row.label, `Hole ${row.holeNumber}`)}
+      title={joinDetails(row.label, row.holeText)}
       subtitle={row.description}
       accessibilityLabel={formatAccessibilityLabel(row)}
       tone={row.needsMarshal ? 'behind' : undefined}
@@ -54,7 +63,7 @@ function FlightRow(row: FlightRowProps): ReactElement {
       leading={
         <View>
           <IconCircle
-            icon={isFinished ? 'flag-checkered' : icon}
+            icon={isFinished ? 'flag-checkered' : getStatusIcon(row)}
             tone={isFinished ? 'neutral' : tone}
           />
           <CountBadge count={row.unreadReplyCount} style={styles.badge} />

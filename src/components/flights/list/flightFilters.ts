@@ -81,6 +81,14 @@ export function getFlightFilter(key: string | undefined): FlightFilter {
   return FLIGHT_FILTERS.find((filter) => filter.key === key) ?? DEFAULT_FILTER;
 }
 
+export function showsDelaySections(filter: FlightFilter): boolean {
+  return filter === DEFAULT_FILTER || filter === NEEDS_MARSHAL_FILTER;
+}
+
+export function showsInferredGroups(filter: FlightFilter): boolean {
+  return filter === DEFAULT_FILTER || filter.key === 'no_position';
+}
+
 /** Only a status filter narrows the map: a slow flight is best seen with the queue behind it. */
 export function selectMappedFlights(
   summaries: FlightSummary[],

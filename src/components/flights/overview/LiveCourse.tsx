@@ -1,12 +1,18 @@
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import type { Course, LiveFlights } from '@/api/generated';
 import { Row, SegmentedChoice, useBreakpoint } from '@/components/common';
 import { CourseMap } from '@/components/map';
+import { useLinkedHoles } from '@/hooks/pace/useLinkedHoles';
 import type { StaffStackParamList } from '@/navigation/staff/types';
+import { joinDetails } from '@/utils';
 
+import DelayPanel from '../delays/DelayPanel';
+import SectionRow from '../delays/SectionRow';
+import { summarizeSections } from '../delays/sectionSummaries';
+import { describeInferredGroup, toEstimatedMarker } from '../delays/untrackedGroups';
 import { createFlightDetail } from '../detail/flightDetail';
 import FlightPanel from '../detail/FlightPanel';
 import { summarizeFlights, toMapFlights } from '../flightSummaries';
@@ -17,6 +23,8 @@ import {
   getFlightFilter,
   NEEDS_MARSHAL_FILTER,
   selectMappedFlights,
+  showsDelaySections,
+  showsInferredGroups,
 } from '../list/flightFilters';
 import FlightList from '../list/FlightList';
 import FlightListHeader from '../list/FlightListHeader';
@@ -60,6 +68,13 @@ export default function LiveCourse({
   const now = usePaceClock(live);
   const summaries = summarizeFlights(live, now);
   const filter = getFlightFilter(params.filter);
+  const holes = useLinkedHoles(course, live.courseIds);
+  const sections = summarizeSections(live);
+  const inferredGroups = showsInferredGroups(filter)
+    ? live.inferredGroups.map((group) => describeInferredGroup(group, live.utcOffsetMinutes))
+    : [];
+  // The id of the delay section or inferred group that is open.
+  const [subjectId, setSubjectId] = useState<string>();
   const slowFlights = NEEDS_MARSHAL_FILTER.selectFlights(summaries);
   // Mounting the panel within the click would block the main thread for over 100 ms.
   const panelFlightId = useDeferredValue(params.flightId);
@@ -72,14 +87,48 @@ export default function LiveCourse({
     onChangeParams({ filter: key }),
   );
   const closePanel = useLatestCallback(() => onChangeParams({ flightId: undefined }));
-  const showSlowFlights = useLatestCallback(() => {
-    const [firstFlight, ...otherFlights] = slowFlights;
-    // Without the panel, opening a flight would hide the list of the others.
-    if (otherFlights.length > 0)
-      onChangeParams({ filter: NEEDS_MARSHAL_FILTER.key, view: undefined });
-    if (firstFlight && (otherFlights.length === 0 || breakpoint === 'expanded'))
-      onOpenFlight(firstFlight.flight.id);
+  const openSubject = useLatestCallback((id: string) => {
+    setSubjectId(id);
+    closePanel();
   });
+  const openGroup = useLatestCallback((groupId: string) => {
+    if (live.inferredGroups.some(({ id }) => id === groupId)) return openSubject(groupId);
+    setSubjectId(undefined);
+    onOpenFlight(groupId);
+  });
+  const showDelays = useLatestCallback(() => {
+    const hasSeveral = slowFlights.length + sections.length > 1;
+    if (hasSeveral) onChangeParams({ filter: NEEDS_MARSHAL_FILTER.key, view: undefined });
+    // Without the panel, opening one would hide the list of the others.
+    if (hasSeveral && breakpoint !== 'expanded') return;
+    if (slowFlights[0]) openGroup(slowFlights[0].flight.id);
+    else if (sections[0]) openSubject(sections[0].id);
+  });
+
+  // A flight can also be opened from outside, as by an alert.
+  const openSubjectId = params.flightId === undefined ? subjectId : undefined;
+  const delayPanel = openSubjectId !== undefined && (
+    <DelayPanel
+      subjectId={openSubjectId}
+      sections={sections}
+      live={live}
+      onOpenFlight={openGroup}
+      onClose={() => setSubjectId(undefined)}
+    />
+  );
+  const sectionRows =
+    showsDelaySections(filter) && sections.length > 0 ? (
+      <>
+        {sections.map((section) => (
+          <SectionRow
+            key={section.id}
+            section={section}
+            isSelected={section.id === openSubjectId}
+            onPress={openSubject}
+          />
+        ))}
+      </>
+    ) : undefined;
 
   return (
     <>
@@ -93,8 +142,8 @@ export default function LiveCourse({
       )}
       {!(isCompact && (suspension || showsMapOnly)) && (
         <SummaryTiles
-          {...calculateCourseTotals(summaries, course, live.suspensions)}
-          onNeedsMarshalPress={showSlowFlights}
+          {...calculateCourseTotals(summaries, sections, course, live)}
+          onNeedsMarshalPress={showDelays}
         />
       )}
       <OverviewPanes
@@ -114,8 +163,12 @@ export default function LiveCourse({
           <FlightList
             key={filter.key}
             summaries={filter.selectFlights(summaries)}
-            selectedFlightId={params.flightId}
-            onFlightPress={onOpenFlight}
+            inferredGroups={inferredGroups}
+            header={sectionRows}
+            selectedFlightId={
+              params.flightId ?? inferredGroups.find(({ id }) => id === subjectId)?.id
+            }
+            onFlightPress={openGroup}
             empty={
               <EmptyFlightList
                 isFiltered={filter.key !== undefined}
@@ -128,31 +181,49 @@ export default function LiveCourse({
         map={
           <CourseMap
             courseId={course.id}
-            holes={course.holes}
+            holes={holes}
             scenery={course.scenery}
             attribution={course.attribution}
-            flights={toMapFlights(selectMappedFlights(summaries, filter))}
-            selectedFlightId={params.flightId}
-            onFlightPress={onOpenFlight}
+            flights={[
+              ...toMapFlights(selectMappedFlights(summaries, filter)),
+              ...inferredGroups.map(toEstimatedMarker),
+            ]}
+            delaySections={sections.map(({ holeIds }) => ({
+              holeNumbers: holes
+                .filter(({ id }) => holeIds.includes(id))
+                .map(({ number }) => number),
+            }))}
+            selectedFlightId={
+              params.flightId ?? inferredGroups.find(({ id }) => id === subjectId)?.id
+            }
+            onFlightPress={openGroup}
           />
         }
         panel={
-          selectedSummary && (
+          delayPanel ||
+          (selectedSummary && (
             <FlightPanel
               key={selectedSummary.flight.id}
               detail={createFlightDetail(selectedSummary.flight, live, course.holeCount, now)}
               onOpenFlight={onOpenFlight}
               onClose={closePanel}
             />
-          )
+          ))
         }
       />
+      {breakpoint !== 'expanded' && delayPanel}
       {isCompact && (
         <>
           {suspension ? (
             <ResumePlayButton courseId={course.id} suspensionId={suspension.id} />
           ) : (
-            <NeedsMarshalButton slowFlights={slowFlights} onPress={showSlowFlights} />
+            <NeedsMarshalButton
+              delayTexts={[
+                ...slowFlights.map(({ label, description }) => joinDetails(label, description)),
+                ...sections.map(({ holesText }) => `Delay on ${holesText}`),
+              ]}
+              onPress={showDelays}
+            />
           )}
           <Row>
             <SegmentedChoice

@@ -4,24 +4,17 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Text, Touchable } from '@/components/common';
 import { radii, spacing, useAppTheme } from '@/theme';
-import { joinDetails } from '@/utils';
-
-import type { FlightSummary } from '../flightSummaries';
 
 interface NeedsMarshalButtonProps {
-  /** In order of priority. */
-  slowFlights: readonly FlightSummary[];
+  /** One line for each named flight and delay section, in order of priority. */
+  delayTexts: readonly string[];
   onPress: () => void;
 }
 
 /** The phone's form of the "Needs a marshal" tile. */
-function NeedsMarshalButton({
-  slowFlights,
-  onPress,
-}: NeedsMarshalButtonProps): ReactElement | null {
+function NeedsMarshalButton({ delayTexts, onPress }: NeedsMarshalButtonProps): ReactElement | null {
   const { solid, onSolid: color } = useAppTheme().tones.behind;
-  const [firstFlight] = slowFlights;
-  if (!firstFlight) return null;
+  if (delayTexts.length === 0) return null;
 
   return (
     <Touchable
@@ -30,14 +23,14 @@ function NeedsMarshalButton({
       style={[styles.button, { backgroundColor: solid }]}
     >
       <Text variant="displaySmall" align="center" style={[styles.count, { color }]}>
-        {slowFlights.length}
+        {delayTexts.length}
       </Text>
       <Column flex={1}>
         <Text variant="titleMedium" style={{ color }}>
           Needs a marshal
         </Text>
         <Text variant="bodySmall" numberOfLines={1} style={{ color }}>
-          {joinDetails(firstFlight.label, firstFlight.description)}
+          {delayTexts[0]}
         </Text>
       </Column>
       <Icon name="chevron-right" size={24} color={color} />

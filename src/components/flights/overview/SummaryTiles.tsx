@@ -1,13 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { StatTile, TileGrid, useBreakpoint } from '@/components/common';
-import {
-  formatCount,
-  formatHoursMinutes,
-  formatPercent,
-  joinDetails,
-  MISSING_VALUE,
-} from '@/utils';
+import { formatHoursMinutes, formatPercent, joinDetails, MISSING_VALUE } from '@/utils';
 
 import type { CourseTotals } from './courseTotals';
 
@@ -17,26 +11,20 @@ interface SummaryTilesProps extends CourseTotals {
 
 export const COMPACT_TILE_WIDTH = 64;
 
-function describeQueues({ slowFlightCount, blockedFlightCount }: CourseTotals): string {
-  if (blockedFlightCount > 0) return `holding up ${formatCount(blockedFlightCount, 'flight')}`;
-  return slowFlightCount > 0 ? 'no queue yet' : 'all clear';
-}
-
 function SummaryTiles({ onNeedsMarshalPress, ...totals }: SummaryTilesProps): ReactElement {
   const isCompact = useBreakpoint() === 'compact';
-  const { playingFlightCount, locatedFlightCount, onPaceFlightCount, forecastRoundMinutes } =
-    totals;
-  const hasSlowFlights = totals.slowFlightCount > 0;
+  const { groupCount, locatedFlightCount, onPaceFlightCount, forecastRoundMinutes } = totals;
+  const hasDelays = totals.delayCount > 0;
 
   return (
     <TileGrid minTileWidth={isCompact ? COMPACT_TILE_WIDTH : undefined}>
       <StatTile
         isCompact={isCompact}
         label="On course"
-        value={String(playingFlightCount)}
+        value={String(groupCount)}
         detail={joinDetails(
-          playingFlightCount === 1 ? 'flight' : 'flights',
-          formatCount(totals.golferCount, 'golfer'),
+          groupCount === 1 ? 'group' : 'groups',
+          groupCount > 0 && `${locatedFlightCount} tracked`,
         )}
       />
       <StatTile
@@ -49,7 +37,7 @@ function SummaryTiles({ onNeedsMarshalPress, ...totals }: SummaryTilesProps): Re
         }
         detail={
           locatedFlightCount > 0
-            ? `${onPaceFlightCount} of ${formatCount(locatedFlightCount, 'tracked flight')}`
+            ? `${onPaceFlightCount} of ${locatedFlightCount} tracked`
             : 'no positions yet'
         }
       />
@@ -65,10 +53,10 @@ function SummaryTiles({ onNeedsMarshalPress, ...totals }: SummaryTilesProps): Re
       {!isCompact && (
         <StatTile
           label="Needs a marshal"
-          value={String(totals.slowFlightCount)}
-          detail={describeQueues(totals)}
-          tone={hasSlowFlights ? 'behind' : undefined}
-          onPress={hasSlowFlights ? onNeedsMarshalPress : undefined}
+          value={String(totals.delayCount)}
+          detail={totals.delayText}
+          tone={hasDelays ? 'behind' : undefined}
+          onPress={hasDelays ? onNeedsMarshalPress : undefined}
         />
       )}
     </TileGrid>

@@ -1,0 +1,58 @@
+import { groupBy, mapValues, meanBy } from 'es-toolkit';
+
+import type { Group, HoleVisit } from './groups.ts';
+import { calculateMedianWithPrior } from './quantiles.ts';
+import { getHeadwayMinutes } from './queueModel.ts';
+import { calculateEarliestExitMinute } from './traffic.ts';
+import type { PaceHole } from './types.ts';
+
+/** The number of flights that the prior outweighs, so that a slow flight does not set its own norm. */
+const PRIOR_FLIGHT_COUNT = 2;
+const MIN_HOLES_PER_FLIGHT = 2;
+
+/** How long the holes take today without waiting. */
+export interface PlayingNorms {
+  /** Today's play as a multiple of the history, or of the par times. */
+  dayFactor: number;
+  /** By physical hole, today's play as a multiple of the par time. */
+  ratiosByHole: Partial<Record<string, number>>;
+}
+
+function getUsualRatio({ history, parTimeMin }: PaceHole): number {
+  return history ? history.playingMinutes / parTimeMin : 1;
+}
+
+function getPlayedRatio({ elapsedMinutes, holeLog }: HoleVisit): number {
+  return elapsedMinutes / holeLog.parTimeMin;
+}
+
+/** Decided by the traffic at the entry. Deciding by the exit would select the slow visits. */
+function isUnobstructed(visit: HoleVisit): boolean {
+  const { traffic, step, holeLog, entryMinute, exitMinute } = visit;
+  if (!visit.isObserved || exitMinute === null || holeLog.isEstimated) return false;
+  const headwayMinutes = getHeadwayMinutes(step.hole.par);
+  return calculateEarliestExitMinute(traffic, headwayMinutes) <= entryMinute + holeLog.parTimeMin;
+}
+
+export function calculatePlayingNorms(groups: readonly Group[]): PlayingNorms {
+  const visitsByFlight = groups.map(({ visits }) => visits.filter(isUnobstructed));
+  const flightFactors = visitsByFlight
+    .filter((visits) => visits.length >= MIN_HOLES_PER_FLIGHT)
+    .map((visits) =>
+      meanBy(visits, (visit) => getPlayedRatio(visit) / getUsualRatio(visit.step.hole)),
+    );
+  const dayFactor = calculateMedianWithPrior(flightFactors, 1, PRIOR_FLIGHT_COUNT);
+  const visitsByHole = groupBy(visitsByFlight.flat(), ({ step }) => step.hole.id);
+  return {
+    dayFactor,
+    ratiosByHole: mapValues(visitsByHole, (visits) =>
+      calculateMedianWithPrior(visits.map(getPlayedRatio), dayFactor, PRIOR_FLIGHT_COUNT),
+    ),
+  };
+}
+
+/** The hole's history at today's pace. Without a history, what today's flights took. */
+export function getPlayingMinutes(hole: PaceHole, norms: PlayingNorms): number {
+  if (hole.history) return hole.history.playingMinutes * norms.dayFactor;
+  return hole.parTimeMin * (norms.ratiosByHole[hole.id] ?? norms.dayFactor);
+}

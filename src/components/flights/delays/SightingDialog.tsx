@@ -1,0 +1,90 @@
+import { MS_PER_MINUTE } from '@fairpace/domain';
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button, Column, Text, useActionRunner } from '@/components/common';
+import { FormDialog, SelectField } from '@/components/forms';
+import { useDeleteSighting, useSaveSighting } from '@/hooks/pace/useSightings';
+import { useCourse } from '@/hooks/useCourse';
+import { getServerTime } from '@/stores/clockStore';
+
+import PresetChips from '../dialogs/PresetChips';
+import type { UntrackedGroup } from './untrackedGroups';
+
+interface SightingDialogProps {
+  group: UntrackedGroup;
+  onDismiss: () => void;
+}
+
+/** A sighting this recent is corrected. After that, the dialog adds another. */
+const CORRECTION_WINDOW_MS = 10 * MS_PER_MINUTE;
+
+const AGE_PRESETS = [0, 5, 10, 15, 20, 30].map((minutes) => ({
+  value: minutes,
+  label: minutes === 0 ? 'Just now' : `${minutes} min ago`,
+}));
+
+export default function SightingDialog({ group, onDismiss }: SightingDialogProps): ReactElement {
+  const { id: groupId, courseId, label, estimate } = group;
+  const runAction = useActionRunner();
+  const saving = useSaveSighting(courseId);
+  const deletion = useDeleteSighting(courseId);
+  const currentHole = { number: estimate.holeNumber, label: estimate.holeLabel };
+  const holes = useCourse(courseId).data?.holes ?? [currentHole];
+  const { lastSighting } = estimate;
+  const [id] = useState(() =>
+    lastSighting && getServerTime() - lastSighting.at < CORRECTION_WINDOW_MS
+      ? lastSighting.id
+      : randomUUID(),
+  );
+  const { control, handleSubmit } = useForm({
+    defaultValues: { holeNumber: estimate.holeNumber, ageMinutes: 0 },
+  });
+
+  const submitForm = handleSubmit(({ holeNumber, ageMinutes }) =>
+    saving.mutate(
+      { id, groupId, holeNumber, at: getServerTime() - ageMinutes * MS_PER_MINUTE },
+      { onSuccess: onDismiss },
+    ),
+  );
+
+  function removeSighting(sightingId: string): void {
+    runAction({
+      sendRequest: () => deletion.mutateAsync(sightingId).then(onDismiss),
+      successMessage: 'Sighting removed',
+    });
+  }
+
+  return (
+    <FormDialog
+      title={`Where did you see the ${label}?`}
+      control={control}
+      error={saving.error}
+      action={{ label: 'Save', isBusy: saving.isPending, onPress: submitForm }}
+      onDismiss={onDismiss}
+    >
+      <SelectField
+        control={control}
+        name="holeNumber"
+        label="Seen on"
+        options={holes.map((hole) => ({ value: hole.number, label: `Hole ${hole.label}` }))}
+      />
+      <Column role="group" aria-label="When">
+        <Text variant="overline" color="onSurfaceVariant">
+          When
+        </Text>
+        <PresetChips control={control} name="ageMinutes" presets={AGE_PRESETS} />
+      </Column>
+      {lastSighting && (
+        <Button
+          label="Remove the last sighting"
+          icon="trash-can-outline"
+          variant="outlined"
+          isBusy={deletion.isPending}
+          onPress={() => removeSighting(lastSighting.id)}
+        />
+      )}
+    </FormDialog>
+  );
+}
