@@ -5,6 +5,7 @@ import { SERVER_CONFIG, type ServerConfig } from './config/serverConfig.ts';
 import { AccessModule } from './access/access.module.ts';
 import { AccountDeletionModule } from './accountDeletion/accountDeletion.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
+import { BookingsModule } from './bookings/bookings.module.ts';
 import { ClubsModule } from './clubs/clubs.module.ts';
 import { ConsoleModule } from './console/console.module.ts';
 import { CoursesModule } from './courses/courses.module.ts';
@@ -12,6 +13,7 @@ import { DatabaseModule } from './database/database.module.ts';
 import { EventsModule } from './events/events.module.ts';
 import { FixesModule } from './fixes/fixes.module.ts';
 import { FlightsModule } from './flights/flights.module.ts';
+import { GuestsModule } from './guests/guests.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { HttpModule } from './http/http.module.ts';
 import { MailModule } from './mail/mail.module.ts';
@@ -53,6 +55,8 @@ import { UsersModule } from './users/users.module.ts';
     SponsorsModule,
     StatisticsModule,
     AccountDeletionModule,
+    BookingsModule,
+    GuestsModule,
     ConsoleModule,
   ],
 })

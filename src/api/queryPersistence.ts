@@ -1,5 +1,7 @@
+import { MS_PER_DAY } from '@fairpace/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
@@ -17,6 +19,18 @@ const ERROR_KEYS = ['error', 'failureReason', 'fetchFailureReason'];
 
 /** Spread into a query's options to keep its data on the device, for a start without signal. */
 export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
+
+/** For a query with an entry for each round, which would otherwise fill the device's storage. */
+export const RECENT_QUERY_OPTIONS = {
+  meta: { isPersisted: true, maxAgeMs: 14 * MS_PER_DAY },
+  gcTime: Infinity,
+};
+
+function shouldPersistQuery({ meta, state }: Query): boolean {
+  const ageMs = Date.now() - state.dataUpdatedAt;
+  const isTooOld = typeof meta?.maxAgeMs === 'number' && ageMs > meta.maxAgeMs;
+  return meta?.isPersisted === true && state.data !== undefined && !isTooOld;
+}
 
 /** Omits errors: an Axios error serializes its request, whose headers hold the session token. */
 function serializeCache(cache: PersistedClient): string {
@@ -46,8 +60,7 @@ export function createQueryPersistOptions(
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     dehydrateOptions: {
       shouldDehydrateMutation: () => false,
-      shouldDehydrateQuery: (query) =>
-        query.meta?.isPersisted === true && query.state.data !== undefined,
+      shouldDehydrateQuery: shouldPersistQuery,
     },
   };
 }

@@ -1,9 +1,12 @@
-import { MS_PER_HOUR } from '@fairpace/domain';
+import { MS_PER_HOUR, type Timestamp } from '@fairpace/domain';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
 import { getErrorResponse } from '@/api/errors';
 import * as api from '@/api/generated';
-import { searchCoursesQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import {
+  listOwnBookingsQueryKey,
+  searchCoursesQueryKey,
+} from '@/api/generated/@tanstack/react-query.gen';
 import { getServerTime } from '@/stores/clockStore';
 
 import { useRoundActions } from './useActiveRound';
@@ -15,6 +18,7 @@ const TRACKING_LEAD_TIME_MS = 2 * MS_PER_HOUR;
 export type FlightEntry =
   | { type: 'new_flight'; body: api.FlightRequest; guests: api.GuestRequest[] }
   | { type: 'flight'; body: api.JoinFlightRequest }
+  | { type: 'booking'; body: api.BookingRequest }
   | { type: 'event'; body: api.EventEntryRequest };
 
 export interface EntryResult {
@@ -23,15 +27,25 @@ export interface EntryResult {
   isTracking: boolean;
 }
 
+export function shouldTrackNow(teeTime: Timestamp): boolean {
+  return teeTime - getServerTime() <= TRACKING_LEAD_TIME_MS;
+}
+
+/** Resolves to null for a poster's code, and for that of a booking that nobody has joined. */
+async function lookUpCode(code: string): Promise<api.CodePreview | null> {
+  const body = { code };
+  const { data: offer } = await api.getTeeTimeOffer({ body, throwOnError: false });
+  return offer && offer.source !== 'flight' ? null : (await api.lookUpCode({ body })).data;
+}
+
 /** A mutation, because each automatic refetch of a wrong code would count as a failed guess. */
-export function useCodeLookup(): UseMutationResult<api.CodePreview, Error, string> {
-  return useMutation({
-    mutationFn: async (code: string) => (await api.lookUpCode({ body: { code } })).data,
-  });
+export function useCodeLookup(): UseMutationResult<api.CodePreview | null, Error, string> {
+  return useMutation({ mutationFn: lookUpCode });
 }
 
 async function sendEntry(entry: FlightEntry): Promise<api.Flight> {
   if (entry.type === 'flight') return (await api.joinFlight({ body: entry.body })).data;
+  if (entry.type === 'booking') return (await api.joinBooking({ body: entry.body })).data;
   if (entry.type === 'event') return (await api.joinEvent({ body: entry.body })).data;
 
   let flight = (await api.createFlight({ body: entry.body })).data;
@@ -60,9 +74,10 @@ export function useEnterFlight(
     // The previous round's scores and its finish can still be queued.
     await sender.flushOutbox();
     const flight = await sendEntry(entry).catch((error: unknown) => switchFlight(entry, error));
-    const isTracking = flight.plan.teeTime - getServerTime() <= TRACKING_LEAD_TIME_MS;
+    const isTracking = shouldTrackNow(flight.plan.teeTime);
     await (isTracking ? startRound(flight) : fetcher.openFlight(flight));
-    void queryClient.invalidateQueries({ queryKey: searchCoursesQueryKey() });
+    for (const queryKey of [searchCoursesQueryKey(), listOwnBookingsQueryKey()])
+      void queryClient.invalidateQueries({ queryKey });
     return { flight, isTracking };
   };
 }

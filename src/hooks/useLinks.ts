@@ -2,7 +2,11 @@ import { useEffect, useState } from 'react';
 
 import type { LinkParams } from '@/navigation/types';
 import { parseAppLink } from '@/services/links/parseAppLink';
-import { addPendingRoute, usePendingRouteStore } from '@/stores/pendingRouteStore';
+import {
+  addPendingRoute,
+  type PendingRoute,
+  usePendingRouteStore,
+} from '@/stores/pendingRouteStore';
 
 import { useServices } from './useServices';
 
@@ -19,9 +23,15 @@ export function useIncomingLinks(): void {
   );
 }
 
-/** True while a join link waits for the user to sign in. */
-export function useHasPendingJoinLink(): boolean {
-  return usePendingRouteStore(({ routes }) => routes.some(({ name }) => name === 'StartRound'));
+export function useHasPendingRoute(routeName: PendingRoute['name']): boolean {
+  return usePendingRouteStore(({ routes }) => routes.some(({ name }) => name === routeName));
+}
+
+/** The code of a join link that waits for the user to sign in. */
+export function usePendingJoinCode(): string | undefined {
+  return usePendingRouteStore(
+    ({ routes }) => routes.find((route) => route.name === 'StartRound')?.params?.code,
+  );
 }
 
 /** An e-mailed link's token: a route parameter on a phone, and the URL's fragment in a browser. */

@@ -2,8 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { Scorecard } from '@/api/generated';
 import { getScorecardOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { RECENT_QUERY_OPTIONS } from '@/api/queryPersistence';
 import type { QueryState } from '@/components/common/states/QueryView';
 
+import { useArchivedRound } from './history/useRoundArchive';
 import { useRoundSummary } from './useRoundSummary';
 import { useEditedCards, useStoredScorecard } from './useScorecard';
 import { useSocketEvent } from './useSocket';
@@ -18,12 +20,15 @@ export function useRoundScorecard(roundId: string): QueryState<Scorecard> {
   const storedScorecard = useStoredScorecard(roundId);
   const query = useQuery({
     ...getScorecardOptions({ path: { flightId: summary?.flightId ?? '' } }),
+    ...RECENT_QUERY_OPTIONS,
     enabled: !storedScorecard && summary?.hasLeft === false,
   });
   useSocketEvent('scorecard:update', ({ flightId }) => {
     if (query.isEnabled && flightId === summary?.flightId) void query.refetch();
   });
-  const scorecard = storedScorecard ?? query.data;
+  const archived = useArchivedRound(roundId);
+  const isArchived = archived !== undefined && archived.closedAt > query.dataUpdatedAt;
+  const scorecard = storedScorecard ?? (isArchived ? archived.scorecard : query.data);
   const players = useEditedCards(scorecard?.flightId, scorecard?.players ?? []);
 
   if (summary?.hasLeft) {
@@ -33,6 +38,6 @@ export function useRoundScorecard(roundId: string): QueryState<Scorecard> {
       data: { flightId, courseName, editDeadline: EXPIRED_DEADLINE, players: [card] },
     };
   }
-  const { dataUpdatedAt, error, refetch } = query.isEnabled ? query : summaryQuery;
+  const { dataUpdatedAt, error, refetch } = query.isEnabled && !isArchived ? query : summaryQuery;
   return { data: scorecard && { ...scorecard, players }, dataUpdatedAt, error, refetch };
 }

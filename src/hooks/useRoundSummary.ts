@@ -1,47 +1,18 @@
-import { calculateRoundTime, summarizeRound } from '@fairpace/domain';
+import { summarizeRound } from '@fairpace/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { PlayerCard, RoundSummary } from '@/api/generated';
+import type { RoundSummary } from '@/api/generated';
 import { getRoundSummaryOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { RECENT_QUERY_OPTIONS } from '@/api/queryPersistence';
 import type { QueryState } from '@/components/common/states/QueryView';
-import { getServerTime } from '@/stores/clockStore';
-import { toLocalDate } from '@/utils';
+import { createOpenRoundSummary } from '@/services/round/roundSummary';
 
-import { type ActiveRound, useOptionalActiveRound } from './useActiveRound';
+import { useArchivedRound } from './history/useRoundArchive';
+import { useOptionalActiveRound } from './useActiveRound';
 import { useEditedCards, useStoredScorecard } from './useScorecard';
+import { useSocketEvent } from './useSocket';
 import { useSyncedAt, useSyncStatus } from './useSyncStatus';
-
-/** Only the comparisons with earlier rounds need the server's `fetched` summary. */
-function createOpenRoundSummary(
-  { roundId, flight, progress, clockStoppedAt }: ActiveRound,
-  card: PlayerCard,
-  fetched: RoundSummary | undefined,
-): RoundSummary {
-  return {
-    isPersonalBest: false,
-    averageFairwayPoints: null,
-    sponsors: [],
-    waitMinutes: flight.pace.waitMinutes,
-    ...fetched,
-    id: roundId,
-    flightId: flight.id,
-    flightStatus: progress.status,
-    hasLeft: false,
-    courseId: flight.courseId,
-    courseName: flight.courseName,
-    teeSetName: card.teeSetName,
-    playDate: toLocalDate(flight.plan.teeTime, flight.utcOffsetMinutes),
-    event: flight.event,
-    card,
-    totals: summarizeRound(card),
-    time: calculateRoundTime(
-      progress.holeLogs,
-      flight.suspensions,
-      clockStoppedAt ?? getServerTime(),
-    ),
-  };
-}
 
 /** The summary of one of the user's rounds, with unsent edits. The open round needs no signal. */
 export function useRoundSummary(roundId: string): QueryState<RoundSummary> {
@@ -50,7 +21,10 @@ export function useRoundSummary(roundId: string): QueryState<RoundSummary> {
     dataUpdatedAt,
     error,
     refetch,
-  } = useQuery(getRoundSummaryOptions({ path: { roundId } }));
+  } = useQuery({ ...getRoundSummaryOptions({ path: { roundId } }), ...RECENT_QUERY_OPTIONS });
+  useSocketEvent('scorecard:update', ({ flightId }) => {
+    if (flightId === fetched?.flightId) void refetch();
+  });
   const isSynced = useSyncStatus().pendingCount === 0;
   useEffect(() => {
     if (isSynced) void refetch({ cancelRefetch: false });
@@ -59,12 +33,16 @@ export function useRoundSummary(roundId: string): QueryState<RoundSummary> {
   const activeRound = useOptionalActiveRound();
   const syncedAt = useSyncedAt();
   const storedCard = useStoredScorecard(roundId)?.players.find((card) => card.roundId === roundId);
+  const archived = useArchivedRound(roundId);
+  const closedSummary = archived && archived.closedAt > dataUpdatedAt ? archived.summary : fetched;
   const summary =
-    activeRound && storedCard ? createOpenRoundSummary(activeRound, storedCard, fetched) : fetched;
+    activeRound && storedCard
+      ? createOpenRoundSummary(activeRound, storedCard, fetched)
+      : closedSummary;
   const [card] = useEditedCards(summary?.flightId, summary ? [summary.card] : []);
   const data = summary && card && { ...summary, card, totals: summarizeRound(card) };
 
   return storedCard && syncedAt !== null
     ? { data, dataUpdatedAt: syncedAt, error: null, refetch }
-    : { data, dataUpdatedAt, error, refetch };
+    : { data, dataUpdatedAt: dataUpdatedAt || (archived?.closedAt ?? 0), error, refetch };
 }

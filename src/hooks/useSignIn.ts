@@ -1,7 +1,9 @@
 import { useRoute } from '@react-navigation/native';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
 import {
+  adoptGuestRound,
+  createGuestAccount,
   type EmailSignInResponse,
   type LoginRequest,
   type RedeemCodeRequest,
@@ -14,18 +16,26 @@ import {
   signIn,
   type SignInResponse,
 } from '@/api/generated';
+import { getCurrentUserQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { useCloseScreen } from '@/navigation/useCloseScreen';
 import type { AccountPrompt } from '@/stores/accountPromptStore';
 import { addPendingRoute } from '@/stores/pendingRouteStore';
+import { useSessionStore } from '@/stores/sessionStore';
 
 import { setAccountPrompt } from './useAccountPrompt';
 import { useServices } from './useServices';
+import { useOptionalUser } from './useSession';
 
 type StartSession = (response: SignInResponse, prompt: AccountPrompt | null) => Promise<void>;
 
 function useStartSession(): StartSession {
-  const { session } = useServices();
+  const { session, roundRuntime } = useServices();
   return async (response, prompt) => {
+    const previous = useSessionStore.getState().session;
+    if (previous?.user.isGuest) {
+      await roundRuntime?.store.getState().client?.sender.flushOutbox();
+      await adoptGuestRound({ auth: response.token, body: { guestToken: previous.token } });
+    }
     await session.startSession(response);
     setAccountPrompt(prompt);
   };
@@ -58,10 +68,17 @@ export function useSignIn(): UseMutationResult<void, Error, LoginRequest> {
   });
 }
 
+/** A guest's registration turns that guest into the account, so the round carries on. */
 export function useRegisterUser(): UseMutationResult<void, Error, RegisterRequest> {
   const startSession = useStartSession();
+  const queryClient = useQueryClient();
+  const isGuest = useOptionalUser()?.isGuest;
   return useMutation({
-    mutationFn: async (body) => startSession((await registerUser({ body })).data, null),
+    mutationFn: async (body) => {
+      if (!isGuest) return startSession((await registerUser({ body })).data, null);
+      const { data: user } = await createGuestAccount({ body });
+      queryClient.setQueryData(getCurrentUserQueryKey(), user);
+    },
   });
 }
 

@@ -26,7 +26,9 @@ export function useSignOut(): () => Promise<void> {
   async function confirmSignOut(): Promise<boolean> {
     const entries = outboxClientStore.getState().client?.store.getState().entries ?? [];
     const isTracking = roundRuntime?.store.getState().client?.tracker.isTracking() ?? false;
-    const message = getSignOutWarning(entries, isTracking);
+    const message = user.isGuest
+      ? 'A guest cannot sign in again, so this round leaves the phone for good.'
+      : getSignOutWarning(entries, isTracking);
     if (!message) return true;
     return confirm({
       title: 'Sign out?',

@@ -19,6 +19,7 @@ import PastScorecardScreen from '@/screens/golfer/PastScorecardScreen';
 import RoundSummaryScreen from '@/screens/golfer/RoundSummaryScreen';
 import StartRoundScreen from '@/screens/golfer/StartRoundScreen';
 import SyncStatusScreen from '@/screens/golfer/SyncStatusScreen';
+import TeeTimeScreen from '@/screens/golfer/TeeTimeScreen';
 
 import HomeTabs from './HomeTabs';
 import RootLayout from './RootLayout';
@@ -35,7 +36,8 @@ function getLinkId({ params }: { params: LinkParams }): string | undefined {
 }
 
 export default function PhoneNavigator(): ReactElement | null {
-  const isSignedIn = useOptionalUser() !== null;
+  const user = useOptionalUser();
+  const isSignedIn = user !== null;
   const {
     isRestored,
     isUnreadable,
@@ -65,7 +67,7 @@ export default function PhoneNavigator(): ReactElement | null {
       )}
       initialRouteName={isSignedIn && isRoundInProgress ? 'Round' : undefined}
     >
-      {isSignedIn ? (
+      {isSignedIn && (
         <>
           <Stack.Screen name="HomeTabs" component={HomeTabs} />
           {hasRound && (
@@ -86,19 +88,21 @@ export default function PhoneNavigator(): ReactElement | null {
           <Stack.Screen name="RoundSummary" component={RoundSummaryScreen} />
           <Stack.Screen
             name="StartRound"
-            component={StartRoundScreen}
+            component={user.isGuest ? TeeTimeScreen : StartRoundScreen}
             getId={({ params }) => params?.code}
           />
           <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="Staff" component={StaffNavigator} />
         </>
-      ) : (
+      )}
+      {(!isSignedIn || user.isGuest) && (
         <>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="Register" component={RegisterScreen} />
         </>
       )}
+      <Stack.Screen name="TeeTime" component={TeeTimeScreen} getId={({ params }) => params?.code} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="MagicLink" component={MagicLinkScreen} getId={getLinkId} />
       <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} getId={getLinkId} />

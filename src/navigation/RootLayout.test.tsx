@@ -2,13 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 
 import { accountRecords } from '../../dev/mock-server/handlers/accounts';
 import { createFakeLinks } from '../../test/fakes/fakeLinks';
+import { failRoute } from '../../test/support/mockApi';
 import { renderPhoneApp } from '../../test/support/renderApp';
 import { fillFields, pressControl } from '../../test/support/userActions';
 
-it('opens a join link after the user has signed in', async () => {
+it("opens an event's join link after the user has signed in", async () => {
+  failRoute('post', '/codes/tee-times', 409, 'account_required');
   const links = createFakeLinks('https://pace.example.com/console/join?code=K7M2QD');
   await renderPhoneApp({ isSignedIn: false, services: { links } });
 
+  await pressControl('Go to sign-in');
   await fillFields({ 'E-mail': 'alex@example.com', Password: 'correct horse' });
   await pressControl('Sign in');
 

@@ -30,7 +30,10 @@ export type RootStackParamList = {
   Staff: NavigatorScreenParams<StaffStackParamList> | undefined;
 
   // Phone only
-  SignIn: undefined;
+  /** `declinedCode` is a join code whose holder chose to sign in first. */
+  SignIn: { declinedCode?: string } | undefined;
+  /** `playerName` preselects the user's name on the booking. */
+  TeeTime: { code?: string; playerName?: string } | undefined;
   Register: { email: string };
   HomeTabs: NavigatorScreenParams<HomeTabParamList> | undefined;
   Round: NavigatorScreenParams<RoundTabParamList> | undefined;

@@ -24,6 +24,7 @@ export const accountRecords = defineRecords<AccountRecords>(() => ({
     email: 'alex@example.com',
     displayName: 'Alex Moreau',
     handicap: 12.4,
+    isGuest: false,
     isEmailVerified: true,
     hasPassword: true,
     clubs: [],
@@ -113,7 +114,7 @@ export const accountHandlers = [
     ({ body }) => signInByEmail(body.code, body.profile),
   ),
   createHandler<Api.SendVerificationLinkData, void>('post', '/auth/verification', () => {
-    accountRecords.mailRecipients.push(accountRecords.user.email);
+    accountRecords.mailRecipients.push(accountRecords.user.email ?? '');
   }),
   createHandler<Api.VerifyEmailData, void>('post', '/auth/verification/link', ({ body }) => {
     accountRecords.redeemedSecrets.push(body.token);

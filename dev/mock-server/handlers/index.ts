@@ -1,4 +1,5 @@
 export { accountHandlers } from './accounts';
+export { bookingHandlers } from './bookings';
 export { broadcastHandlers } from './broadcasts';
 export { courseHandlers } from './courses';
 export { courseSetupHandlers } from './courseSetup';

@@ -35,6 +35,12 @@ export const ACCOUNT_STEPS = [
   createStep('changeEmail', 'accountOwner', () => ({
     body: { currentPassword: SCENARIO_PASSWORD, email: createEmail() },
   })),
+  createStep('adoptGuestRound', 'accountOwner', ({ actors }) => ({
+    body: { guestToken: actors.registeringGuest.token },
+  })),
+  createStep('createGuestAccount', 'registeringGuest', ({ actors }) => ({
+    body: { ...PROFILE, email: actors.registeringGuest.email, password: SCENARIO_PASSWORD },
+  })),
   createStep('getCurrentUser', 'accountOwner'),
   createStep('updateProfile', 'accountOwner', () => ({ body: PROFILE })),
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { GUEST_NAME } from '@fairpace/domain';
 import type { INestApplicationContext } from '@nestjs/common';
 
 import { SessionsService } from '#server/auth/sessions.service';
@@ -17,6 +18,17 @@ interface ActorOptions {
   displayName: string;
   passwordHash?: string;
   membership?: { clubId: string; role: ClubRole };
+}
+
+/** A guest session that has not joined `guestFlightId`. */
+export async function createGuestActor(
+  app: INestApplicationContext,
+  guestFlightId: string = randomUUID(),
+): Promise<Actor> {
+  const [id, displayName] = [randomUUID(), GUEST_NAME];
+  await app.get(Database).client.insert(users).values({ id, displayName, guestFlightId });
+  const { token } = await app.get(SessionsService).startSession(id, 'guest');
+  return { id, email: `${id}@example.com`, displayName, token };
 }
 
 /** A verified, signed-in user. */

@@ -9,7 +9,7 @@ import type { PublishedCourse } from '#server/courses/courses.schemas';
 import { Database } from '#server/database/database';
 import { type ClubRole, invitations, loginTokens } from '#server/database/schema/index';
 
-import { type Actor, createActor } from './actors.ts';
+import { type Actor, createActor, createGuestActor } from './actors.ts';
 
 export const SCENARIO_PASSWORD = 'scenario password';
 
@@ -24,6 +24,8 @@ export type ActorName =
   | 'visitor'
   /** Signs in with a password, links and codes. */
   | 'accountOwner'
+  /** A guest who creates an account. */
+  | 'registeringGuest'
   /** Signs out. */
   | 'leavingUser'
   | 'marshal'
@@ -95,6 +97,7 @@ export async function createScenario(
     otherPlayer: await createGolfer('Robin Ashby'),
     openPlayer: await createGolfer('Sam Ferreira'),
     visitor: await createGolfer('Kim Dahl'),
+    registeringGuest: await createGuestActor(app),
     leavingUser: await createGolfer('Lee Novak'),
     accountOwner: await createActor(app, {
       displayName: 'Ari Stone',
@@ -128,6 +131,7 @@ export async function createScenario(
       eventSponsorId: randomUUID(),
       draftEventId: randomUUID(),
       draftFlightId: randomUUID(),
+      guestRequestKey: randomUUID(),
       holeNumber: '1',
     },
   };

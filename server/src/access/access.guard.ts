@@ -3,8 +3,10 @@ import { Reflector } from '@nestjs/core';
 
 import { ApiError } from '../errors/apiError.ts';
 import { idSchema } from '../http/schemas.ts';
+import { AccessRepository } from './access.repository.ts';
 import { AccessService } from './access.service.ts';
 import { type AuthorizedRequest, DeclareAccessRule } from './accessRules.ts';
+import { GUEST_SCOPES } from './guestAccess.ts';
 
 const BEARER_PATTERN = /^Bearer (.+)$/i;
 
@@ -13,6 +15,7 @@ export class AccessGuard implements CanActivate {
   constructor(
     private readonly reflector: Reflector,
     private readonly access: AccessService,
+    private readonly repository: AccessRepository,
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
@@ -25,7 +28,11 @@ export class AccessGuard implements CanActivate {
     const request = context.switchToHttp().getRequest<AuthorizedRequest>();
     const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
     request.session = await this.access.authenticateToken(token);
-    if (rule.type === 'signed_in') return true;
+    if (rule.type === 'signed_in') {
+      if (request.session.isGuest)
+        await this.requireGuestScope(request.session.userId, handler.name, request.params.courseId);
+      return true;
+    }
 
     const parameterName = `${rule.resourceType}Id`;
     const { data: id } = idSchema.safeParse(request.params[parameterName]);
@@ -40,5 +47,17 @@ export class AccessGuard implements CanActivate {
       rule.roles,
     );
     return true;
+  }
+
+  private async requireGuestScope(
+    userId: string,
+    operationId: string,
+    courseId: string | undefined,
+  ): Promise<void> {
+    const scope = GUEST_SCOPES[operationId];
+    if (scope === 'any') return;
+    const ownCourseIds = scope ? await this.repository.listPlayedCourseIds(userId) : [];
+    if (!ownCourseIds.some((id) => id === courseId))
+      throw new ApiError('forbidden', `A guest session cannot call ${operationId}`);
   }
 }

@@ -49,6 +49,15 @@ export class AccessRepository {
     return relations;
   }
 
+  async listPlayedCourseIds(userId: string): Promise<string[]> {
+    const rows = await this.database.client
+      .select({ courseId: flights.courseId })
+      .from(rounds)
+      .innerJoin(flights, eq(flights.id, rounds.flightId))
+      .where(eq(rounds.userId, userId));
+    return rows.map(({ courseId }) => courseId);
+  }
+
   private selectRelations(type: ResourceType): PreparableQuery<ResourceRelations[]> {
     const { client } = this.database;
     const courseFields = { clubRoles: this.selectClubRoles(courses.clubId) };

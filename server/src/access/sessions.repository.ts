@@ -1,17 +1,18 @@
 import type { Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import DataLoader from 'dataloader';
-import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lt, ne, sql } from 'drizzle-orm';
 
 import { BATCH_OPTIONS } from '../database/batchOptions.ts';
 import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
 import { NOW } from '../database/schema/columns.ts';
-import { type SessionEndReason, sessions } from '../database/schema/index.ts';
+import { type SessionEndReason, sessions, users } from '../database/schema/index.ts';
 
 export interface Session {
   id: string;
   userId: string;
+  isGuest: boolean;
 }
 
 @Injectable()
@@ -20,8 +21,14 @@ export class SessionsRepository {
 
   constructor(private readonly database: Database) {
     const selectSessions = database.client
-      .select({ id: sessions.id, userId: sessions.userId, tokenHash: sessions.tokenHash })
+      .select({
+        id: sessions.id,
+        userId: sessions.userId,
+        isGuest: isNotNull(users.guestFlightId).mapWith(Boolean),
+        tokenHash: sessions.tokenHash,
+      })
       .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
       .where(and(matchAnyValue(sessions.tokenHash, 'tokenHashes'), gt(sessions.expiresAt, NOW)))
       .prepare('select_sessions');
 
@@ -29,7 +36,7 @@ export class SessionsRepository {
     this.sessionLoader = new DataLoader(async (tokenHashes) => {
       const rows = await selectSessions.execute({ tokenHashes });
       const sessionsByTokenHash = new Map(
-        rows.map(({ id, userId, tokenHash }) => [tokenHash, { id, userId }]),
+        rows.map(({ tokenHash, ...session }) => [tokenHash, session]),
       );
       return tokenHashes.map((tokenHash) => sessionsByTokenHash.get(tokenHash));
     }, BATCH_OPTIONS);

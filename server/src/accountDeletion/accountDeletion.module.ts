@@ -27,5 +27,6 @@ import { AccountDeletionService } from './accountDeletion.service.ts';
   ],
   controllers: [AccountDeletionController],
   providers: [AccountDeletionRepository, AccountDeletionService],
+  exports: [AccountDeletionService],
 })
 export class AccountDeletionModule {}

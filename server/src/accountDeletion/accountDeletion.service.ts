@@ -35,16 +35,16 @@ export class AccountDeletionService {
   /** Throws `last_admin`, and deletes nothing, when the user is the only admin of a club. */
   async deleteAccount(userId: string): Promise<void> {
     await this.database.runInTransaction(async () => {
-      const { email, emailVerifiedAt } = await this.repository.lockUser(userId);
-      const isAlreadyDeleted = email === null;
-      if (isAlreadyDeleted) return;
+      const { email, emailVerifiedAt, deletionRequestedAt } =
+        await this.repository.lockUser(userId);
+      if (deletionRequestedAt !== null) return;
 
       // Anyone can register an address, and must not thereby erase what belongs to its real owner.
       const verifiedEmail = emailVerifiedAt === null ? null : email;
       await this.removeRoles(userId);
       await this.anonymizePlayerRecords(userId, verifiedEmail);
       if (verifiedEmail) await this.repository.deleteInvitations(verifiedEmail);
-      await this.repository.deleteLoginTokens(userId, email);
+      if (email) await this.repository.deleteLoginTokens(userId, email);
       await this.repository.anonymizeUser(userId);
       // The update above waits for every uncommitted insert that references the user.
       await this.messages.eraseUserMessages(userId);

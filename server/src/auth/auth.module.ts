@@ -19,6 +19,6 @@ import { SessionsService } from './sessions.service.ts';
     PasswordsService,
     SessionsService,
   ],
-  exports: [EmailSignInService, SessionsService],
+  exports: [EmailSignInService, PasswordsService, SessionsService],
 })
 export class AuthModule {}

@@ -43,6 +43,18 @@ export class PasswordsService {
     return this.sessions.startSession(user.id, 'password');
   }
 
+  /** The guest keeps their id, and with it their round, their session and their phone's outbox. */
+  async registerGuest(userId: string, { password, ...account }: RegisterRequest): Promise<void> {
+    await this.emailVerification.rejectTakenEmail(account.email);
+    await this.usersRepository.updateUser(userId, {
+      ...account,
+      passwordHash: await argon2.hash(password),
+      guestFlightId: null,
+      guestRequestKeyHash: null,
+    });
+    this.emailVerification.sendLinkInBackground(userId);
+  }
+
   async signIn({ email, password }: LoginRequest): Promise<SignInResponse> {
     const user = await this.findUserByPassword(email, password);
     if (!user) throw new ApiError('invalid_credentials', 'email and password match no account');

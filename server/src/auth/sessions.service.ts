@@ -22,7 +22,10 @@ export class SessionsService {
     private readonly realtime: RealtimeService,
   ) {}
 
-  async startSession(userId: string, method: 'password' | 'email'): Promise<SignInResponse> {
+  async startSession(
+    userId: string,
+    method: 'password' | 'email' | 'guest',
+  ): Promise<SignInResponse> {
     const token = generateToken();
     await this.repository.insertSession({
       userId,

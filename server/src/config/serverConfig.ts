@@ -30,6 +30,8 @@ const environmentSchema = z
     MAP_TILE_URL: tileUrlSchema.optional(),
     MAP_TILE_ATTRIBUTION: z.string().trim().min(1).optional(),
     APPLICATION_ID: z.string().default('golf.fairpace.app'),
+    APP_STORE_URL: httpUrlSchema.optional(),
+    PLAY_STORE_URL: httpUrlSchema.optional(),
     APPLE_TEAM_ID: z.string().optional(),
     ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedListSchema.optional(),
   })

@@ -9,6 +9,9 @@ import { Returns } from '../http/decorators.ts';
 const mapSettingsSchema = z
   .object({ tileUrl: z.string().nullable(), tileAttribution: z.string().nullable() })
   .meta({ id: 'MapSettings' });
+const storeLinksSchema = z
+  .object({ appStoreUrl: z.string().nullable(), playStoreUrl: z.string().nullable() })
+  .meta({ id: 'StoreLinks' });
 
 @Controller()
 export class ConsoleController {
@@ -30,5 +33,13 @@ export class ConsoleController {
       tileUrl: this.config.MAP_TILE_URL ?? null,
       tileAttribution: this.config.MAP_TILE_ATTRIBUTION ?? null,
     };
+  }
+
+  @Get('store-links')
+  @AllowAnonymous()
+  @Returns(storeLinksSchema)
+  getStoreLinks(): z.infer<typeof storeLinksSchema> {
+    const { APP_STORE_URL = null, PLAY_STORE_URL = null } = this.config;
+    return { appStoreUrl: APP_STORE_URL, playStoreUrl: PLAY_STORE_URL };
   }
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { AUTH_ERROR_STATUSES } from './codes/auth.errors.ts';
+import { BOOKINGS_ERROR_STATUSES } from './codes/bookings.errors.ts';
 import { CLUBS_ERROR_STATUSES } from './codes/clubs.errors.ts';
 import { COURSES_ERROR_STATUSES } from './codes/courses.errors.ts';
 import { EVENTS_ERROR_STATUSES } from './codes/events.errors.ts';
@@ -16,6 +17,7 @@ import { COMMON_ERROR_STATUSES } from './codes/common.errors.ts';
 export const ERROR_STATUSES = {
   ...COMMON_ERROR_STATUSES,
   ...AUTH_ERROR_STATUSES,
+  ...BOOKINGS_ERROR_STATUSES,
   ...CLUBS_ERROR_STATUSES,
   ...COURSES_ERROR_STATUSES,
   ...EVENTS_ERROR_STATUSES,

@@ -60,6 +60,16 @@ export class FlightJoiningService {
   /** Returns the flight's id. A player who left it gets their own round back. */
   async joinFlight(userId: string, request: JoinFlightRequest): Promise<string> {
     const flightId = await this.resolveCode(userId, request.code);
+    await this.joinFlightById(userId, flightId, request);
+    return flightId;
+  }
+
+  /** For a caller that has checked the user's right to join. */
+  async joinFlightById(
+    userId: string,
+    flightId: string,
+    request: Omit<JoinFlightRequest, 'code'>,
+  ): Promise<void> {
     await this.database.runInTransaction(async () => {
       const { handicap } = await this.activeFlights.requireNoOtherFlight(userId, flightId);
       const state = await this.states.lockState(flightId);
@@ -74,7 +84,6 @@ export class FlightJoiningService {
       else if (request.guestRoundId) await this.takeOverGuest(state, request.guestRoundId, user);
       else await this.players.addPlayer(flightId, user);
     });
-    return flightId;
   }
 
   private async takeOverGuest(

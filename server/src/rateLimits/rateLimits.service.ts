@@ -12,6 +12,10 @@ const RATE_LIMITS = {
   failedGuesses: { limit: 10, description: 'failed password or join code guesses per account' },
   /** Apart from `failedGuesses`, so that wrong passwords do not block an e-mailed code. */
   failedLoginCodes: { limit: 10, description: 'failed sign-in code guesses per address' },
+  /** Golfers without an account share the clubhouse's network address. */
+  failedGuestCodes: { limit: 100, description: 'unknown codes per client address' },
+  /** High enough for every golfer whom one poster can start from several tees. */
+  guestSessions: { limit: 60, description: 'guest sessions per code' },
   emails: { limit: 5, description: 'e-mails to one address' },
   /** High enough for a whole field that registers on one clubhouse network. */
   signInRequests: { limit: 2000, description: 'sign-in requests per client address' },

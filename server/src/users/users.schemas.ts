@@ -19,7 +19,8 @@ export type UserClub = z.infer<typeof userClubSchema>;
 export const userSchema = profileSchema
   .extend({
     id: idSchema,
-    email: z.string(),
+    email: z.string().nullable().describe('Null for a guest'),
+    isGuest: z.boolean().describe('A guest has no account, and is limited to one flight'),
     isEmailVerified: z.boolean(),
     hasPassword: z.boolean(),
     clubs: z.array(userClubSchema).describe('Every user is a golfer; other roles hold in one club'),

@@ -10,10 +10,12 @@ export class UsersService {
 
   async getUser(userId: string): Promise<User> {
     const row = await this.repository.getUser(userId);
-    if (row.email === null) throw new ApiError('unauthenticated', `User ${userId} is deleted`);
+    if (row.deletionRequestedAt !== null)
+      throw new ApiError('unauthenticated', `User ${userId} is deleted`);
     return {
       id: row.id,
       email: row.email,
+      isGuest: row.guestFlightId !== null,
       displayName: row.displayName,
       handicap: row.handicap,
       isEmailVerified: row.emailVerifiedAt !== null,

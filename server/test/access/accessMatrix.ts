@@ -9,7 +9,7 @@ export const ALLOWED_CALLERS = Object.assign(
 /** Who is in the room of each of the scenario's resources. */
 export const ROOM_MEMBERS = {
   flight: PLAYER,
-  course: ['player', 'otherPlayer'],
+  course: ['player', 'otherPlayer', 'guest'],
   club: STAFF,
   event: ORGANISER,
 };

@@ -14,4 +14,6 @@ export const OUTSIDERS = [
   'removedStaff',
 ];
 export const SIGNED_IN = [...PLAYER, ...STAFF, ...ORGANISER, ...OUTSIDERS];
-export const EVERYONE = [...SIGNED_IN, 'anonymous', 'deletedUser'];
+/** `guest` is a guest session in a flight of its own on the scenario's course. */
+export const ANY_SESSION = [...SIGNED_IN, 'guest'];
+export const EVERYONE = [...ANY_SESSION, 'anonymous', 'deletedUser'];

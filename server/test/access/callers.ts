@@ -1,6 +1,8 @@
+import { createGuestActor } from '../../dev/scenario/actors.ts';
 import { createScenario } from '../../dev/scenario/scenario.ts';
 import { createClub, createStaff } from '../support/accounts.ts';
 import { createCourse } from '../support/courses.ts';
+import { createFlight } from '../support/flights.ts';
 
 /** A scenario, and every caller of the access matrix by name. */
 export async function createScenarioWithCallers(server) {
@@ -14,6 +16,9 @@ export async function createScenarioWithCallers(server) {
   const deletedUser = await createStaff(server, club, 'admin');
   await deletedUser.api.post('/me/deletion').expect(204);
 
+  const guest = await createGuestActor(server.app);
+  await createFlight(server, course, [guest]);
+
   const callers = {
     ...scenario.actors,
     anonymous: {},
@@ -21,6 +26,7 @@ export async function createScenarioWithCallers(server) {
     foreignAdmin: foreignClub.admin,
     foreignMarshal: await createStaff(server, foreignClub, 'marshal'),
     foreignOrganiser: await createStaff(server, foreignClub, 'organiser'),
+    guest,
     removedStaff,
     deletedUser,
   };

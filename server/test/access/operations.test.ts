@@ -6,7 +6,7 @@ import { createStepInput, runStep, SCENARIO_STEPS } from '../../dev/scenario/run
 import { SessionsService } from '../../src/auth/sessions.service.ts';
 import { useTestServer } from '../support/testServer.ts';
 import { ALLOWED_CALLERS } from './accessMatrix.ts';
-import { EVERYONE, OUTSIDERS, SIGNED_IN } from './callerGroups.ts';
+import { ANY_SESSION, EVERYONE, OUTSIDERS } from './callerGroups.ts';
 import { createScenarioWithCallers } from './callers.ts';
 
 const SCENARIO_TIMEOUT_MS = 300_000;
@@ -19,7 +19,7 @@ let callers;
 /** A caller signs out of a second session, so that the first one lasts to the scenario's end. */
 async function getToken(callerName, operationId) {
   const caller = callers[callerName];
-  if (operationId !== 'signOut' || !SIGNED_IN.includes(callerName)) return caller.token;
+  if (operationId !== 'signOut' || !ANY_SESSION.includes(callerName)) return caller.token;
   return (await server.app.get(SessionsService).startSession(caller.id, 'password')).token;
 }
 
@@ -111,7 +111,7 @@ describe("a flight's private data", () => {
   }
 
   // The scenario hands every caller the organiser's clubhouse link, which shows all names.
-  it.each([...OUTSIDERS, 'anonymous'])(
+  it.each([...OUTSIDERS, 'guest', 'anonymous'])(
     'reaches %s only through the clubhouse link',
     (callerName) => {
       expect(listRevealingOperations(callerName)).toEqual(['getClubhouseLeaderboard']);

@@ -7,7 +7,7 @@ import { RealtimeService } from '../../src/realtime/realtime.service.ts';
 import { connectSocket } from '../support/sockets.ts';
 import { useTestServer } from '../support/testServer.ts';
 import { ROOM_MEMBERS } from './accessMatrix.ts';
-import { SIGNED_IN } from './callerGroups.ts';
+import { ANY_SESSION } from './callerGroups.ts';
 import { createScenarioWithCallers } from './callers.ts';
 
 const server = useTestServer();
@@ -22,15 +22,15 @@ async function prepareEvent() {
 /** The callers whose sockets receive `text` while `act` runs. */
 async function listRecipients(text, act) {
   const connections = await Promise.all(
-    SIGNED_IN.map((name) => connectSocket(server, callers[name])),
+    ANY_SESSION.map((name) => connectSocket(server, callers[name])),
   );
   await act();
 
   // A socket delivers in order, so everything has arrived once this last event has.
-  const userRooms = SIGNED_IN.map((name) => `user:${callers[name].id}`);
+  const userRooms = ANY_SESSION.map((name) => `user:${callers[name].id}`);
   server.app.get(RealtimeService).emitEvent(userRooms, 'test:end', {});
   await Promise.all(connections.map((connection) => connection.waitForEvent('test:end')));
-  return SIGNED_IN.filter((_name, index) =>
+  return ANY_SESSION.filter((_name, index) =>
     JSON.stringify(connections[index].events).includes(text),
   );
 }

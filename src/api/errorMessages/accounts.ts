@@ -10,6 +10,10 @@ export const ACCOUNT_ERROR_MESSAGES = {
   invalid_link: 'This link has expired or was already used. Ask for a new one.',
   invalid_login_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
   profile_required: 'Tell us your name to finish creating your account.',
+  account_required: 'This code is for an event. Sign in or create an account to join it.',
+  tee_time_unavailable:
+    'That tee time is no longer open. If your group has started, ask them for the flight code.',
+  guest_limit_reached: 'Too many phones have used this code. Create an account to join the flight.',
   already_staff: 'This person already has that role.',
   invitation_accepted: ({ name }) =>
     `${name} has already accepted this invitation. Remove them from the team instead.`,

@@ -12,14 +12,14 @@ import VerificationNotice from './VerificationNotice';
 
 export default function AccountCard(): ReactElement {
   const { tones } = useAppTheme();
-  const { displayName, handicap, email, isEmailVerified, hasPassword } = useCurrentUser();
+  const { displayName, handicap, email, isEmailVerified, hasPassword, isGuest } = useCurrentUser();
   const [openDialog, setOpenDialog] = useState<'profile' | 'email' | 'password'>();
   const closeDialog = (): void => setOpenDialog(undefined);
   const passwordTitle = hasPassword ? 'Change password' : 'Set a password';
 
   return (
     <>
-      {!isEmailVerified && <VerificationNotice />}
+      {!isEmailVerified && !isGuest && <VerificationNotice />}
       <Card isFlush>
         <ListRow
           leading={<IconCircle icon="account-edit-outline" />}
@@ -27,25 +27,29 @@ export default function AccountCard(): ReactElement {
           subtitle={joinDetails(displayName, handicap?.toFixed(1) ?? 'No handicap')}
           onPress={() => setOpenDialog('profile')}
         />
-        <ListRow
-          hasDivider
-          leading={<IconCircle icon="email-outline" />}
-          title="E-mail"
-          subtitle={email}
-          onPress={() => setOpenDialog('email')}
-          trailing={
-            isEmailVerified && (
-              <Icon name="check-decagram" size={22} color={tones.ok.solid} label="Confirmed" />
-            )
-          }
-        />
-        <ListRow
-          hasDivider
-          leading={<IconCircle icon="lock-outline" />}
-          title={passwordTitle}
-          subtitle={hasPassword ? undefined : 'You sign in with a link by e-mail'}
-          onPress={() => setOpenDialog('password')}
-        />
+        {email !== null && (
+          <>
+            <ListRow
+              hasDivider
+              leading={<IconCircle icon="email-outline" />}
+              title="E-mail"
+              subtitle={email}
+              onPress={() => setOpenDialog('email')}
+              trailing={
+                isEmailVerified && (
+                  <Icon name="check-decagram" size={22} color={tones.ok.solid} label="Confirmed" />
+                )
+              }
+            />
+            <ListRow
+              hasDivider
+              leading={<IconCircle icon="lock-outline" />}
+              title={passwordTitle}
+              subtitle={hasPassword ? undefined : 'You sign in with a link by e-mail'}
+              onPress={() => setOpenDialog('password')}
+            />
+          </>
+        )}
       </Card>
       {openDialog === 'profile' && <ProfileDialog onDismiss={closeDialog} />}
       {openDialog === 'email' && <EmailDialog onDismiss={closeDialog} />}

@@ -46,7 +46,7 @@ export default function PasswordDialog({
     <FormDialog
       {...dialogProps}
       control={control}
-      username={email}
+      username={email ?? undefined}
       error={changePassword.error}
       action={{ label: 'Save password', isBusy: changePassword.isPending, onPress: submitForm }}
     >

@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Card, Row, SegmentedChoice, Text } from '@/components/common';
 import { HOLE_COUNT_OPTIONS } from '@/components/forms';
 import TeeSetChoice from '@/components/players/TeeSetChoice';
+import GroupFields from '@/components/teeTimes/GroupFields';
 
+import BookingOffer from './BookingOffer';
 import CourseRow from './CourseRow';
 import CourseSearch from './CourseSearch';
 import NewFlightPlayers from './NewFlightPlayers';
@@ -17,10 +19,10 @@ interface NewFlightFieldsProps {
 }
 
 export default function NewFlightFields({ form }: NewFlightFieldsProps): ReactElement {
-  const { course, plan, changePlan } = form;
+  const { course, plan, changePlan, booking } = form;
   if (!course) return <CourseSearch onSelect={form.selectCourse} />;
 
-  return (
+  const courseFields = (
     <>
       <Card isFlush>
         <CourseRow
@@ -33,6 +35,30 @@ export default function NewFlightFields({ form }: NewFlightFieldsProps): ReactEl
           }
         />
       </Card>
+      <BookingOffer courseId={course.id} value={booking} onChange={form.selectBooking} />
+    </>
+  );
+  const groupCard = (
+    <Card>
+      <GroupFields
+        value={form.group}
+        minSize={form.guests.length + 1}
+        onChange={form.changeGroup}
+      />
+    </Card>
+  );
+  if (booking) {
+    return (
+      <>
+        {courseFields}
+        {booking.groupSize === null && groupCard}
+      </>
+    );
+  }
+
+  return (
+    <>
+      {courseFields}
       <Card>
         <TeeTimeFields form={form.teeTimeForm} />
         <TeeSetChoice
@@ -58,6 +84,7 @@ export default function NewFlightFields({ form }: NewFlightFieldsProps): ReactEl
           />
         </Row>
       </Card>
+      {groupCard}
       <NewFlightPlayers
         teeSets={course.teeSets}
         flightTeeSetId={plan.teeSetId}

@@ -9,6 +9,7 @@ import { getErrorMessage } from '@/api/errors';
 import type { CodePreview } from '@/api/generated';
 import { type FlightEntry, useCodeLookup } from '@/hooks/useFlightEntry';
 import { useCurrentUser } from '@/hooks/useSession';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import { getJoinOptions, NEW_PLAYER_ID } from './joinOptions';
 import { type TeeTimeForm, useTeeTimeForm } from './useTeeTimeForm';
@@ -35,13 +36,14 @@ export interface JoinForm {
 /** Looks a code up as soon as it is complete. */
 export function useJoinForm(initialCode: string): JoinForm {
   const user = useCurrentUser();
+  const navigation = useRootNavigation();
   const lookup = useCodeLookup();
   const { control, handleSubmit, getValues, setValue, setError } = useForm<JoinValues>({
     resolver: zodResolver(joinSchema),
     defaultValues: { code: initialCode, playerId: null, teeSetId: null, startHole: 1 },
   });
   const [code, playerId] = useWatch({ control, name: ['code', 'playerId'] });
-  const preview = lookup.variables === code ? lookup.data : undefined;
+  const preview = lookup.variables === code ? (lookup.data ?? undefined) : undefined;
   const teeTimeForm = useTeeTimeForm(
     preview?.type === 'event'
       ? {
@@ -61,7 +63,8 @@ export function useJoinForm(initialCode: string): JoinForm {
 
   const lookUpCode = handleSubmit((values) =>
     lookup.mutate(values.code, {
-      onSuccess: applyDefaults,
+      onSuccess: (result) =>
+        result ? applyDefaults(result) : navigation.replace('TeeTime', { code: values.code }),
       onError: (error) => setError('code', { message: getErrorMessage(error) }),
     }),
   );

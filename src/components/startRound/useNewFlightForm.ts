@@ -2,7 +2,9 @@ import { memoize, omit } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import type { CourseSearchResult, GuestRequest } from '@/api/generated';
+import type { CourseSearchResult, GuestRequest, TeeTime } from '@/api/generated';
+import { DEFAULT_GROUP, type Group } from '@/components/teeTimes/GroupFields';
+import { toBookingStart } from '@/components/teeTimes/teeTimeWording';
 import { useCourseSearch } from '@/hooks/useCourseSearch';
 import type { FlightEntry } from '@/hooks/useFlightEntry';
 
@@ -21,6 +23,11 @@ export interface NewFlightForm {
   selectCourse: (course: CourseSearchResult | null) => void;
   plan: PlanOptions;
   changePlan: (changes: Partial<PlanOptions>) => void;
+  /** A booking replaces the plan, the tee time and the guests. */
+  booking: TeeTime | undefined;
+  selectBooking: (booking: TeeTime | undefined) => void;
+  group: Group;
+  changeGroup: (changes: Partial<Group>) => void;
   teeTimeForm: TeeTimeForm;
   guests: GuestRequest[];
   setGuests: (guests: GuestRequest[]) => void;
@@ -38,6 +45,8 @@ export function useNewFlightForm(): NewFlightForm {
   const [selectedCourse, setSelectedCourse] = useState<CourseSearchResult | null>();
   const [planChanges, setPlanChanges] = useState<Partial<PlanOptions>>({});
   const [guests, setGuests] = useState<GuestRequest[]>([]);
+  const [booking, selectBooking] = useState<TeeTime>();
+  const [groupChanges, setGroupChanges] = useState<Partial<Group>>({});
   // A retry repeats its flight id. With changed options, that id would return the earlier flight.
   const [getFlightId] = useState(() =>
     memoize<(requestJson: string) => string>(() => randomUUID()),
@@ -46,12 +55,16 @@ export function useNewFlightForm(): NewFlightForm {
   const course = selectedCourse === null ? undefined : (selectedCourse ?? recentCourse);
   const plan = { ...createDefaultPlan(course), ...planChanges };
   const teeTimeForm = useTeeTimeForm(course);
+  const playerCount = guests.length + 1;
+  const { groupSize = guests.length > 0 ? playerCount : DEFAULT_GROUP.groupSize } = groupChanges;
+  const group = { ...DEFAULT_GROUP, ...groupChanges, groupSize: Math.max(groupSize, playerCount) };
 
   return {
     course,
     selectCourse: (nextCourse) => {
       setSelectedCourse(nextCourse);
       setPlanChanges({});
+      selectBooking(undefined);
       setGuests(guests.map((guest) => omit(guest, ['teeSetId'])));
     },
     plan,
@@ -59,13 +72,21 @@ export function useNewFlightForm(): NewFlightForm {
       setSelectedCourse(course);
       setPlanChanges({ ...planChanges, ...changes });
     },
+    booking,
+    selectBooking,
+    group,
+    changeGroup: (changes) => setGroupChanges({ ...groupChanges, ...changes }),
     teeTimeForm,
     guests,
     setGuests,
     createEntry: async () => {
+      if (booking) {
+        const start = toBookingStart(booking);
+        return { type: 'booking', body: { start, ...(booking.groupSize === null && group) } };
+      }
       const choice = await teeTimeForm.submitTeeTime();
       if (!course || !choice) return null;
-      const request = { courseId: course.id, ...plan, ...choice };
+      const request = { courseId: course.id, ...plan, ...group, ...choice };
       return {
         type: 'new_flight',
         body: { ...request, id: getFlightId(JSON.stringify(request)) },

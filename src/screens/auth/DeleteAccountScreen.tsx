@@ -44,7 +44,7 @@ export default function DeleteAccountScreen(): ReactElement {
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Delete your data?',
-      message: `This deletes the account of ${email}. It cannot be undone.`,
+      message: `This deletes ${email ? `the account of ${email}` : 'your guest session'}. It cannot be undone.`,
       confirmLabel: 'Delete for good',
       isDestructive: true,
     });
@@ -68,7 +68,7 @@ export default function DeleteAccountScreen(): ReactElement {
   return (
     <Screen
       title="Delete my data"
-      subtitle={email}
+      subtitle={email ?? 'Guest round'}
       onBack={closeScreen}
       actions={isCompact && actions}
     >

@@ -2,6 +2,7 @@ import { codeField } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
 import OpenAppButton from '@/components/account/OpenAppButton';
+import StoreButtons from '@/components/account/StoreButtons';
 import { Card } from '@/components/common';
 import { AuthLayout } from '@/components/layout';
 import JoinCode from '@/components/players/JoinCode';
@@ -15,9 +16,9 @@ export default function JoinLinkScreen({ route }: RootScreenProps<'StartRound'>)
     return (
       <AuthLayout
         title="This link is incomplete"
-        description="Ask for the 6-character code, and enter it in the Fairpace app under Start round."
+        description="Ask for the 6-character code, and enter it in the Fairpace app."
       >
-        {null}
+        <StoreButtons />
       </AuthLayout>
     );
   }
@@ -25,12 +26,14 @@ export default function JoinLinkScreen({ route }: RootScreenProps<'StartRound'>)
   return (
     <AuthLayout
       title="Join the round"
-      description="Open the Fairpace app on your phone, tap Start round, and enter this code."
+      description="Open the Fairpace app on your phone, and enter this code."
+      hasTallContent
     >
       <Card color="brand">
         <JoinCode label="Your code" code={code} />
       </Card>
       <OpenAppButton path={createJoinUrl('', code)} />
+      <StoreButtons />
     </AuthLayout>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import AccountCard from '@/components/account/AccountCard';
 import DistanceUnitCard from '@/components/account/DistanceUnitCard';
+import GuestCard from '@/components/account/GuestCard';
 import PrivacyCard from '@/components/account/PrivacyCard';
 import ProfileHero from '@/components/account/ProfileHero';
 import StaffAccessCard from '@/components/account/StaffAccessCard';
@@ -19,6 +20,7 @@ export default function ProfileScreen(): ReactElement {
   return (
     <Screen hasHillFooter hero={<ProfileHero user={user} />}>
       <StaffAccessCard />
+      <GuestCard />
       <AccountCard />
       <DistanceUnitCard />
       <PrivacyCard />

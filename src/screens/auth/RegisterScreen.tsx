@@ -1,4 +1,4 @@
-import { emailField, MIN_PASSWORD_LENGTH, passwordField } from '@fairpace/domain';
+import { emailField, GUEST_NAME, MIN_PASSWORD_LENGTH, passwordField } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -9,6 +9,7 @@ import TextLink from '@/components/account/TextLink';
 import { Button } from '@/components/common';
 import { EmailField, Form, FormError, PasswordField } from '@/components/forms';
 import { AuthLayout } from '@/components/layout';
+import { useOptionalUser } from '@/hooks/useSession';
 import { useRegisterUser } from '@/hooks/useSignIn';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { RootScreenProps } from '@/navigation/types';
@@ -20,12 +21,21 @@ export default function RegisterScreen({
   navigation,
 }: RootScreenProps<'Register'>): ReactElement {
   const registerUser = useRegisterUser();
+  const guest = useOptionalUser();
+  const displayName = guest && guest.displayName !== GUEST_NAME ? guest.displayName : '';
   const form = useForm({
     resolver: zodResolver(registrationSchema),
-    defaultValues: { email: route.params.email, password: '', displayName: '', handicap: null },
+    defaultValues: {
+      email: route.params.email,
+      password: '',
+      displayName,
+      handicap: guest?.handicap ?? null,
+    },
   });
   const submitForm = form.handleSubmit((registration) => registerUser.mutate(registration));
-  useUnsavedChangesGuard(form.formState.isDirty);
+  useUnsavedChangesGuard(
+    form.formState.isDirty && !registerUser.isPending && !registerUser.isSuccess,
+  );
 
   return (
     <AuthLayout title="Create an account" hasTallContent onBack={navigation.goBack}>

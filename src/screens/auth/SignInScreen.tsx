@@ -1,6 +1,6 @@
 import { emailField } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
@@ -9,11 +9,11 @@ import EmailCodeStep from '@/components/account/EmailCodeStep';
 import EndedSessionNotice from '@/components/account/EndedSessionNotice';
 import SignInForm from '@/components/account/SignInForm';
 import TextLink from '@/components/account/TextLink';
-import { Notice } from '@/components/common';
+import { Button, Notice } from '@/components/common';
 import { AuthLayout } from '@/components/layout';
 import { useAccountPrompt } from '@/hooks/useAccountPrompt';
-import { useHasPendingJoinLink } from '@/hooks/useLinks';
-import { useEndedSession } from '@/hooks/useSession';
+import { usePendingJoinCode } from '@/hooks/useLinks';
+import { useEndedSession, useOptionalUser } from '@/hooks/useSession';
 import type { RootScreenProps } from '@/navigation/types';
 
 const credentialsSchema = z.object({
@@ -41,25 +41,46 @@ export default function SignInScreen({
   navigation,
 }: RootScreenProps<keyof typeof TEXTS_BY_ROUTE>): ReactElement {
   const isAccountDeleted = useAccountPrompt() === 'account_deleted';
-  const hasPendingJoinLink = useHasPendingJoinLink();
+  const joinCode = usePendingJoinCode();
+  const isGuest = useOptionalUser() !== null;
   const endedSession = useEndedSession();
   const [linkEmail, setLinkEmail] = useState<string>();
   const form = useForm({
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: endedSession?.email ?? '', password: '' },
   });
+  // A scanned code needs no account, so its screen comes first.
+  const isDeclined =
+    route.params && 'declinedCode' in route.params && route.params.declinedCode === joinCode;
+  useEffect(() => {
+    if (joinCode && !isDeclined) navigation.navigate('TeeTime', { code: joinCode });
+  }, [navigation, joinCode, isDeclined]);
 
   if (isAccountDeleted) return <AccountDeletedView />;
   if (linkEmail) return <EmailCodeStep email={linkEmail} onBack={() => setLinkEmail(undefined)} />;
   return (
-    <AuthLayout {...TEXTS_BY_ROUTE[route.name]}>
+    <AuthLayout
+      {...TEXTS_BY_ROUTE[route.name]}
+      hasTallContent={route.name === 'SignIn'}
+      onBack={isGuest ? navigation.goBack : undefined}
+    >
+      {isGuest && <Notice tone="ok">Sign in, and this round moves to your account.</Notice>}
       <EndedSessionNotice />
-      {hasPendingJoinLink && (
+      {joinCode !== undefined && (
         <Notice tone="ok" icon="account-group">
           Sign in or create an account, and we take you to your flight.
         </Notice>
       )}
       <SignInForm form={form} onLinkSent={setLinkEmail} />
+      {route.name === 'SignIn' && !isGuest && (
+        <Button
+          size="large"
+          variant="tonal"
+          icon="qrcode"
+          label="Play with a code, no account"
+          onPress={() => navigation.navigate('TeeTime', { code: joinCode })}
+        />
+      )}
       {route.name === 'SignIn' ? (
         <TextLink
           prefix="New here?"

@@ -10,9 +10,9 @@ import {
   createMockPastRound,
   pastRoundRecords,
 } from '../../../dev/mock-server/handlers/pastRounds';
-import { addMockScore } from '../../../dev/mock-server/handlers/scores';
+import { addMockScore, getMockScorecard } from '../../../dev/mock-server/handlers/scores';
 import { failRoute, setOffline } from '../../../test/support/mockApi';
-import { renderPhoneApp } from '../../../test/support/renderApp';
+import { renderPhoneApp, restartPhoneApp } from '../../../test/support/renderApp';
 import { startRound } from '../../../test/support/testServices';
 
 function createPastRounds(roundCount) {
@@ -115,4 +115,33 @@ it('does not offer a golfer the console', async () => {
   await screen.findByText('No rounds yet');
 
   expect(screen.queryByText(/Staff console/)).toBeNull();
+});
+
+it('lists and opens a round that ended without signal, after a restart', async () => {
+  applyMockInputs([{ type: 'tee_off', at: Date.now() }]);
+  const services = await renderPhoneApp({ routes: [{ name: 'HomeTabs' }], prepare: startRound });
+  const actions = createRoundActions(await services.roundRuntime.loadClient());
+  await act(async () => {
+    setOffline();
+    await actions.saveScore('flight-1', getMockScorecard().players[0], 1, { strokes: 7 });
+    await actions.finishRound();
+    await actions.closeRound();
+  });
+
+  await restartPhoneApp(services);
+  await userEvent.press(await screen.findByText('1 of 18 holes'));
+
+  expect(await screen.findByText(/1 of 18 holes scored/)).toBeOnTheScreen();
+});
+
+it("follows a partner's correction of a past round", async () => {
+  const round = createMockPastRound();
+  pastRoundRecords.rounds = [round];
+  const { socket } = await renderPhoneApp();
+  await screen.findByText('83');
+
+  round.totals.gross = 84;
+  await act(async () => socket.emit('scorecard:update', { flightId: round.flightId }));
+
+  expect(await screen.findByText('84')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import GuestCard from '@/components/account/GuestCard';
 import StaffAccessCard from '@/components/account/StaffAccessCard';
 import {
   Button,
@@ -16,12 +17,14 @@ import {
 } from '@/components/common';
 import PagingFooter from '@/components/common/PagingFooter';
 import ActiveRoundCard from '@/components/home/ActiveRoundCard';
+import BookingCards from '@/components/home/BookingCards';
 import HomeGreeting from '@/components/home/HomeGreeting';
 import PastRoundCard from '@/components/home/PastRoundCard';
 import StatisticsTiles, { MIN_TILE_WIDTH } from '@/components/home/StatisticsTiles';
 import SyncNotice from '@/components/home/SyncNotice';
 import { Screen } from '@/components/layout';
 import { useOptionalActiveRound } from '@/hooks/useActiveRound';
+import { useHasPendingRoute } from '@/hooks/useLinks';
 import { usePastRounds, useRoundHistorySync } from '@/hooks/usePastRounds';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { spacing } from '@/theme';
@@ -30,23 +33,27 @@ export default function HomeScreen(): ReactElement {
   const navigation = useRootNavigation();
   const isFocused = useIsFocused();
   const activeRound = useOptionalActiveRound();
-  const query = usePastRounds();
+  const { query, rounds } = usePastRounds();
   useRoundHistorySync();
   // The server lists an abandoned round as past while it can still resume.
-  const pastRounds = (query.data ?? []).filter(
+  const pastRounds = rounds.filter(
     ({ id }) => id !== activeRound?.roundId || activeRound.progress.status === 'finished',
   );
   // A finished round keeps its card until the server lists it.
   const showsActiveRound = activeRound && pastRounds.every(({ id }) => id !== activeRound.roundId);
+
+  const isOpeningRound = useHasPendingRoute('Round') && !activeRound;
 
   const header = (
     <>
       <HomeGreeting />
       {showsActiveRound && <ActiveRoundCard round={activeRound} />}
       <SyncNotice />
+      <BookingCards />
+      <GuestCard />
       <StaffAccessCard />
       <QueryView
-        query={query}
+        query={rounds.length > 0 ? { ...query, data: rounds } : query}
         skeleton={
           <>
             <SkeletonTiles count={3} minTileWidth={MIN_TILE_WIDTH} />
@@ -99,6 +106,17 @@ export default function HomeScreen(): ReactElement {
     </Column>
   );
 
+  if (isOpeningRound) {
+    return (
+      <Screen>
+        <EmptyView
+          illustration="flag"
+          title="Opening your round"
+          message="The course is downloading. It needs a signal for a moment."
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen layout="fullBleed" hasHillFooter>
       {isFocused && <StatusBar style="auto" />}

@@ -1,14 +1,16 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '@fairpace/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { createRoundActions } from '@/services/round/roundActions';
+import { addPendingRoute } from '@/stores/pendingRouteStore';
 
 import { applyMockInputs, flightRecords } from '../../../dev/mock-server/handlers/flights';
 import { roundSummaryRecords } from '../../../dev/mock-server/handlers/roundSummaries';
 import { addMockScore, getMockScorecard } from '../../../dev/mock-server/handlers/scores';
 import { setOffline } from '../../../test/support/mockApi';
-import { renderPhoneApp } from '../../../test/support/renderApp';
+import { renderPhoneApp, restartPhoneApp } from '../../../test/support/renderApp';
 import { startRound } from '../../../test/support/testServices';
 
 const ROUND_TIME = { totalMinutes: 238, deltaMin: -3, paceStatus: 'ok', holes: [] };
@@ -114,4 +116,19 @@ it('does not offer to resume a round of an earlier day', async () => {
 
   expect(await screen.findByLabelText('View scorecard')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Resume round')).toBeNull();
+});
+
+it('opens a viewed round after a restart without signal', async () => {
+  roundSummaryRecords.overrides = { time: ROUND_TIME };
+  const services = await renderSummary();
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('user:user-1:query-cache')).toContain('getRoundSummary'),
+  );
+
+  await restartPhoneApp(services, () => {
+    setOffline();
+    addPendingRoute({ name: 'RoundSummary', params: { roundId: 'round-1' } });
+  });
+
+  expect(await screen.findByText('3 h 58')).toBeOnTheScreen();
 });

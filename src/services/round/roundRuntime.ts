@@ -16,6 +16,7 @@ import { UserStorage } from '../storage/userStorage';
 import { acknowledgeAlert } from './messageActions';
 import { readOutbox } from './outbox';
 import { queueVersion1Flags } from './queueVersion1Flags';
+import { RoundArchive } from './roundArchive';
 import { readCachedRound } from './roundCache';
 import { RoundClient } from './roundClient';
 import { createRoundStore } from './roundStore';
@@ -38,6 +39,7 @@ function waitAtMost(task: Promise<void>, timeoutMs: number): Promise<void> {
 interface RuntimeState {
   /** Null while nobody is signed in, and until the user's round and outbox are read from disk. */
   client: RoundClient | null;
+  archive: RoundArchive | null;
   isUnreadable: boolean;
 }
 
@@ -46,7 +48,11 @@ interface RuntimeState {
  * both the app and the system's background callbacks.
  */
 export class RoundRuntime {
-  readonly store = createStore<RuntimeState>(() => ({ client: null, isUnreadable: false }));
+  readonly store = createStore<RuntimeState>(() => ({
+    client: null,
+    archive: null,
+    isUnreadable: false,
+  }));
   readonly access: LocationAccessMonitor;
   readonly alertAccess: AlertAccessMonitor;
   private readonly trackingSwitch: TrackingSwitch;
@@ -125,10 +131,12 @@ export class RoundRuntime {
   private async startClient(userId: string): Promise<void> {
     const { reportError } = this.services.crashReporter;
     const storage = new UserStorage(userId);
+    const archive = new RoundArchive(storage);
     const [outbox, round] = await Promise.all([
       readOutbox(storage),
       // Unlike the outbox, an unreadable round can be downloaded again.
       readCachedRound(storage).catch(reportError),
+      archive.restoreRounds().catch(reportError),
       this.access.refreshAccess().catch(reportError),
       this.alertAccess.refreshAccess().catch(reportError),
     ]);
@@ -136,19 +144,20 @@ export class RoundRuntime {
 
     const store = createRoundStore(userId, { ...outbox, round: round ?? null });
     const client = new RoundClient(store, storage, this.access, this.alertAccess, this.services);
-    store.subscribe(() => {
+    store.subscribe((state, previous) => {
+      archive.handleRoundChange(state, previous).catch(reportError);
       // In the background, `handlePositions` stops the updates after the last upload, because iOS
       // suspends an app that receives none.
       if (focusManager.isFocused()) void this.updateTracking();
     });
     if (focusManager.isFocused()) void client.synchronize();
-    this.store.setState({ client, isUnreadable: false });
+    this.store.setState({ client, archive, isUnreadable: false });
     await queueVersion1Flags(userId, client.outbox).catch(reportError);
   }
 
   private stopClient(): void {
     this.store.getState().client?.stop();
-    this.store.setState({ client: null, isUnreadable: false });
+    this.store.setState({ client: null, archive: null, isUnreadable: false });
   }
 
   private async handleForegrounding(): Promise<void> {

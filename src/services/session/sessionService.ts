@@ -5,12 +5,7 @@ import { getCurrentUser, getDeletionStatus, type SignInResponse, type User } fro
 import { useAccountPromptStore } from '@/stores/accountPromptStore';
 import { useClockStore } from '@/stores/clockStore';
 import { clearPreferences } from '@/stores/preferencesStore';
-import {
-  type EndedSession,
-  getSessionToken,
-  getSessionUserId,
-  useSessionStore,
-} from '@/stores/sessionStore';
+import { type EndedSession, getSessionUserId, useSessionStore } from '@/stores/sessionStore';
 
 import {
   listStoredUserIds,
@@ -74,12 +69,12 @@ export class SessionService {
 
   /** Signs out of the previous session, if there is one. */
   async startSession({ token, user }: SignInResponse): Promise<void> {
-    const previousToken = getSessionToken();
+    const previous = useSessionStore.getState().session;
     await this.tokenStorage.writeToken(TOKEN_KEY, token);
     await writeStoredValue(USER_KEY, user);
     await removeStoredValue(ENDED_SESSION_KEY);
     useSessionStore.setState({ status: 'ready', session: { token, user }, endedSession: null });
-    if (previousToken && previousToken !== token) await this.revokeToken(previousToken);
+    if (previous && previous.token !== token) await this.discardSession(previous);
   }
 
   async updateUser(user: User): Promise<void> {
@@ -91,9 +86,9 @@ export class SessionService {
 
   /** Needs no connection: `completeSignOuts` ends the server's session later. */
   async endSession(): Promise<void> {
-    const token = getSessionToken();
+    const { session } = useSessionStore.getState();
     await this.clearSession();
-    if (token) await this.revokeToken(token);
+    if (session) await this.discardSession(session);
   }
 
   /** Repeats the sign-outs that have not reached the server. A failure waits for the next call. */
@@ -137,8 +132,10 @@ export class SessionService {
     await this.tokenStorage.removeToken(TOKEN_KEY);
   }
 
-  private async revokeToken(token: string): Promise<void> {
+  private async discardSession({ token, user }: SignInResponse): Promise<void> {
     await this.revoker.queueToken(token);
+    // A guest cannot sign in again, and the phone's next guest must not find their data.
+    if (user.isGuest && user.id !== getSessionUserId()) await removeUserValues(user.id);
     void this.completeSignOuts();
   }
 

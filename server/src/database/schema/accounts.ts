@@ -1,21 +1,34 @@
 import { GENDERS } from '@fairpace/domain';
+import { sql } from 'drizzle-orm';
 import { doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, NOW } from './columns.ts';
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey().defaultRandom(),
-  /** Null after deletion. */
-  email: text().unique(),
-  emailVerifiedAt: instant(),
-  displayName: text().notNull(),
-  handicap: doublePrecision(),
-  /** Selects the card of a tee set. Null selects the men's. */
-  gender: text({ enum: GENDERS }),
-  passwordHash: text(),
-  createdAt: instant().notNull().default(NOW),
-  deletionRequestedAt: instant(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Null for a guest, and after deletion. */
+    email: text().unique(),
+    emailVerifiedAt: instant(),
+    displayName: text().notNull(),
+    handicap: doublePrecision(),
+    /** Selects the card of a tee set. Null selects the men's. */
+    gender: text({ enum: GENDERS }),
+    passwordHash: text(),
+    createdAt: instant().notNull().default(NOW),
+    deletionRequestedAt: instant(),
+    /** For a guest, who has no account: the flight that their session started in. */
+    guestFlightId: uuid(),
+    /** Identifies the request that created a guest, so that a repeated one creates no other. */
+    guestRequestKeyHash: text().unique('users_guest_request_key_hash_unique'),
+  },
+  (table) => [
+    index('users_guests_index')
+      .on(table.guestFlightId)
+      .where(sql`guest_flight_id is not null`),
+  ],
+);
 
 export const SESSION_END_REASONS = ['password_changed', 'address_claimed'] as const;
 export type SessionEndReason = (typeof SESSION_END_REASONS)[number];

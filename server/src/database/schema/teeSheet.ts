@@ -24,6 +24,13 @@ export const bookings = pgTable('bookings', {
   listedStartHole: integer(),
 });
 
+/** The bookings that someone joined by time alone. That golfer learns the code, so it shows no names. */
+export const bookingTimeClaims = pgTable('booking_time_claims', {
+  flightId: uuid()
+    .primaryKey()
+    .references(() => bookings.flightId, { onDelete: 'cascade' }),
+});
+
 /** These are not rounds, so a golfer who joins a booking by its time alone sees no names. */
 export const bookingPlayers = pgTable(
   'booking_players',

@@ -1,4 +1,4 @@
-import { EVERYONE, SIGNED_IN } from '../callerGroups.ts';
+import { ANY_SESSION, EVERYONE, SIGNED_IN } from '../callerGroups.ts';
 
 export default {
   registerUser: EVERYONE,
@@ -8,11 +8,11 @@ export default {
   redeemMagicCode: EVERYONE,
   verifyEmail: EVERYONE,
   getDeletionStatus: EVERYONE,
-  signOut: SIGNED_IN,
+  signOut: ANY_SESSION,
   changeEmail: SIGNED_IN,
   changePassword: SIGNED_IN,
   sendVerificationLink: SIGNED_IN,
-  getCurrentUser: SIGNED_IN,
-  updateProfile: SIGNED_IN,
-  deleteAccount: SIGNED_IN,
+  getCurrentUser: ANY_SESSION,
+  updateProfile: ANY_SESSION,
+  deleteAccount: ANY_SESSION,
 };

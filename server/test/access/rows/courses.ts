@@ -1,9 +1,9 @@
-import { ADMIN, EVENT_CREATORS, SIGNED_IN } from '../callerGroups.ts';
+import { ADMIN, ANY_SESSION, EVENT_CREATORS, SIGNED_IN } from '../callerGroups.ts';
 
 export default {
   searchCourses: SIGNED_IN,
-  getCourse: SIGNED_IN,
-  getFlags: SIGNED_IN,
+  getCourse: ANY_SESSION,
+  getFlags: ANY_SESSION,
   previewCourseFile: ADMIN,
   exportCourseFile: ADMIN,
   createCourse: ADMIN,

@@ -1,10 +1,10 @@
-import { ORGANISER, PLAYER, SIGNED_IN, STAFF } from '../callerGroups.ts';
+import { ANY_SESSION, ORGANISER, PLAYER, SIGNED_IN, STAFF } from '../callerGroups.ts';
 
 export default {
   createFlight: SIGNED_IN,
   joinFlight: SIGNED_IN,
-  leaveFlight: SIGNED_IN,
-  getActiveFlight: SIGNED_IN,
+  leaveFlight: ANY_SESSION,
+  getActiveFlight: ANY_SESSION,
   createUntrackedFlight: STAFF,
   correctStartTime: STAFF,
   uploadFixes: PLAYER,

@@ -1,7 +1,7 @@
-import { PLAYER, SIGNED_IN } from '../callerGroups.ts';
+import { ANY_SESSION, PLAYER } from '../callerGroups.ts';
 
 export default {
-  listPastRounds: SIGNED_IN,
-  getGolferStatistics: SIGNED_IN,
+  listPastRounds: ANY_SESSION,
+  getGolferStatistics: ANY_SESSION,
   getRoundSummary: PLAYER,
 };

@@ -1,7 +1,8 @@
-import { EVERYONE, SIGNED_IN } from '../callerGroups.ts';
+import { ANY_SESSION, EVERYONE } from '../callerGroups.ts';
 
 export default {
   getLiveness: EVERYONE,
   getReadiness: EVERYONE,
-  getMapSettings: SIGNED_IN,
+  getStoreLinks: EVERYONE,
+  getMapSettings: ANY_SESSION,
 };
