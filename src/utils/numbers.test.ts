@@ -2,6 +2,7 @@ import {
   formatHandicap,
   parseHandicap,
   formatDelta,
+  formatPaceDelta,
   formatNumber,
   formatOrdinal,
   formatPercent,
@@ -71,4 +72,14 @@ describe('plus handicaps', () => {
   it('parses a leading plus as a negative handicap', () => {
     expect(parseHandicap('+2,3')).toBe(-2.3);
   });
+});
+
+it.each([
+  [2, '+2'],
+  [2.2, '+3'],
+  [5, '+5'],
+  [5.2, '+6'],
+  [7.2, '+7'],
+])('shows a pace delta of %d as %s, a figure that has one status', (deltaMin, expected) => {
+  expect(formatPaceDelta(deltaMin)).toBe(expected);
 });

@@ -1,3 +1,5 @@
+import { getPaceStatus } from '@fairpace/domain';
+
 const MINUS_SIGN = '\u2212';
 
 /** Shown in place of a figure that does not exist yet. */
@@ -14,6 +16,12 @@ export function formatNumber(value: number, fractionDigits = 0): string {
 export function formatDelta(value: number, fractionDigits = 0): string {
   const sign = Number(value.toFixed(fractionDigits)) > 0 ? '+' : '';
   return sign + formatNumber(value, fractionDigits);
+}
+
+/** A pace delta in whole minutes. It rounds up where rounding down would show another status's figure. */
+export function formatPaceDelta(deltaMin: number): string {
+  const rounded = Math.round(deltaMin);
+  return formatDelta(getPaceStatus(rounded) === getPaceStatus(deltaMin) ? rounded : rounded + 1);
 }
 
 /** "+4", "−1", and "E" for level par. */

@@ -9,7 +9,7 @@ import { idSchema } from './schemas.ts';
 export function Returns(schema: z.ZodType): MethodDecorator {
   return applyDecorators(
     HttpCode(HttpStatus.OK),
-    RouteConfig({ responseSchema: schema }),
+    RouteConfig({ responseSchema: z.compile(schema) }),
     ApiResponse({ status: HttpStatus.OK, standardSchema: schema }),
   );
 }
