@@ -108,6 +108,11 @@ export function createWalk([startSeconds, endSeconds], from, to) {
   });
 }
 
+/** A fix every 15 s at one position, including both ends. */
+export function createStay(period, position) {
+  return createWalk(period, position, position);
+}
+
 /** 300 s from the tee to the centre of the green. */
 export function createHoleWalk(holeNumber, startSeconds = 0) {
   return createWalk([startSeconds, startSeconds + 300], getTee(holeNumber), getGreen(holeNumber));

@@ -3,10 +3,10 @@ import { isEqual, without } from 'es-toolkit';
 import type { Timestamp } from '../time.ts';
 import { canResume, estimateAbandonedHole, undoTimeout } from './abandonment.ts';
 import { createFlightProgress, recordAction, updateDetector } from './detectorState.ts';
-import { finishManually } from './finishRule.ts';
-import { isImplausiblyShort, returnToHole, startClock, updateHoleLog } from './holeChanges.ts';
+import { finishManually, resumeFlight } from './finishRule.ts';
+import { isImplausiblyShort, startClock, updateHoleLog } from './holeChanges.ts';
 import { setHole, skipHole } from './manualRule.ts';
-import { getCurrentIndex, listPlannedHoles } from './plannedHoles.ts';
+import { listPlannedHoles } from './plannedHoles.ts';
 import type { DetectorState, FlightCommand, FlightContext, FlightProgress } from './types.ts';
 
 function toLastCommand(command: FlightCommand): DetectorState['lastCommand'] {
@@ -60,7 +60,7 @@ function executeCommand(
       return status === 'finished' ? progress : finishManually(progress, at, context);
     case 'resume':
       if (!canResume(at, context) || at < (finishedAt ?? at)) return progress;
-      return estimateAbandonedHole(returnToHole(progress, getCurrentIndex(progress)), at, context);
+      return estimateAbandonedHole(resumeFlight(progress), at, context);
     case 'return_to_waiting':
       return updateDetector(
         { ...createFlightProgress(), lastFix },

@@ -1,18 +1,18 @@
 import type { Timestamp } from '../time.ts';
 import { getHoleEndTime, getLastActivityTime, hasTimedOut } from './abandonment.ts';
-import { INITIAL_HOLE_STATE, updateDetector } from './detectorState.ts';
-import { finishFlight } from './holeChanges.ts';
-import { findHole } from './plannedHoles.ts';
-import { createStageTracker } from './stageTimes.ts';
+import { updateDetector } from './detectorState.ts';
+import { finishFlight, returnToHole } from './holeChanges.ts';
+import { findHole, getCurrentIndex } from './plannedHoles.ts';
 import { isCurrentHoleUnplayed } from './turnRule.ts';
 import type { FlightContext, FlightProgress } from './types.ts';
 
 function finishAtPreviousHole(progress: FlightProgress, at: Timestamp): FlightProgress {
-  const holeLogs = progress.holeLogs.slice(0, -1);
-  const finishedAt = holeLogs.at(-1)?.leftAt ?? at;
+  const { holeLogs, detector } = progress;
+  const playedLogs = holeLogs.slice(0, -1);
+  const finishedAt = playedLogs.at(-1)?.leftAt ?? at;
   return updateDetector(
-    { ...progress, status: 'finished', holeLogs, finishedAt },
-    { ...INITIAL_HOLE_STATE, stageTracker: createStageTracker(holeLogs.at(-1)?.stageTimes) },
+    { ...progress, status: 'finished', holeLogs: playedLogs, finishedAt },
+    { rewind: { at, holeLogs, estimatedEntryIndexes: detector.estimatedEntryIndexes } },
   );
 }
 
@@ -34,4 +34,15 @@ export function finishManually(
   // A hole that was not played to its green must stay out of statistics.
   const isComplete = !findHole(progress, context, 1) && progress.lastFix === null;
   return finishFlight(progress, { at, isEstimated: !isComplete });
+}
+
+/** Reopens the last hole, or the unplayed one that `finishManually` dropped. */
+export function resumeFlight(progress: FlightProgress): FlightProgress {
+  const { rewind, isTeeShotPending } = progress.detector;
+  if (progress.status !== 'finished' || !rewind || !isTeeShotPending)
+    return returnToHole(progress, getCurrentIndex(progress));
+  return updateDetector(
+    { ...progress, status: 'playing', holeLogs: rewind.holeLogs, finishedAt: null },
+    { rewind: null },
+  );
 }

@@ -1,8 +1,8 @@
 import { getTeePoint, type Hole } from '../course/index.ts';
 import { calculateDistanceMeters, isInsidePolygon, projectOntoLine } from '../geometry/index.ts';
-import { MS_PER_MINUTE, MS_PER_SECOND, type Timestamp } from '../time.ts';
+import { MS_PER_SECOND, type Timestamp } from '../time.ts';
 import { updateDetector } from './detectorState.ts';
-import { isNearGreen, isOnAnyTee, NEAR_GREEN_METERS, TEE_RADIUS_METERS } from './holeAreas.ts';
+import { isNearGreen, NEAR_GREEN_METERS, TEE_RADIUS_METERS } from './holeAreas.ts';
 import { findHole } from './plannedHoles.ts';
 import { isTransferringToTee } from './teeArrival.ts';
 import type { Fix, FlightContext, FlightProgress } from './types.ts';
@@ -10,7 +10,7 @@ import type { Fix, FlightContext, FlightProgress } from './types.ts';
 // A phone that stays in a cart or a bag does not reach the green. It waits beside the green or on
 // the way to the next tee, where the other rules would change the hole while the flight putts.
 
-const PUTTING_TIME_MS = 4 * MS_PER_MINUTE;
+const PUTTING_TIME_MS = 195 * MS_PER_SECOND;
 const MAX_PARKING_DISTANCE_METERS = 80;
 const MAX_APPROACH_INTERVAL_MS = 45 * MS_PER_SECOND;
 const MAX_CART_METERS_PER_SECOND = 9;
@@ -27,23 +27,18 @@ function isInParkingArea(
   if (!isNearGreen(fix, hole, MAX_PARKING_DISTANCE_METERS)) return false;
   if (isNearGreen(fix, hole, NEAR_GREEN_METERS)) return true;
   const nextHole = findHole(progress, context, 1);
-  if (!nextHole) return false;
+  if (!nextHole) return progress.detector.greenVisit !== null;
   const path = [hole.greenCentre, getTeePoint(nextHole, context.plan.teeSetId)];
   return projectOntoLine(fix, path).offsetMeters <= TEE_RADIUS_METERS;
 }
 
 /** False when the way to `fix` was not observed, so that the flight can have putted already. */
-function isObservedApproach(
-  { lastFix }: FlightProgress,
-  fix: Fix,
-  hole: Hole,
-  { plan }: FlightContext,
-): boolean {
+function isObservedApproach({ lastFix, holeLogs }: FlightProgress, fix: Fix): boolean {
   if (!lastFix || fix.at - lastFix.at > MAX_APPROACH_INTERVAL_MS) return false;
   const seconds = (fix.at - lastFix.at) / MS_PER_SECOND;
   return (
     calculateDistanceMeters(lastFix, fix) <= seconds * MAX_CART_METERS_PER_SECOND &&
-    !isOnAnyTee(lastFix, hole, plan)
+    fix.at - (holeLogs.at(-1)?.enteredAt ?? fix.at) > MAX_APPROACH_INTERVAL_MS
   );
 }
 
@@ -63,7 +58,7 @@ export function trackGreenApproach(
   const hole = findHole(progress, context);
   if (!hole || isTransferringToTee(progress, fix.at)) return progress;
   if (!isInParkingArea(progress, fix, hole, context)) return progress;
-  if (!greenApproach && (greenVisit || !isObservedApproach(progress, fix, hole, context)))
+  if (!greenApproach && (greenVisit || !isObservedApproach(progress, fix)))
     return progress;
 
   const { arrivedAt = fix.at, greenFixCount = 0 } = greenApproach ?? {};

@@ -123,7 +123,7 @@ export interface HoleDetectorState {
   recoveredFromIndex: number | null;
   /** The hole from which the flight was moved back manually. */
   blockedIndex: number | null;
-  /** What a manual move back replaced. */
+  /** What a manual move back, or a finish before the tee shot, replaced. */
   rewind: { at: Timestamp; holeLogs: HoleLog[]; estimatedEntryIndexes: number[] } | null;
   /** Set from a suspension until the flight is back. Distances run along the hole's centre line. */
   shelter: { stopProgressMeters: number; minProgressMeters: number | null } | null;
