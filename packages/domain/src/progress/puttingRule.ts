@@ -10,7 +10,7 @@ import type { Fix, FlightContext, FlightProgress } from './types.ts';
 // A phone that stays in a cart or a bag does not reach the green. It waits beside the green or on
 // the way to the next tee, where the other rules would change the hole while the flight putts.
 
-const PUTTING_TIME_MS = 195 * MS_PER_SECOND;
+const PUTTING_TIME_MS = 180 * MS_PER_SECOND;
 const MAX_PARKING_DISTANCE_METERS = 80;
 const MAX_APPROACH_INTERVAL_MS = 45 * MS_PER_SECOND;
 const MAX_CART_METERS_PER_SECOND = 9;
