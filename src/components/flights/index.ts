@@ -1,5 +1,7 @@
 export { default as ConnectionChip } from './ConnectionChip';
 export { default as FlightConversation } from './detail/FlightConversation';
+export { createFlightDetail, type FlightDetail } from './detail/flightDetail';
+export { default as FlightMenu } from './detail/FlightMenu';
 export { default as BroadcastDialog } from './dialogs/BroadcastDialog';
 export { default as DelayDialog } from './dialogs/DelayDialog';
 export { toMapFlights } from './flightSummaries';

@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { IconButton, IconCircle, ListRow, PACE_APPEARANCES, Text } from '@/components/common';
-import { FlightConversation } from '@/components/flights';
-import type { FlightSummary } from '@/components/flights/flightSummaries';
+import { FlightConversation, type FlightDetail, FlightMenu } from '@/components/flights';
 import { formatDelta, joinDetails } from '@/utils';
 
 interface EventFlightPanelProps {
-  summary: FlightSummary;
-  utcOffsetMinutes: number;
+  detail: FlightDetail;
   onClose: () => void;
 }
 
 export default function EventFlightPanel({
-  summary: { flight, label, description, status, deltaMin },
-  utcOffsetMinutes,
+  detail,
   onClose,
 }: EventFlightPanelProps): ReactElement {
+  const { flight, label, description, status, deltaMin, utcOffsetMinutes } = detail;
   const appearance = PACE_APPEARANCES[status];
 
   return (
@@ -31,7 +29,12 @@ export default function EventFlightPanel({
             </Text>
           )
         }
-        actions={<IconButton icon="close" label="Close flight" onPress={onClose} />}
+        actions={
+          <>
+            <FlightMenu key={flight.id} detail={detail} isOrganiser />
+            <IconButton icon="close" label="Close flight" onPress={onClose} />
+          </>
+        }
       />
       <FlightConversation
         key={flight.id}

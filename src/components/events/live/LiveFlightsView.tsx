@@ -5,10 +5,12 @@ import type { Course, LiveFlights } from '@/api/generated';
 import { Button, Card, IconButton, Row, useBreakpoint } from '@/components/common';
 import {
   BroadcastDialog,
+  createFlightDetail,
   FlightList,
   toMapFlights,
   useFlightSummaries,
 } from '@/components/flights';
+import { usePaceClock } from '@/components/flights/usePaceClock';
 import { CourseMap } from '@/components/map';
 import { spacing } from '@/theme';
 
@@ -32,6 +34,7 @@ export default function LiveFlightsView({
 }: LiveFlightsViewProps): ReactElement {
   const isCompact = useBreakpoint() === 'compact';
   const summaries = useFlightSummaries(live);
+  const now = usePaceClock(live);
   const [isListOpen, setIsListOpen] = useState(false);
   const [isBroadcasting, setIsBroadcasting] = useState(false);
   const selectedSummary = summaries.find(({ flight }) => flight.id === selectedFlightId);
@@ -56,8 +59,7 @@ export default function LiveFlightsView({
       {selectedSummary ? (
         <Card isFlush style={styles.panel}>
           <EventFlightPanel
-            summary={selectedSummary}
-            utcOffsetMinutes={live.utcOffsetMinutes}
+            detail={createFlightDetail(selectedSummary.flight, live, course.holeCount, now)}
             onClose={() => onSelectFlight(undefined)}
           />
         </Card>

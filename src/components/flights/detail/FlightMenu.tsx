@@ -1,76 +1,86 @@
+import { compact } from 'es-toolkit';
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 
-import { Menu, type MenuItem, useActionRunner } from '@/components/common';
-import { useSendFlightCommand } from '@/hooks/useFlightCorrections';
+import { IconButton, Menu, type MenuItem } from '@/components/common';
+import { useCorrectionState } from '@/hooks/useFlightCorrections';
 
+import { useCorrectionItems } from '../corrections/useCorrectionItems';
 import CorrectHoleDialog from '../dialogs/CorrectHoleDialog';
+import StartHoleDialog from '../dialogs/StartHoleDialog';
 import type { FlightDetail } from './flightDetail';
 
-// Its time picker is too large for the console's first load.
+// Their time picker is too large for the console's first load.
 const StartTimeDialog = lazy(() => import('../dialogs/StartTimeDialog'));
+const TeeTimeDialog = lazy(() => import('../dialogs/TeeTimeDialog'));
+
+const DIALOGS = {
+  hole: CorrectHoleDialog,
+  startHole: StartHoleDialog,
+  startTime: StartTimeDialog,
+  teeTime: TeeTimeDialog,
+};
+type DialogName = keyof typeof DIALOGS;
 
 interface FlightMenuProps {
   detail: FlightDetail;
+  /** An organiser can neither correct a start time nor remove a flight. */
+  isOrganiser?: boolean;
   /** Omitted where the map is in view. */
   onShowOnMap?: () => void;
 }
 
-export default function FlightMenu({ detail, onShowOnMap }: FlightMenuProps): ReactElement | null {
-  const runAction = useActionRunner();
-  const { mutateAsync: sendCommand } = useSendFlightCommand(detail.flight.id);
-  const [dialogName, setDialogName] = useState<'start_time' | 'hole'>();
-  if (detail.isPast) return null;
+export default function FlightMenu({
+  detail,
+  isOrganiser = false,
+  onShowOnMap,
+}: FlightMenuProps): ReactElement | null {
+  const { flight, isEnded, isPast } = detail;
+  const { data: state, isFetching, refetch } = useCorrectionState(flight.id);
+  const corrections = useCorrectionItems(detail, isFetching ? undefined : state);
+  const [dialogName, setDialogName] = useState<DialogName>();
+  if (isPast && isOrganiser) return null;
 
-  const closeDialog = (): void => setDialogName(undefined);
-  const finishItem: MenuItem = {
-    label: 'Finish the flight',
-    icon: 'flag-checkered',
-    isDestructive: true,
-    onPress: () =>
-      runAction({
-        confirmation: {
-          title: `Finish the ${detail.label} flight?`,
-          message: 'Its clock and tracking stop, and its scores stay. You can undo this today.',
-          confirmLabel: 'Finish',
-          isDestructive: true,
-        },
-        sendRequest: () => sendCommand({ type: 'finish' }),
-        successMessage: 'Flight finished',
-      }),
-  };
-  const resumeItem: MenuItem = {
-    label: 'Put back on the course',
-    icon: 'undo',
-    onPress: () =>
-      runAction({
-        sendRequest: () => sendCommand({ type: 'resume' }),
-        successMessage: 'The flight is back on the course',
-      }),
-  };
-  const items: MenuItem[] = [
-    {
-      label: 'Correct the start time',
-      icon: 'clock-edit-outline',
-      onPress: () => setDialogName('start_time'),
-    },
-    {
-      label: 'Correct the hole',
-      icon: 'flag-outline',
-      isDisabled: detail.isEnded,
-      onPress: () => setDialogName('hole'),
-    },
-    detail.isEnded ? resumeItem : finishItem,
-  ];
-  if (onShowOnMap && detail.flight.lastFix && !detail.isEnded)
-    items.unshift({ label: 'Show on the map', icon: 'map-marker-outline', onPress: onShowOnMap });
+  const createDialogItem = (name: DialogName, label: string, icon: MenuItem['icon']): MenuItem => ({
+    label,
+    icon,
+    onPress: () => setDialogName(name),
+  });
+  const hasStarted = flight.holeLogs.length > 0;
+  const todayItems = compact<MenuItem | false | null | undefined>([
+    onShowOnMap &&
+      flight.lastFix &&
+      !isEnded && { label: 'Show on the map', icon: 'map-marker-outline', onPress: onShowOnMap },
+    corrections.undo,
+    !isEnded && createDialogItem('hole', 'Correct the hole', 'flag-outline'),
+    !isOrganiser && createDialogItem('startTime', 'Correct the start time', 'timer-edit-outline'),
+    createDialogItem('startHole', 'Set the starting hole', 'golf-tee'),
+    hasStarted || flight.status === 'finished'
+      ? corrections.returnToWaiting
+      : createDialogItem('teeTime', 'Change the tee time', 'clock-edit-outline'),
+    corrections.finishOrResume,
+  ]);
+  const items = compact([...(isPast ? [] : todayItems), !isOrganiser && corrections.removeOrRestore]);
+  const Dialog = dialogName && DIALOGS[dialogName];
 
   return (
     <>
-      <Menu label="Flight options" items={items} />
-      {dialogName === 'hole' && <CorrectHoleDialog detail={detail} onDismiss={closeDialog} />}
-      {dialogName === 'start_time' && (
+      <Menu
+        label="Flight options"
+        items={items}
+        renderAnchor={(openMenu) => (
+          <IconButton
+            icon="dots-vertical"
+            label="Flight options"
+            onPress={() => {
+              void refetch();
+              openMenu();
+            }}
+          />
+        )}
+      />
+      {Dialog && (
         <Suspense>
-          <StartTimeDialog detail={detail} onDismiss={closeDialog} />
+          <Dialog detail={detail} onDismiss={() => setDialogName(undefined)} />
         </Suspense>
       )}
     </>

@@ -9,10 +9,11 @@ import { listPlannedHoleNumbers, type TimelineHole, toTimelineHole } from './hol
 /** What Flight detail shows at one instant. */
 export interface FlightDetail extends FlightSummary {
   utcOffsetMinutes: number;
+  courseHoleCount: number;
   plannedHoleNumbers: number[];
   timeline: TimelineHole[];
   diagnosis: FlightDiagnosis | null;
-  /** True when the flight has ended and can no longer resume. Staff can then only read it. */
+  /** True when the flight has ended and can no longer resume. Its record is then final. */
   isPast: boolean;
 }
 
@@ -30,6 +31,7 @@ export function createFlightDetail(
   return {
     ...summary,
     utcOffsetMinutes,
+    courseHoleCount,
     plannedHoleNumbers: listPlannedHoleNumbers(courseHoleCount, flight),
     timeline,
     diagnosis: diagnoseFlight(flight, live, timeline, now),

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useToast } from '@/components/common';
 import { FormDialog, SelectField, toHoleOption } from '@/components/forms';
 import { useSendFlightCommand } from '@/hooks/useFlightCorrections';
 
+import { useUndoToast } from '../corrections/useUndoToast';
 import type { FlightDetail } from '../detail/flightDetail';
 
 interface CorrectHoleDialogProps {
@@ -16,7 +16,7 @@ export default function CorrectHoleDialog({
   detail: { flight, label, plannedHoleNumbers },
   onDismiss,
 }: CorrectHoleDialogProps): ReactElement {
-  const showToast = useToast();
+  const showUndoToast = useUndoToast(flight.id);
   const { mutate, isPending, error } = useSendFlightCommand(flight.id);
   const { control, handleSubmit } = useForm({ defaultValues: { holeNumber: flight.currentHole } });
 
@@ -24,8 +24,8 @@ export default function CorrectHoleDialog({
     mutate(
       { type: 'set_hole', holeNumber },
       {
-        onSuccess: () => {
-          showToast(`The flight is now on hole ${holeNumber}`);
+        onSuccess: (result) => {
+          showUndoToast(`The flight is now on hole ${holeNumber}`, result);
           onDismiss();
         },
       },
