@@ -172,7 +172,13 @@ export async function showFlightDetail({ openConsole, inspect }) {
     'flight-start-time',
   );
   await inspectMenuDialog(page, inspect, 'Flight options', 'Correct the hole', 'flight-hole');
-  await inspectMenuDialog(page, inspect, 'Flight options', 'Set the starting hole', 'flight-start-hole');
+  await inspectMenuDialog(
+    page,
+    inspect,
+    'Flight options',
+    'Set the starting hole',
+    'flight-start-hole',
+  );
   await pressButton(page, 'Flight options');
   await expect(page.getByText('Checking…')).toBeHidden();
   await inspect(page, 'flight-options');

@@ -42,11 +42,17 @@ function listRequests(course, settings, deviceIndex) {
   const { gapIndex, gapLength, stopIndex, sideMeters, batchSize, actions } = settings;
   const track = createTrack(course, HOLE_NUMBERS, deviceIndex * 7);
   const fixes = track
-    .map((fix, index) => ({ ...fix, ...movePoint(track[Math.min(index, stopIndex)], sideMeters, 90) }))
+    .map((fix, index) => ({
+      ...fix,
+      ...movePoint(track[Math.min(index, stopIndex)], sideMeters, 90),
+    }))
     .filter((_fix, index) => index < gapIndex || index >= gapIndex + gapLength);
   const requests = [
     ...chunk(fixes, batchSize).map((batch) => ({ type: 'fixes', at: batch[0].at, batch })),
-    ...actions.map(({ minute, content }) => ({ ...content, at: toTimestamp(minute) + 1 + deviceIndex })),
+    ...actions.map(({ minute, content }) => ({
+      ...content,
+      at: toTimestamp(minute) + 1 + deviceIndex,
+    })),
   ];
   return sortBy(requests, ['at']).map((request) => ({ ...request, deviceIndex }));
 }
@@ -65,27 +71,31 @@ function interleaveRequests([first, second], choices) {
   return [...chosen, ...queues.flat()];
 }
 
-it("gives the same hole log for any arrival order of two devices' inputs", { timeout: PROPERTY_TIMEOUT_MS }, async () => {
-  const course = await createCourse(server);
-  const users = [await createUser(server), await createUser(server)];
+it(
+  "gives the same hole log for any arrival order of two devices' inputs",
+  { timeout: PROPERTY_TIMEOUT_MS },
+  async () => {
+    const course = await createCourse(server);
+    const users = [await createUser(server), await createUser(server)];
 
-  async function playRequests(requests) {
-    const flight = await createFlight(server, course, users, { teeTime: START_TIME });
-    for (const request of requests)
-      await sendRequest(users[request.deviceIndex], flight, request).expect(200);
-    return getHoleLogs(users[0], flight);
-  }
+    async function playRequests(requests) {
+      const flight = await createFlight(server, course, users, { teeTime: START_TIME });
+      for (const request of requests)
+        await sendRequest(users[request.deviceIndex], flight, request).expect(200);
+      return getHoleLogs(users[0], flight);
+    }
 
-  const choices = fc.array(fc.boolean(), { minLength: 12, maxLength: 12 });
-  await fc.assert(
-    fc.asyncProperty(fc.tuple(device, device), choices, async (devices, randomChoices) => {
-      const queues = devices.map((settings, index) => listRequests(course, settings, index));
+    const choices = fc.array(fc.boolean(), { minLength: 12, maxLength: 12 });
+    await fc.assert(
+      fc.asyncProperty(fc.tuple(device, device), choices, async (devices, randomChoices) => {
+        const queues = devices.map((settings, index) => listRequests(course, settings, index));
 
-      const expectedLogs = await playRequests(queues.flat());
+        const expectedLogs = await playRequests(queues.flat());
 
-      expect(await playRequests(queues.toReversed().flat())).toEqual(expectedLogs);
-      expect(await playRequests(interleaveRequests(queues, randomChoices))).toEqual(expectedLogs);
-    }),
-    PROPERTY_OPTIONS,
-  );
-});
+        expect(await playRequests(queues.toReversed().flat())).toEqual(expectedLogs);
+        expect(await playRequests(interleaveRequests(queues, randomChoices))).toEqual(expectedLogs);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  },
+);

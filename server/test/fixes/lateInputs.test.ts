@@ -10,7 +10,13 @@ import { createCourse } from '../support/courses.ts';
 import { createFix, postCommand, postFixes } from '../support/flights.ts';
 import { putScore } from '../support/rounds.ts';
 import { useTestServer } from '../support/testServer.ts';
-import { createPair, createTrack, getHoleLogs, listHoleEntries, toTimestamp } from '../support/tracks.ts';
+import {
+  createPair,
+  createTrack,
+  getHoleLogs,
+  listHoleEntries,
+  toTimestamp,
+} from '../support/tracks.ts';
 
 const server = useTestServer();
 let course, golfer, partner, flight;
@@ -53,7 +59,10 @@ it('keeps a phone in the clubhouse in standby while the playing phone has no sig
 
 it('replaces the hole changes of scores with the fixes that arrive after them', async () => {
   for (const holeNumber of [1, 2])
-    await putScore(golfer, flight.rounds[0], holeNumber, { strokes: 5, editedAt: toTimestamp(holeNumber * 12 + 3) });
+    await putScore(golfer, flight.rounds[0], holeNumber, {
+      strokes: 5,
+      editedAt: toTimestamp(holeNumber * 12 + 3),
+    });
 
   await postFixes(golfer, flight, createTrack(course, range(1, 7)));
 
@@ -77,7 +86,12 @@ describe.each([
     await deleteFixes();
 
     const id = randomUUID();
-    await postCommand(partner, flight, { id, type: 'set_hole', holeNumber: 9, at: toTimestamp(40) });
+    await postCommand(partner, flight, {
+      id,
+      type: 'set_hole',
+      holeNumber: 9,
+      at: toTimestamp(40),
+    });
     await partner.api.delete(`/flights/${flight.id}/commands/${id}`).expect(200);
 
     expect(await getHoleLogs(partner, flight)).toEqual(holeLogs);
@@ -86,7 +100,12 @@ describe.each([
   it('an earlier command cannot be undone', async () => {
     await postFixes(golfer, flight, createTrack(course, [1]));
     const id = randomUUID();
-    await postCommand(partner, flight, { id, type: 'set_hole', holeNumber: 2, at: toTimestamp(13) });
+    await postCommand(partner, flight, {
+      id,
+      type: 'set_hole',
+      holeNumber: 2,
+      at: toTimestamp(13),
+    });
     await deleteFixes();
 
     const { body } = await partner.api.delete(`/flights/${flight.id}/commands/${id}`);
@@ -96,7 +115,10 @@ describe.each([
 });
 
 it('keeps the logs of a flight without stored inputs when later ones arrive late', async () => {
-  const holeLogs = [1, 2, 3].map((holeNumber) => ({ holeNumber, enteredAt: toTimestamp(holeNumber * 12 - 12) }));
+  const holeLogs = [1, 2, 3].map((holeNumber) => ({
+    holeNumber,
+    enteredAt: toTimestamp(holeNumber * 12 - 12),
+  }));
   ({ golfer, partner, flight } = await createPair(server, course, { holeLogs }));
   await postFixes(partner, flight, createTrack(course, [6], 5));
 

@@ -10,7 +10,13 @@ import { createCourse } from '../support/courses.ts';
 import { createEvent } from '../support/events.ts';
 import { createFix, getFlight, postCommand, postFixes } from '../support/flights.ts';
 import { useTestServer } from '../support/testServer.ts';
-import { createPair, createTrack, getHoleLogs, listHoleEntries, toTimestamp } from '../support/tracks.ts';
+import {
+  createPair,
+  createTrack,
+  getHoleLogs,
+  listHoleEntries,
+  toTimestamp,
+} from '../support/tracks.ts';
 
 const server = useTestServer();
 let course, golfer, partner, flight;
@@ -42,7 +48,9 @@ describe('undo', () => {
 
     await undoCommand(course.club.admin, MISTAKE.id).expect(200);
 
-    expect(await listHoleEntries(golfer, flight)).toEqual(range(7).map((index) => [index + 1, index * 12, true]));
+    expect(await listHoleEntries(golfer, flight)).toEqual(
+      range(7).map((index) => [index + 1, index * 12, true]),
+    );
   });
 
   it('is not reversed by a repeat of the command or of the undo', async () => {
@@ -72,7 +80,10 @@ describe('undo', () => {
 describe('the starting hole', () => {
   it('gives measured holes to a flight that played from the tenth', async () => {
     await postCommand(golfer, flight, { type: 'tee_off', at: toTimestamp(0) });
-    const track = createTrack(course, [10, 11, 12]).map((fix) => ({ ...fix, at: fix.at - 108 * MS_PER_MINUTE + 1 }));
+    const track = createTrack(course, [10, 11, 12]).map((fix) => ({
+      ...fix,
+      at: fix.at - 108 * MS_PER_MINUTE + 1,
+    }));
     await postFixes(golfer, flight, track);
 
     await changePlan(course.club.admin, { startHole: 10 }).expect(200);
@@ -157,7 +168,10 @@ describe('the tee time', () => {
 it('keeps the card of a flight that staff removed', async () => {
   await course.club.admin.api.put(`/flights/${flight.id}/removal`).expect(200);
 
-  expect(await getFlight(golfer, flight)).toMatchObject({ removalReason: 'removed', players: [{}, {}] });
+  expect(await getFlight(golfer, flight)).toMatchObject({
+    removalReason: 'removed',
+    players: [{}, {}],
+  });
 });
 
 it('refuses the eleventh flight that an account creates for one day', async () => {

@@ -1,4 +1,9 @@
-import { findPointAlongLine, calculateLineLengthMeters, MS_PER_MINUTE, MS_PER_SECOND } from '@fairpace/domain';
+import {
+  findPointAlongLine,
+  calculateLineLengthMeters,
+  MS_PER_MINUTE,
+  MS_PER_SECOND,
+} from '@fairpace/domain';
 import { range } from 'es-toolkit';
 
 import { createUser } from './accounts.ts';

@@ -46,7 +46,7 @@ it('sets the starting hole', async () => {
   await openOptions();
 
   await pressTexts('Set the starting hole');
-  await fireEventAsync.press(screen.getByLabelText('Starts on, Hole 1'));
+  await fireEventAsync.press(screen.getByLabelText('Starts on: Hole 1'));
   await pressTexts('Hole 10', 'Save');
 
   await screen.findByText('Starting hole changed');

@@ -1,7 +1,16 @@
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
-import { createFix, createHoleWalk, createInput, createRound, createStay, getTee, listEntries, reduceInputs } from '../../test/progressFactories.ts';
+import {
+  createFix,
+  createHoleWalk,
+  createInput,
+  createRound,
+  createStay,
+  getTee,
+  listEntries,
+  reduceInputs,
+} from '../../test/progressFactories.ts';
 
 const ON_HOLE_8 = [...createRound(range(1, 8)), ...createStay([2310, 2400], getTee(8))];
 
@@ -46,7 +55,10 @@ describe('a hole is estimated', () => {
     [209, true],
     [210, false],
   ])('when it is implausibly short: %d s of 14 minutes gives %s', (seconds, expectedResult) => {
-    const { holeLogs } = reduceInputs([createInput('tee_off', 0), createInput('set_hole', seconds, 2)]);
+    const { holeLogs } = reduceInputs([
+      createInput('tee_off', 0),
+      createInput('set_hole', seconds, 2),
+    ]);
 
     expect(holeLogs[0].isEstimated).toBe(expectedResult);
   });

@@ -1,7 +1,20 @@
 import { describe, expect, it } from 'vitest';
 
-import { createContext, createHoleWalk, createInput, createRound, createStay, listEntries, reduceInputs, toTimestamp } from '../../test/progressFactories.ts';
-import { applyRecordedInputs, calculateFlightProgress, createFlightRecord } from './flightRecord.ts';
+import {
+  createContext,
+  createHoleWalk,
+  createInput,
+  createRound,
+  createStay,
+  listEntries,
+  reduceInputs,
+  toTimestamp,
+} from '../../test/progressFactories.ts';
+import {
+  applyRecordedInputs,
+  calculateFlightProgress,
+  createFlightRecord,
+} from './flightRecord.ts';
 
 const CLUBHOUSE = [-200, 0];
 const ROUND = createRound([1, 2, 3, 4]);
@@ -22,7 +35,10 @@ describe('the device whose fixes count', () => {
   it('is not one in the clubhouse while the playing one has no signal', () => {
     const playing = fromDevice('playing', dropPeriod(ROUND, 400, 520));
 
-    const record = calculateRecord([playing, fromDevice('idle', createStay([15, 1290], CLUBHOUSE))]);
+    const record = calculateRecord([
+      playing,
+      fromDevice('idle', createStay([15, 1290], CLUBHOUSE)),
+    ]);
 
     expect(listEntries(record.progress)).toEqual(listEntries(reduceInputs(ROUND)));
   });
@@ -36,7 +52,10 @@ describe('the device whose fixes count', () => {
   });
 
   it("is a partner's when the first one stops", () => {
-    const record = calculateRecord([fromDevice('a', dropPeriod(ROUND, 400, 9000)), fromDevice('b', ROUND)]);
+    const record = calculateRecord([
+      fromDevice('a', dropPeriod(ROUND, 400, 9000)),
+      fromDevice('b', ROUND),
+    ]);
 
     expect(listEntries(record.progress)).toEqual(listEntries(reduceInputs(ROUND)));
   });

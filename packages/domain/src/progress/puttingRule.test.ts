@@ -1,6 +1,17 @@
 import { describe, expect, it } from 'vitest';
 
-import { createFix, createStay, createTightContext, createWalk, getGreen, getHoleNumber, getPosition, getTee, listEntries, reduceInputs } from '../../test/progressFactories.ts';
+import {
+  createFix,
+  createStay,
+  createTightContext,
+  createWalk,
+  getGreen,
+  getHoleNumber,
+  getPosition,
+  getTee,
+  listEntries,
+  reduceInputs,
+} from '../../test/progressFactories.ts';
 
 const DRIVE = [createStay([0, 120], getTee(1)), createWalk([135, 195], [0, 60], [0, 250])];
 
@@ -29,7 +40,11 @@ describe('a phone that stays in a cart', () => {
   });
 
   it('leaves the green a minute after it drives on', () => {
-    const inputs = [...DRIVE, createFix(210, [25, 290]), createStay([225, 270], getPosition(2, 120))];
+    const inputs = [
+      ...DRIVE,
+      createFix(210, [25, 290]),
+      createStay([225, 270], getPosition(2, 120)),
+    ];
 
     expect(listEntries(reduceInputs(inputs)).at(-1)).toEqual([2, 270]);
   });

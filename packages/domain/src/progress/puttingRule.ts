@@ -58,8 +58,7 @@ export function trackGreenApproach(
   const hole = findHole(progress, context);
   if (!hole || isTransferringToTee(progress, fix.at)) return progress;
   if (!isInParkingArea(progress, fix, hole, context)) return progress;
-  if (!greenApproach && (greenVisit || !isObservedApproach(progress, fix)))
-    return progress;
+  if (!greenApproach && (greenVisit || !isObservedApproach(progress, fix))) return progress;
 
   const { arrivedAt = fix.at, greenFixCount = 0 } = greenApproach ?? {};
   return updateDetector(progress, {

@@ -1,7 +1,16 @@
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
-import { createFix, createHoleWalk, createInput, getHoleNumber, getTee, listEntries, reduceInputs, toTimestamp } from '../../test/progressFactories.ts';
+import {
+  createFix,
+  createHoleWalk,
+  createInput,
+  getHoleNumber,
+  getTee,
+  listEntries,
+  reduceInputs,
+  toTimestamp,
+} from '../../test/progressFactories.ts';
 import { calculateDeltaMinutes } from '../pace/delta.ts';
 
 const SCORE = createInput('score', 800);
@@ -27,11 +36,15 @@ describe('the scores of a flight without a position', () => {
   const TEE_OFF = createInput('tee_off', 0);
 
   it('move it to the next hole', () => {
-    expect(listEntries(reduceInputs([TEE_OFF, createInput('score', 800, 1)])).at(-1)).toEqual([2, 800]);
+    expect(listEntries(reduceInputs([TEE_OFF, createInput('score', 800, 1)])).at(-1)).toEqual([
+      2, 800,
+    ]);
   });
 
   it('put a round of four hours 12 minutes under its par time', () => {
-    const scores = range(1, 19).map((holeNumber) => createInput('score', holeNumber * 800, holeNumber));
+    const scores = range(1, 19).map((holeNumber) =>
+      createInput('score', holeNumber * 800, holeNumber),
+    );
 
     const { holeLogs } = reduceInputs([TEE_OFF, scores, createInput('finish', 15_000)]);
 
@@ -39,9 +52,13 @@ describe('the scores of a flight without a position', () => {
   });
 
   it('share the time among holes that are scored together', () => {
-    const scores = [1, 2, 3].map((holeNumber) => createInput('score', 2397 + holeNumber, holeNumber));
+    const scores = [1, 2, 3].map((holeNumber) =>
+      createInput('score', 2397 + holeNumber, holeNumber),
+    );
 
-    expect(listEntries(reduceInputs([TEE_OFF, scores])).flat()).toEqual([1, 0, 2, 800, 3, 1600, 4, 2400]);
+    expect(listEntries(reduceInputs([TEE_OFF, scores])).flat()).toEqual([
+      1, 0, 2, 800, 3, 1600, 4, 2400,
+    ]);
   });
 
   it('do not move it for a hole that it cannot have reached', () => {
@@ -53,7 +70,9 @@ describe('the scores of a flight without a position', () => {
   });
 
   it('end a round of nine holes at the ninth score', () => {
-    const scores = range(1, 10).map((holeNumber) => createInput('score', holeNumber * 800, holeNumber));
+    const scores = range(1, 10).map((holeNumber) =>
+      createInput('score', holeNumber * 800, holeNumber),
+    );
 
     const progress = reduceInputs([TEE_OFF, scores, createInput('finish', 9000)]);
 

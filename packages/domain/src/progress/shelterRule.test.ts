@@ -1,6 +1,17 @@
 import { describe, expect, it } from 'vitest';
 
-import { createContext, createFix, createHoleWalk, createStay, createSuspension, createWalk, getPosition, getTee, reduceInputs, toTimestamp } from '../../test/progressFactories.ts';
+import {
+  createContext,
+  createFix,
+  createHoleWalk,
+  createStay,
+  createSuspension,
+  createWalk,
+  getPosition,
+  getTee,
+  reduceInputs,
+  toTimestamp,
+} from '../../test/progressFactories.ts';
 import { calculateDeltaMinutes } from '../pace/delta.ts';
 
 const CLUBHOUSE = [-300, 0];
@@ -27,7 +38,10 @@ describe('after a suspension', () => {
   });
 
   it('the clock runs once the flight is back where it stopped', () => {
-    const progress = reduceInputs([INTERRUPTED_HOLE, createFix(4260, getPosition(1, 195))], context);
+    const progress = reduceInputs(
+      [INTERRUPTED_HOLE, createFix(4260, getPosition(1, 195))],
+      context,
+    );
 
     expect(getDeltaMinutes(progress, context, 4260 + 180)).toBeCloseTo(5, 1);
   });

@@ -1,6 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
-import { createContext, createHoles, createHoleWalk, createInput, createRound, createStay, getTee, reduceInputs, toTimestamp } from '../../test/progressFactories.ts';
+import {
+  createContext,
+  createHoles,
+  createHoleWalk,
+  createInput,
+  createRound,
+  createStay,
+  getTee,
+  reduceInputs,
+  toTimestamp,
+} from '../../test/progressFactories.ts';
 import { detectStartHole, INITIAL_START_HOLE_STATE } from './startHole.ts';
 
 function findOffer(positions, inputs = [], context = createContext()) {

@@ -1,7 +1,18 @@
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
-import { createFix, createInput, createRound, createStay, createWalk, getHoleNumber, getPosition, getTee, reduceInputs, toTimestamp } from '../../test/progressFactories.ts';
+import {
+  createFix,
+  createInput,
+  createRound,
+  createStay,
+  createWalk,
+  getHoleNumber,
+  getPosition,
+  getTee,
+  reduceInputs,
+  toTimestamp,
+} from '../../test/progressFactories.ts';
 import { calculateDeltaMinutes } from '../pace/delta.ts';
 
 const FRONT_NINE = createRound(range(1, 10));

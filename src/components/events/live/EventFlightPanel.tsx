@@ -9,10 +9,7 @@ interface EventFlightPanelProps {
   onClose: () => void;
 }
 
-export default function EventFlightPanel({
-  detail,
-  onClose,
-}: EventFlightPanelProps): ReactElement {
+export default function EventFlightPanel({ detail, onClose }: EventFlightPanelProps): ReactElement {
   const { flight, label, description, status, deltaMin, utcOffsetMinutes } = detail;
   const appearance = PACE_APPEARANCES[status];
 

@@ -102,10 +102,14 @@ export function useCorrectionItems(
         runAction({
           confirmation: {
             title: `Put the ${label} flight back to waiting?`,
-            message: 'Its hole times are cleared, and its scores stay. Its clock starts when it tees off.',
+            message:
+              'Its hole times are cleared, and its scores stay. Its clock starts when it tees off.',
             confirmLabel: 'Back to waiting',
           },
-          sendRequest: createSender({ type: 'return_to_waiting' }, 'The flight is waiting to start'),
+          sendRequest: createSender(
+            { type: 'return_to_waiting' },
+            'The flight is waiting to start',
+          ),
         }),
     },
     finishOrResume: flight.status === 'finished' || flight.status === 'abandoned' ? resume : finish,

@@ -16,6 +16,8 @@ export function useUndoToast(flightId: string): (message: string, flight: Flight
   const undoCommand = useUndoAction(flightId);
   return (message, { lastCommand }) =>
     showToast(message, {
-      action: lastCommand ? { label: 'Undo', onPress: () => undoCommand(lastCommand.id) } : undefined,
+      action: lastCommand
+        ? { label: 'Undo', onPress: () => undoCommand(lastCommand.id) }
+        : undefined,
     });
 }

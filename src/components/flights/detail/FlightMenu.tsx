@@ -59,7 +59,10 @@ export default function FlightMenu({
       : createDialogItem('teeTime', 'Change the tee time', 'clock-edit-outline'),
     corrections.finishOrResume,
   ]);
-  const items = compact([...(isPast ? [] : todayItems), !isOrganiser && corrections.removeOrRestore]);
+  const items = compact([
+    ...(isPast ? [] : todayItems),
+    !isOrganiser && corrections.removeOrRestore,
+  ]);
   const Dialog = dialogName && DIALOGS[dialogName];
 
   return (
