@@ -2,7 +2,13 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
-import { eventParticipants, rounds, scoreEntries, users } from '../database/schema/index.ts';
+import {
+  bookings,
+  eventParticipants,
+  rounds,
+  scoreEntries,
+  users,
+} from '../database/schema/index.ts';
 import { PLAYER_NAME } from '../pace/pace.sql.ts';
 import type { FlightPlayer } from './flights.schemas.ts';
 
@@ -81,6 +87,14 @@ export class FlightPlayersRepository {
 
   async updateRound(roundId: string, changes: Partial<RoundRow>): Promise<void> {
     await this.database.client.update(rounds).set(changes).where(eq(rounds.id, roundId));
+  }
+
+  async isBooked(flightId: string): Promise<boolean> {
+    return (await this.database.client.$count(bookings, eq(bookings.flightId, flightId))) > 0;
+  }
+
+  async deleteFlightRounds(flightId: string): Promise<void> {
+    await this.database.client.delete(rounds).where(eq(rounds.flightId, flightId));
   }
 
   async deleteRound(roundId: string): Promise<void> {

@@ -57,6 +57,8 @@ describe('a new flight', () => {
         id: expect.any(String),
         courseId: 'course-1',
         teeSetId: 'red',
+        groupSize: 4,
+        usesCarts: false,
         startHole: 1,
         holeCount: 18,
       },
