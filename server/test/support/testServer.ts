@@ -21,13 +21,15 @@ export async function startInstance(environment) {
 /**
  * Gives the test file a running server on a database of its own:
  * `{ app, url, api, database, inbox, environment }`. `api` sends anonymous requests.
+ * `prepareDatabase` receives the URL of the empty database before the server migrates it.
  */
-export function useTestServer(environmentOverrides = {}) {
+export function useTestServer(environmentOverrides = {}, prepareDatabase = undefined) {
   const server = {};
   let temporaryDatabase;
 
   beforeAll(async () => {
     temporaryDatabase = await createTemporaryDatabase();
+    await prepareDatabase?.(temporaryDatabase.url);
     const inbox = await startSmtpInbox();
     const environment = {
       DATABASE_URL: temporaryDatabase.url,

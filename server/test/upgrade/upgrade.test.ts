@@ -1,0 +1,86 @@
+// Each directory of `releases` was written by that release's own server and must not change:
+// `database.sql` is `pg_dump --data-only --column-inserts`, and `responses.json` is what the server
+// then answered. It holds a plain course, a nine played twice, and three combinations of three
+// nines that were entered as separate courses.
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { partition, uniq } from 'es-toolkit';
+import { describe, expect, it } from 'vitest';
+
+import { SessionsService } from '../../src/auth/sessions.service.ts';
+import { runWithConnection } from '../../src/database/connections.ts';
+import { createApiClient } from '../support/accounts.ts';
+import { parseText } from '../support/courseFiles.ts';
+import { useTestServer } from '../support/testServer.ts';
+
+const MIGRATIONS = readMigrationFiles({ migrationsFolder: path.join(import.meta.dirname, '../../drizzle') });
+
+function readReleaseFile(version, name) {
+  return readFileSync(path.join(import.meta.dirname, 'releases', version, name), 'utf8');
+}
+
+function restoreDatabase(url, version, migrationCount) {
+  return runWithConnection(url, async (client) => {
+    await client.query(`create schema drizzle;
+      create table drizzle.__drizzle_migrations (id serial primary key, hash text, created_at bigint)`);
+    for (const { sql, hash, folderMillis } of MIGRATIONS.slice(0, migrationCount)) {
+      await client.query(sql.join(''));
+      await client.query('insert into drizzle.__drizzle_migrations values (default, $1, $2)', [hash, folderMillis]);
+    }
+    await client.query(readReleaseFile(version, 'database.sql'));
+  });
+}
+
+describe.each([
+  ['1.0.0', 1],
+  ['1.1.1', 3],
+])('the database of release %s', (version, migrationCount) => {
+  const server = useTestServer({}, (url) => restoreDatabase(url, version, migrationCount));
+  const [exports, responses] = partition(JSON.parse(readReleaseFile(version, 'responses.json')), (response) =>
+    response.path.endsWith('/geojson'),
+  );
+
+  async function requestAs(userId, requestPath) {
+    const { token } = await server.app.get(SessionsService).startSession(userId, 'password');
+    return (await createApiClient(server, token).get(requestPath).expect(200)).body;
+  }
+
+  function findCourseResponse(name) {
+    return responses.find(({ body }) => body.name === name && body.teeSets);
+  }
+
+  function getCourse(name) {
+    const { userId, path: coursePath } = findCourseResponse(name);
+    return requestAs(userId, coursePath);
+  }
+
+  it.each(responses)('answers $path for $subject as before', async ({ userId, path: requestPath, body }) => {
+    expect(await requestAs(userId, requestPath)).toMatchObject(body);
+  });
+
+  it.each(exports)('has an export of $subject that still imports', ({ subject, body }) => {
+    const [{ course }] = parseText(JSON.stringify(body));
+
+    const expectedHoles = findCourseResponse(subject).body.holes.map(({ par, strokeIndex, tee, greenCentre }) => ({ par, strokeIndex, tee, greenCentre }));
+    expect(course).toMatchObject({ ...body.fairpace, holes: expectedHoles });
+  });
+
+  it('makes a repeated nine one nine', async () => {
+    const { holes } = await getCourse('Saltmarsh Links');
+
+    expect(uniq(holes.map(({ id }) => id))).toHaveLength(9);
+  });
+
+  it('makes separate combinations share their nines, named after the courses', async () => {
+    const redWhite = await getCourse('Alder Park Red/White');
+    const blueRed = await getCourse('Alder Park Blue/Red');
+
+    expect(blueRed.holes[12]).toMatchObject({ id: redWhite.holes[3].id, label: 'Red 4' });
+  });
+
+  it('leaves the holes of a plain course their numbers', async () => {
+    expect((await getCourse('Heron Lakes')).holes[12].label).toBe('13');
+  });
+});
