@@ -2,11 +2,12 @@ import { calculateDistanceMeters, isInsidePolygon, listCourseProblems } from '@f
 import { sumBy, uniqBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
-import { createHeronLakesCourse, createSaltmarshLinksCourse } from './index.ts';
+import { createAlderParkCourses, createHeronLakesCourse, createSaltmarshLinksCourse } from './index.ts';
 
 describe.each([
   ['Heron Lakes', createHeronLakesCourse(), 72],
   ['Saltmarsh Links', createSaltmarshLinksCourse(), 36],
+  ['Alder Park', createAlderParkCourses()[0], 72],
 ])('%s', (_name, course, expectedPar) => {
   it('can be published', () => {
     expect(listCourseProblems(course)).toEqual([]);

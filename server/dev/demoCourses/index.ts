@@ -1,2 +1,3 @@
+export { createAlderParkCourses } from './alderPark.ts';
 export { createHeronLakesCourse } from './heronLakes.ts';
 export { createSaltmarshLinksCourse } from './saltmarshLinks.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { type CompleteCourse, movePoint, MS_PER_DAY } from '@fairpace/domain';
+import { type CourseDraft, movePoint, MS_PER_DAY } from '@fairpace/domain';
 import type { INestApplicationContext } from '@nestjs/common';
 import * as argon2 from '@node-rs/argon2';
 import { once, range, uniq } from 'es-toolkit';
@@ -25,7 +25,7 @@ const FLAG_ROTATION_DEGREES = 137;
 
 interface DemoClub {
   name: string;
-  course: CompleteCourse;
+  course: CourseDraft;
   logins: ClubLogins;
 }
 
@@ -70,6 +70,13 @@ async function seedFlags(app: INestApplicationContext, course: PublishedCourse):
   );
 }
 
+export async function seedCourse(app: INestApplicationContext, clubId: string, course: CourseDraft): Promise<PublishedCourse> {
+  const setup = app.get(CourseSetupService);
+  const draft = await setup.createCourse(clubId, { id: randomUUID(), course });
+  await setup.publishCourse(draft.id, draft.revision);
+  return app.get(CoursesService).getPublishedCourse(draft.id);
+}
+
 /** A club with one published course, its daily flags and a login for each role. */
 export async function seedClub(
   app: INestApplicationContext,
@@ -84,10 +91,7 @@ export async function seedClub(
     return userId;
   }
 
-  const setup = app.get(CourseSetupService);
-  const draft = await setup.createCourse(clubId, { id: randomUUID(), course });
-  await setup.publishCourse(draft.id, draft.revision);
-  const publishedCourse = await app.get(CoursesService).getPublishedCourse(draft.id);
+  const publishedCourse = await seedCourse(app, clubId, course);
   await seedFlags(app, publishedCourse);
 
   return {

@@ -5,6 +5,7 @@ import { Database } from '#server/database/database';
 import { clubs, users } from '#server/database/schema/index';
 
 import { createHeronLakesCourse, createSaltmarshLinksCourse } from '../demoCourses/index.ts';
+import { seedAlderPark } from './alderPark.ts';
 import { seedClub, seedSimulatedGolfers } from './clubs.ts';
 import { seedEvents } from './events.ts';
 import { seedHistory } from './history.ts';
@@ -26,6 +27,7 @@ async function seedDemoData(app: INestApplicationContext): Promise<void> {
   await seedSimulatedGolfers(app, saltmarshLinks.course.name);
   await seedHistory(app, heronLakes);
   await seedHistory(app, saltmarshLinks);
+  await seedAlderPark(app);
   await seedClubSponsor(app, heronLakes.course.clubId);
   await seedEvents(app, heronLakes);
 }

@@ -23,11 +23,12 @@ const EXTRA_MINUTES_BY_HOLE: Partial<Record<number, number>> = { 3: 0, 5: 2.2, 8
 /** The other holes play a little faster, so that many rounds end within par time. */
 const DEFAULT_EXTRA_MINUTES = -0.6;
 
-/** Stores `dayCount` days of about 40 flights that end yesterday, and the golfer's past rounds. */
+/** Stores the `dayCount` days before `endDaysAgo`, with about 40 flights each, and the golfer's rounds. */
 export async function seedHistory(
   app: INestApplicationContext,
   { course, marshalId, golferId }: Pick<SeededClub, 'course' | 'marshalId' | 'golferId'>,
   dayCount = DEFAULT_DAY_COUNT,
+  endDaysAgo = 0,
 ): Promise<void> {
   const { client } = app.get(Database);
   const golfer = getSingleRow(await client.select().from(users).where(eq(users.id, golferId)));
@@ -38,7 +39,7 @@ export async function seedHistory(
   const today = DateTime.now().setZone(course.timeZone).startOf('day');
   const random = createRandomSource('golfer flights');
 
-  for (const dayOffsets of chunk(range(-dayCount, 0), DAYS_PER_BATCH)) {
+  for (const dayOffsets of chunk(range(-dayCount - endDaysAgo, -endDaysAgo), DAYS_PER_BATCH)) {
     const days = dayOffsets.map((offset) =>
       simulatePastDay({ ...course, holes, seed: offset, day: today.plus({ days: offset }) }),
     );

@@ -29,4 +29,10 @@ export const DEMO_LOGINS = {
       handicap: 14.8,
     },
   },
+  alderPark: {
+    golfer: { email: 'alder.golfer@example.com', displayName: 'Noor Haddad', handicap: 20 },
+    marshal: { email: 'alder.marshal@example.com', displayName: 'Colin Weller', handicap: 15.5 },
+    admin: { email: 'alder.admin@example.com', displayName: 'Bea Lindqvist', handicap: 9.1 },
+    organiser: { email: 'alder.organiser@example.com', displayName: 'Sam Okafor', handicap: 27 },
+  },
 } satisfies Record<string, ClubLogins>;

@@ -1,6 +1,5 @@
 import { MS_PER_DAY } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { omit } from 'es-toolkit';
 
 import { CoursesService } from '../courses/courses.service.ts';
 import { getUtcOffsetMinutes } from '../courses/localTime.ts';
@@ -8,8 +7,9 @@ import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { RateLimitsService } from '../rateLimits/rateLimits.service.ts';
 import { ActiveFlightsService } from './activeFlights.service.ts';
+import { FlightCardsService } from './cards/flightCards.service.ts';
 import { validateTeeSetId } from './flightPlans.ts';
-import { FlightPlayersRepository } from './flightPlayers.repository.ts';
+import { FlightPlayersRepository, type PlayerProfile } from './flightPlayers.repository.ts';
 import { FlightPlayersService, rejectEventFlight } from './flightPlayers.service.ts';
 import { FlightsRepository } from './flights.repository.ts';
 import type { FlightPreview, JoinFlightRequest } from './flights.schemas.ts';
@@ -20,9 +20,8 @@ import { buildRoundValues } from './roundValues.ts';
 /** Counted from the tee time. It keeps the number of codes that a guess can match small. */
 const CODE_LIFETIME_MS = MS_PER_DAY;
 
-interface JoiningUser {
+interface JoiningUser extends PlayerProfile {
   userId: string;
-  handicap: number | null;
   teeSetId: string | undefined;
 }
 
@@ -35,6 +34,7 @@ export class FlightJoiningService {
     private readonly states: FlightStatesRepository,
     private readonly players: FlightPlayersService,
     private readonly activeFlights: ActiveFlightsService,
+    private readonly cards: FlightCardsService,
     private readonly courses: CoursesService,
     private readonly rateLimits: RateLimitsService,
   ) {}
@@ -71,14 +71,14 @@ export class FlightJoiningService {
     request: Omit<JoinFlightRequest, 'code'>,
   ): Promise<void> {
     await this.database.runInTransaction(async () => {
-      const { handicap } = await this.activeFlights.requireNoOtherFlight(userId, flightId);
+      const profile = await this.activeFlights.requireNoOtherFlight(userId, flightId);
       const state = await this.states.lockState(flightId);
       rejectEventFlight(state);
       if (state.playerIds.includes(userId)) return;
       if (state.progress.status === 'finished' && !request.guestRoundId)
         throw new ApiError('flight_ended', `Flight ${flightId} has status finished`);
 
-      const user = { userId, handicap, teeSetId: request.teeSetId };
+      const user = { ...profile, userId, teeSetId: request.teeSetId };
       if (await this.playersRepository.restoreRound(flightId, userId))
         await this.players.completeAddition(flightId, userId);
       else if (request.guestRoundId) await this.takeOverGuest(state, request.guestRoundId, user);
@@ -91,20 +91,20 @@ export class FlightJoiningService {
     roundId: string,
     user: JoiningUser,
   ): Promise<void> {
-    const players = await this.playersRepository.listPlayers(state.id);
-    const guest = players.find((player) => player.roundId === roundId && player.userId === null);
+    const rounds = await this.playersRepository.listRounds(state.id);
+    const guest = rounds.find((round) => round.id === roundId && round.userId === null && round.leftAt === null);
     if (!guest)
       throw new ApiError('guest_unavailable', `guestRoundId ${roundId} is no guest of the flight`);
 
     const course = await this.courses.getPublishedCourse(state.courseId, state.courseRevision);
     validateTeeSetId(course, user.teeSetId);
-    const values = buildRoundValues(course, state.plan, {
+    const values = buildRoundValues(await this.cards.getCards(course, state), state.plan, {
+      gender: user.gender ?? guest.gender,
       handicap: user.handicap ?? guest.handicap,
       teeSetId: user.teeSetId ?? guest.teeSetId,
     });
     await this.playersRepository.updateRound(roundId, {
-      // The round keeps its pars, because the course can have changed since it started.
-      ...omit(values, ['holes']),
+      ...values,
       userId: user.userId,
       guestName: null,
     });

@@ -18,6 +18,7 @@ export class UsersService {
       isGuest: row.guestFlightId !== null,
       displayName: row.displayName,
       handicap: row.handicap,
+      gender: row.gender,
       isEmailVerified: row.emailVerifiedAt !== null,
       hasPassword: row.passwordHash !== null,
       clubs: await this.repository.listUserClubs(userId),

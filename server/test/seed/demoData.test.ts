@@ -4,6 +4,7 @@ import { seedEmptyDatabase } from '../../dev/seed/demoData.ts';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../dev/seed/logins.ts';
 import { FlagsRepository } from '../../src/courses/flags.repository.ts';
 import { clubs } from '../../src/database/schema/index.ts';
+import { createApiClient } from '../support/accounts.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 async function listGolferRounds({ api }) {
@@ -32,7 +33,19 @@ describe('two concurrent seeds', () => {
   beforeAll(() => Promise.all([seedEmptyDatabase(server.app), seedEmptyDatabase(server.app)]));
 
   it('create each club once', async () => {
-    expect(await server.database.$count(clubs)).toBe(2);
+    expect(await server.database.$count(clubs)).toBe(3);
+  });
+
+  it('give a 27-hole club flights on two combinations, on one overview', async () => {
+    const { email } = DEMO_LOGINS.alderPark.marshal;
+    const { body: login } = await server.api.post('/auth/login').send({ email, password: DEMO_PASSWORD });
+    const api = createApiClient(server, login.token);
+    const { body: courses } = await api.get(`/clubs/${login.user.clubs[0].id}/courses`);
+
+    const { body } = await api.get(`/courses/${courses[2].id}/flights`);
+
+    expect(new Set(courses.flatMap(({ holeIds }) => holeIds)).size).toBe(27);
+    expect(body.flights.map((flight) => flight.currentHoleLabel)).toEqual(expect.arrayContaining(['Red 3', 'Red 4']));
   });
 
   it('give the golfer the same scores at any time', async () => {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Row, SegmentedChoice, Text } from '@/components/common';
 import { HOLE_COUNT_OPTIONS } from '@/components/forms';
+import OwnCardChoice from '@/components/players/OwnCardChoice';
 import TeeSetChoice from '@/components/players/TeeSetChoice';
 import GroupFields from '@/components/teeTimes/GroupFields';
 
@@ -66,6 +67,7 @@ export default function NewFlightFields({ form }: NewFlightFieldsProps): ReactEl
           value={plan.teeSetId}
           onChange={(teeSetId) => changePlan({ teeSetId })}
         />
+        {course.teeSets.some(({ id, womensCard }) => id === plan.teeSetId && womensCard) && <OwnCardChoice />}
         <Row wrap align="flex-end">
           {course.holeCount === 18 && (
             <SegmentedChoice

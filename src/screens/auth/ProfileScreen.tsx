@@ -7,8 +7,9 @@ import GuestCard from '@/components/account/GuestCard';
 import PrivacyCard from '@/components/account/PrivacyCard';
 import ProfileHero from '@/components/account/ProfileHero';
 import StaffAccessCard from '@/components/account/StaffAccessCard';
-import { Button, Text } from '@/components/common';
+import { Button, Card, Text } from '@/components/common';
 import { Screen } from '@/components/layout';
+import OwnCardChoice from '@/components/players/OwnCardChoice';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
 
@@ -23,6 +24,9 @@ export default function ProfileScreen(): ReactElement {
       <GuestCard />
       <AccountCard />
       <DistanceUnitCard />
+      <Card>
+        <OwnCardChoice />
+      </Card>
       <PrivacyCard />
       <Button variant="outlined" icon="logout" label="Sign out" onPress={signOut} />
       {version !== undefined && (

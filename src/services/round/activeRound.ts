@@ -4,12 +4,14 @@ import {
   type FlightProgress,
   getFlightClockTime,
   getResumeDeadline,
+  listFlightHoles,
   listHolesInPlayingOrder,
   type Timestamp,
 } from '@fairpace/domain';
 import { omit } from 'es-toolkit';
 
 import type { Course, FlagPosition, Flight, Hole, Suspension } from '@/api/generated';
+import { toLocalDate } from '@/utils';
 
 import { applyMessageOperations } from './messages';
 import type { Operation } from './operations';
@@ -22,7 +24,7 @@ export interface ActiveRound {
   flight: Omit<Flight, 'progress' | 'version' | 'serverTime'>;
   course: Course;
   flags: FlagPosition[];
-  /** The flight's holes, in playing order. */
+  /** The flight's holes, in playing order, with the pars and stroke indexes of the user's card. */
   holes: Hole[];
   /** The starting hole until the flight starts. */
   currentHole: Hole;
@@ -45,7 +47,7 @@ export function createFlightContext({
     plan,
     suspensions,
     utcOffsetMinutes,
-    holes: course.holes,
+    holes: listFlightHoles(course, plan, toLocalDate(plan.teeTime, utcOffsetMinutes)),
     halfwayBreak: course.halfwayBreak,
   };
 }
@@ -98,6 +100,14 @@ function findUndoableMoveId(
     : null;
 }
 
+function listOwnHoles(round: CachedRound, userId: string): Hole[] {
+  const card = round.scorecard.players.find((player) => player.userId === userId);
+  return listHolesInPlayingOrder(createFlightContext(round).holes, round.flight.plan).map((hole) => {
+    const { par, strokeIndex } = card?.holes.find(({ number }) => number === hole.number) ?? hole;
+    return { ...hole, par, strokeIndex };
+  });
+}
+
 /** Null when the user does not play in the flight. */
 export function createActiveRound(
   userId: string,
@@ -109,7 +119,7 @@ export function createActiveRound(
   const { status, holeLogs, finishedAt } = progress;
   const lastLog = holeLogs.at(-1);
   const player = flight.players.find((candidate) => candidate.userId === userId);
-  const holes = listHolesInPlayingOrder(course.holes, flight.plan);
+  const holes = listOwnHoles(round, userId);
   const currentHole = holes.find(({ number }) => number === lastLog?.holeNumber) ?? holes[0];
   if (!player || !currentHole) return null;
 

@@ -1,0 +1,25 @@
+import type { Gender } from '@fairpace/domain';
+import type { ReactElement } from 'react';
+
+import { getErrorMessage } from '@/api/errors';
+import { useToast } from '@/components/common';
+import { useUpdateProfile } from '@/hooks/useAccount';
+import { useCurrentUser } from '@/hooks/useSession';
+
+import CardChoice from './CardChoice';
+
+/** Saves the choice in the user's profile at once, for every later round. */
+export default function OwnCardChoice(): ReactElement {
+  const { displayName, handicap, gender } = useCurrentUser();
+  const { mutate, isPending, variables } = useUpdateProfile();
+  const showToast = useToast();
+
+  function saveGender(newGender: Gender): void {
+    mutate(
+      { displayName, handicap, gender: newGender },
+      { onError: (error) => showToast(getErrorMessage(error), { isError: true }) },
+    );
+  }
+
+  return <CardChoice value={isPending ? variables.gender : gender} onChange={saveGender} />;
+}
