@@ -5,7 +5,7 @@ import { defineHole } from './layout.ts';
 
 /** One loop from the clubhouse and back. Each nine turns it by a third of a circle. */
 const LOOP = [
-  defineHole(4, 5, '60,70 150,290 175,420', [225], [4, 8.5]),
+  defineHole(4, 5, '45,60 150,290 175,420', [225], [4, 8.5]),
   defineHole(5, 1, '215,460 330,680 380,800 390,915', [-240, 385], [3.5, 10]),
   defineHole(3, 9, '350,955 200,990', [], [2, 8.5]),
   defineHole(4, 3, '150,1010 -80,1040 -200,990', [230], [8, 1]),
@@ -13,7 +13,7 @@ const LOOP = [
   defineHole(3, 8, '-315,620 -205,740', [], [4, 8]),
   defineHole(5, 2, '-180,790 60,860 190,790 180,670', [235, -400], [8, 2.5]),
   defineHole(4, 4, '130,640 -100,600 -200,520', [-225], [3.5, 9]),
-  defineHole(4, 6, '-185,465 -90,250 -50,110', [215], [3.5, 12]),
+  defineHole(4, 6, '-185,465 -90,250 -25,70', [215], [3.5, 12]),
 ];
 
 const TEE_SETS: TeeSet[] = [
@@ -66,6 +66,14 @@ function createCombination(first: CourseDraft, second: CourseDraft): CourseDraft
 
 /** A fictional 27-hole club's three combinations. Each nine is the first of one and the second of another. */
 export function createAlderParkCourses(): [CourseDraft, CourseDraft, CourseDraft] {
-  const [red, white, blue] = [createNine('Red', 0), createNine('White', 120), createNine('Blue', 240)];
-  return [createCombination(red, white), createCombination(white, blue), createCombination(blue, red)];
+  const [red, white, blue] = [
+    createNine('Red', 0),
+    createNine('White', 120),
+    createNine('Blue', 240),
+  ];
+  return [
+    createCombination(red, white),
+    createCombination(white, blue),
+    createCombination(blue, red),
+  ];
 }

@@ -2,7 +2,11 @@ import { calculateDistanceMeters, isInsidePolygon, listCourseProblems } from '@f
 import { sumBy, uniqBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
-import { createAlderParkCourses, createHeronLakesCourse, createSaltmarshLinksCourse } from './index.ts';
+import {
+  createAlderParkCourses,
+  createHeronLakesCourse,
+  createSaltmarshLinksCourse,
+} from './index.ts';
 
 describe.each([
   ['Heron Lakes', createHeronLakesCourse(), 72],

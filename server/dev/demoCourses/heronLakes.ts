@@ -15,7 +15,14 @@ export function createHeronLakesCourse(): CompleteCourse {
     teeSets: [
       { id: 'white', name: 'White', colour: 'white', courseRating: 72.6, slope: 133 },
       { id: 'yellow', name: 'Yellow', colour: 'yellow', courseRating: 71.1, slope: 129 },
-      { id: 'red', name: 'Red', colour: 'red', courseRating: 69.2, slope: 122, womensCard: { courseRating: 74.6, slope: 134 } },
+      {
+        id: 'red',
+        name: 'Red',
+        colour: 'red',
+        courseRating: 69.2,
+        slope: 122,
+        womensCard: { courseRating: 74.6, slope: 134 },
+      },
     ],
     holes: [
       defineHole(4, 9, '-60,-20 -290,-62 -415,-15', [225, -262], [4, 8.5]),

@@ -70,7 +70,11 @@ async function seedFlags(app: INestApplicationContext, course: PublishedCourse):
   );
 }
 
-export async function seedCourse(app: INestApplicationContext, clubId: string, course: CourseDraft): Promise<PublishedCourse> {
+export async function seedCourse(
+  app: INestApplicationContext,
+  clubId: string,
+  course: CourseDraft,
+): Promise<PublishedCourse> {
   const setup = app.get(CourseSetupService);
   const draft = await setup.createCourse(clubId, { id: randomUUID(), course });
   await setup.publishCourse(draft.id, draft.revision);

@@ -32,12 +32,16 @@ async function seedDemoData(app: INestApplicationContext): Promise<void> {
   await seedEvents(app, heronLakes);
 }
 
-/** Seeds everything or nothing. Returns false for a database that already has a user or a club. */
+/** Seeds everything or nothing. Returns false for a database that has a user or a club, or is being seeded. */
 export function seedEmptyDatabase(app: INestApplicationContext): Promise<boolean> {
   const database = app.get(Database);
   return database.runInTransaction(async () => {
     const { client } = database;
-    await client.execute(sql`select pg_advisory_xact_lock(hashtext('fairpace_seed'))`);
+    // Waiting for another process's seed could exceed the query timeout.
+    const { rows } = await client.execute(
+      sql`select pg_try_advisory_xact_lock(hashtext('fairpace_seed')) as locked`,
+    );
+    if (!rows[0]?.locked) return false;
     if ((await client.$count(users)) > 0 || (await client.$count(clubs)) > 0) return false;
     await seedDemoData(app);
     return true;

@@ -92,7 +92,9 @@ export class FlightJoiningService {
     user: JoiningUser,
   ): Promise<void> {
     const rounds = await this.playersRepository.listRounds(state.id);
-    const guest = rounds.find((round) => round.id === roundId && round.userId === null && round.leftAt === null);
+    const guest = rounds.find(
+      (round) => round.id === roundId && round.userId === null && round.leftAt === null,
+    );
     if (!guest)
       throw new ApiError('guest_unavailable', `guestRoundId ${roundId} is no guest of the flight`);
 

@@ -8,8 +8,13 @@ import { idSchema, timestampSchema } from '../http/schemas.ts';
 export const clubRoleSchema = z.enum(CLUB_ROLES).meta({ id: 'ClubRole' });
 
 export const profileSchema = z
-  .object({ displayName: nameField, handicap: handicapField.nullable(),
- gender: genderSchema.nullish().describe("Selects a tee set's card. Null selects the men's; an omitted one is kept") })
+  .object({
+    displayName: nameField,
+    handicap: handicapField.nullable(),
+    gender: genderSchema
+      .nullish()
+      .describe("Selects a tee set's card. Null selects the men's; an omitted one is kept"),
+  })
   .meta({ id: 'Profile' });
 export type Profile = z.infer<typeof profileSchema>;
 

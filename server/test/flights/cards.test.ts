@@ -82,10 +82,17 @@ it("gives a woman the pars and rating of the women's card", async () => {
 });
 
 it("takes a golfer's card from their profile", async () => {
-  await editCourse(course, (draft) => setCardValues(draft, { teeSetId: 'white', gender: 'women' }, 'par', [5]));
-  await golfer.api.put('/me').send({ displayName: 'Mia', handicap: 20, gender: 'women' }).expect(200);
+  await editCourse(course, (draft) =>
+    setCardValues(draft, { teeSetId: 'white', gender: 'women' }, 'par', [5]),
+  );
+  await golfer.api
+    .put('/me/profile')
+    .send({ displayName: 'Mia', handicap: 20, gender: 'women' })
+    .expect(200);
 
-  const { body: flight } = await golfer.api.post('/flights').send({ id: randomUUID(), courseId: course.id, teeSetId: 'white' });
+  const { body: flight } = await golfer.api
+    .post('/flights')
+    .send({ id: randomUUID(), courseId: course.id, teeSetId: 'white' });
 
   expect((await listCards(flight))[0].holes[0].par).toBe(5);
 });

@@ -38,14 +38,18 @@ describe('two concurrent seeds', () => {
 
   it('give a 27-hole club flights on two combinations, on one overview', async () => {
     const { email } = DEMO_LOGINS.alderPark.marshal;
-    const { body: login } = await server.api.post('/auth/login').send({ email, password: DEMO_PASSWORD });
+    const { body: login } = await server.api
+      .post('/auth/login')
+      .send({ email, password: DEMO_PASSWORD });
     const api = createApiClient(server, login.token);
     const { body: courses } = await api.get(`/clubs/${login.user.clubs[0].id}/courses`);
 
     const { body } = await api.get(`/courses/${courses[2].id}/flights`);
 
     expect(new Set(courses.flatMap(({ holeIds }) => holeIds)).size).toBe(27);
-    expect(body.flights.map((flight) => flight.currentHoleLabel)).toEqual(expect.arrayContaining(['Red 3', 'Red 4']));
+    expect(body.flights.map((flight) => flight.currentHoleLabel)).toEqual(
+      expect.arrayContaining(['Red 3', 'Red 4']),
+    );
   });
 
   it('give the golfer the same scores at any time', async () => {

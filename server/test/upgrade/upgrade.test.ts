@@ -15,7 +15,9 @@ import { createApiClient } from '../support/accounts.ts';
 import { parseText } from '../support/courseFiles.ts';
 import { useTestServer } from '../support/testServer.ts';
 
-const MIGRATIONS = readMigrationFiles({ migrationsFolder: path.join(import.meta.dirname, '../../drizzle') });
+const MIGRATIONS = readMigrationFiles({
+  migrationsFolder: path.join(import.meta.dirname, '../../drizzle'),
+});
 
 function readReleaseFile(version, name) {
   return readFileSync(path.join(import.meta.dirname, 'releases', version, name), 'utf8');
@@ -27,7 +29,10 @@ function restoreDatabase(url, version, migrationCount) {
       create table drizzle.__drizzle_migrations (id serial primary key, hash text, created_at bigint)`);
     for (const { sql, hash, folderMillis } of MIGRATIONS.slice(0, migrationCount)) {
       await client.query(sql.join(''));
-      await client.query('insert into drizzle.__drizzle_migrations values (default, $1, $2)', [hash, folderMillis]);
+      await client.query('insert into drizzle.__drizzle_migrations values (default, $1, $2)', [
+        hash,
+        folderMillis,
+      ]);
     }
     await client.query(readReleaseFile(version, 'database.sql'));
   });
@@ -38,7 +43,9 @@ const EXTENDED_LIST_KEYS = ['interventions', 'holeNumbers'];
 
 function createExpectedBody(body) {
   return cloneDeepWith(body, (value, key) =>
-    EXTENDED_LIST_KEYS.includes(key) && Array.isArray(value) ? expect.arrayContaining(value) : undefined,
+    EXTENDED_LIST_KEYS.includes(key) && Array.isArray(value)
+      ? expect.arrayContaining(value)
+      : undefined,
   );
 }
 
@@ -47,8 +54,9 @@ describe.each([
   ['1.1.1', 3],
 ])('the database of release %s', (version, migrationCount) => {
   const server = useTestServer({}, (url) => restoreDatabase(url, version, migrationCount));
-  const [exports, responses] = partition(JSON.parse(readReleaseFile(version, 'responses.json')), (response) =>
-    response.path.endsWith('/geojson'),
+  const [exports, responses] = partition(
+    JSON.parse(readReleaseFile(version, 'responses.json')),
+    (response) => response.path.endsWith('/geojson'),
   );
 
   async function requestAs(userId, requestPath) {
@@ -65,14 +73,19 @@ describe.each([
     return requestAs(userId, coursePath);
   }
 
-  it.each(responses)('answers $path for $subject as before', async ({ userId, path: requestPath, body }) => {
-    expect(await requestAs(userId, requestPath)).toMatchObject(createExpectedBody(body));
-  });
+  it.each(responses)(
+    'answers $path for $subject as before',
+    async ({ userId, path: requestPath, body }) => {
+      expect(await requestAs(userId, requestPath)).toMatchObject(createExpectedBody(body));
+    },
+  );
 
   it.each(exports)('has an export of $subject that still imports', ({ subject, body }) => {
     const [{ course }] = parseText(JSON.stringify(body));
 
-    const expectedHoles = findCourseResponse(subject).body.holes.map(({ par, strokeIndex, tee, greenCentre }) => ({ par, strokeIndex, tee, greenCentre }));
+    const expectedHoles = findCourseResponse(subject).body.holes.map(
+      ({ par, strokeIndex, tee, greenCentre }) => ({ par, strokeIndex, tee, greenCentre }),
+    );
     expect(course).toMatchObject({ ...body.fairpace, holes: expectedHoles });
   });
 

@@ -67,7 +67,9 @@ export default function NewFlightFields({ form }: NewFlightFieldsProps): ReactEl
           value={plan.teeSetId}
           onChange={(teeSetId) => changePlan({ teeSetId })}
         />
-        {course.teeSets.some(({ id, womensCard }) => id === plan.teeSetId && womensCard) && <OwnCardChoice />}
+        {course.teeSets.some(({ id, womensCard }) => id === plan.teeSetId && womensCard) && (
+          <OwnCardChoice />
+        )}
         <Row wrap align="flex-end">
           {course.holeCount === 18 && (
             <SegmentedChoice

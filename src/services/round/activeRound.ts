@@ -102,10 +102,12 @@ function findUndoableMoveId(
 
 function listOwnHoles(round: CachedRound, userId: string): Hole[] {
   const card = round.scorecard.players.find((player) => player.userId === userId);
-  return listHolesInPlayingOrder(createFlightContext(round).holes, round.flight.plan).map((hole) => {
-    const { par, strokeIndex } = card?.holes.find(({ number }) => number === hole.number) ?? hole;
-    return { ...hole, par, strokeIndex };
-  });
+  return listHolesInPlayingOrder(createFlightContext(round).holes, round.flight.plan).map(
+    (hole) => {
+      const { par, strokeIndex } = card?.holes.find(({ number }) => number === hole.number) ?? hole;
+      return { ...hole, par, strokeIndex };
+    },
+  );
 }
 
 /** Null when the user does not play in the flight. */
