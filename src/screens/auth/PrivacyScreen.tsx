@@ -36,7 +36,12 @@ const ACCOUNT_FACTS: Fact[] = [
   {
     icon: 'email-outline',
     title: 'E-mail address',
-    description: "Used to sign you in, and to find you on an event's start list.",
+    description: 'Used to sign you in, and to find you on a tee sheet or a start list.',
+  },
+  {
+    icon: 'account-question-outline',
+    title: 'Without an account',
+    description: 'A guest round loses its name, handicap and messages after 30 days.',
   },
   {
     icon: 'bug-outline',
