@@ -4,6 +4,7 @@ import { memoize } from 'es-toolkit';
 
 import { MIDDAY_TIME_ZONE } from '../../server/dev/middayTimeZone';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../server/dev/seed/logins';
+import { queryDatabase } from './database';
 import { URLS } from './environment';
 
 export { DEMO_LOGINS, DEMO_PASSWORD };
@@ -40,9 +41,21 @@ export function registerGolfer(displayName = 'Alex Moreau') {
   });
 }
 
+async function createStaffMember(clubId, role) {
+  const session = await registerGolfer(DEMO_LOGINS.saltmarshLinks[role].displayName);
+  const userId = session.user.id;
+  await queryDatabase('update users set email_verified_at = now() where id = $1', [userId]);
+  await queryDatabase('insert into club_memberships (user_id, club_id, role) values ($1, $2, $3)', [
+    userId,
+    clubId,
+    role,
+  ]);
+  return { ...session, user: await callApi(session, 'GET', '/me') };
+}
+
 /**
- * Publishes a copy of Heron Lakes at the second demo club, so that no other test's flights are on
- * it. `editDraft` can change the draft first. Returns `{ course, admin, marshal, organiser }`.
+ * Publishes a copy of Heron Lakes at a new club, so that no other test's flights or suspensions
+ * reach it. `editDraft` can change the draft first. Returns `{ course, admin, marshal, organiser }`.
  */
 export async function createCourse(editDraft = (draft) => draft) {
   const sourceAdmin = await signInDemoUser(DEMO_LOGINS.heronLakes.admin);
@@ -53,13 +66,14 @@ export async function createCourse(editDraft = (draft) => draft) {
   );
   const { course: draft } = await callApi(sourceAdmin, 'GET', `/courses/${source.id}/setup`);
 
+  const [club] = await queryDatabase(
+    "insert into clubs (name) values ('Kestrel Park Golf Club') returning id",
+  );
   const [admin, marshal, organiser] = await Promise.all(
-    ['admin', 'marshal', 'organiser'].map((role) =>
-      signInDemoUser(DEMO_LOGINS.saltmarshLinks[role]),
-    ),
+    ['admin', 'marshal', 'organiser'].map((role) => createStaffMember(club.id, role)),
   );
   const id = randomUUID();
-  const { revision } = await callApi(admin, 'POST', `/clubs/${admin.user.clubs[0].id}/courses`, {
+  const { revision } = await callApi(admin, 'POST', `/clubs/${club.id}/courses`, {
     id,
     course: editDraft({
       ...draft,

@@ -39,13 +39,20 @@ export class LayoutRepository {
       .where(eq(courseHoles.courseId, courseId));
   }
 
-  /** Returns false when the id belongs to a nine of another club. */
-  async upsertNine(clubId: string, { id, name }: Nine): Promise<boolean> {
-    const { rowCount } = await this.database.client
+  /** Those of `nineIds` that belong to another club. */
+  async listForeignNineIds(clubId: string, nineIds: string[]): Promise<string[]> {
+    const rows = await this.database.client
+      .select({ id: nines.id })
+      .from(nines)
+      .where(and(inArray(nines.id, nineIds), ne(nines.clubId, clubId)));
+    return rows.map(({ id }) => id);
+  }
+
+  async upsertNine(clubId: string, { id, name }: Nine): Promise<void> {
+    await this.database.client
       .insert(nines)
       .values({ id, clubId, name })
       .onConflictDoUpdate({ target: nines.id, set: { name }, setWhere: eq(nines.clubId, clubId) });
-    return rowCount === 1;
   }
 
   async upsertHoles(rows: HoleRow[]): Promise<void> {

@@ -2,7 +2,6 @@ import type { CourseDraft, Nine, TeeSet } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { differenceWith, isEqual, uniq } from 'es-toolkit';
 
-import { ApiError } from '../../errors/apiError.ts';
 import type { CourseHoleRow } from './holeRows.ts';
 import { LayoutRepository } from './layout.repository.ts';
 import { planHoleRows } from './planHoleRows.ts';
@@ -25,11 +24,12 @@ export class LayoutService {
     before: { nines: Nine[]; teeSets: TeeSet[] } = { nines: [], teeSets: [] },
   ): Promise<string[]> {
     const clubNines = await this.repository.listClubNines(clubId);
-    const nines = resolveNines(course, { courseId, currentNines: before.nines, clubNines });
-    for (const nine of nines) {
-      if (!(await this.repository.upsertNine(clubId, nine)))
-        throw new ApiError('forbidden', `Nine ${nine.id} belongs to another club`);
-    }
+    const nines = resolveNines(await this.removeForeignNineIds(clubId, course), {
+      courseId,
+      currentNines: before.nines,
+      clubNines,
+    });
+    for (const nine of nines) await this.repository.upsertNine(clubId, nine);
 
     const stored = {
       holes: await this.repository.listHoles(nines.map(({ id }) => id)),
@@ -54,6 +54,19 @@ export class LayoutService {
 
   deleteUnusedNines(clubId: string): Promise<void> {
     return this.repository.deleteUnusedNines(clubId);
+  }
+
+  /** A course that was copied from another club gets nines of its own. */
+  private async removeForeignNineIds(clubId: string, course: CourseDraft): Promise<CourseDraft> {
+    const { nines = [] } = course;
+    const foreignIds = await this.repository.listForeignNineIds(
+      clubId,
+      nines.flatMap(({ id }) => id ?? []),
+    );
+    return {
+      ...course,
+      nines: nines.map(({ id, name }) => (id && foreignIds.includes(id) ? { name } : { id, name })),
+    };
   }
 
   /** A hole takes as long in one combination as in another. Returns the ids of the retimed holes. */
