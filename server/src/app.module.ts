@@ -27,6 +27,7 @@ import { StaffAlertsModule } from './staffAlerts/staffAlerts.module.ts';
 import { StartDelaysModule } from './startDelays/startDelays.module.ts';
 import { StatisticsModule } from './statistics/statistics.module.ts';
 import { SuspensionsModule } from './suspensions/suspensions.module.ts';
+import { TeeSheetModule } from './teeSheet/teeSheet.module.ts';
 import { UsersModule } from './users/users.module.ts';
 
 @Module({
@@ -40,6 +41,7 @@ import { UsersModule } from './users/users.module.ts';
     RealtimeModule,
     HealthModule,
     AuthModule,
+    TeeSheetModule,
     UsersModule,
     ClubsModule,
     CoursesModule,

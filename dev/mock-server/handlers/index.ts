@@ -27,3 +27,4 @@ export { startSheetHandlers } from './startSheets';
 export { statisticsHandlers } from './statistics';
 export { suspensionHandlers } from './suspensions';
 export { systemHandlers } from './system';
+export { teeSheetHandlers } from './teeSheet';

@@ -10,4 +10,5 @@ export * from './pace/index.ts';
 export * from './progress/index.ts';
 export * from './scoring/index.ts';
 export * from './sponsors/index.ts';
+export * from './teeSheet/index.ts';
 export * from './time.ts';

@@ -12,6 +12,7 @@ import { PLAY_STEPS } from './playSteps.ts';
 import type { Scenario } from './scenario.ts';
 import { SCORE_STEPS } from './scoreSteps.ts';
 import type { Step } from './step.ts';
+import { TEE_SHEET_STEPS } from './teeSheetSteps.ts';
 
 export const SCENARIO_STEPS = [
   ...COURSE_STEPS,
@@ -21,6 +22,7 @@ export const SCENARIO_STEPS = [
   ...MESSAGE_STEPS,
   ...MARSHALLING_STEPS,
   ...COURSE_ACTION_STEPS,
+  ...TEE_SHEET_STEPS,
   ...JOINING_STEPS,
   ...EVENT_RESULT_STEPS,
   ...ACCOUNT_STEPS,

@@ -11,6 +11,7 @@ import { seedEvents } from './events.ts';
 import { seedHistory } from './history.ts';
 import { DEMO_LOGINS } from './logins.ts';
 import { seedClubSponsor } from './sponsors.ts';
+import { seedTeeSheet } from './teeSheet.ts';
 
 async function seedDemoData(app: INestApplicationContext): Promise<void> {
   const heronLakes = await seedClub(app, {
@@ -30,6 +31,7 @@ async function seedDemoData(app: INestApplicationContext): Promise<void> {
   await seedAlderPark(app);
   await seedClubSponsor(app, heronLakes.course.clubId);
   await seedEvents(app, heronLakes);
+  await seedTeeSheet(app, heronLakes.course);
 }
 
 /** Seeds everything or nothing. Returns false for a database that has a user or a club, or is being seeded. */

@@ -36,6 +36,7 @@ export interface StoredSetup extends CourseSetup {
 }
 
 export interface ClubCourse extends Pick<CourseSetup, 'id' | 'revision'> {
+  name: string;
   nines: Nine[];
   /** Published, or with flights or events. */
   isPlayable: boolean;
@@ -113,6 +114,7 @@ export class CoursesRepository {
       client
         .select({
           id: courses.id,
+          name: courses.name,
           revision: courses.revision,
           nines: COURSE_NINES,
           isPlayable: sql<boolean>`${courses.isPublished} or ${IS_IN_USE}`,

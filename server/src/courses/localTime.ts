@@ -21,3 +21,8 @@ export function getUtcOffsetMinutes(timestamp: Timestamp, timeZone: string): num
   offsetCache.set(key, offset);
   return offset;
 }
+
+/** The instant of `localTime` (HH:mm) on `date` in `timeZone`. */
+export function getTimestamp(date: string, localTime: string, timeZone: string): Timestamp {
+  return DateTime.fromISO(`${date}T${localTime}`, { zone: timeZone }).toMillis();
+}

@@ -19,6 +19,7 @@ import { FlightsController } from './flights.controller.ts';
 import { FlightsNotifier } from './flights.notifier.ts';
 import { FlightsRepository } from './flights.repository.ts';
 import { FlightsService } from './flights.service.ts';
+import { FlightSchedulingService } from './flightScheduling.service.ts';
 import { FlightStatesRepository } from './flightStates.repository.ts';
 import { FlightWritesRepository } from './flightWrites.repository.ts';
 import { FlightInputsRepository } from './record/flightInputs.repository.ts';
@@ -40,6 +41,7 @@ import { FlightRecordService } from './record/flightRecord.service.ts';
     FlightPlayersService,
     FlightProgressService,
     FlightRecordService,
+    FlightSchedulingService,
     FlightsNotifier,
     FlightsRepository,
     FlightsService,
@@ -55,6 +57,7 @@ import { FlightRecordService } from './record/flightRecord.service.ts';
     FlightPlayersService,
     FlightProgressService,
     FlightRecordService,
+    FlightSchedulingService,
     FlightsNotifier,
     FlightsService,
     FlightStatesRepository,

@@ -3,6 +3,7 @@ import { and, type Column, eq, isNotNull, isNull, ne, not, type SQL, sql } from 
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 
 import {
+  bookingPlayers,
   bookings,
   eventParticipants,
   events,
@@ -39,7 +40,7 @@ export const IS_DRAFT_FLIGHT = sql<boolean>`exists (select from ${events} where 
 /** For a query of `rounds` with left joins to `users` and `eventParticipants`. */
 export const PLAYER_NAME = sql<string>`coalesce(${eventParticipants.name}, ${users.displayName}, ${rounds.guestName})`;
 
-/** The names of a flight's current players, in the order in which they joined. */
+/** For staff: the names on a flight's booking, or else its current players in joining order. */
 export function selectPlayerNames(flightId: Column): SQL<string[]> {
   const names = new QueryBuilder()
     .select({ name: PLAYER_NAME })
@@ -48,5 +49,10 @@ export function selectPlayerNames(flightId: Column): SQL<string[]> {
     .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
     .where(and(eq(rounds.flightId, flightId), isNull(rounds.leftAt)))
     .orderBy(rounds.sequenceNumber);
-  return sql`array${names}`;
+  const bookedNames = new QueryBuilder()
+    .select({ name: bookingPlayers.name })
+    .from(bookingPlayers)
+    .where(eq(bookingPlayers.flightId, flightId))
+    .orderBy(bookingPlayers.sequenceIndex);
+  return sql`coalesce(nullif(array${bookedNames}, '{}'), array${names})`;
 }

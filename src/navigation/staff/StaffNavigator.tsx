@@ -13,6 +13,7 @@ import type { StaffStackParamList } from './types';
 
 const CourseOverviewScreen = lazy(() => import('@/screens/staff/CourseOverviewScreen'));
 const FlightDetailScreen = lazy(() => import('@/screens/staff/FlightDetailScreen'));
+const TeeSheetScreen = lazy(() => import('@/screens/staff/TeeSheetScreen'));
 const StatisticsScreen = lazy(() => import('@/screens/staff/StatisticsScreen'));
 const EventListScreen = lazy(() => import('@/screens/events/EventListScreen'));
 const EventDetailScreen = lazy(() => import('@/screens/events/EventDetailScreen'));
@@ -50,6 +51,7 @@ export default function StaffNavigator(): ReactElement {
     >
       <Stack.Screen name="CourseOverview" component={CourseOverviewScreen} />
       <Stack.Screen name="FlightDetail" component={FlightDetailScreen} />
+      <Stack.Screen name="TeeSheet" component={TeeSheetScreen} />
       <Stack.Screen name="Statistics" component={StatisticsScreen} />
       <Stack.Screen name="EventList" component={EventListScreen} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />

@@ -27,6 +27,12 @@ export const STAFF_ROUTES: Record<StaffRouteName, StaffRoute> = {
     requiresPublishedCourse: true,
     parent: 'CourseOverview',
   },
+  TeeSheet: {
+    path: 'tee-sheet',
+    title: 'Tee sheet',
+    roles: ['marshal', 'admin'],
+    requiresPublishedCourse: true,
+  },
   Statistics: {
     path: 'statistics',
     title: 'Statistics',
@@ -54,6 +60,7 @@ export const STAFF_ROUTES: Record<StaffRouteName, StaffRoute> = {
 
 const SIDEBAR_SECTIONS: { key: StaffSectionName; icon: IconName }[] = [
   { key: 'CourseOverview', icon: 'map-outline' },
+  { key: 'TeeSheet', icon: 'clipboard-text-clock-outline' },
   { key: 'Statistics', icon: 'chart-bar' },
   { key: 'EventList', icon: 'trophy-outline' },
   { key: 'DailyFlags', icon: 'flag-outline' },

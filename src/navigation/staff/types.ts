@@ -8,6 +8,7 @@ export type StaffStackParamList = {
     | (StaffScopeParams & { flightId?: string; tab?: string; filter?: string; view?: string })
     | undefined;
   FlightDetail: StaffScopeParams & { flightId: string; tab?: string };
+  TeeSheet: (StaffScopeParams & { date?: string; tee?: string }) | undefined;
   Statistics:
     | (StaffScopeParams & { from?: string; to?: string; tab?: string; holeCount?: string })
     | undefined;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod';
 
-import DateStepper from '@/components/flags/DateStepper';
 import GreenGrid from '@/components/flags/GreenGrid';
+import { DateStepper } from '@/components/forms/dates';
 import { ConsolePage } from '@/components/layout';
 import { useCourseToday } from '@/hooks/useCourseToday';
 import { useFlags } from '@/hooks/useFlags';
@@ -34,7 +34,9 @@ export default function DailyFlagsScreen({
       actions={
         <DateStepper
           date={date}
+          title="Flags for which day?"
           today={today}
+          minDate={today}
           onChange={(newDate) => navigation.setParams({ date: newDate })}
         />
       }

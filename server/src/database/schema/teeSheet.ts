@@ -2,6 +2,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -56,3 +57,36 @@ export const posters = pgTable('posters', {
     .references(() => clubs.id),
   code: text().notNull().unique(),
 });
+
+/** A flight that staff merged into another, with what it takes to separate them again. */
+export const flightMerges = pgTable(
+  'flight_merges',
+  {
+    mergedFlightId: uuid()
+      .primaryKey()
+      .references(() => flights.id, { onDelete: 'cascade' }),
+    keptFlightId: uuid()
+      .notNull()
+      .references(() => flights.id, { onDelete: 'cascade' }),
+    movedRoundIds: uuid().array().notNull(),
+    /** The kept flight's values before the merge. */
+    previousTeeTime: instant().notNull(),
+    previousGroupSize: integer(),
+  },
+  (table) => [index().on(table.keptFlightId)],
+);
+
+/** The columns that a club last chose for files with one header. */
+export const sheetMappings = pgTable(
+  'sheet_mappings',
+  {
+    clubId: uuid()
+      .notNull()
+      .references(() => clubs.id),
+    /** A hash, because the row that a user calls the header can hold names. */
+    layoutHash: text().notNull(),
+    mapping: jsonb().notNull(),
+    handicapKind: text({ enum: ['index', 'course'] }),
+  },
+  (table) => [primaryKey({ columns: [table.clubId, table.layoutHash] })],
+);

@@ -22,4 +22,6 @@ export const FLIGHTS_ERROR_STATUSES = {
   invalid_start_time: HttpStatus.BAD_REQUEST,
   /** A fix or command. params: `limitHours` */
   input_too_old: HttpStatus.BAD_REQUEST,
+  /** params: `reason` (`event`, `route`, `size`, `same_golfer` or `unavailable`) */
+  flights_not_mergeable: HttpStatus.CONFLICT,
 };

@@ -104,7 +104,13 @@ export function getNameText(row: TableRow, { name, firstName, lastName }: Player
 /** The other columns describe the first name of a cell that lists several. */
 function readPlayers(row: TableRow, columns: PlayerColumns, settings: RowSettings): Player[] {
   const text = getNameText(row, columns);
-  const cells = text ? splitNameCell(text, settings.isListColumn && !isNil(columns.name)) : [];
+  const isListColumn = settings.isListColumn && !isNil(columns.name);
+  // Beside one player's details, a line break only wraps the name.
+  const isWrapped =
+    !isListColumn && [columns.email, columns.handicap].some((index) => getCellText(row, index));
+  const cells = text
+    ? splitNameCell(isWrapped ? text.replaceAll('\n', ' ') : text, isListColumn)
+    : [];
   return cells.map((cell, index) =>
     readPlayer(new RowReader(row, index === 0 ? columns : {}), cell, settings),
   );

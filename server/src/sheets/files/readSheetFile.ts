@@ -9,20 +9,22 @@ const ZIP_SIGNATURE = '504b0304';
 /** Also the signature of a password-protected xlsx workbook. */
 const XLS_SIGNATURE = 'd0cf11e0';
 
-/** Reads a CSV or xlsx file into rows of text, and proposes a mapping. Runs in the `WorkerPool`. */
+export function isWorkbook(content: Buffer): boolean {
+  return content.toString('hex', 0, 4) === ZIP_SIGNATURE;
+}
+
+/** Reads a CSV or xlsx file into rows of text, and proposes a mapping. */
 export async function readSheetFile(content: Buffer, options: FileOptions): Promise<SheetFile> {
-  const signature = content.toString('hex', 0, 4);
-  if (signature === XLS_SIGNATURE) {
+  if (content.toString('hex', 0, 4) === XLS_SIGNATURE) {
     throw new ApiError(
       'start_list_unreadable',
       'file is an xls or password-protected workbook; expected xlsx or CSV',
       { reason: 'legacy_excel' },
     );
   }
-  const table =
-    signature === ZIP_SIGNATURE
-      ? { ...(await readWorkbook(content, options)), encoding: null }
-      : { ...readCsv(content, options), sheetName: null, sheetNames: [] };
+  const table = isWorkbook(content)
+    ? { ...(await readWorkbook(content, options)), encoding: null }
+    : { ...readCsv(content, options), sheetName: null, sheetNames: [] };
 
   if (table.rows.length === 0) throw new ApiError('start_list_empty', 'file has no rows');
   if (Buffer.byteLength(JSON.stringify(table.rows)) > MAX_TABLE_BYTES)

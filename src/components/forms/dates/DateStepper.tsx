@@ -1,17 +1,26 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button, IconButton, Row } from '@/components/common';
-import { DatePickerDialog } from '@/components/forms/dates';
 import { addLocalDays, formatRelativeDate } from '@/utils';
 
+import DatePickerDialog from './DatePickerDialog';
+
 interface DateStepperProps {
+  /** The calendar's title. */
+  title: string;
   date: string;
-  /** The earliest date. */
   today: string;
+  minDate?: string;
   onChange: (date: string) => void;
 }
 
-export default function DateStepper({ date, today, onChange }: DateStepperProps): ReactElement {
+export default function DateStepper({
+  title,
+  date,
+  today,
+  minDate,
+  onChange,
+}: DateStepperProps): ReactElement {
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const label = formatRelativeDate(date, today);
   return (
@@ -21,7 +30,7 @@ export default function DateStepper({ date, today, onChange }: DateStepperProps)
         icon="chevron-left"
         isRepeatable
         label="Previous day"
-        isDisabled={date === today}
+        isDisabled={date === minDate}
         onPress={() => onChange(addLocalDays(date, -1))}
       />
       <Button
@@ -40,9 +49,9 @@ export default function DateStepper({ date, today, onChange }: DateStepperProps)
       />
       {isCalendarOpen && (
         <DatePickerDialog
-          title="Flags for which day?"
+          title={title}
           value={date}
-          minDate={today}
+          minDate={minDate}
           onChange={onChange}
           onDismiss={() => setIsCalendarOpen(false)}
         />

@@ -1,0 +1,3 @@
+export * from './bookingFields.ts';
+export * from './landingArea.ts';
+export * from './startQueue.ts';

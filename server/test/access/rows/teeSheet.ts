@@ -1,0 +1,15 @@
+import { STAFF } from '../callerGroups.ts';
+
+export default {
+  getTeeSheet: STAFF,
+  readTeeSheetFile: STAFF,
+  readTeeSheetText: STAFF,
+  previewTeeSheet: STAFF,
+  importTeeSheet: STAFF,
+  saveBookings: STAFF,
+  setGroupAbsence: STAFF,
+  setTeeTimes: STAFF,
+  mergeFlights: STAFF,
+  separateFlight: STAFF,
+  issuePoster: STAFF,
+};

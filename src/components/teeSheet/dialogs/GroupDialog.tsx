@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { range } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+
+import type { GroupBooking, TeeSheet } from '@/api/generated';
+import { FormDialog, TextField } from '@/components/forms';
+import { TimeField } from '@/components/forms/dates';
+import { useSaveBookings, useTeeSheetChanges } from '@/hooks/teeSheet/useTeeSheetChanges';
+import { useStaffCourse } from '@/hooks/useStaffScope';
+
+import { useUndoableAction } from '../useUndoableAction';
+import { groupSchema, listNameFields, listPlayers } from './bookingForms';
+import PlanFields from './PlanFields';
+
+interface GroupDialogProps {
+  sheet: TeeSheet;
+  /** Read when the dialog opens. */
+  booking: GroupBooking;
+  isNew: boolean;
+  hasStarted?: boolean;
+  onDismiss: () => void;
+}
+
+export default function GroupDialog({
+  sheet,
+  isNew,
+  hasStarted,
+  onDismiss,
+  ...props
+}: GroupDialogProps): ReactElement {
+  const [booking] = useState(props.booking);
+  const courseId = useStaffCourse().id;
+  const { mutate, isPending, error } = useSaveBookings(courseId);
+  const changes = useTeeSheetChanges(courseId);
+  const { offerUndo } = useUndoableAction();
+  const form = useForm({
+    resolver: zodResolver(groupSchema),
+    defaultValues: {
+      ...booking,
+      playerCount: booking.players.length,
+      names: listNameFields(booking.players),
+    },
+  });
+  const { control } = form;
+  const playerCount = useWatch({ control, name: 'playerCount' });
+  const { date } = sheet;
+
+  function handleSaved(): void {
+    onDismiss();
+    if (isNew)
+      offerUndo('Group added', () =>
+        changes.setAbsence({ flightIds: [booking.id], absence: 'removed' }),
+      );
+    else offerUndo('Group saved', () => changes.saveBookings({ date, bookings: [booking] }));
+  }
+
+  const submitForm = form.handleSubmit(({ names, playerCount: count, ...plan }) => {
+    const players = listPlayers(count, names, booking.players);
+    mutate({ date, bookings: [{ ...plan, id: booking.id, players }] }, { onSuccess: handleSaved });
+  });
+
+  return (
+    <FormDialog
+      title={isNew ? 'Add a group' : 'Edit group'}
+      control={control}
+      error={error}
+      action={{ label: isNew ? 'Add group' : 'Save', isBusy: isPending, onPress: submitForm }}
+      onDismiss={onDismiss}
+    >
+      {!hasStarted && <TimeField control={control} name="localTime" label="Tee time" />}
+      <FormProvider {...form}>
+        <PlanFields sheet={sheet} hasStarted={hasStarted} />
+      </FormProvider>
+      {range(playerCount).map((index) => (
+        <TextField
+          key={index}
+          control={control}
+          name={`names.${index}`}
+          label={`Player ${index + 1}`}
+          placeholder="Guest"
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+      ))}
+    </FormDialog>
+  );
+}

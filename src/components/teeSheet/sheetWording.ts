@@ -1,0 +1,57 @@
+import { GUEST_NAME } from '@fairpace/domain';
+
+import type { TeeSheet, TeeSheetGroup } from '@/api/generated';
+import { formatClockTime, formatCount, formatOrdinal, joinDetails } from '@/utils';
+
+type Route = Pick<TeeSheetGroup, 'courseId' | 'startHole'>;
+
+/** "10th tee", or "Red 1" on a named nine. */
+export function formatTeeName(
+  { courses }: Pick<TeeSheet, 'courses'>,
+  { courseId, startHole }: Route,
+): string {
+  const label =
+    courses.find(({ id }) => id === courseId)?.holes[startHole - 1]?.label ?? String(startHole);
+  return /^\d+$/.test(label) ? `${formatOrdinal(Number(label))} tee` : label;
+}
+
+/** Empty at a club whose sheet has one course. */
+export function formatCourseName({ courses }: Pick<TeeSheet, 'courses'>, courseId: string): string {
+  return (courses.length > 1 && courses.find(({ id }) => id === courseId)?.name) || '';
+}
+
+export function formatTeeTime({
+  teeTime,
+  utcOffsetMinutes,
+}: Pick<TeeSheetGroup, 'teeTime' | 'utcOffsetMinutes'>): string {
+  return formatClockTime(teeTime, utcOffsetMinutes);
+}
+
+/** "the 10:50", or "7A" in a shotgun start, whose flights share a time. */
+export function formatGroupName(group: TeeSheetGroup): string {
+  return group.shotgunLabel === null
+    ? `the ${formatTeeTime(group)}`
+    : `flight ${group.shotgunLabel}`;
+}
+
+/** "Kim Dahl, Guest", or "4 golfers" when nobody is named. */
+export function formatNames(names: string[]): string {
+  return names.every((name) => name === GUEST_NAME)
+    ? formatCount(names.length, 'golfer')
+    : names.join(', ');
+}
+
+export function formatPlayers({ players }: TeeSheetGroup): string {
+  return formatNames(players.map(({ name }) => name));
+}
+
+/** What sets a group apart from a full round of the sheet's one course. Usually empty. */
+export function describeRound(sheet: TeeSheet, group: TeeSheetGroup): string {
+  const course = sheet.courses.find(({ id }) => id === group.courseId);
+  return joinDetails(
+    group.eventName,
+    group.shotgunLabel !== null && `Hole ${group.shotgunLabel}`,
+    formatCourseName(sheet, group.courseId),
+    group.holeCount !== course?.holes.length && `${group.holeCount} holes`,
+  );
+}

@@ -1,0 +1,55 @@
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  importTeeSheet,
+  previewTeeSheet,
+  readTeeSheetFile,
+  readTeeSheetText,
+  type TeeSheetFile,
+  type TeeSheetImportRequest,
+  type TeeSheetPreview,
+} from '@/api/generated';
+
+import type { FileSource } from '../sheets/sheetSource';
+import type { Mutation } from '../useIdempotentMutation';
+import { useTeeSheetMutation } from './useTeeSheetChanges';
+
+export function useReadTeeSheetFile(courseId: string): Mutation<FileSource, TeeSheetFile> {
+  return useMutation({
+    mutationFn: async ({ file, options }: FileSource) =>
+      (await readTeeSheetFile({ ...file.requestOptions, path: { courseId }, query: options })).data,
+  });
+}
+
+export function useReadTeeSheetText(courseId: string): Mutation<string, TeeSheetFile> {
+  return useMutation({
+    mutationFn: async (text: string) =>
+      (await readTeeSheetText({ path: { courseId }, body: { text } })).data,
+  });
+}
+
+export function useTeeSheetPreview(
+  courseId: string,
+  body: TeeSheetImportRequest,
+): UseQueryResult<TeeSheetPreview, unknown> {
+  const options = { path: { courseId }, body };
+  return useQuery({
+    queryKey: [{ _id: 'previewTeeSheet', ...options }],
+    queryFn: async ({ signal }) => (await previewTeeSheet({ ...options, signal })).data,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+export function useImportTeeSheet(
+  courseId: string,
+): Mutation<TeeSheetImportRequest, TeeSheetPreview> {
+  return useTeeSheetMutation((body: TeeSheetImportRequest) =>
+    importTeeSheet({ path: { courseId }, body }),
+  );
+}

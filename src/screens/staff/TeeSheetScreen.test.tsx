@@ -1,0 +1,162 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { correctionRecords } from '../../../dev/mock-server/handlers/flightCorrections';
+import { addMockGroup, teeSheetRecords } from '../../../dev/mock-server/handlers/teeSheet';
+import { failRoute } from '../../../test/support/mockApi';
+import { renderStaffScreen } from '../../../test/support/renderApp';
+import { fillFields, pressControl } from '../../../test/support/userActions';
+
+function renderTeeSheet(options = {}) {
+  return renderStaffScreen('TeeSheet', { roles: ['marshal'], ...options });
+}
+
+describe('Next off', () => {
+  it('shows the code of the first group that is still to go', async () => {
+    addMockGroup('Kim Dahl', -20);
+    const { code } = addMockGroup('Lee Novak', 5);
+
+    await renderTeeSheet();
+
+    expect(await screen.findByText(code)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ status: 'clear', distanceMeters: null }, 'Ready to go.'],
+    [{ status: 'in_range', distanceMeters: 180 }, 'Wait.'],
+    [{ status: 'unknown', distanceMeters: null }, 'Check the fairway.'],
+  ])('advises on a group ahead with %j', async (clearance, expectedAdvice) => {
+    addMockGroup('Kim Dahl', -5, { teedOffAt: Date.now() - 300_000, clearance });
+    addMockGroup('Lee Novak', 5);
+
+    await renderTeeSheet();
+
+    expect(await screen.findByText(expectedAdvice)).toBeOnTheScreen();
+  });
+
+  it('undoes Teed off', async () => {
+    addMockGroup('Kim Dahl', 2);
+    await renderTeeSheet();
+
+    await pressControl('Teed off');
+    await pressControl('Undo');
+
+    await screen.findByText('Undone');
+    expect(correctionRecords.undoneCommandIds).toHaveLength(1);
+  });
+
+  it('moves on after a no-show', async () => {
+    addMockGroup('Kim Dahl', 2);
+    addMockGroup('Lee Novak', 12);
+    await renderTeeSheet();
+
+    await pressControl('No-show');
+
+    expect(await screen.findByText('Lee Novak')).toBeOnTheScreen();
+  });
+
+  it.each([['No-show'], [/^Swap with/]])(
+    'returns to the group when %s is undone',
+    async (label) => {
+      addMockGroup('Kim Dahl', 2);
+      addMockGroup('Lee Novak', 12);
+      await renderTeeSheet();
+      await pressControl(label);
+      await screen.findByText('Lee Novak');
+
+      await pressControl('Undo');
+
+      expect(await screen.findByText('Kim Dahl')).toBeOnTheScreen();
+    },
+  );
+
+  it('explains a refused action', async () => {
+    addMockGroup('Kim Dahl', 2);
+    failRoute('put', '/courses/:courseId/tee-sheet/absences', 409, 'flight_started');
+    await renderTeeSheet();
+
+    await pressControl('No-show');
+
+    expect(await screen.findByText('This flight has already started.')).toBeOnTheScreen();
+  });
+
+  it("does not pass a golfer's address to the name that replaces them", async () => {
+    addMockGroup('', 2, { players: [{ name: 'Kim Dahl', email: 'kim@example.com', handicap: 4 }] });
+    await renderTeeSheet();
+
+    await pressControl('Edit group');
+    await fillFields({ 'Player 1': 'Lee Novak' });
+    await pressControl('Save');
+
+    await screen.findByText('Group saved');
+    expect(teeSheetRecords.bookingRequests[0].bookings[0].players).toEqual([
+      { name: 'Lee Novak', email: null, handicap: null },
+    ]);
+  });
+});
+
+describe('the list', () => {
+  it('finds a golfer', async () => {
+    addMockGroup('Kim Dahl', 2);
+    addMockGroup('Lee Novák', 12);
+    await renderTeeSheet();
+
+    await pressControl('All groups', 'radio');
+    await fillFields({ 'Find a golfer': 'novak' });
+
+    expect(screen.getByText('Lee Novák')).toBeOnTheScreen();
+    expect(screen.queryByText('Kim Dahl')).toBeNull();
+  });
+
+  it('offers a free time between two groups', async () => {
+    addMockGroup('Kim Dahl', 2);
+    addMockGroup('Lee Novak', 22);
+    await renderTeeSheet();
+
+    await pressControl('All groups', 'radio');
+
+    expect(screen.getAllByLabelText(/^Add a group at/)).toHaveLength(1);
+  });
+});
+
+describe('adding groups', () => {
+  it('fills a range of times', async () => {
+    await renderTeeSheet();
+
+    await pressControl('Fill a range of times');
+    await fillFields({ 'First time': '800', 'Last time': '825' });
+    await pressControl('Add 3 groups');
+
+    await screen.findByText('3 groups added');
+    expect(teeSheetRecords.bookingRequests[0].bookings).toMatchObject([
+      { localTime: '08:00' },
+      { localTime: '08:10' },
+      { localTime: '08:20' },
+    ]);
+  });
+
+  it('counts the rows that an import leaves out', async () => {
+    await renderTeeSheet();
+
+    await pressControl('Import the bookings');
+    await fillFields({ 'Or paste rows': '08:00 Jordan Vale' });
+    await pressControl('Check rows');
+
+    expect(
+      await screen.findByText('Not imported: 1 cancelled row and 2 rows for other dates.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('cancels no group for pasted rows', async () => {
+    await renderTeeSheet();
+    await pressControl('Import the bookings');
+    await fillFields({ 'Or paste rows': '08:00 Jordan Vale' });
+    await pressControl('Check rows');
+    await screen.findByText(/^Not imported/);
+
+    await pressControl('Import');
+
+    await waitFor(() =>
+      expect(teeSheetRecords.importRequests).toMatchObject([{ cancelsMissingGroups: false }]),
+    );
+  });
+});
