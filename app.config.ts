@@ -7,7 +7,7 @@ const APPLICATION_ID = process.env.APPLICATION_ID ?? 'golf.fairpace.app';
 const BRAND_COLOR = '#0A4A2A';
 
 const LOCATION_EXPLANATION =
-  'Fairpace uses your position during a round, also with the screen off, for distances and pace of play. Club staff see where your flight is. Tracking ends with the round.';
+  'Fairpace uses your position during a round or while you are on duty, also with the screen off, for distances, pace of play and alerts. Club staff see where your flight is. Staff on duty see each other. Tracking ends with the round or the duty.';
 
 // expo-location links Core Motion, so App Store Connect requires a description of its use.
 const MOTION_EXPLANATION =

@@ -6,9 +6,8 @@ import type { DailyFlags } from '@/api/generated';
 import { getFlagsOptions, getFlagsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
 import type { DeadLetter, Operation, OutboxEntry } from '@/services/round/operations';
-import { getServerTime } from '@/stores/clockStore';
 
-import { useOutboxClient, useOutboxState } from './outbox/useOutboxClient';
+import { useOutboxClient, useOutboxState, useStaffOperation } from './outbox/useOutboxClient';
 import { useCourseChanges } from './useCourseChanges';
 
 /** Shows the response to a delivered flag at once, so that the flag does not jump back. */
@@ -51,6 +50,7 @@ interface FlagSaver {
 
 export function useFlagSaver(courseId: string, date: string, holeNumber: number): FlagSaver {
   const client = useOutboxClient();
+  const addOperation = useStaffOperation();
   const isOwnChange = <Entry extends OutboxEntry>(entry: Entry): entry is Entry & FlagOperation =>
     entry.type === 'set_flag' &&
     entry.courseId === courseId &&
@@ -61,16 +61,8 @@ export function useFlagSaver(courseId: string, date: string, holeNumber: number)
     pendingChange: useOutboxState(({ entries }) => entries.filter(isOwnChange).at(-1)),
     rejectedChange: useOutboxState(({ deadLetters }) => deadLetters.filter(isOwnChange).at(-1)),
     saveFlag: async (point) => {
-      if (!client) throw new Error('saveFlag was called before the outbox was read');
-      const { outbox, store } = client;
-      const change = { courseId, date, holeNumber, point };
-      await outbox.removeEntries(store.getState().deadLetters.filter(isOwnChange));
-      await outbox.addOperation({
-        type: 'set_flag',
-        flightId: null,
-        at: getServerTime(),
-        ...change,
-      });
+      await client?.outbox.removeEntries(client.store.getState().deadLetters.filter(isOwnChange));
+      await addOperation({ type: 'set_flag', courseId, date, holeNumber, point });
     },
   };
 }

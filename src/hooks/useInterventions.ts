@@ -8,6 +8,7 @@ import {
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
 
+import { applyVisitOperation, useUnsentVisits } from './duty/useLogVisit';
 import { type Mutation, useIdempotentMutation } from './useIdempotentMutation';
 import { useLiveFlightsRefetch } from './useLiveFlights';
 import { useSocketEvent } from './useSocket';
@@ -19,6 +20,7 @@ function useInterventionsRefetch(flightId: string): () => Promise<void> {
 
 export function useInterventions(flightId: string): UseQueryResult<Intervention[], unknown> {
   const refetchInterventions = useInterventionsRefetch(flightId);
+  const unsentVisits = useUnsentVisits(flightId);
 
   useSocketEvent('connect', refetchInterventions);
   useSocketEvent('intervention:new', (event) => {
@@ -27,6 +29,7 @@ export function useInterventions(flightId: string): UseQueryResult<Intervention[
   return useQuery({
     ...listInterventionsOptions({ path: { flightId } }),
     refetchInterval: LIVE_REFETCH_INTERVAL_MS,
+    select: (interventions) => unsentVisits.reduce(applyVisitOperation, interventions),
   });
 }
 

@@ -40,6 +40,7 @@ export function useSignOut(): () => Promise<void> {
 
   return async () => {
     if (!(await confirmSignOut())) return;
+    await roundRuntime?.store.getState().client?.duty.endDuty();
     await session.endSession();
     await removePersistedQueries(user.id);
   };

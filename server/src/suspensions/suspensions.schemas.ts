@@ -25,6 +25,7 @@ const unacknowledgedFlightSchema = liveFlightsSchema.shape.flights.element
     currentHole: true,
     playerNames: true,
     hasPhone: true,
+    lastFix: true,
   })
   .meta({ id: 'UnacknowledgedFlight' });
 

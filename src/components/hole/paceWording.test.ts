@@ -88,6 +88,16 @@ describe('describePace', () => {
       { title: 'Halfway break', detail: 'Be on the 10th tee by 9:48' },
     ],
     [
+      'blames no flight that is at the turn',
+      { deltaMin: 9, progress: { holeLogs: [{ holeNumber: 10, isAtTurn: true }] } },
+      { tone: 'info', title: 'At the turn' },
+    ],
+    [
+      'blames no flight that walks back after a suspension',
+      { deltaMin: 9, progress: { holeLogs: [{ holeNumber: 4, absences: [{ endedAt: null }] }] } },
+      { tone: 'info', title: 'Play has resumed' },
+    ],
+    [
       'calls an abandoned round paused',
       { progress: { status: 'abandoned' } },
       { title: 'Round paused' },

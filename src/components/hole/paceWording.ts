@@ -84,6 +84,14 @@ function describeDelayCause(pace: FlightPace): { summary: string; explanation?: 
 function describePlaying({ round, now, deltaMin }: PaceBannerState): PaceBannerContent {
   const { pace, utcOffsetMinutes } = round.flight;
   const currentLog = round.progress.holeLogs.at(-1);
+  if (currentLog?.absences?.at(-1)?.endedAt === null) {
+    return {
+      tone: 'info',
+      icon: 'walk',
+      title: 'Play has resumed',
+      detail: 'Your clock waits until you are back at your ball',
+    };
+  }
   if (currentLog?.breakEndsAt && currentLog.breakEndsAt > now) {
     const endTime = formatClockTime(currentLog.breakEndsAt, utcOffsetMinutes);
     return {
@@ -91,6 +99,15 @@ function describePlaying({ round, now, deltaMin }: PaceBannerState): PaceBannerC
       icon: 'coffee-outline',
       title: 'Halfway break',
       detail: `Be on the ${formatOrdinal(currentLog.holeNumber)} tee by ${endTime}`,
+    };
+  }
+
+  if (currentLog?.isAtTurn) {
+    return {
+      tone: 'info',
+      icon: 'coffee-outline',
+      title: 'At the turn',
+      detail: 'Play on when you are ready, or finish after nine',
     };
   }
 

@@ -5,10 +5,11 @@ import FactList, { type Fact } from '@/components/account/FactList';
 import { Dialog } from '@/components/common';
 
 interface LocationExplanationDialogProps {
+  purpose?: keyof typeof EXPLANATIONS;
   onAnswer: (isAccepted: boolean) => void;
 }
 
-const LOCATION_FACTS: Fact[] = [
+const ROUND_FACTS: Fact[] = [
   {
     icon: 'cellphone-lock',
     title: 'It works from your pocket',
@@ -26,8 +27,38 @@ const LOCATION_FACTS: Fact[] = [
   },
 ];
 
+const DUTY_FACTS: Fact[] = [
+  {
+    icon: 'cellphone-lock',
+    title: 'It works from your pocket',
+    description: 'Location keeps Fairpace running with the screen off, so that alerts arrive.',
+  },
+  {
+    icon: 'shield-account',
+    title: 'Your colleagues see where you are',
+    description: 'Only your latest position is kept. Golfers never see it.',
+  },
+  {
+    icon: 'flag-checkered',
+    title: 'It ends with your duty',
+    description: 'Positions away from the course never leave your phone.',
+  },
+];
+
+const EXPLANATIONS = {
+  round: {
+    description: 'It gives you distances and your pace. Without it you can still keep score.',
+    facts: ROUND_FACTS,
+  },
+  duty: {
+    description: 'Without it, alerts reach you only while this screen is on.',
+    facts: DUTY_FACTS,
+  },
+};
+
 /** The app stores require this before the system's location prompt. */
 export default function LocationExplanationDialog({
+  purpose = 'round',
   onAnswer,
 }: LocationExplanationDialogProps): ReactElement {
   // Apple rejects an explanation that does not lead to the system's prompt. Google requires a way out.
@@ -35,12 +66,12 @@ export default function LocationExplanationDialog({
   return (
     <Dialog
       title="Use your location?"
-      description="It gives you distances and your pace. Without it you can still keep score."
+      description={EXPLANATIONS[purpose].description}
       dismissLabel={canDecline ? 'Not now' : null}
       onDismiss={() => onAnswer(!canDecline)}
       action={{ label: 'Continue', onPress: () => onAnswer(true) }}
     >
-      <FactList facts={LOCATION_FACTS} />
+      <FactList facts={EXPLANATIONS[purpose].facts} />
     </Dialog>
   );
 }

@@ -1,4 +1,10 @@
-import { localTimeField, MAX_TEE_TIME_OFFSET_HOURS, type Timestamp } from '@fairpace/domain';
+import {
+  localTimeField,
+  MAX_TEE_TIME_OFFSET_HOURS,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  type Timestamp,
+} from '@fairpace/domain';
 import * as z from 'zod';
 
 import { toTimestamp } from '@/utils';
@@ -16,9 +22,28 @@ export interface TeeTimeChoice {
   teeTime?: Timestamp;
 }
 
+/** A golfer on the tee can still enter the time that has just passed. */
+const PAST_TEE_TIME_TOLERANCE_MS = 10 * MS_PER_MINUTE;
+
+/** Reports a tee time in the past, or after `latestTeeTime`, on the form's `time` field. */
+export function createTeeTimeCheck(
+  now: Timestamp,
+  latestTeeTime: Timestamp = now + MAX_TEE_TIME_OFFSET_HOURS * MS_PER_HOUR,
+): (choice: TeeTimeChoice, context: z.RefinementCtx) => void {
+  return ({ teeTime = now }, context) => {
+    const addIssue = (message: string): void =>
+      context.addIssue({ code: 'custom', path: ['time'], message });
+    if (teeTime < now - PAST_TEE_TIME_TOLERANCE_MS)
+      addIssue('That time has passed. Choose a later one');
+    if (teeTime > latestTeeTime)
+      addIssue(`Choose a time in the next ${MAX_TEE_TIME_OFFSET_HOURS} hours`);
+  };
+}
+
 export function createTeeTimeSchema(
   utcOffsetMinutes: number,
-  latestTeeTime: Timestamp,
+  now: Timestamp,
+  latestTeeTime?: Timestamp,
 ): z.ZodType<TeeTimeChoice, TeeTimeValues> {
   return z
     .object({ date: z.string().nullable(), time: z.string() })
@@ -29,8 +54,5 @@ export function createTeeTimeSchema(
     .transform(({ date, time }): TeeTimeChoice =>
       date === null || date === NOW ? {} : { teeTime: toTimestamp(date, time, utcOffsetMinutes) },
     )
-    .refine(({ teeTime }) => teeTime === undefined || teeTime <= latestTeeTime, {
-      path: ['time'],
-      error: `Choose a time in the next ${MAX_TEE_TIME_OFFSET_HOURS} hours`,
-    });
+    .superRefine(createTeeTimeCheck(now, latestTeeTime));
 }

@@ -1,10 +1,4 @@
-import {
-  type LatLng,
-  MAX_TEE_TIME_OFFSET_HOURS,
-  MS_PER_HOUR,
-  MS_PER_MINUTE,
-  type Timestamp,
-} from '@fairpace/domain';
+import { type LatLng, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 
@@ -41,9 +35,9 @@ export function useTeeTimeForm({
 }: TeeTimeContext = {}): TeeTimeForm {
   const now = useNow(MS_PER_MINUTE);
   const { isAway, checkIsAway } = useCoursePresence(centre);
-  const latestTeeTime = eventDate ? Infinity : now + MAX_TEE_TIME_OFFSET_HOURS * MS_PER_HOUR;
+  const latestTeeTime = eventDate ? Infinity : undefined;
   const { control, handleSubmit, setValue } = useForm<TeeTimeValues, unknown, TeeTimeChoice>({
-    resolver: zodResolver(createTeeTimeSchema(utcOffsetMinutes, latestTeeTime)),
+    resolver: zodResolver(createTeeTimeSchema(utcOffsetMinutes, now, latestTeeTime)),
     defaultValues: { date: null, time: '' },
   });
 

@@ -74,6 +74,14 @@ function describeGroup(entry: OutboxEntry, group: OutboxEntry[]): Omit<SyncRow, 
         title: `The flag of hole ${entry.holeNumber}`,
         detail: formatLocalDate(entry.date),
       };
+    case 'log_visit':
+      return {
+        icon: 'clipboard-check-outline',
+        title: 'Your visit to a flight',
+        detail: entry.visit.note || undefined,
+      };
+    case 'undo_visit':
+      return { icon: 'undo', title: 'The removal of a visit' };
     case 'answer_skip': {
       const verb = entry.answer === 'accepted' ? 'Agreed' : 'Declined';
       return { icon: 'skip-next', title: `${verb} to skip hole ${entry.holeNumber}` };

@@ -1,21 +1,55 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useShallow } from 'zustand/react/shallow';
 
-import { deleteVisit, logVisit, type VisitRequest } from '@/api/generated';
-import { listInterventionsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
-import { refetchAfterChange } from '@/api/refetchAfterChange';
+import type { Intervention, VisitRequest } from '@/api/generated';
+import type { StaffOperation } from '@/services/round/operations';
 
+import { useOutboxState, useStaffOperation } from '../outbox/useOutboxClient';
+
+/** Each action resolves once it is on disk, and needs no connection. */
 interface VisitActions {
-  logVisit: (visit: VisitRequest) => Promise<void>;
+  logVisit: (visit: Omit<VisitRequest, 'at'>) => Promise<void>;
   undoVisit: (visitId: string) => Promise<void>;
 }
 
-export function useLogVisit(flightId: string): VisitActions {
-  const client = useQueryClient();
-  const refetchVisits = (): Promise<void> =>
-    refetchAfterChange(client, listInterventionsQueryKey({ path: { flightId } }));
-
+export function useLogVisit(visitedFlightId: string): VisitActions {
+  const addOperation = useStaffOperation();
   return {
-    logVisit: (body) => logVisit({ path: { flightId }, body }).then(refetchVisits),
-    undoVisit: (visitId) => deleteVisit({ path: { flightId, visitId } }).then(refetchVisits),
+    logVisit: (visit) => addOperation({ type: 'log_visit', visitedFlightId, visit }),
+    undoVisit: (visitId) => addOperation({ type: 'undo_visit', visitedFlightId, visitId }),
   };
+}
+
+/** The visits to the flight, and their removals, that are still in the outbox. */
+export function useUnsentVisits(flightId: string): StaffOperation[] {
+  return useOutboxState(
+    useShallow(({ entries }) =>
+      entries
+        .filter((entry) => 'visitedFlightId' in entry)
+        .filter((entry) => entry.visitedFlightId === flightId),
+    ),
+  );
+}
+
+export function applyVisitOperation(
+  interventions: Intervention[],
+  operation: StaffOperation,
+): Intervention[] {
+  if (operation.type === 'undo_visit')
+    return interventions.filter(({ id }) => id !== operation.visitId);
+  if (operation.type !== 'log_visit') return interventions;
+  const { id, outcome, note } = operation.visit;
+  if (interventions.some((intervention) => intervention.id === id)) return interventions;
+  const author = { staffName: 'You, not sent yet', marshalName: null };
+  return [
+    ...interventions,
+    {
+      id,
+      type: 'visit',
+      outcome,
+      note: note || null,
+      holeNumber: null,
+      at: operation.at,
+      ...author,
+    },
+  ];
 }

@@ -196,6 +196,9 @@ describe('a code', () => {
   });
 
   it('creates a flight in an event with open entry', async () => {
+    const now = Date.parse(`${MOCK_COURSE.today}T08:00Z`);
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(now);
+    flightRecords.flight.plan.teeTime = now;
     joiningRecords.previewsByCode.MC7X4P = createMockEntryPreview({ isOpenEntryEnabled: true });
     await renderStartRound({ code: 'MC7X4P' });
     await pressControl('Later today', 'radio');
@@ -210,5 +213,6 @@ describe('a code', () => {
         newFlight: { teeTime: Date.parse(`${MOCK_COURSE.today}T08:30Z`), startHole: 1 },
       },
     ]);
+    clock.mockRestore();
   });
 });

@@ -4,12 +4,14 @@ import useLatestCallback from 'use-latest-callback';
 
 import ScreenWakeLock from '@/components/app/ScreenWakeLock';
 import { useBreakpoint } from '@/components/common';
+import DutySwitch from '@/components/duty/DutySwitch';
 import { ConnectionChip } from '@/components/flights';
 import CourseActions from '@/components/flights/overview/CourseActions';
 import CourseDialog, { type CourseDialogName } from '@/components/flights/overview/CourseDialog';
 import OverviewContent from '@/components/flights/overview/OverviewContent';
 import { ConsolePage } from '@/components/layout';
 import { useNow } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useServices';
 import { useStaffCourse } from '@/hooks/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 import { formatClockTime, formatDate, joinDetails } from '@/utils';
@@ -25,6 +27,7 @@ export default function CourseOverviewScreen({
   const breakpoint = useBreakpoint();
   const now = useNow(CLOCK_INTERVAL_MS);
   const [dialogName, setDialogName] = useState<CourseDialogName>();
+  const isPhoneApp = useServices().roundRuntime !== null;
   const isCompact = breakpoint === 'compact';
   const hasPanel = breakpoint === 'expanded';
 
@@ -47,6 +50,7 @@ export default function CourseOverviewScreen({
       actions={
         <>
           <ConnectionChip />
+          {isPhoneApp && <DutySwitch />}
           {!isCompact && courseActions}
         </>
       }

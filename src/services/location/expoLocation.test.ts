@@ -65,7 +65,7 @@ it('tracks with a foreground service, and with options that keep a waiting fligh
       distanceInterval: 0,
       timeInterval: 15_000,
       deferredUpdatesInterval: 30_000,
-      foregroundService: { notificationTitle: 'Round in progress' },
+      foregroundService: { notificationTitle: 'Fairpace is on the course' },
     },
   ]);
 });

@@ -29,8 +29,8 @@ const TRACKING_OPTIONS: Location.LocationTaskOptions = {
   activityType: Location.ActivityType.Fitness,
   showsBackgroundLocationIndicator: true,
   foregroundService: {
-    notificationTitle: 'Round in progress',
-    notificationBody: 'Fairpace follows your pace of play until the round ends.',
+    notificationTitle: 'Fairpace is on the course',
+    notificationBody: 'It uses your location until your round or your duty ends.',
   },
 };
 

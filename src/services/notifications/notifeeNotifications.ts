@@ -17,12 +17,13 @@ import type { Alert, AlertChannel, AlertHandlers, NotificationService } from './
 
 const CHANNELS: Record<AlertChannel, AndroidChannel> = {
   messages: { id: 'club-messages', name: 'Messages from the club' },
+  duty: { id: 'duty', name: 'Alerts while on duty' },
   safety: {
     id: 'safety',
     name: 'Suspensions and calls for help',
     vibrationPattern: [300, 900, 300, 900, 300, 900],
   },
-  tracking: { id: 'tracking', name: 'Tracking has stopped' },
+  tracking: { id: 'tracking', name: 'Tracking or duty has stopped' },
 };
 // Both actions open the app, because Notifee can lose a background action after a headless start.
 const ANDROID_ACTION = {

@@ -1,7 +1,7 @@
 import type { Timestamp } from '@fairpace/domain';
 
 /** Each has its own Android channel. `safety` is also time-sensitive on iOS. */
-export type AlertChannel = 'messages' | 'safety' | 'tracking';
+export type AlertChannel = 'messages' | 'duty' | 'safety' | 'tracking';
 
 export interface Alert {
   /** The id of what it reports. Showing the same id again replaces the alert and sounds again. */
@@ -11,6 +11,8 @@ export interface Alert {
   body: string;
   /** False for a request that needs an answer in the app. */
   canAcknowledge: boolean;
+  /** Sounds again every few minutes for as long as it applies. */
+  isRepeated?: boolean;
 }
 
 export interface AlertHandlers {

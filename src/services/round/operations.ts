@@ -1,6 +1,6 @@
 import type { Fix, FlightInput, LatLng, ScoreChanges, Timestamp } from '@fairpace/domain';
 
-import type { ErrorResponse, SkipAnswerRequest } from '@/api/generated';
+import type { ErrorResponse, SkipAnswerRequest, VisitRequest } from '@/api/generated';
 
 export type CommandContent =
   | { type: 'tee_off' | 'finish' | 'resume' | 'return_to_waiting' }
@@ -47,10 +47,13 @@ export interface FlagChange {
   point: LatLng | null;
 }
 
+export type StaffOperationContent =
+  | ({ type: 'set_flag' } & FlagChange)
+  | { type: 'log_visit'; visitedFlightId: string; visit: Omit<VisitRequest, 'at'> }
+  | { type: 'undo_visit'; visitedFlightId: string; visitId: string };
+
 /** A write by staff. It is no input of the user's own flight. */
-export type StaffOperation = { flightId: null; at: Timestamp } & ({
-  type: 'set_flag';
-} & FlagChange);
+export type StaffOperation = StaffOperationContent & { flightId: null; at: Timestamp };
 
 /** A write that the device recorded `at`. The server applies a repeated one once. */
 export type Operation = FlightOperation | StaffOperation;

@@ -4,14 +4,16 @@ import { isAxiosError } from 'axios';
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 import { getServerTime } from '@/stores/clockStore';
 
+import type { DutyClient } from '../duty/dutyClient';
 import type { LocationAccessMonitor } from '../location/locationAccessMonitor';
 import type { AlertAccessMonitor } from '../notifications/alertAccessMonitor';
+import { AlertPresenter } from '../notifications/alertPresenter';
 import type { UserStorage } from '../storage/userStorage';
 import { isRoundExpired } from './activeRound';
-import { AlertPresenter } from './alertPresenter';
 import { OperationTransport } from './operationTransport';
 import { Outbox } from './outbox';
 import { OutboxSender } from './outboxSender';
+import { createRoundAlertSource } from './roundAlerts';
 import { RoundCache } from './roundCache';
 import { subscribeToRoundEvents } from './roundEvents';
 import { RoundFetcher } from './roundFetcher';
@@ -19,7 +21,7 @@ import type { RoundStore } from './roundStore';
 import { Tracker } from './tracker';
 import type { RoundServices } from './types';
 
-/** One user's round, outbox, tracker and alerts. It exists from sign-in to sign-out. */
+/** One user's round, outbox, tracker, duty and alerts. It exists from sign-in to sign-out. */
 export class RoundClient {
   readonly cache: RoundCache;
   readonly fetcher: RoundFetcher;
@@ -35,6 +37,7 @@ export class RoundClient {
     private readonly storage: UserStorage,
     private readonly access: LocationAccessMonitor,
     readonly alertAccess: AlertAccessMonitor,
+    readonly duty: DutyClient,
     readonly services: RoundServices,
   ) {
     this.cache = new RoundCache(store, storage);
@@ -48,7 +51,11 @@ export class RoundClient {
       this.handleError,
     );
     this.tracker = new Tracker(store, this.cache, this.outbox);
-    this.alerts = new AlertPresenter(store, this.cache, alertAccess, services);
+    this.alerts = new AlertPresenter(
+      createRoundAlertSource(store, this.cache, services.feedback),
+      alertAccess,
+      services.notifications,
+    );
 
     const timer = setInterval(
       () => void this.runPeriodicTasks().catch(this.handleError),
@@ -82,9 +89,20 @@ export class RoundClient {
 
   /** Uses no timer, because Android runs none in the background. */
   async uploadAndAlert(): Promise<void> {
+    const dutyReport = this.reportDuty();
     await this.sender.flushOutbox();
     await this.sendHeartbeat();
     await this.updateAlerts();
+    await dutyReport;
+  }
+
+  reportDuty(): Promise<void> {
+    return this.duty.reportIfDue().catch(this.handleError);
+  }
+
+  /** True while a round or a duty needs the location task. */
+  needsPositions(): boolean {
+    return this.tracker.isTracking() || this.duty.getDuty() !== null;
   }
 
   async sendHeartbeat(): Promise<void> {
@@ -106,6 +124,7 @@ export class RoundClient {
     this.storage.close();
     // Work that is still running finds no round, so it sends nothing with the next user's token.
     this.store.setState({ round: null });
+    this.duty.stop().catch(this.handleError);
     this.alerts.cancelAlerts().catch(this.handleError);
   }
 
@@ -114,6 +133,7 @@ export class RoundClient {
   }
 
   private async runPeriodicTasks(): Promise<void> {
+    await this.reportDuty();
     if (!this.store.getState().round) return;
     await this.updateAlerts();
     await this.applyTimeouts();

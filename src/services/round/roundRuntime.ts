@@ -6,6 +6,7 @@ import { createStore } from 'zustand';
 import { addPendingRoute } from '@/stores/pendingRouteStore';
 import { getSessionUserId, useSessionStore } from '@/stores/sessionStore';
 
+import { DutyClient, readStoredDuty } from '../duty/dutyClient';
 import { LocationAccessMonitor } from '../location/locationAccessMonitor';
 import { TrackingSwitch } from '../location/trackingSwitch';
 import type { DevicePosition } from '../location/types';
@@ -13,6 +14,7 @@ import { AlertAccessMonitor } from '../notifications/alertAccessMonitor';
 import { TrackingWatchdog } from '../notifications/trackingWatchdog';
 import { runExclusive } from '../runExclusive';
 import { UserStorage } from '../storage/userStorage';
+import { waitAtMost } from '../waitAtMost';
 import { acknowledgeAlert } from './messageActions';
 import { readOutbox } from './outbox';
 import { queueVersion1Flags } from './queueVersion1Flags';
@@ -24,17 +26,6 @@ import type { RoundServices } from './types';
 
 /** Android 16 charges each run of the location task to a daily job quota. */
 const UPLOAD_WAIT_TIMEOUT_MS = 2 * MS_PER_SECOND;
-
-/** Resolves when `task` has settled or after `timeoutMs`. It does not cancel `task`. */
-function waitAtMost(task: Promise<void>, timeoutMs: number): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, timeoutMs);
-    void task.finally(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
-}
 
 interface RuntimeState {
   /** Null while nobody is signed in, and until the user's round and outbox are read from disk. */
@@ -81,18 +72,25 @@ export class RoundRuntime {
   /** The location task. It resolves once the fixes are on disk, and waits only briefly for the upload. */
   async handlePositions(positions: DevicePosition[]): Promise<void> {
     const client = await this.restoreClient();
+    client?.duty.recordPositions(positions);
     await client?.tracker.recordPositions(positions);
     // In the foreground, timers retry the upload, and iOS calls this once a second.
-    if (!client || focusManager.isFocused()) return this.updateTracking();
+    if (!client || focusManager.isFocused()) {
+      void client?.reportDuty();
+      return this.updateTracking();
+    }
     const upload = client.uploadAndAlert().then(() => this.updateTracking());
     await waitAtMost(upload, UPLOAD_WAIT_TIMEOUT_MS);
   }
 
-  /** Opens Messages for a message of the open round. A suspension's notice covers any screen. */
+  /** Opens what the alert reports. A golfer's notice of a suspension covers any screen. */
   async handleAlertPress(alertId: string): Promise<void> {
     const client = await this.restoreClient();
     if (client?.store.getState().round?.messages.some(({ id }) => id === alertId))
       addPendingRoute({ name: 'Round', params: { screen: 'Messages' } });
+    const target = client?.duty.findAlertTarget(alertId);
+    if (target)
+      addPendingRoute({ name: 'Staff', params: { screen: 'CourseOverview', params: target } });
   }
 
   async handleAcknowledgement(alertId: string): Promise<void> {
@@ -132,8 +130,9 @@ export class RoundRuntime {
     const { reportError } = this.services.crashReporter;
     const storage = new UserStorage(userId);
     const archive = new RoundArchive(storage);
-    const [outbox, round] = await Promise.all([
+    const [outbox, storedDuty, round] = await Promise.all([
       readOutbox(storage),
+      readStoredDuty(storage),
       // Unlike the outbox, an unreadable round can be downloaded again.
       readCachedRound(storage).catch(reportError),
       archive.restoreRounds().catch(reportError),
@@ -143,16 +142,29 @@ export class RoundRuntime {
     if (userId !== getSessionUserId()) return;
 
     const store = createRoundStore(userId, { ...outbox, round: round ?? null });
-    const client = new RoundClient(store, storage, this.access, this.alertAccess, this.services);
+    const duty = new DutyClient(storedDuty, storage, this.alertAccess, this.services.notifications);
+    const client = new RoundClient(
+      store,
+      storage,
+      this.access,
+      this.alertAccess,
+      duty,
+      this.services,
+    );
+    duty.store.subscribe(() => this.handleStateChange());
     store.subscribe((state, previous) => {
       archive.handleRoundChange(state, previous).catch(reportError);
-      // In the background, `handlePositions` stops the updates after the last upload, because iOS
-      // suspends an app that receives none.
-      if (focusManager.isFocused()) void this.updateTracking();
+      this.handleStateChange();
     });
     if (focusManager.isFocused()) void client.synchronize();
     this.store.setState({ client, archive, isUnreadable: false });
     await queueVersion1Flags(userId, client.outbox).catch(reportError);
+  }
+
+  private handleStateChange(): void {
+    // In the background, `handlePositions` stops the updates after the last upload, because iOS
+    // suspends an app that receives none.
+    if (focusManager.isFocused()) void this.updateTracking();
   }
 
   private stopClient(): void {
@@ -173,7 +185,7 @@ export class RoundRuntime {
     const { status, session } = useSessionStore.getState();
     // Storage that is not read yet, or is unreadable, does not show that the round has ended.
     if (status !== 'ready' || (session && !client)) return;
-    const shouldRun = client?.tracker.isTracking() ?? false;
+    const shouldRun = client?.needsPositions() ?? false;
     const { reportError } = this.services.crashReporter;
     const expectsPositions = shouldRun && this.access.isGranted();
     const watchdogUpdate = expectsPositions

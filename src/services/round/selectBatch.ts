@@ -25,7 +25,7 @@ export function isOrderIndependent({ type }: Operation): boolean {
 
 /** Entries with the same key must reach the server in their recorded order. */
 export function getOrderingKey(entry: OutboxEntry): string {
-  return isOrderIndependent(entry) ? `entry:${entry.sequence}` : (entry.flightId ?? entry.type);
+  return isOrderIndependent(entry) ? `entry:${entry.sequence}` : (entry.flightId ?? 'staff');
 }
 
 /** The entries of the next request, or null when `entries` is empty. */

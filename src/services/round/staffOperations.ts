@@ -1,4 +1,4 @@
-import { setFlags } from '@/api/generated';
+import { deleteVisit, logVisit, setFlags } from '@/api/generated';
 
 import type { StaffOperation } from './operations';
 import type { RoundStore } from './roundStore';
@@ -7,11 +7,24 @@ export async function sendStaffOperation(
   store: RoundStore,
   operation: StaffOperation,
 ): Promise<void> {
-  const { courseId, date, holeNumber, point } = operation;
-  const { data } = await setFlags({
-    path: { courseId },
-    query: { date },
-    body: { flags: [{ holeNumber, point }] },
-  });
-  store.setState({ savedFlags: { ...data, courseId } });
+  switch (operation.type) {
+    case 'set_flag': {
+      const { courseId, date, holeNumber, point } = operation;
+      const { data } = await setFlags({
+        path: { courseId },
+        query: { date },
+        body: { flags: [{ holeNumber, point }] },
+      });
+      return store.setState({ savedFlags: { ...data, courseId } });
+    }
+    case 'log_visit': {
+      const { visitedFlightId: flightId, visit, at } = operation;
+      await logVisit({ path: { flightId }, body: { ...visit, at } });
+      return;
+    }
+    case 'undo_visit':
+      await deleteVisit({
+        path: { flightId: operation.visitedFlightId, visitId: operation.visitId },
+      });
+  }
 }

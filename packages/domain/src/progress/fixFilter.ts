@@ -32,7 +32,10 @@ export function isFixDue(
   return lastFixAt === null || getFixBucket(at, intervalMs) > getFixBucket(lastFixAt, intervalMs);
 }
 
-export function isNearCourse(point: LatLng, holes: readonly Hole[]): boolean {
+export function isNearCourse(
+  point: LatLng,
+  holes: readonly Pick<Hole, 'tee' | 'centreLine'>[],
+): boolean {
   // The first test is the cheaper one, and decides for almost every fix of a round.
   return (
     holes.some((hole) => calculateDistanceMeters(point, hole.tee) <= COURSE_RADIUS_METERS) ||

@@ -31,7 +31,7 @@ export function calculateGreenDistanceMeters(point: LatLng, hole: Hole): number 
   return calculateDistanceToPolygonMeters(point, hole.greenPolygon);
 }
 
-export function calculateLineDistanceMeters(point: LatLng, hole: Hole): number {
+export function calculateLineDistanceMeters(point: LatLng, hole: Pick<Hole, 'centreLine'>): number {
   return projectOntoLine(point, hole.centreLine).offsetMeters;
 }
 

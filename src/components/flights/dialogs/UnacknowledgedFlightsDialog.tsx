@@ -1,9 +1,11 @@
+import { hasRecentPosition, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SuspensionAcknowledgements } from '@/api/generated';
+import type { SuspensionAcknowledgements, UnacknowledgedFlight } from '@/api/generated';
 import { Chip, Dialog, ListRow, Notice, QueryView, SkeletonList } from '@/components/common';
+import { useNow } from '@/hooks/useNow';
 import { spacing } from '@/theme';
 import { joinDetails } from '@/utils';
 
@@ -15,15 +17,23 @@ interface UnacknowledgedFlightsDialogProps {
   onDismiss: () => void;
 }
 
+/** A locked phone receives alerts only in the responses to its positions. */
+function renderContactChip(flight: UnacknowledgedFlight, now: Timestamp): ReactElement | undefined {
+  if (!flight.hasPhone) return <Chip label="No phone" tone="warning" />;
+  if (flight.status === 'waiting' || hasRecentPosition(flight, now)) return undefined;
+  return <Chip label="No contact" tone="warning" />;
+}
+
 export default function UnacknowledgedFlightsDialog({
   query,
   onFlightPress,
   onDismiss,
 }: UnacknowledgedFlightsDialogProps): ReactElement {
+  const now = useNow(MS_PER_MINUTE);
   return (
     <Dialog
       title="Not acknowledged"
-      description="These flights may not know that play is suspended."
+      description="These flights may not know that play is suspended. Go in person to those without a phone or contact."
       onDismiss={onDismiss}
     >
       <QueryView
@@ -42,7 +52,7 @@ export default function UnacknowledgedFlightsDialog({
                   flight.status === 'waiting' ? 'Not started' : `Hole ${flight.currentHole}`,
                 )}
                 subtitle={flight.playerNames.join(', ')}
-                trailing={flight.hasPhone ? undefined : <Chip label="No phone" tone="warning" />}
+                trailing={renderContactChip(flight, now)}
                 hasDivider
                 onPress={() => onFlightPress(flight.id)}
               />

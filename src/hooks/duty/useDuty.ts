@@ -1,0 +1,29 @@
+import { listLinkedCourses } from '@fairpace/domain';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { useRoundClient } from '../useRoundClient';
+import { isCoursePlayable, useStaffCourse, useStaffScope } from '../useStaffScope';
+
+interface DutyControls {
+  /** At the club that the screen shows. */
+  isOnDuty: boolean;
+  start: UseMutationResult<void, Error, void>;
+  endDuty: () => Promise<void>;
+}
+
+/** For staff screens in the phone app. */
+export function useDuty(): DutyControls {
+  const { duty } = useRoundClient();
+  const { courses } = useStaffScope();
+  const { id: courseId, clubId } = useStaffCourse();
+  const linkedCourseIds = listLinkedCourses(courses.filter(isCoursePlayable), courseId).map(
+    ({ id }) => id,
+  );
+
+  return {
+    isOnDuty: useStore(duty.store, (state) => state.duty?.clubId === clubId),
+    start: useMutation({ mutationFn: () => duty.startDuty({ clubId, courseId, linkedCourseIds }) }),
+    endDuty: () => duty.endDuty(),
+  };
+}
