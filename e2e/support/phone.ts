@@ -18,3 +18,7 @@ export function setLocationAccess(page, locationAccess) {
 export function setOnline(page, isOnline) {
   return updateDevice(page, { isOnline });
 }
+
+export function setAlertsEnabled(page, areAlertsEnabled) {
+  return updateDevice(page, { areAlertsEnabled });
+}
