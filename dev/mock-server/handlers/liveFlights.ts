@@ -88,6 +88,41 @@ export function addMockLiveFlight({
   return flight;
 }
 
+function addMockUntrackedFlight(shotgunLabel: string, hole: Api.Hole): Api.LiveFlight {
+  const { number: holeNumber, label: holeLabel, tee: position } = hole;
+  return addMockLiveFlight({
+    shotgunLabel,
+    holeMinutes: [],
+    hasPhone: false,
+    estimate: { holeNumber, holeLabel, position, hasFinished: false, lastSighting: null },
+  });
+}
+
+/** Stores 1A on hole 4 and 1B on hole 3 without a phone, and 1C, which waits behind them. */
+export function addMockDelaySection(): void {
+  const holes = MOCK_COURSE.holes.slice(2, 4);
+  const groups = [...holes]
+    .reverse()
+    .map((hole, index) => addMockUntrackedFlight(index === 0 ? '1A' : '1B', hole));
+  const { id } = addMockLiveFlight({
+    id: 'waiting-flight',
+    shotgunLabel: '1C',
+    holeMinutes: [23, 2],
+    pace: { paceStatus: 'behind', delayCause: 'flight_ahead' },
+    blockingSectionId: 'waiting-flight',
+  });
+  liveFlightRecords.delaySections.push({
+    id,
+    courseId: MOCK_COURSE.id,
+    flightAheadId: null,
+    flightBehindId: id,
+    groupIds: groups.map((group) => group.id),
+    holes,
+    lostMinutes: 9,
+    playBehind: 'normal',
+  });
+}
+
 export function getMockLiveFlights(): Api.LiveFlights {
   const { flights, suspensions, inferredGroups, delaySections } = liveFlightRecords;
   const { today: date, utcOffsetMinutes } = MOCK_COURSE;

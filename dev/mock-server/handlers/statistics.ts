@@ -18,9 +18,11 @@ function createHoleFigures({ number, par, parTimeMin }: Api.Hole): Api.HoleFigur
   const delayMinutes = Math.max(0, 3 - number);
   return {
     holeNumber: number,
+    holeLabel: String(number),
     par,
     parTimeMin,
     flightCount: 40,
+    attributedFlightCount: 40,
     meanMinutes: parTimeMin + delayMinutes + 0.5,
     meanPlayingMinutes: parTimeMin + delayMinutes,
     meanWaitMinutes: 0.5,
@@ -86,6 +88,7 @@ export const statisticsRecords = defineRecords<StatisticsRecords>(() => ({
   holeStatistics: {
     range: RANGE,
     flightCount: 40,
+    trackedPercent: 70,
     holes: MOCK_COURSE.holes.map(createHoleFigures),
     heatMap: [{ teeHour: 8, holeNumber: 1, flightCount: 40, meanOverParMinutes: 2.5 }],
   },

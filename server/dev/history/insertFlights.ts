@@ -38,6 +38,7 @@ export async function insertFlights(
     startHole: 1,
     holeCount: course.holeCount,
     status: 'finished' as const,
+    placement: 'gps' as const,
     startedAt: flight.holeLogs.at(0)?.enteredAt,
     finishedAt: flight.holeLogs.at(-1)?.leftAt,
     detector: createFlightProgress().detector,

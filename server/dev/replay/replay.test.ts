@@ -1,21 +1,14 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { calculateLineLengthMeters, findPointAlongLine } from '@fairpace/domain';
 import { range } from 'es-toolkit';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
+import { writeTemporaryFile } from '../../test/support/temporaryFiles.ts';
 import { createHeronLakesCourse, createSaltmarshLinksCourse } from '../demoCourses/index.ts';
 import { detectHoles } from './detectHoles.ts';
 import { readTrackFile } from './inputFiles.ts';
 
-async function writeTrackFile(content) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'fairpace-track-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const filePath = path.join(directory, 'track.csv');
-  await writeFile(filePath, content);
-  return filePath;
+function writeTrackFile(content) {
+  return writeTemporaryFile('track.csv', content);
 }
 
 /** A point every 5 s of a walk at 1 m/s along every centre line. */

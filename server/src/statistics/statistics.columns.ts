@@ -35,7 +35,7 @@ function formatLocalTeeTime({ teeTime, utcOffsetMinutes }: PastFlight): string {
 }
 
 export const HOLE_COLUMNS: CsvColumn<HoleFigures>[] = [
-  ['Hole', (hole) => hole.holeNumber],
+  ['Hole', (hole) => hole.holeLabel],
   ['Par', (hole) => hole.par],
   FLIGHT_COUNT_COLUMN,
   ['Average time (min)', (hole) => hole.meanMinutes],

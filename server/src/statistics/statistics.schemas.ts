@@ -50,9 +50,11 @@ export type StatisticsTable = z.infer<typeof statisticsTableSchema>;
 const holeFiguresSchema = z
   .object({
     holeNumber: z.int(),
+    holeLabel: z.string(),
     par: z.int(),
     parTimeMin: z.number().describe("Today's par time"),
     flightCount,
+    attributedFlightCount: z.int().describe('The sample size of playing, waiting and the rank'),
     meanMinutes: figure,
     meanPlayingMinutes: figure,
     meanWaitMinutes: figure,
@@ -74,6 +76,10 @@ export const holeStatisticsSchema = z
   .object({
     range: dateRangeSchema,
     flightCount: z.int().describe('The flights that teed off in the range'),
+    trackedPercent: z
+      .int()
+      .nullable()
+      .describe('Of the known and inferred groups. Null without any'),
     holes: z.array(holeFiguresSchema),
     heatMap: z.array(heatMapCellSchema).describe('A cell without flights is absent'),
   })

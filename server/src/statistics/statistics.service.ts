@@ -1,6 +1,6 @@
 import { parTimeField, planTeeIntervals } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { range } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 
 import { CoursesService } from '../courses/courses.service.ts';
 import { getLocalDate } from '../courses/localTime.ts';
@@ -29,8 +29,9 @@ import { MIN_FLIGHT_COUNT, type StatisticsScope } from './statistics.sql.ts';
 
 const PAST_FLIGHTS_PAGE_SIZE = 50;
 
-const UNPLAYED_HOLE: Omit<HoleAggregate, 'holeNumber'> = {
+const UNPLAYED_HOLE: Omit<HoleAggregate, 'holeId'> = {
   flightCount: 0,
+  attributedFlightCount: 0,
   meanMinutes: null,
   meanPlayingMinutes: null,
   meanWaitMinutes: null,
@@ -70,17 +71,32 @@ export class StatisticsService {
 
   async resolveScope(courseId: string, query: DateRangeQuery): Promise<StatisticsScope> {
     const course = await this.courses.getPublishedCourse(courseId);
-    return { course, range: resolveDateRange(query, getLocalDate(Date.now(), course.timeZone)) };
+    const linkedCourseIds = (await this.courses.listLinkedCourses(courseId)).map(({ id }) => id);
+    return {
+      course,
+      linkedCourseIds,
+      range: resolveDateRange(query, getLocalDate(Date.now(), course.timeZone)),
+    };
   }
 
   async getHoleStatistics(courseId: string, query: DateRangeQuery): Promise<HoleStatistics> {
     const scope = await this.resolveScope(courseId, query);
-    const [flightCount, holes, heatMap] = await Promise.all([
+    const [flightCount, trackedPercent, holes, cells] = await Promise.all([
       this.holes.countStartedFlights(scope),
+      this.holes.calculateTrackedPercent(scope),
       this.listHoleFigures(scope),
       this.holes.listHeatMapCells(scope),
     ]);
-    return { range: scope.range, flightCount, holes, heatMap };
+    const heatMap = scope.course.holes.flatMap(({ id, number: holeNumber }) =>
+      cells.filter(({ holeId }) => holeId === id).map((cell) => ({ ...cell, holeNumber })),
+    );
+    return {
+      range: scope.range,
+      flightCount,
+      trackedPercent,
+      holes,
+      heatMap: sortBy(heatMap, ['teeHour']),
+    };
   }
 
   async getRoundStatistics(
@@ -117,7 +133,7 @@ export class StatisticsService {
     );
     return {
       teeIntervalMin: scope.course.teeIntervalMin,
-      flightCount: Math.min(...holes.map((hole) => hole.flightCount)),
+      flightCount: Math.min(...holes.map((hole) => hole.attributedFlightCount)),
       plans: measuredHoles.length === holes.length ? planTeeIntervals(measuredHoles) : null,
     };
   }
@@ -134,12 +150,24 @@ export class StatisticsService {
 
   private async listHoleFigures(scope: StatisticsScope): Promise<HoleFigures[]> {
     const aggregates = await this.holes.aggregateHoles(scope);
-    return scope.course.holes.map(({ number: holeNumber, par, parTimeMin }) => {
-      const aggregate = aggregates.find((row) => row.holeNumber === holeNumber) ?? UNPLAYED_HOLE;
+    const { holes } = scope.course;
+    return holes.map(({ id, number: holeNumber, label: holeLabel, par, parTimeMin }, index) => {
+      const aggregate = aggregates.find(({ holeId }) => holeId === id) ?? UNPLAYED_HOLE;
+      // A hole that is played twice has its rank once.
+      const isFirstLoop = holes.findIndex((hole) => hole.id === id) === index;
+      const bottleneckRank = isFirstLoop ? aggregate.bottleneckRank : null;
       // A value that Course setup would reject is not suggested.
       const suggestedParTimeMin =
         parTimeField.safeParse(aggregate.suggestedParTimeMin).data ?? null;
-      return { ...aggregate, holeNumber, par, parTimeMin, suggestedParTimeMin };
+      return {
+        ...aggregate,
+        bottleneckRank,
+        holeNumber,
+        holeLabel,
+        par,
+        parTimeMin,
+        suggestedParTimeMin,
+      };
     });
   }
 }

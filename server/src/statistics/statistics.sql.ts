@@ -1,8 +1,9 @@
 import { MIN_PLAYED_PAR_TIME_RATIO } from '@fairpace/domain';
-import { and, between, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, between, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { PublishedCourse } from '../courses/courses.schemas.ts';
 import { flights, holeLogs } from '../database/schema/index.ts';
+import { IS_PLACED_FLIGHT } from '../pace/pace.sql.ts';
 import type { DateRange } from './statistics.schemas.ts';
 
 /** Below this sample size, a single slow flight dominates a mean. */
@@ -10,6 +11,8 @@ export const MIN_FLIGHT_COUNT = 5;
 
 export interface StatisticsScope {
   course: PublishedCourse;
+  /** The course and those that share a nine with it. */
+  linkedCourseIds: string[];
   range: DateRange;
 }
 
@@ -27,8 +30,17 @@ export const DELTA_MINUTES = sql<number>`case
     and ${NEXT_LOG_SOURCE} = 'manual' then 0
   else ${OVER_PAR_MINUTES} end`;
 
-export function isFlightInScope({ course, range }: StatisticsScope): SQL | undefined {
-  return and(eq(flights.courseId, course.id), between(flights.playDate, range.from, range.to));
+/** The flights of every course that can share a hole with the scope's. */
+export function isLinkedFlight({ linkedCourseIds, range }: StatisticsScope): SQL | undefined {
+  return and(
+    inArray(flights.courseId, linkedCourseIds),
+    between(flights.playDate, range.from, range.to),
+    IS_PLACED_FLIGHT,
+  );
+}
+
+export function isFlightInScope(scope: StatisticsScope): SQL | undefined {
+  return isLinkedFlight({ ...scope, linkedCourseIds: [scope.course.id] });
 }
 
 export function selectTeeHour({ course }: StatisticsScope): SQL.Aliased<number> {
@@ -41,10 +53,11 @@ export function roundToHundredths(value: SQLWrapper): SQL<number | null> {
   return sql`round((${value})::float8 * 100) / 100`;
 }
 
-/** Null for fewer than `MIN_FLIGHT_COUNT` values. */
-export function selectMean(value: SQLWrapper): SQL<number | null> {
-  const mean = roundToHundredths(sql`avg(${value})`);
-  return sql`case when count(*) >= ${MIN_FLIGHT_COUNT} then ${mean} end`;
+/** Over the rows that meet `condition`. Null for fewer than `MIN_FLIGHT_COUNT` of them. */
+export function selectMean(value: SQLWrapper, condition?: SQLWrapper): SQL<number | null> {
+  const filter = condition ? sql`filter (where ${condition})` : sql``;
+  const mean = roundToHundredths(sql`avg(${value}) ${filter}`);
+  return sql`case when count(*) ${filter} >= ${MIN_FLIGHT_COUNT} then ${mean} end`;
 }
 
 /** The percentage of rows that meet `condition`. Null like `selectMean`. */

@@ -4,7 +4,13 @@ import { createUser } from '../support/accounts.ts';
 import { createLondonCourse } from '../support/courses.ts';
 import { createEvent } from '../support/events.ts';
 import { createFlight } from '../support/flights.ts';
-import { createPlayingFlight, getTimeAgo, NOW, useFixedClock } from '../support/pace.ts';
+import {
+  addBooking,
+  createPlayingFlight,
+  getTimeAgo,
+  NOW,
+  useFixedClock,
+} from '../support/pace.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();
@@ -18,14 +24,22 @@ describe('GET /flights/ahead', () => {
   it('lists hole and pace of the flights in front, and nothing that identifies them', async () => {
     const course = await createLondonCourse(server);
     const golfer = await createUser(server);
-    await createPlayingFlight(server, course, ['Lee Novak'], [50, 37, 10]);
-    await createPlayingFlight(server, course, ['Pat Reyes'], [28]);
+    await addBooking(
+      server,
+      await createPlayingFlight(server, course, ['Lee Novak'], [56, 42, 10]),
+    );
+    await addBooking(server, await createPlayingFlight(server, course, ['Pat Reyes'], [28]));
     const flight = await createPlayingFlight(server, course, [golfer], [18]);
     await createPlayingFlight(server, course, ['Ari Stone'], [8]);
 
     const { body } = await getFlightsAhead(golfer, flight.id).expect(200);
 
-    const slowPace = { paceStatus: 'behind', delayCause: 'own_pace', hasPosition: true };
+    const slowPace = {
+      paceStatus: 'behind',
+      delayCause: 'own_pace',
+      hasPosition: true,
+      isEstimated: false,
+    };
     expect(body).toEqual({
       serverTime: NOW,
       pace: {
@@ -35,15 +49,27 @@ describe('GET /flights/ahead', () => {
         waitMinutes: 4,
         ownDelayMinutes: 0,
         delayCause: 'flight_ahead',
+        delayEvidence: null,
         blockedFlightCount: 0,
         forecastFinishAt: expect.any(Number),
         nextTeeWaitMinutes: expect.any(Number),
       },
       flights: [
-        { ...slowPace, holeNumber: 1, deltaMin: 14, gapAheadMin: 12, isBlocking: true },
-        { ...slowPace, holeNumber: 3, deltaMin: 9, gapAheadMin: null, isBlocking: false },
+        { ...slowPace, holeNumber: 1, deltaMin: 14, gapAheadMin: 18, isBlocking: true },
+        { ...slowPace, holeNumber: 3, deltaMin: 15, gapAheadMin: null, isBlocking: false },
       ],
     });
+  });
+
+  it('marks a group without a phone as an estimate', async () => {
+    const course = await createLondonCourse(server);
+    const golfer = await createUser(server);
+    await createFlight(server, course, ['Pat Reyes'], { teeTime: getTimeAgo(22) });
+    const flight = await createPlayingFlight(server, course, [golfer], [2]);
+
+    const { body } = await getFlightsAhead(golfer, flight.id).expect(200);
+
+    expect(body.flights).toMatchObject([{ holeNumber: 2, isEstimated: true, hasPosition: false }]);
   });
 
   it('leaves out the flights of another course of the club', async () => {

@@ -3,13 +3,13 @@ import { eq, sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { describe, expect, it, vi } from 'vitest';
 
-import { holeLogs, suspensions } from '../../src/database/schema/index.ts';
+import { courses, holeLogs, suspensions } from '../../src/database/schema/index.ts';
 import { HoleTimesRepository } from '../../src/pace/holeTimes.repository.ts';
 import { HoleTimesService } from '../../src/pace/holeTimes.service.ts';
 import { PaceService } from '../../src/pace/pace.service.ts';
-import { PlayingTimesRepository } from '../../src/pace/playingTimes.repository.ts';
+import { HoleHistoryRepository } from '../../src/pace/holeHistory.repository.ts';
 import { createLondonCourse } from '../support/courses.ts';
-import { setHoleLogs } from '../support/flights.ts';
+import { createFlight, setHoleLogs } from '../support/flights.ts';
 import {
   buildHoleLogs,
   createPlayingFlight,
@@ -38,6 +38,25 @@ function selectHoleLogs(
 }
 
 describe('storeHoleTimes', () => {
+  it("keeps a finished flight's waiting and gap after the tee interval changes", async () => {
+    const course = await createLondonCourse(server);
+    await createPlayingFlight(server, course, ['Pat Reyes'], [42, 22]);
+    const flight = await createFlight(server, course, ['Lee Novak'], {
+      holeLogs: [{ holeNumber: 1, enteredAt: getTimeAgo(30), leftAt: getTimeAgo(10) }],
+    });
+    await storeHoleTimes();
+
+    await server.database
+      .update(courses)
+      .set({ teeIntervalMin: 8, revision: sql`${courses.revision} + 1` })
+      .where(eq(courses.id, course.id));
+
+    expect(await server.app.get(PaceService).getFlightPace(flight.id)).toMatchObject({
+      waitMinutes: 1,
+      gapAheadMin: 2,
+    });
+  });
+
   it('stores the elapsed and waiting minutes of closed hole logs only', async () => {
     const course = await createLondonCourse(server);
     await createPlayingFlight(server, course, ['Pat Reyes'], [40, 20]);
@@ -190,11 +209,11 @@ describe("the forecast's hole times", () => {
   it('are queried once for many reads', async () => {
     const course = await createLondonCourse(server);
     const flight = await createPlayingFlight(server, course, ['Lee Novak'], [0]);
-    const query = vi.spyOn(server.app.get(PlayingTimesRepository), 'getMeanPlayingMinutes');
+    const query = vi.spyOn(server.app.get(HoleHistoryRepository), 'getHoleHistories');
 
     await Promise.all([getForecastRoundMinutes(flight), getForecastRoundMinutes(flight)]);
     await getForecastRoundMinutes(flight);
 
-    expect(query.mock.calls.filter(([day]) => day.courseId === course.id)).toHaveLength(1);
+    expect(query.mock.calls.filter(([courseIds]) => courseIds.includes(course.id))).toHaveLength(1);
   });
 });

@@ -7,7 +7,13 @@ import { createClub, createStaff, createUser } from '../support/accounts.ts';
 import { buildCourse, createLondonCourse } from '../support/courses.ts';
 import { createEvent } from '../support/events.ts';
 import { createFlight } from '../support/flights.ts';
-import { createPlayingFlight, getTimeAgo, NOW, useFixedClock } from '../support/pace.ts';
+import {
+  addBooking,
+  createPlayingFlight,
+  getTimeAgo,
+  NOW,
+  useFixedClock,
+} from '../support/pace.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();
@@ -27,6 +33,7 @@ describe('GET /courses/:courseId/flights', () => {
       [await createUser(server), 'Pat Reyes'],
       [28],
     );
+    await addBooking(server, slow);
     await createPlayingFlight(server, course, ['Lee Novak'], [18]);
 
     expect(await getOverview(course)).toMatchObject({
@@ -138,6 +145,18 @@ describe('GET /courses/:courseId/flights', () => {
     expect((await getOverview(course)).flights[1].pace.gapAheadMin).toBe(-2);
   });
 
+  it('lists the flights of a course that shares a nine, in one queue', async () => {
+    const course = await createLondonCourse(server);
+    const linkedCourse = await createLondonCourse(server, course.club, { nines: course.nines });
+    await createPlayingFlight(server, linkedCourse, ['Pat Reyes'], [13]);
+    await createPlayingFlight(server, course, ['Lee Novak'], [2]);
+
+    expect((await getOverview(course)).flights).toMatchObject([
+      { courseId: linkedCourse.id },
+      { courseId: course.id, pace: { gapAheadMin: 1 } },
+    ]);
+  });
+
   it('leaves out the flights of a draft event', async () => {
     const course = await createLondonCourse(server);
     const event = await createEvent(server, { course, status: 'draft' });
@@ -165,7 +184,7 @@ describe('GET /events/:eventId/live-flights', () => {
   it("lists only the event's flights, and does not identify another flight that holds them up", async () => {
     const course = await createLondonCourse(server);
     const event = await createEvent(server, { course, status: 'live' });
-    await createPlayingFlight(server, course, ['Pat Reyes'], [28]);
+    await addBooking(server, await createPlayingFlight(server, course, ['Pat Reyes'], [28]));
     const flight = await createPlayingFlight(server, course, ['Lee Novak'], [18], {
       eventId: event.id,
     });

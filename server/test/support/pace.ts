@@ -1,6 +1,7 @@
 import { MS_PER_MINUTE } from '@fairpace/domain';
 import { afterEach, beforeEach, vi } from 'vitest';
 
+import { bookings } from '../../src/database/schema/index.ts';
 import { createFlight } from './flights.ts';
 
 /** 10:00 in London. Far ahead, because PostgreSQL checks a session's expiry on the real clock. */
@@ -35,4 +36,10 @@ export function createPlayingFlight(server, course, players, entryMinutesAgo, ov
     progress: { lastFix: { ...course.holes[entryMinutesAgo.length - 1].tee, at: Date.now() } },
     ...overrides,
   });
+}
+
+/** Puts `flight` on the tee sheet, which shows that no unlisted group is ahead of it. */
+export async function addBooking(server, flight) {
+  await server.database.insert(bookings).values({ flightId: flight.id });
+  return flight;
 }

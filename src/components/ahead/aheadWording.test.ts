@@ -18,4 +18,16 @@ describe('describeDelaySource', () => {
       );
     },
   );
+
+  it('gives the holes of a delay section', () => {
+    const flightsAhead = {
+      pace: { delayCause: 'flight_ahead' },
+      flights: [],
+      delayHoleLabels: ['8', '9'],
+    };
+
+    expect(describeDelaySource(flightsAhead)).toBe(
+      'The delay starts ahead of you, on holes 8 to 9. It is not yours.',
+    );
+  });
 });

@@ -63,6 +63,7 @@ export function describeFlight(flight: LiveFlight, live: LiveFlights, now: Times
     case 'waiting':
       return 'Waiting to start';
     case 'playing':
+      if (flight.holeLogs.at(-1)?.isAtTurn) return 'At the turn';
       return describeMissingPosition(flight, now) ?? describePace(flight, live);
     case 'finished':
       return 'Finished';

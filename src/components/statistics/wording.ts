@@ -55,7 +55,7 @@ export function describeHole(hole: HoleFigures): string {
     meanWaitMinutes !== null &&
     meanParTimeMinutes !== null &&
     `${formatMinutes(meanPlayingMinutes)} playing, ${formatMinutes(meanWaitMinutes)} waiting, par time ${formatMinutes(meanParTimeMinutes)}`;
-  return describeSample(`Hole ${hole.holeNumber}`, figures, hole.flightCount);
+  return describeSample(`Hole ${hole.holeLabel}`, figures, hole.flightCount);
 }
 
 export function describeDay({

@@ -38,7 +38,7 @@ it('gives the likely wait on the next tee', async () => {
 it('says when no flight is ahead', async () => {
   await renderRound({ tab: 'FlightsAhead' });
 
-  expect(await screen.findByText('Nobody in front of you')).toBeOnTheScreen();
+  expect(await screen.findByText('No flights known ahead')).toBeOnTheScreen();
 });
 
 it('forecasts no wait without a flight ahead', async () => {
@@ -46,7 +46,7 @@ it('forecasts no wait without a flight ahead', async () => {
 
   await renderRound({ tab: 'FlightsAhead' });
 
-  await screen.findByText('Nobody in front of you');
+  await screen.findByText('No flights known ahead');
   expect(screen.queryByText(/No wait expected/)).toBeNull();
 });
 

@@ -19,7 +19,7 @@ import type {
   PaceFlight,
   HoleTime,
 } from './types.ts';
-import { calculateHoleTime, listFindingsInHindsight } from './waiting.ts';
+import { calculateHoleTime, listVerdicts } from './waiting.ts';
 
 /** A recent position of a flight that is not tracked shows that it has not started. */
 function needsEstimate({ isPlaced, isTracked, flight }: Group, now: Timestamp): boolean {
@@ -73,15 +73,15 @@ export function calculateCoursePace<Flight extends PaceFlight>(
   snapshot: CourseSnapshot<Flight>,
 ): CoursePace<Flight> {
   const model = buildCourseModel(snapshot);
-  const findings = listFindingsInHindsight(model);
+  const verdicts = listVerdicts(model);
   const estimates = estimateUntrackedGroups(model);
   const origins = findDelayOrigins(model, estimates);
-  const forecasts = forecastGroups({ model, estimates, findings });
+  const forecasts = forecastGroups({ model, estimates, verdicts });
 
   const holeTimesByGroup = new Map<Group, HoleTime[]>();
   const entries = new Map<Group, FlightWithPace<Flight>>();
   for (const group of model.flightGroups) {
-    const holeTimes = group.visits.map((visit) => calculateHoleTime(visit, findings));
+    const holeTimes = group.visits.map((visit) => calculateHoleTime(visit, verdicts));
     holeTimesByGroup.set(group, holeTimes);
     entries.set(group, {
       flight: group.flight,

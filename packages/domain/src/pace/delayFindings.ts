@@ -1,34 +1,35 @@
 import { clamp } from 'es-toolkit';
 
-import { getGroupFactor, type Group, type HoleVisit } from './groups.ts';
-import { getPlayingMinutes, type PlayingNorms } from './playingNorms.ts';
-import { calculateHeadwayMinutes } from './queueModel.ts';
+import { calculateExcessMinutes } from './excessTime.ts';
+import type { Group, HoleVisit } from './groups.ts';
+import type { PlayingNorms } from './playingNorms.ts';
 import { calculateSlowPlayScore, type StageNorm } from './stageEvidence.ts';
-import { calculateEarliestExitMinute } from './traffic.ts';
+import { calculateQueueWaitMinutes } from './traffic.ts';
 
-export const TUNE = {
-  tolerance: 1.07,
-  margin: 2,
-  lostTouch: 7,
-  section: 5,
-  slowExcess: 1.5,
-  slowScore: 2.8,
-  slowScoreLate: 2.3,
-  keepScore: 1.5,
-  cap: 8,
-  clear: 3,
-  window: 8,
-  minWindow: 3,
-  scoreMinutes: 1,
-};
+// The thresholds trade early detection against wrong accusations. docs/pace.md has the results.
+
+const MIN_LOST_TOUCH_MINUTES = 6.5;
+/** Slow greens and walking support a smaller excess. */
+const LOST_TOUCH_MINUTES_PER_SCORE = 1;
+const MIN_SECTION_MINUTES = 6;
+/** A finding lasts until the excess is below this, so that it does not flicker. */
+const MIN_CONTINUING_MINUTES = 3;
+/** No flight is named whose whole round, without its waiting, is this close to par time. */
+const MAX_TOLERATED_OWN_DELAY_MINUTES = 4;
+
+/** A flight that loses no time is not examined, however it spends it. */
+const MIN_EXAMINED_MINUTES = 1;
+const MIN_EXAMINED_HOLE_COUNT = 3;
+const MAX_EXAMINED_HOLE_COUNT = 8;
+const MIN_SLOW_PLAY_SCORES = { inPosition: 2.7, outOfPosition: 2.2, continuing: 1.5 };
+const MAX_NORMAL_PLAY_SCORE = 1.2;
 
 /** `lost_touch` and `slow_play` name the flight. `section` puts the cause in front of it. */
-export type FindingType = 'lost_touch' | 'slow_play' | 'section';
+type FindingType = 'lost_touch' | 'slow_play' | 'section';
 
 /** What was known about a flight's delay at the end of one hole, or now on its current hole. */
 export interface DelayFinding {
   visit: HoleVisit;
-  /** Recent time lost that neither normal play nor the groups ahead explain. */
   excessMinutes: number;
   /** The index of the visit on which the excess began to build up. */
   onsetIndex: number;
@@ -41,72 +42,68 @@ export interface DelayNorms {
   stages: readonly StageNorm[];
 }
 
-/** A course that plays fast does not make a flight slow that keeps to its par times. */
-export function calculateToleratedMinutes(playingMinutes: number, norms: PlayingNorms): number {
-  return playingMinutes * Math.max(TUNE.tolerance, 1 / norms.dayFactor);
-}
-
-/** A cumulative sum test: each hole adds its time over the tolerated, and catching up clears it. */
-function calculateExcessMinutes(
-  visit: HoleVisit,
-  previousMinutes: number,
-  norms: PlayingNorms,
-): number {
-  const { step, traffic, elapsedMinutes, exitMinute } = visit;
-  if (!visit.isPlayed) return previousMinutes;
-  const playingMinutes = getPlayingMinutes(step.hole, norms);
-  const toleratedMinutes = calculateToleratedMinutes(playingMinutes, norms) * getGroupFactor(visit);
-  const headwayMinutes = calculateHeadwayMinutes({ par: step.hole.par, playingMinutes });
-  const latestBlockedMinute =
-    calculateEarliestExitMinute(traffic, headwayMinutes) +
-    TUNE.margin * Math.sqrt(traffic.possibleGroupCount + 1);
-  const excessMinutes = Math.min(
-    previousMinutes + elapsedMinutes - toleratedMinutes,
-    (exitMinute ?? 0) - latestBlockedMinute,
-  );
-  // Until a hole is completed, it can only add to the excess.
-  return clamp(excessMinutes, exitMinute === null ? previousMinutes : 0, TUNE.cap);
+/** A phone in a cart cannot show that its flight is not slow. */
+export function isPlayNormal({ visit, slowPlayScore }: DelayFinding): boolean {
+  if (slowPlayScore === null || visit.step.group.isInCart) return false;
+  return slowPlayScore < MAX_NORMAL_PLAY_SCORE;
 }
 
 function classifyDelay(
-  { visit, excessMinutes, slowPlayScore }: Omit<DelayFinding, 'type'>,
+  { traffic }: HoleVisit,
+  excessMinutes: number,
+  score: number,
   previousType: FindingType | null,
 ): FindingType | null {
-  const score = slowPlayScore ?? 0;
-  const isContinuing = previousType !== null && excessMinutes >= TUNE.clear;
-  if (
-    visit.traffic.isFullyKnown &&
-    (excessMinutes + TUNE.scoreMinutes * score >= TUNE.lostTouch || isContinuing)
-  )
+  const isContinuing = previousType !== null && excessMinutes >= MIN_CONTINUING_MINUTES;
+  const supportedMinutes = excessMinutes + LOST_TOUCH_MINUTES_PER_SCORE * score;
+  const wasNamed = isContinuing && previousType !== 'section';
+  if (traffic.isFullyKnown && (supportedMinutes >= MIN_LOST_TOUCH_MINUTES || wasNamed))
     return 'lost_touch';
 
-  const isOutOfPosition = excessMinutes >= TUNE.section || isContinuing;
-  let minScore = isOutOfPosition ? TUNE.slowScoreLate : TUNE.slowScore;
-  if (previousType === 'slow_play') minScore = TUNE.keepScore;
-  if (score >= minScore) return 'slow_play';
-  return isOutOfPosition ? 'section' : null;
+  const isOutOfPosition = excessMinutes >= MIN_SECTION_MINUTES || isContinuing;
+  const position = isOutOfPosition ? 'outOfPosition' : 'inPosition';
+  if (score >= MIN_SLOW_PLAY_SCORES[previousType === 'slow_play' ? 'continuing' : position])
+    return 'slow_play';
+  return isOutOfPosition && !traffic.isFullyKnown ? 'section' : null;
+}
+
+/** The completed holes since the onset. */
+function listExaminedVisits(visits: HoleVisit[], onsetIndex: number, index: number): HoleVisit[] {
+  const endIndex = visits[index]?.exitMinute === null ? index : index + 1;
+  const holeCount = clamp(endIndex - onsetIndex, MIN_EXAMINED_HOLE_COUNT, MAX_EXAMINED_HOLE_COUNT);
+  return visits.slice(Math.max(0, endIndex - holeCount), endIndex);
+}
+
+function calculateOwnDelayMinutes(visit: HoleVisit): number {
+  if (!visit.isPlayed) return 0;
+  const minutes =
+    visit.elapsedMinutes - visit.holeLog.parTimeMin - calculateQueueWaitMinutes(visit);
+  return visit.exitMinute === null ? Math.max(0, minutes) : minutes;
 }
 
 /** One finding for each visit of a tracked flight. */
 export function listDelayFindings({ visits, isTracked }: Group, norms: DelayNorms): DelayFinding[] {
   if (!isTracked) return [];
   const findings: DelayFinding[] = [];
+  let ownDelayMinutes = 0;
   for (const [index, visit] of visits.entries()) {
     const previous = findings.at(-1);
-    const excessMinutes = calculateExcessMinutes(
-      visit,
-      previous?.excessMinutes ?? 0,
-      norms.playing,
-    );
+    const excessMinutes = calculateExcessMinutes(visit, previous, norms.playing);
     const onsetIndex = previous?.excessMinutes ? previous.onsetIndex : index;
-    const endIndex = visit.exitMinute === null ? index : index + 1;
-    const startIndex = clamp(onsetIndex, endIndex - TUNE.window, endIndex - TUNE.minWindow);
     const slowPlayScore =
-      excessMinutes >= TUNE.slowExcess
-        ? calculateSlowPlayScore(visits.slice(Math.max(0, startIndex), endIndex), norms.stages)
+      excessMinutes >= MIN_EXAMINED_MINUTES
+        ? calculateSlowPlayScore(listExaminedVisits(visits, onsetIndex, index), norms.stages)
         : null;
-    const evidence = { visit, excessMinutes, onsetIndex, slowPlayScore };
-    findings.push({ ...evidence, type: classifyDelay(evidence, previous?.type ?? null) });
+    const type = classifyDelay(visit, excessMinutes, slowPlayScore ?? 0, previous?.type ?? null);
+    ownDelayMinutes += calculateOwnDelayMinutes(visit);
+    const isTolerated = type !== 'section' && ownDelayMinutes <= MAX_TOLERATED_OWN_DELAY_MINUTES;
+    findings.push({
+      visit,
+      excessMinutes,
+      onsetIndex,
+      slowPlayScore,
+      type: isTolerated ? null : type,
+    });
   }
   return findings;
 }

@@ -1,9 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildCourse, buildFlight } from '../../test/paceFactories.ts';
+import {
+  buildBooking,
+  buildCourse,
+  buildFlight,
+  calculateDayPace,
+} from '../../test/paceFactories.ts';
 import { listFlightsAhead } from './flightsAhead.ts';
 
-const REPEATED_NINE = buildCourse({ physicalHoleCount: 9 });
+const REPEATED_NINE = buildCourse({ nineIds: ['front', 'front'] });
 
 function buildFlightOnHole(holeNumber, entryMinute = 20, overrides = {}) {
   return buildFlight(`hole ${holeNumber} at ${entryMinute}`, [entryMinute], {
@@ -13,8 +18,11 @@ function buildFlightOnHole(holeNumber, entryMinute = 20, overrides = {}) {
 }
 
 function listEntries(ownFlight, otherFlights, course = buildCourse()) {
-  const entries = [ownFlight, ...otherFlights].map((flight) => ({ flight }));
-  return listFlightsAhead(ownFlight, entries, course);
+  const entries = [ownFlight, ...otherFlights].map((flight) => ({
+    flight: { ...flight, course },
+    estimate: null,
+  }));
+  return listFlightsAhead({ ...ownFlight, course }, entries);
 }
 
 function listIds(...args) {
@@ -59,6 +67,18 @@ describe('listFlightsAhead', () => {
     const ownFlight = buildFlight('own', [], { status: 'waiting' });
 
     expect(listIds(ownFlight, [buildFlightOnHole(1)])).toEqual(['hole 1 at 20']);
+  });
+
+  it('leaves out a flight that neither GPS nor staff placed on the course', () => {
+    expect(listIds(flightOnHole3, [buildFlightOnHole(5, 20, { placement: 'none' })])).toEqual([]);
+  });
+
+  it('lists a booked group without a phone on its estimated hole', () => {
+    const { flights } = calculateDayPace([buildBooking('booked', -20), flightOnHole3], 25);
+
+    expect(listFlightsAhead(flightOnHole3, flights)).toMatchObject([
+      { flight: { id: 'booked' }, holeNumber: 4 },
+    ]);
   });
 
   it('is empty for a finished flight', () => {

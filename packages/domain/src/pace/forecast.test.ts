@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import {
+  buildBooking,
   buildCourse,
   buildFlight,
   buildSuspension,
@@ -41,8 +42,8 @@ describe('forecastFinishAt', () => {
 
   it('keeps a flight one headway behind a slow flight ahead', () => {
     const flights = [
-      buildFlight('slow', [0, 35.5], TWO_HOLES),
-      buildFlight('own', [24.5], TWO_HOLES),
+      buildFlight('slow', [0, 35.5], { ...TWO_HOLES, booking: 'event' }),
+      buildFlight('own', [24.5], { ...TWO_HOLES, booking: 'event' }),
     ];
 
     const { slow, own } = calculatePaceById(flights, 35.5);
@@ -67,6 +68,24 @@ describe('forecastFinishAt', () => {
     ];
 
     expect(calculatePaceById(flights, 19).own.forecastFinishAt).toBe(toTimestamp(35.7));
+  });
+
+  it('bounds the pace factor of a flight that has been on one hole for hours', () => {
+    const { own } = calculatePaceById([buildFlight('own', [0, 600], TWO_HOLES)], 600);
+
+    expect(own.forecastFinishAt).toBe(toTimestamp(618));
+  });
+
+  it('is not delayed by a flight that neither GPS nor staff placed on the course', () => {
+    const flights = [buildFlight('atHome', [9], { placement: 'none' }), buildFlight('own', [10])];
+
+    expect(calculatePaceById(flights, 11).own.forecastFinishAt).toBe(toTimestamp(226));
+  });
+
+  it('queues behind a booked group without a phone', () => {
+    const flights = [buildBooking('booked', 0), buildFlight('own', [1], { holeCount: 1 })];
+
+    expect(calculatePaceById(flights, 1).own.forecastFinishAt).toBe(toTimestamp(19));
   });
 
   it('is never in the past', () => {
@@ -107,7 +126,7 @@ describe('forecastFinishAt', () => {
 
   it('is not delayed by an abandoned flight on the hole', () => {
     const flights = [
-      buildFlight('abandoned', [9], { status: 'abandoned' }),
+      buildFlight('abandoned', [9], { status: 'abandoned', lastFix: null }),
       buildFlight('own', [10]),
     ];
 
@@ -117,7 +136,7 @@ describe('forecastFinishAt', () => {
   });
 
   it('queues hole 1 behind hole 10 on a repeated nine', () => {
-    const course = buildCourse({ physicalHoleCount: 9 });
+    const course = buildCourse({ nineIds: ['front', 'front'] });
     const flights = [
       buildFlight('on10', [0], { startHole: 10 }),
       buildFlight('own', [1], { holeCount: 1 }),

@@ -8,7 +8,7 @@ import { toPlayMinute } from './playClock.ts';
 import { getPlayingMinutes } from './playingNorms.ts';
 import { calculateHeadwayMinutes, type QueueFlight, simulateQueue } from './queueModel.ts';
 import type { FlightForecast, PaceHole } from './types.ts';
-import { calculateHoleTime, type FindingsByVisit } from './waiting.ts';
+import { calculateHoleTime, type VerdictsByVisit } from './waiting.ts';
 
 /** Minutes of average play added to a flight's record, so that one slow hole predicts little. */
 const PACE_PRIOR_MINUTES = 35;
@@ -21,7 +21,7 @@ const MAX_PACE_FACTOR = 1.5;
 interface ForecastContext {
   model: CourseModel;
   estimates: EstimatesByGroup;
-  findings: FindingsByVisit;
+  verdicts: VerdictsByVisit;
 }
 
 /** A history is a better base than one day, because each flight's own factor adds today's pace. */
@@ -33,12 +33,12 @@ function getForecastMinutes(hole: PaceHole, model: CourseModel): number {
  * The flight's playing time as a multiple of the course's, from the holes so far. Directly behind a
  * delay section it includes the waiting, because the flight moves at the pace of the slow group.
  */
-function calculatePaceFactor({ visits }: Group, { model, findings }: ForecastContext): number {
+function calculatePaceFactor({ visits }: Group, { model, verdicts }: ForecastContext): number {
   let delayMinutes = 0;
   let completedMinutes = 0;
   for (const visit of visits.filter(({ isPlayed }) => isPlayed)) {
     const waitMinutes =
-      findings.get(visit) === 'section' ? 0 : calculateHoleTime(visit, findings).waitMinutes;
+      verdicts.get(visit) === 'behind_section' ? 0 : calculateHoleTime(visit, verdicts).waitMinutes;
     const holeMinutes = getForecastMinutes(visit.step.hole, model) * getGroupFactor(visit);
     const holeDelayMinutes = visit.elapsedMinutes - waitMinutes - holeMinutes;
     delayMinutes += visit.exitMinute === null ? Math.max(0, holeDelayMinutes) : holeDelayMinutes;

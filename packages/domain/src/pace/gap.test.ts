@@ -1,13 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
 import {
+  buildBooking,
   buildCourse,
   buildFlight,
   buildSuspension,
   calculatePaceById,
 } from '../../test/paceFactories.ts';
 
-const REPEATED_NINE = { course: buildCourse({ physicalHoleCount: 9 }) };
+const REPEATED_NINE = { course: buildCourse({ nineIds: ['front', 'front'] }) };
 
 describe('gapAheadMin', () => {
   it('is null for the first flight of the day', () => {
@@ -76,6 +77,28 @@ describe('gapAheadMin', () => {
     const flights = [buildFlight('alone', [0, 12, 24, 36, 48, 60, 72, 84, 96, 108])];
 
     expect(calculatePaceById(flights, 110, REPEATED_NINE).alone.gapAheadMin).toBeNull();
+  });
+
+  it('follows a flight of another course on a shared nine', () => {
+    const flights = [
+      buildFlight('redWhite', [0], {
+        course: buildCourse({ nineIds: ['red', 'white'] }),
+        startHole: 10,
+      }),
+      buildFlight('whiteBlue', [12], { course: buildCourse({ nineIds: ['white', 'blue'] }) }),
+    ];
+
+    expect(calculatePaceById(flights, 13).whiteBlue.gapAheadMin).toBe(2);
+  });
+
+  it('is null with a booked group in between', () => {
+    const flights = [
+      buildFlight('first', [0, 12]),
+      buildBooking('booked', 10),
+      buildFlight('third', [20]),
+    ];
+
+    expect(calculatePaceById(flights, 21).third.gapAheadMin).toBeNull();
   });
 
   it("does not follow yesterday's last flight", () => {

@@ -2,6 +2,7 @@ import { groupBy } from 'es-toolkit';
 
 import { listHolesInPlayingOrder } from '../course/index.ts';
 import type { HoleLog } from '../progress/types.ts';
+import { estimateUnseenPuttingMinutes, isInCart } from './carts.ts';
 import {
   calculateHoleMinutes,
   getFlightClockTime,
@@ -19,6 +20,7 @@ export interface Group<Flight extends PaceFlight = PaceFlight> {
   isPlaced: boolean;
   isTracked: boolean;
   isUnobserved: boolean;
+  isInCart: boolean;
   sightings: Sighting[];
   /** Every hole that the group sets out to play, in playing order. */
   route: RouteStep[];
@@ -42,11 +44,14 @@ export interface HoleVisit {
   /** Null on the current hole. */
   exitMinute: number | null;
   elapsedMinutes: number;
+  /** The players left the green this long after `exitMinute`. 0 unless the phone is in a cart. */
+  unseenPuttingMinutes: number;
   /** False for a skipped or bypassed hole, and for a flight that is still at the turn. */
   isPlayed: boolean;
   /** True when a phone shows this flight's time on the hole, so that it can bound another's. */
   isObserved: boolean;
   traffic: Traffic;
+  gapAheadMin: number | null;
 }
 
 /** What is in front of a flight on one hole. */
@@ -54,7 +59,7 @@ export interface Traffic {
   /** The tracked flight that last entered the hole before. */
   visitAhead: HoleVisit | null;
   /** The known and inferred groups in between that no phone shows, from front to back. */
-  untrackedGroups: Group[];
+  untrackedSteps: RouteStep[];
   /** Those groups, plus the free tee times in between that no inferred group fills. */
   possibleGroupCount: number;
   /** True when no group can be in between, or in front of the first flight of a tee sheet. */
@@ -63,7 +68,7 @@ export interface Traffic {
 
 const UNKNOWN_TRAFFIC: Traffic = {
   visitAhead: null,
-  untrackedGroups: [],
+  untrackedSteps: [],
   possibleGroupCount: 0,
   isFullyKnown: false,
 };
@@ -89,9 +94,11 @@ function createVisit(
     entryMinute: toPlayMinute(getHoleClockStart(holeLog), snapshot),
     exitMinute: holeLog.leftAt === null ? null : toPlayMinute(holeLog.leftAt, snapshot),
     elapsedMinutes: calculateHoleMinutes(holeLog, snapshot.suspensions, clockTime),
+    unseenPuttingMinutes: group.isInCart ? estimateUnseenPuttingMinutes(holeLog) : 0,
     isPlayed,
     isObserved: isPlayed && group.isTracked && (holeLog.leftAt !== null || !group.isUnobserved),
     traffic: UNKNOWN_TRAFFIC,
+    gapAheadMin: null,
   };
 }
 
@@ -105,6 +112,7 @@ export function createGroup<Flight extends PaceFlight>(
     isPlaced: isPlaced(flight),
     isTracked: isTracked(flight),
     isUnobserved: isUnobserved(flight, snapshot.now),
+    isInCart: isInCart(flight.holeLogs),
     sightings: snapshot.sightings.filter(({ groupId }) => groupId === flight.id),
     route: [],
     visits: [],

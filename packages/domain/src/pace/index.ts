@@ -1,5 +1,5 @@
+export { MIN_CART_METERS_PER_SECOND } from './carts.ts';
 export { calculateCoursePace } from './coursePace.ts';
-export { TUNE } from './delayFindings.ts';
 export {
   calculateActiveMinutes,
   calculateDeltaMinutes,
@@ -10,11 +10,7 @@ export {
 } from './delta.ts';
 export { listFlightsAhead } from './flightsAhead.ts';
 export { calculateRoundTime } from './roundTime.ts';
-export {
-  MIN_CART_METERS_PER_SECOND,
-  MIN_GREEN_SECONDS,
-  MIN_MOVING_METERS,
-} from './stageSamples.ts';
+export { MIN_GREEN_SECONDS, MIN_MOVING_METERS } from './stageSamples.ts';
 export { planTeeIntervals, type TeeIntervalPlan } from './teeIntervalPlanner.ts';
 export { hasRecentPosition, isTracked } from './tracking.ts';
 export * from './types.ts';

@@ -1,13 +1,13 @@
-import { groupBy, mapValues, meanBy } from 'es-toolkit';
+import { groupBy, mapValues, median } from 'es-toolkit';
 
 import type { Group, HoleVisit } from './groups.ts';
 import { calculateMedianWithPrior } from './quantiles.ts';
-import { getHeadwayMinutes } from './queueModel.ts';
-import { calculateEarliestExitMinute } from './traffic.ts';
+import { calculateBlockedMinutes } from './traffic.ts';
 import type { PaceHole } from './types.ts';
 
-/** The number of flights that the prior outweighs, so that a slow flight does not set its own norm. */
-const PRIOR_FLIGHT_COUNT = 2;
+// The weights of the priors, which keep a slow flight from setting its own norm.
+const DAY_PRIOR_FLIGHT_COUNT = 3;
+const HOLE_PRIOR_FLIGHT_COUNT = 2;
 const MIN_HOLES_PER_FLIGHT = 2;
 
 /** How long the holes take today without waiting. */
@@ -28,10 +28,9 @@ function getPlayedRatio({ elapsedMinutes, holeLog }: HoleVisit): number {
 
 /** Decided by the traffic at the entry. Deciding by the exit would select the slow visits. */
 function isUnobstructed(visit: HoleVisit): boolean {
-  const { traffic, step, holeLog, entryMinute, exitMinute } = visit;
-  if (!visit.isObserved || exitMinute === null || holeLog.isEstimated) return false;
-  const headwayMinutes = getHeadwayMinutes(step.hole.par);
-  return calculateEarliestExitMinute(traffic, headwayMinutes) <= entryMinute + holeLog.parTimeMin;
+  const { isObserved, holeLog, exitMinute } = visit;
+  if (!isObserved || exitMinute === null || holeLog.isEstimated) return false;
+  return calculateBlockedMinutes(visit) <= holeLog.parTimeMin;
 }
 
 export function calculatePlayingNorms(groups: readonly Group[]): PlayingNorms {
@@ -39,14 +38,14 @@ export function calculatePlayingNorms(groups: readonly Group[]): PlayingNorms {
   const flightFactors = visitsByFlight
     .filter((visits) => visits.length >= MIN_HOLES_PER_FLIGHT)
     .map((visits) =>
-      meanBy(visits, (visit) => getPlayedRatio(visit) / getUsualRatio(visit.step.hole)),
+      median(visits.map((visit) => getPlayedRatio(visit) / getUsualRatio(visit.step.hole))),
     );
-  const dayFactor = calculateMedianWithPrior(flightFactors, 1, PRIOR_FLIGHT_COUNT);
+  const dayFactor = calculateMedianWithPrior(flightFactors, 1, DAY_PRIOR_FLIGHT_COUNT);
   const visitsByHole = groupBy(visitsByFlight.flat(), ({ step }) => step.hole.id);
   return {
     dayFactor,
     ratiosByHole: mapValues(visitsByHole, (visits) =>
-      calculateMedianWithPrior(visits.map(getPlayedRatio), dayFactor, PRIOR_FLIGHT_COUNT),
+      calculateMedianWithPrior(visits.map(getPlayedRatio), dayFactor, HOLE_PRIOR_FLIGHT_COUNT),
     ),
   };
 }

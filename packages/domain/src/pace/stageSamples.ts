@@ -1,11 +1,7 @@
-import { median } from 'es-toolkit';
-
 import type { StageTimes } from '../progress/stageTimes.ts';
 import type { Group, HoleVisit } from './groups.ts';
 import type { HoleHistory } from './types.ts';
 
-/** Above a brisk walk. */
-export const MIN_CART_METERS_PER_SECOND = 1.8;
 export const MIN_MOVING_METERS = 50;
 /** A shorter time means that the phone did not go to the green with the players. */
 export const MIN_GREEN_SECONDS = 60;
@@ -46,8 +42,6 @@ export const STAGE_MEASURES: readonly StageMeasure[] = [
     minHoleDeviation: 0.08,
     minFlightDeviation: 0.04,
   },
-  // A phone in a cart is weaker evidence. Its speed is the cart's, and where it is parked the
-  // group can also be waiting for the next tee.
   {
     isForCarts: true,
     getValue: ({ greensideSeconds }) => getGreenValue(greensideSeconds),
@@ -63,15 +57,8 @@ export interface StageSample {
   logValue: number;
 }
 
-function isInCart({ visits }: Group): boolean {
-  const speeds = visits.flatMap(({ holeLog: { stageTimes } }) =>
-    stageTimes?.movingSeconds ? stageTimes.movingMeters / stageTimes.movingSeconds : [],
-  );
-  return median(speeds) >= MIN_CART_METERS_PER_SECOND;
-}
-
 export function listStageSamples(group: Group, measure: StageMeasure): StageSample[] {
-  if (!group.isTracked || isInCart(group) !== measure.isForCarts) return [];
+  if (!group.isTracked || group.isInCart !== measure.isForCarts) return [];
   return group.visits.flatMap((visit) => {
     const { stageTimes, isEstimated } = visit.holeLog;
     const value = stageTimes && !isEstimated ? measure.getValue(stageTimes) : null;

@@ -1,13 +1,10 @@
 import { sumBy } from 'es-toolkit';
 
 import type { CourseModel } from './courseModel.ts';
-import type { DelayFinding } from './delayFindings.ts';
+import { type DelayFinding, isPlayNormal } from './delayFindings.ts';
 import type { Group } from './groups.ts';
 import { evaluateSighting } from './sightings.ts';
 import type { DelaySection } from './types.ts';
-
-/** Below this score, a flight's greens and walking count as normal. */
-const MAX_NORMAL_PLAY_SCORE = 1.5;
 
 /** The groups between two tracked flights, one of which causes a delay. */
 export interface Suspects {
@@ -21,8 +18,7 @@ export interface Suspects {
 }
 
 export function findSuspectsAhead(group: Group, finding: DelayFinding): Suspects {
-  const { visitAhead, untrackedGroups, possibleGroupCount } = finding.visit.traffic;
-  const { slowPlayScore } = finding;
+  const { visitAhead, untrackedSteps, possibleGroupCount } = finding.visit.traffic;
   const lostMinutes = sumBy(group.visits.slice(finding.onsetIndex), (visit) => {
     const overParMinutes = visit.elapsedMinutes - visit.holeLog.parTimeMin;
     return visit.exitMinute === null ? Math.max(0, overParMinutes) : overParMinutes;
@@ -30,13 +26,12 @@ export function findSuspectsAhead(group: Group, finding: DelayFinding): Suspects
   return {
     flightAhead: visitAhead?.step.group ?? null,
     flightBehind: group,
-    untrackedGroups,
+    untrackedGroups: untrackedSteps.map((step) => step.group),
     isComplete: visitAhead
-      ? possibleGroupCount === untrackedGroups.length
+      ? possibleGroupCount === untrackedSteps.length
       : group.flight.booking === 'tee_sheet',
     lostMinutes: Math.max(finding.excessMinutes, lostMinutes),
-    playBehind:
-      slowPlayScore !== null && slowPlayScore < MAX_NORMAL_PLAY_SCORE ? 'normal' : 'unclear',
+    playBehind: isPlayNormal(finding) ? 'normal' : 'unclear',
   };
 }
 

@@ -1,5 +1,6 @@
 import type { HoleVisit, RouteStep, Traffic } from './groups.ts';
 import { countFreeTeeTimes } from './inferredGroups.ts';
+import { getHeadwayMinutes } from './queueModel.ts';
 
 /** Flights with different dates follow each other only when play continues through midnight. */
 const MAX_GAP_ACROSS_DATES_MINUTES = 60;
@@ -32,15 +33,15 @@ function describeTraffic(
     ({ group, scheduledMinute }) =>
       scheduledMinute > fromMinute && scheduledMinute < step.scheduledMinute && group.isPlaced,
   );
-  const untrackedGroups = stepsBetween.filter(isUntrackedAt).map(({ group }) => group);
+  const untrackedSteps = stepsBetween.filter(isUntrackedAt);
   const freeTeeTimeCount = visitAhead
     ? countFreeTeeTimes(visitAhead.step.group.flight, flight, step.scheduledMinute - fromMinute)
     : 0;
   const possibleGroupCount =
-    untrackedGroups.length + Math.max(0, freeTeeTimeCount - stepsBetween.length);
+    untrackedSteps.length + Math.max(0, freeTeeTimeCount - stepsBetween.length);
   return {
     visitAhead,
-    untrackedGroups,
+    untrackedSteps,
     possibleGroupCount,
     isFullyKnown: possibleGroupCount === 0 && (!!visitAhead || flight.booking === 'tee_sheet'),
   };
@@ -53,13 +54,28 @@ function compareEntries(first: HoleVisit, second: HoleVisit): number {
   );
 }
 
-/** Sets the `traffic` of every visit to one physical hole. */
+/** Null with a known group in between whose entry is only an estimate. */
+function calculateGapMinutes(visit: HoleVisit, previousVisit: HoleVisit): number | null {
+  const { step, traffic, entryMinute } = visit;
+  const hasGroupBetween = traffic.untrackedSteps.some(
+    (other) =>
+      !other.group.isInferred && other.scheduledMinute > previousVisit.step.scheduledMinute,
+  );
+  if (hasGroupBetween) return null;
+  return entryMinute - previousVisit.entryMinute - step.group.flight.course.teeIntervalMin;
+}
+
+/** Sets the traffic and the gap of every visit to one physical hole. */
 export function linkVisits(schedule: readonly RouteStep[]): void {
-  let previousVisit: HoleVisit | null = null;
+  let lastObserved: HoleVisit | null = null;
+  let lastPlayed: HoleVisit | null = null;
   for (const visit of schedule.flatMap((step) => step.visit ?? []).sort(compareEntries)) {
-    const visitAhead = previousVisit && canFollow(visit, previousVisit) ? previousVisit : null;
+    const visitAhead = lastObserved && canFollow(visit, lastObserved) ? lastObserved : null;
     visit.traffic = describeTraffic(visit, visitAhead, schedule);
-    if (visit.isObserved) previousVisit = visit;
+    if (lastPlayed && canFollow(visit, lastPlayed))
+      visit.gapAheadMin = calculateGapMinutes(visit, lastPlayed);
+    if (visit.isObserved) lastObserved = visit;
+    if (visit.isPlayed && visit.step.group.isPlaced) lastPlayed = visit;
   }
 }
 
@@ -68,7 +84,19 @@ export function linkVisits(schedule: readonly RouteStep[]): void {
  * before. Infinite while the tracked flight ahead is still on the hole.
  */
 export function calculateEarliestExitMinute(traffic: Traffic, headwayMinutes: number): number {
-  if (!traffic.visitAhead) return -Infinity;
-  const clearedMinute = traffic.visitAhead.exitMinute ?? Infinity;
+  const { visitAhead } = traffic;
+  if (!visitAhead) return -Infinity;
+  const clearedMinute = (visitAhead.exitMinute ?? Infinity) + visitAhead.unseenPuttingMinutes;
   return clearedMinute + (traffic.possibleGroupCount + 1) * headwayMinutes;
+}
+
+/** The time on the hole's clock until which the groups ahead keep this flight on the hole. */
+export function calculateBlockedMinutes({ traffic, step, entryMinute }: HoleVisit): number {
+  return calculateEarliestExitMinute(traffic, getHeadwayMinutes(step.hole.par)) - entryMinute;
+}
+
+/** The time over par that the queue behind the tracked flight ahead explains. */
+export function calculateQueueWaitMinutes(visit: HoleVisit): number {
+  const blockedMinutes = Math.min(visit.elapsedMinutes, calculateBlockedMinutes(visit));
+  return Math.max(0, blockedMinutes - visit.holeLog.parTimeMin);
 }

@@ -60,13 +60,37 @@ describe('calculateHoleTimes', () => {
     ]);
   });
 
-  it('takes an abandoned flight ahead to have left at its last fix', () => {
+  it('does not wait for an abandoned flight ahead', () => {
     const flights = [
       buildFlight('ahead', [0], { status: 'abandoned', lastFix: { at: toTimestamp(17) } }),
       buildFlight('own', [10]),
     ];
 
-    expect(listWaitMinutes(flights, 45)).toEqual([2]);
+    expect(listWaitMinutes(flights, 45)).toEqual([0]);
+  });
+
+  it('allows one headway for each group without a phone in between', () => {
+    const flights = [buildFlight('ahead', [0, 21]), buildFlight('own', [20, 36])];
+
+    expect(calculateHoleTimes(buildSnapshot(flights, 36))[1].holeLogs[0]).toMatchObject({
+      waitMinutes: 3,
+      unattributedMinutes: 1,
+      isWaitMeasured: false,
+      untrackedAheadCount: 1,
+    });
+  });
+
+  it('gives the slow flight at the front of the queue as the cause of a wait', () => {
+    const flights = [
+      buildFlight('slow', [0, 30], { booking: 'tee_sheet' }),
+      buildFlight('second', [10, 37]),
+      buildFlight('third', [20, 44]),
+    ];
+
+    expect(calculateHoleTimes(buildSnapshot(flights, 44))[2].holeLogs[0].waitCause).toEqual({
+      type: 'flight',
+      flightId: 'slow',
+    });
   });
 
   it('does not wait for a flight that is on its halfway break', () => {

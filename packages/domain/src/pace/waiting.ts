@@ -1,74 +1,66 @@
 import { buildCourseModel, type CourseModel } from './courseModel.ts';
-import type { FindingType } from './delayFindings.ts';
+import { type DelayFinding, isPlayNormal } from './delayFindings.ts';
 import type { HoleVisit } from './groups.ts';
-import { getHeadwayMinutes } from './queueModel.ts';
-import { calculateEarliestExitMinute } from './traffic.ts';
+import { calculateBlockedMinutes, calculateQueueWaitMinutes } from './traffic.ts';
 import type { CourseSnapshot, HoleTime, PaceFlight, TimedHoleLog, WaitCause } from './types.ts';
 
 /** A queue continues through a flight that leaves the hole this soon after it could. */
 const MAX_QUEUE_SLACK_MINUTES = 3;
 
-export type FindingsByVisit = ReadonlyMap<HoleVisit, FindingType>;
+/** `unclear` is a delay section that can also be the flight itself. */
+type Verdict = 'slow' | 'behind_section' | 'unclear';
+export type VerdictsByVisit = ReadonlyMap<HoleVisit, Verdict>;
 
-/** With hindsight, a finding also holds for the holes on which its excess built up. */
-export function listFindingsInHindsight({ findingsByGroup }: CourseModel): FindingsByVisit {
-  const types = new Map<HoleVisit, FindingType>();
-  for (const findings of findingsByGroup.values()) {
-    for (const [index, { type, onsetIndex }] of findings.entries()) {
-      if (type === null) continue;
-      for (const { visit } of findings.slice(onsetIndex, index + 1))
-        if (type !== 'section' || !types.has(visit)) types.set(visit, type);
-    }
-  }
-  return types;
+function getVerdict(finding: DelayFinding): Verdict | null {
+  if (finding.type !== 'section') return finding.type && 'slow';
+  return isPlayNormal(finding) ? 'behind_section' : 'unclear';
 }
 
-/** The time on the hole's clock until which the groups ahead keep this flight on the hole. */
-function calculateBlockedMinutes({ traffic, step, entryMinute }: HoleVisit): number {
-  return calculateEarliestExitMinute(traffic, getHeadwayMinutes(step.hole.par)) - entryMinute;
+/** With hindsight, a finding also holds for the holes on which its excess built up. */
+export function listVerdicts({ findingsByGroup }: CourseModel): VerdictsByVisit {
+  const verdicts = new Map<HoleVisit, Verdict>();
+  for (const findings of findingsByGroup.values()) {
+    for (const [index, finding] of findings.entries()) {
+      const verdict = getVerdict(finding);
+      if (verdict === null) continue;
+      for (const { visit } of findings.slice(finding.onsetIndex, index + 1))
+        if ((verdicts.get(visit) ?? 'unclear') === 'unclear') verdicts.set(visit, verdict);
+    }
+  }
+  return verdicts;
 }
 
 /** Follows the queue on the hole forward to the slow flight or the section that leads it. */
-function findWaitCause(visit: HoleVisit, findings: FindingsByVisit): WaitCause | null {
+function findWaitCause(visit: HoleVisit, verdicts: VerdictsByVisit): WaitCause | null {
   for (let current: HoleVisit | null = visit; current; current = current.traffic.visitAhead) {
-    const finding = findings.get(current);
+    const verdict = verdicts.get(current);
     const flightId = current.step.group.flight.id;
-    if (finding === 'section') return { type: 'section', flightId };
-    if (finding && current !== visit) return { type: 'flight', flightId };
+    if (verdict && verdict !== 'slow') return { type: 'section', flightId };
+    if (verdict && current !== visit) return { type: 'flight', flightId };
     const slackMinutes = MAX_QUEUE_SLACK_MINUTES * (current.traffic.possibleGroupCount + 1);
     if (current.elapsedMinutes - calculateBlockedMinutes(current) > slackMinutes) return null;
   }
   return null;
 }
 
-/** Null with a known group without a phone in between, whose entry is only an estimate. */
-function calculateGapMinutes({ traffic, step, entryMinute }: HoleVisit): number | null {
-  const { visitAhead, untrackedGroups } = traffic;
-  if (!visitAhead || untrackedGroups.some(({ isInferred }) => !isInferred)) return null;
-  return entryMinute - visitAhead.entryMinute - step.group.flight.course.teeIntervalMin;
-}
-
-export function calculateHoleTime(visit: HoleVisit, findings: FindingsByVisit): HoleTime {
+export function calculateHoleTime(visit: HoleVisit, verdicts: VerdictsByVisit): HoleTime {
   const { elapsedMinutes, holeLog, traffic } = visit;
-  const finding = findings.get(visit);
-  const isSlow = finding !== undefined && finding !== 'section';
+  const verdict = verdicts.get(visit);
+  const isSlow = verdict === 'slow';
   const overParMinutes = Math.max(0, elapsedMinutes - holeLog.parTimeMin);
-  const blockedMinutes = Math.max(0, calculateBlockedMinutes(visit) - holeLog.parTimeMin);
   const waitMinutes =
-    finding === 'section' ? overParMinutes : Math.min(overParMinutes, blockedMinutes);
-  const untrackedAheadCount = traffic.untrackedGroups.length;
-  const isWaitMeasured =
-    traffic.isFullyKnown ||
-    (untrackedAheadCount === 0 && waitMinutes === 0 && finding !== 'section');
+    verdict === 'behind_section' ? overParMinutes : calculateQueueWaitMinutes(visit);
+  const untrackedAheadCount = traffic.untrackedSteps.length;
+  const isWaitMeasured = traffic.isFullyKnown || (untrackedAheadCount === 0 && waitMinutes === 0);
   return {
     elapsedMinutes,
     waitMinutes,
     unattributedMinutes: traffic.isFullyKnown || isSlow ? 0 : overParMinutes - waitMinutes,
     isWaitMeasured,
     untrackedAheadCount,
-    gapAheadMin: calculateGapMinutes(visit),
+    gapAheadMin: visit.gapAheadMin,
     isSlow,
-    waitCause: waitMinutes > 0 ? findWaitCause(visit, findings) : null,
+    waitCause: waitMinutes > 0 ? findWaitCause(visit, verdicts) : null,
   };
 }
 
@@ -77,12 +69,12 @@ export function calculateHoleTimes<Flight extends PaceFlight>(
   snapshot: CourseSnapshot<Flight>,
 ): { flight: Flight; holeLogs: TimedHoleLog[] }[] {
   const model = buildCourseModel(snapshot);
-  const findings = listFindingsInHindsight(model);
+  const verdicts = listVerdicts(model);
   return model.flightGroups.map((group) => ({
     flight: group.flight,
     holeLogs: group.visits.map((visit) => ({
       ...visit.holeLog,
-      ...calculateHoleTime(visit, findings),
+      ...calculateHoleTime(visit, verdicts),
     })),
   }));
 }

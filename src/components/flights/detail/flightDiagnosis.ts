@@ -85,6 +85,12 @@ export function diagnoseFlight(
       return { tone: 'info', title, text: `Due on hole ${flight.startHole} at ${teeTime}.` };
     }
     case 'playing': {
+      if (flight.holeLogs.at(-1)?.isAtTurn)
+        return {
+          tone: 'info',
+          title,
+          text: 'It has played nine holes and has not gone to the next tee.',
+        };
       if (describeMissingPosition(flight, now) === null)
         return diagnoseDelay(flight, title, timeline);
       return { tone: 'neutral', title, text: 'Its hole and delta may be out of date.' };

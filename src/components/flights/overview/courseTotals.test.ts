@@ -2,10 +2,12 @@ import { MS_PER_MINUTE } from '@fairpace/domain';
 
 import { MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses';
 import {
+  addMockDelaySection,
   addMockLiveFlight,
   getMockLiveFlights,
 } from '../../../../dev/mock-server/handlers/liveFlights';
 import { resetRecords } from '../../../../dev/mock-server/records';
+import { summarizeSections } from '../delays/sectionSummaries';
 import { summarizeFlights } from '../flightSummaries';
 import { calculateCourseTotals } from './courseTotals';
 
@@ -17,7 +19,13 @@ beforeEach(() => {
 });
 
 function calculateMockTotals() {
-  return calculateCourseTotals(summarizeFlights(getMockLiveFlights(), NOW), MOCK_COURSE, []);
+  const live = getMockLiveFlights();
+  return calculateCourseTotals(
+    summarizeFlights(live, NOW),
+    summarizeSections(live),
+    MOCK_COURSE,
+    live,
+  );
 }
 
 it('leaves flights without a position out of the on-pace share', () => {
@@ -27,7 +35,7 @@ it('leaves flights without a position out of the on-pace share', () => {
   addMockLiveFlight({ holeMinutes: [] });
 
   expect(calculateMockTotals()).toMatchObject({
-    playingFlightCount: 3,
+    groupCount: 3,
     locatedFlightCount: 2,
     onPaceFlightCount: 1,
   });
@@ -39,4 +47,24 @@ it('leaves nine-hole rounds out of the forecast round', () => {
   addMockLiveFlight({ holeCount: 9, pace: { forecastFinishAt: NOW + 115 * MS_PER_MINUTE } });
 
   expect(calculateMockTotals().forecastRoundMinutes).toBe(250);
+});
+
+it('counts a delay section as needing a marshal', () => {
+  addMockDelaySection();
+
+  expect(calculateMockTotals()).toMatchObject({
+    groupCount: 3,
+    delayCount: 1,
+    delayText: 'holes 3 to 4',
+  });
+});
+
+it.each([
+  ['all clear', {}],
+  ['no tracked flight late', { lastFix: null }],
+  ['1 late, no cause found', { pace: { paceStatus: 'behind', delayCause: 'flight_ahead' } }],
+])('says "%s" without a named flight or section', (delayText, overrides) => {
+  addMockLiveFlight(overrides);
+
+  expect(calculateMockTotals()).toMatchObject({ delayCount: 0, delayText });
 });

@@ -58,7 +58,7 @@ export default function ParTimesDialog({ holes, onDismiss }: ParTimesDialogProps
         {changes.map(({ hole, parTimeMin }) => (
           <SwitchRow
             key={hole.holeNumber}
-            label={`Hole ${hole.holeNumber}: ${describeParTimeChange(hole.parTimeMin, parTimeMin)}`}
+            label={`Hole ${hole.holeLabel}: ${describeParTimeChange(hole.parTimeMin, parTimeMin)}`}
             hint={`${formatFlightCount(hole.unblockedFlightCount)} that did not wait`}
             value={!excludedHoleNumbers.includes(hole.holeNumber)}
             onChange={() => setExcludedHoleNumbers((numbers) => xor(numbers, [hole.holeNumber]))}

@@ -15,7 +15,7 @@ const WIDE_TABLE_WIDTH = 880;
 
 function createMinutesColumn(
   title: string,
-  field: keyof HoleFigures,
+  field: 'meanMinutes' | 'meanPlayingMinutes' | 'meanParTimeMinutes',
   minTableWidth: number,
 ): DataTableColumn<HoleFigures> {
   return {
@@ -29,9 +29,9 @@ function createMinutesColumn(
 export const HOLE_COLUMNS: DataTableColumn<HoleFigures>[] = [
   {
     title: 'Hole',
-    renderCell: ({ holeNumber, par, flightCount }) => (
+    renderCell: ({ holeLabel, par, flightCount }) => (
       <TwoLineCell
-        title={joinDetails(String(holeNumber), `Par ${par}`)}
+        title={joinDetails(holeLabel, `Par ${par}`)}
         detail={formatFlightCount(flightCount)}
       />
     ),

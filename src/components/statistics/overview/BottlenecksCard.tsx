@@ -19,7 +19,7 @@ interface BottlenecksCardProps {
 const SEVERE_DELAY_MINUTES = 2;
 
 export default function BottlenecksCard({
-  statistics: { holes, flightCount },
+  statistics: { holes },
 }: BottlenecksCardProps): ReactElement {
   const { tones } = useAppTheme();
   const isRanked = holes.some(({ bottleneckRank }) => bottleneckRank !== null);
@@ -31,7 +31,11 @@ export default function BottlenecksCard({
 
   return (
     <Card title="Bottlenecks" subtitle="Over par time, without the waiting" style={pairStyles.card}>
-      {!isRanked && <InsufficientDataView flightCount={flightCount} />}
+      {!isRanked && (
+        <InsufficientDataView
+          flightCount={Math.max(...holes.map((hole) => hole.attributedFlightCount))}
+        />
+      )}
       {isRanked && bottlenecks.length === 0 && (
         <Notice tone="ok">No hole takes longer to play than its par time.</Notice>
       )}
@@ -39,10 +43,10 @@ export default function BottlenecksCard({
         {bottlenecks.map(({ hole, rank, delayMinutes, waitMinutes }) => (
           <MeterRow
             key={hole.holeNumber}
-            title={joinDetails(`Hole ${hole.holeNumber}`, `Par ${hole.par}`)}
+            title={joinDetails(`Hole ${hole.holeLabel}`, `Par ${hole.par}`)}
             detail={joinDetails(
               `${formatMinutes(waitMinutes)} waiting`,
-              formatFlightCount(hole.flightCount),
+              formatFlightCount(hole.attributedFlightCount),
             )}
             value={formatDeltaMinutes(delayMinutes)}
             ratio={delayMinutes / scaleMinutes}

@@ -8,6 +8,7 @@ import CardPair, { CHART_WIDTH_RATIO } from '../CardPair';
 import ChartsSkeleton from '../ChartsSkeleton';
 import RoundTiles from '../RoundTiles';
 import type { StatisticsTabProps } from '../tabs';
+import TrackedShareNote from '../TrackedShareNote';
 import BottlenecksCard from './BottlenecksCard';
 import HeatMapCard from './HeatMapCard';
 import HoleTimesCard from './HoleTimesCard';
@@ -29,6 +30,7 @@ export default function OverviewTab({ range, empty }: StatisticsTabProps): React
       {([statistics, [rounds, planner]]) => (
         <>
           <RoundTiles rounds={rounds} />
+          <TrackedShareNote trackedPercent={statistics.trackedPercent} />
           <CardPair widthRatio={CHART_WIDTH_RATIO}>
             <HoleTimesCard statistics={statistics} />
             <BottlenecksCard statistics={statistics} />

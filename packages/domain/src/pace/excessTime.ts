@@ -1,0 +1,62 @@
+import { clamp } from 'es-toolkit';
+
+import { getGroupFactor, type HoleVisit } from './groups.ts';
+import { getPlayingMinutes, type PlayingNorms } from './playingNorms.ts';
+import { calculateHeadwayMinutes } from './queueModel.ts';
+import { calculateEarliestExitMinute } from './traffic.ts';
+
+/** Ordinary flights differ from the norm by about 4%, and a slow one by 15% or more. */
+const TOLERATED_PACE_FACTOR = 1.07;
+/** The Rules allow this long to search for a ball. It comes off a hole's excess over the next value. */
+const SEARCH_MINUTES = 3;
+const MAX_STEADY_EXCESS_MINUTES = 4;
+/** The spread of the headways in a queue: a part that grows with the root of its length, and one for each untracked group. */
+const QUEUE_MARGIN_MINUTES = 1;
+const UNTRACKED_GROUP_MARGIN_MINUTES = 0.5;
+/** A phone in a cart can change holes at any time while its players putt. */
+const CART_AHEAD_MARGIN_MINUTES = 3;
+/** Bounds the memory, so that a flight that is back at speed is cleared within a few holes. */
+const MAX_EXCESS_MINUTES = 9;
+
+/** A course that plays fast does not make a flight slow that keeps to its par times. */
+function calculateToleratedMinutes(visit: HoleVisit, norms: PlayingNorms): number {
+  const factor = Math.max(TOLERATED_PACE_FACTOR, 1 / norms.dayFactor);
+  return getPlayingMinutes(visit.step.hole, norms) * getGroupFactor(visit) * factor;
+}
+
+/** Until then, the groups ahead can keep the flight on the hole without any of them being slow. */
+function calculateLatestBlockedMinute({ step, traffic }: HoleVisit, norms: PlayingNorms): number {
+  const playingMinutes = getPlayingMinutes(step.hole, norms);
+  const headwayMinutes = calculateHeadwayMinutes({ par: step.hole.par, playingMinutes });
+  return (
+    calculateEarliestExitMinute(traffic, headwayMinutes) +
+    QUEUE_MARGIN_MINUTES * Math.sqrt(traffic.possibleGroupCount + 1) +
+    UNTRACKED_GROUP_MARGIN_MINUTES * traffic.possibleGroupCount +
+    (traffic.visitAhead?.step.group.isInCart ? CART_AHEAD_MARGIN_MINUTES : 0)
+  );
+}
+
+/**
+ * The recent time lost that neither normal play nor the groups ahead explain. It is a cumulative
+ * sum test: each hole adds its time over the tolerated, and catching up with the queue clears it.
+ */
+export function calculateExcessMinutes(
+  visit: HoleVisit,
+  previous: { visit: HoleVisit; excessMinutes: number } | undefined,
+  norms: PlayingNorms,
+): number {
+  const previousMinutes = previous?.excessMinutes ?? 0;
+  if (!visit.isPlayed) return previousMinutes;
+
+  const { elapsedMinutes, exitMinute, unseenPuttingMinutes } = visit;
+  const holeMinutes =
+    elapsedMinutes + unseenPuttingMinutes - (previous?.visit.unseenPuttingMinutes ?? 0);
+  const overMinutes = holeMinutes - calculateToleratedMinutes(visit, norms);
+  const searchMinutes = clamp(overMinutes - MAX_STEADY_EXCESS_MINUTES, 0, SEARCH_MINUTES);
+  const excessMinutes = Math.min(
+    previousMinutes + overMinutes - searchMinutes,
+    (exitMinute ?? 0) + unseenPuttingMinutes - calculateLatestBlockedMinute(visit, norms),
+  );
+  // Until a hole is completed, it can only add to the excess.
+  return clamp(excessMinutes, exitMinute === null ? previousMinutes : 0, MAX_EXCESS_MINUTES);
+}
