@@ -1,4 +1,4 @@
-import {
+import { formatStartTime,
   addLocalDays,
   formatClockTime,
   formatDate,
@@ -51,4 +51,10 @@ it.each([
   ['', null],
 ])('parses the time "%s" as %p', (text, expected) => {
   expect(parseLocalTime(text)).toBe(expected);
+});
+
+it('gives the date of a start on an earlier day', () => {
+  const startedAt = Date.UTC(2027, 0, 9, 14, 5);
+
+  expect(formatStartTime(startedAt, Date.UTC(2027, 0, 10, 7), 0)).toBe('on Sat 9 January at 14:05');
 });

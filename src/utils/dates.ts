@@ -55,6 +55,13 @@ export function formatDate(
   return formatLocalDate(toLocalDate(timestamp, utcOffsetMinutes), style);
 }
 
+/** "at 14:05" on the day of `now`, and otherwise "on Sat 9 January at 14:05". */
+export function formatStartTime(timestamp: Timestamp, now: Timestamp, utcOffsetMinutes: number): string {
+  const time = `at ${formatClockTime(timestamp, utcOffsetMinutes)}`;
+  const isToday = toLocalDate(timestamp, utcOffsetMinutes) === toLocalDate(now, utcOffsetMinutes);
+  return isToday ? time : `on ${formatDate(timestamp, utcOffsetMinutes)} ${time}`;
+}
+
 /** "14 May – 12 Jun", with the years when they differ. */
 export function formatDateRange(from: string, to: string): string {
   const style = from.slice(0, 4) === to.slice(0, 4) ? 'short' : 'withYear';

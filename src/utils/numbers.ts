@@ -18,10 +18,14 @@ export function formatDelta(value: number, fractionDigits = 0): string {
   return sign + formatNumber(value, fractionDigits);
 }
 
-/** A pace delta in whole minutes. It rounds up where rounding down would show another status's figure. */
-export function formatPaceDelta(deltaMin: number): string {
+/** Whole minutes. It rounds up where rounding down would give a figure of another pace status. */
+export function roundPaceDelta(deltaMin: number): number {
   const rounded = Math.round(deltaMin);
-  return formatDelta(getPaceStatus(rounded) === getPaceStatus(deltaMin) ? rounded : rounded + 1);
+  return getPaceStatus(rounded) === getPaceStatus(deltaMin) ? rounded : rounded + 1;
+}
+
+export function formatPaceDelta(deltaMin: number): string {
+  return formatDelta(roundPaceDelta(deltaMin));
 }
 
 /** "+4", "−1", and "E" for level par. */

@@ -48,7 +48,10 @@ export class BroadcastsService {
     request: BroadcastRequest,
   ): Promise<BroadcastResult> {
     const { flights } = await this.getRecipients(scope);
-    return this.sendToFlights(scope, fromUserId, request, flights);
+    const flightsWithPhone = flights.filter(({ hasPhone }) => hasPhone);
+    // The others get it too, for a player who joins later, but nobody reads it now.
+    await this.sendToFlights(scope, fromUserId, request, flights);
+    return { flightCount: flightsWithPhone.length };
   }
 
   /** For a caller that already has the result of `getRecipients`. */

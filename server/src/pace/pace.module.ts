@@ -31,6 +31,6 @@ import { SightingsService } from './sightings.service.ts';
     SightingsRepository,
     SightingsService,
   ],
-  exports: [LiveFlightsService, PaceRepository, PaceService],
+  exports: [CoursePaceService, LiveFlightsService, PaceRepository, PaceService],
 })
 export class PaceModule {}

@@ -6,6 +6,7 @@ import { DutiesService } from '../duty/duties.service.ts';
 import type { DutyReport } from '../duty/duty.schemas.ts';
 import type { HelpCall } from '../helpCalls/helpCalls.schemas.ts';
 import { HelpCallsService } from '../helpCalls/helpCalls.service.ts';
+import { EpisodesService } from './episodes.service.ts';
 import { formatFlightLabel } from './flightLabel.ts';
 import { StaffAlertsRepository } from './staffAlerts.repository.ts';
 import type { DutyReportResult, MarshallingStatus, StaffAlert } from './staffAlerts.schemas.ts';
@@ -27,6 +28,7 @@ export class StaffAlertsService {
     private readonly repository: StaffAlertsRepository,
     private readonly duties: DutiesService,
     private readonly helpCalls: HelpCallsService,
+    private readonly episodes: EpisodesService,
   ) {}
 
   async reportDuty(
@@ -54,10 +56,11 @@ export class StaffAlertsService {
     userId: string,
     calls: HelpCall[],
   ): Promise<StaffAlert[]> {
-    const [suspensions, dispatches, replies] = await Promise.all([
+    const [suspensions, dispatches, replies, episodeAlerts] = await Promise.all([
       this.repository.listSuspensions(clubId),
       this.repository.listDispatches(clubId, userId),
       this.repository.listUnreadReplies(clubId, userId),
+      this.episodes.listAlerts(clubId),
     ]);
     return [
       ...calls.filter(({ takenBy }) => !takenBy).map(createHelpAlert),
@@ -81,6 +84,7 @@ export class StaffAlertsService {
         title: `${formatFlightLabel(reply)} flight`,
         body: reply.body ?? 'This message was deleted',
       })),
+      ...episodeAlerts,
     ];
   }
 }

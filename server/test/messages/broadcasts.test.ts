@@ -68,6 +68,15 @@ describe('a broadcast', () => {
     expect(await listMessages(marshal, flight)).toHaveLength(1);
   });
 
+  it('does not count a group without a phone', async () => {
+    const { course, marshal } = await createFlightWithMarshal(server);
+    await createFlight(server, course, ['Lee']);
+
+    const { body } = await sendBroadcast(marshal, `/courses/${course.id}`);
+
+    expect(body).toEqual({ flightCount: 1 });
+  });
+
   it('reports no flights on an empty course', async () => {
     const course = await createCourse(server);
 

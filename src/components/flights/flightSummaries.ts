@@ -11,7 +11,7 @@ import { sortBy } from 'es-toolkit';
 import type { LiveFlight, LiveFlights } from '@/api/generated';
 import type { PaceDisplayStatus } from '@/components/common';
 import type { MapFlight } from '@/components/map';
-import { formatClockTime } from '@/utils';
+import { formatClockTime, roundPaceDelta } from '@/utils';
 
 import { describeFlight, describeMissingPosition, formatFlightLabel } from './flightWording';
 
@@ -76,7 +76,7 @@ export function summarizeFlight(
     holeText: estimate ? `About hole ${estimate.holeLabel}` : `Hole ${flight.currentHoleLabel}`,
     description: describeFlight(flight, live, now),
     status: getDisplayStatus(flight, deltaMin, now),
-    deltaMin: hasDelta ? Math.round(deltaMin) : null,
+    deltaMin: hasDelta ? roundPaceDelta(deltaMin) : null,
     finishTime: finishAt ? formatClockTime(finishAt, live.utcOffsetMinutes) : null,
     isOnCourse,
     isEstimated: estimate !== null,

@@ -1,5 +1,6 @@
 import { intersection, union } from 'es-toolkit';
 
+import type { CoursePace, FlightWithPace } from '../pace/types.ts';
 import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
 
 /** A cause that disappears sooner alerts nobody. */
@@ -13,7 +14,7 @@ export const EPISODE_TYPES = ['slow_flight', 'delay_section'] as const;
 /** What the pace model blames at one instant. */
 export interface DelaySuspect {
   type: (typeof EPISODE_TYPES)[number];
-  /** The slow flight, or the groups of the section. */
+  /** The slow flight, or the section's id and then its groups. */
   groupIds: string[];
 }
 
@@ -62,4 +63,19 @@ export function recordSuspect<Episode extends DelayEpisode>(
     lastSeenAt: now,
     alertedAt: episode.alertedAt ?? (now - episode.startedAt >= ALERT_DELAY_MS ? now : null),
   };
+}
+
+export function listDelaySuspects(pace: Pick<CoursePace, 'flights' | 'delaySections'>): DelaySuspect[] {
+  return [
+    ...pace.flights
+      .filter((entry) => entry.pace.delayCause === 'own_pace' && isOnCourse(entry))
+      .map(({ flight }): DelaySuspect => ({ type: 'slow_flight', groupIds: [flight.id] })),
+    ...pace.delaySections.map(
+      ({ id, groupIds }): DelaySuspect => ({ type: 'delay_section', groupIds: union([id], groupIds) }),
+    ),
+  ];
+}
+
+function isOnCourse({ flight, estimate }: FlightWithPace): boolean {
+  return estimate ? estimate.holes.at(-1)?.leftAt === null : flight.status === 'playing';
 }

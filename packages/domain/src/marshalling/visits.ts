@@ -30,3 +30,22 @@ export function calculatePastDeltaMinutes(
     .map((holeLog) => ((holeLog.leftAt ?? at) > at ? { ...holeLog, leftAt: null } : holeLog));
   return calculateDeltaMinutes(pastLogs, suspensions, at);
 }
+
+/** A cause that is still named loses at least this much on a hole, whatever its average. */
+const MIN_LOSS_MINUTES_PER_HOLE = 1;
+
+export interface DelayOutlook {
+  lostMinutes: number;
+  playedHoleCount: number;
+  /** After the current hole. */
+  remainingHoleCount: number;
+  blockedFlightCount: number;
+}
+
+/** The time that a visit can still save: the loss on the remaining holes, for the group and its queue. */
+export function estimateSavableMinutes(outlook: DelayOutlook): number {
+  const lossPerHole = outlook.lostMinutes / Math.max(1, outlook.playedHoleCount);
+  return (
+    Math.max(MIN_LOSS_MINUTES_PER_HOLE, lossPerHole) * outlook.remainingHoleCount * (1 + outlook.blockedFlightCount)
+  );
+}

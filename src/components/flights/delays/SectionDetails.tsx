@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, Column, Notice, Row, Text } from '@/components/common';
+import NearestMarshal from '@/components/duty/NearestMarshal';
 
 import type { SectionSummary } from './sectionSummaries';
 import SightingRow from './SightingRow';
@@ -17,6 +18,8 @@ export default function SectionDetails({
   onOpenFlight,
 }: SectionDetailsProps): ReactElement {
   const { explanation, groups, reason, flightsBehind } = section;
+  const rearGroup = groups.at(-1);
+  const dispatchFlightId = groups.findLast(({ isInferred }) => !isInferred)?.id ?? flightsBehind[0]?.id;
 
   return (
     <Column gap="lg">
@@ -39,6 +42,9 @@ export default function SectionDetails({
         </Text>
         <Text>{reason}</Text>
       </Column>
+      {dispatchFlightId !== undefined && (
+<NearestMarshal key={section.id} flightId={dispatchFlightId} position={rearGroup?.estimate.position ?? null} />
+)}
       {flightsBehind.length > 0 && (
         <Column gap="xs">
           <Text variant="overline" color="onSurfaceVariant">

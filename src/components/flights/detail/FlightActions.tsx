@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Button, type ButtonProps, Row, useActionRunner } from '@/components/common';
+import DispatchButton from '@/components/duty/DispatchButton';
+import LogVisitButton from '@/components/duty/LogVisitButton';
 import { useSendFlightCommand } from '@/hooks/useFlightCorrections';
 import { useSendSkipRequest } from '@/hooks/useFlightMessages';
-import { useDispatchMarshal } from '@/hooks/useInterventions';
 import { spacing } from '@/theme';
 
 import SeenControls from '../delays/SeenControls';
@@ -17,7 +18,7 @@ interface FlightActionsProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Dispatch, and the action that moves this flight on. */
+/** Dispatch, Log a visit, and the action that moves this flight on. */
 export default function FlightActions({
   detail,
   onSkipRequested,
@@ -25,7 +26,6 @@ export default function FlightActions({
 }: FlightActionsProps): ReactElement | null {
   const { flight, utcOffsetMinutes, isEnded, isMarshalDispatched } = detail;
   const runAction = useActionRunner();
-  const dispatch = useDispatchMarshal(flight.id);
   const skipRequest = useSendSkipRequest(flight.id);
   const command = useSendFlightCommand(flight.id);
   if (isEnded) return null;
@@ -59,19 +59,14 @@ export default function FlightActions({
 
   return (
     <Row wrap style={style}>
-      <Button
-        label={isMarshalDispatched ? 'Dispatched' : 'Dispatch'}
-        icon={isMarshalDispatched ? 'check' : 'golf-cart'}
-        variant="tonal"
-        isBusy={dispatch.isPending}
-        onPress={() => runAction({ sendRequest: dispatch.mutateAsync })}
-        style={styles.button}
-      />
+      <DispatchButton flightId={flight.id} position={flight.estimate?.position ?? flight.lastFix} isDispatched={isMarshalDispatched} style={styles.dispatch} />
+      {detail.isOnCourse && <LogVisitButton flightId={flight.id} flightLabel={detail.label} variant="tonal" style={styles.button} />}
       {renderAdvanceControl()}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  dispatch: { flexGrow: 1 },
   button: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

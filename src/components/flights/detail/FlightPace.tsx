@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { HoleMinutesChart } from '@/components/charts';
 import { Column, Row, Text } from '@/components/common';
+import LastVisitNotice from '@/components/duty/LastVisitNotice';
 import { formatDelta, formatNumber, MISSING_VALUE } from '@/utils';
 
 import DiagnosisBanner from './DiagnosisBanner';
@@ -64,6 +65,7 @@ export default function FlightPace({
           onPress={blockingFlightId ? () => onOpenFlight(blockingFlightId) : undefined}
         />
       )}
+      <LastVisitNotice summary={detail} suspensions={detail.suspensions} />
       {timeline.length > 0 && detail.deltaMin !== null && (
         <Column>
           <Text variant="overline" color="onSurfaceVariant">

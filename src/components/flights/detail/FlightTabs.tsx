@@ -42,9 +42,7 @@ export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): R
     <FlightActions
       detail={detail}
       onSkipRequested={showMessages}
-      style={
-        isCompact ? [styles.pinnedActions, { borderColor: colors.outlineVariant }] : styles.actions
-      }
+      style={[styles.actions, { borderColor: colors.outlineVariant }]}
     />
   );
   const table = (
@@ -65,12 +63,11 @@ export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): R
       header={
         <View style={[styles.header, isCompact && styles.compactHeader]}>
           <FlightPace detail={detail} onOpenFlight={onOpenFlight} />
-          {!isCompact && actions}
           <PageTabs tabs={TABS} activeKey={tabKey} onSelect={selectTab} />
         </View>
       }
       content={tabKey === 'messages' ? undefined : table}
-      footer={isCompact && actions}
+      footer={actions}
       onSent={showMessages}
     />
   );
@@ -79,7 +76,6 @@ export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): R
 const styles = StyleSheet.create({
   header: { gap: spacing.xs },
   compactHeader: { paddingTop: spacing.sm },
-  actions: { paddingTop: spacing.sm },
-  pinnedActions: { borderTopWidth: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  actions: { borderTopWidth: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   table: { flexGrow: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.md },
 });

@@ -9,6 +9,7 @@ import { listPlannedHoleNumbers, type TimelineHole, toTimelineHole } from './hol
 /** What Flight detail shows at one instant. */
 export interface FlightDetail extends FlightSummary {
   utcOffsetMinutes: number;
+  suspensions: LiveFlights['suspensions'];
   courseHoleCount: number;
   plannedHoleNumbers: number[];
   timeline: TimelineHole[];
@@ -31,6 +32,7 @@ export function createFlightDetail(
   return {
     ...summary,
     utcOffsetMinutes,
+    suspensions,
     courseHoleCount,
     plannedHoleNumbers: listPlannedHoleNumbers(courseHoleCount, flight),
     timeline,

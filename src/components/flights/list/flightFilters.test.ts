@@ -29,16 +29,11 @@ it('keeps an ended flight listed while it has an unread reply', () => {
   expect(listFilteredIds(undefined)).toEqual(['finished']);
 });
 
-it('ranks the flights that need a marshal by queue length, then by delta', () => {
-  const pace = { delayCause: 'own_pace' };
-  addMockLiveFlight({ id: 'slow', holeMinutes: [19], pace });
-  addMockLiveFlight({ id: 'slowest', holeMinutes: [25], pace });
-  addMockLiveFlight({
-    id: 'blocking',
-    holeMinutes: [20],
-    pace: { ...pace, blockedFlightCount: 1 },
-  });
-  addMockLiveFlight({ id: 'blocked', holeMinutes: [30], pace: { delayCause: 'flight_ahead' } });
+it('ranks the flights that need a marshal by the time that a visit can save', () => {
+  const pace = { delayCause: 'own_pace', ownDelayMinutes: 10, blockedFlightCount: 1 };
+  addMockLiveFlight({ id: 'on 18', holeMinutes: Array(18).fill(15), pace: { ...pace, blockedFlightCount: 4 } });
+  addMockLiveFlight({ id: 'on 5, no queue', holeMinutes: Array(5).fill(15), pace: { ...pace, blockedFlightCount: 0 } });
+  addMockLiveFlight({ id: 'on 5', holeMinutes: Array(5).fill(15), pace });
 
-  expect(listFilteredIds('needs_marshal')).toEqual(['blocking', 'slowest', 'slow']);
+  expect(listFilteredIds('needs_marshal')).toEqual(['on 5', 'on 5, no queue', 'on 18']);
 });

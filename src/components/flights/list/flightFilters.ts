@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
 import { type IconName, PACE_APPEARANCES, type PaceDisplayStatus } from '@/components/common';
+import { createFlightTarget } from '@/components/duty/marshalTargets';
 import type { Tone } from '@/theme';
 
 import type { FlightSummary } from '../flightSummaries';
@@ -24,7 +25,7 @@ const DEFAULT_FILTER: FlightFilter = {
     summaries.filter(({ isEnded, flight }) => !isEnded || flight.unreadReplyCount > 0),
 };
 
-/** The longest queue first. The sort is stable, so equal queues stay in the order of their deltas. */
+/** In the order of Go next. */
 export const NEEDS_MARSHAL_FILTER: FlightFilter = {
   key: 'needs_marshal',
   label: 'Needs a marshal',
@@ -33,7 +34,7 @@ export const NEEDS_MARSHAL_FILTER: FlightFilter = {
   selectFlights: (summaries) =>
     sortBy(
       summaries.filter(({ needsMarshal }) => needsMarshal),
-      [({ flight }) => -flight.pace.blockedFlightCount],
+      [(summary) => -createFlightTarget(summary).savableMinutes],
     ),
 };
 

@@ -4,10 +4,12 @@ import useLatestCallback from 'use-latest-callback';
 
 import type { Course, LiveFlights } from '@/api/generated';
 import { Row, SegmentedChoice, useBreakpoint } from '@/components/common';
+import GoNextCard from '@/components/duty/GoNextCard';
+import { listMarshalTargets } from '@/components/duty/marshalTargets';
 import { CourseMap } from '@/components/map';
+import { useDutyMarkers } from '@/hooks/duty/useDutyMarkers';
 import { useLinkedHoles } from '@/hooks/pace/useLinkedHoles';
 import type { StaffStackParamList } from '@/navigation/staff/types';
-import { joinDetails } from '@/utils';
 
 import DelayPanel from '../delays/DelayPanel';
 import SectionRow from '../delays/SectionRow';
@@ -31,7 +33,6 @@ import FlightListHeader from '../list/FlightListHeader';
 import { usePaceClock } from '../usePaceClock';
 import { findActiveSuspension } from './activeSuspension';
 import { calculateCourseTotals } from './courseTotals';
-import NeedsMarshalButton from './NeedsMarshalButton';
 import OverviewPanes from './OverviewPanes';
 import ResumePlayButton from './ResumePlayButton';
 import SummaryTiles from './SummaryTiles';
@@ -75,7 +76,9 @@ export default function LiveCourse({
     : [];
   // The id of the delay section or inferred group that is open.
   const [subjectId, setSubjectId] = useState<string>();
-  const slowFlights = NEEDS_MARSHAL_FILTER.selectFlights(summaries);
+  const targets = listMarshalTargets(summaries, sections, live);
+  const [nextTarget] = targets;
+  const dutyMarkers = useDutyMarkers(course.clubId);
   // Mounting the panel within the click would block the main thread for over 100 ms.
   const panelFlightId = useDeferredValue(params.flightId);
   const selectedSummary = summaries.find(({ flight }) => flight.id === panelFlightId);
@@ -96,13 +99,14 @@ export default function LiveCourse({
     setSubjectId(undefined);
     onOpenFlight(groupId);
   });
+  const openNextTarget = useLatestCallback(() => {
+    if (nextTarget) (nextTarget.summary ? openGroup : openSubject)(nextTarget.id);
+  });
   const showDelays = useLatestCallback(() => {
-    const hasSeveral = slowFlights.length + sections.length > 1;
+    const hasSeveral = targets.length > 1;
     if (hasSeveral) onChangeParams({ filter: NEEDS_MARSHAL_FILTER.key, view: undefined });
     // Without the panel, opening one would hide the list of the others.
-    if (hasSeveral && breakpoint !== 'expanded') return;
-    if (slowFlights[0]) openGroup(slowFlights[0].flight.id);
-    else if (sections[0]) openSubject(sections[0].id);
+    if (!hasSeveral || breakpoint === 'expanded') openNextTarget();
   });
 
   // A flight can also be opened from outside, as by an alert.
@@ -140,7 +144,7 @@ export default function LiveCourse({
           onFlightPress={onOpenFlight}
         />
       )}
-      {!(isCompact && (suspension || showsMapOnly)) && (
+      {!(isCompact && (suspension || showsMapOnly || nextTarget)) && (
         <SummaryTiles
           {...calculateCourseTotals(summaries, sections, course, live)}
           onNeedsMarshalPress={showDelays}
@@ -181,6 +185,7 @@ export default function LiveCourse({
         map={
           <CourseMap
             courseId={course.id}
+            {...dutyMarkers}
             holes={holes}
             scenery={course.scenery}
             attribution={course.attribution}
@@ -217,13 +222,7 @@ export default function LiveCourse({
           {suspension ? (
             <ResumePlayButton courseId={course.id} suspensionId={suspension.id} />
           ) : (
-            <NeedsMarshalButton
-              delayTexts={[
-                ...slowFlights.map(({ label, description }) => joinDetails(label, description)),
-                ...sections.map(({ holesText }) => `Delay on ${holesText}`),
-              ]}
-              onPress={showDelays}
-            />
+            nextTarget && <GoNextCard key={nextTarget.id} target={nextTarget} targetCount={targets.length} suspensions={live.suspensions} onOpen={openNextTarget} />
           )}
           <Row>
             <SegmentedChoice

@@ -1,11 +1,13 @@
+import { MS_PER_MINUTE } from '@fairpace/domain';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Suspension, SuspensionAcknowledgements } from '@/api/generated';
 import { Notice, useBreakpoint } from '@/components/common';
+import { useNow } from '@/hooks/useNow';
 import { useSuspensionAcknowledgements } from '@/hooks/useSuspensions';
 import { spacing } from '@/theme';
-import { formatClockTime, formatCount } from '@/utils';
+import { formatCount, formatStartTime } from '@/utils';
 
 import UnacknowledgedFlightsDialog from '../dialogs/UnacknowledgedFlightsDialog';
 
@@ -31,6 +33,7 @@ function SuspensionNotice({
 }: SuspensionNoticeProps): ReactElement {
   const query = useSuspensionAcknowledgements(courseId, suspension.id);
   const [isListOpen, setIsListOpen] = useState(false);
+  const now = useNow(MS_PER_MINUTE);
   const isCompact = useBreakpoint() === 'compact';
   const isComplete = query.data?.unacknowledgedFlights.length === 0;
 
@@ -44,7 +47,7 @@ function SuspensionNotice({
       <Notice
         tone="behind"
         icon="weather-lightning"
-        title={`Play suspended at ${formatClockTime(suspension.startedAt, utcOffsetMinutes)}`}
+        title={`Play suspended ${formatStartTime(suspension.startedAt, now, utcOffsetMinutes)}`}
         action={
           isComplete
             ? undefined

@@ -1,0 +1,74 @@
+import { type DelaySuspect, EPISODE_TIMEOUT_MS, listDelaySuspects, MS_PER_MINUTE, recordSuspect } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
+
+import { Database } from '../database/database.ts';
+import { CoursePaceService, type DayPace } from '../pace/coursePace.service.ts';
+import { describeSection, getHoleLabel } from '../pace/liveGroups.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
+import { EpisodesRepository } from './episodes.repository.ts';
+import { formatFlightLabel } from './flightLabel.ts';
+import type { StaffAlert } from './staffAlerts.schemas.ts';
+
+/** An episode that the model has not confirmed for this long is no longer announced. */
+const ALERT_TIMEOUT_MS = 3 * MS_PER_MINUTE;
+
+function describeSuspect({ type, groupIds: [id] }: DelaySuspect, dayPace: DayPace): string {
+  const entry = type === 'slow_flight' && dayPace.flights.find(({ flight }) => flight.id === id);
+  if (entry) {
+    const { flight, estimate } = entry;
+    const holeNumber = (estimate?.holes ?? flight.holeLogs).at(-1)?.holeNumber ?? flight.startHole;
+    const label = formatFlightLabel({ ...flight, timeZone: dayPace.snapshot.timeZone });
+    return `The ${label} flight, on hole ${getHoleLabel(flight, holeNumber)}`;
+  }
+  const section = dayPace.delaySections.find((candidate) => candidate.id === id);
+  const firstHole = section && describeSection(section, dayPace)?.holes[0];
+  return `${firstHole ? `From hole ${firstHole.label}. ` : ''}The slow group is not known yet`;
+}
+
+/** Turns the pace model's causes, which come and go, into episodes that alert once. */
+@Injectable()
+export class EpisodesService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: EpisodesRepository,
+    private readonly coursePace: CoursePaceService,
+    private readonly realtime: RealtimeService,
+  ) {}
+
+  async listAlerts(clubId: string): Promise<StaffAlert[]> {
+    const episodes = await this.repository.listAlertedEpisodes(clubId, Date.now() - ALERT_TIMEOUT_MS);
+    return episodes.map(({ id, courseId, type, groupIds: [flightId = null], description }) => ({
+      id,
+      courseId,
+      kind: type,
+      body: description,
+      ...(type === 'slow_flight' ? { title: 'Slow play', flightId } : { title: 'Delay', flightId: null }),
+    }));
+  }
+
+  /** Safe on every process: a second run in the same minute continues the same episodes. */
+  @Cron(CronExpression.EVERY_MINUTE, { waitForCompletion: true })
+  async updateEpisodes(): Promise<void> {
+    for (const { courseId, clubId } of await this.repository.listCoursesInPlay())
+      await this.updateCourseEpisodes(courseId, clubId);
+  }
+
+  private async updateCourseEpisodes(courseId: string, clubId: string): Promise<void> {
+    const dayPace = await this.coursePace.getCoursePace(courseId);
+    const suspects = listDelaySuspects(dayPace);
+    if (suspects.length === 0) return;
+
+    await this.database.runInTransaction(async () => {
+      const now = Date.now();
+      const storedEpisodes = await this.repository.lockEpisodes(clubId, now - EPISODE_TIMEOUT_MS);
+      for (const suspect of suspects) {
+        const episode = recordSuspect(storedEpisodes, suspect, now);
+        const isNewAlert = episode.alertedAt === now;
+        const description = describeSuspect(suspect, dayPace);
+        await this.repository.saveEpisode({ courseId, description, ...episode, ...(isNewAlert && { description }) });
+        if (isNewAlert) this.realtime.emitEvent([`club:${clubId}`], 'marshalling:update', { version: now });
+      }
+    });
+  }
+}
