@@ -10,6 +10,7 @@ import { ClubsModule } from './clubs/clubs.module.ts';
 import { ConsoleModule } from './console/console.module.ts';
 import { CoursesModule } from './courses/courses.module.ts';
 import { DatabaseModule } from './database/database.module.ts';
+import { DomainEventsModule } from './domainEvents/domainEvents.module.ts';
 import { EventsModule } from './events/events.module.ts';
 import { FixesModule } from './fixes/fixes.module.ts';
 import { FlightsModule } from './flights/flights.module.ts';
@@ -34,6 +35,7 @@ import { UsersModule } from './users/users.module.ts';
   imports: [
     ScheduleModule.forRoot(),
     DatabaseModule,
+    DomainEventsModule,
     HttpModule,
     AccessModule,
     MailModule,

@@ -13,8 +13,9 @@ import {
 /** Staff address a course, and an organiser an event. */
 export type FlightScope = { courseId: string } | { eventId: string };
 
-/** `flightId` selects one flight of any day. */
-export type FlightSource = FlightScope | { flightId: string };
+/** `flightId` selects one flight of any day. A course omits long-finished flights unless `isWholeDay`. */
+export type FlightSource =
+  FlightScope | { courseId: string; isWholeDay: true } | { flightId: string };
 
 type VersionedPosition = Pick<FlightUpdate, 'flightId' | 'version' | 'lastFix'>;
 
@@ -51,7 +52,11 @@ export async function fetchLiveFlights(
   source: FlightSource,
   signal: AbortSignal,
 ): Promise<LiveFlights> {
-  if ('courseId' in source) return (await getCourseLiveFlights({ path: source, signal })).data;
+  if ('courseId' in source) {
+    const query = { scope: 'isWholeDay' in source ? 'day' : 'live' } as const;
+    return (await getCourseLiveFlights({ path: { courseId: source.courseId }, query, signal }))
+      .data;
+  }
   if ('eventId' in source) return (await getEventLiveFlights({ path: source, signal })).data;
 
   const { data: flight } = await getFlight({ path: source, signal });

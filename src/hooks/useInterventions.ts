@@ -33,12 +33,14 @@ export function useInterventions(flightId: string): UseQueryResult<Intervention[
   });
 }
 
-export function useDispatchMarshal(flightId: string): Mutation<void> {
+/** The variable is the id of the marshal to alert. */
+export function useDispatchMarshal(flightId: string): Mutation<string | undefined> {
   const refetchInterventions = useInterventionsRefetch(flightId);
   const refetchFlights = useLiveFlightsRefetch();
 
   return useIdempotentMutation(
-    (id) => dispatchMarshal({ path: { flightId }, body: { id } }),
+    (id, marshalId: string | undefined) =>
+      dispatchMarshal({ path: { flightId }, body: { id, marshalId } }),
     () => Promise.all([refetchInterventions(), refetchFlights()]),
   );
 }

@@ -1,4 +1,5 @@
-import { formatStartTime,
+import {
+  formatStartTime,
   addLocalDays,
   formatClockTime,
   formatDate,

@@ -56,7 +56,11 @@ export function formatDate(
 }
 
 /** "at 14:05" on the day of `now`, and otherwise "on Sat 9 January at 14:05". */
-export function formatStartTime(timestamp: Timestamp, now: Timestamp, utcOffsetMinutes: number): string {
+export function formatStartTime(
+  timestamp: Timestamp,
+  now: Timestamp,
+  utcOffsetMinutes: number,
+): string {
   const time = `at ${formatClockTime(timestamp, utcOffsetMinutes)}`;
   const isToday = toLocalDate(timestamp, utcOffsetMinutes) === toLocalDate(now, utcOffsetMinutes);
   return isToday ? time : `on ${formatDate(timestamp, utcOffsetMinutes)} ${time}`;

@@ -53,6 +53,10 @@ export class Database implements OnApplicationShutdown {
     return this.executor.client;
   }
 
+  get isInTransaction(): boolean {
+    return this.currentTransaction.getStore() !== undefined;
+  }
+
   private get executor(): Executor {
     return this.currentTransaction.getStore()?.executor ?? this.poolExecutor;
   }
@@ -75,7 +79,7 @@ export class Database implements OnApplicationShutdown {
 
   /** Every repository call inside `work` joins one transaction. A nested call joins the outer one. */
   async runInTransaction<Result>(work: () => Promise<Result>): Promise<Result> {
-    if (this.currentTransaction.getStore()) return work();
+    if (this.isInTransaction) return work();
 
     const commitCallbacks: Transaction['commitCallbacks'] = [];
     const connection = await this.pool.connect();

@@ -59,7 +59,7 @@ export class FixesService {
       lastFixAt: progress.lastFix?.at ?? null,
       messages: flight.hasMessages ? await this.messages.listUnacknowledgedMessages(flightId) : [],
       suspensions: after.suspensions,
-      pace: batch.needsPace ? await this.pace.getFlightPace(flightId) : undefined,
+      pace: batch.needsPace ? await this.pace.getFlightPace(flightId, after) : undefined,
       update: needsUpdate ? { plan, progress } : undefined,
     };
   }

@@ -2,45 +2,27 @@ import { Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 
 import { Database } from '../database/database.ts';
-import type { FlightUpdate, Room } from '../realtime/realtime.schemas.ts';
-import { RealtimeService } from '../realtime/realtime.service.ts';
+import { DomainEvents, type FlightChange } from '../domainEvents/domainEvents.ts';
 import type { FlightState, FlightWrite } from './flightState.ts';
 
 const POSITION_BATCH_INTERVAL_MS = 250;
 
-type UpdatesByRoom = Map<Room, FlightUpdate[]>;
-
-function addUpdate(
-  updatesByRoom: UpdatesByRoom,
-  state: FlightState,
-  isPositionOnly: boolean,
-): void {
-  const { id: flightId, clubId, courseId, eventId, version } = state;
-  const rooms: Room[] = [`club:${clubId}`];
-  if (eventId) rooms.push(`event:${eventId}`);
-  if (!isPositionOnly) rooms.push(`flight:${flightId}`);
-
-  for (const room of rooms) {
-    const updates = updatesByRoom.get(room) ?? [];
-    updates.push({ flightId, courseId, version, lastFix: state.progress.lastFix, isPositionOnly });
-    updatesByRoom.set(room, updates);
-  }
+function toChange({ id, clubId, courseId, eventId, version, progress }: FlightState): FlightChange {
+  return { flightId: id, clubId, courseId, eventId, version, lastFix: progress.lastFix };
 }
 
+/** Publishes the domain events of flights. New positions go out in batches. */
 @Injectable()
 export class FlightsNotifier {
-  private pendingPositions: UpdatesByRoom = new Map();
+  private readonly pendingMoves: FlightChange[] = [];
 
   constructor(
     private readonly database: Database,
-    private readonly realtime: RealtimeService,
+    private readonly events: DomainEvents,
   ) {}
 
-  /** Tells clients to refetch these flights. */
   notifyChanges(states: readonly FlightState[]): void {
-    const updatesByRoom: UpdatesByRoom = new Map();
-    for (const state of states) addUpdate(updatesByRoom, state, false);
-    this.emitUpdates(updatesByRoom);
+    if (states.length > 0) this.events.publish('flights.changed', states.map(toChange));
   }
 
   notifyWrites(writes: readonly FlightWrite[]): void {
@@ -48,24 +30,14 @@ export class FlightsNotifier {
     for (const { before, after } of writes) {
       if (after.changeVersion !== before.changeVersion) changedStates.push(after);
       else if (after.progress.lastFix !== before.progress.lastFix)
-        this.database.runAfterCommit(() => addUpdate(this.pendingPositions, after, true));
+        this.database.runAfterCommit(() => this.pendingMoves.push(toChange(after)));
     }
     this.notifyChanges(changedStates);
   }
 
   @Interval(POSITION_BATCH_INTERVAL_MS)
   flushPositions(): void {
-    this.emitUpdates(this.pendingPositions);
-    this.pendingPositions = new Map();
-  }
-
-  private emitUpdates(updatesByRoom: UpdatesByRoom): void {
-    this.realtime.emitEvents(
-      Array.from(updatesByRoom, ([room, flights]) => ({
-        rooms: [room],
-        name: 'flight:update',
-        payload: { flights },
-      })),
-    );
+    if (this.pendingMoves.length > 0)
+      this.events.publish('flights.moved', this.pendingMoves.splice(0));
   }
 }

@@ -35,7 +35,7 @@ export class BroadcastsService {
    */
   async getRecipients(scope: BroadcastScope): Promise<LiveFlights> {
     if ('eventId' in scope) return this.liveFlights.getEventFlights(scope.eventId);
-    const overview = await this.liveFlights.getCourseFlights(scope.courseId);
+    const overview = await this.liveFlights.getCourseFlights(scope.courseId, 'live');
     const flights = overview.flights.filter(({ status, holeLogs }) =>
       status === 'abandoned' ? holeLogs.length > 0 : status !== 'finished',
     );

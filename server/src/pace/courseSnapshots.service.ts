@@ -22,8 +22,12 @@ import { SightingsRepository } from './sightings.repository.ts';
 
 /** Flights that tee off this close to midnight can share the course with those of the other date. */
 const MAX_ROUND_DURATION_MS = 8 * MS_PER_HOUR;
+/** A finished flight matters for this long to the waiting of those behind it. */
+const LIVE_AFTER_FINISH_MS = MS_PER_HOUR;
 const MAX_CACHED_COURSES = 1000;
 const HISTORY_TTL_MS = MS_PER_HOUR;
+
+export type FlightScope = 'day' | 'live';
 
 interface LabelledCourse extends PaceCourse {
   holes: (PaceHole & Pick<Hole, 'label' | 'centreLine'>)[];
@@ -94,7 +98,11 @@ export class CourseSnapshotsService {
    * The input of the pace rules for one date at a course and those that share a nine with it. The
    * date defaults to today.
    */
-  async loadSnapshot(courseId: string, date?: string): Promise<DaySnapshot> {
+  async loadSnapshot(
+    courseId: string,
+    date?: string,
+    scope: FlightScope = 'day',
+  ): Promise<DaySnapshot> {
     const linkedCourses = await this.courses.listLinkedCourses(courseId);
     const courseIds = linkedCourses.map(({ id }) => id);
     const timeZone = linkedCourses.find(({ id }) => id === courseId)?.timeZone ?? 'UTC';
@@ -103,13 +111,26 @@ export class CourseSnapshotsService {
     const playDate = date ?? today;
     const range = getTeeTimeRange(playDate, timeZone);
 
+    const liveRange =
+      scope === 'live'
+        ? {
+            from: now - MAX_ROUND_DURATION_MS,
+            to: range.to,
+            finishedFrom: now - LIVE_AFTER_FINISH_MS,
+          }
+        : null;
+
     const histories = await this.historyCache.forceFetch(courseIds.join(), {
       context: { courseIds, playDate: today },
     });
     const coursesById = new Map(
       linkedCourses.map((course) => [course.id, createPaceCourse(course, histories)]),
     );
-    const rows = await this.repository.listFlights(courseIds, playDate, range);
+    const rows = await this.repository.listFlights(
+      courseIds,
+      playDate,
+      liveRange ?? { ...range, finishedFrom: 0 },
+    );
     const flights = rows.flatMap((row) => {
       const course = coursesById.get(row.courseId);
       return course ? { ...row, course } : [];

@@ -24,7 +24,7 @@ export class HoleTimesService {
   ) {}
 
   /** All processes run this at the same time. Each takes the days in its own order, so they share them. */
-  @Cron(CronExpression.EVERY_MINUTE, { waitForCompletion: true })
+  @Cron(CronExpression.EVERY_10_MINUTES, { waitForCompletion: true })
   async storeHoleTimes(): Promise<void> {
     const abandonedSince = Date.now() - ABANDONMENT_WINDOW_MS;
     for (const day of shuffle(await this.repository.listOutdatedDays(abandonedSince))) {

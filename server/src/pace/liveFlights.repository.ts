@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
+import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
 import { flights, interventions, rounds } from '../database/schema/index.ts';
 import { countUnreadReplies } from '../messages/messages.sql.ts';
@@ -9,7 +10,7 @@ import { selectPlayerNames } from './pace.sql.ts';
 
 type FlightDetails = Pick<
   LiveFlights['flights'][number],
-  'id' | 'playerNames' | 'hasPhone' | 'unreadReplyCount' | 'dispatchedAt'
+  'id' | 'lastFix' | 'version' | 'playerNames' | 'hasPhone' | 'unreadReplyCount' | 'dispatchedAt'
 >;
 
 const IS_ROUND_OF_USER = and(
@@ -29,15 +30,19 @@ export class LiveFlightsRepository {
 
   /** What staff see of a flight in addition to its pace. */
   listFlightDetails(flightIds: string[]): Promise<FlightDetails[]> {
-    return this.database.client
-      .select({
-        id: flights.id,
-        playerNames: selectPlayerNames(flights.id),
-        hasPhone: sql<boolean>`exists (select from ${rounds} where ${IS_ROUND_OF_USER})`,
-        unreadReplyCount: countUnreadReplies(flights.id),
-        dispatchedAt: LAST_DISPATCH_TIME.mapWith(interventions.at),
-      })
-      .from(flights)
-      .where(inArray(flights.id, flightIds));
+    return this.database.runPreparedQuery('select_flight_details', { flightIds }, (client) =>
+      client
+        .select({
+          id: flights.id,
+          lastFix: flights.lastFix,
+          version: flights.version,
+          playerNames: selectPlayerNames(flights.id),
+          hasPhone: sql<boolean>`exists (select from ${rounds} where ${IS_ROUND_OF_USER})`,
+          unreadReplyCount: countUnreadReplies(flights.id),
+          dispatchedAt: LAST_DISPATCH_TIME.mapWith(interventions.at),
+        })
+        .from(flights)
+        .where(matchAnyValue(flights.id, 'flightIds')),
+    );
   }
 }

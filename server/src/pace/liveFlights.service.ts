@@ -1,11 +1,11 @@
 import { isTracked } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { keyBy } from 'es-toolkit';
+import { keyBy, pick } from 'es-toolkit';
 
 import { getUtcOffsetMinutes } from '../courses/localTime.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { CoursePaceService, type DayPace } from './coursePace.service.ts';
-import { type CourseFlight, isOnCourseToday } from './courseSnapshots.service.ts';
+import { type CourseFlight, type FlightScope, isOnCourseToday } from './courseSnapshots.service.ts';
 import { LiveFlightsRepository } from './liveFlights.repository.ts';
 import {
   describeEstimate,
@@ -25,8 +25,10 @@ export class LiveFlightsService {
   ) {}
 
   /** Today's flights, and yesterday's that are still playing, on every course that shares a nine. */
-  async getCourseFlights(courseId: string): Promise<LiveFlights> {
-    const dayPace = await this.coursePace.getCoursePace(courseId);
+  async getCourseFlights(courseId: string, scope: FlightScope): Promise<LiveFlights> {
+    const dayPace = await (scope === 'live'
+      ? this.coursePace.getLivePace(courseId)
+      : this.coursePace.getDayPace(courseId));
     const liveFlights = await this.describeFlights(dayPace, (flight) =>
       isOnCourseToday(flight, dayPace.snapshot),
     );
@@ -43,7 +45,7 @@ export class LiveFlightsService {
   async getEventFlights(eventId: string): Promise<LiveFlights> {
     const day = await this.paceRepository.findEventDay(eventId);
     if (!day) throw new ApiError('not_found', `No event has id ${eventId}`);
-    const dayPace = await this.coursePace.getCoursePace(day.courseId, day.playDate);
+    const dayPace = await this.coursePace.getDayPace(day.courseId, day.playDate);
     const liveFlights = await this.describeFlights(dayPace, (flight) => flight.eventId === eventId);
 
     // An organiser learns of no flight outside the event.
@@ -75,7 +77,7 @@ export class LiveFlightsService {
     const details = keyBy(await this.repository.listFlightDetails(flightIds), ({ id }) => id);
 
     return {
-      serverTime: snapshot.now,
+      serverTime: Date.now(),
       date: snapshot.playDate,
       utcOffsetMinutes: getUtcOffsetMinutes(
         entries.at(-1)?.flight.teeTime ?? snapshot.now,
@@ -88,6 +90,8 @@ export class LiveFlightsService {
         return {
           ...flight,
           ...entry,
+          // A shared result is not recalculated for a new position.
+          ...pick(details[flight.id] ?? flight, ['lastFix', 'version']),
           currentHole,
           currentHoleLabel: getHoleLabel(flight, currentHole),
           isTracked: isTracked(flight),

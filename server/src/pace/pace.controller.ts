@@ -10,6 +10,8 @@ import {
   flightsAheadQuerySchema,
   flightsAheadSchema,
   type LiveFlights,
+  type LiveFlightsQuery,
+  liveFlightsQuerySchema,
   liveFlightsSchema,
 } from './pace.schemas.ts';
 import { PaceService } from './pace.service.ts';
@@ -34,8 +36,11 @@ export class PaceController {
   @Get('courses/:courseId/flights')
   @AllowRoles('course', STAFF_ROLES)
   @Returns(liveFlightsSchema)
-  getCourseLiveFlights(@IdParam('courseId') courseId: string): Promise<LiveFlights> {
-    return this.liveFlights.getCourseFlights(courseId);
+  getCourseLiveFlights(
+    @IdParam('courseId') courseId: string,
+    @Query({ schema: liveFlightsQuerySchema }) { scope }: LiveFlightsQuery,
+  ): Promise<LiveFlights> {
+    return this.liveFlights.getCourseFlights(courseId, scope);
   }
 
   @Get('events/:eventId/live-flights')

@@ -1,11 +1,12 @@
 import type { HoleLog, PaceFlight, TimedPosition, Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, between, eq, gte, isNull, lte, not, or, sql } from 'drizzle-orm';
+import { and, between, eq, gt, gte, isNull, lte, not, or, sql } from 'drizzle-orm';
 
 import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
 import { events, flights, suspensions } from '../database/schema/index.ts';
 import { HOLE_LOGS } from '../flights/flightState.sql.ts';
+import { countUnreadReplies } from '../messages/messages.sql.ts';
 import type { CourseSuspension } from './pace.schemas.ts';
 import { BOOKING, IS_DRAFT_FLIGHT, PLACEMENT } from './pace.sql.ts';
 
@@ -32,6 +33,7 @@ export interface FlightRow extends Omit<PaceFlight, 'course'> {
 const COURSE_ID = sql.placeholder('courseId');
 const PLAY_DATE = sql`${sql.placeholder('playDate')}::date`;
 const RANGE_START = sql.param(sql.placeholder('from'), flights.teeTime);
+const FINISHED_FROM = sql.param(sql.placeholder('finishedFrom'), flights.finishedAt);
 const RANGE_END = sql.param(sql.placeholder('to'), flights.teeTime);
 
 @Injectable()
@@ -61,9 +63,14 @@ export class PaceRepository {
 
   /**
    * The flights with a tee time in `range`, by tee time, and those of the dates next to `playDate`
-   * that are still playing. Flights of a draft event are left out.
+   * that are still playing. Flights of a draft event are left out, and so are those that finished
+   * before `finishedFrom` and have no unread reply.
    */
-  listFlights(courseIds: string[], playDate: string, range: TimeRange): Promise<FlightRow[]> {
+  listFlights(
+    courseIds: string[],
+    playDate: string,
+    range: TimeRange & { finishedFrom: Timestamp },
+  ): Promise<FlightRow[]> {
     const parameters = { courseIds, playDate, ...range };
     return this.database.runPreparedQuery('select_course_flights', parameters, (client) =>
       client
@@ -92,6 +99,11 @@ export class PaceRepository {
             matchAnyValue(flights.courseId, 'courseIds'),
             between(flights.playDate, sql`${PLAY_DATE} - 1`, sql`${PLAY_DATE} + 1`),
             or(between(flights.teeTime, RANGE_START, RANGE_END), eq(flights.status, 'playing')),
+            or(
+              isNull(flights.finishedAt),
+              gte(flights.finishedAt, FINISHED_FROM),
+              gt(countUnreadReplies(flights.id), 0),
+            ),
             not(IS_DRAFT_FLIGHT),
           ),
         )

@@ -63,6 +63,14 @@ export const flightPaceSchema = z
   })
   .meta({ id: 'FlightPace' });
 
+export const liveFlightsQuerySchema = z.object({
+  scope: z
+    .enum(['day', 'live'])
+    .default('day')
+    .describe('live omits the flights that ended over an hour ago'),
+});
+export type LiveFlightsQuery = z.infer<typeof liveFlightsQuerySchema>;
+
 export const flightsAheadQuerySchema = z.object({ flightId: idSchema });
 export type FlightsAheadQuery = z.infer<typeof flightsAheadQuerySchema>;
 

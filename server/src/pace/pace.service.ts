@@ -8,7 +8,7 @@ import { CoursePaceService, type DayPace } from './coursePace.service.ts';
 import { isOnCourseToday } from './courseSnapshots.service.ts';
 import { HoleTimesRepository } from './holeTimes.repository.ts';
 import { getHoleLabel } from './liveGroups.ts';
-import { PaceRepository } from './pace.repository.ts';
+import { type CourseDay, PaceRepository } from './pace.repository.ts';
 import type { FlightsAhead } from './pace.schemas.ts';
 
 /** For a flight of a draft event, which no snapshot holds, and for a group that is only estimated. */
@@ -35,8 +35,8 @@ export class PaceService {
   ) {}
 
   /** An ended flight keeps its stored waiting and gap, whatever has since changed on the course. */
-  async getFlightPace(flightId: string): Promise<FlightPace> {
-    const { flights } = await this.getDayPaceOfFlight(flightId);
+  async getFlightPace(flightId: string, day?: CourseDay): Promise<FlightPace> {
+    const { flights } = await this.getPaceAround(flightId, day);
     const entry = flights.find(({ flight }) => flight.id === flightId);
     if (!entry) return NEUTRAL_PACE;
     const { flight, pace } = entry;
@@ -50,9 +50,9 @@ export class PaceService {
 
   async getFlightsAhead(userId: string, flightId: string): Promise<FlightsAhead> {
     await this.access.requireRole(userId, { type: 'flight', id: flightId }, ['player']);
-    const { snapshot, flights, delaySections } = await this.getDayPaceOfFlight(flightId);
+    const { snapshot, flights, delaySections } = await this.getPaceAround(flightId);
     const own = flights.find(({ flight }) => flight.id === flightId);
-    if (!own) return { serverTime: snapshot.now, pace: NEUTRAL_PACE, flights: [] };
+    if (!own) return { serverTime: Date.now(), pace: NEUTRAL_PACE, flights: [] };
 
     const flightsAhead = isOnCourseToday(own.flight, snapshot)
       ? listFlightsAhead(own.flight, flights)
@@ -60,7 +60,7 @@ export class PaceService {
     const section = delaySections.find(({ id }) => id === own.blockingSectionId);
     const sectionFlight = snapshot.flights.find(({ id }) => id === section?.id) ?? own.flight;
     return {
-      serverTime: snapshot.now,
+      serverTime: Date.now(),
       pace: own.pace,
       delayHoleLabels: section?.holeNumbers.map((number) => getHoleLabel(sectionFlight, number)),
       flights: flightsAhead.map(({ flight, pace, estimate, holeNumber }) => ({
@@ -78,8 +78,14 @@ export class PaceService {
     };
   }
 
-  private async getDayPaceOfFlight(flightId: string): Promise<DayPace> {
-    const day = requireFlight(await this.repository.findFlightDay(flightId), flightId);
-    return this.coursePace.getCoursePace(day.courseId, day.playDate);
+  /** A caller that knows the flight's `day` saves a query. */
+  private async getPaceAround(flightId: string, day?: CourseDay): Promise<DayPace> {
+    const { courseId, playDate } =
+      day ?? requireFlight(await this.repository.findFlightDay(flightId), flightId);
+    const livePace = await this.coursePace.getLivePace(courseId);
+    const isLive = livePace.snapshot.flights.some(
+      (flight) => flight.id === flightId && isOnCourseToday(flight, livePace.snapshot),
+    );
+    return isLive ? livePace : this.coursePace.getDayPace(courseId, playDate);
   }
 }

@@ -2,9 +2,9 @@ import { listHolesInPlayingOrder, MS_PER_MINUTE } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 
 import { CoursesService } from '../courses/courses.service.ts';
+import { DomainEvents } from '../domainEvents/domainEvents.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { createFieldError } from '../errors/fieldError.ts';
-import { RealtimeService } from '../realtime/realtime.service.ts';
 import { CoursePaceService } from './coursePace.service.ts';
 import type { SightingRequest } from './groups.schemas.ts';
 import { findFlightOfGroup } from './liveGroups.ts';
@@ -19,12 +19,12 @@ export class SightingsService {
     private readonly repository: SightingsRepository,
     private readonly coursePace: CoursePaceService,
     private readonly courses: CoursesService,
-    private readonly realtime: RealtimeService,
+    private readonly events: DomainEvents,
   ) {}
 
   async saveSighting(courseId: string, id: string, request: SightingRequest): Promise<void> {
     const { groupId, holeNumber } = request;
-    const dayPace = await this.coursePace.getCoursePace(courseId);
+    const dayPace = await this.coursePace.getLivePace(courseId);
     const inferredGroup = dayPace.inferredGroups.find((group) => group.id === groupId);
     const flight = findFlightOfGroup(groupId, dayPace);
     if (!flight) throw new ApiError('not_found', `No group of today has groupId ${groupId}`);
@@ -41,20 +41,16 @@ export class SightingsService {
 
     if (!(await this.repository.saveSighting(courseId, { id, groupId, holeNumber, at })))
       throw new ApiError('duplicate_id', `Id ${id} belongs to another sighting`);
-    await this.notifyStaff(courseId);
+    await this.publishChange(courseId);
   }
 
   async deleteSighting(courseId: string, id: string): Promise<void> {
     await this.repository.deleteSighting(courseId, id);
-    await this.notifyStaff(courseId);
+    await this.publishChange(courseId);
   }
 
-  private async notifyStaff(courseId: string): Promise<void> {
+  private async publishChange(courseId: string): Promise<void> {
     const { clubId } = await this.courses.getPublishedCourse(courseId);
-    this.realtime.emitEvent([`club:${clubId}`], 'course:update', {
-      courseId,
-      change: 'sighting',
-      version: Date.now(),
-    });
+    this.events.publish('course.changed', { courseId, clubId, change: 'sighting' });
   }
 }

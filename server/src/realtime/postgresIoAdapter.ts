@@ -32,7 +32,8 @@ function probeListeningClients(pool: pg.Pool): void {
   pool.on('connect', (client) => {
     const timer = setInterval(() => {
       if (client.listenerCount('notification') === 0) return;
-      client.query('SELECT 1').catch(() => client.connection.stream.destroy());
+      // Repeating a LISTEN changes nothing, and keeps the client recognisable in pg_stat_activity.
+      client.query('LISTEN fairpace_probe').catch(() => client.connection.stream.destroy());
     }, PROBE_INTERVAL_MS).unref();
     client.on('end', () => clearInterval(timer));
   });

@@ -6,6 +6,7 @@ import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 
 import { AccessService } from '../access/access.service.ts';
 import type { Session } from '../access/sessions.repository.ts';
+import { type DomainEvent, DomainEvents } from '../domainEvents/domainEvents.ts';
 import { ApiError } from '../errors/apiError.ts';
 import type { Room, SocketEvents } from './realtime.schemas.ts';
 import { RoomsRepository } from './rooms.repository.ts';
@@ -23,6 +24,7 @@ export interface Broadcast<Name extends keyof SocketEvents = keyof SocketEvents>
 
 interface InterProcessEvents {
   broadcasts: (broadcasts: Broadcast[]) => void;
+  domainEvent: (event: DomainEvent) => void;
   accessChanged: (userIds: string[]) => void;
 }
 
@@ -40,6 +42,7 @@ export class RealtimeGateway implements OnGatewayInit {
   constructor(
     private readonly access: AccessService,
     private readonly rooms: RoomsRepository,
+    private readonly events: DomainEvents,
   ) {}
 
   afterInit(): void {
@@ -51,6 +54,8 @@ export class RealtimeGateway implements OnGatewayInit {
       );
     });
     this.server.on('broadcasts', (broadcasts) => this.emitLocally(broadcasts));
+    this.server.on('domainEvent', (event) => this.events.dispatchLocally(event));
+    this.events.connectRelay((event) => this.server.serverSideEmit('domainEvent', event));
     this.server.on('accessChanged', (userIds) => this.syncLocalUsers(userIds));
   }
 
@@ -79,7 +84,7 @@ export class RealtimeGateway implements OnGatewayInit {
     return [...this.server.sockets.sockets.values()];
   }
 
-  private emitLocally(broadcasts: Broadcast[]): void {
+  emitLocally(broadcasts: Broadcast[]): void {
     for (const { rooms, name, payload } of broadcasts) {
       // Socket.IO sends to every socket when the room list is empty.
       if (rooms.length > 0) this.server.local.to(rooms).emit(name, payload);

@@ -21,7 +21,9 @@ export class EpisodesRepository {
 
   /** Also keeps other processes from the club's episodes until the transaction ends. */
   async lockEpisodes(clubId: string, seenSince: Timestamp): Promise<EpisodeRow[]> {
-    await this.database.client.execute(sql`select pg_advisory_xact_lock(hashtext(${`episodes ${clubId}`}))`);
+    await this.database.client.execute(
+      sql`select pg_advisory_xact_lock(hashtext(${`episodes ${clubId}`}))`,
+    );
     const rows = await this.database.client
       .select({ episode: delayEpisodes })
       .from(delayEpisodes)
@@ -38,18 +40,24 @@ export class EpisodesRepository {
   }
 
   async listAlertedEpisodes(clubId: string, seenSince: Timestamp): Promise<EpisodeRow[]> {
-    const rows = await this.database.runPreparedQuery('select_episode_alerts', { clubId, seenSince }, (client) =>
-      client
-        .select({ episode: delayEpisodes })
-        .from(delayEpisodes)
-        .innerJoin(courses, eq(courses.id, delayEpisodes.courseId))
-        .where(
-          and(
-            eq(courses.clubId, sql.placeholder('clubId')),
-            isNotNull(delayEpisodes.alertedAt),
-            gt(delayEpisodes.lastSeenAt, sql.param(sql.placeholder('seenSince'), delayEpisodes.lastSeenAt)),
+    const rows = await this.database.runPreparedQuery(
+      'select_episode_alerts',
+      { clubId, seenSince },
+      (client) =>
+        client
+          .select({ episode: delayEpisodes })
+          .from(delayEpisodes)
+          .innerJoin(courses, eq(courses.id, delayEpisodes.courseId))
+          .where(
+            and(
+              eq(courses.clubId, sql.placeholder('clubId')),
+              isNotNull(delayEpisodes.alertedAt),
+              gt(
+                delayEpisodes.lastSeenAt,
+                sql.param(sql.placeholder('seenSince'), delayEpisodes.lastSeenAt),
+              ),
+            ),
           ),
-        ),
     );
     return rows.map(({ episode }) => episode);
   }

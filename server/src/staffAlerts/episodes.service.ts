@@ -1,4 +1,10 @@
-import { type DelaySuspect, EPISODE_TIMEOUT_MS, listDelaySuspects, MS_PER_MINUTE, recordSuspect } from '@fairpace/domain';
+import {
+  type DelaySuspect,
+  EPISODE_TIMEOUT_MS,
+  listDelaySuspects,
+  MS_PER_MINUTE,
+  recordSuspect,
+} from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 
@@ -37,13 +43,18 @@ export class EpisodesService {
   ) {}
 
   async listAlerts(clubId: string): Promise<StaffAlert[]> {
-    const episodes = await this.repository.listAlertedEpisodes(clubId, Date.now() - ALERT_TIMEOUT_MS);
+    const episodes = await this.repository.listAlertedEpisodes(
+      clubId,
+      Date.now() - ALERT_TIMEOUT_MS,
+    );
     return episodes.map(({ id, courseId, type, groupIds: [flightId = null], description }) => ({
       id,
       courseId,
       kind: type,
       body: description,
-      ...(type === 'slow_flight' ? { title: 'Slow play', flightId } : { title: 'Delay', flightId: null }),
+      ...(type === 'slow_flight'
+        ? { title: 'Slow play', flightId }
+        : { title: 'Delay', flightId: null }),
     }));
   }
 
@@ -55,7 +66,7 @@ export class EpisodesService {
   }
 
   private async updateCourseEpisodes(courseId: string, clubId: string): Promise<void> {
-    const dayPace = await this.coursePace.getCoursePace(courseId);
+    const dayPace = await this.coursePace.getLivePace(courseId);
     const suspects = listDelaySuspects(dayPace);
     if (suspects.length === 0) return;
 
@@ -66,8 +77,14 @@ export class EpisodesService {
         const episode = recordSuspect(storedEpisodes, suspect, now);
         const isNewAlert = episode.alertedAt === now;
         const description = describeSuspect(suspect, dayPace);
-        await this.repository.saveEpisode({ courseId, description, ...episode, ...(isNewAlert && { description }) });
-        if (isNewAlert) this.realtime.emitEvent([`club:${clubId}`], 'marshalling:update', { version: now });
+        await this.repository.saveEpisode({
+          courseId,
+          description,
+          ...episode,
+          ...(isNewAlert && { description }),
+        });
+        if (isNewAlert)
+          this.realtime.emitEvent([`club:${clubId}`], 'marshalling:update', { version: now });
       }
     });
   }

@@ -6,14 +6,13 @@ import { compact, pick, sortBy, uniq, uniqBy } from 'es-toolkit';
 
 import { CoursesService } from '../courses/courses.service.ts';
 import { Database } from '../database/database.ts';
+import { DomainEvents } from '../domainEvents/domainEvents.ts';
 import { ApiError } from '../errors/apiError.ts';
 import type { BroadcastRequest } from '../messages/broadcasts.schemas.ts';
 import { BroadcastsService } from '../messages/broadcasts.service.ts';
 import { resolveClientTime } from '../messages/clientTime.ts';
 import { MessagesService } from '../messages/messages.service.ts';
 import type { CourseSuspension, LiveFlights } from '../pace/pace.schemas.ts';
-import type { Room } from '../realtime/realtime.schemas.ts';
-import { RealtimeService } from '../realtime/realtime.service.ts';
 import { SuspensionsRepository } from './suspensions.repository.ts';
 import type { SuspensionAcknowledgements, SuspensionRequest } from './suspensions.schemas.ts';
 
@@ -25,7 +24,7 @@ export class SuspensionsService {
     private readonly courses: CoursesService,
     private readonly broadcasts: BroadcastsService,
     private readonly messages: MessagesService,
-    private readonly realtime: RealtimeService,
+    private readonly events: DomainEvents,
   ) {}
 
   /** A repeated request returns its suspension, also after play has resumed. */
@@ -143,13 +142,13 @@ export class SuspensionsService {
     const suspension = await this.getSuspension(courseId, suspensionId);
     const { clubId } = await this.courses.getPublishedCourse(courseId);
     const eventIds = uniq(compact(flights.map((flight) => flight.eventId)));
-    const eventRooms = eventIds.map((eventId): Room => `event:${eventId}`);
     for (const id of courseIds)
-      this.realtime.emitEvent([`course:${id}`, `club:${clubId}`, ...eventRooms], 'course:update', {
+      this.events.publish('course.changed', {
+        clubId,
+        eventIds,
         courseId: id,
         change: 'suspension',
         suspension: pick(suspension, ['id', 'reason', 'startedAt', 'endedAt']),
-        version: Date.now(),
       });
   }
 }

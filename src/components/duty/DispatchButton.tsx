@@ -15,7 +15,12 @@ interface DispatchButtonProps {
 }
 
 /** With colleagues on duty, it asks who is to go. */
-export default function DispatchButton({ flightId, position, isDispatched, style }: DispatchButtonProps): ReactElement {
+export default function DispatchButton({
+  flightId,
+  position,
+  isDispatched,
+  style,
+}: DispatchButtonProps): ReactElement {
   const runAction = useActionRunner();
   const { id: ownId } = useCurrentUser();
   const { mutateAsync, isPending } = useDispatchMarshal(flightId);
@@ -32,7 +37,12 @@ export default function DispatchButton({ flightId, position, isDispatched, style
       icon: 'golf-cart',
       onPress: () => dispatchMarshal(userId, `${name} gets an alert`),
     })),
-    { label: 'Only mark as dispatched', description: 'Nobody gets an alert', icon: 'check', onPress: () => dispatchMarshal() },
+    {
+      label: 'Only mark as dispatched',
+      description: 'Nobody gets an alert',
+      icon: 'check',
+      onPress: () => dispatchMarshal(),
+    },
   ];
 
   return (

@@ -20,9 +20,16 @@ interface GoNextCardProps {
 }
 
 /** The phone's form of "Needs a marshal": the one place to go now. */
-export default function GoNextCard({ target, targetCount, suspensions, onOpen }: GoNextCardProps): ReactElement {
+export default function GoNextCard({
+  target,
+  targetCount,
+  suspensions,
+  onOpen,
+}: GoNextCardProps): ReactElement {
   const { id: ownId } = useCurrentUser();
-  const distanceText = useNearbyStaff(target.position).find(({ userId }) => userId === ownId)?.distanceText;
+  const distanceText = useNearbyStaff(target.position).find(
+    ({ userId }) => userId === ownId,
+  )?.distanceText;
   const { summary } = target;
 
   return (

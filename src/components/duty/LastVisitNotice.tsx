@@ -13,7 +13,10 @@ interface LastVisitNoticeProps {
   suspensions: readonly Suspension[];
 }
 
-export default function LastVisitNotice({ summary, suspensions }: LastVisitNoticeProps): ReactElement | null {
+export default function LastVisitNotice({
+  summary,
+  suspensions,
+}: LastVisitNoticeProps): ReactElement | null {
   const { flight, deltaMin } = summary;
   const visit = useInterventions(flight.id).data?.findLast(({ outcome }) => outcome !== null);
   if (!visit?.outcome) return null;

@@ -9,13 +9,28 @@ interface LogVisitButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
   flightLabel: string;
 }
 
-export default function LogVisitButton({ flightId, flightLabel, ...buttonProps }: LogVisitButtonProps): ReactElement {
+export default function LogVisitButton({
+  flightId,
+  flightLabel,
+  ...buttonProps
+}: LogVisitButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   return (
     <>
-      <Button {...buttonProps} label="Log a visit" icon="clipboard-check-outline" onPress={() => setIsOpen(true)} />
-      {isOpen && <LogVisitDialog flightId={flightId} flightLabel={flightLabel} onDismiss={() => setIsOpen(false)} />}
+      <Button
+        {...buttonProps}
+        label="Log a visit"
+        icon="clipboard-check-outline"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <LogVisitDialog
+          flightId={flightId}
+          flightLabel={flightLabel}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

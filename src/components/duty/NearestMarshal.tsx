@@ -27,7 +27,11 @@ export default function NearestMarshal({ flightId, position }: NearestMarshalPro
       </Text>
       <Row>
         <Icon name="golf-cart" />
-        <Text>{marshal ? joinDetails(isOwn ? 'You' : marshal.name, marshal.distanceText) : 'Nobody is on duty'}</Text>
+        <Text>
+          {marshal
+            ? joinDetails(isOwn ? 'You' : marshal.name, marshal.distanceText)
+            : 'Nobody is on duty'}
+        </Text>
       </Row>
       {marshal && !isOwn && (
         <Button

@@ -29,8 +29,14 @@ function countHoles({ estimate, holeLogs, startHole, holeCount }: LiveFlight): H
 }
 
 function describeOutlook({ blockedFlightCount, remainingHoleCount }: DelayOutlook): string {
-  const queue = blockedFlightCount > 0 ? `Holding up ${formatCount(blockedFlightCount, 'flight')}` : 'No queue yet';
-  const holes = remainingHoleCount > 0 ? `with ${formatCount(remainingHoleCount, 'hole')} to play` : 'on its last hole';
+  const queue =
+    blockedFlightCount > 0
+      ? `Holding up ${formatCount(blockedFlightCount, 'flight')}`
+      : 'No queue yet';
+  const holes =
+    remainingHoleCount > 0
+      ? `with ${formatCount(remainingHoleCount, 'hole')} to play`
+      : 'on its last hole';
   return `${queue}, ${holes}.`;
 }
 
@@ -49,7 +55,8 @@ export function createFlightTarget(summary: FlightSummary): MarshalTarget {
 }
 
 function createSectionTarget(section: SectionSummary, live: LiveFlights): MarshalTarget {
-  const { flightBehindId, lostMinutes = 0 } = live.delaySections.find(({ id }) => id === section.id) ?? {};
+  const { flightBehindId, lostMinutes = 0 } =
+    live.delaySections.find(({ id }) => id === section.id) ?? {};
   const rearFlight = live.flights.find(({ id }) => id === (flightBehindId ?? section.id));
   const { blockedFlightCount } = section;
   return {
@@ -58,7 +65,9 @@ function createSectionTarget(section: SectionSummary, live: LiveFlights): Marsha
     description: section.explanation,
     position: section.groups.at(-1)?.estimate.position ?? rearFlight?.lastFix ?? null,
     summary: null,
-    savableMinutes: rearFlight ? estimateSavableMinutes({ ...countHoles(rearFlight), lostMinutes, blockedFlightCount }) : 0,
+    savableMinutes: rearFlight
+      ? estimateSavableMinutes({ ...countHoles(rearFlight), lostMinutes, blockedFlightCount })
+      : 0,
   };
 }
 
@@ -70,7 +79,9 @@ export function listMarshalTargets(
 ): MarshalTarget[] {
   return sortBy(
     [
-      ...summaries.filter(({ needsMarshal, isEnded }) => needsMarshal && !isEnded).map(createFlightTarget),
+      ...summaries
+        .filter(({ needsMarshal, isEnded }) => needsMarshal && !isEnded)
+        .map(createFlightTarget),
       ...sections.map((section) => createSectionTarget(section, live)),
     ],
     [({ savableMinutes }) => -savableMinutes],

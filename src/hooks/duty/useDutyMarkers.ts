@@ -11,7 +11,9 @@ interface DutyMarkers {
 export function useDutyMarkers(clubId: string): DutyMarkers {
   const { staffOnDuty = [], helpCalls = [] } = useMarshallingStatus(clubId) ?? {};
   return {
-    staff: staffOnDuty.flatMap(({ userId: id, name, position }) => (position ? { id, name, position } : [])),
+    staff: staffOnDuty.flatMap(({ userId: id, name, position }) =>
+      position ? { id, name, position } : [],
+    ),
     helpCalls: helpCalls.flatMap(({ id, position }) => (position ? { id, position } : [])),
   };
 }

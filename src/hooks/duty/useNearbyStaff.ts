@@ -22,6 +22,9 @@ export function useNearbyStaff(target: LatLng | null): NearbyStaffMember[] {
 
   return sortBy(staff, [measureMeters]).map((member) => {
     const meters = measureMeters(member);
-    return { ...member, distanceText: Number.isFinite(meters) ? formatDistance(meters, unit) : null };
+    return {
+      ...member,
+      distanceText: Number.isFinite(meters) ? formatDistance(meters, unit) : null,
+    };
   });
 }

@@ -62,7 +62,7 @@ it('opens the only flight that needs a marshal', async () => {
   addQueue();
   await renderOverview();
 
-  await pressTexts('Needs a marshal');
+  await pressTexts('Message');
 
   expect(await screen.findByText('1A flight')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { FIX_INTERVAL_MS } from '@fairpace/domain';
+import { MS_PER_SECOND } from '@fairpace/domain';
 import { isEqual, Mutex } from 'es-toolkit';
 
 import { getErrorCode } from '@/api/errors';
@@ -14,6 +14,9 @@ import { mergeSavedEntry } from './scores';
 const ROUND_RESOURCES = ['flight', 'messages', 'scorecard', 'flags'] as const;
 
 export type RoundResource = (typeof ROUND_RESOURCES)[number];
+
+/** A standby phone uploads once a minute, and its response carries the progress and the pace. */
+const MAX_SYNC_AGE_MS = 70 * MS_PER_SECOND;
 
 /** With a poll every 30 s, an uploading phone refetches the whole flight every 5 minutes. */
 const MAX_SKIPPED_POLL_COUNT = 9;
@@ -73,7 +76,7 @@ export class RoundFetcher {
   /** While fix responses keep the progress and the pace current, most polls are skipped. */
   async pollFlight(): Promise<void> {
     const ageMs = getServerTime() - (this.store.getState().round?.syncedAt ?? 0);
-    const isSkipped = ageMs <= FIX_INTERVAL_MS && this.skippedPollCount < MAX_SKIPPED_POLL_COUNT;
+    const isSkipped = ageMs <= MAX_SYNC_AGE_MS && this.skippedPollCount < MAX_SKIPPED_POLL_COUNT;
     this.skippedPollCount = isSkipped ? this.skippedPollCount + 1 : 0;
     if (!isSkipped) await this.refreshResource('flight');
   }

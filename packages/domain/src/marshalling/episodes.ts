@@ -65,14 +65,17 @@ export function recordSuspect<Episode extends DelayEpisode>(
   };
 }
 
-export function listDelaySuspects(pace: Pick<CoursePace, 'flights' | 'delaySections'>): DelaySuspect[] {
+export function listDelaySuspects(
+  pace: Pick<CoursePace, 'flights' | 'delaySections'>,
+): DelaySuspect[] {
   return [
     ...pace.flights
       .filter((entry) => entry.pace.delayCause === 'own_pace' && isOnCourse(entry))
       .map(({ flight }): DelaySuspect => ({ type: 'slow_flight', groupIds: [flight.id] })),
-    ...pace.delaySections.map(
-      ({ id, groupIds }): DelaySuspect => ({ type: 'delay_section', groupIds: union([id], groupIds) }),
-    ),
+    ...pace.delaySections.map(({ id, groupIds }): DelaySuspect => ({
+      type: 'delay_section',
+      groupIds: union([id], groupIds),
+    })),
   ];
 }
 

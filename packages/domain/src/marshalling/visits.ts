@@ -46,6 +46,8 @@ export interface DelayOutlook {
 export function estimateSavableMinutes(outlook: DelayOutlook): number {
   const lossPerHole = outlook.lostMinutes / Math.max(1, outlook.playedHoleCount);
   return (
-    Math.max(MIN_LOSS_MINUTES_PER_HOLE, lossPerHole) * outlook.remainingHoleCount * (1 + outlook.blockedFlightCount)
+    Math.max(MIN_LOSS_MINUTES_PER_HOLE, lossPerHole) *
+    outlook.remainingHoleCount *
+    (1 + outlook.blockedFlightCount)
   );
 }

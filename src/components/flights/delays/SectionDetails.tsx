@@ -19,7 +19,8 @@ export default function SectionDetails({
 }: SectionDetailsProps): ReactElement {
   const { explanation, groups, reason, flightsBehind } = section;
   const rearGroup = groups.at(-1);
-  const dispatchFlightId = groups.findLast(({ isInferred }) => !isInferred)?.id ?? flightsBehind[0]?.id;
+  const dispatchFlightId =
+    groups.findLast(({ isInferred }) => !isInferred)?.id ?? flightsBehind[0]?.id;
 
   return (
     <Column gap="lg">
@@ -43,8 +44,12 @@ export default function SectionDetails({
         <Text>{reason}</Text>
       </Column>
       {dispatchFlightId !== undefined && (
-<NearestMarshal key={section.id} flightId={dispatchFlightId} position={rearGroup?.estimate.position ?? null} />
-)}
+        <NearestMarshal
+          key={section.id}
+          flightId={dispatchFlightId}
+          position={rearGroup?.estimate.position ?? null}
+        />
+      )}
       {flightsBehind.length > 0 && (
         <Column gap="xs">
           <Text variant="overline" color="onSurfaceVariant">

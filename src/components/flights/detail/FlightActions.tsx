@@ -59,8 +59,20 @@ export default function FlightActions({
 
   return (
     <Row wrap style={style}>
-      <DispatchButton flightId={flight.id} position={flight.estimate?.position ?? flight.lastFix} isDispatched={isMarshalDispatched} style={styles.dispatch} />
-      {detail.isOnCourse && <LogVisitButton flightId={flight.id} flightLabel={detail.label} variant="tonal" style={styles.button} />}
+      <DispatchButton
+        flightId={flight.id}
+        position={flight.estimate?.position ?? flight.lastFix}
+        isDispatched={isMarshalDispatched}
+        style={styles.dispatch}
+      />
+      {detail.isOnCourse && (
+        <LogVisitButton
+          flightId={flight.id}
+          flightLabel={detail.label}
+          variant="tonal"
+          style={styles.button}
+        />
+      )}
       {renderAdvanceControl()}
     </Row>
   );

@@ -30,15 +30,16 @@ function FlightListHeader({
     const { key, label, icon, tone } = filter;
     const isSelected = filter === activeFilter;
     const flightCount = flightCounts[FLIGHT_FILTERS.indexOf(filter)] ?? 0;
-    const isOffered = key === undefined || (flightCount > 0 && filter !== NEEDS_MARSHAL_FILTER);
+    const hasCount = key !== undefined && !filter.needsWholeDay;
+    const isOffered = !hasCount || (flightCount > 0 && filter !== NEEDS_MARSHAL_FILTER);
     if (!isOffered && !isSelected) return null;
     // A phone has no title that names the selected filter.
     const countLabel = isSelected && isCompact ? `${label} ${flightCount}` : String(flightCount);
     return (
       <FilterChip
         key={label}
-        label={key === undefined ? label : countLabel}
-        accessibilityLabel={`${label}: ${flightCount}`}
+        label={hasCount ? countLabel : label}
+        accessibilityLabel={filter.needsWholeDay ? label : `${label}: ${flightCount}`}
         icon={icon}
         tone={tone}
         isSelected={isSelected}

@@ -31,8 +31,16 @@ it('keeps an ended flight listed while it has an unread reply', () => {
 
 it('ranks the flights that need a marshal by the time that a visit can save', () => {
   const pace = { delayCause: 'own_pace', ownDelayMinutes: 10, blockedFlightCount: 1 };
-  addMockLiveFlight({ id: 'on 18', holeMinutes: Array(18).fill(15), pace: { ...pace, blockedFlightCount: 4 } });
-  addMockLiveFlight({ id: 'on 5, no queue', holeMinutes: Array(5).fill(15), pace: { ...pace, blockedFlightCount: 0 } });
+  addMockLiveFlight({
+    id: 'on 18',
+    holeMinutes: Array(18).fill(15),
+    pace: { ...pace, blockedFlightCount: 4 },
+  });
+  addMockLiveFlight({
+    id: 'on 5, no queue',
+    holeMinutes: Array(5).fill(15),
+    pace: { ...pace, blockedFlightCount: 0 },
+  });
   addMockLiveFlight({ id: 'on 5', holeMinutes: Array(5).fill(15), pace });
 
   expect(listFilteredIds('needs_marshal')).toEqual(['on 5', 'on 5, no queue', 'on 18']);

@@ -14,6 +14,8 @@ export interface FlightFilter {
   tone?: Tone;
   /** Its chip is beside the list's title on a wide screen. */
   isSecondary?: boolean;
+  /** Its flights are fetched only while it is selected, so its chip has no count. */
+  needsWholeDay?: boolean;
   selectFlights: (summaries: readonly FlightSummary[]) => FlightSummary[];
 }
 
@@ -68,6 +70,7 @@ export const FLIGHT_FILTERS: FlightFilter[] = [
     key: 'ended',
     label: 'Ended',
     icon: 'flag-checkered',
+    needsWholeDay: true,
     tone: 'neutral',
     isSecondary: true,
     selectFlights: (summaries) =>

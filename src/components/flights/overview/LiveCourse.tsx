@@ -153,15 +153,13 @@ export default function LiveCourse({
       <OverviewPanes
         showsMapOnly={showsMapOnly}
         listHeader={
-          summaries.length > 0 && (
-            <FlightListHeader
-              flightCounts={FLIGHT_FILTERS.map(
-                ({ selectFlights }) => selectFlights(summaries).length,
-              )}
-              activeFilter={filter}
-              onSelect={selectFilter}
-            />
-          )
+          <FlightListHeader
+            flightCounts={FLIGHT_FILTERS.map(
+              ({ selectFlights }) => selectFlights(summaries).length,
+            )}
+            activeFilter={filter}
+            onSelect={selectFilter}
+          />
         }
         list={
           <FlightList
@@ -222,7 +220,15 @@ export default function LiveCourse({
           {suspension ? (
             <ResumePlayButton courseId={course.id} suspensionId={suspension.id} />
           ) : (
-            nextTarget && <GoNextCard key={nextTarget.id} target={nextTarget} targetCount={targets.length} suspensions={live.suspensions} onOpen={openNextTarget} />
+            nextTarget && (
+              <GoNextCard
+                key={nextTarget.id}
+                target={nextTarget}
+                targetCount={targets.length}
+                suspensions={live.suspensions}
+                onOpen={openNextTarget}
+              />
+            )
           )}
           <Row>
             <SegmentedChoice

@@ -4,6 +4,7 @@ import { combineQueries, QueryView, useBreakpoint } from '@/components/common';
 import { useCourse } from '@/hooks/useCourse';
 import { useLiveFlights } from '@/hooks/useLiveFlights';
 
+import { getFlightFilter } from '../list/flightFilters';
 import LiveCourse, { type LiveCourseProps } from './LiveCourse';
 import OverviewSkeleton from './OverviewSkeleton';
 
@@ -18,7 +19,9 @@ export default function OverviewContent({
 }: OverviewContentProps): ReactElement {
   const courseQuery = useCourse(courseId);
   const liveQuery = useLiveFlights({ courseId });
-  const query = combineQueries(liveQuery, courseQuery);
+  const { needsWholeDay = false } = getFlightFilter(props.params.filter);
+  const dayQuery = useLiveFlights({ courseId, isWholeDay: true }, { isEnabled: needsWholeDay });
+  const query = combineQueries(needsWholeDay && dayQuery.data ? dayQuery : liveQuery, courseQuery);
   const isCompact = useBreakpoint() === 'compact';
 
   return (
