@@ -16,10 +16,6 @@ export async function showWrongStart({ openPhone, inspect }) {
   const inspectState = createStateInspector(page, inspect);
   const getProgress = async () => (await callApi(golfer, 'GET', `/flights/${id}`)).progress;
 
-  await setAlertsEnabled(page, false);
-  await inspectState('hole-alerts-off', 'Notifications are off');
-  await getButton(page, 'Turn on').click();
-
   await selectRoundMenuItem(page, 'Change tee time or first hole');
   await fillFields(page, { 'Tee time': '99' });
   await getButton(page, 'Save').click();
@@ -30,6 +26,9 @@ export async function showWrongStart({ openPhone, inspect }) {
   await getButton(page, 'Tee off').click();
   await inspectState('hole-early-tee-off', /^Are you on the tee/);
   await getButton(page, 'Tee off now').click();
+  await setAlertsEnabled(page, false);
+  await inspectState('hole-alerts-off', 'Notifications are off');
+  await getButton(page, 'Turn on').click();
   await selectRoundMenuItem(page, 'All holes');
   await getButton(page, /^Hole 2, par/).click();
   await getButton(page, 'Play hole 2').click();

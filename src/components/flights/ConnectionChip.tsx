@@ -5,19 +5,28 @@ import { Chip } from '@/components/common';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsSocketConnected } from '@/hooks/useSocket';
 
+interface ConnectionChipProps {
+  /** For a header that has no room for good news. */
+  isHiddenWhileLive?: boolean;
+}
+
 const APPEARANCES = {
   connected: { label: 'Live', tone: 'ok', icon: 'access-point' },
   connecting: { label: 'Connecting', tone: 'warning', icon: 'sync' },
   offline: { label: 'Offline', tone: 'neutral', icon: 'cloud-off-outline' },
 } as const;
 
-export default function ConnectionChip(): ReactElement {
+export default function ConnectionChip({
+  isHiddenWhileLive,
+}: ConnectionChipProps): ReactElement | null {
   const isOnline = useIsOnline();
   const socketState = useIsSocketConnected() ? 'connected' : 'connecting';
+  const state = isOnline ? socketState : 'offline';
+  if (state === 'connected' && isHiddenWhileLive) return null;
 
   return (
     <View role="status" aria-live="polite">
-      <Chip {...APPEARANCES[isOnline ? socketState : 'offline']} />
+      <Chip {...APPEARANCES[state]} />
     </View>
   );
 }

@@ -1,7 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useActionRunner } from '@/components/common';
 import { useAlertAccess } from '@/hooks/alerts/useAlertAccess';
+import { useActiveRound } from '@/hooks/useActiveRound';
+import { useRoundClient, useRoundState } from '@/hooks/useRoundClient';
 
 import PromptCard, { type PromptContent } from './PromptCard';
 
@@ -15,14 +17,19 @@ const PROMPT: PromptContent = {
 export default function AlertsOffPrompt(): ReactElement | null {
   const { isEnabled, enableAlerts } = useAlertAccess();
   const runAction = useActionRunner();
-  const [isDismissed, setIsDismissed] = useState(false);
+  const { store } = useRoundClient();
+  const flightId = useActiveRound().flight.id;
+  const isDismissed = useRoundState(({ silentFlightId }) => silentFlightId === flightId);
   if (isEnabled || isDismissed) return null;
 
   return (
     <PromptCard
       content={PROMPT}
       primaryAction={{ label: 'Turn on', onPress: () => runAction({ sendRequest: enableAlerts }) }}
-      secondaryAction={{ label: 'Not now', onPress: () => setIsDismissed(true) }}
+      secondaryAction={{
+        label: 'Not now',
+        onPress: () => store.setState({ silentFlightId: flightId }),
+      }}
     />
   );
 }

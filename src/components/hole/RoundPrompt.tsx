@@ -84,7 +84,7 @@ export default function RoundPrompt(): ReactElement | null {
   if (progress.status === 'waiting') {
     return (
       <>
-        {access === 'granted' ? <AlertsOffPrompt /> : <LocationPrompt />}
+        <LocationPrompt />
         <TeeOffCard
           flightCode={flight.code}
           teeOffAction={{ ...advanceAction, isDisabled: suspension !== null }}

@@ -125,6 +125,7 @@ it('offers the 10th to a flight that plays from there', async () => {
 });
 
 it('says that notifications are off, and leads to the settings', async () => {
+  applyMockInputs([{ type: 'tee_off', at: TEE_TIME }]);
   const notifications = createFakeNotifications();
   notifications.isEnabled.mockResolvedValue(false);
   await renderRound({ services: { notifications } });

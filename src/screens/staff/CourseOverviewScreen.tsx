@@ -49,7 +49,7 @@ export default function CourseOverviewScreen({
       )}
       actions={
         <>
-          <ConnectionChip />
+          <ConnectionChip isHiddenWhileLive={isCompact && isPhoneApp} />
           {isPhoneApp && <DutySwitch />}
           {!isCompact && courseActions}
         </>

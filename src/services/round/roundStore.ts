@@ -31,6 +31,8 @@ export interface RoundState extends StoredState {
   savedEntries: SavedEntry[];
   /** Set while the phone sees the flight start on another hole than the planned one. */
   startHoleOffer: StartHoleState['offer'];
+  /** The flight in which the golfer chose to play with notifications off. */
+  silentFlightId: string | null;
   /** The response to the latest flag that the outbox delivered. */
   savedFlags: (DailyFlags & { courseId: string }) | null;
   /** The latest dead letter since the process started. */
@@ -96,6 +98,7 @@ export function createRoundStore(userId: string, storedState: StoredState): Roun
     activeRound: null,
     savedEntries: [],
     startHoleOffer: null,
+    silentFlightId: null,
     savedFlags: null,
     lastRejection: null,
     isRetrying: false,
