@@ -1,6 +1,11 @@
 import { MS_PER_MINUTE, type RoundTotals } from '@fairpace/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  focusManager,
+  keepPreviousData,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { EventRanking } from '@/api/generated';
@@ -19,10 +24,12 @@ function useRankingQuery(
   eventId: string | undefined,
   scope: 'nearby' | 'all',
   refetchInterval: number,
+  boardIndex?: number,
 ): RankingQuery {
   const isFocused = useIsFocused();
   return useQuery({
-    ...getEventRankingOptions({ path: { eventId: eventId ?? '' }, query: { scope } }),
+    ...getEventRankingOptions({ path: { eventId: eventId ?? '' }, query: { scope, boardIndex } }),
+    placeholderData: keepPreviousData,
     enabled: isFocused && eventId !== undefined,
     refetchInterval,
   });
@@ -39,14 +46,14 @@ export function useNearbyRanking(eventId: string | undefined): RankingQuery {
 }
 
 /** The whole field. It is too large to download again on each `leaderboard:update`. */
-export function useFullRanking(eventId: string): RankingQuery {
-  return useRankingQuery(eventId, 'all', LIVE_REFETCH_INTERVAL_MS);
+export function useFullRanking(eventId: string, boardIndex: number | undefined): RankingQuery {
+  return useRankingQuery(eventId, 'all', LIVE_REFETCH_INTERVAL_MS, boardIndex);
 }
 
 /** The ranking for the user's position. It is refetched rarely, and after the user's own scores. */
 export function useOwnRanking(
   eventId: string | undefined,
-  totals: RoundTotals,
+  totals: Pick<RoundTotals, 'gross' | 'fairwayPoints'>,
 ): EventRanking | undefined {
   const { data, refetch, isEnabled } = useRankingQuery(
     eventId,

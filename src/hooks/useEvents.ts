@@ -4,6 +4,8 @@ import {
   createEvent,
   type CreateEventRequest,
   deleteEvent,
+  duplicateEvent,
+  type DuplicateEventRequest,
   type EventDetail,
   type EventSettings,
   type EventStatusRequest,
@@ -27,7 +29,7 @@ function useEventRefetch(eventId: string): () => Promise<void> {
   return () => refetchAfterChange(queryClient, [{ path: { eventId } }]);
 }
 
-/** The events that the user organises at one club. */
+/** The events that the user manages at one club. */
 export function useEvents(
   clubId: string,
   isVisible: boolean,
@@ -71,6 +73,15 @@ export function useCreateEvent(): Mutation<CreateEventRequest, EventDetail> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async (body: CreateEventRequest) => (await createEvent({ body })).data,
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: listEventsQueryKey() }),
+  });
+}
+
+export function useDuplicateEvent(eventId: string): Mutation<DuplicateEventRequest, EventDetail> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (body: DuplicateEventRequest) =>
+      (await duplicateEvent({ path: { eventId }, body })).data,
     onSuccess: () => void queryClient.invalidateQueries({ queryKey: listEventsQueryKey() }),
   });
 }

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   correctScore,
@@ -12,6 +12,7 @@ import {
   type PlayerCard,
   resolveLateScores,
   type ScoreCorrection,
+  unlockScore,
 } from '@/api/generated';
 import {
   getLeaderboardOptions,
@@ -26,9 +27,13 @@ import type { Mutation } from './useIdempotentMutation';
 
 type HoleCorrection = ScoreCorrection & { roundId: string; holeNumber: number };
 
-export function useLeaderboard(eventId: string): UseQueryResult<Leaderboard, unknown> {
+export function useLeaderboard(
+  eventId: string,
+  boardIndex?: number,
+): UseQueryResult<Leaderboard, unknown> {
   return useQuery({
-    ...getLeaderboardOptions({ path: { eventId } }),
+    ...getLeaderboardOptions({ path: { eventId }, query: { boardIndex } }),
+    placeholderData: keepPreviousData,
     refetchInterval: LIVE_REFETCH_INTERVAL_MS,
   });
 }
@@ -48,6 +53,12 @@ export function useParticipantCard(
 export function useCorrectScore(eventId: string): Mutation<HoleCorrection> {
   return useEventMutation(eventId, ({ roundId, holeNumber, ...body }: HoleCorrection) =>
     correctScore({ path: { roundId, holeNumber }, body }),
+  );
+}
+
+export function useUnlockScore(eventId: string): Mutation<{ roundId: string; holeNumber: number }> {
+  return useEventMutation(eventId, (path: { roundId: string; holeNumber: number }) =>
+    unlockScore({ path }),
   );
 }
 

@@ -1,4 +1,6 @@
 import {
+  type CardSwapRequest,
+  mergeParticipant,
   type Participant,
   type ParticipantRequest,
   type ParticipantStatus,
@@ -6,6 +8,7 @@ import {
   removeParticipant,
   saveParticipant,
   setParticipantStatus,
+  swapCards,
 } from '@/api/generated';
 
 import { useEventMutation } from './useEvents';
@@ -35,5 +38,18 @@ export function useReleaseParticipant(eventId: string): Mutation<string> {
 export function useRemoveParticipant(eventId: string): Mutation<string> {
   return useEventMutation(eventId, (participantId: string) =>
     removeParticipant({ path: { eventId, participantId } }),
+  );
+}
+
+export function useSwapCards(eventId: string, participantId: string): Mutation<CardSwapRequest> {
+  return useEventMutation(eventId, (body: CardSwapRequest) =>
+    swapCards({ path: { eventId, participantId }, body }),
+  );
+}
+
+/** The mutation takes the id of the entry that stays. */
+export function useMergeParticipant(eventId: string, duplicateId: string): Mutation<string> {
+  return useEventMutation(eventId, (participantId: string) =>
+    mergeParticipant({ path: { eventId, participantId: duplicateId }, body: { participantId } }),
   );
 }

@@ -1,4 +1,8 @@
-import { getLocaleDistanceUnit, usePreferencesStore } from '@/stores/preferencesStore';
+import {
+  type CardMode,
+  getLocaleDistanceUnit,
+  usePreferencesStore,
+} from '@/stores/preferencesStore';
 import type { DistanceUnit } from '@/utils';
 
 const LOCALE_DISTANCE_UNIT = getLocaleDistanceUnit();
@@ -9,4 +13,12 @@ export function useDistanceUnit(): DistanceUnit {
 
 export function setDistanceUnit(distanceUnit: DistanceUnit): void {
   usePreferencesStore.setState({ distanceUnit });
+}
+
+export function useCardMode(): CardMode {
+  return usePreferencesStore((preferences) => preferences.cardMode);
+}
+
+export function setCardMode(cardMode: CardMode): void {
+  usePreferencesStore.setState({ cardMode });
 }

@@ -35,7 +35,7 @@ export function useRoundScorecard(roundId: string): QueryState<Scorecard> {
     const { flightId, courseName, card } = summary;
     return {
       ...summaryQuery,
-      data: { flightId, courseName, editDeadline: EXPIRED_DEADLINE, players: [card] },
+      data: { flightId, courseName, editDeadline: EXPIRED_DEADLINE, event: null, players: [card] },
     };
   }
   const { dataUpdatedAt, error, refetch } = query.isEnabled && !isArchived ? query : summaryQuery;

@@ -1,4 +1,4 @@
-import { summarizeRound } from '@fairpace/domain';
+import { findOwnCard, summarizeRound } from '@fairpace/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -32,7 +32,7 @@ export function useRoundSummary(roundId: string): QueryState<RoundSummary> {
 
   const activeRound = useOptionalActiveRound();
   const syncedAt = useSyncedAt();
-  const storedCard = useStoredScorecard(roundId)?.players.find((card) => card.roundId === roundId);
+  const storedCard = findOwnCard(useStoredScorecard(roundId)?.players ?? [], roundId);
   const archived = useArchivedRound(roundId);
   const closedSummary = archived && archived.closedAt > dataUpdatedAt ? archived.summary : fetched;
   const summary =

@@ -1,3 +1,4 @@
+import { findOwnCard } from '@fairpace/domain';
 import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -26,7 +27,7 @@ export function useEditedCards(flightId: string | undefined, cards: PlayerCard[]
 /** The stored scorecard of the open round, if `roundId` is one of its columns. */
 export function useStoredScorecard(roundId: string): Scorecard | undefined {
   const scorecard = useRoundState(({ round }) => round?.scorecard);
-  return scorecard?.players.some((card) => card.roundId === roundId) ? scorecard : undefined;
+  return findOwnCard(scorecard?.players ?? [], roundId) ? scorecard : undefined;
 }
 
 /** The open round's scorecard, with the edits that are still in the outbox. */

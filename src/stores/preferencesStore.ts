@@ -9,7 +9,12 @@ import { createPersistOptions } from './persistOptions';
 /** Regions whose golf courses are measured in yards, also where daily life is metric. */
 const YARD_REGION_CODES = ['US', 'GB', 'CA', 'JP'];
 
+/** What the scorecard shows beside each score. */
+export type CardMode = 'putts' | 'net' | 'points';
+
 interface Preferences {
+  /** Outside an event. */
+  cardMode: CardMode;
   /** Null until the user chooses. */
   distanceUnit: DistanceUnit | null;
   /** The playable course that staff screens last showed, by club id. */
@@ -18,7 +23,7 @@ interface Preferences {
 
 export const usePreferencesStore = create(
   persist(
-    (): Preferences => ({ distanceUnit: null, staffCourseIds: {} }),
+    (): Preferences => ({ cardMode: 'putts', distanceUnit: null, staffCourseIds: {} }),
     createPersistOptions<Preferences>('preferences'),
   ),
 );

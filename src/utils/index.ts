@@ -1,3 +1,4 @@
+export * from './contests';
 export * from './dates';
 export * from './distances';
 export * from './durations';

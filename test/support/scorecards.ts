@@ -1,10 +1,12 @@
 import { applyScoreEdit, createScoreEntry } from '@fairpace/domain';
 
 import { MOCK_COURSE } from '../../dev/mock-server/handlers/courses';
+import { MOCK_CARD_DEFAULTS } from '../../dev/mock-server/handlers/scores';
 
 /** A card whose `roundId` is `name`. `strokes` starts at hole 1; null leaves a hole unscored. */
 export function createPlayerCard(name, strokes = [], entryOverrides = {}) {
   return {
+    ...MOCK_CARD_DEFAULTS,
     roundId: name,
     name,
     playingHandicap: null,

@@ -1,3 +1,4 @@
+import { DEFAULT_EVENT_OPTIONS } from '@fairpace/domain';
 import type * as Api from '@/api/generated';
 
 import { createHandler, findRecord } from '../createHandler';
@@ -6,6 +7,7 @@ import { MOCK_COURSE } from './courses';
 
 export function createMockEvent(overrides: Partial<Api.EventDetail> = {}): Api.EventDetail {
   return {
+    ...DEFAULT_EVENT_OPTIONS,
     id: 'event-1',
     clubId: MOCK_COURSE.clubId,
     courseId: MOCK_COURSE.id,
@@ -31,6 +33,7 @@ export function createMockEvent(overrides: Partial<Api.EventDetail> = {}): Api.E
 
 /** A live fairway challenge of today, as a golfer receives it. */
 export const MOCK_EVENT_SUMMARY: Api.EventRanking['event'] = {
+  ...DEFAULT_EVENT_OPTIONS,
   id: 'event-1',
   name: 'Midsummer Cup',
   get date(): string {
@@ -64,6 +67,19 @@ export const eventHandlers = [
     eventRecords.events.push(event);
     return event;
   }),
+  createHandler<Api.DuplicateEventData, Api.DuplicateEventResponse>(
+    'post',
+    '/events/{eventId}/copies',
+    ({ path, body }) => {
+      const event = {
+        ...findRecord(eventRecords.events, path.eventId),
+        ...body,
+        status: 'draft' as const,
+      };
+      eventRecords.events.push(event);
+      return event;
+    },
+  ),
   createHandler<Api.GetEventData, Api.GetEventResponse>('get', '/events/{eventId}', ({ path }) =>
     findRecord(eventRecords.events, path.eventId),
   ),

@@ -33,6 +33,8 @@ export function createMockEntryPreview(
     isOpenEntryEnabled: false,
     utcOffsetMinutes: 0,
     ownParticipantId: null,
+    isOwnCardScored: false,
+    isNameListed: false,
     flight: null,
     ...overrides,
   };

@@ -3,12 +3,13 @@ import { HttpResponse } from 'msw';
 
 import type * as Api from '@/api/generated';
 
-import { createHandler, findRecord } from '../createHandler';
+import { createErrorResponse, createHandler, findRecord } from '../createHandler';
 import { defineRecords } from '../records';
 import { accountRecords } from './accounts';
 import { MOCK_COURSE } from './courses';
 import { createMockEvent, eventRecords } from './events';
 import { addMockParticipant, participantRecords } from './participants';
+import { MOCK_CARD_DEFAULTS } from './scores';
 import { sponsorRecords } from './sponsors';
 
 interface LeaderboardRecords {
@@ -18,6 +19,9 @@ interface LeaderboardRecords {
   incompleteCards: Api.IncompleteCard[];
   lateScores: Api.LateScore[];
   resolutions: Api.LateScoreResolution[];
+  otherBoards: Api.ClubhouseLeaderboard['otherBoards'];
+  contests: Api.ContestResult[];
+  paperCards: Api.PaperCardsRequest[];
 }
 
 export const leaderboardRecords = defineRecords<LeaderboardRecords>(() => ({
@@ -26,6 +30,9 @@ export const leaderboardRecords = defineRecords<LeaderboardRecords>(() => ({
   incompleteCards: [],
   lateScores: [],
   resolutions: [],
+  otherBoards: [],
+  contests: [],
+  paperCards: [],
 }));
 
 /** Stores a participant and their row, by default in the next position. */
@@ -42,6 +49,13 @@ export function addMockLeaderboardRow(
     isTied: false,
     isDecidedByCountback: false,
     isNetUnknown: false,
+    value: 1,
+    isNoReturn: false,
+    isConfirmed: false,
+    holeCount: 18,
+    points: 17,
+    division: null,
+    players: [{ participantId: id, name, status, roundId: `round-${playerNumber}` }],
     thru: 9,
     gross: 42,
     toPar: 6,
@@ -61,10 +75,12 @@ export function addMockLeaderboardRow(
 function getLeaderboard(eventId: string): Api.Leaderboard {
   return {
     event: findRecord(eventRecords.events, eventId),
-    rows: leaderboardRecords.rows.map((row) => ({
-      ...row,
-      status: findRecord(participantRecords.participants, row.participantId).status,
-    })),
+    boards: [{ division: null, basis: findRecord(eventRecords.events, eventId).rankingBasis }],
+    boardIndex: 0,
+    rows: leaderboardRecords.rows.map((row) => {
+      const { status } = findRecord(participantRecords.participants, row.participantId);
+      return { ...row, status, players: row.players.map((player) => ({ ...player, status })) };
+    }),
     sponsors: sponsorRecords.event,
   };
 }
@@ -80,7 +96,16 @@ export const leaderboardHandlers = [
     '/clubhouse/leaderboard',
     () => {
       const event = findRecord(eventRecords.events, createMockEvent().id);
-      return { ...getLeaderboard(event.id), isVisible: event.isLiveScoringEnabled };
+      return {
+        ...getLeaderboard(event.id),
+        isVisible: event.isLiveScoringEnabled,
+        otherBoards: leaderboardRecords.otherBoards,
+        contests: leaderboardRecords.contests.map((contest) => ({
+          ...contest,
+          leader: contest.winner ?? contest.entries[0] ?? null,
+          isConfirmed: contest.winner !== null,
+        })),
+      };
     },
   ),
   createHandler<Api.ListIncompleteCardsData, Api.ListIncompleteCardsResponse>(
@@ -95,6 +120,7 @@ export const leaderboardHandlers = [
     'get',
     '/rounds/{roundId}/scores',
     ({ path: { roundId } }) => ({
+      ...MOCK_CARD_DEFAULTS,
       roundId,
       userId: null,
       name: leaderboardRecords.rows.find((row) => row.roundId === roundId)?.name ?? '',
@@ -114,6 +140,55 @@ export const leaderboardHandlers = [
       };
       leaderboardRecords.entries.push(entry);
       return entry;
+    },
+  ),
+  createHandler<Api.UnlockScoreData, Api.UnlockScoreResponse>(
+    'delete',
+    '/rounds/{roundId}/scores/{holeNumber}/correction',
+    ({ path }) => {
+      const entry = leaderboardRecords.entries.find(
+        ({ holeNumber }) => holeNumber === Number(path.holeNumber),
+      );
+      return entry
+        ? Object.assign(entry, { correctedAt: null })
+        : createErrorResponse(404, 'not_found');
+    },
+  ),
+  createHandler<Api.SavePaperCardsData, void>(
+    'put',
+    '/flights/{flightId}/scorecard',
+    ({ body }) => {
+      leaderboardRecords.paperCards.push(body);
+    },
+  ),
+  createHandler<Api.ListPrizesData, Api.ListPrizesResponse>(
+    'get',
+    '/events/{eventId}/prizes',
+    ({ query }) => [
+      {
+        division: null,
+        basis: 'net',
+        winners: leaderboardRecords.rows
+          .slice(0, Number(query.get('overallCount')))
+          .map((row, index) => ({ row, prizePosition: index + 1 })),
+      },
+    ],
+  ),
+  createHandler<Api.ListContestsData, Api.ListContestsResponse>(
+    'get',
+    '/events/{eventId}/contests',
+    () => leaderboardRecords.contests,
+  ),
+  createHandler<Api.SetContestWinnerData, void>(
+    'put',
+    '/events/{eventId}/contests/{holeNumber}/winner',
+    ({ path, body }) => {
+      const contest = leaderboardRecords.contests.find(
+        ({ holeNumber }) => holeNumber === Number(path.holeNumber),
+      );
+      if (contest)
+        contest.winner =
+          contest.entries.find(({ participantId }) => participantId === body.participantId) ?? null;
     },
   ),
   createHandler<Api.ListLateScoresData, Api.ListLateScoresResponse>(

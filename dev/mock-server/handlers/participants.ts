@@ -3,9 +3,10 @@ import type * as Api from '@/api/generated';
 import { createHandler, findRecord } from '../createHandler';
 import { defineRecords } from '../records';
 
-export const participantRecords = defineRecords<{ participants: Api.Participant[] }>(() => ({
-  participants: [],
-}));
+export const participantRecords = defineRecords<{
+  participants: Api.Participant[];
+  transfers: object[];
+}>(() => ({ participants: [], transfers: [] }));
 
 export function addMockParticipant(overrides: Partial<Api.Participant> = {}): Api.Participant {
   const playerNumber = participantRecords.participants.length + 1;
@@ -18,6 +19,8 @@ export function addMockParticipant(overrides: Partial<Api.Participant> = {}): Ap
     email: null,
     handicap: null,
     teeSetId: null,
+    team: null,
+    division: null,
     status: 'active',
     flightId: null,
     roundId: null,
@@ -66,6 +69,20 @@ export const participantHandlers = [
     '/events/{eventId}/participants/{participantId}/status',
     ({ path, body }) => {
       updateMockParticipant(path.participantId, body);
+    },
+  ),
+  createHandler<Api.SwapCardsData, void>(
+    'post',
+    '/events/{eventId}/participants/{participantId}/card-swap',
+    ({ path, body }) => {
+      participantRecords.transfers.push({ ...body, fromId: path.participantId });
+    },
+  ),
+  createHandler<Api.MergeParticipantData, void>(
+    'post',
+    '/events/{eventId}/participants/{participantId}/merge',
+    ({ path, body }) => {
+      participantRecords.transfers.push({ ...body, fromId: path.participantId });
     },
   ),
   createHandler<Api.ReleaseParticipantData, void>(

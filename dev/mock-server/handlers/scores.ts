@@ -17,9 +17,27 @@ interface ScoreRecords {
   /** Every edit, in the order of arrival. */
   edits: { roundId: string; holeNumber: number; edit: ScoreEdit }[];
   editDeadline: number | null;
+  event: Api.ScorecardEvent | null;
+  /** By round id. */
+  cardOverrides: Record<string, Partial<Api.PlayerCard>>;
 }
 
-export const scoreRecords = defineRecords<ScoreRecords>(() => ({ edits: [], editDeadline: null }));
+export const scoreRecords = defineRecords<ScoreRecords>(() => ({
+  edits: [],
+  editDeadline: null,
+  event: null,
+  cardOverrides: {},
+}));
+
+export const MOCK_CARD_DEFAULTS = {
+  courseHandicap: null,
+  status: 'active',
+  hasLeft: false,
+  teamNumber: null,
+  teammateRoundIds: [],
+  division: null,
+  confirmedAt: null,
+} satisfies Partial<Api.PlayerCard>;
 
 export function getMockEntry(roundId: string, holeNumber: number): Api.ScoreEntry {
   return scoreRecords.edits
@@ -46,14 +64,22 @@ export function getMockScorecard(): Api.Scorecard {
   const cards = players.map((player) => {
     const edits = scoreRecords.edits.filter(({ roundId }) => roundId === player.roundId);
     return {
+      ...MOCK_CARD_DEFAULTS,
       ...pick(player, ['roundId', 'userId', 'name', 'teeSetName', 'playingHandicap']),
       holes: holes.map((hole) => pick(hole, ['number', 'par', 'strokeIndex'])),
       entries: uniq(edits.map(({ holeNumber }) => holeNumber)).map((holeNumber) =>
         getMockEntry(player.roundId, holeNumber),
       ),
+      ...scoreRecords.cardOverrides[player.roundId],
     };
   });
-  return { flightId, courseName, editDeadline: scoreRecords.editDeadline, players: cards };
+  return {
+    flightId,
+    courseName,
+    editDeadline: scoreRecords.editDeadline,
+    event: scoreRecords.event,
+    players: cards,
+  };
 }
 
 export const scoreHandlers = [
@@ -61,6 +87,13 @@ export const scoreHandlers = [
     'get',
     '/flights/{flightId}/scorecard',
     getMockScorecard,
+  ),
+  createHandler<Api.ConfirmCardData, void>(
+    'put',
+    '/rounds/{roundId}/confirmation',
+    ({ path: { roundId }, body }) => {
+      scoreRecords.cardOverrides[roundId] = { ...scoreRecords.cardOverrides[roundId], ...body };
+    },
   ),
   createHandler<Api.SaveScoreData, Api.SaveScoreResponse>(
     'put',

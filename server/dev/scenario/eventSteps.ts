@@ -38,6 +38,7 @@ function createSettings({ course }: Scenario): object {
     handicapAllowancePercent: 95,
     isLiveScoringEnabled: true,
     isOpenEntryEnabled: true,
+    contests: [{ holeNumber: 1, type: 'longest_drive' }],
   };
 }
 
@@ -164,6 +165,24 @@ export const EVENT_RESULT_STEPS = [
   createStep('getLeaderboard', 'organiser'),
   createStep('getEventLiveFlights', 'organiser'),
   createStep('getEventRanking', 'otherPlayer', () => ({ query: { scope: 'all' } })),
+  createStep('listPrizes', 'organiser', () => ({
+    query: { overallCount: 3, divisionCount: 3, otherBasisCount: 1, limit: 'one_per_player' },
+  })),
+  createStep('setContestWinner', 'organiser', ({ values }) => ({
+    path: { holeNumber: 1 },
+    body: { participantId: values.participantId },
+  })),
+  createStep('listContests', 'organiser'),
+  createStep('duplicateEvent', 'organiser', (scenario) => ({
+    body: {
+      name: 'Summer Medal',
+      date: getLocalDate(Date.now(), scenario.course.timeZone),
+      id: randomUUID(),
+      includesParticipants: true,
+    },
+  })),
+  // Every allowed caller repeats an operation's first step, which replaces that link.
+  createStep('createClubhouseLink', 'organiser'),
   createStep('createClubhouseLink', 'organiser', undefined, { clubhouseUrl: 'url' }),
   createStep('getClubhouseLeaderboard', 'organiser', ({ values }) => ({
     body: { token: values.clubhouseUrl?.split('#token=')[1] },
@@ -178,6 +197,18 @@ export const EVENT_RESULT_STEPS = [
     body: { status: 'withdrawn' },
   })),
   createStep('releaseParticipant', 'organiser', selectOtherParticipant),
+  // The round is not the other participant's, as in a repeated request, so later steps keep their ids.
+  createStep('swapCards', 'organiser', ({ values }) => ({
+    body: {
+      participantId: values.otherParticipantId,
+      roundId: values.roundId,
+      movesAccounts: false,
+    },
+  })),
+  createStep('mergeParticipant', 'organiser', (scenario) => ({
+    ...selectOtherParticipant(scenario),
+    body: { participantId: scenario.values.participantId },
+  })),
   createStep('removeParticipant', 'organiser', selectOtherParticipant),
   createStep('listIncompleteCards', 'organiser'),
   createStep('setEventStatus', 'organiser', () => ({

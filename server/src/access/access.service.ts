@@ -8,8 +8,9 @@ import { hashToken } from './tokens.ts';
 
 function listRoles(userId: string, relations: ResourceRelations): ResourceRole[] {
   const roles: ResourceRole[] = [...relations.clubRoles];
-  const canOrganise = roles.includes('organiser') || roles.includes('admin');
-  if (canOrganise && relations.organiserId === userId) roles.push('event_organiser');
+  const isOwnEvent = roles.includes('organiser') && relations.organiserId === userId;
+  if (isOwnEvent || (roles.includes('admin') && relations.organiserId))
+    roles.push('event_organiser');
   if (relations.isPlayer) roles.push('player');
   if (relations.roundOwnerId === userId) roles.push('round_owner');
   return roles;

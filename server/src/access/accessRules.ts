@@ -13,7 +13,7 @@ export type ResourceType = 'club' | 'course' | 'event' | 'flight' | 'round';
  * A user's relation to one resource: a role in the club that owns it, or
  * - `player`: plays in the flight, in the round's flight or in the event;
  * - `round_owner`: the round is the user's own, also after leaving the flight;
- * - `event_organiser`: organises the resource's event, and is still the club's organiser or admin.
+ * - `event_organiser`: an admin of the event's club, or its organiser while they hold that role.
  */
 export type ResourceRole = ClubRole | 'player' | 'round_owner' | 'event_organiser';
 

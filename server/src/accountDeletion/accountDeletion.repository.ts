@@ -8,6 +8,7 @@ import { NOW } from '../database/schema/columns.ts';
 import {
   eventParticipants,
   events,
+  flights,
   invitations,
   loginTokens,
   rounds,
@@ -80,20 +81,18 @@ export class AccountDeletionRepository {
       .for('no key update');
   }
 
-  async anonymizeParticipants(participantIds: string[]): Promise<void> {
-    await this.database.client
-      .update(eventParticipants)
-      .set({ name: DELETED_USER_NAME, email: null, handicap: null })
-      .where(inArray(eventParticipants.id, participantIds));
-  }
-
   listRounds(
     userId: string,
     participantIds: string[],
-  ): Promise<{ id: string; flightId: string }[]> {
+  ): Promise<{ id: string; flightId: string; isInPlay: boolean }[]> {
     return this.database.client
-      .select({ id: rounds.id, flightId: rounds.flightId })
+      .select({
+        id: rounds.id,
+        flightId: rounds.flightId,
+        isInPlay: inArray(flights.status, ['waiting', 'playing']).mapWith(Boolean),
+      })
       .from(rounds)
+      .innerJoin(flights, eq(flights.id, rounds.flightId))
       .where(or(eq(rounds.userId, userId), inArray(rounds.participantId, participantIds)));
   }
 
@@ -103,7 +102,9 @@ export class AccountDeletionRepository {
       .set({
         guestName: sql`case when ${rounds.guestName} is not null then ${DELETED_USER_NAME} end`,
         handicap: null,
-        playingHandicap: null,
+        // A one-ball team's handicap is not this player's.
+        playingHandicap: sql`case when ${rounds.cardRoundId} is not null then ${rounds.playingHandicap} end`,
+        courseHandicap: null,
       })
       .where(inArray(rounds.id, roundIds));
   }

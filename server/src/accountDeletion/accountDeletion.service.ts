@@ -4,12 +4,14 @@ import { SessionsService } from '../auth/sessions.service.ts';
 import { ClubsService } from '../clubs/clubs.service.ts';
 import { Database } from '../database/database.ts';
 import { DutiesService } from '../duty/duties.service.ts';
-import { LeaderboardService } from '../events/leaderboard/leaderboard.service.ts';
+import { ParticipantErasureService } from '../events/participants/participantErasure.service.ts';
+import { FlightPlayersService } from '../flights/flightPlayers.service.ts';
 import { FlightProgressService } from '../flights/flightProgress.service.ts';
 import { FlightsService } from '../flights/flights.service.ts';
 import { MessagesService } from '../messages/messages.service.ts';
 import { HelpCallsService } from '../helpCalls/helpCalls.service.ts';
 import { VisitsService } from '../messages/visits.service.ts';
+import { ScoresService } from '../rounds/scores.service.ts';
 import { ScoresNotifier } from '../rounds/scoresNotifier.ts';
 import { UsersRepository } from '../users/users.repository.ts';
 import { AccountDeletionRepository } from './accountDeletion.repository.ts';
@@ -24,7 +26,9 @@ export class AccountDeletionService {
     private readonly sessions: SessionsService,
     private readonly flights: FlightsService,
     private readonly flightProgress: FlightProgressService,
-    private readonly leaderboard: LeaderboardService,
+    private readonly flightPlayers: FlightPlayersService,
+    private readonly participants: ParticipantErasureService,
+    private readonly scores: ScoresService,
     private readonly messages: MessagesService,
     private readonly scoresNotifier: ScoresNotifier,
     private readonly duties: DutiesService,
@@ -73,15 +77,17 @@ export class AccountDeletionService {
     const participantIds = participants.map((participant) => participant.id);
     const eventIds = participants.map((participant) => participant.eventId);
     await this.repository.lockEvents(eventIds);
-    // Erasing a handicap changes its card's score, and would thereby move the other players.
-    for (const eventId of eventIds) await this.leaderboard.freezeRanks(eventId);
-    await this.repository.anonymizeParticipants(participantIds);
 
     const rounds = await this.repository.listRounds(userId, participantIds);
     const flightIds = rounds.map((round) => round.flightId);
     await this.flightProgress.erasePositions(userId);
     await this.flights.markFlightsChanged(flightIds);
+    await this.scores.fixNetDoubleBogeys(rounds.map((round) => round.id));
+    for (const { id, eventId } of participants)
+      await this.participants.eraseParticipant(eventId, id);
     await this.repository.anonymizeRounds(rounds.map((round) => round.id));
+    for (const { flightId } of rounds.filter(({ isInPlay }) => isInPlay))
+      await this.flightPlayers.leaveFlight(flightId, userId);
     await this.scoresNotifier.notifyChanges(flightIds, eventIds);
   }
 }

@@ -1,5 +1,7 @@
+import { type CourseCards, pickCourseCards } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 
+import { unionBy } from 'es-toolkit';
 import type { PublishedCourse } from '../courses/courses.schemas.ts';
 import { CoursesService } from '../courses/courses.service.ts';
 import { Database } from '../database/database.ts';
@@ -11,6 +13,8 @@ import type { EventDetail } from './events.schemas.ts';
 export interface EventContext {
   event: EventDetail;
   course: PublishedCourse;
+  /** The same for all players: the event's copy, or the course's while it has none. */
+  cards: CourseCards;
 }
 
 export function requireLiveEvent({ id, status }: EventDetail): void {
@@ -30,7 +34,11 @@ export class EventEditor {
 
   async readContext(eventId: string): Promise<EventContext> {
     const event = await this.events.getEvent(eventId);
-    return { event, course: await this.courses.getPublishedCourse(event.courseId) };
+    const course = await this.courses.getPublishedCourse(event.courseId);
+    const cards = (await this.events.findCards(eventId)) ?? pickCourseCards(course);
+    // A tee set that was added after the copy can still be chosen.
+    const teeSets = unionBy(cards.teeSets, course.teeSets, ({ id }) => id);
+    return { event, course, cards: { ...cards, teeSets } };
   }
 
   /** Runs `work` in a transaction that locks the event, then emits `leaderboard:update`. */

@@ -6,6 +6,8 @@ import { IdParam, Returns, ReturnsList, ReturnsNoContent } from '../http/decorat
 import {
   type CreateEventRequest,
   createEventRequestSchema,
+  type DuplicateEventRequest,
+  duplicateEventRequestSchema,
   type EventDetail,
   eventDetailSchema,
   type EventSettings,
@@ -34,6 +36,17 @@ export class EventsController {
     @Body({ schema: createEventRequestSchema }) request: CreateEventRequest,
   ): Promise<EventDetail> {
     return this.events.createEvent(session.userId, request);
+  }
+
+  @Post(':eventId/copies')
+  @AllowRoles('event', ['event_organiser'])
+  @Returns(eventDetailSchema)
+  duplicateEvent(
+    @CurrentSession() session: Session,
+    @IdParam('eventId') eventId: string,
+    @Body({ schema: duplicateEventRequestSchema }) request: DuplicateEventRequest,
+  ): Promise<EventDetail> {
+    return this.events.duplicateEvent(session.userId, eventId, request);
   }
 
   @Get(':eventId')

@@ -7,9 +7,13 @@ import { SponsorsModule } from '../sponsors/sponsors.module.ts';
 import { StartDelaysModule } from '../startDelays/startDelays.module.ts';
 import { UsersModule } from '../users/users.module.ts';
 import { WorkersModule } from '../workers/workers.module.ts';
+import { ContestsController } from './contests/contests.controller.ts';
+import { ContestsService } from './contests/contests.service.ts';
+import { ContestWinnersRepository } from './contests/contestWinners.repository.ts';
 import { CodeLookupService } from './entries/codeLookup.service.ts';
 import { EntriesController } from './entries/entries.controller.ts';
 import { EntriesService } from './entries/entries.service.ts';
+import { EventCardsUpdater } from './eventCardsUpdater.ts';
 import { EventEditor } from './eventEditor.ts';
 import { EventsController } from './events.controller.ts';
 import { EventsRepository } from './events.repository.ts';
@@ -19,10 +23,15 @@ import { EventFlightsRepository } from './flights/eventFlights.repository.ts';
 import { EventFlightsService } from './flights/eventFlights.service.ts';
 import { StartSheetController } from './flights/startSheet.controller.ts';
 import { StartSheetService } from './flights/startSheet.service.ts';
+import { LateScoresController } from './lateScores/lateScores.controller.ts';
+import { LateScoresService } from './lateScores/lateScores.service.ts';
 import { ClubhouseService } from './leaderboard/clubhouse.service.ts';
 import { LeaderboardController } from './leaderboard/leaderboard.controller.ts';
 import { LeaderboardRepository } from './leaderboard/leaderboard.repository.ts';
 import { LeaderboardService } from './leaderboard/leaderboard.service.ts';
+import { StandingsService } from './leaderboard/standings.service.ts';
+import { CardTransfersService } from './participants/cardTransfers.service.ts';
+import { ParticipantErasureService } from './participants/participantErasure.service.ts';
 import { ParticipantsController } from './participants/participants.controller.ts';
 import { ParticipantsRepository } from './participants/participants.repository.ts';
 import { ParticipantsService } from './participants/participants.service.ts';
@@ -40,8 +49,10 @@ import { StartListService } from './startList/startList.service.ts';
     WorkersModule,
   ],
   controllers: [
+    ContestsController,
     EntriesController,
     EventsController,
+    LateScoresController,
     LeaderboardController,
     ParticipantsController,
     StartListController,
@@ -49,21 +60,28 @@ import { StartListService } from './startList/startList.service.ts';
   ],
   providers: [
     AssignmentsService,
+    CardTransfersService,
     ClubhouseService,
     CodeLookupService,
+    ContestsService,
+    ContestWinnersRepository,
     EntriesService,
+    EventCardsUpdater,
     EventEditor,
     EventFlightsRepository,
     EventFlightsService,
     EventsRepository,
     EventsService,
+    LateScoresService,
     LeaderboardRepository,
     LeaderboardService,
+    ParticipantErasureService,
     ParticipantsRepository,
     ParticipantsService,
+    StandingsService,
     StartListService,
     StartSheetService,
   ],
-  exports: [LeaderboardService],
+  exports: [ParticipantErasureService],
 })
 export class EventsModule {}

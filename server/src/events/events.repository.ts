@@ -1,9 +1,23 @@
+import type { CourseCards } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, getTableColumns, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  ne,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
+import { omit } from 'es-toolkit';
 import { Database, type PreparableQuery } from '../database/database.ts';
 import {
   clubMemberships,
+  type ClubRole,
   courses,
   eventParticipants,
   events,
@@ -19,6 +33,9 @@ export interface CodeTarget {
   flightId?: string;
 }
 
+const HOLE_COUNT = sql<9 | 18>`case when ${events.holeSelection} = 'all'
+  then coalesce(jsonb_array_length(${events.cards} -> 'holes'), ${courses.holeCount}) else 9 end`;
+
 @Injectable()
 export class EventsRepository {
   constructor(private readonly database: Database) {}
@@ -29,6 +46,15 @@ export class EventsRepository {
     );
     if (!event) throw new ApiError('not_found', `No event has id ${eventId}`);
     return event;
+  }
+
+  /** Null while the event follows its course's cards. */
+  async findCards(eventId: string): Promise<CourseCards | null> {
+    const [event] = await this.database.client
+      .select({ cards: events.cards })
+      .from(events)
+      .where(eq(events.id, eventId));
+    return event?.cards ?? null;
   }
 
   async findIdByClubhouseToken(tokenHash: string): Promise<string | undefined> {
@@ -55,17 +81,37 @@ export class EventsRepository {
     return flight;
   }
 
-  listOrganisedEvents(userId: string): Promise<EventDetail[]> {
-    const clubIds = this.database.client
-      .select({ id: clubMemberships.clubId })
-      .from(clubMemberships)
-      .where(
-        and(
-          eq(clubMemberships.userId, userId),
-          inArray(clubMemberships.role, ['organiser', 'admin']),
-        ),
+  /** An organiser's own events, and every event of an admin's clubs. */
+  listManagedEvents(userId: string): Promise<EventDetail[]> {
+    const isClubRole = (role: ClubRole): SQL =>
+      inArray(
+        courses.clubId,
+        this.database.client
+          .select({ id: clubMemberships.clubId })
+          .from(clubMemberships)
+          .where(and(eq(clubMemberships.userId, userId), eq(clubMemberships.role, role))),
       );
-    return this.selectEvents(and(eq(events.organiserId, userId), inArray(courses.clubId, clubIds)));
+    return this.selectEvents(
+      or(isClubRole('admin'), and(eq(events.organiserId, userId), isClubRole('organiser'))),
+    );
+  }
+
+  async listUnclosedIds(courseId: string): Promise<string[]> {
+    const rows = await this.database.client
+      .select({ id: events.id })
+      .from(events)
+      .where(and(eq(events.courseId, courseId), ne(events.status, 'closed')))
+      .orderBy(events.id);
+    return rows.map(({ id }) => id);
+  }
+
+  async listAdminIds(courseId: string): Promise<string[]> {
+    const admins = await this.database.client
+      .select({ userId: clubMemberships.userId })
+      .from(clubMemberships)
+      .innerJoin(courses, eq(courses.clubId, clubMemberships.clubId))
+      .where(and(eq(courses.id, courseId), eq(clubMemberships.role, 'admin')));
+    return admins.map(({ userId }) => userId);
   }
 
   /** Score writes hold a share lock on this row, so none is in progress after this call. */
@@ -97,10 +143,10 @@ export class EventsRepository {
     const { client } = this.database;
     return client
       .select({
-        ...getTableColumns(events),
+        ...omit(getTableColumns(events), ['cards']),
         clubId: courses.clubId,
         courseName: courses.name,
-        holeCount: courses.holeCount,
+        holeCount: HOLE_COUNT,
         hasClubhouseLink: isNotNull(events.clubhouseTokenHash).mapWith(Boolean),
         participantCount: client.$count(
           eventParticipants,

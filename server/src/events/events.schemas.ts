@@ -4,9 +4,20 @@ import * as z from 'zod';
 import { holeCountSchema } from '../courses/courses.schemas.ts';
 import { idSchema, localDateSchema, timestampSchema } from '../http/schemas.ts';
 
-export const eventSettingsSchema = z
-  .object({ ...eventSettingsFields, date: localDateSchema })
-  .meta({ id: 'EventSettings' });
+const completeSettingsSchema = z.object({ ...eventSettingsFields, date: localDateSchema });
+
+export const eventSettingsSchema = completeSettingsSchema
+  .partial({
+    fourBallScoringMethod: true,
+    isMaximumScore: true,
+    isCountbackEnabled: true,
+    holeSelection: true,
+    areTeamNamesPublic: true,
+    divisionRule: true,
+    divisionHandicapLimits: true,
+    contests: true,
+  })
+  .meta({ id: 'EventSettings', description: 'An omitted setting keeps its value' });
 export type EventSettings = z.infer<typeof eventSettingsSchema>;
 
 export const createEventRequestSchema = eventSettingsSchema
@@ -14,9 +25,24 @@ export const createEventRequestSchema = eventSettingsSchema
   .meta({ id: 'CreateEventRequest' });
 export type CreateEventRequest = z.infer<typeof createEventRequestSchema>;
 
+export const duplicateEventRequestSchema = createEventRequestSchema
+  .pick({ id: true, name: true, date: true })
+  .extend({ includesParticipants: z.boolean() })
+  .meta({ id: 'DuplicateEventRequest' });
+export type DuplicateEventRequest = z.infer<typeof duplicateEventRequestSchema>;
+
 /** What golfers and the clubhouse screen may know of an event. */
-export const eventHeaderSchema = eventSettingsSchema
-  .pick({ name: true, date: true, format: true, rankingBasis: true })
+export const eventHeaderSchema = completeSettingsSchema
+  .pick({
+    name: true,
+    date: true,
+    format: true,
+    rankingBasis: true,
+    fourBallScoringMethod: true,
+    isMaximumScore: true,
+    isCountbackEnabled: true,
+    holeSelection: true,
+  })
   .extend({
     id: idSchema,
     status: z.enum(EVENT_STATUSES).meta({ id: 'EventStatus' }),
@@ -28,7 +54,7 @@ export const eventHeaderSchema = eventSettingsSchema
 
 export const eventDetailSchema = eventHeaderSchema
   .extend({
-    ...eventSettingsSchema.shape,
+    ...completeSettingsSchema.shape,
     clubId: idSchema,
     code: z.string(),
     closedAt: timestampSchema.nullable(),

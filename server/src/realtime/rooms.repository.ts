@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, or, sql } from 'drizzle-orm';
 
 import { STAFF_ROLES } from '../access/accessRules.ts';
 import { Database } from '../database/database.ts';
@@ -39,9 +39,11 @@ export class RoomsRepository {
       .innerJoin(clubMemberships, eq(clubMemberships.clubId, courses.clubId))
       .where(
         and(
-          eq(events.organiserId, sessions.userId),
           isOwnMembership,
-          inArray(clubMemberships.role, ['organiser', 'admin']),
+          or(
+            eq(clubMemberships.role, 'admin'),
+            and(eq(clubMemberships.role, 'organiser'), eq(events.organiserId, sessions.userId)),
+          ),
         ),
       );
 

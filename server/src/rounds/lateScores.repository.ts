@@ -2,13 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
-import {
-  eventParticipants,
-  events,
-  flights,
-  lateScores,
-  rounds,
-} from '../database/schema/index.ts';
+import { flights, lateScores, rounds } from '../database/schema/index.ts';
 
 export type LateEdit = typeof lateScores.$inferSelect;
 
@@ -20,13 +14,23 @@ export class LateScoresRepository {
     await this.database.client.insert(lateScores).values(lateEdit).onConflictDoNothing();
   }
 
-  /** Excludes every score write of the event until the transaction ends. */
-  async lockEvent(eventId: string): Promise<void> {
-    await this.database.client
-      .select({ id: events.id })
-      .from(events)
-      .where(eq(events.id, eventId))
-      .for('no key update');
+  /** The row of this exact edit, if it arrived late before. */
+  async findEdit({
+    roundId,
+    holeNumber,
+    edit,
+  }: Pick<LateEdit, 'roundId' | 'holeNumber' | 'edit'>): Promise<LateEdit | undefined> {
+    const [lateEdit] = await this.database.client
+      .select()
+      .from(lateScores)
+      .where(
+        and(
+          eq(lateScores.roundId, roundId),
+          eq(lateScores.holeNumber, holeNumber),
+          eq(lateScores.edit, edit),
+        ),
+      );
+    return lateEdit;
   }
 
   listPendingEdits(eventId: string, editIds?: string[]): Promise<LateEdit[]> {
@@ -42,14 +46,6 @@ export class LateScoresRepository {
           editIds && inArray(lateScores.id, editIds),
         ),
       );
-  }
-
-  /** Positions follow from the scores again. */
-  async clearFrozenRanks(eventId: string): Promise<void> {
-    await this.database.client
-      .update(eventParticipants)
-      .set({ frozenRank: null })
-      .where(eq(eventParticipants.eventId, eventId));
   }
 
   async updateStatus(editIds: string[], status: LateEdit['status']): Promise<void> {

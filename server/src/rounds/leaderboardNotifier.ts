@@ -4,6 +4,7 @@ import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { Database } from '../database/database.ts';
 import type { Room } from '../realtime/realtime.schemas.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
+import { EventVersionsRepository } from './eventVersions.repository.ts';
 import { RoundsRepository } from './rounds.repository.ts';
 
 /** Every phone in the event refetches the ranking on each update, so updates are coalesced. */
@@ -21,12 +22,17 @@ export class LeaderboardNotifier implements OnModuleDestroy {
   constructor(
     private readonly database: Database,
     private readonly repository: RoundsRepository,
+    private readonly versions: EventVersionsRepository,
     private readonly realtime: RealtimeService,
   ) {}
 
-  /** After commit, emits `leaderboard:update` to the organiser at once and to the flights later. */
+  /**
+   * Outdates the cached standings. After commit, emits `leaderboard:update` to the organiser at once
+   * and to the flights later.
+   */
   async notifyChange(eventId: string): Promise<void> {
     const flightIds = await this.repository.listEventFlightIds(eventId);
+    await this.versions.incrementVersion(eventId);
     this.emitUpdate(eventId, [`event:${eventId}`]);
     if (flightIds.length > 0)
       this.database.runAfterCommit(() => this.scheduleFlightUpdate(eventId, flightIds));

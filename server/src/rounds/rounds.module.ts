@@ -3,9 +3,11 @@ import { Module } from '@nestjs/common';
 import { FlightsModule } from '../flights/flights.module.ts';
 import { PaceModule } from '../pace/pace.module.ts';
 import { SponsorsModule } from '../sponsors/sponsors.module.ts';
-import { LateScoresController } from './lateScores.controller.ts';
+import { ContestEntriesRepository } from './contestEntries.repository.ts';
+import { CorrectionsService } from './corrections.service.ts';
+import { EntryLocker } from './entryLocker.ts';
+import { EventVersionsRepository } from './eventVersions.repository.ts';
 import { LateScoresRepository } from './lateScores.repository.ts';
-import { LateScoresService } from './lateScores.service.ts';
 import { LeaderboardNotifier } from './leaderboardNotifier.ts';
 import { RoundHistoryController } from './roundHistory.controller.ts';
 import { RoundHistoryRepository } from './roundHistory.repository.ts';
@@ -16,13 +18,17 @@ import { ScoreEntriesRepository } from './scoreEntries.repository.ts';
 import { ScoresController } from './scores.controller.ts';
 import { ScoresService } from './scores.service.ts';
 import { ScoresNotifier } from './scoresNotifier.ts';
+import { ScoringRightsRepository } from './scoringRights.repository.ts';
 
 @Module({
   imports: [FlightsModule, PaceModule, SponsorsModule],
-  controllers: [LateScoresController, RoundHistoryController, ScoresController],
+  controllers: [RoundHistoryController, ScoresController],
   providers: [
+    ContestEntriesRepository,
+    CorrectionsService,
+    EntryLocker,
+    EventVersionsRepository,
     LateScoresRepository,
-    LateScoresService,
     LeaderboardNotifier,
     RoundHistoryRepository,
     RoundHistoryService,
@@ -31,7 +37,18 @@ import { ScoresNotifier } from './scoresNotifier.ts';
     ScoreEntriesRepository,
     ScoresNotifier,
     ScoresService,
+    ScoringRightsRepository,
   ],
-  exports: [LeaderboardNotifier, ScoreEntriesRepository, ScoresNotifier, ScoresService],
+  exports: [
+    ContestEntriesRepository,
+    EventVersionsRepository,
+    LateScoresRepository,
+    LeaderboardNotifier,
+    RoundsRepository,
+    ScoringRightsRepository,
+    ScoreEntriesRepository,
+    ScoresNotifier,
+    ScoresService,
+  ],
 })
 export class RoundsModule {}

@@ -1,6 +1,8 @@
+import type { Gender, ParticipantStatus, Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
+import { omit } from 'es-toolkit';
 import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
 import {
@@ -15,14 +17,20 @@ import type { FlightRow } from '../flights/flights.repository.ts';
 import { PLAYER_NAME } from '../pace/pace.sql.ts';
 import type { PlayerCard } from './scores.schemas.ts';
 
-export interface CardRound extends Omit<PlayerCard, 'entries'> {
+export interface CardRound extends Omit<PlayerCard, 'entries' | 'teamNumber' | 'teammateRoundIds'> {
   flightId: string;
-  hasLeft: boolean;
+  cardRoundId: string | null;
+  handicap: number | null;
+  gender: Gender | null;
+  playerNumber: number | null;
+  team: string | null;
 }
+
+const EVENT_COLUMNS = omit(getTableColumns(events), ['cards']);
 
 export interface CardFlight extends Pick<FlightRow, 'id' | 'status' | 'teeTime' | 'finishedAt'> {
   courseName: string;
-  event: Pick<typeof events.$inferSelect, 'id' | 'status' | 'closedAt'> | null;
+  event: Omit<typeof events.$inferSelect, 'cards'> | null;
 }
 
 export const HAS_LEFT = sql<boolean>`${rounds.leftAt} is not null`;
@@ -53,6 +61,10 @@ export class RoundsRepository {
     return this.findFlightBy('flight', flightId);
   }
 
+  findFlightOfRound(roundId: string): Promise<CardFlight | undefined> {
+    return this.findFlightBy('round', roundId);
+  }
+
   /** In the order in which the players joined. Includes those who left. */
   listRounds(filter: { flightId: string } | { roundIds: string[] }): Promise<CardRound[]> {
     const [name, condition] =
@@ -70,6 +82,15 @@ export class RoundsRepository {
           playingHandicap: rounds.playingHandicap,
           holes: rounds.holes,
           hasLeft: HAS_LEFT,
+          courseHandicap: rounds.courseHandicap,
+          cardRoundId: rounds.cardRoundId,
+          confirmedAt: rounds.confirmedAt,
+          handicap: rounds.handicap,
+          gender: rounds.gender,
+          playerNumber: eventParticipants.playerNumber,
+          team: eventParticipants.team,
+          division: eventParticipants.division,
+          status: sql<ParticipantStatus>`coalesce(${eventParticipants.status}, 'active')`,
         })
         .from(rounds)
         .leftJoin(users, eq(users.id, rounds.userId))
@@ -77,6 +98,13 @@ export class RoundsRepository {
         .where(condition)
         .orderBy(rounds.sequenceNumber),
     );
+  }
+
+  async updateConfirmations(roundIds: string[], confirmedAt: Timestamp | null): Promise<void> {
+    await this.database.client
+      .update(rounds)
+      .set({ confirmedAt })
+      .where(inArray(rounds.id, roundIds));
   }
 
   async listEventFlightIds(eventId: string): Promise<string[]> {
@@ -116,7 +144,7 @@ export class RoundsRepository {
             teeTime: flights.teeTime,
             finishedAt: flights.finishedAt,
             courseName: courses.name,
-            event: { id: events.id, status: events.status, closedAt: events.closedAt },
+            event: EVENT_COLUMNS,
           })
           .from(flights)
           .innerJoin(courses, eq(courses.id, flights.courseId))

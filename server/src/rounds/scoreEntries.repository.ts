@@ -4,7 +4,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
-import { scoreEntries, users } from '../database/schema/index.ts';
+import { rounds, scoreEntries, users } from '../database/schema/index.ts';
 import { pickExcludedColumns } from '../database/upserts.ts';
 import { toEpochMs } from '../flights/flightState.sql.ts';
 
@@ -12,6 +12,7 @@ export interface StoredScoreEntry extends ScoreEntry {
   roundId: string;
   correctedByUserId: string | null;
   correctedByName: string | null;
+  fixedStrokes: number | null;
 }
 
 /** One row per round, because a leaderboard reads thousands of entries for each update. */
@@ -22,6 +23,7 @@ const ROUND_SCORE_VALUES = sql<ScoreValues[]>`json_agg(json_build_object(
   'putts', ${scoreEntries.putts},
   'fairway', ${scoreEntries.fairway},
   'penalties', ${scoreEntries.penalties},
+  'fixedStrokes', ${scoreEntries.fixedStrokes},
   'correctedAt', ${toEpochMs(scoreEntries.correctedAt)}))`;
 
 /** The matching element of `entries`, or an empty entry. */
@@ -36,6 +38,7 @@ export function selectEntry(
       roundId,
       correctedByUserId: null,
       correctedByName: null,
+      fixedStrokes: null,
     }
   );
 }
@@ -44,17 +47,26 @@ export function selectEntry(
 export class ScoreEntriesRepository {
   constructor(private readonly database: Database) {}
 
-  /** Adds each round's entries, without their edits, so that a row of `rounds` is a `RoundCard`. */
-  async attachEntries<Round extends { id: string }>(
-    rounds: Round[],
-  ): Promise<(Round & { entries: ScoreValues[] })[]> {
+  /** The entries of each round, without their edits. A member of a one-ball team gets the team's. */
+  async listScoreValues(roundIds: string[]): Promise<Map<string, ScoreValues[]>> {
     const rows = await this.database.client
-      .select({ roundId: scoreEntries.roundId, entries: ROUND_SCORE_VALUES })
-      .from(scoreEntries)
-      .where(sql`${scoreEntries.roundId} = any(${sql.param(rounds.map((round) => round.id))})`)
-      .groupBy(scoreEntries.roundId);
-    const entriesByRoundId = new Map(rows.map((row) => [row.roundId, row.entries]));
-    return rounds.map((round) => ({ ...round, entries: entriesByRoundId.get(round.id) ?? [] }));
+      .select({ roundId: rounds.id, entries: ROUND_SCORE_VALUES })
+      .from(rounds)
+      .innerJoin(
+        scoreEntries,
+        eq(scoreEntries.roundId, sql`coalesce(${rounds.cardRoundId}, ${rounds.id})`),
+      )
+      .where(sql`${rounds.id} = any(${sql.param(roundIds)})`)
+      .groupBy(rounds.id);
+    return new Map(rows.map((row) => [row.roundId, row.entries]));
+  }
+
+  /** Adds each round's entries, so that a row of `rounds` is a `RoundCard`. */
+  async attachEntries<Round extends { id: string }>(
+    cards: Round[],
+  ): Promise<(Round & { entries: ScoreValues[] })[]> {
+    const entriesByRoundId = await this.listScoreValues(cards.map((card) => card.id));
+    return cards.map((card) => ({ ...card, entries: entriesByRoundId.get(card.id) ?? [] }));
   }
 
   /** An empty entry when none is stored. */
@@ -97,6 +109,8 @@ export class ScoreEntriesRepository {
           'putts',
           'fairway',
           'penalties',
+          'contestMeters',
+          'fixedStrokes',
           'edits',
           'skippedAt',
           'correctedAt',

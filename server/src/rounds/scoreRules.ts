@@ -16,9 +16,26 @@ export function getEventClosedAt({ event }: CardFlight): Timestamp | null {
   return event?.status === 'closed' ? event.closedAt : null;
 }
 
-/** A participant who left the flight in the app is still ranked, so a partner keeps their score. */
+/** Only a removed guest is not. A player who left stays, marked. */
 export function isOnScorecard(round: CardRound, flight: CardFlight): boolean {
-  return !round.hasLeft || flight.event !== null;
+  return !round.hasLeft || round.userId !== null || flight.event !== null;
+}
+
+/** False for a member of a one-ball team whose card another member holds. */
+export function holdsCard({
+  roundId,
+  cardRoundId,
+}: {
+  roundId: string | null;
+  cardRoundId: string | null;
+}): boolean {
+  return cardRoundId === null || cardRoundId === roundId;
+}
+
+/** A participant who left the flight in the app is still ranked, so a partner keeps their score. */
+export function isPlaying(round: CardRound, flight: CardFlight): boolean {
+  if (round.cardRoundId !== null) return holdsCard(round);
+  return flight.event ? round.status === 'active' : !round.hasLeft;
 }
 
 export function hasHole(round: CardRound, holeNumber: number): boolean {

@@ -1,9 +1,11 @@
-import { getEditDeadline } from '@fairpace/domain';
+import { findOwnCard, getEditDeadline } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { groupBy } from 'es-toolkit';
 
 import { requireFlight } from '../flights/flightStates.repository.ts';
-import { type CardRound, RoundsRepository } from './rounds.repository.ts';
+import { type CardColumn, listCardColumns } from './cardColumns.ts';
+import { ContestEntriesRepository } from './contestEntries.repository.ts';
+import { type CardFlight, RoundsRepository } from './rounds.repository.ts';
 import { ScoreEntriesRepository } from './scoreEntries.repository.ts';
 import { getEventClosedAt, isOnScorecard, requireRound } from './scoreRules.ts';
 import type { PlayerCard, Scorecard } from './scores.schemas.ts';
@@ -13,6 +15,7 @@ export class ScorecardsService {
   constructor(
     private readonly rounds: RoundsRepository,
     private readonly entries: ScoreEntriesRepository,
+    private readonly contestEntries: ContestEntriesRepository,
   ) {}
 
   async getScorecard(flightId: string): Promise<Scorecard> {
@@ -22,18 +25,42 @@ export class ScorecardsService {
       flightId,
       courseName: flight.courseName,
       editDeadline: getEditDeadline(flight, getEventClosedAt(flight)),
-      players: await this.loadCards(rounds.filter((round) => isOnScorecard(round, flight))),
+      event: await this.describeEvent(flight),
+      players: await this.loadCards(
+        listCardColumns(
+          rounds.filter((round) => isOnScorecard(round, flight)),
+          flight,
+        ),
+      ),
     };
   }
 
+  /** For a member of a one-ball team, the team's card. */
   async getPlayerCard(roundId: string): Promise<PlayerCard> {
-    const [card] = await this.loadCards(await this.rounds.listRounds({ roundIds: [roundId] }));
+    const flight = requireRound(await this.rounds.findFlightOfRound(roundId), roundId);
+    const columns = listCardColumns(await this.rounds.listRounds({ flightId: flight.id }), flight);
+    const [card] = await this.loadCards([requireRound(findOwnCard(columns, roundId), roundId)]);
     return requireRound(card, roundId);
   }
 
-  private async loadCards(rounds: CardRound[]): Promise<PlayerCard[]> {
-    const entries = await this.entries.listEntries(rounds.map((round) => round.roundId));
+  private async describeEvent({ event }: CardFlight): Promise<Scorecard['event']> {
+    if (!event) return null;
+    const contests = await this.contestEntries.attachEntries(event.id, event.contests);
+    return {
+      ...event,
+      contests: contests.map(({ entries, ...contest }) => ({
+        ...contest,
+        bestMeters: entries[0]?.distanceMeters ?? null,
+      })),
+    };
+  }
+
+  private async loadCards(columns: CardColumn[]): Promise<PlayerCard[]> {
+    const entries = await this.entries.listEntries(columns.map((column) => column.roundId));
     const entriesByRoundId = groupBy(entries, (entry) => entry.roundId);
-    return rounds.map((round) => ({ ...round, entries: entriesByRoundId[round.roundId] ?? [] }));
+    return columns.map((column) => ({
+      ...column,
+      entries: entriesByRoundId[column.roundId] ?? [],
+    }));
   }
 }

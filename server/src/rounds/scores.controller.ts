@@ -1,13 +1,18 @@
 import type { ScoreChanges } from '@fairpace/domain';
-import { Body, Controller, Get, Param, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Param, Put } from '@nestjs/common';
 
-import { AllowRoles, CurrentSession } from '../access/accessRules.ts';
+import { AllowRoles, AllowSignedIn, CurrentSession } from '../access/accessRules.ts';
 import type { Session } from '../access/sessions.repository.ts';
-import { IdParam, Returns } from '../http/decorators.ts';
+import { IdParam, Returns, ReturnsNoContent } from '../http/decorators.ts';
+import { CorrectionsService } from './corrections.service.ts';
 import { ScorecardsService } from './scorecards.service.ts';
 import type { StoredScoreEntry } from './scoreEntries.repository.ts';
 import {
+  type CardConfirmation,
+  cardConfirmationSchema,
   holeNumberParameterSchema,
+  type PaperCardsRequest,
+  paperCardsRequestSchema,
   type PlayerCard,
   playerCardSchema,
   type SavedScore,
@@ -26,6 +31,7 @@ export class ScoresController {
   constructor(
     private readonly scores: ScoresService,
     private readonly scorecards: ScorecardsService,
+    private readonly corrections: CorrectionsService,
   ) {}
 
   @Get('flights/:flightId/scorecard')
@@ -42,15 +48,28 @@ export class ScoresController {
     return this.scorecards.getPlayerCard(roundId);
   }
 
+  /** The service checks that the caller was in the round's flight at `editedAt`. */
   @Put('rounds/:roundId/scores/:holeNumber')
-  @AllowRoles('round', ['player', 'round_owner'])
+  @AllowSignedIn()
   @Returns(savedScoreSchema)
   saveScore(
+    @CurrentSession() session: Session,
     @IdParam('roundId') roundId: string,
     @Param('holeNumber', { schema: holeNumberParameterSchema }) holeNumber: number,
     @Body({ schema: scoreEditRequestSchema }) request: ScoreEditRequest,
   ): Promise<SavedScore> {
-    return this.scores.saveScore(roundId, holeNumber, request);
+    return this.scores.saveScore(session.userId, roundId, holeNumber, request);
+  }
+
+  @Put('rounds/:roundId/confirmation')
+  @AllowSignedIn()
+  @ReturnsNoContent()
+  confirmCard(
+    @CurrentSession() session: Session,
+    @IdParam('roundId') roundId: string,
+    @Body({ schema: cardConfirmationSchema }) request: CardConfirmation,
+  ): Promise<void> {
+    return this.scores.confirmCard(session.userId, roundId, request);
   }
 
   @Put('rounds/:roundId/scores/:holeNumber/correction')
@@ -62,6 +81,27 @@ export class ScoresController {
     @Param('holeNumber', { schema: holeNumberParameterSchema }) holeNumber: number,
     @Body({ schema: scoreCorrectionSchema }) changes: ScoreChanges,
   ): Promise<StoredScoreEntry> {
-    return this.scores.correctScore(session.userId, roundId, holeNumber, changes);
+    return this.corrections.correctScore(session.userId, roundId, holeNumber, changes);
+  }
+
+  @Delete('rounds/:roundId/scores/:holeNumber/correction')
+  @AllowRoles('round', ['event_organiser'])
+  @Returns(scoreEntrySchema)
+  unlockScore(
+    @IdParam('roundId') roundId: string,
+    @Param('holeNumber', { schema: holeNumberParameterSchema }) holeNumber: number,
+  ): Promise<StoredScoreEntry> {
+    return this.corrections.unlockScore(roundId, holeNumber);
+  }
+
+  @Put('flights/:flightId/scorecard')
+  @AllowRoles('flight', ['event_organiser'])
+  @ReturnsNoContent()
+  savePaperCards(
+    @CurrentSession() session: Session,
+    @IdParam('flightId') flightId: string,
+    @Body({ schema: paperCardsRequestSchema }) request: PaperCardsRequest,
+  ): Promise<void> {
+    return this.corrections.savePaperCards(session.userId, flightId, request);
   }
 }

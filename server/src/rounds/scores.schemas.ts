@@ -1,14 +1,19 @@
 import {
+  eventSettingsFields,
   FAIRWAY_RESULTS,
   MAX_HOLE_COUNT,
+  PARTICIPANT_STATUSES,
   SCORE_STATUSES,
   scoreChangesSchema,
+  scoreFieldsSchema,
 } from '@fairpace/domain';
+import { pick } from 'es-toolkit';
 import * as z from 'zod';
 
 import { idSchema, timestampSchema } from '../http/schemas.ts';
 
 const MAX_LATE_EDITS_PER_REQUEST = 5000;
+const MAX_PAPER_SCORE_COUNT = 200;
 
 export const holeNumberParameterSchema = z.coerce.number().int().min(1).max(MAX_HOLE_COUNT);
 
@@ -26,8 +31,8 @@ export type ScoreEditRequest = z.infer<typeof scoreEditRequestSchema>;
 
 export const scoreCorrectionSchema = scoreChangesSchema.meta({ id: 'ScoreCorrection' });
 
-const scoreEditSchema = scoreChangesSchema
-  .safeExtend({ editedAt: timestampSchema })
+const scoreEditSchema = scoreFieldsSchema
+  .extend({ editedAt: timestampSchema })
   .meta({ id: 'ScoreEdit' });
 
 const holeResultSchema = z
@@ -46,6 +51,11 @@ export const scoreEntrySchema = holeResultSchema
     edits: z
       .array(scoreEditSchema)
       .describe('Lets a client merge its unsent edits as the server will'),
+    contestMeters: z.number().nullable(),
+    fixedStrokes: z
+      .int()
+      .nullish()
+      .describe('What a pick-up or skip counts since its handicap was erased'),
     skippedAt: timestampSchema.nullable(),
     correctedAt: timestampSchema.nullable().describe('A corrected entry is locked'),
     correctedByName: z.string().nullable(),
@@ -73,11 +83,39 @@ export const playerCardSchema = z
     name: z.string(),
     teeSetName: z.string().nullable(),
     playingHandicap: z.int().nullable(),
+    courseHandicap: z.int().nullable().describe('Null when it equals playingHandicap'),
+    status: z.enum(PARTICIPANT_STATUSES),
+    hasLeft: z.boolean(),
+    teamNumber: z.int().nullable().describe('Equal for the partners of a team'),
+    teammateRoundIds: z
+      .array(idSchema)
+      .describe('The other members of a one-ball team, who share this card'),
+    division: z.string().nullable(),
+    confirmedAt: timestampSchema.nullable(),
     holes: z.array(cardHoleSchema).describe('In playing order'),
     entries: z.array(scoreEntrySchema),
   })
   .meta({ id: 'PlayerCard' });
 export type PlayerCard = z.infer<typeof playerCardSchema>;
+
+const scorecardEventSchema = z
+  .object(
+    pick(eventSettingsFields, [
+      'name',
+      'format',
+      'rankingBasis',
+      'fourBallScoringMethod',
+      'isMaximumScore',
+    ]),
+  )
+  .extend({
+    contests: z.array(
+      eventSettingsFields.contests.element
+        .extend({ bestMeters: z.number().nullable().describe('The mark to beat') })
+        .meta({ id: 'ScorecardContest' }),
+    ),
+  })
+  .meta({ id: 'ScorecardEvent' });
 
 export const scorecardSchema = z
   .object({
@@ -86,10 +124,38 @@ export const scorecardSchema = z
     editDeadline: timestampSchema
       .nullable()
       .describe('Null until the flight ends or its event closes'),
+    event: scorecardEventSchema.nullable(),
     players: z.array(playerCardSchema),
   })
   .meta({ id: 'Scorecard' });
 export type Scorecard = z.infer<typeof scorecardSchema>;
+
+export const paperCardsRequestSchema = z
+  .object({
+    scores: z
+      .array(
+        z.object({
+          roundId: idSchema,
+          holeNumber: z.int(),
+          strokes: scoreFieldsSchema.shape.strokes.unwrap(),
+        }),
+      )
+      .max(MAX_PAPER_SCORE_COUNT)
+      .describe('Each is stored as a correction. Null strokes clear the hole'),
+    confirmedRoundIds: z
+      .array(idSchema)
+      .max(MAX_PAPER_SCORE_COUNT)
+      .describe('The cards that were signed'),
+  })
+  .meta({ id: 'PaperCardsRequest' });
+export type PaperCardsRequest = z.infer<typeof paperCardsRequestSchema>;
+
+export const cardConfirmationSchema = z
+  .object({
+    confirmedAt: timestampSchema.optional().describe('When the player confirmed. Default: now'),
+  })
+  .meta({ id: 'CardConfirmation' });
+export type CardConfirmation = z.infer<typeof cardConfirmationSchema>;
 
 export const lateScoreSchema = z
   .object({

@@ -1,40 +1,40 @@
 import {
   applyHoleSkip,
-  applyScoreCorrection,
   applyScoreEdit,
   isEditSuperseded,
-  type ScoreChanges,
+  listHoleScores,
+  type ScoreEntry,
   type Timestamp,
 } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 
+import { AccessService } from '../access/access.service.ts';
 import { Database } from '../database/database.ts';
 import { FlightProgressService } from '../flights/flightProgress.service.ts';
 import { requireFlight } from '../flights/flightStates.repository.ts';
+import { EntryLocker } from './entryLocker.ts';
 import { LateScoresRepository } from './lateScores.repository.ts';
 import { type CardFlight, RoundsRepository } from './rounds.repository.ts';
+import { ScoreEntriesRepository, selectEntry } from './scoreEntries.repository.ts';
 import {
-  ScoreEntriesRepository,
-  selectEntry,
-  type StoredScoreEntry,
-} from './scoreEntries.repository.ts';
-import {
-  requireEventNotClosed,
-  requireScorableHole,
-  requireUnlockedEntry,
-  requireOpenEditWindow,
   getEventClosedAt,
   hasHole,
-  isOnScorecard,
-  requireRound,
+  isPlaying,
+  requireOpenEditWindow,
+  requireUnlockedEntry,
 } from './scoreRules.ts';
-import type { SavedScore, ScoreEditRequest } from './scores.schemas.ts';
+import type { CardConfirmation, SavedScore, ScoreEditRequest } from './scores.schemas.ts';
 import { ScoresNotifier } from './scoresNotifier.ts';
+import { ScoringRightsRepository } from './scoringRights.repository.ts';
 
 interface SkippedHole {
   flightId: string;
   holeNumber: number;
   at: Timestamp;
+}
+
+function hasScoreChanged(before: ScoreEntry, after: ScoreEntry): boolean {
+  return before.status !== after.status || before.strokes !== after.strokes;
 }
 
 @Injectable()
@@ -46,48 +46,87 @@ export class ScoresService {
     private readonly lateScores: LateScoresRepository,
     private readonly flightProgress: FlightProgressService,
     private readonly notifier: ScoresNotifier,
+    private readonly locker: EntryLocker,
+    private readonly access: AccessService,
+    private readonly scoringRights: ScoringRightsRepository,
   ) {}
 
-  saveScore(roundId: string, holeNumber: number, request: ScoreEditRequest): Promise<SavedScore> {
+  async saveScore(
+    userId: string,
+    roundId: string,
+    holeNumber: number,
+    request: ScoreEditRequest,
+  ): Promise<SavedScore> {
     const now = Date.now();
     const edit = { ...request, editedAt: Math.min(request.editedAt ?? now, now) };
 
+    await this.requireScorer(userId, roundId, edit.editedAt);
+
     return this.database.runInTransaction(async () => {
-      const { flight, entry } = await this.lockEntry(roundId, holeNumber);
+      const { flight, round, entry } = await this.locker.lockEntry(roundId, holeNumber);
       // Checked first, so that a repeated request succeeds after a correction or the closing.
       if (isEditSuperseded(entry, edit)) return { entry, isLate: false };
       requireUnlockedEntry(entry);
       requireOpenEditWindow(flight, edit.editedAt, now);
 
+      const lateEdit = { roundId: round.roundId, holeNumber, edit };
+      // Phones resend a late edit until it is applied, which reopening the event must not do for them.
+      if (flight.event && (await this.lateScores.findEdit(lateEdit)))
+        return { entry, isLate: true };
       if (flight.event?.status === 'closed') {
-        await this.lateScores.insertEdit({ roundId, holeNumber, edit });
+        await this.lateScores.insertEdit(lateEdit);
         await this.notifier.notifyChanges([], [flight.event.id]);
         return { entry, isLate: true };
       }
 
       const editedEntry = applyScoreEdit(entry, edit);
       await this.entries.upsertEntries([editedEntry]);
-      await this.notifier.notifyEdit(flight, editedEntry);
+
       await this.flightProgress.applyInputs(flight.id, [
         { type: 'score', at: edit.editedAt, ...(edit.strokes && { holeNumber }) },
       ]);
+      await this.notifier.notifyEdit(flight, editedEntry);
+      if (round.confirmedAt !== null && hasScoreChanged(entry, editedEntry))
+        await this.storeConfirmation(flight, round.roundId, null);
+      if (flight.event && editedEntry.contestMeters !== entry.contestMeters)
+        await this.notifier.notifyChanges(
+          await this.rounds.listEventFlightIds(flight.event.id),
+          [],
+        );
       return { entry: editedEntry, isLate: false };
     });
   }
 
-  correctScore(
-    organiserId: string,
-    roundId: string,
-    holeNumber: number,
-    changes: ScoreChanges,
-  ): Promise<StoredScoreEntry> {
-    return this.database.runInTransaction(async () => {
-      const { flight, entry } = await this.lockEntry(roundId, holeNumber);
-      requireEventNotClosed(flight);
-      const correctedEntry = applyScoreCorrection(entry, changes, Date.now());
-      await this.storeEntries(flight, [{ ...correctedEntry, correctedByUserId: organiserId }]);
-      return this.entries.getEntry(roundId, holeNumber);
+  /** Does nothing when a partner changed a score after `confirmedAt`, since the player has not seen it. */
+  async confirmCard(userId: string, roundId: string, request: CardConfirmation): Promise<void> {
+    const confirmedAt = Math.min(request.confirmedAt ?? Infinity, Date.now());
+    await this.requireScorer(userId, roundId, confirmedAt);
+    await this.database.runInTransaction(async () => {
+      const { flight, round } = await this.locker.lockCard(roundId);
+      const edits = (await this.entries.listEntries([round.roundId])).flatMap(
+        (entry) => entry.edits,
+      );
+      if (edits.some(({ strokes, editedAt }) => strokes !== undefined && editedAt > confirmedAt))
+        return;
+      await this.storeConfirmation(flight, round.roundId, confirmedAt);
     });
+  }
+
+  /** Stores what each pick-up and skip of these rounds counts, before their handicaps are erased. */
+  async fixNetDoubleBogeys(roundIds: string[]): Promise<void> {
+    const entries = await this.entries.listEntries(roundIds);
+    const fixedEntries = (await this.rounds.listRounds({ roundIds })).flatMap((round) =>
+      listHoleScores({
+        ...round,
+        entries: entries.filter((entry) => entry.roundId === round.roundId),
+      })
+        .filter(({ status }) => status === 'picked_up' || status === 'skipped')
+        .map(({ holeNumber, strokes }) => ({
+          ...selectEntry(entries, round.roundId, holeNumber),
+          fixedStrokes: strokes,
+        })),
+    );
+    await this.entries.upsertEntries(fixedEntries);
   }
 
   /**
@@ -100,31 +139,34 @@ export class ScoresService {
       if (getEventClosedAt(flight) !== null) return;
 
       const roundIds = (await this.rounds.listRounds({ flightId }))
-        .filter((round) => isOnScorecard(round, flight) && hasHole(round, holeNumber))
+        .filter((round) => isPlaying(round, flight) && hasHole(round, holeNumber))
         .map((round) => round.roundId);
       const entries = await this.entries.listEntries(roundIds, holeNumber);
-      await this.storeEntries(
-        flight,
+      await this.entries.upsertEntries(
         roundIds.map((roundId) => applyHoleSkip(selectEntry(entries, roundId, holeNumber), at)),
       );
+      await this.notifier.notifyFlight(flight);
     });
   }
 
-  private async lockEntry(
-    roundId: string,
-    holeNumber: number,
-  ): Promise<{ flight: CardFlight; entry: StoredScoreEntry }> {
-    const flight = requireRound(await this.rounds.lockFlightOfRound(roundId), roundId);
-    const [round] = await this.rounds.listRounds({ roundIds: [roundId] });
-    requireScorableHole(flight, requireRound(round, roundId), holeNumber);
-    return { flight, entry: await this.entries.getEntry(roundId, holeNumber) };
+  /** Judges by the time of the action, so that a later change of flight costs a phone without signal nothing. */
+  private async requireScorer(userId: string, roundId: string, actedAt: Timestamp): Promise<void> {
+    try {
+      await this.access.requireRole(userId, { type: 'round', id: roundId }, [
+        'player',
+        'round_owner',
+      ]);
+    } catch (error) {
+      if (!(await this.scoringRights.wasPartnerAt(userId, roundId, actedAt))) throw error;
+    }
   }
 
-  private async storeEntries(
-    { id, event }: CardFlight,
-    entries: StoredScoreEntry[],
+  private async storeConfirmation(
+    flight: CardFlight,
+    roundId: string,
+    confirmedAt: Timestamp | null,
   ): Promise<void> {
-    await this.entries.upsertEntries(entries);
-    await this.notifier.notifyChanges([id], event ? [event.id] : []);
+    await this.rounds.updateConfirmations([roundId], confirmedAt);
+    await this.notifier.notifyFlight(flight);
   }
 }

@@ -24,6 +24,10 @@ export class ScoresNotifier {
     if (event) await this.leaderboard.notifyChange(event.id);
   }
 
+  notifyFlight({ id, event }: CardFlight): Promise<void> {
+    return this.notifyChanges([id], event ? [event.id] : []);
+  }
+
   /** Tells clients to refetch these flights' scorecards and these events' leaderboards. */
   async notifyChanges(flightIds: string[], eventIds: string[]): Promise<void> {
     this.realtime.emitEvents(

@@ -98,8 +98,8 @@ describe('a flight code', () => {
     const { body } = await lookUpCode(await createUser(server), event.flights[0].code);
 
     expect(body.flight.participants).toEqual([
-      { id: event.ann.id, name: 'Ann', isClaimed: true },
-      { id: event.ben.id, name: 'Ben', isClaimed: false },
+      { id: event.ann.id, name: 'Ann', isClaimed: true, status: 'active' },
+      { id: event.ben.id, name: 'Ben', isClaimed: false, status: 'active' },
     ]);
   });
 
@@ -131,9 +131,10 @@ describe('a flight code', () => {
     expect(body.players.map((player) => player.name)).toEqual(['Ann', 'Ben']);
   });
 
-  it('refuses a second name for one golfer', async () => {
+  it('refuses a second name for a golfer whose card has a score', async () => {
     const event = await createEventWithFlights(server);
     const golfer = await joinAsParticipant(server, event, event.ann);
+    await scoreParticipant(golfer, event.ann, 1, { strokes: 4 });
 
     const { body } = await joinEvent(golfer, {
       code: event.flights[1].code,

@@ -48,8 +48,28 @@ describe("the organiser's view", () => {
     });
   });
 
-  it('counts a picked-up hole as net double bogey', async () => {
+  it('lists a player who picked up as a no-return', async () => {
     const event = await createScoredEvent();
+
+    await scoreParticipant(event.golfer, event.ann, 2, { strokes: 'picked_up' }).expect(200);
+
+    expect((await getEventResource(event, 'leaderboard')).rows.slice(0, 2)).toMatchObject([
+      { name: 'Ben', position: 1 },
+      { name: 'Ann', position: null, isNoReturn: true },
+    ]);
+  });
+
+  it('shows a score at once, although the standings were cached', async () => {
+    const event = await createScoredEvent();
+    await getEventResource(event, 'leaderboard');
+
+    await scoreParticipant(event.golfer, event.ann, 2, { strokes: 5 });
+
+    expect((await getEventResource(event, 'leaderboard')).rows[0].gross).toBe(8);
+  });
+
+  it('counts a picked-up hole as net double bogey under Maximum Score', async () => {
+    const event = await createScoredEvent({ isMaximumScore: true });
 
     await scoreParticipant(event.golfer, event.ben, 2, { strokes: 'picked_up' }).expect(200);
 
@@ -87,7 +107,7 @@ describe("the organiser's view", () => {
     const { text } = await event.api.get(`${event.path}/results.csv`);
 
     expect(text.split('\r\n')[1]).toBe(
-      "1,'=Ann,Incomplete card,10,10,Yellow,1,3,-1,2,-2,0,3,,,,,,,,,,,,,,,,,",
+      "1,'=Ann,Incomplete card,10,10,Yellow,1,3,-1,2,-2,0,3,,,,,,,,,,,,,,,,,,4,,,",
     );
   });
 });

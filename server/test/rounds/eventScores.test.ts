@@ -77,6 +77,21 @@ describe('a correction', () => {
     expect((await putScore(golfer, round, 1, { strokes: 4 })).body.code).toBe('score_locked');
   });
 
+  it.each([
+    ['cleared', (organiser, round) => putCorrection(organiser, round, 1, { strokes: null })],
+    [
+      'unlocked',
+      (organiser, round) => organiser.api.delete(`/rounds/${round.id}/scores/1/correction`),
+    ],
+  ])('lets the flight score the hole again once it is %s', async (_action, sendRequest) => {
+    const { event, golfer, round } = await createEventCard();
+    await putCorrection(event.organiser, round, 1, { strokes: 6 });
+
+    await sendRequest(event.organiser, round).expect(200);
+
+    expect((await putScore(golfer, round, 1, { strokes: 4 })).body.entry.strokes).toBe(4);
+  });
+
   it('can be corrected again', async () => {
     const { event, round } = await createEventCard();
     await putCorrection(event.organiser, round, 1, { strokes: 6 });
@@ -153,6 +168,21 @@ describe('a closed event', () => {
 
     expect(await getEventResource(card.event, 'late-scores')).toEqual([]);
   });
+
+  it.each([
+    ['applied', false],
+    ['dismissed', true],
+  ])(
+    'answers a resent score that was %s with isLate %s, also after reopening',
+    async (status, expected) => {
+      const card = await createEventCard();
+      const { edits, lateScore } = await deliverLateEdits(card, { strokes: 5 });
+      await resolveLateScore(card.event, lateScore, status);
+      await setEventStatus(card.event, 'live');
+
+      expect((await putScore(card.golfer, card.round, 1, edits[0])).body.isLate).toBe(expected);
+    },
+  );
 
   it("ignores another event's late score", async () => {
     const card = await createEventCard();

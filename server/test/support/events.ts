@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { keyBy } from 'es-toolkit';
 import { getLocalDate } from '../../src/courses/localTime.ts';
 import { readSheetFile } from '../../src/sheets/files/readSheetFile.ts';
 import { createStaff, createUser } from './accounts.ts';
@@ -105,4 +106,21 @@ export function scoreParticipant(golfer, participant, holeNumber, changes) {
   return golfer.api
     .put(`/rounds/${participant.roundId}/scores/${holeNumber}`)
     .send({ editedAt: Date.now(), ...changes });
+}
+
+/** Imports `lines` of "Name,Handicap,Team,Time". The result has each participant by first name. */
+export async function createEventWithPlayers(server, overrides, lines) {
+  const event = await createEvent(server, overrides);
+  await sendStartList(event, 'import', ['Name,Handicap,Team,Time', ...lines].join('\n'));
+  const { flights } = await getEventResource(event, 'flights');
+  const participants = flights.flatMap((flight) => flight.participants);
+  return {
+    ...event,
+    flights,
+    ...keyBy(participants, ({ name }) => name.split(' ')[0].toLowerCase()),
+  };
+}
+
+export async function listLeaderboardRows(event, query = '') {
+  return (await getEventResource(event, `leaderboard${query}`)).rows;
 }

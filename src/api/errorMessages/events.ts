@@ -27,6 +27,14 @@ export const EVENT_ERROR_MESSAGES = {
     'The last flight would start after midnight. Start earlier or closer together.',
   participant_has_scores: ({ name }) =>
     `${name} already has scores and must stay in a flight. Mark them as withdrawn instead.`,
+  team_too_large: ({ name, limit }) =>
+    `Team ${name} has too many players. This format allows ${limit}.`,
+  both_cards_scored: 'Both entries have scores. Clear one card first, or withdraw that entry.',
+  both_names_claimed: 'A golfer has joined under each name. Release one of them first.',
+  participant_inactive: ({ name }) =>
+    `${name} is no longer playing in this event. Ask the organiser.`,
+  name_on_start_list: ({ name }) =>
+    `${name} is already on the start list. Enter the code on your flight's card instead, or ask the organiser.`,
   participant_email_taken: ({ name }) => `${name} already has this e-mail address.`,
   start_list_unreadable: describeUnreadableFile,
   start_list_empty: 'This file is empty. Choose another one.',

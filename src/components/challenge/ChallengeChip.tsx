@@ -1,34 +1,44 @@
-import { summarizeRound } from '@fairpace/domain';
+import { scoreCompetitor } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/common';
+import { setOpacity } from '@/components/map/colors';
+import { listOwnSide, listPlayerColumns } from '@/components/scorecard/playerColumns';
 import { useActiveRound } from '@/hooks/useActiveRound';
 import { useOwnRanking } from '@/hooks/useEventRanking';
-import { useOwnCard } from '@/hooks/useOwnCard';
+import { useCardMode } from '@/hooks/usePreferences';
+import { useScorecard } from '@/hooks/useScorecard';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 
 import { formatChipLabel } from './challengeWording';
+import { getOpenRoundRules } from './flightRanking';
 
 /** The golfer's points and position in the open round. It opens the Challenge card. */
 export default function ChallengeChip(): ReactElement {
-  const { tones, shadows } = useAppTheme();
+  const { tones, map } = useAppTheme();
   const navigation = useRootNavigation();
-  const { flight } = useActiveRound();
-  const totals = summarizeRound(useOwnCard());
-  const label = formatChipLabel(totals, useOwnRanking(flight.event?.id, totals));
-  const color = tones.leader.onSolid;
+  const { flight, roundId } = useActiveRound();
+  const scorecard = useScorecard();
+  const prefersPoints = useCardMode() === 'points';
+  const rules = scorecard.event ?? getOpenRoundRules(prefersPoints ? 'stableford' : 'fairway');
+  const score = scoreCompetitor(
+    listOwnSide(listPlayerColumns(scorecard, roundId)).map(({ card }) => card),
+    rules,
+  );
+  const label = formatChipLabel(score, rules, useOwnRanking(flight.event?.id, score));
+  const color = map.onLabel;
 
   return (
     <Touchable
       aria-label={`Challenge card: ${label}`}
       overlayColor={color}
       onPress={() => navigation.navigate('Round', { screen: 'LiveChallenge' })}
-      style={[styles.chip, { backgroundColor: tones.leader.solid, boxShadow: shadows.raised }]}
+      style={[styles.chip, { backgroundColor: setOpacity(map.label, 0.6) }]}
     >
-      <Icon name="trophy" size={18} color={color} />
-      <Text variant="labelLarge" numberOfLines={1} maxFontSizeMultiplier={1.3} style={{ color }}>
+      <Icon name="trophy" size={16} color={tones.leader.solid} />
+      <Text variant="labelMedium" numberOfLines={1} maxFontSizeMultiplier={1.3} style={{ color }}>
         {label}
       </Text>
     </Touchable>
@@ -41,7 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
 });

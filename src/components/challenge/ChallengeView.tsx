@@ -1,13 +1,13 @@
-import { listHoleScores, type RoundCard, summarizeRound } from '@fairpace/domain';
+import { FORMAT_RULES, listHoleScores, type RoundCard, summarizeRound } from '@fairpace/domain';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { EventHeader } from '@/api/generated';
 import { Card } from '@/components/common';
 import { Screen } from '@/components/layout';
 import { useNearbyRanking } from '@/hooks/useEventRanking';
-import { formatCount } from '@/utils';
 
-import { describeFairways, formatRankedValue } from './challengeWording';
+import { describeFairways } from './challengeWording';
+import EventResultCard from './EventResultCard';
 import FairwayGrid from './FairwayGrid';
 import FairwayInsightNotice from './FairwayInsightNotice';
 import LeaderboardSponsor from './LeaderboardSponsor';
@@ -41,7 +41,8 @@ export default function ChallengeView({
   const rankingQuery = useNearbyRanking(event?.id);
   const ranking = rankingQuery.data;
   const totals = summarizeRound(card);
-  const isStrokeEvent = (ranking?.event ?? event)?.format === 'stroke';
+  const { format = 'fairway' } = ranking?.event ?? event ?? {};
+  const hasLeaderboard = FORMAT_RULES[format].scoringMethod !== 'fairways';
   const rankingView = event && (
     <RankingView query={rankingQuery}>
       {(data) => <RankingCard ranking={data} flightId={flightId} />}
@@ -51,32 +52,23 @@ export default function ChallengeView({
   return (
     <Screen
       {...screenProps}
-      title={isStrokeEvent ? 'Leaderboard' : 'Fairway challenge'}
+      title={hasLeaderboard ? 'Leaderboard' : 'Fairway challenge'}
       subtitle={event?.name ?? courseName}
       trailing={<LeaderboardSponsor flightId={flightId} />}
     >
-      {isStrokeEvent && ranking && totals.thru > 0 && (
-        <Card>
-          <ResultHeading
-            value={formatRankedValue(totals, ranking.event)}
-            unit={ranking.event.rankingBasis}
-            description={`${formatCount(totals.gross, 'stroke')} after ${formatCount(totals.thru, 'hole')}`}
-            ranking={ranking}
-          />
-        </Card>
-      )}
-      {isStrokeEvent && rankingView}
-      <Card title={isStrokeEvent ? 'Fairway challenge' : undefined}>
+      {hasLeaderboard && ranking && <EventResultCard ranking={ranking} card={card} />}
+      {hasLeaderboard && rankingView}
+      <Card title={hasLeaderboard ? 'Fairway challenge' : undefined}>
         <ResultHeading
           value={totals.fairwayPoints}
           unit={totals.fairwayPoints === 1 ? 'point' : 'points'}
           description={describeFairways(totals, currentHoleNumber !== undefined)}
-          ranking={isStrokeEvent ? undefined : ranking}
+          ranking={hasLeaderboard ? undefined : ranking}
         />
         <FairwayGrid scores={listHoleScores(card)} currentHoleNumber={currentHoleNumber} />
       </Card>
       <FairwayInsightNotice />
-      {!isStrokeEvent && rankingView}
+      {!hasLeaderboard && rankingView}
       {children}
     </Screen>
   );

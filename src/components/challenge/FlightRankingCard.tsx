@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { StyleSheet } from 'react-native';
 import type { PlayerCard } from '@/api/generated';
-import { Card } from '@/components/common';
+import { Card, SegmentedChoice } from '@/components/common';
 
-import { OPEN_ROUND_RULES, rankFlight } from './flightRanking';
+import { useCardMode } from '@/hooks/usePreferences';
+import { spacing } from '@/theme';
+import { getOpenRoundRules, type OpenRoundGame, rankFlight } from './flightRanking';
 import RankingRow from './RankingRow';
 
 interface FlightRankingCardProps {
@@ -11,20 +14,36 @@ interface FlightRankingCardProps {
   ownRoundId: string;
 }
 
-/** The challenge between the players of one flight outside an event. */
+const GAME_OPTIONS = [
+  { value: 'fairway', label: 'Fairways' },
+  { value: 'stableford', label: 'Stableford' },
+] as const;
+
+/** The fairway challenge and Stableford between the players of one flight outside an event. */
 export default function FlightRankingCard({
   players,
   ownRoundId,
 }: FlightRankingCardProps): ReactElement | null {
-  const [firstPlayer, secondPlayer] = players;
-  if (!firstPlayer || !secondPlayer) return null;
-
-  const rules = { ...OPEN_ROUND_RULES, holeCount: firstPlayer.holes.length };
+  const prefersPoints = useCardMode() === 'points';
+  const [game, setGame] = useState<OpenRoundGame>(prefersPoints ? 'stableford' : 'fairway');
+  if (players.length < 2) return null;
+  const rules = getOpenRoundRules(game);
   return (
     <Card isFlush title="Your flight">
-      {rankFlight(players, ownRoundId).map((row) => (
+      <SegmentedChoice
+        label="Game"
+        options={GAME_OPTIONS}
+        value={game}
+        onChange={setGame}
+        style={styles.games}
+      />
+      {rankFlight(players, ownRoundId, rules).map((row) => (
         <RankingRow key={row.playerNumber} row={row} rules={rules} />
       ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  games: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

@@ -1,3 +1,4 @@
+import { isTeamFormat } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -5,7 +6,7 @@ import type { EventRanking } from '@/api/generated';
 import { Card, ListRow, Text } from '@/components/common';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils';
+import { formatCount, joinDetails } from '@/utils';
 
 import RankingRow from './RankingRow';
 
@@ -16,12 +17,17 @@ interface RankingCardProps {
 }
 
 export default function RankingCard({
-  ranking: { event, rows, participantCount },
+  ranking: { event, rows, participantCount, boards, boardIndex },
   flightId,
 }: RankingCardProps): ReactElement {
   const navigation = useRootNavigation();
+  const title = joinDetails(
+    event.status === 'closed' && 'Final result',
+    boards[boardIndex]?.division,
+  );
+  const hasHiddenRows = participantCount > rows.length;
   return (
-    <Card isFlush title={event.status === 'closed' ? 'Final result' : undefined}>
+    <Card isFlush title={title || undefined}>
       {rows.map((row) => (
         <RankingRow key={row.playerNumber} row={row} rules={event} />
       ))}
@@ -30,10 +36,14 @@ export default function RankingCard({
           Equal scores are decided on countback.
         </Text>
       )}
-      {participantCount > rows.length && (
+      {(hasHiddenRows || boards.length > 1) && (
         <ListRow
           hasDivider
-          title={`Show all ${formatCount(participantCount, 'player')}`}
+          title={
+            hasHiddenRows
+              ? `Show all ${formatCount(participantCount, isTeamFormat(event.format) ? 'team' : 'player')}`
+              : 'More standings'
+          }
           onPress={() => navigation.navigate('EventRanking', { eventId: event.id, flightId })}
         />
       )}

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { EventRanking } from '@/api/generated';
 import { PagedList, Row, Text } from '@/components/common';
+import BoardChoice from '@/components/standings/BoardChoice';
+import { getBoardRules } from '@/components/standings/boardRules';
 import { spacing, useAppTheme } from '@/theme';
 
 import { formatRankedTitle } from './challengeWording';
@@ -10,13 +12,16 @@ import RankingRow from './RankingRow';
 
 interface RankingListProps {
   ranking: EventRanking;
+  onBoardChange: (boardIndex: number) => void;
 }
 
 /** The rows that a small phone shows without scrolling. */
 const VISIBLE_ROW_COUNT = 8;
 
 /** The whole field. The user's row is repeated above it when it is too far down to be seen. */
-export default function RankingList({ ranking: { event, rows } }: RankingListProps): ReactElement {
+export default function RankingList({ ranking, onBoardChange }: RankingListProps): ReactElement {
+  const { rows } = ranking;
+  const event = getBoardRules(ranking);
   const { colors } = useAppTheme();
   const pinnedRow = rows.slice(VISIBLE_ROW_COUNT).find(({ isOwn }) => isOwn);
   const rowStyle = [
@@ -26,6 +31,7 @@ export default function RankingList({ ranking: { event, rows } }: RankingListPro
 
   return (
     <>
+      <BoardChoice {...ranking} onChange={onBoardChange} />
       <Row
         aria-hidden
         justify="space-between"

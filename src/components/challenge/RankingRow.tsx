@@ -1,21 +1,25 @@
+import { isTeamFormat } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { EventHeader, EventRankingRow } from '@/api/generated';
+import type { EventRankingRow } from '@/api/generated';
 import { Icon, Row, Text } from '@/components/common';
 import { MIN_TOUCH_SIZE, spacing, useAppTheme } from '@/theme';
-import { formatPosition, formatThru } from '@/utils/standings';
+import { formatPosition, formatRankedValue, formatThru } from '@/utils/standings';
 
-import { formatRankedValue } from './challengeWording';
+import type { RankedSettings } from './challengeWording';
 
 interface RankingRowProps {
   row: EventRankingRow;
-  rules: Pick<EventHeader, 'format' | 'rankingBasis'> & { holeCount: number };
+  rules: RankedSettings;
 }
 
 export default function RankingRow({ row, rules }: RankingRowProps): ReactElement {
   const { colors } = useAppTheme();
-  const isPlaying = row.thru > 0 && row.thru < rules.holeCount;
+  const isPlaying = row.thru > 0 && row.thru < row.holeCount;
+  const isTeam = isTeamFormat(rules.format);
+  const name = row.name ?? `${isTeam ? 'Team' : 'Player'} ${row.playerNumber}`;
+  const ownName = isTeam ? 'Your team' : 'You';
 
   return (
     <Row accessible style={[styles.row, row.isOwn && { backgroundColor: colors.selected }]}>
@@ -24,18 +28,18 @@ export default function RankingRow({ row, rules }: RankingRowProps): ReactElemen
       </Text>
       <Row flex={1} gap="xs">
         <Text variant="titleMedium" numberOfLines={1} style={styles.name}>
-          {row.isOwn ? 'You' : (row.name ?? `Player ${row.playerNumber}`)}
+          {row.isOwn ? ownName : name}
         </Text>
         {row.position === 1 && <Icon name="crown" size={18} color={colors.crown} label="Leader" />}
       </Row>
       {row.thru > 0 && (
         <Text variant="bodySmall" color="onSurfaceVariant">
           {isPlaying && 'thru '}
-          {formatThru(row.thru, rules.holeCount)}
+          {formatThru(row.thru, row.holeCount)}
         </Text>
       )}
       <Text variant="headlineSmall" align="right" style={styles.value}>
-        {formatRankedValue(row, rules)}
+        {formatRankedValue(row.value, rules)}
       </Text>
     </Row>
   );

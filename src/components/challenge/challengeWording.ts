@@ -1,17 +1,22 @@
-import type { RoundTotals } from '@fairpace/domain';
+import {
+  type CompetitorScore,
+  getRankedValue,
+  getScoringMethod,
+  type RankingBasis,
+  type RoundTotals,
+  type ScoringSettings,
+} from '@fairpace/domain';
 
-import type { EventHeader, EventRanking, EventRankingRow } from '@/api/generated';
-import { formatCount, formatOrdinal, formatScoreToPar, joinDetails, MISSING_VALUE } from '@/utils';
+import type { EventRanking, EventRankingRow } from '@/api/generated';
+import { formatCount, formatOrdinal, formatScoreToPar, joinDetails } from '@/utils';
 import { formatPosition } from '@/utils/standings';
 
-type RankedTotals = Pick<RoundTotals, 'thru' | 'toPar' | 'netToPar' | 'fairwayPoints'> & {
-  isNetUnknown?: boolean;
-};
+export type RankedSettings = ScoringSettings & { rankingBasis: RankingBasis };
 
 /** The user's row, once it has a position or a status to show. */
 export function findOwnStanding(ranking: EventRanking | undefined): EventRankingRow | undefined {
   return ranking?.rows.find(
-    (row) => row.isOwn && (row.position !== null || row.status !== 'active'),
+    (row) => row.isOwn && (row.position !== null || row.status !== 'active' || row.isNoReturn),
   );
 }
 
@@ -20,32 +25,24 @@ export function formatOwnPosition(row: EventRankingRow): string {
   return row.position === null || row.isTied ? formatPosition(row) : formatOrdinal(row.position);
 }
 
-/** The figure by which `event` ranks its players. */
-export function formatRankedValue(
-  totals: RankedTotals,
-  event: Pick<EventHeader, 'format' | 'rankingBasis'>,
-): string {
-  if (event.format === 'fairway') return String(totals.fairwayPoints);
-  if (totals.thru === 0) return MISSING_VALUE;
-  if (event.rankingBasis === 'gross') return formatScoreToPar(totals.toPar);
-  return totals.isNetUnknown ? MISSING_VALUE : formatScoreToPar(totals.netToPar);
-}
-
-/** The column title of `formatRankedValue`. */
-export function formatRankedTitle(event: Pick<EventHeader, 'format' | 'rankingBasis'>): string {
-  if (event.format === 'fairway') return 'Points';
+/** The title of the column of ranked values. */
+export function formatRankedTitle(event: RankedSettings): string {
+  if (getScoringMethod(event) !== 'strokes') return 'Points';
   return event.rankingBasis === 'net' ? 'Net to par' : 'To par';
 }
 
-/** "4 pts", "4 pts · T3", and "+2 · T3" in a stroke event. */
-export function formatChipLabel(totals: RankedTotals, ranking: EventRanking | undefined): string {
+/** "4 pts", "4 pts · T3", and "+2 · T3" in stroke play. */
+export function formatChipLabel(
+  score: CompetitorScore,
+  rules: RankedSettings,
+  ranking: EventRanking | undefined,
+): string {
   const standing = findOwnStanding(ranking);
   const position = standing && formatOwnPosition(standing);
-  if (ranking?.event.format !== 'stroke')
-    return joinDetails(formatCount(totals.fairwayPoints, 'pt'), position);
-  return totals.thru === 0
-    ? 'Leaderboard'
-    : joinDetails(formatRankedValue(totals, ranking.event), position);
+  const value = getRankedValue(score, rules);
+  if (getScoringMethod(rules) !== 'strokes')
+    return joinDetails(formatCount(value ?? 0, 'pt'), position);
+  return value === null ? 'Leaderboard' : joinDetails(formatScoreToPar(value), position);
 }
 
 /** "4 of 5 fairways · 9 to play". */

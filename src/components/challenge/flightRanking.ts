@@ -1,26 +1,41 @@
-import { listHoleScores, rankCards, type RankingRules, summarizeRound } from '@fairpace/domain';
+import {
+  DEFAULT_EVENT_OPTIONS,
+  rankCompetitors,
+  type RankingRules,
+  scoreCompetitor,
+} from '@fairpace/domain';
 
 import type { EventRankingRow, PlayerCard } from '@/api/generated';
 
-export const OPEN_ROUND_RULES: RankingRules = {
-  format: 'fairway',
-  rankingBasis: 'gross',
-  status: 'live',
-};
+export type OpenRoundGame = 'fairway' | 'stableford';
 
-/** Ranks the players of one flight as a fairway challenge event would. */
-export function rankFlight(cards: PlayerCard[], ownRoundId: string): EventRankingRow[] {
-  const rankingCards = cards.map((card, index) => ({
-    ...summarizeRound(card),
-    playerNumber: index + 1,
-    name: card.name,
-    isOwn: card.roundId === ownRoundId,
-    status: 'active' as const,
-    playingHandicap: card.playingHandicap,
-    isNetUnknown: false,
-    scores: listHoleScores(card).flatMap(({ holeNumber, strokes }) =>
-      strokes === null ? [] : { holeNumber, strokes },
-    ),
+export function getOpenRoundRules(format: OpenRoundGame): RankingRules {
+  return { ...DEFAULT_EVENT_OPTIONS, format, rankingBasis: 'net', status: 'live' };
+}
+
+/** Ranks the players of one flight as an event with `rules` would. */
+export function rankFlight(
+  cards: PlayerCard[],
+  ownRoundId: string,
+  rules: RankingRules,
+): EventRankingRow[] {
+  const competitors = cards.map((card, index) => ({
+    ...card,
+    playerNumber: index,
+    score: scoreCompetitor([card], rules),
   }));
-  return rankCards(rankingCards, OPEN_ROUND_RULES);
+  return rankCompetitors(competitors, rules).flatMap((rank) => {
+    const competitor = competitors[rank.playerNumber];
+    if (!competitor) return [];
+    const { score, name, status, holes, roundId } = competitor;
+    return {
+      ...score,
+      ...rank,
+      name,
+      status,
+      holeCount: holes.length,
+      isOwn: roundId === ownRoundId,
+      isNetUnknown: false,
+    };
+  });
 }

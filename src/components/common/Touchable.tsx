@@ -23,6 +23,8 @@ interface TouchableProps extends Omit<PressableProps, 'children' | 'style' | 'on
   isTabStop?: boolean;
   /** For a stepper, where quick taps are meant. Any other control acts once on a double tap. */
   isRepeatable?: boolean;
+  /** Shortens the time in which a second tap is ignored. */
+  doubleTapIntervalMs?: number;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -37,12 +39,13 @@ export default function Touchable({
   isCurrent,
   isTabStop = true,
   isRepeatable = false,
+  doubleTapIntervalMs,
   style,
   children,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const { colors } = useAppTheme();
-  const acceptPress = useDoubleTapGuard();
+  const acceptPress = useDoubleTapGuard(doubleTapIntervalMs);
   const [isHovered, setIsHovered] = useState(false);
   const containerStyle = StyleSheet.flatten<ViewStyle>([styles.container, style]);
   const overlayStyle = {

@@ -22,9 +22,9 @@ function isSamePosition(first: Press, second: Press): boolean {
   return distance <= DOUBLE_TAP_RADIUS_POINTS;
 }
 
-function isDoubleTap(first: Press, second: Press): boolean {
+function isDoubleTap(first: Press, second: Press, intervalMs: number): boolean {
   return (
-    Math.abs(second.timeMs - first.timeMs) < DOUBLE_TAP_INTERVAL_MS &&
+    Math.abs(second.timeMs - first.timeMs) < intervalMs &&
     (first.controlId === second.controlId || isSamePosition(first, second))
   );
 }
@@ -33,14 +33,16 @@ function isDoubleTap(first: Press, second: Press): boolean {
  * Returns a function that records a press, and returns false for the second tap of a double tap.
  * It compares the events' own times, which a busy JavaScript thread does not stretch.
  */
-export function useDoubleTapGuard(): (event?: GestureResponderEvent) => boolean {
+export function useDoubleTapGuard(
+  intervalMs = DOUBLE_TAP_INTERVAL_MS,
+): (event?: GestureResponderEvent) => boolean {
   const controlId = useId();
 
   return function acceptPress(event) {
     if (!event) return true;
     const { pageX, pageY } = event.nativeEvent;
     const press = { controlId, timeMs: event.timeStamp, pageX, pageY };
-    if (lastPress && isDoubleTap(lastPress, press)) return false;
+    if (lastPress && isDoubleTap(lastPress, press, intervalMs)) return false;
     lastPress = press;
     return true;
   };

@@ -1,15 +1,11 @@
 import type { ClubhouseRow, EventHeader } from '@/api/generated';
-import { formatCount, formatScoreToPar } from '@/utils';
+import { describeRankedValue, formatScoreToPar } from '@/utils';
+import { getCompetitorNoun } from './wording';
 
 /** The score that ranks `row`: "7 points", "−3 net". */
-export function describeRankingScore(
-  { format, rankingBasis }: EventHeader,
-  row: ClubhouseRow,
-): string {
-  if (format === 'fairway') return formatCount(row.fairwayPoints, 'point');
-  return rankingBasis === 'net' && !row.isNetUnknown
-    ? `${formatScoreToPar(row.netToPar)} net`
-    : `${formatScoreToPar(row.toPar)} gross`;
+export function describeRankingScore(event: EventHeader, { value, toPar }: ClubhouseRow): string {
+  // A deleted account's net figure is erased.
+  return value === null ? `${formatScoreToPar(toPar)} gross` : describeRankedValue(value, event);
 }
 
 /** "Jordan Vale leads with 7 points". Undefined while no card is ranked. */
@@ -22,6 +18,6 @@ export function describeLeaders(event: EventHeader, rows: ClubhouseRow[]): strin
   const subject =
     leaders.length === 1
       ? `${leader.name} ${isClosed ? 'wins' : 'leads'}`
-      : `${leaders.length} players share the ${isClosed ? 'win' : 'lead'}`;
+      : `${leaders.length} ${getCompetitorNoun(event).toLowerCase()}s share the ${isClosed ? 'win' : 'lead'}`;
   return `${subject} with ${describeRankingScore(event, leader)}`;
 }

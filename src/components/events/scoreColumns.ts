@@ -1,68 +1,56 @@
+import { getScoringMethod, type ScoringMethod } from '@fairpace/domain';
+
 import type { ClubhouseRow, EventHeader } from '@/api/generated';
-import { formatScoreToPar, formatThru, MISSING_VALUE } from '@/utils';
+import { formatRankedValue, formatScoreToPar, formatThru, MISSING_VALUE } from '@/utils';
 
 export interface ScoreColumn {
   title: string;
   formatValue: (row: ClubhouseRow) => string;
   isUnderPar: (row: ClubhouseRow) => boolean;
-  /** `ranking` decides the order. A narrow table drops `tertiary` first, then `secondary`. */
-  priority: 'ranking' | 'primary' | 'secondary' | 'tertiary';
+  /** `ranking` decides the order. A narrow table drops `secondary`. */
+  priority: 'ranking' | 'primary' | 'secondary';
 }
 
-type ScoreKey = 'gross' | 'net' | 'toPar' | 'netToPar' | 'fairwayPoints';
+const TOTAL_TITLES = { gross: 'Gross', net: 'Net', toPar: 'To par' };
+type TotalKey = keyof typeof TOTAL_TITLES;
 
-const TITLES: Record<ScoreKey, string> = {
-  gross: 'Gross',
-  net: 'Net',
-  toPar: 'To par',
-  netToPar: 'To par',
-  fairwayPoints: 'Points',
+const METHOD_COLUMNS: Record<
+  ScoringMethod,
+  { rankingTitle: string; gross: TotalKey[]; net: TotalKey[] }
+> = {
+  strokes: { rankingTitle: 'To par', gross: ['net', 'gross'], net: ['gross', 'net'] },
+  points: { rankingTitle: 'Points', gross: ['gross'], net: ['gross'] },
+  fairways: { rankingTitle: 'Points', gross: ['gross', 'toPar'], net: ['gross', 'toPar'] },
 };
 
-function hasValue(row: ClubhouseRow, key: ScoreKey): boolean {
-  if (row.isNetUnknown && (key === 'net' || key === 'netToPar')) return false;
-  // A fairway hit earns its point before the hole has a score.
-  return row.thru > 0 || row[key] !== 0;
-}
-
-function createColumn(key: ScoreKey, priority: ScoreColumn['priority']): ScoreColumn {
-  const formatScore = key === 'toPar' || key === 'netToPar' ? formatScoreToPar : String;
+function createTotalColumn(key: TotalKey): ScoreColumn {
+  const formatTotal = key === 'toPar' ? formatScoreToPar : String;
+  const hasValue = (row: ClubhouseRow): boolean =>
+    row.thru > 0 && !row.isNoReturn && !(row.isNetUnknown && key === 'net');
   return {
-    title: TITLES[key],
-    formatValue: (row) => (hasValue(row, key) ? formatScore(row[key]) : MISSING_VALUE),
-    isUnderPar: (row) => hasValue(row, key) && row[key] < 0,
-    priority,
+    title: TOTAL_TITLES[key],
+    formatValue: (row) => (hasValue(row) ? formatTotal(row[key]) : MISSING_VALUE),
+    isUnderPar: (row) => hasValue(row) && row[key] < 0,
+    priority: 'secondary',
   };
 }
 
 /** The figures of a leaderboard row, ending with the one that ranks the event. */
-export function listScoreColumns({
-  format,
-  rankingBasis,
-  holeCount,
-  status,
-}: EventHeader): ScoreColumn[] {
-  const thruColumn: ScoreColumn = {
-    title: 'Thru',
-    formatValue: ({ thru }) => formatThru(thru, holeCount),
-    isUnderPar: () => false,
-    priority: status === 'closed' ? 'secondary' : 'primary',
-  };
-  if (format === 'fairway') {
-    return [
-      thruColumn,
-      createColumn('net', 'tertiary'),
-      createColumn('gross', 'secondary'),
-      createColumn('toPar', 'secondary'),
-      createColumn('fairwayPoints', 'ranking'),
-    ];
-  }
-  const isNet = rankingBasis === 'net';
+export function listScoreColumns(event: EventHeader): ScoreColumn[] {
+  const columns = METHOD_COLUMNS[getScoringMethod(event)];
   return [
-    thruColumn,
-    createColumn('fairwayPoints', 'tertiary'),
-    createColumn(isNet ? 'gross' : 'net', 'secondary'),
-    createColumn(rankingBasis, 'secondary'),
-    createColumn(isNet ? 'netToPar' : 'toPar', 'ranking'),
+    {
+      title: 'Thru',
+      formatValue: ({ thru, holeCount }) => formatThru(thru, holeCount),
+      isUnderPar: () => false,
+      priority: event.status === 'closed' ? 'secondary' : 'primary',
+    },
+    ...columns[event.rankingBasis].map(createTotalColumn),
+    {
+      title: columns.rankingTitle,
+      formatValue: ({ value }) => formatRankedValue(value, event),
+      isUnderPar: ({ value }) => value !== null && value < 0,
+      priority: 'ranking',
+    },
   ];
 }

@@ -1,8 +1,8 @@
 import type { ClubhouseRow } from '@/api/generated';
 import { compareNames } from '@/utils';
 
-function isUnstarted({ status, thru }: ClubhouseRow): boolean {
-  return status === 'active' && thru === 0;
+function isUnstarted({ status, thru, position }: ClubhouseRow): boolean {
+  return status === 'active' && thru === 0 && position === null;
 }
 
 /**

@@ -1,12 +1,12 @@
-import type { EventDetail, EventHeader, ParticipantStatus, StartSlot } from '@/api/generated';
-import { formatClockTime, formatEventFormat, formatLocalDate, joinDetails } from '@/utils';
-
-export const PARTICIPANT_STATUS_LABELS: Record<ParticipantStatus, string> = {
-  active: 'Playing',
-  withdrawn: 'Withdrawn',
-  disqualified: 'Disqualified',
-  no_show: 'No-show',
-};
+import { type Contest, getTeamName, isTeamFormat } from '@fairpace/domain';
+import type { ClubhouseRow, EventDetail, EventHeader, StartSlot } from '@/api/generated';
+import {
+  CONTEST_NAMES,
+  formatClockTime,
+  formatEventFormat,
+  formatLocalDate,
+  joinDetails,
+} from '@/utils';
 
 /** "Fairway challenge · Heron Lakes · Saturday 12 June". */
 export function describeEvent(event: EventHeader): string {
@@ -30,4 +30,28 @@ export function formatStartHole({ startHole, shotgunLabel }: Omit<StartSlot, 'te
 /** "8:00, hole 7A". */
 export function formatStart(slot: StartSlot, utcOffsetMinutes: number): string {
   return `${formatClockTime(slot.teeTime, utcOffsetMinutes)}, hole ${formatStartHole(slot)}`;
+}
+
+/** "Player", or "Team" in a team format. */
+export function getCompetitorNoun({ format }: Pick<EventHeader, 'format'>): string {
+  return isTeamFormat(format) ? 'Team' : 'Player';
+}
+
+/** The members of a team that has a name of its own. */
+export function describeMembers({
+  name,
+  players,
+}: Pick<ClubhouseRow, 'name' | 'players'>): string | undefined {
+  const names = players.map((player) => player.name).join(' & ');
+  return names === name ? undefined : names;
+}
+
+/** "Nearest the pin, hole 7". */
+export function formatContest({ type, holeNumber }: Contest): string {
+  return `${CONTEST_NAMES[type]}, hole ${holeNumber}`;
+}
+
+/** The team's name, or "Team 7" for a number. */
+export function formatTeam(team: string): string {
+  return getTeamName(team) ?? `Team ${team}`;
 }

@@ -1,43 +1,56 @@
 import type { HoleScore } from '@fairpace/domain';
+import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '@/components/common';
-import { spacing, useAppTheme } from '@/theme';
-import { formatCount } from '@/utils';
+import { radii, useAppTheme } from '@/theme';
 
-import { FAIRWAY_APPEARANCES, getRecordedFairway } from './scoreWording';
+import { CARD_MODES, type CardMode } from './cardModes';
 import ScoreMark from './ScoreMark';
+import { FAIRWAY_APPEARANCES, getRecordedFairway } from './scoreWording';
 
 interface ScoreCellProps {
   score: HoleScore;
-  rowHeight: number;
-  /** A single column names the putts and adds the penalties. */
+  mode: CardMode;
+  /** One or two columns have room to name the detail. */
   columnCount: number;
 }
 
-const MARK_SIZE_RATIO = 0.88;
-const MAX_MARK_SIZE = 30;
-const MIN_STACKED_ROW_HEIGHT = 25;
+const MARK_SIZE = 30;
 const ICON_SIZE = 12;
-/** An event flight has a sixth column after a withdrawal, which leaves no room beside the marks. */
+const DOT_SIZE = 5;
+
+/** A flight has a sixth column after a player was replaced, which leaves no room beside the marks. */
 const MAX_DETAILED_COLUMN_COUNT = 5;
 
-export default function ScoreCell({ score, rowHeight, columnCount }: ScoreCellProps): ReactElement {
+export default function ScoreCell({ score, mode, columnCount }: ScoreCellProps): ReactElement {
   const { colors, tones } = useAppTheme();
-  const { putts, penalties, isLocked } = score;
-  const fairway = getRecordedFairway(score);
+  const { handicapStrokes, isLocked, status } = score;
+  const fairway = mode === 'putts' ? getRecordedFairway(score) : null;
   const icon = isLocked ? 'lock' : fairway && FAIRWAY_APPEARANCES[fairway].icon;
-  const narrowStyle = rowHeight >= MIN_STACKED_ROW_HEIGHT ? styles.stacked : styles.inline;
+  const detail = CARD_MODES[mode].getDetail(score);
   const isWide = columnCount === 1;
-  const markSize = Math.min(MAX_MARK_SIZE, Math.round(rowHeight * MARK_SIZE_RATIO));
-  if (columnCount > MAX_DETAILED_COLUMN_COUNT) return <ScoreMark score={score} size={markSize} />;
+  // A hollow dot is a stroke that a plus handicap gives back.
+  const dotStyle = [
+    styles.dot,
+    { borderColor: colors.primary },
+    handicapStrokes > 0 && { backgroundColor: colors.primary },
+  ];
 
   return (
     <View style={styles.cell}>
-      <ScoreMark score={score} size={markSize} />
-      <View style={isWide ? styles.wide : narrowStyle}>
-        <View style={styles.icon}>
+      <View style={styles.dots}>
+        {range(Math.abs(handicapStrokes)).map((index) => (
+          <View key={index} style={dotStyle} />
+        ))}
+      </View>
+      <ScoreMark
+        score={mode === 'points' && status === 'picked_up' ? { ...score, strokes: null } : score}
+        size={MARK_SIZE}
+      />
+      {columnCount <= MAX_DETAILED_COLUMN_COUNT && (
+        <View style={[styles.details, isWide ? styles.wide : styles.narrow]}>
           {icon && (
             <Icon
               name={icon}
@@ -45,41 +58,38 @@ export default function ScoreCell({ score, rowHeight, columnCount }: ScoreCellPr
               color={icon === 'check' ? tones.ok.solid : colors.onSurfaceVariant}
             />
           )}
+          {detail !== null && (
+            <Text
+              variant="figureSmall"
+              allowFontScaling={false}
+              numberOfLines={1}
+              style={[
+                styles.detail,
+                { color: mode === 'putts' ? colors.onSurfaceVariant : tones.ok.text },
+              ]}
+            >
+              {isWide ? CARD_MODES[mode].describeDetail(detail) : detail}
+            </Text>
+          )}
         </View>
-        {putts !== null && (
-          <Text
-            variant="caption"
-            color="onSurfaceVariant"
-            allowFontScaling={false}
-            style={styles.count}
-          >
-            {isWide ? formatCount(putts, 'putt') : putts}
-          </Text>
-        )}
-        {isWide && penalties !== null && penalties > 0 && (
-          <Text variant="caption" tone="behind" allowFontScaling={false} style={styles.count}>
-            {`${penalties} pen.`}
-          </Text>
-        )}
-      </View>
+      )}
     </View>
   );
 }
 
-// The details are out of the flow, so that the mark stays centred under the player's name.
-const DETAILS_POSITION = { position: 'absolute', left: '100%', alignItems: 'center' } as const;
-
 const styles = StyleSheet.create({
-  cell: { justifyContent: 'center' },
-  stacked: { ...DETAILS_POSITION, width: spacing.lg },
-  inline: { ...DETAILS_POSITION, width: 28, flexDirection: 'row' },
-  wide: {
-    ...DETAILS_POSITION,
-    width: 112,
-    flexDirection: 'row',
-    gap: spacing.xs,
-    paddingLeft: spacing.xs,
+  cell: { alignItems: 'center', gap: 2 },
+  dots: { height: DOT_SIZE, flexDirection: 'row', gap: 2 },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderWidth: 1, borderRadius: radii.pill },
+  // The details are out of the flow, so that the mark stays centred under the player's name.
+  details: {
+    position: 'absolute',
+    left: '100%',
+    bottom: 0,
+    height: MARK_SIZE,
+    alignItems: 'center',
   },
-  icon: { width: ICON_SIZE },
-  count: { lineHeight: ICON_SIZE },
+  narrow: { width: 18, justifyContent: 'center' },
+  wide: { width: 100, flexDirection: 'row', gap: 4, paddingLeft: 8 },
+  detail: { fontSize: 15, lineHeight: 17 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/common';
 import { type AppTheme, radii, useAppTheme } from '@/theme';
+import { MISSING_VALUE } from '@/utils';
 
 type MarkedScore = Pick<HoleScore, 'status' | 'strokes' | 'toPar'>;
 
@@ -19,9 +20,9 @@ function getShapeStyle(
   { colors, tones }: AppTheme,
   { status, toPar }: MarkedScore,
 ): ViewStyle & { color: string } {
-  if (toPar === null) return { color: colors.onSurfaceVariant };
+  if (status === 'unscored') return { color: colors.onSurfaceVariant };
   const outline = { borderWidth: 1, borderColor: colors.onSurfaceVariant };
-  if (status !== 'holed')
+  if (status !== 'holed' || toPar === null)
     return { ...outline, borderStyle: 'dashed', color: colors.onSurfaceVariant };
   if (toPar <= -2)
     return {
@@ -56,11 +57,11 @@ export default function ScoreMark({ score, size = 28 }: ScoreMarkProps): ReactEl
       ]}
     >
       <Text
-        variant={score.strokes === null ? 'caption' : 'titleLarge'}
+        variant={score.status === 'unscored' ? 'caption' : 'titleLarge'}
         allowFontScaling={false}
         style={{ color, fontSize, lineHeight: fontSize * 1.2 }}
       >
-        {score.strokes ?? '·'}
+        {score.strokes ?? (score.status === 'unscored' ? '·' : MISSING_VALUE)}
       </Text>
     </View>
   );

@@ -16,11 +16,11 @@ interface ScoreSheetProviderProps {
 
 /** Gives the screens of the open round one score sheet. */
 export default function ScoreSheetProvider({ children }: ScoreSheetProviderProps): ReactElement {
-  const { roundId, flight, progress, currentHole } = useActiveRound();
+  const { roundId, course, progress, currentHole } = useActiveRound();
   const scorecard = useScorecard();
   const [holeNumber, setHoleNumber] = useState<number | null>(null);
   const openScoreSheet = useLatestCallback((requestedHoleNumber?: number) => {
-    const columns = listPlayerColumns(scorecard.players, roundId);
+    const columns = listPlayerColumns(scorecard, roundId);
     setHoleNumber(
       requestedHoleNumber ?? findHoleToScore(columns, progress.holeLogs, currentHole.number),
     );
@@ -39,7 +39,7 @@ export default function ScoreSheetProvider({ children }: ScoreSheetProviderProps
           scorecard={scorecard}
           ownRoundId={roundId}
           holeNumber={holeNumber}
-          isFairwayEvent={flight.event?.format === 'fairway'}
+          course={course}
           onHoleChange={setHoleNumber}
           onClose={() => setHoleNumber(null)}
         />

@@ -1,89 +1,110 @@
-import type { CardHole } from '@fairpace/domain';
-import { clamp, sortBy } from 'es-toolkit';
-import { type ReactElement, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { calculateHoleLengthMeters, type CardHole, HOLES_PER_NINE } from '@fairpace/domain';
+import { partition, sortBy } from 'es-toolkit';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import type { Scorecard } from '@/api/generated';
+import type { Course, Scorecard } from '@/api/generated';
 import { useLayoutHeight } from '@/components/common/useLayoutHeight';
+import { setCardMode, useCardMode, useDistanceUnit } from '@/hooks/usePreferences';
+import { convertDistance } from '@/utils';
 
+import { type CardMode, getEventCardMode } from './cardModes';
+import CardModeSwitch from './CardModeSwitch';
 import { listPlayerColumns } from './playerColumns';
 import ScorecardHeaderRow from './ScorecardHeaderRow';
-import ScorecardHoleRow from './ScorecardHoleRow';
+import ScorecardHoleRow, { ROW_HEIGHT } from './ScorecardHoleRow';
 import ScorecardTotalRow from './ScorecardTotalRow';
+import SideTotals from './SideTotals';
 
 interface ScorecardGridProps {
   scorecard: Scorecard;
+  /** For the holes' labels and lengths. */
+  course: Course | undefined;
   ownRoundId: string;
   currentHoleNumber?: number;
   onHolePress: (holeNumber: number) => void;
 }
 
-const HOLES_PER_NINE = 9;
-const MIN_ROW_HEIGHT = 18;
-const MAX_ROW_HEIGHT = 64;
-/** The marks grow with their rows. Beyond this scale, those of neighbouring players would touch. */
-const MAX_ROW_FONT_SCALE = 1.6;
-
 /** Eighteen holes read like a printed card, whatever the starting hole. Nine are in playing order. */
 function listRows(holes: CardHole[]): (CardHole | 'out' | 'in')[] {
   if (holes.length <= HOLES_PER_NINE) return holes;
-  const sortedHoles = sortBy(holes, ['number']);
-  return [
-    ...sortedHoles.slice(0, HOLES_PER_NINE),
-    'out',
-    ...sortedHoles.slice(HOLES_PER_NINE),
-    'in',
-  ];
+  const [outHoles, inHoles] = partition(
+    sortBy(holes, ['number']),
+    ({ number }) => number <= HOLES_PER_NINE,
+  );
+  return [...outHoles, 'out', ...inHoles, 'in'];
 }
 
-/** The whole card, with rows that share the height of its parent. They scroll if they do not fit. */
+/** The whole card. It scrolls to show the current hole and the one after it. */
 export default function ScorecardGrid({
   scorecard,
+  course,
   ownRoundId,
   currentHoleNumber,
   onHolePress,
 }: ScorecardGridProps): ReactElement {
+  const { event } = scorecard;
   const scrollView = useRef<ScrollView>(null);
+  const unit = useDistanceUnit();
+  const preferredMode = useCardMode();
+  const [mode, setMode] = useState(event ? getEventCardMode(event) : preferredMode);
   const { height: availableHeight, onLayout } = useLayoutHeight(0);
-  const minRowHeight =
-    MIN_ROW_HEIGHT * clamp(useWindowDimensions().fontScale, 1, MAX_ROW_FONT_SCALE);
-  const columns = listPlayerColumns(scorecard.players, ownRoundId);
-  const rows = listRows(columns[0]?.card.holes ?? []);
-  const rowHeight = clamp(availableHeight / rows.length, minRowHeight, MAX_ROW_HEIGHT);
+  const columns = listPlayerColumns(scorecard, ownRoundId);
+  const ownCard = columns[0]?.card;
+  const rows = listRows(ownCard?.holes ?? []);
   const currentIndex = rows.findIndex(
     (row) => typeof row !== 'string' && row.number === currentHoleNumber,
   );
 
   useEffect(() => {
-    const y = Math.max(0, (currentIndex + 1) * rowHeight - availableHeight);
+    const y = Math.max(0, (currentIndex + 2) * ROW_HEIGHT - availableHeight);
     scrollView.current?.scrollTo({ y, animated: false });
-  }, [currentIndex, rowHeight, availableHeight]);
+  }, [currentIndex, availableHeight]);
+
+  function changeMode(newMode: CardMode): void {
+    setMode(newMode);
+    if (!event) setCardMode(newMode);
+  }
+
+  function renderHole(hole: CardHole): ReactElement {
+    const courseHole = course?.holes.find(({ number }) => number === hole.number);
+    const teeSetId = course?.teeSets.find(({ name }) => name === ownCard?.teeSetName)?.id ?? null;
+    return (
+      <ScorecardHoleRow
+        key={hole.number}
+        hole={hole}
+        label={courseHole?.label ?? String(hole.number)}
+        length={
+          courseHole && convertDistance(calculateHoleLengthMeters(courseHole, teeSetId), unit)
+        }
+        columns={columns}
+        mode={mode}
+        isCurrent={hole.number === currentHoleNumber}
+        onPress={() => onHolePress(hole.number)}
+      />
+    );
+  }
 
   return (
     <>
+      <CardModeSwitch value={mode} onChange={changeMode} />
       <ScorecardHeaderRow columns={columns} />
       <ScrollView
         ref={scrollView}
         alwaysBounceVertical={false}
         onLayout={onLayout}
-        style={[styles.rows, { maxHeight: rows.length * MAX_ROW_HEIGHT }]}
+        style={[styles.rows, { maxHeight: rows.length * ROW_HEIGHT }]}
       >
         {rows.map((row) =>
           typeof row === 'string' ? (
-            <ScorecardTotalRow key={row} section={row} columns={columns} height={rowHeight} />
+            <ScorecardTotalRow key={row} section={row} columns={columns} mode={mode} />
           ) : (
-            <ScorecardHoleRow
-              key={row.number}
-              hole={row}
-              columns={columns}
-              height={rowHeight}
-              isCurrent={row.number === currentHoleNumber}
-              onPress={() => onHolePress(row.number)}
-            />
+            renderHole(row)
           ),
         )}
       </ScrollView>
-      <ScorecardTotalRow section="total" columns={columns} />
+      <ScorecardTotalRow section="total" columns={columns} mode={mode} />
+      {event && <SideTotals event={event} columns={columns} />}
     </>
   );
 }

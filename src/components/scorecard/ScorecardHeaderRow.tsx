@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/common';
-import { useAppTheme } from '@/theme';
+import { spacing, useAppTheme } from '@/theme';
+import { formatHandicap } from '@/utils';
 
 import type { PlayerColumn } from './playerColumns';
 import ScorecardRow, { MAX_GRID_FONT_SCALE } from './ScorecardRow';
@@ -10,19 +12,27 @@ interface ScorecardHeaderRowProps {
   columns: PlayerColumn[];
 }
 
-const ROW_HEIGHT = 28;
-
-function renderTitle(title: string): ReactElement {
+function renderPlayer({ label, absence, card: { playingHandicap } }: PlayerColumn): ReactElement {
+  const textProps = { align: 'center', maxFontSizeMultiplier: MAX_GRID_FONT_SCALE } as const;
   return (
-    <Text
-      variant="labelSmall"
-      color="onBrand"
-      align="center"
-      numberOfLines={title.includes(' ') ? 2 : 1}
-      maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-    >
-      {title}
-    </Text>
+    <>
+      <Text {...textProps} variant="labelMedium" numberOfLines={label.includes(' ') ? 2 : 1}>
+        {label}
+      </Text>
+      {absence !== null && (
+        <Text {...textProps} variant="caption" tone="warning" numberOfLines={1}>
+          {absence}
+        </Text>
+      )}
+      {absence === null && playingHandicap !== null && (
+        <Text
+          {...textProps}
+          variant="caption"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+        >{`Hcp ${formatHandicap(playingHandicap)}`}</Text>
+      )}
+    </>
   );
 }
 
@@ -30,12 +40,22 @@ export default function ScorecardHeaderRow({ columns }: ScorecardHeaderRowProps)
   const { colors } = useAppTheme();
   return (
     <ScorecardRow
-      hole={renderTitle('Hole')}
-      par={renderTitle('Par')}
-      strokeIndex={renderTitle('SI')}
+      heading={
+        <Text
+          variant="overline"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        >
+          Hole
+        </Text>
+      }
       players={columns}
-      renderPlayer={({ label }) => renderTitle(label)}
-      style={{ minHeight: ROW_HEIGHT, backgroundColor: colors.brandRaised }}
+      renderPlayer={renderPlayer}
+      style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { minHeight: 40, paddingVertical: spacing.xs, borderBottomWidth: 1 },
+});

@@ -2,70 +2,90 @@ import type { CardHole } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text, Touchable } from '@/components/common';
+import { Row, Text, Touchable } from '@/components/common';
 import { useAppTheme } from '@/theme';
+import { joinDetails } from '@/utils';
 
-import { listPlayerScores, type PlayerColumn } from './playerColumns';
+import { CARD_MODES, type CardMode } from './cardModes';
+import { listPlayerScores, type PlayerColumn, type PlayerScore } from './playerColumns';
 import ScorecardRow, { MAX_GRID_FONT_SCALE } from './ScorecardRow';
 import ScoreCell from './ScoreCell';
 import { describeScore } from './scoreWording';
 
 interface ScorecardHoleRowProps {
   hole: CardHole;
+  label: string;
+  /** In the user's unit. Undefined until the course has loaded. */
+  length: number | undefined;
   columns: PlayerColumn[];
-  height: number;
+  mode: CardMode;
   isCurrent: boolean;
   onPress: () => void;
 }
 
-function renderHoleDetail(value: number): ReactElement {
-  return (
-    <Text variant="bodySmall" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
-      {value}
-    </Text>
-  );
-}
+export const ROW_HEIGHT = 48;
 
 export default function ScorecardHoleRow({
   hole,
+  label,
+  length,
   columns,
-  height,
+  mode,
   isCurrent,
   onPress,
 }: ScorecardHoleRowProps): ReactElement {
   const { colors } = useAppTheme();
   const players = listPlayerScores(columns, hole.number);
-  const descriptions = players.map(({ label, score }) => `${label}: ${describeScore(score)}`);
+  const captionProps = {
+    variant: 'caption',
+    color: 'onSurfaceVariant',
+    allowFontScaling: false,
+    numberOfLines: 1,
+  } as const;
+
+  function describePlayer(player: PlayerScore): string {
+    const detail = mode === 'putts' ? null : CARD_MODES[mode].getDetail(player.score);
+    const description = `${player.label}: ${describeScore(player.score)}`;
+    return detail === null
+      ? description
+      : `${description}, ${CARD_MODES[mode].describeDetail(detail)}`;
+  }
 
   return (
     <Touchable
-      aria-label={[`Hole ${hole.number}, par ${hole.par}`, ...descriptions].join('. ')}
+      aria-label={[`Hole ${label}, par ${hole.par}`, ...players.map(describePlayer)].join('. ')}
       isCurrent={isCurrent}
       onPress={onPress}
       style={[
         styles.row,
         {
-          height,
           borderColor: colors.outlineVariant,
           backgroundColor: isCurrent ? colors.selected : colors.surface,
         },
       ]}
     >
       <ScorecardRow
-        hole={
-          <Text
-            variant="figureSmall"
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-            style={styles.holeNumber}
-          >
-            {hole.number}
-          </Text>
+        heading={
+          <>
+            <Row gap="xs" align="baseline">
+              <Text
+                variant="titleLarge"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+                style={styles.label}
+              >
+                {label}
+              </Text>
+              {label === String(hole.number) && (
+                <Text {...captionProps}>{`SI ${hole.strokeIndex}`}</Text>
+              )}
+            </Row>
+            <Text {...captionProps}>{joinDetails(`Par ${hole.par}`, length?.toString())}</Text>
+          </>
         }
-        par={renderHoleDetail(hole.par)}
-        strokeIndex={renderHoleDetail(hole.strokeIndex)}
         players={players}
         renderPlayer={({ score }) => (
-          <ScoreCell score={score} rowHeight={height} columnCount={players.length} />
+          <ScoreCell score={score} mode={mode} columnCount={players.length} />
         )}
       />
     </Touchable>
@@ -73,6 +93,10 @@ export default function ScorecardHoleRow({
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center', borderBottomWidth: StyleSheet.hairlineWidth },
-  holeNumber: { fontSize: 16 },
+  row: {
+    height: ROW_HEIGHT,
+    justifyContent: 'center',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  label: { flexShrink: 1, lineHeight: 22 },
 });

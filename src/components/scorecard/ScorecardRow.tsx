@@ -6,9 +6,7 @@ import { spacing } from '@/theme';
 import type { PlayerColumn } from './playerColumns';
 
 interface ScorecardRowProps<Player> {
-  hole: ReactNode;
-  par: ReactNode;
-  strokeIndex?: ReactNode;
+  heading: ReactNode;
   players: Player[];
   renderPlayer: (player: Player) => ReactNode;
   /** Makes screen readers read the row as one item. */
@@ -21,9 +19,7 @@ export const MAX_GRID_FONT_SCALE = 1.15;
 
 /** The column layout that all rows of the card share. */
 export default function ScorecardRow<Player extends PlayerColumn>({
-  hole,
-  par,
-  strokeIndex,
+  heading,
   players,
   renderPlayer,
   accessibilityLabel,
@@ -37,9 +33,7 @@ export default function ScorecardRow<Player extends PlayerColumn>({
       aria-label={accessibilityLabel}
       style={[styles.row, style]}
     >
-      <View style={styles.hole}>{hole}</View>
-      <View style={styles.holeDetail}>{par}</View>
-      <View style={styles.holeDetail}>{strokeIndex}</View>
+      <View style={styles.heading}>{heading}</View>
       {players.map((player) => (
         <View key={player.card.roundId} style={styles.player}>
           {renderPlayer(player)}
@@ -53,10 +47,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.xs,
+    paddingLeft: spacing.md,
     paddingRight: spacing.sm,
   },
-  hole: { width: 40, alignItems: 'center' },
-  holeDetail: { width: 28, alignItems: 'center' },
+  heading: { width: 74 },
   player: { flex: 1, alignItems: 'center' },
 });

@@ -1,61 +1,75 @@
-import { type RoundTotals, summarizeNines } from '@fairpace/domain';
+import { HOLES_PER_NINE, type HoleScore, summarizeHoles, sumPars } from '@fairpace/domain';
+import { compact, upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Text } from '@/components/common';
-import { type ColorName, spacing, type TextVariant, useAppTheme } from '@/theme';
-import { formatScoreToPar, MISSING_VALUE } from '@/utils';
+import { Row, Text } from '@/components/common';
+import { useAppTheme } from '@/theme';
+import { formatScoreToPar, MISSING_VALUE, NO_RETURN_ABBREVIATION } from '@/utils';
 
+import { CARD_MODES, type CardMode } from './cardModes';
 import type { PlayerColumn } from './playerColumns';
+import { ROW_HEIGHT } from './ScorecardHoleRow';
 import ScorecardRow, { MAX_GRID_FONT_SCALE } from './ScorecardRow';
 
-const TITLES = { out: 'Out', in: 'In', total: 'Total' };
+/** Out is holes 1-9 and In is 10-18, whatever the starting hole. */
+const SECTIONS = {
+  out: { title: 'Out', includesScore: ({ holeNumber }: HoleScore) => holeNumber <= HOLES_PER_NINE },
+  in: { title: 'In', includesScore: ({ holeNumber }: HoleScore) => holeNumber > HOLES_PER_NINE },
+  total: { title: 'Total', includesScore: () => true },
+};
 
 interface ScorecardTotalRowProps {
-  section: keyof typeof TITLES;
+  section: keyof typeof SECTIONS;
   columns: PlayerColumn[];
-  /** Omitted for the total, which is as tall as its content. */
-  height?: number;
+  mode: CardMode;
 }
 
-type PlayerTotals = PlayerColumn & { totals: RoundTotals };
-
-function describeTotals({ label, totals }: PlayerTotals): string {
-  if (totals.thru === 0) return `${label}: no score`;
-  return `${label}: ${totals.gross}, ${formatScoreToPar(totals.toPar)}`;
+interface TotalTexts {
+  figure: string;
+  suffix?: string;
+  caption?: string;
 }
 
-function renderText(
-  value: string | number | undefined,
-  variant: TextVariant = 'figureSmall',
-  color?: ColorName,
-): ReactElement {
-  return (
-    <Text variant={variant} color={color} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
-      {value}
-    </Text>
+function getTotalTexts(scores: HoleScore[], mode: CardMode): TotalTexts {
+  const totals = summarizeHoles(scores);
+  const isNoReturn = scores.some(
+    ({ status, strokes }) => status === 'picked_up' && strokes === null,
   );
+  const gross = isNoReturn ? NO_RETURN_ABBREVIATION : String(totals.gross);
+  if (totals.thru === 0 && !isNoReturn) return { figure: MISSING_VALUE };
+  if (mode === 'points')
+    return { figure: String(totals.points), suffix: 'pts', caption: `Gross ${gross}` };
+  if (isNoReturn) return { figure: gross };
+  const { getTotal, describeDetail } = CARD_MODES[mode];
+  const total = getTotal(totals);
+  return {
+    figure: gross,
+    suffix: formatScoreToPar(totals.toPar),
+    caption: total === null ? undefined : upperFirst(describeDetail(total)),
+  };
 }
 
-function renderSubtotal({ totals }: PlayerTotals): ReactElement {
-  return renderText(totals.thru === 0 ? MISSING_VALUE : totals.gross, 'titleLarge');
+function describeTotal({ label, figure, suffix, caption }: PlayerColumn & TotalTexts): string {
+  return `${label}: ${figure === MISSING_VALUE ? 'no score' : compact([figure, suffix, caption]).join(', ')}`;
 }
 
-function renderTotal({ card, totals }: PlayerTotals): ReactElement {
-  if (totals.thru === 0) return renderText(MISSING_VALUE);
+function renderTotal({ figure, suffix, caption }: TotalTexts): ReactElement {
+  const captionProps = {
+    variant: 'caption',
+    color: 'onSurfaceVariant',
+    allowFontScaling: false,
+    numberOfLines: 1,
+  } as const;
   return (
     <>
-      <View style={styles.gross}>
-        {renderText(totals.gross, 'headlineSmall')}
-        {renderText(formatScoreToPar(totals.toPar), 'figureSmall', 'onSurfaceVariant')}
-      </View>
-      {card.playingHandicap !== null && (
-        <Text
-          variant="caption"
-          color="onSurfaceVariant"
-          allowFontScaling={false}
-        >{`Net ${totals.net}`}</Text>
-      )}
+      <Row align="baseline" style={styles.figure}>
+        <Text variant="headlineSmall" allowFontScaling={false} style={styles.figureText}>
+          {figure}
+        </Text>
+        {suffix !== undefined && <Text {...captionProps}>{suffix}</Text>}
+      </Row>
+      {caption !== undefined && <Text {...captionProps}>{caption}</Text>}
     </>
   );
 }
@@ -63,37 +77,40 @@ function renderTotal({ card, totals }: PlayerTotals): ReactElement {
 export default function ScorecardTotalRow({
   section,
   columns,
-  height,
+  mode,
 }: ScorecardTotalRowProps): ReactElement {
   const { colors } = useAppTheme();
+  const { title, includesScore } = SECTIONS[section];
   const players = columns.map((column) => ({
     ...column,
-    totals: summarizeNines(column.card)[section],
+    ...getTotalTexts(column.scores.filter(includesScore), mode),
   }));
-  const isTotal = section === 'total';
+  const par = sumPars(columns[0]?.scores.filter(includesScore) ?? []);
 
   return (
     <ScorecardRow
-      accessibilityLabel={[TITLES[section], ...players.map(describeTotals)].join('. ')}
-      hole={renderText(TITLES[section])}
-      par={renderText(players[0]?.totals.par)}
+      accessibilityLabel={[title, ...players.map(describeTotal)].join('. ')}
+      heading={
+        <>
+          <Text variant="titleSmall" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+            {title}
+          </Text>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            allowFontScaling={false}
+          >{`Par ${par}`}</Text>
+        </>
+      }
       players={players}
-      renderPlayer={isTotal ? renderTotal : renderSubtotal}
-      style={isTotal ? styles.total : { height, backgroundColor: colors.surfaceVariant }}
+      renderPlayer={renderTotal}
+      style={[styles.row, section !== 'total' && { backgroundColor: colors.surfaceVariant }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  total: { minHeight: 48, paddingBottom: spacing.xs },
-  // In a narrow column, the score to par wraps below the strokes.
-  gross: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'center',
-    columnGap: 2,
-    marginBottom: -3,
-    paddingHorizontal: 2,
-  },
+  row: { height: ROW_HEIGHT },
+  figure: { columnGap: 2 },
+  figureText: { lineHeight: 24 },
 });

@@ -1,3 +1,4 @@
+export { default as ContestPrompt } from './contests/ContestPrompt';
 export { default as SaveStatusChip } from './SaveStatusChip';
 export { default as ScorecardGrid } from './ScorecardGrid';
 export { describeScorecard } from './scoreWording';

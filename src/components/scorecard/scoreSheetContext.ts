@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 interface ScoreSheetControls {
   isOpen: boolean;
-  /** Without `holeNumber`, opens on the unscored hole just played, or else on the current hole. */
+  /** Without `holeNumber`, opens on the first hole that needs a score. */
   openScoreSheet: (holeNumber?: number) => void;
 }
 

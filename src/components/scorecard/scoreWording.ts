@@ -1,4 +1,4 @@
-import type { FairwayResult, HoleScore } from '@fairpace/domain';
+import { type FairwayResult, findOwnCard, type HoleScore } from '@fairpace/domain';
 
 import type { Scorecard } from '@/api/generated';
 import type { IconName } from '@/components/common';
@@ -33,7 +33,7 @@ export function formatScoreName(strokes: number, par: number): string {
 
 /** "5 strokes", "picked up, counts 7", "no score". */
 export function describeStrokes({ status, strokes }: HoleScore): string {
-  if (strokes === null) return 'no score';
+  if (strokes === null) return status === 'picked_up' ? 'picked up, no score' : 'no score';
   if (status === 'holed') return formatCount(strokes, 'stroke');
   return `${status === 'skipped' ? 'skipped' : 'picked up'}, counts ${strokes}`;
 }
@@ -52,12 +52,16 @@ export function describeScore(score: HoleScore): string {
     .join(', ');
 }
 
-/** "Heron Lakes · Yellow tees". */
+/** "Heron Lakes · Yellow tees", or "Wednesday Stableford · Division B". */
 export function describeScorecard(
-  { courseName, players }: Scorecard,
+  { courseName, event, players }: Scorecard,
   ownRoundId: string,
   isClosed: boolean,
 ): string {
-  const teeSetName = players.find(({ roundId }) => roundId === ownRoundId)?.teeSetName;
-  return joinDetails(courseName, teeSetName && `${teeSetName} tees`, isClosed && 'Card closed');
+  const { teeSetName, division } = findOwnCard(players, ownRoundId) ?? {};
+  return joinDetails(
+    event?.name ?? courseName,
+    division ?? (teeSetName && `${teeSetName} tees`),
+    isClosed && 'Card closed',
+  );
 }

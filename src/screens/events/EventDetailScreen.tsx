@@ -39,6 +39,14 @@ export default function EventDetailScreen({
   }
   return (
     <EventPage
+      key={event.id}
+      onOpenEvent={(id) =>
+        navigation.replace('EventDetail', {
+          clubId: event.clubId,
+          courseId: event.courseId,
+          eventId: id,
+        })
+      }
       event={event}
       course={course}
       selection={selection}

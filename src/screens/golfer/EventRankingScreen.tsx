@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { LeaderboardSponsor, RankingList, RankingView } from '@/components/challenge';
 import { Screen } from '@/components/layout';
@@ -11,7 +11,8 @@ import { formatEventFormat } from '@/utils/standings';
 export default function EventRankingScreen({
   route,
 }: RootScreenProps<'EventRanking'>): ReactElement {
-  const query = useFullRanking(route.params.eventId);
+  const [boardIndex, setBoardIndex] = useState<number>();
+  const query = useFullRanking(route.params.eventId, boardIndex);
   const closeScreen = useCloseScreen();
   const event = query.data?.event;
 
@@ -24,7 +25,7 @@ export default function EventRankingScreen({
       onBack={closeScreen}
     >
       <RankingView query={query} isInset>
-        {(ranking) => <RankingList ranking={ranking} />}
+        {(ranking) => <RankingList ranking={ranking} onBoardChange={setBoardIndex} />}
       </RankingView>
     </Screen>
   );

@@ -8,6 +8,7 @@ import {
   ScorecardGrid,
   ScoreSheet,
 } from '@/components/scorecard';
+import { useRoundCourse } from '@/hooks/rounds/useRoundCourse';
 import { useHasPassed } from '@/hooks/useHasPassed';
 import { useRoundScorecard } from '@/hooks/useRoundScorecard';
 import type { RootScreenProps } from '@/navigation/types';
@@ -18,6 +19,7 @@ export default function PastScorecardScreen({
 }: RootScreenProps<'PastScorecard'>): ReactElement {
   const { roundId } = route.params;
   const query = useRoundScorecard(roundId);
+  const course = useRoundCourse(roundId);
   const isClosed = useHasPassed(query.data?.editDeadline ?? null);
   const [holeNumber, setHoleNumber] = useState<number | null>(null);
   const closeScreen = useCloseScreen();
@@ -38,10 +40,16 @@ export default function PastScorecardScreen({
       >
         {(scorecard) => (
           <>
-            <ScorecardGrid scorecard={scorecard} ownRoundId={roundId} onHolePress={setHoleNumber} />
+            <ScorecardGrid
+              scorecard={scorecard}
+              course={course}
+              ownRoundId={roundId}
+              onHolePress={setHoleNumber}
+            />
             {holeNumber !== null && (
               <ScoreSheet
                 scorecard={scorecard}
+                course={course}
                 ownRoundId={roundId}
                 holeNumber={holeNumber}
                 onHoleChange={setHoleNumber}

@@ -12,7 +12,7 @@ import { useHasPassed } from '@/hooks/useHasPassed';
 import { useScorecard } from '@/hooks/useScorecard';
 
 export default function ScorecardScreen(): ReactElement {
-  const { roundId, currentHole, progress } = useActiveRound();
+  const { roundId, course, currentHole, progress } = useActiveRound();
   const scorecard = useScorecard();
   const isClosed = useHasPassed(scorecard.editDeadline);
   const { openScoreSheet } = useScoreSheet();
@@ -28,6 +28,7 @@ export default function ScorecardScreen(): ReactElement {
     >
       <ScorecardGrid
         scorecard={scorecard}
+        course={course}
         ownRoundId={roundId}
         currentHoleNumber={progress.status === 'finished' ? undefined : currentHole.number}
         onHolePress={openScoreSheet}

@@ -19,13 +19,28 @@ export interface PrintedFlight {
   players: PrintedPlayer[];
 }
 
-export interface PrintJob {
+export interface FlightsPrintJob {
   /** Only `flightCards` shows the codes. */
   layout: 'startSheet' | 'playerList' | 'flightCards';
   title: string;
   subtitle: string;
   flights: PrintedFlight[];
 }
+
+export interface PrizeSection {
+  title: string;
+  prizes: { prize: string; winner: string; result: string }[];
+}
+
+export interface PrizesPrintJob {
+  layout: 'prizeSheet';
+  title: string;
+  subtitle: string;
+  isProvisional: boolean;
+  sections: PrizeSection[];
+}
+
+export type PrintJob = FlightsPrintJob | PrizesPrintJob;
 
 /** What only the console in a computer's browser can do. */
 export interface BrowserService {

@@ -1,4 +1,4 @@
-import type { Timestamp } from '@fairpace/domain';
+import { findOwnCard, type Timestamp } from '@fairpace/domain';
 import { keyBy } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -25,7 +25,7 @@ function createArchivedRound({ round, activeRound, entries }: RoundState): Archi
   const players = round.scorecard.players.map((card) =>
     operations.reduce(applyScoreOperation, card),
   );
-  const card = players.find(({ roundId }) => roundId === activeRound.roundId);
+  const card = findOwnCard(players, activeRound.roundId);
   if (!card) return null;
 
   const summary = createOpenRoundSummary(activeRound, card, undefined);

@@ -2,7 +2,7 @@ import { createFlightProgress } from '@fairpace/domain';
 import { omit } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 
-import type { Course, CourseSetup, Flight, Message } from '@/api/generated';
+import type { Course, CourseSetup, Flight, Message, Scorecard } from '@/api/generated';
 
 // Each parameter has today's type, but lacks the fields that its function assigns.
 
@@ -33,6 +33,22 @@ function migrateFlight(flight: Flight): Flight {
   };
 }
 
+/** The event's rules arrive with the next download of the card. */
+function migrateScorecard(scorecard: Scorecard): Scorecard {
+  const players = scorecard.players.map((card) => ({
+    ...card,
+    entries: card.entries.map((entry) => ({ ...entry, contestMeters: null })),
+    courseHandicap: null,
+    status: 'active' as const,
+    hasLeft: false,
+    teamNumber: null,
+    teammateRoundIds: [],
+    division: null,
+    confirmedAt: null,
+  }));
+  return { ...scorecard, players, event: null };
+}
+
 function migrateMessages(messages: Message[]): Message[] {
   return messages.map((message) => ({ ...message, senderName: null }));
 }
@@ -54,6 +70,7 @@ const MIGRATIONS: [keyPattern: RegExp, migrate: (state: never) => unknown][] = [
   [/:round:course$/, migrateCourse],
   [/:round:flight$/, migrateFlight],
   [/:round:messages$/, migrateMessages],
+  [/:round:scorecard$/, migrateScorecard],
   [/:outbox:\d+$/, migrateOutboxEntry],
   [/:course-setup:/, migrateStoredCourse],
 ];

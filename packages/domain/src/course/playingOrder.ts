@@ -1,10 +1,13 @@
 import type { LatLng } from '../geometry/index.ts';
+import { getNineIndex, HOLES_PER_NINE } from './nines.ts';
 import type { Hole } from './types.ts';
 
 export interface PlayingOrder {
   startHole: number;
   holeCount: number;
   closedHoleNumbers?: readonly number[];
+  /** A shotgun start over nine holes stays on the nine of `startHole`. */
+  isShotgunStart?: boolean;
 }
 
 /**
@@ -13,9 +16,11 @@ export interface PlayingOrder {
  */
 export function listHolesInPlayingOrder<CourseHole extends { number: number }>(
   holes: readonly CourseHole[],
-  { startHole, holeCount, closedHoleNumbers = [] }: PlayingOrder,
+  { startHole, holeCount, closedHoleNumbers = [], isShotgunStart }: PlayingOrder,
 ): CourseHole[] {
+  const staysOnNine = isShotgunStart === true && holeCount === HOLES_PER_NINE;
   return [...holes.slice(startHole - 1), ...holes.slice(0, startHole - 1)]
+    .filter(({ number }) => !staysOnNine || getNineIndex(number) === getNineIndex(startHole))
     .slice(0, holeCount)
     .filter(({ number }) => !closedHoleNumbers.includes(number));
 }

@@ -11,7 +11,7 @@ export interface DrawOptions {
   firstTeeTime: Timestamp;
   intervalMinutes: number;
   flightSize: number;
-  /** All holes of the course, sorted by number. */
+  /** The holes that the event plays, sorted by number. */
   holes: readonly Pick<Hole, 'number' | 'par'>[];
 }
 
@@ -64,10 +64,11 @@ function listSlots(flightCount: number, options: DrawOptions): StartSlot[] {
   if (options.startType === 'shotgun') return listShotgunSlots(flightCount, options);
 
   const teeCount = options.startType === 'two_tees' ? 2 : 1;
-  const secondStartHole = Math.floor(options.holes.length / 2) + 1;
+  const firstStartHole = options.holes[0]?.number ?? 1;
+  const secondStartHole = firstStartHole + Math.floor(options.holes.length / 2);
   return range(flightCount).map((index) => ({
     teeTime: getTeeTime(options, Math.floor(index / teeCount)),
-    startHole: index % teeCount === 0 ? 1 : secondStartHole,
+    startHole: index % teeCount === 0 ? firstStartHole : secondStartHole,
     shotgunLabel: null,
   }));
 }

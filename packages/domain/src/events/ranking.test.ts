@@ -1,31 +1,36 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { rankCards } from './ranking.ts';
+import { createCard as createRoundCard } from '../../test/cards.ts';
+import { scoreCompetitor } from './competitorScore.ts';
+import { DEFAULT_EVENT_OPTIONS } from './eventFields.ts';
+import { rankCompetitors } from './ranking.ts';
 import { EVENT_FORMATS, PARTICIPANT_STATUSES, RANKING_BASES } from './types.ts';
 
-const GROSS = { format: 'stroke', rankingBasis: 'gross', status: 'live' };
+const GROSS = { ...DEFAULT_EVENT_OPTIONS, format: 'stroke', rankingBasis: 'gross', status: 'live' };
 const NET = { ...GROSS, rankingBasis: 'net' };
+const STABLEFORD = { ...NET, format: 'stableford' };
 const FAIRWAY = { ...GROSS, format: 'fairway' };
 
 /** A card of par 4s, with pars except on the holes in `strokesByHole`. */
-function createCard(playerNumber, strokesByHole = {}, { thru = 18, ...overrides } = {}) {
-  const scores = Array.from({ length: thru }, (_, index) => ({
-    holeNumber: index + 1,
-    strokes: strokesByHole[index + 1] ?? 4,
-  }));
-  const toPar = scores.reduce((total, score) => total + score.strokes - 4, 0);
+function createCard(
+  playerNumber,
+  strokesByHole = {},
+  { status = 'active', playingHandicap = 0, ...options } = {},
+) {
   return {
     playerNumber,
-    status: 'active',
-    holeCount: 18,
-    scores,
-    playingHandicap: 0,
-    toPar,
-    netToPar: toPar - (overrides.playingHandicap ?? 0),
-    fairwayPoints: 0,
-    ...overrides,
+    status,
+    playingHandicap,
+    card: createRoundCard(strokesByHole, { playingHandicap, ...options }),
   };
+}
+
+function rankCards(cards, rules) {
+  return rankCompetitors(
+    cards.map((player) => ({ ...player, score: scoreCompetitor([player.card], rules) })),
+    rules,
+  );
 }
 
 function listPositions(cards, rules) {
@@ -54,7 +59,57 @@ describe('stroke play', () => {
   });
 });
 
+describe('a pick-up', () => {
+  const cards = [createCard(1, { 1: 'picked_up' }), createCard(2, { 1: 8 })];
+
+  it('makes a stroke play card an unranked no-return', () => {
+    expect(rankCards(cards, GROSS)).toMatchObject([
+      { playerNumber: 2, position: 1 },
+      { playerNumber: 1, position: null, value: null },
+    ]);
+  });
+
+  it('counts as net double bogey under Maximum Score', () => {
+    expect(rankCards(cards, { ...GROSS, isMaximumScore: true })[0]).toMatchObject({
+      playerNumber: 1,
+      value: 2,
+    });
+  });
+});
+
+describe('Stableford', () => {
+  it('ranks by points, so that a lost hole costs only two', () => {
+    const cards = [createCard(1, { 1: 5, 2: 5, 3: 5 }), createCard(2, { 1: 12 })];
+
+    expect(rankCards(cards, STABLEFORD)).toMatchObject([
+      { playerNumber: 2, value: 34 },
+      { playerNumber: 1, value: 33 },
+    ]);
+  });
+
+  it('breaks a tie on the points of the last nine', () => {
+    const cards = [createCard(1, { 18: 'picked_up' }), createCard(2, { 1: 'picked_up' })];
+
+    expect(listPositions(cards, STABLEFORD)).toEqual(['1 #2', '2 #1']);
+  });
+
+  it('ranks an incomplete card in a closed event, with no points for its missing holes', () => {
+    const cards = [createCard(1, {}, { thru: 17 }), createCard(2, { 1: 6 })];
+
+    expect(listPositions(cards, { ...STABLEFORD, status: 'closed' })).toEqual(['1 #2', '2 #1']);
+  });
+});
+
 describe('countback', () => {
+  it('gives way to shared positions when it is turned off', () => {
+    const cards = [createCard(1), createCard(2, { 1: 5, 18: 3 })];
+
+    expect(listPositions(cards, { ...GROSS, isCountbackEnabled: false })).toEqual([
+      'T1 #1',
+      'T1 #2',
+    ]);
+  });
+
   it.each([
     ['10-18', { 9: 5, 10: 2, 18: 5 }],
     ['13-18', { 12: 5, 13: 2, 18: 5 }],
@@ -71,9 +126,11 @@ describe('countback', () => {
 
   it('uses hole numbers and not the playing order', () => {
     const card = createCard(2, { 9: 5, 10: 3 });
-    const scores = [...card.scores.slice(9), ...card.scores.slice(0, 9)];
+    const holes = [...card.card.holes.slice(9), ...card.card.holes.slice(0, 9)];
 
-    expect(listPositions([createCard(1), { ...card, scores }], GROSS)).toEqual(['1 #2', '2 #1']);
+    expect(
+      listPositions([createCard(1), { ...card, card: { ...card.card, holes } }], GROSS),
+    ).toEqual(['1 #2', '2 #1']);
   });
 
   it('deducts half the handicap from the last nine without rounding', () => {
@@ -127,6 +184,15 @@ describe('fairway challenge', () => {
     ]);
   });
 
+  it('ranks a point that is recorded before any strokes', () => {
+    const cards = [
+      createCard(1, {}, { thru: 1 }),
+      createCard(2, {}, { thru: 0, fairwayPoints: 1 }),
+    ];
+
+    expect(listPositions(cards, FAIRWAY)).toEqual(['1 #2', '2 #1']);
+  });
+
   it('uses no countback', () => {
     const cards = [createCard(1), createCard(2, { 1: 5, 18: 3 })];
 
@@ -174,6 +240,8 @@ it('gives the same leaderboard for every input order', () => {
       fc.tuple(fc.constant(cards), fc.shuffledSubarray(cards, { minLength: cards.length })),
     );
   const anyRules = fc.record({
+    fourBallScoringMethod: fc.constantFrom('points', 'strokes'),
+    isCountbackEnabled: fc.boolean(),
     format: fc.constantFrom(...EVENT_FORMATS),
     rankingBasis: fc.constantFrom(...RANKING_BASES),
     status: fc.constantFrom('live', 'closed'),

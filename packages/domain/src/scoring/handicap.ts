@@ -31,6 +31,11 @@ function roundHalfUp(value: number): number {
   return Math.floor(value + 0.5 + ROUNDING_TOLERANCE);
 }
 
+/** The one rounding of a playing handicap. */
+export function applyAllowance(courseHandicap: number, allowancePercent: number): number {
+  return roundHalfUp((courseHandicap * allowancePercent) / FULL_ALLOWANCE_PERCENT);
+}
+
 /**
  * Unrounded, for all holes of `plan`, closed ones included. Nine holes use that nine's own rating;
  * without one, they take their share of the whole course's.
@@ -38,11 +43,11 @@ function roundHalfUp(value: number): number {
 export function calculateCourseHandicap(
   handicapIndex: number,
   card: Card,
-  { startHole, holeCount }: PlayingOrder,
+  { startHole, holeCount, isShotgunStart }: PlayingOrder,
 ): number {
   const isNineHoles = holeCount === HOLES_PER_NINE;
   const roundIndex = isNineHoles ? roundHalfUp((handicapIndex / 2) * 10) / 10 : handicapIndex;
-  const holes = listHolesInPlayingOrder(card.holes, { startHole, holeCount });
+  const holes = listHolesInPlayingOrder(card.holes, { startHole, holeCount, isShotgunStart });
   const nineIndex = findSingleNineIndex(holes);
   const nineRating = nineIndex === null ? undefined : card.nineRatings[nineIndex];
   const [{ courseRating, slope }, ratedHoles] =
@@ -64,7 +69,7 @@ export function calculatePlayingHandicap(input: PlayingHandicapInput): number | 
       ? (input.courseHandicap ?? null)
       : calculateCourseHandicap(handicapIndex, card, plan);
   if (courseHandicap === null) return null;
-  const fullHandicap = roundHalfUp((courseHandicap * allowancePercent) / FULL_ALLOWANCE_PERCENT);
+  const fullHandicap = applyAllowance(courseHandicap, allowancePercent);
 
   const allHoles = listHolesInPlayingOrder(card.holes, { ...plan, closedHoleNumbers: [] });
   const closedHoles = difference(allHoles, listHolesInPlayingOrder(card.holes, plan));

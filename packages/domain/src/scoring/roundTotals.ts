@@ -2,8 +2,6 @@ import { partition, sumBy } from 'es-toolkit';
 
 import { type HoleScore, listHoleScores, type RoundCard } from './holeScores.ts';
 
-const LAST_OUT_HOLE_NUMBER = 9;
-
 /** Each total counts only the holes on which its value is recorded. */
 export interface RoundTotals {
   holeCount: number;
@@ -17,6 +15,7 @@ export interface RoundTotals {
   /** Equal to `gross` for a player without a handicap. */
   net: number;
   netToPar: number;
+
   /** Also the number of fairways hit. */
   fairwayPoints: number;
   recordedFairwayCount: number;
@@ -29,7 +28,12 @@ export interface RoundTotals {
   penalties: number;
 }
 
-export function summarizeHoles(scores: readonly HoleScore[]): RoundTotals {
+export interface CardTotals extends RoundTotals {
+  /** Stableford points, after handicap strokes. */
+  points: number;
+}
+
+export function summarizeHoles(scores: readonly HoleScore[]): CardTotals {
   const [unscoredHoles, scoredHoles] = partition(scores, (score) => score.strokes === null);
   const recordedGreens = scores.filter((score) => score.isGreenInRegulation !== null);
   const gross = sumBy(scoredHoles, (score) => score.strokes ?? 0);
@@ -44,6 +48,7 @@ export function summarizeHoles(scores: readonly HoleScore[]): RoundTotals {
     toPar: gross - scoredPar,
     net,
     netToPar: net - scoredPar,
+    points: sumBy(scores, (score) => score.points ?? 0),
     fairwayPoints: sumBy(scores, (score) => score.fairwayPoints),
     recordedFairwayCount: scores.filter(({ fairway }) => fairway !== null && fairway !== 'na')
       .length,
@@ -55,20 +60,6 @@ export function summarizeHoles(scores: readonly HoleScore[]): RoundTotals {
   };
 }
 
-export function summarizeRound(card: RoundCard): RoundTotals {
+export function summarizeRound(card: RoundCard): CardTotals {
   return summarizeHoles(listHoleScores(card));
-}
-
-/** The scorecard's total rows. Out is holes 1-9 and In is 10-18, whatever the starting hole. */
-export function summarizeNines(card: RoundCard): Record<'out' | 'in' | 'total', RoundTotals> {
-  const scores = listHoleScores(card);
-  const [outScores, inScores] = partition(
-    scores,
-    (score) => score.holeNumber <= LAST_OUT_HOLE_NUMBER,
-  );
-  return {
-    out: summarizeHoles(outScores),
-    in: summarizeHoles(inScores),
-    total: summarizeHoles(scores),
-  };
 }

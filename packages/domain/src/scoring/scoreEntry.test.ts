@@ -63,6 +63,15 @@ describe('applyScoreEdit', () => {
     expect(entry).toMatchObject({ strokes: 2, putts: null });
   });
 
+  it('makes penalties unrecorded when separate edits leave no stroke for them', () => {
+    const entry = applyScoreEdit(createScoreEntry(1), { strokes: 2, putts: 2, editedAt: 1 });
+
+    expect(applyScoreEdit(entry, { penalties: 4, editedAt: 2 })).toMatchObject({
+      putts: 2,
+      penalties: null,
+    });
+  });
+
   it('restores putts when mistyped strokes are corrected', () => {
     const entry = applyOperations(
       { editedAt: 1, strokes: 5, putts: 3 },

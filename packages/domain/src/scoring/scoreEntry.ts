@@ -1,9 +1,13 @@
 import { orderBy, uniq } from 'es-toolkit';
 
 import type { Timestamp } from '../time.ts';
-import { CLEARED_SCORE, type FairwayResult, type ScoreChanges } from './scoreFields.ts';
-
-const SCORE_FIELDS = ['strokes', 'putts', 'fairway', 'penalties'] as const;
+import {
+  CLEARED_SCORE,
+  type FairwayResult,
+  getMaxPenalties,
+  SCORE_FIELDS,
+  type ScoreChanges,
+} from './scoreFields.ts';
 
 export const SCORE_STATUSES = ['unscored', 'holed', 'picked_up', 'skipped'] as const;
 export type ScoreStatus = (typeof SCORE_STATUSES)[number];
@@ -22,6 +26,8 @@ export interface ScoreEntry {
   putts: number | null;
   fairway: FairwayResult | null;
   penalties: number | null;
+  /** The entry in the hole's contest. */
+  contestMeters: number | null;
   /** The latest edit of each field, newest first. The values above are derived from these. */
   edits: ScoreEdit[];
   skippedAt: Timestamp | null;
@@ -34,6 +40,7 @@ export function createScoreEntry(holeNumber: number): ScoreEntry {
     holeNumber,
     status: 'unscored',
     ...CLEARED_SCORE,
+    contestMeters: null,
     edits: [],
     skippedAt: null,
     correctedAt: null,
@@ -77,15 +84,20 @@ function deriveValues<Entry extends ScoreEntry>(entry: Entry): Entry {
   const editedStrokes = findLatestEdit(entry.edits, 'strokes')?.strokes;
   const strokes = typeof editedStrokes === 'number' ? editedStrokes : null;
   const putts = findLatestEdit(entry.edits, 'putts')?.putts ?? null;
-  // Two valid edits can combine into more putts than strokes. The true count is then unknown.
+  // Valid edits can combine into more putts or penalties than strokes. The true count is then unknown.
   const arePuttsValid = status === 'unscored' || (strokes !== null && (putts ?? 0) <= strokes);
+  const validPutts = arePuttsValid ? putts : null;
+  const penalties = findLatestEdit(entry.edits, 'penalties')?.penalties ?? null;
+  const arePenaltiesValid =
+    strokes === null || (penalties ?? 0) <= getMaxPenalties(strokes, validPutts);
   return {
     ...entry,
     status,
     strokes,
-    putts: arePuttsValid ? putts : null,
+    putts: validPutts,
     fairway: findLatestEdit(entry.edits, 'fairway')?.fairway ?? null,
-    penalties: findLatestEdit(entry.edits, 'penalties')?.penalties ?? null,
+    penalties: arePenaltiesValid ? penalties : null,
+    contestMeters: findLatestEdit(entry.edits, 'contestMeters')?.contestMeters ?? null,
   };
 }
 
@@ -103,14 +115,18 @@ export function applyScoreEdit<Entry extends ScoreEntry>(entry: Entry, edit: Sco
   return deriveValues({ ...entry, edits: mergeEdits(entry.edits, edit) });
 }
 
-/** Applies the organiser's `changes` over every stored edit, and locks the entry. */
+/** Applies the organiser's `changes` over every stored edit, and locks the entry unless it has no score. */
 export function applyScoreCorrection<Entry extends ScoreEntry>(
   entry: Entry,
   changes: ScoreChanges,
   correctedAt: Timestamp,
 ): Entry {
   const edits = mergeEdits(entry.edits, createScoreEdit(entry, changes, correctedAt));
-  return deriveValues({ ...entry, edits, correctedAt });
+  const correctedEntry = deriveValues({ ...entry, edits });
+  return {
+    ...correctedEntry,
+    correctedAt: correctedEntry.status === 'unscored' ? null : correctedAt,
+  };
 }
 
 /** A skip never replaces a player's own score, whenever that arrives. A later "Clear" removes it. */

@@ -1,9 +1,16 @@
 import {
+  type Contest,
+  CONTEST_TYPES,
+  type CourseCards,
+  DEFAULT_EVENT_OPTIONS,
+  DIVISION_RULES,
   EVENT_FORMATS,
   EVENT_STATUSES,
+  type EventResult,
+  FOUR_BALL_SCORING_METHODS,
   GENDERS,
+  HOLE_SELECTIONS,
   PARTICIPANT_STATUSES,
-  type Rank,
   RANKING_BASES,
 } from '@fairpace/domain';
 import {
@@ -14,6 +21,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -42,6 +50,22 @@ export const events = pgTable(
     status: text({ enum: EVENT_STATUSES }).notNull().default('draft'),
     isLiveScoringEnabled: boolean().notNull().default(true),
     isOpenEntryEnabled: boolean().notNull().default(false),
+    fourBallScoringMethod: text({ enum: FOUR_BALL_SCORING_METHODS })
+      .notNull()
+      .default(DEFAULT_EVENT_OPTIONS.fourBallScoringMethod),
+    isMaximumScore: boolean().notNull().default(DEFAULT_EVENT_OPTIONS.isMaximumScore),
+    isCountbackEnabled: boolean().notNull().default(DEFAULT_EVENT_OPTIONS.isCountbackEnabled),
+    holeSelection: text({ enum: HOLE_SELECTIONS })
+      .notNull()
+      .default(DEFAULT_EVENT_OPTIONS.holeSelection),
+    areTeamNamesPublic: boolean().notNull().default(DEFAULT_EVENT_OPTIONS.areTeamNamesPublic),
+    divisionRule: text({ enum: DIVISION_RULES })
+      .notNull()
+      .default(DEFAULT_EVENT_OPTIONS.divisionRule),
+    divisionHandicapLimits: jsonb().$type<number[]>().notNull().default([]),
+    contests: jsonb().$type<Contest[]>().notNull().default([]),
+    /** The cards of all its players. Null for a draft, which uses the course's. */
+    cards: jsonb().$type<CourseCards>(),
     closedAt: instant(),
     clubhouseTokenHash: text().unique('events_clubhouse_token_hash_unique'),
   },
@@ -66,8 +90,42 @@ export const eventParticipants = pgTable(
     /** Null selects the event's tee set. */
     teeSetId: text(),
     status: text({ enum: PARTICIPANT_STATUSES }).notNull().default('active'),
-    /** Replaces the calculated rank in a closed event from which a handicap was erased. */
-    frozenRank: jsonb().$type<Rank>(),
+    team: text(),
+    division: text(),
+    /** True after the golfer deleted their account. */
+    isAnonymized: boolean().notNull().default(false),
   },
   (table) => [index().on(table.eventId), index().on(table.email)],
+);
+
+/** Apart from `events`, whose row every score write locks for sharing. */
+export const eventVersions = pgTable('event_versions', {
+  eventId: uuid()
+    .primaryKey()
+    .references(() => events.id, { onDelete: 'cascade' }),
+  /** Increases with every change that can affect the standings. */
+  version: integer().notNull(),
+});
+
+/** The result of a closed event. */
+export const eventResults = pgTable('event_results', {
+  eventId: uuid()
+    .primaryKey()
+    .references(() => events.id, { onDelete: 'cascade' }),
+  result: jsonb().$type<EventResult>().notNull(),
+});
+
+export const contestWinners = pgTable(
+  'contest_winners',
+  {
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id, { onDelete: 'cascade' }),
+    holeNumber: integer().notNull(),
+    type: text({ enum: CONTEST_TYPES }).notNull(),
+    participantId: uuid()
+      .notNull()
+      .references(() => eventParticipants.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.eventId, table.holeNumber] })],
 );

@@ -177,6 +177,12 @@ export const rounds = pgTable(
     gender: text({ enum: GENDERS }),
     handicap: doublePrecision(),
     playingHandicap: integer(),
+    /** Without the event's allowance. Null when it is `playingHandicap`. */
+    courseHandicap: integer(),
+    /** In a one-ball team, the member's round that holds the team's scores. Otherwise null. */
+    cardRoundId: uuid(),
+    /** When a player confirmed the card. A later change of strokes clears it. */
+    confirmedAt: instant(),
     /** The holes in playing order, as they were when the round was played. */
     holes: jsonb().$type<Pick<Hole, 'number' | 'par' | 'strokeIndex'>[]>().notNull(),
     joinedAt: instant().notNull().default(NOW),

@@ -1,5 +1,14 @@
 import type { FairwayResult, ScoreEdit, ScoreStatus } from '@fairpace/domain';
-import { integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  doublePrecision,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { users } from './accounts.ts';
 import { instant, NOW } from './columns.ts';
@@ -18,6 +27,9 @@ export const scoreEntries = pgTable(
     putts: integer(),
     fairway: text().$type<FairwayResult>(),
     penalties: integer(),
+    contestMeters: doublePrecision(),
+    /** The net double bogey that the hole counted when its player's handicap was erased. */
+    fixedStrokes: integer(),
     edits: jsonb().$type<ScoreEdit[]>().notNull(),
     skippedAt: instant(),
     correctedAt: instant(),
@@ -43,4 +55,19 @@ export const lateScores = pgTable(
       .default('pending'),
   },
   (table) => [unique('late_scores_edit_unique').on(table.roundId, table.holeNumber, table.edit)],
+);
+
+/** Until when a user shared a flight with a round, before the organiser parted them. */
+export const formerPartners = pgTable(
+  'former_partners',
+  {
+    roundId: uuid()
+      .notNull()
+      .references(() => rounds.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    endedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.roundId, table.userId] })],
 );

@@ -21,6 +21,14 @@ export const EVENTS_ERROR_STATUSES = {
   participant_claimed: HttpStatus.CONFLICT,
   participant_without_flight: HttpStatus.CONFLICT,
   participant_in_other_flight: HttpStatus.CONFLICT,
+  /** Withdrawn, disqualified or a no-show. params: `name` */
+  participant_inactive: HttpStatus.CONFLICT,
+  /** params: `name` */
+  name_on_start_list: HttpStatus.CONFLICT,
+  /** params: `name`, `limit` */
+  team_too_large: HttpStatus.CONFLICT,
+  both_cards_scored: HttpStatus.CONFLICT,
+  both_names_claimed: HttpStatus.CONFLICT,
   unknown_event_code: HttpStatus.NOT_FOUND,
   /** params: `name`, of the participant whom the user joined as */
   already_in_event: HttpStatus.CONFLICT,

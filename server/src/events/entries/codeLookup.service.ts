@@ -12,7 +12,7 @@ import { EventFlightsRepository } from '../flights/eventFlights.repository.ts';
 import { getEventUtcOffsetMinutes } from '../flights/startSlots.ts';
 import { ParticipantsService } from '../participants/participants.service.ts';
 import type { CodePreview, EntryPreview } from './entries.schemas.ts';
-import { findOwnParticipant } from './entryRules.ts';
+import { findOwnParticipant, isNameListed } from './entryRules.ts';
 
 @Injectable()
 export class CodeLookupService {
@@ -39,7 +39,8 @@ export class CodeLookupService {
     requireLiveEvent(context.event);
     const participants = await this.participants.listParticipants(target.eventId);
     const flights = await this.flightsRepository.listFlights(target.eventId);
-    const ownParticipant = findOwnParticipant(participants, await this.users.getUser(userId));
+    const user = await this.users.getUser(userId);
+    const ownParticipant = findOwnParticipant(participants, user);
     const flight = flights.find(({ id }) => id === (target.flightId ?? ownParticipant?.flightId));
     const flightParticipants = participants
       .filter(({ flightId }) => flightId === flight?.id)
@@ -52,6 +53,8 @@ export class CodeLookupService {
       isOpenEntryEnabled: context.event.isOpenEntryEnabled,
       utcOffsetMinutes: getEventUtcOffsetMinutes(context),
       ownParticipantId: ownParticipant?.id ?? null,
+      isOwnCardScored: ownParticipant?.hasScores ?? false,
+      isNameListed: !ownParticipant && isNameListed(participants, user),
       flight: flight ? { ...flight, participants: flightParticipants, playerCount } : null,
     };
   }

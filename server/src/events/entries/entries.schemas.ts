@@ -6,6 +6,7 @@ import { flightPreviewSchema } from '../../flights/flights.schemas.ts';
 import { idSchema, latLngSchema, timestampSchema } from '../../http/schemas.ts';
 import { eventHeaderSchema } from '../events.schemas.ts';
 import { startSlotSchema } from '../flights/eventFlights.schemas.ts';
+import { participantStatusSchema } from '../participants/participants.schemas.ts';
 
 export const codeLookupRequestSchema = z
   .object({ code: codeField.describe("A flight's or an event's code") })
@@ -22,9 +23,24 @@ export const entryPreviewSchema = z
     ownParticipantId: idSchema
       .nullable()
       .describe('The participant whom the caller joined as, or who has their verified address'),
+    isOwnCardScored: z
+      .boolean()
+      .describe('The caller can choose another name only until their card has a score'),
+    isNameListed: z
+      .boolean()
+      .describe(
+        "True when the caller is not a participant, but one without an account has the caller's name",
+      ),
     flight: startSlotSchema
       .extend({
-        participants: z.array(z.object({ id: idSchema, name: z.string(), isClaimed: z.boolean() })),
+        participants: z.array(
+          z.object({
+            id: idSchema,
+            name: z.string(),
+            isClaimed: z.boolean(),
+            status: participantStatusSchema,
+          }),
+        ),
         playerCount: z.int().describe('The participants who count towards the limit of a flight'),
       })
       .meta({ id: 'EventEntryFlight' })

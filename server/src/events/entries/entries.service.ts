@@ -5,6 +5,7 @@ import { Injectable } from '@nestjs/common';
 import type { Session } from '../../access/sessions.repository.ts';
 import { getLocalDate } from '../../courses/localTime.ts';
 import { Database } from '../../database/database.ts';
+import { ApiError } from '../../errors/apiError.ts';
 import { createFieldError } from '../../errors/fieldError.ts';
 import { ActiveFlightsService } from '../../flights/activeFlights.service.ts';
 import { FlightDetailsService } from '../../flights/flightDetails.service.ts';
@@ -19,7 +20,7 @@ import { EventFlightsService } from '../flights/eventFlights.service.ts';
 import { ParticipantsService } from '../participants/participants.service.ts';
 import { CodeLookupService } from './codeLookup.service.ts';
 import type { EntryRequest } from './entries.schemas.ts';
-import { createEntryError, selectParticipant } from './entryRules.ts';
+import { createEntryError, isNameListed, selectParticipant } from './entryRules.ts';
 
 @Injectable()
 export class EntriesService {
@@ -64,6 +65,17 @@ export class EntriesService {
     if (!isAssigned && !(canChooseFlight && (existingFlightId ?? request.newFlight)))
       throw createEntryError(user, participant);
 
+    // A namesake can still enter with the code of a flight, which shows its names first.
+    if (!participant && !request.flightId && isNameListed(participants, user))
+      throw new ApiError(
+        'name_on_start_list',
+        `A participant without an account has the name of user ${user.id}`,
+        { name: user.displayName },
+      );
+
+    const previousParticipant = participants.find(({ userId }) => userId === user.id);
+    if (previousParticipant && previousParticipant !== participant)
+      await this.assignments.detachAccount(context.event.id, previousParticipant);
     await this.activeFlights.requireNoOtherFlight(user.id, flightId);
     if (!existingFlightId && request.newFlight)
       await this.createFlight(context, flightId, request.newFlight);

@@ -1,3 +1,5 @@
+import { isActiveParticipant } from '@fairpace/domain';
+import { deburr } from 'es-toolkit';
 import { ApiError } from '../../errors/apiError.ts';
 import type { User } from '../../users/users.schemas.ts';
 import { getParticipant } from '../participants/participantChecks.ts';
@@ -29,10 +31,14 @@ export function selectParticipant(
   );
   const participant = participantId ? getParticipant(candidates, participantId) : ownParticipant;
 
-  if (ownParticipant?.userId === user.id && participant !== ownParticipant) {
+  if (
+    ownParticipant?.userId === user.id &&
+    participant !== ownParticipant &&
+    ownParticipant.hasScores
+  ) {
     throw new ApiError(
       'already_in_event',
-      `User ${user.id} has joined as participant ${ownParticipant.id}`,
+      `User ${user.id} has joined as participant ${ownParticipant.id}, which has scores`,
       { name: ownParticipant.name },
     );
   }
@@ -42,7 +48,33 @@ export function selectParticipant(
       `Another user has joined as participant ${participant.id}`,
     );
   }
+  if (participant && participant.userId !== user.id && !isActiveParticipant(participant))
+    throw new ApiError(
+      'participant_inactive',
+      `Participant ${participant.id} has status ${participant.status}`,
+      { name: participant.name },
+    );
   return participant;
+}
+
+function normalizeName(name: string): string {
+  return deburr(name)
+    .toLowerCase()
+    .split(/[\s,.]+/)
+    .filter(Boolean)
+    .sort()
+    .join(' ');
+}
+
+/** True when nobody has joined as a playing participant with the name of `user`, in any word order. */
+export function isNameListed(participants: StoredParticipant[], user: User): boolean {
+  const name = normalizeName(user.displayName);
+  return participants.some(
+    (participant) =>
+      participant.userId === null &&
+      isActiveParticipant(participant) &&
+      normalizeName(participant.name) === name,
+  );
 }
 
 /** Explains why `user` cannot join the requested flight. */

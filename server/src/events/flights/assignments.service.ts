@@ -1,13 +1,14 @@
+import { FORMAT_RULES } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { compact, sortBy, uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 
-import type { RoundRow } from '../../flights/flightPlayers.repository.ts';
 import { FlightProgressService } from '../../flights/flightProgress.service.ts';
 import { FlightsService } from '../../flights/flights.service.ts';
 import { requireFlight } from '../../flights/flightStates.repository.ts';
 import { releaseUserDevice } from '../../flights/primaryDevice.ts';
-import { buildRoundValues } from '../../flights/roundValues.ts';
 import { RealtimeService } from '../../realtime/realtime.service.ts';
+import { ScoresNotifier } from '../../rounds/scoresNotifier.ts';
+import { ScoringRightsRepository } from '../../rounds/scoringRights.repository.ts';
 import type { EventContext } from '../eventEditor.ts';
 import {
   getParticipant,
@@ -18,36 +19,9 @@ import {
   ParticipantsRepository,
   type StoredParticipant,
 } from '../participants/participants.repository.ts';
-import {
-  type EventFlight,
-  EventFlightsRepository,
-  type NewRound,
-} from './eventFlights.repository.ts';
+import { type EventFlight, EventFlightsRepository } from './eventFlights.repository.ts';
 import type { FlightAssignment } from './eventFlights.schemas.ts';
-
-/** A round with scores keeps the pars and stroke indexes with which it was played. */
-function buildRound(
-  { event, course }: EventContext,
-  participant: StoredParticipant,
-  flight: EventFlight,
-  scoredRounds: RoundRow[],
-): NewRound {
-  const playedHoles = scoredRounds.find((round) => round.id === participant.roundId)?.holes;
-  const holes = playedHoles ? sortBy(playedHoles, ['number']) : course.holes;
-  const values = buildRoundValues({ ...course, holes }, flight, {
-    handicap: participant.handicap,
-    courseHandicap: participant.courseHandicap,
-    gender: participant.gender,
-    teeSetId: participant.teeSetId ?? event.teeSetId,
-    allowancePercent: event.handicapAllowancePercent,
-  });
-  return {
-    ...values,
-    flightId: flight.id,
-    participantId: participant.id,
-    guestName: participant.name,
-  };
-}
+import { buildEventRounds } from './eventRounds.ts';
 
 /** Keeps one round for each participant in a flight. Callers hold the event's lock. */
 @Injectable()
@@ -58,6 +32,8 @@ export class AssignmentsService {
     private readonly flights: FlightsService,
     private readonly progress: FlightProgressService,
     private readonly realtime: RealtimeService,
+    private readonly scoringRights: ScoringRightsRepository,
+    private readonly scoresNotifier: ScoresNotifier,
   ) {}
 
   async assignParticipants(context: EventContext, assignments: FlightAssignment[]): Promise<void> {
@@ -67,46 +43,41 @@ export class AssignmentsService {
     const newFlightIds = new Map(
       assignments.map(({ participantId, flightId }) => [participantId, flightId]),
     );
-    const changes = Array.from(newFlightIds, ([participantId, flightId]) => ({
-      participant: getParticipant(participants, participantId),
-      flight: flightId
-        ? requireFlight(
-            flights.find(({ id }) => id === flightId),
-            flightId,
-          )
-        : null,
-    }));
-    const unassignedParticipants = changes.flatMap(({ participant, flight }) =>
-      flight ? [] : participant,
-    );
+    const movedParticipants = Array.from(newFlightIds.keys(), (id) =>
+      getParticipant(participants, id),
+    ).filter(({ id, flightId }) => newFlightIds.get(id) !== flightId);
+    const unassignedParticipants = movedParticipants.filter(({ id }) => !newFlightIds.get(id));
     unassignedParticipants.forEach(requireNoScores);
-    requireFlightCapacity(
-      participants.map((participant) => {
-        const flightId = newFlightIds.get(participant.id);
-        return flightId === undefined ? participant : { ...participant, flightId };
-      }),
-    );
+    const updatedParticipants = participants.map((participant) => {
+      const flightId = newFlightIds.get(participant.id);
+      return flightId === undefined ? participant : { ...participant, flightId };
+    });
+    requireFlightCapacity(updatedParticipants);
 
-    await this.flights.markFlightsChanged(
-      uniq(
-        compact(changes.flatMap(({ participant, flight }) => [participant.flightId, flight?.id])),
-      ),
+    const flightIds = uniq(
+      compact([...newFlightIds.values(), ...movedParticipants.map(({ flightId }) => flightId)]),
     );
-    const scoredRounds = await this.repository.listRounds(
-      changes.flatMap(({ participant }) => (participant.hasScores ? participant.id : [])),
-    );
+    // A team with a shared ball has one handicap, which changes with any of its members.
+    const { hasSharedBall } = FORMAT_RULES[context.event.format];
+    const assignedParticipants = updatedParticipants.flatMap((participant) => {
+      const { id, flightId } = participant;
+      if (!flightId || !(hasSharedBall ? flightIds.includes(flightId) : newFlightIds.has(id)))
+        return [];
+      return {
+        ...participant,
+        flight: requireFlight(
+          flights.find((flight) => flight.id === flightId),
+          flightId,
+        ),
+      };
+    });
+
+    await this.flights.markFlightsChanged(flightIds);
+    if (movedParticipants.length > 0) await this.scoringRights.recordPartners(flightIds);
     await this.repository.deleteRounds(unassignedParticipants.map(({ id }) => id));
-    await this.repository.upsertRounds(
-      changes.flatMap(({ participant, flight }) =>
-        flight ? buildRound(context, participant, flight, scoredRounds) : [],
-      ),
-    );
-    await this.disconnectGolfers(
-      changes.flatMap(({ participant, flight }) =>
-        participant.flightId === flight?.id ? [] : (participant.userId ?? []),
-      ),
-      flights,
-    );
+    await this.repository.upsertRounds(buildEventRounds(context, assignedParticipants));
+    await this.scoresNotifier.notifyChanges(flightIds, []);
+    await this.disconnectGolfers(compact(movedParticipants.map(({ userId }) => userId)), flights);
   }
 
   unassignParticipants(context: EventContext, participants: { id: string }[]): Promise<void> {
@@ -143,6 +114,7 @@ export class AssignmentsService {
   async detachAccount(eventId: string, { id, flightId, userId }: StoredParticipant): Promise<void> {
     if (!flightId || !userId) return;
     await this.flights.markFlightsChanged([flightId]);
+    await this.scoringRights.recordPartners([flightId]);
     await this.repository.updateRound(id, { userId: null, leftAt: null });
     await this.disconnectGolfers([userId], await this.repository.listFlights(eventId));
   }

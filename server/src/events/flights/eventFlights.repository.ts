@@ -11,6 +11,7 @@ export interface EventFlight extends StartSlot {
   id: string;
   code: string;
   holeCount: number;
+  closedHoleNumbers: number[];
   hasStarted: boolean;
   primaryDevice: PrimaryDevice | null;
 }
@@ -24,10 +25,29 @@ export class EventFlightsRepository {
 
   /** In start sheet order: a shotgun by hole, other starts by time. */
   listFlights(eventId: string): Promise<EventFlight[]> {
-    const { id, code, teeTime, startHole, shotgunLabel, holeCount, primaryDevice } = flights;
+    const {
+      id,
+      code,
+      teeTime,
+      startHole,
+      shotgunLabel,
+      holeCount,
+      closedHoleNumbers,
+      primaryDevice,
+    } = flights;
     const hasStarted = sql<boolean>`${flights.startedAt} is not null or ${flights.status} = 'finished'`;
     return this.database.client
-      .select({ id, code, teeTime, startHole, shotgunLabel, holeCount, primaryDevice, hasStarted })
+      .select({
+        id,
+        code,
+        teeTime,
+        startHole,
+        shotgunLabel,
+        holeCount,
+        closedHoleNumbers,
+        primaryDevice,
+        hasStarted,
+      })
       .from(flights)
       .where(eq(flights.eventId, eventId))
       .orderBy(
@@ -69,8 +89,11 @@ export class EventFlightsRepository {
           'guestName',
           'teeSetId',
           'teeSetName',
+          'gender',
           'handicap',
           'playingHandicap',
+          'courseHandicap',
+          'cardRoundId',
           'holes',
         ]),
       });
@@ -81,6 +104,19 @@ export class EventFlightsRepository {
       .update(rounds)
       .set(changes)
       .where(eq(rounds.participantId, participantId));
+  }
+
+  /** Either participant can be without a round. */
+  async swapParticipants(firstId: string, secondId: string): Promise<void> {
+    const [firstRound] = await this.listRounds([firstId]);
+    // The unique constraint is checked for each row, so one round gives up its participant first.
+    await this.updateRound(firstId, { participantId: null });
+    await this.updateRound(secondId, { participantId: firstId });
+    if (firstRound)
+      await this.database.client
+        .update(rounds)
+        .set({ participantId: secondId })
+        .where(eq(rounds.id, firstRound.id));
   }
 
   async deleteRounds(participantIds: string[]): Promise<void> {

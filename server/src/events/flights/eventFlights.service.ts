@@ -6,11 +6,12 @@ import { ApiError } from '../../errors/apiError.ts';
 import { createFieldError } from '../../errors/fieldError.ts';
 import { FlightsService, type NewFlight } from '../../flights/flights.service.ts';
 import { FlightStatesRepository } from '../../flights/flightStates.repository.ts';
+import { ScoresNotifier } from '../../rounds/scoresNotifier.ts';
 import type { EventContext } from '../eventEditor.ts';
 import { ParticipantsRepository } from '../participants/participants.repository.ts';
 import { AssignmentsService } from './assignments.service.ts';
 import { EventFlightsRepository } from './eventFlights.repository.ts';
-import { getSlotKey, moveToEventDate } from './startSlots.ts';
+import { fitSlotToEvent, getSlotKey, moveToEventDate } from './startSlots.ts';
 
 interface SlotAssignment {
   participantId: string;
@@ -19,8 +20,8 @@ interface SlotAssignment {
   flightId?: string;
 }
 
-function buildFlight({ event, course }: EventContext, slot: StartSlot): NewFlight {
-  return { ...slot, eventId: event.id, holeCount: course.holeCount, teeSetId: event.teeSetId };
+function buildFlight({ event }: EventContext, slot: StartSlot): NewFlight {
+  return { ...slot, eventId: event.id, holeCount: event.holeCount, teeSetId: event.teeSetId };
 }
 
 /** Creates, reschedules and deletes an event's flights. Callers hold the event's lock. */
@@ -32,12 +33,22 @@ export class EventFlightsService {
     private readonly assignments: AssignmentsService,
     private readonly flights: FlightsService,
     private readonly flightStates: FlightStatesRepository,
+    private readonly scoresNotifier: ScoresNotifier,
   ) {}
 
-  async saveFlight(context: EventContext, flightId: string, slot: StartSlot): Promise<void> {
+  async saveFlight(
+    context: EventContext,
+    flightId: string,
+    requestedSlot: StartSlot,
+  ): Promise<void> {
     const { event, course } = context;
-    if (slot.startHole > course.holeCount)
-      throw createFieldError('startHole', slot.startHole, `Expected at most ${course.holeCount}`);
+    if (requestedSlot.startHole > course.holeCount)
+      throw createFieldError(
+        'startHole',
+        requestedSlot.startHole,
+        `Expected at most ${course.holeCount}`,
+      );
+    const slot = fitSlotToEvent(context, requestedSlot);
 
     if ((await this.listFlightIds(event.id)).includes(flightId)) {
       await this.flights.updateFlightPlan(course, flightId, slot);
@@ -67,8 +78,15 @@ export class EventFlightsService {
   }
 
   /** Reuses the flight that has a slot, so that its printed code stays valid. */
-  async assignToSlots(context: EventContext, assignments: SlotAssignment[]): Promise<void> {
+  async assignToSlots(
+    context: EventContext,
+    requestedAssignments: SlotAssignment[],
+  ): Promise<void> {
     const { event, course } = context;
+    const assignments = requestedAssignments.map((assignment) => ({
+      ...assignment,
+      slot: fitSlotToEvent(context, assignment.slot),
+    }));
     const participantsById = keyBy(
       await this.participants.listParticipants(event.id),
       ({ id }) => id,
@@ -118,21 +136,34 @@ export class EventFlightsService {
     await this.deleteEmptyFlights(await this.listFlightIds(eventId));
   }
 
-  /** Gives the flights that have not started the event's date and tee set. */
+  /** Gives the flights that have not started the event's date, tee set and holes. */
   async applyEventSettings(context: EventContext): Promise<void> {
     const { event, course } = context;
-    for (const { id, teeTime, hasStarted } of await this.repository.listFlights(event.id)) {
+    for (const {
+      id,
+      hasStarted,
+      teeTime,
+      startHole,
+      shotgunLabel,
+    } of await this.repository.listFlights(event.id)) {
       if (hasStarted) continue;
       await this.flights.updateFlightPlan(course, id, {
-        teeTime: moveToEventDate(context, teeTime),
+        ...fitSlotToEvent(context, {
+          teeTime: moveToEventDate(context, teeTime),
+          startHole,
+          shotgunLabel,
+        }),
+        holeCount: event.holeCount,
         teeSetId: event.teeSetId,
       });
     }
   }
 
-  /** A flight's response includes its event's name, format and status. */
+  /** A flight and its scorecard include their event's name, rules and status. */
   async notifyAllFlights(eventId: string): Promise<void> {
-    await this.flights.markFlightsChanged(await this.listFlightIds(eventId));
+    const flightIds = await this.listFlightIds(eventId);
+    await this.flights.markFlightsChanged(flightIds);
+    await this.scoresNotifier.notifyChanges(flightIds, []);
   }
 
   /** Locking several subsets in turn could deadlock with a batch of fixes. */
@@ -140,18 +171,23 @@ export class EventFlightsService {
     await this.flightStates.lockFlights(await this.listFlightIds(eventId));
   }
 
-  async requireNoPlay(eventId: string): Promise<void> {
+  /** Locks the event's flights, so that none starts before the transaction ends. */
+  async hasPlayStarted(eventId: string): Promise<boolean> {
     await this.lockAllFlights(eventId);
     const flights = await this.repository.listFlights(eventId);
     const participants = await this.participants.listParticipants(eventId);
-    if (
+    return (
       flights.some(({ hasStarted }) => hasStarted) ||
       participants.some(({ hasScores }) => hasScores)
-    )
+    );
+  }
+
+  async requireNoPlay(eventId: string): Promise<void> {
+    if (await this.hasPlayStarted(eventId))
       throw new ApiError('event_started', `Event ${eventId} has a started flight or a score`);
   }
 
-  private async deleteEmptyFlights(flightIds: string[]): Promise<void> {
+  async deleteEmptyFlights(flightIds: string[]): Promise<void> {
     await this.flights.markFlightsChanged(flightIds);
     await this.repository.deleteEmptyFlights(flightIds);
   }

@@ -1,15 +1,17 @@
 import {
   calculateShotgunCapacity,
-  drawFlights,
   type DrawnFlight,
   type DrawOrder,
+  drawTeamFlights,
   isActiveParticipant,
+  listEventHoles,
 } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { groupBy, shuffle, sortBy } from 'es-toolkit';
 
 import { getLocalDate } from '../../courses/localTime.ts';
 import { ApiError } from '../../errors/apiError.ts';
+import { createFieldError } from '../../errors/fieldError.ts';
 import { type EventContext, EventEditor } from '../eventEditor.ts';
 import { ParticipantsRepository } from '../participants/participants.repository.ts';
 import type { Participant } from '../participants/participants.schemas.ts';
@@ -39,9 +41,20 @@ function drawParticipants(
   const { event, course } = context;
   const players = SORTERS[request.order](participants.filter(isActiveParticipant));
   const firstTeeTime = getEventTime(context, request.firstLocalTime);
-  const flights = drawFlights(players, { ...request, firstTeeTime, holes: course.holes });
+  if (request.startType === 'two_tees' && event.holeSelection !== 'all')
+    throw createFieldError(
+      'startType',
+      request.startType,
+      'Expected one_tee or shotgun in an event over one nine',
+    );
+  const flights = drawTeamFlights(players, {
+    ...request,
+    event,
+    firstTeeTime,
+    holes: listEventHoles(event, course.holes),
+  });
   if (!flights) {
-    const limit = calculateShotgunCapacity(course.holeCount, request.flightSize);
+    const limit = calculateShotgunCapacity(event.holeCount, request.flightSize);
     throw new ApiError(
       'shotgun_full',
       `${players.length} participants exceed the shotgun limit of ${limit} for flightSize ${request.flightSize}`,
@@ -85,7 +98,11 @@ export class StartSheetService {
   drawFlights(eventId: string, request: DrawRequest): Promise<StartSheet> {
     return this.editStartSheet(eventId, async (context) => {
       const participants = await this.participants.listParticipants(eventId);
-      await this.flights.replaceFlights(context, drawParticipants(context, participants, request));
+      const flights = drawParticipants(context, participants, request);
+      await this.participants.upsertParticipants(
+        flights.flatMap(({ players }) => players.map((player) => ({ ...player, eventId }))),
+      );
+      await this.flights.replaceFlights(context, flights);
     });
   }
 

@@ -1,4 +1,9 @@
-import type { StartSlot, Timestamp } from '@fairpace/domain';
+import {
+  getFirstHoleNumber,
+  HOLES_PER_NINE,
+  type StartSlot,
+  type Timestamp,
+} from '@fairpace/domain';
 import { DateTime } from 'luxon';
 
 import { getUtcOffsetMinutes } from '../../courses/localTime.ts';
@@ -24,4 +29,13 @@ export function moveToEventDate(context: EventContext, teeTime: Timestamp): Time
 
 export function getSlotKey({ teeTime, startHole, shotgunLabel }: StartSlot): string {
   return `${teeTime} ${shotgunLabel ?? startHole}`;
+}
+
+/** In an event over one nine, a shotgun flight starts on a hole of that nine, and others on its first. */
+export function fitSlotToEvent({ event }: EventContext, slot: StartSlot): StartSlot {
+  if (event.holeSelection === 'all') return slot;
+  const firstHoleNumber = getFirstHoleNumber(event);
+  if (slot.shotgunLabel === null) return { ...slot, startHole: firstHoleNumber };
+  const startHole = firstHoleNumber + ((slot.startHole - 1) % HOLES_PER_NINE);
+  return { ...slot, startHole, shotgunLabel: slot.shotgunLabel.replace(/^\d+/, String(startHole)) };
 }

@@ -6,6 +6,8 @@ import { ReturnsCsv } from '../../csv/csv.ts';
 import { IdParam, Returns, ReturnsList, ReturnsNoContent } from '../../http/decorators.ts';
 import { ClubhouseService } from './clubhouse.service.ts';
 import {
+  type BoardQuery,
+  boardQuerySchema,
   type ClubhouseLeaderboard,
   clubhouseLeaderboardSchema,
   type ClubhouseLink,
@@ -18,6 +20,10 @@ import {
   incompleteCardSchema,
   type Leaderboard,
   leaderboardSchema,
+  type PrizeList,
+  prizeListSchema,
+  type PrizeQuery,
+  prizeQuerySchema,
   type RankingQuery,
   rankingQuerySchema,
 } from './leaderboard.schemas.ts';
@@ -33,8 +39,21 @@ export class LeaderboardController {
   @Get('events/:eventId/leaderboard')
   @AllowRoles('event', ['event_organiser'])
   @Returns(leaderboardSchema)
-  getLeaderboard(@IdParam('eventId') eventId: string): Promise<Leaderboard> {
-    return this.leaderboard.getLeaderboard(eventId);
+  getLeaderboard(
+    @IdParam('eventId') eventId: string,
+    @Query({ schema: boardQuerySchema }) query: BoardQuery,
+  ): Promise<Leaderboard> {
+    return this.leaderboard.getLeaderboard(eventId, query);
+  }
+
+  @Get('events/:eventId/prizes')
+  @AllowRoles('event', ['event_organiser'])
+  @ReturnsList(prizeListSchema)
+  listPrizes(
+    @IdParam('eventId') eventId: string,
+    @Query({ schema: prizeQuerySchema }) query: PrizeQuery,
+  ): Promise<PrizeList[]> {
+    return this.leaderboard.listPrizes(eventId, query);
   }
 
   @Get('events/:eventId/ranking')

@@ -1,8 +1,16 @@
-import { isCardComplete, type ParticipantStatus } from '@fairpace/domain';
-import { range } from 'es-toolkit';
+import { listEventHoleNumbers, type ParticipantStatus, type Rank } from '@fairpace/domain';
+import { keyBy } from 'es-toolkit';
 
 import type { CsvColumn } from '../../csv/csv.ts';
-import type { Standing } from './standings.ts';
+import type { EventDetail } from '../events.schemas.ts';
+import type { FieldPlayer } from './leaderboard.repository.ts';
+import { listOverallRows, type Standing, type Standings } from './standings.ts';
+
+/** One line for each player. The members of a team share its result. */
+interface ResultLine extends Standing {
+  player: FieldPlayer;
+  divisionRank: Rank | undefined;
+}
 
 const UNRANKED_STATUS_NOTES: Record<Exclude<ParticipantStatus, 'active'>, string> = {
   withdrawn: 'Withdrawn',
@@ -15,36 +23,69 @@ const TOTAL_COLUMNS = [
   ['To par', 'toPar'],
   ['Net', 'net'],
   ['Net to par', 'netToPar'],
-  ['Fairway points', 'fairwayPoints'],
 ] as const;
 
-function getTotal(standing: Standing, key: (typeof TOTAL_COLUMNS)[number][1]): number | null {
-  const isUnknown = standing.isNetUnknown && (key === 'net' || key === 'netToPar');
-  return standing.thru === 0 || isUnknown ? null : standing[key];
+function getTotal(
+  line: ResultLine,
+  key: (typeof TOTAL_COLUMNS)[number][1] | 'points',
+): number | null {
+  const isUnknown = line.isNetUnknown && key !== 'gross' && key !== 'toPar';
+  return line.thru === 0 || isUnknown || (line.isNoReturn && key !== 'points') ? null : line[key];
 }
 
-function getNote(standing: Standing): string | null {
-  if (standing.status !== 'active') return UNRANKED_STATUS_NOTES[standing.status];
-  if (!isCardComplete(standing)) return 'Incomplete card';
-  return standing.isDecidedByCountback ? 'Countback' : null;
+function getNote(line: ResultLine): string | null {
+  const status = line.player.status === 'active' ? line.status : line.player.status;
+  if (status !== 'active') return UNRANKED_STATUS_NOTES[status];
+  if (line.isNoReturn) return 'No return';
+  if (line.missingHoleNumbers.length > 0) return 'Incomplete card';
+  return line.isDecidedByCountback ? 'Countback' : null;
 }
 
-export function listResultColumns(holeCount: number): CsvColumn<Standing>[] {
+function formatPosition(rank: Rank | undefined): string | number | null {
+  return rank?.isTied ? `T${rank.position}` : (rank?.position ?? null);
+}
+
+export function listResultLines(standings: Standings): ResultLine[] {
+  const divisionRanks = keyBy(
+    standings.result.boards
+      .filter(({ division, basis }) => division !== null && basis === standings.event.rankingBasis)
+      .flatMap(({ ranks }) => ranks),
+    ({ playerNumber }) => playerNumber,
+  );
+  return listOverallRows(standings).flatMap((row) =>
+    row.players.map((player) => ({
+      ...row,
+      player,
+      divisionRank: divisionRanks[row.playerNumber],
+    })),
+  );
+}
+
+/** New columns go last, so that a spreadsheet that reads by position keeps working. */
+export function listResultColumns(event: EventDetail): CsvColumn<ResultLine>[] {
   return [
-    ['Position', ({ position, isTied }) => (isTied ? `T${position}` : position)],
-    ['Name', (standing) => standing.name],
+    ['Position', formatPosition],
+    ['Name', ({ player }) => player.name],
     ['Note', getNote],
-    ['Handicap', (standing) => standing.handicap],
-    ['Playing handicap', (standing) => standing.playingHandicap],
-    ['Tee set', (standing) => standing.teeSetName],
-    ['Holes played', (standing) => standing.thru],
-    ...TOTAL_COLUMNS.map(([header, key]): CsvColumn<Standing> => [
+    ['Handicap', ({ player }) => player.handicap],
+    ['Playing handicap', ({ player }) => player.playingHandicap],
+    ['Tee set', ({ player }) => player.teeSetName],
+    ['Holes played', (line) => line.thru],
+    ...TOTAL_COLUMNS.map(([header, key]): CsvColumn<ResultLine> => [
       header,
-      (standing) => getTotal(standing, key),
+      (line) => getTotal(line, key),
     ]),
-    ...range(1, holeCount + 1).map((holeNumber): CsvColumn<Standing> => [
+    [
+      'Fairway points',
+      ({ thru, fairwayPoints }) => (thru > 0 || fairwayPoints > 0 ? fairwayPoints : null),
+    ],
+    ...listEventHoleNumbers(event).map((holeNumber): CsvColumn<ResultLine> => [
       `Hole ${holeNumber}`,
-      ({ scores }) => scores.find((score) => score.holeNumber === holeNumber)?.strokes ?? null,
+      ({ strokesByHole }) => strokesByHole[holeNumber] ?? null,
     ]),
+    ['Stableford points', (line) => getTotal(line, 'points')],
+    ['Team', (line) => line.team],
+    ['Division', (line) => line.division],
+    ['Division position', (line) => formatPosition(line.divisionRank)],
   ];
 }

@@ -1,70 +1,107 @@
 import {
-  type CardHole,
-  type HoleScore,
-  listHoleScores,
+  type Board,
+  type CompetitorResult,
+  type EventResult,
+  getTeamName,
+  isTeamFormat,
   type Rank,
-  rankCards,
-  type RankingCard,
-  type RankingRules,
-  summarizeHoles,
 } from '@fairpace/domain';
-import { memoize, sortBy } from 'es-toolkit';
+import { compact, keyBy } from 'es-toolkit';
 
-import type { ParticipantCard } from './leaderboard.repository.ts';
+import { holdsCard } from '../../rounds/scoreRules.ts';
+import type { EventDetail } from '../events.schemas.ts';
+import type { FieldPlayer } from './leaderboard.repository.ts';
 
-interface ScoredCard extends ParticipantCard, RankingCard {
-  thru: number;
-  gross: number;
-  net: number;
+/** A result with the names and rounds of its members. In a team, the ids are the first member's. */
+export interface NamedCompetitor
+  extends
+    CompetitorResult,
+    Pick<FieldPlayer, 'participantId' | 'flightId' | 'roundId' | 'handicap'> {
+  name: string;
+  /** The team's label, which can be a number from the draw. */
+  team: string | null;
+  players: FieldPlayer[];
+  holeCount: number;
+  isConfirmed: boolean;
 }
 
-export type Standing = ScoredCard & Rank;
-
-function hasStrokes(score: HoleScore): score is HoleScore & { strokes: number } {
-  return score.strokes !== null;
+export interface Standings {
+  event: EventDetail;
+  result: EventResult;
+  competitorsByNumber: Record<number, NamedCompetitor>;
 }
 
-function scoreCard(card: ParticipantCard, holes: CardHole[], holeCount: number): ScoredCard {
-  const entries = (card.entryTuples ?? []).map(([holeNumber, status, strokes, fairway]) => ({
-    holeNumber,
-    status,
-    strokes,
-    fairway,
-    putts: null,
-    penalties: null,
-    correctedAt: null,
-  }));
-  const holeScores = listHoleScores({
-    holes,
-    playingHandicap: card.playingHandicap,
-    entries,
-  });
-  const { thru, gross, toPar, net, netToPar, fairwayPoints } = summarizeHoles(holeScores);
-  const scores = holeScores.filter(hasStrokes);
+export type Standing = NamedCompetitor & Rank;
+
+function nameCompetitor(
+  competitor: CompetitorResult,
+  players: FieldPlayer[],
+  event: EventDetail,
+): NamedCompetitor | undefined {
+  const [first] = players;
+  if (!first) return undefined;
+  const team = isTeamFormat(event.format) ? first.team : null;
+  const playedCards = players.filter(
+    (player) => holdsCard(player) && (player.status === 'active' || player.cardRoundId !== null),
+  );
   // The spread comes last, because V8 is slow to add properties to the result of a spread.
-  return { holeCount, scores, thru, gross, toPar, net, netToPar, fairwayPoints, ...card };
+  return {
+    name: getTeamName(team) ?? players.map(({ name }) => name).join(' & '),
+    team,
+    players,
+    participantId: first.participantId,
+    flightId: first.flightId,
+    roundId: first.roundId,
+    handicap: players.length === 1 ? first.handicap : null,
+    holeCount: competitor.thru + competitor.missingHoleNumbers.length,
+    isConfirmed:
+      playedCards.length > 0 && playedCards.every(({ confirmedAt }) => confirmedAt !== null),
+    ...competitor,
+  };
 }
 
-/** Unranked cards keep their order. Ties are in the order of `playerNumber`, as in `rankCards`. */
-function applyFrozenRanks(standings: Standing[]): Standing[] {
-  return sortBy(
-    standings.map((standing) => ({ ...standing, ...standing.frozenRank })),
-    [
-      ({ position }) => position ?? Infinity,
-      ({ position, playerNumber }) => (position ? playerNumber : 0),
-    ],
+export function createStandings(
+  event: EventDetail,
+  result: EventResult,
+  players: FieldPlayer[],
+): Standings {
+  const playersByNumber = keyBy(players, ({ playerNumber }) => playerNumber);
+  const competitors = result.competitors.map((competitor) =>
+    nameCompetitor(
+      competitor,
+      compact(competitor.memberNumbers.map((number) => playersByNumber[number])),
+      event,
+    ),
   );
-}
-
-export function calculateStandings(
-  cards: ParticipantCard[],
-  event: RankingRules & { holeCount: number },
-): Standing[] {
-  // The column's type is `CardHole[]`.
-  const parseHoles = memoize((json: string) => JSON.parse(json) as CardHole[]);
-  const standings = rankCards(
-    cards.map((card) => scoreCard(card, parseHoles(card.holesJson ?? '[]'), event.holeCount)),
+  return {
     event,
-  );
-  return cards.some((card) => card.frozenRank) ? applyFrozenRanks(standings) : standings;
+    result,
+    competitorsByNumber: keyBy(compact(competitors), ({ playerNumber }) => playerNumber),
+  };
+}
+
+export function listRows({ competitorsByNumber }: Standings, ranks: readonly Rank[]): Standing[] {
+  return ranks.flatMap((rank) => {
+    const competitor = competitorsByNumber[rank.playerNumber];
+    return competitor ? Object.assign({}, competitor, rank) : [];
+  });
+}
+
+/** The board at `boardIndex`, or else that of `division` on the event's own basis. */
+export function selectBoard(
+  { result }: Standings,
+  boardIndex?: number,
+  division: string | null = null,
+): Board & { boardIndex: number } {
+  const defaultIndex = result.boards.findIndex((board) => board.division === division);
+  const index =
+    boardIndex !== undefined && boardIndex < result.boards.length ? boardIndex : defaultIndex;
+  const board = result.boards[index];
+  if (!board) throw new Error(`The result has no board for division ${division}`);
+  return { ...board, boardIndex: index };
+}
+
+/** The whole field, on the event's own basis. */
+export function listOverallRows(standings: Standings): Standing[] {
+  return listRows(standings, selectBoard(standings).ranks);
 }

@@ -1,4 +1,11 @@
-import { isActiveParticipant, MAX_PLAYERS_PER_FLIGHT } from '@fairpace/domain';
+import {
+  type EventFormat,
+  FORMAT_RULES,
+  getTeamKey,
+  isActiveParticipant,
+  isTeamFormat,
+  MAX_PLAYERS_PER_FLIGHT,
+} from '@fairpace/domain';
 import { countBy } from 'es-toolkit';
 
 import { ApiError } from '../../errors/apiError.ts';
@@ -35,4 +42,18 @@ export function requireFlightCapacity(participants: Participant[]): void {
       { limit },
     );
   }
+}
+
+export function requireTeamSizes(participants: Participant[], format: EventFormat): void {
+  if (!isTeamFormat(format)) return;
+  const limit = FORMAT_RULES[format].maxTeamSize;
+  const teams = participants.filter(isActiveParticipant).flatMap(({ team }) => team ?? []);
+  const memberCounts = countBy(teams, (team) => `team ${getTeamKey(team)}`);
+  const name = teams.find((team) => (memberCounts[`team ${getTeamKey(team)}`] ?? 0) > limit);
+  if (name !== undefined)
+    throw new ApiError(
+      'team_too_large',
+      `Team "${name}" exceeds the limit of ${limit} active members for format ${format}`,
+      { name, limit },
+    );
 }

@@ -1,8 +1,13 @@
-import { Body, Controller, Delete, Get, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Post, Put } from '@nestjs/common';
 
 import { AllowRoles } from '../../access/accessRules.ts';
 import { IdParam, Returns, ReturnsList, ReturnsNoContent } from '../../http/decorators.ts';
+import { CardTransfersService } from './cardTransfers.service.ts';
 import {
+  type CardSwapRequest,
+  cardSwapRequestSchema,
+  type MergeRequest,
+  mergeRequestSchema,
   type Participant,
   type ParticipantRequest,
   participantRequestSchema,
@@ -14,7 +19,10 @@ import { ParticipantsService } from './participants.service.ts';
 
 @Controller('events/:eventId/participants')
 export class ParticipantsController {
-  constructor(private readonly participants: ParticipantsService) {}
+  constructor(
+    private readonly participants: ParticipantsService,
+    private readonly transfers: CardTransfersService,
+  ) {}
 
   @Get()
   @AllowRoles('event', ['event_organiser'])
@@ -43,6 +51,28 @@ export class ParticipantsController {
     @Body({ schema: participantStatusRequestSchema }) { status }: ParticipantStatusRequest,
   ): Promise<void> {
     return this.participants.setStatus(eventId, participantId, status);
+  }
+
+  @Post(':participantId/card-swap')
+  @AllowRoles('event', ['event_organiser'])
+  @ReturnsNoContent()
+  swapCards(
+    @IdParam('eventId') eventId: string,
+    @IdParam('participantId') participantId: string,
+    @Body({ schema: cardSwapRequestSchema }) request: CardSwapRequest,
+  ): Promise<void> {
+    return this.transfers.swapCards(eventId, participantId, request);
+  }
+
+  @Post(':participantId/merge')
+  @AllowRoles('event', ['event_organiser'])
+  @ReturnsNoContent()
+  mergeParticipant(
+    @IdParam('eventId') eventId: string,
+    @IdParam('participantId') participantId: string,
+    @Body({ schema: mergeRequestSchema }) request: MergeRequest,
+  ): Promise<void> {
+    return this.transfers.mergeParticipant(eventId, participantId, request.participantId);
   }
 
   @Delete(':participantId/account')

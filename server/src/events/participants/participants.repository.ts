@@ -1,3 +1,4 @@
+import { DELETED_USER_NAME } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, gt, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
 
@@ -8,6 +9,7 @@ import type { Participant } from './participants.schemas.ts';
 
 export interface StoredParticipant extends Participant {
   userId: string | null;
+  isAnonymized: boolean;
 }
 
 const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
@@ -66,12 +68,28 @@ export class ParticipantsRepository {
           'email',
           'handicap',
           'courseHandicap',
-          'gender',
           'teeSetId',
+          'gender',
+          'team',
+          'division',
           'status',
         ]),
         setWhere: sql`${eventParticipants.eventId} = excluded.event_id`,
       });
+  }
+
+  async anonymizeParticipants(participantIds: string[]): Promise<void> {
+    await this.database.client
+      .update(eventParticipants)
+      .set({
+        name: DELETED_USER_NAME,
+        email: null,
+        handicap: null,
+        courseHandicap: null,
+        gender: null,
+        isAnonymized: true,
+      })
+      .where(inArray(eventParticipants.id, participantIds));
   }
 
   async deleteParticipants(participantIds: string[]): Promise<void> {

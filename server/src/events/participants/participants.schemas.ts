@@ -23,6 +23,8 @@ export const participantSchema = participantRequestSchema
     playerNumber: z.int().describe('The number in "Player 17", which other flights see'),
     courseHandicap: z.number().nullable().describe('From a start list that gave no index'),
     gender: z.enum(GENDERS).nullable(),
+    team: z.string().nullable(),
+    division: z.string().nullable(),
     status: participantStatusSchema,
     flightId: idSchema.nullable(),
     roundId: idSchema.nullable().describe('Null without a flight, like the next two properties'),
@@ -33,3 +35,21 @@ export const participantSchema = participantRequestSchema
   })
   .meta({ id: 'Participant' });
 export type Participant = z.infer<typeof participantSchema>;
+
+export const cardSwapRequestSchema = z
+  .object({
+    participantId: idSchema,
+    roundId: idSchema.describe(
+      "The participant's round before the swap, so that a repeated request swaps once",
+    ),
+    movesAccounts: z
+      .boolean()
+      .describe('True when each golfer follows their scores to the other name'),
+  })
+  .meta({ id: 'CardSwapRequest' });
+export type CardSwapRequest = z.infer<typeof cardSwapRequestSchema>;
+
+export const mergeRequestSchema = z
+  .object({ participantId: idSchema.describe('The entry that stays') })
+  .meta({ id: 'ParticipantMergeRequest' });
+export type MergeRequest = z.infer<typeof mergeRequestSchema>;

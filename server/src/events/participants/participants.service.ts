@@ -1,4 +1,9 @@
-import { MAX_PARTICIPANTS_PER_EVENT, type ParticipantStatus } from '@fairpace/domain';
+import { randomUUID } from 'node:crypto';
+import {
+  isActiveParticipant,
+  MAX_PARTICIPANTS_PER_EVENT,
+  type ParticipantStatus,
+} from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { keyBy, shuffle } from 'es-toolkit';
 
@@ -6,13 +11,13 @@ import { ApiError } from '../../errors/apiError.ts';
 import { validateTeeSetId } from '../../flights/flightPlans.ts';
 import { type EventContext, EventEditor } from '../eventEditor.ts';
 import { AssignmentsService } from '../flights/assignments.service.ts';
-import { getParticipant, requireFlightCapacity } from './participantChecks.ts';
+import { getParticipant, requireTeamSizes } from './participantChecks.ts';
 import { ParticipantsRepository, type StoredParticipant } from './participants.repository.ts';
 import type { Participant, ParticipantRequest } from './participants.schemas.ts';
 
 type ParticipantValues = ParticipantRequest &
   Pick<Participant, 'id'> &
-  Partial<Pick<Participant, 'courseHandicap' | 'gender'>>;
+  Partial<Pick<Participant, 'courseHandicap'>>;
 
 @Injectable()
 export class ParticipantsService {
@@ -55,18 +60,38 @@ export class ParticipantsService {
     const rows = shuffle(valuesList).map((values) => {
       const stored = participantsById[values.id];
       const playerNumber = stored?.playerNumber ?? ++lastPlayerNumber;
-      return { ...stored, ...values, eventId, playerNumber };
+      return { ...stored, ...values, eventId, playerNumber, status: stored?.status };
     });
     await this.repository.upsertParticipants(rows);
+    requireTeamSizes(await this.listParticipants(eventId), context.event.format);
     const savedIds = new Set(rows.map(({ id }) => id));
     await this.assignments.recalculateRounds(context, ({ id }) => savedIds.has(id));
   }
 
+  /** Enters the participants of `sourceId`, without their flights and accounts. */
+  copyParticipants(sourceId: string, eventId: string): Promise<void> {
+    return this.editor.editEvent(eventId, async (context) => {
+      const participants = (await this.listParticipants(sourceId)).filter(
+        ({ isAnonymized }) => !isAnonymized,
+      );
+      await this.upsertParticipants(
+        context,
+        participants.map((participant) => ({
+          ...participant,
+          id: randomUUID(),
+          // A substitute would otherwise overfill the team of a member who withdrew.
+          team: isActiveParticipant(participant) ? participant.team : null,
+        })),
+      );
+    });
+  }
+
   setStatus(eventId: string, participantId: string, status: ParticipantStatus): Promise<void> {
-    return this.editor.editEvent(eventId, async () => {
+    return this.editor.editEvent(eventId, async (context) => {
       const participant = getParticipant(await this.listParticipants(eventId), participantId);
       await this.repository.upsertParticipants([{ ...participant, eventId, status }]);
-      requireFlightCapacity(await this.listParticipants(eventId));
+      requireTeamSizes(await this.listParticipants(eventId), context.event.format);
+      await this.assignments.recalculateRounds(context, ({ id }) => id === participantId);
     });
   }
 

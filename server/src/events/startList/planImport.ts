@@ -20,6 +20,8 @@ const IMPORTED_FIELDS = [
   'courseHandicap',
   'teeSetId',
   'gender',
+  'team',
+  'division',
 ] as const;
 
 interface PlannedEntry extends MatchedEntry {
@@ -47,6 +49,8 @@ function mergeValues(entry: MatchedEntry): Pick<MatchedEntry, (typeof IMPORTED_F
     courseHandicap: handicaps?.courseHandicap ?? null,
     teeSetId: entry.teeSetId ?? participant?.teeSetId ?? null,
     gender: entry.gender ?? participant?.gender ?? null,
+    team: entry.team ?? participant?.team ?? null,
+    division: entry.division ?? participant?.division ?? null,
   };
 }
 

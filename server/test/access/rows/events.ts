@@ -25,5 +25,11 @@ export default {
   setParticipantStatus: ORGANISER,
   releaseParticipant: ORGANISER,
   removeParticipant: ORGANISER,
+  duplicateEvent: ORGANISER,
+  swapCards: ORGANISER,
+  mergeParticipant: ORGANISER,
+  listPrizes: ORGANISER,
+  listContests: ORGANISER,
+  setContestWinner: ORGANISER,
   getEventRanking: ['player', 'otherPlayer'],
 };

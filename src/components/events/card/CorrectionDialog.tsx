@@ -1,17 +1,17 @@
-import type { HoleScore } from '@fairpace/domain';
+import { getScoringMethod, type HoleScore, isHolingOutRequired } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import type { PlayerCard } from '@/api/generated';
-import { TileGrid } from '@/components/common';
+import type { EventDetail, PlayerCard } from '@/api/generated';
+import { Notice, TileGrid } from '@/components/common';
 import { FormDialog, NumberField, SegmentedField } from '@/components/forms';
-import { useCorrectScore } from '@/hooks/useLeaderboard';
+import { useCorrectScore, useUnlockScore } from '@/hooks/useLeaderboard';
 
 import { correctionSchema, getCorrectionValues } from './correctionForm';
 
 interface CorrectionDialogProps {
-  eventId: string;
+  event: EventDetail;
   card: PlayerCard;
   score: HoleScore;
   onDismiss: () => void;
@@ -23,11 +23,12 @@ const OUTCOME_OPTIONS = [
   { value: 'cleared', label: 'No score' },
 ];
 
-const OUTCOME_HINTS = {
-  holed: undefined,
-  picked_up: 'Counts as a net double bogey.',
-  cleared: 'Leaves the card incomplete.',
-};
+function describePickUp(event: EventDetail): string {
+  if (getScoringMethod(event) === 'points') return 'Scores no points.';
+  return isHolingOutRequired(event)
+    ? 'Leaves this card without a score on the hole.'
+    : 'Counts as a net double bogey.';
+}
 
 const FAIRWAY_OPTIONS = [
   { value: 'left', label: 'Left' },
@@ -37,13 +38,19 @@ const FAIRWAY_OPTIONS = [
 ];
 
 export default function CorrectionDialog({
-  eventId,
+  event,
   card,
   score,
   onDismiss,
 }: CorrectionDialogProps): ReactElement {
   const { holeNumber, par } = score;
-  const { mutate, isPending, error } = useCorrectScore(eventId);
+  const { mutate, isPending, error } = useCorrectScore(event.id);
+  const unlock = useUnlockScore(event.id);
+  const outcomeHints = {
+    holed: undefined,
+    picked_up: describePickUp(event),
+    cleared: 'The flight can enter a score again.',
+  };
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(correctionSchema),
     defaultValues: getCorrectionValues(score),
@@ -61,18 +68,32 @@ export default function CorrectionDialog({
   return (
     <FormDialog
       title={`Correct hole ${holeNumber}`}
-      description={`${card.name}, par ${par}. The card records your name and the time, and the flight can no longer change this hole.`}
+      description={`${card.name}, par ${par}. The card records your name and the time, and the flight can no longer change this score.`}
       control={control}
-      error={error}
+      error={error ?? unlock.error}
       onDismiss={onDismiss}
       action={{ label: 'Save correction', isBusy: isPending, onPress: submitForm }}
     >
+      {score.isLocked && (
+        <Notice
+          tone="neutral"
+          icon="lock-outline"
+          action={{
+            label: 'Unlock',
+            isBusy: unlock.isPending,
+            onPress: () =>
+              unlock.mutate({ roundId: card.roundId, holeNumber }, { onSuccess: onDismiss }),
+          }}
+        >
+          Unlock this score to let the flight change it.
+        </Notice>
+      )}
       <SegmentedField
         control={control}
         name="outcome"
         label="Result"
         options={OUTCOME_OPTIONS}
-        hint={OUTCOME_HINTS[outcome]}
+        hint={outcomeHints[outcome]}
       />
       {outcome === 'holed' && (
         <TileGrid minTileWidth={96}>

@@ -19,7 +19,8 @@ import { describeHoleResult } from './holeResults';
 
 interface NineHoleGridProps {
   scores: HoleScore[];
-  totalLabel: string;
+  totalLabel: string; /** In place of the putts. */
+  showsPoints: boolean;
   isDisabled: boolean;
   onSelect: (holeNumber: number) => void;
 }
@@ -34,6 +35,7 @@ const FAIRWAY_ICONS: Partial<Record<FairwayResult, IconName>> = {
 export default function NineHoleGrid({
   scores,
   totalLabel,
+  showsPoints,
   isDisabled,
   onSelect,
 }: NineHoleGridProps): ReactElement {
@@ -76,7 +78,12 @@ export default function NineHoleGrid({
               color={score.fairway === 'hit' ? tones.ok.text : undefined}
             />
           )}
-          {score.putts !== null && (
+          {showsPoints && score.points !== null && (
+            <Text variant="caption" tone="ok">
+              {formatCount(score.points, 'pt')}
+            </Text>
+          )}
+          {!showsPoints && score.putts !== null && (
             <Text variant="caption" color="onSurfaceVariant">
               {formatCount(score.putts, 'putt')}
             </Text>
@@ -96,7 +103,7 @@ export default function NineHoleGrid({
         </View>
         {totals.thru > 0 && (
           <Text variant="caption" color="onSurfaceVariant" align="center">
-            {formatScoreToPar(totals.toPar)}
+            {showsPoints ? formatCount(totals.points, 'pt') : formatScoreToPar(totals.toPar)}
           </Text>
         )}
       </View>

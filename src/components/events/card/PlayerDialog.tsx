@@ -1,17 +1,25 @@
 import { PARTICIPANT_STATUSES } from '@fairpace/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { LeaderboardRow } from '@/api/generated';
-import { Column, Dialog, Notice, QueryView, Row, Skeleton, Text } from '@/components/common';
+import {
+  Column,
+  Dialog,
+  Notice,
+  QueryView,
+  Row,
+  SegmentedChoice,
+  Skeleton,
+  Text,
+} from '@/components/common';
 import { FormError, Select } from '@/components/forms';
 import { useLeaderboard } from '@/hooks/useLeaderboard';
 import { useSetParticipantStatus } from '@/hooks/useParticipants';
-import { formatPosition } from '@/utils';
+import { formatPosition, PARTICIPANT_STATUS_LABELS } from '@/utils';
 
 import { listScoreColumns } from '../scoreColumns';
 import type { EventProps } from '../types';
-import { PARTICIPANT_STATUS_LABELS } from '../wording';
 import PlayerScorecard from './PlayerScorecard';
 
 interface PlayerDialogProps extends EventProps {
@@ -32,7 +40,11 @@ export default function PlayerDialog({
 }: PlayerDialogProps): ReactElement {
   const query = useLeaderboard(event.id);
   const statusChange = useSetParticipantStatus(event.id);
-  const playerRow = query.data?.rows.find((row) => row.participantId === participantId);
+  const [memberId, setMemberId] = useState(participantId);
+  const playerRow = query.data?.rows.find(({ players }) =>
+    players.some((player) => player.participantId === memberId),
+  );
+  const member = playerRow?.players.find((player) => player.participantId === memberId);
 
   function renderPlayer(row: LeaderboardRow): ReactElement {
     const figures = [{ title: 'Pos', formatValue: formatPosition }, ...listScoreColumns(event)];
@@ -52,14 +64,25 @@ export default function PlayerDialog({
           <Select
             label="Status"
             options={STATUS_OPTIONS}
-            value={statusChange.isPending ? statusChange.variables.status : row.status}
+            value={statusChange.isPending ? statusChange.variables.status : member?.status}
             isDisabled={event.status === 'closed'}
-            onChange={(status) => statusChange.mutate({ participantId, status })}
+            onChange={(status) => statusChange.mutate({ participantId: memberId, status })}
             style={styles.status}
           />
         </Row>
-        {row.roundId ? (
-          <PlayerScorecard event={event} course={course} roundId={row.roundId} />
+        {row.players.length > 1 && (
+          <SegmentedChoice
+            label="Player"
+            options={row.players.map((player) => ({
+              value: player.participantId,
+              label: player.name,
+            }))}
+            value={memberId}
+            onChange={setMemberId}
+          />
+        )}
+        {member?.roundId ? (
+          <PlayerScorecard event={event} course={course} roundId={member.roundId} />
         ) : (
           <Notice>This player gets a card once they are in a flight.</Notice>
         )}

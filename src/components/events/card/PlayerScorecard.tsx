@@ -1,5 +1,5 @@
-import { listHoleScores } from '@fairpace/domain';
-import { chunk, sortBy } from 'es-toolkit';
+import { getScoringMethod, HOLES_PER_NINE, listCountedScores } from '@fairpace/domain';
+import { groupBy, sortBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 
 import type { PlayerCard } from '@/api/generated';
@@ -16,8 +16,6 @@ interface PlayerScorecardProps extends EventProps {
   roundId: string;
 }
 
-const HOLES_PER_NINE = 9;
-
 export default function PlayerScorecard({
   event,
   course,
@@ -28,15 +26,18 @@ export default function PlayerScorecard({
   const isClosed = event.status === 'closed';
 
   function renderCard(card: PlayerCard): ReactElement {
-    const scores = sortBy(listHoleScores(card), ['holeNumber']);
+    const scores = sortBy(listCountedScores(card, event), ['holeNumber']);
     const editedScore = scores.find(({ holeNumber }) => holeNumber === editedHoleNumber);
     return (
       <>
-        {chunk(scores, HOLES_PER_NINE).map((nineScores, index) => (
+        {Object.entries(
+          groupBy(scores, ({ holeNumber }) => (holeNumber <= HOLES_PER_NINE ? 'Out' : 'In')),
+        ).map(([totalLabel, nineScores]) => (
           <NineHoleGrid
-            key={index}
+            key={totalLabel}
             scores={nineScores}
-            totalLabel={index === 0 ? 'Out' : 'In'}
+            totalLabel={totalLabel}
+            showsPoints={getScoringMethod(event) === 'points'}
             isDisabled={isClosed}
             onSelect={setEditedHoleNumber}
           />
@@ -45,6 +46,7 @@ export default function PlayerScorecard({
           {joinDetails(
             card.playingHandicap !== null && `Plays off ${formatHandicap(card.playingHandicap)}`,
             card.teeSetName && `${card.teeSetName} tee`,
+            card.confirmedAt !== null && 'Card confirmed',
             isClosed ? 'Reopen the event to correct a score' : 'Choose a hole to correct its score',
           )}
         </Text>
@@ -52,7 +54,7 @@ export default function PlayerScorecard({
         {editedScore && (
           <CorrectionDialog
             key={editedScore.holeNumber}
-            eventId={event.id}
+            event={event}
             card={card}
             score={editedScore}
             onDismiss={() => setEditedHoleNumber(undefined)}

@@ -7,9 +7,10 @@ import { Hills } from '@/components/brand';
 import { Column, Icon, Row, Text } from '@/components/common';
 import { spacing, useAppTheme } from '@/theme';
 
-import { sortUnstartedRows } from '../sortUnstartedRows';
 import { usePageRotation } from '../usePageRotation';
 import { calculateBoardLayout, FOOTER_HEIGHT, scaleFont } from './boardLayout';
+import { type BoardPage, listBoardPages } from './boardPages';
+import ClubhouseContests from './ClubhouseContests';
 import ClubhouseFooter from './ClubhouseFooter';
 import ClubhouseHeader from './ClubhouseHeader';
 import ClubhouseTable from './ClubhouseTable';
@@ -19,17 +20,33 @@ interface ClubhouseBoardProps {
 }
 
 export default function ClubhouseBoard({ leaderboard }: ClubhouseBoardProps): ReactElement {
-  const { event, rows, isVisible } = leaderboard;
+  const { rows, isVisible } = leaderboard;
   const { colors } = useAppTheme();
   const windowSize = useWindowDimensions();
   const [measuredSize, setMeasuredSize] = useState<LayoutRectangle>();
   const layout = calculateBoardLayout(measuredSize ?? windowSize, rows.length);
   const { scale, tableCount } = layout;
-  const pages = chunk(sortUnstartedRows(rows), layout.rowsPerTable * tableCount);
+  const pages = listBoardPages(leaderboard, layout.rowsPerTable * tableCount);
   const rotation = usePageRotation(pages.length);
-  const pageRows = pages[rotation.pageIndex];
-  const tables = pageRows && chunk(pageRows, Math.ceil(pageRows.length / tableCount));
+  const page = pages[rotation.pageIndex];
   const gap = (layout.isNarrow ? spacing.lg : spacing.xxxl) * scale;
+
+  function renderPage(shownPage: BoardPage): ReactElement {
+    if (shownPage.type === 'contests')
+      return <ClubhouseContests contests={shownPage.contests} layout={layout} />;
+    const tables = chunk(shownPage.rows, Math.ceil(shownPage.rows.length / tableCount));
+    return (
+      <Row flex={1} align="flex-start" style={{ gap }}>
+        {range(tableCount).map((index) => (
+          <Column key={index} flex={1}>
+            {tables[index] && (
+              <ClubhouseTable event={shownPage.event} rows={tables[index]} layout={layout} />
+            )}
+          </Column>
+        ))}
+      </Row>
+    );
+  }
 
   return (
     <View
@@ -39,17 +56,9 @@ export default function ClubhouseBoard({ leaderboard }: ClubhouseBoardProps): Re
     >
       <View style={[StyleSheet.absoluteFill, { paddingHorizontal: gap }]}>
         <Hills variant="sidebar" height={FOOTER_HEIGHT * scale} style={styles.hills} />
-        <ClubhouseHeader leaderboard={leaderboard} layout={layout} />
-        {tables ? (
-          <Row flex={1} align="flex-start" style={{ gap }}>
-            {range(tableCount).map((index) => (
-              <Column key={index} flex={1}>
-                {tables[index] && (
-                  <ClubhouseTable event={event} rows={tables[index]} layout={layout} />
-                )}
-              </Column>
-            ))}
-          </Row>
+        <ClubhouseHeader leaderboard={leaderboard} pageTitle={page?.title} layout={layout} />
+        {page ? (
+          renderPage(page)
         ) : (
           <Column flex={1} align="center" gap="lg" style={styles.message}>
             <Icon name="trophy-outline" size={96 * scale} color={colors.accent} />
@@ -65,7 +74,7 @@ export default function ClubhouseBoard({ leaderboard }: ClubhouseBoardProps): Re
             </Text>
           </Column>
         )}
-        <ClubhouseFooter leaderboard={leaderboard} layout={layout} rotation={rotation} />
+        <ClubhouseFooter footnote={page?.footnote} layout={layout} rotation={rotation} />
       </View>
     </View>
   );

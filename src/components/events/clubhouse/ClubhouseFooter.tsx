@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ClubhouseLeaderboard } from '@/api/generated';
 import { Wordmark } from '@/components/brand';
 import { IconButton, Row, Text, useToast } from '@/components/common';
 import { useServices } from '@/hooks/useServices';
 
-import { describeLeaders } from '../leaders';
 import type { PageRotation } from '../usePageRotation';
 import { type BoardLayout, FOOTER_HEIGHT, scaleFont } from './boardLayout';
 
 interface ClubhouseFooterProps {
-  leaderboard: ClubhouseLeaderboard;
+  footnote: string | undefined;
   layout: BoardLayout;
   rotation: PageRotation;
 }
 
 export default function ClubhouseFooter({
-  leaderboard,
+  footnote,
   layout,
   rotation,
 }: ClubhouseFooterProps): ReactElement {
@@ -39,10 +37,10 @@ export default function ClubhouseFooter({
         variant="titleMedium"
         color="onBrand"
         align="center"
-        numberOfLines={1}
-        style={[styles.leaders, fontStyle]}
+        numberOfLines={2}
+        style={[styles.footnote, fontStyle]}
       >
-        {pageIndex > 0 && !layout.isNarrow && describeLeaders(leaderboard.event, leaderboard.rows)}
+        {!layout.isNarrow && footnote}
       </Text>
       {pageCount > 1 && (
         <>
@@ -79,5 +77,5 @@ export default function ClubhouseFooter({
 }
 
 const styles = StyleSheet.create({
-  leaders: { flex: 1 },
+  footnote: { flex: 1 },
 });

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import type { ClubhouseLeaderboard } from '@/api/generated';
 import { Column, Row, Text } from '@/components/common';
 
+import { joinDetails } from '@/utils';
 import LeaderboardSponsors from '../LeaderboardSponsors';
 import { describeEvent } from '../wording';
 import { type BoardLayout, HEADER_HEIGHT, scaleFont } from './boardLayout';
 
 interface ClubhouseHeaderProps {
   leaderboard: ClubhouseLeaderboard;
+  pageTitle: string | undefined;
   layout: BoardLayout;
 }
 
@@ -17,12 +19,13 @@ const STATUS_TITLES = { draft: 'The field', live: 'Live leaderboard', closed: 'F
 export default function ClubhouseHeader({
   leaderboard: { event, sponsors },
   layout,
+  pageTitle,
 }: ClubhouseHeaderProps): ReactElement {
   return (
     <Row gap="lg" style={{ height: HEADER_HEIGHT * layout.scale }}>
       <Column flex={1}>
         <Text variant="overline" color="accent" style={scaleFont(14, layout)}>
-          {STATUS_TITLES[event.status]}
+          {joinDetails(STATUS_TITLES[event.status], layout.isNarrow && pageTitle)}
         </Text>
         <Text
           variant="displaySmall"
@@ -37,6 +40,17 @@ export default function ClubhouseHeader({
           {describeEvent(event)}
         </Text>
       </Column>
+      {pageTitle !== undefined && !layout.isNarrow && (
+        <Text
+          variant="displaySmall"
+          color="accent"
+          headingLevel={2}
+          numberOfLines={1}
+          style={scaleFont(36, layout)}
+        >
+          {pageTitle}
+        </Text>
+      )}
       <LeaderboardSponsors
         sponsors={sponsors}
         maxCount={layout.isNarrow ? 1 : 2}

@@ -7,6 +7,7 @@ import { radii, spacing, useAppTheme } from '@/theme';
 import { formatPosition } from '@/utils';
 
 import { listScoreColumns } from '../scoreColumns';
+import { getCompetitorNoun } from '../wording';
 import { type BoardLayout, COLUMN_HEADER_HEIGHT, scaleFont } from './boardLayout';
 
 interface ClubhouseTableProps {
@@ -23,7 +24,7 @@ export default function ClubhouseTable({ event, rows, layout }: ClubhouseTablePr
   const { colors, tones } = useAppTheme();
   const { scale } = layout;
   const columns = listScoreColumns(event).filter(
-    ({ priority }) => priority !== 'tertiary' && !(priority === 'secondary' && layout.isNarrow),
+    ({ priority }) => priority !== 'secondary' || !layout.isNarrow,
   );
   const isWide = layout.isWide && layout.tableCount === 1;
   const cellStyle = { width: (isWide ? WIDE_FIGURE_COLUMN_WIDTH : FIGURE_COLUMN_WIDTH) * scale };
@@ -58,12 +59,17 @@ export default function ClubhouseTable({ event, rows, layout }: ClubhouseTablePr
           style={[cellStyle, scaleFont(24, layout), { color }]}
         >
           {formatPosition(row)}
+          {row.isDecidedByCountback && '*'}
         </Text>
         <Row role="cell" flex={1}>
           <Text
             variant="titleLarge"
             numberOfLines={1}
-            style={[styles.name, scaleFont(25, layout), { color }]}
+            style={[
+              styles.name,
+              scaleFont(row.players.length > 1 && layout.tableCount > 1 ? 18 : 25, layout),
+              { color },
+            ]}
           >
             {row.name}
           </Text>
@@ -97,7 +103,7 @@ export default function ClubhouseTable({ event, rows, layout }: ClubhouseTablePr
           Pos
         </Text>
         <Text {...titleProps} style={[styles.playerTitle, titleFont]}>
-          Player
+          {getCompetitorNoun(event)}
         </Text>
         {columns.map(({ title }) => (
           <Text key={title} {...titleProps} align="right" style={[cellStyle, titleFont]}>

@@ -1,4 +1,4 @@
-import { drawFields } from '@fairpace/domain';
+import { drawFields, FORMAT_RULES, isActiveParticipant, listEventHoles } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -6,7 +6,7 @@ import * as z from 'zod';
 
 import type { DrawRequest, StartSheet } from '@/api/generated';
 import { Notice, TileGrid, useToast } from '@/components/common';
-import { FormDialog, NumberField, SegmentedField } from '@/components/forms';
+import { FormDialog, NumberField, SegmentedField, SwitchField } from '@/components/forms';
 import { TimeField } from '@/components/forms/dates';
 import { useCourse } from '@/hooks/useCourse';
 import { useDrawFlights } from '@/hooks/useStartSheet';
@@ -30,7 +30,7 @@ const START_OPTIONS = [
 ];
 
 const START_HINTS = {
-  one_tee: 'Every flight starts on hole 1.',
+  one_tee: 'Every flight starts on the first hole.',
   two_tees: 'Two flights at a time: one on hole 1 and one at the turn.',
   shotgun: 'A flight on every hole at once. B flights follow one interval later, on par 5s first.',
 };
@@ -50,6 +50,7 @@ export default function DrawDialog({
   onDismiss,
 }: DrawDialogProps): ReactElement {
   const showToast = useToast();
+  const { maxTeamSize } = FORMAT_RULES[event.format];
   const holes = useCourse(event.courseId).data?.holes;
   const { mutate, isPending, error } = useDrawFlights(event.id);
   const { control, handleSubmit } = useForm<DrawRequest>({
@@ -60,14 +61,17 @@ export default function DrawDialog({
       firstLocalTime: getFirstLocalTime(sheet),
       intervalMinutes: course.teeIntervalMin,
       flightSize: 4,
+      teamSize: maxTeamSize > 1 ? maxTeamSize : undefined,
+      replacesTeams: false,
     },
   });
   const startType = useWatch({ control, name: 'startType' });
   const request = drawSchema.safeParse(useWatch({ control })).data;
-  const playerCount = listParticipants(sheet).filter(({ status }) => status === 'active').length;
+  const players = listParticipants(sheet).filter(isActiveParticipant);
+  const playerCount = players.length;
   const preview =
     request && holes && playerCount > 0
-      ? previewDraw(request, { playerCount, holes, date: event.date })
+      ? previewDraw(request, { players, event, holes: listEventHoles(event, holes) })
       : undefined;
   const isRedraw = sheet.flights.length > 0;
 
@@ -100,7 +104,9 @@ export default function DrawDialog({
         control={control}
         name="startType"
         label="Start"
-        options={START_OPTIONS}
+        options={START_OPTIONS.filter(
+          ({ value }) => value !== 'two_tees' || event.holeSelection === 'all',
+        )}
         hint={START_HINTS[startType]}
       />
       <TileGrid minTileWidth={140}>
@@ -124,7 +130,28 @@ export default function DrawDialog({
         name="order"
         label="Group players"
         options={ORDER_OPTIONS}
+        hint={
+          maxTeamSize > 1
+            ? 'Players without a team get one. By handicap, each team gets low and high ones.'
+            : undefined
+        }
       />
+      {maxTeamSize > 2 && (
+        <SegmentedField
+          control={control}
+          name="teamSize"
+          label="Players per team"
+          options={SIZE_OPTIONS.filter(({ value }) => value <= maxTeamSize)}
+        />
+      )}
+      {maxTeamSize > 1 && players.some(({ team }) => team !== null) && (
+        <SwitchField
+          control={control}
+          name="replacesTeams"
+          label="Draw new teams"
+          hint="When this is off, the existing teams stay together."
+        />
+      )}
       {preview && (
         <Notice tone={preview.isPossible ? 'ok' : 'warning'} title={preview.title}>
           {preview.message}

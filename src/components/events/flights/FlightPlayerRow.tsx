@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Participant } from '@/api/generated';
-import { Icon, Row, Text, Touchable } from '@/components/common';
+import { Chip, Icon, Row, Text, Touchable } from '@/components/common';
 import { MIN_TOUCH_SIZE, spacing, useAppTheme } from '@/theme';
 import { formatHandicapIndex } from '@/utils';
 
 import ParticipantStatusChip from '../participants/ParticipantStatusChip';
+import { formatTeam } from '../wording';
 import type { PlayerMover } from './usePlayerMover';
 
 interface FlightPlayerRowProps {
@@ -37,6 +38,7 @@ export default function FlightPlayerRow({ player, mover }: FlightPlayerRowProps)
           <Icon name="cellphone-check" size={16} color={tones.ok.text} label="Joined in the app" />
         )}
       </Row>
+      {player.team !== null && <Chip label={formatTeam(player.team)} style={styles.name} />}
       <ParticipantStatusChip status={player.status} />
       {player.handicap !== null && (
         <Text variant="bodySmall" color="onSurfaceVariant">

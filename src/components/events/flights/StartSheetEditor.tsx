@@ -6,8 +6,10 @@ import { Button, EmptyView } from '@/components/common';
 import { DelayDialog } from '@/components/flights';
 
 import ActionBar, { type Action } from '../ActionBar';
+import PaperCardsDialog from '../paperCards/PaperCardsDialog';
 import SearchToolbar from '../SearchToolbar';
 import type { EventProps } from '../types';
+import { formatStart } from '../wording';
 import DrawDialog from './DrawDialog';
 import FlightGrid from './FlightGrid';
 import FlightStartDialog from './FlightStartDialog';
@@ -24,7 +26,11 @@ export default function StartSheetEditor(props: StartSheetEditorProps): ReactEle
   const [searchText, setSearchText] = useState('');
   const [openDialog, setOpenDialog] = useState<'draw' | 'add' | 'delay'>();
   const [editedFlight, setEditedFlight] = useState<StartSheetFlight>();
-  const listMenuItems = useFlightMenu(event, sheet, setEditedFlight);
+  const [paperFlight, setPaperFlight] = useState<StartSheetFlight>();
+  const listMenuItems = useFlightMenu(event, sheet, {
+    onEdit: setEditedFlight,
+    onEnterCards: setPaperFlight,
+  });
   const isEditable = event.status !== 'closed';
   const closeDialog = (): void => setOpenDialog(undefined);
 
@@ -83,6 +89,14 @@ export default function StartSheetEditor(props: StartSheetEditorProps): ReactEle
       {openDialog === 'add' && <FlightStartDialog {...props} onDismiss={closeDialog} />}
       {openDialog === 'delay' && (
         <DelayDialog scope={{ eventId: event.id }} onDismiss={closeDialog} />
+      )}
+      {paperFlight && (
+        <PaperCardsDialog
+          eventId={event.id}
+          flightId={paperFlight.id}
+          start={formatStart(paperFlight, sheet.utcOffsetMinutes)}
+          onDismiss={() => setPaperFlight(undefined)}
+        />
       )}
       {editedFlight && (
         <FlightStartDialog

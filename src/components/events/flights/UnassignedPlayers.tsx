@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { Participant } from '@/api/generated';
 import { Card, FilterChip, Row, Text } from '@/components/common';
-import { formatCount, joinDetails } from '@/utils';
+import { formatCount, joinDetails, PARTICIPANT_STATUS_LABELS } from '@/utils';
 
-import { PARTICIPANT_STATUS_LABELS } from '../wording';
 import type { PlayerMover } from './usePlayerMover';
 
 interface UnassignedPlayersProps {

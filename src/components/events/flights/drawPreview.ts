@@ -1,7 +1,7 @@
-import { calculateShotgunCapacity, drawFlights } from '@fairpace/domain';
-import { countBy, range } from 'es-toolkit';
+import { calculateShotgunCapacity, drawTeamFlights } from '@fairpace/domain';
+import { countBy } from 'es-toolkit';
 
-import type { DrawRequest, Hole } from '@/api/generated';
+import type { DrawRequest, EventDetail, Hole, Participant } from '@/api/generated';
 import { formatClockTime, formatCount, toLocalDate, toTimestamp } from '@/utils';
 
 interface DrawPreview {
@@ -11,23 +11,24 @@ interface DrawPreview {
 }
 
 interface DrawInput {
-  playerCount: number;
-  date: string;
+  players: Pick<Participant, 'team'>[];
+  event: Pick<EventDetail, 'date' | 'format'>;
   holes: Pick<Hole, 'number' | 'par'>[];
 }
 
 /** Describes the flights that `request` would give. Times are local, so the UTC offset is 0. */
 export function previewDraw(
   request: DrawRequest,
-  { playerCount, date, holes }: DrawInput,
+  { players, event, holes }: DrawInput,
 ): DrawPreview {
+  const { date } = event;
   const firstTeeTime = toTimestamp(date, request.firstLocalTime, 0);
-  const flights = drawFlights(range(playerCount), { ...request, firstTeeTime, holes });
+  const flights = drawTeamFlights(players, { ...request, event, firstTeeTime, holes });
   if (!flights) {
     const capacity = calculateShotgunCapacity(holes.length, request.flightSize);
     return {
       isPossible: false,
-      title: `This shotgun holds ${capacity} of your ${playerCount} players`,
+      title: `This shotgun holds ${capacity} of your ${players.length} players`,
       message: 'Use larger flights, or start from two tees.',
     };
   }
@@ -41,7 +42,7 @@ export function previewDraw(
     };
   }
 
-  const sizes = Object.entries(countBy(flights, ({ players }) => players.length))
+  const sizes = Object.entries(countBy(flights, (flight) => flight.players.length))
     .reverse()
     .map(([size, flightCount]) => `${formatCount(flightCount, 'flight')} of ${size}`);
   return {

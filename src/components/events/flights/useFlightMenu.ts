@@ -1,3 +1,4 @@
+import { isActiveParticipant } from '@fairpace/domain';
 import type { EventDetail, StartSheet, StartSheetFlight } from '@/api/generated';
 import { type MenuItem, useActionRunner } from '@/components/common';
 import { useDeleteEventFlight } from '@/hooks/useStartSheet';
@@ -10,7 +11,7 @@ import { usePrintFlights } from './usePrintFlights';
 export function useFlightMenu(
   event: EventDetail,
   sheet: StartSheet,
-  onEdit: (flight: StartSheetFlight) => void,
+  { onEdit, onEnterCards }: Record<'onEdit' | 'onEnterCards', (flight: StartSheetFlight) => void>,
 ): (flight: StartSheetFlight) => MenuItem[] {
   const runAction = useActionRunner();
   const printFlights = usePrintFlights(event, sheet);
@@ -37,8 +38,15 @@ export function useFlightMenu(
       onPress: () => onEdit(flight),
     },
     {
+      label: 'Enter paper cards',
+      icon: 'keyboard-outline',
+      isDisabled: event.status !== 'live',
+      onPress: () => onEnterCards(flight),
+    },
+    {
       label: 'Print flight card',
       icon: 'printer-outline',
+      isDisabled: !flight.participants.some(isActiveParticipant),
       onPress: () => printFlights('flightCards', [flight]),
     },
     {

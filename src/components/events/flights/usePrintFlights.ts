@@ -1,18 +1,16 @@
 import type { EventDetail, StartSheet, StartSheetFlight } from '@/api/generated';
-import { useToast } from '@/components/common';
+import { usePrint } from '@/hooks/printing/usePrint';
 import { useJoinUrl } from '@/hooks/useJoinUrl';
-import { useServices } from '@/hooks/useServices';
-import type { PrintedFlight, PrintJob } from '@/services/browser/types';
+import type { FlightsPrintJob, PrintedFlight } from '@/services/browser/types';
 import { formatHandicap, formatClockTime } from '@/utils';
 
 import { describeEvent, formatStartHole } from '../wording';
 
-type PrintFlights = (layout: PrintJob['layout'], flights?: StartSheetFlight[]) => void;
+type PrintFlights = (layout: FlightsPrintJob['layout'], flights?: StartSheetFlight[]) => void;
 
 /** Returns a function that prints `flights` (by default all), with active participants only. */
 export function usePrintFlights(event: EventDetail, sheet: StartSheet): PrintFlights {
-  const { browser } = useServices();
-  const showToast = useToast();
+  const printJob = usePrint();
   const createJoinUrl = useJoinUrl();
 
   function toPrintedFlight(flight: StartSheetFlight): PrintedFlight {
@@ -33,17 +31,11 @@ export function usePrintFlights(event: EventDetail, sheet: StartSheet): PrintFli
     };
   }
 
-  return (layout, flights = sheet.flights) => {
-    if (!browser) return showToast('To print, open Fairpace on a computer.', { icon: 'laptop' });
-    browser
-      .printDocument({
-        layout,
-        title: event.name,
-        subtitle: describeEvent(event),
-        flights: flights.map(toPrintedFlight),
-      })
-      .catch(() =>
-        showToast('The pages could not be prepared. Reload and try again.', { isError: true }),
-      );
-  };
+  return (layout, flights = sheet.flights) =>
+    printJob({
+      layout,
+      title: event.name,
+      subtitle: describeEvent(event),
+      flights: flights.map(toPrintedFlight).filter(({ players }) => players.length > 0),
+    });
 }

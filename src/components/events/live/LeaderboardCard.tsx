@@ -12,17 +12,22 @@ import {
   Text,
   useLayoutWidth,
 } from '@/components/common';
+import BoardChoice from '@/components/standings/BoardChoice';
+import { getBoardRules } from '@/components/standings/boardRules';
 import { spacing, useAppTheme } from '@/theme';
 
+import { joinDetails } from '@/utils';
 import LeaderboardSponsors from '../LeaderboardSponsors';
 import NoMatchView from '../NoMatchView';
 import { matchesSearch } from '../search';
 import { sortUnstartedRows } from '../sortUnstartedRows';
+import { describeMembers } from '../wording';
 import { listLeaderboardColumns } from './leaderboardColumns';
 
 interface LeaderboardCardProps {
   leaderboard: Leaderboard;
   onOpenCard: (participantId: string) => void;
+  onBoardChange: (boardIndex: number) => void;
 }
 
 const HEADER_WIDTH_PER_SPONSOR = 340;
@@ -30,17 +35,24 @@ const MIN_WIDTH_FOR_CAPTION = 460;
 const MIN_WIDTH_FOR_WIDE_FIGURES = 900;
 
 export default function LeaderboardCard({
-  leaderboard: { event, rows, sponsors },
+  leaderboard,
   onOpenCard,
+  onBoardChange,
 }: LeaderboardCardProps): ReactElement {
+  const { event, rows, sponsors } = leaderboard;
   const { colors } = useAppTheme();
   const { width, onLayout } = useLayoutWidth();
   // Null while the search field is hidden.
   const [searchText, setSearchText] = useState<string | null>(null);
   const isWide = width >= MIN_WIDTH_FOR_WIDE_FIGURES;
-  const columns = useMemo(() => listLeaderboardColumns(event, isWide), [event, isWide]);
+  const columns = useMemo(
+    () => listLeaderboardColumns(getBoardRules(leaderboard), isWide),
+    [leaderboard, isWide],
+  );
   const matchingRows = sortUnstartedRows(
-    searchText ? rows.filter(({ name }) => matchesSearch(name, searchText)) : rows,
+    searchText
+      ? rows.filter((row) => matchesSearch(joinDetails(row.name, describeMembers(row)), searchText))
+      : rows,
   );
 
   function renderRows(): ReactElement {
@@ -94,6 +106,7 @@ export default function LeaderboardCard({
           style={styles.search}
         />
       )}
+      <BoardChoice {...leaderboard} onChange={onBoardChange} />
       {renderRows()}
     </Card>
   );

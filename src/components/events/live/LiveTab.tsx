@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { EventDetail } from '@/api/generated';
@@ -32,7 +32,8 @@ const VIEW_OPTIONS: ChoiceOption<string>[] = [
 
 export default function LiveTab({ event, selection, onSelect }: LiveTabProps): ReactElement {
   const breakpoint = useBreakpoint();
-  const query = useLeaderboard(event.id);
+  const [boardIndex, setBoardIndex] = useState<number>();
+  const query = useLeaderboard(event.id, boardIndex);
   const isCourseVisible = useIsCoursePanelVisible(selection);
   const isClosed = event.status === 'closed';
   const openCard = (participantId: string): void => onSelect({ participantId });
@@ -44,7 +45,11 @@ export default function LiveTab({ event, selection, onSelect }: LiveTabProps): R
           {isClosed && breakpoint !== 'compact' && (
             <Podium leaderboard={leaderboard} onOpenCard={openCard} />
           )}
-          <LeaderboardCard leaderboard={leaderboard} onOpenCard={openCard} />
+          <LeaderboardCard
+            leaderboard={leaderboard}
+            onBoardChange={setBoardIndex}
+            onOpenCard={openCard}
+          />
         </>
       )}
     </QueryView>

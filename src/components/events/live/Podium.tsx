@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Leaderboard } from '@/api/generated';
 import { Card, Column, IconCircle, Row, Text, useBreakpoint } from '@/components/common';
+import { getBoardRules } from '@/components/standings/boardRules';
 import { formatOrdinal, joinDetails } from '@/utils';
 
 import { describeRankingScore } from '../leaders';
@@ -14,10 +15,9 @@ interface PodiumProps {
 
 const PODIUM_SIZE = 3;
 
-export default function Podium({
-  leaderboard: { event, rows },
-  onOpenCard,
-}: PodiumProps): ReactElement | null {
+export default function Podium({ leaderboard, onOpenCard }: PodiumProps): ReactElement | null {
+  const { rows } = leaderboard;
+  const event = getBoardRules(leaderboard);
   const iconSize = useBreakpoint() === 'expanded' ? 56 : 40;
   const cards = rows.slice(0, PODIUM_SIZE).flatMap((row) => {
     const { participantId, position, isTied } = row;

@@ -3,10 +3,11 @@ import { type DataTableColumn, Text } from '@/components/common';
 import { formatPosition } from '@/utils';
 
 import { listScoreColumns, type ScoreColumn } from '../scoreColumns';
+import { getCompetitorNoun } from '../wording';
 import LeaderboardPlayerCell from './LeaderboardPlayerCell';
 
-const MIN_TABLE_WIDTHS = { ranking: 0, primary: 0, secondary: 440, tertiary: 540 };
-const NARROW_COLUMN_WIDTHS = { ranking: 56, primary: 38, secondary: 50, tertiary: 54 };
+const MIN_TABLE_WIDTHS = { ranking: 0, primary: 0, secondary: 440 };
+const NARROW_COLUMN_WIDTHS = { ranking: 56, primary: 38, secondary: 50 };
 const WIDE_COLUMN_WIDTH = 104;
 
 function toTableColumn(
@@ -37,7 +38,10 @@ export function listLeaderboardColumns(
 ): DataTableColumn<LeaderboardRow>[] {
   return [
     { title: 'Pos', width: 38, variant: 'titleLarge', renderCell: formatPosition },
-    { title: 'Player', renderCell: (row) => <LeaderboardPlayerCell event={event} row={row} /> },
+    {
+      title: getCompetitorNoun(event),
+      renderCell: (row) => <LeaderboardPlayerCell event={event} row={row} />,
+    },
     ...listScoreColumns(event).map((column) => toTableColumn(column, isWide)),
   ];
 }

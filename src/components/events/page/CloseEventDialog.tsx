@@ -1,3 +1,4 @@
+import { getScoringMethod } from '@fairpace/domain';
 import { orderBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
@@ -14,7 +15,7 @@ import {
 } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { useSetEventStatus } from '@/hooks/useEvents';
-import { useIncompleteCards } from '@/hooks/useLeaderboard';
+import { useIncompleteCards, useLeaderboard } from '@/hooks/useLeaderboard';
 import { formatCount, formatHoleRanges } from '@/utils';
 
 interface CloseEventDialogProps {
@@ -24,13 +25,13 @@ interface CloseEventDialogProps {
 }
 
 const COLUMNS: DataTableColumn<IncompleteCard>[] = [
-  { title: 'Player', variant: 'titleSmall', renderCell: ({ name }) => name },
+  { title: 'Card', variant: 'titleSmall', renderCell: ({ name }) => name },
   {
     title: 'Missing',
     renderCell: ({ thru, missingHoleNumbers }) =>
       thru === 0 ? 'Every hole' : formatHoleRanges(missingHoleNumbers),
   },
-  { title: 'Card', width: 44, align: 'right', renderCell: () => <Icon name="chevron-right" /> },
+  { title: 'Open', width: 44, align: 'right', renderCell: () => <Icon name="chevron-right" /> },
 ];
 
 export default function CloseEventDialog({
@@ -41,6 +42,12 @@ export default function CloseEventDialog({
   const showToast = useToast();
   const query = useIncompleteCards(event.id);
   const { mutate, isPending, error } = useSetEventStatus(event.id);
+  const unconfirmedNames =
+    useLeaderboard(event.id)
+      .data?.rows.filter(
+        (row) => row.position !== null && row.thru === row.holeCount && !row.isConfirmed,
+      )
+      .map(({ name }) => name) ?? [];
   const hasIncompleteCards = Boolean(query.data?.length);
 
   function handleClosed(): void {
@@ -75,8 +82,11 @@ export default function CloseEventDialog({
         {(cards) => (
           <>
             <Notice tone="warning" title={formatCount(cards.length, 'incomplete card')}>
-              An incomplete card is not ranked. Open it to enter the missing scores, or to mark the
-              player as withdrawn or a no-show.
+              {getScoringMethod(event) === 'points'
+                ? 'A hole without a score gives no points.'
+                : 'An incomplete card is not ranked.'}{' '}
+              Open a card to enter the missing scores, or to mark the player as withdrawn or a
+              no-show.
             </Notice>
             <DialogTable
               label="Incomplete cards"
@@ -88,6 +98,11 @@ export default function CloseEventDialog({
           </>
         )}
       </QueryView>
+      {unconfirmedNames.length > 0 && (
+        <Notice
+          title={`${formatCount(unconfirmedNames.length, 'card')} not confirmed`}
+        >{`${unconfirmedNames.join(', ')}. These cards count all the same.`}</Notice>
+      )}
     </Dialog>
   );
 }

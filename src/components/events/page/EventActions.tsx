@@ -1,24 +1,35 @@
 import { type ReactElement, useState } from 'react';
 
-import type { EventDetail, EventStatus } from '@/api/generated';
+import type { EventStatus } from '@/api/generated';
 import { useBreakpoint } from '@/components/common';
 import { useResultsExport } from '@/hooks/useLeaderboard';
 
 import ActionBar, { type Action } from '../ActionBar';
 import ClubhouseLinkDialog from '../clubhouse/ClubhouseLinkDialog';
 import EventStatusChip from '../EventStatusChip';
+import ContestWinnersDialog from '../prizes/ContestWinnersDialog';
+import PrizeSheetDialog from '../prizes/PrizeSheetDialog';
+import DuplicateEventDialog from '../settings/DuplicateEventDialog';
+import type { EventProps } from '../types';
 import CloseEventDialog from './CloseEventDialog';
 import EventCodeDialog from './EventCodeDialog';
 import { useGoLiveAction } from './useGoLiveAction';
 
-interface EventActionsProps {
-  event: EventDetail;
+interface EventActionsProps extends EventProps {
+  onOpenEvent: (eventId: string) => void;
   onOpenCard: (participantId: string) => void;
 }
 
-export default function EventActions({ event, onOpenCard }: EventActionsProps): ReactElement {
+export default function EventActions({
+  event,
+  course,
+  onOpenCard,
+  onOpenEvent,
+}: EventActionsProps): ReactElement {
   const isCompact = useBreakpoint() === 'compact';
-  const [openDialog, setOpenDialog] = useState<'code' | 'clubhouse' | 'close'>();
+  const [openDialog, setOpenDialog] = useState<
+    'code' | 'clubhouse' | 'close' | 'prizes' | 'contests' | 'duplicate'
+  >();
   const { exportResults, isExporting } = useResultsExport(event);
   const closeDialog = (): void => setOpenDialog(undefined);
 
@@ -40,10 +51,45 @@ export default function EventActions({ event, onOpenCard }: EventActionsProps): 
     isBusy: isExporting,
     onPress: exportResults,
   };
+  const prizesAction: Action = {
+    label: 'Prize sheet',
+    icon: 'medal-outline',
+    onPress: () => setOpenDialog('prizes'),
+  };
+  const contestActions: Action[] =
+    event.contests.length > 0
+      ? [
+          {
+            label: 'Contest winners',
+            icon: 'flag-outline',
+            onPress: () => setOpenDialog('contests'),
+          },
+        ]
+      : [];
+  const duplicateAction: Action = {
+    label: 'Duplicate',
+    icon: 'content-copy',
+    onPress: () => setOpenDialog('duplicate'),
+  };
   const actions: Record<EventStatus, Action[]> = {
-    draft: [{ ...goLiveAction, variant: 'primary' }, clubhouseAction, codeAction],
-    live: [{ ...closeAction, variant: 'primary' }, clubhouseAction, codeAction, exportAction],
-    closed: [{ ...exportAction, variant: 'primary' }, clubhouseAction, goLiveAction],
+    draft: [{ ...goLiveAction, variant: 'primary' }, clubhouseAction, codeAction, duplicateAction],
+    live: [
+      { ...closeAction, variant: 'primary' },
+      clubhouseAction,
+      codeAction,
+      exportAction,
+      ...contestActions,
+      prizesAction,
+      duplicateAction,
+    ],
+    closed: [
+      { ...exportAction, variant: 'primary' },
+      prizesAction,
+      goLiveAction,
+      clubhouseAction,
+      ...contestActions,
+      duplicateAction,
+    ],
   };
 
   return (
@@ -56,6 +102,18 @@ export default function EventActions({ event, onOpenCard }: EventActionsProps): 
       />
       {openDialog === 'code' && <EventCodeDialog event={event} onDismiss={closeDialog} />}
       {openDialog === 'clubhouse' && <ClubhouseLinkDialog event={event} onDismiss={closeDialog} />}
+      {openDialog === 'prizes' && <PrizeSheetDialog event={event} onDismiss={closeDialog} />}
+      {openDialog === 'contests' && (
+        <ContestWinnersDialog eventId={event.id} onDismiss={closeDialog} />
+      )}
+      {openDialog === 'duplicate' && (
+        <DuplicateEventDialog
+          event={event}
+          course={course}
+          onDuplicated={onOpenEvent}
+          onDismiss={closeDialog}
+        />
+      )}
       {openDialog === 'close' && (
         <CloseEventDialog event={event} onOpenCard={onOpenCard} onDismiss={closeDialog} />
       )}

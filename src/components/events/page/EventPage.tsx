@@ -25,6 +25,7 @@ interface EventPageProps extends EventProps {
   /** Merges its argument into `selection`. */
   onSelect: (selection: EventSelection) => void;
   onBack: () => void;
+  onOpenEvent: (eventId: string) => void;
 }
 
 export default function EventPage({
@@ -33,6 +34,7 @@ export default function EventPage({
   selection,
   onSelect,
   onBack,
+  onOpenEvent,
 }: EventPageProps): ReactElement {
   const breakpoint = useBreakpoint();
   const isCompact = breakpoint === 'compact';
@@ -81,7 +83,14 @@ export default function EventPage({
       isHeaderCompact={isCompact}
       layout="fixed"
       onBack={isThreadFullPage ? () => onSelect({ flightId: undefined }) : onBack}
-      actions={<EventActions event={event} onOpenCard={openCard} />}
+      actions={
+        <EventActions
+          event={event}
+          course={course}
+          onOpenEvent={onOpenEvent}
+          onOpenCard={openCard}
+        />
+      }
     >
       {!isThreadFullPage && <PageTabs tabs={tabs} activeKey={activeTab} onSelect={openTab} />}
       {event.status !== 'draft' && <LateScoresNotice event={event} course={course} />}
@@ -94,6 +103,7 @@ export default function EventPage({
       )}
       {selection.participantId !== undefined && (
         <PlayerDialog
+          key={selection.participantId}
           event={event}
           course={course}
           participantId={selection.participantId}

@@ -1,4 +1,4 @@
-import { participantFields } from '@fairpace/domain';
+import { isTeamFormat, nameField, participantFields } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
@@ -7,7 +7,14 @@ import * as z from 'zod';
 
 import type { Participant } from '@/api/generated';
 import type { DialogProps } from '@/components/common';
-import { EmailField, FormDialog, HandicapField, SelectField, TextField } from '@/components/forms';
+import {
+  EmailField,
+  FormDialog,
+  HandicapField,
+  SegmentedField,
+  SelectField,
+  TextField,
+} from '@/components/forms';
 import { useSaveParticipant } from '@/hooks/useParticipants';
 
 import { listTeeSetOptions } from '../settings/teeSetOptions';
@@ -21,12 +28,18 @@ interface ParticipantDialogProps
   onSaved: (participant: Participant) => void;
 }
 
+const GENDER_OPTIONS = [
+  { value: 'men', label: "Men's" },
+  { value: 'women', label: "Women's" },
+];
+
+const optionalText = z.string().transform((text) => text.trim() || null);
+
 const participantSchema = z.object({
   ...participantFields,
-  email: z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(participantFields.email),
+  email: optionalText.pipe(participantFields.email),
+  team: optionalText.pipe(nameField.nullable()),
+  division: optionalText.pipe(nameField.nullable()),
 });
 
 export default function ParticipantDialog({
@@ -47,6 +60,9 @@ export default function ParticipantDialog({
       email: participant?.email ?? '',
       handicap: participant?.handicap ?? null,
       teeSetId: participant?.teeSetId ?? null,
+      team: participant?.team ?? '',
+      division: participant?.division ?? '',
+      gender: participant?.gender ?? 'men',
     },
   });
   const submitForm = handleSubmit((values) =>
@@ -83,6 +99,19 @@ export default function ParticipantDialog({
         autoComplete="off"
         hint="With it, the event code takes this golfer straight to their flight."
       />
+      {isTeamFormat(event.format) && (
+        <TextField
+          {...inputProps}
+          name="team"
+          label="Team (optional)"
+          autoComplete="off"
+          hint="Give partners the same name or number. The draw finds a team for the others."
+        />
+      )}
+      {event.divisionRule === 'column' && (
+        <TextField {...inputProps} name="division" label="Division (optional)" autoComplete="off" />
+      )}
+      <SegmentedField control={control} name="gender" label="Card" options={GENDER_OPTIONS} />
       {course.teeSets.length > 1 && (
         <SelectField
           control={control}

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ParticipantStatus } from '@/api/generated';
 import { Chip } from '@/components/common';
-
-import { PARTICIPANT_STATUS_LABELS } from '../wording';
+import { PARTICIPANT_STATUS_LABELS } from '@/utils';
 
 interface ParticipantStatusChipProps {
   status: ParticipantStatus;

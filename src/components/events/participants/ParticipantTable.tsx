@@ -1,3 +1,4 @@
+import { isActiveParticipant, isTeamFormat } from '@fairpace/domain';
 import { keyBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -28,7 +29,7 @@ import NoMatchView from '../NoMatchView';
 import { matchesSearch } from '../search';
 import { findTeeSetName } from '../settings/teeSetOptions';
 import type { EventProps } from '../types';
-import { formatStart } from '../wording';
+import { formatStart, formatTeam } from '../wording';
 import ParticipantStatusChip from './ParticipantStatusChip';
 
 interface ParticipantTableProps extends EventProps {
@@ -81,7 +82,20 @@ export default function ParticipantTable({
     );
   }
 
+  function renderTeam({ team, flightId }: Participant): ReactElement | string {
+    if (team === null) return <Chip label="No team" tone="warning" />;
+    const isSplit = listParticipants(sheet).some(
+      (other) => other.team === team && other.flightId !== flightId && isActiveParticipant(other),
+    );
+    return isSplit ? (
+      <TwoLineCell title={formatTeam(team)} detail="Split: put them in one flight" />
+    ) : (
+      formatTeam(team)
+    );
+  }
+
   const detailColumns: DataTableColumn<Participant>[] = [
+    ...(isTeamFormat(event.format) ? [{ title: 'Team', flex: 1.5, renderCell: renderTeam }] : []),
     {
       title: 'Handicap',
       width: 88,

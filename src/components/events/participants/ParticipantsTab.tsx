@@ -11,8 +11,10 @@ import SearchToolbar from '../SearchToolbar';
 import ImportDialog from '../startList/ImportDialog';
 import type { EventProps } from '../types';
 import AddParticipantsDialog from './AddParticipantsDialog';
+import MergeDialog from './MergeDialog';
 import ParticipantDialog from './ParticipantDialog';
 import ParticipantTable from './ParticipantTable';
+import SwapCardsDialog from './SwapCardsDialog';
 import { useParticipantMenu } from './useParticipantMenu';
 
 interface ParticipantsTabProps extends EventProps {
@@ -30,7 +32,16 @@ export default function ParticipantsTab({
   const [searchText, setSearchText] = useState('');
   const [openDialog, setOpenDialog] = useState<'add' | 'import'>();
   const [editedParticipant, setEditedParticipant] = useState<Participant>();
-  const listMenuItems = useParticipantMenu(event, { onEdit: setEditedParticipant, onOpenCard });
+  const [transfer, setTransfer] = useState<{
+    Dialog: typeof MergeDialog;
+    participant: Participant;
+  }>();
+  const listMenuItems = useParticipantMenu(event, {
+    onEdit: setEditedParticipant,
+    onOpenCard,
+    onSwapCards: (participant) => setTransfer({ Dialog: SwapCardsDialog, participant }),
+    onMerge: (participant) => setTransfer({ Dialog: MergeDialog, participant }),
+  });
   const isEditable = event.status !== 'closed';
   const closeDialog = (): void => setOpenDialog(undefined);
 
@@ -95,6 +106,14 @@ export default function ParticipantsTab({
       )}
       {openDialog === 'import' && (
         <ImportDialog event={event} course={course} onDismiss={closeDialog} />
+      )}
+      {transfer && query.data && (
+        <transfer.Dialog
+          eventId={event.id}
+          participant={transfer.participant}
+          others={listParticipants(query.data).filter(({ id }) => id !== transfer.participant.id)}
+          onDismiss={() => setTransfer(undefined)}
+        />
       )}
       {editedParticipant && (
         <ParticipantDialog

@@ -8,12 +8,13 @@ import {
   useRemoveParticipant,
   useSetParticipantStatus,
 } from '@/hooks/useParticipants';
-
-import { PARTICIPANT_STATUS_LABELS } from '../wording';
+import { PARTICIPANT_STATUS_LABELS } from '@/utils';
 
 interface ParticipantMenuHandlers {
   onEdit: (participant: Participant) => void;
   onOpenCard: (participantId: string) => void;
+  onSwapCards: (participant: Participant) => void;
+  onMerge: (participant: Participant) => void;
 }
 
 const STATUS_ICONS: Record<ParticipantStatus, IconName> = {
@@ -26,7 +27,7 @@ const STATUS_ICONS: Record<ParticipantStatus, IconName> = {
 /** Returns a function that lists the actions on one participant. */
 export function useParticipantMenu(
   event: EventDetail,
-  { onEdit, onOpenCard }: ParticipantMenuHandlers,
+  { onEdit, onOpenCard, onSwapCards, onMerge }: ParticipantMenuHandlers,
 ): (participant: Participant) => MenuItem[] {
   const runAction = useActionRunner();
   const statusChange = useSetParticipantStatus(event.id);
@@ -37,7 +38,7 @@ export function useParticipantMenu(
     runAction({
       confirmation: {
         title: `Release ${name}?`,
-        message: `${accountName} joined under this name and will leave the flight. The card keeps its scores, and the right golfer can then pick the name.`,
+        message: `${accountName} joined under this name and will leave the flight. The card keeps its scores, and the right golfer can then pick the name. If those scores are theirs, use Move card instead.`,
         confirmLabel: 'Release',
         isDestructive: true,
       },
@@ -88,6 +89,18 @@ export function useParticipantMenu(
         description: `Picked by ${participant.accountName}`,
         icon: 'link-variant-off',
         onPress: () => releaseParticipant(participant),
+      },
+      participant.hasScores && {
+        label: 'Move card',
+        description: 'The scores belong to another player',
+        icon: 'swap-horizontal',
+        onPress: () => onSwapCards(participant),
+      },
+      event.status === 'live' && {
+        label: 'Merge',
+        description: 'This golfer is entered twice',
+        icon: 'account-multiple-outline',
+        onPress: () => onMerge(participant),
       },
       ...PARTICIPANT_STATUSES.map(
         (status) => status !== participant.status && createStatusItem(participant, status),

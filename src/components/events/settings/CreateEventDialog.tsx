@@ -1,14 +1,15 @@
+import { DEFAULT_EVENT_OPTIONS, FORMAT_RULES } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import type { CourseSummary, EventDetail, EventSettings } from '@/api/generated';
+import type { CourseSummary, EventDetail } from '@/api/generated';
 import { FormDialog, Select } from '@/components/forms';
 import { useCreateEvent } from '@/hooks/useEvents';
 
 import EventFields from './EventFields';
-import { eventSettingsSchema } from './eventSettings';
+import { eventSettingsSchema, type EventValues } from './eventSettings';
 
 interface CreateEventDialogProps {
   courses: CourseSummary[];
@@ -16,9 +17,6 @@ interface CreateEventDialogProps {
   onCreated: (event: EventDetail) => void;
   onDismiss: () => void;
 }
-
-/** The World Handicap System's recommendation for individual stroke play. */
-const DEFAULT_ALLOWANCE_PERCENT = 95;
 
 export default function CreateEventDialog({
   courses,
@@ -29,15 +27,16 @@ export default function CreateEventDialog({
   const [id] = useState(randomUUID);
   const [course, setCourse] = useState(initialCourse);
   const { mutate, isPending, error } = useCreateEvent();
-  const { control, handleSubmit, setValue } = useForm<EventSettings>({
+  const { control, handleSubmit, setValue } = useForm<EventValues>({
     resolver: zodResolver(eventSettingsSchema),
     defaultValues: {
+      ...DEFAULT_EVENT_OPTIONS,
       name: '',
       date: course.today,
       format: 'stroke',
       rankingBasis: 'net',
       teeSetId: course.teeSets[0]?.id ?? null,
-      handicapAllowancePercent: DEFAULT_ALLOWANCE_PERCENT,
+      handicapAllowancePercent: FORMAT_RULES.stroke.defaultAllowancePercent,
       isLiveScoringEnabled: true,
       isOpenEntryEnabled: false,
     },
@@ -48,13 +47,14 @@ export default function CreateEventDialog({
 
   function selectCourse(selectedCourse: CourseSummary): void {
     setCourse(selectedCourse);
+    setValue('holeSelection', 'all');
     setValue('teeSetId', selectedCourse.teeSets[0]?.id ?? null);
   }
 
   return (
     <FormDialog
       title="New event"
-      description="It starts as a draft that only you can see."
+      description="It starts as a draft, which golfers cannot see."
       control={control}
       error={error}
       maxWidth={540}

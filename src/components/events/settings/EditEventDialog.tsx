@@ -1,15 +1,15 @@
+import { HOLES_PER_NINE, listEventHoleNumbers } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import type { EventSettings } from '@/api/generated';
 import { useToast } from '@/components/common';
 import { FormDialog } from '@/components/forms';
 import { useUpdateEvent } from '@/hooks/useEvents';
 
 import type { EventProps } from '../types';
 import EventFields from './EventFields';
-import { eventSettingsSchema } from './eventSettings';
+import { eventSettingsSchema, type EventValues } from './eventSettings';
 
 interface EditEventDialogProps extends EventProps {
   onDismiss: () => void;
@@ -22,7 +22,7 @@ export default function EditEventDialog({
 }: EditEventDialogProps): ReactElement {
   const showToast = useToast();
   const { mutate, isPending, error } = useUpdateEvent(event.id);
-  const { control, handleSubmit } = useForm<EventSettings>({
+  const { control, handleSubmit } = useForm<EventValues>({
     resolver: zodResolver(eventSettingsSchema),
     defaultValues: event,
   });
@@ -30,6 +30,15 @@ export default function EditEventDialog({
   function handleSaved(): void {
     onDismiss();
     showToast('Event saved');
+  }
+
+  function saveSettings(settings: EventValues): void {
+    const holeNumbers = listEventHoleNumbers({
+      ...settings,
+      holeCount: settings.holeSelection === 'all' ? course.holeCount : HOLES_PER_NINE,
+    });
+    const contests = settings.contests.filter(({ holeNumber }) => holeNumbers.includes(holeNumber));
+    mutate({ ...settings, contests }, { onSuccess: handleSaved });
   }
 
   return (
@@ -43,7 +52,7 @@ export default function EditEventDialog({
       action={{
         label: 'Save',
         isBusy: isPending,
-        onPress: handleSubmit((settings) => mutate(settings, { onSuccess: handleSaved })),
+        onPress: handleSubmit(saveSettings),
       }}
     >
       <EventFields control={control} course={course} />

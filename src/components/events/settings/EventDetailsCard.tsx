@@ -1,7 +1,8 @@
+import { listEventHoleNumbers } from '@fairpace/domain';
 import { type ReactElement, useState } from 'react';
 
 import { Button, Card, Column, Text, TileGrid } from '@/components/common';
-import { formatEventFormat, formatLocalDate, MISSING_VALUE } from '@/utils';
+import { formatEventFormat, formatHoleRanges, formatLocalDate, MISSING_VALUE } from '@/utils';
 
 import type { EventProps } from '../types';
 import EditEventDialog from './EditEventDialog';
@@ -13,6 +14,7 @@ export default function EventDetailsCard({ event, course }: EventProps): ReactEl
     Name: event.name,
     Date: formatLocalDate(event.date, 'withYear'),
     Course: event.courseName,
+    Holes: formatHoleRanges(listEventHoleNumbers(event)),
     Format: formatEventFormat(event),
     Tee: findTeeSetName(course.teeSets, event.teeSetId) ?? MISSING_VALUE,
     Allowance: `${event.handicapAllowancePercent}% of handicap`,

@@ -1,14 +1,19 @@
+import { listEventHoles } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
 import type { EventSettings } from '@/api/generated';
 import { Card, CardScrollView, Notice, useActionRunner } from '@/components/common';
 import { SwitchRow } from '@/components/forms';
+import { useCourse } from '@/hooks/useCourse';
 import { useUpdateEvent } from '@/hooks/useEvents';
 
 import type { EventProps } from '../types';
+import ContestsCard from './ContestsCard';
 import DeleteEventCard from './DeleteEventCard';
+import DivisionsCard from './DivisionsCard';
 import EventDetailsCard from './EventDetailsCard';
 import { eventSettingsSchema } from './eventSettings';
+import RankingRulesCard from './RankingRulesCard';
 
 interface SettingsTabProps extends EventProps {
   onDeleted: () => void;
@@ -17,7 +22,8 @@ interface SettingsTabProps extends EventProps {
 export default function SettingsTab({ event, course, onDeleted }: SettingsTabProps): ReactElement {
   const runAction = useActionRunner();
   const update = useUpdateEvent(event.id);
-  const settings = update.isPending ? update.variables : event;
+  const settings = update.isPending ? { ...event, ...update.variables } : event;
+  const holes = listEventHoles(event, useCourse(event.courseId).data?.holes ?? []);
   const isClosed = event.status === 'closed';
 
   function saveSettings(changes: Partial<EventSettings>): void {
@@ -26,6 +32,8 @@ export default function SettingsTab({ event, course, onDeleted }: SettingsTabPro
       successMessage: 'Saved',
     });
   }
+
+  const cardProps = { settings, isDisabled: isClosed, onChange: saveSettings };
 
   return (
     <CardScrollView maxWidth={760}>
@@ -51,6 +59,9 @@ export default function SettingsTab({ event, course, onDeleted }: SettingsTabPro
           onChange={(isOpenEntryEnabled) => saveSettings({ isOpenEntryEnabled })}
         />
       </Card>
+      <RankingRulesCard {...cardProps} />
+      <DivisionsCard {...cardProps} />
+      <ContestsCard {...cardProps} holes={holes} />
       {!isClosed && <DeleteEventCard event={event} onDeleted={onDeleted} />}
     </CardScrollView>
   );

@@ -25,6 +25,8 @@ const COLUMN_CHOICE = {
     'lastName',
     'courseHandicap',
     'teeSet',
+    'team',
+    'division',
     'gender',
     'date',
     'status',

@@ -15,7 +15,8 @@ interface HoleScoreFormProps {
   flightId: string;
   players: PlayerScore[];
   isCardClosed: boolean;
-  isFairwayEvent: boolean;
+  /** Keeps the sheet open after the last score. */
+  expectsDetails: boolean;
 }
 
 const CLOSED_NOTICE = {
@@ -23,6 +24,13 @@ const CLOSED_NOTICE = {
   children:
     'Scores can be changed for 24 hours after the round, until its event closes or you leave the flight.',
 };
+const SCORED_NOTICE = {
+  tone: 'ok',
+  icon: 'check-circle-outline',
+  title: 'Everyone has a score',
+  children: 'To change one, tap that player first.',
+} as const;
+
 const LOCKED_NOTICE = {
   title: 'Corrected by the organiser',
   children: 'Only the organiser can change this score now.',
@@ -32,11 +40,25 @@ export default function HoleScoreForm({
   flightId,
   players,
   isCardClosed,
-  isFairwayEvent,
+  expectsDetails,
 }: HoleScoreFormProps): ReactElement | null {
-  const scoring = useHoleScoring(flightId, players, isFairwayEvent);
+  const scoring = useHoleScoring(flightId, players, expectsDetails);
   const { strokesPlayer, detailsPlayer } = scoring;
-  if (!strokesPlayer || !detailsPlayer) return null;
+  if (!detailsPlayer) return null;
+
+  function renderStrokes(): ReactElement {
+    const noticeProps = { tone: 'neutral', icon: 'lock-outline', style: styles.notice } as const;
+    if (isCardClosed) return <Notice {...noticeProps} {...CLOSED_NOTICE} />;
+    if (!strokesPlayer) return <Notice {...noticeProps} {...SCORED_NOTICE} />;
+    if (strokesPlayer.score.isLocked) return <Notice {...noticeProps} {...LOCKED_NOTICE} />;
+    return (
+      <StrokesPad
+        player={strokesPlayer}
+        onSelect={(strokes) => scoring.saveStrokes(strokesPlayer, strokes)}
+        onPageChange={() => scoring.selectPlayer(strokesPlayer)}
+      />
+    );
+  }
 
   return (
     <Column gap="md">
@@ -51,26 +73,14 @@ export default function HoleScoreForm({
           selectedPlayer={strokesPlayer}
           onSelect={scoring.selectPlayer}
         />
-        {isCardClosed || strokesPlayer.score.isLocked ? (
-          <Notice
-            tone="neutral"
-            icon="lock-outline"
-            style={styles.lockNotice}
-            {...(isCardClosed ? CLOSED_NOTICE : LOCKED_NOTICE)}
-          />
-        ) : (
-          <StrokesPad
-            player={strokesPlayer}
-            onSelect={(strokes) => scoring.saveStrokes(strokesPlayer, strokes)}
-            onPageChange={() => scoring.selectPlayer(strokesPlayer)}
-          />
-        )}
+        {renderStrokes()}
       </Column>
       <ScoreDetails
         player={detailsPlayer}
         isDisabled={isCardClosed || detailsPlayer.score.isLocked}
         onChange={(changes) => scoring.saveChanges(detailsPlayer, changes)}
         onClear={() => scoring.clearScore(detailsPlayer)}
+        onUndo={scoring.undoChange}
       />
       <Column style={styles.inset}>
         <DoneButton isAutoClosing={scoring.isAutoClosing} />
@@ -82,5 +92,5 @@ export default function HoleScoreForm({
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: spacing.lg },
   // As tall as the pad that it replaces, so that the player tiles stay under the thumb.
-  lockNotice: { minHeight: STROKES_PAD_HEIGHT, alignContent: 'center' },
+  notice: { minHeight: STROKES_PAD_HEIGHT, alignContent: 'center' },
 });

@@ -10,7 +10,7 @@ import { describeStrokes } from '../scoreWording';
 
 interface PlayerTilesProps {
   players: PlayerScore[];
-  selectedPlayer: PlayerScore;
+  selectedPlayer: PlayerScore | undefined;
   onSelect: (player: PlayerScore) => void;
 }
 
@@ -33,7 +33,7 @@ export default function PlayerTiles({
             role="radio"
             aria-label={`${label}: ${describeStrokes(score)}`}
             aria-checked={isSelected}
-            isTabStop={isSelected}
+            isTabStop={player === (selectedPlayer ?? players[0])}
             overlayColor={colors[color]}
             onPress={() => onSelect(player)}
             style={[
@@ -51,7 +51,7 @@ export default function PlayerTiles({
             </Text>
             <Row gap="xs">
               <Text variant="headlineMedium" color={color} style={styles.strokes}>
-                {score.strokes ?? MISSING_VALUE}
+                {score.strokes ?? (score.status === 'picked_up' ? '×' : MISSING_VALUE)}
               </Text>
               {score.isLocked && <Icon name="lock" size={14} color={colors[color]} />}
             </Row>

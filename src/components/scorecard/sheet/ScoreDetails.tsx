@@ -1,4 +1,4 @@
-import { MAX_PENALTIES, MAX_STROKES, type ScoreChanges } from '@fairpace/domain';
+import { getMaxPenalties, MAX_PENALTIES, MAX_STROKES, type ScoreChanges } from '@fairpace/domain';
 import { upperFirst } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,6 +23,8 @@ interface ScoreDetailsProps {
   isDisabled: boolean;
   onChange: (changes: ScoreChanges) => void;
   onClear: () => void;
+  /** Offered in place of Clear. */
+  onUndo?: () => void;
 }
 
 interface DetailChoiceProps<Value> {
@@ -72,11 +74,14 @@ export default function ScoreDetails({
   isDisabled,
   onChange,
   onClear,
+  onUndo,
 }: ScoreDetailsProps): ReactElement {
   const { colors } = useAppTheme();
   const { status, strokes, putts, penalties } = score;
   const fairway = getRecordedFairway(score);
-  const isBlank = [strokes, putts, penalties, fairway].every((value) => value === null);
+  const isBlank =
+    status === 'unscored' && [putts, penalties, fairway].every((value) => value === null);
+  const holedStrokes = status === 'holed' ? strokes : null;
 
   return (
     <View
@@ -94,13 +99,17 @@ export default function ScoreDetails({
             {upperFirst(describeStrokes(score))}
           </Text>
         </Row>
-        <Button
-          label="Clear"
-          variant="text"
-          isDisabled={isDisabled || isBlank}
-          onPress={onClear}
-          style={styles.clear}
-        />
+        {onUndo ? (
+          <Button label="Undo" icon="undo" variant="text" onPress={onUndo} style={styles.clear} />
+        ) : (
+          <Button
+            label="Clear"
+            variant="text"
+            isDisabled={isDisabled || isBlank}
+            onPress={onClear}
+            style={styles.clear}
+          />
+        )}
       </Row>
       <Column gap="sm">
         {score.fairway === 'na' ? (
@@ -120,14 +129,22 @@ export default function ScoreDetails({
         )}
         <DetailChoice
           label="Putts"
-          options={listCountOptions(putts, MAX_STROKES, strokes ?? MAX_STROKES)}
+          options={listCountOptions(
+            putts,
+            MAX_STROKES,
+            (holedStrokes ?? MAX_STROKES) - (penalties ?? 0),
+          )}
           value={putts}
           isDisabled={isDisabled || status === 'picked_up' || status === 'skipped'}
           onChange={(value) => onChange({ putts: value })}
         />
         <DetailChoice
           label="Penalties"
-          options={listCountOptions(penalties, MAX_PENALTIES)}
+          options={listCountOptions(
+            penalties,
+            MAX_PENALTIES,
+            getMaxPenalties(holedStrokes ?? MAX_STROKES, putts),
+          )}
           value={penalties}
           isDisabled={isDisabled}
           onChange={(value) => onChange({ penalties: value })}

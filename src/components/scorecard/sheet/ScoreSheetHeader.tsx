@@ -9,12 +9,14 @@ interface ScoreSheetHeaderProps {
   /** In playing order. */
   holes: CardHole[];
   holeNumber: number;
+  holeLabel: string;
   onHoleChange: (holeNumber: number) => void;
 }
 
 export default function ScoreSheetHeader({
   holes,
   holeNumber,
+  holeLabel,
   onHoleChange,
 }: ScoreSheetHeaderProps): ReactElement {
   const { colors } = useAppTheme();
@@ -24,7 +26,7 @@ export default function ScoreSheetHeader({
   return (
     <Row gap="xs" style={styles.header}>
       <Text variant="headlineMedium" headingLevel={2} style={styles.title}>
-        {`Hole ${holeNumber}`}
+        {`Hole ${holeLabel}`}
         {hole && (
           <NativeText style={{ color: colors.onSurfaceVariant }}>{` · Par ${hole.par}`}</NativeText>
         )}

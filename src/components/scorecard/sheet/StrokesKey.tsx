@@ -19,6 +19,9 @@ export const KEY_HEIGHT = 56;
 export const KEY_MARGIN = 3;
 const COLUMN_COUNT = 6;
 
+/** A thumb that bounces is faster than this, and one that enters the next player's equal score is slower. */
+const DOUBLE_TAP_INTERVAL_MS = 250;
+
 export default function StrokesKey({
   figure,
   caption,
@@ -37,6 +40,7 @@ export default function StrokesKey({
       <Touchable
         aria-label={accessibilityLabel}
         isCurrent={isSelected}
+        doubleTapIntervalMs={DOUBLE_TAP_INTERVAL_MS}
         onPress={onPress}
         style={[
           styles.key,

@@ -2,48 +2,45 @@ import { without } from 'es-toolkit';
 
 import type { PlayerScore } from '../playerColumns';
 
-/**
- * The players that the sheet's controls edit. A strokes tap advances only `strokesRoundId`, so the
- * putts, fairway and penalties that follow it still go to the player who was just scored.
- */
+/** The state from which the players that the sheet's controls edit follow. */
 export interface ScoreCursor {
-  strokesRoundId: string | undefined;
-  detailsRoundId: string | undefined;
+  /** The player just chosen or scored. The putts, fairway and penalties go to them. */
+  roundId: string | undefined;
+  /** True from a tap on the player's tile until their strokes. Only then do strokes replace a score. */
+  isChosen: boolean;
   /** The players scored in this sheet. A fast tap can precede the previous edit's disk write. */
   scoredRoundIds: string[];
 }
 
-function listUnscoredRoundIds(players: PlayerScore[], scoredRoundIds: string[]): string[] {
-  const roundIds = players
-    .filter(({ score }) => score.status === 'unscored' && !score.isLocked)
-    .map(({ card }) => card.roundId);
-  return without(roundIds, ...scoredRoundIds);
+export const INITIAL_CURSOR: ScoreCursor = {
+  roundId: undefined,
+  isChosen: false,
+  scoredRoundIds: [],
+};
+
+export function choosePlayer({ scoredRoundIds }: ScoreCursor, roundId: string): ScoreCursor {
+  return { roundId, isChosen: true, scoredRoundIds: without(scoredRoundIds, roundId) };
 }
 
-export function createCursor(players: PlayerScore[]): ScoreCursor {
-  const roundId = listUnscoredRoundIds(players, [])[0] ?? players[0]?.card.roundId;
-  return { strokesRoundId: roundId, detailsRoundId: roundId, scoredRoundIds: [] };
+export function advanceCursor({ scoredRoundIds }: ScoreCursor, roundId: string): ScoreCursor {
+  return { roundId, isChosen: false, scoredRoundIds: [...scoredRoundIds, roundId] };
 }
 
-export function moveCursor({ scoredRoundIds }: ScoreCursor, roundId: string): ScoreCursor {
-  return {
-    strokesRoundId: roundId,
-    detailsRoundId: roundId,
-    scoredRoundIds: without(scoredRoundIds, roundId),
-  };
-}
-
-/** Moves the strokes to the next unscored player after `roundId`, and wraps to the first. */
-export function advanceCursor(
+/**
+ * The chosen player, or else the next one without a score. It follows `players`, so a score that
+ * arrives from a partner's phone is passed over too.
+ */
+export function findStrokesPlayer(
   cursor: ScoreCursor,
   players: PlayerScore[],
-  roundId: string,
-): ScoreCursor {
-  const scoredRoundIds = [...cursor.scoredRoundIds, roundId];
-  const index = players.findIndex(({ card }) => card.roundId === roundId);
-  const [nextRoundId = roundId] = listUnscoredRoundIds(
-    [...players.slice(index), ...players.slice(0, index)],
-    scoredRoundIds,
+): PlayerScore | undefined {
+  const index = players.findIndex(({ card }) => card.roundId === cursor.roundId);
+  if (cursor.isChosen && index >= 0) return players[index];
+  return [...players.slice(index + 1), ...players.slice(0, index + 1)].find(
+    ({ card, score, isPlaying }) =>
+      isPlaying &&
+      score.status === 'unscored' &&
+      !score.isLocked &&
+      !cursor.scoredRoundIds.includes(card.roundId),
   );
-  return { strokesRoundId: nextRoundId, detailsRoundId: roundId, scoredRoundIds };
 }

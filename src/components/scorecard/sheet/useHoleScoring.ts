@@ -1,4 +1,4 @@
-import { CLEARED_SCORE, type ScoreChanges } from '@fairpace/domain';
+import { CLEARED_SCORE, type HoleScore, type ScoreChanges } from '@fairpace/domain';
 import { useState } from 'react';
 
 import { useRoundActions } from '@/hooks/useActiveRound';
@@ -6,11 +6,12 @@ import { useServices } from '@/hooks/useServices';
 
 import type { PlayerScore } from '../playerColumns';
 import { getRecordedFairway } from '../scoreWording';
-import { advanceCursor, createCursor, moveCursor } from './scoreCursor';
+import { advanceCursor, choosePlayer, findStrokesPlayer, INITIAL_CURSOR } from './scoreCursor';
 
 export type Strokes = NonNullable<ScoreChanges['strokes']>;
 
 interface HoleScoring {
+  /** Undefined while every player has a score and none is chosen. */
   strokesPlayer: PlayerScore | undefined;
   detailsPlayer: PlayerScore | undefined;
   /** True from the hole's last score until the next tap, unless details are likely to follow. */
@@ -20,6 +21,14 @@ interface HoleScoring {
   saveStrokes: (player: PlayerScore, strokes: Strokes) => void;
   saveChanges: (player: PlayerScore, changes: ScoreChanges) => void;
   clearScore: (player: PlayerScore) => void;
+  /** Restores the score that the last tap replaced or cleared. */
+  undoChange: (() => void) | undefined;
+}
+
+/** The changes that give a hole `score` again. */
+function toScoreChanges({ status, strokes, putts, fairway, penalties }: HoleScore): ScoreChanges {
+  const holedStrokes = status === 'holed' ? strokes : null;
+  return { strokes: status === 'picked_up' ? status : holedStrokes, putts, fairway, penalties };
 }
 
 function hasRecordedDetails({ scores }: PlayerScore): boolean {
@@ -30,28 +39,29 @@ function hasRecordedDetails({ scores }: PlayerScore): boolean {
 export function useHoleScoring(
   flightId: string,
   players: PlayerScore[],
-  isFairwayEvent: boolean,
+  expectsDetails: boolean,
 ): HoleScoring {
   const { feedback, crashReporter } = useServices();
   const { saveScore } = useRoundActions();
-  const [cursor, setCursor] = useState(() => createCursor(players));
+  const [cursor, setCursor] = useState(INITIAL_CURSOR);
+  const [replacedScore, setReplacedScore] = useState<PlayerScore>();
   const [isAutoClosing, setIsAutoClosing] = useState(false);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
+  const strokesPlayer = findStrokesPlayer(cursor, players);
   // The selected player can leave the flight while the sheet is open.
-  function findPlayer(roundId: string | undefined): PlayerScore | undefined {
-    return players.find(({ card }) => card.roundId === roundId) ?? players[0];
-  }
+  const cursorPlayer = players.find(({ card }) => card.roundId === cursor.roundId);
 
   function selectPlayer({ card }: PlayerScore): void {
     setIsAutoClosing(false);
-    setCursor((current) => moveCursor(current, card.roundId));
+    setCursor((current) => choosePlayer(current, card.roundId));
   }
 
   function saveChanges(player: PlayerScore, changes: ScoreChanges): void {
     feedback.confirmSelection();
     setIsAutoClosing(false);
     setHasSaveFailed(false);
+    setReplacedScore(undefined);
     saveScore(flightId, player.card, player.score.holeNumber, changes).catch((error: unknown) => {
       crashReporter.reportError(error);
       setHasSaveFailed(true);
@@ -62,27 +72,39 @@ export function useHoleScoring(
   function saveStrokes(player: PlayerScore, strokes: Strokes): void {
     const { card, score } = player;
     saveChanges(player, { strokes });
-    const nextCursor = advanceCursor(cursor, players, card.roundId);
-    const isLastScore = score.status === 'unscored' && nextCursor.strokesRoundId === card.roundId;
-    const areDetailsExpected =
-      hasRecordedDetails(player) || (isFairwayEvent && score.fairway !== 'na');
+    const nextCursor = advanceCursor(cursor, card.roundId);
+    const isLastScore = score.status === 'unscored' && !findStrokesPlayer(nextCursor, players);
+    const areDetailsExpected = hasRecordedDetails(player) || expectsDetails;
+    if (score.status !== 'unscored') setReplacedScore(player);
     setCursor(nextCursor);
     setIsAutoClosing(isLastScore && !areDetailsExpected);
   }
 
   function clearScore(player: PlayerScore): void {
     saveChanges(player, CLEARED_SCORE);
+    setReplacedScore(player);
     selectPlayer(player);
   }
 
+  function restoreScore({ card, score }: PlayerScore): void {
+    const player = players.find((candidate) => candidate.card.roundId === card.roundId);
+    if (!player) return;
+    saveChanges(player, toScoreChanges(score));
+    if (score.status !== 'unscored') setCursor(advanceCursor(cursor, card.roundId));
+  }
+
   return {
-    strokesPlayer: findPlayer(cursor.strokesRoundId),
-    detailsPlayer: findPlayer(cursor.detailsRoundId),
+    strokesPlayer,
+    detailsPlayer: cursorPlayer ?? strokesPlayer ?? players[0],
     isAutoClosing,
     hasSaveFailed,
     selectPlayer,
     saveStrokes,
     saveChanges,
     clearScore,
+    undoChange:
+      replacedScore && replacedScore.card.roundId === cursor.roundId
+        ? () => restoreScore(replacedScore)
+        : undefined,
   };
 }

@@ -2,13 +2,17 @@ import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import QRCode from 'react-native-qrcode-svg';
 
-import type { PrintJob } from '../types';
+import type { FlightsPrintJob } from '../types';
 import PrintedPlayers from './PrintedPlayers';
 
 const CARDS_PER_ROW = 2;
 const QR_CODE_SIZE_PIXELS = 116;
 
-export default function PrintedFlightCards({ title, subtitle, flights }: PrintJob): ReactElement[] {
+export default function PrintedFlightCards({
+  title,
+  subtitle,
+  flights,
+}: FlightsPrintJob): ReactElement[] {
   return chunk(flights, CARDS_PER_ROW).map((rowFlights, rowIndex) => (
     <div key={rowIndex} className="card-row">
       {rowFlights.map(({ id, teeTime, startHole, players, code, joinUrl }) => (

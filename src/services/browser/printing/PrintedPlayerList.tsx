@@ -2,10 +2,14 @@ import type { ReactElement } from 'react';
 
 import { compareNames } from '@/utils';
 
-import type { PrintJob } from '../types';
+import type { FlightsPrintJob } from '../types';
 import PrintedTable from './PrintedTable';
 
-export default function PrintedPlayerList({ title, subtitle, flights }: PrintJob): ReactElement {
+export default function PrintedPlayerList({
+  title,
+  subtitle,
+  flights,
+}: FlightsPrintJob): ReactElement {
   const rows = flights
     .flatMap((flight) => flight.players.map((player) => ({ flight, player })))
     .sort((first, second) => compareNames(first.player, second.player));

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 
-import type { PrintJob } from '../types';
+import type { FlightsPrintJob } from '../types';
 import PrintedPlayers from './PrintedPlayers';
 import PrintedTable from './PrintedTable';
 
-export default function PrintedStartSheet({ title, subtitle, flights }: PrintJob): ReactElement {
+export default function PrintedStartSheet({
+  title,
+  subtitle,
+  flights,
+}: FlightsPrintJob): ReactElement {
   return (
     <PrintedTable
       caption="Start sheet"

@@ -1,9 +1,11 @@
+import type { ReactElement } from 'react';
 import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 
 import type { PrintJob } from '../types';
 import PrintedFlightCards from './PrintedFlightCards';
 import PrintedPlayerList from './PrintedPlayerList';
+import PrintedPrizeSheet from './PrintedPrizeSheet';
 import PrintedStartSheet from './PrintedStartSheet';
 import { PRINT_CONTAINER_ID, PRINT_STYLES } from './printStyles';
 
@@ -17,14 +19,19 @@ const container = document.body.appendChild(document.createElement('div'));
 container.id = PRINT_CONTAINER_ID;
 const root = createRoot(container);
 
+function renderJob(job: PrintJob): ReactElement {
+  if (job.layout === 'prizeSheet') return <PrintedPrizeSheet {...job} />;
+  const Layout = LAYOUTS[job.layout];
+  return <Layout {...job} />;
+}
+
 /** Opens the browser's print dialog, with `job` in place of the page. */
 export function printDocument(job: PrintJob): void {
-  const Layout = LAYOUTS[job.layout];
   flushSync(() =>
     root.render(
       <>
         <style>{PRINT_STYLES}</style>
-        <Layout {...job} />
+        {renderJob(job)}
       </>,
     ),
   );

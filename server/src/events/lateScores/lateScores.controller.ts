@@ -1,14 +1,14 @@
 import { Body, Controller, Get, Post } from '@nestjs/common';
 
-import { AllowRoles } from '../access/accessRules.ts';
-import { IdParam, ReturnsList, ReturnsNoContent } from '../http/decorators.ts';
+import { AllowRoles } from '../../access/accessRules.ts';
+import { IdParam, ReturnsList, ReturnsNoContent } from '../../http/decorators.ts';
 import { LateScoresService } from './lateScores.service.ts';
 import {
   type LateScore,
   type LateScoreResolution,
   lateScoreResolutionSchema,
   lateScoreSchema,
-} from './scores.schemas.ts';
+} from '../../rounds/scores.schemas.ts';
 
 @Controller('events/:eventId/late-scores')
 export class LateScoresController {

@@ -2,17 +2,19 @@ import { applyScoreEdit, type CardHole } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { groupBy } from 'es-toolkit';
 
-import { Database } from '../database/database.ts';
-import { type LateEdit, LateScoresRepository } from './lateScores.repository.ts';
-import { type CardRound, RoundsRepository } from './rounds.repository.ts';
+import { Database } from '../../database/database.ts';
+import { type LateEdit, LateScoresRepository } from '../../rounds/lateScores.repository.ts';
+import { type CardRound, RoundsRepository } from '../../rounds/rounds.repository.ts';
 import {
   ScoreEntriesRepository,
   selectEntry,
   type StoredScoreEntry,
-} from './scoreEntries.repository.ts';
-import { requireUnlockedEntry } from './scoreRules.ts';
-import type { LateScore, LateScoreResolution } from './scores.schemas.ts';
-import { ScoresNotifier } from './scoresNotifier.ts';
+} from '../../rounds/scoreEntries.repository.ts';
+import { requireUnlockedEntry } from '../../rounds/scoreRules.ts';
+import type { LateScore, LateScoreResolution } from '../../rounds/scores.schemas.ts';
+import { ScoresNotifier } from '../../rounds/scoresNotifier.ts';
+import { EventsRepository } from '../events.repository.ts';
+import { StandingsService } from '../leaderboard/standings.service.ts';
 
 /** The late edits of one entry, and their combined effect. */
 interface EntryChange {
@@ -64,6 +66,8 @@ export class LateScoresService {
     private readonly rounds: RoundsRepository,
     private readonly entries: ScoreEntriesRepository,
     private readonly notifier: ScoresNotifier,
+    private readonly events: EventsRepository,
+    private readonly standings: StandingsService,
   ) {}
 
   async listLateScores(eventId: string): Promise<LateScore[]> {
@@ -77,13 +81,13 @@ export class LateScoresService {
     { editIds, status }: LateScoreResolution,
   ): Promise<void> {
     await this.database.runInTransaction(async () => {
-      await this.repository.lockEvent(eventId);
+      await this.events.lockEvent(eventId);
       const lateEdits = await this.repository.listPendingEdits(eventId, editIds);
       const changes = status === 'applied' ? await this.loadChanges(lateEdits) : [];
       for (const { current } of changes) requireUnlockedEntry(current);
 
       await this.entries.upsertEntries(changes.map((change) => change.proposed));
-      if (changes.length > 0) await this.repository.clearFrozenRanks(eventId);
+      if (changes.length > 0) await this.standings.updateStoredResult(eventId);
       await this.repository.updateStatus(
         lateEdits.map((lateEdit) => lateEdit.id),
         status,

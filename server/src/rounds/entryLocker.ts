@@ -1,0 +1,42 @@
+import { Injectable } from '@nestjs/common';
+
+import { type CardFlight, type CardRound, RoundsRepository } from './rounds.repository.ts';
+import { ScoreEntriesRepository, type StoredScoreEntry } from './scoreEntries.repository.ts';
+import { holdsCard, requireRound, requireScorableHole } from './scoreRules.ts';
+
+interface LockedCard {
+  flight: CardFlight;
+  round: CardRound;
+}
+
+/** Locks a card until the caller's transaction ends. For a member of a one-ball team, that is the team's card. */
+@Injectable()
+export class EntryLocker {
+  constructor(
+    private readonly rounds: RoundsRepository,
+    private readonly entries: ScoreEntriesRepository,
+  ) {}
+
+  async lockCard(roundId: string): Promise<LockedCard> {
+    const flight = requireRound(await this.rounds.lockFlightOfRound(roundId), roundId);
+    const round = await this.getRound(roundId);
+    return {
+      flight,
+      round: holdsCard(round) ? round : await this.getRound(round.cardRoundId ?? roundId),
+    };
+  }
+
+  async lockEntry(
+    roundId: string,
+    holeNumber: number,
+  ): Promise<LockedCard & { entry: StoredScoreEntry }> {
+    const { flight, round } = await this.lockCard(roundId);
+    requireScorableHole(flight, round, holeNumber);
+    return { flight, round, entry: await this.entries.getEntry(round.roundId, holeNumber) };
+  }
+
+  private async getRound(roundId: string): Promise<CardRound> {
+    const [round] = await this.rounds.listRounds({ roundIds: [roundId] });
+    return requireRound(round, roundId);
+  }
+}

@@ -1,0 +1,160 @@
+import { type CardHole, HOLES_PER_NINE } from '@fairpace/domain';
+import { groupBy, sortBy, sumBy } from 'es-toolkit';
+import { Fragment, type ReactElement, useRef } from 'react';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+
+import type { PlayerCard } from '@/api/generated';
+import { Column, Row, Text } from '@/components/common';
+import { fontFamilies, MIN_TOUCH_SIZE, spacing, useAppTheme } from '@/theme';
+
+import {
+  type CellTexts,
+  getCellKey,
+  isCellComplete,
+  normalizeCellText,
+  parseCellText,
+} from './paperScores';
+
+interface PaperCardGridProps {
+  cards: PlayerCard[];
+  texts: CellTexts;
+  onChange: (cellKey: string, text: string) => void;
+}
+
+/** A row for each card. A complete score moves the focus to the next hole, and then to the next card. */
+export default function PaperCardGrid({
+  cards,
+  texts,
+  onChange,
+}: PaperCardGridProps): ReactElement {
+  const { colors, tones } = useAppTheme();
+  const inputs = useRef(new Map<string, TextInput | null>());
+  const holes = sortBy(cards[0]?.holes ?? [], ['number']);
+  const nines = Object.entries(
+    groupBy(holes, ({ number }) => (number <= HOLES_PER_NINE ? 'Out' : 'In')),
+  );
+  const cellKeys = cards.flatMap(({ roundId }) =>
+    holes.map(({ number }) => getCellKey(roundId, number)),
+  );
+  const firstBlankKey = cellKeys.find((key) => !texts[key]);
+
+  function moveFocus(key: string, offset: number): void {
+    inputs.current.get(cellKeys[cellKeys.indexOf(key) + offset] ?? '')?.focus();
+  }
+
+  function handleKey(cellKey: string, key: string): void {
+    const offsets: Record<string, number> = {
+      ArrowRight: 1,
+      ArrowLeft: -1,
+      ArrowDown: holes.length,
+      ArrowUp: -holes.length,
+      Backspace: texts[cellKey] ? 0 : -1,
+    };
+    if (offsets[key]) moveFocus(cellKey, offsets[key]);
+  }
+
+  function renderCell({ roundId, name }: PlayerCard, { number }: CardHole): ReactElement {
+    const key = getCellKey(roundId, number);
+    const text = texts[key] ?? '';
+    const isInvalid = parseCellText(text) === undefined;
+    return (
+      <TextInput
+        key={key}
+        ref={(input) => void inputs.current.set(key, input)}
+        aria-label={`${name}, hole ${number}`}
+        value={text}
+        maxLength={2}
+        inputMode="numeric"
+        autoFocus={key === firstBlankKey}
+        selectTextOnFocus
+        submitBehavior="submit"
+        onChangeText={(typedText) => {
+          const newText = normalizeCellText(typedText);
+          onChange(key, newText);
+          if (isCellComplete(newText)) moveFocus(key, 1);
+        }}
+        onKeyPress={({ nativeEvent }) => handleKey(key, nativeEvent.key)}
+        onSubmitEditing={() => moveFocus(key, 1)}
+        style={[
+          styles.cell,
+          styles.input,
+          { color: colors.onSurface, borderColor: colors.outline },
+          isInvalid && { borderColor: colors.error, backgroundColor: tones.behind.tint },
+        ]}
+      />
+    );
+  }
+
+  function renderSum({ roundId }: PlayerCard, summedHoles: CardHole[]): ReactElement {
+    const strokes = sumBy(
+      summedHoles,
+      ({ number }) => Number(texts[getCellKey(roundId, number)]) || 0,
+    );
+    return (
+      <Text variant="titleLarge" align="center" style={styles.sum}>
+        {strokes || ''}
+      </Text>
+    );
+  }
+
+  function renderTitle(title: string | number, detail?: number): ReactElement {
+    return (
+      <Column key={title} align="center" style={detail === undefined ? styles.sum : styles.cell}>
+        <Text variant="labelMedium">{title}</Text>
+        <Text variant="caption" color="onSurfaceVariant">
+          {detail ?? ' '}
+        </Text>
+      </Column>
+    );
+  }
+
+  return (
+    <ScrollView horizontal keyboardShouldPersistTaps="handled">
+      <Column gap="xs">
+        <Row style={styles.row}>
+          <View style={styles.name}>
+            <Text variant="labelMedium">Hole</Text>
+            <Text variant="caption" color="onSurfaceVariant">
+              Par
+            </Text>
+          </View>
+          {nines.map(([title, nineHoles]) => [
+            ...nineHoles.map(({ number, par }) => renderTitle(number, par)),
+            renderTitle(title),
+          ])}
+          {nines.length > 1 && renderTitle('Total')}
+        </Row>
+        {cards.map((card) => (
+          <Row key={card.roundId} style={styles.row}>
+            <Text variant="titleSmall" numberOfLines={2} style={styles.name}>
+              {card.name}
+            </Text>
+            {nines.map(([title, nineHoles]) => (
+              <Fragment key={title}>
+                {nineHoles.map((hole) => renderCell(card, hole))}
+                {renderSum(card, nineHoles)}
+              </Fragment>
+            ))}
+            {nines.length > 1 && renderSum(card, holes)}
+          </Row>
+        ))}
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { columnGap: 2, paddingBottom: 2 },
+  name: { width: 132, paddingRight: spacing.sm },
+  cell: { width: 36 },
+  sum: { width: 40 },
+  input: {
+    height: MIN_TOUCH_SIZE,
+    padding: 0,
+    borderWidth: 1,
+    borderRadius: spacing.sm,
+    textAlign: 'center',
+    fontFamily: fontFamilies.display,
+    fontSize: 20,
+  },
+});
