@@ -5,11 +5,21 @@ import { uniq, zip } from 'es-toolkit';
 import { generateCode } from '#server/access/tokens';
 import type { PublishedCourse } from '#server/courses/courses.schemas';
 import type { DrizzleClient } from '#server/database/database';
-import { flights, holeLogs, interventions, messages } from '#server/database/schema/index';
+import {
+  bookings,
+  flights,
+  holeLogs,
+  interventions,
+  messages,
+} from '#server/database/schema/index';
 import { createSkipContent } from '#server/messages/skipRequests.service';
 
 import { insertRows } from './insertRows.ts';
 import type { HistoryFlight } from './simulatePastDay.ts';
+
+const TRACKED_STATE = { status: 'finished', placement: 'gps' } as const;
+/** A booking that nobody marks times out at the end of its day. */
+const UNTRACKED_STATE = { status: 'abandoned', placement: 'none' } as const;
 
 const GAP_MESSAGE = {
   body: 'Please close the gap',
@@ -37,8 +47,7 @@ export async function insertFlights(
     courseId: course.id,
     startHole: 1,
     holeCount: course.holeCount,
-    status: 'finished' as const,
-    placement: 'gps' as const,
+    ...(flight.holeLogs.length > 0 ? TRACKED_STATE : UNTRACKED_STATE),
     startedAt: flight.holeLogs.at(0)?.enteredAt,
     finishedAt: flight.holeLogs.at(-1)?.leftAt,
     detector: createFlightProgress().detector,
@@ -47,11 +56,18 @@ export async function insertFlights(
     flight.holeLogs.map((holeLog, sequenceIndex) => ({
       ...holeLog,
       holeId: course.holes[holeLog.holeNumber - 1]?.id ?? holeLog.holeId,
+      // They are not measured from fixes, so they must not become the course's norms.
+      stageTimes: null,
       flightId: flight.id,
       sequenceIndex,
     })),
   );
   await insertRows(client, flights, flightRows);
+  await insertRows(
+    client,
+    bookings,
+    history.map(({ id }) => ({ flightId: id })),
+  );
   await insertRows(client, holeLogs, logRows);
 }
 

@@ -11,12 +11,14 @@ import type { Intervention } from '#server/messages/messages.schemas';
 import { recordDay } from '../simulation/observeDay.ts';
 import { createRandomSource, drawItem, type RandomSource } from '../simulation/random.ts';
 import { simulateDay } from '../simulation/simulateDay.ts';
+import { hideStarts } from '../simulation/starts.ts';
 import type { SimulatedFlight, SimulationHole } from '../simulation/types.ts';
 
 const FIRST_TEE_HOUR = 7;
 const TEE_SHEET_MINUTES = 8 * 60;
 const PEAK_HOURS = [9, 10, 11, 12];
 const OFF_PEAK_OCCUPANCY = { weekday: 0.6, weekend: 0.85 };
+const TRACKED_SHARE = 0.7;
 const MEAN_START_DELAY_MINUTES = 1;
 
 /** Pace can change only between sections, so that is where staff intervene. */
@@ -49,6 +51,7 @@ export interface HistoryFlight {
   id: string;
   playDate: string;
   teeTime: Timestamp;
+  /** Empty for a booked group without a phone. */
   holeLogs: TimedHoleLog[];
   interventions: PastIntervention[];
 }
@@ -72,6 +75,8 @@ function drawTeeSheet(
     .map((slot) => ({
       bookedTeeTime: slot.toMillis(),
       teeTime: slot.toMillis() + Math.round(drawStartDelayMinutes() * MS_PER_MINUTE),
+      id: randomUUID(),
+      isBooked: true,
       startHole: 1,
       paceFactor: randomNormal.source(random)(1, PACE_FACTOR_DEVIATION)(),
       escalation: random() < SLOW_FLIGHT_PROBABILITY ? drawItem(ESCALATIONS, random) : [],
@@ -108,7 +113,8 @@ export function simulatePastDay({
   holes,
   teeIntervalMin,
 }: PastDayOptions): HistoryFlight[] {
-  const flights = drawTeeSheet(day, teeIntervalMin, createRandomSource('tee sheet', seed));
+  const sheet = drawTeeSheet(day, teeIntervalMin, createRandomSource('tee sheet', seed));
+  const flights = hideStarts(sheet, TRACKED_SHARE, seed);
 
   for (const [sectionIndex, section] of chunk(holes, holes.length / SECTION_COUNT).entries()) {
     const starts = flights.map((flight) => ({
@@ -125,11 +131,11 @@ export function simulatePastDay({
       flight.playedHoles.push(...result.playedHoles);
   }
 
-  return zip(flights, recordDay(flights, holes)).map(([flight, { holeLogs }]) => ({
-    id: randomUUID(),
+  return zip(flights, recordDay(flights, holes)).map(([flight, { id, holeLogs }]) => ({
+    id,
     playDate: day.toFormat('yyyy-MM-dd'),
     teeTime: flight.bookedTeeTime,
     holeLogs,
-    interventions: listInterventions(flight),
+    interventions: flight.isUntracked ? [] : listInterventions(flight),
   }));
 }

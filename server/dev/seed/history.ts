@@ -46,7 +46,12 @@ export async function seedHistory(
     const flights = days.flat();
     const golferFlights = days
       .filter((_, dayIndex) => dayIndex % GOLFER_ROUND_INTERVAL_DAYS === 0)
-      .map((dayFlights) => drawItem(dayFlights, random));
+      .map((dayFlights) =>
+        drawItem(
+          dayFlights.filter(({ holeLogs }) => holeLogs.length > 0),
+          random,
+        ),
+      );
 
     await insertFlights(client, course, flights);
     await insertInterventions(client, marshalId, flights);

@@ -1,16 +1,19 @@
 import {
   calculateHoleTimes,
   type CourseSnapshot,
+  MS_PER_SECOND,
   type PaceCourse,
   type PaceFlight,
+  type StageTimes,
   type TimedHoleLog,
   type Timestamp,
 } from '@fairpace/domain';
-import { meanBy } from 'es-toolkit';
+import { meanBy, sumBy } from 'es-toolkit';
 
-import type { SimulatedFlight, SimulationHole } from './types.ts';
+import type { PlayedStage, SimulatedFlight, SimulationHole } from './types.ts';
 
 const TEE_INTERVAL_MINUTES = 10;
+const MOVING_METERS = 200;
 
 /** The pace rules only compare the dates of flights, so every simulated day can use the same. */
 const PLAY_DATE = '2000-01-01';
@@ -26,6 +29,22 @@ export interface RecordedFlight {
   startHole: number;
   /** Empty for a group without a phone. */
   holeLogs: TimedHoleLog[];
+}
+
+/** The simulation has no distances, so every hole counts as `MOVING_METERS` long. */
+function measureStages(stages: readonly PlayedStage[]): StageTimes {
+  const green = stages.at(-1);
+  const greenSeconds = green ? (green.endedAt - green.arrivedAt) / MS_PER_SECOND : null;
+  const movingMs = sumBy(
+    stages,
+    (stage, index) => stage.arrivedAt - (stages[index - 1]?.endedAt ?? stage.arrivedAt),
+  );
+  return {
+    greenSeconds,
+    greensideSeconds: greenSeconds,
+    movingMeters: MOVING_METERS,
+    movingSeconds: movingMs / MS_PER_SECOND,
+  };
 }
 
 function observeFlight(
@@ -52,7 +71,7 @@ function observeFlight(
     holeCount: playedHoles.length,
     closedHoleNumbers: [],
     lastFix: isUntracked ? null : { at: now },
-    holeLogs: enteredHoles.map(({ hole, enteredAt, leftAt }) => ({
+    holeLogs: enteredHoles.map(({ hole, enteredAt, leftAt, stages }) => ({
       holeId: String(hole.number),
       holeNumber: hole.number,
       enteredAt,
@@ -61,6 +80,7 @@ function observeFlight(
       source: 'gps',
       isEstimated: false,
       breakEndsAt: null,
+      ...(leftAt <= now && { stageTimes: measureStages(stages) }),
     })),
   };
 }

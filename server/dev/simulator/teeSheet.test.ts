@@ -1,5 +1,5 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '@fairpace/domain';
-import { range, uniqBy } from 'es-toolkit';
+import { meanBy, range, uniqBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { STANDARD_HOLES } from '../simulation/standardHoles.ts';
@@ -18,6 +18,12 @@ describe('listPlannedFlights', () => {
     const flightCounts = listFlightsThroughDay().map((flights) => flights.length);
 
     expect(Math.min(...flightCounts)).toBeGreaterThanOrEqual(14);
+  });
+
+  it('leaves about a third of the groups untracked', () => {
+    const flights = listFlightsThroughDay().flat();
+
+    expect(meanBy(flights, (flight) => Number(!flight.hasPosition))).toBeCloseTo(1 / 3, 1);
   });
 
   it('never uses one account for two flights at once', () => {

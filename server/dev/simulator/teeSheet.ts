@@ -10,9 +10,13 @@ const CYCLE_DURATION_MS = 200 * MS_PER_MINUTE;
 
 /** The first flight is slow. The empty tee times keep its queue to two or three flights. */
 const TEE_TIME_OFFSETS_MINUTES = [0, 10, 20, 50, 60, 70, 80, 100, 110, 120, 130, 160, 170];
-const SLOW_PACE_FACTOR = 1.13;
+const SLOW_PACE_FACTOR = 1.22;
 const NORMAL_PACE_FACTOR = 0.98;
-const NO_POSITION_FLIGHT_INDEX = 10;
+/** In even and odd cycles. The slow flight is tracked in one, and in a delay section in the other. */
+const UNTRACKED_FLIGHT_INDEXES = [
+  [4, 7, 10, 12],
+  [0, 1, 5, 10],
+];
 
 /** An account is free again two cycles after its tee time. */
 export const ACCOUNT_COUNT = 2 * TEE_TIME_OFFSETS_MINUTES.length;
@@ -21,6 +25,7 @@ export interface PlannedFlight<
   CourseHole extends SimulationHole,
 > extends SimulatedFlight<CourseHole> {
   accountIndex: number;
+  /** Without a position, an event's flight still keeps score. Any other has no phone. */
   hasPosition: boolean;
   finishedAt: Timestamp;
 }
@@ -49,7 +54,7 @@ export function listPlannedFlights<CourseHole extends SimulationHole>(
       return flights.map((flight, index) => ({
         ...flight,
         accountIndex: (cycleIndex * flights.length + index) % ACCOUNT_COUNT,
-        hasPosition: index !== NO_POSITION_FLIGHT_INDEX,
+        hasPosition: !UNTRACKED_FLIGHT_INDEXES[cycleIndex % 2]?.includes(index),
         finishedAt: Math.max(...flight.playedHoles.map((hole) => hole.leftAt)),
       }));
     })
