@@ -9,9 +9,9 @@ export const lightMapColors = {
     sand: '#F3E4B8',
     water: '#58AEDC',
     waterEdge: '#A8D8F0',
-    wood: '#1F5533',
-    tree: '#2F7A45',
-    path: '#D9D2B4',
+    wood: '#1B4B2D',
+    tree: '#2B6E3D',
+    path: '#B5BC98',
     line: '#FFFFFF',
   },
   course: {
@@ -47,6 +47,12 @@ export const lightMapColors = {
   markerOutline: '#FFFFFF',
   label: '#0F2116',
   onLabel: '#FFFFFF',
+  /** Text on `label`. */
+  hazardText: { bunker: '#F3E4B8', water: '#A8D8F0' },
+  greenText: '#C9F25B',
+  /** The usual colours of a course's distance markers. */
+  arcs: { 100: '#FFA79C', 150: '#FFFFFF', 200: '#A8D8F0' },
+  shot: '#C9F25B',
   /** The shape being drawn or edited. */
   selection: '#2B7BF3',
 };
@@ -67,7 +73,7 @@ export const darkMapColors: MapColors = {
     waterEdge: '#63A6CB',
     wood: '#0E2818',
     tree: '#1B4729',
-    path: '#7F7D68',
+    path: '#5F6B55',
     line: '#FFFFFF',
   },
   course: {

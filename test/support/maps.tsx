@@ -33,6 +33,7 @@ export function createMapHole(number = 1, overrides = {}) {
   const north = (number - 1) * 100;
   return {
     ...createHoleDraft(number),
+    label: String(number),
     tee: createPoint(0, north),
     centreLine: [createPoint(0, north), createPoint(350, north)],
     greenCentre: createPoint(350, north),

@@ -13,12 +13,15 @@ interface DistanceCardProps {
   unit: DistanceUnit;
   /** True when `distances` are measured from the tee and not from the golfer. */
   isFromTee: boolean;
+  /** Shows only the main distance, to leave room for a prompt. */
+  isCompact: boolean;
 }
 
 export default function DistanceCard({
   distances: { flagMeters, backMeters, centreMeters, frontMeters },
   unit,
   isFromTee,
+  isCompact,
 }: DistanceCardProps): ReactElement {
   const { colors, map, tones } = useAppTheme();
   const hasFlag = flagMeters !== null;
@@ -78,11 +81,11 @@ export default function DistanceCard({
           </Text>
         </View>
       </Column>
-      <Column style={[styles.rows, { borderColor: colors.outlineVariant }]}>
+      {!isCompact && <Column style={[styles.rows, { borderColor: colors.outlineVariant }]}>
         {renderRow('Back', backMeters)}
         {hasFlag && renderRow('Centre', centreMeters)}
         {frontMeters !== null && renderRow('Front', frontMeters)}
-      </Column>
+      </Column>}
     </SidePanel>
   );
 }

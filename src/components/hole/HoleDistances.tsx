@@ -1,58 +1,35 @@
-import {
-  calculateGreenDistances,
-  getDistanceOrigin,
-  isNearCourse,
-  type LatLng,
-  listHazardsAhead,
-} from '@fairpace/domain';
+import { calculateGreenDistances, type DistanceOrigin, type LatLng } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
 import type { Hole } from '@/api/generated';
 import type { DistanceUnit } from '@/utils';
 
 import DistanceCard from './DistanceCard';
-import HazardList from './HazardList';
-import PositionStatusCard from './PositionStatusCard';
-import ResetOnBlur from './ResetOnBlur';
+import PositionStatusCard, { type PositionStatus } from './PositionStatusCard';
 
 interface HoleDistancesProps {
   hole: Hole;
-  /** All holes of the course. */
-  holes: Hole[];
-  teeSetId: string | null;
+  /** Where to measure from, or why there is no such point. */
+  origin: DistanceOrigin | PositionStatus;
   unit: DistanceUnit;
   flag: LatLng | null;
-  position: LatLng | null;
-  /** A browsed hole is measured from its tee, so it needs no position. */
-  isBrowsing: boolean;
+  isCompact: boolean;
 }
 
 export default function HoleDistances({
   hole,
-  holes,
-  teeSetId,
+  origin,
   unit,
   flag,
-  position,
-  isBrowsing,
+  isCompact,
 }: HoleDistancesProps): ReactElement {
-  if (!position && !isBrowsing) return <PositionStatusCard status="unavailable" />;
-  if (position && !isNearCourse(position, holes)) return <PositionStatusCard status="off_course" />;
-
-  const origin = getDistanceOrigin(hole, teeSetId, position);
-  const hazards = listHazardsAhead(origin.point, hole);
+  if (typeof origin === 'string') return <PositionStatusCard status={origin} isCompact={isCompact} />;
   return (
-    <>
-      <DistanceCard
-        distances={calculateGreenDistances(origin.point, hole, flag)}
-        unit={unit}
-        isFromTee={origin.isTee}
-      />
-      {hazards.length > 0 && (
-        <ResetOnBlur>
-          <HazardList hazards={hazards} unit={unit} />
-        </ResetOnBlur>
-      )}
-    </>
+    <DistanceCard
+      distances={calculateGreenDistances(origin.point, hole, flag)}
+      unit={unit}
+      isFromTee={origin.isTee}
+      isCompact={isCompact}
+    />
   );
 }

@@ -1,16 +1,22 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { getDistanceOrigin, isNearCourse, type LatLng, listHazardsAhead } from '@fairpace/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Hole } from '@/api/generated';
-import { Column } from '@/components/common';
+import { useLayoutHeight } from '@/components/common/useLayoutHeight';
 import { HoleMap } from '@/components/map';
+import MapButton from '@/components/map/MapButton';
 import { useActiveRound } from '@/hooks/useActiveRound';
 import { useLocationAccess, usePosition } from '@/hooks/useLocation';
 import { useDistanceUnit } from '@/hooks/usePreferences';
-import { spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
+import HazardList from './HazardList';
 import HoleDistances from './HoleDistances';
+import type { PositionStatus } from './PositionStatusCard';
+import ShotCard, { SHOT_CARD_HEIGHT } from './ShotCard';
 import { SIDE_PANEL_WIDTH } from './SidePanel';
+import { useShotMeasurement } from './useShotMeasurement';
 
 interface LiveHoleMapProps {
   hole: Hole;
@@ -19,11 +25,24 @@ interface LiveHoleMapProps {
   /** The heights that the screen's overlays cover. */
   topInset: number;
   bottomInset: number;
-  controlsOffset: number;
+  /** For the top left corner, where there is room for it. */
+  chip: ReactNode;
+  /** The last of the map's buttons. */
+  menu: ReactNode;
 }
 
-/** With the map's own margin, it keeps the hole clear of the buttons at the right. */
-const CORNER_CONTROLS_INSET = 36;
+/** The height that a prompt must leave for the compact distance card and two rows of buttons. */
+export const MIN_MAP_AREA_HEIGHT = 160;
+const MIN_FULL_CARD_AREA_HEIGHT = 250;
+/** Apple's and Google's terms require their logo, at the bottom left, to stay visible. */
+const LOGO_HEIGHT = spacing.xxxl;
+const PANEL_WIDTH = spacing.md + SIDE_PANEL_WIDTH;
+const CORNER_HEIGHT = SHOT_CARD_HEIGHT + spacing.sm;
+
+function findPositionStatus(position: LatLng | null, holes: Hole[]): PositionStatus | null {
+  if (!position) return 'unavailable';
+  return isNearCourse(position, holes) ? null : 'off_course';
+}
 
 /** The only subscriber to the position, so a GPS update renders nothing else on the screen. */
 export default function LiveHoleMap({
@@ -32,48 +51,94 @@ export default function LiveHoleMap({
   isBrowsing,
   topInset,
   bottomInset,
-  controlsOffset,
+  chip,
+  menu,
 }: LiveHoleMapProps): ReactElement {
   const { course, flags } = useActiveRound();
   const unit = useDistanceUnit();
   const canMeasure = useLocationAccess().access === 'granted';
   const livePosition = usePosition();
+  const shot = useShotMeasurement(livePosition, unit);
+  const area = useLayoutHeight(Infinity);
+  const card = useLayoutHeight(0);
+
+  // A browsed hole is measured from its tee, so it needs no position.
   const position = isBrowsing ? null : livePosition;
+  const status = isBrowsing ? null : findPositionStatus(position, course.holes);
+  const origin = getDistanceOrigin(hole, teeSetId, position);
+  const hazards = canMeasure && !status ? listHazardsAhead(origin.point, hole) : [];
   const flag = flags.find(({ holeNumber }) => holeNumber === hole.number)?.point ?? null;
-  const holeProps = { hole, holes: course.holes, teeSetId, unit, flag, position };
-  const insets = {
-    top: topInset + spacing.sm,
-    right: CORNER_CONTROLS_INSET,
-    bottom: bottomInset,
-    left: canMeasure ? SIDE_PANEL_WIDTH : CORNER_CONTROLS_INSET,
-  };
+
+  const panelHeight = canMeasure ? card.height + LOGO_HEIGHT : 0;
+  const hasCornerRoom = area.height >= panelHeight + CORNER_HEIGHT;
+  const corner = shot.start ? <ShotCard meters={shot.meters} unit={unit} /> : hasCornerRoom && chip;
 
   return (
     <>
       <HoleMap
-        {...holeProps}
+        hole={hole}
+        holes={course.holes}
+        scenery={course.scenery}
+        teeSetId={teeSetId}
+        unit={unit}
+        flag={flag}
+        position={position}
+        hazards={hazards}
+        shotStart={isBrowsing ? null : shot.start}
         attribution={course.attribution}
         canMeasure={canMeasure}
-        insets={insets}
-        controlsOffset={controlsOffset}
-      />
-      {canMeasure && (
-        <Column gap="sm" style={[styles.distances, { top: topInset, bottom: bottomInset }]}>
-          <HoleDistances {...holeProps} isBrowsing={isBrowsing} />
-        </Column>
-      )}
+        insets={{
+          top: topInset + spacing.sm,
+          right: MIN_TOUCH_SIZE,
+          bottom: bottomInset,
+          left: canMeasure ? 0 : MIN_TOUCH_SIZE,
+        }}
+        panel={{ width: canMeasure ? PANEL_WIDTH : 0, height: panelHeight }}
+        topLeftCorner={corner ? { width: PANEL_WIDTH, height: SHOT_CARD_HEIGHT } : undefined}
+      >
+        {canMeasure && (!isBrowsing || shot.start) && (
+          <MapButton
+            icon={shot.start ? 'check' : 'ruler'}
+            label={shot.start ? 'Finish measuring the shot' : 'Measure a shot'}
+            isActive={shot.start !== null}
+            onPress={shot.toggleMeasurement}
+          />
+        )}
+        {menu}
+      </HoleMap>
+      <View
+        onLayout={area.onLayout}
+        style={[styles.area, { top: topInset + spacing.sm, bottom: bottomInset }]}
+      >
+        <View style={[styles.corner, !hasCornerRoom && styles.besideCard]}>{corner}</View>
+        {canMeasure && (
+          <View onLayout={card.onLayout} style={styles.card}>
+            <HoleDistances
+              hole={hole}
+              origin={status ?? origin}
+              unit={unit}
+              flag={flag}
+              isCompact={area.height < MIN_FULL_CARD_AREA_HEIGHT}
+            />
+            {hazards.length > 0 && <HazardList hazards={hazards} unit={unit} />}
+          </View>
+        )}
+        <View style={styles.logoSpace} />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  distances: {
+  area: {
     position: 'absolute',
     left: spacing.md,
-    width: SIDE_PANEL_WIDTH,
-    paddingTop: spacing.md,
-    // Apple's and Google's terms require their logo, at the bottom left, to stay visible.
-    paddingBottom: spacing.xxxl,
+    right: spacing.md,
+    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
+  corner: { position: 'absolute', top: 0, left: 0 },
+  besideCard: { left: SIDE_PANEL_WIDTH + spacing.sm },
+  card: { width: SIDE_PANEL_WIDTH },
+  logoSpace: { height: LOGO_HEIGHT, flexShrink: 1, pointerEvents: 'none' },
 });

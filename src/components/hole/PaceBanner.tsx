@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { Column, Figure, Icon, Text, Touchable } from '@/components/common';
+import { Chip, Column, Figure, Icon, Text, Touchable } from '@/components/common';
 import { useActiveRound } from '@/hooks/useActiveRound';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRoundPace } from '@/hooks/useRoundPace';
@@ -12,10 +12,10 @@ import { durationsMs, radii, spacing, useAppTheme } from '@/theme';
 
 import { describePace, getPaceFigure } from './paceWording';
 
-export const PACE_BANNER_HEIGHT = 56;
+export const PACE_BANNER_HEIGHT = 48;
 
 export default function PaceBanner(): ReactElement {
-  const { animation, shadows, tones } = useAppTheme();
+  const { animation, colors, shadows, tones } = useAppTheme();
   const navigation = useRootNavigation();
   const round = useActiveRound();
   const { now, deltaMin } = useRoundPace(round);
@@ -26,7 +26,9 @@ export default function PaceBanner(): ReactElement {
   const state = { round, now, deltaMin, syncedAt, isOnline, pendingSummary };
   const { tone, icon, title, detail } = describePace(state);
   const figure = getPaceFigure(state);
-  const { solid: backgroundColor, onSolid: color } = tones[tone];
+  const isQuiet = tone === 'ok';
+  const backgroundColor = isQuiet ? colors.surface : tones[tone].solid;
+  const color = isQuiet ? colors.onSurface : tones[tone].onSolid;
 
   function openDetails(): void {
     if (!isOnline && pendingSummary) navigation.navigate('SyncStatus');
@@ -38,12 +40,22 @@ export default function PaceBanner(): ReactElement {
       style={{
         backgroundColor,
         borderRadius: radii.banner,
-        boxShadow: shadows.raised,
+        boxShadow: isQuiet ? shadows.card : shadows.raised,
         transitionProperty: 'backgroundColor',
         transitionDuration: durationsMs.medium * animation.scale,
       }}
     >
       <Touchable overlayColor={color} onPress={openDetails} style={styles.content}>
+        {isQuiet ? (
+          <>
+            <Chip label={title} tone={tone} icon={icon} />
+            <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={2} style={styles.detail}>
+              {detail}
+            </Text>
+            {figure && <Figure {...figure} variant="headlineSmall" maxFontSizeMultiplier={1} />}
+          </>
+        ) : (
+          <>
         {figure && <Figure {...figure} maxFontSizeMultiplier={1} style={{ color }} />}
         <Column flex={1}>
           <Text variant="labelLarge" style={{ color }}>
@@ -54,19 +66,21 @@ export default function PaceBanner(): ReactElement {
           </Text>
         </Column>
         <Icon name={icon} size={22} color={color} />
+</>)}
       </Touchable>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
+  detail: { flex: 1 },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: PACE_BANNER_HEIGHT,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs + 2,
     borderRadius: radii.banner,
   },
 });

@@ -17,12 +17,15 @@ const POSITION_STATUSES = {
   },
 } as const;
 
+export type PositionStatus = keyof typeof POSITION_STATUSES;
+
 interface PositionStatusCardProps {
-  status: keyof typeof POSITION_STATUSES;
+  status: PositionStatus;
+  isCompact: boolean;
 }
 
 /** Replaces the distances while there is no position to measure them from. */
-export default function PositionStatusCard({ status }: PositionStatusCardProps): ReactElement {
+export default function PositionStatusCard({ status, isCompact }: PositionStatusCardProps): ReactElement {
   const { icon, title, message } = POSITION_STATUSES[status];
   return (
     <SidePanel>
@@ -31,13 +34,13 @@ export default function PositionStatusCard({ status }: PositionStatusCardProps):
         <Text variant="titleLarge" maxFontSizeMultiplier={SIDE_PANEL_MAX_FONT_SCALE}>
           {title}
         </Text>
-        <Text
+        {!isCompact && <Text
           variant="bodySmall"
           color="onSurfaceVariant"
           maxFontSizeMultiplier={SIDE_PANEL_MAX_FONT_SCALE}
         >
           {message}
-        </Text>
+        </Text>}
       </Column>
     </SidePanel>
   );

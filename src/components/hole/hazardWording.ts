@@ -4,7 +4,7 @@ import { capitalize } from 'es-toolkit';
 import { type DistanceUnit, formatDistance } from '@/utils';
 
 /** "Bunker left", "Water ahead". */
-export function formatHazardName({ type, side }: HazardDistances): string {
+function formatHazardName({ type, side }: HazardDistances): string {
   return `${capitalize(type)} ${side === 'centre' ? 'ahead' : side}`;
 }
 

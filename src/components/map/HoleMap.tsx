@@ -1,116 +1,126 @@
 import {
   calculateDistanceMeters,
   getDistanceOrigin,
+  type HazardDistances,
   type Hole,
   type LatLng,
+  type SceneryShape,
 } from '@fairpace/domain';
-import { compact } from 'es-toolkit';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
-import type { MapInsets } from '@/services/map/types';
+import type { MapInsets, Size } from '@/services/map/types';
 import { useAppTheme } from '@/theme';
 import type { DistanceUnit } from '@/utils';
 
-import { createHoleFraming, getNextFramedPosition } from './holeFraming';
+import { listDistanceArcs } from './hole/distanceArcs';
+import { createHoleFraming, getNextFramedPosition } from './hole/holeFraming';
+import { buildHoleOverlay } from './hole/holeOverlay';
+import { createLabelSpace } from './hole/labelSpace';
+import { useHoleShapes } from './hole/useHoleShapes';
 import { NO_INSETS } from './insets';
-import { buildCentreLines, buildCourseLayers, toOutlineLayers } from './layers/courseLayers';
-import { buildHoleLayers, buildNeighbourLayers } from './layers/holeLayers';
 import { ATTRIBUTION_HEIGHT } from './MapAttribution';
 import MapButton from './MapButton';
 import MapFrame from './MapFrame';
-import { createFlagMarker } from './markers/FlagPin';
-import { createPositionMarker } from './markers/positionMarker';
-import { buildTargetOverlay, TARGET_SIZE } from './markers/targetOverlay';
+import { TARGET_SIZE } from './markers/targetOverlay';
 import { useMapState } from './useMapState';
 
 interface HoleMapProps {
-  /** Keep the identity of `hole` and `holes` between renders, or the polygons are redrawn. */
+  /** Keep the identity of `hole`, `holes` and `scenery` between renders, or the polygons are redrawn. */
   hole: Hole;
   /** All holes of the course; the neighbours are drawn dimmed. */
   holes: readonly Hole[];
+  scenery?: readonly SceneryShape[];
   teeSetId: string | null;
   unit: DistanceUnit;
   /** Today's flag. */
   flag: LatLng | null;
   /** The golfer. Without a position near the hole, a tapped target is measured from the tee. */
   position: LatLng | null;
+  /** The hazards to label, measured from the same origin. */
+  hazards?: readonly HazardDistances[];
+  /** Where the shot that is being measured was played from. */
+  shotStart?: LatLng | null;
   /** The edges that the screen's overlays cover. The controls sit above `insets.bottom`. */
   insets?: MapInsets;
-  /** Raises the controls above an overlay that covers only the bottom right corner. */
-  controlsOffset?: number;
+  /** What covers the bottom left and the top left corner, within the top and bottom insets. */
+  panel?: Size;
+  topLeftCorner?: Size;
   attribution: string | null;
   /** False while distances are hidden. */
   canMeasure?: boolean;
+  /** Further `MapButton`s. */
+  children?: ReactNode;
 }
 
-/** One hole, tee at the bottom and green at the top. A tap measures to that point. Fills its parent. */
+const NO_SHAPES: readonly never[] = [];
+const NO_SIZE = { width: 0, height: 0 };
+
+/**
+ * One hole in its setting, with the green at the top. The camera follows the golfer, and a tap
+ * measures to that point. Fills its parent.
+ */
 export default function HoleMap({
   hole,
   holes,
+  scenery = NO_SHAPES,
   teeSetId,
   unit,
   flag,
   position,
+  hazards = NO_SHAPES,
+  shotStart = null,
   insets = NO_INSETS,
-  controlsOffset = 0,
+  panel = NO_SIZE,
+  topLeftCorner = NO_SIZE,
   attribution,
   canMeasure = true,
+  children,
 }: HoleMapProps): ReactElement {
   const { map: colors } = useAppTheme();
-  const origin = getDistanceOrigin(hole, teeSetId, position);
-  const golfer = origin.isTee ? null : origin.point;
+  const { point: origin, isTee } = getDistanceOrigin(hole, teeSetId, position);
+  const golfer = isTee ? null : origin;
 
-  const [followsGolfer, setFollowsGolfer] = useState(false);
+  const [wholeHoleNumber, setWholeHoleNumber] = useState<number | null>(null);
+  const followsGolfer = wholeHoleNumber !== hole.number;
   const [lastFramedPosition, setLastFramedPosition] = useState<LatLng | null>(null);
   const framedPosition = getNextFramedPosition(lastFramedPosition, followsGolfer ? golfer : null);
   if (framedPosition !== lastFramedPosition) setLastFramedPosition(framedPosition);
-  const framingBottom = insets.bottom + (attribution ? controlsOffset + ATTRIBUTION_HEIGHT : 0);
+  const framingInsets = { ...insets, bottom: insets.bottom + (attribution ? ATTRIBUTION_HEIGHT : 0) };
   const state = useMapState(
-    () => createHoleFraming(hole, framedPosition, { ...insets, bottom: framingBottom }),
+    (size) => createHoleFraming(hole, framedPosition, { insets: framingInsets, panel }, size),
     JSON.stringify([hole.tee, hole.greenCentre, framedPosition]),
   );
-  const { showsImagery } = state;
-  const { metersPerPoint } = state.visibleCamera;
+  const camera = state.visibleCamera;
 
   const [lastTap, setLastTap] = useState<{ holeNumber: number; point: LatLng } | null>(null);
   const target = canMeasure && lastTap?.holeNumber === hole.number ? lastTap.point : null;
-  const targetOverlay =
-    target &&
-    buildTargetOverlay({ origin: origin.point, target, hole, flag, unit, metersPerPoint, colors });
-
   function toggleTarget(point: LatLng): void {
     const isOnTarget =
-      target && calculateDistanceMeters(point, target) / metersPerPoint <= TARGET_SIZE / 2;
+      target && calculateDistanceMeters(point, target) / camera.metersPerPoint <= TARGET_SIZE / 2;
     setLastTap(isOnTarget ? null : { holeNumber: hole.number, point });
   }
 
-  const layers = useMemo(
-    () =>
-      showsImagery
-        ? toOutlineLayers(buildCourseLayers([hole], colors.hole))
-        : [
-            ...buildNeighbourLayers(hole, holes, colors.hole),
-            ...buildHoleLayers(hole, colors.hole),
-          ],
-    [hole, holes, colors, showsImagery],
-  );
+  const [controlsSize, setControlsSize] = useState(NO_SIZE);
+  const shapes = useHoleShapes(hole, holes, scenery, state);
+  const arcs = useMemo(() => listDistanceArcs(hole, unit), [hole, unit]);
+  const corners = { topLeft: topLeftCorner, bottomRight: controlsSize };
+  const overlay = buildHoleOverlay({
+    ...createLabelSpace(state.size, { insets, panel }, corners),
+hole, origin, golfer, flag, target, shotStart, hazards, arcs, unit, camera, colors,
+  });
 
   return (
     <MapFrame
       state={state}
-      accessibilityLabel={`Map of hole ${hole.number}`}
+      accessibilityLabel={`Map of hole ${hole.label}`}
       attribution={attribution}
-      bottomInset={insets.bottom}
-      controlsOffset={controlsOffset}
+      insets={insets}
       backgroundColor={colors.hole.rough}
-      layers={layers}
-      lines={targetOverlay?.lines ?? buildCentreLines([hole], colors.hole)}
-      markers={compact([
-        flag && createFlagMarker(flag),
-        golfer && createPositionMarker(golfer, colors),
-        ...(targetOverlay?.markers ?? []),
-      ])}
+      layers={shapes.layers}
+      lines={[...shapes.lines, ...overlay.lines]}
+      markers={overlay.markers}
       onPress={canMeasure ? toggleTarget : undefined}
+      onControlsResize={setControlsSize}
     >
       {!state.isFitted && (
         <MapButton
@@ -122,10 +132,11 @@ export default function HoleMap({
       {state.isFitted && golfer && (
         <MapButton
           icon={followsGolfer ? 'arrow-expand-vertical' : 'crosshairs-gps'}
-          label={followsGolfer ? 'Show the whole hole' : 'Zoom in from me to the green'}
-          onPress={() => setFollowsGolfer(!followsGolfer)}
+          label={followsGolfer ? 'Show the whole hole' : 'Follow me up the hole'}
+          onPress={() => setWholeHoleNumber(followsGolfer ? hole.number : null)}
         />
       )}
+      {children}
     </MapFrame>
   );
 }

@@ -4,17 +4,22 @@ import { StyleSheet } from 'react-native';
 import IconButton, { type IconButtonProps } from '@/components/common/IconButton';
 import { useAppTheme } from '@/theme';
 
-type MapButtonProps = Pick<IconButtonProps, 'icon' | 'label' | 'onPress' | 'isRepeatable'>;
+interface MapButtonProps extends Pick<IconButtonProps, 'icon' | 'label' | 'onPress' | 'isRepeatable'> {
+  /** Highlights a tool that is in use. */
+  isActive?: boolean;
+}
 
-function MapButton(props: MapButtonProps): ReactElement {
+const ACTIVE_BORDER_WIDTH = 3;
+
+function MapButton({ isActive = false, ...props }: MapButtonProps): ReactElement {
   const { colors, shadows } = useAppTheme();
   return (
     <IconButton
       {...props}
       style={{
-        backgroundColor: colors.elevation.level4,
-        borderColor: colors.outline,
-        borderWidth: StyleSheet.hairlineWidth,
+        backgroundColor: isActive ? colors.selected : colors.elevation.level4,
+        borderColor: isActive ? colors.accent : colors.outline,
+        borderWidth: isActive ? ACTIVE_BORDER_WIDTH : StyleSheet.hairlineWidth,
         boxShadow: shadows.card,
       }}
     />

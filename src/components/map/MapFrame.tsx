@@ -3,10 +3,11 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { useServices } from '@/hooks/useServices';
-import type { MapViewProps } from '@/services/map/types';
-import { spacing } from '@/theme';
+import type { MapInsets, MapViewProps, Size } from '@/services/map/types';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
-import MapAttribution from './MapAttribution';
+import { NO_INSETS } from './insets';
+import MapAttribution, { ATTRIBUTION_HEIGHT } from './MapAttribution';
 import MapButton from './MapButton';
 import NorthArrow from './NorthArrow';
 import type { MapState } from './useMapState';
@@ -24,26 +25,30 @@ interface MapFrameProps extends Pick<
 > {
   state: MapState;
   attribution: string | null;
-  /** The height of whatever covers the map's bottom edge. */
-  bottomInset?: number;
-  controlsOffset?: number;
+  /** The edges that overlays cover. The controls stay between the top and the bottom one. */
+  insets?: MapInsets;
   controlsDirection?: 'row' | 'column';
   /** Shown while the map is not north up. */
   hasNorthArrow?: boolean;
   /** `MapButton`s, shown after the imagery toggle. */
   children?: ReactNode;
+  /** Reports the corner that the buttons cover, from the right edge and the bottom inset. */
+  onControlsResize?: (size: Size) => void;
 }
+
+const MAX_BUTTON_COUNT = 4;
+const BUTTON_PITCH = MIN_TOUCH_SIZE + spacing.sm;
 
 /** Fills its parent with the entry point's `MapView`, the controls and the attribution. */
 export default function MapFrame({
   state,
   attribution,
-  bottomInset = 0,
-  controlsOffset = 0,
+  insets = NO_INSETS,
   controlsDirection = 'column',
   hasNorthArrow = false,
   children,
   onMarkerPress,
+  onControlsResize,
   ...mapProps
 }: MapFrameProps): ReactElement {
   const { MapView } = useServices();
@@ -60,6 +65,14 @@ export default function MapFrame({
     setIsMeasured(true);
   }
 
+  const creditHeight = spacing.md + (attribution ? ATTRIBUTION_HEIGHT + spacing.sm : 0);
+  const freeHeight = state.size.height - insets.top - insets.bottom - creditHeight;
+  const isLow = controlsDirection === 'column' && freeHeight < MAX_BUTTON_COUNT * BUTTON_PITCH;
+
+  function handleButtonsLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    onControlsResize?.({ width: layout.width + spacing.md, height: layout.height + creditHeight });
+  }
+
   return (
     <View
       onLayout={handleLayout}
@@ -71,7 +84,7 @@ export default function MapFrame({
           size={state.size}
           camera={state.camera}
           showsImagery={state.showsImagery}
-          logoInset={bottomInset}
+          logoInset={insets.bottom}
           onReady={state.setCapabilities}
           onCameraChange={state.setUserCamera}
           onMarkerPress={handleMarkerPress}
@@ -80,8 +93,11 @@ export default function MapFrame({
       {hasNorthArrow && Math.round(headingDegrees) % 360 !== 0 && (
         <NorthArrow headingDegrees={headingDegrees} />
       )}
-      <View style={[styles.controls, { bottom: bottomInset + controlsOffset + spacing.md }]}>
-        <View style={[styles.buttons, { flexDirection: controlsDirection }]}>
+      <View style={[styles.controls, { bottom: insets.bottom + spacing.md }]}>
+        <View
+ onLayout={handleButtonsLayout}
+ style={[styles.buttons, { flexDirection: controlsDirection }, isLow && styles.twoColumns]}
+>
           {state.hasImagery && (
             <MapButton
               icon={state.showsImagery ? 'layers' : 'layers-outline'}
@@ -111,4 +127,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   buttons: { gap: spacing.sm, pointerEvents: 'box-none' },
+  twoColumns: {
+ flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: 2 * BUTTON_PITCH },
 });

@@ -1,8 +1,7 @@
 import {
   calculateBearingDegrees,
   calculateGreenDistances,
-  calculateLineLengthMeters,
-  findPointAlongLine,
+  findApproachPoint,
   movePoint,
   type Hole,
   type LatLng,
@@ -13,13 +12,8 @@ export interface FlagPreset {
   position: LatLng;
 }
 
-const APPROACH_METERS = 80;
 /** How far the front and back presets are from the centre, as a share of the way to the edge. */
 const PRESET_EDGE_SHARE = 0.6;
-
-function findApproachPoint({ centreLine }: Hole): LatLng {
-  return findPointAlongLine(centreLine, calculateLineLengthMeters(centreLine) - APPROACH_METERS);
-}
 
 /** The direction in which an approach shot arrives at the green. */
 export function calculateApproachDegrees(hole: Hole): number {

@@ -1,4 +1,4 @@
-import { calculateHoleLengthMeters } from '@fairpace/domain';
+import { calculateHoleLengthMeters, listHoleScores } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,10 +6,12 @@ import ScreenWakeLock from '@/components/app/ScreenWakeLock';
 import { Row } from '@/components/common';
 import HoleStepButton from '@/components/hole/HoleStepButton';
 import HoleView from '@/components/hole/HoleView';
+import { describeHandicapStrokes } from '@/components/hole/holeWording';
 import { useViewedHole } from '@/components/hole/useViewedHole';
 import { Screen } from '@/components/layout';
 import { findHoleSponsor, SponsorLogo } from '@/components/sponsors';
 import { useActiveRound } from '@/hooks/useActiveRound';
+import { useOwnCard } from '@/hooks/useOwnCard';
 import { useDistanceUnit } from '@/hooks/usePreferences';
 import { useFlightSponsors } from '@/hooks/useSponsors';
 import { spacing } from '@/theme';
@@ -23,14 +25,16 @@ export default function HoleScreen(): ReactElement {
   const sponsor = findHoleSponsor(useFlightSponsors(flight.id), hole.number);
   const player = flight.players.find(({ roundId }) => roundId === round.roundId);
   const teeSetId = player?.teeSetId ?? flight.plan.teeSetId;
+  const score = listHoleScores(useOwnCard()).find(({ holeNumber }) => holeNumber === hole.number);
+  const { par, strokeIndex } = score ?? hole;
 
   return (
     <Screen
       title={`Hole ${hole.number}`}
       subtitle={joinDetails(
-        `Par ${hole.par}`,
+        `Par ${par}`,
         formatDistance(calculateHoleLengthMeters(hole, teeSetId), unit),
-        `Index ${hole.strokeIndex}`,
+        describeHandicapStrokes(score?.handicapStrokes ?? 0, strokeIndex),
       )}
       leading={
         <HoleStepButton direction="previous" holes={holes} hole={hole} onViewHole={viewHole} />

@@ -28,6 +28,8 @@ export interface HazardDistances {
   hazardIndex: number;
   type: HazardType;
   side: HazardSide;
+  /** The point of its edge that is nearest to the line of play. */
+  point: LatLng;
   reachMeters: number;
   carryMeters: number;
 }
@@ -103,6 +105,7 @@ export function listHazardsAhead(origin: LatLng, hole: Hole): HazardDistances[] 
       hazardIndex,
       type: hazard.type,
       side,
+      point: nearestSample.point,
       reachMeters: Math.min(...extentMeters),
       carryMeters: Math.max(...extentMeters),
     };

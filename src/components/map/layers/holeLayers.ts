@@ -10,7 +10,7 @@ import { createStripes, roundCorners } from './outlines';
 
 const MAX_NEIGHBOUR_METERS = 220;
 /** How much of its own colour a neighbouring hole keeps; the rest is the colour of the rough. */
-const NEIGHBOUR_COLOR_WEIGHT = 0.2;
+const NEIGHBOUR_COLOR_WEIGHT = 0.28;
 const STRIPE_ANGLE_DEGREES = 25;
 
 /** One hole in detail: rounded outlines, edges and mowing stripes. */

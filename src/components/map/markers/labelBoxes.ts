@@ -1,3 +1,5 @@
+import type { LatLng } from '@fairpace/domain';
+
 import { projectPosition } from '@/services/map/camera';
 import type { MapCamera, MapMarker, ScreenPoint, Size } from '@/services/map/types';
 
@@ -19,4 +21,13 @@ export function getMarkerBox({ position, size, anchor }: MapMarker, camera: MapC
     ...size,
     centre: { x: x - anchor.x + size.width / 2, y: y - anchor.y + size.height / 2 },
   };
+}
+
+/** `points` must not be empty. */
+export function getEnclosingBox(points: readonly LatLng[], camera: MapCamera): LabelBox {
+  const offsets = points.map((point) => projectPosition(point, camera));
+  const [xs, ys] = [offsets.map(({ x }) => x), offsets.map(({ y }) => y)];
+  const [left, top] = [Math.min(...xs), Math.min(...ys)];
+  const [width, height] = [Math.max(...xs) - left, Math.max(...ys) - top];
+  return { centre: { x: left + width / 2, y: top + height / 2 }, width, height };
 }

@@ -1,0 +1,8 @@
+import { formatCount } from '@/utils';
+
+/** What the handicap means on a hole. Without a stroke to give or get, it is the stroke index. */
+export function describeHandicapStrokes(handicapStrokes: number, strokeIndex: number): string {
+  if (handicapStrokes === 0) return `Index ${strokeIndex}`;
+  const strokes = formatCount(Math.abs(handicapStrokes), 'stroke');
+  return handicapStrokes > 0 ? `You get ${strokes}` : `You give ${strokes}`;
+}
