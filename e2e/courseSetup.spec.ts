@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { createSaltmarshLinksCourse } from '../server/dev/demoCourses';
 import { callApi, createCourse } from './support/api';
 import { createClubAdmin } from './support/clubs';
 import { chooseMenuItem, pressButton } from './support/controls';
@@ -8,6 +9,8 @@ import {
   chooseCourseFile,
   clickMap,
   createDraftCourse,
+  createUnnumberedOsmFile,
+  numberHoles,
   publishCourse,
 } from './support/courseSetup';
 import { expect, test } from './support/fixtures';
@@ -25,9 +28,10 @@ async function saveCourse(page) {
 }
 
 /** Opens hole 1 of a new course, once the editor's chunk has loaded. */
-async function openFirstHole(openConsole, tool) {
+async function openFirstHole(openConsole, tool, width = 1440) {
   const { course, admin } = await createCourse();
   const page = await openConsole(admin, `/setup?courseId=${course.id}&tab=map&hole=1`);
+  await page.setViewportSize({ width, height: 900 });
   await pressButton(page, tool);
   await expect(page.getByRole('region', { name: 'Course map' })).toHaveCSS('cursor', 'crosshair');
   return { page, admin, hole: course.holes[0] };
@@ -65,6 +69,26 @@ test('acceptance 2: a new 18-hole course with par times shows every hole with it
   await expect(page.getByRole('img', { name: /^Pin of hole \d+$/ })).toHaveCount(18);
 });
 
+test('a file without hole lines is numbered on the map, and its outlines attach', async ({
+  openConsole,
+}) => {
+  const { holes: expectedHoles } = createSaltmarshLinksCourse();
+  const { admin, courseId } = await createDraftCourse();
+  const page = await openConsole(admin, `/setup?courseId=${courseId}`);
+  await pressButton(page, 'Import a file');
+  await chooseCourseFile(page, createUnnumberedOsmFile());
+  await pressButton(page, 'Use this course');
+
+  await pressButton(page, 'Continue with hole 1');
+  await numberHoles(page, expectedHoles);
+  await pressButton(page, 'Use these pars');
+  await saveCourse(page);
+
+  const { holes } = await getSavedCourse(admin, page);
+  expect(holes.map(({ par }) => par)).toEqual(expectedHoles.map(({ par }) => par));
+  expect(holes.filter((hole) => hole.greenPolygon && hole.fairways.length > 0)).toHaveLength(9);
+});
+
 test('a bunker is drawn and reshaped on the map', async ({ openConsole }) => {
   const { page, admin, hole } = await openFirstHole(openConsole, 'Draw bunker');
 
@@ -81,10 +105,13 @@ test('a bunker is drawn and reshaped on the map', async ({ openConsole }) => {
   expect([hazards.at(-1).type, hazards.at(-1).polygon.length]).toEqual(['bunker', 4]);
 });
 
-test('a tee is dragged on the map', async ({ openConsole }) => {
-  const { page, admin, hole } = await openFirstHole(openConsole, 'Place tee');
+test('a tee is dragged at the first attempt, also where the tools wrap', async ({ openConsole }) => {
+  const { page, admin, hole } = await openFirstHole(openConsole, 'Place tee', 1280);
   await pressButton(page, 'Cancel');
-  const marker = await page.getByRole('img', { name: 'Hole 1', exact: true }).boundingBox();
+  const label = page.getByRole('img', { name: 'Hole 1', exact: true });
+  // Waits until the map has been fitted to the toolbar's new height.
+  await (await label.elementHandle()).waitForElementState('stable');
+  const marker = await label.boundingBox();
 
   await page.mouse.move(marker.x + 10, marker.y + 10);
   await page.mouse.down();

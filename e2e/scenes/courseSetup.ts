@@ -1,3 +1,4 @@
+import { createSaltmarshLinksCourse } from '../../server/dev/demoCourses';
 import { callApi, createCourse } from '../support/api';
 import { createClubAdmin } from '../support/clubs';
 import { getButton, pressButton } from '../support/controls';
@@ -7,6 +8,8 @@ import {
   clickMap,
   createDraftCourse,
   createOsmFile,
+  createUnnumberedOsmFile,
+  numberHoles,
 } from '../support/courseSetup';
 import { failRequests, stallRequests } from '../support/network';
 import { setOnline, setPosition } from '../support/phone';
@@ -94,6 +97,23 @@ export async function showImport({ openConsole, inspect }) {
   await pressButton(page, 'Publish');
   await page.getByText('Publish Curlew Nine?').waitFor();
   await inspect(page, 'setup-publish');
+}
+
+export async function showNumbering({ openConsole, inspect }) {
+  const { holes } = createSaltmarshLinksCourse();
+  const { admin, courseId } = await createDraftCourse();
+  const page = await openConsole(admin, `/setup?courseId=${courseId}`);
+  await pressButton(page, 'Import a file');
+  await chooseCourseFile(page, createUnnumberedOsmFile());
+  await pressButton(page, 'Use this course');
+  await pressButton(page, 'Continue with hole 1');
+  await numberHoles(page, holes.slice(0, 3));
+  await waitForMap(page);
+  await inspect(page, 'setup-numbering');
+
+  await numberHoles(page, holes.slice(3));
+  await getButton(page, 'Use these pars').waitFor();
+  await inspect(page, 'setup-suggested-pars');
 }
 
 export async function showEditor({ openConsole, inspect }) {

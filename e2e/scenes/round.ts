@@ -46,9 +46,11 @@ export async function showPlay({ openPhone, inspect }) {
   await inspectState('hole', 'Not your delay');
   await page.mouse.click(255, 330);
   await inspectState('hole-target', /^\d+ m$/);
-  await getButton(page, /hazards? ahead/).click();
-  await inspectState('hole-hazards', 'Carry');
-  await getButton(page, 'Close').click();
+  await page.mouse.click(255, 330);
+  await getButton(page, 'Measure a shot').click();
+  await setPosition(page, findFairwayPoint(course.holes[6], 35));
+  await inspectState('hole-green', / deep$/);
+  await getButton(page, 'Finish measuring the shot').click();
 
   await stallRequests(page, '/flights/ahead?*');
   await getButton(page, 'Ahead').click();

@@ -38,6 +38,20 @@ export function createOsmFile({ missingHoleNumbers = [] } = {}) {
   };
 }
 
+/** Saltmarsh Links as an export that has its outlines, but no hole lines. */
+export function createUnnumberedOsmFile() {
+  const ways = createSaltmarshLinksCourse().holes.flatMap((hole) => listHoleWays(hole).slice(1));
+  return { ...createOsmFile(), buffer: Buffer.from(serializeOsmXml(ways)) };
+}
+
+/** Places the tee and the green of each of `holes`, in order. */
+export async function numberHoles(page, holes) {
+  for (const { lat, lng } of holes.flatMap(({ tee, greenCentre }) => [tee, greenCentre])) {
+    await page.getByRole('textbox', { name: 'Coordinates' }).fill(`${lat}, ${lng}`);
+    await page.keyboard.press('Enter');
+  }
+}
+
 export function chooseCourseAction(page, name) {
   return chooseMenuItem(page, 'More course actions', name);
 }

@@ -26,6 +26,13 @@ export const flagHandlers = [
     '/courses/{courseId}/flags',
     ({ query }) => getDailyFlags(query),
   ),
+  createHandler<Api.ListUpcomingFlagsData, Api.ListUpcomingFlagsResponse>(
+    'get',
+    '/courses/{courseId}/flags/upcoming',
+    () =>
+      Object.entries({ [MOCK_COURSE.today]: flagRecords.flags, ...flagRecords.laterFlagsByDate })
+        .flatMap(([date, flags]) => flags.map((flag) => ({ ...flag, date }))),
+  ),
   createHandler<Api.SetFlagsData, Api.SetFlagsResponse>(
     'put',
     '/courses/{courseId}/flags',

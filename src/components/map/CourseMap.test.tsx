@@ -28,7 +28,7 @@ function createFlight(overrides = {}) {
     label: '7:50',
     position: createPoint(200, 0),
     status: 'behind',
-    deltaMin: 9.2,
+    deltaMin: 9,
     ...overrides,
   };
 }

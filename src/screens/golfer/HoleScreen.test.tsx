@@ -54,7 +54,7 @@ describe('distances', () => {
     expect(screen.queryByLabelText(/^Flag \d/)).toBeNull();
   });
 
-  it('lists the reach and carry of every hazard ahead', async () => {
+  it('lists the reach and carry of every hazard ahead for screen readers', async () => {
     const hazards = [50, 150, 200, 250, 300].map((meters) => ({
       type: 'bunker',
       polygon: createCirclePolygon(createPoint(meters), 10),
@@ -65,9 +65,26 @@ describe('distances', () => {
     ];
     await moveGolfer(await renderRound(), 100);
 
-    await pressControl(/^4 hazards ahead/);
-
+    expect(screen.getByLabelText('4 hazards ahead')).toBeOnTheScreen();
     expect(screen.getByLabelText('Bunker ahead, reach 190 m, carry 210 m')).toBeOnTheScreen();
+  });
+
+  it('measures a shot from the marked spot to the golfer', async () => {
+    const services = await renderRound();
+    await moveGolfer(services, 10);
+
+    await pressControl('Measure a shot');
+    await moveGolfer(services, 192);
+
+    expect(screen.getByLabelText('Your shot 182 m')).toBeOnTheScreen();
+  });
+
+  it('starts no shot measurement without a position', async () => {
+    await renderRound();
+
+    await pressControl('Measure a shot');
+
+    expect(screen.queryByLabelText(/^Your shot/)).toBeNull();
   });
 
   it('waits for GPS before the first position', async () => {

@@ -1,4 +1,4 @@
-import { createCourseDraft, getCard } from '@fairpace/domain';
+import { createCourseDraft, getCard, movePoint } from '@fairpace/domain';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { courseRecords } from '../../../dev/mock-server/handlers/courses';
@@ -7,6 +7,7 @@ import {
   setupRecords,
   updateMockSetup,
 } from '../../../dev/mock-server/handlers/courseSetup';
+import { flagRecords } from '../../../dev/mock-server/handlers/flags';
 import { createFakeBrowser } from '../../../test/fakes/fakeBrowser';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../test/support/renderApp';
@@ -56,6 +57,29 @@ it('asks for the green after the tee is placed', async () => {
   await fireEventAsync.press(await screen.findByTestId('map'), CENTRE);
 
   expect(screen.getByText('Place the green centre of hole 1')).toBeOnTheScreen();
+});
+
+it('refuses one spot as both tee and green', async () => {
+  storeDraft();
+  await renderSetup({ hole: '1' });
+  await fireEventAsync.press(await screen.findByTestId('map'), CENTRE);
+
+  await fireEventAsync.press(screen.getByTestId('map'), CENTRE);
+
+  expect(screen.getByText(/That is the tee of hole 1/)).toBeOnTheScreen();
+  expect(screen.getByText('Place the green centre of hole 1')).toBeOnTheScreen();
+});
+
+it('warns that moving a green removes its flag', async () => {
+  const { greenCentre, tee } = MOCK_SETUP.course.holes[0];
+  flagRecords.flags = [{ holeNumber: 1, point: greenCentre }];
+  storeDraft({ centre: tee, holes: [{ ...MOCK_SETUP.course.holes[0], greenPolygon: null }] });
+  await renderSetup({ hole: '1' });
+
+  await pressControl('Place green centre');
+  await fireEventAsync.press(screen.getByTestId('map'), movePoint(greenCentre, 40, 90));
+
+  expect(await screen.findByText('Saving removes a flag on hole 1')).toBeOnTheScreen();
 });
 
 it('offers the settings when location is denied', async () => {

@@ -5,7 +5,7 @@ import { PACE_APPEARANCES, type PaceDisplayStatus } from '@/components/common';
 import { projectPosition, unprojectOffset } from '@/services/map/camera';
 import type { MapCamera, MapMarker, MapViewProps, Size } from '@/services/map/types';
 import type { AppTheme } from '@/theme';
-import { formatDelta } from '@/utils';
+import { formatPaceDelta } from '@/utils';
 
 import Dot from './Dot';
 import { layOutPills, type PillPlacement } from './flightLayout';
@@ -48,7 +48,7 @@ const SELECTION_HALO_SIZE = 56;
 
 /** Without a sign, "7:30 0" would read as one number. */
 function formatSignedDelta(deltaMin: number): string {
-  const text = formatDelta(deltaMin);
+  const text = formatPaceDelta(deltaMin);
   return text === '0' ? '±0' : text;
 }
 
@@ -99,7 +99,7 @@ function createPillMarker(
     `${flight.label} flight`,
     flight.isEstimated ? 'estimated position' : PACE_APPEARANCES[flight.status].label,
     flight.isHeldUp && 'held up',
-    flight.deltaMin !== null && `${formatDelta(flight.deltaMin)} min`,
+    flight.deltaMin !== null && `${formatPaceDelta(flight.deltaMin)} min`,
     isSelected && 'selected',
   ];
   return {
