@@ -150,7 +150,7 @@ it('shows the world for a draft without a centre', () => {
 });
 
 it('gives holes that share a tee one label', () => {
-  renderCourseMap({ holes: [HOLES[0], { ...HOLES[0], number: 10 }] });
+  renderCourseMap({ holes: [HOLES[0], { ...HOLES[0], number: 10, label: '10' }] });
 
   expect(screen.getByText('1/10')).toBeOnTheScreen();
 });

@@ -59,8 +59,10 @@ function listWoodPositions(hole: Hole, scenery: readonly SceneryShape[]): LatLng
   ];
   const [west, south, east, north] = calculateBounds(hole.centreLine, MAX_OFFSET_METERS);
   const lngStep = WOOD_SPACING_DEGREES / Math.cos((south * Math.PI) / 180);
-  return range(south, north, WOOD_SPACING_DEGREES)
-    .flatMap((lat) => range(west, east, lngStep).map((lng) => ({ lat, lng })))
+  const listSteps = (from: number, to: number, step: number): number[] =>
+    range(Math.ceil((to - from) / step)).map((index) => from + index * step);
+  return listSteps(south, north, WOOD_SPACING_DEGREES)
+    .flatMap((lat) => listSteps(west, east, lngStep).map((lng) => ({ lat, lng })))
     .map((point) => ({
       lat: point.lat + 0.7 * WOOD_SPACING_DEGREES * hashPoint(point, 3),
       lng: point.lng + 0.7 * lngStep * hashPoint(point, 4),
