@@ -15,25 +15,28 @@ import { useOwnCard } from '@/hooks/useOwnCard';
 import { useDistanceUnit } from '@/hooks/usePreferences';
 import { useFlightSponsors } from '@/hooks/useSponsors';
 import { spacing } from '@/theme';
-import { formatDistance, joinDetails } from '@/utils';
+import { formatDistance, formatHoleTitle, joinDetails } from '@/utils';
 
 export default function HoleScreen(): ReactElement {
   const round = useActiveRound();
-  const { flight, holes } = round;
+  const { flight, course, holes } = round;
   const { hole, isBrowsing, viewHole } = useViewedHole(round);
   const unit = useDistanceUnit();
   const sponsor = findHoleSponsor(useFlightSponsors(flight.id), hole.number);
   const player = flight.players.find(({ roundId }) => roundId === round.roundId);
   const teeSetId = player?.teeSetId ?? flight.plan.teeSetId;
+  const teeSet = course.teeSets.find(({ id }) => id === teeSetId);
+  const printedLengthMeters = teeSet?.lengthsMeters?.[hole.number - 1];
   const score = listHoleScores(useOwnCard()).find(({ holeNumber }) => holeNumber === hole.number);
   const { par, strokeIndex } = score ?? hole;
 
   return (
     <Screen
-      title={`Hole ${hole.number}`}
+      title={formatHoleTitle(hole.label)}
       subtitle={joinDetails(
+        hole.label !== String(hole.number) && `Hole ${hole.number}`,
         `Par ${par}`,
-        formatDistance(calculateHoleLengthMeters(hole, teeSetId), unit),
+        formatDistance(printedLengthMeters ?? calculateHoleLengthMeters(hole, teeSetId), unit),
         describeHandicapStrokes(score?.handicapStrokes ?? 0, strokeIndex),
       )}
       leading={
