@@ -105,7 +105,9 @@ test('a bunker is drawn and reshaped on the map', async ({ openConsole }) => {
   expect([hazards.at(-1).type, hazards.at(-1).polygon.length]).toEqual(['bunker', 4]);
 });
 
-test('a tee is dragged at the first attempt, also where the tools wrap', async ({ openConsole }) => {
+test('a tee is dragged at the first attempt, also where the tools wrap', async ({
+  openConsole,
+}) => {
   const { page, admin, hole } = await openFirstHole(openConsole, 'Place tee', 1280);
   await pressButton(page, 'Cancel');
   const label = page.getByRole('img', { name: 'Hole 1', exact: true });

@@ -30,8 +30,10 @@ export const flagHandlers = [
     'get',
     '/courses/{courseId}/flags/upcoming',
     () =>
-      Object.entries({ [MOCK_COURSE.today]: flagRecords.flags, ...flagRecords.laterFlagsByDate })
-        .flatMap(([date, flags]) => flags.map((flag) => ({ ...flag, date }))),
+      Object.entries({
+        [MOCK_COURSE.today]: flagRecords.flags,
+        ...flagRecords.laterFlagsByDate,
+      }).flatMap(([date, flags]) => flags.map((flag) => ({ ...flag, date }))),
   ),
   createHandler<Api.SetFlagsData, Api.SetFlagsResponse>(
     'put',

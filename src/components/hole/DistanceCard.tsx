@@ -81,11 +81,13 @@ export default function DistanceCard({
           </Text>
         </View>
       </Column>
-      {!isCompact && <Column style={[styles.rows, { borderColor: colors.outlineVariant }]}>
-        {renderRow('Back', backMeters)}
-        {hasFlag && renderRow('Centre', centreMeters)}
-        {frontMeters !== null && renderRow('Front', frontMeters)}
-      </Column>}
+      {!isCompact && (
+        <Column style={[styles.rows, { borderColor: colors.outlineVariant }]}>
+          {renderRow('Back', backMeters)}
+          {hasFlag && renderRow('Centre', centreMeters)}
+          {frontMeters !== null && renderRow('Front', frontMeters)}
+        </Column>
+      )}
     </SidePanel>
   );
 }

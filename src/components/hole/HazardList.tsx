@@ -15,7 +15,11 @@ interface HazardListProps {
 /** Invisible. It gives screen readers the distances that the map draws beside each hazard. */
 export default function HazardList({ hazards, unit }: HazardListProps): ReactElement {
   return (
-    <View role="list" aria-label={`${formatCount(hazards.length, 'hazard')} ahead`} style={styles.list}>
+    <View
+      role="list"
+      aria-label={`${formatCount(hazards.length, 'hazard')} ahead`}
+      style={styles.list}
+    >
       {hazards.map((hazard) => (
         <View
           key={hazard.hazardIndex}

@@ -23,7 +23,8 @@ export default function HoleDistances({
   flag,
   isCompact,
 }: HoleDistancesProps): ReactElement {
-  if (typeof origin === 'string') return <PositionStatusCard status={origin} isCompact={isCompact} />;
+  if (typeof origin === 'string')
+    return <PositionStatusCard status={origin} isCompact={isCompact} />;
   return (
     <DistanceCard
       distances={calculateGreenDistances(origin.point, hole, flag)}

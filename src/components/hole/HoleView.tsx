@@ -5,13 +5,14 @@ import type { Hole, Message } from '@/api/generated';
 import { ChallengeChip } from '@/components/challenge';
 import { BottomInsetContext } from '@/components/common';
 import { useLayoutHeight } from '@/components/common/useLayoutHeight';
+import { ContestPrompt } from '@/components/scorecard';
 import { useActiveRound } from '@/hooks/useActiveRound';
 import { useRoundMessages } from '@/hooks/useRoundMessages';
 import { isUnread } from '@/services/round/messages';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import BrowsingPrompt from './BrowsingPrompt';
-import LiveHoleMap from './LiveHoleMap';
+import LiveHoleMap, { MIN_MAP_AREA_HEIGHT } from './LiveHoleMap';
 import MessagePrompt from './MessagePrompt';
 import PaceBanner, { PACE_BANNER_HEIGHT } from './PaceBanner';
 import ResetOnBlur from './ResetOnBlur';
@@ -24,9 +25,6 @@ interface HoleViewProps {
   isBrowsing: boolean;
   onViewHole: (holeNumber: number) => void;
 }
-
-/** The round menu's button with its margins. A tall prompt ends below it. */
-const MENU_HEIGHT = spacing.md + MIN_TOUCH_SIZE + spacing.sm;
 
 /** A suspension has a notice of its own. */
 function needsPrompt(message: Message): boolean {
@@ -49,7 +47,14 @@ export default function HoleView({ onViewHole, ...mapProps }: HoleViewProps): Re
 
   function renderPrompt(): ReactElement {
     if (isBrowsing) return <BrowsingPrompt viewedHole={hole} onViewHole={onViewHole} />;
-    return unreadMessage ? <MessagePrompt message={unreadMessage} /> : <RoundPrompt />;
+    return unreadMessage ? (
+      <MessagePrompt message={unreadMessage} />
+    ) : (
+      <>
+        <ContestPrompt />
+        <RoundPrompt />
+      </>
+    );
   }
 
   return (
@@ -58,26 +63,23 @@ export default function HoleView({ onViewHole, ...mapProps }: HoleViewProps): Re
         {...mapProps}
         topInset={topInset}
         bottomInset={bottomInset}
-        controlsOffset={showsChallenge ? MIN_TOUCH_SIZE + spacing.sm : 0}
+        chip={showsChallenge && <ChallengeChip />}
+        menu={
+          <ResetOnBlur>
+            <View>
+              <RoundMenu onViewHole={onViewHole} />
+            </View>
+          </ResetOnBlur>
+        }
       />
       <View onLayout={banner.onLayout} style={[styles.fullWidth, { top: spacing.md }]}>
         <PaceBanner />
       </View>
-      <View style={[styles.corner, { top: topInset }]}>
-        <ResetOnBlur>
-          <RoundMenu onViewHole={onViewHole} />
-        </ResetOnBlur>
-      </View>
-      {showsChallenge && (
-        <View style={[styles.corner, { bottom: bottomInset }]}>
-          <ChallengeChip />
-        </View>
-      )}
       <View
         style={[
           styles.fullWidth,
           styles.promptArea,
-          { top: topInset + MENU_HEIGHT, bottom: promptBottom },
+          { top: topInset + MIN_MAP_AREA_HEIGHT, bottom: promptBottom },
         ]}
       >
         <View onLayout={prompt.onLayout} style={styles.prompt}>
@@ -92,5 +94,4 @@ const styles = StyleSheet.create({
   fullWidth: { position: 'absolute', left: spacing.md, right: spacing.md },
   promptArea: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   prompt: { flexShrink: 1, gap: spacing.sm },
-  corner: { position: 'absolute', right: spacing.md, marginVertical: spacing.md },
 });

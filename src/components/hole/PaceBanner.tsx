@@ -49,24 +49,30 @@ export default function PaceBanner(): ReactElement {
         {isQuiet ? (
           <>
             <Chip label={title} tone={tone} icon={icon} />
-            <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={2} style={styles.detail}>
+            <Text
+              variant="bodySmall"
+              color="onSurfaceVariant"
+              numberOfLines={2}
+              style={styles.detail}
+            >
               {detail}
             </Text>
             {figure && <Figure {...figure} variant="headlineSmall" maxFontSizeMultiplier={1} />}
           </>
         ) : (
           <>
-        {figure && <Figure {...figure} maxFontSizeMultiplier={1} style={{ color }} />}
-        <Column flex={1}>
-          <Text variant="labelLarge" style={{ color }}>
-            {title}
-          </Text>
-          <Text variant="bodySmall" numberOfLines={2} style={{ color }}>
-            {detail}
-          </Text>
-        </Column>
-        <Icon name={icon} size={22} color={color} />
-</>)}
+            {figure && <Figure {...figure} maxFontSizeMultiplier={1} style={{ color }} />}
+            <Column flex={1}>
+              <Text variant="labelLarge" style={{ color }}>
+                {title}
+              </Text>
+              <Text variant="bodySmall" numberOfLines={2} style={{ color }}>
+                {detail}
+              </Text>
+            </Column>
+            <Icon name={icon} size={22} color={color} />
+          </>
+        )}
       </Touchable>
     </Animated.View>
   );

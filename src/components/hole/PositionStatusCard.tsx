@@ -25,7 +25,10 @@ interface PositionStatusCardProps {
 }
 
 /** Replaces the distances while there is no position to measure them from. */
-export default function PositionStatusCard({ status, isCompact }: PositionStatusCardProps): ReactElement {
+export default function PositionStatusCard({
+  status,
+  isCompact,
+}: PositionStatusCardProps): ReactElement {
   const { icon, title, message } = POSITION_STATUSES[status];
   return (
     <SidePanel>
@@ -34,13 +37,15 @@ export default function PositionStatusCard({ status, isCompact }: PositionStatus
         <Text variant="titleLarge" maxFontSizeMultiplier={SIDE_PANEL_MAX_FONT_SCALE}>
           {title}
         </Text>
-        {!isCompact && <Text
-          variant="bodySmall"
-          color="onSurfaceVariant"
-          maxFontSizeMultiplier={SIDE_PANEL_MAX_FONT_SCALE}
-        >
-          {message}
-        </Text>}
+        {!isCompact && (
+          <Text
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={SIDE_PANEL_MAX_FONT_SCALE}
+          >
+            {message}
+          </Text>
+        )}
       </Column>
     </SidePanel>
   );

@@ -217,7 +217,12 @@ describe('the hazard labels', () => {
       innerRings: [],
     }));
     const hole = createMapHole(1, { hazards });
-    renderHoleMap({ hole, position: null, hazards: listHazardsAhead(hole.tee, hole), ...overrides });
+    renderHoleMap({
+      hole,
+      position: null,
+      hazards: listHazardsAhead(hole.tee, hole),
+      ...overrides,
+    });
     const { markers, camera } = getMap().props;
     return markers
       .filter(({ id }) => id.startsWith('hazard'))

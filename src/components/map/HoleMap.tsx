@@ -85,7 +85,10 @@ export default function HoleMap({
   const [lastFramedPosition, setLastFramedPosition] = useState<LatLng | null>(null);
   const framedPosition = getNextFramedPosition(lastFramedPosition, followsGolfer ? golfer : null);
   if (framedPosition !== lastFramedPosition) setLastFramedPosition(framedPosition);
-  const framingInsets = { ...insets, bottom: insets.bottom + (attribution ? ATTRIBUTION_HEIGHT : 0) };
+  const framingInsets = {
+    ...insets,
+    bottom: insets.bottom + (attribution ? ATTRIBUTION_HEIGHT : 0),
+  };
   const state = useMapState(
     (size) => createHoleFraming(hole, framedPosition, { insets: framingInsets, panel }, size),
     JSON.stringify([hole.tee, hole.greenCentre, framedPosition]),
@@ -106,7 +109,17 @@ export default function HoleMap({
   const corners = { topLeft: topLeftCorner, bottomRight: controlsSize };
   const overlay = buildHoleOverlay({
     ...createLabelSpace(state.size, { insets, panel }, corners),
-hole, origin, golfer, flag, target, shotStart, hazards, arcs, unit, camera, colors,
+    hole,
+    origin,
+    golfer,
+    flag,
+    target,
+    shotStart,
+    hazards,
+    arcs,
+    unit,
+    camera,
+    colors,
   });
 
   return (

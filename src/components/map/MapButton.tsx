@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native';
 import IconButton, { type IconButtonProps } from '@/components/common/IconButton';
 import { useAppTheme } from '@/theme';
 
-interface MapButtonProps extends Pick<IconButtonProps, 'icon' | 'label' | 'onPress' | 'isRepeatable'> {
+interface MapButtonProps extends Pick<
+  IconButtonProps,
+  'icon' | 'label' | 'onPress' | 'isRepeatable'
+> {
   /** Highlights a tool that is in use. */
   isActive?: boolean;
 }

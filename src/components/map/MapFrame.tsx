@@ -95,9 +95,9 @@ export default function MapFrame({
       )}
       <View style={[styles.controls, { bottom: insets.bottom + spacing.md }]}>
         <View
- onLayout={handleButtonsLayout}
- style={[styles.buttons, { flexDirection: controlsDirection }, isLow && styles.twoColumns]}
->
+          onLayout={handleButtonsLayout}
+          style={[styles.buttons, { flexDirection: controlsDirection }, isLow && styles.twoColumns]}
+        >
           {state.hasImagery && (
             <MapButton
               icon={state.showsImagery ? 'layers' : 'layers-outline'}
@@ -128,5 +128,9 @@ const styles = StyleSheet.create({
   },
   buttons: { gap: spacing.sm, pointerEvents: 'box-none' },
   twoColumns: {
- flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: 2 * BUTTON_PITCH },
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    maxWidth: 2 * BUTTON_PITCH,
+  },
 });

@@ -35,6 +35,7 @@ export function calculateGreenDepth(hole: Hole, flag: LatLng | null): GreenDepth
     back: movePoint(hole.greenCentre, backMeters - centreMeters, bearingDegrees),
     depthMeters: backMeters - edgeMeters,
     flagDepthMeters:
-      flag && Math.max(0, calculateRayOffset(origin, hole.greenCentre, flag).aheadMeters - edgeMeters),
+      flag &&
+      Math.max(0, calculateRayOffset(origin, hole.greenCentre, flag).aheadMeters - edgeMeters),
   };
 }

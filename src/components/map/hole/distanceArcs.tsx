@@ -44,7 +44,10 @@ interface ArcOverlayOptions extends Omit<LabelSpace, 'softObstacles'> {
 }
 
 /** The arcs around the green's centre, each where it crosses the centre line. */
-export function listDistanceArcs({ centreLine, greenCentre }: Hole, unit: DistanceUnit): DistanceArc[] {
+export function listDistanceArcs(
+  { centreLine, greenCentre }: Hole,
+  unit: DistanceUnit,
+): DistanceArc[] {
   const linePoints = range(calculateLineLengthMeters(centreLine), 0, -SEARCH_STEP_METERS).map(
     (meters) => findPointAlongLine(centreLine, meters),
   );
@@ -91,7 +94,9 @@ export function buildArcOverlay(
   arcs: readonly DistanceArc[],
   { greenMeters, camera, colors, bounds, obstacles }: ArcOverlayOptions,
 ): Pick<MapViewProps, 'lines' | 'markers'> {
-  const arcsAhead = arcs.filter(({ radiusMeters }) => radiusMeters <= greenMeters - MIN_LEAD_METERS);
+  const arcsAhead = arcs.filter(
+    ({ radiusMeters }) => radiusMeters <= greenMeters - MIN_LEAD_METERS,
+  );
   const isFree = (marker: MapMarker): boolean => {
     const box = getMarkerBox(marker, camera);
     return isContained(box, bounds) && !obstacles.some((other) => isOverlapping(box, other, 0));

@@ -84,7 +84,8 @@ export function createHoleFraming(
     ...framing,
     insets: { ...free, left: free.right, bottom: free.bottom + panel.height },
   };
-  const hasRoomAbove = size.height - abovePanel.insets.top - abovePanel.insets.bottom > size.height / 4;
+  const hasRoomAbove =
+    size.height - abovePanel.insets.top - abovePanel.insets.bottom > size.height / 4;
   const candidates = hasRoomAbove ? [besidePanel, abovePanel] : [];
   return minBy(candidates, (candidate) => fitCamera(candidate, size).metersPerPoint) ?? besidePanel;
 }

@@ -30,7 +30,10 @@ export function buildHoleOverlay(options: HoleOverlayOptions): Overlay {
   const listMarkers = (): Overlay['markers'] => overlays.flatMap(({ markers }) => markers);
   const addObstacles = (): HoleOverlayOptions => ({
     ...options,
-    obstacles: [...options.obstacles, ...listMarkers().map((marker) => getMarkerBox(marker, camera))],
+    obstacles: [
+      ...options.obstacles,
+      ...listMarkers().map((marker) => getMarkerBox(marker, camera)),
+    ],
   });
 
   const greenMeters = calculateDistanceMeters(origin, hole.greenCentre);

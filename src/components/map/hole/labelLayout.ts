@@ -46,8 +46,14 @@ function listCandidates({ target, size, side }: LabelRequest): LabelBox[] {
       SIDEWAYS_SHIFTS.map((sideways) => ({
         ...size,
         centre: {
-          x: target.centre.x + x * ((target.width + size.width) / 2 + LABEL_GAP + outward) + y * sideways,
-          y: target.centre.y + y * ((target.height + size.height) / 2 + LABEL_GAP + outward) + x * sideways,
+          x:
+            target.centre.x +
+            x * ((target.width + size.width) / 2 + LABEL_GAP + outward) +
+            y * sideways,
+          y:
+            target.centre.y +
+            y * ((target.height + size.height) / 2 + LABEL_GAP + outward) +
+            x * sideways,
         },
         cost: Math.hypot(outward, sideways) + (candidateSide === side ? 0 : OTHER_SIDE_COST),
       })),
@@ -75,7 +81,8 @@ export function layOutLabels<Request extends LabelRequest>(
   return requests.flatMap((request) => {
     const freeBoxes = listCandidates(request).filter(
       (box) =>
-        isContained(box, bounds) && !takenBoxes.some((other) => isOverlapping(box, other, LABEL_GAP - 1)),
+        isContained(box, bounds) &&
+        !takenBoxes.some((other) => isOverlapping(box, other, LABEL_GAP - 1)),
     );
     const box =
       freeBoxes.find((free) => !softObstacles.some((other) => isOverlapping(free, other, 0))) ??

@@ -26,7 +26,10 @@ export function buildAimLines(
   colors: MapColors,
 ): MapLine[] {
   if (isInsidePolygon(origin, hole.greenPolygon)) return [];
-  const points = roundBends([...buildLineOfPlay(origin, hole).slice(0, -1), flag ?? hole.greenCentre]);
+  const points = roundBends([
+    ...buildLineOfPlay(origin, hole).slice(0, -1),
+    flag ?? hole.greenCentre,
+  ]);
   const color = setOpacity(colors.hole.line, 0.75);
   return [{ id: 'line-of-play', points, color, width: 1.3, isDashed: true }];
 }
@@ -41,7 +44,15 @@ export function buildPlayOverlay({
   return {
     lines:
       shotStart && golfer
-        ? [{ id: 'shot', points: [shotStart, golfer], color: colors.shot, width: 3, isDashed: false }]
+        ? [
+            {
+              id: 'shot',
+              points: [shotStart, golfer],
+              color: colors.shot,
+              width: 3,
+              isDashed: false,
+            },
+          ]
         : [],
     markers: compact([
       flag && createFlagMarker(flag),

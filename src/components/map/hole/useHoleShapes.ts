@@ -35,7 +35,8 @@ export function useHoleShapes(
   const lines = useMemo(() => {
     const bounds = calculateBounds(hole.centreLine, MAX_LINE_OFFSET_METERS);
     const nearbyShapes = scenery.filter(
-      ({ type, points }) => type === 'stream' || points.some((point) => isInsideBounds(point, bounds)),
+      ({ type, points }) =>
+        type === 'stream' || points.some((point) => isInsideBounds(point, bounds)),
     );
     return showsImagery ? [] : buildSceneryLines(nearbyShapes, palette, metersPerPoint);
   }, [hole, scenery, palette, showsImagery, metersPerPoint]);
