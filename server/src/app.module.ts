@@ -15,6 +15,7 @@ import { EventsModule } from './events/events.module.ts';
 import { FixesModule } from './fixes/fixes.module.ts';
 import { FlightsModule } from './flights/flights.module.ts';
 import { GuestsModule } from './guests/guests.module.ts';
+import { GolfersModule } from './golfers/golfers.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { HttpModule } from './http/http.module.ts';
 import { MailModule } from './mail/mail.module.ts';
@@ -22,6 +23,7 @@ import { MessagesModule } from './messages/messages.module.ts';
 import { PaceModule } from './pace/pace.module.ts';
 import { RateLimitsModule } from './rateLimits/rateLimits.module.ts';
 import { RealtimeModule } from './realtime/realtime.module.ts';
+import { ReportsModule } from './reports/reports.module.ts';
 import { RoundsModule } from './rounds/rounds.module.ts';
 import { SponsorsModule } from './sponsors/sponsors.module.ts';
 import { StaffAlertsModule } from './staffAlerts/staffAlerts.module.ts';
@@ -58,6 +60,8 @@ import { UsersModule } from './users/users.module.ts';
     EventsModule,
     SponsorsModule,
     StatisticsModule,
+    ReportsModule,
+    GolfersModule,
     AccountDeletionModule,
     BookingsModule,
     GuestsModule,

@@ -38,7 +38,10 @@ it.each([
   ['2027-05-14', '2027-06-12', '14 May – 12 Jun'],
   ['2026-12-11', '2027-01-09', '11 Dec 2026 – 9 Jan 2027'],
   ['2027-06-12', '2027-06-12', '12 Jun'],
-])('formats the range from %s to %s', (from, to, expected) => {
+  ['2026-05-14', '2026-06-12', '14 May 2026 – 12 Jun 2026'],
+])('formats the range from %s to %s in 2027', (from, to, expected) => {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-07-01'));
+
   expect(formatDateRange(from, to)).toBe(expected);
 });
 

@@ -66,9 +66,18 @@ export function formatStartTime(
   return isToday ? time : `on ${formatDate(timestamp, utcOffsetMinutes)} ${time}`;
 }
 
-/** "14 May – 12 Jun", with the years when they differ. */
+function isInThisYear(localDate: string): boolean {
+  return Number(localDate.slice(0, 4)) === new Date(Date.now()).getFullYear();
+}
+
+/** "14 May", with the year unless it is this one. */
+export function formatShortDate(localDate: string): string {
+  return formatLocalDate(localDate, isInThisYear(localDate) ? 'short' : 'withYear');
+}
+
+/** "14 May – 12 Jun", with the years unless both are this one. */
 export function formatDateRange(from: string, to: string): string {
-  const style = from.slice(0, 4) === to.slice(0, 4) ? 'short' : 'withYear';
+  const style = isInThisYear(from) && isInThisYear(to) ? 'short' : 'withYear';
   if (from === to) return formatLocalDate(from, style);
   return `${formatLocalDate(from, style)} – ${formatLocalDate(to, style)}`;
 }

@@ -17,6 +17,7 @@ export { messageHandlers } from './messages';
 export { participantHandlers } from './participants';
 export { pastRoundHandlers } from './pastRounds';
 export { rankingHandlers } from './rankings';
+export { reportHandlers } from './reports';
 export { roundSummaryHandlers } from './roundSummaries';
 export { scoreHandlers } from './scores';
 export { sponsorHandlers } from './sponsors';

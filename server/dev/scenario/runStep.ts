@@ -9,6 +9,7 @@ import { MARSHALLING_STEPS } from './marshallingSteps.ts';
 import { MESSAGE_STEPS } from './messageSteps.ts';
 import { callOperation, type OperationInput } from './operations.ts';
 import { PLAY_STEPS } from './playSteps.ts';
+import { REPORT_STEPS } from './reportSteps.ts';
 import type { Scenario } from './scenario.ts';
 import { SCORE_STEPS } from './scoreSteps.ts';
 import type { Step } from './step.ts';
@@ -23,6 +24,7 @@ export const SCENARIO_STEPS = [
   ...MARSHALLING_STEPS,
   ...COURSE_ACTION_STEPS,
   ...TEE_SHEET_STEPS,
+  ...REPORT_STEPS,
   ...JOINING_STEPS,
   ...EVENT_RESULT_STEPS,
   ...ACCOUNT_STEPS,

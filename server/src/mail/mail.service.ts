@@ -27,7 +27,10 @@ export class MailService {
   }
 
   /** The token is in the fragment, which reaches neither a mail scanner's request nor a log. */
-  createLink(page: 'magic-link' | 'verify-email' | 'invitation', token: string): string {
+  createLink(
+    page: 'magic-link' | 'verify-email' | 'invitation' | 'stop-report',
+    token: string,
+  ): string {
     return `${this.config.CONSOLE_URL}/${page}#token=${token}`;
   }
 

@@ -22,5 +22,6 @@ import { StatisticsExportService } from './statisticsExport.service.ts';
     StatisticsExportService,
     StatisticsService,
   ],
+  exports: [StatisticsService],
 })
 export class StatisticsModule {}

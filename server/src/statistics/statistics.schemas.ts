@@ -8,7 +8,7 @@ const flightCount = z.int().describe('The sample size of the sibling figures');
 const figure = z.number().nullable().describe('Null when too few flights support it');
 const teeHour = z.int().describe("The hour of the tee time, 0 to 23, in the course's time zone");
 
-const dateRangeSchema = z
+export const dateRangeSchema = z
   .object({ from: localDateSchema, to: localDateSchema })
   .meta({ id: 'DateRange' });
 export type DateRange = z.infer<typeof dateRangeSchema>;

@@ -5,7 +5,7 @@ import type { DateRange } from '@/api/generated';
 import { Button, Menu } from '@/components/common';
 import { formatDateRange } from '@/utils';
 
-import { createRecentRange } from './dateRanges';
+import { createRecentRange, getMonthRange, getPreviousRange } from './dateRanges';
 
 interface DateRangeMenuProps {
   range: DateRange;
@@ -14,13 +14,18 @@ interface DateRangeMenuProps {
   onChooseDates: () => void;
 }
 
-const PRESETS = [
-  { label: 'Today', dayCount: 1 },
-  { label: 'Last 7 days', dayCount: 7 },
-  { label: 'Last 30 days', dayCount: 30 },
-  { label: 'Last 90 days', dayCount: 90 },
-  { label: 'Last 12 months', dayCount: 365 },
-];
+function listPresets(today: string): [label: string, range: DateRange][] {
+  const thisMonth = getMonthRange(today);
+  return [
+    ['Today', createRecentRange(today, 1)],
+    ['Last 7 days', createRecentRange(today, 7)],
+    ['Last 30 days', createRecentRange(today, 30)],
+    ['This month', { from: thisMonth.from, to: today }],
+    ['Last month', getPreviousRange(thisMonth)],
+    ['Last 90 days', createRecentRange(today, 90)],
+    ['Last 12 months', createRecentRange(today, 365)],
+  ];
+}
 
 export default function DateRangeMenu({
   range,
@@ -29,10 +34,11 @@ export default function DateRangeMenu({
   onChooseDates,
 }: DateRangeMenuProps): ReactElement {
   const rangeLabel = formatDateRange(range.from, range.to);
-  const presetItems = PRESETS.map(({ label, dayCount }) => {
-    const preset = createRecentRange(today, dayCount);
-    return { label, isSelected: isEqual(preset, range), onPress: () => onChange(preset) };
-  });
+  const presetItems = listPresets(today).map(([label, preset]) => ({
+    label,
+    isSelected: isEqual(preset, range),
+    onPress: () => onChange(preset),
+  }));
   return (
     <Menu
       label="Period"

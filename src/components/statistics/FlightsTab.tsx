@@ -14,12 +14,13 @@ import {
 import { usePastFlights } from '@/hooks/useStatistics';
 import {
   formatClockTime,
-  formatDate,
   formatDelta,
   formatDuration,
   formatHoursMinutes,
+  formatShortDate,
   joinDetails,
   MISSING_VALUE,
+  toLocalDate,
 } from '@/utils';
 
 import type { StatisticsTabProps } from './tabs';
@@ -35,7 +36,7 @@ const COLUMNS: DataTableColumn<PastFlight>[] = [
     renderCell: ({ teeTime, utcOffsetMinutes, shotgunLabel, playerNames }) => (
       <TwoLineCell
         title={joinDetails(
-          formatDate(teeTime, utcOffsetMinutes, 'short'),
+          formatShortDate(toLocalDate(teeTime, utcOffsetMinutes)),
           formatClockTime(teeTime, utcOffsetMinutes),
           shotgunLabel,
         )}

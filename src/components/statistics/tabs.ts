@@ -7,6 +7,7 @@ export const STATISTICS_TABS = [
   { key: 'holes', label: 'Holes' },
   { key: 'rounds', label: 'Rounds' },
   { key: 'flights', label: 'Flights' },
+  { key: 'compare', label: 'Compare' },
 ] as const;
 
 export interface StatisticsTabProps {

@@ -15,6 +15,9 @@ const CourseOverviewScreen = lazy(() => import('@/screens/staff/CourseOverviewSc
 const FlightDetailScreen = lazy(() => import('@/screens/staff/FlightDetailScreen'));
 const TeeSheetScreen = lazy(() => import('@/screens/staff/TeeSheetScreen'));
 const StatisticsScreen = lazy(() => import('@/screens/staff/StatisticsScreen'));
+const WeeklyReportScreen = lazy(() => import('@/screens/staff/WeeklyReportScreen'));
+const GolfersScreen = lazy(() => import('@/screens/staff/GolfersScreen'));
+const GolferScreen = lazy(() => import('@/screens/staff/GolferScreen'));
 const EventListScreen = lazy(() => import('@/screens/events/EventListScreen'));
 const EventDetailScreen = lazy(() => import('@/screens/events/EventDetailScreen'));
 const DailyFlagsScreen = lazy(() => import('@/screens/staff/DailyFlagsScreen'));
@@ -53,6 +56,9 @@ export default function StaffNavigator(): ReactElement {
       <Stack.Screen name="FlightDetail" component={FlightDetailScreen} />
       <Stack.Screen name="TeeSheet" component={TeeSheetScreen} />
       <Stack.Screen name="Statistics" component={StatisticsScreen} />
+      <Stack.Screen name="WeeklyReport" component={WeeklyReportScreen} />
+      <Stack.Screen name="Golfers" component={GolfersScreen} />
+      <Stack.Screen name="Golfer" component={GolferScreen} />
       <Stack.Screen name="EventList" component={EventListScreen} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
       <Stack.Screen name="DailyFlags" component={DailyFlagsScreen} />

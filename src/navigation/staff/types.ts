@@ -12,6 +12,9 @@ export type StaffStackParamList = {
   Statistics:
     | (StaffScopeParams & { from?: string; to?: string; tab?: string; holeCount?: string })
     | undefined;
+  WeeklyReport: (StaffScopeParams & { week?: string }) | undefined;
+  Golfers: (StaffScopeParams & { search?: string }) | undefined;
+  Golfer: (StaffScopeParams & { name?: string; userId?: string }) | undefined;
   EventList: StaffScopeParams | undefined;
   EventDetail: StaffScopeParams & {
     eventId: string;

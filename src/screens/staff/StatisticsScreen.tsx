@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { DateRange } from '@/api/generated';
-import { EmptyView, useBreakpoint } from '@/components/common';
+import { Button, EmptyView } from '@/components/common';
 import { DateRangePickerDialog } from '@/components/forms/dates';
 import { ConsolePage, PageTabs } from '@/components/layout';
+import CompareTab from '@/components/statistics/compare/CompareTab';
 import DateRangeMenu from '@/components/statistics/DateRangeMenu';
 import { parseDateRange } from '@/components/statistics/dateRanges';
 import ExportMenu from '@/components/statistics/ExportMenu';
@@ -18,7 +18,6 @@ import { useCourseToday } from '@/hooks/useCourseToday';
 import { useStaffCourse } from '@/hooks/useStaffScope';
 import { useHoleStatistics } from '@/hooks/useStatistics';
 import type { StaffScreenProps } from '@/navigation/staff/types';
-import { spacing } from '@/theme';
 import { joinDetails } from '@/utils';
 
 export default function StatisticsScreen({
@@ -27,7 +26,6 @@ export default function StatisticsScreen({
 }: StaffScreenProps<'Statistics'>): ReactElement {
   const course = useStaffCourse();
   const today = useCourseToday();
-  const hasTabsInHeader = useBreakpoint() === 'expanded';
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const range = parseDateRange(params, today);
   const tab = STATISTICS_TABS.find(({ key }) => key === params.tab)?.key ?? 'overview';
@@ -41,13 +39,6 @@ export default function StatisticsScreen({
     navigation.navigate('FlightDetail', { clubId: course.clubId, courseId: course.id, flightId });
   }
 
-  const tabs = (
-    <PageTabs
-      tabs={STATISTICS_TABS}
-      activeKey={tab}
-      onSelect={(key) => navigation.setParams({ tab: key })}
-    />
-  );
   const empty = (
     <EmptyView
       illustration="chart"
@@ -63,7 +54,14 @@ export default function StatisticsScreen({
       subtitle={joinDetails(course.name, statistics && formatFlightCount(statistics.flightCount))}
       actions={
         <>
-          {hasTabsInHeader && <View style={styles.headerTabs}>{tabs}</View>}
+          <Button
+            variant="text"
+            icon="printer-outline"
+            label="Weekly report"
+            onPress={() =>
+              navigation.navigate('WeeklyReport', { clubId: course.clubId, courseId: course.id })
+            }
+          />
           <DateRangeMenu
             range={range}
             today={today}
@@ -74,7 +72,11 @@ export default function StatisticsScreen({
         </>
       }
     >
-      {!hasTabsInHeader && tabs}
+      <PageTabs
+        tabs={STATISTICS_TABS}
+        activeKey={tab}
+        onSelect={(key) => navigation.setParams({ tab: key })}
+      />
       {tab === 'overview' && <OverviewTab range={range} empty={empty} />}
       {tab === 'holes' && <HolesTab range={range} empty={empty} />}
       {tab === 'rounds' && (
@@ -86,6 +88,7 @@ export default function StatisticsScreen({
         />
       )}
       {tab === 'flights' && <FlightsTab range={range} empty={empty} onOpenFlight={openFlight} />}
+      {tab === 'compare' && <CompareTab range={range} today={today} />}
       {isCalendarOpen && (
         <DateRangePickerDialog
           title="Choose dates"
@@ -98,7 +101,3 @@ export default function StatisticsScreen({
     </ConsolePage>
   );
 }
-
-const styles = StyleSheet.create({
-  headerTabs: { marginRight: spacing.lg },
-});

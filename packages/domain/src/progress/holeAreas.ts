@@ -6,6 +6,7 @@ import {
   type LatLng,
   projectOntoLine,
 } from '../geometry/index.ts';
+import { isNearPolygon } from './polygonProximity.ts';
 import type { FlightPlan } from './types.ts';
 
 export const TEE_RADIUS_METERS = 25;
@@ -16,8 +17,6 @@ export const ON_HOLE_METERS = 35;
 /** Beyond this distance from its centre line, a flight is not on a hole. */
 export const OFF_HOLE_METERS = 60;
 
-/** Covers a double green from either of its centres. */
-const MAX_GREEN_RADIUS_METERS = 100;
 const TEE_BOX_MARGIN_METERS = 10;
 const DOWN_HOLE_METERS = 100;
 /** Applies to holes that are too short for `DOWN_HOLE_METERS`. */
@@ -36,11 +35,7 @@ export function calculateLineDistanceMeters(point: LatLng, hole: Pick<Hole, 'cen
 }
 
 export function isNearGreen(point: LatLng, hole: Hole, marginMeters: number): boolean {
-  // The first test is the cheaper one, and decides for most fixes.
-  return (
-    calculateDistanceMeters(point, hole.greenCentre) <= MAX_GREEN_RADIUS_METERS + marginMeters &&
-    calculateGreenDistanceMeters(point, hole) <= marginMeters
-  );
+  return isNearPolygon(point, hole.greenPolygon, marginMeters);
 }
 
 export function isOnGreen(point: LatLng, hole: Hole): boolean {
@@ -59,9 +54,7 @@ export function isNearerToGreen(point: LatLng, hole: Hole, otherHole: Hole): boo
 export function isOnAnyTee(point: LatLng, hole: Hole, plan: FlightPlan): boolean {
   return (
     calculateTeeDistanceMeters(point, hole, plan) <= TEE_RADIUS_METERS ||
-    hole.teeBoxes.some(
-      (teeBox) => calculateDistanceToPolygonMeters(point, teeBox) <= TEE_BOX_MARGIN_METERS,
-    )
+    hole.teeBoxes.some((teeBox) => isNearPolygon(point, teeBox, TEE_BOX_MARGIN_METERS))
   );
 }
 

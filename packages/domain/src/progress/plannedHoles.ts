@@ -1,8 +1,14 @@
 import { type Hole, listHolesInPlayingOrder } from '../course/index.ts';
 import type { FlightContext, FlightProgress } from './types.ts';
 
-export function listPlannedHoles({ holes, plan }: FlightContext): Hole[] {
-  return listHolesInPlayingOrder(holes, plan);
+/** Every rule asks for the playing order, for every fix. */
+const plannedHolesByContext = new WeakMap<FlightContext, readonly Hole[]>();
+
+export function listPlannedHoles(context: FlightContext): readonly Hole[] {
+  const holes =
+    plannedHolesByContext.get(context) ?? listHolesInPlayingOrder(context.holes, context.plan);
+  plannedHolesByContext.set(context, holes);
+  return holes;
 }
 
 /** The current hole's index in the playing order, or -1 before the start. */

@@ -7,6 +7,7 @@ export * from './flights.ts';
 export * from './infrastructure.ts';
 export * from './marshalling.ts';
 export * from './messages.ts';
+export * from './reports.ts';
 export * from './scores.ts';
 export * from './sightings.ts';
 export * from './sponsors.ts';

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { EmptyView, QueryView, SkeletonTable } from '@/components/common';
+import GolferHistory from '@/components/golfers/GolferHistory';
+import { ConsolePage } from '@/components/layout';
+import { useGolferRounds } from '@/hooks/golfers/useGolfers';
+import { useStaffCourse } from '@/hooks/useStaffScope';
+import type { StaffScreenProps } from '@/navigation/staff/types';
+import { formatCount } from '@/utils';
+
+export default function GolferScreen({
+  navigation,
+  route,
+}: StaffScreenProps<'Golfer'>): ReactElement {
+  const { name = '', userId } = route.params ?? {};
+  const { id: courseId, clubId } = useStaffCourse();
+  const query = useGolferRounds(clubId, { name, userId });
+  const goBack = (): void => navigation.popTo('Golfers', { clubId, courseId }, { merge: true });
+
+  return (
+    <ConsolePage
+      title={name || 'Golfer'}
+      subtitle={query.data && formatCount(query.data.rounds.length, 'round')}
+      onBack={goBack}
+    >
+      <QueryView
+        query={query}
+        onBack={goBack}
+        skeleton={<SkeletonTable />}
+        isEmpty={({ rounds }) => rounds.length === 0}
+        empty={
+          <EmptyView
+            illustration="search"
+            title="No rounds here"
+            message="The golfer may have deleted their data."
+            action={{ label: 'Find a golfer', icon: 'magnify', onPress: goBack }}
+          />
+        }
+      >
+        {(history) => (
+          <GolferHistory
+            history={history}
+            hasAccount={userId !== undefined}
+            onOpenRound={({ flightId, courseId: roundCourseId }) =>
+              navigation.navigate('FlightDetail', { clubId, courseId: roundCourseId, flightId })
+            }
+          />
+        )}
+      </QueryView>
+    </ConsolePage>
+  );
+}

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import * as z from 'zod';
+
+import {
+  Card,
+  EmptyView,
+  IconButton,
+  QueryView,
+  Row,
+  SkeletonTable,
+  Text,
+  TileGrid,
+} from '@/components/common';
+import { ConsolePage } from '@/components/layout';
+import { getWeekRange } from '@/components/statistics/dateRanges';
+import { useWeeklyReport } from '@/hooks/statistics/useReports';
+import { useCourseToday } from '@/hooks/useCourseToday';
+import { useStaffCourse } from '@/hooks/useStaffScope';
+import type { StaffScreenProps } from '@/navigation/staff/types';
+import { spacing } from '@/theme';
+import { addLocalDays, formatDateRange, joinDetails } from '@/utils';
+
+const DAYS_PER_WEEK = 7;
+const MIN_CARD_WIDTH = 300;
+
+export default function WeeklyReportScreen({
+  navigation,
+  route,
+}: StaffScreenProps<'WeeklyReport'>): ReactElement {
+  const { id: courseId, clubId, name } = useStaffCourse();
+  const today = useCourseToday();
+  const date =
+    z.iso.date().safeParse(route.params?.week).data ?? addLocalDays(today, -DAYS_PER_WEEK);
+  const { from, to } = getWeekRange(date);
+  const isCurrentWeek = to >= today;
+  const query = useWeeklyReport(from);
+  const items = query.data?.items ?? [];
+
+  const moveWeek = (weekCount: number): void =>
+    navigation.setParams({ week: addLocalDays(from, weekCount * DAYS_PER_WEEK) });
+
+  return (
+    <ConsolePage
+      title="Weekly report"
+      subtitle={joinDetails(name, isCurrentWeek && 'the week so far')}
+      onBack={() => navigation.popTo('Statistics', { clubId, courseId }, { merge: true })}
+      actions={
+        <>
+          <Row>
+            <IconButton icon="chevron-left" label="Week before" onPress={() => moveWeek(-1)} />
+            <Text variant="titleMedium">{formatDateRange(from, to)}</Text>
+            <IconButton
+              icon="chevron-right"
+              label="Next week"
+              isDisabled={isCurrentWeek}
+              onPress={() => moveWeek(1)}
+            />
+          </Row>
+        </>
+      }
+    >
+      <QueryView
+        query={query}
+        skeleton={<SkeletonTable />}
+        isEmpty={() => items.length === 0}
+        empty={
+          <EmptyView
+            illustration="chart"
+            title="No rounds in this week"
+            message="Use the arrows to choose another week."
+          />
+        }
+      >
+        {() => (
+          <TileGrid minTileWidth={MIN_CARD_WIDTH}>
+            {items.map(({ label, value, detail }) => (
+              <Card key={label} style={styles.item}>
+                <Text variant="overline" color="onSurfaceVariant" headingLevel={2}>
+                  {label}
+                </Text>
+                <Text variant="displaySmall">{value}</Text>
+                <Text color="onSurfaceVariant">{detail}</Text>
+              </Card>
+            ))}
+          </TileGrid>
+        )}
+      </QueryView>
+    </ConsolePage>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flexGrow: 1, gap: spacing.xs },
+});
