@@ -22,9 +22,9 @@ export function formatHoleRanges(
   return `${prefix} ${ranges.join(', ')}`;
 }
 
-/** "hole 8", "holes Red 8 to White 1". `holeLabels` must be consecutive holes in playing order. */
-export function formatHoleSpan(holeLabels: readonly string[]): string {
-  return holeLabels.length > 1
-    ? `holes ${holeLabels[0]} to ${holeLabels.at(-1)}`
-    : `hole ${holeLabels[0]}`;
+/** "hole 8", "holes 8 to 10", "Red 8 to White 1". `holeLabels` must be consecutive holes in playing order. */
+export function formatHoleSpan([firstLabel = '', ...laterLabels]: readonly string[]): string {
+  const span = laterLabels.length > 0 ? `${firstLabel} to ${laterLabels.at(-1)}` : firstLabel;
+  if (formatHoleTitle(firstLabel) === firstLabel) return span;
+  return `${laterLabels.length > 0 ? 'holes' : 'hole'} ${span}`;
 }

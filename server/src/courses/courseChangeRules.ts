@@ -1,5 +1,5 @@
 import { type CourseDraft, listCourseProblems } from '@fairpace/domain';
-import { differenceBy } from 'es-toolkit';
+import { differenceBy, isEqual } from 'es-toolkit';
 
 import { ApiError } from '../errors/apiError.ts';
 import type { CourseBooking } from './courses.repository.ts';
@@ -57,4 +57,17 @@ export function requireCompatibleChange(
     `${field} cannot change while current flights or events depend on it`,
     { field },
   );
+}
+
+/** The hole logs of a flight in play refer to the physical holes that it started on. */
+export function requireSameHoles(
+  before: CourseSetup,
+  after: CourseSetup,
+  bookings: CourseBooking[],
+): void {
+  if (isEqual(before.holeIds, after.holeIds) || !bookings.some(({ isPlaying }) => isPlaying))
+    return;
+  throw new ApiError('course_in_play', 'nines cannot change while a flight is playing', {
+    field: 'nines',
+  });
 }

@@ -8,6 +8,7 @@ import {
   requireCompatibleChange,
   requirePublishable,
   requireRevision,
+  requireSameHoles,
 } from './courseChangeRules.ts';
 import { CourseChanges } from './courseChanges.ts';
 import { CourseNotifier } from './courseNotifier.ts';
@@ -145,17 +146,15 @@ export class CourseSetupService {
 
     const after = { ...before, ...change, revision: before.revision + 1 };
     const today = getLocalDate(Date.now(), before.course.timeZone);
-    requireCompatibleChange(
-      before.course,
-      after.course,
-      await this.repository.listBookings(before.id, today),
-    );
+    const bookings = await this.repository.listBookings(before.id, today);
+    requireCompatibleChange(before.course, after.course, bookings);
     if (after.isPublished || after.isInUse) requirePublishable(after.course);
 
     await this.cardHistory.keepReplacedCards(before, after.course);
     await this.repository.updateSettings(after);
     await this.reviseCourses(await this.layout.saveHoles(after, after.course, before.course));
     const saved = await this.getSetup(after.id);
+    requireSameHoles(before, saved, bookings);
     await this.completeChange(saved);
     return saved;
   }

@@ -1,17 +1,12 @@
-import { INITIAL_TRACKING_STATE, type Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import DataLoader from 'dataloader';
-import { and, eq, inArray, isNotNull, lt, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 
 import { BATCH_OPTIONS } from '../database/batchOptions.ts';
 import { Database } from '../database/database.ts';
-import { courses, fixes, flightBaselines, flights } from '../database/schema/index.ts';
-import {
-  FLIGHT_STATE_FIELDS,
-  IS_REQUESTED_FLIGHT,
-  NEXT_VERSION,
-} from '../flights/flightState.sql.ts';
+import { courses, flights } from '../database/schema/index.ts';
+import { FLIGHT_STATE_FIELDS, IS_REQUESTED_FLIGHT } from '../flights/flightState.sql.ts';
 import type { FlightState, FlightWrite } from '../flights/flightState.ts';
 import { FlightWritesRepository } from '../flights/flightWrites.repository.ts';
 import { hasUnacknowledgedMessages } from '../messages/messages.sql.ts';
@@ -25,10 +20,7 @@ export class FixesRepository {
   private readonly flightLoader: DataLoader<string, TrackedFlight | undefined>;
   private readonly flightWriter: DataLoader<FlightWrite, boolean>;
 
-  constructor(
-    private readonly database: Database,
-    flightWrites: FlightWritesRepository,
-  ) {
+  constructor(database: Database, flightWrites: FlightWritesRepository) {
     const selectFlights = database.client
       .select({ ...FLIGHT_STATE_FIELDS, hasMessages: hasUnacknowledgedMessages(flights.id) })
       .from(flights)
@@ -56,32 +48,5 @@ export class FixesRepository {
   /** Returns false, and stores nothing, when another request changed or locked the flight. */
   tryWrite(write: FlightWrite): Promise<boolean> {
     return this.flightWriter.load(write);
-  }
-
-  /** Changes no hole log: each flight's next recalculation starts from its present progress. */
-  async deletePositionsBefore(cutoff: Timestamp): Promise<void> {
-    const { client } = this.database;
-    const isExpiredFix = lt(fixes.recordedAt, cutoff);
-    const hasExpiredPosition = or(
-      and(isNotNull(flights.lastFix), lt(flights.teeTime, cutoff)),
-      inArray(flights.id, client.select({ id: fixes.flightId }).from(fixes).where(isExpiredFix)),
-    );
-    const updatedFlights = client
-      .update(flights)
-      .set({
-        lastFix: null,
-        lastFixUserId: null,
-        tracking: INITIAL_TRACKING_STATE,
-        isBaselinePending: true,
-        ...NEXT_VERSION,
-      })
-      .where(hasExpiredPosition)
-      .returning({ id: flights.id });
-    const updated = client.$with('updated').as(updatedFlights);
-    await client
-      .with(updated)
-      .delete(flightBaselines)
-      .where(inArray(flightBaselines.flightId, client.select().from(updated)));
-    await client.delete(fixes).where(isExpiredFix);
   }
 }

@@ -1,6 +1,4 @@
-import { MS_PER_DAY } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { Cron, CronExpression } from '@nestjs/schedule';
 
 import type { Session } from '../access/sessions.repository.ts';
 import { FlightProgressService } from '../flights/flightProgress.service.ts';
@@ -19,8 +17,6 @@ import { PaceService } from '../pace/pace.service.ts';
 import { FixesRepository } from './fixes.repository.ts';
 import type { FixBatch, FixBatchResult } from './fixes.schemas.ts';
 import { completeUpload, type FixUpload, listUploadInputs } from './fixUpload.ts';
-
-const FIX_RETENTION_MS = 30 * MS_PER_DAY;
 
 @Injectable()
 export class FixesService {
@@ -62,11 +58,6 @@ export class FixesService {
       pace: batch.needsPace ? await this.pace.getFlightPace(flightId, after) : undefined,
       update: needsUpdate ? { plan, progress } : undefined,
     };
-  }
-
-  @Cron(CronExpression.EVERY_HOUR, { waitForCompletion: true })
-  async deleteExpiredFixes(): Promise<void> {
-    await this.repository.deletePositionsBefore(Date.now() - FIX_RETENTION_MS);
   }
 
   /** Fixes in order take a versioned write. A conflict or any other upload takes the flight's lock. */

@@ -24,6 +24,7 @@ import { FlightStatesRepository } from './flightStates.repository.ts';
 import { FlightWritesRepository } from './flightWrites.repository.ts';
 import { FlightInputsRepository } from './record/flightInputs.repository.ts';
 import { FlightRecordService } from './record/flightRecord.service.ts';
+import { PositionRetentionRepository } from './record/positionRetention.repository.ts';
 
 @Module({
   imports: [CoursesModule, PaceModule],
@@ -48,6 +49,7 @@ import { FlightRecordService } from './record/flightRecord.service.ts';
     FlightStatesRepository,
     FlightWritesRepository,
     PlanChangesService,
+    PositionRetentionRepository,
   ],
   exports: [
     ActiveFlightsService,

@@ -23,6 +23,7 @@ const unacknowledgedFlightSchema = liveFlightsSchema.shape.flights.element
     teeTime: true,
     shotgunLabel: true,
     currentHole: true,
+    currentHoleLabel: true,
     playerNames: true,
     hasPhone: true,
     lastFix: true,

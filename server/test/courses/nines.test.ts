@@ -5,6 +5,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createClub } from '../support/accounts.ts';
 import { buildCourse, createCourse, editCourse, editHole } from '../support/courses.ts';
+import { createFlight } from '../support/flights.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();
@@ -148,6 +149,19 @@ describe('a nine played twice', () => {
     const { holes } = await getCourse(course);
     expect([holes[2].tee, holes[11].tee]).toEqual([HOLES[2].tee, tee]);
   });
+});
+
+it('refuses other nines while a flight is playing', async () => {
+  const course = await postCourse();
+  await createFlight(server, course, ['Pat Reyes'], {
+    holeLogs: [{ holeNumber: 12, enteredAt: Date.now() }],
+  });
+
+  const { body } = await editCourse(course, () =>
+    buildCourse({ holes: joinNines(FRONT_NINE, FRONT_NINE) }),
+  );
+
+  expect(body).toMatchObject({ code: 'course_in_play', params: { field: 'nines' } });
 });
 
 it('keeps the ids of a course that is saved without its nines', async () => {

@@ -4,7 +4,7 @@ import { movePoint, MS_PER_DAY } from '@fairpace/domain';
 import { range } from 'es-toolkit';
 import { afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { FixesService } from '../../src/fixes/fixes.service.ts';
+import { PositionRetentionRepository } from '../../src/flights/record/positionRetention.repository.ts';
 import { FlightProgressService } from '../../src/flights/flightProgress.service.ts';
 import { createCourse } from '../support/courses.ts';
 import { createFix, postCommand, postFixes } from '../support/flights.ts';
@@ -75,7 +75,7 @@ describe.each([
     'the retention period',
     async () => {
       vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 31 * MS_PER_DAY });
-      await server.app.get(FixesService).deleteExpiredFixes();
+      await server.app.get(PositionRetentionRepository).deleteExpiredFixes();
       vi.useRealTimers();
     },
   ],

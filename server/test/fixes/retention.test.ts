@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 
 import { fixes, flights } from '../../src/database/schema/index.ts';
-import { FixesService } from '../../src/fixes/fixes.service.ts';
+import { PositionRetentionRepository } from '../../src/flights/record/positionRetention.repository.ts';
 import { FlightProgressService } from '../../src/flights/flightProgress.service.ts';
 import { createWaitingFlight, listStoredSeconds, startFlight } from '../support/fixes.ts';
 import { getFlight } from '../support/flights.ts';
@@ -26,7 +26,7 @@ it('deletes positions after 30 days and keeps the hole log', async () => {
   await startFlight(golfer, flight);
   await setAge(31);
 
-  await server.app.get(FixesService).deleteExpiredFixes();
+  await server.app.get(PositionRetentionRepository).deleteExpiredFixes();
 
   expect(await listStoredSeconds(server, flight)).toEqual([]);
   expect((await getFlight(golfer, flight)).progress).toMatchObject({
@@ -39,7 +39,7 @@ it('keeps a fix for 29 days', async () => {
   await startFlight(golfer, flight);
   await setAge(29);
 
-  await server.app.get(FixesService).deleteExpiredFixes();
+  await server.app.get(PositionRetentionRepository).deleteExpiredFixes();
 
   expect(await listStoredSeconds(server, flight)).toHaveLength(1);
 });

@@ -3,6 +3,7 @@ import type { ErrorMessages } from './types';
 const COURSE_IN_PLAY_MESSAGES: Record<string, string> = {
   holeCount:
     'The number of holes cannot change until all flights and events on this course are over.',
+  nines: 'The course cannot move to other holes while flights are playing.',
   teeSets: 'A flight or event still uses a tee set that you removed.',
   timeZone: 'The time zone cannot change while flights are playing.',
 };

@@ -1,3 +1,4 @@
+import { formatHoleName } from '@/utils/holeName';
 import type { Hole, LatLng } from '@fairpace/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -83,7 +84,7 @@ function GreenCard({ hole, date, isClosed, isTemporary, savedFlag }: GreenCardPr
         {flag && (
           <IconButton
             icon="flag-remove-outline"
-            label={`Clear the flag of hole ${hole.label}`}
+            label={`Clear the flag of ${formatHoleName(hole.label)}`}
             onPress={() => setFlag(null)}
           />
         )}
@@ -93,7 +94,7 @@ function GreenCard({ hole, date, isClosed, isTemporary, savedFlag }: GreenCardPr
       )}
       <PositionButton
         variant="tonal"
-        accessibilityLabel={`Use my position for hole ${hole.label}`}
+        accessibilityLabel={`Use my position for ${formatHoleName(hole.label)}`}
         onPosition={setFlag}
       />
     </Card>

@@ -1,3 +1,4 @@
+import { formatHoleName } from '@/utils/holeName';
 import {
   calculateDeltaMinutes,
   getFlightClockTime,
@@ -11,7 +12,7 @@ import { sortBy } from 'es-toolkit';
 import type { LiveFlight, LiveFlights } from '@/api/generated';
 import type { PaceDisplayStatus } from '@/components/common';
 import type { MapFlight } from '@/components/map';
-import { formatClockTime, roundPaceDelta } from '@/utils';
+import { formatClockTime, roundPaceDelta, formatHoleTitle } from '@/utils';
 
 import { describeFlight, describeMissingPosition, formatFlightLabel } from './flightWording';
 
@@ -73,7 +74,9 @@ export function summarizeFlight(
   return {
     flight,
     label: formatFlightLabel(flight, live.utcOffsetMinutes),
-    holeText: estimate ? `About hole ${estimate.holeLabel}` : `Hole ${flight.currentHoleLabel}`,
+    holeText: estimate
+      ? `About ${formatHoleName(estimate.holeLabel)}`
+      : formatHoleTitle(flight.currentHoleLabel),
     description: describeFlight(flight, live, now),
     status: getDisplayStatus(flight, deltaMin, now),
     deltaMin: hasDelta ? roundPaceDelta(deltaMin) : null,

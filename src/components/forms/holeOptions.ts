@@ -1,6 +1,8 @@
+import { type CourseDraft, getHoleLabel } from '@fairpace/domain';
 import { range } from 'es-toolkit';
 
 import type { ChoiceOption } from '@/components/common';
+import { formatHoleTitle } from '@/utils';
 
 export const HOLE_COUNT_OPTIONS = [
   { value: 9, label: '9 holes' },
@@ -11,6 +13,13 @@ export function toHoleOption(holeNumber: number): ChoiceOption<number> {
   return { value: holeNumber, label: `Hole ${holeNumber}` };
 }
 
-export function listHoleOptions(holeCount: number): ChoiceOption<number>[] {
-  return range(1, holeCount + 1).map(toHoleOption);
+/** With `nines`, a hole of a named nine is offered as "Red 4". */
+export function listHoleOptions(
+  holeCount: number,
+  nines?: CourseDraft['nines'],
+): ChoiceOption<number>[] {
+  return range(1, holeCount + 1).map((value) => ({
+    value,
+    label: formatHoleTitle(getHoleLabel({ nines }, value)),
+  }));
 }

@@ -1,3 +1,4 @@
+import { formatHoleName } from '@/utils/holeName';
 import type { Hole, LatLng } from '@fairpace/domain';
 import { useMemo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -61,7 +62,7 @@ export default function GreenMap({
   return (
     <View
       role="group"
-      aria-label={`Green of hole ${hole.label}`}
+      aria-label={`Green of ${formatHoleName(hole.label)}`}
       style={[styles.map, size, { backgroundColor: palette.firstCut }]}
     >
       <GestureDetector gesture={tap} touchAction="pan-y">
@@ -76,7 +77,7 @@ export default function GreenMap({
           <Pressable
             key={name}
             role="button"
-            aria-label={`Put the flag of hole ${hole.label} at the ${name}`}
+            aria-label={`Put the flag of ${formatHoleName(hole.label)} at the ${name}`}
             onPress={() => onPress(position)}
             style={[
               styles.preset,

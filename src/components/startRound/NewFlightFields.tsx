@@ -82,6 +82,7 @@ export default function NewFlightFields({ form }: NewFlightFieldsProps): ReactEl
           )}
           <StartHoleSelect
             holeCount={course.holeCount}
+            nines={course.nines}
             value={plan.startHole}
             onChange={(startHole) => changePlan({ startHole })}
             style={styles.startHole}

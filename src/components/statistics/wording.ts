@@ -7,6 +7,7 @@ import {
   formatNumber,
   formatPercent,
   joinDetails,
+  formatHoleTitle,
 } from '@/utils';
 
 export const INSUFFICIENT_DATA_MESSAGE = 'Not enough rounds yet';
@@ -55,7 +56,7 @@ export function describeHole(hole: HoleFigures): string {
     meanWaitMinutes !== null &&
     meanParTimeMinutes !== null &&
     `${formatMinutes(meanPlayingMinutes)} playing, ${formatMinutes(meanWaitMinutes)} waiting, par time ${formatMinutes(meanParTimeMinutes)}`;
-  return describeSample(`Hole ${hole.holeLabel}`, figures, hole.flightCount);
+  return describeSample(formatHoleTitle(hole.holeLabel), figures, hole.flightCount);
 }
 
 export function describeDay({

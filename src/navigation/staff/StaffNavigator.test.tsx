@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { act, screen } from '@testing-library/react-native';
 
 import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/accounts';
-import { courseRecords } from '../../../dev/mock-server/handlers/courses';
+import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderConsole, renderPhoneApp, renderStaffScreen } from '../../../test/support/renderApp';
 import { pressControl } from '../../../test/support/userActions';
@@ -58,4 +59,35 @@ it('returns to sign-in when the API rejects the token', async () => {
   await renderConsole();
 
   expect(await screen.findByRole('heading', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+describe('with several courses', () => {
+  const EARLIER_COURSE = { ...MOCK_COURSE, id: 'course-0', name: 'Alder Nine' };
+
+  it('keeps the overview for an unpublished course with flights', async () => {
+    courseRecords.courses = [{ ...MOCK_COURSE, isPublished: false, isInUse: true }];
+
+    await renderStaffScreen('CourseOverview');
+
+    expect(await screen.findByRole('heading', { name: 'Heron Lakes' })).toBeOnTheScreen();
+  });
+
+  it('refreshes the courses when another is published, and stays on its own', async () => {
+    const { socket } = await renderStaffScreen('CourseOverview');
+    await screen.findByRole('heading', { name: 'Heron Lakes' });
+    courseRecords.courses = [EARLIER_COURSE, { ...MOCK_COURSE, name: 'Heron Lakes Old' }];
+
+    await act(async () => socket.emit('course:update', { courseId: 'course-0', change: 'setup' }));
+
+    expect(await screen.findByRole('heading', { name: 'Heron Lakes Old' })).toBeOnTheScreen();
+  });
+
+  it('opens on the course that it showed before a restart', async () => {
+    usePreferencesStore.setState({ staffCourseIds: { [MOCK_CLUB.id]: MOCK_COURSE.id } });
+    courseRecords.courses = [EARLIER_COURSE, MOCK_COURSE];
+
+    await renderStaffScreen('CourseOverview');
+
+    expect(await screen.findByRole('heading', { name: 'Heron Lakes' })).toBeOnTheScreen();
+  });
 });

@@ -11,7 +11,7 @@ import FlightStatusChip from '@/components/flights/detail/FlightStatusChip';
 import { usePaceClock } from '@/components/flights/usePaceClock';
 import { ConsolePage } from '@/components/layout';
 import { useLiveFlights } from '@/hooks/useLiveFlights';
-import { useStaffCourse } from '@/hooks/useStaffScope';
+import { useStaffCourse, useStaffScope } from '@/hooks/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 import { formatDate } from '@/utils';
 
@@ -20,7 +20,8 @@ export default function FlightDetailScreen({
   route,
 }: StaffScreenProps<'FlightDetail'>): ReactElement {
   const { flightId } = route.params;
-  const { id: courseId, clubId, holeCount } = useStaffCourse();
+  const { id: courseId, clubId } = useStaffCourse();
+  const { courses } = useStaffScope();
   const isCompact = useBreakpoint() === 'compact';
 
   // Today's flights are usually cached, and only they name the flight that causes a queue.
@@ -31,7 +32,7 @@ export default function FlightDetailScreen({
 
   const now = usePaceClock(query.data);
   const flight = query.data?.flights.find(({ id }) => id === flightId);
-  const detail = query.data && flight && createFlightDetail(flight, query.data, holeCount, now);
+  const detail = query.data && flight && createFlightDetail(flight, query.data, courses, now);
 
   function openFlight(otherFlightId: string): void {
     navigation.setParams({ flightId: otherFlightId, tab: undefined });

@@ -5,7 +5,7 @@ export const COURSES_ERROR_STATUSES = {
   stale_course_revision: HttpStatus.CONFLICT,
   /** params: `problemCount`, and `reason`, the first problem in the user's words */
   course_incomplete: HttpStatus.UNPROCESSABLE_ENTITY,
-  /** Current flights or events depend on `field`: holeCount, teeSets or timeZone. */
+  /** Current flights or events depend on `field`: holeCount, nines, teeSets or timeZone. */
   course_in_play: HttpStatus.CONFLICT,
   /** The course is published, or has flights or events. */
   course_not_deletable: HttpStatus.CONFLICT,

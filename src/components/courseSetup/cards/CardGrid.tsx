@@ -85,7 +85,7 @@ export default function CardGrid({ title, nineIndex, rows, onEdit }: CardGridPro
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, minWidth: 660 },
+  content: { flexGrow: 1, minWidth: 720 },
   rowTitle: { width: 96 },
   cell: { flex: 1, minWidth: MIN_TOUCH_SIZE },
   input: { paddingLeft: spacing.xs, paddingRight: spacing.xs, textAlign: 'center' },

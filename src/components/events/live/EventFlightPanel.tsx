@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { IconButton, IconCircle, ListRow, PACE_APPEARANCES, Text } from '@/components/common';
 import { FlightConversation, type FlightDetail, FlightMenu } from '@/components/flights';
-import { formatDelta, joinDetails } from '@/utils';
+import { formatDelta, joinDetails, formatHoleTitle } from '@/utils';
 
 interface EventFlightPanelProps {
   detail: FlightDetail;
@@ -16,7 +16,7 @@ export default function EventFlightPanel({ detail, onClose }: EventFlightPanelPr
   return (
     <>
       <ListRow
-        title={joinDetails(`${label} flight`, `Hole ${flight.currentHole}`)}
+        title={joinDetails(`${label} flight`, formatHoleTitle(flight.currentHoleLabel))}
         subtitle={description}
         leading={<IconCircle {...appearance} />}
         trailing={

@@ -59,7 +59,7 @@ export default function LiveFlightsView({
       {selectedSummary ? (
         <Card isFlush style={styles.panel}>
           <EventFlightPanel
-            detail={createFlightDetail(selectedSummary.flight, live, course.holeCount, now)}
+            detail={createFlightDetail(selectedSummary.flight, live, [course], now)}
             onClose={() => onSelectFlight(undefined)}
           />
         </Card>

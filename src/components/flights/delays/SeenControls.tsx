@@ -1,3 +1,4 @@
+import { formatHoleName } from '@/utils/holeName';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 
@@ -23,7 +24,7 @@ export default function SeenControls({ group }: SeenControlsProps): ReactElement
     const id = randomUUID();
     runAction({
       sendRequest: () => saving.mutateAsync({ id, groupId, holeNumber: estimate.holeNumber }),
-      successMessage: `The ${label} was seen on hole ${estimate.holeLabel}`,
+      successMessage: `The ${label} was seen on ${formatHoleName(estimate.holeLabel)}`,
       successAction: {
         label: 'Undo',
         onPress: () => runAction({ sendRequest: () => deletion.mutateAsync(id) }),
@@ -35,7 +36,7 @@ export default function SeenControls({ group }: SeenControlsProps): ReactElement
     <Row gap="xs">
       <Button
         label="Seen"
-        accessibilityLabel={`Seen: the ${label} on hole ${estimate.holeLabel}`}
+        accessibilityLabel={`Seen: the ${label} on ${formatHoleName(estimate.holeLabel)}`}
         icon="eye-outline"
         variant="tonal"
         isBusy={saving.isPending}

@@ -1,3 +1,4 @@
+import { formatHoleTitle } from '@/utils';
 import { MS_PER_MINUTE } from '@fairpace/domain';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
@@ -68,7 +69,7 @@ export default function SightingDialog({ group, onDismiss }: SightingDialogProps
         control={control}
         name="holeNumber"
         label="Seen on"
-        options={holes.map((hole) => ({ value: hole.number, label: `Hole ${hole.label}` }))}
+        options={holes.map((hole) => ({ value: hole.number, label: formatHoleTitle(hole.label) }))}
       />
       <Column role="group" aria-label="When">
         <Text variant="overline" color="onSurfaceVariant">

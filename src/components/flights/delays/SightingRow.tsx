@@ -1,3 +1,4 @@
+import { formatHoleName } from '@/utils/holeName';
 import type { ReactElement } from 'react';
 
 import { Column, Row, Text } from '@/components/common';
@@ -24,7 +25,7 @@ export default function SightingRow({ group, utcOffsetMinutes }: SightingRowProp
         </Text>
         <Text variant="bodySmall" color="onSurfaceVariant">
           {joinDetails(
-            `about hole ${estimate.holeLabel}`,
+            `about ${formatHoleName(estimate.holeLabel)}`,
             describeSighting(estimate, utcOffsetMinutes),
           )}
         </Text>

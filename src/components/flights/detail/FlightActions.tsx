@@ -1,3 +1,4 @@
+import { formatHoleName } from '@/utils/holeName';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -37,7 +38,7 @@ export default function FlightActions({
   function requestSkip(): void {
     runAction({
       confirmation: {
-        title: `Ask the flight to skip hole ${flight.currentHole}?`,
+        title: `Ask the flight to skip ${formatHoleName(flight.currentHoleLabel)}?`,
         message:
           'If the golfers accept, they move on, and anyone without a score gets net double bogey.',
         confirmLabel: 'Send request',

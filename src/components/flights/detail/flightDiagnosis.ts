@@ -1,3 +1,4 @@
+import { formatHoleName } from '@/utils/holeName';
 import type { DelayEvidence, Timestamp } from '@fairpace/domain';
 import { compact, sortBy } from 'es-toolkit';
 
@@ -28,8 +29,8 @@ function describeSlowestHoles(timeline: readonly TimelineHole[]): string | null 
     ({ deltaMinutes }) => (deltaMinutes ?? 0) >= MIN_NOTABLE_LOSS_MINUTES,
   );
   const slowestHoles = sortBy(slowHoles, ['deltaMinutes']).slice(-NAMED_HOLE_COUNT);
-  const holeNumbers = sortBy(slowestHoles, ['enteredAt']).map(({ holeNumber }) => holeNumber);
-  return holeNumbers.length > 0 ? `Most time lost on ${holeNumbers.join(' and ')}.` : null;
+  const labels = sortBy(slowestHoles, ['enteredAt']).map(({ label }) => label);
+  return labels.length > 0 ? `Most time lost on ${labels.join(' and ')}.` : null;
 }
 
 function diagnoseDelay(
@@ -82,7 +83,11 @@ export function diagnoseFlight(
   switch (flight.status) {
     case 'waiting': {
       const teeTime = formatClockTime(flight.teeTime, live.utcOffsetMinutes);
-      return { tone: 'info', title, text: `Due on hole ${flight.startHole} at ${teeTime}.` };
+      return {
+        tone: 'info',
+        title,
+        text: `Due on ${formatHoleName(flight.currentHoleLabel)} at ${teeTime}.`,
+      };
     }
     case 'playing': {
       if (flight.holeLogs.at(-1)?.isAtTurn)

@@ -4,6 +4,7 @@ import { range } from 'es-toolkit';
 import type { HoleLog, LiveFlight, Suspension } from '@/api/generated';
 
 export interface TimelineHole extends HoleLog {
+  label: string;
   /** Null for a hole that was skipped or could not be timed. */
   elapsedMinutes: number | null;
   /** Minutes over par time. The current hole is never under it. */
@@ -22,7 +23,7 @@ export function toTimelineHole(
   log: HoleLog,
   suspensions: readonly Suspension[],
   clockTime: Timestamp,
-): TimelineHole {
+): Omit<TimelineHole, 'label'> {
   if (log.source === 'skipped' || log.isEstimated)
     return { ...log, elapsedMinutes: null, deltaMinutes: null };
 

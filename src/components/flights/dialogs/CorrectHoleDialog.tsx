@@ -1,7 +1,10 @@
+import { getHoleLabel } from '@fairpace/domain';
+import { formatHoleTitle } from '@/utils';
+import { formatHoleName } from '@/utils/holeName';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { FormDialog, SelectField, toHoleOption } from '@/components/forms';
+import { FormDialog, SelectField } from '@/components/forms';
 import { useSendFlightCommand } from '@/hooks/useFlightCorrections';
 
 import { useUndoToast } from '../corrections/useUndoToast';
@@ -13,7 +16,7 @@ interface CorrectHoleDialogProps {
 }
 
 export default function CorrectHoleDialog({
-  detail: { flight, label, plannedHoleNumbers },
+  detail: { flight, label, course, plannedHoleNumbers },
   onDismiss,
 }: CorrectHoleDialogProps): ReactElement {
   const showUndoToast = useUndoToast(flight.id);
@@ -25,7 +28,10 @@ export default function CorrectHoleDialog({
       { type: 'set_hole', holeNumber },
       {
         onSuccess: (result) => {
-          showUndoToast(`The flight is now on hole ${holeNumber}`, result);
+          showUndoToast(
+            `The flight is now on ${formatHoleName(getHoleLabel(course, holeNumber))}`,
+            result,
+          );
           onDismiss();
         },
       },
@@ -45,7 +51,10 @@ export default function CorrectHoleDialog({
         control={control}
         name="holeNumber"
         label="Now on"
-        options={plannedHoleNumbers.map(toHoleOption)}
+        options={plannedHoleNumbers.map((value) => ({
+          value,
+          label: formatHoleTitle(getHoleLabel(course, value)),
+        }))}
       />
     </FormDialog>
   );

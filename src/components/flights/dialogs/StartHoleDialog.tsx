@@ -13,7 +13,7 @@ interface StartHoleDialogProps {
 }
 
 export default function StartHoleDialog({
-  detail: { flight, label, courseHoleCount },
+  detail: { flight, label, course },
   onDismiss,
 }: StartHoleDialogProps): ReactElement {
   const showToast = useToast();
@@ -42,7 +42,7 @@ export default function StartHoleDialog({
         control={control}
         name="startHole"
         label="Starts on"
-        options={listHoleOptions(courseHoleCount)}
+        options={listHoleOptions(course.holeCount, course.nines)}
       />
     </FormDialog>
   );

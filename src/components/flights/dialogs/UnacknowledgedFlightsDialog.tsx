@@ -7,7 +7,7 @@ import type { SuspensionAcknowledgements, UnacknowledgedFlight } from '@/api/gen
 import { Chip, Dialog, ListRow, Notice, QueryView, SkeletonList } from '@/components/common';
 import { useNow } from '@/hooks/useNow';
 import { spacing } from '@/theme';
-import { joinDetails } from '@/utils';
+import { joinDetails, formatHoleTitle } from '@/utils';
 
 import { formatFlightLabel } from '../flightWording';
 
@@ -49,7 +49,9 @@ export default function UnacknowledgedFlightsDialog({
                 key={flight.id}
                 title={joinDetails(
                   formatFlightLabel(flight, utcOffsetMinutes),
-                  flight.status === 'waiting' ? 'Not started' : `Hole ${flight.currentHole}`,
+                  flight.status === 'waiting'
+                    ? 'Not started'
+                    : formatHoleTitle(flight.currentHoleLabel),
                 )}
                 subtitle={flight.playerNames.join(', ')}
                 trailing={renderContactChip(flight, now)}

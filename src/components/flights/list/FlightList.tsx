@@ -1,3 +1,4 @@
+import { formatHoleName } from '@/utils/holeName';
 import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
@@ -31,7 +32,7 @@ function toInferredRow({ id, label, playersText, estimate }: UntrackedGroup): Fl
   return {
     flightId: id,
     label,
-    holeText: `About hole ${estimate.holeLabel}`,
+    holeText: `About ${formatHoleName(estimate.holeLabel)}`,
     description: playersText,
     status: 'no_position',
     deltaMin: null,

@@ -1,3 +1,4 @@
+import { useStaffScope } from '@/hooks/useStaffScope';
 import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -69,7 +70,8 @@ export default function LiveCourse({
   const now = usePaceClock(live);
   const summaries = summarizeFlights(live, now);
   const filter = getFlightFilter(params.filter);
-  const holes = useLinkedHoles(course, live.courseIds);
+  const { courses } = useStaffScope();
+  const { holes, scenery } = useLinkedHoles(course, live.courseIds);
   const sections = summarizeSections(live);
   const inferredGroups = showsInferredGroups(filter)
     ? live.inferredGroups.map((group) => describeInferredGroup(group, live.utcOffsetMinutes))
@@ -185,7 +187,7 @@ export default function LiveCourse({
             courseId={course.id}
             {...dutyMarkers}
             holes={holes}
-            scenery={course.scenery}
+            scenery={scenery}
             attribution={course.attribution}
             flights={[
               ...toMapFlights(selectMappedFlights(summaries, filter)),
@@ -207,7 +209,7 @@ export default function LiveCourse({
           (selectedSummary && (
             <FlightPanel
               key={selectedSummary.flight.id}
-              detail={createFlightDetail(selectedSummary.flight, live, course.holeCount, now)}
+              detail={createFlightDetail(selectedSummary.flight, live, courses, now)}
               onOpenFlight={onOpenFlight}
               onClose={closePanel}
             />

@@ -5,7 +5,7 @@ import type { HoleFigures } from '@/api/generated';
 import { Column, Dialog, useToast } from '@/components/common';
 import { FormError, SwitchRow } from '@/components/forms';
 import { useUpdateParTimes } from '@/hooks/useStatistics';
-import { formatCount } from '@/utils';
+import { formatCount, formatHoleTitle } from '@/utils';
 
 import { formatFlightCount } from '../wording';
 import { describeParTimeChange, describeRoundParTime, listParTimeChanges } from './parTimeChanges';
@@ -58,7 +58,7 @@ export default function ParTimesDialog({ holes, onDismiss }: ParTimesDialogProps
         {changes.map(({ hole, parTimeMin }) => (
           <SwitchRow
             key={hole.holeNumber}
-            label={`Hole ${hole.holeLabel}: ${describeParTimeChange(hole.parTimeMin, parTimeMin)}`}
+            label={`${formatHoleTitle(hole.holeLabel)}: ${describeParTimeChange(hole.parTimeMin, parTimeMin)}`}
             hint={`${formatFlightCount(hole.unblockedFlightCount)} that did not wait`}
             value={!excludedHoleNumbers.includes(hole.holeNumber)}
             onChange={() => setExcludedHoleNumbers((numbers) => xor(numbers, [hole.holeNumber]))}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { HoleStatistics } from '@/api/generated';
 import { Card, Column, Notice, Text } from '@/components/common';
 import { radii, useAppTheme } from '@/theme';
-import { joinDetails } from '@/utils';
+import { joinDetails, formatHoleTitle } from '@/utils';
 
 import { pairStyles } from '../CardPair';
 import InsufficientDataView from '../InsufficientDataView';
@@ -43,7 +43,7 @@ export default function BottlenecksCard({
         {bottlenecks.map(({ hole, rank, delayMinutes, waitMinutes }) => (
           <MeterRow
             key={hole.holeNumber}
-            title={joinDetails(`Hole ${hole.holeLabel}`, `Par ${hole.par}`)}
+            title={joinDetails(formatHoleTitle(hole.holeLabel), `Par ${hole.par}`)}
             detail={joinDetails(
               `${formatMinutes(waitMinutes)} waiting`,
               formatFlightCount(hole.attributedFlightCount),

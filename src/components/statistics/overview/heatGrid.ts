@@ -2,7 +2,7 @@ import { keyBy, orderBy, range, unzip } from 'es-toolkit';
 
 import type { HeatMapCell, HoleStatistics } from '@/api/generated';
 import type { HeatCell, HeatGrid } from '@/components/charts/HeatMap';
-import { formatDelta, MISSING_VALUE } from '@/utils';
+import { formatDelta, MISSING_VALUE, formatHoleTitle } from '@/utils';
 
 import { describeSample, formatDeltaMinutes, formatTeeHour } from '../wording';
 
@@ -58,7 +58,7 @@ export function createHeatGrid(
     return { rows, rowLabels: hours.map(formatTeeHour), columnLabels: holeNumbers.map(String) };
   return {
     rows: unzip(rows),
-    rowLabels: holeNumbers.map((holeNumber) => `Hole ${holeNumber}`),
+    rowLabels: holes.map(({ holeLabel }) => formatHoleTitle(holeLabel)),
     columnLabels: hours.map(String),
   };
 }
