@@ -40,7 +40,7 @@ async function playRound(golfer, course, { teeTime, holeCount, holeMinutes, boge
 async function restartWithoutQueryCache(page) {
   await page.addInitScript(() => {
     for (const key of Object.keys(localStorage))
-      if (key.endsWith(':query-cache')) localStorage.removeItem(key);
+      if (key.endsWith(':queries')) localStorage.removeItem(key);
   });
   await page.reload();
 }

@@ -1,4 +1,11 @@
-import { callApi, createEmail, DEMO_LOGINS, DEMO_PASSWORD, signInDemoUser } from './api';
+import {
+  callApi,
+  createEmail,
+  DEMO_LOGINS,
+  DEMO_PASSWORD,
+  signInDemoUser,
+  registerGolfer,
+} from './api';
 import { fillFields, pressButton } from './controls';
 import { readMailLink } from './mail';
 
@@ -32,4 +39,11 @@ export async function registerOnPhone(phone) {
     Password: DEMO_PASSWORD,
   });
   await pressButton(phone, 'Create account');
+}
+
+export async function registerVerifiedGolfer() {
+  const golfer = await registerGolfer();
+  const [, token] = (await readConsolePath(golfer.user.email, 'verify-email')).split('#token=');
+  await callApi(null, 'POST', '/auth/verification/link', { token });
+  return golfer;
 }

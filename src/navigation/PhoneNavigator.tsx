@@ -13,8 +13,10 @@ import RegisterScreen from '@/screens/auth/RegisterScreen';
 import SignInScreen from '@/screens/auth/SignInScreen';
 import VerifyEmailScreen from '@/screens/auth/VerifyEmailScreen';
 import ChallengeScreen from '@/screens/golfer/ChallengeScreen';
+import CourseGameScreen from '@/screens/golfer/CourseGameScreen';
 import EventRankingScreen from '@/screens/golfer/EventRankingScreen';
 import FlightPlayersScreen from '@/screens/golfer/FlightPlayersScreen';
+import GameScreen from '@/screens/golfer/GameScreen';
 import PastScorecardScreen from '@/screens/golfer/PastScorecardScreen';
 import RoundSummaryScreen from '@/screens/golfer/RoundSummaryScreen';
 import StartRoundScreen from '@/screens/golfer/StartRoundScreen';
@@ -84,6 +86,8 @@ export default function PhoneNavigator(): ReactElement | null {
           )}
           <Stack.Screen name="Challenge" component={ChallengeScreen} />
           <Stack.Screen name="EventRanking" component={EventRankingScreen} />
+          <Stack.Screen name="Game" component={GameScreen} />
+          <Stack.Screen name="CourseGame" component={CourseGameScreen} />
           <Stack.Screen name="PastScorecard" component={PastScorecardScreen} />
           <Stack.Screen name="RoundSummary" component={RoundSummaryScreen} />
           <Stack.Screen

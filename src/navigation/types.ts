@@ -26,6 +26,7 @@ export type RootStackParamList = {
   MagicLink: LinkParams;
   VerifyEmail: LinkParams;
   Invitation: LinkParams;
+  StopReport: LinkParams;
   StartRound: { code?: string } | undefined;
   Staff: NavigatorScreenParams<StaffStackParamList> | undefined;
 
@@ -42,6 +43,8 @@ export type RootStackParamList = {
   Challenge: { roundId: string };
   EventRanking: { eventId: string; flightId: string };
   RoundSummary: { roundId: string };
+  Game: undefined;
+  CourseGame: { courseId: string };
   PastScorecard: { roundId: string };
 
   // Console only

@@ -34,6 +34,7 @@ export function createMockPastRound(overrides: Partial<Api.PastRound> = {}): Api
       penalties: 1,
     },
     time: { totalMinutes: 238, deltaMin: -3, paceStatus: 'ok', holes: [] },
+    waitMinutes: 0,
     isPersonalBest: false,
     ...overrides,
   };
@@ -42,10 +43,21 @@ export function createMockPastRound(overrides: Partial<Api.PastRound> = {}): Api
 interface PastRoundRecords {
   rounds: Api.PastRound[];
   statistics: Api.GolferStatistics;
+  game: Api.Game;
+  holeAverages: Api.HoleAverage[];
 }
 
 export const pastRoundRecords = defineRecords<PastRoundRecords>(() => ({
   rounds: [],
+  game: {
+    roundCount: 0,
+    trend: [],
+    fairways: { left: 0, hit: 0, right: 0, roundCount: 0 },
+    parAverages: [],
+    breakdown: { birdie: 0, par: 0, bogey: 0, double_bogey: 0 },
+    courses: [],
+  },
+  holeAverages: [],
   statistics: {
     holeCount: 18,
     averageScore: null,
@@ -66,6 +78,16 @@ export const pastRoundHandlers = [
       const cursorRound = endIndex < rounds.length ? rounds[endIndex - 1] : undefined;
       return { rounds: rounds.slice(startIndex, endIndex), nextCursor: cursorRound?.id ?? null };
     },
+  ),
+  createHandler<Api.GetGameData, Api.GetGameResponse>(
+    'get',
+    '/me/game',
+    () => pastRoundRecords.game,
+  ),
+  createHandler<Api.ListHoleAveragesData, Api.ListHoleAveragesResponse>(
+    'get',
+    '/me/game/courses/{courseId}',
+    () => pastRoundRecords.holeAverages,
   ),
   createHandler<Api.GetGolferStatisticsData, Api.GetGolferStatisticsResponse>(
     'get',

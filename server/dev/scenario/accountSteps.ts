@@ -66,6 +66,8 @@ export const ACCOUNT_STEPS = [
     path: { userId: actors.leavingMarshal.id, role: 'marshal' },
   })),
 
+  createStep('getGame', 'player'),
+  createStep('listHoleAverages', 'player'),
   createStep('getDeletionStatus', 'accountOwner', ({ actors }) => ({
     path: { userId: actors.accountOwner.id },
   })),

@@ -12,6 +12,8 @@ export const GUEST_SCOPES: Partial<Record<string, 'any' | 'own_course'>> = {
   getActiveFlight: 'any',
   listPastRounds: 'any',
   getGolferStatistics: 'any',
+  getGame: 'any',
+  listHoleAverages: 'any',
   // These check that the caller plays in the flight.
   uploadFixes: 'any',
   getFlightsAhead: 'any',

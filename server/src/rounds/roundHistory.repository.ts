@@ -9,6 +9,7 @@ import {
   gte,
   inArray,
   isNotNull,
+  isNull,
   lt,
   lte,
   ne,
@@ -18,7 +19,14 @@ import {
 } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
-import { courses, events, flights, rounds, scoreEntries } from '../database/schema/index.ts';
+import {
+  courses,
+  events,
+  flights,
+  holeLogs,
+  rounds,
+  scoreEntries,
+} from '../database/schema/index.ts';
 import type { PastRound } from './roundHistory.schemas.ts';
 import { HAS_LEFT } from './rounds.repository.ts';
 
@@ -32,6 +40,7 @@ interface PastRoundsFilter {
   /** Selects the rounds that were played before this one. */
   beforeRoundId?: string;
   excludedFlightId?: string;
+  hasOwnScores?: boolean;
   limit?: number;
 }
 
@@ -39,6 +48,17 @@ const IS_SCORED_ENTRY_OF_ROUND = and(
   eq(scoreEntries.roundId, rounds.id),
   ne(scoreEntries.status, 'unscored'),
 );
+
+const WAIT_MINUTES = sql<number | null>`(
+  select sum(${holeLogs.waitMinutes}) from ${holeLogs}
+  where ${holeLogs.flightId} = ${flights.id} and ${rounds.leftAt} is null)`;
+
+const HAS_ENDED = or(inArray(flights.status, ['finished', 'abandoned']), HAS_LEFT);
+
+/** The user's ended rounds, except a team's shared cards. For a query of `rounds` and `flights`. */
+export function matchOwnCards(userId: string): SQL | undefined {
+  return and(eq(rounds.userId, userId), HAS_ENDED, isNull(rounds.cardRoundId));
+}
 
 @Injectable()
 export class RoundHistoryRepository {
@@ -51,9 +71,10 @@ export class RoundHistoryRepository {
 
   /** The user's ended rounds, newest first, except those with neither a start nor a score. */
   listPastRounds(userId: string, filter: PastRoundsFilter): Promise<HistoryRow[]> {
-    const { beforeRoundId, excludedFlightId, limit } = filter;
+    const { beforeRoundId, excludedFlightId, hasOwnScores, limit } = filter;
     const condition = and(
       this.matchPastRounds(userId),
+      hasOwnScores ? matchOwnCards(userId) : undefined,
       beforeRoundId ? this.matchEarlierRounds(userId, beforeRoundId) : undefined,
       excludedFlightId ? ne(flights.id, excludedFlightId) : undefined,
     );
@@ -64,7 +85,7 @@ export class RoundHistoryRepository {
    * The complete rounds that decide the user's personal bests, newest first: the two lowest of each
    * layout, and those with a net double bogey, whose total only the domain can calculate.
    */
-  listPersonalBestCandidates(userId: string, courseIds: string[]): Promise<HistoryRow[]> {
+  listPersonalBestCandidates(userId: string, courseIds?: string[]): Promise<HistoryRow[]> {
     const { client } = this.database;
     const card = client
       .select({
@@ -86,7 +107,7 @@ export class RoundHistoryRepository {
       .from(rounds)
       .innerJoin(flights, eq(flights.id, rounds.flightId))
       .crossJoinLateral(card)
-      .where(and(this.matchPastRounds(userId), inArray(flights.courseId, courseIds)));
+      .where(and(matchOwnCards(userId), courseIds && inArray(flights.courseId, courseIds)));
     return this.selectRounds(sql`${rounds.id} = any(array${candidateIds})`);
   }
 
@@ -97,7 +118,7 @@ export class RoundHistoryRepository {
       .where(IS_SCORED_ENTRY_OF_ROUND);
     return and(
       eq(rounds.userId, userId),
-      or(inArray(flights.status, ['finished', 'abandoned']), HAS_LEFT),
+      HAS_ENDED,
       or(isNotNull(flights.startedAt), exists(scoredEntries)),
     );
   }
@@ -124,6 +145,7 @@ export class RoundHistoryRepository {
         teeSetName: rounds.teeSetName,
         playDate: flights.playDate,
         event: { id: events.id, name: events.name },
+        waitMinutes: WAIT_MINUTES,
         holes: rounds.holes,
         playingHandicap: rounds.playingHandicap,
       })

@@ -58,6 +58,7 @@ const pastRoundSchema = z
     event: z.object({ id: idSchema, name: z.string() }).nullable(),
     totals: roundTotalsSchema,
     time: roundTimeSchema.nullable().describe('Null when the clock never started'),
+    waitMinutes: z.number().nullable().describe('Null when unknown, or for a player who left'),
     isPersonalBest: z.boolean(),
   })
   .meta({ id: 'PastRound' });
@@ -77,7 +78,6 @@ export type PastRoundsPage = z.infer<typeof pastRoundsPageSchema>;
 export const roundSummarySchema = pastRoundSchema
   .extend({
     card: playerCardSchema,
-    waitMinutes: z.number().nullable().describe('Null for a player who left the flight'),
     averageFairwayPoints: z
       .number()
       .nullable()

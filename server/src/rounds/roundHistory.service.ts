@@ -83,23 +83,30 @@ export class RoundHistoryService {
     return calculateGolferStatistics(await this.attachTimes(await this.listRecentRounds(userId)));
   }
 
-  private async listRecentRounds(userId: string, beforeRoundId?: string): Promise<ScoredRound[]> {
+  /** Newest first. */
+  async listRecentRounds(userId: string, beforeRoundId?: string): Promise<ScoredRound[]> {
     return this.attachTotals(
-      await this.repository.listPastRounds(userId, { beforeRoundId, limit: RECENT_ROUND_COUNT }),
+      await this.repository.listPastRounds(userId, {
+        beforeRoundId,
+        hasOwnScores: true,
+        limit: RECENT_ROUND_COUNT,
+      }),
     );
+  }
+
+  /** A few rounds that include the best of each layout. Without `courseIds`, of every course. */
+  async listBestCandidates(userId: string, courseIds?: string[]): Promise<ScoredRound[]> {
+    return this.attachTotals(await this.repository.listPersonalBestCandidates(userId, courseIds));
   }
 
   private async describeRounds(userId: string, rows: HistoryRow[]): Promise<PastRound[]> {
     const [bestIds, rounds] = await Promise.all([
-      this.listPersonalBestIds(userId, uniq(rows.map((row) => row.courseId))),
+      this.listBestCandidates(userId, uniq(rows.map((row) => row.courseId))).then(
+        findPersonalBestIds,
+      ),
       this.attachTotals(rows).then((scoredRounds) => this.attachTimes(scoredRounds)),
     ]);
     return rounds.map((round) => ({ ...round, isPersonalBest: bestIds.includes(round.id) }));
-  }
-
-  private async listPersonalBestIds(userId: string, courseIds: string[]): Promise<string[]> {
-    const candidateRows = await this.repository.listPersonalBestCandidates(userId, courseIds);
-    return findPersonalBestIds(await this.attachTotals(candidateRows));
   }
 
   private async attachTotals(rows: HistoryRow[]): Promise<ScoredRound[]> {

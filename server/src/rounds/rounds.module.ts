@@ -7,6 +7,9 @@ import { ContestEntriesRepository } from './contestEntries.repository.ts';
 import { CorrectionsService } from './corrections.service.ts';
 import { EntryLocker } from './entryLocker.ts';
 import { EventVersionsRepository } from './eventVersions.repository.ts';
+import { GameController } from './game/game.controller.ts';
+import { GameRepository } from './game/game.repository.ts';
+import { GameService } from './game/game.service.ts';
 import { LateScoresRepository } from './lateScores.repository.ts';
 import { LeaderboardNotifier } from './leaderboardNotifier.ts';
 import { RoundHistoryController } from './roundHistory.controller.ts';
@@ -22,8 +25,10 @@ import { ScoringRightsRepository } from './scoringRights.repository.ts';
 
 @Module({
   imports: [FlightsModule, PaceModule, SponsorsModule],
-  controllers: [RoundHistoryController, ScoresController],
+  controllers: [GameController, RoundHistoryController, ScoresController],
   providers: [
+    GameRepository,
+    GameService,
     ContestEntriesRepository,
     CorrectionsService,
     EntryLocker,

@@ -15,7 +15,7 @@ interface HoleMinutesChartProps {
   /** In playing order. */
   holes: readonly HoleMinutes[];
   /** The colour of the holes where the most time was lost. */
-  slowTone?: 'warning' | 'behind';
+  slowTone?: 'neutral' | 'warning' | 'behind';
   plotHeight?: number;
 }
 

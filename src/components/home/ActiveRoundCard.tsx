@@ -51,7 +51,10 @@ export default function ActiveRoundCard({ round }: ActiveRoundCardProps): ReactE
           </Text>
         </Row>
         {hasStarted && (
-          <PaceStatusChip status={getPaceStatus(deltaMin)} label={`${formatDelta(deltaMin)} min`} />
+          <PaceStatusChip
+            status={flight.pace.delayCause === 'flight_ahead' ? 'waiting' : getPaceStatus(deltaMin)}
+            label={`${formatDelta(deltaMin)} min`}
+          />
         )}
       </Row>
       <Column>

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PastRound } from '@/api/generated';
-import { Card, Chip, Column, LeaderChip, PaceStatusChip, Row, Text } from '@/components/common';
+import { Card, Chip, Column, LeaderChip, Row, Text } from '@/components/common';
+import { getPaceCredit } from '@/components/summary/paceCredit';
 import { spacing } from '@/theme';
-import { formatHoursMinutes, formatScoreToPar, MISSING_VALUE } from '@/utils';
+import { formatHoursMinutes, formatScoreToPar, joinDetails, MISSING_VALUE } from '@/utils';
 
 import { describePastRound, describeScoredHoles } from './homeWording';
 
@@ -14,8 +15,9 @@ interface PastRoundCardProps {
 }
 
 export default function PastRoundCard({ round, onPress }: PastRoundCardProps): ReactElement {
-  const { courseName, totals, time, isPersonalBest } = round;
+  const { courseName, totals, time, waitMinutes, isPersonalBest } = round;
   const hasScores = totals.thru > 0;
+  const paceCredit = time && getPaceCredit(time, waitMinutes);
   const scoredHoles = describeScoredHoles(totals);
 
   return (
@@ -30,9 +32,10 @@ export default function PastRoundCard({ round, onPress }: PastRoundCardProps): R
           </Text>
           <Row wrap gap="xs" style={styles.chips}>
             {time && (
-              <PaceStatusChip
-                status={time.paceStatus}
-                label={formatHoursMinutes(time.totalMinutes)}
+              <Chip
+                icon={paceCredit ? 'check' : 'clock-outline'}
+                tone={paceCredit ? 'ok' : 'neutral'}
+                label={joinDetails(formatHoursMinutes(time.totalMinutes), paceCredit)}
               />
             )}
             {totals.recordedFairwayCount > 0 && (

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { RoundTime } from '@/api/generated';
 import { HoleMinutesChart } from '@/components/charts';
-import { Card, Chip, Column, PACE_APPEARANCES, Row, Text } from '@/components/common';
+import { Card, Chip, Column, Row, Text } from '@/components/common';
 import { formatDuration } from '@/utils';
 
+import { getPaceCredit } from './paceCredit';
 import { describePaceDelta } from './summaryWording';
 
 interface RoundTimeCardProps {
@@ -13,7 +14,7 @@ interface RoundTimeCardProps {
 }
 
 export default function RoundTimeCard({ time, waitMinutes }: RoundTimeCardProps): ReactElement {
-  const { icon, tone } = PACE_APPEARANCES[time.paceStatus];
+  const paceCredit = getPaceCredit(time, waitMinutes);
   const holes = time.holes.map(({ holeNumber, overParMinutes }) => ({
     holeNumber,
     deltaMinutes: overParMinutes,
@@ -30,9 +31,14 @@ export default function RoundTimeCard({ time, waitMinutes }: RoundTimeCardProps)
           </Text>
           <Text variant="displaySmall">{formatDuration(time.totalMinutes)}</Text>
         </Column>
-        <Chip label={describePaceDelta(time.deltaMin)} icon={icon} tone={tone} />
+        <Column gap="xs" align="flex-end">
+          {paceCredit !== null && <Chip label={paceCredit} icon="check" tone="ok" />}
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {describePaceDelta(time.deltaMin)}
+          </Text>
+        </Column>
       </Row>
-      {hasHoleTimes && <HoleMinutesChart holes={holes} plotHeight={72} />}
+      {hasHoleTimes && <HoleMinutesChart holes={holes} slowTone="neutral" plotHeight={72} />}
       <Text variant="bodySmall" color="onSurfaceVariant">
         {hasHoleTimes ? 'Minutes against par time.' : 'No hole was timed from tee to green.'}
         {roundedWaitMinutes > 0 && ` You waited ${roundedWaitMinutes} min for the flight ahead.`}

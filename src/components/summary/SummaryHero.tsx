@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
-import { Share, StyleSheet } from 'react-native';
+import { summarizeRound } from '@fairpace/domain';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { RoundSummary } from '@/api/generated';
-import { IconButton, LeaderChip, Row, Text, useToast } from '@/components/common';
+import { IconButton, LeaderChip, Row, Text } from '@/components/common';
 import { spacing } from '@/theme';
 import { formatLocalDate, formatScoreToPar, joinDetails } from '@/utils';
 
-import { createShareMessage, describeRoundStatus } from './summaryWording';
+import ShareDialog from './share/ShareDialog';
+import { describeRoundStatus } from './summaryWording';
 
 interface SummaryHeroProps {
   summary: RoundSummary;
@@ -14,15 +16,9 @@ interface SummaryHeroProps {
 }
 
 export default function SummaryHero({ summary, onClose }: SummaryHeroProps): ReactElement {
-  const showToast = useToast();
+  const [isSharing, setIsSharing] = useState(false);
   const { totals, card, courseName, playDate, isPersonalBest } = summary;
   const hasScore = totals.thru > 0;
-
-  function shareRound(): void {
-    Share.share({ message: createShareMessage(summary) }).catch(() =>
-      showToast('This round could not be shared.', { isError: true }),
-    );
-  }
 
   return (
     <>
@@ -33,7 +29,7 @@ export default function SummaryHero({ summary, onClose }: SummaryHeroProps): Rea
             icon="share-variant"
             label="Share round"
             variant="onBrand"
-            onPress={shareRound}
+            onPress={() => setIsSharing(true)}
           />
         )}
       </Row>
@@ -62,8 +58,10 @@ export default function SummaryHero({ summary, onClose }: SummaryHeroProps): Rea
           courseName,
           formatLocalDate(playDate),
           hasScore && card.playingHandicap !== null && `Net\u00A0${totals.net}`,
+          hasScore && card.playingHandicap !== null && `${summarizeRound(card).points}\u00A0points`,
         )}
       </Text>
+      {isSharing && <ShareDialog summary={summary} onDismiss={() => setIsSharing(false)} />}
     </>
   );
 }

@@ -44,6 +44,20 @@ export function describeFairwayComparison(
   return `${Math.abs(difference)} ${difference > 0 ? 'more' : 'fewer'} than your average`;
 }
 
+export function describeRoundFigures({
+  totals,
+  time,
+}: Pick<RoundSummary, 'totals' | 'time'>): string {
+  return joinDetails(
+    totals.recordedFairwayCount > 0 &&
+      `${totals.fairwayPoints}/${totals.recordedFairwayCount} fairways`,
+    totals.recordedGreenCount > 0 &&
+      `${totals.greenInRegulationCount}/${totals.recordedGreenCount} greens`,
+    totals.putts !== null && formatCount(totals.putts, 'putt'),
+    time && formatDuration(time.totalMinutes),
+  );
+}
+
 /** Holds only the golfer's own figures. */
 export function createShareMessage({
   courseName,
@@ -52,13 +66,6 @@ export function createShareMessage({
   time,
 }: Pick<RoundSummary, 'courseName' | 'playDate' | 'totals' | 'time'>): string {
   const result = `I shot ${totals.gross} (${formatScoreToPar(totals.toPar)}) over ${formatCount(totals.thru, 'hole')} at ${courseName} on ${formatLocalDate(playDate)}.`;
-  const details = joinDetails(
-    totals.recordedFairwayCount > 0 &&
-      `${totals.fairwayPoints}/${totals.recordedFairwayCount} fairways`,
-    totals.recordedGreenCount > 0 &&
-      `${totals.greenInRegulationCount}/${totals.recordedGreenCount} greens`,
-    totals.putts !== null && formatCount(totals.putts, 'putt'),
-    time && formatDuration(time.totalMinutes),
-  );
+  const details = describeRoundFigures({ totals, time });
   return [result, details, 'Scored with Fairpace'].filter(Boolean).join('\n');
 }

@@ -145,3 +145,15 @@ it("follows a partner's correction of a past round", async () => {
 
   expect(await screen.findByText('84')).toBeOnTheScreen();
 });
+
+it.each([
+  [18, '4:18 · Kept your place'],
+  [0, '4:18'],
+])('labels a slow round with %i minutes of waiting as "%s"', async (waitMinutes, expected) => {
+  const time = { totalMinutes: 258, deltaMin: 19, paceStatus: 'behind', holes: [] };
+  pastRoundRecords.rounds = [createMockPastRound({ time, waitMinutes })];
+
+  await renderPhoneApp();
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});

@@ -5,3 +5,4 @@ export * from './holeScores.ts';
 export * from './roundTotals.ts';
 export * from './scoreEntry.ts';
 export * from './scoreFields.ts';
+export * from './scoreTypes.ts';
