@@ -27,6 +27,7 @@ export function addMockEventFlight(
     id: `flight-${flightNumber}`,
     code: `FKT4W${flightNumber + 1}`,
     teeTime: toTimestamp(createMockEvent().date, localTime, 0),
+    utcOffsetMinutes: 0,
     startHole: 1,
     shotgunLabel: null,
     hasStarted: false,

@@ -8,6 +8,7 @@ import { FlightsModule } from '../flights/flights.module.ts';
 import { MessagesModule } from '../messages/messages.module.ts';
 import { HelpCallsModule } from '../helpCalls/helpCalls.module.ts';
 import { RoundsModule } from '../rounds/rounds.module.ts';
+import { TeeSheetModule } from '../teeSheet/teeSheet.module.ts';
 import { UsersModule } from '../users/users.module.ts';
 import { AccountDeletionController } from './accountDeletion.controller.ts';
 import { AccountDeletionRepository } from './accountDeletion.repository.ts';
@@ -23,6 +24,7 @@ import { AccountDeletionService } from './accountDeletion.service.ts';
     FlightsModule,
     MessagesModule,
     RoundsModule,
+    TeeSheetModule,
     UsersModule,
   ],
   controllers: [AccountDeletionController],

@@ -13,6 +13,7 @@ import { HelpCallsService } from '../helpCalls/helpCalls.service.ts';
 import { VisitsService } from '../messages/visits.service.ts';
 import { ScoresService } from '../rounds/scores.service.ts';
 import { ScoresNotifier } from '../rounds/scoresNotifier.ts';
+import { BookingWritesRepository } from '../teeSheet/bookingWrites.repository.ts';
 import { UsersRepository } from '../users/users.repository.ts';
 import { AccountDeletionRepository } from './accountDeletion.repository.ts';
 import type { DeletionStatus } from './accountDeletion.schemas.ts';
@@ -34,6 +35,7 @@ export class AccountDeletionService {
     private readonly duties: DutiesService,
     private readonly helpCalls: HelpCallsService,
     private readonly visits: VisitsService,
+    private readonly bookings: BookingWritesRepository,
   ) {}
 
   /** Throws `last_admin`, and deletes nothing, when the user is the only admin of a club. */
@@ -48,6 +50,7 @@ export class AccountDeletionService {
       await this.removeRoles(userId);
       await this.anonymizePlayerRecords(userId, verifiedEmail);
       if (verifiedEmail) await this.repository.deleteInvitations(verifiedEmail);
+      if (verifiedEmail) await this.bookings.anonymizePlayersByEmail(verifiedEmail);
       if (email) await this.repository.deleteLoginTokens(userId, email);
       await this.repository.anonymizeUser(userId);
       // The update above waits for every uncommitted insert that references the user.

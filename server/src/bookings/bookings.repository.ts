@@ -14,6 +14,7 @@ import {
   posters,
   rounds,
 } from '../database/schema/index.ts';
+import { matchFlightCode } from '../flights/flightCodes.sql.ts';
 
 type FlightColumns = Pick<
   typeof flights.$inferSelect,
@@ -71,11 +72,7 @@ export class BookingsRepository {
   }
 
   async findFlightByCode(code: string, minTeeTime: Timestamp): Promise<BookingRow | undefined> {
-    const condition = and(
-      eq(flights.code, code),
-      gt(flights.teeTime, minTeeTime),
-      isNull(flights.removalReason),
-    );
+    const condition = and(matchFlightCode(code), gt(flights.teeTime, minTeeTime));
     return (await this.selectFlights(condition))[0];
   }
 

@@ -3,9 +3,11 @@ import {
   listHolesInPlayingOrder,
   MAX_TEE_TIME_OFFSET_HOURS,
   MS_PER_HOUR,
+  type Timestamp,
 } from '@fairpace/domain';
 
 import type { PublishedCourse } from '../courses/courses.schemas.ts';
+import { getTimestamp } from '../courses/localTime.ts';
 import { createFieldError } from '../errors/fieldError.ts';
 import type { PlanRequest } from './flights.schemas.ts';
 import type { FlightState } from './flightState.ts';
@@ -26,10 +28,18 @@ export function validateHoleNumber({ holes, plan }: FlightContext, holeNumber: n
     throw createFieldError('holeNumber', holeNumber, 'Expected a hole that the flight plays');
 }
 
+export function resolveTeeTime(
+  { timeZone }: PublishedCourse,
+  { teeTime, localTeeTime }: Pick<PlanRequest, 'teeTime' | 'localTeeTime'>,
+): Timestamp | undefined {
+  return localTeeTime ? getTimestamp(localTeeTime.date, localTeeTime.time, timeZone) : teeTime;
+}
+
 /** Applies the defaults, and checks the request against the course. */
 export function resolvePlan(course: PublishedCourse, request: PlanRequest): PlanValues {
   const now = Date.now();
-  const { teeTime = now, startHole = 1, holeCount = course.holeCount, teeSetId = null } = request;
+  const teeTime = resolveTeeTime(course, request) ?? now;
+  const { startHole = 1, holeCount = course.holeCount, teeSetId = null } = request;
   const holeLimit = `Expected at most ${course.holeCount}`;
   if (startHole > course.holeCount) throw createFieldError('startHole', startHole, holeLimit);
   if (holeCount > course.holeCount) throw createFieldError('holeCount', holeCount, holeLimit);

@@ -6,6 +6,7 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { Database } from '../database/database.ts';
 import { events, flights, rounds } from '../database/schema/index.ts';
 import { IS_DRAFT_FLIGHT } from '../pace/pace.sql.ts';
+import { matchFlightCode } from './flightCodes.sql.ts';
 import type { Flight } from './flights.schemas.ts';
 import { NEXT_VERSION } from './flightState.sql.ts';
 
@@ -44,7 +45,7 @@ export class FlightsRepository {
     const [row] = await this.database.client
       .select({ id: flights.id })
       .from(flights)
-      .where(and(eq(flights.code, code), gt(flights.teeTime, minTeeTime)));
+      .where(and(matchFlightCode(code), gt(flights.teeTime, minTeeTime)));
     return row?.id;
   }
 

@@ -5,7 +5,7 @@ import { genderSchema, teeSetSchema } from '../courses/cards.schemas.ts';
 import { holeCountSchema } from '../courses/courses.schemas.ts';
 import { holeNumberSchema, teeSetIdSchema } from '../courses/holes.schemas.ts';
 import { events, REMOVAL_REASONS } from '../database/schema/index.ts';
-import { idSchema, timestampSchema } from '../http/schemas.ts';
+import { idSchema, localDateTimeSchema, timestampSchema } from '../http/schemas.ts';
 import { flightPaceSchema, suspensionSchema } from '../pace/pace.schemas.ts';
 import { undoableCommandSchema } from './commands/commands.schemas.ts';
 import { flightProgressSchema } from './progress.schemas.ts';
@@ -80,6 +80,7 @@ export type ActiveFlight = z.infer<typeof activeFlightSchema>;
 const planRequestSchema = z.object({
   id: idSchema.describe('Chosen by the client, so that a repeated request creates one flight'),
   teeTime: timestampSchema.optional().describe('Default: now'),
+  localTeeTime: localDateTimeSchema.optional().describe('Takes precedence over teeTime'),
   startHole: holeNumberSchema.optional().describe('Default: 1'),
   holeCount: holeCountSchema.optional().describe('Default: all holes of the course'),
   teeSetId: teeSetIdSchema.nullish(),

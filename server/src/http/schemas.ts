@@ -1,3 +1,4 @@
+import { localTimeField } from '@fairpace/domain';
 import * as z from 'zod';
 
 const MAX_TIMESTAMP = Date.UTC(2200, 0);
@@ -12,6 +13,12 @@ export const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
 export const localDateSchema = z.iso
   .date()
   .refine((date) => date >= '1970' && date < '2200', 'Expected a year from 1970 to 2199');
+
+/** A time as a user typed it. Only the server knows the UTC offset that the course has then. */
+export const localDateTimeSchema = z
+  .object({ date: localDateSchema, time: localTimeField })
+  .meta({ id: 'LocalDateTime' });
+export type LocalDateTime = z.infer<typeof localDateTimeSchema>;
 
 export const latLngSchema = z
   .object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) })

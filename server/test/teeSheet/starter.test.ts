@@ -111,6 +111,34 @@ describe('the starter', () => {
   });
 });
 
+describe('the overview', () => {
+  async function listLiveFlights(sheet) {
+    return (await sheet.api.get(`/courses/${sheet.course.id}/flights`).expect(200)).body.flights;
+  }
+
+  it('estimates a group that nobody marked, with its names', async () => {
+    const sheet = await createSheet(server);
+    await importGroups(sheet, '11:00 Kim Dahl, Lee Novak');
+
+    expect(await listLiveFlights(sheet)).toMatchObject([
+      {
+        playerNames: ['Kim Dahl', 'Lee Novak'],
+        isTracked: false,
+        estimate: { hasFinished: false },
+      },
+    ]);
+  });
+
+  it('leaves out a no-show', async () => {
+    const sheet = await createSheet(server);
+    const [group] = await importGroups(sheet, '11:00 Kim Dahl');
+
+    await setAbsence(sheet, group, 'no_show').expect(204);
+
+    expect(await listLiveFlights(sheet)).toEqual([]);
+  });
+});
+
 describe('merging', () => {
   it('joins two bookings', async () => {
     const sheet = await createImportedSheet();
@@ -120,6 +148,16 @@ describe('merging', () => {
     expect(await listGroups(sheet)).toMatchObject([
       { localTime: '13:00', names: 'Kim Dahl, Jo Berg, Lee Novak' },
     ]);
+  });
+
+  it("leads the merged booking's code to the kept flight", async () => {
+    const sheet = await createImportedSheet();
+    await mergeFlights(sheet, sheet.first, sheet.second).expect(200);
+    const golfer = await createUser(server);
+
+    const { body } = await golfer.api.post('/flights/join').send({ code: sheet.second.code });
+
+    expect(body.id).toBe(sheet.first.id);
   });
 
   it('survives another import', async () => {
@@ -227,4 +265,18 @@ describe('retention', () => {
       expect((await listGroups(sheet))[0].names).toBe(expectedNames);
     },
   );
+
+  it('erases the name and address of a golfer who deletes their account', async () => {
+    const sheet = await createSheet(server);
+    const golfer = await createUser(server);
+    await importGroups(sheet, CSV.replace('kim@example.com', golfer.email));
+
+    await golfer.api.post('/me/deletion');
+
+    expect((await listGroups(sheet))[0].players[0]).toEqual({
+      name: 'Deleted user',
+      email: null,
+      handicap: null,
+    });
+  });
 });

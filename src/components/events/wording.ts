@@ -28,8 +28,8 @@ export function formatStartHole({ startHole, shotgunLabel }: Omit<StartSlot, 'te
 }
 
 /** "8:00, hole 7A". */
-export function formatStart(slot: StartSlot, utcOffsetMinutes: number): string {
-  return `${formatClockTime(slot.teeTime, utcOffsetMinutes)}, hole ${formatStartHole(slot)}`;
+export function formatStart(slot: StartSlot & { utcOffsetMinutes: number }): string {
+  return `${formatClockTime(slot.teeTime, slot.utcOffsetMinutes)}, hole ${formatStartHole(slot)}`;
 }
 
 /** "Player", or "Team" in a team format. */

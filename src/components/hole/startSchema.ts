@@ -22,7 +22,7 @@ export function createStartSchema(
     .transform(({ date, time, startHole }): PlanChangeRequest => {
       const teeTime = toTimestamp(date, time, utcOffsetMinutes);
       const isUnchanged = teeTime === currentTeeTime - (currentTeeTime % MS_PER_MINUTE);
-      return isUnchanged ? { startHole } : { startHole, teeTime };
+      return isUnchanged ? { startHole } : { startHole, teeTime, localTeeTime: { date, time } };
     })
     .superRefine(createTeeTimeCheck(now));
 }

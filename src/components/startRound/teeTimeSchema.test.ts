@@ -9,6 +9,7 @@ it('needs no time for now', () => {
 it("reads the time on the course's clock", () => {
   expect(schema.parse({ date: '2027-06-12', time: '08:30' })).toEqual({
     teeTime: Date.parse('2027-06-12T06:30:00Z'),
+    localTeeTime: { date: '2027-06-12', time: '08:30' },
   });
 });
 

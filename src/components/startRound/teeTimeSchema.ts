@@ -7,6 +7,7 @@ import {
 } from '@fairpace/domain';
 import * as z from 'zod';
 
+import type { LocalDateTime } from '@/api/generated';
 import { toTimestamp } from '@/utils';
 
 export const NOW = 'now';
@@ -18,8 +19,9 @@ export interface TeeTimeValues {
 }
 
 export interface TeeTimeChoice {
-  /** Undefined for now. */
+  /** Undefined for now. It is an hour off if the clocks change before it, so the server uses `localTeeTime`. */
   teeTime?: Timestamp;
+  localTeeTime?: LocalDateTime;
 }
 
 /** A golfer on the tee can still enter the time that has just passed. */
@@ -52,7 +54,9 @@ export function createTeeTimeSchema(
       error: 'Enter your tee time, like 08:30',
     })
     .transform(({ date, time }): TeeTimeChoice =>
-      date === null || date === NOW ? {} : { teeTime: toTimestamp(date, time, utcOffsetMinutes) },
+      date === null || date === NOW
+        ? {}
+        : { teeTime: toTimestamp(date, time, utcOffsetMinutes), localTeeTime: { date, time } },
     )
     .superRefine(createTeeTimeCheck(now, latestTeeTime));
 }

@@ -86,7 +86,7 @@ export function useJoinForm(initialCode: string): JoinForm {
 
     const choice = await teeTimeForm.submitTeeTime();
     if (!choice) return null;
-    const newFlight = { teeTime: choice.teeTime ?? teeTimeForm.now, startHole };
+    const newFlight = { teeTime: teeTimeForm.now, ...choice, startHole };
     return { type: 'event', body: { code, newFlight } };
   }
 

@@ -5,6 +5,7 @@ import { DateStepper } from '@/components/forms/dates';
 
 import type { SheetDialogState } from './dialogs/SheetDialog';
 import type { SheetDay } from './sheetDay';
+import { usePrintMenu } from './usePrintMenu';
 
 interface SheetActionsProps {
   date: string;
@@ -23,6 +24,7 @@ export default function SheetActions({
   onOpenDialog,
 }: SheetActionsProps): ReactElement {
   const breakpoint = useBreakpoint();
+  const printItems = usePrintMenu(day);
   const Anchor = breakpoint === 'expanded' ? Button : IconButton;
   const importAction = {
     label: 'Import or paste',
@@ -52,7 +54,12 @@ export default function SheetActions({
       icon: 'calendar',
       onPress: () => onOpenDialog({ type: 'date' }),
     };
-    return <Menu label="Tee sheet actions" items={[...addItems, importAction, dateItem]} />;
+    return (
+      <Menu
+        label="Tee sheet actions"
+        items={[...addItems, importAction, dateItem, ...printItems]}
+      />
+    );
   }
   return (
     <Row wrap>
@@ -67,6 +74,13 @@ export default function SheetActions({
         items={addItems}
         renderAnchor={(openMenu) => (
           <Anchor variant="outlined" icon="plus" label="Add" onPress={openMenu} />
+        )}
+      />
+      <Menu
+        label="Print"
+        items={printItems}
+        renderAnchor={(openMenu) => (
+          <Anchor variant="outlined" icon="printer-outline" label="Print" onPress={openMenu} />
         )}
       />
       <Button {...importAction} />

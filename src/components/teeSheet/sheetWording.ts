@@ -3,6 +3,8 @@ import { GUEST_NAME } from '@fairpace/domain';
 import type { TeeSheet, TeeSheetGroup } from '@/api/generated';
 import { formatClockTime, formatCount, formatOrdinal, joinDetails } from '@/utils';
 
+const MAX_UNBROKEN_NAME_LENGTH = 20;
+
 type Route = Pick<TeeSheetGroup, 'courseId' | 'startHole'>;
 
 /** "10th tee", or "Red 1" on a named nine. */
@@ -41,8 +43,13 @@ export function formatNames(names: string[]): string {
     : names.join(', ');
 }
 
+/** A line breaks between names, and not within one. */
 export function formatPlayers({ players }: TeeSheetGroup): string {
-  return formatNames(players.map(({ name }) => name));
+  return formatNames(
+    players.map(({ name }) =>
+      name.length > MAX_UNBROKEN_NAME_LENGTH ? name : name.replaceAll(' ', '\u00A0'),
+    ),
+  );
 }
 
 /** What sets a group apart from a full round of the sheet's one course. Usually empty. */

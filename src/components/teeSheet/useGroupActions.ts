@@ -120,7 +120,7 @@ export function useGroupActions(
       swap: groupBehind
         ? {
             label: `Swap with ${formatGroupName(groupBehind)}`,
-            icon: 'arrow-up-down',
+            icon: 'swap-vertical',
             onPress: () => swapGroups(group, groupBehind),
           }
         : false,

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { correctionRecords } from '../../../dev/mock-server/handlers/flightCorrections';
 import { addMockGroup, teeSheetRecords } from '../../../dev/mock-server/handlers/teeSheet';
+import { createFakeBrowser } from '../../../test/fakes/fakeBrowser';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../test/support/renderApp';
 import { fillFields, pressControl } from '../../../test/support/userActions';
@@ -79,6 +80,26 @@ describe('Next off', () => {
     expect(await screen.findByText('This flight has already started.')).toBeOnTheScreen();
   });
 
+  it('removes one player from the middle of a group', async () => {
+    const players = ['Kim Dahl', 'Lee Novak', 'Ari Stone'].map((name) => ({
+      name,
+      email: null,
+      handicap: 4,
+    }));
+    addMockGroup('', 2, { players });
+    await renderTeeSheet();
+
+    await pressControl('Edit group');
+    await pressControl('Remove player 2');
+    await pressControl('Save');
+
+    await screen.findByText('Group saved');
+    expect(teeSheetRecords.bookingRequests[0].bookings[0].players).toEqual([
+      players[0],
+      players[2],
+    ]);
+  });
+
   it("does not pass a golfer's address to the name that replaces them", async () => {
     addMockGroup('', 2, { players: [{ name: 'Kim Dahl', email: 'kim@example.com', handicap: 4 }] });
     await renderTeeSheet();
@@ -138,7 +159,7 @@ describe('adding groups', () => {
     await renderTeeSheet();
 
     await pressControl('Import the bookings');
-    await fillFields({ 'Or paste rows': '08:00 Jordan Vale' });
+    await fillFields({ 'Paste rows': '08:00 Jordan Vale' });
     await pressControl('Check rows');
 
     expect(
@@ -149,7 +170,7 @@ describe('adding groups', () => {
   it('cancels no group for pasted rows', async () => {
     await renderTeeSheet();
     await pressControl('Import the bookings');
-    await fillFields({ 'Or paste rows': '08:00 Jordan Vale' });
+    await fillFields({ 'Paste rows': '08:00 Jordan Vale' });
     await pressControl('Check rows');
     await screen.findByText(/^Not imported/);
 
@@ -159,4 +180,21 @@ describe('adding groups', () => {
       expect(teeSheetRecords.importRequests).toMatchObject([{ cancelsMissingGroups: false }]),
     );
   });
+});
+
+it('prints the poster with the link of its code', async () => {
+  const browser = createFakeBrowser();
+  await renderTeeSheet({ services: { browser } });
+
+  await pressControl('Tee sheet actions');
+  await pressControl(/Print the first-tee poster/, 'menuitem');
+
+  await waitFor(() =>
+    expect(browser.printDocument).toHaveBeenCalledWith(
+      expect.objectContaining({
+        layout: 'poster',
+        joinUrl: expect.stringMatching(/join\?code=PSTR23$/),
+      }),
+    ),
+  );
 });

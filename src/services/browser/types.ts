@@ -40,7 +40,27 @@ export interface PrizesPrintJob {
   sections: PrizeSection[];
 }
 
-export type PrintJob = FlightsPrintJob | PrizesPrintJob;
+export interface PrintedBooking extends Pick<PrintedFlight, 'id' | 'teeTime' | 'code' | 'joinUrl'> {
+  teeName: string;
+  names: string;
+  detail: string;
+}
+
+export interface TeeSheetPrintJob {
+  layout: 'teeSheet';
+  title: string;
+  subtitle: string;
+  bookings: PrintedBooking[];
+}
+
+export interface PosterPrintJob {
+  layout: 'poster';
+  title: string;
+  code: string;
+  joinUrl: string;
+}
+
+export type PrintJob = FlightsPrintJob | PrizesPrintJob | TeeSheetPrintJob | PosterPrintJob;
 
 /** What only the console in a computer's browser can do. */
 export interface BrowserService {

@@ -2,6 +2,7 @@ import { isActiveParticipant } from '@fairpace/domain';
 
 import { Injectable } from '@nestjs/common';
 
+import { getUtcOffsetMinutes } from '../../courses/localTime.ts';
 import { ApiError } from '../../errors/apiError.ts';
 import { FlightJoiningService } from '../../flights/flightJoining.service.ts';
 import { RateLimitsService } from '../../rateLimits/rateLimits.service.ts';
@@ -51,7 +52,9 @@ export class CodeLookupService {
       event: context.event,
       courseCentre: context.course.centre,
       isOpenEntryEnabled: context.event.isOpenEntryEnabled,
-      utcOffsetMinutes: getEventUtcOffsetMinutes(context),
+      utcOffsetMinutes: flight
+        ? getUtcOffsetMinutes(flight.teeTime, context.course.timeZone)
+        : getEventUtcOffsetMinutes(context),
       ownParticipantId: ownParticipant?.id ?? null,
       isOwnCardScored: ownParticipant?.hasScores ?? false,
       isNameListed: !ownParticipant && isNameListed(participants, user),

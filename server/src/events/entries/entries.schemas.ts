@@ -3,7 +3,12 @@ import * as z from 'zod';
 
 import { holeNumberSchema } from '../../courses/holes.schemas.ts';
 import { flightPreviewSchema } from '../../flights/flights.schemas.ts';
-import { idSchema, latLngSchema, timestampSchema } from '../../http/schemas.ts';
+import {
+  idSchema,
+  latLngSchema,
+  localDateTimeSchema,
+  timestampSchema,
+} from '../../http/schemas.ts';
 import { eventHeaderSchema } from '../events.schemas.ts';
 import { startSlotSchema } from '../flights/eventFlights.schemas.ts';
 import { participantStatusSchema } from '../participants/participants.schemas.ts';
@@ -60,7 +65,11 @@ export const entryRequestSchema = z
     code: codeField.describe("An event's code, or the code of one of its flights"),
     participantId: idSchema.optional().describe("With a flight code: the caller's name"),
     newFlight: z
-      .object({ teeTime: timestampSchema, startHole: holeNumberSchema })
+      .object({
+        teeTime: timestampSchema,
+        localTeeTime: localDateTimeSchema.optional().describe('Takes precedence over teeTime'),
+        startHole: holeNumberSchema,
+      })
       .optional()
       .describe('With an event code and open entry: the flight to create if the caller has none'),
   })

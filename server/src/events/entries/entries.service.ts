@@ -9,6 +9,7 @@ import { ApiError } from '../../errors/apiError.ts';
 import { createFieldError } from '../../errors/fieldError.ts';
 import { ActiveFlightsService } from '../../flights/activeFlights.service.ts';
 import { FlightDetailsService } from '../../flights/flightDetails.service.ts';
+import { resolveTeeTime } from '../../flights/flightPlans.ts';
 import { FlightPlayersRepository } from '../../flights/flightPlayers.repository.ts';
 import type { Flight } from '../../flights/flights.schemas.ts';
 import type { User } from '../../users/users.schemas.ts';
@@ -92,13 +93,14 @@ export class EntriesService {
     start: NonNullable<EntryRequest['newFlight']>,
   ): Promise<void> {
     const { event, course } = context;
-    if (getLocalDate(start.teeTime, course.timeZone) !== event.date)
-      throw createFieldError(
-        'newFlight.teeTime',
-        start.teeTime,
-        `Choose a tee time on ${event.date}`,
-      );
-    await this.flights.saveFlight(context, flightId, { ...start, shotgunLabel: null });
+    const teeTime = resolveTeeTime(course, start) ?? start.teeTime;
+    if (getLocalDate(teeTime, course.timeZone) !== event.date)
+      throw createFieldError('newFlight.teeTime', teeTime, `Choose a tee time on ${event.date}`);
+    await this.flights.saveFlight(context, flightId, {
+      teeTime,
+      startHole: start.startHole,
+      shotgunLabel: null,
+    });
   }
 
   private async createParticipant(context: EventContext, user: User): Promise<string> {

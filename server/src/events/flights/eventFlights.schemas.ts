@@ -15,6 +15,7 @@ export const startSheetSchema = z
       startSlotSchema
         .extend({
           id: idSchema,
+          utcOffsetMinutes: z.number(),
           code: z.string(),
           hasStarted: z.boolean(),
           participants: z.array(participantSchema),

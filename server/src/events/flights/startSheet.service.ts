@@ -9,7 +9,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { groupBy, shuffle, sortBy } from 'es-toolkit';
 
-import { getLocalDate } from '../../courses/localTime.ts';
+import { getLocalDate, getUtcOffsetMinutes } from '../../courses/localTime.ts';
 import { ApiError } from '../../errors/apiError.ts';
 import { createFieldError } from '../../errors/fieldError.ts';
 import { type EventContext, EventEditor } from '../eventEditor.ts';
@@ -88,6 +88,7 @@ export class StartSheetService {
     return {
       flights: flights.map((flight) => ({
         ...flight,
+        utcOffsetMinutes: getUtcOffsetMinutes(flight.teeTime, context.course.timeZone),
         participants: participantsByFlightId[flight.id] ?? [],
       })),
       unassignedParticipants: participants.filter(({ flightId }) => flightId === null),

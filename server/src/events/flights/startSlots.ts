@@ -6,15 +6,15 @@ import {
 } from '@fairpace/domain';
 import { DateTime } from 'luxon';
 
-import { getUtcOffsetMinutes } from '../../courses/localTime.ts';
+import { getTimestamp, getUtcOffsetMinutes } from '../../courses/localTime.ts';
 import type { EventContext } from '../eventEditor.ts';
 
 /** `localTime` (HH:mm) on the event's date, in the course's time zone. */
 export function getEventTime({ event, course }: EventContext, localTime: string): Timestamp {
-  return DateTime.fromISO(`${event.date}T${localTime}`, { zone: course.timeZone }).toMillis();
+  return getTimestamp(event.date, localTime, course.timeZone);
 }
 
-/** Clocks change at night, so the offset at noon holds for every tee time. */
+/** The offset at noon. On a day when the clocks change, an early flight has another. */
 export function getEventUtcOffsetMinutes(context: EventContext): number {
   return getUtcOffsetMinutes(getEventTime(context, '12:00'), context.course.timeZone);
 }

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { holeNumberSchema } from '../../courses/holes.schemas.ts';
 import { AUTHOR_ROLES } from '../../database/schema/index.ts';
-import { idSchema, timestampSchema } from '../../http/schemas.ts';
+import { idSchema, localDateTimeSchema, timestampSchema } from '../../http/schemas.ts';
 
 export const UNDOABLE_COMMAND_TYPES = [
   'tee_off',
@@ -49,6 +49,7 @@ export type StartTimeRequest = z.infer<typeof startTimeRequestSchema>;
 export const planChangeRequestSchema = z
   .object({
     teeTime: timestampSchema.optional().describe('Until the flight has left its first tee'),
+    localTeeTime: localDateTimeSchema.optional().describe('Takes precedence over teeTime'),
     startHole: holeNumberSchema.optional(),
   })
   .meta({ id: 'PlanChangeRequest' });

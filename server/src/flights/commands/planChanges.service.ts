@@ -17,6 +17,7 @@ import type { StoredCommand } from '../../database/schema/index.ts';
 import { ApiError } from '../../errors/apiError.ts';
 import { createFieldError } from '../../errors/fieldError.ts';
 import { FlightCardsService } from '../cards/flightCards.service.ts';
+import { resolveTeeTime } from '../flightPlans.ts';
 import { FlightPlayersRepository } from '../flightPlayers.repository.ts';
 import { rejectEventFlight } from '../flightPlayers.service.ts';
 import { FlightProgressService } from '../flightProgress.service.ts';
@@ -69,7 +70,7 @@ export class PlanChangesService {
 
   async changePlan(
     flightId: string,
-    { teeTime, startHole }: PlanChangeRequest,
+    request: PlanChangeRequest,
     author: CommandAuthor,
   ): Promise<void> {
     await this.database.runInTransaction(async () => {
@@ -82,6 +83,8 @@ export class PlanChangesService {
         throw new ApiError('flight_ended', `Flight ${flightId} is final since ${deadline}`);
 
       const course = await this.courses.getPublishedCourse(state.courseId, state.courseRevision);
+      const { startHole } = request;
+      const teeTime = resolveTeeTime(course, request);
       if (teeTime !== undefined && teeTime !== state.plan.teeTime)
         await this.changeTeeTime(state, course, teeTime);
       if (startHole !== undefined && startHole !== state.plan.startHole)

@@ -13,20 +13,14 @@ import type { PlayerMover } from './usePlayerMover';
 
 interface FlightCardProps {
   flight: StartSheetFlight;
-  utcOffsetMinutes: number;
   menuItems: MenuItem[];
   /** Omitted when the flights are read-only. */
   mover?: PlayerMover;
 }
 
-export default function FlightCard({
-  flight,
-  utcOffsetMinutes,
-  menuItems,
-  mover,
-}: FlightCardProps): ReactElement {
+export default function FlightCard({ flight, menuItems, mover }: FlightCardProps): ReactElement {
   const { id, participants } = flight;
-  const start = formatStart(flight, utcOffsetMinutes);
+  const start = formatStart(flight);
   const isMoveTarget =
     mover?.selectedPlayer !== undefined &&
     mover.selectedPlayer.flightId !== id &&
@@ -36,7 +30,9 @@ export default function FlightCard({
     <Card isFlush style={styles.card}>
       <Column role="group" aria-label={`Flight at ${start}`}>
         <Row gap="md" style={styles.header}>
-          <Text variant="headlineLarge">{formatClockTime(flight.teeTime, utcOffsetMinutes)}</Text>
+          <Text variant="headlineLarge">
+            {formatClockTime(flight.teeTime, flight.utcOffsetMinutes)}
+          </Text>
           <Column flex={1}>
             <Text variant="titleSmall" numberOfLines={1}>
               {joinDetails(

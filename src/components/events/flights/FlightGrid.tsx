@@ -62,7 +62,7 @@ export default function FlightGrid({
               {flight && (
                 <FlightCard
                   flight={flight}
-                  utcOffsetMinutes={sheet.utcOffsetMinutes}
+
                   menuItems={listMenuItems(flight)}
                   mover={mover}
                 />

@@ -46,7 +46,7 @@ export default function FlightStartDialog({
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(flightSchema),
     defaultValues: flight
-      ? getFlightValues(flight, sheet.utcOffsetMinutes)
+      ? getFlightValues(flight)
       : getNewFlightValues(sheet, course.teeIntervalMin),
   });
 

@@ -94,7 +94,7 @@ export default function StartSheetEditor(props: StartSheetEditorProps): ReactEle
         <PaperCardsDialog
           eventId={event.id}
           flightId={paperFlight.id}
-          start={formatStart(paperFlight, sheet.utcOffsetMinutes)}
+          start={formatStart(paperFlight)}
           onDismiss={() => setPaperFlight(undefined)}
         />
       )}

@@ -19,19 +19,18 @@ export function isInPlay({ hasStarted, participants }: StartSheetFlight): boolea
   return hasStarted || participants.some(({ hasScores }) => hasScores);
 }
 
-export function getFirstLocalTime({
-  flights: [firstFlight],
-  utcOffsetMinutes,
-}: StartSheet): string {
+export function getFirstLocalTime({ flights: [firstFlight] }: StartSheet): string {
   return firstFlight
-    ? toLocalTime(firstFlight.teeTime, utcOffsetMinutes)
+    ? toLocalTime(firstFlight.teeTime, firstFlight.utcOffsetMinutes)
     : DEFAULT_FIRST_LOCAL_TIME;
 }
 
-export function getFlightValues(
-  { teeTime, startHole, shotgunLabel }: StartSheetFlight,
-  utcOffsetMinutes: number,
-): EventFlightRequest {
+export function getFlightValues({
+  teeTime,
+  utcOffsetMinutes,
+  startHole,
+  shotgunLabel,
+}: StartSheetFlight): EventFlightRequest {
   return {
     localTime: toLocalTime(teeTime, utcOffsetMinutes),
     startHole,

@@ -16,7 +16,7 @@ export function usePrintFlights(event: EventDetail, sheet: StartSheet): PrintFli
   function toPrintedFlight(flight: StartSheetFlight): PrintedFlight {
     return {
       id: flight.id,
-      teeTime: formatClockTime(flight.teeTime, sheet.utcOffsetMinutes),
+      teeTime: formatClockTime(flight.teeTime, flight.utcOffsetMinutes),
       startHole: formatStartHole(flight),
       code: flight.code,
       joinUrl: createJoinUrl(flight.code),

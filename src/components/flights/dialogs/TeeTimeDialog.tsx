@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useToast } from '@/components/common';
 import { useChangeFlightPlan } from '@/hooks/useFlightCorrections';
-import { formatClockTime } from '@/utils';
+import { formatClockTime, toLocalDate, toLocalTime } from '@/utils';
 
 import type { FlightDetail } from '../detail/flightDetail';
 import FlightTimeDialog from './FlightTimeDialog';
@@ -29,7 +29,13 @@ export default function TeeTimeDialog({
       mutation={mutation}
       onSubmit={(teeTime) =>
         mutation.mutate(
-          { teeTime },
+          {
+            teeTime,
+            localTeeTime: {
+              date: toLocalDate(teeTime, utcOffsetMinutes),
+              time: toLocalTime(teeTime, utcOffsetMinutes),
+            },
+          },
           {
             onSuccess: () => {
               showToast(`The tee time is now ${formatClockTime(teeTime, utcOffsetMinutes)}`);

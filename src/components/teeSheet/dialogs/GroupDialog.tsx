@@ -55,6 +55,12 @@ export default function GroupDialog({
     else offerUndo('Group saved', () => changes.saveBookings({ date, bookings: [booking] }));
   }
 
+  function removePlayer(playerIndex: number): void {
+    const names = form.getValues('names').filter((_name, index) => index !== playerIndex);
+    form.setValue('names', [...names, ''], { shouldDirty: true });
+    form.setValue('playerCount', playerCount - 1, { shouldDirty: true });
+  }
+
   const submitForm = form.handleSubmit(({ names, playerCount: count, ...plan }) => {
     const players = listPlayers(count, names, booking.players);
     mutate({ date, bookings: [{ ...plan, id: booking.id, players }] }, { onSuccess: handleSaved });
@@ -81,6 +87,15 @@ export default function GroupDialog({
           placeholder="Guest"
           autoCapitalize="words"
           autoComplete="off"
+          button={
+            playerCount > 1
+              ? {
+                  icon: 'close',
+                  label: `Remove player ${index + 1}`,
+                  onPress: () => removePlayer(index),
+                }
+              : undefined
+          }
         />
       ))}
     </FormDialog>

@@ -47,19 +47,15 @@ export default function GroupList({
   const { width, onLayout } = useLayoutWidth();
   const [searchText, setSearchText] = useState('');
   const scrollView = useRef<ScrollView>(null);
-  const scrolledListKey = useRef<string>(null);
   const isSearching = searchText.trim() !== '';
   const isNarrow = width < NARROW_WIDTH;
-  const listKey = `${isSearching ? '' : tee.key} ${isNarrow}`;
   const rows = isSearching
     ? day.groups.filter(({ players }) =>
         players.some(({ name }) => matchesSearch(name, searchText)),
       )
     : listSheetRows(day, tee.groups);
 
-  function scrollToRowOnce({ nativeEvent }: LayoutChangeEvent): void {
-    if (scrolledListKey.current === listKey) return;
-    scrolledListKey.current = listKey;
+  function scrollToMarker({ nativeEvent }: LayoutChangeEvent): void {
     scrollView.current?.scrollTo({
       y: Math.max(0, nativeEvent.layout.y - SCROLL_MARGIN),
       animated: false,
@@ -71,7 +67,6 @@ export default function GroupList({
     return (
       <View
         key={'id' in row ? row.id : row.teeTime}
-        onLayout={isSelected ? scrollToRowOnce : undefined}
         style={[
           styles.row,
           { borderColor: colors.outlineVariant },
@@ -106,8 +101,16 @@ export default function GroupList({
           style={isNarrow ? styles.narrowSearch : styles.search}
         />
       </Row>
-      <ScrollView key={listKey} ref={scrollView} keyboardShouldPersistTaps="handled">
-        {rows.map(renderRow)}
+      <ScrollView
+        key={isSearching ? '' : tee.key}
+        ref={scrollView}
+        keyboardShouldPersistTaps="handled"
+      >
+        {rows.flatMap((row) => [
+          // The marker mounts again before each new next group, so that the list follows the day.
+          row === tee.waiting[0] && <View key={`before ${row.id}`} onLayout={scrollToMarker} />,
+          renderRow(row),
+        ])}
         {rows.length === 0 && (
           <EmptyView
             illustration="search"

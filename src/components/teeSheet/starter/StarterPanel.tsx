@@ -93,7 +93,7 @@ export default function StarterPanel({
           {actions.swap && (
             <IconButton
               {...actions.swap}
-              icon="arrow-up-down"
+              icon="swap-vertical"
               variant="outlined"
               isDisabled={isBusy}
             />

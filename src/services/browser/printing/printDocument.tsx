@@ -5,8 +5,10 @@ import { createRoot } from 'react-dom/client';
 import type { PrintJob } from '../types';
 import PrintedFlightCards from './PrintedFlightCards';
 import PrintedPlayerList from './PrintedPlayerList';
+import PrintedPoster from './PrintedPoster';
 import PrintedPrizeSheet from './PrintedPrizeSheet';
 import PrintedStartSheet from './PrintedStartSheet';
+import PrintedTeeSheet from './PrintedTeeSheet';
 import { PRINT_CONTAINER_ID, PRINT_STYLES } from './printStyles';
 
 const LAYOUTS = {
@@ -21,6 +23,8 @@ const root = createRoot(container);
 
 function renderJob(job: PrintJob): ReactElement {
   if (job.layout === 'prizeSheet') return <PrintedPrizeSheet {...job} />;
+  if (job.layout === 'teeSheet') return <PrintedTeeSheet {...job} />;
+  if (job.layout === 'poster') return <PrintedPoster {...job} />;
   const Layout = LAYOUTS[job.layout];
   return <Layout {...job} />;
 }

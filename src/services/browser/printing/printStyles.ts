@@ -39,6 +39,16 @@ export const PRINT_STYLES = `
     .card li { display: flex; align-items: baseline; justify-content: space-between; gap: 3mm; padding: 1.2mm 0; border-top: 0.5pt solid ${colors.outline}; }
     .card li .detail, .card svg { flex-shrink: 0; }
     .card footer { display: flex; align-items: center; gap: 5mm; margin-top: auto; }
-    .card .code { letter-spacing: 0.08em; }
+    .code { letter-spacing: 0.08em; }
+
+    .booking td { padding-block: 3mm; }
+    .booking td.wide { padding-right: 5mm; }
+    .booking svg { display: block; }
+
+    .poster { display: flex; flex-direction: column; align-items: center; justify-content: space-between; box-sizing: border-box; height: 250mm; padding: 12mm 14mm; border: 3pt solid ${colors.primary}; border-radius: 8mm; font-size: 15pt; text-align: center; }
+    .poster h1 { font-size: 42pt; }
+    .poster h2, .poster .figure { font-size: 26pt; }
+    .poster .overline, .poster .detail { font-size: 11pt; }
+    .poster ol { display: flex; gap: 8mm; margin: 0; padding: 0; list-style-position: inside; font: 17pt ${fontFamilies.display}; color: ${colors.primary}; }
   }
 `;
