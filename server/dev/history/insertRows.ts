@@ -1,6 +1,6 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { snakeCase } from 'es-toolkit';
+import { isNil, snakeCase } from 'es-toolkit';
 
 import type { DrizzleClient } from '#server/database/database';
 
@@ -21,9 +21,7 @@ export async function insertRows<Table extends PgTable>(
   );
   const names = columns.map(([key]) => sql.identifier(snakeCase(key)));
   const arrays = columns.map(([key, column]) => {
-    const values = rows.map((row) =>
-      row[key] === null ? null : column.mapToDriverValue(row[key]),
-    );
+    const values = rows.map((row) => (isNil(row[key]) ? null : column.mapToDriverValue(row[key])));
     return sql`${sql.param(values)}::${sql.raw(column.getSQLType())}[]`;
   });
   await client.execute(sql`insert into ${table} ${names} select * from unnest${arrays}`);

@@ -12,6 +12,7 @@ import { isUnread } from '@/services/round/messages';
 import { spacing } from '@/theme';
 
 import BrowsingPrompt from './BrowsingPrompt';
+import HoleAverageChip from './HoleAverageChip';
 import LiveHoleMap, { MIN_MAP_AREA_HEIGHT } from './LiveHoleMap';
 import MessagePrompt from './MessagePrompt';
 import PaceBanner, { PACE_BANNER_HEIGHT } from './PaceBanner';
@@ -63,7 +64,12 @@ export default function HoleView({ onViewHole, ...mapProps }: HoleViewProps): Re
         {...mapProps}
         topInset={topInset}
         bottomInset={bottomInset}
-        chip={showsChallenge && <ChallengeChip />}
+        chips={
+          <>
+            {showsChallenge && <ChallengeChip />}
+            <HoleAverageChip holeNumber={hole.number} />
+          </>
+        }
         menu={
           <ResetOnBlur>
             <View>

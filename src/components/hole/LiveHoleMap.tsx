@@ -14,7 +14,7 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import HazardList from './HazardList';
 import HoleDistances from './HoleDistances';
 import type { PositionStatus } from './PositionStatusCard';
-import ShotCard, { SHOT_CARD_HEIGHT } from './ShotCard';
+import ShotCard from './ShotCard';
 import { SIDE_PANEL_WIDTH } from './SidePanel';
 import { useShotMeasurement } from './useShotMeasurement';
 
@@ -25,8 +25,8 @@ interface LiveHoleMapProps {
   /** The heights that the screen's overlays cover. */
   topInset: number;
   bottomInset: number;
-  /** For the top left corner, where there is room for it. */
-  chip: ReactNode;
+  /** For the top left corner, where there is room for them. */
+  chips: ReactNode;
   /** The last of the map's buttons. */
   menu: ReactNode;
 }
@@ -37,7 +37,8 @@ const MIN_FULL_CARD_AREA_HEIGHT = 250;
 /** Apple's and Google's terms require their logo, at the bottom left, to stay visible. */
 const LOGO_HEIGHT = spacing.xxxl;
 const PANEL_WIDTH = spacing.md + SIDE_PANEL_WIDTH;
-const CORNER_HEIGHT = SHOT_CARD_HEIGHT + spacing.sm;
+/** Two chips, or the shot's card. */
+const MAX_CORNER_HEIGHT = 104;
 
 function findPositionStatus(position: LatLng | null, holes: Hole[]): PositionStatus | null {
   if (!position) return 'unavailable';
@@ -51,7 +52,7 @@ export default function LiveHoleMap({
   isBrowsing,
   topInset,
   bottomInset,
-  chip,
+  chips,
   menu,
 }: LiveHoleMapProps): ReactElement {
   const { course, flags } = useActiveRound();
@@ -60,6 +61,7 @@ export default function LiveHoleMap({
   const livePosition = usePosition();
   const shot = useShotMeasurement(livePosition, unit);
   const area = useLayoutHeight(Infinity);
+  const corner = useLayoutHeight(0);
   const card = useLayoutHeight(0);
 
   // A browsed hole is measured from its tee, so it needs no position.
@@ -70,8 +72,12 @@ export default function LiveHoleMap({
   const flag = flags.find(({ holeNumber }) => holeNumber === hole.number)?.point ?? null;
 
   const panelHeight = canMeasure ? card.height + LOGO_HEIGHT : 0;
-  const hasCornerRoom = area.height >= panelHeight + CORNER_HEIGHT;
-  const corner = shot.start ? <ShotCard meters={shot.meters} unit={unit} /> : hasCornerRoom && chip;
+  const hasCornerRoom = area.height >= panelHeight + MAX_CORNER_HEIGHT;
+  const cornerContent = shot.start ? (
+    <ShotCard meters={shot.meters} unit={unit} />
+  ) : (
+    hasCornerRoom && chips
+  );
 
   return (
     <>
@@ -94,7 +100,7 @@ export default function LiveHoleMap({
           left: canMeasure ? 0 : MIN_TOUCH_SIZE,
         }}
         panel={{ width: canMeasure ? PANEL_WIDTH : 0, height: panelHeight }}
-        topLeftCorner={corner ? { width: PANEL_WIDTH, height: SHOT_CARD_HEIGHT } : undefined}
+        topLeftCorner={{ width: PANEL_WIDTH, height: corner.height }}
       >
         {canMeasure && (!isBrowsing || shot.start) && (
           <MapButton
@@ -110,7 +116,12 @@ export default function LiveHoleMap({
         onLayout={area.onLayout}
         style={[styles.area, { top: topInset + spacing.sm, bottom: bottomInset }]}
       >
-        <View style={[styles.corner, !hasCornerRoom && styles.besideCard]}>{corner}</View>
+        <View
+          onLayout={corner.onLayout}
+          style={[styles.corner, !hasCornerRoom && styles.besideCard]}
+        >
+          {cornerContent}
+        </View>
         {canMeasure && (
           <View onLayout={card.onLayout} style={styles.card}>
             <HoleDistances
@@ -137,7 +148,14 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  corner: { position: 'absolute', top: 0, left: 0 },
+  corner: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
   besideCard: { left: SIDE_PANEL_WIDTH + spacing.sm },
   card: { width: SIDE_PANEL_WIDTH },
   logoSpace: { height: LOGO_HEIGHT, flexShrink: 1, pointerEvents: 'none' },
