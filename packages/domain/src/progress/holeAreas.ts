@@ -4,9 +4,10 @@ import {
   calculateDistanceToPolygonMeters,
   calculateLineLengthMeters,
   type LatLng,
+  type LineProjection,
   projectOntoLine,
 } from '../geometry/index.ts';
-import { isNearPolygon } from './polygonProximity.ts';
+import { memoizeLast } from './memoizeLast.ts';
 import type { FlightPlan } from './types.ts';
 
 export const TEE_RADIUS_METERS = 25;
@@ -26,16 +27,39 @@ export function calculateTeeDistanceMeters(point: LatLng, hole: Hole, plan: Flig
   return calculateDistanceMeters(point, getTeePoint(hole, plan.teeSetId));
 }
 
-export function calculateGreenDistanceMeters(point: LatLng, hole: Hole): number {
-  return calculateDistanceToPolygonMeters(point, hole.greenPolygon);
+export const calculateGreenDistanceMeters = memoizeLast((point: LatLng, hole: Hole): number =>
+  calculateDistanceToPolygonMeters(point, hole.greenPolygon),
+);
+
+export const projectOntoHole = memoizeLast((point: LatLng, hole: Pick<Hole, 'centreLine'>): LineProjection =>
+  projectOntoLine(point, hole.centreLine),
+);
+
+const calculateCentreDistanceMeters = memoizeLast((point: LatLng, hole: Hole): number =>
+  calculateDistanceMeters(point, hole.greenCentre),
+);
+
+const greenRadiiByHole = new WeakMap<Hole, number>();
+
+/** The distance from the green's centre to its farthest vertex. */
+function getGreenRadiusMeters(hole: Hole): number {
+  const radiusMeters =
+    greenRadiiByHole.get(hole) ??
+    Math.max(...hole.greenPolygon.map((vertex) => calculateDistanceMeters(vertex, hole.greenCentre)));
+  greenRadiiByHole.set(hole, radiusMeters);
+  return radiusMeters;
 }
 
 export function calculateLineDistanceMeters(point: LatLng, hole: Pick<Hole, 'centreLine'>): number {
-  return projectOntoLine(point, hole.centreLine).offsetMeters;
+  return projectOntoHole(point, hole).offsetMeters;
 }
 
 export function isNearGreen(point: LatLng, hole: Hole, marginMeters: number): boolean {
-  return isNearPolygon(point, hole.greenPolygon, marginMeters);
+  // The first test is the cheaper one, and decides for most fixes.
+  return (
+    calculateCentreDistanceMeters(point, hole) <= getGreenRadiusMeters(hole) + marginMeters &&
+    calculateGreenDistanceMeters(point, hole) <= marginMeters
+  );
 }
 
 export function isOnGreen(point: LatLng, hole: Hole): boolean {
@@ -54,7 +78,7 @@ export function isNearerToGreen(point: LatLng, hole: Hole, otherHole: Hole): boo
 export function isOnAnyTee(point: LatLng, hole: Hole, plan: FlightPlan): boolean {
   return (
     calculateTeeDistanceMeters(point, hole, plan) <= TEE_RADIUS_METERS ||
-    hole.teeBoxes.some((teeBox) => isNearPolygon(point, teeBox, TEE_BOX_MARGIN_METERS))
+    hole.teeBoxes.some((teeBox) => calculateDistanceToPolygonMeters(point, teeBox) <= TEE_BOX_MARGIN_METERS)
   );
 }
 
@@ -67,7 +91,7 @@ interface HolePosition {
 }
 
 function locateOnHole(point: LatLng, hole: Hole, plan: FlightPlan): HolePosition {
-  const { offsetMeters, progressMeters } = projectOntoLine(point, hole.centreLine);
+  const { offsetMeters, progressMeters } = projectOntoHole(point, hole);
   const tee = projectOntoLine(getTeePoint(hole, plan.teeSetId), hole.centreLine);
   return {
     offsetMeters,

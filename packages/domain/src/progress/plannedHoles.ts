@@ -1,15 +1,10 @@
 import { type Hole, listHolesInPlayingOrder } from '../course/index.ts';
+import { memoizeLast } from './memoizeLast.ts';
 import type { FlightContext, FlightProgress } from './types.ts';
 
-/** Every rule asks for the playing order, for every fix. */
-const plannedHolesByContext = new WeakMap<FlightContext, readonly Hole[]>();
-
-export function listPlannedHoles(context: FlightContext): readonly Hole[] {
-  const holes =
-    plannedHolesByContext.get(context) ?? listHolesInPlayingOrder(context.holes, context.plan);
-  plannedHolesByContext.set(context, holes);
-  return holes;
-}
+export const listPlannedHoles = memoizeLast(({ holes, plan }: FlightContext): readonly Hole[] =>
+  listHolesInPlayingOrder(holes, plan),
+);
 
 /** The current hole's index in the playing order, or -1 before the start. */
 export function getCurrentIndex({ holeLogs }: FlightProgress): number {

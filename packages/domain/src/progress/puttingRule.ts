@@ -1,5 +1,5 @@
 import { getTeePoint, type Hole } from '../course/index.ts';
-import { calculateDistanceMeters, isInsidePolygon, projectOntoLine } from '../geometry/index.ts';
+import { calculateDistanceMeters, projectOntoLine } from '../geometry/index.ts';
 import { MS_PER_SECOND, type Timestamp } from '../time.ts';
 import { updateDetector } from './detectorState.ts';
 import { isNearGreen, NEAR_GREEN_METERS, TEE_RADIUS_METERS } from './holeAreas.ts';
@@ -43,7 +43,7 @@ function isObservedApproach({ lastFix, holeLogs }: FlightProgress, fix: Fix): bo
 }
 
 function countGreenFixes(fix: Fix, hole: Hole): number {
-  if (!isInsidePolygon(fix, hole.greenPolygon)) return 0;
+  if (!isNearGreen(fix, hole, 0)) return 0;
   const isAtCentre = calculateDistanceMeters(fix, hole.greenCentre) <= GREEN_CENTRE_RADIUS_METERS;
   return isAtCentre ? GREEN_FIX_COUNT : 1;
 }

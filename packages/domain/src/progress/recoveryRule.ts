@@ -107,7 +107,7 @@ export function applyRecoveryRule(
     calculateLineDistanceMeters(fix, hole) <= OFF_HOLE_METERS ||
     isReturningFromSuspension(fix.at, context.suspensions)
   )
-    return updateDetector(progress, { recovery: null });
+    return progress.detector.recovery ? updateDetector(progress, { recovery: null }) : progress;
 
   const holes = listPlannedHoles(context);
   const { recovery, isConclusive } = collectRecoveryEvidence(progress, fix, holes, context);

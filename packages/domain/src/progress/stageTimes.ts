@@ -1,9 +1,8 @@
 import { sumBy } from 'es-toolkit';
 
 import type { Hole } from '../course/index.ts';
-import { projectOntoLine } from '../geometry/index.ts';
 import { MS_PER_SECOND, type Timestamp } from '../time.ts';
-import { isNearGreen, OFF_HOLE_METERS } from './holeAreas.ts';
+import { isNearGreen, OFF_HOLE_METERS, projectOntoHole } from './holeAreas.ts';
 import type { TimedPosition } from './types.ts';
 
 const GREEN_MARGIN_METERS = 20;
@@ -61,7 +60,7 @@ export function createStageTracker(stageTimes: StageTimes | null = null): StageT
 }
 
 function trackMovement(tracker: StageTracker, fix: TimedPosition, hole: Hole): StageTracker {
-  const { offsetMeters, progressMeters } = projectOntoLine(fix, hole.centreLine);
+  const { offsetMeters, progressMeters } = projectOntoHole(fix, hole);
   if (offsetMeters > OFF_HOLE_METERS) return { ...tracker, segmentStart: null };
 
   const segmentStart = { at: fix.at, progressMeters: Math.round(progressMeters) };
