@@ -63,13 +63,13 @@ describe('the search', () => {
 
 it.each([
   [4, null],
-  [5, { ownDelayMinutes: 12, waitMinutes: 0 }],
+  [5, { ownDelayMinutes: -6, waitMinutes: 0 }],
 ])('concludes from %d attributed rounds: %o', async (roundCount, expectedMeans) => {
   const golfer = await createUser(server);
   await createPastFlights(
     server,
     course,
-    range(roundCount).map(() => ({ players: [golfer], extraMinutes: { 2: 6 } })),
+    range(roundCount).map(() => ({ players: [golfer], extraMinutes: { 2: -3 } })),
   );
 
   const { means } = await requestGolfers('/rounds', {
