@@ -15,6 +15,7 @@ const JoinLinkScreen = lazy(() => import('@/screens/auth/JoinLinkScreen'));
 const MagicLinkScreen = lazy(() => import('@/screens/auth/MagicLinkScreen'));
 const PrivacyScreen = lazy(() => import('@/screens/auth/PrivacyScreen'));
 const SignInScreen = lazy(() => import('@/screens/auth/SignInScreen'));
+const StopReportScreen = lazy(() => import('@/screens/auth/StopReportScreen'));
 const VerifyEmailScreen = lazy(() => import('@/screens/auth/VerifyEmailScreen'));
 
 const Stack = createStackNavigator<RootStackParamList>();
@@ -41,6 +42,11 @@ export default function ConsoleNavigator(): ReactElement {
         name="VerifyEmail"
         component={VerifyEmailScreen}
         options={{ title: 'Confirm your address' }}
+      />
+      <Stack.Screen
+        name="StopReport"
+        component={StopReportScreen}
+        options={{ title: 'Weekly report' }}
       />
       <Stack.Screen
         name="Invitation"

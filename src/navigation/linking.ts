@@ -14,6 +14,7 @@ export const CONSOLE_LINKING: LinkingOptions<RootStackParamList> = {
       Privacy: 'privacy',
       MagicLink: 'magic-link',
       VerifyEmail: 'verify-email',
+      StopReport: 'stop-report',
       Invitation: 'invitation',
       StartRound: 'join',
       Clubhouse: 'clubhouse',

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import * as z from 'zod';
 
 import {
+  Button,
   Card,
   EmptyView,
   IconButton,
@@ -14,12 +15,14 @@ import {
 } from '@/components/common';
 import { ConsolePage } from '@/components/layout';
 import { getWeekRange } from '@/components/statistics/dateRanges';
+import ReportMailSwitch from '@/components/statistics/weekly/ReportMailSwitch';
+import { usePrint } from '@/hooks/printing/usePrint';
 import { useWeeklyReport } from '@/hooks/statistics/useReports';
 import { useCourseToday } from '@/hooks/useCourseToday';
-import { useStaffCourse } from '@/hooks/useStaffScope';
+import { useStaffCourse, useStaffScope } from '@/hooks/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 import { spacing } from '@/theme';
-import { addLocalDays, formatDateRange, joinDetails } from '@/utils';
+import { addLocalDays, formatDateRange, formatLocalDate, joinDetails } from '@/utils';
 
 const DAYS_PER_WEEK = 7;
 const MIN_CARD_WIDTH = 300;
@@ -29,7 +32,9 @@ export default function WeeklyReportScreen({
   route,
 }: StaffScreenProps<'WeeklyReport'>): ReactElement {
   const { id: courseId, clubId, name } = useStaffCourse();
+  const isAdmin = useStaffScope().club.roles.includes('admin');
   const today = useCourseToday();
+  const printDocument = usePrint();
   const date =
     z.iso.date().safeParse(route.params?.week).data ?? addLocalDays(today, -DAYS_PER_WEEK);
   const { from, to } = getWeekRange(date);
@@ -39,6 +44,16 @@ export default function WeeklyReportScreen({
 
   const moveWeek = (weekCount: number): void =>
     navigation.setParams({ week: addLocalDays(from, weekCount * DAYS_PER_WEEK) });
+
+  function printReport(): void {
+    const week = `${formatLocalDate(from, 'short')} – ${formatLocalDate(to, 'withYear')}`;
+    printDocument({
+      layout: 'weeklyReport',
+      title: `Pace of play at ${name}`,
+      subtitle: week,
+      items,
+    });
+  }
 
   return (
     <ConsolePage
@@ -57,6 +72,12 @@ export default function WeeklyReportScreen({
               onPress={() => moveWeek(1)}
             />
           </Row>
+          <Button
+            label="Print"
+            icon="printer-outline"
+            isDisabled={items.length === 0}
+            onPress={printReport}
+          />
         </>
       }
     >
@@ -86,6 +107,7 @@ export default function WeeklyReportScreen({
           </TileGrid>
         )}
       </QueryView>
+      {isAdmin && <ReportMailSwitch />}
     </ConsolePage>
   );
 }

@@ -60,7 +60,15 @@ export interface PosterPrintJob {
   joinUrl: string;
 }
 
-export type PrintJob = FlightsPrintJob | PrizesPrintJob | TeeSheetPrintJob | PosterPrintJob;
+export interface ReportPrintJob {
+  layout: 'weeklyReport';
+  title: string;
+  subtitle: string;
+  items: { label: string; value: string; detail: string }[];
+}
+
+export type PrintJob =
+  ReportPrintJob | FlightsPrintJob | PrizesPrintJob | TeeSheetPrintJob | PosterPrintJob;
 
 /** What only the console in a computer's browser can do. */
 export interface BrowserService {

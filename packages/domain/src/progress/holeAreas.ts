@@ -31,8 +31,9 @@ export const calculateGreenDistanceMeters = memoizeLast((point: LatLng, hole: Ho
   calculateDistanceToPolygonMeters(point, hole.greenPolygon),
 );
 
-export const projectOntoHole = memoizeLast((point: LatLng, hole: Pick<Hole, 'centreLine'>): LineProjection =>
-  projectOntoLine(point, hole.centreLine),
+export const projectOntoHole = memoizeLast(
+  (point: LatLng, hole: Pick<Hole, 'centreLine'>): LineProjection =>
+    projectOntoLine(point, hole.centreLine),
 );
 
 const calculateCentreDistanceMeters = memoizeLast((point: LatLng, hole: Hole): number =>
@@ -45,7 +46,9 @@ const greenRadiiByHole = new WeakMap<Hole, number>();
 function getGreenRadiusMeters(hole: Hole): number {
   const radiusMeters =
     greenRadiiByHole.get(hole) ??
-    Math.max(...hole.greenPolygon.map((vertex) => calculateDistanceMeters(vertex, hole.greenCentre)));
+    Math.max(
+      ...hole.greenPolygon.map((vertex) => calculateDistanceMeters(vertex, hole.greenCentre)),
+    );
   greenRadiiByHole.set(hole, radiusMeters);
   return radiusMeters;
 }
@@ -78,7 +81,9 @@ export function isNearerToGreen(point: LatLng, hole: Hole, otherHole: Hole): boo
 export function isOnAnyTee(point: LatLng, hole: Hole, plan: FlightPlan): boolean {
   return (
     calculateTeeDistanceMeters(point, hole, plan) <= TEE_RADIUS_METERS ||
-    hole.teeBoxes.some((teeBox) => calculateDistanceToPolygonMeters(point, teeBox) <= TEE_BOX_MARGIN_METERS)
+    hole.teeBoxes.some(
+      (teeBox) => calculateDistanceToPolygonMeters(point, teeBox) <= TEE_BOX_MARGIN_METERS,
+    )
   );
 }
 

@@ -9,6 +9,7 @@ import PrintedPoster from './PrintedPoster';
 import PrintedPrizeSheet from './PrintedPrizeSheet';
 import PrintedStartSheet from './PrintedStartSheet';
 import PrintedTeeSheet from './PrintedTeeSheet';
+import PrintedWeeklyReport from './PrintedWeeklyReport';
 import { PRINT_CONTAINER_ID, PRINT_STYLES } from './printStyles';
 
 const LAYOUTS = {
@@ -25,6 +26,7 @@ function renderJob(job: PrintJob): ReactElement {
   if (job.layout === 'prizeSheet') return <PrintedPrizeSheet {...job} />;
   if (job.layout === 'teeSheet') return <PrintedTeeSheet {...job} />;
   if (job.layout === 'poster') return <PrintedPoster {...job} />;
+  if (job.layout === 'weeklyReport') return <PrintedWeeklyReport {...job} />;
   const Layout = LAYOUTS[job.layout];
   return <Layout {...job} />;
 }
