@@ -1,4 +1,4 @@
-import type { CardHole, Timestamp } from '@fairpace/domain';
+import { type CardHole, MAX_STROKES, type Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import {
   and,
@@ -10,8 +10,6 @@ import {
   inArray,
   isNotNull,
   isNull,
-  lt,
-  lte,
   ne,
   or,
   type SQL,
@@ -55,6 +53,13 @@ const WAIT_MINUTES = sql<number | null>`(
 
 const HAS_ENDED = or(inArray(flights.status, ['finished', 'abandoned']), HAS_LEFT);
 
+/** On a par 3, for a plus handicap that gives a stroke back. */
+const MIN_NET_DOUBLE_BOGEY = 4;
+
+function sumStrokes(netDoubleBogey: number): SQL {
+  return sql`sum(coalesce(${scoreEntries.strokes}, ${netDoubleBogey}))`;
+}
+
 /** The user's ended rounds, except a team's shared cards. For a query of `rounds` and `flights`. */
 export function matchOwnCards(userId: string): SQL | undefined {
   return and(eq(rounds.userId, userId), HAS_ENDED, isNull(rounds.cardRoundId));
@@ -82,27 +87,28 @@ export class RoundHistoryRepository {
   }
 
   /**
-   * The complete rounds that decide the user's personal bests, newest first: the two lowest of each
-   * layout, and those with a net double bogey, whose total only the domain can calculate.
+   * The complete rounds that decide the user's personal bests, newest first: two of each layout, and
+   * every other that can be its lowest. Only the domain can total a card with a net double bogey, so
+   * the query compares bounds.
    */
   listPersonalBestCandidates(userId: string, courseIds?: string[]): Promise<HistoryRow[]> {
     const { client } = this.database;
     const card = client
       .select({
         holeNumberBits: sql`bit_or(1 << ${scoreEntries.holeNumber})`.as('hole_number_bits'),
-        strokeSum: sql`sum(${scoreEntries.strokes})`.as('stroke_sum'),
-        hasNetDoubleBogey: lt(count(scoreEntries.strokes), count()).as('has_net_double_bogey'),
+        minGross: sumStrokes(MIN_NET_DOUBLE_BOGEY).as('min_gross'),
+        maxGross: sumStrokes(MAX_STROKES).as('max_gross'),
       })
       .from(scoreEntries)
       .where(IS_SCORED_ENTRY_OF_ROUND)
       .having(gte(count(), sql`jsonb_array_length(${rounds.holes})`))
       .as('card');
-    const rank = sql`row_number() over (
-      partition by ${flights.courseId}, ${card.holeNumberBits}, ${card.hasNetDoubleBogey}
-      order by ${card.strokeSum}, ${flights.teeTime}, ${rounds.id})`;
+    const layout = sql`partition by ${flights.courseId}, ${card.holeNumberBits}`;
+    const isCandidate = sql`row_number() over (${layout} order by ${card.minGross}) <= 2
+      or ${card.minGross} <= min(${card.maxGross}) over (${layout})`;
     const candidateIds = client
       .select({
-        id: sql`case when ${or(lte(rank, 2), card.hasNetDoubleBogey)} then ${rounds.id} end`,
+        id: sql`case when ${isCandidate} then ${rounds.id} end`,
       })
       .from(rounds)
       .innerJoin(flights, eq(flights.id, rounds.flightId))

@@ -3,15 +3,15 @@ import { Injectable } from '@nestjs/common';
 import { and, count, desc, eq, exists, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.ts';
+import { getSingleRow } from '../../database/rows.ts';
 import { courses, flights, rounds, scoreEntries } from '../../database/schema/index.ts';
 import { matchOwnCards } from '../roundHistory.repository.ts';
 import type { Game, HoleAverage, PlayedCourse } from './game.schemas.ts';
 
-interface ScoreCount {
-  status: ScoreStatus;
-  toPar: number | null;
-  holeCount: number;
-}
+type ScoreSummary = {
+  scoreCounts: { status: ScoreStatus; toPar: number | null; holeCount: number }[];
+  parAverages: Game['parAverages'];
+};
 
 const IS_PLAYED_ENTRY = and(
   eq(scoreEntries.roundId, rounds.id),
@@ -36,22 +36,22 @@ export class GameRepository {
       .orderBy(desc(count()), courses.name);
   }
 
-  async countScores(userId: string): Promise<ScoreCount[]> {
-    const { rows } = await this.database.client.execute<ScoreCount & Record<string, unknown>>(sql`
-      select status, strokes - par as "toPar", count(*)::int as "holeCount"
-      from ${this.selectScores(matchOwnCards(userId))}
-      group by 1, 2`);
-    return rows;
-  }
-
-  async listParAverages(userId: string): Promise<Game['parAverages']> {
-    const { rows } = await this.database.client.execute<Game['parAverages'][number]>(sql`
-      select par, avg(strokes)::float8 as "averageStrokes",
-        count(distinct round_id)::int as "roundCount"
-      from ${this.selectScores(matchOwnCards(userId))}
-      where strokes is not null
-      group by par order by par`);
-    return rows;
+  /** One pass over the scores gives both groupings. */
+  async summarizeScores(userId: string): Promise<ScoreSummary> {
+    const { rows } = await this.database.client.execute<ScoreSummary>(sql`
+      with scores as (select * from ${this.selectScores(matchOwnCards(userId))}),
+      counts as (
+        select status, strokes - par as "toPar", count(*) as "holeCount" from scores group by 1, 2),
+      round_sums as (
+        select par, sum(strokes) as strokes, count(*) as hole_count
+        from scores where strokes is not null group by round_id, par),
+      averages as (
+        select par, sum(strokes) / sum(hole_count) as "averageStrokes", count(*) as "roundCount"
+        from round_sums group by par)
+      select
+        (select coalesce(json_agg(counts), '[]') from counts) as "scoreCounts",
+        (select coalesce(json_agg(averages order by par), '[]') from averages) as "parAverages"`);
+    return getSingleRow(rows);
   }
 
   async listHoleAverages(userId: string, courseId: string): Promise<HoleAverage[]> {

@@ -55,13 +55,14 @@ export class GameService {
   ) {}
 
   async getGame(userId: string): Promise<Game> {
-    const [courses, scoreCounts, parAverages, recentRounds, bestCandidates] = await Promise.all([
-      this.repository.listCourses(userId),
-      this.repository.countScores(userId),
-      this.repository.listParAverages(userId),
-      this.history.listRecentRounds(userId),
-      this.history.listBestCandidates(userId),
-    ]);
+    const [courses, { scoreCounts, parAverages }, recentRounds, bestCandidates] = await Promise.all(
+      [
+        this.repository.listCourses(userId),
+        this.repository.summarizeScores(userId),
+        this.history.listRecentRounds(userId),
+        this.history.listBestCandidates(userId),
+      ],
+    );
     return {
       roundCount: sumBy(courses, ({ roundCount }) => roundCount),
       trend: recentRounds
