@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 
 import { AuthModule } from '../auth/auth.module.ts';
+import { EventsModule } from '../events/events.module.ts';
 import { UsersModule } from '../users/users.module.ts';
 import { ClubOnboardingService } from './clubOnboarding.service.ts';
 import { ClubsRepository } from './clubs.repository.ts';
@@ -11,7 +12,7 @@ import { InvitationsService } from './invitations.service.ts';
 import { StaffController } from './staff.controller.ts';
 
 @Module({
-  imports: [AuthModule, UsersModule],
+  imports: [AuthModule, EventsModule, UsersModule],
   controllers: [InvitationsController, StaffController],
   providers: [
     ClubOnboardingService,

@@ -7,8 +7,6 @@ import {
   clubMemberships,
   type ClubRole,
   clubs,
-  courses,
-  events,
   users,
 } from '../database/schema/index.ts';
 import type { StaffMember } from './clubs.schemas.ts';
@@ -99,20 +97,6 @@ export class ClubsRepository {
           eq(clubMemberships.clubId, clubId),
           eq(clubMemberships.userId, userId),
           eq(clubMemberships.role, from),
-        ),
-      );
-  }
-
-  async transferEvents(clubId: string, fromUserId: string, toUserId: string): Promise<void> {
-    await this.database.client
-      .update(events)
-      .set({ organiserId: toUserId })
-      .from(courses)
-      .where(
-        and(
-          eq(courses.id, events.courseId),
-          eq(courses.clubId, clubId),
-          eq(events.organiserId, fromUserId),
         ),
       );
   }

@@ -7,6 +7,7 @@ import { RealtimeService } from '../realtime/realtime.service.ts';
 import { type Club, ClubsRepository } from './clubs.repository.ts';
 import type { ClubStaff, StaffMember } from './clubs.schemas.ts';
 import { InvitationsRepository } from './invitations.repository.ts';
+import { EventsRepository } from '../events/events.repository.ts';
 
 interface MemberChange {
   clubId: string;
@@ -21,6 +22,7 @@ export class ClubsService {
     private readonly repository: ClubsRepository,
     private readonly invitations: InvitationsRepository,
     private readonly realtime: RealtimeService,
+    private readonly events: EventsRepository,
   ) {}
 
   async getStaff(clubId: string): Promise<ClubStaff> {
@@ -85,7 +87,7 @@ export class ClubsService {
     if (!roles.includes('admin'))
       await this.invitations.deleteInvitations(clubId, { senderId: userId });
     if (roles.every((role) => role === 'marshal'))
-      await this.repository.transferEvents(clubId, userId, successor.userId);
+      await this.events.transferEvents(clubId, userId, successor.userId);
     this.realtime.syncUserRooms([userId, successor.userId]);
   }
 }

@@ -82,6 +82,6 @@ import { StartListService } from './startList/startList.service.ts';
     StartListService,
     StartSheetService,
   ],
-  exports: [ParticipantErasureService],
+  exports: [EventsRepository, ParticipantErasureService],
 })
 export class EventsModule {}

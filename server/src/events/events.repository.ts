@@ -133,6 +133,20 @@ export class EventsRepository {
     await this.database.client.update(events).set(changes).where(eq(events.id, eventId));
   }
 
+  async transferEvents(clubId: string, fromUserId: string, toUserId: string): Promise<void> {
+    await this.database.client
+      .update(events)
+      .set({ organiserId: toUserId })
+      .from(courses)
+      .where(
+        and(
+          eq(courses.id, events.courseId),
+          eq(courses.clubId, clubId),
+          eq(events.organiserId, fromUserId),
+        ),
+      );
+  }
+
   async deleteEvent(eventId: string): Promise<void> {
     await this.database.client.delete(events).where(eq(events.id, eventId));
   }

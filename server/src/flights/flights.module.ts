@@ -25,6 +25,7 @@ import { FlightWritesRepository } from './flightWrites.repository.ts';
 import { FlightInputsRepository } from './record/flightInputs.repository.ts';
 import { FlightRecordService } from './record/flightRecord.service.ts';
 import { PositionRetentionRepository } from './record/positionRetention.repository.ts';
+import { RoundWritesRepository } from './roundWrites.repository.ts';
 
 @Module({
   imports: [CoursesModule, PaceModule],
@@ -50,6 +51,7 @@ import { PositionRetentionRepository } from './record/positionRetention.reposito
     FlightWritesRepository,
     PlanChangesService,
     PositionRetentionRepository,
+    RoundWritesRepository,
   ],
   exports: [
     ActiveFlightsService,
@@ -64,6 +66,7 @@ import { PositionRetentionRepository } from './record/positionRetention.reposito
     FlightsService,
     FlightStatesRepository,
     FlightWritesRepository,
+    RoundWritesRepository,
   ],
 })
 export class FlightsModule {}

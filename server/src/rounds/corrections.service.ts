@@ -19,6 +19,7 @@ import {
 } from './scoreRules.ts';
 import type { PaperCardsRequest } from './scores.schemas.ts';
 import { ScoresNotifier } from './scoresNotifier.ts';
+import { RoundWritesRepository } from '../flights/roundWrites.repository.ts';
 
 function correctEntry(
   entry: StoredScoreEntry,
@@ -41,6 +42,7 @@ export class CorrectionsService {
     private readonly rounds: RoundsRepository,
     private readonly entries: ScoreEntriesRepository,
     private readonly notifier: ScoresNotifier,
+    private readonly roundWrites: RoundWritesRepository,
   ) {}
 
   correctScore(
@@ -89,9 +91,9 @@ export class CorrectionsService {
           organiserId,
         );
       });
-      await this.rounds.updateConfirmations(
+      await this.roundWrites.updateRounds(
         confirmedRoundIds.map((roundId) => getRound(roundId).roundId),
-        Date.now(),
+{ confirmedAt: Date.now() },
       );
       await this.storeEntries(flight, correctedEntries);
     });

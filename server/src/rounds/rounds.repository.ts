@@ -1,6 +1,6 @@
-import type { Gender, ParticipantStatus, Timestamp } from '@fairpace/domain';
+import type { Gender, ParticipantStatus } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { omit } from 'es-toolkit';
 import { matchAnyValue } from '../database/conditions.ts';
@@ -98,13 +98,6 @@ export class RoundsRepository {
         .where(condition)
         .orderBy(rounds.sequenceNumber),
     );
-  }
-
-  async updateConfirmations(roundIds: string[], confirmedAt: Timestamp | null): Promise<void> {
-    await this.database.client
-      .update(rounds)
-      .set({ confirmedAt })
-      .where(inArray(rounds.id, roundIds));
   }
 
   async listEventFlightIds(eventId: string): Promise<string[]> {

@@ -26,6 +26,7 @@ import {
 import type { CardConfirmation, SavedScore, ScoreEditRequest } from './scores.schemas.ts';
 import { ScoresNotifier } from './scoresNotifier.ts';
 import { ScoringRightsRepository } from './scoringRights.repository.ts';
+import { RoundWritesRepository } from '../flights/roundWrites.repository.ts';
 
 interface SkippedHole {
   flightId: string;
@@ -49,6 +50,7 @@ export class ScoresService {
     private readonly locker: EntryLocker,
     private readonly access: AccessService,
     private readonly scoringRights: ScoringRightsRepository,
+    private readonly roundWrites: RoundWritesRepository,
   ) {}
 
   async saveScore(
@@ -166,7 +168,7 @@ export class ScoresService {
     roundId: string,
     confirmedAt: Timestamp | null,
   ): Promise<void> {
-    await this.rounds.updateConfirmations([roundId], confirmedAt);
+    await this.roundWrites.updateRounds([roundId], { confirmedAt });
     await this.notifier.notifyFlight(flight);
   }
 }

@@ -13,12 +13,16 @@ import {
   posters,
   rounds,
 } from '../database/schema/index.ts';
+import { RoundWritesRepository } from '../flights/roundWrites.repository.ts';
 
 export type BookingRow = typeof bookings.$inferInsert;
 
 @Injectable()
 export class BookingWritesRepository {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly roundWrites: RoundWritesRepository,
+  ) {}
 
   /** Replaces the players. A value that a row omits keeps the stored one. */
   async upsertBookings(rows: (BookingRow & { players: BookingPlayer[] })[]): Promise<void> {
@@ -110,17 +114,17 @@ export class BookingWritesRepository {
   }
 
   private async renameCopiedGuests(isSelectedPlayer: SQL, guestName: string): Promise<void> {
-    await this.database.client
-      .update(rounds)
-      .set({ guestName, handicap: null })
+    const rows = await this.database.client
+      .select({ id: rounds.id })
       .from(bookingPlayers)
+      .innerJoin(rounds, eq(rounds.flightId, bookingPlayers.flightId))
       .where(
         and(
           isSelectedPlayer,
-          eq(rounds.flightId, bookingPlayers.flightId),
           eq(rounds.guestName, bookingPlayers.name),
           isNull(rounds.userId),
         ),
       );
+    await this.roundWrites.updateRounds(rows.map(({ id }) => id), { guestName, handicap: null, gender: null });
   }
 }

@@ -22,6 +22,7 @@ import {
 import { type EventFlight, EventFlightsRepository } from './eventFlights.repository.ts';
 import type { FlightAssignment } from './eventFlights.schemas.ts';
 import { buildEventRounds } from './eventRounds.ts';
+import { RoundWritesRepository } from '../../flights/roundWrites.repository.ts';
 
 /** Keeps one round for each participant in a flight. Callers hold the event's lock. */
 @Injectable()
@@ -34,6 +35,7 @@ export class AssignmentsService {
     private readonly realtime: RealtimeService,
     private readonly scoringRights: ScoringRightsRepository,
     private readonly scoresNotifier: ScoresNotifier,
+    private readonly roundWrites: RoundWritesRepository,
   ) {}
 
   async assignParticipants(context: EventContext, assignments: FlightAssignment[]): Promise<void> {
@@ -74,8 +76,8 @@ export class AssignmentsService {
 
     await this.flights.markFlightsChanged(flightIds);
     if (movedParticipants.length > 0) await this.scoringRights.recordPartners(flightIds);
-    await this.repository.deleteRounds(unassignedParticipants.map(({ id }) => id));
-    await this.repository.upsertRounds(buildEventRounds(context, assignedParticipants));
+    await this.roundWrites.deleteParticipantRounds(unassignedParticipants.map(({ id }) => id));
+    await this.roundWrites.upsertParticipantRounds(buildEventRounds(context, assignedParticipants));
     await this.scoresNotifier.notifyChanges(flightIds, []);
     await this.disconnectGolfers(compact(movedParticipants.map(({ userId }) => userId)), flights);
   }
@@ -103,7 +105,7 @@ export class AssignmentsService {
 
   async attachAccount(participantId: string, flightId: string, userId: string): Promise<void> {
     await this.flights.markFlightsChanged([flightId]);
-    await this.repository.updateRound(participantId, {
+    await this.roundWrites.updateParticipantRound(participantId, {
       userId,
       joinedAt: Date.now(),
       leftAt: null,
@@ -115,7 +117,7 @@ export class AssignmentsService {
     if (!flightId || !userId) return;
     await this.flights.markFlightsChanged([flightId]);
     await this.scoringRights.recordPartners([flightId]);
-    await this.repository.updateRound(id, { userId: null, leftAt: null });
+    await this.roundWrites.updateParticipantRound(id, { userId: null, leftAt: null });
     await this.disconnectGolfers([userId], await this.repository.listFlights(eventId));
   }
 

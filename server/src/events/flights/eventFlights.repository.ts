@@ -4,7 +4,6 @@ import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.ts';
 import { flights, type PrimaryDevice, rounds } from '../../database/schema/index.ts';
-import { pickExcludedColumns } from '../../database/upserts.ts';
 import type { RoundRow } from '../../flights/flightPlayers.repository.ts';
 
 export interface EventFlight extends StartSlot {
@@ -15,8 +14,6 @@ export interface EventFlight extends StartSlot {
   hasStarted: boolean;
   primaryDevice: PrimaryDevice | null;
 }
-
-export type NewRound = typeof rounds.$inferInsert;
 
 /** An event's flights, and the rounds that put its participants in them. */
 @Injectable()
@@ -74,52 +71,5 @@ export class EventFlightsRepository {
       .select()
       .from(rounds)
       .where(inArray(rounds.participantId, participantIds));
-  }
-
-  /** One statement. A participant's existing round keeps its id, account and scores. */
-  async upsertRounds(newRounds: NewRound[]): Promise<void> {
-    if (newRounds.length === 0) return;
-    await this.database.client
-      .insert(rounds)
-      .values(newRounds)
-      .onConflictDoUpdate({
-        target: rounds.participantId,
-        set: pickExcludedColumns([
-          'flightId',
-          'guestName',
-          'teeSetId',
-          'teeSetName',
-          'gender',
-          'handicap',
-          'playingHandicap',
-          'courseHandicap',
-          'cardRoundId',
-          'holes',
-        ]),
-      });
-  }
-
-  async updateRound(participantId: string, changes: Partial<RoundRow>): Promise<void> {
-    await this.database.client
-      .update(rounds)
-      .set(changes)
-      .where(eq(rounds.participantId, participantId));
-  }
-
-  /** Either participant can be without a round. */
-  async swapParticipants(firstId: string, secondId: string): Promise<void> {
-    const [firstRound] = await this.listRounds([firstId]);
-    // The unique constraint is checked for each row, so one round gives up its participant first.
-    await this.updateRound(firstId, { participantId: null });
-    await this.updateRound(secondId, { participantId: firstId });
-    if (firstRound)
-      await this.database.client
-        .update(rounds)
-        .set({ participantId: secondId })
-        .where(eq(rounds.id, firstRound.id));
-  }
-
-  async deleteRounds(participantIds: string[]): Promise<void> {
-    await this.database.client.delete(rounds).where(inArray(rounds.participantId, participantIds));
   }
 }

@@ -14,7 +14,8 @@ import {
 import { buildRoundValues } from '../../flights/roundValues.ts';
 import type { EventContext } from '../eventEditor.ts';
 import type { StoredParticipant } from '../participants/participants.repository.ts';
-import type { EventFlight, NewRound } from './eventFlights.repository.ts';
+import type { NewRound } from '../../flights/roundWrites.repository.ts';
+import type { EventFlight } from './eventFlights.repository.ts';
 
 export type AssignedParticipant = StoredParticipant & { flight: EventFlight };
 

@@ -10,6 +10,7 @@ import { EventFlightsService } from '../flights/eventFlights.service.ts';
 import { getParticipant } from './participantChecks.ts';
 import { ParticipantsRepository, type StoredParticipant } from './participants.repository.ts';
 import type { CardSwapRequest } from './participants.schemas.ts';
+import { RoundWritesRepository } from '../../flights/roundWrites.repository.ts';
 
 function requireDistinctIds(firstId: string, secondId: string): void {
   if (firstId === secondId)
@@ -41,6 +42,7 @@ export class CardTransfersService {
     private readonly rounds: EventFlightsRepository,
     private readonly assignments: AssignmentsService,
     private readonly flights: EventFlightsService,
+    private readonly roundWrites: RoundWritesRepository,
   ) {}
 
   /** Both participants stay in their flights. */
@@ -60,7 +62,7 @@ export class CardTransfersService {
       await this.flights.lockAllFlights(eventId);
       await this.assignments.detachAccount(eventId, first);
       await this.assignments.detachAccount(eventId, second);
-      await this.rounds.swapParticipants(first.id, second.id);
+      await this.roundWrites.swapParticipants(first.id, second.id);
       await this.assignments.assignParticipants(
         context,
         [first, second].map(({ id, flightId }) => ({ participantId: id, flightId })),
@@ -111,7 +113,7 @@ export class CardTransfersService {
     );
     const isPlayed = duplicate.hasScores || flight?.hasStarted === true;
     if (!flight || target.hasScores || (target.flightId && !isPlayed)) return target.flightId;
-    await this.rounds.swapParticipants(duplicate.id, target.id);
+    await this.roundWrites.swapParticipants(duplicate.id, target.id);
     return flight.id;
   }
 }

@@ -26,7 +26,7 @@ export default function HoleTimesTable({
     );
 
   const columns: DataTableColumn<TimelineHole>[] = [
-    { title: 'Hole', flex: 2, variant: 'titleLarge', renderCell: (hole) => hole.holeNumber },
+    { title: 'Hole', flex: 2, variant: 'titleLarge', renderCell: (hole) => hole.label },
     {
       title: 'Start',
       flex: 3,
