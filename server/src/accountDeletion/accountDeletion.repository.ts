@@ -1,19 +1,9 @@
-import { DELETED_USER_NAME } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { getSingleRow } from '../database/rows.ts';
-import { NOW } from '../database/schema/columns.ts';
-import {
-  eventParticipants,
-  events,
-  flights,
-  invitations,
-  loginTokens,
-  rounds,
-  users,
-} from '../database/schema/index.ts';
+import { eventParticipants, events, flights, rounds, users } from '../database/schema/index.ts';
 import type { UserRow } from '../users/users.repository.ts';
 
 @Injectable()
@@ -34,20 +24,6 @@ export class AccountDeletionRepository {
   async isUserDeleted(userId: string): Promise<boolean> {
     const condition = and(eq(users.id, userId), isNotNull(users.deletionRequestedAt));
     return (await this.database.client.$count(users, condition)) > 0;
-  }
-
-  async anonymizeUser(userId: string): Promise<void> {
-    await this.database.client
-      .update(users)
-      .set({
-        displayName: DELETED_USER_NAME,
-        email: null,
-        emailVerifiedAt: null,
-        handicap: null,
-        passwordHash: null,
-        deletionRequestedAt: NOW,
-      })
-      .where(eq(users.id, userId));
   }
 
   /** The start list rows that the user joined as, and those with `verifiedEmail`. */
@@ -94,28 +70,5 @@ export class AccountDeletionRepository {
       .from(rounds)
       .innerJoin(flights, eq(flights.id, rounds.flightId))
       .where(or(eq(rounds.userId, userId), inArray(rounds.participantId, participantIds)));
-  }
-
-  async anonymizeRounds(roundIds: string[]): Promise<void> {
-    await this.database.client
-      .update(rounds)
-      .set({
-        guestName: sql`case when ${rounds.guestName} is not null then ${DELETED_USER_NAME} end`,
-        handicap: null,
-        // A one-ball team's handicap is not this player's.
-        playingHandicap: sql`case when ${rounds.cardRoundId} is not null then ${rounds.playingHandicap} end`,
-        courseHandicap: null,
-      })
-      .where(inArray(rounds.id, roundIds));
-  }
-
-  async deleteLoginTokens(userId: string, email: string): Promise<void> {
-    await this.database.client
-      .delete(loginTokens)
-      .where(or(eq(loginTokens.email, email), eq(loginTokens.userId, userId)));
-  }
-
-  async deleteInvitations(email: string): Promise<void> {
-    await this.database.client.delete(invitations).where(eq(invitations.email, email));
   }
 }

@@ -17,6 +17,9 @@ import { BookingWritesRepository } from '../teeSheet/bookingWrites.repository.ts
 import { UsersRepository } from '../users/users.repository.ts';
 import { AccountDeletionRepository } from './accountDeletion.repository.ts';
 import type { DeletionStatus } from './accountDeletion.schemas.ts';
+import { InvitationsRepository } from '../clubs/invitations.repository.ts';
+import { LoginTokensRepository } from '../auth/loginTokens.repository.ts';
+import { RoundWritesRepository } from '../flights/roundWrites.repository.ts';
 @Injectable()
 export class AccountDeletionService {
   constructor(
@@ -36,6 +39,9 @@ export class AccountDeletionService {
     private readonly helpCalls: HelpCallsService,
     private readonly visits: VisitsService,
     private readonly bookings: BookingWritesRepository,
+    private readonly invitations: InvitationsRepository,
+    private readonly loginTokens: LoginTokensRepository,
+    private readonly roundWrites: RoundWritesRepository,
   ) {}
 
   /** Throws `last_admin`, and deletes nothing, when the user is the only admin of a club. */
@@ -49,10 +55,10 @@ export class AccountDeletionService {
       const verifiedEmail = emailVerifiedAt === null ? null : email;
       await this.removeRoles(userId);
       await this.anonymizePlayerRecords(userId, verifiedEmail);
-      if (verifiedEmail) await this.repository.deleteInvitations(verifiedEmail);
+      if (verifiedEmail) await this.invitations.deleteRecipientInvitations(verifiedEmail);
       if (verifiedEmail) await this.bookings.anonymizePlayersByEmail(verifiedEmail);
-      if (email) await this.repository.deleteLoginTokens(userId, email);
-      await this.repository.anonymizeUser(userId);
+      if (email) await this.loginTokens.deleteAllTokens(userId, email);
+      await this.usersRepository.anonymizeUser(userId);
       // The update above waits for every uncommitted insert that references the user.
       await this.messages.eraseUserMessages(userId);
       await this.visits.eraseUserNotes(userId);
@@ -88,7 +94,7 @@ export class AccountDeletionService {
     await this.scores.fixNetDoubleBogeys(rounds.map((round) => round.id));
     for (const { id, eventId } of participants)
       await this.participants.eraseParticipant(eventId, id);
-    await this.repository.anonymizeRounds(rounds.map((round) => round.id));
+    await this.roundWrites.anonymizeRounds(rounds.map((round) => round.id));
     for (const { flightId } of rounds.filter(({ isInPlay }) => isInPlay))
       await this.flightPlayers.leaveFlight(flightId, userId);
     await this.scoresNotifier.notifyChanges(flightIds, eventIds);

@@ -19,6 +19,6 @@ import { SessionsService } from './sessions.service.ts';
     PasswordsService,
     SessionsService,
   ],
-  exports: [EmailSignInService, PasswordsService, SessionsService],
+  exports: [EmailSignInService, LoginTokensRepository, PasswordsService, SessionsService],
 })
 export class AuthModule {}

@@ -70,4 +70,10 @@ export class LoginTokensRepository {
   async deleteExpiredTokens(): Promise<void> {
     await this.database.client.delete(loginTokens).where(lt(loginTokens.expiresAt, NOW));
   }
+
+  async deleteAllTokens(userId: string, email: string): Promise<void> {
+    await this.database.client
+      .delete(loginTokens)
+      .where(or(eq(loginTokens.email, email), eq(loginTokens.userId, userId)));
+  }
 }

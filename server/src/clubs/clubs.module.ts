@@ -21,6 +21,6 @@ import { StaffController } from './staff.controller.ts';
     InvitationsRepository,
     InvitationsService,
   ],
-  exports: [ClubsService],
+  exports: [ClubsService, InvitationsRepository],
 })
 export class ClubsModule {}

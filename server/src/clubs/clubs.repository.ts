@@ -3,12 +3,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { getSingleRow } from '../database/rows.ts';
-import {
-  clubMemberships,
-  type ClubRole,
-  clubs,
-  users,
-} from '../database/schema/index.ts';
+import { clubMemberships, type ClubRole, clubs, users } from '../database/schema/index.ts';
 import type { StaffMember } from './clubs.schemas.ts';
 
 export type Club = typeof clubs.$inferSelect;

@@ -80,4 +80,8 @@ export class InvitationsRepository {
         ),
       );
   }
+
+  async deleteRecipientInvitations(email: string): Promise<void> {
+    await this.database.client.delete(invitations).where(eq(invitations.email, email));
+  }
 }

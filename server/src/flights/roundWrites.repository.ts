@@ -64,7 +64,10 @@ export class RoundWritesRepository {
 
   /** Either participant can be without a round. */
   async swapParticipants(firstId: string, secondId: string): Promise<void> {
-    const [firstRound] = await this.database.client.select({ id: rounds.id }).from(rounds).where(eq(rounds.participantId, firstId));
+    const [firstRound] = await this.database.client
+      .select({ id: rounds.id })
+      .from(rounds)
+      .where(eq(rounds.participantId, firstId));
     // The unique constraint is checked for each row, so one round gives up its participant first.
     await this.updateParticipantRound(firstId, { participantId: null });
     await this.updateParticipantRound(secondId, { participantId: firstId });

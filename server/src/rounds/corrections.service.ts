@@ -93,7 +93,7 @@ export class CorrectionsService {
       });
       await this.roundWrites.updateRounds(
         confirmedRoundIds.map((roundId) => getRound(roundId).roundId),
-{ confirmedAt: Date.now() },
+        { confirmedAt: Date.now() },
       );
       await this.storeEntries(flight, correctedEntries);
     });

@@ -119,12 +119,11 @@ export class BookingWritesRepository {
       .from(bookingPlayers)
       .innerJoin(rounds, eq(rounds.flightId, bookingPlayers.flightId))
       .where(
-        and(
-          isSelectedPlayer,
-          eq(rounds.guestName, bookingPlayers.name),
-          isNull(rounds.userId),
-        ),
+        and(isSelectedPlayer, eq(rounds.guestName, bookingPlayers.name), isNull(rounds.userId)),
       );
-    await this.roundWrites.updateRounds(rows.map(({ id }) => id), { guestName, handicap: null, gender: null });
+    await this.roundWrites.updateRounds(
+      rows.map(({ id }) => id),
+      { guestName, handicap: null, gender: null },
+    );
   }
 }

@@ -1,8 +1,10 @@
+import { DELETED_USER_NAME } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { getSingleRow } from '../database/rows.ts';
+import { NOW } from '../database/schema/columns.ts';
 import { clubMemberships, type ClubRole, clubs, users } from '../database/schema/index.ts';
 import { ApiError } from '../errors/apiError.ts';
 import type { UserClub } from './users.schemas.ts';
@@ -61,5 +63,20 @@ export class UsersRepository {
       .where(eq(clubMemberships.userId, userId))
       .groupBy(clubs.id)
       .orderBy(clubs.name, clubs.id);
+  }
+
+  async anonymizeUser(userId: string): Promise<void> {
+    await this.database.client
+      .update(users)
+      .set({
+        displayName: DELETED_USER_NAME,
+        email: null,
+        emailVerifiedAt: null,
+        handicap: null,
+        gender: null,
+        passwordHash: null,
+        deletionRequestedAt: NOW,
+      })
+      .where(eq(users.id, userId));
   }
 }

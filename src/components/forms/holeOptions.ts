@@ -9,17 +9,17 @@ export const HOLE_COUNT_OPTIONS = [
   { value: 18, label: '18 holes' },
 ] as const;
 
-export function toHoleOption(holeNumber: number): ChoiceOption<number> {
-  return { value: holeNumber, label: `Hole ${holeNumber}` };
+/** With `nines`, a hole of a named nine is offered as "Red 4". */
+export function toHoleOption(
+  holeNumber: number,
+  nines?: CourseDraft['nines'],
+): ChoiceOption<number> {
+  return { value: holeNumber, label: formatHoleTitle(getHoleLabel({ nines }, holeNumber)) };
 }
 
-/** With `nines`, a hole of a named nine is offered as "Red 4". */
 export function listHoleOptions(
   holeCount: number,
   nines?: CourseDraft['nines'],
 ): ChoiceOption<number>[] {
-  return range(1, holeCount + 1).map((value) => ({
-    value,
-    label: formatHoleTitle(getHoleLabel({ nines }, value)),
-  }));
+  return range(1, holeCount + 1).map((holeNumber) => toHoleOption(holeNumber, nines));
 }

@@ -1,4 +1,4 @@
-import { MS_PER_SECOND } from '@fairpace/domain';
+import { listLinkedCourses, MS_PER_SECOND } from '@fairpace/domain';
 import { useState, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
@@ -12,7 +12,7 @@ import OverviewContent from '@/components/flights/overview/OverviewContent';
 import { ConsolePage } from '@/components/layout';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
-import { useStaffCourse } from '@/hooks/useStaffScope';
+import { isCoursePlayable, useStaffCourse, useStaffScope } from '@/hooks/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 import { formatClockTime, formatDate, joinDetails } from '@/utils';
 
@@ -24,6 +24,8 @@ export default function CourseOverviewScreen({
 }: StaffScreenProps<'CourseOverview'>): ReactElement {
   const course = useStaffCourse();
   const { id: courseId, clubId, utcOffsetMinutes } = course;
+  const { club, courses } = useStaffScope();
+  const isShared = listLinkedCourses(courses.filter(isCoursePlayable), courseId).length > 1;
   const breakpoint = useBreakpoint();
   const now = useNow(CLOCK_INTERVAL_MS);
   const [dialogName, setDialogName] = useState<CourseDialogName>();
@@ -42,7 +44,7 @@ export default function CourseOverviewScreen({
     <ConsolePage
       layout="fixed"
       isHeaderCompact={isCompact}
-      title={course.name}
+      title={isShared ? club.name : course.name}
       subtitle={joinDetails(
         formatDate(now, utcOffsetMinutes, 'long'),
         formatClockTime(now, utcOffsetMinutes),

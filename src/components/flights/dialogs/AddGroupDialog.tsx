@@ -109,7 +109,7 @@ export default function AddGroupDialog({ course, onDismiss }: AddGroupDialogProp
           control={control}
           name="startHole"
           label="Start"
-          options={listHoleOptions(course.holeCount)}
+          options={listHoleOptions(course.holeCount, course.nines)}
           style={styles.field}
         />
         <SelectField
@@ -117,8 +117,8 @@ export default function AddGroupDialog({ course, onDismiss }: AddGroupDialogProp
           name="currentHole"
           label="Now on"
           options={[
-            { ...toHoleOption(startHole), value: null },
-            ...laterHoleNumbers.map(toHoleOption),
+            { ...toHoleOption(startHole, course.nines), value: null },
+            ...laterHoleNumbers.map((number) => toHoleOption(number, course.nines)),
           ]}
           style={styles.field}
         />

@@ -1,10 +1,9 @@
 import { getHoleLabel } from '@fairpace/domain';
-import { formatHoleTitle } from '@/utils';
 import { formatHoleName } from '@/utils/holeName';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { FormDialog, SelectField } from '@/components/forms';
+import { FormDialog, SelectField, toHoleOption } from '@/components/forms';
 import { useSendFlightCommand } from '@/hooks/useFlightCorrections';
 
 import { useUndoToast } from '../corrections/useUndoToast';
@@ -51,10 +50,7 @@ export default function CorrectHoleDialog({
         control={control}
         name="holeNumber"
         label="Now on"
-        options={plannedHoleNumbers.map((value) => ({
-          value,
-          label: formatHoleTitle(getHoleLabel(course, value)),
-        }))}
+        options={plannedHoleNumbers.map((number) => toHoleOption(number, course.nines))}
       />
     </FormDialog>
   );
