@@ -178,7 +178,7 @@ export async function showOfflineNineHoles({ openPhone, inspect }) {
 
   await getButton(page, 'Hole').click();
   await selectRoundMenuItem(page, 'Players');
-  await expect(page.getByText('Adding or removing a guest needs a connection.')).toBeVisible();
+  await expect(page.getByText('Adding, editing or removing a guest needs a connection.')).toBeVisible();
   await inspect(page, 'flight-players-offline');
   await getButton(page, 'Back').click();
 

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { addGuest, type GuestRequest, removeGuest } from '@/api/generated';
+import { addGuest, type GuestRequest, removeGuest, updateGuest } from '@/api/generated';
 
 import { useRoundActions } from './useActiveRound';
 
@@ -9,6 +9,13 @@ export function useAddGuest(flightId: string): UseMutationResult<void, Error, Gu
   return useMutation({
     mutationFn: async (body: GuestRequest) =>
       updateFlight((await addGuest({ path: { flightId }, body })).data),
+  });
+}
+
+export function useUpdateGuest(flightId: string): UseMutationResult<void, Error, GuestRequest> {
+  const { updateFlight } = useRoundActions();
+  return useMutation({
+    mutationFn: async ({ roundId, ...body }: GuestRequest) => updateFlight((await updateGuest({ path: { flightId, roundId }, body })).data),
   });
 }
 

@@ -57,7 +57,7 @@ export class FlightJoiningService {
     };
   }
 
-  /** Returns the flight's id. A player who left it gets their own round back. */
+  /** Returns the flight's id. A player who left it gets their round back, unless they choose a guest's. */
   async joinFlight(userId: string, request: JoinFlightRequest): Promise<string> {
     const flightId = await this.resolveCode(userId, request.code);
     await this.joinFlightById(userId, flightId, request);
@@ -79,9 +79,8 @@ export class FlightJoiningService {
         throw new ApiError('flight_ended', `Flight ${flightId} has status finished`);
 
       const user = { ...profile, userId, teeSetId: request.teeSetId };
-      if (await this.playersRepository.restoreRound(flightId, userId))
-        await this.players.completeAddition(flightId, userId);
-      else if (request.guestRoundId) await this.takeOverGuest(state, request.guestRoundId, user);
+      if (request.guestRoundId) await this.takeOverGuest(state, request.guestRoundId, user);
+ else if (await this.playersRepository.restoreRound(flightId, userId)) await this.players.completeAddition(flightId, userId);
       else await this.players.addPlayer(flightId, user);
     });
   }
@@ -97,6 +96,7 @@ export class FlightJoiningService {
     );
     if (!guest)
       throw new ApiError('guest_unavailable', `guestRoundId ${roundId} is no guest of the flight`);
+ await this.releaseFormerRound(state.id, user.userId);
 
     const course = await this.courses.getPublishedCourse(state.courseId, state.courseRevision);
     validateTeeSetId(course, user.teeSetId);
@@ -111,6 +111,14 @@ export class FlightJoiningService {
       guestName: null,
     });
     await this.players.completeAddition(state.id, user.userId);
+  }
+
+  /** A user has one round in a flight, so the one that they left must make way. */
+  private async releaseFormerRound(flightId: string, userId: string): Promise<void> {
+    const round = await this.playersRepository.findUserRound(flightId, userId);
+    if (!round) return;
+    if (round.hasScores) throw new ApiError('own_card_scored', `User ${userId} left round ${round.id}, which has scores`);
+    await this.playersRepository.deleteRound(round.id);
   }
 
   private async resolveCode(userId: string, code: string): Promise<string> {

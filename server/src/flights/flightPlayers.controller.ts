@@ -1,4 +1,4 @@
-import { Body, Controller, Delete, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Post, Put } from '@nestjs/common';
 
 import { AllowRoles, AllowSignedIn, CurrentSession } from '../access/accessRules.ts';
 import type { Session } from '../access/sessions.repository.ts';
@@ -14,6 +14,7 @@ import {
   type JoinFlightRequest,
   joinFlightRequestSchema,
 } from './flights.schemas.ts';
+import { type GuestChanges, guestChangesSchema } from './guestChanges.schemas.ts';
 
 @Controller('flights')
 export class FlightPlayersController {
@@ -53,6 +54,14 @@ export class FlightPlayersController {
     @Body({ schema: guestRequestSchema }) request: GuestRequest,
   ): Promise<Flight> {
     await this.players.addGuest(flightId, request);
+    return this.details.getFlight(flightId, session);
+  }
+
+  @Put(':flightId/guests/:roundId')
+  @AllowRoles('flight', ['player'])
+  @Returns(flightSchema)
+  async updateGuest(@CurrentSession() session: Session, @IdParam('flightId') flightId: string, @IdParam('roundId') roundId: string, @Body({ schema: guestChangesSchema }) changes: GuestChanges): Promise<Flight> {
+    await this.players.updateGuest(flightId, roundId, changes);
     return this.details.getFlight(flightId, session);
   }
 

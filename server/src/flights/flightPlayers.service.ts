@@ -14,6 +14,7 @@ import type { GuestRequest } from './flights.schemas.ts';
 import { FlightsService } from './flights.service.ts';
 import type { FlightState } from './flightState.ts';
 import { FlightStatesRepository } from './flightStates.repository.ts';
+import type { GuestChanges } from './guestChanges.schemas.ts';
 import { releaseUserDevice } from './primaryDevice.ts';
 import { buildRoundValues } from './roundValues.ts';
 
@@ -76,6 +77,21 @@ export class FlightPlayersService {
       const players = await this.repository.listPlayers(flightId);
       if (players.some((player) => player.roundId === roundId)) return;
       await this.addPlayer(flightId, { ...settings, id: roundId, guestName: name });
+    });
+  }
+
+  /** The guest's scores stay. */
+  async updateGuest(flightId: string, roundId: string, { name, ...changes }: GuestChanges): Promise<void> {
+    await this.database.runInTransaction(async () => {
+      const state = await this.states.lockState(flightId);
+      rejectEventFlight(state);
+      const guest = await this.repository.findGuest(flightId, roundId);
+      if (!guest) throw new ApiError('guest_unavailable', `roundId ${roundId} is no guest of the flight`);
+      const course = await this.courses.getPublishedCourse(state.courseId, state.courseRevision);
+      validateTeeSetId(course, changes.teeSetId);
+      const values = buildRoundValues(await this.cards.getCards(course, state), state.plan, { ...guest, ...changes });
+      await this.repository.updateRound(roundId, { ...values, guestName: name });
+      await this.flights.markFlightsChanged([flightId]);
     });
   }
 

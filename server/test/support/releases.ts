@@ -9,8 +9,8 @@ import { runWithConnection } from '../../src/database/connections.ts';
 
 const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../drizzle');
 
-/** A database with the first `migrationCount` migrations and the rows of `sqlFileNames`. Returns its URL. */
-export async function createReleaseDatabase(migrationCount, sqlFileNames) {
+/** A database with the first `migrationCount` migrations and the rows of `sqlFileUrl`. Returns its URL. */
+export async function createReleaseDatabase(migrationCount, sqlFileUrl) {
   const { url, drop } = await createTemporaryDatabase();
   onTestFinished(drop);
   const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY });
@@ -24,8 +24,7 @@ export async function createReleaseDatabase(migrationCount, sqlFileNames) {
         folderMillis,
       ]);
     }
-    for (const name of sqlFileNames)
-      await client.query(await readFile(new URL(`../database/${name}`, import.meta.url), 'utf8'));
+    await client.query(await readFile(sqlFileUrl, 'utf8'));
   });
   return url;
 }

@@ -1,7 +1,7 @@
 import { describeLeaders } from './leaders';
 
 const EVENT = { format: 'stroke', rankingBasis: 'net', status: 'live' };
-const LEADER = { name: 'Jordan Vale', position: 1, netToPar: -3, fairwayPoints: 7 };
+const LEADER = { name: 'Jordan Vale', position: 1, value: -3 };
 
 describe('describeLeaders', () => {
   it('names a sole leader', () => {
@@ -9,7 +9,7 @@ describe('describeLeaders', () => {
   });
 
   it('gives the gross score of a leader whose handicap is erased', () => {
-    const leader = { ...LEADER, name: 'Deleted user', isNetUnknown: true, toPar: 9 };
+    const leader = { ...LEADER, name: 'Deleted user', value: null, toPar: 9 };
 
     expect(describeLeaders(EVENT, [leader])).toBe('Deleted user leads with +9 gross');
   });
@@ -17,7 +17,7 @@ describe('describeLeaders', () => {
   it('counts joint winners', () => {
     const event = { ...EVENT, format: 'fairway', status: 'closed' };
 
-    expect(describeLeaders(event, [LEADER, LEADER])).toBe('2 players share the win with 7 points');
+    expect(describeLeaders(event, Array(2).fill({ ...LEADER, value: 7 }))).toBe('2 players share the win with 7 points');
   });
 
   it('returns undefined while no card is ranked', () => {

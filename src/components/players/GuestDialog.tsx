@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import * as z from 'zod';
 
-import type { GuestRequest, TeeSet } from '@/api/generated';
+import type { FlightPlayer, GuestRequest, TeeSet } from '@/api/generated';
 import { FormDialog, NumberField, TextField } from '@/components/forms';
 
 import TeeSetChoice from './TeeSetChoice';
@@ -13,7 +13,9 @@ import TeeSetChoice from './TeeSetChoice';
 interface GuestDialogProps {
   teeSets: TeeSet[];
   flightTeeSetId: string | null | undefined;
-  isSaving?: boolean;
+  /** Omitted for a new guest. */
+ guest?: Pick<FlightPlayer, 'roundId' | 'name' | 'handicap'>;
+ isSaving?: boolean;
   error?: unknown;
   onSubmit: (guest: GuestRequest) => void;
   onDismiss: () => void;
@@ -27,28 +29,27 @@ const guestSchema = z.object({
 
 export default function GuestDialog({
   teeSets,
-  flightTeeSetId,
-  isSaving,
+  flightTeeSetId, guest, isSaving,
   error,
   onSubmit,
   onDismiss,
 }: GuestDialogProps): ReactElement {
-  const [roundId] = useState(() => randomUUID());
+  const [roundId] = useState(() => guest?.roundId ?? randomUUID());
   const { control, handleSubmit } = useForm<z.infer<typeof guestSchema>>({
     resolver: zodResolver(guestSchema),
-    defaultValues: { name: '', handicap: null },
+    defaultValues: { name: guest?.name ?? '', handicap: guest?.handicap ?? null },
   });
   const { field: teeSetId } = useController({ control, name: 'teeSetId' });
-  const submitGuest = handleSubmit((guest) => onSubmit({ ...guest, roundId }));
+  const submitGuest = handleSubmit((values) => onSubmit({ ...values, roundId }));
 
   return (
     <FormDialog
-      title="Add a guest"
+      title={guest ? 'Edit guest' : 'Add a guest'}
       description="You keep their score. If they join later with the flight code, they can take it over."
       control={control}
       error={error}
       onDismiss={onDismiss}
-      action={{ label: 'Add', isBusy: isSaving, onPress: submitGuest }}
+      action={{ label: guest ? 'Save' : 'Add', isBusy: isSaving, onPress: submitGuest }}
     >
       <TextField
         control={control}

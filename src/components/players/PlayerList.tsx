@@ -13,19 +13,20 @@ export type ListedPlayer = Pick<
 
 interface PlayerListProps {
   players: ListedPlayer[];
-  /** Omitted in an event, whose organiser manages the players. */
+  /** "Withdrawn", by round id. */
+ statusLabels?: Record<string, string>;
+ /** Omitted in an event, whose organiser manages the players. */
   guestActions?: {
-    onAdd: () => void;
+    onAdd: () => void; onEdit?: (guest: ListedPlayer) => void;
     onRemove: (guest: ListedPlayer) => void;
     removingRoundId?: string;
   };
 }
 
-export default function PlayerList({ players, guestActions }: PlayerListProps): ReactElement {
+export default function PlayerList({ players, statusLabels, guestActions }: PlayerListProps): ReactElement {
   const user = useCurrentUser();
 
-  function describePlayer({ userId, handicap, teeSetName }: ListedPlayer): string {
-    return joinDetails(
+  function describePlayer({ roundId, userId, handicap, teeSetName }: ListedPlayer): string { return joinDetails(statusLabels?.[roundId],
       userId === user.id && 'You',
       userId === null && (guestActions ? 'Guest' : 'Not joined'),
       handicap !== null && `Handicap ${formatHandicap(handicap)}`,
@@ -55,12 +56,13 @@ export default function PlayerList({ players, guestActions }: PlayerListProps): 
           actions={
             guestActions &&
             player.userId === null && (
-              <IconButton
+              <>{guestActions.onEdit && <IconButton icon="pencil-outline" label={`Edit ${player.name}`} onPress={() => guestActions.onEdit?.(player)} />}
+<IconButton
                 icon="close"
                 label={`Remove ${player.name}`}
                 isBusy={guestActions.removingRoundId === player.roundId}
                 onPress={() => guestActions.onRemove(player)}
-              />
+              /></>
             )
           }
         />

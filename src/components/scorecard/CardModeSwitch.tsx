@@ -29,7 +29,7 @@ export default function CardModeSwitch({ value, onChange }: CardModeSwitchProps)
             <Touchable
               key={mode}
               role="radio"
-              aria-label={CARD_MODES[mode].label}
+              aria-label={`Show ${CARD_MODES[mode].label.toLowerCase()}`}
               aria-checked={isChecked}
               isTabStop={isChecked}
               overlayColor={colors.onBrand}

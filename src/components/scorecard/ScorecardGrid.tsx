@@ -6,8 +6,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { Course, Scorecard } from '@/api/generated';
 import { useLayoutHeight } from '@/components/common/useLayoutHeight';
 import { setCardMode, useCardMode, useDistanceUnit } from '@/hooks/usePreferences';
+import { spacing } from '@/theme';
 import { convertDistance } from '@/utils';
 
+import CardConfirmation from './CardConfirmation';
 import { type CardMode, getEventCardMode } from './cardModes';
 import CardModeSwitch from './CardModeSwitch';
 import { listPlayerColumns } from './playerColumns';
@@ -68,15 +70,14 @@ export default function ScorecardGrid({
 
   function renderHole(hole: CardHole): ReactElement {
     const courseHole = course?.holes.find(({ number }) => number === hole.number);
-    const teeSetId = course?.teeSets.find(({ name }) => name === ownCard?.teeSetName)?.id ?? null;
+    const teeSet = course?.teeSets.find(({ name }) => name === ownCard?.teeSetName);
+ const lengthMeters = teeSet?.lengthsMeters?.[hole.number - 1] ?? (courseHole && calculateHoleLengthMeters(courseHole, teeSet?.id ?? null));
     return (
       <ScorecardHoleRow
         key={hole.number}
         hole={hole}
         label={courseHole?.label ?? String(hole.number)}
-        length={
-          courseHole && convertDistance(calculateHoleLengthMeters(courseHole, teeSetId), unit)
-        }
+        length={lengthMeters && convertDistance(lengthMeters, unit)}
         columns={columns}
         mode={mode}
         isCurrent={hole.number === currentHoleNumber}
@@ -105,10 +106,11 @@ export default function ScorecardGrid({
       </ScrollView>
       <ScorecardTotalRow section="total" columns={columns} mode={mode} />
       {event && <SideTotals event={event} columns={columns} />}
+<CardConfirmation scorecard={scorecard} ownRoundId={ownRoundId} style={styles.confirmation} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: { flex: 1 },
+  rows: { flex: 1 }, confirmation: { marginHorizontal: spacing.sm, marginBottom: spacing.xs },
 });

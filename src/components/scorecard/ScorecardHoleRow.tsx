@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Row, Text, Touchable } from '@/components/common';
 import { useAppTheme } from '@/theme';
-import { joinDetails } from '@/utils';
+import { formatHoleTitle, joinDetails } from '@/utils';
 
 import { CARD_MODES, type CardMode } from './cardModes';
 import { listPlayerScores, type PlayerColumn, type PlayerScore } from './playerColumns';
@@ -53,7 +53,7 @@ export default function ScorecardHoleRow({
 
   return (
     <Touchable
-      aria-label={[`Hole ${label}, par ${hole.par}`, ...players.map(describePlayer)].join('. ')}
+      aria-label={[`${formatHoleTitle(label)}, par ${hole.par}`, ...players.map(describePlayer)].join('. ')}
       isCurrent={isCurrent}
       onPress={onPress}
       style={[

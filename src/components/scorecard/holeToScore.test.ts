@@ -4,7 +4,7 @@ import { listPlayerColumns } from './playerColumns';
 
 function findHole({ own = [], partner = [], holeNumbers, skippedHoleNumber }) {
   const columns = listPlayerColumns(
-    [createPlayerCard('Alex', own), createPlayerCard('Sam', partner)],
+    { players: [createPlayerCard('Alex', own), createPlayerCard('Sam', partner)], event: null },
     'Alex',
   );
   const holeLogs = holeNumbers.map((holeNumber) => ({
@@ -36,6 +36,10 @@ it('ignores a partner who keeps no score', () => {
 
 it('ignores a hole that a player left blank before scoring the next', () => {
   expect(findHole({ own: [null, 5], partner: [4], holeNumbers: [1, 2] })).toBe(2);
+});
+
+it('returns the first unscored hole while the flight has not moved', () => {
+  expect(findHole({ own: [4, 6], partner: [5, 7], holeNumbers: [1] })).toBe(3);
 });
 
 it('looks past a skipped hole', () => {

@@ -1,4 +1,5 @@
 export { default as ContestPrompt } from './contests/ContestPrompt';
+export { default as CardConfirmation } from './CardConfirmation';
 export { default as SaveStatusChip } from './SaveStatusChip';
 export { default as ScorecardGrid } from './ScorecardGrid';
 export { describeScorecard } from './scoreWording';

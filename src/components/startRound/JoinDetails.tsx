@@ -58,7 +58,7 @@ export default function JoinDetails({
           />
         </Card>
       )}
-      {preview.type === 'event' && !preview.flight && preview.isOpenEntryEnabled && (
+      {preview.type === 'event' && !preview.flight && preview.isOpenEntryEnabled && !preview.isNameListed && (
         <Card
           title="Start your own flight"
           subtitle="To play with others, enter their flight code instead."

@@ -2,7 +2,7 @@ import { MAX_PLAYERS_PER_FLIGHT } from '@fairpace/domain';
 import { deburr } from 'es-toolkit';
 
 import type { CodePreview, EventEntryPreview, FlightPreview, User } from '@/api/generated';
-import { getFirstName } from '@/utils';
+import { getFirstName, PARTICIPANT_STATUS_LABELS } from '@/utils';
 
 /** The id of the option that adds the user to the flight. */
 export const NEW_PLAYER_ID = 'new';
@@ -70,6 +70,10 @@ function explainMissingFlight({ ownParticipantId }: EventEntryPreview, user: Use
 
 function getEventOptions(preview: EventEntryPreview, user: User): JoinOptions {
   const { flight, ownParticipantId, isOpenEntryEnabled } = preview;
+  if (!flight && preview.isNameListed) {
+    const notice = `${user.displayName} is already on the start list. Enter the code on your flight's card instead, or ask the organiser.`;
+    return { players: [], defaultPlayerId: undefined, notice };
+  }
   if (!flight) {
     return isOpenEntryEnabled
       ? { players: [], defaultPlayerId: NEW_PLAYER_ID }
@@ -77,13 +81,14 @@ function getEventOptions(preview: EventEntryPreview, user: User): JoinOptions {
   }
 
   const ownId = flight.participants.find(({ id }) => id === ownParticipantId)?.id;
-  const players = flight.participants.map(({ id, name, isClaimed }): PlayerOption => {
+  const players = flight.participants.map(({ id, name, isClaimed, status }): PlayerOption => {
     if (id === ownId) return { id, name, description: 'You', isDisabled: false };
-    return {
+    if (status !== 'active') return { id, name, description: PARTICIPANT_STATUS_LABELS[status], isDisabled: true };
+ return {
       id,
       name,
       description: isClaimed ? 'Joined' : undefined,
-      isDisabled: isClaimed || ownId !== undefined,
+      isDisabled: isClaimed || (ownId !== undefined && preview.isOwnCardScored),
     };
   });
   if (ownId) return { players, defaultPlayerId: ownId };

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { RoundSummary } from '@/api/generated';
 import { Card, Icon, ListRow } from '@/components/common';
+import { CardConfirmation } from '@/components/scorecard';
+import { useRoundScorecard } from '@/hooks/useRoundScorecard';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { useAppTheme } from '@/theme';
 import { formatCount } from '@/utils';
@@ -18,11 +20,13 @@ interface SummaryCardsProps {
 export default function SummaryCards({ summary }: SummaryCardsProps): ReactElement {
   const { colors } = useAppTheme();
   const navigation = useRootNavigation();
+ const scorecard = useRoundScorecard(summary.id).data;
   const { totals, time, event, flightId } = summary;
 
   return (
     <>
-      <GameStatisticsCard totals={totals} />
+      {scorecard && <CardConfirmation scorecard={scorecard} ownRoundId={summary.id} />}
+<GameStatisticsCard totals={totals} />
       {time && <RoundTimeCard time={time} waitMinutes={summary.waitMinutes} />}
       <Card isFlush>
         <ListRow

@@ -29,22 +29,22 @@ function createLateScore(holeNumber, isLocked = false) {
 
 describe('EventDetailScreen', () => {
   it('shows a new score after leaderboard:update', async () => {
-    const row = addMockLeaderboardRow({ netToPar: 1 });
+    const row = addMockLeaderboardRow({ value: 1 });
     const { socket } = await renderEvent();
     await screen.findByText('+1');
 
-    row.netToPar = -2;
+    row.value = -2;
     await act(async () => socket.emit('leaderboard:update', { eventId: 'event-1', version: 2 }));
 
     expect(await screen.findByText('−2')).toBeOnTheScreen();
   });
 
   it('fetches a missed score when the socket reconnects', async () => {
-    const row = addMockLeaderboardRow({ netToPar: 1 });
+    const row = addMockLeaderboardRow({ value: 1 });
     const { socket } = await renderEvent();
     await screen.findByText('+1');
 
-    row.netToPar = -2;
+    row.value = -2;
     await act(async () => socket.emit('connect'));
 
     expect(await screen.findByText('−2')).toBeOnTheScreen();

@@ -5,12 +5,14 @@ import { Screen } from '@/components/layout';
 import FlightCodeCard from '@/components/players/FlightCodeCard';
 import GuestDialog from '@/components/players/GuestDialog';
 import PlayerList, { type ListedPlayer } from '@/components/players/PlayerList';
+import WrongNameNotice from '@/components/players/WrongNameNotice';
 import { useLeaveAction } from '@/components/round/useLeaveAction';
 import { useActiveRound } from '@/hooks/useActiveRound';
-import { useAddGuest, useRemoveGuest } from '@/hooks/useGuests';
+import { useAddGuest, useRemoveGuest, useUpdateGuest } from '@/hooks/useGuests';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useScorecard } from '@/hooks/useScorecard';
 import { useCloseScreen } from '@/navigation/useCloseScreen';
-import { formatClockTime, joinDetails } from '@/utils';
+import { formatClockTime, joinDetails, PARTICIPANT_STATUS_LABELS } from '@/utils';
 
 export default function FlightPlayersScreen(): ReactElement {
   const closeScreen = useCloseScreen();
@@ -20,10 +22,14 @@ export default function FlightPlayersScreen(): ReactElement {
   const runAction = useActionRunner();
   const addition = useAddGuest(flight.id);
   const removal = useRemoveGuest(flight.id);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const update = useUpdateGuest(flight.id);
+ const [editedRoundId, setEditedRoundId] = useState<string>();
+ const editedGuest = flight.players.find(({ roundId }) => roundId === editedRoundId);
+ const statusLabels = Object.fromEntries(useScorecard().players.filter(({ status }) => status !== 'active').map(({ roundId, status }) => [roundId, PARTICIPANT_STATUS_LABELS[status]]));
+ const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function closeDialog(): void {
-    addition.reset();
+    addition.reset(); update.reset(); setEditedRoundId(undefined);
     setIsDialogOpen(false);
   }
 
@@ -41,7 +47,7 @@ export default function FlightPlayersScreen(): ReactElement {
 
   const guestActions = {
     onAdd: () => setIsDialogOpen(true),
-    onRemove: removeGuest,
+    onEdit: ({ roundId }: ListedPlayer) => setEditedRoundId(roundId), onRemove: removeGuest,
     removingRoundId: removal.isPending ? removal.variables : undefined,
   };
 
@@ -57,17 +63,21 @@ export default function FlightPlayersScreen(): ReactElement {
       <FlightCodeCard flight={flight} />
       {!isOnline && !flight.event && (
         <Notice tone="neutral" icon="cloud-off-outline" title="Offline">
-          Adding or removing a guest needs a connection.
+          Adding, editing or removing a guest needs a connection.
         </Notice>
       )}
-      <PlayerList players={flight.players} guestActions={flight.event ? undefined : guestActions} />
+      <PlayerList players={flight.players} statusLabels={statusLabels} guestActions={flight.event ? undefined : guestActions} />
       {flight.event && (
         <Notice>
           The organiser manages this flight. You can keep the score of anyone who has not joined.
         </Notice>
       )}
-      <Button variant="dangerText" icon="exit-run" {...leaveAction} />
-      {isDialogOpen && (
+      {flight.event && <WrongNameNotice />}
+<Button variant="dangerText" icon="exit-run" {...leaveAction} />
+      {editedGuest && (
+ <GuestDialog teeSets={course.teeSets} flightTeeSetId={editedGuest.teeSetId} guest={editedGuest} isSaving={update.isPending} error={update.error} onSubmit={(guest) => update.mutate(guest, { onSuccess: closeDialog })} onDismiss={closeDialog} />
+ )}
+ {isDialogOpen && (
         <GuestDialog
           teeSets={course.teeSets}
           flightTeeSetId={flight.plan.teeSetId}

@@ -66,7 +66,8 @@ it('updates the position on leaderboard:update', async () => {
 });
 
 it('shows net scores to par in a net stroke event', async () => {
-  await renderEventRound({ format: 'stroke', rankingBasis: 'net' });
+  rankingRecords.rows[0].value = -4;
+ await renderEventRound({ format: 'stroke', rankingBasis: 'net' });
 
   expect(await screen.findByText('−4')).toBeOnTheScreen();
 });

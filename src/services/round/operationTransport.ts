@@ -9,6 +9,7 @@ import { runExclusive } from '../runExclusive';
 import { type Batch, listFlightInputs, type Operation, type Rejection } from './operations';
 import type { RoundCache } from './roundCache';
 import type { RoundStore } from './roundStore';
+import { applyScoreOperation } from './scores';
 import { sendStaffOperation } from './staffOperations';
 
 /** Under a minute, so that every second run of a 30 s timer or task sends one despite jitter. */
@@ -41,7 +42,10 @@ export class OperationTransport {
     switch (operation.type) {
       case 'score':
         return this.sendScore(operation);
-      case 'fix':
+      case 'confirm_card':
+ await api.confirmCard({ path: { roundId: operation.roundId }, body: { confirmedAt: at } });
+ return this.cache.storeResponse(flightId, ({ scorecard }) => ({ scorecard: { ...scorecard, players: scorecard.players.map((card) => applyScoreOperation(card, operation)) } }));
+ case 'fix':
         return this.uploadFixes(flightId, listFixes(batch));
       case 'tee_off':
       case 'finish':

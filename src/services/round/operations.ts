@@ -26,7 +26,8 @@ export type OperationContent =
       /** Shows the effect until the server has recalculated. Null when the phone does not know it. */
       inverse: CommandContent | null;
     }
-  | { type: 'leave' }
+  | { type: 'confirm_card'; roundId: string; playerName: string }
+| { type: 'leave' }
   | { type: 'reply'; messageId: string; body: string; readMessageIds?: string[] }
   | { type: 'acknowledge_message'; messageId: string }
   | { type: 'acknowledge_suspension'; suspensionId: string }

@@ -54,7 +54,8 @@ export interface RoundActions {
   /** Makes this phone the flight's primary device. It needs a connection. */
   trackWithThisPhone: () => Promise<void>;
   acknowledgeSuspension: (suspensionId: string) => Promise<void>;
-  /** `card` is the card as shown. Its flight need not be the open one. */
+  confirmCard: (flightId: string, card: PlayerCard) => Promise<void>;
+ /** `card` is the card as shown. Its flight need not be the open one. */
   saveScore: (
     flightId: string,
     card: PlayerCard,
@@ -160,7 +161,12 @@ export function createRoundActions(client: RoundClient): RoundActions {
     },
     acknowledgeSuspension: (suspensionId) =>
       addRoundOperation(client, { type: 'acknowledge_suspension', suspensionId }),
-    saveScore: async (flightId, card, holeNumber, changes) => {
+    confirmCard: (flightId, { roundId, name, entries }) => {
+ // The confirmation covers every edit that the card shows, also one from a clock that is ahead.
+ const editTimes = entries.flatMap(({ edits }) => edits.map(({ editedAt }) => editedAt));
+ return outbox.addOperation({ type: 'confirm_card', flightId, at: Math.max(getServerTime(), ...editTimes), roundId, playerName: name });
+ },
+ saveScore: async (flightId, card, holeNumber, changes) => {
       const { editedAt } = createScoreEdit(
         getScoreEntry(card, holeNumber),
         changes,

@@ -10,7 +10,7 @@ export default {
   uploadFixes: PLAYER,
   claimPrimaryDevice: PLAYER,
   addGuest: ['openPlayer'],
-  removeGuest: ['openPlayer'],
+  updateGuest: ['openPlayer'], removeGuest: ['openPlayer'],
   removeFlight: STAFF,
   restoreFlight: STAFF,
   sendFlightCommand: [...PLAYER, ...STAFF, ...ORGANISER],

@@ -61,8 +61,7 @@ export default function DrawDialog({
       firstLocalTime: getFirstLocalTime(sheet),
       intervalMinutes: course.teeIntervalMin,
       flightSize: 4,
-      teamSize: maxTeamSize > 1 ? maxTeamSize : undefined,
-      replacesTeams: false,
+      ...(maxTeamSize > 1 && { teamSize: maxTeamSize, replacesTeams: false }),
     },
   });
   const startType = useWatch({ control, name: 'startType' });

@@ -107,6 +107,39 @@ describe('the score sheet', () => {
     expect(await screen.findByLabelText('You: no score')).toBeChecked();
   });
 
+  it('offers no strokes once everyone has a score', async () => {
+    addMockScore('round-2', 1, { strokes: 5 });
+    await openSheet();
+
+    await pressLabel('4 strokes');
+
+    expect(await screen.findByText('Everyone has a score')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('6 strokes')).toBeNull();
+  });
+
+  it('undoes the replacement of a chosen score', async () => {
+    addMockScore('round-2', 1, { strokes: 5 });
+    await openSheet();
+    await pressLabel('Sam Okafor: 5 strokes');
+    await pressLabel('7 strokes');
+    await screen.findByLabelText('Sam Okafor: 7 strokes');
+
+    await pressLabel('Undo');
+
+    expect(await screen.findByLabelText('Sam Okafor: 5 strokes')).toBeOnTheScreen();
+  });
+
+  it.each([[150, 'no score'], [300, '4 strokes']])('gives the next player, after a second tap in %d ms, %s', async (intervalMs, expected) => {
+    await openSheet();
+    const startMs = intervalMs * 1000;
+
+    for (const timeStamp of [startMs, startMs + intervalMs])
+      await fireEventAsync.press(await screen.findByLabelText('4 strokes'), { timeStamp, nativeEvent: { pageX: 9, pageY: 9 } });
+
+    await screen.findByLabelText('You: 4 strokes');
+    expect(await screen.findByLabelText(`Sam Okafor: ${expected}`)).toBeOnTheScreen();
+  });
+
   it('disables putts above the strokes', async () => {
     await openSheet(3);
 

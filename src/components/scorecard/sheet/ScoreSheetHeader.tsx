@@ -4,6 +4,7 @@ import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { IconButton, Row, Text } from '@/components/common';
 import { spacing, useAppTheme } from '@/theme';
+import { formatHoleTitle } from '@/utils';
 
 interface ScoreSheetHeaderProps {
   /** In playing order. */
@@ -26,7 +27,7 @@ export default function ScoreSheetHeader({
   return (
     <Row gap="xs" style={styles.header}>
       <Text variant="headlineMedium" headingLevel={2} style={styles.title}>
-        {`Hole ${holeLabel}`}
+        {formatHoleTitle(holeLabel)}
         {hole && (
           <NativeText style={{ color: colors.onSurfaceVariant }}>{` · Par ${hole.par}`}</NativeText>
         )}

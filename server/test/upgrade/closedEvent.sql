@@ -1,4 +1,12 @@
--- A closed net event over nine par 4s, in the format of migration 0000_initial. Needs initialRelease.sql.
+-- A closed net event over nine par 4s, in the format of migration 0000_initial.
+insert into users (id, display_name, email, handicap)
+values ('00000000-0000-4000-8000-000000000001', 'Ada Brook', 'ada@example.com', 12.4);
+
+insert into clubs (id, name) values ('00000000-0000-4000-8000-000000000002', 'Heron Lakes');
+
+insert into courses (id, club_id, name, town, search_text, time_zone, hole_count, tee_interval_min, tee_sets)
+values ('00000000-0000-4000-8000-000000000003', '00000000-0000-4000-8000-000000000002',
+  'Heron Lakes', 'Reedham', 'heron lakes reedham', 'Europe/London', 9, 10, '[]');
 insert into events (id, course_id, organiser_id, name, date, code, format, ranking_basis, status, closed_at)
 values ('00000000-0000-4000-8000-000000000010', '00000000-0000-4000-8000-000000000003',
   '00000000-0000-4000-8000-000000000001', 'Medal', '2026-06-06', 'EVT234', 'stroke', 'net', 'closed', '2026-06-06 18:00Z');

@@ -8,10 +8,7 @@ const MIGRATION_COUNTS = { '1.0.0': 1, '1.1.1': 3 };
 
 /** Runs `changeSql` on the stored rows of `release`, upgrades, and returns the event's result. */
 async function migrateResult(release, changeSql = '') {
-  const url = await createReleaseDatabase(MIGRATION_COUNTS[release], [
-    'initialRelease.sql',
-    'closedEvent.sql',
-  ]);
+  const url = await createReleaseDatabase(MIGRATION_COUNTS[release], new URL('closedEvent.sql', import.meta.url));
   await runWithConnection(url, (client) => client.query(changeSql));
   await migrateDatabase(url);
   const { rows } = await runWithConnection(url, (client) =>
