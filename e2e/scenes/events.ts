@@ -218,3 +218,57 @@ export async function showPlayAndClosing({ openConsole, inspect }) {
   await page.reload();
   await inspectAfter('results-deleted-player', 'Deleted user');
 }
+
+export async function showTeamCompetition({ openConsole, inspect }) {
+  const draft = await createDraftEvent({
+    name: 'Spring Four-ball',
+    format: 'four_ball',
+    handicapAllowancePercent: 85,
+    divisionRule: 'handicap',
+    divisionHandicapLimits: [9.9],
+    contests: [{ holeNumber: 3, type: 'nearest_pin' }],
+  });
+  const flights = await startShotgun(draft, NAMES);
+  const [golfer] = await playFlights(draft.course, flights);
+  await scoreHoles(golfer, flights[0].participants[0], [{ number: 3 }], () => ({
+    contestMeters: 1.85,
+  }));
+  const page = await openConsole(draft.organiser, `/events/${draft.event.id}`);
+  const inspectAfter = createInspector(page, inspect);
+  const chooseMenuItem = async (menuName, itemName) => {
+    await page.getByRole('button', { name: menuName }).first().click();
+    await page.getByRole('menuitem', { name: itemName }).click();
+  };
+  await inspectAfter('teams-live', 'Jordan Vale');
+
+  await openTab(page, 'Flights');
+  await chooseMenuItem('Actions for', 'Enter paper cards');
+  await expect(page.getByRole('textbox', { name: ', hole 5' }).first()).toBeFocused();
+  await page.keyboard.type('45x10');
+  await expect(page.getByRole('textbox', { name: ', hole 8' }).first()).toHaveValue('10');
+  await inspectAfter('paper-cards', 'The cards are signed');
+  await pressButton(page, 'Save cards');
+  await expect(page.getByText('4 scores saved')).toBeVisible();
+
+  await openTab(page, 'Participants');
+  await chooseMenuItem('Actions for Jordan Vale', 'Move card');
+  await inspectAfter('swap-cards', 'Choose the player whose scores');
+  await pressButton(page, 'Cancel');
+
+  await openTab(page, 'Settings');
+  await page.getByText('Phones ask for a distance').scrollIntoViewIfNeeded();
+  await inspectAfter('settings-divisions', 'Change limits');
+
+  await chooseMenuItem('More event actions', 'Contest winners');
+  await inspectAfter('contest-winners', 'Best of 1 entry');
+  await pressButton(page, 'Close');
+  await chooseMenuItem('More event actions', 'Prize sheet');
+  await inspectAfter('prize-sheet', '1st');
+
+  await page.goto((await draft.callEvent('POST', '/clubhouse-link')).url);
+  await pressButton(page, 'Pause paging');
+  await inspectAfter('clubhouse-teams', 'Overall, net');
+  while (!(await page.getByText('Nearest the pin').isVisible()))
+    await pressButton(page, 'Next page');
+  await inspect(page, 'events-clubhouse-contests');
+}

@@ -25,15 +25,16 @@ import {
 const STROKES_TO_PAR = [1, 0, 1, 0, 2, 0, -1, 1, 0, 3, 1, 0, -2];
 const FAIRWAYS = ['hit', 'hit', 'left', 'hit', 'right'];
 
-async function addParticipants(organiser, flight, names) {
+async function addParticipants(organiser, flight, names, getValues = () => ({})) {
   const path = `/events/${flight.event.id}`;
-  for (const name of names) {
+  for (const [index, name] of names.entries()) {
     const participantId = randomUUID();
     await callApi(organiser, 'PUT', `${path}/participants/${participantId}`, {
       name,
       email: null,
       handicap: 18,
       teeSetId: null,
+      ...getValues(index),
     });
     await callApi(organiser, 'POST', `${path}/assignments`, {
       assignments: [{ participantId, flightId: flight.id }],
@@ -152,6 +153,69 @@ export async function showStrokeEvent({ openPhone, inspect }) {
   await inspect(page, 'flight-players-leave-confirmation');
 }
 
+export async function showStablefordEvent({ openPhone, inspect }) {
+  const { event, organiser } = await createOpenEvent({
+    name: 'Wednesday Stableford',
+    format: 'stableford',
+    rankingBasis: 'net',
+    divisionRule: 'handicap',
+    divisionHandicapLimits: [12.4],
+    contests: [{ holeNumber: 8, type: 'longest_drive' }],
+  });
+  const golfer = await registerGolfer();
+  const flight = await enterEvent(golfer, event);
+  await addParticipants(organiser, flight, ['Pat Reyes', 'John Smith', 'John Stone'], (index) => ({
+    handicap: [20, 7, 28][index],
+  }));
+  await playHoles(golfer, flight, 7);
+  await callApi(golfer, 'PUT', `/rounds/${flight.players[0].roundId}/scores/5`, {
+    strokes: 'picked_up',
+  });
+
+  const page = await openPhone(golfer);
+  await openRound(page);
+  await getButton(page, 'Card').click();
+  await expect(getButton(page, 'Saved')).toBeVisible();
+  await inspect(page, 'scorecard-stableford');
+
+  await getButton(page, 'Score').click();
+  await getButton(page, 'Enter a distance').last().click();
+  await page.getByRole('textbox', { name: 'Pat' }).fill('241');
+  await inspect(page, 'contest-entry');
+  await getButton(page, 'Save').click();
+  for (const strokes of [4, 5, 6, 5]) await getButton(page, `${strokes} strokes`).click();
+  await page.getByRole('radio', { name: 'You: 4 strokes' }).click();
+  await getButton(page, '6 strokes').click();
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await inspect(page, 'score-sheet-replaced');
+  await closeScoreSheet(page);
+
+  await openChallengeCard(page);
+  await getButton(page, 'More standings').click();
+  await expect(getButton(page, 'Overall')).toBeVisible();
+  await inspect(page, 'ranking-divisions');
+}
+
+export async function showFourBallFinish({ openPhone, inspect }) {
+  const { event, organiser } = await createOpenEvent({ format: 'four_ball', rankingBasis: 'net' });
+  const golfer = await registerGolfer();
+  const flight = await enterEvent(golfer, event);
+  const path = `/events/${event.id}/participants`;
+  const [own] = await callApi(organiser, 'GET', path);
+  await callApi(organiser, 'PUT', `${path}/${own.id}`, { ...own, team: '1' });
+  await addParticipants(organiser, flight, ['Lee Novak', 'Pat Reyes', 'Ari Stone'], (index) => ({
+    team: index === 1 ? '1' : '2',
+  }));
+  await playHoles(golfer, flight, 17);
+  await callApi(golfer, 'PUT', `/rounds/${flight.players[0].roundId}/scores/18`, { strokes: 5 });
+
+  const page = await openPhone(golfer);
+  await openRound(page);
+  await getButton(page, 'Card').click();
+  await expect(getButton(page, 'Confirm card')).toBeVisible();
+  await inspect(page, 'scorecard-four-ball');
+}
+
 export async function showOfflineNineHoles({ openPhone, inspect }) {
   const { course } = await createCourse();
   const golfer = await registerGolfer();
@@ -178,7 +242,9 @@ export async function showOfflineNineHoles({ openPhone, inspect }) {
 
   await getButton(page, 'Hole').click();
   await selectRoundMenuItem(page, 'Players');
-  await expect(page.getByText('Adding, editing or removing a guest needs a connection.')).toBeVisible();
+  await expect(
+    page.getByText('Adding, editing or removing a guest needs a connection.'),
+  ).toBeVisible();
   await inspect(page, 'flight-players-offline');
   await getButton(page, 'Back').click();
 

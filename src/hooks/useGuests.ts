@@ -15,7 +15,8 @@ export function useAddGuest(flightId: string): UseMutationResult<void, Error, Gu
 export function useUpdateGuest(flightId: string): UseMutationResult<void, Error, GuestRequest> {
   const { updateFlight } = useRoundActions();
   return useMutation({
-    mutationFn: async ({ roundId, ...body }: GuestRequest) => updateFlight((await updateGuest({ path: { flightId, roundId }, body })).data),
+    mutationFn: async ({ roundId, ...body }: GuestRequest) =>
+      updateFlight((await updateGuest({ path: { flightId, roundId }, body })).data),
   });
 }
 

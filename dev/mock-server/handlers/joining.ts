@@ -99,9 +99,17 @@ export const joiningHandlers = [
         },
       ]),
   ),
-  createHandler<Api.UpdateGuestData, Api.UpdateGuestResponse>('put', '/flights/{flightId}/guests/{roundId}', ({ path, body: { name, handicap = null } }) =>
-  setPlayers(flightRecords.flight.players.map((player) => (player.roundId === path.roundId ? { ...player, name, handicap } : player)))),
- createHandler<Api.RemoveGuestData, Api.RemoveGuestResponse>(
+  createHandler<Api.UpdateGuestData, Api.UpdateGuestResponse>(
+    'put',
+    '/flights/{flightId}/guests/{roundId}',
+    ({ path, body: { name, handicap = null } }) =>
+      setPlayers(
+        flightRecords.flight.players.map((player) =>
+          player.roundId === path.roundId ? { ...player, name, handicap } : player,
+        ),
+      ),
+  ),
+  createHandler<Api.RemoveGuestData, Api.RemoveGuestResponse>(
     'delete',
     '/flights/{flightId}/guests/{roundId}',
     ({ path }) =>

@@ -32,8 +32,11 @@ export const PLAY_STEPS = [
     ...selectOpenFlight(scenario),
     body: { roundId: scenario.values.guestRoundId, name: 'Jo Guest', handicap: 20 },
   })),
-  createStep('updateGuest', 'openPlayer', (scenario) => ({ ...selectOpenFlight(scenario), body: { name: 'Joe Guest', handicap: 21 } })),
- createStep('removeGuest', 'openPlayer', selectOpenFlight),
+  createStep('updateGuest', 'openPlayer', (scenario) => ({
+    ...selectOpenFlight(scenario),
+    body: { name: 'Joe Guest', handicap: 21 },
+  })),
+  createStep('removeGuest', 'openPlayer', selectOpenFlight),
 
   createStep('uploadFixes', 'player', (scenario) => ({
     body: {

@@ -7,6 +7,7 @@ import { DateTime } from 'luxon';
 
 import type { PublishedCourse } from '#server/courses/courses.schemas';
 import { getLocalDate } from '#server/courses/localTime';
+import type { EventSettings } from '#server/events/events.schemas';
 import { EventsService } from '#server/events/events.service';
 import { AssignmentsService } from '#server/events/flights/assignments.service';
 import { StartSheetService } from '#server/events/flights/startSheet.service';
@@ -23,7 +24,14 @@ import { seedEventSponsors } from './sponsors.ts';
 const FLIGHT_SIZE = 4;
 const TEE_SHEET_DURATION_MS = 200 * MS_PER_MINUTE;
 const LIVE_EVENT_AGE_MS = 170 * MS_PER_MINUTE;
-const CLOSED_EVENT_AGE_MS = 6 * MS_PER_DAY;
+const TEAM_NAMES = [
+  'The Mulligans',
+  'Rough Riders',
+  'Bogey Men',
+  'Putt Pirates',
+  'Par Three Animals',
+  'Lake Finders',
+];
 const CLOSED_EVENT_START_HOUR = 8;
 /** Between two of the simulator's tee times, so that it does not play the demo golfer's flight. */
 const GOLFER_TEE_TIME_OFFSET_MS = 15 * MS_PER_MINUTE;
@@ -64,26 +72,28 @@ function listRoundInputs({ teeTime, scoredHoles }: ScoredFlight): FlightCommand[
   ];
 }
 
+function planPastFlights(course: PublishedCourse, dayCount: number): ScoredFlight[] {
+  const day = DateTime.fromMillis(Date.now() - dayCount * MS_PER_DAY, { zone: course.timeZone });
+  return planFlights(course, day.set({ hour: CLOSED_EVENT_START_HOUR }).toMillis());
+}
+
+function planScramble(course: PublishedCourse): ScoredFlight[] {
+  return planPastFlights(course, 13)
+    .slice(0, TEAM_NAMES.length)
+    .map((flight, index) => ({
+      ...flight,
+      players: flight.players.map((player) => ({ ...player, team: TEAM_NAMES[index] })),
+    }));
+}
+
 async function seedClosedEvent(
   app: INestApplicationContext,
   { course, organiserId, golferId }: SeededClub,
+  values: Pick<EventSettings, 'name' | 'format'>,
+  plans: ScoredFlight[],
 ): Promise<void> {
-  const firstTeeTime = DateTime.fromMillis(Date.now() - CLOSED_EVENT_AGE_MS, {
-    zone: course.timeZone,
-  })
-    .set({ hour: CLOSED_EVENT_START_HOUR })
-    .toMillis();
-  const plans = planFlights(course, firstTeeTime);
-  const eventId = await seedScoredEvent(
-    app,
-    { course, organiserId },
-    {
-      name: "Captain's Medal",
-      format: 'stroke',
-      date: getLocalDate(firstTeeTime, course.timeZone),
-    },
-    plans,
-  );
+  const date = getLocalDate(plans[0]?.teeTime ?? Date.now(), course.timeZone);
+  const eventId = await seedScoredEvent(app, { course, organiserId }, { ...values, date }, plans);
 
   const { flights } = await app.get(StartSheetService).getStartSheet(eventId);
   for (const { id, teeTime, participants } of flights) {
@@ -103,14 +113,35 @@ async function seedLiveEvent(app: INestApplicationContext, club: SeededClub): Pr
   const eventId = await seedScoredEvent(
     app,
     club,
-    { name: 'Midsummer Cup', format: 'fairway', date: getLocalDate(now, club.course.timeZone) },
+    {
+      name: 'Midsummer Cup',
+      format: 'stableford',
+      date: getLocalDate(now, club.course.timeZone),
+      divisionRule: 'handicap',
+      divisionHandicapLimits: [12.4, 20.4],
+      contests: club.course.holes
+        .filter(({ par }) => par === 3)
+        .slice(0, 1)
+        .map(({ number }) => ({ holeNumber: number, type: 'nearest_pin' })),
+    },
     plans,
   );
   await seedEventSponsors(app, eventId);
 }
 
-/** A closed stroke event, and a live fairway challenge whose flights the simulator plays. */
+/** A closed scramble and medal, and a live Stableford with divisions whose flights the simulator plays. */
 export async function seedEvents(app: INestApplicationContext, club: SeededClub): Promise<void> {
-  await seedClosedEvent(app, club);
+  await seedClosedEvent(
+    app,
+    club,
+    { name: 'Charity Scramble', format: 'scramble' },
+    planScramble(club.course),
+  );
+  await seedClosedEvent(
+    app,
+    club,
+    { name: "Captain's Medal", format: 'stroke' },
+    planPastFlights(club.course, 6),
+  );
   await seedLiveEvent(app, club);
 }

@@ -80,7 +80,8 @@ export class FlightJoiningService {
 
       const user = { ...profile, userId, teeSetId: request.teeSetId };
       if (request.guestRoundId) await this.takeOverGuest(state, request.guestRoundId, user);
- else if (await this.playersRepository.restoreRound(flightId, userId)) await this.players.completeAddition(flightId, userId);
+      else if (await this.playersRepository.restoreRound(flightId, userId))
+        await this.players.completeAddition(flightId, userId);
       else await this.players.addPlayer(flightId, user);
     });
   }
@@ -96,7 +97,7 @@ export class FlightJoiningService {
     );
     if (!guest)
       throw new ApiError('guest_unavailable', `guestRoundId ${roundId} is no guest of the flight`);
- await this.releaseFormerRound(state.id, user.userId);
+    await this.releaseFormerRound(state.id, user.userId);
 
     const course = await this.courses.getPublishedCourse(state.courseId, state.courseRevision);
     validateTeeSetId(course, user.teeSetId);
@@ -117,7 +118,11 @@ export class FlightJoiningService {
   private async releaseFormerRound(flightId: string, userId: string): Promise<void> {
     const round = await this.playersRepository.findUserRound(flightId, userId);
     if (!round) return;
-    if (round.hasScores) throw new ApiError('own_card_scored', `User ${userId} left round ${round.id}, which has scores`);
+    if (round.hasScores)
+      throw new ApiError(
+        'own_card_scored',
+        `User ${userId} left round ${round.id}, which has scores`,
+      );
     await this.playersRepository.deleteRound(round.id);
   }
 

@@ -60,7 +60,12 @@ export class FlightPlayersController {
   @Put(':flightId/guests/:roundId')
   @AllowRoles('flight', ['player'])
   @Returns(flightSchema)
-  async updateGuest(@CurrentSession() session: Session, @IdParam('flightId') flightId: string, @IdParam('roundId') roundId: string, @Body({ schema: guestChangesSchema }) changes: GuestChanges): Promise<Flight> {
+  async updateGuest(
+    @CurrentSession() session: Session,
+    @IdParam('flightId') flightId: string,
+    @IdParam('roundId') roundId: string,
+    @Body({ schema: guestChangesSchema }) changes: GuestChanges,
+  ): Promise<Flight> {
     await this.players.updateGuest(flightId, roundId, changes);
     return this.details.getFlight(flightId, session);
   }

@@ -54,18 +54,34 @@ export class FlightPlayersRepository {
     return this.database.client.select().from(rounds).where(eq(rounds.flightId, flightId));
   }
 
-  async findUserRound(flightId: string, userId: string): Promise<{ id: string; hasScores: boolean } | undefined> {
+  async findUserRound(
+    flightId: string,
+    userId: string,
+  ): Promise<{ id: string; hasScores: boolean } | undefined> {
     const [round] = await this.database.client
       .select({ id: rounds.id, hasScores: gt(count(scoreEntries.roundId), 0).mapWith(Boolean) })
       .from(rounds)
-      .leftJoin(scoreEntries, and(eq(scoreEntries.roundId, rounds.id), ne(scoreEntries.status, 'unscored')))
+      .leftJoin(
+        scoreEntries,
+        and(eq(scoreEntries.roundId, rounds.id), ne(scoreEntries.status, 'unscored')),
+      )
       .where(and(eq(rounds.flightId, flightId), eq(rounds.userId, userId)))
       .groupBy(rounds.id);
     return round;
   }
 
   async findGuest(flightId: string, roundId: string): Promise<RoundRow | undefined> {
-    const [guest] = await this.database.client.select().from(rounds).where(and(eq(rounds.id, roundId), eq(rounds.flightId, flightId), isNull(rounds.userId), isNull(rounds.leftAt)));
+    const [guest] = await this.database.client
+      .select()
+      .from(rounds)
+      .where(
+        and(
+          eq(rounds.id, roundId),
+          eq(rounds.flightId, flightId),
+          isNull(rounds.userId),
+          isNull(rounds.leftAt),
+        ),
+      );
     return guest;
   }
 

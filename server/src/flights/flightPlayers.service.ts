@@ -81,15 +81,23 @@ export class FlightPlayersService {
   }
 
   /** The guest's scores stay. */
-  async updateGuest(flightId: string, roundId: string, { name, ...changes }: GuestChanges): Promise<void> {
+  async updateGuest(
+    flightId: string,
+    roundId: string,
+    { name, ...changes }: GuestChanges,
+  ): Promise<void> {
     await this.database.runInTransaction(async () => {
       const state = await this.states.lockState(flightId);
       rejectEventFlight(state);
       const guest = await this.repository.findGuest(flightId, roundId);
-      if (!guest) throw new ApiError('guest_unavailable', `roundId ${roundId} is no guest of the flight`);
+      if (!guest)
+        throw new ApiError('guest_unavailable', `roundId ${roundId} is no guest of the flight`);
       const course = await this.courses.getPublishedCourse(state.courseId, state.courseRevision);
       validateTeeSetId(course, changes.teeSetId);
-      const values = buildRoundValues(await this.cards.getCards(course, state), state.plan, { ...guest, ...changes });
+      const values = buildRoundValues(await this.cards.getCards(course, state), state.plan, {
+        ...guest,
+        ...changes,
+      });
       await this.repository.updateRound(roundId, { ...values, guestName: name });
       await this.flights.markFlightsChanged([flightId]);
     });

@@ -16,7 +16,10 @@ async function createFlightWithGuest() {
   const flight = await createFlight(server, await createCourse(server), [host, partner]);
   const guest = { id: randomUUID() };
   const path = `/flights/${flight.id}`;
-  await host.api.post(`${path}/guests`).send({ roundId: guest.id, name: 'Jo Gest', handicap: 2 }).expect(200);
+  await host.api
+    .post(`${path}/guests`)
+    .send({ roundId: guest.id, name: 'Jo Gest', handicap: 2 })
+    .expect(200);
   await putScore(host, guest, 1, { strokes: 6 }).expect(200);
   const listCards = async () => (await host.api.get(`${path}/scorecard`)).body.players;
   return { host, partner, flight, guest, path, listCards };
@@ -25,9 +28,16 @@ async function createFlightWithGuest() {
 it("keeps a guest's scores when the name and handicap are edited", async () => {
   const { host, guest, path, listCards } = await createFlightWithGuest();
 
-  await host.api.put(`${path}/guests/${guest.id}`).send({ name: 'Jo Guest', handicap: 20 }).expect(200);
+  await host.api
+    .put(`${path}/guests/${guest.id}`)
+    .send({ name: 'Jo Guest', handicap: 20 })
+    .expect(200);
 
-  expect((await listCards())[2]).toMatchObject({ name: 'Jo Guest', playingHandicap: 20, entries: [{ strokes: 6 }] });
+  expect((await listCards())[2]).toMatchObject({
+    name: 'Jo Guest',
+    playingHandicap: 20,
+    entries: [{ strokes: 6 }],
+  });
 });
 
 describe('a player who left', () => {
@@ -43,7 +53,9 @@ describe('a player who left', () => {
     const { partner, flight, guest, path } = await createFlightWithGuest();
     await partner.api.post(`${path}/leave`).expect(204);
 
-    const { body } = await partner.api.post('/flights/join').send({ code: flight.code, guestRoundId: guest.id });
+    const { body } = await partner.api
+      .post('/flights/join')
+      .send({ code: flight.code, guestRoundId: guest.id });
 
     expect(body.players.find(({ userId }) => userId === partner.id).roundId).toBe(guest.id);
   });
@@ -53,7 +65,9 @@ describe('a player who left', () => {
     await putScore(partner, flight.rounds[1], 1, { strokes: 5 }).expect(200);
     await partner.api.post(`${path}/leave`).expect(204);
 
-    const { body } = await partner.api.post('/flights/join').send({ code: flight.code, guestRoundId: guest.id });
+    const { body } = await partner.api
+      .post('/flights/join')
+      .send({ code: flight.code, guestRoundId: guest.id });
 
     expect(body.code).toBe('own_card_scored');
   });

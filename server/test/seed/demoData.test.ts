@@ -58,6 +58,21 @@ describe('two concurrent seeds', () => {
     expect(rounds.map((round) => round.totals.gross)).toEqual([83, 83, 85, 77, 85, 89, 78, 84, 88]);
   });
 
+  it('create a live Stableford with divisions and a closed scramble', async () => {
+    const { email } = DEMO_LOGINS.heronLakes.organiser;
+    const { token } = (
+      await server.api.post('/auth/login').send({ email, password: DEMO_PASSWORD })
+    ).body;
+
+    const { body } = await server.api.get('/events').set('Authorization', `Bearer ${token}`);
+
+    expect(body).toMatchObject([
+      { format: 'stableford', status: 'live', divisionRule: 'handicap' },
+      { format: 'stroke' },
+      { format: 'scramble', status: 'closed' },
+    ]);
+  });
+
   it('give the golfer a best round outside an event', async () => {
     const rounds = await listGolferRounds(server);
 

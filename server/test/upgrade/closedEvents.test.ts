@@ -1,15 +1,19 @@
-import { expect, it } from 'vitest';
+import { readFileSync } from 'node:fs';
+import { expect, it, onTestFinished } from 'vitest';
 
+import { createTemporaryDatabase } from '../../dev/databases.ts';
 import { runWithConnection } from '../../src/database/connections.ts';
 import { migrateDatabase } from '../../src/database/migrateDatabase.ts';
-import { createReleaseDatabase } from '../support/releases.ts';
+import { restoreDatabase } from '../support/releases.ts';
 
+const EVENT_SQL = readFileSync(new URL('closedEvent.sql', import.meta.url), 'utf8');
 const MIGRATION_COUNTS = { '1.0.0': 1, '1.1.1': 3 };
 
 /** Runs `changeSql` on the stored rows of `release`, upgrades, and returns the event's result. */
 async function migrateResult(release, changeSql = '') {
-  const url = await createReleaseDatabase(MIGRATION_COUNTS[release], new URL('closedEvent.sql', import.meta.url));
-  await runWithConnection(url, (client) => client.query(changeSql));
+  const { url, drop } = await createTemporaryDatabase();
+  onTestFinished(drop);
+  await restoreDatabase(url, MIGRATION_COUNTS[release], EVENT_SQL + changeSql);
   await migrateDatabase(url);
   const { rows } = await runWithConnection(url, (client) =>
     client.query('select result from event_results'),

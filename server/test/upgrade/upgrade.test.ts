@@ -5,37 +5,17 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { cloneDeepWith, partition, uniq } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { SessionsService } from '../../src/auth/sessions.service.ts';
-import { runWithConnection } from '../../src/database/connections.ts';
 import { createApiClient } from '../support/accounts.ts';
 import { parseText } from '../support/courseFiles.ts';
+import { restoreDatabase } from '../support/releases.ts';
 import { useTestServer } from '../support/testServer.ts';
-
-const MIGRATIONS = readMigrationFiles({
-  migrationsFolder: path.join(import.meta.dirname, '../../drizzle'),
-});
 
 function readReleaseFile(version, name) {
   return readFileSync(path.join(import.meta.dirname, 'releases', version, name), 'utf8');
-}
-
-function restoreDatabase(url, version, migrationCount) {
-  return runWithConnection(url, async (client) => {
-    await client.query(`create schema drizzle;
-      create table drizzle.__drizzle_migrations (id serial primary key, hash text, created_at bigint)`);
-    for (const { sql, hash, folderMillis } of MIGRATIONS.slice(0, migrationCount)) {
-      await client.query(sql.join(''));
-      await client.query('insert into drizzle.__drizzle_migrations values (default, $1, $2)', [
-        hash,
-        folderMillis,
-      ]);
-    }
-    await client.query(readReleaseFile(version, 'database.sql'));
-  });
 }
 
 /** These lists have grown: by a kind of intervention, and by a sponsored hole's other numbers. */
@@ -53,7 +33,9 @@ describe.each([
   ['1.0.0', 1],
   ['1.1.1', 3],
 ])('the database of release %s', (version, migrationCount) => {
-  const server = useTestServer({}, (url) => restoreDatabase(url, version, migrationCount));
+  const server = useTestServer({}, (url) =>
+    restoreDatabase(url, migrationCount, readReleaseFile(version, 'database.sql')),
+  );
   const [exports, responses] = partition(
     JSON.parse(readReleaseFile(version, 'responses.json')),
     (response) => response.path.endsWith('/geojson'),

@@ -11,11 +11,13 @@ export const JOINING_ERROR_MESSAGES = {
   flight_ended: 'This flight has already finished.',
   flight_not_live: EVENT_NOT_OPEN,
   flight_belongs_to_event: 'The organiser decides who plays in this flight.',
-  own_card_scored: 'You already have scores on this card. Choose "I am not on this list" to carry on with them.',
- guest_unavailable: 'That guest was removed, or someone else has taken over their scores.',
+  own_card_scored:
+    'You already have scores on this card. Choose "I am not on this list" to carry on with them.',
+  guest_unavailable: 'That guest was removed, or someone else has taken over their scores.',
   event_not_live: ({ status }) => (status === 'closed' ? 'This event is over.' : EVENT_NOT_OPEN),
   event_full: ({ limit }) => `This event is full. It holds ${limit} players.`,
-  already_in_event: ({ name }) => `You have already joined this event as ${name}. If that is the wrong name, ask the organiser to move your scores.`,
+  already_in_event: ({ name }) =>
+    `You have already joined this event as ${name}. If that is the wrong name, ask the organiser to move your scores.`,
   not_on_start_list: 'You are not on the start list. Ask the organiser to add you.',
   participant_claimed: 'Someone has already joined with this name. The organiser can release it.',
   participant_without_flight: 'The organiser has not put you in a flight yet.',

@@ -26,5 +26,3 @@ describe('formatChipLabel', () => {
     expect(formatChipLabel(TOTALS, NET, ranking)).toBe('−1 · 2nd');
   });
 });
-
-

@@ -17,7 +17,9 @@ describe('describeLeaders', () => {
   it('counts joint winners', () => {
     const event = { ...EVENT, format: 'fairway', status: 'closed' };
 
-    expect(describeLeaders(event, Array(2).fill({ ...LEADER, value: 7 }))).toBe('2 players share the win with 7 points');
+    expect(describeLeaders(event, Array(2).fill({ ...LEADER, value: 7 }))).toBe(
+      '2 players share the win with 7 points',
+    );
   });
 
   it('returns undefined while no card is ranked', () => {

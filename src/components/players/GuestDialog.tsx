@@ -14,8 +14,8 @@ interface GuestDialogProps {
   teeSets: TeeSet[];
   flightTeeSetId: string | null | undefined;
   /** Omitted for a new guest. */
- guest?: Pick<FlightPlayer, 'roundId' | 'name' | 'handicap'>;
- isSaving?: boolean;
+  guest?: Pick<FlightPlayer, 'roundId' | 'name' | 'handicap'>;
+  isSaving?: boolean;
   error?: unknown;
   onSubmit: (guest: GuestRequest) => void;
   onDismiss: () => void;
@@ -29,7 +29,9 @@ const guestSchema = z.object({
 
 export default function GuestDialog({
   teeSets,
-  flightTeeSetId, guest, isSaving,
+  flightTeeSetId,
+  guest,
+  isSaving,
   error,
   onSubmit,
   onDismiss,

@@ -14,19 +14,26 @@ export type ListedPlayer = Pick<
 interface PlayerListProps {
   players: ListedPlayer[];
   /** "Withdrawn", by round id. */
- statusLabels?: Record<string, string>;
- /** Omitted in an event, whose organiser manages the players. */
+  statusLabels?: Record<string, string>;
+  /** Omitted in an event, whose organiser manages the players. */
   guestActions?: {
-    onAdd: () => void; onEdit?: (guest: ListedPlayer) => void;
+    onAdd: () => void;
+    onEdit?: (guest: ListedPlayer) => void;
     onRemove: (guest: ListedPlayer) => void;
     removingRoundId?: string;
   };
 }
 
-export default function PlayerList({ players, statusLabels, guestActions }: PlayerListProps): ReactElement {
+export default function PlayerList({
+  players,
+  statusLabels,
+  guestActions,
+}: PlayerListProps): ReactElement {
   const user = useCurrentUser();
 
-  function describePlayer({ roundId, userId, handicap, teeSetName }: ListedPlayer): string { return joinDetails(statusLabels?.[roundId],
+  function describePlayer({ roundId, userId, handicap, teeSetName }: ListedPlayer): string {
+    return joinDetails(
+      statusLabels?.[roundId],
       userId === user.id && 'You',
       userId === null && (guestActions ? 'Guest' : 'Not joined'),
       handicap !== null && `Handicap ${formatHandicap(handicap)}`,
@@ -56,13 +63,21 @@ export default function PlayerList({ players, statusLabels, guestActions }: Play
           actions={
             guestActions &&
             player.userId === null && (
-              <>{guestActions.onEdit && <IconButton icon="pencil-outline" label={`Edit ${player.name}`} onPress={() => guestActions.onEdit?.(player)} />}
-<IconButton
-                icon="close"
-                label={`Remove ${player.name}`}
-                isBusy={guestActions.removingRoundId === player.roundId}
-                onPress={() => guestActions.onRemove(player)}
-              /></>
+              <>
+                {guestActions.onEdit && (
+                  <IconButton
+                    icon="pencil-outline"
+                    label={`Edit ${player.name}`}
+                    onPress={() => guestActions.onEdit?.(player)}
+                  />
+                )}
+                <IconButton
+                  icon="close"
+                  label={`Remove ${player.name}`}
+                  isBusy={guestActions.removingRoundId === player.roundId}
+                  onPress={() => guestActions.onRemove(player)}
+                />
+              </>
             )
           }
         />

@@ -9,7 +9,9 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 export default function WrongNameNotice(): ReactElement {
   const navigation = useRootNavigation();
   const { flight, roundId } = useActiveRound();
-  const hasScores = useOwnCard().entries.some(({ status, fairway }) => status !== 'unscored' || fairway !== null);
+  const hasScores = useOwnCard().entries.some(
+    ({ status, fairway }) => status !== 'unscored' || fairway !== null,
+  );
   const title = `Not ${flight.players.find((player) => player.roundId === roundId)?.name}?`;
 
   if (hasScores) {
@@ -20,7 +22,15 @@ export default function WrongNameNotice(): ReactElement {
     );
   }
   return (
-    <Notice tone="neutral" icon="account-question-outline" title={title} action={{ label: 'Change name', onPress: () => navigation.navigate('StartRound', { code: flight.code }) }}>
+    <Notice
+      tone="neutral"
+      icon="account-question-outline"
+      title={title}
+      action={{
+        label: 'Change name',
+        onPress: () => navigation.navigate('StartRound', { code: flight.code }),
+      }}
+    >
       Pick your own name before the first score.
     </Notice>
   );

@@ -31,13 +31,21 @@ function describeColumn({ label, scores }: PlayerColumn, event: ScorecardEvent):
 }
 
 /** After the last hole of an event, asks the golfer to confirm their card and those that they kept for others. */
-export default function CardConfirmation({ scorecard, ownRoundId, style }: CardConfirmationProps): ReactElement | null {
+export default function CardConfirmation({
+  scorecard,
+  ownRoundId,
+  style,
+}: CardConfirmationProps): ReactElement | null {
   const runAction = useActionRunner();
   const { confirmCard } = useRoundActions();
   const isClosed = useHasPassed(scorecard.editDeadline);
   const { event, flightId } = scorecard;
   const columns = listPlayerColumns(scorecard, ownRoundId).filter(
-    (column) => (column.isOwn || column.card.userId === null) && column.isPlaying && hasLastScore(column) && column.card.confirmedAt === null,
+    (column) =>
+      (column.isOwn || column.card.userId === null) &&
+      column.isPlaying &&
+      hasLastScore(column) &&
+      column.card.confirmedAt === null,
   );
   if (!event || isClosed || columns.length === 0) return null;
 
@@ -53,7 +61,11 @@ export default function CardConfirmation({ scorecard, ownRoundId, style }: CardC
   }
 
   return (
-    <Notice icon="check-decagram" action={{ label: 'Confirm card', onPress: confirmCards }} style={style}>
+    <Notice
+      icon="check-decagram"
+      action={{ label: 'Confirm card', onPress: confirmCards }}
+      style={style}
+    >
       Check every score first.
     </Notice>
   );

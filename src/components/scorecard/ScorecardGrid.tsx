@@ -71,7 +71,9 @@ export default function ScorecardGrid({
   function renderHole(hole: CardHole): ReactElement {
     const courseHole = course?.holes.find(({ number }) => number === hole.number);
     const teeSet = course?.teeSets.find(({ name }) => name === ownCard?.teeSetName);
- const lengthMeters = teeSet?.lengthsMeters?.[hole.number - 1] ?? (courseHole && calculateHoleLengthMeters(courseHole, teeSet?.id ?? null));
+    const lengthMeters =
+      teeSet?.lengthsMeters?.[hole.number - 1] ??
+      (courseHole && calculateHoleLengthMeters(courseHole, teeSet?.id ?? null));
     return (
       <ScorecardHoleRow
         key={hole.number}
@@ -106,11 +108,12 @@ export default function ScorecardGrid({
       </ScrollView>
       <ScorecardTotalRow section="total" columns={columns} mode={mode} />
       {event && <SideTotals event={event} columns={columns} />}
-<CardConfirmation scorecard={scorecard} ownRoundId={ownRoundId} style={styles.confirmation} />
+      <CardConfirmation scorecard={scorecard} ownRoundId={ownRoundId} style={styles.confirmation} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: { flex: 1 }, confirmation: { marginHorizontal: spacing.sm, marginBottom: spacing.xs },
+  rows: { flex: 1 },
+  confirmation: { marginHorizontal: spacing.sm, marginBottom: spacing.xs },
 });

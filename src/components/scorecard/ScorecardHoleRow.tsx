@@ -53,7 +53,10 @@ export default function ScorecardHoleRow({
 
   return (
     <Touchable
-      aria-label={[`${formatHoleTitle(label)}, par ${hole.par}`, ...players.map(describePlayer)].join('. ')}
+      aria-label={[
+        `${formatHoleTitle(label)}, par ${hole.par}`,
+        ...players.map(describePlayer),
+      ].join('. ')}
       isCurrent={isCurrent}
       onPress={onPress}
       style={[

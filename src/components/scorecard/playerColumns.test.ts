@@ -27,9 +27,18 @@ it('numbers equal names', () => {
 });
 
 it('marks a withdrawn player who has scores, and leaves out one who has none', () => {
-  const players = [createPlayerCard('Alex'), ...[createPlayerCard('Sam', [5]), createPlayerCard('Kim')].map((card) => ({ ...card, status: 'withdrawn' }))];
+  const players = [
+    createPlayerCard('Alex'),
+    ...[createPlayerCard('Sam', [5]), createPlayerCard('Kim')].map((card) => ({
+      ...card,
+      status: 'withdrawn',
+    })),
+  ];
 
-  expect(listPlayerColumns({ players, event: null }, 'Alex')).toMatchObject([{ label: 'You' }, { label: 'Sam', absence: 'Withdrawn', isPlaying: false }]);
+  expect(listPlayerColumns({ players, event: null }, 'Alex')).toMatchObject([
+    { label: 'You' },
+    { label: 'Sam', absence: 'Withdrawn', isPlaying: false },
+  ]);
 });
 
 it('does not shorten the name of a deleted user', () => {

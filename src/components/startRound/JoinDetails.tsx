@@ -58,19 +58,22 @@ export default function JoinDetails({
           />
         </Card>
       )}
-      {preview.type === 'event' && !preview.flight && preview.isOpenEntryEnabled && !preview.isNameListed && (
-        <Card
-          title="Start your own flight"
-          subtitle="To play with others, enter their flight code instead."
-        >
-          <TeeTimeFields form={teeTimeForm} />
-          <StartHoleSelect
-            holeCount={preview.event.holeCount}
-            value={startHole.value}
-            onChange={startHole.onChange}
-          />
-        </Card>
-      )}
+      {preview.type === 'event' &&
+        !preview.flight &&
+        preview.isOpenEntryEnabled &&
+        !preview.isNameListed && (
+          <Card
+            title="Start your own flight"
+            subtitle="To play with others, enter their flight code instead."
+          >
+            <TeeTimeFields form={teeTimeForm} />
+            <StartHoleSelect
+              holeCount={preview.event.holeCount}
+              value={startHole.value}
+              onChange={startHole.onChange}
+            />
+          </Card>
+        )}
     </>
   );
 }

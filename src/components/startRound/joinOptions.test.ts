@@ -8,9 +8,9 @@ const USER = { displayName: 'Zoë Moreau', email: 'zoe@example.com', isEmailVeri
 const EVENT_FLIGHT = {
   playerCount: 3,
   participants: [
-    { id: 'ann', name: 'Ann Lee', isClaimed: true },
-    { id: 'ben', name: 'Ben Roy', isClaimed: false },
-    { id: 'cat', name: 'Cat Fox', isClaimed: false },
+    { id: 'ann', name: 'Ann Lee', isClaimed: true, status: 'active' },
+    { id: 'ben', name: 'Ben Roy', isClaimed: false, status: 'active' },
+    { id: 'cat', name: 'Cat Fox', isClaimed: false, status: 'active' },
   ],
 };
 

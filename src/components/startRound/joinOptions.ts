@@ -83,8 +83,9 @@ function getEventOptions(preview: EventEntryPreview, user: User): JoinOptions {
   const ownId = flight.participants.find(({ id }) => id === ownParticipantId)?.id;
   const players = flight.participants.map(({ id, name, isClaimed, status }): PlayerOption => {
     if (id === ownId) return { id, name, description: 'You', isDisabled: false };
-    if (status !== 'active') return { id, name, description: PARTICIPANT_STATUS_LABELS[status], isDisabled: true };
- return {
+    if (status !== 'active')
+      return { id, name, description: PARTICIPANT_STATUS_LABELS[status], isDisabled: true };
+    return {
       id,
       name,
       description: isClaimed ? 'Joined' : undefined,

@@ -20,13 +20,13 @@ interface SummaryCardsProps {
 export default function SummaryCards({ summary }: SummaryCardsProps): ReactElement {
   const { colors } = useAppTheme();
   const navigation = useRootNavigation();
- const scorecard = useRoundScorecard(summary.id).data;
+  const scorecard = useRoundScorecard(summary.id).data;
   const { totals, time, event, flightId } = summary;
 
   return (
     <>
       {scorecard && <CardConfirmation scorecard={scorecard} ownRoundId={summary.id} />}
-<GameStatisticsCard totals={totals} />
+      <GameStatisticsCard totals={totals} />
       {time && <RoundTimeCard time={time} waitMinutes={summary.waitMinutes} />}
       <Card isFlush>
         <ListRow

@@ -16,13 +16,20 @@ export interface SyncRow {
 
 type ScoreOperation = OutboxEntry & { type: 'score' };
 
-function describeChanges({ strokes, putts, fairway, penalties, contestMeters }: ScoreChanges): string {
+function describeChanges({
+  strokes,
+  putts,
+  fairway,
+  penalties,
+  contestMeters,
+}: ScoreChanges): string {
   const parts = compact([
     strokes === 'picked_up' && 'picked up',
     typeof strokes === 'number' && formatCount(strokes, 'stroke'),
     typeof putts === 'number' && formatCount(putts, 'putt'),
     fairway && fairway !== 'na' && FAIRWAY_APPEARANCES[fairway].description,
-    typeof penalties === 'number' && formatCount(penalties, 'penalty stroke'), typeof contestMeters === 'number' && 'contest entry',
+    typeof penalties === 'number' && formatCount(penalties, 'penalty stroke'),
+    typeof contestMeters === 'number' && 'contest entry',
   ]);
   return parts.length > 0 ? parts.join(', ') : 'cleared';
 }
@@ -60,8 +67,9 @@ function describeGroup(entry: OutboxEntry, group: OutboxEntry[]): Omit<SyncRow, 
       return { icon: 'timer-sand', title: 'Went back to waiting' };
     case 'undo_command':
       return { icon: 'undo', title: 'Undid a change' };
-    case 'confirm_card': return { icon: 'check', title: 'Confirmed a card', detail: entry.playerName };
- case 'leave':
+    case 'confirm_card':
+      return { icon: 'check', title: 'Confirmed a card', detail: entry.playerName };
+    case 'leave':
       return { icon: 'exit-run', title: 'Left the flight' };
     case 'reply':
       return { icon: 'message-text', title: 'Your message', detail: entry.body };

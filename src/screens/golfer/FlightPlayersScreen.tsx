@@ -23,13 +23,19 @@ export default function FlightPlayersScreen(): ReactElement {
   const addition = useAddGuest(flight.id);
   const removal = useRemoveGuest(flight.id);
   const update = useUpdateGuest(flight.id);
- const [editedRoundId, setEditedRoundId] = useState<string>();
- const editedGuest = flight.players.find(({ roundId }) => roundId === editedRoundId);
- const statusLabels = Object.fromEntries(useScorecard().players.filter(({ status }) => status !== 'active').map(({ roundId, status }) => [roundId, PARTICIPANT_STATUS_LABELS[status]]));
- const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [editedRoundId, setEditedRoundId] = useState<string>();
+  const editedGuest = flight.players.find(({ roundId }) => roundId === editedRoundId);
+  const statusLabels = Object.fromEntries(
+    useScorecard()
+      .players.filter(({ status }) => status !== 'active')
+      .map(({ roundId, status }) => [roundId, PARTICIPANT_STATUS_LABELS[status]]),
+  );
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function closeDialog(): void {
-    addition.reset(); update.reset(); setEditedRoundId(undefined);
+    addition.reset();
+    update.reset();
+    setEditedRoundId(undefined);
     setIsDialogOpen(false);
   }
 
@@ -47,7 +53,8 @@ export default function FlightPlayersScreen(): ReactElement {
 
   const guestActions = {
     onAdd: () => setIsDialogOpen(true),
-    onEdit: ({ roundId }: ListedPlayer) => setEditedRoundId(roundId), onRemove: removeGuest,
+    onEdit: ({ roundId }: ListedPlayer) => setEditedRoundId(roundId),
+    onRemove: removeGuest,
     removingRoundId: removal.isPending ? removal.variables : undefined,
   };
 
@@ -66,18 +73,30 @@ export default function FlightPlayersScreen(): ReactElement {
           Adding, editing or removing a guest needs a connection.
         </Notice>
       )}
-      <PlayerList players={flight.players} statusLabels={statusLabels} guestActions={flight.event ? undefined : guestActions} />
+      <PlayerList
+        players={flight.players}
+        statusLabels={statusLabels}
+        guestActions={flight.event ? undefined : guestActions}
+      />
       {flight.event && (
         <Notice>
           The organiser manages this flight. You can keep the score of anyone who has not joined.
         </Notice>
       )}
       {flight.event && <WrongNameNotice />}
-<Button variant="dangerText" icon="exit-run" {...leaveAction} />
+      <Button variant="dangerText" icon="exit-run" {...leaveAction} />
       {editedGuest && (
- <GuestDialog teeSets={course.teeSets} flightTeeSetId={editedGuest.teeSetId} guest={editedGuest} isSaving={update.isPending} error={update.error} onSubmit={(guest) => update.mutate(guest, { onSuccess: closeDialog })} onDismiss={closeDialog} />
- )}
- {isDialogOpen && (
+        <GuestDialog
+          teeSets={course.teeSets}
+          flightTeeSetId={editedGuest.teeSetId}
+          guest={editedGuest}
+          isSaving={update.isPending}
+          error={update.error}
+          onSubmit={(guest) => update.mutate(guest, { onSuccess: closeDialog })}
+          onDismiss={closeDialog}
+        />
+      )}
+      {isDialogOpen && (
         <GuestDialog
           teeSets={course.teeSets}
           flightTeeSetId={flight.plan.teeSetId}

@@ -67,7 +67,7 @@ it('updates the position on leaderboard:update', async () => {
 
 it('shows net scores to par in a net stroke event', async () => {
   rankingRecords.rows[0].value = -4;
- await renderEventRound({ format: 'stroke', rankingBasis: 'net' });
+  await renderEventRound({ format: 'stroke', rankingBasis: 'net' });
 
   expect(await screen.findByText('−4')).toBeOnTheScreen();
 });

@@ -43,7 +43,13 @@ describe('the card', () => {
 
 describe('the card of an event', () => {
   function renderEventCard(event = {}) {
-    scoreRecords.event = { ...DEFAULT_EVENT_OPTIONS, name: 'Medal', format: 'stroke', rankingBasis: 'net', ...event };
+    scoreRecords.event = {
+      ...DEFAULT_EVENT_OPTIONS,
+      name: 'Medal',
+      format: 'stroke',
+      rankingBasis: 'net',
+      ...event,
+    };
     return renderRound({ tab: 'Scorecard' });
   }
 

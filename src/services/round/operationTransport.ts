@@ -43,9 +43,14 @@ export class OperationTransport {
       case 'score':
         return this.sendScore(operation);
       case 'confirm_card':
- await api.confirmCard({ path: { roundId: operation.roundId }, body: { confirmedAt: at } });
- return this.cache.storeResponse(flightId, ({ scorecard }) => ({ scorecard: { ...scorecard, players: scorecard.players.map((card) => applyScoreOperation(card, operation)) } }));
- case 'fix':
+        await api.confirmCard({ path: { roundId: operation.roundId }, body: { confirmedAt: at } });
+        return this.cache.storeResponse(flightId, ({ scorecard }) => ({
+          scorecard: {
+            ...scorecard,
+            players: scorecard.players.map((card) => applyScoreOperation(card, operation)),
+          },
+        }));
+      case 'fix':
         return this.uploadFixes(flightId, listFixes(batch));
       case 'tee_off':
       case 'finish':

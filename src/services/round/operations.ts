@@ -27,7 +27,7 @@ export type OperationContent =
       inverse: CommandContent | null;
     }
   | { type: 'confirm_card'; roundId: string; playerName: string }
-| { type: 'leave' }
+  | { type: 'leave' }
   | { type: 'reply'; messageId: string; body: string; readMessageIds?: string[] }
   | { type: 'acknowledge_message'; messageId: string }
   | { type: 'acknowledge_suspension'; suspensionId: string }

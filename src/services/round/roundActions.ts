@@ -55,7 +55,7 @@ export interface RoundActions {
   trackWithThisPhone: () => Promise<void>;
   acknowledgeSuspension: (suspensionId: string) => Promise<void>;
   confirmCard: (flightId: string, card: PlayerCard) => Promise<void>;
- /** `card` is the card as shown. Its flight need not be the open one. */
+  /** `card` is the card as shown. Its flight need not be the open one. */
   saveScore: (
     flightId: string,
     card: PlayerCard,
@@ -162,11 +162,17 @@ export function createRoundActions(client: RoundClient): RoundActions {
     acknowledgeSuspension: (suspensionId) =>
       addRoundOperation(client, { type: 'acknowledge_suspension', suspensionId }),
     confirmCard: (flightId, { roundId, name, entries }) => {
- // The confirmation covers every edit that the card shows, also one from a clock that is ahead.
- const editTimes = entries.flatMap(({ edits }) => edits.map(({ editedAt }) => editedAt));
- return outbox.addOperation({ type: 'confirm_card', flightId, at: Math.max(getServerTime(), ...editTimes), roundId, playerName: name });
- },
- saveScore: async (flightId, card, holeNumber, changes) => {
+      // The confirmation covers every edit that the card shows, also one from a clock that is ahead.
+      const editTimes = entries.flatMap(({ edits }) => edits.map(({ editedAt }) => editedAt));
+      return outbox.addOperation({
+        type: 'confirm_card',
+        flightId,
+        at: Math.max(getServerTime(), ...editTimes),
+        roundId,
+        playerName: name,
+      });
+    },
+    saveScore: async (flightId, card, holeNumber, changes) => {
       const { editedAt } = createScoreEdit(
         getScoreEntry(card, holeNumber),
         changes,

@@ -40,7 +40,8 @@ export function mergeSavedEntry(card: PlayerCard, { roundId, entry }: SavedEntry
 
 export function changesScorecard(operation: Operation): boolean {
   return (
-    operation.type === 'score' || operation.type === 'confirm_card' ||
+    operation.type === 'score' ||
+    operation.type === 'confirm_card' ||
     (operation.type === 'answer_skip' && operation.answer === 'accepted')
   );
 }
@@ -51,8 +52,9 @@ export function applyScoreOperation(card: PlayerCard, operation: Operation): Pla
     const edit = { ...operation.changes, editedAt: operation.at };
     return updateEntry(card, operation.holeNumber, (entry) => applyScoreEdit(entry, edit));
   }
-  if (operation.type === 'confirm_card' && operation.roundId === card.roundId) return { ...card, confirmedAt: operation.at };
- if (operation.type === 'answer_skip' && operation.answer === 'accepted')
+  if (operation.type === 'confirm_card' && operation.roundId === card.roundId)
+    return { ...card, confirmedAt: operation.at };
+  if (operation.type === 'answer_skip' && operation.answer === 'accepted')
     return updateEntry(card, operation.holeNumber, (entry) => applyHoleSkip(entry, operation.at));
   return card;
 }

@@ -20,7 +20,7 @@ const EXPIRY_MARGIN_MS = MS_PER_MINUTE;
 
 /** True when the server reaches the same result whenever the operation arrives. */
 export function isOrderIndependent({ type }: Operation): boolean {
-  return type === 'score' || MESSAGE_TYPES.includes(type);
+  return type === 'score' || type === 'confirm_card' || MESSAGE_TYPES.includes(type);
 }
 
 /** Entries with the same key must reach the server in their recorded order. */

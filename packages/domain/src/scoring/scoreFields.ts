@@ -48,7 +48,10 @@ export const scoreChangesSchema = scoreFieldsSchema
   })
   .refine(
     ({ strokes, putts, penalties }) =>
-      typeof strokes !== 'number' || !penalties || (putts ?? 0) > strokes || penalties <= getMaxPenalties(strokes, putts),
+      typeof strokes !== 'number' ||
+      !penalties ||
+      (putts ?? 0) > strokes ||
+      penalties <= getMaxPenalties(strokes, putts),
     { path: ['penalties'], error: STROKE_SUM_MESSAGE },
   )
   .refine(

@@ -13,8 +13,8 @@ export const FLIGHTS_ERROR_STATUSES = {
   /** The flight's players are managed through its event. */
   flight_belongs_to_event: HttpStatus.CONFLICT,
   /** A user who left the flight with scores cannot take over a guest. */
- own_card_scored: HttpStatus.CONFLICT,
- guest_unavailable: HttpStatus.CONFLICT,
+  own_card_scored: HttpStatus.CONFLICT,
+  guest_unavailable: HttpStatus.CONFLICT,
   /** params: `limit` */
   flight_limit_reached: HttpStatus.CONFLICT,
   /** params: `limitHours` */

@@ -10,7 +10,11 @@ function previewPlayers(playerCount, overrides) {
       flightSize: 4,
       ...overrides,
     },
-    { players: Array(playerCount).fill({ team: null }), event: { date: '2027-06-12', format: 'stroke' }, holes: MOCK_COURSE.holes },
+    {
+      players: Array(playerCount).fill({ team: null }),
+      event: { date: '2027-06-12', format: 'stroke' },
+      holes: MOCK_COURSE.holes,
+    },
   );
 }
 

@@ -1,7 +1,15 @@
 import { createPlayerCard } from '../../../../test/support/scorecards';
 import { isCellComplete, listChangedScores, normalizeCellText, parseCellText } from './paperScores';
 
-it.each([['7', 7], ['12', 12], ['x', 'picked_up'], ['0', 'picked_up'], ['', null], ['16', undefined], ['4a', undefined]])('reads the cell "%s" as %s', (text, expected) => {
+it.each([
+  ['7', 7],
+  ['12', 12],
+  ['x', 'picked_up'],
+  ['0', 'picked_up'],
+  ['', null],
+  ['16', undefined],
+  ['4a', undefined],
+])('reads the cell "%s" as %s', (text, expected) => {
   expect(parseCellText(normalizeCellText(text))).toBe(expected);
 });
 

@@ -129,12 +129,18 @@ describe('the score sheet', () => {
     expect(await screen.findByLabelText('Sam Okafor: 5 strokes')).toBeOnTheScreen();
   });
 
-  it.each([[150, 'no score'], [300, '4 strokes']])('gives the next player, after a second tap in %d ms, %s', async (intervalMs, expected) => {
+  it.each([
+    [150, 'no score'],
+    [300, '4 strokes'],
+  ])('gives the next player, after a second tap in %d ms, %s', async (intervalMs, expected) => {
     await openSheet();
     const startMs = intervalMs * 1000;
 
     for (const timeStamp of [startMs, startMs + intervalMs])
-      await fireEventAsync.press(await screen.findByLabelText('4 strokes'), { timeStamp, nativeEvent: { pageX: 9, pageY: 9 } });
+      await fireEventAsync.press(await screen.findByLabelText('4 strokes'), {
+        timeStamp,
+        nativeEvent: { pageX: 9, pageY: 9 },
+      });
 
     await screen.findByLabelText('You: 4 strokes');
     expect(await screen.findByLabelText(`Sam Okafor: ${expected}`)).toBeOnTheScreen();

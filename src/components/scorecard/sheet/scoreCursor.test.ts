@@ -4,7 +4,10 @@ import { advanceCursor, choosePlayer, findStrokesPlayer, INITIAL_CURSOR } from '
 
 function findRoundId(cursor, samCard = createPlayerCard('Sam')) {
   const players = [createPlayerCard('Alex'), samCard, createPlayerCard('Kim')];
-  return findStrokesPlayer(cursor, listPlayerScores(listPlayerColumns({ players, event: null }, 'Alex'), 1))?.card.roundId;
+  return findStrokesPlayer(
+    cursor,
+    listPlayerScores(listPlayerColumns({ players, event: null }, 'Alex'), 1),
+  )?.card.roundId;
 }
 
 function scorePlayers(...roundIds) {
@@ -31,5 +34,7 @@ it('selects nobody once all are scored, even while their edits are being written
 });
 
 it('selects a scored player who is chosen', () => {
-  expect(findRoundId(choosePlayer(INITIAL_CURSOR, 'Sam'), createPlayerCard('Sam', [5]))).toBe('Sam');
+  expect(findRoundId(choosePlayer(INITIAL_CURSOR, 'Sam'), createPlayerCard('Sam', [5]))).toBe(
+    'Sam',
+  );
 });
