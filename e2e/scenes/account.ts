@@ -1,5 +1,6 @@
 import { inviteMarshal, readConsolePath, requestMagicLink } from '../support/account';
 import {
+  callApi,
   createEmail,
   DEMO_LOGINS,
   DEMO_PASSWORD,
@@ -50,6 +51,9 @@ export async function showProfile({ openPhone, inspect }) {
 
   await pressButton(phone, /Name and handicap/);
   await inspect(phone, 'profile-edit');
+  await pressButton(phone, 'Cancel');
+  await pressButton(phone, /^E-mail/);
+  await inspect(phone, 'profile-email');
   await pressButton(phone, 'Cancel');
   await pressButton(phone, 'Change password');
   await inspect(phone, 'profile-password');
@@ -119,4 +123,15 @@ export async function showConsoleAccount({ openConsole, inspect }) {
   await pressButton(page, 'Sign in');
   await expect(page.getByText(/^No connection/)).toBeVisible();
   await inspect(page, 'console-sign-in-offline');
+}
+
+export async function showEndedSession({ openPhone, inspect }) {
+  const golfer = await registerGolfer();
+  const credentials = { email: golfer.user.email, password: DEMO_PASSWORD };
+  const phone = await openPhone(await callApi(null, 'POST', '/auth/login', credentials));
+  await expect(phone.getByText('No rounds yet')).toBeVisible();
+  const change = { currentPassword: DEMO_PASSWORD, newPassword: 'another password' };
+  await callApi(golfer, 'PUT', '/auth/password', change);
+  await expect(phone.getByText(/password was changed/)).toBeVisible();
+  await inspect(phone, 'sign-in-ended-session');
 }

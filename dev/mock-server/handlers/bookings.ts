@@ -16,6 +16,7 @@ export function createMockTeeTime(overrides: Partial<Api.TeeTime> = {}): Api.Tee
     holeCount: 18,
     groupSize: 4,
     usesCarts: false,
+    teeSets: [],
     utcOffsetMinutes: 0,
     isTaken: false,
     ...overrides,

@@ -64,7 +64,10 @@ export class BookingJoiningService {
 
       const playerId = target.isByTime ? undefined : request.playerId;
       const guestRoundId = await this.prepareColumn(flight, playerId);
-      await this.joining.joinFlightById(userId, flightId, { guestRoundId });
+      await this.joining.joinFlightById(userId, flightId, {
+        guestRoundId,
+        teeSetId: request.teeSetId,
+      });
     });
   }
 

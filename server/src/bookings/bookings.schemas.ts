@@ -1,7 +1,8 @@
 import { codeField } from '@fairpace/domain';
 import * as z from 'zod';
 
-import { holeNumberSchema } from '../courses/holes.schemas.ts';
+import { teeSetSchema } from '../courses/cards.schemas.ts';
+import { holeNumberSchema, teeSetIdSchema } from '../courses/holes.schemas.ts';
 import { flightRequestSchema } from '../flights/flights.schemas.ts';
 import { idSchema, timestampSchema } from '../http/schemas.ts';
 
@@ -18,6 +19,7 @@ export const teeTimeSchema = bookingStartSchema
     holeCount: z.int(),
     groupSize: z.int().nullable().describe('Null when nobody has given it'),
     usesCarts: z.boolean(),
+    teeSets: z.array(teeSetSchema),
     utcOffsetMinutes: z.number(),
     isTaken: z.boolean().describe('Somebody has joined, so only its own code admits others'),
   })
@@ -50,6 +52,7 @@ export const bookingRequestSchema = flightRequestSchema
     code: codeField.optional().describe("A flight's or a poster's code"),
     start: bookingStartSchema.optional().describe("Required without a flight's code"),
     playerId: playerIdSchema.optional(),
+    teeSetId: teeSetIdSchema.optional(),
   })
   .meta({ id: 'BookingRequest' });
 export type BookingRequest = z.infer<typeof bookingRequestSchema>;

@@ -132,6 +132,7 @@ export class TeeTimesService {
     return {
       ...flight,
       courseName: course.name,
+      teeSets: course.teeSets,
       startHoleLabel: startHole?.label ?? String(flight.startHole),
       utcOffsetMinutes: getUtcOffsetMinutes(flight.teeTime, course.timeZone),
     };

@@ -128,8 +128,16 @@ export class FlightPlayersService {
       await this.removeRound(state, player.roundId);
       this.realtime.syncUserRooms([userId]);
 
-      const isEnding = state.eventId === null && state.playerIds.length === 1;
-      if (isEnding && !(await this.hasRecords(state))) return this.flights.deleteFlight(flightId);
+      const isLastUser = state.eventId === null && state.playerIds.length === 1;
+      const isBooked = await this.repository.isBooked(flightId);
+      const hasRecords = await this.hasRecords(state);
+      if (isLastUser && !hasRecords) {
+        if (!isBooked) return this.flights.deleteFlight(flightId);
+        await this.repository.deleteFlightRounds(flightId);
+      }
+      // A booked group that this phone never tracked plays on without it.
+      const isEnding =
+        isLastUser && hasRecords && (!isBooked || state.progress.placement === 'gps');
       await this.progress.changeFlight(flightId, ({ primaryDevice }) => ({
         primaryDevice: releaseUserDevice(primaryDevice, userId),
       }));

@@ -41,7 +41,7 @@ export default function StatisticsTiles(): ReactElement {
         <ListRow
           leading={<IconCircle icon="chart-bar" />}
           title="My game"
-          subtitle="Trends, your usual miss, and every hole"
+          subtitle="Trends, misses and every hole"
           onPress={() => navigation.navigate('Game')}
         />
       </Card>

@@ -1,4 +1,4 @@
-import type { RoundTotals, Timestamp } from '@fairpace/domain';
+import { GUEST_NAME, type RoundTotals, type Timestamp } from '@fairpace/domain';
 
 import type { PastRound } from '@/api/generated';
 import { hasFlightStarted } from '@/components/round/hasFlightStarted';
@@ -16,9 +16,9 @@ const EVENING_START_HOUR = 18;
 const FULL_ROUND_HOLE_COUNT = 18;
 
 export function formatGreeting(displayName: string, hour: number): string {
-  const firstName = getFirstName(displayName);
-  if (hour < AFTERNOON_START_HOUR) return `Good morning, ${firstName}`;
-  return `Good ${hour < EVENING_START_HOUR ? 'afternoon' : 'evening'}, ${firstName}`;
+  const salutation = displayName === GUEST_NAME ? '' : `, ${getFirstName(displayName)}`;
+  if (hour < AFTERNOON_START_HOUR) return `Good morning${salutation}`;
+  return `Good ${hour < EVENING_START_HOUR ? 'afternoon' : 'evening'}${salutation}`;
 }
 
 /** "Hole 7 of 18 · +4 after 6 · Flight K7M2QD". */

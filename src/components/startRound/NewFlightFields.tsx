@@ -39,6 +39,13 @@ export default function NewFlightFields({ form }: NewFlightFieldsProps): ReactEl
       <BookingOffer courseId={course.id} value={booking} onChange={form.selectBooking} />
     </>
   );
+  const teeSetChoice = (
+    <TeeSetChoice
+      teeSets={course.teeSets}
+      value={plan.teeSetId}
+      onChange={(teeSetId) => changePlan({ teeSetId })}
+    />
+  );
   const groupCard = (
     <Card>
       <GroupFields
@@ -53,6 +60,7 @@ export default function NewFlightFields({ form }: NewFlightFieldsProps): ReactEl
       <>
         {courseFields}
         {booking.groupSize === null && groupCard}
+        {course.teeSets.length > 1 && <Card>{teeSetChoice}</Card>}
       </>
     );
   }
@@ -60,13 +68,10 @@ export default function NewFlightFields({ form }: NewFlightFieldsProps): ReactEl
   return (
     <>
       {courseFields}
+      {groupCard}
       <Card>
         <TeeTimeFields form={form.teeTimeForm} />
-        <TeeSetChoice
-          teeSets={course.teeSets}
-          value={plan.teeSetId}
-          onChange={(teeSetId) => changePlan({ teeSetId })}
-        />
+        {teeSetChoice}
         {course.teeSets.some(({ id, womensCard }) => id === plan.teeSetId && womensCard) && (
           <OwnCardChoice />
         )}
@@ -89,7 +94,6 @@ export default function NewFlightFields({ form }: NewFlightFieldsProps): ReactEl
           />
         </Row>
       </Card>
-      {groupCard}
       <NewFlightPlayers
         teeSets={course.teeSets}
         flightTeeSetId={plan.teeSetId}

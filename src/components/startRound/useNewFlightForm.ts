@@ -23,7 +23,7 @@ export interface NewFlightForm {
   selectCourse: (course: CourseSearchResult | null) => void;
   plan: PlanOptions;
   changePlan: (changes: Partial<PlanOptions>) => void;
-  /** A booking replaces the plan, the tee time and the guests. */
+  /** A booking replaces the holes, the tee time and the guests. */
   booking: TeeTime | undefined;
   selectBooking: (booking: TeeTime | undefined) => void;
   group: Group;
@@ -82,7 +82,10 @@ export function useNewFlightForm(): NewFlightForm {
     createEntry: async () => {
       if (booking) {
         const start = toBookingStart(booking);
-        return { type: 'booking', body: { start, ...(booking.groupSize === null && group) } };
+        return {
+          type: 'booking',
+          body: { start, teeSetId: plan.teeSetId, ...(booking.groupSize === null && group) },
+        };
       }
       const choice = await teeTimeForm.submitTeeTime();
       if (!course || !choice) return null;

@@ -1,13 +1,18 @@
-import type { RoundTotals } from '@fairpace/domain';
+import { countScoreTypes, listHoleScores } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
+import type { PlayerCard, RoundTotals } from '@/api/generated';
 import { ProgressRing } from '@/components/charts';
 import { Card, Row, Text } from '@/components/common';
+import BreakdownBar from '@/components/game/BreakdownBar';
 import { formatCount, MISSING_VALUE } from '@/utils';
 
 interface GameStatisticsCardProps {
+  card: PlayerCard;
   totals: RoundTotals;
 }
+
+const REGULATION_PUTT_COUNT = 2;
 
 function renderRatio(label: string, count: number, recordedCount: number): ReactElement {
   if (recordedCount === 0) return <ProgressRing label={label} value={MISSING_VALUE} />;
@@ -16,21 +21,32 @@ function renderRatio(label: string, count: number, recordedCount: number): React
   );
 }
 
-export default function GameStatisticsCard({ totals }: GameStatisticsCardProps): ReactElement {
-  const { recordedGreenCount } = totals;
+export default function GameStatisticsCard({
+  card,
+  totals,
+}: GameStatisticsCardProps): ReactElement {
+  const { recordedGreenCount, putts, thru } = totals;
+  const scores = listHoleScores(card);
+  const twoPuttCount = scores.filter(
+    (score) => score.isGreenInRegulation !== null && (score.putts ?? 0) <= REGULATION_PUTT_COUNT,
+  ).length;
+
   return (
     <Card>
-      <Row justify="space-around">
+      <Row justify="space-around" align="flex-start">
         {renderRatio('Fairways', totals.fairwayPoints, totals.recordedFairwayCount)}
         {renderRatio('Greens', totals.greenInRegulationCount, recordedGreenCount)}
-        <ProgressRing label="Putts" value={String(totals.putts ?? MISSING_VALUE)} />
+        {renderRatio('No 3-putt', twoPuttCount, recordedGreenCount)}
       </Row>
-      {recordedGreenCount < totals.thru && (
-        <Text variant="bodySmall" color="onSurfaceVariant" align="center">
-          {recordedGreenCount === 0
-            ? 'Record your putts to see greens in regulation.'
-            : `Putts were recorded on ${formatCount(recordedGreenCount, 'hole')}.`}
-        </Text>
+      {thru > 0 && (
+        <>
+          <Text variant="bodySmall" color="onSurfaceVariant" align="center">
+            {putts === null
+              ? 'Record your putts to see greens in regulation.'
+              : `${formatCount(putts, 'putt')} on ${formatCount(recordedGreenCount, 'hole')}.`}
+          </Text>
+          <BreakdownBar breakdown={countScoreTypes(scores)} />
+        </>
       )}
     </Card>
   );

@@ -26,7 +26,7 @@ export default function SummaryCards({ summary }: SummaryCardsProps): ReactEleme
   return (
     <>
       {scorecard && <CardConfirmation scorecard={scorecard} ownRoundId={summary.id} />}
-      <GameStatisticsCard totals={totals} />
+      <GameStatisticsCard card={summary.card} totals={totals} />
       {time && <RoundTimeCard time={time} waitMinutes={summary.waitMinutes} />}
       <Card isFlush>
         <ListRow

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import TextLink from '@/components/account/TextLink';
-import { Button, useConfirm } from '@/components/common';
+import { Button, Text, useConfirm } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { useGuestStart } from '@/hooks/guests/useGuestStart';
+import { useLocationAccess } from '@/hooks/useLocation';
 
 import type { OfferForm } from './useOfferForm';
 
@@ -17,6 +18,7 @@ export default function GuestStartActions({
   onSignIn,
 }: GuestStartActionsProps): ReactElement {
   const confirm = useConfirm();
+  const { access } = useLocationAccess();
   const guestStart = useGuestStart(() =>
     confirm({
       title: 'End the round on this phone?',
@@ -29,6 +31,13 @@ export default function GuestStartActions({
   return (
     <>
       <FormError error={guestStart.error} />
+      {/* The app stores require this before the system's location prompt. */}
+      {access === 'undetermined' && (
+        <Text variant="bodySmall" color="onSurfaceVariant" align="center">
+          Next we ask for your location. Club staff see it, also with the screen off, until the
+          round ends.
+        </Text>
+      )}
       <Button
         size="large"
         label="Start my round"

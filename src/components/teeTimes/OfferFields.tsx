@@ -11,6 +11,7 @@ import {
   Row,
   Text,
 } from '@/components/common';
+import TeeSetChoice from '@/components/players/TeeSetChoice';
 
 import GroupFields from './GroupFields';
 import TeeTimeChoice from './TeeTimeChoice';
@@ -19,19 +20,17 @@ import { type OfferForm, UNLISTED_PLAYER_ID } from './useOfferForm';
 interface OfferFieldsProps {
   offer: TeeTimeOffer;
   form: OfferForm;
+  /** Tees matter only to a golfer with a handicap. */
+  hasTeeChoice: boolean;
 }
 
-/** The second is also the explanation that the app stores require before the location prompt. */
 const BENEFITS: [IconName, string][] = [
   ['map-marker-radius', 'Distances to every green and hazard'],
-  [
-    'clock-outline',
-    'The club sees where your group is, also with the screen off, until the round ends',
-  ],
+  ['clock-outline', 'The club sees where your group is, until the round ends'],
   ['weather-lightning', 'You hear at once if play is suspended'],
 ];
 
-export default function OfferFields({ offer, form }: OfferFieldsProps): ReactElement {
+export default function OfferFields({ offer, form, hasTeeChoice }: OfferFieldsProps): ReactElement {
   const { source, teeTimes, players } = offer;
   if (teeTimes.length === 0) {
     return (
@@ -51,12 +50,19 @@ export default function OfferFields({ offer, form }: OfferFieldsProps): ReactEle
       <Card title={source === 'poster' ? 'Which is your tee time?' : 'Your tee time'}>
         <TeeTimeChoice teeTimes={teeTimes} value={form.teeTime} onChange={form.selectTeeTime} />
         {form.group && <GroupFields value={form.group} onChange={form.changeGroup} />}
+        {hasTeeChoice && form.teeTime && (
+          <TeeSetChoice
+            teeSets={form.teeTime.teeSets}
+            value={form.teeSetId}
+            onChange={form.selectTeeSet}
+          />
+        )}
         {players.length > 0 && (
           <Column>
             <Text variant="labelMedium" color="onSurfaceVariant">
               {form.isPlayerRequired ? 'Tap your name' : 'Tap your name to score for the group'}
             </Text>
-            <Row wrap gap="sm">
+            <Row wrap gap="sm" rowGap={0}>
               {playerOptions.map(({ id, name }) => (
                 <FilterChip
                   key={id}

@@ -37,7 +37,14 @@ export default function OfferStep({
   const errorCode = getErrorCode(query.error);
 
   function renderContent(): ReactElement {
-    if (offer) return <OfferFields offer={offer} form={form} />;
+    if (offer)
+      return (
+        <OfferFields
+          offer={offer}
+          form={form}
+          hasTeeChoice={hasAccount && user.handicap !== null}
+        />
+      );
     const isEvent = errorCode === 'account_required' && !hasAccount;
     return (
       <Card>

@@ -18,6 +18,8 @@ export interface OfferForm {
   /** Undefined when the group's size is known. */
   group: Group | undefined;
   changeGroup: (changes: Partial<Group>) => void;
+  teeSetId: string | undefined;
+  selectTeeSet: (teeSetId: string) => void;
   /** Undefined until every required choice is made. */
   request: (BookingRequest & { code: string }) | undefined;
 }
@@ -29,6 +31,7 @@ export function useOfferForm(
 ): OfferForm {
   const [selectedKey, setSelectedKey] = useState<string>();
   const [selectedPlayerId, selectPlayer] = useState<string>();
+  const [selectedTeeSetId, selectTeeSet] = useState<string>();
   const [groupValues, setGroupValues] = useState(DEFAULT_GROUP);
   const { source, teeTimes = [], players = [] } = offer ?? {};
   const isPoster = source === 'poster';
@@ -40,6 +43,7 @@ export function useOfferForm(
   const playerId = selectedPlayerId ?? players.find(({ name }) => name === playerName)?.id;
   const isPlayerRequired = source === 'flight' && players.length > 0;
   const group = teeTime?.groupSize === null && source !== 'flight' ? groupValues : undefined;
+  const teeSetId = teeTime?.teeSets.find(({ id }) => id === selectedTeeSetId)?.id;
   const isComplete = teeTime !== undefined && (playerId !== undefined || !isPlayerRequired);
 
   return {
@@ -50,10 +54,13 @@ export function useOfferForm(
     isPlayerRequired,
     group,
     changeGroup: (changes) => setGroupValues({ ...groupValues, ...changes }),
+    teeSetId,
+    selectTeeSet,
     request: isComplete
       ? {
           ...group,
           code,
+          teeSetId,
           start: isPoster ? toBookingStart(teeTime) : undefined,
           playerId: playerId === UNLISTED_PLAYER_ID ? undefined : playerId,
         }

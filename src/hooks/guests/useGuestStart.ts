@@ -37,6 +37,8 @@ export function useGuestStart(
     const { client } = runtime.store.getState();
     const previous = client?.store.getState();
     const isLeaving = Boolean(previous?.round) && previous?.progress.status !== 'finished';
+    if (isLeaving && previous?.round?.flight.code === request.code)
+      return addPendingRoute({ name: 'Round', params: undefined });
     if (isLeaving && !(await confirmLeaving())) return;
     if (access === 'undetermined') await requestAccess();
 

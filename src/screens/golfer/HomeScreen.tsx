@@ -42,7 +42,7 @@ export default function HomeScreen(): ReactElement {
   // A finished round keeps its card until the server lists it.
   const showsActiveRound = activeRound && pastRounds.every(({ id }) => id !== activeRound.roundId);
 
-  const isOpeningRound = useHasPendingRoute('Round') && !activeRound;
+  const isOpeningRound = useHasPendingRoute('Round') && !activeRound && rounds.length === 0;
 
   const header = (
     <>

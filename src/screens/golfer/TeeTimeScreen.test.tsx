@@ -5,11 +5,12 @@ import { useSessionStore } from '@/stores/sessionStore';
 
 import { accountRecords } from '../../../dev/mock-server/handlers/accounts';
 import { bookingRecords, createMockTeeTime } from '../../../dev/mock-server/handlers/bookings';
+import { flightRecords } from '../../../dev/mock-server/handlers/flights';
 import { createFakeLinks } from '../../../test/fakes/fakeLinks';
 import { renderConsole, renderPhoneApp } from '../../../test/support/renderApp';
 import { fillFields, pressControl, pressTexts } from '../../../test/support/userActions';
 
-const CODE = 'K7M2QD';
+const CODE = 'BK22NG';
 const JOIN_URL = `fairpace://console/join?code=${CODE}`;
 const PLAYERS = [
   { id: '0', name: 'Al One' },
@@ -50,7 +51,7 @@ it('takes a typed code from the sign-in screen', async () => {
   await renderPhoneApp({ isSignedIn: false });
 
   await pressControl('Play with a code, no account');
-  await fillFields({ Code: 'k7m2qd' });
+  await fillFields({ Code: 'bk22ng' });
   await pressControl('Find my tee time');
 
   expect(await screen.findByText('Welcome to Heron Lakes')).toBeOnTheScreen();
@@ -86,6 +87,17 @@ it("asks before a spare phone leaves its previous guest's round", async () => {
   await pressControl('Start my round');
 
   expect(await screen.findByText('End the round on this phone?')).toBeOnTheScreen();
+});
+
+it("returns a guest who scans their own flight's code to the round", async () => {
+  flightRecords.flight.code = CODE;
+  const { links } = await startAsGuest();
+
+  await act(async () => links.emitUrl(JOIN_URL));
+  await pressControl('Start my round');
+
+  await waitFor(() => expect(screen.queryByText('Start my round')).not.toBeOnTheScreen());
+  expect(bookingRecords.requests).toHaveLength(1);
 });
 
 it('turns a guest into an account', async () => {
