@@ -5,6 +5,7 @@ import { Database } from '../database/database.ts';
 import {
   bookings,
   eventParticipants,
+  flightMerges,
   rounds,
   scoreEntries,
   users,
@@ -120,8 +121,12 @@ export class FlightPlayersRepository {
     await this.database.client.update(rounds).set(changes).where(eq(rounds.id, roundId));
   }
 
+  /** True for a flight on the tee sheet, whose group plays with or without a phone. */
   async isBooked(flightId: string): Promise<boolean> {
-    return (await this.database.client.$count(bookings, eq(bookings.flightId, flightId))) > 0;
+    const { client } = this.database;
+    const bookingCount = await client.$count(bookings, eq(bookings.flightId, flightId));
+    const mergeCount = await client.$count(flightMerges, eq(flightMerges.keptFlightId, flightId));
+    return bookingCount + mergeCount > 0;
   }
 
   async deleteFlightRounds(flightId: string): Promise<void> {
