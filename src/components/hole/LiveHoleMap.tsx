@@ -71,6 +71,7 @@ export default function LiveHoleMap({
   const hazards = canMeasure && !status ? listHazardsAhead(origin.point, hole) : [];
   const flag = flags.find(({ holeNumber }) => holeNumber === hole.number)?.point ?? null;
 
+  const isCompact = area.height < MIN_FULL_CARD_AREA_HEIGHT;
   const panelHeight = canMeasure ? card.height + LOGO_HEIGHT : 0;
   const hasCornerRoom = area.height >= panelHeight + MAX_CORNER_HEIGHT;
   const cornerContent = shot.start ? (
@@ -95,7 +96,8 @@ export default function LiveHoleMap({
         canMeasure={canMeasure}
         insets={{
           top: topInset + spacing.sm,
-          right: MIN_TOUCH_SIZE,
+          // In a low area the buttons take two columns.
+          right: (isCompact ? 2 : 1) * MIN_TOUCH_SIZE,
           bottom: bottomInset,
           left: canMeasure ? 0 : MIN_TOUCH_SIZE,
         }}
@@ -129,7 +131,7 @@ export default function LiveHoleMap({
               origin={status ?? origin}
               unit={unit}
               flag={flag}
-              isCompact={area.height < MIN_FULL_CARD_AREA_HEIGHT}
+              isCompact={isCompact}
             />
             {hazards.length > 0 && <HazardList hazards={hazards} unit={unit} />}
           </View>

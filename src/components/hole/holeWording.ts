@@ -4,5 +4,6 @@ import { formatCount } from '@/utils';
 export function describeHandicapStrokes(handicapStrokes: number, strokeIndex: number): string {
   if (handicapStrokes === 0) return `Index ${strokeIndex}`;
   const strokes = formatCount(Math.abs(handicapStrokes), 'stroke');
-  return handicapStrokes > 0 ? `You get ${strokes}` : `You give ${strokes}`;
+  // The header wraps before the phrase, and not inside it.
+  return `You ${handicapStrokes > 0 ? 'get' : 'give'} ${strokes}`.replaceAll(' ', '\u00A0');
 }

@@ -62,7 +62,7 @@ export default function HillFooter<Key extends string>({
           variant="labelSmall"
           color="brand"
           align="center"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.1}
           style={styles.buttonLabel}
         >
           {mainAction.label}

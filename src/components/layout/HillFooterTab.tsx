@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CountBadge, Icon, Text, Touchable } from '@/components/common';
-import { radii, useAppTheme } from '@/theme';
+import { MIN_TOUCH_SIZE, radii, useAppTheme } from '@/theme';
 
 import { getAccessibilityLabel, type NavigationItem } from './navigationItem';
 
@@ -46,7 +46,10 @@ export default function HillFooterTab({
 
 const styles = StyleSheet.create({
   tab: {
-    flex: 1,
+    // A long label takes the width that a short one leaves.
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 2,

@@ -15,13 +15,15 @@ import type { MapColors } from '@/theme';
 import { type DistanceUnit, METERS_PER_UNIT } from '@/utils';
 
 import { setOpacity } from '../colors';
-import { getMarkerBox, isOverlapping } from '../markers/labelBoxes';
+import { getMarkerBox, isOverlapping, type LabelBox } from '../markers/labelBoxes';
 import MapLabel from '../markers/MapLabel';
 import { MARKER_Z_INDEXES } from '../markers/markers';
 import { isContained, type LabelSpace } from './labelLayout';
 
 const ARC_DISTANCES = [100, 150, 200] as const;
 const HALF_WIDTH_METERS = 26;
+/** Keeps the ends, and so the label, on the screen of a short hole. */
+const MAX_HALF_WIDTH = 56;
 const SEGMENT_COUNT = 12;
 const SEARCH_STEP_METERS = 2;
 /** An arc this close to the golfer repeats the distance card. */
@@ -32,11 +34,12 @@ export interface DistanceArc {
   /** From the green's centre, in the golfer's unit. */
   distance: (typeof ARC_DISTANCES)[number];
   radiusMeters: number;
-  /** From right to left, as seen from the tee. */
-  points: LatLng[];
+  centre: LatLng;
+  /** From `centre` to where the arc crosses the centre line. */
+  bearingDegrees: number;
 }
 
-interface ArcOverlayOptions extends Omit<LabelSpace, 'softObstacles'> {
+interface ArcOverlayOptions extends LabelSpace {
   /** From the golfer to the green's centre. */
   greenMeters: number;
   camera: MapCamera;
@@ -58,20 +61,24 @@ export function listDistanceArcs(
     );
     if (!crossing) return [];
     const bearingDegrees = calculateBearingDegrees(greenCentre, crossing);
-    const halfDegrees = HALF_WIDTH_METERS / radiusMeters / RADIANS_PER_DEGREE;
-    const points = range(SEGMENT_COUNT + 1).map((index) =>
-      movePoint(
-        greenCentre,
-        radiusMeters,
-        bearingDegrees + halfDegrees * ((2 * index) / SEGMENT_COUNT - 1),
-      ),
-    );
-    return { distance, radiusMeters, points };
+    return { distance, radiusMeters, centre: greenCentre, bearingDegrees };
   });
 }
 
+/** From right to left, as seen from the tee. */
+function listArcPoints(
+  { centre, radiusMeters, bearingDegrees }: DistanceArc,
+  { metersPerPoint }: MapCamera,
+): LatLng[] {
+  const halfWidthMeters = Math.min(HALF_WIDTH_METERS, MAX_HALF_WIDTH * metersPerPoint);
+  const halfDegrees = halfWidthMeters / radiusMeters / RADIANS_PER_DEGREE;
+  return range(SEGMENT_COUNT + 1).map((index) =>
+    movePoint(centre, radiusMeters, bearingDegrees + halfDegrees * ((2 * index) / SEGMENT_COUNT - 1)),
+  );
+}
+
 /** The label at the arc's right end, and at its left end. */
-function listLabelOptions({ distance, points }: DistanceArc, colors: MapColors): MapMarker[] {
+function listLabelOptions(distance: DistanceArc['distance'], points: LatLng[], colors: MapColors): MapMarker[] {
   return [...points.slice(0, 1), ...points.slice(-1)].map((position, index) => ({
     id: `arc-${distance}`,
     position,
@@ -92,15 +99,16 @@ function listLabelOptions({ distance, points }: DistanceArc, colors: MapColors):
 /** The arcs between the golfer and the green, each labelled at an end that nothing covers. */
 export function buildArcOverlay(
   arcs: readonly DistanceArc[],
-  { greenMeters, camera, colors, bounds, obstacles }: ArcOverlayOptions,
+  { greenMeters, camera, colors, bounds, obstacles, softObstacles }: ArcOverlayOptions,
 ): Pick<MapViewProps, 'lines' | 'markers'> {
-  const arcsAhead = arcs.filter(
-    ({ radiusMeters }) => radiusMeters <= greenMeters - MIN_LEAD_METERS,
-  );
-  const isFree = (marker: MapMarker): boolean => {
-    const box = getMarkerBox(marker, camera);
-    return isContained(box, bounds) && !obstacles.some((other) => isOverlapping(box, other, 0));
-  };
+  const arcsAhead = arcs
+    .filter(({ radiusMeters }) => radiusMeters <= greenMeters - MIN_LEAD_METERS)
+    .map((arc) => ({ distance: arc.distance, points: listArcPoints(arc, camera) }));
+  const findFreeLabel = (labels: MapMarker[], boxes: LabelBox[]): MapMarker | undefined =>
+    labels.find((label) => {
+      const box = getMarkerBox(label, camera);
+      return isContained(box, bounds) && !boxes.some((other) => isOverlapping(box, other, 0));
+    });
   return {
     lines: arcsAhead.map(({ distance, points }) => ({
       id: `arc-${distance}`,
@@ -109,6 +117,9 @@ export function buildArcOverlay(
       width: 1.5,
       isDashed: false,
     })),
-    markers: arcsAhead.flatMap((arc) => listLabelOptions(arc, colors).find(isFree) ?? []),
+    markers: arcsAhead.flatMap(({ distance, points }) => {
+      const labels = listLabelOptions(distance, points, colors);
+      return findFreeLabel(labels, [...obstacles, ...softObstacles]) ?? findFreeLabel(labels, obstacles) ?? [];
+    }),
   };
 }

@@ -1,11 +1,14 @@
 import {
+  buildLineOfPlay,
   calculateDistanceMeters,
   calculateGreenDepth,
+  calculateLineLengthMeters,
+  findPointAlongLine,
   type HazardDistances,
   type Hole,
   type LatLng,
 } from '@fairpace/domain';
-import { sortBy } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { projectPosition, unprojectOffset } from '@/services/map/camera';
@@ -54,6 +57,19 @@ function getHazardBox(hazard: HazardDistances, { hole, camera }: FeatureLabelOpt
   return Math.max(box.width, box.height) <= MAX_TARGET_SIZE
     ? box
     : getEnclosingBox([hazard.point], camera);
+}
+
+export function listHazardBoxes(options: FeatureLabelOptions): LabelBox[] {
+  return options.hazards.map((hazard) => getHazardBox(hazard, options));
+}
+
+/** Points along the line of play, closer together than a label is high. */
+function listLineBoxes({ hole, origin, camera }: FeatureLabelOptions): LabelBox[] {
+  const line = buildLineOfPlay(origin, hole);
+  const stepMeters = Math.ceil(STACKED_LINE_HEIGHT * camera.metersPerPoint);
+  return range(0, calculateLineLengthMeters(line), stepMeters).map((meters) =>
+    getEnclosingBox([findPointAlongLine(line, meters)], camera),
+  );
 }
 
 function listHazardLabels(options: FeatureLabelOptions): FeatureLabel[] {
@@ -124,7 +140,7 @@ function buildDepthOverlay(
 export function buildFeatureLabels(
   options: FeatureLabelOptions,
 ): Pick<MapViewProps, 'lines' | 'markers'> {
-  const { hole, origin, hazards, camera, colors, bounds, obstacles } = options;
+  const { hole, origin, camera, colors, bounds, obstacles } = options;
   const greenBox = getEnclosingBox(listGreenFramingPoints(hole), camera);
   const isNearGreen = calculateDistanceMeters(origin, hole.greenCentre) <= NEAR_GREEN_METERS;
   const depthOverlays = isNearGreen ? [buildDepthOverlay(options, greenBox)] : [];
@@ -133,7 +149,7 @@ export function buildFeatureLabels(
     {
       bounds,
       obstacles: [...obstacles, greenBox],
-      softObstacles: hazards.map((hazard) => getHazardBox(hazard, options)),
+      softObstacles: [...listHazardBoxes(options), ...listLineBoxes(options)],
     },
   );
 

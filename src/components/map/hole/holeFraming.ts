@@ -3,6 +3,7 @@ import {
   calculateDistanceMeters,
   findApproachPoint,
   findPointAlongLine,
+  measurePolygon,
   projectOntoLine,
   type Hole,
   type LatLng,
@@ -21,6 +22,7 @@ export const NEAR_GREEN_METERS = 110;
 const MARGINS = { top: 36, right: 12, bottom: 28, left: 12 };
 /** Also leaves room for the label of the green's depth. */
 const NEAR_GREEN_TOP_MARGIN = 56;
+const GREENSIDE_METERS = 30;
 const MIN_SPAN_METERS = 36;
 /** The camera follows the golfer in steps, so that the map holds still while it is read. */
 const FOLLOW_STEP_METERS = 15;
@@ -47,12 +49,24 @@ function calculateHeadingDegrees(hole: Hole, origin: LatLng | null): number {
   );
 }
 
+/** The middles of the bunkers that guard the green, for a golfer who still has to clear them. */
+function listGuardPoints({ hazards, greenCentre }: Hole, origin: LatLng): LatLng[] {
+  const isNearGreen = (point: LatLng): boolean =>
+    calculateDistanceMeters(point, greenCentre) <= GREENSIDE_METERS;
+  if (isNearGreen(origin)) return [];
+  return hazards
+    .filter(({ type }) => type === 'bunker')
+    .map(({ polygon }) => measurePolygon(polygon).centroid)
+    .filter(isNearGreen);
+}
+
 function listPointsAhead(hole: Hole, origin: LatLng): LatLng[] {
   const originMeters = getProgressMeters(origin, hole);
   return [
     origin,
     ...hole.centreLine.filter((point) => getProgressMeters(point, hole) > originMeters),
     ...listGreenFramingPoints(hole),
+    ...listGuardPoints(hole, origin),
   ];
 }
 

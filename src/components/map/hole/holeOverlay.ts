@@ -5,7 +5,7 @@ import type { MapViewProps } from '@/services/map/types';
 import { getMarkerBox } from '../markers/labelBoxes';
 import { buildTargetOverlay } from '../markers/targetOverlay';
 import { buildArcOverlay, type DistanceArc } from './distanceArcs';
-import { buildFeatureLabels, type FeatureLabelOptions } from './featureLabels';
+import { buildFeatureLabels, type FeatureLabelOptions, listHazardBoxes } from './featureLabels';
 import { buildAimLines, buildPlayOverlay } from './playOverlay';
 
 type Overlay = Pick<MapViewProps, 'lines' | 'markers'>;
@@ -37,7 +37,7 @@ export function buildHoleOverlay(options: HoleOverlayOptions): Overlay {
   });
 
   const greenMeters = calculateDistanceMeters(origin, hole.greenCentre);
-  overlays.push(buildArcOverlay(arcs, { ...addObstacles(), greenMeters }));
+  overlays.push(buildArcOverlay(arcs, { ...addObstacles(), softObstacles: listHazardBoxes(options), greenMeters }));
   overlays.push(buildFeatureLabels(addObstacles()));
   return { lines: overlays.flatMap(({ lines }) => lines), markers: listMarkers() };
 }

@@ -79,14 +79,13 @@ export function layOutLabels<Request extends LabelRequest>(
 ): (Request & { placement: LabelPlacement })[] {
   const takenBoxes = [...obstacles];
   return requests.flatMap((request) => {
-    const freeBoxes = listCandidates(request).filter(
-      (box) =>
-        isContained(box, bounds) &&
-        !takenBoxes.some((other) => isOverlapping(box, other, LABEL_GAP - 1)),
-    );
-    const box =
-      freeBoxes.find((free) => !softObstacles.some((other) => isOverlapping(free, other, 0))) ??
-      freeBoxes[0];
+    const candidates = listCandidates(request);
+    const isFree = (box: LabelBox): boolean =>
+      isContained(box, bounds) &&
+      !takenBoxes.some((other) => isOverlapping(box, other, LABEL_GAP - 1));
+    const isClear = (box: LabelBox): boolean =>
+      isFree(box) && !softObstacles.some((other) => isOverlapping(box, other, 0));
+    const box = candidates.find(isClear) ?? candidates.find(isFree);
     if (!box) return [];
     takenBoxes.push(box);
     const isDisplaced = !isOverlapping(box, request.target, MAX_ADJACENT_GAP);

@@ -21,9 +21,9 @@ const MAX_OFFSET_METERS = 130;
 const MAX_CROWN_COUNT = 260;
 const WOOD_SPACING_DEGREES = 0.000105;
 const CROWN_RADII_METERS = { min: 4.5, spread: 3 };
-const CROWN_VERTEX_COUNT = 20;
-const CROWN_LOBE_COUNT = 5;
-const CROWN_LOBE_DEPTH = 0.08;
+const CROWN_VERTEX_COUNT = 32;
+const CROWN_LOBE_COUNT = 8;
+const CROWN_LOBE_DEPTH = 0.035;
 /** How much of the tree's colour each shade keeps; the rest is the wood's. Darkest first. */
 const SHADE_WEIGHTS = [0.45, 0.75, 1];
 
