@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 
 import { callApi, createEmail } from './api';
@@ -16,7 +17,7 @@ export async function createClub(name, environment = SERVER_ENVIRONMENT) {
 
 /** The session of the admin of a new club without courses. */
 export async function createClubAdmin() {
-  const { hash } = new URL(await createClub('Curlew Heath Golf Club'));
+  const { hash } = new URL(await createClub(`Curlew Heath ${randomUUID().slice(0, 4)}`));
   return callApi(null, 'POST', '/invitations/acceptance', {
     token: new URLSearchParams(hash.slice(1)).get('token'),
     profile: { displayName: 'Robin Ashby', handicap: 12 },

@@ -4,8 +4,8 @@ import { sortBy } from 'es-toolkit';
 import { findNineName } from './courseSettings.ts';
 import type { CourseHole } from './groupCourses.ts';
 
-/** The nines of one club start and end near one clubhouse. */
-const MAX_TURN_WALK_METERS = 1000;
+/** The nines of one club meet somewhere, though not always at their first and last holes. */
+const MAX_GAP_METERS = 600;
 /** A resort with more nines has too many pairs to list. */
 const MAX_COMBINED_NINES = 5;
 const MIN_FOUND_HOLE_COUNT = 7;
@@ -18,10 +18,9 @@ function isNine(group: CourseHole[]): boolean {
 }
 
 function canCombine(first: CourseHole[], second: CourseHole[]): boolean {
-  const lastHole = sortBy(first, [({ numbers }) => numbers[0]]).at(-1);
-  const [firstHole] = sortBy(second, [({ numbers }) => numbers[0]]);
-  if (!lastHole || !firstHole) return false;
-  return calculateDistanceMeters(lastHole.end, firstHole.start) <= MAX_TURN_WALK_METERS;
+  return first.some(({ end }) =>
+    second.some(({ start }) => calculateDistanceMeters(end, start) <= MAX_GAP_METERS),
+  );
 }
 
 /** The name that a nine has in the club's hole labels, or '' when the file gives no usable one. */

@@ -14,7 +14,7 @@ import { useCreateCourses } from '@/hooks/courses/useCreateCourses';
 import { useCoursePreview } from '@/hooks/useCourseFiles';
 import { useServices } from '@/hooks/useServices';
 
-import { listOtherCombinations, listReplacementWarnings } from './importEffects';
+import { findDefaultCourse, listOtherCombinations, listReplacementWarnings } from './importEffects';
 import ImportInstructions from './ImportInstructions';
 import ImportPreview from './ImportPreview';
 import ImportProgress from './ImportProgress';
@@ -41,11 +41,12 @@ export default function ImportDialog({
 }: ImportDialogProps): ReactElement {
   const { files } = useServices();
   const { upload, uploadedRatio } = useCoursePreview();
-  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [isOversized, setIsOversized] = useState(false);
   const [addsCombinations, setAddsCombinations] = useState(true);
   const combinationCreation = useCreateCourses();
-  const selected = upload.data?.[selectedIndex];
+  const selected =
+    selectedIndex === null ? findDefaultCourse(upload.data) : upload.data?.[selectedIndex];
 
   async function chooseFile(): Promise<void> {
     const file = await files.pickFile(FILE_TYPES);
@@ -53,7 +54,7 @@ export default function ImportDialog({
     const exceedsLimit = file.sizeBytes > MAX_IMPORT_FILE_BYTES;
     setIsOversized(exceedsLimit);
     if (exceedsLimit) return;
-    setSelectedIndex(0);
+    setSelectedIndex(null);
     upload.mutate(file);
   }
 

@@ -45,3 +45,8 @@ export function listOtherCombinations(
     )
     .map(({ course }) => course);
 }
+
+/** A club with several nines usually plays them in pairs. */
+export function findDefaultCourse(courses: ImportedCourse[] = []): ImportedCourse | undefined {
+  return courses.find(({ course }) => course.nines?.length === 2) ?? courses[0];
+}

@@ -73,12 +73,20 @@ function listArcPoints(
   const halfWidthMeters = Math.min(HALF_WIDTH_METERS, MAX_HALF_WIDTH * metersPerPoint);
   const halfDegrees = halfWidthMeters / radiusMeters / RADIANS_PER_DEGREE;
   return range(SEGMENT_COUNT + 1).map((index) =>
-    movePoint(centre, radiusMeters, bearingDegrees + halfDegrees * ((2 * index) / SEGMENT_COUNT - 1)),
+    movePoint(
+      centre,
+      radiusMeters,
+      bearingDegrees + halfDegrees * ((2 * index) / SEGMENT_COUNT - 1),
+    ),
   );
 }
 
 /** The label at the arc's right end, and at its left end. */
-function listLabelOptions(distance: DistanceArc['distance'], points: LatLng[], colors: MapColors): MapMarker[] {
+function listLabelOptions(
+  distance: DistanceArc['distance'],
+  points: LatLng[],
+  colors: MapColors,
+): MapMarker[] {
   return [...points.slice(0, 1), ...points.slice(-1)].map((position, index) => ({
     id: `arc-${distance}`,
     position,
@@ -119,7 +127,11 @@ export function buildArcOverlay(
     })),
     markers: arcsAhead.flatMap(({ distance, points }) => {
       const labels = listLabelOptions(distance, points, colors);
-      return findFreeLabel(labels, [...obstacles, ...softObstacles]) ?? findFreeLabel(labels, obstacles) ?? [];
+      return (
+        findFreeLabel(labels, [...obstacles, ...softObstacles]) ??
+        findFreeLabel(labels, obstacles) ??
+        []
+      );
     }),
   };
 }

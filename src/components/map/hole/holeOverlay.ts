@@ -37,7 +37,13 @@ export function buildHoleOverlay(options: HoleOverlayOptions): Overlay {
   });
 
   const greenMeters = calculateDistanceMeters(origin, hole.greenCentre);
-  overlays.push(buildArcOverlay(arcs, { ...addObstacles(), softObstacles: listHazardBoxes(options), greenMeters }));
+  overlays.push(
+    buildArcOverlay(arcs, {
+      ...addObstacles(),
+      softObstacles: listHazardBoxes(options),
+      greenMeters,
+    }),
+  );
   overlays.push(buildFeatureLabels(addObstacles()));
   return { lines: overlays.flatMap(({ lines }) => lines), markers: listMarkers() };
 }
