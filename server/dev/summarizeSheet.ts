@@ -4,7 +4,7 @@ import { addStartProblems, groupEntries } from '#server/sheets/entries/groupEntr
 import { readEntries } from '#server/sheets/entries/readEntries';
 import type { SheetEntry, SheetFile } from '#server/sheets/sheets.schemas';
 
-const COURSE = { holeCount: 18, teeIntervalMin: 10, teeSets: null };
+const COURSE = { holeCount: 18, teeIntervalMin: 10, teeSets: null, omitsUnscheduledRows: true };
 
 interface GroupSummary {
   teeTime: string | null;

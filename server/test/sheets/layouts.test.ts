@@ -83,6 +83,15 @@ describe('layouts', () => {
       'American dates in the time',
       'Time,Name\n6/12/27 8:00 AM,Kim Dahl\n6/12/27 8:00 AM,Lee Novak\n6/12/27 8:10 AM,Ari Stone\n6/13/27 8:00 AM,Jo Berg',
     ],
+    [
+      'dates without a year',
+      'Date,Time,Name\nSat 12 Jun,8:00,Kim Dahl\n12/06,8:00,Lee Novak\n12.06.,8:10,Ari Stone\nSun 13 Jun,8:00,Jo Berg',
+    ],
+    ['lettered player columns', 'Time,Player A,Player B\n8:00,Kim Dahl,Lee Novak\n8:10,Ari Stone'],
+    [
+      'a player whose time is null',
+      'Time,Name\n8:00,Kim Dahl\n8:00,Lee Novak\n8:10,Ari Stone\nnull,Jo Berg',
+    ],
   ])('reads %s', async (_description, csv) => {
     expect(await listGroups(csv)).toEqual(['08:00 1 Kim Dahl, Lee Novak', '08:10 1 Ari Stone']);
   });
@@ -105,6 +114,12 @@ describe('layouts', () => {
     expect(await listGroups('Time,Name\n8:00,"Van der Berg, Jan Willem"')).toEqual([
       '08:00 1 Jan Willem Van der Berg',
     ]);
+  });
+
+  it('reports a date that it cannot read', async () => {
+    expect((await listGroups('Date,Time,Name\nsoon,8:00,Kim Dahl')).at(-1)).toContain(
+      'Enter a date',
+    );
   });
 
   it('reports a group of six', async () => {
@@ -166,6 +181,7 @@ describe('questions', () => {
     ['round', 'Round,Name,Time\n1,Kim Dahl,8:00\n2,Kim Dahl,9:00'],
     ['startTime', HOLES],
     ['handicapKind', FIGURE],
+    ['handicapKind', 'Name\nKim Dahl - 12.4'],
   ])('asks for %s', async (name, csv) => {
     expect((await readContent(csv)).questions).toMatchObject([{ name, isAnswered: false }]);
   });

@@ -68,7 +68,7 @@ describe('a first import', () => {
   it('imports nothing while a player has no time', async () => {
     const sheet = await createSheet(server);
 
-    const { body } = await sendSheet(sheet, 'import', `${CSV}\nTBA,,Jo Berg`);
+    const { body } = await sendSheet(sheet, 'import', `${CSV}\n,,Jo Berg`);
 
     expect(body.code).toBe('start_list_has_problems');
     expect(await listGroups(sheet)).toEqual([]);

@@ -210,7 +210,11 @@ describe('a code', () => {
     expect(joiningRecords.requests).toEqual([
       {
         code: 'MC7X4P',
-        newFlight: { teeTime: Date.parse(`${MOCK_COURSE.today}T08:30Z`), startHole: 1 },
+        newFlight: {
+          teeTime: Date.parse(`${MOCK_COURSE.today}T08:30Z`),
+          localTeeTime: { date: MOCK_COURSE.today, time: '08:30' },
+          startHole: 1,
+        },
       },
     ]);
     clock.mockRestore();

@@ -56,6 +56,13 @@ export function listDateCandidates(text: string): DateCandidate[] {
   );
 }
 
+/** Gives "Sat 12 Jun" and "12/06" the year of `referenceDate`, which defaults to today. */
+export function addMissingYear(text: string, referenceDate: string | undefined): string {
+  if (!text || splitDateTime(text).dateText) return text;
+  const year = DateTime.fromISO(referenceDate ?? DateTime.now().toISODate()).year;
+  return /\p{L}/u.test(text) ? `${text} ${year}` : `${text.replace(/\.$/, '')}/${year}`;
+}
+
 /** "Saturday 12 June 2027". */
 export function formatDate(date: string): string {
   return DateTime.fromISO(date, { locale: 'en-GB' }).toFormat('cccc d MMMM yyyy');

@@ -16,6 +16,8 @@ const BRACKETED_HANDICAP_PATTERN = new RegExp(
   String.raw`^(?<name>.+?) ?[([] ?(?:(?<label>hi|index|hcp|hcap|handicap|ch)[.:]? ?)?(?<figures>${FIGURE}(?: ?/ ?${FIGURE})*) ?[)\]][ ,-]*(?<teeSet>.*)$`,
   'i',
 );
+/** Without brackets, only a decimal is a handicap: "Player 2" is a name. */
+const TRAILING_HANDICAP_PATTERN = /^(?<name>.*\p{L}.*?)(?: -)? (?<figures>\+?\d\d?[.,]\d)$/u;
 const PARTY_PATTERN = / (?:[x×] ?(?<size>\d)|\(?\+ ?(?<guestCount>\d) guests?\)?)$/i;
 /** Outside brackets, where a slash separates handicap figures. */
 const LIST_SEPARATOR_PATTERN = /(?: ?[/;|] ?| [+&·] | and |\n)(?![^([]*[)\]])/;
@@ -50,7 +52,8 @@ function expandParty(text: string): string[] {
 }
 
 function extractHandicap(text: string): NameCell {
-  const { name, label, figures, teeSet } = BRACKETED_HANDICAP_PATTERN.exec(text)?.groups ?? {};
+  const match = BRACKETED_HANDICAP_PATTERN.exec(text) ?? TRAILING_HANDICAP_PATTERN.exec(text);
+  const { name, label, figures, teeSet } = match?.groups ?? {};
   if (!name || !figures) return { name: text };
   const [handicapText = '', ...otherFigures] = figures.split(/ ?\/ ?/);
   const cell = { name, handicapText, teeSetText: teeSet };

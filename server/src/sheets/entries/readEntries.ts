@@ -18,7 +18,7 @@ import { listUnnamedGuests } from './groupEntries.ts';
 import { readRow, type RowEntry } from './readRow.ts';
 import { getCellText } from './rowReader.ts';
 import { getHeadingDate, selectDate } from './selectDate.ts';
-import { isCancelledRow, selectPlayerRows } from './selectPlayerRows.ts';
+import { isCancelledRow, isUnscheduledRow, selectPlayerRows } from './selectPlayerRows.ts';
 import { selectRound } from './selectRound.ts';
 import { resolveShotgunStarts } from './shotgunStarts.ts';
 
@@ -29,6 +29,8 @@ export interface SheetSettings {
   teeIntervalMin: number;
   /** Null ignores the tee set column. */
   teeSets: TeeSet[] | null;
+  /** Leaves out the rows whose time is a placeholder such as "TBA" or "null". */
+  omitsUnscheduledRows?: boolean;
 }
 
 export interface SheetContent extends Omit<SheetReport, 'canImport'> {
@@ -95,9 +97,9 @@ export function readEntries(request: SheetRequest, settings: SheetSettings): She
   const { columns } = round;
   const day = selectDate(round.rows, columns, settings.date, answers.date);
   // A skipped or cancelled row can hold the start of the rows below it.
-  const rows = fillDown(day.rows, columns).filter(
-    ({ rowNumber }) => !skippedRowNumbers.includes(rowNumber),
-  );
+  const rows = fillDown(day.rows, columns)
+    .filter(({ rowNumber }) => !skippedRowNumbers.includes(rowNumber))
+    .filter((row) => !(settings.omitsUnscheduledRows && isUnscheduledRow(row, columns)));
   const [cancelledRows, activeRows] = partition(rows, (row) => isCancelledRow(row, columns));
 
   const canNamePlayers = hasNameColumn(columns) || !isNil(columns.playerCount);

@@ -3,6 +3,7 @@ import { compact, isNil, omit } from 'es-toolkit';
 
 import { type CellResult, validateField } from '../cells/cellResults.ts';
 import { parseCartUse, parseHoleCount, parsePlayerCount } from '../cells/parseBookingValues.ts';
+import { addMissingYear, listDateCandidates } from '../cells/parseDates.ts';
 import { type NameCell, parseName, splitNameCell } from '../cells/parseNames.ts';
 import { parseEmail, parseGender, parseHandicap, parseTeeSet } from '../cells/parsePlayerValues.ts';
 import { parseStartHole, parseTeeTime, TENTH_HOLE } from '../cells/parseStarts.ts';
@@ -24,6 +25,7 @@ export interface RowSettings {
   /** No row has a tee time, so the starting holes share `answers.startTime`. */
   hasNoTimes: boolean;
   answers: Answers;
+  date: string | undefined;
   holeCount: number;
   /** Null ignores the tee set column. */
   teeSets: TeeSet[] | null;
@@ -38,6 +40,13 @@ type Player = Omit<RowEntry, 'rowNumber' | 'team' | 'division' | 'start' | 'book
 
 function parseLabel(text: string): CellResult<string> {
   return validateField(nameField, text);
+}
+
+/** A row with an unreadable date could belong to another day. */
+function validateDate(text: string, expectedDate: string | undefined): CellResult<null> {
+  return listDateCandidates(addMissingYear(text, expectedDate)).length > 0
+    ? { value: null }
+    : { problem: 'Enter a date, like 2027-06-12' };
 }
 
 function readStart(reader: RowReader, settings: RowSettings): SheetEntry['start'] {
@@ -120,6 +129,7 @@ function readPlayers(row: TableRow, columns: PlayerColumns, settings: RowSetting
 export function readRow(row: TableRow, settings: RowSettings): RowEntry[] {
   const { columns, otherPlayers } = settings;
   const reader = new RowReader(row, omit(columns, PLAYER_COLUMN_NAMES));
+  reader.readValue('date', (text) => validateDate(text, settings.date));
   const shared = {
     rowNumber: row.rowNumber,
     start: readStart(reader, settings),

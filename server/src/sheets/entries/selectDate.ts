@@ -1,6 +1,7 @@
 import { compact, memoize, partition, uniq } from 'es-toolkit';
 
 import {
+  addMissingYear,
   type DateCandidate,
   formatDate,
   listDateCandidates,
@@ -23,12 +24,18 @@ export function getHeadingDate({ cells }: TableRow): string {
 }
 
 /** A row without a date has that of the row above it. */
-function listRowDates(rows: TableRow[], columns: Columns): string[] {
+function listRowDates(
+  rows: TableRow[],
+  columns: Columns,
+  expectedDate: string | undefined,
+): string[] {
   let currentDate = '';
   return rows.map((row) => {
-    const dates = [columns.teeTime, columns.date].map(
-      (index) => splitDateTime(getCellText(row, index)).dateText,
-    );
+    const texts = [
+      getCellText(row, columns.teeTime),
+      addMissingYear(getCellText(row, columns.date), expectedDate),
+    ];
+    const dates = texts.map((text) => splitDateTime(text).dateText);
     currentDate = compact([getHeadingDate(row), ...dates])[0] ?? currentDate;
     return currentDate;
   });
@@ -62,7 +69,7 @@ export function selectDate(
   expectedDate: string | undefined,
   answer: string | undefined,
 ): DateSelection {
-  const readings = listReadings(listRowDates(rows, columns));
+  const readings = listReadings(listRowDates(rows, columns, expectedDate));
   const requestedDate = answer ?? expectedDate;
   const rowDates = readings.find((dates) => dates.includes(requestedDate ?? '')) ?? readings[0];
   const fileDates = uniq(compact(rowDates ?? [])).sort();

@@ -3,7 +3,7 @@ import { groupBy } from 'es-toolkit';
 import { isCancellationMark, isCancelledStatus } from '../cells/parseBookingValues.ts';
 import type { Columns, PlayerColumns, TableRow } from '../sheets.schemas.ts';
 import { getNameText } from './readRow.ts';
-import { getCellText } from './rowReader.ts';
+import { getCellText, getRawCell } from './rowReader.ts';
 
 const USUAL_GROUP_SIZE = 4;
 const BOOKING_COLUMNS = [
@@ -18,6 +18,10 @@ export function isCancelledRow(row: TableRow, { status, cancelled }: Columns): b
   return (
     isCancelledStatus(getCellText(row, status)) || isCancellationMark(getCellText(row, cancelled))
   );
+}
+
+export function isUnscheduledRow(row: TableRow, { teeTime }: Columns): boolean {
+  return getRawCell(row, teeTime) !== '' && getCellText(row, teeTime) === '';
 }
 
 /**

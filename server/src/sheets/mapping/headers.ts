@@ -67,6 +67,9 @@ function matchHeader(text: string): Header | undefined {
   const roundKey = round && findKnownKey(text.replace(ROUND_PATTERN, ''));
   if (roundKey) return { key: roundKey, roundNumber: Number(round[1] ?? round[2]) };
 
+  const letter = /^(?:player|golfer)([a-f])$/.exec(text)?.[1];
+  if (letter) return { key: 'player', playerNumber: 'abcdef'.indexOf(letter) + 1 };
+
   const playerKey = findKnownKey(text.replace(/[1-9]/, ''));
   return playerKey ? { key: playerKey, playerNumber: Number(/[1-9]/.exec(text)) } : undefined;
 }

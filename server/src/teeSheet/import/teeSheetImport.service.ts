@@ -68,7 +68,12 @@ export class TeeSheetImportService {
 
   private async readContent(scope: SheetScope, request: ImportRequest): Promise<SheetContent> {
     const { course, courses } = scope;
-    const content = readEntries(request, { ...course, date: request.date, teeSets: null });
+    const content = readEntries(request, {
+      ...course,
+      date: request.date,
+      teeSets: null,
+      omitsUnscheduledRows: true,
+    });
     if (isNil(request.mapping.columns.teeTime) && content.entries.every(({ start }) => !start))
       return { ...content, entries: [], problems: ['Choose the column that holds the tee times'] };
 
