@@ -10,6 +10,7 @@ import { ClubsModule } from './clubs/clubs.module.ts';
 import { ConsoleModule } from './console/console.module.ts';
 import { CoursesModule } from './courses/courses.module.ts';
 import { DatabaseModule } from './database/database.module.ts';
+import { DayReviewModule } from './dayReview/dayReview.module.ts';
 import { DomainEventsModule } from './domainEvents/domainEvents.module.ts';
 import { EventsModule } from './events/events.module.ts';
 import { FixesModule } from './fixes/fixes.module.ts';
@@ -60,6 +61,7 @@ import { UsersModule } from './users/users.module.ts';
     EventsModule,
     SponsorsModule,
     StatisticsModule,
+    DayReviewModule,
     ReportsModule,
     GolfersModule,
     AccountDeletionModule,

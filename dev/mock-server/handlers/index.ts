@@ -3,6 +3,7 @@ export { bookingHandlers } from './bookings';
 export { broadcastHandlers } from './broadcasts';
 export { courseHandlers } from './courses';
 export { courseSetupHandlers } from './courseSetup';
+export { dayReviewHandlers } from './dayReview';
 export { eventHandlers } from './events';
 export { fixHandlers } from './fixes';
 export { flagHandlers } from './flags';

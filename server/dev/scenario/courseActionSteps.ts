@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { DateTime } from 'luxon';
+
+import type { OperationInput } from './operations.ts';
 import { createStep } from './step.ts';
+
+function createDayInput(): OperationInput {
+  return { path: { date: DateTime.utc().toISODate() } };
+}
 
 export const COURSE_ACTION_STEPS = [
   createStep('createUntrackedFlight', 'marshal', () => ({
@@ -13,6 +20,9 @@ export const COURSE_ACTION_STEPS = [
   createStep('deleteSighting', 'marshal', ({ values }) => ({
     path: { sightingId: values.flightId },
   })),
+  createStep('getDayReview', 'marshal', createDayInput),
+  createStep('listDayTracks', 'marshal', createDayInput),
+  createStep('getFlightDelay', 'player'),
   createStep('sendCourseBroadcast', 'marshal', () => ({
     body: { id: randomUUID(), body: 'Buggies on paths only' },
   })),

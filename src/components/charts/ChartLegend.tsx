@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '@/components/common';
 
 interface ChartLegendProps {
-  items: { label: string; color: string; shape?: 'square' | 'line' }[];
+  items: { label: string; color: string; shape?: 'square' | 'line' | 'dot' }[];
 }
 
 export default function ChartLegend({ items }: ChartLegendProps): ReactElement {
@@ -25,5 +25,6 @@ export default function ChartLegend({ items }: ChartLegendProps): ReactElement {
 const styles = StyleSheet.create({
   legend: { flexShrink: 1 },
   square: { width: 12, height: 12, borderRadius: 3 },
+  dot: { width: 9, height: 9, borderRadius: 5 },
   line: { width: 14, height: 2, borderRadius: 1 },
 });

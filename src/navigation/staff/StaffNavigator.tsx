@@ -14,6 +14,7 @@ import type { StaffStackParamList } from './types';
 const CourseOverviewScreen = lazy(() => import('@/screens/staff/CourseOverviewScreen'));
 const FlightDetailScreen = lazy(() => import('@/screens/staff/FlightDetailScreen'));
 const TeeSheetScreen = lazy(() => import('@/screens/staff/TeeSheetScreen'));
+const DayReviewScreen = lazy(() => import('@/screens/staff/DayReviewScreen'));
 const StatisticsScreen = lazy(() => import('@/screens/staff/StatisticsScreen'));
 const WeeklyReportScreen = lazy(() => import('@/screens/staff/WeeklyReportScreen'));
 const GolfersScreen = lazy(() => import('@/screens/staff/GolfersScreen'));
@@ -55,6 +56,7 @@ export default function StaffNavigator(): ReactElement {
       <Stack.Screen name="CourseOverview" component={CourseOverviewScreen} />
       <Stack.Screen name="FlightDetail" component={FlightDetailScreen} />
       <Stack.Screen name="TeeSheet" component={TeeSheetScreen} />
+      <Stack.Screen name="DayReview" component={DayReviewScreen} />
       <Stack.Screen name="Statistics" component={StatisticsScreen} />
       <Stack.Screen name="WeeklyReport" component={WeeklyReportScreen} />
       <Stack.Screen name="Golfers" component={GolfersScreen} />

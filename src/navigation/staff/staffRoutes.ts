@@ -33,6 +33,12 @@ export const STAFF_ROUTES: Record<StaffRouteName, StaffRoute> = {
     roles: ['marshal', 'admin'],
     requiresPublishedCourse: true,
   },
+  DayReview: {
+    path: 'day-review',
+    title: 'Day review',
+    roles: ['marshal', 'admin'],
+    requiresPublishedCourse: true,
+  },
   Statistics: {
     path: 'statistics',
     title: 'Statistics',
@@ -81,6 +87,7 @@ export const STAFF_ROUTES: Record<StaffRouteName, StaffRoute> = {
 const SIDEBAR_SECTIONS: { key: StaffSectionName; icon: IconName }[] = [
   { key: 'CourseOverview', icon: 'map-outline' },
   { key: 'TeeSheet', icon: 'clipboard-text-clock-outline' },
+  { key: 'DayReview', icon: 'history' },
   { key: 'Statistics', icon: 'chart-bar' },
   { key: 'Golfers', icon: 'magnify' },
   { key: 'EventList', icon: 'trophy-outline' },

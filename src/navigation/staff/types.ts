@@ -9,6 +9,7 @@ export type StaffStackParamList = {
     | undefined;
   FlightDetail: StaffScopeParams & { flightId: string; tab?: string };
   TeeSheet: (StaffScopeParams & { date?: string; tee?: string }) | undefined;
+  DayReview: (StaffScopeParams & { date?: string; flightId?: string }) | undefined;
   Statistics:
     | (StaffScopeParams & { from?: string; to?: string; tab?: string; holeCount?: string })
     | undefined;

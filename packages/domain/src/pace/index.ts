@@ -1,5 +1,6 @@
 export { MIN_CART_METERS_PER_SECOND } from './carts.ts';
 export { calculateCoursePace } from './coursePace.ts';
+export * from './delayAccount.ts';
 export {
   calculateActiveMinutes,
   calculateDeltaMinutes,
@@ -12,6 +13,6 @@ export { listFlightsAhead } from './flightsAhead.ts';
 export { calculateRoundTime } from './roundTime.ts';
 export { MIN_GREEN_SECONDS, MIN_MOVING_METERS } from './stageSamples.ts';
 export { planTeeIntervals, type TeeIntervalPlan } from './teeIntervalPlanner.ts';
-export { hasRecentPosition, isTracked } from './tracking.ts';
+export { hasRecentPosition, isPlaced, isTracked } from './tracking.ts';
 export * from './types.ts';
 export { calculateHoleTimes } from './waiting.ts';

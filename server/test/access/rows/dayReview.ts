@@ -1,0 +1,7 @@
+import { PLAYER, STAFF } from '../callerGroups.ts';
+
+export default {
+  getDayReview: STAFF,
+  listDayTracks: STAFF,
+  getFlightDelay: PLAYER,
+};

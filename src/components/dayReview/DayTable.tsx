@@ -1,0 +1,72 @@
+import { memo, type ReactElement, useMemo } from 'react';
+
+import type { DayFlight, DayReview } from '@/api/generated';
+import { DataTable, type DataTableColumn, TwoLineCell } from '@/components/common';
+import { formatFlightLabel } from '@/components/flights/flightWording';
+import { formatDelta, formatHoursMinutes, formatNumber, MISSING_VALUE } from '@/utils';
+
+interface DayTableProps {
+  day: DayReview;
+  selectedFlightId: string | undefined;
+  onSelectFlight: (flightId: string) => void;
+}
+
+const WIDE_TABLE_WIDTH = 520;
+
+function describeFinding({ explanation }: DayFlight): string {
+  if (!explanation) return 'Not tracked';
+  if (explanation.slowHoleLabels.length > 0)
+    return `Slow from hole ${explanation.slowHoleLabels[0]}`;
+  return explanation.waits.some(({ causeType }) => causeType !== 'queue')
+    ? 'Held up'
+    : MISSING_VALUE;
+}
+
+function createColumns(utcOffsetMinutes: number): DataTableColumn<DayFlight>[] {
+  return [
+    {
+      title: 'Group',
+      flex: 2.4,
+      renderCell: (flight) => (
+        <TwoLineCell
+          title={formatFlightLabel(flight, utcOffsetMinutes)}
+          detail={flight.playerNames.join(', ')}
+        />
+      ),
+    },
+    {
+      title: 'Round',
+      renderCell: ({ roundMinutes }) =>
+        roundMinutes === null ? MISSING_VALUE : formatHoursMinutes(roundMinutes),
+    },
+    {
+      title: 'Delta',
+      minTableWidth: WIDE_TABLE_WIDTH,
+      renderCell: ({ explanation }) =>
+        explanation ? formatDelta(explanation.deltaMin) : MISSING_VALUE,
+    },
+    {
+      title: 'Waited',
+      renderCell: ({ explanation }) =>
+        explanation ? formatNumber(explanation.waitMinutes) : MISSING_VALUE,
+    },
+    { title: 'Finding', flex: 1.6, minTableWidth: WIDE_TABLE_WIDTH, renderCell: describeFinding },
+  ];
+}
+
+function DayTable({ day, selectedFlightId, onSelectFlight }: DayTableProps): ReactElement {
+  const columns = useMemo(() => createColumns(day.utcOffsetMinutes), [day.utcOffsetMinutes]);
+
+  return (
+    <DataTable
+      label="Groups of the day"
+      columns={columns}
+      items={day.flights}
+      getKey={({ id }) => id}
+      selectedKey={selectedFlightId}
+      onRowPress={({ id }) => onSelectFlight(id)}
+    />
+  );
+}
+
+export default memo(DayTable);

@@ -1,0 +1,116 @@
+import { compact, groupBy, maxBy, meanBy, sumBy } from 'es-toolkit';
+
+import type { DayFlight, DayIntervention, DayReview } from '@/api/generated';
+import { VISIT_APPEARANCES } from '@/components/duty/visitWording';
+import { formatFlightLabel } from '@/components/flights/flightWording';
+import {
+  formatClockTime,
+  formatCount,
+  formatDelta,
+  formatDuration,
+  formatLocalDate,
+} from '@/utils';
+
+import { describeDelay, formatWholeMinutes, GOLFER_VOICE } from './delayWording';
+
+const EFFECT_HOLE_COUNT = 3;
+/** A cause that cost the field less does not explain a day. */
+const MIN_NOTABLE_TOTAL_WAIT_MINUTES = 10;
+
+const INTERVENTION_TEXTS: Record<DayIntervention['type'], string> = {
+  message: 'sent a message',
+  dispatched: 'dispatched a marshal',
+  skip: 'asked them to skip a hole',
+  visit: 'visited',
+};
+
+function findFlightName(flightId: string | null, day: DayReview): string | null {
+  const flight = day.flights.find(({ id }) => id === flightId);
+  return flight ? `the ${formatFlightLabel(flight, day.utcOffsetMinutes)}` : null;
+}
+
+/** The cause that cost the other flights most time. */
+export function describeDay(day: DayReview): string {
+  const explanations = compact(day.flights.map(({ explanation }) => explanation));
+  if (explanations.length === 0) return 'No group was tracked, so every line is an estimate.';
+
+  const waitsByCause = groupBy(
+    explanations.flatMap(({ waits }) => waits).filter(({ causeType }) => causeType !== 'queue'),
+    ({ causeType, flightId }) => `${causeType} ${flightId}`,
+  );
+  const sumMinutes = (waits: { minutes: number }[]): number => sumBy(waits, (wait) => wait.minutes);
+  const waits = maxBy(Object.values(waitsByCause), sumMinutes) ?? [];
+  const [wait] = waits;
+  const meanWait = formatWholeMinutes(meanBy(explanations, ({ waitMinutes }) => waitMinutes));
+  if (!wait || sumMinutes(waits) < MIN_NOTABLE_TOTAL_WAIT_MINUTES)
+    return `No single group was found to hold up the day. Tracked flights waited ${meanWait} on average.`;
+
+  const name = findFlightName(wait.flightId, day) ?? 'a flight';
+  const origin =
+    wait.causeType === 'flight' ? `with ${name}` : `among the untracked groups ahead of ${name}`;
+  const minutes = formatWholeMinutes(sumMinutes(waits) / waits.length);
+  const average = waits.length > 1 ? ' on average' : '';
+  return `The longest delay began ${origin}. ${formatCount(waits.length, 'tracked flight')} waited ${minutes} behind it${average}.`;
+}
+
+export function describeFlightDelay({ explanation }: DayFlight, day: DayReview): string {
+  if (!explanation)
+    return 'No phone tracked this group. Its holes are estimated, and nothing is known about its pace.';
+  return describeDelay(explanation, {
+    subject: 'They',
+    possessive: 'Their',
+    nameSlowFlight: ({ flightId }) => findFlightName(flightId, day),
+  });
+}
+
+function describeIntervention(
+  flight: DayFlight,
+  intervention: DayIntervention,
+  day: DayReview,
+): string {
+  const { type, outcome, staffName, at } = intervention;
+  const holeIndex = flight.holes.findIndex(({ leftAt }) => leftAt > at);
+  const deltaBefore = flight.holes[holeIndex]?.deltaMin ?? null;
+  const deltaAfter = flight.holes[holeIndex + EFFECT_HOLE_COUNT]?.deltaMin ?? null;
+  const result = outcome ? ` (${VISIT_APPEARANCES[outcome].label.toLowerCase()})` : '';
+  const effect =
+    deltaBefore !== null &&
+    deltaAfter !== null &&
+    `It went from ${formatDelta(deltaBefore)} to ${formatDelta(deltaAfter)} over the next three holes.`;
+  const time = formatClockTime(at, day.utcOffsetMinutes);
+  const action = `${time} ${staffName} ${INTERVENTION_TEXTS[type]}${result}: ${findFlightName(flight.id, day)}.`;
+  return compact([action, effect]).join(' ');
+}
+
+function listSlowFlightsAhead({ explanation }: DayFlight, day: DayReview): DayFlight[] {
+  const waits = explanation?.waits.filter(({ causeType }) => causeType === 'flight') ?? [];
+  return day.flights.filter(({ id }) => waits.some(({ flightId }) => flightId === id));
+}
+
+/** What staff did about this flight, and about the flights that held it up. */
+export function listStaffActions(flight: DayFlight, day: DayReview): string[] {
+  return [...listSlowFlightsAhead(flight, day), flight].flatMap((subject) =>
+    subject.interventions.map((intervention) => describeIntervention(subject, intervention, day)),
+  );
+}
+
+/** For the flight's own golfers, so it names no other flight and no member of staff. */
+export function writeGolferAnswer(flight: DayFlight, day: DayReview): string {
+  const { explanation, roundMinutes } = flight;
+  const round = `Your round on ${formatLocalDate(day.date, 'long')} at ${formatClockTime(flight.teeTime, day.utcOffsetMinutes)}`;
+  if (!explanation) return `${round} was not tracked, so we have no times for it.`;
+
+  const comparison = `${formatWholeMinutes(explanation.deltaMin)} ${explanation.deltaMin < 0 ? 'inside' : 'over'} par time`;
+  const actionCount = sumBy(
+    listSlowFlightsAhead(flight, day),
+    ({ interventions }) => interventions.length,
+  );
+  return compact([
+    roundMinutes === null
+      ? `${round} was ${comparison}.`
+      : `${round} took ${formatDuration(roundMinutes)}, ${comparison}.`,
+    describeDelay(explanation, GOLFER_VOICE),
+    actionCount > 0 &&
+      `Our staff stepped in ${actionCount === 1 ? 'once' : `${actionCount} times`} to speed up the group ahead.`,
+  ]).join(' ');
+}
