@@ -23,10 +23,11 @@ const PLANS_AHEAD = [
   { startedMinutesAgo: 180 },
   { startedMinutesAgo: 162, lostMinutes: { 6: -1 } },
   { startedMinutesAgo: 145, lostMinutes: { 2: -2 } },
-].map((plan) => ({ ...plan, guestCount: 2 }));
+].map((plan) => ({ ...plan, guestCount: 2, isBooked: true }));
 const PLANS_BEHIND = [80, 64, 48, 34, 20, 6, -4].map((startedMinutesAgo, index) => ({
   startedMinutesAgo,
   lostMinutes: { 1: (index % 4) - 1 },
+  isBooked: true,
   guestCount: 3,
 }));
 

@@ -16,7 +16,7 @@ import { createStateInspector } from '../support/stateInspector';
 const FLIGHT_PLANS = [
   { startedMinutesAgo: 133, lostMinutes: { 3: -1 } },
   { startedMinutesAgo: 123, lostMinutes: { 3: -2 } },
-  { startedMinutesAgo: 113, lostMinutes: { 2: 2, 4: 3, 5: 4 } },
+  { startedMinutesAgo: 113, lostMinutes: { 4: 4.5, 5: 4.5 } },
   { startedMinutesAgo: 103 },
   { startedMinutesAgo: 93, guestCount: 3 },
 ];

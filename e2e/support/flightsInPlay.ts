@@ -4,6 +4,7 @@ import { calculateLineLengthMeters, findPointAlongLine, MS_PER_MINUTE } from '@f
 import { range } from 'es-toolkit';
 
 import { callApi, createFlight, registerGolfer } from './api';
+import { queryDatabase } from './database';
 
 const HEADWAY_MINUTES = 7;
 /** Short of the green, so that only the next tee changes the hole. */
@@ -42,9 +43,14 @@ function listFixes(schedule, now) {
   });
 }
 
+/** Between booked flights, and ahead of the first, no unlisted group can play. */
+export function markAsBooked(flightId) {
+  return queryDatabase('insert into bookings (flight_id) values ($1)', [flightId]);
+}
+
 /**
  * Uploads back-dated fixes for each `{ startedMinutesAgo, lostMinutes: { [holeNumber]: minutes },
- * guestCount }` of `plans`, front to back. A flight waits for the one ahead, and one with a negative
+ * guestCount, isBooked }` of `plans`, front to back. A flight waits for the one ahead, and one with a negative
  * `startedMinutesAgo` has not started. Resolves to a `{ golfer, flight }` for each plan.
  */
 export function createFlightsInPlay(course, plans) {
@@ -53,7 +59,7 @@ export function createFlightsInPlay(course, plans) {
   for (const plan of plans) schedules.push(scheduleHoles(course.holes, plan, schedules.at(-1)));
 
   return Promise.all(
-    plans.map(async ({ startedMinutesAgo, guestCount = 0 }, index) => {
+    plans.map(async ({ startedMinutesAgo, guestCount = 0, isBooked = false }, index) => {
       const [name, ...guestNames] = range(4 * index, 4 * index + guestCount + 1).map(
         createPlayerName,
       );
@@ -61,6 +67,7 @@ export function createFlightsInPlay(course, plans) {
       const flight = await createFlight(golfer, course, {
         teeTime: now - startedMinutesAgo * MS_PER_MINUTE,
       });
+      if (isBooked) await markAsBooked(flight.id);
       for (const guestName of guestNames)
         await callApi(golfer, 'POST', `/flights/${flight.id}/guests`, {
           roundId: randomUUID(),
@@ -77,7 +84,7 @@ export function createFlightsInPlay(course, plans) {
 
 /** A flight that is 9 minutes behind on hole 9, and the two flights that it holds up. */
 export const QUEUE_PLANS = [
-  { startedMinutesAgo: 125, lostMinutes: { 2: 1, 5: 4, 6: 3, 7: 1 }, guestCount: 3 },
+  { startedMinutesAgo: 125, lostMinutes: { 5: 4.5, 6: 4.5 }, guestCount: 3, isBooked: true },
   { startedMinutesAgo: 115, guestCount: 2 },
   { startedMinutesAgo: 106, guestCount: 3 },
 ];

@@ -21,6 +21,7 @@ interface ReplayMapProps {
 function ReplayMap({
   course,
   holes,
+  scenery,
   day,
   time,
   selectedFlightId,
