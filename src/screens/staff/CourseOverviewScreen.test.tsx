@@ -1,6 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
-import { broadcastRecords } from '../../../dev/mock-server/handlers/broadcasts';
 import {
   addMockLiveFlight,
   liveFlightRecords,
