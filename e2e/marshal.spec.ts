@@ -16,7 +16,7 @@ test('a marshal clears a queue on a phone', async ({ openConsole }) => {
   await page.setViewportSize({ width: 390, height: 844 });
 
   await expect(page.getByText(/^Held up by/)).toHaveCount(2);
-  await pressButton(page, /Needs a marshal/);
+  await pressButton(page, 'Message');
   await expect(page.getByText(/Holding up 2 flights\. Most time lost on 5 and 6\./)).toBeVisible();
 
   await pressButton(page, 'Please close the gap');
@@ -43,7 +43,7 @@ test('a marshal clears a queue on a phone', async ({ openConsole }) => {
   await expect(page.getByText('Ewan Pryce · Hole 9')).toHaveCount(3);
   await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: /on hole 10/ })).toBeVisible();
-  await expect(page.getByText('Needs a marshal')).toBeHidden();
+  await expect(page.getByText('Go next')).toBeHidden();
 });
 
 test('a marshal suspends play, sees who has not acknowledged, and resumes', async ({
