@@ -121,10 +121,13 @@ test('a golfer deletes their data on the web page', async ({ openConsole }) => {
 
 test('a join link survives signing in', async ({ openPhone }) => {
   const { user } = await registerGolfer();
-  const phone = await openPhone(null, '/join?code=K7M2QD');
+  const { course } = await createCourse();
+  const { code } = await createFlight(await registerGolfer(), course);
+  const phone = await openPhone(null, `/join?code=${code}`);
 
+  await pressButton(phone, /No account needed/);
   await fillFields(phone, { 'E-mail': user.email, Password: DEMO_PASSWORD });
   await pressButton(phone, 'Sign in');
 
-  await expect(phone.getByRole('textbox', { name: /code/i })).toHaveValue('K7M2QD');
+  await expect(phone.getByRole('textbox', { name: /code/i })).toHaveValue(code);
 });

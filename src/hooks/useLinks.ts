@@ -27,6 +27,11 @@ export function useHasPendingRoute(routeName: PendingRoute['name']): boolean {
   return usePendingRouteStore(({ routes }) => routes.some(({ name }) => name === routeName));
 }
 
+/** Opens Start round with `code` once the user has signed in. */
+export function deferJoinCode(code: string | undefined): void {
+  addPendingRoute({ name: 'StartRound', params: { code } });
+}
+
 /** The code of a join link that waits for the user to sign in. */
 export function usePendingJoinCode(): string | undefined {
   return usePendingRouteStore(

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import CodeStep from '@/components/teeTimes/CodeStep';
 import OfferStep from '@/components/teeTimes/OfferStep';
+import { deferJoinCode } from '@/hooks/useLinks';
 import { useOptionalUser } from '@/hooks/useSession';
 import type { RootScreenProps } from '@/navigation/types';
 import { useCloseScreen } from '@/navigation/useCloseScreen';
-import { addPendingRoute } from '@/stores/pendingRouteStore';
 
 /** Starts a round from the code of a poster, a booking or a flight, with or without an account. */
 export default function TeeTimeScreen({
@@ -20,8 +20,7 @@ export default function TeeTimeScreen({
     return <CodeStep onSubmit={(code) => navigation.setParams({ code })} onBack={closeScreen} />;
 
   function openSignIn(): void {
-    // The route exists only once the user has signed in.
-    if (isSignedOut) addPendingRoute({ name: 'StartRound', params: { code } });
+    if (isSignedOut) deferJoinCode(code);
     navigation.navigate('SignIn', { declinedCode: code }, { pop: true });
   }
 
