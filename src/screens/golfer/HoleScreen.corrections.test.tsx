@@ -2,13 +2,24 @@ import { findPointAlongLine, MS_PER_HOUR, MS_PER_MINUTE } from '@fairpace/domain
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
-import { applyMockInputs, flightRecords } from '../../../dev/mock-server/handlers/flights';
+import { applyMockInputs, createMockFlight, flightRecords } from '../../../dev/mock-server/handlers/flights';
 import { createFakeNotifications } from '../../../test/fakes/fakeNotifications';
 import { renderRound } from '../../../test/support/renderApp';
-import { advanceClock, createPosition, TEE_TIME } from '../../../test/support/roundScenario';
 import { pressControl } from '../../../test/support/userActions';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+/** In the past: the query persister would otherwise wait for this time after the last test. */
+const TEE_TIME = Date.UTC(2026, 4, 15, 8);
+
+function setClock(now) {
+  jest.spyOn(Date, 'now').mockReturnValue(now);
+}
+
+beforeEach(() => {
+  setClock(TEE_TIME);
+  flightRecords.flight = createMockFlight();
+});
 
 function waitForProgress(expected) {
   return waitFor(() => expect(flightRecords.flight.progress).toMatchObject(expected));
@@ -115,8 +126,8 @@ it('offers the 10th to a flight that plays from there', async () => {
   const { roundRuntime } = await renderRound();
   for (const meters of [0, 60, 120, 180]) {
     const point = findPointAlongLine(MOCK_COURSE.holes[9].centreLine, meters);
-    await act(() => roundRuntime.handlePositions([createPosition(point)]));
-    advanceClock(MS_PER_MINUTE);
+    await act(() => roundRuntime.handlePositions([{ ...point, accuracyMeters: 5, recordedAt: Date.now() }]));
+    setClock(Date.now() + MS_PER_MINUTE);
   }
 
   await pressControl('Start on hole 10');
