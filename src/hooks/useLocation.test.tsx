@@ -26,7 +26,7 @@ let phone;
 beforeEach(async () => {
   phone = await startPhone();
   await phone.teeOff();
-  await phone.client.synchronize();
+  await phone.client.synchronizeRound();
   advanceClock(MS_PER_MINUTE);
 });
 

@@ -3,6 +3,7 @@ export * from './dates';
 export * from './distances';
 export * from './durations';
 export * from './flightStart';
+export * from './holeName';
 export * from './holeRanges';
 export * from './joinUrl';
 export * from './numbers';

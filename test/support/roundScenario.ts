@@ -54,7 +54,7 @@ export async function startPhone(overrides) {
   await signIn(services);
   await startRound(services);
   const phone = await createPhone(services);
-  await phone.client.synchronize();
+  await phone.client.synchronizeRound();
   return phone;
 }
 
@@ -84,7 +84,7 @@ export function listUploadedFixes() {
 
 export async function restoreConnection(phone) {
   setOffline(false);
-  await phone.client.synchronize();
+  await phone.client.synchronizeRound();
 }
 
 export function listScoredHoles() {

@@ -1,6 +1,7 @@
 import {
   type DelaySuspect,
   EPISODE_TIMEOUT_MS,
+  getCurrentHoleNumber,
   listDelaySuspects,
   MS_PER_MINUTE,
   recordSuspect,
@@ -23,7 +24,7 @@ function describeSuspect({ type, groupIds: [id] }: DelaySuspect, dayPace: DayPac
   const entry = type === 'slow_flight' && dayPace.flights.find(({ flight }) => flight.id === id);
   if (entry) {
     const { flight, estimate } = entry;
-    const holeNumber = (estimate?.holes ?? flight.holeLogs).at(-1)?.holeNumber ?? flight.startHole;
+    const holeNumber = getCurrentHoleNumber(estimate?.holes ?? flight.holeLogs, flight.startHole);
     const label = formatFlightLabel({ ...flight, timeZone: dayPace.snapshot.timeZone });
     return `The ${label} flight, on hole ${getHoleLabel(flight, holeNumber)}`;
   }

@@ -2,7 +2,7 @@ import type { Hole } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
 import { useActiveRound } from '@/hooks/useActiveRound';
-import { formatHoleName } from '@/utils/holeName';
+import { formatHoleName } from '@/utils';
 
 import PromptCard from './PromptCard';
 import { useFlightCommands } from './useFlightCommands';

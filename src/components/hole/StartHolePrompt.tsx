@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useActionRunner } from '@/components/common';
 import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
-import { formatHoleName } from '@/utils/holeName';
+import { formatHoleName } from '@/utils';
 
 import PromptCard from './PromptCard';
 

@@ -6,7 +6,7 @@ import { hasFlightStarted } from '@/components/round/hasFlightStarted';
 import { useLeaveAction } from '@/components/round/useLeaveAction';
 import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
 import { useServices } from '@/hooks/useServices';
-import { formatHoleName } from '@/utils/holeName';
+import { formatHoleName } from '@/utils';
 
 import { findRelativeHole } from './holeSequence';
 import { useEarlyStartCheck } from './useEarlyStartCheck';

@@ -2,7 +2,11 @@ import { findPointAlongLine, MS_PER_HOUR, MS_PER_MINUTE } from '@fairpace/domain
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
-import { applyMockInputs, createMockFlight, flightRecords } from '../../../dev/mock-server/handlers/flights';
+import {
+  applyMockInputs,
+  createMockFlight,
+  flightRecords,
+} from '../../../dev/mock-server/handlers/flights';
 import { createFakeNotifications } from '../../../test/fakes/fakeNotifications';
 import { renderRound } from '../../../test/support/renderApp';
 import { pressControl } from '../../../test/support/userActions';
@@ -126,7 +130,9 @@ it('offers the 10th to a flight that plays from there', async () => {
   const { roundRuntime } = await renderRound();
   for (const meters of [0, 60, 120, 180]) {
     const point = findPointAlongLine(MOCK_COURSE.holes[9].centreLine, meters);
-    await act(() => roundRuntime.handlePositions([{ ...point, accuracyMeters: 5, recordedAt: Date.now() }]));
+    await act(() =>
+      roundRuntime.handlePositions([{ ...point, accuracyMeters: 5, recordedAt: Date.now() }]),
+    );
     setClock(Date.now() + MS_PER_MINUTE);
   }
 

@@ -32,7 +32,7 @@ async function renderWithPosition(recordedAt) {
   const services = await renderRound({ services: { MapView: NativeMapView } });
   const client = await services.roundRuntime.loadClient();
   await act(async () => emitPosition(services, 100, recordedAt));
-  await act(() => client.synchronize());
+  await act(() => client.synchronizeRound());
   return { ...services, client };
 }
 

@@ -2,6 +2,7 @@ import {
   applyFlightInput,
   type FlightContext,
   type FlightProgress,
+  getCurrentHoleNumber,
   getFlightClockTime,
   getResumeDeadline,
   listFlightHoles,
@@ -122,7 +123,9 @@ export function createActiveRound(
   const lastLog = holeLogs.at(-1);
   const player = flight.players.find((candidate) => candidate.userId === userId);
   const holes = listOwnHoles(round, userId);
-  const currentHole = holes.find(({ number }) => number === lastLog?.holeNumber) ?? holes[0];
+  const currentHoleNumber = getCurrentHoleNumber(holeLogs, flight.plan.startHole);
+  // The starting hole can be closed.
+  const currentHole = holes.find(({ number }) => number === currentHoleNumber) ?? holes[0];
   if (!player || !currentHole) return null;
 
   return {

@@ -199,7 +199,7 @@ describe('in the foreground', () => {
     phone = await startPhone();
     message = addMockMessage();
     phone.socket.emit('message:new', { message, version: 1 });
-    await phone.client.synchronize();
+    await phone.client.synchronizeRound();
   });
 
   it('gives one alert and one haptic for a message that arrives by socket and by request', () => {

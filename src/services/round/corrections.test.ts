@@ -27,17 +27,17 @@ describe('a hole change made by mistake', () => {
 
   beforeEach(async () => {
     for (const holeNumber of range(1, 5)) await playHole(phone, holeNumber);
-    await phone.client.synchronize();
+    await phone.client.synchronizeRound();
     ({ holeLogs } = phone.getState().progress);
   });
 
   it('is undone on the server after it was sent', async () => {
     const undo = await phone.setHole(1);
-    await phone.client.synchronize();
+    await phone.client.synchronizeRound();
     advanceClock(MS_PER_MINUTE);
 
     await phone.undoCommand(undo);
-    await phone.client.synchronize();
+    await phone.client.synchronizeRound();
 
     expect(flightRecords.flight.progress.holeLogs).toEqual(holeLogs);
     expect(phone.getState().progress.holeLogs).toEqual(holeLogs);
@@ -106,7 +106,7 @@ describe('a flight that plays from the 10th with "Start on" left at 1', () => {
 
   it('plays the 10th from its real start after accepting', async () => {
     await phone.acceptStartHole(phone.getState().startHoleOffer);
-    await phone.client.synchronize();
+    await phone.client.synchronizeRound();
 
     expect(getCurrentHoleNumber()).toBe(10);
     expect(flightRecords.flight.progress.holeLogs).toMatchObject([

@@ -47,7 +47,7 @@ describe('scores', () => {
 
     await restoreConnection(phone);
     phone = await restartPhone(phone);
-    await phone.client.synchronize();
+    await phone.client.synchronizeRound();
 
     expect(listScoredHoles()).toEqual(range(1, 19));
   });
@@ -100,7 +100,7 @@ describe('scores', () => {
     await restoreConnection(phone);
     mockServer.resetHandlers();
 
-    await phone.client.synchronize();
+    await phone.client.synchronizeRound();
 
     expect(phone.getState()).toMatchObject({ entries: [], deadLetters: [] });
   });

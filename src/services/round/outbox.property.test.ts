@@ -87,7 +87,7 @@ async function runStep(phone, { type, holeNumber, strokes }, expected) {
       expected.replies.push(`Reply ${at}`);
       return phone.sendReply(`Reply ${at}`);
     default:
-      return phone.client.synchronize();
+      return phone.client.synchronizeRound();
   }
 }
 
@@ -125,7 +125,7 @@ async function runScenario(steps, faults) {
     const delayedWrites = await endFaults();
     await phone.client.sender.flushOutbox();
     for (const config of delayedWrites) await sendRequest(config);
-    await phone.client.synchronize();
+    await phone.client.synchronizeRound();
 
     expect(phone.getState()).toMatchObject({ entries: [], deadLetters: [] });
     expect(getDisplayedState(phone)).toEqual(getExpectedState());

@@ -65,10 +65,10 @@ export class RoundClient {
       () => clearInterval(timer),
       store.subscribe(() => void this.updateAlerts()),
       alertAccess.store.subscribe(() => void this.updateAlerts()),
-      services.socket.subscribe('connect', () => void this.synchronize()),
+      services.socket.subscribe('connect', () => void this.synchronizeRound()),
       access.store.subscribe(() => void this.sendHeartbeat()),
       onlineManager.subscribe((isOnline) => {
-        if (isOnline) void this.synchronize();
+        if (isOnline) void this.synchronizeRound();
       }),
       ...subscribeToRoundEvents(services.socket, this),
     ];
@@ -80,7 +80,7 @@ export class RoundClient {
   };
 
   /** Flushes the outbox, then refetches the round to recover lost socket events. */
-  async synchronize(): Promise<void> {
+  async synchronizeRound(): Promise<void> {
     await this.applyTimeouts().catch(this.handleError);
     await this.outbox.requeueLateScores().catch(this.handleError);
     await this.uploadAndAlert();

@@ -156,7 +156,7 @@ export class RoundRuntime {
       archive.handleRoundChange(state, previous).catch(reportError);
       this.handleStateChange();
     });
-    if (focusManager.isFocused()) void client.synchronize();
+    if (focusManager.isFocused()) void client.synchronizeRound();
     this.store.setState({ client, archive, isUnreadable: false });
     await queueVersion1Flags(userId, client.outbox).catch(reportError);
   }
@@ -177,7 +177,7 @@ export class RoundRuntime {
     await this.alertAccess.refreshAccess();
     this.trackingSwitch.invalidateState();
     const client = await this.loadClient();
-    await client?.synchronize();
+    await client?.synchronizeRound();
   }
 
   private async updateTracking(): Promise<void> {

@@ -67,7 +67,7 @@ it('delivers the failed score once the server is repaired', async () => {
   await repeatAttempts();
   mockServer.resetHandlers();
 
-  await phone.client.synchronize();
+  await phone.client.synchronizeRound();
 
   expect(listScoredHoles()).toEqual([1]);
   expect(phone.getState().deadLetters).toEqual([]);
@@ -80,7 +80,7 @@ it('delivers a failed hole change before later ones once the server is repaired'
   await phone.setHole(3);
   mockServer.resetHandlers();
 
-  await phone.client.synchronize();
+  await phone.client.synchronizeRound();
 
   expect(flightRecords.commands).toMatchObject([{ holeNumber: 2 }, { holeNumber: 3 }]);
 });
@@ -91,7 +91,7 @@ it('delivers every failed fix once the server is repaired', async () => {
   await repeatAttempts();
   mockServer.resetHandlers();
 
-  await phone.client.synchronize();
+  await phone.client.synchronizeRound();
 
   expect(listUploadedFixes()).toHaveLength(25);
 });

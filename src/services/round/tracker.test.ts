@@ -125,7 +125,7 @@ describe('filter and throttle', () => {
 describe('a response without `update`', () => {
   beforeEach(async () => {
     await phone.recordPosition(FIRST_TEE);
-    await phone.client.synchronize();
+    await phone.client.synchronizeRound();
     advanceClock(15 * MS_PER_SECOND);
   });
 
@@ -155,7 +155,7 @@ describe('a flight without a signal on its first two holes', () => {
 describe('a standby device', () => {
   beforeEach(async () => {
     flightRecords.flight.deviceRole = 'standby';
-    await phone.client.synchronize();
+    await phone.client.synchronizeRound();
     fixRecords.batches = [];
     focusManager.setFocused(false);
   });
@@ -276,7 +276,7 @@ describe('stop rules', () => {
     flightRecords.flight.suspensions = [
       { id: 'suspension-1', reason: 'Lightning', startedAt: TEE_TIME, endedAt: null },
     ];
-    await phone.client.synchronize();
+    await phone.client.synchronizeRound();
 
     await recordAbsence(30);
 

@@ -11,6 +11,7 @@ export * from './fixFilter.ts';
 export * from './flightRecord.ts';
 export * from './missedStart.ts';
 export type { StageTimes } from './stageTimes.ts';
+export { getCurrentHoleNumber } from './plannedHoles.ts';
 export * from './startHole.ts';
 export * from './startRules.ts';
 export { isPlaySuspended } from './suspensions.ts';

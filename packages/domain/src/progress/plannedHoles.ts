@@ -11,6 +11,14 @@ export function getCurrentIndex({ holeLogs }: FlightProgress): number {
   return holeLogs.length - 1;
 }
 
+/** The hole of the last log, or the starting hole until the flight starts. */
+export function getCurrentHoleNumber(
+  holeLogs: readonly { holeNumber: number }[],
+  startHole: number,
+): number {
+  return holeLogs.at(-1)?.holeNumber ?? startHole;
+}
+
 /** The hole `offset` holes after the current one in the playing order. */
 export function findHole(
   progress: FlightProgress,
