@@ -29,7 +29,7 @@ export async function createTeeSheet() {
 }
 
 /** Each of `rows` is `[slotIndex, names, startHole, cart]`. */
-export function createSheetCsv(sheet, rows) {
+function createSheetCsv(sheet, rows) {
   const lines = rows.map(
     ([slotIndex, names, startHole = 1, cart = 'No']) =>
       `${sheet.formatTime(slotIndex)},${startHole},"${names}",${cart}`,

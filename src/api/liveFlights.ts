@@ -27,6 +27,7 @@ function toLiveFlight({ plan, players, progress, ...flight }: Flight): LiveFligh
     eventId: flight.event?.id ?? null,
     status: progress.status,
     teeTime: plan.teeTime,
+    utcOffsetMinutes: flight.utcOffsetMinutes,
     startHole: plan.startHole,
     holeCount: plan.holeCount,
     shotgunLabel: flight.shotgunLabel,

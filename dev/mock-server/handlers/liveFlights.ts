@@ -68,6 +68,7 @@ export function addMockLiveFlight({
     holeCount: 18,
     shotgunLabel: null,
     currentHole: holeLogs.at(-1)?.holeNumber ?? 1,
+    utcOffsetMinutes: MOCK_COURSE.utcOffsetMinutes,
     currentHoleLabel: String(holeLogs.at(-1)?.holeNumber ?? 1),
     isTracked: holeLogs.length > 0,
     estimate: null,

@@ -18,7 +18,6 @@ export const localDateSchema = z.iso
 export const localDateTimeSchema = z
   .object({ date: localDateSchema, time: localTimeField })
   .meta({ id: 'LocalDateTime' });
-export type LocalDateTime = z.infer<typeof localDateTimeSchema>;
 
 export const latLngSchema = z
   .object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) })

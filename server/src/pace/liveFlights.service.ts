@@ -93,6 +93,7 @@ export class LiveFlightsService {
           // A shared result is not recalculated for a new position.
           ...pick(details[flight.id] ?? flight, ['lastFix', 'version']),
           currentHole,
+          utcOffsetMinutes: getUtcOffsetMinutes(flight.teeTime, snapshot.timeZone),
           currentHoleLabel: getHoleLabel(flight, currentHole),
           isTracked: isTracked(flight),
           estimate: estimate && describeEstimate(estimate, flight),

@@ -110,6 +110,7 @@ const liveFlightSchema = z
     shotgunLabel: z.string().nullable(),
     currentHole: z.int().describe('The starting hole until the flight starts'),
     currentHoleLabel: z.string(),
+    utcOffsetMinutes: z.int().describe('At teeTime'),
     isTracked: z.boolean().describe('True once a phone has placed the flight on the course'),
     estimate: groupEstimateSchema.nullable().describe('Set from the start of an untracked group'),
     playerNames: z.array(z.string()),

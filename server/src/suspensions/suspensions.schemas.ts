@@ -21,6 +21,7 @@ const unacknowledgedFlightSchema = liveFlightsSchema.shape.flights.element
     id: true,
     status: true,
     teeTime: true,
+    utcOffsetMinutes: true,
     shotgunLabel: true,
     currentHole: true,
     currentHoleLabel: true,

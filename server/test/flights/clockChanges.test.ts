@@ -31,12 +31,15 @@ it("resolves tomorrow's typed tee time with tomorrow's offset", async () => {
   expect(body.plan.teeTime).toBe(Date.parse('2027-03-28T07:00Z'));
 });
 
-it.each(['flights'])("gives each of an event's %s its own offset", async (resource) => {
-  const event = await createEvent(server, { date: DATE });
-  await sendStartList(event, 'import', CSV);
+it.each(['flights', 'live-flights'])(
+  "gives each of an event's %s its own offset",
+  async (resource) => {
+    const event = await createEvent(server, { date: DATE });
+    await sendStartList(event, 'import', CSV);
 
-  expect((await getEventResource(event, resource)).flights).toMatchObject(EXPECTED_OFFSETS);
-});
+    expect((await getEventResource(event, resource)).flights).toMatchObject(EXPECTED_OFFSETS);
+  },
+);
 
 it('gives each group of a tee sheet its own offset', async () => {
   const sheet = await createSheet(server, await createLondonCourse(server));

@@ -73,7 +73,7 @@ export function summarizeFlight(
 
   return {
     flight,
-    label: formatFlightLabel(flight, live.utcOffsetMinutes),
+    label: formatFlightLabel(flight),
     holeText: estimate
       ? `About ${formatHoleName(estimate.holeLabel)}`
       : formatHoleTitle(flight.currentHoleLabel),

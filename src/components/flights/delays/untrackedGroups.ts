@@ -20,12 +20,9 @@ function formatPlayers([firstName, ...otherNames]: readonly string[]): string {
   return otherNames.length > 0 ? `${firstName} + ${otherNames.length}` : firstName;
 }
 
-export function toUntrackedGroup(
-  flight: LiveFlight,
-  utcOffsetMinutes: number,
-): UntrackedGroup | null {
+export function toUntrackedGroup(flight: LiveFlight): UntrackedGroup | null {
   const { id, courseId, estimate, playerNames } = flight;
-  const label = formatFlightLabel(flight, utcOffsetMinutes);
+  const label = formatFlightLabel(flight);
   const playersText = formatPlayers(playerNames);
   return estimate && { id, courseId, label, playersText, isInferred: false, estimate };
 }
@@ -40,7 +37,7 @@ export function describeInferredGroup(
 
 export function findUntrackedGroup(groupId: string, live: LiveFlights): UntrackedGroup | null {
   const flight = live.flights.find(({ id }) => id === groupId);
-  if (flight) return toUntrackedGroup(flight, live.utcOffsetMinutes);
+  if (flight) return toUntrackedGroup(flight);
   const group = live.inferredGroups.find(({ id }) => id === groupId);
   return group ? describeInferredGroup(group, live.utcOffsetMinutes) : null;
 }

@@ -49,7 +49,7 @@ export default function FlightActions({
   }
 
   function renderAdvanceControl(): ReactElement {
-    const untrackedGroup = toUntrackedGroup(flight, utcOffsetMinutes);
+    const untrackedGroup = toUntrackedGroup(flight);
     if (untrackedGroup) return <SeenControls group={untrackedGroup} />;
     const button: ButtonProps =
       flight.status === 'waiting'

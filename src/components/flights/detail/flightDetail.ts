@@ -33,7 +33,8 @@ export function createFlightDetail(
   courses: readonly FlightCourse[],
   now: Timestamp,
 ): FlightDetail {
-  const { utcOffsetMinutes, suspensions } = live;
+  const { suspensions } = live;
+  const { utcOffsetMinutes } = flight;
   const summary = summarizeFlight(flight, live, now);
   const clockTime = getFlightClockTime(flight, now);
   // The list of courses can be older than the flight's course.

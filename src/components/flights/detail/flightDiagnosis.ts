@@ -82,7 +82,7 @@ export function diagnoseFlight(
   }
   switch (flight.status) {
     case 'waiting': {
-      const teeTime = formatClockTime(flight.teeTime, live.utcOffsetMinutes);
+      const teeTime = formatClockTime(flight.teeTime, flight.utcOffsetMinutes);
       return {
         tone: 'info',
         title,

@@ -42,13 +42,13 @@ export default function UnacknowledgedFlightsDialog({
         isEmpty={({ unacknowledgedFlights }) => unacknowledgedFlights.length === 0}
         empty={<Notice tone="ok">Every flight has now acknowledged.</Notice>}
       >
-        {({ unacknowledgedFlights, utcOffsetMinutes }) => (
+        {({ unacknowledgedFlights }) => (
           <View style={styles.rows}>
             {unacknowledgedFlights.map((flight) => (
               <ListRow
                 key={flight.id}
                 title={joinDetails(
-                  formatFlightLabel(flight, utcOffsetMinutes),
+                  formatFlightLabel(flight),
                   flight.status === 'waiting'
                     ? 'Not started'
                     : formatHoleTitle(flight.currentHoleLabel),
