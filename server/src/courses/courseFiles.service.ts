@@ -16,7 +16,7 @@ export class CourseFilesService {
 
   /** The JSON text of the file's `ImportedCourse` list. Saves nothing. */
   previewFile(content: Buffer): Promise<string> {
-    return this.workers.parseFile('courses/import/previewCourseFile', content);
+    return this.workers.parseFile('previewCourseFile', content, undefined);
   }
 
   async exportFile(courseId: string): Promise<StreamableFile> {

@@ -1,9 +1,8 @@
-import path from 'node:path';
-
 import { ApiError } from '../errors/apiError.ts';
+import { PARSE_TASKS, type ParseTaskName } from '../parseTasks.ts';
 
 export interface ParseTask {
-  modulePath: string;
+  name: ParseTaskName;
   content: Uint8Array;
   options: unknown;
 }
@@ -12,16 +11,10 @@ export interface ParseTask {
 export type ParseOutcome<Result> =
   { result: Result } | { error: Pick<ApiError, 'code' | 'message' | 'params'> };
 
-type ParserModule = Record<string, (content: Buffer, options: unknown) => unknown>;
-
 /** The entry point of a worker thread. */
 export default async function runParseTask(task: ParseTask): Promise<ParseOutcome<unknown>> {
-  const exportName = path.basename(task.modulePath);
-  // A computed import has no type.
-  const parserModule = (await import(`../${task.modulePath}.js`)) as ParserModule;
-  const parseContent = parserModule[exportName];
-  if (!parseContent) throw new Error(`Module ${task.modulePath} does not export ${exportName}`);
-
+  // `WorkerPool.parseFile` has checked the options against the task's type.
+  const parseContent = PARSE_TASKS[task.name] as (content: Buffer, options: unknown) => unknown;
   try {
     return { result: await parseContent(Buffer.from(task.content), task.options) };
   } catch (error) {

@@ -5,6 +5,7 @@ import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { Piscina } from 'piscina';
 
 import { ApiError } from '../errors/apiError.ts';
+import type { ParseOptions, ParseResult, ParseTaskName } from '../parseTasks.ts';
 import type { ParseOutcome, ParseTask } from './runParseTask.ts';
 
 const MAX_THREADS = 2;
@@ -35,8 +36,8 @@ function convertLimitError(error: NodeJS.ErrnoException): Error {
 /** Parses uploaded files off the main thread, so that a large file stalls no other request. */
 @Injectable()
 export class WorkerPool implements OnApplicationShutdown {
+  protected readonly workerPath = WORKER_PATH;
   private readonly pool = new Piscina<ParseTask, ParseOutcome<unknown>>({
-    filename: WORKER_PATH,
     // An inherited module loader would load a second ApiError class, and slow the start.
     execArgv: [],
     minThreads: 0,
@@ -50,17 +51,20 @@ export class WorkerPool implements OnApplicationShutdown {
     },
   });
 
-  /**
-   * Calls the function that is named like its module, with `content` and `options`.
-   * `modulePath` is relative to src/ and has no extension: 'courses/import/parseCourseFile'.
-   * `options` and the result must be plain data. An `ApiError` is rethrown.
-   */
-  async parseFile<Result>(modulePath: string, content: Buffer, options?: unknown): Promise<Result> {
+  /** Runs one of `PARSE_TASKS`, and rethrows its `ApiError`. */
+  async parseFile<Name extends ParseTaskName>(
+    name: Name,
+    content: Buffer,
+    options: ParseOptions<Name>,
+  ): Promise<ParseResult<Name>> {
     const outcome = await this.pool
-      .run({ modulePath, content, options }, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) })
+      .run(
+        { name, content, options },
+        { filename: this.workerPath, signal: AbortSignal.timeout(TASK_TIMEOUT_MS) },
+      )
       .catch((error: Error) => Promise.reject(convertLimitError(error)));
-    // Types do not cross threads, so the caller declares what its parser returns.
-    if ('result' in outcome) return outcome.result as Result;
+    // Types do not cross threads, so the task's result is asserted.
+    if ('result' in outcome) return outcome.result as ParseResult<Name>;
     throw new ApiError(outcome.error.code, outcome.error.message, outcome.error.params);
   }
 

@@ -73,7 +73,7 @@ export function summarizeFlight(
 
   return {
     flight,
-    label: formatFlightLabel(flight),
+    label: formatFlightLabel(flight, flight.utcOffsetMinutes),
     holeText: estimate
       ? `About ${formatHoleName(estimate.holeLabel)}`
       : formatHoleTitle(flight.currentHoleLabel),

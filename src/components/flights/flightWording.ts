@@ -4,11 +4,10 @@ import type { GroupEstimate, LiveFlight, LiveFlights } from '@/api/generated';
 import { formatAge, formatClockTime, formatCount, formatDelta, joinDetails } from '@/utils';
 
 /** "7:50", or "7A" after a shotgun start. */
-export function formatFlightLabel({
-  shotgunLabel,
-  teeTime,
-  utcOffsetMinutes,
-}: Pick<LiveFlight, 'shotgunLabel' | 'teeTime' | 'utcOffsetMinutes'>): string {
+export function formatFlightLabel(
+  { shotgunLabel, teeTime }: Pick<LiveFlight, 'shotgunLabel' | 'teeTime'>,
+  utcOffsetMinutes: number,
+): string {
   return shotgunLabel ?? formatClockTime(teeTime, utcOffsetMinutes);
 }
 
@@ -41,7 +40,9 @@ export function describeMissingPosition(flight: LiveFlight, now: Timestamp): str
 /** "Held up by 7:50", or "Held up ahead" when no single flight causes the queue. */
 function describeBlockedFlight({ blockingFlightId }: LiveFlight, live: LiveFlights): string {
   const blockingFlight = live.flights.find(({ id }) => id === blockingFlightId);
-  return blockingFlight ? `Held up by ${formatFlightLabel(blockingFlight)}` : 'Held up ahead';
+  return blockingFlight
+    ? `Held up by ${formatFlightLabel(blockingFlight, blockingFlight.utcOffsetMinutes)}`
+    : 'Held up ahead';
 }
 
 function describePace(flight: LiveFlight, live: LiveFlights): string {

@@ -23,7 +23,7 @@ export function useReplyAlerts(
 
     feedback.announceMessage();
     if (flightId === openFlightId) return;
-    showToast(`${formatFlightLabel(flight)} flight: ${body}`, {
+    showToast(`${formatFlightLabel(flight, flight.utcOffsetMinutes)} flight: ${body}`, {
       icon: 'message-text',
       action: { label: 'Open', onPress: () => onOpenFlight(flightId) },
     });

@@ -28,7 +28,7 @@ export class StartListService {
   ) {}
 
   readFile(content: Buffer, options: FileOptions): Promise<SheetFile> {
-    return this.workers.parseFile('sheets/files/readSheetFile', content, options);
+    return this.workers.parseFile('readSheetFile', content, options);
   }
 
   async previewImport(eventId: string, request: StartListRequest): Promise<StartListPreview> {

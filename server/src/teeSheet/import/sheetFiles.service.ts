@@ -39,7 +39,7 @@ export class SheetFilesService {
     const isSmallText = content.length <= MAX_PASTED_LENGTH && !isWorkbook(content);
     const file = isSmallText
       ? await readSheetFile(content, options)
-      : await this.workers.parseFile<SheetFile>('sheets/files/readSheetFile', content, options);
+      : await this.workers.parseFile('readSheetFile', content, options);
     return this.recallMapping(courseId, file);
   }
 

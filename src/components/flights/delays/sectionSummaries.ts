@@ -61,23 +61,25 @@ function explainEvidence(
 }
 
 function summarizeSection(section: DelaySection, live: LiveFlights): SectionSummary {
+  const getLabel = (flight: LiveFlight): string =>
+    formatFlightLabel(flight, flight.utcOffsetMinutes);
   const findLabel = (flightId: string | null): string | null => {
     const flight = live.flights.find(({ id }) => id === flightId);
-    return flight ? formatFlightLabel(flight) : null;
+    return flight ? getLabel(flight) : null;
   };
   const groups = compact(section.groupIds.map((id) => findUntrackedGroup(id, live))).filter(
     ({ estimate }) => !estimate.hasFinished,
   );
   const trackedSuspectLabels = live.flights
     .filter(({ id, isTracked }) => isTracked && section.groupIds.includes(id))
-    .map(formatFlightLabel);
+    .map(getLabel);
   const blockedFlights = live.flights.filter((flight) => flight.blockingSectionId === section.id);
   const suspectLabels = [...groups.map(({ label }) => label), ...trackedSuspectLabels];
 
   const otherSuspects = trackedSuspectLabels.map((label) => `, or the ${label}`).join('');
   const queue =
     blockedFlights.length > 0 &&
-    `The ${formatLabels(blockedFlights.map(formatFlightLabel), 'and')} ${blockedFlights.length === 1 ? 'is' : 'are'} waiting behind.`;
+    `The ${formatLabels(blockedFlights.map(getLabel), 'and')} ${blockedFlights.length === 1 ? 'is' : 'are'} waiting behind.`;
   return {
     id: section.id,
     holeIds: section.holes.map(({ id }) => id),
@@ -97,7 +99,7 @@ function summarizeSection(section: DelaySection, live: LiveFlights): SectionSumm
     groups,
     flightsBehind: live.flights
       .filter((flight) => flight.id === section.flightBehindId || blockedFlights.includes(flight))
-      .map((flight) => ({ id: flight.id, label: formatFlightLabel(flight) })),
+      .map((flight) => ({ id: flight.id, label: getLabel(flight) })),
     blockedFlightCount: blockedFlights.length,
   };
 }

@@ -22,7 +22,7 @@ function formatPlayers([firstName, ...otherNames]: readonly string[]): string {
 
 export function toUntrackedGroup(flight: LiveFlight): UntrackedGroup | null {
   const { id, courseId, estimate, playerNames } = flight;
-  const label = formatFlightLabel(flight);
+  const label = formatFlightLabel(flight, flight.utcOffsetMinutes);
   const playersText = formatPlayers(playerNames);
   return estimate && { id, courseId, label, playersText, isInferred: false, estimate };
 }

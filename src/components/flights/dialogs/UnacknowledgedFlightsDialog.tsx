@@ -48,7 +48,7 @@ export default function UnacknowledgedFlightsDialog({
               <ListRow
                 key={flight.id}
                 title={joinDetails(
-                  formatFlightLabel(flight),
+                  formatFlightLabel(flight, flight.utcOffsetMinutes),
                   flight.status === 'waiting'
                     ? 'Not started'
                     : formatHoleTitle(flight.currentHoleLabel),
