@@ -67,11 +67,11 @@ export default function JoinDetails({
             subtitle="To play with others, enter their flight code instead."
           >
             <TeeTimeFields form={teeTimeForm} />
-            <StartHoleSelect
+            {preview.event.holeSelection === 'all' && (<StartHoleSelect
               holeCount={preview.event.holeCount}
               value={startHole.value}
               onChange={startHole.onChange}
-            />
+            />)}
           </Card>
         )}
     </>

@@ -4,7 +4,7 @@ import { Share } from 'react-native';
 import { flightRecords } from '../../../dev/mock-server/handlers/flights';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderRound } from '../../../test/support/renderApp';
-import { addGuest, pressControl } from '../../../test/support/userActions';
+import { addGuest, fillFields, pressControl } from '../../../test/support/userActions';
 
 function renderPlayers() {
   return renderRound({ routes: [{ name: 'FlightPlayers' }] });
@@ -35,6 +35,16 @@ it("keeps a guest's name when saving fails", async () => {
 
   expect(await screen.findByText('This flight is full. It holds 5 players.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Robin Ashby')).toBeOnTheScreen();
+});
+
+it("corrects a guest's name", async () => {
+  await renderPlayers();
+
+  await pressControl('Edit Sam Okafor');
+  await fillFields({ Name: 'Samuel Okafor' });
+  await pressControl('Save');
+
+  expect(await screen.findByText('Samuel Okafor')).toBeOnTheScreen();
 });
 
 it('removes a guest after a confirmation', async () => {

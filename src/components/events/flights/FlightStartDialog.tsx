@@ -1,4 +1,4 @@
-import { localTimeField } from '@fairpace/domain';
+import { getFirstHoleNumber, listEventHoleNumbers, localTimeField } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
@@ -7,7 +7,7 @@ import * as z from 'zod';
 
 import type { StartSheet, StartSheetFlight } from '@/api/generated';
 import { TileGrid, useToast } from '@/components/common';
-import { FormDialog, listHoleOptions, SegmentedField, SelectField } from '@/components/forms';
+import { FormDialog, SegmentedField, SelectField, toHoleOption } from '@/components/forms';
 import { TimeField } from '@/components/forms/dates';
 import { useSaveEventFlight } from '@/hooks/useStartSheet';
 
@@ -47,7 +47,7 @@ export default function FlightStartDialog({
     resolver: zodResolver(flightSchema),
     defaultValues: flight
       ? getFlightValues(flight)
-      : getNewFlightValues(sheet, course.teeIntervalMin),
+      : { ...getNewFlightValues(sheet, course.teeIntervalMin), startHole: getFirstHoleNumber(event) },
   });
 
   function handleSaved(): void {
@@ -75,7 +75,7 @@ export default function FlightStartDialog({
           control={control}
           name="startHole"
           label="Starts on"
-          options={listHoleOptions(event.holeCount)}
+          options={listEventHoleNumbers(event).map((holeNumber) => toHoleOption(holeNumber, course.nines))}
         />
       </TileGrid>
       <SegmentedField

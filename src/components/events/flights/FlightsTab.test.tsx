@@ -8,8 +8,9 @@ import {
   addMockEventFlight,
   startSheetRecords,
 } from '../../../../dev/mock-server/handlers/startSheets';
+import { createFakeBrowser } from '../../../../test/fakes/fakeBrowser';
 import { renderEvent } from '../../../../test/support/events';
-import { fillFields, pressControl } from '../../../../test/support/userActions';
+import { fillFields, pressControl, pressTexts } from '../../../../test/support/userActions';
 
 const PARAMS = { tab: 'flights' };
 
@@ -18,6 +19,18 @@ function addPlayer(name, localTime, overrides) {
 }
 
 describe('FlightsTab', () => {
+  it('prints no flight whose players have all withdrawn', async () => {
+    const browser = createFakeBrowser();
+    addPlayer('Ann', '08:00');
+    addPlayer('Ben', '08:10', { status: 'withdrawn' });
+    await renderEvent(PARAMS, browser);
+
+    await pressControl('Print');
+    await pressTexts('Start sheet');
+
+    expect(browser.printDocument.mock.calls[0][0].flights).toMatchObject([{ teeTime: '8:00' }]);
+  });
+
   it("draws a shotgun start at the course's tee interval", async () => {
     addMockParticipant();
     await renderEvent(PARAMS);

@@ -4,8 +4,9 @@ import {
   addMockParticipant,
   participantRecords,
 } from '../../../../dev/mock-server/handlers/participants';
+import { addMockEventFlight } from '../../../../dev/mock-server/handlers/startSheets';
 import { renderEvent } from '../../../../test/support/events';
-import { fillFields, pressControl } from '../../../../test/support/userActions';
+import { fillFields, pressControl, pressTexts } from '../../../../test/support/userActions';
 
 const PARAMS = { tab: 'participants' };
 
@@ -22,6 +23,22 @@ describe('ParticipantsTab', () => {
     expect(participantRecords.participants).toMatchObject([
       { name: 'Mika Laine', handicap: 6.4, email: null },
     ]);
+  });
+
+  it.each([
+    ['Move card', 'Swap cards', 'Cards of Mika Laine and Pat Reyes swapped'],
+    ['Merge', 'Merge', 'Entries merged'],
+  ])('sends "%s" for the chosen participant', async (menuLabel, buttonLabel, expectedMessage) => {
+    const flightId = addMockEventFlight('08:00').id;
+    const source = addMockParticipant({ name: 'Mika Laine', flightId, hasScores: true });
+    const target = addMockParticipant({ name: 'Pat Reyes', flightId, roundId: 'round-2' });
+    await renderEvent(PARAMS);
+
+    await pressControl('Actions for Mika Laine');
+    await pressTexts(menuLabel, 'No scores', buttonLabel);
+
+    await screen.findByText(expectedMessage);
+    expect(participantRecords.transfers).toMatchObject([{ fromId: source.id, participantId: target.id }]);
   });
 
   it('releases a name that the wrong golfer picked', async () => {
