@@ -20,7 +20,7 @@ interface Standing {
 type FormatSettings = Omit<ScoringSettings, 'isMaximumScore'> & { rankingBasis: RankingBasis };
 
 export const NO_RETURN_ABBREVIATION = 'NR';
-export const STATUS_ABBREVIATIONS = { withdrawn: 'WD', disqualified: 'DQ', no_show: 'NS' };
+const STATUS_ABBREVIATIONS = { withdrawn: 'WD', disqualified: 'DQ', no_show: 'NS' };
 
 export const PARTICIPANT_STATUS_LABELS: Record<ParticipantStatus, string> = {
   active: 'Playing',

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 
 import type { CodePreview } from '@/api/generated';
 import { Card, Notice } from '@/components/common';
+import OwnCardChoice from '@/components/players/OwnCardChoice';
 import TeeSetChoice from '@/components/players/TeeSetChoice';
 import { useCurrentUser } from '@/hooks/useSession';
 
@@ -56,6 +57,7 @@ export default function JoinDetails({
             value={teeSetId.value ?? preview.plan.teeSetId}
             onChange={teeSetId.onChange}
           />
+          {preview.teeSets.some(({ womensCard }) => womensCard) && <OwnCardChoice />}
         </Card>
       )}
       {preview.type === 'event' &&
@@ -67,11 +69,13 @@ export default function JoinDetails({
             subtitle="To play with others, enter their flight code instead."
           >
             <TeeTimeFields form={teeTimeForm} />
-            {preview.event.holeSelection === 'all' && (<StartHoleSelect
-              holeCount={preview.event.holeCount}
-              value={startHole.value}
-              onChange={startHole.onChange}
-            />)}
+            {preview.event.holeSelection === 'all' && (
+              <StartHoleSelect
+                holeCount={preview.event.holeCount}
+                value={startHole.value}
+                onChange={startHole.onChange}
+              />
+            )}
           </Card>
         )}
     </>

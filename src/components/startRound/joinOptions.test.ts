@@ -51,8 +51,8 @@ describe("an event's code", () => {
     [{ isOpenEntryEnabled: true }, ['ben', 'cat', 'new']],
     [{ isOpenEntryEnabled: true, flight: { ...EVENT_FLIGHT, playerCount: 5 } }, ['ben', 'cat']],
     [{ ownParticipantId: 'ann', isOpenEntryEnabled: true }, ['ann', 'ben', 'cat']],
- [{ ownParticipantId: 'ann', isOwnCardScored: true }, ['ann']],
- [{ flight: { participants: [{ id: 'ben', name: 'Ben Roy', status: 'withdrawn' }] } }, []],
+    [{ ownParticipantId: 'ann', isOwnCardScored: true }, ['ann']],
+    [{ flight: { participants: [{ id: 'ben', name: 'Ben Roy', status: 'withdrawn' }] } }, []],
   ])('with %j offers the players %j', (overrides, expected) => {
     expect(listEnabledIds(createMockEntryPreview({ flight: EVENT_FLIGHT, ...overrides }))).toEqual(
       expected,
@@ -63,7 +63,7 @@ describe("an event's code", () => {
     [{ ownParticipantId: 'ann' }, true, 'not in a flight yet'],
     [{}, true, 'zoe@example.com is not on the start list'],
     [{}, false, 'confirm your e-mail address'],
- [{ isOpenEntryEnabled: true, isNameListed: true }, true, 'already on the start list'],
+    [{ isOpenEntryEnabled: true, isNameListed: true }, true, 'already on the start list'],
   ])('with %j and isEmailVerified %s explains "%s"', (overrides, isEmailVerified, expected) => {
     const { notice } = getJoinOptions(createMockEntryPreview(overrides), {
       ...USER,

@@ -107,7 +107,14 @@ export class EntriesService {
     const id = randomUUID();
     const email = user.isEmailVerified ? user.email : null;
     await this.participants.upsertParticipants(context, [
-      { id, name: user.displayName, email, handicap: user.handicap, gender: user.gender, teeSetId: null },
+      {
+        id,
+        name: user.displayName,
+        email,
+        handicap: user.handicap,
+        gender: user.gender,
+        teeSetId: null,
+      },
     ]);
     return id;
   }

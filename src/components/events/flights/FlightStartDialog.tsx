@@ -47,7 +47,10 @@ export default function FlightStartDialog({
     resolver: zodResolver(flightSchema),
     defaultValues: flight
       ? getFlightValues(flight)
-      : { ...getNewFlightValues(sheet, course.teeIntervalMin), startHole: getFirstHoleNumber(event) },
+      : {
+          ...getNewFlightValues(sheet, course.teeIntervalMin),
+          startHole: getFirstHoleNumber(event),
+        },
   });
 
   function handleSaved(): void {
@@ -75,7 +78,9 @@ export default function FlightStartDialog({
           control={control}
           name="startHole"
           label="Starts on"
-          options={listEventHoleNumbers(event).map((holeNumber) => toHoleOption(holeNumber, course.nines))}
+          options={listEventHoleNumbers(event).map((holeNumber) =>
+            toHoleOption(holeNumber, course.nines),
+          )}
         />
       </TileGrid>
       <SegmentedField

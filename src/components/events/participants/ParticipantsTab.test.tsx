@@ -38,7 +38,9 @@ describe('ParticipantsTab', () => {
     await pressTexts(menuLabel, 'No scores', buttonLabel);
 
     await screen.findByText(expectedMessage);
-    expect(participantRecords.transfers).toMatchObject([{ fromId: source.id, participantId: target.id }]);
+    expect(participantRecords.transfers).toMatchObject([
+      { fromId: source.id, participantId: target.id },
+    ]);
   });
 
   it('releases a name that the wrong golfer picked', async () => {
