@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { reportRecords } from '../../../dev/mock-server/handlers/reports';
 import { renderStaffScreen } from '../../../test/support/renderApp';
@@ -40,7 +40,8 @@ it('subscribes an admin to the weekly report', async () => {
   await renderStaffScreen('WeeklyReport', { roles: ['admin'] });
   await screen.findByText('4:10');
 
-  await fireEventAsync.press(await screen.findByRole('switch', { disabled: false }));
+  await waitFor(() => expect(screen.getByRole('switch').props.disabled).toBe(false));
+  await pressTexts('E-mail me this report');
 
   await waitFor(() => expect(reportRecords.isSubscribed).toBe(true));
 });
