@@ -2,6 +2,8 @@ import eslint from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
+import { noMutualFolderImports } from './lint/noMutualFolderImports.js';
+
 const TEST_FILES = ['**/*.test.ts', 'test/**'];
 
 export default defineConfig([
@@ -22,7 +24,9 @@ export default defineConfig([
   {
     files: ['src/**'],
     ignores: TEST_FILES,
+    plugins: { local: { rules: { 'no-mutual-folder-imports': noMutualFolderImports } } },
     rules: {
+      'local/no-mutual-folder-imports': 'error',
       'no-restricted-imports': [
         'error',
         {

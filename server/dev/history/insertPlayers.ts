@@ -7,7 +7,7 @@ import { range, zip } from 'es-toolkit';
 import type { PublishedCourse } from '#server/courses/courses.schemas';
 import type { DrizzleClient } from '#server/database/database';
 import { rounds, scoreEntries } from '#server/database/schema/index';
-import { buildRoundValues } from '#server/flights/roundValues';
+import { buildRoundValues } from '#server/flights/cards/roundValues';
 
 import { drawPlayer, drawScore } from '../simulation/players.ts';
 import { createRandomSource, drawItem, type RandomSource } from '../simulation/random.ts';

@@ -10,7 +10,7 @@ import { chunk } from 'es-toolkit';
 
 import type { SignInResponse } from '#server/auth/auth.schemas';
 import type { CourseSetup } from '#server/courses/courseSetup.schemas';
-import type { Flight } from '#server/flights/flights.schemas';
+import type { Flight } from '#server/flights/schemas/flights.schemas';
 
 import type { ApiClient } from '../apiClient.ts';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../seed/logins.ts';

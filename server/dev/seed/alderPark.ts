@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { MS_PER_MINUTE } from '@fairpace/domain';
 import type { INestApplicationContext } from '@nestjs/common';
 
-import { FlightCreationService } from '#server/flights/flightCreation.service';
+import { FlightCreationService } from '#server/flights/creation/flightCreation.service';
 
 import { createAlderParkCourses } from '../demoCourses/index.ts';
 import { seedClub, seedCourse } from './clubs.ts';

@@ -11,7 +11,7 @@ import type { EventSettings } from '#server/events/events.schemas';
 import { EventsService } from '#server/events/events.service';
 import { AssignmentsService } from '#server/events/flights/assignments.service';
 import { StartSheetService } from '#server/events/flights/startSheet.service';
-import { FlightProgressService } from '#server/flights/flightProgress.service';
+import { FlightProgressService } from '#server/flights/record/flightProgress.service';
 
 import { drawPlayer } from '../simulation/players.ts';
 import { createRandomSource } from '../simulation/random.ts';

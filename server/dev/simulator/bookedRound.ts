@@ -1,6 +1,6 @@
 import type { Timestamp } from '@fairpace/domain';
 
-import type { ActiveFlight, Flight } from '#server/flights/flights.schemas';
+import type { ActiveFlight, Flight } from '#server/flights/schemas/flights.schemas';
 
 import type { ApiClient } from '../apiClient.ts';
 import { createRandomSource, drawUuid } from '../simulation/random.ts';

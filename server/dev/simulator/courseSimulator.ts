@@ -2,7 +2,7 @@ import { type Hole, MS_PER_HOUR, MS_PER_MINUTE, type Timestamp } from '@fairpace
 
 import type { CourseSearchResult, PublishedCourse } from '#server/courses/courses.schemas';
 import type { EntryRequest } from '#server/events/entries/entries.schemas';
-import type { Flight } from '#server/flights/flights.schemas';
+import type { Flight } from '#server/flights/schemas/flights.schemas';
 
 import { type ApiClient, ApiResponseError } from '../apiClient.ts';
 import { isUnauthorizedError, signIn, signInGolfer } from './accounts.ts';

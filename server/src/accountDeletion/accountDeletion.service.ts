@@ -5,9 +5,9 @@ import { ClubsService } from '../clubs/clubs.service.ts';
 import { Database } from '../database/database.ts';
 import { DutiesService } from '../duty/duties.service.ts';
 import { ParticipantErasureService } from '../events/participants/participantErasure.service.ts';
-import { FlightPlayersService } from '../flights/flightPlayers.service.ts';
-import { FlightProgressService } from '../flights/flightProgress.service.ts';
-import { FlightsService } from '../flights/flights.service.ts';
+import { FlightPlayersService } from '../flights/players/flightPlayers.service.ts';
+import { FlightProgressService } from '../flights/record/flightProgress.service.ts';
+import { FlightsService } from '../flights/scheduling/flights.service.ts';
 import { MessagesService } from '../messages/messages.service.ts';
 import { HelpCallsService } from '../helpCalls/helpCalls.service.ts';
 import { VisitsService } from '../messages/visits.service.ts';
@@ -19,7 +19,7 @@ import { AccountDeletionRepository } from './accountDeletion.repository.ts';
 import type { DeletionStatus } from './accountDeletion.schemas.ts';
 import { InvitationsRepository } from '../clubs/invitations.repository.ts';
 import { LoginTokensRepository } from '../auth/loginTokens.repository.ts';
-import { RoundWritesRepository } from '../flights/roundWrites.repository.ts';
+import { RoundWritesRepository } from '../flights/cards/roundWrites.repository.ts';
 @Injectable()
 export class AccountDeletionService {
   constructor(

@@ -2,8 +2,8 @@ import { Body, Controller, Get, Ip, Post, UseGuards } from '@nestjs/common';
 
 import { AllowAnonymous, AllowSignedIn, CurrentSession } from '../access/accessRules.ts';
 import type { Session } from '../access/sessions.repository.ts';
-import { FlightDetailsService } from '../flights/flightDetails.service.ts';
-import { type Flight, flightSchema } from '../flights/flights.schemas.ts';
+import { FlightDetailsService } from '../flights/details/flightDetails.service.ts';
+import { type Flight, flightSchema } from '../flights/schemas/flights.schemas.ts';
 import { IdParam, Returns, ReturnsList } from '../http/decorators.ts';
 import { SignInRateLimitGuard } from '../rateLimits/signInRateLimit.guard.ts';
 import { BookingJoiningService } from './bookingJoining.service.ts';

@@ -14,7 +14,7 @@ import {
   posters,
   rounds,
 } from '../database/schema/index.ts';
-import { matchFlightCode } from '../flights/flightCodes.sql.ts';
+import { matchFlightCode } from '../flights/state/flightCodes.sql.ts';
 
 type FlightColumns = Pick<
   typeof flights.$inferSelect,

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { teeSetSchema } from '../courses/cards.schemas.ts';
 import { holeNumberSchema, teeSetIdSchema } from '../courses/holes.schemas.ts';
-import { flightRequestSchema } from '../flights/flights.schemas.ts';
+import { flightRequestSchema } from '../flights/schemas/flights.schemas.ts';
 import { idSchema, timestampSchema } from '../http/schemas.ts';
 
 /** It stands in for the flight's id, which a golfer outside the flight never receives. */

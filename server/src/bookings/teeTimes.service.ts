@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { CoursesService } from '../courses/courses.service.ts';
 import { getUtcOffsetMinutes } from '../courses/localTime.ts';
 import { ApiError } from '../errors/apiError.ts';
-import { FlightPlayersRepository } from '../flights/flightPlayers.repository.ts';
+import { FlightPlayersRepository } from '../flights/state/flightPlayers.repository.ts';
 import { RateLimitsService } from '../rateLimits/rateLimits.service.ts';
 import { UsersService } from '../users/users.service.ts';
 import { type BookingRow, BookingsRepository, type Poster } from './bookings.repository.ts';

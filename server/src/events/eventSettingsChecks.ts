@@ -2,7 +2,7 @@ import { HOLES_PER_NINE, listEventHoleNumbers } from '@fairpace/domain';
 
 import type { PublishedCourse } from '../courses/courses.schemas.ts';
 import { createFieldError } from '../errors/fieldError.ts';
-import { validateTeeSetId } from '../flights/flightPlans.ts';
+import { validateTeeSetId } from '../flights/scheduling/flightPlans.ts';
 import type { EventSettings } from './events.schemas.ts';
 
 export function validateEventSettings(

@@ -3,8 +3,8 @@ import { FAILOVER_TIMEOUT_MS, type Fix, isRedundantFix, type Timestamp } from '@
 import type { Session } from '../access/sessions.repository.ts';
 import type { PrimaryDevice } from '../database/schema/index.ts';
 import { ApiError } from '../errors/apiError.ts';
-import type { FlightChange, FlightState, UserFix } from '../flights/flightState.ts';
-import { createPrimaryDevice, getDeviceRole } from '../flights/primaryDevice.ts';
+import type { FlightChange, FlightState, UserFix } from '../flights/state/flightState.ts';
+import { createPrimaryDevice, getDeviceRole } from '../flights/state/primaryDevice.ts';
 import type { NewCommand, RecordChange } from '../flights/record/flightRecord.service.ts';
 
 export interface FixUpload {

@@ -6,9 +6,9 @@ import { uniqBy } from 'es-toolkit';
 import { BATCH_OPTIONS } from '../database/batchOptions.ts';
 import { Database } from '../database/database.ts';
 import { courses, flights } from '../database/schema/index.ts';
-import { FLIGHT_STATE_FIELDS, IS_REQUESTED_FLIGHT } from '../flights/flightState.sql.ts';
-import type { FlightState, FlightWrite } from '../flights/flightState.ts';
-import { FlightWritesRepository } from '../flights/flightWrites.repository.ts';
+import { FLIGHT_STATE_FIELDS, IS_REQUESTED_FLIGHT } from '../flights/state/flightState.sql.ts';
+import type { FlightState, FlightWrite } from '../flights/state/flightState.ts';
+import { FlightWritesRepository } from '../flights/state/flightWrites.repository.ts';
 import { hasUnacknowledgedMessages } from '../messages/messages.sql.ts';
 
 interface TrackedFlight extends FlightState {

@@ -1,17 +1,21 @@
 import { Injectable } from '@nestjs/common';
 
 import type { Session } from '../access/sessions.repository.ts';
-import { FlightProgressService } from '../flights/flightProgress.service.ts';
-import { FlightsNotifier } from '../flights/flights.notifier.ts';
-import { createFlightWrite, type FlightState, type FlightWrite } from '../flights/flightState.ts';
-import { requireFlight } from '../flights/flightStates.repository.ts';
-import { getDeviceRole } from '../flights/primaryDevice.ts';
+import { FlightProgressService } from '../flights/record/flightProgress.service.ts';
+import { FlightsNotifier } from '../flights/state/flights.notifier.ts';
+import {
+  createFlightWrite,
+  type FlightState,
+  type FlightWrite,
+} from '../flights/state/flightState.ts';
+import { requireFlight } from '../errors/requireFlight.ts';
+import { getDeviceRole } from '../flights/state/primaryDevice.ts';
 import {
   appendInputs,
   canAppendInputs,
   FlightRecordService,
 } from '../flights/record/flightRecord.service.ts';
-import { resolveRecordedTime } from '../flights/recordedTime.ts';
+import { resolveRecordedTime } from '../flights/record/recordedTime.ts';
 import { MessagesService } from '../messages/messages.service.ts';
 import { PaceService } from '../pace/pace.service.ts';
 import { FixesRepository } from './fixes.repository.ts';

@@ -121,6 +121,7 @@ export class GolfersRepository {
   }
 
   /** Each name on a card or on the tee sheet. A booked name that is also on the card counts once. */
+  // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the subquery's type
   private selectPlayers(clubId: string) {
     const { client } = this.database;
     const isClubFlight = and(

@@ -10,6 +10,7 @@ import {
 import type { Session } from '../access/sessions.repository.ts';
 import { IdParam, Returns, ReturnsList } from '../http/decorators.ts';
 import { InterventionsService } from './interventions.service.ts';
+import { messageSchema } from '../payloads/message.schemas.ts';
 import {
   type DispatchRequest,
   dispatchRequestSchema,
@@ -18,7 +19,6 @@ import {
   type Message,
   type MessageRequest,
   messageRequestSchema,
-  messageSchema,
   type SkipAnswerRequest,
   skipAnswerRequestSchema,
   type SkipRequest,

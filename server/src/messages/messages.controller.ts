@@ -3,11 +3,11 @@ import { Body, Controller, Get, Post } from '@nestjs/common';
 import { AllowRoles, CurrentSession, STAFF_ROLES } from '../access/accessRules.ts';
 import type { Session } from '../access/sessions.repository.ts';
 import { IdParam, Returns, ReturnsList, ReturnsNoContent } from '../http/decorators.ts';
+import { messageSchema } from '../payloads/message.schemas.ts';
 import {
   type AcknowledgementRequest,
   acknowledgementRequestSchema,
   type Message,
-  messageSchema,
   type ReplyRequest,
   replyRequestSchema,
 } from './messages.schemas.ts';

@@ -5,7 +5,8 @@ import { and, eq, inArray, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import { Database } from '../database/database.ts';
 import { courses, flights, messages, users } from '../database/schema/index.ts';
 import type { Message, SkipAnswerRequest } from './messages.schemas.ts';
-import { IS_LAPSED, IS_UNACKNOWLEDGED, IS_UNREAD_REPLY } from './messages.sql.ts';
+import { IS_UNREAD_REPLY } from '../database/unreadReplies.sql.ts';
+import { IS_LAPSED, IS_UNACKNOWLEDGED } from './messages.sql.ts';
 
 export type NewMessage = typeof messages.$inferInsert;
 

@@ -18,14 +18,8 @@ export const IS_UNACKNOWLEDGED = and(
   isNull(messages.ackAt),
   not(IS_LAPSED),
 );
-export const IS_UNREAD_REPLY = and(eq(messages.senderRole, 'golfer'), isNull(messages.ackAt));
 
 export function hasUnacknowledgedMessages(flightId: Column): SQL<boolean> {
   const condition = and(eq(messages.flightId, flightId), IS_UNACKNOWLEDGED);
   return sql`exists (select from ${messages} where ${condition})`;
-}
-
-export function countUnreadReplies(flightId: Column): SQL<number> {
-  const condition = and(eq(messages.flightId, flightId), IS_UNREAD_REPLY);
-  return sql`(select count(*)::int from ${messages} where ${condition})`;
 }

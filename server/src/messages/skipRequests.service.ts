@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 
 import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
-import { FlightProgressService } from '../flights/flightProgress.service.ts';
+import { FlightProgressService } from '../flights/record/flightProgress.service.ts';
 import { ScoresService } from '../rounds/scores.service.ts';
 import { resolveClientTime } from './clientTime.ts';
 import { InterventionsRepository } from './interventions.repository.ts';

@@ -4,7 +4,7 @@ import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
 import { flights, interventions, rounds } from '../database/schema/index.ts';
-import { countUnreadReplies } from '../messages/messages.sql.ts';
+import { countUnreadReplies } from '../database/unreadReplies.sql.ts';
 import type { LiveFlights } from './pace.schemas.ts';
 import { selectPlayerNames } from './pace.sql.ts';
 

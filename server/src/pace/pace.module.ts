@@ -4,8 +4,7 @@ import { CoursesModule } from '../courses/courses.module.ts';
 import { CoursePaceService } from './coursePace.service.ts';
 import { CourseSnapshotsService } from './courseSnapshots.service.ts';
 import { HoleHistoryRepository } from './holeHistory.repository.ts';
-import { HoleTimesRepository } from './holeTimes.repository.ts';
-import { HoleTimesService } from './holeTimes.service.ts';
+import { StoredTotalsRepository } from './storedTotals.repository.ts';
 import { LiveFlightsRepository } from './liveFlights.repository.ts';
 import { LiveFlightsService } from './liveFlights.service.ts';
 import { PaceController } from './pace.controller.ts';
@@ -22,15 +21,20 @@ import { SightingsService } from './sightings.service.ts';
     CoursePaceService,
     CourseSnapshotsService,
     HoleHistoryRepository,
-    HoleTimesRepository,
-    HoleTimesService,
     LiveFlightsRepository,
     LiveFlightsService,
     PaceRepository,
     PaceService,
     SightingsRepository,
     SightingsService,
+    StoredTotalsRepository,
   ],
-  exports: [CoursePaceService, LiveFlightsService, PaceRepository, PaceService],
+  exports: [
+    CourseSnapshotsService,
+    CoursePaceService,
+    LiveFlightsService,
+    PaceRepository,
+    PaceService,
+  ],
 })
 export class PaceModule {}

@@ -5,8 +5,8 @@ import { and, between, eq, gt, gte, isNull, lte, not, or, sql } from 'drizzle-or
 import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
 import { events, flights, suspensions } from '../database/schema/index.ts';
-import { HOLE_LOGS } from '../flights/flightState.sql.ts';
-import { countUnreadReplies } from '../messages/messages.sql.ts';
+import { HOLE_LOGS } from './holeLogs.sql.ts';
+import { countUnreadReplies } from '../database/unreadReplies.sql.ts';
 import type { CourseSuspension } from './pace.schemas.ts';
 import { BOOKING, IS_DRAFT_FLIGHT, PLACEMENT } from './pace.sql.ts';
 

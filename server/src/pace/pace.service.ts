@@ -3,10 +3,10 @@ import { Injectable } from '@nestjs/common';
 import { pick } from 'es-toolkit';
 
 import { AccessService } from '../access/access.service.ts';
-import { requireFlight } from '../flights/flightStates.repository.ts';
+import { requireFlight } from '../errors/requireFlight.ts';
 import { CoursePaceService, type DayPace } from './coursePace.service.ts';
 import { isOnCourseToday } from './courseSnapshots.service.ts';
-import { HoleTimesRepository } from './holeTimes.repository.ts';
+import { StoredTotalsRepository } from './storedTotals.repository.ts';
 import { getHoleLabel } from './liveGroups.ts';
 import { type CourseDay, PaceRepository } from './pace.repository.ts';
 import type { FlightsAhead } from './pace.schemas.ts';
@@ -30,7 +30,7 @@ export class PaceService {
   constructor(
     private readonly repository: PaceRepository,
     private readonly coursePace: CoursePaceService,
-    private readonly holeTimes: HoleTimesRepository,
+    private readonly storedTotals: StoredTotalsRepository,
     private readonly access: AccessService,
   ) {}
 
@@ -41,7 +41,7 @@ export class PaceService {
     if (!entry) return NEUTRAL_PACE;
     const { flight, pace } = entry;
     const totals =
-      flight.status === 'finished' && (await this.holeTimes.findStoredTotals(flightId));
+      flight.status === 'finished' && (await this.storedTotals.findStoredTotals(flightId));
     if (!totals) return pace;
     const { waitMinutes, unattributedMinutes, gapAheadMin } = totals;
     const ownDelayMinutes = pace.deltaMin - waitMinutes - unattributedMinutes;

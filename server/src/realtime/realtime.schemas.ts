@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
 import { idSchema, timedPositionSchema, timestampSchema } from '../http/schemas.ts';
-import { messageSchema } from '../messages/messages.schemas.ts';
+import { messageSchema } from '../payloads/message.schemas.ts';
 import { suspensionSchema } from '../pace/pace.schemas.ts';
-import { scoreEntrySchema } from '../rounds/scores.schemas.ts';
+import { scoreEntrySchema } from '../payloads/scoreEntry.schemas.ts';
 
 const flightUpdateSchema = z
   .object({

@@ -3,7 +3,7 @@ import { and, count, eq, inArray, isNotNull, isNull, type SQL, sql } from 'drizz
 
 import { Database } from '../database/database.ts';
 import { flights, holeLogs } from '../database/schema/index.ts';
-import { GROUP_SIZE } from '../flights/flightState.sql.ts';
+import { GROUP_SIZE } from '../flights/state/flightState.sql.ts';
 import { IS_MEASURED_HOLE_LOG } from '../pace/pace.sql.ts';
 import {
   isFlightInScope,

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { uniq, uniqBy } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
-import { requireFlight } from '../flights/flightStates.repository.ts';
+import { requireFlight } from '../errors/requireFlight.ts';
 import { EntryLocker } from './entryLocker.ts';
 import { type CardFlight, type CardRound, RoundsRepository } from './rounds.repository.ts';
 import {
@@ -19,7 +19,7 @@ import {
 } from './scoreRules.ts';
 import type { PaperCardsRequest } from './scores.schemas.ts';
 import { ScoresNotifier } from './scoresNotifier.ts';
-import { RoundWritesRepository } from '../flights/roundWrites.repository.ts';
+import { RoundWritesRepository } from '../flights/cards/roundWrites.repository.ts';
 
 function correctEntry(
   entry: StoredScoreEntry,

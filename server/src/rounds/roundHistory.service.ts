@@ -4,8 +4,8 @@ import { uniq } from 'es-toolkit';
 
 import type { Session } from '../access/sessions.repository.ts';
 import { getSingleRow } from '../database/rows.ts';
-import { ActiveFlightsService } from '../flights/activeFlights.service.ts';
-import { FlightStatesRepository } from '../flights/flightStates.repository.ts';
+import { ActiveFlightsService } from '../flights/players/activeFlights.service.ts';
+import { FlightStatesRepository } from '../flights/state/flightStates.repository.ts';
 import { PaceService } from '../pace/pace.service.ts';
 import { SponsorsService } from '../sponsors/sponsors.service.ts';
 import {

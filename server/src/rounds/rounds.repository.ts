@@ -13,7 +13,7 @@ import {
   rounds,
   users,
 } from '../database/schema/index.ts';
-import type { FlightRow } from '../flights/flights.repository.ts';
+import type { FlightRow } from '../flights/state/flights.repository.ts';
 import { PLAYER_NAME } from '../pace/pace.sql.ts';
 import type { PlayerCard } from './scores.schemas.ts';
 

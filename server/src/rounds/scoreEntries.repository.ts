@@ -6,7 +6,7 @@ import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
 import { rounds, scoreEntries, users } from '../database/schema/index.ts';
 import { pickExcludedColumns } from '../database/upserts.ts';
-import { toEpochMs } from '../flights/flightState.sql.ts';
+import { toEpochMs } from '../database/epochTime.ts';
 
 export interface StoredScoreEntry extends ScoreEntry {
   roundId: string;

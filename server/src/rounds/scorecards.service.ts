@@ -2,7 +2,7 @@ import { findOwnCard, getEditDeadline } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { groupBy } from 'es-toolkit';
 
-import { requireFlight } from '../flights/flightStates.repository.ts';
+import { requireFlight } from '../errors/requireFlight.ts';
 import { type CardColumn, listCardColumns } from './cardColumns.ts';
 import { ContestEntriesRepository } from './contestEntries.repository.ts';
 import { type CardFlight, RoundsRepository } from './rounds.repository.ts';

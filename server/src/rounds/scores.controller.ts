@@ -7,6 +7,7 @@ import { IdParam, Returns, ReturnsNoContent } from '../http/decorators.ts';
 import { CorrectionsService } from './corrections.service.ts';
 import { ScorecardsService } from './scorecards.service.ts';
 import type { StoredScoreEntry } from './scoreEntries.repository.ts';
+import { scoreEntrySchema } from '../payloads/scoreEntry.schemas.ts';
 import {
   type CardConfirmation,
   cardConfirmationSchema,
@@ -22,7 +23,6 @@ import {
   scoreCorrectionSchema,
   type ScoreEditRequest,
   scoreEditRequestSchema,
-  scoreEntrySchema,
 } from './scores.schemas.ts';
 import { ScoresService } from './scores.service.ts';
 

@@ -1,9 +1,7 @@
 import {
   eventSettingsFields,
-  FAIRWAY_RESULTS,
   MAX_HOLE_COUNT,
   PARTICIPANT_STATUSES,
-  SCORE_STATUSES,
   scoreChangesSchema,
   scoreFieldsSchema,
 } from '@fairpace/domain';
@@ -11,6 +9,7 @@ import { pick } from 'es-toolkit';
 import * as z from 'zod';
 
 import { idSchema, timestampSchema } from '../http/schemas.ts';
+import { holeResultSchema, scoreEntrySchema } from '../payloads/scoreEntry.schemas.ts';
 
 const MAX_LATE_EDITS_PER_REQUEST = 5000;
 const MAX_PAPER_SCORE_COUNT = 200;
@@ -30,37 +29,6 @@ export const scoreEditRequestSchema = scoreChangesSchema
 export type ScoreEditRequest = z.infer<typeof scoreEditRequestSchema>;
 
 export const scoreCorrectionSchema = scoreChangesSchema.meta({ id: 'ScoreCorrection' });
-
-const scoreEditSchema = scoreFieldsSchema
-  .extend({ editedAt: timestampSchema })
-  .meta({ id: 'ScoreEdit' });
-
-const holeResultSchema = z
-  .object({
-    status: z.enum(SCORE_STATUSES).meta({ id: 'ScoreStatus' }),
-    strokes: z.int().nullable(),
-    putts: z.int().nullable(),
-    fairway: z.enum(FAIRWAY_RESULTS).nullable(),
-    penalties: z.int().nullable(),
-  })
-  .meta({ id: 'HoleResult' });
-
-export const scoreEntrySchema = holeResultSchema
-  .extend({
-    holeNumber: z.int(),
-    edits: z
-      .array(scoreEditSchema)
-      .describe('Lets a client merge its unsent edits as the server will'),
-    contestMeters: z.number().nullable(),
-    fixedStrokes: z
-      .int()
-      .nullish()
-      .describe('What a pick-up or skip counts since its handicap was erased'),
-    skippedAt: timestampSchema.nullable(),
-    correctedAt: timestampSchema.nullable().describe('A corrected entry is locked'),
-    correctedByName: z.string().nullable(),
-  })
-  .meta({ id: 'ScoreEntry' });
 
 export const savedScoreSchema = z
   .object({

@@ -10,8 +10,8 @@ import { Injectable } from '@nestjs/common';
 
 import { AccessService } from '../access/access.service.ts';
 import { Database } from '../database/database.ts';
-import { FlightProgressService } from '../flights/flightProgress.service.ts';
-import { requireFlight } from '../flights/flightStates.repository.ts';
+import { FlightProgressService } from '../flights/record/flightProgress.service.ts';
+import { requireFlight } from '../errors/requireFlight.ts';
 import { EntryLocker } from './entryLocker.ts';
 import { LateScoresRepository } from './lateScores.repository.ts';
 import { type CardFlight, RoundsRepository } from './rounds.repository.ts';
@@ -26,7 +26,7 @@ import {
 import type { CardConfirmation, SavedScore, ScoreEditRequest } from './scores.schemas.ts';
 import { ScoresNotifier } from './scoresNotifier.ts';
 import { ScoringRightsRepository } from './scoringRights.repository.ts';
-import { RoundWritesRepository } from '../flights/roundWrites.repository.ts';
+import { RoundWritesRepository } from '../flights/cards/roundWrites.repository.ts';
 
 interface SkippedHole {
   flightId: string;

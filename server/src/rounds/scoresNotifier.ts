@@ -5,7 +5,7 @@ import { RealtimeService } from '../realtime/realtime.service.ts';
 import { LeaderboardNotifier } from './leaderboardNotifier.ts';
 import type { CardFlight } from './rounds.repository.ts';
 import type { StoredScoreEntry } from './scoreEntries.repository.ts';
-import { scoreEntrySchema } from './scores.schemas.ts';
+import { scoreEntrySchema } from '../payloads/scoreEntry.schemas.ts';
 
 @Injectable()
 export class ScoresNotifier {

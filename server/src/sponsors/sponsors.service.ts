@@ -5,7 +5,7 @@ import { uniq } from 'es-toolkit';
 import { CourseNotifier } from '../courses/courseNotifier.ts';
 import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
-import { requireFlight } from '../flights/flightStates.repository.ts';
+import { requireFlight } from '../errors/requireFlight.ts';
 import { LogosRepository } from './logos.repository.ts';
 import {
   mergeSponsors,

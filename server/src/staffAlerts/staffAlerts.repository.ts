@@ -11,7 +11,7 @@ import {
   suspensions,
   users,
 } from '../database/schema/index.ts';
-import { IS_UNREAD_REPLY } from '../messages/messages.sql.ts';
+import { IS_UNREAD_REPLY } from '../database/unreadReplies.sql.ts';
 
 /** An older reply or dispatch is no longer news to someone who comes on duty. */
 const MAX_ALERT_AGE_MS = 30 * MS_PER_MINUTE;

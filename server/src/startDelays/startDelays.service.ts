@@ -6,7 +6,7 @@ import { DateTime } from 'luxon';
 import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { createFieldError } from '../errors/fieldError.ts';
-import { FlightsService } from '../flights/flights.service.ts';
+import { FlightsService } from '../flights/scheduling/flights.service.ts';
 import type { BroadcastResult } from '../messages/broadcasts.schemas.ts';
 import {
   type BroadcastScope,

@@ -4,7 +4,7 @@ import { mapValues } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
 import { flights, holeLogs } from '../database/schema/index.ts';
-import { toEpochMs } from '../flights/flightState.sql.ts';
+import { toEpochMs } from '../database/epochTime.ts';
 import { selectPlayerNames } from '../pace/pace.sql.ts';
 import type { PastFlight } from './statistics.schemas.ts';
 import {

@@ -6,12 +6,12 @@ import type { PublishedCourse } from '../courses/courses.schemas.ts';
 import { getLocalDate, getTimestamp } from '../courses/localTime.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { createFieldError } from '../errors/fieldError.ts';
-import { rejectEventFlight } from '../flights/flightPlayers.service.ts';
-import { FlightsService } from '../flights/flights.service.ts';
+import { rejectEventFlight } from '../flights/players/flightPlayers.service.ts';
+import { FlightsService } from '../flights/scheduling/flights.service.ts';
 import {
   type FlightSchedule,
   FlightSchedulingService,
-} from '../flights/flightScheduling.service.ts';
+} from '../flights/scheduling/flightScheduling.service.ts';
 import { type BookingRow, BookingWritesRepository } from './bookingWrites.repository.ts';
 import { hasStarted, type SheetFlight, SheetLoader, type SheetScope } from './sheetLoader.ts';
 import type { AbsenceRequest, BookingsRequest, TeeTimesRequest } from './teeSheet.schemas.ts';

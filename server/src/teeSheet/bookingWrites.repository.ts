@@ -13,7 +13,7 @@ import {
   posters,
   rounds,
 } from '../database/schema/index.ts';
-import { RoundWritesRepository } from '../flights/roundWrites.repository.ts';
+import { RoundWritesRepository } from '../flights/cards/roundWrites.repository.ts';
 
 export type BookingRow = typeof bookings.$inferInsert;
 

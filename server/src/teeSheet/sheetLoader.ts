@@ -4,8 +4,9 @@ import { keyBy } from 'es-toolkit';
 import type { PublishedCourse } from '../courses/courses.schemas.ts';
 import { CoursesService } from '../courses/courses.service.ts';
 import { Database } from '../database/database.ts';
-import type { FlightState } from '../flights/flightState.ts';
-import { FlightStatesRepository, requireFlight } from '../flights/flightStates.repository.ts';
+import type { FlightState } from '../flights/state/flightState.ts';
+import { requireFlight } from '../errors/requireFlight.ts';
+import { FlightStatesRepository } from '../flights/state/flightStates.repository.ts';
 import { type SheetRow, TeeSheetRepository } from './teeSheet.repository.ts';
 
 /** One sheet covers the courses that share a nine, because their groups share tees. */

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { holeLogs } from '../../src/database/schema/index.ts';
-import { HoleTimesService } from '../../src/pace/holeTimes.service.ts';
+import { HoleTimesService } from '../../src/flights/holeTimes/holeTimes.service.ts';
 import { createUser } from '../support/accounts.ts';
 import { createLondonCourse } from '../support/courses.ts';
 import { createFix, createFlight, postFixes } from '../support/flights.ts';

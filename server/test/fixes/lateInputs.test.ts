@@ -5,7 +5,7 @@ import { range } from 'es-toolkit';
 import { afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { PositionRetentionRepository } from '../../src/flights/record/positionRetention.repository.ts';
-import { FlightProgressService } from '../../src/flights/flightProgress.service.ts';
+import { FlightProgressService } from '../../src/flights/record/flightProgress.service.ts';
 import { createCourse } from '../support/courses.ts';
 import { createFix, postCommand, postFixes } from '../support/flights.ts';
 import { putScore } from '../support/rounds.ts';

@@ -2,7 +2,7 @@ import { findPointAlongLine, FIX_INTERVAL_MS, MS_PER_MINUTE } from '@fairpace/do
 import { range, sortBy } from 'es-toolkit';
 import { afterEach, beforeAll, expect, it, vi } from 'vitest';
 
-import { FlightProgressService } from '../../src/flights/flightProgress.service.ts';
+import { FlightProgressService } from '../../src/flights/record/flightProgress.service.ts';
 import { createUser } from '../support/accounts.ts';
 import { createCourse } from '../support/courses.ts';
 import { createFix, createFlight, getFlight, postCommand, postFixes } from '../support/flights.ts';

@@ -4,7 +4,7 @@ import { beforeEach, expect, it } from 'vitest';
 
 import { fixes, flights } from '../../src/database/schema/index.ts';
 import { PositionRetentionRepository } from '../../src/flights/record/positionRetention.repository.ts';
-import { FlightProgressService } from '../../src/flights/flightProgress.service.ts';
+import { FlightProgressService } from '../../src/flights/record/flightProgress.service.ts';
 import { createWaitingFlight, listStoredSeconds, startFlight } from '../support/fixes.ts';
 import { getFlight } from '../support/flights.ts';
 import { useTestServer } from '../support/testServer.ts';

@@ -1,7 +1,7 @@
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@fairpace/domain';
 import { beforeAll, beforeEach, expect, it } from 'vitest';
 
-import { FlightProgressService } from '../../src/flights/flightProgress.service.ts';
+import { FlightProgressService } from '../../src/flights/record/flightProgress.service.ts';
 import { createStaff, createUser } from '../support/accounts.ts';
 import { createCourse } from '../support/courses.ts';
 import { createEvent } from '../support/events.ts';

@@ -4,7 +4,7 @@ import { movePoint, MS_PER_HOUR, MS_PER_MINUTE } from '@fairpace/domain';
 import { range } from 'es-toolkit';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { FlightsService } from '../../src/flights/flights.service.ts';
+import { FlightsService } from '../../src/flights/scheduling/flights.service.ts';
 import { createUser } from '../support/accounts.ts';
 import { createCourse } from '../support/courses.ts';
 import { createEvent } from '../support/events.ts';

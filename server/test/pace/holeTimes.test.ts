@@ -4,8 +4,8 @@ import { range } from 'es-toolkit';
 import { describe, expect, it, vi } from 'vitest';
 
 import { courses, holeLogs, suspensions } from '../../src/database/schema/index.ts';
-import { HoleTimesRepository } from '../../src/pace/holeTimes.repository.ts';
-import { HoleTimesService } from '../../src/pace/holeTimes.service.ts';
+import { HoleTimesRepository } from '../../src/flights/holeTimes/holeTimes.repository.ts';
+import { HoleTimesService } from '../../src/flights/holeTimes/holeTimes.service.ts';
 import { PaceService } from '../../src/pace/pace.service.ts';
 import { HoleHistoryRepository } from '../../src/pace/holeHistory.repository.ts';
 import { createLondonCourse } from '../support/courses.ts';

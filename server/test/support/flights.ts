@@ -1,6 +1,6 @@
-import { FlightPlayersService } from '../../src/flights/flightPlayers.service.ts';
-import { FlightProgressService } from '../../src/flights/flightProgress.service.ts';
-import { FlightsService } from '../../src/flights/flights.service.ts';
+import { FlightPlayersService } from '../../src/flights/players/flightPlayers.service.ts';
+import { FlightProgressService } from '../../src/flights/record/flightProgress.service.ts';
+import { FlightsService } from '../../src/flights/scheduling/flights.service.ts';
 
 /**
  * Replaces the flight's hole logs. Each needs `holeNumber` and `enteredAt`, and ends when the next

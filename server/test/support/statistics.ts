@@ -2,7 +2,7 @@ import { MS_PER_DAY, MS_PER_MINUTE } from '@fairpace/domain';
 import { beforeEach } from 'vitest';
 
 import { suspensions } from '../../src/database/schema/index.ts';
-import { HoleTimesService } from '../../src/pace/holeTimes.service.ts';
+import { HoleTimesService } from '../../src/flights/holeTimes/holeTimes.service.ts';
 import { createLondonCourse } from './courses.ts';
 import { createFlight } from './flights.ts';
 

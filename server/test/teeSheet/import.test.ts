@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { FlightPlayersService } from '../../src/flights/flightPlayers.service.ts';
+import { FlightPlayersService } from '../../src/flights/players/flightPlayers.service.ts';
 import { createUser } from '../support/accounts.ts';
 import { createCourse, createReversedCourse } from '../support/courses.ts';
 import { createEvent, sendStartList } from '../support/events.ts';

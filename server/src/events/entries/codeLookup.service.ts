@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 
 import { getUtcOffsetMinutes } from '../../courses/localTime.ts';
 import { ApiError } from '../../errors/apiError.ts';
-import { FlightJoiningService } from '../../flights/flightJoining.service.ts';
+import { FlightJoiningService } from '../../flights/players/flightJoining.service.ts';
 import { RateLimitsService } from '../../rateLimits/rateLimits.service.ts';
 import { UsersService } from '../../users/users.service.ts';
 import { EventEditor, requireLiveEvent } from '../eventEditor.ts';

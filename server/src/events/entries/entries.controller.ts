@@ -2,7 +2,7 @@ import { Body, Controller, Post } from '@nestjs/common';
 
 import { AllowSignedIn, CurrentSession } from '../../access/accessRules.ts';
 import type { Session } from '../../access/sessions.repository.ts';
-import { type Flight, flightSchema } from '../../flights/flights.schemas.ts';
+import { type Flight, flightSchema } from '../../flights/schemas/flights.schemas.ts';
 import { Returns } from '../../http/decorators.ts';
 import { CodeLookupService } from './codeLookup.service.ts';
 import {

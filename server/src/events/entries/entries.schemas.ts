@@ -2,7 +2,7 @@ import { codeField } from '@fairpace/domain';
 import * as z from 'zod';
 
 import { holeNumberSchema } from '../../courses/holes.schemas.ts';
-import { flightPreviewSchema } from '../../flights/flights.schemas.ts';
+import { flightPreviewSchema } from '../../flights/schemas/flights.schemas.ts';
 import {
   idSchema,
   latLngSchema,

@@ -2,10 +2,10 @@ import { FORMAT_RULES } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { compact, uniq } from 'es-toolkit';
 
-import { FlightProgressService } from '../../flights/flightProgress.service.ts';
-import { FlightsService } from '../../flights/flights.service.ts';
-import { requireFlight } from '../../flights/flightStates.repository.ts';
-import { releaseUserDevice } from '../../flights/primaryDevice.ts';
+import { FlightProgressService } from '../../flights/record/flightProgress.service.ts';
+import { FlightsService } from '../../flights/scheduling/flights.service.ts';
+import { requireFlight } from '../../errors/requireFlight.ts';
+import { releaseUserDevice } from '../../flights/state/primaryDevice.ts';
 import { RealtimeService } from '../../realtime/realtime.service.ts';
 import { ScoresNotifier } from '../../rounds/scoresNotifier.ts';
 import { ScoringRightsRepository } from '../../rounds/scoringRights.repository.ts';
@@ -22,7 +22,7 @@ import {
 import { type EventFlight, EventFlightsRepository } from './eventFlights.repository.ts';
 import type { FlightAssignment } from './eventFlights.schemas.ts';
 import { buildEventRounds } from './eventRounds.ts';
-import { RoundWritesRepository } from '../../flights/roundWrites.repository.ts';
+import { RoundWritesRepository } from '../../flights/cards/roundWrites.repository.ts';
 
 /** Keeps one round for each participant in a flight. Callers hold the event's lock. */
 @Injectable()

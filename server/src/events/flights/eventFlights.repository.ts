@@ -1,10 +1,10 @@
 import type { StartSlot } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.ts';
 import { flights, type PrimaryDevice, rounds } from '../../database/schema/index.ts';
-import type { RoundRow } from '../../flights/flightPlayers.repository.ts';
+import type { RoundRow } from '../../flights/state/flightPlayers.repository.ts';
 
 export interface EventFlight extends StartSlot {
   id: string;
@@ -53,17 +53,6 @@ export class EventFlightsRepository {
         startHole,
         id,
       );
-  }
-
-  async deleteEmptyFlights(flightIds: string[]): Promise<void> {
-    const { client } = this.database;
-    const flightRounds = client
-      .select({ id: rounds.id })
-      .from(rounds)
-      .where(eq(rounds.flightId, flights.id));
-    await client
-      .delete(flights)
-      .where(and(inArray(flights.id, flightIds), notExists(flightRounds)));
   }
 
   listRounds(participantIds: string[]): Promise<RoundRow[]> {

@@ -4,8 +4,8 @@ import { compact, differenceBy, keyBy, uniqBy } from 'es-toolkit';
 
 import { ApiError } from '../../errors/apiError.ts';
 import { createFieldError } from '../../errors/fieldError.ts';
-import { FlightsService, type NewFlight } from '../../flights/flights.service.ts';
-import { FlightStatesRepository } from '../../flights/flightStates.repository.ts';
+import { FlightsService, type NewFlight } from '../../flights/scheduling/flights.service.ts';
+import { FlightStatesRepository } from '../../flights/state/flightStates.repository.ts';
 import { ScoresNotifier } from '../../rounds/scoresNotifier.ts';
 import type { EventContext } from '../eventEditor.ts';
 import { ParticipantsRepository } from '../participants/participants.repository.ts';
@@ -74,7 +74,7 @@ export class EventFlightsService {
       context,
       participants.filter((participant) => participant.flightId === flightId),
     );
-    await this.deleteEmptyFlights([flightId]);
+    await this.flights.deleteEmptyFlights([flightId]);
   }
 
   /** Reuses the flight that has a slot, so that its printed code stays valid. */
@@ -109,7 +109,7 @@ export class EventFlightsService {
         flightId: flightId ?? flightsBySlotKey[getSlotKey(slot)]?.id ?? null,
       })),
     );
-    await this.deleteEmptyFlights(
+    await this.flights.deleteEmptyFlights(
       compact(assignments.map(({ participantId }) => participantsById[participantId]?.flightId)),
     );
   }
@@ -133,7 +133,7 @@ export class EventFlightsService {
         players.map(({ id }) => ({ participantId: id, slot })),
       ),
     );
-    await this.deleteEmptyFlights(await this.listFlightIds(eventId));
+    await this.flights.deleteEmptyFlights(await this.listFlightIds(eventId));
   }
 
   /** Gives the flights that have not started the event's date, tee set and holes. */
@@ -185,11 +185,6 @@ export class EventFlightsService {
   async requireNoPlay(eventId: string): Promise<void> {
     if (await this.hasPlayStarted(eventId))
       throw new ApiError('event_started', `Event ${eventId} has a started flight or a score`);
-  }
-
-  async deleteEmptyFlights(flightIds: string[]): Promise<void> {
-    await this.flights.markFlightsChanged(flightIds);
-    await this.repository.deleteEmptyFlights(flightIds);
   }
 
   private async listFlightIds(eventId: string): Promise<string[]> {

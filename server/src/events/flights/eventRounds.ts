@@ -11,10 +11,10 @@ import {
   type PlayingOrder,
 } from '@fairpace/domain';
 
-import { buildRoundValues } from '../../flights/roundValues.ts';
+import { buildRoundValues } from '../../flights/cards/roundValues.ts';
 import type { EventContext } from '../eventEditor.ts';
 import type { StoredParticipant } from '../participants/participants.repository.ts';
-import type { NewRound } from '../../flights/roundWrites.repository.ts';
+import type { NewRound } from '../../flights/cards/roundWrites.repository.ts';
 import type { EventFlight } from './eventFlights.repository.ts';
 
 export type AssignedParticipant = StoredParticipant & { flight: EventFlight };

@@ -10,7 +10,8 @@ import { EventFlightsService } from '../flights/eventFlights.service.ts';
 import { getParticipant } from './participantChecks.ts';
 import { ParticipantsRepository, type StoredParticipant } from './participants.repository.ts';
 import type { CardSwapRequest } from './participants.schemas.ts';
-import { RoundWritesRepository } from '../../flights/roundWrites.repository.ts';
+import { RoundWritesRepository } from '../../flights/cards/roundWrites.repository.ts';
+import { FlightsService } from '../../flights/scheduling/flights.service.ts';
 
 function requireDistinctIds(firstId: string, secondId: string): void {
   if (firstId === secondId)
@@ -41,7 +42,8 @@ export class CardTransfersService {
     private readonly participants: ParticipantsRepository,
     private readonly rounds: EventFlightsRepository,
     private readonly assignments: AssignmentsService,
-    private readonly flights: EventFlightsService,
+    private readonly eventFlights: EventFlightsService,
+    private readonly flights: FlightsService,
     private readonly roundWrites: RoundWritesRepository,
   ) {}
 
@@ -59,7 +61,7 @@ export class CardTransfersService {
         );
       if (second.roundId !== request.roundId) return;
 
-      await this.flights.lockAllFlights(eventId);
+      await this.eventFlights.lockAllFlights(eventId);
       await this.assignments.detachAccount(eventId, first);
       await this.assignments.detachAccount(eventId, second);
       await this.roundWrites.swapParticipants(first.id, second.id);
@@ -86,7 +88,7 @@ export class CardTransfersService {
       if (!duplicate) return;
       requireMergeable(duplicate, target);
 
-      await this.flights.lockAllFlights(eventId);
+      await this.eventFlights.lockAllFlights(eventId);
       await this.assignments.detachAccount(eventId, duplicate);
       await this.assignments.detachAccount(eventId, target);
       const flightId = await this.keepPlayedRound(context, duplicate, target);

@@ -8,7 +8,7 @@ import { Injectable } from '@nestjs/common';
 import { keyBy, shuffle } from 'es-toolkit';
 
 import { ApiError } from '../../errors/apiError.ts';
-import { validateTeeSetId } from '../../flights/flightPlans.ts';
+import { validateTeeSetId } from '../../flights/scheduling/flightPlans.ts';
 import { type EventContext, EventEditor } from '../eventEditor.ts';
 import { AssignmentsService } from '../flights/assignments.service.ts';
 import { getParticipant, requireTeamSizes } from './participantChecks.ts';

@@ -14,12 +14,12 @@ import type { PublishedCourse } from '../../courses/courses.schemas.ts';
 import { CoursesService } from '../../courses/courses.service.ts';
 import { getLocalDate } from '../../courses/localTime.ts';
 import { RealtimeService } from '../../realtime/realtime.service.ts';
-import { FlightPlayersRepository } from '../flightPlayers.repository.ts';
-import { FlightsNotifier } from '../flights.notifier.ts';
-import { FlightsRepository } from '../flights.repository.ts';
-import type { FlightState } from '../flightState.ts';
-import { FlightStatesRepository } from '../flightStates.repository.ts';
-import { buildRoundValues } from '../roundValues.ts';
+import { FlightPlayersRepository } from '../state/flightPlayers.repository.ts';
+import { FlightsNotifier } from '../state/flights.notifier.ts';
+import { FlightsRepository } from '../state/flights.repository.ts';
+import type { FlightState } from '../state/flightState.ts';
+import { FlightStatesRepository } from '../state/flightStates.repository.ts';
+import { buildRoundValues } from './roundValues.ts';
 import { FlightCardsRepository } from './flightCards.repository.ts';
 
 /**

@@ -9,9 +9,9 @@ import {
 } from '../../access/accessRules.ts';
 import type { Session } from '../../access/sessions.repository.ts';
 import { IdParam, Returns } from '../../http/decorators.ts';
-import { FlightDetailsService } from '../flightDetails.service.ts';
-import { type Flight, flightSchema } from '../flights.schemas.ts';
-import { FlightsService } from '../flights.service.ts';
+import { FlightDetailsService } from '../details/flightDetails.service.ts';
+import { type Flight, flightSchema } from '../schemas/flights.schemas.ts';
+import { FlightsService } from '../scheduling/flights.service.ts';
 import type { CommandAuthor } from '../record/flightRecord.service.ts';
 import {
   type FlightCommandRequest,
@@ -20,7 +20,7 @@ import {
   planChangeRequestSchema,
   type StartTimeRequest,
   startTimeRequestSchema,
-} from './commands.schemas.ts';
+} from '../schemas/commands.schemas.ts';
 import { FlightCommandsService } from './flightCommands.service.ts';
 import { PlanChangesService } from './planChanges.service.ts';
 

@@ -11,15 +11,15 @@ import { Injectable } from '@nestjs/common';
 import type { Session } from '../../access/sessions.repository.ts';
 import { Database } from '../../database/database.ts';
 import { ApiError } from '../../errors/apiError.ts';
-import { ActiveFlightsService } from '../activeFlights.service.ts';
-import { validateHoleNumber } from '../flightPlans.ts';
-import { FlightProgressService } from '../flightProgress.service.ts';
-import type { FlightState } from '../flightState.ts';
-import { FlightStatesRepository } from '../flightStates.repository.ts';
-import { createPrimaryDevice } from '../primaryDevice.ts';
+import { ActiveFlightsService } from '../players/activeFlights.service.ts';
+import { validateHoleNumber } from '../scheduling/flightPlans.ts';
+import { FlightProgressService } from '../record/flightProgress.service.ts';
+import type { FlightState } from '../state/flightState.ts';
+import { FlightStatesRepository } from '../state/flightStates.repository.ts';
+import { createPrimaryDevice } from '../state/primaryDevice.ts';
 import { type CommandAuthor, FlightRecordService } from '../record/flightRecord.service.ts';
-import { resolveRecordedTime } from '../recordedTime.ts';
-import type { FlightCommandRequest, StartTimeRequest } from './commands.schemas.ts';
+import { resolveRecordedTime } from '../record/recordedTime.ts';
+import type { FlightCommandRequest, StartTimeRequest } from '../schemas/commands.schemas.ts';
 
 const MAX_EARLY_START_MS = 6 * MS_PER_HOUR;
 

@@ -17,18 +17,18 @@ import type { StoredCommand } from '../../database/schema/index.ts';
 import { ApiError } from '../../errors/apiError.ts';
 import { createFieldError } from '../../errors/fieldError.ts';
 import { FlightCardsService } from '../cards/flightCards.service.ts';
-import { resolveTeeTime } from '../flightPlans.ts';
-import { FlightPlayersRepository } from '../flightPlayers.repository.ts';
-import { rejectEventFlight } from '../flightPlayers.service.ts';
-import { FlightProgressService } from '../flightProgress.service.ts';
-import { FlightsRepository } from '../flights.repository.ts';
-import { FlightsService } from '../flights.service.ts';
-import type { FlightState } from '../flightState.ts';
-import { FlightStatesRepository } from '../flightStates.repository.ts';
+import { resolveTeeTime } from '../scheduling/flightPlans.ts';
+import { FlightPlayersRepository } from '../state/flightPlayers.repository.ts';
+import { rejectEventFlight } from '../players/flightPlayers.service.ts';
+import { FlightProgressService } from '../record/flightProgress.service.ts';
+import { FlightsRepository } from '../state/flights.repository.ts';
+import { FlightsService } from '../scheduling/flights.service.ts';
+import type { FlightState } from '../state/flightState.ts';
+import { FlightStatesRepository } from '../state/flightStates.repository.ts';
 import { FlightInputsRepository } from '../record/flightInputs.repository.ts';
 import { type CommandAuthor, FlightRecordService } from '../record/flightRecord.service.ts';
-import { buildRoundValues } from '../roundValues.ts';
-import type { PlanChangeRequest } from './commands.schemas.ts';
+import { buildRoundValues } from '../cards/roundValues.ts';
+import type { PlanChangeRequest } from '../schemas/commands.schemas.ts';
 import { rejectDraftFlight } from './flightCommands.service.ts';
 
 function getPlayingIndex({ holes }: FlightContext, plan: FlightPlan, holeNumber: number): number {

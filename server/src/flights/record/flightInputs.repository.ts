@@ -10,8 +10,8 @@ import {
   flights,
   type StoredCommand,
 } from '../../database/schema/index.ts';
-import { UNDOABLE_COMMAND_TYPES, type UndoableCommand } from '../commands/commands.schemas.ts';
-import type { UserFix } from '../flightState.ts';
+import { UNDOABLE_COMMAND_TYPES, type UndoableCommand } from '../schemas/commands.schemas.ts';
+import type { UserFix } from '../state/flightState.ts';
 
 type CommandRow = typeof flightCommands.$inferSelect;
 type NewCommandRow = Pick<CommandRow, 'id' | 'input' | 'authorId' | 'authorRole'>;

@@ -12,7 +12,7 @@ import { Injectable } from '@nestjs/common';
 import { isEqual } from 'es-toolkit';
 
 import type { AUTHOR_ROLES, StoredCommand } from '../../database/schema/index.ts';
-import type { FlightChange, FlightState, UserFix } from '../flightState.ts';
+import type { FlightChange, FlightState, UserFix } from '../state/flightState.ts';
 import { FlightInputsRepository } from './flightInputs.repository.ts';
 
 export interface CommandAuthor {

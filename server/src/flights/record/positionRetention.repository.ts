@@ -5,7 +5,7 @@ import { and, inArray, isNotNull, lt, or } from 'drizzle-orm';
 
 import { Database } from '../../database/database.ts';
 import { fixes, flightBaselines, flights } from '../../database/schema/index.ts';
-import { NEXT_VERSION } from '../flightState.sql.ts';
+import { NEXT_VERSION } from '../state/flightState.sql.ts';
 
 const FIX_RETENTION_MS = 30 * MS_PER_DAY;
 

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { compact, differenceBy, isNil } from 'es-toolkit';
 
 import { CoursesService } from '../../courses/courses.service.ts';
-import { FlightsService } from '../../flights/flights.service.ts';
+import { FlightsService } from '../../flights/scheduling/flights.service.ts';
 import { addStartProblems } from '../../sheets/entries/groupEntries.ts';
 import {
   findFirstProblem,

@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 
-import { FlightPlayersRepository } from '../../flights/flightPlayers.repository.ts';
-import { FlightsService } from '../../flights/flights.service.ts';
-import { FlightSchedulingService } from '../../flights/flightScheduling.service.ts';
-import { requireFlight } from '../../flights/flightStates.repository.ts';
+import { FlightPlayersRepository } from '../../flights/state/flightPlayers.repository.ts';
+import { FlightsService } from '../../flights/scheduling/flights.service.ts';
+import { FlightSchedulingService } from '../../flights/scheduling/flightScheduling.service.ts';
+import { requireFlight } from '../../errors/requireFlight.ts';
 import { hasStarted, type SheetFlight, SheetLoader } from '../sheetLoader.ts';
 import type { MergeRequest, MergeResult } from '../teeSheet.schemas.ts';
 import { FlightMergesRepository } from './flightMerges.repository.ts';

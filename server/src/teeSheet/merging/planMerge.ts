@@ -2,7 +2,7 @@ import { GUEST_NAME, MAX_PLAYERS_PER_FLIGHT, type Timestamp } from '@fairpace/do
 import { intersection, isEqual, pick } from 'es-toolkit';
 
 import { ApiError } from '../../errors/apiError.ts';
-import type { RoundRow } from '../../flights/flightPlayers.repository.ts';
+import type { RoundRow } from '../../flights/state/flightPlayers.repository.ts';
 import { getNameKey } from '../../sheets/cells/parseNames.ts';
 import { hasStarted, type SheetFlight } from '../sheetLoader.ts';
 

@@ -1,0 +1,49 @@
+import { calculateHoleTimes, MS_PER_HOUR } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
+import { shuffle } from 'es-toolkit';
+
+import { Database } from '../../database/database.ts';
+import { CourseSnapshotsService } from '../../pace/courseSnapshots.service.ts';
+import { HoleTimesRepository } from './holeTimes.repository.ts';
+import type { CourseDay } from '../../pace/pace.repository.ts';
+
+/**
+ * Abandonment changes the waiting of the flight behind but rewrites no hole log, so the day is
+ * recalculated for this long after the abandoned flight entered its last hole.
+ */
+const ABANDONMENT_WINDOW_MS = 2 * MS_PER_HOUR;
+
+/** Stores the elapsed and waiting minutes of closed hole logs, for statistics and the forecast. */
+@Injectable()
+export class HoleTimesService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: HoleTimesRepository,
+    private readonly snapshots: CourseSnapshotsService,
+  ) {}
+
+  /** All processes run this at the same time. Each takes the days in its own order, so they share them. */
+  @Cron(CronExpression.EVERY_10_MINUTES, { waitForCompletion: true })
+  async storeHoleTimes(): Promise<void> {
+    const abandonedSince = Date.now() - ABANDONMENT_WINDOW_MS;
+    for (const day of shuffle(await this.repository.listOutdatedDays(abandonedSince))) {
+      await this.database.runInTransaction(async () => {
+        await this.repository.lockCourse(day.courseId);
+        const [outdatedDay] = await this.repository.listOutdatedDays(abandonedSince, day);
+        if (outdatedDay) await this.recalculateDay(outdatedDay);
+      });
+    }
+  }
+
+  /** The whole day, because a log that arrives late changes the waiting of the flight behind. */
+  private async recalculateDay({ courseId, playDate }: CourseDay): Promise<void> {
+    const snapshot = await this.snapshots.loadSnapshot(courseId, playDate);
+    const closedLogs = calculateHoleTimes(snapshot)
+      // The snapshot can lack the flights ahead of another date's flights.
+      .filter(({ flight }) => flight.playDate === playDate)
+      .flatMap(({ flight, holeLogs }) => holeLogs.map((log) => ({ ...log, flightId: flight.id })))
+      .filter(({ leftAt }) => leftAt !== null);
+    await this.repository.updateHoleTimes(closedLogs);
+  }
+}
