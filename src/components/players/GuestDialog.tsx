@@ -1,4 +1,4 @@
-import { handicapField, nameField } from '@fairpace/domain';
+import { GENDERS, handicapField, nameField } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
@@ -8,13 +8,14 @@ import * as z from 'zod';
 import type { FlightPlayer, GuestRequest, TeeSet } from '@/api/generated';
 import { FormDialog, NumberField, TextField } from '@/components/forms';
 
+import CardChoice from './CardChoice';
 import TeeSetChoice from './TeeSetChoice';
 
 interface GuestDialogProps {
   teeSets: TeeSet[];
   flightTeeSetId: string | null | undefined;
   /** Omitted for a new guest. */
-  guest?: Pick<FlightPlayer, 'roundId' | 'name' | 'handicap'>;
+  guest?: Pick<FlightPlayer, 'roundId' | 'name' | 'handicap' | 'gender'>;
   isSaving?: boolean;
   error?: unknown;
   onSubmit: (guest: GuestRequest) => void;
@@ -25,6 +26,7 @@ const guestSchema = z.object({
   name: nameField,
   handicap: handicapField.nullable(),
   teeSetId: z.string().optional(),
+  gender: z.enum(GENDERS).optional(),
 });
 
 export default function GuestDialog({
@@ -42,6 +44,8 @@ export default function GuestDialog({
     defaultValues: { name: guest?.name ?? '', handicap: guest?.handicap ?? null },
   });
   const { field: teeSetId } = useController({ control, name: 'teeSetId' });
+  const { field: gender } = useController({ control, name: 'gender' });
+  const teeSet = teeSets.find(({ id }) => id === (teeSetId.value ?? flightTeeSetId));
   const submitGuest = handleSubmit((values) => onSubmit({ ...values, roundId }));
 
   return (
@@ -71,6 +75,7 @@ export default function GuestDialog({
           onChange={teeSetId.onChange}
         />
       )}
+      {teeSet?.womensCard && <CardChoice value={gender.value ?? guest?.gender} onChange={gender.onChange} />}
     </FormDialog>
   );
 }
