@@ -1,4 +1,4 @@
-import { type Hole, MS_PER_HOUR, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
+import { type PlayingHole, MS_PER_HOUR, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 
 import type { CourseSearchResult, PublishedCourse } from '#server/courses/courses.schemas';
 import type { EntryRequest } from '#server/events/entries/entries.schemas';
@@ -74,7 +74,7 @@ export class CourseSimulator {
 
   /** A 4xx response, as after an organiser closes the flight's event, stops only that flight. */
   private async runOnPhone(
-    plan: PlannedFlight<Hole>,
+    plan: PlannedFlight<PlayingHole>,
     action: (phone: SimulatedPhone) => Promise<void>,
   ): Promise<void> {
     const { teeTime } = plan;
@@ -91,7 +91,7 @@ export class CourseSimulator {
     }
   }
 
-  private async startPhone(plan: PlannedFlight<Hole>): Promise<SimulatedPhone | null> {
+  private async startPhone(plan: PlannedFlight<PlayingHole>): Promise<SimulatedPhone | null> {
     const eventEntry = this.eventEntries.get(plan.teeTime);
     const group = plan.hasPosition ? this.sheetGroups.get(plan.teeTime) : undefined;
     if (!eventEntry && !group) return null;

@@ -1,6 +1,6 @@
 import {
   FIX_INTERVAL_MS,
-  type Hole,
+  type PlayingHole,
   MAX_FIXES_PER_REQUEST,
   MS_PER_MINUTE,
   type Timestamp,
@@ -34,7 +34,7 @@ export class SimulatedPhone {
 
   constructor(
     private readonly api: ApiClient,
-    private readonly plan: PlannedFlight<Hole>,
+    private readonly plan: PlannedFlight<PlayingHole>,
     private readonly flight: Flight,
   ) {
     const { lastFix, holeLogs } = flight.progress;

@@ -5,7 +5,7 @@ import {
   FIX_INTERVAL_MS,
   getFixBucket,
   getTeePoint,
-  type Hole,
+  type PlayingHole,
   type LatLng,
   movePoint,
   type Timestamp,
@@ -28,7 +28,7 @@ interface Walk {
 }
 
 /** Beside the green, on the way to `nextTee`. */
-function findCartParking(hole: Hole, nextTee: LatLng): LatLng {
+function findCartParking(hole: PlayingHole, nextTee: LatLng): LatLng {
   const line = [hole.greenCentre, nextTee];
   return findPointAlongLine(
     line,
@@ -38,7 +38,7 @@ function findCartParking(hole: Hole, nextTee: LatLng): LatLng {
 
 /** After its last green, a flight walks back to its first tee, where the clubhouse is. */
 export function listWalks(
-  { playedHoles, usesCart }: SimulatedFlight<Hole>,
+  { playedHoles, usesCart }: SimulatedFlight<PlayingHole>,
   teeSetId: string | null,
 ): Walk[] {
   return playedHoles.flatMap(({ hole, stages, leftAt }, holeIndex) => {
@@ -68,7 +68,7 @@ export function findPosition(walks: readonly Walk[], at: Timestamp): LatLng {
 
 /** The fixes that the flight's phone records after `from`, up to and including `to`. */
 export function listFixes(
-  flight: SimulatedFlight<Hole>,
+  flight: SimulatedFlight<PlayingHole>,
   teeSetId: string | null,
   from: Timestamp,
   to: Timestamp,

@@ -142,12 +142,11 @@ export class CoursesRepository {
   /** Blocks other edits in the club, and the course's new flights and events, until the transaction ends. */
   async lockCourse(courseId: string): Promise<void> {
     const { client } = this.database;
-    const selectCourse = () =>
-      client.select({ clubId: courses.clubId }).from(courses).where(eq(courses.id, courseId));
-    const [course] = await selectCourse();
+    const isCourse = eq(courses.id, courseId);
+    const [course] = await client.select({ clubId: courses.clubId }).from(courses).where(isCourse);
     if (!course) return;
     await this.lockClub(course.clubId);
-    await selectCourse().for('update');
+    await client.select({ id: courses.id }).from(courses).where(isCourse).for('update');
   }
 
   /** Includes today's finished and abandoned flights, because they can resume. */

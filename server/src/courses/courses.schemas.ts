@@ -7,6 +7,7 @@ import {
   nineNameField,
   parTimeFactorField,
   phoneField,
+  type PlayingHole,
   teeIntervalField,
   townField,
 } from '@fairpace/domain';
@@ -95,7 +96,8 @@ export const courseSchema = storedCourseSchema
     conditions: z.array(holeConditionSchema),
   })
   .meta({ id: 'Course' });
-export type PublishedCourse = z.infer<typeof courseSchema>;
+export type CourseWithMap = z.infer<typeof courseSchema>;
+export type PublishedCourse = Omit<CourseWithMap, 'scenery' | 'holes'> & { holes: PlayingHole[] };
 
 export const courseSummarySchema = storedCourseSchema
   .extend({

@@ -7,8 +7,7 @@ import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { ConditionsRepository } from './conditions.repository.ts';
 import { type ClubCourse, CoursesRepository } from './courses.repository.ts';
-import { courseSchema, type PublishedCourse } from './courses.schemas.ts';
-import { packHole } from './packHole.ts';
+import { courseSchema, type CourseWithMap, type PublishedCourse } from './courses.schemas.ts';
 
 const MAX_CACHED_COURSES = 1000;
 /** About 30 courses. The players of a flight or an event fetch their course within minutes. */
@@ -35,7 +34,6 @@ export class CoursesService {
   /**
    * A course that is published, or was when its flights and events were created. Runs no query
    * when `revision` is the cached one. Callers share the result and must not change it.
-   * `fairways`, `hazards` and `scenery` are empty: only maps need them, and they are most of a course's size.
    */
   async getPublishedCourse(courseId: string, revision?: number): Promise<PublishedCourse> {
     const cachedCourse = this.cache.get(courseId);
@@ -83,17 +81,20 @@ export class CoursesService {
   }
 
   private async refreshCache(courseId: string): Promise<PublishedCourse> {
-    const course = await this.loadCourse(courseId, { includeMapAreas: false });
-    const packedCourse = { ...course, holes: course.holes.map(packHole) };
+    const { holes, ...settings } = await this.loadCourse(courseId, { includeMapAreas: false });
+    const course = {
+      ...omit(settings, ['scenery']),
+      holes: holes.map((hole) => omit(hole, ['fairways', 'hazards'])),
+    };
     // A transaction that is rolled back would leave a revision that a later edit reuses.
-    this.database.runAfterCommit(() => this.cache.set(courseId, packedCourse));
-    return packedCourse;
+    this.database.runAfterCommit(() => this.cache.set(courseId, course));
+    return course;
   }
 
   private async loadCourse(
     courseId: string,
     options: { includeMapAreas: boolean },
-  ): Promise<PublishedCourse> {
+  ): Promise<CourseWithMap> {
     const setup = await this.repository.findSetup(courseId, options);
     const completedCourse = setup && completeCourse(setup.course, setup.holeIds);
     if (!completedCourse || !(setup.isPublished || setup.isInUse))

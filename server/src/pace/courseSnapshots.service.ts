@@ -1,6 +1,6 @@
 import {
   type CourseSnapshot,
-  type Hole,
+  type PlayingHole,
   type HoleHistory,
   MS_PER_DAY,
   MS_PER_HOUR,
@@ -30,7 +30,7 @@ const HISTORY_TTL_MS = MS_PER_HOUR;
 export type FlightScope = 'day' | 'live';
 
 interface LabelledCourse extends PaceCourse {
-  holes: (PaceHole & Pick<Hole, 'label' | 'centreLine'>)[];
+  holes: (PaceHole & Pick<PlayingHole, 'label' | 'centreLine'>)[];
 }
 
 export interface CourseFlight extends FlightRow {

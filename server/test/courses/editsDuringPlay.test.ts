@@ -84,12 +84,18 @@ describe("an event's positions", () => {
     await saveParticipant(event, { id: event.cat.id, name: 'Cat', handicap: 5 }).expect(200);
     await playRound(event, event.cat, 1);
 
-    expect((await listPositions(event)).slice(0, 2)).toEqual([['Ann', 1], ['Cat', 2]]);
+    expect((await listPositions(event)).slice(0, 2)).toEqual([
+      ['Ann', 1],
+      ['Cat', 2],
+    ]);
   });
 
   it.each([
     ['the hole count changes', (draft) => setHoleCount(draft, 9)],
-    ['the first nine is repeated', (course) => joinNines({ course, nineIndex: 0 }, { course, nineIndex: 0 })],
+    [
+      'the first nine is repeated',
+      (course) => joinNines({ course, nineIndex: 0 }, { course, nineIndex: 0 }),
+    ],
   ])('stay as they closed when %s', async (_name, edit) => {
     const event = await createEventWithFlights(server);
     await playRound(event, event.ann);
@@ -112,6 +118,10 @@ describe("an event's positions", () => {
 
     await setEventStatus(event, 'closed').expect(200);
 
-    expect((await listLeaderboardRows(event))[0]).toMatchObject({ name: 'Ann', position: 1, thru: 17 });
+    expect((await listLeaderboardRows(event))[0]).toMatchObject({
+      name: 'Ann',
+      position: 1,
+      thru: 17,
+    });
   });
 });

@@ -75,7 +75,9 @@ export default function GuestDialog({
           onChange={teeSetId.onChange}
         />
       )}
-      {teeSet?.womensCard && <CardChoice value={gender.value ?? guest?.gender} onChange={gender.onChange} />}
+      {teeSet?.womensCard && (
+        <CardChoice value={gender.value ?? guest?.gender} onChange={gender.onChange} />
+      )}
     </FormDialog>
   );
 }

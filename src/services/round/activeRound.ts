@@ -39,6 +39,14 @@ export interface ActiveRound {
   suspension: (Suspension & { isAcknowledged: boolean }) | null;
 }
 
+function listCourseHoles({
+  flight,
+  course,
+}: Pick<CachedRound, 'flight' | 'course'>): readonly Hole[] {
+  const { plan, utcOffsetMinutes } = flight;
+  return listFlightHoles(course, plan, toLocalDate(plan.teeTime, utcOffsetMinutes));
+}
+
 export function createFlightContext({
   flight,
   course,
@@ -48,7 +56,7 @@ export function createFlightContext({
     plan,
     suspensions,
     utcOffsetMinutes,
-    holes: listFlightHoles(course, plan, toLocalDate(plan.teeTime, utcOffsetMinutes)),
+    holes: listCourseHoles({ flight, course }),
     halfwayBreak: course.halfwayBreak,
   };
 }
@@ -103,12 +111,10 @@ function findUndoableMoveId(
 
 function listOwnHoles(round: CachedRound, userId: string): Hole[] {
   const card = round.scorecard.players.find((player) => player.userId === userId);
-  return listHolesInPlayingOrder(createFlightContext(round).holes, round.flight.plan).map(
-    (hole) => {
-      const { par, strokeIndex } = card?.holes.find(({ number }) => number === hole.number) ?? hole;
-      return { ...hole, par, strokeIndex };
-    },
-  );
+  return listHolesInPlayingOrder(listCourseHoles(round), round.flight.plan).map((hole) => {
+    const { par, strokeIndex } = card?.holes.find(({ number }) => number === hole.number) ?? hole;
+    return { ...hole, par, strokeIndex };
+  });
 }
 
 /** Null when the user does not play in the flight. */

@@ -1,6 +1,6 @@
 import { calculateDistanceMeters, projectOntoLine } from '../geometry/index.ts';
 import { getNineIndex, listNineHoles } from './nines.ts';
-import type { Hole, HoleCondition } from './types.ts';
+import type { PlayingHole, HoleCondition } from './types.ts';
 
 /** Any nine consecutive holes then include an open one. */
 const MAX_CLOSED_HOLES_PER_NINE = 4;
@@ -14,13 +14,16 @@ export interface ConditionProblem {
 }
 
 interface ConditionContext {
-  holes: readonly Hole[];
+  holes: readonly PlayingHole[];
   /** The stored conditions, which can include an earlier version of the one being checked. */
   conditions: readonly HoleCondition[];
   today: string;
 }
 
-function findGreenProblem({ greenCentre }: HoleCondition, hole: Hole): ConditionProblem | null {
+function findGreenProblem(
+  { greenCentre }: HoleCondition,
+  hole: PlayingHole,
+): ConditionProblem | null {
   const isOnHole =
     greenCentre !== null &&
     projectOntoLine(greenCentre, hole.centreLine).offsetMeters <= MAX_GREEN_OFFSET_METERS &&

@@ -1,5 +1,5 @@
 import { createCirclePolygon, type LatLng, projectOntoLine } from '../geometry/index.ts';
-import type { Hole, HoleCondition, ParTimeFactors } from './types.ts';
+import type { HoleCondition, ParTimeFactors, PlayingHole } from './types.ts';
 
 /** A temporary green is mown into the approach, and is much smaller than a real one. */
 const TEMPORARY_GREEN_RADIUS_METERS = 10;
@@ -9,8 +9,8 @@ interface Group {
   usesCarts: boolean;
 }
 
-interface CourseWithConditions {
-  holes: readonly Hole[];
+interface CourseWithConditions<CourseHole = PlayingHole> {
+  holes: readonly CourseHole[];
   conditions: readonly HoleCondition[];
   parTimeFactors?: ParTimeFactors | null;
 }
@@ -53,7 +53,7 @@ export function findTemporaryGreen(
   conditions: readonly HoleCondition[],
   holeId: string | undefined,
   date: string,
-): Pick<Hole, 'greenCentre' | 'greenPolygon'> | undefined {
+): Pick<PlayingHole, 'greenCentre' | 'greenPolygon'> | undefined {
   const greenCentre = findHoleCondition(
     conditions,
     { holeId, type: 'temporary_green' },
@@ -79,7 +79,10 @@ function shortenCentreLine(centreLine: LatLng[], greenCentre: LatLng): LatLng[] 
 }
 
 /** The course's holes, each with the temporary green that it has on `date`. */
-export function listHolesOnDate({ holes, conditions }: CourseWithConditions, date: string): Hole[] {
+export function listHolesOnDate<CourseHole extends PlayingHole>(
+  { holes, conditions }: CourseWithConditions<CourseHole>,
+  date: string,
+): CourseHole[] {
   return holes.map((hole) => {
     const green = findTemporaryGreen(conditions, hole.id, date);
     if (!green) return hole;
@@ -88,11 +91,11 @@ export function listHolesOnDate({ holes, conditions }: CourseWithConditions, dat
 }
 
 /** Every hole of the course, with the greens of `playDate` and the par times of `group`. */
-export function listFlightHoles(
-  course: CourseWithConditions,
+export function listFlightHoles<CourseHole extends PlayingHole>(
+  course: CourseWithConditions<CourseHole>,
   group: Group,
   playDate: string,
-): readonly Hole[] {
+): readonly CourseHole[] {
   const holes = course.conditions.length > 0 ? listHolesOnDate(course, playDate) : course.holes;
   const factor = getParTimeFactor(course.parTimeFactors, group);
   if (factor === 1) return holes;

@@ -132,6 +132,9 @@ export interface Hole {
   hazards: Hazard[];
 }
 
+/** A hole without the outlines that only maps and distances need. They are most of its size. */
+export type PlayingHole = Omit<Hole, 'fairways' | 'hazards'>;
+
 type NullableInDraft =
   'par' | 'strokeIndex' | 'parTimeMin' | 'tee' | 'centreLine' | 'greenCentre' | 'greenPolygon';
 

@@ -1,4 +1,4 @@
-import type { Hole } from '../course/index.ts';
+import type { PlayingHole } from '../course/index.ts';
 import { calculateDistanceMeters, type LatLng } from '../geometry/index.ts';
 import { MS_PER_SECOND, type Timestamp } from '../time.ts';
 import { undoTimeout } from './abandonment.ts';
@@ -34,7 +34,7 @@ export function isFixDue(
 
 export function isNearCourse(
   point: LatLng,
-  holes: readonly Pick<Hole, 'tee' | 'centreLine'>[],
+  holes: readonly Pick<PlayingHole, 'tee' | 'centreLine'>[],
 ): boolean {
   // The first test is the cheaper one, and decides for almost every fix of a round.
   return (

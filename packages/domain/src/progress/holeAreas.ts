@@ -1,4 +1,4 @@
-import { getTeePoint, type Hole } from '../course/index.ts';
+import { getTeePoint, type PlayingHole } from '../course/index.ts';
 import {
   calculateDistanceMeters,
   calculateDistanceToPolygonMeters,
@@ -23,27 +23,32 @@ const DOWN_HOLE_METERS = 100;
 /** Applies to holes that are too short for `DOWN_HOLE_METERS`. */
 const DOWN_HOLE_LENGTH_RATIO = 0.6;
 
-export function calculateTeeDistanceMeters(point: LatLng, hole: Hole, plan: FlightPlan): number {
+export function calculateTeeDistanceMeters(
+  point: LatLng,
+  hole: PlayingHole,
+  plan: FlightPlan,
+): number {
   return calculateDistanceMeters(point, getTeePoint(hole, plan.teeSetId));
 }
 
-export const calculateGreenDistanceMeters = memoizeLast((point: LatLng, hole: Hole): number =>
-  calculateDistanceToPolygonMeters(point, hole.greenPolygon),
+export const calculateGreenDistanceMeters = memoizeLast(
+  (point: LatLng, hole: PlayingHole): number =>
+    calculateDistanceToPolygonMeters(point, hole.greenPolygon),
 );
 
 export const projectOntoHole = memoizeLast(
-  (point: LatLng, hole: Pick<Hole, 'centreLine'>): LineProjection =>
+  (point: LatLng, hole: Pick<PlayingHole, 'centreLine'>): LineProjection =>
     projectOntoLine(point, hole.centreLine),
 );
 
-const calculateCentreDistanceMeters = memoizeLast((point: LatLng, hole: Hole): number =>
+const calculateCentreDistanceMeters = memoizeLast((point: LatLng, hole: PlayingHole): number =>
   calculateDistanceMeters(point, hole.greenCentre),
 );
 
-const greenRadiiByHole = new WeakMap<Hole, number>();
+const greenRadiiByHole = new WeakMap<PlayingHole, number>();
 
 /** The distance from the green's centre to its farthest vertex. */
-function getGreenRadiusMeters(hole: Hole): number {
+function getGreenRadiusMeters(hole: PlayingHole): number {
   const radiusMeters =
     greenRadiiByHole.get(hole) ??
     Math.max(
@@ -53,11 +58,14 @@ function getGreenRadiusMeters(hole: Hole): number {
   return radiusMeters;
 }
 
-export function calculateLineDistanceMeters(point: LatLng, hole: Pick<Hole, 'centreLine'>): number {
+export function calculateLineDistanceMeters(
+  point: LatLng,
+  hole: Pick<PlayingHole, 'centreLine'>,
+): number {
   return projectOntoHole(point, hole).offsetMeters;
 }
 
-export function isNearGreen(point: LatLng, hole: Hole, marginMeters: number): boolean {
+export function isNearGreen(point: LatLng, hole: PlayingHole, marginMeters: number): boolean {
   // The first test is the cheaper one, and decides for most fixes.
   return (
     calculateCentreDistanceMeters(point, hole) <= getGreenRadiusMeters(hole) + marginMeters &&
@@ -65,12 +73,12 @@ export function isNearGreen(point: LatLng, hole: Hole, marginMeters: number): bo
   );
 }
 
-export function isOnGreen(point: LatLng, hole: Hole): boolean {
+export function isOnGreen(point: LatLng, hole: PlayingHole): boolean {
   return isNearGreen(point, hole, ON_GREEN_METERS);
 }
 
 /** Separates two holes whose greens are shared or adjacent. */
-export function isNearerToGreen(point: LatLng, hole: Hole, otherHole: Hole): boolean {
+export function isNearerToGreen(point: LatLng, hole: PlayingHole, otherHole: PlayingHole): boolean {
   return (
     calculateDistanceMeters(point, hole.greenCentre) <
     calculateDistanceMeters(point, otherHole.greenCentre)
@@ -78,7 +86,7 @@ export function isNearerToGreen(point: LatLng, hole: Hole, otherHole: Hole): boo
 }
 
 /** Includes every tee box, because a course is often mapped with the back tee point only. */
-export function isOnAnyTee(point: LatLng, hole: Hole, plan: FlightPlan): boolean {
+export function isOnAnyTee(point: LatLng, hole: PlayingHole, plan: FlightPlan): boolean {
   return (
     calculateTeeDistanceMeters(point, hole, plan) <= TEE_RADIUS_METERS ||
     hole.teeBoxes.some(
@@ -95,7 +103,7 @@ interface HolePosition {
   lengthMeters: number;
 }
 
-function locateOnHole(point: LatLng, hole: Hole, plan: FlightPlan): HolePosition {
+function locateOnHole(point: LatLng, hole: PlayingHole, plan: FlightPlan): HolePosition {
   const { offsetMeters, progressMeters } = projectOntoHole(point, hole);
   const tee = projectOntoLine(getTeePoint(hole, plan.teeSetId), hole.centreLine);
   return {
@@ -106,7 +114,7 @@ function locateOnHole(point: LatLng, hole: Hole, plan: FlightPlan): HolePosition
 }
 
 /** On the hole and so far from the tee that the tee shots have been played. */
-export function isDownHole(point: LatLng, hole: Hole, plan: FlightPlan): boolean {
+export function isDownHole(point: LatLng, hole: PlayingHole, plan: FlightPlan): boolean {
   const { offsetMeters, advanceMeters, lengthMeters } = locateOnHole(point, hole, plan);
   return (
     offsetMeters <= ON_HOLE_METERS &&
@@ -115,7 +123,7 @@ export function isDownHole(point: LatLng, hole: Hole, plan: FlightPlan): boolean
 }
 
 /** Within 45 degrees of the line of play, seen from the tee. */
-export function isInHoleDirection(point: LatLng, hole: Hole, plan: FlightPlan): boolean {
+export function isInHoleDirection(point: LatLng, hole: PlayingHole, plan: FlightPlan): boolean {
   const { offsetMeters, advanceMeters } = locateOnHole(point, hole, plan);
   return advanceMeters >= offsetMeters;
 }

@@ -1,9 +1,9 @@
-import { type Hole, listHolesInPlayingOrder } from '../course/index.ts';
+import { type PlayingHole, listHolesInPlayingOrder } from '../course/index.ts';
 import { memoizeLast } from './memoizeLast.ts';
 import type { FlightContext, FlightProgress } from './types.ts';
 
-export const listPlannedHoles = memoizeLast(({ holes, plan }: FlightContext): readonly Hole[] =>
-  listHolesInPlayingOrder(holes, plan),
+export const listPlannedHoles = memoizeLast(
+  ({ holes, plan }: FlightContext): readonly PlayingHole[] => listHolesInPlayingOrder(holes, plan),
 );
 
 /** The current hole's index in the playing order, or -1 before the start. */
@@ -24,6 +24,6 @@ export function findHole(
   progress: FlightProgress,
   context: FlightContext,
   offset = 0,
-): Hole | undefined {
+): PlayingHole | undefined {
   return listPlannedHoles(context)[getCurrentIndex(progress) + offset];
 }

@@ -1,4 +1,4 @@
-import { getTeePoint, type Hole } from '../course/index.ts';
+import { getTeePoint, type PlayingHole } from '../course/index.ts';
 import { calculateDistanceMeters, projectOntoLine } from '../geometry/index.ts';
 import { MS_PER_SECOND, type Timestamp } from '../time.ts';
 import { updateDetector } from './detectorState.ts';
@@ -21,7 +21,7 @@ const GREEN_FIX_COUNT = 2;
 function isInParkingArea(
   progress: FlightProgress,
   fix: Fix,
-  hole: Hole,
+  hole: PlayingHole,
   context: FlightContext,
 ): boolean {
   if (!isNearGreen(fix, hole, MAX_PARKING_DISTANCE_METERS)) return false;
@@ -42,7 +42,7 @@ function isObservedApproach({ lastFix, holeLogs }: FlightProgress, fix: Fix): bo
   );
 }
 
-function countGreenFixes(fix: Fix, hole: Hole): number {
+function countGreenFixes(fix: Fix, hole: PlayingHole): number {
   if (!isNearGreen(fix, hole, 0)) return 0;
   const isAtCentre = calculateDistanceMeters(fix, hole.greenCentre) <= GREEN_CENTRE_RADIUS_METERS;
   return isAtCentre ? GREEN_FIX_COUNT : 1;

@@ -1,6 +1,6 @@
 import { meanBy, minBy } from 'es-toolkit';
 
-import type { Hole } from '../course/index.ts';
+import type { PlayingHole } from '../course/index.ts';
 import { projectOntoLine } from '../geometry/index.ts';
 import { calculateActiveMinutes } from '../pace/delta.ts';
 import { MS_PER_MINUTE } from '../time.ts';
@@ -48,7 +48,7 @@ export function calculateExpectedIndex(
 function findOccupiedIndex(
   progress: FlightProgress,
   fix: Fix,
-  holes: readonly Hole[],
+  holes: readonly PlayingHole[],
   expectedIndex: number,
 ): number | undefined {
   const occupiedIndexes = holes.flatMap((hole, index) =>
@@ -64,7 +64,7 @@ function findOccupiedIndex(
 export function collectRecoveryEvidence(
   progress: FlightProgress,
   fix: Fix,
-  holes: readonly Hole[],
+  holes: readonly PlayingHole[],
   context: FlightContext,
 ): RecoveryEvidence {
   const expectedIndex = calculateExpectedIndex(progress, fix, context);

@@ -1,4 +1,4 @@
-import type { Hole } from '../course/index.ts';
+import type { PlayingHole } from '../course/index.ts';
 import { calculateLineLengthMeters, projectOntoLine } from '../geometry/index.ts';
 import { MAX_RETURN_MS } from '../pace/delta.ts';
 import { followsSignalGap, updateDetector } from './detectorState.ts';
@@ -43,7 +43,7 @@ export function detectShelter(
 function isOnTeeAfterStop(
   progress: FlightProgress,
   fix: Fix,
-  hole: Hole,
+  hole: PlayingHole,
   context: FlightContext,
 ): boolean {
   const stopProgressMeters = progress.detector.shelter?.stopProgressMeters ?? 0;

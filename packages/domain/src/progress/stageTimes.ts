@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
-import type { Hole } from '../course/index.ts';
+import type { PlayingHole } from '../course/index.ts';
 import { MS_PER_SECOND, type Timestamp } from '../time.ts';
 import { isNearGreen, OFF_HOLE_METERS, projectOntoHole } from './holeAreas.ts';
 import type { TimedPosition } from './types.ts';
@@ -59,7 +59,7 @@ export function createStageTracker(stageTimes: StageTimes | null = null): StageT
   };
 }
 
-function trackMovement(tracker: StageTracker, fix: TimedPosition, hole: Hole): StageTracker {
+function trackMovement(tracker: StageTracker, fix: TimedPosition, hole: PlayingHole): StageTracker {
   const { offsetMeters, progressMeters } = projectOntoHole(fix, hole);
   if (offsetMeters > OFF_HOLE_METERS) return { ...tracker, segmentStart: null };
 
@@ -76,7 +76,11 @@ function trackMovement(tracker: StageTracker, fix: TimedPosition, hole: Hole): S
 }
 
 /** Adds one fix, in time order, that was recorded while `hole` was the current hole. */
-export function trackStages(tracker: StageTracker, fix: TimedPosition, hole: Hole): StageTracker {
+export function trackStages(
+  tracker: StageTracker,
+  fix: TimedPosition,
+  hole: PlayingHole,
+): StageTracker {
   const seconds = Math.round((fix.at - (tracker.lastFixAt ?? fix.at)) / MS_PER_SECOND);
   const isGreenside = isNearGreen(fix, hole, GREENSIDE_MARGIN_METERS);
   const isAtGreen = isGreenside && isNearGreen(fix, hole, GREEN_MARGIN_METERS);

@@ -1,6 +1,6 @@
 import { meanBy } from 'es-toolkit';
 
-import type { Hole } from '../course/index.ts';
+import type { PlayingHole } from '../course/index.ts';
 import { projectOntoLine } from '../geometry/index.ts';
 import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
 import { isAccuracyAcceptable } from './fixFilter.ts';
@@ -37,7 +37,7 @@ function isInOpeningPeriod(
 }
 
 /** False on a nine that is played twice, where `hole` is also the planned first hole. */
-function isOnOtherNine(position: Fix, hole: Hole, context: FlightContext): boolean {
+function isOnOtherNine(position: Fix, hole: PlayingHole, context: FlightContext): boolean {
   const distanceMeters = calculateLineDistanceMeters(position, hole);
   return (
     distanceMeters <= ON_HOLE_METERS &&

@@ -1,4 +1,4 @@
-import type { Hole } from '../course/index.ts';
+import type { PlayingHole } from '../course/index.ts';
 import type { LatLng } from '../geometry/index.ts';
 import { followsSignalGap } from './detectorState.ts';
 import { calculateTeeDistanceMeters, isOnGreen, TEE_RADIUS_METERS } from './holeAreas.ts';
@@ -8,7 +8,12 @@ import { advanceAutomatically } from './revertRule.ts';
 import { isTransferringToTee } from './teeArrival.ts';
 import type { Fix, FlightContext, FlightPlan, FlightProgress } from './types.ts';
 
-export function isOnNextTee(point: LatLng, hole: Hole, nextHole: Hole, plan: FlightPlan): boolean {
+export function isOnNextTee(
+  point: LatLng,
+  hole: PlayingHole,
+  nextHole: PlayingHole,
+  plan: FlightPlan,
+): boolean {
   const distanceMeters = calculateTeeDistanceMeters(point, nextHole, plan);
   return (
     distanceMeters <= TEE_RADIUS_METERS &&

@@ -1,4 +1,4 @@
-import type { HalfwayBreak, Hole } from '../course/index.ts';
+import type { HalfwayBreak, PlayingHole } from '../course/index.ts';
 import type { LatLng } from '../geometry/index.ts';
 import type { Timestamp } from '../time.ts';
 import type { StageTimes, StageTracker } from './stageTimes.ts';
@@ -89,7 +89,7 @@ export type FlightInput =
 export interface FlightContext {
   plan: FlightPlan;
   /** Every hole of the course, sorted by number. */
-  holes: readonly Hole[];
+  holes: readonly PlayingHole[];
   halfwayBreak: HalfwayBreak | null;
   suspensions: readonly Suspension[];
   /** The course's offset at the tee time. */

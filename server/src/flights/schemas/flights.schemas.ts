@@ -33,6 +33,7 @@ const flightPlayerSchema = z
     name: z.string(),
     handicap: z.number().nullable(),
     playingHandicap: z.int().nullable(),
+    gender: genderSchema.nullish(),
     teeSetId: z.string().nullable(),
     teeSetName: z.string().nullable(),
   })

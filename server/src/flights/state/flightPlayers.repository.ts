@@ -40,6 +40,7 @@ export class FlightPlayersRepository {
           name: PLAYER_NAME,
           handicap: rounds.handicap,
           playingHandicap: rounds.playingHandicap,
+          gender: rounds.gender,
           teeSetId: rounds.teeSetId,
           teeSetName: rounds.teeSetName,
         })
