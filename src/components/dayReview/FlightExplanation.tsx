@@ -18,7 +18,7 @@ function listFigures({ roundMinutes, explanation }: DayFlight): [string, string]
   if (!explanation) return [];
   return [
     ['Round', roundMinutes === null ? MISSING_VALUE : formatHoursMinutes(roundMinutes)],
-    ['Over par time', formatDelta(explanation.deltaMin)],
+    ['Against par time', formatDelta(explanation.deltaMin)],
     ['Waited, min', formatNumber(explanation.waitMinutes)],
   ];
 }

@@ -18,9 +18,9 @@ const EFFECT_HOLE_COUNT = 3;
 const MIN_NOTABLE_TOTAL_WAIT_MINUTES = 10;
 
 const INTERVENTION_TEXTS: Record<DayIntervention['type'], string> = {
-  message: 'sent a message',
-  dispatched: 'dispatched a marshal',
-  skip: 'asked them to skip a hole',
+  message: 'sent a message to',
+  dispatched: 'sent a marshal to',
+  skip: 'sent a skip request to',
   visit: 'visited',
 };
 
@@ -78,7 +78,7 @@ function describeIntervention(
     deltaAfter !== null &&
     `It went from ${formatDelta(deltaBefore)} to ${formatDelta(deltaAfter)} over the next three holes.`;
   const time = formatClockTime(at, day.utcOffsetMinutes);
-  const action = `${time} ${staffName} ${INTERVENTION_TEXTS[type]}${result}: ${findFlightName(flight.id, day)}.`;
+  const action = `${time} ${staffName} ${INTERVENTION_TEXTS[type]} ${findFlightName(flight.id, day)}${result}.`;
   return compact([action, effect]).join(' ');
 }
 

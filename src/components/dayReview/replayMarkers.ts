@@ -61,7 +61,7 @@ export function listReplayMarkers(
       status: isEstimated ? 'no_position' : getPaceStatus(deltaMin),
       deltaMin: null,
       isEstimated,
-      isHeldUp: hole.state !== 'slow' && getPaceStatus(deltaMin) !== 'ok',
+      isHeldUp: hole.state === 'waiting',
     };
   });
 }

@@ -8,6 +8,7 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { useAppTheme } from '@/theme';
 import { formatCount } from '@/utils';
 
+import DelayCard from './DelayCard';
 import GameStatisticsCard from './GameStatisticsCard';
 import RoundTimeCard from './RoundTimeCard';
 import { describeFairwayComparison } from './summaryWording';
@@ -28,6 +29,7 @@ export default function SummaryCards({ summary }: SummaryCardsProps): ReactEleme
       {scorecard && <CardConfirmation scorecard={scorecard} ownRoundId={summary.id} />}
       <GameStatisticsCard card={summary.card} totals={totals} />
       {time && <RoundTimeCard time={time} waitMinutes={summary.waitMinutes} />}
+      {summary.waitMinutes !== null && <DelayCard flightId={flightId} />}
       <Card isFlush>
         <ListRow
           title={formatCount(totals.fairwayPoints, 'fairway point')}

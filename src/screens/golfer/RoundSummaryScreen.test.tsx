@@ -6,6 +6,7 @@ import { Share } from 'react-native';
 import { createRoundActions } from '@/services/round/roundActions';
 import { addPendingRoute } from '@/stores/pendingRouteStore';
 
+import { dayReviewRecords } from '../../../dev/mock-server/handlers/dayReview';
 import { applyMockInputs, flightRecords } from '../../../dev/mock-server/handlers/flights';
 import { roundSummaryRecords } from '../../../dev/mock-server/handlers/roundSummaries';
 import { addMockScore, getMockScorecard } from '../../../dev/mock-server/handlers/scores';
@@ -45,6 +46,26 @@ it('shows the minutes waited', async () => {
   await renderSummary();
 
   expect(await screen.findByText(/You waited 6 min for the flight ahead/)).toBeOnTheScreen();
+});
+
+it('explains the waiting without naming a flight', async () => {
+  roundSummaryRecords.overrides = { time: ROUND_TIME };
+  dayReviewRecords.ownExplanation = {
+    deltaMin: 9,
+    waitMinutes: 9,
+    unattributedMinutes: 0,
+    ownDelayMinutes: 0,
+    slowHoleLabels: [],
+    waits: [{ causeType: 'flight', minutes: 9, holeLabels: ['7'] }],
+  };
+
+  await renderSummary();
+
+  expect(
+    await screen.findByText(
+      'You waited 9 minutes behind a slower group ahead, most on hole 7. Your own play kept to par time.',
+    ),
+  ).toBeOnTheScreen();
 });
 
 it("leads to the flight's ranking in the fairway challenge", async () => {

@@ -23,6 +23,8 @@ export default function DayReviewScreen({
   const date = z.iso.date().safeParse(params.date).data ?? today;
   const dayQuery = useDayReview(courseId, date);
   const query = combineQueries(dayQuery, useCourse(courseId));
+  const breakpoint = useBreakpoint();
+  const hasShortcuts = breakpoint !== 'compact';
   const flights = dayQuery.data?.flights ?? [];
   const trackedCount = flights.filter(({ explanation }) => explanation).length;
 
@@ -32,7 +34,7 @@ export default function DayReviewScreen({
 
   return (
     <ConsolePage
-      layout={useBreakpoint() === 'expanded' ? 'fixed' : 'scroll'}
+      layout={breakpoint === 'expanded' ? 'fixed' : 'scroll'}
       title="Day review"
       subtitle={joinDetails(
         name,
@@ -41,18 +43,18 @@ export default function DayReviewScreen({
       )}
       actions={
         <>
-          <Button
+          {hasShortcuts && <Button
             variant="outlined"
             icon="magnify"
             label="Find a golfer"
             onPress={() => navigation.navigate('Golfers', { clubId, courseId })}
-          />
+          />}
           <DateStepper title="Day to review" date={date} today={today} onChange={changeDate} />
-          <Button
+          {hasShortcuts && <Button
             icon="file-outline"
             label="Weekly report"
             onPress={() => navigation.navigate('WeeklyReport', { clubId, courseId })}
-          />
+          />}
         </>
       }
     >

@@ -26,7 +26,7 @@ function needsEstimate({ isPlaced, isTracked, flight }: Group, now: Timestamp): 
   return isPlaced && !isTracked && flight.status !== 'finished' && !hasRecentPosition(flight, now);
 }
 
-export function estimateUntrackedGroups(model: CourseModel): EstimatesByGroup {
+function estimateUntrackedGroups(model: CourseModel): EstimatesByGroup {
   const estimates = new Map<Group, GroupEstimate>();
   for (const group of [...model.flightGroups, ...model.inferredGroups]) {
     const estimate = needsEstimate(group, model.clock.now) ? estimateGroup(group, model) : null;

@@ -21,7 +21,7 @@ const MAX_TOLERATED_OWN_DELAY_MINUTES = 4;
 const MIN_EXAMINED_MINUTES = 1;
 const MIN_EXAMINED_HOLE_COUNT = 3;
 const MAX_EXAMINED_HOLE_COUNT = 8;
-const MIN_SLOW_PLAY_SCORES = { inPosition: 2.7, outOfPosition: 2.2, continuing: 1.5 };
+const MIN_SLOW_PLAY_SCORES = { inPosition: 2.9, outOfPosition: 2.6, continuing: 1.5 };
 const MAX_NORMAL_PLAY_SCORE = 1.2;
 
 /** `lost_touch` and `slow_play` name the flight. `section` puts the cause in front of it. */

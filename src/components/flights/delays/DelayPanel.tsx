@@ -27,7 +27,7 @@ function createContent({ subjectId, sections, live, onOpenFlight }: DelayPanelPr
   const section = sections.find(({ id }) => id === subjectId);
   if (section) {
     return {
-      title: `The delay starts on ${section.holesText}`,
+      title: `Delay on ${section.holesText}`,
       body: <SectionDetails {...{ section, utcOffsetMinutes, onOpenFlight }} />,
     };
   }
