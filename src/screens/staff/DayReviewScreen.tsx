@@ -43,18 +43,22 @@ export default function DayReviewScreen({
       )}
       actions={
         <>
-          {hasShortcuts && <Button
-            variant="outlined"
-            icon="magnify"
-            label="Find a golfer"
-            onPress={() => navigation.navigate('Golfers', { clubId, courseId })}
-          />}
+          {hasShortcuts && (
+            <Button
+              variant="outlined"
+              icon="magnify"
+              label="Find a golfer"
+              onPress={() => navigation.navigate('Golfers', { clubId, courseId })}
+            />
+          )}
           <DateStepper title="Day to review" date={date} today={today} onChange={changeDate} />
-          {hasShortcuts && <Button
-            icon="file-outline"
-            label="Weekly report"
-            onPress={() => navigation.navigate('WeeklyReport', { clubId, courseId })}
-          />}
+          {hasShortcuts && (
+            <Button
+              icon="file-outline"
+              label="Weekly report"
+              onPress={() => navigation.navigate('WeeklyReport', { clubId, courseId })}
+            />
+          )}
         </>
       }
     >

@@ -8,7 +8,7 @@ import { Button, Column, Text, useActionRunner } from '@/components/common';
 import { FormDialog, SelectField } from '@/components/forms';
 import { useDeleteSighting, useSaveSighting } from '@/hooks/pace/useSightings';
 import { useCourse } from '@/hooks/useCourse';
-import { getServerTime } from '@/stores/clockStore';
+import { getServerTime } from '@/hooks/useNow';
 
 import PresetChips from '../dialogs/PresetChips';
 import type { UntrackedGroup } from './untrackedGroups';
