@@ -87,7 +87,7 @@ it('counts only recorded fairways, greens and putts', async () => {
 
   expect(await screen.findByLabelText('Fairways: 1/1')).toBeOnTheScreen();
   expect(screen.getByLabelText('Greens: 1/1')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Putts: 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('No 3-putt: 1/1')).toBeOnTheScreen();
 });
 
 it('summarises a round that was scored and finished without signal', async () => {
