@@ -23,8 +23,10 @@ export async function showCallForHelp({ openPhone, openConsole, inspect }) {
 
   await expect(getButton(page, 'Log a visit')).toBeInViewport({ ratio: 1 });
   await pressButton(page, 'Log a visit');
-  await fillFields(page, { 'Note (optional)': 'Two beginners' });
   await inspect(page, 'duty-log-visit');
+  await page.reload();
+  await pressButton(page, 'Log a visit');
+  await fillFields(page, { 'Note (optional)': 'Two beginners' });
   await pressButton(page, 'Friendly word');
   await expect(page.getByText(/Two beginners/)).toBeVisible();
   await inspect(page, 'duty-go-next');

@@ -30,7 +30,7 @@ export default function LastVisitNotice({
       {deltaMin !== null && (
         <>
           {' Since then '}
-          <Strong>{`${formatPaceDelta(pastDelta)} → ${formatDelta(deltaMin)}`}</Strong>.
+          <Strong>{`${formatPaceDelta(pastDelta)}\u00a0→\u00a0${formatDelta(deltaMin)}`}</Strong>.
         </>
       )}
     </Notice>

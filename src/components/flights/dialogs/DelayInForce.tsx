@@ -32,7 +32,7 @@ export default function DelayInForce({ scope, delay }: DelayInForceProps): React
   }
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Notice tone="warning" icon="clock-outline" title={`Already delayed by ${delay.minutes} min`}>
         {joinDetails(
           `${delay.authorName} at ${formatClockTime(delay.createdAt, delay.utcOffsetMinutes)}`,
