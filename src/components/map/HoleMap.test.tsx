@@ -186,7 +186,7 @@ it('shows the green large from beside it, with its depth and that of the flag', 
   renderHoleMap({ position: createPoint(325, 0), flag: createPoint(344, 4) });
 
   expect(getScreenPoint(335, 0).y - getScreenPoint(365, 0).y).toBeGreaterThan(250);
-  expect(screen.getByLabelText('Green 30 m deep. Flag 9 m in')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Green 30 m deep. Flag 9 from front')).toBeOnTheScreen();
 });
 
 describe('the distance arcs', () => {

@@ -30,7 +30,7 @@ export function createHoleLine(tags: Tags, points: LatLng[]): HoleLine {
   return { ...measureLine(points), tags, numbers: parseHoleNumbers(tags) };
 }
 
-function findFeatureFault({ tags, lines, areas }: PlayFeature): SkipReason | undefined {
+function findFeatureFault({ lines, areas }: PlayFeature): SkipReason | undefined {
   if (areas.length > 0 || lines.some(isClosedLine)) return 'not_a_line';
   if (lines.length === 0 || lines.some((line) => line.length < 2)) return 'no_geometry';
   return findCoordinateFault(lines.flat());

@@ -32,7 +32,7 @@ const WHOLE_COURSE_PROMPT = {
 };
 const NUMBERING_PROMPT = {
   title: 'Number the holes',
-  hint: 'In playing order, choose each hole’s tee and then its green. Blue outlines have no hole yet.',
+  hint: 'Choose each tee, then its green. Blue outlines have no hole yet.',
 };
 
 /** Above the map: what to do next, or the tools when nothing is in progress. */

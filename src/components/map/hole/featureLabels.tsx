@@ -41,7 +41,7 @@ interface FeatureLabel extends LabelRequest {
 }
 
 const HAZARD_LABEL_SIZE = { width: 38, height: 2 * STACKED_LINE_HEIGHT + 6 };
-const DEPTH_LABEL_WIDTH = 104;
+const DEPTH_LABEL_WIDTH = 128;
 /** More would hide the hole. The rest get a label as the golfer walks past the first. */
 const MAX_HAZARD_LABEL_COUNT = 7;
 /** A golfer this close to the green's centre sees every hazard that is left. */
@@ -114,7 +114,7 @@ function buildDepthOverlay(
   const { front, back, depthMeters, flagDepthMeters } = calculateGreenDepth(hole, flag);
   const upperText = `${formatDistance(depthMeters, unit)} deep`;
   const lowerText =
-    flagDepthMeters === null ? null : `Flag ${formatDistance(flagDepthMeters, unit)} in`;
+    flagDepthMeters === null ? null : `Flag ${convertDistance(flagDepthMeters, unit)} from front`;
   return {
     label: {
       id: 'green-depth',
