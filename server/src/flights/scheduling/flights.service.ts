@@ -146,11 +146,11 @@ export class FlightsService {
 
   /** Takes flights off the course. Their rows, codes and cards stay. */
   removeFlights(flightIds: string[], removalReason: RemovalReason): Promise<void> {
-    return this.updateFlights(flightIds, { removalReason });
+    return this.setRemovalReason(flightIds, removalReason);
   }
 
   restoreFlights(flightIds: string[]): Promise<void> {
-    return this.updateFlights(flightIds, { removalReason: null });
+    return this.setRemovalReason(flightIds, null);
   }
 
   /** Call after a change to the flights' players, so that clients refetch them. */
@@ -167,6 +167,17 @@ export class FlightsService {
   async deleteFlight(flightId: string): Promise<void> {
     await this.markFlightsChanged([flightId]);
     await this.repository.deleteFlight(flightId);
+  }
+
+  /** The stored waiting of the flights behind depends on these flights. */
+  private async setRemovalReason(
+    flightIds: string[],
+    removalReason: RemovalReason | null,
+  ): Promise<void> {
+    await this.database.runInTransaction(async () => {
+      await this.updateFlights(flightIds, { removalReason });
+      await this.repository.markHoleTimesOutdated(flightIds);
+    });
   }
 
   private async updateFlights(flightIds: string[], changes: Partial<FlightRow>): Promise<void> {

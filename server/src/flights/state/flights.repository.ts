@@ -4,7 +4,7 @@ import { and, desc, eq, gt, inArray, isNull, lte, not, notExists, or, sql } from
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 import { Database } from '../../database/database.ts';
-import { events, flights, rounds } from '../../database/schema/index.ts';
+import { events, flights, holeLogs, rounds } from '../../database/schema/index.ts';
 import { IS_DRAFT_FLIGHT } from '../../pace/pace.sql.ts';
 import { matchFlightCode } from './flightCodes.sql.ts';
 import type { Flight } from '../schemas/flights.schemas.ts';
@@ -112,6 +112,14 @@ export class FlightsRepository {
       .update(flights)
       .set({ ...changes, ...NEXT_VERSION })
       .where(inArray(flights.id, flightIds));
+  }
+
+  /** Makes the scheduled job calculate the days of these flights again. */
+  async markHoleTimesOutdated(flightIds: string[]): Promise<void> {
+    await this.database.client
+      .update(holeLogs)
+      .set({ elapsedMinutes: null, waitMinutes: null })
+      .where(inArray(holeLogs.flightId, flightIds));
   }
 
   async deleteEmptyFlights(flightIds: string[]): Promise<void> {
