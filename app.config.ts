@@ -38,7 +38,7 @@ const config: ExpoConfig = {
   name: 'Fairpace',
   slug: 'fairpace',
   scheme: 'fairpace',
-  version: '1.1.1',
+  version: '2.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
