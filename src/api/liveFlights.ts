@@ -1,3 +1,5 @@
+import { getCurrentHoleNumber } from '@fairpace/domain';
+
 import { toLocalDate } from '@/utils';
 
 import {
@@ -20,7 +22,7 @@ export type FlightSource =
 type VersionedPosition = Pick<FlightUpdate, 'flightId' | 'version' | 'lastFix'>;
 
 function toLiveFlight({ plan, players, progress, ...flight }: Flight): LiveFlight {
-  const currentHole = progress.holeLogs.at(-1)?.holeNumber ?? plan.startHole;
+  const currentHole = getCurrentHoleNumber(progress.holeLogs, plan.startHole);
   return {
     id: flight.id,
     courseId: flight.courseId,

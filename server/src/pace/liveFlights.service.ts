@@ -1,4 +1,4 @@
-import { isTracked } from '@fairpace/domain';
+import { getCurrentHoleNumber, isTracked } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { keyBy, pick } from 'es-toolkit';
 
@@ -86,7 +86,7 @@ export class LiveFlightsService {
       courseIds: snapshot.courseIds,
       suspensions: snapshot.suspensions,
       flights: entries.map(({ flight, estimate, ...entry }) => {
-        const currentHole = flight.holeLogs.at(-1)?.holeNumber ?? flight.startHole;
+        const currentHole = getCurrentHoleNumber(flight.holeLogs, flight.startHole);
         return {
           ...flight,
           ...entry,

@@ -98,7 +98,10 @@ export function diagnoseFlight(
         };
       if (describeMissingPosition(flight, now) === null)
         return diagnoseDelay(flight, title, timeline);
-      return { tone: 'neutral', title, text: 'Its hole and delta may be out of date.' };
+      const text = flight.hasPhone
+        ? 'Its hole and delta may be out of date, and messages and suspensions may not reach it.'
+        : 'Its hole and delta may be out of date.';
+      return { tone: 'neutral', title, text };
     }
     case 'abandoned':
       return { tone: 'neutral', title, text: 'It was taken off the course after a long silence.' };
