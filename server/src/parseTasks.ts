@@ -1,10 +1,11 @@
-import { previewCourseFile } from './courses/import/previewCourseFile.ts';
-import { readSheetFile } from './sheets/files/readSheetFile.ts';
+/** Loads each parser that a `WorkerPool` thread can run. Options and results must be plain data. */
+export const PARSE_TASKS = {
+  previewCourseFile: async () =>
+    (await import('./courses/import/previewCourseFile.ts')).previewCourseFile,
+  readSheetFile: async () => (await import('./sheets/files/readSheetFile.ts')).readSheetFile,
+} satisfies Record<string, () => Promise<unknown>>;
 
-/** What a `WorkerPool` thread can run. The options and results must be plain data. */
-export const PARSE_TASKS = { previewCourseFile, readSheetFile };
-
-type ParseTasks = typeof PARSE_TASKS;
-export type ParseTaskName = keyof ParseTasks;
-export type ParseOptions<Name extends ParseTaskName> = Parameters<ParseTasks[Name]>[1];
-export type ParseResult<Name extends ParseTaskName> = Awaited<ReturnType<ParseTasks[Name]>>;
+export type ParseTaskName = keyof typeof PARSE_TASKS;
+type Parser<Name extends ParseTaskName> = Awaited<ReturnType<(typeof PARSE_TASKS)[Name]>>;
+export type ParseOptions<Name extends ParseTaskName> = Parameters<Parser<Name>>[1];
+export type ParseResult<Name extends ParseTaskName> = Awaited<ReturnType<Parser<Name>>>;

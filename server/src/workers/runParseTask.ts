@@ -14,7 +14,10 @@ export type ParseOutcome<Result> =
 /** The entry point of a worker thread. */
 export default async function runParseTask(task: ParseTask): Promise<ParseOutcome<unknown>> {
   // `WorkerPool.parseFile` has checked the options against the task's type.
-  const parseContent = PARSE_TASKS[task.name] as (content: Buffer, options: unknown) => unknown;
+  const parseContent = (await PARSE_TASKS[task.name]()) as (
+    content: Buffer,
+    options: unknown,
+  ) => unknown;
   try {
     return { result: await parseContent(Buffer.from(task.content), task.options) };
   } catch (error) {
