@@ -7,6 +7,7 @@ import {
   eq,
   exists,
   inArray,
+  isNotNull,
   isNull,
   not,
   notInArray,
@@ -120,7 +121,7 @@ export class GolfersRepository {
       .limit(MAX_ROUND_COUNT);
   }
 
-  /** Each name on a card or on the tee sheet. A booked name that is also on the card counts once. */
+  /** Each name on a card or on the tee sheet. A booking with a verified address belongs to that account. */
   // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the subquery's type
   private selectPlayers(clubId: string) {
     const { client } = this.database;
@@ -166,10 +167,11 @@ export class GolfersRepository {
     const bookedPlayers = client
       .select({
         ...flightFields,
-        userId: sql<string | null>`null::uuid`,
-        name: bookingPlayers.name,
+        userId: sql<string | null>`${users.id}`,
+        name: sql<string>`coalesce(${users.displayName}, ${bookingPlayers.name})`,
       })
       .from(bookingPlayers)
+      .leftJoin(users, and(eq(users.email, bookingPlayers.email), isNotNull(users.emailVerifiedAt)))
       .innerJoin(flights, eq(flights.id, bookingPlayers.flightId))
       .innerJoin(courses, eq(courses.id, flights.courseId))
       .where(and(isClubFlight, not(isOnCard), notInArray(bookingPlayers.name, ANONYMOUS_NAMES)));

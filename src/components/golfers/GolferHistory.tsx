@@ -29,6 +29,7 @@ interface GolferHistoryProps {
 }
 
 function describeRound({ status, totalMinutes, completedHoleCount }: GolferRound): string {
+  if (status === 'waiting') return 'Booked';
   if (totalMinutes === null) return status === 'playing' ? 'Playing' : 'Not tracked';
   const time = `${formatHoursMinutes(totalMinutes)} for ${formatCount(completedHoleCount, 'hole')}`;
   return status === 'playing' ? `${time} so far` : time;

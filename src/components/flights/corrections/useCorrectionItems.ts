@@ -1,3 +1,5 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
 import type { Flight, FlightCommandRequest, UndoableCommand } from '@/api/generated';
 import { type MenuItem, useActionRunner } from '@/components/common';
 import { useSendFlightCommand, useSetFlightRemoved } from '@/hooks/useFlightCorrections';
@@ -18,23 +20,24 @@ const COMMAND_NAMES: Record<UndoableCommand['type'], string> = {
 };
 
 function describeUndo(state: CorrectionState | undefined, utcOffsetMinutes: number): string {
-  if (!state) return 'Checking…';
+  if (!state) return 'Needs a connection';
   if (!state.lastCommand) return 'Nothing to undo';
   const { type, at, authorRole } = state.lastCommand;
   const author = authorRole === 'staff' ? 'staff' : 'a golfer';
   return `${COMMAND_NAMES[type]}, by ${author} at ${formatClockTime(at, utcOffsetMinutes)}`;
 }
 
-/** The corrections that need no form. `state` is undefined until it has loaded. */
+/** The corrections that need no form. */
 export function useCorrectionItems(
   { flight, label, utcOffsetMinutes }: FlightDetail,
-  state: CorrectionState | undefined,
+  { data, isFetching }: UseQueryResult<CorrectionState>,
 ): Record<'undo' | 'returnToWaiting' | 'finishOrResume' | 'removeOrRestore', MenuItem> {
   const runAction = useActionRunner();
   const showUndoToast = useUndoToast(flight.id);
   const undoCommand = useUndoAction(flight.id);
   const { mutateAsync: sendCommand } = useSendFlightCommand(flight.id);
   const { mutateAsync: setRemoved } = useSetFlightRemoved(flight.id);
+  const state = isFetching ? undefined : data;
   const lastCommand = state?.lastCommand;
 
   const createSender = (command: FlightCommandRequest, message: string) => async () =>
@@ -90,7 +93,7 @@ export function useCorrectionItems(
   return {
     undo: {
       label: 'Undo the last change',
-      description: describeUndo(state, utcOffsetMinutes),
+      description: isFetching ? 'Checking…' : describeUndo(state, utcOffsetMinutes),
       icon: 'undo',
       isDisabled: !lastCommand,
       onPress: () => lastCommand && undoCommand(lastCommand.id),

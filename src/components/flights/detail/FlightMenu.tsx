@@ -35,8 +35,8 @@ export default function FlightMenu({
   onShowOnMap,
 }: FlightMenuProps): ReactElement | null {
   const { flight, isEnded, isPast } = detail;
-  const { data: state, isFetching, refetch } = useCorrectionState(flight.id);
-  const corrections = useCorrectionItems(detail, isFetching ? undefined : state);
+  const stateQuery = useCorrectionState(flight.id);
+  const corrections = useCorrectionItems(detail, stateQuery);
   const [dialogName, setDialogName] = useState<DialogName>();
   if (isPast && isOrganiser) return null;
 
@@ -75,7 +75,7 @@ export default function FlightMenu({
             icon="dots-vertical"
             label="Flight options"
             onPress={() => {
-              void refetch();
+              void stateQuery.refetch();
               openMenu();
             }}
           />
