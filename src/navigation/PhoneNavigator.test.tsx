@@ -9,7 +9,7 @@ import { renderPhoneApp, renderRound, restartPhoneApp } from '../../test/support
 import { pressControl, pressTexts } from '../../test/support/userActions';
 
 function readQueryCache() {
-  return AsyncStorage.getItem('user:user-1:query-cache');
+  return AsyncStorage.getItem('user:user-1:queries');
 }
 
 function waitForQueryCache(expected) {

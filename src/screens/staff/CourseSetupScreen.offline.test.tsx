@@ -23,7 +23,7 @@ const readStoredRevision = async () => (await readStoredValue(STORAGE_KEY)).setu
 /** Closes the app once its query cache is on disk, and opens Course setup after a cold start. */
 async function restartSetup(params) {
   await waitFor(async () =>
-    expect(await AsyncStorage.getItem('user:user-1:query-cache')).toContain('listClubCourses'),
+    expect(await AsyncStorage.getItem('user:user-1:queries')).toContain('listClubCourses'),
   );
   await screen.unmountAsync();
   await renderSetup(params);
