@@ -1,5 +1,5 @@
 import type { HoleCondition } from '@fairpace/domain';
-import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { Course } from '@/api/generated';
 import { Button, Card, IconButton, ListRow, useActionRunner } from '@/components/common';
@@ -7,8 +7,8 @@ import { useDeleteCondition } from '@/hooks/courses/useConditions';
 import { useCourseToday } from '@/hooks/useCourseToday';
 import { formatHoleTitle, formatLocalDate } from '@/utils';
 
-// Its date picker is large, and most visits only place flags.
-const ConditionDialog = lazy(() => import('./ConditionDialog'));
+// Not lazy: Metro would move the green's map, which both chunks use, into the console's first load.
+import ConditionDialog from './ConditionDialog';
 
 interface ConditionsCardProps {
   course: Course;
@@ -77,16 +77,14 @@ export default function ConditionsCard({ course, date }: ConditionsCardProps): R
       }
     >
       {conditions.map(renderCondition)}
-      <Suspense>
-        {dialog && (
-          <ConditionDialog
-            course={course}
-            date={date}
-            {...dialog}
-            onDismiss={() => setDialog(null)}
-          />
-        )}
-      </Suspense>
+      {dialog && (
+        <ConditionDialog
+          course={course}
+          date={date}
+          {...dialog}
+          onDismiss={() => setDialog(null)}
+        />
+      )}
     </Card>
   );
 }
