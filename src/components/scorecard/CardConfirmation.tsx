@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Scorecard, ScorecardEvent } from '@/api/generated';
-import { Notice, useActionRunner } from '@/components/common';
+import { Button, useActionRunner } from '@/components/common';
 import { useRoundActions } from '@/hooks/useActiveRound';
 import { useHasPassed } from '@/hooks/useHasPassed';
 import { formatCount, joinDetails } from '@/utils';
@@ -60,13 +60,5 @@ export default function CardConfirmation({
     });
   }
 
-  return (
-    <Notice
-      icon="check-decagram"
-      action={{ label: 'Confirm card', onPress: confirmCards }}
-      style={style}
-    >
-      Check every score first.
-    </Notice>
-  );
+  return <Button variant="tonal" icon="check-decagram" label="Confirm card" onPress={confirmCards} style={style} />;
 }

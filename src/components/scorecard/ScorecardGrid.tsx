@@ -115,5 +115,5 @@ export default function ScorecardGrid({
 
 const styles = StyleSheet.create({
   rows: { flex: 1 },
-  confirmation: { marginHorizontal: spacing.sm, marginBottom: spacing.xs },
+  confirmation: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
 });

@@ -63,7 +63,7 @@ function renderTotal({ figure, suffix, caption }: TotalTexts): ReactElement {
   } as const;
   return (
     <>
-      <Row align="baseline" style={styles.figure}>
+      <Row gap="xs" align="baseline">
         <Text variant="headlineSmall" allowFontScaling={false} style={styles.figureText}>
           {figure}
         </Text>
@@ -111,6 +111,6 @@ export default function ScorecardTotalRow({
 
 const styles = StyleSheet.create({
   row: { height: ROW_HEIGHT },
-  figure: { columnGap: 2 },
+  
   figureText: { lineHeight: 24 },
 });

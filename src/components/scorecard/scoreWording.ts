@@ -61,7 +61,7 @@ export function describeScorecard(
   const { teeSetName, division } = findOwnCard(players, ownRoundId) ?? {};
   return joinDetails(
     event?.name ?? courseName,
-    division ?? (teeSetName && `${teeSetName} tees`),
+    division?.replaceAll(' ', '\u00A0') ?? (teeSetName && `${teeSetName} tees`),
     isClosed && 'Card closed',
   );
 }

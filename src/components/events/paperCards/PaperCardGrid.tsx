@@ -111,7 +111,7 @@ export default function PaperCardGrid({
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled">
       <Column gap="xs">
-        <Row style={styles.row}>
+        <Row gap="xs">
           <View style={styles.name}>
             <Text variant="labelMedium">Hole</Text>
             <Text variant="caption" color="onSurfaceVariant">
@@ -125,7 +125,7 @@ export default function PaperCardGrid({
           {nines.length > 1 && renderTitle('Total')}
         </Row>
         {cards.map((card) => (
-          <Row key={card.roundId} style={styles.row}>
+          <Row key={card.roundId} gap="xs">
             <Text variant="titleSmall" numberOfLines={2} style={styles.name}>
               {card.name}
             </Text>
@@ -144,7 +144,7 @@ export default function PaperCardGrid({
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: 2, paddingBottom: 2 },
+  
   name: { width: 132, paddingRight: spacing.sm },
   cell: { width: 36 },
   sum: { width: 40 },

@@ -67,7 +67,7 @@ export default function PaperCardsDialog({
     <Dialog
       title={`Paper cards: ${start}`}
       description="Type each card from left to right. X is a pick-up, and a hole in one needs Enter. The flight cannot change what you enter."
-      maxWidth={1000}
+      maxWidth={1040}
       onDismiss={handleDismiss}
       notice={
         hasInvalidText ? (

@@ -45,7 +45,7 @@ export default function ContestWinnersDialog({
     const [best] = entries;
 
     return (
-      <Column key={holeNumber} gap="xs">
+      <Column key={holeNumber} gap="sm">
         <Text variant="titleMedium" headingLevel={3}>
           {formatContest(contest)}
         </Text>

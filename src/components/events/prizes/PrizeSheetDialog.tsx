@@ -134,6 +134,6 @@ export default function PrizeSheetDialog({
 }
 
 const styles = StyleSheet.create({
-  prize: { minWidth: 32, flexShrink: 1 },
+  prize: { minWidth: 64, flexShrink: 1 },
   winner: { flex: 1, minWidth: 96 },
 });
