@@ -60,5 +60,13 @@ export default function CardConfirmation({
     });
   }
 
-  return <Button variant="tonal" icon="check-decagram" label="Confirm card" onPress={confirmCards} style={style} />;
+  return (
+    <Button
+      variant="tonal"
+      icon="check-decagram"
+      label="Confirm card"
+      onPress={confirmCards}
+      style={style}
+    />
+  );
 }

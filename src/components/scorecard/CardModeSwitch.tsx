@@ -55,7 +55,7 @@ export default function CardModeSwitch({ value, onChange }: CardModeSwitchProps)
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  track: {  borderRadius: radii.pill },
+  track: { borderRadius: radii.pill },
   target: { flex: 1, height: MIN_TOUCH_SIZE, padding: spacing.xs, borderRadius: radii.pill },
   segment: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
 });

@@ -111,6 +111,6 @@ export default function ScorecardTotalRow({
 
 const styles = StyleSheet.create({
   row: { height: ROW_HEIGHT },
-  
+
   figureText: { lineHeight: 24 },
 });

@@ -85,9 +85,9 @@ export default function EventActions({
     closed: [
       { ...exportAction, variant: 'primary' },
       prizesAction,
-      goLiveAction,
       clubhouseAction,
       ...contestActions,
+      goLiveAction,
       duplicateAction,
     ],
   };

@@ -144,7 +144,6 @@ export default function PaperCardGrid({
 }
 
 const styles = StyleSheet.create({
-  
   name: { width: 132, paddingRight: spacing.sm },
   cell: { width: 36 },
   sum: { width: 40 },
