@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { calculateCoursePace, MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from '@fairpace/domain';
@@ -14,6 +15,11 @@ const USAGE =
   'Usage: npm run -s day:replay -- COURSE_FILE TRACKS_FILE [--course NAME] [--tee-sheet FILE]';
 const MAX_DURATION_MS = 2 * MS_PER_DAY;
 
+/** npm runs a script in the package's directory, and records the caller's in INIT_CWD. */
+function resolvePath(filePath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '', filePath);
+}
+
 await runCommand(async () => {
   const [, args] = attempt(() =>
     parseArgs({
@@ -24,8 +30,9 @@ await runCommand(async () => {
   const [courseFile, tracksFile, ...extraArguments] = args?.positionals ?? [];
   if (!args || !courseFile || !tracksFile || extraArguments.length > 0)
     throw new StartupError(USAGE);
-  const course = await readCourseFile(courseFile, args.values.course);
-  const { groups, lastFixAt } = await readRecordedDay(course, tracksFile, args.values['tee-sheet']);
+  const course = await readCourseFile(resolvePath(courseFile), args.values.course);
+  const sheetFile = args.values['tee-sheet'];
+  const { groups, lastFixAt } = await readRecordedDay(course, resolvePath(tracksFile), sheetFile && resolvePath(sheetFile));
 
   // A clock that does not start on the day itself, such as Unix time, is read from the first tee time.
   const firstTeeTime = groups[0]?.teeTime ?? 0;

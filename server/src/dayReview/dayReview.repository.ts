@@ -42,7 +42,7 @@ export class DayReviewRepository {
         and(
           inArray(flights.courseId, courseIds),
           eq(flights.playDate, playDate),
-          isNotNull(holeLogs.waitMinutes),
+          isNotNull(holeLogs.elapsedMinutes),
         ),
       );
   }
