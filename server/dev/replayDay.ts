@@ -32,7 +32,11 @@ await runCommand(async () => {
     throw new StartupError(USAGE);
   const course = await readCourseFile(resolvePath(courseFile), args.values.course);
   const sheetFile = args.values['tee-sheet'];
-  const { groups, lastFixAt } = await readRecordedDay(course, resolvePath(tracksFile), sheetFile && resolvePath(sheetFile));
+  const { groups, lastFixAt } = await readRecordedDay(
+    course,
+    resolvePath(tracksFile),
+    sheetFile && resolvePath(sheetFile),
+  );
 
   // A clock that does not start on the day itself, such as Unix time, is read from the first tee time.
   const firstTeeTime = groups[0]?.teeTime ?? 0;
