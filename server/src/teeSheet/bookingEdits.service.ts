@@ -101,9 +101,11 @@ export class BookingEditsService {
         .map(({ flightId, values }) => ({ ...toSchedule(values), id: flightId, teeSetId: null }));
       await this.flights.insertFlights(course, newFlights);
     }
-    for (const { stored, values } of writes)
-      if (stored)
-        await this.scheduling.updateSchedule(stored.state, values.course, toSchedule(values));
+    await this.scheduling.updateSchedules(
+      writes.flatMap(({ stored, values }) =>
+        stored ? { state: stored.state, course: values.course, changes: toSchedule(values) } : [],
+      ),
+    );
     await this.repository.upsertBookings(
       writes.map((write) => ({ ...write, players: write.values.players })),
     );

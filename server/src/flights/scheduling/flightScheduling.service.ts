@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { isEqual, pick } from 'es-toolkit';
 
 import type { PublishedCourse } from '../../courses/courses.schemas.ts';
+import { getLocalDate } from '../../courses/localTime.ts';
 import { ApiError } from '../../errors/apiError.ts';
 import { RealtimeService } from '../../realtime/realtime.service.ts';
 import { FlightPlayersRepository } from '../state/flightPlayers.repository.ts';
@@ -18,6 +19,12 @@ export type FlightSchedule = Pick<
   'teeTime' | 'startHole' | 'shotgunLabel' | 'holeCount' | 'usesCarts' | 'groupSize'
 >;
 
+interface ScheduleUpdate {
+  state: FlightState;
+  course: PublishedCourse;
+  changes: Partial<FlightSchedule>;
+}
+
 const ROUTE_FIELDS = ['startHole', 'holeCount'] as const;
 
 /** Applies the tee sheet's changes to a flight that the caller has locked. */
@@ -31,24 +38,18 @@ export class FlightSchedulingService {
     private readonly realtime: RealtimeService,
   ) {}
 
-  /** Once the flight has left its first tee, only its size and its use of carts can change. */
-  async updateSchedule(
+  /** Once a flight has left its first tee, only its size and its use of carts can change. */
+  async updateSchedules(updates: ScheduleUpdate[]): Promise<void> {
+    for (const update of updates) await this.applyUpdate(update);
+    await this.flights.markFlightsChanged(updates.map(({ state }) => state.id));
+  }
+
+  updateSchedule(
     state: FlightState,
     course: PublishedCourse,
     changes: Partial<FlightSchedule>,
   ): Promise<void> {
-    const { id, plan } = state;
-    const newPlan = { ...plan, ...pick(changes, ['teeTime', ...ROUTE_FIELDS]) };
-    const isRouteChanged =
-      course.id !== state.courseId ||
-      !isEqual(pick(plan, ROUTE_FIELDS), pick(newPlan, ROUTE_FIELDS));
-    if (isRouteChanged || newPlan.teeTime !== plan.teeTime) {
-      await this.flights.returnToWaitingFromTee(state);
-      await this.flights.updateFlightPlan(course, id, { teeTime: newPlan.teeTime });
-    }
-    if (isRouteChanged) await this.changeRoute(state, course, newPlan);
-    await this.repository.updateFlights([id], changes);
-    await this.flights.markFlightsChanged([id]);
+    return this.updateSchedules([{ state, course, changes }]);
   }
 
   /** Moves cards, with their scores and golfers, between two flights that play the same holes. */
@@ -63,6 +64,28 @@ export class FlightSchedulingService {
     }));
     await this.flights.markFlightsChanged([fromFlightId, toFlightId]);
     this.realtime.syncUserRooms(userIds);
+  }
+
+  private async applyUpdate({ state, course, changes }: ScheduleUpdate): Promise<void> {
+    const { id, plan } = state;
+    const newPlan = { ...plan, ...pick(changes, ['teeTime', ...ROUTE_FIELDS]) };
+    const isRouteChanged =
+      course.id !== state.courseId ||
+      !isEqual(pick(plan, ROUTE_FIELDS), pick(newPlan, ROUTE_FIELDS));
+    const isMoved = newPlan.teeTime !== plan.teeTime;
+    // An import can move every booking, and a waiting flight on the same day needs one statement.
+    const isWaitingOnSameDate =
+      state.progress.status === 'waiting' &&
+      getLocalDate(newPlan.teeTime, course.timeZone) === state.playDate;
+    if (isRouteChanged || (isMoved && !isWaitingOnSameDate)) {
+      await this.flights.returnToWaitingFromTee(state);
+      await this.flights.updateFlightPlan(course, id, { teeTime: newPlan.teeTime });
+    }
+    if (isRouteChanged) await this.changeRoute(state, course, newPlan);
+    await this.repository.updateFlights([id], {
+      ...changes,
+      ...(isMoved && { isBaselinePending: true }),
+    });
   }
 
   private async changeRoute(
