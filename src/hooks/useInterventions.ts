@@ -8,7 +8,7 @@ import {
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
 
-import { applyVisitOperation, useUnsentVisits } from './duty/useLogVisit';
+import { applyVisitOperation, useUnsentVisits, useVisitSentListener } from './duty/useLogVisit';
 import { type Mutation, useIdempotentMutation } from './useIdempotentMutation';
 import { useLiveFlightsRefetch } from './useLiveFlights';
 import { useSocketEvent } from './useSocket';
@@ -22,6 +22,7 @@ export function useInterventions(flightId: string): UseQueryResult<Intervention[
   const refetchInterventions = useInterventionsRefetch(flightId);
   const unsentVisits = useUnsentVisits(flightId);
 
+  useVisitSentListener(refetchInterventions);
   useSocketEvent('connect', refetchInterventions);
   useSocketEvent('intervention:new', (event) => {
     if (event.flightId === flightId) void refetchInterventions();

@@ -1,9 +1,11 @@
+import { difference } from 'es-toolkit';
+import { useEffect, useEffectEvent } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Intervention, VisitRequest } from '@/api/generated';
 import type { StaffOperation } from '@/services/round/operations';
 
-import { useOutboxState, useStaffOperation } from '../outbox/useOutboxClient';
+import { useOutboxClient, useOutboxState, useStaffOperation } from '../outbox/useOutboxClient';
 
 /** Each action resolves once it is on disk, and needs no connection. */
 interface VisitActions {
@@ -27,6 +29,20 @@ export function useUnsentVisits(flightId: string): StaffOperation[] {
         .filter((entry) => 'visitedFlightId' in entry)
         .filter((entry) => entry.visitedFlightId === flightId),
     ),
+  );
+}
+
+/** Calls `listener` when a visit or its removal leaves the outbox, which the socket may not report. */
+export function useVisitSentListener(listener: () => unknown): void {
+  const store = useOutboxClient()?.store;
+  const handleSent = useEffectEvent(listener);
+  useEffect(
+    () =>
+      store?.subscribe(({ entries }, previous) => {
+        if (difference(previous.entries, entries).some((entry) => 'visitedFlightId' in entry))
+          handleSent();
+      }),
+    [store],
   );
 }
 

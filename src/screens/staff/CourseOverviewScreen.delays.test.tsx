@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE } from '@fairpace/domain';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
 import {
   addMockDelaySection,
@@ -12,7 +12,7 @@ async function openSection() {
   addMockDelaySection();
   await renderStaffScreen('CourseOverview', { roles: ['marshal'] });
   await screen.findByLabelText('View');
-  await pressTexts('Needs a marshal');
+  await pressTexts('Which group do you see?');
 }
 
 function listSightings() {
@@ -22,10 +22,9 @@ function listSightings() {
 it('says which groups a delay section can be, and who waits', async () => {
   await openSection();
 
+  const dialog = within(await screen.findByLabelText('The delay starts on holes 3 to 4'));
   expect(
-    await screen.findByText(
-      'One of 2 groups without a phone, the 1A or 1B. The 1C is waiting behind.',
-    ),
+    dialog.getByText('One of 2 groups without a phone, the 1A or 1B. The 1C is waiting behind.'),
   ).toBeOnTheScreen();
 });
 
