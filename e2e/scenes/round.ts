@@ -95,7 +95,7 @@ export async function showLocationStates({ openPhone, inspect }) {
   await getButton(page, 'Show more of the map').click();
   await inspectState('hole-location-collapsed', 'Get distances');
   await getButton(page, 'Ahead').click();
-  await inspectState('ahead-empty', 'Nobody in front of you');
+  await inspectState('ahead-empty', 'No flights known ahead');
 
   await getButton(page, 'Hole').click();
   await setPosition(page, movePoint(course.centre, 9000, 0));

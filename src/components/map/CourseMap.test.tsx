@@ -118,7 +118,7 @@ it('keeps the camera while the holes are edited', () => {
   const updateMap = renderCourseMap();
   const { camera } = getMap().props;
 
-  updateMap({ holes: HOLES.slice(0, 2) });
+  updateMap({ holes: HOLES.with(8, { ...HOLES[8], tee: createPoint(0, 1200) }) });
 
   expect(getMap().props.camera).toBe(camera);
 });
