@@ -9,6 +9,12 @@ const DEVELOPMENT_IMPORTS = {
   message: 'Production code must not import from dev/, test/, e2e/ or server/.',
 };
 
+const NAVIGATION_IMPORTS = {
+  regex: '^@/navigation/',
+  allowTypeImports: true,
+  message: 'src/navigation/ imports the screens, so only its types can be imported here.',
+};
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -53,11 +59,19 @@ module.exports = defineConfig([
         allowTypeImports: true,
         message: 'Screens and components reach the API and the stores through src/hooks/.',
       },
+      NAVIGATION_IMPORTS,
     ],
   ),
   restrictImports(
     ['src/{api,hooks,services,stores,theme,utils}/**'],
-    [{ regex: '^@/screens/', message: 'Only src/navigation/ imports screens.' }],
+    [
+      { regex: '^@/screens/', message: 'Only src/navigation/ imports screens.' },
+      {
+        regex: '^@/components/',
+        message: 'Components import this layer, so it imports none of them.',
+      },
+      NAVIGATION_IMPORTS,
+    ],
   ),
   restrictImports(
     ['packages/domain/src/**'],

@@ -7,7 +7,7 @@ import GestureRoot from '@/components/app/GestureRoot';
 import RejectionToast from '@/components/app/RejectionToast';
 import SessionProvider from '@/components/app/SessionProvider';
 import { FeedbackProvider } from '@/components/common';
-import { ServicesContext } from '@/hooks/useServices';
+import { ServicesContext } from '@/hooks/common/useServices';
 import ThemedNavigationContainer from '@/navigation/ThemedNavigationContainer';
 import type { RootStackParamList } from '@/navigation/types';
 import type { Services } from '@/services/services';

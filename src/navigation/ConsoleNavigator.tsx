@@ -1,7 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { lazy, type ReactElement, Suspense } from 'react';
 
-import { useOptionalUser } from '@/hooks/useSession';
+import { useOptionalUser } from '@/hooks/account/useSession';
 
 import RootLayout from './RootLayout';
 import { STACK_OPTIONS } from './stackOptions';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import FullScreenError from '@/components/app/FullScreenError';
 import SuspensionNotice from '@/components/round/SuspensionNotice';
-import { useRoundRouting } from '@/hooks/useRoundRouting';
-import { useOptionalUser } from '@/hooks/useSession';
+import { useOptionalUser } from '@/hooks/account/useSession';
+import { useRoundRouting } from '@/hooks/navigation/useRoundRouting';
 import DeleteAccountScreen from '@/screens/auth/DeleteAccountScreen';
 import InvitationScreen from '@/screens/auth/InvitationScreen';
 import MagicLinkScreen from '@/screens/auth/MagicLinkScreen';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { HillFooter, type NavigationItem } from '@/components/layout';
 import { useRoundCompletion } from '@/components/round/useRoundCompletion';
 import { ScoreSheetProvider, useScoreSheet } from '@/components/scorecard';
-import { useRoundMessages } from '@/hooks/useRoundMessages';
+import { useRoundMessages } from '@/hooks/rounds/useRoundMessages';
 import FlightsAheadScreen from '@/screens/golfer/FlightsAheadScreen';
 import HoleScreen from '@/screens/golfer/HoleScreen';
 import LiveChallengeScreen from '@/screens/golfer/LiveChallengeScreen';

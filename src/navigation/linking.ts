@@ -1,7 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { mapValues } from 'es-toolkit';
 
-import { STAFF_ROUTES } from './staff/staffRoutes';
+import { STAFF_ROUTES } from '@/hooks/navigation/staffRoutes';
+
 import type { RootStackParamList } from './types';
 
 export const CONSOLE_LINKING: LinkingOptions<RootStackParamList> = {

@@ -1,7 +1,7 @@
 import { createHoleDraft, movePoint } from '@fairpace/domain';
 import { Text } from 'react-native';
 
-import { ServicesContext } from '@/hooks/useServices';
+import { ServicesContext } from '@/hooks/common/useServices';
 import { AppThemeProvider } from '@/theme';
 
 import FakeMapView from '../fakes/FakeMapView';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, Column, Notice, Row } from '@/components/common';
-import { useRoundRuntime } from '@/hooks/useRoundClient';
+import { useRoundRuntime } from '@/hooks/rounds/useRoundClient';
 import type { Alert } from '@/services/notifications/types';
 
 interface AlertNoticeProps {

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { Wordmark } from '@/components/brand';
 import { Card, Chip, EmptyView, Row } from '@/components/common';
-import { useRoundRouting } from '@/hooks/useRoundRouting';
+import { useRoundRouting } from '@/hooks/navigation/useRoundRouting';
 import { spacing } from '@/theme';
 
 import type { PreviewPhone } from '../previewPhone';

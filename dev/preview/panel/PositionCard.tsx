@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import type { Course } from '@/api/generated';
 import { Column, EmptyView, FilterChip, Row, Text } from '@/components/common';
 import { CourseMap } from '@/components/map';
-import { useOptionalActiveRound } from '@/hooks/useActiveRound';
+import { useOptionalActiveRound } from '@/hooks/rounds/useActiveRound';
 import { radii } from '@/theme';
 
 import type { PreviewPhone } from '../previewPhone';

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ServicesContext } from '@/hooks/useServices';
+import { ServicesContext } from '@/hooks/common/useServices';
 import SvgMapView from '@/services/map/svg/SvgMapView';
 import { AppThemeProvider, spacing, useAppFonts, useAppTheme } from '@/theme';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Card, Icon, IconCircle, ListRow } from '@/components/common';
-import { useCurrentUser } from '@/hooks/useSession';
+import { useCurrentUser } from '@/hooks/account/useSession';
 import { useAppTheme } from '@/theme';
 import { joinDetails } from '@/utils';
 

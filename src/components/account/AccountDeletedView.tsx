@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Button, Notice } from '@/components/common';
 import { AuthLayout } from '@/components/layout';
-import { setAccountPrompt } from '@/hooks/useAccountPrompt';
-import { useCloseScreen } from '@/navigation/useCloseScreen';
+import { setAccountPrompt } from '@/hooks/account/useAccountPrompt';
+import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
 
 export default function AccountDeletedView(): ReactElement {
   const closeScreen = useCloseScreen();

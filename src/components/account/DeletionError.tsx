@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { getErrorMessage, getErrorResponse } from '@/api/errors';
 import { Notice } from '@/components/common';
 import { FormError } from '@/components/forms';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 
 interface DeletionErrorProps {
   /** The deletion mutation's `error`. */

@@ -9,7 +9,7 @@ import {
   SegmentedChoice,
   Text,
 } from '@/components/common';
-import { setDistanceUnit, useDistanceUnit } from '@/hooks/usePreferences';
+import { setDistanceUnit, useDistanceUnit } from '@/hooks/account/usePreferences';
 import { spacing } from '@/theme';
 import type { DistanceUnit } from '@/utils';
 

@@ -8,7 +8,7 @@ import * as z from 'zod';
 import { Button, Strong, Text, useHardwareBack, useToast } from '@/components/common';
 import { CodeField, FormError } from '@/components/forms';
 import { AuthLayout } from '@/components/layout';
-import { useRedeemMagicCode, useSendMagicLink } from '@/hooks/useSignIn';
+import { useRedeemMagicCode, useSendMagicLink } from '@/hooks/account/useSignIn';
 
 import NewProfileStep from './NewProfileStep';
 import { isProfileRequired } from './redemption';

@@ -6,8 +6,8 @@ import * as z from 'zod';
 
 import { useToast } from '@/components/common';
 import { EmailField, FormDialog, PasswordField } from '@/components/forms';
-import { useChangeEmail } from '@/hooks/useAccount';
-import { useCurrentUser } from '@/hooks/useSession';
+import { useChangeEmail } from '@/hooks/account/useAccount';
+import { useCurrentUser } from '@/hooks/account/useSession';
 
 interface EmailDialogProps {
   onDismiss: () => void;

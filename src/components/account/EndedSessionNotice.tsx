@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common';
-import { useServices } from '@/hooks/useServices';
-import { useEndedSession } from '@/hooks/useSession';
+import { useEndedSession } from '@/hooks/account/useSession';
+import { useServices } from '@/hooks/common/useServices';
 
 const REASON_TEXTS: Partial<Record<string, string>> = {
   password_changed: 'Your password was changed on another device.',

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button, Card, Text } from '@/components/common';
-import { useCurrentUser } from '@/hooks/useSession';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useCurrentUser } from '@/hooks/account/useSession';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 
 import TextLink from './TextLink';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Button, Notice } from '@/components/common';
 import { AuthLayout } from '@/components/layout';
-import { useOptionalUser } from '@/hooks/useSession';
-import { useCloseScreen } from '@/navigation/useCloseScreen';
+import { useOptionalUser } from '@/hooks/account/useSession';
+import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
 
 interface InvalidLinkViewProps {
   /** How to get a new link. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, type ButtonProps } from '@/components/common';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/common/useServices';
 
 interface OpenAppButtonProps {
   /** A console path with its query and fragment: "/join?code=K7M2QD". */

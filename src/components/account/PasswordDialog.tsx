@@ -6,8 +6,8 @@ import * as z from 'zod';
 
 import { type DialogProps, useToast } from '@/components/common';
 import { FormDialog, PasswordField } from '@/components/forms';
-import { useChangePassword } from '@/hooks/useAccount';
-import { useCurrentUser } from '@/hooks/useSession';
+import { useChangePassword } from '@/hooks/account/useAccount';
+import { useCurrentUser } from '@/hooks/account/useSession';
 
 interface PasswordDialogProps extends Pick<
   DialogProps,

@@ -1,7 +1,7 @@
 import { lazy, type ReactElement, Suspense } from 'react';
 
-import { setAccountPrompt, useAccountPrompt } from '@/hooks/useAccountPrompt';
-import { useOptionalUser } from '@/hooks/useSession';
+import { setAccountPrompt, useAccountPrompt } from '@/hooks/account/useAccountPrompt';
+import { useOptionalUser } from '@/hooks/account/useSession';
 
 // Loaded on demand, so that the console starts without the form libraries.
 const PasswordDialog = lazy(() => import('./PasswordDialog'));

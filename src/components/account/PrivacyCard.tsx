@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card, IconCircle, ListRow } from '@/components/common';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 
 export default function PrivacyCard(): ReactElement {
   const navigation = useRootNavigation();

@@ -4,8 +4,8 @@ import { FormProvider, useForm } from 'react-hook-form';
 
 import { useToast } from '@/components/common';
 import { FormDialog } from '@/components/forms';
-import { useUpdateProfile } from '@/hooks/useAccount';
-import { useCurrentUser } from '@/hooks/useSession';
+import { useUpdateProfile } from '@/hooks/account/useAccount';
+import { useCurrentUser } from '@/hooks/account/useSession';
 
 import ProfileFields from './ProfileFields';
 import { profileSchema } from './profileSchema';

@@ -4,7 +4,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import type { LoginRequest } from '@/api/generated';
 import { Button } from '@/components/common';
 import { EmailField, Form, FormError, PasswordField } from '@/components/forms';
-import { useSendMagicLink, useSignIn } from '@/hooks/useSignIn';
+import { useSendMagicLink, useSignIn } from '@/hooks/account/useSignIn';
 
 interface SignInFormProps {
   form: UseFormReturn<LoginRequest>;

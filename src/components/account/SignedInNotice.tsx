@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice, Strong } from '@/components/common';
-import { useOptionalUser } from '@/hooks/useSession';
+import { useOptionalUser } from '@/hooks/account/useSession';
 
 interface SignedInNoticeProps {
   /** The address that the link signs in, if it is known. */

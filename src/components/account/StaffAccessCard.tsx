@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Card, IconCircle, ListRow } from '@/components/common';
-import { useCurrentUser } from '@/hooks/useSession';
-import { getStartRouteName } from '@/navigation/staff/staffRoutes';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useCurrentUser } from '@/hooks/account/useSession';
+import { getStartRouteName } from '@/hooks/navigation/staffRoutes';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { joinDetails } from '@/utils';
 import { formatRoles } from '@/utils/roles';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice, useActionRunner } from '@/components/common';
-import { useSendVerificationLink } from '@/hooks/useAccount';
+import { useSendVerificationLink } from '@/hooks/account/useAccount';
 
 export default function VerificationNotice(): ReactElement {
   const sendLink = useSendVerificationLink();

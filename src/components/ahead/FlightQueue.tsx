@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import type { FlightsAhead } from '@/api/generated';
 import { Column } from '@/components/common';
 import { hasFlightStarted } from '@/components/round/hasFlightStarted';
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { useRoundPace } from '@/hooks/useRoundPace';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useRoundPace } from '@/hooks/rounds/useRoundPace';
 
 import { describeFlightState, formatFlightTitle } from './aheadWording';
 import QueueRow from './QueueRow';

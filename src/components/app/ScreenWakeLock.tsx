@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 
-import { useIsAppFocused } from '@/hooks/useIsAppFocused';
+import { useIsAppFocused } from '@/hooks/common/useIsAppFocused';
 
 function WakeLock(): null {
   // A browser can refuse the lock, and then there is none to release.

@@ -1,14 +1,14 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 
-import { useIncomingLinks } from '@/hooks/useLinks';
-import { useServices } from '@/hooks/useServices';
 import {
   UserContext,
   useSessionRestoration,
   useSessionSync,
   useSessionUser,
-} from '@/hooks/useSession';
+} from '@/hooks/account/useSession';
+import { useServices } from '@/hooks/common/useServices';
+import { useIncomingLinks } from '@/hooks/navigation/useLinks';
 import { useAppFonts } from '@/theme';
 
 import FullScreenError from './FullScreenError';

@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/common';
 import { setOpacity } from '@/components/map/colors';
 import { listOwnSide, listPlayerColumns } from '@/components/scorecard/playerColumns';
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { useOwnRanking } from '@/hooks/useEventRanking';
-import { useCardMode } from '@/hooks/usePreferences';
-import { useScorecard } from '@/hooks/useScorecard';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useCardMode } from '@/hooks/account/usePreferences';
+import { useOwnRanking } from '@/hooks/events/useEventRanking';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useScorecard } from '@/hooks/rounds/useScorecard';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 
 import { formatChipLabel } from './challengeWording';

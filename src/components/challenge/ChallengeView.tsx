@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { EventHeader } from '@/api/generated';
 import { Card } from '@/components/common';
 import { Screen } from '@/components/layout';
-import { useNearbyRanking } from '@/hooks/useEventRanking';
+import { useNearbyRanking } from '@/hooks/events/useEventRanking';
 
 import { describeFairways } from './challengeWording';
 import EventResultCard from './EventResultCard';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice, Strong } from '@/components/common';
-import { useGolferStatistics } from '@/hooks/usePastRounds';
+import { useGolferStatistics } from '@/hooks/history/usePastRounds';
 import { formatNumber } from '@/utils';
 
 /** The least difference that is displayed as "0.1". */

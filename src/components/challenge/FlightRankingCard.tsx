@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
-
 import { StyleSheet } from 'react-native';
+
 import type { PlayerCard } from '@/api/generated';
 import { Card, SegmentedChoice } from '@/components/common';
-
-import { useCardMode } from '@/hooks/usePreferences';
+import { useCardMode } from '@/hooks/account/usePreferences';
 import { spacing } from '@/theme';
+
 import { getOpenRoundRules, type OpenRoundGame, rankFlight } from './flightRanking';
 import RankingRow from './RankingRow';
 

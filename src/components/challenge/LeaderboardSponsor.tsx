@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SponsorLogo } from '@/components/sponsors';
-import { useFlightSponsors } from '@/hooks/useSponsors';
+import { useFlightSponsors } from '@/hooks/sponsors/useSponsors';
 
 interface LeaderboardSponsorProps {
   flightId: string;

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { EventRanking } from '@/api/generated';
 import { Card, ListRow, Text } from '@/components/common';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { spacing } from '@/theme';
 import { formatCount, joinDetails } from '@/utils';
 

@@ -19,7 +19,7 @@ export { default as ListRow } from './ListRow';
 export { default as Notice } from './Notice';
 export { default as Backdrop } from './overlays/Backdrop';
 export { default as Dialog, type DialogProps } from './overlays/Dialog';
-export { useConfirm, useToast, type ConfirmOptions } from './overlays/feedbackContext';
+export { useConfirm, useToast, type ConfirmOptions } from '@/hooks/common/useFeedback';
 export { default as FeedbackProvider } from './overlays/FeedbackProvider';
 export { default as Menu } from './overlays/Menu';
 export type { MenuItem } from './overlays/MenuRow';

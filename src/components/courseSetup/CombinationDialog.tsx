@@ -8,7 +8,7 @@ import * as z from 'zod';
 import type { CourseSummary } from '@/api/generated';
 import { FormDialog, Select, TextField } from '@/components/forms';
 import { type ClubNine, useCreateCombination } from '@/hooks/courses/useCreateCombination';
-import { useStaffScope } from '@/hooks/useStaffScope';
+import { useStaffScope } from '@/hooks/staff/useStaffScope';
 
 import { getNineTitle } from './courseWording';
 

@@ -9,8 +9,8 @@ import { type ReactElement, useState } from 'react';
 import type { CourseSetup } from '@/api/generated';
 import { CardScrollView, useBreakpoint, useToast } from '@/components/common';
 import { ConsolePage, PageTabs } from '@/components/layout';
-import type { StoredCourse } from '@/hooks/useStoredCourse';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { useUnsavedChangesGuard } from '@/hooks/common/useUnsavedChangesGuard';
+import type { StoredCourse } from '@/hooks/courses/useStoredCourse';
 import { formatCount, joinDetails } from '@/utils';
 
 import CardsTab from './cards/CardsTab';

@@ -4,8 +4,8 @@ import { isRejectedRequest } from '@/api/errors';
 import type { CourseSummary } from '@/api/generated';
 import { QueryView } from '@/components/common';
 import { ConsolePage } from '@/components/layout';
-import { useCourseSetup } from '@/hooks/useCourseSetup';
-import { useStoredCourse } from '@/hooks/useStoredCourse';
+import { useCourseSetup } from '@/hooks/courses/useCourseSetup';
+import { useStoredCourse } from '@/hooks/courses/useStoredCourse';
 
 import CourseEditor, { type CourseEditorProps } from './CourseEditor';
 import EditorSkeleton from './EditorSkeleton';

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import type { CourseSetup } from '@/api/generated';
 import { IconButton, Menu, type MenuItem, useActionRunner } from '@/components/common';
 import { useConfirmDiscard } from '@/components/forms';
-import { useCourseExport } from '@/hooks/useCourseFiles';
-import { useDeleteCourse, useUnpublishCourse } from '@/hooks/useCourseSetup';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/common/useServices';
+import { useCourseExport } from '@/hooks/courses/useCourseFiles';
+import { useDeleteCourse, useUnpublishCourse } from '@/hooks/courses/useCourseSetup';
 
 import type { CourseForm } from './useCourseForm';
 

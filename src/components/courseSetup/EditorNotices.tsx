@@ -2,7 +2,7 @@ import type { CourseDraft, Timestamp } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
 import { Notice, OfflineNotice } from '@/components/common';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
 
 import StaleCourseNotice from './StaleCourseNotice';
 import type { CourseForm } from './useCourseForm';

@@ -12,7 +12,7 @@ import type { ReactElement } from 'react';
 
 import { Button, SectionHeading, SegmentedChoice, TileGrid, useConfirm } from '@/components/common';
 import { HOLE_COUNT_OPTIONS } from '@/components/forms';
-import { useDistanceUnit } from '@/hooks/usePreferences';
+import { useDistanceUnit } from '@/hooks/account/usePreferences';
 import { formatDistance, joinDetails } from '@/utils';
 
 import { describeTotals } from './courseWording';

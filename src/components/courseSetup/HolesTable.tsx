@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { Card, DataTable, type DataTableColumn, Text } from '@/components/common';
-import { useDistanceUnit } from '@/hooks/usePreferences';
+import { useDistanceUnit } from '@/hooks/account/usePreferences';
 import { formatDistance, MISSING_VALUE } from '@/utils';
 
 import { describeTotals } from './courseWording';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormDialog, HOLE_COUNT_OPTIONS, SegmentedField, TextField } from '@/components/forms';
-import { useStaffScope } from '@/hooks/useStaffScope';
+import { useStaffScope } from '@/hooks/staff/useStaffScope';
 
 import { courseFormSchema } from './courseSchema';
 

@@ -4,8 +4,8 @@ import { type ReactElement, useState } from 'react';
 
 import { Notice } from '@/components/common';
 import { ConsolePage } from '@/components/layout';
-import { useCreateCourse } from '@/hooks/useCourseSetup';
-import { useStaffScope } from '@/hooks/useStaffScope';
+import { useCreateCourse } from '@/hooks/courses/useCourseSetup';
+import { useStaffScope } from '@/hooks/staff/useStaffScope';
 
 import CombinationDialog from './CombinationDialog';
 import ImportDialog from './import/ImportDialog';

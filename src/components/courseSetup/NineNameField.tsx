@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { OutlinedInput } from '@/components/forms';
-import { useStaffScope } from '@/hooks/useStaffScope';
+import { useStaffScope } from '@/hooks/staff/useStaffScope';
 import { spacing } from '@/theme';
 
 import type { CourseForm } from './useCourseForm';

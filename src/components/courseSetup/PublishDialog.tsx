@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Dialog, Notice, Text, useLayoutWidth, useToast } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { CourseThumbnail } from '@/components/map';
-import { usePublishCourse } from '@/hooks/useCourseSetup';
+import { usePublishCourse } from '@/hooks/courses/useCourseSetup';
 
 import { describeHoles, formatHoleNumbers } from './courseWording';
 import type { CourseForm } from './useCourseForm';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Text, TileGrid, useBreakpoint } from '@/components/common';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/common/useServices';
 import { spacing } from '@/theme';
 
 import SetupMethodCard from './SetupMethodCard';

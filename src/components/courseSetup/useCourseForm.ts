@@ -5,8 +5,8 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import type { CourseSetup } from '@/api/generated';
-import { useSaveCourse } from '@/hooks/useCourseSetup';
-import type { StoredCourse } from '@/hooks/useStoredCourse';
+import { useSaveCourse } from '@/hooks/courses/useCourseSetup';
+import type { StoredCourse } from '@/hooks/courses/useStoredCourse';
 
 import { includesChanges } from './courseChanges';
 import { courseFormSchema } from './courseSchema';

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { CourseSetup } from '@/api/generated';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useServices } from '@/hooks/useServices';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useServices } from '@/hooks/common/useServices';
 
 import type { CourseForm } from './useCourseForm';
 

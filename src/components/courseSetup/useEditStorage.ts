@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useToast } from '@/components/common';
-import { useServices } from '@/hooks/useServices';
-import { useWriteStoredCourse } from '@/hooks/useStoredCourse';
+import { useServices } from '@/hooks/common/useServices';
+import { useWriteStoredCourse } from '@/hooks/courses/useStoredCourse';
 
 import type { CourseForm } from './useCourseForm';
 

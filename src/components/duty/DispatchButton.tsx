@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Button, Menu, type MenuItem, useActionRunner } from '@/components/common';
+import { useCurrentUser } from '@/hooks/account/useSession';
 import { useNearbyStaff } from '@/hooks/duty/useNearbyStaff';
-import { useDispatchMarshal } from '@/hooks/useInterventions';
-import { useCurrentUser } from '@/hooks/useSession';
+import { useDispatchMarshal } from '@/hooks/messages/useInterventions';
 
 interface DispatchButtonProps {
   flightId: string;

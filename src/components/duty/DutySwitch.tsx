@@ -4,7 +4,7 @@ import { FilterChip, useActionRunner, useToast } from '@/components/common';
 import LocationExplanationDialog from '@/components/location/LocationExplanationDialog';
 import { useAlertAccess } from '@/hooks/alerts/useAlertAccess';
 import { useDuty } from '@/hooks/duty/useDuty';
-import { useLocationAccess } from '@/hooks/useLocation';
+import { useLocationAccess } from '@/hooks/location/useLocation';
 
 const END_CONFIRMATION = {
   title: 'End your duty?',

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Chip, Column, Icon, Row, Text } from '@/components/common';
+import { useCurrentUser } from '@/hooks/account/useSession';
 import { useNearbyStaff } from '@/hooks/duty/useNearbyStaff';
-import { useCurrentUser } from '@/hooks/useSession';
 import { spacing } from '@/theme';
 import { joinDetails } from '@/utils';
 

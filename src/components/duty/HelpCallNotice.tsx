@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import type { HelpCall } from '@/api/generated';
 import { Button, Column, Icon, Row, Text, useActionRunner } from '@/components/common';
 import { HELP_APPEARANCES } from '@/components/help/helpWording';
+import { useCurrentUser } from '@/hooks/account/useSession';
+import { useNow } from '@/hooks/common/useNow';
 import { useClaimHelpCall } from '@/hooks/duty/useMarshallingStatus';
-import { useNow } from '@/hooks/useNow';
-import { useCurrentUser } from '@/hooks/useSession';
 import { spacing, useAppTheme } from '@/theme';
 import { formatAge, formatHoleTitle, joinDetails } from '@/utils';
 

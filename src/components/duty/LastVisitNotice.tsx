@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Notice, Strong } from '@/components/common';
 import type { FlightSummary } from '@/components/flights/flightSummaries';
-import { useInterventions } from '@/hooks/useInterventions';
+import { useInterventions } from '@/hooks/messages/useInterventions';
 import { formatDelta, formatPaceDelta } from '@/utils';
 
 import { VISIT_APPEARANCES } from './visitWording';

@@ -2,9 +2,9 @@ import type { LatLng } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
 import { Button, Column, Icon, Row, Text, useActionRunner } from '@/components/common';
+import { useCurrentUser } from '@/hooks/account/useSession';
 import { useNearbyStaff } from '@/hooks/duty/useNearbyStaff';
-import { useDispatchMarshal } from '@/hooks/useInterventions';
-import { useCurrentUser } from '@/hooks/useSession';
+import { useDispatchMarshal } from '@/hooks/messages/useInterventions';
 import { joinDetails } from '@/utils';
 
 interface NearestMarshalProps {

@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { StaffAlert } from '@/api/generated';
 import { type IconName, useToast } from '@/components/common';
+import { useServices } from '@/hooks/common/useServices';
 import { useMarshallingFeed } from '@/hooks/duty/useMarshallingStatus';
-import { useServices } from '@/hooks/useServices';
 
 import HelpCallNotice from './HelpCallNotice';
 

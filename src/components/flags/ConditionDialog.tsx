@@ -19,7 +19,7 @@ import { Row, useToast } from '@/components/common';
 import { FormDialog, SegmentedField, Select } from '@/components/forms';
 import { DateField } from '@/components/forms/dates';
 import { useSaveCondition } from '@/hooks/courses/useConditions';
-import { useCourseToday } from '@/hooks/useCourseToday';
+import { useCourseToday } from '@/hooks/courses/useCourseToday';
 import { formatHoleTitle } from '@/utils';
 
 import TemporaryGreenPicker from './TemporaryGreenPicker';

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import type { Course } from '@/api/generated';
 import { Button, Card, IconButton, ListRow, useActionRunner } from '@/components/common';
 import { useDeleteCondition } from '@/hooks/courses/useConditions';
-import { useCourseToday } from '@/hooks/useCourseToday';
+import { useCourseToday } from '@/hooks/courses/useCourseToday';
 import { formatHoleTitle, formatLocalDate } from '@/utils';
 
 // Not lazy: Metro would move the green's map, which both chunks use, into the console's first load.

@@ -1,4 +1,3 @@
-import { formatHoleName } from '@/utils/holeName';
 import type { Hole, LatLng } from '@fairpace/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,9 +14,10 @@ import {
 } from '@/components/common';
 import PositionButton from '@/components/location/PositionButton';
 import GreenMap from '@/components/map/GreenMap';
-import { useDistanceUnit } from '@/hooks/usePreferences';
+import { useDistanceUnit } from '@/hooks/account/usePreferences';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { formatHoleTitle } from '@/utils';
+import { formatHoleName } from '@/utils/holeName';
 
 import { describeFlag } from './flagWording';
 import { useFlagEditor } from './useFlagEditor';

@@ -12,9 +12,9 @@ import {
   TileGrid,
 } from '@/components/common';
 import { MapAttribution } from '@/components/map';
-import { useCourse } from '@/hooks/useCourse';
-import type { useFlags } from '@/hooks/useFlags';
-import { useStaffCourse } from '@/hooks/useStaffScope';
+import { useCourse } from '@/hooks/courses/useCourse';
+import type { useFlags } from '@/hooks/flags/useFlags';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 
 import ConditionsCard from './ConditionsCard';
 import GreenCard, { GREEN_MAP_HEIGHT } from './GreenCard';

@@ -6,7 +6,7 @@ import { Column, useLayoutWidth } from '@/components/common';
 import FieldMessage from '@/components/forms/FieldMessage';
 import PositionButton from '@/components/location/PositionButton';
 import GreenMap from '@/components/map/GreenMap';
-import { useDistanceUnit } from '@/hooks/usePreferences';
+import { useDistanceUnit } from '@/hooks/account/usePreferences';
 import { formatDistance } from '@/utils';
 
 interface TemporaryGreenPickerProps {

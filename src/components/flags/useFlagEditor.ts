@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { FLAG_ERROR_MESSAGES } from '@/api/errorMessages/flags';
 import { useActionRunner } from '@/components/common';
 import { describeRejection } from '@/components/sync/syncRows';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useFlagSaver } from '@/hooks/flags/useFlags';
 import { useOutboxState } from '@/hooks/outbox/useOutboxClient';
-import { useFlagSaver } from '@/hooks/useFlags';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useStaffCourse } from '@/hooks/useStaffScope';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 
 interface FlagEditor {
   /** The position that is being saved, or else the saved one. */

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/common';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useIsSocketConnected } from '@/hooks/useSocket';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useIsSocketConnected } from '@/hooks/common/useSocket';
 
 interface ConnectionChipProps {
   /** For a header that has no room for good news. */

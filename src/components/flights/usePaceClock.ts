@@ -1,7 +1,7 @@
 import { MS_PER_SECOND, type Timestamp } from '@fairpace/domain';
 
 import type { LiveFlights } from '@/api/generated';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/common/useNow';
 
 const PACE_CLOCK_INTERVAL_MS = 5 * MS_PER_SECOND;
 

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 
 import type { LiveFlights } from '@/api/generated';
 import { useToast } from '@/components/common';
-import { useServices } from '@/hooks/useServices';
-import { useSocketEvent } from '@/hooks/useSocket';
+import { useServices } from '@/hooks/common/useServices';
+import { useSocketEvent } from '@/hooks/common/useSocket';
 
 import { formatFlightLabel } from './flightWording';
 

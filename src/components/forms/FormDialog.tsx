@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 
 import { Dialog, type DialogProps } from '@/components/common';
+import { useConfirmDiscard } from '@/hooks/common/useConfirmDiscard';
 
 import Form from './Form';
 import FormError from './FormError';
-import { useConfirmDiscard } from './useConfirmDiscard';
 
 interface FormDialogProps<Values extends FieldValues, Output> extends Omit<DialogProps, 'notice'> {
   control: Control<Values, unknown, Output>;

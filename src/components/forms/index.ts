@@ -14,4 +14,4 @@ export { default as SelectField } from './SelectField';
 export { default as SwitchField } from './SwitchField';
 export { default as SwitchRow } from './SwitchRow';
 export { default as TextField } from './TextField';
-export { useConfirmDiscard } from './useConfirmDiscard';
+export { useConfirmDiscard } from '@/hooks/common/useConfirmDiscard';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { PlayedCourse } from '@/api/generated';
 import { Card, IconCircle, ListRow } from '@/components/common';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { formatCount, formatScoreToPar, joinDetails } from '@/utils';
 
 interface CoursesCardProps {

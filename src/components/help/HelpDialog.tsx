@@ -5,8 +5,8 @@ import type { HelpReason } from '@/api/generated';
 import { Button, type ButtonProps, Dialog, Notice, SegmentedChoice } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { useHelpCall } from '@/hooks/duty/useHelpCall';
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { usePosition } from '@/hooks/useLocation';
+import { usePosition } from '@/hooks/location/useLocation';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
 
 import { describeHelpStatus, HELP_APPEARANCES } from './helpWording';
 import { usePhoneCall } from './usePhoneCall';

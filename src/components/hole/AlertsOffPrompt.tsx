@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useActionRunner } from '@/components/common';
 import { useAlertAccess } from '@/hooks/alerts/useAlertAccess';
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { useRoundClient, useRoundState } from '@/hooks/useRoundClient';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useRoundClient, useRoundState } from '@/hooks/rounds/useRoundClient';
 
 import PromptCard, { type PromptContent } from './PromptCard';
 

@@ -1,7 +1,7 @@
 import type { Hole } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
-import { useActiveRound } from '@/hooks/useActiveRound';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
 import { formatHoleName } from '@/utils';
 
 import PromptCard from './PromptCard';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Text } from '@/components/common';
 import { setOpacity } from '@/components/map/colors';
 import { useHoleAverage } from '@/hooks/history/useGame';
-import { useActiveRound } from '@/hooks/useActiveRound';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
 import { radii, spacing, useAppTheme } from '@/theme';
 import { formatCount } from '@/utils';
 

@@ -6,8 +6,8 @@ import { ChallengeChip } from '@/components/challenge';
 import { BottomInsetContext } from '@/components/common';
 import { useLayoutHeight } from '@/components/common/useLayoutHeight';
 import { ContestPrompt } from '@/components/scorecard';
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { useRoundMessages } from '@/hooks/useRoundMessages';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useRoundMessages } from '@/hooks/rounds/useRoundMessages';
 import { isUnread } from '@/services/round/messages';
 import { spacing } from '@/theme';
 

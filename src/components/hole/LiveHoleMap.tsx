@@ -6,9 +6,9 @@ import type { Hole } from '@/api/generated';
 import { useLayoutHeight } from '@/components/common/useLayoutHeight';
 import { HoleMap } from '@/components/map';
 import MapButton from '@/components/map/MapButton';
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { useLocationAccess, usePosition } from '@/hooks/useLocation';
-import { useDistanceUnit } from '@/hooks/usePreferences';
+import { useDistanceUnit } from '@/hooks/account/usePreferences';
+import { useLocationAccess, usePosition } from '@/hooks/location/useLocation';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import HazardList from './HazardList';

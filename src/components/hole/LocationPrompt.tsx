@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, type ButtonProps, useActionRunner } from '@/components/common';
 import LocationExplanationDialog from '@/components/location/LocationExplanationDialog';
-import { useLocationAccess } from '@/hooks/useLocation';
+import { useLocationAccess } from '@/hooks/location/useLocation';
 import type { LocationAccess } from '@/services/location/types';
 
 import PromptCard, { type PromptContent } from './PromptCard';

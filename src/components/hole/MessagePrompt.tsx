@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Message } from '@/api/generated';
 import { formatMessageText, formatSenderName } from '@/components/messages/messageWording';
 import { useMessageActions } from '@/components/round/useMessageActions';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 
 import PromptCard from './PromptCard';
 

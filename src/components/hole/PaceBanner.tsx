@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { Chip, Column, Figure, Icon, Text, Touchable } from '@/components/common';
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useRoundPace } from '@/hooks/useRoundPace';
-import { useSyncedAt, useSyncStatus } from '@/hooks/useSyncStatus';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
+import { useSyncedAt, useSyncStatus } from '@/hooks/outbox/useSyncStatus';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useRoundPace } from '@/hooks/rounds/useRoundPace';
 import { durationsMs, radii, spacing, useAppTheme } from '@/theme';
 
 import { describePace, getPaceFigure } from './paceWording';

@@ -6,10 +6,10 @@ import { CountBadge, Menu, type MenuItem, useActionRunner } from '@/components/c
 import HelpDialog from '@/components/help/HelpDialog';
 import MapButton from '@/components/map/MapButton';
 import { hasFlightStarted } from '@/components/round/hasFlightStarted';
-import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
-import { useLocationAccess } from '@/hooks/useLocation';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useLocationAccess } from '@/hooks/location/useLocation';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
+import { useSyncStatus } from '@/hooks/outbox/useSyncStatus';
+import { useActiveRound, useRoundActions } from '@/hooks/rounds/useActiveRound';
 import { formatCount, joinDetails } from '@/utils';
 
 import HoleGridDialog from './HoleGridDialog';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Button, useActionRunner } from '@/components/common';
-import { useActiveRound, useRoundActions, useTrackingStatus } from '@/hooks/useActiveRound';
-import { useLocationAccess } from '@/hooks/useLocation';
-import { useRoundState } from '@/hooks/useRoundClient';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useLocationAccess } from '@/hooks/location/useLocation';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
+import { useActiveRound, useRoundActions, useTrackingStatus } from '@/hooks/rounds/useActiveRound';
+import { useRoundState } from '@/hooks/rounds/useRoundClient';
 import type { TrackingStatus } from '@/services/round/types';
 
 import AlertsOffPrompt from './AlertsOffPrompt';

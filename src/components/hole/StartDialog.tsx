@@ -9,8 +9,8 @@ import { useToast } from '@/components/common';
 import { FormDialog, SegmentedField, SelectField } from '@/components/forms';
 import { TimeField } from '@/components/forms/dates';
 import { hasFlightStarted } from '@/components/round/hasFlightStarted';
-import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/common/useNow';
+import { useActiveRound, useRoundActions } from '@/hooks/rounds/useActiveRound';
 import {
   addLocalDays,
   formatHoleTitle,

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { useActionRunner } from '@/components/common';
-import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
+import { useActiveRound, useRoundActions } from '@/hooks/rounds/useActiveRound';
 import { formatHoleName } from '@/utils';
 
 import PromptCard from './PromptCard';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps, Card, Icon, Row, Text, Touchable } from '@/components/common';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { radii, spacing, useAppTheme } from '@/theme';
 
 interface TeeOffCardProps {

@@ -3,7 +3,7 @@ import { getPaceStatus, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import type { FlightPace } from '@/api/generated';
 import { type IconName, PACE_APPEARANCES } from '@/components/common';
 import { hasFlightStarted } from '@/components/round/hasFlightStarted';
-import type { ActiveRound } from '@/hooks/useActiveRound';
+import type { ActiveRound } from '@/hooks/rounds/useActiveRound';
 import type { Tone } from '@/theme';
 import {
   formatAge,

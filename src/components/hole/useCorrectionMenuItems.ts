@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 
 import { type MenuItem, useActionRunner } from '@/components/common';
 import { hasFlightStarted } from '@/components/round/hasFlightStarted';
-import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
+import { useActiveRound, useRoundActions } from '@/hooks/rounds/useActiveRound';
 import { formatHoleName } from '@/utils';
 
 import { useUndoCommand, useUndoToast } from './useUndoToast';

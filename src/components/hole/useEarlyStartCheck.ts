@@ -1,8 +1,8 @@
 import { getEarlyTeeOffLevel, MS_PER_MINUTE } from '@fairpace/domain';
 
 import { useConfirm, useToast } from '@/components/common';
-import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
-import { getServerTime } from '@/hooks/useNow';
+import { getServerTime } from '@/hooks/common/useNow';
+import { useActiveRound, useRoundActions } from '@/hooks/rounds/useActiveRound';
 import { formatDuration } from '@/utils';
 
 /** Returns a function that resolves to whether the clock may start now. It asks when that is early. */

@@ -1,11 +1,11 @@
 import type { Hole } from '@fairpace/domain';
 
 import { type ButtonProps, useActionRunner } from '@/components/common';
-import type { ConfirmOptions } from '@/components/common/overlays/feedbackContext';
 import { hasFlightStarted } from '@/components/round/hasFlightStarted';
 import { useLeaveAction } from '@/components/round/useLeaveAction';
-import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
-import { useServices } from '@/hooks/useServices';
+import type { ConfirmOptions } from '@/hooks/common/useFeedback';
+import { useServices } from '@/hooks/common/useServices';
+import { useActiveRound, useRoundActions } from '@/hooks/rounds/useActiveRound';
 import { formatHoleName } from '@/utils';
 
 import { findRelativeHole } from './holeSequence';

@@ -1,6 +1,6 @@
 import { useActionRunner, useToast } from '@/components/common';
-import { useRoundActions } from '@/hooks/useActiveRound';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useRoundActions } from '@/hooks/rounds/useActiveRound';
 import type { CommandUndo } from '@/services/round/roundActions';
 
 export function useUndoCommand(): (undo: CommandUndo) => void {

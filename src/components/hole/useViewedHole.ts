@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Hole } from '@/api/generated';
-import type { ActiveRound } from '@/hooks/useActiveRound';
+import type { ActiveRound } from '@/hooks/rounds/useActiveRound';
 
 interface ViewedHole {
   hole: Hole;

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import { Button, Card, Column, Icon, PaceStatusChip, Row, Text } from '@/components/common';
 import { hasFlightStarted } from '@/components/round/hasFlightStarted';
-import type { ActiveRound } from '@/hooks/useActiveRound';
-import { useOwnCard } from '@/hooks/useOwnCard';
-import { useRoundPace } from '@/hooks/useRoundPace';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
+import type { ActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useOwnCard } from '@/hooks/rounds/useOwnCard';
+import { useRoundPace } from '@/hooks/rounds/useRoundPace';
 import { useAppTheme } from '@/theme';
 import { formatDelta } from '@/utils';
 

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { Button, Card, Column, Row, Text } from '@/components/common';
 import { describeStart } from '@/components/teeTimes/teeTimeWording';
 import { useOwnBookings } from '@/hooks/bookings/useTeeTimes';
-import { useNow } from '@/hooks/useNow';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useNow } from '@/hooks/common/useNow';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { formatClockTime, formatRelativeDate, toLocalDate } from '@/utils';
 
 /** The bookings that a club's tee sheet lists under the user's address. */

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { Logo } from '@/components/brand';
 import { Column, Row, Text } from '@/components/common';
-import { useNow } from '@/hooks/useNow';
-import { useCurrentUser } from '@/hooks/useSession';
+import { useCurrentUser } from '@/hooks/account/useSession';
+import { useNow } from '@/hooks/common/useNow';
 import { spacing } from '@/theme';
 import { formatDate } from '@/utils';
 

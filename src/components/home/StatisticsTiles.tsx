@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Card, IconCircle, ListRow, StatTile, TileGrid } from '@/components/common';
-import { useGolferStatistics } from '@/hooks/usePastRounds';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useGolferStatistics } from '@/hooks/history/usePastRounds';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { formatHoursMinutes, formatNumber, formatPercent, MISSING_VALUE } from '@/utils';
 
 export const MIN_TILE_WIDTH = 96;

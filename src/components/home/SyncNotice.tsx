@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
+import { useSyncStatus } from '@/hooks/outbox/useSyncStatus';
 
 export default function SyncNotice(): ReactElement | null {
   const navigation = useRootNavigation();

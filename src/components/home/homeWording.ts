@@ -2,7 +2,7 @@ import { GUEST_NAME, type RoundTotals, type Timestamp } from '@fairpace/domain';
 
 import type { PastRound } from '@/api/generated';
 import { hasFlightStarted } from '@/components/round/hasFlightStarted';
-import type { ActiveRound } from '@/hooks/useActiveRound';
+import type { ActiveRound } from '@/hooks/rounds/useActiveRound';
 import {
   formatFlightStart,
   formatLocalDate,

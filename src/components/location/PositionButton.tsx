@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { Button, useToast, type ButtonProps } from '@/components/common';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/common/useServices';
 import type { Locator } from '@/services/location/locator';
 
 interface PositionButtonProps extends Partial<Omit<ButtonProps, 'onPress' | 'isBusy'>> {

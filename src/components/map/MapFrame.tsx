@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/common/useServices';
 import type { MapInsets, MapViewProps, Size } from '@/services/map/types';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Flight } from '@/api/generated';
 import { Button, Card, Column, Dialog, IconButton, Row, Text } from '@/components/common';
 import QrCode from '@/components/common/QrCode';
-import { useJoinUrl } from '@/hooks/useJoinUrl';
+import { useJoinUrl } from '@/hooks/flights/useJoinUrl';
 import { useAppTheme } from '@/theme';
 
 import JoinCode from './JoinCode';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
 import { useToast } from '@/components/common';
-import { useUpdateProfile } from '@/hooks/useAccount';
-import { useCurrentUser } from '@/hooks/useSession';
+import { useUpdateProfile } from '@/hooks/account/useAccount';
+import { useCurrentUser } from '@/hooks/account/useSession';
 
 import CardChoice from './CardChoice';
 

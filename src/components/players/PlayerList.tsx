@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { FlightPlayer } from '@/api/generated';
 import { Avatar, Card, IconButton, IconCircle, ListRow, Text } from '@/components/common';
-import { useCurrentUser } from '@/hooks/useSession';
+import { useCurrentUser } from '@/hooks/account/useSession';
 import { formatHandicap, joinDetails } from '@/utils';
 
 export type ListedPlayer = Pick<

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common';
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { useOwnCard } from '@/hooks/useOwnCard';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useOwnCard } from '@/hooks/rounds/useOwnCard';
 
 /** What a golfer who picked another participant's name can do about it. */
 export default function WrongNameNotice(): ReactElement {

@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 
 import type { Flight } from '@/api/generated';
 import { useToast } from '@/components/common';
-import { useJoinUrl } from '@/hooks/useJoinUrl';
+import { useJoinUrl } from '@/hooks/flights/useJoinUrl';
 
 interface FlightInvitation {
   shareCode: (flight: Pick<Flight, 'code' | 'courseName'>) => Promise<void>;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { OfflineNotice } from '@/components/common';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useSyncedAt, useSyncStatus } from '@/hooks/useSyncStatus';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useSyncedAt, useSyncStatus } from '@/hooks/outbox/useSyncStatus';
 import { spacing } from '@/theme';
 
 /** While the phone is offline, gives the age of the round's data and what waits to be sent. */

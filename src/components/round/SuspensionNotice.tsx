@@ -14,7 +14,7 @@ import {
   Text,
   useActionRunner,
 } from '@/components/common';
-import { useOptionalActiveRound, useRoundActions } from '@/hooks/useActiveRound';
+import { useOptionalActiveRound, useRoundActions } from '@/hooks/rounds/useActiveRound';
 import { spacing, useAppTheme } from '@/theme';
 import { formatClockTime, joinDetails } from '@/utils';
 

@@ -1,5 +1,5 @@
 import { type ButtonProps, useActionRunner } from '@/components/common';
-import { useActiveRound, useRoundActions } from '@/hooks/useActiveRound';
+import { useActiveRound, useRoundActions } from '@/hooks/rounds/useActiveRound';
 
 /** The button that takes the user out of the open round's flight, after a confirmation. */
 export function useLeaveAction(): ButtonProps {

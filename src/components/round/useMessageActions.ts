@@ -1,6 +1,6 @@
 import type { Message } from '@/api/generated';
 import { type ButtonProps, useActionRunner } from '@/components/common';
-import { useRoundMessages } from '@/hooks/useRoundMessages';
+import { useRoundMessages } from '@/hooks/rounds/useRoundMessages';
 import { isUnread } from '@/services/round/messages';
 
 /** Returns a function that lists the buttons of a staff message. An answered message has none. */

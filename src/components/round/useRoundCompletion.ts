@@ -3,9 +3,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useScoreSheet } from '@/components/scorecard';
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { useOwnCard } from '@/hooks/useOwnCard';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useOwnCard } from '@/hooks/rounds/useOwnCard';
 
 /**
  * Opens the Round summary when the flight finishes. A flight finishes by leaving its last green,

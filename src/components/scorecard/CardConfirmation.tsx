@@ -4,8 +4,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Scorecard, ScorecardEvent } from '@/api/generated';
 import { Button, useActionRunner } from '@/components/common';
-import { useRoundActions } from '@/hooks/useActiveRound';
-import { useHasPassed } from '@/hooks/useHasPassed';
+import { useHasPassed } from '@/hooks/common/useHasPassed';
+import { useRoundActions } from '@/hooks/rounds/useActiveRound';
 import { formatCount, joinDetails } from '@/utils';
 
 import { listPlayerColumns, type PlayerColumn } from './playerColumns';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName, Row, Text, Touchable } from '@/components/common';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
+import { useSyncStatus } from '@/hooks/outbox/useSyncStatus';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 
 function getAppearance(

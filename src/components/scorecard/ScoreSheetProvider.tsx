@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { useRouteRequestListener } from '@/hooks/useRouteRequestListener';
-import { useScorecard } from '@/hooks/useScorecard';
+import { useRouteRequestListener } from '@/hooks/navigation/useRouteRequestListener';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useScorecard } from '@/hooks/rounds/useScorecard';
 
 import { findHoleToScore } from './holeToScore';
 import { listPlayerColumns } from './playerColumns';

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Course, Scorecard } from '@/api/generated';
 import { useLayoutHeight } from '@/components/common/useLayoutHeight';
-import { setCardMode, useCardMode, useDistanceUnit } from '@/hooks/usePreferences';
+import { setCardMode, useCardMode, useDistanceUnit } from '@/hooks/account/usePreferences';
 import { spacing } from '@/theme';
 import { convertDistance } from '@/utils';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import type { SheetFile } from '@/api/generated';
+import type { Mutation } from '@/hooks/common/useIdempotentMutation';
+import { useServices } from '@/hooks/common/useServices';
 import type { FileSource } from '@/hooks/sheets/sheetSource';
-import type { Mutation } from '@/hooks/useIdempotentMutation';
-import { useServices } from '@/hooks/useServices';
 
 export interface LoadedSheet<Table extends SheetFile = SheetFile> {
   /** Undefined for pasted rows. */

@@ -6,8 +6,8 @@ import { getErrorMessage } from '@/api/errors';
 import type { SponsorLogo } from '@/api/generated';
 import { Button } from '@/components/common';
 import FieldMessage from '@/components/forms/FieldMessage';
-import { useServices } from '@/hooks/useServices';
-import type { useUploadSponsorLogo } from '@/hooks/useSponsors';
+import { useServices } from '@/hooks/common/useServices';
+import type { useUploadSponsorLogo } from '@/hooks/sponsors/useSponsors';
 
 interface LogoPickerProps {
   upload: ReturnType<typeof useUploadSponsorLogo>;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Sponsor } from '@/api/generated';
 import { Card, IconButton, ListRow, useActionRunner } from '@/components/common';
-import { type SponsorScope, useDeleteSponsor } from '@/hooks/useSponsors';
+import { type SponsorScope, useDeleteSponsor } from '@/hooks/sponsors/useSponsors';
 import { useAppTheme } from '@/theme';
 import { joinDetails } from '@/utils';
 

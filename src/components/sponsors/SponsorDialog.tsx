@@ -7,7 +7,11 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import type { Sponsor, SponsorLogo } from '@/api/generated';
 import { useToast } from '@/components/common';
 import { FormDialog, SwitchField, TextField } from '@/components/forms';
-import { type SponsorScope, useSaveSponsor, useUploadSponsorLogo } from '@/hooks/useSponsors';
+import {
+  type SponsorScope,
+  useSaveSponsor,
+  useUploadSponsorLogo,
+} from '@/hooks/sponsors/useSponsors';
 
 import { describeHoleIds, type HoleGroup } from './holeGroups';
 import HolePicker from './HolePicker';

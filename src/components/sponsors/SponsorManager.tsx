@@ -12,7 +12,7 @@ import {
   Skeleton,
   useBreakpoint,
 } from '@/components/common';
-import { type SponsorScope, useManagedSponsors } from '@/hooks/useSponsors';
+import { type SponsorScope, useManagedSponsors } from '@/hooks/sponsors/useSponsors';
 import { spacing } from '@/theme';
 
 import { listHoleGroups } from './holeGroups';

@@ -8,7 +8,7 @@ import SignedInNotice from '@/components/account/SignedInNotice';
 import { Button, Card, Strong, Text } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { AuthLayout } from '@/components/layout';
-import { useAcceptInvitation } from '@/hooks/useInvitation';
+import { useAcceptInvitation } from '@/hooks/account/useInvitation';
 
 import { ROLE_FACTS } from './roleFacts';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { Invitation } from '@/api/generated';
 import { IconCircle, useActionRunner } from '@/components/common';
-import { useNow } from '@/hooks/useNow';
-import { useRevokeInvitation, useSendInvitation } from '@/hooks/useStaff';
+import { useNow } from '@/hooks/common/useNow';
+import { useRevokeInvitation, useSendInvitation } from '@/hooks/staff/useStaff';
 import { formatAge, joinDetails } from '@/utils';
 
 import StaffRow from './StaffRow';

@@ -7,7 +7,7 @@ import * as z from 'zod';
 import type { InvitationRequest } from '@/api/generated';
 import { useToast } from '@/components/common';
 import { EmailField, FormDialog, SegmentedField } from '@/components/forms';
-import { useSendInvitation } from '@/hooks/useStaff';
+import { useSendInvitation } from '@/hooks/staff/useStaff';
 import { ROLE_LABELS } from '@/utils/roles';
 
 import { ROLE_FACTS, ROLES } from './roleFacts';

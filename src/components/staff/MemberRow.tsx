@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { ClubRole, StaffMember } from '@/api/generated';
 import { Avatar, type MenuItem, useActionRunner } from '@/components/common';
-import { useCurrentUser } from '@/hooks/useSession';
-import { useChangeStaffRole, useRemoveStaffRole } from '@/hooks/useStaff';
+import { useCurrentUser } from '@/hooks/account/useSession';
+import { useChangeStaffRole, useRemoveStaffRole } from '@/hooks/staff/useStaff';
 
 import { ROLE_FACTS, ROLES } from './roleFacts';
 import StaffRow from './StaffRow';

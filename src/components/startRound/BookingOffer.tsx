@@ -6,7 +6,7 @@ import type { TeeTime } from '@/api/generated';
 import { Button, Card } from '@/components/common';
 import TeeTimeChoice from '@/components/teeTimes/TeeTimeChoice';
 import { useFreeTeeTimes } from '@/hooks/bookings/useTeeTimes';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/common/useNow';
 
 interface BookingOfferProps {
   courseId: string;

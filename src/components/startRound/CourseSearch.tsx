@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { CourseSearchResult } from '@/api/generated';
 import { Card, EmptyView, QueryView, SearchField } from '@/components/common';
-import { useCourseSearch } from '@/hooks/useCourseSearch';
+import { useCourseSearch } from '@/hooks/courses/useCourseSearch';
 
 import CourseRow from './CourseRow';
 

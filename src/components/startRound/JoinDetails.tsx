@@ -5,7 +5,7 @@ import type { CodePreview } from '@/api/generated';
 import { Card, Notice } from '@/components/common';
 import OwnCardChoice from '@/components/players/OwnCardChoice';
 import TeeSetChoice from '@/components/players/TeeSetChoice';
-import { useCurrentUser } from '@/hooks/useSession';
+import { useCurrentUser } from '@/hooks/account/useSession';
 
 import CodePreviewCard from './CodePreviewCard';
 import { getJoinOptions, NEW_PLAYER_ID } from './joinOptions';

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import type { GuestRequest, TeeSet } from '@/api/generated';
 import GuestDialog from '@/components/players/GuestDialog';
 import PlayerList, { type ListedPlayer } from '@/components/players/PlayerList';
-import { useCurrentUser } from '@/hooks/useSession';
+import { useCurrentUser } from '@/hooks/account/useSession';
 
 interface NewFlightPlayersProps {
   teeSets: TeeSet[];

@@ -7,9 +7,9 @@ import * as z from 'zod';
 
 import { getErrorMessage } from '@/api/errors';
 import type { CodePreview } from '@/api/generated';
-import { type FlightEntry, useCodeLookup } from '@/hooks/useFlightEntry';
-import { useCurrentUser } from '@/hooks/useSession';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useCurrentUser } from '@/hooks/account/useSession';
+import { type FlightEntry, useCodeLookup } from '@/hooks/flights/useFlightEntry';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 
 import { getJoinOptions, NEW_PLAYER_ID } from './joinOptions';
 import { type TeeTimeForm, useTeeTimeForm } from './useTeeTimeForm';

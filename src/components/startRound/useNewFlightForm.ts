@@ -5,8 +5,8 @@ import { useState } from 'react';
 import type { CourseSearchResult, GuestRequest, TeeTime } from '@/api/generated';
 import { DEFAULT_GROUP, type Group } from '@/components/teeTimes/GroupFields';
 import { toBookingStart } from '@/components/teeTimes/teeTimeWording';
-import { useCourseSearch } from '@/hooks/useCourseSearch';
-import type { FlightEntry } from '@/hooks/useFlightEntry';
+import { useCourseSearch } from '@/hooks/courses/useCourseSearch';
+import type { FlightEntry } from '@/hooks/flights/useFlightEntry';
 
 import { type TeeTimeForm, useTeeTimeForm } from './useTeeTimeForm';
 

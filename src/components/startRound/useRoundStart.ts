@@ -4,10 +4,10 @@ import { Keyboard } from 'react-native';
 
 import { useConfirm, useToast } from '@/components/common';
 import { useFlightInvitation } from '@/components/players/useFlightInvitation';
-import { type EntryResult, type FlightEntry, useEnterFlight } from '@/hooks/useFlightEntry';
-import { useLocationAccess } from '@/hooks/useLocation';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useUnsavedChangesGuard } from '@/hooks/common/useUnsavedChangesGuard';
+import { type EntryResult, type FlightEntry, useEnterFlight } from '@/hooks/flights/useFlightEntry';
+import { useLocationAccess } from '@/hooks/location/useLocation';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 
 /** Resolves to null when the form shows a validation message. */
 type EntryFactory = () => Promise<FlightEntry | null>;

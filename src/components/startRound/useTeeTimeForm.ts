@@ -3,8 +3,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 
 import type { ChoiceOption } from '@/components/common';
-import { useCoursePresence } from '@/hooks/useCoursePresence';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/common/useNow';
+import { useCoursePresence } from '@/hooks/location/useCoursePresence';
 import { addLocalDays, formatRelativeDate, toLocalDate } from '@/utils';
 
 import { createTeeTimeSchema, NOW, type TeeTimeChoice, type TeeTimeValues } from './teeTimeSchema';

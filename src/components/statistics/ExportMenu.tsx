@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { DateRange, StatisticsTable } from '@/api/generated';
 import { Button, IconButton, Menu, useBreakpoint } from '@/components/common';
-import { useStatisticsExport, type RoundLength } from '@/hooks/useStatistics';
+import { useStatisticsExport, type RoundLength } from '@/hooks/statistics/useStatistics';
 
 interface ExportMenuProps {
   range: DateRange;

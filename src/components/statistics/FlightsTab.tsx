@@ -11,7 +11,7 @@ import {
   SkeletonTable,
   TwoLineCell,
 } from '@/components/common';
-import { usePastFlights } from '@/hooks/useStatistics';
+import { usePastFlights } from '@/hooks/statistics/useStatistics';
 import {
   formatClockTime,
   formatDelta,

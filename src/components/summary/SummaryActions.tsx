@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import type { RoundSummary } from '@/api/generated';
 import { Button, Row } from '@/components/common';
 import { FormError } from '@/components/forms';
-import { useRoundResumption } from '@/hooks/useRoundResumption';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
+import { useRoundResumption } from '@/hooks/rounds/useRoundResumption';
 import { spacing } from '@/theme';
 
 interface SummaryActionsProps {

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import type { RoundSummary } from '@/api/generated';
 import { Card, Icon, ListRow } from '@/components/common';
 import { CardConfirmation } from '@/components/scorecard';
-import { useRoundScorecard } from '@/hooks/useRoundScorecard';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useRoundScorecard } from '@/hooks/history/useRoundScorecard';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useAppTheme } from '@/theme';
 import { formatCount } from '@/utils';
 
 import DelayCard from './DelayCard';
 import GameStatisticsCard from './GameStatisticsCard';
 import RoundTimeCard from './RoundTimeCard';
-import { describeFairwayComparison } from './summaryWording';
 import SummarySponsors from './SummarySponsors';
+import { describeFairwayComparison } from './summaryWording';
 
 interface SummaryCardsProps {
   summary: RoundSummary;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Row, Text } from '@/components/common';
 import { SponsorLogo } from '@/components/sponsors';
-import { useFlightSponsors } from '@/hooks/useSponsors';
+import { useFlightSponsors } from '@/hooks/sponsors/useSponsors';
 import { spacing } from '@/theme';
 
 interface SummarySponsorsProps {

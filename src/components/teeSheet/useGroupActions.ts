@@ -3,8 +3,8 @@ import { randomUUID } from 'expo-crypto';
 
 import type { AbsenceRequest, TeeSheetGroup } from '@/api/generated';
 import { type MenuItem, useActionRunner } from '@/components/common';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import { useTeeSheetChanges } from '@/hooks/teeSheet/useTeeSheetChanges';
-import { useStaffCourse } from '@/hooks/useStaffScope';
 
 import type { SheetDialogState } from './dialogs/SheetDialog';
 import { findGroupBehind, type SheetDay } from './sheetDay';

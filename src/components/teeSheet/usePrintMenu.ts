@@ -1,9 +1,9 @@
 import type { TeeSheetGroup } from '@/api/generated';
 import { type MenuItem, useActionRunner } from '@/components/common';
+import { useJoinUrl } from '@/hooks/flights/useJoinUrl';
 import { usePrint } from '@/hooks/printing/usePrint';
+import { useStaffCourse, useStaffScope } from '@/hooks/staff/useStaffScope';
 import { useIssuePoster } from '@/hooks/teeSheet/useTeeSheetChanges';
-import { useJoinUrl } from '@/hooks/useJoinUrl';
-import { useStaffCourse, useStaffScope } from '@/hooks/useStaffScope';
 import type { PrintedBooking } from '@/services/browser/types';
 import { formatLocalDate, joinDetails } from '@/utils';
 

@@ -4,7 +4,7 @@ import TextLink from '@/components/account/TextLink';
 import { Button, Text, useConfirm } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { useGuestStart } from '@/hooks/guests/useGuestStart';
-import { useLocationAccess } from '@/hooks/useLocation';
+import { useLocationAccess } from '@/hooks/location/useLocation';
 
 import type { OfferForm } from './useOfferForm';
 

@@ -5,8 +5,8 @@ import { getErrorCode, getErrorMessage } from '@/api/errors';
 import { Wordmark } from '@/components/brand';
 import { Card, EmptyView, IconButton, QueryView, Row, Skeleton, Text } from '@/components/common';
 import { Screen } from '@/components/layout';
+import { useOptionalUser } from '@/hooks/account/useSession';
 import { useTeeTimeOffer } from '@/hooks/bookings/useTeeTimes';
-import { useOptionalUser } from '@/hooks/useSession';
 import { spacing } from '@/theme';
 
 import AccountStartActions from './AccountStartActions';

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useRoundRuntime } from '../useRoundClient';
+import { useRoundRuntime } from '../rounds/useRoundClient';
 
 interface AlertAccess {
   isEnabled: boolean;

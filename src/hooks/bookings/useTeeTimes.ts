@@ -7,7 +7,7 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 
-import { useCurrentUser } from '../useSession';
+import { useCurrentUser } from '../account/useSession';
 
 export function useTeeTimeOffer(code: string): UseQueryResult<TeeTimeOffer, unknown> {
   return useQuery({

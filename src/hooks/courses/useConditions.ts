@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { deleteHoleCondition, type HoleCondition, saveHoleCondition } from '@/api/generated';
 import { getCourseQueryKey, getFlagsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 
-import type { Mutation } from '../useIdempotentMutation';
+import type { Mutation } from '../common/useIdempotentMutation';
 
 function useConditionMutation<Variables>(
   courseId: string,

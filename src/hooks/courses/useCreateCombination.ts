@@ -3,8 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 
 import { type CourseSetup, getCourseSetup } from '@/api/generated';
 
-import { useCreateCourse } from '../useCourseSetup';
-import type { Mutation } from '../useIdempotentMutation';
+import type { Mutation } from '../common/useIdempotentMutation';
+import { useCreateCourse } from './useCourseSetup';
 
 /** A nine, with a course that plays it and supplies its cards. */
 export interface ClubNine extends Nine {

@@ -6,7 +6,7 @@ import { useState } from 'react';
 
 import { createCourse } from '@/api/generated';
 
-import { useStaffScope } from '../useStaffScope';
+import { useStaffScope } from '../staff/useStaffScope';
 
 /** Creates drafts in sequence, so that each finds the nines of the earlier ones. A retry repeats none. */
 export function useCreateCourses(): UseMutationResult<void, Error, CourseDraft[]> {

@@ -2,8 +2,8 @@ import { listLinkedCourses } from '@fairpace/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { useRoundClient } from '../useRoundClient';
-import { isCoursePlayable, useStaffCourse, useStaffScope } from '../useStaffScope';
+import { useRoundClient } from '../rounds/useRoundClient';
+import { isCoursePlayable, useStaffCourse, useStaffScope } from '../staff/useStaffScope';
 
 interface DutyControls {
   /** At the club that the screen shows. */

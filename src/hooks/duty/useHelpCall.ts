@@ -4,8 +4,8 @@ import { callForHelp, cancelHelpCall, type HelpRequest, type HelpStatus } from '
 import { getHelpStatusOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 
-import { type Mutation, useIdempotentMutation } from '../useIdempotentMutation';
-import { useSocketEvent } from '../useSocket';
+import { type Mutation, useIdempotentMutation } from '../common/useIdempotentMutation';
+import { useSocketEvent } from '../common/useSocket';
 
 interface HelpCallControls {
   /** Undefined while the server has not answered. */

@@ -8,8 +8,8 @@ import {
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
 
-import type { Mutation } from '../useIdempotentMutation';
-import { useSocketEvent } from '../useSocket';
+import type { Mutation } from '../common/useIdempotentMutation';
+import { useSocketEvent } from '../common/useSocket';
 
 function useStatusRefetch(clubId: string): () => Promise<void> {
   const client = useQueryClient();

@@ -4,8 +4,8 @@ import { sortBy } from 'es-toolkit';
 import type { StaffOnDuty } from '@/api/generated';
 import { formatDistance } from '@/utils';
 
-import { useDistanceUnit } from '../usePreferences';
-import { useStaffScope } from '../useStaffScope';
+import { useDistanceUnit } from '../account/usePreferences';
+import { useStaffScope } from '../staff/useStaffScope';
 import { useMarshallingStatus } from './useMarshallingStatus';
 
 export interface NearbyStaffMember extends StaffOnDuty {

@@ -3,8 +3,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { type PaperCardsRequest, savePaperCards, type Scorecard } from '@/api/generated';
 import { getScorecardOptions } from '@/api/generated/@tanstack/react-query.gen';
 
-import { useEventMutation } from '../useEvents';
-import type { Mutation } from '../useIdempotentMutation';
+import type { Mutation } from '../common/useIdempotentMutation';
+import { useEventMutation } from './useEvents';
 
 /** Never cached: the grid starts from the scores as they are now. */
 export function useFlightScorecard(flightId: string): UseQueryResult<Scorecard, unknown> {

@@ -8,8 +8,8 @@ import {
 } from '@/api/generated';
 import { listContestsOptions, listPrizesOptions } from '@/api/generated/@tanstack/react-query.gen';
 
-import { useEventMutation } from '../useEvents';
-import type { Mutation } from '../useIdempotentMutation';
+import type { Mutation } from '../common/useIdempotentMutation';
+import { useEventMutation } from './useEvents';
 
 export type PrizeOptions = ListPrizesData['query'];
 type WinnerChoice = { holeNumber: number; participantId: string | null };

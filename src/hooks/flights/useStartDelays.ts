@@ -15,8 +15,8 @@ import { getStartSheetQueryKey } from '@/api/generated/@tanstack/react-query.gen
 import type { FlightScope } from '@/api/liveFlights';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
 
-import { type Mutation, useIdempotentMutation } from '../useIdempotentMutation';
-import { useLiveFlightsRefetch } from '../useLiveFlights';
+import { type Mutation, useIdempotentMutation } from '../common/useIdempotentMutation';
+import { useLiveFlightsRefetch } from './useLiveFlights';
 
 const QUERY_KEY = 'startDelays';
 

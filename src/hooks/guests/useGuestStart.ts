@@ -8,10 +8,10 @@ import { type GuestSessionRequest, startGuestSession } from '@/api/generated';
 import { createRoundActions } from '@/services/round/roundActions';
 import { addPendingRoute, removePendingRoute } from '@/stores/pendingRouteStore';
 
-import { shouldTrackNow } from '../useFlightEntry';
-import { useLocationAccess } from '../useLocation';
-import { useRoundRuntime } from '../useRoundClient';
-import { useServices } from '../useServices';
+import { useServices } from '../common/useServices';
+import { shouldTrackNow } from '../flights/useFlightEntry';
+import { useLocationAccess } from '../location/useLocation';
+import { useRoundRuntime } from '../rounds/useRoundClient';
 
 interface GuestStart {
   request: Omit<GuestSessionRequest, 'requestKey'>;

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import type { ArchivedRound, RoundArchive } from '@/services/round/roundArchive';
 
-import { useRoundRuntime } from '../useRoundClient';
+import { useRoundRuntime } from '../rounds/useRoundClient';
 
 export function useRoundArchive(): RoundArchive {
   const archive = useStore(useRoundRuntime().store, (state) => state.archive);

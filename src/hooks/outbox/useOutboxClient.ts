@@ -5,7 +5,7 @@ import type { OutboxClient } from '@/services/round/outboxClient';
 import { createRoundStore, type RoundState } from '@/services/round/roundStore';
 import { getServerTime } from '@/stores/clockStore';
 
-import { useServices } from '../useServices';
+import { useServices } from '../common/useServices';
 
 const EMPTY_STORE = createRoundStore('', { round: null, entries: [], deadLetters: [] });
 

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 
 import { deleteSighting, saveSighting, type SightingRequest } from '@/api/generated';
 
-import type { Mutation } from '../useIdempotentMutation';
-import { useLiveFlightsRefetch } from '../useLiveFlights';
+import type { Mutation } from '../common/useIdempotentMutation';
+import { useLiveFlightsRefetch } from '../flights/useLiveFlights';
 
 /** Saving the same `id` again corrects the sighting. */
 export function useSaveSighting(courseId: string): Mutation<SightingRequest & { id: string }> {

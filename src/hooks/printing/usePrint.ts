@@ -1,7 +1,7 @@
-import { useToast } from '@/components/common';
 import type { PrintJob } from '@/services/browser/types';
 
-import { useServices } from '../useServices';
+import { useToast } from '../common/useFeedback';
+import { useServices } from '../common/useServices';
 
 /** Returns a function that prints, or says why it cannot. */
 export function usePrint(): (job: PrintJob) => void {

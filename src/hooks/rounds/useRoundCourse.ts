@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import type { Course } from '@/api/generated';
 import { getCourseOptions } from '@/api/generated/@tanstack/react-query.gen';
 
-import { useOptionalActiveRound } from '../useActiveRound';
-import { useRoundSummary } from '../useRoundSummary';
+import { useRoundSummary } from '../history/useRoundSummary';
+import { useOptionalActiveRound } from './useActiveRound';
 
 /** The course of one of the user's rounds. The open round needs no request. */
 export function useRoundCourse(roundId: string): Course | undefined {

@@ -14,8 +14,8 @@ import {
   type StartListRequest,
 } from '@/api/generated';
 
-import { useEventMutation } from '../useEvents';
-import type { Mutation } from '../useIdempotentMutation';
+import type { Mutation } from '../common/useIdempotentMutation';
+import { useEventMutation } from '../events/useEvents';
 import type { FileSource } from './sheetSource';
 
 export function useReadStartListFile(eventId: string): Mutation<FileSource, SheetFile> {

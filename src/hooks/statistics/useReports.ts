@@ -15,8 +15,8 @@ import {
   getWeeklyReportOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 
-import type { Mutation } from '../useIdempotentMutation';
-import { useStaffCourse } from '../useStaffScope';
+import type { Mutation } from '../common/useIdempotentMutation';
+import { useStaffCourse } from '../staff/useStaffScope';
 
 export type ComparisonQuery = ComparePeriodsData['query'];
 

@@ -6,7 +6,7 @@ import { getTeeSheetOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
 import { getServerTime } from '@/stores/clockStore';
 
-import { useSocketEvent } from '../useSocket';
+import { useSocketEvent } from '../common/useSocket';
 
 /** The interval of a phone's fixes, which move the group ahead out of range. */
 const REFETCH_INTERVAL_MS = 15 * MS_PER_SECOND;

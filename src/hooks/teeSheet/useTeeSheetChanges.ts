@@ -17,7 +17,7 @@ import {
   undoFlightCommand,
 } from '@/api/generated';
 
-import type { Mutation } from '../useIdempotentMutation';
+import type { Mutation } from '../common/useIdempotentMutation';
 import { useTeeSheetRefetch } from './useTeeSheet';
 
 interface TeeSheetChanges {

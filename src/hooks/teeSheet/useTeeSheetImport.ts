@@ -15,8 +15,8 @@ import {
   type TeeSheetPreview,
 } from '@/api/generated';
 
+import type { Mutation } from '../common/useIdempotentMutation';
 import type { FileSource } from '../sheets/sheetSource';
-import type { Mutation } from '../useIdempotentMutation';
 import { useTeeSheetMutation } from './useTeeSheetChanges';
 
 export function useReadTeeSheetFile(courseId: string): Mutation<FileSource, TeeSheetFile> {

@@ -1,12 +1,12 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { lazy, type ReactElement, Suspense } from 'react';
 
-import { useCurrentUser } from '@/hooks/useSession';
+import { useCurrentUser } from '@/hooks/account/useSession';
+import { getStartRouteName, STAFF_ROUTES } from '@/hooks/navigation/staffRoutes';
 
 import { STACK_OPTIONS } from '../stackOptions';
 import { createStaffNavigate } from './createStaffNavigate';
 import MountOnFocus from './MountOnFocus';
-import { getStartRouteName, STAFF_ROUTES } from './staffRoutes';
 import StaffScreenGuard from './StaffScreenGuard';
 import StaffShell from './StaffShell';
 import type { StaffStackParamList } from './types';

@@ -8,10 +8,14 @@ import {
   SkeletonList,
 } from '@/components/common';
 import { ConsolePage } from '@/components/layout';
-import { useCurrentUser } from '@/hooks/useSession';
-import { isCoursePlayable, StaffScopeContext, useResolvedStaffScope } from '@/hooks/useStaffScope';
+import { useCurrentUser } from '@/hooks/account/useSession';
+import { canOpenRoute, getStartRouteName, STAFF_ROUTES } from '@/hooks/navigation/staffRoutes';
+import {
+  isCoursePlayable,
+  StaffScopeContext,
+  useResolvedStaffScope,
+} from '@/hooks/staff/useStaffScope';
 
-import { canOpenRoute, getStartRouteName, STAFF_ROUTES } from './staffRoutes';
 import type { StaffLocation, StaffNavigate } from './types';
 
 interface StaffScreenGuardProps {

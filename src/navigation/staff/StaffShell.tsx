@@ -3,13 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { type MenuItem, useBreakpoint } from '@/components/common';
 import StaffAlerts from '@/components/duty/StaffAlerts';
 import { ConsoleShell } from '@/components/layout';
-import { useCurrentUser } from '@/hooks/useSession';
-import { useSignOut } from '@/hooks/useSignOut';
-import { useResolvedStaffScope, useStaffScopeSync } from '@/hooks/useStaffScope';
+import { useCurrentUser } from '@/hooks/account/useSession';
+import { useSignOut } from '@/hooks/account/useSignOut';
+import { getStartRouteName, listSidebarItems, STAFF_ROUTES } from '@/hooks/navigation/staffRoutes';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
+import { useResolvedStaffScope, useStaffScopeSync } from '@/hooks/staff/useStaffScope';
 import { formatRoles } from '@/utils/roles';
 
-import { useRootNavigation } from '../useRootNavigation';
-import { getStartRouteName, listSidebarItems, STAFF_ROUTES } from './staffRoutes';
 import type { StaffLocation, StaffNavigate, StaffRouteName } from './types';
 
 interface StaffShellProps {

@@ -6,7 +6,7 @@ import DistanceUnitCard from '@/components/account/DistanceUnitCard';
 import PrivacyCard from '@/components/account/PrivacyCard';
 import { Button, Column } from '@/components/common';
 import { ConsolePage } from '@/components/layout';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useSignOut } from '@/hooks/account/useSignOut';
 
 /** The console's counterpart of Profile. */
 export default function AccountScreen(): ReactElement {

@@ -4,9 +4,9 @@ import DeletionError from '@/components/account/DeletionError';
 import FactList, { type Fact } from '@/components/account/FactList';
 import { Button, Card, useBreakpoint, useConfirm } from '@/components/common';
 import { Screen } from '@/components/layout';
-import { useDeleteAccount } from '@/hooks/useAccount';
-import { useCurrentUser } from '@/hooks/useSession';
-import { useCloseScreen } from '@/navigation/useCloseScreen';
+import { useDeleteAccount } from '@/hooks/account/useAccount';
+import { useCurrentUser } from '@/hooks/account/useSession';
+import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
 
 const DELETED_FACTS: Fact[] = [
   {

@@ -5,8 +5,8 @@ import InvalidLinkView from '@/components/account/InvalidLinkView';
 import { QueryView, SkeletonList } from '@/components/common';
 import { AuthLayout } from '@/components/layout';
 import InvitationDetails from '@/components/staff/InvitationDetails';
-import { useInvitationPreview } from '@/hooks/useInvitation';
-import { useLinkToken } from '@/hooks/useLinks';
+import { useInvitationPreview } from '@/hooks/account/useInvitation';
+import { useLinkToken } from '@/hooks/navigation/useLinks';
 import type { RootScreenProps } from '@/navigation/types';
 
 export default function InvitationScreen({

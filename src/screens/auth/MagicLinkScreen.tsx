@@ -9,11 +9,11 @@ import SignedInNotice from '@/components/account/SignedInNotice';
 import { Button, useBreakpoint } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { AuthLayout } from '@/components/layout';
-import { useLinkToken } from '@/hooks/useLinks';
-import { useServices } from '@/hooks/useServices';
-import { useRedeemMagicLink } from '@/hooks/useSignIn';
+import { useRedeemMagicLink } from '@/hooks/account/useSignIn';
+import { useServices } from '@/hooks/common/useServices';
+import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
+import { useLinkToken } from '@/hooks/navigation/useLinks';
 import type { RootScreenProps } from '@/navigation/types';
-import { useCloseScreen } from '@/navigation/useCloseScreen';
 
 /** Redeems its link only on a button press, because mail scanners open links. */
 export default function MagicLinkScreen({ route }: RootScreenProps<'MagicLink'>): ReactElement {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import FactList, { type Fact } from '@/components/account/FactList';
 import { Button, Card } from '@/components/common';
 import { Screen } from '@/components/layout';
+import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
 import type { RootScreenProps } from '@/navigation/types';
-import { useCloseScreen } from '@/navigation/useCloseScreen';
 
 const POSITION_FACTS: Fact[] = [
   {

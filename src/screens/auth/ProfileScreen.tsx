@@ -10,8 +10,8 @@ import StaffAccessCard from '@/components/account/StaffAccessCard';
 import { Button, Card, Text } from '@/components/common';
 import { Screen } from '@/components/layout';
 import OwnCardChoice from '@/components/players/OwnCardChoice';
-import { useCurrentUser } from '@/hooks/useSession';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useCurrentUser } from '@/hooks/account/useSession';
+import { useSignOut } from '@/hooks/account/useSignOut';
 
 export default function ProfileScreen(): ReactElement {
   const user = useCurrentUser();

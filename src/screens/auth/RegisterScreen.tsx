@@ -9,9 +9,9 @@ import TextLink from '@/components/account/TextLink';
 import { Button } from '@/components/common';
 import { EmailField, Form, FormError, PasswordField } from '@/components/forms';
 import { AuthLayout } from '@/components/layout';
-import { useOptionalUser } from '@/hooks/useSession';
-import { useRegisterUser } from '@/hooks/useSignIn';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { useOptionalUser } from '@/hooks/account/useSession';
+import { useRegisterUser } from '@/hooks/account/useSignIn';
+import { useUnsavedChangesGuard } from '@/hooks/common/useUnsavedChangesGuard';
 import type { RootScreenProps } from '@/navigation/types';
 
 const registrationSchema = profileSchema.extend({ email: emailField, password: passwordField });

@@ -11,9 +11,9 @@ import SignInForm from '@/components/account/SignInForm';
 import TextLink from '@/components/account/TextLink';
 import { Button, Notice } from '@/components/common';
 import { AuthLayout } from '@/components/layout';
-import { useAccountPrompt } from '@/hooks/useAccountPrompt';
-import { usePendingJoinCode } from '@/hooks/useLinks';
-import { useEndedSession, useOptionalUser } from '@/hooks/useSession';
+import { useAccountPrompt } from '@/hooks/account/useAccountPrompt';
+import { useEndedSession, useOptionalUser } from '@/hooks/account/useSession';
+import { usePendingJoinCode } from '@/hooks/navigation/useLinks';
 import type { RootScreenProps } from '@/navigation/types';
 
 const credentialsSchema = z.object({

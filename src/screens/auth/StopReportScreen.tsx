@@ -5,8 +5,8 @@ import InvalidLinkView from '@/components/account/InvalidLinkView';
 import { Button, Notice } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { AuthLayout } from '@/components/layout';
+import { useLinkToken } from '@/hooks/navigation/useLinks';
 import { useCancelReportSubscription } from '@/hooks/statistics/useReports';
-import { useLinkToken } from '@/hooks/useLinks';
 import type { RootScreenProps } from '@/navigation/types';
 
 /** It waits for a press, because mail scanners open links. */

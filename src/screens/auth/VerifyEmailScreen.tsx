@@ -6,11 +6,11 @@ import OpenAppButton from '@/components/account/OpenAppButton';
 import { Button, Notice } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { AuthLayout } from '@/components/layout';
-import { useVerifyEmail } from '@/hooks/useAccount';
-import { useLinkToken } from '@/hooks/useLinks';
-import { useServices } from '@/hooks/useServices';
+import { useVerifyEmail } from '@/hooks/account/useAccount';
+import { useServices } from '@/hooks/common/useServices';
+import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
+import { useLinkToken } from '@/hooks/navigation/useLinks';
 import type { RootScreenProps } from '@/navigation/types';
-import { useCloseScreen } from '@/navigation/useCloseScreen';
 
 export default function VerifyEmailScreen({ route }: RootScreenProps<'VerifyEmail'>): ReactElement {
   const token = useLinkToken(route.params);

@@ -4,8 +4,8 @@ import { getErrorCode } from '@/api/errors';
 import ScreenWakeLock from '@/components/app/ScreenWakeLock';
 import { EmptyView, QueryView, SkeletonTable } from '@/components/common';
 import ClubhouseBoard from '@/components/events/clubhouse/ClubhouseBoard';
-import { useClubhouseLeaderboard } from '@/hooks/useClubhouse';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/common/useServices';
+import { useClubhouseLeaderboard } from '@/hooks/events/useClubhouse';
 
 export default function ClubhouseScreen(): ReactElement {
   const query = useClubhouseLeaderboard(useServices().browser?.getFragmentToken() ?? '');

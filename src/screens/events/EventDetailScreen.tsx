@@ -4,8 +4,8 @@ import { isRejectedRequest } from '@/api/errors';
 import { QueryView, SkeletonTable } from '@/components/common';
 import EventPage from '@/components/events/page/EventPage';
 import { ConsolePage } from '@/components/layout';
-import { useEvent } from '@/hooks/useEvents';
-import { useResolvedStaffScope } from '@/hooks/useStaffScope';
+import { useEvent } from '@/hooks/events/useEvents';
+import { useResolvedStaffScope } from '@/hooks/staff/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 
 export default function EventDetailScreen({

@@ -6,8 +6,8 @@ import { Button, type ButtonProps, EmptyView, QueryView } from '@/components/com
 import EventList from '@/components/events/list/EventList';
 import CreateEventDialog from '@/components/events/settings/CreateEventDialog';
 import { ConsolePage } from '@/components/layout';
-import { useEvents } from '@/hooks/useEvents';
-import { useStaffScope } from '@/hooks/useStaffScope';
+import { useEvents } from '@/hooks/events/useEvents';
+import { useStaffScope } from '@/hooks/staff/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 
 export default function EventListScreen({

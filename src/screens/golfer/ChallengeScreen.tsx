@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { ChallengeView, FlightRankingCard } from '@/components/challenge';
 import { QueryView } from '@/components/common';
 import { Screen } from '@/components/layout';
-import { useRoundScorecard } from '@/hooks/useRoundScorecard';
-import { useRoundSummary } from '@/hooks/useRoundSummary';
+import { useRoundScorecard } from '@/hooks/history/useRoundScorecard';
+import { useRoundSummary } from '@/hooks/history/useRoundSummary';
+import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
 import type { RootScreenProps } from '@/navigation/types';
-import { useCloseScreen } from '@/navigation/useCloseScreen';
 
 /** The Challenge card that a round's summary opens. */
 export default function ChallengeScreen({ route }: RootScreenProps<'Challenge'>): ReactElement {

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { LeaderboardSponsor, RankingList, RankingView } from '@/components/challenge';
 import { Screen } from '@/components/layout';
-import { useFullRanking } from '@/hooks/useEventRanking';
+import { useFullRanking } from '@/hooks/events/useEventRanking';
+import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
 import type { RootScreenProps } from '@/navigation/types';
-import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { joinDetails } from '@/utils';
 import { formatEventFormat } from '@/utils/standings';
 

@@ -7,11 +7,11 @@ import GuestDialog from '@/components/players/GuestDialog';
 import PlayerList, { type ListedPlayer } from '@/components/players/PlayerList';
 import WrongNameNotice from '@/components/players/WrongNameNotice';
 import { useLeaveAction } from '@/components/round/useLeaveAction';
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { useAddGuest, useRemoveGuest, useUpdateGuest } from '@/hooks/useGuests';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useScorecard } from '@/hooks/useScorecard';
-import { useCloseScreen } from '@/navigation/useCloseScreen';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useAddGuest, useRemoveGuest, useUpdateGuest } from '@/hooks/flights/useGuests';
+import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useScorecard } from '@/hooks/rounds/useScorecard';
 import { formatClockTime, joinDetails, PARTICIPANT_STATUS_LABELS } from '@/utils';
 
 export default function FlightPlayersScreen(): ReactElement {

@@ -5,10 +5,10 @@ import QueueNotice from '@/components/ahead/QueueNotice';
 import { EmptyView, QueryView, Text } from '@/components/common';
 import { findRelativeHole } from '@/components/hole/holeSequence';
 import { Screen } from '@/components/layout';
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { useFlightsAhead } from '@/hooks/useFlightsAhead';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
+import { useSyncStatus } from '@/hooks/outbox/useSyncStatus';
+import { useFlightsAhead } from '@/hooks/pace/useFlightsAhead';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
 import { formatCount } from '@/utils';
 
 export default function FlightsAheadScreen(): ReactElement {

@@ -7,8 +7,8 @@ import TeeShotCard from '@/components/game/TeeShotCard';
 import TrendCard from '@/components/game/TrendCard';
 import { Screen } from '@/components/layout';
 import { useGame } from '@/hooks/history/useGame';
+import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
 import type { RootScreenProps } from '@/navigation/types';
-import { useCloseScreen } from '@/navigation/useCloseScreen';
 
 const SKELETON = (
   <Column gap="md">

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Polygon } from 'react-native-maps';
 
 import { Text } from '@/components/common';
-import { setDistanceUnit } from '@/hooks/usePreferences';
+import { setDistanceUnit } from '@/hooks/account/usePreferences';
 import NativeMapView from '@/services/map/phone/NativeMapView';
 
 import { MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
@@ -13,7 +13,7 @@ import { renderRound } from '../../../test/support/renderApp';
 
 jest.mock('react-native-maps', () => jest.requireActual('../../../test/fakes/fakeReactNativeMaps'));
 // Without the timer, only a GPS update can render the screen again.
-jest.mock('@/hooks/useNow', () => ({ useNow: () => Date.now() }));
+jest.mock('@/hooks/common/useNow', () => ({ useNow: () => Date.now() }));
 
 function emitPosition({ location }, metersFromTee, recordedAt) {
   location.emitPosition(movePoint(MOCK_COURSE.holes[0].tee, metersFromTee, 0), { recordedAt });

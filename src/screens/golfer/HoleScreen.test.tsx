@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 
-import { setDistanceUnit } from '@/hooks/usePreferences';
+import { setDistanceUnit } from '@/hooks/account/usePreferences';
 
 import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
 import { flagRecords } from '../../../dev/mock-server/handlers/flags';

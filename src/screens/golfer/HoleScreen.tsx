@@ -10,10 +10,10 @@ import { describeHandicapStrokes } from '@/components/hole/holeWording';
 import { useViewedHole } from '@/components/hole/useViewedHole';
 import { Screen } from '@/components/layout';
 import { findHoleSponsor, SponsorLogo } from '@/components/sponsors';
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { useOwnCard } from '@/hooks/useOwnCard';
-import { useDistanceUnit } from '@/hooks/usePreferences';
-import { useFlightSponsors } from '@/hooks/useSponsors';
+import { useDistanceUnit } from '@/hooks/account/usePreferences';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useOwnCard } from '@/hooks/rounds/useOwnCard';
+import { useFlightSponsors } from '@/hooks/sponsors/useSponsors';
 import { spacing } from '@/theme';
 import { formatDistance, formatHoleTitle, joinDetails } from '@/utils';
 

@@ -23,10 +23,10 @@ import PastRoundCard from '@/components/home/PastRoundCard';
 import StatisticsTiles, { MIN_TILE_WIDTH } from '@/components/home/StatisticsTiles';
 import SyncNotice from '@/components/home/SyncNotice';
 import { Screen } from '@/components/layout';
-import { useOptionalActiveRound } from '@/hooks/useActiveRound';
-import { useHasPendingRoute } from '@/hooks/useLinks';
-import { usePastRounds, useRoundHistorySync } from '@/hooks/usePastRounds';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { usePastRounds, useRoundHistorySync } from '@/hooks/history/usePastRounds';
+import { useHasPendingRoute } from '@/hooks/navigation/useLinks';
+import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
+import { useOptionalActiveRound } from '@/hooks/rounds/useActiveRound';
 import { spacing } from '@/theme';
 
 export default function HomeScreen(): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ChallengeView, FlightRankingCard } from '@/components/challenge';
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { useOwnCard } from '@/hooks/useOwnCard';
-import { useScorecard } from '@/hooks/useScorecard';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useOwnCard } from '@/hooks/rounds/useOwnCard';
+import { useScorecard } from '@/hooks/rounds/useScorecard';
 
 /** The Challenge card of the open round, above the round's footer. */
 export default function LiveChallengeScreen(): ReactElement {

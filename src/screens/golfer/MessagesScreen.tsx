@@ -14,8 +14,8 @@ import {
 import AlertsOffNotice from '@/components/round/AlertsOffNotice';
 import RoundOfflineNotice from '@/components/round/RoundOfflineNotice';
 import { useMessageActions } from '@/components/round/useMessageActions';
-import { useActiveRound, useRoundPolling } from '@/hooks/useActiveRound';
-import { useRoundMessages } from '@/hooks/useRoundMessages';
+import { useActiveRound, useRoundPolling } from '@/hooks/rounds/useActiveRound';
+import { useRoundMessages } from '@/hooks/rounds/useRoundMessages';
 import { isUnread } from '@/services/round/messages';
 import { spacing } from '@/theme';
 

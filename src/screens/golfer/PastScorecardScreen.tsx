@@ -8,11 +8,11 @@ import {
   ScorecardGrid,
   ScoreSheet,
 } from '@/components/scorecard';
+import { useHasPassed } from '@/hooks/common/useHasPassed';
+import { useRoundScorecard } from '@/hooks/history/useRoundScorecard';
+import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
 import { useRoundCourse } from '@/hooks/rounds/useRoundCourse';
-import { useHasPassed } from '@/hooks/useHasPassed';
-import { useRoundScorecard } from '@/hooks/useRoundScorecard';
 import type { RootScreenProps } from '@/navigation/types';
-import { useCloseScreen } from '@/navigation/useCloseScreen';
 
 export default function PastScorecardScreen({
   route,

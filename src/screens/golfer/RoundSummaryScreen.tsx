@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Column, QueryView, Skeleton } from '@/components/common';
 import { Screen } from '@/components/layout';
 import { SummaryActions, SummaryCards, SummaryHero } from '@/components/summary';
-import { useRoundSummary } from '@/hooks/useRoundSummary';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useRoundSummary } from '@/hooks/history/useRoundSummary';
+import { useSyncStatus } from '@/hooks/outbox/useSyncStatus';
 import type { RootScreenProps } from '@/navigation/types';
 
 const SKELETON = (

@@ -1,7 +1,8 @@
 import { DEFAULT_EVENT_OPTIONS } from '@fairpace/domain';
 import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 
-import { setDistanceUnit } from '@/hooks/usePreferences';
+import { setDistanceUnit } from '@/hooks/account/usePreferences';
+
 import { flightRecords } from '../../../dev/mock-server/handlers/flights';
 import { addMockScore, scoreRecords } from '../../../dev/mock-server/handlers/scores';
 import { failRoute, setOffline } from '../../../test/support/mockApi';

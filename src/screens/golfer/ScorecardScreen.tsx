@@ -7,9 +7,9 @@ import {
   ScorecardGrid,
   useScoreSheet,
 } from '@/components/scorecard';
-import { useActiveRound, useRoundPolling } from '@/hooks/useActiveRound';
-import { useHasPassed } from '@/hooks/useHasPassed';
-import { useScorecard } from '@/hooks/useScorecard';
+import { useHasPassed } from '@/hooks/common/useHasPassed';
+import { useActiveRound, useRoundPolling } from '@/hooks/rounds/useActiveRound';
+import { useScorecard } from '@/hooks/rounds/useScorecard';
 
 export default function ScorecardScreen(): ReactElement {
   const { roundId, course, currentHole, progress } = useActiveRound();

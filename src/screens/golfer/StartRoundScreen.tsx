@@ -16,8 +16,8 @@ import NewFlightFields from '@/components/startRound/NewFlightFields';
 import { useJoinForm } from '@/components/startRound/useJoinForm';
 import { useNewFlightForm } from '@/components/startRound/useNewFlightForm';
 import { useRoundStart } from '@/components/startRound/useRoundStart';
-import { useOptionalActiveRound } from '@/hooks/useActiveRound';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useOptionalActiveRound } from '@/hooks/rounds/useActiveRound';
 import type { RootScreenProps } from '@/navigation/types';
 
 type Mode = 'create' | 'join';

@@ -12,9 +12,9 @@ import {
 import { Screen } from '@/components/layout';
 import SyncRowList from '@/components/sync/SyncRowList';
 import { groupDeadLetters, listSyncRows } from '@/components/sync/syncRows';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useOutbox } from '@/hooks/useSyncStatus';
-import { useCloseScreen } from '@/navigation/useCloseScreen';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
+import { useOutbox } from '@/hooks/outbox/useSyncStatus';
 
 const DISMISSAL_CONFIRMATION = {
   title: 'Clear this list?',

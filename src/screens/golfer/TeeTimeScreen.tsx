@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import CodeStep from '@/components/teeTimes/CodeStep';
 import OfferStep from '@/components/teeTimes/OfferStep';
-import { deferJoinCode } from '@/hooks/useLinks';
-import { useOptionalUser } from '@/hooks/useSession';
+import { useOptionalUser } from '@/hooks/account/useSession';
+import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
+import { deferJoinCode } from '@/hooks/navigation/useLinks';
 import type { RootScreenProps } from '@/navigation/types';
-import { useCloseScreen } from '@/navigation/useCloseScreen';
 
 /** Starts a round from the code of a poster, a booking or a flight, with or without an account. */
 export default function TeeTimeScreen({

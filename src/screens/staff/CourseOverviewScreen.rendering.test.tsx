@@ -25,8 +25,8 @@ jest.mock('@/components/common/ListRow', () => mockRenderSpy('@/components/commo
 jest.mock('@/components/common/StatTile', () => mockRenderSpy('@/components/common/StatTile'));
 jest.mock('@/services/map/MarkerContent', () => mockRenderSpy('@/services/map/MarkerContent'));
 // A tick of the clock would count as a render that the update caused.
-jest.mock('@/hooks/useNow', () => ({
-  ...jest.requireActual('@/hooks/useNow'),
+jest.mock('@/hooks/common/useNow', () => ({
+  ...jest.requireActual('@/hooks/common/useNow'),
   useNow: () => jest.requireActual('react').useState(Date.now)[0],
 }));
 

@@ -10,9 +10,9 @@ import CourseActions from '@/components/flights/overview/CourseActions';
 import CourseDialog, { type CourseDialogName } from '@/components/flights/overview/CourseDialog';
 import OverviewContent from '@/components/flights/overview/OverviewContent';
 import { ConsolePage } from '@/components/layout';
-import { useNow } from '@/hooks/useNow';
-import { useServices } from '@/hooks/useServices';
-import { isCoursePlayable, useStaffCourse, useStaffScope } from '@/hooks/useStaffScope';
+import { useNow } from '@/hooks/common/useNow';
+import { useServices } from '@/hooks/common/useServices';
+import { isCoursePlayable, useStaffCourse, useStaffScope } from '@/hooks/staff/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 import { formatClockTime, formatDate, joinDetails } from '@/utils';
 

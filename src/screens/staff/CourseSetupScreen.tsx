@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import CourseLoader from '@/components/courseSetup/CourseLoader';
 import NewCoursePage from '@/components/courseSetup/NewCoursePage';
 import { SETUP_TABS } from '@/components/courseSetup/setupTabs';
-import { useStaffScope } from '@/hooks/useStaffScope';
+import { useStaffScope } from '@/hooks/staff/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 
 const NEW_COURSE_TAB = 'new';

@@ -4,9 +4,9 @@ import * as z from 'zod';
 import GreenGrid from '@/components/flags/GreenGrid';
 import { DateStepper } from '@/components/forms/dates';
 import { ConsolePage } from '@/components/layout';
-import { useCourseToday } from '@/hooks/useCourseToday';
-import { useFlags } from '@/hooks/useFlags';
-import { useStaffCourse } from '@/hooks/useStaffScope';
+import { useCourseToday } from '@/hooks/courses/useCourseToday';
+import { useFlags } from '@/hooks/flags/useFlags';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 import { formatLocalDate, joinDetails } from '@/utils';
 

@@ -7,10 +7,10 @@ import DayContent from '@/components/dayReview/DayContent';
 import DateStepper from '@/components/forms/dates/DateStepper';
 import { ConsolePage } from '@/components/layout';
 import ChartsSkeleton from '@/components/statistics/ChartsSkeleton';
+import { useCourse } from '@/hooks/courses/useCourse';
+import { useCourseToday } from '@/hooks/courses/useCourseToday';
 import { useDayReview } from '@/hooks/pace/useDayReview';
-import { useCourse } from '@/hooks/useCourse';
-import { useCourseToday } from '@/hooks/useCourseToday';
-import { useStaffCourse } from '@/hooks/useStaffScope';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 import { addLocalDays, formatCount, joinDetails } from '@/utils';
 

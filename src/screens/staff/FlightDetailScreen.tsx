@@ -10,8 +10,8 @@ import FlightSkeleton from '@/components/flights/detail/FlightSkeleton';
 import FlightStatusChip from '@/components/flights/detail/FlightStatusChip';
 import { usePaceClock } from '@/components/flights/usePaceClock';
 import { ConsolePage } from '@/components/layout';
-import { useLiveFlights } from '@/hooks/useLiveFlights';
-import { useStaffCourse, useStaffScope } from '@/hooks/useStaffScope';
+import { useLiveFlights } from '@/hooks/flights/useLiveFlights';
+import { useStaffCourse, useStaffScope } from '@/hooks/staff/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 import { formatDate } from '@/utils';
 

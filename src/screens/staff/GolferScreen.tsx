@@ -4,7 +4,7 @@ import { EmptyView, QueryView, SkeletonTable } from '@/components/common';
 import GolferHistory from '@/components/golfers/GolferHistory';
 import { ConsolePage } from '@/components/layout';
 import { useGolferRounds } from '@/hooks/golfers/useGolfers';
-import { useStaffCourse } from '@/hooks/useStaffScope';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 import { formatCount } from '@/utils';
 

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { EmptyView, SearchField } from '@/components/common';
 import GolferMatches from '@/components/golfers/GolferMatches';
 import { ConsolePage } from '@/components/layout';
-import { useStaffCourse } from '@/hooks/useStaffScope';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 
 export default function GolfersScreen({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ConsolePage } from '@/components/layout';
 import SponsorManager from '@/components/sponsors/SponsorManager';
-import { useStaffScope } from '@/hooks/useStaffScope';
+import { useStaffScope } from '@/hooks/staff/useStaffScope';
 
 export default function SponsorsScreen(): ReactElement {
   const { club, courses } = useStaffScope();

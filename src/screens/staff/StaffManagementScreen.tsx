@@ -5,8 +5,8 @@ import { ConsolePage } from '@/components/layout';
 import InviteDialog from '@/components/staff/InviteDialog';
 import StaffList from '@/components/staff/StaffList';
 import StaffPanes from '@/components/staff/StaffPanes';
-import { useStaff } from '@/hooks/useStaff';
-import { useStaffScope } from '@/hooks/useStaffScope';
+import { useStaff } from '@/hooks/staff/useStaff';
+import { useStaffScope } from '@/hooks/staff/useStaffScope';
 
 export default function StaffManagementScreen(): ReactElement {
   const { club } = useStaffScope();

@@ -14,9 +14,9 @@ import OverviewTab from '@/components/statistics/overview/OverviewTab';
 import RoundsTab from '@/components/statistics/rounds/RoundsTab';
 import { STATISTICS_TABS } from '@/components/statistics/tabs';
 import { formatFlightCount } from '@/components/statistics/wording';
-import { useCourseToday } from '@/hooks/useCourseToday';
-import { useStaffCourse } from '@/hooks/useStaffScope';
-import { useHoleStatistics } from '@/hooks/useStatistics';
+import { useCourseToday } from '@/hooks/courses/useCourseToday';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
+import { useHoleStatistics } from '@/hooks/statistics/useStatistics';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 import { joinDetails } from '@/utils';
 

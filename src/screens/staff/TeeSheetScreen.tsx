@@ -16,10 +16,10 @@ import SheetDialog, { type SheetDialogState } from '@/components/teeSheet/dialog
 import SheetActions from '@/components/teeSheet/SheetActions';
 import SheetContent from '@/components/teeSheet/SheetContent';
 import { createSheetDay } from '@/components/teeSheet/sheetDay';
+import { useNow } from '@/hooks/common/useNow';
+import { useCourseToday } from '@/hooks/courses/useCourseToday';
+import { useStaffCourse, useStaffScope } from '@/hooks/staff/useStaffScope';
 import { useTeeSheet } from '@/hooks/teeSheet/useTeeSheet';
-import { useCourseToday } from '@/hooks/useCourseToday';
-import { useNow } from '@/hooks/useNow';
-import { useStaffCourse, useStaffScope } from '@/hooks/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 import { formatClockTime, formatLocalDate, joinDetails } from '@/utils';
 

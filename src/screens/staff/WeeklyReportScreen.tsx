@@ -16,10 +16,10 @@ import {
 import { ConsolePage } from '@/components/layout';
 import { getWeekRange } from '@/components/statistics/dateRanges';
 import ReportMailSwitch from '@/components/statistics/weekly/ReportMailSwitch';
+import { useCourseToday } from '@/hooks/courses/useCourseToday';
 import { usePrint } from '@/hooks/printing/usePrint';
+import { useStaffCourse, useStaffScope } from '@/hooks/staff/useStaffScope';
 import { useWeeklyReport } from '@/hooks/statistics/useReports';
-import { useCourseToday } from '@/hooks/useCourseToday';
-import { useStaffCourse, useStaffScope } from '@/hooks/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 import { spacing } from '@/theme';
 import { addLocalDays, formatDateRange, formatLocalDate, joinDetails } from '@/utils';

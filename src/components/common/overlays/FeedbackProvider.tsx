@@ -2,8 +2,9 @@ import { useCallback, useMemo, useState, type ReactElement, type ReactNode } fro
 import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { FeedbackContext, type ConfirmOptions, type Feedback } from '@/hooks/common/useFeedback';
+
 import Dialog from './Dialog';
-import { FeedbackContext, type ConfirmOptions, type Feedback } from './feedbackContext';
 import Toast, { type ToastContent } from './Toast';
 import ToastLayer from './ToastLayer';
 

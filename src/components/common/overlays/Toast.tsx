@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { ToastOptions } from '@/hooks/common/useFeedback';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 
 import Icon from '../Icon';
@@ -9,7 +10,6 @@ import Row from '../Row';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import { useBreakpoint } from '../useBreakpoint';
-import type { ToastOptions } from './feedbackContext';
 
 export interface ToastContent extends ToastOptions {
   message: string;

@@ -1,6 +1,10 @@
 import { getErrorMessage } from '@/api/errors';
-
-import { type ConfirmOptions, type ToastOptions, useConfirm, useToast } from './feedbackContext';
+import {
+  type ConfirmOptions,
+  type ToastOptions,
+  useConfirm,
+  useToast,
+} from '@/hooks/common/useFeedback';
 
 interface ActionOptions {
   confirmation?: ConfirmOptions;

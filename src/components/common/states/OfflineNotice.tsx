@@ -2,8 +2,8 @@ import { MS_PER_SECOND, type Timestamp } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useNow } from '@/hooks/useNow';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useNow } from '@/hooks/common/useNow';
 import { formatAge, joinDetails } from '@/utils';
 
 import Notice from '../Notice';

@@ -1,9 +1,9 @@
-import type { Timestamp } from '@fairpace/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '@/api/errors';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import type { QueryState } from '@/api/queryState';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { spacing } from '@/theme';
 
 import EmptyView from './EmptyView';
@@ -12,14 +12,6 @@ import ForbiddenView from './ForbiddenView';
 import LoadingView from './LoadingView';
 import OfflineNotice from './OfflineNotice';
 import SkeletonList from './SkeletonList';
-
-/** The part of a `useQuery` or `useInfiniteQuery` result that selects the state. */
-export interface QueryState<Data> {
-  dataUpdatedAt: Timestamp;
-  data: Data | undefined;
-  error: unknown;
-  refetch: () => unknown;
-}
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;

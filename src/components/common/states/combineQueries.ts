@@ -1,4 +1,4 @@
-import type { QueryState } from './QueryView';
+import type { QueryState } from '@/api/queryState';
 
 /** The state of two queries for one `QueryView`. The age of the content is that of `primary`. */
 export function combineQueries<Primary, Secondary>(

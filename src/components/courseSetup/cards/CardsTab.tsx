@@ -21,7 +21,7 @@ import {
   useConfirm,
   useToast,
 } from '@/components/common';
-import { useDistanceUnit } from '@/hooks/usePreferences';
+import { useDistanceUnit } from '@/hooks/account/usePreferences';
 
 import { getNineTitle } from '../courseWording';
 import ProblemNotice from '../ProblemNotice';

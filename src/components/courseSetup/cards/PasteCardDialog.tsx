@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { Notice } from '@/components/common';
 import { FormDialog, SegmentedField, TextField } from '@/components/forms';
-import { useDistanceUnit } from '@/hooks/usePreferences';
+import { useDistanceUnit } from '@/hooks/account/usePreferences';
 import { METERS_PER_UNIT } from '@/utils';
 
 interface PasteCardDialogProps {

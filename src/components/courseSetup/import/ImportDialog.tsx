@@ -10,9 +10,9 @@ import { type ReactElement, useState } from 'react';
 import { getErrorMessage } from '@/api/errors';
 import { Dialog, Notice } from '@/components/common';
 import { SwitchRow } from '@/components/forms';
+import { useServices } from '@/hooks/common/useServices';
+import { useCoursePreview } from '@/hooks/courses/useCourseFiles';
 import { useCreateCourses } from '@/hooks/courses/useCreateCourses';
-import { useCoursePreview } from '@/hooks/useCourseFiles';
-import { useServices } from '@/hooks/useServices';
 
 import { findDefaultCourse, listOtherCombinations, listReplacementWarnings } from './importEffects';
 import ImportInstructions from './ImportInstructions';

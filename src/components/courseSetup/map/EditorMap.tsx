@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CourseMap } from '@/components/map';
 import MapButton from '@/components/map/MapButton';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/common/useServices';
 import { spacing } from '@/theme';
 
 import { TARGET_APPEARANCES } from './holeShapes';

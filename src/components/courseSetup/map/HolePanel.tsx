@@ -13,8 +13,8 @@ import {
   SegmentedChoice,
   Text,
 } from '@/components/common';
-import { useDistanceUnit } from '@/hooks/usePreferences';
-import { useServices } from '@/hooks/useServices';
+import { useDistanceUnit } from '@/hooks/account/usePreferences';
+import { useServices } from '@/hooks/common/useServices';
 import { spacing } from '@/theme';
 import { formatDistance, formatDuration, joinDetails } from '@/utils';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/common/useServices';
 
 import { getTargetLabel, TARGET_APPEARANCES } from './holeShapes';
 import MapPrompt from './MapPrompt';

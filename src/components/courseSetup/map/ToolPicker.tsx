@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FilterChip, Menu, Row } from '@/components/common';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/common/useServices';
 import { spacing } from '@/theme';
 
 import { getTargetLabel, TARGET_APPEARANCES } from './holeShapes';

@@ -6,7 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import type { EventDetail, PlayerCard } from '@/api/generated';
 import { Notice, TileGrid } from '@/components/common';
 import { FormDialog, NumberField, SegmentedField } from '@/components/forms';
-import { useCorrectScore, useUnlockScore } from '@/hooks/useLeaderboard';
+import { useCorrectScore, useUnlockScore } from '@/hooks/events/useLeaderboard';
 
 import { correctionSchema, getCorrectionValues } from './correctionForm';
 

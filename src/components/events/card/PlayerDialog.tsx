@@ -14,8 +14,8 @@ import {
   Text,
 } from '@/components/common';
 import { FormError, Select } from '@/components/forms';
-import { useLeaderboard } from '@/hooks/useLeaderboard';
-import { useSetParticipantStatus } from '@/hooks/useParticipants';
+import { useLeaderboard } from '@/hooks/events/useLeaderboard';
+import { useSetParticipantStatus } from '@/hooks/events/useParticipants';
 import { formatPosition, PARTICIPANT_STATUS_LABELS } from '@/utils';
 
 import { listScoreColumns } from '../scoreColumns';

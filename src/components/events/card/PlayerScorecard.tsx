@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { PlayerCard } from '@/api/generated';
 import { QueryView, Skeleton, Text } from '@/components/common';
-import { useParticipantCard } from '@/hooks/useLeaderboard';
+import { useParticipantCard } from '@/hooks/events/useLeaderboard';
 import { formatHandicap, joinDetails } from '@/utils';
 
 import type { EventProps } from '../types';

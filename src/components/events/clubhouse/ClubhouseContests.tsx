@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ClubhouseContest } from '@/api/generated';
 import { Column, Row, Text } from '@/components/common';
-import { useDistanceUnit } from '@/hooks/usePreferences';
+import { useDistanceUnit } from '@/hooks/account/usePreferences';
 import { radii, spacing, useAppTheme } from '@/theme';
 import { formatContestDistance, joinDetails } from '@/utils';
 

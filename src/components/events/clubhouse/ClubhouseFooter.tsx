@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Wordmark } from '@/components/brand';
 import { IconButton, Row, Text, useToast } from '@/components/common';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/common/useServices';
 
 import type { PageRotation } from '../usePageRotation';
 import { type BoardLayout, FOOTER_HEIGHT, scaleFont } from './boardLayout';

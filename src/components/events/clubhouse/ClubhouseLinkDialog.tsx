@@ -5,7 +5,7 @@ import type { EventDetail } from '@/api/generated';
 import { Column, Dialog, Notice, Text, useConfirm } from '@/components/common';
 import QrCode from '@/components/common/QrCode';
 import { FormError } from '@/components/forms';
-import { useCreateClubhouseLink, useRevokeClubhouseLink } from '@/hooks/useClubhouse';
+import { useCreateClubhouseLink, useRevokeClubhouseLink } from '@/hooks/events/useClubhouse';
 
 import CopyButton from '../CopyButton';
 

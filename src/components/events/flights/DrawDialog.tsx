@@ -8,8 +8,8 @@ import type { DrawRequest, StartSheet } from '@/api/generated';
 import { Notice, TileGrid, useToast } from '@/components/common';
 import { FormDialog, NumberField, SegmentedField, SwitchField } from '@/components/forms';
 import { TimeField } from '@/components/forms/dates';
-import { useCourse } from '@/hooks/useCourse';
-import { useDrawFlights } from '@/hooks/useStartSheet';
+import { useCourse } from '@/hooks/courses/useCourse';
+import { useDrawFlights } from '@/hooks/events/useStartSheet';
 import { formatCount } from '@/utils';
 
 import type { EventProps } from '../types';

@@ -9,7 +9,7 @@ import type { StartSheet, StartSheetFlight } from '@/api/generated';
 import { TileGrid, useToast } from '@/components/common';
 import { FormDialog, SegmentedField, SelectField, toHoleOption } from '@/components/forms';
 import { TimeField } from '@/components/forms/dates';
-import { useSaveEventFlight } from '@/hooks/useStartSheet';
+import { useSaveEventFlight } from '@/hooks/events/useStartSheet';
 
 import type { EventProps } from '../types';
 import { getFlightValues, getNewFlightValues, SHOTGUN_LETTERS } from './startSheet';

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { EmptyView, QueryView, Skeleton, TileGrid } from '@/components/common';
-import { useStartSheet } from '@/hooks/useStartSheet';
+import { useStartSheet } from '@/hooks/events/useStartSheet';
 
 import type { EventProps, EventTab } from '../types';
 import StartSheetEditor from './StartSheetEditor';

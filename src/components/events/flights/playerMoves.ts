@@ -1,6 +1,6 @@
 import type { Participant } from '@/api/generated';
 import type { ConfirmOptions } from '@/components/common';
-import type { AssignmentPlan } from '@/hooks/useStartSheet';
+import type { AssignmentPlan } from '@/hooks/events/useStartSheet';
 
 export interface PlayerMove extends AssignmentPlan {
   successMessage: string;

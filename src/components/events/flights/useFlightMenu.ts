@@ -1,7 +1,8 @@
 import { isActiveParticipant } from '@fairpace/domain';
+
 import type { EventDetail, StartSheet, StartSheetFlight } from '@/api/generated';
 import { type MenuItem, useActionRunner } from '@/components/common';
-import { useDeleteEventFlight } from '@/hooks/useStartSheet';
+import { useDeleteEventFlight } from '@/hooks/events/useStartSheet';
 
 import { formatStart } from '../wording';
 import { isInPlay } from './startSheet';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Participant, StartSheet } from '@/api/generated';
 import { useActionRunner } from '@/components/common';
-import { useAssignParticipants } from '@/hooks/useStartSheet';
+import { useAssignParticipants } from '@/hooks/events/useStartSheet';
 
 import { planMove, planSwap, planUndo, type PlayerMove } from './playerMoves';
 import { listParticipants } from './startSheet';

@@ -1,6 +1,6 @@
 import type { EventDetail, StartSheet, StartSheetFlight } from '@/api/generated';
+import { useJoinUrl } from '@/hooks/flights/useJoinUrl';
 import { usePrint } from '@/hooks/printing/usePrint';
-import { useJoinUrl } from '@/hooks/useJoinUrl';
 import type { FlightsPrintJob, PrintedFlight } from '@/services/browser/types';
 import { formatHandicap, formatClockTime } from '@/utils';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import type { Course, EventDetail, LiveFlights } from '@/api/generated';
 import { combineQueries, QueryView, Skeleton, useBreakpoint } from '@/components/common';
 import { useReplyAlerts } from '@/components/flights';
-import { useCourse } from '@/hooks/useCourse';
-import { useLiveFlights } from '@/hooks/useLiveFlights';
+import { useCourse } from '@/hooks/courses/useCourse';
+import { useLiveFlights } from '@/hooks/flights/useLiveFlights';
 
 import LiveFlightsView from './LiveFlightsView';
 

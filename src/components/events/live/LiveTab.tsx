@@ -11,7 +11,7 @@ import {
   SkeletonTable,
   useBreakpoint,
 } from '@/components/common';
-import { useLeaderboard } from '@/hooks/useLeaderboard';
+import { useLeaderboard } from '@/hooks/events/useLeaderboard';
 
 import type { EventSelection } from '../types';
 import CoursePanel from './CoursePanel';

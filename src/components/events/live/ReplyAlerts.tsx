@@ -1,5 +1,5 @@
 import { useReplyAlerts } from '@/components/flights';
-import { useLiveFlights } from '@/hooks/useLiveFlights';
+import { useLiveFlights } from '@/hooks/flights/useLiveFlights';
 
 interface ReplyAlertsProps {
   eventId: string;

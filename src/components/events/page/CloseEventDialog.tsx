@@ -14,8 +14,8 @@ import {
   DialogTable,
 } from '@/components/common';
 import { FormError } from '@/components/forms';
-import { useSetEventStatus } from '@/hooks/useEvents';
-import { useIncompleteCards, useLeaderboard } from '@/hooks/useLeaderboard';
+import { useSetEventStatus } from '@/hooks/events/useEvents';
+import { useIncompleteCards, useLeaderboard } from '@/hooks/events/useLeaderboard';
 import { formatCount, formatHoleRanges } from '@/utils';
 
 interface CloseEventDialogProps {

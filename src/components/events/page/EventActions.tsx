@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { EventStatus } from '@/api/generated';
 import { useBreakpoint } from '@/components/common';
-import { useResultsExport } from '@/hooks/useLeaderboard';
+import { useResultsExport } from '@/hooks/events/useLeaderboard';
 
 import ActionBar, { type Action } from '../ActionBar';
 import ClubhouseLinkDialog from '../clubhouse/ClubhouseLinkDialog';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { EventDetail } from '@/api/generated';
 import { Column, Dialog, Notice, Text } from '@/components/common';
 import QrCode from '@/components/common/QrCode';
-import { useJoinUrl } from '@/hooks/useJoinUrl';
+import { useJoinUrl } from '@/hooks/flights/useJoinUrl';
 import { spacing } from '@/theme';
 
 import CopyButton from '../CopyButton';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CardScrollView, useBreakpoint } from '@/components/common';
 import { ConsolePage, PageTabs } from '@/components/layout';
 import SponsorManager from '@/components/sponsors/SponsorManager';
-import { useManagedSponsors } from '@/hooks/useSponsors';
+import { useManagedSponsors } from '@/hooks/sponsors/useSponsors';
 import { formatEventFormat, formatLocalDate, joinDetails } from '@/utils';
 
 import PlayerDialog from '../card/PlayerDialog';

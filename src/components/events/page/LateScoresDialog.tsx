@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { LateScore, LateScoreResolution } from '@/api/generated';
 import { Button, Column, Dialog, Notice, Row, Strong, Text } from '@/components/common';
 import { FormError } from '@/components/forms';
-import { useResolveLateScores } from '@/hooks/useLeaderboard';
+import { useResolveLateScores } from '@/hooks/events/useLeaderboard';
 import { spacing, useAppTheme } from '@/theme';
 import { formatClockTime, joinDetails } from '@/utils';
 

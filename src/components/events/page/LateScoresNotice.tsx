@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Notice } from '@/components/common';
-import { useLateScores } from '@/hooks/useLeaderboard';
+import { useLateScores } from '@/hooks/events/useLeaderboard';
 import { formatCount } from '@/utils';
 
 import type { EventProps } from '../types';

@@ -1,6 +1,6 @@
 import type { EventDetail } from '@/api/generated';
 import { useActionRunner } from '@/components/common';
-import { useSetEventStatus } from '@/hooks/useEvents';
+import { useSetEventStatus } from '@/hooks/events/useEvents';
 
 import type { Action } from '../ActionBar';
 

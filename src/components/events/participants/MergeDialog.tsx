@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import type { Participant } from '@/api/generated';
 import { Dialog, useToast } from '@/components/common';
 import { FormError } from '@/components/forms';
-import { useMergeParticipant } from '@/hooks/useParticipants';
+import { useMergeParticipant } from '@/hooks/events/useParticipants';
 
 import { matchesSearch } from '../search';
 import ParticipantPicker from './ParticipantPicker';

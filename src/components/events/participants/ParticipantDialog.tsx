@@ -15,7 +15,7 @@ import {
   SelectField,
   TextField,
 } from '@/components/forms';
-import { useSaveParticipant } from '@/hooks/useParticipants';
+import { useSaveParticipant } from '@/hooks/events/useParticipants';
 
 import { listTeeSetOptions } from '../settings/teeSetOptions';
 import type { EventProps } from '../types';

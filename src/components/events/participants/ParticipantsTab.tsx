@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import type { Participant } from '@/api/generated';
 import { Button, EmptyView, QueryView, SkeletonTable, useToast } from '@/components/common';
-import { useServices } from '@/hooks/useServices';
-import { useStartSheet } from '@/hooks/useStartSheet';
+import { useServices } from '@/hooks/common/useServices';
+import { useStartSheet } from '@/hooks/events/useStartSheet';
 
 import ActionBar, { type Action } from '../ActionBar';
 import { listParticipants } from '../flights/startSheet';

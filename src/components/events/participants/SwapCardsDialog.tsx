@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import type { Participant } from '@/api/generated';
 import { Dialog, useToast } from '@/components/common';
 import { FormError, SwitchRow } from '@/components/forms';
-import { useSwapCards } from '@/hooks/useParticipants';
+import { useSwapCards } from '@/hooks/events/useParticipants';
 
 import ParticipantPicker from './ParticipantPicker';
 

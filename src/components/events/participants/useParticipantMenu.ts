@@ -7,7 +7,7 @@ import {
   useReleaseParticipant,
   useRemoveParticipant,
   useSetParticipantStatus,
-} from '@/hooks/useParticipants';
+} from '@/hooks/events/useParticipants';
 import { PARTICIPANT_STATUS_LABELS } from '@/utils';
 
 interface ParticipantMenuHandlers {

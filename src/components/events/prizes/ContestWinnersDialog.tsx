@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import type { ContestResult, StartSheet } from '@/api/generated';
 import { Column, combineQueries, Dialog, QueryView, SkeletonList, Text } from '@/components/common';
 import { FormError, Select } from '@/components/forms';
+import { useDistanceUnit } from '@/hooks/account/usePreferences';
 import { useContests, useSetContestWinner } from '@/hooks/events/usePrizes';
-import { useDistanceUnit } from '@/hooks/usePreferences';
-import { useStartSheet } from '@/hooks/useStartSheet';
+import { useStartSheet } from '@/hooks/events/useStartSheet';
 import { compareNames, formatContestDistance, formatCount } from '@/utils';
 
 import { listParticipants } from '../flights/startSheet';

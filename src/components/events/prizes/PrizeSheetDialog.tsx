@@ -16,8 +16,8 @@ import {
   TileGrid,
 } from '@/components/common';
 import { Select, SwitchRow } from '@/components/forms';
+import { useDistanceUnit } from '@/hooks/account/usePreferences';
 import { type PrizeOptions, useContests, usePrizes } from '@/hooks/events/usePrizes';
-import { useDistanceUnit } from '@/hooks/usePreferences';
 import { usePrint } from '@/hooks/printing/usePrint';
 import type { PrizeSection } from '@/services/browser/types';
 

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 
 import type { CourseSummary, EventDetail } from '@/api/generated';
 import { FormDialog, Select } from '@/components/forms';
-import { useCreateEvent } from '@/hooks/useEvents';
+import { useCreateEvent } from '@/hooks/events/useEvents';
 
 import EventFields from './EventFields';
 import { eventSettingsSchema, type EventValues } from './eventSettings';

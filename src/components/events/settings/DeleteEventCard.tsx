@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { EventDetail } from '@/api/generated';
 import { Button, Card, useConfirm, useToast } from '@/components/common';
 import { FormError } from '@/components/forms';
-import { useDeleteEvent } from '@/hooks/useEvents';
+import { useDeleteEvent } from '@/hooks/events/useEvents';
 
 interface DeleteEventCardProps {
   event: EventDetail;

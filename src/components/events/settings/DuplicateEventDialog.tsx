@@ -8,7 +8,7 @@ import * as z from 'zod';
 import { useToast } from '@/components/common';
 import { FormDialog, SwitchField, TextField } from '@/components/forms';
 import { DateField } from '@/components/forms/dates';
-import { useDuplicateEvent } from '@/hooks/useEvents';
+import { useDuplicateEvent } from '@/hooks/events/useEvents';
 import { addLocalDays, formatCount } from '@/utils';
 
 import type { EventProps } from '../types';

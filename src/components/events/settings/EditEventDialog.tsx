@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 
 import { useToast } from '@/components/common';
 import { FormDialog } from '@/components/forms';
-import { useUpdateEvent } from '@/hooks/useEvents';
+import { useUpdateEvent } from '@/hooks/events/useEvents';
 
 import type { EventProps } from '../types';
 import EventFields from './EventFields';

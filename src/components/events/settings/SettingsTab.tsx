@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import type { EventSettings } from '@/api/generated';
 import { Card, CardScrollView, Notice, useActionRunner } from '@/components/common';
 import { SwitchRow } from '@/components/forms';
-import { useCourse } from '@/hooks/useCourse';
-import { useUpdateEvent } from '@/hooks/useEvents';
+import { useCourse } from '@/hooks/courses/useCourse';
+import { useUpdateEvent } from '@/hooks/events/useEvents';
 
 import type { EventProps } from '../types';
 import ContestsCard from './ContestsCard';

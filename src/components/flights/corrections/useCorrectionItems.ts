@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Flight, FlightCommandRequest, UndoableCommand } from '@/api/generated';
 import { type MenuItem, useActionRunner } from '@/components/common';
-import { useSendFlightCommand, useSetFlightRemoved } from '@/hooks/useFlightCorrections';
+import { useSendFlightCommand, useSetFlightRemoved } from '@/hooks/flights/useFlightCorrections';
 import { formatClockTime } from '@/utils';
 
 import type { FlightDetail } from '../detail/flightDetail';

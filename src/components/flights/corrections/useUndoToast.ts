@@ -1,6 +1,6 @@
 import type { Flight } from '@/api/generated';
 import { useActionRunner, useToast } from '@/components/common';
-import { useUndoFlightCommand } from '@/hooks/useFlightCorrections';
+import { useUndoFlightCommand } from '@/hooks/flights/useFlightCorrections';
 
 /** Returns a function that undoes one of the flight's commands, and reports the result. */
 export function useUndoAction(flightId: string): (commandId: string) => void {

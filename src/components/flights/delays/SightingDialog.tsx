@@ -1,4 +1,3 @@
-import { formatHoleTitle } from '@/utils';
 import { MS_PER_MINUTE } from '@fairpace/domain';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
@@ -6,9 +5,10 @@ import { useForm } from 'react-hook-form';
 
 import { Button, Column, Text, useActionRunner } from '@/components/common';
 import { FormDialog, SelectField } from '@/components/forms';
+import { getServerTime } from '@/hooks/common/useNow';
+import { useCourse } from '@/hooks/courses/useCourse';
 import { useDeleteSighting, useSaveSighting } from '@/hooks/pace/useSightings';
-import { useCourse } from '@/hooks/useCourse';
-import { getServerTime } from '@/hooks/useNow';
+import { formatHoleTitle } from '@/utils';
 
 import PresetChips from '../dialogs/PresetChips';
 import type { UntrackedGroup } from './untrackedGroups';

@@ -1,13 +1,13 @@
-import { formatHoleName } from '@/utils/holeName';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Button, type ButtonProps, Row, useActionRunner } from '@/components/common';
 import DispatchButton from '@/components/duty/DispatchButton';
 import LogVisitButton from '@/components/duty/LogVisitButton';
-import { useSendFlightCommand } from '@/hooks/useFlightCorrections';
-import { useSendSkipRequest } from '@/hooks/useFlightMessages';
+import { useSendFlightCommand } from '@/hooks/flights/useFlightCorrections';
+import { useSendSkipRequest } from '@/hooks/messages/useFlightMessages';
 import { spacing } from '@/theme';
+import { formatHoleName } from '@/utils/holeName';
 
 import SeenControls from '../delays/SeenControls';
 import { toUntrackedGroup } from '../delays/untrackedGroups';

@@ -14,7 +14,7 @@ import {
   useReadReceipts,
   useSendMessage,
   useUnsentText,
-} from '@/hooks/useFlightMessages';
+} from '@/hooks/messages/useFlightMessages';
 import { spacing } from '@/theme';
 
 import SectionMessage from './SectionMessage';

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 
 import { IconButton, Menu, type MenuItem } from '@/components/common';
-import { useCorrectionState } from '@/hooks/useFlightCorrections';
+import { useCorrectionState } from '@/hooks/flights/useFlightCorrections';
 
 import { useCorrectionItems } from '../corrections/useCorrectionItems';
 import CorrectHoleDialog from '../dialogs/CorrectHoleDialog';

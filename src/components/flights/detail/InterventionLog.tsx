@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { InterventionType } from '@/api/generated';
 import { Column, IconCircle, type IconName, ListRow, Text } from '@/components/common';
 import { VISIT_APPEARANCES } from '@/components/duty/visitWording';
-import { useInterventions } from '@/hooks/useInterventions';
+import { useInterventions } from '@/hooks/messages/useInterventions';
 import { formatClockTime, joinDetails } from '@/utils';
 
 import SectionMessage from './SectionMessage';

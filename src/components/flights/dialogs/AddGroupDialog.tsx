@@ -17,8 +17,8 @@ import {
   toHoleOption,
 } from '@/components/forms';
 import { TimeField } from '@/components/forms/dates';
-import { useCreateUntrackedFlight } from '@/hooks/useFlightCorrections';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/common/useNow';
+import { useCreateUntrackedFlight } from '@/hooks/flights/useFlightCorrections';
 import { toLocalTime } from '@/utils';
 
 import { listPlannedHoleNumbers } from '../detail/holeTimeline';

@@ -7,7 +7,7 @@ import * as z from 'zod';
 import type { FlightScope } from '@/api/liveFlights';
 import { useToast } from '@/components/common';
 import { FormDialog, TextField } from '@/components/forms';
-import { useSendBroadcast } from '@/hooks/useBroadcasts';
+import { useSendBroadcast } from '@/hooks/messages/useBroadcasts';
 import { formatCount } from '@/utils';
 
 import PresetChips from './PresetChips';

@@ -1,10 +1,10 @@
 import { getHoleLabel } from '@fairpace/domain';
-import { formatHoleName } from '@/utils/holeName';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormDialog, SelectField, toHoleOption } from '@/components/forms';
-import { useSendFlightCommand } from '@/hooks/useFlightCorrections';
+import { useSendFlightCommand } from '@/hooks/flights/useFlightCorrections';
+import { formatHoleName } from '@/utils/holeName';
 
 import { useUndoToast } from '../corrections/useUndoToast';
 import type { FlightDetail } from '../detail/flightDetail';

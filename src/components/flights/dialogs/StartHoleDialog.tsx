@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { useToast } from '@/components/common';
 import { FormDialog, listHoleOptions, SelectField } from '@/components/forms';
-import { useChangeFlightPlan } from '@/hooks/useFlightCorrections';
+import { useChangeFlightPlan } from '@/hooks/flights/useFlightCorrections';
 
 import type { FlightDetail } from '../detail/flightDetail';
 

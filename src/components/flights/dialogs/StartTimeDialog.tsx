@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useCorrectStartTime } from '@/hooks/useFlightCorrections';
+import { useCorrectStartTime } from '@/hooks/flights/useFlightCorrections';
 
 import { useUndoToast } from '../corrections/useUndoToast';
 import type { FlightDetail } from '../detail/flightDetail';

@@ -6,8 +6,8 @@ import * as z from 'zod';
 
 import { Notice, useToast } from '@/components/common';
 import { FormDialog, SegmentedField, TextField } from '@/components/forms';
-import { isCoursePlayable, useStaffScope } from '@/hooks/useStaffScope';
-import { useSuspendPlay } from '@/hooks/useSuspensions';
+import { useSuspendPlay } from '@/hooks/messages/useSuspensions';
+import { isCoursePlayable, useStaffScope } from '@/hooks/staff/useStaffScope';
 
 import PresetChips from './PresetChips';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useToast } from '@/components/common';
-import { useChangeFlightPlan } from '@/hooks/useFlightCorrections';
+import { useChangeFlightPlan } from '@/hooks/flights/useFlightCorrections';
 import { formatClockTime, toLocalDate, toLocalTime } from '@/utils';
 
 import type { FlightDetail } from '../detail/flightDetail';

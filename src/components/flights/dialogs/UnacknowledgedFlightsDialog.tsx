@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SuspensionAcknowledgements, UnacknowledgedFlight } from '@/api/generated';
 import { Chip, Dialog, ListRow, Notice, QueryView, SkeletonList } from '@/components/common';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/common/useNow';
 import { spacing } from '@/theme';
 import { joinDetails, formatHoleTitle } from '@/utils';
 

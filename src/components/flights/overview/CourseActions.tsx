@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, IconButton, Menu, type MenuItem, useBreakpoint } from '@/components/common';
-import { useLiveFlightsSelector } from '@/hooks/useLiveFlights';
+import { useLiveFlightsSelector } from '@/hooks/flights/useLiveFlights';
 import { formatCount } from '@/utils';
 
 import { findActiveSuspension } from './activeSuspension';

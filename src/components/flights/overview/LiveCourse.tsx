@@ -1,4 +1,3 @@
-import { useStaffScope } from '@/hooks/useStaffScope';
 import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -10,6 +9,7 @@ import { listMarshalTargets } from '@/components/duty/marshalTargets';
 import { CourseMap } from '@/components/map';
 import { useDutyMarkers } from '@/hooks/duty/useDutyMarkers';
 import { useLinkedHoles } from '@/hooks/pace/useLinkedHoles';
+import { useStaffScope } from '@/hooks/staff/useStaffScope';
 import type { StaffStackParamList } from '@/navigation/staff/types';
 
 import DelayPanel from '../delays/DelayPanel';

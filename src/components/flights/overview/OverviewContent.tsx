@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { combineQueries, QueryView, useBreakpoint } from '@/components/common';
-import { useCourse } from '@/hooks/useCourse';
-import { useLiveFlights } from '@/hooks/useLiveFlights';
+import { useCourse } from '@/hooks/courses/useCourse';
+import { useLiveFlights } from '@/hooks/flights/useLiveFlights';
 
 import { getFlightFilter } from '../list/flightFilters';
 import LiveCourse, { type LiveCourseProps } from './LiveCourse';

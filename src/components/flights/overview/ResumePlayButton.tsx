@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, useActionRunner, useBreakpoint } from '@/components/common';
-import { useResumePlay } from '@/hooks/useSuspensions';
+import { useResumePlay } from '@/hooks/messages/useSuspensions';
 
 interface ResumePlayButtonProps {
   courseId: string;

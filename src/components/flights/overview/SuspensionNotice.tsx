@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Suspension, SuspensionAcknowledgements } from '@/api/generated';
 import { Notice, useBreakpoint } from '@/components/common';
-import { useNow } from '@/hooks/useNow';
-import { useSuspensionAcknowledgements } from '@/hooks/useSuspensions';
+import { useNow } from '@/hooks/common/useNow';
+import { useSuspensionAcknowledgements } from '@/hooks/messages/useSuspensions';
 import { spacing } from '@/theme';
 import { formatCount, formatStartTime } from '@/utils';
 

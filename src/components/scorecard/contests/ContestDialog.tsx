@@ -9,8 +9,8 @@ import * as z from 'zod';
 import type { ScorecardContest } from '@/api/generated';
 import { Notice } from '@/components/common';
 import { FormDialog, NumberField } from '@/components/forms';
-import { useRoundActions } from '@/hooks/useActiveRound';
-import { useDistanceUnit } from '@/hooks/usePreferences';
+import { useDistanceUnit } from '@/hooks/account/usePreferences';
+import { useRoundActions } from '@/hooks/rounds/useActiveRound';
 import { CONTEST_NAMES, getContestUnit } from '@/utils';
 
 import type { PlayerScore } from '../playerColumns';

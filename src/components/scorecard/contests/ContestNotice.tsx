@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { ScorecardContest } from '@/api/generated';
 import { Notice } from '@/components/common';
-import { useDistanceUnit } from '@/hooks/usePreferences';
+import { useDistanceUnit } from '@/hooks/account/usePreferences';
 import { CONTEST_NAMES, formatContestDistance } from '@/utils';
 
 import type { PlayerScore } from '../playerColumns';

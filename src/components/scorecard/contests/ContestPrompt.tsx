@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useActiveRound } from '@/hooks/useActiveRound';
-import { useScorecard } from '@/hooks/useScorecard';
+import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useScorecard } from '@/hooks/rounds/useScorecard';
 
 import { listPlayerColumns, listPlayerScores } from '../playerColumns';
 import ContestNotice from './ContestNotice';

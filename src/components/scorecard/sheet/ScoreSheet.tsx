@@ -1,11 +1,11 @@
 import { getScoringMethod } from '@fairpace/domain';
 import type { ReactElement } from 'react';
-
 import { StyleSheet } from 'react-native';
-import type { Course, Scorecard } from '@/api/generated';
-import { useHasPassed } from '@/hooks/useHasPassed';
 
+import type { Course, Scorecard } from '@/api/generated';
+import { useHasPassed } from '@/hooks/common/useHasPassed';
 import { spacing } from '@/theme';
+
 import ContestNotice from '../contests/ContestNotice';
 import { listPlayerColumns, listPlayerScores } from '../playerColumns';
 import HoleScoreForm from './HoleScoreForm';

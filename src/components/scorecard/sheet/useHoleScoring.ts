@@ -1,8 +1,8 @@
 import { CLEARED_SCORE, type HoleScore, type ScoreChanges } from '@fairpace/domain';
 import { useState } from 'react';
 
-import { useRoundActions } from '@/hooks/useActiveRound';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/common/useServices';
+import { useRoundActions } from '@/hooks/rounds/useActiveRound';
 
 import type { PlayerScore } from '../playerColumns';
 import { getRecordedFairway } from '../scoreWording';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card, DataTable, QueryView, SkeletonTable } from '@/components/common';
-import { useHoleStatistics } from '@/hooks/useStatistics';
+import { useHoleStatistics } from '@/hooks/statistics/useStatistics';
 
 import type { StatisticsTabProps } from '../tabs';
 import { HOLE_COLUMNS } from './holeColumns';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import type { HoleFigures } from '@/api/generated';
 import { Column, Dialog, useToast } from '@/components/common';
 import { FormError, SwitchRow } from '@/components/forms';
-import { useUpdateParTimes } from '@/hooks/useStatistics';
+import { useUpdateParTimes } from '@/hooks/statistics/useStatistics';
 import { formatCount, formatHoleTitle } from '@/utils';
 
 import { formatFlightCount } from '../wording';

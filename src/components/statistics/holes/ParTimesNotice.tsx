@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { HoleFigures } from '@/api/generated';
 import { Notice } from '@/components/common';
-import { useStaffScope } from '@/hooks/useStaffScope';
+import { useStaffScope } from '@/hooks/staff/useStaffScope';
 import { formatCount } from '@/utils';
 
 import { describeRoundParTime, listParTimeChanges } from './parTimeChanges';

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { combineQueries, QueryView } from '@/components/common';
-import { useStaffCourse } from '@/hooks/useStaffScope';
-import { useHoleStatistics, useRoundStatistics, useTeeIntervalPlans } from '@/hooks/useStatistics';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
+import {
+  useHoleStatistics,
+  useRoundStatistics,
+  useTeeIntervalPlans,
+} from '@/hooks/statistics/useStatistics';
 
 import CardPair, { CHART_WIDTH_RATIO } from '../CardPair';
 import ChartsSkeleton from '../ChartsSkeleton';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { QueryView, Row, SegmentedChoice } from '@/components/common';
 import { HOLE_COUNT_OPTIONS } from '@/components/forms';
-import { useStaffCourse } from '@/hooks/useStaffScope';
-import { useRoundStatistics, type RoundLength } from '@/hooks/useStatistics';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
+import { useRoundStatistics, type RoundLength } from '@/hooks/statistics/useStatistics';
 
 import CardPair from '../CardPair';
 import ChartsSkeleton from '../ChartsSkeleton';

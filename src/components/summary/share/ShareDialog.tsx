@@ -7,7 +7,7 @@ import type Svg from 'react-native-svg';
 
 import type { RoundSummary } from '@/api/generated';
 import { Button, Dialog, useToast } from '@/components/common';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/common/useServices';
 import { radii } from '@/theme';
 
 import { createShareMessage } from '../summaryWording';

@@ -9,8 +9,8 @@ import type { GroupBooking, TeeSheet } from '@/api/generated';
 import { Row } from '@/components/common';
 import { FormDialog, NumberField } from '@/components/forms';
 import { TimeField } from '@/components/forms/dates';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import { useSaveBookings, useTeeSheetChanges } from '@/hooks/teeSheet/useTeeSheetChanges';
-import { useStaffCourse } from '@/hooks/useStaffScope';
 import { formatCount } from '@/utils';
 
 import { useUndoableAction } from '../useUndoableAction';

@@ -6,8 +6,8 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import type { GroupBooking, TeeSheet } from '@/api/generated';
 import { FormDialog, TextField } from '@/components/forms';
 import { TimeField } from '@/components/forms/dates';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import { useSaveBookings, useTeeSheetChanges } from '@/hooks/teeSheet/useTeeSheetChanges';
-import { useStaffCourse } from '@/hooks/useStaffScope';
 
 import { useUndoableAction } from '../useUndoableAction';
 import { groupSchema, listNameFields, listPlayers } from './bookingForms';

@@ -4,8 +4,8 @@ import { type ReactElement, useState } from 'react';
 import type { FlightMerge, TeeSheetGroup } from '@/api/generated';
 import { Dialog, Notice } from '@/components/common';
 import { FormError, Select } from '@/components/forms';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import { useMergeFlights, useTeeSheetChanges } from '@/hooks/teeSheet/useTeeSheetChanges';
-import { useStaffCourse } from '@/hooks/useStaffScope';
 import { joinDetails } from '@/utils';
 
 import { getGroupStatus } from '../groupStatus';

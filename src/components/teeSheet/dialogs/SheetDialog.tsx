@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { GroupBooking, CourseSummary, TeeSheetGroup } from '@/api/generated';
 import { DatePickerDialog } from '@/components/forms/dates';
-import { useStaffCourse } from '@/hooks/useStaffScope';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import { toLocalTime } from '@/utils';
 
 import ImportDialog from '../import/ImportDialog';

@@ -5,9 +5,9 @@ import type { TeeSheet } from '@/api/generated';
 import { Button, Dialog } from '@/components/common';
 import { FormError, OutlinedInput, useConfirmDiscard } from '@/components/forms';
 import { useSheetReader } from '@/components/sheets/useSheetReader';
+import { useServices } from '@/hooks/common/useServices';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import { useReadTeeSheetFile, useReadTeeSheetText } from '@/hooks/teeSheet/useTeeSheetImport';
-import { useServices } from '@/hooks/useServices';
-import { useStaffCourse } from '@/hooks/useStaffScope';
 import { formatLocalDate } from '@/utils';
 
 import PreviewDialog from './PreviewDialog';

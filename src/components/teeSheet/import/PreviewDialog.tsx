@@ -10,8 +10,8 @@ import { SectionHeading, useToast } from '@/components/common';
 import { SwitchRow } from '@/components/forms';
 import SheetPreviewDialog from '@/components/sheets/SheetPreviewDialog';
 import type { LoadedSheet, SheetReader } from '@/components/sheets/useSheetReader';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import { useImportTeeSheet, useTeeSheetPreview } from '@/hooks/teeSheet/useTeeSheetImport';
-import { useStaffCourse } from '@/hooks/useStaffScope';
 import { formatCount, formatLocalDate, joinDetails } from '@/utils';
 
 import ChangeTable from './ChangeTable';

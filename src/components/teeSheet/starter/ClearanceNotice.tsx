@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 
 import type { TeeSheetGroup } from '@/api/generated';
 import { Notice, Strong } from '@/components/common';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useDistanceUnit } from '@/hooks/usePreferences';
+import { useDistanceUnit } from '@/hooks/account/usePreferences';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { formatAge, formatDistance } from '@/utils';
 
 import { findGroupAhead, type SheetDay } from '../sheetDay';

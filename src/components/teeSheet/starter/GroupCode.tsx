@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { TeeSheetGroup } from '@/api/generated';
 import { Column, Text } from '@/components/common';
 import QrCode from '@/components/common/QrCode';
-import { useJoinUrl } from '@/hooks/useJoinUrl';
+import { useJoinUrl } from '@/hooks/flights/useJoinUrl';
 import { spacing } from '@/theme';
 
 interface GroupCodeProps {

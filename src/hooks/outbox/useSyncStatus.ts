@@ -1,0 +1,77 @@
+import type { Timestamp } from '@fairpace/domain';
+import { compact, uniqBy } from 'es-toolkit';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { DeadLetter, OutboxEntry } from '@/services/round/operations';
+import { formatCount } from '@/utils';
+
+import { useRoundClient, useRoundState } from '../rounds/useRoundClient';
+
+interface SyncStatus {
+  /** The number of the user's own changes that are not sent yet. Fixes do not count. */
+  pendingCount: number;
+  /** Such as "3 scores and 1 update saved on this phone". */
+  pendingSummary: string | null;
+  deadLetterCount: number;
+  /** Such as "2 changes were not accepted". */
+  deadLetterSummary: string | null;
+}
+
+interface OutboxView {
+  entries: OutboxEntry[];
+  deadLetters: DeadLetter[];
+  /** Resolves to true when nothing is left to send. */
+  flushOutbox: () => Promise<boolean>;
+  dismissDeadLetters: () => Promise<void>;
+}
+
+export function useOutbox(): OutboxView {
+  const { store, outbox, sender } = useRoundClient();
+  const deadLetters = useRoundState((state) => state.deadLetters);
+  return {
+    entries: useRoundState((state) => state.entries),
+    deadLetters,
+    flushOutbox: async () => {
+      await sender.flushOutbox();
+      return store.getState().entries.length === 0;
+    },
+    dismissDeadLetters: () => outbox.removeEntries(deadLetters),
+  };
+}
+
+/** "3 scores and 1 update". All edits of one player's hole are one score, and fixes do not count. */
+export function summarizeOperations(entries: OutboxEntry[]): string | null {
+  const scoreCount = uniqBy(
+    entries.filter((entry) => entry.type === 'score'),
+    ({ roundId, holeNumber }) => `${roundId}:${holeNumber}`,
+  ).length;
+  const updateCount = entries.filter(({ type }) => type !== 'score' && type !== 'fix').length;
+  const parts = compact([
+    scoreCount > 0 && formatCount(scoreCount, 'score'),
+    updateCount > 0 && formatCount(updateCount, 'update'),
+  ]);
+  return parts.length > 0 ? parts.join(' and ') : null;
+}
+
+export function useSyncStatus(): SyncStatus {
+  return useRoundState(
+    useShallow(({ entries, deadLetters }) => {
+      const summary = summarizeOperations(entries);
+      const deadLetterCount = deadLetters.length;
+      return {
+        pendingCount: entries.filter(({ type }) => type !== 'fix').length,
+        pendingSummary: summary && `${summary} saved on this phone`,
+        deadLetterCount,
+        deadLetterSummary:
+          deadLetterCount > 0
+            ? `${formatCount(deadLetterCount, 'change was', 'changes were')} not accepted`
+            : null,
+      };
+    }),
+  );
+}
+
+/** When the server last reported the open flight's state. It changes with every upload. */
+export function useSyncedAt(): Timestamp | null {
+  return useRoundState(({ round }) => round?.syncedAt ?? null);
+}
