@@ -83,7 +83,7 @@ export default function CourseMap({
   );
   const state = useMapState(
     (size) => ({ ...framing, insets: getCourseInsets(size, attribution !== null) }),
-    JSON.stringify([courseId, holes.length, centre, selectedHoleNumber]),
+    JSON.stringify([courseId, centre, selectedHoleNumber]),
     isNorthUp ? fitCamera : fitRotatedCamera,
   );
   const camera = state.visibleCamera;

@@ -62,7 +62,7 @@ it('returns to sign-in when the API rejects the token', async () => {
 });
 
 describe('with several courses', () => {
-  const EARLIER_COURSE = { ...MOCK_COURSE, id: 'course-0', name: 'Alder Nine' };
+  const EARLIER_COURSE = { ...MOCK_COURSE, id: 'course-0', name: 'Alder Nine', nines: [] };
 
   it('keeps the overview for an unpublished course with flights', async () => {
     courseRecords.courses = [{ ...MOCK_COURSE, isPublished: false, isInUse: true }];

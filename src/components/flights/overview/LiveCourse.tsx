@@ -184,6 +184,8 @@ export default function LiveCourse({
         }
         map={
           <CourseMap
+            // The camera fits the holes of the linked courses once they have loaded.
+            key={holes.length}
             courseId={course.id}
             {...dutyMarkers}
             holes={holes}
