@@ -14,7 +14,7 @@ import {
 } from '../support/flightsInPlay';
 import { failRequests, stallRequests } from '../support/network';
 
-const FLIGHTS_PATH = '/courses/*/flights';
+const FLIGHTS_PATH = '/courses/*/flights*';
 
 const PLANS_AHEAD = [
   { startedMinutesAgo: 235, lostMinutes: { 3: -2, 8: -2, 12: -2 } },

@@ -1,6 +1,6 @@
 import { URLS } from './environment';
 
-// `pathPattern` is a glob such as '/courses/*/flights'. Undo either with `page.unrouteAll()`.
+// `pathPattern` is a glob such as '/courses/*/flights*'. Undo either with `page.unrouteAll()`.
 
 /** Leaves matching requests unanswered, which shows a screen's loading state. */
 export function stallRequests(page, pathPattern) {

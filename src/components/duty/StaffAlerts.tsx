@@ -10,6 +10,8 @@ import HelpCallNotice from './HelpCallNotice';
 
 interface StaffAlertsProps {
   clubId: string;
+  /** The flight whose replies the screen already shows. */
+  openFlightId: string | undefined;
   /** Opens the overview of the course, with the flight if one is given. */
   onOpen: (target: Pick<StaffAlert, 'courseId' | 'flightId'>) => void;
 }
@@ -25,7 +27,11 @@ const TOAST_ICONS: Record<StaffAlert['kind'], IconName | null> = {
 };
 
 /** Above every staff screen: shows the calls for help, and announces each new alert once. */
-export default function StaffAlerts({ clubId, onOpen }: StaffAlertsProps): ReactElement | null {
+export default function StaffAlerts({
+  clubId,
+  openFlightId,
+  onOpen,
+}: StaffAlertsProps): ReactElement | null {
   const { feedback } = useServices();
   const showToast = useToast();
   const status = useMarshallingFeed(clubId);
@@ -35,7 +41,7 @@ export default function StaffAlerts({ clubId, onOpen }: StaffAlertsProps): React
   const announceAlert = useEffectEvent((alert: StaffAlert) => {
     feedback.announceMessage();
     const icon = TOAST_ICONS[alert.kind];
-    if (icon)
+    if (icon && !(alert.kind === 'reply' && alert.flightId === openFlightId))
       showToast(`${alert.title}: ${alert.body}`, {
         icon,
         action: { label: 'Open', onPress: () => onOpen(alert) },

@@ -87,6 +87,7 @@ export default function StaffShell({
         <StaffAlerts
           key={club.id}
           clubId={club.id}
+          openFlightId={route.params?.flightId}
           onOpen={({ courseId, flightId }) =>
             onNavigate(flightId && isNarrow ? 'FlightDetail' : 'CourseOverview', {
               clubId: club.id,

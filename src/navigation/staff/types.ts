@@ -43,7 +43,7 @@ export type StaffScreenProps<Name extends StaffRouteName> = StackScreenProps<
 
 export interface StaffLocation {
   name: StaffRouteName;
-  params?: StaffScopeParams;
+  params?: StaffScopeParams & { flightId?: string };
 }
 
 /** Opens a section, and unmounts the screens of the current one. */
