@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { LiveFlights } from '@/api/generated';
 import { Column, Dialog, IconButton, Notice, Row, Text, useBreakpoint } from '@/components/common';
+import { StaffScopeContext, useStaffScope } from '@/hooks/staff/useStaffScope';
 import { spacing } from '@/theme';
 
 import SectionDetails from './SectionDetails';
@@ -71,11 +72,13 @@ function createContent({ subjectId, sections, live, onOpenFlight }: DelayPanelPr
 /** Beside the map on a wide screen, and a dialog otherwise. It stays open when the delay ends. */
 export default function DelayPanel(props: DelayPanelProps): ReactElement {
   const { title, body } = createContent(props);
+  const scope = useStaffScope();
 
   if (useBreakpoint() !== 'expanded') {
     return (
       <Dialog title={title} dismissLabel="Close" onDismiss={props.onClose}>
-        {body}
+        {/* A dialog renders outside the staff screen's tree. */}
+        <StaffScopeContext value={scope}>{body}</StaffScopeContext>
       </Dialog>
     );
   }
