@@ -100,6 +100,7 @@ export async function showFairwayEvent({ openPhone, inspect }) {
   await closeScoreSheet(page);
 
   await openHoleSheet(page, 2);
+  await page.getByRole('radio', { name: /^You: / }).click();
   await expect(page.getByText('Corrected by the organiser')).toBeVisible();
   await inspect(page, 'score-sheet-locked');
   await closeScoreSheet(page);

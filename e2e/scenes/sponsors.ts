@@ -1,4 +1,4 @@
-import { DEMO_LOGINS, signInDemoUser } from '../support/api';
+import { createCourse } from '../support/api';
 import { chooseFile, fillFields, pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { stallRequests } from '../support/network';
@@ -9,10 +9,8 @@ const DARK_LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 300 
 </svg>`;
 
 export async function showSponsors({ openConsole, inspect }) {
-  const page = await openConsole(
-    await signInDemoUser(DEMO_LOGINS.saltmarshLinks.admin),
-    '/sponsors',
-  );
+  const { admin } = await createCourse();
+  const page = await openConsole(admin, '/sponsors');
   await pressButton(page, 'Add sponsor');
   await pressButton(page, 'Save');
   await expect(page.getByText('Choose a logo')).toBeVisible();

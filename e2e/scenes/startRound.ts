@@ -68,8 +68,14 @@ export async function showEventEntry({ openPhone, inspect }) {
   await inspect(page, 'join-unknown-code');
 
   await fillFields(page, { [CODE_LABEL]: draft.event.code });
-  await expect(page.getByText('Start your own flight')).toBeVisible();
-  await inspect(page, 'join-open-event');
+  await expect(page.getByText(/already on the start list/)).toBeVisible();
+  await inspect(page, 'join-name-listed');
+
+  const unlistedPage = await openPhone(await registerGolfer('Kim Dahl'));
+  await pressButton(unlistedPage, 'Join with a code');
+  await fillFields(unlistedPage, { [CODE_LABEL]: draft.event.code });
+  await expect(unlistedPage.getByText('Start your own flight')).toBeVisible();
+  await inspect(unlistedPage, 'join-open-event');
 
   await fillFields(page, { [CODE_LABEL]: flight.code });
   await expect(page.getByText('Which player are you?')).toBeVisible();
