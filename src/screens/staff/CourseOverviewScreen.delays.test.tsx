@@ -22,7 +22,7 @@ function listSightings() {
 it('says which groups a delay section can be, and who waits', async () => {
   await openSection();
 
-  const dialog = within(await screen.findByLabelText('The delay starts on holes 3 to 4'));
+  const dialog = within(await screen.findByLabelText('Delay on holes 3 to 4'));
   expect(
     dialog.getByText('One of 2 groups without a phone, the 1A or 1B. The 1C is waiting behind.'),
   ).toBeOnTheScreen();
