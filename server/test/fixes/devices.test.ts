@@ -1,6 +1,7 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@fairpace/domain';
 import { afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { FlightRecordService } from '../../src/flights/record/flightRecord.service.ts';
 import { createUser } from '../support/accounts.ts';
 import { createCourse } from '../support/courses.ts';
 import { createFix, createFlight, getFlight, postFixes } from '../support/flights.ts';
@@ -25,6 +26,7 @@ beforeEach(async () => {
 
 afterEach(() => {
   vi.useRealTimers();
+  vi.restoreAllMocks();
 });
 
 function advanceClock(seconds) {
@@ -52,6 +54,15 @@ describe('primary device', () => {
     const { body } = await postFixes(standby, flight, [createFix(tee)]);
 
     expect(body).toMatchObject({ deviceRole: 'standby', lastFixAt: firstFixAt });
+  });
+
+  it("does not recalculate for a standby device's slightly older fix", async () => {
+    const recalculateRecord = vi.spyOn(server.app.get(FlightRecordService), 'recalculateRecord');
+    await postFixes(primary, flight, [createFix(tee)]).expect(200);
+
+    await postFixes(standby, flight, [createFix(tee, Date.now() - 5 * MS_PER_SECOND)]).expect(200);
+
+    expect(recalculateRecord).not.toHaveBeenCalled();
   });
 
   it.each([

@@ -23,6 +23,7 @@ export interface DeviceFix extends Fix {
 }
 
 interface DeviceMovement {
+  deviceId: string;
   lastFixAt: Timestamp;
   /** The device has stayed within `MOVEMENT_METERS` of this point since `anchoredAt`. */
   anchor: LatLng;
@@ -33,10 +34,18 @@ interface DeviceMovement {
 export interface DeviceSelection {
   /** The device whose fixes count, and the period of its fixes without a gap. */
   selected: { deviceId: string; from: Timestamp; to: Timestamp } | null;
-  movements: Record<string, DeviceMovement>;
+  /** One per device. As keys of an object, the ids would cost V8 a new hidden class per fix. */
+  movements: DeviceMovement[];
 }
 
-export const INITIAL_DEVICE_SELECTION: DeviceSelection = { selected: null, movements: {} };
+export const INITIAL_DEVICE_SELECTION: DeviceSelection = { selected: null, movements: [] };
+
+export function findMovement(
+  { movements }: DeviceSelection,
+  deviceId: string,
+): DeviceMovement | undefined {
+  return movements.find((movement) => movement.deviceId === deviceId);
+}
 
 function isWithGroup({ lastFix }: FlightProgress, fix: Fix): boolean {
   return lastFix !== null && calculateDistanceMeters(lastFix, fix) <= GROUP_RADIUS_METERS;
@@ -57,11 +66,17 @@ export function isRedundantFix(
   );
 }
 
-function updateMovement(previous: DeviceMovement | undefined, fix: Fix): DeviceMovement {
-  const { lat, lng, at } = fix;
+function updateMovement(previous: DeviceMovement | undefined, fix: DeviceFix): DeviceMovement {
+  const { deviceId, lat, lng, at } = fix;
   return previous && calculateDistanceMeters(previous.anchor, fix) < MOVEMENT_METERS
     ? { ...previous, lastFixAt: at }
-    : { lastFixAt: at, anchor: { lat, lng }, anchoredAt: at, hasMoved: previous !== undefined };
+    : {
+        deviceId,
+        lastFixAt: at,
+        anchor: { lat, lng },
+        anchoredAt: at,
+        hasMoved: previous !== undefined,
+      };
 }
 
 function isOnComingHole(
@@ -77,13 +92,14 @@ function isOnComingHole(
 }
 
 function canTakeOver(
-  { selected, movements }: DeviceSelection,
+  selection: DeviceSelection,
   progress: FlightProgress,
   fix: DeviceFix,
   context: FlightContext,
 ): boolean {
+  const { selected } = selection;
   if (!selected) return true;
-  const movement = movements[fix.deviceId];
+  const movement = findMovement(selection, fix.deviceId);
   const isMoving =
     movement !== undefined &&
     movement.hasMoved &&
@@ -91,7 +107,8 @@ function canTakeOver(
   if (fix.at - selected.to > FAILOVER_TIMEOUT_MS)
     return isMoving || progress.lastFix === null || isWithGroup(progress, fix);
 
-  const stationaryMs = fix.at - (movements[selected.deviceId]?.anchoredAt ?? selected.from);
+  const anchoredAt = findMovement(selection, selected.deviceId)?.anchoredAt ?? selected.from;
+  const stationaryMs = fix.at - anchoredAt;
   if (!isMoving || stationaryMs < STATIONARY_TIMEOUT_MS) return false;
   const holeCount = stationaryMs < LONG_STATIONARY_TIMEOUT_MS ? 2 : context.plan.holeCount;
   return isOnComingHole(progress, fix, holeCount, context);
@@ -115,8 +132,9 @@ export function updateDeviceSelection(
   context: FlightContext,
 ): DeviceSelection {
   const { deviceId } = fix;
-  const movement = updateMovement(selection.movements[deviceId], fix);
-  const result = { ...selection, movements: { ...selection.movements, [deviceId]: movement } };
+  const movement = updateMovement(findMovement(selection, deviceId), fix);
+  const otherMovements = selection.movements.filter((other) => other.deviceId !== deviceId);
+  const result = { ...selection, movements: [...otherMovements, movement] };
   return result.selected?.deviceId === deviceId || canTakeOver(result, progress, fix, context)
     ? selectDevice(result, deviceId, fix.at)
     : result;

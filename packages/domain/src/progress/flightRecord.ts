@@ -4,6 +4,7 @@ import { createFlightProgress } from './detectorState.ts';
 import {
   type DeviceFix,
   type DeviceSelection,
+  findMovement,
   INITIAL_DEVICE_SELECTION,
   isRedundantFix,
   selectDevice,
@@ -67,7 +68,7 @@ function isFixRelevant(
   context: FlightContext,
 ): boolean {
   return (
-    isFixDue(fix.at, tracking.movements[fix.deviceId]?.lastFixAt ?? null) &&
+    isFixDue(fix.at, findMovement(tracking, fix.deviceId)?.lastFixAt ?? null) &&
     isFixReportable(progress, fix, context)
   );
 }

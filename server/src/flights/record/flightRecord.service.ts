@@ -57,7 +57,8 @@ export function appendInputs(
   const result = applyRecordedInputs(state, inputs, context);
   const fixes = selectFixes(inputs, result.fixes);
   return {
-    ...result.record,
+    progress: result.record.progress,
+    tracking: result.record.tracking,
     fixes,
     lastFixUserId: findLastFixUserId(result.record, fixes) ?? state.lastFixUserId,
     isBaselinePending: state.isBaselinePending,
