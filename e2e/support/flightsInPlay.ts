@@ -44,7 +44,7 @@ function listFixes(schedule, now) {
 }
 
 /** Between booked flights, and ahead of the first, no unlisted group can play. */
-export function markAsBooked(flightId) {
+function markAsBooked(flightId) {
   return queryDatabase('insert into bookings (flight_id) values ($1)', [flightId]);
 }
 

@@ -1,15 +1,9 @@
 import type * as Api from '@/api/generated';
 
 import { createHandler } from '../createHandler';
-import { defineRecords } from '../records';
 import { liveFlightRecords } from './liveFlights';
 
-export const broadcastRecords = defineRecords<{ requests: Api.BroadcastRequest[] }>(() => ({
-  requests: [],
-}));
-
-function storeBroadcast({ body }: { body: Api.BroadcastRequest }): Api.BroadcastResult {
-  broadcastRecords.requests.push(body);
+function countRecipients(): Api.BroadcastResult {
   return { flightCount: liveFlightRecords.flights.length };
 }
 
@@ -17,11 +11,11 @@ export const broadcastHandlers = [
   createHandler<Api.SendCourseBroadcastData, Api.SendCourseBroadcastResponse>(
     'post',
     '/courses/{courseId}/broadcasts',
-    storeBroadcast,
+    countRecipients,
   ),
   createHandler<Api.SendEventBroadcastData, Api.SendEventBroadcastResponse>(
     'post',
     '/events/{eventId}/broadcasts',
-    storeBroadcast,
+    countRecipients,
   ),
 ];

@@ -14,7 +14,7 @@ const waitSchema = z.object({
 });
 
 /** Golfers receive it, so it must identify no other flight. */
-export const delayExplanationSchema = z
+const delayExplanationSchema = z
   .object({
     deltaMin: z.number(),
     waitMinutes: z.number(),

@@ -16,7 +16,7 @@ interface DayPlotProps {
   selectedFlightId: string | undefined;
 }
 
-export const TIME_AXIS_HEIGHT = 22;
+const TIME_AXIS_HEIGHT = 22;
 const LABEL_MARGIN = 16;
 
 export function getStateColors({ chart, tones }: AppTheme): Record<HoleState, string> {

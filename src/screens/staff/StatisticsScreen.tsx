@@ -18,7 +18,7 @@ import { useCourseToday } from '@/hooks/courses/useCourseToday';
 import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import { useHoleStatistics } from '@/hooks/statistics/useStatistics';
 import type { StaffScreenProps } from '@/navigation/staff/types';
-import { joinDetails } from '@/utils';
+import { formatPercent, joinDetails } from '@/utils';
 
 export default function StatisticsScreen({
   navigation,
@@ -48,10 +48,16 @@ export default function StatisticsScreen({
     />
   );
 
+  const trackedPercent = statistics?.trackedPercent ?? null;
+
   return (
     <ConsolePage
       title="Statistics"
-      subtitle={joinDetails(course.name, statistics && formatFlightCount(statistics.flightCount))}
+      subtitle={joinDetails(
+        course.name,
+        statistics && formatFlightCount(statistics.flightCount),
+        trackedPercent !== null && `${formatPercent(trackedPercent / 100)} of groups tracked`,
+      )}
       actions={
         <>
           <Button

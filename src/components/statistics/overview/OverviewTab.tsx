@@ -34,7 +34,6 @@ export default function OverviewTab({ range, empty }: StatisticsTabProps): React
       {([statistics, [rounds, planner]]) => (
         <>
           <RoundTiles rounds={rounds} />
-          <TrackedShareNote trackedPercent={statistics.trackedPercent} />
           <CardPair widthRatio={CHART_WIDTH_RATIO}>
             <HoleTimesCard statistics={statistics} />
             <BottlenecksCard statistics={statistics} />
@@ -43,6 +42,7 @@ export default function OverviewTab({ range, empty }: StatisticsTabProps): React
             <HeatMapCard statistics={statistics} />
             <PlannerCard planner={planner} />
           </CardPair>
+          <TrackedShareNote trackedPercent={statistics.trackedPercent} />
         </>
       )}
     </QueryView>
