@@ -1,6 +1,6 @@
 import { FORMAT_RULES } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { compact, uniq } from 'es-toolkit';
+import { compact, sortBy, uniq } from 'es-toolkit';
 
 import { FlightProgressService } from '../../flights/record/flightProgress.service.ts';
 import { FlightsService } from '../../flights/scheduling/flights.service.ts';
@@ -77,7 +77,15 @@ export class AssignmentsService {
     await this.flights.markFlightsChanged(flightIds);
     if (movedParticipants.length > 0) await this.scoringRights.recordPartners(flightIds);
     await this.roundWrites.deleteParticipantRounds(unassignedParticipants.map(({ id }) => id));
-    await this.roundWrites.upsertParticipantRounds(buildEventRounds(context, assignedParticipants));
+    // New rounds take their order on the card from this, and `participants` is in a random order.
+    const indexesById = new Map(
+      assignments.map(({ participantId }, index) => [participantId, index]),
+    );
+    await this.roundWrites.upsertParticipantRounds(
+      sortBy(buildEventRounds(context, assignedParticipants), [
+        ({ participantId }) => indexesById.get(participantId ?? '') ?? 0,
+      ]),
+    );
     await this.scoresNotifier.notifyChanges(flightIds, []);
     await this.disconnectGolfers(compact(movedParticipants.map(({ userId }) => userId)), flights);
   }

@@ -1,6 +1,6 @@
 import type { StartSlot } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.ts';
 import { flights, type PrimaryDevice, rounds } from '../../database/schema/index.ts';

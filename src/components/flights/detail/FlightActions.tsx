@@ -25,7 +25,7 @@ export default function FlightActions({
   onSkipRequested,
   style,
 }: FlightActionsProps): ReactElement | null {
-  const { flight, utcOffsetMinutes, isEnded, isMarshalDispatched } = detail;
+  const { flight, isEnded, isMarshalDispatched } = detail;
   const runAction = useActionRunner();
   const skipRequest = useSendSkipRequest(flight.id);
   const command = useSendFlightCommand(flight.id);
