@@ -4,65 +4,43 @@ import { sql } from 'drizzle-orm';
 import { toEpochMs } from '../database/epochTime.ts';
 import { flights, holeLogs } from '../database/schema/index.ts';
 
-type StoredHoleLog = typeof holeLogs.$inferSelect;
+type HoleLogRow = Omit<HoleLog, 'absences' | 'isAtTurn' | 'stageTimes'> &
+  Pick<typeof holeLogs.$inferSelect, 'absences' | 'isAtTurn' | 'stageTimes'>;
 
-type HoleLogTuple = [
-  StoredHoleLog['holeId'],
-  StoredHoleLog['holeNumber'],
-  StoredHoleLog['enteredAt'],
-  StoredHoleLog['leftAt'],
-  StoredHoleLog['parTimeMin'],
-  StoredHoleLog['source'],
-  StoredHoleLog['isEstimated'],
-  StoredHoleLog['breakEndsAt'],
-  StoredHoleLog['absences'],
-  StoredHoleLog['isAtTurn'],
-  StoredHoleLog['stageTimes'],
-];
-
-function toHoleLog([
-  holeId,
-  holeNumber,
-  enteredAt,
-  leftAt,
-  parTimeMin,
-  source,
-  isEstimated,
-  breakEndsAt,
-  absences,
-  isAtTurn,
-  stageTimes,
-]: HoleLogTuple): HoleLog {
+/** Runs for every log of a flight on every fix, where a rest pattern and spreads are too slow. */
+function toHoleLog(row: HoleLogRow): HoleLog {
   const holeLog: HoleLog = {
-    holeId,
-    holeNumber,
-    enteredAt,
-    leftAt,
-    parTimeMin,
-    source,
-    isEstimated,
-    breakEndsAt,
+    holeId: row.holeId,
+    holeNumber: row.holeNumber,
+    enteredAt: row.enteredAt,
+    leftAt: row.leftAt,
+    parTimeMin: row.parTimeMin,
+    source: row.source,
+    isEstimated: row.isEstimated,
+    breakEndsAt: row.breakEndsAt,
   };
-  if (absences) holeLog.absences = absences;
-  if (isAtTurn) holeLog.isAtTurn = isAtTurn;
-  if (stageTimes) holeLog.stageTimes = stageTimes;
+  if (row.absences) holeLog.absences = row.absences;
+  if (row.isAtTurn) holeLog.isAtTurn = true;
+  if (row.stageTimes) holeLog.stageTimes = row.stageTimes;
   return holeLog;
 }
 
-/** Every fix reads all logs of its flight. Tuples cost less to build and parse than objects. */
 export const HOLE_LOGS = sql`to_json(array(
-  select json_build_array(
-    ${holeLogs.holeId},
-    ${holeLogs.holeNumber},
-    ${toEpochMs(holeLogs.enteredAt)},
-    ${toEpochMs(holeLogs.leftAt)},
-    ${holeLogs.parTimeMin},
-    ${holeLogs.source},
-    ${holeLogs.isEstimated},
-    ${toEpochMs(holeLogs.breakEndsAt)},
-    ${holeLogs.absences},
-    ${holeLogs.isAtTurn},
-    ${holeLogs.stageTimes})
-  from ${holeLogs}
-  where ${holeLogs.flightId} = ${flights.id}
-  order by ${holeLogs.sequenceIndex}))`.mapWith((tuples: HoleLogTuple[]) => tuples.map(toHoleLog));
+  select hole_log from (
+    select
+      ${holeLogs.holeId} as "holeId",
+      ${holeLogs.holeNumber} as "holeNumber",
+      ${toEpochMs(holeLogs.enteredAt)} as "enteredAt",
+      ${toEpochMs(holeLogs.leftAt)} as "leftAt",
+      ${holeLogs.parTimeMin} as "parTimeMin",
+      ${holeLogs.source} as "source",
+      ${holeLogs.isEstimated} as "isEstimated",
+      ${toEpochMs(holeLogs.breakEndsAt)} as "breakEndsAt",
+      ${holeLogs.absences} as "absences",
+      ${holeLogs.isAtTurn} as "isAtTurn",
+      ${holeLogs.stageTimes} as "stageTimes"
+    from ${holeLogs}
+    where ${holeLogs.flightId} = ${flights.id}
+    order by ${holeLogs.sequenceIndex}) hole_log))`.mapWith((rows: HoleLogRow[]) =>
+  rows.map(toHoleLog),
+);
