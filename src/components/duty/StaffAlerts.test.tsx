@@ -31,7 +31,7 @@ it('lets a marshal take a call for help on any page', async () => {
 it('announces a new alert once, on any page', async () => {
   const { socket, feedback } = await renderPageWithCall();
   marshallingRecords.alerts = [
-    { id: 'reply-1', kind: 'reply', title: '1A flight', body: 'Lost ball' },
+    { id: 'reply-1', kind: 'reply', flightId: 'flight-1', title: '1A flight', body: 'Lost ball' },
   ];
 
   await act(async () => socket.emit('message:new', { message: { senderRole: 'golfer' } }));
