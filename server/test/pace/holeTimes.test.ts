@@ -3,12 +3,12 @@ import { eq, sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { describe, expect, it, vi } from 'vitest';
 
-import { courses, holeLogs, suspensions } from '../../src/database/schema/index.ts';
+import { holeLogs, suspensions } from '../../src/database/schema/index.ts';
 import { HoleTimesRepository } from '../../src/flights/holeTimes/holeTimes.repository.ts';
 import { HoleTimesService } from '../../src/flights/holeTimes/holeTimes.service.ts';
 import { PaceService } from '../../src/pace/pace.service.ts';
 import { HoleHistoryRepository } from '../../src/pace/holeHistory.repository.ts';
-import { createLondonCourse } from '../support/courses.ts';
+import { createLondonCourse, editCourse } from '../support/courses.ts';
 import { createFlight, setHoleLogs } from '../support/flights.ts';
 import {
   buildHoleLogs,
@@ -46,10 +46,10 @@ describe('storeHoleTimes', () => {
     });
     await storeHoleTimes();
 
-    await server.database
-      .update(courses)
-      .set({ teeIntervalMin: 8, revision: sql`${courses.revision} + 1` })
-      .where(eq(courses.id, course.id));
+    const { status } = await editCourse(course, (draft) => ({ ...draft, teeIntervalMin: 8 }));
+    await createPlayingFlight(server, course, ['Sam Ito'], [15, 1]);
+    await storeHoleTimes();
+    expect(status).toBe(200);
 
     expect(await server.app.get(PaceService).getFlightPace(flight.id)).toMatchObject({
       waitMinutes: 1,

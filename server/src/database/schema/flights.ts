@@ -131,6 +131,8 @@ export const holeLogs = pgTable(
     elapsedMinutes: doublePrecision(),
     /** The part of `elapsedMinutes` that the groups ahead caused. Null until calculated. */
     waitMinutes: doublePrecision(),
+    /** True when the course changed after the round, so that its times must not be recalculated. */
+    isTimeFinal: boolean().notNull().default(false),
     // The other fields of `HoleTime`, which are calculated with the minutes.
     unattributedMinutes: doublePrecision().notNull().default(0),
     isWaitMeasured: boolean().notNull().default(true),

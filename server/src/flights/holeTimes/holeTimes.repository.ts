@@ -1,6 +1,18 @@
 import type { HoleTime, TimedHoleLog, Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, type Column, eq, gte, isNotNull, isNull, not, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  type Column,
+  eq,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  not,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import { snakeCase } from 'es-toolkit';
 
 import { Database } from '../../database/database.ts';
@@ -75,6 +87,7 @@ export class HoleTimesRepository {
           and extract(epoch from stored.left_at) * 1000 = timed."leftAt"
         where (${listHoleTimeColumns((name) => sql`stored.${sql.identifier(snakeCase(name))}`)})
           is distinct from (${listHoleTimeColumns((name) => sql`timed.${sql.identifier(name)}`)})
+          and (not stored.is_time_final or stored.elapsed_minutes is null)
         for update of stored skip locked
       )
       update ${holeLogs}
@@ -82,5 +95,17 @@ export class HoleTimesRepository {
       from changed
       where ${holeLogs.flightId} = changed.flight_id
         and ${holeLogs.sequenceIndex} = changed.sequence_index`);
+  }
+
+  async finalizeHoleTimes(courseId: string, finishedSince: Timestamp): Promise<void> {
+    const { client } = this.database;
+    const flightIds = client
+      .select({ id: flights.id })
+      .from(flights)
+      .where(and(eq(flights.courseId, courseId), gte(flights.finishedAt, finishedSince)));
+    await client
+      .update(holeLogs)
+      .set({ isTimeFinal: true })
+      .where(and(inArray(holeLogs.flightId, flightIds), not(holeLogs.isTimeFinal)));
   }
 }

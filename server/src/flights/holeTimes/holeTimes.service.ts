@@ -1,8 +1,9 @@
-import { calculateHoleTimes, MS_PER_HOUR } from '@fairpace/domain';
+import { calculateHoleTimes, MS_PER_DAY, MS_PER_HOUR } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { shuffle } from 'es-toolkit';
 
+import { CourseChanges } from '../../courses/courseChanges.ts';
 import { Database } from '../../database/database.ts';
 import { CourseSnapshotsService } from '../../pace/courseSnapshots.service.ts';
 import { HoleTimesRepository } from './holeTimes.repository.ts';
@@ -14,6 +15,9 @@ import type { CourseDay } from '../../pace/pace.repository.ts';
  */
 const ABANDONMENT_WINDOW_MS = 2 * MS_PER_HOUR;
 
+/** Late inputs can cause the recalculation of a day for this long. */
+const RECALCULATION_WINDOW_MS = 2 * MS_PER_DAY;
+
 /** Stores the elapsed and waiting minutes of closed hole logs, for statistics and the forecast. */
 @Injectable()
 export class HoleTimesService {
@@ -21,7 +25,12 @@ export class HoleTimesService {
     private readonly database: Database,
     private readonly repository: HoleTimesRepository,
     private readonly snapshots: CourseSnapshotsService,
-  ) {}
+    courseChanges: CourseChanges,
+  ) {
+    courseChanges.subscribe((courseId) =>
+      repository.finalizeHoleTimes(courseId, Date.now() - RECALCULATION_WINDOW_MS),
+    );
+  }
 
   /** All processes run this at the same time. Each takes the days in its own order, so they share them. */
   @Cron(CronExpression.EVERY_10_MINUTES, { waitForCompletion: true })

@@ -1,0 +1,1 @@
+ALTER TABLE "hole_logs" ADD COLUMN "is_time_final" boolean DEFAULT false NOT NULL;
