@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@fairpace/domain';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
@@ -135,6 +136,17 @@ it('lists the flights that have not acknowledged a suspension', async () => {
   await pressTexts('Whole course', 'Suspend play', 'Lightning', 'Suspend now', 'See who');
 
   expect(await screen.findByText('Lee Novak')).toBeOnTheScreen();
+});
+
+it('marks an unacknowledged flight whose last position is 4 minutes old', async () => {
+  const flight = addMockLiveFlight();
+  flight.lastFix.at -= 4 * MS_PER_MINUTE;
+  acknowledgementRecords.unacknowledgedFlights = [flight, addMockLiveFlight()];
+  await renderOverview();
+
+  await pressTexts('Whole course', 'Suspend play', 'Lightning', 'Suspend now', 'See who');
+
+  expect(await screen.findAllByText('No contact')).toHaveLength(1);
 });
 
 it('numbers the unnamed players of an added group', async () => {
