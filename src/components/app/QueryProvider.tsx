@@ -13,7 +13,8 @@ interface QueryProviderProps {
 export default function QueryProvider({ userId, children }: QueryProviderProps): ReactElement {
   const [client] = useState(createQueryClient);
   const [persistOptions] = useState(() => createQueryPersistOptions(userId));
-  useEffect(() => () => client.clear(), [client]);
+  // Deferred until the persister has unsubscribed, or it would store the emptied cache.
+  useEffect(() => () => queueMicrotask(() => client.clear()), [client]);
 
   return (
     <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
