@@ -14,7 +14,7 @@ import {
   notifeeNotifications,
   registerAlertActions,
 } from '@/services/notifications/notifeeNotifications';
-import { RoundRuntime } from '@/services/round/roundRuntime';
+import { FlightRuntime } from '@/services/flight/flightRuntime';
 import { connectToApi } from '@/services/session/connectToApi';
 import { secureTokenStorage } from '@/services/storage/secureTokenStorage';
 
@@ -33,16 +33,16 @@ const services = {
   browser: null,
   locator: createLocator(expoLocation),
 };
-const roundRuntime = new RoundRuntime({
+const flightRuntime = new FlightRuntime({
   ...services,
   location: expoLocation,
   notifications: notifeeNotifications,
 });
 
-defineTrackingTask((positions) => roundRuntime.handlePositions(positions));
-registerAlertActions(roundRuntime).catch((error) => services.crashReporter.reportError(error));
+defineTrackingTask((positions) => flightRuntime.handlePositions(positions));
+registerAlertActions(flightRuntime).catch((error) => services.crashReporter.reportError(error));
 
 registerApp({
-  services: { ...services, roundRuntime, outboxClientStore: roundRuntime.store },
+  services: { ...services, flightRuntime, outboxClientStore: flightRuntime.store },
   navigator: createElement(PhoneNavigator),
 });

@@ -9,7 +9,7 @@ import { browserCrashReporter } from '@/services/crashReports/browserCrashReport
 import { browserFeedback } from '@/services/feedback/browserFeedback';
 import { browserFiles } from '@/services/files/browserFiles';
 import WebMapView from '@/services/map/web/WebMapView';
-import { startConsoleOutbox } from '@/services/round/outboxClient';
+import { startConsoleOutbox } from '@/services/flight/outbox/outboxClient';
 import { connectToApi } from '@/services/session/connectToApi';
 import { browserTokenStorage } from '@/services/storage/browserTokenStorage';
 
@@ -29,7 +29,7 @@ registerApp({
     links: null,
     browser: browserService,
     locator: null,
-    roundRuntime: null,
+    flightRuntime: null,
     outboxClientStore: startConsoleOutbox(browserCrashReporter),
   },
   navigator: createElement(ConsoleNavigator),

@@ -23,8 +23,8 @@ it("registers the background callbacks of the app's own runtime while the entry 
   AppState.currentState = 'background';
 
   jest.requireActual('../index.ts');
-  const { roundRuntime } = registerApp.mock.lastCall[0].services;
-  const handlePositions = jest.spyOn(roundRuntime, 'handlePositions').mockResolvedValue();
+  const { flightRuntime } = registerApp.mock.lastCall[0].services;
+  const handlePositions = jest.spyOn(flightRuntime, 'handlePositions').mockResolvedValue();
   await TaskManager.defineTask.mock.lastCall[1]({ data: { locations: [] } });
 
   expect(handlePositions).toHaveBeenCalledWith([]);

@@ -8,7 +8,7 @@ import { browserFeedback } from '@/services/feedback/browserFeedback';
 import { browserFiles } from '@/services/files/browserFiles';
 import { createLocator } from '@/services/location/locator';
 import SvgMapView from '@/services/map/svg/SvgMapView';
-import { RoundRuntime } from '@/services/round/roundRuntime';
+import { FlightRuntime } from '@/services/flight/flightRuntime';
 import { connectToApi } from '@/services/session/connectToApi';
 import { browserTokenStorage } from '@/services/storage/browserTokenStorage';
 import { readStoredValue } from '@/services/storage/storage';
@@ -28,7 +28,7 @@ export async function startPhoneApp(): Promise<void> {
     throw new Error('EXPO_PUBLIC_BROWSER_API_URL is not set; start the preview with npm run dev');
 
   const { session, socket } = connectToApi(apiUrl, browserTokenStorage);
-  const location = createPreviewLocation((positions) => roundRuntime.handlePositions(positions));
+  const location = createPreviewLocation((positions) => flightRuntime.handlePositions(positions));
   const services = {
     session,
     socket: connectPreviewNetwork(socket),
@@ -40,17 +40,17 @@ export async function startPhoneApp(): Promise<void> {
     browser: null,
     locator: createLocator(location),
   };
-  const roundRuntime: RoundRuntime = new RoundRuntime({
+  const flightRuntime: FlightRuntime = new FlightRuntime({
     ...services,
     location,
     notifications: previewNotifications,
   });
   // On a phone, the app reads the access again when the user returns from the system's settings.
   deviceStore.subscribe(() => {
-    void roundRuntime.access.refreshAccess();
-    void roundRuntime.alertAccess.refreshAccess();
+    void flightRuntime.access.refreshAccess();
+    void flightRuntime.alertAccess.refreshAccess();
   });
-  const appServices = { ...services, roundRuntime, outboxClientStore: roundRuntime.store };
+  const appServices = { ...services, flightRuntime, outboxClientStore: flightRuntime.store };
   publishPreviewPhone(appServices);
 
   // As on a phone, this detaches inactive tabs, whose controls would otherwise take the focus.

@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit';
 
-import { addStartProblems, groupEntries } from '#server/sheets/entries/groupEntries';
-import { readEntries } from '#server/sheets/entries/readEntries';
-import type { SheetEntry, SheetFile } from '#server/sheets/sheets.schemas';
+import { addStartProblems, groupPlayers } from '#server/sheets/players/groupPlayers';
+import { readPlayers } from '#server/sheets/players/readPlayers';
+import type { SheetPlayer, SheetFile } from '#server/sheets/sheets.schemas';
 
 const COURSE = { holeCount: 18, teeIntervalMin: 10, teeSets: null, omitsUnscheduledRows: true };
 
@@ -12,11 +12,11 @@ interface GroupSummary {
   players: { name: string; handicapIndex: number | null }[];
 }
 
-function summarizeGroup(start: SheetEntry['start'], entries: SheetEntry[]): GroupSummary {
+function summarizeGroup(start: SheetPlayer['start'], sheetPlayers: SheetPlayer[]): GroupSummary {
   return {
     teeTime: start?.localTime ?? null,
     startHole: start?.startHole ?? null,
-    players: entries.map(({ name, handicap }) => ({ name, handicapIndex: handicap })),
+    players: sheetPlayers.map(({ name, handicap }) => ({ name, handicapIndex: handicap })),
   };
 }
 
@@ -25,16 +25,18 @@ export function summarizeSheet(
   file: SheetFile,
   date: string | undefined,
 ): { groups: GroupSummary[]; problems: string[] } {
-  const content = readEntries({ ...file, skippedRowNumbers: [] }, { ...COURSE, date });
+  const content = readPlayers({ ...file, skippedRowNumbers: [] }, { ...COURSE, date });
   const isOtherDate = date !== undefined && content.questions.some(({ name }) => name === 'date');
-  const fileEntries = isOtherDate ? [] : content.entries;
-  const isRoster = fileEntries.every(({ start }) => !start);
-  const entries = isRoster ? fileEntries : addStartProblems(fileEntries);
+  const filePlayers = isOtherDate ? [] : content.sheetPlayers;
+  const isRoster = filePlayers.every(({ start }) => !start);
+  const sheetPlayers = isRoster ? filePlayers : addStartProblems(filePlayers);
 
-  const groups = groupEntries(entries).map((group) => summarizeGroup(group.start, group.entries));
-  const unassignedEntries = entries.filter(({ start }) => !start);
-  if (unassignedEntries.length > 0) groups.push(summarizeGroup(null, unassignedEntries));
-  const rowProblems = entries.flatMap(({ rowNumber, problems }) =>
+  const groups = groupPlayers(sheetPlayers).map((group) =>
+    summarizeGroup(group.start, group.sheetPlayers),
+  );
+  const unassignedPlayers = sheetPlayers.filter(({ start }) => !start);
+  if (unassignedPlayers.length > 0) groups.push(summarizeGroup(null, unassignedPlayers));
+  const rowProblems = sheetPlayers.flatMap(({ rowNumber, problems }) =>
     problems.map(({ message }) => `Row ${rowNumber}: ${message}`),
   );
   return {

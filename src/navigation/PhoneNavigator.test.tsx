@@ -62,9 +62,9 @@ it('stores no session token with a query whose refetch failed', async () => {
 describe('a press on a message alert', () => {
   it('opens Messages from another screen', async () => {
     const { id } = addMockMessage();
-    const { roundRuntime } = await renderRound({ routes: [{ name: 'SyncStatus' }] });
+    const { flightRuntime } = await renderRound({ routes: [{ name: 'SyncStatus' }] });
 
-    await act(() => roundRuntime.handleAlertPress(id));
+    await act(() => flightRuntime.handleAlertPress(id));
 
     expect(await screen.findByLabelText('Message the staff')).toBeOnTheScreen();
   });
@@ -75,11 +75,11 @@ describe('a press on a message alert', () => {
     ['Hole', 'Round menu', 'Heron Lakes'],
   ])('on the %s tab closes what "%s" opened', async (tab, buttonName, dialogLabel) => {
     const { id } = addMockMessage();
-    const { roundRuntime } = await renderRound({ tab });
+    const { flightRuntime } = await renderRound({ tab });
     await pressControl(buttonName);
     await screen.findByLabelText(dialogLabel);
 
-    await act(() => roundRuntime.handleAlertPress(id));
+    await act(() => flightRuntime.handleAlertPress(id));
 
     expect(await screen.findByLabelText('Message the staff')).toBeOnTheScreen();
     expect(screen.queryByLabelText(dialogLabel)).toBeNull();
@@ -89,15 +89,15 @@ describe('a press on a message alert', () => {
     const { id } = addMockMessage();
     const services = await renderRound();
 
-    await restartPhoneApp(services, ({ roundRuntime }) => roundRuntime.handleAlertPress(id));
+    await restartPhoneApp(services, ({ flightRuntime }) => flightRuntime.handleAlertPress(id));
 
     expect(await screen.findByLabelText('Message the staff')).toBeOnTheScreen();
   });
 });
 
 it('goes to Home from a screen whose round has closed beneath it', async () => {
-  const { roundRuntime } = await renderRound({ routes: [{ name: 'SyncStatus' }] });
-  await act(() => roundRuntime.store.getState().client.cache.closeRound('flight-1'));
+  const { flightRuntime } = await renderRound({ routes: [{ name: 'SyncStatus' }] });
+  await act(() => flightRuntime.store.getState().client.cache.closeFlight('flight-1'));
 
   await pressControl('Done');
 

@@ -2,9 +2,9 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import FullScreenError from '@/components/app/FullScreenError';
-import SuspensionNotice from '@/components/round/SuspensionNotice';
+import SuspensionNotice from '@/components/activeFlight/SuspensionNotice';
 import { useOptionalUser } from '@/hooks/account/useSession';
-import { useRoundRouting } from '@/hooks/navigation/useRoundRouting';
+import { useFlightRouting } from '@/hooks/navigation/useFlightRouting';
 import DeleteAccountScreen from '@/screens/auth/DeleteAccountScreen';
 import InvitationScreen from '@/screens/auth/InvitationScreen';
 import MagicLinkScreen from '@/screens/auth/MagicLinkScreen';
@@ -44,10 +44,10 @@ export default function PhoneNavigator(): ReactElement | null {
     isRestored,
     isUnreadable,
     retryRestoration,
-    hasRound,
-    isRoundInProgress,
-    handleRoundFocus,
-  } = useRoundRouting();
+    hasFlight,
+    isFlightInProgress,
+    handleFlightFocus,
+  } = useFlightRouting();
   if (isUnreadable) {
     return (
       <FullScreenError
@@ -67,19 +67,19 @@ export default function PhoneNavigator(): ReactElement | null {
           {isSignedIn && <SuspensionNotice />}
         </>
       )}
-      initialRouteName={isSignedIn && isRoundInProgress ? 'Round' : undefined}
+      initialRouteName={isSignedIn && isFlightInProgress ? 'Round' : undefined}
     >
       {isSignedIn && (
         <>
           <Stack.Screen name="HomeTabs" component={HomeTabs} />
-          {hasRound && (
+          {hasFlight && (
             <>
               <Stack.Screen
                 name="Round"
                 component={RoundTabs}
                 // On iOS, a drag on the map that starts near the left edge would otherwise leave the round.
                 options={{ gestureEnabled: false }}
-                listeners={{ focus: handleRoundFocus }}
+                listeners={{ focus: handleFlightFocus }}
               />
               <Stack.Screen name="FlightPlayers" component={FlightPlayersScreen} />
             </>

@@ -2,9 +2,9 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import type { ReactElement } from 'react';
 
 import { HillFooter, type NavigationItem } from '@/components/layout';
-import { useRoundCompletion } from '@/components/round/useRoundCompletion';
+import { useFlightCompletion } from '@/components/activeFlight/useFlightCompletion';
 import { ScoreSheetProvider, useScoreSheet } from '@/components/scorecard';
-import { useRoundMessages } from '@/hooks/rounds/useRoundMessages';
+import { useActiveFlightMessages } from '@/hooks/activeFlight/useActiveFlightMessages';
 import FlightsAheadScreen from '@/screens/golfer/FlightsAheadScreen';
 import HoleScreen from '@/screens/golfer/HoleScreen';
 import LiveChallengeScreen from '@/screens/golfer/LiveChallengeScreen';
@@ -16,9 +16,9 @@ import type { RoundTabParamList } from './types';
 const Tabs = createBottomTabNavigator<RoundTabParamList>();
 
 function RoundFooter({ state, navigation }: BottomTabBarProps): ReactElement {
-  useRoundCompletion();
+  useFlightCompletion();
   const { openScoreSheet } = useScoreSheet();
-  const { unreadCount } = useRoundMessages();
+  const { unreadCount } = useActiveFlightMessages();
   const tabs: NavigationItem<keyof RoundTabParamList>[] = [
     { key: 'Hole', label: 'Hole', icon: 'golf' },
     { key: 'Scorecard', label: 'Card', icon: 'table-large' },

@@ -9,8 +9,8 @@ import type { FileService } from './files/types';
 import type { LinkService } from './links/types';
 import type { Locator } from './location/locator';
 import type { MapViewProps } from './map/types';
-import type { OutboxClientStore } from './round/outboxClient';
-import type { RoundRuntime } from './round/roundRuntime';
+import type { OutboxClientStore } from './flight/outbox/outboxClient';
+import type { FlightRuntime } from './flight/flightRuntime';
 import type { SessionService } from './session/sessionService';
 
 /** What an entry point passes to `App`. */
@@ -28,7 +28,7 @@ export interface Services {
   /** Null in the staff console: a computer's position is too coarse. */
   locator: Locator | null;
   /** Null in the staff console, where nobody plays a round. */
-  roundRuntime: RoundRuntime | null;
-  /** In the phone app, the store of `roundRuntime`. */
+  flightRuntime: FlightRuntime | null;
+  /** In the phone app, the store of `flightRuntime`. */
   outboxClientStore: OutboxClientStore;
 }

@@ -5,7 +5,7 @@ import ConsoleNavigator from '@/navigation/ConsoleNavigator';
 import PhoneNavigator from '@/navigation/PhoneNavigator';
 
 import { accountRecords, MOCK_CLUB } from '../../dev/mock-server/handlers/accounts';
-import { createTestServices, restartProcess, signIn, startRound } from './testServices';
+import { createTestServices, restartProcess, signIn, trackFlight } from './testServices';
 
 function createInitialLinking(routes) {
   return {
@@ -55,7 +55,7 @@ export function renderRound({
     routes: [{ name: 'Round', state: { routes: [{ name: tab }] } }, ...routes],
     prepare: (services) => {
       services.location.setAccess(locationAccess);
-      return startRound(services);
+      return trackFlight(services);
     },
   });
 }

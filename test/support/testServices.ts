@@ -1,6 +1,6 @@
 import { createLocator } from '@/services/location/locator';
-import { createRoundActions } from '@/services/round/roundActions';
-import { RoundRuntime } from '@/services/round/roundRuntime';
+import { createFlightActions } from '@/services/flight/flightActions';
+import { FlightRuntime } from '@/services/flight/flightRuntime';
 import { connectToApi } from '@/services/session/connectToApi';
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -37,34 +37,34 @@ export function createTestServices({ tokenStorage = createFakeTokenStorage(), ..
     notifications: createFakeNotifications(),
     ...overrides,
   };
-  const roundRuntime = new RoundRuntime(services);
-  runtimes.push(roundRuntime);
+  const flightRuntime = new FlightRuntime(services);
+  runtimes.push(flightRuntime);
   return {
     locator: createLocator(services.location),
-    outboxClientStore: roundRuntime.store,
+    outboxClientStore: flightRuntime.store,
     ...services,
-    roundRuntime,
+    flightRuntime,
   };
 }
 
 /** Ends the process and builds a new one's services. Storage and location updates survive. */
-export function restartProcess({ roundRuntime, tokenStorage, location }) {
-  roundRuntime.stop();
+export function restartProcess({ flightRuntime, tokenStorage, location }) {
+  flightRuntime.stop();
   useSessionStore.setState(useSessionStore.getInitialState());
   return createTestServices({ tokenStorage, location });
 }
 
-/** Resolves to the user's `RoundClient`. */
+/** Resolves to the user's `FlightClient`. */
 export async function signIn(services, user = accountRecords.user, token = 'token') {
   await services.session.startSession({ token, user });
-  return services.roundRuntime.loadClient();
+  return services.flightRuntime.loadClient();
 }
 
 /** Starts the round of `flightRecords.flight`, as Start round does. */
-export async function startRound({ roundRuntime }) {
-  await roundRuntime.access.refreshAccess();
-  const client = await roundRuntime.loadClient();
-  await createRoundActions(client).openRound(flightRecords.flight.id);
+export async function trackFlight({ flightRuntime }) {
+  await flightRuntime.access.refreshAccess();
+  const client = await flightRuntime.loadClient();
+  await createFlightActions(client).trackFlightById(flightRecords.flight.id);
   // The first heartbeat's response would otherwise update a rendered screen outside `act`.
   await client.sendHeartbeat();
   flightRecords.isActive = true;

@@ -1,5 +1,5 @@
 import type * as Api from '@/api/generated';
-import { isUnread } from '@/services/round/messages';
+import { isUnread } from '@/services/flight/messages';
 
 import { createHandler } from '../createHandler';
 import { defineRecords } from '../records';

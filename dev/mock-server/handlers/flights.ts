@@ -2,7 +2,7 @@ import { calculateFlightProgress, createFlightProgress, type FlightInput } from 
 import { isEqual } from 'es-toolkit';
 
 import type * as Api from '@/api/generated';
-import { createFlightContext } from '@/services/round/activeRound';
+import { createFlightContext } from '@/services/flight/activeFlight';
 
 import { createHandler, findRecord } from '../createHandler';
 import { defineRecords } from '../records';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, Column, Notice, Row } from '@/components/common';
-import { useRoundRuntime } from '@/hooks/rounds/useRoundClient';
+import { useFlightRuntime } from '@/hooks/activeFlight/useFlightClient';
 import type { Alert } from '@/services/notifications/types';
 
 interface AlertNoticeProps {
@@ -12,7 +12,7 @@ interface AlertNoticeProps {
 export default function AlertNotice({
   alert: { id, title, body, canAcknowledge },
 }: AlertNoticeProps): ReactElement {
-  const runtime = useRoundRuntime();
+  const runtime = useFlightRuntime();
   return (
     <Row>
       <Column flex={1}>

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { Wordmark } from '@/components/brand';
 import { Card, Chip, EmptyView, Row } from '@/components/common';
-import { useRoundRouting } from '@/hooks/navigation/useRoundRouting';
+import { useFlightRouting } from '@/hooks/navigation/useFlightRouting';
 import { spacing } from '@/theme';
 
 import type { PreviewPhone } from '../previewPhone';
@@ -17,7 +17,7 @@ interface ControlPanelProps {
 }
 
 export default function ControlPanel({ phone }: ControlPanelProps): ReactElement {
-  const { isRestored } = useRoundRouting();
+  const { isRestored } = useFlightRouting();
   const { alerts } = useStore(phone.alertStore);
 
   return (

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import type { Course } from '@/api/generated';
 import { Column, EmptyView, FilterChip, Row, Text } from '@/components/common';
 import { CourseMap } from '@/components/map';
-import { useOptionalActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useOptionalActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 import { radii } from '@/theme';
 
 import type { PreviewPhone } from '../previewPhone';
@@ -18,7 +18,7 @@ interface PositionCardProps {
 }
 
 export default function PositionCard({ phone }: PositionCardProps): ReactElement {
-  const round = useOptionalActiveRound();
+  const activeFlight = useOptionalActiveFlight();
   const { position, isOnline } = useStore(phone.deviceStore);
   const movement = useMovement(phone.deviceStore);
   const [courses, setCourses] = useState<Course[]>([]);
@@ -27,7 +27,7 @@ export default function PositionCard({ phone }: PositionCardProps): ReactElement
     if (isOnline) phone.fetchCourses().then(setCourses, noop);
   }, [phone, isOnline]);
 
-  const course = round?.course ?? courses[courseIndex];
+  const course = activeFlight?.course ?? courses[courseIndex];
   if (!course)
     return (
       <EmptyView
@@ -37,7 +37,7 @@ export default function PositionCard({ phone }: PositionCardProps): ReactElement
       />
     );
 
-  const holeNumber = round?.currentHole.number ?? 1;
+  const holeNumber = activeFlight?.currentHole.number ?? 1;
   return (
     <Column gap="md" flex={1}>
       <Row justify="space-between" wrap>
@@ -46,7 +46,7 @@ export default function PositionCard({ phone }: PositionCardProps): ReactElement
           Click the map to move the phone
         </Text>
       </Row>
-      {!round && (
+      {!activeFlight && (
         <Row wrap>
           {courses.map(({ id, name }, index) => (
             <FilterChip
@@ -71,7 +71,7 @@ export default function PositionCard({ phone }: PositionCardProps): ReactElement
         key={`${course.id}:${holeNumber}`}
         course={course}
         initialHoleNumber={holeNumber}
-        teeSetId={round?.flight.plan.teeSetId ?? null}
+        teeSetId={activeFlight?.flight.plan.teeSetId ?? null}
         movement={movement}
       />
     </Column>

@@ -1,7 +1,7 @@
 import { type PlayingHole, MS_PER_HOUR, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 
 import type { CourseSearchResult, PublishedCourse } from '#server/courses/courses.schemas';
-import type { EntryRequest } from '#server/events/entries/entries.schemas';
+import type { JoinEventRequest } from '#server/events/joining/joining.schemas';
 import type { Flight } from '#server/flights/schemas/flights.schemas';
 
 import { type ApiClient, ApiResponseError } from '../apiClient.ts';
@@ -30,7 +30,7 @@ export class CourseSimulator {
     private readonly api: ApiClient,
     private readonly marshalApi: ApiClient,
     private readonly course: PublishedCourse,
-    private readonly eventEntries: ReadonlyMap<Timestamp, EntryRequest>,
+    private readonly eventEntries: ReadonlyMap<Timestamp, JoinEventRequest>,
   ) {}
 
   static async connectToCourse(

@@ -1,6 +1,6 @@
 import type { Timestamp } from '@fairpace/domain';
 
-import type { EntryRequest } from '#server/events/entries/entries.schemas';
+import type { JoinEventRequest } from '#server/events/joining/joining.schemas';
 import type { EventDetail } from '#server/events/events.schemas';
 import type { StartSheet } from '#server/events/flights/eventFlights.schemas';
 
@@ -12,7 +12,7 @@ import { signIn } from './accounts.ts';
 export async function listEventEntries(
   anonymousApi: ApiClient,
   courseId: string,
-): Promise<Map<Timestamp, EntryRequest>> {
+): Promise<Map<Timestamp, JoinEventRequest>> {
   const api = await signIn(anonymousApi, DEMO_LOGINS.heronLakes.organiser.email);
   const events = await api.sendRequest<EventDetail[]>('GET', '/events');
   const startSheets = await Promise.all(

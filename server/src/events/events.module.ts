@@ -10,9 +10,9 @@ import { WorkersModule } from '../workers/workers.module.ts';
 import { ContestsController } from './contests/contests.controller.ts';
 import { ContestsService } from './contests/contests.service.ts';
 import { ContestWinnersRepository } from './contests/contestWinners.repository.ts';
-import { CodeLookupService } from './entries/codeLookup.service.ts';
-import { EntriesController } from './entries/entries.controller.ts';
-import { EntriesService } from './entries/entries.service.ts';
+import { CodeLookupService } from './joining/codeLookup.service.ts';
+import { JoiningController } from './joining/joining.controller.ts';
+import { JoiningService } from './joining/joining.service.ts';
 import { EventCardsUpdater } from './eventCardsUpdater.ts';
 import { EventEditor } from './eventEditor.ts';
 import { EventsController } from './events.controller.ts';
@@ -50,7 +50,7 @@ import { StartListService } from './startList/startList.service.ts';
   ],
   controllers: [
     ContestsController,
-    EntriesController,
+    JoiningController,
     EventsController,
     LateScoresController,
     LeaderboardController,
@@ -65,7 +65,7 @@ import { StartListService } from './startList/startList.service.ts';
     CodeLookupService,
     ContestsService,
     ContestWinnersRepository,
-    EntriesService,
+    JoiningService,
     EventCardsUpdater,
     EventEditor,
     EventFlightsRepository,

@@ -143,7 +143,7 @@ const rowProblemSchema = z
   .meta({ id: 'SheetRowProblem' });
 export type RowProblem = z.infer<typeof rowProblemSchema>;
 
-export const sheetEntrySchema = z.object({
+export const sheetPlayerSchema = z.object({
   rowNumber: z.int(),
   name: z.string(),
   email: z.string().nullable(),
@@ -164,7 +164,7 @@ export const sheetEntrySchema = z.object({
 });
 
 /** One player of a file. `booking` holds what the row says about the player's group. */
-export interface SheetEntry extends z.infer<typeof sheetEntrySchema> {
+export interface SheetPlayer extends z.infer<typeof sheetPlayerSchema> {
   booking: {
     groupName: string | null;
     reference: string | null;

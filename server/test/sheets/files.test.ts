@@ -29,7 +29,7 @@ const WORKBOOK = createWorkbook({
     ["Inès D'Arcy", null, 21, { days: 46_550.54861111111 }, 10],
   ],
 });
-const EXPECTED_ENTRIES = [
+const EXPECTED_PLAYERS = [
   {
     name: 'Søren Vale',
     email: 'soren@example.com',
@@ -54,8 +54,8 @@ async function previewFile(content, options = {}) {
 }
 
 async function previewCell(header, text) {
-  const { entries } = await previewFile(`Name;${header}\nKim Dahl;${text}`);
-  return entries[0];
+  const { sheetPlayers } = await previewFile(`Name;${header}\nKim Dahl;${text}`);
+  return sheetPlayers[0];
 }
 
 describe('file formats', () => {
@@ -78,7 +78,7 @@ describe('file formats', () => {
     ],
     ['a workbook with the players on its second sheet', WORKBOOK],
   ])('reads %s', async (_description, content) => {
-    expect((await previewFile(content)).entries).toMatchObject(EXPECTED_ENTRIES);
+    expect((await previewFile(content)).sheetPlayers).toMatchObject(EXPECTED_PLAYERS);
   });
 
   it('reads the chosen sheet', async () => {
@@ -88,12 +88,12 @@ describe('file formats', () => {
   });
 
   it('reports a name that was decoded with the wrong code page', async () => {
-    const { entries } = await previewFile(
+    const { sheetPlayers } = await previewFile(
       iconv.encode('Name;HCP\nŁukasz Wałek;4', 'windows-1250'),
       { encoding: 'windows-1252' },
     );
 
-    expect(entries[0].problems[0].message).toContain('Some characters are unreadable');
+    expect(sheetPlayers[0].problems[0].message).toContain('Some characters are unreadable');
   });
 
   it('reports UTF-8 for a file of ASCII characters', async () => {
@@ -103,12 +103,12 @@ describe('file formats', () => {
   });
 
   it('reads the chosen encoding', async () => {
-    const { entries } = await previewFile(
+    const { sheetPlayers } = await previewFile(
       iconv.encode('Name;HCP\nŁukasz Wałek;4', 'windows-1250'),
       { encoding: 'windows-1250' },
     );
 
-    expect(entries[0].name).toBe('Łukasz Wałek');
+    expect(sheetPlayers[0].name).toBe('Łukasz Wałek');
   });
 
   it('lists the rows that have no mapped value', async () => {
@@ -169,9 +169,9 @@ describe('cells', () => {
       ['Lee Novak', 2.3],
     ];
 
-    const { entries } = await previewFile(createWorkbook({ Players: rows }));
+    const { sheetPlayers } = await previewFile(createWorkbook({ Players: rows }));
 
-    expect(entries).toMatchObject([{ handicap: -2.3 }, { handicap: 2.3 }]);
+    expect(sheetPlayers).toMatchObject([{ handicap: -2.3 }, { handicap: 2.3 }]);
   });
 
   it('reads team, gender and division', async () => {
@@ -183,9 +183,9 @@ describe('cells', () => {
   });
 
   it('reads the index and the tee set that follow a name', async () => {
-    const { entries } = await previewFile('Player\n"Dahl, Kim (26.9 / 21 / 25) White"');
+    const { sheetPlayers } = await previewFile('Player\n"Dahl, Kim (26.9 / 21 / 25) White"');
 
-    expect(entries).toMatchObject([{ name: 'Kim Dahl', handicap: 26.9, teeSetId: 'white' }]);
+    expect(sheetPlayers).toMatchObject([{ name: 'Kim Dahl', handicap: 26.9, teeSetId: 'white' }]);
   });
 
   it('reads a Tee column of colours as the tee set', async () => {
@@ -193,7 +193,7 @@ describe('cells', () => {
   });
 
   it("refuses a workbook's error cell", async () => {
-    const { entries } = await previewFile(
+    const { sheetPlayers } = await previewFile(
       createWorkbook({
         Players: [
           ['Name', 'HCP'],
@@ -202,19 +202,21 @@ describe('cells', () => {
       }),
     );
 
-    expect(entries[0].problems[0].message).toBe('"#N/A": Enter a handicap from +10 to 54');
+    expect(sheetPlayers[0].problems[0].message).toBe('"#N/A": Enter a handicap from +10 to 54');
   });
 
   it('refuses a totals row', async () => {
-    const { entries } = await previewFile('Name,Handicap\nKim Dahl,4\nTotal,4');
+    const { sheetPlayers } = await previewFile('Name,Handicap\nKim Dahl,4\nTotal,4');
 
-    expect(entries[1].problems[0].message).toContain("not a player's name");
+    expect(sheetPlayers[1].problems[0].message).toContain("not a player's name");
   });
 
   it("starts a shotgun's B flight one interval after A", async () => {
-    const { entries } = await previewFile('Name,Time,Hole\nKim Dahl,9:00,7A\nLee Novak,9:00,7b');
+    const { sheetPlayers } = await previewFile(
+      'Name,Time,Hole\nKim Dahl,9:00,7A\nLee Novak,9:00,7b',
+    );
 
-    expect(entries.map((entry) => entry.start)).toEqual([
+    expect(sheetPlayers.map((player) => player.start)).toEqual([
       { localTime: '09:00', startHole: 7, shotgunLabel: '7A' },
       { localTime: '09:10', startHole: 7, shotgunLabel: '7B' },
     ]);
@@ -224,9 +226,9 @@ describe('cells', () => {
     ['Kim Dahl,\nKIM DAHL,', 'Row 2 has the same name'],
     ['Kim Dahl,k@example.com\nLee Dahl,K@example.com', 'Row 2 has the same e-mail address'],
   ])('refuses the duplicate in %j', async (rows, expectedMessage) => {
-    const { entries } = await previewFile(`Name,Email\n${rows}`);
+    const { sheetPlayers } = await previewFile(`Name,Email\n${rows}`);
 
-    expect(entries[1].problems[0].message).toContain(expectedMessage);
+    expect(sheetPlayers[1].problems[0].message).toContain(expectedMessage);
   });
 });
 

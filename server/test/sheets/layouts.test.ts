@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
 import { summarizeSheet } from '../../dev/summarizeSheet.ts';
-import { readEntries } from '../../src/sheets/entries/readEntries.ts';
+import { readPlayers } from '../../src/sheets/players/readPlayers.ts';
 import { readSheetFile } from '../../src/sheets/files/readSheetFile.ts';
 
 const SETTINGS = { date: '2027-06-12', holeCount: 18, teeIntervalMin: 10, teeSets: null };
 
 async function readContent(csv, answers = {}) {
   const file = await readSheetFile(Buffer.from(csv), {});
-  return readEntries({ ...file, skippedRowNumbers: [], answers }, SETTINGS);
+  return readPlayers({ ...file, skippedRowNumbers: [], answers }, SETTINGS);
 }
 
 async function summarizeCsv(csv, date) {
@@ -25,8 +25,8 @@ async function listGroups(csv, date = SETTINGS.date) {
   return [...lines, ...problems];
 }
 
-function listStarts({ entries }) {
-  return entries.map(
+function listStarts({ sheetPlayers }) {
+  return sheetPlayers.map(
     ({ start }) => start && `${start.localTime} ${start.shotgunLabel ?? start.startHole}`,
   );
 }
@@ -97,11 +97,11 @@ describe('layouts', () => {
   });
 
   it("reads each player's handicap in a row per flight", async () => {
-    const { entries } = await readContent(
+    const { sheetPlayers } = await readContent(
       'Time,Player 1,Player 1 HCP,Player 2,HCP 2\n8:00,Kim Dahl,4,Lee Novak,9',
     );
 
-    expect(entries).toMatchObject([{ handicap: 4 }, { handicap: 9 }]);
+    expect(sheetPlayers).toMatchObject([{ handicap: 4 }, { handicap: 9 }]);
   });
 
   it('gives no start to a blank time where other rows repeat theirs', async () => {
@@ -144,7 +144,7 @@ describe('booking exports', () => {
 
   it('counts cancelled rows and rows of other dates', async () => {
     expect(await readContent(EXPORT)).toMatchObject({
-      entries: [{ name: 'Kim Dahl' }],
+      sheetPlayers: [{ name: 'Kim Dahl' }],
       cancelledRowCount: 1,
       otherDateRowCount: 1,
       questions: [],
@@ -164,7 +164,7 @@ describe('booking exports', () => {
   });
 
   it('reads the chosen date', async () => {
-    expect((await readContent(EXPORT, { date: '2027-06-13' })).entries).toMatchObject([
+    expect((await readContent(EXPORT, { date: '2027-06-13' })).sheetPlayers).toMatchObject([
       { name: 'Ari Stone' },
     ]);
   });
@@ -202,7 +202,7 @@ describe('questions', () => {
     ['index', { handicap: 12, courseHandicap: null }],
     ['course', { handicap: null, courseHandicap: 12 }],
   ])('stores a single figure as the %s handicap', async (handicapKind, expected) => {
-    expect((await readContent(FIGURE, { handicapKind })).entries).toMatchObject([expected]);
+    expect((await readContent(FIGURE, { handicapKind })).sheetPlayers).toMatchObject([expected]);
   });
 });
 

@@ -15,7 +15,7 @@ const SCORES_TEXT = 'Your scores are safe. Sign in again, and your round carries
 /** Explains a sign-out that the user did not ask for. */
 export default function EndedSessionNotice(): ReactElement | null {
   const endedSession = useEndedSession();
-  const isPhone = useServices().roundRuntime !== null;
+  const isPhone = useServices().flightRuntime !== null;
   if (!endedSession) return null;
 
   const reasonText = REASON_TEXTS[endedSession.reason ?? ''] ?? UNKNOWN_REASON_TEXT;

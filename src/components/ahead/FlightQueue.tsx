@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import type { FlightsAhead } from '@/api/generated';
 import { Column } from '@/components/common';
-import { hasFlightStarted } from '@/components/round/hasFlightStarted';
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
-import { useRoundPace } from '@/hooks/rounds/useRoundPace';
+import { hasFlightStarted } from '@/components/activeFlight/hasFlightStarted';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
+import { useLocalPace } from '@/hooks/activeFlight/useLocalPace';
 
 import { describeFlightState, formatFlightTitle } from './aheadWording';
 import QueueRow from './QueueRow';
@@ -18,9 +18,9 @@ interface FlightQueueProps {
 export default function FlightQueue({
   flightsAhead: { pace, flights, delayHoleLabels = [] },
 }: FlightQueueProps): ReactElement {
-  const round = useActiveRound();
-  const { deltaMin } = useRoundPace(round);
-  const hasStarted = hasFlightStarted(round.progress);
+  const activeFlight = useActiveFlight();
+  const { deltaMin } = useLocalPace(activeFlight);
+  const hasStarted = hasFlightStarted(activeFlight.progress);
   // Behind a delay section, groups without a phone fill the gap to the next tracked flight.
   const isGapKnown = flights.length > 0 && delayHoleLabels.length === 0;
 
@@ -29,7 +29,7 @@ export default function FlightQueue({
       <QueueRow
         isOwnFlight
         title="Your flight"
-        holeNumber={round.currentHole.number}
+        holeNumber={activeFlight.currentHole.number}
         status={hasStarted ? getPaceStatus(deltaMin) : 'waiting'}
         note={pace.delayCause === 'flight_ahead' ? 'Held up' : null}
         deltaMin={hasStarted ? deltaMin : null}

@@ -8,21 +8,21 @@ import { listOwnSide, listPlayerColumns } from '@/components/scorecard/playerCol
 import { useCardMode } from '@/hooks/account/usePreferences';
 import { useOwnRanking } from '@/hooks/events/useEventRanking';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
-import { useScorecard } from '@/hooks/rounds/useScorecard';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
+import { useScorecard } from '@/hooks/activeFlight/useScorecard';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 
 import { formatChipLabel } from './challengeWording';
-import { getOpenRoundRules } from './flightRanking';
+import { getOpenFlightRules } from './flightRanking';
 
-/** The golfer's points and position in the open round. It opens the Challenge card. */
+/** The golfer's points and position in the open flight. It opens the Challenge card. */
 export default function ChallengeChip(): ReactElement {
   const { tones, map } = useAppTheme();
   const navigation = useRootNavigation();
-  const { flight, roundId } = useActiveRound();
+  const { flight, roundId } = useActiveFlight();
   const scorecard = useScorecard();
   const prefersPoints = useCardMode() === 'points';
-  const rules = scorecard.event ?? getOpenRoundRules(prefersPoints ? 'stableford' : 'fairway');
+  const rules = scorecard.event ?? getOpenFlightRules(prefersPoints ? 'stableford' : 'fairway');
   const score = scoreCompetitor(
     listOwnSide(listPlayerColumns(scorecard, roundId)).map(({ card }) => card),
     rules,

@@ -6,7 +6,7 @@ import { Card, SegmentedChoice } from '@/components/common';
 import { useCardMode } from '@/hooks/account/usePreferences';
 import { spacing } from '@/theme';
 
-import { getOpenRoundRules, type OpenRoundGame, rankFlight } from './flightRanking';
+import { getOpenFlightRules, type OpenFlightGame, rankFlight } from './flightRanking';
 import RankingRow from './RankingRow';
 
 interface FlightRankingCardProps {
@@ -25,9 +25,9 @@ export default function FlightRankingCard({
   ownRoundId,
 }: FlightRankingCardProps): ReactElement | null {
   const prefersPoints = useCardMode() === 'points';
-  const [game, setGame] = useState<OpenRoundGame>(prefersPoints ? 'stableford' : 'fairway');
+  const [game, setGame] = useState<OpenFlightGame>(prefersPoints ? 'stableford' : 'fairway');
   if (players.length < 2) return null;
-  const rules = getOpenRoundRules(game);
+  const rules = getOpenFlightRules(game);
   return (
     <Card isFlush title="Your flight">
       <SegmentedChoice

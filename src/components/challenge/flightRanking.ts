@@ -7,9 +7,9 @@ import {
 
 import type { EventRankingRow, PlayerCard } from '@/api/generated';
 
-export type OpenRoundGame = 'fairway' | 'stableford';
+export type OpenFlightGame = 'fairway' | 'stableford';
 
-export function getOpenRoundRules(format: OpenRoundGame): RankingRules {
+export function getOpenFlightRules(format: OpenFlightGame): RankingRules {
   return { ...DEFAULT_EVENT_OPTIONS, format, rankingBasis: 'net', status: 'live' };
 }
 

@@ -27,11 +27,11 @@ function findTrackedPosition(
   const after = times[index];
   if (before === undefined || after === undefined || after - before > MAX_FIX_INTERVAL_MS)
     return null;
-  const interpolate = (values: number[]): number => {
+  const interpolateCoordinate = (values: number[]): number => {
     const [first = 0, second = 0] = values.slice(index - 1, index + 1);
     return first + ((second - first) * (at - before)) / (after - before);
   };
-  return { lat: interpolate(latitudes), lng: interpolate(longitudes) };
+  return { lat: interpolateCoordinate(latitudes), lng: interpolateCoordinate(longitudes) };
 }
 
 /** The flights on the course at `at`: from their fixes where kept, and else along their holes. */

@@ -7,9 +7,9 @@ import { pressControl } from '../../../test/support/userActions';
 
 function renderOverview(locationAccess = 'granted') {
   return renderStaffScreen('CourseOverview', {
-    prepare: ({ location, roundRuntime }) => {
+    prepare: ({ location, flightRuntime }) => {
       location.setAccess(locationAccess);
-      return roundRuntime.access.refreshAccess();
+      return flightRuntime.access.refreshAccess();
     },
   });
 }

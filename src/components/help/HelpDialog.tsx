@@ -6,7 +6,7 @@ import { Button, type ButtonProps, Dialog, Notice, SegmentedChoice } from '@/com
 import { FormError } from '@/components/forms';
 import { useHelpCall } from '@/hooks/duty/useHelpCall';
 import { usePosition } from '@/hooks/location/useLocation';
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 
 import { describeHelpStatus, HELP_APPEARANCES } from './helpWording';
 import { usePhoneCall } from './usePhoneCall';
@@ -18,7 +18,7 @@ interface HelpDialogProps {
 const REASON_OPTIONS = HELP_REASONS.map((value) => ({ value, ...HELP_APPEARANCES[value] }));
 
 export default function HelpDialog({ onDismiss }: HelpDialogProps): ReactElement {
-  const { course, flight } = useActiveRound();
+  const { course, flight } = useActiveFlight();
   const position = usePosition();
   const startPhoneCall = usePhoneCall();
   const { status, call, cancellation } = useHelpCall(flight.id);

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useActionRunner } from '@/components/common';
 import { useAlertAccess } from '@/hooks/alerts/useAlertAccess';
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
-import { useRoundClient, useRoundState } from '@/hooks/rounds/useRoundClient';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
+import { useFlightClient, useFlightState } from '@/hooks/activeFlight/useFlightClient';
 
 import PromptCard, { type PromptContent } from './PromptCard';
 
@@ -17,9 +17,9 @@ const PROMPT: PromptContent = {
 export default function AlertsOffPrompt(): ReactElement | null {
   const { isEnabled, enableAlerts } = useAlertAccess();
   const runAction = useActionRunner();
-  const { store } = useRoundClient();
-  const flightId = useActiveRound().flight.id;
-  const isDismissed = useRoundState(({ silentFlightId }) => silentFlightId === flightId);
+  const { store } = useFlightClient();
+  const flightId = useActiveFlight().flight.id;
+  const isDismissed = useFlightState(({ silentFlightId }) => silentFlightId === flightId);
   if (isEnabled || isDismissed) return null;
 
   return (

@@ -1,7 +1,7 @@
 import type { Hole } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 import { formatHoleName } from '@/utils';
 
 import PromptCard from './PromptCard';
@@ -17,7 +17,7 @@ export default function BrowsingPrompt({
   viewedHole,
   onViewHole,
 }: BrowsingPromptProps): ReactElement {
-  const { currentHole, progress } = useActiveRound();
+  const { currentHole, progress } = useActiveFlight();
   const { moveFlight } = useFlightCommands();
   const moveAction = {
     label: `Play ${formatHoleName(viewedHole.label)}`,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Text } from '@/components/common';
 import { setOpacity } from '@/components/map/colors';
 import { useHoleAverage } from '@/hooks/history/useGame';
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 import { radii, spacing, useAppTheme } from '@/theme';
 import { formatCount } from '@/utils';
 
@@ -17,7 +17,7 @@ const MAX_FONT_SCALE = 1.15;
 /** The golfer's average score on the hole. Renders nothing for a hole that they have not played. */
 export default function HoleAverageChip({ holeNumber }: HoleAverageChipProps): ReactElement | null {
   const { map } = useAppTheme();
-  const average = useHoleAverage(useActiveRound().course.id, holeNumber);
+  const average = useHoleAverage(useActiveFlight().course.id, holeNumber);
   if (!average) return null;
 
   const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE, style: { color: map.onLabel } };

@@ -6,9 +6,9 @@ import { ChallengeChip } from '@/components/challenge';
 import { BottomInsetContext } from '@/components/common';
 import { useLayoutHeight } from '@/components/common/useLayoutHeight';
 import { ContestPrompt } from '@/components/scorecard';
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
-import { useRoundMessages } from '@/hooks/rounds/useRoundMessages';
-import { isUnread } from '@/services/round/messages';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
+import { useActiveFlightMessages } from '@/hooks/activeFlight/useActiveFlightMessages';
+import { isUnread } from '@/services/flight/messages';
 import { spacing } from '@/theme';
 
 import BrowsingPrompt from './BrowsingPrompt';
@@ -35,8 +35,8 @@ function needsPrompt(message: Message): boolean {
 /** The map and its overlays. The hole is fitted between the banner and the prompt. */
 export default function HoleView({ onViewHole, ...mapProps }: HoleViewProps): ReactElement {
   const { hole, isBrowsing } = mapProps;
-  const { status } = useActiveRound().progress;
-  const { messages } = useRoundMessages();
+  const { status } = useActiveFlight().progress;
+  const { messages } = useActiveFlightMessages();
   const unreadMessage = status === 'finished' ? undefined : messages.filter(needsPrompt).at(-1);
   const showsChallenge = status === 'playing' && !isBrowsing && !unreadMessage;
   const footerHeight = use(BottomInsetContext);

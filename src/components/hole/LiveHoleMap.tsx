@@ -8,7 +8,7 @@ import { HoleMap } from '@/components/map';
 import MapButton from '@/components/map/MapButton';
 import { useDistanceUnit } from '@/hooks/account/usePreferences';
 import { useLocationAccess, usePosition } from '@/hooks/location/useLocation';
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import HazardList from './HazardList';
@@ -55,7 +55,7 @@ export default function LiveHoleMap({
   chips,
   menu,
 }: LiveHoleMapProps): ReactElement {
-  const { course, flags } = useActiveRound();
+  const { course, flags } = useActiveFlight();
   const unit = useDistanceUnit();
   const canMeasure = useLocationAccess().access === 'granted';
   const livePosition = usePosition();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Message } from '@/api/generated';
 import { formatMessageText, formatSenderName } from '@/components/messages/messageWording';
-import { useMessageActions } from '@/components/round/useMessageActions';
+import { useMessageActions } from '@/components/activeFlight/useMessageActions';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 
 import PromptCard from './PromptCard';

@@ -6,8 +6,8 @@ import { Chip, Column, Figure, Icon, Text, Touchable } from '@/components/common
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useSyncedAt, useSyncStatus } from '@/hooks/outbox/useSyncStatus';
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
-import { useRoundPace } from '@/hooks/rounds/useRoundPace';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
+import { useLocalPace } from '@/hooks/activeFlight/useLocalPace';
 import { durationsMs, radii, spacing, useAppTheme } from '@/theme';
 
 import { describePace, getPaceFigure } from './paceWording';
@@ -17,13 +17,13 @@ export const PACE_BANNER_HEIGHT = 48;
 export default function PaceBanner(): ReactElement {
   const { animation, colors, shadows, tones } = useAppTheme();
   const navigation = useRootNavigation();
-  const round = useActiveRound();
-  const { now, deltaMin } = useRoundPace(round);
+  const cachedFlight = useActiveFlight();
+  const { now, deltaMin } = useLocalPace(cachedFlight);
   const syncedAt = useSyncedAt();
   const isOnline = useIsOnline();
   const { pendingSummary } = useSyncStatus();
 
-  const state = { round, now, deltaMin, syncedAt, isOnline, pendingSummary };
+  const state = { cachedFlight, now, deltaMin, syncedAt, isOnline, pendingSummary };
   const { tone, icon, title, detail } = describePace(state);
   const figure = getPaceFigure(state);
   const isQuiet = tone === 'ok';

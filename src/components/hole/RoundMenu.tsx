@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { CountBadge, Menu, type MenuItem, useActionRunner } from '@/components/common';
 import HelpDialog from '@/components/help/HelpDialog';
 import MapButton from '@/components/map/MapButton';
-import { hasFlightStarted } from '@/components/round/hasFlightStarted';
+import { hasFlightStarted } from '@/components/activeFlight/hasFlightStarted';
 import { useLocationAccess } from '@/hooks/location/useLocation';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useSyncStatus } from '@/hooks/outbox/useSyncStatus';
-import { useActiveRound, useRoundActions } from '@/hooks/rounds/useActiveRound';
+import { useActiveFlight, useFlightActions } from '@/hooks/activeFlight/useActiveFlight';
 import { formatCount, joinDetails } from '@/utils';
 
 import HoleGridDialog from './HoleGridDialog';
@@ -23,8 +23,8 @@ interface RoundMenuProps {
 
 export default function RoundMenu({ onViewHole }: RoundMenuProps): ReactElement {
   const navigation = useRootNavigation();
-  const { flight, progress, holes, currentHole } = useActiveRound();
-  const { trackWithThisPhone } = useRoundActions();
+  const { flight, progress, holes, currentHole } = useActiveFlight();
+  const { trackWithThisPhone } = useFlightActions();
   const { exitAction } = useFlightCommands();
   const { access } = useLocationAccess();
   const { pendingSummary, deadLetterSummary, deadLetterCount } = useSyncStatus();

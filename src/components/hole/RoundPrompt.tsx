@@ -3,9 +3,13 @@ import type { ReactElement } from 'react';
 import { Button, useActionRunner } from '@/components/common';
 import { useLocationAccess } from '@/hooks/location/useLocation';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
-import { useActiveRound, useRoundActions, useTrackingStatus } from '@/hooks/rounds/useActiveRound';
-import { useRoundState } from '@/hooks/rounds/useRoundClient';
-import type { TrackingStatus } from '@/services/round/types';
+import {
+  useActiveFlight,
+  useFlightActions,
+  useTrackingStatus,
+} from '@/hooks/activeFlight/useActiveFlight';
+import { useFlightState } from '@/hooks/activeFlight/useFlightClient';
+import type { TrackingStatus } from '@/services/flight/types';
 
 import AlertsOffPrompt from './AlertsOffPrompt';
 import { findRelativeHole } from './holeSequence';
@@ -35,12 +39,12 @@ const TRACKING_STOP_MESSAGES: Partial<Record<TrackingStatus, string>> = {
 /** The prompt with the highest priority for the round's state, if any. */
 export default function RoundPrompt(): ReactElement | null {
   const navigation = useRootNavigation();
-  const { roundId, flight, progress, holes, currentHole, suspension } = useActiveRound();
-  const { startTracking } = useRoundActions();
+  const { roundId, flight, progress, holes, currentHole, suspension } = useActiveFlight();
+  const { startTracking } = useFlightActions();
   const { advanceAction, exitAction, finishAction, resumeAction } = useFlightCommands();
   const { access } = useLocationAccess();
   const trackingStopMessage = TRACKING_STOP_MESSAGES[useTrackingStatus()];
-  const startHoleOffer = useRoundState((state) => state.startHoleOffer);
+  const startHoleOffer = useFlightState((state) => state.startHoleOffer);
   const runAction = useActionRunner();
 
   if (progress.status === 'finished') {

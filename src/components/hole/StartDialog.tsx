@@ -8,9 +8,9 @@ import { useForm } from 'react-hook-form';
 import { useToast } from '@/components/common';
 import { FormDialog, SegmentedField, SelectField } from '@/components/forms';
 import { TimeField } from '@/components/forms/dates';
-import { hasFlightStarted } from '@/components/round/hasFlightStarted';
+import { hasFlightStarted } from '@/components/activeFlight/hasFlightStarted';
 import { useNow } from '@/hooks/common/useNow';
-import { useActiveRound, useRoundActions } from '@/hooks/rounds/useActiveRound';
+import { useActiveFlight, useFlightActions } from '@/hooks/activeFlight/useActiveFlight';
 import {
   addLocalDays,
   formatHoleTitle,
@@ -27,11 +27,11 @@ interface StartDialogProps {
 
 /** Changes the starting hole and, before the start, the tee time. */
 export default function StartDialog({ onDismiss }: StartDialogProps): ReactElement {
-  const { flight, course, progress } = useActiveRound();
+  const { flight, course, progress } = useActiveFlight();
   const { plan, utcOffsetMinutes } = flight;
   const showToast = useToast();
   const now = useNow(MS_PER_MINUTE);
-  const { mutate, isPending, error } = useMutation({ mutationFn: useRoundActions().changePlan });
+  const { mutate, isPending, error } = useMutation({ mutationFn: useFlightActions().changePlan });
   const hasStarted = hasFlightStarted(progress);
   const today = toLocalDate(now, utcOffsetMinutes);
   const date = toLocalDate(plan.teeTime, utcOffsetMinutes);

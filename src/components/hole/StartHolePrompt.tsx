@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { useActionRunner } from '@/components/common';
-import { useActiveRound, useRoundActions } from '@/hooks/rounds/useActiveRound';
+import { useActiveFlight, useFlightActions } from '@/hooks/activeFlight/useActiveFlight';
 import { formatHoleName } from '@/utils';
 
 import PromptCard from './PromptCard';
@@ -13,8 +13,8 @@ interface StartHolePromptProps {
 }
 
 export default function StartHolePrompt({ offer }: StartHolePromptProps): ReactElement {
-  const { course, flight } = useActiveRound();
-  const { acceptStartHole, declineStartHole } = useRoundActions();
+  const { course, flight } = useActiveFlight();
+  const { acceptStartHole, declineStartHole } = useFlightActions();
   const { mutateAsync, isPending } = useMutation({ mutationFn: acceptStartHole });
   const runAction = useActionRunner();
   const name = formatHoleName(getHoleLabel(course, offer.holeNumber));

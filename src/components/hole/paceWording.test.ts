@@ -10,7 +10,7 @@ const WAITING = { status: 'waiting', holeLogs: [] };
 function createState({ pace, progress, teeTime = NOW, suspension = null, ...overrides } = {}) {
   const flight = createMockFlight();
   return {
-    round: {
+    cachedFlight: {
       flight: {
         ...flight,
         plan: { ...flight.plan, teeTime },

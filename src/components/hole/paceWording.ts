@@ -2,8 +2,8 @@ import { getPaceStatus, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 
 import type { FlightPace } from '@/api/generated';
 import { type IconName, PACE_APPEARANCES } from '@/components/common';
-import { hasFlightStarted } from '@/components/round/hasFlightStarted';
-import type { ActiveRound } from '@/hooks/rounds/useActiveRound';
+import { hasFlightStarted } from '@/components/activeFlight/hasFlightStarted';
+import type { ActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 import type { Tone } from '@/theme';
 import {
   formatAge,
@@ -16,9 +16,9 @@ import {
 } from '@/utils';
 
 export interface PaceBannerState {
-  round: Pick<ActiveRound, 'flight' | 'progress' | 'suspension'>;
+  cachedFlight: Pick<ActiveFlight, 'flight' | 'progress' | 'suspension'>;
   now: Timestamp;
-  /** From the phone's clock. `round.flight.pace` can be 30 s older, so it gives only the cause. */
+  /** From the phone's clock. `flight.pace` can be 30 s older, so it gives only the cause. */
   deltaMin: number;
   syncedAt: Timestamp | null;
   isOnline: boolean;
@@ -48,8 +48,8 @@ function describeConnection({ isOnline, pendingSummary }: PaceBannerState): stri
   );
 }
 
-function describeWaiting({ round, now }: PaceBannerState): PaceBannerContent {
-  const { teeTime, startHole } = round.flight.plan;
+function describeWaiting({ cachedFlight, now }: PaceBannerState): PaceBannerContent {
+  const { teeTime, startHole } = cachedFlight.flight.plan;
   if (now - teeTime >= OVERDUE_START_MS) {
     return {
       ...PACE_APPEARANCES.waiting,
@@ -81,9 +81,9 @@ function describeDelayCause(pace: FlightPace): { summary: string; explanation?: 
   };
 }
 
-function describePlaying({ round, now, deltaMin }: PaceBannerState): PaceBannerContent {
-  const { pace, utcOffsetMinutes } = round.flight;
-  const currentLog = round.progress.holeLogs.at(-1);
+function describePlaying({ cachedFlight, now, deltaMin }: PaceBannerState): PaceBannerContent {
+  const { pace, utcOffsetMinutes } = cachedFlight.flight;
+  const currentLog = cachedFlight.progress.holeLogs.at(-1);
   if (currentLog?.absences?.at(-1)?.endedAt === null) {
     return {
       tone: 'info',
@@ -126,7 +126,7 @@ function describePlaying({ round, now, deltaMin }: PaceBannerState): PaceBannerC
 }
 
 function describeFlightStatus(state: PaceBannerState): PaceBannerContent {
-  switch (state.round.progress.status) {
+  switch (state.cachedFlight.progress.status) {
     case 'waiting':
       return describeWaiting(state);
     case 'playing':
@@ -145,12 +145,12 @@ function describeFlightStatus(state: PaceBannerState): PaceBannerContent {
 
 export function describePace(state: PaceBannerState): PaceBannerContent {
   const staleDataTitle = describeStaleData(state);
-  if (state.round.suspension) {
+  if (state.cachedFlight.suspension) {
     return {
       tone: 'behind',
       icon: 'alert-octagon',
       title: 'Play suspended · clock paused',
-      detail: joinDetails(staleDataTitle, state.round.suspension.reason),
+      detail: joinDetails(staleDataTitle, state.cachedFlight.suspension.reason),
     };
   }
 
@@ -162,7 +162,7 @@ export function describePace(state: PaceBannerState): PaceBannerContent {
 
 /** The delta, or the tee time before the start. Null while play is suspended. */
 export function getPaceFigure({
-  round: { flight, progress, suspension },
+  cachedFlight: { flight, progress, suspension },
   deltaMin,
 }: PaceBannerState): { value: string; unit: string } | null {
   if (suspension) return null;

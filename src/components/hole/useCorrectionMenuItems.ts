@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit';
 
 import { type MenuItem, useActionRunner } from '@/components/common';
-import { hasFlightStarted } from '@/components/round/hasFlightStarted';
-import { useActiveRound, useRoundActions } from '@/hooks/rounds/useActiveRound';
+import { hasFlightStarted } from '@/components/activeFlight/hasFlightStarted';
+import { useActiveFlight, useFlightActions } from '@/hooks/activeFlight/useActiveFlight';
 import { formatHoleName } from '@/utils';
 
 import { useUndoCommand, useUndoToast } from './useUndoToast';
@@ -19,8 +19,8 @@ const WAITING_CONFIRMATION = {
 
 /** The round menu's ways to take back a mistake, while each can apply. */
 export function useCorrectionMenuItems(openStartDialog: () => void): MenuItem[] {
-  const { flight, progress, currentHole, undoableMoveId } = useActiveRound();
-  const { returnToWaiting } = useRoundActions();
+  const { flight, progress, currentHole, undoableMoveId } = useActiveFlight();
+  const { returnToWaiting } = useFlightActions();
   const runAction = useActionRunner();
   const undoCommand = useUndoCommand();
   const showUndoToast = useUndoToast();

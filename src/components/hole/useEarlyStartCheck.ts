@@ -2,13 +2,13 @@ import { getEarlyTeeOffLevel, MS_PER_MINUTE } from '@fairpace/domain';
 
 import { useConfirm, useToast } from '@/components/common';
 import { getServerTime } from '@/hooks/common/useNow';
-import { useActiveRound, useRoundActions } from '@/hooks/rounds/useActiveRound';
+import { useActiveFlight, useFlightActions } from '@/hooks/activeFlight/useActiveFlight';
 import { formatDuration } from '@/utils';
 
 /** Returns a function that resolves to whether the clock may start now. It asks when that is early. */
 export function useEarlyStartCheck(): () => Promise<boolean> {
-  const { plan, event } = useActiveRound().flight;
-  const { changePlan } = useRoundActions();
+  const { plan, event } = useActiveFlight().flight;
+  const { changePlan } = useFlightActions();
   const confirm = useConfirm();
   const showToast = useToast();
 

@@ -1,11 +1,11 @@
 import type { Hole } from '@fairpace/domain';
 
 import { type ButtonProps, useActionRunner } from '@/components/common';
-import { hasFlightStarted } from '@/components/round/hasFlightStarted';
-import { useLeaveAction } from '@/components/round/useLeaveAction';
+import { hasFlightStarted } from '@/components/activeFlight/hasFlightStarted';
+import { useLeaveAction } from '@/components/activeFlight/useLeaveAction';
 import type { ConfirmOptions } from '@/hooks/common/useFeedback';
 import { useServices } from '@/hooks/common/useServices';
-import { useActiveRound, useRoundActions } from '@/hooks/rounds/useActiveRound';
+import { useActiveFlight, useFlightActions } from '@/hooks/activeFlight/useActiveFlight';
 import { formatHoleName } from '@/utils';
 
 import { findRelativeHole } from './holeSequence';
@@ -24,8 +24,8 @@ interface FlightCommands {
 
 /** The golfer's manual changes to the flight's progress, with their confirmations. */
 export function useFlightCommands(): FlightCommands {
-  const { holes, currentHole, progress } = useActiveRound();
-  const actions = useRoundActions();
+  const { holes, currentHole, progress } = useActiveFlight();
+  const actions = useFlightActions();
   const { feedback } = useServices();
   const runAction = useActionRunner();
   const leaveAction = useLeaveAction();
@@ -62,8 +62,8 @@ export function useFlightCommands(): FlightCommands {
     return nextHole ? `Finish on ${currentName}?` : 'Finish the round?';
   }
 
-  function finishRound(): void {
-    runCommand(actions.finishRound, {
+  function finishFlight(): void {
+    runCommand(actions.finishFlight, {
       title: getFinishTitle(),
       message: 'This ends the round for your whole flight. You can still resume it today.',
       confirmLabel: 'Finish',
@@ -71,7 +71,7 @@ export function useFlightCommands(): FlightCommands {
     });
   }
 
-  const finishAction = { label: 'Finish round', onPress: finishRound };
+  const finishAction = { label: 'Finish round', onPress: finishFlight };
 
   function getAdvanceAction(): ButtonProps {
     if (!hasStarted) return { label: 'Tee off', onPress: () => runCommand(teeOff) };
@@ -86,7 +86,7 @@ export function useFlightCommands(): FlightCommands {
     moveFlight,
     finishAction,
     exitAction: hasStarted ? finishAction : leaveAction,
-    resumeAction: { label: 'Resume round', onPress: () => runCommand(actions.resumeRound) },
+    resumeAction: { label: 'Resume round', onPress: () => runCommand(actions.resumeFlight) },
     advanceAction: getAdvanceAction(),
   };
 }

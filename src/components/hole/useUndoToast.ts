@@ -1,10 +1,10 @@
 import { useActionRunner, useToast } from '@/components/common';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
-import { useRoundActions } from '@/hooks/rounds/useActiveRound';
-import type { CommandUndo } from '@/services/round/roundActions';
+import { useFlightActions } from '@/hooks/activeFlight/useActiveFlight';
+import type { CommandUndo } from '@/services/flight/flightActions';
 
 export function useUndoCommand(): (undo: CommandUndo) => void {
-  const { undoCommand } = useRoundActions();
+  const { undoCommand } = useFlightActions();
   const runAction = useActionRunner();
   const isOnline = useIsOnline();
   return (undo) =>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Hole } from '@/api/generated';
-import type { ActiveRound } from '@/hooks/rounds/useActiveRound';
+import type { ActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 
 interface ViewedHole {
   hole: Hole;
@@ -11,7 +11,7 @@ interface ViewedHole {
 }
 
 /** The hole on the screen. It returns to the flight's hole whenever the flight moves. */
-export function useViewedHole({ holes, currentHole }: ActiveRound): ViewedHole {
+export function useViewedHole({ holes, currentHole }: ActiveFlight): ViewedHole {
   const currentNumber = currentHole.number;
   const [selection, setSelection] = useState({ viewedNumber: currentNumber, currentNumber });
   const viewHole = (viewedNumber: number): void => setSelection({ viewedNumber, currentNumber });

@@ -1,6 +1,6 @@
 import { createMockPastRound } from '../../../dev/mock-server/handlers/pastRounds';
 import {
-  describeActiveRound,
+  describeActiveFlight,
   describePastRound,
   describeScoredHoles,
   formatGreeting,
@@ -36,7 +36,7 @@ it.each([
   [{ startHole: 10, holeCount: 9, holeNumber: 12 }, 2, 'Hole 12 · +4 after 2 · Flight K7M2QD'],
   [{ status: 'finished' }, 18, '+4 after 18 · Flight K7M2QD'],
 ])('describes the active round %j', (options, thru, expected) => {
-  expect(describeActiveRound(createRound(options), { toPar: 4, thru }, TEE_TIME)).toBe(expected);
+  expect(describeActiveFlight(createRound(options), { toPar: 4, thru }, TEE_TIME)).toBe(expected);
 });
 
 it.each([

@@ -1,8 +1,8 @@
 import { GUEST_NAME, type RoundTotals, type Timestamp } from '@fairpace/domain';
 
 import type { PastRound } from '@/api/generated';
-import { hasFlightStarted } from '@/components/round/hasFlightStarted';
-import type { ActiveRound } from '@/hooks/rounds/useActiveRound';
+import { hasFlightStarted } from '@/components/activeFlight/hasFlightStarted';
+import type { ActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 import {
   formatFlightStart,
   formatLocalDate,
@@ -22,8 +22,8 @@ export function formatGreeting(displayName: string, hour: number): string {
 }
 
 /** "Hole 7 of 18 · +4 after 6 · Flight K7M2QD". */
-export function describeActiveRound(
-  { flight, progress, holes, currentHole }: ActiveRound,
+export function describeActiveFlight(
+  { flight, progress, holes, currentHole }: ActiveFlight,
   { toPar, thru }: RoundTotals,
   now: Timestamp,
 ): string {

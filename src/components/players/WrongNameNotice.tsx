@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
-import { useOwnCard } from '@/hooks/rounds/useOwnCard';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
+import { useOwnCard } from '@/hooks/activeFlight/useOwnCard';
 
 /** What a golfer who picked another participant's name can do about it. */
 export default function WrongNameNotice(): ReactElement {
   const navigation = useRootNavigation();
-  const { flight, roundId } = useActiveRound();
+  const { flight, roundId } = useActiveFlight();
   const hasScores = useOwnCard().entries.some(
     ({ status, fairway }) => status !== 'unscored' || fairway !== null,
   );

@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { Scorecard, ScorecardEvent } from '@/api/generated';
 import { Button, useActionRunner } from '@/components/common';
 import { useHasPassed } from '@/hooks/common/useHasPassed';
-import { useRoundActions } from '@/hooks/rounds/useActiveRound';
+import { useFlightActions } from '@/hooks/activeFlight/useActiveFlight';
 import { formatCount, joinDetails } from '@/utils';
 
 import { listPlayerColumns, type PlayerColumn } from './playerColumns';
@@ -37,7 +37,7 @@ export default function CardConfirmation({
   style,
 }: CardConfirmationProps): ReactElement | null {
   const runAction = useActionRunner();
-  const { confirmCard } = useRoundActions();
+  const { confirmCard } = useFlightActions();
   const isClosed = useHasPassed(scorecard.editDeadline);
   const { event, flightId } = scorecard;
   const columns = listPlayerColumns(scorecard, ownRoundId).filter(

@@ -2,8 +2,8 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { useRouteRequestListener } from '@/hooks/navigation/useRouteRequestListener';
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
-import { useScorecard } from '@/hooks/rounds/useScorecard';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
+import { useScorecard } from '@/hooks/activeFlight/useScorecard';
 
 import { findHoleToScore } from './holeToScore';
 import { listPlayerColumns } from './playerColumns';
@@ -14,9 +14,9 @@ interface ScoreSheetProviderProps {
   children: ReactNode;
 }
 
-/** Gives the screens of the open round one score sheet. */
+/** Gives the screens of the open flight one score sheet. */
 export default function ScoreSheetProvider({ children }: ScoreSheetProviderProps): ReactElement {
-  const { roundId, course, progress, currentHole } = useActiveRound();
+  const { roundId, course, progress, currentHole } = useActiveFlight();
   const scorecard = useScorecard();
   const [holeNumber, setHoleNumber] = useState<number | null>(null);
   const openScoreSheet = useLatestCallback((requestedHoleNumber?: number) => {

@@ -11,10 +11,10 @@ import {
 } from '@/components/common';
 import { formatCount } from '@/utils';
 
-export type ProblemEntry = Pick<StartListEntry, 'rowNumber' | 'name' | 'problems'>;
+export type ProblemPlayer = Pick<StartListEntry, 'rowNumber' | 'name' | 'problems'>;
 
 interface ProblemRowsProps {
-  entries: ProblemEntry[];
+  entries: ProblemPlayer[];
   onSkip: (rowNumbers: number[]) => void;
 }
 
@@ -24,7 +24,7 @@ export default function ProblemRows({ entries, onSkip }: ProblemRowsProps): Reac
     label: 'Skip them all',
     onPress: () => onSkip(rowNumbers),
   };
-  const columns: DataTableColumn<ProblemEntry>[] = [
+  const columns: DataTableColumn<ProblemPlayer>[] = [
     { title: 'Row', width: 40, renderCell: ({ rowNumber }) => rowNumber },
     {
       title: 'Problem',

@@ -5,7 +5,7 @@ import type { StartListPreview, StartListRequest } from '@/api/generated';
 import { Notice } from '@/components/common';
 
 import { describeLeftOutRows } from './leftOutRows';
-import ProblemRows, { type ProblemEntry } from './ProblemRows';
+import ProblemRows, { type ProblemPlayer } from './ProblemRows';
 import QuestionField from './QuestionField';
 
 export type SheetRequest = Omit<StartListRequest, 'removedParticipantIds'>;
@@ -14,7 +14,7 @@ export type SheetPreview = Omit<
   StartListPreview,
   'entries' | 'flightCount' | 'missingParticipants'
 > & {
-  entries: ProblemEntry[];
+  entries: ProblemPlayer[];
 };
 
 interface SheetReportProps {

@@ -8,7 +8,7 @@ import * as z from 'zod';
 import { getErrorMessage } from '@/api/errors';
 import type { CodePreview } from '@/api/generated';
 import { useCurrentUser } from '@/hooks/account/useSession';
-import { type FlightEntry, useCodeLookup } from '@/hooks/flights/useFlightEntry';
+import { type EnterFlightRequest, useCodeLookup } from '@/hooks/flights/useEnterFlight';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 
 import { getJoinOptions, NEW_PLAYER_ID } from './joinOptions';
@@ -30,7 +30,7 @@ export interface JoinForm {
   lookUpCode: () => Promise<void>;
   canJoin: boolean;
   teeTimeForm: TeeTimeForm;
-  createEntry: () => Promise<FlightEntry | null>;
+  createRequest: () => Promise<EnterFlightRequest | null>;
 }
 
 /** Looks a code up as soon as it is complete. */
@@ -73,7 +73,7 @@ export function useJoinForm(initialCode: string): JoinForm {
     if (code.length === CODE_LENGTH) handleCompleteCode();
   }, [code]);
 
-  async function createEntry(): Promise<FlightEntry | null> {
+  async function createRequest(): Promise<EnterFlightRequest | null> {
     if (!preview || playerId === null) return null;
     const { teeSetId, startHole } = getValues();
     const existingId = playerId === NEW_PLAYER_ID ? undefined : playerId;
@@ -97,6 +97,6 @@ export function useJoinForm(initialCode: string): JoinForm {
     lookUpCode: () => lookUpCode(),
     canJoin: playerId !== null,
     teeTimeForm,
-    createEntry,
+    createRequest,
   };
 }

@@ -6,7 +6,7 @@ import type { CourseSearchResult, GuestRequest, TeeTime } from '@/api/generated'
 import { DEFAULT_GROUP, type Group } from '@/components/teeTimes/GroupFields';
 import { toBookingStart } from '@/components/teeTimes/teeTimeWording';
 import { useCourseSearch } from '@/hooks/courses/useCourseSearch';
-import type { FlightEntry } from '@/hooks/flights/useFlightEntry';
+import type { EnterFlightRequest } from '@/hooks/flights/useEnterFlight';
 
 import { type TeeTimeForm, useTeeTimeForm } from './useTeeTimeForm';
 
@@ -31,7 +31,7 @@ export interface NewFlightForm {
   teeTimeForm: TeeTimeForm;
   guests: GuestRequest[];
   setGuests: (guests: GuestRequest[]) => void;
-  createEntry: () => Promise<FlightEntry | null>;
+  createRequest: () => Promise<EnterFlightRequest | null>;
 }
 
 function createDefaultPlan(course: CourseSearchResult | undefined): PlanOptions {
@@ -79,7 +79,7 @@ export function useNewFlightForm(): NewFlightForm {
     teeTimeForm,
     guests,
     setGuests,
-    createEntry: async () => {
+    createRequest: async () => {
       if (booking) {
         const start = toBookingStart(booking);
         return {

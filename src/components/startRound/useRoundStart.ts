@@ -5,16 +5,20 @@ import { Keyboard } from 'react-native';
 import { useConfirm, useToast } from '@/components/common';
 import { useFlightInvitation } from '@/components/players/useFlightInvitation';
 import { useUnsavedChangesGuard } from '@/hooks/common/useUnsavedChangesGuard';
-import { type EntryResult, type FlightEntry, useEnterFlight } from '@/hooks/flights/useFlightEntry';
+import {
+  type EnterFlightResult,
+  type EnterFlightRequest,
+  useEnterFlight,
+} from '@/hooks/flights/useEnterFlight';
 import { useLocationAccess } from '@/hooks/location/useLocation';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 
 /** Resolves to null when the form shows a validation message. */
-type EntryFactory = () => Promise<FlightEntry | null>;
+type RequestFactory = () => Promise<EnterFlightRequest | null>;
 type ExplanationResolver = (isAccepted: boolean) => void;
 
 interface RoundStart {
-  submission: UseMutationResult<EntryResult | null, Error, EntryFactory>;
+  submission: UseMutationResult<EnterFlightResult | null, Error, RequestFactory>;
   /** Set while the location explanation must be shown. */
   answerExplanation: ExplanationResolver | null;
 }
@@ -43,13 +47,13 @@ export function useRoundStart({ hasUnsavedInput }: { hasUnsavedInput: boolean })
     if (isAccepted) await requestAccess();
   }
 
-  async function startRound(createEntry: EntryFactory): Promise<EntryResult | null> {
+  async function startRound(createRequest: RequestFactory): Promise<EnterFlightResult | null> {
     // First, because the position decides whether the form asks for a tee time.
     if (access === 'undetermined') await explainLocation();
-    const entry = await createEntry();
-    if (!entry) return null;
+    const request = await createRequest();
+    if (!request) return null;
 
-    const result = await enterFlight(entry);
+    const result = await enterFlight(request);
     // Otherwise the Hole view opens, which shows the code.
     if (!result.isTracking) {
       showToast(`Your flight code is ${result.flight.code}`, {
@@ -62,7 +66,7 @@ export function useRoundStart({ hasUnsavedInput }: { hasUnsavedInput: boolean })
   const submission = useMutation({ mutationFn: startRound });
   const isTracking = submission.data?.isTracking;
   useUnsavedChangesGuard(hasUnsavedInput && !submission.isPending && !submission.data);
-  // An effect, because the navigator has the Round route only after it has rendered the open round.
+  // An effect, because the navigator has the Round route only after it has rendered the open flight.
   useEffect(() => {
     if (isTracking === undefined) return;
     navigation.reset({

@@ -5,7 +5,7 @@ import type { RoundSummary } from '@/api/generated';
 import { Button, Row } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
-import { useRoundResumption } from '@/hooks/rounds/useRoundResumption';
+import { useRoundResumption } from '@/hooks/history/useRoundResumption';
 import { spacing } from '@/theme';
 
 interface SummaryActionsProps {

@@ -4,7 +4,7 @@ import { compact, groupBy } from 'es-toolkit';
 import { getResponseMessage } from '@/api/errors';
 import type { IconName } from '@/components/common';
 import { FAIRWAY_APPEARANCES } from '@/components/scorecard/scoreWording';
-import type { DeadLetter, OutboxEntry } from '@/services/round/operations';
+import type { DeadLetter, QueuedOperation } from '@/services/flight/outbox/operations';
 import { formatCount, formatLocalDate } from '@/utils';
 
 export interface SyncRow {
@@ -14,7 +14,7 @@ export interface SyncRow {
   detail?: string;
 }
 
-type ScoreOperation = OutboxEntry & { type: 'score' };
+type ScoreOperation = QueuedOperation & { type: 'score' };
 
 function describeChanges({
   strokes,
@@ -47,18 +47,18 @@ function describeScores(scores: ScoreOperation[]): string {
   ).join('\n');
 }
 
-function describeGroup(entry: OutboxEntry, group: OutboxEntry[]): Omit<SyncRow, 'key'> {
-  switch (entry.type) {
+function describeGroup(operation: QueuedOperation, group: QueuedOperation[]): Omit<SyncRow, 'key'> {
+  switch (operation.type) {
     case 'score': {
       const detail = describeScores(group.filter((member) => member.type === 'score'));
-      return { icon: 'pencil', title: `Hole ${entry.holeNumber}`, detail };
+      return { icon: 'pencil', title: `Hole ${operation.holeNumber}`, detail };
     }
     case 'fix':
       return { icon: 'map-marker-path', title: 'Your progress on the course' };
     case 'tee_off':
       return { icon: 'golf-tee', title: 'Teed off' };
     case 'set_hole':
-      return { icon: 'golf', title: `Moved to hole ${entry.holeNumber}` };
+      return { icon: 'golf', title: `Moved to hole ${operation.holeNumber}` };
     case 'finish':
       return { icon: 'flag-checkered', title: 'Finished the round' };
     case 'resume':
@@ -68,11 +68,11 @@ function describeGroup(entry: OutboxEntry, group: OutboxEntry[]): Omit<SyncRow, 
     case 'undo_command':
       return { icon: 'undo', title: 'Undid a change' };
     case 'confirm_card':
-      return { icon: 'check', title: 'Confirmed a card', detail: entry.playerName };
+      return { icon: 'check', title: 'Confirmed a card', detail: operation.playerName };
     case 'leave':
       return { icon: 'exit-run', title: 'Left the flight' };
     case 'reply':
-      return { icon: 'message-text', title: 'Your message', detail: entry.body };
+      return { icon: 'message-text', title: 'Your message', detail: operation.body };
     case 'acknowledge_message':
       return { icon: 'check', title: 'Acknowledged a message' };
     case 'acknowledge_suspension':
@@ -80,32 +80,32 @@ function describeGroup(entry: OutboxEntry, group: OutboxEntry[]): Omit<SyncRow, 
     case 'set_flag':
       return {
         icon: 'flag',
-        title: `The flag of hole ${entry.holeNumber}`,
-        detail: formatLocalDate(entry.date),
+        title: `The flag of hole ${operation.holeNumber}`,
+        detail: formatLocalDate(operation.date),
       };
     case 'log_visit':
       return {
         icon: 'clipboard-check-outline',
         title: 'Your visit to a flight',
-        detail: entry.visit.note || undefined,
+        detail: operation.visit.note || undefined,
       };
     case 'undo_visit':
       return { icon: 'undo', title: 'The removal of a visit' };
     case 'answer_skip': {
-      const verb = entry.answer === 'accepted' ? 'Agreed' : 'Declined';
-      return { icon: 'skip-next', title: `${verb} to skip hole ${entry.holeNumber}` };
+      const verb = operation.answer === 'accepted' ? 'Agreed' : 'Declined';
+      return { icon: 'skip-next', title: `${verb} to skip hole ${operation.holeNumber}` };
     }
   }
 }
 
-function getGroupKey(entry: OutboxEntry): string {
-  if (entry.type === 'score') return `score:${entry.flightId}:${entry.holeNumber}`;
-  return entry.type === 'fix' ? 'fix' : `entry:${entry.sequence}`;
+function getGroupKey(operation: QueuedOperation): string {
+  if (operation.type === 'score') return `score:${operation.flightId}:${operation.holeNumber}`;
+  return operation.type === 'fix' ? 'fix' : `operation:${operation.sequence}`;
 }
 
-/** One row for all fixes, one for each hole's scores, and one for each other entry. */
-export function listSyncRows(entries: OutboxEntry[]): SyncRow[] {
-  return Object.values(groupBy(entries, getGroupKey)).flatMap((group) =>
+/** One row for all fixes, one for each hole's scores, and one for each other operation. */
+export function listSyncRows(queuedOperations: QueuedOperation[]): SyncRow[] {
+  return Object.values(groupBy(queuedOperations, getGroupKey)).flatMap((group) =>
     group[0] ? [{ key: group[0].sequence, ...describeGroup(group[0], group) }] : [],
   );
 }

@@ -29,11 +29,11 @@ import { useOptionalUser } from './useSession';
 type StartSession = (response: SignInResponse, prompt: AccountPrompt | null) => Promise<void>;
 
 function useStartSession(): StartSession {
-  const { session, roundRuntime } = useServices();
+  const { session, flightRuntime } = useServices();
   return async (response, prompt) => {
     const previous = useSessionStore.getState().session;
     if (previous?.user.isGuest) {
-      await roundRuntime?.store.getState().client?.sender.flushOutbox();
+      await flightRuntime?.store.getState().client?.sender.flushOutbox();
       await adoptGuestRound({ auth: response.token, body: { guestToken: previous.token } });
     }
     await session.startSession(response);

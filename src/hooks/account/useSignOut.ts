@@ -1,5 +1,5 @@
 import { removePersistedQueries } from '@/api/queryPersistence';
-import type { OutboxEntry } from '@/services/round/operations';
+import type { QueuedOperation } from '@/services/flight/outbox/operations';
 import { unsavedChangesStore } from '@/stores/unsavedChangesStore';
 
 import { useConfirm } from '../common/useFeedback';
@@ -7,9 +7,12 @@ import { useServices } from '../common/useServices';
 import { summarizeOperations } from '../outbox/useSyncStatus';
 import { useCurrentUser } from './useSession';
 
-function getSignOutWarning(entries: OutboxEntry[], isTracking: boolean): string | null {
+function getSignOutWarning(
+  queuedOperations: QueuedOperation[],
+  isTracking: boolean,
+): string | null {
   if (unsavedChangesStore.getState() > 0) return 'Your unsaved edits will be lost.';
-  const pendingSummary = summarizeOperations(entries);
+  const pendingSummary = summarizeOperations(queuedOperations);
   if (pendingSummary)
     return `Not sent yet: ${pendingSummary}. Nothing more is sent until you sign in on this device again.`;
   return isTracking
@@ -19,16 +22,17 @@ function getSignOutWarning(entries: OutboxEntry[], isTracking: boolean): string 
 
 /** Signs out, also without a connection. It asks first during a round or with unsent changes. */
 export function useSignOut(): () => Promise<void> {
-  const { session, roundRuntime, outboxClientStore } = useServices();
+  const { session, flightRuntime, outboxClientStore } = useServices();
   const user = useCurrentUser();
   const confirm = useConfirm();
 
   async function confirmSignOut(): Promise<boolean> {
-    const entries = outboxClientStore.getState().client?.store.getState().entries ?? [];
-    const isTracking = roundRuntime?.store.getState().client?.tracker.isTracking() ?? false;
+    const queuedOperations =
+      outboxClientStore.getState().client?.store.getState().queuedOperations ?? [];
+    const isTracking = flightRuntime?.store.getState().client?.tracker.isTracking() ?? false;
     const message = user.isGuest
       ? 'A guest cannot sign in again, so this round leaves the phone for good.'
-      : getSignOutWarning(entries, isTracking);
+      : getSignOutWarning(queuedOperations, isTracking);
     if (!message) return true;
     return confirm({
       title: 'Sign out?',
@@ -40,7 +44,7 @@ export function useSignOut(): () => Promise<void> {
 
   return async () => {
     if (!(await confirmSignOut())) return;
-    await roundRuntime?.store.getState().client?.duty.endDuty();
+    await flightRuntime?.store.getState().client?.duty.endDuty();
     await session.endSession();
     await removePersistedQueries(user.id);
   };

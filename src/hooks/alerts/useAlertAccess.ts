@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useRoundRuntime } from '../rounds/useRoundClient';
+import { useFlightRuntime } from '../activeFlight/useFlightClient';
 
 interface AlertAccess {
   isEnabled: boolean;
@@ -10,7 +10,7 @@ interface AlertAccess {
 }
 
 export function useAlertAccess(): AlertAccess {
-  const monitor = useRoundRuntime().alertAccess;
+  const monitor = useFlightRuntime().alertAccess;
   return {
     isEnabled: useStore(monitor.store),
     requestAlerts: () => monitor.requestAccess(),

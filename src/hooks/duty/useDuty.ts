@@ -2,7 +2,7 @@ import { listLinkedCourses } from '@fairpace/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { useRoundClient } from '../rounds/useRoundClient';
+import { useFlightClient } from '../activeFlight/useFlightClient';
 import { isCoursePlayable, useStaffCourse, useStaffScope } from '../staff/useStaffScope';
 
 interface DutyControls {
@@ -14,7 +14,7 @@ interface DutyControls {
 
 /** For staff screens in the phone app. */
 export function useDuty(): DutyControls {
-  const { duty } = useRoundClient();
+  const { duty } = useFlightClient();
   const { courses } = useStaffScope();
   const { id: courseId, clubId } = useStaffCourse();
   const linkedCourseIds = listLinkedCourses(courses.filter(isCoursePlayable), courseId).map(

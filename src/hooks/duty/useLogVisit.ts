@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Intervention, VisitRequest } from '@/api/generated';
-import type { StaffOperation } from '@/services/round/operations';
+import type { StaffOperation } from '@/services/flight/outbox/operations';
 
 import { useOutboxClient, useOutboxState, useStaffOperation } from '../outbox/useOutboxClient';
 
@@ -24,10 +24,10 @@ export function useLogVisit(visitedFlightId: string): VisitActions {
 /** The visits to the flight, and their removals, that are still in the outbox. */
 export function useUnsentVisits(flightId: string): StaffOperation[] {
   return useOutboxState(
-    useShallow(({ entries }) =>
-      entries
-        .filter((entry) => 'visitedFlightId' in entry)
-        .filter((entry) => entry.visitedFlightId === flightId),
+    useShallow(({ queuedOperations }) =>
+      queuedOperations
+        .filter((queuedOperation) => 'visitedFlightId' in queuedOperation)
+        .filter((queuedOperation) => queuedOperation.visitedFlightId === flightId),
     ),
   );
 }
@@ -38,8 +38,12 @@ export function useVisitSentListener(listener: () => unknown): void {
   const handleSent = useEffectEvent(listener);
   useEffect(
     () =>
-      store?.subscribe(({ entries }, previous) => {
-        if (difference(previous.entries, entries).some((entry) => 'visitedFlightId' in entry))
+      store?.subscribe(({ queuedOperations }, previous) => {
+        if (
+          difference(previous.queuedOperations, queuedOperations).some(
+            (queuedOperation) => 'visitedFlightId' in queuedOperation,
+          )
+        )
           handleSent();
       }),
     [store],

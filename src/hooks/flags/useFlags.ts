@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import type { DailyFlags } from '@/api/generated';
 import { getFlagsOptions, getFlagsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
-import type { DeadLetter, Operation, OutboxEntry } from '@/services/round/operations';
+import type { DeadLetter, Operation, QueuedOperation } from '@/services/flight/outbox/operations';
 
 import { useCourseChanges } from '../courses/useCourseChanges';
 import { useOutboxClient, useOutboxState, useStaffOperation } from '../outbox/useOutboxClient';
@@ -51,17 +51,23 @@ interface FlagSaver {
 export function useFlagSaver(courseId: string, date: string, holeNumber: number): FlagSaver {
   const client = useOutboxClient();
   const addOperation = useStaffOperation();
-  const isOwnChange = <Entry extends OutboxEntry>(entry: Entry): entry is Entry & FlagOperation =>
-    entry.type === 'set_flag' &&
-    entry.courseId === courseId &&
-    entry.date === date &&
-    entry.holeNumber === holeNumber;
+  const isOwnChange = <Entry extends QueuedOperation>(
+    operation: Entry,
+  ): operation is Entry & FlagOperation =>
+    operation.type === 'set_flag' &&
+    operation.courseId === courseId &&
+    operation.date === date &&
+    operation.holeNumber === holeNumber;
 
   return {
-    pendingChange: useOutboxState(({ entries }) => entries.filter(isOwnChange).at(-1)),
+    pendingChange: useOutboxState(({ queuedOperations }) =>
+      queuedOperations.filter(isOwnChange).at(-1),
+    ),
     rejectedChange: useOutboxState(({ deadLetters }) => deadLetters.filter(isOwnChange).at(-1)),
     saveFlag: async (point) => {
-      await client?.outbox.removeEntries(client.store.getState().deadLetters.filter(isOwnChange));
+      await client?.outbox.removeOperations(
+        client.store.getState().deadLetters.filter(isOwnChange),
+      );
       await addOperation({ type: 'set_flag', courseId, date, holeNumber, point });
     },
   };

@@ -2,10 +2,10 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { addGuest, type GuestRequest, removeGuest, updateGuest } from '@/api/generated';
 
-import { useRoundActions } from '../rounds/useActiveRound';
+import { useFlightActions } from '../activeFlight/useActiveFlight';
 
 export function useAddGuest(flightId: string): UseMutationResult<void, Error, GuestRequest> {
-  const { updateFlight } = useRoundActions();
+  const { updateFlight } = useFlightActions();
   return useMutation({
     mutationFn: async (body: GuestRequest) =>
       updateFlight((await addGuest({ path: { flightId }, body })).data),
@@ -13,7 +13,7 @@ export function useAddGuest(flightId: string): UseMutationResult<void, Error, Gu
 }
 
 export function useUpdateGuest(flightId: string): UseMutationResult<void, Error, GuestRequest> {
-  const { updateFlight } = useRoundActions();
+  const { updateFlight } = useFlightActions();
   return useMutation({
     mutationFn: async ({ roundId, ...body }: GuestRequest) =>
       updateFlight((await updateGuest({ path: { flightId, roundId }, body })).data),
@@ -21,7 +21,7 @@ export function useUpdateGuest(flightId: string): UseMutationResult<void, Error,
 }
 
 export function useRemoveGuest(flightId: string): UseMutationResult<void, Error, string> {
-  const { updateFlight } = useRoundActions();
+  const { updateFlight } = useFlightActions();
   return useMutation({
     mutationFn: async (roundId: string) =>
       updateFlight((await removeGuest({ path: { flightId, roundId } })).data),

@@ -5,13 +5,13 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { type GuestSessionRequest, startGuestSession } from '@/api/generated';
-import { createRoundActions } from '@/services/round/roundActions';
+import { createFlightActions } from '@/services/flight/flightActions';
 import { addPendingRoute, removePendingRoute } from '@/stores/pendingRouteStore';
 
 import { useServices } from '../common/useServices';
-import { shouldTrackNow } from '../flights/useFlightEntry';
+import { shouldTrackNow } from '../flights/useEnterFlight';
 import { useLocationAccess } from '../location/useLocation';
-import { useRoundRuntime } from '../rounds/useRoundClient';
+import { useFlightRuntime } from '../activeFlight/useFlightClient';
 
 interface GuestStart {
   request: Omit<GuestSessionRequest, 'requestKey'>;
@@ -26,7 +26,7 @@ export function useGuestStart(
   confirmLeaving: () => Promise<boolean>,
 ): UseMutationResult<void, Error, GuestStart> {
   const { session } = useServices();
-  const runtime = useRoundRuntime();
+  const runtime = useFlightRuntime();
   const { access, requestAccess } = useLocationAccess();
   // A retry repeats its key. With another choice, that key would return the earlier guest.
   const [getRequestKey] = useState(() =>
@@ -36,15 +36,15 @@ export function useGuestStart(
   async function startGuestRound({ request, teeTime }: GuestStart): Promise<void> {
     const { client } = runtime.store.getState();
     const previous = client?.store.getState();
-    const isLeaving = Boolean(previous?.round) && previous?.progress.status !== 'finished';
-    if (isLeaving && previous?.round?.flight.code === request.code)
+    const isLeaving = Boolean(previous?.cachedFlight) && previous?.progress.status !== 'finished';
+    if (isLeaving && previous?.cachedFlight?.flight.code === request.code)
       return addPendingRoute({ name: 'Round', params: undefined });
     if (isLeaving && !(await confirmLeaving())) return;
     if (access === 'undetermined') await requestAccess();
 
     const body = { ...request, requestKey: getRequestKey(JSON.stringify(request)) };
     const { data } = await startGuestSession({ body });
-    if (client && isLeaving) await createRoundActions(client).leaveRound();
+    if (client && isLeaving) await createFlightActions(client).leaveFlight();
     await client?.sender.flushOutbox();
     removePendingRoute('StartRound');
     await session.startSession(data);

@@ -20,7 +20,7 @@ import { PERSISTED_QUERY_OPTIONS } from '@/api/queryPersistence';
 
 import { useSocketEvent } from '../common/useSocket';
 import { useSyncStatus } from '../outbox/useSyncStatus';
-import { useRoundClient, useRoundState } from '../rounds/useRoundClient';
+import { useFlightClient, useFlightState } from '../activeFlight/useFlightClient';
 import { useRoundArchive } from './useRoundArchive';
 
 const PAGE_OPTIONS = { query: { limit: 10 } };
@@ -44,14 +44,16 @@ export function usePastRounds(): PastRounds {
     select: selectRounds,
   });
   const { data: listedRounds = [], dataUpdatedAt } = query;
-  const { store, handleError } = useRoundClient();
+  const { store, handleError } = useFlightClient();
   const archive = useRoundArchive();
   useEffect(() => {
-    const { entries } = store.getState();
+    const { queuedOperations } = store.getState();
     const supersededRounds = archive.store
       .getState()
       .filter(({ closedAt }) => closedAt < dataUpdatedAt)
-      .filter(({ summary }) => entries.every(({ flightId }) => flightId !== summary.flightId));
+      .filter(({ summary }) =>
+        queuedOperations.every(({ flightId }) => flightId !== summary.flightId),
+      );
     archive.removeRounds(supersededRounds.map(({ summary }) => summary.id)).catch(handleError);
   }, [archive, store, handleError, dataUpdatedAt]);
 
@@ -72,8 +74,8 @@ export function useGolferStatistics(): UseQueryResult<GolferStatistics, unknown>
 export function useRoundHistorySync(): void {
   const queryClient = useQueryClient();
   const isSynced = useSyncStatus().pendingCount === 0;
-  const flightIdInPlay = useRoundState(({ round, progress }) =>
-    progress.status === 'finished' ? undefined : round?.flight.id,
+  const flightIdInPlay = useFlightState(({ cachedFlight, progress }) =>
+    progress.status === 'finished' ? undefined : cachedFlight?.flight.id,
   );
   const invalidateHistory = useCallback(() => {
     const queries = [listPastRoundsInfiniteOptions(PAGE_OPTIONS), getGolferStatisticsOptions()];

@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
 
-import type { ArchivedRound, RoundArchive } from '@/services/round/roundArchive';
+import type { ArchivedRound, RoundArchive } from '@/services/flight/roundArchive';
 
-import { useRoundRuntime } from '../rounds/useRoundClient';
+import { useFlightRuntime } from '../activeFlight/useFlightClient';
 
 export function useRoundArchive(): RoundArchive {
-  const archive = useStore(useRoundRuntime().store, (state) => state.archive);
+  const archive = useStore(useFlightRuntime().store, (state) => state.archive);
   if (!archive) throw new Error('useRoundArchive must be called on a screen of a signed-in user');
   return archive;
 }

@@ -6,7 +6,7 @@ import { RECENT_QUERY_OPTIONS } from '@/api/queryPersistence';
 import type { QueryState } from '@/api/queryState';
 
 import { useSocketEvent } from '../common/useSocket';
-import { useEditedCards, useStoredScorecard } from '../rounds/useScorecard';
+import { useEditedCards, useStoredScorecard } from '../activeFlight/useScorecard';
 import { useArchivedRound } from './useRoundArchive';
 import { useRoundSummary } from './useRoundSummary';
 

@@ -6,12 +6,12 @@ import type { RoundSummary } from '@/api/generated';
 import { getRoundSummaryOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { RECENT_QUERY_OPTIONS } from '@/api/queryPersistence';
 import type { QueryState } from '@/api/queryState';
-import { createOpenRoundSummary } from '@/services/round/roundSummary';
+import { createOpenRoundSummary } from '@/services/flight/roundSummary';
 
 import { useSocketEvent } from '../common/useSocket';
 import { useSyncedAt, useSyncStatus } from '../outbox/useSyncStatus';
-import { useOptionalActiveRound } from '../rounds/useActiveRound';
-import { useEditedCards, useStoredScorecard } from '../rounds/useScorecard';
+import { useOptionalActiveFlight } from '../activeFlight/useActiveFlight';
+import { useEditedCards, useStoredScorecard } from '../activeFlight/useScorecard';
 import { useArchivedRound } from './useRoundArchive';
 
 /** The summary of one of the user's rounds, with unsent edits. The open round needs no signal. */
@@ -30,14 +30,14 @@ export function useRoundSummary(roundId: string): QueryState<RoundSummary> {
     if (isSynced) void refetch({ cancelRefetch: false });
   }, [isSynced, refetch]);
 
-  const activeRound = useOptionalActiveRound();
+  const activeFlight = useOptionalActiveFlight();
   const syncedAt = useSyncedAt();
   const storedCard = findOwnCard(useStoredScorecard(roundId)?.players ?? [], roundId);
   const archived = useArchivedRound(roundId);
   const closedSummary = archived && archived.closedAt > dataUpdatedAt ? archived.summary : fetched;
   const summary =
-    activeRound && storedCard
-      ? createOpenRoundSummary(activeRound, storedCard, fetched)
+    activeFlight && storedCard
+      ? createOpenRoundSummary(activeFlight, storedCard, fetched)
       : closedSummary;
   const [card] = useEditedCards(summary?.flightId, summary ? [summary.card] : []);
   const data = summary && card && { ...summary, card, totals: summarizeRound(card) };

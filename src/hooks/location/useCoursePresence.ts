@@ -9,7 +9,7 @@ import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { collectPositions } from '@/services/location/collectPositions';
 import type { DevicePosition, LocationService } from '@/services/location/types';
 
-import { useRoundClient, useRoundRuntime } from '../rounds/useRoundClient';
+import { useFlightClient, useFlightRuntime } from '../activeFlight/useFlightClient';
 import { useLocationAccess } from './useLocation';
 
 /** From the centre, it covers the clubhouse and the car park of a long links course. */
@@ -42,8 +42,8 @@ async function findFirstPosition(
 /** Compares one position with `courseCentre`. The position never leaves the phone. */
 export function useCoursePresence(courseCentre: LatLng | undefined): CoursePresence {
   const queryClient = useQueryClient();
-  const { location } = useRoundClient().services;
-  const { access } = useRoundRuntime();
+  const { location } = useFlightClient().services;
+  const { access } = useFlightRuntime();
   const isGranted = useLocationAccess().access === 'granted';
   const positionQuery = queryOptions({
     queryKey: ['firstPosition'],

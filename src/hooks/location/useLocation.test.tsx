@@ -7,12 +7,12 @@ import {
   HOLES,
   listUploadedFixes,
   startPhone,
-} from '../../../test/support/roundScenario';
+} from '../../../test/support/flightScenario';
 import { ServicesContext } from '../common/useServices';
 import { useSyncStatus } from '../outbox/useSyncStatus';
-import { useActiveRound, useTrackingStatus } from '../rounds/useActiveRound';
-import { useRoundMessages } from '../rounds/useRoundMessages';
-import { useScorecard } from '../rounds/useScorecard';
+import { useActiveFlight, useTrackingStatus } from '../activeFlight/useActiveFlight';
+import { useActiveFlightMessages } from '../activeFlight/useActiveFlightMessages';
+import { useScorecard } from '../activeFlight/useScorecard';
 import { useLocationAccess, usePosition } from './useLocation';
 
 jest.mock('@react-navigation/native', () => ({
@@ -26,11 +26,11 @@ let phone;
 beforeEach(async () => {
   phone = await startPhone();
   await phone.teeOff();
-  await phone.client.synchronizeRound();
+  await phone.client.synchronizeFlight();
   advanceClock(MS_PER_MINUTE);
 });
 
-function renderRoundHook(useHook) {
+function renderFlightHook(useHook) {
   return renderHookAsync(useHook, {
     wrapper: ({ children }) => <ServicesContext value={phone}>{children}</ServicesContext>,
   });
@@ -47,16 +47,16 @@ function emitPosition(overrides) {
 it('renders only the consumer of usePosition for a GPS update and its upload', async () => {
   const useOtherHooks = jest.fn(function useRoundHooks() {
     return [
-      useActiveRound(),
+      useActiveFlight(),
       useScorecard(),
-      useRoundMessages(),
+      useActiveFlightMessages(),
       useSyncStatus(),
       useLocationAccess(),
       useTrackingStatus(),
     ];
   });
-  await renderRoundHook(useOtherHooks);
-  const { result } = await renderRoundHook(usePosition);
+  await renderFlightHook(useOtherHooks);
+  const { result } = await renderFlightHook(usePosition);
 
   await emitPosition();
 
@@ -67,7 +67,7 @@ it('renders only the consumer of usePosition for a GPS update and its upload', a
 
 it('returns the position without a connection', async () => {
   setOffline();
-  const { result } = await renderRoundHook(usePosition);
+  const { result } = await renderFlightHook(usePosition);
 
   await emitPosition();
 
@@ -77,7 +77,7 @@ it('returns the position without a connection', async () => {
 it.each([{ accuracyMeters: 65 }, { recordedAt: 0 }])(
   'returns null for a position with %j',
   async (overrides) => {
-    const { result } = await renderRoundHook(usePosition);
+    const { result } = await renderFlightHook(usePosition);
 
     await emitPosition(overrides);
 
@@ -86,11 +86,11 @@ it.each([{ accuracyMeters: 65 }, { recordedAt: 0 }])(
 );
 
 it('ends the watch and clears the position when access is lost', async () => {
-  const { result } = await renderRoundHook(usePosition);
+  const { result } = await renderFlightHook(usePosition);
   await emitPosition();
 
   phone.location.setAccess('denied');
-  await act(() => phone.roundRuntime.access.refreshAccess());
+  await act(() => phone.flightRuntime.access.refreshAccess());
 
   expect(result.current).toBeNull();
   expect(phone.location.isWatching()).toBe(false);

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 
 import type { DevicePosition, LocationAccess } from '@/services/location/types';
 
-import { useRoundClient, useRoundRuntime } from '../rounds/useRoundClient';
+import { useFlightClient, useFlightRuntime } from '../activeFlight/useFlightClient';
 
 /** An older position would show a walking golfer a wrong distance. */
 const POSITION_TIMEOUT_MS = 30 * MS_PER_SECOND;
@@ -20,7 +20,7 @@ interface LocationAccessControls {
 }
 
 export function useLocationAccess(): LocationAccessControls {
-  const monitor = useRoundRuntime().access;
+  const monitor = useFlightRuntime().access;
   return {
     access: useStore(monitor.store),
     requestAccess: () => monitor.requestAccess(),
@@ -30,7 +30,7 @@ export function useLocationAccess(): LocationAccessControls {
 
 /** The live position while the calling screen is focused, or null without a recent, accurate one. */
 export function usePosition(): LatLng | null {
-  const { services, tracker, handleError } = useRoundClient();
+  const { services, tracker, handleError } = useFlightClient();
   const isGranted = useLocationAccess().access === 'granted';
   const [position, setPosition] = useState<LatLng | null>(null);
 

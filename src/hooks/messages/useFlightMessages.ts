@@ -22,7 +22,7 @@ import { useIsAppFocused } from '../common/useIsAppFocused';
 import { useSocketEvent } from '../common/useSocket';
 import { useLiveFlightsRefetch } from '../flights/useLiveFlights';
 
-// The staff side of a flight's thread. Golfers use useRoundMessages, which works offline.
+// The staff side of a flight's thread. Golfers use useActiveFlightMessages, which works offline.
 
 function useMessagesRefetch(flightId: string): () => Promise<void> {
   const client = useQueryClient();

@@ -1,13 +1,17 @@
 import { useStore } from 'zustand';
 
-import type { StaffOperationContent } from '@/services/round/operations';
-import type { OutboxClient } from '@/services/round/outboxClient';
-import { createRoundStore, type RoundState } from '@/services/round/roundStore';
+import type { StaffOperationContent } from '@/services/flight/outbox/operations';
+import type { OutboxClient } from '@/services/flight/outbox/outboxClient';
+import { createFlightStore, type FlightState } from '@/services/flight/flightStore';
 import { getServerTime } from '@/stores/clockStore';
 
 import { useServices } from '../common/useServices';
 
-const EMPTY_STORE = createRoundStore('', { round: null, entries: [], deadLetters: [] });
+const EMPTY_STORE = createFlightStore('', {
+  cachedFlight: null,
+  queuedOperations: [],
+  deadLetters: [],
+});
 
 /** Works in the phone app and in the console. Null until the user's outbox is read from disk. */
 export function useOutboxClient(): OutboxClient | null {
@@ -23,6 +27,6 @@ export function useStaffOperation(): (content: StaffOperationContent) => Promise
   };
 }
 
-export function useOutboxState<Selection>(select: (state: RoundState) => Selection): Selection {
+export function useOutboxState<Selection>(select: (state: FlightState) => Selection): Selection {
   return useStore(useOutboxClient()?.store ?? EMPTY_STORE, select);
 }

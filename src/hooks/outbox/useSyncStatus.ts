@@ -2,10 +2,10 @@ import type { Timestamp } from '@fairpace/domain';
 import { compact, uniqBy } from 'es-toolkit';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { DeadLetter, OutboxEntry } from '@/services/round/operations';
+import type { DeadLetter, QueuedOperation } from '@/services/flight/outbox/operations';
 import { formatCount } from '@/utils';
 
-import { useRoundClient, useRoundState } from '../rounds/useRoundClient';
+import { useFlightClient, useFlightState } from '../activeFlight/useFlightClient';
 
 interface SyncStatus {
   /** The number of the user's own changes that are not sent yet. Fixes do not count. */
@@ -18,7 +18,7 @@ interface SyncStatus {
 }
 
 interface OutboxView {
-  entries: OutboxEntry[];
+  queuedOperations: QueuedOperation[];
   deadLetters: DeadLetter[];
   /** Resolves to true when nothing is left to send. */
   flushOutbox: () => Promise<boolean>;
@@ -26,26 +26,28 @@ interface OutboxView {
 }
 
 export function useOutbox(): OutboxView {
-  const { store, outbox, sender } = useRoundClient();
-  const deadLetters = useRoundState((state) => state.deadLetters);
+  const { store, outbox, sender } = useFlightClient();
+  const deadLetters = useFlightState((state) => state.deadLetters);
   return {
-    entries: useRoundState((state) => state.entries),
+    queuedOperations: useFlightState((state) => state.queuedOperations),
     deadLetters,
     flushOutbox: async () => {
       await sender.flushOutbox();
-      return store.getState().entries.length === 0;
+      return store.getState().queuedOperations.length === 0;
     },
-    dismissDeadLetters: () => outbox.removeEntries(deadLetters),
+    dismissDeadLetters: () => outbox.removeOperations(deadLetters),
   };
 }
 
 /** "3 scores and 1 update". All edits of one player's hole are one score, and fixes do not count. */
-export function summarizeOperations(entries: OutboxEntry[]): string | null {
+export function summarizeOperations(queuedOperations: QueuedOperation[]): string | null {
   const scoreCount = uniqBy(
-    entries.filter((entry) => entry.type === 'score'),
+    queuedOperations.filter((operation) => operation.type === 'score'),
     ({ roundId, holeNumber }) => `${roundId}:${holeNumber}`,
   ).length;
-  const updateCount = entries.filter(({ type }) => type !== 'score' && type !== 'fix').length;
+  const updateCount = queuedOperations.filter(
+    ({ type }) => type !== 'score' && type !== 'fix',
+  ).length;
   const parts = compact([
     scoreCount > 0 && formatCount(scoreCount, 'score'),
     updateCount > 0 && formatCount(updateCount, 'update'),
@@ -54,12 +56,12 @@ export function summarizeOperations(entries: OutboxEntry[]): string | null {
 }
 
 export function useSyncStatus(): SyncStatus {
-  return useRoundState(
-    useShallow(({ entries, deadLetters }) => {
-      const summary = summarizeOperations(entries);
+  return useFlightState(
+    useShallow(({ queuedOperations, deadLetters }) => {
+      const summary = summarizeOperations(queuedOperations);
       const deadLetterCount = deadLetters.length;
       return {
-        pendingCount: entries.filter(({ type }) => type !== 'fix').length,
+        pendingCount: queuedOperations.filter(({ type }) => type !== 'fix').length,
         pendingSummary: summary && `${summary} saved on this phone`,
         deadLetterCount,
         deadLetterSummary:
@@ -73,5 +75,5 @@ export function useSyncStatus(): SyncStatus {
 
 /** When the server last reported the open flight's state. It changes with every upload. */
 export function useSyncedAt(): Timestamp | null {
-  return useRoundState(({ round }) => round?.syncedAt ?? null);
+  return useFlightState(({ cachedFlight }) => cachedFlight?.syncedAt ?? null);
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRoundActions } from '@/services/round/roundActions';
+import { createFlightActions } from '@/services/flight/flightActions';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
 import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/accounts';
@@ -8,7 +8,7 @@ import { courseRecords } from '../../../dev/mock-server/handlers/courses';
 import { getMockScorecard } from '../../../dev/mock-server/handlers/scores';
 import { failRoute, setOffline } from '../../../test/support/mockApi';
 import { renderPhoneApp } from '../../../test/support/renderApp';
-import { startRound } from '../../../test/support/testServices';
+import { trackFlight } from '../../../test/support/testServices';
 import { fillFields, pressControl } from '../../../test/support/userActions';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
@@ -19,9 +19,9 @@ function renderProfile(options) {
 }
 
 async function saveOfflineScore(services) {
-  await startRound(services);
+  await trackFlight(services);
   setOffline();
-  const { saveScore } = createRoundActions(await services.roundRuntime.loadClient());
+  const { saveScore } = createFlightActions(await services.flightRuntime.loadClient());
   await saveScore('flight-1', getMockScorecard().players[0], 1, { strokes: 5 });
 }
 

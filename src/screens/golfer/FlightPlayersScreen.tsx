@@ -6,17 +6,17 @@ import FlightCodeCard from '@/components/players/FlightCodeCard';
 import GuestDialog from '@/components/players/GuestDialog';
 import PlayerList, { type ListedPlayer } from '@/components/players/PlayerList';
 import WrongNameNotice from '@/components/players/WrongNameNotice';
-import { useLeaveAction } from '@/components/round/useLeaveAction';
+import { useLeaveAction } from '@/components/activeFlight/useLeaveAction';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useAddGuest, useRemoveGuest, useUpdateGuest } from '@/hooks/flights/useGuests';
 import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
-import { useScorecard } from '@/hooks/rounds/useScorecard';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
+import { useScorecard } from '@/hooks/activeFlight/useScorecard';
 import { formatClockTime, joinDetails, PARTICIPANT_STATUS_LABELS } from '@/utils';
 
 export default function FlightPlayersScreen(): ReactElement {
   const closeScreen = useCloseScreen();
-  const { flight, course } = useActiveRound();
+  const { flight, course } = useActiveFlight();
   const leaveAction = useLeaveAction();
   const isOnline = useIsOnline();
   const runAction = useActionRunner();

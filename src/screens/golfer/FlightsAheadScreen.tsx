@@ -8,12 +8,12 @@ import { Screen } from '@/components/layout';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useSyncStatus } from '@/hooks/outbox/useSyncStatus';
 import { useFlightsAhead } from '@/hooks/pace/useFlightsAhead';
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 import { formatCount } from '@/utils';
 
 export default function FlightsAheadScreen(): ReactElement {
   const navigation = useRootNavigation();
-  const { flight, holes, currentHole } = useActiveRound();
+  const { flight, holes, currentHole } = useActiveFlight();
   const query = useFlightsAhead(flight.id);
   const { pendingSummary } = useSyncStatus();
   const flightCount = query.data?.flights.length;

@@ -127,11 +127,11 @@ describe('a move to the wrong hole', () => {
 });
 
 it('offers the 10th to a flight that plays from there', async () => {
-  const { roundRuntime } = await renderRound();
+  const { flightRuntime } = await renderRound();
   for (const meters of [0, 60, 120, 180]) {
     const point = findPointAlongLine(MOCK_COURSE.holes[9].centreLine, meters);
     await act(() =>
-      roundRuntime.handlePositions([{ ...point, accuracyMeters: 5, recordedAt: Date.now() }]),
+      flightRuntime.handlePositions([{ ...point, accuracyMeters: 5, recordedAt: Date.now() }]),
     );
     setClock(Date.now() + MS_PER_MINUTE);
   }

@@ -30,9 +30,9 @@ async function renderWithPosition(recordedAt) {
   setDistanceUnit('meters');
   applyMockInputs([{ type: 'tee_off', at: Date.now() - 2 * MS_PER_MINUTE }]);
   const services = await renderRound({ services: { MapView: NativeMapView } });
-  const client = await services.roundRuntime.loadClient();
+  const client = await services.flightRuntime.loadClient();
   await act(async () => emitPosition(services, 100, recordedAt));
-  await act(() => client.synchronizeRound());
+  await act(() => client.synchronizeFlight());
   return { ...services, client };
 }
 

@@ -11,19 +11,19 @@ import { useViewedHole } from '@/components/hole/useViewedHole';
 import { Screen } from '@/components/layout';
 import { findHoleSponsor, SponsorLogo } from '@/components/sponsors';
 import { useDistanceUnit } from '@/hooks/account/usePreferences';
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
-import { useOwnCard } from '@/hooks/rounds/useOwnCard';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
+import { useOwnCard } from '@/hooks/activeFlight/useOwnCard';
 import { useFlightSponsors } from '@/hooks/sponsors/useSponsors';
 import { spacing } from '@/theme';
 import { formatDistance, formatHoleTitle, joinDetails } from '@/utils';
 
 export default function HoleScreen(): ReactElement {
-  const round = useActiveRound();
-  const { flight, course, holes } = round;
-  const { hole, isBrowsing, viewHole } = useViewedHole(round);
+  const activeFlight = useActiveFlight();
+  const { flight, course, holes } = activeFlight;
+  const { hole, isBrowsing, viewHole } = useViewedHole(activeFlight);
   const unit = useDistanceUnit();
   const sponsor = findHoleSponsor(useFlightSponsors(flight.id), hole.number);
-  const player = flight.players.find(({ roundId }) => roundId === round.roundId);
+  const player = flight.players.find(({ roundId }) => roundId === activeFlight.roundId);
   const teeSetId = player?.teeSetId ?? flight.plan.teeSetId;
   const teeSet = course.teeSets.find(({ id }) => id === teeSetId);
   const printedLengthMeters = teeSet?.lengthsMeters?.[hole.number - 1];

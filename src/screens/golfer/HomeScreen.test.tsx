@@ -2,7 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { range } from 'es-toolkit';
 import { FlatList } from 'react-native';
 
-import { createRoundActions } from '@/services/round/roundActions';
+import { createFlightActions } from '@/services/flight/flightActions';
 
 import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/accounts';
 import { applyMockInputs } from '../../../dev/mock-server/handlers/flights';
@@ -13,7 +13,7 @@ import {
 import { addMockScore, getMockScorecard } from '../../../dev/mock-server/handlers/scores';
 import { failRoute, setOffline } from '../../../test/support/mockApi';
 import { renderPhoneApp, restartPhoneApp } from '../../../test/support/renderApp';
-import { startRound } from '../../../test/support/testServices';
+import { trackFlight } from '../../../test/support/testServices';
 
 function createPastRounds(roundCount) {
   return range(roundCount).map((index) => createMockPastRound({ id: `past-${index}` }));
@@ -21,12 +21,12 @@ function createPastRounds(roundCount) {
 
 async function renderHomeDuringRound() {
   applyMockInputs([{ type: 'tee_off', at: Date.now() }]);
-  const { roundRuntime } = await renderPhoneApp({
+  const { flightRuntime } = await renderPhoneApp({
     routes: [{ name: 'HomeTabs' }],
-    prepare: startRound,
+    prepare: trackFlight,
   });
   await screen.findByText('Round in play');
-  return createRoundActions(await roundRuntime.loadClient());
+  return createFlightActions(await flightRuntime.loadClient());
 }
 
 it('shows "No rounds yet" to a new golfer', async () => {
@@ -73,21 +73,21 @@ it('shows the round in play when the past rounds fail to load', async () => {
 });
 
 it('moves a round to the past rounds once its finish is sent', async () => {
-  const { finishRound } = await renderHomeDuringRound();
+  const { finishFlight } = await renderHomeDuringRound();
   await screen.findByText('Enjoy your round');
   pastRoundRecords.rounds = [createMockPastRound({ id: 'round-1' })];
 
-  await act(finishRound);
+  await act(finishFlight);
 
   expect(await screen.findByText('9/14 fairways')).toBeOnTheScreen();
   expect(screen.queryByText('Round finished')).toBeNull();
 });
 
 it('keeps the card of a round that was finished without signal', async () => {
-  const { finishRound } = await renderHomeDuringRound();
+  const { finishFlight } = await renderHomeDuringRound();
   act(() => setOffline());
 
-  await act(finishRound);
+  await act(finishFlight);
 
   expect(await screen.findByText('View summary')).toBeOnTheScreen();
 });
@@ -119,13 +119,13 @@ it('does not offer a golfer the console', async () => {
 
 it('lists and opens a round that ended without signal, after a restart', async () => {
   applyMockInputs([{ type: 'tee_off', at: Date.now() }]);
-  const services = await renderPhoneApp({ routes: [{ name: 'HomeTabs' }], prepare: startRound });
-  const actions = createRoundActions(await services.roundRuntime.loadClient());
+  const services = await renderPhoneApp({ routes: [{ name: 'HomeTabs' }], prepare: trackFlight });
+  const actions = createFlightActions(await services.flightRuntime.loadClient());
   await act(async () => {
     setOffline();
     await actions.saveScore('flight-1', getMockScorecard().players[0], 1, { strokes: 7 });
-    await actions.finishRound();
-    await actions.closeRound();
+    await actions.finishFlight();
+    await actions.closeFlight();
   });
 
   await restartPhoneApp(services);

@@ -16,7 +16,7 @@ import {
   SkeletonTiles,
 } from '@/components/common';
 import PagingFooter from '@/components/common/PagingFooter';
-import ActiveRoundCard from '@/components/home/ActiveRoundCard';
+import ActiveFlightCard from '@/components/home/ActiveFlightCard';
 import BookingCards from '@/components/home/BookingCards';
 import HomeGreeting from '@/components/home/HomeGreeting';
 import PastRoundCard from '@/components/home/PastRoundCard';
@@ -26,28 +26,29 @@ import { Screen } from '@/components/layout';
 import { usePastRounds, useRoundHistorySync } from '@/hooks/history/usePastRounds';
 import { useHasPendingRoute } from '@/hooks/navigation/useLinks';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
-import { useOptionalActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useOptionalActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 import { spacing } from '@/theme';
 
 export default function HomeScreen(): ReactElement {
   const navigation = useRootNavigation();
   const isFocused = useIsFocused();
-  const activeRound = useOptionalActiveRound();
+  const activeFlight = useOptionalActiveFlight();
   const { query, rounds } = usePastRounds();
   useRoundHistorySync();
   // The server lists an abandoned round as past while it can still resume.
   const pastRounds = rounds.filter(
-    ({ id }) => id !== activeRound?.roundId || activeRound.progress.status === 'finished',
+    ({ id }) => id !== activeFlight?.roundId || activeFlight.progress.status === 'finished',
   );
   // A finished round keeps its card until the server lists it.
-  const showsActiveRound = activeRound && pastRounds.every(({ id }) => id !== activeRound.roundId);
+  const showsActiveFlight =
+    activeFlight && pastRounds.every(({ id }) => id !== activeFlight.roundId);
 
-  const isOpeningRound = useHasPendingRoute('Round') && !activeRound && rounds.length === 0;
+  const isOpeningRound = useHasPendingRoute('Round') && !activeFlight && rounds.length === 0;
 
   const header = (
     <>
       <HomeGreeting />
-      {showsActiveRound && <ActiveRoundCard round={activeRound} />}
+      {showsActiveFlight && <ActiveFlightCard activeFlight={activeFlight} />}
       <SyncNotice />
       <BookingCards />
       <GuestCard />
@@ -62,7 +63,7 @@ export default function HomeScreen(): ReactElement {
         }
         isEmpty={() => pastRounds.length === 0}
         empty={
-          activeRound ? (
+          activeFlight ? (
             <EmptyView
               illustration="scorecard"
               title="Enjoy your round"

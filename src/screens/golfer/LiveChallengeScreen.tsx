@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { ChallengeView, FlightRankingCard } from '@/components/challenge';
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
-import { useOwnCard } from '@/hooks/rounds/useOwnCard';
-import { useScorecard } from '@/hooks/rounds/useScorecard';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
+import { useOwnCard } from '@/hooks/activeFlight/useOwnCard';
+import { useScorecard } from '@/hooks/activeFlight/useScorecard';
 
-/** The Challenge card of the open round, above the round's footer. */
+/** The Challenge card of the open flight, above the round's footer. */
 export default function LiveChallengeScreen(): ReactElement {
-  const { roundId, flight, currentHole, progress } = useActiveRound();
+  const { roundId, flight, currentHole, progress } = useActiveFlight();
   const { players } = useScorecard();
   const card = useOwnCard();
   return (

@@ -11,12 +11,12 @@ import {
   MessageThread,
   ThreadScrollView,
 } from '@/components/messages';
-import AlertsOffNotice from '@/components/round/AlertsOffNotice';
-import RoundOfflineNotice from '@/components/round/RoundOfflineNotice';
-import { useMessageActions } from '@/components/round/useMessageActions';
-import { useActiveRound, useRoundPolling } from '@/hooks/rounds/useActiveRound';
-import { useRoundMessages } from '@/hooks/rounds/useRoundMessages';
-import { isUnread } from '@/services/round/messages';
+import AlertsOffNotice from '@/components/activeFlight/AlertsOffNotice';
+import FlightOfflineNotice from '@/components/activeFlight/FlightOfflineNotice';
+import { useMessageActions } from '@/components/activeFlight/useMessageActions';
+import { useActiveFlight, useFlightPolling } from '@/hooks/activeFlight/useActiveFlight';
+import { useActiveFlightMessages } from '@/hooks/activeFlight/useActiveFlightMessages';
+import { isUnread } from '@/services/flight/messages';
 import { spacing } from '@/theme';
 
 const QUICK_REPLIES: MessageDraft[] = [
@@ -28,9 +28,9 @@ const QUICK_REPLIES: MessageDraft[] = [
 ];
 
 export default function MessagesScreen(): ReactElement {
-  useRoundPolling('messages');
-  const { course, flight } = useActiveRound();
-  const { messages, sendReply } = useRoundMessages();
+  useFlightPolling('messages');
+  const { course, flight } = useActiveFlight();
+  const { messages, sendReply } = useActiveFlightMessages();
   const listActions = useMessageActions();
 
   function renderActions(message: Message): ReactElement[] | null {
@@ -47,7 +47,7 @@ export default function MessagesScreen(): ReactElement {
       layout="fixed"
       hasHillFooter
     >
-      <RoundOfflineNotice />
+      <FlightOfflineNotice />
       <AlertsOffNotice style={styles.notice} />
       <ThreadScrollView latestMessageId={messages.at(-1)?.id}>
         {messages.length > 0 ? (

@@ -11,7 +11,7 @@ import {
 import { useHasPassed } from '@/hooks/common/useHasPassed';
 import { useRoundScorecard } from '@/hooks/history/useRoundScorecard';
 import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
-import { useRoundCourse } from '@/hooks/rounds/useRoundCourse';
+import { useRoundCourse } from '@/hooks/history/useRoundCourse';
 import type { RootScreenProps } from '@/navigation/types';
 
 export default function PastScorecardScreen({

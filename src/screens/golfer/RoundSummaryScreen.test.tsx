@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { createRoundActions } from '@/services/round/roundActions';
+import { createFlightActions } from '@/services/flight/flightActions';
 import { addPendingRoute } from '@/stores/pendingRouteStore';
 
 import { dayReviewRecords } from '../../../dev/mock-server/handlers/dayReview';
@@ -12,7 +12,7 @@ import { roundSummaryRecords } from '../../../dev/mock-server/handlers/roundSumm
 import { addMockScore, getMockScorecard } from '../../../dev/mock-server/handlers/scores';
 import { setOffline } from '../../../test/support/mockApi';
 import { renderPhoneApp, restartPhoneApp } from '../../../test/support/renderApp';
-import { startRound } from '../../../test/support/testServices';
+import { trackFlight } from '../../../test/support/testServices';
 
 const ROUND_TIME = { totalMinutes: 238, deltaMin: -3, paceStatus: 'ok', holes: [] };
 
@@ -94,11 +94,11 @@ it('summarises a round that was scored and finished without signal', async () =>
   applyMockInputs([{ type: 'tee_off', at: Date.now() - 12 * MS_PER_MINUTE }]);
 
   await renderSummary(async (services) => {
-    await startRound(services);
+    await trackFlight(services);
     setOffline();
-    const actions = createRoundActions(await services.roundRuntime.loadClient());
+    const actions = createFlightActions(await services.flightRuntime.loadClient());
     await actions.saveScore('flight-1', getMockScorecard().players[0], 1, { strokes: 6 });
-    await actions.finishRound();
+    await actions.finishFlight();
   });
 
   expect(await screen.findByText('Round ended · 1 of 18 holes scored')).toBeOnTheScreen();

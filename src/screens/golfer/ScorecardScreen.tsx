@@ -8,15 +8,15 @@ import {
   useScoreSheet,
 } from '@/components/scorecard';
 import { useHasPassed } from '@/hooks/common/useHasPassed';
-import { useActiveRound, useRoundPolling } from '@/hooks/rounds/useActiveRound';
-import { useScorecard } from '@/hooks/rounds/useScorecard';
+import { useActiveFlight, useFlightPolling } from '@/hooks/activeFlight/useActiveFlight';
+import { useScorecard } from '@/hooks/activeFlight/useScorecard';
 
 export default function ScorecardScreen(): ReactElement {
-  const { roundId, course, currentHole, progress } = useActiveRound();
+  const { roundId, course, currentHole, progress } = useActiveFlight();
   const scorecard = useScorecard();
   const isClosed = useHasPassed(scorecard.editDeadline);
   const { openScoreSheet } = useScoreSheet();
-  useRoundPolling('scorecard');
+  useFlightPolling('scorecard');
 
   return (
     <Screen

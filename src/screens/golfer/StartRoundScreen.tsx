@@ -17,7 +17,7 @@ import { useJoinForm } from '@/components/startRound/useJoinForm';
 import { useNewFlightForm } from '@/components/startRound/useNewFlightForm';
 import { useRoundStart } from '@/components/startRound/useRoundStart';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
-import { useOptionalActiveRound } from '@/hooks/rounds/useActiveRound';
+import { useOptionalActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 import type { RootScreenProps } from '@/navigation/types';
 
 type Mode = 'create' | 'join';
@@ -33,7 +33,7 @@ export default function StartRoundScreen({
 }: RootScreenProps<'StartRound'>): ReactElement {
   const initialCode = route.params?.code;
   const [mode, setMode] = useState<Mode>(initialCode === undefined ? 'create' : 'join');
-  const activeRound = useOptionalActiveRound();
+  const activeFlight = useOptionalActiveFlight();
   const isOnline = useIsOnline();
   const newFlightForm = useNewFlightForm();
   const joinForm = useJoinForm(normalizeCode(String(initialCode ?? '')));
@@ -47,7 +47,7 @@ export default function StartRoundScreen({
       return (
         newFlightForm.course && {
           label: 'Start round',
-          onPress: () => submission.mutate(newFlightForm.createEntry),
+          onPress: () => submission.mutate(newFlightForm.createRequest),
         }
       );
     }
@@ -56,7 +56,7 @@ export default function StartRoundScreen({
     return {
       label: joinForm.preview.type === 'event' ? 'Join event' : 'Join flight',
       isDisabled: !joinForm.canJoin,
-      onPress: () => submission.mutate(joinForm.createEntry),
+      onPress: () => submission.mutate(joinForm.createRequest),
     };
   }
 
@@ -79,9 +79,9 @@ export default function StartRoundScreen({
         )
       }
     >
-      {activeRound && activeRound.progress.status !== 'finished' && !isBusy && (
+      {activeFlight && activeFlight.progress.status !== 'finished' && !isBusy && (
         <Notice icon="golf" action={{ label: 'Open', onPress: () => navigation.popTo('Round') }}>
-          {`You already have a round at ${activeRound.flight.courseName}.`}
+          {`You already have a round at ${activeFlight.flight.courseName}.`}
         </Notice>
       )}
       {!isOnline && mode === 'create' && newFlightForm.course && (

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createRoundActions } from '@/services/round/roundActions';
+import { createFlightActions } from '@/services/flight/flightActions';
 
 import { getMockScorecard } from '../../../dev/mock-server/handlers/scores';
 import { mockServer } from '../../../dev/mock-server/server';
@@ -9,9 +9,9 @@ import { renderPhoneApp } from '../../../test/support/renderApp';
 
 const SCORE_PATH = '/rounds/:roundId/scores/:holeNumber';
 
-async function saveScores({ roundRuntime }) {
-  const client = await roundRuntime.loadClient();
-  const { saveScore } = createRoundActions(client);
+async function saveScores({ flightRuntime }) {
+  const client = await flightRuntime.loadClient();
+  const { saveScore } = createFlightActions(client);
   const [ownCard, guestCard] = getMockScorecard().players;
   await saveScore('flight-1', ownCard, 3, { strokes: 5 });
   await saveScore('flight-1', ownCard, 3, { putts: 2 });

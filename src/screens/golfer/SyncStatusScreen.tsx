@@ -24,7 +24,7 @@ const DISMISSAL_CONFIRMATION = {
 };
 
 export default function SyncStatusScreen(): ReactElement {
-  const { entries, deadLetters, flushOutbox, dismissDeadLetters } = useOutbox();
+  const { queuedOperations, deadLetters, flushOutbox, dismissDeadLetters } = useOutbox();
   const isOnline = useIsOnline();
   const closeScreen = useCloseScreen();
   const showToast = useToast();
@@ -37,7 +37,8 @@ export default function SyncStatusScreen(): ReactElement {
     },
   });
   // A single fix is on its way, and would make the list flash every 15 s.
-  const isWaiting = entries.length > 1 || entries.some(({ type }) => type !== 'fix');
+  const isWaiting =
+    queuedOperations.length > 1 || queuedOperations.some(({ type }) => type !== 'fix');
 
   return (
     <Screen
@@ -93,7 +94,7 @@ export default function SyncStatusScreen(): ReactElement {
           >
             Nothing is lost. Fairpace sends these by itself once it has a connection.
           </Notice>
-          <SyncRowList rows={listSyncRows(entries)} tone="neutral" />
+          <SyncRowList rows={listSyncRows(queuedOperations)} tone="neutral" />
         </>
       )}
     </Screen>

@@ -41,9 +41,11 @@ function renderGuestHome() {
 }
 
 it('tracks a visitor after one tap', async () => {
-  const { roundRuntime } = await startAsGuest();
+  const { flightRuntime } = await startAsGuest();
 
-  await waitFor(() => expect(roundRuntime.store.getState().client.tracker.isTracking()).toBe(true));
+  await waitFor(() =>
+    expect(flightRuntime.store.getState().client.tracker.isTracking()).toBe(true),
+  );
 });
 
 it('takes a typed code from the sign-in screen', async () => {

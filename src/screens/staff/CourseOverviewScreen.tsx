@@ -29,7 +29,7 @@ export default function CourseOverviewScreen({
   const breakpoint = useBreakpoint();
   const now = useNow(CLOCK_INTERVAL_MS);
   const [dialogName, setDialogName] = useState<CourseDialogName>();
-  const isPhoneApp = useServices().roundRuntime !== null;
+  const isPhoneApp = useServices().flightRuntime !== null;
   const isCompact = breakpoint === 'compact';
   const hasPanel = breakpoint === 'expanded';
 

@@ -9,7 +9,7 @@ import { useSessionStore } from '@/stores/sessionStore';
 
 import { marshallingRecords } from '../../../dev/mock-server/handlers/marshalling';
 import { failRoute, setOffline } from '../../../test/support/mockApi';
-import { advanceClock, HOLES } from '../../../test/support/roundScenario';
+import { advanceClock, HOLES } from '../../../test/support/flightScenario';
 import { createTestServices, signIn } from '../../../test/support/testServices';
 import { defineTrackingTask } from '../location/expoLocation';
 import { notifeeNotifications } from '../notifications/notifeeNotifications';
@@ -38,12 +38,12 @@ function addAlert(kind, id = kind) {
 
 function startProcess(overrides) {
   services = createTestServices({ ...overrides, notifications: notifeeNotifications });
-  defineTrackingTask((positions) => services.roundRuntime.handlePositions(positions));
+  defineTrackingTask((positions) => services.flightRuntime.handlePositions(positions));
 }
 
 function restartProcess() {
-  const { roundRuntime, tokenStorage, location } = services;
-  roundRuntime.stop();
+  const { flightRuntime, tokenStorage, location } = services;
+  flightRuntime.stop();
   useSessionStore.setState(useSessionStore.getInitialState());
   startProcess({ tokenStorage, location });
 }
@@ -62,7 +62,7 @@ function listShownTitles() {
 }
 
 async function getDutyClient() {
-  return (await services.roundRuntime.loadClient()).duty;
+  return (await services.flightRuntime.loadClient()).duty;
 }
 
 beforeEach(async () => {
@@ -128,7 +128,7 @@ it("opens the overview on the alert's flight when it is pressed", async () => {
   await runTask();
   restartProcess();
 
-  await services.roundRuntime.handleAlertPress('duty:reply');
+  await services.flightRuntime.handleAlertPress('duty:reply');
 
   expect(usePendingRouteStore.getState().routes).toMatchObject([
     { name: 'Staff', params: { screen: 'CourseOverview', params: { flightId: 'flight-9' } } },

@@ -53,7 +53,7 @@ function migrateMessages(messages: Message[]): Message[] {
   return messages.map((message) => ({ ...message, senderName: null }));
 }
 
-function migrateOutboxEntry(entry: { type: string; rejection?: { code?: string } }): object {
+function migrateQueuedOperation(entry: { type: string; rejection?: { code?: string } }): object {
   if (/^(tee_off|set_hole|finish|resume)$/.test(entry.type))
     return { ...entry, commandId: randomUUID() };
   // Version 1 gave up on a score or a message after three server faults.
@@ -71,7 +71,7 @@ const MIGRATIONS: [keyPattern: RegExp, migrate: (state: never) => unknown][] = [
   [/:round:flight$/, migrateFlight],
   [/:round:messages$/, migrateMessages],
   [/:round:scorecard$/, migrateScorecard],
-  [/:outbox:\d+$/, migrateOutboxEntry],
+  [/:outbox:\d+$/, migrateQueuedOperation],
   [/:course-setup:/, migrateStoredCourse],
 ];
 

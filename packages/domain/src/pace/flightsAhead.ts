@@ -12,7 +12,7 @@ import type { FlightWithPace, PaceFlight } from './types.ts';
  */
 const HALF_LOOP_HOLE_COUNT = 4;
 
-type FlightEntry = Pick<FlightWithPace, 'flight' | 'estimate'>;
+type FlightWithEstimate = Pick<FlightWithPace, 'flight' | 'estimate'>;
 
 interface CoursePosition {
   physicalHoleId: string | undefined;
@@ -24,7 +24,7 @@ function getPhysicalHoleId({ course }: PaceFlight, holeNumber: number): string |
 }
 
 /** Null for a flight that is not on the course. */
-function findPosition({ flight, estimate }: FlightEntry): CoursePosition | null {
+function findPosition({ flight, estimate }: FlightWithEstimate): CoursePosition | null {
   const holeLog = flight.status === 'playing' ? flight.holeLogs.at(-1) : undefined;
   const hole =
     estimate?.holes.at(-1) ?? (holeLog && { ...holeLog, enteredAt: getHoleClockStart(holeLog) });
@@ -36,7 +36,7 @@ function findPosition({ flight, estimate }: FlightEntry): CoursePosition | null 
  * The groups in front of `flight` on its current and remaining holes, nearest first. `holeNumber`
  * is the number under which `flight` will play the hole that the other group is on.
  */
-export function listFlightsAhead<Entry extends FlightEntry>(
+export function listFlightsAhead<Entry extends FlightWithEstimate>(
   flight: PaceFlight,
   entries: readonly Entry[],
 ): (Entry & { holeNumber: number })[] {

@@ -1,15 +1,15 @@
 import { GUEST_NAME } from '@fairpace/domain';
 
 import { getNameKey } from '../../sheets/cells/parseNames.ts';
-import type { RowProblem, SheetEntry } from '../../sheets/sheets.schemas.ts';
+import type { RowProblem, SheetPlayer } from '../../sheets/sheets.schemas.ts';
 import type { Participant } from '../participants/participants.schemas.ts';
 
-export interface MatchedEntry extends SheetEntry {
+export interface MatchedPlayer extends SheetPlayer {
   /** Undefined for a new participant. */
   participant: Participant | undefined;
 }
 
-export function isUnnamedGuest({ name, email }: Pick<SheetEntry, 'name' | 'email'>): boolean {
+export function isUnnamedGuest({ name, email }: Pick<SheetPlayer, 'name' | 'email'>): boolean {
   return name === GUEST_NAME && email === null;
 }
 
@@ -36,19 +36,19 @@ function indexByEmail<Item extends { email: string | null }>(
 }
 
 function findDuplicateProblem(
-  entry: SheetEntry,
-  firstWithEmail: SheetEntry | undefined,
-  sameNameEntries: SheetEntry[],
+  sheetPlayer: SheetPlayer,
+  firstWithEmail: SheetPlayer | undefined,
+  sameNamePlayers: SheetPlayer[],
 ): RowProblem | undefined {
-  if (firstWithEmail && firstWithEmail !== entry) {
+  if (firstWithEmail && firstWithEmail !== sheetPlayer) {
     return {
       column: 'email',
       message: `Row ${firstWithEmail.rowNumber} has the same e-mail address. If two players share it, keep it for one of them`,
     };
   }
-  const duplicate = sameNameEntries
-    .slice(0, sameNameEntries.indexOf(entry))
-    .find((other) => !other.email || !entry.email);
+  const duplicate = sameNamePlayers
+    .slice(0, sameNamePlayers.indexOf(sheetPlayer))
+    .find((other) => !other.email || !sheetPlayer.email);
   return (
     duplicate && {
       column: 'name',
@@ -57,21 +57,21 @@ function findDuplicateProblem(
   );
 }
 
-/** Finds each entry's participant by e-mail address, or else by name, and reports duplicates. */
+/** Finds each player's participant by e-mail address, or else by name, and reports duplicates. */
 export function matchParticipants(
-  entries: SheetEntry[],
+  sheetPlayers: SheetPlayer[],
   participants: Participant[],
-): MatchedEntry[] {
-  const entriesByEmail = indexByEmail(entries);
-  const entriesByName = indexByName(entries);
+): MatchedPlayer[] {
+  const playersByEmail = indexByEmail(sheetPlayers);
+  const playersByName = indexByName(sheetPlayers);
   const participantsByEmail = indexByEmail(participants);
   const unmatchedByName = indexByName(
-    participants.filter((participant) => !entriesByEmail.has(participant.email)),
+    participants.filter((participant) => !playersByEmail.has(participant.email)),
   );
 
-  return entries.map((entry) => {
-    const nameKey = getNameKey(entry.name);
-    const emailMatch = participantsByEmail.get(entry.email);
+  return sheetPlayers.map((sheetPlayer) => {
+    const nameKey = getNameKey(sheetPlayer.name);
+    const emailMatch = participantsByEmail.get(sheetPlayer.email);
     const candidates = emailMatch ? [emailMatch] : (unmatchedByName.get(nameKey) ?? []);
     if (!emailMatch) unmatchedByName.delete(nameKey);
 
@@ -82,27 +82,31 @@ export function matchParticipants(
             message: `The event has ${candidates.length} participants with this name. Add the e-mail address of this one`,
           }
         : findDuplicateProblem(
-            entry,
-            entriesByEmail.get(entry.email),
-            entriesByName.get(nameKey) ?? [],
+            sheetPlayer,
+            playersByEmail.get(sheetPlayer.email),
+            playersByName.get(nameKey) ?? [],
           );
-    return { ...entry, participant: candidates[0], problems: entry.problems.concat(problem ?? []) };
+    return {
+      ...sheetPlayer,
+      participant: candidates[0],
+      problems: sheetPlayer.problems.concat(problem ?? []),
+    };
   });
 }
 
 /** Guests share a name, so each takes a stored guest of the flight that `getFlightId` gives it. */
 export function matchGuests(
-  entries: MatchedEntry[],
+  sheetPlayers: MatchedPlayer[],
   participants: Participant[],
-  getFlightId: (entry: MatchedEntry) => string | undefined,
-): Map<MatchedEntry, Participant> {
-  const matches = new Map<MatchedEntry, Participant>();
+  getFlightId: (sheetPlayer: MatchedPlayer) => string | undefined,
+): Map<MatchedPlayer, Participant> {
+  const matches = new Map<MatchedPlayer, Participant>();
   let guests = participants.filter(isUnnamedGuest);
-  for (const entry of entries.filter(isUnnamedGuest)) {
+  for (const sheetPlayer of sheetPlayers.filter(isUnnamedGuest)) {
     const guest = guests.find(
-      ({ flightId }) => !entry.start || !flightId || flightId === getFlightId(entry),
+      ({ flightId }) => !sheetPlayer.start || !flightId || flightId === getFlightId(sheetPlayer),
     );
-    if (guest) matches.set(entry, guest);
+    if (guest) matches.set(sheetPlayer, guest);
     guests = guests.filter((candidate) => candidate !== guest);
   }
   return matches;

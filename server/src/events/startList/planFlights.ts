@@ -1,13 +1,13 @@
 import { MS_PER_MINUTE, type StartSlot } from '@fairpace/domain';
 import { compact, groupBy } from 'es-toolkit';
 
-import { groupEntries } from '../../sheets/entries/groupEntries.ts';
+import { groupPlayers } from '../../sheets/players/groupPlayers.ts';
 import { matchGroups } from '../../sheets/planning/matchGroups.ts';
 import type { EventContext } from '../eventEditor.ts';
 import type { EventFlight } from '../flights/eventFlights.repository.ts';
 import { getEventTime } from '../flights/startSlots.ts';
 import type { Participant } from '../participants/participants.schemas.ts';
-import { isUnnamedGuest, type MatchedEntry } from './matchParticipants.ts';
+import { isUnnamedGuest, type MatchedPlayer } from './matchParticipants.ts';
 
 export interface ImportTarget extends EventContext {
   participants: Participant[];
@@ -22,7 +22,7 @@ export interface PlannedFlight {
   isRescheduled: boolean;
   /** The stored flight whose delays a new flight shares. */
   neighbourId: string | undefined;
-  entries: MatchedEntry[];
+  sheetPlayers: MatchedPlayer[];
 }
 
 /** "7" and "7A" are the same start. */
@@ -31,8 +31,8 @@ function getTeeKey({ startHole, shotgunLabel }: Omit<StartSlot, 'teeTime'>): str
 }
 
 /** A flight follows its players to a new start, unless that would move one who is not in the file. */
-export function planFlights(entries: MatchedEntry[], target: ImportTarget): PlannedFlight[] {
-  const listedIds = new Set(entries.map(({ participant }) => participant?.id));
+export function planFlights(sheetPlayers: MatchedPlayer[], target: ImportTarget): PlannedFlight[] {
+  const listedIds = new Set(sheetPlayers.map(({ participant }) => participant?.id));
   const participantsByFlightId = groupBy(
     target.participants.filter((participant) => !isUnnamedGuest(participant)),
     ({ flightId }) => flightId ?? '',
@@ -52,7 +52,7 @@ export function planFlights(entries: MatchedEntry[], target: ImportTarget): Plan
         participants.every(({ id, hasScores }) => listedIds.has(id) && !hasScores),
     };
   });
-  const listedGroups = groupEntries(entries).flatMap(({ start, entries: members }) =>
+  const listedGroups = groupPlayers(sheetPlayers).flatMap(({ start, sheetPlayers: members }) =>
     start.localTime
       ? {
           start,
@@ -75,7 +75,7 @@ export function planFlights(entries: MatchedEntry[], target: ImportTarget): Plan
       flightId: stored?.id,
       isRescheduled,
       neighbourId,
-      entries: listed.members,
+      sheetPlayers: listed.members,
     };
   });
 }

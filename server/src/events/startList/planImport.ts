@@ -5,11 +5,11 @@ import {
 } from '@fairpace/domain';
 import { compact, countBy, isEqual, partition, pick, uniq } from 'es-toolkit';
 
-import { findFirstProblem, readEntries } from '../../sheets/entries/readEntries.ts';
+import { findFirstProblem, readPlayers } from '../../sheets/players/readPlayers.ts';
 import type { RowProblem } from '../../sheets/sheets.schemas.ts';
 import { getSlotKey } from '../flights/startSlots.ts';
 import type { Participant } from '../participants/participants.schemas.ts';
-import { type MatchedEntry, matchGuests, matchParticipants } from './matchParticipants.ts';
+import { type MatchedPlayer, matchGuests, matchParticipants } from './matchParticipants.ts';
 import { type ImportTarget, type PlannedFlight, planFlights } from './planFlights.ts';
 import type { StartListPreview, StartListRequest } from './startList.schemas.ts';
 
@@ -24,7 +24,7 @@ const IMPORTED_FIELDS = [
   'division',
 ] as const;
 
-interface PlannedEntry extends MatchedEntry {
+interface PlannedPlayer extends MatchedPlayer {
   change: StartListPreview['entries'][number]['change'];
   /** Set when the import moves the participant to another flight. */
   newFlight: PlannedFlight | undefined;
@@ -32,40 +32,43 @@ interface PlannedEntry extends MatchedEntry {
   flightKey: string | null;
 }
 
-export interface ImportPlan extends StartListPreview {
-  entries: PlannedEntry[];
+export interface ImportPlan extends Omit<StartListPreview, 'entries'> {
+  sheetPlayers: PlannedPlayer[];
   flights: PlannedFlight[];
   removedParticipants: Participant[];
 }
 
 /** An empty cell or an unmapped column keeps the participant's stored value. */
-function mergeValues(entry: MatchedEntry): Pick<MatchedEntry, (typeof IMPORTED_FIELDS)[number]> {
-  const { participant } = entry;
-  const handicaps = (entry.handicap ?? entry.courseHandicap) === null ? participant : entry;
+function mergeValues(
+  sheetPlayer: MatchedPlayer,
+): Pick<MatchedPlayer, (typeof IMPORTED_FIELDS)[number]> {
+  const { participant } = sheetPlayer;
+  const handicaps =
+    (sheetPlayer.handicap ?? sheetPlayer.courseHandicap) === null ? participant : sheetPlayer;
   return {
-    name: entry.name,
-    email: entry.email ?? participant?.email ?? null,
+    name: sheetPlayer.name,
+    email: sheetPlayer.email ?? participant?.email ?? null,
     handicap: handicaps?.handicap ?? null,
     courseHandicap: handicaps?.courseHandicap ?? null,
-    teeSetId: entry.teeSetId ?? participant?.teeSetId ?? null,
-    gender: entry.gender ?? participant?.gender ?? null,
-    team: entry.team ?? participant?.team ?? null,
-    division: entry.division ?? participant?.division ?? null,
+    teeSetId: sheetPlayer.teeSetId ?? participant?.teeSetId ?? null,
+    gender: sheetPlayer.gender ?? participant?.gender ?? null,
+    team: sheetPlayer.team ?? participant?.team ?? null,
+    division: sheetPlayer.division ?? participant?.division ?? null,
   };
 }
 
-function planEntry(
-  entry: MatchedEntry,
+function planPlayer(
+  sheetPlayer: MatchedPlayer,
   flight: PlannedFlight | undefined,
   target: ImportTarget,
-): PlannedEntry {
-  const { participant } = entry;
-  const values = mergeValues(entry);
+): PlannedPlayer {
+  const { participant } = sheetPlayer;
+  const values = mergeValues(sheetPlayer);
   const currentFlightId = participant?.flightId ?? null;
   const flightKey = flight ? (flight.flightId ?? getSlotKey(flight.slot)) : currentFlightId;
   const newFlight = flightKey === currentFlightId ? undefined : flight;
 
-  const problems = [...entry.problems];
+  const problems = [...sheetPlayer.problems];
   const hasStarted = target.flights.find(({ id }) => id === currentFlightId)?.hasStarted;
   if (newFlight && (hasStarted || participant?.hasScores)) {
     problems.push({
@@ -74,68 +77,68 @@ function planEntry(
         'This player has already started in another flight. Skip the row, or import without tee times',
     });
   }
-  const plannedEntry = { ...entry, ...values, newFlight, flightKey, problems };
-  if (!participant) return { ...plannedEntry, change: 'added' };
+  const plannedPlayer = { ...sheetPlayer, ...values, newFlight, flightKey, problems };
+  if (!participant) return { ...plannedPlayer, change: 'added' };
   const isUnchanged =
     !newFlight && !flight?.isRescheduled && isEqual(values, pick(participant, IMPORTED_FIELDS));
-  return { ...plannedEntry, change: isUnchanged ? 'unchanged' : 'updated' };
+  return { ...plannedPlayer, change: isUnchanged ? 'unchanged' : 'updated' };
 }
 
 /** `keptParticipants` are not in the file, and stay in their flights. */
 function addFlightSizeProblems(
-  entries: PlannedEntry[],
+  sheetPlayers: PlannedPlayer[],
   keptParticipants: Participant[],
-): PlannedEntry[] {
+): PlannedPlayer[] {
   const keptCounts = countBy(
     keptParticipants.filter(isActiveParticipant),
     ({ flightId }) => flightId ?? '',
   );
-  const entryCounts = countBy(
-    entries.filter(({ participant }) => !participant || isActiveParticipant(participant)),
-    (entry) => entry.flightKey ?? '',
+  const playerCounts = countBy(
+    sheetPlayers.filter(({ participant }) => !participant || isActiveParticipant(participant)),
+    (sheetPlayer) => sheetPlayer.flightKey ?? '',
   );
 
-  return entries.map((entry) => {
-    if (!entry.newFlight || !entry.flightKey) return entry;
-    const keptCount = keptCounts[entry.flightKey] ?? 0;
-    const playerCount = keptCount + (entryCounts[entry.flightKey] ?? 0);
-    if (playerCount <= MAX_PLAYERS_PER_FLIGHT) return entry;
+  return sheetPlayers.map((sheetPlayer) => {
+    if (!sheetPlayer.newFlight || !sheetPlayer.flightKey) return sheetPlayer;
+    const keptCount = keptCounts[sheetPlayer.flightKey] ?? 0;
+    const playerCount = keptCount + (playerCounts[sheetPlayer.flightKey] ?? 0);
+    if (playerCount <= MAX_PLAYERS_PER_FLIGHT) return sheetPlayer;
     const keptNote = keptCount > 0 ? `, including ${keptCount} not in this file` : '';
     const problem: RowProblem = {
       column: 'teeTime',
       message: `${playerCount} players have this tee time and hole${keptNote}. A flight has at most ${MAX_PLAYERS_PER_FLIGHT}`,
     };
-    return { ...entry, problems: [...entry.problems, problem] };
+    return { ...sheetPlayer, problems: [...sheetPlayer.problems, problem] };
   });
 }
 
 export function planImport(request: StartListRequest, target: ImportTarget): ImportPlan {
-  const content = readEntries(request, { ...target.course, date: target.event.date });
-  const namedEntries = matchParticipants(content.entries, target.participants);
-  const flights = planFlights(namedEntries, target);
-  const flightsByEntry = new Map(
-    flights.flatMap((flight) => flight.entries.map((entry) => [entry, flight])),
+  const content = readPlayers(request, { ...target.course, date: target.event.date });
+  const namedPlayers = matchParticipants(content.sheetPlayers, target.participants);
+  const flights = planFlights(namedPlayers, target);
+  const flightsByPlayer = new Map(
+    flights.flatMap((flight) => flight.sheetPlayers.map((sheetPlayer) => [sheetPlayer, flight])),
   );
   const guests = matchGuests(
-    namedEntries,
+    namedPlayers,
     target.participants,
-    (entry) => flightsByEntry.get(entry)?.flightId,
+    (sheetPlayer) => flightsByPlayer.get(sheetPlayer)?.flightId,
   );
-  const plannedEntries = namedEntries.map((entry) =>
-    planEntry(
-      { ...entry, participant: entry.participant ?? guests.get(entry) },
-      flightsByEntry.get(entry),
+  const plannedPlayers = namedPlayers.map((sheetPlayer) =>
+    planPlayer(
+      { ...sheetPlayer, participant: sheetPlayer.participant ?? guests.get(sheetPlayer) },
+      flightsByPlayer.get(sheetPlayer),
       target,
     ),
   );
 
-  const matchedIds = new Set(plannedEntries.map((entry) => entry.participant?.id));
+  const matchedIds = new Set(plannedPlayers.map((sheetPlayer) => sheetPlayer.participant?.id));
   const missingParticipants = target.participants.filter(({ id }) => !matchedIds.has(id));
   const [removedParticipants, keptParticipants] = partition(missingParticipants, ({ id }) =>
     request.removedParticipantIds.includes(id),
   );
-  const entries = addFlightSizeProblems(plannedEntries, keptParticipants);
-  const participantCount = entries.length + keptParticipants.length;
+  const sheetPlayers = addFlightSizeProblems(plannedPlayers, keptParticipants);
+  const participantCount = sheetPlayers.length + keptParticipants.length;
   const problems = compact([
     ...content.problems,
     participantCount > MAX_PARTICIPANTS_PER_EVENT &&
@@ -146,10 +149,17 @@ export function planImport(request: StartListRequest, target: ImportTarget): Imp
         `${participant.name} has scores and cannot be removed. Mark them as withdrawn`,
     ),
   ]);
-  const plan = { ...content, entries, problems, flights, missingParticipants, removedParticipants };
+  const plan = {
+    ...content,
+    sheetPlayers,
+    problems,
+    flights,
+    missingParticipants,
+    removedParticipants,
+  };
   return {
     ...plan,
-    flightCount: uniq(compact(entries.map((entry) => entry.flightKey))).length,
+    flightCount: uniq(compact(sheetPlayers.map((sheetPlayer) => sheetPlayer.flightKey))).length,
     canImport: !findFirstProblem(plan),
   };
 }

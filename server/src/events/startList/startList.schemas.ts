@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { idSchema } from '../../http/schemas.ts';
 import {
-  sheetEntrySchema,
+  sheetPlayerSchema,
   sheetReportSchema,
   sheetRequestSchema,
 } from '../../sheets/sheets.schemas.ts';
@@ -21,7 +21,7 @@ export type StartListRequest = z.infer<typeof startListRequestSchema>;
 export const startListPreviewSchema = sheetReportSchema
   .extend({
     entries: z.array(
-      sheetEntrySchema
+      sheetPlayerSchema
         .extend({ change: z.enum(['added', 'updated', 'unchanged']) })
         .meta({ id: 'StartListEntry' }),
     ),

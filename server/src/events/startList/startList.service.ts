@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { keyBy } from 'es-toolkit';
 
-import { requireNoProblems } from '../../sheets/entries/readEntries.ts';
+import { requireNoProblems } from '../../sheets/players/readPlayers.ts';
 import type { FileOptions, SheetFile } from '../../sheets/sheets.schemas.ts';
 import { StartDelaysRepository } from '../../startDelays/startDelays.repository.ts';
 import { WorkerPool } from '../../workers/workerPool.ts';
@@ -15,6 +15,10 @@ import { ParticipantsService } from '../participants/participants.service.ts';
 import type { PlannedFlight } from './planFlights.ts';
 import { type ImportPlan, planImport } from './planImport.ts';
 import type { StartListPreview, StartListRequest } from './startList.schemas.ts';
+
+function toPreview({ sheetPlayers, ...plan }: ImportPlan): StartListPreview {
+  return { ...plan, entries: sheetPlayers };
+}
 
 @Injectable()
 export class StartListService {
@@ -32,7 +36,7 @@ export class StartListService {
   }
 
   async previewImport(eventId: string, request: StartListRequest): Promise<StartListPreview> {
-    return this.createPlan(await this.editor.readContext(eventId), request);
+    return toPreview(await this.createPlan(await this.editor.readContext(eventId), request));
   }
 
   importStartList(eventId: string, request: StartListRequest): Promise<StartListPreview> {
@@ -41,23 +45,26 @@ export class StartListService {
       const plan = await this.createPlan(context, request);
       requireNoProblems(plan);
 
-      const changedEntries = plan.entries
-        .filter((entry) => entry.change !== 'unchanged')
-        .map((entry) => ({ ...entry, id: entry.participant?.id ?? randomUUID() }));
+      const changedPlayers = plan.sheetPlayers
+        .filter((sheetPlayer) => sheetPlayer.change !== 'unchanged')
+        .map((sheetPlayer) => ({
+          ...sheetPlayer,
+          id: sheetPlayer.participant?.id ?? randomUUID(),
+        }));
       await this.participants.deleteParticipants(context, plan.removedParticipants);
-      await this.participants.upsertParticipants(context, changedEntries);
+      await this.participants.upsertParticipants(context, changedPlayers);
       for (const { flightId, slot, isRescheduled } of plan.flights)
         if (flightId && isRescheduled) await this.flights.saveFlight(context, flightId, slot);
       await this.flights.assignToSlots(
         context,
-        changedEntries.flatMap(({ id, newFlight }) =>
+        changedPlayers.flatMap(({ id, newFlight }) =>
           newFlight
             ? { participantId: id, slot: newFlight.slot, flightId: newFlight.flightId }
             : [],
         ),
       );
       await this.delayNewFlights(eventId, plan.flights);
-      return plan;
+      return toPreview(plan);
     });
   }
 

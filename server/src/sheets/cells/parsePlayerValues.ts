@@ -1,7 +1,7 @@
 import { emailField, listedHandicapField, type TeeSet } from '@fairpace/domain';
 import { round } from 'es-toolkit';
 
-import type { SheetEntry } from '../sheets.schemas.ts';
+import type { SheetPlayer } from '../sheets.schemas.ts';
 import { type CellResult, validateField } from './cellResults.ts';
 
 const NO_HANDICAP_PATTERN = /^(nh|n\.h\.|wd|nr|no (handicap|hcp|index))$/i;
@@ -35,7 +35,7 @@ export function parseTeeSet(text: string, teeSets: TeeSet[]): CellResult<string>
 }
 
 /** Null for any other value, which selects the tee set's default card. */
-export function parseGender(text: string): SheetEntry['gender'] {
+export function parseGender(text: string): SheetPlayer['gender'] {
   if (MALE_PATTERN.test(text)) return 'men';
   return FEMALE_PATTERN.test(text) ? 'women' : null;
 }

@@ -6,13 +6,13 @@ import { compact, isEqual, pick, sortBy } from 'es-toolkit';
 import type { PublishedCourse } from '../../courses/courses.schemas.ts';
 import { getTimestamp } from '../../courses/localTime.ts';
 import { getNameKey } from '../../sheets/cells/parseNames.ts';
-import { groupEntries, type SheetGroup } from '../../sheets/entries/groupEntries.ts';
+import { groupPlayers, type SheetGroup } from '../../sheets/players/groupPlayers.ts';
 import {
   type ListedGroup,
   matchGroups,
   type StoredGroup,
 } from '../../sheets/planning/matchGroups.ts';
-import type { SheetEntry } from '../../sheets/sheets.schemas.ts';
+import type { SheetPlayer } from '../../sheets/sheets.schemas.ts';
 import type { BookingValues, BookingWrite } from '../bookingEdits.service.ts';
 import { getTeeId } from '../describeGroup.ts';
 import { hasStarted, type SheetFlight, type SheetScope } from '../sheetLoader.ts';
@@ -55,18 +55,19 @@ function getTeeKey(
   return `${getTeeId(course, startHole)} ${shotgunLabel?.endsWith('B') ?? false}`;
 }
 
-function listFileGroups(entries: SheetEntry[], target: ImportTarget): FileGroup[] {
-  return groupEntries(entries).flatMap((group) => {
+function listFileGroups(sheetPlayers: SheetPlayer[], target: ImportTarget): FileGroup[] {
+  return groupPlayers(sheetPlayers).flatMap((group) => {
     const { localTime, startHole, shotgunLabel } = group.start;
     if (!localTime) return [];
-    const course = findCourse(target.courses, group.entries[0]?.booking.courseName ?? null);
+    const course = findCourse(target.courses, group.sheetPlayers[0]?.booking.courseName ?? null);
     return {
       ...group,
       course,
       teeTime: getTimestamp(target.date, localTime, target.course.timeZone),
       teeKey: getTeeKey(course ?? target.course, startHole, shotgunLabel),
-      playerKeys: listPlayerKeys(group.entries.map(({ name }) => name)),
-      reference: compact(group.entries.map(({ booking }) => booking.reference)).sort()[0] ?? null,
+      playerKeys: listPlayerKeys(group.sheetPlayers.map(({ name }) => name)),
+      reference:
+        compact(group.sheetPlayers.map(({ booking }) => booking.reference)).sort()[0] ?? null,
     };
   });
 }
@@ -97,8 +98,11 @@ function listStoredGroups(target: ImportTarget): (StoredGroup & { flight: SheetF
 }
 
 /** An empty cell keeps the stored value. */
-function mergePlayers(entries: SheetEntry[], storedPlayers: BookingPlayer[]): BookingPlayer[] {
-  return entries.map(({ name, email, handicap }) => {
+function mergePlayers(
+  sheetPlayers: SheetPlayer[],
+  storedPlayers: BookingPlayer[],
+): BookingPlayer[] {
+  return sheetPlayers.map(({ name, email, handicap }) => {
     const stored =
       name === GUEST_NAME ? undefined : storedPlayers.find((player) => player.name === name);
     return {
@@ -118,7 +122,7 @@ function resolveValues(
 ): BookingValues {
   const stored = flight && getStoredValues(flight);
   const course = group.course ?? stored?.course ?? target.course;
-  const bookings = group.entries.map(({ booking }) => booking);
+  const bookings = group.sheetPlayers.map(({ booking }) => booking);
   const holeCounts = compact(bookings.map(({ holeCount }) => holeCount));
   const cartUses = bookings.flatMap(({ isRiding }) => isRiding ?? []);
   const isNineHoles = holeCounts.length > 0 ? !holeCounts.includes(18) : stored?.holeCount === 9;
@@ -130,13 +134,13 @@ function resolveValues(
     shotgunLabel: start.shotgunLabel,
     holeCount: isNineHoles ? 9 : course.holeCount,
     usesCarts: cartUses.length > 0 ? cartUses.includes(true) : (stored?.usesCarts ?? false),
-    players: mergePlayers(group.entries, stored?.players ?? []),
+    players: mergePlayers(group.sheetPlayers, stored?.players ?? []),
   };
 }
 
 /** One change for each group of the file, and for each imported group that the file lacks. */
-export function planChanges(entries: SheetEntry[], target: ImportTarget): PlannedChange[] {
-  const fileGroups = listFileGroups(entries, target);
+export function planChanges(sheetPlayers: SheetPlayer[], target: ImportTarget): PlannedChange[] {
+  const fileGroups = listFileGroups(sheetPlayers, target);
   const matches = matchGroups(fileGroups, listStoredGroups(target));
   const listedChanges = matches.map(({ listed, stored, teeTime, neighbourId }): PlannedChange => {
     const flight = stored?.flight;

@@ -2,7 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 
 import type { PublishedCourse } from '../../courses/courses.schemas.ts';
 import { normalizeHeader } from '../../sheets/mapping/headers.ts';
-import type { SheetEntry } from '../../sheets/sheets.schemas.ts';
+import type { SheetPlayer } from '../../sheets/sheets.schemas.ts';
 import type { SheetScope } from '../sheetLoader.ts';
 
 /** "Red / White", "Red to White course" and "red-white" are equal. */
@@ -32,17 +32,18 @@ export function findCourse(
  * unless the name is that of `otherCourseNames`, because booking systems have names of their own.
  */
 export function addCourseProblems(
-  entries: SheetEntry[],
+  sheetPlayers: SheetPlayer[],
   { courses }: SheetScope,
   otherCourseNames: string[],
-): SheetEntry[] {
-  const isSingleName = uniq(compact(entries.map(({ booking }) => booking.courseName))).length === 1;
+): SheetPlayer[] {
+  const isSingleName =
+    uniq(compact(sheetPlayers.map(({ booking }) => booking.courseName))).length === 1;
   const otherKeys = otherCourseNames.map(getCourseKey);
-  return entries.map((entry) => {
-    const { courseName } = entry.booking;
-    if (!courseName || findCourse(courses, courseName)) return entry;
-    if (isSingleName && !otherKeys.includes(getCourseKey(courseName))) return entry;
+  return sheetPlayers.map((sheetPlayer) => {
+    const { courseName } = sheetPlayer.booking;
+    if (!courseName || findCourse(courses, courseName)) return sheetPlayer;
+    if (isSingleName && !otherKeys.includes(getCourseKey(courseName))) return sheetPlayer;
     const message = `"${courseName}" is not on this sheet, which has: ${courses.map(({ name }) => name).join(', ')}`;
-    return { ...entry, problems: [...entry.problems, { column: 'course', message }] };
+    return { ...sheetPlayer, problems: [...sheetPlayer.problems, { column: 'course', message }] };
   });
 }

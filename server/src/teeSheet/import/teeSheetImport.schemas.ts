@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { idSchema, localDateSchema, timestampSchema } from '../../http/schemas.ts';
 import {
-  sheetEntrySchema,
+  sheetPlayerSchema,
   sheetFileSchema,
   sheetReportSchema,
   sheetRequestSchema,
@@ -66,7 +66,7 @@ export const importPreviewSchema = sheetReportSchema
   .extend({
     date: localDateSchema,
     entries: z
-      .array(sheetEntrySchema.pick({ rowNumber: true, name: true, problems: true }))
+      .array(sheetPlayerSchema.pick({ rowNumber: true, name: true, problems: true }))
       .describe('One per player'),
     changes: z.array(changeSchema).describe('One per group, by tee time'),
   })

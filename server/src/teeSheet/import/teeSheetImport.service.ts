@@ -4,13 +4,13 @@ import { compact, differenceBy, isNil } from 'es-toolkit';
 
 import { CoursesService } from '../../courses/courses.service.ts';
 import { FlightsService } from '../../flights/scheduling/flights.service.ts';
-import { addStartProblems } from '../../sheets/entries/groupEntries.ts';
+import { addStartProblems } from '../../sheets/players/groupPlayers.ts';
 import {
   findFirstProblem,
-  readEntries,
+  readPlayers,
   requireNoProblems,
   type SheetContent,
-} from '../../sheets/entries/readEntries.ts';
+} from '../../sheets/players/readPlayers.ts';
 import { StartDelaysRepository } from '../../startDelays/startDelays.repository.ts';
 import { BookingEditsService } from '../bookingEdits.service.ts';
 import { SheetLoader, type SheetScope } from '../sheetLoader.ts';
@@ -26,6 +26,10 @@ function getSheetDate({ date, answers }: ImportRequest): string {
   return answers?.date ?? date;
 }
 
+function toPreview({ sheetPlayers, ...plan }: ImportPlan): ImportPreview {
+  return { ...plan, entries: sheetPlayers };
+}
+
 @Injectable()
 export class TeeSheetImportService {
   constructor(
@@ -38,7 +42,7 @@ export class TeeSheetImportService {
   ) {}
 
   async previewImport(courseId: string, request: ImportRequest): Promise<ImportPreview> {
-    return this.createPlan(await this.loader.loadScope(courseId), request);
+    return toPreview(await this.createPlan(await this.loader.loadScope(courseId), request));
   }
 
   importSheet(courseId: string, request: ImportRequest): Promise<ImportPreview> {
@@ -62,20 +66,24 @@ export class TeeSheetImportService {
         ),
       );
       await this.files.rememberMapping(scope.course.clubId, request);
-      return plan;
+      return toPreview(plan);
     });
   }
 
   private async readContent(scope: SheetScope, request: ImportRequest): Promise<SheetContent> {
     const { course, courses } = scope;
-    const content = readEntries(request, {
+    const content = readPlayers(request, {
       ...course,
       date: request.date,
       teeSets: null,
       omitsUnscheduledRows: true,
     });
-    if (isNil(request.mapping.columns.teeTime) && content.entries.every(({ start }) => !start))
-      return { ...content, entries: [], problems: ['Choose the column that holds the tee times'] };
+    if (isNil(request.mapping.columns.teeTime) && content.sheetPlayers.every(({ start }) => !start))
+      return {
+        ...content,
+        sheetPlayers: [],
+        problems: ['Choose the column that holds the tee times'],
+      };
 
     const clubCourses = await this.courses.listClubCourses(course.id);
     const otherCourseNames = differenceBy(clubCourses, courses, ({ id }) => id).map(
@@ -83,7 +91,11 @@ export class TeeSheetImportService {
     );
     return {
       ...content,
-      entries: addCourseProblems(addStartProblems(content.entries), scope, otherCourseNames),
+      sheetPlayers: addCourseProblems(
+        addStartProblems(content.sheetPlayers),
+        scope,
+        otherCourseNames,
+      ),
     };
   }
 
@@ -94,7 +106,7 @@ export class TeeSheetImportService {
     const delayMinutesByFlightId = await this.delays.getDelayMinutes(flights.map(({ id }) => id));
     const target = { ...scope, ...request, date, now: Date.now(), flights, delayMinutesByFlightId };
     // Until then, the changes would show valid groups as cancelled.
-    const changes = findFirstProblem(content) ? [] : planChanges(content.entries, target);
+    const changes = findFirstProblem(content) ? [] : planChanges(content.sheetPlayers, target);
     const problems = compact([
       ...content.problems,
       changes.length > MAX_BOOKINGS_PER_REQUEST &&

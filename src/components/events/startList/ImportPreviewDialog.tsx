@@ -8,8 +8,8 @@ import { useImportStartList, useStartListPreview } from '@/hooks/sheets/useStart
 import { formatCount } from '@/utils';
 
 import type { EventProps } from '../types';
-import EntryTable from './EntryTable';
-import { summarizeEntries } from './importSummary';
+import PlayerTable from './PlayerTable';
+import { summarizePlayers } from './importSummary';
 import MissingParticipants from './MissingParticipants';
 
 interface ImportPreviewDialogProps extends EventProps {
@@ -79,9 +79,9 @@ export default function ImportPreviewDialog({
           <>
             <SectionHeading
               title={`${formatCount(validEntries.length, 'player')} ready`}
-              subtitle={summarizeEntries(validEntries, flightCount)}
+              subtitle={summarizePlayers(validEntries, flightCount)}
             />
-            <EntryTable entries={validEntries} teeSets={course.teeSets} />
+            <PlayerTable entries={validEntries} teeSets={course.teeSets} />
           </>
         )}
       </>

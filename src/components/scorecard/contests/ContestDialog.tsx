@@ -10,7 +10,7 @@ import type { ScorecardContest } from '@/api/generated';
 import { Notice } from '@/components/common';
 import { FormDialog, NumberField } from '@/components/forms';
 import { useDistanceUnit } from '@/hooks/account/usePreferences';
-import { useRoundActions } from '@/hooks/rounds/useActiveRound';
+import { useFlightActions } from '@/hooks/activeFlight/useActiveFlight';
 import { CONTEST_NAMES, getContestUnit } from '@/utils';
 
 import type { PlayerScore } from '../playerColumns';
@@ -44,7 +44,7 @@ export default function ContestDialog({
   players: allPlayers,
   onDismiss,
 }: ContestDialogProps): ReactElement {
-  const { saveScore } = useRoundActions();
+  const { saveScore } = useFlightActions();
   const unit = getContestUnit(type, useDistanceUnit());
   // The fields are by index, so a change of players while typing must not shift them.
   const [players] = useState(() => allPlayers.filter(({ score }) => !score.isLocked));

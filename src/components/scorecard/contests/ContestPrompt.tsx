@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { useActiveRound } from '@/hooks/rounds/useActiveRound';
-import { useScorecard } from '@/hooks/rounds/useScorecard';
+import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
+import { useScorecard } from '@/hooks/activeFlight/useScorecard';
 
 import { listPlayerColumns, listPlayerScores } from '../playerColumns';
 import ContestNotice from './ContestNotice';
 
-/** Announces the contest on the hole that the open round is playing. */
+/** Announces the contest on the hole that the open flight is playing. */
 export default function ContestPrompt(): ReactElement | null {
-  const { roundId, currentHole, progress } = useActiveRound();
+  const { roundId, currentHole, progress } = useActiveFlight();
   const scorecard = useScorecard();
   const contest = scorecard.event?.contests.find(
     ({ holeNumber }) => holeNumber === currentHole.number,

@@ -2,7 +2,7 @@ import { CLEARED_SCORE, type HoleScore, type ScoreChanges } from '@fairpace/doma
 import { useState } from 'react';
 
 import { useServices } from '@/hooks/common/useServices';
-import { useRoundActions } from '@/hooks/rounds/useActiveRound';
+import { useFlightActions } from '@/hooks/activeFlight/useActiveFlight';
 
 import type { PlayerScore } from '../playerColumns';
 import { getRecordedFairway } from '../scoreWording';
@@ -42,7 +42,7 @@ export function useHoleScoring(
   expectsDetails: boolean,
 ): HoleScoring {
   const { feedback, crashReporter } = useServices();
-  const { saveScore } = useRoundActions();
+  const { saveScore } = useFlightActions();
   const [cursor, setCursor] = useState(INITIAL_CURSOR);
   const [replacedScore, setReplacedScore] = useState<PlayerScore>();
   const [isAutoClosing, setIsAutoClosing] = useState(false);

@@ -1,0 +1,106 @@
+import type { Fix, FlightInput, LatLng, ScoreChanges, Timestamp } from '@fairpace/domain';
+
+import type { ErrorResponse, SkipAnswerRequest, VisitRequest } from '@/api/generated';
+
+export type CommandContent =
+  | { type: 'tee_off' | 'finish' | 'resume' | 'return_to_waiting' }
+  | { type: 'set_hole'; holeNumber: number };
+
+export type OperationContent =
+  | {
+      type: 'score';
+      roundId: string;
+      playerName: string;
+      holeNumber: number;
+      changes: ScoreChanges;
+    }
+  | ({
+      type: 'fix';
+      /** Only reports where a standby device is, so it does not move the phone's own progress. */
+      isStandby?: true;
+    } & Fix)
+  | (CommandContent & { commandId: string })
+  | {
+      type: 'undo_command';
+      commandId: string;
+      /** Shows the effect until the server has recalculated. Null when the phone does not know it. */
+      inverse: CommandContent | null;
+    }
+  | { type: 'confirm_card'; roundId: string; playerName: string }
+  | { type: 'leave' }
+  | { type: 'reply'; messageId: string; body: string; readMessageIds?: string[] }
+  | { type: 'acknowledge_message'; messageId: string }
+  | { type: 'acknowledge_suspension'; suspensionId: string }
+  | {
+      type: 'answer_skip';
+      messageId: string;
+      holeNumber: number;
+      answer: SkipAnswerRequest['answer'];
+    };
+
+export type FlightOperation = OperationContent & { flightId: string; at: Timestamp };
+
+export interface FlagChange {
+  courseId: string;
+  date: string;
+  holeNumber: number;
+  /** Null clears the flag. */
+  point: LatLng | null;
+}
+
+export type StaffOperationContent =
+  | ({ type: 'set_flag' } & FlagChange)
+  | { type: 'log_visit'; visitedFlightId: string; visit: Omit<VisitRequest, 'at'> }
+  | { type: 'undo_visit'; visitedFlightId: string; visitId: string };
+
+/** A write by staff. It is no input of the user's own flight. */
+export type StaffOperation = StaffOperationContent & { flightId: null; at: Timestamp };
+
+/** A write that the device recorded `at`. The server applies a repeated one once. */
+export type Operation = FlightOperation | StaffOperation;
+
+export type QueuedOperation = Operation & { sequence: number };
+
+/** `late_score`: the event has closed, so its organiser decides whether the edit counts. */
+export type Rejection = Pick<ErrorResponse, 'code' | 'params'> | 'late_score';
+
+export type DeadLetter = QueuedOperation & { rejection: Rejection };
+
+/** The operations of one request. Only fixes share a request. */
+export type Batch = [QueuedOperation, ...QueuedOperation[]];
+
+function toFlightInputs(operation: Operation): FlightInput[] {
+  const { at } = operation;
+  switch (operation.type) {
+    case 'fix':
+      return operation.isStandby ? [] : [operation];
+    case 'score':
+      return [
+        {
+          type: 'score',
+          at,
+          ...(operation.changes.strokes && { holeNumber: operation.holeNumber }),
+        },
+      ];
+    case 'undo_command':
+      return operation.inverse ? [{ ...operation.inverse, at }] : [];
+    case 'return_to_waiting':
+    case 'tee_off':
+    case 'finish':
+    case 'resume':
+      return [{ type: operation.type, at }];
+    case 'set_hole':
+      return [{ type: 'set_hole', at, holeNumber: operation.holeNumber }];
+    case 'answer_skip':
+      return operation.answer === 'accepted'
+        ? [{ type: 'skip_hole', at, holeNumber: operation.holeNumber }]
+        : [];
+    default:
+      return [];
+  }
+}
+
+/** What the server passes to the reducer of flight `flightId` when it receives `operations`. */
+export function listFlightInputs(flightId: string, operations: Operation[]): FlightInput[] {
+  return operations.filter((operation) => operation.flightId === flightId).flatMap(toFlightInputs);
+}
