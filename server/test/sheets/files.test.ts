@@ -3,7 +3,7 @@ import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 
 import { ApiError } from '../../src/errors/apiError.ts';
-import { planImport } from '../../src/events/startList/planImport.ts';
+import { planImport, toPreview } from '../../src/events/startList/planImport.ts';
 import { readSheetFile } from '../../src/sheets/files/readSheetFile.ts';
 import { startListPreviewSchema } from '../../src/events/startList/startList.schemas.ts';
 import { sheetFileSchema } from '../../src/sheets/sheets.schemas.ts';
@@ -49,13 +49,13 @@ const EXPECTED_PLAYERS = [
 async function previewFile(content, options = {}) {
   const file = sheetFileSchema.parse(await readSheetFile(Buffer.from(content), options));
   return startListPreviewSchema.parse(
-    planImport({ ...file, skippedRowNumbers: [], removedParticipantIds: [] }, TARGET),
+    toPreview(planImport({ ...file, skippedRowNumbers: [], removedParticipantIds: [] }, TARGET)),
   );
 }
 
 async function previewCell(header, text) {
-  const { sheetPlayers } = await previewFile(`Name;${header}\nKim Dahl;${text}`);
-  return sheetPlayers[0];
+  const { entries } = await previewFile(`Name;${header}\nKim Dahl;${text}`);
+  return entries[0];
 }
 
 describe('file formats', () => {
@@ -78,7 +78,7 @@ describe('file formats', () => {
     ],
     ['a workbook with the players on its second sheet', WORKBOOK],
   ])('reads %s', async (_description, content) => {
-    expect((await previewFile(content)).sheetPlayers).toMatchObject(EXPECTED_PLAYERS);
+    expect((await previewFile(content)).entries).toMatchObject(EXPECTED_PLAYERS);
   });
 
   it('reads the chosen sheet', async () => {
@@ -88,12 +88,12 @@ describe('file formats', () => {
   });
 
   it('reports a name that was decoded with the wrong code page', async () => {
-    const { sheetPlayers } = await previewFile(
+    const { entries } = await previewFile(
       iconv.encode('Name;HCP\nŁukasz Wałek;4', 'windows-1250'),
       { encoding: 'windows-1252' },
     );
 
-    expect(sheetPlayers[0].problems[0].message).toContain('Some characters are unreadable');
+    expect(entries[0].problems[0].message).toContain('Some characters are unreadable');
   });
 
   it('reports UTF-8 for a file of ASCII characters', async () => {
@@ -103,12 +103,12 @@ describe('file formats', () => {
   });
 
   it('reads the chosen encoding', async () => {
-    const { sheetPlayers } = await previewFile(
+    const { entries } = await previewFile(
       iconv.encode('Name;HCP\nŁukasz Wałek;4', 'windows-1250'),
       { encoding: 'windows-1250' },
     );
 
-    expect(sheetPlayers[0].name).toBe('Łukasz Wałek');
+    expect(entries[0].name).toBe('Łukasz Wałek');
   });
 
   it('lists the rows that have no mapped value', async () => {
@@ -169,9 +169,9 @@ describe('cells', () => {
       ['Lee Novak', 2.3],
     ];
 
-    const { sheetPlayers } = await previewFile(createWorkbook({ Players: rows }));
+    const { entries } = await previewFile(createWorkbook({ Players: rows }));
 
-    expect(sheetPlayers).toMatchObject([{ handicap: -2.3 }, { handicap: 2.3 }]);
+    expect(entries).toMatchObject([{ handicap: -2.3 }, { handicap: 2.3 }]);
   });
 
   it('reads team, gender and division', async () => {
@@ -183,9 +183,9 @@ describe('cells', () => {
   });
 
   it('reads the index and the tee set that follow a name', async () => {
-    const { sheetPlayers } = await previewFile('Player\n"Dahl, Kim (26.9 / 21 / 25) White"');
+    const { entries } = await previewFile('Player\n"Dahl, Kim (26.9 / 21 / 25) White"');
 
-    expect(sheetPlayers).toMatchObject([{ name: 'Kim Dahl', handicap: 26.9, teeSetId: 'white' }]);
+    expect(entries).toMatchObject([{ name: 'Kim Dahl', handicap: 26.9, teeSetId: 'white' }]);
   });
 
   it('reads a Tee column of colours as the tee set', async () => {
@@ -193,7 +193,7 @@ describe('cells', () => {
   });
 
   it("refuses a workbook's error cell", async () => {
-    const { sheetPlayers } = await previewFile(
+    const { entries } = await previewFile(
       createWorkbook({
         Players: [
           ['Name', 'HCP'],
@@ -202,21 +202,19 @@ describe('cells', () => {
       }),
     );
 
-    expect(sheetPlayers[0].problems[0].message).toBe('"#N/A": Enter a handicap from +10 to 54');
+    expect(entries[0].problems[0].message).toBe('"#N/A": Enter a handicap from +10 to 54');
   });
 
   it('refuses a totals row', async () => {
-    const { sheetPlayers } = await previewFile('Name,Handicap\nKim Dahl,4\nTotal,4');
+    const { entries } = await previewFile('Name,Handicap\nKim Dahl,4\nTotal,4');
 
-    expect(sheetPlayers[1].problems[0].message).toContain("not a player's name");
+    expect(entries[1].problems[0].message).toContain("not a player's name");
   });
 
   it("starts a shotgun's B flight one interval after A", async () => {
-    const { sheetPlayers } = await previewFile(
-      'Name,Time,Hole\nKim Dahl,9:00,7A\nLee Novak,9:00,7b',
-    );
+    const { entries } = await previewFile('Name,Time,Hole\nKim Dahl,9:00,7A\nLee Novak,9:00,7b');
 
-    expect(sheetPlayers.map((player) => player.start)).toEqual([
+    expect(entries.map((player) => player.start)).toEqual([
       { localTime: '09:00', startHole: 7, shotgunLabel: '7A' },
       { localTime: '09:10', startHole: 7, shotgunLabel: '7B' },
     ]);
@@ -226,9 +224,9 @@ describe('cells', () => {
     ['Kim Dahl,\nKIM DAHL,', 'Row 2 has the same name'],
     ['Kim Dahl,k@example.com\nLee Dahl,K@example.com', 'Row 2 has the same e-mail address'],
   ])('refuses the duplicate in %j', async (rows, expectedMessage) => {
-    const { sheetPlayers } = await previewFile(`Name,Email\n${rows}`);
+    const { entries } = await previewFile(`Name,Email\n${rows}`);
 
-    expect(sheetPlayers[1].problems[0].message).toContain(expectedMessage);
+    expect(entries[1].problems[0].message).toContain(expectedMessage);
   });
 });
 

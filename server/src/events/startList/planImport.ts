@@ -163,3 +163,7 @@ export function planImport(request: StartListRequest, target: ImportTarget): Imp
     canImport: !findFirstProblem(plan),
   };
 }
+
+export function toPreview({ sheetPlayers, ...plan }: ImportPlan): StartListPreview {
+  return { ...plan, entries: sheetPlayers };
+}

@@ -13,12 +13,8 @@ import { EventFlightsService } from '../flights/eventFlights.service.ts';
 import { getSlotKey } from '../flights/startSlots.ts';
 import { ParticipantsService } from '../participants/participants.service.ts';
 import type { PlannedFlight } from './planFlights.ts';
-import { type ImportPlan, planImport } from './planImport.ts';
+import { type ImportPlan, planImport, toPreview } from './planImport.ts';
 import type { StartListPreview, StartListRequest } from './startList.schemas.ts';
-
-function toPreview({ sheetPlayers, ...plan }: ImportPlan): StartListPreview {
-  return { ...plan, entries: sheetPlayers };
-}
 
 @Injectable()
 export class StartListService {
