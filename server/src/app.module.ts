@@ -1,5 +1,4 @@
 import { type DynamicModule, Module } from '@nestjs/common';
-import { ScheduleModule } from '@nestjs/schedule';
 
 import { SERVER_CONFIG, type ServerConfig } from './config/serverConfig.ts';
 import { AccessModule } from './access/access.module.ts';
@@ -19,6 +18,7 @@ import { GuestsModule } from './guests/guests.module.ts';
 import { GolfersModule } from './golfers/golfers.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { HttpModule } from './http/http.module.ts';
+import { JobsModule } from './jobs/jobs.module.ts';
 import { MailModule } from './mail/mail.module.ts';
 import { MessagesModule } from './messages/messages.module.ts';
 import { PaceModule } from './pace/pace.module.ts';
@@ -36,7 +36,7 @@ import { UsersModule } from './users/users.module.ts';
 
 @Module({
   imports: [
-    ScheduleModule.forRoot(),
+    JobsModule,
     DatabaseModule,
     DomainEventsModule,
     HttpModule,

@@ -16,8 +16,13 @@ import { JsonLogger } from './logging/jsonLogger.ts';
 import { registerRequestLogging } from './logging/requestLogging.ts';
 import { PostgresIoAdapter } from './realtime/postgresIoAdapter.ts';
 
-/** Closes the connection of a stalled request. WebSockets and keep-alive have their own timeouts. */
-const SOCKET_IDLE_TIMEOUT_MS = 30_000;
+/**
+ * Closes the connection of a stalled request. It exceeds `WorkerPool`'s timeout, whose error must
+ * reach the client. WebSockets and keep-alive have their own timeouts.
+ */
+const SOCKET_IDLE_TIMEOUT_MS = 35_000;
+/** Ends a request body that arrives slowly but never stalls. Allows 20 MB at 0.6 Mbit/s. */
+const REQUEST_TIMEOUT_MS = 300_000;
 
 /** Migrates the database and builds the application. The caller starts it. */
 export async function createApp(config: ServerConfig): Promise<NestFastifyApplication> {
@@ -26,6 +31,7 @@ export async function createApp(config: ServerConfig): Promise<NestFastifyApplic
   const adapter = new FastifyAdapter({
     bodyLimit: MAX_JSON_BODY_BYTES,
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES,
     genReqId: () => randomUUID(),
   });

@@ -34,6 +34,8 @@ export function createPool(databaseUrl: string, maxConnections: number): pg.Pool
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // A transaction's concurrent queries share its connection, which pg supports only in this mode.
+    pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
   });

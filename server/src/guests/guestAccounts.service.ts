@@ -12,6 +12,7 @@ import { ApiError } from '../errors/apiError.ts';
 import { FlightPlayersRepository } from '../flights/state/flightPlayers.repository.ts';
 import { FlightProgressService } from '../flights/record/flightProgress.service.ts';
 import { FlightsService } from '../flights/scheduling/flights.service.ts';
+import { JobRunner } from '../jobs/jobRunner.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import type { User } from '../users/users.schemas.ts';
 import { UsersService } from '../users/users.service.ts';
@@ -33,6 +34,7 @@ export class GuestAccountsService {
     private readonly progress: FlightProgressService,
     private readonly accountDeletion: AccountDeletionService,
     private readonly realtime: RealtimeService,
+    private readonly jobs: JobRunner,
   ) {}
 
   async createAccount({ userId, isGuest }: Session, request: RegisterRequest): Promise<User> {
@@ -58,9 +60,9 @@ export class GuestAccountsService {
     });
   }
 
-  @Cron(CronExpression.EVERY_HOUR)
+  @Cron(CronExpression.EVERY_HOUR, { waitForCompletion: true })
   async anonymizeExpiredGuests(): Promise<void> {
     const guests = await this.repository.listGuestsCreatedBefore(Date.now() - GUEST_RETENTION_MS);
-    for (const { id } of guests) await this.accountDeletion.deleteAccount(id);
+    await this.jobs.processItems(guests, ({ id }) => this.accountDeletion.deleteAccount(id));
   }
 }

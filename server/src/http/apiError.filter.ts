@@ -6,7 +6,7 @@ import {
   HttpException,
   Logger,
 } from '@nestjs/common';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import pg from 'pg';
 import type * as z from 'zod';
 
@@ -45,17 +45,28 @@ function convertClientError(error: unknown): ApiError | undefined {
   return status < 500 ? new ApiError('invalid_input', error.message) : undefined;
 }
 
+/** Fastify destroys a response's stream, such as a compressor, when the client disconnects. */
+function isClientDisconnect(error: unknown, reply: FastifyReply): boolean {
+  return (
+    reply.raw.destroyed &&
+    error instanceof Error &&
+    'code' in error &&
+    error.code === 'ERR_STREAM_PREMATURE_CLOSE'
+  );
+}
+
 @Catch()
 export class ApiErrorFilter implements ExceptionFilter {
   private readonly logger = new Logger(ApiErrorFilter.name);
 
   catch(error: unknown, host: ArgumentsHost): void {
-    const requestId = host.switchToHttp().getRequest<FastifyRequest>().id;
+    const reply = host.switchToHttp().getResponse<FastifyReply>();
+    if (isClientDisconnect(error, reply)) return;
+
+    const requestId = reply.request.id;
     const { code, message, params } =
       convertClientError(error) ?? this.reportServerError(error, requestId);
-    host
-      .switchToHttp()
-      .getResponse<FastifyReply>()
+    reply
       .status(ERROR_STATUSES[code])
       .type('application/json')
       .header('x-request-id', requestId)

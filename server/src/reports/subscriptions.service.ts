@@ -5,6 +5,7 @@ import { DateTime } from 'luxon';
 
 import { SERVER_CONFIG, type ServerConfig } from '../config/serverConfig.ts';
 import { CoursesService } from '../courses/courses.service.ts';
+import { JobRunner } from '../jobs/jobRunner.ts';
 import { MailService } from '../mail/mail.service.ts';
 import type { ReportSubscription } from './reports.schemas.ts';
 import { getLastFullWeek, ReportsService } from './reports.service.ts';
@@ -27,6 +28,7 @@ export class SubscriptionsService {
     private readonly reports: ReportsService,
     private readonly courses: CoursesService,
     private readonly mail: MailService,
+    private readonly jobs: JobRunner,
   ) {}
 
   async getSubscription(userId: string, courseId: string): Promise<ReportSubscription> {
@@ -53,18 +55,20 @@ export class SubscriptionsService {
   /** A process claims each e-mail before sending it, and releases it when sending fails. */
   @Cron(CronExpression.EVERY_HOUR, { waitForCompletion: true })
   async sendDueReports(): Promise<void> {
-    for (const subscription of await this.repository.listSubscriptions()) {
-      const { id, lastWeek, timeZone } = subscription;
-      const week = getDueWeek(timeZone);
-      if (lastWeek >= week || !(await this.repository.replaceLastWeek(id, lastWeek, week)))
-        continue;
-      await this.sendReport(subscription, week).catch(async (error: Error) => {
-        this.logger.warn(
-          `The report of course ${subscription.courseId} was not sent: ${error.message}`,
-        );
-        await this.repository.replaceLastWeek(id, week, lastWeek);
-      });
-    }
+    const subscriptions = await this.repository.listSubscriptions();
+    await this.jobs.processItems(subscriptions, (subscription) => this.sendDueReport(subscription));
+  }
+
+  private async sendDueReport(subscription: Subscription): Promise<void> {
+    const { id, lastWeek, timeZone } = subscription;
+    const week = getDueWeek(timeZone);
+    if (lastWeek >= week || !(await this.repository.replaceLastWeek(id, lastWeek, week))) return;
+    await this.sendReport(subscription, week).catch(async (error: Error) => {
+      this.logger.warn(
+        `The report of course ${subscription.courseId} was not sent: ${error.message}`,
+      );
+      await this.repository.replaceLastWeek(id, week, lastWeek);
+    });
   }
 
   /** Sends nothing for a week without play. */

@@ -10,6 +10,7 @@ import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 
 import { Database } from '../database/database.ts';
+import { JobRunner } from '../jobs/jobRunner.ts';
 import { CoursePaceService, type DayPace } from '../pace/coursePace.service.ts';
 import { describeSection, getHoleLabel } from '../pace/liveGroups.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
@@ -41,6 +42,7 @@ export class EpisodesService {
     private readonly repository: EpisodesRepository,
     private readonly coursePace: CoursePaceService,
     private readonly realtime: RealtimeService,
+    private readonly jobs: JobRunner,
   ) {}
 
   async listAlerts(clubId: string): Promise<StaffAlert[]> {
@@ -62,8 +64,10 @@ export class EpisodesService {
   /** Safe on every process: a second run in the same minute continues the same episodes. */
   @Cron(CronExpression.EVERY_MINUTE, { waitForCompletion: true })
   async updateEpisodes(): Promise<void> {
-    for (const { courseId, clubId } of await this.repository.listCoursesInPlay())
-      await this.updateCourseEpisodes(courseId, clubId);
+    const courses = await this.repository.listCoursesInPlay();
+    await this.jobs.processItems(courses, ({ courseId, clubId }) =>
+      this.updateCourseEpisodes(courseId, clubId),
+    );
   }
 
   private async updateCourseEpisodes(courseId: string, clubId: string): Promise<void> {

@@ -5,6 +5,7 @@ import { shuffle } from 'es-toolkit';
 
 import { CourseChanges } from '../../courses/courseChanges.ts';
 import { Database } from '../../database/database.ts';
+import { JobRunner } from '../../jobs/jobRunner.ts';
 import { CourseSnapshotsService } from '../../pace/courseSnapshots.service.ts';
 import { HoleTimesRepository } from './holeTimes.repository.ts';
 import type { CourseDay } from '../../pace/pace.repository.ts';
@@ -25,6 +26,7 @@ export class HoleTimesService {
     private readonly database: Database,
     private readonly repository: HoleTimesRepository,
     private readonly snapshots: CourseSnapshotsService,
+    private readonly jobs: JobRunner,
     courseChanges: CourseChanges,
   ) {
     courseChanges.subscribe((courseId) =>
@@ -36,13 +38,14 @@ export class HoleTimesService {
   @Cron(CronExpression.EVERY_10_MINUTES, { waitForCompletion: true })
   async storeHoleTimes(): Promise<void> {
     const abandonedSince = Date.now() - ABANDONMENT_WINDOW_MS;
-    for (const day of shuffle(await this.repository.listOutdatedDays(abandonedSince))) {
-      await this.database.runInTransaction(async () => {
+    const days = shuffle(await this.repository.listOutdatedDays(abandonedSince));
+    await this.jobs.processItems(days, (day) =>
+      this.database.runInTransaction(async () => {
         await this.repository.lockCourse(day.courseId);
         const [outdatedDay] = await this.repository.listOutdatedDays(abandonedSince, day);
         if (outdatedDay) await this.recalculateDay(outdatedDay);
-      });
-    }
+      }),
+    );
   }
 
   /** The whole day, because a log that arrives late changes the waiting of the flight behind. */

@@ -13,6 +13,7 @@ import { CoursesService } from '../../courses/courses.service.ts';
 import { getUtcOffsetMinutes } from '../../courses/localTime.ts';
 import { Database } from '../../database/database.ts';
 import { ApiError } from '../../errors/apiError.ts';
+import { JobRunner } from '../../jobs/jobRunner.ts';
 import { UNDOABLE_COMMAND_TYPES } from '../schemas/commands.schemas.ts';
 import { FlightsNotifier } from '../state/flights.notifier.ts';
 import {
@@ -50,6 +51,7 @@ export class FlightProgressService {
     private readonly records: FlightRecordService,
     private readonly courses: CoursesService,
     private readonly notifier: FlightsNotifier,
+    private readonly jobs: JobRunner,
   ) {}
 
   async createContext(state: FlightState): Promise<FlightContext> {
@@ -118,11 +120,11 @@ export class FlightProgressService {
   async abandonInactiveFlights(): Promise<void> {
     const at = Date.now();
     const flightIds = await this.states.listInactiveFlightIds(at);
-    for (const batch of chunk(flightIds, TIMEOUT_BATCH_SIZE)) {
-      await this.changeFlights(batch, ({ progress }, context) => ({
+    await this.jobs.processItems(chunk(flightIds, TIMEOUT_BATCH_SIZE), (batch) =>
+      this.changeFlights(batch, ({ progress }, context) => ({
         progress: applyFlightInput(progress, { type: 'check_timeout', at }, context),
-      }));
-    }
+      })),
+    );
   }
 
   private changeFlights(flightIds: string[], createChange: CreateChange): Promise<FlightWrite[]> {
