@@ -1,14 +1,8 @@
-import { getCurrentHoleNumber } from '@fairpace/domain';
-
-import { toLocalDate } from '@/utils';
-
 import {
-  type Flight,
   type FlightUpdate,
   getCourseLiveFlights,
   getEventLiveFlights,
-  getFlight,
-  type LiveFlight,
+  getLiveFlight,
   type LiveFlights,
 } from './generated';
 
@@ -21,36 +15,6 @@ export type FlightSource =
 
 type VersionedPosition = Pick<FlightUpdate, 'flightId' | 'version' | 'lastFix'>;
 
-function toLiveFlight({ plan, players, progress, ...flight }: Flight): LiveFlight {
-  const currentHole = getCurrentHoleNumber(progress.holeLogs, plan.startHole);
-  return {
-    id: flight.id,
-    courseId: flight.courseId,
-    eventId: flight.event?.id ?? null,
-    status: progress.status,
-    teeTime: plan.teeTime,
-    utcOffsetMinutes: flight.utcOffsetMinutes,
-    startHole: plan.startHole,
-    holeCount: plan.holeCount,
-    shotgunLabel: flight.shotgunLabel,
-    currentHole,
-    currentHoleLabel: String(currentHole),
-    isTracked: progress.placement === 'gps',
-    estimate: null,
-    playerNames: players.map(({ name }) => name),
-    holeLogs: progress.holeLogs,
-    lastFix: progress.lastFix,
-    isPositionUnavailable: flight.isPositionUnavailable,
-    version: flight.version,
-    pace: flight.pace,
-    hasPhone: players.some(({ userId }) => userId !== null),
-    blockingFlightId: null,
-    blockingSectionId: null,
-    unreadReplyCount: 0,
-    dispatchedAt: null,
-  };
-}
-
 export async function fetchLiveFlights(
   source: FlightSource,
   signal: AbortSignal,
@@ -61,20 +25,7 @@ export async function fetchLiveFlights(
       .data;
   }
   if ('eventId' in source) return (await getEventLiveFlights({ path: source, signal })).data;
-
-  const { data: flight } = await getFlight({ path: source, signal });
-  const { serverTime, utcOffsetMinutes, suspensions } = flight;
-  const date = toLocalDate(flight.plan.teeTime, utcOffsetMinutes);
-  return {
-    serverTime,
-    date,
-    utcOffsetMinutes,
-    courseIds: [flight.courseId],
-    suspensions,
-    flights: [toLiveFlight(flight)],
-    inferredGroups: [],
-    delaySections: [],
-  };
+  return (await getLiveFlight({ path: source, signal })).data;
 }
 
 /** Each flight keeps the position with the highest version, whatever the order of arrival. */

@@ -10,6 +10,8 @@ import { applyMockInputs, createMockFlight } from './flights';
 
 interface LiveFlightRecords {
   flights: Api.LiveFlight[];
+  /** Flights that only a request for their id returns. */
+  pastFlights: Api.LiveFlight[];
   suspensions: Api.Suspension[];
   inferredGroups: Api.InferredGroup[];
   delaySections: Api.DelaySection[];
@@ -25,6 +27,7 @@ interface LiveFlightOverrides extends Partial<Omit<Api.LiveFlight, 'pace'>> {
 
 export const liveFlightRecords = defineRecords<LiveFlightRecords>(() => ({
   flights: [],
+  pastFlights: [],
   suspensions: [],
   inferredGroups: [],
   delaySections: [],
@@ -159,6 +162,16 @@ export const liveFlightHandlers = [
     'get',
     '/events/{eventId}/live-flights',
     getMockLiveFlights,
+  ),
+  createHandler<Api.GetLiveFlightData, Api.GetLiveFlightResponse>(
+    'get',
+    '/flights/{flightId}/live',
+    ({ path }) => ({
+      ...getMockLiveFlights(),
+      flights: [...liveFlightRecords.flights, ...liveFlightRecords.pastFlights].filter(
+        ({ id }) => id === path.flightId,
+      ),
+    }),
   ),
   createHandler<Api.CreateUntrackedFlightData, Api.CreateUntrackedFlightResponse>(
     'post',

@@ -78,4 +78,5 @@ export const PLAY_STEPS = [
     path: { flightId: values.otherFlightId },
   })),
   createStep('getCourseLiveFlights', 'marshal'),
+  createStep('getLiveFlight', 'marshal'),
 ];

@@ -16,6 +16,24 @@ import {
 import { PaceRepository } from './pace.repository.ts';
 import type { LiveFlights } from './pace.schemas.ts';
 
+function omitUnlistedReferences(liveFlights: LiveFlights): LiveFlights {
+  const findListedId = (flightId: string | null): string | null =>
+    liveFlights.flights.find(({ id }) => id === flightId)?.id ?? null;
+  const delaySections = liveFlights.delaySections
+    .filter(({ id }) => findListedId(id))
+    .map((section) => ({
+      ...section,
+      flightAheadId: findListedId(section.flightAheadId),
+      groupIds: section.groupIds.filter(findListedId),
+    }));
+  const flights = liveFlights.flights.map((flight) => ({
+    ...flight,
+    blockingFlightId: findListedId(flight.blockingFlightId),
+    blockingSectionId: findListedId(flight.blockingSectionId),
+  }));
+  return { ...liveFlights, flights, delaySections };
+}
+
 @Injectable()
 export class LiveFlightsService {
   constructor(
@@ -29,8 +47,9 @@ export class LiveFlightsService {
     const dayPace = await (scope === 'live'
       ? this.coursePace.getLivePace(courseId)
       : this.coursePace.getDayPace(courseId));
-    const liveFlights = await this.describeFlights(dayPace, (flight) =>
-      isOnCourseToday(flight, dayPace.snapshot),
+    const liveFlights = await this.describeFlights(
+      dayPace,
+      (flight) => !flight.isRemoved && isOnCourseToday(flight, dayPace.snapshot),
     );
     const inferredGroups = dayPace.inferredGroups.flatMap((group) => {
       const flight = findFlightOfGroup(group.id, dayPace);
@@ -46,24 +65,21 @@ export class LiveFlightsService {
     const day = await this.paceRepository.findEventDay(eventId);
     if (!day) throw new ApiError('not_found', `No event has id ${eventId}`);
     const dayPace = await this.coursePace.getDayPace(day.courseId, day.playDate);
-    const liveFlights = await this.describeFlights(dayPace, (flight) => flight.eventId === eventId);
-
+    const liveFlights = await this.describeFlights(
+      dayPace,
+      (flight) => !flight.isRemoved && flight.eventId === eventId,
+    );
     // An organiser learns of no flight outside the event.
-    const findListedId = (flightId: string | null): string | null =>
-      liveFlights.flights.find(({ id }) => id === flightId)?.id ?? null;
-    const delaySections = liveFlights.delaySections
-      .filter(({ id }) => findListedId(id))
-      .map((section) => ({
-        ...section,
-        flightAheadId: findListedId(section.flightAheadId),
-        groupIds: section.groupIds.filter(findListedId),
-      }));
-    const flights = liveFlights.flights.map((flight) => ({
-      ...flight,
-      blockingFlightId: findListedId(flight.blockingFlightId),
-      blockingSectionId: findListedId(flight.blockingSectionId),
-    }));
-    return { ...liveFlights, flights, delaySections };
+    return omitUnlistedReferences(liveFlights);
+  }
+
+  /** One flight of any day, also after its removal from the tee sheet. */
+  async getSingleFlight(flightId: string): Promise<LiveFlights> {
+    const day = await this.paceRepository.findFlightDay(flightId);
+    const dayPace = day && (await this.coursePace.getDayPace(day.courseId, day.playDate));
+    if (!dayPace?.flights.some(({ flight }) => flight.id === flightId))
+      throw new ApiError('not_found', `No scheduled flight has id ${flightId}`);
+    return omitUnlistedReferences(await this.describeFlights(dayPace, ({ id }) => id === flightId));
   }
 
   /** Pace depends on all flights of the day, but the result has only the listed ones. */
@@ -72,24 +88,24 @@ export class LiveFlightsService {
     isListed: (flight: CourseFlight) => boolean,
   ): Promise<LiveFlights> {
     const { snapshot } = dayPace;
-    const entries = dayPace.flights.filter(({ flight }) => !flight.isRemoved && isListed(flight));
-    const flightIds = entries.map(({ flight }) => flight.id);
+    const listedFlights = dayPace.flights.filter(({ flight }) => isListed(flight));
+    const flightIds = listedFlights.map(({ flight }) => flight.id);
     const details = keyBy(await this.repository.listFlightDetails(flightIds), ({ id }) => id);
 
     return {
       serverTime: Date.now(),
       date: snapshot.playDate,
       utcOffsetMinutes: getUtcOffsetMinutes(
-        entries.at(-1)?.flight.teeTime ?? snapshot.now,
+        listedFlights.at(-1)?.flight.teeTime ?? snapshot.now,
         snapshot.timeZone,
       ),
       courseIds: snapshot.courseIds,
       suspensions: snapshot.suspensions,
-      flights: entries.map(({ flight, estimate, ...entry }) => {
+      flights: listedFlights.map(({ flight, estimate, ...result }) => {
         const currentHole = getCurrentHoleNumber(flight.holeLogs, flight.startHole);
         return {
           ...flight,
-          ...entry,
+          ...result,
           // A shared result is not recalculated for a new position.
           ...pick(details[flight.id] ?? flight, ['lastFix', 'version']),
           currentHole,

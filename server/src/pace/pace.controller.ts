@@ -43,6 +43,13 @@ export class PaceController {
     return this.liveFlights.getCourseFlights(courseId, scope);
   }
 
+  @Get('flights/:flightId/live')
+  @AllowRoles('flight', STAFF_ROLES)
+  @Returns(liveFlightsSchema)
+  getLiveFlight(@IdParam('flightId') flightId: string): Promise<LiveFlights> {
+    return this.liveFlights.getSingleFlight(flightId);
+  }
+
   @Get('events/:eventId/live-flights')
   @AllowRoles('event', ['event_organiser'])
   @Returns(liveFlightsSchema)

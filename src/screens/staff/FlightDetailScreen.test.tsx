@@ -2,7 +2,10 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { flightRecords, applyMockInputs } from '../../../dev/mock-server/handlers/flights';
-import { addMockLiveFlight } from '../../../dev/mock-server/handlers/liveFlights';
+import {
+  addMockLiveFlight,
+  liveFlightRecords,
+} from '../../../dev/mock-server/handlers/liveFlights';
 import { addMockMessage, messageRecords } from '../../../dev/mock-server/handlers/messages';
 import { mockServer } from '../../../dev/mock-server/server';
 import { failRoute } from '../../../test/support/mockApi';
@@ -127,11 +130,13 @@ it('corrects the start time', async () => {
 });
 
 it('shows a past flight without marshalling actions', async () => {
-  flightRecords.flight.plan.teeTime = Date.parse('2026-06-12T08:00Z');
-  applyMockInputs([
-    { type: 'tee_off', at: Date.parse('2026-06-12T08:00Z') },
+  const teeTime = Date.parse('2026-06-12T08:00Z');
+  const { progress } = applyMockInputs([
+    { type: 'tee_off', at: teeTime },
     { type: 'finish', at: Date.parse('2026-06-12T08:19Z') },
   ]);
+  addMockLiveFlight({ status: 'finished', teeTime, holeLogs: progress.holeLogs });
+  liveFlightRecords.pastFlights = liveFlightRecords.flights.splice(0);
 
   await renderFlight();
 
@@ -140,7 +145,7 @@ it('shows a past flight without marshalling actions', async () => {
 });
 
 it('shows "Not allowed" for a flight of another club', async () => {
-  failRoute('get', '/flights/:flightId', 403, 'forbidden');
+  failRoute('get', '/flights/:flightId/live', 403, 'forbidden');
 
   await renderFlight();
 
