@@ -27,8 +27,8 @@ export class AccessGuard implements CanActivate {
 
     const request = context.switchToHttp().getRequest<AuthorizedRequest>();
     const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
-    request.session = await this.access.authenticateToken(token);
     if (rule.type === 'signed_in') {
+      request.session = await this.access.authenticateToken(token);
       if (request.session.isGuest)
         await this.requireGuestScope(request.session.userId, handler.name, request.params.courseId);
       return true;
@@ -36,16 +36,17 @@ export class AccessGuard implements CanActivate {
 
     const parameterName = `${rule.resourceType}Id`;
     const { data: id } = idSchema.safeParse(request.params[parameterName]);
-    if (!id)
+    if (!id) {
+      await this.access.authenticateToken(token);
       throw new ApiError(
         'not_found',
         `${parameterName} "${request.params[parameterName]}" is not a UUID`,
       );
-    request.resourceRoles = await this.access.requireRole(
-      request.session.userId,
-      { type: rule.resourceType, id },
-      rule.roles,
-    );
+    }
+    const resource = { type: rule.resourceType, id };
+    const { session, roles } = await this.access.authorizeToken(token, resource, rule.roles);
+    request.session = session;
+    request.resourceRoles = roles;
     return true;
   }
 

@@ -16,6 +16,24 @@ function listRoles(userId: string, relations: ResourceRelations): ResourceRole[]
   return roles;
 }
 
+/** Returns all of the user's roles for `resource`. Throws unless one is in `allowedRoles`. */
+function requireAllowedRole(
+  userId: string,
+  resource: Resource,
+  relations: ResourceRelations | null,
+  allowedRoles: readonly ResourceRole[],
+): ResourceRole[] {
+  if (!relations) throw new ApiError('not_found', `No ${resource.type} has id ${resource.id}`);
+  const roles = listRoles(userId, relations);
+  if (!allowedRoles.some((role) => roles.includes(role))) {
+    throw new ApiError(
+      'forbidden',
+      `Access to ${resource.type} ${resource.id} requires one of the roles: ${allowedRoles.join(', ')}`,
+    );
+  }
+  return roles;
+}
+
 @Injectable()
 export class AccessService {
   constructor(
@@ -23,10 +41,38 @@ export class AccessService {
     private readonly sessions: SessionsRepository,
   ) {}
 
-  async authenticateToken(token: unknown): Promise<Session> {
+  authenticateToken(token: unknown): Promise<Session> {
+    return this.requireSession(token, (tokenHash) => this.sessions.findSession(tokenHash));
+  }
+
+  /** `authenticateToken` and `requireRole` in one query. */
+  async authorizeToken(
+    token: unknown,
+    resource: Resource,
+    allowedRoles: readonly ResourceRole[],
+  ): Promise<{ session: Session; roles: ResourceRole[] }> {
+    const { session, relations } = await this.requireSession(token, (tokenHash) =>
+      this.repository.findCaller(tokenHash, resource),
+    );
+    return { session, roles: requireAllowedRole(session.userId, resource, relations, allowedRoles) };
+  }
+
+  async requireRole(
+    userId: string,
+    resource: Resource,
+    allowedRoles: readonly ResourceRole[],
+  ): Promise<void> {
+    const relations = await this.repository.findRelations(userId, resource);
+    requireAllowedRole(userId, resource, relations, allowedRoles);
+  }
+
+  private async requireSession<Result>(
+    token: unknown,
+    findSession: (tokenHash: string) => Promise<Result | undefined>,
+  ): Promise<Result> {
     const tokenHash = typeof token === 'string' ? hashToken(token) : undefined;
-    const session = tokenHash && (await this.sessions.findSession(tokenHash));
-    if (session) return session;
+    const result = tokenHash && (await findSession(tokenHash));
+    if (result) return result;
 
     const reason = tokenHash && (await this.sessions.findEndReason(tokenHash));
     throw new ApiError(
@@ -34,24 +80,5 @@ export class AccessService {
       'The bearer token is missing, unknown or expired',
       reason ? { reason } : {},
     );
-  }
-
-  /** Returns all of the user's roles for `resource`. Throws unless one is in `allowedRoles`. */
-  async requireRole(
-    userId: string,
-    resource: Resource,
-    allowedRoles: readonly ResourceRole[],
-  ): Promise<ResourceRole[]> {
-    const relations = await this.repository.findRelations(userId, resource);
-    if (!relations) throw new ApiError('not_found', `No ${resource.type} has id ${resource.id}`);
-
-    const roles = listRoles(userId, relations);
-    if (!allowedRoles.some((role) => roles.includes(role))) {
-      throw new ApiError(
-        'forbidden',
-        `Access to ${resource.type} ${resource.id} requires one of the roles: ${allowedRoles.join(', ')}`,
-      );
-    }
-    return roles;
   }
 }

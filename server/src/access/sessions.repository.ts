@@ -1,11 +1,12 @@
 import type { Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import DataLoader from 'dataloader';
-import { and, eq, gt, isNotNull, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
 
 import { BATCH_OPTIONS } from '../database/batchOptions.ts';
 import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
+import { toJsonObject } from '../database/jsonRows.ts';
 import { NOW } from '../database/schema/columns.ts';
 import { type SessionEndReason, sessions, users } from '../database/schema/index.ts';
 
@@ -15,28 +16,31 @@ export interface Session {
   isGuest: boolean;
 }
 
+export const SESSION_FIELDS = {
+  id: sessions.id,
+  userId: sessions.userId,
+  isGuest: sql<boolean>`${users.guestFlightId} is not null`,
+};
+
+export const IS_VALID_SESSION = gt(sessions.expiresAt, NOW);
+
 @Injectable()
 export class SessionsRepository {
   private readonly sessionLoader: DataLoader<string, Session | undefined>;
 
   constructor(private readonly database: Database) {
     const selectSessions = database.client
-      .select({
-        id: sessions.id,
-        userId: sessions.userId,
-        isGuest: isNotNull(users.guestFlightId).mapWith(Boolean),
-        tokenHash: sessions.tokenHash,
-      })
+      .select({ session: toJsonObject(SESSION_FIELDS), tokenHash: sessions.tokenHash })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
-      .where(and(matchAnyValue(sessions.tokenHash, 'tokenHashes'), gt(sessions.expiresAt, NOW)))
+      .where(and(matchAnyValue(sessions.tokenHash, 'tokenHashes'), IS_VALID_SESSION))
       .prepare('select_sessions');
 
-    // Every request needs this lookup, so it is batched.
+    // Every upload of fixes needs this lookup, so it is batched.
     this.sessionLoader = new DataLoader(async (tokenHashes) => {
       const rows = await selectSessions.execute({ tokenHashes });
       const sessionsByTokenHash = new Map(
-        rows.map(({ tokenHash, ...session }) => [tokenHash, session]),
+        rows.map(({ tokenHash, session }) => [tokenHash, session]),
       );
       return tokenHashes.map((tokenHash) => sessionsByTokenHash.get(tokenHash));
     }, BATCH_OPTIONS);

@@ -1,7 +1,9 @@
+import type { HoleLog } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import DataLoader from 'dataloader';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
 
 import { BATCH_OPTIONS } from '../database/batchOptions.ts';
 import { Database } from '../database/database.ts';
@@ -10,6 +12,22 @@ import { FLIGHT_STATE_FIELDS, IS_REQUESTED_FLIGHT } from '../flights/state/fligh
 import type { FlightState, FlightWrite } from '../flights/state/flightState.ts';
 import { FlightWritesRepository } from '../flights/state/flightWrites.repository.ts';
 import { hasUnacknowledgedMessages } from '../messages/messages.sql.ts';
+import { selectHoleLogsUnless } from '../pace/holeLogs.sql.ts';
+
+const MAX_CACHED_FLIGHTS = 25_000;
+
+/** Changes whenever the hole logs do. The code tells a flight from a deleted one with the same id. */
+const HOLE_LOGS_TAG = sql<string>`${flights.code} || ' ' || ${flights.changeVersion}`;
+
+const TRACKED_FLIGHT_FIELDS = {
+  ...FLIGHT_STATE_FIELDS,
+  progress: {
+    ...FLIGHT_STATE_FIELDS.progress,
+    holeLogs: selectHoleLogsUnless(sql`${HOLE_LOGS_TAG} = any(${sql.placeholder('cachedTags')})`),
+  },
+  holeLogsTag: HOLE_LOGS_TAG,
+  hasMessages: hasUnacknowledgedMessages(flights.id),
+};
 
 interface TrackedFlight extends FlightState {
   hasMessages: boolean;
@@ -17,30 +35,25 @@ interface TrackedFlight extends FlightState {
 
 @Injectable()
 export class FixesRepository {
-  private readonly flightLoader: DataLoader<string, TrackedFlight | undefined>;
-  private readonly flightWriter: DataLoader<FlightWrite, boolean>;
+  private readonly flightLoader = new DataLoader(
+    (flightIds: readonly string[]) => this.loadFlights(flightIds),
+    BATCH_OPTIONS,
+  );
+  private readonly flightWriter = new DataLoader(
+    (writes: readonly FlightWrite[]) => this.writeFlights(writes),
+    BATCH_OPTIONS,
+  );
+  /** Most of a flight's data, which one upload in a hundred changes. Each read checks the tag. */
+  private readonly holeLogsCache = new LRUCache<string, { tag: string; holeLogs: HoleLog[] }>({
+    max: MAX_CACHED_FLIGHTS,
+  });
 
-  constructor(database: Database, flightWrites: FlightWritesRepository) {
-    const selectFlights = database.client
-      .select({ ...FLIGHT_STATE_FIELDS, hasMessages: hasUnacknowledgedMessages(flights.id) })
-      .from(flights)
-      .innerJoin(courses, eq(courses.id, flights.courseId))
-      .where(IS_REQUESTED_FLIGHT)
-      .prepare('select_tracked_flights');
+  constructor(
+    private readonly database: Database,
+    private readonly flightWrites: FlightWritesRepository,
+  ) {}
 
-    this.flightLoader = new DataLoader(async (flightIds) => {
-      const rows = await selectFlights.execute({ flightIds });
-      const flightsById = new Map(rows.map((flight) => [flight.id, flight]));
-      return flightIds.map((flightId) => flightsById.get(flightId));
-    }, BATCH_OPTIONS);
-
-    this.flightWriter = new DataLoader(async (writes) => {
-      const firstWrites = uniqBy(writes, (write) => write.after.id);
-      const writtenIds = await flightWrites.writeFlights(firstWrites);
-      return writes.map((write) => writtenIds.has(write.after.id) && firstWrites.includes(write));
-    }, BATCH_OPTIONS);
-  }
-
+  /** Not for use inside a transaction. */
   findFlight(flightId: string): Promise<TrackedFlight | undefined> {
     return this.flightLoader.load(flightId);
   }
@@ -48,5 +61,34 @@ export class FixesRepository {
   /** Returns false, and stores nothing, when another request changed or locked the flight. */
   tryWrite(write: FlightWrite): Promise<boolean> {
     return this.flightWriter.load(write);
+  }
+
+  private async loadFlights(flightIds: readonly string[]): Promise<(TrackedFlight | undefined)[]> {
+    const cachedEntries = flightIds.map((flightId) => this.holeLogsCache.get(flightId));
+    const rows = await this.database.runPreparedQuery(
+      'select_tracked_flights',
+      { flightIds, cachedTags: cachedEntries.flatMap((entry) => entry?.tag ?? []) },
+      (client) =>
+        client
+          .select(TRACKED_FLIGHT_FIELDS)
+          .from(flights)
+          .innerJoin(courses, eq(courses.id, flights.courseId))
+          .where(IS_REQUESTED_FLIGHT),
+    );
+
+    return flightIds.map((flightId, index) => {
+      const row = rows.find(({ id }) => id === flightId);
+      if (!row) return undefined;
+      const { progress, holeLogsTag: tag } = row;
+      if (progress.holeLogs) this.holeLogsCache.set(flightId, { tag, holeLogs: progress.holeLogs });
+      const holeLogs = progress.holeLogs ?? cachedEntries[index]?.holeLogs ?? [];
+      return { ...row, progress: { ...progress, holeLogs } };
+    });
+  }
+
+  private async writeFlights(writes: readonly FlightWrite[]): Promise<boolean[]> {
+    const firstWrites = uniqBy(writes, (write) => write.after.id);
+    const writtenIds = await this.flightWrites.writeFlights(firstWrites);
+    return writes.map((write) => writtenIds.has(write.after.id) && firstWrites.includes(write));
   }
 }

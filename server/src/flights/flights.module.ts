@@ -9,6 +9,7 @@ import { FlightCommandsController } from './commands/flightCommands.controller.t
 import { FlightCommandsService } from './commands/flightCommands.service.ts';
 import { PlanChangesService } from './commands/planChanges.service.ts';
 import { FlightCreationService } from './creation/flightCreation.service.ts';
+import { FlightDetailsRepository } from './details/flightDetails.repository.ts';
 import { FlightDetailsService } from './details/flightDetails.service.ts';
 import { FlightJoiningService } from './players/flightJoining.service.ts';
 import { FlightPlayersController } from './players/flightPlayers.controller.ts';
@@ -38,6 +39,7 @@ import { HoleTimesService } from './holeTimes/holeTimes.service.ts';
     FlightCardsService,
     FlightCommandsService,
     FlightCreationService,
+    FlightDetailsRepository,
     FlightDetailsService,
     FlightInputsRepository,
     FlightJoiningService,

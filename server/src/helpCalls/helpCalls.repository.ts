@@ -1,6 +1,6 @@
 import { MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, gt, isNotNull, isNull, lt, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { Database } from '../database/database.ts';
@@ -14,6 +14,12 @@ const TAKEN_CALL_DURATION_MS = 20 * MS_PER_MINUTE;
 export type StoredCall = Omit<HelpCall, 'holeLabel'> & { holeNumber: number | null };
 
 const takers = alias(users, 'takers');
+
+const SCOPE_COLUMNS = { club: courses.clubId, flight: helpCalls.flightId };
+const IS_RECENTLY_TAKEN = and(
+  isNotNull(helpCalls.takenByUserId),
+  gt(helpCalls.closedAt, sql.placeholder('takenSince')),
+);
 
 @Injectable()
 export class HelpCallsRepository {
@@ -61,11 +67,11 @@ export class HelpCallsRepository {
   }
 
   listClubCalls(clubId: string): Promise<StoredCall[]> {
-    return this.listCalls(eq(courses.clubId, clubId));
+    return this.listCalls('club', clubId);
   }
 
   listFlightCalls(flightId: string): Promise<StoredCall[]> {
-    return this.listCalls(eq(helpCalls.flightId, flightId));
+    return this.listCalls('flight', flightId);
   }
 
   async deleteUserCalls(userId: string): Promise<void> {
@@ -89,12 +95,9 @@ export class HelpCallsRepository {
   }
 
   /** The open calls and those taken recently, newest first. */
-  private listCalls(condition: SQL): Promise<StoredCall[]> {
-    const isRecentlyTaken = and(
-      isNotNull(helpCalls.takenByUserId),
-      gt(helpCalls.closedAt, Date.now() - TAKEN_CALL_DURATION_MS),
-    );
-    return this.database.client
+  private listCalls(scope: keyof typeof SCOPE_COLUMNS, id: string): Promise<StoredCall[]> {
+    const parameters = { id, takenSince: new Date(Date.now() - TAKEN_CALL_DURATION_MS) };
+    return this.database.runPreparedQuery(`select_${scope}_help_calls`, parameters, (client) => client
       .select({
         id: helpCalls.id,
         flightId: helpCalls.flightId,
@@ -112,7 +115,7 @@ export class HelpCallsRepository {
       .innerJoin(users, eq(users.id, helpCalls.callerId))
       .leftJoin(takers, eq(takers.id, helpCalls.takenByUserId))
       .leftJoin(holeLogs, and(eq(holeLogs.flightId, flights.id), isNull(holeLogs.leftAt)))
-      .where(and(condition, or(isNull(helpCalls.closedAt), isRecentlyTaken)))
-      .orderBy(desc(helpCalls.calledAt));
+      .where(and(eq(SCOPE_COLUMNS[scope], sql.placeholder('id')), or(isNull(helpCalls.closedAt), IS_RECENTLY_TAKEN)))
+      .orderBy(desc(helpCalls.calledAt)));
   }
 }

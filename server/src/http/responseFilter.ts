@@ -13,9 +13,12 @@ declare module 'fastify' {
  * Nest interceptor, because an interceptor puts every request through an RxJS pipeline.
  */
 export function registerResponseFilter(fastify: FastifyInstance): void {
-  fastify.addHook('preSerialization', (request, reply, payload, done) => {
-    const { responseSchema } = request.routeOptions.config;
-    const isSuccess = reply.statusCode === Number(HttpStatus.OK);
-    done(null, responseSchema && isSuccess ? responseSchema.parse(payload) : payload);
+  fastify.addHook('onRoute', (route) => {
+    const responseSchema = route.config?.responseSchema;
+    if (!responseSchema) return;
+    route.preSerialization = (_request, reply, payload, done) => {
+      const isSuccess = reply.statusCode === Number(HttpStatus.OK);
+      done(null, isSuccess ? responseSchema.parse(payload) : payload);
+    };
   });
 }

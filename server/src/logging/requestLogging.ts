@@ -8,6 +8,7 @@ export function registerRequestLogging(fastify: FastifyInstance): void {
   const logger = new Logger('Request');
   fastify.addHook('onResponse', (request, reply, done) => {
     const level = reply.statusCode >= FIRST_ERROR_STATUS ? 'log' : 'debug';
+    if (!Logger.isLevelEnabled(level)) return done();
     logger[level]({
       requestId: request.id,
       method: request.method,

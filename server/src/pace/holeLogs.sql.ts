@@ -1,5 +1,5 @@
 import type { HoleLog } from '@fairpace/domain';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 
 import { toEpochMs } from '../database/epochTime.ts';
 import { flights, holeLogs } from '../database/schema/index.ts';
@@ -7,7 +7,6 @@ import { flights, holeLogs } from '../database/schema/index.ts';
 type HoleLogRow = Omit<HoleLog, 'absences' | 'isAtTurn' | 'stageTimes'> &
   Pick<typeof holeLogs.$inferSelect, 'absences' | 'isAtTurn' | 'stageTimes'>;
 
-/** Runs for every log of a flight on every fix, where a rest pattern and spreads are too slow. */
 function toHoleLog(row: HoleLogRow): HoleLog {
   const holeLog: HoleLog = {
     holeId: row.holeId,
@@ -23,6 +22,10 @@ function toHoleLog(row: HoleLogRow): HoleLog {
   if (row.isAtTurn) holeLog.isAtTurn = true;
   if (row.stageTimes) holeLog.stageTimes = row.stageTimes;
   return holeLog;
+}
+
+function toHoleLogs(rows: HoleLogRow[]): HoleLog[] {
+  return rows.map(toHoleLog);
 }
 
 export const HOLE_LOGS = sql`to_json(array(
@@ -41,6 +44,9 @@ export const HOLE_LOGS = sql`to_json(array(
       ${holeLogs.stageTimes} as "stageTimes"
     from ${holeLogs}
     where ${holeLogs.flightId} = ${flights.id}
-    order by ${holeLogs.sequenceIndex}) hole_log))`.mapWith((rows: HoleLogRow[]) =>
-  rows.map(toHoleLog),
-);
+    order by ${holeLogs.sequenceIndex}) hole_log))`.mapWith(toHoleLogs);
+
+/** Null for a flight that meets `condition`. */
+export function selectHoleLogsUnless(condition: SQL): SQL<HoleLog[] | null> {
+  return sql`case when ${condition} then null else ${HOLE_LOGS} end`.mapWith(toHoleLogs);
+}

@@ -26,11 +26,11 @@ export class ChangeNotifier {
       const rooms: Room[] = [`club:${clubId}`];
       if (eventId) rooms.push(`event:${eventId}`);
       if (!isPositionOnly) rooms.push(`flight:${update.flightId}`);
-      for (const room of rooms)
-        updatesByRoom.set(room, [
-          ...(updatesByRoom.get(room) ?? []),
-          { ...update, isPositionOnly },
-        ]);
+      for (const room of rooms) {
+        const updates = updatesByRoom.get(room) ?? [];
+        updates.push({ isPositionOnly, ...update });
+        updatesByRoom.set(room, updates);
+      }
     }
     for (const [room, flights] of updatesByRoom)
       this.gateway.emitLocally([{ rooms: [room], name: 'flight:update', payload: { flights } }]);

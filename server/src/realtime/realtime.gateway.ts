@@ -1,4 +1,4 @@
-import { Logger } from '@nestjs/common';
+import { Logger, type OnModuleDestroy } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { type OnGatewayInit, WebSocketGateway, WebSocketServer } from '@nestjs/websockets';
 import { chunk } from 'es-toolkit';
@@ -10,11 +10,15 @@ import { type DomainEvent, DomainEvents } from '../domainEvents/domainEvents.ts'
 import { ApiError } from '../errors/apiError.ts';
 import type { Room, SocketEvents } from './realtime.schemas.ts';
 import { RoomsRepository } from './rooms.repository.ts';
+import { ThrottledQueue } from './throttledQueue.ts';
 
 /** Bounds how long a revocation can be missed while the relay between processes reconnects. */
 const ROOM_SYNC_INTERVAL_MS = 30_000;
 /** Requests and events are handled between batches. */
 const ROOM_SYNC_BATCH_SIZE = 200;
+
+/** Each relayed batch costs a query. */
+const RELAY_INTERVAL_MS = 50;
 
 export interface Broadcast<Name extends keyof SocketEvents = keyof SocketEvents> {
   rooms: Room[];
@@ -22,10 +26,10 @@ export interface Broadcast<Name extends keyof SocketEvents = keyof SocketEvents>
   payload: SocketEvents[Name];
 }
 
+type RelayedMessage = { broadcasts: Broadcast[] } | { event: DomainEvent } | { userIds: string[] };
+
 interface InterProcessEvents {
-  broadcasts: (broadcasts: Broadcast[]) => void;
-  domainEvent: (event: DomainEvent) => void;
-  accessChanged: (userIds: string[]) => void;
+  messages: (messages: RelayedMessage[]) => void;
 }
 
 type SessionServer = Server<DefaultEventsMap, DefaultEventsMap, InterProcessEvents, Session>;
@@ -33,8 +37,12 @@ type SessionSocket = Socket<DefaultEventsMap, DefaultEventsMap, InterProcessEven
 
 /** Authenticates sockets and decides their rooms. Features use `RealtimeService`. */
 @WebSocketGateway()
-export class RealtimeGateway implements OnGatewayInit {
+export class RealtimeGateway implements OnGatewayInit, OnModuleDestroy {
   private readonly logger = new Logger(RealtimeGateway.name);
+
+  private readonly relay = new ThrottledQueue<RelayedMessage>(RELAY_INTERVAL_MS, (messages) =>
+    this.server.serverSideEmit('messages', messages),
+  );
 
   @WebSocketServer()
   private readonly server!: SessionServer;
@@ -53,26 +61,36 @@ export class RealtimeGateway implements OnGatewayInit {
           next(new Error(error instanceof ApiError ? error.code : 'internal_error')),
       );
     });
-    this.server.on('broadcasts', (broadcasts) => this.emitLocally(broadcasts));
-    this.server.on('domainEvent', (event) => this.events.dispatchLocally(event));
-    this.events.connectRelay((event) => this.server.serverSideEmit('domainEvent', event));
-    this.server.on('accessChanged', (userIds) => this.syncLocalUsers(userIds));
+    this.server.on('messages', (messages) => {
+      for (const message of messages) this.receiveMessage(message);
+    });
+    this.events.connectRelay((event) => this.relay.addItem({ event }));
+  }
+
+  onModuleDestroy(): void {
+    this.relay.flushItems();
   }
 
   emitOnAllProcesses(broadcasts: Broadcast[]): void {
     this.emitLocally(broadcasts);
-    this.server.serverSideEmit('broadcasts', broadcasts);
+    this.relay.addItem({ broadcasts });
   }
 
   syncUsersOnAllProcesses(userIds: string[]): void {
     this.syncLocalUsers(userIds);
-    this.server.serverSideEmit('accessChanged', userIds);
+    this.relay.addItem({ userIds });
   }
 
   @Interval(ROOM_SYNC_INTERVAL_MS)
   async syncAllSockets(): Promise<void> {
     for (const sockets of chunk(this.listLocalSockets(), ROOM_SYNC_BATCH_SIZE))
       await this.syncRooms(sockets);
+  }
+
+  private receiveMessage(message: RelayedMessage): void {
+    if ('broadcasts' in message) this.emitLocally(message.broadcasts);
+    else if ('event' in message) this.events.dispatchLocally(message.event);
+    else this.syncLocalUsers(message.userIds);
   }
 
   private async admitSocket(socket: SessionSocket): Promise<void> {
@@ -86,8 +104,9 @@ export class RealtimeGateway implements OnGatewayInit {
 
   emitLocally(broadcasts: Broadcast[]): void {
     for (const { rooms, name, payload } of broadcasts) {
-      // Socket.IO sends to every socket when the room list is empty.
-      if (rooms.length > 0) this.server.local.to(rooms).emit(name, payload);
+      // Socket.IO encodes a payload that nobody receives, and sends to all for an empty room list.
+      if (rooms.some((room) => this.server.sockets.adapter.rooms.has(room)))
+        this.server.local.to(rooms).emit(name, payload);
     }
   }
 
@@ -117,7 +136,7 @@ export class RealtimeGateway implements OnGatewayInit {
       for (const room of socket.rooms) {
         if (room !== socket.id && !allowedRooms.includes(room)) await socket.leave(room);
       }
-      await socket.join(allowedRooms);
+      if (allowedRooms.some((room) => !socket.rooms.has(room))) await socket.join(allowedRooms);
     }
   }
 }

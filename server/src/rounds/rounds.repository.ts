@@ -101,11 +101,13 @@ export class RoundsRepository {
   }
 
   async listEventFlightIds(eventId: string): Promise<string[]> {
-    const rows = await this.database.client
-      .select({ id: flights.id })
-      .from(flights)
-      .where(eq(flights.eventId, eventId));
-    return rows.map((flight) => flight.id);
+    const [event] = await this.database.runPreparedQuery('select_event_flight_ids', { id: eventId }, (client) =>
+      client
+        .select({ flightIds: sql<string[] | null>`json_agg(${flights.id})` })
+        .from(flights)
+        .where(eq(flights.eventId, ID)),
+    );
+    return event?.flightIds ?? [];
   }
 
   /** The event comes first, as in the organiser's writes. */

@@ -4,6 +4,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
+import { createPlaceholders } from '../database/placeholders.ts';
 import { rounds, scoreEntries, users } from '../database/schema/index.ts';
 import { pickExcludedColumns } from '../database/upserts.ts';
 import { toEpochMs } from '../database/epochTime.ts';
@@ -14,6 +15,25 @@ export interface StoredScoreEntry extends ScoreEntry {
   correctedByName: string | null;
   fixedStrokes: number | null;
 }
+
+const VALUE_KEYS = [
+  'status',
+  'strokes',
+  'putts',
+  'fairway',
+  'penalties',
+  'contestMeters',
+  'fixedStrokes',
+  'edits',
+  'skippedAt',
+  'correctedAt',
+  'correctedByUserId',
+] as const;
+
+const REPLACE_VALUES = {
+  target: [scoreEntries.roundId, scoreEntries.holeNumber],
+  set: pickExcludedColumns([...VALUE_KEYS]),
+};
 
 /** One row per round, because a leaderboard reads thousands of entries for each update. */
 const ROUND_SCORE_VALUES = sql<ScoreValues[]>`json_agg(json_build_object(
@@ -101,21 +121,16 @@ export class ScoreEntriesRepository {
     await this.database.client
       .insert(scoreEntries)
       .values(entries)
-      .onConflictDoUpdate({
-        target: [scoreEntries.roundId, scoreEntries.holeNumber],
-        set: pickExcludedColumns([
-          'status',
-          'strokes',
-          'putts',
-          'fairway',
-          'penalties',
-          'contestMeters',
-          'fixedStrokes',
-          'edits',
-          'skippedAt',
-          'correctedAt',
-          'correctedByUserId',
-        ]),
-      });
+      .onConflictDoUpdate(REPLACE_VALUES);
+  }
+
+  /** Faster than `upsertEntries` for one entry. */
+  async upsertEntry(entry: StoredScoreEntry): Promise<void> {
+    await this.database.runPreparedQuery('upsert_score_entry', { ...entry }, (client) =>
+      client
+        .insert(scoreEntries)
+        .values(createPlaceholders(scoreEntries, ['roundId', 'holeNumber', ...VALUE_KEYS]))
+        .onConflictDoUpdate(REPLACE_VALUES),
+    );
   }
 }

@@ -82,7 +82,7 @@ export class ScoresService {
       }
 
       const editedEntry = applyScoreEdit(entry, edit);
-      await this.entries.upsertEntries([editedEntry]);
+      await this.entries.upsertEntry(editedEntry);
 
       await this.flightProgress.applyInputs(flight.id, [
         { type: 'score', at: edit.editedAt, ...(edit.strokes && { holeNumber }) },

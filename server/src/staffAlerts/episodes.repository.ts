@@ -1,6 +1,6 @@
 import type { Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { courses, delayEpisodes, flights } from '../database/schema/index.ts';
@@ -37,28 +37,5 @@ export class EpisodesRepository {
       .insert(delayEpisodes)
       .values(episode)
       .onConflictDoUpdate({ target: delayEpisodes.id, set: episode });
-  }
-
-  async listAlertedEpisodes(clubId: string, seenSince: Timestamp): Promise<EpisodeRow[]> {
-    const rows = await this.database.runPreparedQuery(
-      'select_episode_alerts',
-      { clubId, seenSince },
-      (client) =>
-        client
-          .select({ episode: delayEpisodes })
-          .from(delayEpisodes)
-          .innerJoin(courses, eq(courses.id, delayEpisodes.courseId))
-          .where(
-            and(
-              eq(courses.clubId, sql.placeholder('clubId')),
-              isNotNull(delayEpisodes.alertedAt),
-              gt(
-                delayEpisodes.lastSeenAt,
-                sql.param(sql.placeholder('seenSince'), delayEpisodes.lastSeenAt),
-              ),
-            ),
-          ),
-    );
-    return rows.map(({ episode }) => episode);
   }
 }

@@ -1,10 +1,14 @@
 import { MS_PER_DAY, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, gte, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, gte, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
 
-import { Database } from '../database/database.ts';
+import { Database, type DrizzleClient } from '../database/database.ts';
+import { selectJsonArray, toJsonObject } from '../database/jsonRows.ts';
+import { getSingleRow } from '../database/rows.ts';
 import {
+  clubs,
   courses,
+  delayEpisodes,
   flights,
   interventions,
   messages,
@@ -12,9 +16,13 @@ import {
   users,
 } from '../database/schema/index.ts';
 import { IS_UNREAD_REPLY } from '../database/unreadReplies.sql.ts';
+import type { EpisodeRow } from './episodes.repository.ts';
 
 /** An older reply or dispatch is no longer news to someone who comes on duty. */
-const MAX_ALERT_AGE_MS = 30 * MS_PER_MINUTE;
+const MAX_NEWS_AGE_MS = 30 * MS_PER_MINUTE;
+
+/** An episode that the model has not confirmed for this long is no longer announced. */
+const EPISODE_ALERT_TIMEOUT_MS = 3 * MS_PER_MINUTE;
 
 const FLIGHT_FIELDS = {
   flightId: flights.id,
@@ -22,6 +30,7 @@ const FLIGHT_FIELDS = {
   teeTime: flights.teeTime,
   shotgunLabel: flights.shotgunLabel,
   timeZone: courses.timeZone,
+  authorName: users.displayName,
 };
 
 export interface FlightNews {
@@ -34,89 +43,113 @@ export interface FlightNews {
   authorName: string;
 }
 
-const CLUB_ID = sql.placeholder('clubId');
+interface AlertSources {
+  suspensions: { id: string; courseId: string; reason: string }[];
+  /** Those in which a colleague named the user. */
+  dispatches: FlightNews[];
+  replies: (FlightNews & { body: string | null })[];
+  episodes: EpisodeRow[];
+}
+
 const USER_ID = sql.placeholder('userId');
+const IS_CLUB_COURSE = eq(courses.clubId, clubs.id);
 const IS_RECENT_CLUB_FLIGHT = and(
-  eq(courses.clubId, CLUB_ID),
+  IS_CLUB_COURSE,
   gte(flights.playDate, sql.placeholder('firstDate')),
 );
 
-function createParameters(clubId: string, userId: string): Record<string, string> {
-  const now = Date.now();
-  return {
-    clubId,
-    userId,
-    since: new Date(now - MAX_ALERT_AGE_MS).toISOString(),
-    firstDate: new Date(now - MS_PER_DAY).toISOString().slice(0, 10),
-  };
+function selectSuspensions(client: DrizzleClient): SQL<AlertSources['suspensions']> {
+  const { id, courseId, reason } = suspensions;
+  return selectJsonArray(
+    client
+      .select({ row: toJsonObject({ id, courseId, reason }) })
+      .from(suspensions)
+      .innerJoin(courses, eq(courses.id, courseId))
+      .where(and(IS_CLUB_COURSE, isNull(suspensions.endedAt)))
+      .orderBy(suspensions.startedAt, id),
+  );
+}
+
+function selectDispatches(client: DrizzleClient): SQL<AlertSources['dispatches']> {
+  return selectJsonArray(
+    client
+      .select({ row: toJsonObject({ ...FLIGHT_FIELDS, id: interventions.id }) })
+      .from(interventions)
+      .innerJoin(flights, eq(flights.id, interventions.flightId))
+      .innerJoin(courses, eq(courses.id, flights.courseId))
+      .innerJoin(users, eq(users.id, interventions.staffId))
+      .where(
+        and(
+          IS_RECENT_CLUB_FLIGHT,
+          eq(interventions.marshalId, USER_ID),
+          ne(interventions.staffId, USER_ID),
+          gt(interventions.at, sql.placeholder('newsSince')),
+        ),
+      ),
+  );
+}
+
+function selectReplies(client: DrizzleClient): SQL<AlertSources['replies']> {
+  return selectJsonArray(
+    client
+      .select({ row: toJsonObject({ ...FLIGHT_FIELDS, id: messages.id, body: messages.body }) })
+      .from(messages)
+      .innerJoin(flights, eq(flights.id, messages.flightId))
+      .innerJoin(courses, eq(courses.id, flights.courseId))
+      .innerJoin(users, eq(users.id, messages.fromUserId))
+      .where(
+        and(
+          IS_RECENT_CLUB_FLIGHT,
+          IS_UNREAD_REPLY,
+          ne(users.id, USER_ID),
+          gt(messages.sentAt, sql.placeholder('newsSince')),
+        ),
+      )
+      .orderBy(messages.sentAt),
+  );
+}
+
+function selectEpisodes(client: DrizzleClient): SQL<AlertSources['episodes']> {
+  return selectJsonArray(
+    client
+      .select({ row: toJsonObject(getTableColumns(delayEpisodes)) })
+      .from(delayEpisodes)
+      .innerJoin(courses, eq(courses.id, delayEpisodes.courseId))
+      .where(
+        and(
+          IS_CLUB_COURSE,
+          isNotNull(delayEpisodes.alertedAt),
+          gt(delayEpisodes.lastSeenAt, sql.placeholder('episodesSince')),
+        ),
+      ),
+  );
 }
 
 @Injectable()
 export class StaffAlertsRepository {
   constructor(private readonly database: Database) {}
 
-  listUnreadReplies(
-    clubId: string,
-    userId: string,
-  ): Promise<(FlightNews & { body: string | null })[]> {
-    return this.database.runPreparedQuery(
-      'select_reply_alerts',
-      createParameters(clubId, userId),
-      (client) =>
+  async getAlertSources(clubId: string, userId: string): Promise<AlertSources> {
+    const now = Date.now();
+    const parameters = {
+      clubId,
+      userId,
+      newsSince: new Date(now - MAX_NEWS_AGE_MS).toISOString(),
+      episodesSince: new Date(now - EPISODE_ALERT_TIMEOUT_MS).toISOString(),
+      firstDate: new Date(now - MS_PER_DAY).toISOString().slice(0, 10),
+    };
+    return getSingleRow(
+      await this.database.runPreparedQuery('select_alert_sources', parameters, (client) =>
         client
           .select({
-            ...FLIGHT_FIELDS,
-            id: messages.id,
-            authorName: users.displayName,
-            body: messages.body,
+            suspensions: selectSuspensions(client),
+            dispatches: selectDispatches(client),
+            replies: selectReplies(client),
+            episodes: selectEpisodes(client),
           })
-          .from(messages)
-          .innerJoin(flights, eq(flights.id, messages.flightId))
-          .innerJoin(courses, eq(courses.id, flights.courseId))
-          .innerJoin(users, eq(users.id, messages.fromUserId))
-          .where(
-            and(
-              IS_RECENT_CLUB_FLIGHT,
-              IS_UNREAD_REPLY,
-              ne(users.id, USER_ID),
-              gt(messages.sentAt, sql.placeholder('since')),
-            ),
-          )
-          .orderBy(messages.sentAt),
-    );
-  }
-
-  /** The dispatches in which a colleague named `userId`. */
-  listDispatches(clubId: string, userId: string): Promise<FlightNews[]> {
-    return this.database.runPreparedQuery(
-      'select_dispatch_alerts',
-      createParameters(clubId, userId),
-      (client) =>
-        client
-          .select({ ...FLIGHT_FIELDS, id: interventions.id, authorName: users.displayName })
-          .from(interventions)
-          .innerJoin(flights, eq(flights.id, interventions.flightId))
-          .innerJoin(courses, eq(courses.id, flights.courseId))
-          .innerJoin(users, eq(users.id, interventions.staffId))
-          .where(
-            and(
-              IS_RECENT_CLUB_FLIGHT,
-              eq(interventions.marshalId, USER_ID),
-              ne(interventions.staffId, USER_ID),
-              gt(interventions.at, sql.placeholder('since')),
-            ),
-          ),
-    );
-  }
-
-  listSuspensions(clubId: string): Promise<{ id: string; courseId: string; reason: string }[]> {
-    return this.database.runPreparedQuery('select_suspension_alerts', { clubId }, (client) =>
-      client
-        .select({ id: suspensions.id, courseId: suspensions.courseId, reason: suspensions.reason })
-        .from(suspensions)
-        .innerJoin(courses, eq(courses.id, suspensions.courseId))
-        .where(and(eq(courses.clubId, CLUB_ID), isNull(suspensions.endedAt)))
-        .orderBy(suspensions.startedAt, suspensions.id),
+          .from(clubs)
+          .where(eq(clubs.id, sql.placeholder('clubId'))),
+      ),
     );
   }
 }

@@ -6,7 +6,7 @@ import { DutiesService } from '../duty/duties.service.ts';
 import type { DutyReport } from '../duty/duty.schemas.ts';
 import type { HelpCall } from '../helpCalls/helpCalls.schemas.ts';
 import { HelpCallsService } from '../helpCalls/helpCalls.service.ts';
-import { EpisodesService } from './episodes.service.ts';
+import type { EpisodeRow } from './episodes.repository.ts';
 import { formatFlightLabel } from './flightLabel.ts';
 import { StaffAlertsRepository } from './staffAlerts.repository.ts';
 import type { DutyReportResult, MarshallingStatus, StaffAlert } from './staffAlerts.schemas.ts';
@@ -22,13 +22,20 @@ function createHelpAlert(call: HelpCall): StaffAlert {
   return { ...call, kind: 'help', title: HELP_TITLES[call.reason], body };
 }
 
+function createEpisodeAlert(episode: EpisodeRow): StaffAlert {
+  const { id, courseId, type, groupIds, description } = episode;
+  const alert = { id, courseId, kind: type, body: description };
+  return type === 'slow_flight'
+    ? { ...alert, title: 'Slow play', flightId: groupIds[0] ?? null }
+    : { ...alert, title: 'Delay', flightId: null };
+}
+
 @Injectable()
 export class StaffAlertsService {
   constructor(
     private readonly repository: StaffAlertsRepository,
     private readonly duties: DutiesService,
     private readonly helpCalls: HelpCallsService,
-    private readonly episodes: EpisodesService,
   ) {}
 
   async reportDuty(
@@ -56,12 +63,7 @@ export class StaffAlertsService {
     userId: string,
     calls: HelpCall[],
   ): Promise<StaffAlert[]> {
-    const [suspensions, dispatches, replies, episodeAlerts] = await Promise.all([
-      this.repository.listSuspensions(clubId),
-      this.repository.listDispatches(clubId, userId),
-      this.repository.listUnreadReplies(clubId, userId),
-      this.episodes.listAlerts(clubId),
-    ]);
+    const { suspensions, dispatches, replies, episodes } = await this.repository.getAlertSources(clubId, userId);
     return [
       ...calls.filter(({ takenBy }) => !takenBy).map(createHelpAlert),
       // A suspension of the whole club has a row for each course.
@@ -84,7 +86,7 @@ export class StaffAlertsService {
         title: `${formatFlightLabel(reply)} flight`,
         body: reply.body ?? 'This message was deleted',
       })),
-      ...episodeAlerts,
+      ...episodes.map(createEpisodeAlert),
     ];
   }
 }

@@ -137,8 +137,6 @@ export class SuspensionsService {
     message: BroadcastRequest & { template: string },
   ): Promise<void> {
     const { flights, courseIds } = await this.getRecipients(courseId, suspensionId);
-    await this.broadcasts.sendToFlights({ courseId }, staffId, message, flights);
-
     const suspension = await this.getSuspension(courseId, suspensionId);
     const { clubId } = await this.courses.getPublishedCourse(courseId);
     const eventIds = uniq(compact(flights.map((flight) => flight.eventId)));
@@ -150,5 +148,7 @@ export class SuspensionsService {
         change: 'suspension',
         suspension: pick(suspension, ['id', 'reason', 'startedAt', 'endedAt']),
       });
+    // After the event, so that no phone's alert waits for the other flights' messages.
+    await this.broadcasts.sendToFlights({ courseId }, staffId, message, flights);
   }
 }

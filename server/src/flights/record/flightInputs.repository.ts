@@ -2,7 +2,8 @@ import type { FlightRecord, Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gt, inArray, isNull, not, sql } from 'drizzle-orm';
 
-import { Database } from '../../database/database.ts';
+import { Database, type DrizzleClient } from '../../database/database.ts';
+import { type RowQuery, toJsonObject } from '../../database/jsonRows.ts';
 import {
   fixes,
   flightBaselines,
@@ -19,6 +20,30 @@ type NewCommandRow = Pick<CommandRow, 'id' | 'input' | 'authorId' | 'authorRole'
 const FLIGHT_ID = sql.placeholder('flightId');
 const COMMAND_TYPE = sql<UndoableCommand['type']>`${flightCommands.input} ->> 'type'`;
 const IS_AFTER_BASELINE = and(isNull(flightCommands.undoneAt), not(flightCommands.isInBaseline));
+
+/** A subquery for a query of `flights`. */
+export function selectLastUndoableCommand(client: DrizzleClient): RowQuery<UndoableCommand> {
+  const row = toJsonObject({
+    id: flightCommands.id,
+    type: COMMAND_TYPE,
+    at: flightCommands.recordedAt,
+    holeNumber: sql<number | null>`(${flightCommands.input} ->> 'holeNumber')::int`,
+    authorRole: flightCommands.authorRole,
+  });
+  return client
+    .select({ row })
+    .from(flightCommands)
+    .where(
+      and(
+        eq(flightCommands.flightId, flights.id),
+        inArray(COMMAND_TYPE, [...UNDOABLE_COMMAND_TYPES]),
+        IS_AFTER_BASELINE,
+        not(flights.isBaselinePending),
+      ),
+    )
+    .orderBy(desc(flightCommands.recordedAt), desc(flightCommands.sequenceNumber))
+    .limit(1);
+}
 
 /** Commands, baselines and stored fixes. Write with the flight locked. */
 @Injectable()
@@ -52,35 +77,6 @@ export class FlightInputsRepository {
       .select()
       .from(flightCommands)
       .where(and(eq(flightCommands.flightId, flightId), eq(flightCommands.id, commandId)));
-    return row;
-  }
-
-  async findLastUndoableCommand(flightId: string): Promise<UndoableCommand | undefined> {
-    const [row] = await this.database.runPreparedQuery(
-      'select_last_undoable_command',
-      { flightId },
-      (client) =>
-        client
-          .select({
-            id: flightCommands.id,
-            type: COMMAND_TYPE,
-            at: flightCommands.recordedAt,
-            holeNumber: sql<number | null>`(${flightCommands.input} ->> 'holeNumber')::int`,
-            authorRole: flightCommands.authorRole,
-          })
-          .from(flightCommands)
-          .innerJoin(flights, eq(flights.id, flightCommands.flightId))
-          .where(
-            and(
-              eq(flightCommands.flightId, FLIGHT_ID),
-              inArray(COMMAND_TYPE, [...UNDOABLE_COMMAND_TYPES]),
-              IS_AFTER_BASELINE,
-              not(flights.isBaselinePending),
-            ),
-          )
-          .orderBy(desc(flightCommands.recordedAt), desc(flightCommands.sequenceNumber))
-          .limit(1),
-    );
     return row;
   }
 

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, count, eq, gt, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { and, type Column, count, eq, gt, isNotNull, isNull, ne } from 'drizzle-orm';
 
-import { Database } from '../../database/database.ts';
+import { Database, type DrizzleClient } from '../../database/database.ts';
+import { type RowQuery, toJsonObject } from '../../database/jsonRows.ts';
 import {
   bookings,
   eventParticipants,
@@ -15,6 +16,31 @@ import type { FlightPlayer } from '../schemas/flights.schemas.ts';
 
 export type RoundRow = typeof rounds.$inferSelect;
 export type PlayerProfile = Pick<RoundRow, 'handicap' | 'gender'>;
+
+const PLAYER = toJsonObject({
+  roundId: rounds.id,
+  userId: rounds.userId,
+  name: PLAYER_NAME,
+  handicap: rounds.handicap,
+  playingHandicap: rounds.playingHandicap,
+  gender: rounds.gender,
+  teeSetId: rounds.teeSetId,
+  teeSetName: rounds.teeSetName,
+});
+
+/** The players who have not left, in the order in which they joined. */
+export function selectPlayers(
+  client: DrizzleClient,
+  flightId: string | Column,
+): RowQuery<FlightPlayer> & Promise<{ row: FlightPlayer }[]> {
+  return client
+    .select({ row: PLAYER })
+    .from(rounds)
+    .leftJoin(users, eq(users.id, rounds.userId))
+    .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
+    .where(and(eq(rounds.flightId, flightId), isNull(rounds.leftAt)))
+    .orderBy(rounds.sequenceNumber);
+}
 
 @Injectable()
 export class FlightPlayersRepository {
@@ -30,26 +56,9 @@ export class FlightPlayersRepository {
     return user;
   }
 
-  /** The players who have not left, in the order in which they joined. */
-  listPlayers(flightId: string): Promise<FlightPlayer[]> {
-    return this.database.runPreparedQuery('select_flight_players', { flightId }, (client) =>
-      client
-        .select({
-          roundId: rounds.id,
-          userId: rounds.userId,
-          name: PLAYER_NAME,
-          handicap: rounds.handicap,
-          playingHandicap: rounds.playingHandicap,
-          gender: rounds.gender,
-          teeSetId: rounds.teeSetId,
-          teeSetName: rounds.teeSetName,
-        })
-        .from(rounds)
-        .leftJoin(users, eq(users.id, rounds.userId))
-        .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
-        .where(and(eq(rounds.flightId, sql.placeholder('flightId')), isNull(rounds.leftAt)))
-        .orderBy(rounds.sequenceNumber),
-    );
+  async listPlayers(flightId: string): Promise<FlightPlayer[]> {
+    const rows = await selectPlayers(this.database.client, flightId);
+    return rows.map(({ row }) => row);
   }
 
   listRounds(flightId: string): Promise<RoundRow[]> {

@@ -4,10 +4,9 @@ import { and, desc, eq, gt, inArray, isNull, lte, not, notExists, or, sql } from
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 import { Database } from '../../database/database.ts';
-import { events, flights, holeLogs, rounds } from '../../database/schema/index.ts';
+import { flights, holeLogs, rounds } from '../../database/schema/index.ts';
 import { IS_DRAFT_FLIGHT } from '../../pace/pace.sql.ts';
 import { matchFlightCode } from './flightCodes.sql.ts';
-import type { Flight } from '../schemas/flights.schemas.ts';
 import { NEXT_VERSION } from './flightState.sql.ts';
 
 export type FlightRow = typeof flights.$inferSelect;
@@ -24,21 +23,6 @@ export class FlightsRepository {
   /** Leaves out each row whose id or code is in use. */
   insertFlights(rows: NewFlightRow[]): Promise<FlightRow[]> {
     return this.database.client.insert(flights).values(rows).onConflictDoNothing().returning();
-  }
-
-  async findLabels(
-    flightId: string,
-  ): Promise<Pick<Flight, 'code' | 'shotgunLabel' | 'event'> | undefined> {
-    const [labels] = await this.database.client
-      .select({
-        code: flights.code,
-        shotgunLabel: flights.shotgunLabel,
-        event: { id: events.id, name: events.name, format: events.format, status: events.status },
-      })
-      .from(flights)
-      .leftJoin(events, eq(events.id, flights.eventId))
-      .where(eq(flights.id, flightId));
-    return labels;
   }
 
   async findIdByCode(code: string, minTeeTime: Timestamp): Promise<string | undefined> {
