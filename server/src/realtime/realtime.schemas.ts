@@ -42,6 +42,7 @@ export const socketEventsSchema = z
       version,
     }),
     'marshalling:update': z.object({ version }),
+    'teeSheet:update': z.object({ version }),
     'access:update': z.object({ version }),
   })
   .meta({ id: 'SocketEvents' });

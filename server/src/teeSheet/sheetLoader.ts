@@ -1,12 +1,14 @@
+import type { Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { keyBy } from 'es-toolkit';
 
 import type { PublishedCourse } from '../courses/courses.schemas.ts';
-import { CoursesService } from '../courses/courses.service.ts';
+import { CoursesService, createCourseNotFoundError } from '../courses/courses.service.ts';
 import { Database } from '../database/database.ts';
 import type { FlightState } from '../flights/state/flightState.ts';
 import { requireFlight } from '../errors/requireFlight.ts';
 import { FlightStatesRepository } from '../flights/state/flightStates.repository.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
 import { type SheetRow, TeeSheetRepository } from './teeSheet.repository.ts';
 
 /** One sheet covers the courses that share a nine, because their groups share tees. */
@@ -31,31 +33,34 @@ export class SheetLoader {
     private readonly repository: TeeSheetRepository,
     private readonly states: FlightStatesRepository,
     private readonly courses: CoursesService,
+    private readonly realtime: RealtimeService,
   ) {}
 
   async loadScope(courseId: string): Promise<SheetScope> {
-    return {
-      course: await this.courses.getPublishedCourse(courseId),
-      courses: await this.courses.listLinkedCourses(courseId),
-    };
+    const courses = await this.courses.listLinkedCourses(courseId);
+    const course = courses.find(({ id }) => id === courseId);
+    if (!course) throw createCourseNotFoundError(courseId);
+    return { course, courses };
   }
 
-  /** Runs `work` in a transaction, after every other change to the club's sheets. */
+  /** Runs `work` in a transaction, after every other change to the club's sheets, and announces it. */
   editSheet<Result>(
     courseId: string,
     work: (scope: SheetScope) => Promise<Result>,
   ): Promise<Result> {
     return this.database.runInTransaction(async () => {
       const scope = await this.loadScope(courseId);
-      await this.repository.lockSheets(scope.course.clubId);
+      const { clubId } = scope.course;
+      await this.repository.lockSheets(clubId);
+      this.realtime.emitEvent([`club:${clubId}`], 'teeSheet:update', { version: Date.now() });
       return work(scope);
     });
   }
 
   /** By tee time. */
-  async listDayFlights(scope: SheetScope, date: string): Promise<SheetFlight[]> {
+  async listDayFlights(scope: SheetScope, date: string, startedSince: Timestamp | null = null): Promise<SheetFlight[]> {
     const courseIds = scope.courses.map(({ id }) => id);
-    return this.addStates(scope, await this.repository.listDayRows(courseIds, date));
+    return this.addStates(scope, await this.repository.listDayRows(courseIds, date, startedSince));
   }
 
   /** Leaves out an id that is unknown or belongs to another course. */

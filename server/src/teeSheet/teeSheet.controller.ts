@@ -41,9 +41,9 @@ export class TeeSheetController {
   @Returns(teeSheetSchema)
   getTeeSheet(
     @IdParam('courseId') courseId: string,
-    @Query({ schema: teeSheetQuerySchema }) { date }: TeeSheetQuery,
+    @Query({ schema: teeSheetQuerySchema }) query: TeeSheetQuery,
   ): Promise<TeeSheet> {
-    return this.teeSheet.getTeeSheet(courseId, date);
+    return this.teeSheet.getTeeSheet(courseId, query);
   }
 
   @Put(`${SHEET_PATH}/bookings`)

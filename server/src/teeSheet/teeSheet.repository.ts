@@ -1,8 +1,9 @@
 import type { BookingPlayer, Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
 
-import { Database } from '../database/database.ts';
+import { matchAnyValue } from '../database/conditions.ts';
+import { Database, type PreparableQuery } from '../database/database.ts';
 import {
   bookingPlayers,
   bookings,
@@ -32,6 +33,8 @@ export interface SheetRow {
   bookedPlayers: BookingPlayer[];
   cardNames: string[];
 }
+
+const STARTED_SINCE = sql`${sql.placeholder('startedSince')}::timestamptz`;
 
 const BOOKED_PLAYERS = sql<BookingPlayer[]>`to_json(array(
   select json_build_object(
@@ -63,22 +66,27 @@ export class TeeSheetRepository {
     );
   }
 
-  listDayRows(courseIds: string[], date: string): Promise<SheetRow[]> {
-    return this.listRows(
-      and(
-        inArray(flights.courseId, courseIds),
-        eq(flights.playDate, date),
-        or(isNull(flights.removalReason), ne(flights.removalReason, 'removed')),
+  /** With `startedSince`, only the flights that started since then, and those merged into one. */
+  listDayRows(courseIds: string[], date: string, startedSince: Timestamp | null): Promise<SheetRow[]> {
+    const parameters = { courseIds, date, startedSince: startedSince && new Date(startedSince) };
+    return this.database.runPreparedQuery('select_sheet_rows', parameters, () =>
+      this.selectRows(
+        and(
+          matchAnyValue(flights.courseId, 'courseIds'),
+          eq(flights.playDate, sql.placeholder('date')),
+          or(isNull(flights.removalReason), ne(flights.removalReason, 'removed')),
+          or(isNull(STARTED_SINCE), gte(flights.startedAt, STARTED_SINCE), eq(flights.removalReason, 'merged')),
+        ),
       ),
     );
   }
 
   /** Leaves out an id that belongs to another course. */
   listRowsById(courseIds: string[], flightIds: string[]): Promise<SheetRow[]> {
-    return this.listRows(and(inArray(flights.courseId, courseIds), inArray(flights.id, flightIds)));
+    return this.selectRows(and(inArray(flights.courseId, courseIds), inArray(flights.id, flightIds)));
   }
 
-  private listRows(condition: SQL | undefined): Promise<SheetRow[]> {
+  private selectRows(condition: SQL | undefined): Promise<SheetRow[]> & PreparableQuery<SheetRow[]> {
     return this.database.client
       .select({
         id: flights.id,

@@ -11,6 +11,10 @@ import { idSchema, localDateSchema, timestampSchema } from '../http/schemas.ts';
 
 export const teeSheetQuerySchema = z.object({
   date: localDateSchema.optional().describe('Default: today at the course'),
+  scope: z
+    .enum(['day', 'tee'])
+    .default('day')
+    .describe('tee lists only the groups that started in the last 30 minutes'),
 });
 export type TeeSheetQuery = z.infer<typeof teeSheetQuerySchema>;
 

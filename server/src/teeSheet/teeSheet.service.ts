@@ -1,4 +1,4 @@
-import { MS_PER_DAY, SHEET_NAME_RETENTION_DAYS } from '@fairpace/domain';
+import { CLEARANCE_DURATION_MS, MS_PER_DAY, SHEET_NAME_RETENTION_DAYS } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { groupBy } from 'es-toolkit';
@@ -9,7 +9,7 @@ import { Database } from '../database/database.ts';
 import { BookingWritesRepository } from './bookingWrites.repository.ts';
 import { describeGroup } from './describeGroup.ts';
 import { SheetLoader } from './sheetLoader.ts';
-import type { Poster, TeeSheet } from './teeSheet.schemas.ts';
+import type { Poster, TeeSheet, TeeSheetQuery } from './teeSheet.schemas.ts';
 
 @Injectable()
 export class TeeSheetService {
@@ -19,12 +19,13 @@ export class TeeSheetService {
     private readonly bookings: BookingWritesRepository,
   ) {}
 
-  async getTeeSheet(courseId: string, requestedDate: string | undefined): Promise<TeeSheet> {
+  async getTeeSheet(courseId: string, query: TeeSheetQuery): Promise<TeeSheet> {
     const now = Date.now();
     const scope = await this.loader.loadScope(courseId);
     const { timeZone, teeIntervalMin } = scope.course;
-    const date = requestedDate ?? getLocalDate(now, timeZone);
-    const flights = await this.loader.listDayFlights(scope, date);
+    const date = query.date ?? getLocalDate(now, timeZone);
+    const startedSince = query.scope === 'tee' ? now - CLEARANCE_DURATION_MS : null;
+    const flights = await this.loader.listDayFlights(scope, date, startedSince);
     const mergedFlights = groupBy(flights, ({ mergedIntoFlightId }) => mergedIntoFlightId ?? '');
     return {
       date,

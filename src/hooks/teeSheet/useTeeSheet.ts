@@ -9,7 +9,10 @@ import { getServerTime } from '@/stores/clockStore';
 import { useSocketEvent } from '../common/useSocket';
 
 /** The interval of a phone's fixes, which move the group ahead out of range. */
-const REFETCH_INTERVAL_MS = 15 * MS_PER_SECOND;
+const TEE_REFETCH_INTERVAL_MS = 15 * MS_PER_SECOND;
+
+/** Socket events announce the other changes. This covers a lost one. */
+const DAY_REFETCH_INTERVAL_MS = 2 * MS_PER_MINUTE;
 
 /** Until then a start can still be undone, and the group can be in range of the tee. */
 const RECENT_START_MS = 15 * MS_PER_MINUTE;
@@ -25,15 +28,30 @@ export function useTeeSheetRefetch(): () => Promise<void> {
   return () => refetchAfterChange(client, [{ _id: 'getTeeSheet' }]);
 }
 
+/** `tee` holds the groups that have just started. */
+function applyTeeGroups(day: TeeSheet, tee: TeeSheet): TeeSheet {
+  const groups = day.groups.map((group) => tee.groups.find(({ id }) => id === group.id) ?? group);
+  return { ...day, groups };
+}
+
 export function useTeeSheet(courseId: string, date: string): UseQueryResult<TeeSheet, unknown> {
-  const refetchSheet = useTeeSheetRefetch();
-  useSocketEvent('connect', refetchSheet);
-  const query = useQuery({
-    ...getTeeSheetOptions({ path: { courseId }, query: { date } }),
-    refetchInterval: REFETCH_INTERVAL_MS,
+  const client = useQueryClient();
+  const dayOptions = getTeeSheetOptions({ path: { courseId }, query: { date } });
+  const refetchDay = (): void => void refetchAfterChange(client, dayOptions.queryKey);
+  const teeQuery = useQuery({
+    ...getTeeSheetOptions({ path: { courseId }, query: { date, scope: 'tee' } }),
+    refetchInterval: TEE_REFETCH_INTERVAL_MS,
   });
+  const query = useQuery({ ...dayOptions, refetchInterval: DAY_REFETCH_INTERVAL_MS });
+
+  useSocketEvent('connect', refetchDay);
+  useSocketEvent('teeSheet:update', refetchDay);
   useSocketEvent('flight:update', ({ flights }) => {
-    if (flights.some((update) => affectsFirstTee(update, query.data))) void refetchSheet();
+    if (flights.some((update) => affectsFirstTee(update, query.data))) refetchDay();
   });
-  return query;
+
+  const isTeeNewer = teeQuery.dataUpdatedAt > query.dataUpdatedAt;
+  return query.data && teeQuery.data && isTeeNewer
+    ? { ...query, data: applyTeeGroups(query.data, teeQuery.data) }
+    : query;
 }

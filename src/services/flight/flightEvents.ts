@@ -53,7 +53,7 @@ export function subscribeToFlightEvents(
       const flight = store.getState().cachedFlight?.flight;
       if (courseId !== flight?.courseId) return;
       if (suspension) cache.storeSuspension(flight.id, suspension).catch(handleError);
-      refreshResource(change === 'flags' ? 'flags' : 'flight');
+      else refreshResource(change === 'flags' ? 'flags' : 'flight');
     }),
     refreshScorecard.cancel,
   ];

@@ -18,8 +18,8 @@ export type FlightResource = (typeof FLIGHT_RESOURCES)[number];
 /** A standby phone uploads once a minute, and its response carries the progress and the pace. */
 const MAX_SYNC_AGE_MS = 70 * MS_PER_SECOND;
 
-/** With a poll every 30 s, an uploading phone refetches the whole flight every 5 minutes. */
-const MAX_SKIPPED_POLL_COUNT = 9;
+/** With a poll every 30 s, an uploading phone refetches the whole flight every 30 minutes. */
+const MAX_SKIPPED_POLL_COUNT = 59;
 
 async function fetchFlags({
   courseId,

@@ -8,6 +8,9 @@ const LANDING_AREA_METERS = 250;
 /** An older fix does not show that the flight is still there. */
 const MAX_FIX_AGE_MS = 2 * MS_PER_MINUTE;
 
+/** A group that started earlier is holes away, and says nothing about the first. */
+export const CLEARANCE_DURATION_MS = 30 * MS_PER_MINUTE;
+
 export const CLEARANCE_STATUSES = ['clear', 'in_range', 'unknown'] as const;
 
 export interface Clearance {

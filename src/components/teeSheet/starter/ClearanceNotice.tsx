@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE } from '@fairpace/domain';
+import { CLEARANCE_DURATION_MS } from '@fairpace/domain';
 import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
@@ -16,15 +16,12 @@ interface ClearanceNoticeProps {
   group: TeeSheetGroup;
 }
 
-/** An earlier group is holes away, and says nothing about the first. */
-const MAX_START_AGE_MS = 30 * MS_PER_MINUTE;
-
 export default function ClearanceNotice({ day, group }: ClearanceNoticeProps): ReactElement | null {
   const unit = useDistanceUnit();
   const isOnline = useIsOnline();
   const groupAhead = findGroupAhead(day, group);
   const startedAt = groupAhead?.teedOffAt ?? groupAhead?.teeTime ?? 0;
-  if (!groupAhead || day.now - startedAt > MAX_START_AGE_MS) return null;
+  if (!groupAhead || day.now - startedAt > CLEARANCE_DURATION_MS) return null;
 
   const name = upperFirst(formatGroupName(groupAhead));
   const { status, distanceMeters } = groupAhead.clearance;
