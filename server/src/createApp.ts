@@ -10,6 +10,7 @@ import { AppModule } from './app.module.ts';
 import type { ServerConfig } from './config/serverConfig.ts';
 import { serveConsoleFiles } from './console/consoleFiles.ts';
 import { migrateDatabase } from './database/migrateDatabase.ts';
+import { registerUploadBatching } from './fixes/uploadBatching.ts';
 import { registerDefaultHeaders } from './http/defaultHeaders.ts';
 import { registerResponseFilter } from './http/responseFilter.ts';
 import { JsonLogger } from './logging/jsonLogger.ts';
@@ -47,6 +48,7 @@ export async function createApp(config: ServerConfig): Promise<NestFastifyApplic
   registerRequestLogging(adapter.getInstance());
   registerDefaultHeaders(adapter.getInstance());
   registerResponseFilter(adapter.getInstance());
+  registerUploadBatching(adapter.getInstance());
   await app.register(compress, { globalDecompression: false });
   await app.register(multipart);
   await app.register(serveConsoleFiles, config);

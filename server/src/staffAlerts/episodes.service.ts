@@ -3,7 +3,6 @@ import {
   EPISODE_TIMEOUT_MS,
   getCurrentHoleNumber,
   listDelaySuspects,
-  MS_PER_MINUTE,
   recordSuspect,
 } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
@@ -16,10 +15,6 @@ import { describeSection, getHoleLabel } from '../pace/liveGroups.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import { EpisodesRepository } from './episodes.repository.ts';
 import { formatFlightLabel } from './flightLabel.ts';
-import type { StaffAlert } from './staffAlerts.schemas.ts';
-
-/** An episode that the model has not confirmed for this long is no longer announced. */
-const ALERT_TIMEOUT_MS = 3 * MS_PER_MINUTE;
 
 function describeSuspect({ type, groupIds: [id] }: DelaySuspect, dayPace: DayPace): string {
   const entry = type === 'slow_flight' && dayPace.flights.find(({ flight }) => flight.id === id);
@@ -44,22 +39,6 @@ export class EpisodesService {
     private readonly realtime: RealtimeService,
     private readonly jobs: JobRunner,
   ) {}
-
-  async listAlerts(clubId: string): Promise<StaffAlert[]> {
-    const episodes = await this.repository.listAlertedEpisodes(
-      clubId,
-      Date.now() - ALERT_TIMEOUT_MS,
-    );
-    return episodes.map(({ id, courseId, type, groupIds: [flightId = null], description }) => ({
-      id,
-      courseId,
-      kind: type,
-      body: description,
-      ...(type === 'slow_flight'
-        ? { title: 'Slow play', flightId }
-        : { title: 'Delay', flightId: null }),
-    }));
-  }
 
   /** Safe on every process: a second run in the same minute continues the same episodes. */
   @Cron(CronExpression.EVERY_MINUTE, { waitForCompletion: true })

@@ -34,6 +34,9 @@ function applyInputs(cachedFlight: CachedFlight, inputs: FlightInput[]): Flight 
 
 /** Caches the server's state of the open flight, in the store and on disk. */
 export class FlightCache {
+  /** True after a fix response reported a change, until the whole flight is stored again. */
+  isFlightOutdated = false;
+
   constructor(
     private readonly store: FlightStore,
     private readonly storage: UserStorage,
@@ -82,6 +85,7 @@ export class FlightCache {
       return this.closeFlight(flight.id);
     return this.storeResponse(flight.id, (cachedFlight) => {
       if (flight.version < cachedFlight.flight.version) return {};
+      this.isFlightOutdated = false;
       const suspensions = keepRecentSuspensions(cachedFlight.flight.suspensions, flight);
       return { flight: { ...flight, suspensions }, syncedAt: getServerTime() };
     });
@@ -105,6 +109,7 @@ export class FlightCache {
     return this.storeResponse(flightId, (cachedFlight) => {
       const messages = mergeMessages(cachedFlight.messages, result.messages);
       if (version < cachedFlight.flight.version) return { messages };
+      if (update) this.isFlightOutdated = true;
       // Without `update`, only the position changed, and a standby device's fixes did not count.
       const countedFixes = deviceRole === 'primary' ? fixes : [];
       const flight = update

@@ -76,7 +76,8 @@ export class FlightFetcher {
   /** While fix responses keep the progress and the pace current, most polls are skipped. */
   async pollFlight(): Promise<void> {
     const ageMs = getServerTime() - (this.store.getState().cachedFlight?.syncedAt ?? 0);
-    const isSkipped = ageMs <= MAX_SYNC_AGE_MS && this.skippedPollCount < MAX_SKIPPED_POLL_COUNT;
+    const isCurrent = ageMs <= MAX_SYNC_AGE_MS && !this.cache.isFlightOutdated;
+    const isSkipped = isCurrent && this.skippedPollCount < MAX_SKIPPED_POLL_COUNT;
     this.skippedPollCount = isSkipped ? this.skippedPollCount + 1 : 0;
     if (!isSkipped) await this.refreshResource('flight');
   }
