@@ -88,7 +88,9 @@ export const teeSheetHandlers = [
     date: query.get('date') ?? MOCK_COURSE.today,
     teeIntervalMin: MOCK_COURSE.teeIntervalMin,
     courses: [MOCK_COURSE],
-    groups: teeSheetRecords.groups.filter(({ teedOffAt }) => query.get('scope') !== 'tee' || teedOffAt !== null),
+    groups: teeSheetRecords.groups.filter(
+      ({ teedOffAt }) => query.get('scope') !== 'tee' || teedOffAt !== null,
+    ),
   })),
   createHandler<Api.SaveBookingsData, void>('put', `${PATH}/bookings`, ({ body }) => {
     teeSheetRecords.bookingRequests.push(body);

@@ -17,7 +17,7 @@ export async function seedTeeSheet(
   course: PublishedCourse,
 ): Promise<void> {
   const now = Date.now();
-  const { groups } = await app.get(TeeSheetService).getTeeSheet(course.id, undefined);
+  const { groups } = await app.get(TeeSheetService).getTeeSheet(course.id, { scope: 'day' });
   const lastTakenTime = Math.max(now, ...groups.map(({ teeTime }) => teeTime));
   for (const plan of listPlannedFlights(course.holes, now, now + SHEET_DURATION_MS)) {
     if (plan.teeTime <= lastTakenTime) continue;

@@ -3,7 +3,12 @@ import { and, type Column, eq, exists, isNull, type SQL, sql } from 'drizzle-orm
 import { alias } from 'drizzle-orm/pg-core';
 
 import { Database, type DrizzleClient } from '../database/database.ts';
-import { type RowQuery, selectJsonArray, selectJsonRow, toJsonObject } from '../database/jsonRows.ts';
+import {
+  type RowQuery,
+  selectJsonArray,
+  selectJsonRow,
+  toJsonObject,
+} from '../database/jsonRows.ts';
 import {
   clubMemberships,
   type ClubRole,

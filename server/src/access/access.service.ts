@@ -54,7 +54,10 @@ export class AccessService {
     const { session, relations } = await this.requireSession(token, (tokenHash) =>
       this.repository.findCaller(tokenHash, resource),
     );
-    return { session, roles: requireAllowedRole(session.userId, resource, relations, allowedRoles) };
+    return {
+      session,
+      roles: requireAllowedRole(session.userId, resource, relations, allowedRoles),
+    };
   }
 
   async requireRole(

@@ -35,11 +35,14 @@ export class DutiesRepository {
   }
 
   async findDuty(userId: string, clubId: string): Promise<DutyRow | undefined> {
-    const [duty] = await this.database.runPreparedQuery('select_duty', { userId, clubId }, (client) =>
-      client
-        .select()
-        .from(duties)
-        .where(and(eq(duties.userId, USER_ID), eq(duties.clubId, CLUB_ID))),
+    const [duty] = await this.database.runPreparedQuery(
+      'select_duty',
+      { userId, clubId },
+      (client) =>
+        client
+          .select()
+          .from(duties)
+          .where(and(eq(duties.userId, USER_ID), eq(duties.clubId, CLUB_ID))),
     );
     return duty;
   }
@@ -56,28 +59,28 @@ export class DutiesRepository {
   listStaffOnDuty(clubId: string): Promise<StaffOnDuty[]> {
     const parameters = { clubId, reportedSince: new Date(Date.now() - DUTY_REPORT_TIMEOUT_MS) };
     return this.database.runPreparedQuery('select_staff_on_duty', parameters, (client) => {
-    const staffRoles = client
-      .select({ role: clubMemberships.role })
-      .from(clubMemberships)
-      .where(
-        and(
-          eq(clubMemberships.userId, duties.userId),
-          eq(clubMemberships.clubId, duties.clubId),
-          inArray(clubMemberships.role, STAFF_ROLES),
-        ),
-      );
-    return client
-      .select({ userId: duties.userId, name: users.displayName, position: duties.position })
-      .from(duties)
-      .innerJoin(users, eq(users.id, duties.userId))
-      .where(
-        and(
-          eq(duties.clubId, CLUB_ID),
-gt(duties.reportedAt, sql.placeholder('reportedSince')),
-          exists(staffRoles),
-        ),
-      )
-      .orderBy(users.displayName);
+      const staffRoles = client
+        .select({ role: clubMemberships.role })
+        .from(clubMemberships)
+        .where(
+          and(
+            eq(clubMemberships.userId, duties.userId),
+            eq(clubMemberships.clubId, duties.clubId),
+            inArray(clubMemberships.role, STAFF_ROLES),
+          ),
+        );
+      return client
+        .select({ userId: duties.userId, name: users.displayName, position: duties.position })
+        .from(duties)
+        .innerJoin(users, eq(users.id, duties.userId))
+        .where(
+          and(
+            eq(duties.clubId, CLUB_ID),
+            gt(duties.reportedAt, sql.placeholder('reportedSince')),
+            exists(staffRoles),
+          ),
+        )
+        .orderBy(users.displayName);
     });
   }
 }

@@ -97,25 +97,32 @@ export class HelpCallsRepository {
   /** The open calls and those taken recently, newest first. */
   private listCalls(scope: keyof typeof SCOPE_COLUMNS, id: string): Promise<StoredCall[]> {
     const parameters = { id, takenSince: new Date(Date.now() - TAKEN_CALL_DURATION_MS) };
-    return this.database.runPreparedQuery(`select_${scope}_help_calls`, parameters, (client) => client
-      .select({
-        id: helpCalls.id,
-        flightId: helpCalls.flightId,
-        courseId: flights.courseId,
-        callerName: users.displayName,
-        reason: helpCalls.reason,
-        position: helpCalls.position,
-        holeNumber: holeLogs.holeNumber,
-        calledAt: helpCalls.calledAt,
-        takenBy: { userId: takers.id, name: takers.displayName },
-      })
-      .from(helpCalls)
-      .innerJoin(flights, eq(flights.id, helpCalls.flightId))
-      .innerJoin(courses, eq(courses.id, flights.courseId))
-      .innerJoin(users, eq(users.id, helpCalls.callerId))
-      .leftJoin(takers, eq(takers.id, helpCalls.takenByUserId))
-      .leftJoin(holeLogs, and(eq(holeLogs.flightId, flights.id), isNull(holeLogs.leftAt)))
-      .where(and(eq(SCOPE_COLUMNS[scope], sql.placeholder('id')), or(isNull(helpCalls.closedAt), IS_RECENTLY_TAKEN)))
-      .orderBy(desc(helpCalls.calledAt)));
+    return this.database.runPreparedQuery(`select_${scope}_help_calls`, parameters, (client) =>
+      client
+        .select({
+          id: helpCalls.id,
+          flightId: helpCalls.flightId,
+          courseId: flights.courseId,
+          callerName: users.displayName,
+          reason: helpCalls.reason,
+          position: helpCalls.position,
+          holeNumber: holeLogs.holeNumber,
+          calledAt: helpCalls.calledAt,
+          takenBy: { userId: takers.id, name: takers.displayName },
+        })
+        .from(helpCalls)
+        .innerJoin(flights, eq(flights.id, helpCalls.flightId))
+        .innerJoin(courses, eq(courses.id, flights.courseId))
+        .innerJoin(users, eq(users.id, helpCalls.callerId))
+        .leftJoin(takers, eq(takers.id, helpCalls.takenByUserId))
+        .leftJoin(holeLogs, and(eq(holeLogs.flightId, flights.id), isNull(holeLogs.leftAt)))
+        .where(
+          and(
+            eq(SCOPE_COLUMNS[scope], sql.placeholder('id')),
+            or(isNull(helpCalls.closedAt), IS_RECENTLY_TAKEN),
+          ),
+        )
+        .orderBy(desc(helpCalls.calledAt)),
+    );
   }
 }

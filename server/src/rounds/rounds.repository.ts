@@ -101,11 +101,14 @@ export class RoundsRepository {
   }
 
   async listEventFlightIds(eventId: string): Promise<string[]> {
-    const [event] = await this.database.runPreparedQuery('select_event_flight_ids', { id: eventId }, (client) =>
-      client
-        .select({ flightIds: sql<string[] | null>`json_agg(${flights.id})` })
-        .from(flights)
-        .where(eq(flights.eventId, ID)),
+    const [event] = await this.database.runPreparedQuery(
+      'select_event_flight_ids',
+      { id: eventId },
+      (client) =>
+        client
+          .select({ flightIds: sql<string[] | null>`json_agg(${flights.id})` })
+          .from(flights)
+          .where(eq(flights.eventId, ID)),
     );
     return event?.flightIds ?? [];
   }

@@ -1,6 +1,17 @@
 import { MS_PER_DAY, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, gt, gte, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gt,
+  gte,
+  isNotNull,
+  isNull,
+  ne,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import { Database, type DrizzleClient } from '../database/database.ts';
 import { selectJsonArray, toJsonObject } from '../database/jsonRows.ts';

@@ -63,7 +63,10 @@ export class StaffAlertsService {
     userId: string,
     calls: HelpCall[],
   ): Promise<StaffAlert[]> {
-    const { suspensions, dispatches, replies, episodes } = await this.repository.getAlertSources(clubId, userId);
+    const { suspensions, dispatches, replies, episodes } = await this.repository.getAlertSources(
+      clubId,
+      userId,
+    );
     return [
       ...calls.filter(({ takenBy }) => !takenBy).map(createHelpAlert),
       // A suspension of the whole club has a row for each course.

@@ -58,7 +58,11 @@ export class SheetLoader {
   }
 
   /** By tee time. */
-  async listDayFlights(scope: SheetScope, date: string, startedSince: Timestamp | null = null): Promise<SheetFlight[]> {
+  async listDayFlights(
+    scope: SheetScope,
+    date: string,
+    startedSince: Timestamp | null = null,
+  ): Promise<SheetFlight[]> {
     const courseIds = scope.courses.map(({ id }) => id);
     return this.addStates(scope, await this.repository.listDayRows(courseIds, date, startedSince));
   }

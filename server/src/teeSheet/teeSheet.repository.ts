@@ -67,7 +67,11 @@ export class TeeSheetRepository {
   }
 
   /** With `startedSince`, only the flights that started since then, and those merged into one. */
-  listDayRows(courseIds: string[], date: string, startedSince: Timestamp | null): Promise<SheetRow[]> {
+  listDayRows(
+    courseIds: string[],
+    date: string,
+    startedSince: Timestamp | null,
+  ): Promise<SheetRow[]> {
     const parameters = { courseIds, date, startedSince: startedSince && new Date(startedSince) };
     return this.database.runPreparedQuery('select_sheet_rows', parameters, () =>
       this.selectRows(
@@ -75,7 +79,11 @@ export class TeeSheetRepository {
           matchAnyValue(flights.courseId, 'courseIds'),
           eq(flights.playDate, sql.placeholder('date')),
           or(isNull(flights.removalReason), ne(flights.removalReason, 'removed')),
-          or(isNull(STARTED_SINCE), gte(flights.startedAt, STARTED_SINCE), eq(flights.removalReason, 'merged')),
+          or(
+            isNull(STARTED_SINCE),
+            gte(flights.startedAt, STARTED_SINCE),
+            eq(flights.removalReason, 'merged'),
+          ),
         ),
       ),
     );
@@ -83,10 +91,14 @@ export class TeeSheetRepository {
 
   /** Leaves out an id that belongs to another course. */
   listRowsById(courseIds: string[], flightIds: string[]): Promise<SheetRow[]> {
-    return this.selectRows(and(inArray(flights.courseId, courseIds), inArray(flights.id, flightIds)));
+    return this.selectRows(
+      and(inArray(flights.courseId, courseIds), inArray(flights.id, flightIds)),
+    );
   }
 
-  private selectRows(condition: SQL | undefined): Promise<SheetRow[]> & PreparableQuery<SheetRow[]> {
+  private selectRows(
+    condition: SQL | undefined,
+  ): Promise<SheetRow[]> & PreparableQuery<SheetRow[]> {
     return this.database.client
       .select({
         id: flights.id,
