@@ -45,7 +45,7 @@ export async function insertFlights(
     ...flight,
     code,
     courseId: course.id,
-    startHole: 1,
+    shotgunLabel: flight.shotgunLabel,
     holeCount: course.holeCount,
     ...(flight.holeLogs.length > 0 ? TRACKED_STATE : UNTRACKED_STATE),
     startedAt: flight.holeLogs.at(0)?.enteredAt,

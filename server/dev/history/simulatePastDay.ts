@@ -51,6 +51,8 @@ export interface HistoryFlight {
   id: string;
   playDate: string;
   teeTime: Timestamp;
+  startHole: number;
+  shotgunLabel?: string;
   /** Empty for a booked group without a phone. */
   holeLogs: TimedHoleLog[];
   interventions: PastIntervention[];
@@ -135,6 +137,7 @@ export function simulatePastDay({
     id,
     playDate: day.toFormat('yyyy-MM-dd'),
     teeTime: flight.bookedTeeTime,
+    startHole: flight.startHole,
     holeLogs,
     interventions: flight.isUntracked ? [] : listInterventions(flight),
   }));
