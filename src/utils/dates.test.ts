@@ -1,9 +1,9 @@
 import {
-  formatStartTime,
   addLocalDays,
   formatClockTime,
   formatDate,
   formatDateRange,
+  formatStartTime,
   parseLocalTime,
   toTimestamp,
 } from './dates';
@@ -61,4 +61,27 @@ it('gives the date of a start on an earlier day', () => {
   const startedAt = Date.UTC(2027, 0, 9, 14, 5);
 
   expect(formatStartTime(startedAt, Date.UTC(2027, 0, 10, 7), 0)).toBe('on Sat 9 January at 14:05');
+});
+
+describe('on the day that the clocks go forward', () => {
+  const LONDON = {
+    utcOffsetMinutes: 0,
+    clockChanges: [
+      { at: Date.UTC(2026, 2, 29, 1), previousUtcOffsetMinutes: 0, utcOffsetMinutes: 60 },
+    ],
+  };
+
+  it.each([
+    [Date.UTC(2026, 2, 29, 0, 59), '0:59'],
+    [Date.UTC(2026, 2, 29, 1), '2:00'],
+  ])('formats %d as %s', (timestamp, expected) => {
+    expect(formatClockTime(timestamp, LONDON)).toBe(expected);
+  });
+
+  it.each([
+    ['00:30', Date.UTC(2026, 2, 29, 0, 30)],
+    ['08:00', Date.UTC(2026, 2, 29, 7)],
+  ])('converts %s with the offset of that time', (localTime, expected) => {
+    expect(toTimestamp('2026-03-29', localTime, LONDON)).toBe(expected);
+  });
 });

@@ -2,6 +2,8 @@ import { MS_PER_DAY, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
+import type { ClockChange } from '@/api/generated';
+
 // Hermes throws on some valid time zone names, so course-local values come from a UTC offset.
 // A local date is 'YYYY-MM-DD' and a local time is 'HH:mm'.
 
@@ -14,24 +16,37 @@ const DATE_PATTERNS = {
 
 type DateStyle = keyof typeof DATE_PATTERNS;
 
-function toLocalIsoString(timestamp: Timestamp, utcOffsetMinutes: number): string {
-  return new Date(timestamp + utcOffsetMinutes * MS_PER_MINUTE).toISOString();
+/** A UTC offset in minutes, or a response that also lists the changes of its offset. */
+export type LocalClock = number | { utcOffsetMinutes: number; clockChanges?: ClockChange[] };
+
+export function getUtcOffsetMinutes(timestamp: Timestamp, clock: LocalClock): number {
+  if (typeof clock === 'number') return clock;
+  const { clockChanges = [], utcOffsetMinutes } = clock;
+  const nextChange = clockChanges.find(({ at }) => at > timestamp);
+  return (
+    nextChange?.previousUtcOffsetMinutes ??
+    clockChanges.at(-1)?.utcOffsetMinutes ??
+    utcOffsetMinutes
+  );
 }
 
-export function toLocalDate(timestamp: Timestamp, utcOffsetMinutes: number): string {
-  return toLocalIsoString(timestamp, utcOffsetMinutes).slice(0, 10);
+function toLocalIsoString(timestamp: Timestamp, clock: LocalClock): string {
+  return new Date(timestamp + getUtcOffsetMinutes(timestamp, clock) * MS_PER_MINUTE).toISOString();
 }
 
-export function toLocalTime(timestamp: Timestamp, utcOffsetMinutes: number): string {
-  return toLocalIsoString(timestamp, utcOffsetMinutes).slice(11, 16);
+export function toLocalDate(timestamp: Timestamp, clock: LocalClock): string {
+  return toLocalIsoString(timestamp, clock).slice(0, 10);
 }
 
-export function toTimestamp(
-  localDate: string,
-  localTime: string,
-  utcOffsetMinutes: number,
-): Timestamp {
-  return Date.parse(`${localDate}T${localTime}:00Z`) - utcOffsetMinutes * MS_PER_MINUTE;
+export function toLocalTime(timestamp: Timestamp, clock: LocalClock): string {
+  return toLocalIsoString(timestamp, clock).slice(11, 16);
+}
+
+export function toTimestamp(localDate: string, localTime: string, clock: LocalClock): Timestamp {
+  const wallTime = Date.parse(`${localDate}T${localTime}:00Z`);
+  // The offset depends on the instant, so the first guess can be on the wrong side of a change.
+  const guess = wallTime - getUtcOffsetMinutes(wallTime, clock) * MS_PER_MINUTE;
+  return wallTime - getUtcOffsetMinutes(guess, clock) * MS_PER_MINUTE;
 }
 
 export function addLocalDays(localDate: string, dayCount: number): string {
@@ -39,31 +54,23 @@ export function addLocalDays(localDate: string, dayCount: number): string {
 }
 
 /** "7:50", "14:05". */
-export function formatClockTime(timestamp: Timestamp, utcOffsetMinutes: number): string {
-  return toLocalTime(timestamp, utcOffsetMinutes).replace(/^0/, '');
+export function formatClockTime(timestamp: Timestamp, clock: LocalClock): string {
+  return toLocalTime(timestamp, clock).replace(/^0/, '');
 }
 
 export function formatLocalDate(localDate: string, style: DateStyle = 'medium'): string {
   return format(parseISO(localDate), DATE_PATTERNS[style]);
 }
 
-export function formatDate(
-  timestamp: Timestamp,
-  utcOffsetMinutes: number,
-  style?: DateStyle,
-): string {
-  return formatLocalDate(toLocalDate(timestamp, utcOffsetMinutes), style);
+export function formatDate(timestamp: Timestamp, clock: LocalClock, style?: DateStyle): string {
+  return formatLocalDate(toLocalDate(timestamp, clock), style);
 }
 
 /** "at 14:05" on the day of `now`, and otherwise "on Sat 9 January at 14:05". */
-export function formatStartTime(
-  timestamp: Timestamp,
-  now: Timestamp,
-  utcOffsetMinutes: number,
-): string {
-  const time = `at ${formatClockTime(timestamp, utcOffsetMinutes)}`;
-  const isToday = toLocalDate(timestamp, utcOffsetMinutes) === toLocalDate(now, utcOffsetMinutes);
-  return isToday ? time : `on ${formatDate(timestamp, utcOffsetMinutes)} ${time}`;
+export function formatStartTime(timestamp: Timestamp, now: Timestamp, clock: LocalClock): string {
+  const time = `at ${formatClockTime(timestamp, clock)}`;
+  const isToday = toLocalDate(timestamp, clock) === toLocalDate(now, clock);
+  return isToday ? time : `on ${formatDate(timestamp, clock)} ${time}`;
 }
 
 function isInThisYear(localDate: string): boolean {

@@ -68,6 +68,7 @@ export const dayReviewHandlers = [
     ({ path }) => ({
       date: path.date,
       utcOffsetMinutes: 0,
+      clockChanges: [],
       courseIds: [MOCK_COURSE.id],
       suspensions: [],
       flights: dayReviewRecords.flights,

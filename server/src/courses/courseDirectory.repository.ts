@@ -18,7 +18,7 @@ import { COURSE_HOLE_IDS, COURSE_NINES, IS_IN_USE } from './courses.sql.ts';
 
 const MAX_SEARCH_RESULTS = 50;
 
-export type LocalTimeField = 'today' | 'utcOffsetMinutes';
+export type LocalTimeField = 'today' | 'utcOffsetMinutes' | 'clockChanges';
 export type VisibleCourse = Pick<CourseSummary, 'timeZone'>;
 
 const SUMMARY_FIELDS = {

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 
 import {
@@ -7,14 +8,22 @@ import {
 } from './courseDirectory.repository.ts';
 import type { CourseSearchResult, CourseSummary } from './courses.schemas.ts';
 import { CoursesService, createCourseNotFoundError } from './courses.service.ts';
-import { getLocalDate, getUtcOffsetMinutes } from './localTime.ts';
+import { getLocalDate, getUtcOffsetMinutes, listClockChanges } from './localTime.ts';
 import { listSearchTerms } from './searchText.ts';
+
+const PAST_CLOCK_RANGE_MS = 366 * MS_PER_DAY;
+const FUTURE_CLOCK_RANGE_MS = 60 * MS_PER_DAY;
 
 function getLocalTime(timeZone: string): Pick<CourseSummary, LocalTimeField> {
   const now = Date.now();
   return {
     today: getLocalDate(now, timeZone),
     utcOffsetMinutes: getUtcOffsetMinutes(now, timeZone),
+    clockChanges: listClockChanges(
+      now - PAST_CLOCK_RANGE_MS,
+      now + FUTURE_CLOCK_RANGE_MS,
+      timeZone,
+    ),
   };
 }
 

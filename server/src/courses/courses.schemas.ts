@@ -14,7 +14,13 @@ import {
 import { IANAZone } from 'luxon';
 import * as z from 'zod';
 
-import { idSchema, latLngSchema, localDateSchema, timestampSchema } from '../http/schemas.ts';
+import {
+  clockChangeSchema,
+  idSchema,
+  latLngSchema,
+  localDateSchema,
+  timestampSchema,
+} from '../http/schemas.ts';
 import { teeSetSchema } from './cards.schemas.ts';
 import { holeNumberSchema, holeSchema } from './holes.schemas.ts';
 import { courseShapesSchema } from './mapShapes.schemas.ts';
@@ -106,7 +112,13 @@ export const courseSummarySchema = storedCourseSchema
     holeIds: z.array(idSchema).describe('The physical hole at each number'),
     par: z.int().describe('The sum of the pars that are set'),
     today: localDateSchema,
-    utcOffsetMinutes: z.int(),
+    utcOffsetMinutes: z.int().describe('At the time of the response'),
+    clockChanges: z
+      .array(clockChangeSchema)
+      .optional()
+      .describe(
+        'In the past year and the next 60 days. Absent from what a phone stored before 2.1.0',
+      ),
   })
   .meta({ id: 'CourseSummary' });
 export type CourseSummary = z.infer<typeof courseSummarySchema>;

@@ -1,29 +1,38 @@
 import {
+  type AccountedHole,
   accountForDelay,
   calculateDeltaMinutes,
   getFlightClockTime,
   getHoleState,
   type GroupEstimate,
-  type TimedHoleLog,
 } from '@fairpace/domain';
+import { round } from 'es-toolkit';
 
 import type { CourseFlight, DaySnapshot } from '../pace/courseSnapshots.service.ts';
 import { getHoleLabel } from '../pace/liveGroups.ts';
 import type { DayHole, StaffExplanation } from './dayReview.schemas.ts';
 
+const DELTA_DIGITS = 2;
+
 export function describeTrackedHoles(
   flight: CourseFlight,
-  holeLogs: readonly TimedHoleLog[],
+  accountedHoles: readonly AccountedHole[],
   { suspensions, now }: DaySnapshot,
 ): DayHole[] {
+  const { holeLogs } = flight;
   const clockTime = getFlightClockTime(flight, now);
-  return holeLogs.map((log, index) => ({
-    holeId: log.holeId,
-    enteredAt: log.enteredAt,
-    leftAt: log.leftAt ?? clockTime,
-    state: getHoleState(log),
-    deltaMin: calculateDeltaMinutes(holeLogs.slice(0, index + 1), suspensions, clockTime),
-  }));
+  return holeLogs.flatMap(({ holeId, holeNumber, enteredAt, leftAt }, index) => {
+    const hole = accountedHoles.find((candidate) => candidate.holeNumber === holeNumber);
+    if (!hole) return [];
+    const deltaMin = calculateDeltaMinutes(holeLogs.slice(0, index + 1), suspensions, clockTime);
+    return {
+      holeId,
+      enteredAt,
+      leftAt: leftAt ?? clockTime,
+      state: getHoleState(hole),
+      deltaMin: round(deltaMin, DELTA_DIGITS),
+    };
+  });
 }
 
 /** `flight` gives the course. */
@@ -42,10 +51,10 @@ export function describeEstimatedHoles(
 
 export function explainDelay(
   flight: CourseFlight,
-  holeLogs: readonly TimedHoleLog[],
+  accountedHoles: readonly AccountedHole[],
   deltaMin: number,
 ): StaffExplanation {
-  const { slowHoleNumbers, waits, ...minutes } = accountForDelay(holeLogs, deltaMin);
+  const { slowHoleNumbers, waits, ...minutes } = accountForDelay(accountedHoles, deltaMin);
   const toLabels = (numbers: number[]): string[] =>
     numbers.map((number) => getHoleLabel(flight, number));
   return {

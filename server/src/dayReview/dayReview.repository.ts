@@ -1,22 +1,45 @@
-import { FIX_INTERVAL_MS, type HoleTime, MS_PER_MINUTE } from '@fairpace/domain';
+import { type AccountedHole, FIX_INTERVAL_MS, MS_PER_MINUTE } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNotNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  count,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
+import { toEpochMs } from '../database/epochTime.ts';
 import { fixes, flights, holeLogs, interventions, users } from '../database/schema/index.ts';
 import { IS_PLACED_FLIGHT, selectPlayerNames } from '../pace/pace.sql.ts';
 import type { DayIntervention, DayTrack } from './dayReview.schemas.ts';
 
 const FIXES_PER_MINUTE = MS_PER_MINUTE / FIX_INTERVAL_MS;
-/** About a metre. */
-const COORDINATE_DIGITS = 5;
+/** Five decimals, about a metre. */
+const COORDINATE_SCALE = 100_000;
 
-interface StoredHoleTime extends Pick<
-  HoleTime,
-  'waitMinutes' | 'unattributedMinutes' | 'isSlow' | 'waitCause'
-> {
+type StoredHoleTime = Omit<AccountedHole, 'isEstimated'>;
+
+export interface StoredHoleTimes {
   flightId: string;
-  holeNumber: number;
+  holeTimes: StoredHoleTime[];
+}
+
+function matchDay(courseIds: string[], playDate: string): SQL | undefined {
+  return and(inArray(flights.courseId, courseIds), eq(flights.playDate, playDate));
+}
+
+function roundCoordinate(degrees: SQLWrapper): SQL {
+  return sql`round(${degrees} * ${COORDINATE_SCALE}) / ${COORDINATE_SCALE}`;
+}
+
+/** In the order of the subquery that the aggregate reads. */
+function collectNumbers(value: SQL): SQL<number[]> {
+  return sql`json_agg(${value})`;
 }
 
 @Injectable()
@@ -31,20 +54,22 @@ export class DayReviewRepository {
     return new Map(rows.map(({ id, playerNames }) => [id, playerNames]));
   }
 
-  listStoredHoleTimes(courseIds: string[], playDate: string): Promise<StoredHoleTime[]> {
-    const { flightId, holeNumber, unattributedMinutes, isSlow, waitCause } = holeLogs;
-    const waitMinutes = sql<number>`${holeLogs.waitMinutes}`;
+  /** One JSON value a flight, which costs less to read than a row for each hole. */
+  listStoredHoleTimes(courseIds: string[], playDate: string): Promise<StoredHoleTimes[]> {
     return this.database.client
-      .select({ flightId, holeNumber, waitMinutes, unattributedMinutes, isSlow, waitCause })
+      .select({
+        flightId: holeLogs.flightId,
+        holeTimes: sql<StoredHoleTime[]>`json_agg(json_build_object(
+          'holeNumber', ${holeLogs.holeNumber},
+          'waitMinutes', ${holeLogs.waitMinutes},
+          'unattributedMinutes', ${holeLogs.unattributedMinutes},
+          'isSlow', ${holeLogs.isSlow},
+          'waitCause', ${holeLogs.waitCause}))`,
+      })
       .from(holeLogs)
-      .innerJoin(flights, eq(flights.id, flightId))
-      .where(
-        and(
-          inArray(flights.courseId, courseIds),
-          eq(flights.playDate, playDate),
-          isNotNull(holeLogs.elapsedMinutes),
-        ),
-      );
+      .innerJoin(flights, eq(flights.id, holeLogs.flightId))
+      .where(and(matchDay(courseIds, playDate), isNotNull(holeLogs.elapsedMinutes)))
+      .groupBy(holeLogs.flightId);
   }
 
   listInterventions(flightIds: string[]): Promise<(DayIntervention & { flightId: string })[]> {
@@ -61,27 +86,29 @@ export class DayReviewRepository {
   listTracks(courseIds: string[], playDate: string): Promise<DayTrack[]> {
     const { client } = this.database;
     const minute = sql`${fixes.bucket} / ${sql.raw(String(FIXES_PER_MINUTE))}`;
-    const { flightId, recordedAt, lat, lng } = fixes;
+    const { recordedAt, lat, lng } = fixes;
+    // Sorting each flight's fixes by themselves keeps the sort in memory.
     const samples = client
-      .selectDistinctOn([flightId, minute], { flightId, recordedAt, lat, lng })
+      .selectDistinctOn([minute], { recordedAt, lat, lng })
       .from(fixes)
-      .innerJoin(flights, eq(flights.id, flightId))
-      .where(
-        and(inArray(flights.courseId, courseIds), eq(flights.playDate, playDate), IS_PLACED_FLIGHT),
-      )
-      .orderBy(flightId, minute, fixes.accuracyMeters)
+      .where(eq(fixes.flightId, flights.id))
+      .orderBy(minute, fixes.accuracyMeters)
       .as('samples');
-    const collectValues = (value: SQLWrapper, digits: number): SQL<number[]> =>
-      sql`json_agg(round((${value})::numeric, ${digits}) order by ${samples.recordedAt})`;
-
-    return client
+    const track = client
       .select({
-        flightId: samples.flightId,
-        times: collectValues(sql`extract(epoch from ${samples.recordedAt}) * 1000`, 0),
-        latitudes: collectValues(samples.lat, COORDINATE_DIGITS),
-        longitudes: collectValues(samples.lng, COORDINATE_DIGITS),
+        times: collectNumbers(toEpochMs(samples.recordedAt)).as('times'),
+        latitudes: collectNumbers(roundCoordinate(samples.lat)).as('latitudes'),
+        longitudes: collectNumbers(roundCoordinate(samples.lng)).as('longitudes'),
       })
       .from(samples)
-      .groupBy(samples.flightId);
+      .having(gt(count(), 0))
+      .as('track');
+
+    const { times, latitudes, longitudes } = track;
+    return client
+      .select({ flightId: flights.id, times, latitudes, longitudes })
+      .from(flights)
+      .crossJoinLateral(track)
+      .where(and(matchDay(courseIds, playDate), IS_PLACED_FLIGHT));
   }
 }

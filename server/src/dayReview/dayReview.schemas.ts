@@ -1,7 +1,7 @@
 import { HOLE_STATES } from '@fairpace/domain';
 import * as z from 'zod';
 
-import { idSchema, localDateSchema, timestampSchema } from '../http/schemas.ts';
+import { clockChangeSchema, idSchema, localDateSchema, timestampSchema } from '../http/schemas.ts';
 import { interventionSchema } from '../messages/messages.schemas.ts';
 import { suspensionSchema } from '../pace/pace.schemas.ts';
 
@@ -76,7 +76,8 @@ export type DayFlight = z.infer<typeof dayFlightSchema>;
 export const dayReviewSchema = z
   .object({
     date: localDateSchema,
-    utcOffsetMinutes: z.int(),
+    utcOffsetMinutes: z.int().describe('At noon'),
+    clockChanges: z.array(clockChangeSchema),
     courseIds: z.array(idSchema).describe('The course and those that share a nine with it'),
     suspensions: z.array(suspensionSchema),
     flights: z.array(dayFlightSchema).describe('Those that have started, by tee time'),

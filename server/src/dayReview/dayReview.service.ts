@@ -1,38 +1,42 @@
 import {
-  calculateHoleTimes,
+  type AccountedHole,
   type FlightWithPace,
   isPlaced,
   isTracked,
-  type TimedHoleLog,
+  MS_PER_DAY,
 } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { groupBy, keyBy, omit, sumBy } from 'es-toolkit';
+import { groupBy, omit, sumBy } from 'es-toolkit';
 
 import { CoursesService } from '../courses/courses.service.ts';
-import { getUtcOffsetMinutes } from '../courses/localTime.ts';
+import { getTimestamp, getUtcOffsetMinutes, listClockChanges } from '../courses/localTime.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { CoursePaceService } from '../pace/coursePace.service.ts';
 import type { CourseFlight, DaySnapshot } from '../pace/courseSnapshots.service.ts';
 import { findFlightOfGroup } from '../pace/liveGroups.ts';
 import { PaceRepository } from '../pace/pace.repository.ts';
+import { type AccountedHolesReader, createAccountedHolesReader } from './accountedHoles.ts';
 import { describeEstimatedHoles, describeTrackedHoles, explainDelay } from './dayFlights.ts';
 import { DayReviewRepository } from './dayReview.repository.ts';
 import type { DayFlight, DayReview, DayTrack, FlightDelay } from './dayReview.schemas.ts';
 
+/** Covers a round that an overnight suspension continues on the next day. */
+const CLOCK_RANGE_MS = 2 * MS_PER_DAY;
+
 function describePlay(
-  { flight, pace, estimate }: FlightWithPace<CourseFlight>,
-  holeLogs: readonly TimedHoleLog[],
+  { flight, pace, estimate, holeTimesByNumber }: FlightWithPace<CourseFlight>,
+  accountedHoles: readonly AccountedHole[],
   snapshot: DaySnapshot,
 ): Pick<DayFlight, 'holes' | 'roundMinutes' | 'explanation'> {
   return {
     holes: estimate
       ? describeEstimatedHoles(flight, estimate, snapshot)
-      : describeTrackedHoles(flight, holeLogs, snapshot),
+      : describeTrackedHoles(flight, accountedHoles, snapshot),
     roundMinutes:
       flight.status === 'finished' && isTracked(flight)
-        ? sumBy(holeLogs, (log) => log.elapsedMinutes)
+        ? sumBy([...holeTimesByNumber.values()], (time) => time.elapsedMinutes)
         : null,
-    explanation: isTracked(flight) ? explainDelay(flight, holeLogs, pace.deltaMin) : null,
+    explanation: isTracked(flight) ? explainDelay(flight, accountedHoles, pace.deltaMin) : null,
   };
 }
 
@@ -53,17 +57,20 @@ export class DayReviewService {
         flight.playDate === date && isPlaced(flight) && (estimate || flight.holeLogs.length > 0),
     );
     const flightIds = entries.map(({ flight }) => flight.id);
-    const [logsByFlight, playerNames, interventions] = await Promise.all([
-      this.getTimedHoleLogs(snapshot),
+    const [listAccountedHoles, playerNames, interventions] = await Promise.all([
+      this.loadAccountedHoles(snapshot),
       this.repository.getPlayerNames(flightIds),
       this.repository.listInterventions(flightIds),
     ]);
     const interventionsByFlight = groupBy(interventions, ({ flightId }) => flightId);
+    const noon = getTimestamp(date, '12:00', snapshot.timeZone);
 
     return {
       date,
-      utcOffsetMinutes: getUtcOffsetMinutes(
-        entries[0]?.flight.teeTime ?? snapshot.now,
+      utcOffsetMinutes: getUtcOffsetMinutes(noon, snapshot.timeZone),
+      clockChanges: listClockChanges(
+        noon - CLOCK_RANGE_MS,
+        noon + CLOCK_RANGE_MS,
         snapshot.timeZone,
       ),
       courseIds: snapshot.courseIds,
@@ -76,7 +83,7 @@ export class DayReviewService {
           shotgunLabel,
           playerNames: playerNames.get(id) ?? [],
           interventions: interventionsByFlight[id] ?? [],
-          ...describePlay(entry, logsByFlight.get(id) ?? [], snapshot),
+          ...describePlay(entry, listAccountedHoles(entry), snapshot),
         };
       }),
       inferredGroups: dayPace.inferredGroups.flatMap(({ id, teeTime, estimate }) => {
@@ -99,34 +106,19 @@ export class DayReviewService {
     const entry = flights.find(({ flight }) => flight.id === flightId);
     if (!entry || !isTracked(entry.flight)) return { explanation: null };
 
-    const holeLogs = (await this.getTimedHoleLogs(snapshot)).get(flightId) ?? [];
-    const { waits, ...explanation } = explainDelay(entry.flight, holeLogs, entry.pace.deltaMin);
+    const holes = (await this.loadAccountedHoles(snapshot))(entry);
+    const { waits, ...explanation } = explainDelay(entry.flight, holes, entry.pace.deltaMin);
     return {
       explanation: { ...explanation, waits: waits.map((wait) => omit(wait, ['flightId'])) },
     };
   }
 
-  /** By flight id. Stored times take precedence, so that a change to the course leaves a past day alone. */
-  private async getTimedHoleLogs(snapshot: DaySnapshot): Promise<Map<string, TimedHoleLog[]>> {
-    const rows = await this.repository.listStoredHoleTimes(snapshot.courseIds, snapshot.playDate);
-    const storedTimes = keyBy(rows, ({ flightId, holeNumber }) => `${flightId} ${holeNumber}`);
-    // Releases up to 1.1.1 stored the waiting, but not its cause.
-    const hasStoredCauses = rows.some(({ isSlow, waitCause }) => isSlow || waitCause !== null);
-    return new Map(
-      calculateHoleTimes(snapshot).map(({ flight, holeLogs }) => [
-        flight.id,
-        holeLogs.map((log) => {
-          const stored = storedTimes[`${flight.id} ${log.holeNumber}`];
-          if (!stored) return log;
-          return hasStoredCauses
-            ? { ...log, ...stored }
-            : {
-                ...log,
-                waitMinutes: stored.waitMinutes,
-                unattributedMinutes: stored.unattributedMinutes,
-              };
-        }),
-      ]),
+  private async loadAccountedHoles({
+    courseIds,
+    playDate,
+  }: DaySnapshot): Promise<AccountedHolesReader> {
+    return createAccountedHolesReader(
+      await this.repository.listStoredHoleTimes(courseIds, playDate),
     );
   }
 }

@@ -1,35 +1,22 @@
-import { DELETED_USER_NAME, GUEST_NAME } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import {
   and,
   countDistinct,
   desc,
   eq,
-  exists,
   inArray,
-  isNotNull,
   isNull,
-  not,
-  notInArray,
   type SQL,
   sql,
   type SQLWrapper,
 } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
-import {
-  bookingPlayers,
-  courses,
-  eventParticipants,
-  flights,
-  holeLogs,
-  rounds,
-  users,
-} from '../database/schema/index.ts';
-import { IS_DRAFT_FLIGHT, IS_MEASURED_HOLE_LOG, PLAYER_NAME } from '../pace/pace.sql.ts';
+import { courses, flights, holeLogs } from '../database/schema/index.ts';
+import { IS_MEASURED_HOLE_LOG } from '../pace/pace.sql.ts';
+import { CLUB_PLAYER, selectClubPlayers } from './clubPlayers.sql.ts';
 import type { GolferMatch, GolferQuery } from './golfers.schemas.ts';
 
-const ANONYMOUS_NAMES = [DELETED_USER_NAME, GUEST_NAME];
 const MAX_MATCH_COUNT = 30;
 const MAX_ROUND_COUNT = 100;
 
@@ -66,20 +53,19 @@ export class GolfersRepository {
 
   /** The golfers whose names contain each of `terms`, latest first. */
   searchGolfers(clubId: string, terms: string[]): Promise<GolferMatch[]> {
-    const players = this.selectPlayers(clubId);
-    const name = sql<string>`max(${players.name})`;
-    const lastDate = sql<string>`max(${players.playDate})::text`;
+    const name = sql<string>`max(${CLUB_PLAYER.name})`;
+    const lastDate = sql<string>`max(${CLUB_PLAYER.playDate})::text`;
     return this.database.client
       .select({
-        userId: players.userId,
+        userId: CLUB_PLAYER.userId,
         name,
         lastDate,
-        roundCount: countDistinct(players.flightId),
+        roundCount: countDistinct(CLUB_PLAYER.flightId),
       })
-      .from(players)
+      .from(selectClubPlayers(clubId))
       .groupBy(
-        players.userId,
-        sql`case when ${players.userId} is null then lower(${players.name}) end`,
+        CLUB_PLAYER.userId,
+        sql`case when ${CLUB_PLAYER.userId} is null then lower(${CLUB_PLAYER.name}) end`,
       )
       .having(and(...terms.map((term) => sql`strpos(${foldName(name)}, ${foldName(term)}) > 0`)))
       .orderBy(desc(lastDate), name)
@@ -88,10 +74,9 @@ export class GolfersRepository {
 
   listPlayedFlights(clubId: string, { userId, name }: GolferQuery): Promise<PlayedFlight[]> {
     const { client } = this.database;
-    const players = this.selectPlayers(clubId);
     const isGolfer = userId
-      ? eq(players.userId, userId)
-      : and(isNull(players.userId), sql`lower(${players.name}) = lower(${name})`);
+      ? eq(CLUB_PLAYER.userId, userId)
+      : and(isNull(CLUB_PLAYER.userId), sql`lower(${CLUB_PLAYER.name}) = lower(${name})`);
     const { courseId, teeTime, status, placement, holeCount } = flights;
     return client
       .select({
@@ -114,67 +99,16 @@ export class GolfersRepository {
       .innerJoin(courses, eq(courses.id, courseId))
       .leftJoin(holeLogs, eq(holeLogs.flightId, flights.id))
       .where(
-        inArray(flights.id, client.select({ id: players.flightId }).from(players).where(isGolfer)),
+        inArray(
+          flights.id,
+          client
+            .select({ id: CLUB_PLAYER.flightId })
+            .from(selectClubPlayers(clubId))
+            .where(isGolfer),
+        ),
       )
       .groupBy(flights.id, courses.id)
       .orderBy(desc(teeTime))
       .limit(MAX_ROUND_COUNT);
-  }
-
-  /** Each name on a card or on the tee sheet. A booking with a verified address belongs to that account. */
-  // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the subquery's type
-  private selectPlayers(clubId: string) {
-    const { client } = this.database;
-    const isClubFlight = and(
-      eq(courses.clubId, clubId),
-      isNull(flights.removalReason),
-      not(IS_DRAFT_FLIGHT),
-    );
-    const flightFields = {
-      flightId: sql<string>`${flights.id}`.as('player_flight_id'),
-      playDate: flights.playDate,
-    };
-    const cardPlayers = client
-      .select({
-        ...flightFields,
-        userId: rounds.userId,
-        name: sql<string>`${PLAYER_NAME}`.as('player_name'),
-      })
-      .from(rounds)
-      .innerJoin(flights, eq(flights.id, rounds.flightId))
-      .innerJoin(courses, eq(courses.id, flights.courseId))
-      .leftJoin(users, eq(users.id, rounds.userId))
-      .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
-      .where(
-        and(
-          isClubFlight,
-          isNull(users.deletionRequestedAt),
-          notInArray(PLAYER_NAME, ANONYMOUS_NAMES),
-        ),
-      );
-    const isOnCard = exists(
-      client
-        .select({ id: rounds.id })
-        .from(rounds)
-        .leftJoin(users, eq(users.id, rounds.userId))
-        .where(
-          and(
-            eq(rounds.flightId, bookingPlayers.flightId),
-            sql`lower(coalesce(${users.displayName}, ${rounds.guestName})) = lower(${bookingPlayers.name})`,
-          ),
-        ),
-    );
-    const bookedPlayers = client
-      .select({
-        ...flightFields,
-        userId: sql<string | null>`${users.id}`,
-        name: sql<string>`coalesce(${users.displayName}, ${bookingPlayers.name})`,
-      })
-      .from(bookingPlayers)
-      .leftJoin(users, and(eq(users.email, bookingPlayers.email), isNotNull(users.emailVerifiedAt)))
-      .innerJoin(flights, eq(flights.id, bookingPlayers.flightId))
-      .innerJoin(courses, eq(courses.id, flights.courseId))
-      .where(and(isClubFlight, not(isOnCard), notInArray(bookingPlayers.name, ANONYMOUS_NAMES)));
-    return cardPlayers.unionAll(bookedPlayers).as('players');
   }
 }

@@ -26,3 +26,12 @@ export const latLngSchema = z
 export const timedPositionSchema = latLngSchema
   .extend({ at: timestampSchema })
   .meta({ id: 'TimedPosition' });
+
+export const clockChangeSchema = z
+  .object({
+    at: timestampSchema,
+    previousUtcOffsetMinutes: z.int(),
+    utcOffsetMinutes: z.int(),
+  })
+  .meta({ id: 'ClockChange' });
+export type ClockChange = z.infer<typeof clockChangeSchema>;

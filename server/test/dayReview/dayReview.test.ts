@@ -53,6 +53,16 @@ describe('GET /courses/:courseId/days/:date', () => {
     ]);
   });
 
+  it('lists the clock change of its date', async () => {
+    const course = await createLondonCourse(server);
+
+    const { body } = await course.club.admin.api.get(`/courses/${course.id}/days/2026-03-29`);
+
+    expect(body.clockChanges).toEqual([
+      { at: Date.UTC(2026, 2, 29, 1), previousUtcOffsetMinutes: 0, utcOffsetMinutes: 60 },
+    ]);
+  });
+
   it('keeps the waiting that an earlier release stored, and finds its cause', async () => {
     const { course, slow, waiting } = await createQueue();
     await server.app.get(HoleTimesService).storeHoleTimes();

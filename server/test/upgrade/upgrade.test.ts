@@ -5,6 +5,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { sql } from 'drizzle-orm';
 import { cloneDeepWith, partition, uniq } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
@@ -69,6 +70,27 @@ describe.each([
       ({ par, strokeIndex, tee, greenCentre }) => ({ par, strokeIndex, tee, greenCentre }),
     );
     expect(course).toMatchObject({ ...body.fairpace, holes: expectedHoles });
+  });
+
+  it('opens each stored day in Day review, with every tracked flight explained', async () => {
+    const { rows } = await server.database.execute(sql`
+      select course_id, play_date::text, min(user_id::text) as admin_id,
+        array_agg(distinct flights.id::text) as flight_ids
+      from flights
+      join hole_logs on flight_id = flights.id
+      join courses on courses.id = course_id
+      join club_memberships using (club_id)
+      where role = 'admin' and placement = 'gps'
+      group by 1, 2`);
+
+    expect(rows).not.toHaveLength(0);
+    for (const row of rows) {
+      const dayPath = `/courses/${row.course_id}/days/${row.play_date}`;
+      const { flights } = await requestAs(row.admin_id, dayPath);
+      const explainedFlights = flights.filter(({ explanation, holes }) => explanation && holes[0]);
+      expect(explainedFlights.map(({ id }) => id)).toEqual(expect.arrayContaining(row.flight_ids));
+      expect(await requestAs(row.admin_id, `${dayPath}/tracks`)).toBeInstanceOf(Array);
+    }
   });
 
   it('makes a repeated nine one nine', async () => {

@@ -57,9 +57,7 @@ export default function DayContent({
       height={isExpanded ? windowHeight - NON_PLOT_HEIGHT : STACKED_PLOT_HEIGHT}
     />
   );
-  const controls = (
-    <ReplayControls replay={replay} range={range} utcOffsetMinutes={day.utcOffsetMinutes} />
-  );
+  const controls = <ReplayControls replay={replay} range={range} clock={day} />;
   const map = (
     <ReplayMap {...selection} course={course} holes={holes} scenery={scenery} time={mapTime} />
   );

@@ -1,4 +1,4 @@
-import { HOLE_STATES, MS_PER_MINUTE } from '@fairpace/domain';
+import { HOLE_STATES } from '@fairpace/domain';
 import { clamp } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
@@ -99,13 +99,13 @@ function DayPlot({ day, scales, selectedFlightId }: DayPlotProps): ReactElement 
           );
         }),
       )}
-      {listHourTicks(scales, day.utcOffsetMinutes * MS_PER_MINUTE).map((at) => (
+      {listHourTicks(scales, day).map((at) => (
         <ChartLabel
           key={at}
           x={clamp(getX(at, scales), LABEL_MARGIN, width - LABEL_MARGIN)}
           y={height + TIME_AXIS_HEIGHT - 6}
         >
-          {formatClockTime(at, day.utcOffsetMinutes)}
+          {formatClockTime(at, day)}
         </ChartLabel>
       ))}
     </Svg>

@@ -22,14 +22,14 @@ function describeFinding({ explanation }: DayFlight): string {
     : MISSING_VALUE;
 }
 
-function createColumns(utcOffsetMinutes: number): DataTableColumn<DayFlight>[] {
+function createColumns(day: DayReview): DataTableColumn<DayFlight>[] {
   return [
     {
       title: 'Group',
       flex: 2.4,
       renderCell: (flight) => (
         <TwoLineCell
-          title={formatFlightLabel(flight, utcOffsetMinutes)}
+          title={formatFlightLabel(flight, day)}
           detail={flight.playerNames.join(', ')}
         />
       ),
@@ -55,7 +55,7 @@ function createColumns(utcOffsetMinutes: number): DataTableColumn<DayFlight>[] {
 }
 
 function DayTable({ day, selectedFlightId, onSelectFlight }: DayTableProps): ReactElement {
-  const columns = useMemo(() => createColumns(day.utcOffsetMinutes), [day.utcOffsetMinutes]);
+  const columns = useMemo(() => createColumns(day), [day]);
 
   return (
     <DataTable

@@ -52,7 +52,7 @@ function FlightExplanation({ flight, day, onSelectFlight }: FlightExplanationPro
       <Row gap="xs">
         <Column flex={1}>
           <Text variant="headlineSmall" headingLevel={2}>
-            {formatFlightLabel(flight, day.utcOffsetMinutes)} flight
+            {formatFlightLabel(flight, day)} flight
           </Text>
           <Text color="onSurfaceVariant">{flight.playerNames.join(', ') || 'No names'}</Text>
         </Column>

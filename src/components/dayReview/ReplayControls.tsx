@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, IconButton, Row, Text } from '@/components/common';
 import { spacing } from '@/theme';
-import { formatClockTime } from '@/utils';
+import { formatClockTime, type LocalClock } from '@/utils';
 
 import type { TimeRange } from './dayLines';
 import Scrubber from './Scrubber';
@@ -12,16 +12,16 @@ import type { Replay } from './useReplay';
 interface ReplayControlsProps {
   replay: Replay;
   range: TimeRange;
-  utcOffsetMinutes: number;
+  clock: LocalClock;
 }
 
 export default function ReplayControls({
   replay,
   range,
-  utcOffsetMinutes,
+  clock,
 }: ReplayControlsProps): ReactElement {
   const { time, speed, isPlaying } = replay;
-  const timeText = formatClockTime(time, utcOffsetMinutes);
+  const timeText = formatClockTime(time, clock);
 
   return (
     <Row>

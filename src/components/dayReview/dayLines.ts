@@ -1,7 +1,8 @@
-import { MS_PER_HOUR, type Timestamp } from '@fairpace/domain';
+import { MS_PER_HOUR, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import { minBy, range } from 'es-toolkit';
 
 import type { DayHole, DayReview, HoleState } from '@/api/generated';
+import { getUtcOffsetMinutes, type LocalClock } from '@/utils';
 
 export interface TimeRange {
   from: Timestamp;
@@ -49,7 +50,8 @@ export function createPath(holes: readonly DayHole[], state: HoleState, scales: 
 }
 
 /** The whole local hours in the range. */
-export function listHourTicks({ from, to }: TimeRange, utcOffsetMs: number): Timestamp[] {
+export function listHourTicks({ from, to }: TimeRange, clock: LocalClock): Timestamp[] {
+  const utcOffsetMs = getUtcOffsetMinutes(from, clock) * MS_PER_MINUTE;
   const firstTick = Math.ceil((from + utcOffsetMs) / MS_PER_HOUR) * MS_PER_HOUR - utcOffsetMs;
   return range(firstTick, to, MS_PER_HOUR);
 }

@@ -26,7 +26,7 @@ const INTERVENTION_TEXTS: Record<DayIntervention['type'], string> = {
 
 function findFlightName(flightId: string | null, day: DayReview): string | null {
   const flight = day.flights.find(({ id }) => id === flightId);
-  return flight ? `the ${formatFlightLabel(flight, day.utcOffsetMinutes)}` : null;
+  return flight ? `the ${formatFlightLabel(flight, day)}` : null;
 }
 
 /** The cause that cost the other flights most time. */
@@ -77,7 +77,7 @@ function describeIntervention(
     deltaBefore !== null &&
     deltaAfter !== null &&
     `It went from ${formatDelta(deltaBefore)} to ${formatDelta(deltaAfter)} over the next three holes.`;
-  const time = formatClockTime(at, day.utcOffsetMinutes);
+  const time = formatClockTime(at, day);
   const action = `${time} ${staffName} ${INTERVENTION_TEXTS[type]} ${findFlightName(flight.id, day)}${result}.`;
   return compact([action, effect]).join(' ');
 }
@@ -97,7 +97,7 @@ export function listStaffActions(flight: DayFlight, day: DayReview): string[] {
 /** For the flight's own golfers, so it names no other flight and no member of staff. */
 export function writeGolferAnswer(flight: DayFlight, day: DayReview): string {
   const { explanation, roundMinutes } = flight;
-  const round = `Your round on ${formatLocalDate(day.date, 'long')} at ${formatClockTime(flight.teeTime, day.utcOffsetMinutes)}`;
+  const round = `Your round on ${formatLocalDate(day.date, 'long')} at ${formatClockTime(flight.teeTime, day)}`;
   if (!explanation) return `${round} was not tracked, so we have no times for it.`;
 
   const comparison = `${formatWholeMinutes(explanation.deltaMin)} ${explanation.deltaMin < 0 ? 'inside' : 'over'} par time`;

@@ -53,7 +53,7 @@ export function listReplayMarkers(
     const deltaMin = flight.holes[flight.holes.indexOf(hole) - 1]?.deltaMin ?? 0;
     return {
       id: flight.id,
-      label: formatFlightLabel(flight, day.utcOffsetMinutes),
+      label: formatFlightLabel(flight, day),
       position:
         fix && projectOntoLine(fix, line).offsetMeters <= MAX_HOLE_DISTANCE_METERS
           ? fix

@@ -1,14 +1,21 @@
 import { hasRecentPosition, type Timestamp } from '@fairpace/domain';
 
 import type { GroupEstimate, LiveFlight, LiveFlights } from '@/api/generated';
-import { formatAge, formatClockTime, formatCount, formatDelta, joinDetails } from '@/utils';
+import {
+  formatAge,
+  formatClockTime,
+  type LocalClock,
+  formatCount,
+  formatDelta,
+  joinDetails,
+} from '@/utils';
 
 /** "7:50", or "7A" after a shotgun start. */
 export function formatFlightLabel(
   { shotgunLabel, teeTime }: Pick<LiveFlight, 'shotgunLabel' | 'teeTime'>,
-  utcOffsetMinutes: number,
+  clock: LocalClock,
 ): string {
-  return shotgunLabel ?? formatClockTime(teeTime, utcOffsetMinutes);
+  return shotgunLabel ?? formatClockTime(teeTime, clock);
 }
 
 export function describeSighting(

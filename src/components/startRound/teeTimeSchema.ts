@@ -8,7 +8,7 @@ import {
 import * as z from 'zod';
 
 import type { LocalDateTime } from '@/api/generated';
-import { toTimestamp } from '@/utils';
+import { type LocalClock, toTimestamp } from '@/utils';
 
 export const NOW = 'now';
 
@@ -43,7 +43,7 @@ export function createTeeTimeCheck(
 }
 
 export function createTeeTimeSchema(
-  utcOffsetMinutes: number,
+  clock: LocalClock,
   now: Timestamp,
   latestTeeTime?: Timestamp,
 ): z.ZodType<TeeTimeChoice, TeeTimeValues> {
@@ -56,7 +56,7 @@ export function createTeeTimeSchema(
     .transform(({ date, time }): TeeTimeChoice =>
       date === null || date === NOW
         ? {}
-        : { teeTime: toTimestamp(date, time, utcOffsetMinutes), localTeeTime: { date, time } },
+        : { teeTime: toTimestamp(date, time, clock), localTeeTime: { date, time } },
     )
     .superRefine(createTeeTimeCheck(now, latestTeeTime));
 }

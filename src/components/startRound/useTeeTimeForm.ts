@@ -2,6 +2,7 @@ import { type LatLng, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 
+import type { ClockChange } from '@/api/generated';
 import type { ChoiceOption } from '@/components/common';
 import { useNow } from '@/hooks/common/useNow';
 import { useCoursePresence } from '@/hooks/location/useCoursePresence';
@@ -12,6 +13,7 @@ import { createTeeTimeSchema, NOW, type TeeTimeChoice, type TeeTimeValues } from
 interface TeeTimeContext {
   centre?: LatLng;
   utcOffsetMinutes?: number;
+  clockChanges?: ClockChange[];
   /** An event's flight can start only on this date. */
   eventDate?: string;
 }
@@ -31,17 +33,19 @@ export interface TeeTimeForm {
 export function useTeeTimeForm({
   centre,
   utcOffsetMinutes = 0,
+  clockChanges,
   eventDate,
 }: TeeTimeContext = {}): TeeTimeForm {
   const now = useNow(MS_PER_MINUTE);
   const { isAway, checkIsAway } = useCoursePresence(centre);
+  const clock = { utcOffsetMinutes, clockChanges };
   const latestTeeTime = eventDate ? Infinity : undefined;
   const { control, handleSubmit, setValue } = useForm<TeeTimeValues, unknown, TeeTimeChoice>({
-    resolver: zodResolver(createTeeTimeSchema(utcOffsetMinutes, now, latestTeeTime)),
+    resolver: zodResolver(createTeeTimeSchema(clock, now, latestTeeTime)),
     defaultValues: { date: null, time: '' },
   });
 
-  const today = toLocalDate(now, utcOffsetMinutes);
+  const today = toLocalDate(now, clock);
   const firstDate = eventDate ?? today;
   const dates = eventDate ? [eventDate] : [today, addLocalDays(today, 1)];
   const dateOptions = [

@@ -7,5 +7,5 @@ import { useStaffCourse } from '../staff/useStaffScope';
 
 /** The staff course's local date. Unlike the cached `course.today`, it changes at midnight. */
 export function useCourseToday(): string {
-  return toLocalDate(useNow(MS_PER_MINUTE), useStaffCourse().utcOffsetMinutes);
+  return toLocalDate(useNow(MS_PER_MINUTE), useStaffCourse());
 }

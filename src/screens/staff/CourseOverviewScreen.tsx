@@ -23,7 +23,7 @@ export default function CourseOverviewScreen({
   route: { params = {} },
 }: StaffScreenProps<'CourseOverview'>): ReactElement {
   const course = useStaffCourse();
-  const { id: courseId, clubId, utcOffsetMinutes } = course;
+  const { id: courseId, clubId } = course;
   const { club, courses } = useStaffScope();
   const isShared = listLinkedCourses(courses.filter(isCoursePlayable), courseId).length > 1;
   const breakpoint = useBreakpoint();
@@ -45,10 +45,7 @@ export default function CourseOverviewScreen({
       layout="fixed"
       isHeaderCompact={isCompact}
       title={isShared ? club.name : course.name}
-      subtitle={joinDetails(
-        formatDate(now, utcOffsetMinutes, 'long'),
-        formatClockTime(now, utcOffsetMinutes),
-      )}
+      subtitle={joinDetails(formatDate(now, course, 'long'), formatClockTime(now, course))}
       actions={
         <>
           <ConnectionChip isHiddenWhileLive={isCompact && isPhoneApp} />

@@ -51,7 +51,7 @@ export default function TeeSheetScreen({
       subtitle={joinDetails(
         !isCompact && (day && day.courses.length > 1 ? club.name : course.name),
         formatLocalDate(date, 'long'),
-        date === today && formatClockTime(now, course.utcOffsetMinutes),
+        date === today && formatClockTime(now, course),
       )}
       actions={
         <SheetActions

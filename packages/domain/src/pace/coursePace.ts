@@ -81,11 +81,15 @@ export function calculateCoursePace<Flight extends PaceFlight>(
   const holeTimesByGroup = new Map<Group, HoleTime[]>();
   const entries = new Map<Group, FlightWithPace<Flight>>();
   for (const group of model.flightGroups) {
-    const holeTimes = group.visits.map((visit) => calculateHoleTime(visit, verdicts));
+    const holeTimesByNumber = new Map(
+      group.visits.map((visit) => [visit.holeLog.holeNumber, calculateHoleTime(visit, verdicts)]),
+    );
+    const holeTimes = [...holeTimesByNumber.values()];
     holeTimesByGroup.set(group, holeTimes);
     entries.set(group, {
       flight: group.flight,
       pace: calculateFlightPace(group, holeTimes, forecasts.get(group), origins, snapshot),
+      holeTimesByNumber,
       estimate: estimates.get(group) ?? null,
       blockingFlightId: null,
       blockingSectionId: null,

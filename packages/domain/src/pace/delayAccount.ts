@@ -9,6 +9,11 @@ const MAX_NAMED_HOLE_COUNT = 3;
 export const HOLE_STATES = ['playing', 'waiting', 'slow', 'estimated'] as const;
 export type HoleState = (typeof HOLE_STATES)[number];
 
+export type AccountedHole = Pick<
+  TimedHoleLog,
+  'holeNumber' | 'isEstimated' | 'isSlow' | 'waitMinutes' | 'unattributedMinutes' | 'waitCause'
+>;
+
 export interface AccountedWait {
   /** Null for a queue that no slow group led. */
   cause: WaitCause | null;
@@ -29,13 +34,13 @@ export interface DelayAccount {
   waits: AccountedWait[];
 }
 
-export function getHoleState({ isEstimated, isSlow, waitMinutes }: TimedHoleLog): HoleState {
+export function getHoleState({ isEstimated, isSlow, waitMinutes }: AccountedHole): HoleState {
   if (isEstimated) return 'estimated';
   if (isSlow) return 'slow';
   return waitMinutes >= MIN_NOTABLE_WAIT_MINUTES ? 'waiting' : 'playing';
 }
 
-function summarizeWaits(holeLogs: readonly TimedHoleLog[]): AccountedWait {
+function summarizeWaits(holeLogs: readonly AccountedHole[]): AccountedWait {
   const longestLogs = sortBy(holeLogs, ['waitMinutes']).slice(-MAX_NAMED_HOLE_COUNT);
   return {
     cause: holeLogs[0]?.waitCause ?? null,
@@ -44,7 +49,10 @@ function summarizeWaits(holeLogs: readonly TimedHoleLog[]): AccountedWait {
   };
 }
 
-export function accountForDelay(holeLogs: readonly TimedHoleLog[], deltaMin: number): DelayAccount {
+export function accountForDelay(
+  holeLogs: readonly AccountedHole[],
+  deltaMin: number,
+): DelayAccount {
   const waitMinutes = sumBy(holeLogs, (log) => log.waitMinutes);
   const unattributedMinutes = sumBy(holeLogs, (log) => log.unattributedMinutes);
   // A section's rear flight changes as flights pass each other, so all sections count as one cause.

@@ -133,6 +133,7 @@ export interface GroupEstimate {
 export interface FlightWithPace<Flight extends PaceFlight = PaceFlight> {
   flight: Flight;
   pace: FlightPace;
+  holeTimesByNumber: ReadonlyMap<number, HoleTime>;
   /** Null for a tracked flight, and before the start. */
   estimate: GroupEstimate | null;
   /** The `own_pace` flight at the front of the queue in which this flight waits. */

@@ -3,22 +3,19 @@ import type { ReactElement } from 'react';
 
 import type { ScoreEntry } from '@/api/generated';
 import { Notice } from '@/components/common';
-import { formatClockTime, formatDate } from '@/utils';
+import { formatClockTime, formatDate, type LocalClock } from '@/utils';
 
 interface CorrectionLogProps {
   entries: ScoreEntry[];
-  utcOffsetMinutes: number;
+  clock: LocalClock;
 }
 
-export default function CorrectionLog({
-  entries,
-  utcOffsetMinutes,
-}: CorrectionLogProps): ReactElement | null {
+export default function CorrectionLog({ entries, clock }: CorrectionLogProps): ReactElement | null {
   const lines = sortBy(entries, ['holeNumber']).flatMap(
     ({ holeNumber, correctedAt, correctedByName }) => {
       if (correctedAt === null) return [];
-      const date = formatDate(correctedAt, utcOffsetMinutes, 'short');
-      const time = formatClockTime(correctedAt, utcOffsetMinutes);
+      const date = formatDate(correctedAt, clock, 'short');
+      const time = formatClockTime(correctedAt, clock);
       return `Hole ${holeNumber} corrected by ${correctedByName ?? 'the organiser'} on ${date} at ${time}`;
     },
   );

@@ -50,7 +50,7 @@ export default function PlayerScorecard({
             isClosed ? 'Reopen the event to correct a score' : 'Choose a hole to correct its score',
           )}
         </Text>
-        <CorrectionLog entries={card.entries} utcOffsetMinutes={course.utcOffsetMinutes} />
+        <CorrectionLog entries={card.entries} clock={course} />
         {editedScore && (
           <CorrectionDialog
             key={editedScore.holeNumber}

@@ -48,7 +48,7 @@ export default function LateScoresDialog({
             )}
           </Text>
           <Text variant="bodySmall">
-            Entered at {formatClockTime(score.editedAt, course.utcOffsetMinutes)}:{' '}
+            Entered at {formatClockTime(score.editedAt, course)}:{' '}
             <Strong>{describeHoleResult(score.proposed)}</Strong>
           </Text>
         </Column>

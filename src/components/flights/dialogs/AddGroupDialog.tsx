@@ -44,7 +44,7 @@ export default function AddGroupDialog({ course, onDismiss }: AddGroupDialogProp
     defaultValues: {
       playerCount: 4,
       names: '',
-      teeTime: toLocalTime(now, course.utcOffsetMinutes),
+      teeTime: toLocalTime(now, course),
       holeCount: course.holeCount,
       startHole: 1,
       currentHole: null,
@@ -60,7 +60,7 @@ export default function AddGroupDialog({ course, onDismiss }: AddGroupDialogProp
       {
         ...plan,
         playerNames: range(playerCount).map((index) => names[index] ?? `Player ${index + 1}`),
-        teeTime: toNearestTimestamp(teeTime, now, course.utcOffsetMinutes),
+        teeTime: toNearestTimestamp(teeTime, now, course),
         currentHole: currentHole ?? undefined,
       },
       {

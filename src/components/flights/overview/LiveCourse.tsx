@@ -142,7 +142,6 @@ export default function LiveCourse({
         <SuspensionNotice
           courseId={course.id}
           suspension={suspension}
-          utcOffsetMinutes={live.utcOffsetMinutes}
           onFlightPress={onOpenFlight}
         />
       )}

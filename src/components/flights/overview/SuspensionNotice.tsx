@@ -6,6 +6,7 @@ import type { Suspension, SuspensionAcknowledgements } from '@/api/generated';
 import { Notice, useBreakpoint } from '@/components/common';
 import { useNow } from '@/hooks/common/useNow';
 import { useSuspensionAcknowledgements } from '@/hooks/messages/useSuspensions';
+import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import { spacing } from '@/theme';
 import { formatCount, formatStartTime } from '@/utils';
 
@@ -14,7 +15,6 @@ import UnacknowledgedFlightsDialog from '../dialogs/UnacknowledgedFlightsDialog'
 interface SuspensionNoticeProps {
   courseId: string;
   suspension: Suspension;
-  utcOffsetMinutes: number;
   onFlightPress: (flightId: string) => void;
 }
 
@@ -28,9 +28,9 @@ function describeAcknowledgements({
 function SuspensionNotice({
   courseId,
   suspension,
-  utcOffsetMinutes,
   onFlightPress,
 }: SuspensionNoticeProps): ReactElement {
+  const course = useStaffCourse();
   const query = useSuspensionAcknowledgements(courseId, suspension.id);
   const [isListOpen, setIsListOpen] = useState(false);
   const now = useNow(MS_PER_MINUTE);
@@ -47,7 +47,7 @@ function SuspensionNotice({
       <Notice
         tone="behind"
         icon="weather-lightning"
-        title={`Play suspended ${formatStartTime(suspension.startedAt, now, utcOffsetMinutes)}`}
+        title={`Play suspended ${formatStartTime(suspension.startedAt, now, course)}`}
         action={
           isComplete
             ? undefined

@@ -39,8 +39,7 @@ function createBooking(
   const intervalMs = day.teeIntervalMin * MS_PER_MINUTE;
   const teeTime =
     freeTime?.teeTime ?? (day.isToday && Math.ceil(day.now / intervalMs) * intervalMs);
-  const { courseId, startHole, utcOffsetMinutes } = freeTime?.previousGroup ?? {
-    ...course,
+  const { courseId, startHole } = freeTime?.previousGroup ?? {
     courseId: course.id,
     startHole: 1,
   };
@@ -50,7 +49,7 @@ function createBooking(
     startHole,
     holeCount:
       day.courses.find((candidate) => candidate.id === courseId)?.holes.length === 9 ? 9 : 18,
-    localTime: teeTime ? toLocalTime(teeTime, utcOffsetMinutes) : DEFAULT_LOCAL_TIME,
+    localTime: teeTime ? toLocalTime(teeTime, course) : DEFAULT_LOCAL_TIME,
     usesCarts: false,
     players: listPlayers(DEFAULT_PLAYER_COUNT),
   };
