@@ -34,7 +34,11 @@ export const socketEventsSchema = z
         .describe("Present after a player's edit, which clients can merge without a refetch"),
       version,
     }),
-    'leaderboard:update': z.object({ eventId: idSchema, version }),
+    'leaderboard:update': z.object({
+      eventId: idSchema,
+      isScoreOnly: z.boolean().describe("True when only a player's scores changed"),
+      version,
+    }),
     'course:update': z.object({
       courseId: idSchema,
       change: z.enum(['setup', 'flags', 'sponsors', 'suspension', 'sighting']),

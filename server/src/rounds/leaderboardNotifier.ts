@@ -28,12 +28,12 @@ export class LeaderboardNotifier implements OnModuleDestroy {
 
   /**
    * Outdates the cached standings. After commit, emits `leaderboard:update` to the organiser at once
-   * and to the flights later.
+   * and to the flights later. `roundId` is set when only that round's scores changed.
    */
-  async notifyChange(eventId: string): Promise<void> {
+  async notifyChange(eventId: string, roundId: string | null = null): Promise<void> {
     const flightIds = await this.repository.listEventFlightIds(eventId);
-    await this.versions.incrementVersion(eventId);
-    this.emitUpdate(eventId, [`event:${eventId}`]);
+    await this.versions.incrementVersion(eventId, roundId);
+    this.emitUpdate(eventId, [`event:${eventId}`], roundId !== null);
     if (flightIds.length > 0)
       this.database.runAfterCommit(() => this.scheduleFlightUpdate(eventId, flightIds));
   }
@@ -56,7 +56,11 @@ export class LeaderboardNotifier implements OnModuleDestroy {
     if (update) this.emitUpdate(eventId, update.rooms);
   }
 
-  private emitUpdate(eventId: string, rooms: Room[]): void {
-    this.realtime.emitEvent(rooms, 'leaderboard:update', { eventId, version: Date.now() });
+  private emitUpdate(eventId: string, rooms: Room[], isScoreOnly = false): void {
+    this.realtime.emitEvent(rooms, 'leaderboard:update', {
+      eventId,
+      isScoreOnly,
+      version: Date.now(),
+    });
   }
 }

@@ -21,7 +21,7 @@ export class ScoresNotifier {
       savedEntry: { roundId: entry.roundId, entry: scoreEntrySchema.parse(entry) },
       version: Date.now(),
     });
-    if (event) await this.leaderboard.notifyChange(event.id);
+    if (event) await this.leaderboard.notifyChange(event.id, entry.roundId);
   }
 
   notifyFlight({ id, event }: CardFlight): Promise<void> {

@@ -1,4 +1,11 @@
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  matchQuery,
+  type Query,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import {
   createEvent,
@@ -24,6 +31,11 @@ import type { Mutation } from '../common/useIdempotentMutation';
 import { useSocketEvent } from '../common/useSocket';
 
 /** Returns a function that refetches the query of every operation under /events/{eventId}. */
+/** A player's score changes neither the event's settings nor its late scores. */
+function dependsOnScores(query: Query): boolean {
+  return !['getEvent', 'listLateScores'].some((_id) => matchQuery({ queryKey: [{ _id }] }, query));
+}
+
 function useEventRefetch(eventId: string): () => Promise<void> {
   const queryClient = useQueryClient();
   return () => refetchAfterChange(queryClient, [{ path: { eventId } }]);
@@ -44,10 +56,13 @@ export function useEvents(
 
 /** The event. While this is mounted, all of the event's queries follow `leaderboard:update`. */
 export function useEvent(eventId: string): UseQueryResult<EventDetail, unknown> {
+  const queryClient = useQueryClient();
   const refetchQueries = useEventRefetch(eventId);
   useSocketEvent('connect', refetchQueries);
   useSocketEvent('leaderboard:update', (update) => {
-    if (update.eventId === eventId) void refetchQueries();
+    if (update.eventId !== eventId) return;
+    const predicate = update.isScoreOnly ? dependsOnScores : undefined;
+    void refetchAfterChange(queryClient, [{ path: { eventId } }], predicate);
   });
   return useQuery({
     ...getEventOptions({ path: { eventId } }),

@@ -65,7 +65,11 @@ export interface ResultRules extends RankingRules, DivisionSettings {
 
 type ScoredCompetitor = Competitor & Pick<CompetitorResult, 'memberNumbers' | 'division'>;
 
-function createCompetitor(members: Members<EventPlayer>, rules: ResultRules): ScoredCompetitor {
+function createCompetitor(
+  members: Members<EventPlayer>,
+  rules: ResultRules,
+  scoreCards: typeof scoreCompetitor,
+): ScoredCompetitor {
   const { hasSharedBall, maxTeamSize } = FORMAT_RULES[rules.format];
   const isFourBall = maxTeamSize > 1 && !hasSharedBall;
   // The empty card of an absent partner must not hide the other's no-return.
@@ -74,7 +78,7 @@ function createCompetitor(members: Members<EventPlayer>, rules: ResultRules): Sc
       isFourBall && status !== 'active' && card?.entries.length === 0 ? null : card,
     ),
   );
-  const score = scoreCompetitor(cards, rules);
+  const score = scoreCards(cards, rules);
   return {
     playerNumber: members[0].playerNumber,
     memberNumbers: members.map((member) => member.playerNumber),
@@ -147,13 +151,14 @@ export function eraseNetFigures(
   };
 }
 
-/** Ranks the whole field and each division, gross and net, from the same cards. */
+/** Ranks the whole field and each division, gross and net, from the same cards. `scoreCards` can cache. */
 export function calculateEventResult(
   players: readonly EventPlayer[],
   rules: ResultRules,
+  scoreCards = scoreCompetitor,
 ): EventResult {
   const competitors = groupCompetitors(players, rules.format).map((members) =>
-    createCompetitor(members, rules),
+    createCompetitor(members, rules, scoreCards),
   );
   const divisions = uniq(compact(competitors.map(({ division }) => division))).sort();
   const lowestPars = getLowestPars(players);

@@ -105,6 +105,8 @@ export const eventVersions = pgTable('event_versions', {
     .references(() => events.id, { onDelete: 'cascade' }),
   /** Increases with every change that can affect the standings. */
   version: integer().notNull(),
+  /** For each of the latest versions, oldest first: the round whose score changed, or null for any other change. */
+  changedRoundIds: jsonb().$type<(string | null)[]>().notNull().default([]),
 });
 
 /** The result of a closed event. */

@@ -1,19 +1,16 @@
-import {
-  calculateEventResult,
-  eraseNetFigures,
-  type EventResult,
-  listEventHoleNumbers,
-  MS_PER_MINUTE,
-} from '@fairpace/domain';
+import { eraseNetFigures, MS_PER_MINUTE } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 
-import { EventVersionsRepository } from '../../rounds/eventVersions.repository.ts';
+import {
+  EventVersionsRepository,
+  listChangedRoundIds,
+} from '../../rounds/eventVersions.repository.ts';
 import { ScoreEntriesRepository } from '../../rounds/scoreEntries.repository.ts';
-import { holdsCard } from '../../rounds/scoreRules.ts';
 import { EventsRepository } from '../events.repository.ts';
 import type { EventDetail } from '../events.schemas.ts';
-import { type FieldPlayer, LeaderboardRepository } from './leaderboard.repository.ts';
+import { calculateFieldResult, createField, type Field, replaceEntries } from './field.ts';
+import { LeaderboardRepository } from './leaderboard.repository.ts';
 import { SharedLoader } from './sharedLoader.ts';
 import { createStandings, type Standings } from './standings.ts';
 
@@ -22,9 +19,15 @@ const MAX_CACHED_PLAYER_COUNT = 20_000;
 /** Limits the age of the one value that changes without the version: the course's name. */
 const CACHE_LIFETIME_MS = 5 * MS_PER_MINUTE;
 
+interface CachedStandings {
+  version: number;
+  field: Field;
+  standings: Standings;
+}
+
 @Injectable()
 export class StandingsService {
-  private readonly cache = new LRUCache<string, { version: number; standings: Standings }>({
+  private readonly cache = new LRUCache<string, CachedStandings>({
     maxSize: MAX_CACHED_PLAYER_COUNT,
     sizeCalculation: ({ standings }) => standings.event.participantCount + 1,
     ttl: CACHE_LIFETIME_MS,
@@ -47,25 +50,14 @@ export class StandingsService {
 
   /** Bypasses the cache, so it sees the enclosing transaction's writes. */
   async readStandings(eventId: string): Promise<Standings> {
-    const event = await this.events.getEvent(eventId);
-    const players = await this.repository.listPlayers(eventId);
-    const storedResult =
-      event.status === 'closed' ? await this.repository.findResult(eventId) : undefined;
-    return createStandings(
-      event,
-      storedResult ?? (await this.calculateResult(event, players)),
-      players,
-    );
+    return this.rankField(await this.readField(await this.events.getEvent(eventId)));
   }
 
   /** Stores a closed event's result from its cards, and deletes that of any other. The caller locks the event. */
   async updateStoredResult(eventId: string): Promise<void> {
     const event = await this.events.getEvent(eventId);
     if (event.status !== 'closed') return this.repository.deleteResult(eventId);
-    await this.repository.upsertResult(
-      eventId,
-      await this.calculateResult(event, await this.repository.listPlayers(eventId)),
-    );
+    await this.repository.upsertResult(eventId, calculateFieldResult(await this.readField(event)));
   }
 
   /** The caller locks the event. */
@@ -76,29 +68,33 @@ export class StandingsService {
 
   /** The version is read first, so cached standings are never older than their version. */
   private async refreshCache(eventId: string): Promise<Standings> {
-    const version = await this.versions.getVersion(eventId);
+    const current = await this.versions.getVersion(eventId);
     const cached = this.cache.get(eventId);
-    if (cached?.version === version) return cached.standings;
-    const standings = await this.readStandings(eventId);
-    this.cache.set(eventId, { version, standings });
+    if (cached?.version === current.version) return cached.standings;
+
+    const roundIds = cached && listChangedRoundIds(current, cached.version);
+    const field = roundIds
+      ? replaceEntries(cached.field, await this.entries.listScoreValues(roundIds))
+      : await this.readField(await this.events.getEvent(eventId));
+    const standings = await this.rankField(field);
+    this.cache.set(
+      eventId,
+      { version: current.version, field, standings },
+      { noUpdateTTL: Boolean(roundIds) },
+    );
     return standings;
   }
 
-  private async calculateResult(event: EventDetail, players: FieldPlayer[]): Promise<EventResult> {
-    const entriesByRoundId = await this.entries.listScoreValues(
-      players.flatMap(({ roundId }) => roundId ?? []),
-    );
-    const eventPlayers = players.map((player) => {
-      const { roundId, holes, playingHandicap, courseHandicap } = player;
-      const card =
-        roundId && holes && holdsCard(player)
-          ? { holes, playingHandicap, courseHandicap, entries: entriesByRoundId.get(roundId) ?? [] }
-          : null;
-      return { card, ...player };
-    });
-    return calculateEventResult(eventPlayers, {
-      ...event,
-      holeNumbers: listEventHoleNumbers(event),
-    });
+  private async readField(event: EventDetail): Promise<Field> {
+    const players = await this.repository.listPlayers(event.id);
+    const roundIds = players.flatMap(({ roundId }) => roundId ?? []);
+    return createField(event, players, await this.entries.listScoreValues(roundIds));
+  }
+
+  private async rankField(field: Field): Promise<Standings> {
+    const { event, players } = field;
+    const storedResult =
+      event.status === 'closed' ? await this.repository.findResult(event.id) : undefined;
+    return createStandings(event, storedResult ?? calculateFieldResult(field), players);
   }
 }

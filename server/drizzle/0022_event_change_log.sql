@@ -1,0 +1,1 @@
+ALTER TABLE "event_versions" ADD COLUMN "changed_round_ids" jsonb DEFAULT '[]'::jsonb NOT NULL;
