@@ -8,6 +8,7 @@ import { MOCK_COURSE } from './courses';
 
 interface TeeSheetRecords {
   groups: Api.TeeSheetGroup[];
+  suspendedAt?: number;
   isMappingRemembered: boolean;
   changes: Api.BookingChange[];
   bookingRequests: Api.BookingsRequest[];
@@ -16,6 +17,7 @@ interface TeeSheetRecords {
 
 export const teeSheetRecords = defineRecords<TeeSheetRecords>(() => ({
   groups: [],
+  suspendedAt: undefined,
   isMappingRemembered: false,
   changes: [],
   bookingRequests: [],
@@ -87,6 +89,7 @@ export const teeSheetHandlers = [
   createHandler<Api.GetTeeSheetData, Api.GetTeeSheetResponse>('get', PATH, ({ query }) => ({
     date: query.get('date') ?? MOCK_COURSE.today,
     teeIntervalMin: MOCK_COURSE.teeIntervalMin,
+    suspendedAt: teeSheetRecords.suspendedAt,
     courses: [MOCK_COURSE],
     groups: teeSheetRecords.groups.filter(
       ({ teedOffAt }) => query.get('scope') !== 'tee' || teedOffAt !== null,
@@ -144,7 +147,20 @@ export const teeSheetHandlers = [
     `${PATH}/import`,
     ({ body }) => {
       teeSheetRecords.importRequests.push(body);
-      return createPreview(body);
+      const groups = teeSheetRecords.changes.map((_change, index) => ({
+        id: `group-${index + 1}`,
+        version: 1,
+        absence: 'removed' as const,
+      }));
+      return { ...createPreview(body), undo: { date: body.date, groups } };
+    },
+  ),
+  createHandler<Api.UndoTeeSheetImportData, Api.UndoTeeSheetImportResponse>(
+    'post',
+    `${PATH}/import/undo`,
+    ({ body }) => {
+      const keptCount = teeSheetRecords.groups.filter(({ isCheckedIn }) => isCheckedIn).length;
+      return { undoneCount: body.groups.length - keptCount, keptCount };
     },
   ),
   createHandler<Api.IssuePosterData, Api.IssuePosterResponse>(

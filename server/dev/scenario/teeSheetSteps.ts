@@ -55,6 +55,12 @@ export const TEE_SHEET_STEPS = [
       firstGroupTeeTime: 'groups.0.teeTime',
     },
   ),
+  createStep('undoTeeSheetImport', 'marshal', (scenario) => ({
+    body: {
+      date: getSheetDate(scenario),
+      groups: [{ id: scenario.values.firstGroupId, version: 0, absence: null }],
+    },
+  })),
   createStep('setTeeTimes', 'marshal', ({ values }) => ({
     body: { flights: [{ id: values.firstGroupId, teeTime: Number(values.firstGroupTeeTime) }] },
   })),

@@ -1,6 +1,6 @@
 import type { LatLng } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, exists, getTableColumns, like, max, or, sql } from 'drizzle-orm';
+import { and, eq, exists, getTableColumns, inArray, like, max, or, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
@@ -20,6 +20,13 @@ const MAX_SEARCH_RESULTS = 50;
 
 export type LocalTimeField = 'today' | 'utcOffsetMinutes' | 'clockChanges';
 export type VisibleCourse = Pick<CourseSummary, 'timeZone'>;
+
+export interface SearchTerm {
+  /** Only letters and digits, so it needs no LIKE escaping. */
+  text: string;
+  /** The clubs whose name contains `text`. */
+  clubIds: string[];
+}
 
 const SUMMARY_FIELDS = {
   ...omit(getTableColumns(courses), ['scenery', 'unassignedShapes']),
@@ -46,10 +53,13 @@ const LAST_TEE_SET_ID = sql<string | null>`
 export class CourseDirectoryRepository {
   constructor(private readonly database: Database) {}
 
-  /** `terms` hold only letters and digits, so they need no LIKE escaping. */
+  listClubs(): Promise<{ id: string; name: string }[]> {
+    return this.database.client.select({ id: clubs.id, name: clubs.name }).from(clubs);
+  }
+
   searchPublishedCourses(
     userId: string,
-    terms: string[],
+    terms: SearchTerm[],
   ): Promise<Omit<CourseSearchResult, LocalTimeField>[]> {
     const { client } = this.database;
     const playedCourses = client
@@ -76,7 +86,9 @@ export class CourseDirectoryRepository {
       .where(
         and(
           eq(courses.isPublished, true),
-          ...terms.map((term) => like(courses.searchText, `%${term}%`)),
+          ...terms.map(({ text, clubIds }) =>
+            or(like(courses.searchText, `%${text}%`), inArray(courses.clubId, clubIds)),
+          ),
         ),
       )
       .orderBy(sql`${playedCourses.lastPlayedAt} desc nulls last`, courses.searchText, courses.id)

@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 import {
   CourseDirectoryRepository,
   type LocalTimeField,
+  type SearchTerm,
   type VisibleCourse,
 } from './courseDirectory.repository.ts';
 import type { CourseSearchResult, CourseSummary } from './courses.schemas.ts';
@@ -36,7 +37,8 @@ export class CourseDirectoryService {
   ) {}
 
   async searchCourses(userId: string, search = ''): Promise<CourseSearchResult[]> {
-    const courses = await this.repository.searchPublishedCourses(userId, listSearchTerms(search));
+    const terms = await this.createSearchTerms(search);
+    const courses = await this.repository.searchPublishedCourses(userId, terms);
     return courses.map((course) => ({ ...course, ...getLocalTime(course.timeZone) }));
   }
 
@@ -54,5 +56,17 @@ export class CourseDirectoryService {
     const course = await this.repository.findVisibleCourse(courseId, userId);
     if (!course) throw createCourseNotFoundError(courseId);
     return course;
+  }
+
+  /** A course such as "Red / White" is known by its club's name. */
+  private async createSearchTerms(search: string): Promise<SearchTerm[]> {
+    const texts = listSearchTerms(search);
+    const clubs = (texts.length > 0 ? await this.repository.listClubs() : []).map(
+      ({ id, name }) => ({ id, searchText: listSearchTerms(name).join(' ') }),
+    );
+    return texts.map((text) => ({
+      text,
+      clubIds: clubs.filter(({ searchText }) => searchText.includes(text)).map(({ id }) => id),
+    }));
   }
 }

@@ -27,7 +27,7 @@ export type CreateEventRequest = z.infer<typeof createEventRequestSchema>;
 
 export const duplicateEventRequestSchema = createEventRequestSchema
   .pick({ id: true, name: true, date: true })
-  .extend({ includesParticipants: z.boolean() })
+  .extend({ includesSponsors: z.boolean().optional(), includesParticipants: z.boolean() })
   .meta({ id: 'DuplicateEventRequest' });
 export type DuplicateEventRequest = z.infer<typeof duplicateEventRequestSchema>;
 

@@ -6,6 +6,7 @@ import { CoursesService } from '../courses/courses.service.ts';
 import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
+import { SponsorsService } from '../sponsors/sponsors.service.ts';
 import { EventEditor, requireLiveEvent } from './eventEditor.ts';
 import { EventsRepository } from './events.repository.ts';
 import {
@@ -35,6 +36,7 @@ export class EventsService {
     private readonly leaderboard: LeaderboardService,
     private readonly standings: StandingsService,
     private readonly participants: ParticipantsService,
+    private readonly sponsors: SponsorsService,
     private readonly courses: CoursesService,
     private readonly access: AccessService,
     private readonly realtime: RealtimeService,
@@ -71,7 +73,7 @@ export class EventsService {
   async duplicateEvent(
     userId: string,
     sourceId: string,
-    { includesParticipants, ...values }: DuplicateEventRequest,
+    { includesParticipants, includesSponsors, ...values }: DuplicateEventRequest,
   ): Promise<EventDetail> {
     await this.database.runInTransaction(async () => {
       const source = await this.getEvent(sourceId);
@@ -83,6 +85,7 @@ export class EventsService {
       // A repeated request finds the participants of the first.
       if (includesParticipants && copy.participantCount === 0)
         await this.participants.copyParticipants(sourceId, copy.id);
+      if (includesSponsors) await this.sponsors.copyEventSponsors(sourceId, copy.id);
     });
     return this.getEvent(values.id);
   }

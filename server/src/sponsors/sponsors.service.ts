@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { SponsorFields } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { uniq } from 'es-toolkit';
@@ -52,6 +54,15 @@ export class SponsorsService {
 
   async deleteEventSponsor(eventId: string, sponsorId: string): Promise<void> {
     await this.deleteSponsor(await this.getEventScope(eventId), sponsorId);
+  }
+
+  /** Does nothing when the event already has sponsors, so that a request can be repeated. */
+  async copyEventSponsors(sourceId: string, eventId: string): Promise<void> {
+    const scope = await this.getEventScope(eventId);
+    await this.repository.lockScope(scope);
+    if ((await this.repository.listSponsors(scope)).length > 0) return;
+    for (const sponsor of await this.repository.listSponsors({ ...scope, eventId: sourceId }))
+      await this.repository.upsertSponsor(scope, { ...sponsor, id: randomUUID() });
   }
 
   /** The sponsors that a flight sees, each with the placements that it has there. */

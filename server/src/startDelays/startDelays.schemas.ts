@@ -10,6 +10,11 @@ export const startDelayRequestSchema = z
   .object({
     id: requestIdSchema,
     minutes: startDelayMinutesField,
+    firstTeeTime: timestampSchema
+      .optional()
+      .describe(
+        'Groups without a phone and with an earlier tee time have gone, and stay as they are',
+      ),
     knownDelayIds: z
       .array(idSchema)
       .max(MAX_KNOWN_DELAY_COUNT)

@@ -43,7 +43,7 @@ export class StartDelaysService {
   addDelay(
     scope: BroadcastScope,
     fromUserId: string,
-    { id, minutes, knownDelayIds }: StartDelayRequest,
+    { id, minutes, firstTeeTime, knownDelayIds }: StartDelayRequest,
   ): Promise<BroadcastResult> {
     return this.broadcasts.sendBroadcastOnce({ id, scope, fromUserId }, async () => {
       const delays = await this.lockDelays(scope);
@@ -55,7 +55,7 @@ export class StartDelaysService {
         });
       }
 
-      const flightIds = await this.flights.delayWaitingFlights(scope, minutes);
+      const flightIds = await this.flights.delayWaitingFlights(scope, minutes, firstTeeTime);
       const eventId = 'eventId' in scope ? scope.eventId : null;
       await this.repository.insertDelay(
         { id, eventId, minutes, createdByUserId: fromUserId, createdAt: Date.now() },

@@ -28,6 +28,7 @@ const unacknowledgedFlightSchema = liveFlightsSchema.shape.flights.element
     playerNames: true,
     hasPhone: true,
     lastFix: true,
+    estimate: true,
   })
   .meta({ id: 'UnacknowledgedFlight' });
 
@@ -35,7 +36,9 @@ export const suspensionAcknowledgementsSchema = z
   .object({
     utcOffsetMinutes: z.int(),
     acknowledgedFlightCount: z.int(),
-    unacknowledgedFlights: z.array(unacknowledgedFlightSchema).describe('By tee time'),
+    unacknowledgedFlights: z
+      .array(unacknowledgedFlightSchema)
+      .describe('Those that can be on the course or at its first tee, by tee time'),
   })
   .meta({ id: 'SuspensionAcknowledgements' });
 export type SuspensionAcknowledgements = z.infer<typeof suspensionAcknowledgementsSchema>;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { listLinkedCourses, type Timestamp } from '@fairpace/domain';
+import { listLinkedCourses, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { compact, pick, sortBy, uniq, uniqBy } from 'es-toolkit';
 
@@ -15,6 +15,18 @@ import { MessagesService } from '../messages/messages.service.ts';
 import type { CourseSuspension, LiveFlights } from '../pace/pace.schemas.ts';
 import { SuspensionsRepository } from './suspensions.repository.ts';
 import type { SuspensionAcknowledgements, SuspensionRequest } from './suspensions.schemas.ts';
+
+/** A group arrives at the tee or the practice green this long before its time. */
+const ARRIVAL_LEAD_TIME_MS = 20 * MS_PER_MINUTE;
+
+/** The rest of the day's sheet would bury the groups that staff must reach. */
+function canBeOnCourse(
+  { status, teeTime, estimate }: LiveFlights['flights'][number],
+  suspendedAt: Timestamp,
+): boolean {
+  const isDueLater = status === 'waiting' && teeTime > suspendedAt + ARRIVAL_LEAD_TIME_MS;
+  return !isDueLater && !estimate?.hasFinished;
+}
 
 @Injectable()
 export class SuspensionsService {
@@ -87,8 +99,9 @@ export class SuspensionsService {
     courseId: string,
     suspensionId: string,
   ): Promise<SuspensionAcknowledgements> {
-    await this.getSuspension(courseId, suspensionId);
-    const { flights, utcOffsetMinutes } = await this.getRecipients(courseId, suspensionId);
+    const { startedAt } = await this.getSuspension(courseId, suspensionId);
+    const { utcOffsetMinutes, ...recipients } = await this.getRecipients(courseId, suspensionId);
+    const flights = recipients.flights.filter((flight) => canBeOnCourse(flight, startedAt));
     const flightIds = flights.map((flight) => flight.id);
     const acknowledgedIds = await this.repository.listAcknowledgedFlightIds(
       suspensionId,

@@ -37,7 +37,7 @@ function toSchedule(values: BookingValues): FlightSchedule & { groupSize: number
   return { teeTime, startHole, shotgunLabel, holeCount, usesCarts, groupSize: players.length };
 }
 
-function resolveValues(
+export function resolveBookingValues(
   { courses }: SheetScope,
   date: string,
   request: BookingsRequest['bookings'][number],
@@ -83,7 +83,7 @@ export class BookingEditsService {
       await this.writeBookings(
         requests.map((request) => {
           const stored = flightsById[request.id];
-          const values = resolveValues(scope, date, request, stored);
+          const values = resolveBookingValues(scope, date, request, stored);
           return { flightId: request.id, stored, values };
         }),
       );

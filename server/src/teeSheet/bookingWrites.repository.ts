@@ -50,6 +50,14 @@ export class BookingWritesRepository {
       );
   }
 
+  /** Afterwards the groups count as added by staff, whom no import cancels. */
+  async clearListings(flightIds: string[]): Promise<void> {
+    await this.database.client
+      .update(bookings)
+      .set({ reference: null, listedTeeTime: null, listedStartHole: null })
+      .where(inArray(bookings.flightId, flightIds));
+  }
+
   async deleteMergedPlayers(keptFlightIds: string[]): Promise<void> {
     const { client } = this.database;
     const mergedFlightIds = client

@@ -6,6 +6,7 @@ import { StartDelaysModule } from '../startDelays/startDelays.module.ts';
 import { WorkersModule } from '../workers/workers.module.ts';
 import { BookingWritesRepository } from './bookingWrites.repository.ts';
 import { BookingEditsService } from './bookingEdits.service.ts';
+import { ImportUndoService } from './import/importUndo.service.ts';
 import { SheetFilesService } from './import/sheetFiles.service.ts';
 import { SheetMappingsRepository } from './import/sheetMappings.repository.ts';
 import { TeeSheetImportController } from './import/teeSheetImport.controller.ts';
@@ -25,6 +26,7 @@ import { TeeSheetService } from './teeSheet.service.ts';
     BookingEditsService,
     FlightMergesRepository,
     FlightMergesService,
+    ImportUndoService,
     SheetFilesService,
     SheetLoader,
     SheetMappingsRepository,

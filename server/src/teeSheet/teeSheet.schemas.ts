@@ -59,6 +59,7 @@ export const teeSheetSchema = z
   .object({
     date: localDateSchema,
     teeIntervalMin: z.int(),
+    suspendedAt: timestampSchema.optional().describe('Present while play is suspended'),
     courses: z
       .array(
         z
@@ -75,7 +76,7 @@ export const teeSheetSchema = z
   .meta({ id: 'TeeSheet' });
 export type TeeSheet = z.infer<typeof teeSheetSchema>;
 
-const bookingRequestSchema = z
+export const bookingRequestSchema = z
   .object({
     ...bookingFields,
     id: idSchema.describe("A flight's id, or one that the client chose for a new group"),
@@ -92,11 +93,13 @@ export const bookingsRequestSchema = z
   .meta({ id: 'BookingsRequest' });
 export type BookingsRequest = z.infer<typeof bookingsRequestSchema>;
 
+export const ABSENCES = ['no_show', 'cancelled', 'removed'] as const;
+
 export const absenceRequestSchema = z
   .object({
     flightIds: z.array(idSchema).min(1).max(MAX_BOOKINGS_PER_REQUEST),
     absence: z
-      .enum(['no_show', 'cancelled', 'removed'])
+      .enum(ABSENCES)
       .nullable()
       .describe('`removed` also takes a group off the sheet. Null restores it'),
   })

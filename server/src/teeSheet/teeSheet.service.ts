@@ -30,6 +30,9 @@ export class TeeSheetService {
     return {
       date,
       teeIntervalMin,
+      suspendedAt: flights
+        .flatMap(({ state }) => state.suspensions)
+        .find(({ endedAt }) => endedAt === null)?.startedAt,
       courses: scope.courses,
       groups: flights
         .filter(({ removalReason }) => removalReason !== 'merged')

@@ -5,7 +5,7 @@ import { ConditionsRepository } from '../../src/courses/conditions.repository.ts
 import { CoursesRepository } from '../../src/courses/courses.repository.ts';
 import { CoursesService } from '../../src/courses/courses.service.ts';
 import { Database } from '../../src/database/database.ts';
-import { createStaff, createUser } from '../support/accounts.ts';
+import { createClub, createStaff, createUser } from '../support/accounts.ts';
 import { createCourse } from '../support/courses.ts';
 import { createFlight } from '../support/flights.ts';
 import { useTestServer } from '../support/testServer.ts';
@@ -26,6 +26,12 @@ describe('search', () => {
       expect(await searchNames(await createUser(server), search)).toEqual(["St. Émile's Park"]);
     },
   );
+
+  it("finds a course by its club's name", async () => {
+    await createCourse(server, await createClub(server, 'Sügar Creek'), { name: 'Jones / Trent' });
+
+    expect(await searchNames(await createUser(server), 'sugar trent')).toEqual(['Jones / Trent']);
+  });
 
   it('treats SQL wildcards as separators', async () => {
     expect(await searchNames(await createUser(server), 'z%_\\\u0000')).toEqual([]);

@@ -14,6 +14,7 @@ import {
   scoreParticipant,
   setEventStatus,
 } from '../support/events.ts';
+import { putSponsor, uploadLogo } from '../support/sponsors.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();
@@ -201,6 +202,20 @@ it("lists every event of the club for its admin, and none of another's for an or
 
   expect((await admin.api.get('/events')).body).toMatchObject([{ id: event.id }]);
   expect((await organiser.api.get('/events')).body).toEqual([]);
+});
+
+it('duplicates the sponsors once, although the request is repeated', async () => {
+  const event = await createJoinedEvent();
+  const { body: logo } = await uploadLogo(event.course.club);
+  await putSponsor(event, event.path, { logoId: logo.id, holeNumbers: [3] }).expect(200);
+  const copy = { id: randomUUID(), name: 'Next week', date: '2031-06-12' };
+  const request = { ...copy, includesParticipants: false, includesSponsors: true };
+
+  await event.api.post(`${event.path}/copies`).send(request).expect(200);
+  await event.api.post(`${event.path}/copies`).send(request).expect(200);
+
+  const { body } = await event.api.get(`/events/${copy.id}/sponsors`);
+  expect(body).toMatchObject([{ name: 'Northbank', holeNumbers: [3] }]);
 });
 
 it('duplicates the settings and the field once, although the request is repeated', async () => {

@@ -4,7 +4,7 @@ import { MS_PER_MINUTE } from '@fairpace/domain';
 import { DateTime } from 'luxon';
 import { describe, expect, it } from 'vitest';
 
-import { createCourse } from '../support/courses.ts';
+import { createCourse, createReversedCourse } from '../support/courses.ts';
 import { createFlight, getFlight } from '../support/flights.ts';
 import {
   createEventFlight,
@@ -121,6 +121,25 @@ describe('a start delay', () => {
       { body: 'The start is delayed by 20 min. Your new tee time is 15:10.' },
     ]);
     expect(await listMessages(marshal, flight)).toEqual([]);
+  });
+
+  it('moves the flights of a course that shares a nine', async () => {
+    const { course, marshal } = await createFlightWithMarshal(server);
+    await createWaitingFlight(await createReversedCourse(server, course));
+
+    await delayFlights(marshal, `/courses/${course.id}`).expect(200, { flightCount: 1 });
+  });
+
+  it('leaves an unmarked group that was due before firstTeeTime', async () => {
+    const { course, marshal } = await createFlightWithMarshal(server);
+    const { teeTime } = await createWaitingFlight(course);
+    await createFlight(server, course, ['Ari Stone'], { teeTime: Date.now() - 90 * MS_PER_MINUTE });
+
+    const { body } = await delayFlights(marshal, `/courses/${course.id}`, {
+      firstTeeTime: teeTime,
+    });
+
+    expect(body).toEqual({ flightCount: 1 });
   });
 
   it('moves the tee time once when the request is repeated concurrently', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MS_PER_HOUR } from '@fairpace/domain';
 import { describe, expect, it } from 'vitest';
 
 import { createUser } from '../support/accounts.ts';
@@ -153,6 +154,17 @@ describe('acknowledgements', () => {
         { playerNames: ['Lee Novak'], status: 'waiting', hasPhone: false },
       ],
     });
+  });
+
+  it.each([
+    ['is due in two hours', 2],
+    ['has had the time to finish', -6],
+  ])('leave out a group without a phone that %s', async (_description, hours) => {
+    const fixture = await createSuspendedFlight();
+    const teeTime = Date.now() + hours * MS_PER_HOUR;
+    await createFlight(server, fixture.course, ['Lee Novak'], { teeTime });
+
+    expect((await getAcknowledgements(fixture)).unacknowledgedFlights).toHaveLength(1);
   });
 
   it('count a repeated acknowledgement once and acknowledge the message', async () => {

@@ -36,6 +36,15 @@ function mergeFlights(sheet, ...flights) {
 }
 
 describe('the starter', () => {
+  it('sees since when play is suspended', async () => {
+    const sheet = await createImportedSheet();
+    const { body: suspension } = await sheet.api
+      .post(`/courses/${sheet.course.id}/suspensions`)
+      .send({ id: randomUUID(), reason: 'Lightning' });
+
+    expect((await sheet.api.get(sheet.path)).body.suspendedAt).toBe(suspension.startedAt);
+  });
+
   it('records and undoes a tee-off', async () => {
     const sheet = await createImportedSheet();
     const id = randomUUID();

@@ -9,6 +9,8 @@ function describeUnreadableFile({ reason, rowNumber }: ErrorResponse['params']):
       return 'This workbook is in the old xls format, or has a password. Save it as xlsx or CSV.';
     case 'damaged':
       return 'This workbook is damaged. Open it, save it again, and choose the new file.';
+    case 'side_by_side':
+      return 'This sheet has two lists side by side. Head them "1st tee" and "10th tee" and give both the same columns, or put one below the other.';
     case 'quotes':
       return `Row ${rowNumber} has a quotation mark that is not closed. Correct it in the file.`;
     default:

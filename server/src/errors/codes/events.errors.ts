@@ -33,7 +33,7 @@ export const EVENTS_ERROR_STATUSES = {
   /** params: `name`, of the participant whom the user joined as */
   already_in_event: HttpStatus.CONFLICT,
   not_on_start_list: HttpStatus.CONFLICT,
-  /** params: `reason` (`legacy_excel`, `damaged`, `binary` or `quotes`); `rowNumber` for `quotes` */
+  /** params: `reason` (`legacy_excel`, `damaged`, `binary`, `side_by_side` or `quotes`, with `rowNumber`) */
   start_list_unreadable: HttpStatus.UNPROCESSABLE_ENTITY,
   start_list_empty: HttpStatus.UNPROCESSABLE_ENTITY,
   /** params: `limit`, `unit` (`rows`, `columns` or `bytes`) */

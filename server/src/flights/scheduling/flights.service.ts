@@ -19,6 +19,7 @@ import { FlightProgressService } from '../record/flightProgress.service.ts';
 import { FlightsNotifier } from '../state/flights.notifier.ts';
 import {
   type FlightRow,
+  type FlightsFilter,
   FlightsRepository,
   type NewFlightRow,
 } from '../state/flights.repository.ts';
@@ -107,20 +108,25 @@ export class FlightsService {
     });
   }
 
-  /** Delays the flights of an event, or of a course today, that have not left their first tee. Returns their ids. */
+  /**
+   * Delays the flights of an event, or today's on a course and its linked courses, that have not
+   * left their first tee. One without a phone is assumed to have left if it is due before
+   * `firstTeeTime`. Returns their ids.
+   */
   delayWaitingFlights(
     scope: { courseId: string } | { eventId: string },
     minutes: number,
+    firstTeeTime = -Infinity,
   ): Promise<string[]> {
     return this.database.runInTransaction(async () => {
       const activeIds = await this.repository.lockActiveFlights(
-        'eventId' in scope
-          ? scope
-          : { ...scope, lastPlayDate: await this.getToday(scope.courseId) },
+        'eventId' in scope ? scope : await this.createTodayFilter(scope.courseId),
       );
       const flightIds: string[] = [];
-      for (const state of await this.states.listStates(activeIds))
-        if (await this.returnToWaitingFromTee(state)) flightIds.push(state.id);
+      for (const state of await this.states.listStates(activeIds)) {
+        const isAssumedGone = state.playerIds.length === 0 && state.plan.teeTime < firstTeeTime;
+        if (!isAssumedGone && (await this.returnToWaitingFromTee(state))) flightIds.push(state.id);
+      }
       await this.repository.delayTeeTimes(flightIds, minutes);
       await this.notifyChanges(flightIds);
       return flightIds;
@@ -189,9 +195,13 @@ export class FlightsService {
     });
   }
 
-  private async getToday(courseId: string): Promise<string> {
+  private async createTodayFilter(courseId: string): Promise<FlightsFilter> {
     const { timeZone } = await this.courses.getPublishedCourse(courseId);
-    return getLocalDate(Date.now(), timeZone);
+    const courses = await this.courses.listLinkedCourses(courseId);
+    return {
+      courseIds: courses.map(({ id }) => id),
+      lastPlayDate: getLocalDate(Date.now(), timeZone),
+    };
   }
 
   private async notifyChanges(flightIds: string[]): Promise<void> {

@@ -12,7 +12,7 @@ import { NEXT_VERSION } from './flightState.sql.ts';
 export type FlightRow = typeof flights.$inferSelect;
 export type NewFlightRow = typeof flights.$inferInsert;
 
-type FlightsFilter = { eventId: string } | { courseId: string; lastPlayDate: string };
+export type FlightsFilter = { eventId: string } | { courseIds: string[]; lastPlayDate: string };
 
 const IS_ACTIVE = inArray(flights.status, ['waiting', 'playing']);
 
@@ -67,7 +67,7 @@ export class FlightsRepository {
       'eventId' in filter
         ? eq(flights.eventId, filter.eventId)
         : and(
-            eq(flights.courseId, filter.courseId),
+            inArray(flights.courseId, filter.courseIds),
             lte(flights.playDate, filter.lastPlayDate),
             not(IS_DRAFT_FLIGHT),
           );

@@ -3,6 +3,7 @@ import { detectMapping } from '../mapping/detectMapping.ts';
 import { readCsv } from './readCsv.ts';
 import { readWorkbook } from './readWorkbook.ts';
 import { type FileOptions, MAX_TABLE_BYTES, type SheetFile } from '../sheets.schemas.ts';
+import { stackTees } from './stackTees.ts';
 import { createTooLargeError } from './tableRows.ts';
 
 const ZIP_SIGNATURE = '504b0304';
@@ -27,7 +28,8 @@ export async function readSheetFile(content: Buffer, options: FileOptions): Prom
     : { ...readCsv(content, options), sheetName: null, sheetNames: [] };
 
   if (table.rows.length === 0) throw new ApiError('start_list_empty', 'file has no rows');
-  if (Buffer.byteLength(JSON.stringify(table.rows)) > MAX_TABLE_BYTES)
+  const rows = stackTees(table.rows);
+  if (Buffer.byteLength(JSON.stringify(rows)) > MAX_TABLE_BYTES)
     throw createTooLargeError(MAX_TABLE_BYTES, 'bytes');
-  return { ...table, mapping: detectMapping(table.rows) };
+  return { ...table, rows, mapping: detectMapping(rows) };
 }

@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 import { dropRightWhile } from 'es-toolkit';
 
 import { ApiError } from '../../errors/apiError.ts';
@@ -16,11 +18,13 @@ export function createTooLargeError(limit: number, unit: 'rows' | 'columns' | 'b
   );
 }
 
+/** Control codes that are not white space, direction marks and the soft hyphen. */
+const INVISIBLE_PATTERN = /(?![\s\0])[\p{Cc}\p{Bidi_Control}\u00AD\u2060]/gu;
+
 /** NFKC also converts no-break spaces and full-width digits. A line break can separate names. */
 function normalizeCell(text: string): string {
-  return text
-    .trim()
-    .slice(0, MAX_CELL_LENGTH)
+  return stripVTControlCharacters(text.trim().slice(0, MAX_CELL_LENGTH))
+    .replace(INVISIBLE_PATTERN, '')
     .normalize('NFKC')
     .replace(/[\s\0\u200B]+/g, (spaces) => (spaces.includes('\n') ? '\n' : ' '))
     .replace(/[‘’]/g, "'")

@@ -1,4 +1,5 @@
 import { isEmptyCell } from '../cells/cellResults.ts';
+import { parseTeeTime } from '../cells/parseStarts.ts';
 import type { TableRow } from '../sheets.schemas.ts';
 
 const HOLE_PATTERN =
@@ -20,4 +21,9 @@ export function isHoleText(text: string): boolean {
 
 export function isNumberText(text: string): boolean {
   return /^[+-]?\d+([.,]\d+)?$/.test(text);
+}
+
+/** A bare number, such as 12.40, can be a handicap or an id. */
+export function isTimeText(text: string): boolean {
+  return !isNumberText(text) && 'value' in parseTeeTime(text);
 }

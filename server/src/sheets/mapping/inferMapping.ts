@@ -1,16 +1,10 @@
 import { range } from 'es-toolkit';
 
-import { parseTeeTime } from '../cells/parseStarts.ts';
 import { listDateCandidates } from '../cells/parseDates.ts';
 import type { Mapping, TableRow } from '../sheets.schemas.ts';
-import { isColumnOf, isHoleText, isNumberText } from './columnValues.ts';
+import { isColumnOf, isHoleText, isTimeText } from './columnValues.ts';
 
 const FULL_NAME_PATTERN = /^(guest|\p{L}[^@]*[ \n]\p{L}[^@]*)$/iu;
-
-/** A bare number, such as 12.40, can be a handicap or an id. */
-function isTimeText(text: string): boolean {
-  return !isNumberText(text) && 'value' in parseTeeTime(text);
-}
 
 /** Maps a table without a header, such as pasted rows, by what its cells contain. */
 export function inferMapping(rows: TableRow[]): Mapping {

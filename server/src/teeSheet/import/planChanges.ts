@@ -20,7 +20,7 @@ import { describeChange, describeMissingGroup, getStoredValues } from './describ
 import { findCourse } from './resolveCourses.ts';
 import type { BookingChange } from './teeSheetImport.schemas.ts';
 
-const LISTING_FIELDS = ['reference', 'listedTeeTime', 'listedStartHole'] as const;
+export const LISTING_FIELDS = ['reference', 'listedTeeTime', 'listedStartHole'] as const;
 
 export interface ImportTarget extends SheetScope {
   date: string;

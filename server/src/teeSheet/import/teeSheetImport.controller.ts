@@ -5,12 +5,19 @@ import { AllowRoles, STAFF_ROLES } from '../../access/accessRules.ts';
 import { IdParam, Returns } from '../../http/decorators.ts';
 import { AcceptsFile, FileContent } from '../../http/uploads.ts';
 import { type FileOptions, fileOptionsSchema } from '../../sheets/sheets.schemas.ts';
+import { ImportUndoService } from './importUndo.service.ts';
 import { SheetFilesService } from './sheetFiles.service.ts';
 import {
   type ImportPreview,
   importPreviewSchema,
   type ImportRequest,
   importRequestSchema,
+  type ImportResult,
+  importResultSchema,
+  type ImportUndo,
+  type ImportUndoResult,
+  importUndoResultSchema,
+  importUndoSchema,
   type PastedRows,
   pastedRowsSchema,
   type TeeSheetFile,
@@ -23,6 +30,7 @@ export class TeeSheetImportController {
   constructor(
     private readonly files: SheetFilesService,
     private readonly imports: TeeSheetImportService,
+    private readonly undos: ImportUndoService,
   ) {}
 
   @Post('file')
@@ -59,11 +67,21 @@ export class TeeSheetImportController {
 
   @Post('import')
   @AllowRoles('course', STAFF_ROLES)
-  @Returns(importPreviewSchema)
+  @Returns(importResultSchema)
   importTeeSheet(
     @IdParam('courseId') courseId: string,
     @Body({ schema: importRequestSchema }) request: ImportRequest,
-  ): Promise<ImportPreview> {
+  ): Promise<ImportResult> {
     return this.imports.importSheet(courseId, request);
+  }
+
+  @Post('import/undo')
+  @AllowRoles('course', STAFF_ROLES)
+  @Returns(importUndoResultSchema)
+  undoTeeSheetImport(
+    @IdParam('courseId') courseId: string,
+    @Body({ schema: importUndoSchema }) request: ImportUndo,
+  ): Promise<ImportUndoResult> {
+    return this.undos.undoImport(courseId, request);
   }
 }

@@ -1,13 +1,16 @@
-import { bookingFields } from '@fairpace/domain';
+import { bookingFields, MAX_BOOKINGS_PER_REQUEST } from '@fairpace/domain';
 import * as z from 'zod';
 
+import { holeNumberSchema } from '../../courses/holes.schemas.ts';
 import { idSchema, localDateSchema, timestampSchema } from '../../http/schemas.ts';
 import {
+  MAX_CELL_LENGTH,
   sheetPlayerSchema,
   sheetFileSchema,
   sheetReportSchema,
   sheetRequestSchema,
 } from '../../sheets/sheets.schemas.ts';
+import { absenceRequestSchema, bookingRequestSchema } from '../teeSheet.schemas.ts';
 
 /** Text of this length is parsed on the main thread. */
 export const MAX_PASTED_LENGTH = 100_000;
@@ -72,3 +75,48 @@ export const importPreviewSchema = sheetReportSchema
   })
   .meta({ id: 'TeeSheetPreview' });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
+
+const previousGroupSchema = z.object({
+  id: idSchema,
+  version: z.int().min(0).describe("The flight's version after the import"),
+  absence: absenceRequestSchema.shape.absence.describe('`removed` for a group that was added'),
+  booking: bookingRequestSchema
+    .extend({
+      shotgunLabel: z
+        .string()
+        .regex(/^\d\d?[AB]?$/)
+        .nullable(),
+      reference: z
+        .string()
+        .max(MAX_CELL_LENGTH)
+        .refine((text) => !text.includes('\0'))
+        .nullable(),
+      listedTeeTime: timestampSchema.nullable(),
+      listedStartHole: holeNumberSchema.nullable(),
+    })
+    .optional(),
+});
+
+export const importUndoSchema = z
+  .object({
+    date: localDateSchema,
+    groups: z
+      .array(previousGroupSchema)
+      .max(MAX_BOOKINGS_PER_REQUEST)
+      .describe('The groups that the import changed, as they were before it'),
+  })
+  .meta({ id: 'TeeSheetImportUndo' });
+export type ImportUndo = z.infer<typeof importUndoSchema>;
+
+export const importResultSchema = importPreviewSchema
+  .extend({ undo: importUndoSchema })
+  .meta({ id: 'TeeSheetImport' });
+export type ImportResult = z.infer<typeof importResultSchema>;
+
+export const importUndoResultSchema = z
+  .object({
+    undoneCount: z.int(),
+    keptCount: z.int().describe('The groups that have changed since the import, and stay'),
+  })
+  .meta({ id: 'TeeSheetImportUndoResult' });
+export type ImportUndoResult = z.infer<typeof importUndoResultSchema>;

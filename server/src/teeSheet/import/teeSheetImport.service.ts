@@ -14,10 +14,11 @@ import {
 import { StartDelaysRepository } from '../../startDelays/startDelays.repository.ts';
 import { BookingEditsService } from '../bookingEdits.service.ts';
 import { SheetLoader, type SheetScope } from '../sheetLoader.ts';
+import { ImportUndoService } from './importUndo.service.ts';
 import { planChanges, type PlannedChange } from './planChanges.ts';
 import { addCourseProblems } from './resolveCourses.ts';
 import { SheetFilesService } from './sheetFiles.service.ts';
-import type { ImportPreview, ImportRequest } from './teeSheetImport.schemas.ts';
+import type { ImportPreview, ImportRequest, ImportResult } from './teeSheetImport.schemas.ts';
 
 type ImportPlan = Omit<ImportPreview, 'changes' | 'entries'> &
   SheetContent & { changes: PlannedChange[] };
@@ -36,6 +37,7 @@ export class TeeSheetImportService {
     private readonly loader: SheetLoader,
     private readonly files: SheetFilesService,
     private readonly bookings: BookingEditsService,
+    private readonly undos: ImportUndoService,
     private readonly flights: FlightsService,
     private readonly delays: StartDelaysRepository,
     private readonly courses: CoursesService,
@@ -45,10 +47,10 @@ export class TeeSheetImportService {
     return toPreview(await this.createPlan(await this.loader.loadScope(courseId), request));
   }
 
-  importSheet(courseId: string, request: ImportRequest): Promise<ImportPreview> {
+  importSheet(courseId: string, request: ImportRequest): Promise<ImportResult> {
     return this.loader.editSheet(courseId, async (scope) => {
       const dayFlights = await this.loader.listDayFlights(scope, getSheetDate(request));
-      await this.loader.lockFlights(
+      const previousFlights = await this.loader.lockFlights(
         scope,
         dayFlights.map(({ id }) => id),
       );
@@ -66,7 +68,8 @@ export class TeeSheetImportService {
         ),
       );
       await this.files.rememberMapping(scope.course.clubId, request);
-      return toPreview(plan);
+      const undo = await this.undos.createUndo(scope, plan.date, plan.changes, previousFlights);
+      return { ...toPreview(plan), undo };
     });
   }
 

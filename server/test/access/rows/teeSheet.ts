@@ -6,6 +6,7 @@ export default {
   readTeeSheetText: STAFF,
   previewTeeSheet: STAFF,
   importTeeSheet: STAFF,
+  undoTeeSheetImport: STAFF,
   saveBookings: STAFF,
   setGroupAbsence: STAFF,
   setTeeTimes: STAFF,
