@@ -25,6 +25,14 @@ const SOCKET_IDLE_TIMEOUT_MS = 35_000;
 /** Ends a request body that arrives slowly but never stalls. Allows 20 MB at 0.6 Mbit/s. */
 const REQUEST_TIMEOUT_MS = 300_000;
 
+const COMPRESSION_OPTIONS = {
+  globalDecompression: false,
+  // Up to this size, a stream and the thread pool cost more than compressing in one call.
+  syncThreshold: 128 * 1024,
+  // On JSON, about half the time of the default level for a tenth more bytes.
+  zlibOptions: { level: 3 },
+};
+
 /** Migrates the database and builds the application. The caller starts it. */
 export async function createApp(config: ServerConfig): Promise<NestFastifyApplication> {
   await migrateDatabase(config.DATABASE_URL);
@@ -49,7 +57,7 @@ export async function createApp(config: ServerConfig): Promise<NestFastifyApplic
   registerDefaultHeaders(adapter.getInstance());
   registerResponseFilter(adapter.getInstance());
   registerUploadBatching(adapter.getInstance());
-  await app.register(compress, { globalDecompression: false });
+  await app.register(compress, COMPRESSION_OPTIONS);
   await app.register(multipart);
   await app.register(serveConsoleFiles, config);
   if (config.CORS_ORIGINS) {

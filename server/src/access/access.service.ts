@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 
 import { ApiError } from '../errors/apiError.ts';
 import { AccessRepository, type Resource, type ResourceRelations } from './access.repository.ts';
-import type { ResourceRole } from './accessRules.ts';
+import type { AllowedRoles, ResourceRole } from './accessRules.ts';
 import { type Session, SessionsRepository } from './sessions.repository.ts';
 import { hashToken } from './tokens.ts';
 
@@ -21,11 +21,11 @@ function requireAllowedRole(
   userId: string,
   resource: Resource,
   relations: ResourceRelations | null,
-  allowedRoles: readonly ResourceRole[],
+  allowedRoles: AllowedRoles,
 ): ResourceRole[] {
   if (!relations) throw new ApiError('not_found', `No ${resource.type} has id ${resource.id}`);
   const roles = listRoles(userId, relations);
-  if (!allowedRoles.some((role) => roles.includes(role))) {
+  if (allowedRoles !== 'any' && !allowedRoles.some((role) => roles.includes(role))) {
     throw new ApiError(
       'forbidden',
       `Access to ${resource.type} ${resource.id} requires one of the roles: ${allowedRoles.join(', ')}`,
@@ -49,7 +49,7 @@ export class AccessService {
   async authorizeToken(
     token: unknown,
     resource: Resource,
-    allowedRoles: readonly ResourceRole[],
+    allowedRoles: AllowedRoles,
   ): Promise<{ session: Session; roles: ResourceRole[] }> {
     const { session, relations } = await this.requireSession(token, (tokenHash) =>
       this.repository.findCaller(tokenHash, resource),
@@ -60,11 +60,7 @@ export class AccessService {
     };
   }
 
-  async requireRole(
-    userId: string,
-    resource: Resource,
-    allowedRoles: readonly ResourceRole[],
-  ): Promise<void> {
+  async requireRole(userId: string, resource: Resource, allowedRoles: AllowedRoles): Promise<void> {
     const relations = await this.repository.findRelations(userId, resource);
     requireAllowedRole(userId, resource, relations, allowedRoles);
   }

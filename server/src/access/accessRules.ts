@@ -17,10 +17,13 @@ export type ResourceType = 'club' | 'course' | 'event' | 'flight' | 'round';
  */
 export type ResourceRole = ClubRole | 'player' | 'round_owner' | 'event_organiser';
 
+/** With `any`, the caller needs no role, and the handler decides from `@CurrentRoles`. */
+export type AllowedRoles = readonly ResourceRole[] | 'any';
+
 type AccessRule =
   | { type: 'anonymous' }
   | { type: 'signed_in' }
-  | { type: 'roles'; resourceType: ResourceType; roles: readonly ResourceRole[] };
+  | { type: 'roles'; resourceType: ResourceType; roles: AllowedRoles };
 
 export interface AuthorizedRequest extends FastifyRequest<{ Params: Record<string, string> }> {
   session?: Session;
@@ -39,10 +42,7 @@ export function AllowSignedIn(): MethodDecorator {
   return applyDecorators(DeclareAccessRule({ type: 'signed_in' }), ApiBearerAuth());
 }
 
-export function AllowRoles(
-  resourceType: ResourceType,
-  roles: readonly ResourceRole[],
-): MethodDecorator {
+export function AllowRoles(resourceType: ResourceType, roles: AllowedRoles): MethodDecorator {
   return applyDecorators(
     DeclareAccessRule({ type: 'roles', resourceType, roles }),
     ApiBearerAuth(),

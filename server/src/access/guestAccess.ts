@@ -18,8 +18,6 @@ export const GUEST_SCOPES: Partial<Record<string, 'any' | 'own_course'>> = {
   uploadFixes: 'any',
   getFlightsAhead: 'any',
   leaveFlight: 'any',
-  saveScore: 'any',
-  confirmCard: 'any',
   getCourse: 'own_course',
   getFlags: 'own_course',
 };

@@ -8,7 +8,11 @@ import { LRUCache } from 'lru-cache';
 import { BATCH_OPTIONS } from '../database/batchOptions.ts';
 import { Database } from '../database/database.ts';
 import { courses, flights } from '../database/schema/index.ts';
-import { FLIGHT_STATE_FIELDS, IS_REQUESTED_FLIGHT } from '../flights/state/flightState.sql.ts';
+import {
+  FLIGHT_STATE_FIELDS,
+  IS_REQUESTED_FLIGHT,
+  toFlightState,
+} from '../flights/state/flightState.sql.ts';
 import type { FlightState, FlightWrite } from '../flights/state/flightState.ts';
 import { FlightWritesRepository } from '../flights/state/flightWrites.repository.ts';
 import { hasUnacknowledgedMessages } from '../messages/messages.sql.ts';
@@ -21,15 +25,13 @@ const HOLE_LOGS_TAG = sql<string>`${flights.code} || ' ' || ${flights.changeVers
 
 const TRACKED_FLIGHT_FIELDS = {
   ...FLIGHT_STATE_FIELDS,
-  progress: {
-    ...FLIGHT_STATE_FIELDS.progress,
-    holeLogs: selectHoleLogsUnless(sql`${HOLE_LOGS_TAG} = any(${sql.placeholder('cachedTags')})`),
-  },
+  holeLogs: selectHoleLogsUnless(sql`${HOLE_LOGS_TAG} = any(${sql.placeholder('cachedTags')})`),
   holeLogsTag: HOLE_LOGS_TAG,
   hasMessages: hasUnacknowledgedMessages(flights.id),
 };
 
-interface TrackedFlight extends FlightState {
+interface TrackedFlight {
+  state: FlightState;
   hasMessages: boolean;
 }
 
@@ -77,12 +79,14 @@ export class FixesRepository {
     );
 
     return flightIds.map((flightId, index) => {
-      const row = rows.find(({ id }) => id === flightId);
+      const row = rows.find(({ state }) => state.id === flightId);
       if (!row) return undefined;
-      const { progress, holeLogsTag: tag } = row;
-      if (progress.holeLogs) this.holeLogsCache.set(flightId, { tag, holeLogs: progress.holeLogs });
-      const holeLogs = progress.holeLogs ?? cachedEntries[index]?.holeLogs ?? [];
-      return { ...row, progress: { ...progress, holeLogs } };
+      const { state, holeLogs, holeLogsTag: tag, hasMessages } = row;
+      if (holeLogs) this.holeLogsCache.set(flightId, { tag, holeLogs });
+      return {
+        state: toFlightState(state, holeLogs ?? cachedEntries[index]?.holeLogs ?? []),
+        hasMessages,
+      };
     });
   }
 

@@ -40,8 +40,11 @@ export class FixesService {
       ...fix,
       at: resolveRecordedTime(fix.at, receivedAt),
     }));
-    const flight = requireFlight(await this.repository.findFlight(flightId), flightId);
-    const { before, after } = await this.storeUpload(flight, {
+    const { state, hasMessages } = requireFlight(
+      await this.repository.findFlight(flightId),
+      flightId,
+    );
+    const { before, after } = await this.storeUpload(state, {
       session,
       fixes,
       hasPosition,
@@ -57,7 +60,7 @@ export class FixesService {
       version: after.version,
       serverTime: Date.now(),
       lastFixAt: progress.lastFix?.at ?? null,
-      messages: flight.hasMessages ? await this.messages.listUnacknowledgedMessages(flightId) : [],
+      messages: hasMessages ? await this.messages.listUnacknowledgedMessages(flightId) : [],
       suspensions: after.suspensions,
       pace: batch.needsPace ? await this.pace.getFlightPace(flightId, after) : undefined,
       update: needsUpdate ? { plan, progress } : undefined,

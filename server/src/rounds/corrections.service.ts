@@ -72,8 +72,11 @@ export class CorrectionsService {
     { scores, confirmedRoundIds }: PaperCardsRequest,
   ): Promise<void> {
     return this.database.runInTransaction(async () => {
-      const flight = requireFlight(await this.rounds.lockFlight(flightId), flightId);
-      const rounds = (await this.rounds.listRounds({ flightId })).filter(holdsCard);
+      const { flight, rounds: flightRounds } = requireFlight(
+        await this.rounds.lockFlight(flightId),
+        flightId,
+      );
+      const rounds = flightRounds.filter(holdsCard);
       const getRound = (roundId: string): CardRound =>
         requireRound(
           rounds.find((round) => round.roundId === roundId),

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 
 import { type CardFlight, type CardRound, RoundsRepository } from './rounds.repository.ts';
 import { ScoreEntriesRepository, type StoredScoreEntry } from './scoreEntries.repository.ts';
-import { holdsCard, requireRound, requireScorableHole } from './scoreRules.ts';
+import { requireRound, requireScorableHole } from './scoreRules.ts';
 
 interface LockedCard {
   flight: CardFlight;
@@ -18,12 +18,13 @@ export class EntryLocker {
   ) {}
 
   async lockCard(roundId: string): Promise<LockedCard> {
-    const flight = requireRound(await this.rounds.lockFlightOfRound(roundId), roundId);
-    const round = await this.getRound(roundId);
-    return {
-      flight,
-      round: holdsCard(round) ? round : await this.getRound(round.cardRoundId ?? roundId),
-    };
+    const { flight, rounds } = requireRound(await this.rounds.lockFlightOfRound(roundId), roundId);
+    const getRound = (id: string): CardRound =>
+      requireRound(
+        rounds.find((round) => round.roundId === id),
+        id,
+      );
+    return { flight, round: getRound(getRound(roundId).cardRoundId ?? roundId) };
   }
 
   async lockEntry(
@@ -33,10 +34,5 @@ export class EntryLocker {
     const { flight, round } = await this.lockCard(roundId);
     requireScorableHole(flight, round, holeNumber);
     return { flight, round, entry: await this.entries.getEntry(round.roundId, holeNumber) };
-  }
-
-  private async getRound(roundId: string): Promise<CardRound> {
-    const [round] = await this.rounds.listRounds({ roundIds: [roundId] });
-    return requireRound(round, roundId);
   }
 }

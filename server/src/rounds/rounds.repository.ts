@@ -1,10 +1,15 @@
 import type { Gender, ParticipantStatus } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
-
+import { and, eq, getTableColumns, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
-import { matchAnyValue } from '../database/conditions.ts';
-import { Database } from '../database/database.ts';
+
+import { Database, type DrizzleClient } from '../database/database.ts';
+import {
+  type RowQuery,
+  selectJsonArray,
+  selectJsonRow,
+  toJsonObject,
+} from '../database/jsonRows.ts';
 import {
   courses,
   eventParticipants,
@@ -26,14 +31,40 @@ export interface CardRound extends Omit<PlayerCard, 'entries' | 'teamNumber' | '
   team: string | null;
 }
 
-const EVENT_COLUMNS = omit(getTableColumns(events), ['cards']);
-
 export interface CardFlight extends Pick<FlightRow, 'id' | 'status' | 'teeTime' | 'finishedAt'> {
   courseName: string;
   event: Omit<typeof events.$inferSelect, 'cards'> | null;
 }
 
 export const HAS_LEFT = sql<boolean>`${rounds.leftAt} is not null`;
+
+interface FlightCards {
+  flight: CardFlight;
+  /** In the order in which the players joined. Includes those who left. */
+  rounds: CardRound[];
+}
+
+const EVENT = toJsonObject(omit(getTableColumns(events), ['cards']));
+
+const ROUND = toJsonObject({
+  roundId: rounds.id,
+  flightId: rounds.flightId,
+  userId: rounds.userId,
+  name: PLAYER_NAME,
+  teeSetName: rounds.teeSetName,
+  playingHandicap: rounds.playingHandicap,
+  holes: rounds.holes,
+  hasLeft: HAS_LEFT,
+  courseHandicap: rounds.courseHandicap,
+  cardRoundId: rounds.cardRoundId,
+  confirmedAt: rounds.confirmedAt,
+  handicap: rounds.handicap,
+  gender: rounds.gender,
+  playerNumber: sql<number | null>`${eventParticipants.playerNumber}`,
+  team: eventParticipants.team,
+  division: eventParticipants.division,
+  status: sql<ParticipantStatus>`coalesce(${eventParticipants.status}, 'active')`,
+});
 
 const ID = sql.placeholder('id');
 const FLIGHT_ID_OF_ROUND = sql`(select ${rounds.flightId} from ${rounds} where ${rounds.id} = ${ID})`;
@@ -43,61 +74,44 @@ const FLIGHT_CONDITIONS = { flight: eq(flights.id, ID), round: eq(flights.id, FL
 
 type IdType = keyof typeof FLIGHT_CONDITIONS;
 
+function selectRounds(
+  client: DrizzleClient,
+  condition: SQL,
+): RowQuery<CardRound> & Promise<{ row: CardRound }[]> {
+  return client
+    .select({ row: ROUND })
+    .from(rounds)
+    .leftJoin(users, eq(users.id, rounds.userId))
+    .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
+    .where(condition)
+    .orderBy(rounds.sequenceNumber);
+}
+
 @Injectable()
 export class RoundsRepository {
   constructor(private readonly database: Database) {}
 
   /** Locks the flight against other score writes, and its event against closing, until the transaction ends. */
-  lockFlight(flightId: string): Promise<CardFlight | undefined> {
+  lockFlight(flightId: string): Promise<FlightCards | undefined> {
     return this.lockFlightBy('flight', flightId);
   }
 
   /** Each statement resolves the flight again, since the round can move until its event is locked. */
-  lockFlightOfRound(roundId: string): Promise<CardFlight | undefined> {
+  lockFlightOfRound(roundId: string): Promise<FlightCards | undefined> {
     return this.lockFlightBy('round', roundId);
   }
 
-  findFlight(flightId: string): Promise<CardFlight | undefined> {
+  findFlight(flightId: string): Promise<FlightCards | undefined> {
     return this.findFlightBy('flight', flightId);
   }
 
-  findFlightOfRound(roundId: string): Promise<CardFlight | undefined> {
+  findFlightOfRound(roundId: string): Promise<FlightCards | undefined> {
     return this.findFlightBy('round', roundId);
   }
 
-  /** In the order in which the players joined. Includes those who left. */
-  listRounds(filter: { flightId: string } | { roundIds: string[] }): Promise<CardRound[]> {
-    const [name, condition] =
-      'flightId' in filter
-        ? ['select_flight_rounds', eq(rounds.flightId, sql.placeholder('flightId'))]
-        : ['select_rounds', matchAnyValue(rounds.id, 'roundIds')];
-    return this.database.runPreparedQuery(name, filter, (client) =>
-      client
-        .select({
-          roundId: rounds.id,
-          flightId: rounds.flightId,
-          userId: rounds.userId,
-          name: PLAYER_NAME,
-          teeSetName: rounds.teeSetName,
-          playingHandicap: rounds.playingHandicap,
-          holes: rounds.holes,
-          hasLeft: HAS_LEFT,
-          courseHandicap: rounds.courseHandicap,
-          cardRoundId: rounds.cardRoundId,
-          confirmedAt: rounds.confirmedAt,
-          handicap: rounds.handicap,
-          gender: rounds.gender,
-          playerNumber: eventParticipants.playerNumber,
-          team: eventParticipants.team,
-          division: eventParticipants.division,
-          status: sql<ParticipantStatus>`coalesce(${eventParticipants.status}, 'active')`,
-        })
-        .from(rounds)
-        .leftJoin(users, eq(users.id, rounds.userId))
-        .leftJoin(eventParticipants, eq(eventParticipants.id, rounds.participantId))
-        .where(condition)
-        .orderBy(rounds.sequenceNumber),
-    );
+  async listRounds(roundIds: string[]): Promise<CardRound[]> {
+    const rows = await selectRounds(this.database.client, inArray(rounds.id, roundIds));
+    return rows.map(({ row }) => row);
   }
 
   async listEventFlightIds(eventId: string): Promise<string[]> {
@@ -113,42 +127,56 @@ export class RoundsRepository {
     return event?.flightIds ?? [];
   }
 
-  /** The event comes first, as in the organiser's writes. */
-  private async lockFlightBy(idType: IdType, id: string): Promise<CardFlight | undefined> {
+  /** An event comes first, as in the organiser's writes. */
+  private async lockFlightBy(idType: IdType, id: string): Promise<FlightCards | undefined> {
     const isFlight = FLIGHT_CONDITIONS[idType];
-    await this.database.runPreparedQuery(`lock_event_by_${idType}`, { id }, (client) => {
-      const eventId = client.select({ id: flights.eventId }).from(flights).where(isFlight);
-      return client
-        .select({ id: events.id })
-        .from(events)
-        .where(eq(events.id, eventId))
-        .for('share');
-    });
-    await this.database.runPreparedQuery(`lock_flight_by_${idType}`, { id }, (client) =>
-      client.select({ id: flights.id }).from(flights).where(isFlight).for('no key update'),
-    );
+    const lockFlights = (name: string, condition?: SQL): Promise<unknown[]> =>
+      this.database.runPreparedQuery(`lock_${name}_by_${idType}`, { id }, (client) =>
+        client
+          .select({ id: flights.id })
+          .from(flights)
+          .where(and(isFlight, condition))
+          .for('no key update'),
+      );
+
+    const [flightWithoutEvent] = await lockFlights('flight_without_event', isNull(flights.eventId));
+    if (!flightWithoutEvent) {
+      await this.database.runPreparedQuery(`lock_event_by_${idType}`, { id }, (client) => {
+        const eventId = client.select({ id: flights.eventId }).from(flights).where(isFlight);
+        return client
+          .select({ id: events.id })
+          .from(events)
+          .where(eq(events.id, eventId))
+          .for('share');
+      });
+      await lockFlights('flight');
+    }
     return this.findFlightBy(idType, id);
   }
 
-  private async findFlightBy(idType: IdType, id: string): Promise<CardFlight | undefined> {
-    const [flight] = await this.database.runPreparedQuery(
-      `select_card_flight_by_${idType}`,
+  private async findFlightBy(idType: IdType, id: string): Promise<FlightCards | undefined> {
+    const [cards] = await this.database.runPreparedQuery(
+      `select_flight_cards_by_${idType}`,
       { id },
       (client) =>
         client
           .select({
-            id: flights.id,
-            status: flights.status,
-            teeTime: flights.teeTime,
-            finishedAt: flights.finishedAt,
-            courseName: courses.name,
-            event: EVENT_COLUMNS,
+            flight: toJsonObject({
+              id: flights.id,
+              status: flights.status,
+              teeTime: flights.teeTime,
+              finishedAt: flights.finishedAt,
+              courseName: courses.name,
+              event: selectJsonRow(
+                client.select({ row: EVENT }).from(events).where(eq(events.id, flights.eventId)),
+              ),
+            }),
+            rounds: selectJsonArray(selectRounds(client, eq(rounds.flightId, flights.id))),
           })
           .from(flights)
           .innerJoin(courses, eq(courses.id, flights.courseId))
-          .leftJoin(events, eq(events.id, flights.eventId))
           .where(FLIGHT_CONDITIONS[idType]),
     );
-    return flight;
+    return cards;
   }
 }

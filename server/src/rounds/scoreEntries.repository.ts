@@ -4,6 +4,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
+import { toJsonObject } from '../database/jsonRows.ts';
 import { createPlaceholders } from '../database/placeholders.ts';
 import { rounds, scoreEntries, users } from '../database/schema/index.ts';
 import { pickExcludedColumns } from '../database/upserts.ts';
@@ -15,6 +16,11 @@ export interface StoredScoreEntry extends ScoreEntry {
   correctedByName: string | null;
   fixedStrokes: number | null;
 }
+
+const ENTRY = toJsonObject({
+  ...getTableColumns(scoreEntries),
+  correctedByName: users.displayName,
+});
 
 const VALUE_KEYS = [
   'status',
@@ -94,13 +100,13 @@ export class ScoreEntriesRepository {
     return selectEntry(await this.listEntries([roundId], holeNumber), roundId, holeNumber);
   }
 
-  listEntries(roundIds: string[], holeNumber?: number): Promise<StoredScoreEntry[]> {
-    return this.database.runPreparedQuery(
+  async listEntries(roundIds: string[], holeNumber?: number): Promise<StoredScoreEntry[]> {
+    const rows = await this.database.runPreparedQuery(
       'select_score_entries',
       { roundIds, holeNumber },
       (client) =>
         client
-          .select({ ...getTableColumns(scoreEntries), correctedByName: users.displayName })
+          .select({ entry: ENTRY })
           .from(scoreEntries)
           .leftJoin(users, eq(users.id, scoreEntries.correctedByUserId))
           .where(
@@ -114,6 +120,7 @@ export class ScoreEntriesRepository {
           )
           .orderBy(scoreEntries.roundId, scoreEntries.holeNumber),
     );
+    return rows.map(({ entry }) => entry);
   }
 
   async upsertEntries(entries: (typeof scoreEntries.$inferInsert)[]): Promise<void> {

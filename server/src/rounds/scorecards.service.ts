@@ -19,8 +19,7 @@ export class ScorecardsService {
   ) {}
 
   async getScorecard(flightId: string): Promise<Scorecard> {
-    const flight = requireFlight(await this.rounds.findFlight(flightId), flightId);
-    const rounds = await this.rounds.listRounds({ flightId });
+    const { flight, rounds } = requireFlight(await this.rounds.findFlight(flightId), flightId);
     return {
       flightId,
       courseName: flight.courseName,
@@ -37,8 +36,8 @@ export class ScorecardsService {
 
   /** For a member of a one-ball team, the team's card. */
   async getPlayerCard(roundId: string): Promise<PlayerCard> {
-    const flight = requireRound(await this.rounds.findFlightOfRound(roundId), roundId);
-    const columns = listCardColumns(await this.rounds.listRounds({ flightId: flight.id }), flight);
+    const { flight, rounds } = requireRound(await this.rounds.findFlightOfRound(roundId), roundId);
+    const columns = listCardColumns(rounds, flight);
     const [card] = await this.loadCards([requireRound(findOwnCard(columns, roundId), roundId)]);
     return requireRound(card, roundId);
   }

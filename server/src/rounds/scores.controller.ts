@@ -1,7 +1,12 @@
 import type { ScoreChanges } from '@fairpace/domain';
 import { Body, Controller, Delete, Get, Param, Put } from '@nestjs/common';
 
-import { AllowRoles, AllowSignedIn, CurrentSession } from '../access/accessRules.ts';
+import {
+  AllowRoles,
+  CurrentRoles,
+  type ResourceRole,
+  CurrentSession,
+} from '../access/accessRules.ts';
 import type { Session } from '../access/sessions.repository.ts';
 import { IdParam, Returns, ReturnsNoContent } from '../http/decorators.ts';
 import { CorrectionsService } from './corrections.service.ts';
@@ -50,26 +55,28 @@ export class ScoresController {
 
   /** The service checks that the caller was in the round's flight at `editedAt`. */
   @Put('rounds/:roundId/scores/:holeNumber')
-  @AllowSignedIn()
+  @AllowRoles('round', 'any')
   @Returns(savedScoreSchema)
   saveScore(
-    @CurrentSession() session: Session,
+    @CurrentSession() { userId }: Session,
+    @CurrentRoles() roles: ResourceRole[],
     @IdParam('roundId') roundId: string,
     @Param('holeNumber', { schema: holeNumberParameterSchema }) holeNumber: number,
     @Body({ schema: scoreEditRequestSchema }) request: ScoreEditRequest,
   ): Promise<SavedScore> {
-    return this.scores.saveScore(session.userId, roundId, holeNumber, request);
+    return this.scores.saveScore({ userId, roles }, roundId, holeNumber, request);
   }
 
   @Put('rounds/:roundId/confirmation')
-  @AllowSignedIn()
+  @AllowRoles('round', 'any')
   @ReturnsNoContent()
   confirmCard(
-    @CurrentSession() session: Session,
+    @CurrentSession() { userId }: Session,
+    @CurrentRoles() roles: ResourceRole[],
     @IdParam('roundId') roundId: string,
     @Body({ schema: cardConfirmationSchema }) request: CardConfirmation,
   ): Promise<void> {
-    return this.scores.confirmCard(session.userId, roundId, request);
+    return this.scores.confirmCard({ userId, roles }, roundId, request);
   }
 
   @Put('rounds/:roundId/scores/:holeNumber/correction')

@@ -8,9 +8,10 @@ import {
 } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 
-import { AccessService } from '../access/access.service.ts';
+import type { ResourceRole } from '../access/accessRules.ts';
 import { Database } from '../database/database.ts';
 import { FlightProgressService } from '../flights/record/flightProgress.service.ts';
+import { ApiError } from '../errors/apiError.ts';
 import { requireFlight } from '../errors/requireFlight.ts';
 import { EntryLocker } from './entryLocker.ts';
 import { LateScoresRepository } from './lateScores.repository.ts';
@@ -27,6 +28,12 @@ import type { CardConfirmation, SavedScore, ScoreEditRequest } from './scores.sc
 import { ScoresNotifier } from './scoresNotifier.ts';
 import { ScoringRightsRepository } from './scoringRights.repository.ts';
 import { RoundWritesRepository } from '../flights/cards/roundWrites.repository.ts';
+
+interface Scorer {
+  userId: string;
+  /** For the round. */
+  roles: ResourceRole[];
+}
 
 interface SkippedHole {
   flightId: string;
@@ -48,13 +55,12 @@ export class ScoresService {
     private readonly flightProgress: FlightProgressService,
     private readonly notifier: ScoresNotifier,
     private readonly locker: EntryLocker,
-    private readonly access: AccessService,
     private readonly scoringRights: ScoringRightsRepository,
     private readonly roundWrites: RoundWritesRepository,
   ) {}
 
   async saveScore(
-    userId: string,
+    scorer: Scorer,
     roundId: string,
     holeNumber: number,
     request: ScoreEditRequest,
@@ -62,7 +68,7 @@ export class ScoresService {
     const now = Date.now();
     const edit = { ...request, editedAt: Math.min(request.editedAt ?? now, now) };
 
-    await this.requireScorer(userId, roundId, edit.editedAt);
+    await this.requireScorer(scorer, roundId, edit.editedAt);
 
     return this.database.runInTransaction(async () => {
       const { flight, round, entry } = await this.locker.lockEntry(roundId, holeNumber);
@@ -84,9 +90,11 @@ export class ScoresService {
       const editedEntry = applyScoreEdit(entry, edit);
       await this.entries.upsertEntry(editedEntry);
 
-      await this.flightProgress.applyInputs(flight.id, [
-        { type: 'score', at: edit.editedAt, ...(edit.strokes && { holeNumber }) },
-      ]);
+      await this.flightProgress.applyInputToLockedFlight(flight.id, {
+        type: 'score',
+        at: edit.editedAt,
+        ...(edit.strokes && { holeNumber }),
+      });
       await this.notifier.notifyEdit(flight, editedEntry);
       if (round.confirmedAt !== null && hasScoreChanged(entry, editedEntry))
         await this.storeConfirmation(flight, round.roundId, null);
@@ -100,9 +108,9 @@ export class ScoresService {
   }
 
   /** Does nothing when a partner changed a score after `confirmedAt`, since the player has not seen it. */
-  async confirmCard(userId: string, roundId: string, request: CardConfirmation): Promise<void> {
+  async confirmCard(scorer: Scorer, roundId: string, request: CardConfirmation): Promise<void> {
     const confirmedAt = Math.min(request.confirmedAt ?? Infinity, Date.now());
-    await this.requireScorer(userId, roundId, confirmedAt);
+    await this.requireScorer(scorer, roundId, confirmedAt);
     await this.database.runInTransaction(async () => {
       const { flight, round } = await this.locker.lockCard(roundId);
       const edits = (await this.entries.listEntries([round.roundId])).flatMap(
@@ -117,7 +125,7 @@ export class ScoresService {
   /** Stores what each pick-up and skip of these rounds counts, before their handicaps are erased. */
   async fixNetDoubleBogeys(roundIds: string[]): Promise<void> {
     const entries = await this.entries.listEntries(roundIds);
-    const fixedEntries = (await this.rounds.listRounds({ roundIds })).flatMap((round) =>
+    const fixedEntries = (await this.rounds.listRounds(roundIds)).flatMap((round) =>
       listHoleScores({
         ...round,
         entries: entries.filter((entry) => entry.roundId === round.roundId),
@@ -137,10 +145,10 @@ export class ScoresService {
    */
   async recordSkippedHole({ flightId, holeNumber, at }: SkippedHole): Promise<void> {
     await this.database.runInTransaction(async () => {
-      const flight = requireFlight(await this.rounds.lockFlight(flightId), flightId);
+      const { flight, rounds } = requireFlight(await this.rounds.lockFlight(flightId), flightId);
       if (getEventClosedAt(flight) !== null) return;
 
-      const roundIds = (await this.rounds.listRounds({ flightId }))
+      const roundIds = rounds
         .filter((round) => isPlaying(round, flight) && hasHole(round, holeNumber))
         .map((round) => round.roundId);
       const entries = await this.entries.listEntries(roundIds, holeNumber);
@@ -152,15 +160,17 @@ export class ScoresService {
   }
 
   /** Judges by the time of the action, so that a later change of flight costs a phone without signal nothing. */
-  private async requireScorer(userId: string, roundId: string, actedAt: Timestamp): Promise<void> {
-    try {
-      await this.access.requireRole(userId, { type: 'round', id: roundId }, [
-        'player',
-        'round_owner',
-      ]);
-    } catch (error) {
-      if (!(await this.scoringRights.wasPartnerAt(userId, roundId, actedAt))) throw error;
-    }
+  private async requireScorer(
+    { userId, roles }: Scorer,
+    roundId: string,
+    actedAt: Timestamp,
+  ): Promise<void> {
+    if (roles.includes('player') || roles.includes('round_owner')) return;
+    if (!(await this.scoringRights.wasPartnerAt(userId, roundId, actedAt)))
+      throw new ApiError(
+        'forbidden',
+        `User ${userId} was not in the flight of round ${roundId} at ${actedAt}`,
+      );
   }
 
   private async storeConfirmation(

@@ -102,7 +102,7 @@ export class LateScoresService {
   private async loadChanges(lateEdits: LateEdit[]): Promise<EntryChange[]> {
     const editsByRoundId = groupBy(lateEdits, (lateEdit) => lateEdit.roundId);
     const roundIds = Object.keys(editsByRoundId);
-    const rounds = await this.rounds.listRounds({ roundIds });
+    const rounds = await this.rounds.listRounds(roundIds);
     const entriesByRoundId = groupBy(
       await this.entries.listEntries(roundIds),
       (entry) => entry.roundId,

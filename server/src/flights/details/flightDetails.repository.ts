@@ -7,7 +7,7 @@ import { courses, events, flights } from '../../database/schema/index.ts';
 import { selectLastUndoableCommand } from '../record/flightInputs.repository.ts';
 import type { Flight } from '../schemas/flights.schemas.ts';
 import { selectPlayers } from '../state/flightPlayers.repository.ts';
-import { FLIGHT_STATE_FIELDS } from '../state/flightState.sql.ts';
+import { FLIGHT_STATE_FIELDS, toFlightState } from '../state/flightState.sql.ts';
 import type { FlightState } from '../state/flightState.ts';
 
 type FlightDetails = FlightState &
@@ -25,7 +25,7 @@ export class FlightDetailsRepository {
   constructor(private readonly database: Database) {}
 
   async findDetails(flightId: string): Promise<FlightDetails | undefined> {
-    const [details] = await this.database.runPreparedQuery(
+    const [row] = await this.database.runPreparedQuery(
       'select_flight_with_players',
       { flightId },
       (client) =>
@@ -44,6 +44,8 @@ export class FlightDetailsRepository {
           .innerJoin(courses, eq(courses.id, flights.courseId))
           .where(eq(flights.id, sql.placeholder('flightId'))),
     );
-    return details;
+    if (!row) return undefined;
+    const { state, holeLogs, ...details } = row;
+    return Object.assign(toFlightState(state, holeLogs), details);
   }
 }

@@ -72,10 +72,13 @@ export class FlightProgressService {
     commands: readonly NewCommand[],
     author = UNNAMED_PLAYER,
   ): Promise<FlightProgress> {
-    const { after } = await this.changeFlight(flightId, (state, context) =>
-      state.isDraft ? {} : this.records.addInputs(state, context, commands, author),
-    );
+    const { after } = await this.changeFlight(flightId, this.createInputChange(commands, author));
     return after.progress;
+  }
+
+  /** `applyInputs` for a player's input, when the caller's transaction has locked the flight. */
+  async applyInputToLockedFlight(flightId: string, command: NewCommand): Promise<void> {
+    await this.changeLockedFlights([flightId], this.createInputChange([command], UNNAMED_PLAYER));
   }
 
   /** Recalculates the flight as if the command had never been sent. Idempotent. */
@@ -127,18 +130,30 @@ export class FlightProgressService {
     );
   }
 
+  private createInputChange(commands: readonly NewCommand[], author: CommandAuthor): CreateChange {
+    return (state, context) =>
+      state.isDraft ? {} : this.records.addInputs(state, context, commands, author);
+  }
+
   private changeFlights(flightIds: string[], createChange: CreateChange): Promise<FlightWrite[]> {
     return this.database.runInTransaction(async () => {
       await this.states.lockFlights(flightIds);
-      const writes: FlightWrite[] = [];
-      for (const state of await this.states.listStates(flightIds)) {
-        const change = await createChange(state, await this.createContext(state));
-        writes.push(createFlightWrite(state, change));
-      }
-
-      await this.writes.writeFlights(writes.filter(({ before, after }) => after !== before));
-      this.notifier.notifyWrites(writes);
-      return writes;
+      return this.changeLockedFlights(flightIds, createChange);
     });
+  }
+
+  private async changeLockedFlights(
+    flightIds: string[],
+    createChange: CreateChange,
+  ): Promise<FlightWrite[]> {
+    const writes: FlightWrite[] = [];
+    for (const state of await this.states.listStates(flightIds)) {
+      const change = await createChange(state, await this.createContext(state));
+      writes.push(createFlightWrite(state, change));
+    }
+
+    await this.writes.writeFlights(writes.filter(({ before, after }) => after !== before));
+    this.notifier.notifyWrites(writes);
+    return writes;
   }
 }

@@ -1,12 +1,14 @@
-import type { FlightProgress } from '@fairpace/domain';
+import type { FlightProgress, HoleLog } from '@fairpace/domain';
 import { sql } from 'drizzle-orm';
 
 import { matchAnyValue } from '../../database/conditions.ts';
 import { toEpochMs } from '../../database/epochTime.ts';
+import { toJsonObject } from '../../database/jsonRows.ts';
 import { courses, flights, rounds, suspensions, users } from '../../database/schema/index.ts';
 import { HOLE_LOGS } from '../../pace/holeLogs.sql.ts';
 import type { CourseSuspension } from '../../pace/pace.schemas.ts';
 import { IS_DRAFT_FLIGHT } from '../../pace/pace.sql.ts';
+import type { FlightState } from './flightState.ts';
 
 export const IS_REQUESTED_FLIGHT = matchAnyValue(flights.id, 'flightIds');
 
@@ -38,8 +40,7 @@ export const GROUP_SIZE = sql<number>`greatest(${flights.groupSize}, (
   from ${rounds}
   where ${rounds.flightId} = ${flights.id} and ${rounds.leftAt} is null))`;
 
-/** Selects a `FlightState` from `flights` joined with `courses`. */
-export const FLIGHT_STATE_FIELDS = {
+const STATE_WITHOUT_HOLE_LOGS = toJsonObject({
   id: flights.id,
   clubId: courses.clubId,
   courseId: flights.courseId,
@@ -48,7 +49,7 @@ export const FLIGHT_STATE_FIELDS = {
   isDraft: IS_DRAFT_FLIGHT,
   playDate: flights.playDate,
   removalReason: flights.removalReason,
-  plan: {
+  plan: toJsonObject({
     teeTime: flights.teeTime,
     startHole: flights.startHole,
     holeCount: flights.holeCount,
@@ -57,17 +58,17 @@ export const FLIGHT_STATE_FIELDS = {
     groupSize: GROUP_SIZE,
     usesCarts: flights.usesCarts,
     closedHoleNumbers: flights.closedHoleNumbers,
-  },
+  }),
   playerIds: PLAYER_IDS,
   suspensions: SUSPENSIONS,
-  progress: {
+  progress: toJsonObject({
     status: flights.status,
     placement: flights.placement,
-    holeLogs: HOLE_LOGS,
+    holeLogs: sql<HoleLog[]>`json_build_array()`,
     finishedAt: flights.finishedAt,
     lastFix: flights.lastFix,
     detector: flights.detector,
-  } satisfies Record<keyof FlightProgress, unknown>,
+  } satisfies Record<keyof FlightProgress, unknown>),
   tracking: flights.tracking,
   isBaselinePending: flights.isBaselinePending,
   primaryDevice: flights.primaryDevice,
@@ -75,7 +76,14 @@ export const FLIGHT_STATE_FIELDS = {
   isPositionUnavailable: flights.isPositionUnavailable,
   version: flights.version,
   changeVersion: flights.changeVersion,
-};
+});
+
+/** The arguments of `toFlightState`, from `flights` joined with `courses`. */
+export const FLIGHT_STATE_FIELDS = { state: STATE_WITHOUT_HOLE_LOGS, holeLogs: HOLE_LOGS };
+
+export function toFlightState(state: FlightState, holeLogs: HoleLog[]): FlightState {
+  return { ...state, progress: { ...state.progress, holeLogs } };
+}
 
 /** For an UPDATE that changes more than the position. */
 export const NEXT_VERSION = {

@@ -12,7 +12,7 @@ import { Database } from '../../database/database.ts';
 import { courses, fixes, flights, rounds } from '../../database/schema/index.ts';
 import { requireFlight } from '../../errors/requireFlight.ts';
 import { IS_DRAFT_FLIGHT } from '../../pace/pace.sql.ts';
-import { FLIGHT_STATE_FIELDS, IS_REQUESTED_FLIGHT } from './flightState.sql.ts';
+import { FLIGHT_STATE_FIELDS, IS_REQUESTED_FLIGHT, toFlightState } from './flightState.sql.ts';
 import type { FlightState } from './flightState.ts';
 
 const HAS_PHONE = sql`(${flights.placement} = 'gps' or exists (
@@ -22,14 +22,18 @@ const HAS_PHONE = sql`(${flights.placement} = 'gps' or exists (
 export class FlightStatesRepository {
   constructor(private readonly database: Database) {}
 
-  listStates(flightIds: string[]): Promise<FlightState[]> {
-    return this.database.runPreparedQuery('select_flight_states', { flightIds }, (client) =>
-      client
-        .select(FLIGHT_STATE_FIELDS)
-        .from(flights)
-        .innerJoin(courses, eq(courses.id, flights.courseId))
-        .where(IS_REQUESTED_FLIGHT),
+  async listStates(flightIds: string[]): Promise<FlightState[]> {
+    const rows = await this.database.runPreparedQuery(
+      'select_flight_states',
+      { flightIds },
+      (client) =>
+        client
+          .select(FLIGHT_STATE_FIELDS)
+          .from(flights)
+          .innerJoin(courses, eq(courses.id, flights.courseId))
+          .where(IS_REQUESTED_FLIGHT),
     );
+    return rows.map(({ state, holeLogs }) => toFlightState(state, holeLogs));
   }
 
   async getState(flightId: string): Promise<FlightState> {
