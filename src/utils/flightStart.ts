@@ -1,8 +1,9 @@
 import type { Timestamp } from '@fairpace/domain';
 
 import { addLocalDays, formatClockTime, formatLocalDate, toLocalDate } from './dates';
+import { formatHoleTitle, formatStartHole, type NamedNines } from './holeName';
 
-interface FlightStart {
+interface FlightStart extends NamedNines {
   teeTime: Timestamp;
   startHole: number;
   shotgunLabel?: string | null;
@@ -17,12 +18,13 @@ export function formatRelativeDate(localDate: string, today: string): string {
 
 /** "Today 8:30 · Hole 7A". */
 export function formatFlightStart(
-  { teeTime, startHole, shotgunLabel, utcOffsetMinutes }: FlightStart,
+  { teeTime, startHole, shotgunLabel, nines, utcOffsetMinutes }: FlightStart,
   now: Timestamp,
 ): string {
   const date = formatRelativeDate(
     toLocalDate(teeTime, utcOffsetMinutes),
     toLocalDate(now, utcOffsetMinutes),
   );
-  return `${date} ${formatClockTime(teeTime, utcOffsetMinutes)} · Hole ${shotgunLabel ?? startHole}`;
+  const hole = formatHoleTitle(formatStartHole({ startHole, shotgunLabel }, { nines }));
+  return `${date} ${formatClockTime(teeTime, utcOffsetMinutes)} · ${hole}`;
 }

@@ -1,6 +1,38 @@
-import { formatHoleTitle } from './holeRanges';
+import { type CourseDraft, getHoleLabel } from '@fairpace/domain';
 
-/** For the middle of a sentence: "hole 4", "Red 4". */
-export function formatHoleName(label: string): string {
-  return formatHoleTitle(label).replace(/^Hole /, 'hole ');
+import { formatOrdinal } from './numbers';
+
+/** A course, or anything that carries its nines. */
+export type NamedNines = Pick<CourseDraft, 'nines'>;
+
+export { formatHoleName, formatHoleTitle } from '@fairpace/domain';
+
+/** `nineName` is empty for a label that is only a number. */
+export function splitHoleLabel(label: string): { nineName: string; numberText: string } {
+  const spaceIndex = label.lastIndexOf(' ');
+  return {
+    nineName: label.slice(0, Math.max(0, spaceIndex)),
+    numberText: label.slice(spaceIndex + 1),
+  };
+}
+
+/** For an axis or a narrow cell: "13", "R4". */
+export function abbreviateHoleLabel(label: string): string {
+  const { nineName, numberText } = splitHoleLabel(label);
+  return `${[...nineName][0] ?? ''}${numberText}`;
+}
+
+/** "10th tee", "Red 1 tee". */
+export function formatTeeName(label: string): string {
+  return `${splitHoleLabel(label).nineName ? label : formatOrdinal(Number(label))} tee`;
+}
+
+/** "10" or "Red 1". In a shotgun start "7A" or "Red 4 (13A)", because staff know the group as 13A. */
+export function formatStartHole(
+  { startHole, shotgunLabel }: { startHole: number; shotgunLabel?: string | null },
+  course: NamedNines,
+): string {
+  const label = getHoleLabel(course, startHole);
+  if (!shotgunLabel) return label;
+  return label === String(startHole) ? shotgunLabel : `${label} (${shotgunLabel})`;
 }

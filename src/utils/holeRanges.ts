@@ -1,9 +1,7 @@
-const MIN_RANGE_LENGTH = 3;
+import { formatHoleTitle, getNineIndex, getNumberInNine, type NineDraft } from '@fairpace/domain';
+import { groupBy } from 'es-toolkit';
 
-/** "Hole 4", or "Red 4" for a label that names its nine. */
-export function formatHoleTitle(label: string): string {
-  return /^\d+$/.test(label) ? `Hole ${label}` : label;
-}
+const MIN_RANGE_LENGTH = 3;
 
 /** "Hole 7", "Holes 1–9, 12". `holeNumbers` must be in ascending order. */
 export function formatHoleRanges(
@@ -20,6 +18,22 @@ export function formatHoleRanges(
     run.length < MIN_RANGE_LENGTH ? run.join(', ') : `${run[0]}–${run.at(-1)}`,
   );
   return `${prefix} ${ranges.join(', ')}`;
+}
+
+/** As `formatHoleRanges`, or "Red 1–9, White 3" on named nines. */
+export function formatCourseHoleRanges(
+  { nines = [] }: { nines?: NineDraft[] },
+  holeNumbers: number[],
+): string {
+  if (!nines.some(({ name }) => name)) return formatHoleRanges(holeNumbers);
+  return Object.entries(groupBy(holeNumbers, getNineIndex))
+    .map(([nineIndex, numbers]) => {
+      const name = nines[Number(nineIndex)]?.name;
+      return name
+        ? formatHoleRanges(numbers.map(getNumberInNine), name)
+        : formatHoleRanges(numbers);
+    })
+    .join(', ');
 }
 
 /** "hole 8", "holes 8 to 10", "Red 8 to White 1". `holeLabels` must be consecutive holes in playing order. */

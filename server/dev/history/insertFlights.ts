@@ -74,6 +74,7 @@ export async function insertFlights(
 /** Stores the interventions and their messages. Skip requests are declined, so no hole changes. */
 export async function insertInterventions(
   client: DrizzleClient,
+  course: PublishedCourse,
   staffId: string,
   history: HistoryFlight[],
 ): Promise<void> {
@@ -84,7 +85,7 @@ export async function insertInterventions(
     .filter(({ type }) => type !== 'dispatched')
     .map(({ flightId, type, holeNumber, at }) => ({
       ...(type === 'skip'
-        ? { ...createSkipContent(holeNumber), skipAnswer: 'declined' as const }
+        ? { ...createSkipContent(course, holeNumber), skipAnswer: 'declined' as const }
         : GAP_MESSAGE),
       flightId,
       fromUserId: staffId,

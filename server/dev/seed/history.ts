@@ -54,7 +54,7 @@ export async function seedHistory(
       );
 
     await insertFlights(client, course, flights);
-    await insertInterventions(client, marshalId, flights);
+    await insertInterventions(client, course, marshalId, flights);
     await insertGuests(client, course, flights);
     await insertGolferRounds(client, course, golfer, golferFlights);
   }

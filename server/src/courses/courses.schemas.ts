@@ -29,7 +29,7 @@ const MAX_ATTRIBUTION_LENGTH = 200;
 
 export const holeCountSchema = z.literal([9, 18]);
 
-const nineSchema = z.object({ id: idSchema, name: nineNameField }).meta({ id: 'Nine' });
+export const nineSchema = z.object({ id: idSchema, name: nineNameField }).meta({ id: 'Nine' });
 
 const nineDraftSchema = nineSchema
   .extend({

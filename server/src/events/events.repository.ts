@@ -14,6 +14,7 @@ import {
 } from 'drizzle-orm';
 
 import { omit } from 'es-toolkit';
+import { COURSE_NINES } from '../courses/courses.sql.ts';
 import { Database, type PreparableQuery } from '../database/database.ts';
 import {
   clubMemberships,
@@ -160,6 +161,7 @@ export class EventsRepository {
         ...omit(getTableColumns(events), ['cards']),
         clubId: courses.clubId,
         courseName: courses.name,
+        nines: COURSE_NINES,
         holeCount: HOLE_COUNT,
         hasClubhouseLink: isNotNull(events.clubhouseTokenHash).mapWith(Boolean),
         participantCount: client.$count(

@@ -1,7 +1,7 @@
 import { EVENT_STATUSES, eventSettingsFields } from '@fairpace/domain';
 import * as z from 'zod';
 
-import { holeCountSchema } from '../courses/courses.schemas.ts';
+import { nineSchema, holeCountSchema } from '../courses/courses.schemas.ts';
 import { idSchema, localDateSchema, timestampSchema } from '../http/schemas.ts';
 
 const completeSettingsSchema = z.object({ ...eventSettingsFields, date: localDateSchema });
@@ -48,6 +48,7 @@ export const eventHeaderSchema = completeSettingsSchema
     status: z.enum(EVENT_STATUSES).meta({ id: 'EventStatus' }),
     courseId: idSchema,
     courseName: z.string(),
+    nines: z.array(nineSchema).optional().describe("The course's, which name its holes"),
     holeCount: holeCountSchema,
   })
   .meta({ id: 'EventHeader' });

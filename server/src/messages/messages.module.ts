@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 
+import { CoursesModule } from '../courses/courses.module.ts';
 import { FlightsModule } from '../flights/flights.module.ts';
 import { PaceModule } from '../pace/pace.module.ts';
 import { RoundsModule } from '../rounds/rounds.module.ts';
@@ -18,7 +19,7 @@ import { VisitsController } from './visits.controller.ts';
 import { VisitsService } from './visits.service.ts';
 
 @Module({
-  imports: [FlightsModule, PaceModule, RoundsModule],
+  imports: [CoursesModule, FlightsModule, PaceModule, RoundsModule],
   controllers: [
     BroadcastsController,
     InterventionsController,

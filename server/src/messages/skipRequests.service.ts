@@ -1,8 +1,11 @@
+import { type CourseDraft, formatHoleName, getHoleLabel } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 
+import { CoursesService } from '../courses/courses.service.ts';
 import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { FlightProgressService } from '../flights/record/flightProgress.service.ts';
+import { FlightStatesRepository } from '../flights/state/flightStates.repository.ts';
 import { ScoresService } from '../rounds/scores.service.ts';
 import { resolveClientTime } from './clientTime.ts';
 import { InterventionsRepository } from './interventions.repository.ts';
@@ -13,10 +16,12 @@ import type { Message, SkipAnswerRequest } from './messages.schemas.ts';
 import { MessagesService } from './messages.service.ts';
 
 export function createSkipContent(
+  course: Pick<CourseDraft, 'nines'>,
   holeNumber: number,
 ): Pick<Message, 'body' | 'template' | 'skipHoleNumber'> {
+  const label = getHoleLabel(course, holeNumber);
   return {
-    body: `Please skip the rest of hole ${holeNumber}.`,
+    body: `Please skip the rest of ${formatHoleName(label)}.`,
     template: 'skip_hole',
     skipHoleNumber: holeNumber,
   };
@@ -32,18 +37,22 @@ export class SkipRequestsService {
     private readonly interventions: InterventionsService,
     private readonly notifier: MessagesNotifier,
     private readonly progress: FlightProgressService,
+    private readonly states: FlightStatesRepository,
+    private readonly courses: CoursesService,
     private readonly scores: ScoresService,
   ) {}
 
   /** `holeNumber` must be the flight's current hole, because acceptance moves it on at once. */
-  sendSkipRequest(action: StaffAction, holeNumber: number): Promise<Message> {
+  async sendSkipRequest(action: StaffAction, holeNumber: number): Promise<Message> {
+    const { courseId } = await this.states.getState(action.flightId);
+    const course = await this.courses.getPublishedCourse(courseId);
     return this.messages.sendMessageOnce(
       {
         id: action.id,
         flightId: action.flightId,
         fromUserId: action.staffId,
         senderRole: 'marshal',
-        ...createSkipContent(holeNumber),
+        ...createSkipContent(course, holeNumber),
         sentAt: Date.now(),
       },
       async () => {

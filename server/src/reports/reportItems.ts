@@ -1,3 +1,4 @@
+import { formatHoleName, formatHoleTitle } from '@fairpace/domain';
 import { compact, maxBy, sortBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
 
@@ -27,10 +28,6 @@ type Bottleneck = HoleFigures & { delayMinutes: number };
 function formatRoundTime(minutes: number): string {
   const wholeMinutes = Math.round(minutes);
   return `${Math.floor(wholeMinutes / 60)}:${String(wholeMinutes % 60).padStart(2, '0')}`;
-}
-
-function formatHole({ holeLabel }: HoleFigures): string {
-  return /^\d+$/.test(holeLabel) ? `Hole ${holeLabel}` : holeLabel;
 }
 
 function describeChange({ difference, margin, otherPeriod }: PeriodDifference): string {
@@ -74,10 +71,10 @@ function describeBottlenecks({ holes }: WeekFigures): Finding {
   if (!bottlenecks[0])
     return { value: 'None', detail: 'No measured hole plays over its par time.' };
   const delays = bottlenecks.map(
-    (hole) => `${formatHole(hole)}, +${hole.delayMinutes.toFixed(1)} min`,
+    (hole) => `${formatHoleTitle(hole.holeLabel)}, +${hole.delayMinutes.toFixed(1)} min`,
   );
   return {
-    value: formatHole(bottlenecks[0]),
+    value: formatHoleTitle(bottlenecks[0].holeLabel),
     detail: `Over par time, without waiting: ${delays.join('; ')}.`,
   };
 }
@@ -105,7 +102,7 @@ function suggestChange({ planner: { plans, teeIntervalMin }, holes }: WeekFigure
   if (!plans || !current) return undefined;
   const [bottleneck] = listBottlenecks(holes);
   const holeAdvice =
-    bottleneck && `Watch play on ${formatHole(bottleneck)}, where most time is lost.`;
+    bottleneck && `Watch play on ${formatHoleName(bottleneck.holeLabel)}, where most time is lost.`;
   const better = sortBy(plans, ['teeIntervalMin']).find(
     (plan) => current.roundMinutes - plan.roundMinutes >= MIN_SAVED_MINUTES,
   );

@@ -1,6 +1,7 @@
 import {
   type DelaySuspect,
   EPISODE_TIMEOUT_MS,
+  formatHoleName,
   getCurrentHoleNumber,
   listDelaySuspects,
   recordSuspect,
@@ -22,7 +23,7 @@ function describeSuspect({ type, groupIds: [id] }: DelaySuspect, dayPace: DayPac
     const { flight, estimate } = entry;
     const holeNumber = getCurrentHoleNumber(estimate?.holes ?? flight.holeLogs, flight.startHole);
     const label = formatFlightLabel({ ...flight, timeZone: dayPace.snapshot.timeZone });
-    return `The ${label} flight, on hole ${getHoleLabel(flight, holeNumber)}`;
+    return `The ${label} flight, on ${formatHoleName(getHoleLabel(flight, holeNumber))}`;
   }
   const section = dayPace.delaySections.find((candidate) => candidate.id === id);
   const firstHole = section && describeSection(section, dayPace)?.holes[0];

@@ -1,4 +1,4 @@
-import type { HelpReason } from '@fairpace/domain';
+import { formatHoleName, type HelpReason } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { uniqBy } from 'es-toolkit';
 
@@ -18,7 +18,9 @@ const HELP_TITLES: Record<HelpReason, string> = {
 };
 
 function createHelpAlert(call: HelpCall): StaffAlert {
-  const body = call.holeLabel ? `${call.callerName}, hole ${call.holeLabel}` : call.callerName;
+  const body = call.holeLabel
+    ? `${call.callerName}, ${formatHoleName(call.holeLabel)}`
+    : call.callerName;
   return { ...call, kind: 'help', title: HELP_TITLES[call.reason], body };
 }
 

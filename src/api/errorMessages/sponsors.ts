@@ -9,7 +9,7 @@ export const SPONSOR_ERROR_MESSAGES = {
   logo_too_many_pixels: ({ limitPixels }) =>
     `That image is too large. The limit is ${Number(limitPixels) / PIXELS_PER_MEGAPIXEL} megapixels.`,
   logo_expired: 'The logo was uploaded too long ago. Choose the file again.',
-  hole_already_sponsored: ({ holeNumber, sponsorName }) =>
-    `${sponsorName} already sponsors hole ${holeNumber}. Choose another hole.`,
+  hole_already_sponsored: ({ sponsorName }) =>
+    `${sponsorName} already sponsors one of these holes. Choose another hole.`,
   too_many_sponsors: ({ limit }) => `The limit is ${limit} sponsors. Remove one first.`,
 } satisfies ErrorMessages;

@@ -1,4 +1,4 @@
-import { getPaceStatus } from '@fairpace/domain';
+import { getHoleLabel, getPaceStatus } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
 import type { FlightsAhead } from '@/api/generated';
@@ -29,7 +29,7 @@ export default function FlightQueue({
       <QueueRow
         isOwnFlight
         title="Your flight"
-        holeNumber={activeFlight.currentHole.number}
+        holeLabel={activeFlight.currentHole.label}
         status={hasStarted ? getPaceStatus(deltaMin) : 'waiting'}
         note={pace.delayCause === 'flight_ahead' ? 'Held up' : null}
         deltaMin={hasStarted ? deltaMin : null}
@@ -40,7 +40,7 @@ export default function FlightQueue({
         <QueueRow
           key={index}
           title={formatFlightTitle(index)}
-          holeNumber={flight.holeNumber}
+          holeLabel={getHoleLabel(activeFlight.course, flight.holeNumber)}
           status={flight.paceStatus}
           note={describeFlightState(flight)}
           isEstimated={flight.isEstimated}

@@ -2,29 +2,29 @@ import type { ReactElement } from 'react';
 
 import type { FlightsAhead } from '@/api/generated';
 import { Notice, Strong } from '@/components/common';
-import { formatDuration, formatOrdinal } from '@/utils';
+import { formatDuration, formatTeeName } from '@/utils';
 
 import { describeDelaySource } from './aheadWording';
 
 interface QueueNoticeProps {
   flightsAhead: FlightsAhead;
   /** Undefined on the last hole. */
-  nextHoleNumber: number | undefined;
+  nextHoleLabel: string | undefined;
 }
 
 /** The source of the delay, and the likely wait on the next tee. */
 export default function QueueNotice({
   flightsAhead,
-  nextHoleNumber,
+  nextHoleLabel,
 }: QueueNoticeProps): ReactElement | null {
   const { delayCause, nextTeeWaitMinutes } = flightsAhead.pace;
   const delaySource = describeDelaySource(flightsAhead);
   const tone = delayCause === 'own_pace' ? 'warning' : 'info';
   const hasFlightAhead = flightsAhead.flights.length > 0;
-  if (!hasFlightAhead || nextTeeWaitMinutes === null || nextHoleNumber === undefined)
+  if (!hasFlightAhead || nextTeeWaitMinutes === null || nextHoleLabel === undefined)
     return delaySource === null ? null : <Notice tone={tone}>{delaySource}</Notice>;
 
-  const teeName = `the ${formatOrdinal(nextHoleNumber)} tee`;
+  const teeName = `the ${formatTeeName(nextHoleLabel)}`;
   return (
     <Notice tone={tone}>
       {delaySource !== null && `${delaySource} `}

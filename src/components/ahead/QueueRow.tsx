@@ -14,11 +14,11 @@ import {
   Text,
 } from '@/components/common';
 import { radii, spacing, useAppTheme } from '@/theme';
-import { formatDelta } from '@/utils';
+import { formatDelta, formatHoleName, splitHoleLabel } from '@/utils';
 
 interface QueueRowProps {
   title: string;
-  holeNumber: number;
+  holeLabel: string;
   status: PaceDisplayStatus;
   note: string | null;
   /** Null before the start. */
@@ -36,7 +36,7 @@ const MARKER_OFFSET = spacing.md;
 
 export default function QueueRow({
   title,
-  holeNumber,
+  holeLabel,
   status,
   note,
   deltaMin,
@@ -55,9 +55,11 @@ export default function QueueRow({
     : solidColors;
   const gapText = gapAheadMin !== null && `Gap ${formatDelta(gapAheadMin)} min`;
   const deltaText = deltaMin !== null && `${formatDelta(deltaMin)} min`;
+  const holeName = formatHoleName(holeLabel);
+  const { nineName, numberText } = splitHoleLabel(holeLabel);
   const labelParts = isEstimated
-    ? [title, `about hole ${holeNumber}`, 'estimated', note]
-    : [title, `hole ${holeNumber}`, label, deltaText, note, gapText];
+    ? [title, `about ${holeName}`, 'estimated', note]
+    : [title, holeName, label, deltaText, note, gapText];
 
   return (
     <Row
@@ -77,13 +79,14 @@ export default function QueueRow({
         >
           <Text
             variant="overline"
+            numberOfLines={1}
             maxFontSizeMultiplier={1}
             style={[styles.markerLabel, { color }]}
           >
-            {isEstimated ? 'About' : 'Hole'}
+            {nineName || (isEstimated ? 'About' : 'Hole')}
           </Text>
           <Text variant="headlineSmall" maxFontSizeMultiplier={1} style={{ color }}>
-            {holeNumber}
+            {numberText}
           </Text>
         </View>
         {!isLast && <View style={[styles.connector, { backgroundColor: colors.outline }]} />}
@@ -132,7 +135,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   estimatedMarker: { borderWidth: 2, borderStyle: 'dashed' },
-  markerLabel: { fontSize: 9, letterSpacing: 0.4, marginBottom: -6 },
+  markerLabel: {
+    maxWidth: MARKER_SIZE - spacing.md,
+    fontSize: 9,
+    letterSpacing: 0.4,
+    marginBottom: -6,
+  },
   connector: { flex: 1, width: 3, marginBottom: -MARKER_OFFSET },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.md },
   gap: { minHeight: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },

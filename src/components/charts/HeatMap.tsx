@@ -66,9 +66,9 @@ export default function HeatMap({ caption, grid, ...figureProps }: HeatMapProps)
   return (
     <ChartFigure {...figureProps} caption={selectedCell?.description ?? caption}>
       <View style={styles.columnLabels}>
-        {grid.columnLabels.map((columnLabel) => (
+        {grid.columnLabels.map((columnLabel, columnIndex) => (
           <Text
-            key={columnLabel}
+            key={columnIndex}
             variant="caption"
             color="onSurfaceVariant"
             align="center"
@@ -80,7 +80,7 @@ export default function HeatMap({ caption, grid, ...figureProps }: HeatMapProps)
         ))}
       </View>
       {grid.rowLabels.map((rowLabel, rowIndex) => (
-        <View key={rowLabel} style={[styles.row, { minHeight }]}>
+        <View key={rowIndex} style={[styles.row, { minHeight }]}>
           <Text
             variant="caption"
             color="onSurfaceVariant"

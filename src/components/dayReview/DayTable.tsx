@@ -3,7 +3,13 @@ import { memo, type ReactElement, useMemo } from 'react';
 import type { DayFlight, DayReview } from '@/api/generated';
 import { DataTable, type DataTableColumn, TwoLineCell } from '@/components/common';
 import { formatFlightLabel } from '@/components/flights/flightWording';
-import { formatDelta, formatHoursMinutes, formatNumber, MISSING_VALUE } from '@/utils';
+import {
+  formatDelta,
+  formatHoleName,
+  formatHoursMinutes,
+  formatNumber,
+  MISSING_VALUE,
+} from '@/utils';
 
 interface DayTableProps {
   day: DayReview;
@@ -15,8 +21,8 @@ const WIDE_TABLE_WIDTH = 520;
 
 function describeFinding({ explanation }: DayFlight): string {
   if (!explanation) return 'Not tracked';
-  if (explanation.slowHoleLabels.length > 0)
-    return `Slow from hole ${explanation.slowHoleLabels[0]}`;
+  const [slowHoleLabel] = explanation.slowHoleLabels;
+  if (slowHoleLabel) return `Slow from ${formatHoleName(slowHoleLabel)}`;
   return explanation.waits.some(({ causeType }) => causeType !== 'queue')
     ? 'Held up'
     : MISSING_VALUE;

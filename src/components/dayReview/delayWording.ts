@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import type { DelayExplanation } from '@/api/generated';
-import { formatCount, formatList } from '@/utils';
+import { formatCount, formatHoleName, formatList, splitHoleLabel } from '@/utils';
 
 type Wait = DelayExplanation['waits'][number];
 
@@ -29,7 +29,9 @@ export function formatWholeMinutes(minutes: number): string {
 }
 
 function formatHoles(labels: readonly string[]): string {
-  return `${labels.length === 1 ? 'hole' : 'holes'} ${formatList(labels)}`;
+  if (labels.length === 1 || labels.some((label) => splitHoleLabel(label).nineName))
+    return formatList(labels.map(formatHoleName));
+  return `holes ${formatList(labels)}`;
 }
 
 function describeOwnPlay(
@@ -38,7 +40,7 @@ function describeOwnPlay(
 ): string {
   const minutes = formatWholeMinutes(ownDelayMinutes);
   if (slowHoleLabels.length > 0 && ownDelayMinutes >= MIN_NOTABLE_MINUTES)
-    return `${possessive} own play was ${minutes} over par time, and slow from hole ${slowHoleLabels[0]}.`;
+    return `${possessive} own play was ${minutes} over par time, and slow from ${formatHoles(slowHoleLabels.slice(0, 1))}.`;
   // The holes under par time count in full, so the rest would flatter the flight.
   if (unattributedMinutes >= MIN_NOTABLE_MINUTES) {
     return `${formatWholeMinutes(unattributedMinutes)} over par time can be waiting or play, because the group directly ahead was not tracked.`;

@@ -1,11 +1,14 @@
-import { type Contest, getTeamName, isTeamFormat } from '@fairpace/domain';
+import { type Contest, getHoleLabel, getTeamName, isTeamFormat } from '@fairpace/domain';
 import type { ClubhouseRow, EventDetail, EventHeader, StartSlot } from '@/api/generated';
 import {
   CONTEST_NAMES,
   formatClockTime,
   formatEventFormat,
+  formatHoleName,
   formatLocalDate,
+  formatStartHole,
   joinDetails,
+  type NamedNines,
 } from '@/utils';
 
 /** "Fairway challenge · Heron Lakes · Saturday 12 June". */
@@ -22,14 +25,13 @@ export function describeEventStatus({ status, isLiveScoringEnabled }: EventDetai
   return status === 'draft' ? 'Draft' : 'Closed';
 }
 
-/** "10", or "7A" in a shotgun start. */
-export function formatStartHole({ startHole, shotgunLabel }: Omit<StartSlot, 'teeTime'>): string {
-  return shotgunLabel ?? String(startHole);
-}
-
 /** "8:00, hole 7A". */
-export function formatStart(slot: StartSlot & { utcOffsetMinutes: number }): string {
-  return `${formatClockTime(slot.teeTime, slot.utcOffsetMinutes)}, hole ${formatStartHole(slot)}`;
+export function formatStart(
+  slot: StartSlot & { utcOffsetMinutes: number },
+  course: NamedNines,
+): string {
+  const hole = formatHoleName(formatStartHole(slot, course));
+  return `${formatClockTime(slot.teeTime, slot.utcOffsetMinutes)}, ${hole}`;
 }
 
 /** "Player", or "Team" in a team format. */
@@ -47,8 +49,8 @@ export function describeMembers({
 }
 
 /** "Nearest the pin, hole 7". */
-export function formatContest({ type, holeNumber }: Contest): string {
-  return `${CONTEST_NAMES[type]}, hole ${holeNumber}`;
+export function formatContest({ type, holeNumber }: Contest, course: NamedNines): string {
+  return `${CONTEST_NAMES[type]}, ${formatHoleName(getHoleLabel(course, holeNumber))}`;
 }
 
 /** The team's name, or "Team 7" for a number. */

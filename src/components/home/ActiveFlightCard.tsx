@@ -8,7 +8,7 @@ import type { ActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 import { useOwnCard } from '@/hooks/activeFlight/useOwnCard';
 import { useLocalPace } from '@/hooks/activeFlight/useLocalPace';
 import { useAppTheme } from '@/theme';
-import { formatDelta } from '@/utils';
+import { formatDelta, formatHoleName } from '@/utils';
 
 import HoleProgressBar from './HoleProgressBar';
 import { describeActiveFlight } from './homeWording';
@@ -37,7 +37,7 @@ export default function ActiveFlightCard({ activeFlight }: ActiveFlightCardProps
   const action = isFinished
     ? { label: 'View summary', onPress: () => navigation.navigate('RoundSummary', { roundId }) }
     : {
-        label: `${hasStarted ? 'Back to' : 'Go to'} hole ${currentHole.number}`,
+        label: `${hasStarted ? 'Back to' : 'Go to'} ${formatHoleName(currentHole.label)}`,
         onPress: () => navigation.navigate('Round'),
       };
 

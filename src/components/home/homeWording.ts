@@ -5,6 +5,7 @@ import { hasFlightStarted } from '@/components/activeFlight/hasFlightStarted';
 import type { ActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 import {
   formatFlightStart,
+  formatHoleTitle,
   formatLocalDate,
   formatScoreToPar,
   getFirstName,
@@ -23,7 +24,7 @@ export function formatGreeting(displayName: string, hour: number): string {
 
 /** "Hole 7 of 18 · +4 after 6 · Flight K7M2QD". */
 export function describeActiveFlight(
-  { flight, progress, holes, currentHole }: ActiveFlight,
+  { flight, course, progress, holes, currentHole }: ActiveFlight,
   { toPar, thru }: RoundTotals,
   now: Timestamp,
 ): string {
@@ -31,11 +32,15 @@ export function describeActiveFlight(
   const code = `Flight ${flight.code}`;
   if (progress.status === 'finished') return joinDetails(score, code);
   if (!hasFlightStarted(progress))
-    return joinDetails(formatFlightStart({ ...flight, ...flight.plan }, now), code);
+    return joinDetails(
+      formatFlightStart({ ...flight, ...flight.plan, nines: course.nines }, now),
+      code,
+    );
 
-  // "Hole 12 of 9" would be wrong for a flight that starts on another tee.
-  const holeTotal = flight.plan.startHole === 1 ? ` of ${holes.length}` : '';
-  return joinDetails(`Hole ${currentHole.number}${holeTotal}`, score, code);
+  // "Hole 12 of 9" would be wrong for a flight that starts on another tee, and "Red 4 of 18" anywhere.
+  const isNumbered = currentHole.label === String(currentHole.number);
+  const holeTotal = isNumbered && flight.plan.startHole === 1 ? ` of ${holes.length}` : '';
+  return joinDetails(`${formatHoleTitle(currentHole.label)}${holeTotal}`, score, code);
 }
 
 /** "Sun 6 June · Yellow tees", with the year when it is not `currentYear`. */

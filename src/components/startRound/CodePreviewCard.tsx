@@ -25,12 +25,12 @@ interface PreviewText {
 function describePreview(preview: CodePreview, now: Timestamp): PreviewText {
   const { utcOffsetMinutes } = preview;
   if (preview.type === 'flight') {
-    const { courseName, plan, playerCount } = preview;
+    const { courseName, plan, playerCount, nines } = preview;
     return {
       overline: `Flight of ${formatCount(playerCount, 'player')}`,
       title: courseName,
       details: joinDetails(
-        formatFlightStart({ ...plan, utcOffsetMinutes }, now),
+        formatFlightStart({ ...plan, nines, utcOffsetMinutes }, now),
         `${plan.holeCount} holes`,
       ),
     };
@@ -42,7 +42,7 @@ function describePreview(preview: CodePreview, now: Timestamp): PreviewText {
     details: joinDetails(
       event.courseName,
       flight
-        ? formatFlightStart({ ...flight, utcOffsetMinutes }, now)
+        ? formatFlightStart({ ...flight, nines: event.nines, utcOffsetMinutes }, now)
         : formatLocalDate(event.date),
     ),
   };

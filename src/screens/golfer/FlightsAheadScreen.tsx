@@ -9,7 +9,7 @@ import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useSyncStatus } from '@/hooks/outbox/useSyncStatus';
 import { useFlightsAhead } from '@/hooks/pace/useFlightsAhead';
 import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
-import { formatCount } from '@/utils';
+import { formatCount, formatHoleName } from '@/utils';
 
 export default function FlightsAheadScreen(): ReactElement {
   const navigation = useRootNavigation();
@@ -31,7 +31,7 @@ export default function FlightsAheadScreen(): ReactElement {
           <>
             <QueueNotice
               flightsAhead={flightsAhead}
-              nextHoleNumber={findRelativeHole(holes, currentHole, 1)?.number}
+              nextHoleLabel={findRelativeHole(holes, currentHole, 1)?.label}
             />
             <FlightQueue flightsAhead={flightsAhead} />
             {flightCount === 0 ? (
@@ -40,7 +40,7 @@ export default function FlightsAheadScreen(): ReactElement {
                 title="No flights known ahead"
                 message="Groups without the app can still be in front of you."
                 action={{
-                  label: `Back to hole ${currentHole.number}`,
+                  label: `Back to ${formatHoleName(currentHole.label)}`,
                   variant: 'tonal',
                   onPress: () => navigation.navigate('Round', { screen: 'Hole' }),
                 }}

@@ -100,7 +100,7 @@ it('explains a skip request for a hole that the flight has left', async () => {
 
   await pressTexts('Ask to skip hole', 'Send request');
 
-  expect(await screen.findByText('This flight is no longer on hole 1.')).toBeOnTheScreen();
+  expect(await screen.findByText('This flight is no longer on that hole.')).toBeOnTheScreen();
 });
 
 it('corrects the hole', async () => {

@@ -42,6 +42,16 @@ export function getHoleLabel({ nines }: Pick<CourseDraft, 'nines'>, holeNumber: 
   return name ? `${name} ${getNumberInNine(holeNumber)}` : String(holeNumber);
 }
 
+/** "Hole 4", "Hole 7A", or "Red 4" for a label that names its nine. */
+export function formatHoleTitle(label: string): string {
+  return /^\d+[A-Z]?$/.test(label) ? `Hole ${label}` : label;
+}
+
+/** For the middle of a sentence: "hole 4", "Red 4". */
+export function formatHoleName(label: string): string {
+  return formatHoleTitle(label) === label ? label : `hole ${label}`;
+}
+
 export function isNineRepeated({ nines = [] }: Pick<CourseDraft, 'nines'>): boolean {
   return nines[0]?.id !== undefined && nines[0].id === nines[1]?.id;
 }

@@ -50,6 +50,7 @@ export class FlightJoiningService {
       courseId,
       plan,
       courseName: course.name,
+      nines: course.nines,
       teeSets: course.teeSets,
       utcOffsetMinutes: getUtcOffsetMinutes(plan.teeTime, course.timeZone),
       playerCount: players.length,

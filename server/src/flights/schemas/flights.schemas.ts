@@ -2,7 +2,7 @@ import { codeField, handicapField, MAX_PLAYERS_PER_FLIGHT, nameField } from '@fa
 import * as z from 'zod';
 
 import { genderSchema, teeSetSchema } from '../../courses/cards.schemas.ts';
-import { holeCountSchema } from '../../courses/courses.schemas.ts';
+import { nineSchema, holeCountSchema } from '../../courses/courses.schemas.ts';
 import { holeNumberSchema, teeSetIdSchema } from '../../courses/holes.schemas.ts';
 import { events, REMOVAL_REASONS } from '../../database/schema/index.ts';
 import { idSchema, localDateTimeSchema, timestampSchema } from '../../http/schemas.ts';
@@ -113,6 +113,7 @@ export const flightPreviewSchema = z
     type: z.literal('flight'),
     courseId: idSchema,
     courseName: z.string(),
+    nines: z.array(nineSchema).optional().describe("The course's, which name its holes"),
     teeSets: z.array(teeSetSchema),
     plan: flightPlanSchema,
     utcOffsetMinutes: z.number(),

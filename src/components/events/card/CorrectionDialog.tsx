@@ -1,4 +1,9 @@
-import { getScoringMethod, type HoleScore, isHolingOutRequired } from '@fairpace/domain';
+import {
+  getHoleLabel,
+  getScoringMethod,
+  type HoleScore,
+  isHolingOutRequired,
+} from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -7,6 +12,7 @@ import type { EventDetail, PlayerCard } from '@/api/generated';
 import { Notice, TileGrid } from '@/components/common';
 import { FormDialog, NumberField, SegmentedField } from '@/components/forms';
 import { useCorrectScore, useUnlockScore } from '@/hooks/events/useLeaderboard';
+import { formatHoleName } from '@/utils';
 
 import { correctionSchema, getCorrectionValues } from './correctionForm';
 
@@ -67,7 +73,7 @@ export default function CorrectionDialog({
 
   return (
     <FormDialog
-      title={`Correct hole ${holeNumber}`}
+      title={`Correct ${formatHoleName(getHoleLabel(event, holeNumber))}`}
       description={`${card.name}, par ${par}. The card records your name and the time, and the flight can no longer change this score.`}
       control={control}
       error={error ?? unlock.error}

@@ -1,22 +1,27 @@
+import { getHoleLabel } from '@fairpace/domain';
 import { sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
-import type { ScoreEntry } from '@/api/generated';
+import type { CourseSummary, ScoreEntry } from '@/api/generated';
 import { Notice } from '@/components/common';
-import { formatClockTime, formatDate, type LocalClock } from '@/utils';
+import { formatClockTime, formatDate, formatHoleTitle } from '@/utils';
 
 interface CorrectionLogProps {
   entries: ScoreEntry[];
-  clock: LocalClock;
+  course: CourseSummary;
 }
 
-export default function CorrectionLog({ entries, clock }: CorrectionLogProps): ReactElement | null {
+export default function CorrectionLog({
+  entries,
+  course,
+}: CorrectionLogProps): ReactElement | null {
   const lines = sortBy(entries, ['holeNumber']).flatMap(
     ({ holeNumber, correctedAt, correctedByName }) => {
       if (correctedAt === null) return [];
-      const date = formatDate(correctedAt, clock, 'short');
-      const time = formatClockTime(correctedAt, clock);
-      return `Hole ${holeNumber} corrected by ${correctedByName ?? 'the organiser'} on ${date} at ${time}`;
+      const date = formatDate(correctedAt, course, 'short');
+      const time = formatClockTime(correctedAt, course);
+      const hole = formatHoleTitle(getHoleLabel(course, holeNumber));
+      return `${hole} corrected by ${correctedByName ?? 'the organiser'} on ${date} at ${time}`;
     },
   );
 

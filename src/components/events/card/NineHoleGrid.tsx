@@ -1,4 +1,4 @@
-import { type FairwayResult, type HoleScore, summarizeHoles } from '@fairpace/domain';
+import { type FairwayResult, getHoleLabel, type HoleScore, summarizeHoles } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,12 +13,20 @@ import {
 } from '@/components/common';
 import ScoreMark from '@/components/scorecard/ScoreMark';
 import { radii, spacing, useAppTheme } from '@/theme';
-import { formatCount, formatScoreToPar, MISSING_VALUE } from '@/utils';
+import {
+  abbreviateHoleLabel,
+  formatCount,
+  formatHoleTitle,
+  formatScoreToPar,
+  MISSING_VALUE,
+  type NamedNines,
+} from '@/utils';
 
 import { describeHoleResult } from './holeResults';
 
 interface NineHoleGridProps {
   scores: HoleScore[];
+  course: NamedNines;
   totalLabel: string; /** In place of the putts. */
   showsPoints: boolean;
   isDisabled: boolean;
@@ -34,6 +42,7 @@ const FAIRWAY_ICONS: Partial<Record<FairwayResult, IconName>> = {
 /** Nine holes and their total: one row of ten cells, or two rows of five on a phone. */
 export default function NineHoleGrid({
   scores,
+  course,
   totalLabel,
   showsPoints,
   isDisabled,
@@ -43,7 +52,7 @@ export default function NineHoleGrid({
   const cellStyle = useBreakpoint() === 'compact' ? styles.compactCell : styles.cell;
   const totals = summarizeHoles(scores);
 
-  function renderHeader(title: string | number, par: number): ReactElement {
+  function renderHeader(title: string, par: number): ReactElement {
     return (
       <Column align="center" style={[styles.header, { backgroundColor: colors.brand }]}>
         <Text variant="titleLarge" color="onBrand">
@@ -57,16 +66,17 @@ export default function NineHoleGrid({
   }
 
   function renderHole(score: HoleScore): ReactElement {
+    const label = getHoleLabel(course, score.holeNumber);
     const fairwayIcon = score.fairway && FAIRWAY_ICONS[score.fairway];
     return (
       <Touchable
         key={score.holeNumber}
-        aria-label={`Hole ${score.holeNumber}, par ${score.par}: ${describeHoleResult(score)}`}
+        aria-label={`${formatHoleTitle(label)}, par ${score.par}: ${describeHoleResult(score)}`}
         disabled={isDisabled}
         onPress={() => onSelect(score.holeNumber)}
         style={[cellStyle, score.isLocked && { backgroundColor: tones.info.tint }]}
       >
-        {renderHeader(score.holeNumber, score.par)}
+        {renderHeader(abbreviateHoleLabel(label), score.par)}
         <View style={styles.score}>
           <ScoreMark score={score} size={34} />
         </View>

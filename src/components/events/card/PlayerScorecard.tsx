@@ -36,6 +36,7 @@ export default function PlayerScorecard({
           <NineHoleGrid
             key={totalLabel}
             scores={nineScores}
+            course={course}
             totalLabel={totalLabel}
             showsPoints={getScoringMethod(event) === 'points'}
             isDisabled={isClosed}
@@ -50,7 +51,7 @@ export default function PlayerScorecard({
             isClosed ? 'Reopen the event to correct a score' : 'Choose a hole to correct its score',
           )}
         </Text>
-        <CorrectionLog entries={card.entries} clock={course} />
+        <CorrectionLog entries={card.entries} course={course} />
         {editedScore && (
           <CorrectionDialog
             key={editedScore.holeNumber}

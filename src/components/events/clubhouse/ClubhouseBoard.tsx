@@ -33,7 +33,13 @@ export default function ClubhouseBoard({ leaderboard }: ClubhouseBoardProps): Re
 
   function renderPage(shownPage: BoardPage): ReactElement {
     if (shownPage.type === 'contests')
-      return <ClubhouseContests contests={shownPage.contests} layout={layout} />;
+      return (
+        <ClubhouseContests
+          contests={shownPage.contests}
+          course={leaderboard.event}
+          layout={layout}
+        />
+      );
     const tables = chunk(shownPage.rows, Math.ceil(shownPage.rows.length / tableCount));
     return (
       <Row flex={1} align="flex-start" style={{ gap }}>

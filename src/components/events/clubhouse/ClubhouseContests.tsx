@@ -4,18 +4,20 @@ import type { ClubhouseContest } from '@/api/generated';
 import { Column, Row, Text } from '@/components/common';
 import { useDistanceUnit } from '@/hooks/account/usePreferences';
 import { radii, spacing, useAppTheme } from '@/theme';
-import { formatContestDistance, joinDetails } from '@/utils';
+import { formatContestDistance, joinDetails, type NamedNines } from '@/utils';
 
 import { formatContest } from '../wording';
 import { type BoardLayout, scaleFont } from './boardLayout';
 
 interface ClubhouseContestsProps {
   contests: ClubhouseContest[];
+  course: NamedNines;
   layout: BoardLayout;
 }
 
 export default function ClubhouseContests({
   contests,
+  course,
   layout,
 }: ClubhouseContestsProps): ReactElement {
   const { colors, tones } = useAppTheme();
@@ -40,7 +42,7 @@ export default function ClubhouseContests({
         <Column flex={1}>
           <Text variant="overline" numberOfLines={1} style={[scaleFont(14, layout), { color }]}>
             {joinDetails(
-              formatContest(contest),
+              formatContest(contest, course),
               leader && (isConfirmed ? 'Winner' : 'Best so far'),
             )}
           </Text>

@@ -5,22 +5,34 @@ import { StyleSheet } from 'react-native';
 import type { StartSheetFlight } from '@/api/generated';
 import { Button, Card, Column, Menu, type MenuItem, Row, Text } from '@/components/common';
 import { spacing } from '@/theme';
-import { formatClockTime, joinDetails } from '@/utils';
+import {
+  formatClockTime,
+  formatHoleTitle,
+  formatStartHole,
+  joinDetails,
+  type NamedNines,
+} from '@/utils';
 
-import { formatStart, formatStartHole } from '../wording';
+import { formatStart } from '../wording';
 import FlightPlayerRow from './FlightPlayerRow';
 import type { PlayerMover } from './usePlayerMover';
 
 interface FlightCardProps {
   flight: StartSheetFlight;
+  course: NamedNines;
   menuItems: MenuItem[];
   /** Omitted when the flights are read-only. */
   mover?: PlayerMover;
 }
 
-export default function FlightCard({ flight, menuItems, mover }: FlightCardProps): ReactElement {
+export default function FlightCard({
+  flight,
+  course,
+  menuItems,
+  mover,
+}: FlightCardProps): ReactElement {
   const { id, participants } = flight;
-  const start = formatStart(flight);
+  const start = formatStart(flight, course);
   const isMoveTarget =
     mover?.selectedPlayer !== undefined &&
     mover.selectedPlayer.flightId !== id &&
@@ -36,7 +48,7 @@ export default function FlightCard({ flight, menuItems, mover }: FlightCardProps
           <Column flex={1}>
             <Text variant="titleSmall" numberOfLines={1}>
               {joinDetails(
-                `Hole ${formatStartHole(flight)}`,
+                formatHoleTitle(formatStartHole(flight, course)),
                 mover && flight.hasStarted && 'Started',
               )}
             </Text>

@@ -62,7 +62,7 @@ export default function FlightGrid({
               {flight && (
                 <FlightCard
                   flight={flight}
-
+                  course={event}
                   menuItems={listMenuItems(flight)}
                   mover={mover}
                 />

@@ -92,9 +92,10 @@ export default function StartSheetEditor(props: StartSheetEditorProps): ReactEle
       )}
       {paperFlight && (
         <PaperCardsDialog
+          course={event}
           eventId={event.id}
           flightId={paperFlight.id}
-          start={formatStart(paperFlight)}
+          start={formatStart(paperFlight, event)}
           onDismiss={() => setPaperFlight(undefined)}
         />
       )}

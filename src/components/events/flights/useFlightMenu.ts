@@ -21,7 +21,7 @@ export function useFlightMenu(
   function deleteFlight(flight: StartSheetFlight): void {
     runAction({
       confirmation: {
-        title: `Delete the flight at ${formatStart(flight)}?`,
+        title: `Delete the flight at ${formatStart(flight, event)}?`,
         message: 'Its code stops working. Its players stay in the event, without a flight.',
         confirmLabel: 'Delete',
         isDestructive: true,

@@ -2,9 +2,9 @@ import type { EventDetail, StartSheet, StartSheetFlight } from '@/api/generated'
 import { useJoinUrl } from '@/hooks/flights/useJoinUrl';
 import { usePrint } from '@/hooks/printing/usePrint';
 import type { FlightsPrintJob, PrintedFlight } from '@/services/browser/types';
-import { formatHandicap, formatClockTime } from '@/utils';
+import { formatClockTime, formatHandicap, formatStartHole } from '@/utils';
 
-import { describeEvent, formatStartHole } from '../wording';
+import { describeEvent } from '../wording';
 
 type PrintFlights = (layout: FlightsPrintJob['layout'], flights?: StartSheetFlight[]) => void;
 
@@ -17,7 +17,7 @@ export function usePrintFlights(event: EventDetail, sheet: StartSheet): PrintFli
     return {
       id: flight.id,
       teeTime: formatClockTime(flight.teeTime, flight.utcOffsetMinutes),
-      startHole: formatStartHole(flight),
+      startHole: formatStartHole(flight, event),
       code: flight.code,
       joinUrl: createJoinUrl(flight.code),
       players: flight.participants

@@ -16,7 +16,7 @@ import {
 import { FormError } from '@/components/forms';
 import { useSetEventStatus } from '@/hooks/events/useEvents';
 import { useIncompleteCards, useLeaderboard } from '@/hooks/events/useLeaderboard';
-import { formatCount, formatHoleRanges } from '@/utils';
+import { formatCount, formatCourseHoleRanges } from '@/utils';
 
 interface CloseEventDialogProps {
   event: EventDetail;
@@ -24,15 +24,17 @@ interface CloseEventDialogProps {
   onDismiss: () => void;
 }
 
-const COLUMNS: DataTableColumn<IncompleteCard>[] = [
-  { title: 'Card', variant: 'titleSmall', renderCell: ({ name }) => name },
-  {
-    title: 'Missing',
-    renderCell: ({ thru, missingHoleNumbers }) =>
-      thru === 0 ? 'Every hole' : formatHoleRanges(missingHoleNumbers),
-  },
-  { title: 'Open', width: 44, align: 'right', renderCell: () => <Icon name="chevron-right" /> },
-];
+function createColumns(event: EventDetail): DataTableColumn<IncompleteCard>[] {
+  return [
+    { title: 'Card', variant: 'titleSmall', renderCell: ({ name }) => name },
+    {
+      title: 'Missing',
+      renderCell: ({ thru, missingHoleNumbers }) =>
+        thru === 0 ? 'Every hole' : formatCourseHoleRanges(event, missingHoleNumbers),
+    },
+    { title: 'Open', width: 44, align: 'right', renderCell: () => <Icon name="chevron-right" /> },
+  ];
+}
 
 export default function CloseEventDialog({
   event,
@@ -90,7 +92,7 @@ export default function CloseEventDialog({
             </Notice>
             <DialogTable
               label="Incomplete cards"
-              columns={COLUMNS}
+              columns={createColumns(event)}
               items={orderBy(cards, ['thru', 'name'], ['desc', 'asc'])}
               getKey={({ participantId }) => participantId}
               onRowPress={({ participantId }) => onOpenCard(participantId)}

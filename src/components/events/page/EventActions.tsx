@@ -103,9 +103,7 @@ export default function EventActions({
       {openDialog === 'code' && <EventCodeDialog event={event} onDismiss={closeDialog} />}
       {openDialog === 'clubhouse' && <ClubhouseLinkDialog event={event} onDismiss={closeDialog} />}
       {openDialog === 'prizes' && <PrizeSheetDialog event={event} onDismiss={closeDialog} />}
-      {openDialog === 'contests' && (
-        <ContestWinnersDialog eventId={event.id} onDismiss={closeDialog} />
-      )}
+      {openDialog === 'contests' && <ContestWinnersDialog event={event} onDismiss={closeDialog} />}
       {openDialog === 'duplicate' && (
         <DuplicateEventDialog
           event={event}

@@ -1,3 +1,4 @@
+import { getHoleLabel } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +7,7 @@ import { Button, Column, Dialog, Notice, Row, Strong, Text } from '@/components/
 import { FormError } from '@/components/forms';
 import { useResolveLateScores } from '@/hooks/events/useLeaderboard';
 import { spacing, useAppTheme } from '@/theme';
-import { formatClockTime, joinDetails } from '@/utils';
+import { formatClockTime, formatHoleName, joinDetails } from '@/utils';
 
 import { describeHoleResult } from '../card/holeResults';
 import type { EventProps } from '../types';
@@ -31,7 +32,7 @@ export default function LateScoresDialog({
   }
 
   function renderScore(score: LateScore): ReactElement {
-    const subject = `${score.name}, hole ${score.holeNumber}`;
+    const subject = `${score.name}, ${formatHoleName(getHoleLabel(course, score.holeNumber))}`;
     return (
       <Row
         key={`${score.roundId} ${score.holeNumber}`}

@@ -1,4 +1,4 @@
-import { type CardHole, HOLES_PER_NINE } from '@fairpace/domain';
+import { type CardHole, getHoleLabel, HOLES_PER_NINE } from '@fairpace/domain';
 import { groupBy, sortBy, sumBy } from 'es-toolkit';
 import { Fragment, type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import type { PlayerCard } from '@/api/generated';
 import { Column, Row, Text } from '@/components/common';
 import { fontFamilies, MIN_TOUCH_SIZE, spacing, useAppTheme } from '@/theme';
+import { abbreviateHoleLabel, formatHoleName, type NamedNines } from '@/utils';
 
 import {
   type CellTexts,
@@ -17,6 +18,7 @@ import {
 
 interface PaperCardGridProps {
   cards: PlayerCard[];
+  course: NamedNines;
   texts: CellTexts;
   onChange: (cellKey: string, text: string) => void;
 }
@@ -24,6 +26,7 @@ interface PaperCardGridProps {
 /** A row for each card. A complete score moves the focus to the next hole, and then to the next card. */
 export default function PaperCardGrid({
   cards,
+  course,
   texts,
   onChange,
 }: PaperCardGridProps): ReactElement {
@@ -61,7 +64,7 @@ export default function PaperCardGrid({
       <TextInput
         key={key}
         ref={(input) => void inputs.current.set(key, input)}
-        aria-label={`${name}, hole ${number}`}
+        aria-label={`${name}, ${formatHoleName(getHoleLabel(course, number))}`}
         value={text}
         maxLength={2}
         inputMode="numeric"
@@ -97,7 +100,7 @@ export default function PaperCardGrid({
     );
   }
 
-  function renderTitle(title: string | number, detail?: number): ReactElement {
+  function renderTitle(title: string, detail?: number): ReactElement {
     return (
       <Column key={title} align="center" style={detail === undefined ? styles.sum : styles.cell}>
         <Text variant="labelMedium">{title}</Text>
@@ -119,7 +122,9 @@ export default function PaperCardGrid({
             </Text>
           </View>
           {nines.map(([title, nineHoles]) => [
-            ...nineHoles.map(({ number, par }) => renderTitle(number, par)),
+            ...nineHoles.map(({ number, par }) =>
+              renderTitle(abbreviateHoleLabel(getHoleLabel(course, number)), par),
+            ),
             renderTitle(title),
           ])}
           {nines.length > 1 && renderTitle('Total')}

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Dialog, Notice, QueryView, Skeleton, useToast } from '@/components/common';
 import { FormError, SwitchRow, useConfirmDiscard } from '@/components/forms';
 import { useFlightScorecard, useSavePaperCards } from '@/hooks/events/usePaperCards';
-import { formatCount } from '@/utils';
+import { formatCount, type NamedNines } from '@/utils';
 
 import PaperCardGrid from './PaperCardGrid';
 import {
@@ -18,6 +18,7 @@ import {
 interface PaperCardsDialogProps {
   eventId: string;
   flightId: string;
+  course: NamedNines;
   /** "8:00, hole 1". */
   start: string;
   onDismiss: () => void;
@@ -26,6 +27,7 @@ interface PaperCardsDialogProps {
 export default function PaperCardsDialog({
   eventId,
   flightId,
+  course,
   start,
   onDismiss,
 }: PaperCardsDialogProps): ReactElement {
@@ -93,6 +95,7 @@ export default function PaperCardsDialog({
           <>
             <PaperCardGrid
               cards={cards}
+              course={course}
               texts={texts}
               onChange={(key, text) => setTypedTexts((current) => ({ ...current, [key]: text }))}
             />

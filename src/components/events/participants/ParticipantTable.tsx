@@ -64,7 +64,7 @@ export default function ParticipantTable({
 
   function formatFlight({ flightId }: Participant): string | undefined {
     const flight = flightsById[flightId ?? ''];
-    return flight && formatStart(flight);
+    return flight && formatStart(flight, event);
   }
 
   function renderPlayer(participant: Participant): ReactElement {

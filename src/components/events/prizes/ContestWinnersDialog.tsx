@@ -1,29 +1,29 @@
-import { isActiveParticipant } from '@fairpace/domain';
+import { getHoleLabel, isActiveParticipant } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
-import type { ContestResult, StartSheet } from '@/api/generated';
+import type { ContestResult, EventHeader, StartSheet } from '@/api/generated';
 import { Column, combineQueries, Dialog, QueryView, SkeletonList, Text } from '@/components/common';
 import { FormError, Select } from '@/components/forms';
 import { useDistanceUnit } from '@/hooks/account/usePreferences';
 import { useContests, useSetContestWinner } from '@/hooks/events/usePrizes';
 import { useStartSheet } from '@/hooks/events/useStartSheet';
-import { compareNames, formatContestDistance, formatCount } from '@/utils';
+import { compareNames, formatContestDistance, formatCount, formatHoleName } from '@/utils';
 
 import { listParticipants } from '../flights/startSheet';
 import { formatContest } from '../wording';
 
 interface ContestWinnersDialogProps {
-  eventId: string;
+  event: EventHeader;
   onDismiss: () => void;
 }
 
 export default function ContestWinnersDialog({
-  eventId,
+  event,
   onDismiss,
 }: ContestWinnersDialogProps): ReactElement {
   const unit = useDistanceUnit();
-  const query = combineQueries(useContests(eventId), useStartSheet(eventId));
-  const { mutate, error } = useSetContestWinner(eventId);
+  const query = combineQueries(useContests(event.id), useStartSheet(event.id));
+  const { mutate, error } = useSetContestWinner(event.id);
 
   function renderContest(contest: ContestResult, sheet: StartSheet): ReactElement {
     const { holeNumber, type, entries, winner } = contest;
@@ -47,10 +47,10 @@ export default function ContestWinnersDialog({
     return (
       <Column key={holeNumber} gap="sm">
         <Text variant="titleMedium" headingLevel={3}>
-          {formatContest(contest)}
+          {formatContest(contest, event)}
         </Text>
         <Select<string | null>
-          label={`Winner on hole ${holeNumber}`}
+          label={`Winner on ${formatHoleName(getHoleLabel(event, holeNumber))}`}
           options={[{ value: null, label: 'Not confirmed' }, ...entrants, ...others]}
           value={winner?.participantId ?? null}
           hint={

@@ -38,7 +38,7 @@ export function listPrizeSections(
   const contestPrizes = contests.map((contest) => {
     const { name = 'Not confirmed', distanceMeters = null } = contest.winner ?? {};
     return {
-      prize: formatContest(contest),
+      prize: formatContest(contest, event),
       winner: name,
       result:
         distanceMeters === null ? '' : formatContestDistance(contest.type, distanceMeters, unit),

@@ -1,9 +1,9 @@
-import { type CardHole, CONTEST_TYPES, type ContestType } from '@fairpace/domain';
+import { type CardHole, CONTEST_TYPES, type ContestType, getHoleLabel } from '@fairpace/domain';
 import { sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { Button, Card, IconButton, Menu, Row, Text } from '@/components/common';
-import { CONTEST_NAMES } from '@/utils';
+import { CONTEST_NAMES, formatHoleTitle, type NamedNines } from '@/utils';
 
 import { formatContest } from '../wording';
 import type { SettingsCardProps } from './eventSettings';
@@ -11,6 +11,7 @@ import type { SettingsCardProps } from './eventSettings';
 interface ContestsCardProps extends SettingsCardProps {
   /** The holes that the event plays. */
   holes: CardHole[];
+  course: NamedNines;
 }
 
 const PAR_ORDERS: Record<ContestType, number> = { nearest_pin: 1, longest_drive: -1 };
@@ -18,6 +19,7 @@ const PAR_ORDERS: Record<ContestType, number> = { nearest_pin: 1, longest_drive:
 export default function ContestsCard({
   settings: { contests },
   holes,
+  course,
   isDisabled,
   onChange,
 }: ContestsCardProps): ReactElement {
@@ -28,7 +30,7 @@ export default function ContestsCard({
   function renderAddMenu(type: ContestType): ReactElement {
     const items = sortBy(freeHoles, [({ par }) => par * PAR_ORDERS[type]]).map(
       ({ number, par }) => ({
-        label: `Hole ${number}`,
+        label: formatHoleTitle(getHoleLabel(course, number)),
         description: `Par ${par}`,
         onPress: () =>
           onChange({
@@ -61,10 +63,10 @@ export default function ContestsCard({
     >
       {contests.map((contest) => (
         <Row key={contest.holeNumber} justify="space-between">
-          <Text variant="titleMedium">{formatContest(contest)}</Text>
+          <Text variant="titleMedium">{formatContest(contest, course)}</Text>
           <IconButton
             icon="close"
-            label={`Remove ${formatContest(contest)}`}
+            label={`Remove ${formatContest(contest, course)}`}
             isDisabled={isDisabled}
             onPress={() => onChange({ contests: contests.filter((other) => other !== contest) })}
           />

@@ -2,7 +2,7 @@ import { listEventHoleNumbers } from '@fairpace/domain';
 import { type ReactElement, useState } from 'react';
 
 import { Button, Card, Column, Text, TileGrid } from '@/components/common';
-import { formatEventFormat, formatHoleRanges, formatLocalDate, MISSING_VALUE } from '@/utils';
+import { formatCourseHoleRanges, formatEventFormat, formatLocalDate, MISSING_VALUE } from '@/utils';
 
 import type { EventProps } from '../types';
 import EditEventDialog from './EditEventDialog';
@@ -14,7 +14,7 @@ export default function EventDetailsCard({ event, course }: EventProps): ReactEl
     Name: event.name,
     Date: formatLocalDate(event.date, 'withYear'),
     Course: event.courseName,
-    Holes: formatHoleRanges(listEventHoleNumbers(event)),
+    Holes: formatCourseHoleRanges(course, listEventHoleNumbers(event)),
     Format: formatEventFormat(event),
     Tee: findTeeSetName(course.teeSets, event.teeSetId) ?? MISSING_VALUE,
     Allowance: `${event.handicapAllowancePercent}% of handicap`,

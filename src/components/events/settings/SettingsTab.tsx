@@ -61,7 +61,7 @@ export default function SettingsTab({ event, course, onDeleted }: SettingsTabPro
       </Card>
       <RankingRulesCard {...cardProps} />
       <DivisionsCard {...cardProps} />
-      <ContestsCard {...cardProps} holes={holes} />
+      <ContestsCard {...cardProps} holes={holes} course={course} />
       {!isClosed && <DeleteEventCard event={event} onDeleted={onDeleted} />}
     </CardScrollView>
   );

@@ -81,7 +81,7 @@ export default function ImportPreviewDialog({
               title={`${formatCount(validEntries.length, 'player')} ready`}
               subtitle={summarizePlayers(validEntries, flightCount)}
             />
-            <PlayerTable entries={validEntries} teeSets={course.teeSets} />
+            <PlayerTable entries={validEntries} course={course} />
           </>
         )}
       </>

@@ -1,16 +1,21 @@
 import type { ReactElement } from 'react';
 
-import type { StartListEntry, TeeSet } from '@/api/generated';
+import type { CourseSummary, StartListEntry } from '@/api/generated';
 import { Chip, type DataTableColumn, DialogTable } from '@/components/common';
-import { formatHandicap, formatHandicapIndex, MISSING_VALUE } from '@/utils';
+import {
+  formatHandicap,
+  formatHandicapIndex,
+  formatHoleName,
+  formatStartHole,
+  MISSING_VALUE,
+} from '@/utils';
 
 import { findTeeSetName } from '../settings/teeSetOptions';
-import { formatStartHole } from '../wording';
 import { CHANGE_LABELS } from './importSummary';
 
 interface PlayerTableProps {
   entries: StartListEntry[];
-  teeSets: TeeSet[];
+  course: CourseSummary;
 }
 
 const CHANGE_TONES = { added: 'ok', updated: 'info', unchanged: 'neutral' } as const;
@@ -20,7 +25,7 @@ function describeHandicap({ handicap, courseHandicap }: StartListEntry): string 
   return courseHandicap === null ? MISSING_VALUE : `Course ${formatHandicap(courseHandicap)}`;
 }
 
-export default function PlayerTable({ entries, teeSets }: PlayerTableProps): ReactElement {
+export default function PlayerTable({ entries, course }: PlayerTableProps): ReactElement {
   const columns: DataTableColumn<StartListEntry>[] = [
     { title: 'Row', width: 40, renderCell: ({ rowNumber }) => rowNumber },
     { title: 'Name', variant: 'titleSmall', renderCell: ({ name }) => name },
@@ -35,7 +40,7 @@ export default function PlayerTable({ entries, teeSets }: PlayerTableProps): Rea
       title: 'Tee',
       width: 72,
       minTableWidth: 820,
-      renderCell: ({ teeSetId }) => findTeeSetName(teeSets, teeSetId) ?? MISSING_VALUE,
+      renderCell: ({ teeSetId }) => findTeeSetName(course.teeSets, teeSetId) ?? MISSING_VALUE,
     },
     {
       title: 'Start',
@@ -43,7 +48,7 @@ export default function PlayerTable({ entries, teeSets }: PlayerTableProps): Rea
       minTableWidth: 520,
       renderCell: ({ start }) =>
         start
-          ? `${start.localTime ?? MISSING_VALUE}, hole ${formatStartHole(start)}`
+          ? `${start.localTime ?? MISSING_VALUE}, ${formatHoleName(formatStartHole(start, course))}`
           : MISSING_VALUE,
     },
     {

@@ -36,7 +36,11 @@ export default function FlightPage({ detail, onOpenFlight }: FlightPageProps): R
             <FlightActions detail={detail} />
           </Card>
           <Card isFlush title="Interventions">
-            <InterventionLog flightId={flight.id} utcOffsetMinutes={utcOffsetMinutes} />
+            <InterventionLog
+              flightId={flight.id}
+              course={detail.course}
+              utcOffsetMinutes={utcOffsetMinutes}
+            />
           </Card>
           <Card isFlush title="Holes">
             <HoleTimesTable timeline={timeline} utcOffsetMinutes={utcOffsetMinutes} />

@@ -50,7 +50,11 @@ export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): R
       {tabKey === 'holes' ? (
         <HoleTimesTable timeline={timeline} utcOffsetMinutes={utcOffsetMinutes} />
       ) : (
-        <InterventionLog flightId={flight.id} utcOffsetMinutes={utcOffsetMinutes} />
+        <InterventionLog
+          flightId={flight.id}
+          course={detail.course}
+          utcOffsetMinutes={utcOffsetMinutes}
+        />
       )}
     </View>
   );

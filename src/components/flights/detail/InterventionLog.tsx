@@ -1,3 +1,4 @@
+import { getHoleLabel } from '@fairpace/domain';
 import { orderBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
@@ -5,13 +6,14 @@ import type { InterventionType } from '@/api/generated';
 import { Column, IconCircle, type IconName, ListRow, Text } from '@/components/common';
 import { VISIT_APPEARANCES } from '@/components/duty/visitWording';
 import { useInterventions } from '@/hooks/messages/useInterventions';
-import { formatClockTime, joinDetails } from '@/utils';
+import { formatClockTime, formatHoleTitle, joinDetails, type NamedNines } from '@/utils';
 
 import SectionMessage from './SectionMessage';
 import SectionQueryView from './SectionQueryView';
 
 interface InterventionLogProps {
   flightId: string;
+  course: NamedNines;
   utcOffsetMinutes: number;
 }
 
@@ -24,6 +26,7 @@ const APPEARANCES: Record<InterventionType, { title: string; icon: IconName }> =
 
 export default function InterventionLog({
   flightId,
+  course,
   utcOffsetMinutes,
 }: InterventionLogProps): ReactElement {
   const query = useInterventions(flightId);
@@ -44,7 +47,7 @@ export default function InterventionLog({
                 title={outcome ? VISIT_APPEARANCES[outcome].label : APPEARANCES[type].title}
                 subtitle={joinDetails(
                   marshalName ?? staffName,
-                  holeNumber !== null && `Hole ${holeNumber}`,
+                  holeNumber !== null && formatHoleTitle(getHoleLabel(course, holeNumber)),
                   note,
                 )}
                 hasDivider={index > 0}

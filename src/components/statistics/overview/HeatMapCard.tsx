@@ -19,7 +19,7 @@ export default function HeatMapCard({ statistics }: HeatMapCardProps): ReactElem
   const { chart } = useAppTheme();
   // Eighteen columns do not fit a phone.
   const rowAxis = useBreakpoint() === 'compact' ? 'holes' : 'hours';
-  const descriptions = describeSlowestCells(statistics.heatMap);
+  const descriptions = describeSlowestCells(statistics);
   const hasFigures = descriptions.length > 0;
   const legendItems = zipWith(HEAT_LEVEL_LABELS, chart.heat, (label, { fill }) => ({
     label,

@@ -5,6 +5,7 @@ import BarChart, { type Bar } from '@/components/charts/BarChart';
 import ChartLegend from '@/components/charts/ChartLegend';
 import { Card } from '@/components/common';
 import { useAppTheme } from '@/theme';
+import { abbreviateHoleLabel } from '@/utils';
 
 import { pairStyles } from '../CardPair';
 import InsufficientDataView from '../InsufficientDataView';
@@ -26,7 +27,7 @@ export default function HoleTimesCard({
     const { meanPlayingMinutes, meanWaitMinutes } = hole;
     return {
       key: String(hole.holeNumber),
-      axisLabel: String(hole.holeNumber),
+      axisLabel: abbreviateHoleLabel(hole.holeLabel),
       description: describeHole(hole),
       referenceValue: hole.meanParTimeMinutes ?? hole.parTimeMin,
       segments:

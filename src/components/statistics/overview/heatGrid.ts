@@ -2,7 +2,7 @@ import { keyBy, orderBy, range, unzip } from 'es-toolkit';
 
 import type { HeatMapCell, HoleStatistics } from '@/api/generated';
 import type { HeatCell, HeatGrid } from '@/components/charts/HeatMap';
-import { formatDelta, MISSING_VALUE, formatHoleTitle } from '@/utils';
+import { abbreviateHoleLabel, formatDelta, formatHoleTitle, MISSING_VALUE } from '@/utils';
 
 import { describeSample, formatDeltaMinutes, formatTeeHour } from '../wording';
 
@@ -15,21 +15,21 @@ function getCellKey({ teeHour, holeNumber }: HeatMapCell): string {
   return `${teeHour}:${holeNumber}`;
 }
 
-function describeCell({
-  teeHour,
-  holeNumber,
-  meanOverParMinutes,
-  flightCount,
-}: HeatMapCell): string {
+function describeCell(
+  { teeHour, holeNumber, meanOverParMinutes, flightCount }: HeatMapCell,
+  holes: HoleStatistics['holes'],
+): string {
+  const label =
+    holes.find((hole) => hole.holeNumber === holeNumber)?.holeLabel ?? String(holeNumber);
   return describeSample(
-    `Hole ${holeNumber}, tee times from ${formatTeeHour(teeHour)}`,
+    `${formatHoleTitle(label)}, tee times from ${formatTeeHour(teeHour)}`,
     meanOverParMinutes !== null && formatDeltaMinutes(meanOverParMinutes),
     flightCount,
   );
 }
 
-function createHeatCell(cell: HeatMapCell): HeatCell {
-  const identity = { key: getCellKey(cell), description: describeCell(cell) };
+function createHeatCell(cell: HeatMapCell, holes: HoleStatistics['holes']): HeatCell {
+  const identity = { key: getCellKey(cell), description: describeCell(cell, holes) };
   if (cell.meanOverParMinutes === null) return { ...identity, level: null, text: MISSING_VALUE };
   const minutes = Math.max(0, Math.round(cell.meanOverParMinutes));
   return {
@@ -51,11 +51,15 @@ export function createHeatGrid(
   const rows = hours.map((teeHour) =>
     holeNumbers.map((holeNumber) => {
       const emptyCell = { teeHour, holeNumber, flightCount: 0, meanOverParMinutes: null };
-      return createHeatCell(cellsByKey[getCellKey(emptyCell)] ?? emptyCell);
+      return createHeatCell(cellsByKey[getCellKey(emptyCell)] ?? emptyCell, holes);
     }),
   );
   if (rowAxis === 'hours')
-    return { rows, rowLabels: hours.map(formatTeeHour), columnLabels: holeNumbers.map(String) };
+    return {
+      rows,
+      rowLabels: hours.map(formatTeeHour),
+      columnLabels: holes.map(({ holeLabel }) => abbreviateHoleLabel(holeLabel)),
+    };
   return {
     rows: unzip(rows),
     rowLabels: holes.map(({ holeLabel }) => formatHoleTitle(holeLabel)),
@@ -64,9 +68,9 @@ export function createHeatGrid(
 }
 
 /** Slowest first. Empty when no cell has a mean. */
-export function describeSlowestCells(heatMap: HeatMapCell[]): string[] {
+export function describeSlowestCells({ holes, heatMap }: HoleStatistics): string[] {
   const timedCells = heatMap.filter(({ meanOverParMinutes }) => meanOverParMinutes !== null);
   return orderBy(timedCells, ['meanOverParMinutes'], ['desc'])
     .slice(0, DESCRIBED_CELL_COUNT)
-    .map(describeCell);
+    .map((cell) => describeCell(cell, holes));
 }
