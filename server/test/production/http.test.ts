@@ -1,7 +1,17 @@
-import { expect, it } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 
+import { Logger } from '@nestjs/common';
+import { afterAll, expect, it, vi } from 'vitest';
+
+import { createHeronLakesCourse } from '../../dev/demoCourses/index.ts';
+import { ApiErrorFilter } from '../../src/http/apiError.filter.ts';
+import { createClub } from '../support/accounts.ts';
 import { useTestServer } from '../support/testServer.ts';
 
+// Nest binds the method when the server starts.
+const catchError = vi.spyOn(ApiErrorFilter.prototype, 'catch');
+afterAll(() => vi.restoreAllMocks());
 const server = useTestServer();
 
 it('forbids caching and type sniffing of a response', async () => {
@@ -45,4 +55,22 @@ it('names the limit for a JSON body over 2 MB without reading it', async () => {
     code: 'payload_too_large',
     params: { limitBytes: 2_097_152 },
   });
+});
+
+it('logs no error when the client disconnects before a compressed response', async () => {
+  const club = await createClub(server);
+  const logError = vi.spyOn(Logger.prototype, 'error');
+  catchError.mockClear();
+  const request = club.admin.api
+    .post(`/clubs/${club.id}/courses`)
+    .send({ id: randomUUID(), course: createHeronLakesCourse() });
+  request.end(() => {});
+  const [incomingRequest] = await once(server.app.getHttpServer(), 'request');
+  await once(incomingRequest, 'end');
+
+  request.abort();
+  await vi.waitUntil(() => catchError.mock.calls.length > 0, { timeout: 30_000 });
+
+  expect(catchError.mock.calls[0][0].code).toBe('ERR_STREAM_PREMATURE_CLOSE');
+  expect(logError).not.toHaveBeenCalled();
 });
