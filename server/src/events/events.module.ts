@@ -6,7 +6,7 @@ import { RoundsModule } from '../rounds/rounds.module.ts';
 import { SponsorsModule } from '../sponsors/sponsors.module.ts';
 import { StartDelaysModule } from '../startDelays/startDelays.module.ts';
 import { UsersModule } from '../users/users.module.ts';
-import { WorkersModule } from '../workers/workers.module.ts';
+import { SheetsModule } from '../sheets/sheets.module.ts';
 import { ContestsController } from './contests/contests.controller.ts';
 import { ContestsService } from './contests/contests.service.ts';
 import { ContestWinnersRepository } from './contests/contestWinners.repository.ts';
@@ -46,7 +46,7 @@ import { StartListService } from './startList/startList.service.ts';
     SponsorsModule,
     StartDelaysModule,
     UsersModule,
-    WorkersModule,
+    SheetsModule,
   ],
   controllers: [
     ContestsController,

@@ -3,7 +3,7 @@ import { Module } from '@nestjs/common';
 import { CoursesModule } from '../courses/courses.module.ts';
 import { FlightsModule } from '../flights/flights.module.ts';
 import { StartDelaysModule } from '../startDelays/startDelays.module.ts';
-import { WorkersModule } from '../workers/workers.module.ts';
+import { SheetsModule } from '../sheets/sheets.module.ts';
 import { BookingWritesRepository } from './bookingWrites.repository.ts';
 import { BookingEditsService } from './bookingEdits.service.ts';
 import { ImportUndoService } from './import/importUndo.service.ts';
@@ -19,7 +19,7 @@ import { TeeSheetRepository } from './teeSheet.repository.ts';
 import { TeeSheetService } from './teeSheet.service.ts';
 
 @Module({
-  imports: [CoursesModule, FlightsModule, StartDelaysModule, WorkersModule],
+  imports: [CoursesModule, FlightsModule, StartDelaysModule, SheetsModule],
   controllers: [TeeSheetController, TeeSheetImportController],
   providers: [
     BookingWritesRepository,

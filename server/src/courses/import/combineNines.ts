@@ -1,8 +1,14 @@
-import { calculateDistanceMeters, HOLES_PER_NINE, nineNameField } from '@fairpace/domain';
+import {
+  calculateBounds,
+  calculateDistanceMeters,
+  HOLES_PER_NINE,
+  nineNameField,
+} from '@fairpace/domain';
 import { sortBy } from 'es-toolkit';
 
 import { findNineName } from './courseSettings.ts';
 import type { CourseHole } from './groupCourses.ts';
+import { SpatialIndex } from './spatialIndex.ts';
 
 /** The nines of one club meet somewhere, though not always at their first and last holes. */
 const MAX_GAP_METERS = 600;
@@ -31,8 +37,19 @@ export function getNineLabel(nine: CourseHole[]): string {
 /** Each pair of neighbouring nines that are both numbered from 1, in order of name. */
 export function listNinePairs(groups: CourseHole[][]): [CourseHole[], CourseHole[]][] {
   const nines = sortBy(groups.filter(isNine), [getNineLabel]);
+  const nineIndex = new SpatialIndex(nines, (nine) =>
+    calculateBounds(nine.map(({ start }) => start)),
+  );
   return nines.flatMap((first, index) => {
-    const neighbours = nines.filter((other) => other !== first && canCombine(first, other));
+    // `calculateBounds` approximates its margin, so the margin exceeds the gap.
+    const neighbours = nineIndex
+      .searchItems(
+        calculateBounds(
+          first.map(({ end }) => end),
+          2 * MAX_GAP_METERS,
+        ),
+      )
+      .filter((other) => other !== first && canCombine(first, other));
     if (neighbours.length >= MAX_COMBINED_NINES) return [];
     return neighbours
       .filter((second) => nines.indexOf(second) > index)

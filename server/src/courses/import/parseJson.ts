@@ -54,11 +54,12 @@ export const coordinateSchema = z.union(
 
 /** Stops at the first invalid item. `z.array` would collect an issue for each of millions. */
 export function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  const compiledSchema = z.compile(itemSchema);
   return z.custom<unknown[]>(Array.isArray, 'expected an array').transform((values, context) => {
     requireWithinLimit(values.length, 'items in one feature');
     const items: Item[] = [];
     for (const value of values) {
-      const result = itemSchema.safeParse(value);
+      const result = compiledSchema.safeParse(value);
       if (!result.success) {
         const [issue] = result.error.issues;
         context.addIssue({

@@ -26,16 +26,18 @@ const memberSchema = z.object({
   geometry: geometrySchema,
 });
 
-const elementSchema = z.object({
-  type: elementTypeSchema,
-  id: elementIdSchema.optional(),
-  lat: coordinateSchema.optional(),
-  lon: coordinateSchema.optional(),
-  tags: tagsSchema,
-  nodes: createListSchema(elementIdSchema).default([]),
-  geometry: geometrySchema,
-  members: createListSchema(memberSchema).default([]),
-});
+const elementSchema = z.compile(
+  z.object({
+    type: elementTypeSchema,
+    id: elementIdSchema.optional(),
+    lat: coordinateSchema.optional(),
+    lon: coordinateSchema.optional(),
+    tags: tagsSchema,
+    nodes: createListSchema(elementIdSchema).default([]),
+    geometry: geometrySchema,
+    members: createListSchema(memberSchema).default([]),
+  }),
+);
 
 export function readOverpassJson(values: unknown[]): MapFeature[] {
   const elements = new OsmElements();

@@ -1,4 +1,5 @@
 import type { Bounds } from '@fairpace/domain';
+import { isNotNil } from 'es-toolkit';
 import Flatbush from 'flatbush';
 
 import { ApiError } from '../../errors/apiError.ts';
@@ -25,7 +26,8 @@ export class SpatialIndex<Item> {
   searchItems(bounds: Bounds): Item[] {
     return (this.tree?.search(...bounds) ?? [])
       .sort((first, second) => first - second)
-      .flatMap((index) => this.items[index] ?? []);
+      .map((index) => this.items[index])
+      .filter(isNotNil);
   }
 
   /** `searchItems` for a caller that searches once for each feature. Throws when they are stacked. */

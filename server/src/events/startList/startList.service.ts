@@ -4,9 +4,9 @@ import { Injectable } from '@nestjs/common';
 import { keyBy } from 'es-toolkit';
 
 import { requireNoProblems } from '../../sheets/players/readPlayers.ts';
+import { SheetReader } from '../../sheets/sheetReader.ts';
 import type { FileOptions, SheetFile } from '../../sheets/sheets.schemas.ts';
 import { StartDelaysRepository } from '../../startDelays/startDelays.repository.ts';
-import { WorkerPool } from '../../workers/workerPool.ts';
 import { type EventContext, EventEditor } from '../eventEditor.ts';
 import { EventFlightsRepository } from '../flights/eventFlights.repository.ts';
 import { EventFlightsService } from '../flights/eventFlights.service.ts';
@@ -19,7 +19,7 @@ import type { StartListPreview, StartListRequest } from './startList.schemas.ts'
 @Injectable()
 export class StartListService {
   constructor(
-    private readonly workers: WorkerPool,
+    private readonly sheets: SheetReader,
     private readonly editor: EventEditor,
     private readonly participants: ParticipantsService,
     private readonly flights: EventFlightsService,
@@ -28,7 +28,7 @@ export class StartListService {
   ) {}
 
   readFile(content: Buffer, options: FileOptions): Promise<SheetFile> {
-    return this.workers.parseFile('readSheetFile', content, options);
+    return this.sheets.readFile(content, options);
   }
 
   async previewImport(eventId: string, request: StartListRequest): Promise<StartListPreview> {

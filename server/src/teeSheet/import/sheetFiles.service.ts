@@ -5,8 +5,8 @@ import { sortBy } from 'es-toolkit';
 
 import { CoursesService } from '../../courses/courses.service.ts';
 import { readPastedRows } from '../../sheets/files/readPastedRows.ts';
-import { isWorkbook, readSheetFile } from '../../sheets/files/readSheetFile.ts';
 import { HEADER_SEARCH_ROW_COUNT } from '../../sheets/mapping/headers.ts';
+import { SheetReader } from '../../sheets/sheetReader.ts';
 import {
   type FileOptions,
   mappingSchema,
@@ -14,9 +14,8 @@ import {
   type SheetRequest,
   type TableRow,
 } from '../../sheets/sheets.schemas.ts';
-import { WorkerPool } from '../../workers/workerPool.ts';
 import { SheetMappingsRepository } from './sheetMappings.repository.ts';
-import { MAX_PASTED_LENGTH, type TeeSheetFile } from './teeSheetImport.schemas.ts';
+import type { TeeSheetFile } from './teeSheetImport.schemas.ts';
 
 /** Identifies a layout by its header, or without one by its number of columns. */
 function hashLayout(rows: TableRow[], headerRowNumber: number): string {
@@ -29,18 +28,13 @@ function hashLayout(rows: TableRow[], headerRowNumber: number): string {
 @Injectable()
 export class SheetFilesService {
   constructor(
-    private readonly workers: WorkerPool,
+    private readonly sheets: SheetReader,
     private readonly repository: SheetMappingsRepository,
     private readonly courses: CoursesService,
   ) {}
 
   async readFile(courseId: string, content: Buffer, options: FileOptions): Promise<TeeSheetFile> {
-    // A morning's import would find the parser thread stopped, and wait longer for it than for the rest.
-    const isSmallText = content.length <= MAX_PASTED_LENGTH && !isWorkbook(content);
-    const file = isSmallText
-      ? await readSheetFile(content, options)
-      : await this.workers.parseFile('readSheetFile', content, options);
-    return this.recallMapping(courseId, file);
+    return this.recallMapping(courseId, await this.sheets.readFile(content, options));
   }
 
   async readText(courseId: string, text: string): Promise<TeeSheetFile> {

@@ -13,7 +13,7 @@ import {
 import { absenceRequestSchema, bookingRequestSchema } from '../teeSheet.schemas.ts';
 
 /** Text of this length is parsed on the main thread. */
-export const MAX_PASTED_LENGTH = 100_000;
+const MAX_PASTED_LENGTH = 100_000;
 
 export const CHANGED_FIELDS = ['teeTime', 'start', 'holeCount', 'usesCarts', 'players'] as const;
 
