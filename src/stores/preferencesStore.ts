@@ -19,6 +19,8 @@ interface Preferences {
   distanceUnit: DistanceUnit | null;
   /** The playable course that staff screens last showed, by club id. */
   staffCourseIds: Record<string, string>;
+  /** The tee that the starter last chose on the tee sheet. */
+  starterTeeKey?: string;
 }
 
 export const usePreferencesStore = create(

@@ -40,6 +40,19 @@ describe('the event code', () => {
     expect(body.id).toBe(event.flights[1].id);
   });
 
+  it.each([
+    [null, 'women'],
+    ['men', 'men'],
+  ])('gives a woman who is listed with gender %s the %s card', async (gender, expectedGender) => {
+    const event = await createEventWithFlights(server);
+    const golfer = await createListedGolfer(event, { ...event.cat, gender }, { gender: 'women' });
+
+    await joinEvent(golfer, { code: event.code }).expect(200);
+
+    const { flights } = await getEventResource(event, 'start-sheet');
+    expect(flights[1].participants.find(({ id }) => id === event.cat.id).gender).toBe(expectedGender);
+  });
+
   it('reveals nothing to an unverified address', async () => {
     const event = await createEventWithFlights(server);
     const golfer = await createListedGolfer(event, event.cat, { emailVerifiedAt: null });

@@ -1,6 +1,6 @@
 import type { ErrorMessages } from './types';
 
-const UNKNOWN_CODE = 'No flight or event has this code. Check it and try again.';
+const UNKNOWN_CODE = 'No flight or event has this code right now. Check it, or ask the club if you have missed your tee time.';
 const EVENT_NOT_OPEN = 'This event is not open yet. Try again once the organiser has started it.';
 
 export const JOINING_ERROR_MESSAGES = {

@@ -1,3 +1,4 @@
+import { listLinkedCourses } from '@fairpace/domain';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -6,6 +7,8 @@ import { Dialog, Notice, Text, useLayoutWidth, useToast } from '@/components/com
 import { FormError } from '@/components/forms';
 import { CourseThumbnail } from '@/components/map';
 import { usePublishCourse } from '@/hooks/courses/useCourseSetup';
+import { useStaffScope } from '@/hooks/staff/useStaffScope';
+import { formatList } from '@/utils';
 
 import { describeHoles, formatHoleNumbers } from './courseWording';
 import type { CourseForm } from './useCourseForm';
@@ -34,6 +37,9 @@ export default function PublishDialog({
       showToast(`${course.name} is published. Golfers can start a round.`);
     },
   });
+  const linkedDraftNames = listLinkedCourses(useStaffScope().courses, base.id)
+    .filter(({ id, isPublished }) => id !== base.id && !isPublished)
+    .map(({ name }) => name);
   const defaultGreenNumbers = draft.holes
     .filter(({ greenPolygon }) => !greenPolygon)
     .map(({ number }) => number);
@@ -54,6 +60,11 @@ export default function PublishDialog({
         <Notice>
           On {formatHoleNumbers(defaultGreenNumbers)} the green has only a centre. It gets a round
           outline until you draw one.
+        </Notice>
+      )}
+      {linkedDraftNames.length > 0 && (
+        <Notice title={`Still to publish: ${formatList(linkedDraftNames)}`}>
+          Golfers and the tee sheet know only published courses. Switch to each one and publish it too.
         </Notice>
       )}
     </Dialog>

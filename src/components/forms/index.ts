@@ -14,4 +14,5 @@ export { default as SelectField } from './SelectField';
 export { default as SwitchField } from './SwitchField';
 export { default as SwitchRow } from './SwitchRow';
 export { default as TextField } from './TextField';
+export { useEditForm } from './useEditForm';
 export { useConfirmDiscard } from '@/hooks/common/useConfirmDiscard';

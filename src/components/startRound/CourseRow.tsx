@@ -12,10 +12,12 @@ interface CourseRowProps {
 }
 
 export default function CourseRow({ course, ...rowProps }: CourseRowProps): ReactElement {
+  const isNamedAfterClub = course.clubName.includes(course.name) || course.name.includes(course.clubName);
   return (
     <ListRow
       title={course.name}
       subtitle={joinDetails(
+        !isNamedAfterClub && course.clubName,
         course.town,
         `${course.holeCount}\u00A0holes`,
         `Par\u00A0${course.par}`,

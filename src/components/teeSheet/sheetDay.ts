@@ -1,5 +1,5 @@
 import { splitStartQueue, type Timestamp } from '@fairpace/domain';
-import { groupBy, sortBy } from 'es-toolkit';
+import { countBy, groupBy, sortBy } from 'es-toolkit';
 
 import type { TeeSheet, TeeSheetGroup } from '@/api/generated';
 
@@ -30,15 +30,22 @@ export function getTeeKey({ shotgunLabel, teeId }: TeeSheetGroup): string {
 }
 
 export function createSheetDay(sheet: TeeSheet, today: string, now: Timestamp): SheetDay {
+  const groupCounts = countBy(sheet.groups, getTeeKey);
   const groupsByTee = groupBy(
-    sortBy(sheet.groups, [({ shotgunLabel }) => shotgunLabel !== null, 'startHole']),
+    sortBy(sheet.groups, [
+      ({ shotgunLabel }) => shotgunLabel !== null,
+      'startHole',
+      (group) => -(groupCounts[getTeeKey(group)] ?? 0),
+    ]),
     getTeeKey,
   );
+  // Nobody is assumed to tee off while play is suspended.
+  const queueTime = Math.min(now, sheet.suspendedAt ?? now);
   const tees = Object.entries(groupsByTee).map(([key, teeGroups]): Tee => {
     const groups = sortBy(teeGroups, ['teeTime']);
     const activeGroups = groups.filter(({ absence }) => absence === null);
     const name = key === SHOTGUN_KEY || !groups[0] ? 'Shotgun' : formatTeeName(sheet, groups[0]);
-    return { key, name, groups, ...splitStartQueue(activeGroups, sheet.teeIntervalMin, now) };
+    return { key, name, groups, ...splitStartQueue(activeGroups, sheet.teeIntervalMin, queueTime) };
   });
   return { ...sheet, now, isToday: sheet.date === today, tees };
 }

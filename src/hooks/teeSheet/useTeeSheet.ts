@@ -46,6 +46,7 @@ export function useTeeSheet(courseId: string, date: string): UseQueryResult<TeeS
 
   useSocketEvent('connect', refetchDay);
   useSocketEvent('teeSheet:update', refetchDay);
+  useSocketEvent('course:update', ({ change }) => change === 'suspension' && refetchDay());
   useSocketEvent('flight:update', ({ flights }) => {
     if (flights.some((update) => affectsFirstTee(update, query.data))) refetchDay();
   });

@@ -11,8 +11,12 @@ import {
   readTeeSheetFile,
   readTeeSheetText,
   type TeeSheetFile,
+  type TeeSheetImport,
   type TeeSheetImportRequest,
+  type TeeSheetImportUndo,
+  type TeeSheetImportUndoResult,
   type TeeSheetPreview,
+  undoTeeSheetImport,
 } from '@/api/generated';
 
 import type { Mutation } from '../common/useIdempotentMutation';
@@ -48,8 +52,16 @@ export function useTeeSheetPreview(
 
 export function useImportTeeSheet(
   courseId: string,
-): Mutation<TeeSheetImportRequest, TeeSheetPreview> {
+): Mutation<TeeSheetImportRequest, TeeSheetImport> {
   return useTeeSheetMutation((body: TeeSheetImportRequest) =>
     importTeeSheet({ path: { courseId }, body }),
+  );
+}
+
+export function useUndoTeeSheetImport(
+  courseId: string,
+): Mutation<TeeSheetImportUndo, TeeSheetImportUndoResult> {
+  return useTeeSheetMutation((body: TeeSheetImportUndo) =>
+    undoTeeSheetImport({ path: { courseId }, body }),
   );
 }

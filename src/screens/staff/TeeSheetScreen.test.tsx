@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { correctionRecords } from '../../../dev/mock-server/handlers/flightCorrections';
 import { addMockGroup, teeSheetRecords } from '../../../dev/mock-server/handlers/teeSheet';
@@ -32,6 +32,34 @@ describe('Next off', () => {
     await renderTeeSheet();
 
     expect(await screen.findByText(expectedAdvice)).toBeOnTheScreen();
+  });
+
+  it('holds the group that fell due during a suspension', async () => {
+    teeSheetRecords.suspendedAt = Date.now() - 1_800_000;
+    const { code } = addMockGroup('Kim Dahl', -20);
+    addMockGroup('Lee Novak', 5);
+
+    await renderTeeSheet();
+
+    expect(await screen.findByText('Hold the tee.')).toBeOnTheScreen();
+    expect(screen.getByText(code)).toBeOnTheScreen();
+  });
+
+  it("keeps a colleague's change to a field that the open form did not touch", async () => {
+    const group = addMockGroup('Kim Dahl', 2);
+    const services = await renderTeeSheet();
+    await pressControl('Edit group');
+    await fillFields({ 'Player 1': 'Lee Novak' });
+    group.usesCarts = true;
+    await act(() => services.socket.emit('connect'));
+    await screen.findByRole('switch', { name: 'In carts', checked: true });
+
+    await pressControl('Save');
+
+    await screen.findByText('Group saved');
+    expect(teeSheetRecords.bookingRequests[0].bookings).toMatchObject([
+      { usesCarts: true, players: [{ name: 'Lee Novak' }] },
+    ]);
   });
 
   it('undoes Teed off', async () => {
@@ -165,6 +193,23 @@ describe('adding groups', () => {
     expect(
       await screen.findByText('Not imported: 1 cancelled row and 2 rows for other dates.'),
     ).toBeOnTheScreen();
+  });
+
+  it('says how many groups its undo leaves', async () => {
+    const after = { ...addMockGroup('Kim Dahl', 2, { isCheckedIn: true }), playerNames: ['Kim Dahl'] };
+    const change = { type: 'added', changedFields: [], before: null, after };
+    teeSheetRecords.changes = [change, change];
+    await renderTeeSheet();
+    await pressControl('Tee sheet actions');
+    await pressControl('Import or paste', 'menuitem');
+    await fillFields({ 'Paste rows': '08:00 Jordan Vale' });
+    await pressControl('Check rows');
+    await screen.findByText(/^Not imported/);
+    await pressControl('Import');
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText(/^Import undone, except for 1 group/)).toBeOnTheScreen();
   });
 
   it('cancels no group for pasted rows', async () => {

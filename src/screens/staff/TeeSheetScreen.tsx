@@ -21,6 +21,7 @@ import { useCourseToday } from '@/hooks/courses/useCourseToday';
 import { useStaffCourse, useStaffScope } from '@/hooks/staff/useStaffScope';
 import { useTeeSheet } from '@/hooks/teeSheet/useTeeSheet';
 import type { StaffScreenProps } from '@/navigation/staff/types';
+import { usePreferencesStore } from '@/stores/preferencesStore';
 import { formatClockTime, formatLocalDate, joinDetails } from '@/utils';
 
 const CLOCK_INTERVAL_MS = 10 * MS_PER_SECOND;
@@ -38,10 +39,16 @@ export default function TeeSheetScreen({
   const date = z.iso.date().safeParse(route.params?.date).data ?? today;
   const query = useTeeSheet(course.id, date);
   const day = query.data && createSheetDay(query.data, today, now);
-  const tee = day?.tees.find(({ key }) => key === route.params?.tee) ?? day?.tees[0];
+  const lastTeeKey = usePreferencesStore(({ starterTeeKey }) => starterTeeKey);
+  const tee = day?.tees.find(({ key }) => key === (route.params?.tee ?? lastTeeKey)) ?? day?.tees[0];
   // Without a date, a screen that stays open moves on to the next day at midnight.
   const changeDate = (newDate: string): void =>
     navigation.setParams({ date: newDate === today ? undefined : newDate });
+
+  function changeTee(key: string): void {
+    usePreferencesStore.setState({ starterTeeKey: key });
+    navigation.setParams({ tee: key });
+  }
 
   return (
     <ConsolePage
@@ -78,7 +85,7 @@ export default function TeeSheetScreen({
               key={date}
               day={day}
               tee={tee}
-              onChangeTee={(key) => navigation.setParams({ tee: key })}
+              onChangeTee={changeTee}
               onOpenDialog={setDialog}
               onOpenFlight={(flightId) =>
                 navigation.navigate('FlightDetail', {

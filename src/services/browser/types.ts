@@ -37,6 +37,8 @@ export interface PrizesPrintJob {
   title: string;
   subtitle: string;
   isProvisional: boolean;
+  /** Explains why a prize can differ from the position in the result. */
+  isOnePrizePerPlayer: boolean;
   sections: PrizeSection[];
 }
 

@@ -18,6 +18,7 @@ import { type EventContext, EventEditor, requireLiveEvent } from '../eventEditor
 import type { CodeTarget } from '../events.repository.ts';
 import { AssignmentsService } from '../flights/assignments.service.ts';
 import { EventFlightsService } from '../flights/eventFlights.service.ts';
+import type { Participant } from '../participants/participants.schemas.ts';
 import { ParticipantsService } from '../participants/participants.service.ts';
 import { CodeLookupService } from './codeLookup.service.ts';
 import type { JoinEventRequest } from './joining.schemas.ts';
@@ -83,8 +84,19 @@ export class JoiningService {
     const participantId = participant?.id ?? (await this.createParticipant(context, user));
     if (!isAssigned)
       await this.assignments.assignParticipants(context, [{ participantId, flightId }]);
+    if (participant) await this.completeGender(context, participant, user);
     await this.assignments.attachAccount(participantId, flightId, user.id);
     return flightId;
+  }
+
+  /** A picked name can be the wrong one, so only the golfer's own address links the two. */
+  private async completeGender(
+    context: EventContext,
+    participant: Participant,
+    { email, isEmailVerified, gender }: User,
+  ): Promise<void> {
+    if (participant.gender === null && gender && isEmailVerified && participant.email === email)
+      await this.participants.upsertParticipants(context, [{ ...participant, gender }]);
   }
 
   private async createFlight(

@@ -2,12 +2,11 @@ import { getFirstHoleNumber, listEventHoleNumbers, localTimeField } from '@fairp
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import type { StartSheet, StartSheetFlight } from '@/api/generated';
 import { TileGrid, useToast } from '@/components/common';
-import { FormDialog, SegmentedField, SelectField, toHoleOption } from '@/components/forms';
+import { FormDialog, SegmentedField, SelectField, toHoleOption, useEditForm } from '@/components/forms';
 import { TimeField } from '@/components/forms/dates';
 import { useSaveEventFlight } from '@/hooks/events/useStartSheet';
 
@@ -43,14 +42,14 @@ export default function FlightStartDialog({
   const showToast = useToast();
   const [flightId] = useState(() => flight?.id ?? randomUUID());
   const { mutate, isPending, error } = useSaveEventFlight(event.id);
-  const { control, handleSubmit } = useForm({
+  const [newValues] = useState(() => ({
+    ...getNewFlightValues(sheet, course.teeIntervalMin),
+    startHole: getFirstHoleNumber(event),
+  }));
+  const storedFlight = flight && (sheet.flights.find(({ id }) => id === flightId) ?? flight);
+  const { control, handleSubmit } = useEditForm({
     resolver: zodResolver(flightSchema),
-    defaultValues: flight
-      ? getFlightValues(flight)
-      : {
-          ...getNewFlightValues(sheet, course.teeIntervalMin),
-          startHole: getFirstHoleNumber(event),
-        },
+    values: storedFlight ? getFlightValues(storedFlight) : newValues,
   });
 
   function handleSaved(): void {

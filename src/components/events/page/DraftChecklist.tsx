@@ -17,6 +17,7 @@ import {
 } from '@/components/common';
 import { formatCount } from '@/utils';
 
+import MissingGenderNotice from '../participants/MissingGenderNotice';
 import type { EventTab } from '../types';
 import { useGoLiveAction } from './useGoLiveAction';
 
@@ -79,6 +80,7 @@ export default function DraftChecklist({
 
   return (
     <CardScrollView>
+      <MissingGenderNotice event={event} />
       <TileGrid minTileWidth={230}>
         {steps.map((step, index) => (
           <Card key={step.title} isSelected={step === nextStep} style={styles.fill}>

@@ -2,7 +2,6 @@ import { isTeamFormat, nameField, participantFields } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import type { Participant } from '@/api/generated';
@@ -14,6 +13,7 @@ import {
   SegmentedField,
   SelectField,
   TextField,
+  useEditForm,
 } from '@/components/forms';
 import { useSaveParticipant } from '@/hooks/events/useParticipants';
 
@@ -53,9 +53,9 @@ export default function ParticipantDialog({
 }: ParticipantDialogProps): ReactElement {
   const [participantId] = useState(() => participant?.id ?? randomUUID());
   const { mutate, isPending, error } = useSaveParticipant(event.id);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useEditForm({
     resolver: zodResolver(participantSchema),
-    defaultValues: {
+    values: {
       name: participant?.name ?? '',
       email: participant?.email ?? '',
       handicap: participant?.handicap ?? null,

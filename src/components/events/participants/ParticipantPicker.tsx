@@ -55,6 +55,11 @@ export default function ParticipantPicker({
             />
           );
         })}
+        {matches.length > VISIBLE_ROW_COUNT && (
+          <Text color="onSurfaceVariant">
+            Search to find one of the other {matches.length - VISIBLE_ROW_COUNT}.
+          </Text>
+        )}
         {matches.length === 0 && <Text color="onSurfaceVariant">No player found.</Text>}
       </Column>
     </>

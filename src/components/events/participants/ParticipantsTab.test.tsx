@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { updateMockEvent } from '../../../../dev/mock-server/handlers/events';
 import {
   addMockParticipant,
   participantRecords,
@@ -41,6 +42,16 @@ describe('ParticipantsTab', () => {
     expect(participantRecords.transfers).toMatchObject([
       { fromId: source.id, participantId: target.id },
     ]);
+  });
+
+  it('names a player without a gender when the divisions depend on it', async () => {
+    addMockParticipant({ name: 'Mika Laine' });
+    addMockParticipant({ name: 'Pat Reyes', gender: 'men' });
+    updateMockEvent({ divisionRule: 'gender' });
+
+    await renderEvent(PARAMS);
+
+    expect(await screen.findByText(/no gender for Mika Laine\./)).toBeOnTheScreen();
   });
 
   it('releases a name that the wrong golfer picked', async () => {

@@ -12,6 +12,7 @@ import ImportDialog from '../startList/ImportDialog';
 import type { EventProps } from '../types';
 import AddParticipantsDialog from './AddParticipantsDialog';
 import MergeDialog from './MergeDialog';
+import MissingGenderNotice from './MissingGenderNotice';
 import ParticipantDialog from './ParticipantDialog';
 import ParticipantTable from './ParticipantTable';
 import SwapCardsDialog from './SwapCardsDialog';
@@ -31,13 +32,14 @@ export default function ParticipantsTab({
   const query = useStartSheet(event.id);
   const [searchText, setSearchText] = useState('');
   const [openDialog, setOpenDialog] = useState<'add' | 'import'>();
-  const [editedParticipant, setEditedParticipant] = useState<Participant>();
+  const [editedId, setEditedId] = useState<string>();
+  const editedParticipant = query.data && listParticipants(query.data).find(({ id }) => id === editedId);
   const [transfer, setTransfer] = useState<{
     Dialog: typeof MergeDialog;
     participant: Participant;
   }>();
   const listMenuItems = useParticipantMenu(event, {
-    onEdit: setEditedParticipant,
+    onEdit: ({ id }) => setEditedId(id),
     onOpenCard,
     onSwapCards: (participant) => setTransfer({ Dialog: SwapCardsDialog, participant }),
     onMerge: (participant) => setTransfer({ Dialog: MergeDialog, participant }),
@@ -60,7 +62,7 @@ export default function ParticipantsTab({
   };
 
   function handleEdited({ name }: Participant): void {
-    setEditedParticipant(undefined);
+    setEditedId(undefined);
     showToast(`${name} saved`);
   }
 
@@ -91,6 +93,7 @@ export default function ParticipantsTab({
                 menuIcon="plus"
               />
             </SearchToolbar>
+            <MissingGenderNotice event={event} />
             <ParticipantTable
               event={event}
               course={course}
@@ -123,7 +126,7 @@ export default function ParticipantsTab({
           title="Edit participant"
           submitLabel="Save"
           onSaved={handleEdited}
-          onDismiss={() => setEditedParticipant(undefined)}
+          onDismiss={() => setEditedId(undefined)}
         />
       )}
     </>

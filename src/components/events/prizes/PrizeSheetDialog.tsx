@@ -101,6 +101,7 @@ export default function PrizeSheetDialog({
             title: event.name,
             subtitle: describeEvent(event),
             isProvisional,
+            isOnePrizePerPlayer: options.limit === 'one_per_player',
             sections,
           }),
       }}

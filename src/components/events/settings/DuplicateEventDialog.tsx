@@ -9,7 +9,8 @@ import { useToast } from '@/components/common';
 import { FormDialog, SwitchField, TextField } from '@/components/forms';
 import { DateField } from '@/components/forms/dates';
 import { useDuplicateEvent } from '@/hooks/events/useEvents';
-import { addLocalDays, formatCount } from '@/utils';
+import { useManagedSponsors } from '@/hooks/sponsors/useSponsors';
+import { addLocalDays, formatCount, formatList } from '@/utils';
 
 import type { EventProps } from '../types';
 
@@ -24,6 +25,7 @@ const duplicateSchema = z.object({
   name: nameField,
   date: z.iso.date(),
   includesParticipants: z.boolean(),
+  includesSponsors: z.boolean(),
 });
 
 /** The next day with the weekday of `date` that is not in the past. */
@@ -39,6 +41,7 @@ export default function DuplicateEventDialog({
   onDismiss,
 }: DuplicateEventDialogProps): ReactElement {
   const showToast = useToast();
+  const sponsors = useManagedSponsors({ clubId: event.clubId, eventId: event.id }).data ?? [];
   const [id] = useState(randomUUID);
   const { mutate, isPending, error } = useDuplicateEvent(event.id);
   const { control, handleSubmit } = useForm({
@@ -47,6 +50,7 @@ export default function DuplicateEventDialog({
       name: event.name,
       date: getNextDate(event.date, course.today),
       includesParticipants: false,
+      includesSponsors: true,
     },
   });
 
@@ -58,7 +62,7 @@ export default function DuplicateEventDialog({
   return (
     <FormDialog
       title="Duplicate event"
-      description="The copy is a draft with the same format, divisions and contests. It has no flights, scores or sponsors."
+      description="The copy is a draft with the same format, divisions and contests. It has no flights or scores."
       control={control}
       error={error}
       onDismiss={onDismiss}
@@ -76,6 +80,14 @@ export default function DuplicateEventDialog({
           name="includesParticipants"
           label={`Enter the same ${formatCount(event.participantCount, 'player')}`}
           hint="With their handicaps and teams as they are here."
+        />
+      )}
+      {sponsors.length > 0 && (
+        <SwitchField
+          control={control}
+          name="includesSponsors"
+          label={`Keep the ${sponsors.length === 1 ? 'sponsor' : 'sponsors'}`}
+          hint={formatList(sponsors.map(({ name }) => name))}
         />
       )}
     </FormDialog>

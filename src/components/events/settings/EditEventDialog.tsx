@@ -1,10 +1,9 @@
 import { HOLES_PER_NINE, listEventHoleNumbers } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { useToast } from '@/components/common';
-import { FormDialog } from '@/components/forms';
+import { FormDialog, useEditForm } from '@/components/forms';
 import { useUpdateEvent } from '@/hooks/events/useEvents';
 
 import type { EventProps } from '../types';
@@ -22,9 +21,9 @@ export default function EditEventDialog({
 }: EditEventDialogProps): ReactElement {
   const showToast = useToast();
   const { mutate, isPending, error } = useUpdateEvent(event.id);
-  const { control, handleSubmit } = useForm<EventValues>({
+  const { control, handleSubmit } = useEditForm<EventValues>({
     resolver: zodResolver(eventSettingsSchema),
-    defaultValues: event,
+    values: event,
   });
 
   function handleSaved(): void {

@@ -1,16 +1,18 @@
 import { startDelayMinutesField } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import type { FlightScope } from '@/api/liveFlights';
 import { useToast } from '@/components/common';
-import { FormDialog, NumberField } from '@/components/forms';
+import { FormDialog, NumberField, Select } from '@/components/forms';
 import { useAddDelay, useStartDelays } from '@/hooks/flights/useStartDelays';
+import { useLiveFlights } from '@/hooks/flights/useLiveFlights';
 import { formatCount } from '@/utils';
 
 import DelayInForce from './DelayInForce';
+import { getDelayStartChoice } from './delayStart';
 import PresetChips from './PresetChips';
 
 interface DelayDialogProps {
@@ -26,6 +28,10 @@ export default function DelayDialog({ scope, onDismiss }: DelayDialogProps): Rea
   const showToast = useToast();
   const { mutate, isPending, error } = useAddDelay(scope);
   const { data: delays = [], refetch } = useStartDelays(scope);
+  const liveQuery = useLiveFlights(scope);
+  const startChoice = liveQuery.data && getDelayStartChoice(liveQuery.data);
+  const [chosenTeeTime, setChosenTeeTime] = useState<number>();
+  const firstTeeTime = startChoice?.options.find(({ value }) => value === chosenTeeTime)?.value ?? startChoice?.defaultValue;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { minutes: 30 },
@@ -33,7 +39,7 @@ export default function DelayDialog({ scope, onDismiss }: DelayDialogProps): Rea
 
   const submitForm = handleSubmit(({ minutes }) =>
     mutate(
-      { minutes, knownDelayIds: delays.map(({ id }) => id) },
+      { minutes, firstTeeTime, knownDelayIds: delays.map(({ id }) => id) },
       {
         onError: () => void refetch(),
         onSuccess: ({ flightCount }) => {
@@ -53,6 +59,7 @@ export default function DelayDialog({ scope, onDismiss }: DelayDialogProps): Rea
       action={{
         label: delays.length > 0 ? 'Delay further' : 'Delay flights',
         isBusy: isPending,
+        isDisabled: liveQuery.isLoading,
         onPress: submitForm,
       }}
       onDismiss={onDismiss}
@@ -68,6 +75,15 @@ export default function DelayDialog({ scope, onDismiss }: DelayDialogProps): Rea
         unit="min"
         inputMode="numeric"
       />
+      {startChoice && (
+        <Select
+          label="Which groups"
+          hint="Earlier groups without a phone count as gone, and keep their time."
+          options={startChoice.options}
+          value={firstTeeTime}
+          onChange={setChosenTeeTime}
+        />
+      )}
     </FormDialog>
   );
 }

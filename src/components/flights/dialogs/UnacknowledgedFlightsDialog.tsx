@@ -17,6 +17,11 @@ interface UnacknowledgedFlightsDialogProps {
   onDismiss: () => void;
 }
 
+function describePosition({ status, estimate, currentHoleLabel }: UnacknowledgedFlight): string {
+  if (estimate) return `${formatHoleTitle(estimate.holeLabel)}, estimated`;
+  return status === 'waiting' ? 'Not started' : formatHoleTitle(currentHoleLabel);
+}
+
 /** A locked phone receives alerts only in the responses to its positions. */
 function renderContactChip(flight: UnacknowledgedFlight, now: Timestamp): ReactElement | undefined {
   if (!flight.hasPhone) return <Chip label="No phone" tone="warning" />;
@@ -49,9 +54,7 @@ export default function UnacknowledgedFlightsDialog({
                 key={flight.id}
                 title={joinDetails(
                   formatFlightLabel(flight, flight.utcOffsetMinutes),
-                  flight.status === 'waiting'
-                    ? 'Not started'
-                    : formatHoleTitle(flight.currentHoleLabel),
+                  describePosition(flight),
                 )}
                 subtitle={flight.playerNames.join(', ')}
                 trailing={renderContactChip(flight, now)}

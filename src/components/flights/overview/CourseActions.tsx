@@ -30,10 +30,12 @@ export default function CourseActions({
   const isCompact = useBreakpoint() === 'compact';
   const courseState = useLiveFlightsSelector({ courseId }, (live) => ({
     suspension: findActiveSuspension(live),
-    waitingFlightCount: live.flights.filter(({ status }) => status === 'waiting').length,
+    canDelay: live.flights.some(({ status }) => status === 'waiting'),
+    // A group with an estimate is shown on the course, although a delay can call it back.
+    waitingFlightCount: live.flights.filter(({ status, estimate }) => status === 'waiting' && !estimate).length,
   }));
   // The actions stay available while the flights fail to load: a suspension cannot wait.
-  const { suspension, waitingFlightCount } = courseState ?? {};
+  const { suspension, canDelay, waitingFlightCount } = courseState ?? {};
 
   const broadcastItem: MenuItem = {
     label: 'Message all flights',
@@ -51,7 +53,7 @@ export default function CourseActions({
       label: 'Delay waiting flights',
       description: describeWaitingFlights(waitingFlightCount),
       icon: 'snowflake',
-      isDisabled: waitingFlightCount === 0,
+      isDisabled: canDelay === false,
       onPress: () => onOpenDialog('delay'),
     },
     {

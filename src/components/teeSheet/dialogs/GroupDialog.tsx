@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { range } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 
 import type { GroupBooking, TeeSheet } from '@/api/generated';
-import { FormDialog, TextField } from '@/components/forms';
+import { FormDialog, TextField, useEditForm } from '@/components/forms';
 import { TimeField } from '@/components/forms/dates';
 import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import { useSaveBookings, useTeeSheetChanges } from '@/hooks/teeSheet/useTeeSheetChanges';
@@ -15,7 +15,6 @@ import PlanFields from './PlanFields';
 
 interface GroupDialogProps {
   sheet: TeeSheet;
-  /** Read when the dialog opens. */
   booking: GroupBooking;
   isNew: boolean;
   hasStarted?: boolean;
@@ -29,14 +28,16 @@ export default function GroupDialog({
   onDismiss,
   ...props
 }: GroupDialogProps): ReactElement {
-  const [booking] = useState(props.booking);
+  // The proposed time of a new group moves with the clock.
+  const [initialBooking] = useState(props.booking);
+  const booking = isNew ? initialBooking : props.booking;
   const courseId = useStaffCourse().id;
   const { mutate, isPending, error } = useSaveBookings(courseId);
   const changes = useTeeSheetChanges(courseId);
   const { offerUndo } = useUndoableAction();
-  const form = useForm({
+  const form = useEditForm({
     resolver: zodResolver(groupSchema),
-    defaultValues: {
+    values: {
       ...booking,
       playerCount: booking.players.length,
       names: listNameFields(booking.players),

@@ -74,15 +74,17 @@ export default function SheetDialog({
           booking={createBooking(newId, day, course, dialog.freeTime)}
         />
       );
-    case 'edit':
+    case 'edit': {
+      const group = day.groups.find(({ id }) => id === dialog.group.id) ?? dialog.group;
       return (
         <GroupDialog
           {...props}
           isNew={false}
-          hasStarted={dialog.group.teedOffAt !== null}
-          booking={toGroupBooking(dialog.group)}
+          hasStarted={group.teedOffAt !== null}
+          booking={toGroupBooking(group)}
         />
       );
+    }
     case 'fill':
       return <FillDialog {...props} booking={createBooking(newId, day, course)} />;
     case 'merge':

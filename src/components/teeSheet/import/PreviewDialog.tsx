@@ -3,19 +3,21 @@ import { type ReactElement, useState } from 'react';
 import type {
   TeeSheet,
   TeeSheetFile,
+  TeeSheetImport,
   TeeSheetImportRequest,
+  TeeSheetImportUndo,
   TeeSheetPreview,
 } from '@/api/generated';
-import { SectionHeading, useToast } from '@/components/common';
+import { SectionHeading, useActionRunner, useToast } from '@/components/common';
 import { SwitchRow } from '@/components/forms';
 import SheetPreviewDialog from '@/components/sheets/SheetPreviewDialog';
 import type { LoadedSheet, SheetReader } from '@/components/sheets/useSheetReader';
 import { useStaffCourse } from '@/hooks/staff/useStaffScope';
-import { useImportTeeSheet, useTeeSheetPreview } from '@/hooks/teeSheet/useTeeSheetImport';
+import { useImportTeeSheet, useTeeSheetPreview, useUndoTeeSheetImport } from '@/hooks/teeSheet/useTeeSheetImport';
 import { formatCount, formatLocalDate, joinDetails } from '@/utils';
 
 import ChangeTable from './ChangeTable';
-import { summarizeChanges } from './changeWording';
+import { summarizeChanges, summarizeUndo } from './changeWording';
 
 interface PreviewDialogProps {
   teeSheet: TeeSheet;
@@ -66,10 +68,18 @@ export default function PreviewDialog({
   });
   const query = useTeeSheetPreview(courseId, request);
   const { mutate, isPending, error } = useImportTeeSheet(courseId);
+  const { mutateAsync: sendUndo } = useUndoTeeSheetImport(courseId);
+  const runAction = useActionRunner();
 
-  function handleImported({ date, changes }: TeeSheetPreview): void {
+  function undoImport(undo: TeeSheetImportUndo): void {
+    runAction({ sendRequest: async () => showToast(summarizeUndo(await sendUndo(undo))) });
+  }
+
+  function handleImported({ date, changes, undo }: TeeSheetImport): void {
     onImported(date);
-    showToast(`Imported: ${summarizeChanges(changes)}`);
+    showToast(`Imported: ${summarizeChanges(changes)}`, {
+      action: undo.groups.length > 0 ? { label: 'Undo', onPress: () => undoImport(undo) } : undefined,
+    });
   }
 
   function renderChanges({ date, changes, entries }: TeeSheetPreview): ReactElement | false {

@@ -1,8 +1,8 @@
 import { countBy } from 'es-toolkit';
 
-import type { BookingChange, BookingSummary, TeeSheet } from '@/api/generated';
+import type { BookingChange, BookingSummary, TeeSheet, TeeSheetImportUndoResult } from '@/api/generated';
 import type { Tone } from '@/theme';
-import { joinDetails } from '@/utils';
+import { joinDetails, formatCount } from '@/utils';
 
 import { formatCourseName, formatTeeName, formatTeeTime } from '../sheetWording';
 
@@ -84,4 +84,10 @@ export function describeChange(
   return changedFields.length > 0
     ? changedFields.map((field) => descriptions[field])
     : [formatStart(sheet, after)];
+}
+
+export function summarizeUndo({ undoneCount, keptCount }: TeeSheetImportUndoResult): string {
+  if (undoneCount === 0) return 'Nothing was undone: the groups have changed since the import.';
+  if (keptCount === 0) return 'Import undone';
+  return `Import undone, except for ${formatCount(keptCount, 'group that has', 'groups that have')} changed since.`;
 }

@@ -21,6 +21,13 @@ export default function ClearanceNotice({ day, group }: ClearanceNoticeProps): R
   const isOnline = useIsOnline();
   const groupAhead = findGroupAhead(day, group);
   const startedAt = groupAhead?.teedOffAt ?? groupAhead?.teeTime ?? 0;
+  if (day.suspendedAt !== undefined) {
+    return (
+      <Notice tone="behind" icon="weather-lightning">
+        Play is suspended. <Strong>Hold the tee.</Strong>
+      </Notice>
+    );
+  }
   if (!groupAhead || day.now - startedAt > CLEARANCE_DURATION_MS) return null;
 
   const name = upperFirst(formatGroupName(groupAhead));

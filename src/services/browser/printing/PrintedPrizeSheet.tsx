@@ -7,6 +7,7 @@ export default function PrintedPrizeSheet({
   title,
   subtitle,
   isProvisional,
+  isOnePrizePerPlayer,
   sections,
 }: PrizesPrintJob): ReactElement {
   return (
@@ -30,6 +31,13 @@ export default function PrintedPrizeSheet({
           </tr>
         )),
       ])}
+      {isOnePrizePerPlayer && (
+        <tr>
+          <td colSpan={3}>
+            One prize per player, apart from contests: each takes their best, and the next in line moves up.
+          </td>
+        </tr>
+      )}
     </PrintedTable>
   );
 }
