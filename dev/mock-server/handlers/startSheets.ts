@@ -10,11 +10,13 @@ type StoredFlight = Omit<Api.StartSheetFlight, 'participants'>;
 
 interface StartSheetRecords {
   flights: StoredFlight[];
+  closedHoleNumbers: number[];
   drawRequests: Api.DrawRequest[];
 }
 
 export const startSheetRecords = defineRecords<StartSheetRecords>(() => ({
   flights: [],
+  closedHoleNumbers: [],
   drawRequests: [],
 }));
 
@@ -49,6 +51,7 @@ function getStartSheet(): Api.StartSheet {
       ...flight,
       participants: listPlayers(flight.id),
     })),
+    closedHoleNumbers: startSheetRecords.closedHoleNumbers,
     unassignedParticipants: listPlayers(null),
     utcOffsetMinutes: 0,
   };
@@ -59,6 +62,17 @@ export const startSheetHandlers = [
     'get',
     '/events/{eventId}/flights',
     getStartSheet,
+  ),
+  createHandler<Api.SetEventHoleClosureData, Api.SetEventHoleClosureResponse>(
+    'post',
+    '/events/{eventId}/hole-closures',
+    ({ body: { holeNumber, isClosed } }) => {
+      const otherNumbers = startSheetRecords.closedHoleNumbers.filter(
+        (number) => number !== holeNumber,
+      );
+      startSheetRecords.closedHoleNumbers = isClosed ? [...otherNumbers, holeNumber] : otherNumbers;
+      return getStartSheet();
+    },
   ),
   createHandler<Api.DrawEventFlightsData, Api.DrawEventFlightsResponse>(
     'post',

@@ -140,6 +140,9 @@ export const EVENT_PREPARATION_STEPS = [
   })),
   createStep('listParticipants', 'organiser'),
   createStep('getStartSheet', 'organiser'),
+  createStep('setEventHoleClosure', 'organiser', () => ({
+    body: { holeNumber: 9, isClosed: false },
+  })),
 
   createStep('uploadSponsorLogo', 'admin', () => ({ file: LOGO }), { logoId: 'id' }),
   createStep('getSponsorLogo', 'player'),

@@ -21,6 +21,7 @@ import { EventsService } from './events.service.ts';
 import { AssignmentsService } from './flights/assignments.service.ts';
 import { EventFlightsRepository } from './flights/eventFlights.repository.ts';
 import { EventFlightsService } from './flights/eventFlights.service.ts';
+import { HoleClosuresService } from './flights/holeClosures.service.ts';
 import { StartSheetController } from './flights/startSheet.controller.ts';
 import { StartSheetService } from './flights/startSheet.service.ts';
 import { LateScoresController } from './lateScores/lateScores.controller.ts';
@@ -72,6 +73,7 @@ import { StartListService } from './startList/startList.service.ts';
     EventFlightsService,
     EventsRepository,
     EventsService,
+    HoleClosuresService,
     LateScoresService,
     LeaderboardRepository,
     LeaderboardService,

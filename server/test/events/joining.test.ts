@@ -49,8 +49,10 @@ describe('the event code', () => {
 
     await joinEvent(golfer, { code: event.code }).expect(200);
 
-    const { flights } = await getEventResource(event, 'start-sheet');
-    expect(flights[1].participants.find(({ id }) => id === event.cat.id).gender).toBe(expectedGender);
+    const { flights } = await getEventResource(event, 'flights');
+    expect(flights[1].participants.find(({ id }) => id === event.cat.id).gender).toBe(
+      expectedGender,
+    );
   });
 
   it('reveals nothing to an unverified address', async () => {

@@ -1,6 +1,7 @@
 import type { ErrorMessages } from './types';
 
-const UNKNOWN_CODE = 'No flight or event has this code right now. Check it, or ask the club if you have missed your tee time.';
+const UNKNOWN_CODE =
+  'No flight or event has this code right now. Check it, or ask the club if you have missed your tee time.';
 const EVENT_NOT_OPEN = 'This event is not open yet. Try again once the organiser has started it.';
 
 export const JOINING_ERROR_MESSAGES = {

@@ -64,7 +64,8 @@ export default function PublishDialog({
       )}
       {linkedDraftNames.length > 0 && (
         <Notice title={`Still to publish: ${formatList(linkedDraftNames)}`}>
-          Golfers and the tee sheet know only published courses. Switch to each one and publish it too.
+          Golfers and the tee sheet know only published courses. Switch to each one and publish it
+          too.
         </Notice>
       )}
     </Dialog>

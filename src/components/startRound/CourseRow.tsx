@@ -12,7 +12,8 @@ interface CourseRowProps {
 }
 
 export default function CourseRow({ course, ...rowProps }: CourseRowProps): ReactElement {
-  const isNamedAfterClub = course.clubName.includes(course.name) || course.name.includes(course.clubName);
+  const isNamedAfterClub =
+    course.clubName.includes(course.name) || course.name.includes(course.clubName);
   return (
     <ListRow
       title={course.name}

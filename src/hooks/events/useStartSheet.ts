@@ -7,7 +7,9 @@ import {
   type DrawRequest,
   type EventFlightRequest,
   type FlightAssignment,
+  type HoleClosureRequest,
   saveEventFlight,
+  setEventHoleClosure,
   setParticipantStatus,
   type StartSheet,
 } from '@/api/generated';
@@ -58,6 +60,12 @@ export function useSaveEventFlight(eventId: string): Mutation<FlightValues> {
 export function useDeleteEventFlight(eventId: string): Mutation<string> {
   return useEventMutation(eventId, (flightId: string) =>
     deleteEventFlight({ path: { eventId, flightId } }),
+  );
+}
+
+export function useSetHoleClosure(eventId: string): Mutation<HoleClosureRequest> {
+  return useEventMutation(eventId, (body: HoleClosureRequest) =>
+    setEventHoleClosure({ path: { eventId }, body }),
   );
 }
 

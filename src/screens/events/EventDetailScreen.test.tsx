@@ -7,6 +7,7 @@ import {
 } from '../../../dev/mock-server/handlers/leaderboards';
 import { addMockLiveFlight } from '../../../dev/mock-server/handlers/liveFlights';
 import { addMockMessage } from '../../../dev/mock-server/handlers/messages';
+import { addMockEventFlight } from '../../../dev/mock-server/handlers/startSheets';
 import { renderEvent } from '../../../test/support/events';
 import { failRoute } from '../../../test/support/mockApi';
 import { fillFields, pressControl } from '../../../test/support/userActions';
@@ -28,6 +29,17 @@ function createLateScore(holeNumber, isLocked = false) {
 }
 
 describe('EventDetailScreen', () => {
+  it('offers to count a hole again after it is cancelled', async () => {
+    addMockEventFlight('08:00', { hasStarted: true });
+    await renderEvent({ tab: 'settings' });
+
+    await pressControl('Cancel a hole');
+    await pressControl('Hole 7', 'menuitem');
+    await pressControl('Cancel the hole');
+
+    expect(await screen.findByLabelText('Count it again: Hole 7')).toBeOnTheScreen();
+  });
+
   it('shows a new score after leaderboard:update', async () => {
     const row = addMockLeaderboardRow({ value: 1 });
     const { socket } = await renderEvent();

@@ -196,7 +196,10 @@ describe('adding groups', () => {
   });
 
   it('says how many groups its undo leaves', async () => {
-    const after = { ...addMockGroup('Kim Dahl', 2, { isCheckedIn: true }), playerNames: ['Kim Dahl'] };
+    const after = {
+      ...addMockGroup('Kim Dahl', 2, { isCheckedIn: true }),
+      playerNames: ['Kim Dahl'],
+    };
     const change = { type: 'added', changedFields: [], before: null, after };
     teeSheetRecords.changes = [change, change];
     await renderTeeSheet();

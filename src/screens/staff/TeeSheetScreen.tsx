@@ -40,7 +40,8 @@ export default function TeeSheetScreen({
   const query = useTeeSheet(course.id, date);
   const day = query.data && createSheetDay(query.data, today, now);
   const lastTeeKey = usePreferencesStore(({ starterTeeKey }) => starterTeeKey);
-  const tee = day?.tees.find(({ key }) => key === (route.params?.tee ?? lastTeeKey)) ?? day?.tees[0];
+  const tee =
+    day?.tees.find(({ key }) => key === (route.params?.tee ?? lastTeeKey)) ?? day?.tees[0];
   // Without a date, a screen that stays open moves on to the next day at midnight.
   const changeDate = (newDate: string): void =>
     navigation.setParams({ date: newDate === today ? undefined : newDate });

@@ -3,7 +3,7 @@ import { getNineIndex, listNineHoles } from './nines.ts';
 import type { PlayingHole, HoleCondition } from './types.ts';
 
 /** Any nine consecutive holes then include an open one. */
-const MAX_CLOSED_HOLES_PER_NINE = 4;
+export const MAX_CLOSED_HOLES_PER_NINE = 4;
 const MAX_GREEN_OFFSET_METERS = 80;
 const MIN_GREEN_TO_TEE_METERS = 30;
 

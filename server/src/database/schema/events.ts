@@ -66,6 +66,8 @@ export const events = pgTable(
     contests: jsonb().$type<Contest[]>().notNull().default([]),
     /** The cards of all its players. Null for a draft, which uses the course's. */
     cards: jsonb().$type<CourseCards>(),
+    /** The holes that no card counts. Null until the organiser changes them. */
+    closedHoleNumbers: integer().array(),
     closedAt: instant(),
     clubhouseTokenHash: text().unique('events_clubhouse_token_hash_unique'),
   },

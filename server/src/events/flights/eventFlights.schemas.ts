@@ -22,6 +22,7 @@ export const startSheetSchema = z
         })
         .meta({ id: 'StartSheetFlight' }),
     ),
+    closedHoleNumbers: z.array(z.int()).describe('The holes that no card counts'),
     unassignedParticipants: z.array(participantSchema),
     utcOffsetMinutes: z.number(),
   })
@@ -39,6 +40,11 @@ export const eventFlightRequestSchema = z
   })
   .meta({ id: 'EventFlightRequest' });
 export type EventFlightRequest = z.infer<typeof eventFlightRequestSchema>;
+
+export const holeClosureRequestSchema = z
+  .object({ holeNumber: holeNumberSchema, isClosed: z.boolean() })
+  .meta({ id: 'HoleClosureRequest' });
+export type HoleClosureRequest = z.infer<typeof holeClosureRequestSchema>;
 
 const assignmentSchema = z
   .object({ participantId: idSchema, flightId: idSchema.nullable() })

@@ -9,6 +9,8 @@ import {
   drawRequestSchema,
   type EventFlightRequest,
   eventFlightRequestSchema,
+  type HoleClosureRequest,
+  holeClosureRequestSchema,
   type StartSheet,
   startSheetSchema,
 } from './eventFlights.schemas.ts';
@@ -54,6 +56,16 @@ export class StartSheetController {
     @IdParam('flightId') flightId: string,
   ): Promise<StartSheet> {
     return this.startSheet.deleteFlight(eventId, flightId);
+  }
+
+  @Post('hole-closures')
+  @AllowRoles('event', ['event_organiser'])
+  @Returns(startSheetSchema)
+  setEventHoleClosure(
+    @IdParam('eventId') eventId: string,
+    @Body({ schema: holeClosureRequestSchema }) request: HoleClosureRequest,
+  ): Promise<StartSheet> {
+    return this.startSheet.setHoleClosure(eventId, request);
   }
 
   @Post('assignments')

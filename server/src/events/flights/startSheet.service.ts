@@ -21,9 +21,11 @@ import type {
   DrawRequest,
   EventFlightRequest,
   FlightAssignment,
+  HoleClosureRequest,
   StartSheet,
 } from './eventFlights.schemas.ts';
 import { EventFlightsService } from './eventFlights.service.ts';
+import { HoleClosuresService } from './holeClosures.service.ts';
 import { getEventTime, getEventUtcOffsetMinutes } from './startSlots.ts';
 
 /** Each receives the participants sorted by name. */
@@ -78,6 +80,7 @@ export class StartSheetService {
     private readonly repository: EventFlightsRepository,
     private readonly flights: EventFlightsService,
     private readonly assignments: AssignmentsService,
+    private readonly closures: HoleClosuresService,
   ) {}
 
   async getStartSheet(eventId: string): Promise<StartSheet> {
@@ -91,6 +94,7 @@ export class StartSheetService {
         utcOffsetMinutes: getUtcOffsetMinutes(flight.teeTime, context.course.timeZone),
         participants: participantsByFlightId[flight.id] ?? [],
       })),
+      closedHoleNumbers: flights[0]?.closedHoleNumbers ?? [],
       unassignedParticipants: participants.filter(({ flightId }) => flightId === null),
       utcOffsetMinutes: getEventUtcOffsetMinutes(context),
     };
@@ -129,6 +133,10 @@ export class StartSheetService {
     return this.editStartSheet(eventId, (context) =>
       this.assignments.assignParticipants(context, assignments),
     );
+  }
+
+  setHoleClosure(eventId: string, request: HoleClosureRequest): Promise<StartSheet> {
+    return this.editStartSheet(eventId, (context) => this.closures.setClosure(context, request));
   }
 
   private async editStartSheet(

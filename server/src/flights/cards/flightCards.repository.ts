@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, gte, isNotNull, ne } from 'drizzle-orm';
 
 import { Database } from '../../database/database.ts';
-import { flights, rounds, scoreEntries } from '../../database/schema/index.ts';
+import { events, flights, rounds, scoreEntries } from '../../database/schema/index.ts';
 
 @Injectable()
 export class FlightCardsRepository {
@@ -31,13 +31,14 @@ export class FlightCardsRepository {
     return rows.map(({ holeNumber }) => holeNumber);
   }
 
-  /** Undefined until a flight of the event has started. */
+  /** The organiser's choice, or else those of a started flight. Otherwise undefined. */
   async findEventClosedHoleNumbers(eventId: string): Promise<number[] | undefined> {
     const [row] = await this.database.client
-      .select({ closedHoleNumbers: flights.closedHoleNumbers })
-      .from(flights)
-      .where(and(eq(flights.eventId, eventId), isNotNull(flights.startedAt)))
+      .select({ ofEvent: events.closedHoleNumbers, ofFlight: flights.closedHoleNumbers })
+      .from(events)
+      .leftJoin(flights, and(eq(flights.eventId, events.id), isNotNull(flights.startedAt)))
+      .where(eq(events.id, eventId))
       .limit(1);
-    return row?.closedHoleNumbers;
+    return row?.ofEvent ?? row?.ofFlight ?? undefined;
   }
 }

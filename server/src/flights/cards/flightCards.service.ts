@@ -24,8 +24,8 @@ import { FlightCardsRepository } from './flightCards.repository.ts';
 
 /**
  * A flight follows its course's cards until it starts, and its closed holes until it reaches them.
- * An event's flights keep one list of closed holes from its first start, and the event rebuilds
- * their rounds itself.
+ * An event's flights keep one list of closed holes from its first start, which only its organiser
+ * changes, and the event rebuilds their rounds itself.
  */
 @Injectable()
 export class FlightCardsService implements OnModuleInit {

@@ -150,6 +150,11 @@ export class FlightsService {
     return true;
   }
 
+  /** Call after a change to the closed holes of the flights' event. */
+  refreshRoutes(course: PublishedCourse, flightIds: string[]): Promise<void> {
+    return this.cards.refreshFlights(course, flightIds);
+  }
+
   /** Takes flights off the course. Their rows, codes and cards stay. */
   removeFlights(flightIds: string[], removalReason: RemovalReason): Promise<void> {
     return this.setRemovalReason(flightIds, removalReason);

@@ -11,6 +11,7 @@ export default {
   setEventStatus: ORGANISER,
   deleteEvent: ORGANISER,
   getStartSheet: ORGANISER,
+  setEventHoleClosure: ORGANISER,
   drawEventFlights: ORGANISER,
   saveEventFlight: ORGANISER,
   deleteEventFlight: ORGANISER,

@@ -6,7 +6,13 @@ import * as z from 'zod';
 
 import type { StartSheet, StartSheetFlight } from '@/api/generated';
 import { TileGrid, useToast } from '@/components/common';
-import { FormDialog, SegmentedField, SelectField, toHoleOption, useEditForm } from '@/components/forms';
+import {
+  FormDialog,
+  SegmentedField,
+  SelectField,
+  toHoleOption,
+  useEditForm,
+} from '@/components/forms';
 import { TimeField } from '@/components/forms/dates';
 import { useSaveEventFlight } from '@/hooks/events/useStartSheet';
 

@@ -113,9 +113,13 @@ export default function ParticipantTable({
     },
     {
       title: 'Tee',
+      flex: 1.5,
       minTableWidth: 900,
-      renderCell: ({ teeSetId }) =>
-        findTeeSetName(course.teeSets, teeSetId ?? event.teeSetId) ?? MISSING_VALUE,
+      renderCell: ({ teeSetId, gender }) =>
+        joinDetails(
+          findTeeSetName(course.teeSets, teeSetId ?? event.teeSetId) ?? MISSING_VALUE,
+          gender === 'women' && "Women's",
+        ),
     },
     {
       title: 'Flight',

@@ -33,7 +33,8 @@ export default function ParticipantsTab({
   const [searchText, setSearchText] = useState('');
   const [openDialog, setOpenDialog] = useState<'add' | 'import'>();
   const [editedId, setEditedId] = useState<string>();
-  const editedParticipant = query.data && listParticipants(query.data).find(({ id }) => id === editedId);
+  const editedParticipant =
+    query.data && listParticipants(query.data).find(({ id }) => id === editedId);
   const [transfer, setTransfer] = useState<{
     Dialog: typeof MergeDialog;
     participant: Participant;

@@ -8,6 +8,7 @@ import { useCourse } from '@/hooks/courses/useCourse';
 import { useUpdateEvent } from '@/hooks/events/useEvents';
 
 import type { EventProps } from '../types';
+import CancelledHolesCard from './CancelledHolesCard';
 import ContestsCard from './ContestsCard';
 import DeleteEventCard from './DeleteEventCard';
 import DivisionsCard from './DivisionsCard';
@@ -62,6 +63,7 @@ export default function SettingsTab({ event, course, onDeleted }: SettingsTabPro
       <RankingRulesCard {...cardProps} />
       <DivisionsCard {...cardProps} />
       <ContestsCard {...cardProps} holes={holes} course={course} />
+      <CancelledHolesCard event={event} course={course} holes={holes} />
       {!isClosed && <DeleteEventCard event={event} onDeleted={onDeleted} />}
     </CardScrollView>
   );

@@ -31,7 +31,9 @@ export default function DelayDialog({ scope, onDismiss }: DelayDialogProps): Rea
   const liveQuery = useLiveFlights(scope);
   const startChoice = liveQuery.data && getDelayStartChoice(liveQuery.data);
   const [chosenTeeTime, setChosenTeeTime] = useState<number>();
-  const firstTeeTime = startChoice?.options.find(({ value }) => value === chosenTeeTime)?.value ?? startChoice?.defaultValue;
+  const firstTeeTime =
+    startChoice?.options.find(({ value }) => value === chosenTeeTime)?.value ??
+    startChoice?.defaultValue;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { minutes: 30 },

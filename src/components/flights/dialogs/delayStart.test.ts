@@ -35,5 +35,7 @@ it('leaves the unmarked groups out once play has started', () => {
 it('includes the groups that a suspension held on the tee', () => {
   const suspensions = [{ startedAt: 11.5 * MS_PER_HOUR }];
 
-  expect(getDefaultLabel([...UNMARKED_GROUPS, STARTED_FLIGHT], suspensions)).toBe('12:00 and later');
+  expect(getDefaultLabel([...UNMARKED_GROUPS, STARTED_FLIGHT], suspensions)).toBe(
+    '12:00 and later',
+  );
 });

@@ -21,7 +21,10 @@ export function getDelayStartChoice({
     ({ status, hasPhone, estimate }) => status === 'waiting' && !hasPhone && estimate,
   );
   const times = uniqBy(sortBy(overdueFlights, ['teeTime']), ({ teeTime }) => teeTime).map(
-    ({ teeTime, utcOffsetMinutes }) => ({ teeTime, text: formatClockTime(teeTime, utcOffsetMinutes) }),
+    ({ teeTime, utcOffsetMinutes }) => ({
+      teeTime,
+      text: formatClockTime(teeTime, utcOffsetMinutes),
+    }),
   );
   const lastTime = times.at(-1);
   if (!lastTime) return undefined;

@@ -32,7 +32,9 @@ export default function CourseActions({
     suspension: findActiveSuspension(live),
     canDelay: live.flights.some(({ status }) => status === 'waiting'),
     // A group with an estimate is shown on the course, although a delay can call it back.
-    waitingFlightCount: live.flights.filter(({ status, estimate }) => status === 'waiting' && !estimate).length,
+    waitingFlightCount: live.flights.filter(
+      ({ status, estimate }) => status === 'waiting' && !estimate,
+    ).length,
   }));
   // The actions stay available while the flights fail to load: a suspension cannot wait.
   const { suspension, canDelay, waitingFlightCount } = courseState ?? {};

@@ -13,7 +13,11 @@ import { SwitchRow } from '@/components/forms';
 import SheetPreviewDialog from '@/components/sheets/SheetPreviewDialog';
 import type { LoadedSheet, SheetReader } from '@/components/sheets/useSheetReader';
 import { useStaffCourse } from '@/hooks/staff/useStaffScope';
-import { useImportTeeSheet, useTeeSheetPreview, useUndoTeeSheetImport } from '@/hooks/teeSheet/useTeeSheetImport';
+import {
+  useImportTeeSheet,
+  useTeeSheetPreview,
+  useUndoTeeSheetImport,
+} from '@/hooks/teeSheet/useTeeSheetImport';
 import { formatCount, formatLocalDate, joinDetails } from '@/utils';
 
 import ChangeTable from './ChangeTable';
@@ -78,7 +82,8 @@ export default function PreviewDialog({
   function handleImported({ date, changes, undo }: TeeSheetImport): void {
     onImported(date);
     showToast(`Imported: ${summarizeChanges(changes)}`, {
-      action: undo.groups.length > 0 ? { label: 'Undo', onPress: () => undoImport(undo) } : undefined,
+      action:
+        undo.groups.length > 0 ? { label: 'Undo', onPress: () => undoImport(undo) } : undefined,
     });
   }
 

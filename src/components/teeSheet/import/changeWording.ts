@@ -1,6 +1,11 @@
 import { countBy } from 'es-toolkit';
 
-import type { BookingChange, BookingSummary, TeeSheet, TeeSheetImportUndoResult } from '@/api/generated';
+import type {
+  BookingChange,
+  BookingSummary,
+  TeeSheet,
+  TeeSheetImportUndoResult,
+} from '@/api/generated';
 import type { Tone } from '@/theme';
 import { joinDetails, formatCount } from '@/utils';
 

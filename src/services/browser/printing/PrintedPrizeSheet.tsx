@@ -34,7 +34,8 @@ export default function PrintedPrizeSheet({
       {isOnePrizePerPlayer && (
         <tr>
           <td colSpan={3}>
-            One prize per player, apart from contests: each takes their best, and the next in line moves up.
+            One prize per player, apart from contests: each takes their best, and the next in line
+            moves up.
           </td>
         </tr>
       )}

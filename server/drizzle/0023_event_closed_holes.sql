@@ -1,0 +1,1 @@
+ALTER TABLE "events" ADD COLUMN "closed_hole_numbers" integer[];
