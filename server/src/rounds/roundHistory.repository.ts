@@ -5,7 +5,6 @@ import {
   count,
   desc,
   eq,
-  exists,
   gte,
   inArray,
   isNotNull,
@@ -39,7 +38,7 @@ interface PastRoundsFilter {
   beforeRoundId?: string;
   excludedFlightId?: string;
   hasOwnScores?: boolean;
-  limit?: number;
+  limit: number;
 }
 
 const IS_SCORED_ENTRY_OF_ROUND = and(
@@ -50,6 +49,8 @@ const IS_SCORED_ENTRY_OF_ROUND = and(
 const WAIT_MINUTES = sql<number | null>`(
   select sum(${holeLogs.waitMinutes}) from ${holeLogs}
   where ${holeLogs.flightId} = ${flights.id} and ${rounds.leftAt} is null)`;
+
+const NEWEST_FIRST = [desc(flights.teeTime), desc(rounds.id)];
 
 const HAS_ENDED = or(inArray(flights.status, ['finished', 'abandoned']), HAS_LEFT);
 
@@ -83,7 +84,15 @@ export class RoundHistoryRepository {
       beforeRoundId ? this.matchEarlierRounds(userId, beforeRoundId) : undefined,
       excludedFlightId ? ne(flights.id, excludedFlightId) : undefined,
     );
-    return this.selectRounds(condition, limit);
+    // Selected first, so that only the returned rounds have their hole logs read.
+    const ids = this.database.client
+      .select({ id: rounds.id })
+      .from(rounds)
+      .innerJoin(flights, eq(flights.id, rounds.flightId))
+      .where(condition)
+      .orderBy(...NEWEST_FIRST)
+      .limit(limit);
+    return this.selectRounds(sql`${rounds.id} = any(array${ids})`);
   }
 
   /**
@@ -118,14 +127,16 @@ export class RoundHistoryRepository {
   }
 
   private matchPastRounds(userId: string): SQL | undefined {
-    const scoredEntries = this.database.client
-      .select()
+    // PostgreSQL can answer an EXISTS under an OR by hashing the whole table; it probes for a scalar.
+    const scoredHoleNumber = this.database.client
+      .select({ holeNumber: scoreEntries.holeNumber })
       .from(scoreEntries)
-      .where(IS_SCORED_ENTRY_OF_ROUND);
+      .where(IS_SCORED_ENTRY_OF_ROUND)
+      .limit(1);
     return and(
       eq(rounds.userId, userId),
       HAS_ENDED,
-      or(isNotNull(flights.startedAt), exists(scoredEntries)),
+      or(isNotNull(flights.startedAt), isNotNull(scoredHoleNumber)),
     );
   }
 
@@ -138,8 +149,8 @@ export class RoundHistoryRepository {
     return sql`(${flights.teeTime}, ${rounds.id}) < ${sortKey}`;
   }
 
-  private selectRounds(condition: SQL | undefined, limit?: number): Promise<HistoryRow[]> {
-    const query = this.database.client
+  private selectRounds(condition: SQL): Promise<HistoryRow[]> {
+    return this.database.client
       .select({
         id: rounds.id,
         flightId: flights.id,
@@ -160,7 +171,6 @@ export class RoundHistoryRepository {
       .innerJoin(courses, eq(courses.id, flights.courseId))
       .leftJoin(events, eq(events.id, flights.eventId))
       .where(condition)
-      .orderBy(desc(flights.teeTime), desc(rounds.id));
-    return limit === undefined ? query : query.limit(limit);
+      .orderBy(...NEWEST_FIRST);
   }
 }

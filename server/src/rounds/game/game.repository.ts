@@ -13,10 +13,32 @@ type ScoreSummary = {
   parAverages: Game['parAverages'];
 };
 
-const IS_PLAYED_ENTRY = and(
-  eq(scoreEntries.roundId, rounds.id),
-  inArray(scoreEntries.status, ['holed', 'picked_up']),
-);
+const IS_PLAYED_ENTRY = inArray(scoreEntries.status, ['holed', 'picked_up']);
+const LAYOUT_HOLES = sql`jsonb_to_recordset(layouts.holes) as hole(number int, par int)`;
+const AVERAGE_STROKES = sql`(sum(strokes * hole_count) / sum(hole_count))::float8`;
+
+/**
+ * The common table expressions `layouts`, which groups the rounds that match `condition` by their
+ * holes, and `score_counts`, which counts each score on each hole of a layout. Expanding the holes
+ * of every round would take longer than reading its scores.
+ */
+function defineScoreCounts(condition: SQL | undefined): SQL {
+  return sql`
+    layouts as (
+      select ${rounds.holes}, array_agg(${rounds.id}) as round_ids
+      from ${rounds} join ${flights} on ${eq(flights.id, rounds.flightId)}
+      where ${condition} group by 1),
+    score_counts as (
+      select hole.number, hole.par, status, strokes, hole_count
+      from layouts
+      cross join lateral (
+        select ${scoreEntries.holeNumber}, ${scoreEntries.status}, ${scoreEntries.strokes},
+          count(*) as hole_count
+        from ${scoreEntries}
+        where ${scoreEntries.roundId} = any(round_ids) and ${IS_PLAYED_ENTRY}
+        group by 1, 2, 3) as entries
+      join ${LAYOUT_HOLES} on hole.number = entries.hole_number)`;
+}
 
 /** Aggregates over all of a golfer's rounds. A hole has the par that it had in each round. */
 @Injectable()
@@ -25,7 +47,7 @@ export class GameRepository {
 
   listCourses(userId: string): Promise<Omit<PlayedCourse, 'bestRound'>[]> {
     const { client } = this.database;
-    const hasScore = exists(client.select().from(scoreEntries).where(IS_PLAYED_ENTRY));
+    const hasScore = exists(client.select().from(scoreEntries).where(and(eq(scoreEntries.roundId, rounds.id), IS_PLAYED_ENTRY)));
     return client
       .select({ courseId: courses.id, courseName: courses.name, roundCount: count() })
       .from(rounds)
@@ -36,45 +58,46 @@ export class GameRepository {
       .orderBy(desc(count()), courses.name);
   }
 
-  /** One pass over the scores gives both groupings. */
   async summarizeScores(userId: string): Promise<ScoreSummary> {
     const { rows } = await this.database.client.execute<ScoreSummary>(sql`
-      with scores as (select * from ${this.selectScores(matchOwnCards(userId))}),
+      with ${defineScoreCounts(matchOwnCards(userId))},
       counts as (
-        select status, strokes - par as "toPar", count(*) as "holeCount" from scores group by 1, 2),
-      round_sums as (
-        select par, sum(strokes) as strokes, count(*) as hole_count
-        from scores where strokes is not null group by round_id, par),
+        select status, strokes - par as "toPar", sum(hole_count) as "holeCount"
+        from score_counts group by 1, 2),
+      round_counts as (
+        select par, count(*) as "roundCount"
+        from layouts
+        cross join lateral (
+          select par, array_agg(number) as numbers from ${LAYOUT_HOLES} group by par) as pars
+        cross join unnest(round_ids) as round(id)
+        cross join lateral (
+          select from ${scoreEntries}
+          where ${scoreEntries.roundId} = round.id and ${scoreEntries.holeNumber} = any(numbers)
+            and ${scoreEntries.strokes} is not null
+          limit 1) as holed_entry
+        group by par),
       averages as (
-        select par, sum(strokes) / sum(hole_count) as "averageStrokes", count(*) as "roundCount"
-        from round_sums group by par)
+        select par, ${AVERAGE_STROKES} as "averageStrokes", "roundCount"
+        from score_counts join round_counts using (par)
+        where strokes is not null group by par, "roundCount")
       select
         (select coalesce(json_agg(counts), '[]') from counts) as "scoreCounts",
         (select coalesce(json_agg(averages order by par), '[]') from averages) as "parAverages"`);
     return getSingleRow(rows);
   }
 
+  /** A hole whose par has changed has its most played par. */
   async listHoleAverages(userId: string, courseId: string): Promise<HoleAverage[]> {
     const condition = and(matchOwnCards(userId), eq(flights.courseId, courseId));
     const { rows } = await this.database.client.execute<HoleAverage>(sql`
-      select number as "holeNumber", mode() within group (order by par) as par,
-        avg(strokes)::float8 as "averageStrokes", count(*)::int as "roundCount"
-      from ${this.selectScores(condition)}
-      where strokes is not null
+      with ${defineScoreCounts(condition)},
+      holed_counts as (
+        select *, sum(hole_count) over (partition by number, par) as par_count
+        from score_counts where strokes is not null)
+      select number as "holeNumber", (array_agg(par order by par_count desc, par))[1] as par,
+        ${AVERAGE_STROKES} as "averageStrokes", sum(hole_count)::int as "roundCount"
+      from holed_counts
       group by number order by number`);
     return rows;
-  }
-
-  /** One row for each played hole of the rounds that match `condition`. */
-  private selectScores(condition: SQL | undefined): SQL {
-    return sql`(
-      select ${rounds.id} as round_id, hole.number, hole.par,
-        ${scoreEntries.status}, ${scoreEntries.strokes}
-      from ${rounds}
-      join ${flights} on ${eq(flights.id, rounds.flightId)}
-      cross join jsonb_to_recordset(${rounds.holes}) as hole(number int, par int)
-      join ${scoreEntries} on ${IS_PLAYED_ENTRY} and ${scoreEntries.holeNumber} = hole.number
-      where ${condition}
-    ) as scores`;
   }
 }
