@@ -8,6 +8,7 @@ import { FlightCardsService } from './cards/flightCards.service.ts';
 import { FlightCommandsController } from './commands/flightCommands.controller.ts';
 import { FlightCommandsService } from './commands/flightCommands.service.ts';
 import { PlanChangesService } from './commands/planChanges.service.ts';
+import { StartHoleChanges } from './commands/startHoleChanges.ts';
 import { FlightCreationService } from './creation/flightCreation.service.ts';
 import { FlightDetailsRepository } from './details/flightDetails.repository.ts';
 import { FlightDetailsService } from './details/flightDetails.service.ts';
@@ -58,6 +59,7 @@ import { HoleTimesService } from './holeTimes/holeTimes.service.ts';
     PlanChangesService,
     PositionRetentionRepository,
     RoundWritesRepository,
+    StartHoleChanges,
   ],
   exports: [
     ActiveFlightsService,
@@ -73,6 +75,7 @@ import { HoleTimesService } from './holeTimes/holeTimes.service.ts';
     FlightStatesRepository,
     FlightWritesRepository,
     RoundWritesRepository,
+    StartHoleChanges,
   ],
 })
 export class FlightsModule {}

@@ -18,6 +18,7 @@ import { RoundHistoryService } from './roundHistory.service.ts';
 import { RoundsRepository } from './rounds.repository.ts';
 import { ScorecardsService } from './scorecards.service.ts';
 import { ScoreEntriesRepository } from './scoreEntries.repository.ts';
+import { ScoreMovesService } from './scoreMoves.service.ts';
 import { ScoresController } from './scores.controller.ts';
 import { ScoresService } from './scores.service.ts';
 import { ScoresNotifier } from './scoresNotifier.ts';
@@ -40,6 +41,7 @@ import { ScoringRightsRepository } from './scoringRights.repository.ts';
     RoundsRepository,
     ScorecardsService,
     ScoreEntriesRepository,
+    ScoreMovesService,
     ScoresNotifier,
     ScoresService,
     ScoringRightsRepository,

@@ -9,6 +9,7 @@ import { createUser } from '../support/accounts.ts';
 import { createCourse } from '../support/courses.ts';
 import { createEvent } from '../support/events.ts';
 import { createFix, getFlight, postCommand, postFixes } from '../support/flights.ts';
+import { putScore } from '../support/rounds.ts';
 import { useTestServer } from '../support/testServer.ts';
 import {
   createPair,
@@ -95,12 +96,48 @@ describe('the starting hole', () => {
     ]);
   });
 
-  it('drops a hole change that was counted from the wrong start', async () => {
+  it('moves a hole change that was counted from the wrong start', async () => {
     await postCommand(golfer, flight, { type: 'set_hole', holeNumber: 2, at: toTimestamp(12) });
 
     await changePlan(golfer, { startHole: 10 });
 
-    expect(await getHoleLogs(golfer, flight)).toEqual([]);
+    expect(await getHoleLogs(golfer, flight)).toMatchObject([{ holeNumber: 10 }, { holeNumber: 11 }]);
+  });
+
+  describe.each([9, 18])('with scores on a round of %d holes', (holeCount) => {
+    async function listPlayers() {
+      return (await golfer.api.get(`/flights/${flight.id}/scorecard`)).body.players;
+    }
+
+    async function listStrokes() {
+      return (await listPlayers()).map(({ entries }) =>
+        Object.fromEntries(
+          entries.filter(({ strokes }) => strokes).map((entry) => [entry.holeNumber, entry.strokes]),
+        ),
+      );
+    }
+
+    beforeEach(async () => {
+      ({ golfer, flight } = await createPair(server, course, { holeCount }));
+      const [own, other] = await listPlayers();
+      await putScore(golfer, { id: own.roundId }, 1, { strokes: 5 }).expect(200);
+      await putScore(golfer, { id: own.roundId }, 2, { strokes: 3 }).expect(200);
+      await putScore(golfer, { id: other.roundId }, 1, { strokes: 7 }).expect(200);
+    });
+
+    it("moves every player's scores to the holes that were played", async () => {
+      await changePlan(course.club.admin, { startHole: 10 }).expect(200);
+
+      expect(await listStrokes()).toEqual([{ 10: 5, 11: 3 }, { 10: 7 }]);
+    });
+
+    it('moves them back with the starting hole', async () => {
+      await changePlan(golfer, { startHole: 10 });
+
+      await changePlan(golfer, { startHole: 1 }).expect(200);
+
+      expect(await listStrokes()).toEqual([{ 1: 5, 2: 3 }, { 1: 7 }]);
+    });
   });
 
   it.each([9, 18])('starts the card of a round of %d holes there', async (holeCount) => {

@@ -20,6 +20,7 @@ import {
 } from '@/utils';
 
 import { createStartSchema } from './startSchema';
+import { useStartHoleToast } from './useUndoToast';
 
 interface StartDialogProps {
   onDismiss: () => void;
@@ -30,6 +31,7 @@ export default function StartDialog({ onDismiss }: StartDialogProps): ReactEleme
   const { flight, course, progress } = useActiveFlight();
   const { plan, utcOffsetMinutes } = flight;
   const showToast = useToast();
+  const showStartHoleToast = useStartHoleToast();
   const now = useNow(MS_PER_MINUTE);
   const { mutate, isPending, error } = useMutation({ mutationFn: useFlightActions().changePlan });
   const hasStarted = hasFlightStarted(progress);
@@ -47,7 +49,8 @@ export default function StartDialog({ onDismiss }: StartDialogProps): ReactEleme
   const submitForm = handleSubmit((changes) =>
     mutate(changes, {
       onSuccess: () => {
-        showToast('Changed for your whole flight');
+        if (changes.teeTime === undefined) showStartHoleToast(plan.startHole);
+        else showToast('Changed for your whole flight');
         onDismiss();
       },
     }),
@@ -57,7 +60,7 @@ export default function StartDialog({ onDismiss }: StartDialogProps): ReactEleme
     <FormDialog
       title={hasStarted ? 'Change the first hole' : 'Change your start'}
       description={
-        hasStarted ? 'Your holes and pace are worked out again from that hole.' : undefined
+        hasStarted ? 'Your holes, scores and pace move to start from that hole.' : undefined
       }
       control={control}
       error={error}

@@ -7,6 +7,7 @@ import { useActiveFlight, useFlightActions } from '@/hooks/activeFlight/useActiv
 import { formatHoleName } from '@/utils';
 
 import PromptCard from './PromptCard';
+import { useStartHoleToast } from './useUndoToast';
 
 interface StartHolePromptProps {
   offer: { holeNumber: number; startedAt: Timestamp };
@@ -17,20 +18,26 @@ export default function StartHolePrompt({ offer }: StartHolePromptProps): ReactE
   const { acceptStartHole, declineStartHole } = useFlightActions();
   const { mutateAsync, isPending } = useMutation({ mutationFn: acceptStartHole });
   const runAction = useActionRunner();
+  const showStartHoleToast = useStartHoleToast();
   const name = formatHoleName(getHoleLabel(course, offer.holeNumber));
   const plannedName = formatHoleName(getHoleLabel(course, flight.plan.startHole));
+
+  async function acceptOffer(): Promise<void> {
+    await mutateAsync(offer);
+    showStartHoleToast(flight.plan.startHole);
+  }
 
   return (
     <PromptCard
       content={{
         icon: 'golf-tee',
         title: `Did you start on ${name}?`,
-        message: `Your round is set to start on ${plannedName}. Change it, and your holes and pace follow.`,
+        message: `Your round is set to start on ${plannedName}. Change it, and your holes, scores and pace follow.`,
       }}
       primaryAction={{
         label: `Start on ${name}`,
         isBusy: isPending,
-        onPress: () => runAction({ sendRequest: () => mutateAsync(offer) }),
+        onPress: () => runAction({ sendRequest: acceptOffer }),
       }}
       secondaryAction={{ label: 'No', isDisabled: isPending, onPress: declineStartHole }}
     />

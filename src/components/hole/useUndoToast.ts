@@ -21,3 +21,18 @@ export function useUndoToast(): (message: string, undo: CommandUndo) => void {
   return (message, undo) =>
     showToast(message, { action: { label: 'Undo', onPress: () => undoCommand(undo) } });
 }
+
+/** Returns a function that reports a new starting hole in a toast, whose Undo restores the previous one. */
+export function useStartHoleToast(): (previousStartHole: number) => void {
+  const { changePlan } = useFlightActions();
+  const showToast = useToast();
+  const runAction = useActionRunner();
+  return (startHole) =>
+    showToast('Changed for your whole flight', {
+      action: {
+        label: 'Undo',
+        onPress: () =>
+          runAction({ sendRequest: () => changePlan({ startHole }), successMessage: 'Undone' }),
+      },
+    });
+}

@@ -9,7 +9,7 @@ import {
 } from '../../../dev/mock-server/handlers/flights';
 import { createFakeNotifications } from '../../../test/fakes/fakeNotifications';
 import { renderRound } from '../../../test/support/renderApp';
-import { pressControl } from '../../../test/support/userActions';
+import { pressControl, pressTexts } from '../../../test/support/userActions';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
@@ -139,6 +139,18 @@ it('offers the 10th to a flight that plays from there', async () => {
   await pressControl('Start on hole 10');
 
   await waitForProgress({ holeLogs: [{ holeNumber: 10 }] });
+});
+
+it('undoes a change of the first hole', async () => {
+  await renderRound();
+  await selectMenuItem('Change tee time or first hole');
+  await pressControl(/^Start on/);
+  await pressTexts('Hole 10', 'Save');
+  await waitFor(() => expect(flightRecords.flight.plan.startHole).toBe(10));
+
+  await pressTexts('Undo');
+
+  await waitFor(() => expect(flightRecords.flight.plan.startHole).toBe(1));
 });
 
 it('says that notifications are off, and leads to the settings', async () => {

@@ -13,6 +13,7 @@ export * from './missedStart.ts';
 export type { StageTimes } from './stageTimes.ts';
 export { getCurrentHoleNumber } from './plannedHoles.ts';
 export * from './startHole.ts';
+export * from './startHoleChange.ts';
 export * from './startRules.ts';
 export { isPlaySuspended } from './suspensions.ts';
 export * from './trackingStop.ts';

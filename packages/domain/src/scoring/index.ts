@@ -2,6 +2,7 @@ export * from './editWindow.ts';
 export * from './fairwayInsight.ts';
 export * from './handicap.ts';
 export * from './holeScores.ts';
+export * from './moveScores.ts';
 export * from './roundTotals.ts';
 export * from './scoreEntry.ts';
 export * from './scoreFields.ts';

@@ -1,10 +1,12 @@
 import {
-  type FlightContext,
   type FlightPlan,
+  followsOldStart,
   getResumeDeadline,
   listHolesInPlayingOrder,
+  mapHolesToNewStart,
   MAX_TEE_TIME_OFFSET_HOURS,
   MS_PER_HOUR,
+  type StartHoleChange,
   type Timestamp,
 } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
@@ -13,7 +15,6 @@ import { sortBy } from 'es-toolkit';
 import type { PublishedCourse } from '../../courses/courses.schemas.ts';
 import { CoursesService } from '../../courses/courses.service.ts';
 import { Database } from '../../database/database.ts';
-import type { StoredCommand } from '../../database/schema/index.ts';
 import { ApiError } from '../../errors/apiError.ts';
 import { createFieldError } from '../../errors/fieldError.ts';
 import { FlightCardsService } from '../cards/flightCards.service.ts';
@@ -30,26 +31,10 @@ import { type CommandAuthor, FlightRecordService } from '../record/flightRecord.
 import { buildRoundValues } from '../cards/roundValues.ts';
 import type { PlanChangeRequest } from '../schemas/commands.schemas.ts';
 import { rejectDraftFlight } from './flightCommands.service.ts';
+import { StartHoleChanges } from './startHoleChanges.ts';
 
-function getPlayingIndex({ holes }: FlightContext, plan: FlightPlan, holeNumber: number): number {
-  const index = listHolesInPlayingOrder(holes, plan).findIndex(
-    ({ number }) => number === holeNumber,
-  );
-  return index < 0 ? Infinity : index;
-}
-
-/** True for a command whose hole was counted from the wrong start, and would now be a jump ahead. */
-function followsOldStart(
-  command: StoredCommand,
-  oldPlan: FlightPlan,
-  context: FlightContext,
-): boolean {
-  const holeNumber = 'holeNumber' in command ? command.holeNumber : undefined;
-  return (
-    holeNumber !== undefined &&
-    getPlayingIndex(context, context.plan, holeNumber) >
-      getPlayingIndex(context, oldPlan, holeNumber)
-  );
+function listHoleNumbers({ holes }: PublishedCourse, plan: FlightPlan): number[] {
+  return listHolesInPlayingOrder(holes, plan).map(({ number }) => number);
 }
 
 /** Corrects the tee time or the starting hole of a flight on its day. */
@@ -66,6 +51,7 @@ export class PlanChangesService {
     private readonly records: FlightRecordService,
     private readonly cards: FlightCardsService,
     private readonly courses: CoursesService,
+    private readonly startHoleChanges: StartHoleChanges,
   ) {}
 
   async changePlan(
@@ -117,21 +103,38 @@ export class PlanChangesService {
     if (startHole > course.holeCount)
       throw createFieldError('startHole', startHole, `Expected at most ${course.holeCount}`);
     await this.repository.updateFlights([state.id], { startHole });
-    await this.updateRoundHoles(state, course, { ...state.plan, startHole });
+    const plan = { ...state.plan, startHole };
+    await this.updateRoundHoles(state, course, plan);
+    const change = {
+      oldOrder: listHoleNumbers(course, state.plan),
+      newOrder: listHoleNumbers(course, plan),
+    };
+    await this.startHoleChanges.publishChange(state.id, change);
 
     // The baseline's hole logs follow the old playing order.
     await this.inputs.replaceBaseline(state.id, null);
-    await this.progress.changeFlight(state.id, async (changedState, context) => {
-      const commands = await this.inputs.listCommands(state.id);
-      const outdatedIds = commands
-        .filter(({ input }) => followsOldStart(input, state.plan, context))
-        .map(({ id }) => id);
-      await this.inputs.markCommandsUndone(state.id, outdatedIds, Date.now());
-      return {
-        ...(await this.records.recalculateRecord(changedState, context)),
-        isBroadcast: true,
-      };
-    });
+    await this.moveCommands(state.id, change);
+    await this.progress.changeFlight(state.id, async (changedState, context) => ({
+      ...(await this.records.recalculateRecord(changedState, context)),
+      isBroadcast: true,
+    }));
+  }
+
+  /** Renumbers the commands that were counted from the old start, and undoes any that cannot move. */
+  private async moveCommands(flightId: string, change: StartHoleChange): Promise<void> {
+    const commands = (await this.inputs.listCommands(flightId)).flatMap(({ id, input }) =>
+      'holeNumber' in input && input.holeNumber !== undefined
+        ? { id, input, holeNumber: input.holeNumber }
+        : [],
+    );
+    const destinations = mapHolesToNewStart(change, commands.map(({ holeNumber }) => holeNumber));
+    for (const { id, input, holeNumber } of commands) {
+      const destination = destinations.get(holeNumber);
+      if (destination !== undefined)
+        await this.inputs.updateCommand(flightId, id, { ...input, holeNumber: destination });
+      else if (followsOldStart(change, holeNumber))
+        await this.inputs.markCommandsUndone(flightId, [id], Date.now());
+    }
   }
 
   /** A full round keeps its card in the new order. A half round needs the card of other holes. */

@@ -96,6 +96,13 @@ export class FlightInputsRepository {
       .where(and(eq(flightCommands.flightId, flightId), inArray(flightCommands.id, commandIds)));
   }
 
+  async updateCommand(flightId: string, commandId: string, input: StoredCommand): Promise<void> {
+    await this.database.client
+      .update(flightCommands)
+      .set({ input })
+      .where(and(eq(flightCommands.flightId, flightId), eq(flightCommands.id, commandId)));
+  }
+
   listFixesAfter(flightId: string, after: Timestamp): Promise<UserFix[]> {
     const { deviceId, userId, lat, lng, accuracyMeters, recordedAt: at } = fixes;
     return this.database.client

@@ -32,7 +32,7 @@ export default function StartHoleDialog({
   return (
     <FormDialog
       title="Set the starting hole"
-      description={`Where does the ${label} flight's round begin? Its hole times are worked out again from there.`}
+      description={`Where does the ${label} flight's round begin? Its hole times and scores move to start from there.`}
       control={control}
       error={error}
       action={{ label: 'Save', isBusy: isPending, onPress: submitForm }}

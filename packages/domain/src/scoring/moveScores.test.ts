@@ -1,0 +1,36 @@
+import { expect, it } from 'vitest';
+
+import { moveScores } from './moveScores.ts';
+import { applyHoleSkip, applyScoreEdit, createScoreEntry } from './scoreEntry.ts';
+
+const FIRST_TO_TENTH = new Map([[1, 10]]);
+
+function createEntry(holeNumber, changes) {
+  return applyScoreEdit(createScoreEntry(holeNumber), { ...changes, editedAt: 100 });
+}
+
+it('moves every value of a score and clears its old hole', () => {
+  const values = { strokes: 6, putts: 2, fairway: 'left', penalties: 1 };
+
+  expect(moveScores([createEntry(1, values)], FIRST_TO_TENTH, 200)).toMatchObject([
+    { holeNumber: 1, status: 'unscored', putts: null, fairway: null, penalties: null },
+    { holeNumber: 10, status: 'holed', ...values },
+  ]);
+});
+
+it.each([
+  ['picked_up', createEntry(1, { strokes: 'picked_up' })],
+  ['skipped', applyHoleSkip(createScoreEntry(1), 100)],
+])('moves the status %s', (status, entry) => {
+  expect(moveScores([entry], FIRST_TO_TENTH, 200)).toMatchObject([{ status: 'unscored' }, { status }]);
+});
+
+it('keeps the old hole clear when its edit is repeated', () => {
+  const [cleared] = moveScores([createEntry(1, { strokes: 6 })], FIRST_TO_TENTH, 200);
+
+  expect(applyScoreEdit(cleared, { strokes: 6, editedAt: 100 }).strokes).toBeNull();
+});
+
+it('changes nothing on a card without a score on those holes', () => {
+  expect(moveScores([createEntry(2, { strokes: 6 })], FIRST_TO_TENTH, 200)).toEqual([]);
+});
