@@ -74,14 +74,7 @@ function findCourse(courses: CourseDraft[], name: string): CourseDraft | undefin
   );
 }
 
-/** Without a `name`, the file's first course. Pars and stroke indexes that it lacks get defaults. */
-export async function readCourseFile(filePath: string, name = ''): Promise<CourseDraft> {
-  const courses = parseCourseFile(await readInputFile(filePath)).map(({ course }) => course);
-  const course = findCourse(courses, name);
-  if (!course) {
-    const names = courses.map((candidate) => `"${candidate.name}"`).join(', ');
-    throw new StartupError(`Unknown --course "${name}". Expected one of: ${names}`);
-  }
+function applyCardDefaults(course: CourseDraft): CourseDraft {
   const hasStrokeIndexes = course.holes.every((hole) => hole.strokeIndex !== null);
   return {
     ...course,
@@ -91,4 +84,18 @@ export async function readCourseFile(filePath: string, name = ''): Promise<Cours
       strokeIndex: hasStrokeIndexes ? hole.strokeIndex : hole.number,
     })),
   };
+}
+
+/** Pars and stroke indexes that a course lacks get defaults. */
+export async function readCourses(filePath: string): Promise<CourseDraft[]> {
+  return parseCourseFile(await readInputFile(filePath)).map(({ course }) => applyCardDefaults(course));
+}
+
+/** Without a `name`, the file's first course. */
+export async function readCourseFile(filePath: string, name = ''): Promise<CourseDraft> {
+  const courses = await readCourses(filePath);
+  const course = findCourse(courses, name);
+  if (course) return course;
+  const names = courses.map((candidate) => `"${candidate.name}"`).join(', ');
+  throw new StartupError(`Unknown --course "${name}". Expected one of: ${names}`);
 }
