@@ -41,10 +41,8 @@ function renderLayers(layers: readonly MapLayer[], groundColor: string | null): 
 }
 
 /**
- * react-native-maps 1.27 is correct only for children that are appended. Both platforms paint
- * polygons in mount order, Apple Maps moves a restyled polygon to the top, and Android loses track
- * of a child when another is inserted before it. The nested keys therefore remount a group, and
- * every group after it, whenever its members change.
+ * Both platforms paint polygons in mount order, and Apple Maps moves a restyled polygon to the top.
+ * The key therefore remounts the polygons, and the lines above them, whenever a layer changes.
  */
 export default function NativeFeatures({
   layers,
@@ -59,11 +57,9 @@ export default function NativeFeatures({
   return (
     <Fragment key={`${mounted.version}:${groundColor}`}>
       {polygons}
-      <Fragment key={markers.map(({ id, zIndex }) => `${id}:${zIndex}`).join()}>
         {markers.map((marker) => (
           <NativeMarker key={marker.id} marker={marker} />
         ))}
-        <Fragment key={lines.map(({ id }) => id).join()}>
           {lines.map((line) => (
             <Polyline
               key={line.id}
@@ -76,8 +72,6 @@ export default function NativeFeatures({
               zIndex={LINE_Z_INDEX}
             />
           ))}
-        </Fragment>
-      </Fragment>
     </Fragment>
   );
 }

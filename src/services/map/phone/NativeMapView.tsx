@@ -14,6 +14,8 @@ const APPLE_ZOOM_RANGE_METERS = {
   minCenterCoordinateDistance: 30,
   maxCenterCoordinateDistance: 40_000_000,
 };
+/** The package ignores that range above its default of 20: it zooms out, and turns the map to north. */
+const APPLE_MAX_ZOOM_LEVEL = 24;
 
 /** Apple Maps on iOS and Google Maps on Android. */
 export default function NativeMapView({
@@ -54,7 +56,9 @@ export default function NativeMapView({
 
   async function reportCamera(): Promise<void> {
     if (!isTouchedRef.current || !mapRef.current) return;
-    onCameraChange?.(fromNativeCamera(await mapRef.current.getCamera(), size));
+    // It rejects when the map was unmounted in the meantime.
+    const nativeCamera = await mapRef.current.getCamera().catch(() => null);
+    if (nativeCamera) onCameraChange?.(fromNativeCamera(nativeCamera, size));
   }
 
   // A native marker consumes every press, and does not report where it was pressed.
@@ -85,6 +89,7 @@ export default function NativeMapView({
         initialCamera={initialCamera}
         mapType={showsImagery ? 'satellite' : illustratedMapType}
         cameraZoomRange={APPLE_ZOOM_RANGE_METERS}
+        maxZoomLevel={Platform.OS === 'ios' ? APPLE_MAX_ZOOM_LEVEL : undefined}
         mapPadding={Platform.OS === 'android' && isReady ? googlePadding : undefined}
         appleLogoInsets={appleLogoInsets}
         legalLabelInsets={appleLogoInsets}

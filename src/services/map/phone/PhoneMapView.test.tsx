@@ -137,13 +137,13 @@ describe('polygons', () => {
     expect(screen.getAllByTestId('polygon')[1].props.coordinates).toBe(coordinates);
   });
 
-  it('never inserts a native child before another', () => {
+  it('keeps the other markers and lines mounted when a marker is added', () => {
     const position = createMarker({ id: 'position', zIndex: 2 });
     const { updateMap } = renderMap({ markers: [position], lines: [LINE] });
 
     updateMap({ markers: [createMarker({ id: 'flag' }), position] });
 
-    expect(listMountedFeatures().slice(3)).toEqual(['flag', 'position', 'white']);
+    expect(listMountedFeatures().slice(3)).toEqual(['position', 'white', 'flag']);
   });
 });
 
@@ -200,6 +200,12 @@ describe('camera', () => {
       altitude: expect.closeTo(1119.6, 1),
       zoom: expect.closeTo(16.56),
     });
+  });
+
+  it("lifts the package's zoom limit on Apple Maps", () => {
+    renderMap();
+
+    expect(getNativeMap().props.maxZoomLevel).toBe(IS_IOS ? 24 : undefined);
   });
 
   it('animates to a new camera', () => {
