@@ -5,6 +5,7 @@ import { fillFields, getButton, pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { createFlightsInPlay, QUEUE_PLANS } from '../support/flightsInPlay';
 import { findFairwayPoint, openHoleView, selectRoundMenuItem } from '../support/holeView';
+import { setOnline } from '../support/phone';
 
 export async function showCallForHelp({ openPhone, openConsole, inspect }) {
   const { course, marshal, admin } = await createCourse();
@@ -35,7 +36,15 @@ export async function showCallForHelp({ openPhone, openConsole, inspect }) {
     position: findFairwayPoint(course.holes[8], 100),
   });
   await selectRoundMenuItem(phone, 'Call for help');
+  await setOnline(phone, false);
   await pressButton(phone, 'Alert the staff');
+  await expect(phone.getByRole('dialog').getByText('Your call is not sent yet')).toBeVisible();
+  await inspect(phone, 'duty-help-unsent');
+  await pressButton(phone, 'Close');
+  await inspect(phone, 'hole-help-unsent');
+  await setOnline(phone, true);
+  await expect(phone.getByText('Your call for help has been sent')).toBeVisible();
+  await selectRoundMenuItem(phone, 'Call for help');
   await expect(phone.getByText('Sent to the staff on duty')).toBeVisible();
   await inspect(phone, 'duty-help-sent');
   await expect(getButton(page, 'I will go')).toBeVisible();

@@ -9,6 +9,7 @@ export const helpRequestSchema = z
   .object({
     reason: helpReasonSchema,
     position: latLngSchema.nullable().describe('Discarded when it is off the course'),
+    calledAt: timestampSchema.optional().describe('When the golfer called. Default: now'),
   })
   .meta({ id: 'HelpRequest' });
 export type HelpRequest = z.infer<typeof helpRequestSchema>;

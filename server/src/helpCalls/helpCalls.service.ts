@@ -1,16 +1,19 @@
-import { isNearCourse, MS_PER_DAY } from '@fairpace/domain';
+import { isNearCourse, MS_PER_DAY, MS_PER_HOUR } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 
 import { CoursesService } from '../courses/courses.service.ts';
 import { Database } from '../database/database.ts';
 import { DutiesService } from '../duty/duties.service.ts';
+import { ApiError } from '../errors/apiError.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import { HelpCallsRepository } from './helpCalls.repository.ts';
 import type { HelpCall, HelpRequest, HelpStatus } from './helpCalls.schemas.ts';
 
 /** A call holds a position and can reveal an injury. */
 const CALL_RETENTION_MS = MS_PER_DAY;
+/** A later call would send a marshal to a spot that the flight has long left. */
+const MAX_DELIVERY_DELAY_MS = MS_PER_HOUR;
 
 interface CallAction {
   flightId: string;
@@ -52,8 +55,13 @@ export class HelpCallsService {
   /** A new call replaces the flight's open call for the same reason, such as a partner's. */
   async callForHelp(
     { flightId, callId, userId }: CallAction,
-    { reason, position }: HelpRequest,
+    { reason, position, calledAt = Date.now() }: HelpRequest,
   ): Promise<HelpStatus> {
+    if (Date.now() - calledAt > MAX_DELIVERY_DELAY_MS)
+      throw new ApiError(
+        'help_call_expired',
+        `calledAt ${calledAt} is more than ${MAX_DELIVERY_DELAY_MS} ms ago`,
+      );
     const { courseId } = await this.repository.getFlightCourse(flightId);
     const { holes } = await this.courses.getPublishedCourse(courseId);
     await this.database.runInTransaction(async () => {
@@ -64,7 +72,7 @@ export class HelpCallsService {
         callerId: userId,
         reason,
         position: position && isNearCourse(position, holes) ? position : null,
-        calledAt: Date.now(),
+        calledAt: Math.min(calledAt, Date.now()),
       });
       if (!isNew) return;
       for (const call of earlierCalls)

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MS_PER_MINUTE } from '@fairpace/domain';
 import { expect, it } from 'vitest';
 
 import { callForHelp, getMarshallingStatus, startDuty } from '../support/marshalling.ts';
@@ -39,6 +40,25 @@ it.each([true, false])('tells the golfer that isStaffOnDuty is %s', async (isSta
   if (isStaffOnDuty) await startDuty(marshal, course);
 
   expect(await callForHelp(golfer, flight)).toMatchObject({ isStaffOnDuty });
+});
+
+it('shows the staff when a delayed call was made', async () => {
+  const { golfer, flight, marshal, course } = await createFlightWithMarshal(server);
+  const calledAt = Date.now() - 20 * MS_PER_MINUTE;
+
+  await callForHelp(golfer, flight, { calledAt });
+
+  expect((await getMarshallingStatus(marshal, course)).helpCalls).toMatchObject([{ calledAt }]);
+});
+
+it('refuses a call that is over an hour old', async () => {
+  const { golfer, flight } = await createFlightWithMarshal(server);
+
+  const { body } = await golfer.api
+    .put(`/flights/${flight.id}/help/${randomUUID()}`)
+    .send({ reason: 'cart', position: null, calledAt: Date.now() - 61 * MS_PER_MINUTE });
+
+  expect(body.code).toBe('help_call_expired');
 });
 
 it('lists one call after a repeated request and a second call', async () => {

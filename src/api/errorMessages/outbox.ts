@@ -2,6 +2,7 @@ import type { ErrorMessages } from './types';
 
 /** Why the server refused a change that the phone had queued. */
 export const OUTBOX_ERROR_MESSAGES = {
+  help_call_expired: 'There was no signal for an hour. Call again if you still need help.',
   score_locked: 'The organiser has corrected this score, so it can no longer be changed.',
   card_closed: 'This card is closed and can no longer be changed.',
   hole_not_in_round: 'That hole is not part of this round.',

@@ -26,11 +26,27 @@ it('says that nobody is on duty after a call is sent', async () => {
   expect(marshallingRecords.ownCall.reason).toBe('ruling');
 });
 
-it('says that a call without a signal has not arrived', async () => {
-  await openDialog();
-  await act(async () => setOffline());
+describe('without a signal', () => {
+  async function callOffline() {
+    await openDialog();
+    await act(async () => setOffline());
+    await pressTexts('Alert the staff');
+    await screen.findAllByText('Your call is not sent yet');
+  }
 
-  await pressTexts('Alert the staff');
+  it('keeps saying on the hole that the call is not sent', async () => {
+    await callOffline();
 
-  expect(await screen.findByText('Your call may not have arrived')).toBeOnTheScreen();
+    await pressTexts('Close');
+
+    expect(screen.getByText('Your call is not sent yet')).toBeOnTheScreen();
+  });
+
+  it('sends the call when the signal returns', async () => {
+    await callOffline();
+
+    await act(async () => setOffline(false));
+
+    expect(await screen.findByText('Sent, but nobody is on duty')).toBeOnTheScreen();
+  });
 });

@@ -4,11 +4,11 @@ import { type ReactElement, useState } from 'react';
 import type { HelpReason } from '@/api/generated';
 import { Button, type ButtonProps, Dialog, Notice, SegmentedChoice } from '@/components/common';
 import { FormError } from '@/components/forms';
-import { useHelpCall } from '@/hooks/duty/useHelpCall';
+import { useHelpCall, useHelpStatus } from '@/hooks/duty/useHelpCall';
 import { usePosition } from '@/hooks/location/useLocation';
 import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 
-import { describeHelpStatus, HELP_APPEARANCES } from './helpWording';
+import { describeHelpStatus, HELP_APPEARANCES, UNSENT_CALL_WORDING } from './helpWording';
 import { usePhoneCall } from './usePhoneCall';
 
 interface HelpDialogProps {
@@ -21,23 +21,26 @@ export default function HelpDialog({ onDismiss }: HelpDialogProps): ReactElement
   const { course, flight } = useActiveFlight();
   const position = usePosition();
   const startPhoneCall = usePhoneCall();
-  const { status, call, cancellation } = useHelpCall(flight.id);
+  const status = useHelpStatus(flight.id);
+  const { queuedCall, unsentCall, call, cancellation } = useHelpCall();
   const [chosenReason, setChosenReason] = useState<HelpReason>();
-  const reason = chosenReason ?? status?.call?.reason ?? 'injury';
+  const reason = chosenReason ?? queuedCall?.reason ?? status?.call?.reason ?? 'injury';
   const sentCall = status?.call?.reason === reason ? status.call : null;
-  const wording = status && describeHelpStatus({ ...status, call: sentCall });
+  const openCallId = unsentCall?.reason === reason ? unsentCall.callId : sentCall?.id;
+  const wording = !unsentCall && status && describeHelpStatus({ ...status, call: sentCall });
+  const error = call.error ?? cancellation.error;
   const { proShopPhone } = course;
 
-  const action: ButtonProps = sentCall
+  const action: ButtonProps = openCallId
     ? {
         label: 'Cancel the call',
         variant: 'outlined',
         isBusy: cancellation.isPending,
-        onPress: () => cancellation.mutate(sentCall.id),
+        onPress: () => cancellation.mutate(openCallId),
       }
     : {
-        label: call.isError ? 'Try again' : 'Alert the staff',
-        isBusy: call.isPending,
+        label: 'Alert the staff',
+        isBusy: call.isPending || queuedCall?.reason === reason,
         onPress: () =>
           call.mutate({
             reason,
@@ -51,12 +54,12 @@ export default function HelpDialog({ onDismiss }: HelpDialogProps): ReactElement
       dismissLabel="Close"
       action={action}
       notice={
-        call.isError && !sentCall ? (
-          <Notice tone="behind" title="Your call may not have arrived">
-            Try again, or phone for help.
+        unsentCall ? (
+          <Notice tone={UNSENT_CALL_WORDING.tone} title={UNSENT_CALL_WORDING.title}>
+            {UNSENT_CALL_WORDING.message}
           </Notice>
         ) : (
-          cancellation.isError && <FormError error={cancellation.error} />
+          error && <FormError error={error} />
         )
       }
       onDismiss={onDismiss}

@@ -14,6 +14,12 @@ interface HelpStatusWording {
   message: string;
 }
 
+export const UNSENT_CALL_WORDING: HelpStatusWording = {
+  tone: 'behind',
+  title: 'Your call is not sent yet',
+  message: 'This phone keeps trying. If it is urgent, phone or send someone for help.',
+};
+
 export function describeHelpStatus({ call, isStaffOnDuty }: HelpStatus): HelpStatusWording {
   if (call?.isTaken)
     return {

@@ -8,17 +8,20 @@ import { useLayoutHeight } from '@/components/common/useLayoutHeight';
 import { ContestPrompt } from '@/components/scorecard';
 import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 import { useActiveFlightMessages } from '@/hooks/activeFlight/useActiveFlightMessages';
+import { useHelpCall } from '@/hooks/duty/useHelpCall';
+import { useLocationAccess } from '@/hooks/location/useLocation';
 import { isUnread } from '@/services/flight/messages';
 import { spacing } from '@/theme';
 
 import BrowsingPrompt from './BrowsingPrompt';
 import HoleAverageChip from './HoleAverageChip';
-import LiveHoleMap, { MIN_MAP_AREA_HEIGHT } from './LiveHoleMap';
+import LiveHoleMap, { MIN_BUTTON_AREA_HEIGHT, MIN_MAP_AREA_HEIGHT } from './LiveHoleMap';
 import MessagePrompt from './MessagePrompt';
 import PaceBanner, { PACE_BANNER_HEIGHT } from './PaceBanner';
 import ResetOnBlur from './ResetOnBlur';
 import RoundMenu from './RoundMenu';
 import RoundPrompt from './RoundPrompt';
+import UnsentHelpPrompt from './UnsentHelpPrompt';
 
 interface HoleViewProps {
   hole: Hole;
@@ -38,15 +41,19 @@ export default function HoleView({ onViewHole, ...mapProps }: HoleViewProps): Re
   const { status } = useActiveFlight().progress;
   const { messages } = useActiveFlightMessages();
   const unreadMessage = status === 'finished' ? undefined : messages.filter(needsPrompt).at(-1);
+  const { unsentCall } = useHelpCall();
   const showsChallenge = status === 'playing' && !isBrowsing && !unreadMessage;
   const footerHeight = use(BottomInsetContext);
   const banner = useLayoutHeight(PACE_BANNER_HEIGHT);
   const prompt = useLayoutHeight(0);
   const topInset = spacing.md + banner.height;
+  const hasDistances = useLocationAccess().access === 'granted';
+  const minMapHeight = hasDistances ? MIN_MAP_AREA_HEIGHT : MIN_BUTTON_AREA_HEIGHT;
   const promptBottom = footerHeight + spacing.sm;
   const bottomInset = prompt.height > 0 ? promptBottom + prompt.height : footerHeight;
 
   function renderPrompt(): ReactElement {
+    if (unsentCall) return <UnsentHelpPrompt callId={unsentCall.callId} />;
     if (isBrowsing) return <BrowsingPrompt viewedHole={hole} onViewHole={onViewHole} />;
     return unreadMessage ? (
       <MessagePrompt message={unreadMessage} />
@@ -85,7 +92,7 @@ export default function HoleView({ onViewHole, ...mapProps }: HoleViewProps): Re
         style={[
           styles.fullWidth,
           styles.promptArea,
-          { top: topInset + MIN_MAP_AREA_HEIGHT, bottom: promptBottom },
+          { top: topInset + minMapHeight, bottom: promptBottom },
         ]}
       >
         <View onLayout={prompt.onLayout} style={styles.prompt}>

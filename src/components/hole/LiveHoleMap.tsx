@@ -14,7 +14,7 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import HazardList from './HazardList';
 import HoleDistances from './HoleDistances';
 import type { PositionStatus } from './PositionStatusCard';
-import ShotCard from './ShotCard';
+import ShotCard, { SHOT_CARD_HEIGHT } from './ShotCard';
 import { SIDE_PANEL_WIDTH } from './SidePanel';
 import { useShotMeasurement } from './useShotMeasurement';
 
@@ -32,13 +32,15 @@ interface LiveHoleMapProps {
 }
 
 /** The height that a prompt must leave for the compact distance card and two rows of buttons. */
-export const MIN_MAP_AREA_HEIGHT = 160;
+export const MIN_MAP_AREA_HEIGHT = 148;
+/** The same without distances: one row of buttons. */
+export const MIN_BUTTON_AREA_HEIGHT = 72;
 const MIN_FULL_CARD_AREA_HEIGHT = 250;
 /** Apple's and Google's terms require their logo, at the bottom left, to stay visible. */
 const LOGO_HEIGHT = spacing.xxxl;
 const PANEL_WIDTH = spacing.md + SIDE_PANEL_WIDTH;
-/** Two chips, or the shot's card. */
-const MAX_CORNER_HEIGHT = 104;
+/** Two chips. */
+const MAX_CHIPS_HEIGHT = 104;
 
 function findPositionStatus(position: LatLng | null, holes: Hole[]): PositionStatus | null {
   if (!position) return 'unavailable';
@@ -73,7 +75,7 @@ export default function LiveHoleMap({
 
   const isCompact = area.height < MIN_FULL_CARD_AREA_HEIGHT;
   const panelHeight = canMeasure ? card.height + LOGO_HEIGHT : 0;
-  const hasCornerRoom = area.height >= panelHeight + MAX_CORNER_HEIGHT;
+  const hasCornerRoom = area.height >= panelHeight + (shot.start ? SHOT_CARD_HEIGHT : MAX_CHIPS_HEIGHT);
   const cornerContent = shot.start ? (
     <ShotCard meters={shot.meters} unit={unit} />
   ) : (
@@ -102,7 +104,7 @@ export default function LiveHoleMap({
           left: canMeasure ? 0 : MIN_TOUCH_SIZE,
         }}
         panel={{ width: canMeasure ? PANEL_WIDTH : 0, height: panelHeight }}
-        topLeftCorner={{ width: PANEL_WIDTH, height: corner.height }}
+        topLeftCorner={{ width: (hasCornerRoom ? 1 : 2) * PANEL_WIDTH, height: corner.height }}
       >
         {canMeasure && (!isBrowsing || shot.start) && (
           <MapButton

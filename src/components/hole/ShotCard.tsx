@@ -13,7 +13,7 @@ interface ShotCardProps {
   unit: DistanceUnit;
 }
 
-const SHOT_CARD_HEIGHT = 64;
+export const SHOT_CARD_HEIGHT = 64;
 
 /** The distance from where the measured shot was played to the golfer. */
 export default function ShotCard({ meters, unit }: ShotCardProps): ReactElement {

@@ -3,6 +3,7 @@ import { compact, groupBy } from 'es-toolkit';
 
 import { getResponseMessage } from '@/api/errors';
 import type { IconName } from '@/components/common';
+import { HELP_APPEARANCES } from '@/components/help/helpWording';
 import { FAIRWAY_APPEARANCES } from '@/components/scorecard/scoreWording';
 import type { DeadLetter, QueuedOperation } from '@/services/flight/outbox/operations';
 import { formatCount, formatLocalDate } from '@/utils';
@@ -71,6 +72,14 @@ function describeGroup(operation: QueuedOperation, group: QueuedOperation[]): Om
       return { icon: 'check', title: 'Confirmed a card', detail: operation.playerName };
     case 'leave':
       return { icon: 'exit-run', title: 'Left the flight' };
+    case 'call_for_help':
+      return {
+        icon: 'lifebuoy',
+        title: 'Your call for help',
+        detail: HELP_APPEARANCES[operation.reason].label,
+      };
+    case 'cancel_help_call':
+      return { icon: 'undo', title: 'Cancelled a call for help' };
     case 'reply':
       return { icon: 'message-text', title: 'Your message', detail: operation.body };
     case 'acknowledge_message':

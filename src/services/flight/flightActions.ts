@@ -1,9 +1,11 @@
 import {
   createScoreEdit,
+  type LatLng,
   type ScoreChanges,
   scoreChangesSchema,
   type Timestamp,
 } from '@fairpace/domain';
+import { pick } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 
 import {
@@ -43,6 +45,8 @@ export interface FlightActions {
   /** Makes the offered hole the first one, and starts the clock. It needs a connection. */
   acceptStartHole: (offer: { holeNumber: number; startedAt: Timestamp }) => Promise<void>;
   declineStartHole: () => void;
+  /** Starts measuring a shot from `point`. Null ends the measurement. */
+  setShotStart: (point: LatLng | null) => Promise<void>;
   /** The flight stays open, so that it can resume, until it is closed or its day ends. */
   finishFlight: () => Promise<void>;
   resumeFlight: () => Promise<void>;
@@ -145,6 +149,8 @@ export function createFlightActions(client: FlightClient): FlightActions {
         await addCommand({ type: 'tee_off' }, startedAt);
     },
     declineStartHole: () => tracker.closeStartHoleOffer(),
+    setShotStart: (point) =>
+      cache.updateCachedFlight({ shotStart: point && pick(point, ['lat', 'lng']) }).catch(handleError),
     finishFlight: async () => void (await addCommand({ type: 'finish' })),
     resumeFlight: async () => {
       await tracker.startTracking();

@@ -7,7 +7,7 @@ import {
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { DailyFlags } from '@/api/generated';
+import type { DailyFlags, HelpStatus } from '@/api/generated';
 
 import { type ActiveFlight, createActiveFlight, createFlightContext } from './activeFlight';
 import { type DeadLetter, listFlightInputs, type QueuedOperation } from './outbox/operations';
@@ -35,6 +35,8 @@ export interface FlightState extends StoredState {
   silentFlightId: string | null;
   /** The response to the latest flag that the outbox delivered. */
   savedFlags: (DailyFlags & { courseId: string }) | null;
+  /** The response to the latest call for help, or cancellation, that the outbox delivered. */
+  savedHelpStatus: HelpStatus | null;
   /** The latest dead letter since the process started. */
   lastRejection: DeadLetter | null;
   /** True from a failed request until the outbox is empty. */
@@ -107,6 +109,7 @@ export function createFlightStore(userId: string, storedState: StoredState): Fli
     startHoleOffer: null,
     silentFlightId: null,
     savedFlags: null,
+    savedHelpStatus: null,
     lastRejection: null,
     isRetrying: false,
   }));

@@ -8,6 +8,7 @@ import { getSessionUserId } from '@/stores/sessionStore';
 
 import { accountRecords } from '../../../dev/mock-server/handlers/accounts';
 import { applyMockInputs, flightRecords } from '../../../dev/mock-server/handlers/flights';
+import { marshallingRecords } from '../../../dev/mock-server/handlers/marshalling';
 import { addMockMessage, messageRecords } from '../../../dev/mock-server/handlers/messages';
 import { addMockScore, getMockEntry } from '../../../dev/mock-server/handlers/scores';
 import { mockServer } from '../../../dev/mock-server/server';
@@ -24,6 +25,7 @@ import {
 } from '../../../test/support/flightScenario';
 import { signIn } from '../../../test/support/testServices';
 import { removeUserValues } from '../storage/storage';
+import { callForHelp, cancelHelpCall, findQueuedHelpCall } from './helpActions';
 
 let phone;
 
@@ -38,6 +40,32 @@ function listHoleEntries({ holeLogs }) {
     minute: (enteredAt - TEE_TIME) / MS_PER_MINUTE,
   }));
 }
+
+describe('a call for help', () => {
+  beforeEach(() => callForHelp(phone.client, { reason: 'cart', position: null }));
+
+  it('is delivered after a restart', async () => {
+    phone = await restartPhone(phone);
+
+    await restoreConnection(phone);
+
+    expect(marshallingRecords.ownCall.reason).toBe('cart');
+  });
+
+  it('is not delivered once it is cancelled', async () => {
+    await cancelHelpCall(phone.client, findQueuedHelpCall(phone.getState()).callId);
+
+    expect(phone.getState().queuedOperations).toMatchObject([{ type: 'cancel_help_call' }]);
+  });
+});
+
+it('keeps the start of a measured shot across a restart', async () => {
+  await phone.setShotStart({ lat: 52, lng: 5 });
+
+  phone = await restartPhone(phone);
+
+  expect(phone.getState().cachedFlight.shotStart).toEqual({ lat: 52, lng: 5 });
+});
 
 describe('scores', () => {
   it('delivers 18 holes scored offline once each, across a restart', async () => {

@@ -1,4 +1,4 @@
-import type { Timestamp, TrackingStopReason, TrackingTimers } from '@fairpace/domain';
+import type { LatLng, Timestamp, TrackingStopReason, TrackingTimers } from '@fairpace/domain';
 
 import type { Course, FlagPosition, Flight, Message, Scorecard } from '@/api/generated';
 import type { SocketClient } from '@/api/socketClient';
@@ -22,6 +22,8 @@ export interface CachedFlight {
   tracking: { timers: TrackingTimers; stopReason: TrackingStopReason | null } | null;
   alertedIds: string[];
   acknowledgedSuspensionIds: string[];
+  /** Where the shot that is being measured was played from. It never leaves the phone. */
+  shotStart?: LatLng | null;
 }
 
 export type TrackingStatus = 'not_started' | 'tracking' | TrackingStopReason;

@@ -9,4 +9,6 @@ export const MESSAGES_ERROR_STATUSES = {
   delay_in_force: HttpStatus.CONFLICT,
   /** params: `holeNumber` */
   hole_not_skippable: HttpStatus.CONFLICT,
+  /** The call reached the server more than an hour after `calledAt`. */
+  help_call_expired: HttpStatus.CONFLICT,
 };

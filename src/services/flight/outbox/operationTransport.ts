@@ -68,6 +68,16 @@ export class OperationTransport {
       case 'leave':
         await api.leaveFlight({ path: { flightId } });
         return this.cache.closeFlight(flightId);
+      case 'call_for_help': {
+        const { callId, reason, position } = operation;
+        const body = { reason, position, calledAt: at };
+        const { data } = await api.callForHelp({ path: { flightId, callId }, body });
+        return this.store.setState({ savedHelpStatus: data });
+      }
+      case 'cancel_help_call': {
+        const { data } = await api.cancelHelpCall({ path: { flightId, callId: operation.callId } });
+        return this.store.setState({ savedHelpStatus: data });
+      }
       case 'reply': {
         const { messageId: id, readMessageIds = [] } = operation;
         const body = { id, body: operation.body, sentAt: at, readMessageIds };

@@ -1,6 +1,6 @@
 import type { Fix, FlightInput, LatLng, ScoreChanges, Timestamp } from '@fairpace/domain';
 
-import type { ErrorResponse, SkipAnswerRequest, VisitRequest } from '@/api/generated';
+import type { ErrorResponse, HelpReason, SkipAnswerRequest, VisitRequest } from '@/api/generated';
 
 export type CommandContent =
   | { type: 'tee_off' | 'finish' | 'resume' | 'return_to_waiting' }
@@ -28,6 +28,8 @@ export type OperationContent =
     }
   | { type: 'confirm_card'; roundId: string; playerName: string }
   | { type: 'leave' }
+  | { type: 'call_for_help'; callId: string; reason: HelpReason; position: LatLng | null }
+  | { type: 'cancel_help_call'; callId: string }
   | { type: 'reply'; messageId: string; body: string; readMessageIds?: string[] }
   | { type: 'acknowledge_message'; messageId: string }
   | { type: 'acknowledge_suspension'; suspensionId: string }

@@ -10,6 +10,8 @@ import type { Batch, Operation, QueuedOperation } from './operations';
 
 /** Staff wait for these, so they go first. */
 const MESSAGE_TYPES: Operation['type'][] = [
+  'call_for_help',
+  'cancel_help_call',
   'reply',
   'acknowledge_message',
   'acknowledge_suspension',
@@ -33,6 +35,7 @@ export function getOrderingKey(operation: QueuedOperation): string {
 /** The operations of the next request, or null when `operations` is empty. */
 export function selectBatch(queuedOperations: QueuedOperation[], now: Timestamp): Batch | null {
   const first =
+    queuedOperations.find(({ type }) => type === 'call_for_help') ??
     queuedOperations.find(({ type }) => MESSAGE_TYPES.includes(type)) ?? queuedOperations[0];
   if (!first) return null;
   if (first.type !== 'fix') return [first];
