@@ -28,6 +28,7 @@ export interface PlotScales {
   getX: (index: number) => number;
   getY: (value: number) => number;
   bandWidth: number;
+  bottomY: number;
 }
 
 interface ChartFrameProps extends ChartProps<ChartCategory> {
@@ -119,7 +120,7 @@ export default function ChartFrame({
                 </ChartLabel>
               ),
           )}
-          {children({ getX, getY, bandWidth })}
+          {children({ getX, getY, bandWidth, bottomY: height - MARGINS.bottom })}
         </Svg>
         <View style={styles.targets}>
           {categories.map(({ key }) => (

@@ -1,9 +1,10 @@
+import { type CourseDraft, getHoleLabel, getNumberInNine } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common';
 import { spacing, useAppTheme } from '@/theme';
-import { formatDelta } from '@/utils';
+import { formatDelta, formatHoleName } from '@/utils';
 
 interface HoleMinutes {
   holeNumber: number;
@@ -14,6 +15,7 @@ interface HoleMinutes {
 interface HoleMinutesChartProps {
   /** In playing order. */
   holes: readonly HoleMinutes[];
+  nines?: CourseDraft['nines'];
   /** The colour of the holes where the most time was lost. */
   slowTone?: 'neutral' | 'warning' | 'behind';
   plotHeight?: number;
@@ -25,19 +27,21 @@ const MIN_BAR_HEIGHT = 2;
 const VALUE_LABEL_HEIGHT = 18;
 const LABEL_WIDTH = 32;
 
-function describeHoles(holes: readonly HoleMinutes[]): string {
+function describeHoles(holes: readonly HoleMinutes[], nines: CourseDraft['nines']): string {
   const descriptions = holes.flatMap(({ holeNumber, deltaMinutes }) =>
-    deltaMinutes === null ? [] : `hole ${holeNumber} ${formatDelta(deltaMinutes)}`,
+    deltaMinutes === null ? [] : `${formatHoleName(getHoleLabel({ nines }, holeNumber))} ${formatDelta(deltaMinutes)}`,
   );
   return `Minutes against par time: ${descriptions.join(', ') || 'no holes timed yet'}`;
 }
 
 export default function HoleMinutesChart({
   holes,
+  nines,
   slowTone = 'warning',
   plotHeight = 88,
 }: HoleMinutesChartProps): ReactElement {
   const { chart, colors, tones } = useAppTheme();
+  const hasNamedNines = nines?.some(({ name }) => name !== '');
   const deltas = holes.map((hole) => hole.deltaMinutes ?? 0);
   const maxMinutes = Math.max(SLOW_HOLE_MINUTES, ...deltas);
   const heightPerMinute = plotHeight / (maxMinutes - Math.min(0, ...deltas));
@@ -78,7 +82,7 @@ export default function HoleMinutesChart({
     <View
       accessible
       role="img"
-      aria-label={describeHoles(holes)}
+      aria-label={describeHoles(holes, nines)}
       style={[styles.chart, { height: VALUE_LABEL_HEIGHT + plotHeight + spacing.xxl }]}
     >
       <View style={[styles.baseline, { top: baselineY, backgroundColor: colors.outlineVariant }]} />
@@ -91,7 +95,7 @@ export default function HoleMinutesChart({
             allowFontScaling={false}
             style={[styles.label, styles.holeNumber]}
           >
-            {holeNumber}
+            {hasNamedNines ? getNumberInNine(holeNumber) : holeNumber}
           </Text>
         </View>
       ))}

@@ -1,42 +1,74 @@
+import { type CourseDraft, getHoleLabel } from '@fairpace/domain';
+import { maxBy, minBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { HoleAverage } from '@/api/generated';
 import MeterBar from '@/components/charts/MeterBar';
 import { Card, Column, Row, Text } from '@/components/common';
-import { formatCount, formatDelta, formatNumber } from '@/utils';
+import { formatCount, formatDelta, formatHoleTitle, formatNumber } from '@/utils';
 
 interface HoleAveragesCardProps {
   averages: HoleAverage[];
+  nines: CourseDraft['nines'];
 }
 
-export default function HoleAveragesCard({ averages }: HoleAveragesCardProps): ReactElement {
-  const maxToPar = Math.max(1, ...averages.map(({ averageStrokes, par }) => averageStrokes - par));
+const BEST_HOLE = { label: 'Your best', tone: 'ok' } as const;
+const TOUGHEST_HOLE = { label: 'Your toughest', tone: 'warning' } as const;
 
-  return (
-    <Card title="Average on each hole" subtitle="A longer bar is a hole that costs you more">
-      {averages.map(({ holeNumber, par, averageStrokes, roundCount }) => (
-        <Row key={holeNumber} accessible gap="md">
-          <Text variant="headlineSmall" aria-label={`Hole ${holeNumber}`} style={styles.number}>
-            {holeNumber}
-          </Text>
-          <Column flex={1} gap="xs">
+function getAverageToPar({ averageStrokes, par }: HoleAverage): number {
+  return averageStrokes - par;
+}
+
+export default function HoleAveragesCard({ averages, nines }: HoleAveragesCardProps): ReactElement {
+  const maxToPar = Math.max(1, ...averages.map(getAverageToPar));
+  const [best, toughest] = [minBy(averages, getAverageToPar), maxBy(averages, getAverageToPar)];
+
+  function renderHole(average: HoleAverage): ReactElement {
+    const { holeNumber, par, averageStrokes, roundCount } = average;
+    const label = getHoleLabel({ nines }, holeNumber);
+    const toPar = getAverageToPar(average);
+    const isExtreme = best !== toughest && (average === best || average === toughest);
+    const highlight = isExtreme ? (average === best ? BEST_HOLE : TOUGHEST_HOLE) : null;
+    return (
+      <Row key={holeNumber} accessible gap="md">
+        <Text variant="headlineSmall" aria-label={formatHoleTitle(label)} style={styles.number}>
+          {label}
+        </Text>
+        <Column flex={1} gap="xs">
+          <Row wrap rowGap={0} justify="space-between">
             <Text variant="bodySmall" color="onSurfaceVariant">
               {`Par ${par} · ${formatCount(roundCount, 'round')}`}
             </Text>
-            <MeterBar ratio={Math.max(0, averageStrokes - par) / maxToPar} tone="neutral" />
-          </Column>
+            {highlight && (
+              <Text variant="labelSmall" tone={highlight.tone}>
+                {highlight.label}
+              </Text>
+            )}
+          </Row>
+          <MeterBar
+            ratio={Math.max(0, toPar) / maxToPar}
+            tone={highlight === TOUGHEST_HOLE ? 'warning' : 'ok'}
+          />
+        </Column>
+        <Column align="flex-end" style={styles.figures}>
           <Text variant="headlineSmall">{formatNumber(averageStrokes, 1)}</Text>
-          <Text variant="bodySmall" color="onSurfaceVariant" align="right" style={styles.toPar}>
-            {formatDelta(averageStrokes - par, 1)}
+          <Text variant="caption" color="onSurfaceVariant">
+            {formatDelta(toPar, 1)}
           </Text>
-        </Row>
-      ))}
+        </Column>
+      </Row>
+    );
+  }
+
+  return (
+    <Card title="Average on each hole" subtitle="A longer bar is a hole that costs you more">
+      {averages.map(renderHole)}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  number: { minWidth: 26 },
-  toPar: { minWidth: 32 },
+  number: { minWidth: 28, maxWidth: '30%' },
+  figures: { minWidth: 40 },
 });

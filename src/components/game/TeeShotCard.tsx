@@ -17,9 +17,9 @@ export default function TeeShotCard({ fairways }: TeeShotCardProps): ReactElemen
   const { chart } = useAppTheme();
   const { left, hit, right, roundCount } = fairways;
   const shares = [
-    { label: 'Left', count: left, color: chart.secondary },
+    { label: 'Left', count: left, color: left > right ? chart.secondary : chart.muted },
     { label: 'Fairway', count: hit, color: chart.primary },
-    { label: 'Right', count: right, color: chart.muted },
+    { label: 'Right', count: right, color: right > left ? chart.secondary : chart.muted },
   ].map((share) => ({ ...share, value: formatPercent(share.count / (left + hit + right)) }));
 
   return (

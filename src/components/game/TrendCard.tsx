@@ -66,8 +66,10 @@ export default function TrendCard({ rounds }: TrendCardProps): ReactElement {
       {values.length > 1 && (
         <LineChart
           label={trend.label}
-          caption="Your recent rounds. Tap one for its figure."
+          caption="The dashed line is your average. Tap a round for its figure."
           categories={points}
+          average={mean(values)}
+          isFilled
           formatTick={(value) => trend.formatValue(value)}
         />
       )}

@@ -4,30 +4,31 @@ import { StyleSheet } from 'react-native';
 import type { Hole } from '@/api/generated';
 import { Dialog, Row, Text, Touchable } from '@/components/common';
 import { radii, spacing, useAppTheme } from '@/theme';
+import { formatHoleName, formatHoleTitle } from '@/utils';
 
 interface HoleGridDialogProps {
   /** In playing order. */
   holes: Hole[];
-  currentHoleNumber: number;
+  currentHole: Hole;
   onSelect: (holeNumber: number) => void;
   onDismiss: () => void;
 }
 
 export default function HoleGridDialog({
   holes,
-  currentHoleNumber,
+  currentHole,
   onSelect,
   onDismiss,
 }: HoleGridDialogProps): ReactElement {
   const { colors } = useAppTheme();
 
-  function renderHole({ number, par }: Hole): ReactElement {
-    const isCurrent = number === currentHoleNumber;
+  function renderHole({ number, label, par }: Hole): ReactElement {
+    const isCurrent = number === currentHole.number;
     const backgroundColor = isCurrent ? colors.primary : colors.surfaceVariant;
     return (
       <Touchable
         key={number}
-        aria-label={`Hole ${number}, par ${par}`}
+        aria-label={`${formatHoleTitle(label)}, par ${par}`}
         isCurrent={isCurrent}
         onPress={() => {
           onDismiss();
@@ -35,8 +36,8 @@ export default function HoleGridDialog({
         }}
         style={[styles.cell, { backgroundColor }]}
       >
-        <Text variant="headlineSmall" color={isCurrent ? 'onPrimary' : 'onSurface'}>
-          {number}
+        <Text variant="headlineSmall" align="center" color={isCurrent ? 'onPrimary' : 'onSurface'}>
+          {label}
         </Text>
         <Text variant="caption" color={isCurrent ? 'onPrimary' : 'onSurfaceVariant'}>
           Par {par}
@@ -48,7 +49,7 @@ export default function HoleGridDialog({
   return (
     <Dialog
       title="All holes"
-      description={`Your flight stays on hole ${currentHoleNumber} while you look.`}
+      description={`Your flight stays on ${formatHoleName(currentHole.label)} while you look.`}
       onDismiss={onDismiss}
     >
       <Row wrap>{holes.map(renderHole)}</Row>

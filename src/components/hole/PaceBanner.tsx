@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { Chip, Column, Figure, Icon, Text, Touchable } from '@/components/common';
@@ -13,9 +13,12 @@ import { durationsMs, radii, spacing, useAppTheme } from '@/theme';
 import { describePace, getPaceFigure } from './paceWording';
 
 export const PACE_BANNER_HEIGHT = 48;
+/** Larger text would take the map's room. The icon gives way to it, as the title names the status. */
+const MAX_FONT_SCALE = 1.15;
 
 export default function PaceBanner(): ReactElement {
   const { animation, colors, shadows, tones } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const navigation = useRootNavigation();
   const cachedFlight = useActiveFlight();
   const { now, deltaMin } = useLocalPace(cachedFlight);
@@ -63,14 +66,14 @@ export default function PaceBanner(): ReactElement {
           <>
             {figure && <Figure {...figure} maxFontSizeMultiplier={1} style={{ color }} />}
             <Column flex={1}>
-              <Text variant="labelLarge" style={{ color }}>
+              <Text variant="labelLarge" maxFontSizeMultiplier={MAX_FONT_SCALE} style={{ color }}>
                 {title}
               </Text>
-              <Text variant="bodySmall" numberOfLines={2} style={{ color }}>
+              <Text variant="bodySmall" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE} style={{ color }}>
                 {detail}
               </Text>
             </Column>
-            <Icon name={icon} size={22} color={color} />
+            {fontScale <= 1 && <Icon name={icon} size={22} color={color} />}
           </>
         )}
       </Touchable>

@@ -42,11 +42,11 @@ export default function PromptCard({
           <Column gap="xs" aria-live="polite">
             <Row style={onCollapse && styles.collapsibleHeading}>
               <IconCircle icon={content.icon} size={32} />
-              <Text variant="headlineSmall" headingLevel={2} style={styles.title}>
+              <Text variant="headlineSmall" headingLevel={2} maxFontSizeMultiplier={1.1} style={styles.title}>
                 {content.title}
               </Text>
             </Row>
-            <Text>{content.message}</Text>
+            <Text maxFontSizeMultiplier={1.2}>{content.message}</Text>
           </Column>
         </ScrollView>
       )}

@@ -106,7 +106,7 @@ export default function RoundMenu({ onViewHole }: RoundMenuProps): ReactElement 
       {isGridOpen && (
         <HoleGridDialog
           holes={holes}
-          currentHoleNumber={currentHole.number}
+          currentHole={currentHole}
           onSelect={onViewHole}
           onDismiss={() => setIsGridOpen(false)}
         />

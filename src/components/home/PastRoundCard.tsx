@@ -30,7 +30,15 @@ export default function PastRoundCard({ round, onPress }: PastRoundCardProps): R
           <Text variant="bodySmall" color="onSurfaceVariant">
             {describePastRound(round, new Date().getFullYear())}
           </Text>
-          <Row wrap gap="xs" style={styles.chips}>
+        </Column>
+        <Row align="baseline" gap="xs">
+          <Text variant="displaySmall">{hasScores ? totals.gross : MISSING_VALUE}</Text>
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {hasScores ? formatScoreToPar(totals.toPar) : 'No score'}
+          </Text>
+        </Row>
+      </Row>
+          <Row wrap gap="xs">
             {time && (
               <Chip
                 icon={paceCredit ? 'check' : 'clock-outline'}
@@ -44,19 +52,10 @@ export default function PastRoundCard({ round, onPress }: PastRoundCardProps): R
             {scoredHoles !== null && <Chip label={scoredHoles} />}
             {isPersonalBest && <LeaderChip label="Best" />}
           </Row>
-        </Column>
-        <Column align="flex-end">
-          <Text variant="displaySmall">{hasScores ? totals.gross : MISSING_VALUE}</Text>
-          <Text variant="bodySmall" color="onSurfaceVariant">
-            {hasScores ? formatScoreToPar(totals.toPar) : 'No score'}
-          </Text>
-        </Column>
-      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md },
-  chips: { marginTop: spacing.sm },
+  card: { paddingVertical: spacing.md, gap: spacing.sm },
 });

@@ -15,6 +15,9 @@ export interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
+/** The header does not scroll, so larger text would take its room from every screen's content. */
+const MAX_FONT_SCALE = 1.15;
+
 export default function ScreenHeader({
   title,
   subtitle,
@@ -38,11 +41,11 @@ export default function ScreenHeader({
       <StatusBar style="light" />
       {Boolean(leading) && <Row style={styles.leading}>{leading}</Row>}
       <Column flex={1} style={styles.titles}>
-        <Text variant="headlineLarge" color="onBrand" headingLevel={1} numberOfLines={2}>
+        <Text variant="headlineLarge" color="onBrand" headingLevel={1} numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text color="onBrandVariant" numberOfLines={2}>
+          <Text color="onBrandVariant" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {subtitle}
           </Text>
         )}

@@ -9,7 +9,7 @@ import {
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { MapInsets, Size } from '@/services/map/types';
-import { useAppTheme } from '@/theme';
+import { spacing, useAppTheme } from '@/theme';
 import type { DistanceUnit } from '@/utils';
 
 import { listDistanceArcs } from './hole/distanceArcs';
@@ -87,7 +87,7 @@ export default function HoleMap({
   if (framedPosition !== lastFramedPosition) setLastFramedPosition(framedPosition);
   const framingInsets = {
     ...insets,
-    bottom: insets.bottom + (attribution ? ATTRIBUTION_HEIGHT : 0),
+    bottom: insets.bottom + (attribution ? ATTRIBUTION_HEIGHT + spacing.xs : 0),
   };
   const state = useMapState(
     (size) => createHoleFraming(hole, framedPosition, { insets: framingInsets, panel }, size),

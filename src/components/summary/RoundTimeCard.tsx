@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { RoundTime } from '@/api/generated';
+import type { Course, RoundTime } from '@/api/generated';
 import { HoleMinutesChart } from '@/components/charts';
 import { Card, Chip, Column, Row, Text } from '@/components/common';
 import { formatDuration } from '@/utils';
@@ -10,10 +10,11 @@ import { describePaceDelta } from './summaryWording';
 
 interface RoundTimeCardProps {
   time: RoundTime;
+  nines: Course['nines'] | undefined;
   waitMinutes: number | null;
 }
 
-export default function RoundTimeCard({ time, waitMinutes }: RoundTimeCardProps): ReactElement {
+export default function RoundTimeCard({ time, nines, waitMinutes }: RoundTimeCardProps): ReactElement {
   const paceCredit = getPaceCredit(time, waitMinutes);
   const holes = time.holes.map(({ holeNumber, overParMinutes }) => ({
     holeNumber,
@@ -38,7 +39,7 @@ export default function RoundTimeCard({ time, waitMinutes }: RoundTimeCardProps)
           </Text>
         </Column>
       </Row>
-      {hasHoleTimes && <HoleMinutesChart holes={holes} slowTone="neutral" plotHeight={72} />}
+      {hasHoleTimes && <HoleMinutesChart holes={holes} nines={nines} slowTone="neutral" plotHeight={72} />}
       <Text variant="bodySmall" color="onSurfaceVariant">
         {hasHoleTimes ? 'Minutes against par time.' : 'No hole was timed from tee to green.'}
         {roundedWaitMinutes > 0 && ` You waited ${roundedWaitMinutes} min for the flight ahead.`}

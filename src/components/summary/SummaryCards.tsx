@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { RoundSummary } from '@/api/generated';
 import { Card, Icon, ListRow } from '@/components/common';
 import { CardConfirmation } from '@/components/scorecard';
+import { useRoundCourse } from '@/hooks/history/useRoundCourse';
 import { useRoundScorecard } from '@/hooks/history/useRoundScorecard';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useAppTheme } from '@/theme';
@@ -22,13 +23,14 @@ export default function SummaryCards({ summary }: SummaryCardsProps): ReactEleme
   const { colors } = useAppTheme();
   const navigation = useRootNavigation();
   const scorecard = useRoundScorecard(summary.id).data;
+  const nines = useRoundCourse(summary.id)?.nines;
   const { totals, time, event, flightId } = summary;
 
   return (
     <>
       {scorecard && <CardConfirmation scorecard={scorecard} ownRoundId={summary.id} />}
       <GameStatisticsCard card={summary.card} totals={totals} />
-      {time && <RoundTimeCard time={time} waitMinutes={summary.waitMinutes} />}
+      {time && <RoundTimeCard time={time} nines={nines} waitMinutes={summary.waitMinutes} />}
       {summary.waitMinutes !== null && <DelayCard flightId={flightId} />}
       <Card isFlush>
         <ListRow

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { RoundSummary } from '@/api/generated';
 import { IconButton, LeaderChip, Row, Text } from '@/components/common';
 import { spacing } from '@/theme';
-import { formatLocalDate, formatScoreToPar, joinDetails } from '@/utils';
+import { formatCount, formatLocalDate, formatScoreToPar, joinDetails } from '@/utils';
 
 import ShareDialog from './share/ShareDialog';
 import { describeRoundStatus } from './summaryWording';
@@ -53,14 +53,12 @@ export default function SummaryHero({ summary, onClose }: SummaryHeroProps): Rea
           No score
         </Text>
       )}
-      <Text color="onBrandVariant">
-        {joinDetails(
-          courseName,
-          formatLocalDate(playDate),
-          hasScore && card.playingHandicap !== null && `Net\u00A0${totals.net}`,
-          hasScore && card.playingHandicap !== null && `${summarizeRound(card).points}\u00A0points`,
-        )}
-      </Text>
+      {hasScore && card.playingHandicap !== null && (
+        <Text variant="titleMedium" color="onBrand">
+          {joinDetails(`Net ${totals.net}`, formatCount(summarizeRound(card).points, 'point'))}
+        </Text>
+      )}
+      <Text color="onBrandVariant">{joinDetails(courseName, formatLocalDate(playDate))}</Text>
       {isSharing && <ShareDialog summary={summary} onDismiss={() => setIsSharing(false)} />}
     </>
   );

@@ -4,6 +4,7 @@ import { Card, EmptyView, Icon, ListRow, Notice, QueryView } from '@/components/
 import { describeSample } from '@/components/game/gameWording';
 import HoleAveragesCard from '@/components/game/HoleAveragesCard';
 import { Screen } from '@/components/layout';
+import { useCourse } from '@/hooks/courses/useCourse';
 import { useGame, useHoleAverages } from '@/hooks/history/useGame';
 import type { RootScreenProps } from '@/navigation/types';
 import { useAppTheme } from '@/theme';
@@ -17,6 +18,7 @@ export default function CourseGameScreen({
   const { courseId } = route.params;
   const course = useGame().data?.courses.find((candidate) => candidate.courseId === courseId);
   const query = useHoleAverages(courseId);
+  const nines = useCourse(courseId).data?.nines;
   const best = course?.bestRound;
 
   return (
@@ -51,7 +53,7 @@ export default function CourseGameScreen({
           />
         }
       >
-        {(averages) => <HoleAveragesCard averages={averages} />}
+        {(averages) => <HoleAveragesCard averages={averages} nines={nines} />}
       </QueryView>
     </Screen>
   );

@@ -87,6 +87,8 @@ const styles = StyleSheet.create({
   toast: {
     flex: 1,
     maxWidth: 420,
+    // Covers both lines of a screen's header, and not half of the second.
+    minHeight: 56,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.banner,
   },

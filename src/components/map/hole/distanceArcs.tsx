@@ -42,6 +42,8 @@ export interface DistanceArc {
 interface ArcOverlayOptions extends LabelSpace {
   /** From the golfer to the green's centre. */
   greenMeters: number;
+  /** Later labels want these, so an arc's label takes its other end where that is free. */
+  reservedBoxes: LabelBox[];
   camera: MapCamera;
   colors: MapColors;
 }
@@ -107,7 +109,7 @@ function listLabelOptions(
 /** The arcs between the golfer and the green, each labelled at an end that nothing covers. */
 export function buildArcOverlay(
   arcs: readonly DistanceArc[],
-  { greenMeters, camera, colors, bounds, obstacles, softObstacles }: ArcOverlayOptions,
+  { greenMeters, camera, colors, bounds, obstacles, softObstacles, reservedBoxes }: ArcOverlayOptions,
 ): Pick<MapViewProps, 'lines' | 'markers'> {
   const arcsAhead = arcs
     .filter(({ radiusMeters }) => radiusMeters <= greenMeters - MIN_LEAD_METERS)
@@ -128,6 +130,7 @@ export function buildArcOverlay(
     markers: arcsAhead.flatMap(({ distance, points }) => {
       const labels = listLabelOptions(distance, points, colors);
       return (
+        findFreeLabel(labels, [...obstacles, ...softObstacles, ...reservedBoxes]) ??
         findFreeLabel(labels, [...obstacles, ...softObstacles]) ??
         findFreeLabel(labels, obstacles) ??
         []

@@ -20,8 +20,9 @@ import { setOpacity } from '../colors';
 import { listGreenFramingPoints } from '../layers/holeGeometry';
 import { getEnclosingBox, isOverlapping, type LabelBox } from '../markers/labelBoxes';
 import { createCentredBox, MARKER_Z_INDEXES } from '../markers/markers';
+import { groupHazards, type HazardGroup } from './hazardGroups';
 import { NEAR_GREEN_METERS } from './holeFraming';
-import { type LabelRequest, type LabelSpace, layOutLabels } from './labelLayout';
+import { type LabelRequest, type LabelSide, type LabelSpace, layOutLabels, listCandidates } from './labelLayout';
 import StackedLabel, { STACKED_LINE_HEIGHT } from './StackedLabel';
 
 export interface FeatureLabelOptions extends Omit<LabelSpace, 'softObstacles'> {
@@ -38,10 +39,12 @@ interface FeatureLabel extends LabelRequest {
   id: string;
   content: ReactElement;
   accessibilityLabel?: string;
+  /** Of the line to its target, which a displaced label gets. */
+  leaderColor?: string;
 }
 
 const HAZARD_LABEL_SIZE = { width: 38, height: 2 * STACKED_LINE_HEIGHT + 6 };
-const DEPTH_LABEL_WIDTH = 128;
+const DEPTH_LABEL_WIDTH = 140;
 /** More would hide the hole. The rest get a label as the golfer walks past the first. */
 const MAX_HAZARD_LABEL_COUNT = 7;
 /** A golfer this close to the green's centre sees every hazard that is left. */
@@ -49,18 +52,25 @@ const MIN_HAZARD_LABEL_METERS = 30;
 /** A hazard that ends within this share of a long shot catches only a mishit. */
 const MISHIT_SHARE = 0.4;
 const LONG_SHOT_METERS = 220;
-/** A larger hazard is labelled where it is nearest to play, and not beside its outline. */
-const MAX_TARGET_SIZE = 90;
+/** A low map has one label for each this many points of its height. */
+const HEIGHT_PER_HAZARD_LABEL = 72;
 
-function getHazardBox(hazard: HazardDistances, { hole, camera }: FeatureLabelOptions): LabelBox {
-  const box = getEnclosingBox(hole.hazards[hazard.hazardIndex]?.polygon ?? [hazard.point], camera);
-  return Math.max(box.width, box.height) <= MAX_TARGET_SIZE
-    ? box
-    : getEnclosingBox([hazard.point], camera);
+function getLabelSide({ side, box }: HazardGroup, { hole, camera }: FeatureLabelOptions): LabelSide {
+  if (side === 'left' || side === 'right') return side;
+  return box.centre.x > projectPosition(hole.greenCentre, camera).x ? 'right' : 'left';
+}
+
+function listHazardGroups({ hazards, hole, camera }: FeatureLabelOptions): HazardGroup[] {
+  return groupHazards(hazards, hole, camera);
 }
 
 export function listHazardBoxes(options: FeatureLabelOptions): LabelBox[] {
-  return options.hazards.map((hazard) => getHazardBox(hazard, options));
+  return listHazardGroups(options).map(({ box }) => box);
+}
+
+/** Where each hazard's label would be if nothing else were on the map. */
+export function listPreferredLabelBoxes(options: FeatureLabelOptions): LabelBox[] {
+  return listHazardLabels(options).flatMap((label) => listCandidates(label).slice(0, 1));
 }
 
 /** Points along the line of play, closer together than a label is high. */
@@ -73,27 +83,25 @@ function listLineBoxes({ hole, origin, camera }: FeatureLabelOptions): LabelBox[
 }
 
 function listHazardLabels(options: FeatureLabelOptions): FeatureLabel[] {
-  const { hole, origin, hazards, unit, camera, colors, bounds } = options;
+  const { hole, origin, unit, colors, bounds } = options;
   const greenMeters = calculateDistanceMeters(origin, hole.greenCentre);
   if (greenMeters < MIN_HAZARD_LABEL_METERS) return [];
 
   const mishitMeters = MISHIT_SHARE * Math.min(greenMeters, LONG_SHOT_METERS);
-  const greenX = projectPosition(hole.greenCentre, camera).x;
-  const rankedHazards = sortBy(hazards, [
+  const rankedGroups = sortBy(listHazardGroups(options), [
     ({ type }) => type !== 'water',
     ({ carryMeters }) => carryMeters < mishitMeters,
     'reachMeters',
   ]);
-  return rankedHazards
+  return rankedGroups
     .map((hazard): FeatureLabel => {
-      const target = getHazardBox(hazard, options);
-      const { side, type } = hazard;
-      const outerSide = target.centre.x > greenX ? 'right' : 'left';
+      const { type, box: target } = hazard;
       return {
         id: `hazard-${hazard.hazardIndex}`,
         target,
         size: HAZARD_LABEL_SIZE,
-        side: side === 'left' || side === 'right' ? side : outerSide,
+        side: getLabelSide(hazard, options),
+        leaderColor: colors.hazardText[type],
         content: (
           <StackedLabel
             upperText={String(convertDistance(hazard.carryMeters, unit))}
@@ -104,7 +112,7 @@ function listHazardLabels(options: FeatureLabelOptions): FeatureLabel[] {
       };
     })
     .filter(({ target }) => isOverlapping(target, bounds, 0))
-    .slice(0, MAX_HAZARD_LABEL_COUNT);
+    .slice(0, Math.min(MAX_HAZARD_LABEL_COUNT, Math.ceil(bounds.height / HEIGHT_PER_HAZARD_LABEL)));
 }
 
 function buildDepthOverlay(
@@ -140,7 +148,7 @@ function buildDepthOverlay(
 export function buildFeatureLabels(
   options: FeatureLabelOptions,
 ): Pick<MapViewProps, 'lines' | 'markers'> {
-  const { hole, origin, camera, colors, bounds, obstacles } = options;
+  const { hole, origin, camera, bounds, obstacles } = options;
   const greenBox = getEnclosingBox(listGreenFramingPoints(hole), camera);
   const isNearGreen = calculateDistanceMeters(origin, hole.greenCentre) <= NEAR_GREEN_METERS;
   const depthOverlays = isNearGreen ? [buildDepthOverlay(options, greenBox)] : [];
@@ -149,19 +157,21 @@ export function buildFeatureLabels(
     {
       bounds,
       obstacles: [...obstacles, greenBox],
-      softObstacles: [...listHazardBoxes(options), ...listLineBoxes(options)],
+      softObstacles: [getEnclosingBox(hole.greenPolygon, camera), ...listHazardBoxes(options), ...listLineBoxes(options)],
     },
   );
 
-  const leaderLines = labels
-    .filter(({ id, placement }) => placement.isDisplaced && id !== 'green-depth')
-    .map(({ id, target, placement }) => ({
-      id: `leader-${id}`,
-      points: [target.centre, placement.centre].map((offset) => unprojectOffset(offset, camera)),
-      color: setOpacity(colors.label, 0.8),
-      width: 1.25,
-      isDashed: false,
-    }));
+  const leaderLines = labels.flatMap(({ id, target, placement, leaderColor }) =>
+    placement.isDisplaced && leaderColor
+      ? {
+          id: `leader-${id}`,
+          points: [target.centre, placement.centre].map((offset) => unprojectOffset(offset, camera)),
+          color: setOpacity(leaderColor, 0.8),
+          width: 1,
+          isDashed: false,
+        }
+      : [],
+  );
   return {
     lines: [...depthOverlays.map(({ line }) => line), ...leaderLines],
     markers: labels.map(({ id, content, size, placement, accessibilityLabel }) => ({

@@ -5,7 +5,7 @@ import type { MapViewProps } from '@/services/map/types';
 import { getMarkerBox } from '../markers/labelBoxes';
 import { buildTargetOverlay } from '../markers/targetOverlay';
 import { buildArcOverlay, type DistanceArc } from './distanceArcs';
-import { buildFeatureLabels, type FeatureLabelOptions, listHazardBoxes } from './featureLabels';
+import { buildFeatureLabels, type FeatureLabelOptions, listHazardBoxes, listPreferredLabelBoxes } from './featureLabels';
 import { buildAimLines, buildPlayOverlay } from './playOverlay';
 
 type Overlay = Pick<MapViewProps, 'lines' | 'markers'>;
@@ -41,6 +41,7 @@ export function buildHoleOverlay(options: HoleOverlayOptions): Overlay {
     buildArcOverlay(arcs, {
       ...addObstacles(),
       softObstacles: listHazardBoxes(options),
+      reservedBoxes: listPreferredLabelBoxes(options),
       greenMeters,
     }),
   );

@@ -40,7 +40,8 @@ const SIDEWAYS_SHIFTS = [0, -11, 11, -22, 22, -34, 34, -48, 48];
 const OTHER_SIDE_COST = 36;
 const MAX_ADJACENT_GAP = 8;
 
-function listCandidates({ target, size, side }: LabelRequest): LabelBox[] {
+/** The best position first. */
+export function listCandidates({ target, size, side }: LabelRequest): LabelBox[] {
   const candidates = Object.entries(DIRECTIONS).flatMap(([candidateSide, { x, y }]) =>
     OUTWARD_SHIFTS.flatMap((outward) =>
       SIDEWAYS_SHIFTS.map((sideways) => ({

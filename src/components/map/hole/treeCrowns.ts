@@ -23,7 +23,7 @@ const WOOD_SPACING_DEGREES = 0.000105;
 const CROWN_RADII_METERS = { min: 4.5, spread: 3 };
 const CROWN_VERTEX_COUNT = 32;
 const CROWN_LOBE_COUNT = 8;
-const CROWN_LOBE_DEPTH = 0.035;
+const CROWN_LOBE_DEPTH = 0.13;
 /** How much of the tree's colour each shade keeps; the rest is the wood's. Darkest first. */
 const SHADE_WEIGHTS = [0.45, 0.75, 1];
 
@@ -37,7 +37,7 @@ function createCrown(centre: LatLng): LatLng[] {
   const rotationDegrees = 360 * hashPoint(centre, 2);
   return range(CROWN_VERTEX_COUNT).map((index) => {
     const turn = index / CROWN_VERTEX_COUNT;
-    const lobe = CROWN_LOBE_DEPTH * Math.cos(2 * Math.PI * CROWN_LOBE_COUNT * turn);
+    const lobe = CROWN_LOBE_DEPTH * (Math.abs(Math.sin(Math.PI * CROWN_LOBE_COUNT * turn)) - 0.6);
     return movePoint(centre, radiusMeters * (1 + lobe), rotationDegrees + 360 * turn);
   });
 }

@@ -1,4 +1,5 @@
-import { type HoleScore, summarizeHoles } from '@fairpace/domain';
+import { type CourseDraft, getNineIndex, getNumberInNine, type HoleScore, summarizeHoles } from '@fairpace/domain';
+import { truncate } from 'es-toolkit/compat';
 import type { ReactElement } from 'react';
 import { G, Rect } from 'react-native-svg';
 
@@ -9,6 +10,7 @@ import PictureText from './PictureText';
 interface PictureNineProps {
   /** At most nine. */
   scores: HoleScore[];
+  nines: CourseDraft['nines'];
   x: number;
   y: number;
 }
@@ -17,6 +19,8 @@ export const NINE_HEIGHT = 68;
 const COLUMN_WIDTH = 31;
 const MARK_SIZE = 25;
 const TOTAL_COLUMN_INDEX = 9;
+const NINE_TITLES = ['Out', 'In'];
+const MAX_NINE_NAME_LENGTH = 6;
 const { colors } = lightTheme;
 
 /** The shapes of the app's scorecard: a circle under par, and a square over it. */
@@ -70,8 +74,15 @@ function renderHeading(title: string, par: number): ReactElement {
 }
 
 /** One row of the shared card: hole numbers, pars, strokes and their total. */
-export default function PictureNine({ scores, x, y }: PictureNineProps): ReactElement {
+export default function PictureNine({ scores, nines, x, y }: PictureNineProps): ReactElement {
   const { gross, par, thru } = summarizeHoles(scores);
+  const nineIndexes = new Set(scores.map(({ holeNumber }) => getNineIndex(holeNumber)));
+  // A round from another hole than 1 or 10 has holes of both nines in one row.
+  const [nineIndex = -1] = nineIndexes.size === 1 ? nineIndexes : [];
+  const nineName = nines?.[nineIndex]?.name;
+  const totalTitle = nineName
+    ? truncate(nineName, { length: MAX_NINE_NAME_LENGTH, omission: '.' })
+    : (NINE_TITLES[nineIndex] ?? 'Total');
   const getTransform = (index: number): string =>
     `translate(${x + (index + 0.5) * COLUMN_WIDTH} ${y})`;
 
@@ -79,12 +90,12 @@ export default function PictureNine({ scores, x, y }: PictureNineProps): ReactEl
     <>
       {scores.map((score, index) => (
         <G key={score.holeNumber} transform={getTransform(index)}>
-          {renderHeading(String(score.holeNumber), score.par)}
+          {renderHeading(String(nineName ? getNumberInNine(score.holeNumber) : score.holeNumber), score.par)}
           {renderScore(score)}
         </G>
       ))}
       <G transform={getTransform(TOTAL_COLUMN_INDEX)}>
-        {renderHeading('Total', par)}
+        {renderHeading(totalTitle, par)}
         <PictureText y={52} size={21} textAnchor="middle" fill={colors.brand}>
           {thru > 0 ? String(gross) : '·'}
         </PictureText>

@@ -8,6 +8,7 @@ import type Svg from 'react-native-svg';
 import type { RoundSummary } from '@/api/generated';
 import { Button, Dialog, useToast } from '@/components/common';
 import { useServices } from '@/hooks/common/useServices';
+import { useRoundCourse } from '@/hooks/history/useRoundCourse';
 import { radii } from '@/theme';
 
 import { createShareMessage } from '../summaryWording';
@@ -37,6 +38,7 @@ export default function ShareDialog({ summary, onDismiss }: ShareDialogProps): R
   const showToast = useToast();
   const pictureRef = useRef<Svg>(null);
   const size = Math.min(MAX_PREVIEW_SIZE, useWindowDimensions().width - DIALOG_INSETS);
+  const nines = useRoundCourse(summary.id)?.nines;
   const message = createShareMessage(summary);
   const showFailure = (): void => showToast('This round could not be shared.', { isError: true });
   const pictureSharing = useMutation({
@@ -61,10 +63,10 @@ export default function ShareDialog({ summary, onDismiss }: ShareDialogProps): R
       }}
     >
       <View accessible role="img" aria-label={message} style={styles.picture}>
-        <CardPicture ref={pictureRef} summary={summary} size={size} />
+        <CardPicture ref={pictureRef} summary={summary} nines={nines} size={size} />
       </View>
       <Button
-        variant="text"
+        variant="tonal"
         label="Share as text"
         onPress={() => Share.share({ message }).catch(showFailure)}
       />
