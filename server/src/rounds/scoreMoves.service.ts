@@ -30,13 +30,13 @@ export class ScoreMovesService implements OnModuleInit {
   }
 
   private async followStartHole(flightId: string, change: StartHoleChange): Promise<void> {
-    const flight = requireFlight(await this.rounds.lockFlight(flightId), flightId);
-    if (getEventClosedAt(flight) === null) await this.moveFlightScores(flightId, change);
+    const { flight, rounds } = requireFlight(await this.rounds.findFlight(flightId), flightId);
+    const roundIds = rounds.map(({ roundId }) => roundId);
+    if (getEventClosedAt(flight) === null) await this.moveFlightScores(roundIds, change);
     await this.notifier.notifyFlight(flight);
   }
 
-  private async moveFlightScores(flightId: string, change: StartHoleChange): Promise<void> {
-    const roundIds = (await this.rounds.listRounds({ flightId })).map(({ roundId }) => roundId);
+  private async moveFlightScores(roundIds: string[], change: StartHoleChange): Promise<void> {
     const entries = await this.entries.listEntries(roundIds);
     // An organiser who corrected a score has checked its hole.
     if (entries.some(({ correctedAt }) => correctedAt !== null)) return;
