@@ -1,7 +1,7 @@
 import { FORMAT_RULES, listHoleScores, type RoundCard, summarizeRound } from '@fairpace/domain';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { EventHeader } from '@/api/generated';
+import type { Course, EventHeader } from '@/api/generated';
 import { Card } from '@/components/common';
 import { Screen } from '@/components/layout';
 import { useNearbyRanking } from '@/hooks/events/useEventRanking';
@@ -20,6 +20,7 @@ interface ChallengeViewProps {
   courseName: string;
   event: (Pick<EventHeader, 'id' | 'name'> & Partial<Pick<EventHeader, 'format'>>) | null;
   card: RoundCard;
+  nines: Course['nines'] | undefined;
   /** Undefined once the round has ended. */
   currentHoleNumber?: number;
   hasHillFooter?: boolean;
@@ -34,6 +35,7 @@ export default function ChallengeView({
   courseName,
   event,
   card,
+  nines,
   currentHoleNumber,
   children,
   ...screenProps
@@ -65,7 +67,7 @@ export default function ChallengeView({
           description={describeFairways(totals, currentHoleNumber !== undefined)}
           ranking={hasLeaderboard ? undefined : ranking}
         />
-        <FairwayGrid scores={listHoleScores(card)} currentHoleNumber={currentHoleNumber} />
+        <FairwayGrid scores={listHoleScores(card)} nines={nines} currentHoleNumber={currentHoleNumber} />
       </Card>
       <FairwayInsightNotice />
       {!hasLeaderboard && rankingView}

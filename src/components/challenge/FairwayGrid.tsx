@@ -1,4 +1,4 @@
-import type { HoleScore } from '@fairpace/domain';
+import { type CourseDraft, getHoleLabel, type HoleScore } from '@fairpace/domain';
 import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
@@ -6,11 +6,12 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Column, Icon, Row, Text } from '@/components/common';
 import { FAIRWAY_APPEARANCES, getRecordedFairway } from '@/components/scorecard/scoreWording';
 import { type AppTheme, radii, useAppTheme } from '@/theme';
-import { MISSING_VALUE } from '@/utils';
+import { abbreviateHoleLabel, formatHoleTitle, MISSING_VALUE } from '@/utils';
 
 interface FairwayGridProps {
   /** In playing order. */
   scores: HoleScore[];
+  nines: CourseDraft['nines'];
   currentHoleNumber?: number;
 }
 
@@ -32,19 +33,20 @@ function getCircleStyle(
   return fairway === 'na' ? {} : { backgroundColor: colors.surfaceVariant };
 }
 
-export default function FairwayGrid({ scores, currentHoleNumber }: FairwayGridProps): ReactElement {
+export default function FairwayGrid({ scores, nines, currentHoleNumber }: FairwayGridProps): ReactElement {
   const theme = useAppTheme();
   const { ok, warning } = theme.tones;
 
   function renderHole(score: HoleScore): ReactElement {
     const { holeNumber } = score;
+    const label = getHoleLabel({ nines }, holeNumber);
     const fairway = getRecordedFairway(score);
     return (
       <Column
         key={holeNumber}
         accessible
         role="img"
-        aria-label={`Hole ${holeNumber}: ${describeFairway(score)}`}
+        aria-label={`${formatHoleTitle(label)}: ${describeFairway(score)}`}
         flex={1}
         align="center"
       >
@@ -61,7 +63,7 @@ export default function FairwayGrid({ scores, currentHoleNumber }: FairwayGridPr
           {score.fairway === 'na' && <Text color="onSurfaceVariant">{MISSING_VALUE}</Text>}
         </View>
         <Text variant="caption" color="onSurfaceVariant">
-          {holeNumber}
+          {abbreviateHoleLabel(label)}
         </Text>
       </Column>
     );

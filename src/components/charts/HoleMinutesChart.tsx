@@ -1,10 +1,10 @@
-import { type CourseDraft, getHoleLabel, getNumberInNine } from '@fairpace/domain';
+import { type CourseDraft, getHoleLabel } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common';
 import { spacing, useAppTheme } from '@/theme';
-import { formatDelta, formatHoleName } from '@/utils';
+import { abbreviateHoleLabel, formatDelta, formatHoleName } from '@/utils';
 
 interface HoleMinutes {
   holeNumber: number;
@@ -41,7 +41,6 @@ export default function HoleMinutesChart({
   plotHeight = 88,
 }: HoleMinutesChartProps): ReactElement {
   const { chart, colors, tones } = useAppTheme();
-  const hasNamedNines = nines?.some(({ name }) => name !== '');
   const deltas = holes.map((hole) => hole.deltaMinutes ?? 0);
   const maxMinutes = Math.max(SLOW_HOLE_MINUTES, ...deltas);
   const heightPerMinute = plotHeight / (maxMinutes - Math.min(0, ...deltas));
@@ -95,7 +94,7 @@ export default function HoleMinutesChart({
             allowFontScaling={false}
             style={[styles.label, styles.holeNumber]}
           >
-            {hasNamedNines ? getNumberInNine(holeNumber) : holeNumber}
+            {abbreviateHoleLabel(getHoleLabel({ nines }, holeNumber))}
           </Text>
         </View>
       ))}

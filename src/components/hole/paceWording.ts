@@ -1,4 +1,4 @@
-import { getPaceStatus, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
+import { getHoleLabel, getPaceStatus, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 
 import type { FlightPace } from '@/api/generated';
 import { type IconName, PACE_APPEARANCES } from '@/components/common';
@@ -11,12 +11,12 @@ import {
   formatCount,
   formatDelta,
   formatDuration,
-  formatOrdinal,
+  formatTeeName,
   joinDetails,
 } from '@/utils';
 
 export interface PaceBannerState {
-  cachedFlight: Pick<ActiveFlight, 'flight' | 'progress' | 'suspension'>;
+  cachedFlight: Pick<ActiveFlight, 'course' | 'flight' | 'progress' | 'suspension'>;
   now: Timestamp;
   /** From the phone's clock. `flight.pace` can be 30 s older, so it gives only the cause. */
   deltaMin: number;
@@ -63,7 +63,7 @@ function describeWaiting({ cachedFlight, now }: PaceBannerState): PaceBannerCont
     ...PACE_APPEARANCES.waiting,
     title:
       remainingMinutes > 0 ? `Tee time in ${formatDuration(remainingMinutes)}` : 'Ready to tee off',
-    detail: `Your clock starts on the ${formatOrdinal(startHole)} tee`,
+    detail: `Your clock starts on the ${formatTeeName(getHoleLabel(cachedFlight.course, startHole))}`,
   };
 }
 
@@ -98,7 +98,7 @@ function describePlaying({ cachedFlight, now, deltaMin }: PaceBannerState): Pace
       tone: 'info',
       icon: 'coffee-outline',
       title: 'Halfway break',
-      detail: `Be on the ${formatOrdinal(currentLog.holeNumber)} tee by ${endTime}`,
+      detail: `Be on the ${formatTeeName(getHoleLabel(cachedFlight.course, currentLog.holeNumber))} by ${endTime}`,
     };
   }
 

@@ -1,12 +1,13 @@
-import type { ScoreChanges } from '@fairpace/domain';
+import { getHoleLabel, type ScoreChanges } from '@fairpace/domain';
 import { compact, groupBy } from 'es-toolkit';
 
 import { getResponseMessage } from '@/api/errors';
 import type { IconName } from '@/components/common';
 import { HELP_APPEARANCES } from '@/components/help/helpWording';
 import { FAIRWAY_APPEARANCES } from '@/components/scorecard/scoreWording';
+import type { ActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 import type { DeadLetter, QueuedOperation } from '@/services/flight/outbox/operations';
-import { formatCount, formatLocalDate } from '@/utils';
+import { formatCount, formatHoleName, formatHoleTitle, formatLocalDate } from '@/utils';
 
 export interface SyncRow {
   key: number;
@@ -48,18 +49,21 @@ function describeScores(scores: ScoreOperation[]): string {
   ).join('\n');
 }
 
-function describeGroup(operation: QueuedOperation, group: QueuedOperation[]): Omit<SyncRow, 'key'> {
+function describeGroup(operation: QueuedOperation, group: QueuedOperation[], activeFlight: ActiveFlight | null): Omit<SyncRow, 'key'> {
+  // The phone has only the open flight's course.
+  const getLabel = (holeNumber: number): string =>
+    getHoleLabel(activeFlight?.flight.id === operation.flightId ? activeFlight.course : {}, holeNumber);
   switch (operation.type) {
     case 'score': {
       const detail = describeScores(group.filter((member) => member.type === 'score'));
-      return { icon: 'pencil', title: `Hole ${operation.holeNumber}`, detail };
+      return { icon: 'pencil', title: formatHoleTitle(getLabel(operation.holeNumber)), detail };
     }
     case 'fix':
       return { icon: 'map-marker-path', title: 'Your progress on the course' };
     case 'tee_off':
       return { icon: 'golf-tee', title: 'Teed off' };
     case 'set_hole':
-      return { icon: 'golf', title: `Moved to hole ${operation.holeNumber}` };
+      return { icon: 'golf', title: `Moved to ${formatHoleName(getLabel(operation.holeNumber))}` };
     case 'finish':
       return { icon: 'flag-checkered', title: 'Finished the round' };
     case 'resume':
@@ -102,7 +106,7 @@ function describeGroup(operation: QueuedOperation, group: QueuedOperation[]): Om
       return { icon: 'undo', title: 'The removal of a visit' };
     case 'answer_skip': {
       const verb = operation.answer === 'accepted' ? 'Agreed' : 'Declined';
-      return { icon: 'skip-next', title: `${verb} to skip hole ${operation.holeNumber}` };
+      return { icon: 'skip-next', title: `${verb} to skip ${formatHoleName(getLabel(operation.holeNumber))}` };
     }
   }
 }
@@ -113,9 +117,9 @@ function getGroupKey(operation: QueuedOperation): string {
 }
 
 /** One row for all fixes, one for each hole's scores, and one for each other operation. */
-export function listSyncRows(queuedOperations: QueuedOperation[]): SyncRow[] {
+export function listSyncRows(queuedOperations: QueuedOperation[], activeFlight: ActiveFlight | null = null): SyncRow[] {
   return Object.values(groupBy(queuedOperations, getGroupKey)).flatMap((group) =>
-    group[0] ? [{ key: group[0].sequence, ...describeGroup(group[0], group) }] : [],
+    group[0] ? [{ key: group[0].sequence, ...describeGroup(group[0], group, activeFlight) }] : [],
   );
 }
 
@@ -128,7 +132,7 @@ export function describeRejection(deadLetter: DeadLetter): string {
   return getResponseMessage(rejection);
 }
 
-export function groupDeadLetters(deadLetters: DeadLetter[]): { reason: string; rows: SyncRow[] }[] {
+export function groupDeadLetters(deadLetters: DeadLetter[], activeFlight: ActiveFlight | null): { reason: string; rows: SyncRow[] }[] {
   const groups = groupBy(deadLetters, describeRejection);
-  return Object.entries(groups).map(([reason, group]) => ({ reason, rows: listSyncRows(group) }));
+  return Object.entries(groups).map(([reason, group]) => ({ reason, rows: listSyncRows(group, activeFlight) }));
 }

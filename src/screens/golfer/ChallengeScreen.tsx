@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ChallengeView, FlightRankingCard } from '@/components/challenge';
 import { QueryView } from '@/components/common';
 import { Screen } from '@/components/layout';
+import { useRoundCourse } from '@/hooks/history/useRoundCourse';
 import { useRoundScorecard } from '@/hooks/history/useRoundScorecard';
 import { useRoundSummary } from '@/hooks/history/useRoundSummary';
 import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
@@ -13,6 +14,7 @@ export default function ChallengeScreen({ route }: RootScreenProps<'Challenge'>)
   const { roundId } = route.params;
   const query = useRoundSummary(roundId);
   const scorecard = useRoundScorecard(roundId).data;
+  const nines = useRoundCourse(roundId)?.nines;
   const closeScreen = useCloseScreen();
 
   if (!query.data) {
@@ -31,6 +33,7 @@ export default function ChallengeScreen({ route }: RootScreenProps<'Challenge'>)
       courseName={courseName}
       event={event}
       card={card}
+      nines={nines}
       onBack={closeScreen}
     >
       {!event && scorecard && (

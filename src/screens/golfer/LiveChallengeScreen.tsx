@@ -7,7 +7,7 @@ import { useScorecard } from '@/hooks/activeFlight/useScorecard';
 
 /** The Challenge card of the open flight, above the round's footer. */
 export default function LiveChallengeScreen(): ReactElement {
-  const { roundId, flight, currentHole, progress } = useActiveFlight();
+  const { roundId, flight, course, currentHole, progress } = useActiveFlight();
   const { players } = useScorecard();
   const card = useOwnCard();
   return (
@@ -16,6 +16,7 @@ export default function LiveChallengeScreen(): ReactElement {
       courseName={flight.courseName}
       event={flight.event}
       card={card}
+      nines={course.nines}
       currentHoleNumber={progress.status === 'finished' ? undefined : currentHole.number}
       hasHillFooter
     >

@@ -12,6 +12,7 @@ import {
 import { Screen } from '@/components/layout';
 import SyncRowList from '@/components/sync/SyncRowList';
 import { groupDeadLetters, listSyncRows } from '@/components/sync/syncRows';
+import { useOptionalActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
 import { useOutbox } from '@/hooks/outbox/useSyncStatus';
@@ -25,6 +26,7 @@ const DISMISSAL_CONFIRMATION = {
 
 export default function SyncStatusScreen(): ReactElement {
   const { queuedOperations, deadLetters, flushOutbox, dismissDeadLetters } = useOutbox();
+  const activeFlight = useOptionalActiveFlight();
   const isOnline = useIsOnline();
   const closeScreen = useCloseScreen();
   const showToast = useToast();
@@ -67,7 +69,7 @@ export default function SyncStatusScreen(): ReactElement {
       {deadLetters.length > 0 && (
         <>
           <SectionHeading title="Not accepted" />
-          {groupDeadLetters(deadLetters).map(({ reason, rows }) => (
+          {groupDeadLetters(deadLetters, activeFlight).map(({ reason, rows }) => (
             <Fragment key={reason}>
               <Notice tone="warning" icon="alert">
                 {reason}
@@ -94,7 +96,7 @@ export default function SyncStatusScreen(): ReactElement {
           >
             Nothing is lost. Fairpace sends these by itself once it has a connection.
           </Notice>
-          <SyncRowList rows={listSyncRows(queuedOperations)} tone="neutral" />
+          <SyncRowList rows={listSyncRows(queuedOperations, activeFlight)} tone="neutral" />
         </>
       )}
     </Screen>
