@@ -88,7 +88,9 @@ function applyCardDefaults(course: CourseDraft): CourseDraft {
 
 /** Pars and stroke indexes that a course lacks get defaults. */
 export async function readCourses(filePath: string): Promise<CourseDraft[]> {
-  return parseCourseFile(await readInputFile(filePath)).map(({ course }) => applyCardDefaults(course));
+  return parseCourseFile(await readInputFile(filePath)).map(({ course }) =>
+    applyCardDefaults(course),
+  );
 }
 
 /** Without a `name`, the file's first course. */

@@ -101,7 +101,10 @@ describe('the starting hole', () => {
 
     await changePlan(golfer, { startHole: 10 });
 
-    expect(await getHoleLogs(golfer, flight)).toMatchObject([{ holeNumber: 10 }, { holeNumber: 11 }]);
+    expect(await getHoleLogs(golfer, flight)).toMatchObject([
+      { holeNumber: 10 },
+      { holeNumber: 11 },
+    ]);
   });
 
   describe.each([9, 18])('with scores on a round of %d holes', (holeCount) => {
@@ -112,7 +115,9 @@ describe('the starting hole', () => {
     async function listStrokes() {
       return (await listPlayers()).map(({ entries }) =>
         Object.fromEntries(
-          entries.filter(({ strokes }) => strokes).map((entry) => [entry.holeNumber, entry.strokes]),
+          entries
+            .filter(({ strokes }) => strokes)
+            .map((entry) => [entry.holeNumber, entry.strokes]),
         ),
       );
     }

@@ -67,7 +67,11 @@ export default function ChallengeView({
           description={describeFairways(totals, currentHoleNumber !== undefined)}
           ranking={hasLeaderboard ? undefined : ranking}
         />
-        <FairwayGrid scores={listHoleScores(card)} nines={nines} currentHoleNumber={currentHoleNumber} />
+        <FairwayGrid
+          scores={listHoleScores(card)}
+          nines={nines}
+          currentHoleNumber={currentHoleNumber}
+        />
       </Card>
       <FairwayInsightNotice />
       {!hasLeaderboard && rankingView}

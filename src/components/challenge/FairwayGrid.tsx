@@ -33,7 +33,11 @@ function getCircleStyle(
   return fairway === 'na' ? {} : { backgroundColor: colors.surfaceVariant };
 }
 
-export default function FairwayGrid({ scores, nines, currentHoleNumber }: FairwayGridProps): ReactElement {
+export default function FairwayGrid({
+  scores,
+  nines,
+  currentHoleNumber,
+}: FairwayGridProps): ReactElement {
   const theme = useAppTheme();
   const { ok, warning } = theme.tones;
 

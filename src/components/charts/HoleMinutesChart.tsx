@@ -29,7 +29,9 @@ const LABEL_WIDTH = 32;
 
 function describeHoles(holes: readonly HoleMinutes[], nines: CourseDraft['nines']): string {
   const descriptions = holes.flatMap(({ holeNumber, deltaMinutes }) =>
-    deltaMinutes === null ? [] : `${formatHoleName(getHoleLabel({ nines }, holeNumber))} ${formatDelta(deltaMinutes)}`,
+    deltaMinutes === null
+      ? []
+      : `${formatHoleName(getHoleLabel({ nines }, holeNumber))} ${formatDelta(deltaMinutes)}`,
   );
   return `Minutes against par time: ${descriptions.join(', ') || 'no holes timed yet'}`;
 }

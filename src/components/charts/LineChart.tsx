@@ -42,7 +42,11 @@ function createAreaPath(values: (number | null)[], { getX, getY, bottomY }: Plot
 }
 
 /** At least one point must have a value. */
-export default function LineChart({ average, isFilled = false, ...chartProps }: LineChartProps): ReactElement {
+export default function LineChart({
+  average,
+  isFilled = false,
+  ...chartProps
+}: LineChartProps): ReactElement {
   const { chart, colors } = useAppTheme();
   const points = chartProps.categories;
   const values = points.map(({ value }) => value);
@@ -57,7 +61,9 @@ export default function LineChart({ average, isFilled = false, ...chartProps }: 
     >
       {(scales) => (
         <G fill="none" strokeWidth={2} strokeLinecap="round">
-          {isFilled && <Path d={createAreaPath(values, scales)} fill={chart.primary} opacity={0.14} />}
+          {isFilled && (
+            <Path d={createAreaPath(values, scales)} fill={chart.primary} opacity={0.14} />
+          )}
           {average !== undefined && (
             <Line
               x1={scales.getX(-0.5)}

@@ -75,7 +75,8 @@ export default function LiveHoleMap({
 
   const isCompact = area.height < MIN_FULL_CARD_AREA_HEIGHT;
   const panelHeight = canMeasure ? card.height + LOGO_HEIGHT : 0;
-  const hasCornerRoom = area.height >= panelHeight + (shot.start ? SHOT_CARD_HEIGHT : MAX_CHIPS_HEIGHT);
+  const hasCornerRoom =
+    area.height >= panelHeight + (shot.start ? SHOT_CARD_HEIGHT : MAX_CHIPS_HEIGHT);
   const cornerContent = shot.start ? (
     <ShotCard meters={shot.meters} unit={unit} />
   ) : (

@@ -69,7 +69,12 @@ export default function PaceBanner(): ReactElement {
               <Text variant="labelLarge" maxFontSizeMultiplier={MAX_FONT_SCALE} style={{ color }}>
                 {title}
               </Text>
-              <Text variant="bodySmall" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE} style={{ color }}>
+              <Text
+                variant="bodySmall"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={{ color }}
+              >
                 {detail}
               </Text>
             </Column>

@@ -42,7 +42,12 @@ export default function PromptCard({
           <Column gap="xs" aria-live="polite">
             <Row style={onCollapse && styles.collapsibleHeading}>
               <IconCircle icon={content.icon} size={32} />
-              <Text variant="headlineSmall" headingLevel={2} maxFontSizeMultiplier={1.1} style={styles.title}>
+              <Text
+                variant="headlineSmall"
+                headingLevel={2}
+                maxFontSizeMultiplier={1.1}
+                style={styles.title}
+              >
                 {content.title}
               </Text>
             </Row>

@@ -7,7 +7,14 @@ const NOW = Date.parse('2026-06-12T09:40:00Z');
 const FORECAST = Date.parse('2026-06-12T12:34:00Z');
 const WAITING = { status: 'waiting', holeLogs: [] };
 
-function createState({ pace, progress, teeTime = NOW, suspension = null, nines = [], ...overrides } = {}) {
+function createState({
+  pace,
+  progress,
+  teeTime = NOW,
+  suspension = null,
+  nines = [],
+  ...overrides
+} = {}) {
   const flight = createMockFlight();
   return {
     cachedFlight: {
@@ -34,7 +41,7 @@ function createState({ pace, progress, teeTime = NOW, suspension = null, nines =
 }
 
 describe('describePace', () => {
-  it("names the first tee by its nine", () => {
+  it('names the first tee by its nine', () => {
     const state = createState({ progress: WAITING, nines: [{ name: 'Red' }] });
 
     expect(describePace(state).detail).toBe('Your clock starts on the Red 1 tee');

@@ -21,7 +21,12 @@ export default function HomeGreeting(): ReactElement {
         <Text variant="bodySmall" color="onSurfaceVariant">
           {formatDate(now.getTime(), -now.getTimezoneOffset(), 'long')}
         </Text>
-        <Text variant="headlineLarge" headingLevel={1} numberOfLines={2} maxFontSizeMultiplier={1.15}>
+        <Text
+          variant="headlineLarge"
+          headingLevel={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.15}
+        >
           {formatGreeting(displayName, now.getHours())}
         </Text>
       </Column>

@@ -38,20 +38,20 @@ export default function PastRoundCard({ round, onPress }: PastRoundCardProps): R
           </Text>
         </Row>
       </Row>
-          <Row wrap gap="xs">
-            {time && (
-              <Chip
-                icon={paceCredit ? 'check' : 'clock-outline'}
-                tone={paceCredit ? 'ok' : 'neutral'}
-                label={joinDetails(formatHoursMinutes(time.totalMinutes), paceCredit)}
-              />
-            )}
-            {totals.recordedFairwayCount > 0 && (
-              <Chip label={`${totals.fairwayPoints}/${totals.recordedFairwayCount} fairways`} />
-            )}
-            {scoredHoles !== null && <Chip label={scoredHoles} />}
-            {isPersonalBest && <LeaderChip label="Best" />}
-          </Row>
+      <Row wrap gap="xs">
+        {time && (
+          <Chip
+            icon={paceCredit ? 'check' : 'clock-outline'}
+            tone={paceCredit ? 'ok' : 'neutral'}
+            label={joinDetails(formatHoursMinutes(time.totalMinutes), paceCredit)}
+          />
+        )}
+        {totals.recordedFairwayCount > 0 && (
+          <Chip label={`${totals.fairwayPoints}/${totals.recordedFairwayCount} fairways`} />
+        )}
+        {scoredHoles !== null && <Chip label={scoredHoles} />}
+        {isPersonalBest && <LeaderChip label="Best" />}
+      </Row>
     </Card>
   );
 }

@@ -41,7 +41,13 @@ export default function ScreenHeader({
       <StatusBar style="light" />
       {Boolean(leading) && <Row style={styles.leading}>{leading}</Row>}
       <Column flex={1} style={styles.titles}>
-        <Text variant="headlineLarge" color="onBrand" headingLevel={1} numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text
+          variant="headlineLarge"
+          color="onBrand"
+          headingLevel={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

@@ -14,7 +14,11 @@ interface RoundTimeCardProps {
   waitMinutes: number | null;
 }
 
-export default function RoundTimeCard({ time, nines, waitMinutes }: RoundTimeCardProps): ReactElement {
+export default function RoundTimeCard({
+  time,
+  nines,
+  waitMinutes,
+}: RoundTimeCardProps): ReactElement {
   const paceCredit = getPaceCredit(time, waitMinutes);
   const holes = time.holes.map(({ holeNumber, overParMinutes }) => ({
     holeNumber,
@@ -39,7 +43,9 @@ export default function RoundTimeCard({ time, nines, waitMinutes }: RoundTimeCar
           </Text>
         </Column>
       </Row>
-      {hasHoleTimes && <HoleMinutesChart holes={holes} nines={nines} slowTone="neutral" plotHeight={72} />}
+      {hasHoleTimes && (
+        <HoleMinutesChart holes={holes} nines={nines} slowTone="neutral" plotHeight={72} />
+      )}
       <Text variant="bodySmall" color="onSurfaceVariant">
         {hasHoleTimes ? 'Minutes against par time.' : 'No hole was timed from tee to green.'}
         {roundedWaitMinutes > 0 && ` You waited ${roundedWaitMinutes} min for the flight ahead.`}

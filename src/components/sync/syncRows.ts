@@ -49,10 +49,17 @@ function describeScores(scores: ScoreOperation[]): string {
   ).join('\n');
 }
 
-function describeGroup(operation: QueuedOperation, group: QueuedOperation[], activeFlight: ActiveFlight | null): Omit<SyncRow, 'key'> {
+function describeGroup(
+  operation: QueuedOperation,
+  group: QueuedOperation[],
+  activeFlight: ActiveFlight | null,
+): Omit<SyncRow, 'key'> {
   // The phone has only the open flight's course.
   const getLabel = (holeNumber: number): string =>
-    getHoleLabel(activeFlight?.flight.id === operation.flightId ? activeFlight.course : {}, holeNumber);
+    getHoleLabel(
+      activeFlight?.flight.id === operation.flightId ? activeFlight.course : {},
+      holeNumber,
+    );
   switch (operation.type) {
     case 'score': {
       const detail = describeScores(group.filter((member) => member.type === 'score'));
@@ -106,7 +113,10 @@ function describeGroup(operation: QueuedOperation, group: QueuedOperation[], act
       return { icon: 'undo', title: 'The removal of a visit' };
     case 'answer_skip': {
       const verb = operation.answer === 'accepted' ? 'Agreed' : 'Declined';
-      return { icon: 'skip-next', title: `${verb} to skip ${formatHoleName(getLabel(operation.holeNumber))}` };
+      return {
+        icon: 'skip-next',
+        title: `${verb} to skip ${formatHoleName(getLabel(operation.holeNumber))}`,
+      };
     }
   }
 }
@@ -117,7 +127,10 @@ function getGroupKey(operation: QueuedOperation): string {
 }
 
 /** One row for all fixes, one for each hole's scores, and one for each other operation. */
-export function listSyncRows(queuedOperations: QueuedOperation[], activeFlight: ActiveFlight | null = null): SyncRow[] {
+export function listSyncRows(
+  queuedOperations: QueuedOperation[],
+  activeFlight: ActiveFlight | null = null,
+): SyncRow[] {
   return Object.values(groupBy(queuedOperations, getGroupKey)).flatMap((group) =>
     group[0] ? [{ key: group[0].sequence, ...describeGroup(group[0], group, activeFlight) }] : [],
   );
@@ -132,7 +145,13 @@ export function describeRejection(deadLetter: DeadLetter): string {
   return getResponseMessage(rejection);
 }
 
-export function groupDeadLetters(deadLetters: DeadLetter[], activeFlight: ActiveFlight | null): { reason: string; rows: SyncRow[] }[] {
+export function groupDeadLetters(
+  deadLetters: DeadLetter[],
+  activeFlight: ActiveFlight | null,
+): { reason: string; rows: SyncRow[] }[] {
   const groups = groupBy(deadLetters, describeRejection);
-  return Object.entries(groups).map(([reason, group]) => ({ reason, rows: listSyncRows(group, activeFlight) }));
+  return Object.entries(groups).map(([reason, group]) => ({
+    reason,
+    rows: listSyncRows(group, activeFlight),
+  }));
 }

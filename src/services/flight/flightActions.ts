@@ -150,7 +150,9 @@ export function createFlightActions(client: FlightClient): FlightActions {
     },
     declineStartHole: () => tracker.closeStartHoleOffer(),
     setShotStart: (point) =>
-      cache.updateCachedFlight({ shotStart: point && pick(point, ['lat', 'lng']) }).catch(handleError),
+      cache
+        .updateCachedFlight({ shotStart: point && pick(point, ['lat', 'lng']) })
+        .catch(handleError),
     finishFlight: async () => void (await addCommand({ type: 'finish' })),
     resumeFlight: async () => {
       await tracker.startTracking();

@@ -22,7 +22,10 @@ it.each([
   ['picked_up', createEntry(1, { strokes: 'picked_up' })],
   ['skipped', applyHoleSkip(createScoreEntry(1), 100)],
 ])('moves the status %s', (status, entry) => {
-  expect(moveScores([entry], FIRST_TO_TENTH, 200)).toMatchObject([{ status: 'unscored' }, { status }]);
+  expect(moveScores([entry], FIRST_TO_TENTH, 200)).toMatchObject([
+    { status: 'unscored' },
+    { status },
+  ]);
 });
 
 it('keeps the old hole clear when its edit is repeated', () => {

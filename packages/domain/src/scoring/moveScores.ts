@@ -1,5 +1,10 @@
 import type { Timestamp } from '../time.ts';
-import { applyScoreEdit, createScoreEdit, createScoreEntry, type ScoreEntry } from './scoreEntry.ts';
+import {
+  applyScoreEdit,
+  createScoreEdit,
+  createScoreEntry,
+  type ScoreEntry,
+} from './scoreEntry.ts';
 import type { ScoreChanges } from './scoreFields.ts';
 
 function getScoreChanges({ status, strokes, putts, fairway, penalties }: ScoreEntry): ScoreChanges {

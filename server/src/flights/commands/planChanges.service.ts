@@ -127,7 +127,10 @@ export class PlanChangesService {
         ? { id, input, holeNumber: input.holeNumber }
         : [],
     );
-    const destinations = mapHolesToNewStart(change, commands.map(({ holeNumber }) => holeNumber));
+    const destinations = mapHolesToNewStart(
+      change,
+      commands.map(({ holeNumber }) => holeNumber),
+    );
     for (const { id, input, holeNumber } of commands) {
       const destination = destinations.get(holeNumber);
       if (destination !== undefined)

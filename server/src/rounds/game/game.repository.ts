@@ -47,7 +47,12 @@ export class GameRepository {
 
   listCourses(userId: string): Promise<Omit<PlayedCourse, 'bestRound'>[]> {
     const { client } = this.database;
-    const hasScore = exists(client.select().from(scoreEntries).where(and(eq(scoreEntries.roundId, rounds.id), IS_PLAYED_ENTRY)));
+    const hasScore = exists(
+      client
+        .select()
+        .from(scoreEntries)
+        .where(and(eq(scoreEntries.roundId, rounds.id), IS_PLAYED_ENTRY)),
+    );
     return client
       .select({ courseId: courses.id, courseName: courses.name, roundCount: count() })
       .from(rounds)

@@ -109,7 +109,15 @@ function listLabelOptions(
 /** The arcs between the golfer and the green, each labelled at an end that nothing covers. */
 export function buildArcOverlay(
   arcs: readonly DistanceArc[],
-  { greenMeters, camera, colors, bounds, obstacles, softObstacles, reservedBoxes }: ArcOverlayOptions,
+  {
+    greenMeters,
+    camera,
+    colors,
+    bounds,
+    obstacles,
+    softObstacles,
+    reservedBoxes,
+  }: ArcOverlayOptions,
 ): Pick<MapViewProps, 'lines' | 'markers'> {
   const arcsAhead = arcs
     .filter(({ radiusMeters }) => radiusMeters <= greenMeters - MIN_LEAD_METERS)

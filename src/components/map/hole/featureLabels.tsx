@@ -22,7 +22,13 @@ import { getEnclosingBox, isOverlapping, type LabelBox } from '../markers/labelB
 import { createCentredBox, MARKER_Z_INDEXES } from '../markers/markers';
 import { groupHazards, type HazardGroup } from './hazardGroups';
 import { NEAR_GREEN_METERS } from './holeFraming';
-import { type LabelRequest, type LabelSide, type LabelSpace, layOutLabels, listCandidates } from './labelLayout';
+import {
+  type LabelRequest,
+  type LabelSide,
+  type LabelSpace,
+  layOutLabels,
+  listCandidates,
+} from './labelLayout';
 import StackedLabel, { STACKED_LINE_HEIGHT } from './StackedLabel';
 
 export interface FeatureLabelOptions extends Omit<LabelSpace, 'softObstacles'> {
@@ -55,7 +61,10 @@ const LONG_SHOT_METERS = 220;
 /** A low map has one label for each this many points of its height. */
 const HEIGHT_PER_HAZARD_LABEL = 72;
 
-function getLabelSide({ side, box }: HazardGroup, { hole, camera }: FeatureLabelOptions): LabelSide {
+function getLabelSide(
+  { side, box }: HazardGroup,
+  { hole, camera }: FeatureLabelOptions,
+): LabelSide {
   if (side === 'left' || side === 'right') return side;
   return box.centre.x > projectPosition(hole.greenCentre, camera).x ? 'right' : 'left';
 }
@@ -157,7 +166,11 @@ export function buildFeatureLabels(
     {
       bounds,
       obstacles: [...obstacles, greenBox],
-      softObstacles: [getEnclosingBox(hole.greenPolygon, camera), ...listHazardBoxes(options), ...listLineBoxes(options)],
+      softObstacles: [
+        getEnclosingBox(hole.greenPolygon, camera),
+        ...listHazardBoxes(options),
+        ...listLineBoxes(options),
+      ],
     },
   );
 
@@ -165,7 +178,9 @@ export function buildFeatureLabels(
     placement.isDisplaced && leaderColor
       ? {
           id: `leader-${id}`,
-          points: [target.centre, placement.centre].map((offset) => unprojectOffset(offset, camera)),
+          points: [target.centre, placement.centre].map((offset) =>
+            unprojectOffset(offset, camera),
+          ),
           color: setOpacity(leaderColor, 0.8),
           width: 1,
           isDashed: false,

@@ -34,7 +34,8 @@ function mergeGroups(
   camera: MapCamera,
 ): HazardGroup | null {
   const sides = [first.side, second.side];
-  if (first.type !== second.type || (sides.includes('left') && sides.includes('right'))) return null;
+  if (first.type !== second.type || (sides.includes('left') && sides.includes('right')))
+    return null;
   if (!isOverlapping(first.box, second.box, MAX_MEMBER_GAP)) return null;
   const points = [...first.points, ...second.points];
   const box = getEnclosingBox(points, camera);

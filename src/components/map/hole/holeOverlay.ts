@@ -5,7 +5,12 @@ import type { MapViewProps } from '@/services/map/types';
 import { getMarkerBox } from '../markers/labelBoxes';
 import { buildTargetOverlay } from '../markers/targetOverlay';
 import { buildArcOverlay, type DistanceArc } from './distanceArcs';
-import { buildFeatureLabels, type FeatureLabelOptions, listHazardBoxes, listPreferredLabelBoxes } from './featureLabels';
+import {
+  buildFeatureLabels,
+  type FeatureLabelOptions,
+  listHazardBoxes,
+  listPreferredLabelBoxes,
+} from './featureLabels';
 import { buildAimLines, buildPlayOverlay } from './playOverlay';
 
 type Overlay = Pick<MapViewProps, 'lines' | 'markers'>;

@@ -1,4 +1,10 @@
-import { type CourseDraft, getNineIndex, getNumberInNine, type HoleScore, summarizeHoles } from '@fairpace/domain';
+import {
+  type CourseDraft,
+  getNineIndex,
+  getNumberInNine,
+  type HoleScore,
+  summarizeHoles,
+} from '@fairpace/domain';
 import { truncate } from 'es-toolkit/compat';
 import type { ReactElement } from 'react';
 import { G, Rect } from 'react-native-svg';
@@ -90,7 +96,10 @@ export default function PictureNine({ scores, nines, x, y }: PictureNineProps): 
     <>
       {scores.map((score, index) => (
         <G key={score.holeNumber} transform={getTransform(index)}>
-          {renderHeading(String(nineName ? getNumberInNine(score.holeNumber) : score.holeNumber), score.par)}
+          {renderHeading(
+            String(nineName ? getNumberInNine(score.holeNumber) : score.holeNumber),
+            score.par,
+          )}
           {renderScore(score)}
         </G>
       ))}

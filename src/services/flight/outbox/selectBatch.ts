@@ -36,7 +36,8 @@ export function getOrderingKey(operation: QueuedOperation): string {
 export function selectBatch(queuedOperations: QueuedOperation[], now: Timestamp): Batch | null {
   const first =
     queuedOperations.find(({ type }) => type === 'call_for_help') ??
-    queuedOperations.find(({ type }) => MESSAGE_TYPES.includes(type)) ?? queuedOperations[0];
+    queuedOperations.find(({ type }) => MESSAGE_TYPES.includes(type)) ??
+    queuedOperations[0];
   if (!first) return null;
   if (first.type !== 'fix') return [first];
 

@@ -57,21 +57,21 @@ export default function NativeFeatures({
   return (
     <Fragment key={`${mounted.version}:${groundColor}`}>
       {polygons}
-        {markers.map((marker) => (
-          <NativeMarker key={marker.id} marker={marker} />
-        ))}
-          {lines.map((line) => (
-            <Polyline
-              key={line.id}
-              coordinates={line.points.map(toCoordinate)}
-              strokeColor={line.color}
-              strokeWidth={line.width}
-              lineCap="butt"
-              lineDashPattern={getDashPattern(line)?.map((length) => length * DASH_SCALE)}
-              tappable={false}
-              zIndex={LINE_Z_INDEX}
-            />
-          ))}
+      {markers.map((marker) => (
+        <NativeMarker key={marker.id} marker={marker} />
+      ))}
+      {lines.map((line) => (
+        <Polyline
+          key={line.id}
+          coordinates={line.points.map(toCoordinate)}
+          strokeColor={line.color}
+          strokeWidth={line.width}
+          lineCap="butt"
+          lineDashPattern={getDashPattern(line)?.map((length) => length * DASH_SCALE)}
+          tappable={false}
+          zIndex={LINE_Z_INDEX}
+        />
+      ))}
     </Fragment>
   );
 }
