@@ -60,6 +60,8 @@ export async function showDayReview({ openConsole, inspect }) {
   );
   await pressButton(page, 'Previous day');
   const chart = page.getByRole('img', { name: /through the day/ });
+  await chart.press('ArrowRight');
+  await expect(page.getByRole('button', { name: 'Previous group' })).toBeDisabled();
   await chart.click();
   await expect(page.getByRole('region', { name: 'Flight explanation' })).toBeVisible();
   await page.getByRole('slider').press('ArrowLeft');

@@ -77,6 +77,17 @@ function isInThisYear(localDate: string): boolean {
   return Number(localDate.slice(0, 4)) === new Date(Date.now()).getFullYear();
 }
 
+/** "Sat 9 January", with the year unless it is that of `today`. */
+export function formatDayLabel(
+  localDate: string,
+  style: 'medium' | 'long' = 'medium',
+  today?: string,
+): string {
+  const label = formatLocalDate(localDate, style);
+  const year = localDate.slice(0, 4);
+  return (today?.startsWith(year) ?? isInThisYear(localDate)) ? label : `${label} ${year}`;
+}
+
 /** "14 May", with the year unless it is this one. */
 export function formatShortDate(localDate: string): string {
   return formatLocalDate(localDate, isInThisYear(localDate) ? 'short' : 'withYear');

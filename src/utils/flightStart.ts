@@ -1,6 +1,6 @@
 import type { Timestamp } from '@fairpace/domain';
 
-import { addLocalDays, formatClockTime, formatLocalDate, toLocalDate } from './dates';
+import { addLocalDays, formatClockTime, formatDayLabel, toLocalDate } from './dates';
 import { formatHoleTitle, formatStartHole, type NamedNines } from './holeName';
 
 interface FlightStart extends NamedNines {
@@ -13,7 +13,9 @@ interface FlightStart extends NamedNines {
 /** "Today", "Tomorrow" or "Sat 12 June". */
 export function formatRelativeDate(localDate: string, today: string): string {
   if (localDate === today) return 'Today';
-  return localDate === addLocalDays(today, 1) ? 'Tomorrow' : formatLocalDate(localDate);
+  return localDate === addLocalDays(today, 1)
+    ? 'Tomorrow'
+    : formatDayLabel(localDate, 'medium', today);
 }
 
 /** "Today 8:30 · Hole 7A". */

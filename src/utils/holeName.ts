@@ -27,12 +27,16 @@ export function formatTeeName(label: string): string {
   return `${splitHoleLabel(label).nineName ? label : formatOrdinal(Number(label))} tee`;
 }
 
-/** "10" or "Red 1". In a shotgun start "7A" or "Red 4 (13A)", because staff know the group as 13A. */
+/** "7A", or "Red 4 (13A)" on a named nine, because staff know the group as 13A. */
+export function formatShotgunHole(holeLabel: string, shotgunLabel: string): string {
+  return splitHoleLabel(holeLabel).nineName ? `${holeLabel} (${shotgunLabel})` : shotgunLabel;
+}
+
+/** "10", "Red 1", or the hole of a shotgun start. */
 export function formatStartHole(
   { startHole, shotgunLabel }: { startHole: number; shotgunLabel?: string | null },
   course: NamedNines,
 ): string {
   const label = getHoleLabel(course, startHole);
-  if (!shotgunLabel) return label;
-  return label === String(startHole) ? shotgunLabel : `${label} (${shotgunLabel})`;
+  return shotgunLabel ? formatShotgunHole(label, shotgunLabel) : label;
 }

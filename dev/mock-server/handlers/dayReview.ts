@@ -27,6 +27,7 @@ function createDayFlight(
     id: `flight-${index + 1}`,
     teeTime,
     shotgunLabel: null,
+    startHoleLabel: '1',
     playerNames: [playerName],
     holes: MOCK_COURSE.holes.map(({ id }, holeIndex) => ({
       holeId: id,

@@ -49,6 +49,8 @@ export const reportRecords = defineRecords<ReportRecords>(() => ({
   comparisonQuery: {},
   report: {
     range: { from: '2026-06-01', to: '2026-06-07' },
+    days: [],
+    holes: [],
     items: [{ label: 'Average round', value: '4:10', detail: 'Over 40 flights.' }],
   },
   isSubscribed: false,

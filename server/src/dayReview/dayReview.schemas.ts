@@ -64,6 +64,7 @@ const dayFlightSchema = z
     id: idSchema,
     teeTime: timestampSchema,
     shotgunLabel: z.string().nullable(),
+    startHoleLabel: z.string(),
     playerNames: z.array(z.string()),
     holes: z.array(dayHoleSchema),
     roundMinutes: z.number().nullable().describe('Null unless a tracked flight has finished'),

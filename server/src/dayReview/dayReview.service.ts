@@ -13,7 +13,7 @@ import { getTimestamp, getUtcOffsetMinutes, listClockChanges } from '../courses/
 import { ApiError } from '../errors/apiError.ts';
 import { CoursePaceService } from '../pace/coursePace.service.ts';
 import type { CourseFlight, DaySnapshot } from '../pace/courseSnapshots.service.ts';
-import { findFlightOfGroup } from '../pace/liveGroups.ts';
+import { findFlightOfGroup, getHoleLabel } from '../pace/liveGroups.ts';
 import { PaceRepository } from '../pace/pace.repository.ts';
 import { type AccountedHolesReader, createAccountedHolesReader } from './accountedHoles.ts';
 import { describeEstimatedHoles, describeTrackedHoles, explainDelay } from './dayFlights.ts';
@@ -76,11 +76,12 @@ export class DayReviewService {
       courseIds: snapshot.courseIds,
       suspensions: snapshot.suspensions,
       flights: entries.map((entry) => {
-        const { id, teeTime, shotgunLabel } = entry.flight;
+        const { id, teeTime, shotgunLabel, startHole } = entry.flight;
         return {
           id,
           teeTime,
           shotgunLabel,
+          startHoleLabel: getHoleLabel(entry.flight, startHole),
           playerNames: playerNames.get(id) ?? [],
           interventions: interventionsByFlight[id] ?? [],
           ...describePlay(entry, listAccountedHoles(entry), snapshot),

@@ -96,7 +96,9 @@ export class LiveFlightsService {
       serverTime: Date.now(),
       date: snapshot.playDate,
       utcOffsetMinutes: getUtcOffsetMinutes(
-        listedFlights.at(-1)?.flight.teeTime ?? snapshot.now,
+        snapshot.playDate === snapshot.today
+          ? snapshot.now
+          : (listedFlights.at(-1)?.flight.teeTime ?? snapshot.now),
         snapshot.timeZone,
       ),
       courseIds: snapshot.courseIds,

@@ -2,7 +2,11 @@ import { MAX_PLAYERS_PER_FLIGHT } from '@fairpace/domain';
 import * as z from 'zod';
 
 import { idSchema, localDateSchema } from '../http/schemas.ts';
-import { dateRangeSchema } from '../statistics/statistics.schemas.ts';
+import {
+  dateRangeSchema,
+  holeStatisticsSchema,
+  roundStatisticsSchema,
+} from '../statistics/statistics.schemas.ts';
 
 export const comparisonQuerySchema = z.object({
   from: localDateSchema,
@@ -69,6 +73,8 @@ export const weeklyReportSchema = z
     items: z
       .array(reportItemSchema)
       .describe('Worded by the server, so that screen, paper and e-mail agree. Empty without play'),
+    days: roundStatisticsSchema.shape.days,
+    holes: holeStatisticsSchema.shape.holes,
   })
   .meta({ id: 'WeeklyReport' });
 export type WeeklyReport = z.infer<typeof weeklyReportSchema>;

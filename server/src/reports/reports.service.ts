@@ -64,6 +64,7 @@ export class ReportsService {
       this.comparePeriods(courseId, { ...range, otherFrom, otherTo }),
     ]);
     const roundTime = differences.find(({ measure }) => measure === 'round_minutes');
-    return { range, items: listReportItems({ holes, rounds, planner, roundTime }) };
+    const items = listReportItems({ holes, rounds, planner, roundTime });
+    return { range, items, days: rounds.days, holes: holes.holes };
   }
 }

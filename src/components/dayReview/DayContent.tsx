@@ -5,6 +5,7 @@ import type { Course, DayReview } from '@/api/generated';
 import { Card, Column, Row, Text, useBreakpoint } from '@/components/common';
 import { useLinkedHoles } from '@/hooks/pace/useLinkedHoles';
 import { spacing } from '@/theme';
+import { abbreviateHoleLabel } from '@/utils';
 
 import DayChart from './DayChart';
 import DayHeading from './DayHeading';
@@ -13,6 +14,7 @@ import DayTable from './DayTable';
 import FlightExplanation from './FlightExplanation';
 import ReplayControls from './ReplayControls';
 import ReplayMap from './ReplayMap';
+import { useChartZoom } from './useChartZoom';
 import { useReplay } from './useReplay';
 
 interface DayContentProps {
@@ -20,8 +22,9 @@ interface DayContentProps {
   /** Must have a flight. */
   day: DayReview;
   selectedFlightId: string | undefined;
-  /** Keep its identity between renders. */
+  /** Keep the identity of this and the next function between renders. */
   onSelectFlight: (flightId: string) => void;
+  onOpenFlight: (flightId: string) => void;
 }
 
 /** The page's header, and the card's heading, time axis and replay controls. */
@@ -33,39 +36,63 @@ export default function DayContent({
   day,
   selectedFlightId,
   onSelectFlight,
+  onOpenFlight,
 }: DayContentProps): ReactElement {
-  const isExpanded = useBreakpoint() === 'expanded';
+  const breakpoint = useBreakpoint();
+  const isExpanded = breakpoint === 'expanded';
+  const isCompact = breakpoint === 'compact';
   const windowHeight = useWindowDimensions().height;
   const { holes, scenery } = useLinkedHoles(course, day.courseIds);
+  const abbreviatedHoles = useMemo(
+    () => holes.map((hole) => ({ ...hole, label: abbreviateHoleLabel(hole.label) })),
+    [holes],
+  );
   const range = useMemo(() => getTimeRange(day), [day]);
-  const replay = useReplay(range);
+  const flight = day.flights.find(({ id }) => id === selectedFlightId);
+  const replay = useReplay(day, range, flight);
+  const zoom = useChartZoom(range, isCompact);
   // The map is the costly part of a frame, so it may lag behind the scrubber.
   const mapTime = useDeferredValue(replay.time);
   const [showsTable, setShowsTable] = useState(false);
-  const flight = day.flights.find(({ id }) => id === selectedFlightId);
   const selection = { day, selectedFlightId, onSelectFlight };
 
-  const heading = <DayHeading day={day} showsTable={showsTable} onChangeView={setShowsTable} />;
+  const heading = (
+    <DayHeading day={day} showsTable={showsTable} zoom={zoom} onChangeView={setShowsTable} />
+  );
   const groups = showsTable ? (
     <DayTable {...selection} />
   ) : (
     <DayChart
       {...selection}
-      holes={holes}
+      holes={isCompact ? abbreviatedHoles : holes}
       range={range}
+      scale={zoom.scale}
+      onSeek={replay.seekTo}
       cursorTime={replay.time}
       height={isExpanded ? windowHeight - NON_PLOT_HEIGHT : STACKED_PLOT_HEIGHT}
     />
   );
   const controls = <ReplayControls replay={replay} range={range} clock={day} />;
   const map = (
-    <ReplayMap {...selection} course={course} holes={holes} scenery={scenery} time={mapTime} />
+    <ReplayMap
+      {...selection}
+      course={course}
+      holes={abbreviatedHoles}
+      scenery={scenery}
+      time={mapTime}
+    />
   );
   const explanation = flight ? (
-    <FlightExplanation flight={flight} day={day} onSelectFlight={onSelectFlight} />
+    <FlightExplanation
+      flight={flight}
+      day={day}
+      onSelectFlight={onSelectFlight}
+      onOpenFlight={onOpenFlight}
+    />
   ) : (
     <Text color="onSurfaceVariant">
-      Choose a line, a row of the table or a flight on the map to see where its time went.
+      Choose a line by pointer or arrow key, a row of the table or a flight on the map to see where
+      its time went.
     </Text>
   );
 
@@ -116,6 +143,6 @@ const styles = StyleSheet.create({
   explanation: { maxHeight: '58%' },
   explanationContent: { padding: spacing.lg },
   stackedTable: { maxHeight: STACKED_PLOT_HEIGHT },
-  stackedMap: { height: 340 },
+  stackedMap: { height: 420 },
   stackedControls: { padding: spacing.md },
 });

@@ -3,15 +3,24 @@ import { memo, type ReactElement } from 'react';
 
 import type { DayReview } from '@/api/generated';
 import ChartLegend from '@/components/charts/ChartLegend';
-import { Column, SectionHeading, SegmentedChoice, Text } from '@/components/common';
+import {
+  Column,
+  IconButton,
+  Row,
+  SectionHeading,
+  SegmentedChoice,
+  Text,
+} from '@/components/common';
 import { useAppTheme } from '@/theme';
 
 import { getStateColors } from './DayPlot';
 import { describeDay } from './dayWording';
+import type { ChartZoom } from './useChartZoom';
 
 interface DayHeadingProps {
   day: DayReview;
   showsTable: boolean;
+  zoom: ChartZoom;
   onChangeView: (showsTable: boolean) => void;
 }
 
@@ -20,7 +29,7 @@ const VIEW_OPTIONS = [
   { value: true, label: 'Table' },
 ] as const;
 
-function DayHeading({ day, showsTable, onChangeView }: DayHeadingProps): ReactElement {
+function DayHeading({ day, showsTable, zoom, onChangeView }: DayHeadingProps): ReactElement {
   const theme = useAppTheme();
   const colors = getStateColors(theme);
   const hasInterventions = day.flights.some(({ interventions }) => interventions.length > 0);
@@ -28,7 +37,7 @@ function DayHeading({ day, showsTable, onChangeView }: DayHeadingProps): ReactEl
     { label: 'Playing', color: colors.playing, shape: 'line' } as const,
     { label: 'Waiting', color: colors.waiting, shape: 'line' } as const,
     { label: 'Slow', color: colors.slow, shape: 'line' } as const,
-    { label: 'Estimated (dotted)', color: colors.estimated, shape: 'line' } as const,
+    { label: 'Estimated', color: colors.estimated, shape: 'dotted' } as const,
     hasInterventions &&
       ({ label: 'Staff action', color: theme.colors.onSurface, shape: 'dot' } as const),
     day.suspensions.length > 0 && { label: 'Suspended', color: theme.tones.info.tint },
@@ -39,12 +48,32 @@ function DayHeading({ day, showsTable, onChangeView }: DayHeadingProps): ReactEl
       <SectionHeading
         title="Every group, hole by hole"
         trailing={
-          <SegmentedChoice
-            label="View"
-            options={VIEW_OPTIONS}
-            value={showsTable}
-            onChange={onChangeView}
-          />
+          <Row gap="xs">
+            {!showsTable && (
+              <>
+                <IconButton
+                  icon="minus"
+                  label="Zoom the chart out"
+                  isRepeatable
+                  isDisabled={zoom.scale === 1}
+                  onPress={zoom.zoomOut}
+                />
+                <IconButton
+                  icon="plus"
+                  label="Zoom the chart in"
+                  isRepeatable
+                  isDisabled={!zoom.canZoomIn}
+                  onPress={zoom.zoomIn}
+                />
+              </>
+            )}
+            <SegmentedChoice
+              label="View"
+              options={VIEW_OPTIONS}
+              value={showsTable}
+              onChange={onChangeView}
+            />
+          </Row>
         }
       />
       <Text color="onSurfaceVariant">{describeDay(day)}</Text>

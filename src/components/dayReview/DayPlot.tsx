@@ -1,14 +1,12 @@
-import { HOLE_STATES } from '@fairpace/domain';
-import { clamp } from 'es-toolkit';
-import { memo, type ReactElement } from 'react';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { memo, type ReactElement, useMemo } from 'react';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import type { DayHole, DayReview, HoleState } from '@/api/generated';
-import ChartLabel from '@/components/charts/ChartLabel';
 import { type AppTheme, useAppTheme } from '@/theme';
-import { formatClockTime } from '@/utils';
 
-import { createPath, type DayScales, findHoleAt, getX, getY, listHourTicks } from './dayLines';
+import DayGrid, { TIME_AXIS_HEIGHT } from './DayGrid';
+import { createPath, type DayScales, findHoleAt, getX, getY } from './dayLines';
+import { listSlowFlightsAhead } from './dayWording';
 
 interface DayPlotProps {
   day: DayReview;
@@ -16,8 +14,12 @@ interface DayPlotProps {
   selectedFlightId: string | undefined;
 }
 
-const TIME_AXIS_HEIGHT = 22;
-const LABEL_MARGIN = 16;
+/** A later state covers an earlier one. */
+const DRAWING_ORDER: HoleState[] = ['estimated', 'playing', 'waiting', 'slow'];
+const LINE_WIDTH = 1.6;
+const SELECTED_LINE_WIDTH = 4;
+const HALO_WIDTH = 10;
+const UNSELECTED_OPACITY = 0.5;
 
 export function getStateColors({ chart, tones }: AppTheme): Record<HoleState, string> {
   return {
@@ -28,57 +30,60 @@ export function getStateColors({ chart, tones }: AppTheme): Record<HoleState, st
   };
 }
 
+function renderLines(
+  holes: readonly DayHole[],
+  scales: DayScales,
+  strokeWidth: number,
+  theme: AppTheme,
+): ReactElement[] {
+  return DRAWING_ORDER.map((state) => (
+    <Path
+      key={state}
+      d={createPath(
+        holes.filter((hole) => hole.state === state),
+        scales,
+      )}
+      stroke={getStateColors(theme)[state]}
+      // Width and dashes tell the states apart without their colours.
+      strokeWidth={state === 'slow' ? strokeWidth + 1.5 : strokeWidth}
+      strokeDasharray={state === 'estimated' ? [2, 2 * strokeWidth] : undefined}
+    />
+  ));
+}
+
+/** The selected flight and those that held it up stand out from the others. */
 function DayPlot({ day, scales, selectedFlightId }: DayPlotProps): ReactElement {
   const theme = useAppTheme();
-  const { colors, tones } = theme;
-  const stateColors = getStateColors(theme);
-  const { width, height, rowHeight } = scales;
-  const allHoles = [...day.flights, ...day.inferredGroups].flatMap(({ holes }) => holes);
-  const selectedHoles = day.flights.find(({ id }) => id === selectedFlightId)?.holes ?? [];
-
-  function renderLines(holes: readonly DayHole[], strokeWidth: number): ReactElement[] {
-    return HOLE_STATES.map((state) => (
-      <Path
-        key={state}
-        d={createPath(holes, state, scales)}
-        stroke={stateColors[state]}
-        // Width and dashes tell the states apart without their colours.
-        strokeWidth={state === 'slow' ? strokeWidth + 1.5 : strokeWidth}
-        strokeDasharray={state === 'estimated' ? [2, 2 * strokeWidth] : undefined}
-      />
-    ));
-  }
+  const { colors } = theme;
+  const selectedFlight = day.flights.find(({ id }) => id === selectedFlightId);
+  const allLines = useMemo(() => {
+    const holes = [...day.flights, ...day.inferredGroups].flatMap((group) => group.holes);
+    return renderLines(holes, scales, LINE_WIDTH, theme);
+  }, [day, scales, theme]);
 
   return (
-    <Svg width={width} height={height + TIME_AXIS_HEIGHT}>
-      {[...scales.rowIndexes.values()]
-        .filter((index) => index % 2 === 0)
-        .map((index) => (
-          <Rect
-            key={index}
-            y={height - (index + 1) * rowHeight}
-            width={width}
-            height={rowHeight}
-            fill={colors.background}
-          />
-        ))}
-      {day.suspensions.map(({ id, startedAt, endedAt }) => {
-        const left = clamp(getX(startedAt, scales), 0, width);
-        const right = clamp(getX(endedAt ?? scales.to, scales), 0, width);
-        return (
-          <Rect
-            key={id}
-            x={left}
-            width={right - left}
-            height={height}
-            fill={tones.info.solid}
-            opacity={0.2}
-          />
-        );
-      })}
+    <Svg width={scales.width} height={scales.height + TIME_AXIS_HEIGHT}>
+      <DayGrid day={day} scales={scales} />
       <G fill="none" strokeLinecap="round">
-        <G opacity={selectedHoles.length > 0 ? 0.6 : 1}>{renderLines(allHoles, 1.6)}</G>
-        {renderLines(selectedHoles, 4)}
+        <G strokeOpacity={selectedFlight ? UNSELECTED_OPACITY : 1}>{allLines}</G>
+        {selectedFlight && (
+          <>
+            <G>
+              {renderLines(
+                listSlowFlightsAhead(selectedFlight, day).flatMap(({ holes }) => holes),
+                scales,
+                LINE_WIDTH,
+                theme,
+              )}
+            </G>
+            <Path
+              d={createPath(selectedFlight.holes, scales)}
+              stroke={colors.surface}
+              strokeWidth={HALO_WIDTH}
+            />
+            <G>{renderLines(selectedFlight.holes, scales, SELECTED_LINE_WIDTH, theme)}</G>
+          </>
+        )}
       </G>
       {day.flights.flatMap(({ id, holes, interventions }) =>
         interventions.map(({ at }, index) => {
@@ -99,15 +104,6 @@ function DayPlot({ day, scales, selectedFlightId }: DayPlotProps): ReactElement 
           );
         }),
       )}
-      {listHourTicks(scales, day).map((at) => (
-        <ChartLabel
-          key={at}
-          x={clamp(getX(at, scales), LABEL_MARGIN, width - LABEL_MARGIN)}
-          y={height + TIME_AXIS_HEIGHT - 6}
-        >
-          {formatClockTime(at, day)}
-        </ChartLabel>
-      ))}
     </Svg>
   );
 }

@@ -2,14 +2,9 @@ import { memo, type ReactElement, useMemo } from 'react';
 
 import type { DayFlight, DayReview } from '@/api/generated';
 import { DataTable, type DataTableColumn, TwoLineCell } from '@/components/common';
-import { formatFlightLabel } from '@/components/flights/flightWording';
-import {
-  formatDelta,
-  formatHoleName,
-  formatHoursMinutes,
-  formatNumber,
-  MISSING_VALUE,
-} from '@/utils';
+import { formatDelta, formatHoursMinutes, formatNumber, MISSING_VALUE } from '@/utils';
+
+import { describeFinding, formatFlightName } from './dayWording';
 
 interface DayTableProps {
   day: DayReview;
@@ -19,25 +14,13 @@ interface DayTableProps {
 
 const WIDE_TABLE_WIDTH = 520;
 
-function describeFinding({ explanation }: DayFlight): string {
-  if (!explanation) return 'Not tracked';
-  const [slowHoleLabel] = explanation.slowHoleLabels;
-  if (slowHoleLabel) return `Slow from ${formatHoleName(slowHoleLabel)}`;
-  return explanation.waits.some(({ causeType }) => causeType !== 'queue')
-    ? 'Held up'
-    : MISSING_VALUE;
-}
-
 function createColumns(day: DayReview): DataTableColumn<DayFlight>[] {
   return [
     {
       title: 'Group',
       flex: 2.4,
       renderCell: (flight) => (
-        <TwoLineCell
-          title={formatFlightLabel(flight, day)}
-          detail={flight.playerNames.join(', ')}
-        />
+        <TwoLineCell title={formatFlightName(flight, day)} detail={flight.playerNames.join(', ')} />
       ),
     },
     {
@@ -56,7 +39,12 @@ function createColumns(day: DayReview): DataTableColumn<DayFlight>[] {
       renderCell: ({ explanation }) =>
         explanation ? formatNumber(explanation.waitMinutes) : MISSING_VALUE,
     },
-    { title: 'Finding', flex: 1.6, minTableWidth: WIDE_TABLE_WIDTH, renderCell: describeFinding },
+    {
+      title: 'Finding',
+      flex: 1.6,
+      minTableWidth: WIDE_TABLE_WIDTH,
+      renderCell: (flight) => describeFinding(flight)?.label ?? MISSING_VALUE,
+    },
   ];
 }
 

@@ -2,16 +2,39 @@ import { setStringAsync } from 'expo-clipboard';
 import { memo, type ReactElement } from 'react';
 
 import type { DayFlight, DayReview } from '@/api/generated';
-import { Button, Column, Icon, IconButton, Row, Text, useActionRunner } from '@/components/common';
+import {
+  Button,
+  Chip,
+  Column,
+  Icon,
+  IconButton,
+  Row,
+  Text,
+  useActionRunner,
+} from '@/components/common';
 import { formatFlightLabel } from '@/components/flights/flightWording';
-import { formatDelta, formatHoursMinutes, formatNumber, MISSING_VALUE } from '@/utils';
+import {
+  formatClockTime,
+  formatDelta,
+  formatHoursMinutes,
+  formatNumber,
+  formatTeeName,
+  joinDetails,
+  MISSING_VALUE,
+} from '@/utils';
 
-import { describeFlightDelay, listStaffActions, writeGolferAnswer } from './dayWording';
+import {
+  describeFinding,
+  describeFlightDelay,
+  listStaffActions,
+  writeGolferAnswer,
+} from './dayWording';
 
 interface FlightExplanationProps {
   flight: DayFlight;
   day: DayReview;
   onSelectFlight: (flightId: string) => void;
+  onOpenFlight: (flightId: string) => void;
 }
 
 function listFigures({ roundMinutes, explanation }: DayFlight): [string, string][] {
@@ -23,8 +46,14 @@ function listFigures({ roundMinutes, explanation }: DayFlight): [string, string]
   ];
 }
 
-function FlightExplanation({ flight, day, onSelectFlight }: FlightExplanationProps): ReactElement {
+function FlightExplanation({
+  flight,
+  day,
+  onSelectFlight,
+  onOpenFlight,
+}: FlightExplanationProps): ReactElement {
   const runAction = useActionRunner();
+  const finding = describeFinding(flight);
   const index = day.flights.indexOf(flight);
 
   function renderStepButton(step: -1 | 1): ReactElement {
@@ -50,11 +79,20 @@ function FlightExplanation({ flight, day, onSelectFlight }: FlightExplanationPro
   return (
     <Column role="region" aria-label="Flight explanation" gap="md">
       <Row gap="xs">
-        <Column flex={1}>
-          <Text variant="headlineSmall" headingLevel={2}>
-            {formatFlightLabel(flight, day)} flight
+        <Column flex={1} aria-live="polite">
+          <Row wrap rowGap={0}>
+            <Text variant="headlineSmall" headingLevel={2}>
+              {formatFlightLabel(flight, day)} flight
+            </Text>
+            {finding && <Chip {...finding} />}
+          </Row>
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {joinDetails(
+              flight.shotgunLabel !== null && formatClockTime(flight.teeTime, day),
+              formatTeeName(flight.startHoleLabel),
+              flight.playerNames.join(', '),
+            )}
           </Text>
-          <Text color="onSurfaceVariant">{flight.playerNames.join(', ') || 'No names'}</Text>
         </Column>
         {renderStepButton(-1)}
         {renderStepButton(1)}
@@ -82,12 +120,19 @@ function FlightExplanation({ flight, day, onSelectFlight }: FlightExplanationPro
           </Column>
         </Row>
       ))}
-      <Button
-        variant="outlined"
-        icon="content-copy"
-        label="Copy an answer for the golfer"
-        onPress={copyAnswer}
-      />
+      <Column gap="xs">
+        <Button
+          variant="outlined"
+          icon="content-copy"
+          label="Copy an answer for the golfer"
+          onPress={copyAnswer}
+        />
+        <Button
+          variant="text"
+          label="Hole times and messages"
+          onPress={() => onOpenFlight(flight.id)}
+        />
+      </Column>
     </Column>
   );
 }

@@ -26,7 +26,7 @@ export default function ReplayControls({
   return (
     <Row>
       <IconButton
-        variant="outlined"
+        variant="primary"
         icon={isPlaying ? 'pause' : 'play'}
         label={isPlaying ? 'Pause the replay' : 'Play the replay'}
         onPress={replay.togglePlaying}

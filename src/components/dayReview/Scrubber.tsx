@@ -6,6 +6,7 @@ import { useLayoutWidth } from '@/components/common';
 import { MIN_TOUCH_SIZE, radii, useAppTheme } from '@/theme';
 
 import type { TimeRange } from './dayLines';
+import { createKeyboardProps } from './keyboardProps';
 
 interface ScrubberProps {
   range: TimeRange;
@@ -53,16 +54,9 @@ export default function Scrubber({
     return minutes !== undefined;
   }
 
-  // React Native's types lack this prop, which only the web has.
-  const keyboardProps = {
-    onKeyDown: (event: KeyboardEvent): void => {
-      if (applyStep(event.key)) event.preventDefault();
-    },
-  };
-
   return (
     <View
-      {...keyboardProps}
+      {...createKeyboardProps(applyStep)}
       accessible
       role="slider"
       tabIndex={0}

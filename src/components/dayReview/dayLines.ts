@@ -1,7 +1,7 @@
 import { MS_PER_HOUR, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import { minBy, range } from 'es-toolkit';
 
-import type { DayHole, DayReview, HoleState } from '@/api/generated';
+import type { DayHole, DayReview } from '@/api/generated';
 import { getUtcOffsetMinutes, type LocalClock } from '@/utils';
 
 export interface TimeRange {
@@ -16,6 +16,9 @@ export interface DayScales extends TimeRange {
   rowHeight: number;
   rowIndexes: ReadonlyMap<string, number>;
 }
+
+/** Leaves room for the label of an hour. */
+const MIN_TICK_DISTANCE = 44;
 
 export function getTimeRange({ flights }: DayReview): TimeRange {
   const holes = flights.flatMap((flight) => flight.holes);
@@ -39,30 +42,31 @@ export function findHoleAt(holes: readonly DayHole[], at: Timestamp): DayHole | 
   return holes.find(({ enteredAt, leftAt }) => enteredAt <= at && at < leftAt);
 }
 
-/** One path for all holes in `state`, so that a day of any size needs few elements. */
-export function createPath(holes: readonly DayHole[], state: HoleState, scales: DayScales): string {
+/** One path for all of `holes`, so that a day of any size needs few elements. */
+export function createPath(holes: readonly DayHole[], scales: DayScales): string {
   const formatPoint = (hole: DayHole, at: Timestamp): string =>
     `${getX(at, scales).toFixed(1)} ${getY(hole, at, scales)?.toFixed(1)}`;
   return holes
-    .filter((hole) => hole.state === state && scales.rowIndexes.has(hole.holeId))
+    .filter((hole) => scales.rowIndexes.has(hole.holeId))
     .map((hole) => `M${formatPoint(hole, hole.enteredAt)}L${formatPoint(hole, hole.leftAt)}`)
     .join('');
 }
 
-/** The whole local hours in the range. */
-export function listHourTicks({ from, to }: TimeRange, clock: LocalClock): Timestamp[] {
+/** Whole local hours in the range, as many as have room for their labels. */
+export function listHourTicks({ from, to, width }: DayScales, clock: LocalClock): Timestamp[] {
   const utcOffsetMs = getUtcOffsetMinutes(from, clock) * MS_PER_MINUTE;
-  const firstTick = Math.ceil((from + utcOffsetMs) / MS_PER_HOUR) * MS_PER_HOUR - utcOffsetMs;
-  return range(firstTick, to, MS_PER_HOUR);
+  const hourWidth = Math.max(1, (width * MS_PER_HOUR) / (to - from));
+  const stepMs = Math.ceil(MIN_TICK_DISTANCE / hourWidth) * MS_PER_HOUR;
+  return range(Math.ceil((from + utcOffsetMs) / stepMs) * stepMs - utcOffsetMs, to, stepMs);
 }
 
-/** The flight whose line passes nearest to a point of the plot, measured along the time axis. */
-export function findNearestFlightId(
+/** The flight whose line passes nearest to a point along the time axis, and when it does. */
+export function findNearestCrossing(
   { flights }: DayReview,
   x: number,
   y: number,
   scales: DayScales,
-): string | undefined {
+): { id: string; at: Timestamp } | undefined {
   const rowPosition = (scales.height - y) / scales.rowHeight;
   const crossings = flights.flatMap(({ id, holes }) =>
     holes
@@ -72,5 +76,5 @@ export function findNearestFlightId(
         at: enteredAt + (leftAt - enteredAt) * (rowPosition % 1),
       })),
   );
-  return minBy(crossings, ({ at }) => Math.abs(getX(at, scales) - x))?.id;
+  return minBy(crossings, ({ at }) => Math.abs(getX(at, scales) - x));
 }

@@ -1,14 +1,18 @@
+import { MS_PER_MINUTE } from '@fairpace/domain';
 import { compact, groupBy, maxBy, meanBy, sumBy } from 'es-toolkit';
 
 import type { DayFlight, DayIntervention, DayReview } from '@/api/generated';
 import { VISIT_APPEARANCES } from '@/components/duty/visitWording';
 import { formatFlightLabel } from '@/components/flights/flightWording';
+import type { Tone } from '@/theme';
 import {
   formatClockTime,
   formatCount,
+  formatDayLabel,
   formatDelta,
   formatDuration,
-  formatLocalDate,
+  formatHoleName,
+  formatTeeName,
 } from '@/utils';
 
 import { describeDelay, formatWholeMinutes, GOLFER_VOICE } from './delayWording';
@@ -24,13 +28,42 @@ const INTERVENTION_TEXTS: Record<DayIntervention['type'], string> = {
   visit: 'visited',
 };
 
+/** "8:50 from the 10th tee" or "7A at 13:30" where another group has the same label. */
+export function formatFlightName(flight: DayFlight, day: DayReview): string {
+  const label = formatFlightLabel(flight, day);
+  const { shotgunLabel, teeTime, startHoleLabel } = flight;
+  const hasNamesake = day.flights.some(
+    (other) =>
+      other !== flight &&
+      other.shotgunLabel === shotgunLabel &&
+      (shotgunLabel !== null || Math.abs(other.teeTime - teeTime) < MS_PER_MINUTE),
+  );
+  if (!hasNamesake) return label;
+  return shotgunLabel === null
+    ? `${label} from the ${formatTeeName(startHoleLabel)}`
+    : `${label} at ${formatClockTime(teeTime, day)}`;
+}
+
 function findFlightName(flightId: string | null, day: DayReview): string | null {
   const flight = day.flights.find(({ id }) => id === flightId);
-  return flight ? `the ${formatFlightLabel(flight, day)}` : null;
+  return flight ? `the ${formatFlightName(flight, day)}` : null;
+}
+
+/** Null where the evidence names the flight neither as slow nor as held up. */
+export function describeFinding({ explanation }: DayFlight): { label: string; tone: Tone } | null {
+  if (!explanation) return { label: 'Not tracked', tone: 'neutral' };
+  const [slowHoleLabel] = explanation.slowHoleLabels;
+  if (slowHoleLabel) return { label: `Slow from ${formatHoleName(slowHoleLabel)}`, tone: 'behind' };
+  const isHeldUp = explanation.waits.some(({ causeType }) => causeType !== 'queue');
+  return isHeldUp ? { label: 'Held up', tone: 'warning' } : null;
+}
+
+function formatTimes(count: number): string {
+  return ['once', 'twice'][count - 1] ?? `${count} times`;
 }
 
 /** The cause that cost the other flights most time. */
-export function describeDay(day: DayReview): string {
+function describeLongestDelay(day: DayReview): string {
   const explanations = compact(day.flights.map(({ explanation }) => explanation));
   if (explanations.length === 0) return 'No group was tracked, so every line is an estimate.';
 
@@ -51,6 +84,14 @@ export function describeDay(day: DayReview): string {
   const minutes = formatWholeMinutes(sumMinutes(waits) / waits.length);
   const average = waits.length > 1 ? ' on average' : '';
   return `The longest delay began ${origin}. ${formatCount(waits.length, 'tracked flight')} waited ${minutes} behind it${average}.`;
+}
+
+export function describeDay(day: DayReview): string {
+  const actionCount = sumBy(day.flights, ({ interventions }) => interventions.length);
+  return compact([
+    describeLongestDelay(day),
+    actionCount > 0 && `Staff stepped in ${formatTimes(actionCount)}.`,
+  ]).join(' ');
 }
 
 export function describeFlightDelay({ explanation }: DayFlight, day: DayReview): string {
@@ -82,7 +123,7 @@ function describeIntervention(
   return compact([action, effect]).join(' ');
 }
 
-function listSlowFlightsAhead({ explanation }: DayFlight, day: DayReview): DayFlight[] {
+export function listSlowFlightsAhead({ explanation }: DayFlight, day: DayReview): DayFlight[] {
   const waits = explanation?.waits.filter(({ causeType }) => causeType === 'flight') ?? [];
   return day.flights.filter(({ id }) => waits.some(({ flightId }) => flightId === id));
 }
@@ -97,7 +138,7 @@ export function listStaffActions(flight: DayFlight, day: DayReview): string[] {
 /** For the flight's own golfers, so it names no other flight and no member of staff. */
 export function writeGolferAnswer(flight: DayFlight, day: DayReview): string {
   const { explanation, roundMinutes } = flight;
-  const round = `Your round on ${formatLocalDate(day.date, 'long')} at ${formatClockTime(flight.teeTime, day)}`;
+  const round = `Your round on ${formatDayLabel(day.date, 'long')} at ${formatClockTime(flight.teeTime, day)}`;
   if (!explanation) return `${round} was not tracked, so we have no times for it.`;
 
   const comparison = `${formatWholeMinutes(explanation.deltaMin)} ${explanation.deltaMin < 0 ? 'inside' : 'over'} par time`;
@@ -111,6 +152,6 @@ export function writeGolferAnswer(flight: DayFlight, day: DayReview): string {
       : `${round} took ${formatDuration(roundMinutes)}, ${comparison}.`,
     describeDelay(explanation, GOLFER_VOICE),
     actionCount > 0 &&
-      `Our staff stepped in ${actionCount === 1 ? 'once' : `${actionCount} times`} to speed up the group ahead.`,
+      `Our staff stepped in ${formatTimes(actionCount)} to speed up the group ahead.`,
   ]).join(' ');
 }

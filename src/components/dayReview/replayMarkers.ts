@@ -50,7 +50,12 @@ export function listReplayMarkers(
     const fix = track ? findTrackedPosition(track, at) : null;
     const progress = (at - hole.enteredAt) / (hole.leftAt - hole.enteredAt);
     const isEstimated = flight.explanation === null;
-    const deltaMin = flight.holes[flight.holes.indexOf(hole) - 1]?.deltaMin ?? 0;
+    const earlierHoles = flight.holes.slice(0, flight.holes.indexOf(hole));
+    const status = getPaceStatus(earlierHoles.at(-1)?.deltaMin ?? 0);
+    const isBehindAfterWaiting =
+      status !== 'ok' &&
+      hole.state !== 'slow' &&
+      earlierHoles.some(({ state }) => state === 'waiting');
     return {
       id: flight.id,
       label: formatFlightLabel(flight, day),
@@ -58,10 +63,10 @@ export function listReplayMarkers(
         fix && projectOntoLine(fix, line).offsetMeters <= MAX_HOLE_DISTANCE_METERS
           ? fix
           : findPointAlongLine(line, progress * calculateLineLengthMeters(line)),
-      status: isEstimated ? 'no_position' : getPaceStatus(deltaMin),
+      status: isEstimated ? 'no_position' : status,
       deltaMin: null,
       isEstimated,
-      isHeldUp: hole.state === 'waiting',
+      isHeldUp: hole.state === 'waiting' || isBehindAfterWaiting,
     };
   });
 }

@@ -18,7 +18,8 @@ function createRound({
     flight: { code: 'K7M2QD', utcOffsetMinutes: 60, plan: { teeTime: TEE_TIME, startHole } },
     progress: { status, holeLogs: status === 'waiting' ? [] : [{ holeNumber }] },
     holes: Array(holeCount),
-    currentHole: { number: holeNumber },
+    course: { nines: [] },
+    currentHole: { number: holeNumber, label: String(holeNumber) },
   };
 }
 

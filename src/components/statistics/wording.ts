@@ -1,13 +1,13 @@
 import type { DayFigures, HoleFigures, HourlyStartFigures, RoundStatistics } from '@/api/generated';
 import {
   formatCount,
+  formatDayLabel,
   formatDelta,
+  formatHoleTitle,
   formatHoursMinutes,
-  formatLocalDate,
   formatNumber,
   formatPercent,
   joinDetails,
-  formatHoleTitle,
 } from '@/utils';
 
 export const INSUFFICIENT_DATA_MESSAGE = 'Not enough rounds yet';
@@ -69,7 +69,7 @@ export function describeDay({
     meanRoundMinutes !== null &&
     withinParTimePercent !== null &&
     `average ${formatHoursMinutes(meanRoundMinutes)}, ${formatPercent(withinParTimePercent / 100)} within par time`;
-  return describeSample(formatLocalDate(date), figures, flightCount);
+  return describeSample(formatDayLabel(date), figures, flightCount);
 }
 
 export function describeStarts(

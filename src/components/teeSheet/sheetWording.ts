@@ -1,20 +1,41 @@
 import { GUEST_NAME } from '@fairpace/domain';
 
 import type { TeeSheet, TeeSheetGroup } from '@/api/generated';
-import { formatClockTime, formatCount, formatOrdinal, joinDetails } from '@/utils';
+import {
+  formatClockTime,
+  formatCount,
+  formatHoleTitle,
+  formatOrdinal,
+  formatShotgunHole,
+  joinDetails,
+} from '@/utils';
 
 const MAX_UNBROKEN_NAME_LENGTH = 20;
 
 type Route = Pick<TeeSheetGroup, 'courseId' | 'startHole'>;
 
-/** "10th tee", or "Red 1" on a named nine. */
-export function formatTeeName(
+function findStartHoleLabel(
   { courses }: Pick<TeeSheet, 'courses'>,
   { courseId, startHole }: Route,
 ): string {
-  const label =
-    courses.find(({ id }) => id === courseId)?.holes[startHole - 1]?.label ?? String(startHole);
+  return (
+    courses.find(({ id }) => id === courseId)?.holes[startHole - 1]?.label ?? String(startHole)
+  );
+}
+
+/** "10th tee", or "Red 1" on a named nine. */
+export function formatTeeName(sheet: Pick<TeeSheet, 'courses'>, route: Route): string {
+  const label = findStartHoleLabel(sheet, route);
   return /^\d+$/.test(label) ? `${formatOrdinal(Number(label))} tee` : label;
+}
+
+/** "Hole 7A", or "Red 4 (13A)" on a named nine. Null outside a shotgun start. */
+export function formatShotgunStart(
+  sheet: Pick<TeeSheet, 'courses'>,
+  group: Route & Pick<TeeSheetGroup, 'shotgunLabel'>,
+): string | null {
+  if (group.shotgunLabel === null) return null;
+  return formatHoleTitle(formatShotgunHole(findStartHoleLabel(sheet, group), group.shotgunLabel));
 }
 
 /** Empty at a club whose sheet has one course. */
@@ -57,7 +78,7 @@ export function describeRound(sheet: TeeSheet, group: TeeSheetGroup): string {
   const course = sheet.courses.find(({ id }) => id === group.courseId);
   return joinDetails(
     group.eventName,
-    group.shotgunLabel !== null && `Hole ${group.shotgunLabel}`,
+    formatShotgunStart(sheet, group),
     formatCourseName(sheet, group.courseId),
     group.holeCount !== course?.holes.length && `${group.holeCount} holes`,
   );

@@ -29,6 +29,9 @@ export default function DayReviewScreen({
   const trackedCount = flights.filter(({ explanation }) => explanation).length;
 
   const selectFlight = useLatestCallback((flightId: string) => navigation.setParams({ flightId }));
+  const openFlight = useLatestCallback((flightId: string) =>
+    navigation.navigate('FlightDetail', { clubId, courseId, flightId }),
+  );
   const changeDate = (newDate: string): void =>
     navigation.setParams({ date: newDate, flightId: undefined });
 
@@ -85,6 +88,7 @@ export default function DayReviewScreen({
             day={day}
             selectedFlightId={params.flightId}
             onSelectFlight={selectFlight}
+            onOpenFlight={openFlight}
           />
         )}
       </QueryView>

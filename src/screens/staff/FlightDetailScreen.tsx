@@ -13,7 +13,7 @@ import { ConsolePage } from '@/components/layout';
 import { useLiveFlights } from '@/hooks/flights/useLiveFlights';
 import { useStaffCourse, useStaffScope } from '@/hooks/staff/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
-import { formatDate } from '@/utils';
+import { formatDayLabel, toLocalDate } from '@/utils';
 
 export default function FlightDetailScreen({
   navigation,
@@ -54,7 +54,9 @@ export default function FlightDetailScreen({
       layout="fixed"
       isHeaderCompact={isCompact}
       title={detail ? `${detail.label} flight` : 'Flight'}
-      subtitle={detail && formatDate(detail.flight.teeTime, detail.utcOffsetMinutes)}
+      subtitle={
+        detail && formatDayLabel(toLocalDate(detail.flight.teeTime, detail.utcOffsetMinutes))
+      }
       onBack={goBack}
       actions={
         detail && (

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
+import type { GolferRound } from '@/api/generated';
 import { EmptyView, QueryView, SkeletonTable } from '@/components/common';
 import GolferHistory from '@/components/golfers/GolferHistory';
 import { ConsolePage } from '@/components/layout';
 import { useGolferRounds } from '@/hooks/golfers/useGolfers';
 import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';
-import { formatCount } from '@/utils';
+import { formatCount, toLocalDate } from '@/utils';
 
 export default function GolferScreen({
   navigation,
@@ -16,6 +17,17 @@ export default function GolferScreen({
   const { id: courseId, clubId } = useStaffCourse();
   const query = useGolferRounds(clubId, { name, userId });
   const goBack = (): void => navigation.popTo('Golfers', { clubId, courseId }, { merge: true });
+
+  /** Day review explains a tracked round. Any other may not be among its lines. */
+  function openRound(round: GolferRound): void {
+    const params = { clubId, courseId: round.courseId, flightId: round.flightId };
+    if (round.totalMinutes === null) navigation.navigate('FlightDetail', params);
+    else
+      navigation.navigate('DayReview', {
+        ...params,
+        date: toLocalDate(round.teeTime, round.utcOffsetMinutes),
+      });
+  }
 
   return (
     <ConsolePage
@@ -41,9 +53,7 @@ export default function GolferScreen({
           <GolferHistory
             history={history}
             hasAccount={userId !== undefined}
-            onOpenRound={({ flightId, courseId: roundCourseId }) =>
-              navigation.navigate('FlightDetail', { clubId, courseId: roundCourseId, flightId })
-            }
+            onOpenRound={openRound}
           />
         )}
       </QueryView>

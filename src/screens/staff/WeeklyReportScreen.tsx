@@ -15,6 +15,8 @@ import {
 } from '@/components/common';
 import { ConsolePage } from '@/components/layout';
 import { getWeekRange } from '@/components/statistics/dateRanges';
+import { listReportDays } from '@/components/statistics/weekly/reportDays';
+import ReportDaysCard from '@/components/statistics/weekly/ReportDaysCard';
 import ReportMailSwitch from '@/components/statistics/weekly/ReportMailSwitch';
 import { useCourseToday } from '@/hooks/courses/useCourseToday';
 import { usePrint } from '@/hooks/printing/usePrint';
@@ -22,7 +24,13 @@ import { useStaffCourse, useStaffScope } from '@/hooks/staff/useStaffScope';
 import { useWeeklyReport } from '@/hooks/statistics/useReports';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 import { spacing } from '@/theme';
-import { addLocalDays, formatDateRange, formatLocalDate, joinDetails } from '@/utils';
+import {
+  abbreviateHoleLabel,
+  addLocalDays,
+  formatDateRange,
+  formatLocalDate,
+  joinDetails,
+} from '@/utils';
 
 const DAYS_PER_WEEK = 7;
 const MIN_CARD_WIDTH = 300;
@@ -46,12 +54,23 @@ export default function WeeklyReportScreen({
     navigation.setParams({ week: addLocalDays(from, weekCount * DAYS_PER_WEEK) });
 
   function printReport(): void {
+    if (!query.data) return;
     const week = `${formatLocalDate(from, 'short')} – ${formatLocalDate(to, 'withYear')}`;
     printDocument({
       layout: 'weeklyReport',
       title: `Pace of play at ${name}`,
       subtitle: week,
       items,
+      days: listReportDays(query.data),
+      holes: query.data.holes.flatMap(({ holeLabel, meanOwnDelayMinutes, meanWaitMinutes }) =>
+        meanOwnDelayMinutes === null || meanWaitMinutes === null
+          ? []
+          : {
+              label: abbreviateHoleLabel(holeLabel),
+              delayMinutes: Math.max(0, meanOwnDelayMinutes),
+              waitMinutes: meanWaitMinutes,
+            },
+      ),
     });
   }
 
@@ -108,6 +127,12 @@ export default function WeeklyReportScreen({
         )}
       </QueryView>
       {isAdmin && <ReportMailSwitch />}
+      {query.data && query.data.days.length > 0 && (
+        <ReportDaysCard
+          report={query.data}
+          onOpenDay={(day) => navigation.navigate('DayReview', { clubId, courseId, date: day })}
+        />
+      )}
     </ConsolePage>
   );
 }

@@ -67,6 +67,9 @@ export interface ReportPrintJob {
   title: string;
   subtitle: string;
   items: { label: string; value: string; detail: string }[];
+  days: { name: string; flightCount: number; round: string; waiting: string }[];
+  /** The measured holes, with their mean minutes of play over par time and of waiting. */
+  holes: { label: string; delayMinutes: number; waitMinutes: number }[];
 }
 
 export type PrintJob =

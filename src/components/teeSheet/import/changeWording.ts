@@ -9,7 +9,12 @@ import type {
 import type { Tone } from '@/theme';
 import { joinDetails, formatCount } from '@/utils';
 
-import { formatCourseName, formatTeeName, formatTeeTime } from '../sheetWording';
+import {
+  formatCourseName,
+  formatShotgunStart,
+  formatTeeName,
+  formatTeeTime,
+} from '../sheetWording';
 
 export const CHANGE_APPEARANCES: Record<BookingChange['type'], { label: string; tone: Tone }> = {
   added: { label: 'Added', tone: 'ok' },
@@ -40,8 +45,7 @@ export function summarizeChanges(changes: BookingChange[]): string {
 }
 
 function formatStart(sheet: TeeSheet, summary: BookingSummary): string {
-  const tee =
-    summary.shotgunLabel === null ? formatTeeName(sheet, summary) : `Hole ${summary.shotgunLabel}`;
+  const tee = formatShotgunStart(sheet, summary) ?? formatTeeName(sheet, summary);
   return joinDetails(tee, formatCourseName(sheet, summary.courseId));
 }
 

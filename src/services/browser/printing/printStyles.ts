@@ -41,6 +41,16 @@ export const PRINT_STYLES = `
     .card footer { display: flex; align-items: center; gap: 5mm; margin-top: auto; }
     .code { letter-spacing: 0.08em; }
 
+    .report { display: flex; flex-direction: column; gap: 6mm; font-size: 9pt; }
+    .report header { padding-bottom: 3mm; border-bottom: 2pt solid ${colors.primary}; }
+    .report .findings { display: grid; grid-template-columns: repeat(3, 1fr); gap: 3mm; }
+    .report .findings section { padding: 3.5mm; border: 0.5pt solid ${colors.outline}; border-radius: 3mm; }
+    .report .findings section:last-child { border: 1.5pt solid ${colors.primary}; }
+    .report .findings h2 { margin: 1mm 0; font-size: 18pt; }
+    .report .legend { display: flex; gap: 5mm; margin-top: 1mm; }
+    .report table { margin-top: 1mm; }
+    .report td { padding-block: 1.2mm; }
+
     .booking td { padding-block: 3mm; }
     .booking td.wide { padding-right: 5mm; }
     .booking svg { display: block; }
