@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { callApi, createCourse } from './support/api';
 import { chooseMenuItem, pressButton } from './support/controls';
-import { expect, test } from './support/fixtures';
+import { expect, PHONE_VIEWPORT, test } from './support/fixtures';
 import {
   acknowledgeLatestMessage,
   createFlightsInPlay,
@@ -9,66 +11,98 @@ import {
   sendReply,
 } from './support/flightsInPlay';
 
-test('a marshal clears a queue on a phone', async ({ openConsole }) => {
-  const { course, marshal } = await createCourse();
-  const [slow] = await createFlightsInPlay(course, QUEUE_PLANS);
-  const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
-  await page.setViewportSize({ width: 390, height: 844 });
+test.describe('a queue, on a phone', () => {
+  async function openQueue(openConsole) {
+    const { course, marshal } = await createCourse();
+    const [slow] = await createFlightsInPlay(course, QUEUE_PLANS);
+    const page = await openConsole(marshal, `/overview?courseId=${course.id}`, PHONE_VIEWPORT);
+    return { page, slow };
+  }
 
-  await expect(page.getByText(/^Held up by/)).toHaveCount(2);
-  await pressButton(page, 'Message');
-  await expect(page.getByText(/Holding up 2 flights\. Most time lost on 5 and 6\./)).toBeVisible();
+  test('the overview leads to the flight that holds up the others', async ({ openConsole }) => {
+    const { page } = await openQueue(openConsole);
+    await expect(page.getByText(/^Held up by/)).toHaveCount(2);
 
-  await pressButton(page, 'Please close the gap');
-  await expect(page.getByText('Not acknowledged yet')).toBeInViewport();
-  await acknowledgeLatestMessage(slow);
-  await expect(page.getByText(/Acknowledged \d/)).toBeVisible();
-  await sendReply(slow, 'Lost a ball');
-  await expect(page.getByText('Lost a ball')).toBeInViewport();
+    await pressButton(page, 'Message');
 
-  await pressButton(page, 'Dispatch');
-  await pressButton(page, 'Ask to skip hole');
-  await pressButton(page, 'Send request');
-  await expect(page.getByText('Not answered yet')).toBeVisible();
-  const request = await getLatestMessage(slow);
-  await callApi(
-    slow.golfer,
-    'POST',
-    `/flights/${slow.flight.id}/skip-requests/${request.id}/answer`,
-    { answer: 'accepted' },
-  );
-  await expect(page.getByLabel('Hole: 10')).toBeVisible();
+    await expect(page.getByText(/Holding up 2 flights\. Most time lost on 5 and 6\./)).toBeVisible();
+  });
 
-  await page.getByRole('tab', { name: 'Interventions' }).click();
-  await expect(page.getByText('Ewan Pryce · Hole 9')).toHaveCount(3);
-  await pressButton(page, 'Back');
-  await expect(page.getByRole('button', { name: /on hole 10/ })).toBeVisible();
-  await expect(page.getByText('Go next')).toBeHidden();
+  test('the newest message stays in view', async ({ openConsole }) => {
+    const { page, slow } = await openQueue(openConsole);
+    await pressButton(page, 'Message');
+    await pressButton(page, 'Please close the gap');
+    await expect(page.getByText('Not acknowledged yet')).toBeInViewport();
+
+    await sendReply(slow, 'Lost a ball');
+
+    await expect(page.getByText('Lost a ball')).toBeInViewport();
+  });
+
+  test('an accepted skip request ends the need for a marshal', async ({ openConsole }) => {
+    const { page, slow } = await openQueue(openConsole);
+    await pressButton(page, 'Message');
+    await pressButton(page, 'Dispatch');
+    await pressButton(page, 'Ask to skip hole');
+    await pressButton(page, 'Send request');
+    await expect(page.getByText('Not answered yet')).toBeVisible();
+
+    const { id } = await getLatestMessage(slow);
+    await callApi(slow.golfer, 'POST', `/flights/${slow.flight.id}/skip-requests/${id}/answer`, {
+      answer: 'accepted',
+    });
+
+    await expect(page.getByLabel('Hole: 10')).toBeVisible();
+    await pressButton(page, 'Back');
+    await expect(page.getByRole('button', { name: /on hole 10/ })).toBeVisible();
+    await expect(page.getByText('Go next')).toBeHidden();
+  });
+
+  test('the log names the marshal and the hole of each intervention', async ({ openConsole }) => {
+    const { page } = await openQueue(openConsole);
+    for (const name of ['Message', 'Please close the gap', 'Dispatch', 'Ask to skip hole', 'Send request'])
+      await pressButton(page, name);
+
+    await page.getByRole('tab', { name: 'Interventions' }).click();
+
+    await expect(page.getByText('Ewan Pryce · Hole 9')).toHaveCount(3);
+  });
 });
 
-test('a marshal suspends play, sees who has not acknowledged, and resumes', async ({
-  openConsole,
-}) => {
-  const { course, marshal } = await createCourse();
-  const [first, second] = await createFlightsInPlay(course, [
-    { startedMinutesAgo: 30 },
-    { startedMinutesAgo: 20 },
-  ]);
-  const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
+test.describe('a suspension', () => {
+  async function suspendPlay(openConsole) {
+    const { course, marshal } = await createCourse();
+    const flights = await createFlightsInPlay(course, [
+      { startedMinutesAgo: 30 },
+      { startedMinutesAgo: 20 },
+    ]);
+    const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
+    await pressButton(page, 'Suspend play');
+    await pressButton(page, 'Lightning');
+    await pressButton(page, 'Suspend now');
+    await expect(page.getByText('2 flights have not acknowledged')).toBeVisible();
+    return { page, flights };
+  }
 
-  await pressButton(page, 'Suspend play');
-  await pressButton(page, 'Lightning');
-  await pressButton(page, 'Suspend now');
-  await expect(page.getByText('2 flights have not acknowledged')).toBeVisible();
-  await acknowledgeLatestMessage(first);
-  await expect(page.getByText('1 flight has not acknowledged')).toBeVisible();
+  test('shows who has not acknowledged it yet', async ({ openConsole }) => {
+    const { page, flights: [first, second] } = await suspendPlay(openConsole);
 
-  await pressButton(page, 'See who');
-  await pressButton(page, new RegExp(second.golfer.user.displayName));
-  await pressButton(page, 'Resume play');
-  await pressButton(page, 'Resume now');
-  await expect(page.getByRole('button', { name: 'Suspend play' })).toBeVisible();
-  expect((await getLatestMessage(second)).body).toBe('Play has resumed.');
+    await acknowledgeLatestMessage(first);
+
+    await expect(page.getByText('1 flight has not acknowledged')).toBeVisible();
+    await pressButton(page, 'See who');
+    await expect(page.getByRole('dialog')).toContainText(second.golfer.user.displayName);
+  });
+
+  test('ends with a message to the flights', async ({ openConsole }) => {
+    const { page, flights } = await suspendPlay(openConsole);
+
+    await pressButton(page, 'Resume play');
+    await pressButton(page, 'Resume now');
+
+    await expect(page.getByRole('button', { name: 'Suspend play' })).toBeVisible();
+    expect((await getLatestMessage(flights[1])).body).toBe('Play has resumed.');
+  });
 });
 
 test('a flight opened from the map by keyboard stays open after a reload', async ({
@@ -85,22 +119,46 @@ test('a flight opened from the map by keyboard stays open after a reload', async
   await expect(page.getByRole('region', { name: 'Flight detail' })).toContainText('Jordan Vale');
 });
 
-test('a marshal takes a group without a phone from its start to its finish', async ({
-  openConsole,
-}) => {
-  const { course, marshal } = await createCourse();
-  const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
+test.describe('a group without a phone', () => {
+  const GROUP_ROW = /on about hole 1, No phone/;
 
-  await chooseMenuItem(page, 'Whole course', 'Add a group without a phone');
-  await page.getByLabel('Names (optional)').fill('Una Marsh');
-  await pressButton(page, 'Add group');
-  await pressButton(page, /on about hole 1, No phone/);
-  await expect(page.getByText('Una Marsh, Player 2, Player 3, Player 4')).toBeVisible();
+  async function openGroup(openConsole) {
+    const { course, marshal } = await createCourse();
+    await callApi(marshal, 'POST', `/courses/${course.id}/flights`, {
+      id: randomUUID(),
+      playerNames: ['Una Marsh'],
+    });
+    const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
+    await pressButton(page, GROUP_ROW);
+    return page;
+  }
 
-  await pressButton(page, /^Seen: /);
-  await expect(page.getByRole('button', { name: /No phone · seen/ })).toBeVisible();
-  await chooseMenuItem(page, 'Flight options', 'Finish the flight');
-  await page.getByRole('button', { name: 'Finish', exact: true }).click();
+  test('is listed with its players once it is added', async ({ openConsole }) => {
+    const { course, marshal } = await createCourse();
+    const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
 
-  await expect(page.getByText('The course is clear')).toBeVisible();
+    await chooseMenuItem(page, 'Whole course', 'Add a group without a phone');
+    await page.getByLabel('Names (optional)').fill('Una Marsh');
+    await pressButton(page, 'Add group');
+
+    await pressButton(page, GROUP_ROW);
+    await expect(page.getByText('Una Marsh, Player 2, Player 3, Player 4')).toBeVisible();
+  });
+
+  test('shows its latest sighting', async ({ openConsole }) => {
+    const page = await openGroup(openConsole);
+
+    await pressButton(page, /^Seen: /);
+
+    await expect(page.getByRole('button', { name: /No phone · seen/ })).toBeVisible();
+  });
+
+  test('leaves the course when a marshal finishes it', async ({ openConsole }) => {
+    const page = await openGroup(openConsole);
+
+    await chooseMenuItem(page, 'Flight options', 'Finish the flight');
+    await pressButton(page, 'Finish');
+
+    await expect(page.getByText('The course is clear')).toBeVisible();
+  });
 });

@@ -28,8 +28,7 @@ export async function createDraftEvent(settings = {}) {
   return { event, course, organiser, callEvent, localTime: toLocalTime(now, utcOffsetMinutes) };
 }
 
-/** Enters `names`, draws a shotgun start for now and goes live. Returns the flights. */
-export async function startShotgun({ callEvent, localTime }, names) {
+export async function addParticipants({ callEvent }, names) {
   for (const [index, name] of names.entries()) {
     await callEvent('PUT', `/participants/${randomUUID()}`, {
       name,
@@ -38,6 +37,11 @@ export async function startShotgun({ callEvent, localTime }, names) {
       teeSetId: null,
     });
   }
+}
+
+/** Enters `names`, draws a shotgun start for now and goes live. Returns the flights. */
+export async function startShotgun({ callEvent, localTime }, names) {
+  await addParticipants({ callEvent }, names);
   const { flights } = await callEvent('POST', '/draw', {
     startType: 'shotgun',
     order: 'handicap',
@@ -57,12 +61,10 @@ export async function joinEventFlight({ code, participants: [{ id, name }] }) {
 }
 
 /** Scores each of `holes` with the edit that `getEdit(hole)` returns. */
-export function scoreHoles(golfer, { roundId }, holes, getEdit) {
-  return Promise.all(
-    holes.map((hole) =>
-      callApi(golfer, 'PUT', `/rounds/${roundId}/scores/${hole.number}`, getEdit(hole)),
-    ),
-  );
+export async function scoreHoles(golfer, { roundId }, holes, getEdit) {
+  // In sequence: the requests lock one row, so in parallel they would only occupy the server's pool.
+  for (const hole of holes)
+    await callApi(golfer, 'PUT', `/rounds/${roundId}/scores/${hole.number}`, getEdit(hole));
 }
 
 export function chooseStartList(page, lines) {

@@ -6,6 +6,9 @@ import { spreadPressTimes } from './pressTimes';
 
 export { expect };
 
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
+
 function createStorageState(url, apiUrl, session) {
   const values = {
     'preview-api-url': apiUrl,
@@ -45,14 +48,14 @@ export const test = base.extend({
   /** `openPhone(session)` opens the phone app's preview, signed in if a session is given. */
   openPhone: async ({ openDevice }, provide) => {
     await provide((session, path = '/') =>
-      openDevice(URLS.preview + path, session, { viewport: { width: 390, height: 844 } }),
+      openDevice(URLS.preview + path, session, { viewport: PHONE_VIEWPORT }),
     );
   },
 
   /** `openConsole(session, '/overview')` opens a page of the staff console. */
   openConsole: async ({ openDevice }, provide) => {
-    await provide((session, path = '') =>
-      openDevice(URLS.console + path, session, { viewport: { width: 1440, height: 900 } }),
+    await provide((session, path = '', viewport = DESKTOP_VIEWPORT) =>
+      openDevice(URLS.console + path, session, { viewport }),
     );
   },
 });
