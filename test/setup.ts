@@ -17,6 +17,9 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 // The preset reports version 1000, for which React Navigation loads a deprecated module.
 Platform.constants.reactNativeVersion = ReactNativeVersion;
 
+// The preset's is a mock, which would record each of React's calls until the test ends.
+performance.now = Date.now;
+
 // The preset's font scale is 2, at which tables omit columns.
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 

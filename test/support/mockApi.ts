@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { http, HttpResponse } from 'msw';
 
+import { client } from '@/api/generated/client.gen';
 import { useAccountPromptStore } from '@/stores/accountPromptStore';
 import { usePendingRouteStore } from '@/stores/pendingRouteStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
@@ -17,6 +18,10 @@ import { mockServer } from '../../dev/mock-server/server';
 
 // MSW parses a request's URL again for every handler, which is slow with Expo's polyfill.
 globalThis.URL = URL;
+
+// A request that outlives the last test never settles, and its timeout would keep Jest's worker alive.
+const requestController = new AbortController();
+client.setConfig({ signal: requestController.signal });
 
 let isOffline = false;
 
@@ -37,7 +42,10 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-afterAll(() => mockServer.close());
+afterAll(() => {
+  requestController.abort();
+  mockServer.close();
+});
 
 export function setOffline(value = true) {
   isOffline = value;

@@ -50,6 +50,7 @@ export class FlightRuntime {
   private readonly watchdog: TrackingWatchdog;
   private readonly mutex = new Mutex();
   private readonly cleanupFunctions: (() => void)[];
+  private isStopped = false;
 
   constructor(private readonly services: FlightServices) {
     this.access = new LocationAccessMonitor(services.location);
@@ -116,6 +117,7 @@ export class FlightRuntime {
   }
 
   stop(): void {
+    this.isStopped = true;
     for (const runCleanup of this.cleanupFunctions) runCleanup();
     this.stopClient();
   }
@@ -139,7 +141,7 @@ export class FlightRuntime {
       this.access.refreshAccess().catch(reportError),
       this.alertAccess.refreshAccess().catch(reportError),
     ]);
-    if (userId !== getSessionUserId()) return;
+    if (this.isStopped || userId !== getSessionUserId()) return;
 
     const store = createFlightStore(userId, { ...outbox, cachedFlight: cachedFlight ?? null });
     const duty = new DutyClient(storedDuty, storage, this.alertAccess, this.services.notifications);
