@@ -10,9 +10,20 @@ const DEVELOPMENT_IMPORTS = {
 };
 
 const NAVIGATION_IMPORTS = {
-  regex: '^@/navigation/',
+  regex: '(^@|\\.\\./\\.\\.)/navigation/',
   allowTypeImports: true,
   message: 'src/navigation/ imports the screens, so only its types can be imported here.',
+};
+
+const ABBREVIATED_MINUTES = {
+  selector:
+    'Identifier[name=/[a-z]Min$/]:not([name=/(delta|gapAhead|[pP]arTime|teeInterval)Min$/])',
+  message: 'End the name of a duration with Minutes. See the glossary in docs/architecture.md.',
+};
+
+const PAUSED_MUTATIONS = {
+  selector: 'Identifier[name=/^(resumePausedMutations|setMutationDefaults)$/]',
+  message: 'The outbox in src/services/flight/outbox is the only offline queue.',
 };
 
 function restrictImports(files, patterns) {
@@ -24,7 +35,7 @@ function restrictImports(files, patterns) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['server', 'build', '**/dist', '**/.expo', 'src/api/generated']),
+  globalIgnores(['server', 'build', 'test-results', '**/dist', '**/.expo', 'src/api/generated']),
   expoConfig,
   {
     // These rules parse every imported package to repeat checks that tsc already makes.
@@ -49,13 +60,40 @@ module.exports = defineConfig([
     },
   },
   { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: ['src/**', 'packages/**'], rules: { 'no-console': 'error' } },
+  {
+    files: ['src/**', 'packages/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-syntax': ['error', ABBREVIATED_MINUTES, PAUSED_MUTATIONS],
+    },
+  },
+  {
+    files: ['src/{screens,hooks}/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Platform',
+          message: "Branch in a component or service that Jest's android project covers.",
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/hooks/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Program', message: "Move this hook to its resource's folder in src/hooks." },
+      ],
+    },
+  },
   restrictImports(['index.ts', 'index.web.ts', 'src/**'], []),
   restrictImports(
     ['src/screens/**', 'src/components/**'],
     [
       {
-        regex: '^@/(api/generated|stores)',
+        regex: '(^@|\\.\\.)/(api/generated|stores)',
         allowTypeImports: true,
         message: 'Screens and components reach the API and the stores through src/hooks/.',
       },
@@ -65,9 +103,9 @@ module.exports = defineConfig([
   restrictImports(
     ['src/{api,hooks,services,stores,theme,utils}/**'],
     [
-      { regex: '^@/screens/', message: 'Only src/navigation/ imports screens.' },
+      { regex: '(^@|\\.\\.)/screens/', message: 'Only src/navigation/ imports screens.' },
       {
-        regex: '^@/components/',
+        regex: '(^@|\\.\\.)/components/',
         message: 'Components import this layer, so it imports none of them.',
       },
       NAVIGATION_IMPORTS,
