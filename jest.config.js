@@ -48,11 +48,13 @@ function createProject(platform, testMatch) {
 module.exports = {
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
-    // The golfer's screens, and the shared components and adapters that hold all platform branches.
+    // The code that branches on the platform, and the phone's navigators. ESLint keeps such branches
+    // out of screens and hooks.
     createProject('android', [
-      '**/src/{navigation,theme,screens/golfer}/**/*.test.tsx',
-      '**/src/components/{common,forms,map}/**/*.test.tsx',
-      '**/src/services/map/**/*.test.tsx',
+      '**/src/{navigation,theme}/*.test.tsx',
+      '**/src/components/{common,forms}/**/*.test.tsx',
+      '**/src/screens/golfer/StartRoundScreen.test.tsx',
+      '**/src/services/map/phone/*.test.tsx',
       '**/src/services/{location,notifications,storage}/*.test.ts',
     ]),
   ],

@@ -1,16 +1,25 @@
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 
 import { expect } from './support/fixtures';
 import { defineSceneTests } from './support/scenes';
 
-defineSceneTests(async (page, name) => {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    .setLegacyMode()
-    .analyze();
+const FAILING_IMPACTS = ['serious', 'critical'];
 
-  const findings = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+const AXE_OPTIONS = {
+  resultTypes: ['violations'],
+  // This rule is slow, and its findings are never more than moderate.
+  rules: { region: { enabled: false } },
+};
+
+async function listViolations(page) {
+  // Once per document: a second run of the same copy takes about two thirds of the time.
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  return page.evaluate(async (options) => (await window.axe.run(options)).violations, AXE_OPTIONS);
+}
+
+defineSceneTests(async (page, name) => {
+  const findings = (await listViolations(page))
+    .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
     .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
   expect.soft(findings, `axe findings on ${name}`).toEqual([]);
 });

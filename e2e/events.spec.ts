@@ -99,7 +99,9 @@ test('a score entered while closing the event counts in the result', async ({ op
   await page.getByText('Every card is complete.').waitFor();
   await pressButton(page.getByRole('dialog'), 'Close event');
 
-  await expect(page.getByRole('button', { name: '1st place' })).toContainText('Noor Haddad+2 gross');
+  await expect(page.getByRole('button', { name: '1st place' })).toContainText(
+    'Noor Haddad+2 gross',
+  );
 });
 
 test('the results download as CSV', async ({ openConsole }) => {
@@ -111,7 +113,10 @@ test('the results download as CSV', async ({ openConsole }) => {
   expect(await readFile(await (await download).path(), 'utf8')).toMatch(/^1,.*Noor Haddad/m);
 });
 
-test('the clubhouse screen keeps the result after a reload', async ({ openConsole, openDevice }) => {
+test('the clubhouse screen keeps the result after a reload', async ({
+  openConsole,
+  openDevice,
+}) => {
   const page = await openClosedEvent(openConsole);
   await pressButton(page, 'Clubhouse screen');
   await pressButton(page, 'Create link');

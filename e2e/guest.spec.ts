@@ -25,7 +25,8 @@ test("a guest's phone tracks the booked group", async ({ openPhone }) => {
 
   await expect
     .poll(
-      async () => (await callApi(sheet.marshal, 'GET', `/flights/${groups[0].id}`)).progress.lastFix,
+      async () =>
+        (await callApi(sheet.marshal, 'GET', `/flights/${groups[0].id}`)).progress.lastFix,
     )
     .not.toBeNull();
 });

@@ -25,7 +25,9 @@ test.describe('a queue, on a phone', () => {
 
     await pressButton(page, 'Message');
 
-    await expect(page.getByText(/Holding up 2 flights\. Most time lost on 5 and 6\./)).toBeVisible();
+    await expect(
+      page.getByText(/Holding up 2 flights\. Most time lost on 5 and 6\./),
+    ).toBeVisible();
   });
 
   test('the newest message stays in view', async ({ openConsole }) => {
@@ -60,7 +62,13 @@ test.describe('a queue, on a phone', () => {
 
   test('the log names the marshal and the hole of each intervention', async ({ openConsole }) => {
     const { page } = await openQueue(openConsole);
-    for (const name of ['Message', 'Please close the gap', 'Dispatch', 'Ask to skip hole', 'Send request'])
+    for (const name of [
+      'Message',
+      'Please close the gap',
+      'Dispatch',
+      'Ask to skip hole',
+      'Send request',
+    ])
       await pressButton(page, name);
 
     await page.getByRole('tab', { name: 'Interventions' }).click();
@@ -85,7 +93,10 @@ test.describe('a suspension', () => {
   }
 
   test('shows who has not acknowledged it yet', async ({ openConsole }) => {
-    const { page, flights: [first, second] } = await suspendPlay(openConsole);
+    const {
+      page,
+      flights: [first, second],
+    } = await suspendPlay(openConsole);
 
     await acknowledgeLatestMessage(first);
 

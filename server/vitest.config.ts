@@ -16,6 +16,7 @@ export default defineConfig({
   },
   test: {
     include: ['{src,dev,test,benchmark}/**/*.test.ts'],
+    globalSetup: 'test/support/globalSetup.ts',
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     // Each file starts its own application, so files can share loaded modules.
     isolate: false,

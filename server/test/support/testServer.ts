@@ -1,6 +1,6 @@
 import { SchedulerRegistry } from '@nestjs/schedule';
 import request from 'supertest';
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, inject } from 'vitest';
 
 import { createTemporaryDatabase } from '../../dev/databases.ts';
 import { startSmtpInbox } from '../../dev/smtpInbox.ts';
@@ -28,7 +28,9 @@ export function useTestServer(environmentOverrides = {}, prepareDatabase = undef
   let temporaryDatabase;
 
   beforeAll(async () => {
-    temporaryDatabase = await createTemporaryDatabase();
+    temporaryDatabase = await createTemporaryDatabase(
+      prepareDatabase ? undefined : inject('templateDatabaseName'),
+    );
     await prepareDatabase?.(temporaryDatabase.url);
     const inbox = await startSmtpInbox();
     const environment = {
