@@ -1,3 +1,4 @@
+import type { FlightPace } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 
 import type { Session } from '../access/sessions.repository.ts';
@@ -18,6 +19,8 @@ import {
 import { resolveRecordedTime } from '../flights/record/recordedTime.ts';
 import { MessagesService } from '../messages/messages.service.ts';
 import { PaceService } from '../pace/pace.service.ts';
+import type { Room } from '../realtime/realtime.schemas.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
 import { FixesRepository } from './fixes.repository.ts';
 import type { FixBatch, FixBatchResult } from './fixes.schemas.ts';
 import { completeUpload, type FixUpload, listUploadInputs } from './fixUpload.ts';
@@ -31,6 +34,7 @@ export class FixesService {
     private readonly notifier: FlightsNotifier,
     private readonly messages: MessagesService,
     private readonly pace: PaceService,
+    private readonly realtime: RealtimeService,
   ) {}
 
   async uploadFixes(session: Session, batch: FixBatch): Promise<FixBatchResult> {
@@ -55,6 +59,10 @@ export class FixesService {
     const deviceRole = getDeviceRole(after.primaryDevice, session);
     const needsUpdate =
       version < after.changeVersion || deviceRole !== getDeviceRole(before.primaryDevice, session);
+    const pace = batch.needsPace ? await this.pace.getFlightPace(flightId, after) : undefined;
+    // With unacknowledged messages, the partners must upload in order to receive them.
+    if (pace && !hasMessages && progress.lastFix !== before.progress.lastFix)
+      this.reportToPartners(after, pace, session.userId);
     return {
       deviceRole,
       version: after.version,
@@ -62,9 +70,23 @@ export class FixesService {
       lastFixAt: progress.lastFix?.at ?? null,
       messages: hasMessages ? await this.messages.listUnacknowledgedMessages(flightId) : [],
       suspensions: after.suspensions,
-      pace: batch.needsPace ? await this.pace.getFlightPace(flightId, after) : undefined,
+      pace,
       update: needsUpdate ? { plan, progress } : undefined,
     };
+  }
+
+  private reportToPartners(state: FlightState, pace: FlightPace, senderId: string): void {
+    const { id: flightId, playerIds, changeVersion, suspensions, progress } = state;
+    const rooms = playerIds.filter((id) => id !== senderId).map((id): Room => `user:${id}`);
+    if (!progress.lastFix || rooms.length === 0) return;
+    this.realtime.emitEvent(rooms, 'flight:report', {
+      flightId,
+      changeVersion,
+      serverTime: Date.now(),
+      lastFix: progress.lastFix,
+      pace,
+      suspensions,
+    });
   }
 
   /** Fixes in order take a versioned write. A conflict or any other upload takes the flight's lock. */

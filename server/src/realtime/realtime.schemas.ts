@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { idSchema, timedPositionSchema, timestampSchema } from '../http/schemas.ts';
 import { messageSchema } from '../payloads/message.schemas.ts';
-import { suspensionSchema } from '../pace/pace.schemas.ts';
+import { flightPaceSchema, suspensionSchema } from '../pace/pace.schemas.ts';
 import { scoreEntrySchema } from '../payloads/scoreEntry.schemas.ts';
 
 const flightUpdateSchema = z
@@ -16,6 +16,20 @@ const flightUpdateSchema = z
   .meta({ id: 'FlightUpdate' });
 export type FlightUpdate = z.infer<typeof flightUpdateSchema>;
 
+const trackingReportSchema = z
+  .object({
+    flightId: idSchema,
+    changeVersion: z.int().describe("The flight's version at its last change other than a position"),
+    serverTime: timestampSchema,
+    lastFix: timedPositionSchema,
+    pace: flightPaceSchema,
+    suspensions: z.array(suspensionSchema),
+  })
+  .meta({
+    id: 'TrackingReport',
+    description: "Sent to the partners of the tracking phone, in place of their own uploads' responses",
+  });
+
 /** The time of the change, for events about data that has no version counter. */
 const version = timestampSchema;
 
@@ -23,6 +37,7 @@ const version = timestampSchema;
 export const socketEventsSchema = z
   .object({
     'flight:update': z.object({ flights: z.array(flightUpdateSchema) }),
+    'flight:report': trackingReportSchema,
     'message:new': z.object({ message: messageSchema, version }),
     'message:ack': z.object({ message: messageSchema, version }),
     'intervention:new': z.object({ flightId: idSchema, version }),

@@ -1,8 +1,8 @@
-import { applyFlightInputs, type Fix, type FlightInput } from '@fairpace/domain';
+import { applyFlightInputs, type Fix, type FlightInput, MS_PER_SECOND } from '@fairpace/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { pickBy, union } from 'es-toolkit';
 
-import type { FixBatchResult, Flight, Message, Suspension } from '@/api/generated';
+import type { FixBatchResult, Flight, Message, Suspension, TrackingReport } from '@/api/generated';
 import { getServerTime } from '@/stores/clockStore';
 
 import type { UserStorage } from '../storage/userStorage';
@@ -17,6 +17,8 @@ import type { CachedFlight } from './types';
 /** One value for each property of `CachedFlight`, so that a fix does not rewrite the course. */
 const COLLECTION = 'round'; // The name is part of the stored format.
 const MAX_SAVED_ENTRY_COUNT = 100;
+/** A tracking phone causes a report every minute. This allows for one missed fix. */
+const TRACKING_REPORT_TIMEOUT_MS = 80 * MS_PER_SECOND;
 
 export async function readCachedFlight(storage: UserStorage): Promise<CachedFlight | null> {
   const cachedFlight = await storage.readValues<CachedFlight>(COLLECTION);
@@ -36,6 +38,7 @@ function applyInputs(cachedFlight: CachedFlight, inputs: FlightInput[]): Flight 
 export class FlightCache {
   /** True after a fix response reported a change, until the whole flight is stored again. */
   isFlightOutdated = false;
+  private trackingReport: TrackingReport | null = null;
 
   constructor(
     private readonly store: FlightStore,
@@ -126,6 +129,25 @@ export class FlightCache {
         syncedAt: getServerTime(),
       };
     });
+  }
+
+  /** Ignores a report after a change that the phone lacks, so that its own upload fetches it. */
+  storeTrackingReport(report: TrackingReport): Promise<void> {
+    const { flightId, changeVersion, serverTime, pace } = report;
+    return this.storeResponse(flightId, ({ flight }) => {
+      if (flight.deviceRole === 'primary' || flight.version < changeVersion) return {};
+      this.trackingReport = report;
+      const suspensions = keepRecentSuspensions(flight.suspensions, report);
+      return { flight: { ...flight, serverTime, pace, suspensions }, syncedAt: getServerTime() };
+    });
+  }
+
+  /** The latest report, while it shows that a partner's phone tracks the open flight. */
+  findTrackingReport(): TrackingReport | null {
+    const report = this.trackingReport;
+    const flight = this.store.getState().cachedFlight?.flight;
+    if (!report || report.flightId !== flight?.id || flight.deviceRole === 'primary') return null;
+    return getServerTime() - report.lastFix.at <= TRACKING_REPORT_TIMEOUT_MS ? report : null;
   }
 
   storeMessages(flightId: string, messages: Message[]): Promise<void> {

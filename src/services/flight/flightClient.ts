@@ -107,7 +107,7 @@ export class FlightClient {
 
   async sendHeartbeat(): Promise<void> {
     const { cachedFlight } = this.store.getState();
-    if (cachedFlight && this.tracker.isTracking())
+    if (cachedFlight && this.tracker.isTracking() && !this.cache.findTrackingReport())
       await this.transport.sendHeartbeatIfDue(cachedFlight.flight.id).catch(this.handleError);
   }
 

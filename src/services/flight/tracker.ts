@@ -9,6 +9,7 @@ import {
   INITIAL_START_HOLE_STATE,
   isFixDue,
   isFixReportable,
+  isWithGroup,
   MS_PER_MINUTE,
   MS_PER_SECOND,
   type StartHoleState,
@@ -56,6 +57,7 @@ export class Tracker {
   /** Null once the golfer has answered the offer. */
   private startHole: StartHoleState | null = INITIAL_START_HOLE_STATE;
   private lastFixAt: Timestamp | null = null;
+  private partnerCheck: { reportedAt: Timestamp; isNearby: boolean } | null = null;
 
   constructor(
     private readonly store: FlightStore,
@@ -101,6 +103,15 @@ export class Tracker {
       this.store.setState({ startHoleOffer });
   }
 
+  /** The server would discard such a device's fixes. The first position after each report decides. */
+  private isWithTrackingPartner(fix: Fix): boolean {
+    const report = this.cache.findTrackingReport();
+    if (!report) return false;
+    if (this.partnerCheck?.reportedAt !== report.serverTime)
+      this.partnerCheck = { reportedAt: report.serverTime, isNearby: isWithGroup(report, fix) };
+    return this.partnerCheck.isNearby;
+  }
+
   private async recordFix(fix: Fix): Promise<void> {
     const { cachedFlight, progress } = this.store.getState();
     // The system's first position can be a cached one from before the flight.
@@ -123,6 +134,7 @@ export class Tracker {
     const isStandby =
       cachedFlight.flight.deviceRole !== 'primary' &&
       fix.at - cachedFlight.syncedAt <= STANDBY_OFFLINE_TIMEOUT_MS;
+    if (this.isWithTrackingPartner(fix)) return;
     if (!isFixDue(fix.at, this.lastFixAt, getFixIntervalMs(isStandby))) return;
     if (!isFixReportable(progress, fix, context)) {
       this.missedStart = detectMissedStart(this.missedStart, fix, progress, context);

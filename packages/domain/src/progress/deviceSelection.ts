@@ -47,7 +47,7 @@ export function findMovement(
   return movements.find((movement) => movement.deviceId === deviceId);
 }
 
-function isWithGroup({ lastFix }: FlightProgress, fix: Fix): boolean {
+export function isWithGroup({ lastFix }: Pick<FlightProgress, 'lastFix'>, fix: Fix): boolean {
   return lastFix !== null && calculateDistanceMeters(lastFix, fix) <= GROUP_RADIUS_METERS;
 }
 
