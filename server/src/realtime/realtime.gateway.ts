@@ -8,6 +8,7 @@ import { AccessService } from '../access/access.service.ts';
 import type { Session } from '../access/sessions.repository.ts';
 import { type DomainEvent, DomainEvents } from '../domainEvents/domainEvents.ts';
 import { ApiError } from '../errors/apiError.ts';
+import { JobRunner } from '../jobs/jobRunner.ts';
 import type { Room, SocketEvents } from './realtime.schemas.ts';
 import { RoomsRepository } from './rooms.repository.ts';
 import { ThrottledQueue } from './throttledQueue.ts';
@@ -51,6 +52,7 @@ export class RealtimeGateway implements OnGatewayInit, OnModuleDestroy {
     private readonly access: AccessService,
     private readonly rooms: RoomsRepository,
     private readonly events: DomainEvents,
+    private readonly jobs: JobRunner,
   ) {}
 
   afterInit(): void {
@@ -83,8 +85,8 @@ export class RealtimeGateway implements OnGatewayInit, OnModuleDestroy {
 
   @Interval(ROOM_SYNC_INTERVAL_MS)
   async syncAllSockets(): Promise<void> {
-    for (const sockets of chunk(this.listLocalSockets(), ROOM_SYNC_BATCH_SIZE))
-      await this.syncRooms(sockets);
+    const batches = chunk(this.listLocalSockets(), ROOM_SYNC_BATCH_SIZE);
+    await this.jobs.processItems(batches, (sockets) => this.syncRooms(sockets));
   }
 
   private receiveMessage(message: RelayedMessage): void {
