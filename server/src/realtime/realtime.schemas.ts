@@ -19,7 +19,9 @@ export type FlightUpdate = z.infer<typeof flightUpdateSchema>;
 const trackingReportSchema = z
   .object({
     flightId: idSchema,
-    changeVersion: z.int().describe("The flight's version at its last change other than a position"),
+    changeVersion: z
+      .int()
+      .describe("The flight's version at its last change other than a position"),
     serverTime: timestampSchema,
     lastFix: timedPositionSchema,
     pace: flightPaceSchema,
@@ -27,7 +29,8 @@ const trackingReportSchema = z
   })
   .meta({
     id: 'TrackingReport',
-    description: "Sent to the partners of the tracking phone, in place of their own uploads' responses",
+    description:
+      "Sent to the partners of the tracking phone, in place of their own uploads' responses",
   });
 
 /** The time of the change, for events about data that has no version counter. */

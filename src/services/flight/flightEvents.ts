@@ -42,7 +42,10 @@ export function subscribeToFlightEvents(
       if (flights.some(isOpenFlight))
         void sender.waitUntilIdle().then(() => refreshResource('flight'));
     }),
-    socket.subscribe('flight:report', (report) => void cache.storeTrackingReport(report).catch(handleError)),
+    socket.subscribe(
+      'flight:report',
+      (report) => void cache.storeTrackingReport(report).catch(handleError),
+    ),
     socket.subscribe('scorecard:update', (update) => {
       if (!update.savedEntry) outbox.requeueLateScores().catch(handleError);
       if (!isOpenFlight(update)) return;

@@ -6,7 +6,12 @@ export {
 } from './abandonment.ts';
 export * from './applyFlightInput.ts';
 export { createFlightProgress } from './detectorState.ts';
-export { FAILOVER_TIMEOUT_MS, findMovement, isRedundantFix, isWithGroup } from './deviceSelection.ts';
+export {
+  FAILOVER_TIMEOUT_MS,
+  findMovement,
+  isRedundantFix,
+  isWithGroup,
+} from './deviceSelection.ts';
 export * from './fixFilter.ts';
 export * from './flightRecord.ts';
 export * from './missedStart.ts';
