@@ -15,9 +15,9 @@ import { EventsService } from '#server/events/events.service';
 import { EventFlightsRepository } from '#server/events/flights/eventFlights.repository';
 import { EventFlightsService } from '#server/events/flights/eventFlights.service';
 import { ParticipantsService } from '#server/events/participants/participants.service';
-import { ScoreEntriesRepository } from '#server/rounds/scoreEntries.repository';
+import { ScoreEntriesRepository } from '#server/rounds/scores/scoreEntries.repository';
 
-import { holdsCard } from '#server/rounds/scoreRules';
+import { holdsCard } from '#server/rounds/scores/scoreRules';
 import { drawScore, type SimulatedPlayer } from '../simulation/players.ts';
 import { createRandomSource } from '../simulation/random.ts';
 import type { SeededClub } from './clubs.ts';

@@ -10,7 +10,7 @@ import { chunk } from 'es-toolkit';
 import type { FixBatch, FixBatchResult } from '#server/fixes/fixes.schemas';
 import type { FlightCommandRequest } from '#server/flights/schemas/commands.schemas';
 import type { Flight } from '#server/flights/schemas/flights.schemas';
-import type { PlayerCard } from '#server/rounds/scores.schemas';
+import type { PlayerCard } from '#server/rounds/scores/scores.schemas';
 
 import type { ApiClient } from '../apiClient.ts';
 import { drawScore } from '../simulation/players.ts';

@@ -4,7 +4,7 @@ import { AllowRoles, AllowSignedIn, CurrentSession } from '../access/accessRules
 import type { Session } from '../access/sessions.repository.ts';
 import { CLUB_ROLES } from '../database/schema/index.ts';
 import { IdParam, Returns, ReturnsList } from '../http/decorators.ts';
-import { CourseDirectoryService } from './courseDirectory.service.ts';
+import { CourseDirectoryService } from './directory/courseDirectory.service.ts';
 import {
   courseSchema,
   type CourseSearchQuery,

@@ -6,7 +6,7 @@ import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { FlightProgressService } from '../flights/record/flightProgress.service.ts';
 import { FlightStatesRepository } from '../flights/state/flightStates.repository.ts';
-import { ScoresService } from '../rounds/scores.service.ts';
+import { ScoresService } from '../rounds/scores/scores.service.ts';
 import { resolveClientTime } from './clientTime.ts';
 import { InterventionsRepository } from './interventions.repository.ts';
 import { InterventionsService, type StaffAction } from './interventions.service.ts';

@@ -9,8 +9,8 @@ import {
 import { sortBy } from 'es-toolkit';
 
 import type { CardFlight, CardRound } from './rounds.repository.ts';
-import { holdsCard } from './scoreRules.ts';
-import type { PlayerCard } from './scores.schemas.ts';
+import { holdsCard } from './scores/scoreRules.ts';
+import type { PlayerCard } from './scores/scores.schemas.ts';
 
 export type CardColumn = Omit<PlayerCard, 'entries'> & Pick<CardRound, 'cardRoundId'>;
 

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { idSchema, localDateSchema } from '../http/schemas.ts';
 import { flightPaceSchema } from '../pace/pace.schemas.ts';
 import { sponsorSchema } from '../sponsors/sponsors.schemas.ts';
-import { playerCardSchema } from './scores.schemas.ts';
+import { playerCardSchema } from './scores/scores.schemas.ts';
 
 const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 100;

@@ -24,8 +24,8 @@ import type {
   RoundSummary,
 } from './roundHistory.schemas.ts';
 import { ScorecardsService } from './scorecards.service.ts';
-import { ScoreEntriesRepository } from './scoreEntries.repository.ts';
-import { requireRound } from './scoreRules.ts';
+import { ScoreEntriesRepository } from './scores/scoreEntries.repository.ts';
+import { requireRound } from './scores/scoreRules.ts';
 
 /** As many rounds as a handicap record holds. */
 const RECENT_ROUND_COUNT = 20;

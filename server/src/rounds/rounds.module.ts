@@ -3,26 +3,26 @@ import { Module } from '@nestjs/common';
 import { FlightsModule } from '../flights/flights.module.ts';
 import { PaceModule } from '../pace/pace.module.ts';
 import { SponsorsModule } from '../sponsors/sponsors.module.ts';
-import { ContestEntriesRepository } from './contestEntries.repository.ts';
-import { CorrectionsService } from './corrections.service.ts';
-import { EntryLocker } from './entryLocker.ts';
+import { ContestEntriesRepository } from './scores/contestEntries.repository.ts';
+import { CorrectionsService } from './scores/corrections.service.ts';
+import { EntryLocker } from './scores/entryLocker.ts';
 import { EventVersionsRepository } from './eventVersions.repository.ts';
 import { GameController } from './game/game.controller.ts';
 import { GameRepository } from './game/game.repository.ts';
 import { GameService } from './game/game.service.ts';
-import { LateScoresRepository } from './lateScores.repository.ts';
+import { LateScoresRepository } from './scores/lateScores.repository.ts';
 import { LeaderboardNotifier } from './leaderboardNotifier.ts';
 import { RoundHistoryController } from './roundHistory.controller.ts';
 import { RoundHistoryRepository } from './roundHistory.repository.ts';
 import { RoundHistoryService } from './roundHistory.service.ts';
 import { RoundsRepository } from './rounds.repository.ts';
 import { ScorecardsService } from './scorecards.service.ts';
-import { ScoreEntriesRepository } from './scoreEntries.repository.ts';
-import { ScoreMovesService } from './scoreMoves.service.ts';
-import { ScoresController } from './scores.controller.ts';
-import { ScoresService } from './scores.service.ts';
-import { ScoresNotifier } from './scoresNotifier.ts';
-import { ScoringRightsRepository } from './scoringRights.repository.ts';
+import { ScoreEntriesRepository } from './scores/scoreEntries.repository.ts';
+import { ScoreMovesService } from './scores/scoreMoves.service.ts';
+import { ScoresController } from './scores/scores.controller.ts';
+import { ScoresService } from './scores/scores.service.ts';
+import { ScoresNotifier } from './scores/scoresNotifier.ts';
+import { ScoringRightsRepository } from './scores/scoringRights.repository.ts';
 
 @Module({
   imports: [FlightsModule, PaceModule, SponsorsModule],

@@ -20,7 +20,7 @@ import {
 } from '../database/schema/index.ts';
 import type { FlightRow } from '../flights/state/flights.repository.ts';
 import { PLAYER_NAME } from '../pace/pace.sql.ts';
-import type { PlayerCard } from './scores.schemas.ts';
+import type { PlayerCard } from './scores/scores.schemas.ts';
 
 export interface CardRound extends Omit<PlayerCard, 'entries' | 'teamNumber' | 'teammateRoundIds'> {
   flightId: string;

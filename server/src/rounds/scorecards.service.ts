@@ -4,11 +4,11 @@ import { groupBy } from 'es-toolkit';
 
 import { requireFlight } from '../errors/requireFlight.ts';
 import { type CardColumn, listCardColumns } from './cardColumns.ts';
-import { ContestEntriesRepository } from './contestEntries.repository.ts';
+import { ContestEntriesRepository } from './scores/contestEntries.repository.ts';
 import { type CardFlight, RoundsRepository } from './rounds.repository.ts';
-import { ScoreEntriesRepository } from './scoreEntries.repository.ts';
-import { getEventClosedAt, isOnScorecard, requireRound } from './scoreRules.ts';
-import type { PlayerCard, Scorecard } from './scores.schemas.ts';
+import { ScoreEntriesRepository } from './scores/scoreEntries.repository.ts';
+import { getEventClosedAt, isOnScorecard, requireRound } from './scores/scoreRules.ts';
+import type { PlayerCard, Scorecard } from './scores/scores.schemas.ts';
 
 @Injectable()
 export class ScorecardsService {

@@ -10,8 +10,8 @@ import {
   serializeOsmXml,
   serializeOverpassJson,
 } from '../../dev/demoCourses/osmFiles.ts';
-import { courseDraftSchema } from '../../src/courses/courseSetup.schemas.ts';
-import { exportCourse } from '../../src/courses/exportCourse.ts';
+import { courseDraftSchema } from '../../src/courses/setup/courseSetup.schemas.ts';
+import { exportCourse } from '../../src/courses/setup/exportCourse.ts';
 import { ApiError } from '../../src/errors/apiError.ts';
 import {
   createCircleWay,

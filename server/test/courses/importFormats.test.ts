@@ -9,7 +9,7 @@ import {
   serializeOsmXml,
   serializeOverpassJson,
 } from '../../dev/demoCourses/osmFiles.ts';
-import { exportCourse } from '../../src/courses/exportCourse.ts';
+import { exportCourse } from '../../src/courses/setup/exportCourse.ts';
 import { parseCourseFile } from '../../src/courses/import/parseCourseFile.ts';
 import { createCircleWay, createHoleWay, createPoint, parseText } from '../support/courseFiles.ts';
 

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 
 import { summarizeCourseFile } from '../../dev/summarizeCourseFile.ts';
-import { exportCourse } from '../../src/courses/exportCourse.ts';
+import { exportCourse } from '../../src/courses/setup/exportCourse.ts';
 import {
   createCircleWay,
   createHoleWay,

@@ -3,7 +3,7 @@ import { randomInt, randomLcg } from 'd3-random';
 import { range, sum } from 'es-toolkit';
 import { expect, it } from 'vitest';
 
-import { ScoreEntriesRepository } from '../../src/rounds/scoreEntries.repository.ts';
+import { ScoreEntriesRepository } from '../../src/rounds/scores/scoreEntries.repository.ts';
 import {
   createEvent,
   DRAW,

@@ -1,7 +1,7 @@
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@fairpace/domain';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { ScoresService } from '../../src/rounds/scores.service.ts';
+import { ScoresService } from '../../src/rounds/scores/scores.service.ts';
 import { createUser } from '../support/accounts.ts';
 import { createCourse } from '../support/courses.ts';
 import { createFlight, getFlight } from '../support/flights.ts';

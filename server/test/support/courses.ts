@@ -11,7 +11,7 @@ import {
 import { omit } from 'es-toolkit';
 
 import { MIDDAY_TIME_ZONE } from '../../dev/middayTimeZone.ts';
-import { CourseSetupService } from '../../src/courses/courseSetup.service.ts';
+import { CourseSetupService } from '../../src/courses/setup/courseSetup.service.ts';
 import { getLocalDate } from '../../src/courses/localTime.ts';
 import { createClub } from './accounts.ts';
 

@@ -4,7 +4,7 @@ import { setAccountPrompt, useAccountPrompt } from '@/hooks/account/useAccountPr
 import { useOptionalUser } from '@/hooks/account/useSession';
 
 // Loaded on demand, so that the console starts without the form libraries.
-const PasswordDialog = lazy(() => import('./PasswordDialog'));
+const PasswordDialog = lazy(() => import('./profile/PasswordDialog'));
 
 const DESCRIPTIONS = {
   password_cleared:

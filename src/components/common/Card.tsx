@@ -5,7 +5,7 @@ import { radii, spacing, useAppTheme } from '@/theme';
 
 import { SurfaceColorContext } from './contexts';
 import SectionHeading from './SectionHeading';
-import Touchable from './Touchable';
+import Touchable from './controls/Touchable';
 
 interface CardProps {
   title?: string;

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, spacing, useAppTheme, type Tone } from '@/theme';
 
-import Button, { type ButtonProps } from './Button';
+import Button, { type ButtonProps } from './controls/Button';
 import Icon, { type IconName } from './Icon';
 import Row from './Row';
 import Text from './Text';

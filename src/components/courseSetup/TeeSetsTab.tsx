@@ -23,7 +23,7 @@ import {
 } from '@/components/common';
 import { SelectField, TextField } from '@/components/forms';
 
-import ProblemNotice from './ProblemNotice';
+import ProblemNotice from './problems/ProblemNotice';
 import TeeSwatch from './TeeSwatch';
 import type { CourseForm } from './useCourseForm';
 

@@ -10,7 +10,7 @@ import { chunk, compact, isEqual, lowerCase, omit, partition, sumBy } from 'es-t
 
 import { formatCount, formatDuration, joinDetails } from '@/utils';
 
-import { calculateTotals } from './holeTotals';
+import { calculateTotals } from './holes/holeTotals';
 
 /** About one metre. */
 const COORDINATE_DECIMALS = 5;

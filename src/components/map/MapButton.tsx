@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import IconButton, { type IconButtonProps } from '@/components/common/IconButton';
+import IconButton, { type IconButtonProps } from '@/components/common/controls/IconButton';
 import { useAppTheme } from '@/theme';
 
 interface MapButtonProps extends Pick<

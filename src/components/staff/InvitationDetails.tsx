@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { InvitationPreview } from '@/api/generated';
 import FactList from '@/components/account/FactList';
-import NewProfileForm from '@/components/account/NewProfileForm';
-import OpenAppButton from '@/components/account/OpenAppButton';
-import SignedInNotice from '@/components/account/SignedInNotice';
+import NewProfileForm from '@/components/account/signIn/NewProfileForm';
+import OpenAppButton from '@/components/account/signIn/OpenAppButton';
+import SignedInNotice from '@/components/account/signIn/SignedInNotice';
 import { Button, Card, Strong, Text } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { AuthLayout } from '@/components/layout';

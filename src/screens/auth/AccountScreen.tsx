@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import AccountCard from '@/components/account/AccountCard';
-import DistanceUnitCard from '@/components/account/DistanceUnitCard';
-import PrivacyCard from '@/components/account/PrivacyCard';
+import AccountCard from '@/components/account/profile/AccountCard';
+import DistanceUnitCard from '@/components/account/profile/DistanceUnitCard';
+import PrivacyCard from '@/components/account/profile/PrivacyCard';
 import { Button, Column } from '@/components/common';
 import { ConsolePage } from '@/components/layout';
 import { useSignOut } from '@/hooks/account/useSignOut';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { getErrorCode } from '@/api/errors';
-import InvalidLinkView from '@/components/account/InvalidLinkView';
+import InvalidLinkView from '@/components/account/signIn/InvalidLinkView';
 import { QueryView, SkeletonList } from '@/components/common';
 import { AuthLayout } from '@/components/layout';
 import InvitationDetails from '@/components/staff/InvitationDetails';

@@ -1,8 +1,8 @@
 import { codeField } from '@fairpace/domain';
 import type { ReactElement } from 'react';
 
-import OpenAppButton from '@/components/account/OpenAppButton';
-import StoreButtons from '@/components/account/StoreButtons';
+import OpenAppButton from '@/components/account/signIn/OpenAppButton';
+import StoreButtons from '@/components/account/signIn/StoreButtons';
 import { Card } from '@/components/common';
 import { AuthLayout } from '@/components/layout';
 import JoinCode from '@/components/players/JoinCode';

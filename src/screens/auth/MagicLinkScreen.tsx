@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { getErrorCode } from '@/api/errors';
-import InvalidLinkView from '@/components/account/InvalidLinkView';
-import NewProfileStep from '@/components/account/NewProfileStep';
-import OpenAppButton from '@/components/account/OpenAppButton';
-import { isProfileRequired } from '@/components/account/redemption';
-import SignedInNotice from '@/components/account/SignedInNotice';
+import InvalidLinkView from '@/components/account/signIn/InvalidLinkView';
+import NewProfileStep from '@/components/account/signIn/NewProfileStep';
+import OpenAppButton from '@/components/account/signIn/OpenAppButton';
+import { isProfileRequired } from '@/components/account/signIn/redemption';
+import SignedInNotice from '@/components/account/signIn/SignedInNotice';
 import { Button, useBreakpoint } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { AuthLayout } from '@/components/layout';

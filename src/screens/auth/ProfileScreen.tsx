@@ -1,12 +1,12 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
-import AccountCard from '@/components/account/AccountCard';
-import DistanceUnitCard from '@/components/account/DistanceUnitCard';
-import GuestCard from '@/components/account/GuestCard';
-import PrivacyCard from '@/components/account/PrivacyCard';
-import ProfileHero from '@/components/account/ProfileHero';
-import StaffAccessCard from '@/components/account/StaffAccessCard';
+import AccountCard from '@/components/account/profile/AccountCard';
+import DistanceUnitCard from '@/components/account/profile/DistanceUnitCard';
+import GuestCard from '@/components/account/profile/GuestCard';
+import PrivacyCard from '@/components/account/profile/PrivacyCard';
+import ProfileHero from '@/components/account/profile/ProfileHero';
+import StaffAccessCard from '@/components/account/profile/StaffAccessCard';
 import { Button, Card, Text } from '@/components/common';
 import { Screen } from '@/components/layout';
 import OwnCardChoice from '@/components/players/OwnCardChoice';

@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import AccountDeletedView from '@/components/account/AccountDeletedView';
-import EmailCodeStep from '@/components/account/EmailCodeStep';
-import EndedSessionNotice from '@/components/account/EndedSessionNotice';
-import SignInForm from '@/components/account/SignInForm';
+import EmailCodeStep from '@/components/account/signIn/EmailCodeStep';
+import EndedSessionNotice from '@/components/account/signIn/EndedSessionNotice';
+import SignInForm from '@/components/account/signIn/SignInForm';
 import TextLink from '@/components/account/TextLink';
 import { Button, Notice } from '@/components/common';
 import { AuthLayout } from '@/components/layout';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { getErrorCode } from '@/api/errors';
-import InvalidLinkView from '@/components/account/InvalidLinkView';
+import InvalidLinkView from '@/components/account/signIn/InvalidLinkView';
 import { Button, Notice } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { AuthLayout } from '@/components/layout';

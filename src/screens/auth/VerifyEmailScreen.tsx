@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { getErrorCode } from '@/api/errors';
-import InvalidLinkView from '@/components/account/InvalidLinkView';
-import OpenAppButton from '@/components/account/OpenAppButton';
+import InvalidLinkView from '@/components/account/signIn/InvalidLinkView';
+import OpenAppButton from '@/components/account/signIn/OpenAppButton';
 import { Button, Notice } from '@/components/common';
 import { FormError } from '@/components/forms';
 import { AuthLayout } from '@/components/layout';

@@ -3,8 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import GuestCard from '@/components/account/GuestCard';
-import StaffAccessCard from '@/components/account/StaffAccessCard';
+import GuestCard from '@/components/account/profile/GuestCard';
+import StaffAccessCard from '@/components/account/profile/StaffAccessCard';
 import {
   Button,
   Column,
@@ -15,7 +15,7 @@ import {
   SkeletonList,
   SkeletonTiles,
 } from '@/components/common';
-import PagingFooter from '@/components/common/PagingFooter';
+import PagingFooter from '@/components/common/lists/PagingFooter';
 import ActiveFlightCard from '@/components/home/ActiveFlightCard';
 import BookingCards from '@/components/home/BookingCards';
 import HomeGreeting from '@/components/home/HomeGreeting';

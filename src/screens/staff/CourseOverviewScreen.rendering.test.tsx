@@ -3,8 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range, uniq } from 'es-toolkit';
 import { Dimensions } from 'react-native';
 
-import IconButton from '@/components/common/IconButton';
-import ListRow from '@/components/common/ListRow';
+import IconButton from '@/components/common/controls/IconButton';
+import ListRow from '@/components/common/lists/ListRow';
 import StatTile from '@/components/common/StatTile';
 import Text from '@/components/common/Text';
 import MarkerContent from '@/services/map/MarkerContent';
@@ -19,9 +19,11 @@ function mockRenderSpy(modulePath) {
   return { ...actual, __esModule: true, default: jest.fn(actual.default) };
 }
 
-jest.mock('@/components/common/IconButton', () => mockRenderSpy('@/components/common/IconButton'));
+jest.mock('@/components/common/controls/IconButton', () =>
+  mockRenderSpy('@/components/common/IconButton'),
+);
 jest.mock('@/components/common/Text', () => mockRenderSpy('@/components/common/Text'));
-jest.mock('@/components/common/ListRow', () => mockRenderSpy('@/components/common/ListRow'));
+jest.mock('@/components/common/lists/ListRow', () => mockRenderSpy('@/components/common/ListRow'));
 jest.mock('@/components/common/StatTile', () => mockRenderSpy('@/components/common/StatTile'));
 jest.mock('@/services/map/MarkerContent', () => mockRenderSpy('@/services/map/MarkerContent'));
 // A tick of the clock would count as a render that the update caused.

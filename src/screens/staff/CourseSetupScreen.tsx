@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 
 import CourseLoader from '@/components/courseSetup/CourseLoader';
-import NewCoursePage from '@/components/courseSetup/NewCoursePage';
+import NewCoursePage from '@/components/courseSetup/newCourse/NewCoursePage';
 import { SETUP_TABS } from '@/components/courseSetup/setupTabs';
 import { useStaffScope } from '@/hooks/staff/useStaffScope';
 import type { StaffScreenProps } from '@/navigation/staff/types';

@@ -12,7 +12,7 @@ import {
 } from '@fairpace/domain';
 import { groupBy, sortBy } from 'es-toolkit';
 
-import type { ImportedCourse } from '../courseSetup.schemas.ts';
+import type { ImportedCourse } from '../setup/courseSetup.schemas.ts';
 import { buildHole } from './buildHole.ts';
 import { getNineLabel } from './combineNines.ts';
 import { appendNameSuffix, inferCourseSettings, inferSiteSettings } from './courseSettings.ts';

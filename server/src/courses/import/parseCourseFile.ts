@@ -3,7 +3,7 @@ import { decodeBuffer } from 'encoding-sniffer';
 import * as z from 'zod';
 
 import { ApiError } from '../../errors/apiError.ts';
-import type { ImportedCourse } from '../courseSetup.schemas.ts';
+import type { ImportedCourse } from '../setup/courseSetup.schemas.ts';
 import { importFeatures } from './importFeatures.ts';
 import { parseJson, parseValue } from './parseJson.ts';
 import { readExportedCourse } from './readExportedCourse.ts';

@@ -2,7 +2,7 @@ import type { Area, Hazard, HoleDraft, LatLng } from '@fairpace/domain';
 import { range } from 'es-toolkit';
 
 import { courseSettingsSchema } from '../courses.schemas.ts';
-import { courseDraftSchema, type ImportedCourse } from '../courseSetup.schemas.ts';
+import { courseDraftSchema, type ImportedCourse } from '../setup/courseSetup.schemas.ts';
 import { courseShapesSchema } from '../mapShapes.schemas.ts';
 import { isClosedLine } from './assembleRings.ts';
 import { isPlayFeature, type MapFeature, type PlayFeature, type PlayKind } from './mapFeatures.ts';

@@ -2,7 +2,7 @@ import { Body, Controller, Get, Param, Put } from '@nestjs/common';
 
 import { AllowRoles } from '../../access/accessRules.ts';
 import { IdParam, ReturnsList, ReturnsNoContent } from '../../http/decorators.ts';
-import { holeNumberParameterSchema } from '../../rounds/scores.schemas.ts';
+import { holeNumberParameterSchema } from '../../rounds/scores/scores.schemas.ts';
 import {
   type ContestResult,
   contestResultSchema,

@@ -2,7 +2,7 @@ import { FORMAT_RULES } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 
 import { ApiError } from '../../errors/apiError.ts';
-import { ContestEntriesRepository } from '../../rounds/contestEntries.repository.ts';
+import { ContestEntriesRepository } from '../../rounds/scores/contestEntries.repository.ts';
 import { EventEditor } from '../eventEditor.ts';
 import { StandingsService } from '../leaderboard/standings.service.ts';
 import { getParticipant } from '../participants/participantChecks.ts';

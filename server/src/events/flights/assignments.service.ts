@@ -7,8 +7,8 @@ import { FlightsService } from '../../flights/scheduling/flights.service.ts';
 import { requireFlight } from '../../errors/requireFlight.ts';
 import { releaseUserDevice } from '../../flights/state/primaryDevice.ts';
 import { RealtimeService } from '../../realtime/realtime.service.ts';
-import { ScoresNotifier } from '../../rounds/scoresNotifier.ts';
-import { ScoringRightsRepository } from '../../rounds/scoringRights.repository.ts';
+import { ScoresNotifier } from '../../rounds/scores/scoresNotifier.ts';
+import { ScoringRightsRepository } from '../../rounds/scores/scoringRights.repository.ts';
 import type { EventContext } from '../eventEditor.ts';
 import {
   getParticipant,

@@ -6,7 +6,7 @@ import { ApiError } from '../../errors/apiError.ts';
 import { createFieldError } from '../../errors/fieldError.ts';
 import { FlightsService, type NewFlight } from '../../flights/scheduling/flights.service.ts';
 import { FlightStatesRepository } from '../../flights/state/flightStates.repository.ts';
-import { ScoresNotifier } from '../../rounds/scoresNotifier.ts';
+import { ScoresNotifier } from '../../rounds/scores/scoresNotifier.ts';
 import type { EventContext } from '../eventEditor.ts';
 import { ParticipantsRepository } from '../participants/participants.repository.ts';
 import { AssignmentsService } from './assignments.service.ts';

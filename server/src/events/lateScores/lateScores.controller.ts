@@ -8,7 +8,7 @@ import {
   type LateScoreResolution,
   lateScoreResolutionSchema,
   lateScoreSchema,
-} from '../../rounds/scores.schemas.ts';
+} from '../../rounds/scores/scores.schemas.ts';
 
 @Controller('events/:eventId/late-scores')
 export class LateScoresController {

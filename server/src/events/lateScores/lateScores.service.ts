@@ -3,16 +3,16 @@ import { Injectable } from '@nestjs/common';
 import { groupBy } from 'es-toolkit';
 
 import { Database } from '../../database/database.ts';
-import { type LateEdit, LateScoresRepository } from '../../rounds/lateScores.repository.ts';
+import { type LateEdit, LateScoresRepository } from '../../rounds/scores/lateScores.repository.ts';
 import { type CardRound, RoundsRepository } from '../../rounds/rounds.repository.ts';
 import {
   ScoreEntriesRepository,
   selectEntry,
   type StoredScoreEntry,
-} from '../../rounds/scoreEntries.repository.ts';
-import { requireUnlockedEntry } from '../../rounds/scoreRules.ts';
-import type { LateScore, LateScoreResolution } from '../../rounds/scores.schemas.ts';
-import { ScoresNotifier } from '../../rounds/scoresNotifier.ts';
+} from '../../rounds/scores/scoreEntries.repository.ts';
+import { requireUnlockedEntry } from '../../rounds/scores/scoreRules.ts';
+import type { LateScore, LateScoreResolution } from '../../rounds/scores/scores.schemas.ts';
+import { ScoresNotifier } from '../../rounds/scores/scoresNotifier.ts';
 import { EventsRepository } from '../events.repository.ts';
 import { StandingsService } from '../leaderboard/standings.service.ts';
 

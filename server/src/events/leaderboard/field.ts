@@ -10,7 +10,7 @@ import {
   type ScoringSettings,
 } from '@fairpace/domain';
 
-import { holdsCard } from '../../rounds/scoreRules.ts';
+import { holdsCard } from '../../rounds/scores/scoreRules.ts';
 import type { EventDetail } from '../events.schemas.ts';
 import type { FieldPlayer } from './leaderboard.repository.ts';
 

@@ -6,7 +6,7 @@ import {
   EventVersionsRepository,
   listChangedRoundIds,
 } from '../../rounds/eventVersions.repository.ts';
-import { ScoreEntriesRepository } from '../../rounds/scoreEntries.repository.ts';
+import { ScoreEntriesRepository } from '../../rounds/scores/scoreEntries.repository.ts';
 import { EventsRepository } from '../events.repository.ts';
 import type { EventDetail } from '../events.schemas.ts';
 import { calculateFieldResult, createField, type Field, replaceEntries } from './field.ts';

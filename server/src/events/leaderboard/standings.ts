@@ -8,7 +8,7 @@ import {
 } from '@fairpace/domain';
 import { compact, keyBy } from 'es-toolkit';
 
-import { holdsCard } from '../../rounds/scoreRules.ts';
+import { holdsCard } from '../../rounds/scores/scoreRules.ts';
 import type { EventDetail } from '../events.schemas.ts';
 import type { FieldPlayer } from './leaderboard.repository.ts';
 

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { useAppTheme } from '@/theme';
 
-import { useDoubleTapGuard } from '../useDoubleTapGuard';
+import { useDoubleTapGuard } from '../controls/useDoubleTapGuard';
 
 interface BackdropProps {
   onPress: () => void;

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, useAppTheme } from '@/theme';
 
-import Button, { type ButtonProps } from '../Button';
+import Button, { type ButtonProps } from '../controls/Button';
 import { SurfaceColorContext } from '../contexts';
 import Row from '../Row';
 import Text from '../Text';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View, type LayoutRectangle } from 'react-native';
 
-import IconButton from '../IconButton';
+import IconButton from '../controls/IconButton';
 import MenuPanel from './MenuPanel';
 import type { MenuItem } from './MenuRow';
 

@@ -6,7 +6,7 @@ import { DISABLED_OPACITY, MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@
 import Column from '../Column';
 import Icon, { type IconName } from '../Icon';
 import Text from '../Text';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
 
 export interface MenuItem {
   label: string;

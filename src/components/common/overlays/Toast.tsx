@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 import Icon from '../Icon';
 import Row from '../Row';
 import Text from '../Text';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
 import { useBreakpoint } from '../useBreakpoint';
 
 export interface ToastContent extends ToastOptions {

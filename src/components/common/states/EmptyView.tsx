@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Illustration, type IllustrationName } from '@/components/brand';
 import { spacing } from '@/theme';
 
-import Button, { type ButtonProps } from '../Button';
+import Button, { type ButtonProps } from '../controls/Button';
 import Text from '../Text';
 
 interface EmptyViewProps {

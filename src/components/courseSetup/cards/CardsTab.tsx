@@ -24,7 +24,7 @@ import {
 import { useDistanceUnit } from '@/hooks/account/usePreferences';
 
 import { getNineTitle } from '../courseWording';
-import ProblemNotice from '../ProblemNotice';
+import ProblemNotice from '../problems/ProblemNotice';
 import { getProblemView } from '../setupTabs';
 import type { CourseForm } from '../useCourseForm';
 import CardGrid from './CardGrid';

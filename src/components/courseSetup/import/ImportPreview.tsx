@@ -18,7 +18,7 @@ import { CourseMap, CourseThumbnail } from '@/components/map';
 import { radii } from '@/theme';
 import { joinDetails } from '@/utils';
 
-import { calculateTotals } from '../holeTotals';
+import { calculateTotals } from '../holes/holeTotals';
 
 interface ImportPreviewProps {
   fileName: string;

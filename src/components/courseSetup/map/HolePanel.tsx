@@ -19,8 +19,8 @@ import { spacing } from '@/theme';
 import { formatDistance, formatDuration, joinDetails } from '@/utils';
 
 import { formatCoordinates } from '../courseWording';
-import { calculateTotals } from '../holeTotals';
-import ProblemNotice from '../ProblemNotice';
+import { calculateTotals } from '../holes/holeTotals';
+import ProblemNotice from '../problems/ProblemNotice';
 import { type HoleShape, TARGET_APPEARANCES } from './holeShapes';
 import type { MapEditor } from './useMapEditor';
 

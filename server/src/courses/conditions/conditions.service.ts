@@ -1,0 +1,54 @@
+import { findConditionProblem, type HoleCondition, listLinkedCourses } from '@fairpace/domain';
+import { Injectable } from '@nestjs/common';
+
+import { ApiError } from '../../errors/apiError.ts';
+import { ConditionsRepository } from './conditions.repository.ts';
+import type { ConditionRequest } from './conditions.schemas.ts';
+import { CoursesRepository } from '../courses.repository.ts';
+import { CoursesService } from '../courses.service.ts';
+import { CourseSetupService } from '../setup/courseSetup.service.ts';
+import { getLocalDate } from '../localTime.ts';
+
+/** Closed holes and temporary greens. They are part of every course that plays the hole. */
+@Injectable()
+export class ConditionsService {
+  constructor(
+    private readonly repository: ConditionsRepository,
+    private readonly coursesRepository: CoursesRepository,
+    private readonly courses: CoursesService,
+    private readonly setup: CourseSetupService,
+  ) {}
+
+  saveCondition(courseId: string, id: string, request: ConditionRequest): Promise<HoleCondition> {
+    const greenCentre = request.type === 'temporary_green' ? request.greenCentre : null;
+    const condition = { ...request, id, greenCentre };
+    return this.setup.runWithLock(courseId, async ({ holeIds }) => {
+      const course = await this.courses.getPublishedCourse(courseId);
+      const today = getLocalDate(Date.now(), course.timeZone);
+      const problem = findConditionProblem(condition, { ...course, today });
+      if (problem) {
+        const { field, message } = problem;
+        throw new ApiError('invalid_input', `${field} of condition ${id} is invalid: ${message}`, {
+          path: field,
+          reason: message,
+        });
+      }
+      if (!(await this.repository.upsertCondition(condition, holeIds)))
+        throw new ApiError('not_found', `Condition ${id} is not on course ${courseId}`);
+      await this.reviseLinkedCourses(courseId);
+      return condition;
+    });
+  }
+
+  deleteCondition(courseId: string, conditionId: string): Promise<void> {
+    return this.setup.runWithLock(courseId, async ({ holeIds }) => {
+      await this.repository.deleteCondition(conditionId, holeIds);
+      await this.reviseLinkedCourses(courseId);
+    });
+  }
+
+  private async reviseLinkedCourses(courseId: string): Promise<void> {
+    const clubCourses = await this.coursesRepository.listClubCourses(courseId);
+    await this.setup.reviseCourses(listLinkedCourses(clubCourses, courseId).map(({ id }) => id));
+  }
+}
