@@ -1,6 +1,5 @@
-import { median } from 'es-toolkit';
-
 import type { HoleLog } from '../progress/types.ts';
+import { calculateMedian } from './quantiles.ts';
 
 // A phone that stays in a cart is weaker evidence than one that walks. It shows no walking speed,
 // and where it is parked it cannot tell putting from waiting on the next tee.
@@ -14,7 +13,7 @@ export function isInCart(holeLogs: readonly HoleLog[]): boolean {
   const speeds: number[] = [];
   for (const { stageTimes } of holeLogs)
     if (stageTimes?.movingSeconds) speeds.push(stageTimes.movingMeters / stageTimes.movingSeconds);
-  return median(speeds) >= MIN_CART_METERS_PER_SECOND;
+  return calculateMedian(speeds) >= MIN_CART_METERS_PER_SECOND;
 }
 
 /** For a phone in a cart, how long its players probably putted on after the logged hole change. */

@@ -3,7 +3,7 @@ import type { EstimateContext } from './groupEstimates.ts';
 import { createGroup, type Group, listHoleSchedules } from './groups.ts';
 import { type InferredFlight, inferGroups } from './inferredGroups.ts';
 import { calculatePlayingNorms } from './playingNorms.ts';
-import { calculateStageNorms } from './stageEvidence.ts';
+import { fitStageNorms } from './stageNorms.ts';
 import { linkVisits } from './traffic.ts';
 import type { CourseSnapshot, PaceFlight } from './types.ts';
 
@@ -23,8 +23,8 @@ export function buildCourseModel<Flight extends PaceFlight>(
   const schedulesByHole = listHoleSchedules([...flightGroups, ...inferredGroups]);
   for (const schedule of schedulesByHole.values()) linkVisits(schedule);
 
-  const norms = calculatePlayingNorms(flightGroups);
-  const delayNorms = { playing: norms, stages: calculateStageNorms(flightGroups) };
+  const norms = calculatePlayingNorms(flightGroups, schedulesByHole);
+  const delayNorms = { playing: norms, getStageResiduals: fitStageNorms(flightGroups) };
   const findingsByGroup = new Map(
     flightGroups.map((group) => [group, listDelayFindings(group, delayNorms)]),
   );

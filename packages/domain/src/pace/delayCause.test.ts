@@ -136,6 +136,36 @@ describe('delayCause', () => {
     expect(calculatePaceAfterGap(stages).delayCause).toBe('unknown');
   });
 
+  it('is not own_pace for a four-ball whose only norm is one two-ball', () => {
+    const twoBall = buildStagedFlight('two-ball', 0, repeatMinutes(10, 10), {
+      stages: { greenSeconds: 160 },
+    });
+    const flights = [twoBall, buildStagedFlight('own', 50, SLOW_HOLES)];
+
+    expect(calculatePaceById(flights, 110).own.delayCause).not.toBe('own_pace');
+  });
+
+  it('is own_pace for the only tracked flight when its greens and walking are far too slow', () => {
+    const stages = { greenSeconds: 420, movingSeconds: 300 };
+    const flights = [buildStagedFlight('own', 0, SLOW_HOLES, { stages })];
+
+    expect(calculatePaceById(flights, 60).own.delayEvidence).toBe('slow_play');
+  });
+
+  it.each([
+    ['own_pace', 'slow', { greenSeconds: 290, movingSeconds: 240 }],
+    ['none', 'normal', {}],
+  ])('is %s after three late holes with %s stage times', (expectedCause, _description, stages) => {
+    const flights = [
+      ...[0, 10, 20].map((minute) =>
+        buildStagedFlight(`at ${minute}`, minute, repeatMinutes(12, 4)),
+      ),
+      buildStagedFlight('own', 30, repeatMinutes(14, 3), { stages }),
+    ];
+
+    expect(calculatePaceById(flights, 72).own.delayCause).toBe(expectedCause);
+  });
+
   it('is flight_ahead for a flight that waits, and keeps the status', () => {
     const flights = [buildFlight('ahead', [0, 23]), buildFlight('own', [10, 30])];
 

@@ -1,28 +1,37 @@
-import { clamp } from 'es-toolkit';
+import { once } from 'es-toolkit';
 
+import { MAX_WARNING_DELTA_MINUTES } from './delta.ts';
 import { calculateExcessMinutes } from './excessTime.ts';
-import type { Group, HoleVisit } from './groups.ts';
+import type { Group, HoleVisit, Traffic } from './groups.ts';
 import type { PlayingNorms } from './playingNorms.ts';
-import { calculateSlowPlayScore, type StageNorm } from './stageEvidence.ts';
+import { calculateSlowPlayScore } from './stageEvidence.ts';
+import type { StageResidualsGetter } from './stageNorms.ts';
 import { calculateQueueWaitMinutes } from './traffic.ts';
 
 // The thresholds trade early detection against wrong accusations. docs/pace.md has the results.
 
-const MIN_LOST_TOUCH_MINUTES = 6.5;
-/** Slow greens and walking support a smaller excess. */
-const LOST_TOUCH_MINUTES_PER_SCORE = 1;
-const MIN_SECTION_MINUTES = 6;
-/** A finding lasts until the excess is below this, so that it does not flicker. */
-const MIN_CONTINUING_MINUTES = 3;
-/** No flight is named whose whole round, without its waiting, is this close to par time. */
-const MAX_TOLERATED_OWN_DELAY_MINUTES = 4;
-
 /** A flight that loses no time is not examined, however it spends it. */
 const MIN_EXAMINED_MINUTES = 1;
-const MIN_EXAMINED_HOLE_COUNT = 3;
-const MAX_EXAMINED_HOLE_COUNT = 8;
-const MIN_SLOW_PLAY_SCORES = { inPosition: 2.9, outOfPosition: 2.6, continuing: 1.5 };
-const MAX_NORMAL_PLAY_SCORE = 1.2;
+/** A finding lasts until the excess is below this, so that it does not flicker. */
+const MIN_CONTINUING_MINUTES = 3;
+
+/** Directly behind a tracked flight, lost time is evidence. The score supports it or refutes it. */
+const LOST_TOUCH = {
+  minMinutes: 2,
+  minutesPerScore: 2,
+  minTotalMinutes: 4.5,
+  minMinutesWithoutScore: 6.5,
+};
+/** On its first holes, a flight has no record of normal play that speaks for it. */
+const HEAD_START = { holeCount: 5, minutes: 1.5 };
+/** Elsewhere, lost time can be waiting. It only supports a score that is evidence by itself. */
+const SLOW_PLAY = { minScore: 0.8, minTotalScore: 3, scorePerMinute: 0.3 };
+const MAX_NORMAL_PLAY_SCORE = -2;
+
+/** Each possible group in front makes a slow one more likely, and absorbs part of its delay. */
+const SECTION = { minMinutes: 8.5, minutesPerGroup: 0.4, maxGroupCount: 5 };
+/** A flight in a queue would have played the hole about this much under par time. */
+const HIDDEN_GAIN_MINUTES = 0.5;
 
 /** `lost_touch` and `slow_play` name the flight. `section` puts the cause in front of it. */
 type FindingType = 'lost_touch' | 'slow_play' | 'section';
@@ -33,13 +42,14 @@ export interface DelayFinding {
   excessMinutes: number;
   /** The index of the visit on which the excess began to build up. */
   onsetIndex: number;
+  /** Positive when the stage times speak for slow play, negative when for normal play. */
   slowPlayScore: number | null;
   type: FindingType | null;
 }
 
 export interface DelayNorms {
   playing: PlayingNorms;
-  stages: readonly StageNorm[];
+  getStageResiduals: StageResidualsGetter;
 }
 
 /** A phone in a cart cannot show that its flight is not slow. */
@@ -48,62 +58,67 @@ export function isPlayNormal({ visit, slowPlayScore }: DelayFinding): boolean {
   return slowPlayScore < MAX_NORMAL_PLAY_SCORE;
 }
 
-function classifyDelay(
-  { traffic }: HoleVisit,
-  excessMinutes: number,
-  score: number,
-  previousType: FindingType | null,
-): FindingType | null {
-  const isContinuing = previousType !== null && excessMinutes >= MIN_CONTINUING_MINUTES;
-  const supportedMinutes = excessMinutes + LOST_TOUCH_MINUTES_PER_SCORE * score;
-  const wasNamed = isContinuing && previousType !== 'section';
-  if (traffic.isFullyKnown && (supportedMinutes >= MIN_LOST_TOUCH_MINUTES || wasNamed))
-    return 'lost_touch';
-
-  const isOutOfPosition = excessMinutes >= MIN_SECTION_MINUTES || isContinuing;
-  const position = isOutOfPosition ? 'outOfPosition' : 'inPosition';
-  if (score >= MIN_SLOW_PLAY_SCORES[previousType === 'slow_play' ? 'continuing' : position])
-    return 'slow_play';
-  return isOutOfPosition && !traffic.isFullyKnown ? 'section' : null;
+function hasLostTouch(excessMinutes: number, score: number | null, visitIndex: number): boolean {
+  if (score === null) return excessMinutes >= LOST_TOUCH.minMinutesWithoutScore;
+  const headStartMinutes = visitIndex < HEAD_START.holeCount ? HEAD_START.minutes : 0;
+  const totalMinutes = excessMinutes + LOST_TOUCH.minutesPerScore * score + headStartMinutes;
+  return excessMinutes >= LOST_TOUCH.minMinutes && totalMinutes >= LOST_TOUCH.minTotalMinutes;
 }
 
-/** The completed holes since the onset. */
-function listExaminedVisits(visits: HoleVisit[], onsetIndex: number, index: number): HoleVisit[] {
-  const endIndex = visits[index]?.exitMinute === null ? index : index + 1;
-  const holeCount = clamp(endIndex - onsetIndex, MIN_EXAMINED_HOLE_COUNT, MAX_EXAMINED_HOLE_COUNT);
-  return visits.slice(Math.max(0, endIndex - holeCount), endIndex);
+function findEvidence(
+  { visit, excessMinutes, slowPlayScore }: DelayFinding,
+  visitIndex: number,
+  previousType: FindingType | null,
+): FindingType | null {
+  const wasNamed = previousType !== null && previousType !== 'section';
+  const isContinuing = wasNamed && excessMinutes >= MIN_CONTINUING_MINUTES;
+  const isOutOfPosition = isContinuing || hasLostTouch(excessMinutes, slowPlayScore, visitIndex);
+  if (visit.traffic.isFullyKnown && isOutOfPosition) return 'lost_touch';
+
+  if (slowPlayScore === null || slowPlayScore < SLOW_PLAY.minScore) return null;
+  const totalScore = slowPlayScore + SLOW_PLAY.scorePerMinute * excessMinutes;
+  return isContinuing || totalScore >= SLOW_PLAY.minTotalScore ? 'slow_play' : null;
+}
+
+function isBehindSection(traffic: Traffic, excessMinutes: number, wasDelayed: boolean): boolean {
+  const groupCount = Math.min(traffic.possibleGroupCount, SECTION.maxGroupCount);
+  const minMinutes = SECTION.minMinutes - SECTION.minutesPerGroup * groupCount;
+  return !traffic.isFullyKnown && excessMinutes >= (wasDelayed ? MIN_CONTINUING_MINUTES : minMinutes);
 }
 
 function calculateOwnDelayMinutes(visit: HoleVisit): number {
   if (!visit.isPlayed) return 0;
-  const minutes =
-    visit.elapsedMinutes - visit.holeLog.parTimeMin - calculateQueueWaitMinutes(visit);
+  const waitMinutes = calculateQueueWaitMinutes(visit);
+  const gainMinutes = waitMinutes > 0 ? HIDDEN_GAIN_MINUTES : 0;
+  const minutes = visit.elapsedMinutes - visit.holeLog.parTimeMin - waitMinutes - gainMinutes;
   return visit.exitMinute === null ? Math.max(0, minutes) : minutes;
 }
 
 /** One finding for each visit of a tracked flight. */
-export function listDelayFindings({ visits, isTracked }: Group, norms: DelayNorms): DelayFinding[] {
-  if (!isTracked) return [];
+export function listDelayFindings(group: Group, norms: DelayNorms): DelayFinding[] {
+  if (!group.isTracked) return [];
+  const getResiduals = once(() => norms.getStageResiduals(group));
   const findings: DelayFinding[] = [];
   let ownDelayMinutes = 0;
-  for (const [index, visit] of visits.entries()) {
+  group.visits.forEach((visit, index) => {
     const previous = findings.at(-1);
+    const previousType = previous?.type ?? null;
     const excessMinutes = calculateExcessMinutes(visit, previous, norms.playing);
-    const onsetIndex = previous?.excessMinutes ? previous.onsetIndex : index;
-    const slowPlayScore =
-      excessMinutes >= MIN_EXAMINED_MINUTES
-        ? calculateSlowPlayScore(listExaminedVisits(visits, onsetIndex, index), norms.stages)
-        : null;
-    const type = classifyDelay(visit, excessMinutes, slowPlayScore ?? 0, previous?.type ?? null);
     ownDelayMinutes += calculateOwnDelayMinutes(visit);
-    const isTolerated = type !== 'section' && ownDelayMinutes <= MAX_TOLERATED_OWN_DELAY_MINUTES;
-    findings.push({
-      visit,
-      excessMinutes,
-      onsetIndex,
-      slowPlayScore,
-      type: isTolerated ? null : type,
-    });
-  }
+
+    // No flight is named that would not be `behind` without its waiting.
+    const canBeNamed =
+      excessMinutes >= MIN_EXAMINED_MINUTES && ownDelayMinutes > MAX_WARNING_DELTA_MINUTES;
+    const isSection = isBehindSection(visit.traffic, excessMinutes, previousType !== null);
+    const slowPlayScore =
+      canBeNamed || isSection
+        ? calculateSlowPlayScore(getResiduals(), visit.exitMinute === null ? index : index + 1)
+        : null;
+    const onsetIndex = previous?.excessMinutes ? previous.onsetIndex : index;
+    const finding: DelayFinding = { visit, excessMinutes, onsetIndex, slowPlayScore, type: null };
+    const evidence = canBeNamed ? findEvidence(finding, index, previousType) : null;
+    finding.type = evidence ?? (isSection ? 'section' : null);
+    findings.push(finding);
+  });
   return findings;
 }

@@ -5,7 +5,7 @@ import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
 import type { PaceFlight, PaceStatus } from './types.ts';
 
 const MAX_OK_DELTA_MINUTES = 2;
-const MAX_WARNING_DELTA_MINUTES = 5;
+export const MAX_WARNING_DELTA_MINUTES = 5;
 /** Below one half, which is the ratio when a flight plays one hole and skips the next. */
 export const MIN_PLAYED_PAR_TIME_RATIO = 0.4;
 

@@ -10,9 +10,8 @@ const TOLERATED_PACE_FACTOR = 1.07;
 /** The Rules allow this long to search for a ball. It comes off a hole's excess over the next value. */
 const SEARCH_MINUTES = 3;
 const MAX_STEADY_EXCESS_MINUTES = 4;
-/** The spread of the headways in a queue: a part that grows with the root of its length, and one for each untracked group. */
-const QUEUE_MARGIN_MINUTES = 1;
-const UNTRACKED_GROUP_MARGIN_MINUTES = 0.5;
+/** The spread of one headway. That of a queue grows with the root of its length. */
+const QUEUE_MARGIN_MINUTES = 2;
 /** A phone in a cart can change holes at any time while its players putt. */
 const CART_AHEAD_MARGIN_MINUTES = 3;
 /** Bounds the memory, so that a flight that is back at speed is cleared within a few holes. */
@@ -31,7 +30,6 @@ function calculateLatestBlockedMinute({ step, traffic }: HoleVisit, norms: Playi
   return (
     calculateEarliestExitMinute(traffic, headwayMinutes) +
     QUEUE_MARGIN_MINUTES * Math.sqrt(traffic.possibleGroupCount + 1) +
-    UNTRACKED_GROUP_MARGIN_MINUTES * traffic.possibleGroupCount +
     (traffic.visitAhead?.step.group.isInCart ? CART_AHEAD_MARGIN_MINUTES : 0)
   );
 }

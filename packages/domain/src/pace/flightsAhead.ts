@@ -63,6 +63,6 @@ export function listFlightsAhead<Entry extends FlightWithEstimate>(
   });
 
   return sortBy(candidates, ['routeIndex', (candidate) => -candidate.enteredAt]).map(
-    ({ entry, hole }) => ({ ...entry, holeNumber: hole.number }),
+    ({ entry, hole }) => ({ holeNumber: hole.number, ...entry }),
   );
 }

@@ -33,7 +33,7 @@ function findNeighbour(
 ): Neighbour | null {
   const schedule = schedulesByHole.get(step.hole.id) ?? [];
   let spacingMinutes = 0;
-  for (let index = schedule.indexOf(step) + direction; ; index += direction) {
+  for (let index = step.scheduleIndex + direction; ; index += direction) {
     const other = schedule[index];
     const distanceMinutes = Math.abs((other?.scheduledMinute ?? Infinity) - step.scheduledMinute);
     if (!other || distanceMinutes > MAX_NEIGHBOUR_DISTANCE_MINUTES) return null;
@@ -126,6 +126,10 @@ function estimateEntryMinutes({ route, flight }: Group, context: EstimateContext
 /** The holes of a group without a phone up to now. Null before its start. */
 export function estimateGroup(group: Group, context: EstimateContext): GroupEstimate | null {
   const entryMinutes = estimateEntryMinutes(group, context);
+  // During a suspension, every later tee time is minute 0 of the play clock.
+  const isSuspended = context.clock.suspensions.some(({ endedAt }) => endedAt === null);
+  if (isSuspended && entryMinutes[0] === 0) return null;
+
   const holes: GroupEstimate['holes'] = [];
   let holeProgress = 1;
   for (const [index, { hole }] of group.route.entries()) {

@@ -1,5 +1,3 @@
-import { groupBy } from 'es-toolkit';
-
 import { listHolesInPlayingOrder } from '../course/index.ts';
 import type { HoleLog } from '../progress/types.ts';
 import { estimateUnseenPuttingMinutes, isInCart } from './carts.ts';
@@ -33,6 +31,8 @@ export interface RouteStep {
   hole: PaceHole;
   /** The entry at par time. It orders the groups on a hole, from whichever tee they started. */
   scheduledMinute: number;
+  /** The step's index in the schedule of its hole. */
+  scheduleIndex: number;
   visit: HoleVisit | null;
 }
 
@@ -119,7 +119,7 @@ export function createGroup<Flight extends PaceFlight>(
   };
   let scheduledMinute = toPlayMinute(getScheduledStart(flight), snapshot);
   for (const hole of listHolesInPlayingOrder(flight.course.holes, flight)) {
-    group.route.push({ group, hole, scheduledMinute, visit: null });
+    group.route.push({ group, hole, scheduledMinute, scheduleIndex: 0, visit: null });
     scheduledMinute += hole.parTimeMin;
   }
   for (const [index, holeLog] of flight.holeLogs.entries()) {
@@ -133,8 +133,17 @@ export function createGroup<Flight extends PaceFlight>(
 
 /** By physical hole, the steps of all groups that play it, in their scheduled order. */
 export function listHoleSchedules(groups: readonly Group[]): Map<string, RouteStep[]> {
-  const steps = groups
-    .flatMap(({ route }) => route)
-    .sort((first, second) => first.scheduledMinute - second.scheduledMinute);
-  return new Map(Object.entries(groupBy(steps, ({ hole }) => hole.id)));
+  const schedulesByHole = new Map<string, RouteStep[]>();
+  for (const { route } of groups) {
+    for (const step of route) {
+      const schedule = schedulesByHole.get(step.hole.id);
+      if (schedule) schedule.push(step);
+      else schedulesByHole.set(step.hole.id, [step]);
+    }
+  }
+  for (const schedule of schedulesByHole.values()) {
+    schedule.sort((first, second) => first.scheduledMinute - second.scheduledMinute);
+    schedule.forEach((step, index) => (step.scheduleIndex = index));
+  }
+  return schedulesByHole;
 }

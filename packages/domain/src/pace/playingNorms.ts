@@ -1,7 +1,5 @@
-import { groupBy, mapValues, median } from 'es-toolkit';
-
-import type { Group, HoleVisit } from './groups.ts';
-import { calculateMedianWithPrior } from './quantiles.ts';
+import type { Group, HoleVisit, RouteStep } from './groups.ts';
+import { calculateMedian, calculateMedianWithPrior } from './quantiles.ts';
 import { calculateBlockedMinutes } from './traffic.ts';
 import type { PaceHole } from './types.ts';
 
@@ -14,8 +12,8 @@ const MIN_HOLES_PER_FLIGHT = 2;
 export interface PlayingNorms {
   /** Today's play as a multiple of the history, or of the par times. */
   dayFactor: number;
-  /** By physical hole, today's play as a multiple of the par time. */
-  ratiosByHole: Partial<Record<string, number>>;
+  /** By physical hole without a history, today's play as a multiple of the par time. */
+  ratiosByHole: ReadonlyMap<string, number>;
 }
 
 function getUsualRatio({ history, parTimeMin }: PaceHole): number {
@@ -33,25 +31,29 @@ function isUnobstructed(visit: HoleVisit): boolean {
   return calculateBlockedMinutes(visit) <= holeLog.parTimeMin;
 }
 
-export function calculatePlayingNorms(groups: readonly Group[]): PlayingNorms {
+export function calculatePlayingNorms(
+  groups: readonly Group[],
+  schedulesByHole: ReadonlyMap<string, readonly RouteStep[]>,
+): PlayingNorms {
   const visitsByFlight = groups.map(({ visits }) => visits.filter(isUnobstructed));
   const flightFactors = visitsByFlight
     .filter((visits) => visits.length >= MIN_HOLES_PER_FLIGHT)
     .map((visits) =>
-      median(visits.map((visit) => getPlayedRatio(visit) / getUsualRatio(visit.step.hole))),
+      calculateMedian(visits.map((visit) => getPlayedRatio(visit) / getUsualRatio(visit.step.hole))),
     );
   const dayFactor = calculateMedianWithPrior(flightFactors, 1, DAY_PRIOR_FLIGHT_COUNT);
-  const visitsByHole = groupBy(visitsByFlight.flat(), ({ step }) => step.hole.id);
-  return {
-    dayFactor,
-    ratiosByHole: mapValues(visitsByHole, (visits) =>
-      calculateMedianWithPrior(visits.map(getPlayedRatio), dayFactor, HOLE_PRIOR_FLIGHT_COUNT),
-    ),
-  };
+  const ratiosByHole = new Map<string, number>();
+  for (const [holeId, schedule] of schedulesByHole) {
+    const ratios: number[] = [];
+    for (const { hole, visit } of schedule)
+      if (!hole.history && visit && isUnobstructed(visit)) ratios.push(getPlayedRatio(visit));
+    ratiosByHole.set(holeId, calculateMedianWithPrior(ratios, dayFactor, HOLE_PRIOR_FLIGHT_COUNT));
+  }
+  return { dayFactor, ratiosByHole };
 }
 
 /** The hole's history at today's pace. Without a history, what today's flights took. */
 export function getPlayingMinutes(hole: PaceHole, norms: PlayingNorms): number {
   if (hole.history) return hole.history.playingMinutes * norms.dayFactor;
-  return hole.parTimeMin * (norms.ratiosByHole[hole.id] ?? norms.dayFactor);
+  return hole.parTimeMin * (norms.ratiosByHole.get(hole.id) ?? norms.dayFactor);
 }

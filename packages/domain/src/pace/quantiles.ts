@@ -13,14 +13,18 @@ function sortNumbers(values: readonly number[]): number[] {
   return [...values].sort((first, second) => first - second);
 }
 
+/** NaN without `values`. */
+export function calculateMedian(values: readonly number[]): number {
+  return calculateQuantile(sortNumbers(values), 0.5);
+}
+
 /** The median of `values` and `priorWeight` copies of `prior`, so that few values decide little. */
 export function calculateMedianWithPrior(
   values: readonly number[],
   prior: number,
   priorWeight: number,
 ): number {
-  const priorValues = new Array<number>(priorWeight).fill(prior);
-  return calculateQuantile(sortNumbers([...values, ...priorValues]), 0.5);
+  return calculateMedian(values.concat(new Array<number>(priorWeight).fill(prior)));
 }
 
 /** A standard deviation from the upper half of `values`, which outliers and fast groups leave alone. */

@@ -104,5 +104,5 @@ export function simulateQueue<Flight extends QueueFlight>(
     state.minute = exitMinute + step.breakMinutes;
   }
 
-  return states.map(({ minute, ...result }) => ({ ...result, finishMinute: minute }));
+  return states.map(({ flight, minute, waitMinutesByStep }) => ({ flight, finishMinute: minute, waitMinutesByStep }));
 }

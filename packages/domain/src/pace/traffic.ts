@@ -1,3 +1,5 @@
+import { isNotNil } from 'es-toolkit';
+
 import type { HoleVisit, RouteStep, Traffic } from './groups.ts';
 import { countFreeTeeTimes } from './inferredGroups.ts';
 import { getHeadwayMinutes } from './queueModel.ts';
@@ -22,6 +24,21 @@ function isUntrackedAt({ group, visit }: RouteStep): boolean {
   return group.isUnobserved && !visit?.isObserved && (status !== 'finished' || visit !== null);
 }
 
+/** The steps of placed groups that are scheduled after `fromMinute` and before `step`. */
+function listStepsBefore(
+  step: RouteStep,
+  fromMinute: number,
+  schedule: readonly RouteStep[],
+): RouteStep[] {
+  const steps: RouteStep[] = [];
+  for (let index = step.scheduleIndex - 1; index >= 0; index -= 1) {
+    const other = schedule[index];
+    if (!other || other.scheduledMinute <= fromMinute) break;
+    if (other.scheduledMinute < step.scheduledMinute && other.group.isPlaced) steps.unshift(other);
+  }
+  return steps;
+}
+
 function describeTraffic(
   { step }: HoleVisit,
   visitAhead: HoleVisit | null,
@@ -29,10 +46,7 @@ function describeTraffic(
 ): Traffic {
   const { flight } = step.group;
   const fromMinute = visitAhead?.step.scheduledMinute ?? step.scheduledMinute - MAX_LEAD_MINUTES;
-  const stepsBetween = schedule.filter(
-    ({ group, scheduledMinute }) =>
-      scheduledMinute > fromMinute && scheduledMinute < step.scheduledMinute && group.isPlaced,
-  );
+  const stepsBetween = listStepsBefore(step, fromMinute, schedule);
   const untrackedSteps = stepsBetween.filter(isUntrackedAt);
   const freeTeeTimeCount = visitAhead
     ? countFreeTeeTimes(visitAhead.step.group.flight, flight, step.scheduledMinute - fromMinute)
@@ -69,7 +83,8 @@ function calculateGapMinutes(visit: HoleVisit, previousVisit: HoleVisit): number
 export function linkVisits(schedule: readonly RouteStep[]): void {
   let lastObserved: HoleVisit | null = null;
   let lastPlayed: HoleVisit | null = null;
-  for (const visit of schedule.flatMap((step) => step.visit ?? []).sort(compareEntries)) {
+  const visits = schedule.map((step) => step.visit).filter(isNotNil);
+  for (const visit of visits.sort(compareEntries)) {
     const visitAhead = lastObserved && canFollow(visit, lastObserved) ? lastObserved : null;
     visit.traffic = describeTraffic(visit, visitAhead, schedule);
     if (lastPlayed && canFollow(visit, lastPlayed))

@@ -72,9 +72,9 @@ export function calculateHoleTimes<Flight extends PaceFlight>(
   const verdicts = listVerdicts(model);
   return model.flightGroups.map((group) => ({
     flight: group.flight,
-    holeLogs: group.visits.map((visit) => ({
-      ...visit.holeLog,
-      ...calculateHoleTime(visit, verdicts),
-    })),
+    // On Node 20, a spread followed by new keys creates one hidden class for each object.
+    holeLogs: group.visits.map((visit) =>
+      Object.assign({}, visit.holeLog, calculateHoleTime(visit, verdicts)),
+    ),
   }));
 }
