@@ -50,7 +50,7 @@ test('acceptance 5: 19 minutes on a 12-minute hole is +7, behind, and red for st
     .poll(() =>
       marker
         .locator('div')
-        .evaluateAll((parts) => parts.map((part) => getComputedStyle(part).backgroundColor)),
+        .evaluateAll((parts) => parts.map((part) => getComputedStyle(part).borderTopColor)),
     )
     .toContain(BEHIND_COLOR);
 });

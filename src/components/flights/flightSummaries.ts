@@ -111,7 +111,17 @@ export function toMapFlights(summaries: readonly FlightSummary[]): MapFlight[] {
       const point = flight.estimate?.position ?? flight.lastFix;
       if (!point || isEnded) return [];
       const position = { lat: point.lat, lng: point.lng };
-      return { id: flight.id, label, status, deltaMin, position, isEstimated, isHeldUp };
+      const isCauseUnknown = !isEstimated && flight.pace.delayCause === 'unknown';
+      return {
+        id: flight.id,
+        label,
+        status,
+        deltaMin,
+        position,
+        isEstimated,
+        isHeldUp,
+        isCauseUnknown,
+      };
     },
   );
 }

@@ -182,6 +182,7 @@ it('keeps pills off the hole numbers', () => {
 
 it.each([
   [{ isHeldUp: true }, '7:50 flight, Behind, held up, +9 min', 'outlined'],
+  [{ isCauseUnknown: true }, '7:50 flight, Behind, +9 min, cause unclear', 'tinted'],
   [{ isEstimated: true, deltaMin: null }, '7:50 flight, estimated position', 'dashed'],
 ])('marks a flight with %j', (values, label, variant) => {
   renderCourseMap({ flights: [createFlight(values)] });

@@ -62,6 +62,15 @@ describe('delayCause', () => {
     });
   });
 
+  it('is own_pace for a flight that loses touch with normal greens and walking', () => {
+    const flights = [
+      buildStagedFlight('ahead', 0, repeatMinutes(12, 5)),
+      buildStagedFlight('own', 10, SLOW_HOLES),
+    ];
+
+    expect(calculatePaceById(flights, 70).own.delayEvidence).toBe('lost_touch');
+  });
+
   it('is none after one search for a ball', () => {
     const flights = [buildFlight('ahead', [0, 12, 24]), buildFlight('own', [10, 28])];
 

@@ -15,21 +15,22 @@ const MIN_EXAMINED_MINUTES = 1;
 /** A finding lasts until the excess is below this, so that it does not flicker. */
 const MIN_CONTINUING_MINUTES = 3;
 
-/** Directly behind a tracked flight, lost time is evidence. The score supports it or refutes it. */
+/** Directly behind a tracked flight, lost time is evidence. With a high score, less is needed. */
 const LOST_TOUCH = {
+  conclusiveMinutes: 6,
   minMinutes: 2,
   minutesPerScore: 2,
   minTotalMinutes: 4.5,
-  minMinutesWithoutScore: 6.5,
 };
 /** On its first holes, a flight has no record of normal play that speaks for it. */
 const HEAD_START = { holeCount: 5, minutes: 1.5 };
 /** Elsewhere, lost time can be waiting. It only supports a score that is evidence by itself. */
 const SLOW_PLAY = { minScore: 0.8, minTotalScore: 3, scorePerMinute: 0.3 };
-const MAX_NORMAL_PLAY_SCORE = -2;
+/** Normal play is then twice as likely as slow play. */
+const MAX_NORMAL_PLAY_SCORE = -0.7;
 
 /** Each possible group in front makes a slow one more likely, and absorbs part of its delay. */
-const SECTION = { minMinutes: 8.5, minutesPerGroup: 0.4, maxGroupCount: 5 };
+const SECTION = { minMinutes: 8, minutesPerGroup: 0.2, maxGroupCount: 5 };
 /** A flight in a queue would have played the hole about this much under par time. */
 const HIDDEN_GAIN_MINUTES = 0.5;
 
@@ -59,10 +60,11 @@ export function isPlayNormal({ visit, slowPlayScore }: DelayFinding): boolean {
 }
 
 function hasLostTouch(excessMinutes: number, score: number | null, visitIndex: number): boolean {
-  if (score === null) return excessMinutes >= LOST_TOUCH.minMinutesWithoutScore;
+  if (excessMinutes >= LOST_TOUCH.conclusiveMinutes) return true;
+  if (score === null || excessMinutes < LOST_TOUCH.minMinutes) return false;
   const headStartMinutes = visitIndex < HEAD_START.holeCount ? HEAD_START.minutes : 0;
   const totalMinutes = excessMinutes + LOST_TOUCH.minutesPerScore * score + headStartMinutes;
-  return excessMinutes >= LOST_TOUCH.minMinutes && totalMinutes >= LOST_TOUCH.minTotalMinutes;
+  return totalMinutes >= LOST_TOUCH.minTotalMinutes;
 }
 
 function findEvidence(
@@ -83,7 +85,9 @@ function findEvidence(
 function isBehindSection(traffic: Traffic, excessMinutes: number, wasDelayed: boolean): boolean {
   const groupCount = Math.min(traffic.possibleGroupCount, SECTION.maxGroupCount);
   const minMinutes = SECTION.minMinutes - SECTION.minutesPerGroup * groupCount;
-  return !traffic.isFullyKnown && excessMinutes >= (wasDelayed ? MIN_CONTINUING_MINUTES : minMinutes);
+  return (
+    !traffic.isFullyKnown && excessMinutes >= (wasDelayed ? MIN_CONTINUING_MINUTES : minMinutes)
+  );
 }
 
 function calculateOwnDelayMinutes(visit: HoleVisit): number {

@@ -55,11 +55,14 @@ describe('the estimate of a group without a phone', () => {
     });
   });
 
-  it.each([8, 30])('is absent at minute %i of a suspension that began before its tee time', (minute) => {
-    const suspensions = [buildSuspension(5)];
+  it.each([8, 30])(
+    'is absent at minute %i of a suspension that began before its tee time',
+    (minute) => {
+      const suspensions = [buildSuspension(5)];
 
-    expect(estimateCurrentHole([booked], minute, { suspensions })).toBeUndefined();
-  });
+      expect(estimateCurrentHole([booked], minute, { suspensions })).toBeUndefined();
+    },
+  );
 
   it('continues from a sighting', () => {
     const sightings = [buildSighting('booked', 3, 60)];

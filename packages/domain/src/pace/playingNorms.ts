@@ -39,7 +39,9 @@ export function calculatePlayingNorms(
   const flightFactors = visitsByFlight
     .filter((visits) => visits.length >= MIN_HOLES_PER_FLIGHT)
     .map((visits) =>
-      calculateMedian(visits.map((visit) => getPlayedRatio(visit) / getUsualRatio(visit.step.hole))),
+      calculateMedian(
+        visits.map((visit) => getPlayedRatio(visit) / getUsualRatio(visit.step.hole)),
+      ),
     );
   const dayFactor = calculateMedianWithPrior(flightFactors, 1, DAY_PRIOR_FLIGHT_COUNT);
   const ratiosByHole = new Map<string, number>();

@@ -104,5 +104,9 @@ export function simulateQueue<Flight extends QueueFlight>(
     state.minute = exitMinute + step.breakMinutes;
   }
 
-  return states.map(({ flight, minute, waitMinutesByStep }) => ({ flight, finishMinute: minute, waitMinutesByStep }));
+  return states.map(({ flight, minute, waitMinutesByStep }) => ({
+    flight,
+    finishMinute: minute,
+    waitMinutesByStep,
+  }));
 }

@@ -90,7 +90,10 @@ function estimateVariances(
     meanBy(flights, ({ samples }) => holeVariance / samples.length);
   return {
     holeVariance,
-    flightVariance: Math.max((minFlightDeviation * factor) ** 2, isKnown ? observedFlightVariance : 0),
+    flightVariance: Math.max(
+      (minFlightDeviation * factor) ** 2,
+      isKnown ? observedFlightVariance : 0,
+    ),
   };
 }
 
@@ -134,7 +137,12 @@ function fitMeasure(
     const values: StageResiduals['values'] = [];
     for (const { visitIndex, logRatio } of samples)
       values[visitIndex] = clampResidual(logRatio - level);
-    return { name: measure.name, values, holeVariance, flightVariance: flightVariance + levelVariance };
+    return {
+      name: measure.name,
+      values,
+      holeVariance,
+      flightVariance: flightVariance + levelVariance,
+    };
   };
 }
 

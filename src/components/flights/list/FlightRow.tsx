@@ -1,4 +1,3 @@
-import { lowerFirst } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,7 +30,8 @@ interface FlightRowProps extends FlightRowContent {
 
 function formatAccessibilityLabel(row: FlightRowProps): string {
   const parts = [
-    `${row.label} on ${lowerFirst(row.holeText)}`,
+    // The name of a nine keeps its capital letter.
+    `${row.label} on ${row.holeText.replace(/^(Hole|About) /, (word) => word.toLowerCase())}`,
     !row.isEnded && !row.isEstimated && PACE_APPEARANCES[row.status].label,
     row.deltaMin !== null && `${formatDelta(row.deltaMin)} min`,
     row.description,

@@ -61,10 +61,17 @@ it('counts a delay section as needing a marshal', () => {
 
 it.each([
   ['all clear', {}],
-  ['no tracked flight late', { lastFix: null }],
+  ['no positions yet', { lastFix: null }],
   ['1 late, no cause found', { pace: { paceStatus: 'behind', delayCause: 'flight_ahead' } }],
 ])('says "%s" without a named flight or section', (delayText, overrides) => {
   addMockLiveFlight(overrides);
 
   expect(calculateMockTotals()).toMatchObject({ delayCount: 0, delayText });
+});
+
+it('does not say "all clear" while a group has no position', () => {
+  addMockLiveFlight();
+  addMockLiveFlight({ lastFix: null });
+
+  expect(calculateMockTotals().delayText).toBe('no tracked flight late');
 });

@@ -24,7 +24,7 @@ export interface CourseTotals {
 function describeDelays(
   onCourse: readonly FlightSummary[],
   sections: readonly SectionSummary[],
-  untrackedCount: number,
+  { groupCount, locatedFlightCount }: Pick<CourseTotals, 'groupCount' | 'locatedFlightCount'>,
 ): string {
   const slowFlights = onCourse.filter(({ needsMarshal }) => needsMarshal);
   if (slowFlights.length === 0 && sections.length === 1 && sections[0])
@@ -41,7 +41,8 @@ function describeDelays(
     ({ flight }) => flight.isTracked && flight.pace.paceStatus !== 'ok',
   ).length;
   if (lateCount > 0) return `${lateCount} late, no cause found`;
-  return untrackedCount > 0 ? 'no tracked flight late' : 'all clear';
+  if (locatedFlightCount === 0) return 'no positions yet';
+  return locatedFlightCount < groupCount ? 'no tracked flight late' : 'all clear';
 }
 
 export function calculateCourseTotals(
@@ -66,6 +67,6 @@ export function calculateCourseTotals(
     forecastRoundMinutes: roundMinutes.length > 0 ? Math.round(mean(roundMinutes)) : null,
     parTimeMinutes: sumBy(course.holes, ({ parTimeMin }) => parTimeMin),
     delayCount: onCourse.filter(({ needsMarshal }) => needsMarshal).length + sections.length,
-    delayText: describeDelays(onCourse, sections, groupCount - locatedFlightCount),
+    delayText: describeDelays(onCourse, sections, { groupCount, locatedFlightCount }),
   };
 }

@@ -12,8 +12,8 @@ import { type AppTheme, radii, useAppTheme } from '@/theme';
 
 import { POINTER_HEIGHT } from './flightLayout';
 
-/** Solid for a flight's own pace, outlined when it is held up, dashed when it is estimated. */
-export type PillVariant = 'solid' | 'outlined' | 'dashed';
+/** Solid for a flight's own pace, tinted for an unknown cause, outlined when held up, dashed when estimated. */
+export type PillVariant = 'solid' | 'tinted' | 'outlined' | 'dashed';
 
 interface PillStyle {
   icon: IconName;
@@ -48,11 +48,12 @@ function getPillStyle(
   { tones, colors, map }: AppTheme,
 ): PillStyle {
   const { icon, tone } = PACE_APPEARANCES[status];
-  const { solid, onSolid, text } = tones[tone];
+  const { solid, onSolid, text, tint } = tones[tone];
   const backgroundColor = colors.surface;
   const { solid: borderColor, text: color } = tones.neutral;
   const pillStyles: Record<PillVariant, PillStyle> = {
     solid: { icon, color: onSolid, backgroundColor: solid, borderColor: map.markerOutline },
+    tinted: { icon, color: text, backgroundColor: tint, borderColor: solid },
     outlined: { icon: 'timer-sand', color: text, backgroundColor, borderColor: solid },
     dashed: { icon: 'help', color, backgroundColor, borderColor },
   };

@@ -23,6 +23,8 @@ export interface MapFlight {
   deltaMin: number | null;
   /** Its delay is the fault of a flight ahead. */
   isHeldUp?: boolean;
+  /** It is late, and no evidence shows whether by its own pace or by waiting. */
+  isCauseUnknown?: boolean;
   /** No phone reports `position`. */
   isEstimated?: boolean;
 }
@@ -52,9 +54,10 @@ function formatSignedDelta(deltaMin: number): string {
   return text === '0' ? '±0' : text;
 }
 
-function getPillVariant({ isEstimated, isHeldUp }: MapFlight): PillVariant {
+function getPillVariant({ isEstimated, isHeldUp, isCauseUnknown }: MapFlight): PillVariant {
   if (isEstimated) return 'dashed';
-  return isHeldUp ? 'outlined' : 'solid';
+  if (isHeldUp) return 'outlined';
+  return isCauseUnknown ? 'tinted' : 'solid';
 }
 
 function positionFlights({
@@ -100,6 +103,7 @@ function createPillMarker(
     flight.isEstimated ? 'estimated position' : PACE_APPEARANCES[flight.status].label,
     flight.isHeldUp && 'held up',
     flight.deltaMin !== null && `${formatPaceDelta(flight.deltaMin)} min`,
+    flight.isCauseUnknown && 'cause unclear',
     isSelected && 'selected',
   ];
   return {
