@@ -10,7 +10,7 @@ const PRINTED_CARD = [
 
 export async function showTwentySevenHoles({ openConsole, inspect }) {
   const page = await openConsole(await signInDemoUser(DEMO_LOGINS.alderPark.admin), '/overview');
-  await page.getByText(/Red 4/).first().waitFor();
+  await page.getByText('R4', { exact: true }).first().waitFor();
   await inspect(page, 'nines-overview');
 
   await pressButton(page, 'Suspend play');

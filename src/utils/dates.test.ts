@@ -3,6 +3,7 @@ import {
   formatClockTime,
   formatDate,
   formatDateRange,
+  formatDayLabel,
   formatStartTime,
   parseLocalTime,
   toTimestamp,
@@ -84,4 +85,11 @@ describe('on the day that the clocks go forward', () => {
   ])('converts %s with the offset of that time', (localTime, expected) => {
     expect(toTimestamp('2026-03-29', localTime, LONDON)).toBe(expected);
   });
+});
+
+it.each([
+  ['2027-01-09', 'Sat 9 January'],
+  ['2026-12-26', 'Sat 26 December 2026'],
+])('labels %s as %s in 2027', (localDate, expected) => {
+  expect(formatDayLabel(localDate, 'medium', '2027-01-10')).toBe(expected);
 });

@@ -11,6 +11,10 @@ it.each([
   expect(abbreviateHoleLabel(label)).toBe(expected);
 });
 
+it('abbreviates two nines with one initial differently', () => {
+  expect(abbreviateHoleLabel('Links 4', ['Lakes 1', 'Links 1'])).toBe('Li4');
+});
+
 it.each([
   ['10', '10th tee'],
   ['Red 1', 'Red 1 tee'],

@@ -16,10 +16,18 @@ export function splitHoleLabel(label: string): { nineName: string; numberText: s
   };
 }
 
-/** For an axis or a narrow cell: "13", "R4". */
-export function abbreviateHoleLabel(label: string): string {
+/** For an axis or a map: "13", "R4", or "Li4" where `otherLabels` has a nine called Lakes. */
+export function abbreviateHoleLabel(label: string, otherLabels: readonly string[] = []): string {
   const { nineName, numberText } = splitHoleLabel(label);
-  return `${[...nineName][0] ?? ''}${numberText}`;
+  const otherNames = otherLabels
+    .map((other) => splitHoleLabel(other).nineName)
+    .filter((name) => name !== nineName);
+  let prefix = '';
+  for (const character of nineName) {
+    prefix += character;
+    if (!otherNames.some((name) => name.startsWith(prefix))) break;
+  }
+  return `${prefix}${numberText}`;
 }
 
 /** "10th tee", "Red 1 tee". */

@@ -27,7 +27,7 @@ function describeSuspect({ type, groupIds: [id] }: DelaySuspect, dayPace: DayPac
   }
   const section = dayPace.delaySections.find((candidate) => candidate.id === id);
   const firstHole = section && describeSection(section, dayPace)?.holes[0];
-  return `${firstHole ? `From hole ${firstHole.label}. ` : ''}The slow group is not known yet`;
+  return `${firstHole ? `From ${formatHoleName(firstHole.label)}. ` : ''}The slow group is not known yet`;
 }
 
 /** Turns the pace model's causes, which come and go, into episodes that alert once. */

@@ -155,3 +155,12 @@ describe('a skip request', () => {
     expect(status).toBe(404);
   });
 });
+
+it('names the hole of a skip request as its tee sign does', async () => {
+  const nines = [{ name: 'Red' }, { name: 'White' }];
+  const { marshal, flight } = await createFlightWithMarshal(server, { nines });
+
+  const { body: message } = await sendSkipRequest(marshal, flight).expect(200);
+
+  expect(message.body).toBe('Please skip the rest of Red 2.');
+});

@@ -8,8 +8,8 @@ import { createEvent } from './events.ts';
 import { createFlight } from './flights.ts';
 
 /** A course with a marshal, and a golfer's flight that is playing hole 2. */
-export async function createFlightWithMarshal(server) {
-  const course = await createCourse(server);
+export async function createFlightWithMarshal(server, courseOverrides) {
+  const course = await createCourse(server, undefined, courseOverrides);
   const marshal = await createStaff(server, course.club, 'marshal');
   const golfer = await createUser(server);
   const flight = await createFlight(server, course, [golfer, 'Pat Reyes'], {

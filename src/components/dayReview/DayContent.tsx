@@ -28,7 +28,7 @@ interface DayContentProps {
 }
 
 /** The page's header, and the card's heading, time axis and replay controls. */
-const NON_PLOT_HEIGHT = 340;
+const NON_PLOT_HEIGHT = 348;
 const STACKED_PLOT_HEIGHT = 324;
 
 export default function DayContent({
@@ -43,10 +43,12 @@ export default function DayContent({
   const isCompact = breakpoint === 'compact';
   const windowHeight = useWindowDimensions().height;
   const { holes, scenery } = useLinkedHoles(course, day.courseIds);
-  const abbreviatedHoles = useMemo(
-    () => holes.map((hole) => ({ ...hole, label: abbreviateHoleLabel(hole.label) })),
-    [holes],
-  );
+  const chartHoles = useMemo(() => {
+    const labels = holes.map(({ label }) => label);
+    return isCompact
+      ? holes.map(({ id, label }) => ({ id, label: abbreviateHoleLabel(label, labels) }))
+      : holes;
+  }, [holes, isCompact]);
   const range = useMemo(() => getTimeRange(day), [day]);
   const flight = day.flights.find(({ id }) => id === selectedFlightId);
   const replay = useReplay(day, range, flight);
@@ -60,11 +62,11 @@ export default function DayContent({
     <DayHeading day={day} showsTable={showsTable} zoom={zoom} onChangeView={setShowsTable} />
   );
   const groups = showsTable ? (
-    <DayTable {...selection} />
+    <DayTable {...selection} isVirtualized={isExpanded} />
   ) : (
     <DayChart
       {...selection}
-      holes={isCompact ? abbreviatedHoles : holes}
+      holes={chartHoles}
       range={range}
       scale={zoom.scale}
       onSeek={replay.seekTo}
@@ -74,13 +76,7 @@ export default function DayContent({
   );
   const controls = <ReplayControls replay={replay} range={range} clock={day} />;
   const map = (
-    <ReplayMap
-      {...selection}
-      course={course}
-      holes={abbreviatedHoles}
-      scenery={scenery}
-      time={mapTime}
-    />
+    <ReplayMap {...selection} course={course} holes={holes} scenery={scenery} time={mapTime} />
   );
   const explanation = flight ? (
     <FlightExplanation
@@ -121,7 +117,7 @@ export default function DayContent({
     <Row flex={1} gap="md" align="stretch">
       <Card style={styles.fill}>
         {heading}
-        <ScrollView style={styles.fill}>{groups}</ScrollView>
+        {showsTable ? groups : <ScrollView style={styles.fill}>{groups}</ScrollView>}
         {controls}
       </Card>
       <Column gap="md" style={styles.side}>

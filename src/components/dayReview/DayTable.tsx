@@ -8,6 +8,7 @@ import { describeFinding, formatFlightName } from './dayWording';
 
 interface DayTableProps {
   day: DayReview;
+  isVirtualized: boolean;
   selectedFlightId: string | undefined;
   onSelectFlight: (flightId: string) => void;
 }
@@ -32,12 +33,12 @@ function createColumns(day: DayReview): DataTableColumn<DayFlight>[] {
       title: 'Delta',
       minTableWidth: WIDE_TABLE_WIDTH,
       renderCell: ({ explanation }) =>
-        explanation ? formatDelta(explanation.deltaMin) : MISSING_VALUE,
+        explanation ? `${formatDelta(explanation.deltaMin)} min` : MISSING_VALUE,
     },
     {
       title: 'Waited',
       renderCell: ({ explanation }) =>
-        explanation ? formatNumber(explanation.waitMinutes) : MISSING_VALUE,
+        explanation ? `${formatNumber(explanation.waitMinutes)} min` : MISSING_VALUE,
     },
     {
       title: 'Finding',
@@ -48,7 +49,12 @@ function createColumns(day: DayReview): DataTableColumn<DayFlight>[] {
   ];
 }
 
-function DayTable({ day, selectedFlightId, onSelectFlight }: DayTableProps): ReactElement {
+function DayTable({
+  day,
+  isVirtualized,
+  selectedFlightId,
+  onSelectFlight,
+}: DayTableProps): ReactElement {
   const columns = useMemo(() => createColumns(day), [day]);
 
   return (
@@ -56,6 +62,7 @@ function DayTable({ day, selectedFlightId, onSelectFlight }: DayTableProps): Rea
       label="Groups of the day"
       columns={columns}
       items={day.flights}
+      isVirtualized={isVirtualized}
       getKey={({ id }) => id}
       selectedKey={selectedFlightId}
       onRowPress={({ id }) => onSelectFlight(id)}

@@ -89,7 +89,7 @@ export default function GolferHistory({
           {`That takes ${minAttributedRoundCount} rounds in which waiting can be told from the group's own play. So far: ${attributedRoundCount}.`}
         </Notice>
       )}
-      {!hasAccount && (
+      {!hasAccount && rounds.length > 1 && (
         <Notice>These rounds share a name only, so they can belong to different people.</Notice>
       )}
       <Card

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
 import { applyMockInputs, flightRecords } from '../../../dev/mock-server/handlers/flights';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderRound } from '../../../test/support/renderApp';
@@ -24,6 +25,15 @@ it('shows the hole, status, delta and gap of a flight ahead', async () => {
   expect(
     await screen.findByLabelText('Next flight, hole 2, Behind, +9 min, Slow play, Gap +11 min'),
   ).toBeOnTheScreen();
+});
+
+it('names a hole of a named nine as its tee sign does', async () => {
+  courseRecords.courses = [{ ...MOCK_COURSE, nines: [{ id: 'nine-1', name: 'Red' }] }];
+  flightRecords.flightsAhead = [SLOW_FLIGHT];
+
+  await renderRound({ tab: 'FlightsAhead' });
+
+  expect(await screen.findByLabelText(/^Next flight, Red 2,/)).toBeOnTheScreen();
 });
 
 it('gives the likely wait on the next tee', async () => {

@@ -13,6 +13,14 @@ it('finds a golfer, and draws no conclusion from one round', async () => {
   expect(screen.getByText('41 min')).toBeOnTheScreen();
 });
 
+it("opens a golfer's tracked round in Day review", async () => {
+  await renderStaffScreen('Golfers', { params: { search: 'vale' } });
+
+  await pressTexts('Jordan Vale', '41 min');
+
+  expect(await screen.findByText('Every group, hole by hole')).toBeOnTheScreen();
+});
+
 it('says that a difference is within noise, with both samples', async () => {
   await renderStaffScreen('Statistics', { params: { tab: 'compare' } });
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { HoleMinutesChart } from '@/components/charts';
 import { Column, Row, Text } from '@/components/common';
 import LastVisitNotice from '@/components/duty/LastVisitNotice';
-import { formatDelta, formatNumber, MISSING_VALUE } from '@/utils';
+import { abbreviateHoleLabel, formatDelta, formatNumber, MISSING_VALUE } from '@/utils';
 
 import DiagnosisBanner from './DiagnosisBanner';
 import type { FlightDetail } from './flightDetail';
@@ -21,8 +21,9 @@ function formatOptionalDelta(minutes: number | null): string {
 }
 
 function listFigures({ flight, deltaMin, finishTime, isEnded }: FlightDetail): [string, string][] {
+  const holeLabel = flight.estimate?.holeLabel ?? flight.currentHoleLabel;
   return [
-    flight.estimate ? ['About hole', flight.estimate.holeLabel] : ['Hole', flight.currentHoleLabel],
+    [flight.estimate ? 'About hole' : 'Hole', abbreviateHoleLabel(holeLabel)],
     ['Delta, min', formatOptionalDelta(deltaMin)],
     isEnded
       ? ['Waited, min', formatNumber(flight.pace.waitMinutes)]
@@ -71,7 +72,12 @@ export default function FlightPace({
           <Text variant="overline" color="onSurfaceVariant">
             Hole timeline
           </Text>
-          <HoleMinutesChart holes={chartHoles} slowTone="behind" plotHeight={plotHeight} />
+          <HoleMinutesChart
+            holes={chartHoles}
+            nines={detail.course.nines}
+            slowTone="behind"
+            plotHeight={plotHeight}
+          />
         </Column>
       )}
     </Column>

@@ -3,7 +3,7 @@ import { groupBy, uniq } from 'es-toolkit';
 
 import type { MapCamera, MapMarker } from '@/services/map/types';
 import type { AppTheme } from '@/theme';
-import { formatHoleTitle } from '@/utils';
+import { abbreviateHoleLabel, formatHoleTitle } from '@/utils';
 
 import { listFramingPoints } from '../layers/holeGeometry';
 import { getMarkerBox, isOverlapping } from './labelBoxes';
@@ -33,12 +33,13 @@ function groupByStart(holes: readonly MapHole[]): { position: LatLng; holes: Map
 
 function createMarker(
   holes: MapHole[],
+  allLabels: string[],
   position: LatLng,
   isSelected: boolean,
   { colors }: AppTheme,
 ): MapMarker {
   const labels = uniq(holes.map(({ label, number }) => label ?? String(number)));
-  const text = labels.join('/');
+  const text = labels.map((label) => abbreviateHoleLabel(label, allLabels)).join('/');
   const width = HOLE_NUMBER_SIZE + Math.max(0, text.length - 2) * CHARACTER_WIDTH;
   return {
     id: `hole-${holes[0]?.id ?? text}`,
@@ -65,6 +66,7 @@ export function createHoleNumberMarkers(
   theme: AppTheme,
 ): MapMarker[] {
   const markers: MapMarker[] = [];
+  const allLabels = allHoles.flatMap(({ label }) => label ?? []);
   const isFree = (marker: MapMarker): boolean =>
     markers.every(
       (other) => !isOverlapping(getMarkerBox(marker, camera), getMarkerBox(other, camera), -1),
@@ -72,7 +74,7 @@ export function createHoleNumberMarkers(
 
   for (const { position, holes } of groupByStart(allHoles)) {
     const isSelected = holes.some(({ number }) => number === selectedHoleNumber);
-    const marker = createMarker(holes, position, isSelected, theme);
+    const marker = createMarker(holes, allLabels, position, isSelected, theme);
     const centreLine = (holes[0] && getCentreLine(holes[0])) ?? [position];
     const shiftedMarkers = SHIFT_FACTORS.map((factor) => ({
       ...marker,

@@ -1,7 +1,10 @@
 import { createHeatGrid } from './heatGrid';
 
 const STATISTICS = {
-  holes: [{ holeNumber: 1 }, { holeNumber: 2 }],
+  holes: [
+    { holeNumber: 1, holeLabel: '1' },
+    { holeNumber: 2, holeLabel: '2' },
+  ],
   heatMap: [
     { teeHour: 7, holeNumber: 1, flightCount: 9, meanOverParMinutes: -1.2 },
     { teeHour: 7, holeNumber: 2, flightCount: 9, meanOverParMinutes: 1.6 },
