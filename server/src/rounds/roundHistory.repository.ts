@@ -97,7 +97,7 @@ export class RoundHistoryRepository {
 
   /**
    * The complete rounds that decide the user's personal bests, newest first: two of each layout, and
-   * every other that can be its lowest. Only the domain can total a card with a net double bogey, so
+   * every other whose unknown total can be its lowest. Only the domain can total a card with a net double bogey, so
    * the query compares bounds.
    */
   listPersonalBestCandidates(userId: string, courseIds?: string[]): Promise<HistoryRow[]> {
@@ -113,8 +113,10 @@ export class RoundHistoryRepository {
       .having(gte(count(), sql`jsonb_array_length(${rounds.holes})`))
       .as('card');
     const layout = sql`partition by ${flights.courseId}, ${card.holeNumberBits}`;
-    const isCandidate = sql`row_number() over (${layout} order by ${card.minGross}) <= 2
-      or ${card.minGross} <= min(${card.maxGross}) over (${layout})`;
+    const isCandidate = sql`
+      row_number() over (${layout} order by ${card.maxGross}, ${flights.teeTime}, ${rounds.id}) <= 2
+      or ${card.minGross} < ${card.maxGross}
+        and ${card.minGross} <= min(${card.maxGross}) over (${layout})`;
     const candidateIds = client
       .select({
         id: sql`case when ${isCandidate} then ${rounds.id} end`,

@@ -1,5 +1,4 @@
 import { type CourseDraft, getHoleLabel } from '@fairpace/domain';
-import { maxBy, minBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -21,15 +20,15 @@ function getAverageToPar({ averageStrokes, par }: HoleAverage): number {
 }
 
 export default function HoleAveragesCard({ averages, nines }: HoleAveragesCardProps): ReactElement {
-  const maxToPar = Math.max(1, ...averages.map(getAverageToPar));
-  const [best, toughest] = [minBy(averages, getAverageToPar), maxBy(averages, getAverageToPar)];
+  const values = averages.map(getAverageToPar);
+  const [best, toughest] = [Math.min(...values), Math.max(...values)];
 
   function renderHole(average: HoleAverage): ReactElement {
     const { holeNumber, par, averageStrokes, roundCount } = average;
     const label = getHoleLabel({ nines }, holeNumber);
     const toPar = getAverageToPar(average);
-    const isExtreme = best !== toughest && (average === best || average === toughest);
-    const highlight = isExtreme ? (average === best ? BEST_HOLE : TOUGHEST_HOLE) : null;
+    const isExtreme = best !== toughest && (toPar === best || toPar === toughest);
+    const highlight = isExtreme ? (toPar === best ? BEST_HOLE : TOUGHEST_HOLE) : null;
     return (
       <Row key={holeNumber} accessible gap="md">
         <Text variant="headlineSmall" aria-label={formatHoleTitle(label)} style={styles.number}>
@@ -47,7 +46,7 @@ export default function HoleAveragesCard({ averages, nines }: HoleAveragesCardPr
             )}
           </Row>
           <MeterBar
-            ratio={Math.max(0, toPar) / maxToPar}
+            ratio={Math.max(0, toPar) / Math.max(1, toughest)}
             tone={highlight === TOUGHEST_HOLE ? 'warning' : 'ok'}
           />
         </Column>

@@ -23,7 +23,7 @@ export default function UnsentHelpPrompt({ callId }: UnsentHelpPromptProps): Rea
   });
 
   const cancelAction = {
-    label: 'Cancel the call',
+    label: 'Cancel call',
     onPress: () => runAction({ sendRequest: () => cancellation.mutateAsync(callId) }),
   };
   return (
@@ -32,7 +32,7 @@ export default function UnsentHelpPrompt({ callId }: UnsentHelpPromptProps): Rea
       primaryAction={
         proShopPhone === null
           ? { ...cancelAction, variant: 'outlined' }
-          : { label: 'Phone the club', onPress: () => startPhoneCall(proShopPhone) }
+          : { label: 'Pro shop', icon: 'phone', onPress: () => startPhoneCall(proShopPhone) }
       }
       secondaryAction={proShopPhone === null ? undefined : cancelAction}
     />

@@ -33,7 +33,7 @@ export default function PastRoundCard({ round, onPress }: PastRoundCardProps): R
         </Column>
         <Row align="baseline" gap="xs">
           <Text variant="displaySmall">{hasScores ? totals.gross : MISSING_VALUE}</Text>
-          <Text variant="bodySmall" color="onSurfaceVariant">
+          <Text variant="bodySmall" color="onSurfaceVariant" style={styles.toPar}>
             {hasScores ? formatScoreToPar(totals.toPar) : 'No score'}
           </Text>
         </Row>
@@ -58,4 +58,5 @@ export default function PastRoundCard({ round, onPress }: PastRoundCardProps): R
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md, gap: spacing.sm },
+  toPar: { minWidth: spacing.xxl },
 });

@@ -8,7 +8,7 @@ import {
   type Hole,
   type LatLng,
 } from '@fairpace/domain';
-import { range, sortBy } from 'es-toolkit';
+import { clamp, range, sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { projectPosition, unprojectOffset } from '@/services/map/camera';
@@ -50,7 +50,8 @@ interface FeatureLabel extends LabelRequest {
 }
 
 const HAZARD_LABEL_SIZE = { width: 38, height: 2 * STACKED_LINE_HEIGHT + 6 };
-const DEPTH_LABEL_WIDTH = 140;
+const DEPTH_LABEL_SIZE = { width: 92, height: STACKED_LINE_HEIGHT + 8 };
+const FLAG_DEPTH_LABEL_SIZE = { width: 140, height: 2 * STACKED_LINE_HEIGHT + 8 };
 /** More would hide the hole. The rest get a label as the golfer walks past the first. */
 const MAX_HAZARD_LABEL_COUNT = 7;
 /** A golfer this close to the green's centre sees every hazard that is left. */
@@ -58,8 +59,9 @@ const MIN_HAZARD_LABEL_METERS = 30;
 /** A hazard that ends within this share of a long shot catches only a mishit. */
 const MISHIT_SHARE = 0.4;
 const LONG_SHOT_METERS = 220;
-/** A low map has one label for each this many points of its height. */
-const HEIGHT_PER_HAZARD_LABEL = 72;
+/** A map has one label for each this many points above its minimum height, so a low one has none. */
+const HEIGHT_PER_HAZARD_LABEL = 48;
+const MIN_LABELLED_MAP_HEIGHT = 140;
 
 function getLabelSide(
   { side, box }: HazardGroup,
@@ -102,6 +104,7 @@ function listHazardLabels(options: FeatureLabelOptions): FeatureLabel[] {
     ({ carryMeters }) => carryMeters < mishitMeters,
     'reachMeters',
   ]);
+  const fittingCount = Math.floor((bounds.height - MIN_LABELLED_MAP_HEIGHT) / HEIGHT_PER_HAZARD_LABEL);
   return rankedGroups
     .map((hazard): FeatureLabel => {
       const { type, box: target } = hazard;
@@ -121,7 +124,7 @@ function listHazardLabels(options: FeatureLabelOptions): FeatureLabel[] {
       };
     })
     .filter(({ target }) => isOverlapping(target, bounds, 0))
-    .slice(0, Math.min(MAX_HAZARD_LABEL_COUNT, Math.ceil(bounds.height / HEIGHT_PER_HAZARD_LABEL)));
+    .slice(0, clamp(fittingCount, 0, MAX_HAZARD_LABEL_COUNT));
 }
 
 function buildDepthOverlay(
@@ -136,7 +139,7 @@ function buildDepthOverlay(
     label: {
       id: 'green-depth',
       target: greenBox,
-      size: { width: DEPTH_LABEL_WIDTH, height: STACKED_LINE_HEIGHT * (lowerText ? 2 : 1) + 8 },
+      size: lowerText ? FLAG_DEPTH_LABEL_SIZE : DEPTH_LABEL_SIZE,
       side: 'above',
       content: (
         <StackedLabel upperText={upperText} lowerText={lowerText} lowerColor={colors.greenText} />

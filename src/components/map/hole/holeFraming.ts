@@ -23,6 +23,7 @@ const MARGINS = { top: 36, right: 12, bottom: 28, left: 12 };
 /** Also leaves room for the label of the green's depth. */
 const NEAR_GREEN_TOP_MARGIN = 56;
 const GREENSIDE_METERS = 30;
+const FAIRWAY_SIDE_METERS = 35;
 const MIN_SPAN_METERS = 36;
 /** The camera follows the golfer in steps, so that the map holds still while it is read. */
 const FOLLOW_STEP_METERS = 15;
@@ -49,15 +50,19 @@ function calculateHeadingDegrees(hole: Hole, origin: LatLng | null): number {
   );
 }
 
-/** The middles of the bunkers that guard the green, for a golfer who still has to clear them. */
-function listGuardPoints({ hazards, greenCentre }: Hole, origin: LatLng): LatLng[] {
+/** The middles of the bunkers at the green and the fairway that the golfer still has to clear. */
+function listGuardPoints(hole: Hole, origin: LatLng): LatLng[] {
+  const { hazards, greenCentre, centreLine } = hole;
+  const isBesideLineAhead = (point: LatLng): boolean =>
+    projectOntoLine(point, centreLine).offsetMeters <= FAIRWAY_SIDE_METERS &&
+    getProgressMeters(point, hole) > getProgressMeters(origin, hole);
   const isNearGreen = (point: LatLng): boolean =>
     calculateDistanceMeters(point, greenCentre) <= GREENSIDE_METERS;
   if (isNearGreen(origin)) return [];
   return hazards
     .filter(({ type }) => type === 'bunker')
     .map(({ polygon }) => measurePolygon(polygon).centroid)
-    .filter(isNearGreen);
+    .filter((point) => isNearGreen(point) || isBesideLineAhead(point));
 }
 
 function listPointsAhead(hole: Hole, origin: LatLng): LatLng[] {
