@@ -104,7 +104,9 @@ function listHazardLabels(options: FeatureLabelOptions): FeatureLabel[] {
     ({ carryMeters }) => carryMeters < mishitMeters,
     'reachMeters',
   ]);
-  const fittingCount = Math.floor((bounds.height - MIN_LABELLED_MAP_HEIGHT) / HEIGHT_PER_HAZARD_LABEL);
+  const fittingCount = Math.floor(
+    (bounds.height - MIN_LABELLED_MAP_HEIGHT) / HEIGHT_PER_HAZARD_LABEL,
+  );
   return rankedGroups
     .map((hazard): FeatureLabel => {
       const { type, box: target } = hazard;
