@@ -254,6 +254,12 @@ export async function showTeamCompetition({ openConsole, inspect }) {
   await chooseMenuItem('Actions for Jordan Vale', 'Move card');
   await inspectAfter('swap-cards', 'Choose the player whose scores');
   await pressButton(page, 'Cancel');
+  await chooseMenuItem('Actions for Jordan Vale', 'Merge');
+  await inspectAfter('merge', 'Search to find one of the other');
+  await pressButton(page, 'Cancel');
+  await chooseMenuItem('More event actions', 'Duplicate');
+  await inspectAfter('duplicate', 'Enter the same');
+  await pressButton(page, 'Cancel');
 
   await openTab(page, 'Settings');
   await page.getByText('Phones ask for a distance').scrollIntoViewIfNeeded();
@@ -264,6 +270,11 @@ export async function showTeamCompetition({ openConsole, inspect }) {
   await pressButton(page, 'Close');
   await chooseMenuItem('More event actions', 'Prize sheet');
   await inspectAfter('prize-sheet', '1st');
+  await page.evaluate('window.print = () => {}');
+  await pressButton(page, 'Print');
+  await page.emulateMedia({ media: 'print' });
+  await inspectAfter('prize-sheet-printed', 'Provisional prizes');
+  await page.emulateMedia({ media: 'screen' });
 
   await page.goto((await draft.callEvent('POST', '/clubhouse-link')).url);
   await pressButton(page, 'Pause paging');

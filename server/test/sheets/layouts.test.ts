@@ -86,6 +86,19 @@ describe('two tees side by side', () => {
     await expect(readContent(csv)).rejects.toMatchObject({ params: { reason: 'side_by_side' } });
   });
 
+  it('leave out no row whose time is free at one tee', async () => {
+    const content = await readContent('Time,1st Tee,10th Tee\n8:00,,Jo Berg');
+
+    expect(content.ignoredRowNumbers).toEqual([]);
+  });
+
+  it('take a time from a row that is empty at their tee', async () => {
+    expect(await listGroups('Time,1st Tee,10th Tee\n8:00,,Jo Berg\n,Kim Dahl,')).toEqual([
+      '08:00 1 Kim Dahl',
+      '08:00 10 Jo Berg',
+    ]);
+  });
+
   it('are not mistaken for the scores of holes 1 and 10', async () => {
     expect(await listGroups('Time,Name,Hole 1,Hole 10\n8:00,Kim Dahl,1,4')).toHaveLength(1);
   });

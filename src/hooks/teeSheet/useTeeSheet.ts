@@ -31,7 +31,7 @@ export function useTeeSheetRefetch(): () => Promise<void> {
 /** `tee` holds the groups that have just started. */
 function applyTeeGroups(day: TeeSheet, tee: TeeSheet): TeeSheet {
   const groups = day.groups.map((group) => tee.groups.find(({ id }) => id === group.id) ?? group);
-  return { ...day, groups };
+  return { ...tee, groups };
 }
 
 export function useTeeSheet(courseId: string, date: string): UseQueryResult<TeeSheet, unknown> {

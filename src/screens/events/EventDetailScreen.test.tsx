@@ -35,7 +35,7 @@ describe('EventDetailScreen', () => {
 
     await pressControl('Cancel a hole');
     await pressControl('Hole 7', 'menuitem');
-    await pressControl('Cancel the hole');
+    await pressControl('Leave it out');
 
     expect(await screen.findByLabelText('Count it again: Hole 7')).toBeOnTheScreen();
   });

@@ -99,14 +99,15 @@ export function stackTees(rows: TableRow[]): TableRow[] {
   const headerIndex = rows.findIndex(({ rowNumber }) => rowNumber === headerRowNumber);
   const header = rows[headerIndex]?.cells;
   if (!header && hasTimesBetweenNames(rows, mapping)) throw createSideBySideError();
-  if (!header || typeof columns.teeTime !== 'number') return rows;
+  const timeIndex = columns.teeTime;
+  if (!header || typeof timeIndex !== 'number') return rows;
 
   const headingRows = rows.slice(0, headerIndex + 1);
   const dataRows = rows
     .slice(headerIndex + 1)
     .filter((row) => !headingRows.some(({ cells }) => isEqual(cells, row.cells)));
   const labels = headingRows.slice(-2).flatMap((row) => listTeeLabels(row, dataRows));
-  const blocks = listBlocks(header, columns.teeTime, labels);
+  const blocks = listBlocks(header, timeIndex, labels);
   const sharedCount = blocks[0]?.startIndex ?? 0;
   if (blocks.length < 2) return rows;
 
@@ -116,7 +117,7 @@ export function stackTees(rows: TableRow[]): TableRow[] {
   const hasHoles = hasLabels || typeof (columns.startHole ?? columns.course) === 'number';
   if (
     blockHeaders.some((cells) => !isEqual(cells, widestHeader.slice(0, cells.length))) ||
-    (!hasHoles && hasSharedTimes(dataRows, blocks, columns.teeTime - sharedCount))
+    (!hasHoles && hasSharedTimes(dataRows, blocks, timeIndex - sharedCount))
   )
     throw createSideBySideError();
 
@@ -127,16 +128,18 @@ export function stackTees(rows: TableRow[]): TableRow[] {
     ...blockCells,
   ];
   appendTableRow(stackedRows, headerRowNumber, joinCells('Start hole', header, widestHeader));
+  const isTimeFilledDown = dataRows.some((row) => !row.cells[timeIndex] && !getHeadingDate(row));
   const lastRowNumber = rows.at(-1)?.rowNumber ?? 0;
   // In a file of several days, each list begins with the day that heads the file.
   const dateRows = dataRows.some(getHeadingDate) ? headingRows.filter(getHeadingDate) : [];
   for (const [blockIndex, { startIndex, endIndex, startHole }] of blocks.entries()) {
     for (const row of blockIndex === 0 ? dataRows : [...dateRows, ...dataRows]) {
-      const cells = getHeadingDate(row)
-        ? row.cells
-        : joinCells(String(startHole), row.cells, row.cells.slice(startIndex, endIndex));
-      if (cells.slice(hasLabels ? 1 : 0).some(Boolean) || cells === row.cells)
-        appendTableRow(stackedRows, row.rowNumber + blockIndex * lastRowNumber, cells);
+      const rowNumber = row.rowNumber + blockIndex * lastRowNumber;
+      const blockCells = row.cells.slice(startIndex, endIndex);
+      if (getHeadingDate(row)) appendTableRow(stackedRows, rowNumber, row.cells);
+      // A row that is empty at this tee can still hold the time of the rows below it.
+      else if (blockCells.some(Boolean) || (sharedCount > 0 && isTimeFilledDown))
+        appendTableRow(stackedRows, rowNumber, joinCells(String(startHole), row.cells, blockCells));
     }
   }
   return stackedRows;

@@ -38,10 +38,10 @@ export default function CancelledHolesCard({
   function cancelHole(holeNumber: number): void {
     runAction({
       confirmation: {
-        title: `${formatHole(holeNumber)}: cancel it for everyone?`,
+        title: `${formatHole(holeNumber)}: leave it out for everyone?`,
         message:
           'It leaves every card with its handicap strokes, and flights that have not reached it pass it by. Its scores are kept, in case you count it again.',
-        confirmLabel: 'Cancel the hole',
+        confirmLabel: 'Leave it out',
         isDestructive: true,
       },
       sendRequest: () => mutateAsync({ holeNumber, isClosed: true }),
