@@ -4,7 +4,7 @@ import { createDraftEvent, startShotgun } from './support/events';
 import { expect, test } from './support/fixtures';
 import { decodeQrCode, showPrintout } from './support/teeSheets';
 
-test("the QR codes of an event and its printed flight card decode to their links", async ({
+test('the QR codes of an event and its printed flight card decode to their links', async ({
   openDevice,
 }) => {
   const draft = await createDraftEvent();

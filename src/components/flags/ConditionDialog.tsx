@@ -41,7 +41,8 @@ const TYPE_OPTIONS = [
 ];
 
 const HINTS = {
-  closed: 'Flights pass over the hole, and it leaves their cards. In an event that has started, its organiser decides.',
+  closed:
+    'Flights pass over the hole, and it leaves their cards. In an event that has started, its organiser decides.',
   temporary_green: 'Distances, hole changes and the flag use this green instead.',
 };
 

@@ -18,6 +18,8 @@ import {
 } from '@/api/generated';
 import { getCurrentUserQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
+import { createFlightActions } from '@/services/flight/flightActions';
+import type { FlightRuntime } from '@/services/flight/flightRuntime';
 import type { AccountPrompt } from '@/stores/accountPromptStore';
 import { addPendingRoute } from '@/stores/pendingRouteStore';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -28,16 +30,27 @@ import { useOptionalUser } from './useSession';
 
 type StartSession = (response: SignInResponse, prompt: AccountPrompt | null) => Promise<void>;
 
+/** The account's client knows nothing of the guest's, and would wait for the round to be opened. */
+async function continueTracking(flightRuntime: FlightRuntime, flightId: string): Promise<void> {
+  const client = await flightRuntime.loadClient();
+  if (client) await createFlightActions(client).trackFlightById(flightId).catch(client.handleError);
+}
+
 function useStartSession(): StartSession {
   const { session, flightRuntime } = useServices();
   return async (response, prompt) => {
     const previous = useSessionStore.getState().session;
+    let trackedFlightId: string | undefined;
     if (previous?.user.isGuest) {
-      await flightRuntime?.store.getState().client?.sender.flushOutbox();
+      const client = flightRuntime?.store.getState().client;
+      if (client?.tracker.isTracking())
+        trackedFlightId = client.store.getState().cachedFlight?.flight.id;
+      await client?.sender.flushOutbox();
       await adoptGuestRound({ auth: response.token, body: { guestToken: previous.token } });
     }
     await session.startSession(response);
     setAccountPrompt(prompt);
+    if (flightRuntime && trackedFlightId) await continueTracking(flightRuntime, trackedFlightId);
   };
 }
 

@@ -123,6 +123,24 @@ it("moves a guest's round to the account that signs in", async () => {
   await waitFor(() => expect(bookingRecords.adoptedGuestTokens).toHaveLength(1));
 });
 
+it('keeps tracking when a guest signs in during the round', async () => {
+  const { flightRuntime } = await startAsGuest();
+  await pressControl('Round menu');
+  await pressControl(/^Home/, 'menuitem');
+  await pressControl(/Have one/);
+  const userId = 'member-1';
+  accountRecords.user = { ...accountRecords.user, id: userId, isGuest: false };
+  flightRecords.flight.players[0].userId = userId;
+  await fillFields({ 'E-mail': 'al@example.com', Password: 'correct horse' });
+
+  await pressControl('Sign in');
+
+  await waitFor(() => {
+    const { client } = flightRuntime.store.getState();
+    expect([client.store.getState().userId, client.tracker.isTracking()]).toEqual([userId, true]);
+  });
+});
+
 it('joins a booking from Home under the listed name', async () => {
   setOffer({ players: PLAYERS });
   const names = { ownName: 'Bea Two', playerNames: ['Al One', 'Bea Two'] };

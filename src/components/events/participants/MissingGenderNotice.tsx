@@ -40,8 +40,8 @@ export default function MissingGenderNotice({
       tone="warning"
       title={`${formatCount(names.length, 'player gets', 'players get')} the men's card by default`}
     >
-      The list has no gender for {formatList(listedNames)}. Set the card under Edit in the player&apos;s menu,
-      or import the list with a Gender column.
+      The list has no gender for {formatList(listedNames)}. Choose Edit to set the card, or import
+      the list with a Gender column.
     </Notice>
   );
 }
