@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { and, between, eq, exists, gt, isNotNull, isNull, ne, not, type SQL } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
+import { matchPlayDatesSince } from '../database/playDates.sql.ts';
 import {
   bookingPlayers,
   bookings,
@@ -85,6 +86,7 @@ export class BookingsRepository {
         IS_OPEN_BOOKING,
         clubId ? eq(courses.clubId, clubId) : undefined,
         courseId ? eq(flights.courseId, courseId) : undefined,
+        matchPlayDatesSince(minTeeTime),
         between(flights.teeTime, minTeeTime, maxTeeTime),
       ),
     );

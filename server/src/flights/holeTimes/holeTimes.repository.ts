@@ -1,4 +1,4 @@
-import type { HoleTime, TimedHoleLog, Timestamp } from '@fairpace/domain';
+import { type HoleTime, MS_PER_DAY, type TimedHoleLog, type Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import {
   and,
@@ -16,6 +16,7 @@ import {
 import { snakeCase } from 'es-toolkit';
 
 import { Database } from '../../database/database.ts';
+import { matchPlayDatesSince } from '../../database/playDates.sql.ts';
 import { flights, holeLogs } from '../../database/schema/index.ts';
 import type { CourseDay } from '../../pace/pace.repository.ts';
 import { IS_DRAFT_FLIGHT } from '../../pace/pace.sql.ts';
@@ -102,7 +103,7 @@ export class HoleTimesRepository {
     const flightIds = client
       .select({ id: flights.id })
       .from(flights)
-      .where(and(eq(flights.courseId, courseId), gte(flights.finishedAt, finishedSince)));
+      .where(and(eq(flights.courseId, courseId), matchPlayDatesSince(finishedSince - MS_PER_DAY), gte(flights.finishedAt, finishedSince)));
     await client
       .update(holeLogs)
       .set({ isTimeFinal: true })
