@@ -1,8 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gte, isNotNull, ne } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNotNull, ne } from 'drizzle-orm';
 
 import { Database } from '../../database/database.ts';
 import { events, flights, rounds, scoreEntries } from '../../database/schema/index.ts';
+import type { RoundRow } from '../state/flightPlayers.repository.ts';
+
+export type ClosedHolesByEventId = Map<string | null, number[] | null>;
 
 @Injectable()
 export class FlightCardsRepository {
@@ -22,23 +25,30 @@ export class FlightCardsRepository {
     return rows.map(({ id }) => id);
   }
 
-  async listScoredHoleNumbers(flightId: string): Promise<number[]> {
-    const rows = await this.database.client
-      .selectDistinct({ holeNumber: scoreEntries.holeNumber })
-      .from(scoreEntries)
-      .innerJoin(rounds, eq(rounds.id, scoreEntries.roundId))
-      .where(eq(rounds.flightId, flightId));
-    return rows.map(({ holeNumber }) => holeNumber);
+  listRounds(flightIds: string[]): Promise<RoundRow[]> {
+    return this.database.client.select().from(rounds).where(inArray(rounds.flightId, flightIds));
   }
 
-  /** The organiser's choice, or else those of a started flight. Otherwise undefined. */
-  async findEventClosedHoleNumbers(eventId: string): Promise<number[] | undefined> {
-    const [row] = await this.database.client
-      .select({ ofEvent: events.closedHoleNumbers, ofFlight: flights.closedHoleNumbers })
+  listScoredHoles(flightIds: string[]): Promise<{ flightId: string; holeNumber: number }[]> {
+    return this.database.client
+      .selectDistinct({ flightId: rounds.flightId, holeNumber: scoreEntries.holeNumber })
+      .from(scoreEntries)
+      .innerJoin(rounds, eq(rounds.id, scoreEntries.roundId))
+      .where(inArray(rounds.flightId, flightIds));
+  }
+
+  /** For each event, the organiser's choice, or else those of a started flight. Otherwise null. */
+  async getEventClosedHoleNumbers(eventIds: string[]): Promise<ClosedHolesByEventId> {
+    if (eventIds.length === 0) return new Map();
+    const rows = await this.database.client
+      .selectDistinctOn([events.id], {
+        id: events.id,
+        ofEvent: events.closedHoleNumbers,
+        ofFlight: flights.closedHoleNumbers,
+      })
       .from(events)
       .leftJoin(flights, and(eq(flights.eventId, events.id), isNotNull(flights.startedAt)))
-      .where(eq(events.id, eventId))
-      .limit(1);
-    return row?.ofEvent ?? row?.ofFlight ?? undefined;
+      .where(inArray(events.id, eventIds));
+    return new Map(rows.map(({ id, ofEvent, ofFlight }) => [id, ofEvent ?? ofFlight]));
   }
 }

@@ -6,7 +6,7 @@ import {
   type Timestamp,
 } from '@fairpace/domain';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { isEqual } from 'es-toolkit';
+import { compact, groupBy, isEqual, uniq } from 'es-toolkit';
 
 import { CardHistoryRepository } from '../../courses/cardHistory.repository.ts';
 import { CourseChanges } from '../../courses/courseChanges.ts';
@@ -14,13 +14,33 @@ import type { PublishedCourse } from '../../courses/courses.schemas.ts';
 import { CoursesService } from '../../courses/courses.service.ts';
 import { getLocalDate } from '../../courses/localTime.ts';
 import { RealtimeService } from '../../realtime/realtime.service.ts';
-import { FlightPlayersRepository } from '../state/flightPlayers.repository.ts';
+import { FlightPlayersRepository, type RoundRow } from '../state/flightPlayers.repository.ts';
 import { FlightsNotifier } from '../state/flights.notifier.ts';
 import { FlightsRepository } from '../state/flights.repository.ts';
 import type { FlightState } from '../state/flightState.ts';
 import { FlightStatesRepository } from '../state/flightStates.repository.ts';
 import { buildRoundValues } from './roundValues.ts';
-import { FlightCardsRepository } from './flightCards.repository.ts';
+import { type ClosedHolesByEventId, FlightCardsRepository } from './flightCards.repository.ts';
+
+interface FlightStart {
+  eventId?: string | null;
+  teeTime: Timestamp;
+}
+
+/** What a flight's refresh needs besides its state. It is loaded for all flights at once. */
+interface RefreshInputs {
+  eventHoles: ClosedHolesByEventId;
+  scoredHoles: { holeNumber: number }[];
+  rounds: RoundRow[];
+}
+
+function selectClosedHoleNumbers(
+  course: PublishedCourse,
+  { eventId = null, teeTime }: FlightStart,
+  eventHoles: ClosedHolesByEventId,
+): number[] {
+  return eventHoles.get(eventId) ?? listClosedHoleNumbers(course, getLocalDate(teeTime, course.timeZone));
+}
 
 /**
  * A flight follows its course's cards until it starts, and its closed holes until it reaches them.
@@ -54,24 +74,29 @@ export class FlightCardsService implements OnModuleInit {
   }
 
   /** For a flight that has not started. */
-  async getClosedHoleNumbers(
-    course: PublishedCourse,
-    { eventId, teeTime }: { eventId?: string | null; teeTime: Timestamp },
-  ): Promise<number[]> {
-    const eventHoleNumbers = eventId
-      ? await this.repository.findEventClosedHoleNumbers(eventId)
-      : undefined;
-    return (
-      eventHoleNumbers ?? listClosedHoleNumbers(course, getLocalDate(teeTime, course.timeZone))
-    );
+  async getClosedHoleNumbers(course: PublishedCourse, start: FlightStart): Promise<number[]> {
+    const eventHoles = await this.repository.getEventClosedHoleNumbers(compact([start.eventId]));
+    return selectClosedHoleNumbers(course, start, eventHoles);
   }
 
   /** Joins the caller's transaction. */
   async refreshFlights(course: PublishedCourse, flightIds: string[]): Promise<void> {
     await this.states.lockFlights(flightIds);
+    const states = await this.states.listStates(flightIds);
+    const eventIds = uniq(compact(states.map(({ eventId }) => eventId)));
+    const eventHoles = await this.repository.getEventClosedHoleNumbers(eventIds);
+    const scoredHoles = groupBy(await this.repository.listScoredHoles(flightIds), ({ flightId }) => flightId);
+    const rounds = groupBy(await this.repository.listRounds(flightIds), ({ flightId }) => flightId);
+
     const changedIds = [];
-    for (const state of await this.states.listStates(flightIds))
-      if (await this.refreshFlight(course, state)) changedIds.push(state.id);
+    for (const state of states) {
+      const isChanged = await this.refreshFlight(course, state, {
+        eventHoles,
+        scoredHoles: scoredHoles[state.id] ?? [],
+        rounds: rounds[state.id] ?? [],
+      });
+      if (isChanged) changedIds.push(state.id);
+    }
     this.notifier.notifyChanges(await this.states.listStates(changedIds));
   }
 
@@ -85,23 +110,17 @@ export class FlightCardsService implements OnModuleInit {
   }
 
   /** Returns true when the flight changed. */
-  private async refreshFlight(course: PublishedCourse, state: FlightState): Promise<boolean> {
+  private async refreshFlight(course: PublishedCourse, state: FlightState, { eventHoles, scoredHoles, rounds }: RefreshInputs): Promise<boolean> {
     const { id: flightId, eventId, plan, progress } = state;
     const closedHoleNumbers = mergeClosedHoles(course.holes, plan, {
-      closedHoleNumbers: await this.getClosedHoleNumbers(course, {
-        eventId,
-        teeTime: plan.teeTime,
-      }),
-      reachedHoleNumbers: [
-        ...progress.holeLogs.map(({ holeNumber }) => holeNumber),
-        ...(await this.repository.listScoredHoleNumbers(flightId)),
-      ],
+      closedHoleNumbers: selectClosedHoleNumbers(course, { eventId, teeTime: plan.teeTime }, eventHoles),
+      reachedHoleNumbers: [...progress.holeLogs, ...scoredHoles].map(({ holeNumber }) => holeNumber),
     });
     const hasNewHoles = !isEqual(closedHoleNumbers, plan.closedHoleNumbers);
     const canRebuild = eventId === null && (hasNewHoles || progress.holeLogs.length === 0);
     const hasNewCards =
       canRebuild &&
-      (await this.rebuildRounds(course, { ...state, plan: { ...plan, closedHoleNumbers } }));
+      (await this.rebuildRounds(course, { ...state, plan: { ...plan, closedHoleNumbers } }, rounds));
     if (!hasNewHoles && !hasNewCards) return false;
 
     await this.flights.updateFlights([flightId], { closedHoleNumbers });
@@ -113,10 +132,10 @@ export class FlightCardsService implements OnModuleInit {
   }
 
   /** Returns true when a round changed. */
-  private async rebuildRounds(course: PublishedCourse, state: FlightState): Promise<boolean> {
+  private async rebuildRounds(course: PublishedCourse, state: FlightState, rounds: RoundRow[]): Promise<boolean> {
     const cards = await this.getCards(course, state);
     let isChanged = false;
-    for (const round of await this.players.listRounds(state.id)) {
+    for (const round of rounds) {
       const values = buildRoundValues(cards, state.plan, round);
       if (isEqual(round, { ...round, ...values })) continue;
       await this.players.updateRound(round.id, values);
