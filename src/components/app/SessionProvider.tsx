@@ -1,5 +1,5 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect } from 'react';
 
 import {
   UserContext,
@@ -29,7 +29,9 @@ export default function SessionProvider({ children }: SessionProviderProps): Rea
   const status = useSessionRestoration();
   const user = useSessionUser();
   const userId = user?.id ?? null;
-  const isReady = useAppFonts() && status !== 'restoring';
+  const isLoaded = useAppFonts() && status !== 'restoring';
+  // React renders a deferred update in short tasks. In one, the first screen takes over 100 ms.
+  const isReady = useDeferredValue(isLoaded) && isLoaded;
   useIncomingLinks();
 
   useEffect(() => {

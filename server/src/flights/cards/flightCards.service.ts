@@ -39,7 +39,9 @@ function selectClosedHoleNumbers(
   { eventId = null, teeTime }: FlightStart,
   eventHoles: ClosedHolesByEventId,
 ): number[] {
-  return eventHoles.get(eventId) ?? listClosedHoleNumbers(course, getLocalDate(teeTime, course.timeZone));
+  return (
+    eventHoles.get(eventId) ?? listClosedHoleNumbers(course, getLocalDate(teeTime, course.timeZone))
+  );
 }
 
 /**
@@ -85,7 +87,10 @@ export class FlightCardsService implements OnModuleInit {
     const states = await this.states.listStates(flightIds);
     const eventIds = uniq(compact(states.map(({ eventId }) => eventId)));
     const eventHoles = await this.repository.getEventClosedHoleNumbers(eventIds);
-    const scoredHoles = groupBy(await this.repository.listScoredHoles(flightIds), ({ flightId }) => flightId);
+    const scoredHoles = groupBy(
+      await this.repository.listScoredHoles(flightIds),
+      ({ flightId }) => flightId,
+    );
     const rounds = groupBy(await this.repository.listRounds(flightIds), ({ flightId }) => flightId);
 
     const changedIds = [];
@@ -110,17 +115,31 @@ export class FlightCardsService implements OnModuleInit {
   }
 
   /** Returns true when the flight changed. */
-  private async refreshFlight(course: PublishedCourse, state: FlightState, { eventHoles, scoredHoles, rounds }: RefreshInputs): Promise<boolean> {
+  private async refreshFlight(
+    course: PublishedCourse,
+    state: FlightState,
+    { eventHoles, scoredHoles, rounds }: RefreshInputs,
+  ): Promise<boolean> {
     const { id: flightId, eventId, plan, progress } = state;
     const closedHoleNumbers = mergeClosedHoles(course.holes, plan, {
-      closedHoleNumbers: selectClosedHoleNumbers(course, { eventId, teeTime: plan.teeTime }, eventHoles),
-      reachedHoleNumbers: [...progress.holeLogs, ...scoredHoles].map(({ holeNumber }) => holeNumber),
+      closedHoleNumbers: selectClosedHoleNumbers(
+        course,
+        { eventId, teeTime: plan.teeTime },
+        eventHoles,
+      ),
+      reachedHoleNumbers: [...progress.holeLogs, ...scoredHoles].map(
+        ({ holeNumber }) => holeNumber,
+      ),
     });
     const hasNewHoles = !isEqual(closedHoleNumbers, plan.closedHoleNumbers);
     const canRebuild = eventId === null && (hasNewHoles || progress.holeLogs.length === 0);
     const hasNewCards =
       canRebuild &&
-      (await this.rebuildRounds(course, { ...state, plan: { ...plan, closedHoleNumbers } }, rounds));
+      (await this.rebuildRounds(
+        course,
+        { ...state, plan: { ...plan, closedHoleNumbers } },
+        rounds,
+      ));
     if (!hasNewHoles && !hasNewCards) return false;
 
     await this.flights.updateFlights([flightId], { closedHoleNumbers });
@@ -132,7 +151,11 @@ export class FlightCardsService implements OnModuleInit {
   }
 
   /** Returns true when a round changed. */
-  private async rebuildRounds(course: PublishedCourse, state: FlightState, rounds: RoundRow[]): Promise<boolean> {
+  private async rebuildRounds(
+    course: PublishedCourse,
+    state: FlightState,
+    rounds: RoundRow[],
+  ): Promise<boolean> {
     const cards = await this.getCards(course, state);
     let isChanged = false;
     for (const round of rounds) {

@@ -103,7 +103,13 @@ export class HoleTimesRepository {
     const flightIds = client
       .select({ id: flights.id })
       .from(flights)
-      .where(and(eq(flights.courseId, courseId), matchPlayDatesSince(finishedSince - MS_PER_DAY), gte(flights.finishedAt, finishedSince)));
+      .where(
+        and(
+          eq(flights.courseId, courseId),
+          matchPlayDatesSince(finishedSince - MS_PER_DAY),
+          gte(flights.finishedAt, finishedSince),
+        ),
+      );
     await client
       .update(holeLogs)
       .set({ isTimeFinal: true })

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import { combineQueries, QueryView, useBreakpoint } from '@/components/common';
 import { useCourse } from '@/hooks/courses/useCourse';
@@ -22,14 +22,16 @@ export default function OverviewContent({
   const { needsWholeDay = false } = getFlightFilter(props.params.filter);
   const dayQuery = useLiveFlights({ courseId, isWholeDay: true }, { isEnabled: needsWholeDay });
   const query = combineQueries(needsWholeDay && dayQuery.data ? dayQuery : liveQuery, courseQuery);
+  // React renders a deferred update in short tasks. In one, the list and map take over 100 ms.
+  const data = useDeferredValue(query.data !== undefined) ? query.data : undefined;
   const isCompact = useBreakpoint() === 'compact';
 
   return (
     <>
-      <QueryView query={query} skeleton={<OverviewSkeleton />}>
+      <QueryView query={{ ...query, data }} skeleton={<OverviewSkeleton />}>
         {([live, course]) => <LiveCourse {...props} live={live} course={course} />}
       </QueryView>
-      {isCompact && !query.data && props.courseActions}
+      {isCompact && !data && props.courseActions}
     </>
   );
 }
