@@ -1,9 +1,7 @@
-import type { HoleLog } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import DataLoader from 'dataloader';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
-import { LRUCache } from 'lru-cache';
 
 import { BATCH_OPTIONS } from '../database/batchOptions.ts';
 import { Database } from '../database/database.ts';
@@ -16,17 +14,11 @@ import {
 import type { FlightState, FlightWrite } from '../flights/state/flightState.ts';
 import { FlightWritesRepository } from '../flights/state/flightWrites.repository.ts';
 import { hasUnacknowledgedMessages } from '../messages/messages.sql.ts';
-import { selectHoleLogsUnless } from '../pace/holeLogs.sql.ts';
-
-const MAX_CACHED_FLIGHTS = 25_000;
-
-/** Changes whenever the hole logs do. The code tells a flight from a deleted one with the same id. */
-const HOLE_LOGS_TAG = sql<string>`${flights.code} || ' ' || ${flights.changeVersion}`;
+import { CACHED_HOLE_LOG_FIELDS, HoleLogsCache } from '../pace/holeLogs.cache.ts';
 
 const TRACKED_FLIGHT_FIELDS = {
   ...FLIGHT_STATE_FIELDS,
-  holeLogs: selectHoleLogsUnless(sql`${HOLE_LOGS_TAG} = any(${sql.placeholder('cachedTags')})`),
-  holeLogsTag: HOLE_LOGS_TAG,
+  ...CACHED_HOLE_LOG_FIELDS,
   hasMessages: hasUnacknowledgedMessages(flights.id),
 };
 
@@ -45,14 +37,11 @@ export class FixesRepository {
     (writes: readonly FlightWrite[]) => this.writeFlights(writes),
     BATCH_OPTIONS,
   );
-  /** Most of a flight's data, which one upload in a hundred changes. Each read checks the tag. */
-  private readonly holeLogsCache = new LRUCache<string, { tag: string; holeLogs: HoleLog[] }>({
-    max: MAX_CACHED_FLIGHTS,
-  });
 
   constructor(
     private readonly database: Database,
     private readonly flightWrites: FlightWritesRepository,
+    private readonly holeLogs: HoleLogsCache,
   ) {}
 
   /** Not for use inside a transaction. */
@@ -66,28 +55,25 @@ export class FixesRepository {
   }
 
   private async loadFlights(flightIds: readonly string[]): Promise<(TrackedFlight | undefined)[]> {
-    const cachedEntries = flightIds.map((flightId) => this.holeLogsCache.get(flightId));
-    const rows = await this.database.runPreparedQuery(
-      'select_tracked_flights',
-      { flightIds, cachedTags: cachedEntries.flatMap((entry) => entry?.tag ?? []) },
-      (client) =>
-        client
-          .select(TRACKED_FLIGHT_FIELDS)
-          .from(flights)
-          .innerJoin(courses, eq(courses.id, flights.courseId))
-          .where(IS_REQUESTED_FLIGHT),
+    const results = await this.holeLogs.readThrough(flightIds, (cachedTags) =>
+      this.database.runPreparedQuery(
+        'select_tracked_flights',
+        { flightIds, cachedTags },
+        (client) =>
+          client
+            .select(TRACKED_FLIGHT_FIELDS)
+            .from(flights)
+            .innerJoin(courses, eq(courses.id, flights.courseId))
+            .where(IS_REQUESTED_FLIGHT),
+      ),
     );
-
-    return flightIds.map((flightId, index) => {
-      const row = rows.find(({ state }) => state.id === flightId);
-      if (!row) return undefined;
-      const { state, holeLogs, holeLogsTag: tag, hasMessages } = row;
-      if (holeLogs) this.holeLogsCache.set(flightId, { tag, holeLogs });
-      return {
-        state: toFlightState(state, holeLogs ?? cachedEntries[index]?.holeLogs ?? []),
-        hasMessages,
-      };
-    });
+    const flightsById = new Map(
+      results.map(({ row: { state, hasMessages }, holeLogs }) => [
+        state.id,
+        { state: toFlightState(state, holeLogs), hasMessages },
+      ]),
+    );
+    return flightIds.map((flightId) => flightsById.get(flightId));
   }
 
   private async writeFlights(writes: readonly FlightWrite[]): Promise<boolean[]> {

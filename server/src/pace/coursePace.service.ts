@@ -70,7 +70,7 @@ export class CoursePaceService {
   ): Promise<DayPace> {
     const calculatePace = async (): Promise<DayPace> => {
       const snapshot = await this.snapshots.loadSnapshot(courseId, date, scope);
-      return { ...calculateCoursePace(snapshot), snapshot };
+      return { snapshot, ...calculateCoursePace(snapshot) };
     };
     // A transaction must see its own writes, and nobody else may.
     if (this.database.isInTransaction) return calculatePace();

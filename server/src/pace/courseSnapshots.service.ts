@@ -133,7 +133,7 @@ export class CourseSnapshotsService {
     );
     const flights = rows.flatMap((row) => {
       const course = coursesById.get(row.courseId);
-      return course ? { ...row, course } : [];
+      return course ? { course, ...row } : [];
     });
     const sightings = await this.sightings.listSightings(courseIds, range);
     // A flight that an overnight suspension interrupts plays outside `range`.

@@ -106,10 +106,6 @@ export class LiveFlightsService {
       flights: listedFlights.map(({ flight, estimate, ...result }) => {
         const currentHole = getCurrentHoleNumber(flight.holeLogs, flight.startHole);
         return {
-          ...flight,
-          ...result,
-          // A shared result is not recalculated for a new position.
-          ...pick(details[flight.id] ?? flight, ['lastFix', 'version']),
           currentHole,
           utcOffsetMinutes: getUtcOffsetMinutes(flight.teeTime, snapshot.timeZone),
           currentHoleLabel: getHoleLabel(flight, currentHole),
@@ -119,6 +115,11 @@ export class LiveFlightsService {
           unreadReplyCount: details[flight.id]?.unreadReplyCount ?? 0,
           hasPhone: details[flight.id]?.hasPhone ?? false,
           dispatchedAt: details[flight.id]?.dispatchedAt ?? null,
+          // Node.js 20 creates a hidden class per object when new keys follow a leading spread.
+          ...flight,
+          ...result,
+          // A shared result is not recalculated for a new position.
+          ...pick(details[flight.id] ?? flight, ['lastFix', 'version']),
         };
       }),
       inferredGroups: [],

@@ -4,6 +4,7 @@ import { CoursesModule } from '../courses/courses.module.ts';
 import { CoursePaceService } from './coursePace.service.ts';
 import { CourseSnapshotsService } from './courseSnapshots.service.ts';
 import { HoleHistoryRepository } from './holeHistory.repository.ts';
+import { HoleLogsCache } from './holeLogs.cache.ts';
 import { StoredTotalsRepository } from './storedTotals.repository.ts';
 import { LiveFlightsRepository } from './liveFlights.repository.ts';
 import { LiveFlightsService } from './liveFlights.service.ts';
@@ -21,6 +22,7 @@ import { SightingsService } from './sightings.service.ts';
     CoursePaceService,
     CourseSnapshotsService,
     HoleHistoryRepository,
+    HoleLogsCache,
     LiveFlightsRepository,
     LiveFlightsService,
     PaceRepository,
@@ -32,6 +34,7 @@ import { SightingsService } from './sightings.service.ts';
   exports: [
     CourseSnapshotsService,
     CoursePaceService,
+    HoleLogsCache,
     LiveFlightsService,
     PaceRepository,
     PaceService,

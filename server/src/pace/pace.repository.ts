@@ -1,11 +1,13 @@
 import type { HoleLog, PaceFlight, TimedPosition, Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { and, between, eq, gt, gte, isNull, lte, not, or, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 
 import { matchAnyValue } from '../database/conditions.ts';
 import { Database } from '../database/database.ts';
+import { toJsonObject } from '../database/jsonRows.ts';
 import { events, flights, suspensions } from '../database/schema/index.ts';
-import { HOLE_LOGS } from './holeLogs.sql.ts';
+import { CACHED_HOLE_LOG_FIELDS, HoleLogsCache } from './holeLogs.cache.ts';
 import { countUnreadReplies } from '../database/unreadReplies.sql.ts';
 import type { CourseSuspension } from './pace.schemas.ts';
 import { BOOKING, IS_DRAFT_FLIGHT, PLACEMENT } from './pace.sql.ts';
@@ -30,15 +32,42 @@ export interface FlightRow extends Omit<PaceFlight, 'course'> {
   holeLogs: HoleLog[];
 }
 
+const MAX_REMEMBERED_LISTS = 2000;
+
 const COURSE_ID = sql.placeholder('courseId');
 const PLAY_DATE = sql`${sql.placeholder('playDate')}::date`;
 const RANGE_START = sql.param(sql.placeholder('from'), flights.teeTime);
 const FINISHED_FROM = sql.param(sql.placeholder('finishedFrom'), flights.finishedAt);
 const RANGE_END = sql.param(sql.placeholder('to'), flights.teeTime);
 
+const FLIGHT_WITHOUT_HOLE_LOGS = toJsonObject({
+  id: flights.id,
+  courseId: flights.courseId,
+  eventId: flights.eventId,
+  placement: PLACEMENT,
+  isRemoved: sql<boolean>`${flights.removalReason} is not null`,
+  booking: BOOKING,
+  closedHoleNumbers: flights.closedHoleNumbers,
+  status: flights.status,
+  playDate: flights.playDate,
+  teeTime: flights.teeTime,
+  startHole: flights.startHole,
+  holeCount: flights.holeCount,
+  shotgunLabel: flights.shotgunLabel,
+  lastFix: flights.lastFix,
+  isPositionUnavailable: flights.isPositionUnavailable,
+  version: flights.version,
+});
+
 @Injectable()
 export class PaceRepository {
-  constructor(private readonly database: Database) {}
+  /** The flights that each list held last time, whose hole logs can be in the cache. */
+  private readonly flightIdsByList = new LRUCache<string, string[]>({ max: MAX_REMEMBERED_LISTS });
+
+  constructor(
+    private readonly database: Database,
+    private readonly holeLogs: HoleLogsCache,
+  ) {}
 
   async findFlightDay(flightId: string): Promise<CourseDay | undefined> {
     const [day] = await this.database.runPreparedQuery(
@@ -66,49 +95,49 @@ export class PaceRepository {
    * that are still playing. Flights of a draft event are left out, and so are those that finished
    * before `finishedFrom` and have no unread reply.
    */
-  listFlights(
+  async listFlights(
     courseIds: string[],
     playDate: string,
     range: TimeRange & { finishedFrom: Timestamp },
   ): Promise<FlightRow[]> {
-    const parameters = { courseIds, playDate, ...range };
-    return this.database.runPreparedQuery('select_course_flights', parameters, (client) =>
-      client
-        .select({
-          id: flights.id,
-          courseId: flights.courseId,
-          eventId: flights.eventId,
-          placement: PLACEMENT,
-          isRemoved: sql<boolean>`${flights.removalReason} is not null`,
-          booking: BOOKING,
-          closedHoleNumbers: flights.closedHoleNumbers,
-          status: flights.status,
-          playDate: flights.playDate,
-          teeTime: flights.teeTime,
-          startHole: flights.startHole,
-          holeCount: flights.holeCount,
-          shotgunLabel: flights.shotgunLabel,
-          lastFix: flights.lastFix,
-          isPositionUnavailable: flights.isPositionUnavailable,
-          version: flights.version,
-          holeLogs: HOLE_LOGS,
-        })
-        .from(flights)
-        .where(
-          and(
-            matchAnyValue(flights.courseId, 'courseIds'),
-            between(flights.playDate, sql`${PLAY_DATE} - 1`, sql`${PLAY_DATE} + 1`),
-            or(between(flights.teeTime, RANGE_START, RANGE_END), eq(flights.status, 'playing')),
-            or(
-              isNull(flights.finishedAt),
-              gte(flights.finishedAt, FINISHED_FROM),
-              gt(countUnreadReplies(flights.id), 0),
-            ),
-            not(IS_DRAFT_FLIGHT),
-          ),
-        )
-        .orderBy(flights.teeTime, flights.startHole, flights.id),
+    const key = [courseIds, playDate, range.finishedFrom === 0].join();
+    const results = await this.holeLogs.readThrough(
+      this.flightIdsByList.get(key) ?? [],
+      (cachedTags) =>
+        this.database.runPreparedQuery(
+          'select_course_flights',
+          { courseIds, playDate, cachedTags, ...range },
+          (client) =>
+            client
+              .select({
+                ...CACHED_HOLE_LOG_FIELDS,
+                flight: FLIGHT_WITHOUT_HOLE_LOGS,
+              })
+              .from(flights)
+              .where(
+                and(
+                  matchAnyValue(flights.courseId, 'courseIds'),
+                  between(flights.playDate, sql`${PLAY_DATE} - 1`, sql`${PLAY_DATE} + 1`),
+                  or(
+                    between(flights.teeTime, RANGE_START, RANGE_END),
+                    eq(flights.status, 'playing'),
+                  ),
+                  or(
+                    isNull(flights.finishedAt),
+                    gte(flights.finishedAt, FINISHED_FROM),
+                    gt(countUnreadReplies(flights.id), 0),
+                  ),
+                  not(IS_DRAFT_FLIGHT),
+                ),
+              )
+              .orderBy(flights.teeTime, flights.startHole, flights.id),
+        ),
     );
+    this.flightIdsByList.set(
+      key,
+      results.map(({ row }) => row.flightId),
+    );
+    return results.map(({ row, holeLogs }) => ({ holeLogs, ...row.flight }));
   }
 
   /** The suspensions that overlap `range`, oldest first. */

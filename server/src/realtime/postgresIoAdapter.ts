@@ -71,6 +71,10 @@ export class PostgresIoAdapter extends IoAdapter {
       pingInterval: PING_INTERVAL_MS,
       maxHttpBufferSize: MAX_CLIENT_PACKET_BYTES,
     });
+    // Frees memory per socket. Socket.IO allows a null request, and nothing else reads it.
+    server.engine.on('connection', (connection: { request: unknown }) => {
+      connection.request = null;
+    });
     server.adapter(
       createAdapter(this.pool, {
         errorHandler: (error) =>

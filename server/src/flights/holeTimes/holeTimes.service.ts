@@ -1,4 +1,4 @@
-import { calculateHoleTimes, MS_PER_DAY, MS_PER_HOUR } from '@fairpace/domain';
+import { calculateHoleTimes, MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { shuffle } from 'es-toolkit';
@@ -9,6 +9,8 @@ import { JobRunner } from '../../jobs/jobRunner.ts';
 import { CourseSnapshotsService } from '../../pace/courseSnapshots.service.ts';
 import { HoleTimesRepository } from './holeTimes.repository.ts';
 import type { CourseDay } from '../../pace/pace.repository.ts';
+
+const INTERVAL_MINUTES = 10;
 
 /**
  * Abandonment changes the waiting of the flight behind but rewrites no hole log, so the day is
@@ -34,11 +36,20 @@ export class HoleTimesService {
     );
   }
 
+  /** Each course has its own minute of the interval, so that the work does not come at once. */
+  @Cron(CronExpression.EVERY_MINUTE, { waitForCompletion: true })
+  storeDueHoleTimes(): Promise<void> {
+    const minute = Math.floor(Date.now() / MS_PER_MINUTE);
+    return this.storeHoleTimes(
+      (courseId) => (Number.parseInt(courseId.slice(0, 8), 16) + minute) % INTERVAL_MINUTES === 0,
+    );
+  }
+
   /** All processes run this at the same time. Each takes the days in its own order, so they share them. */
-  @Cron(CronExpression.EVERY_10_MINUTES, { waitForCompletion: true })
-  async storeHoleTimes(): Promise<void> {
+  async storeHoleTimes(isCourseDue: (courseId: string) => boolean = () => true): Promise<void> {
     const abandonedSince = Date.now() - ABANDONMENT_WINDOW_MS;
-    const days = shuffle(await this.repository.listOutdatedDays(abandonedSince));
+    const outdatedDays = await this.repository.listOutdatedDays(abandonedSince);
+    const days = shuffle(outdatedDays.filter(({ courseId }) => isCourseDue(courseId)));
     await this.jobs.processItems(days, (day) =>
       this.database.runInTransaction(async () => {
         await this.repository.lockCourse(day.courseId);
@@ -54,7 +65,7 @@ export class HoleTimesService {
     const closedLogs = calculateHoleTimes(snapshot)
       // The snapshot can lack the flights ahead of another date's flights.
       .filter(({ flight }) => flight.playDate === playDate)
-      .flatMap(({ flight, holeLogs }) => holeLogs.map((log) => ({ ...log, flightId: flight.id })))
+      .flatMap(({ flight, holeLogs }) => holeLogs.map((log) => ({ flightId: flight.id, ...log })))
       .filter(({ leftAt }) => leftAt !== null);
     await this.repository.updateHoleTimes(closedLogs);
   }
