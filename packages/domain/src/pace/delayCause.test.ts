@@ -175,6 +175,18 @@ describe('delayCause', () => {
     expect(calculatePaceById(flights, 72).own.delayCause).toBe(expectedCause);
   });
 
+  it('is flight_ahead for a flight that lost time by itself and is up with the queue again', () => {
+    const flights = [
+      buildFlight('ahead', listEntryMinutes(0, [12, 12, 21])),
+      buildFlight('own', listEntryMinutes(10, [17, 12, 15])),
+    ];
+
+    expect(calculatePaceById(flights, 54).own).toMatchObject({
+      gapAheadMin: -1,
+      delayCause: 'flight_ahead',
+    });
+  });
+
   it('is flight_ahead for a flight that waits, and keeps the status', () => {
     const flights = [buildFlight('ahead', [0, 23]), buildFlight('own', [10, 30])];
 

@@ -30,7 +30,9 @@ function summarizeRecentHoles(
 
 function isQueuing(group: Group, holeTimes: readonly HoleTime[]): boolean {
   const { waitMinutes, lostMinutes } = summarizeRecentHoles(group, holeTimes);
-  return waitMinutes >= Math.max(MIN_QUEUE_WAIT_MINUTES, lostMinutes);
+  // A flight that is up with the one ahead would be no further on without the time that it lost.
+  const isInPosition = (holeTimes.at(-1)?.gapAheadMin ?? Infinity) <= 0;
+  return waitMinutes >= Math.max(MIN_QUEUE_WAIT_MINUTES, isInPosition ? 0 : lostMinutes);
 }
 
 export function getDelayCause(
