@@ -25,7 +25,7 @@ export function useFlagEditor(hole: Hole, date: string, savedFlag: LatLng | null
   const { pendingChange, rejectedChange, saveFlag } = useFlagSaver(
     useStaffCourse().id,
     date,
-    hole.number,
+    hole,
   );
   const [isOffGreen, setIsOffGreen] = useState(false);
   const runAction = useActionRunner();

@@ -100,7 +100,7 @@ function describeGroup(
     case 'set_flag':
       return {
         icon: 'flag',
-        title: `The flag of hole ${operation.holeNumber}`,
+        title: `The flag of ${formatHoleName(operation.holeLabel ?? String(operation.holeNumber))}`,
         detail: formatLocalDate(operation.date),
       };
     case 'log_visit':

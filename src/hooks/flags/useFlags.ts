@@ -2,7 +2,7 @@ import type { LatLng } from '@fairpace/domain';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { DailyFlags } from '@/api/generated';
+import type { DailyFlags, Hole } from '@/api/generated';
 import { getFlagsOptions, getFlagsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
 import type { DeadLetter, Operation, QueuedOperation } from '@/services/flight/outbox/operations';
@@ -48,7 +48,7 @@ interface FlagSaver {
   saveFlag: (point: LatLng | null) => Promise<void>;
 }
 
-export function useFlagSaver(courseId: string, date: string, holeNumber: number): FlagSaver {
+export function useFlagSaver(courseId: string, date: string, { number: holeNumber, label: holeLabel }: Pick<Hole, 'number' | 'label'>): FlagSaver {
   const client = useOutboxClient();
   const addOperation = useStaffOperation();
   const isOwnChange = <Entry extends QueuedOperation>(
@@ -68,7 +68,7 @@ export function useFlagSaver(courseId: string, date: string, holeNumber: number)
       await client?.outbox.removeOperations(
         client.store.getState().deadLetters.filter(isOwnChange),
       );
-      await addOperation({ type: 'set_flag', courseId, date, holeNumber, point });
+      await addOperation({ type: 'set_flag', courseId, date, holeNumber, holeLabel, point });
     },
   };
 }

@@ -46,6 +46,8 @@ export interface FlagChange {
   courseId: string;
   date: string;
   holeNumber: number;
+  /** Absent from an operation that a release before 2.1.0 queued. */
+  holeLabel?: string;
   /** Null clears the flag. */
   point: LatLng | null;
 }
