@@ -22,11 +22,7 @@ interface FlagEditor {
 }
 
 export function useFlagEditor(hole: Hole, date: string, savedFlag: LatLng | null): FlagEditor {
-  const { pendingChange, rejectedChange, saveFlag } = useFlagSaver(
-    useStaffCourse().id,
-    date,
-    hole,
-  );
+  const { pendingChange, rejectedChange, saveFlag } = useFlagSaver(useStaffCourse().id, date, hole);
   const [isOffGreen, setIsOffGreen] = useState(false);
   const runAction = useActionRunner();
   const isRetrying = useOutboxState((state) => state.isRetrying);

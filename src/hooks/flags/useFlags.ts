@@ -48,7 +48,11 @@ interface FlagSaver {
   saveFlag: (point: LatLng | null) => Promise<void>;
 }
 
-export function useFlagSaver(courseId: string, date: string, { number: holeNumber, label: holeLabel }: Pick<Hole, 'number' | 'label'>): FlagSaver {
+export function useFlagSaver(
+  courseId: string,
+  date: string,
+  { number: holeNumber, label: holeLabel }: Pick<Hole, 'number' | 'label'>,
+): FlagSaver {
   const client = useOutboxClient();
   const addOperation = useStaffOperation();
   const isOwnChange = <Entry extends QueuedOperation>(
