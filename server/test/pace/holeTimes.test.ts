@@ -37,6 +37,18 @@ function selectHoleLogs(
     .orderBy(holeLogs.sequenceIndex);
 }
 
+it('stores the times of a course within ten runs of the job', async () => {
+  const course = await createLondonCourse(server);
+  const flight = await createPlayingFlight(server, course, ['Pat Reyes'], [14, 5]);
+
+  for (const minute of range(10)) {
+    vi.setSystemTime(NOW + minute * MS_PER_MINUTE);
+    await server.app.get(HoleTimesService).storeDueHoleTimes();
+  }
+
+  expect((await selectHoleLogs(flight))[0].elapsed).toBe(14);
+});
+
 describe('storeHoleTimes', () => {
   it("keeps a finished flight's waiting and gap after the tee interval changes", async () => {
     const course = await createLondonCourse(server);
