@@ -14,15 +14,18 @@ const offsetCache = new LRUCache<string, number>({ max: 10_000 });
 
 /** The date at `timestamp` in `timeZone`, as YYYY-MM-DD. */
 export function getLocalDate(timestamp: Timestamp, timeZone: string): string {
-  const date = DateTime.fromMillis(timestamp, { zone: timeZone }).toISODate();
-  if (!date) throw new RangeError(`Invalid timestamp ${timestamp} or timeZone "${timeZone}"`);
-  return date;
+  const localTimestamp = timestamp + getUtcOffsetMinutes(timestamp, timeZone) * MS_PER_MINUTE;
+  if (Number.isNaN(localTimestamp))
+    throw new RangeError(`Invalid timestamp ${timestamp} or timeZone "${timeZone}"`);
+  return new Date(localTimestamp).toISOString().slice(0, 10);
 }
 
 /** Positive east of Greenwich. Cached, because every fix needs it and the zone lookup is slow. */
 export function getUtcOffsetMinutes(timestamp: Timestamp, timeZone: string): number {
   const key = `${timeZone} ${Math.floor(timestamp / OFFSET_INTERVAL_MS)}`;
-  const offset = offsetCache.get(key) ?? DateTime.fromMillis(timestamp, { zone: timeZone }).offset;
+  const cachedOffset = offsetCache.get(key);
+  if (cachedOffset !== undefined) return cachedOffset;
+  const offset = DateTime.fromMillis(timestamp, { zone: timeZone }).offset;
   offsetCache.set(key, offset);
   return offset;
 }

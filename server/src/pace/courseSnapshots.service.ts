@@ -27,6 +27,9 @@ const LIVE_AFTER_FINISH_MS = MS_PER_HOUR;
 const MAX_CACHED_COURSES = 1000;
 const HISTORY_TTL_MS = MS_PER_HOUR;
 
+/** Cached, because Luxon's zone lookups are slow. */
+const teeTimeRanges = new LRUCache<string, TimeRange>({ max: MAX_CACHED_COURSES });
+
 export type FlightScope = 'day' | 'live';
 
 interface LabelledCourse extends PaceCourse {
@@ -51,11 +54,16 @@ export function isOnCourseToday(flight: CourseFlight, { today }: DaySnapshot): b
 }
 
 function getTeeTimeRange(playDate: string, timeZone: string): TimeRange {
+  const key = `${playDate} ${timeZone}`;
+  const cachedRange = teeTimeRanges.get(key);
+  if (cachedRange) return cachedRange;
   const dayStart = DateTime.fromISO(playDate, { zone: timeZone });
-  return {
+  const range = {
     from: dayStart.toMillis() - MAX_ROUND_DURATION_MS,
     to: dayStart.endOf('day').toMillis() + MAX_ROUND_DURATION_MS,
   };
+  teeTimeRanges.set(key, range);
+  return range;
 }
 
 function createPaceCourse(
