@@ -19,9 +19,9 @@ import { createSheetDay } from '@/components/teeSheet/sheetDay';
 import { useNow } from '@/hooks/common/useNow';
 import { useCourseToday } from '@/hooks/courses/useCourseToday';
 import { useStaffCourse, useStaffScope } from '@/hooks/staff/useStaffScope';
+import { setStarterTeeKey, useStarterTeeKey } from '@/hooks/teeSheet/useStarterTeeKey';
 import { useTeeSheet } from '@/hooks/teeSheet/useTeeSheet';
 import type { StaffScreenProps } from '@/navigation/staff/types';
-import { usePreferencesStore } from '@/stores/preferencesStore';
 import { formatClockTime, formatLocalDate, joinDetails } from '@/utils';
 
 const CLOCK_INTERVAL_MS = 10 * MS_PER_SECOND;
@@ -39,7 +39,7 @@ export default function TeeSheetScreen({
   const date = z.iso.date().safeParse(route.params?.date).data ?? today;
   const query = useTeeSheet(course.id, date);
   const day = query.data && createSheetDay(query.data, today, now);
-  const lastTeeKey = usePreferencesStore(({ starterTeeKey }) => starterTeeKey);
+  const lastTeeKey = useStarterTeeKey();
   const tee =
     day?.tees.find(({ key }) => key === (route.params?.tee ?? lastTeeKey)) ?? day?.tees[0];
   // Without a date, a screen that stays open moves on to the next day at midnight.
@@ -47,7 +47,7 @@ export default function TeeSheetScreen({
     navigation.setParams({ date: newDate === today ? undefined : newDate });
 
   function changeTee(key: string): void {
-    usePreferencesStore.setState({ starterTeeKey: key });
+    setStarterTeeKey(key);
     navigation.setParams({ tee: key });
   }
 

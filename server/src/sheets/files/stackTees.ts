@@ -128,7 +128,9 @@ export function stackTees(rows: TableRow[]): TableRow[] {
     ...blockCells,
   ];
   appendTableRow(stackedRows, headerRowNumber, joinCells('Start hole', header, widestHeader));
-  const isTimeFilledDown = dataRows.some((row) => !row.cells[timeIndex] && !getHeadingDate(row));
+  const isTimeFilledDown =
+    timeIndex < sharedCount &&
+    dataRows.some((row) => !row.cells[timeIndex] && !getHeadingDate(row));
   const lastRowNumber = rows.at(-1)?.rowNumber ?? 0;
   // In a file of several days, each list begins with the day that heads the file.
   const dateRows = dataRows.some(getHeadingDate) ? headingRows.filter(getHeadingDate) : [];
@@ -138,7 +140,7 @@ export function stackTees(rows: TableRow[]): TableRow[] {
       const blockCells = row.cells.slice(startIndex, endIndex);
       if (getHeadingDate(row)) appendTableRow(stackedRows, rowNumber, row.cells);
       // A row that is empty at this tee can still hold the time of the rows below it.
-      else if (blockCells.some(Boolean) || (sharedCount > 0 && isTimeFilledDown))
+      else if (blockCells.some(Boolean) || (isTimeFilledDown && row.cells[timeIndex]))
         appendTableRow(stackedRows, rowNumber, joinCells(String(startHole), row.cells, blockCells));
     }
   }
