@@ -56,6 +56,7 @@ export default function PaceBanner(): ReactElement {
               variant="bodySmall"
               color="onSurfaceVariant"
               numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.detail}
             >
               {detail}
