@@ -59,7 +59,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['src/**', 'packages/**'],
     rules: {
