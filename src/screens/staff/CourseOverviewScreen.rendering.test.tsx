@@ -20,10 +20,12 @@ function mockRenderSpy(modulePath) {
 }
 
 jest.mock('@/components/common/controls/IconButton', () =>
-  mockRenderSpy('@/components/common/IconButton'),
+  mockRenderSpy('@/components/common/controls/IconButton'),
 );
 jest.mock('@/components/common/Text', () => mockRenderSpy('@/components/common/Text'));
-jest.mock('@/components/common/lists/ListRow', () => mockRenderSpy('@/components/common/ListRow'));
+jest.mock('@/components/common/lists/ListRow', () =>
+  mockRenderSpy('@/components/common/lists/ListRow'),
+);
 jest.mock('@/components/common/StatTile', () => mockRenderSpy('@/components/common/StatTile'));
 jest.mock('@/services/map/MarkerContent', () => mockRenderSpy('@/services/map/MarkerContent'));
 // A tick of the clock would count as a render that the update caused.
