@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -38,6 +38,7 @@ import OverviewPanes from './OverviewPanes';
 import ResumePlayButton from './ResumePlayButton';
 import SummaryTiles from './SummaryTiles';
 import SuspensionNotice from './SuspensionNotice';
+import { useOverviewSelection } from './useOverviewSelection';
 
 type OverviewParams = NonNullable<StaffStackParamList['CourseOverview']>;
 
@@ -76,8 +77,13 @@ export default function LiveCourse({
   const inferredGroups = showsInferredGroups(filter)
     ? live.inferredGroups.map((group) => describeInferredGroup(group, live.utcOffsetMinutes))
     : [];
-  // The id of the delay section or inferred group that is open.
-  const [subjectId, setSubjectId] = useState<string>();
+  const { subjectId, openSubject, openGroup, closeSubject, closePanel } = useOverviewSelection({
+    live,
+    flightId: params.flightId,
+    onOpenFlight,
+    onCloseFlight: () => onChangeParams({ flightId: undefined }),
+  });
+  const selectedId = params.flightId ?? inferredGroups.find(({ id }) => id === subjectId)?.id;
   const targets = listMarshalTargets(summaries, sections, live);
   const [nextTarget] = targets;
   const dutyMarkers = useDutyMarkers(course.clubId);
@@ -91,16 +97,6 @@ export default function LiveCourse({
   const selectFilter = useLatestCallback(({ key }: FlightFilter) =>
     onChangeParams({ filter: key }),
   );
-  const closePanel = useLatestCallback(() => onChangeParams({ flightId: undefined }));
-  const openSubject = useLatestCallback((id: string) => {
-    setSubjectId(id);
-    closePanel();
-  });
-  const openGroup = useLatestCallback((groupId: string) => {
-    if (live.inferredGroups.some(({ id }) => id === groupId)) return openSubject(groupId);
-    setSubjectId(undefined);
-    onOpenFlight(groupId);
-  });
   const openNextTarget = useLatestCallback(() => {
     if (nextTarget) (nextTarget.summary ? openGroup : openSubject)(nextTarget.id);
   });
@@ -111,15 +107,13 @@ export default function LiveCourse({
     if (!hasSeveral || breakpoint === 'expanded') openNextTarget();
   });
 
-  // A flight can also be opened from outside, as by an alert.
-  const openSubjectId = params.flightId === undefined ? subjectId : undefined;
-  const delayPanel = openSubjectId !== undefined && (
+  const delayPanel = subjectId !== undefined && (
     <DelayPanel
-      subjectId={openSubjectId}
+      subjectId={subjectId}
       sections={sections}
       live={live}
       onOpenFlight={openGroup}
-      onClose={() => setSubjectId(undefined)}
+      onClose={closeSubject}
     />
   );
   const sectionRows =
@@ -129,7 +123,7 @@ export default function LiveCourse({
           <SectionRow
             key={section.id}
             section={section}
-            isSelected={section.id === openSubjectId}
+            isSelected={section.id === subjectId}
             onPress={openSubject}
           />
         ))}
@@ -168,9 +162,7 @@ export default function LiveCourse({
             summaries={filter.selectFlights(summaries)}
             inferredGroups={inferredGroups}
             header={sectionRows}
-            selectedFlightId={
-              params.flightId ?? inferredGroups.find(({ id }) => id === subjectId)?.id
-            }
+            selectedFlightId={selectedId}
             onFlightPress={openGroup}
             empty={
               <EmptyFlightList
@@ -199,9 +191,7 @@ export default function LiveCourse({
                 .filter(({ id }) => holeIds.includes(id))
                 .map(({ number }) => number),
             }))}
-            selectedFlightId={
-              params.flightId ?? inferredGroups.find(({ id }) => id === subjectId)?.id
-            }
+            selectedFlightId={selectedId}
             onFlightPress={openGroup}
           />
         }
