@@ -35,7 +35,8 @@ it('closes a stalled upload at its idle timeout', async () => {
   const idleTimeoutMs = serverSocket.timeout;
 
   serverSocket.setTimeout(1);
-  await once(clientSocket, 'close');
+  // `once` would reject when the server's close resets the connection.
+  await new Promise((resolve) => clientSocket.on('close', resolve));
 
   expect(idleTimeoutMs).toBe(35_000);
 });
