@@ -204,12 +204,12 @@ export async function showPastFlight({ openConsole, inspect }) {
   await expect(getButton(page, 'Go back')).toBeVisible();
   await inspect(page, 'flight-not-found');
 
-  await stallRequests(page, '/flights/*');
+  await stallRequests(page, '/flights/*/live');
   await page.reload();
   await expect(getButton(page, 'Back')).toBeVisible();
   await inspect(page, 'flight-loading');
 
-  await failRequests(page, '/flights/*');
+  await failRequests(page, '/flights/*/live');
   await page.reload();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await inspect(page, 'flight-error');

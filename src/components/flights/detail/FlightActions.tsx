@@ -43,8 +43,10 @@ export default function FlightActions({
           'If the golfers accept, they move on, and anyone without a score gets net double bogey.',
         confirmLabel: 'Send request',
       },
-      sendRequest: () =>
-        skipRequest.mutateAsync(flight.currentHole, { onSuccess: onSkipRequested }),
+      sendRequest: () => {
+        onSkipRequested?.();
+        return skipRequest.mutateAsync(flight.currentHole);
+      },
     });
   }
 

@@ -31,7 +31,7 @@ interface FlightConversationProps {
   content?: ReactNode;
   /** Pinned above the composer. */
   footer?: ReactNode;
-  onSent?: () => void;
+  onSend?: () => void;
 }
 
 const TEMPLATES: MessageDraft[] = [
@@ -50,7 +50,7 @@ export default function FlightConversation({
   header,
   content,
   footer,
-  onSent,
+  onSend,
 }: FlightConversationProps): ReactElement {
   const query = useFlightMessages(flightId);
   const sendMessage = useSendMessage(flightId);
@@ -98,7 +98,10 @@ export default function FlightConversation({
           templates={TEMPLATES}
           initialText={unsentText}
           onChangeText={storeUnsentText}
-          onSend={(draft) => sendMessage.mutateAsync(draft, { onSuccess: onSent })}
+          onSend={(draft) => {
+            onSend?.();
+            return sendMessage.mutateAsync(draft);
+          }}
         />
       )}
     </Column>

@@ -37,6 +37,7 @@ export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): R
   const { params } = useRoute<ScreenProps['route']>();
   const tabKey = TABS.find(({ key }) => key === params.tab)?.key ?? 'messages';
   const selectTab = (tab?: string): void => navigation.setParams({ tab });
+  // Called when sending starts: a slow response must not undo a later choice of tab.
   const showMessages = (): void => selectTab(undefined);
   const actions = (
     <FlightActions
@@ -72,7 +73,7 @@ export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): R
       }
       content={tabKey === 'messages' ? undefined : table}
       footer={actions}
-      onSent={showMessages}
+      onSend={showMessages}
     />
   );
 }
