@@ -1,5 +1,5 @@
 import { type ArgumentMetadata, Injectable, type PipeTransform } from '@nestjs/common';
-import { isPlainObject } from 'es-toolkit';
+import { isPlainObject, memoize } from 'es-toolkit';
 import * as z from 'zod';
 
 import { ApiError } from '../errors/apiError.ts';
@@ -40,12 +40,15 @@ function createInputError(
   return new ApiError('invalid_input', `Invalid ${path || 'request'}: ${reason}`, { path, reason });
 }
 
+const compileSchema = memoize((schema: z.ZodType) => z.compile(schema));
+
 /** Parses each body, query and path parameter with the zod schema that its decorator declares. */
 @Injectable()
 export class ValidationPipe implements PipeTransform {
   transform(value: unknown, { schema }: ArgumentMetadata): unknown {
     if (!(schema instanceof z.ZodType)) return value;
-    if (!z.validate(schema, value)) throw createInputError(schema, value);
-    return schema.parse(value);
+    const compiledSchema = compileSchema(schema);
+    if (!z.validate(compiledSchema, value)) throw createInputError(schema, value);
+    return compiledSchema.parse(value);
   }
 }

@@ -9,7 +9,8 @@ import { flights } from '../database/schema/index.ts';
 import { selectHoleLogsUnless } from './holeLogs.sql.ts';
 
 const MAX_CACHED_FLIGHTS = 25_000;
-const IDLE_TIMEOUT_MS = 15 * MS_PER_MINUTE;
+/** Longer than most holes take. */
+const LIFETIME_MS = 20 * MS_PER_MINUTE;
 
 /** Changes whenever the hole logs do. The code tells a flight from a deleted one with the same id. */
 const TAG = sql<string>`${flights.code} || ' ' || ${flights.changeVersion}`;
@@ -35,8 +36,8 @@ interface TaggedRow {
 export class HoleLogsCache {
   private readonly entries = new LRUCache<string, { tag: string; holeLogs: HoleLog[] }>({
     max: MAX_CACHED_FLIGHTS,
-    ttl: IDLE_TIMEOUT_MS,
-    updateAgeOnGet: true,
+    ttl: LIFETIME_MS,
+    ttlResolution: MS_PER_MINUTE,
   });
 
   constructor(private readonly database: Database) {}
@@ -59,8 +60,8 @@ export class HoleLogsCache {
     });
   }
 
-  @Interval(IDLE_TIMEOUT_MS)
-  deleteIdleEntries(): void {
+  @Interval(LIFETIME_MS)
+  deleteExpiredEntries(): void {
     this.entries.purgeStale();
   }
 }

@@ -4,10 +4,12 @@ import {
   formatHoleName,
   getCurrentHoleNumber,
   listDelaySuspects,
+  MS_PER_MINUTE,
   recordSuspect,
 } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
+import { LRUCache } from 'lru-cache';
 
 import { Database } from '../database/database.ts';
 import { JobRunner } from '../jobs/jobRunner.ts';
@@ -16,6 +18,9 @@ import { describeSection, getHoleLabel } from '../pace/liveGroups.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import { EpisodesRepository } from './episodes.repository.ts';
 import { formatFlightLabel } from './flightLabel.ts';
+
+/** Consoles and phones on duty request their alerts at least once a minute. */
+const WATCH_TIMEOUT_MS = 15 * MS_PER_MINUTE;
 
 function describeSuspect({ type, groupIds: [id] }: DelaySuspect, dayPace: DayPace): string {
   const entry = type === 'slow_flight' && dayPace.flights.find(({ flight }) => flight.id === id);
@@ -33,6 +38,11 @@ function describeSuspect({ type, groupIds: [id] }: DelaySuspect, dayPace: DayPac
 /** Turns the pace model's causes, which come and go, into episodes that alert once. */
 @Injectable()
 export class EpisodesService {
+  private readonly watchedClubs = new LRUCache<string, true>({
+    ttl: WATCH_TIMEOUT_MS,
+    ttlAutopurge: true,
+  });
+
   constructor(
     private readonly database: Database,
     private readonly repository: EpisodesRepository,
@@ -41,11 +51,17 @@ export class EpisodesService {
     private readonly jobs: JobRunner,
   ) {}
 
+  /** A process follows only the clubs whose staff request alerts from it. */
+  watchClub(clubId: string): void {
+    this.watchedClubs.set(clubId, true);
+  }
+
   /** Safe on every process: a second run in the same minute continues the same episodes. */
   @Cron(CronExpression.EVERY_MINUTE, { waitForCompletion: true })
   async updateEpisodes(): Promise<void> {
     const courses = await this.repository.listCoursesInPlay();
-    await this.jobs.processItems(courses, ({ courseId, clubId }) =>
+    const watchedCourses = courses.filter(({ clubId }) => this.watchedClubs.has(clubId));
+    await this.jobs.processItems(watchedCourses, ({ courseId, clubId }) =>
       this.updateCourseEpisodes(courseId, clubId),
     );
   }

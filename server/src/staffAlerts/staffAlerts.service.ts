@@ -7,6 +7,7 @@ import type { DutyReport } from '../duty/duty.schemas.ts';
 import type { HelpCall } from '../helpCalls/helpCalls.schemas.ts';
 import { HelpCallsService } from '../helpCalls/helpCalls.service.ts';
 import type { EpisodeRow } from './episodes.repository.ts';
+import { EpisodesService } from './episodes.service.ts';
 import { formatFlightLabel } from './flightLabel.ts';
 import { StaffAlertsRepository } from './staffAlerts.repository.ts';
 import type { DutyReportResult, MarshallingStatus, StaffAlert } from './staffAlerts.schemas.ts';
@@ -38,6 +39,7 @@ export class StaffAlertsService {
     private readonly repository: StaffAlertsRepository,
     private readonly duties: DutiesService,
     private readonly helpCalls: HelpCallsService,
+    private readonly episodes: EpisodesService,
   ) {}
 
   async reportDuty(
@@ -65,6 +67,7 @@ export class StaffAlertsService {
     userId: string,
     calls: HelpCall[],
   ): Promise<StaffAlert[]> {
+    this.episodes.watchClub(clubId);
     const { suspensions, dispatches, replies, episodes } = await this.repository.getAlertSources(
       clubId,
       userId,

@@ -15,6 +15,7 @@ it('alerts a slow flight once, after two minutes, however many processes run the
   await createPlayingFlight(server, course, ['Ahead'], [70, 57, 44, 31, 18, 5]);
   const slowFlight = await createPlayingFlight(server, course, ['Slow'], [60, 41, 22, 1]);
   const service = server.app.get(EpisodesService);
+  await getMarshallingStatus(course.club.admin, course);
 
   const flightIdsByMinute = [];
   for (const minute of [0, 1, 2]) {
