@@ -27,3 +27,14 @@ export async function showMyGame({ openPhone, inspect }) {
   await pressButton(page, 'Share picture');
   expect((await download).suggestedFilename()).toMatch(/^fairpace-.*\.png$/);
 }
+
+export async function showEmptyGame({ openPhone, inspect }) {
+  const page = await openPhone(await signInDemoUser(DEMO_LOGINS.heronLakes.golfer));
+  await page.route('**/me/game', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), roundCount: 0 } });
+  });
+  await pressButton(page, /^My game/);
+  await expect(page.getByText('Your game, in figures')).toBeVisible();
+  await inspect(page, 'game-empty');
+}
