@@ -32,7 +32,7 @@ export interface FlightRow extends Omit<PaceFlight, 'course'> {
   holeLogs: HoleLog[];
 }
 
-const MAX_REMEMBERED_LISTS = 2000;
+const MAX_CACHED_LISTS = 2000;
 
 const COURSE_ID = sql.placeholder('courseId');
 const PLAY_DATE = sql`${sql.placeholder('playDate')}::date`;
@@ -61,8 +61,8 @@ const FLIGHT_WITHOUT_HOLE_LOGS = toJsonObject({
 
 @Injectable()
 export class PaceRepository {
-  /** The flights that each list held last time, whose hole logs can be in the cache. */
-  private readonly flightIdsByList = new LRUCache<string, string[]>({ max: MAX_REMEMBERED_LISTS });
+  /** The ids of each list's previous result, whose hole logs can be cached. */
+  private readonly flightIdsByList = new LRUCache<string, string[]>({ max: MAX_CACHED_LISTS });
 
   constructor(
     private readonly database: Database,

@@ -29,8 +29,8 @@ import {
 import { IS_UNREAD_REPLY } from '../database/unreadReplies.sql.ts';
 import type { EpisodeRow } from './episodes.repository.ts';
 
-/** An older reply or dispatch is no longer news to someone who comes on duty. */
-const MAX_NEWS_AGE_MS = 30 * MS_PER_MINUTE;
+/** An older reply or dispatch causes no alert. */
+const MAX_ALERT_AGE_MS = 30 * MS_PER_MINUTE;
 
 /** An episode that the model has not confirmed for this long is no longer announced. */
 const EPISODE_ALERT_TIMEOUT_MS = 3 * MS_PER_MINUTE;
@@ -94,7 +94,7 @@ function selectDispatches(client: DrizzleClient): SQL<AlertSources['dispatches']
           IS_RECENT_CLUB_FLIGHT,
           eq(interventions.marshalId, USER_ID),
           ne(interventions.staffId, USER_ID),
-          gt(interventions.at, sql.placeholder('newsSince')),
+          gt(interventions.at, sql.placeholder('createdSince')),
         ),
       ),
   );
@@ -113,7 +113,7 @@ function selectReplies(client: DrizzleClient): SQL<AlertSources['replies']> {
           IS_RECENT_CLUB_FLIGHT,
           IS_UNREAD_REPLY,
           ne(users.id, USER_ID),
-          gt(messages.sentAt, sql.placeholder('newsSince')),
+          gt(messages.sentAt, sql.placeholder('createdSince')),
         ),
       )
       .orderBy(messages.sentAt),
@@ -145,7 +145,7 @@ export class StaffAlertsRepository {
     const parameters = {
       clubId,
       userId,
-      newsSince: new Date(now - MAX_NEWS_AGE_MS).toISOString(),
+      createdSince: new Date(now - MAX_ALERT_AGE_MS).toISOString(),
       episodesSince: new Date(now - EPISODE_ALERT_TIMEOUT_MS).toISOString(),
       firstDate: new Date(now - MS_PER_DAY).toISOString().slice(0, 10),
     };
