@@ -2,7 +2,7 @@ import { MS_PER_MINUTE } from '@fairpace/domain';
 import { expect, it, vi } from 'vitest';
 
 import { EpisodesService } from '../../src/staffAlerts/episodes.service.ts';
-import { createCourse } from '../support/courses.ts';
+import { createLondonCourse } from '../support/courses.ts';
 import { getMarshallingStatus } from '../support/marshalling.ts';
 import { createPlayingFlight, NOW, useFixedClock } from '../support/pace.ts';
 import { useTestServer } from '../support/testServer.ts';
@@ -11,7 +11,7 @@ const server = useTestServer();
 useFixedClock();
 
 it('alerts a slow flight once, after two minutes, however many processes run the job', async () => {
-  const course = await createCourse(server);
+  const course = await createLondonCourse(server);
   await createPlayingFlight(server, course, ['Ahead'], [70, 57, 44, 31, 18, 5]);
   const slowFlight = await createPlayingFlight(server, course, ['Slow'], [60, 41, 22, 1]);
   const service = server.app.get(EpisodesService);

@@ -4,7 +4,7 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { flights } from '../../src/database/schema/index.ts';
 import { CoursePaceService, MAX_PACE_AGE_MS } from '../../src/pace/coursePace.service.ts';
-import { createCourse } from '../support/courses.ts';
+import { createLondonCourse } from '../support/courses.ts';
 import { createFlight } from '../support/flights.ts';
 import { getTimeAgo, NOW, useFixedClock } from '../support/pace.ts';
 import { startInstance, useTestServer } from '../support/testServer.ts';
@@ -20,7 +20,7 @@ async function listTeeTimes(instance, course) {
 }
 
 it('calculates once for concurrent and later requests', async () => {
-  const course = await createCourse(server);
+  const course = await createLondonCourse(server);
   const getPace = () => server.app.get(CoursePaceService).getLivePace(course.id);
 
   const results = [...(await Promise.all([getPace(), getPace()])), await getPace()];
@@ -29,7 +29,7 @@ it('calculates once for concurrent and later requests', async () => {
 });
 
 it('follows a change at once', async () => {
-  const course = await createCourse(server);
+  const course = await createLondonCourse(server);
   await listTeeTimes(server, course);
 
   await createFlight(server, course, ['Lee']);
@@ -40,7 +40,7 @@ it('follows a change at once', async () => {
 it('follows a change on another process', async () => {
   const secondServer = await startInstance(server.environment);
   onTestFinished(() => secondServer.app.close());
-  const course = await createCourse(server);
+  const course = await createLondonCourse(server);
   await listTeeTimes(secondServer, course);
 
   // Repeated, because the second process may not listen yet. The clock stands still meanwhile.
@@ -55,7 +55,7 @@ it('follows a change on another process', async () => {
 });
 
 it('follows a change whose event was lost within 30 seconds', async () => {
-  const course = await createCourse(server);
+  const course = await createLondonCourse(server);
   const flight = await createFlight(server, course, ['Lee']);
   await listTeeTimes(server, course);
   const teeTime = NOW + MS_PER_MINUTE;
@@ -72,7 +72,7 @@ it.each([
 ])(
   'lists a flight that finished two hours ago in scope %s %d times',
   async (scope, expectedCount) => {
-    const course = await createCourse(server);
+    const course = await createLondonCourse(server);
     const holeLogs = [{ holeNumber: 1, enteredAt: getTimeAgo(135), leftAt: getTimeAgo(120) }];
     await createFlight(server, course, ['Lee'], { holeLogs });
 
