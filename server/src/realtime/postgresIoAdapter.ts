@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { type INestApplication, Logger } from '@nestjs/common';
 import { IoAdapter } from '@nestjs/platform-socket.io';
 import { createAdapter } from '@socket.io/postgres-adapter';
@@ -8,6 +10,7 @@ import { createPool } from '../database/connections.ts';
 
 const POOL_SIZE = 4;
 const PROBE_INTERVAL_MS = 4000;
+const CLOSE_TIMEOUT_MS = 3000;
 
 /** Clients send only the handshake. */
 const MAX_CLIENT_PACKET_BYTES = 4096;
@@ -50,6 +53,11 @@ function waitForSubscription(pool: pg.Pool): Promise<void> {
   });
 }
 
+/** While PostgreSQL is unreachable, a step of the relay's shutdown may never complete. */
+function waitWithTimeout(step: Promise<void>): Promise<void> {
+  return Promise.race([step, setTimeout(CLOSE_TIMEOUT_MS, undefined, { ref: false })]);
+}
+
 /** Relays Socket.IO events between server processes through PostgreSQL. */
 export class PostgresIoAdapter extends IoAdapter {
   private readonly pool: pg.Pool;
@@ -86,11 +94,11 @@ export class PostgresIoAdapter extends IoAdapter {
 
   /** An adapter that is closed while it subscribes keeps its client, and `pool.end` never resolves. */
   override async close(server: Server): Promise<void> {
-    await this.subscription;
+    await waitWithTimeout(this.subscription);
     await super.close(server);
   }
 
   override async dispose(): Promise<void> {
-    await this.pool.end();
+    await waitWithTimeout(this.pool.end());
   }
 }
