@@ -1,9 +1,15 @@
-import type { Timestamp } from '@fairpace/domain';
+import { randomUUID } from 'node:crypto';
+
+import { MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, inArray, sql, sum } from 'drizzle-orm';
+import { and, eq, gt, exists, inArray, isNotNull, isNull, notInArray, or, sql, sum } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
-import { courses, delayedFlights, flights, startDelays, users } from '../database/schema/index.ts';
+import { getSingleRow } from '../database/rows.ts';
+import { courses, delayedFlights, flights, rounds, startDelays, users } from '../database/schema/index.ts';
+
+/** A delay this recent can be a mistake, so it still applies to groups whose new time has passed. */
+const CORRECTION_WINDOW_MS = 10 * MS_PER_MINUTE;
 
 export interface FlightTeeTime {
   flightId: string;
@@ -42,15 +48,35 @@ export class StartDelaysRepository {
       .values(flightIds.map((flightId) => ({ flightId, delayId: delay.id })));
   }
 
-  async updateMinutes(delayId: string, minutes: number): Promise<void> {
-    await this.database.client
-      .update(startDelays)
-      .set({ minutes })
-      .where(eq(startDelays.id, delayId));
+  /** Shortens the delay for `flightIds`. Its other flights keep the old length in a copy of it. */
+  async shortenDelay({ id, flightIds }: StoredDelay, minutes: number): Promise<void> {
+    const { client } = this.database;
+    const isDelay = eq(startDelays.id, id);
+    const isOtherFlight = and(
+      eq(delayedFlights.delayId, id),
+      notInArray(delayedFlights.flightId, flightIds),
+    );
+    if ((await client.$count(delayedFlights, isOtherFlight)) > 0) {
+      const delay = getSingleRow(await client.select().from(startDelays).where(isDelay));
+      const copyId = randomUUID();
+      await client.insert(startDelays).values({ ...delay, id: copyId });
+      await client.update(delayedFlights).set({ delayId: copyId }).where(isOtherFlight);
+    }
+    await client.update(startDelays).set({ minutes }).where(isDelay);
   }
 
-  /** The delays that apply to a waiting flight among `flightIds`, oldest first. */
+  /**
+   * The delays that apply to a waiting flight among `flightIds`, oldest first. A group without a
+   * phone counts as gone once its tee time has passed, although nobody marked it.
+   */
   listDelaysInForce(flightIds: string[]): Promise<StoredDelay[]> {
+    const now = Date.now();
+    const hasPhone = exists(
+      this.database.client
+        .select({ id: rounds.id })
+        .from(rounds)
+        .where(and(eq(rounds.flightId, flights.id), isNotNull(rounds.userId), isNull(rounds.leftAt))),
+    );
     return this.database.client
       .select({
         id: startDelays.id,
@@ -69,6 +95,7 @@ export class StartDelaysRepository {
           inArray(flights.id, flightIds),
           eq(flights.status, 'waiting'),
           gt(startDelays.minutes, 0),
+          or(hasPhone, gt(flights.teeTime, now), gt(startDelays.createdAt, now - CORRECTION_WINDOW_MS)),
         ),
       )
       .groupBy(startDelays.id, users.id)

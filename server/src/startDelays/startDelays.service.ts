@@ -65,7 +65,7 @@ export class StartDelaysService {
     });
   }
 
-  /** Flights that have started keep their time. A repeated request changes nothing. */
+  /** Flights that have gone keep their time. A repeated request changes nothing. */
   shortenDelay(
     scope: BroadcastScope,
     fromUserId: string,
@@ -80,7 +80,7 @@ export class StartDelaysService {
       if (minutes > delay.minutes)
         throw createFieldError('minutes', minutes, `Expected at most ${delay.minutes}`);
 
-      await this.repository.updateMinutes(delayId, minutes);
+      await this.repository.shortenDelay(delay, minutes);
       await this.flights.moveTeeTimes(delay.flightIds, minutes - delay.minutes);
       const news =
         minutes === 0
