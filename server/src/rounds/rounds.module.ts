@@ -18,6 +18,7 @@ import { RoundHistoryService } from './roundHistory.service.ts';
 import { RoundsRepository } from './rounds.repository.ts';
 import { ScorecardsService } from './scorecards.service.ts';
 import { ScoreEntriesRepository } from './scores/scoreEntries.repository.ts';
+import { ScoreMovesRepository } from './scores/scoreMoves.repository.ts';
 import { ScoreMovesService } from './scores/scoreMoves.service.ts';
 import { ScoresController } from './scores/scores.controller.ts';
 import { ScoresService } from './scores/scores.service.ts';
@@ -41,6 +42,7 @@ import { ScoringRightsRepository } from './scores/scoringRights.repository.ts';
     RoundsRepository,
     ScorecardsService,
     ScoreEntriesRepository,
+    ScoreMovesRepository,
     ScoreMovesService,
     ScoresNotifier,
     ScoresService,

@@ -136,6 +136,29 @@ describe('the starting hole', () => {
       expect(await listStrokes()).toEqual([{ 10: 5, 11: 3 }, { 10: 7 }]);
     });
 
+    async function sendQueuedScore(holeNumber, strokes) {
+      const [, other] = await listPlayers();
+      const edit = { strokes, firstHoleNumber: 1, editedAt: Date.now() - MS_PER_MINUTE };
+      await putScore(golfer, { id: other.roundId }, holeNumber, edit).expect(200);
+    }
+
+    it('moves the scores that were still in an outbox', async () => {
+      await changePlan(golfer, { startHole: 10 });
+
+      await sendQueuedScore(2, 4);
+      await sendQueuedScore(3, 6);
+
+      expect((await listStrokes())[1]).toEqual({ 10: 7, 11: 4, 12: 6 });
+    });
+
+    it('applies a correction from an outbox to the moved score', async () => {
+      await changePlan(golfer, { startHole: 10 });
+
+      await sendQueuedScore(1, 6);
+
+      expect((await listStrokes())[1]).toEqual({ 10: 6 });
+    });
+
     it('moves them back with the starting hole', async () => {
       await changePlan(golfer, { startHole: 10 });
 

@@ -196,6 +196,7 @@ export function createFlightActions(client: FlightClient): FlightActions {
         roundId: card.roundId,
         playerName: card.name,
         holeNumber,
+        firstHoleNumber: card.holes[0]?.number,
         changes: scoreChangesSchema.parse(changes),
       });
     },

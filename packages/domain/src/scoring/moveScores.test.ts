@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { moveScores } from './moveScores.ts';
+import { moveScores, redateMovedEdit } from './moveScores.ts';
 import { applyHoleSkip, applyScoreEdit, createScoreEntry } from './scoreEntry.ts';
 
 const FIRST_TO_TENTH = new Map([[1, 10]]);
@@ -36,4 +36,12 @@ it('keeps the old hole clear when its edit is repeated', () => {
 
 it('changes nothing on a card without a score on those holes', () => {
   expect(moveScores([createEntry(2, { strokes: 6 })], FIRST_TO_TENTH, 200)).toEqual([]);
+});
+
+it('keeps an edit made since the move over one that waited in an outbox', () => {
+  const entry = applyScoreEdit(createScoreEntry(10), { strokes: 4, editedAt: 60_000 });
+
+  const edit = redateMovedEdit(entry, { strokes: 6, editedAt: 100 }, 200);
+
+  expect(applyScoreEdit(entry, edit).strokes).toBe(4);
 });

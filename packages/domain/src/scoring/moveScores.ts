@@ -3,6 +3,7 @@ import {
   applyScoreEdit,
   createScoreEdit,
   createScoreEntry,
+  type ScoreEdit,
   type ScoreEntry,
 } from './scoreEntry.ts';
 import type { ScoreChanges } from './scoreFields.ts';
@@ -40,4 +41,18 @@ export function moveScores(
     const skippedAt = source.status === 'skipped' ? edit.editedAt : null;
     return applyScoreEdit({ ...entry, skippedAt }, edit);
   });
+}
+
+/** The edits of a move, and each edit that is redated after it, are a millisecond apart. */
+const MOVE_DURATION_MS = 1000;
+
+/**
+ * Dates an edit that waited in an outbox after the move of its hole, which would otherwise supersede
+ * it. An edit that a player has made since the move still wins.
+ */
+export function redateMovedEdit(entry: ScoreEntry, edit: ScoreEdit, movedAt: Timestamp): ScoreEdit {
+  const isEditedSinceMove = entry.edits.some(
+    ({ editedAt }) => editedAt > movedAt + MOVE_DURATION_MS,
+  );
+  return isEditedSinceMove ? edit : createScoreEdit(entry, edit, edit.editedAt);
 }

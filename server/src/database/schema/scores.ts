@@ -12,7 +12,7 @@ import {
 
 import { users } from './accounts.ts';
 import { instant, NOW } from './columns.ts';
-import { rounds } from './flights.ts';
+import { flights, rounds } from './flights.ts';
 
 /** A cleared entry keeps its row, so that an older edit that arrives later cannot restore it. */
 export const scoreEntries = pgTable(
@@ -55,6 +55,22 @@ export const lateScores = pgTable(
       .default('pending'),
   },
   (table) => [unique('late_scores_edit_unique').on(table.roundId, table.holeNumber, table.edit)],
+);
+
+/** A flight's card before a change of its starting hole, for scores that were still in an outbox. */
+export const scoreMoves = pgTable(
+  'score_moves',
+  {
+    flightId: uuid()
+      .notNull()
+      .references(() => flights.id, { onDelete: 'cascade' }),
+    firstHoleNumber: integer().notNull(),
+    oldOrder: integer().array().notNull(),
+    /** Counted from the old start. */
+    scoredHoleNumbers: integer().array().notNull(),
+    movedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.flightId, table.firstHoleNumber] })],
 );
 
 /** Until when a user shared a flight with a round, before the organiser parted them. */

@@ -3,14 +3,17 @@ import {
   mapHolesToNewStart,
   moveScores,
   type StartHoleChange,
+  type Timestamp,
 } from '@fairpace/domain';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { union } from 'es-toolkit';
 
 import { requireFlight } from '../../errors/requireFlight.ts';
 import { RoundWritesRepository } from '../../flights/cards/roundWrites.repository.ts';
 import { StartHoleChanges } from '../../flights/commands/startHoleChanges.ts';
-import { RoundsRepository } from '../rounds.repository.ts';
+import { type CardRound, RoundsRepository } from '../rounds.repository.ts';
 import { ScoreEntriesRepository } from './scoreEntries.repository.ts';
+import { ScoreMovesRepository } from './scoreMoves.repository.ts';
 import { getEventClosedAt } from './scoreRules.ts';
 import { ScoresNotifier } from './scoresNotifier.ts';
 
@@ -22,6 +25,7 @@ export class ScoreMovesService implements OnModuleInit {
     private readonly rounds: RoundsRepository,
     private readonly roundWrites: RoundWritesRepository,
     private readonly entries: ScoreEntriesRepository,
+    private readonly moves: ScoreMovesRepository,
     private readonly notifier: ScoresNotifier,
   ) {}
 
@@ -29,25 +33,57 @@ export class ScoreMovesService implements OnModuleInit {
     this.startHoleChanges.subscribe((flightId, change) => this.followStartHole(flightId, change));
   }
 
+  /**
+   * Where a score goes that was entered on a card beginning with `firstHoleNumber`. Undefined unless
+   * the starting hole has changed since. The caller holds the card's lock.
+   */
+  async followMove(
+    { flightId, holes }: CardRound,
+    holeNumber: number,
+    firstHoleNumber: number | undefined,
+  ): Promise<{ holeNumber: number; movedAt: Timestamp } | undefined> {
+    if (firstHoleNumber === undefined || firstHoleNumber === holes[0]?.number) return undefined;
+    const move = await this.moves.findMove(flightId, firstHoleNumber);
+    if (!move) return undefined;
+
+    const scoredHoleNumbers = union(move.scoredHoleNumbers, [holeNumber]);
+    await this.moves.upsertMove({ ...move, scoredHoleNumbers });
+    const change = { oldOrder: move.oldOrder, newOrder: holes.map(({ number }) => number) };
+    const destination = mapHolesToNewStart(change, scoredHoleNumbers).get(holeNumber);
+    return destination === undefined
+      ? undefined
+      : { holeNumber: destination, movedAt: move.movedAt };
+  }
+
   private async followStartHole(flightId: string, change: StartHoleChange): Promise<void> {
     const { flight, rounds } = requireFlight(await this.rounds.findFlight(flightId), flightId);
     const roundIds = rounds.map(({ roundId }) => roundId);
-    if (getEventClosedAt(flight) === null) await this.moveFlightScores(roundIds, change);
+    if (getEventClosedAt(flight) === null) await this.moveFlightScores(flightId, roundIds, change);
     await this.notifier.notifyFlight(flight);
   }
 
-  private async moveFlightScores(roundIds: string[], change: StartHoleChange): Promise<void> {
+  private async moveFlightScores(flightId: string, roundIds: string[], change: StartHoleChange): Promise<void> {
     const entries = await this.entries.listEntries(roundIds);
     // An organiser who corrected a score has checked its hole.
     if (entries.some(({ correctedAt }) => correctedAt !== null)) return;
 
     const scoredHoleNumbers = entries.filter(hasScoreValues).map(({ holeNumber }) => holeNumber);
+    const movedAt = Date.now();
+    const [firstHoleNumber] = change.oldOrder;
+    if (firstHoleNumber === undefined) return;
+    await this.moves.upsertMove({
+      flightId,
+      firstHoleNumber,
+      oldOrder: [...change.oldOrder],
+      scoredHoleNumbers,
+      movedAt,
+    });
     const destinations = mapHolesToNewStart(change, scoredHoleNumbers);
     if (destinations.size === 0) return;
 
     const movedEntries = roundIds.flatMap((roundId) => {
       const cardEntries = entries.filter((entry) => entry.roundId === roundId);
-      return moveScores(cardEntries, destinations, Date.now()).map((entry) => ({
+      return moveScores(cardEntries, destinations, movedAt).map((entry) => ({
         ...entry,
         roundId,
         fixedStrokes: null,

@@ -21,6 +21,12 @@ export const scoreEditRequestSchema = scoreChangesSchema
     editedAt: timestampSchema
       .optional()
       .describe('Defaults to now. A future time is clamped to now'),
+    firstHoleNumber: z
+      .int()
+      .min(1)
+      .max(MAX_HOLE_COUNT)
+      .optional()
+      .describe('Of the card that was scored. The edit follows a later change of the starting hole'),
   })
   .meta({
     id: 'ScoreEditRequest',

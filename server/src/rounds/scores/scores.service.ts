@@ -3,6 +3,7 @@ import {
   applyScoreEdit,
   isEditSuperseded,
   listHoleScores,
+  redateMovedEdit,
   type ScoreEntry,
   type Timestamp,
 } from '@fairpace/domain';
@@ -17,11 +18,13 @@ import { EntryLocker } from './entryLocker.ts';
 import { LateScoresRepository } from './lateScores.repository.ts';
 import { type CardFlight, RoundsRepository } from '../rounds.repository.ts';
 import { ScoreEntriesRepository, selectEntry } from './scoreEntries.repository.ts';
+import { ScoreMovesService } from './scoreMoves.service.ts';
 import {
   getEventClosedAt,
   hasHole,
   isPlaying,
   requireOpenEditWindow,
+  requireScorableHole,
   requireUnlockedEntry,
 } from './scoreRules.ts';
 import type { CardConfirmation, SavedScore, ScoreEditRequest } from './scores.schemas.ts';
@@ -57,21 +60,27 @@ export class ScoresService {
     private readonly locker: EntryLocker,
     private readonly scoringRights: ScoringRightsRepository,
     private readonly roundWrites: RoundWritesRepository,
+    private readonly moves: ScoreMovesService,
   ) {}
 
   async saveScore(
     scorer: Scorer,
     roundId: string,
-    holeNumber: number,
-    request: ScoreEditRequest,
+    requestedHoleNumber: number,
+    { firstHoleNumber, ...request }: ScoreEditRequest,
   ): Promise<SavedScore> {
     const now = Date.now();
-    const edit = { ...request, editedAt: Math.min(request.editedAt ?? now, now) };
+    const requestedEdit = { ...request, editedAt: Math.min(request.editedAt ?? now, now) };
 
-    await this.requireScorer(scorer, roundId, edit.editedAt);
+    await this.requireScorer(scorer, roundId, requestedEdit.editedAt);
 
     return this.database.runInTransaction(async () => {
-      const { flight, round, entry } = await this.locker.lockEntry(roundId, holeNumber);
+      const { flight, round } = await this.locker.lockCard(roundId);
+      const move = await this.moves.followMove(round, requestedHoleNumber, firstHoleNumber);
+      const holeNumber = move?.holeNumber ?? requestedHoleNumber;
+      requireScorableHole(flight, round, holeNumber);
+      const entry = await this.entries.getEntry(round.roundId, holeNumber);
+      const edit = move ? redateMovedEdit(entry, requestedEdit, move.movedAt) : requestedEdit;
       // Checked first, so that a repeated request succeeds after a correction or the closing.
       if (isEditSuperseded(entry, edit)) return { entry, isLate: false };
       requireUnlockedEntry(entry);

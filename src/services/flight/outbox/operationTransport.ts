@@ -150,13 +150,15 @@ export class OperationTransport {
   }
 
   private async sendScore(operation: Operation & { type: 'score' }): Promise<Rejection | void> {
-    const { flightId, roundId, holeNumber, changes, at } = operation;
+    const { flightId, roundId, holeNumber, firstHoleNumber, changes, at } = operation;
     const { data } = await api.saveScore({
       path: { roundId, holeNumber },
-      body: { ...changes, editedAt: at },
+      body: { ...changes, editedAt: at, firstHoleNumber },
     });
     if (data.isLate) return 'late_score';
     await this.cache.storeScoreEntry(flightId, { roundId, entry: data.entry });
-    await this.cache.storeInputs(flightId, listFlightInputs(flightId, [operation]));
+    // The server moves a score whose card has another starting hole by now.
+    const savedOperation = { ...operation, holeNumber: data.entry.holeNumber };
+    await this.cache.storeInputs(flightId, listFlightInputs(flightId, [savedOperation]));
   }
 }

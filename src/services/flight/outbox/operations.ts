@@ -12,6 +12,8 @@ export type OperationContent =
       roundId: string;
       playerName: string;
       holeNumber: number;
+      /** Of the card that was scored. Absent from an operation that a release before 2.2.0 queued. */
+      firstHoleNumber?: number;
       changes: ScoreChanges;
     }
   | ({
