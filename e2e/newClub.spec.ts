@@ -1,5 +1,5 @@
 import { registerOnPhone } from './support/account';
-import { createClub } from './support/clubs';
+import { runClubCommand } from './support/clubs';
 import { fillFields, pressButton } from './support/controls';
 import { chooseCourseFile, createOsmFile, publishCourse } from './support/courseSetup';
 import { PORTS, SERVER_ENVIRONMENT } from './support/environment';
@@ -23,12 +23,13 @@ const test = base.extend({
   },
 });
 
-test('club:create on an empty database leads to a course that a golfer starts', async ({
+test('the club commands on an empty database lead to a course that a golfer starts', async ({
   emptyServerEnvironment,
   openDevice,
   openPhone,
 }) => {
-  const invitationUrl = await createClub('Curlew Heath', emptyServerEnvironment);
+  await runClubCommand('club:create', 'Curlew Heath', emptyServerEnvironment);
+  const invitationUrl = await runClubCommand('club:invite', 'Curlew Heath', emptyServerEnvironment);
 
   const page = await openDevice(invitationUrl);
   await fillFields(page, { Name: 'Robin Ashby' });

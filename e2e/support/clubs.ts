@@ -6,10 +6,10 @@ import { callApi, createEmail } from './api';
 import { SERVER_ENVIRONMENT } from './environment';
 import { readMailLink } from './mail';
 
-/** Runs the operator's command, and returns the URL in the first admin's invitation. */
-export async function createClub(name, environment = SERVER_ENVIRONMENT) {
+/** Runs `club:create` or `club:invite`, and returns the URL in the first admin's invitation. */
+export async function runClubCommand(script, name, environment = SERVER_ENVIRONMENT) {
   const email = createEmail();
-  await promisify(execFile)('npm', ['run', 'club:create', '--', '--name', name, '--admin', email], {
+  await promisify(execFile)('npm', ['run', script, '--', '--name', name, '--admin', email], {
     env: { ...process.env, ...environment },
   });
   return (await readMailLink(email, 'invitation')).url;
@@ -17,7 +17,7 @@ export async function createClub(name, environment = SERVER_ENVIRONMENT) {
 
 /** The session of the admin of a new club without courses. */
 export async function createClubAdmin() {
-  const { hash } = new URL(await createClub(`Curlew Heath ${randomUUID().slice(0, 4)}`));
+  const { hash } = new URL(await runClubCommand('club:create', `Curlew Heath ${randomUUID().slice(0, 4)}`));
   return callApi(null, 'POST', '/invitations/acceptance', {
     token: new URLSearchParams(hash.slice(1)).get('token'),
     profile: { displayName: 'Robin Ashby', handicap: 12 },

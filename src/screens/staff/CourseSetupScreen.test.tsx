@@ -140,6 +140,17 @@ it('lists what a hole lacks when publishing', async () => {
   expect(screen.getByText('Missing: tee.')).toBeOnTheScreen();
 });
 
+it('names the drafts that share a nine when publishing', async () => {
+  updateMockSetup(MOCK_SETUP.id, { isPublished: false });
+  const [course] = courseRecords.courses;
+  courseRecords.courses.push({ ...course, id: 'course-2', name: 'Back first', isPublished: false });
+  await renderSetup({ tab: 'details' });
+
+  await pressControl('Publish');
+
+  expect(await screen.findByText('Still to publish: Back first')).toBeOnTheScreen();
+});
+
 it('does not save a published course with a repeated stroke index', async () => {
   await renderSetup({ tab: 'holes' });
 

@@ -5,7 +5,8 @@ import { addMockGroup, teeSheetRecords } from '../../../dev/mock-server/handlers
 import { createFakeBrowser } from '../../../test/fakes/fakeBrowser';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../test/support/renderApp';
-import { fillFields, pressControl } from '../../../test/support/userActions';
+import { restartProcess } from '../../../test/support/testServices';
+import { fillFields, pressControl, pressTexts } from '../../../test/support/userActions';
 
 function renderTeeSheet(options = {}) {
   return renderStaffScreen('TeeSheet', { roles: ['marshal'], ...options });
@@ -17,6 +18,18 @@ describe('Next off', () => {
     const { code } = addMockGroup('Lee Novak', 5);
 
     await renderTeeSheet();
+
+    expect(await screen.findByText(code)).toBeOnTheScreen();
+  });
+
+  it("opens on the starter's last tee", async () => {
+    addMockGroup('Kim Dahl', 5);
+    const { code } = addMockGroup('Lee Novak', 5, { teeId: 'hole-10', startHole: 10 });
+    const services = await renderTeeSheet();
+    await pressTexts(/^10th tee/);
+    await screen.unmountAsync();
+
+    await renderTeeSheet({ services: restartProcess(services) });
 
     expect(await screen.findByText(code)).toBeOnTheScreen();
   });
