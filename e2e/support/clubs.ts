@@ -17,7 +17,9 @@ export async function runClubCommand(script, name, environment = SERVER_ENVIRONM
 
 /** The session of the admin of a new club without courses. */
 export async function createClubAdmin() {
-  const { hash } = new URL(await runClubCommand('club:create', `Curlew Heath ${randomUUID().slice(0, 4)}`));
+  const { hash } = new URL(
+    await runClubCommand('club:create', `Curlew Heath ${randomUUID().slice(0, 4)}`),
+  );
   return callApi(null, 'POST', '/invitations/acceptance', {
     token: new URLSearchParams(hash.slice(1)).get('token'),
     profile: { displayName: 'Robin Ashby', handicap: 12 },

@@ -30,9 +30,14 @@ export function abbreviateHoleLabel(label: string, otherLabels: readonly string[
   return `${prefix}${numberText}`;
 }
 
+/** "10th", "Red 1". */
+export function formatOrdinalHole(label: string): string {
+  return splitHoleLabel(label).nineName ? label : formatOrdinal(Number(label));
+}
+
 /** "10th tee", "Red 1 tee". */
 export function formatTeeName(label: string): string {
-  return `${splitHoleLabel(label).nineName ? label : formatOrdinal(Number(label))} tee`;
+  return `${formatOrdinalHole(label)} tee`;
 }
 
 /** "7A", or "Red 4 (13A)" on a named nine, because staff know the group as 13A. */

@@ -68,6 +68,7 @@ export function addMockLiveFlight({
     status: holeLogs.length > 0 ? 'playing' : 'waiting',
     teeTime: holeLogs[0]?.enteredAt ?? Date.now(),
     startHole: 1,
+    startHoleLabel: '1',
     holeCount: 18,
     shotgunLabel: null,
     currentHole: holeLogs.at(-1)?.holeNumber ?? 1,

@@ -56,7 +56,7 @@ export class SkipRequestsService {
         sentAt: Date.now(),
       },
       async () => {
-        await this.requireCurrentHole(action.flightId, holeNumber);
+        await this.requireCurrentHole(action.flightId, course, holeNumber);
         await this.interventions.recordIntervention(action, 'skip');
       },
     );
@@ -99,12 +99,16 @@ export class SkipRequestsService {
     });
   }
 
-  private async requireCurrentHole(flightId: string, holeNumber: number): Promise<void> {
+  private async requireCurrentHole(
+    flightId: string,
+    course: Pick<CourseDraft, 'nines'>,
+    holeNumber: number,
+  ): Promise<void> {
     if ((await this.interventionsRepository.findCurrentHoleNumber(flightId)) === holeNumber) return;
     throw new ApiError(
       'hole_not_skippable',
       `holeNumber ${holeNumber} is not the current hole of flight ${flightId}`,
-      { holeNumber },
+      { holeNumber, holeLabel: getHoleLabel(course, holeNumber) },
     );
   }
 }

@@ -109,6 +109,7 @@ export class LiveFlightsService {
           currentHole,
           utcOffsetMinutes: getUtcOffsetMinutes(flight.teeTime, snapshot.timeZone),
           currentHoleLabel: getHoleLabel(flight, currentHole),
+          startHoleLabel: getHoleLabel(flight, flight.startHole),
           isTracked: isTracked(flight),
           estimate: estimate && describeEstimate(estimate, flight),
           playerNames: details[flight.id]?.playerNames ?? [],

@@ -106,6 +106,7 @@ const liveFlightSchema = z
     status: z.enum(FLIGHT_STATUSES),
     teeTime: timestampSchema,
     startHole: z.int(),
+    startHoleLabel: z.string(),
     holeCount: z.int(),
     shotgunLabel: z.string().nullable(),
     currentHole: z.int().describe('The starting hole until the flight starts'),

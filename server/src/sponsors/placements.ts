@@ -1,4 +1,4 @@
-import type { SponsorFields } from '@fairpace/domain';
+import { type CourseDraft, getHoleLabel, type SponsorFields } from '@fairpace/domain';
 import { difference, uniq } from 'es-toolkit';
 
 import { ApiError } from '../errors/apiError.ts';
@@ -11,6 +11,7 @@ export interface ScopeHole {
   courseId: string;
   holeId: string;
   number: number;
+  nines: CourseDraft['nines'];
 }
 
 /** Keeps the sponsor's holes that are among `holes`, and adds their numbers. */
@@ -87,6 +88,7 @@ export function requireAvailablePlacement(
         `Sponsor ${sponsor.id} has hole ${hole.holeId}`,
         {
           holeNumber: hole.number,
+          holeLabel: getHoleLabel(hole, hole.number),
           sponsorName: sponsor.name,
         },
       );

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 
+import { COURSE_NINES } from '../courses/courses.sql.ts';
 import { Database } from '../database/database.ts';
 import {
   clubs,
@@ -65,7 +66,12 @@ export class SponsorsRepository {
   /** Sorted by number. */
   listHoles({ clubId, courseId }: SponsorScope): Promise<ScopeHole[]> {
     return this.database.client
-      .select({ courseId: courses.id, holeId: courseHoles.holeId, number: courseHoles.number })
+      .select({
+        courseId: courses.id,
+        holeId: courseHoles.holeId,
+        number: courseHoles.number,
+        nines: COURSE_NINES,
+      })
       .from(courseHoles)
       .innerJoin(courses, eq(courses.id, courseHoles.courseId))
       .where(courseId ? eq(courses.id, courseId) : eq(courses.clubId, clubId))

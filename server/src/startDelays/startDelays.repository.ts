@@ -2,11 +2,30 @@ import { randomUUID } from 'node:crypto';
 
 import { MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, exists, inArray, isNotNull, isNull, notInArray, or, sql, sum } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  exists,
+  inArray,
+  isNotNull,
+  isNull,
+  notInArray,
+  or,
+  sql,
+  sum,
+} from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { getSingleRow } from '../database/rows.ts';
-import { courses, delayedFlights, flights, rounds, startDelays, users } from '../database/schema/index.ts';
+import {
+  courses,
+  delayedFlights,
+  flights,
+  rounds,
+  startDelays,
+  users,
+} from '../database/schema/index.ts';
 
 /** A delay this recent can be a mistake, so it still applies to groups whose new time has passed. */
 const CORRECTION_WINDOW_MS = 10 * MS_PER_MINUTE;
@@ -75,7 +94,9 @@ export class StartDelaysRepository {
       this.database.client
         .select({ id: rounds.id })
         .from(rounds)
-        .where(and(eq(rounds.flightId, flights.id), isNotNull(rounds.userId), isNull(rounds.leftAt))),
+        .where(
+          and(eq(rounds.flightId, flights.id), isNotNull(rounds.userId), isNull(rounds.leftAt)),
+        ),
     );
     return this.database.client
       .select({
@@ -95,7 +116,11 @@ export class StartDelaysRepository {
           inArray(flights.id, flightIds),
           eq(flights.status, 'waiting'),
           gt(startDelays.minutes, 0),
-          or(hasPhone, gt(flights.teeTime, now), gt(startDelays.createdAt, now - CORRECTION_WINDOW_MS)),
+          or(
+            hasPhone,
+            gt(flights.teeTime, now),
+            gt(startDelays.createdAt, now - CORRECTION_WINDOW_MS),
+          ),
         ),
       )
       .groupBy(startDelays.id, users.id)

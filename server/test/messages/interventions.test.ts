@@ -76,7 +76,7 @@ describe('a skip request', () => {
 
     const { body } = await sendSkipRequest(marshal, flight, { holeNumber: 1 }).expect(409);
 
-    expect(body.code).toBe('hole_not_skippable');
+    expect(body).toMatchObject({ code: 'hole_not_skippable', params: { holeLabel: '1' } });
     expect(await listMessages(marshal, flight)).toEqual([]);
   });
 

@@ -10,11 +10,7 @@ import { startDelays } from '../../src/database/schema/index.ts';
 import { StartDelaysRepository } from '../../src/startDelays/startDelays.repository.ts';
 import { createReversedCourse } from '../support/courses.ts';
 import { createFlight, getFlight } from '../support/flights.ts';
-import {
-  createEventFlight,
-  createFlightWithMarshal,
-  listMessages,
-} from '../support/messages.ts';
+import { createEventFlight, createFlightWithMarshal, listMessages } from '../support/messages.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();

@@ -74,8 +74,8 @@ describe('saving a sponsor', () => {
       putEventSponsor({ holeNumbers: [7] }),
     ]);
 
-    expect(responses.map(({ body }) => body.code).filter(Boolean)).toEqual([
-      'hole_already_sponsored',
+    expect(responses.map(({ body }) => body).filter(({ code }) => code)).toMatchObject([
+      { code: 'hole_already_sponsored', params: { holeLabel: '7' } },
     ]);
   });
 

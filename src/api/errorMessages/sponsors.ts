@@ -1,3 +1,5 @@
+import { formatHoleName } from '@fairpace/domain';
+
 import type { ErrorMessages } from './types';
 
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
@@ -9,7 +11,7 @@ export const SPONSOR_ERROR_MESSAGES = {
   logo_too_many_pixels: ({ limitPixels }) =>
     `That image is too large. The limit is ${Number(limitPixels) / PIXELS_PER_MEGAPIXEL} megapixels.`,
   logo_expired: 'The logo was uploaded too long ago. Choose the file again.',
-  hole_already_sponsored: ({ sponsorName }) =>
-    `${sponsorName} already sponsors one of these holes. Choose another hole.`,
+  hole_already_sponsored: ({ sponsorName, holeLabel }) =>
+    `${sponsorName} already sponsors ${formatHoleName(String(holeLabel))}. Choose another hole.`,
   too_many_sponsors: ({ limit }) => `The limit is ${limit} sponsors. Remove one first.`,
 } satisfies ErrorMessages;

@@ -82,7 +82,7 @@ function FlightExplanation({
         <Column flex={1} aria-live="polite">
           <Row wrap rowGap={0}>
             <Text variant="headlineSmall" headingLevel={2}>
-              {formatFlightLabel(flight, day)} flight
+              {formatFlightLabel(flight, day, day.flights)} flight
             </Text>
             {finding && <Chip {...finding} />}
           </Row>

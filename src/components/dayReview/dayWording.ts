@@ -3,7 +3,7 @@ import { compact, groupBy, maxBy, meanBy, sumBy } from 'es-toolkit';
 
 import type { DayFlight, DayIntervention, DayReview } from '@/api/generated';
 import { VISIT_APPEARANCES } from '@/components/duty/visitWording';
-import { formatFlightLabel } from '@/components/flights/flightWording';
+import { formatStartLabel } from '@/components/flights/flightWording';
 import type { Tone } from '@/theme';
 import {
   formatClockTime,
@@ -30,7 +30,7 @@ const INTERVENTION_TEXTS: Record<DayIntervention['type'], string> = {
 
 /** "8:50 from the 10th tee" or "7A at 13:30" where another group has the same label. */
 export function formatFlightName(flight: DayFlight, day: DayReview): string {
-  const label = formatFlightLabel(flight, day);
+  const label = formatStartLabel(flight, day);
   const { shotgunLabel, teeTime, startHoleLabel } = flight;
   const hasNamesake = day.flights.some(
     (other) =>

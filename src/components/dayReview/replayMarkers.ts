@@ -58,7 +58,7 @@ export function listReplayMarkers(
       earlierHoles.some(({ state }) => state === 'waiting');
     return {
       id: flight.id,
-      label: formatFlightLabel(flight, day),
+      label: formatFlightLabel(flight, day, day.flights),
       position:
         fix && projectOntoLine(fix, line).offsetMeters <= MAX_HOLE_DISTANCE_METERS
           ? fix

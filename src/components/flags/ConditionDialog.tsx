@@ -9,14 +9,14 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { uniqBy } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
-import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod';
 
 import type { Course } from '@/api/generated';
 import { Row, useToast } from '@/components/common';
-import { FormDialog, SegmentedField, Select } from '@/components/forms';
+import { FormDialog, SegmentedField, Select, useEditForm } from '@/components/forms';
 import { DateField } from '@/components/forms/dates';
 import { useSaveCondition } from '@/hooks/courses/useConditions';
 import { useCourseToday } from '@/hooks/courses/useCourseToday';
@@ -67,16 +67,17 @@ export default function ConditionDialog({
     if (problem)
       context.addIssue({ code: 'custom', path: [problem.field], message: problem.message });
   });
-  const { control, handleSubmit, setValue, formState } = useForm<HoleCondition>({
+  const [newCondition] = useState<HoleCondition>(() => ({
+    id: randomUUID(),
+    holeId: '',
+    type: 'closed',
+    firstDate: date,
+    lastDate: date,
+    greenCentre: null,
+  }));
+  const { control, handleSubmit, setValue, formState } = useEditForm<HoleCondition>({
     resolver: zodResolver(schema),
-    defaultValues: condition ?? {
-      id: randomUUID(),
-      holeId: '',
-      type: 'closed',
-      firstDate: date,
-      lastDate: date,
-      greenCentre: null,
-    },
+    values: condition ?? newCondition,
   });
   const [holeId, type, greenCentre] = useWatch({
     control,

@@ -81,7 +81,7 @@ export default function ConditionsCard({ course, date }: ConditionsCardProps): R
         <ConditionDialog
           course={course}
           date={date}
-          {...dialog}
+          condition={conditions.find(({ id }) => id === dialog.condition?.id) ?? dialog.condition}
           onDismiss={() => setDialog(null)}
         />
       )}

@@ -20,6 +20,23 @@ function summarizeAfter(minutes = 0) {
 }
 
 describe('summarizeFlights', () => {
+  it.each([
+    [
+      ['1', '10'],
+      ['9:00', '9:00 (10th)'],
+    ],
+    [
+      ['Red 1', 'Blue 1'],
+      ['9:00 (Red 1)', '9:00 (Blue 1)'],
+    ],
+    [['10'], ['9:00']],
+  ])('labels flights that start together from the holes %j as %j', (holeLabels, expected) => {
+    for (const startHoleLabel of holeLabels)
+      addMockLiveFlight({ holeMinutes: [], startHoleLabel, utcOffsetMinutes: 0 });
+
+    expect(summarizeAfter().map(({ label }) => label)).toEqual(expected);
+  });
+
   it('advances the delta and status with the clock', () => {
     addMockLiveFlight({ holeMinutes: [18] });
 

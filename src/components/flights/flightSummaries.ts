@@ -73,7 +73,7 @@ export function summarizeFlight(
 
   return {
     flight,
-    label: formatFlightLabel(flight, flight.utcOffsetMinutes),
+    label: formatFlightLabel(flight, flight.utcOffsetMinutes, live.flights),
     holeText: estimate
       ? `About ${formatHoleName(estimate.holeLabel)}`
       : formatHoleTitle(flight.currentHoleLabel),

@@ -1,4 +1,4 @@
-import { hasRecentPosition, type Timestamp } from '@fairpace/domain';
+import { hasRecentPosition, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 
 import type { GroupEstimate, LiveFlight, LiveFlights } from '@/api/generated';
 import {
@@ -7,15 +7,37 @@ import {
   type LocalClock,
   formatCount,
   formatDelta,
+  formatOrdinalHole,
   joinDetails,
 } from '@/utils';
 
+type FlightStart = Pick<LiveFlight, 'shotgunLabel' | 'teeTime' | 'startHoleLabel'>;
+
 /** "7:50", or "7A" after a shotgun start. */
-export function formatFlightLabel(
-  { shotgunLabel, teeTime }: Pick<LiveFlight, 'shotgunLabel' | 'teeTime'>,
+export function formatStartLabel(
+  { shotgunLabel, teeTime }: Omit<FlightStart, 'startHoleLabel'>,
   clock: LocalClock,
 ): string {
   return shotgunLabel ?? formatClockTime(teeTime, clock);
+}
+
+/** The start label, as "7:50 (10th)" or "7:50 (Red 1)" when another of `flights` leaves another tee then. */
+export function formatFlightLabel(
+  flight: FlightStart,
+  clock: LocalClock,
+  flights: readonly FlightStart[],
+): string {
+  const { shotgunLabel, teeTime, startHoleLabel } = flight;
+  const label = formatStartLabel(flight, clock);
+  const needsTee =
+    shotgunLabel === null &&
+    startHoleLabel !== '1' &&
+    flights.some(
+      (other) =>
+        Math.abs(other.teeTime - teeTime) < MS_PER_MINUTE &&
+        other.startHoleLabel !== startHoleLabel,
+    );
+  return needsTee ? `${label} (${formatOrdinalHole(startHoleLabel)})` : label;
 }
 
 export function describeSighting(
@@ -48,7 +70,7 @@ export function describeMissingPosition(flight: LiveFlight, now: Timestamp): str
 function describeBlockedFlight({ blockingFlightId }: LiveFlight, live: LiveFlights): string {
   const blockingFlight = live.flights.find(({ id }) => id === blockingFlightId);
   return blockingFlight
-    ? `Held up by ${formatFlightLabel(blockingFlight, blockingFlight.utcOffsetMinutes)}`
+    ? `Held up by ${formatFlightLabel(blockingFlight, blockingFlight.utcOffsetMinutes, live.flights)}`
     : 'Held up ahead';
 }
 

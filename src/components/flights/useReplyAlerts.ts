@@ -23,9 +23,12 @@ export function useReplyAlerts(
 
     feedback.announceMessage();
     if (flightId === openFlightId) return;
-    showToast(`${formatFlightLabel(flight, flight.utcOffsetMinutes)} flight: ${body}`, {
-      icon: 'message-text',
-      action: { label: 'Open', onPress: () => onOpenFlight(flightId) },
-    });
+    showToast(
+      `${formatFlightLabel(flight, flight.utcOffsetMinutes, live.flights)} flight: ${body}`,
+      {
+        icon: 'message-text',
+        action: { label: 'Open', onPress: () => onOpenFlight(flightId) },
+      },
+    );
   });
 }

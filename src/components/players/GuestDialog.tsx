@@ -2,11 +2,11 @@ import { GENDERS, handicapField, nameField } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import * as z from 'zod';
 
 import type { FlightPlayer, GuestRequest, TeeSet } from '@/api/generated';
-import { FormDialog, NumberField, TextField } from '@/components/forms';
+import { FormDialog, NumberField, TextField, useEditForm } from '@/components/forms';
 
 import CardChoice from './CardChoice';
 import TeeSetChoice from './TeeSetChoice';
@@ -39,9 +39,9 @@ export default function GuestDialog({
   onDismiss,
 }: GuestDialogProps): ReactElement {
   const [roundId] = useState(() => guest?.roundId ?? randomUUID());
-  const { control, handleSubmit } = useForm<z.infer<typeof guestSchema>>({
+  const { control, handleSubmit } = useEditForm<z.infer<typeof guestSchema>>({
     resolver: zodResolver(guestSchema),
-    defaultValues: { name: guest?.name ?? '', handicap: guest?.handicap ?? null },
+    values: { name: guest?.name ?? '', handicap: guest?.handicap ?? null },
   });
   const { field: teeSetId } = useController({ control, name: 'teeSetId' });
   const { field: gender } = useController({ control, name: 'gender' });

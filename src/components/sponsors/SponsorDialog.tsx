@@ -2,11 +2,11 @@ import { type SponsorFields, sponsorFieldsSchema } from '@fairpace/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import type { Sponsor, SponsorLogo } from '@/api/generated';
 import { useToast } from '@/components/common';
-import { FormDialog, SwitchField, TextField } from '@/components/forms';
+import { FormDialog, SwitchField, TextField, useEditForm } from '@/components/forms';
 import {
   type SponsorScope,
   useSaveSponsor,
@@ -38,12 +38,13 @@ export default function SponsorDialog({
   const save = useSaveSponsor(scope);
   const upload = useUploadSponsorLogo(scope.clubId);
   const [sponsorId] = useState(() => sponsor?.id ?? randomUUID());
-  const [logo, setLogo] = useState(sponsor?.logo);
-  const { control, handleSubmit, formState } = useForm<SponsorFields>({
+  const [uploadedLogo, setUploadedLogo] = useState<SponsorLogo>();
+  const logo = uploadedLogo ?? sponsor?.logo;
+  const { control, handleSubmit, formState } = useEditForm<SponsorFields>({
     resolver: zodResolver(sponsorFieldsSchema),
-    defaultValues: {
+    values: {
       name: sponsor?.name ?? '',
-      logoId: sponsor?.logo.id,
+      logoId: sponsor?.logo.id ?? '',
       holeIds: sponsor?.holeIds ?? [],
       isOnLeaderboard: sponsor?.isOnLeaderboard ?? false,
     },
@@ -55,9 +56,9 @@ export default function SponsorDialog({
   }).field;
   const isOnLeaderboard = useWatch({ control, name: 'isOnLeaderboard' });
 
-  function changeLogo(uploadedLogo: SponsorLogo): void {
-    setLogo(uploadedLogo);
-    logoId.field.onChange(uploadedLogo.id);
+  function changeLogo(newLogo: SponsorLogo): void {
+    setUploadedLogo(newLogo);
+    logoId.field.onChange(newLogo.id);
   }
 
   function saveSponsor(body: SponsorFields): void {

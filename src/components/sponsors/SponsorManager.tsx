@@ -99,7 +99,7 @@ export default function SponsorManager({
         <SponsorDialog
           scope={scope}
           holeGroups={holeGroups}
-          sponsor={dialog.sponsor}
+          sponsor={query.data?.find(({ id }) => id === dialog.sponsor?.id) ?? dialog.sponsor}
           sponsors={query.data ?? []}
           onDismiss={() => setDialog(null)}
         />

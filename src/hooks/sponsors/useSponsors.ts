@@ -28,6 +28,12 @@ interface SponsorChange {
   body: api.SponsorRequest;
 }
 
+function useSponsorChanges(onChange: () => unknown): void {
+  useSocketEvent('course:update', ({ change }) => change === 'sponsors' && onChange());
+  // The event of a change is lost while the device has no signal.
+  useSocketEvent('connect', () => onChange());
+}
+
 /** The sponsors that a flight sees, with the event's placements already preferred to the club's. */
 export function useFlightSponsors(flightId: string): api.Sponsor[] {
   const { data: sponsors, refetch } = useQuery({
@@ -35,9 +41,7 @@ export function useFlightSponsors(flightId: string): api.Sponsor[] {
     ...PERSISTED_QUERY_OPTIONS,
     staleTime: MS_PER_HOUR,
   });
-  useSocketEvent('course:update', ({ change }) => change === 'sponsors' && refetch());
-  // The event of a change is lost while the phone has no signal.
-  useSocketEvent('connect', () => refetch());
+  useSponsorChanges(refetch);
   // A later hole may have no signal.
   useEffect(() => {
     for (const { logo } of sponsors ?? []) void Image.prefetch(resolveApiUrl(logo.path));
@@ -49,7 +53,7 @@ export function useManagedSponsors({
   clubId,
   eventId,
 }: SponsorScope): UseQueryResult<api.Sponsor[]> {
-  return useQuery({
+  const query = useQuery({
     queryKey: ['managedSponsors', clubId, eventId],
     queryFn: async () => {
       const { data } = await (eventId
@@ -58,6 +62,8 @@ export function useManagedSponsors({
       return data;
     },
   });
+  useSponsorChanges(query.refetch);
+  return query;
 }
 
 /** Leaderboards embed their sponsors, so a change invalidates more than the sponsor list. */

@@ -159,3 +159,25 @@ it('keeps the position of a refused save for a retry', async () => {
   expect(await screen.findByText(/1 of 18 set/)).toBeOnTheScreen();
   expect(flagRecords.flags).toEqual([CENTRE_FLAG]);
 });
+
+it("keeps a colleague's change to a condition whose form is open", async () => {
+  const { id: courseId, today } = MOCK_COURSE;
+  const condition = {
+    id: 'condition-1',
+    holeId: HOLE.id,
+    type: 'closed',
+    greenCentre: null,
+    firstDate: today,
+    lastDate: today,
+  };
+  courseRecords.courses = [{ ...MOCK_COURSE, conditions: [condition] }];
+  const { socket } = await renderStaffScreen('DailyFlags');
+  await pressControl('Edit: Hole 1 is closed');
+
+  courseRecords.courses[0].conditions = [
+    { ...condition, type: 'temporary_green', greenCentre: HOLE.greenCentre },
+  ];
+  await act(() => socket.emit('course:update', { courseId, change: 'setup' }));
+
+  expect(await screen.findByText(/^Distances, hole changes and the flag/)).toBeOnTheScreen();
+});

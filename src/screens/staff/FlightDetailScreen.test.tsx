@@ -94,13 +94,13 @@ it('logs a dispatch', async () => {
 it('explains a skip request for a hole that the flight has left', async () => {
   addMockLiveFlight();
   failRoute('post', '/flights/:flightId/skip-requests', 409, 'hole_not_skippable', {
-    holeNumber: 1,
+    holeLabel: 'Red 1',
   });
   await renderFlight();
 
   await pressTexts('Ask to skip hole', 'Send request');
 
-  expect(await screen.findByText('This flight is no longer on that hole.')).toBeOnTheScreen();
+  expect(await screen.findByText('This flight is no longer on Red 1.')).toBeOnTheScreen();
 });
 
 it('corrects the hole', async () => {

@@ -1,5 +1,5 @@
 import { MAX_LOGO_BYTES } from '@fairpace/domain';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createMockSponsor, sponsorRecords } from '../../../dev/mock-server/handlers/sponsors';
 import { failRoute } from '../../../test/support/mockApi';
@@ -27,6 +27,21 @@ test('adds a sponsor with a logo and its placements', async () => {
   await pressControl('Save');
 
   expect(await screen.findByText('Holes 2, 7')).toBeOnTheScreen();
+});
+
+test("keeps a colleague's change to a field that the open form did not touch", async () => {
+  sponsorRecords.club = [createMockSponsor()];
+  const { socket } = await renderStaffScreen('Sponsors');
+  await pressControl('Edit Northbank');
+  await fillFields({ Name: 'Southbank' });
+  sponsorRecords.club = [createMockSponsor({ holeIds: ['hole-4'] })];
+  await act(() => socket.emit('course:update', { courseId: 'course-1', change: 'sponsors' }));
+  await screen.findByRole('checkbox', { name: 'Hole 4', checked: true });
+
+  await pressControl('Save');
+
+  await screen.findByText('Southbank saved');
+  expect(sponsorRecords.club).toMatchObject([{ name: 'Southbank', holeIds: ['hole-4'] }]);
 });
 
 test('explains a file that is not an image', async () => {

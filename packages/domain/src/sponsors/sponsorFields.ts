@@ -7,7 +7,7 @@ const MAX_SPONSORED_HOLE_COUNT = 200;
 const LOGO_MESSAGE = 'Choose a logo';
 
 /** The SHA-256 digest of the stored image, in hexadecimal. */
-export const logoIdField = z.string(LOGO_MESSAGE).regex(/^[0-9a-f]{64}$/);
+export const logoIdField = z.string(LOGO_MESSAGE).regex(/^[0-9a-f]{64}$/, LOGO_MESSAGE);
 
 export const sponsorFieldsSchema = z
   .object({

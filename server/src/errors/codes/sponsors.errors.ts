@@ -10,7 +10,7 @@ export const SPONSORS_ERROR_STATUSES = {
   logo_too_many_pixels: HttpStatus.PAYLOAD_TOO_LARGE,
   /** The upload is unknown, or was deleted because no sponsor used it for a day. */
   logo_expired: HttpStatus.BAD_REQUEST,
-  /** params: `holeNumber`, `sponsorName` */
+  /** params: `holeNumber`, `holeLabel`, `sponsorName` */
   hole_already_sponsored: HttpStatus.CONFLICT,
   /** params: `limit` */
   too_many_sponsors: HttpStatus.CONFLICT,

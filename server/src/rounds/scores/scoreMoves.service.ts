@@ -62,7 +62,11 @@ export class ScoreMovesService implements OnModuleInit {
     await this.notifier.notifyFlight(flight);
   }
 
-  private async moveFlightScores(flightId: string, roundIds: string[], change: StartHoleChange): Promise<void> {
+  private async moveFlightScores(
+    flightId: string,
+    roundIds: string[],
+    change: StartHoleChange,
+  ): Promise<void> {
     const entries = await this.entries.listEntries(roundIds);
     // An organiser who corrected a score has checked its hole.
     if (entries.some(({ correctedAt }) => correctedAt !== null)) return;

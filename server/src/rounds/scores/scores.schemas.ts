@@ -26,7 +26,9 @@ export const scoreEditRequestSchema = scoreChangesSchema
       .min(1)
       .max(MAX_HOLE_COUNT)
       .optional()
-      .describe('Of the card that was scored. The edit follows a later change of the starting hole'),
+      .describe(
+        'Of the card that was scored. The edit follows a later change of the starting hole',
+      ),
   })
   .meta({
     id: 'ScoreEditRequest',

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 
 import { useToast } from '@/components/common';
-import { FormDialog } from '@/components/forms';
+import { FormDialog, useEditForm } from '@/components/forms';
 import { useUpdateProfile } from '@/hooks/account/useAccount';
 import { useCurrentUser } from '@/hooks/account/useSession';
 
@@ -18,9 +18,9 @@ export default function ProfileDialog({ onDismiss }: ProfileDialogProps): ReactE
   const { displayName, handicap } = useCurrentUser();
   const updateProfile = useUpdateProfile();
   const showToast = useToast();
-  const form = useForm({
+  const form = useEditForm({
     resolver: zodResolver(profileSchema),
-    defaultValues: { displayName, handicap },
+    values: { displayName, handicap },
   });
 
   const submitForm = form.handleSubmit((profile) =>

@@ -6,11 +6,10 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { isNotNil, range, uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import { TileGrid } from '@/components/common';
-import { FormDialog, NumberField } from '@/components/forms';
+import { FormDialog, NumberField, useEditForm } from '@/components/forms';
 
 interface DivisionLimitsDialogProps {
   limits: number[];
@@ -32,9 +31,9 @@ export default function DivisionLimitsDialog({
   onSave,
   onDismiss,
 }: DivisionLimitsDialogProps): ReactElement {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useEditForm({
     resolver: zodResolver(limitsSchema),
-    defaultValues: { limits: FIELD_INDEXES.map((index) => limits[index] ?? null) },
+    values: { limits: FIELD_INDEXES.map((index) => limits[index] ?? null) },
   });
   const submitForm = handleSubmit((values) => {
     onSave(uniq(values.limits.filter(isNotNil)).sort((first, second) => first - second));

@@ -62,7 +62,7 @@ function explainEvidence(
 
 function summarizeSection(section: DelaySection, live: LiveFlights): SectionSummary {
   const getLabel = (flight: LiveFlight): string =>
-    formatFlightLabel(flight, flight.utcOffsetMinutes);
+    formatFlightLabel(flight, flight.utcOffsetMinutes, live.flights);
   const findLabel = (flightId: string | null): string | null => {
     const flight = live.flights.find(({ id }) => id === flightId);
     return flight ? getLabel(flight) : null;

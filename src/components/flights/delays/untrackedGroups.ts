@@ -20,9 +20,8 @@ function formatPlayers([firstName, ...otherNames]: readonly string[]): string {
   return otherNames.length > 0 ? `${firstName} + ${otherNames.length}` : firstName;
 }
 
-export function toUntrackedGroup(flight: LiveFlight): UntrackedGroup | null {
+export function toUntrackedGroup(flight: LiveFlight, label: string): UntrackedGroup | null {
   const { id, courseId, estimate, playerNames } = flight;
-  const label = formatFlightLabel(flight, flight.utcOffsetMinutes);
   const playersText = formatPlayers(playerNames);
   return estimate && { id, courseId, label, playersText, isInferred: false, estimate };
 }
@@ -37,7 +36,11 @@ export function describeInferredGroup(
 
 export function findUntrackedGroup(groupId: string, live: LiveFlights): UntrackedGroup | null {
   const flight = live.flights.find(({ id }) => id === groupId);
-  if (flight) return toUntrackedGroup(flight);
+  if (flight)
+    return toUntrackedGroup(
+      flight,
+      formatFlightLabel(flight, flight.utcOffsetMinutes, live.flights),
+    );
   const group = live.inferredGroups.find(({ id }) => id === groupId);
   return group ? describeInferredGroup(group, live.utcOffsetMinutes) : null;
 }

@@ -51,7 +51,7 @@ export default function FlightActions({
   }
 
   function renderAdvanceControl(): ReactElement {
-    const untrackedGroup = toUntrackedGroup(flight);
+    const untrackedGroup = toUntrackedGroup(flight, detail.label);
     if (untrackedGroup) return <SeenControls group={untrackedGroup} />;
     const button: ButtonProps =
       flight.status === 'waiting'

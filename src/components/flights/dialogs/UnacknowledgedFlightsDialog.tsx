@@ -9,7 +9,7 @@ import { useNow } from '@/hooks/common/useNow';
 import { spacing } from '@/theme';
 import { joinDetails, formatHoleTitle } from '@/utils';
 
-import { formatFlightLabel } from '../flightWording';
+import { formatStartLabel } from '../flightWording';
 
 interface UnacknowledgedFlightsDialogProps {
   query: UseQueryResult<SuspensionAcknowledgements, unknown>;
@@ -53,7 +53,7 @@ export default function UnacknowledgedFlightsDialog({
               <ListRow
                 key={flight.id}
                 title={joinDetails(
-                  formatFlightLabel(flight, flight.utcOffsetMinutes),
+                  formatStartLabel(flight, flight.utcOffsetMinutes),
                   describePosition(flight),
                 )}
                 subtitle={flight.playerNames.join(', ')}
