@@ -9,8 +9,8 @@ function getDate(daysAgo: number): string {
 }
 
 export const REPORT_STEPS = [
-  createStep('searchGolfers', 'marshal', () => ({ query: { search: 'laine' } })),
-  createStep('getGolferRounds', 'marshal', () => ({ query: { name: 'Mika Laine' } })),
+  createStep('searchGolfers', 'marshal', () => ({ query: { search: 'novak' } })),
+  createStep('getGolferRounds', 'marshal', () => ({ query: { name: 'Petra Novak' } })),
   createStep('comparePeriods', 'marshal', () => ({
     query: { from: getDate(29), to: getDate(0), otherFrom: getDate(59), otherTo: getDate(30) },
   })),

@@ -5,7 +5,6 @@ import {
   desc,
   eq,
   inArray,
-  isNull,
   type SQL,
   sql,
   type SQLWrapper,
@@ -15,9 +14,10 @@ import { Database } from '../database/database.ts';
 import { courses, flights, holeLogs } from '../database/schema/index.ts';
 import { IS_MEASURED_HOLE_LOG } from '../pace/pace.sql.ts';
 import { CLUB_PLAYER, selectClubPlayers } from './clubPlayers.sql.ts';
-import type { GolferMatch, GolferQuery } from './golfers.schemas.ts';
+import type { GolferMatch } from './golfers.schemas.ts';
+import { containsTerms, type Golfer, hasSuffixesWithTerms, listGolferConditions } from './playerConditions.sql.ts';
 
-const MAX_MATCH_COUNT = 30;
+const RECENT_FLIGHT_COUNT = 500;
 const MAX_ROUND_COUNT = 100;
 
 type FlightRow = typeof flights.$inferSelect;
@@ -38,11 +38,6 @@ export interface PlayedFlight extends Pick<
   unattributedMinutes: number;
 }
 
-/** In lower case, without accents and apostrophes. */
-function foldName(name: SQLWrapper | string): SQL {
-  return sql`regexp_replace(lower(normalize(${name}::text, nfd)), ${"[\u0300-\u036f'’]"}, '', 'g')`;
-}
-
 function sumMeasured(value: SQLWrapper): SQL<number> {
   return sql`coalesce(sum(${value}) filter (where ${IS_MEASURED_HOLE_LOG}), 0)`;
 }
@@ -51,32 +46,51 @@ function sumMeasured(value: SQLWrapper): SQL<number> {
 export class GolfersRepository {
   constructor(private readonly database: Database) {}
 
-  /** The golfers whose names contain each of `terms`, latest first. */
-  searchGolfers(clubId: string, terms: string[]): Promise<GolferMatch[]> {
-    const name = sql<string>`max(${CLUB_PLAYER.name})`;
-    const lastDate = sql<string>`max(${CLUB_PLAYER.playDate})::text`;
-    return this.database.client
-      .select({
-        userId: CLUB_PLAYER.userId,
-        name,
-        lastDate,
-        roundCount: countDistinct(CLUB_PLAYER.flightId),
-      })
-      .from(selectClubPlayers(clubId))
-      .groupBy(
-        CLUB_PLAYER.userId,
-        sql`case when ${CLUB_PLAYER.userId} is null then lower(${CLUB_PLAYER.name}) end`,
-      )
-      .having(and(...terms.map((term) => sql`strpos(${foldName(name)}, ${foldName(term)}) > 0`)))
-      .orderBy(desc(lastDate), name)
-      .limit(MAX_MATCH_COUNT);
+  /** The golfers of the club's latest flights whose names contain each of `terms`. */
+  listRecentMatches(clubId: string, terms: string[], limit: number): Promise<GolferMatch[]> {
+    const { client } = this.database;
+    const courseFlights = client
+      .select({ id: flights.id, playDate: flights.playDate })
+      .from(flights)
+      .where(eq(flights.courseId, courses.id))
+      .orderBy(desc(flights.playDate))
+      .limit(RECENT_FLIGHT_COUNT)
+      .as('course_flights');
+    const flightIds = client
+      .select({ id: courseFlights.id })
+      .from(courses)
+      .crossJoinLateral(courseFlights)
+      .where(eq(courses.clubId, clubId))
+      .orderBy(desc(courseFlights.playDate))
+      .limit(RECENT_FLIGHT_COUNT);
+    const players = selectClubPlayers(clubId, ({ flightId, name }) => [
+      and(sql`${flightId} = any(array${flightIds})`, containsTerms(name, terms)),
+    ]);
+    return this.groupPlayers(players, limit);
   }
 
-  listPlayedFlights(clubId: string, { userId, name }: GolferQuery): Promise<PlayedFlight[]> {
+  /** The golfers whose names contain each of `terms`. It counts only the rounds with such a name. */
+  listMatches(clubId: string, terms: string[], limit: number): Promise<GolferMatch[]> {
+    const players = selectClubPlayers(clubId, ({ name }) => [hasSuffixesWithTerms(name, terms)]);
+    return this.groupPlayers(players, limit);
+  }
+
+  /** Counts all of the rounds of `golfers`. */
+  summarizeGolfers(clubId: string, golfers: Golfer[]): Promise<GolferMatch[]> {
+    const players = selectClubPlayers(clubId, (source) => listGolferConditions(source, golfers));
+    return this.groupPlayers(players, golfers.length);
+  }
+
+  listPlayedFlights(clubId: string, golfer: Golfer): Promise<PlayedFlight[]> {
     const { client } = this.database;
-    const isGolfer = userId
-      ? eq(CLUB_PLAYER.userId, userId)
-      : and(isNull(CLUB_PLAYER.userId), sql`lower(${CLUB_PLAYER.name}) = lower(${name})`);
+    const players = selectClubPlayers(clubId, (source) => listGolferConditions(source, [golfer]));
+    // Selected first, so that only the returned flights have their hole logs read.
+    const flightIds = client
+      .select({ id: flights.id })
+      .from(flights)
+      .where(inArray(flights.id, client.select({ id: CLUB_PLAYER.flightId }).from(players)))
+      .orderBy(desc(flights.teeTime))
+      .limit(MAX_ROUND_COUNT);
     const { courseId, teeTime, status, placement, holeCount } = flights;
     return client
       .select({
@@ -98,17 +112,28 @@ export class GolfersRepository {
       .from(flights)
       .innerJoin(courses, eq(courses.id, courseId))
       .leftJoin(holeLogs, eq(holeLogs.flightId, flights.id))
-      .where(
-        inArray(
-          flights.id,
-          client
-            .select({ id: CLUB_PLAYER.flightId })
-            .from(selectClubPlayers(clubId))
-            .where(isGolfer),
-        ),
-      )
+      .where(inArray(flights.id, flightIds))
       .groupBy(flights.id, courses.id)
-      .orderBy(desc(teeTime))
-      .limit(MAX_ROUND_COUNT);
+      .orderBy(desc(teeTime));
+  }
+
+  /** Latest first. */
+  private groupPlayers(players: SQL, limit: number): Promise<GolferMatch[]> {
+    const name = sql<string>`max(${CLUB_PLAYER.name})`;
+    const lastDate = sql<string>`max(${CLUB_PLAYER.playDate})::text`;
+    return this.database.client
+      .select({
+        userId: CLUB_PLAYER.userId,
+        name,
+        lastDate,
+        roundCount: countDistinct(CLUB_PLAYER.flightId),
+      })
+      .from(players)
+      .groupBy(
+        CLUB_PLAYER.userId,
+        sql`case when ${CLUB_PLAYER.userId} is null then lower(${CLUB_PLAYER.name}) end`,
+      )
+      .orderBy(desc(lastDate), name)
+      .limit(limit);
   }
 }

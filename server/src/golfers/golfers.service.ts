@@ -1,10 +1,14 @@
 import { Injectable } from '@nestjs/common';
-import { sumBy } from 'es-toolkit';
+import { orderBy, partition, sumBy } from 'es-toolkit';
 
 import { getUtcOffsetMinutes } from '../courses/localTime.ts';
 import { GolfersRepository, type PlayedFlight } from './golfers.repository.ts';
 import type { GolferMatch, GolferQuery, GolferRound, GolferRounds } from './golfers.schemas.ts';
 
+const MAX_MATCH_COUNT = 30;
+const MAX_SHORT_TERM_LENGTH = 3;
+/** Only the accents and apostrophes that a search ignores. */
+const EMPTY_TERM_PATTERN = /^[\p{M}'’]*$/u;
 const MIN_ATTRIBUTED_ROUND_COUNT = 5;
 const MIN_MEASURED_HOLE_RATIO = 0.75;
 const MAX_UNATTRIBUTED_MINUTES = 3;
@@ -48,8 +52,21 @@ function calculateMeans(flights: PlayedFlight[]): GolferRounds['means'] {
 export class GolfersService {
   constructor(private readonly repository: GolfersRepository) {}
 
-  searchGolfers(clubId: string, search: string): Promise<GolferMatch[]> {
-    return this.repository.searchGolfers(clubId, search.split(/[\s,]+/));
+  /** The golfers whose names contain each word of `search`, latest first. */
+  async searchGolfers(clubId: string, search: string): Promise<GolferMatch[]> {
+    const terms = search.split(/[\s,]+/).filter((term) => !EMPTY_TERM_PATTERN.test(term));
+    // A short term can match much of the history, but then the latest flights fill the list.
+    if (terms.every((term) => term.length <= MAX_SHORT_TERM_LENGTH)) {
+      const matches = await this.repository.listRecentMatches(clubId, terms, MAX_MATCH_COUNT);
+      if (matches.length === MAX_MATCH_COUNT) return this.repository.summarizeGolfers(clubId, matches);
+    }
+
+    const matches = await this.repository.listMatches(clubId, terms, MAX_MATCH_COUNT);
+    // An account can have more rounds under another name, from a start list.
+    const [accounts, names] = partition(matches, ({ userId }) => userId !== null);
+    if (accounts.length === 0) return names;
+    const golfers = [...names, ...(await this.repository.summarizeGolfers(clubId, accounts))];
+    return orderBy(golfers, ['lastDate', 'name'], ['desc', 'asc']);
   }
 
   async getGolferRounds(clubId: string, golfer: GolferQuery): Promise<GolferRounds> {

@@ -1,9 +1,11 @@
+import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
-import { bookingPlayers, bookings } from '../../src/database/schema/index.ts';
+import { bookingPlayers, bookings, eventParticipants, rounds } from '../../src/database/schema/index.ts';
 import { AccountDeletionService } from '../../src/accountDeletion/accountDeletion.service.ts';
 import { createUser } from '../support/accounts.ts';
+import { createEvent } from '../support/events.ts';
 import { createFlight } from '../support/flights.ts';
 import {
   createNineHoleCourse,
@@ -30,6 +32,40 @@ describe('the search', () => {
 
     expect(await requestGolfers('', { search: 'obrien, ZOE' })).toMatchObject([
       { userId: null, roundCount: 2, lastDate: '2026-06-02' },
+    ]);
+  });
+
+  it.each(['donald', 'mc', 'ald, ï', "'", 'a\\b & (c)'])('finds the name that contains %s', async (search) => {
+    await createPastFlights(server, course, [{ players: ['Aïda McDonald a\\b & (c)'] }]);
+
+    expect(await requestGolfers('', { search })).toMatchObject([{ roundCount: 1 }]);
+  });
+
+  it.each(['kim', 'kimberley'])('lists the latest 30 matches of %s', async (search) => {
+    await createPastFlights(
+      server,
+      course,
+      [0, 30, ...range(1, 31)].map((index) => ({ players: [`Kimberley ${index}`] })),
+    );
+
+    const matches = await requestGolfers('', { search });
+
+    expect(matches.map(({ name }) => name)).toEqual(range(30, 0, -1).map((index) => `Kimberley ${index}`));
+    expect(matches[0].roundCount).toBe(2);
+  });
+
+  it("counts an account's rounds under its name on a start list", async () => {
+    const golfer = await createUser(server, { displayName: 'Robert Smith' });
+    await createPastFlights(server, course, [{ players: [golfer] }, { players: [golfer] }]);
+    const { id: eventId } = await createEvent(server, { course });
+    const [round] = await server.database.select().from(rounds).where(eq(rounds.userId, golfer.id));
+    await server.database
+      .insert(eventParticipants)
+      .values({ id: round.id, eventId, playerNumber: 1, name: 'Bobby Smith' });
+    await server.database.update(rounds).set({ participantId: round.id }).where(eq(rounds.id, round.id));
+
+    expect(await requestGolfers('', { search: 'bobby' })).toMatchObject([
+      { userId: golfer.id, roundCount: 2 },
     ]);
   });
 

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, NOW } from './columns.ts';
+import { createNameSuffixIndex } from './nameIndexes.ts';
 
 export const users = pgTable(
   'users',
@@ -27,6 +28,7 @@ export const users = pgTable(
     index('users_guests_index')
       .on(table.guestFlightId)
       .where(sql`guest_flight_id is not null`),
+    createNameSuffixIndex('users', 'display_name'),
   ],
 );
 

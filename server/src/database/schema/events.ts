@@ -29,6 +29,7 @@ import {
 import { users } from './accounts.ts';
 import { instant } from './columns.ts';
 import { courses } from './courses.ts';
+import { createLowerNameIndex, createNameSuffixIndex } from './nameIndexes.ts';
 
 export const events = pgTable(
   'events',
@@ -97,7 +98,12 @@ export const eventParticipants = pgTable(
     /** True after the golfer deleted their account. */
     isAnonymized: boolean().notNull().default(false),
   },
-  (table) => [index().on(table.eventId), index().on(table.email)],
+  (table) => [
+    index().on(table.eventId),
+    index().on(table.email),
+    createNameSuffixIndex('event_participants', 'name'),
+    createLowerNameIndex('event_participants', 'name'),
+  ],
 );
 
 /** Apart from `events`, whose row every score write locks for sharing. */

@@ -34,6 +34,7 @@ import { users } from './accounts.ts';
 import { instant, NOW } from './columns.ts';
 import { courses, holes } from './courses.ts';
 import { eventParticipants, events } from './events.ts';
+import { createLowerNameIndex, createNameSuffixIndex } from './nameIndexes.ts';
 
 /** The device that uploads a flight's fixes. A session identifies a device. */
 export interface PrimaryDevice {
@@ -197,5 +198,7 @@ export const rounds = pgTable(
   (table) => [
     unique('rounds_player_unique').on(table.flightId, table.userId),
     index().on(table.userId, table.joinedAt),
+    createNameSuffixIndex('rounds', 'guest_name'),
+    createLowerNameIndex('rounds', 'guest_name'),
   ],
 );

@@ -12,6 +12,7 @@ import {
 import { clubs } from './clubs.ts';
 import { instant } from './columns.ts';
 import { flights } from './flights.ts';
+import { createLowerNameIndex, createNameSuffixIndex } from './nameIndexes.ts';
 
 /** Marks a flight as a group on the club's tee sheet. */
 export const bookings = pgTable('bookings', {
@@ -47,6 +48,8 @@ export const bookingPlayers = pgTable(
   (table) => [
     primaryKey({ columns: [table.flightId, table.sequenceIndex] }),
     index().on(table.email),
+    createNameSuffixIndex('booking_players', 'name'),
+    createLowerNameIndex('booking_players', 'name'),
   ],
 );
 
