@@ -35,6 +35,16 @@ it('deletes positions after 30 days and keeps the hole log', async () => {
   });
 });
 
+it('deletes an expired last fix that has no stored fix', async () => {
+  await startFlight(golfer, flight);
+  await setAge(31);
+  await server.database.delete(fixes).where(eq(fixes.flightId, flight.id));
+
+  await server.app.get(PositionRetentionRepository).deleteExpiredLastFixes();
+
+  expect((await getFlight(golfer, flight)).progress.lastFix).toBeNull();
+});
+
 it('keeps a fix for 29 days', async () => {
   await startFlight(golfer, flight);
   await setAge(29);
