@@ -1,8 +1,8 @@
-import { fork } from 'node:child_process';
+import { type ChildProcess, fork } from 'node:child_process';
 import path from 'node:path';
 
 import { MAX_LOGO_PIXELS, MS_PER_SECOND } from '@fairpace/domain';
-import { Injectable } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
 import { Semaphore } from 'es-toolkit';
 
 import { ApiError } from '../errors/apiError.ts';
@@ -21,6 +21,8 @@ const ERROR_MESSAGES: Record<LogoErrorCode, string> = {
   logo_too_many_pixels: `file exceeds the limit of ${MAX_LOGO_PIXELS} pixels`,
 };
 
+const logger = new Logger('LogoEncoder');
+
 function createLogoError(code: LogoErrorCode): ApiError {
   const params = code === 'logo_too_many_pixels' ? { limitPixels: MAX_LOGO_PIXELS } : undefined;
   return new ApiError(code, ERROR_MESSAGES[code], params);
@@ -34,20 +36,26 @@ function createExitError(exitCode: number | null, signal: NodeJS.Signals | null)
   );
 }
 
-function runLogoProcess(file: Buffer): Promise<EncodedLogo | LogoErrorCode> {
-  const child = fork(ENTRY_POINT_PATH, {
-    env: {},
-    execArgv: [],
-    serialization: 'advanced',
-    timeout: ENCODING_TIMEOUT_MS,
-    killSignal: 'SIGKILL',
-  });
+function startLogoProcess(): ChildProcess {
+  const child = fork(ENTRY_POINT_PATH, { env: {}, execArgv: [], serialization: 'advanced' });
+  // An idle process must not delay a shutdown. It ends itself when the server exits.
+  child.unref();
+  child.channel?.unref();
+  // An 'error' event without a listener would end the server.
+  return child.on('error', (error) => logger.warn(`The logo process failed: ${error.message}`));
+}
+
+function sendLogoTask(child: ChildProcess, file: Buffer): Promise<EncodedLogo | LogoErrorCode> {
+  const timer = setTimeout(() => child.kill('SIGKILL'), ENCODING_TIMEOUT_MS);
   return new Promise<EncodedLogo | LogoErrorCode>((resolve, reject) => {
     child.once('message', resolve);
-    child.on('error', reject);
+    child.once('error', reject);
     child.once('exit', (exitCode, signal) => reject(createExitError(exitCode, signal)));
     child.send({ file, limitPixels: MAX_LOGO_PIXELS } satisfies LogoTask);
-  }).finally(() => child.kill());
+  }).finally(() => {
+    clearTimeout(timer);
+    child.kill();
+  });
 }
 
 /**
@@ -57,15 +65,24 @@ function runLogoProcess(file: Buffer): Promise<EncodedLogo | LogoErrorCode> {
 @Injectable()
 export class LogoEncoder {
   private readonly processSemaphore = new Semaphore(MAX_PROCESS_COUNT);
+  /** Started after an upload for the next one, because starting takes longer than encoding. */
+  private standbyProcess?: ChildProcess;
 
   async encodeFile(file: Buffer): Promise<EncodedLogo> {
     await this.processSemaphore.acquire();
     try {
-      const outcome = await runLogoProcess(file);
+      const outcome = await sendLogoTask(this.takeProcess(), file);
       if (typeof outcome === 'string') throw createLogoError(outcome);
       return outcome;
     } finally {
+      this.standbyProcess ??= startLogoProcess();
       this.processSemaphore.release();
     }
+  }
+
+  private takeProcess(): ChildProcess {
+    const child = this.standbyProcess;
+    this.standbyProcess = undefined;
+    return child?.connected ? child : startLogoProcess();
   }
 }

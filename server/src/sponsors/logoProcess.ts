@@ -1,5 +1,5 @@
 // The entry point of the child process that `LogoEncoder` starts for one file.
-// It loads only sharp, because every upload waits for it to start.
+// It loads only sharp, because a first upload waits for it to start.
 
 import sharp from 'sharp';
 
@@ -7,6 +7,7 @@ import { encodeLogo, type LogoTask } from './encodeLogo.ts';
 
 const MAX_RESIDENT_BYTES = 512 * 1024 * 1024;
 const MEMORY_CHECK_INTERVAL_MS = 20;
+const IDLE_TIMEOUT_MS = 5 * 60 * 1000;
 const ALLOWED_LOADERS = [
   'VipsForeignLoadPngBuffer',
   'VipsForeignLoadJpegBuffer',
@@ -26,8 +27,10 @@ function enforceMemoryLimit(): void {
 
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ALLOWED_LOADERS });
-setInterval(enforceMemoryLimit, MEMORY_CHECK_INTERVAL_MS).unref();
+const idleTimer = setTimeout(killProcess, IDLE_TIMEOUT_MS);
 process.once('disconnect', killProcess);
 process.once('message', (task: LogoTask) => {
+  clearTimeout(idleTimer);
+  setInterval(enforceMemoryLimit, MEMORY_CHECK_INTERVAL_MS).unref();
   void encodeLogo(task).then((outcome) => process.send?.(outcome));
 });
