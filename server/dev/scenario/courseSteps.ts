@@ -49,8 +49,8 @@ export const COURSE_STEPS = [
   createStep('getCourse', 'player'),
   createStep('getMapSettings', 'marshal'),
   createStep('saveHoleCondition', 'admin', ({ course }) => {
-    const date = DateTime.now().plus({ days: 7 }).toISODate();
-    const holeId = course.holes[0]?.id;
+    const date = DateTime.now().setZone(course.timeZone).toISODate();
+    const holeId = course.holes.at(-1)?.id;
     return {
       path: CONDITION_PATH,
       body: { holeId, type: 'closed', firstDate: date, lastDate: date, greenCentre: null },

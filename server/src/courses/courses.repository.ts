@@ -48,6 +48,13 @@ export interface CourseBooking {
   isPlaying: boolean;
 }
 
+export interface SetupOptions {
+  /** Fairways, hazards and scenery, which are most of a course's size. Otherwise they are empty. */
+  includeMapAreas: boolean;
+}
+
+export const WITHOUT_MAP_AREAS: SetupOptions = { includeMapAreas: false };
+
 const EMPTY_MAP_AREAS = { fairways: sql<never[]>`'[]'::jsonb`, hazards: sql<never[]>`'[]'::jsonb` };
 
 /** Reads a large list of the course in the first hole's row only. */
@@ -75,7 +82,7 @@ export class CoursesRepository {
   /** One statement, so that the holes belong to the returned revision. */
   async findSetup(
     courseId: string,
-    { includeMapAreas } = { includeMapAreas: true },
+    { includeMapAreas }: SetupOptions = { includeMapAreas: true },
   ): Promise<StoredSetup | undefined> {
     const holeFields = { ...getTableColumns(holes), ...(!includeMapAreas && EMPTY_MAP_AREAS) };
     const courseFields = {

@@ -6,7 +6,7 @@ import { LRUCache } from 'lru-cache';
 import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { ConditionsRepository } from './conditions/conditions.repository.ts';
-import { type ClubCourse, CoursesRepository } from './courses.repository.ts';
+import { type ClubCourse, CoursesRepository, type SetupOptions, WITHOUT_MAP_AREAS } from './courses.repository.ts';
 import { courseSchema, type CourseWithMap, type PublishedCourse } from './courses.schemas.ts';
 
 const MAX_CACHED_COURSES = 1000;
@@ -81,7 +81,7 @@ export class CoursesService {
   }
 
   private async refreshCache(courseId: string): Promise<PublishedCourse> {
-    const { holes, ...settings } = await this.loadCourse(courseId, { includeMapAreas: false });
+    const { holes, ...settings } = await this.loadCourse(courseId, WITHOUT_MAP_AREAS);
     const course = {
       ...omit(settings, ['scenery']),
       holes: holes.map((hole) => omit(hole, ['fairways', 'hazards'])),
@@ -93,7 +93,7 @@ export class CoursesService {
 
   private async loadCourse(
     courseId: string,
-    options: { includeMapAreas: boolean },
+    options: SetupOptions,
   ): Promise<CourseWithMap> {
     const setup = await this.repository.findSetup(courseId, options);
     const completedCourse = setup && completeCourse(setup.course, setup.holeIds);

@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { ApiError } from '../../errors/apiError.ts';
 import { ConditionsRepository } from './conditions.repository.ts';
 import type { ConditionRequest } from './conditions.schemas.ts';
-import { CoursesRepository } from '../courses.repository.ts';
+import { CoursesRepository, WITHOUT_MAP_AREAS } from '../courses.repository.ts';
 import { CoursesService } from '../courses.service.ts';
 import { CourseSetupService } from '../setup/courseSetup.service.ts';
 import { getLocalDate } from '../localTime.ts';
@@ -22,7 +22,7 @@ export class ConditionsService {
   saveCondition(courseId: string, id: string, request: ConditionRequest): Promise<HoleCondition> {
     const greenCentre = request.type === 'temporary_green' ? request.greenCentre : null;
     const condition = { ...request, id, greenCentre };
-    return this.setup.runWithLock(courseId, async ({ holeIds }) => {
+    return this.changeConditions(courseId, async (holeIds) => {
       const course = await this.courses.getPublishedCourse(courseId);
       const today = getLocalDate(Date.now(), course.timeZone);
       const problem = findConditionProblem(condition, { ...course, today });
@@ -35,20 +35,25 @@ export class ConditionsService {
       }
       if (!(await this.repository.upsertCondition(condition, holeIds)))
         throw new ApiError('not_found', `Condition ${id} is not on course ${courseId}`);
-      await this.reviseLinkedCourses(courseId);
       return condition;
     });
   }
 
   deleteCondition(courseId: string, conditionId: string): Promise<void> {
-    return this.setup.runWithLock(courseId, async ({ holeIds }) => {
-      await this.repository.deleteCondition(conditionId, holeIds);
-      await this.reviseLinkedCourses(courseId);
-    });
+    return this.changeConditions(courseId, (holeIds) =>
+      this.repository.deleteCondition(conditionId, holeIds),
+    );
   }
 
-  private async reviseLinkedCourses(courseId: string): Promise<void> {
-    const clubCourses = await this.coursesRepository.listClubCourses(courseId);
-    await this.setup.reviseCourses(listLinkedCourses(clubCourses, courseId).map(({ id }) => id));
+  private changeConditions<Result>(
+    courseId: string,
+    work: (holeIds: string[]) => Promise<Result>,
+  ): Promise<Result> {
+    return this.setup.runWithLock(courseId, async ({ holeIds }) => {
+      const result = await work(holeIds);
+      const clubCourses = await this.coursesRepository.listClubCourses(courseId);
+      await this.setup.reviseConditions(listLinkedCourses(clubCourses, courseId).map(({ id }) => id));
+      return result;
+    }, WITHOUT_MAP_AREAS);
   }
 }

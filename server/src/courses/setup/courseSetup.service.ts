@@ -12,7 +12,7 @@ import {
 } from './courseChangeRules.ts';
 import { CourseChanges } from '../courseChanges.ts';
 import { CourseNotifier } from '../courseNotifier.ts';
-import { CoursesRepository, type NewCourse, type StoredSetup } from '../courses.repository.ts';
+import { CoursesRepository, type NewCourse, type SetupOptions, type StoredSetup, WITHOUT_MAP_AREAS } from '../courses.repository.ts';
 import type {
   CourseSetup,
   CreateCourseRequest,
@@ -37,8 +37,8 @@ export class CourseSetupService {
     private readonly notifier: CourseNotifier,
   ) {}
 
-  async getSetup(courseId: string): Promise<StoredSetup> {
-    const setup = await this.repository.findSetup(courseId);
+  async getSetup(courseId: string, options?: SetupOptions): Promise<StoredSetup> {
+    const setup = await this.repository.findSetup(courseId, options);
     if (!setup) throw new ApiError('not_found', `No course has id ${courseId}`);
     return setup;
   }
@@ -47,10 +47,11 @@ export class CourseSetupService {
   runWithLock<Result>(
     courseId: string,
     work: (setup: StoredSetup) => Promise<Result>,
+    options?: SetupOptions,
   ): Promise<Result> {
     return this.database.runInTransaction(async () => {
       await this.repository.lockCourse(courseId);
-      return work(await this.getSetup(courseId));
+      return work(await this.getSetup(courseId, options));
     });
   }
 
@@ -120,11 +121,18 @@ export class CourseSetupService {
     });
   }
 
+  /** Gives a new revision to courses whose hole conditions have changed. The caller holds the club's lock. */
+  async reviseConditions(courseIds: string[]): Promise<void> {
+    await this.repository.incrementRevisions(courseIds);
+    for (const courseId of courseIds)
+      await this.completeChange(await this.getSetup(courseId, WITHOUT_MAP_AREAS));
+  }
+
   /**
    * Gives a new revision to courses whose physical holes have changed. Throws when that leaves a
    * playable one incomplete. The caller holds the club's lock.
    */
-  async reviseCourses(courseIds: string[]): Promise<void> {
+  private async reviseCourses(courseIds: string[]): Promise<void> {
     await this.repository.incrementRevisions(courseIds);
     for (const courseId of courseIds) {
       const setup = await this.getSetup(courseId);
@@ -152,11 +160,15 @@ export class CourseSetupService {
 
     await this.cardHistory.keepReplacedCards(before, after.course);
     await this.repository.updateSettings(after);
-    await this.reviseCourses(await this.layout.saveHoles(after, after.course, before.course));
-    const saved = await this.getSetup(after.id);
+    const saved = change.course ? await this.saveHoles(before, after) : after;
     requireSameHoles(before, saved, bookings);
     await this.completeChange(saved);
     return saved;
+  }
+
+  private async saveHoles(before: StoredSetup, after: CourseSetup): Promise<CourseSetup> {
+    await this.reviseCourses(await this.layout.saveHoles(after, after.course, before.course));
+    return this.getSetup(after.id);
   }
 
   private async completeChange(setup: CourseSetup): Promise<void> {

@@ -175,11 +175,9 @@ export class EventFlightsService {
   async hasPlayStarted(eventId: string): Promise<boolean> {
     await this.lockAllFlights(eventId);
     const flights = await this.repository.listFlights(eventId);
+    if (flights.some(({ hasStarted }) => hasStarted)) return true;
     const participants = await this.participants.listParticipants(eventId);
-    return (
-      flights.some(({ hasStarted }) => hasStarted) ||
-      participants.some(({ hasScores }) => hasScores)
-    );
+    return participants.some(({ hasScores }) => hasScores);
   }
 
   async requireNoPlay(eventId: string): Promise<void> {

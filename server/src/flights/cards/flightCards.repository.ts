@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gte, inArray, isNotNull, ne } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNotNull, ne, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.ts';
 import { events, flights, rounds, scoreEntries } from '../../database/schema/index.ts';
@@ -27,6 +27,19 @@ export class FlightCardsRepository {
 
   listRounds(flightIds: string[]): Promise<RoundRow[]> {
     return this.database.client.select().from(rounds).where(inArray(rounds.flightId, flightIds));
+  }
+
+  /** Stores the fields of `buildRoundValues` in one statement. */
+  async updateRoundValues(changedRounds: RoundRow[]): Promise<void> {
+    if (changedRounds.length === 0) return;
+    await this.database.client.execute(sql`
+      update ${rounds}
+      set handicap = changed.handicap, playing_handicap = "playingHandicap", tee_set_id = "teeSetId",
+        tee_set_name = "teeSetName", gender = changed.gender, holes = changed.holes
+      from json_to_recordset(${JSON.stringify(changedRounds)}) as changed(
+        id uuid, handicap float8, "playingHandicap" int, "teeSetId" text, "teeSetName" text,
+        gender text, holes jsonb)
+      where ${rounds.id} = changed.id`);
   }
 
   listScoredHoles(flightIds: string[]): Promise<{ flightId: string; holeNumber: number }[]> {

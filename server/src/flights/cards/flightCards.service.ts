@@ -3,6 +3,7 @@ import {
   listClosedHoleNumbers,
   mergeClosedHoles,
   MS_PER_DAY,
+  type PlayingOrder,
   type Timestamp,
 } from '@fairpace/domain';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
@@ -14,7 +15,7 @@ import type { PublishedCourse } from '../../courses/courses.schemas.ts';
 import { CoursesService } from '../../courses/courses.service.ts';
 import { getLocalDate } from '../../courses/localTime.ts';
 import { RealtimeService } from '../../realtime/realtime.service.ts';
-import { FlightPlayersRepository, type RoundRow } from '../state/flightPlayers.repository.ts';
+import type { RoundRow } from '../state/flightPlayers.repository.ts';
 import { FlightsNotifier } from '../state/flights.notifier.ts';
 import { FlightsRepository } from '../state/flights.repository.ts';
 import type { FlightState } from '../state/flightState.ts';
@@ -32,6 +33,19 @@ interface RefreshInputs {
   eventHoles: ClosedHolesByEventId;
   scoredHoles: { holeNumber: number }[];
   rounds: RoundRow[];
+}
+
+interface FlightRefresh {
+  flightId: string;
+  closedHoleNumbers: number[];
+  changedRounds: RoundRow[];
+}
+
+function listChangedRounds(cards: CourseCards, plan: PlayingOrder, rounds: RoundRow[]): RoundRow[] {
+  return rounds.flatMap((round) => {
+    const rebuiltRound = { ...round, ...buildRoundValues(cards, plan, round) };
+    return isEqual(round, rebuiltRound) ? [] : rebuiltRound;
+  });
 }
 
 function selectClosedHoleNumbers(
@@ -54,7 +68,6 @@ export class FlightCardsService implements OnModuleInit {
   constructor(
     private readonly repository: FlightCardsRepository,
     private readonly flights: FlightsRepository,
-    private readonly players: FlightPlayersRepository,
     private readonly states: FlightStatesRepository,
     private readonly courses: CoursesService,
     private readonly cardHistory: CardHistoryRepository,
@@ -93,16 +106,16 @@ export class FlightCardsService implements OnModuleInit {
     );
     const rounds = groupBy(await this.repository.listRounds(flightIds), ({ flightId }) => flightId);
 
-    const changedIds = [];
-    for (const state of states) {
-      const isChanged = await this.refreshFlight(course, state, {
-        eventHoles,
-        scoredHoles: scoredHoles[state.id] ?? [],
-        rounds: rounds[state.id] ?? [],
-      });
-      if (isChanged) changedIds.push(state.id);
-    }
-    this.notifier.notifyChanges(await this.states.listStates(changedIds));
+    const refreshes = await Promise.all(
+      states.map((state) =>
+        this.planRefresh(course, state, {
+          eventHoles,
+          scoredHoles: scoredHoles[state.id] ?? [],
+          rounds: rounds[state.id] ?? [],
+        }),
+      ),
+    );
+    await this.storeRefreshes(compact(refreshes));
   }
 
   private async followCourse(courseId: string): Promise<void> {
@@ -114,12 +127,12 @@ export class FlightCardsService implements OnModuleInit {
     );
   }
 
-  /** Returns true when the flight changed. */
-  private async refreshFlight(
+  /** Undefined when the flight stays as it is. */
+  private async planRefresh(
     course: PublishedCourse,
     state: FlightState,
     { eventHoles, scoredHoles, rounds }: RefreshInputs,
-  ): Promise<boolean> {
+  ): Promise<FlightRefresh | undefined> {
     const { id: flightId, eventId, plan, progress } = state;
     const closedHoleNumbers = mergeClosedHoles(course.holes, plan, {
       closedHoleNumbers: selectClosedHoleNumbers(
@@ -133,37 +146,28 @@ export class FlightCardsService implements OnModuleInit {
     });
     const hasNewHoles = !isEqual(closedHoleNumbers, plan.closedHoleNumbers);
     const canRebuild = eventId === null && (hasNewHoles || progress.holeLogs.length === 0);
-    const hasNewCards =
-      canRebuild &&
-      (await this.rebuildRounds(
-        course,
-        { ...state, plan: { ...plan, closedHoleNumbers } },
-        rounds,
-      ));
-    if (!hasNewHoles && !hasNewCards) return false;
-
-    await this.flights.updateFlights([flightId], { closedHoleNumbers });
-    this.realtime.emitEvent([`flight:${flightId}`], 'scorecard:update', {
-      flightId,
-      version: Date.now(),
-    });
-    return true;
+    const changedRounds = canRebuild
+      ? listChangedRounds(await this.getCards(course, state), { ...plan, closedHoleNumbers }, rounds)
+      : [];
+    if (!hasNewHoles && changedRounds.length === 0) return undefined;
+    return { flightId, closedHoleNumbers, changedRounds };
   }
 
-  /** Returns true when a round changed. */
-  private async rebuildRounds(
-    course: PublishedCourse,
-    state: FlightState,
-    rounds: RoundRow[],
-  ): Promise<boolean> {
-    const cards = await this.getCards(course, state);
-    let isChanged = false;
-    for (const round of rounds) {
-      const values = buildRoundValues(cards, state.plan, round);
-      if (isEqual(round, { ...round, ...values })) continue;
-      await this.players.updateRound(round.id, values);
-      isChanged = true;
+  private async storeRefreshes(refreshes: FlightRefresh[]): Promise<void> {
+    if (refreshes.length === 0) return;
+    await this.repository.updateRoundValues(refreshes.flatMap(({ changedRounds }) => changedRounds));
+    const groups = groupBy(refreshes, ({ closedHoleNumbers }) => closedHoleNumbers.join());
+    for (const group of Object.values(groups)) {
+      const groupIds = group.map(({ flightId }) => flightId);
+      await this.flights.updateFlights(groupIds, { closedHoleNumbers: group[0]?.closedHoleNumbers });
     }
-    return isChanged;
+
+    const flightIds = refreshes.map(({ flightId }) => flightId);
+    for (const flightId of flightIds)
+      this.realtime.emitEvent([`flight:${flightId}`], 'scorecard:update', {
+        flightId,
+        version: Date.now(),
+      });
+    this.notifier.notifyChanges(await this.states.listStates(flightIds));
   }
 }
