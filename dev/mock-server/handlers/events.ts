@@ -1,4 +1,6 @@
 import { DEFAULT_EVENT_OPTIONS } from '@fairpace/domain';
+import { sortBy } from 'es-toolkit';
+
 import type * as Api from '@/api/generated';
 
 import { createHandler, findRecord } from '../createHandler';
@@ -57,10 +59,13 @@ export function updateMockEvent(
 }
 
 export const eventHandlers = [
-  createHandler<Api.ListEventsData, Api.ListEventsResponse>(
-    'get',
-    '/events',
-    () => eventRecords.events,
+  createHandler<Api.ListEventsData, Api.ListEventsResponse>('get', '/events', ({ query }) =>
+    sortBy(
+      eventRecords.events.filter(({ clubId }) => clubId === query.get('clubId')),
+      [({ status }) => ['live', 'draft', 'closed'].indexOf(status)],
+    )
+      .slice(Number(query.get('offset')))
+      .slice(0, Number(query.get('limit'))),
   ),
   createHandler<Api.CreateEventData, Api.CreateEventResponse>('post', '/events', ({ body }) => {
     const event = createMockEvent({ ...body, status: 'draft' });

@@ -131,7 +131,9 @@ export const EVENT_PREPARATION_STEPS = [
   ...createEntrySteps('player', 'participantId', 'flightId'),
   ...createEntrySteps('otherPlayer', 'otherParticipantId', 'otherFlightId'),
   createStep('setEventStatus', 'organiser', () => ({ body: { status: 'live' } })),
-  createStep('listEvents', 'organiser'),
+  createStep('listEvents', 'organiser', ({ course }) => ({
+    query: { clubId: course.clubId, limit: 30 },
+  })),
   createStep('getEvent', 'organiser', undefined, { eventCode: 'code' }),
   createStep('joinEvent', 'player', ({ values }) => ({ body: { code: values.eventCode } })),
   createStep('joinEvent', 'otherPlayer', ({ values }) => ({ body: { code: values.eventCode } })),

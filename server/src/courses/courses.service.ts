@@ -6,7 +6,12 @@ import { LRUCache } from 'lru-cache';
 import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
 import { ConditionsRepository } from './conditions/conditions.repository.ts';
-import { type ClubCourse, CoursesRepository, type SetupOptions, WITHOUT_MAP_AREAS } from './courses.repository.ts';
+import {
+  type ClubCourse,
+  CoursesRepository,
+  type SetupOptions,
+  WITHOUT_MAP_AREAS,
+} from './courses.repository.ts';
 import { courseSchema, type CourseWithMap, type PublishedCourse } from './courses.schemas.ts';
 
 const MAX_CACHED_COURSES = 1000;
@@ -91,10 +96,7 @@ export class CoursesService {
     return course;
   }
 
-  private async loadCourse(
-    courseId: string,
-    options: SetupOptions,
-  ): Promise<CourseWithMap> {
+  private async loadCourse(courseId: string, options: SetupOptions): Promise<CourseWithMap> {
     const setup = await this.repository.findSetup(courseId, options);
     const completedCourse = setup && completeCourse(setup.course, setup.holeIds);
     if (!completedCourse || !(setup.isPublished || setup.isInUse))

@@ -1,4 +1,4 @@
-import { Body, Controller, Delete, Get, Post, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Post, Put, Query } from '@nestjs/common';
 
 import { AllowRoles, AllowSignedIn, CurrentSession } from '../access/accessRules.ts';
 import type { Session } from '../access/sessions.repository.ts';
@@ -10,6 +10,8 @@ import {
   duplicateEventRequestSchema,
   type EventDetail,
   eventDetailSchema,
+  type EventListQuery,
+  eventListQuerySchema,
   type EventSettings,
   eventSettingsSchema,
   type EventStatusRequest,
@@ -24,8 +26,11 @@ export class EventsController {
   @Get()
   @AllowSignedIn()
   @ReturnsList(eventDetailSchema)
-  listEvents(@CurrentSession() session: Session): Promise<EventDetail[]> {
-    return this.events.listEvents(session.userId);
+  listEvents(
+    @CurrentSession() session: Session,
+    @Query({ schema: eventListQuerySchema }) query: EventListQuery,
+  ): Promise<EventDetail[]> {
+    return this.events.listEvents(session.userId, query);
   }
 
   @Post()

@@ -25,7 +25,7 @@ import {
   flights,
 } from '../database/schema/index.ts';
 import { ApiError } from '../errors/apiError.ts';
-import type { EventDetail } from './events.schemas.ts';
+import type { EventDetail, EventListQuery } from './events.schemas.ts';
 
 type EventRow = typeof events.$inferInsert;
 
@@ -36,6 +36,15 @@ export interface CodeTarget {
 
 const HOLE_COUNT = sql<9 | 18>`case when ${events.holeSelection} = 'all'
   then coalesce(jsonb_array_length(${events.cards} -> 'holes'), ${courses.holeCount}) else 9 end`;
+
+/** Live events and then drafts, each from the earliest, and then results from the latest. */
+const LIST_ORDER = [
+  desc(eq(events.status, 'live')),
+  sql`case when ${events.status} <> 'closed' then ${events.date} end nulls last`,
+  desc(events.date),
+  events.name,
+  events.id,
+];
 
 @Injectable()
 export class EventsRepository {
@@ -83,7 +92,8 @@ export class EventsRepository {
   }
 
   /** An organiser's own events, and every event of an admin's clubs. */
-  listManagedEvents(userId: string): Promise<EventDetail[]> {
+  listManagedEvents(userId: string, query: EventListQuery): Promise<EventDetail[]> {
+    const { clubId, offset = 0, limit } = query;
     const isClubRole = (role: ClubRole): SQL =>
       inArray(
         courses.clubId,
@@ -92,9 +102,20 @@ export class EventsRepository {
           .from(clubMemberships)
           .where(and(eq(clubMemberships.userId, userId), eq(clubMemberships.role, role))),
       );
-    return this.selectEvents(
-      or(isClubRole('admin'), and(eq(events.organiserId, userId), isClubRole('organiser'))),
-    );
+    // Selected first, so that only the returned events have their participants and flights counted.
+    const ids = this.database.client
+      .select({ id: events.id })
+      .from(events)
+      .innerJoin(courses, eq(courses.id, events.courseId))
+      .where(
+        and(
+          clubId ? eq(courses.clubId, clubId) : undefined,
+          or(isClubRole('admin'), and(eq(events.organiserId, userId), isClubRole('organiser'))),
+        ),
+      )
+      .orderBy(...LIST_ORDER)
+      .offset(offset);
+    return this.selectEvents(inArray(events.id, limit === undefined ? ids : ids.limit(limit)));
   }
 
   async listUnclosedIds(courseId: string): Promise<string[]> {
@@ -173,6 +194,6 @@ export class EventsRepository {
       .from(events)
       .innerJoin(courses, eq(courses.id, events.courseId))
       .where(condition)
-      .orderBy(desc(events.date), events.name);
+      .orderBy(...LIST_ORDER);
   }
 }

@@ -4,6 +4,21 @@ import * as z from 'zod';
 import { nineSchema, holeCountSchema } from '../courses/courses.schemas.ts';
 import { idSchema, localDateSchema, timestampSchema } from '../http/schemas.ts';
 
+const MAX_PAGE_SIZE = 100;
+
+export const eventListQuerySchema = z.object({
+  clubId: idSchema.optional(),
+  offset: z.coerce.number().int().min(0).optional(),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(MAX_PAGE_SIZE)
+    .optional()
+    .describe('Without it, all events'),
+});
+export type EventListQuery = z.infer<typeof eventListQuerySchema>;
+
 const completeSettingsSchema = z.object({ ...eventSettingsFields, date: localDateSchema });
 
 export const eventSettingsSchema = completeSettingsSchema

@@ -13,6 +13,7 @@ import {
   type CreateEventRequest,
   type DuplicateEventRequest,
   type EventDetail,
+  type EventListQuery,
   type EventSettings,
   eventSettingsSchema,
   type EventStatusRequest,
@@ -42,8 +43,8 @@ export class EventsService {
     private readonly realtime: RealtimeService,
   ) {}
 
-  listEvents(userId: string): Promise<EventDetail[]> {
-    return this.repository.listManagedEvents(userId);
+  listEvents(userId: string, query: EventListQuery): Promise<EventDetail[]> {
+    return this.repository.listManagedEvents(userId, query);
   }
 
   getEvent(eventId: string): Promise<EventDetail> {

@@ -1,21 +1,17 @@
 import { Injectable } from '@nestjs/common';
-import {
-  and,
-  countDistinct,
-  desc,
-  eq,
-  inArray,
-  type SQL,
-  sql,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, countDistinct, desc, eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { courses, flights, holeLogs } from '../database/schema/index.ts';
 import { IS_MEASURED_HOLE_LOG } from '../pace/pace.sql.ts';
 import { CLUB_PLAYER, selectClubPlayers } from './clubPlayers.sql.ts';
 import type { GolferMatch } from './golfers.schemas.ts';
-import { containsTerms, type Golfer, hasSuffixesWithTerms, listGolferConditions } from './playerConditions.sql.ts';
+import {
+  containsTerms,
+  type Golfer,
+  hasSuffixesWithTerms,
+  listGolferConditions,
+} from './playerConditions.sql.ts';
 
 const RECENT_FLIGHT_COUNT = 500;
 const MAX_ROUND_COUNT = 100;

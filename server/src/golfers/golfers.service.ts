@@ -58,7 +58,8 @@ export class GolfersService {
     // A short term can match much of the history, but then the latest flights fill the list.
     if (terms.every((term) => term.length <= MAX_SHORT_TERM_LENGTH)) {
       const matches = await this.repository.listRecentMatches(clubId, terms, MAX_MATCH_COUNT);
-      if (matches.length === MAX_MATCH_COUNT) return this.repository.summarizeGolfers(clubId, matches);
+      if (matches.length === MAX_MATCH_COUNT)
+        return this.repository.summarizeGolfers(clubId, matches);
     }
 
     const matches = await this.repository.listMatches(clubId, terms, MAX_MATCH_COUNT);

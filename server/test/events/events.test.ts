@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
+import { events } from '../../src/database/schema/index.ts';
 import { createStaff } from '../support/accounts.ts';
+import { createLondonCourse } from '../support/courses.ts';
 import {
   createEvent,
   createEventWithFlights,
@@ -24,6 +27,51 @@ function postEvent(user, event, overrides = {}) {
     .post('/events')
     .send({ ...event.settings, id: event.id, courseId: event.courseId, ...overrides });
 }
+
+describe('the list', () => {
+  async function createSeason() {
+    const course = await createLondonCourse(server);
+    const eventsByName = {
+      'June result': { date: '2026-06-01', status: 'closed' },
+      'Later draft': { date: '2026-09-01', status: 'draft' },
+      'July result': { date: '2026-07-01', status: 'closed' },
+      'Next draft': { date: '2026-08-01', status: 'draft' },
+      Live: { date: '2026-08-15', status: 'live' },
+    };
+    for (const [name, { date, status }] of Object.entries(eventsByName)) {
+      const { id } = await createEvent(server, { course, name, date, status: 'draft' });
+      await server.database.update(events).set({ status }).where(eq(events.id, id));
+    }
+    return course.club;
+  }
+
+  async function listNames({ admin }, query) {
+    return (await admin.api.get('/events').query(query).expect(200)).body.map(({ name }) => name);
+  }
+
+  it('has live events, then drafts from the earliest, then results from the latest', async () => {
+    expect(await listNames(await createSeason(), {})).toEqual([
+      'Live',
+      'Next draft',
+      'Later draft',
+      'July result',
+      'June result',
+    ]);
+  });
+
+  it('returns the requested page', async () => {
+    const club = await createSeason();
+
+    expect(await listNames(club, { clubId: club.id, offset: 2, limit: 2 })).toEqual([
+      'Later draft',
+      'July result',
+    ]);
+  });
+
+  it('omits the events of other clubs than the requested one', async () => {
+    expect(await listNames(await createSeason(), { clubId: randomUUID() })).toEqual([]);
+  });
+});
 
 describe('creating', () => {
   it('stores one draft for a repeated request', async () => {

@@ -2,7 +2,12 @@ import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
-import { bookingPlayers, bookings, eventParticipants, rounds } from '../../src/database/schema/index.ts';
+import {
+  bookingPlayers,
+  bookings,
+  eventParticipants,
+  rounds,
+} from '../../src/database/schema/index.ts';
 import { AccountDeletionService } from '../../src/accountDeletion/accountDeletion.service.ts';
 import { createUser } from '../support/accounts.ts';
 import { createEvent } from '../support/events.ts';
@@ -35,11 +40,14 @@ describe('the search', () => {
     ]);
   });
 
-  it.each(['donald', 'mc', 'ald, ï', "'", 'a\\b & (c)'])('finds the name that contains %s', async (search) => {
-    await createPastFlights(server, course, [{ players: ['Aïda McDonald a\\b & (c)'] }]);
+  it.each(['donald', 'mc', 'ald, ï', "'", 'a\\b & (c)'])(
+    'finds the name that contains %s',
+    async (search) => {
+      await createPastFlights(server, course, [{ players: ['Aïda McDonald a\\b & (c)'] }]);
 
-    expect(await requestGolfers('', { search })).toMatchObject([{ roundCount: 1 }]);
-  });
+      expect(await requestGolfers('', { search })).toMatchObject([{ roundCount: 1 }]);
+    },
+  );
 
   it.each(['kim', 'kimberley'])('lists the latest 30 matches of %s', async (search) => {
     await createPastFlights(
@@ -50,7 +58,9 @@ describe('the search', () => {
 
     const matches = await requestGolfers('', { search });
 
-    expect(matches.map(({ name }) => name)).toEqual(range(30, 0, -1).map((index) => `Kimberley ${index}`));
+    expect(matches.map(({ name }) => name)).toEqual(
+      range(30, 0, -1).map((index) => `Kimberley ${index}`),
+    );
     expect(matches[0].roundCount).toBe(2);
   });
 
@@ -62,7 +72,10 @@ describe('the search', () => {
     await server.database
       .insert(eventParticipants)
       .values({ id: round.id, eventId, playerNumber: 1, name: 'Bobby Smith' });
-    await server.database.update(rounds).set({ participantId: round.id }).where(eq(rounds.id, round.id));
+    await server.database
+      .update(rounds)
+      .set({ participantId: round.id })
+      .where(eq(rounds.id, round.id));
 
     expect(await requestGolfers('', { search: 'bobby' })).toMatchObject([
       { userId: golfer.id, roundCount: 2 },

@@ -28,6 +28,7 @@ export { useActionRunner } from './overlays/useActionRunner';
 export { PACE_APPEARANCES, type PaceDisplayStatus } from './paceAppearances';
 export { default as PaceStatusChip } from './chips/PaceStatusChip';
 export { default as PagedList } from './lists/PagedList';
+export type { Paging } from './lists/PagingFooter';
 export { default as Row } from './Row';
 export { default as SearchField } from './controls/SearchField';
 export { default as SectionHeading } from './SectionHeading';

@@ -1,11 +1,15 @@
 import {
+  type InfiniteData,
   matchQuery,
   type Query,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
   useMutation,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { uniqBy } from 'es-toolkit';
 
 import {
   createEvent,
@@ -21,7 +25,7 @@ import {
 } from '@/api/generated';
 import {
   getEventOptions,
-  listEventsOptions,
+  listEventsInfiniteOptions,
   listEventsQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
@@ -30,25 +34,34 @@ import { refetchAfterChange } from '@/api/refetchAfterChange';
 import type { Mutation } from '../common/useIdempotentMutation';
 import { useSocketEvent } from '../common/useSocket';
 
-/** Returns a function that refetches the query of every operation under /events/{eventId}. */
+const PAGE_SIZE = 30;
+
 /** A player's score changes neither the event's settings nor its late scores. */
 function dependsOnScores(query: Query): boolean {
   return !['getEvent', 'listLateScores'].some((_id) => matchQuery({ queryKey: [{ _id }] }, query));
 }
 
+/** Returns a function that refetches the query of every operation under /events/{eventId}. */
 function useEventRefetch(eventId: string): () => Promise<void> {
   const queryClient = useQueryClient();
   return () => refetchAfterChange(queryClient, [{ path: { eventId } }]);
 }
 
-/** The events that the user manages at one club. */
+/** An event that was created between two requests moves another one into the next page. */
+function selectEvents({ pages }: InfiniteData<EventDetail[]>): EventDetail[] {
+  return uniqBy(pages.flat(), ({ id }) => id);
+}
+
+/** The events that the user manages at one club: live ones, drafts, and then results. */
 export function useEvents(
   clubId: string,
   isVisible: boolean,
-): UseQueryResult<EventDetail[], unknown> {
-  return useQuery({
-    ...listEventsOptions(),
-    select: (events) => events.filter((event) => event.clubId === clubId),
+): UseInfiniteQueryResult<EventDetail[], unknown> {
+  return useInfiniteQuery({
+    ...listEventsInfiniteOptions({ query: { clubId, limit: PAGE_SIZE } }),
+    initialPageParam: 0,
+    getNextPageParam: (page, pages) => (page.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE),
+    select: selectEvents,
     // Subscribing again refetches, so the list is current after an event's page closes.
     subscribed: isVisible,
   });

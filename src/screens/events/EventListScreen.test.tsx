@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { FlatList } from 'react-native';
 
 import { createMockEvent, eventRecords } from '../../../dev/mock-server/handlers/events';
 import { failRoute } from '../../../test/support/mockApi';
@@ -25,6 +27,15 @@ describe('EventListScreen', () => {
 
     const names = (await screen.findAllByText(/ Cup$/)).map(({ props }) => props.children);
     expect(names).toEqual(['Midsummer Cup', 'Autumn Cup', 'Spring Cup']);
+  });
+
+  it('loads the events after the first 30 on request', async () => {
+    eventRecords.events = range(31).map((index) => createMockEvent({ id: `event-${index}` }));
+    await renderStaffScreen('EventList');
+
+    await pressControl('Show more');
+
+    await waitFor(() => expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(31));
   });
 
   it('opens a new event, which has an allowance of 95%', async () => {

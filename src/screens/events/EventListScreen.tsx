@@ -52,7 +52,7 @@ export default function EventListScreen({
           />
         }
       >
-        {(events) => <EventList events={events} onOpen={openEvent} />}
+        {(events) => <EventList events={events} paging={query} onOpen={openEvent} />}
       </QueryView>
       {isCreating && initialCourse && (
         <CreateEventDialog

@@ -49,11 +49,17 @@ export class ConditionsService {
     courseId: string,
     work: (holeIds: string[]) => Promise<Result>,
   ): Promise<Result> {
-    return this.setup.runWithLock(courseId, async ({ holeIds }) => {
-      const result = await work(holeIds);
-      const clubCourses = await this.coursesRepository.listClubCourses(courseId);
-      await this.setup.reviseConditions(listLinkedCourses(clubCourses, courseId).map(({ id }) => id));
-      return result;
-    }, WITHOUT_MAP_AREAS);
+    return this.setup.runWithLock(
+      courseId,
+      async ({ holeIds }) => {
+        const result = await work(holeIds);
+        const clubCourses = await this.coursesRepository.listClubCourses(courseId);
+        await this.setup.reviseConditions(
+          listLinkedCourses(clubCourses, courseId).map(({ id }) => id),
+        );
+        return result;
+      },
+      WITHOUT_MAP_AREAS,
+    );
   }
 }

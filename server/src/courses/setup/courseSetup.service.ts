@@ -12,7 +12,13 @@ import {
 } from './courseChangeRules.ts';
 import { CourseChanges } from '../courseChanges.ts';
 import { CourseNotifier } from '../courseNotifier.ts';
-import { CoursesRepository, type NewCourse, type SetupOptions, type StoredSetup, WITHOUT_MAP_AREAS } from '../courses.repository.ts';
+import {
+  CoursesRepository,
+  type NewCourse,
+  type SetupOptions,
+  type StoredSetup,
+  WITHOUT_MAP_AREAS,
+} from '../courses.repository.ts';
 import type {
   CourseSetup,
   CreateCourseRequest,

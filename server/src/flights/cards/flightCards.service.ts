@@ -147,7 +147,11 @@ export class FlightCardsService implements OnModuleInit {
     const hasNewHoles = !isEqual(closedHoleNumbers, plan.closedHoleNumbers);
     const canRebuild = eventId === null && (hasNewHoles || progress.holeLogs.length === 0);
     const changedRounds = canRebuild
-      ? listChangedRounds(await this.getCards(course, state), { ...plan, closedHoleNumbers }, rounds)
+      ? listChangedRounds(
+          await this.getCards(course, state),
+          { ...plan, closedHoleNumbers },
+          rounds,
+        )
       : [];
     if (!hasNewHoles && changedRounds.length === 0) return undefined;
     return { flightId, closedHoleNumbers, changedRounds };
@@ -155,11 +159,15 @@ export class FlightCardsService implements OnModuleInit {
 
   private async storeRefreshes(refreshes: FlightRefresh[]): Promise<void> {
     if (refreshes.length === 0) return;
-    await this.repository.updateRoundValues(refreshes.flatMap(({ changedRounds }) => changedRounds));
+    await this.repository.updateRoundValues(
+      refreshes.flatMap(({ changedRounds }) => changedRounds),
+    );
     const groups = groupBy(refreshes, ({ closedHoleNumbers }) => closedHoleNumbers.join());
     for (const group of Object.values(groups)) {
       const groupIds = group.map(({ flightId }) => flightId);
-      await this.flights.updateFlights(groupIds, { closedHoleNumbers: group[0]?.closedHoleNumbers });
+      await this.flights.updateFlights(groupIds, {
+        closedHoleNumbers: group[0]?.closedHoleNumbers,
+      });
     }
 
     const flightIds = refreshes.map(({ flightId }) => flightId);

@@ -1,40 +1,37 @@
-import { orderBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { EventDetail, EventStatus } from '@/api/generated';
-import { cardListStyles, PagedList, Text } from '@/components/common';
+import { cardListStyles, PagedList, type Paging, Text } from '@/components/common';
 import { spacing } from '@/theme';
 
 import EventCard from './EventCard';
 
 interface EventListProps {
+  /** Ordered by status. */
   events: EventDetail[];
+  paging: Paging;
   onOpen: (event: EventDetail) => void;
 }
 
-const SECTIONS: { status: EventStatus; title: string; dateOrder: 'asc' | 'desc' }[] = [
-  { status: 'live', title: 'Live', dateOrder: 'asc' },
-  { status: 'draft', title: 'In preparation', dateOrder: 'asc' },
-  { status: 'closed', title: 'Results', dateOrder: 'desc' },
-];
+const SECTION_TITLES: Record<EventStatus, string> = {
+  live: 'Live',
+  draft: 'In preparation',
+  closed: 'Results',
+};
 
-export default function EventList({ events, onOpen }: EventListProps): ReactElement {
-  const items = SECTIONS.flatMap(({ status, title, dateOrder }) =>
-    orderBy(
-      events.filter((event) => event.status === status),
-      ['date'],
-      [dateOrder],
-    ).map((event, index) => ({
-      event,
-      sectionTitle: index === 0 ? title : undefined,
-    })),
-  );
+export default function EventList({ events, paging, onOpen }: EventListProps): ReactElement {
+  const items = events.map((event, index) => ({
+    event,
+    sectionTitle:
+      event.status === events[index - 1]?.status ? undefined : SECTION_TITLES[event.status],
+  }));
 
   return (
     <PagedList
       isFlush
       data={items}
+      paging={paging}
       keyExtractor={({ event }) => event.id}
       style={cardListStyles.list}
       contentContainerStyle={cardListStyles.content}
