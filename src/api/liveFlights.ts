@@ -45,8 +45,8 @@ export function applyPositions(
   return { ...live, flights };
 }
 
-/** True when more than a position changed, or when a gap in the versions shows a lost event. */
+/** True when more than a position changed, or when a position follows a change whose event was lost. */
 export function requiresRefetch(live: LiveFlights | undefined, update: FlightUpdate): boolean {
   const flight = live?.flights.find(({ id }) => id === update.flightId);
-  return !update.isPositionOnly || (flight !== undefined && update.version > flight.version + 1);
+  return !update.isPositionOnly || (flight !== undefined && update.changeVersion > flight.version);
 }

@@ -9,6 +9,7 @@ export interface FlightChange {
   clubId: string;
   eventId: string | null;
   version: number;
+  changeVersion: number;
   lastFix: TimedPosition | null;
 }
 

@@ -6,10 +6,11 @@ import { PaceModule } from '../pace/pace.module.ts';
 import { FixesController } from './fixes.controller.ts';
 import { FixesRepository } from './fixes.repository.ts';
 import { FixesService } from './fixes.service.ts';
+import { PartnersNotifier } from './partnersNotifier.ts';
 
 @Module({
   imports: [FlightsModule, MessagesModule, PaceModule],
   controllers: [FixesController],
-  providers: [FixesRepository, FixesService],
+  providers: [FixesRepository, FixesService, PartnersNotifier],
 })
 export class FixesModule {}

@@ -2,9 +2,9 @@ import { MAX_FIXES_PER_REQUEST } from '@fairpace/domain';
 import * as z from 'zod';
 
 import { deviceRoleSchema, flightPlanSchema } from '../flights/schemas/flights.schemas.ts';
-import { flightProgressSchema } from '../flights/schemas/progress.schemas.ts';
 import { idSchema, timedPositionSchema, timestampSchema } from '../http/schemas.ts';
 import { messageSchema } from '../payloads/message.schemas.ts';
+import { flightProgressSchema } from '../payloads/progress.schemas.ts';
 import { flightPaceSchema, suspensionSchema } from '../pace/pace.schemas.ts';
 
 const fixSchema = timedPositionSchema.extend({ accuracyMeters: z.number() }).meta({ id: 'Fix' });

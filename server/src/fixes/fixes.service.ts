@@ -1,4 +1,3 @@
-import type { FlightPace } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 
 import type { Session } from '../access/sessions.repository.ts';
@@ -19,11 +18,10 @@ import {
 import { resolveRecordedTime } from '../flights/record/recordedTime.ts';
 import { MessagesService } from '../messages/messages.service.ts';
 import { PaceService } from '../pace/pace.service.ts';
-import type { Room } from '../realtime/realtime.schemas.ts';
-import { RealtimeService } from '../realtime/realtime.service.ts';
 import { FixesRepository } from './fixes.repository.ts';
 import type { FixBatch, FixBatchResult } from './fixes.schemas.ts';
 import { completeUpload, type FixUpload, listUploadInputs } from './fixUpload.ts';
+import { PartnersNotifier } from './partnersNotifier.ts';
 
 @Injectable()
 export class FixesService {
@@ -34,7 +32,7 @@ export class FixesService {
     private readonly notifier: FlightsNotifier,
     private readonly messages: MessagesService,
     private readonly pace: PaceService,
-    private readonly realtime: RealtimeService,
+    private readonly partners: PartnersNotifier,
   ) {}
 
   async uploadFixes(session: Session, batch: FixBatch): Promise<FixBatchResult> {
@@ -62,7 +60,7 @@ export class FixesService {
     const pace = batch.needsPace ? await this.pace.getFlightPace(flightId, after) : undefined;
     // With unacknowledged messages, the partners must upload in order to receive them.
     if (pace && !hasMessages && progress.lastFix !== before.progress.lastFix)
-      this.reportToPartners(after, pace, session.userId);
+      this.partners.sendReport(after, pace, session.userId);
     return {
       deviceRole,
       version: after.version,
@@ -75,20 +73,6 @@ export class FixesService {
     };
   }
 
-  private reportToPartners(state: FlightState, pace: FlightPace, senderId: string): void {
-    const { id: flightId, playerIds, changeVersion, suspensions, progress } = state;
-    const rooms = playerIds.filter((id) => id !== senderId).map((id): Room => `user:${id}`);
-    if (!progress.lastFix || rooms.length === 0) return;
-    this.realtime.emitEvent(rooms, 'flight:report', {
-      flightId,
-      changeVersion,
-      serverTime: Date.now(),
-      lastFix: progress.lastFix,
-      pace,
-      suspensions,
-    });
-  }
-
   /** Fixes in order take a versioned write. A conflict or any other upload takes the flight's lock. */
   private async storeUpload(flight: FlightState, upload: FixUpload): Promise<FlightWrite> {
     const inputs = listUploadInputs(flight, upload);
@@ -97,6 +81,7 @@ export class FixesService {
       const write = createFlightWrite(flight, completeUpload(flight, record, upload));
       if (write.after === write.before) return write;
       if (await this.repository.tryWrite(write)) {
+        this.partners.sendProgress(write);
         this.notifier.notifyWrites([write]);
         return write;
       }

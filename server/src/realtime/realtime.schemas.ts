@@ -3,13 +3,19 @@ import * as z from 'zod';
 import { idSchema, timedPositionSchema, timestampSchema } from '../http/schemas.ts';
 import { messageSchema } from '../payloads/message.schemas.ts';
 import { flightPaceSchema, suspensionSchema } from '../pace/pace.schemas.ts';
+import { flightProgressSchema } from '../payloads/progress.schemas.ts';
 import { scoreEntrySchema } from '../payloads/scoreEntry.schemas.ts';
+
+const changeVersionSchema = z
+  .int()
+  .describe("The flight's version at its last change other than a position");
 
 const flightUpdateSchema = z
   .object({
     flightId: idSchema,
     courseId: idSchema,
     version: z.int(),
+    changeVersion: changeVersionSchema,
     lastFix: timedPositionSchema.nullable(),
     isPositionOnly: z.boolean().describe('When false, clients refetch the flight'),
   })
@@ -19,9 +25,7 @@ export type FlightUpdate = z.infer<typeof flightUpdateSchema>;
 const trackingReportSchema = z
   .object({
     flightId: idSchema,
-    changeVersion: z
-      .int()
-      .describe("The flight's version at its last change other than a position"),
+    changeVersion: changeVersionSchema,
     serverTime: timestampSchema,
     lastFix: timedPositionSchema,
     pace: flightPaceSchema,
@@ -33,6 +37,18 @@ const trackingReportSchema = z
       "Sent to the partners of the tracking phone, in place of their own uploads' responses",
   });
 
+const progressUpdateSchema = z
+  .object({
+    flightId: idSchema,
+    version: z.int(),
+    previousChangeVersion: z.int().describe('A client with an older version lacks another change'),
+    progress: flightProgressSchema,
+  })
+  .meta({
+    id: 'ProgressUpdate',
+    description: 'Precedes the flight:update of a hole change that fixes caused',
+  });
+
 /** The time of the change, for events about data that has no version counter. */
 const version = timestampSchema;
 
@@ -40,6 +56,7 @@ const version = timestampSchema;
 export const socketEventsSchema = z
   .object({
     'flight:update': z.object({ flights: z.array(flightUpdateSchema) }),
+    'flight:progress': progressUpdateSchema,
     'flight:report': trackingReportSchema,
     'message:new': z.object({ message: messageSchema, version }),
     'message:ack': z.object({ message: messageSchema, version }),

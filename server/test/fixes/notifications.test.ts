@@ -75,7 +75,7 @@ describe('response', () => {
 
 describe('flight:update', () => {
   it('sends a position to staff and not to the players', async () => {
-    await startFlight(golfer, flight);
+    const start = await startFlight(golfer, flight);
     const staffSocket = await connectSocket(server, course.club.admin);
     const golferSocket = await connectSocket(server, golfer);
 
@@ -88,6 +88,7 @@ describe('flight:update', () => {
       flightId: flight.id,
       courseId: course.id,
       version: body.version,
+      changeVersion: start.version,
       lastFix: { ...FIRST_FAIRWAY, at: TEE_TIME + 60_000 },
       isPositionOnly: true,
     });

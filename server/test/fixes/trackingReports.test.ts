@@ -1,7 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 
 import { createUser } from '../support/accounts.ts';
-import { createCourse } from '../support/courses.ts';
+import { buildCourse, createCourse } from '../support/courses.ts';
 import { createFixAt, FIRST_FAIRWAY, FIRST_TEE, TEE_TIME } from '../support/fixes.ts';
 import { createFlight, postFixes } from '../support/flights.ts';
 import { connectSocket } from '../support/sockets.ts';
@@ -41,4 +41,22 @@ it('sends no report for an upload without a new position', async () => {
   await uploadFix(golfer, FIRST_FAIRWAY, 60);
 
   expect((await waitForEvent('flight:report')).lastFix.at).toBe(TEE_TIME + 60_000);
+});
+
+it('sends the progress of a hole change before the change is announced', async () => {
+  const { body: start } = await uploadFix(golfer, FIRST_TEE, 0);
+  const { waitForEvent, events } = await connectSocket(server, partner);
+  const [firstHole, secondHole] = buildCourse().holes;
+  await uploadFix(golfer, firstHole.green.centre, 400);
+
+  await uploadFix(golfer, secondHole.tee, 480);
+
+  await waitForEvent('flight:update');
+  expect(events.find(({ name }) => name !== 'flight:report')).toMatchObject({
+    name: 'flight:progress',
+    payload: {
+      previousChangeVersion: start.version,
+      progress: { holeLogs: [{ holeNumber: 1 }, { holeNumber: 2 }] },
+    },
+  });
 });

@@ -34,15 +34,15 @@ export function useTrackingStatus(): TrackingStatus {
 
 /** Refetches `resource` while the calling screen is visible, to recover lost socket events. */
 export function useFlightPolling(resource: 'scorecard' | 'messages'): void {
-  const { fetcher, handleError } = useFlightClient();
+  const client = useFlightClient();
   useFocusEffect(
     useCallback(() => {
-      const refreshResource = (): void => {
+      const { fetcher, handleError } = client;
+      if (focusManager.isFocused()) client.refreshUnlessCurrent(resource).catch(handleError);
+      const timer = setInterval(() => {
         if (focusManager.isFocused()) fetcher.refreshResource(resource).catch(handleError);
-      };
-      refreshResource();
-      const timer = setInterval(refreshResource, LIVE_REFETCH_INTERVAL_MS);
+      }, LIVE_REFETCH_INTERVAL_MS);
       return () => clearInterval(timer);
-    }, [fetcher, handleError, resource]),
+    }, [client, resource]),
   );
 }

@@ -24,7 +24,7 @@ async function renderLiveFlight() {
   getCourseLiveFlights.mockImplementation(async () => {
     const flight = { ...storedFlight, lastFix: { at: storedFlight.version } };
     await delay(LATENCY_MS);
-    return { data: { flights: [flight] } };
+    return { data: { serverTime: Date.now(), flights: [flight] } };
   });
   const services = { socket: createFakeSocket() };
   const client = createQueryClient();
@@ -40,7 +40,7 @@ async function renderLiveFlight() {
   function emitUpdate(version, overrides) {
     const update = { flightId: 'flight-1', courseId: 'course-1', isPositionOnly: true };
     services.socket.emit('flight:update', {
-      flights: [{ ...update, version, lastFix: { at: version }, ...overrides }],
+      flights: [{ ...update, version, changeVersion: 1, lastFix: { at: version }, ...overrides }],
     });
   }
   return { ...services, storedFlight, emitUpdate, getFlight: () => result.current.flights[0] };
@@ -77,11 +77,20 @@ it('keeps a position that is newer than the response to a hole change', async ()
   expect(getFlight()).toMatchObject({ currentHole: 2, lastFix: { at: 3 } });
 });
 
-it('refetches when a gap in the versions shows a lost event', async () => {
+it('does not refetch for the versions that scores use between two positions', async () => {
+  const { emitUpdate } = await renderLiveFlight();
+
+  emitUpdate(5);
+  await advanceTime();
+
+  expect(getCourseLiveFlights).toHaveBeenCalledTimes(1);
+});
+
+it('refetches when a position follows a change whose event was lost', async () => {
   const { storedFlight, emitUpdate, getFlight } = await renderLiveFlight();
   Object.assign(storedFlight, { currentHole: 2, version: 3 });
 
-  emitUpdate(3);
+  emitUpdate(3, { changeVersion: 2 });
   await advanceTime();
 
   expect(getFlight().currentHole).toBe(2);
@@ -107,6 +116,17 @@ it('refetches after 30 seconds although positions keep arriving', async () => {
   }
 
   expect(getFlight().currentHole).toBe(2);
+});
+
+it('does not poll within 30 seconds of a refetch', async () => {
+  const { emitUpdate } = await renderLiveFlight();
+  await advanceTime(20_000);
+
+  emitUpdate(2, { isPositionOnly: false });
+  await advanceTime();
+  await advanceTime(20_000);
+
+  expect(getCourseLiveFlights).toHaveBeenCalledTimes(2);
 });
 
 it('ignores a change on another course', async () => {

@@ -80,13 +80,16 @@ export function useLiveFlights(
   useSocketEvent('connect', refetchFlights);
 
   // Each `setQueryData` restarts `refetchInterval`, so it would never fire on a busy course.
+  // This timer restarts only with a response.
+  const query = useQuery({ ...options, enabled: isEnabled });
+  const responseTime = query.data?.serverTime;
   const pollFlights = useEffectEvent(refetchFlights);
   useEffect(() => {
     const timer = setInterval(() => pollFlights(), LIVE_REFETCH_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, []);
+  }, [responseTime]);
 
-  return useQuery({ ...options, enabled: isEnabled });
+  return query;
 }
 
 /** A value derived from what `useLiveFlights` has loaded. The caller renders only when it changes. */

@@ -2,7 +2,7 @@ import { applyFlightInputs, type Fix, type FlightInput, MS_PER_SECOND } from '@f
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { pickBy, union } from 'es-toolkit';
 
-import type { FixBatchResult, Flight, Message, Suspension, TrackingReport } from '@/api/generated';
+import type { FixBatchResult, Flight, Message, ProgressUpdate, Suspension, TrackingReport } from '@/api/generated';
 import { getServerTime } from '@/stores/clockStore';
 
 import type { UserStorage } from '../storage/userStorage';
@@ -39,6 +39,7 @@ export class FlightCache {
   /** True after a fix response reported a change, until the whole flight is stored again. */
   isFlightOutdated = false;
   private trackingReport: TrackingReport | null = null;
+  private storedProgressVersion: number | null = null;
 
   constructor(
     private readonly store: FlightStore,
@@ -112,7 +113,7 @@ export class FlightCache {
     return this.storeResponse(flightId, (cachedFlight) => {
       const messages = mergeMessages(cachedFlight.messages, result.messages);
       if (version < cachedFlight.flight.version) return { messages };
-      if (update) this.isFlightOutdated = true;
+      if (update && version > cachedFlight.flight.version) this.isFlightOutdated = true;
       // Without `update`, only the position changed, and a standby device's fixes did not count.
       const countedFixes = deviceRole === 'primary' ? fixes : [];
       const flight = update
@@ -129,6 +130,25 @@ export class FlightCache {
         syncedAt: getServerTime(),
       };
     });
+  }
+
+  /** Ignores an update that the phone has, or that follows a change that it lacks. */
+  storeProgressUpdate(update: ProgressUpdate): Promise<void> {
+    const { flightId, version, previousChangeVersion, progress } = update;
+    return this.storeResponse(flightId, ({ flight }) => {
+      if (flight.version < previousChangeVersion || flight.version >= version) return {};
+      // Another phone would not get the pace on the new hole without a refetch.
+      if (flight.deviceRole === 'primary' || this.findTrackingReport())
+        this.storedProgressVersion = version;
+      return { flight: { ...flight, version, progress } };
+    });
+  }
+
+  /** True, once, when `storeProgressUpdate` has left nothing to refetch for the change with `version`. */
+  consumeProgressUpdate(version: number): boolean {
+    const isStored = this.storedProgressVersion === version;
+    this.storedProgressVersion = null;
+    return isStored;
   }
 
   /** Ignores a report after a change that the phone lacks, so that its own upload fetches it. */

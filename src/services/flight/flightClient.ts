@@ -16,7 +16,7 @@ import { OutboxSender } from './outbox/outboxSender';
 import { createFlightAlertSource } from './flightAlerts';
 import { FlightCache } from './flightCache';
 import { subscribeToFlightEvents } from './flightEvents';
-import { FlightFetcher } from './flightFetcher';
+import { FlightFetcher, type FlightResource } from './flightFetcher';
 import type { FlightStore } from './flightStore';
 import { Tracker } from './tracker';
 import type { FlightServices } from './types';
@@ -85,6 +85,12 @@ export class FlightClient {
     await this.outbox.requeueLateScores().catch(this.handleError);
     await this.uploadAndAlert();
     await this.fetcher.refreshAllResources().catch(this.handleError);
+  }
+
+  /** For a screen that opens on `resource`. */
+  async refreshUnlessCurrent(resource: FlightResource): Promise<void> {
+    const isCurrent = this.services.socket.isConnected() && this.fetcher.isRecent(resource);
+    if (!isCurrent) await this.fetcher.refreshResource(resource);
   }
 
   /** Uses no timer, because Android runs none in the background. */

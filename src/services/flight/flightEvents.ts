@@ -38,10 +38,16 @@ export function subscribeToFlightEvents(
     socket.subscribe('message:new', storeMessage),
     socket.subscribe('message:ack', storeMessage),
     socket.subscribe('flight:update', ({ flights }) => {
+      // A user who is also staff receives positions too.
+      const change = flights.find((update) => isOpenFlight(update) && !update.isPositionOnly);
+      if (!change || cache.consumeProgressUpdate(change.version)) return;
       // The phone's own upload causes most of these, and is then still using the connection.
-      if (flights.some(isOpenFlight))
-        void sender.waitUntilIdle().then(() => refreshResource('flight'));
+      void sender.waitUntilIdle().then(() => refreshResource('flight'));
     }),
+    socket.subscribe(
+      'flight:progress',
+      (update) => void cache.storeProgressUpdate(update).catch(handleError),
+    ),
     socket.subscribe(
       'flight:report',
       (report) => void cache.storeTrackingReport(report).catch(handleError),

@@ -1,4 +1,4 @@
-import { MS_PER_SECOND } from '@fairpace/domain';
+import { MS_PER_MINUTE, MS_PER_SECOND, type Timestamp } from '@fairpace/domain';
 import { isEqual, Mutex } from 'es-toolkit';
 
 import { getErrorCode } from '@/api/errors';
@@ -21,6 +21,9 @@ const MAX_SYNC_AGE_MS = 70 * MS_PER_SECOND;
 /** With a poll every 30 s, an uploading phone refetches the whole flight every 30 minutes. */
 const MAX_SKIPPED_POLL_COUNT = 59;
 
+/** Bounds how long a score is missing when the relay between server processes lost its event. */
+const MAX_RESOURCE_AGE_MS = 30 * MS_PER_MINUTE;
+
 async function fetchFlags({
   courseId,
   plan,
@@ -40,6 +43,7 @@ export class FlightFetcher {
   /** A socket event and the user's own request can open the same flight at once. */
   private readonly openingMutex = new Mutex();
   private skippedPollCount = 0;
+  private readonly fetchTimes = new Map<FlightResource, Timestamp>();
 
   constructor(
     private readonly store: FlightStore,
@@ -68,6 +72,7 @@ export class FlightFetcher {
 
   /** Refreshes the open flight, then opens the user's active flight if the phone does not know it. */
   async refreshAllResources(): Promise<void> {
+    this.fetchTimes.clear();
     // In sequence, because each parallel HTTP/1.1 request costs a TLS handshake.
     for (const resource of FLIGHT_RESOURCES) await this.refreshResource(resource);
     await this.openActiveFlight();
@@ -82,9 +87,20 @@ export class FlightFetcher {
     if (!isSkipped) await this.refreshResource('flight');
   }
 
+  /** False after a failed refetch. While the socket is connected, its events keep a recent resource current. */
+  isRecent(resource: FlightResource): boolean {
+    return getServerTime() - (this.fetchTimes.get(resource) ?? 0) < MAX_RESOURCE_AGE_MS;
+  }
+
   async refreshResource(resource: FlightResource): Promise<void> {
     const flight = this.getFlight();
     if (!flight) return;
+    this.fetchTimes.delete(resource);
+    await this.fetchResource(resource, flight);
+    this.fetchTimes.set(resource, getServerTime());
+  }
+
+  private async fetchResource(resource: FlightResource, flight: api.Flight): Promise<void> {
     switch (resource) {
       case 'flight':
         return this.refreshFlight(flight.id);

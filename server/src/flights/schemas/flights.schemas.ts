@@ -8,7 +8,7 @@ import { events, REMOVAL_REASONS } from '../../database/schema/index.ts';
 import { idSchema, localDateTimeSchema, timestampSchema } from '../../http/schemas.ts';
 import { flightPaceSchema, suspensionSchema } from '../../pace/pace.schemas.ts';
 import { undoableCommandSchema } from './commands.schemas.ts';
-import { flightProgressSchema } from './progress.schemas.ts';
+import { flightProgressSchema } from '../../payloads/progress.schemas.ts';
 
 export const deviceRoleSchema = z.enum(['primary', 'standby']).meta({ id: 'DeviceRole' });
 export type DeviceRole = z.infer<typeof deviceRoleSchema>;

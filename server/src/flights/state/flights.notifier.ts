@@ -7,8 +7,9 @@ import type { FlightState, FlightWrite } from './flightState.ts';
 
 const POSITION_BATCH_INTERVAL_MS = 250;
 
-function toChange({ id, clubId, courseId, eventId, version, progress }: FlightState): FlightChange {
-  return { flightId: id, clubId, courseId, eventId, version, lastFix: progress.lastFix };
+function toChange(state: FlightState): FlightChange {
+  const { id: flightId, clubId, courseId, eventId, version, changeVersion, progress } = state;
+  return { flightId, clubId, courseId, eventId, version, changeVersion, lastFix: progress.lastFix };
 }
 
 /** Publishes the domain events of flights. New positions go out in batches. */

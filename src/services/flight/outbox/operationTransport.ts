@@ -122,12 +122,14 @@ export class OperationTransport {
   }
 
   private async uploadFixes(flightId: string, fixes: Fix[]): Promise<void> {
-    const flight = this.store.getState().cachedFlight?.flight;
+    const { cachedFlight, progress } = this.store.getState();
+    const flight = cachedFlight?.flight;
     const version = flight?.id === flightId ? flight.version : undefined;
     const hasPosition = this.access.isGranted();
     const sentAt = Date.now();
-    const needsPace =
-      focusManager.isFocused() && Math.abs(sentAt - this.paceRequestedAt) >= PACE_INTERVAL_MS;
+    const isHoleChange = progress.holeLogs.length !== flight?.progress.holeLogs.length;
+    const isPaceDue = isHoleChange || Math.abs(sentAt - this.paceRequestedAt) >= PACE_INTERVAL_MS;
+    const needsPace = focusManager.isFocused() && isPaceDue;
     // A field with its default value is omitted, because a round has about 1,000 uploads.
     const { data } = await api.uploadFixes({
       body: {

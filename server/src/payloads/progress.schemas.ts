@@ -6,8 +6,8 @@ import {
 } from '@fairpace/domain';
 import * as z from 'zod';
 
-import { timedPositionSchema, timestampSchema } from '../../http/schemas.ts';
-import { holeLogSchema } from '../../pace/pace.schemas.ts';
+import { timedPositionSchema, timestampSchema } from '../http/schemas.ts';
+import { holeLogSchema } from '../pace/pace.schemas.ts';
 
 const nullableTimestampSchema = timestampSchema.nullable();
 
