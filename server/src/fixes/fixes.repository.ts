@@ -14,11 +14,10 @@ import {
 import type { FlightState, FlightWrite } from '../flights/state/flightState.ts';
 import { FlightWritesRepository } from '../flights/state/flightWrites.repository.ts';
 import { hasUnacknowledgedMessages } from '../messages/messages.sql.ts';
-import { CACHED_HOLE_LOG_FIELDS, HoleLogsCache } from '../pace/holeLogs.cache.ts';
+import { HoleLogsCache } from '../pace/holeLogs.cache.ts';
 
 const TRACKED_FLIGHT_FIELDS = {
   ...FLIGHT_STATE_FIELDS,
-  ...CACHED_HOLE_LOG_FIELDS,
   hasMessages: hasUnacknowledgedMessages(flights.id),
 };
 

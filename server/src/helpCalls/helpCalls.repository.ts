@@ -1,25 +1,19 @@
-import { MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
+import type { Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, gt, isNotNull, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { Database } from '../database/database.ts';
 import { getSingleRow } from '../database/rows.ts';
 import { courses, flights, helpCalls, holeLogs, users } from '../database/schema/index.ts';
 import type { HelpCall } from './helpCalls.schemas.ts';
-
-/** A taken call stays listed for this long, while its marshal is on the way. */
-const TAKEN_CALL_DURATION_MS = 20 * MS_PER_MINUTE;
+import { IS_LISTED_CALL, TAKEN_CALL_DURATION_MS } from './helpCalls.sql.ts';
 
 export type StoredCall = Omit<HelpCall, 'holeLabel'> & { holeNumber: number | null };
 
 const takers = alias(users, 'takers');
 
 const SCOPE_COLUMNS = { club: courses.clubId, flight: helpCalls.flightId };
-const IS_RECENTLY_TAKEN = and(
-  isNotNull(helpCalls.takenByUserId),
-  gt(helpCalls.closedAt, sql.placeholder('takenSince')),
-);
 
 @Injectable()
 export class HelpCallsRepository {
@@ -116,12 +110,7 @@ export class HelpCallsRepository {
         .innerJoin(users, eq(users.id, helpCalls.callerId))
         .leftJoin(takers, eq(takers.id, helpCalls.takenByUserId))
         .leftJoin(holeLogs, and(eq(holeLogs.flightId, flights.id), isNull(holeLogs.leftAt)))
-        .where(
-          and(
-            eq(SCOPE_COLUMNS[scope], sql.placeholder('id')),
-            or(isNull(helpCalls.closedAt), IS_RECENTLY_TAKEN),
-          ),
-        )
+        .where(and(eq(SCOPE_COLUMNS[scope], sql.placeholder('id')), IS_LISTED_CALL))
         .orderBy(desc(helpCalls.calledAt)),
     );
   }

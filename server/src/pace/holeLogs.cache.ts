@@ -48,14 +48,15 @@ export class HoleLogsCache {
     runQuery: (cachedTags: string[]) => Promise<Row[]>,
   ): Promise<{ row: Row; holeLogs: HoleLog[] }[]> {
     const cachedEntries = expectedFlightIds.flatMap((flightId) => this.entries.get(flightId) ?? []);
-    const rows = await runQuery(cachedEntries.map(({ tag }) => tag));
+    const holeLogsByTag = new Map(cachedEntries.map(({ tag, holeLogs }) => [tag, holeLogs]));
+    const rows = await runQuery([...holeLogsByTag.keys()]);
     return rows.map((row) => {
       const { flightId, tag, holeLogs } = row;
       // After a rollback, another change would reuse the tag.
       if (holeLogs && !this.database.isInTransaction) this.entries.set(flightId, { tag, holeLogs });
       return {
         row,
-        holeLogs: holeLogs ?? cachedEntries.find((entry) => entry.tag === tag)?.holeLogs ?? [],
+        holeLogs: holeLogs ?? holeLogsByTag.get(tag) ?? [],
       };
     });
   }

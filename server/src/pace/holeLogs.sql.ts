@@ -28,7 +28,7 @@ function toHoleLogs(rows: HoleLogRow[]): HoleLog[] {
   return rows.map(toHoleLog);
 }
 
-export const HOLE_LOGS = sql`to_json(array(
+const HOLE_LOGS = sql`to_json(array(
   select hole_log from (
     select
       ${holeLogs.holeId} as "holeId",
@@ -44,7 +44,7 @@ export const HOLE_LOGS = sql`to_json(array(
       ${holeLogs.stageTimes} as "stageTimes"
     from ${holeLogs}
     where ${holeLogs.flightId} = ${flights.id}
-    order by ${holeLogs.sequenceIndex}) hole_log))`.mapWith(toHoleLogs);
+    order by ${holeLogs.sequenceIndex}) hole_log))`;
 
 /** Null for a flight that meets `condition`. */
 export function selectHoleLogsUnless(condition: SQL): SQL<HoleLog[] | null> {

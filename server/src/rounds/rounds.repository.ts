@@ -44,6 +44,11 @@ interface FlightCards {
   rounds: CardRound[];
 }
 
+export interface LockedCard {
+  flight: CardFlight;
+  round: CardRound;
+}
+
 const EVENT = toJsonObject(omit(getTableColumns(events), ['cards']));
 
 const ROUND = toJsonObject({
@@ -69,10 +74,19 @@ const ROUND = toJsonObject({
 const ID = sql.placeholder('id');
 const FLIGHT_ID_OF_ROUND = sql`(select ${rounds.flightId} from ${rounds} where ${rounds.id} = ${ID})`;
 
-/** Selects a flight by its own id, or by the id of one of its rounds. */
-const FLIGHT_CONDITIONS = { flight: eq(flights.id, ID), round: eq(flights.id, FLIGHT_ID_OF_ROUND) };
+const CARD_ID_OF_ROUND = sql`(select coalesce(${rounds.cardRoundId}, ${rounds.id}) from ${rounds} where ${rounds.id} = ${ID})`;
 
-type IdType = keyof typeof FLIGHT_CONDITIONS;
+const IS_FLIGHT_OF_ROUND = eq(flights.id, FLIGHT_ID_OF_ROUND);
+const IS_ROUND_OF_FLIGHT = eq(rounds.flightId, flights.id);
+
+/** What an id selects: a flight or a round's flight with all rounds, or with only that round's card. */
+const SELECTIONS = {
+  flight: { isFlight: eq(flights.id, ID), isRound: IS_ROUND_OF_FLIGHT },
+  round: { isFlight: IS_FLIGHT_OF_ROUND, isRound: IS_ROUND_OF_FLIGHT },
+  card: { isFlight: IS_FLIGHT_OF_ROUND, isRound: eq(rounds.id, CARD_ID_OF_ROUND) },
+};
+
+type IdType = keyof typeof SELECTIONS;
 
 function selectRounds(
   client: DrizzleClient,
@@ -96,9 +110,14 @@ export class RoundsRepository {
     return this.lockFlightBy('flight', flightId);
   }
 
-  /** Each statement resolves the flight again, since the round can move until its event is locked. */
-  lockFlightOfRound(roundId: string): Promise<FlightCards | undefined> {
-    return this.lockFlightBy('round', roundId);
+  /**
+   * `lockFlight` for one card, which for a member of a one-ball team is the team's. Each statement
+   * resolves the flight again, since the round can move until its event is locked.
+   */
+  async lockCard(roundId: string): Promise<LockedCard | undefined> {
+    const cards = await this.lockFlightBy('card', roundId);
+    const round = cards?.rounds[0];
+    return round && { flight: cards.flight, round };
   }
 
   findFlight(flightId: string): Promise<FlightCards | undefined> {
@@ -129,7 +148,7 @@ export class RoundsRepository {
 
   /** An event comes first, as in the organiser's writes. */
   private async lockFlightBy(idType: IdType, id: string): Promise<FlightCards | undefined> {
-    const isFlight = FLIGHT_CONDITIONS[idType];
+    const { isFlight } = SELECTIONS[idType];
     const lockFlights = (name: string, condition?: SQL): Promise<unknown[]> =>
       this.database.runPreparedQuery(`lock_${name}_by_${idType}`, { id }, (client) =>
         client
@@ -155,6 +174,7 @@ export class RoundsRepository {
   }
 
   private async findFlightBy(idType: IdType, id: string): Promise<FlightCards | undefined> {
+    const { isFlight, isRound } = SELECTIONS[idType];
     const [cards] = await this.database.runPreparedQuery(
       `select_flight_cards_by_${idType}`,
       { id },
@@ -171,11 +191,11 @@ export class RoundsRepository {
                 client.select({ row: EVENT }).from(events).where(eq(events.id, flights.eventId)),
               ),
             }),
-            rounds: selectJsonArray(selectRounds(client, eq(rounds.flightId, flights.id))),
+            rounds: selectJsonArray(selectRounds(client, isRound)),
           })
           .from(flights)
           .innerJoin(courses, eq(courses.id, flights.courseId))
-          .where(FLIGHT_CONDITIONS[idType]),
+          .where(isFlight),
     );
     return cards;
   }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import { COURSE_NINES } from '../courses/courses.sql.ts';
 import { Database } from '../database/database.ts';
@@ -24,7 +24,9 @@ export interface SponsorScope {
   courseId?: string;
 }
 
-function matchScope({ clubId, eventId }: SponsorScope): SQL | undefined {
+type Id = string | Placeholder;
+
+function matchScope({ clubId, eventId }: { clubId: Id; eventId: Id | null }): SQL | undefined {
   return eventId === null
     ? and(isNull(sponsors.eventId), eq(sponsors.clubId, clubId))
     : eq(sponsors.eventId, eventId);
@@ -35,11 +37,16 @@ export class SponsorsRepository {
   constructor(private readonly database: Database) {}
 
   async findEventScope(eventId: string): Promise<SponsorScope | undefined> {
-    const [scope] = await this.database.client
-      .select({ clubId: courses.clubId, eventId: events.id, courseId: courses.id })
-      .from(events)
-      .innerJoin(courses, eq(courses.id, events.courseId))
-      .where(eq(events.id, eventId));
+    const [scope] = await this.database.runPreparedQuery(
+      'select_event_sponsor_scope',
+      { eventId },
+      (client) =>
+        client
+          .select({ clubId: courses.clubId, eventId: events.id, courseId: courses.id })
+          .from(events)
+          .innerJoin(courses, eq(courses.id, events.courseId))
+          .where(eq(events.id, sql.placeholder('eventId'))),
+    );
     return scope;
   }
 
@@ -79,18 +86,27 @@ export class SponsorsRepository {
   }
 
   listSponsors(scope: SponsorScope): Promise<StoredSponsor[]> {
-    return this.database.client
-      .select({
-        id: sponsors.id,
-        name: sponsors.name,
-        logo: LOGO_FIELDS,
-        holeIds: sponsors.holeIds,
-        isOnLeaderboard: sponsors.isOnLeaderboard,
-      })
-      .from(sponsors)
-      .innerJoin(sponsorLogos, eq(sponsorLogos.id, sponsors.logoId))
-      .where(matchScope(scope))
-      .orderBy(sponsors.createdAt, sponsors.id);
+    const { clubId, eventId } = scope;
+    const name = eventId === null ? 'select_club_sponsors' : 'select_event_sponsors';
+    return this.database.runPreparedQuery(name, { clubId, eventId }, (client) =>
+      client
+        .select({
+          id: sponsors.id,
+          name: sponsors.name,
+          logo: LOGO_FIELDS,
+          holeIds: sponsors.holeIds,
+          isOnLeaderboard: sponsors.isOnLeaderboard,
+        })
+        .from(sponsors)
+        .innerJoin(sponsorLogos, eq(sponsorLogos.id, sponsors.logoId))
+        .where(
+          matchScope({
+            clubId: sql.placeholder('clubId'),
+            eventId: eventId === null ? null : sql.placeholder('eventId'),
+          }),
+        )
+        .orderBy(sponsors.createdAt, sponsors.id),
+    );
   }
 
   /** Returns false when the sponsor's id exists in another scope. */

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import {
   and,
   eq,
+  exists,
   getTableColumns,
   gt,
   gte,
@@ -21,12 +22,14 @@ import {
   courses,
   delayEpisodes,
   flights,
+  helpCalls,
   interventions,
   messages,
   suspensions,
   users,
 } from '../database/schema/index.ts';
 import { IS_UNREAD_REPLY } from '../database/unreadReplies.sql.ts';
+import { IS_LISTED_CALL, TAKEN_CALL_DURATION_MS } from '../helpCalls/helpCalls.sql.ts';
 import type { EpisodeRow } from './episodes.repository.ts';
 
 /** An older reply or dispatch causes no alert. */
@@ -54,7 +57,9 @@ export interface FlightNews {
   authorName: string;
 }
 
-interface AlertSources {
+export interface AlertSources {
+  /** There are rarely any, so their details take a query of their own. */
+  hasHelpCalls: boolean;
   suspensions: { id: string; courseId: string; reason: string }[];
   /** Those in which a colleague named the user. */
   dispatches: FlightNews[];
@@ -68,6 +73,17 @@ const IS_RECENT_CLUB_FLIGHT = and(
   IS_CLUB_COURSE,
   gte(flights.playDate, sql.placeholder('firstDate')),
 );
+
+function selectHasHelpCalls(client: DrizzleClient): SQL<boolean> {
+  return exists(
+    client
+      .select({ id: helpCalls.id })
+      .from(helpCalls)
+      .innerJoin(flights, eq(flights.id, helpCalls.flightId))
+      .innerJoin(courses, eq(courses.id, flights.courseId))
+      .where(and(IS_CLUB_COURSE, IS_LISTED_CALL)),
+  ).mapWith(Boolean);
+}
 
 function selectSuspensions(client: DrizzleClient): SQL<AlertSources['suspensions']> {
   const { id, courseId, reason } = suspensions;
@@ -147,12 +163,14 @@ export class StaffAlertsRepository {
       userId,
       createdSince: new Date(now - MAX_ALERT_AGE_MS).toISOString(),
       episodesSince: new Date(now - EPISODE_ALERT_TIMEOUT_MS).toISOString(),
+      takenSince: new Date(now - TAKEN_CALL_DURATION_MS).toISOString(),
       firstDate: new Date(now - MS_PER_DAY).toISOString().slice(0, 10),
     };
     return getSingleRow(
       await this.database.runPreparedQuery('select_alert_sources', parameters, (client) =>
         client
           .select({
+            hasHelpCalls: selectHasHelpCalls(client),
             suspensions: selectSuspensions(client),
             dispatches: selectDispatches(client),
             replies: selectReplies(client),

@@ -9,7 +9,7 @@ import { HelpCallsService } from '../helpCalls/helpCalls.service.ts';
 import type { EpisodeRow } from './episodes.repository.ts';
 import { EpisodesService } from './episodes.service.ts';
 import { formatFlightLabel } from './flightLabel.ts';
-import { StaffAlertsRepository } from './staffAlerts.repository.ts';
+import { type AlertSources, StaffAlertsRepository } from './staffAlerts.repository.ts';
 import type { DutyReportResult, MarshallingStatus, StaffAlert } from './staffAlerts.schemas.ts';
 
 const HELP_TITLES: Record<HelpReason, string> = {
@@ -33,6 +33,34 @@ function createEpisodeAlert(episode: EpisodeRow): StaffAlert {
     : { ...alert, title: 'Delay', flightId: null };
 }
 
+function listAlerts(sources: AlertSources, calls: HelpCall[]): StaffAlert[] {
+  const { suspensions, dispatches, replies, episodes } = sources;
+  return [
+    ...calls.filter(({ takenBy }) => !takenBy).map(createHelpAlert),
+    // A suspension of the whole club has a row for each course.
+    ...uniqBy(suspensions, ({ id }) => id).map((suspension): StaffAlert => ({
+      ...suspension,
+      kind: 'suspension',
+      title: 'Play suspended',
+      body: suspension.reason,
+      flightId: null,
+    })),
+    ...dispatches.map((dispatch): StaffAlert => ({
+      ...dispatch,
+      kind: 'dispatch',
+      title: `Go to the ${formatFlightLabel(dispatch)} flight`,
+      body: `${dispatch.authorName} has dispatched you.`,
+    })),
+    ...replies.map((reply): StaffAlert => ({
+      ...reply,
+      kind: 'reply',
+      title: `${formatFlightLabel(reply)} flight`,
+      body: reply.body ?? 'This message was deleted',
+    })),
+    ...episodes.map(createEpisodeAlert),
+  ];
+}
+
 @Injectable()
 export class StaffAlertsService {
   constructor(
@@ -49,52 +77,22 @@ export class StaffAlertsService {
   ): Promise<DutyReportResult> {
     const clubId = await this.duties.recordReport(courseId, userId, report);
     if (clubId === null) return { isOnDuty: false, alerts: [] };
-    const calls = await this.helpCalls.listClubCalls(clubId);
-    return { isOnDuty: true, alerts: await this.listAlerts(clubId, userId, calls) };
+    const { alerts } = await this.getClubAlerts(clubId, userId);
+    return { isOnDuty: true, alerts };
   }
 
   async getStatus(clubId: string, userId: string): Promise<MarshallingStatus> {
-    const helpCalls = await this.helpCalls.listClubCalls(clubId);
-    return {
-      helpCalls,
-      staffOnDuty: await this.duties.listStaffOnDuty(clubId),
-      alerts: await this.listAlerts(clubId, userId, helpCalls),
-    };
+    const { helpCalls, alerts } = await this.getClubAlerts(clubId, userId);
+    return { helpCalls, alerts, staffOnDuty: await this.duties.listStaffOnDuty(clubId) };
   }
 
-  private async listAlerts(
+  private async getClubAlerts(
     clubId: string,
     userId: string,
-    calls: HelpCall[],
-  ): Promise<StaffAlert[]> {
+  ): Promise<Pick<MarshallingStatus, 'helpCalls' | 'alerts'>> {
     this.episodes.watchClub(clubId);
-    const { suspensions, dispatches, replies, episodes } = await this.repository.getAlertSources(
-      clubId,
-      userId,
-    );
-    return [
-      ...calls.filter(({ takenBy }) => !takenBy).map(createHelpAlert),
-      // A suspension of the whole club has a row for each course.
-      ...uniqBy(suspensions, ({ id }) => id).map((suspension): StaffAlert => ({
-        ...suspension,
-        kind: 'suspension',
-        title: 'Play suspended',
-        body: suspension.reason,
-        flightId: null,
-      })),
-      ...dispatches.map((dispatch): StaffAlert => ({
-        ...dispatch,
-        kind: 'dispatch',
-        title: `Go to the ${formatFlightLabel(dispatch)} flight`,
-        body: `${dispatch.authorName} has dispatched you.`,
-      })),
-      ...replies.map((reply): StaffAlert => ({
-        ...reply,
-        kind: 'reply',
-        title: `${formatFlightLabel(reply)} flight`,
-        body: reply.body ?? 'This message was deleted',
-      })),
-      ...episodes.map(createEpisodeAlert),
-    ];
+    const sources = await this.repository.getAlertSources(clubId, userId);
+    const helpCalls = sources.hasHelpCalls ? await this.helpCalls.listClubCalls(clubId) : [];
+    return { helpCalls, alerts: listAlerts(sources, helpCalls) };
   }
 }

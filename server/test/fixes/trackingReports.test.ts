@@ -47,7 +47,7 @@ it('sends the progress of a hole change before the change is announced', async (
   const { body: start } = await uploadFix(golfer, FIRST_TEE, 0);
   const { waitForEvent, events } = await connectSocket(server, partner);
   const [firstHole, secondHole] = buildCourse().holes;
-  await uploadFix(golfer, firstHole.green.centre, 400);
+  await uploadFix(golfer, firstHole.greenCentre, 400);
 
   await uploadFix(golfer, secondHole.tee, 480);
 

@@ -114,6 +114,7 @@ it('refetches after 30 seconds although positions keep arriving', async () => {
     emitUpdate(version);
     await advanceTime(10_000);
   }
+  await advanceTime();
 
   expect(getFlight().currentHole).toBe(2);
 });

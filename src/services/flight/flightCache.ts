@@ -2,7 +2,14 @@ import { applyFlightInputs, type Fix, type FlightInput, MS_PER_SECOND } from '@f
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { pickBy, union } from 'es-toolkit';
 
-import type { FixBatchResult, Flight, Message, ProgressUpdate, Suspension, TrackingReport } from '@/api/generated';
+import type {
+  FixBatchResult,
+  Flight,
+  Message,
+  ProgressUpdate,
+  Suspension,
+  TrackingReport,
+} from '@/api/generated';
 import { getServerTime } from '@/stores/clockStore';
 
 import type { UserStorage } from '../storage/userStorage';

@@ -5,7 +5,7 @@ import { matchAnyValue } from '../../database/conditions.ts';
 import { toEpochMs } from '../../database/epochTime.ts';
 import { toJsonObject } from '../../database/jsonRows.ts';
 import { courses, flights, rounds, suspensions, users } from '../../database/schema/index.ts';
-import { HOLE_LOGS } from '../../pace/holeLogs.sql.ts';
+import { CACHED_HOLE_LOG_FIELDS } from '../../pace/holeLogs.cache.ts';
 import type { CourseSuspension } from '../../pace/pace.schemas.ts';
 import { IS_DRAFT_FLIGHT } from '../../pace/pace.sql.ts';
 import type { FlightState } from './flightState.ts';
@@ -78,8 +78,8 @@ const STATE_WITHOUT_HOLE_LOGS = toJsonObject({
   changeVersion: flights.changeVersion,
 });
 
-/** The arguments of `toFlightState`, from `flights` joined with `courses`. */
-export const FLIGHT_STATE_FIELDS = { state: STATE_WITHOUT_HOLE_LOGS, holeLogs: HOLE_LOGS };
+/** For `HoleLogsCache.readThrough` and `toFlightState`, from `flights` joined with `courses`. */
+export const FLIGHT_STATE_FIELDS = { state: STATE_WITHOUT_HOLE_LOGS, ...CACHED_HOLE_LOG_FIELDS };
 
 export function toFlightState(state: FlightState, holeLogs: HoleLog[]): FlightState {
   return { ...state, progress: { ...state.progress, holeLogs } };

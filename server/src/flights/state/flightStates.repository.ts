@@ -11,6 +11,7 @@ import { and, eq, lte, not, or, sql } from 'drizzle-orm';
 import { Database } from '../../database/database.ts';
 import { courses, fixes, flights, rounds } from '../../database/schema/index.ts';
 import { requireFlight } from '../../errors/requireFlight.ts';
+import { HoleLogsCache } from '../../pace/holeLogs.cache.ts';
 import { IS_DRAFT_FLIGHT } from '../../pace/pace.sql.ts';
 import { FLIGHT_STATE_FIELDS, IS_REQUESTED_FLIGHT, toFlightState } from './flightState.sql.ts';
 import type { FlightState } from './flightState.ts';
@@ -20,20 +21,22 @@ const HAS_PHONE = sql`(${flights.placement} = 'gps' or exists (
 
 @Injectable()
 export class FlightStatesRepository {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly holeLogs: HoleLogsCache,
+  ) {}
 
   async listStates(flightIds: string[]): Promise<FlightState[]> {
-    const rows = await this.database.runPreparedQuery(
-      'select_flight_states',
-      { flightIds },
-      (client) =>
+    const results = await this.holeLogs.readThrough(flightIds, (cachedTags) =>
+      this.database.runPreparedQuery('select_flight_states', { flightIds, cachedTags }, (client) =>
         client
           .select(FLIGHT_STATE_FIELDS)
           .from(flights)
           .innerJoin(courses, eq(courses.id, flights.courseId))
           .where(IS_REQUESTED_FLIGHT),
+      ),
     );
-    return rows.map(({ state, holeLogs }) => toFlightState(state, holeLogs));
+    return results.map(({ row, holeLogs }) => toFlightState(row.state, holeLogs));
   }
 
   async getState(flightId: string): Promise<FlightState> {

@@ -1,13 +1,8 @@
 import { Injectable } from '@nestjs/common';
 
-import { type CardFlight, type CardRound, RoundsRepository } from '../rounds.repository.ts';
+import { type LockedCard, RoundsRepository } from '../rounds.repository.ts';
 import { ScoreEntriesRepository, type StoredScoreEntry } from './scoreEntries.repository.ts';
 import { requireRound, requireScorableHole } from './scoreRules.ts';
-
-interface LockedCard {
-  flight: CardFlight;
-  round: CardRound;
-}
 
 /** Locks a card until the caller's transaction ends. For a member of a one-ball team, that is the team's card. */
 @Injectable()
@@ -18,13 +13,7 @@ export class EntryLocker {
   ) {}
 
   async lockCard(roundId: string): Promise<LockedCard> {
-    const { flight, rounds } = requireRound(await this.rounds.lockFlightOfRound(roundId), roundId);
-    const getRound = (id: string): CardRound =>
-      requireRound(
-        rounds.find((round) => round.roundId === id),
-        id,
-      );
-    return { flight, round: getRound(getRound(roundId).cardRoundId ?? roundId) };
+    return requireRound(await this.rounds.lockCard(roundId), roundId);
   }
 
   async lockEntry(

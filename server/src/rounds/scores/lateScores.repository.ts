@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
 import { Database } from '../../database/database.ts';
 import { flights, lateScores, rounds } from '../../database/schema/index.ts';
@@ -20,16 +20,21 @@ export class LateScoresRepository {
     holeNumber,
     edit,
   }: Pick<LateEdit, 'roundId' | 'holeNumber' | 'edit'>): Promise<LateEdit | undefined> {
-    const [lateEdit] = await this.database.client
-      .select()
-      .from(lateScores)
-      .where(
-        and(
-          eq(lateScores.roundId, roundId),
-          eq(lateScores.holeNumber, holeNumber),
-          eq(lateScores.edit, edit),
-        ),
-      );
+    const [lateEdit] = await this.database.runPreparedQuery(
+      'select_late_score',
+      { roundId, holeNumber, edit },
+      (client) =>
+        client
+          .select()
+          .from(lateScores)
+          .where(
+            and(
+              eq(lateScores.roundId, sql.placeholder('roundId')),
+              eq(lateScores.holeNumber, sql.placeholder('holeNumber')),
+              eq(lateScores.edit, sql.param(sql.placeholder('edit'), lateScores.edit)),
+            ),
+          ),
+    );
     return lateEdit;
   }
 

@@ -75,15 +75,20 @@ export class ScoreEntriesRepository {
 
   /** The entries of each round, without their edits. A member of a one-ball team gets the team's. */
   async listScoreValues(roundIds: string[]): Promise<Map<string, ScoreValues[]>> {
-    const rows = await this.database.client
-      .select({ roundId: rounds.id, entries: ROUND_SCORE_VALUES })
-      .from(rounds)
-      .innerJoin(
-        scoreEntries,
-        eq(scoreEntries.roundId, sql`coalesce(${rounds.cardRoundId}, ${rounds.id})`),
-      )
-      .where(sql`${rounds.id} = any(${sql.param(roundIds)})`)
-      .groupBy(rounds.id);
+    const rows = await this.database.runPreparedQuery(
+      'select_score_values',
+      { roundIds },
+      (client) =>
+        client
+          .select({ roundId: rounds.id, entries: ROUND_SCORE_VALUES })
+          .from(rounds)
+          .innerJoin(
+            scoreEntries,
+            eq(scoreEntries.roundId, sql`coalesce(${rounds.cardRoundId}, ${rounds.id})`),
+          )
+          .where(matchAnyValue(rounds.id, 'roundIds'))
+          .groupBy(rounds.id),
+    );
     return new Map(rows.map((row) => [row.roundId, row.entries]));
   }
 
