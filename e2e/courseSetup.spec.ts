@@ -92,7 +92,9 @@ test('a file without hole lines is numbered on the map, and its outlines attach'
 test('a bunker is drawn and reshaped on the map', async ({ openConsole }) => {
   const { page, admin, hole } = await openFirstHole(openConsole, 'Draw bunker');
 
-  await clickMap(page, [100, 100], [200, 100], [200, 200], [100, 100]);
+  await clickMap(page, [100, 100], [200, 100], [300, 300]);
+  await page.keyboard.press('Backspace');
+  await clickMap(page, [200, 200], [100, 100]);
   await page
     .getByRole('button', { name: /^Bunker/ })
     .last()

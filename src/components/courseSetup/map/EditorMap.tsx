@@ -52,7 +52,8 @@ export default function EditorMap({ editor }: EditorMapProps): ReactElement {
           )
         }
       />
-      {editor.canUndo && (
+      {/* While an outline is drawn, Undo would be taken for its last corner. */}
+      {editor.canUndo && (drawingType === null || drawingType === 'point') && (
         <View style={styles.undo}>
           <MapButton icon="undo" label="Undo" isRepeatable onPress={editor.undoEdit} />
         </View>

@@ -20,7 +20,7 @@ interface MapToolbarProps {
 const DRAWING_HINTS = {
   point: 'Click the map, or paste coordinates or a map link.',
   linestring: 'Click the tee, each bend and the green. Press Enter to finish.',
-  polygon: 'Click around its edge. Click the first point or press Enter to finish.',
+  polygon: 'Click around its edge, then press Enter. Backspace takes back a corner.',
 };
 const WALKING_HINT = 'Stand there and use your position, or tap the map.';
 const NUMBERING_HINT = 'Click it on the map. The outlines attach themselves.';

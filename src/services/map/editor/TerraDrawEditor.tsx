@@ -37,7 +37,10 @@ export default function TerraDrawEditor({
   });
   const handleKeyDown = useEffectEvent(({ key }: KeyboardEvent) => {
     if (key === 'Escape') onCancel();
-    if (selectedId && DELETE_KEYS.includes(key)) onChange(selectedId, []);
+    if (!DELETE_KEYS.includes(key)) return;
+    if (selectedId) onChange(selectedId, []);
+    // Removes the last corner of the shape that is being drawn.
+    else draw.undo();
   });
   // terra-draw drags only a selected point, which would cost a click before each drag.
   const handlePointerDown = useEffectEvent((event: PointerEvent) => {

@@ -7,6 +7,7 @@ import {
   type HexColor,
   TerraDraw,
   TerraDrawLineStringMode,
+  TerraDrawModeUndoRedo,
   TerraDrawPointMode,
   TerraDrawPolygonMode,
   TerraDrawSelectMode,
@@ -40,6 +41,7 @@ export function createTerraDraw(map: MapLibreMap, colors: MapColors): TerraDraw 
   return new TerraDraw({
     adapter: new TerraDrawMapLibreGLAdapter({ map }),
     idStrategy: { getId: randomUUID, isValidId: () => true },
+    undoRedo: { modeLevel: new TerraDrawModeUndoRedo() },
     modes: [
       new TerraDrawPointMode({
         styles: {
