@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Sponsor } from '@/api/generated';
 import { Card, IconButton, ListRow, useActionRunner } from '@/components/common';
-import { type SponsorScope, useDeleteSponsor } from '@/hooks/sponsors/useSponsors';
+import { type SponsorScope, useDeleteSponsor, useSaveSponsor } from '@/hooks/sponsors/useSponsors';
 import { useAppTheme } from '@/theme';
 import { joinDetails } from '@/utils';
 
@@ -28,7 +28,16 @@ export default function SponsorCard({
   const { colors } = useAppTheme();
   const runAction = useActionRunner();
   const deletion = useDeleteSponsor(scope);
-  const { id, name, holeIds, isOnLeaderboard } = sponsor;
+  const save = useSaveSponsor(scope);
+  const { id, name, logo, holeIds, isOnLeaderboard } = sponsor;
+
+  function restoreSponsor(): void {
+    const body = { name, logoId: logo.id, holeIds, isOnLeaderboard };
+    runAction({
+      sendRequest: () => save.mutateAsync({ sponsorId: id, body }),
+      successMessage: `${name} is back`,
+    });
+  }
 
   function removeSponsor(): void {
     runAction({
@@ -40,6 +49,7 @@ export default function SponsorCard({
       },
       sendRequest: () => deletion.mutateAsync(id),
       successMessage: `${name} removed`,
+      successAction: { label: 'Undo', onPress: restoreSponsor },
     });
   }
 

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import type { Sponsor, SponsorLogo } from '@/api/generated';
-import { useToast } from '@/components/common';
+import { Notice, useToast } from '@/components/common';
 import { FormDialog, SwitchField, TextField, useEditForm } from '@/components/forms';
 import {
   type SponsorScope,
@@ -87,6 +87,9 @@ export default function SponsorDialog({
         onPress: handleSubmit(saveSponsor),
       }}
     >
+      {sponsor && !sponsors.some(({ id }) => id === sponsorId) && (
+        <Notice tone="warning">A colleague has removed this sponsor. Saving adds it again.</Notice>
+      )}
       <TextField
         control={control}
         name="name"

@@ -67,6 +67,18 @@ test("disables another sponsor's hole", async () => {
   expect(screen.getByRole('checkbox', { name: 'Hole 1, taken by Northbank' })).toBeDisabled();
 });
 
+test('restores a removed sponsor with Undo', async () => {
+  sponsorRecords.club = [createMockSponsor()];
+  await renderStaffScreen('Sponsors');
+  await pressControl('Remove Northbank');
+  await pressControl('Remove');
+
+  await pressControl('Undo');
+
+  await screen.findByText('Northbank is back');
+  expect(sponsorRecords.club).toEqual([createMockSponsor()]);
+});
+
 test('removes a sponsor after a confirmation', async () => {
   sponsorRecords.club = [createMockSponsor()];
   await renderStaffScreen('Sponsors');
