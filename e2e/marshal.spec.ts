@@ -170,6 +170,6 @@ test.describe('a group without a phone', () => {
     await chooseMenuItem(page, 'Flight options', 'Finish the flight');
     await pressButton(page, 'Finish');
 
-    await expect(page.getByText('The course is clear')).toBeVisible();
+    await expect(page.getByText('No known groups out')).toBeVisible();
   });
 });

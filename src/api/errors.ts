@@ -17,7 +17,7 @@ export function getErrorCode(error: unknown): ErrorCode | undefined {
 }
 
 /** True when the request timed out or never reached a server. */
-function isConnectionError(error: unknown): boolean {
+export function isConnectionError(error: unknown): boolean {
   return isAxiosError(error) && !error.response;
 }
 

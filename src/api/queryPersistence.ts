@@ -26,6 +26,12 @@ export const RECENT_QUERY_OPTIONS = {
   gcTime: Infinity,
 };
 
+/** For a query that is useless on the next day. */
+export const TODAY_QUERY_OPTIONS = {
+  meta: { isPersisted: true, maxAgeMs: MS_PER_DAY },
+  gcTime: MS_PER_DAY,
+};
+
 function shouldPersistQuery({ meta, state }: Query): boolean {
   const ageMs = Date.now() - state.dataUpdatedAt;
   const isTooOld = typeof meta?.maxAgeMs === 'number' && ageMs > meta.maxAgeMs;

@@ -12,7 +12,10 @@ export default function RejectionToast(): null {
   useEffect(() => {
     if (deadLetter?.flightId !== null) return;
     const title = listSyncRows([deadLetter])[0]?.title;
-    showToast(`${title} could not be saved. ${describeRejection(deadLetter)}`, { isError: true });
+    showToast(`${title} could not be saved. ${describeRejection(deadLetter)}`, {
+      isError: true,
+      isPersistent: true,
+    });
   }, [deadLetter, showToast]);
   return null;
 }

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { marshallingRecords } from '../../../dev/mock-server/handlers/marshalling';
 import { failRoute } from '../../../test/support/mockApi';
-import { renderStaffScreen } from '../../../test/support/renderApp';
+import { renderStaffScreen, restartPhoneApp } from '../../../test/support/renderApp';
 import { pressControl } from '../../../test/support/userActions';
 
 function renderOverview(locationAccess = 'granted') {
@@ -23,6 +23,17 @@ it('explains the use of location, then starts the duty and tracking', async () =
 
   await screen.findByText('On duty');
   expect([marshallingRecords.isOnDuty, location.isTracking()]).toEqual([true, true]);
+});
+
+it('shows the duty on Home after a restart', async () => {
+  const services = await renderOverview();
+  await pressControl('Go on duty');
+  await screen.findByText('On duty');
+
+  await restartPhoneApp(services);
+
+  await screen.findByText(/^Staff console/);
+  expect(await screen.findByText('On duty')).toBeOnTheScreen();
 });
 
 it('ends the duty after a confirmation', async () => {

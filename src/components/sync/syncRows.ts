@@ -103,6 +103,8 @@ function describeGroup(
         title: `The flag of ${formatHoleName(operation.holeLabel ?? String(operation.holeNumber))}`,
         detail: formatLocalDate(operation.date),
       };
+    case 'mark_group':
+      return { icon: 'golf-tee', title: `Your change to ${operation.groupName}` };
     case 'log_visit':
       return {
         icon: 'clipboard-check-outline',

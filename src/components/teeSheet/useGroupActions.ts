@@ -1,7 +1,6 @@
 import { compact, upperFirst } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
 
-import type { AbsenceRequest, TeeSheetGroup } from '@/api/generated';
+import type { TeeSheetGroup } from '@/api/generated';
 import { type MenuItem, useActionRunner } from '@/components/common';
 import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 import { useTeeSheetChanges } from '@/hooks/teeSheet/useTeeSheetChanges';
@@ -9,6 +8,7 @@ import { useTeeSheetChanges } from '@/hooks/teeSheet/useTeeSheetChanges';
 import type { SheetDialogState } from './dialogs/SheetDialog';
 import { findGroupBehind, type SheetDay } from './sheetDay';
 import { formatGroupName } from './sheetWording';
+import { useMarkActions } from './useMarkActions';
 import { useUndoableAction } from './useUndoableAction';
 
 type ActionName =
@@ -41,36 +41,12 @@ export function useGroupActions(
   day: SheetDay,
   { onOpenDialog, onOpenFlight, onGroupHandled }: Handlers,
 ): { isPending: boolean; getActions: (group: TeeSheetGroup) => GroupActions } {
-  const changes = useTeeSheetChanges(useStaffCourse().id);
+  const courseId = useStaffCourse().id;
+  const changes = useTeeSheetChanges(courseId);
+  const { isPending, sendCommand, setAbsence } = useMarkActions(courseId, onGroupHandled);
   const { runAction } = useUndoableAction();
   const runRequest = useActionRunner();
   const formatName = (group: TeeSheetGroup): string => upperFirst(formatGroupName(group));
-
-  function sendCommand(
-    group: TeeSheetGroup,
-    type: 'tee_off' | 'return_to_waiting',
-    outcome: string,
-  ): void {
-    const id = randomUUID();
-    runAction(
-      `${formatName(group)} ${outcome}`,
-      () => changes.sendCommand(group.id, { id, type }).then(onGroupHandled),
-      () => changes.undoCommand(group.id, id),
-    );
-  }
-
-  function setAbsence(
-    group: TeeSheetGroup,
-    absence: AbsenceRequest['absence'],
-    outcome: string,
-  ): void {
-    const flightIds = [group.id];
-    runAction(
-      `${formatName(group)} ${outcome}`,
-      () => changes.setAbsence({ flightIds, absence }).then(onGroupHandled),
-      () => changes.setAbsence({ flightIds, absence: group.absence }),
-    );
-  }
 
   function swapGroups(first: TeeSheetGroup, second: TeeSheetGroup): void {
     const setTeeTimes = (firstTime: number, secondTime: number): Promise<unknown> =>
@@ -163,5 +139,5 @@ export function useGroupActions(
     };
   }
 
-  return { isPending: changes.isPending, getActions };
+  return { isPending: isPending || changes.isPending, getActions };
 }

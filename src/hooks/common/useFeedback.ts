@@ -12,6 +12,8 @@ export interface ConfirmOptions {
 
 export interface ToastOptions {
   isError?: boolean;
+  /** Stays until it is dismissed or the next action starts. It replaces `action`. */
+  isPersistent?: boolean;
   /** For a message that reports neither a success nor an error. */
   icon?: IconName;
   action?: { label: string; onPress: () => void };
@@ -20,11 +22,12 @@ export interface ToastOptions {
 export interface Feedback {
   confirm: (options: ConfirmOptions) => Promise<boolean>;
   showToast: (message: string, options?: ToastOptions) => void;
+  dismissPersistentToast: () => void;
 }
 
 export const FeedbackContext = createContext<Feedback | null>(null);
 
-function useFeedback(): Feedback {
+export function useFeedback(): Feedback {
   const feedback = use(FeedbackContext);
   if (!feedback) throw new Error('useConfirm and useToast require a FeedbackProvider ancestor.');
   return feedback;

@@ -12,6 +12,11 @@ interface DutyControls {
   endDuty: () => Promise<void>;
 }
 
+/** The club at which this phone is on duty. */
+export function useDutyClubId(): string | undefined {
+  return useStore(useFlightClient().duty.store, (state) => state.duty?.clubId);
+}
+
 /** For staff screens in the phone app. */
 export function useDuty(): DutyControls {
   const { duty } = useFlightClient();
@@ -22,7 +27,7 @@ export function useDuty(): DutyControls {
   );
 
   return {
-    isOnDuty: useStore(duty.store, (state) => state.duty?.clubId === clubId),
+    isOnDuty: useDutyClubId() === clubId,
     start: useMutation({ mutationFn: () => duty.startDuty({ clubId, courseId, linkedCourseIds }) }),
     endDuty: () => duty.endDuty(),
   };

@@ -9,6 +9,7 @@ import type { DeadLetter, Operation, QueuedOperation } from '@/services/flight/o
 
 import { useCourseChanges } from '../courses/useCourseChanges';
 import { useOutboxClient, useOutboxState, useStaffOperation } from '../outbox/useOutboxClient';
+import { useStaffQueryPersistence } from '../staff/useStaffQueryPersistence';
 
 /** Shows the response to a delivered flag at once, so that the flag does not jump back. */
 function useSavedFlags(): void {
@@ -20,8 +21,9 @@ function useSavedFlags(): void {
         if (!savedFlags || savedFlags === previous.savedFlags) return;
         const { courseId, date, flags } = savedFlags;
         const queryKey = getFlagsQueryKey({ path: { courseId }, query: { date } });
-        void queryClient.cancelQueries({ queryKey }, { revert: false });
         queryClient.setQueryData(queryKey, { date, flags });
+        // A request in progress may have been answered before the flag was saved.
+        if (queryClient.isFetching({ queryKey })) void queryClient.refetchQueries({ queryKey });
       }),
     [queryClient, store],
   );
@@ -35,7 +37,7 @@ export function useFlags(courseId: string, date: string): UseQueryResult<DailyFl
     refetchAfterChange(queryClient, options.queryKey),
   );
   useSavedFlags();
-  return useQuery(options);
+  return useQuery({ ...options, ...useStaffQueryPersistence() });
 }
 
 type FlagOperation = Operation & { type: 'set_flag' };

@@ -1,12 +1,14 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@fairpace/domain';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { FlightUpdate, TeeSheet } from '@/api/generated';
 import { getTeeSheetOptions } from '@/api/generated/@tanstack/react-query.gen';
+import type { QueryState } from '@/api/queryState';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
 import { getServerTime } from '@/stores/clockStore';
 
 import { useSocketEvent } from '../common/useSocket';
+import { useStaffQueryPersistence } from '../staff/useStaffQueryPersistence';
 
 /** The interval of a phone's fixes, which move the group ahead out of range. */
 const TEE_REFETCH_INTERVAL_MS = 15 * MS_PER_SECOND;
@@ -34,7 +36,7 @@ function applyTeeGroups(day: TeeSheet, tee: TeeSheet): TeeSheet {
   return { ...tee, groups };
 }
 
-export function useTeeSheet(courseId: string, date: string): UseQueryResult<TeeSheet, unknown> {
+export function useTeeSheet(courseId: string, date: string): QueryState<TeeSheet> {
   const client = useQueryClient();
   const dayOptions = getTeeSheetOptions({ path: { courseId }, query: { date } });
   const refetchDay = (): void => void refetchAfterChange(client, dayOptions.queryKey);
@@ -42,7 +44,11 @@ export function useTeeSheet(courseId: string, date: string): UseQueryResult<TeeS
     ...getTeeSheetOptions({ path: { courseId }, query: { date, scope: 'tee' } }),
     refetchInterval: TEE_REFETCH_INTERVAL_MS,
   });
-  const query = useQuery({ ...dayOptions, refetchInterval: DAY_REFETCH_INTERVAL_MS });
+  const query = useQuery({
+    ...dayOptions,
+    refetchInterval: DAY_REFETCH_INTERVAL_MS,
+    ...useStaffQueryPersistence(),
+  });
 
   useSocketEvent('connect', refetchDay);
   useSocketEvent('teeSheet:update', refetchDay);
@@ -52,7 +58,14 @@ export function useTeeSheet(courseId: string, date: string): UseQueryResult<TeeS
   });
 
   const isTeeNewer = teeQuery.dataUpdatedAt > query.dataUpdatedAt;
-  return query.data && teeQuery.data && isTeeNewer
-    ? { ...query, data: applyTeeGroups(query.data, teeQuery.data) }
-    : query;
+  return {
+    data:
+      query.data && teeQuery.data && isTeeNewer
+        ? applyTeeGroups(query.data, teeQuery.data)
+        : query.data,
+    dataUpdatedAt: Math.max(query.dataUpdatedAt, teeQuery.dataUpdatedAt),
+    // The frequent poll is the first to notice a signal that is too weak.
+    error: query.error ?? teeQuery.error,
+    refetch: () => Promise.all([query.refetch(), teeQuery.refetch()]),
+  };
 }

@@ -3,18 +3,15 @@ import { useMutation } from '@tanstack/react-query';
 import {
   type AbsenceRequest,
   type BookingsRequest,
-  type FlightCommandRequest,
   type FlightMerge,
   issuePoster,
   mergeFlights,
   type Poster,
   saveBookings,
-  sendFlightCommand,
   separateFlight,
   setGroupAbsence,
   setTeeTimes,
   type TeeTimesRequest,
-  undoFlightCommand,
 } from '@/api/generated';
 
 import type { Mutation } from '../common/useIdempotentMutation';
@@ -25,8 +22,6 @@ interface TeeSheetChanges {
   saveBookings: (body: BookingsRequest) => Promise<unknown>;
   setAbsence: (body: AbsenceRequest) => Promise<unknown>;
   setTeeTimes: (body: TeeTimesRequest) => Promise<unknown>;
-  sendCommand: (flightId: string, body: FlightCommandRequest) => Promise<unknown>;
-  undoCommand: (flightId: string, commandId: string) => Promise<unknown>;
   separateFlight: (mergedFlightId: string) => Promise<unknown>;
 }
 
@@ -51,10 +46,6 @@ export function useTeeSheetChanges(courseId: string): TeeSheetChanges {
     saveBookings: (body) => mutateAsync(() => saveBookings({ path, body })),
     setAbsence: (body) => mutateAsync(() => setGroupAbsence({ path, body })),
     setTeeTimes: (body) => mutateAsync(() => setTeeTimes({ path, body })),
-    sendCommand: (flightId, body) =>
-      mutateAsync(() => sendFlightCommand({ path: { flightId }, body })),
-    undoCommand: (flightId, commandId) =>
-      mutateAsync(() => undoFlightCommand({ path: { flightId, commandId } })),
     separateFlight: (mergedFlightId) =>
       mutateAsync(() => separateFlight({ path: { courseId, mergedFlightId } })),
   };

@@ -133,6 +133,17 @@ it('reports a queued flag that the server refuses after a restart', async () => 
   ).toBeOnTheScreen();
 });
 
+it('puts a cleared flag back with Undo', async () => {
+  flagRecords.flags = [CENTRE_FLAG];
+  await renderFlags();
+  await pressControl('Clear the flag of hole 1');
+  await waitFor(() => expect(flagRecords.flags).toEqual([]));
+
+  await pressControl('Undo');
+
+  await waitFor(() => expect(flagRecords.flags).toEqual([CENTRE_FLAG]));
+});
+
 it('warns before signing out with an unsent flag', async () => {
   await renderFlags();
   await screen.findByText('No flag yet');

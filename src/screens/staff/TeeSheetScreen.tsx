@@ -19,10 +19,12 @@ import { createSheetDay } from '@/components/teeSheet/sheetDay';
 import { useNow } from '@/hooks/common/useNow';
 import { useCourseToday } from '@/hooks/courses/useCourseToday';
 import { useStaffCourse, useStaffScope } from '@/hooks/staff/useStaffScope';
+import { useQueuedMarks } from '@/hooks/teeSheet/useGroupMarks';
 import { setStarterTeeKey, useStarterTeeKey } from '@/hooks/teeSheet/useStarterTeeKey';
 import { useTeeSheet } from '@/hooks/teeSheet/useTeeSheet';
 import type { StaffScreenProps } from '@/navigation/staff/types';
-import { formatClockTime, formatLocalDate, joinDetails } from '@/utils';
+import { applyGroupMarks } from '@/services/flight/outbox/groupMarks';
+import { formatClockTime, formatCount, formatLocalDate, joinDetails } from '@/utils';
 
 const CLOCK_INTERVAL_MS = 10 * MS_PER_SECOND;
 
@@ -38,7 +40,8 @@ export default function TeeSheetScreen({
   const [dialog, setDialog] = useState<SheetDialogState>();
   const date = z.iso.date().safeParse(route.params?.date).data ?? today;
   const query = useTeeSheet(course.id, date);
-  const day = query.data && createSheetDay(query.data, today, now);
+  const queuedMarks = useQueuedMarks();
+  const day = query.data && createSheetDay(applyGroupMarks(query.data, queuedMarks), today, now);
   const lastTeeKey = useStarterTeeKey();
   const tee =
     day?.tees.find(({ key }) => key === (route.params?.tee ?? lastTeeKey)) ?? day?.tees[0];
@@ -73,6 +76,9 @@ export default function TeeSheetScreen({
     >
       <QueryView
         query={query}
+        pendingSummary={
+          queuedMarks.length > 0 ? `${formatCount(queuedMarks.length, 'change')} unsent` : undefined
+        }
         skeleton={
           <Column gap="md">
             <SkeletonTiles />

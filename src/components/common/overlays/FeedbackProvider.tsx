@@ -28,6 +28,7 @@ export default function FeedbackProvider({ children }: FeedbackProviderProps): R
         return new Promise((resolve) => setConfirmation({ ...options, resolve }));
       },
       showToast: (message, options) => setToast({ message, ...options }),
+      dismissPersistentToast: () => setToast((shown) => (shown?.isPersistent ? undefined : shown)),
     }),
     [],
   );

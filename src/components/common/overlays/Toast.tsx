@@ -36,13 +36,15 @@ export default function Toast({ toast, onDismiss }: ToastProps): ReactElement {
     useBreakpoint() === 'compact'
       ? { top: insets.top + spacing.md }
       : { bottom: insets.bottom + ACTION_BAR_CLEARANCE };
-  const { message, isError, action, icon = isError ? 'alert-circle' : 'check-circle' } = toast;
+  const { message, isError, icon = isError ? 'alert-circle' : 'check-circle' } = toast;
+  const action = toast.isPersistent ? { label: 'OK', onPress: onDismiss } : toast.action;
   const backgroundColor = isError ? tones.behind.solid : colors.inverseSurface;
   const textColor = isError ? tones.behind.onSolid : colors.inverseOnSurface;
   const accentColor = isError ? tones.behind.onSolid : colors.inversePrimary;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
+    if (toast.isPersistent) return undefined;
     const timer = setTimeout(
       onDismiss,
       toast.isError || toast.action ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS,

@@ -1,10 +1,5 @@
-import { getErrorMessage } from '@/api/errors';
-import {
-  type ConfirmOptions,
-  type ToastOptions,
-  useConfirm,
-  useToast,
-} from '@/hooks/common/useFeedback';
+import { getErrorMessage, isConnectionError } from '@/api/errors';
+import { type ConfirmOptions, type ToastOptions, useFeedback } from '@/hooks/common/useFeedback';
 
 interface ActionOptions {
   confirmation?: ConfirmOptions;
@@ -19,8 +14,7 @@ interface ActionOptions {
  * the callbacks of `mutate`, the toast also appears when the result unmounts the caller.
  */
 export function useActionRunner(): (options: ActionOptions) => void {
-  const confirm = useConfirm();
-  const showToast = useToast();
+  const { confirm, showToast, dismissPersistentToast } = useFeedback();
 
   async function runAction({
     confirmation,
@@ -29,11 +23,13 @@ export function useActionRunner(): (options: ActionOptions) => void {
     successAction,
   }: ActionOptions): Promise<void> {
     if (confirmation && !(await confirm(confirmation))) return;
+    dismissPersistentToast();
     try {
       await sendRequest();
       if (successMessage) showToast(successMessage, { action: successAction });
     } catch (error) {
-      showToast(getErrorMessage(error), { isError: true });
+      // A request times out long after the press, when the phone can be back in a pocket.
+      showToast(getErrorMessage(error), { isError: true, isPersistent: isConnectionError(error) });
     }
   }
 

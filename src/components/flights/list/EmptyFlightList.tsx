@@ -26,8 +26,8 @@ export default function EmptyFlightList({
   return (
     <EmptyView
       illustration="flag"
-      title="The course is clear"
-      message="A flight appears here as soon as a golfer starts a round in the app."
+      title="No known groups out"
+      message="A group appears here once it is on the tee sheet, or a golfer starts a round in the app."
       action={{ label: 'Add a group', icon: 'plus', variant: 'tonal', onPress: onAddGroup }}
     />
   );

@@ -2,6 +2,8 @@ import type { Fix, FlightInput, LatLng, ScoreChanges, Timestamp } from '@fairpac
 
 import type { ErrorResponse, HelpReason, SkipAnswerRequest, VisitRequest } from '@/api/generated';
 
+import type { GroupMark } from './groupMarks';
+
 export type CommandContent =
   | { type: 'tee_off' | 'finish' | 'resume' | 'return_to_waiting' }
   | { type: 'set_hole'; holeNumber: number };
@@ -56,6 +58,7 @@ export interface FlagChange {
 
 export type StaffOperationContent =
   | ({ type: 'set_flag' } & FlagChange)
+  | { type: 'mark_group'; mark: GroupMark; groupName: string }
   | { type: 'log_visit'; visitedFlightId: string; visit: Omit<VisitRequest, 'at'> }
   | { type: 'undo_visit'; visitedFlightId: string; visitId: string };
 

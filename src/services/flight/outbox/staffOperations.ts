@@ -1,5 +1,6 @@
 import { deleteVisit, logVisit, setFlags } from '@/api/generated';
 
+import { sendGroupMark } from './groupMarks';
 import type { StaffOperation } from './operations';
 import type { FlightStore } from '../flightStore';
 
@@ -17,6 +18,9 @@ export async function sendStaffOperation(
       });
       return store.setState({ savedFlags: { ...data, courseId } });
     }
+    case 'mark_group':
+      await sendGroupMark(operation);
+      return;
     case 'log_visit': {
       const { visitedFlightId: flightId, visit, at } = operation;
       await logVisit({ path: { flightId }, body: { ...visit, at } });
