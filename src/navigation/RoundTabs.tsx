@@ -5,11 +5,11 @@ import { HillFooter, type NavigationItem } from '@/components/layout';
 import { useFlightCompletion } from '@/components/activeFlight/useFlightCompletion';
 import { ScoreSheetProvider, useScoreSheet } from '@/components/scorecard';
 import { useActiveFlightMessages } from '@/hooks/activeFlight/useActiveFlightMessages';
-import FlightsAheadScreen from '@/screens/golfer/FlightsAheadScreen';
-import HoleScreen from '@/screens/golfer/HoleScreen';
-import LiveChallengeScreen from '@/screens/golfer/LiveChallengeScreen';
-import MessagesScreen from '@/screens/golfer/MessagesScreen';
-import ScorecardScreen from '@/screens/golfer/ScorecardScreen';
+import FlightsAheadScreen from '@/screens/golfer/round/FlightsAheadScreen';
+import HoleScreen from '@/screens/golfer/round/HoleScreen';
+import LiveChallengeScreen from '@/screens/golfer/round/LiveChallengeScreen';
+import MessagesScreen from '@/screens/golfer/round/MessagesScreen';
+import ScorecardScreen from '@/screens/golfer/round/ScorecardScreen';
 
 import type { RoundTabParamList } from './types';
 

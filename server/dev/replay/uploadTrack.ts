@@ -9,7 +9,7 @@ import {
 import { chunk } from 'es-toolkit';
 
 import type { SignInResponse } from '#server/auth/auth.schemas';
-import type { CourseSetup } from '#server/courses/setup/courseSetup.schemas';
+import type { CourseSetup } from '#server/courses/courseSetup.schemas';
 import type { Flight } from '#server/flights/schemas/flights.schemas';
 
 import type { ApiClient } from '../apiClient.ts';

@@ -9,7 +9,7 @@ import { ClubsRepository } from '#server/clubs/clubs.repository';
 import type { PublishedCourse } from '#server/courses/courses.schemas';
 import { CoursesService } from '#server/courses/courses.service';
 import { CourseSetupService } from '#server/courses/setup/courseSetup.service';
-import { FlagsRepository } from '#server/courses/flags/flags.repository';
+import { FlagsRepository } from '#server/courses/state/flags.repository';
 import { getLocalDate } from '#server/courses/localTime';
 import type { ClubRole } from '#server/database/schema/index';
 import { UsersRepository } from '#server/users/users.repository';

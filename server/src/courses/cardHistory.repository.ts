@@ -11,7 +11,7 @@ import { isEqual } from 'es-toolkit';
 
 import { Database } from '../database/database.ts';
 import { replacedCards } from '../database/schema/index.ts';
-import type { CourseSetup } from './setup/courseSetup.schemas.ts';
+import type { CourseSetup } from './courseSetup.schemas.ts';
 
 function findCards(draft: CourseDraft): CourseCards | null {
   const course = completeCourse(draft);

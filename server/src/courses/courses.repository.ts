@@ -25,7 +25,7 @@ import {
   holes,
 } from '../database/schema/index.ts';
 import { COURSE_NINES, IS_IN_USE } from './courses.sql.ts';
-import type { CourseSetup } from './setup/courseSetup.schemas.ts';
+import type { CourseSetup } from './courseSetup.schemas.ts';
 import { createHoleDraftFromRows } from './layout/holeRows.ts';
 import { createSearchText } from './searchText.ts';
 

@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 
 import { Database } from '../database/database.ts';
 import { ApiError } from '../errors/apiError.ts';
-import { ConditionsRepository } from './conditions/conditions.repository.ts';
+import { ConditionsRepository } from './state/conditions.repository.ts';
 import {
   type ClubCourse,
   CoursesRepository,

@@ -23,7 +23,7 @@ import { AssignmentsService } from './flights/assignments.service.ts';
 import { EventFlightsService } from './flights/eventFlights.service.ts';
 import { LeaderboardService } from './leaderboard/leaderboard.service.ts';
 import { StandingsService } from './leaderboard/standings.service.ts';
-import { requireTeamSizes } from './participants/participantChecks.ts';
+import { requireTeamSizes } from './state/participantChecks.ts';
 import { ParticipantsService } from './participants/participants.service.ts';
 
 @Injectable()

@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { createSaltmarshLinksCourse } from '../../dev/demoCourses/index.ts';
-import { ConditionsRepository } from '../../src/courses/conditions/conditions.repository.ts';
+import { ConditionsRepository } from '../../src/courses/state/conditions.repository.ts';
 import { CoursesRepository } from '../../src/courses/courses.repository.ts';
 import { CoursesService } from '../../src/courses/courses.service.ts';
 import { Database } from '../../src/database/database.ts';

@@ -10,7 +10,7 @@ import {
   serializeOsmXml,
   serializeOverpassJson,
 } from '../../dev/demoCourses/osmFiles.ts';
-import { courseDraftSchema } from '../../src/courses/setup/courseSetup.schemas.ts';
+import { courseDraftSchema } from '../../src/courses/courseSetup.schemas.ts';
 import { exportCourse } from '../../src/courses/setup/exportCourse.ts';
 import { ApiError } from '../../src/errors/apiError.ts';
 import {

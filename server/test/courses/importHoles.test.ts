@@ -8,7 +8,7 @@ import {
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
-import { courseDraftSchema } from '../../src/courses/setup/courseSetup.schemas.ts';
+import { courseDraftSchema } from '../../src/courses/courseSetup.schemas.ts';
 import {
   createCircleWay,
   createHoleWay,

@@ -2,7 +2,7 @@ import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { seedEmptyDatabase } from '../../dev/seed/demoData.ts';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../dev/seed/logins.ts';
-import { FlagsRepository } from '../../src/courses/flags/flags.repository.ts';
+import { FlagsRepository } from '../../src/courses/state/flags.repository.ts';
 import { clubs } from '../../src/database/schema/index.ts';
 import { createApiClient } from '../support/accounts.ts';
 import { useTestServer } from '../support/testServer.ts';

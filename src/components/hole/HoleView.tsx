@@ -13,15 +13,15 @@ import { useLocationAccess } from '@/hooks/location/useLocation';
 import { isUnread } from '@/services/flight/messages';
 import { spacing } from '@/theme';
 
-import BrowsingPrompt from './BrowsingPrompt';
+import BrowsingPrompt from './prompts/BrowsingPrompt';
 import HoleAverageChip from './HoleAverageChip';
 import LiveHoleMap, { MIN_BUTTON_AREA_HEIGHT, MIN_MAP_AREA_HEIGHT } from './LiveHoleMap';
-import MessagePrompt from './MessagePrompt';
+import MessagePrompt from './prompts/MessagePrompt';
 import PaceBanner, { PACE_BANNER_HEIGHT } from './PaceBanner';
 import ResetOnBlur from './ResetOnBlur';
-import RoundMenu from './RoundMenu';
-import RoundPrompt from './RoundPrompt';
-import UnsentHelpPrompt from './UnsentHelpPrompt';
+import RoundMenu from './menu/RoundMenu';
+import RoundPrompt from './prompts/RoundPrompt';
+import UnsentHelpPrompt from './prompts/UnsentHelpPrompt';
 
 interface HoleViewProps {
   hole: Hole;

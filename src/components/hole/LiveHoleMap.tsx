@@ -11,12 +11,12 @@ import { useLocationAccess, usePosition } from '@/hooks/location/useLocation';
 import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
-import HazardList from './HazardList';
-import HoleDistances from './HoleDistances';
+import HazardList from './distances/HazardList';
+import HoleDistances from './distances/HoleDistances';
 import type { PositionStatus } from './PositionStatusCard';
-import ShotCard, { SHOT_CARD_HEIGHT } from './ShotCard';
+import ShotCard, { SHOT_CARD_HEIGHT } from './distances/ShotCard';
 import { SIDE_PANEL_WIDTH } from './SidePanel';
-import { useShotMeasurement } from './useShotMeasurement';
+import { useShotMeasurement } from './distances/useShotMeasurement';
 
 interface LiveHoleMapProps {
   hole: Hole;

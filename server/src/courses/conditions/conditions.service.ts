@@ -2,7 +2,7 @@ import { findConditionProblem, type HoleCondition, listLinkedCourses } from '@fa
 import { Injectable } from '@nestjs/common';
 
 import { ApiError } from '../../errors/apiError.ts';
-import { ConditionsRepository } from './conditions.repository.ts';
+import { ConditionsRepository } from '../state/conditions.repository.ts';
 import type { ConditionRequest } from './conditions.schemas.ts';
 import { CoursesRepository, WITHOUT_MAP_AREAS } from '../courses.repository.ts';
 import { CoursesService } from '../courses.service.ts';

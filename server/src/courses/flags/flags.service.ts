@@ -5,8 +5,8 @@ import { ApiError } from '../../errors/apiError.ts';
 import { CourseDirectoryService } from '../directory/courseDirectory.service.ts';
 import { CourseNotifier } from '../courseNotifier.ts';
 import { CourseSetupService } from '../setup/courseSetup.service.ts';
-import { FlagPlacement } from './flagPlacement.ts';
-import { FlagsRepository } from './flags.repository.ts';
+import { FlagPlacement } from '../state/flagPlacement.ts';
+import { FlagsRepository } from '../state/flags.repository.ts';
 import type { DailyFlags, DatedFlag, FlagsRequest } from './flags.schemas.ts';
 import { getLocalDate } from '../localTime.ts';
 

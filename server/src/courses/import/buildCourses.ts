@@ -12,13 +12,13 @@ import {
 } from '@fairpace/domain';
 import { groupBy, sortBy } from 'es-toolkit';
 
-import type { ImportedCourse } from '../setup/courseSetup.schemas.ts';
+import type { ImportedCourse } from '../courseSetup.schemas.ts';
 import { buildHole } from './buildHole.ts';
 import { getNineLabel } from './combineNines.ts';
 import { appendNameSuffix, inferCourseSettings, inferSiteSettings } from './courseSettings.ts';
 import { listCourseWarnings } from './courseWarnings.ts';
 import type { CourseHole } from './groupCourses.ts';
-import { limitGeometrySize } from './limitGeometry.ts';
+import { limitGeometrySize } from './geometry/limitGeometry.ts';
 import type { SceneryIndex } from './scenery.ts';
 import {
   estimateHoleCount,

@@ -8,7 +8,7 @@ import { sortBy } from 'es-toolkit';
 
 import { findNineName } from './courseSettings.ts';
 import type { CourseHole } from './groupCourses.ts';
-import { SpatialIndex } from './spatialIndex.ts';
+import { SpatialIndex } from './geometry/spatialIndex.ts';
 
 /** The nines of one club meet somewhere, though not always at their first and last holes. */
 const MAX_GAP_METERS = 600;

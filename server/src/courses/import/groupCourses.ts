@@ -6,7 +6,7 @@ import { parseCourseName, parseLabelPrefix } from './holeTags.ts';
 import type { Tags } from './mapFeatures.ts';
 import type { MatchedHole } from './matchShapes.ts';
 import type { Shape } from './shapes.ts';
-import { SpatialIndex } from './spatialIndex.ts';
+import { SpatialIndex } from './geometry/spatialIndex.ts';
 
 const LINK_RANGE_METERS = 1200;
 const MAX_WALK_METERS = 300;

@@ -9,12 +9,12 @@ import {
 } from '@fairpace/domain';
 import { groupBy, maxBy } from 'es-toolkit';
 
-import { getPointKey, isClosedLine } from './assembleRings.ts';
-import { simplifyLine } from './cleanGeometry.ts';
+import { getPointKey, isClosedLine } from './geometry/assembleRings.ts';
+import { simplifyLine } from './geometry/cleanGeometry.ts';
 import { parseCourseName, parseHoleNumbers } from './holeTags.ts';
 import type { PlayFeature, Tags } from './mapFeatures.ts';
 import { findCoordinateFault, type SkippedFeature, type SkipReason } from './skippedFeatures.ts';
-import { SpatialIndex } from './spatialIndex.ts';
+import { SpatialIndex } from './geometry/spatialIndex.ts';
 
 const MAX_PARTS_PER_HOLE = 10;
 const SAME_GREEN_RADIUS_METERS = 20;

@@ -2,7 +2,7 @@ import { type CourseDraft, findMissingPoint } from '@fairpace/domain';
 import { countBy, groupBy, partition, sortBy, sumBy } from 'es-toolkit';
 
 import { ApiError } from '../../errors/apiError.ts';
-import type { ImportedCourse } from '../setup/courseSetup.schemas.ts';
+import type { ImportedCourse } from '../courseSetup.schemas.ts';
 import {
   buildCombination,
   buildCourses,

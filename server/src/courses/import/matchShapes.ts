@@ -12,7 +12,7 @@ import {
 import { createHoleLine, type HoleLine } from './holeLines.ts';
 import { parseHoleNumbers } from './holeTags.ts';
 import type { Shape } from './shapes.ts';
-import { SpatialIndex } from './spatialIndex.ts';
+import { SpatialIndex } from './geometry/spatialIndex.ts';
 
 export interface MatchedHole extends HoleLine {
   green: Shape | undefined;

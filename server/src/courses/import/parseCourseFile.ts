@@ -3,13 +3,13 @@ import { decodeBuffer } from 'encoding-sniffer';
 import * as z from 'zod';
 
 import { ApiError } from '../../errors/apiError.ts';
-import type { ImportedCourse } from '../setup/courseSetup.schemas.ts';
+import type { ImportedCourse } from '../courseSetup.schemas.ts';
 import { importFeatures } from './importFeatures.ts';
-import { parseJson, parseValue } from './parseJson.ts';
-import { readExportedCourse } from './readExportedCourse.ts';
-import { readGeoJson } from './readGeoJson.ts';
-import { readOsmXml } from './readOsmXml.ts';
-import { readOverpassJson } from './readOverpassJson.ts';
+import { parseJson, parseValue } from './formats/parseJson.ts';
+import { readExportedCourse } from './formats/readExportedCourse.ts';
+import { readGeoJson } from './formats/readGeoJson.ts';
+import { readOsmXml } from './formats/readOsmXml.ts';
+import { readOverpassJson } from './formats/readOverpassJson.ts';
 
 const documentSchema = z.object({
   type: z.unknown().optional(),

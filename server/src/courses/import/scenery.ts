@@ -17,10 +17,10 @@ import {
 import { bboxClip } from '@turf/bbox-clip';
 import { flatten, range, sortBy } from 'es-toolkit';
 
-import { assembleAreas } from './assembleRings.ts';
-import { cleanArea, clipArea, simplifyLine } from './cleanGeometry.ts';
+import { assembleAreas } from './geometry/assembleRings.ts';
+import { cleanArea, clipArea, simplifyLine } from './geometry/cleanGeometry.ts';
 import type { SceneryFeature, SceneryKind } from './mapFeatures.ts';
-import { SpatialIndex } from './spatialIndex.ts';
+import { SpatialIndex } from './geometry/spatialIndex.ts';
 
 /** About half the width of a phone's view of a long hole. */
 const SCENERY_MARGIN_METERS = 150;

@@ -10,12 +10,12 @@ import {
 } from '@fairpace/domain';
 import { flatten, partition, uniqBy } from 'es-toolkit';
 
-import { assembleAreas, getPointKey } from './assembleRings.ts';
-import { cleanArea, clipArea } from './cleanGeometry.ts';
+import { assembleAreas, getPointKey } from './geometry/assembleRings.ts';
+import { cleanArea, clipArea } from './geometry/cleanGeometry.ts';
 import type { HoleLine } from './holeLines.ts';
 import type { PlayFeature, PlayKind, Tags } from './mapFeatures.ts';
 import { findCoordinateFault, type SkippedFeature, type SkipReason } from './skippedFeatures.ts';
-import { SpatialIndex } from './spatialIndex.ts';
+import { SpatialIndex } from './geometry/spatialIndex.ts';
 
 /** A river or lake is cut off this far from the holes, outside any view of one hole. */
 const WATER_MARGIN_METERS = 400;

@@ -12,7 +12,7 @@ import { parsePar, parseStrokeIndex } from './holeTags.ts';
 import type { Tags } from './mapFeatures.ts';
 import type { MatchedHole } from './matchShapes.ts';
 import type { Shape } from './shapes.ts';
-import { SpatialIndex } from './spatialIndex.ts';
+import { SpatialIndex } from './geometry/spatialIndex.ts';
 
 /** Longer than any walk from one green to the next. */
 const LINK_RANGE_METERS = 600;

@@ -3,7 +3,7 @@ import { differenceBy, isEqual } from 'es-toolkit';
 
 import { ApiError } from '../../errors/apiError.ts';
 import type { CourseBooking } from '../courses.repository.ts';
-import type { CourseSetup } from './courseSetup.schemas.ts';
+import type { CourseSetup } from '../courseSetup.schemas.ts';
 
 export function requireRevision(
   { id, revision: currentRevision }: CourseSetup,

@@ -15,7 +15,7 @@ import { AllowRoles } from '../../access/accessRules.ts';
 import { IdParam } from '../../http/decorators.ts';
 import { AcceptsFile, FileContent } from '../../http/uploads.ts';
 import { CourseFilesService, GEOJSON_MEDIA_TYPE } from './courseFiles.service.ts';
-import { importedCourseSchema } from './courseSetup.schemas.ts';
+import { importedCourseSchema } from '../courseSetup.schemas.ts';
 
 @Controller()
 export class CourseFilesController {

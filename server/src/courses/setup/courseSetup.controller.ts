@@ -13,7 +13,7 @@ import {
   publishCourseRequestSchema,
   type SaveCourseRequest,
   saveCourseRequestSchema,
-} from './courseSetup.schemas.ts';
+} from '../courseSetup.schemas.ts';
 import { CourseSetupService } from './courseSetup.service.ts';
 
 @Controller()

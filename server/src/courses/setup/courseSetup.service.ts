@@ -24,8 +24,8 @@ import type {
   CreateCourseRequest,
   ParTimesRequest,
   SaveCourseRequest,
-} from './courseSetup.schemas.ts';
-import { FlagPlacement } from '../flags/flagPlacement.ts';
+} from '../courseSetup.schemas.ts';
+import { FlagPlacement } from '../state/flagPlacement.ts';
 import { LayoutService } from '../layout/layout.service.ts';
 import { getLocalDate } from '../localTime.ts';
 

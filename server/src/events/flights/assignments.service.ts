@@ -14,11 +14,11 @@ import {
   getParticipant,
   requireFlightCapacity,
   requireNoScores,
-} from '../participants/participantChecks.ts';
+} from '../state/participantChecks.ts';
 import {
   ParticipantsRepository,
   type StoredParticipant,
-} from '../participants/participants.repository.ts';
+} from '../state/participants.repository.ts';
 import { type EventFlight, EventFlightsRepository } from './eventFlights.repository.ts';
 import type { FlightAssignment } from './eventFlights.schemas.ts';
 import { buildEventRounds } from './eventRounds.ts';

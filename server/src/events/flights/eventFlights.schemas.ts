@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { holeNumberSchema } from '../../courses/holes.schemas.ts';
 import { idSchema, timestampSchema } from '../../http/schemas.ts';
-import { participantSchema } from '../participants/participants.schemas.ts';
+import { participantSchema } from '../state/participants.schemas.ts';
 
 export const startSlotSchema = z
   .object({ teeTime: timestampSchema, startHole: z.int(), shotgunLabel: z.string().nullable() })

@@ -8,7 +8,7 @@ import { FlightsService, type NewFlight } from '../../flights/scheduling/flights
 import { FlightStatesRepository } from '../../flights/state/flightStates.repository.ts';
 import { ScoresNotifier } from '../../rounds/scores/scoresNotifier.ts';
 import type { EventContext } from '../eventEditor.ts';
-import { ParticipantsRepository } from '../participants/participants.repository.ts';
+import { ParticipantsRepository } from '../state/participants.repository.ts';
 import { AssignmentsService } from './assignments.service.ts';
 import { EventFlightsRepository } from './eventFlights.repository.ts';
 import { fitSlotToEvent, getSlotKey, moveToEventDate } from './startSlots.ts';

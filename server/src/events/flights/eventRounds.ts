@@ -13,7 +13,7 @@ import {
 
 import { buildRoundValues } from '../../flights/cards/roundValues.ts';
 import type { EventContext } from '../eventEditor.ts';
-import type { StoredParticipant } from '../participants/participants.repository.ts';
+import type { StoredParticipant } from '../state/participants.repository.ts';
 import type { NewRound } from '../../flights/cards/roundWrites.repository.ts';
 import type { EventFlight } from './eventFlights.repository.ts';
 

@@ -13,8 +13,8 @@ import { getLocalDate, getUtcOffsetMinutes } from '../../courses/localTime.ts';
 import { ApiError } from '../../errors/apiError.ts';
 import { createFieldError } from '../../errors/fieldError.ts';
 import { type EventContext, EventEditor } from '../eventEditor.ts';
-import { ParticipantsRepository } from '../participants/participants.repository.ts';
-import type { Participant } from '../participants/participants.schemas.ts';
+import { ParticipantsRepository } from '../state/participants.repository.ts';
+import type { Participant } from '../state/participants.schemas.ts';
 import { AssignmentsService } from './assignments.service.ts';
 import { EventFlightsRepository } from './eventFlights.repository.ts';
 import type {

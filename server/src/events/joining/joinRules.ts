@@ -2,8 +2,8 @@ import { isActiveParticipant } from '@fairpace/domain';
 import { deburr } from 'es-toolkit';
 import { ApiError } from '../../errors/apiError.ts';
 import type { User } from '../../users/users.schemas.ts';
-import { getParticipant } from '../participants/participantChecks.ts';
-import type { StoredParticipant } from '../participants/participants.repository.ts';
+import { getParticipant } from '../state/participantChecks.ts';
+import type { StoredParticipant } from '../state/participants.repository.ts';
 
 /** An unverified address proves nothing: anyone can register with it. */
 export function findOwnParticipant(

@@ -11,7 +11,7 @@ import {
 } from '../../http/schemas.ts';
 import { eventHeaderSchema } from '../events.schemas.ts';
 import { startSlotSchema } from '../flights/eventFlights.schemas.ts';
-import { participantStatusSchema } from '../participants/participants.schemas.ts';
+import { participantStatusSchema } from '../state/participants.schemas.ts';
 
 export const codeLookupRequestSchema = z
   .object({ code: codeField.describe("A flight's or an event's code") })

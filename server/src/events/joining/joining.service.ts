@@ -18,7 +18,7 @@ import { type EventContext, EventEditor, requireLiveEvent } from '../eventEditor
 import type { CodeTarget } from '../events.repository.ts';
 import { AssignmentsService } from '../flights/assignments.service.ts';
 import { EventFlightsService } from '../flights/eventFlights.service.ts';
-import type { Participant } from '../participants/participants.schemas.ts';
+import type { Participant } from '../state/participants.schemas.ts';
 import { ParticipantsService } from '../participants/participants.service.ts';
 import { CodeLookupService } from './codeLookup.service.ts';
 import type { JoinEventRequest } from './joining.schemas.ts';

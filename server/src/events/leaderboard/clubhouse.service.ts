@@ -4,7 +4,7 @@ import { generateToken, hashToken } from '../../access/tokens.ts';
 import { SERVER_CONFIG, type ServerConfig } from '../../config/serverConfig.ts';
 import { ApiError } from '../../errors/apiError.ts';
 import { SponsorsService } from '../../sponsors/sponsors.service.ts';
-import { ContestsService } from '../contests/contests.service.ts';
+import { ContestsService } from './contests.service.ts';
 import { EventsRepository } from '../events.repository.ts';
 import type { ClubhouseLeaderboard, ClubhouseLink } from './leaderboard.schemas.ts';
 import { areStandingsPublished } from './leaderboard.service.ts';

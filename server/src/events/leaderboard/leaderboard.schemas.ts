@@ -3,9 +3,9 @@ import * as z from 'zod';
 
 import { idSchema } from '../../http/schemas.ts';
 import { sponsorSchema } from '../../sponsors/sponsors.schemas.ts';
-import { contestEntrySchema, contestSchema } from '../contests/contests.schemas.ts';
+import { contestEntrySchema, contestSchema } from './contests.schemas.ts';
 import { eventHeaderSchema } from '../events.schemas.ts';
-import { participantStatusSchema } from '../participants/participants.schemas.ts';
+import { participantStatusSchema } from '../state/participants.schemas.ts';
 
 const standingSchema = z.object({
   playerNumber: z.int(),

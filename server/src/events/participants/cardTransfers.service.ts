@@ -7,9 +7,12 @@ import { type EventContext, EventEditor } from '../eventEditor.ts';
 import { AssignmentsService } from '../flights/assignments.service.ts';
 import { EventFlightsRepository } from '../flights/eventFlights.repository.ts';
 import { EventFlightsService } from '../flights/eventFlights.service.ts';
-import { getParticipant } from './participantChecks.ts';
-import { ParticipantsRepository, type StoredParticipant } from './participants.repository.ts';
-import type { CardSwapRequest } from './participants.schemas.ts';
+import { getParticipant } from '../state/participantChecks.ts';
+import {
+  ParticipantsRepository,
+  type StoredParticipant,
+} from '../state/participants.repository.ts';
+import type { CardSwapRequest } from '../state/participants.schemas.ts';
 import { RoundWritesRepository } from '../../flights/cards/roundWrites.repository.ts';
 import { FlightsService } from '../../flights/scheduling/flights.service.ts';
 

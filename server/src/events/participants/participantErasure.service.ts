@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { EventEditor } from '../eventEditor.ts';
 import { AssignmentsService } from '../flights/assignments.service.ts';
 import { StandingsService } from '../leaderboard/standings.service.ts';
-import { ParticipantsRepository } from './participants.repository.ts';
+import { ParticipantsRepository } from '../state/participants.repository.ts';
 
 /** What an account deletion does to an event. */
 @Injectable()

@@ -14,7 +14,7 @@ import {
   participantSchema,
   type ParticipantStatusRequest,
   participantStatusRequestSchema,
-} from './participants.schemas.ts';
+} from '../state/participants.schemas.ts';
 import { ParticipantsService } from './participants.service.ts';
 
 @Controller('events/:eventId/participants')

@@ -11,9 +11,12 @@ import { ApiError } from '../../errors/apiError.ts';
 import { validateTeeSetId } from '../../flights/scheduling/flightPlans.ts';
 import { type EventContext, EventEditor } from '../eventEditor.ts';
 import { AssignmentsService } from '../flights/assignments.service.ts';
-import { getParticipant, requireTeamSizes } from './participantChecks.ts';
-import { ParticipantsRepository, type StoredParticipant } from './participants.repository.ts';
-import type { Participant, ParticipantRequest } from './participants.schemas.ts';
+import { getParticipant, requireTeamSizes } from '../state/participantChecks.ts';
+import {
+  ParticipantsRepository,
+  type StoredParticipant,
+} from '../state/participants.repository.ts';
+import type { Participant, ParticipantRequest } from '../state/participants.schemas.ts';
 
 type ParticipantValues = ParticipantRequest &
   Pick<Participant, 'id'> &

@@ -2,7 +2,7 @@ import { GUEST_NAME } from '@fairpace/domain';
 
 import { getNameKey } from '../../sheets/cells/parseNames.ts';
 import type { RowProblem, SheetPlayer } from '../../sheets/sheets.schemas.ts';
-import type { Participant } from '../participants/participants.schemas.ts';
+import type { Participant } from '../state/participants.schemas.ts';
 
 export interface MatchedPlayer extends SheetPlayer {
   /** Undefined for a new participant. */

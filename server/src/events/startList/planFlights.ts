@@ -6,7 +6,7 @@ import { matchGroups } from '../../sheets/planning/matchGroups.ts';
 import type { EventContext } from '../eventEditor.ts';
 import type { EventFlight } from '../flights/eventFlights.repository.ts';
 import { getEventTime } from '../flights/startSlots.ts';
-import type { Participant } from '../participants/participants.schemas.ts';
+import type { Participant } from '../state/participants.schemas.ts';
 import { isUnnamedGuest, type MatchedPlayer } from './matchParticipants.ts';
 
 export interface ImportTarget extends EventContext {

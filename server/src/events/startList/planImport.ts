@@ -8,7 +8,7 @@ import { compact, countBy, isEqual, partition, pick, uniq } from 'es-toolkit';
 import { findFirstProblem, readPlayers } from '../../sheets/players/readPlayers.ts';
 import type { RowProblem } from '../../sheets/sheets.schemas.ts';
 import { getSlotKey } from '../flights/startSlots.ts';
-import type { Participant } from '../participants/participants.schemas.ts';
+import type { Participant } from '../state/participants.schemas.ts';
 import { type MatchedPlayer, matchGuests, matchParticipants } from './matchParticipants.ts';
 import { type ImportTarget, type PlannedFlight, planFlights } from './planFlights.ts';
 import type { StartListPreview, StartListRequest } from './startList.schemas.ts';

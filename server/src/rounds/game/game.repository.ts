@@ -5,7 +5,7 @@ import { and, count, desc, eq, exists, inArray, type SQL, sql } from 'drizzle-or
 import { Database } from '../../database/database.ts';
 import { getSingleRow } from '../../database/rows.ts';
 import { courses, flights, rounds, scoreEntries } from '../../database/schema/index.ts';
-import { matchOwnCards } from '../roundHistory.repository.ts';
+import { matchOwnCards } from '../history/roundHistory.repository.ts';
 import type { Game, HoleAverage, PlayedCourse } from './game.schemas.ts';
 
 type ScoreSummary = {

@@ -2,8 +2,8 @@ import { countScoreTypes, listHoleScores } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { sortBy, sumBy } from 'es-toolkit';
 
-import type { ScoredRound } from '../golferStatistics.ts';
-import { RoundHistoryService } from '../roundHistory.service.ts';
+import type { ScoredRound } from '../history/golferStatistics.ts';
+import { RoundHistoryService } from '../history/roundHistory.service.ts';
 import { GameRepository } from './game.repository.ts';
 import type { Game, HoleAverage, PlayedCourse, TrendRound } from './game.schemas.ts';
 

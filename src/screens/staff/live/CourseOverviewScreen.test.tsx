@@ -1,0 +1,163 @@
+import { MS_PER_MINUTE } from '@fairpace/domain';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+import {
+  addMockLiveFlight,
+  liveFlightRecords,
+} from '../../../../dev/mock-server/handlers/liveFlights';
+import { addMockMessage } from '../../../../dev/mock-server/handlers/messages';
+import { delayRecords } from '../../../../dev/mock-server/handlers/startDelays';
+import { acknowledgementRecords } from '../../../../dev/mock-server/handlers/suspensions';
+import { failRoute, setOffline } from '../../../../test/support/mockApi';
+import { renderStaffScreen } from '../../../../test/support/renderApp';
+import { pressTexts } from '../../../../test/support/userActions';
+
+const ROW_NAME = / on hole /;
+
+function addQueue() {
+  const slowFlight = addMockLiveFlight({
+    shotgunLabel: '1A',
+    holeMinutes: [23, 2],
+    pace: { delayCause: 'own_pace', blockedFlightCount: 1 },
+  });
+  addMockLiveFlight({
+    shotgunLabel: '1B',
+    holeMinutes: [18],
+    pace: { delayCause: 'flight_ahead' },
+    blockingFlightId: slowFlight.id,
+  });
+}
+
+async function renderOverview(options) {
+  const services = await renderStaffScreen('CourseOverview', { roles: ['marshal'], ...options });
+  await screen.findByLabelText('View');
+  return services;
+}
+
+function listRowLabels() {
+  return screen.getAllByLabelText(ROW_NAME).map(({ props }) => props.accessibilityLabel);
+}
+
+it('says who causes a delay and who is only held up', async () => {
+  addQueue();
+
+  await renderOverview();
+
+  expect(listRowLabels()).toEqual([
+    '1A on hole 2, Behind, +9 min, Holding up 1 flight',
+    '1B on hole 1, Warning, +4 min, Held up by 1A',
+  ]);
+});
+
+it('filters the list by status', async () => {
+  addQueue();
+  await renderOverview();
+
+  await fireEventAsync.press(screen.getByLabelText('Warning: 1'));
+
+  expect(listRowLabels()).toEqual(['1B on hole 1, Warning, +4 min, Held up by 1A']);
+});
+
+it('opens the only flight that needs a marshal', async () => {
+  addQueue();
+  await renderOverview();
+
+  await pressTexts('Message');
+
+  expect(await screen.findByText('1A flight')).toBeOnTheScreen();
+});
+
+it('marks the flight of a new reply', async () => {
+  const flight = addMockLiveFlight();
+  const { socket } = await renderOverview();
+
+  flight.unreadReplyCount = 1;
+  const message = addMockMessage({ senderRole: 'golfer' });
+  await act(async () => socket.emit('message:new', { message }));
+
+  expect(await screen.findByLabelText(/1 unread reply$/)).toBeOnTheScreen();
+});
+
+it('shows that the socket is disconnected', async () => {
+  const { socket } = await renderOverview();
+
+  act(() => socket.disconnect());
+
+  expect(screen.getByText('Connecting')).toBeOnTheScreen();
+});
+
+it('keeps the flights and gives their age while offline', async () => {
+  addQueue();
+  await renderOverview();
+
+  await act(async () => setOffline());
+
+  expect(screen.getByText('Last update just now')).toBeOnTheScreen();
+  expect(listRowLabels()).toHaveLength(2);
+});
+
+it('keeps the text of a broadcast that fails', async () => {
+  failRoute('post', '/courses/:courseId/broadcasts', 500, 'internal_error');
+  await renderOverview();
+
+  await pressTexts('Whole course', 'Message all flights', 'Paths only', 'Send to all');
+
+  expect(await screen.findByText(/wrong on our side/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Buggies on paths only, please.')).toBeOnTheScreen();
+});
+
+it('suspends play although the flights fail to load', async () => {
+  failRoute('get', '/courses/:courseId/flights', 500, 'internal_error');
+  await renderStaffScreen('CourseOverview', { roles: ['marshal'] });
+  await screen.findByText('That did not load');
+
+  await pressTexts('Whole course', 'Suspend play', 'Lightning', 'Suspend now');
+
+  expect(await screen.findByText('Play is suspended')).toBeOnTheScreen();
+  expect(liveFlightRecords.suspensions).toMatchObject([{ reason: 'Lightning. Take shelter now.' }]);
+});
+
+it('delays the waiting flights', async () => {
+  addMockLiveFlight({ holeMinutes: [] });
+  await renderOverview();
+
+  await pressTexts('Whole course', 'Delay waiting flights', '60 min', 'Delay flights');
+
+  expect(await screen.findByText('1 flight delayed by 60 min')).toBeOnTheScreen();
+  expect(delayRecords.delays).toMatchObject([{ minutes: 60 }]);
+});
+
+it('lists the flights that have not acknowledged a suspension', async () => {
+  acknowledgementRecords.unacknowledgedFlights = [
+    addMockLiveFlight({ playerNames: ['Lee Novak'] }),
+  ];
+  await renderOverview();
+
+  await pressTexts('Whole course', 'Suspend play', 'Lightning', 'Suspend now', 'See who');
+
+  expect(await screen.findByText('Lee Novak')).toBeOnTheScreen();
+});
+
+it('marks an unacknowledged flight whose last position is 4 minutes old', async () => {
+  const flight = addMockLiveFlight();
+  flight.lastFix.at -= 4 * MS_PER_MINUTE;
+  acknowledgementRecords.unacknowledgedFlights = [flight, addMockLiveFlight()];
+  await renderOverview();
+
+  await pressTexts('Whole course', 'Suspend play', 'Lightning', 'Suspend now', 'See who');
+
+  expect(await screen.findAllByText('No contact')).toHaveLength(1);
+});
+
+it('numbers the unnamed players of an added group', async () => {
+  await renderOverview();
+
+  await pressTexts('Add a group', '3');
+  await fireEventAsync.changeText(screen.getByLabelText('Names (optional)'), 'Una Marsh, ');
+  await pressTexts('Add group');
+
+  await screen.findByText('Group added');
+  expect(liveFlightRecords.untrackedFlightRequests).toMatchObject([
+    { playerNames: ['Una Marsh', 'Player 2', 'Player 3'], startHole: 1, holeCount: 18 },
+  ]);
+});
