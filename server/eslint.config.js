@@ -2,7 +2,7 @@ import eslint from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
-import { noMutualFolderImports } from './lint/noMutualFolderImports.js';
+import { noMutualDirectoryImports } from './lint/noMutualDirectoryImports.js';
 
 const TEST_FILES = ['**/*.test.ts', 'test/**'];
 
@@ -24,9 +24,17 @@ export default defineConfig([
   {
     files: ['src/**'],
     ignores: TEST_FILES,
-    plugins: { local: { rules: { 'no-mutual-folder-imports': noMutualFolderImports } } },
+    plugins: { local: { rules: { 'no-mutual-directory-imports': noMutualDirectoryImports } } },
     rules: {
-      'local/no-mutual-folder-imports': 'error',
+      'local/no-mutual-directory-imports': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'Identifier[name=/[a-z]Min$/]:not([name=/(delta|gapAhead|[pP]arTime|teeInterval)Min$/])',
+          message: 'End the name of a duration with Minutes. See docs/architecture.md.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {

@@ -52,11 +52,11 @@ export class DayReviewService {
   async getDayReview(courseId: string, date: string): Promise<DayReview> {
     const dayPace = await this.coursePace.getDayPace(courseId, date);
     const { snapshot } = dayPace;
-    const entries = dayPace.flights.filter(
+    const flightResults = dayPace.flights.filter(
       ({ flight, estimate }) =>
         flight.playDate === date && isPlaced(flight) && (estimate || flight.holeLogs.length > 0),
     );
-    const flightIds = entries.map(({ flight }) => flight.id);
+    const flightIds = flightResults.map(({ flight }) => flight.id);
     const [listAccountedHoles, playerNames, interventions] = await Promise.all([
       this.loadAccountedHoles(snapshot),
       this.repository.getPlayerNames(flightIds),
@@ -75,16 +75,16 @@ export class DayReviewService {
       ),
       courseIds: snapshot.courseIds,
       suspensions: snapshot.suspensions,
-      flights: entries.map((entry) => {
-        const { id, teeTime, shotgunLabel, startHole } = entry.flight;
+      flights: flightResults.map((flightResult) => {
+        const { id, teeTime, shotgunLabel, startHole } = flightResult.flight;
         return {
           id,
           teeTime,
           shotgunLabel,
-          startHoleLabel: getHoleLabel(entry.flight, startHole),
+          startHoleLabel: getHoleLabel(flightResult.flight, startHole),
           playerNames: playerNames.get(id) ?? [],
           interventions: interventionsByFlight[id] ?? [],
-          ...describePlay(entry, listAccountedHoles(entry), snapshot),
+          ...describePlay(flightResult, listAccountedHoles(flightResult), snapshot),
         };
       }),
       inferredGroups: dayPace.inferredGroups.flatMap(({ id, teeTime, estimate }) => {
@@ -104,11 +104,15 @@ export class DayReviewService {
     const day = await this.paceRepository.findFlightDay(flightId);
     if (!day) throw new ApiError('not_found', `No flight has id ${flightId}`);
     const { flights, snapshot } = await this.coursePace.getDayPace(day.courseId, day.playDate);
-    const entry = flights.find(({ flight }) => flight.id === flightId);
-    if (!entry || !isTracked(entry.flight)) return { explanation: null };
+    const flightResult = flights.find(({ flight }) => flight.id === flightId);
+    if (!flightResult || !isTracked(flightResult.flight)) return { explanation: null };
 
-    const holes = (await this.loadAccountedHoles(snapshot))(entry);
-    const { waits, ...explanation } = explainDelay(entry.flight, holes, entry.pace.deltaMin);
+    const holes = (await this.loadAccountedHoles(snapshot))(flightResult);
+    const { waits, ...explanation } = explainDelay(
+      flightResult.flight,
+      holes,
+      flightResult.pace.deltaMin,
+    );
     return {
       explanation: { ...explanation, waits: waits.map((wait) => omit(wait, ['flightId'])) },
     };

@@ -37,9 +37,9 @@ export class PaceService {
   /** An ended flight keeps its stored waiting and gap, whatever has since changed on the course. */
   async getFlightPace(flightId: string, day?: CourseDay): Promise<FlightPace> {
     const { flights } = await this.getPaceAround(flightId, day);
-    const entry = flights.find(({ flight }) => flight.id === flightId);
-    if (!entry) return NEUTRAL_PACE;
-    const { flight, pace } = entry;
+    const flightResult = flights.find(({ flight }) => flight.id === flightId);
+    if (!flightResult) return NEUTRAL_PACE;
+    const { flight, pace } = flightResult;
     const totals =
       flight.status === 'finished' && (await this.storedTotals.findStoredTotals(flightId));
     if (!totals) return pace;

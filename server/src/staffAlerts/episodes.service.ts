@@ -23,9 +23,10 @@ import { formatFlightLabel } from './flightLabel.ts';
 const WATCH_TIMEOUT_MS = 15 * MS_PER_MINUTE;
 
 function describeSuspect({ type, groupIds: [id] }: DelaySuspect, dayPace: DayPace): string {
-  const entry = type === 'slow_flight' && dayPace.flights.find(({ flight }) => flight.id === id);
-  if (entry) {
-    const { flight, estimate } = entry;
+  const flightResult =
+    type === 'slow_flight' && dayPace.flights.find(({ flight }) => flight.id === id);
+  if (flightResult) {
+    const { flight, estimate } = flightResult;
     const holeNumber = getCurrentHoleNumber(estimate?.holes ?? flight.holeLogs, flight.startHole);
     const label = formatFlightLabel({ ...flight, timeZone: dayPace.snapshot.timeZone });
     return `The ${label} flight, on ${formatHoleName(getHoleLabel(flight, holeNumber))}`;

@@ -47,7 +47,7 @@ const FLIGHT_FIELDS = {
   authorName: users.displayName,
 };
 
-export interface FlightNews {
+export interface FlightAlertSource {
   id: string;
   flightId: string;
   courseId: string;
@@ -62,8 +62,8 @@ export interface AlertSources {
   hasHelpCalls: boolean;
   suspensions: { id: string; courseId: string; reason: string }[];
   /** Those in which a colleague named the user. */
-  dispatches: FlightNews[];
-  replies: (FlightNews & { body: string | null })[];
+  dispatches: FlightAlertSource[];
+  replies: (FlightAlertSource & { body: string | null })[];
   episodes: EpisodeRow[];
 }
 

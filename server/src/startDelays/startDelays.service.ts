@@ -82,12 +82,12 @@ export class StartDelaysService {
 
       await this.repository.shortenDelay(delay, minutes);
       await this.flights.moveTeeTimes(delay.flightIds, minutes - delay.minutes);
-      const news =
+      const announcement =
         minutes === 0
           ? `The ${delay.minutes} min delay is cancelled.`
           : `The delay is shortened to ${minutes} min.`;
       return this.broadcasts.sendBroadcastOnce({ id: randomUUID(), scope, fromUserId }, () =>
-        this.createMessages(delay.flightIds, news),
+        this.createMessages(delay.flightIds, announcement),
       );
     });
   }
@@ -100,11 +100,14 @@ export class StartDelaysService {
     return this.repository.listDelaysInForce(flightIds);
   }
 
-  private async createMessages(flightIds: string[], news: string): Promise<MessageContent[]> {
+  private async createMessages(
+    flightIds: string[],
+    announcement: string,
+  ): Promise<MessageContent[]> {
     const teeTimes = await this.repository.listTeeTimes(flightIds);
     return teeTimes.map(({ flightId, teeTime, timeZone }) => {
       const localTime = DateTime.fromMillis(teeTime, { zone: timeZone }).toFormat('H:mm');
-      const body = `${news} Your new tee time is ${localTime}.`;
+      const body = `${announcement} Your new tee time is ${localTime}.`;
       return { flightId, body, template: 'start_delayed' };
     });
   }

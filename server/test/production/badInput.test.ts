@@ -73,7 +73,7 @@ beforeAll(async () => {
       if (status >= 500) failures.push({ path, value, status });
     }
     failuresByOperationId.set(operationId, failures);
-    await snapshot.restore();
+    await snapshot.restoreRows();
     await runStep(server.url, scenario, step);
   }
 }, SCENARIO_TIMEOUT_MS);

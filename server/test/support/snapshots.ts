@@ -1,6 +1,6 @@
 import { Database } from '../../src/database/database.ts';
 
-/** Copies every table's rows. `restore()` puts them back. */
+/** Copies every table's rows. `restoreRows()` puts them back. */
 export async function createDatabaseSnapshot(server) {
   const { pool } = server.app.get(Database);
   const { rows: tables } = await pool.query(
@@ -17,9 +17,9 @@ export async function createDatabaseSnapshot(server) {
       `insert_${name} as (insert into ${name} overriding system value select * from json_populate_recordset(null::${name}, $${index + 1}))`,
   );
 
-  async function restore() {
+  async function restoreRows() {
     await pool.query(`with ${deletions.join()} select`);
     await pool.query(`with ${insertions.join()} select`, rows[0]);
   }
-  return { restore };
+  return { restoreRows };
 }

@@ -32,13 +32,13 @@ const INTERVENTION_TEXTS: Record<DayIntervention['type'], string> = {
 export function formatFlightName(flight: DayFlight, day: DayReview): string {
   const label = formatStartLabel(flight, day);
   const { shotgunLabel, teeTime, startHoleLabel } = flight;
-  const hasNamesake = day.flights.some(
+  const isLabelAmbiguous = day.flights.some(
     (other) =>
       other !== flight &&
       other.shotgunLabel === shotgunLabel &&
       (shotgunLabel !== null || Math.abs(other.teeTime - teeTime) < MS_PER_MINUTE),
   );
-  if (!hasNamesake) return label;
+  if (!isLabelAmbiguous) return label;
   return shotgunLabel === null
     ? `${label} from the ${formatTeeName(startHoleLabel)}`
     : `${label} at ${formatClockTime(teeTime, day)}`;

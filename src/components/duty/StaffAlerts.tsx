@@ -50,7 +50,7 @@ export default function StaffAlerts({
 
   useEffect(() => {
     if (!alerts) return;
-    // What is current when the console opens is no news.
+    // What is current when the console opens causes no alert.
     const ids = (knownIds.current ??= new Set(alerts.map(({ id }) => id)));
     const newAlert = alerts.find(({ id }) => !ids.has(id));
     for (const { id } of alerts) ids.add(id);

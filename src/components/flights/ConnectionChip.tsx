@@ -6,7 +6,7 @@ import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useIsSocketConnected } from '@/hooks/common/useSocket';
 
 interface ConnectionChipProps {
-  /** For a header that has no room for good news. */
+  /** For a header that has room only for a lost connection. */
   isHiddenWhileLive?: boolean;
 }
 

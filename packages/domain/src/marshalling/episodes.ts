@@ -25,7 +25,7 @@ export interface DelayEpisode extends DelaySuspect {
   alertedAt: Timestamp | null;
 }
 
-/** A named flight is news after a section that held it. A section is no news after a name. */
+/** A named flight alerts again after a section that held it. A section does not after a name. */
 function isSameDelay(episode: DelayEpisode, suspect: DelaySuspect): boolean {
   return (
     (episode.type === suspect.type || episode.type === 'slow_flight') &&
