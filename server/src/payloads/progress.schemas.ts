@@ -20,11 +20,24 @@ const stageTrackerSchema = z.object({
   segments: z.array(z.object({ meters: z.number(), seconds: z.number() })),
 });
 
+const greenApproachSchema = z.object({
+  arrivedAt: timestampSchema,
+  greenFixCount: z.int(),
+  parking: z
+    .object({
+      startedAt: timestampSchema,
+      lastFixAt: timestampSchema,
+      fixCount: z.int(),
+      teeDistanceMeters: z.number(),
+    })
+    .optional(),
+});
+
 const detectorStateSchema = z
   .object({
     isTeePending: z.boolean(),
     isTeeShotPending: z.boolean(),
-    greenApproach: z.object({ arrivedAt: timestampSchema, greenFixCount: z.int() }).nullable(),
+    greenApproach: greenApproachSchema.nullable(),
     greenVisit: z.object({ lastFixAt: timestampSchema, wasOnGreen: z.boolean() }).nullable(),
     revert: z
       .object({ holeIndex: z.int(), greenFixCount: z.int(), isRangeLimited: z.boolean() })

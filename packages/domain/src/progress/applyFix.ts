@@ -5,6 +5,7 @@ import { isFixDue, isFixReportable } from './fixFilter.ts';
 import { applyGreenExitRule, extendGreenVisit, trackGreenVisit } from './greenExitRule.ts';
 import { calculateLineDistanceMeters, isOnAnyTee, OFF_HOLE_METERS } from './holeAreas.ts';
 import { releaseBlockedHole } from './manualRule.ts';
+import { trackParking } from './parkingRule.ts';
 import { findHole } from './plannedHoles.ts';
 import { trackGreenApproach } from './puttingRule.ts';
 import { applyRecoveryRule } from './recoveryRule.ts';
@@ -35,6 +36,7 @@ const DETECTION_STEPS = [
   releaseBlockedHole,
   applyRevertRule,
   trackGreenApproach,
+  trackParking,
   extendGreenVisit,
   applyGreenExitRule,
   detectTeeArrival,

@@ -3,6 +3,7 @@ import { calculateDistanceMeters, projectOntoLine } from '../geometry/index.ts';
 import { MS_PER_SECOND, type Timestamp } from '../time.ts';
 import { updateDetector } from './detectorState.ts';
 import { isNearGreen, NEAR_GREEN_METERS, TEE_RADIUS_METERS } from './holeAreas.ts';
+import { isParked } from './parkingRule.ts';
 import { findHole } from './plannedHoles.ts';
 import { isTransferringToTee } from './teeArrival.ts';
 import type { Fix, FlightContext, FlightProgress } from './types.ts';
@@ -11,6 +12,8 @@ import type { Fix, FlightContext, FlightProgress } from './types.ts';
 // the way to the next tee, where the other rules would change the hole while the flight putts.
 
 const PUTTING_TIME_MS = 180 * MS_PER_SECOND;
+/** While a cart stays parked, the putting time ends this long after its last fix. */
+const PARKING_EXTENSION_MS = 60 * MS_PER_SECOND;
 const MAX_PARKING_DISTANCE_METERS = 80;
 const MAX_APPROACH_INTERVAL_MS = 45 * MS_PER_SECOND;
 const MAX_CART_METERS_PER_SECOND = 9;
@@ -62,7 +65,11 @@ export function trackGreenApproach(
 
   const { arrivedAt = fix.at, greenFixCount = 0 } = greenApproach ?? {};
   return updateDetector(progress, {
-    greenApproach: { arrivedAt, greenFixCount: greenFixCount + countGreenFixes(fix, hole) },
+    greenApproach: {
+      ...greenApproach,
+      arrivedAt,
+      greenFixCount: greenFixCount + countGreenFixes(fix, hole),
+    },
   });
 }
 
@@ -72,6 +79,7 @@ export function getPuttingEndTime(
   fix: Fix,
   context: FlightContext,
 ): Timestamp | null {
+  if (isParked(progress, fix)) return fix.at + PARKING_EXTENSION_MS;
   const { greenApproach } = progress.detector;
   if (!greenApproach || greenApproach.greenFixCount >= GREEN_FIX_COUNT) return null;
   const endsAt = greenApproach.arrivedAt + PUTTING_TIME_MS;

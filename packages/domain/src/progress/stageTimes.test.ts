@@ -7,10 +7,14 @@ import { calculateStageTimes, createStageTracker, trackStages } from './stageTim
 const [HOLE] = createHoles();
 
 /** One fix every `intervalSeconds` at each of `positions`, in metres down the hole. */
-function measureStages(positions, { intervalSeconds = 15, tracker = createStageTracker() } = {}) {
+function measureStages(
+  positions,
+  { intervalSeconds = 15, inaccurateIndexes = [], tracker = createStageTracker() } = {},
+) {
   const fixes = positions.map((meters, index) => ({
     ...toPoint(getPosition(1, meters)),
     at: toTimestamp(index * intervalSeconds),
+    accuracyMeters: inaccurateIndexes.includes(index) ? 25 : 5,
   }));
   return calculateStageTimes(fixes.reduce((state, fix) => trackStages(state, fix, HOLE), tracker));
 }
@@ -48,6 +52,19 @@ describe('stage times', () => {
     const { movingMeters, movingSeconds } = measureStages(positions);
 
     expect(movingMeters / movingSeconds).toBeCloseTo(1.2, 1);
+  });
+
+  it('leave an inaccurate fix out of the walking speed', () => {
+    const stageTimes = measureStages([18, 36, 54, 72, 90, 130], { inaccurateIndexes: [5] });
+
+    expect(stageTimes).toMatchObject({ movingMeters: 72, movingSeconds: 60 });
+  });
+
+  it('leave the way to the tee out of the walking speed', () => {
+    expect(measureStages([0, 0, 18, 36, 54, 72])).toMatchObject({
+      movingMeters: 36,
+      movingSeconds: 30,
+    });
   });
 
   it('have no green time after a signal gap at the green', () => {

@@ -3,20 +3,26 @@ import { sumBy } from 'es-toolkit';
 import type { PlayingHole } from '../course/index.ts';
 import { MS_PER_SECOND, type Timestamp } from '../time.ts';
 import { isNearGreen, OFF_HOLE_METERS, projectOntoHole } from './holeAreas.ts';
-import type { TimedPosition } from './types.ts';
+import type { Fix } from './types.ts';
 
 const GREEN_MARGIN_METERS = 20;
 /** Carts park within this distance of the green. */
-const GREENSIDE_MARGIN_METERS = 50;
+export const GREENSIDE_MARGIN_METERS = 50;
 /** After a longer interval between two fixes, the time on the green is unknown. */
 const MAX_FIX_INTERVAL_SECONDS = 100;
 
 /** Several times the GPS error, so that a standing phone completes no segment. */
-const MIN_SEGMENT_METERS = 30;
+const MIN_SEGMENT_METERS = 26;
+/** The error of a worse fix is close to the length of a segment. */
+const MAX_MOVEMENT_ACCURACY_METERS = 15;
+/** A segment that starts before this includes the way to the tee. */
+const MIN_SEGMENT_START_METERS = 10;
 /** A phone that moves this far back is still on its way to the tee. */
 const MAX_BACKWARD_METERS = 15;
-/** A segment whose speed is below this share of the hole's median speed contains a stop. */
-const MIN_MOVING_SPEED_RATIO = 0.6;
+/** A segment whose speed is below this share of the hole's reference speed contains a stop. */
+const MIN_MOVING_SPEED_RATIO = 0.62;
+/** Above the median, because half of a cart's few segments can contain a stop. */
+const REFERENCE_SPEED_QUANTILE = 0.67;
 const MIN_MOVING_METERS_PER_SECOND = 0.35;
 
 /** The parts of a hole in which a flight never waits for the flight ahead. */
@@ -59,7 +65,8 @@ export function createStageTracker(stageTimes: StageTimes | null = null): StageT
   };
 }
 
-function trackMovement(tracker: StageTracker, fix: TimedPosition, hole: PlayingHole): StageTracker {
+function trackMovement(tracker: StageTracker, fix: Fix, hole: PlayingHole): StageTracker {
+  if (fix.accuracyMeters > MAX_MOVEMENT_ACCURACY_METERS) return tracker;
   const { offsetMeters, progressMeters } = projectOntoHole(fix, hole);
   if (offsetMeters > OFF_HOLE_METERS) return { ...tracker, segmentStart: null };
 
@@ -70,17 +77,16 @@ function trackMovement(tracker: StageTracker, fix: TimedPosition, hole: PlayingH
   if (meters < MIN_SEGMENT_METERS) return tracker;
 
   const seconds = Math.round((fix.at - tracker.segmentStart.at) / MS_PER_SECOND);
-  const isMoving = seconds > 0 && meters / seconds >= MIN_MOVING_METERS_PER_SECOND;
+  const isMoving =
+    tracker.segmentStart.progressMeters >= MIN_SEGMENT_START_METERS &&
+    seconds > 0 &&
+    meters / seconds >= MIN_MOVING_METERS_PER_SECOND;
   const segments = isMoving ? [...tracker.segments, { meters, seconds }] : tracker.segments;
   return { ...tracker, segmentStart, segments };
 }
 
 /** Adds one fix, in time order, that was recorded while `hole` was the current hole. */
-export function trackStages(
-  tracker: StageTracker,
-  fix: TimedPosition,
-  hole: PlayingHole,
-): StageTracker {
+export function trackStages(tracker: StageTracker, fix: Fix, hole: PlayingHole): StageTracker {
   const seconds = Math.round((fix.at - (tracker.lastFixAt ?? fix.at)) / MS_PER_SECOND);
   const isGreenside = isNearGreen(fix, hole, GREENSIDE_MARGIN_METERS);
   const isAtGreen = isGreenside && isNearGreen(fix, hole, GREEN_MARGIN_METERS);
@@ -101,9 +107,9 @@ export function calculateStageTimes(tracker: StageTracker): StageTimes | null {
   if (tracker.lastFixAt === null) return null;
   const getSpeed = ({ meters, seconds }: Segment): number => meters / seconds;
   const speeds = tracker.segments.map(getSpeed).sort((first, second) => first - second);
-  const medianSpeed = speeds[Math.floor(speeds.length / 2)] ?? 0;
+  const referenceSpeed = speeds[Math.floor(speeds.length * REFERENCE_SPEED_QUANTILE)] ?? 0;
   const movingSegments = tracker.segments.filter(
-    (segment) => getSpeed(segment) >= medianSpeed * MIN_MOVING_SPEED_RATIO,
+    (segment) => getSpeed(segment) >= referenceSpeed * MIN_MOVING_SPEED_RATIO,
   );
   return {
     greenSeconds: tracker.hasGapAtGreen ? null : tracker.greenSeconds,

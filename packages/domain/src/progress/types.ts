@@ -22,6 +22,21 @@ export interface Fix extends TimedPosition {
   accuracyMeters: number;
 }
 
+/** A cart's stop beside a green. */
+export interface Parking {
+  startedAt: Timestamp;
+  lastFixAt: Timestamp;
+  fixCount: number;
+  /** The mean distance from the next tee. */
+  teeDistanceMeters: number;
+}
+
+export interface GreenApproach {
+  arrivedAt: Timestamp;
+  greenFixCount: number;
+  parking?: Parking;
+}
+
 export interface Suspension {
   startedAt: Timestamp;
   endedAt: Timestamp | null;
@@ -107,7 +122,7 @@ export interface HoleDetectorState {
   /** True from a hole change that nobody asked for until the flight is seen playing the hole. */
   isTeeShotPending: boolean;
   /** Set once the phone has come to the area beside the current green. */
-  greenApproach: { arrivedAt: Timestamp; greenFixCount: number } | null;
+  greenApproach: GreenApproach | null;
   /** Set once the flight has been near the current green. */
   greenVisit: { lastFixAt: Timestamp; wasOnGreen: boolean } | null;
   /** Set while the last automatic change can be undone. */
