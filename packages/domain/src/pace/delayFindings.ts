@@ -4,6 +4,7 @@ import { MAX_WARNING_DELTA_MINUTES } from './delta.ts';
 import { calculateExcessMinutes } from './excessTime.ts';
 import type { Group, HoleVisit, Traffic } from './groups.ts';
 import type { PlayingNorms } from './playingNorms.ts';
+import { calculateSlowFlightLogOdds, collectFlightEvidence } from './slowFlightOdds.ts';
 import { calculateSlowPlayScore } from './stageEvidence.ts';
 import type { StageResidualsGetter } from './stageNorms.ts';
 import { calculateQueueWaitMinutes } from './traffic.ts';
@@ -11,21 +12,15 @@ import { calculateQueueWaitMinutes } from './traffic.ts';
 // The thresholds trade early detection against wrong accusations. docs/pace.md has the results.
 
 /** A flight that loses no time is not examined, however it spends it. */
-const MIN_EXAMINED_MINUTES = 1;
-/** A finding lasts until the excess is below this, so that it does not flicker. */
-const MIN_CONTINUING_MINUTES = 3;
-
-/** Directly behind a tracked flight, lost time is evidence. With a high score, less is needed. */
-const LOST_TOUCH = {
-  conclusiveMinutes: 6,
-  minMinutes: 2,
-  minutesPerScore: 2,
-  minTotalMinutes: 4.5,
-};
-/** On its first holes, a flight has no record of normal play that speaks for it. */
-const HEAD_START = { holeCount: 5, minutes: 1.5 };
-/** Elsewhere, lost time can be waiting. It only supports a score that is evidence by itself. */
-const SLOW_PLAY = { minScore: 0.8, minTotalScore: 3, scorePerMinute: 0.3 };
+const MIN_EXAMINED_MINUTES = 0.5;
+/** One hole proves nothing. */
+const MIN_EXAMINED_HOLE_COUNT = 2;
+/** Directly behind a tracked flight, this excess is evidence by itself. */
+const CONCLUSIVE_MINUTES = 6;
+/** With a smaller excess, the stage times were the evidence. */
+const MIN_LOST_TOUCH_MINUTES = 2;
+/** A finding lasts until both the excess and the odds are below these, so that it does not flicker. */
+const MIN_CONTINUING = { excessMinutes: 3, logOdds: -2 };
 /** Normal play is then twice as likely as slow play. */
 const MAX_NORMAL_PLAY_SCORE = -0.7;
 
@@ -45,6 +40,8 @@ export interface DelayFinding {
   onsetIndex: number;
   /** Positive when the stage times speak for slow play, negative when for normal play. */
   slowPlayScore: number | null;
+  /** Those of a slow flight, from the completed holes. -Infinity when it was not examined. */
+  logOdds: number;
   type: FindingType | null;
 }
 
@@ -59,35 +56,28 @@ export function isPlayNormal({ visit, slowPlayScore }: DelayFinding): boolean {
   return slowPlayScore < MAX_NORMAL_PLAY_SCORE;
 }
 
-function hasLostTouch(excessMinutes: number, score: number | null, visitIndex: number): boolean {
-  if (excessMinutes >= LOST_TOUCH.conclusiveMinutes) return true;
-  if (score === null || excessMinutes < LOST_TOUCH.minMinutes) return false;
-  const headStartMinutes = visitIndex < HEAD_START.holeCount ? HEAD_START.minutes : 0;
-  const totalMinutes = excessMinutes + LOST_TOUCH.minutesPerScore * score + headStartMinutes;
-  return totalMinutes >= LOST_TOUCH.minTotalMinutes;
-}
-
 function findEvidence(
-  { visit, excessMinutes, slowPlayScore }: DelayFinding,
-  visitIndex: number,
-  previousType: FindingType | null,
+  { visit, excessMinutes, slowPlayScore, logOdds }: DelayFinding,
+  isBehindByItself: boolean,
+  wasNamed: boolean,
 ): FindingType | null {
-  const wasNamed = previousType !== null && previousType !== 'section';
-  const isContinuing = wasNamed && excessMinutes >= MIN_CONTINUING_MINUTES;
-  const isOutOfPosition = isContinuing || hasLostTouch(excessMinutes, slowPlayScore, visitIndex);
-  if (visit.traffic.isFullyKnown && isOutOfPosition) return 'lost_touch';
-
-  if (slowPlayScore === null || slowPlayScore < SLOW_PLAY.minScore) return null;
-  const totalScore = slowPlayScore + SLOW_PLAY.scorePerMinute * excessMinutes;
-  return isContinuing || totalScore >= SLOW_PLAY.minTotalScore ? 'slow_play' : null;
+  const isSlow = wasNamed
+    ? logOdds >= MIN_CONTINUING.logOdds ||
+      (isBehindByItself && excessMinutes >= MIN_CONTINUING.excessMinutes)
+    : logOdds >= 0;
+  if (visit.traffic.isFullyKnown) {
+    if (isBehindByItself && excessMinutes >= CONCLUSIVE_MINUTES) return 'lost_touch';
+    if (isSlow && excessMinutes >= MIN_LOST_TOUCH_MINUTES) return 'lost_touch';
+  }
+  // Any other lost time can be waiting, so it names no flight without slow stage times.
+  return isSlow && slowPlayScore !== null && slowPlayScore > 0 ? 'slow_play' : null;
 }
 
 function isBehindSection(traffic: Traffic, excessMinutes: number, wasDelayed: boolean): boolean {
   const groupCount = Math.min(traffic.possibleGroupCount, SECTION.maxGroupCount);
   const minMinutes = SECTION.minMinutes - SECTION.minutesPerGroup * groupCount;
-  return (
-    !traffic.isFullyKnown && excessMinutes >= (wasDelayed ? MIN_CONTINUING_MINUTES : minMinutes)
-  );
+  if (traffic.isFullyKnown) return false;
+  return excessMinutes >= (wasDelayed ? MIN_CONTINUING.excessMinutes : minMinutes);
 }
 
 function calculateOwnDelayMinutes(visit: HoleVisit): number {
@@ -101,28 +91,47 @@ function calculateOwnDelayMinutes(visit: HoleVisit): number {
 /** One finding for each visit of a tracked flight. */
 export function listDelayFindings(group: Group, norms: DelayNorms): DelayFinding[] {
   if (!group.isTracked) return [];
-  const getResiduals = once(() => norms.getStageResiduals(group));
+  const getEvidence = once(() =>
+    collectFlightEvidence(group, norms.getStageResiduals(group), norms.playing),
+  );
   const findings: DelayFinding[] = [];
   let ownDelayMinutes = 0;
   group.visits.forEach((visit, index) => {
     const previous = findings.at(-1);
     const previousType = previous?.type ?? null;
-    const excessMinutes = calculateExcessMinutes(visit, previous, norms.playing);
+    const excessMinutes = calculateExcessMinutes(
+      visit,
+      previous?.excessMinutes ?? 0,
+      norms.playing,
+    );
     ownDelayMinutes += calculateOwnDelayMinutes(visit);
-
-    // No flight is named that would not be `behind` without its waiting.
-    const canBeNamed =
-      excessMinutes >= MIN_EXAMINED_MINUTES && ownDelayMinutes > MAX_WARNING_DELTA_MINUTES;
-    const isSection = isBehindSection(visit.traffic, excessMinutes, previousType !== null);
-    const slowPlayScore =
-      canBeNamed || isSection
-        ? calculateSlowPlayScore(getResiduals(), visit.exitMinute === null ? index : index + 1)
-        : null;
     const onsetIndex = previous?.excessMinutes ? previous.onsetIndex : index;
-    const finding: DelayFinding = { visit, excessMinutes, onsetIndex, slowPlayScore, type: null };
-    const evidence = canBeNamed ? findEvidence(finding, index, previousType) : null;
-    finding.type = evidence ?? (isSection ? 'section' : null);
+    const finding: DelayFinding = {
+      visit,
+      excessMinutes,
+      onsetIndex,
+      slowPlayScore: null,
+      logOdds: -Infinity,
+      type: null,
+    };
     findings.push(finding);
+    if (excessMinutes < MIN_EXAMINED_MINUTES) return;
+
+    const isCompleted = visit.exitMinute !== null;
+    const endIndex = isCompleted ? index + 1 : index;
+    if (isBehindSection(visit.traffic, excessMinutes, previousType !== null))
+      finding.type = 'section';
+    else if (ownDelayMinutes <= 0) return;
+    finding.slowPlayScore = calculateSlowPlayScore(getEvidence().stages, endIndex);
+    if (!isCompleted) {
+      finding.logOdds = previous?.logOdds ?? -Infinity;
+    } else if (endIndex >= MIN_EXAMINED_HOLE_COUNT) {
+      const input = { visit, endIndex, excessMinutes, ownDelayMinutes };
+      finding.logOdds = calculateSlowFlightLogOdds(getEvidence(), input);
+    }
+    const wasNamed = previousType !== null && previousType !== 'section';
+    finding.type =
+      findEvidence(finding, ownDelayMinutes > MAX_WARNING_DELTA_MINUTES, wasNamed) ?? finding.type;
   });
   return findings;
 }

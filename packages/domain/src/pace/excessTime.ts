@@ -12,8 +12,8 @@ const SEARCH_MINUTES = 3;
 const MAX_STEADY_EXCESS_MINUTES = 4;
 /** The spread of one headway. That of a queue grows with the root of its length. */
 const QUEUE_MARGIN_MINUTES = 2;
-/** A phone in a cart can change holes at any time while its players putt. */
-const CART_AHEAD_MARGIN_MINUTES = 3;
+/** A cart that parks at the next tee changes holes while its players putt. */
+const CART_AHEAD_MARGIN_MINUTES = 1.5;
 /** Bounds the memory, so that a flight that is back at speed is cleared within a few holes. */
 const MAX_EXCESS_MINUTES = 9;
 
@@ -40,20 +40,17 @@ function calculateLatestBlockedMinute({ step, traffic }: HoleVisit, norms: Playi
  */
 export function calculateExcessMinutes(
   visit: HoleVisit,
-  previous: { visit: HoleVisit; excessMinutes: number } | undefined,
+  previousMinutes: number,
   norms: PlayingNorms,
 ): number {
-  const previousMinutes = previous?.excessMinutes ?? 0;
   if (!visit.isPlayed) return previousMinutes;
 
-  const { elapsedMinutes, exitMinute, unseenPuttingMinutes } = visit;
-  const holeMinutes =
-    elapsedMinutes + unseenPuttingMinutes - (previous?.visit.unseenPuttingMinutes ?? 0);
-  const overMinutes = holeMinutes - calculateToleratedMinutes(visit, norms);
+  const { elapsedMinutes, exitMinute } = visit;
+  const overMinutes = elapsedMinutes - calculateToleratedMinutes(visit, norms);
   const searchMinutes = clamp(overMinutes - MAX_STEADY_EXCESS_MINUTES, 0, SEARCH_MINUTES);
   const excessMinutes = Math.min(
     previousMinutes + overMinutes - searchMinutes,
-    (exitMinute ?? 0) + unseenPuttingMinutes - calculateLatestBlockedMinute(visit, norms),
+    (exitMinute ?? 0) - calculateLatestBlockedMinute(visit, norms),
   );
   // Until a hole is completed, it can only add to the excess.
   return clamp(excessMinutes, exitMinute === null ? previousMinutes : 0, MAX_EXCESS_MINUTES);

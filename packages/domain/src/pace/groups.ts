@@ -1,6 +1,6 @@
 import { listHolesInPlayingOrder } from '../course/index.ts';
 import type { HoleLog } from '../progress/types.ts';
-import { estimateUnseenPuttingMinutes, isInCart } from './carts.ts';
+import { isInCart } from './carts.ts';
 import {
   calculateHoleMinutes,
   getFlightClockTime,
@@ -44,8 +44,6 @@ export interface HoleVisit {
   /** Null on the current hole. */
   exitMinute: number | null;
   elapsedMinutes: number;
-  /** The players left the green this long after `exitMinute`. 0 unless the phone is in a cart. */
-  unseenPuttingMinutes: number;
   /** False for a skipped or bypassed hole, and for a flight that is still at the turn. */
   isPlayed: boolean;
   /** True when a phone shows this flight's time on the hole, so that it can bound another's. */
@@ -94,7 +92,6 @@ function createVisit(
     entryMinute: toPlayMinute(getHoleClockStart(holeLog), snapshot),
     exitMinute: holeLog.leftAt === null ? null : toPlayMinute(holeLog.leftAt, snapshot),
     elapsedMinutes: calculateHoleMinutes(holeLog, snapshot.suspensions, clockTime),
-    unseenPuttingMinutes: group.isInCart ? estimateUnseenPuttingMinutes(holeLog) : 0,
     isPlayed,
     isObserved: isPlayed && group.isTracked && (holeLog.leftAt !== null || !group.isUnobserved),
     traffic: UNKNOWN_TRAFFIC,

@@ -1,13 +1,15 @@
-import { clamp, meanBy, once, sumBy } from 'es-toolkit';
+import { clamp, meanBy, once, partition, sumBy } from 'es-toolkit';
 
 import type { Group } from './groups.ts';
 import { calculateMedian, calculateUpperDeviation } from './quantiles.ts';
+import { appendResidual, createResiduals, type Residuals } from './residuals.ts';
 import {
+  CART_MEASURES,
   listStageSamples,
-  STAGE_MEASURES,
   type StageMeasure,
-  type StageMeasureName,
+  type StageMeasures,
   type StageSample,
+  WALKER_MEASURES,
 } from './stageSamples.ts';
 
 // A stage time is the course's level, plus an effect of the hole, one of the flight, and noise.
@@ -26,16 +28,8 @@ const MAX_RESIDUAL = 0.5;
 /** The variance of a median, as a multiple of that of a mean. */
 const MEDIAN_VARIANCE_RATIO = 1.5;
 
-/** A flight's values of one measure, against the norm of the other flights. */
-export interface StageResiduals {
-  name: StageMeasureName;
-  /** By visit index, the logarithm of the value over the norm. */
-  values: (number | undefined)[];
-  /** The variance that falls with the number of holes. */
-  holeVariance: number;
-  /** The variance that does not: that between ordinary flights, and that of the norm. */
-  flightVariance: number;
-}
+/** A flight's stage times against the norm of the other flights. Null with too few of them. */
+export type StageResiduals = Record<keyof StageMeasures, Residuals | null>;
 
 interface FlightSamples {
   group: Group;
@@ -43,8 +37,12 @@ interface FlightSamples {
   meanLogRatio: number;
 }
 
+function calculateMeanLogRatio(samples: readonly StageSample[]): number {
+  return sumBy(samples, ({ logRatio }) => logRatio) / samples.length;
+}
+
 function toFlightSamples(group: Group, samples: StageSample[]): FlightSamples {
-  return { group, samples, meanLogRatio: meanBy(samples, ({ logRatio }) => logRatio) };
+  return { group, samples, meanLogRatio: calculateMeanLogRatio(samples) };
 }
 
 function clampResidual(residual: number): number {
@@ -52,7 +50,7 @@ function clampResidual(residual: number): number {
 }
 
 /** Takes from each sample the effect of its hole, as the other samples of that hole show it. */
-function removeHoleEffects(flights: readonly FlightSamples[]): FlightSamples[] {
+function removeHoleEffects(flights: readonly FlightSamples[]): void {
   const totalsByHole = new Map<string, { sum: number; count: number }>();
   for (const { samples, meanLogRatio } of flights) {
     for (const { hole, logRatio } of samples) {
@@ -62,21 +60,22 @@ function removeHoleEffects(flights: readonly FlightSamples[]): FlightSamples[] {
       totalsByHole.set(hole.id, totals);
     }
   }
-  return flights.map(({ group, samples, meanLogRatio }) => {
-    const adjustedSamples = samples.map(({ visitIndex, hole, hasHistory, logRatio }) => {
+  for (const flight of flights) {
+    for (const sample of flight.samples) {
+      const { hole, hasHistory, logRatio } = sample;
       const { sum = 0, count = 1 } = totalsByHole.get(hole.id) ?? {};
       const priorCount = HOLE_PRIOR_FLIGHT_COUNTS[hasHistory ? 'withHistory' : 'withoutHistory'];
-      const effect = (sum - clampResidual(logRatio - meanLogRatio)) / (count - 1 + priorCount);
-      return { visitIndex, hole, hasHistory, logRatio: logRatio - effect };
-    });
-    return toFlightSamples(group, adjustedSamples);
-  });
+      const otherSum = sum - clampResidual(logRatio - flight.meanLogRatio);
+      sample.logRatio -= otherSum / (count - 1 + priorCount);
+    }
+    flight.meanLogRatio = calculateMeanLogRatio(flight.samples);
+  }
 }
 
 function estimateVariances(
   flights: readonly FlightSamples[],
   { minHoleDeviation, minFlightDeviation }: StageMeasure,
-): Pick<StageResiduals, 'holeVariance' | 'flightVariance'> {
+): Pick<Residuals, 'holeVariance' | 'flightVariance'> {
   const squareSum = sumBy(flights, ({ samples, meanLogRatio }) =>
     sumBy(samples, ({ logRatio }) => clampResidual(logRatio - meanLogRatio) ** 2),
   );
@@ -117,12 +116,11 @@ function estimateLevel(
 function fitMeasure(
   groups: readonly Group[],
   measure: StageMeasure,
-): (group: Group) => StageResiduals | null {
-  const flights = removeHoleEffects(
-    groups
-      .map((group) => toFlightSamples(group, listStageSamples(group, measure)))
-      .filter(({ samples }) => samples.length >= MIN_SAMPLES_PER_FLIGHT),
-  );
+): (group: Group) => Residuals | null {
+  const flights = groups
+    .map((group) => toFlightSamples(group, listStageSamples(group, measure)))
+    .filter(({ samples }) => samples.length >= MIN_SAMPLES_PER_FLIGHT);
+  removeHoleEffects(flights);
   const { holeVariance, flightVariance } = estimateVariances(flights, measure);
   return (group) => {
     const samples = flights.find((flight) => flight.group === group)?.samples;
@@ -134,29 +132,35 @@ function fitMeasure(
       Math.max(flightVariance, measure.fieldDeviation ** 2),
       holeVariance,
     );
-    const values: StageResiduals['values'] = [];
-    for (const { visitIndex, logRatio } of samples)
-      values[visitIndex] = clampResidual(logRatio - level);
-    return {
-      name: measure.name,
-      values,
-      holeVariance,
-      flightVariance: flightVariance + levelVariance,
-    };
+    const { evidenceWeight } = measure;
+    const residuals = createResiduals(
+      holeVariance / evidenceWeight,
+      (flightVariance + levelVariance) / evidenceWeight,
+    );
+    let sampleIndex = 0;
+    group.visits.forEach((_visit, visitIndex) => {
+      const sample = samples[sampleIndex];
+      if (sample?.visitIndex !== visitIndex) return appendResidual(residuals, 0, 0);
+      appendResidual(residuals, clampResidual(sample.logRatio - level), sample.weight);
+      sampleIndex += 1;
+    });
+    return residuals;
   };
 }
 
-/** Returns a group's residuals for each measure that it has stage times of. */
-export type StageResidualsGetter = (group: Group) => StageResiduals[];
+export type StageResidualsGetter = (group: Group) => StageResiduals;
 
+function fitMeasures(groups: readonly Group[], measures: StageMeasures): StageResidualsGetter {
+  const getPutting = fitMeasure(groups, measures.putting);
+  const getMoving = fitMeasure(groups, measures.moving);
+  return (group) => ({ putting: getPutting(group), moving: getMoving(group) });
+}
+
+/** Compares carts with carts, and walkers with walkers. */
 export function fitStageNorms(groups: readonly Group[]): StageResidualsGetter {
-  // A measure is fitted on first use, because most flights lose no time and are never examined.
-  const fits = STAGE_MEASURES.map((measure) => ({
-    isForCarts: measure.isForCarts,
-    getFit: once(() => fitMeasure(groups, measure)),
-  }));
-  return (group) =>
-    fits
-      .filter(({ isForCarts }) => isForCarts === group.isInCart)
-      .flatMap(({ getFit }) => getFit()(group) ?? []);
+  // The measures are fitted on first use, because no flight may need to be examined.
+  const [carts, walkers] = partition(groups, ({ isInCart }) => isInCart);
+  const getCartFit = once(() => fitMeasures(carts, CART_MEASURES));
+  const getWalkerFit = once(() => fitMeasures(walkers, WALKER_MEASURES));
+  return (group) => (group.isInCart ? getCartFit() : getWalkerFit())(group);
 }

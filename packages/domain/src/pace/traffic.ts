@@ -101,8 +101,7 @@ export function linkVisits(schedule: readonly RouteStep[]): void {
 export function calculateEarliestExitMinute(traffic: Traffic, headwayMinutes: number): number {
   const { visitAhead } = traffic;
   if (!visitAhead) return -Infinity;
-  const clearedMinute = (visitAhead.exitMinute ?? Infinity) + visitAhead.unseenPuttingMinutes;
-  return clearedMinute + (traffic.possibleGroupCount + 1) * headwayMinutes;
+  return (visitAhead.exitMinute ?? Infinity) + (traffic.possibleGroupCount + 1) * headwayMinutes;
 }
 
 /** The time on the hole's clock until which the groups ahead keep this flight on the hole. */
