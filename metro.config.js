@@ -1,7 +1,12 @@
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+const { getDefaultConfig } = require('expo/metro-config');
 
-// Expo's defaults, plus the debug ids by which Sentry matches a bundle to its source map.
-const config = getSentryExpoConfig(__dirname, { injectReleaseForWeb: false });
+// Sentry adds a debug id to each bundle, which matches it to its source map. The console has no
+// Sentry, and the id's stack trace would make the browser parse the bundle a second time.
+const isConsoleBuild = process.env.npm_lifecycle_event === 'build:console';
+const config = isConsoleBuild
+  ? getDefaultConfig(__dirname)
+  : getSentryExpoConfig(__dirname, { injectReleaseForWeb: false });
 
 config.resolver.assetExts.push('woff2');
 

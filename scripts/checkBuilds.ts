@@ -29,13 +29,14 @@ function assertNoSourceMatches(buildDirectory: string, pattern: RegExp): void {
     throw new Error(`${buildDirectory} must not contain ${matches.join(', ')}`);
 }
 
-function assertSentryDebugIds(buildDirectory: string): void {
+function assertSentryDebugIds(buildDirectory: string, isExpected: boolean): void {
   const bundleNames = readdirSync(buildDirectory, { recursive: true, encoding: 'utf8' }).filter(
     (fileName) => fileName.endsWith('.js'),
   );
   for (const bundleName of bundleNames) {
-    if (!DEBUG_ID_PATTERN.test(readFileSync(path.join(buildDirectory, bundleName), 'utf8')))
-      throw new Error(`${bundleName} has no Sentry debug id; check metro.config.js`);
+    const hasDebugId = DEBUG_ID_PATTERN.test(readFileSync(path.join(buildDirectory, bundleName), 'utf8'));
+    if (hasDebugId !== isExpected)
+      throw new Error(`${bundleName} has ${hasDebugId ? 'a' : 'no'} Sentry debug id; check metro.config.js`);
   }
 }
 
@@ -53,7 +54,8 @@ for (const buildDirectory of BUILD_DIRECTORIES)
 assertNoSourceMatches('build/console', /screens\/golfer\//);
 assertNoSourceMatches('build/phone', /services\/map\/web\//);
 console.log('No build contains development code.');
-assertSentryDebugIds('build/phone');
+assertSentryDebugIds('build/phone', true);
+assertSentryDebugIds('build/console', false);
 
 const firstLoadKilobytes = measureFirstLoadKilobytes();
 if (firstLoadKilobytes > FIRST_LOAD_LIMIT_KILOBYTES) {

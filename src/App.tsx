@@ -2,11 +2,10 @@ import type { LinkingOptions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import AppFeedback from '@/components/app/AppFeedback';
 import ErrorBoundary from '@/components/app/ErrorBoundary';
 import GestureRoot from '@/components/app/GestureRoot';
-import RejectionToast from '@/components/app/RejectionToast';
 import SessionProvider from '@/components/app/SessionProvider';
-import { FeedbackProvider } from '@/components/common';
 import { ServicesContext } from '@/hooks/common/useServices';
 import ThemedNavigationContainer from '@/navigation/ThemedNavigationContainer';
 import type { RootStackParamList } from '@/navigation/types';
@@ -27,12 +26,11 @@ export default function App({ services, navigator, linking }: AppProps): ReactEl
           <AppThemeProvider>
             <ErrorBoundary onError={services.crashReporter.reportError}>
               <SessionProvider>
-                <FeedbackProvider>
-                  <RejectionToast />
+                <AppFeedback>
                   <ThemedNavigationContainer linking={linking}>
                     {navigator}
                   </ThemedNavigationContainer>
-                </FeedbackProvider>
+                </AppFeedback>
               </SessionProvider>
             </ErrorBoundary>
           </AppThemeProvider>

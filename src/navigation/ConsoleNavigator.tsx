@@ -5,9 +5,10 @@ import { useOptionalUser } from '@/hooks/account/useSession';
 
 import RootLayout from './RootLayout';
 import { STACK_OPTIONS } from './stackOptions';
-import StaffNavigator from './staff/StaffNavigator';
 import type { RootStackParamList } from './types';
 
+// Metro evaluates a default import at once, which would double the entry script's task.
+const StaffNavigator = lazy(() => import('./staff/StaffNavigator'));
 const ClubhouseScreen = lazy(() => import('@/screens/events/ClubhouseScreen'));
 const DeleteAccountScreen = lazy(() => import('@/screens/auth/DeleteAccountScreen'));
 const InvitationScreen = lazy(() => import('@/screens/auth/InvitationScreen'));
