@@ -1,7 +1,8 @@
 // Each directory of `releases` was written by that release's own server and must not change:
 // `database.sql` is `pg_dump --data-only --column-inserts`, and `responses.json` is what the server
-// then answered. It holds a plain course, a nine played twice, and three combinations of three
-// nines that were entered as separate courses.
+// then answered, except what depends on the clock. The 1.x releases hold a plain course, a nine
+// played twice, and three combinations of three nines that were entered as separate courses. The
+// 2.x releases hold what their API scenario wrote, without its deletions.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -33,6 +34,8 @@ function createExpectedBody(body) {
 describe.each([
   ['1.0.0', 1],
   ['1.1.1', 3],
+  ['2.0.0', 22],
+  ['2.1.0', 24],
 ])('the database of release %s', (version, migrationCount) => {
   const server = useTestServer({}, (url) =>
     restoreDatabase(url, migrationCount, readReleaseFile(version, 'database.sql')),
@@ -72,6 +75,26 @@ describe.each([
     expect(course).toMatchObject({ ...body.fairpace, holes: expectedHoles });
   });
 
+  it('finds each golfer who has played', async () => {
+    const { rows } = await server.database.execute(sql`
+      select distinct club_id, club_memberships.user_id as admin_id, display_name
+      from rounds
+      join users on users.id = rounds.user_id
+      join flights on flights.id = flight_id
+      join courses on courses.id = course_id
+      join club_memberships using (club_id)
+      where role = 'admin' and participant_id is null and removal_reason is null
+        and deletion_requested_at is null and display_name <> 'Guest'`);
+
+    expect(rows).not.toHaveLength(0);
+    for (const { club_id: clubId, admin_id: adminId, display_name: name } of rows) {
+      const query = new URLSearchParams({ search: name });
+      expect(await requestAs(adminId, `/clubs/${clubId}/golfers?${query}`)).toContainEqual(
+        expect.objectContaining({ name }),
+      );
+    }
+  });
+
   it('opens each stored day in Day review, with every tracked flight explained', async () => {
     const { rows } = await server.database.execute(sql`
       select course_id, play_date::text, min(user_id::text) as admin_id,
@@ -93,6 +116,7 @@ describe.each([
     }
   });
 
+  describe.runIf(version.startsWith('1.'))('with courses from before nines', () => {
   it('makes a repeated nine one nine', async () => {
     const { holes } = await getCourse('Saltmarsh Links');
 
@@ -109,4 +133,5 @@ describe.each([
   it('leaves the holes of a plain course their numbers', async () => {
     expect((await getCourse('Heron Lakes')).holes[12].label).toBe('13');
   });
+});
 });

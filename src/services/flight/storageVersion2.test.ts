@@ -1,0 +1,64 @@
+import { MS_PER_MINUTE } from '@fairpace/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { flightRecords } from '../../../dev/mock-server/handlers/flights';
+import { messageRecords } from '../../../dev/mock-server/handlers/messages';
+import RELEASE_2_0_VALUES from '../../../test/fixtures/storage-2.0.0.json';
+import RELEASE_2_1_VALUES from '../../../test/fixtures/storage-2.1.0.json';
+import {
+  advanceClock,
+  listScoredHoles,
+  listUploadedFixes,
+  playHole,
+  restartPhone,
+  restoreConnection,
+  startPhone,
+} from '../../../test/support/flightScenario';
+import { setOffline } from '../../../test/support/mockApi';
+
+// Each release wrote its fixture: a flight on hole 3 without a signal, with a message, a delivered
+// score, and a queued hole change, fix, reply and two scores.
+
+describe.each([
+  ['2.0.0', RELEASE_2_0_VALUES],
+  ['2.1.0', RELEASE_2_1_VALUES],
+])('the storage of release %s', (_version, storedValues) => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await startPhone();
+    phone.flightRuntime.stop();
+    setOffline();
+    await AsyncStorage.clear();
+    await AsyncStorage.multiSet(Object.entries(storedValues));
+    advanceClock(26 * MS_PER_MINUTE);
+    phone = await restartPhone(phone);
+  });
+
+  it('opens the round with its hole, score and message without a signal', () => {
+    expect(phone.getState()).toMatchObject({
+      activeFlight: { currentHole: { number: 3 }, progress: { status: 'playing' } },
+      cachedFlight: { messages: [{ id: 'message-1' }] },
+    });
+    expect(phone.getState().cachedFlight.scorecard.players[0].entries).toMatchObject([
+      { holeNumber: 1, strokes: 5 },
+    ]);
+  });
+
+  it('keeps detecting holes without a signal', async () => {
+    await playHole(phone, 3);
+    await playHole(phone, 4);
+
+    expect(phone.getState().activeFlight.currentHole.number).toBe(4);
+  });
+
+  it('delivers everything that was queued', async () => {
+    await restoreConnection(phone);
+
+    expect(listScoredHoles()).toEqual([2, 3]);
+    expect(flightRecords.commands).toMatchObject([{ type: 'set_hole', holeNumber: 3 }]);
+    expect(listUploadedFixes()).toHaveLength(1);
+    expect(messageRecords.messages).toMatchObject([{ body: 'On our way' }]);
+    expect(phone.getState()).toMatchObject({ queuedOperations: [], deadLetters: [] });
+  });
+});
