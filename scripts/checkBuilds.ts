@@ -34,9 +34,13 @@ function assertSentryDebugIds(buildDirectory: string, isExpected: boolean): void
     (fileName) => fileName.endsWith('.js'),
   );
   for (const bundleName of bundleNames) {
-    const hasDebugId = DEBUG_ID_PATTERN.test(readFileSync(path.join(buildDirectory, bundleName), 'utf8'));
+    const hasDebugId = DEBUG_ID_PATTERN.test(
+      readFileSync(path.join(buildDirectory, bundleName), 'utf8'),
+    );
     if (hasDebugId !== isExpected)
-      throw new Error(`${bundleName} has ${hasDebugId ? 'a' : 'no'} Sentry debug id; check metro.config.js`);
+      throw new Error(
+        `${bundleName} has ${hasDebugId ? 'a' : 'no'} Sentry debug id; check metro.config.js`,
+      );
   }
 }
 

@@ -132,7 +132,7 @@ export const EVENT_PREPARATION_STEPS = [
   ...createEntrySteps('otherPlayer', 'otherParticipantId', 'otherFlightId'),
   createStep('setEventStatus', 'organiser', () => ({ body: { status: 'live' } })),
   createStep('listEvents', 'organiser', ({ course }) => ({
-    query: { clubId: course.clubId, limit: 30 },
+    query: { clubId: course.clubId, order: 'status', limit: 30 },
   })),
   createStep('getEvent', 'organiser', undefined, { eventCode: 'code' }),
   createStep('joinEvent', 'player', ({ values }) => ({ body: { code: values.eventCode } })),

@@ -2,6 +2,7 @@ import type { CourseCards } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import {
   and,
+  asc,
   desc,
   eq,
   getTableColumns,
@@ -37,14 +38,16 @@ export interface CodeTarget {
 const HOLE_COUNT = sql<9 | 18>`case when ${events.holeSelection} = 'all'
   then coalesce(jsonb_array_length(${events.cards} -> 'holes'), ${courses.holeCount}) else 9 end`;
 
-/** Live events and then drafts, each from the earliest, and then results from the latest. */
-const LIST_ORDER = [
-  desc(eq(events.status, 'live')),
-  sql`case when ${events.status} <> 'closed' then ${events.date} end nulls last`,
-  desc(events.date),
-  events.name,
-  events.id,
-];
+const DATE_ORDER = [desc(events.date), asc(events.name), asc(events.id)];
+
+const ORDERS: Record<EventListQuery['order'], SQL[]> = {
+  date: DATE_ORDER,
+  status: [
+    desc(eq(events.status, 'live')),
+    sql`case when ${events.status} <> 'closed' then ${events.date} end nulls last`,
+    ...DATE_ORDER,
+  ],
+};
 
 @Injectable()
 export class EventsRepository {
@@ -93,7 +96,7 @@ export class EventsRepository {
 
   /** An organiser's own events, and every event of an admin's clubs. */
   listManagedEvents(userId: string, query: EventListQuery): Promise<EventDetail[]> {
-    const { clubId, offset = 0, limit } = query;
+    const { clubId, order, offset = 0, limit } = query;
     const isClubRole = (role: ClubRole): SQL =>
       inArray(
         courses.clubId,
@@ -113,9 +116,12 @@ export class EventsRepository {
           or(isClubRole('admin'), and(eq(events.organiserId, userId), isClubRole('organiser'))),
         ),
       )
-      .orderBy(...LIST_ORDER)
+      .orderBy(...ORDERS[order])
       .offset(offset);
-    return this.selectEvents(inArray(events.id, limit === undefined ? ids : ids.limit(limit)));
+    return this.selectEvents(
+      inArray(events.id, limit === undefined ? ids : ids.limit(limit)),
+      ORDERS[order],
+    );
   }
 
   async listUnclosedIds(courseId: string): Promise<string[]> {
@@ -175,6 +181,7 @@ export class EventsRepository {
 
   private selectEvents(
     condition: SQL | undefined,
+    order = DATE_ORDER,
   ): Promise<EventDetail[]> & PreparableQuery<EventDetail[]> {
     const { client } = this.database;
     return client
@@ -194,6 +201,6 @@ export class EventsRepository {
       .from(events)
       .innerJoin(courses, eq(courses.id, events.courseId))
       .where(condition)
-      .orderBy(...LIST_ORDER);
+      .orderBy(...order);
   }
 }

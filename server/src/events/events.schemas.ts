@@ -8,6 +8,10 @@ const MAX_PAGE_SIZE = 100;
 
 export const eventListQuerySchema = z.object({
   clubId: idSchema.optional(),
+  order: z
+    .enum(['date', 'status'])
+    .default('date')
+    .describe('date: latest first. status: live, then drafts, each earliest first, then results'),
   offset: z.coerce.number().int().min(0).optional(),
   limit: z.coerce
     .number()

@@ -50,7 +50,7 @@ describe('the list', () => {
   }
 
   it('has live events, then drafts from the earliest, then results from the latest', async () => {
-    expect(await listNames(await createSeason(), {})).toEqual([
+    expect(await listNames(await createSeason(), { order: 'status' })).toEqual([
       'Live',
       'Next draft',
       'Later draft',
@@ -62,10 +62,9 @@ describe('the list', () => {
   it('returns the requested page', async () => {
     const club = await createSeason();
 
-    expect(await listNames(club, { clubId: club.id, offset: 2, limit: 2 })).toEqual([
-      'Later draft',
-      'July result',
-    ]);
+    expect(
+      await listNames(club, { clubId: club.id, order: 'status', offset: 2, limit: 2 }),
+    ).toEqual(['Later draft', 'July result']);
   });
 
   it('omits the events of other clubs than the requested one', async () => {

@@ -117,21 +117,21 @@ describe.each([
   });
 
   describe.runIf(version.startsWith('1.'))('with courses from before nines', () => {
-  it('makes a repeated nine one nine', async () => {
-    const { holes } = await getCourse('Saltmarsh Links');
+    it('makes a repeated nine one nine', async () => {
+      const { holes } = await getCourse('Saltmarsh Links');
 
-    expect(uniq(holes.map(({ id }) => id))).toHaveLength(9);
+      expect(uniq(holes.map(({ id }) => id))).toHaveLength(9);
+    });
+
+    it('makes separate combinations share their nines, named after the courses', async () => {
+      const redWhite = await getCourse('Alder Park Red/White');
+      const blueRed = await getCourse('Alder Park Blue/Red');
+
+      expect(blueRed.holes[12]).toMatchObject({ id: redWhite.holes[3].id, label: 'Red 4' });
+    });
+
+    it('leaves the holes of a plain course their numbers', async () => {
+      expect((await getCourse('Heron Lakes')).holes[12].label).toBe('13');
+    });
   });
-
-  it('makes separate combinations share their nines, named after the courses', async () => {
-    const redWhite = await getCourse('Alder Park Red/White');
-    const blueRed = await getCourse('Alder Park Blue/Red');
-
-    expect(blueRed.holes[12]).toMatchObject({ id: redWhite.holes[3].id, label: 'Red 4' });
-  });
-
-  it('leaves the holes of a plain course their numbers', async () => {
-    expect((await getCourse('Heron Lakes')).holes[12].label).toBe('13');
-  });
-});
 });

@@ -58,7 +58,7 @@ export function useEvents(
   isVisible: boolean,
 ): UseInfiniteQueryResult<EventDetail[], unknown> {
   return useInfiniteQuery({
-    ...listEventsInfiniteOptions({ query: { clubId, limit: PAGE_SIZE } }),
+    ...listEventsInfiniteOptions({ query: { clubId, order: 'status', limit: PAGE_SIZE } }),
     initialPageParam: 0,
     getNextPageParam: (page, pages) => (page.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE),
     select: selectEvents,
