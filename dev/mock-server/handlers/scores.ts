@@ -2,6 +2,7 @@ import {
   applyScoreEdit,
   createScoreEntry,
   listHolesInPlayingOrder,
+  listScoreInputs,
   type ScoreEdit,
 } from '@fairpace/domain';
 import { pick, uniq } from 'es-toolkit';
@@ -101,9 +102,7 @@ export const scoreHandlers = [
     ({ path, body }) => {
       const holeNumber = Number(path.holeNumber);
       const entry = addMockScore(path.roundId, holeNumber, body);
-      applyMockInputs([
-        { type: 'score', at: body.editedAt ?? Date.now(), ...(body.strokes && { holeNumber }) },
-      ]);
+      applyMockInputs(listScoreInputs(holeNumber, { editedAt: Date.now(), ...body }));
       return { entry, isLate: false };
     },
   ),

@@ -42,3 +42,27 @@ it('starts an incomplete batch after 40 ms', () => {
 
   expect(startUpload).toHaveBeenCalledOnce();
 });
+
+function createBatcherAfterBatch(batchSize) {
+  const batcher = createBusyBatcher();
+  range(batchSize).forEach(() => batcher.scheduleUpload(() => {}));
+  vi.advanceTimersByTime(40);
+  range(batchSize + 1).forEach(() => batcher.finishUpload());
+  return batcher;
+}
+
+it('delays an upload that follows a batch of several', () => {
+  const startUpload = vi.fn();
+
+  createBatcherAfterBatch(2).scheduleUpload(startUpload);
+
+  expect(startUpload).not.toHaveBeenCalled();
+});
+
+it('starts an upload at once after a batch of one', () => {
+  const startUpload = vi.fn();
+
+  createBatcherAfterBatch(1).scheduleUpload(startUpload);
+
+  expect(startUpload).toHaveBeenCalledOnce();
+});

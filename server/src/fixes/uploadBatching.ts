@@ -4,19 +4,21 @@ const BATCH_SIZE = 8;
 const MAX_DELAY_MS = 40;
 
 /**
- * While one upload is in progress, the next ones wait for each other and then share their three
- * queries, as in a group commit. An upload to an idle process does not wait.
+ * Once uploads overlap, they wait for each other and then share their three queries, as in a group
+ * commit, until one finds no other. An upload to an idle process does not wait.
  */
 export class UploadBatcher {
   private readonly waitingUploads: (() => void)[] = [];
   private unfinishedCount = 0;
+  private lastBatchSize = 0;
   private timer: NodeJS.Timeout | undefined;
 
   /** Call `finishUpload` once for each call. */
   scheduleUpload(startUpload: () => void): void {
     this.unfinishedCount += 1;
     this.waitingUploads.push(startUpload);
-    if (this.unfinishedCount === 1 || this.waitingUploads.length === BATCH_SIZE) this.startBatch();
+    const isIdle = this.unfinishedCount === 1 && this.lastBatchSize <= 1;
+    if (isIdle || this.waitingUploads.length === BATCH_SIZE) this.startBatch();
     else this.timer ??= setTimeout(() => this.startBatch(), MAX_DELAY_MS);
   }
 
@@ -27,6 +29,7 @@ export class UploadBatcher {
   private startBatch(): void {
     clearTimeout(this.timer);
     this.timer = undefined;
+    this.lastBatchSize = this.waitingUploads.length;
     for (const startUpload of this.waitingUploads.splice(0)) startUpload();
   }
 }

@@ -6,4 +6,5 @@ export * from './moveScores.ts';
 export * from './roundTotals.ts';
 export * from './scoreEntry.ts';
 export * from './scoreFields.ts';
+export * from './scoreInputs.ts';
 export * from './scoreTypes.ts';

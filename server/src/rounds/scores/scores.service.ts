@@ -3,6 +3,7 @@ import {
   applyScoreEdit,
   isEditSuperseded,
   listHoleScores,
+  listScoreInputs,
   redateMovedEdit,
   type ScoreEntry,
   type Timestamp,
@@ -99,11 +100,8 @@ export class ScoresService {
       const editedEntry = applyScoreEdit(entry, edit);
       await this.entries.upsertEntry(editedEntry);
 
-      await this.flightProgress.applyInputToLockedFlight(flight.id, {
-        type: 'score',
-        at: edit.editedAt,
-        ...(edit.strokes && { holeNumber }),
-      });
+      for (const input of listScoreInputs(holeNumber, edit))
+        await this.flightProgress.applyInputToLockedFlight(flight.id, input);
       await this.notifier.notifyEdit(flight, editedEntry);
       if (round.confirmedAt !== null && hasScoreChanged(entry, editedEntry))
         await this.storeConfirmation(flight, round.roundId, null);

@@ -1,4 +1,11 @@
-import type { Fix, FlightInput, LatLng, ScoreChanges, Timestamp } from '@fairpace/domain';
+import {
+  type Fix,
+  type FlightInput,
+  type LatLng,
+  listScoreInputs,
+  type ScoreChanges,
+  type Timestamp,
+} from '@fairpace/domain';
 
 import type { ErrorResponse, HelpReason, SkipAnswerRequest, VisitRequest } from '@/api/generated';
 
@@ -84,13 +91,7 @@ function toFlightInputs(operation: Operation): FlightInput[] {
     case 'fix':
       return operation.isStandby ? [] : [operation];
     case 'score':
-      return [
-        {
-          type: 'score',
-          at,
-          ...(operation.changes.strokes && { holeNumber: operation.holeNumber }),
-        },
-      ];
+      return listScoreInputs(operation.holeNumber, { ...operation.changes, editedAt: at });
     case 'undo_command':
       return operation.inverse ? [{ ...operation.inverse, at }] : [];
     case 'return_to_waiting':
