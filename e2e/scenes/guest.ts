@@ -8,7 +8,7 @@ import { selectRoundMenuItem } from '../support/holeView';
 import { createTeeSheet, importRows } from '../support/teeSheets';
 
 const ROWS = [
-  [0, 'Al One; Bea Two; Maximiliana Featherstonehaugh; Di Four'],
+  [0, 'Alan Frost; Bea Moss; Maximiliana Featherstonehaugh; Di Cole'],
   [1, 'Ed Five; Flo Six', 1, 'Yes'],
   [2, 'Gus Seven; Hal Eight; Ida Nine'],
 ];

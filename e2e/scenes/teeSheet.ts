@@ -87,6 +87,11 @@ export async function showStarter({ openConsole, inspect }) {
   await page.getByRole('radio', { name: 'All groups' }).click();
   await page.setViewportSize({ width: 1440, height: 900 });
   await inspect(page, 'tee-sheet-list');
+
+  await page.context().setOffline(true);
+  await pressButton(page, 'Teed off');
+  await expect(page.getByText(/1 change unsent/)).toBeVisible();
+  await inspect(page, 'tee-sheet-offline');
 }
 
 export async function showImport({ openConsole, inspect }) {
