@@ -283,3 +283,11 @@ describe('users', () => {
     expect(await AsyncStorage.getAllKeys()).toEqual(['clock']);
   });
 });
+
+it('queues a score with the first hole of its card', async () => {
+  const [card] = phone.getState().cachedFlight.scorecard.players;
+
+  await phone.saveScore('flight-1', card, 2, { strokes: 5 });
+
+  expect(phone.getState().queuedOperations).toMatchObject([{ holeNumber: 2, firstHoleNumber: 1 }]);
+});

@@ -1,5 +1,5 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { http, HttpResponse } from 'msw';
+import { delay, http, HttpResponse } from 'msw';
 
 import { createErrorResponse } from '../../../../dev/mock-server/createHandler';
 import { courseRecords, MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses';
@@ -131,6 +131,18 @@ it('reports a queued flag that the server refuses after a restart', async () => 
   expect(
     await screen.findByText(/^The flag of hole 1 could not be saved. That day is over./),
   ).toBeOnTheScreen();
+});
+
+it('shows no refresh error when a flag is saved during a refetch', async () => {
+  const { socket } = await renderFlags();
+  await screen.findByText('No flag yet');
+  mockServer.use(http.get('*/flags', () => delay('infinite')));
+  await act(() => socket.emit('course:update', { courseId: MOCK_COURSE.id, change: 'flags' }));
+
+  await setFlagAtMiddle();
+
+  await screen.findByText(/1 of 18 set/);
+  expect(screen.queryByText('Could not refresh')).toBeNull();
 });
 
 it('puts a cleared flag back with Undo', async () => {
