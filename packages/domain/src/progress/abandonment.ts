@@ -1,7 +1,7 @@
 import { calculateActiveMinutes } from '../pace/delta.ts';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, type Timestamp } from '../time.ts';
 import { updateDetector } from './detectorState.ts';
-import { getGreenExitTime } from './greenExitRule.ts';
+import { getGreenExitTime } from './rules/greenExitRule.ts';
 import { finishFlight, markCurrentHoleEstimated, reopenHoleLog } from './holeChanges.ts';
 import { findHole, getCurrentIndex } from './plannedHoles.ts';
 import { isPlaySuspended } from './suspensions.ts';

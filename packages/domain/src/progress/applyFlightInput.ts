@@ -1,7 +1,7 @@
 import { applyTimeout } from './abandonment.ts';
 import { applyFix } from './applyFix.ts';
 import { applyCommand } from './commands.ts';
-import { applyScore } from './scoreRule.ts';
+import { applyScore } from './rules/scoreRule.ts';
 import type { FlightContext, FlightInput, FlightProgress } from './types.ts';
 
 /**

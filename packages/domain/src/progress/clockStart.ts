@@ -9,8 +9,8 @@ import {
 } from './holeAreas.ts';
 import { advanceToHole, startClock, undoClockStart } from './holeChanges.ts';
 import { findHole, listPlannedHoles } from './plannedHoles.ts';
-import { collectRecoveryEvidence } from './recoveryRule.ts';
-import { isOnNextTee } from './teeRule.ts';
+import { collectRecoveryEvidence } from './rules/recoveryRule.ts';
+import { isOnNextTee } from './rules/teeRule.ts';
 import type { Fix, FlightContext, FlightProgress } from './types.ts';
 
 const START_RADIUS_METERS = 50;

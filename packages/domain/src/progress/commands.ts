@@ -3,9 +3,9 @@ import { isEqual, without } from 'es-toolkit';
 import type { Timestamp } from '../time.ts';
 import { canResume, estimateAbandonedHole, undoTimeout } from './abandonment.ts';
 import { createFlightProgress, recordAction, updateDetector } from './detectorState.ts';
-import { finishManually, resumeFlight } from './finishRule.ts';
+import { finishManually, resumeFlight } from './rules/finishRule.ts';
 import { isImplausiblyShort, startClock, updateHoleLog } from './holeChanges.ts';
-import { setHole, skipHole } from './manualRule.ts';
+import { setHole, skipHole } from './rules/manualRule.ts';
 import { listPlannedHoles } from './plannedHoles.ts';
 import type { DetectorState, FlightCommand, FlightContext, FlightProgress } from './types.ts';
 

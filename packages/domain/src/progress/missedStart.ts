@@ -2,7 +2,7 @@ import type { Timestamp } from '../time.ts';
 import { updateDetector } from './detectorState.ts';
 import { isAccuracyAcceptable } from './fixFilter.ts';
 import { listPlannedHoles } from './plannedHoles.ts';
-import { calculateExpectedIndex, collectRecoveryEvidence } from './recoveryRule.ts';
+import { calculateExpectedIndex, collectRecoveryEvidence } from './rules/recoveryRule.ts';
 import { isReturningFromSuspension } from './suspensions.ts';
 import type { DetectorState, Fix, FlightContext, FlightProgress } from './types.ts';
 

@@ -1,12 +1,12 @@
-import { getTeePoint, type PlayingHole } from '../course/index.ts';
-import { calculateDistanceMeters, projectOntoLine } from '../geometry/index.ts';
-import { MS_PER_SECOND, type Timestamp } from '../time.ts';
-import { updateDetector } from './detectorState.ts';
-import { isNearGreen, NEAR_GREEN_METERS, TEE_RADIUS_METERS } from './holeAreas.ts';
+import { getTeePoint, type PlayingHole } from '../../course/index.ts';
+import { calculateDistanceMeters, projectOntoLine } from '../../geometry/index.ts';
+import { MS_PER_SECOND, type Timestamp } from '../../time.ts';
+import { updateDetector } from '../detectorState.ts';
+import { isNearGreen, NEAR_GREEN_METERS, TEE_RADIUS_METERS } from '../holeAreas.ts';
 import { isParked } from './parkingRule.ts';
-import { findHole } from './plannedHoles.ts';
-import { isTransferringToTee } from './teeArrival.ts';
-import type { Fix, FlightContext, FlightProgress } from './types.ts';
+import { findHole } from '../plannedHoles.ts';
+import { isTransferringToTee } from '../teeArrival.ts';
+import type { Fix, FlightContext, FlightProgress } from '../types.ts';
 
 // A phone that stays in a cart or a bag does not reach the green. It waits beside the green or on
 // the way to the next tee, where the other rules would change the hole while the flight putts.

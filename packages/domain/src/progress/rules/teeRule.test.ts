@@ -14,7 +14,7 @@ import {
   reduceInputs,
   toPoint,
   toTimestamp,
-} from '../../test/progressFactories.ts';
+} from '../../../test/progressFactories.ts';
 
 const APPROACH = createWalk([0, 240], getTee(1), [0, 240]);
 

@@ -1,9 +1,9 @@
-import { MS_PER_MINUTE } from '../time.ts';
-import { updateDetector } from './detectorState.ts';
-import { calculateTeeDistanceMeters, isNearGreen } from './holeAreas.ts';
-import { findHole } from './plannedHoles.ts';
-import { GREENSIDE_MARGIN_METERS } from './stageTimes.ts';
-import type { Fix, FlightContext, FlightProgress, GreenApproach, Parking } from './types.ts';
+import { MS_PER_MINUTE } from '../../time.ts';
+import { updateDetector } from '../detectorState.ts';
+import { calculateTeeDistanceMeters, isNearGreen } from '../holeAreas.ts';
+import { findHole } from '../plannedHoles.ts';
+import { GREENSIDE_MARGIN_METERS } from '../stageTimes.ts';
+import type { Fix, FlightContext, FlightProgress, GreenApproach, Parking } from '../types.ts';
 
 // A cart that stands where it stopped beside the green shows that its players are still putting.
 

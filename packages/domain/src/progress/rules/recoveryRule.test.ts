@@ -16,7 +16,7 @@ import {
   listEntries,
   reduceInputs,
   toTimestamp,
-} from '../../test/progressFactories.ts';
+} from '../../../test/progressFactories.ts';
 
 const DRIVE = createWalk([0, 150], getTee(1), [0, 150]);
 

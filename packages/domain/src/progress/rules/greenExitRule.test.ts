@@ -14,7 +14,7 @@ import {
   listEntries,
   reduceInputs,
   toTimestamp,
-} from '../../test/progressFactories.ts';
+} from '../../../test/progressFactories.ts';
 
 describe('green exit rule', () => {
   const beyondGreen = [0, 340];

@@ -1,18 +1,18 @@
-import { MS_PER_MINUTE, MS_PER_SECOND, type Timestamp } from '../time.ts';
-import { followsSignalGap, updateDetector } from './detectorState.ts';
+import { MS_PER_MINUTE, MS_PER_SECOND, type Timestamp } from '../../time.ts';
+import { followsSignalGap, updateDetector } from '../detectorState.ts';
 import {
   calculateGreenDistanceMeters,
   isNearerToGreen,
   isNearGreen,
   isOnGreen,
   NEAR_GREEN_METERS,
-} from './holeAreas.ts';
-import { finishFlight } from './holeChanges.ts';
-import { findHole, getCurrentIndex } from './plannedHoles.ts';
+} from '../holeAreas.ts';
+import { finishFlight } from '../holeChanges.ts';
+import { findHole, getCurrentIndex } from '../plannedHoles.ts';
 import { getPuttingEndTime } from './puttingRule.ts';
 import { advanceAutomatically } from './revertRule.ts';
-import { isTransferringToTee } from './teeArrival.ts';
-import type { Fix, FlightContext, FlightProgress } from './types.ts';
+import { isTransferringToTee } from '../teeArrival.ts';
+import type { Fix, FlightContext, FlightProgress } from '../types.ts';
 
 const GREEN_EXIT_DELAY_MS = 60 * MS_PER_SECOND;
 

@@ -1,12 +1,12 @@
-import type { PlayingHole } from '../course/index.ts';
-import { calculateLineLengthMeters, projectOntoLine } from '../geometry/index.ts';
-import { MAX_RETURN_MS } from '../pace/delta.ts';
-import { followsSignalGap, updateDetector } from './detectorState.ts';
-import { isOnAnyTee, OFF_HOLE_METERS } from './holeAreas.ts';
-import { endAbsence, updateHoleLog } from './holeChanges.ts';
-import { findHole, getCurrentIndex } from './plannedHoles.ts';
-import { isPlaySuspended } from './suspensions.ts';
-import type { Fix, FlightContext, FlightProgress } from './types.ts';
+import type { PlayingHole } from '../../course/index.ts';
+import { calculateLineLengthMeters, projectOntoLine } from '../../geometry/index.ts';
+import { MAX_RETURN_MS } from '../../pace/delta.ts';
+import { followsSignalGap, updateDetector } from '../detectorState.ts';
+import { isOnAnyTee, OFF_HOLE_METERS } from '../holeAreas.ts';
+import { endAbsence, updateHoleLog } from '../holeChanges.ts';
+import { findHole, getCurrentIndex } from '../plannedHoles.ts';
+import { isPlaySuspended } from '../suspensions.ts';
+import type { Fix, FlightContext, FlightProgress } from '../types.ts';
 
 // After a suspension, a flight's clock and detection restart when it is back where it stopped.
 

@@ -1,12 +1,12 @@
-import type { PlayingHole } from '../course/index.ts';
-import type { LatLng } from '../geometry/index.ts';
-import { followsSignalGap } from './detectorState.ts';
-import { calculateTeeDistanceMeters, isOnGreen, TEE_RADIUS_METERS } from './holeAreas.ts';
-import { findHole, getCurrentIndex } from './plannedHoles.ts';
+import type { PlayingHole } from '../../course/index.ts';
+import type { LatLng } from '../../geometry/index.ts';
+import { followsSignalGap } from '../detectorState.ts';
+import { calculateTeeDistanceMeters, isOnGreen, TEE_RADIUS_METERS } from '../holeAreas.ts';
+import { findHole, getCurrentIndex } from '../plannedHoles.ts';
 import { getPuttingEndTime } from './puttingRule.ts';
 import { advanceAutomatically } from './revertRule.ts';
-import { isTransferringToTee } from './teeArrival.ts';
-import type { Fix, FlightContext, FlightPlan, FlightProgress } from './types.ts';
+import { isTransferringToTee } from '../teeArrival.ts';
+import type { Fix, FlightContext, FlightPlan, FlightProgress } from '../types.ts';
 
 export function isOnNextTee(
   point: LatLng,

@@ -1,10 +1,10 @@
-import type { Timestamp } from '../time.ts';
-import { getHoleEndTime, getLastActivityTime, hasTimedOut } from './abandonment.ts';
-import { updateDetector } from './detectorState.ts';
-import { finishFlight, returnToHole } from './holeChanges.ts';
-import { findHole, getCurrentIndex } from './plannedHoles.ts';
+import type { Timestamp } from '../../time.ts';
+import { getHoleEndTime, getLastActivityTime, hasTimedOut } from '../abandonment.ts';
+import { updateDetector } from '../detectorState.ts';
+import { finishFlight, returnToHole } from '../holeChanges.ts';
+import { findHole, getCurrentIndex } from '../plannedHoles.ts';
 import { isCurrentHoleUnplayed } from './turnRule.ts';
-import type { FlightContext, FlightProgress } from './types.ts';
+import type { FlightContext, FlightProgress } from '../types.ts';
 
 function finishAtPreviousHole(progress: FlightProgress, at: Timestamp): FlightProgress {
   const { holeLogs, detector } = progress;

@@ -12,8 +12,8 @@ import {
   getTee,
   reduceInputs,
   toTimestamp,
-} from '../../test/progressFactories.ts';
-import { calculateDeltaMinutes } from '../pace/delta.ts';
+} from '../../../test/progressFactories.ts';
+import { calculateDeltaMinutes } from '../../pace/delta.ts';
 
 const FRONT_NINE = createRound(range(1, 10));
 const CLUBHOUSE = [700, 420];

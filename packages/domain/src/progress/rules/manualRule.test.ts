@@ -13,7 +13,7 @@ import {
   listEntries,
   reduceInputs,
   toTimestamp,
-} from '../../test/progressFactories.ts';
+} from '../../../test/progressFactories.ts';
 
 const TEE_OFF = createInput('tee_off', 0);
 

@@ -1,8 +1,8 @@
-import { updateDetector } from './detectorState.ts';
-import { calculateGreenDistanceMeters, isNearerToGreen, ON_GREEN_METERS } from './holeAreas.ts';
-import { advanceToHole, type HoleEntry, returnToHole } from './holeChanges.ts';
-import { findHole, getCurrentIndex, listPlannedHoles } from './plannedHoles.ts';
-import type { Fix, FlightContext, FlightProgress } from './types.ts';
+import { updateDetector } from '../detectorState.ts';
+import { calculateGreenDistanceMeters, isNearerToGreen, ON_GREEN_METERS } from '../holeAreas.ts';
+import { advanceToHole, type HoleEntry, returnToHole } from '../holeChanges.ts';
+import { findHole, getCurrentIndex, listPlannedHoles } from '../plannedHoles.ts';
+import type { Fix, FlightContext, FlightProgress } from '../types.ts';
 
 const REVERT_RANGE_METERS = 100;
 const REVERT_FIX_COUNT = 2;

@@ -11,7 +11,7 @@ import {
   getTee,
   listEntries,
   reduceInputs,
-} from '../../test/progressFactories.ts';
+} from '../../../test/progressFactories.ts';
 
 const DRIVE = [createStay([0, 120], getTee(1)), createWalk([135, 195], [0, 60], [0, 250])];
 

@@ -12,7 +12,7 @@ import {
   getTee,
   listEntries,
   reduceInputs,
-} from '../../test/progressFactories.ts';
+} from '../../../test/progressFactories.ts';
 
 /** It ends a minute before the next fix, so that no putting time is allowed. */
 const APPROACH = createWalk([0, 210], getTee(1), [0, 240]);

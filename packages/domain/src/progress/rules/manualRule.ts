@@ -1,14 +1,14 @@
 import { sumBy } from 'es-toolkit';
 
-import { MIN_PLAYED_PAR_TIME_RATIO } from '../pace/delta.ts';
-import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
-import { INITIAL_HOLE_STATE, updateDetector } from './detectorState.ts';
+import { MIN_PLAYED_PAR_TIME_RATIO } from '../../pace/delta.ts';
+import { MS_PER_MINUTE, type Timestamp } from '../../time.ts';
+import { INITIAL_HOLE_STATE, updateDetector } from '../detectorState.ts';
 import {
   calculateLineDistanceMeters,
   isOnGreen,
   OFF_HOLE_METERS,
   ON_HOLE_METERS,
-} from './holeAreas.ts';
+} from '../holeAreas.ts';
 import {
   advanceToHole,
   endAbsence,
@@ -16,10 +16,10 @@ import {
   returnToHole,
   startClock,
   updateHoleLog,
-} from './holeChanges.ts';
-import { findHole, getCurrentIndex, listPlannedHoles } from './plannedHoles.ts';
-import { createStageTracker } from './stageTimes.ts';
-import type { Fix, FlightContext, FlightProgress } from './types.ts';
+} from '../holeChanges.ts';
+import { findHole, getCurrentIndex, listPlannedHoles } from '../plannedHoles.ts';
+import { createStageTracker } from '../stageTimes.ts';
+import type { Fix, FlightContext, FlightProgress } from '../types.ts';
 
 /** No hole is played in less time. */
 const REPLACEMENT_WINDOW_MS = MS_PER_MINUTE;

@@ -1,11 +1,11 @@
 import { omit } from 'es-toolkit';
 
-import type { Timestamp } from '../time.ts';
-import { followsSignalGap, updateDetector } from './detectorState.ts';
-import { isDownHole, isOnAnyTee } from './holeAreas.ts';
-import { replaceCurrentHoleLog } from './holeChanges.ts';
-import { findHole, getCurrentIndex } from './plannedHoles.ts';
-import type { Fix, FlightContext, FlightProgress } from './types.ts';
+import type { Timestamp } from '../../time.ts';
+import { followsSignalGap, updateDetector } from '../detectorState.ts';
+import { isDownHole, isOnAnyTee } from '../holeAreas.ts';
+import { replaceCurrentHoleLog } from '../holeChanges.ts';
+import { findHole, getCurrentIndex } from '../plannedHoles.ts';
+import type { Fix, FlightContext, FlightProgress } from '../types.ts';
 
 const TURN_HOLE_INDEX = 9;
 

@@ -9,7 +9,7 @@ import {
   getTee,
   listEntries,
   reduceInputs,
-} from '../../test/progressFactories.ts';
+} from '../../../test/progressFactories.ts';
 
 // The first green is at [0, 300] and the second tee at [80, 300].
 const PARKING = [45, 300];

@@ -11,8 +11,8 @@ import {
   getTee,
   reduceInputs,
   toTimestamp,
-} from '../../test/progressFactories.ts';
-import { calculateDeltaMinutes } from '../pace/delta.ts';
+} from '../../../test/progressFactories.ts';
+import { calculateDeltaMinutes } from '../../pace/delta.ts';
 
 const CLUBHOUSE = [-300, 0];
 const RESUMED_SECONDS = 3600;

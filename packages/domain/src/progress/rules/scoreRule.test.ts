@@ -10,8 +10,8 @@ import {
   listEntries,
   reduceInputs,
   toTimestamp,
-} from '../../test/progressFactories.ts';
-import { calculateDeltaMinutes } from '../pace/delta.ts';
+} from '../../../test/progressFactories.ts';
+import { calculateDeltaMinutes } from '../../pace/delta.ts';
 
 const SCORE = createInput('score', 800);
 

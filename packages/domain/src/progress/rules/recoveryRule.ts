@@ -1,22 +1,22 @@
 import { meanBy, minBy } from 'es-toolkit';
 
-import type { PlayingHole } from '../course/index.ts';
-import { projectOntoLine } from '../geometry/index.ts';
-import { calculateActiveMinutes } from '../pace/delta.ts';
-import { MS_PER_MINUTE } from '../time.ts';
-import { followsSignalGap, updateDetector } from './detectorState.ts';
+import type { PlayingHole } from '../../course/index.ts';
+import { projectOntoLine } from '../../geometry/index.ts';
+import { calculateActiveMinutes } from '../../pace/delta.ts';
+import { MS_PER_MINUTE } from '../../time.ts';
+import { followsSignalGap, updateDetector } from '../detectorState.ts';
 import {
   calculateLineDistanceMeters,
   isOnAnyTee,
   isOnGreen,
   OFF_HOLE_METERS,
   ON_HOLE_METERS,
-} from './holeAreas.ts';
-import { returnToHole } from './holeChanges.ts';
-import { findHole, getCurrentIndex, listPlannedHoles } from './plannedHoles.ts';
+} from '../holeAreas.ts';
+import { returnToHole } from '../holeChanges.ts';
+import { findHole, getCurrentIndex, listPlannedHoles } from '../plannedHoles.ts';
 import { advanceAutomatically } from './revertRule.ts';
-import { isReturningFromSuspension } from './suspensions.ts';
-import type { DetectorState, Fix, FlightContext, FlightProgress } from './types.ts';
+import { isReturningFromSuspension } from '../suspensions.ts';
+import type { DetectorState, Fix, FlightContext, FlightProgress } from '../types.ts';
 
 const RECOVERY_DURATION_MS = 2 * MS_PER_MINUTE;
 const RECOVERY_PROGRESS_METERS = 50;

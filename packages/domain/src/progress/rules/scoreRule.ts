@@ -1,14 +1,14 @@
 import { sumBy } from 'es-toolkit';
 
-import { MIN_PLAYED_PAR_TIME_RATIO } from '../pace/delta.ts';
-import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
-import { estimateAbandonedHole, hasPosition, resumeAbandonedFlight } from './abandonment.ts';
-import { recordAction, updateDetector } from './detectorState.ts';
-import { startClock } from './holeChanges.ts';
+import { MIN_PLAYED_PAR_TIME_RATIO } from '../../pace/delta.ts';
+import { MS_PER_MINUTE, type Timestamp } from '../../time.ts';
+import { estimateAbandonedHole, hasPosition, resumeAbandonedFlight } from '../abandonment.ts';
+import { recordAction, updateDetector } from '../detectorState.ts';
+import { startClock } from '../holeChanges.ts';
 import { setHole } from './manualRule.ts';
-import { getCurrentIndex, listPlannedHoles } from './plannedHoles.ts';
+import { getCurrentIndex, listPlannedHoles } from '../plannedHoles.ts';
 import { confirmTeeShot, updateTurn } from './turnRule.ts';
-import type { FlightContext, FlightProgress, ScoreInput } from './types.ts';
+import type { FlightContext, FlightProgress, ScoreInput } from '../types.ts';
 
 /** False for a score that was typed on a hole which the flight cannot have reached. */
 function isReachable(
