@@ -25,6 +25,8 @@ export function createCourseNotFoundError(courseId: string): ApiError {
 @Injectable()
 export class CoursesService {
   private readonly cache = new LRUCache<string, PublishedCourse>({ max: MAX_CACHED_COURSES });
+  /** The course that each open transaction loaded last. It enters `cache` at the commit. */
+  private readonly uncommittedCourses = new WeakMap<object, PublishedCourse>();
   private readonly jsonCache = new LRUCache<string, string>({
     maxSize: MAX_CACHED_JSON_LENGTH,
     sizeCalculation: (json) => json.length,
@@ -41,7 +43,7 @@ export class CoursesService {
    * when `revision` is the cached one. Callers share the result and must not change it.
    */
   async getPublishedCourse(courseId: string, revision?: number): Promise<PublishedCourse> {
-    const cachedCourse = this.cache.get(courseId);
+    const cachedCourse = this.findCachedCourse(courseId);
     if (!cachedCourse) return this.refreshCache(courseId);
     const currentRevision = revision ?? (await this.repository.findRevision(courseId));
     return cachedCourse.revision === currentRevision ? cachedCourse : this.refreshCache(courseId);
@@ -85,6 +87,12 @@ export class CoursesService {
     return json;
   }
 
+  private findCachedCourse(courseId: string): PublishedCourse | undefined {
+    const { transactionKey } = this.database;
+    const uncommittedCourse = transactionKey && this.uncommittedCourses.get(transactionKey);
+    return uncommittedCourse?.id === courseId ? uncommittedCourse : this.cache.get(courseId);
+  }
+
   private async refreshCache(courseId: string): Promise<PublishedCourse> {
     const { holes, ...settings } = await this.loadCourse(courseId, WITHOUT_MAP_AREAS);
     const course = {
@@ -93,6 +101,8 @@ export class CoursesService {
     };
     // A transaction that is rolled back would leave a revision that a later edit reuses.
     this.database.runAfterCommit(() => this.cache.set(courseId, course));
+    const { transactionKey } = this.database;
+    if (transactionKey) this.uncommittedCourses.set(transactionKey, course);
     return course;
   }
 

@@ -57,6 +57,11 @@ export class Database implements OnApplicationShutdown {
     return this.currentTransaction.getStore() !== undefined;
   }
 
+  /** Identifies the enclosing transaction, as the key of a `WeakMap`. Undefined outside one. */
+  get transactionKey(): object | undefined {
+    return this.currentTransaction.getStore();
+  }
+
   private get executor(): Executor {
     return this.currentTransaction.getStore()?.executor ?? this.poolExecutor;
   }
