@@ -18,7 +18,8 @@ interface MapToolbarProps {
 }
 
 const DRAWING_HINTS = {
-  point: 'Click the map, or paste coordinates or a map link.',
+  point:
+    'Paste coordinates or a map link, or click an aerial picture. A guess gives wrong distances.',
   linestring: 'Click the tee, each bend and the green. Press Enter to finish.',
   polygon: 'Click around its edge, then press Enter. Backspace takes back a corner.',
 };
