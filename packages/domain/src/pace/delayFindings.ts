@@ -56,21 +56,29 @@ export function isPlayNormal({ visit, slowPlayScore }: DelayFinding): boolean {
   return slowPlayScore < MAX_NORMAL_PLAY_SCORE;
 }
 
+function hasLostTouch({ visit, excessMinutes }: DelayFinding): boolean {
+  return visit.traffic.isFullyKnown && excessMinutes >= MIN_LOST_TOUCH_MINUTES;
+}
+
+/** Other lost time can be waiting, so it names no flight without slow stage times. */
+function canBeNamed(finding: DelayFinding): boolean {
+  return hasLostTouch(finding) || (finding.slowPlayScore ?? 0) > 0;
+}
+
 function findEvidence(
-  { visit, excessMinutes, slowPlayScore, logOdds }: DelayFinding,
+  finding: DelayFinding,
   isBehindByItself: boolean,
   wasNamed: boolean,
 ): FindingType | null {
-  const isSlow = wasNamed
-    ? logOdds >= MIN_CONTINUING.logOdds ||
-      (isBehindByItself && excessMinutes >= MIN_CONTINUING.excessMinutes)
-    : logOdds >= 0;
-  if (visit.traffic.isFullyKnown) {
-    if (isBehindByItself && excessMinutes >= CONCLUSIVE_MINUTES) return 'lost_touch';
-    if (isSlow && excessMinutes >= MIN_LOST_TOUCH_MINUTES) return 'lost_touch';
-  }
-  // Any other lost time can be waiting, so it names no flight without slow stage times.
-  return isSlow && slowPlayScore !== null && slowPlayScore > 0 ? 'slow_play' : null;
+  if (!canBeNamed(finding)) return null;
+  const { visit, excessMinutes, logOdds } = finding;
+  const isConclusive = visit.traffic.isFullyKnown && excessMinutes >= CONCLUSIVE_MINUTES;
+  const isContinuing = wasNamed && excessMinutes >= MIN_CONTINUING.excessMinutes;
+  const isNamed =
+    logOdds >= (wasNamed ? MIN_CONTINUING.logOdds : 0) ||
+    (isBehindByItself && (isConclusive || isContinuing));
+  if (!isNamed) return null;
+  return hasLostTouch(finding) ? 'lost_touch' : 'slow_play';
 }
 
 function isBehindSection(traffic: Traffic, excessMinutes: number, wasDelayed: boolean): boolean {
@@ -125,7 +133,7 @@ export function listDelayFindings(group: Group, norms: DelayNorms): DelayFinding
     finding.slowPlayScore = calculateSlowPlayScore(getEvidence().stages, endIndex);
     if (!isCompleted) {
       finding.logOdds = previous?.logOdds ?? -Infinity;
-    } else if (endIndex >= MIN_EXAMINED_HOLE_COUNT) {
+    } else if (endIndex >= MIN_EXAMINED_HOLE_COUNT && canBeNamed(finding)) {
       const input = { visit, endIndex, excessMinutes, ownDelayMinutes };
       finding.logOdds = calculateSlowFlightLogOdds(getEvidence(), input);
     }

@@ -18,10 +18,11 @@ export function calculateActiveMinutes(
   to: Timestamp,
   suspensions: readonly Suspension[],
 ): number {
-  const suspendedMs = sumBy(suspensions, ({ startedAt, endedAt }) => {
+  let suspendedMs = 0;
+  for (const { startedAt, endedAt } of suspensions) {
     const end = endedAt ?? Infinity;
-    return clamp(to, startedAt, end) - clamp(from, startedAt, end);
-  });
+    suspendedMs += clamp(to, startedAt, end) - clamp(from, startedAt, end);
+  }
   return (to - from - suspendedMs) / MS_PER_MINUTE;
 }
 

@@ -7,8 +7,9 @@ import { getGroupFactor, type Group } from './groups.ts';
 import { toPlayMinute } from './playClock.ts';
 import { getPlayingMinutes } from './playingNorms.ts';
 import { calculateHeadwayMinutes, type QueueFlight, simulateQueue } from './queueModel.ts';
+import { calculateQueueWaitMinutes } from './traffic.ts';
 import type { FlightForecast, PaceHole } from './types.ts';
-import { calculateHoleTime, type VerdictsByVisit } from './waiting.ts';
+import type { VerdictsByVisit } from './waiting.ts';
 
 /** Minutes of average play added to a flight's record, so that one slow hole predicts little. */
 const PACE_PRIOR_MINUTES = 35;
@@ -36,9 +37,10 @@ function getForecastMinutes(hole: PaceHole, model: CourseModel): number {
 function calculatePaceFactor({ visits }: Group, { model, verdicts }: ForecastContext): number {
   let delayMinutes = 0;
   let completedMinutes = 0;
-  for (const visit of visits.filter(({ isPlayed }) => isPlayed)) {
+  for (const visit of visits) {
+    if (!visit.isPlayed) continue;
     const waitMinutes =
-      verdicts.get(visit) === 'behind_section' ? 0 : calculateHoleTime(visit, verdicts).waitMinutes;
+      verdicts.get(visit) === 'behind_section' ? 0 : calculateQueueWaitMinutes(visit);
     const holeMinutes = getForecastMinutes(visit.step.hole, model) * getGroupFactor(visit);
     const holeDelayMinutes = visit.elapsedMinutes - waitMinutes - holeMinutes;
     delayMinutes += visit.exitMinute === null ? Math.max(0, holeDelayMinutes) : holeDelayMinutes;

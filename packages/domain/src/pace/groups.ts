@@ -119,12 +119,12 @@ export function createGroup<Flight extends PaceFlight>(
     group.route.push({ group, hole, scheduledMinute, scheduleIndex: 0, visit: null });
     scheduledMinute += hole.parTimeMin;
   }
-  for (const [index, holeLog] of flight.holeLogs.entries()) {
+  flight.holeLogs.forEach((holeLog, index) => {
     const step = group.route.find(({ hole }) => hole.number === holeLog.holeNumber);
-    if (!step) continue;
+    if (!step) return;
     step.visit = createVisit(step, holeLog, flight.holeLogs[index + 1], snapshot);
     group.visits.push(step.visit);
-  }
+  });
   return group;
 }
 
