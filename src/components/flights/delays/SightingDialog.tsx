@@ -1,10 +1,12 @@
 import { MS_PER_MINUTE } from '@fairpace/domain';
+import { attemptAsync } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button, Column, Text, useActionRunner } from '@/components/common';
 import { FormDialog, SelectField } from '@/components/forms';
+import { type ToastOptions, useToast } from '@/hooks/common/useFeedback';
 import { getServerTime } from '@/hooks/common/useNow';
 import { useCourse } from '@/hooks/courses/useCourse';
 import { useDeleteSighting, useSaveSighting } from '@/hooks/pace/useSightings';
@@ -29,31 +31,44 @@ const AGE_PRESETS = [0, 5, 10, 15, 20, 30].map((minutes) => ({
 export default function SightingDialog({ group, onDismiss }: SightingDialogProps): ReactElement {
   const { id: groupId, courseId, label, estimate } = group;
   const runAction = useActionRunner();
+  const showToast = useToast();
   const saving = useSaveSighting(courseId);
   const deletion = useDeleteSighting(courseId);
   const currentHole = { number: estimate.holeNumber, label: estimate.holeLabel };
   const holes = useCourse(courseId).data?.holes ?? [currentHole];
   const { lastSighting } = estimate;
-  const [id] = useState(() =>
-    lastSighting && getServerTime() - lastSighting.at < CORRECTION_WINDOW_MS
-      ? lastSighting.id
-      : randomUUID(),
+  const [correctedSighting] = useState(() =>
+    lastSighting && getServerTime() - lastSighting.at < CORRECTION_WINDOW_MS ? lastSighting : null,
   );
+  const [id] = useState(() => correctedSighting?.id ?? randomUUID());
   const { control, handleSubmit } = useForm({
     defaultValues: { holeNumber: estimate.holeNumber, ageMinutes: 0 },
   });
 
-  const submitForm = handleSubmit(({ holeNumber, ageMinutes }) =>
-    saving.mutate(
-      { id, groupId, holeNumber, at: getServerTime() - ageMinutes * MS_PER_MINUTE },
-      { onSuccess: onDismiss },
-    ),
-  );
+  function createUndoAction(previousSighting: typeof lastSighting): ToastOptions['action'] {
+    const sendRequest = (): Promise<unknown> =>
+      previousSighting
+        ? saving.mutateAsync({ ...previousSighting, groupId })
+        : deletion.mutateAsync(id);
+    return { label: 'Undo', onPress: () => runAction({ sendRequest }) };
+  }
+
+  // A sighting can end the section and unmount this dialog, which drops the callbacks of `mutate`.
+  const submitForm = handleSubmit(async ({ holeNumber, ageMinutes }) => {
+    const at = getServerTime() - ageMinutes * MS_PER_MINUTE;
+    const [error] = await attemptAsync(() => saving.mutateAsync({ id, groupId, holeNumber, at }));
+    if (error) return;
+    onDismiss();
+    showToast(correctedSighting ? 'Sighting corrected' : 'Sighting saved', {
+      action: createUndoAction(correctedSighting),
+    });
+  });
 
   function removeSighting(sightingId: string): void {
     runAction({
       sendRequest: () => deletion.mutateAsync(sightingId).then(onDismiss),
       successMessage: 'Sighting removed',
+      successAction: createUndoAction(lastSighting),
     });
   }
 

@@ -54,3 +54,13 @@ it('back-dates a sighting', async () => {
   await waitFor(() => expect(listSightings()).toHaveLength(1));
   expect((Date.now() - listSightings()[0].at) / MS_PER_MINUTE).toBeCloseTo(10, 0);
 });
+
+it('undoes a back-dated sighting', async () => {
+  await openSection();
+  await fireEventAsync.press(await screen.findByLabelText('Saw the 1B elsewhere or earlier'));
+  await pressTexts('10 min ago', 'Save');
+
+  await pressTexts('Undo');
+
+  await waitFor(() => expect(listSightings()).toEqual([]));
+});
