@@ -26,11 +26,16 @@ function buildQueue({ slow = {}, second = {} } = {}) {
   ];
 }
 
-/** Four tracked flights at par time, a free tee time, and one that is at +12 at minute 110. */
-function calculatePaceAfterGap(stages, fieldStages = {}) {
-  const field = [0, 10, 20, 30].map((minute) =>
-    buildStagedFlight(`at ${minute}`, minute, repeatMinutes(12, 6), { stages: fieldStages }),
+/** Four tracked flights at par time, from minute 0 to 30. */
+function buildField({ stages, holeCount = 6 } = {}) {
+  return [0, 10, 20, 30].map((minute) =>
+    buildStagedFlight(`at ${minute}`, minute, repeatMinutes(12, holeCount), { stages }),
   );
+}
+
+/** The field, a free tee time, and a flight that is at +12 at minute 110. */
+function calculatePaceAfterGap(stages, fieldStages = {}) {
+  const field = buildField({ stages: fieldStages });
   const flights = [...field, buildStagedFlight('own', 50, SLOW_HOLES, { stages })];
   return calculatePaceById(flights, 110).own;
 }
@@ -173,6 +178,47 @@ describe('delayCause', () => {
     ];
 
     expect(calculatePaceById(flights, 72).own.delayCause).toBe(expectedCause);
+  });
+
+  it('is own_pace two holes after a very slow start behind a possible group', () => {
+    const stages = { greenSeconds: 330, movingSeconds: 260 };
+    const flights = [
+      ...buildField(),
+      buildStagedFlight('own', 50, repeatMinutes(15, 2), { stages }),
+    ];
+
+    expect(calculatePaceById(flights, 80).own.delayEvidence).toBe('slow_play');
+  });
+
+  it('is not own_pace with slightly slow stage times when one hole has all the lost time', () => {
+    const stages = { greenSeconds: 280, movingSeconds: 222 };
+    const flights = [...buildField(), buildStagedFlight('own', 50, [12, 12, 21], { stages })];
+
+    expect(calculatePaceById(flights, 95).own.delayCause).toBe('unknown');
+  });
+
+  it('is own_pace with the same stage times when every hole loses time', () => {
+    const stages = { greenSeconds: 280, movingSeconds: 222 };
+    const flights = [...buildField(), buildStagedFlight('own', 50, [15, 15, 15], { stages })];
+
+    expect(calculatePaceById(flights, 95).own.delayCause).toBe('own_pace');
+  });
+
+  it('is own_pace for a fast flight that slows down, before it is 5 minutes late', () => {
+    const slowStageTimes = { greenSeconds: 320, movingMeters: 240, movingSeconds: 260 };
+    const own = buildStagedFlight('own', 40, [...repeatMinutes(11.5, 7), 14.5, 14.5, 14.5]);
+    for (const holeLog of own.holeLogs.slice(7, 10)) holeLog.stageTimes = slowStageTimes;
+
+    expect(calculatePaceById([...buildField({ holeCount: 14 }), own], 164).own).toMatchObject({
+      deltaMin: 4,
+      delayCause: 'own_pace',
+    });
+  });
+
+  it('is own_pace for a cart that stands by the greens much longer than other carts', () => {
+    const stages = { greensideSeconds: 450, movingSeconds: 60 };
+
+    expect(calculatePaceAfterGap(stages, { movingSeconds: 60 }).delayEvidence).toBe('slow_play');
   });
 
   it('is flight_ahead for a flight that lost time by itself and is up with the queue again', () => {

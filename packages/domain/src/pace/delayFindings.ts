@@ -16,7 +16,7 @@ const MIN_EXAMINED_MINUTES = 0.5;
 /** One hole proves nothing. */
 const MIN_EXAMINED_HOLE_COUNT = 2;
 /** Directly behind a tracked flight, this excess is evidence by itself. */
-const CONCLUSIVE_MINUTES = 6;
+const CONCLUSIVE_MINUTES = 7.5;
 /** With a smaller excess, the stage times were the evidence. */
 const MIN_LOST_TOUCH_MINUTES = 2;
 /** A finding lasts until both the excess and the odds are below these, so that it does not flicker. */
@@ -81,11 +81,11 @@ function findEvidence(
   return hasLostTouch(finding) ? 'lost_touch' : 'slow_play';
 }
 
-function isBehindSection(traffic: Traffic, excessMinutes: number, wasDelayed: boolean): boolean {
+function isBehindSection(traffic: Traffic, excessMinutes: number, wasSection: boolean): boolean {
   const groupCount = Math.min(traffic.possibleGroupCount, SECTION.maxGroupCount);
   const minMinutes = SECTION.minMinutes - SECTION.minutesPerGroup * groupCount;
   if (traffic.isFullyKnown) return false;
-  return excessMinutes >= (wasDelayed ? MIN_CONTINUING.excessMinutes : minMinutes);
+  return excessMinutes >= (wasSection ? MIN_CONTINUING.excessMinutes : minMinutes);
 }
 
 function calculateOwnDelayMinutes(visit: HoleVisit): number {
@@ -127,7 +127,7 @@ export function listDelayFindings(group: Group, norms: DelayNorms): DelayFinding
 
     const isCompleted = visit.exitMinute !== null;
     const endIndex = isCompleted ? index + 1 : index;
-    if (isBehindSection(visit.traffic, excessMinutes, previousType !== null))
+    if (isBehindSection(visit.traffic, excessMinutes, previousType === 'section'))
       finding.type = 'section';
     else if (ownDelayMinutes <= 0) return;
     finding.slowPlayScore = calculateSlowPlayScore(getEvidence().stages, endIndex);

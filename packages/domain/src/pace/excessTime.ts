@@ -10,7 +10,7 @@ const TOLERATED_PACE_FACTOR = 1.07;
 /** The Rules allow this long to search for a ball. It comes off a hole's excess over the next value. */
 const SEARCH_MINUTES = 3;
 const MAX_STEADY_EXCESS_MINUTES = 4;
-/** The spread of one headway. That of a queue grows with the root of its length. */
+/** The spread of one headway. */
 const QUEUE_MARGIN_MINUTES = 2;
 /** A cart that parks at the next tee changes holes while its players putt. */
 const CART_AHEAD_MARGIN_MINUTES = 1.5;
@@ -27,9 +27,12 @@ function calculateToleratedMinutes(visit: HoleVisit, norms: PlayingNorms): numbe
 function calculateLatestBlockedMinute({ step, traffic }: HoleVisit, norms: PlayingNorms): number {
   const playingMinutes = getPlayingMinutes(step.hole, norms);
   const headwayMinutes = calculateHeadwayMinutes({ par: step.hole.par, playingMinutes });
+  // Groups without a phone need not close up. They can keep the interval that they started with.
+  const spacingMinutes =
+    traffic.possibleGroupCount * (step.group.flight.course.teeIntervalMin - headwayMinutes);
   return (
     calculateEarliestExitMinute(traffic, headwayMinutes) +
-    QUEUE_MARGIN_MINUTES * Math.sqrt(traffic.possibleGroupCount + 1) +
+    Math.max(QUEUE_MARGIN_MINUTES, spacingMinutes) +
     (traffic.visitAhead?.step.group.isInCart ? CART_AHEAD_MARGIN_MINUTES : 0)
   );
 }
