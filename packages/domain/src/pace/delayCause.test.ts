@@ -76,6 +76,13 @@ describe('delayCause', () => {
     expect(calculatePaceById(flights, 70).own.delayEvidence).toBe('lost_touch');
   });
 
+  it('is own_pace for a flight that lost 9 minutes on two holes with nobody ahead', () => {
+    const holeMinutes = [12, 12, 12, 12, 16.5, 16.5, 12, 12];
+    const flights = [buildFlight('own', listEntryMinutes(0, holeMinutes), FIRST_ON_SHEET)];
+
+    expect(calculatePaceById(flights, 110).own.delayCause).toBe('own_pace');
+  });
+
   it('is none after one search for a ball', () => {
     const flights = [buildFlight('ahead', [0, 12, 24]), buildFlight('own', [10, 28])];
 

@@ -16,7 +16,7 @@ const MIN_EXAMINED_MINUTES = 0.5;
 /** One hole proves nothing. */
 const MIN_EXAMINED_HOLE_COUNT = 2;
 /** Directly behind a tracked flight, this excess is evidence by itself. */
-const CONCLUSIVE_MINUTES = 7.5;
+const CONCLUSIVE_MINUTES = 6;
 /** With a smaller excess, the stage times were the evidence. */
 const MIN_LOST_TOUCH_MINUTES = 2;
 /** A finding lasts until both the excess and the odds are below these, so that it does not flicker. */

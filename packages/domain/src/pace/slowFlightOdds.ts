@@ -28,7 +28,7 @@ const LATE_ONSET_WEIGHT = 0.004;
 /** The terms that are added to the log-likelihood ratio. */
 const LOG_ODDS = {
   behindPossibleGroup: -3.1,
-  behindTrackedFlight: -4.4,
+  behindTrackedFlight: -4.6,
   inCart: -0.8,
   /** Only directly behind a tracked flight. */
   perExcessMinute: 0.47,
