@@ -28,10 +28,11 @@ export async function ensureDevelopmentDatabase(): Promise<void> {
 /** Creates a copy of `templateName`, empty by default, on the server that `DATABASE_URL` names. */
 export async function createTemporaryDatabase(
   templateName = 'template0',
+  optionsSql = "ENCODING 'UTF8'",
 ): Promise<TemporaryDatabase> {
   const name = `fairpace_temporary_${randomBytes(6).toString('hex')}`;
   await runMaintenanceQuery(
-    `CREATE DATABASE ${name} TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
+    `CREATE DATABASE ${name} TEMPLATE ${pg.escapeIdentifier(templateName)} ${optionsSql}`,
   );
   return {
     url: replaceDatabaseName(name),

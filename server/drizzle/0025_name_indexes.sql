@@ -1,6 +1,8 @@
--- In lower case, without accents and apostrophes.
+-- In lower case, without accents and apostrophes. normalize() fails in any encoding but UTF8.
 CREATE FUNCTION fold_name(name text) RETURNS text LANGUAGE sql IMMUTABLE
-RETURN regexp_replace(lower(normalize(name, NFD)), '[\u0300-\u036f''’]', '', 'g');--> statement-breakpoint
+RETURN CASE WHEN getdatabaseencoding() = 'UTF8'
+  THEN regexp_replace(lower(normalize(name, NFD)), '[\u0300-\u036f''\u2019]', '', 'g')
+  ELSE replace(lower(name), '''', '') END;--> statement-breakpoint
 -- Each suffix of each word.
 CREATE FUNCTION name_suffixes(name text) RETURNS tsvector LANGUAGE sql IMMUTABLE STRICT
 RETURN array_to_tsvector(ARRAY(
