@@ -60,7 +60,7 @@ it('counts a delay section as needing a marshal', () => {
 });
 
 it.each([
-  ['all clear', {}],
+  ['no group late', {}],
   ['no positions yet', { lastFix: null }],
   ['1 late, no cause found', { pace: { paceStatus: 'behind', delayCause: 'flight_ahead' } }],
 ])('says "%s" without a named flight or section', (delayText, overrides) => {
@@ -69,7 +69,7 @@ it.each([
   expect(calculateMockTotals()).toMatchObject({ delayCount: 0, delayText });
 });
 
-it('does not say "all clear" while a group has no position', () => {
+it('does not say "no group late" while a group has no position', () => {
   addMockLiveFlight();
   addMockLiveFlight({ lastFix: null });
 

@@ -20,7 +20,7 @@ export interface CourseTotals {
   delayText: string;
 }
 
-/** Says "all clear" only when every group is tracked and none is late. */
+/** Says "no group late" only when every group is tracked and none is late. */
 function describeDelays(
   onCourse: readonly FlightSummary[],
   sections: readonly SectionSummary[],
@@ -42,7 +42,7 @@ function describeDelays(
   ).length;
   if (lateCount > 0) return `${lateCount} late, no cause found`;
   if (locatedFlightCount === 0) return 'no positions yet';
-  return locatedFlightCount < groupCount ? 'no tracked flight late' : 'all clear';
+  return locatedFlightCount < groupCount ? 'no tracked flight late' : 'no group late';
 }
 
 export function calculateCourseTotals(
