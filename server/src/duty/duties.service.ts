@@ -1,15 +1,28 @@
-import { hasDutyEnded, isNearCourse } from '@fairpace/domain';
+import { hasDutyEnded, isNearCourse, MS_PER_MINUTE } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
+import { LRUCache } from 'lru-cache';
 
+import type { PublishedCourse } from '../courses/courses.schemas.ts';
 import { CoursesService } from '../courses/courses.service.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import { DutiesRepository } from './duties.repository.ts';
 import type { DutyReport, StaffOnDuty } from './duty.schemas.ts';
 
+const MAX_CACHED_COURSES = 1000;
+const COURSE_CACHE_LIFETIME_MS = 5 * MS_PER_MINUTE;
+
 /** A duty covers the whole club of the course on which it starts. */
 @Injectable()
 export class DutiesService {
+  /** A report needs only the club and the rough area of its holes, which an edit hardly changes. */
+  private readonly linkedCourses = new LRUCache<string, PublishedCourse[]>({
+    max: MAX_CACHED_COURSES,
+    ttl: COURSE_CACHE_LIFETIME_MS,
+    ignoreFetchAbort: true,
+    fetchMethod: (courseId) => this.courses.listLinkedCourses(courseId),
+  });
+
   constructor(
     private readonly repository: DutiesRepository,
     private readonly courses: CoursesService,
@@ -50,7 +63,7 @@ export class DutiesService {
     userId: string,
     { position, isOffCourse }: DutyReport,
   ): Promise<string | null> {
-    const linkedCourses = await this.courses.listLinkedCourses(courseId);
+    const linkedCourses = await this.linkedCourses.forceFetch(courseId);
     const [course] = linkedCourses;
     const duty = course && (await this.repository.findDuty(userId, course.clubId));
     if (!duty) return null;

@@ -10,11 +10,15 @@ import { events, flights, suspensions } from '../database/schema/index.ts';
 import { CACHED_HOLE_LOG_FIELDS, HoleLogsCache } from './holeLogs.cache.ts';
 import { countUnreadReplies } from '../database/unreadReplies.sql.ts';
 import type { CourseSuspension } from './pace.schemas.ts';
-import { BOOKING, IS_DRAFT_FLIGHT, PLACEMENT } from './pace.sql.ts';
+import { BOOKING, IS_DRAFT_FLIGHT, PLACEMENT, PLAYER_IDS } from './pace.sql.ts';
 
 export interface CourseDay {
   courseId: string;
   playDate: string;
+}
+
+interface FlightDay extends CourseDay {
+  playerIds: string[];
 }
 
 export interface TimeRange {
@@ -69,17 +73,23 @@ export class PaceRepository {
     private readonly holeLogs: HoleLogsCache,
   ) {}
 
-  async findFlightDay(flightId: string): Promise<CourseDay | undefined> {
-    const [day] = await this.database.runPreparedQuery(
+  async findFlightDay(flightId: string): Promise<FlightDay | undefined> {
+    const [row] = await this.database.runPreparedQuery(
       'select_flight_day',
       { flightId },
       (client) =>
         client
-          .select({ courseId: flights.courseId, playDate: flights.playDate })
+          .select({
+            day: toJsonObject({
+              courseId: flights.courseId,
+              playDate: flights.playDate,
+              playerIds: PLAYER_IDS,
+            }),
+          })
           .from(flights)
           .where(eq(flights.id, sql.placeholder('flightId'))),
     );
-    return day;
+    return row?.day;
   }
 
   async findEventDay(eventId: string): Promise<CourseDay | undefined> {

@@ -2,7 +2,7 @@ import { type FlightPace, hasRecentPosition, listFlightsAhead } from '@fairpace/
 import { Injectable } from '@nestjs/common';
 import { pick } from 'es-toolkit';
 
-import { AccessService } from '../access/access.service.ts';
+import { ApiError } from '../errors/apiError.ts';
 import { requireFlight } from '../errors/requireFlight.ts';
 import { CoursePaceService, type DayPace } from './coursePace.service.ts';
 import { isOnCourseToday } from './courseSnapshots.service.ts';
@@ -31,7 +31,6 @@ export class PaceService {
     private readonly repository: PaceRepository,
     private readonly coursePace: CoursePaceService,
     private readonly storedTotals: StoredTotalsRepository,
-    private readonly access: AccessService,
   ) {}
 
   /** An ended flight keeps its stored waiting and gap, whatever has since changed on the course. */
@@ -49,8 +48,10 @@ export class PaceService {
   }
 
   async getFlightsAhead(userId: string, flightId: string): Promise<FlightsAhead> {
-    await this.access.requireRole(userId, { type: 'flight', id: flightId }, ['player']);
-    const { snapshot, flights, delaySections } = await this.getPaceAround(flightId);
+    const day = requireFlight(await this.repository.findFlightDay(flightId), flightId);
+    if (!day.playerIds.includes(userId))
+      throw new ApiError('forbidden', `User ${userId} is not a player of flight ${flightId}`);
+    const { snapshot, flights, delaySections } = await this.getPaceAround(flightId, day);
     const own = flights.find(({ flight }) => flight.id === flightId);
     if (!own) return { serverTime: Date.now(), pace: NEUTRAL_PACE, flights: [] };
 

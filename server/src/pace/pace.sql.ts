@@ -37,6 +37,15 @@ const IS_DRAFT_EVENT_OF_FLIGHT = and(eq(events.id, flights.eventId), eq(events.s
 
 export const IS_DRAFT_FLIGHT = sql<boolean>`exists (select from ${events} where ${IS_DRAFT_EVENT_OF_FLIGHT})`;
 
+/** Without deleted users, whose request in progress must not store another position. */
+export const PLAYER_IDS = sql<string[]>`to_json(array(
+  select ${rounds.userId}
+  from ${rounds}
+  join ${users} on ${users.id} = ${rounds.userId}
+  where ${rounds.flightId} = ${flights.id}
+    and ${users.deletionRequestedAt} is null
+    and ${rounds.leftAt} is null))`;
+
 /** For a query of `rounds` with left joins to `users` and `eventParticipants`. */
 export const PLAYER_NAME = sql<string>`coalesce(${eventParticipants.name}, ${users.displayName}, ${rounds.guestName})`;
 

@@ -61,16 +61,12 @@ export class RoomsRepository {
         ),
       );
 
+    const userRoom = sql`'user:' || ${sessions.userId}`;
+    const rooms = sql`array[${userRoom}] || array${clubRooms} || array${eventRooms} || array${playerRooms}`;
     const rows = await client
-      .select({
-        sessionId: sessions.id,
-        userId: sessions.userId,
-        rooms: sql<Room[]>`array${clubRooms} || array${eventRooms} || array${playerRooms}`,
-      })
+      .select({ sessionId: sessions.id, rooms: sql<Room[]>`to_json(${rooms})` })
       .from(sessions)
       .where(and(sql`${sessions.id} = any(${sql.param(sessionIds)})`, gt(sessions.expiresAt, NOW)));
-    return new Map(
-      rows.map(({ sessionId, userId, rooms }) => [sessionId, [`user:${userId}`, ...rooms]]),
-    );
+    return new Map(rows.map((row) => [row.sessionId, row.rooms]));
   }
 }

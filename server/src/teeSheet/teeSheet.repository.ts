@@ -4,6 +4,7 @@ import { and, eq, gte, inArray, isNull, ne, or, type SQL, sql } from 'drizzle-or
 
 import { matchAnyValue } from '../database/conditions.ts';
 import { Database, type PreparableQuery } from '../database/database.ts';
+import { toJsonObject } from '../database/jsonRows.ts';
 import {
   bookingPlayers,
   bookings,
@@ -55,6 +56,22 @@ const CARD_NAMES = sql<string[]>`array(
     and coalesce(${eventParticipants.status}, 'active') = 'active'
   order by ${rounds.sequenceNumber})`;
 
+const SHEET_ROW: SQL<SheetRow> = toJsonObject({
+  id: flights.id,
+  code: flights.code,
+  shotgunLabel: flights.shotgunLabel,
+  groupSize: flights.groupSize,
+  removalReason: flights.removalReason,
+  eventName: events.name,
+  isBooking: sql<boolean>`${bookings.flightId} is not null`,
+  reference: bookings.reference,
+  listedTeeTime: bookings.listedTeeTime,
+  listedStartHole: bookings.listedStartHole,
+  mergedIntoFlightId: flightMerges.keptFlightId,
+  bookedPlayers: BOOKED_PLAYERS,
+  cardNames: CARD_NAMES,
+});
+
 @Injectable()
 export class TeeSheetRepository {
   constructor(private readonly database: Database) {}
@@ -67,13 +84,13 @@ export class TeeSheetRepository {
   }
 
   /** With `startedSince`, only the flights that started since then, and those merged into one. */
-  listDayRows(
+  async listDayRows(
     courseIds: string[],
     date: string,
     startedSince: Timestamp | null,
   ): Promise<SheetRow[]> {
     const parameters = { courseIds, date, startedSince: startedSince && new Date(startedSince) };
-    return this.database.runPreparedQuery('select_sheet_rows', parameters, () =>
+    const rows = await this.database.runPreparedQuery('select_sheet_rows', parameters, () =>
       this.selectRows(
         and(
           matchAnyValue(flights.courseId, 'courseIds'),
@@ -87,34 +104,22 @@ export class TeeSheetRepository {
         ),
       ),
     );
+    return rows.map(({ row }) => row);
   }
 
   /** Leaves out an id that belongs to another course. */
-  listRowsById(courseIds: string[], flightIds: string[]): Promise<SheetRow[]> {
-    return this.selectRows(
+  async listRowsById(courseIds: string[], flightIds: string[]): Promise<SheetRow[]> {
+    const rows = await this.selectRows(
       and(inArray(flights.courseId, courseIds), inArray(flights.id, flightIds)),
     );
+    return rows.map(({ row }) => row);
   }
 
   private selectRows(
     condition: SQL | undefined,
-  ): Promise<SheetRow[]> & PreparableQuery<SheetRow[]> {
+  ): Promise<{ row: SheetRow }[]> & PreparableQuery<{ row: SheetRow }[]> {
     return this.database.client
-      .select({
-        id: flights.id,
-        code: flights.code,
-        shotgunLabel: flights.shotgunLabel,
-        groupSize: flights.groupSize,
-        removalReason: flights.removalReason,
-        eventName: events.name,
-        isBooking: sql<boolean>`${bookings.flightId} is not null`,
-        reference: bookings.reference,
-        listedTeeTime: bookings.listedTeeTime,
-        listedStartHole: bookings.listedStartHole,
-        mergedIntoFlightId: flightMerges.keptFlightId,
-        bookedPlayers: BOOKED_PLAYERS,
-        cardNames: CARD_NAMES,
-      })
+      .select({ row: SHEET_ROW })
       .from(flights)
       .leftJoin(events, eq(events.id, flights.eventId))
       .leftJoin(bookings, eq(bookings.flightId, flights.id))

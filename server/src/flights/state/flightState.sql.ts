@@ -4,10 +4,10 @@ import { sql } from 'drizzle-orm';
 import { matchAnyValue } from '../../database/conditions.ts';
 import { toEpochMs } from '../../database/epochTime.ts';
 import { toJsonObject } from '../../database/jsonRows.ts';
-import { courses, flights, rounds, suspensions, users } from '../../database/schema/index.ts';
+import { courses, flights, rounds, suspensions } from '../../database/schema/index.ts';
 import { CACHED_HOLE_LOG_FIELDS } from '../../pace/holeLogs.cache.ts';
 import type { CourseSuspension } from '../../pace/pace.schemas.ts';
-import { IS_DRAFT_FLIGHT } from '../../pace/pace.sql.ts';
+import { IS_DRAFT_FLIGHT, PLAYER_IDS } from '../../pace/pace.sql.ts';
 import type { FlightState } from './flightState.ts';
 
 export const IS_REQUESTED_FLIGHT = matchAnyValue(flights.id, 'flightIds');
@@ -25,15 +25,6 @@ const SUSPENSIONS = sql<CourseSuspension[]>`to_json(array(
       or ${suspensions.endedAt} > ${flights.teeTime} - interval '6 hours')
     and ${suspensions.startedAt} < ${flights.teeTime} + interval '24 hours'
   order by ${suspensions.startedAt}))`;
-
-/** Without deleted users, whose request in progress must not store another position. */
-const PLAYER_IDS = sql<string[]>`to_json(array(
-  select ${rounds.userId}
-  from ${rounds}
-  join ${users} on ${users.id} = ${rounds.userId}
-  where ${rounds.flightId} = ${flights.id}
-    and ${users.deletionRequestedAt} is null
-    and ${rounds.leftAt} is null))`;
 
 export const GROUP_SIZE = sql<number>`greatest(${flights.groupSize}, (
   select count(*)::int
