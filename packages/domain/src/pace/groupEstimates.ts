@@ -63,14 +63,15 @@ function estimateExitMinute(
   hasBeenSeen: boolean,
   context: EstimateContext,
 ): number {
-  const normalExitMinute = calculateNormalExitMinute(step, entryMinute, context);
   const behind = findNeighbour(step, 1, context);
-  if (!behind || behind.exitMinute === Infinity) return normalExitMinute;
+  if (!behind || behind.exitMinute === Infinity)
+    return calculateNormalExitMinute(step, entryMinute, context);
 
   const ahead = findNeighbour(step, -1, context);
   const earliestMinute = entryMinute + step.hole.parTimeMin * MIN_PLAYED_PAR_TIME_RATIO;
   let exitMinute = behind.exitMinute - behind.distanceMinutes;
   if (hasBeenSeen) {
+    const normalExitMinute = calculateNormalExitMinute(step, entryMinute, context);
     exitMinute = Math.min(normalExitMinute, behind.exitMinute - behind.spacingMinutes);
   } else if (ahead && ahead.exitMinute < behind.exitMinute) {
     const share = ahead.distanceMinutes / (ahead.distanceMinutes + behind.distanceMinutes || 1);

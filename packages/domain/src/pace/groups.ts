@@ -99,6 +99,18 @@ function createVisit(
   };
 }
 
+/** A hole log almost always has the index of its step, which saves the search. */
+function findRouteStep(
+  route: readonly RouteStep[],
+  holeNumber: number,
+  logIndex: number,
+): RouteStep | undefined {
+  const step = route[logIndex];
+  return step?.hole.number === holeNumber
+    ? step
+    : route.find(({ hole }) => hole.number === holeNumber);
+}
+
 export function createGroup<Flight extends PaceFlight>(
   flight: Flight,
   snapshot: CourseSnapshot,
@@ -120,7 +132,7 @@ export function createGroup<Flight extends PaceFlight>(
     scheduledMinute += hole.parTimeMin;
   }
   flight.holeLogs.forEach((holeLog, index) => {
-    const step = group.route.find(({ hole }) => hole.number === holeLog.holeNumber);
+    const step = findRouteStep(group.route, holeLog.holeNumber, index);
     if (!step) return;
     step.visit = createVisit(step, holeLog, flight.holeLogs[index + 1], snapshot);
     group.visits.push(step.visit);

@@ -50,7 +50,7 @@ export function calculateShiftLogRatio(
   { startIndex, onsetIndex, endIndex }: VisitWindow,
   shift: number,
 ): number {
-  if (!residuals) return 0;
+  if (!residuals || shift === 0) return 0;
   const { valueSums, weightSums, holeVariance, flightVariance } = residuals;
   const shiftedWeight = sumRange(weightSums, onsetIndex, endIndex);
   const totalWeight = sumRange(weightSums, startIndex, endIndex);

@@ -74,10 +74,13 @@ export function collectFlightEvidence(
 }
 
 function calculateRecentRange(logRatios: FlightEvidence['logRatios'], endIndex: number): number {
-  const values = logRatios
-    .slice(Math.max(0, endIndex - RANGE_HOLE_COUNT), endIndex)
-    .filter((value) => value !== null);
-  return values.length > 0 ? Math.max(...values) - Math.min(...values) : 0;
+  let minimum = Infinity;
+  let maximum = -Infinity;
+  for (const value of logRatios.slice(Math.max(0, endIndex - RANGE_HOLE_COUNT), endIndex)) {
+    minimum = Math.min(minimum, value ?? minimum);
+    maximum = Math.max(maximum, value ?? maximum);
+  }
+  return Math.max(0, maximum - minimum);
 }
 
 function calculateLikelihoodRatio(
