@@ -89,7 +89,7 @@ export async function showListAndResults({ openConsole, inspect }) {
   await failRequests(page, '/events/*', 403, 'forbidden');
   await page.reload();
   await inspectAfter('forbidden', 'Not allowed');
-  await page.route(`${URLS.api}/events`, (route) => route.fulfill({ json: [] }));
+  await page.route(`${URLS.api}/events?*`, (route) => route.fulfill({ json: [] }));
   await pressButton(page, 'Go back');
   await inspectAfter('list-empty', 'No events yet');
 }
