@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { EventVersionsRepository } from '../../src/rounds/eventVersions.repository.ts';
 import { createUser } from '../support/accounts.ts';
 import { createEvent, getEventResource, setEventStatus } from '../support/events.ts';
 import { createFlight } from '../support/flights.ts';
@@ -37,6 +38,17 @@ describe('a score in an event', () => {
     await putScore(golfer, round, 1, { strokes: 4 });
 
     expect(await socket.waitForEvent('leaderboard:update')).toMatchObject({ eventId: event.id });
+  });
+
+  it('keeps the version of the standings when only putts change', async () => {
+    const { event, golfer, round } = await createEventCard();
+    const versions = server.app.get(EventVersionsRepository);
+    await putScore(golfer, round, 1, { strokes: 4 });
+    const { version } = await versions.getVersion(event.id);
+
+    await putScore(golfer, round, 1, { putts: 2 }).expect(200);
+
+    expect(await versions.getVersion(event.id)).toMatchObject({ version });
   });
 
   it('sends other flights only a leaderboard update', async () => {

@@ -102,7 +102,7 @@ export class ScoresService {
 
       for (const input of listScoreInputs(holeNumber, edit))
         await this.flightProgress.applyInputToLockedFlight(flight.id, input);
-      await this.notifier.notifyEdit(flight, editedEntry);
+      await this.notifier.notifyEdit(flight, editedEntry, edit);
       if (round.confirmedAt !== null && hasScoreChanged(entry, editedEntry))
         await this.storeConfirmation(flight, round.roundId, null);
       if (flight.event && editedEntry.contestMeters !== entry.contestMeters)

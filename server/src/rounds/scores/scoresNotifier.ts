@@ -1,3 +1,4 @@
+import type { ScoreChanges } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { uniq } from 'es-toolkit';
 
@@ -7,6 +8,11 @@ import type { CardFlight } from '../rounds.repository.ts';
 import type { StoredScoreEntry } from './scoreEntries.repository.ts';
 import { scoreEntrySchema } from '../../payloads/scoreEntry.schemas.ts';
 
+/** No ranking or contest counts putts or penalties, and recalculating a large field is costly. */
+function affectsStandings({ strokes, fairway, contestMeters }: ScoreChanges): boolean {
+  return strokes !== undefined || fairway !== undefined || contestMeters !== undefined;
+}
+
 @Injectable()
 export class ScoresNotifier {
   constructor(
@@ -15,13 +21,18 @@ export class ScoresNotifier {
   ) {}
 
   /** Sends a player's edit to the flight, which saves each phone a download of the whole card. */
-  async notifyEdit({ id: flightId, event }: CardFlight, entry: StoredScoreEntry): Promise<void> {
+  async notifyEdit(
+    { id: flightId, event }: CardFlight,
+    entry: StoredScoreEntry,
+    changes: ScoreChanges,
+  ): Promise<void> {
     this.realtime.emitEvent([`flight:${flightId}`], 'scorecard:update', {
       flightId,
       savedEntry: { roundId: entry.roundId, entry: scoreEntrySchema.parse(entry) },
       version: Date.now(),
     });
-    if (event) await this.leaderboard.notifyChange(event.id, entry.roundId);
+    if (event && affectsStandings(changes))
+      await this.leaderboard.notifyChange(event.id, entry.roundId);
   }
 
   notifyFlight({ id, event }: CardFlight): Promise<void> {
