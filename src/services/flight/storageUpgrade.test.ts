@@ -1,4 +1,3 @@
-import { MS_PER_MINUTE } from '@fairpace/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { omit } from 'es-toolkit';
 
@@ -10,17 +9,15 @@ import { createMockFlight, flightRecords } from '../../../dev/mock-server/handle
 import { addMockMessage, messageRecords } from '../../../dev/mock-server/handlers/messages';
 import { getMockScorecard } from '../../../dev/mock-server/handlers/scores';
 import STORED_VALUES from '../../../test/fixtures/storage-1.1.1.json';
-import { setOffline } from '../../../test/support/mockApi';
 import {
-  advanceClock,
   HOLES,
   listScoredHoles,
   listUploadedFixes,
   playHole,
   restartPhone,
   restoreConnection,
-  startPhone,
 } from '../../../test/support/flightScenario';
+import { startPhoneWithStorage } from '../../../test/support/storedRelease';
 import { readStoredValue } from '../storage/storage';
 
 // Release 1.1.1 wrote the fixture: a flight on hole 3 without a signal, with a score that met a
@@ -29,13 +26,7 @@ import { readStoredValue } from '../storage/storage';
 let phone;
 
 beforeEach(async () => {
-  phone = await startPhone();
-  phone.flightRuntime.stop();
-  setOffline();
-  await AsyncStorage.clear();
-  await AsyncStorage.multiSet(Object.entries(STORED_VALUES));
-  advanceClock(26 * MS_PER_MINUTE);
-  phone = await restartPhone(phone);
+  phone = await startPhoneWithStorage(STORED_VALUES);
 });
 
 it('opens the round on its hole without a signal', () => {

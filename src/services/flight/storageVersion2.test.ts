@@ -1,20 +1,14 @@
-import { MS_PER_MINUTE } from '@fairpace/domain';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { flightRecords } from '../../../dev/mock-server/handlers/flights';
 import { messageRecords } from '../../../dev/mock-server/handlers/messages';
 import RELEASE_2_0_VALUES from '../../../test/fixtures/storage-2.0.0.json';
 import RELEASE_2_1_VALUES from '../../../test/fixtures/storage-2.1.0.json';
 import {
-  advanceClock,
   listScoredHoles,
   listUploadedFixes,
   playHole,
-  restartPhone,
   restoreConnection,
-  startPhone,
 } from '../../../test/support/flightScenario';
-import { setOffline } from '../../../test/support/mockApi';
+import { startPhoneWithStorage } from '../../../test/support/storedRelease';
 
 // Each release wrote its fixture: a flight on hole 3 without a signal, with a message, a delivered
 // score, and a queued hole change, fix, reply and two scores.
@@ -26,13 +20,7 @@ describe.each([
   let phone;
 
   beforeEach(async () => {
-    phone = await startPhone();
-    phone.flightRuntime.stop();
-    setOffline();
-    await AsyncStorage.clear();
-    await AsyncStorage.multiSet(Object.entries(storedValues));
-    advanceClock(26 * MS_PER_MINUTE);
-    phone = await restartPhone(phone);
+    phone = await startPhoneWithStorage(storedValues);
   });
 
   it('opens the round with its hole, score and message without a signal', () => {
