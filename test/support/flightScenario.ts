@@ -1,8 +1,8 @@
 import { findPointAlongLine, MS_PER_MINUTE } from '@fairpace/domain';
 import { focusManager } from '@tanstack/react-query';
 
-import { createMessageActions } from '@/services/flight/messageActions';
-import { createFlightActions } from '@/services/flight/flightActions';
+import { createMessageActions } from '@/services/flight/actions/messageActions';
+import { createFlightActions } from '@/services/flight/actions/flightActions';
 import { useClockStore } from '@/stores/clockStore';
 
 import { MOCK_COURSE } from '../../dev/mock-server/handlers/courses';

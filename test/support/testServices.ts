@@ -1,5 +1,5 @@
 import { createLocator } from '@/services/location/locator';
-import { createFlightActions } from '@/services/flight/flightActions';
+import { createFlightActions } from '@/services/flight/actions/flightActions';
 import { FlightRuntime } from '@/services/flight/flightRuntime';
 import { connectToApi } from '@/services/session/connectToApi';
 import { useSessionStore } from '@/stores/sessionStore';

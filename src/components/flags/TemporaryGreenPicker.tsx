@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Column, useLayoutWidth } from '@/components/common';
-import FieldMessage from '@/components/forms/FieldMessage';
+import FieldMessage from '@/components/forms/inputs/FieldMessage';
 import PositionButton from '@/components/location/PositionButton';
 import GreenMap from '@/components/map/GreenMap';
 import { useDistanceUnit } from '@/hooks/account/usePreferences';

@@ -1,7 +1,7 @@
 import { useActionRunner, useToast } from '@/components/common';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useFlightActions } from '@/hooks/activeFlight/useActiveFlight';
-import type { CommandUndo } from '@/services/flight/flightActions';
+import type { CommandUndo } from '@/services/flight/actions/flightActions';
 
 export function useUndoCommand(): (undo: CommandUndo) => void {
   const { undoCommand } = useFlightActions();

@@ -1,7 +1,7 @@
 import { compact, range } from 'es-toolkit';
 
 import type { SheetColumns, SheetRow } from '@/api/generated';
-import type { SelectOption } from '@/components/forms/Select';
+import type { SelectOption } from '@/components/forms/inputs/Select';
 import type { SheetFileOptions } from '@/hooks/sheets/sheetSource';
 import { joinDetails } from '@/utils';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Sponsor } from '@/api/generated';
 import { Text, Touchable, useBreakpoint } from '@/components/common';
-import FieldMessage from '@/components/forms/FieldMessage';
+import FieldMessage from '@/components/forms/inputs/FieldMessage';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 
 import type { GroupHole, HoleGroup } from './holeGroups';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import type { SponsorLogo } from '@/api/generated';
 import { Button } from '@/components/common';
-import FieldMessage from '@/components/forms/FieldMessage';
+import FieldMessage from '@/components/forms/inputs/FieldMessage';
 import { useServices } from '@/hooks/common/useServices';
 import type { useUploadSponsorLogo } from '@/hooks/sponsors/useSponsors';
 

@@ -18,7 +18,7 @@ import {
 } from '@/api/generated';
 import { getCurrentUserQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
-import { createFlightActions } from '@/services/flight/flightActions';
+import { createFlightActions } from '@/services/flight/actions/flightActions';
 import type { FlightRuntime } from '@/services/flight/flightRuntime';
 import type { AccountPrompt } from '@/stores/accountPromptStore';
 import { addPendingRoute } from '@/stores/pendingRouteStore';

@@ -4,7 +4,7 @@ import { useCallback, useMemo } from 'react';
 
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 import type { ActiveFlight } from '@/services/flight/activeFlight';
-import { createFlightActions, type FlightActions } from '@/services/flight/flightActions';
+import { createFlightActions, type FlightActions } from '@/services/flight/actions/flightActions';
 import { getTrackingStatus } from '@/services/flight/flightStore';
 import type { TrackingStatus } from '@/services/flight/types';
 

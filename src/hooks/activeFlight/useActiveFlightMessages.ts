@@ -2,7 +2,10 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Message } from '@/api/generated';
-import { createMessageActions, type MessageActions } from '@/services/flight/messageActions';
+import {
+  createMessageActions,
+  type MessageActions,
+} from '@/services/flight/actions/messageActions';
 import { applyMessageOperations, isUnread, markIfLapsed } from '@/services/flight/messages';
 
 import { useActiveFlight } from './useActiveFlight';

@@ -15,7 +15,7 @@ import {
   cancelHelpCall,
   findQueuedHelpCall,
   type QueuedHelpCall,
-} from '@/services/flight/helpActions';
+} from '@/services/flight/actions/helpActions';
 
 import { useFlightClient, useFlightState } from '../activeFlight/useFlightClient';
 import { useSocketEvent } from '../common/useSocket';

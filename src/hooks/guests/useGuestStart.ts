@@ -5,7 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { type GuestSessionRequest, startGuestSession } from '@/api/generated';
-import { createFlightActions } from '@/services/flight/flightActions';
+import { createFlightActions } from '@/services/flight/actions/flightActions';
 import { addPendingRoute, removePendingRoute } from '@/stores/pendingRouteStore';
 
 import { useServices } from '../common/useServices';

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { ArchivedRound, RoundArchive } from '@/services/flight/roundArchive';
+import type { ArchivedRound, RoundArchive } from '@/services/flight/history/roundArchive';
 
 import { useFlightRuntime } from '../activeFlight/useFlightClient';
 

@@ -6,7 +6,7 @@ import type { RoundSummary } from '@/api/generated';
 import { getRoundSummaryOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { RECENT_QUERY_OPTIONS } from '@/api/queryPersistence';
 import type { QueryState } from '@/api/queryState';
-import { createOpenRoundSummary } from '@/services/flight/roundSummary';
+import { createOpenRoundSummary } from '@/services/flight/history/roundSummary';
 
 import { useSocketEvent } from '../common/useSocket';
 import { useSyncedAt, useSyncStatus } from '../outbox/useSyncStatus';

@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import { createFlightActions } from '@/services/flight/flightActions';
+import { createFlightActions } from '@/services/flight/actions/flightActions';
 import { getTrackingStatus } from '@/services/flight/flightStore';
 
 import { useFlightRuntime } from '../activeFlight/useFlightClient';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFlightActions } from '@/services/flight/flightActions';
+import { createFlightActions } from '@/services/flight/actions/flightActions';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
 import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/accounts';

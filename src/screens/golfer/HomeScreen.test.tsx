@@ -2,7 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { range } from 'es-toolkit';
 import { FlatList } from 'react-native';
 
-import { createFlightActions } from '@/services/flight/flightActions';
+import { createFlightActions } from '@/services/flight/actions/flightActions';
 
 import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/accounts';
 import { applyMockInputs } from '../../../dev/mock-server/handlers/flights';

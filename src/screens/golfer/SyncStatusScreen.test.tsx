@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createFlightActions } from '@/services/flight/flightActions';
+import { createFlightActions } from '@/services/flight/actions/flightActions';
 
 import { getMockScorecard } from '../../../dev/mock-server/handlers/scores';
 import { mockServer } from '../../../dev/mock-server/server';

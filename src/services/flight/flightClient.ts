@@ -18,7 +18,7 @@ import { FlightCache } from './flightCache';
 import { subscribeToFlightEvents } from './flightEvents';
 import { FlightFetcher, type FlightResource } from './flightFetcher';
 import type { FlightStore } from './flightStore';
-import { Tracker } from './tracker';
+import { Tracker } from './tracking/tracker';
 import type { FlightServices } from './types';
 
 /** One user's flight, outbox, tracker, duty and alerts. It exists from sign-in to sign-out. */

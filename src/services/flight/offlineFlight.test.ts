@@ -25,7 +25,7 @@ import {
 } from '../../../test/support/flightScenario';
 import { signIn } from '../../../test/support/testServices';
 import { removeUserValues } from '../storage/storage';
-import { callForHelp, cancelHelpCall, findQueuedHelpCall } from './helpActions';
+import { callForHelp, cancelHelpCall, findQueuedHelpCall } from './actions/helpActions';
 
 let phone;
 

@@ -1,7 +1,7 @@
 import { estimateAbandonedHole, undoTimeout } from './abandonment.ts';
-import { detectClockStart, verifyEarlyStart, verifyTeeStart } from './clockStart.ts';
+import { detectClockStart, verifyEarlyStart, verifyTeeStart } from './start/clockStart.ts';
 import { updateDetector } from './detectorState.ts';
-import { isFixDue, isFixReportable } from './fixFilter.ts';
+import { isFixDue, isFixReportable } from './fixes/fixFilter.ts';
 import { applyGreenExitRule, extendGreenVisit, trackGreenVisit } from './rules/greenExitRule.ts';
 import { calculateLineDistanceMeters, isOnAnyTee, OFF_HOLE_METERS } from './holeAreas.ts';
 import { releaseBlockedHole } from './rules/manualRule.ts';
@@ -13,7 +13,7 @@ import { applyRevertRule } from './rules/revertRule.ts';
 import { detectReturn, detectShelter } from './rules/shelterRule.ts';
 import { trackStages } from './stageTimes.ts';
 import { discardInterruptedEvidence, isPlaySuspended } from './suspensions.ts';
-import { detectTeeArrival, endHalfwayBreak } from './teeArrival.ts';
+import { detectTeeArrival, endHalfwayBreak } from './start/teeArrival.ts';
 import { applyTeeRule } from './rules/teeRule.ts';
 import { detectTeeShot } from './rules/turnRule.ts';
 import type { Fix, FlightContext, FlightProgress } from './types.ts';

@@ -9,8 +9,8 @@ import {
   isRedundantFix,
   selectDevice,
   updateDeviceSelection,
-} from './deviceSelection.ts';
-import { isFixDue, isFixReportable } from './fixFilter.ts';
+} from './fixes/deviceSelection.ts';
+import { isFixDue, isFixReportable } from './fixes/fixFilter.ts';
 import type { FlightContext, FlightInput, FlightProgress } from './types.ts';
 
 export type RecordedFix = { type: 'fix' } & DeviceFix;

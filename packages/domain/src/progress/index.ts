@@ -11,15 +11,15 @@ export {
   findMovement,
   isRedundantFix,
   isWithGroup,
-} from './deviceSelection.ts';
-export * from './fixFilter.ts';
+} from './fixes/deviceSelection.ts';
+export * from './fixes/fixFilter.ts';
 export * from './flightRecord.ts';
-export * from './missedStart.ts';
+export * from './start/missedStart.ts';
 export type { StageTimes } from './stageTimes.ts';
 export { getCurrentHoleNumber } from './plannedHoles.ts';
-export * from './startHole.ts';
-export * from './startHoleChange.ts';
-export * from './startRules.ts';
+export * from './start/startHole.ts';
+export * from './start/startHoleChange.ts';
+export * from './start/startRules.ts';
 export { isPlaySuspended } from './suspensions.ts';
-export * from './trackingStop.ts';
+export * from './fixes/trackingStop.ts';
 export * from './types.ts';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Column, Row, Text } from '@/components/common';
-import FieldMessage from '@/components/forms/FieldMessage';
+import FieldMessage from '@/components/forms/inputs/FieldMessage';
 import { MIN_TOUCH_SIZE, spacing, useAppTheme } from '@/theme';
 import { formatNumber } from '@/utils';
 

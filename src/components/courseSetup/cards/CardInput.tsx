@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { OutlinedInput } from '@/components/forms';
-import type { OutlinedInputProps } from '@/components/forms/OutlinedInput';
+import type { OutlinedInputProps } from '@/components/forms/inputs/OutlinedInput';
 import { parseDecimal } from '@/utils';
 
 interface CardInputProps extends Omit<OutlinedInputProps, 'value' | 'onChange' | 'onChangeText'> {

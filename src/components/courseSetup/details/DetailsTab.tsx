@@ -9,7 +9,7 @@ import {
   SwitchRow,
   TextField,
 } from '@/components/forms';
-import ParsedField from '@/components/forms/ParsedField';
+import ParsedField from '@/components/forms/fields/ParsedField';
 
 import ParTimeFactorsCard from './ParTimeFactorsCard';
 import TimeZoneField from './TimeZoneField';

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
 import { Dialog } from '@/components/common';
-import PickerInput from '@/components/forms/PickerInput';
+import PickerInput from '@/components/forms/inputs/PickerInput';
 
 import TimeZoneList from './TimeZoneList';
 import { formatTimeZone } from './timeZones';

@@ -1,5 +1,5 @@
 import type { TeeSet } from '@/api/generated';
-import type { SelectOption } from '@/components/forms/Select';
+import type { SelectOption } from '@/components/forms/inputs/Select';
 
 export function listTeeSetOptions(teeSets: TeeSet[]): SelectOption<string>[] {
   return teeSets.map(({ id, name, courseRating, slope }) => ({

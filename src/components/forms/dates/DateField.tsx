@@ -3,8 +3,8 @@ import { useController, type FieldValues } from 'react-hook-form';
 
 import { formatLocalDate } from '@/utils';
 
-import type { FieldProps } from '../fieldProps';
-import PickerInput from '../PickerInput';
+import type { FieldProps } from '../fields/fieldProps';
+import PickerInput from '../inputs/PickerInput';
 import type { DateLimits } from './calendarDates';
 import DatePickerDialog from './DatePickerDialog';
 

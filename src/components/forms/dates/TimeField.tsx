@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { parseLocalTime } from '@/utils';
 
-import ParsedField, { type InputFieldProps } from '../ParsedField';
+import ParsedField, { type InputFieldProps } from '../fields/ParsedField';
 import TimePickerDialog from './TimePickerDialog';
 
 /** The clock face animates with `useNativeDriver`, which react-native-web does not support. */

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { createFlightActions } from '@/services/flight/flightActions';
+import { createFlightActions } from '@/services/flight/actions/flightActions';
 import { addPendingRoute } from '@/stores/pendingRouteStore';
 
 import { dayReviewRecords } from '../../../../dev/mock-server/handlers/dayReview';
