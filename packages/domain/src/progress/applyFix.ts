@@ -13,7 +13,7 @@ import { applyRevertRule } from './rules/revertRule.ts';
 import { detectReturn, detectShelter } from './rules/shelterRule.ts';
 import { trackStages } from './stageTimes.ts';
 import { discardInterruptedEvidence, isPlaySuspended } from './suspensions.ts';
-import { detectTeeArrival, endHalfwayBreak } from './start/teeArrival.ts';
+import { detectTeeArrival, endHalfwayBreak } from './teeArrival.ts';
 import { applyTeeRule } from './rules/teeRule.ts';
 import { detectTeeShot } from './rules/turnRule.ts';
 import type { Fix, FlightContext, FlightProgress } from './types.ts';

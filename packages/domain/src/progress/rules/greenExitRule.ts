@@ -11,7 +11,7 @@ import { finishFlight } from '../holeChanges.ts';
 import { findHole, getCurrentIndex } from '../plannedHoles.ts';
 import { getPuttingEndTime } from './puttingRule.ts';
 import { advanceAutomatically } from './revertRule.ts';
-import { isTransferringToTee } from '../start/teeArrival.ts';
+import { isTransferringToTee } from '../teeArrival.ts';
 import type { Fix, FlightContext, FlightProgress } from '../types.ts';
 
 const GREEN_EXIT_DELAY_MS = 60 * MS_PER_SECOND;

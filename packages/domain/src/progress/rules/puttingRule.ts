@@ -5,7 +5,7 @@ import { updateDetector } from '../detectorState.ts';
 import { isNearGreen, NEAR_GREEN_METERS, TEE_RADIUS_METERS } from '../holeAreas.ts';
 import { isParked } from './parkingRule.ts';
 import { findHole } from '../plannedHoles.ts';
-import { isTransferringToTee } from '../start/teeArrival.ts';
+import { isTransferringToTee } from '../teeArrival.ts';
 import type { Fix, FlightContext, FlightProgress } from '../types.ts';
 
 // A phone that stays in a cart or a bag does not reach the green. It waits beside the green or on

@@ -5,7 +5,7 @@ import { calculateTeeDistanceMeters, isOnGreen, TEE_RADIUS_METERS } from '../hol
 import { findHole, getCurrentIndex } from '../plannedHoles.ts';
 import { getPuttingEndTime } from './puttingRule.ts';
 import { advanceAutomatically } from './revertRule.ts';
-import { isTransferringToTee } from '../start/teeArrival.ts';
+import { isTransferringToTee } from '../teeArrival.ts';
 import type { Fix, FlightContext, FlightPlan, FlightProgress } from '../types.ts';
 
 export function isOnNextTee(

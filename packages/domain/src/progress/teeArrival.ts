@@ -1,9 +1,9 @@
-import { MS_PER_MINUTE, type Timestamp } from '../../time.ts';
-import { updateDetector } from '../detectorState.ts';
-import { isDownHole, isOnAnyTee } from '../holeAreas.ts';
-import { updateHoleLog } from '../holeChanges.ts';
-import { findHole, getCurrentIndex } from '../plannedHoles.ts';
-import type { Fix, FlightContext, FlightProgress } from '../types.ts';
+import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
+import { updateDetector } from './detectorState.ts';
+import { isDownHole, isOnAnyTee } from './holeAreas.ts';
+import { updateHoleLog } from './holeChanges.ts';
+import { findHole, getCurrentIndex } from './plannedHoles.ts';
+import type { Fix, FlightContext, FlightProgress } from './types.ts';
 
 const TEE_TRANSFER_TIMEOUT_MS = 3 * MS_PER_MINUTE;
 

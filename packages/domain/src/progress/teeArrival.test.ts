@@ -10,7 +10,7 @@ import {
   getTee,
   reduceInputs,
   toTimestamp,
-} from '../../../test/progressFactories.ts';
+} from '../../test/progressFactories.ts';
 
 describe('halfway break', () => {
   const halfwayBreak = { afterHole: 9, maxMinutes: 10 };
