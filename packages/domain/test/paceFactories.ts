@@ -61,6 +61,10 @@ export function buildFlight(id, entryMinutes, { overridesByHole, ...overrides } 
   };
 }
 
+export function repeatMinutes(minutes, holeCount) {
+  return new Array(holeCount).fill(minutes);
+}
+
 /** The entry minutes of a flight that starts at `startMinute` and takes `holeMinutes` on its holes. */
 export function listEntryMinutes(startMinute, holeMinutes) {
   return holeMinutes.reduce(

@@ -1,10 +1,10 @@
-import { type DelayFinding, listDelayFindings } from './delayFindings.ts';
-import type { EstimateContext } from './groupEstimates.ts';
-import { createGroup, type Group, listHoleSchedules } from './groups.ts';
-import { type InferredFlight, inferGroups } from './inferredGroups.ts';
-import { calculatePlayingNorms } from './playingNorms.ts';
-import { fitStageNorms } from './stageNorms.ts';
-import { linkVisits } from './traffic.ts';
+import { type DelayFinding, listDelayFindings } from './evidence/delayFindings.ts';
+import type { EstimateContext } from './traffic/groupEstimates.ts';
+import { createGroup, type Group, listHoleSchedules } from './traffic/groups.ts';
+import { type InferredFlight, inferGroups } from './traffic/inferredGroups.ts';
+import { calculatePlayingNorms } from './traffic/playingNorms.ts';
+import { fitStageNorms } from './evidence/stageNorms.ts';
+import { linkVisits } from './traffic/traffic.ts';
 import type { CourseSnapshot, PaceFlight } from './types.ts';
 
 /** A snapshot with its groups linked hole by hole, the day's norms and the evidence of delays. */

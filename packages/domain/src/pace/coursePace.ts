@@ -2,13 +2,17 @@ import { sumBy } from 'es-toolkit';
 
 import type { Timestamp } from '../time.ts';
 import { buildCourseModel, type CourseModel } from './courseModel.ts';
-import { findBlocker, getDelayCause } from './delayCause.ts';
-import { type DelayOrigins, type EstimatesByGroup, findDelayOrigins } from './delayOrigins.ts';
+import { findBlocker, getDelayCause } from './causes/delayCause.ts';
+import {
+  type DelayOrigins,
+  type EstimatesByGroup,
+  findDelayOrigins,
+} from './causes/delayOrigins.ts';
 import { calculateDeltaMinutes, getFlightClockTime, getPaceStatus } from './delta.ts';
-import { forecastGroups } from './forecast.ts';
-import { estimateGroup } from './groupEstimates.ts';
-import type { Group } from './groups.ts';
-import { hasRecentPosition } from './tracking.ts';
+import { forecastGroups } from './forecast/forecast.ts';
+import { estimateGroup } from './traffic/groupEstimates.ts';
+import type { Group } from './traffic/groups.ts';
+import { hasRecentPosition } from './traffic/tracking.ts';
 import type {
   CoursePace,
   CourseSnapshot,
@@ -19,7 +23,7 @@ import type {
   PaceFlight,
   HoleTime,
 } from './types.ts';
-import { calculateHoleTime, listVerdicts } from './waiting.ts';
+import { calculateHoleTime, listVerdicts } from './causes/waiting.ts';
 
 /** A recent position of a flight that is not tracked shows that it has not started. */
 function needsEstimate({ isPlaced, isTracked, flight }: Group, now: Timestamp): boolean {

@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { listHolesInPlayingOrder } from '../course/index.ts';
 import type { Timestamp } from '../time.ts';
 import { getHoleClockStart } from './delta.ts';
-import { isPlaced } from './tracking.ts';
+import { isPlaced } from './traffic/tracking.ts';
 import type { FlightWithPace, PaceFlight } from './types.ts';
 
 /**

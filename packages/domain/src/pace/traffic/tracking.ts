@@ -1,5 +1,5 @@
-import { MS_PER_MINUTE, type Timestamp } from '../time.ts';
-import type { PaceFlight } from './types.ts';
+import { MS_PER_MINUTE, type Timestamp } from '../../time.ts';
+import type { PaceFlight } from '../types.ts';
 
 const MAX_POSITION_AGE_MS = 3 * MS_PER_MINUTE;
 

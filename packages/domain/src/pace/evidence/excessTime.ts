@@ -1,9 +1,9 @@
 import { clamp } from 'es-toolkit';
 
-import { getGroupFactor, type HoleVisit } from './groups.ts';
-import { getPlayingMinutes, type PlayingNorms } from './playingNorms.ts';
-import { calculateHeadwayMinutes } from './queueModel.ts';
-import { calculateEarliestExitMinute } from './traffic.ts';
+import { getGroupFactor, type HoleVisit } from '../traffic/groups.ts';
+import { getPlayingMinutes, type PlayingNorms } from '../traffic/playingNorms.ts';
+import { calculateHeadwayMinutes } from '../traffic/queueModel.ts';
+import { calculateEarliestExitMinute } from '../traffic/traffic.ts';
 
 /** Ordinary flights differ from the norm by about 4%, and a slow one by 15% or more. */
 const TOLERATED_PACE_FACTOR = 1.07;

@@ -1,8 +1,8 @@
-import { buildCourseModel, type CourseModel } from './courseModel.ts';
-import { type DelayFinding, isPlayNormal } from './delayFindings.ts';
-import type { HoleVisit } from './groups.ts';
-import { calculateBlockedMinutes, calculateQueueWaitMinutes } from './traffic.ts';
-import type { CourseSnapshot, HoleTime, PaceFlight, TimedHoleLog, WaitCause } from './types.ts';
+import { buildCourseModel, type CourseModel } from '../courseModel.ts';
+import { type DelayFinding, isPlayNormal } from '../evidence/delayFindings.ts';
+import type { HoleVisit } from '../traffic/groups.ts';
+import { calculateBlockedMinutes, calculateQueueWaitMinutes } from '../traffic/traffic.ts';
+import type { CourseSnapshot, HoleTime, PaceFlight, TimedHoleLog, WaitCause } from '../types.ts';
 
 /** A queue continues through a flight that leaves the hole this soon after it could. */
 const MAX_QUEUE_SLACK_MINUTES = 3;

@@ -1,7 +1,7 @@
-import { calculateNormalExitMinute, type EstimateContext } from './groupEstimates.ts';
-import type { Group } from './groups.ts';
-import { toPlayMinute } from './playClock.ts';
-import { getPlayingMinutes } from './playingNorms.ts';
+import { calculateNormalExitMinute, type EstimateContext } from '../traffic/groupEstimates.ts';
+import type { Group } from '../traffic/groups.ts';
+import { toPlayMinute } from '../playClock.ts';
+import { getPlayingMinutes } from '../traffic/playingNorms.ts';
 
 /** An older sighting no longer shows whether the group is in position. */
 const MAX_SIGHTING_AGE_MINUTES = 45;

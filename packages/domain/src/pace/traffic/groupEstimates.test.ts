@@ -8,7 +8,7 @@ import {
   calculateDayPace,
   calculatePaceById,
   toTimestamp,
-} from '../../test/paceFactories.ts';
+} from '../../../test/paceFactories.ts';
 
 function estimateCurrentHole(flights, minute, options) {
   return calculatePaceById(flights, minute, options).booked.estimate?.holes.at(-1);

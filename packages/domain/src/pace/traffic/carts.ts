@@ -1,5 +1,5 @@
-import type { HoleLog } from '../progress/types.ts';
-import { calculateMedian } from './quantiles.ts';
+import type { HoleLog } from '../../progress/types.ts';
+import { calculateMedian } from '../quantiles.ts';
 
 // A phone that stays in a cart is weaker evidence than one that walks. It shows no walking speed,
 // and where it is parked it cannot tell putting from waiting on the next tee.

@@ -1,5 +1,5 @@
-import type { CourseModel } from './courseModel.ts';
-import type { Group } from './groups.ts';
+import type { CourseModel } from '../courseModel.ts';
+import type { Group } from '../traffic/groups.ts';
 import { evaluateSighting } from './sightings.ts';
 import {
   findSuspectsAhead,
@@ -7,8 +7,8 @@ import {
   narrowSuspects,
   type Suspects,
 } from './suspects.ts';
-import { getScheduledStart } from './tracking.ts';
-import type { DelayEvidence, DelaySection, GroupEstimate } from './types.ts';
+import { getScheduledStart } from '../traffic/tracking.ts';
+import type { DelayEvidence, DelaySection, GroupEstimate } from '../types.ts';
 
 /** A section whose groups are unknown covers the flight's hole and this many after it. */
 const UNKNOWN_SECTION_HOLE_COUNT = 2;

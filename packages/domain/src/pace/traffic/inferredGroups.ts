@@ -1,9 +1,9 @@
 import { groupBy, range, sortBy } from 'es-toolkit';
 
-import { calculateActiveMinutes } from './delta.ts';
-import { fromPlayMinute, type PlayClock, toPlayMinute } from './playClock.ts';
+import { calculateActiveMinutes } from '../delta.ts';
+import { fromPlayMinute, type PlayClock, toPlayMinute } from '../playClock.ts';
 import { getScheduledStart, isPlaced } from './tracking.ts';
-import type { CourseSnapshot, PaceFlight } from './types.ts';
+import type { CourseSnapshot, PaceFlight } from '../types.ts';
 
 /** A longer gap between two starts is more often a quiet course than a run of untracked groups. */
 const MAX_INFERRED_GROUP_COUNT = 5;

@@ -6,7 +6,7 @@ import {
   buildStagedFlight,
   calculateDayPace,
   calculatePaceById,
-} from '../../test/paceFactories.ts';
+} from '../../../test/paceFactories.ts';
 
 const BOOKED = { booking: 'tee_sheet' };
 const NOW_MINUTE = 127;

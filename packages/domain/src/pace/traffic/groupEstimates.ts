@@ -1,11 +1,11 @@
 import { clamp } from 'es-toolkit';
 
-import { MIN_PLAYED_PAR_TIME_RATIO } from './delta.ts';
+import { MIN_PLAYED_PAR_TIME_RATIO } from '../delta.ts';
 import type { Group, RouteStep } from './groups.ts';
-import { fromPlayMinute, type PlayClock, toPlayMinute } from './playClock.ts';
+import { fromPlayMinute, type PlayClock, toPlayMinute } from '../playClock.ts';
 import { getPlayingMinutes, type PlayingNorms } from './playingNorms.ts';
 import { getHeadwayMinutes } from './queueModel.ts';
-import type { GroupEstimate, Sighting } from './types.ts';
+import type { GroupEstimate, Sighting } from '../types.ts';
 
 /** A tracked flight that started further away says little about a group's position. */
 const MAX_NEIGHBOUR_DISTANCE_MINUTES = 60;

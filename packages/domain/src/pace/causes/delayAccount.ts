@@ -1,6 +1,6 @@
 import { groupBy, sortBy, sumBy } from 'es-toolkit';
 
-import type { TimedHoleLog, WaitCause } from './types.ts';
+import type { TimedHoleLog, WaitCause } from '../types.ts';
 
 /** Less is within the error of the hole times. */
 const MIN_NOTABLE_WAIT_MINUTES = 1;

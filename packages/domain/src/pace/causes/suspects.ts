@@ -1,10 +1,10 @@
 import { sumBy } from 'es-toolkit';
 
-import type { CourseModel } from './courseModel.ts';
-import { type DelayFinding, isPlayNormal } from './delayFindings.ts';
-import type { Group } from './groups.ts';
+import type { CourseModel } from '../courseModel.ts';
+import { type DelayFinding, isPlayNormal } from '../evidence/delayFindings.ts';
+import type { Group } from '../traffic/groups.ts';
 import { evaluateSighting } from './sightings.ts';
-import type { DelaySection } from './types.ts';
+import type { DelaySection } from '../types.ts';
 
 /** The groups between two tracked flights, one of which causes a delay. */
 export interface Suspects {

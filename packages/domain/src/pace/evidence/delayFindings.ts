@@ -1,13 +1,13 @@
 import { once } from 'es-toolkit';
 
-import { MAX_WARNING_DELTA_MINUTES } from './delta.ts';
+import { MAX_WARNING_DELTA_MINUTES } from '../delta.ts';
 import { calculateExcessMinutes } from './excessTime.ts';
-import type { Group, HoleVisit, Traffic } from './groups.ts';
-import type { PlayingNorms } from './playingNorms.ts';
+import type { Group, HoleVisit, Traffic } from '../traffic/groups.ts';
+import type { PlayingNorms } from '../traffic/playingNorms.ts';
 import { calculateSlowFlightLogOdds, collectFlightEvidence } from './slowFlightOdds.ts';
 import { calculateSlowPlayScore } from './stageEvidence.ts';
 import type { StageResidualsGetter } from './stageNorms.ts';
-import { calculateQueueWaitMinutes } from './traffic.ts';
+import { calculateQueueWaitMinutes } from '../traffic/traffic.ts';
 
 // The thresholds trade early detection against wrong accusations. docs/pace.md has the results.
 

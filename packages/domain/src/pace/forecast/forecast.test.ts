@@ -7,7 +7,7 @@ import {
   buildSuspension,
   calculatePaceById,
   toTimestamp,
-} from '../../test/paceFactories.ts';
+} from '../../../test/paceFactories.ts';
 
 const TWO_HOLES = { holeCount: 2 };
 

@@ -7,7 +7,7 @@ import {
   buildSuspension,
   calculatePaceById,
   toTimestamp,
-} from '../../test/paceFactories.ts';
+} from '../../../test/paceFactories.ts';
 import { calculateHoleTimes } from './waiting.ts';
 
 /** The waiting on each hole of the last flight. */

@@ -1,15 +1,15 @@
 import { clamp } from 'es-toolkit';
 
-import { MS_PER_MINUTE } from '../time.ts';
-import type { CourseModel } from './courseModel.ts';
-import type { EstimatesByGroup } from './delayOrigins.ts';
-import { getGroupFactor, type Group } from './groups.ts';
-import { toPlayMinute } from './playClock.ts';
-import { getPlayingMinutes } from './playingNorms.ts';
-import { calculateHeadwayMinutes, type QueueFlight, simulateQueue } from './queueModel.ts';
-import { calculateQueueWaitMinutes } from './traffic.ts';
-import type { FlightForecast, PaceHole } from './types.ts';
-import type { VerdictsByVisit } from './waiting.ts';
+import { MS_PER_MINUTE } from '../../time.ts';
+import type { CourseModel } from '../courseModel.ts';
+import type { EstimatesByGroup } from '../causes/delayOrigins.ts';
+import { getGroupFactor, type Group } from '../traffic/groups.ts';
+import { toPlayMinute } from '../playClock.ts';
+import { getPlayingMinutes } from '../traffic/playingNorms.ts';
+import { calculateHeadwayMinutes, type QueueFlight, simulateQueue } from '../traffic/queueModel.ts';
+import { calculateQueueWaitMinutes } from '../traffic/traffic.ts';
+import type { FlightForecast, PaceHole } from '../types.ts';
+import type { VerdictsByVisit } from '../causes/waiting.ts';
 
 /** Minutes of average play added to a flight's record, so that one slow hole predicts little. */
 const PACE_PRIOR_MINUTES = 35;

@@ -1,7 +1,7 @@
 import type { Group, HoleVisit, RouteStep } from './groups.ts';
-import { calculateMedian, calculateMedianWithPrior } from './quantiles.ts';
+import { calculateMedian, calculateMedianWithPrior } from '../quantiles.ts';
 import { calculateBlockedMinutes } from './traffic.ts';
-import type { PaceHole } from './types.ts';
+import type { PaceHole } from '../types.ts';
 
 // The weights of the priors, which keep a slow flight from setting its own norm.
 const DAY_PRIOR_FLIGHT_COUNT = 3;

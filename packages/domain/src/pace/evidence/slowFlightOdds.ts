@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 
-import { getGroupFactor, type Group, type HoleVisit } from './groups.ts';
-import { getPlayingMinutes, type PlayingNorms } from './playingNorms.ts';
+import { getGroupFactor, type Group, type HoleVisit } from '../traffic/groups.ts';
+import { getPlayingMinutes, type PlayingNorms } from '../traffic/playingNorms.ts';
 import {
   appendResidual,
   calculateShiftLogRatio,
@@ -14,7 +14,7 @@ import {
   MIN_WINDOW_HOLE_COUNT,
 } from './stageEvidence.ts';
 import type { StageResiduals } from './stageNorms.ts';
-import { calculateQueueWaitMinutes } from './traffic.ts';
+import { calculateQueueWaitMinutes } from '../traffic/traffic.ts';
 
 // The values are fitted to the days of three simulators. docs/pace.md has the results.
 

@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit';
 
 import type { DelayOrigins } from './delayOrigins.ts';
-import type { Group } from './groups.ts';
-import type { DelayCause, DelaySection, FlightPace, HoleTime } from './types.ts';
+import type { Group } from '../traffic/groups.ts';
+import type { DelayCause, DelaySection, FlightPace, HoleTime } from '../types.ts';
 
 /** The current hole and the three before it. */
 const RECENT_HOLE_COUNT = 4;

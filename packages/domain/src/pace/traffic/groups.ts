@@ -1,15 +1,15 @@
-import { listHolesInPlayingOrder } from '../course/index.ts';
-import type { HoleLog } from '../progress/types.ts';
+import { listHolesInPlayingOrder } from '../../course/index.ts';
+import type { HoleLog } from '../../progress/types.ts';
 import { isInCart } from './carts.ts';
 import {
   calculateHoleMinutes,
   getFlightClockTime,
   getHoleClockStart,
   isBypassed,
-} from './delta.ts';
-import { toPlayMinute } from './playClock.ts';
+} from '../delta.ts';
+import { toPlayMinute } from '../playClock.ts';
 import { getScheduledStart, isPlaced, isTracked, isUnobserved } from './tracking.ts';
-import type { CourseSnapshot, PaceFlight, PaceHole, Sighting } from './types.ts';
+import type { CourseSnapshot, PaceFlight, PaceHole, Sighting } from '../types.ts';
 
 /** A flight or an inferred group. Minutes are those of the play clock. */
 export interface Group<Flight extends PaceFlight = PaceFlight> {

@@ -1,7 +1,7 @@
 import { clamp, meanBy, once, partition, sumBy } from 'es-toolkit';
 
-import type { Group } from './groups.ts';
-import { calculateMedian, calculateUpperDeviation } from './quantiles.ts';
+import type { Group } from '../traffic/groups.ts';
+import { calculateMedian, calculateUpperDeviation } from '../quantiles.ts';
 import { appendResidual, createResiduals, type Residuals } from './residuals.ts';
 import {
   CART_MEASURES,

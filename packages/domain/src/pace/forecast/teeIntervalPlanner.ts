@@ -1,6 +1,6 @@
 import { meanBy, range, sum } from 'es-toolkit';
 
-import { calculateHeadwayMinutes, type QueueHole, simulateQueue } from './queueModel.ts';
+import { calculateHeadwayMinutes, type QueueHole, simulateQueue } from '../traffic/queueModel.ts';
 
 const MIN_PLANNED_INTERVAL_MINUTES = 7;
 const MAX_PLANNED_INTERVAL_MINUTES = 14;

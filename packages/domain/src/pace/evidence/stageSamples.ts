@@ -1,6 +1,6 @@
-import type { StageTimes } from '../progress/stageTimes.ts';
-import type { Group } from './groups.ts';
-import type { HoleHistory, PaceHole } from './types.ts';
+import type { StageTimes } from '../../progress/stageTimes.ts';
+import type { Group } from '../traffic/groups.ts';
+import type { HoleHistory, PaceHole } from '../types.ts';
 
 export const MIN_MOVING_METERS = 50;
 /** A shorter time means that the phone did not go to the green with the players. */

@@ -6,7 +6,7 @@ import {
   buildFlight,
   buildSuspension,
   calculatePaceById,
-} from '../../test/paceFactories.ts';
+} from '../../../test/paceFactories.ts';
 
 const REPEATED_NINE = { course: buildCourse({ nineIds: ['front', 'front'] }) };
 
