@@ -136,9 +136,9 @@ describe('the starting hole', () => {
       expect(await listStrokes()).toEqual([{ 10: 5, 11: 3 }, { 10: 7 }]);
     });
 
-    async function sendQueuedScore(holeNumber, strokes) {
+    async function sendQueuedScore(holeNumber, strokes, editedAt = Date.now() - MS_PER_MINUTE) {
       const [, other] = await listPlayers();
-      const edit = { strokes, firstHoleNumber: 1, editedAt: Date.now() - MS_PER_MINUTE };
+      const edit = { strokes, firstHoleNumber: 1, editedAt };
       await putScore(golfer, { id: other.roundId }, holeNumber, edit).expect(200);
     }
 
@@ -152,11 +152,20 @@ describe('the starting hole', () => {
     });
 
     it('applies a correction from an outbox to the moved score', async () => {
+      const editedAt = Date.now() + 1;
+      await changePlan(golfer, { startHole: 10 });
+
+      await sendQueuedScore(1, 6, editedAt);
+
+      expect((await listStrokes())[1]).toEqual({ 10: 6 });
+    });
+
+    it("keeps a partner's newer score over one from an outbox", async () => {
       await changePlan(golfer, { startHole: 10 });
 
       await sendQueuedScore(1, 6);
 
-      expect((await listStrokes())[1]).toEqual({ 10: 6 });
+      expect((await listStrokes())[1]).toEqual({ 10: 7 });
     });
 
     it('moves them back with the starting hole', async () => {

@@ -45,3 +45,39 @@ it('keeps an edit made since the move over one that waited in an outbox', () => 
 
   expect(applyScoreEdit(entry, edit).strokes).toBe(4);
 });
+
+function applyQueuedEdits(edits) {
+  const [, movedEntry] = moveScores([createEntry(1, { strokes: 4 })], FIRST_TO_TENTH, 5000);
+  return edits.reduce(
+    (entry, edit) => applyScoreEdit(entry, redateMovedEdit(entry, edit, 5000)),
+    movedEntry,
+  );
+}
+
+it.each([
+  [4, 50],
+  [6, 150],
+])('has %i strokes when a 6 from time %i follows a 4 from time 100', (strokes, editedAt) => {
+  expect(applyQueuedEdits([{ strokes: 6, editedAt }]).strokes).toBe(strokes);
+});
+
+it('keeps the other fields of a queued edit whose strokes are superseded', () => {
+  const entry = applyQueuedEdits([{ strokes: 6, putts: 2, editedAt: 50 }]);
+
+  expect(entry).toMatchObject({ strokes: 4, putts: 2 });
+});
+
+it('orders two queued edits by their times, and not by their arrival', () => {
+  const entry = applyQueuedEdits([
+    { strokes: 7, editedAt: 300 },
+    { strokes: 6, editedAt: 200 },
+  ]);
+
+  expect(entry.strokes).toBe(7);
+});
+
+it('applies a repeated queued edit once', () => {
+  const edit = { strokes: 6, editedAt: 150 };
+
+  expect(applyQueuedEdits([edit, edit])).toEqual(applyQueuedEdits([edit]));
+});

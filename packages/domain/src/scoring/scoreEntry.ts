@@ -15,6 +15,8 @@ export type ScoreStatus = (typeof SCORE_STATUSES)[number];
 export interface ScoreEdit extends ScoreChanges {
   /** When the golfer made the edit, on the server's clock. */
   editedAt: Timestamp;
+  /** The `editedAt` that the edit had before it moved to another hole. */
+  originalEditedAt?: Timestamp;
 }
 
 /** One player's record of one hole. `listHoleScores` adds what depends on par and handicap. */
@@ -61,7 +63,7 @@ function serializeChanges(edit: ScoreEdit): string {
   return SCORE_FIELDS.map((field) => String(edit[field])).join();
 }
 
-function findLatestEdit(edits: ScoreEdit[], field: keyof ScoreChanges): ScoreEdit | undefined {
+export function findLatestEdit(edits: ScoreEdit[], field: keyof ScoreChanges): ScoreEdit | undefined {
   return edits.find((edit) => edit[field] !== undefined);
 }
 
