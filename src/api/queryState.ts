@@ -4,6 +4,8 @@ import type { Timestamp } from '@fairpace/domain';
 export interface QueryState<Data> {
   dataUpdatedAt: Timestamp;
   data: Data | undefined;
+  /** True when `data` is too old to rely on, although no request has failed. */
+  isOutdated?: boolean;
   error: unknown;
   refetch: () => unknown;
 }

@@ -1,6 +1,4 @@
-import { type CourseDraft, getHoleLabel } from '@fairpace/domain';
-
-import { formatOrdinal } from './numbers';
+import { type CourseDraft, formatOrdinalHole, getHoleLabel } from '@fairpace/domain';
 
 /** A course, or anything that carries its nines. */
 export type NamedNines = Pick<CourseDraft, 'nines'>;
@@ -28,11 +26,6 @@ export function abbreviateHoleLabel(label: string, otherLabels: readonly string[
     if (!otherNames.some((name) => name.startsWith(prefix))) break;
   }
   return `${prefix}${numberText}`;
-}
-
-/** "10th", "Red 1". */
-export function formatOrdinalHole(label: string): string {
-  return splitHoleLabel(label).nineName ? label : formatOrdinal(Number(label));
 }
 
 /** "10th tee", "Red 1 tee". */

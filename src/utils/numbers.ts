@@ -38,12 +38,7 @@ export function formatPercent(ratio: number): string {
   return `${formatNumber(ratio * 100)}%`;
 }
 
-/** "1st", "12th", "23rd". */
-export function formatOrdinal(value: number): string {
-  const isTeen = Math.floor(value / 10) % 10 === 1;
-  const suffix = isTeen ? 'th' : (['th', 'st', 'nd', 'rd'][value % 10] ?? 'th');
-  return `${value}${suffix}`;
-}
+export { formatOrdinal } from '@fairpace/domain';
 
 /** Accepts a decimal point or comma. Returns null for blank `text` and NaN for any other text. */
 export function parseDecimal(text: string): number | null {

@@ -6,6 +6,7 @@ export * from './fields.ts';
 export * from './geometry/index.ts';
 export * from './limits.ts';
 export * from './marshalling/index.ts';
+export * from './ordinals.ts';
 export * from './pace/index.ts';
 export * from './progress/index.ts';
 export * from './scoring/index.ts';

@@ -1,6 +1,6 @@
-import { DUTY_REPORT_TIMEOUT_MS } from '@fairpace/domain';
+import { DUTY_REPORT_TIMEOUT_MS, type Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, exists, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, exists, gt, inArray, lte, sql } from 'drizzle-orm';
 
 import { STAFF_ROLES } from '../access/accessRules.ts';
 import { Database } from '../database/database.ts';
@@ -51,8 +51,12 @@ export class DutiesRepository {
     return this.database.client.select().from(duties);
   }
 
-  async deleteDuties(userIds: string[]): Promise<void> {
-    await this.database.client.delete(duties).where(inArray(duties.userId, userIds));
+  /** Keeps those that started after `endedAt`. */
+  async deleteDuties(userIds: string[], endedAt?: Timestamp): Promise<void> {
+    const isStarted = endedAt === undefined ? undefined : lte(duties.startedAt, endedAt);
+    await this.database.client
+      .delete(duties)
+      .where(and(inArray(duties.userId, userIds), isStarted));
   }
 
   /** Those whose phone still reports, and who still have a staff role. */

@@ -1,4 +1,4 @@
-import { hasDutyEnded, isNearCourse, MS_PER_MINUTE } from '@fairpace/domain';
+import { hasDutyEnded, isNearCourse, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { LRUCache } from 'lru-cache';
@@ -47,9 +47,9 @@ export class DutiesService {
     this.announceChange(clubId);
   }
 
-  async endDuty(courseId: string, userId: string): Promise<void> {
+  async endDuty(courseId: string, userId: string, endedAt?: Timestamp): Promise<void> {
     const { clubId } = await this.courses.getPublishedCourse(courseId);
-    await this.eraseDuty(userId);
+    await this.repository.deleteDuties([userId], endedAt);
     this.announceChange(clubId);
   }
 

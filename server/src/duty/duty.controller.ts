@@ -1,9 +1,10 @@
-import { Controller, Delete, Put } from '@nestjs/common';
+import { Controller, Delete, Put, Query } from '@nestjs/common';
 
 import { AllowRoles, CurrentSession, STAFF_ROLES } from '../access/accessRules.ts';
 import type { Session } from '../access/sessions.repository.ts';
 import { IdParam, ReturnsNoContent } from '../http/decorators.ts';
 import { DutiesService } from './duties.service.ts';
+import { type DutyEndQuery, dutyEndQuerySchema } from './duty.schemas.ts';
 
 @Controller('courses/:courseId/duty')
 export class DutyController {
@@ -25,7 +26,8 @@ export class DutyController {
   endDuty(
     @CurrentSession() { userId }: Session,
     @IdParam('courseId') courseId: string,
+    @Query({ schema: dutyEndQuerySchema }) { endedAt }: DutyEndQuery,
   ): Promise<void> {
-    return this.duties.endDuty(courseId, userId);
+    return this.duties.endDuty(courseId, userId, endedAt);
   }
 }

@@ -28,7 +28,7 @@ function describeSuspect({ type, groupIds: [id] }: DelaySuspect, dayPace: DayPac
   if (flightResult) {
     const { flight, estimate } = flightResult;
     const holeNumber = getCurrentHoleNumber(estimate?.holes ?? flight.holeLogs, flight.startHole);
-    const label = formatFlightLabel({ ...flight, timeZone: dayPace.snapshot.timeZone });
+    const label = formatFlightLabel({ ...flight, flightId: flight.id }, dayPace.snapshot);
     return `The ${label} flight, on ${formatHoleName(getHoleLabel(flight, holeNumber))}`;
   }
   const section = dayPace.delaySections.find((candidate) => candidate.id === id);

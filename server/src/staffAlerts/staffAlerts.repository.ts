@@ -43,7 +43,6 @@ const FLIGHT_FIELDS = {
   courseId: flights.courseId,
   teeTime: flights.teeTime,
   shotgunLabel: flights.shotgunLabel,
-  timeZone: courses.timeZone,
   authorName: users.displayName,
 };
 
@@ -53,7 +52,6 @@ export interface FlightAlertSource {
   courseId: string;
   teeTime: Timestamp;
   shotgunLabel: string | null;
-  timeZone: string;
   authorName: string;
 }
 

@@ -6,10 +6,15 @@ import { DutiesService } from '../duty/duties.service.ts';
 import type { DutyReport } from '../duty/duty.schemas.ts';
 import type { HelpCall } from '../helpCalls/helpCalls.schemas.ts';
 import { HelpCallsService } from '../helpCalls/helpCalls.service.ts';
+import { CoursePaceService } from '../pace/coursePace.service.ts';
 import type { EpisodeRow } from './episodes.repository.ts';
 import { EpisodesService } from './episodes.service.ts';
 import { formatFlightLabel } from './flightLabel.ts';
-import { type AlertSources, StaffAlertsRepository } from './staffAlerts.repository.ts';
+import {
+  type AlertSources,
+  type FlightAlertSource,
+  StaffAlertsRepository,
+} from './staffAlerts.repository.ts';
 import type { DutyReportResult, MarshallingStatus, StaffAlert } from './staffAlerts.schemas.ts';
 
 const HELP_TITLES: Record<HelpReason, string> = {
@@ -33,32 +38,9 @@ function createEpisodeAlert(episode: EpisodeRow): StaffAlert {
     : { ...alert, title: 'Delay', flightId: null };
 }
 
-function listAlerts(sources: AlertSources, calls: HelpCall[]): StaffAlert[] {
-  const { suspensions, dispatches, replies, episodes } = sources;
-  return [
-    ...calls.filter(({ takenBy }) => !takenBy).map(createHelpAlert),
-    // A suspension of the whole club has a row for each course.
-    ...uniqBy(suspensions, ({ id }) => id).map((suspension): StaffAlert => ({
-      ...suspension,
-      kind: 'suspension',
-      title: 'Play suspended',
-      body: suspension.reason,
-      flightId: null,
-    })),
-    ...dispatches.map((dispatch): StaffAlert => ({
-      ...dispatch,
-      kind: 'dispatch',
-      title: `Go to the ${formatFlightLabel(dispatch)} flight`,
-      body: `${dispatch.authorName} has dispatched you.`,
-    })),
-    ...replies.map((reply): StaffAlert => ({
-      ...reply,
-      kind: 'reply',
-      title: `${formatFlightLabel(reply)} flight`,
-      body: reply.body ?? 'This message was deleted',
-    })),
-    ...episodes.map(createEpisodeAlert),
-  ];
+function createSuspensionAlert(suspension: AlertSources['suspensions'][number]): StaffAlert {
+  const body = suspension.reason;
+  return { ...suspension, kind: 'suspension', title: 'Play suspended', body, flightId: null };
 }
 
 @Injectable()
@@ -68,6 +50,7 @@ export class StaffAlertsService {
     private readonly duties: DutiesService,
     private readonly helpCalls: HelpCallsService,
     private readonly episodes: EpisodesService,
+    private readonly coursePace: CoursePaceService,
   ) {}
 
   async reportDuty(
@@ -93,6 +76,35 @@ export class StaffAlertsService {
     this.episodes.watchClub(clubId);
     const sources = await this.repository.getAlertSources(clubId, userId);
     const helpCalls = sources.hasHelpCalls ? await this.helpCalls.listClubCalls(clubId) : [];
-    return { helpCalls, alerts: listAlerts(sources, helpCalls) };
+    const alerts = [
+      ...helpCalls.filter(({ takenBy }) => !takenBy).map(createHelpAlert),
+      // A suspension of the whole club has a row for each course.
+      ...uniqBy(sources.suspensions, ({ id }) => id).map(createSuspensionAlert),
+      ...(await this.listFlightAlerts(sources)),
+      ...sources.episodes.map(createEpisodeAlert),
+    ];
+    return { helpCalls, alerts };
+  }
+
+  private listFlightAlerts({ dispatches, replies }: AlertSources): Promise<StaffAlert[]> {
+    return Promise.all([
+      ...dispatches.map(async (dispatch): Promise<StaffAlert> => ({
+        ...dispatch,
+        kind: 'dispatch',
+        title: `Go to the ${await this.getFlightLabel(dispatch)} flight`,
+        body: `${dispatch.authorName} has dispatched you.`,
+      })),
+      ...replies.map(async (reply): Promise<StaffAlert> => ({
+        ...reply,
+        kind: 'reply',
+        title: `${await this.getFlightLabel(reply)} flight`,
+        body: reply.body ?? 'This message was deleted',
+      })),
+    ]);
+  }
+
+  private async getFlightLabel(source: FlightAlertSource): Promise<string> {
+    const { snapshot } = await this.coursePace.getLivePace(source.courseId);
+    return formatFlightLabel(source, snapshot);
   }
 }

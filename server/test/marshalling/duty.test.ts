@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 
 import { duties } from '../../src/database/schema/index.ts';
+import { createFlight } from '../support/flights.ts';
 import { getMarshallingStatus, reportDuty, startDuty } from '../support/marshalling.ts';
 import { createFlightWithMarshal } from '../support/messages.ts';
 import { useTestServer } from '../support/testServer.ts';
@@ -55,6 +56,33 @@ it.each([
   const result = await reportDuty(marshal, course, { position: null, isOffCourse: true });
 
   expect(result.isOnDuty).toBe(false);
+});
+
+it.each([
+  ['ends a duty that started before it', MS_PER_HOUR, 0],
+  ['leaves a duty that started after it', 0, 1],
+])('a queued end %s', async (_name, dutyAgeMs, expectedCount) => {
+  const { marshal, course } = await createDuty({ startedAt: Date.now() - dutyAgeMs });
+
+  await marshal.api
+    .delete(`/courses/${course.id}/duty`)
+    .query({ endedAt: Date.now() - MS_PER_MINUTE })
+    .expect(204);
+
+  expect(await listStaffOnDuty(course)).toHaveLength(expectedCount);
+});
+
+it('names the tee of a flight that shares its tee time', async () => {
+  const { marshal, course, flight } = await createDuty();
+  const start = { teeTime: flight.teeTime, startHole: 10 };
+  const { id } = await createFlight(server, course, ['Lee Novak'], start);
+
+  await course.club.admin.api
+    .post(`/flights/${id}/dispatches`)
+    .send({ id: randomUUID(), marshalId: marshal.id });
+
+  const { alerts } = await reportDuty(marshal, course);
+  expect(alerts[0].title).toMatch(/^Go to the \d+:\d\d \(10th\) flight$/);
 });
 
 it("alerts a golfer's unread reply", async () => {

@@ -15,6 +15,7 @@ import type { MarshalTarget } from './marshalTargets';
 interface GoNextCardProps {
   target: MarshalTarget;
   targetCount: number;
+  isOutdated: boolean;
   suspensions: readonly Suspension[];
   onOpen: () => void;
 }
@@ -23,6 +24,7 @@ interface GoNextCardProps {
 export default function GoNextCard({
   target,
   targetCount,
+  isOutdated,
   suspensions,
   onOpen,
 }: GoNextCardProps): ReactElement {
@@ -37,7 +39,10 @@ export default function GoNextCard({
       <Column>
         <Row justify="space-between">
           <Text variant="overline" color="onSurfaceVariant">
-            {joinDetails('Go next', targetCount > 1 && `1 of ${targetCount}`)}
+            {joinDetails(
+              isOutdated ? 'At the last update' : 'Go next',
+              targetCount > 1 && `1 of ${targetCount}`,
+            )}
           </Text>
           {Boolean(distanceText) && (
             <Row gap="xs">

@@ -12,7 +12,7 @@ import {
   TileGrid,
 } from '@/components/common';
 import { MapAttribution } from '@/components/map';
-import { useGreens } from '@/hooks/flags/useGreens';
+import { useOfflineCourse } from '@/hooks/courses/useOfflineCourse';
 import type { useFlags } from '@/hooks/flags/useFlags';
 import { useStaffCourse } from '@/hooks/staff/useStaffScope';
 
@@ -27,7 +27,7 @@ const MIN_CARD_WIDTH = 212;
 
 export default function GreenGrid({ flagsQuery }: GreenGridProps): ReactElement {
   const { id: courseId, holeCount } = useStaffCourse();
-  const query = combineQueries(flagsQuery, useGreens(courseId));
+  const query = combineQueries(flagsQuery, useOfflineCourse(courseId));
   const skeleton = (
     <TileGrid minTileWidth={MIN_CARD_WIDTH}>
       {Array.from({ length: holeCount }, (_, index) => (

@@ -15,6 +15,7 @@ import type { MapFlight } from '@/components/map';
 import { formatClockTime, roundPaceDelta, formatHoleTitle } from '@/utils';
 
 import { describeFlight, describeMissingPosition, formatFlightLabel } from './flightWording';
+import { getDeltaTime, isLiveDataOutdated } from './liveDataAge';
 
 /** What staff screens show of a flight at one instant. */
 export interface FlightSummary {
@@ -47,11 +48,18 @@ function getListRank({ flight, isEstimated, isOnCourse, needsMarshal }: FlightSu
   return STATUS_ORDER.indexOf('playing') + (needsMarshal ? -0.5 : 0.5);
 }
 
-function getDisplayStatus(flight: LiveFlight, deltaMin: number, now: Timestamp): PaceDisplayStatus {
+function getDisplayStatus(
+  flight: LiveFlight,
+  live: LiveFlights,
+  deltaMin: number,
+  now: Timestamp,
+): PaceDisplayStatus {
   if (flight.estimate) return 'no_position';
   if (flight.status === 'waiting') return 'waiting';
   if (flight.status === 'abandoned') return 'no_position';
-  if (flight.status === 'playing' && describeMissingPosition(flight, now)) return 'no_position';
+  const isUnlocated =
+    describeMissingPosition(flight, now) !== null || isLiveDataOutdated(live, now);
+  if (flight.status === 'playing' && isUnlocated) return 'no_position';
   return getPaceStatus(deltaMin);
 }
 
@@ -64,7 +72,7 @@ export function summarizeFlight(
   const deltaMin = calculateDeltaMinutes(
     holeLogs,
     live.suspensions,
-    getFlightClockTime(flight, now),
+    getFlightClockTime(flight, getDeltaTime(live, now)),
   );
   const finishAt = flight.status === 'finished' ? holeLogs.at(-1)?.leftAt : pace.forecastFinishAt;
   const isOnCourse = estimate ? !estimate.hasFinished : flight.status === 'playing';
@@ -78,7 +86,7 @@ export function summarizeFlight(
       ? `About ${formatHoleName(estimate.holeLabel)}`
       : formatHoleTitle(flight.currentHoleLabel),
     description: describeFlight(flight, live, now),
-    status: getDisplayStatus(flight, deltaMin, now),
+    status: getDisplayStatus(flight, live, deltaMin, now),
     deltaMin: hasDelta ? roundPaceDelta(deltaMin) : null,
     finishTime: finishAt ? formatClockTime(finishAt, live.utcOffsetMinutes) : null,
     isOnCourse,

@@ -1,4 +1,9 @@
-import { hasRecentPosition, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
+import {
+  createFlightLabel,
+  type FlightStart,
+  hasRecentPosition,
+  type Timestamp,
+} from '@fairpace/domain';
 
 import type { GroupEstimate, LiveFlight, LiveFlights } from '@/api/generated';
 import {
@@ -7,11 +12,10 @@ import {
   type LocalClock,
   formatCount,
   formatDelta,
-  formatOrdinalHole,
   joinDetails,
 } from '@/utils';
 
-type FlightStart = Pick<LiveFlight, 'shotgunLabel' | 'teeTime' | 'startHoleLabel'>;
+import { isLiveDataOutdated } from './liveDataAge';
 
 /** "7:50", or "7A" after a shotgun start. */
 export function formatStartLabel(
@@ -21,26 +25,15 @@ export function formatStartLabel(
   return shotgunLabel ?? formatClockTime(teeTime, clock);
 }
 
-/** The start label, as "7:50 (10th)" or "7:50 (Red 1)" when another of `flights` leaves another tee then. */
 export function formatFlightLabel(
   flight: FlightStart,
   clock: LocalClock,
   flights: readonly FlightStart[],
 ): string {
-  const { shotgunLabel, teeTime, startHoleLabel } = flight;
-  const label = formatStartLabel(flight, clock);
-  const needsTee =
-    shotgunLabel === null &&
-    startHoleLabel !== '1' &&
-    flights.some(
-      (other) =>
-        Math.abs(other.teeTime - teeTime) < MS_PER_MINUTE &&
-        other.startHoleLabel !== startHoleLabel,
-    );
-  return needsTee ? `${label} (${formatOrdinalHole(startHoleLabel)})` : label;
+  return createFlightLabel(flight, flights, (time) => formatClockTime(time, clock));
 }
 
-export function describeSighting(
+function describeSighting(
   { lastSighting }: GroupEstimate,
   utcOffsetMinutes: number,
 ): string | null {
@@ -93,7 +86,10 @@ export function describeFlight(flight: LiveFlight, live: LiveFlights, now: Times
       return 'Waiting to start';
     case 'playing':
       if (flight.holeLogs.at(-1)?.isAtTurn) return 'At the turn';
-      return describeMissingPosition(flight, now) ?? describePace(flight, live);
+      return (
+        describeMissingPosition(flight, now) ??
+        (isLiveDataOutdated(live, now) ? 'Out of date' : describePace(flight, live))
+      );
     case 'finished':
       return 'Finished';
     case 'abandoned':

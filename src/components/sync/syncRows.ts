@@ -105,6 +105,12 @@ function describeGroup(
       };
     case 'mark_group':
       return { icon: 'golf-tee', title: `Your change to ${operation.groupName}` };
+    case 'set_sighting': {
+      const subject = operation.sighting ? 'Your sighting' : 'The removal of a sighting';
+      return { icon: 'eye-outline', title: `${subject} of the ${operation.groupLabel}` };
+    }
+    case 'end_duty':
+      return { icon: 'bell-off', title: 'The end of your duty' };
     case 'log_visit':
       return {
         icon: 'clipboard-check-outline',

@@ -2,8 +2,8 @@ import { upperFirst } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 
 import type { TeeSheetGroup } from '@/api/generated';
-import { useActionRunner, useToast } from '@/components/common';
-import type { ToastOptions } from '@/hooks/common/useFeedback';
+import { useActionRunner } from '@/components/common';
+import { useWriteToast } from '@/hooks/outbox/useWriteToast';
 import { useGroupMarker } from '@/hooks/teeSheet/useGroupMarks';
 import type { GroupMark } from '@/services/flight/outbox/groupMarks';
 
@@ -24,7 +24,7 @@ interface MarkActions {
 export function useMarkActions(courseId: string, onMarked: () => void): MarkActions {
   const { isPending, markGroup } = useGroupMarker();
   const runRequest = useActionRunner();
-  const showToast = useToast();
+  const showResult = useWriteToast();
 
   function runMark(group: TeeSheetGroup, outcome: string, mark: GroupMark, undo: GroupMark): void {
     const name = formatGroupName(group);
@@ -39,19 +39,6 @@ export function useMarkActions(courseId: string, onMarked: () => void): MarkActi
         showResult(`${upperFirst(name)} ${outcome}`, result, { label: 'Undo', onPress: undoMark });
       },
     });
-  }
-
-  function showResult(
-    message: string,
-    { isQueued }: { isQueued: boolean },
-    action?: ToastOptions['action'],
-  ): void {
-    if (isQueued)
-      showToast(`${message}. Saved on this device until there is a signal.`, {
-        icon: 'cloud-off-outline',
-        action,
-      });
-    else showToast(message, { action });
   }
 
   function sendCommand(

@@ -44,7 +44,7 @@ export function useSignOut(): () => Promise<void> {
 
   return async () => {
     if (!(await confirmSignOut())) return;
-    await flightRuntime?.store.getState().client?.duty.endDuty();
+    await flightRuntime?.store.getState().client?.endDutyAndFlush();
     await session.endSession();
     await removePersistedQueries(user.id);
   };

@@ -1,5 +1,4 @@
 import {
-  type QueryClient,
   type QueryFunction,
   type QueryKey,
   useQuery,
@@ -19,15 +18,20 @@ import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 import { refetchAfterChange } from '@/api/refetchAfterChange';
 
 import { useSocketEvent } from '../common/useSocket';
+import { useStaffQueryPersistence } from '../staff/useStaffQueryPersistence';
 
 const LIVE_FLIGHTS_KEY = 'liveFlights';
 
-function createQueryOptions(
-  client: QueryClient,
-  source: FlightSource,
-): { queryKey: QueryKey; queryFn: QueryFunction<LiveFlights> } {
+function useQueryOptions(source: FlightSource): {
+  queryKey: QueryKey;
+  queryFn: QueryFunction<LiveFlights>;
+} {
+  const client = useQueryClient();
+  const persistence = useStaffQueryPersistence();
+  const isOverview = 'courseId' in source && !('isWholeDay' in source);
   const queryKey = [LIVE_FLIGHTS_KEY, source];
   return {
+    ...(isOverview && persistence),
     queryKey,
     queryFn: async ({ signal }) => {
       const response = await fetchLiveFlights(source, signal);
@@ -47,7 +51,7 @@ export function useLiveFlights(
   { isEnabled = true } = {},
 ): UseQueryResult<LiveFlights> {
   const client = useQueryClient();
-  const options = createQueryOptions(client, source);
+  const options = useQueryOptions(source);
   const { queryKey } = options;
 
   function refetchFlights(): void {
@@ -97,8 +101,7 @@ export function useLiveFlightsSelector<Value>(
   source: FlightSource,
   select: (live: LiveFlights) => Value,
 ): Value | undefined {
-  const client = useQueryClient();
-  return useQuery({ ...createQueryOptions(client, source), enabled: false, select }).data;
+  return useQuery({ ...useQueryOptions(source), enabled: false, select }).data;
 }
 
 export function useLiveFlightsRefetch(): () => Promise<void> {

@@ -4,6 +4,7 @@ import type { StaffOperationContent } from '@/services/flight/outbox/operations'
 import type { OutboxClient } from '@/services/flight/outbox/outboxClient';
 import { createFlightStore, type FlightState } from '@/services/flight/flightStore';
 import { getServerTime } from '@/stores/clockStore';
+import { formatCount } from '@/utils';
 
 import { useServices } from '../common/useServices';
 
@@ -25,6 +26,14 @@ export function useStaffOperation(): (content: StaffOperationContent) => Promise
     if (!client) throw new Error(`${content.type} was queued before the outbox was read`);
     await client.outbox.addOperation({ ...content, flightId: null, at: getServerTime() });
   };
+}
+
+/** "2 changes unsent", for the offline notice of a staff screen. */
+export function usePendingStaffSummary(): string | undefined {
+  const pendingCount = useOutboxState(
+    ({ queuedOperations }) => queuedOperations.filter(({ flightId }) => flightId === null).length,
+  );
+  return pendingCount > 0 ? `${formatCount(pendingCount, 'change')} unsent` : undefined;
 }
 
 export function useOutboxState<Selection>(select: (state: FlightState) => Selection): Selection {

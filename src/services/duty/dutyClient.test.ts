@@ -188,3 +188,25 @@ it('ends by hand without a signal', async () => {
 
   await waitFor(() => expect(services.location.isTracking()).toBe(false));
 });
+
+it('tells the server of a duty that ended without a signal, also after a restart', async () => {
+  await runTask();
+  setOffline();
+  await (await getDutyClient()).endDuty();
+  restartProcess();
+  setOffline(false);
+
+  await runTask();
+
+  expect(marshallingRecords.isOnDuty).toBe(false);
+});
+
+it('queues nothing when the server ended the duty', async () => {
+  failRoute('post', '/courses/:id/duty/reports', 403, 'forbidden');
+  failRoute('delete', '/courses/:id/duty', 403, 'forbidden');
+
+  await runTask();
+
+  const { store } = await services.flightRuntime.loadClient();
+  expect(store.getState()).toMatchObject({ queuedOperations: [], deadLetters: [] });
+});

@@ -12,6 +12,7 @@ import { getErrorCode } from '@/api/errors';
 import * as api from '@/api/generated';
 import { getServerTime } from '@/stores/clockStore';
 
+import type { Outbox } from '../flight/outbox/outbox';
 import type { DevicePosition } from '../location/types';
 import type { AlertAccessMonitor } from '../notifications/alertAccessMonitor';
 import { AlertPresenter } from '../notifications/alertPresenter';
@@ -52,6 +53,7 @@ export class DutyClient {
   constructor(
     duty: StoredDuty | null,
     private readonly storage: UserStorage,
+    private readonly outbox: Pick<Outbox, 'addOperation'>,
     access: AlertAccessMonitor,
     private readonly notifications: NotificationService,
   ) {
@@ -97,13 +99,17 @@ export class DutyClient {
     });
   }
 
-  /** It needs no connection: the server stops counting a phone that does not report. */
+  /** It needs no connection: the outbox tells the server. */
   async endDuty(): Promise<void> {
     const courseId = this.getDuty()?.courseId;
     if (!courseId) return;
-    await this.storeDuty(null);
-    await this.alerts.updateAlerts();
-    void runExclusive(this.mutex, () => api.endDuty({ path: { courseId }, throwOnError: false }));
+    await this.clearDuty();
+    await this.outbox.addOperation({
+      type: 'end_duty',
+      courseId,
+      flightId: null,
+      at: getServerTime(),
+    });
   }
 
   /** `positions` are oldest first. Only the latest is kept, and only in memory. */
@@ -133,7 +139,7 @@ export class DutyClient {
     // The phone applies the server's rule too, so that tracking also stops without a signal.
     if (body.isOffCourse) await this.updateDuty({ offCourseSince: duty.offCourseSince ?? now });
     if (body.position) await this.updateDuty({ offCourseSince: null });
-    if (hasDutyEnded(this.getDuty() ?? duty, now)) return this.handleExpiry();
+    if (hasDutyEnded(this.getDuty() ?? duty, now)) return this.handleExpiry(() => this.endDuty());
 
     const response = await api
       .reportDuty({ path: { courseId: duty.courseId }, body })
@@ -142,15 +148,20 @@ export class DutyClient {
         if (code !== 'forbidden' && code !== 'not_found') throw error;
         return null;
       });
-    if (!response?.data.isOnDuty) return this.handleExpiry();
+    if (!response?.data.isOnDuty) return this.handleExpiry(() => this.clearDuty());
     await this.updateDuty({ alerts: response.data.alerts });
     await this.alerts.updateAlerts();
   }
 
-  private async handleExpiry(): Promise<void> {
+  private async handleExpiry(removeDuty: () => Promise<void>): Promise<void> {
     if (!this.getDuty()) return;
-    await this.endDuty();
+    await removeDuty();
     await this.notifications.showAlert(DUTY_ENDED_ALERT);
+  }
+
+  private async clearDuty(): Promise<void> {
+    await this.storeDuty(null);
+    await this.alerts.updateAlerts();
   }
 
   private async updateDuty(changes: Partial<StoredDuty>): Promise<void> {

@@ -1,14 +1,17 @@
+import { MS_PER_SECOND } from '@fairpace/domain';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { isAxiosError } from 'axios';
 
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 import { getServerTime } from '@/stores/clockStore';
 
-import type { DutyClient } from '../duty/dutyClient';
+import { DutyClient } from '../duty/dutyClient';
+import type { StoredDuty } from '../duty/storedDuty';
 import type { LocationAccessMonitor } from '../location/locationAccessMonitor';
 import type { AlertAccessMonitor } from '../notifications/alertAccessMonitor';
 import { AlertPresenter } from '../notifications/alertPresenter';
 import type { UserStorage } from '../storage/userStorage';
+import { waitAtMost } from '../waitAtMost';
 import { isFlightExpired } from './activeFlight';
 import { OperationTransport } from './outbox/operationTransport';
 import { Outbox } from './outbox/outbox';
@@ -21,6 +24,8 @@ import type { FlightStore } from './flightStore';
 import { Tracker } from './tracking/tracker';
 import type { FlightServices } from './types';
 
+const SIGN_OUT_FLUSH_TIMEOUT_MS = 2 * MS_PER_SECOND;
+
 /** One user's flight, outbox, tracker, duty and alerts. It exists from sign-in to sign-out. */
 export class FlightClient {
   readonly cache: FlightCache;
@@ -28,6 +33,7 @@ export class FlightClient {
   readonly outbox: Outbox;
   readonly sender: OutboxSender;
   readonly tracker: Tracker;
+  readonly duty: DutyClient;
   private readonly transport: OperationTransport;
   private readonly alerts: AlertPresenter;
   private readonly cleanupFunctions: (() => void)[];
@@ -37,7 +43,7 @@ export class FlightClient {
     private readonly storage: UserStorage,
     private readonly access: LocationAccessMonitor,
     readonly alertAccess: AlertAccessMonitor,
-    readonly duty: DutyClient,
+    storedDuty: StoredDuty | null,
     readonly services: FlightServices,
   ) {
     this.cache = new FlightCache(store, storage);
@@ -51,6 +57,13 @@ export class FlightClient {
       this.handleError,
     );
     this.tracker = new Tracker(store, this.cache, this.outbox);
+    this.duty = new DutyClient(
+      storedDuty,
+      storage,
+      this.outbox,
+      alertAccess,
+      services.notifications,
+    );
     this.alerts = new AlertPresenter(
       createFlightAlertSource(store, this.cache, services.feedback),
       alertAccess,
@@ -104,6 +117,13 @@ export class FlightClient {
 
   reportDuty(): Promise<void> {
     return this.duty.reportIfDue().catch(this.handleError);
+  }
+
+  /** For a sign-out, after which the outbox sends nothing. */
+  async endDutyAndFlush(): Promise<void> {
+    if (!this.duty.getDuty()) return;
+    await this.duty.endDuty();
+    await waitAtMost(this.sender.flushOutbox(), SIGN_OUT_FLUSH_TIMEOUT_MS);
   }
 
   /** True while a flight or a duty needs the location task. */

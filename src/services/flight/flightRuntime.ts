@@ -6,7 +6,7 @@ import { createStore } from 'zustand';
 import { addPendingRoute } from '@/stores/pendingRouteStore';
 import { getSessionUserId, useSessionStore } from '@/stores/sessionStore';
 
-import { DutyClient, readStoredDuty } from '../duty/dutyClient';
+import { readStoredDuty } from '../duty/dutyClient';
 import { LocationAccessMonitor } from '../location/locationAccessMonitor';
 import { TrackingSwitch } from '../location/trackingSwitch';
 import type { DevicePosition } from '../location/types';
@@ -144,16 +144,15 @@ export class FlightRuntime {
     if (this.isStopped || userId !== getSessionUserId()) return;
 
     const store = createFlightStore(userId, { ...outbox, cachedFlight: cachedFlight ?? null });
-    const duty = new DutyClient(storedDuty, storage, this.alertAccess, this.services.notifications);
     const client = new FlightClient(
       store,
       storage,
       this.access,
       this.alertAccess,
-      duty,
+      storedDuty,
       this.services,
     );
-    duty.store.subscribe(() => this.handleStateChange());
+    client.duty.store.subscribe(() => this.handleStateChange());
     store.subscribe((state, previous) => {
       archive.handleFlightChange(state, previous).catch(reportError);
       this.handleStateChange();

@@ -1,4 +1,5 @@
 import { calculateDistanceMeters } from '../geometry/index.ts';
+import { formatOrdinal } from '../ordinals.ts';
 import type { CourseDraft, HoleDraft, Nine, NineDraft } from './types.ts';
 
 export const HOLES_PER_NINE = 9;
@@ -50,6 +51,11 @@ export function formatHoleTitle(label: string): string {
 /** For the middle of a sentence: "hole 4", "Red 4". */
 export function formatHoleName(label: string): string {
   return formatHoleTitle(label) === label ? label : `hole ${label}`;
+}
+
+/** "10th", or "Red 1" for a label that names its nine. */
+export function formatOrdinalHole(label: string): string {
+  return /^\d+$/.test(label) ? formatOrdinal(Number(label)) : label;
 }
 
 export function isNineRepeated({ nines = [] }: Pick<CourseDraft, 'nines'>): boolean {

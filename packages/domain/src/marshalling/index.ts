@@ -1,3 +1,4 @@
 export * from './duty.ts';
 export * from './episodes.ts';
+export * from './flightLabel.ts';
 export * from './visits.ts';

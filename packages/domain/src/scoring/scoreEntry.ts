@@ -63,7 +63,10 @@ function serializeChanges(edit: ScoreEdit): string {
   return SCORE_FIELDS.map((field) => String(edit[field])).join();
 }
 
-export function findLatestEdit(edits: ScoreEdit[], field: keyof ScoreChanges): ScoreEdit | undefined {
+export function findLatestEdit(
+  edits: ScoreEdit[],
+  field: keyof ScoreChanges,
+): ScoreEdit | undefined {
   return edits.find((edit) => edit[field] !== undefined);
 }
 

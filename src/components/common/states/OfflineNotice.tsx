@@ -10,6 +10,8 @@ import Notice from '../Notice';
 
 interface OfflineNoticeProps {
   updatedAt: Timestamp;
+  /** Makes the notice a warning. */
+  isOutdated?: boolean;
   /** What waits to be sent: "3 scores saved on this phone". */
   pendingSummary?: string;
   onRetry?: () => void;
@@ -18,9 +20,15 @@ interface OfflineNoticeProps {
 
 const AGE_REFRESH_INTERVAL_MS = 15 * MS_PER_SECOND;
 
+function getTitle(isOnline: boolean, isOutdated: boolean): string {
+  if (isOutdated) return isOnline ? 'Out of date' : 'Offline and out of date';
+  return isOnline ? 'Could not refresh' : 'Offline';
+}
+
 /** Gives the age of cached content while the network or the server is unreachable. */
 export default function OfflineNotice({
   updatedAt,
+  isOutdated = false,
   pendingSummary,
   onRetry,
   style,
@@ -30,9 +38,9 @@ export default function OfflineNotice({
 
   return (
     <Notice
-      tone="neutral"
+      tone={isOutdated ? 'warning' : 'neutral'}
       icon="cloud-off-outline"
-      title={isOnline ? 'Could not refresh' : 'Offline'}
+      title={getTitle(isOnline, isOutdated)}
       action={isOnline && onRetry ? { label: 'Try again', onPress: onRetry } : undefined}
       style={style}
     >

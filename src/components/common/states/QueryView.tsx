@@ -38,7 +38,7 @@ export default function QueryView<Data>({
   children,
 }: QueryViewProps<Data>): ReactElement {
   const isOnline = useIsOnline();
-  const { data, error, refetch } = query;
+  const { data, error, refetch, isOutdated = false } = query;
   const hasError = error !== null;
   const errorCode = getErrorCode(error);
 
@@ -58,9 +58,10 @@ export default function QueryView<Data>({
   if (data !== undefined) {
     return (
       <>
-        {(!isOnline || hasError) && (
+        {(!isOnline || hasError || isOutdated) && (
           <OfflineNotice
             updatedAt={query.dataUpdatedAt}
+            isOutdated={isOutdated}
             pendingSummary={pendingSummary}
             onRetry={refetch}
             style={isInset && styles.insetNotice}

@@ -11,6 +11,7 @@ export function combineQueries<Primary, Secondary>(
         ? undefined
         : [primary.data, secondary.data],
     dataUpdatedAt: primary.dataUpdatedAt,
+    isOutdated: primary.isOutdated,
     error: primary.error ?? secondary.error,
     refetch: () => Promise.all([primary.refetch(), secondary.refetch()]),
   };

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Course, EventDetail, LiveFlights } from '@/api/generated';
 import { combineQueries, QueryView, Skeleton, useBreakpoint } from '@/components/common';
 import { useReplyAlerts } from '@/components/flights';
+import { useLiveQueryState } from '@/components/flights/useLiveQueryState';
 import { useCourse } from '@/hooks/courses/useCourse';
 import { useLiveFlights } from '@/hooks/flights/useLiveFlights';
 
@@ -17,7 +18,7 @@ interface CoursePanelProps {
 export default function CoursePanel({ event, ...selectionProps }: CoursePanelProps): ReactElement {
   const isExpanded = useBreakpoint() === 'expanded';
   const liveQuery = useLiveFlights({ eventId: event.id });
-  const query = combineQueries(liveQuery, useCourse(event.courseId));
+  const query = combineQueries(useLiveQueryState(liveQuery), useCourse(event.courseId));
   useReplyAlerts(liveQuery.data, selectionProps.selectedFlightId, selectionProps.onSelectFlight);
 
   function renderFlights([live, course]: [LiveFlights, Course]): ReactElement {

@@ -1,12 +1,13 @@
-import { formatHoleName } from '@/utils/holeName';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 
 import { Button, IconButton, Row, useActionRunner } from '@/components/common';
-import { useDeleteSighting, useSaveSighting } from '@/hooks/pace/useSightings';
+import { getServerTime } from '@/hooks/common/useNow';
+import { formatHoleName } from '@/utils';
 
 import SightingDialog from './SightingDialog';
 import type { UntrackedGroup } from './untrackedGroups';
+import { useSightingActions } from './useSightingActions';
 
 interface SeenControlsProps {
   group: UntrackedGroup;
@@ -14,22 +15,15 @@ interface SeenControlsProps {
 
 /** One tap confirms the estimated hole. The pencil gives another hole or an earlier time. */
 export default function SeenControls({ group }: SeenControlsProps): ReactElement {
-  const { id: groupId, courseId, label, estimate } = group;
+  const { label, estimate } = group;
   const runAction = useActionRunner();
-  const saving = useSaveSighting(courseId);
-  const deletion = useDeleteSighting(courseId);
+  const { isPending, changeSighting } = useSightingActions(group);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function confirmEstimate(): void {
-    const id = randomUUID();
-    runAction({
-      sendRequest: () => saving.mutateAsync({ id, groupId, holeNumber: estimate.holeNumber }),
-      successMessage: `The ${label} was seen on ${formatHoleName(estimate.holeLabel)}`,
-      successAction: {
-        label: 'Undo',
-        onPress: () => runAction({ sendRequest: () => deletion.mutateAsync(id) }),
-      },
-    });
+    const sighting = { holeNumber: estimate.holeNumber, at: getServerTime() };
+    const message = `The ${label} was seen on ${formatHoleName(estimate.holeLabel)}`;
+    runAction({ sendRequest: () => changeSighting(randomUUID(), sighting, message) });
   }
 
   return (
@@ -39,7 +33,7 @@ export default function SeenControls({ group }: SeenControlsProps): ReactElement
         accessibilityLabel={`Seen: the ${label} on ${formatHoleName(estimate.holeLabel)}`}
         icon="eye-outline"
         variant="tonal"
-        isBusy={saving.isPending}
+        isBusy={isPending}
         onPress={confirmEstimate}
       />
       <IconButton

@@ -6,14 +6,14 @@ import { useForm } from 'react-hook-form';
 
 import { Button, Column, Text, useActionRunner } from '@/components/common';
 import { FormDialog, SelectField } from '@/components/forms';
-import { type ToastOptions, useToast } from '@/hooks/common/useFeedback';
 import { getServerTime } from '@/hooks/common/useNow';
-import { useCourse } from '@/hooks/courses/useCourse';
-import { useDeleteSighting, useSaveSighting } from '@/hooks/pace/useSightings';
+import { useOfflineCourse } from '@/hooks/courses/useOfflineCourse';
+import { useLastSighting } from '@/hooks/pace/useSightings';
 import { formatHoleTitle } from '@/utils';
 
 import PresetChips from '../dialogs/PresetChips';
 import type { UntrackedGroup } from './untrackedGroups';
+import { useSightingActions } from './useSightingActions';
 
 interface SightingDialogProps {
   group: UntrackedGroup;
@@ -31,44 +31,30 @@ const AGE_PRESETS = [0, 5, 10, 15, 20, 30].map((minutes) => ({
 export default function SightingDialog({ group, onDismiss }: SightingDialogProps): ReactElement {
   const { id: groupId, courseId, label, estimate } = group;
   const runAction = useActionRunner();
-  const showToast = useToast();
-  const saving = useSaveSighting(courseId);
-  const deletion = useDeleteSighting(courseId);
+  const saving = useSightingActions(group);
+  const removal = useSightingActions(group);
   const currentHole = { number: estimate.holeNumber, label: estimate.holeLabel };
-  const holes = useCourse(courseId).data?.holes ?? [currentHole];
-  const { lastSighting } = estimate;
+  const holes = useOfflineCourse(courseId).data?.holes ?? [currentHole];
+  const lastSighting = useLastSighting(groupId, estimate);
   const [correctedSighting] = useState(() =>
     lastSighting && getServerTime() - lastSighting.at < CORRECTION_WINDOW_MS ? lastSighting : null,
   );
   const [id] = useState(() => correctedSighting?.id ?? randomUUID());
   const { control, handleSubmit } = useForm({
-    defaultValues: { holeNumber: estimate.holeNumber, ageMinutes: 0 },
+    defaultValues: { holeNumber: (correctedSighting ?? estimate).holeNumber, ageMinutes: 0 },
   });
 
-  function createUndoAction(previousSighting: typeof lastSighting): ToastOptions['action'] {
-    const sendRequest = (): Promise<unknown> =>
-      previousSighting
-        ? saving.mutateAsync({ ...previousSighting, groupId })
-        : deletion.mutateAsync(id);
-    return { label: 'Undo', onPress: () => runAction({ sendRequest }) };
-  }
-
-  // A sighting can end the section and unmount this dialog, which drops the callbacks of `mutate`.
   const submitForm = handleSubmit(async ({ holeNumber, ageMinutes }) => {
-    const at = getServerTime() - ageMinutes * MS_PER_MINUTE;
-    const [error] = await attemptAsync(() => saving.mutateAsync({ id, groupId, holeNumber, at }));
-    if (error) return;
-    onDismiss();
-    showToast(correctedSighting ? 'Sighting corrected' : 'Sighting saved', {
-      action: createUndoAction(correctedSighting),
-    });
+    const sighting = { holeNumber, at: getServerTime() - ageMinutes * MS_PER_MINUTE };
+    const message = correctedSighting ? 'Sighting corrected' : 'Sighting saved';
+    const [error] = await attemptAsync(() => saving.changeSighting(id, sighting, message));
+    if (!error) onDismiss();
   });
 
   function removeSighting(sightingId: string): void {
     runAction({
-      sendRequest: () => deletion.mutateAsync(sightingId).then(onDismiss),
-      successMessage: 'Sighting removed',
-      successAction: createUndoAction(lastSighting),
+      sendRequest: () =>
+        removal.changeSighting(sightingId, null, 'Sighting removed').then(onDismiss),
     });
   }
 
@@ -97,7 +83,7 @@ export default function SightingDialog({ group, onDismiss }: SightingDialogProps
           label="Remove the last sighting"
           icon="trash-can-outline"
           variant="outlined"
-          isBusy={deletion.isPending}
+          isBusy={removal.isPending}
           onPress={() => removeSighting(lastSighting.id)}
         />
       )}

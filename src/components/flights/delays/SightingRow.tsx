@@ -1,10 +1,9 @@
-import { formatHoleName } from '@/utils/holeName';
 import type { ReactElement } from 'react';
 
 import { Column, Row, Text } from '@/components/common';
-import { joinDetails } from '@/utils';
+import { useLastSighting } from '@/hooks/pace/useSightings';
+import { formatClockTime, formatHoleName, joinDetails } from '@/utils';
 
-import { describeSighting } from '../flightWording';
 import SeenControls from './SeenControls';
 import type { UntrackedGroup } from './untrackedGroups';
 
@@ -15,6 +14,7 @@ interface SightingRowProps {
 
 export default function SightingRow({ group, utcOffsetMinutes }: SightingRowProps): ReactElement {
   const { label, playersText, estimate } = group;
+  const sighting = useLastSighting(group.id, estimate);
 
   return (
     <Row>
@@ -26,7 +26,8 @@ export default function SightingRow({ group, utcOffsetMinutes }: SightingRowProp
         <Text variant="bodySmall" color="onSurfaceVariant">
           {joinDetails(
             `about ${formatHoleName(estimate.holeLabel)}`,
-            describeSighting(estimate, utcOffsetMinutes),
+            sighting && `seen ${formatClockTime(sighting.at, utcOffsetMinutes)}`,
+            sighting?.isUnsent && 'not sent yet',
           )}
         </Text>
       </Column>

@@ -9,6 +9,7 @@ import {
 import type { CourseSummary, LiveFlight, LiveFlights } from '@/api/generated';
 
 import { type FlightSummary, summarizeFlight } from '../flightSummaries';
+import { getDeltaTime } from '../liveDataAge';
 import { diagnoseFlight, type FlightDiagnosis } from './flightDiagnosis';
 import { listPlannedHoleNumbers, type TimelineHole, toTimelineHole } from './holeTimeline';
 
@@ -36,7 +37,7 @@ export function createFlightDetail(
   const { suspensions } = live;
   const { utcOffsetMinutes } = flight;
   const summary = summarizeFlight(flight, live, now);
-  const clockTime = getFlightClockTime(flight, now);
+  const clockTime = getFlightClockTime(flight, getDeltaTime(live, now));
   // The list of courses can be older than the flight's course.
   const course = courses.find(({ id }) => id === flight.courseId) ?? {
     holeCount: MAX_HOLE_COUNT,

@@ -7,6 +7,7 @@ import type { Tone } from '@/theme';
 import { formatClockTime, formatCount, formatDuration } from '@/utils';
 
 import { describeFlight, describeMissingPosition } from '../flightWording';
+import { isLiveDataOutdated } from '../liveDataAge';
 import type { TimelineHole } from './holeTimeline';
 
 export interface FlightDiagnosis {
@@ -96,6 +97,8 @@ export function diagnoseFlight(
           title,
           text: 'It has played nine holes and has not gone to the next tee.',
         };
+      if (isLiveDataOutdated(live, now))
+        return { tone: 'neutral', title, text: 'Its hole and delta are from the last update.' };
       if (describeMissingPosition(flight, now) === null)
         return diagnoseDelay(flight, title, timeline);
       const text = flight.hasPhone

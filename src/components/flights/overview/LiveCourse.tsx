@@ -31,6 +31,7 @@ import {
 } from '../list/flightFilters';
 import FlightList from '../list/FlightList';
 import FlightListHeader from '../list/FlightListHeader';
+import { isLiveDataOutdated } from '../liveDataAge';
 import { usePaceClock } from '../usePaceClock';
 import { findActiveSuspension } from './activeSuspension';
 import { calculateCourseTotals } from './courseTotals';
@@ -69,6 +70,7 @@ export default function LiveCourse({
 }: LiveCourseProps): ReactElement {
   const breakpoint = useBreakpoint();
   const now = usePaceClock(live);
+  const isOutdated = isLiveDataOutdated(live, now);
   const summaries = summarizeFlights(live, now);
   const filter = getFlightFilter(params.filter);
   const { courses } = useStaffScope();
@@ -142,6 +144,7 @@ export default function LiveCourse({
       {!(isCompact && (suspension || showsMapOnly || nextTarget)) && (
         <SummaryTiles
           {...calculateCourseTotals(summaries, sections, course, live)}
+          isOutdated={isOutdated}
           onNeedsMarshalPress={showDelays}
         />
       )}
@@ -166,6 +169,7 @@ export default function LiveCourse({
             onFlightPress={openGroup}
             empty={
               <EmptyFlightList
+                isOutdated={isOutdated}
                 isFiltered={filter.key !== undefined}
                 onClearFilter={() => onChangeParams({ filter: undefined })}
                 onAddGroup={onAddGroup}
@@ -218,6 +222,7 @@ export default function LiveCourse({
                 key={nextTarget.id}
                 target={nextTarget}
                 targetCount={targets.length}
+                isOutdated={isOutdated}
                 suspensions={live.suspensions}
                 onOpen={openNextTarget}
               />

@@ -1,10 +1,12 @@
 import { type ReactElement, useDeferredValue } from 'react';
 
 import { combineQueries, QueryView, useBreakpoint } from '@/components/common';
-import { useCourse } from '@/hooks/courses/useCourse';
+import { useOfflineCourse } from '@/hooks/courses/useOfflineCourse';
 import { useLiveFlights } from '@/hooks/flights/useLiveFlights';
+import { usePendingStaffSummary } from '@/hooks/outbox/useOutboxClient';
 
 import { getFlightFilter } from '../list/flightFilters';
+import { useLiveQueryState } from '../useLiveQueryState';
 import LiveCourse, { type LiveCourseProps } from './LiveCourse';
 import OverviewSkeleton from './OverviewSkeleton';
 
@@ -17,18 +19,24 @@ export default function OverviewContent({
   courseId,
   ...props
 }: OverviewContentProps): ReactElement {
-  const courseQuery = useCourse(courseId);
+  const courseQuery = useOfflineCourse(courseId);
   const liveQuery = useLiveFlights({ courseId });
   const { needsWholeDay = false } = getFlightFilter(props.params.filter);
   const dayQuery = useLiveFlights({ courseId, isWholeDay: true }, { isEnabled: needsWholeDay });
-  const query = combineQueries(needsWholeDay && dayQuery.data ? dayQuery : liveQuery, courseQuery);
+  const flightsQuery = useLiveQueryState(needsWholeDay && dayQuery.data ? dayQuery : liveQuery);
+  const query = combineQueries(flightsQuery, courseQuery);
+  const pendingSummary = usePendingStaffSummary();
   // React renders a deferred update in short tasks. In one, the list and map take over 100 ms.
   const data = useDeferredValue(query.data !== undefined) ? query.data : undefined;
   const isCompact = useBreakpoint() === 'compact';
 
   return (
     <>
-      <QueryView query={{ ...query, data }} skeleton={<OverviewSkeleton />}>
+      <QueryView
+        query={{ ...query, data }}
+        pendingSummary={pendingSummary}
+        skeleton={<OverviewSkeleton />}
+      >
         {([live, course]) => <LiveCourse {...props} live={live} course={course} />}
       </QueryView>
       {isCompact && !data && props.courseActions}

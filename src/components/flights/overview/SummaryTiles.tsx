@@ -6,15 +6,22 @@ import { formatHoursMinutes, formatPercent, joinDetails, MISSING_VALUE } from '@
 import type { CourseTotals } from './courseTotals';
 
 interface SummaryTilesProps extends CourseTotals {
+  /** Withholds each figure that would describe the course as it is now. */
+  isOutdated: boolean;
   onNeedsMarshalPress: () => void;
 }
 
 export const COMPACT_TILE_WIDTH = 64;
 
-function SummaryTiles({ onNeedsMarshalPress, ...totals }: SummaryTilesProps): ReactElement {
+function SummaryTiles({
+  isOutdated,
+  onNeedsMarshalPress,
+  ...totals
+}: SummaryTilesProps): ReactElement {
   const isCompact = useBreakpoint() === 'compact';
   const { groupCount, locatedFlightCount, onPaceFlightCount, forecastRoundMinutes } = totals;
   const hasDelays = totals.delayCount > 0;
+  const outdatedFigure = isOutdated && { value: MISSING_VALUE, detail: 'out of date' };
 
   return (
     <TileGrid minTileWidth={isCompact ? COMPACT_TILE_WIDTH : undefined}>
@@ -26,6 +33,7 @@ function SummaryTiles({ onNeedsMarshalPress, ...totals }: SummaryTilesProps): Re
           groupCount === 1 ? 'group' : 'groups',
           groupCount > 0 && `${locatedFlightCount} tracked`,
         )}
+        {...(isOutdated && { detail: 'at last update' })}
       />
       <StatTile
         isCompact={isCompact}
@@ -40,6 +48,7 @@ function SummaryTiles({ onNeedsMarshalPress, ...totals }: SummaryTilesProps): Re
             ? `${onPaceFlightCount} of ${locatedFlightCount} tracked`
             : 'no positions yet'
         }
+        {...outdatedFigure}
       />
       <StatTile
         isCompact={isCompact}
@@ -48,6 +57,7 @@ function SummaryTiles({ onNeedsMarshalPress, ...totals }: SummaryTilesProps): Re
           forecastRoundMinutes === null ? MISSING_VALUE : formatHoursMinutes(forecastRoundMinutes)
         }
         detail={`par time ${formatHoursMinutes(totals.parTimeMinutes)}`}
+        {...outdatedFigure}
       />
       {/* On a phone this is the button at the bottom, within reach of a thumb. */}
       {!isCompact && (
@@ -57,6 +67,7 @@ function SummaryTiles({ onNeedsMarshalPress, ...totals }: SummaryTilesProps): Re
           detail={totals.delayText}
           tone={hasDelays ? 'behind' : undefined}
           onPress={hasDelays ? onNeedsMarshalPress : undefined}
+          {...(hasDelays ? isOutdated && { detail: 'at last update' } : outdatedFigure)}
         />
       )}
     </TileGrid>

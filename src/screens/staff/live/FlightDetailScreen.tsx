@@ -8,6 +8,7 @@ import FlightMenu from '@/components/flights/detail/FlightMenu';
 import FlightPage from '@/components/flights/detail/FlightPage';
 import FlightSkeleton from '@/components/flights/detail/FlightSkeleton';
 import FlightStatusChip from '@/components/flights/detail/FlightStatusChip';
+import { useLiveQueryState } from '@/components/flights/useLiveQueryState';
 import { usePaceClock } from '@/components/flights/usePaceClock';
 import { ConsolePage } from '@/components/layout';
 import { useLiveFlights } from '@/hooks/flights/useLiveFlights';
@@ -28,7 +29,7 @@ export default function FlightDetailScreen({
   const todayQuery = useLiveFlights({ courseId });
   const isToday = todayQuery.data?.flights.some(({ id }) => id === flightId) ?? false;
   const flightQuery = useLiveFlights({ flightId }, { isEnabled: !isToday });
-  const query = isToday ? todayQuery : flightQuery;
+  const query = useLiveQueryState(isToday ? todayQuery : flightQuery);
 
   const now = usePaceClock(query.data);
   const flight = query.data?.flights.find(({ id }) => id === flightId);

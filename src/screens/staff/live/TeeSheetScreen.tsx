@@ -18,13 +18,14 @@ import SheetContent from '@/components/teeSheet/SheetContent';
 import { createSheetDay } from '@/components/teeSheet/sheetDay';
 import { useNow } from '@/hooks/common/useNow';
 import { useCourseToday } from '@/hooks/courses/useCourseToday';
+import { usePendingStaffSummary } from '@/hooks/outbox/useOutboxClient';
 import { useStaffCourse, useStaffScope } from '@/hooks/staff/useStaffScope';
 import { useQueuedMarks } from '@/hooks/teeSheet/useGroupMarks';
 import { setStarterTeeKey, useStarterTeeKey } from '@/hooks/teeSheet/useStarterTeeKey';
 import { useTeeSheet } from '@/hooks/teeSheet/useTeeSheet';
 import type { StaffScreenProps } from '@/navigation/staff/types';
 import { applyGroupMarks } from '@/services/flight/outbox/groupMarks';
-import { formatClockTime, formatCount, formatLocalDate, joinDetails } from '@/utils';
+import { formatClockTime, formatLocalDate, joinDetails } from '@/utils';
 
 const CLOCK_INTERVAL_MS = 10 * MS_PER_SECOND;
 
@@ -41,6 +42,7 @@ export default function TeeSheetScreen({
   const date = z.iso.date().safeParse(route.params?.date).data ?? today;
   const query = useTeeSheet(course.id, date);
   const queuedMarks = useQueuedMarks();
+  const pendingSummary = usePendingStaffSummary();
   const day = query.data && createSheetDay(applyGroupMarks(query.data, queuedMarks), today, now);
   const lastTeeKey = useStarterTeeKey();
   const tee =
@@ -76,9 +78,7 @@ export default function TeeSheetScreen({
     >
       <QueryView
         query={query}
-        pendingSummary={
-          queuedMarks.length > 0 ? `${formatCount(queuedMarks.length, 'change')} unsent` : undefined
-        }
+        pendingSummary={pendingSummary}
         skeleton={
           <Column gap="md">
             <SkeletonTiles />

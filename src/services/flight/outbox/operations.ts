@@ -63,7 +63,19 @@ export interface FlagChange {
   point: LatLng | null;
 }
 
+export interface SightingChange {
+  courseId: string;
+  groupId: string;
+  groupLabel: string;
+  /** The same id again corrects the sighting. */
+  sightingId: string;
+  /** Null removes it. */
+  sighting: { holeNumber: number; at: Timestamp } | null;
+}
+
 export type StaffOperationContent =
+  | ({ type: 'set_sighting' } & SightingChange)
+  | { type: 'end_duty'; courseId: string }
   | ({ type: 'set_flag' } & FlagChange)
   | { type: 'mark_group'; mark: GroupMark; groupName: string }
   | { type: 'log_visit'; visitedFlightId: string; visit: Omit<VisitRequest, 'at'> }

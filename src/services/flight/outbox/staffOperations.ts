@@ -1,4 +1,11 @@
-import { deleteVisit, logVisit, setFlags } from '@/api/generated';
+import {
+  deleteSighting,
+  deleteVisit,
+  endDuty,
+  logVisit,
+  saveSighting,
+  setFlags,
+} from '@/api/generated';
 
 import { sendGroupMark } from './groupMarks';
 import type { StaffOperation } from './operations';
@@ -18,6 +25,16 @@ export async function sendStaffOperation(
       });
       return store.setState({ savedFlags: { ...data, courseId } });
     }
+    case 'set_sighting': {
+      const { courseId, groupId, sightingId, sighting } = operation;
+      const path = { courseId, sightingId };
+      if (sighting) await saveSighting({ path, body: { ...sighting, groupId } });
+      else await deleteSighting({ path });
+      return;
+    }
+    case 'end_duty':
+      await endDuty({ path: { courseId: operation.courseId }, query: { endedAt: operation.at } });
+      return;
     case 'mark_group':
       await sendGroupMark(operation);
       return;
