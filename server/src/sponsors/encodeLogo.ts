@@ -31,6 +31,11 @@ export interface LogoTask {
 
 export type LogoErrorCode = 'logo_unreadable' | 'logo_blank' | 'logo_too_many_pixels';
 
+export interface LogoReply {
+  outcome: EncodedLogo | LogoErrorCode;
+  isProcessReusable: boolean;
+}
+
 interface RgbaImage {
   data: Buffer;
   info: OutputInfo;

@@ -1,16 +1,17 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import path from 'node:path';
 
-import { MAX_LOGO_PIXELS, MS_PER_SECOND } from '@fairpace/domain';
+import { MAX_LOGO_PIXELS, MS_PER_MINUTE, MS_PER_SECOND } from '@fairpace/domain';
 import { Injectable, Logger } from '@nestjs/common';
 import { Semaphore } from 'es-toolkit';
 
 import { ApiError } from '../errors/apiError.ts';
-import type { EncodedLogo, LogoErrorCode, LogoTask } from './encodeLogo.ts';
+import type { EncodedLogo, LogoErrorCode, LogoReply, LogoTask } from './encodeLogo.ts';
 
 const MAX_PROCESS_COUNT = 2;
 /** Below the app's 10 s request timeout, so that the user sees the reason. */
 const ENCODING_TIMEOUT_MS = 8 * MS_PER_SECOND;
+const IDLE_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 
 /** The child runs the compiled output, also when the server runs the source. */
 const ENTRY_POINT_PATH = path.join(import.meta.dirname, '../../dist/sponsors/logoProcess.js');
@@ -45,16 +46,17 @@ function startLogoProcess(): ChildProcess {
   return child.on('error', (error) => logger.warn(`The logo process failed: ${error.message}`));
 }
 
-function sendLogoTask(child: ChildProcess, file: Buffer): Promise<EncodedLogo | LogoErrorCode> {
+function sendLogoTask(child: ChildProcess, file: Buffer): Promise<LogoReply> {
   const timer = setTimeout(() => child.kill('SIGKILL'), ENCODING_TIMEOUT_MS);
-  return new Promise<EncodedLogo | LogoErrorCode>((resolve, reject) => {
+  return new Promise<LogoReply>((resolve, reject) => {
     child.once('message', resolve);
-    child.once('error', reject);
     child.once('exit', (exitCode, signal) => reject(createExitError(exitCode, signal)));
-    child.send({ file, limitPixels: MAX_LOGO_PIXELS } satisfies LogoTask);
+    child.send({ file, limitPixels: MAX_LOGO_PIXELS } satisfies LogoTask, (error) => {
+      if (error) reject(error);
+    });
   }).finally(() => {
     clearTimeout(timer);
-    child.kill();
+    child.removeAllListeners('exit');
   });
 }
 
@@ -65,24 +67,36 @@ function sendLogoTask(child: ChildProcess, file: Buffer): Promise<EncodedLogo | 
 @Injectable()
 export class LogoEncoder {
   private readonly processSemaphore = new Semaphore(MAX_PROCESS_COUNT);
-  /** Started after an upload for the next one, because starting takes longer than encoding. */
-  private standbyProcess?: ChildProcess;
+  /** Kept for the next upload, because starting a process takes longer than encoding. */
+  private idleProcess?: ChildProcess;
+  private idleTimer?: NodeJS.Timeout;
 
   async encodeFile(file: Buffer): Promise<EncodedLogo> {
     await this.processSemaphore.acquire();
     try {
-      const outcome = await sendLogoTask(this.takeProcess(), file);
+      const child = this.takeProcess();
+      const { outcome, isProcessReusable } = await sendLogoTask(child, file);
+      if (isProcessReusable && !this.idleProcess) this.keepProcess(child);
+      else child.kill();
       if (typeof outcome === 'string') throw createLogoError(outcome);
       return outcome;
     } finally {
-      this.standbyProcess ??= startLogoProcess();
       this.processSemaphore.release();
     }
   }
 
   private takeProcess(): ChildProcess {
-    const child = this.standbyProcess;
-    this.standbyProcess = undefined;
+    const child = this.idleProcess;
+    this.idleProcess = undefined;
+    clearTimeout(this.idleTimer);
     return child?.connected ? child : startLogoProcess();
+  }
+
+  private keepProcess(child: ChildProcess): void {
+    this.idleProcess = child;
+    this.idleTimer = setTimeout(() => {
+      this.idleProcess = undefined;
+      child.kill();
+    }, IDLE_TIMEOUT_MS).unref();
   }
 }

@@ -1,13 +1,14 @@
-// The entry point of the child process that `LogoEncoder` starts for one file.
+// The entry point of the child process that `LogoEncoder` starts. It encodes one file at a time.
 // It loads only sharp, because a first upload waits for it to start.
 
 import sharp from 'sharp';
 
-import { encodeLogo, type LogoTask } from './encodeLogo.ts';
+import { encodeLogo, type LogoReply, type LogoTask } from './encodeLogo.ts';
 
 const MAX_RESIDENT_BYTES = 512 * 1024 * 1024;
+/** The allocator can keep a large image's memory, which would count against the next file. */
+const MAX_REUSABLE_RESIDENT_BYTES = 192 * 1024 * 1024;
 const MEMORY_CHECK_INTERVAL_MS = 20;
-const IDLE_TIMEOUT_MS = 5 * 60 * 1000;
 const ALLOWED_LOADERS = [
   'VipsForeignLoadPngBuffer',
   'VipsForeignLoadJpegBuffer',
@@ -25,12 +26,16 @@ function enforceMemoryLimit(): void {
   if (process.memoryUsage.rss() > MAX_RESIDENT_BYTES) killProcess();
 }
 
+async function handleTask(task: LogoTask): Promise<void> {
+  const memoryTimer = setInterval(enforceMemoryLimit, MEMORY_CHECK_INTERVAL_MS);
+  const outcome = await encodeLogo(task);
+  clearInterval(memoryTimer);
+  const isProcessReusable = process.memoryUsage.rss() <= MAX_REUSABLE_RESIDENT_BYTES;
+  process.send?.({ outcome, isProcessReusable } satisfies LogoReply);
+}
+
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ALLOWED_LOADERS });
-const idleTimer = setTimeout(killProcess, IDLE_TIMEOUT_MS);
+sharp.cache(false);
 process.once('disconnect', killProcess);
-process.once('message', (task: LogoTask) => {
-  clearTimeout(idleTimer);
-  setInterval(enforceMemoryLimit, MEMORY_CHECK_INTERVAL_MS).unref();
-  void encodeLogo(task).then((outcome) => process.send?.(outcome));
-});
+process.on('message', (task: LogoTask) => void handleTask(task));
