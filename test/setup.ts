@@ -20,6 +20,9 @@ Platform.constants.reactNativeVersion = ReactNativeVersion;
 // The preset's is a mock, which would record each of React's calls until the test ends.
 performance.now = Date.now;
 
+// React captures a stack trace for each element, and Jest raises this limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 // The preset's font scale is 2, at which tables omit columns.
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 

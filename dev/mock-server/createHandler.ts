@@ -1,4 +1,5 @@
-import { http, type HttpHandler, HttpResponse, type JsonBodyType } from 'msw';
+import { mapValues } from 'es-toolkit';
+import { HttpResponse, type JsonBodyType } from 'msw';
 
 import type { ErrorCode, ErrorResponse } from '@/api/generated';
 
@@ -17,22 +18,44 @@ interface MockRequest<Data extends OperationData> {
   query: URLSearchParams;
 }
 
+export interface MockHandler {
+  method: string;
+  url: string;
+  /** Undefined when the request is for another operation. */
+  handleRequest: (request: Request, requestUrl: URL) => Promise<Response> | undefined;
+}
+
 /** A handler whose URL, request and response are checked against an operation's generated types. */
 export function createHandler<Data extends OperationData, ResponseBody extends JsonBodyType | void>(
   method: 'get' | 'post' | 'put' | 'patch' | 'delete',
   url: Data['url'],
   respond: (request: MockRequest<Data>) => ResponseBody | Response,
-): HttpHandler {
-  const pattern = MOCK_API_URL + url.replace(/\{(\w+)\}/g, ':$1');
-  return http[method]<MockRequest<Data>['path']>(pattern, async ({ request, params }) => {
+): MockHandler {
+  const pathPattern = new RegExp(`^${url.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`);
+
+  async function createResponse(
+    request: Request,
+    parameters: Omit<MockRequest<Data>, 'body'>,
+  ): Promise<Response> {
     const isJson = request.headers.get('content-type')?.includes('json');
     const body: unknown = isJson ? await request.json() : undefined;
-    const result = respond({ body, path: params, query: new URL(request.url).searchParams });
+    const result = respond({ body, ...parameters });
     if (result instanceof Response) return result;
     return result === undefined
       ? new HttpResponse(null, { status: 204 })
       : HttpResponse.json(result);
-  });
+  }
+
+  return {
+    method,
+    url,
+    handleRequest(request, { pathname, searchParams }) {
+      const match = request.method === method.toUpperCase() && pathPattern.exec(pathname);
+      if (!match) return undefined;
+      const path = mapValues(match.groups ?? {}, decodeURIComponent) as MockRequest<Data>['path'];
+      return createResponse(request, { path, query: searchParams });
+    },
+  };
 }
 
 export function createErrorResponse(

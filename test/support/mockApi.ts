@@ -16,7 +16,7 @@ import { mockServer } from '../../dev/mock-server/server';
 
 // Importing this module gives each test of the file a fresh mock server and empty storage.
 
-// MSW parses a request's URL again for every handler, which is slow with Expo's polyfill.
+// MSW parses each request's URL several times, which is slow with Expo's polyfill.
 globalThis.URL = URL;
 
 // A request that outlives the last test never settles, and its timeout would keep Jest's worker alive.
