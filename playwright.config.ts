@@ -24,7 +24,8 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   webServer: TARGETS_DEVELOPMENT ? [] : WEB_SERVERS,
   projects: [
-    { name: 'e2e', testMatch: '*.spec.ts' },
+    // Without a GPU, painting a map costs CPU time in proportion to its pixels.
+    { name: 'e2e', testMatch: '*.spec.ts', use: { deviceScaleFactor: 0.5 } },
     { name: 'screenshots', testMatch: 'captureScreenshots.ts' },
   ],
   fullyParallel: true,
@@ -38,6 +39,10 @@ export default defineConfig({
     locale: 'en-AU',
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      // A page lives for seconds, too briefly for V8's top compiler and small initial heap to pay off.
+      args: ['--js-flags=--no-turbofan --min-semi-space-size=32'],
+    },
   },
 });

@@ -41,7 +41,12 @@ export function registerGolfer(displayName = 'Alex Moreau') {
   });
 }
 
-async function createStaffMember(clubId, role) {
+export async function createClub(name) {
+  const [club] = await queryDatabase('insert into clubs (name) values ($1) returning id', [name]);
+  return club;
+}
+
+export async function createStaffMember(clubId, role) {
   const session = await registerGolfer(DEMO_LOGINS.saltmarshLinks[role].displayName);
   const userId = session.user.id;
   await queryDatabase('update users set email_verified_at = now() where id = $1', [userId]);
@@ -66,9 +71,7 @@ export async function createCourse(editDraft = (draft) => draft) {
   );
   const { course: draft } = await callApi(sourceAdmin, 'GET', `/courses/${source.id}/setup`);
 
-  const [club] = await queryDatabase(
-    "insert into clubs (name) values ('Kestrel Park Golf Club') returning id",
-  );
+  const club = await createClub('Kestrel Park Golf Club');
   const [admin, marshal, organiser] = await Promise.all(
     ['admin', 'marshal', 'organiser'].map((role) => createStaffMember(club.id, role)),
   );

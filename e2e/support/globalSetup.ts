@@ -2,7 +2,7 @@ import { DEVELOPMENT_DATABASE_URL } from '../../server/dev/databaseUrl';
 import { SERVER_ENVIRONMENT, TARGETS_DEVELOPMENT } from './environment';
 import { startServer } from './server';
 
-/** Starts the server, and sets `DATABASE_URL` for tests that run the operator's commands. */
+/** Starts the server, and sets `DATABASE_URL` for the tests' own queries. */
 export default async function startSharedServer() {
   if (TARGETS_DEVELOPMENT) {
     process.env.DATABASE_URL = DEVELOPMENT_DATABASE_URL;

@@ -1,6 +1,6 @@
 import { listHoleScores } from '@fairpace/domain';
 import { chunk } from 'es-toolkit';
-import { truncate } from 'es-toolkit/compat';
+import truncate from 'es-toolkit/compat/truncate';
 import type { ReactElement, Ref } from 'react';
 import Svg, { Ellipse, Path, Rect } from 'react-native-svg';
 

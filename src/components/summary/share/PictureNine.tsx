@@ -5,7 +5,7 @@ import {
   type HoleScore,
   summarizeHoles,
 } from '@fairpace/domain';
-import { truncate } from 'es-toolkit/compat';
+import truncate from 'es-toolkit/compat/truncate';
 import type { ReactElement } from 'react';
 import { G, Rect } from 'react-native-svg';
 
