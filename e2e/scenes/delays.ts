@@ -46,6 +46,13 @@ export async function showDelaySection({ openConsole, inspect }) {
   await expect(page.getByText('Which group do you see?')).toBeVisible();
   await inspect(page, 'overview-untracked');
 
+  await page.context().setOffline(true);
+  await getButton(page, /^Seen:/).first().click();
+  await expect(page.getByText(/^Seen .* unsent$/)).toBeVisible();
+  await page.clock.setSystemTime(Date.now() + 25 * MS_PER_MINUTE);
+  await expect(page.getByText('Offline and out of date')).toBeVisible();
+  await inspect(page, 'overview-outdated');
+
   await getButton(page, /elsewhere or earlier$/)
     .first()
     .click();

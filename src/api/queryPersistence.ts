@@ -38,15 +38,9 @@ function shouldPersistQuery({ meta, state }: Query): boolean {
   return meta?.isPersisted === true && state.data !== undefined && !isTooOld;
 }
 
-/**
- * Omits errors, because an Axios error serializes its request with the session token. Omits a
- * course's scenery, which can be most of a value that is rewritten on every change.
- */
+/** Omits errors: an Axios error serializes its request, whose headers hold the session token. */
 function serializeCache(cache: PersistedClient): string {
-  return JSON.stringify(cache, (key, value: unknown) => {
-    if (key === 'scenery') return undefined;
-    return ERROR_KEYS.includes(key) ? null : value;
-  });
+  return JSON.stringify(cache, (key, value: unknown) => (ERROR_KEYS.includes(key) ? null : value));
 }
 
 export function createQueryPersistOptions(

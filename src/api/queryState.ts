@@ -7,5 +7,7 @@ export interface QueryState<Data> {
   /** True when `data` is too old to rely on, although no request has failed. */
   isOutdated?: boolean;
   error: unknown;
+  /** The list's own footer reports such an error. */
+  isFetchNextPageError?: boolean;
   refetch: () => unknown;
 }

@@ -94,6 +94,8 @@ const styles = StyleSheet.create({
     flex: 1,
     height: MIN_TOUCH_SIZE,
     justifyContent: 'center',
+    // Shapes the focus ring.
+    borderRadius: THUMB_SIZE / 2,
     overflow: 'hidden',
     userSelect: 'none',
   },

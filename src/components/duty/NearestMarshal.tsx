@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 
 import { Button, Column, Icon, Row, Text, useActionRunner } from '@/components/common';
 import { useCurrentUser } from '@/hooks/account/useSession';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useMarshallingStatus } from '@/hooks/duty/useMarshallingStatus';
 import { useNearbyStaff } from '@/hooks/duty/useNearbyStaff';
 import { useDispatchMarshal } from '@/hooks/messages/useInterventions';
+import { useStaffScope } from '@/hooks/staff/useStaffScope';
 import { joinDetails } from '@/utils';
 
 interface NearestMarshalProps {
@@ -13,12 +16,16 @@ interface NearestMarshalProps {
   position: LatLng | null;
 }
 
-export default function NearestMarshal({ flightId, position }: NearestMarshalProps): ReactElement {
+export default function NearestMarshal({ flightId, position }: NearestMarshalProps): ReactElement | null {
   const runAction = useActionRunner();
   const { id: ownId } = useCurrentUser();
   const { mutateAsync, isPending, isSuccess } = useDispatchMarshal(flightId);
   const [marshal] = useNearbyStaff(position);
   const isOwn = marshal?.userId === ownId;
+  const status = useMarshallingStatus(useStaffScope().club.id);
+  const isOnline = useIsOnline();
+  // Who is on duty is then unknown, and a dispatch could not be sent.
+  if (!status || !isOnline) return null;
 
   return (
     <Column gap="sm">

@@ -6,8 +6,8 @@ import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useIsSocketConnected } from '@/hooks/common/useSocket';
 
 interface ConnectionChipProps {
-  /** For a header that has room only for a lost connection. */
-  isHiddenWhileLive?: boolean;
+  /** For a crowded header. The page's own notice says when the phone is offline. */
+  showsOnlyConnecting?: boolean;
 }
 
 const APPEARANCES = {
@@ -17,12 +17,12 @@ const APPEARANCES = {
 } as const;
 
 export default function ConnectionChip({
-  isHiddenWhileLive,
+  showsOnlyConnecting,
 }: ConnectionChipProps): ReactElement | null {
   const isOnline = useIsOnline();
   const socketState = useIsSocketConnected() ? 'connected' : 'connecting';
   const state = isOnline ? socketState : 'offline';
-  if (state === 'connected' && isHiddenWhileLive) return null;
+  if (state !== 'connecting' && showsOnlyConnecting) return null;
 
   return (
     <View role="status" aria-live="polite">

@@ -1,9 +1,11 @@
 import type { Gender } from '@fairpace/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Row, SegmentedChoice, Text } from '@/components/common';
+import { IconCircle, type IconName, Row, SegmentedChoice, Text } from '@/components/common';
 
 interface CardChoiceProps {
+  icon?: IconName;
   value: Gender | null | undefined;
   onChange: (gender: Gender) => void;
 }
@@ -16,11 +18,18 @@ const OPTIONS = [
 ] as const;
 
 /** Which of a tee set's two cards a player uses. */
-export default function CardChoice({ value, onChange }: CardChoiceProps): ReactElement {
+export default function CardChoice({ icon, value, onChange }: CardChoiceProps): ReactElement {
   return (
     <Row wrap justify="space-between">
-      <Text variant="titleMedium">{LABEL}</Text>
+      <Row gap="md" style={styles.label}>
+{icon && <IconCircle icon={icon} />}
+<Text variant="titleMedium" style={styles.text}>{LABEL}</Text></Row>
       <SegmentedChoice label={LABEL} options={OPTIONS} value={value ?? 'men'} onChange={onChange} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flexGrow: 1, flexBasis: 120 },
+  text: { flexShrink: 1 },
+});

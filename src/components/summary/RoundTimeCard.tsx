@@ -25,6 +25,7 @@ export default function RoundTimeCard({
     deltaMinutes: overParMinutes,
   }));
   const hasHoleTimes = holes.some(({ deltaMinutes }) => deltaMinutes !== null);
+  const hasDuration = Math.round(time.totalMinutes) > 0;
   const roundedWaitMinutes = Math.round(waitMinutes ?? 0);
 
   return (
@@ -36,12 +37,12 @@ export default function RoundTimeCard({
           </Text>
           <Text variant="displaySmall">{formatDuration(time.totalMinutes)}</Text>
         </Column>
-        <Column gap="xs" align="flex-end">
+        {hasDuration && (<Column gap="xs" align="flex-end">
           {paceCredit !== null && <Chip label={paceCredit} icon="check" tone="ok" />}
           <Text variant="bodySmall" color="onSurfaceVariant">
             {describePaceDelta(time.deltaMin)}
           </Text>
-        </Column>
+        </Column>)}
       </Row>
       {hasHoleTimes && (
         <HoleMinutesChart holes={holes} nines={nines} slowTone="neutral" plotHeight={72} />

@@ -24,6 +24,11 @@ const POSITION_FACTS: Fact[] = [
     title: 'Deleted after 30 days',
     description: "Only the time that each hole took stays, for the club's statistics.",
   },
+  {
+    icon: 'bell-outline',
+    title: 'Staff on duty',
+    description: 'Colleagues see your latest position on the course, until your duty ends.',
+  },
 ];
 
 const ACCOUNT_FACTS: Fact[] = [

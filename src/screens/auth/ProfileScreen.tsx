@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import AccountCard from '@/components/account/profile/AccountCard';
 import DistanceUnitCard from '@/components/account/profile/DistanceUnitCard';
@@ -12,6 +13,7 @@ import { Screen } from '@/components/layout';
 import OwnCardChoice from '@/components/players/OwnCardChoice';
 import { useCurrentUser } from '@/hooks/account/useSession';
 import { useSignOut } from '@/hooks/account/useSignOut';
+import { spacing } from '@/theme';
 
 export default function ProfileScreen(): ReactElement {
   const user = useCurrentUser();
@@ -24,8 +26,8 @@ export default function ProfileScreen(): ReactElement {
       <GuestCard />
       <AccountCard />
       <DistanceUnitCard />
-      <Card>
-        <OwnCardChoice />
+      <Card style={styles.choice}>
+        <OwnCardChoice icon="golf-tee" />
       </Card>
       <PrivacyCard />
       <Button variant="outlined" icon="logout" label="Sign out" onPress={signOut} />
@@ -39,3 +41,7 @@ export default function ProfileScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  choice: { paddingVertical: spacing.sm },
+});

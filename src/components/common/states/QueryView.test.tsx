@@ -52,6 +52,13 @@ it('keeps cached content when a refetch fails', async () => {
   expect(screen.getByText('Could not refresh')).toBeOnTheScreen();
 });
 
+it("leaves a failed next page to the list's footer", async () => {
+  const error = createApiError('internal_error');
+  await renderQuery({ data: ['Heron Lakes'], error, isFetchNextPageError: true });
+
+  expect(screen.queryByText('Could not refresh')).toBeNull();
+});
+
 it.each([
   ['forbidden', 'Not allowed'],
   ['not_found', 'Not found'],

@@ -39,7 +39,7 @@ export default function QueryView<Data>({
 }: QueryViewProps<Data>): ReactElement {
   const isOnline = useIsOnline();
   const { data, error, refetch, isOutdated = false } = query;
-  const hasError = error !== null;
+  const hasError = error !== null && !query.isFetchNextPageError;
   const errorCode = getErrorCode(error);
 
   // These two take precedence over cached data, which the user may no longer see.
@@ -60,6 +60,8 @@ export default function QueryView<Data>({
       <>
         {(!isOnline || hasError || isOutdated) && (
           <OfflineNotice
+            // Restarts its clock, which can lag after the device has slept.
+            key={String(isOutdated)}
             updatedAt={query.dataUpdatedAt}
             isOutdated={isOutdated}
             pendingSummary={pendingSummary}

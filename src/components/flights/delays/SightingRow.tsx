@@ -24,12 +24,13 @@ export default function SightingRow({ group, utcOffsetMinutes }: SightingRowProp
           {playersText}
         </Text>
         <Text variant="bodySmall" color="onSurfaceVariant">
-          {joinDetails(
-            `about ${formatHoleName(estimate.holeLabel)}`,
-            sighting && `seen ${formatClockTime(sighting.at, utcOffsetMinutes)}`,
-            sighting?.isUnsent && 'not sent yet',
-          )}
+          About {formatHoleName(estimate.holeLabel)}
         </Text>
+        {sighting && (
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {joinDetails(`Seen ${formatClockTime(sighting.at, utcOffsetMinutes)}`, sighting.isUnsent && 'unsent')}
+          </Text>
+        )}
       </Column>
       <SeenControls group={group} />
     </Row>

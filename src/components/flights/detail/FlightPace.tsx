@@ -75,7 +75,7 @@ export default function FlightPace({
           <HoleMinutesChart
             holes={chartHoles}
             nines={detail.course.nines}
-            slowTone="behind"
+            slowTone={detail.isHeldUp ? 'neutral' : 'behind'}
             plotHeight={plotHeight}
           />
         </Column>

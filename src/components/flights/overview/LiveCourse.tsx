@@ -217,7 +217,8 @@ export default function LiveCourse({
           {suspension ? (
             <ResumePlayButton courseId={course.id} suspensionId={suspension.id} />
           ) : (
-            nextTarget && (
+            // With the notice of outdated data, a small phone has no room for both card and map.
+            nextTarget && !(isOutdated && showsMapOnly) && (
               <GoNextCard
                 key={nextTarget.id}
                 target={nextTarget}

@@ -48,7 +48,7 @@ export default function CourseOverviewScreen({
       subtitle={joinDetails(formatDate(now, course, 'long'), formatClockTime(now, course))}
       actions={
         <>
-          <ConnectionChip isHiddenWhileLive={isCompact && isPhoneApp} />
+          <ConnectionChip showsOnlyConnecting={isCompact && isPhoneApp} />
           {isPhoneApp && <DutySwitch />}
           {!isCompact && courseActions}
         </>

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { DateRange } from '@/api/generated';
-import { Button, EmptyView } from '@/components/common';
+import { Button, EmptyView, IconButton, useBreakpoint } from '@/components/common';
 import { DateRangePickerDialog } from '@/components/forms/dates';
 import { ConsolePage, PageTabs } from '@/components/layout';
 import CompareTab from '@/components/statistics/compare/CompareTab';
@@ -48,6 +48,7 @@ export default function StatisticsScreen({
     />
   );
 
+  const ReportButton = useBreakpoint() === 'compact' ? IconButton : Button;
   const trackedPercent = statistics?.trackedPercent ?? null;
 
   return (
@@ -60,8 +61,8 @@ export default function StatisticsScreen({
       )}
       actions={
         <>
-          <Button
-            variant="text"
+          <ReportButton
+            variant="outlined"
             icon="printer-outline"
             label="Weekly report"
             onPress={() =>

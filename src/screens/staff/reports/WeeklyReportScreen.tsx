@@ -12,6 +12,7 @@ import {
   SkeletonTable,
   Text,
   TileGrid,
+  useBreakpoint,
 } from '@/components/common';
 import { ConsolePage } from '@/components/layout';
 import { getWeekRange } from '@/components/statistics/dateRanges';
@@ -48,6 +49,7 @@ export default function WeeklyReportScreen({
   const { from, to } = getWeekRange(date);
   const isCurrentWeek = to >= today;
   const query = useWeeklyReport(from);
+  const isCompact = useBreakpoint() === 'compact';
   const items = query.data?.items ?? [];
 
   const moveWeek = (weekCount: number): void =>
@@ -74,6 +76,10 @@ export default function WeeklyReportScreen({
     });
   }
 
+  const printButton = (
+    <Button label="Print" icon="printer-outline" isDisabled={items.length === 0} onPress={printReport} />
+  );
+
   return (
     <ConsolePage
       title="Weekly report"
@@ -91,12 +97,7 @@ export default function WeeklyReportScreen({
               onPress={() => moveWeek(1)}
             />
           </Row>
-          <Button
-            label="Print"
-            icon="printer-outline"
-            isDisabled={items.length === 0}
-            onPress={printReport}
-          />
+          {!isCompact && printButton}
         </>
       }
     >
@@ -126,6 +127,7 @@ export default function WeeklyReportScreen({
           </TileGrid>
         )}
       </QueryView>
+      {isCompact && printButton}
       {isAdmin && <ReportMailSwitch />}
       {query.data && query.data.days.length > 0 && (
         <ReportDaysCard

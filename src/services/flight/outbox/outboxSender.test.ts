@@ -91,7 +91,7 @@ it('doubles the retry delay up to 30 s', async () => {
   expect(attemptSeconds).toEqual([0, 2, 6, 14, 30, 60, 90]);
 });
 
-it('does not end a backoff for a new entry', async () => {
+it('does not end a backoff for a new operation', async () => {
   sendBatch.mockRejectedValue(new Error('offline'));
   await addOperations(['score']);
   await sender.flushOutbox();
@@ -124,7 +124,7 @@ it('keeps the latest 200 dead letters', async () => {
   expect(deadLetters.map(({ sequence }) => sequence)).toEqual(range(3, 203));
 });
 
-it('stores each entry under its user, with the format version', async () => {
+it('stores each operation under its user, with the format version', async () => {
   await addOperations(['finish']);
 
   expect(JSON.parse(await AsyncStorage.getItem('user:user-1:outbox:1'))).toEqual({

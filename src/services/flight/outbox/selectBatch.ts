@@ -25,7 +25,7 @@ export function isOrderIndependent({ type }: Operation): boolean {
   return type === 'score' || type === 'confirm_card' || MESSAGE_TYPES.includes(type);
 }
 
-/** Entries with the same key must reach the server in their recorded order. */
+/** Operations with the same key must reach the server in their recorded order. */
 export function getOrderingKey(operation: QueuedOperation): string {
   return isOrderIndependent(operation)
     ? `operation:${operation.sequence}`

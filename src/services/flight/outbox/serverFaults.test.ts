@@ -26,7 +26,7 @@ async function repeatAttempts() {
   await Promise.all(range(20).map(() => phone.client.sender.flushOutbox()));
 }
 
-it('does not block the entries behind one that always gets a 500', async () => {
+it('does not block the operations behind one that always gets a 500', async () => {
   for (const holeNumber of [1, 2]) await phone.saveStrokes(holeNumber, 5);
   failRoute('put', '/rounds/round-1/scores/1', 500, 'internal_error');
 
