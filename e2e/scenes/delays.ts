@@ -47,7 +47,9 @@ export async function showDelaySection({ openConsole, inspect }) {
   await inspect(page, 'overview-untracked');
 
   await page.context().setOffline(true);
-  await getButton(page, /^Seen:/).first().click();
+  await getButton(page, /^Seen:/)
+    .first()
+    .click();
   await expect(page.getByText(/^Seen .* unsent$/)).toBeVisible();
   await page.clock.setSystemTime(Date.now() + 25 * MS_PER_MINUTE);
   await expect(page.getByText('Offline and out of date')).toBeVisible();

@@ -34,4 +34,3 @@ beforeEach(() => {
   setInternetReachable(true);
 });
 afterEach(() => jest.useRealTimers());
-

@@ -16,7 +16,10 @@ interface NearestMarshalProps {
   position: LatLng | null;
 }
 
-export default function NearestMarshal({ flightId, position }: NearestMarshalProps): ReactElement | null {
+export default function NearestMarshal({
+  flightId,
+  position,
+}: NearestMarshalProps): ReactElement | null {
   const runAction = useActionRunner();
   const { id: ownId } = useCurrentUser();
   const { mutateAsync, isPending, isSuccess } = useDispatchMarshal(flightId);

@@ -22,8 +22,11 @@ export default function CardChoice({ icon, value, onChange }: CardChoiceProps): 
   return (
     <Row wrap justify="space-between">
       <Row gap="md" style={styles.label}>
-{icon && <IconCircle icon={icon} />}
-<Text variant="titleMedium" style={styles.text}>{LABEL}</Text></Row>
+        {icon && <IconCircle icon={icon} />}
+        <Text variant="titleMedium" style={styles.text}>
+          {LABEL}
+        </Text>
+      </Row>
       <SegmentedChoice label={LABEL} options={OPTIONS} value={value ?? 'men'} onChange={onChange} />
     </Row>
   );

@@ -25,5 +25,7 @@ export default function OwnCardChoice({ icon }: OwnCardChoiceProps): ReactElemen
     );
   }
 
-  return <CardChoice icon={icon} value={isPending ? variables.gender : gender} onChange={saveGender} />;
+  return (
+    <CardChoice icon={icon} value={isPending ? variables.gender : gender} onChange={saveGender} />
+  );
 }

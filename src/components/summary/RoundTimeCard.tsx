@@ -37,12 +37,14 @@ export default function RoundTimeCard({
           </Text>
           <Text variant="displaySmall">{formatDuration(time.totalMinutes)}</Text>
         </Column>
-        {hasDuration && (<Column gap="xs" align="flex-end">
-          {paceCredit !== null && <Chip label={paceCredit} icon="check" tone="ok" />}
-          <Text variant="bodySmall" color="onSurfaceVariant">
-            {describePaceDelta(time.deltaMin)}
-          </Text>
-        </Column>)}
+        {hasDuration && (
+          <Column gap="xs" align="flex-end">
+            {paceCredit !== null && <Chip label={paceCredit} icon="check" tone="ok" />}
+            <Text variant="bodySmall" color="onSurfaceVariant">
+              {describePaceDelta(time.deltaMin)}
+            </Text>
+          </Column>
+        )}
       </Row>
       {hasHoleTimes && (
         <HoleMinutesChart holes={holes} nines={nines} slowTone="neutral" plotHeight={72} />

@@ -28,7 +28,10 @@ export default function SightingRow({ group, utcOffsetMinutes }: SightingRowProp
         </Text>
         {sighting && (
           <Text variant="bodySmall" color="onSurfaceVariant">
-            {joinDetails(`Seen ${formatClockTime(sighting.at, utcOffsetMinutes)}`, sighting.isUnsent && 'unsent')}
+            {joinDetails(
+              `Seen ${formatClockTime(sighting.at, utcOffsetMinutes)}`,
+              sighting.isUnsent && 'unsent',
+            )}
           </Text>
         )}
       </Column>

@@ -218,7 +218,8 @@ export default function LiveCourse({
             <ResumePlayButton courseId={course.id} suspensionId={suspension.id} />
           ) : (
             // With the notice of outdated data, a small phone has no room for both card and map.
-            nextTarget && !(isOutdated && showsMapOnly) && (
+            nextTarget &&
+            !(isOutdated && showsMapOnly) && (
               <GoNextCard
                 key={nextTarget.id}
                 target={nextTarget}

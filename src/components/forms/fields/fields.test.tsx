@@ -15,7 +15,7 @@ import {
   SelectField,
   SwitchField,
   TextField,
-} from '.';
+} from '..';
 import { renderThemed } from '../../../../test/renderThemed';
 import { pressControl } from '../../../../test/support/userActions';
 import { TimeField } from '../dates';

@@ -77,7 +77,12 @@ export default function WeeklyReportScreen({
   }
 
   const printButton = (
-    <Button label="Print" icon="printer-outline" isDisabled={items.length === 0} onPress={printReport} />
+    <Button
+      label="Print"
+      icon="printer-outline"
+      isDisabled={items.length === 0}
+      onPress={printReport}
+    />
   );
 
   return (

@@ -2,7 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { mapCommands } from '../../../../test/fakes/fakeReactNativeMaps';
 import { MAP_ORIGIN } from '../../../../test/support/maps';
-import { getNativeMap, IS_IOS, renderMap, setInternetReachable } from '../../../../test/support/phoneMap';
+import {
+  getNativeMap,
+  IS_IOS,
+  renderMap,
+  setInternetReachable,
+} from '../../../../test/support/phoneMap';
 
 const hasNativeMap = () => screen.queryByTestId('native-map') !== null;
 
