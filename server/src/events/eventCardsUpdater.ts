@@ -20,7 +20,7 @@ export class EventCardsUpdater implements OnModuleInit {
 
   onModuleInit(): void {
     this.courseChanges.subscribe(async (courseId) => {
-      for (const eventId of await this.events.listUnclosedIds(courseId))
+      for (const eventId of await this.events.listUnstartedIds(courseId))
         await this.updateCards(eventId);
     });
   }

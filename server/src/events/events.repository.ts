@@ -9,6 +9,7 @@ import {
   inArray,
   isNotNull,
   ne,
+  notExists,
   or,
   type SQL,
   sql,
@@ -124,11 +125,18 @@ export class EventsRepository {
     );
   }
 
-  async listUnclosedIds(courseId: string): Promise<string[]> {
+  /** The events that are not closed and have no started flight. */
+  async listUnstartedIds(courseId: string): Promise<string[]> {
+    const startedFlights = this.database.client
+      .select({ id: flights.id })
+      .from(flights)
+      .where(and(eq(flights.eventId, events.id), isNotNull(flights.startedAt)));
     const rows = await this.database.client
       .select({ id: events.id })
       .from(events)
-      .where(and(eq(events.courseId, courseId), ne(events.status, 'closed')))
+      .where(
+        and(eq(events.courseId, courseId), ne(events.status, 'closed'), notExists(startedFlights)),
+      )
       .orderBy(events.id);
     return rows.map(({ id }) => id);
   }

@@ -65,11 +65,12 @@ function measureAppearance(pixels: Buffer): Pick<EncodedLogo, 'tone' | 'isOpaque
   let alphaSum = 0;
   let weightedLumaSum = 0;
   for (let offset = 0; offset < pixels.length; offset += CHANNEL_COUNT) {
-    const alpha = pixels.readUInt8(offset + ALPHA_OFFSET);
+    // Indexing is several times faster than `readUInt8`.
+    const alpha = pixels[offset + ALPHA_OFFSET] ?? 0;
     const luma =
-      LUMA_WEIGHTS.red * pixels.readUInt8(offset) +
-      LUMA_WEIGHTS.green * pixels.readUInt8(offset + 1) +
-      LUMA_WEIGHTS.blue * pixels.readUInt8(offset + 2);
+      LUMA_WEIGHTS.red * (pixels[offset] ?? 0) +
+      LUMA_WEIGHTS.green * (pixels[offset + 1] ?? 0) +
+      LUMA_WEIGHTS.blue * (pixels[offset + 2] ?? 0);
     alphaSum += alpha;
     weightedLumaSum += alpha * luma;
   }

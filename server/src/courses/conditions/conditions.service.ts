@@ -1,10 +1,10 @@
-import { findConditionProblem, type HoleCondition, listLinkedCourses } from '@fairpace/domain';
+import { findConditionProblem, type HoleCondition } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 
 import { ApiError } from '../../errors/apiError.ts';
 import { ConditionsRepository } from '../state/conditions.repository.ts';
 import type { ConditionRequest } from './conditions.schemas.ts';
-import { CoursesRepository, WITHOUT_MAP_AREAS } from '../courses.repository.ts';
+import { WITHOUT_MAP_AREAS } from '../courses.repository.ts';
 import { CoursesService } from '../courses.service.ts';
 import { CourseSetupService } from '../setup/courseSetup.service.ts';
 import { getLocalDate } from '../localTime.ts';
@@ -14,7 +14,6 @@ import { getLocalDate } from '../localTime.ts';
 export class ConditionsService {
   constructor(
     private readonly repository: ConditionsRepository,
-    private readonly coursesRepository: CoursesRepository,
     private readonly courses: CoursesService,
     private readonly setup: CourseSetupService,
   ) {}
@@ -51,12 +50,9 @@ export class ConditionsService {
   ): Promise<Result> {
     return this.setup.runWithLock(
       courseId,
-      async ({ holeIds }) => {
-        const result = await work(holeIds);
-        const clubCourses = await this.coursesRepository.listClubCourses(courseId);
-        await this.setup.reviseConditions(
-          listLinkedCourses(clubCourses, courseId).map(({ id }) => id),
-        );
+      async (setup) => {
+        const result = await work(setup.holeIds);
+        await this.setup.reviseConditions(setup);
         return result;
       },
       WITHOUT_MAP_AREAS,

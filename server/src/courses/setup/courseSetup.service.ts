@@ -1,3 +1,4 @@
+import { listLinkedCourses } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
 import { isEqual } from 'es-toolkit';
 
@@ -127,11 +128,18 @@ export class CourseSetupService {
     });
   }
 
-  /** Gives a new revision to courses whose hole conditions have changed. The caller holds the club's lock. */
-  async reviseConditions(courseIds: string[]): Promise<void> {
+  /**
+   * Gives a new revision to the course whose hole conditions have changed, and to those that share
+   * a nine with it. The caller holds the club's lock.
+   */
+  async reviseConditions(setup: CourseSetup): Promise<void> {
+    const clubCourses = await this.repository.listClubCourses(setup.id);
+    const courseIds = listLinkedCourses(clubCourses, setup.id).map(({ id }) => id);
     await this.repository.incrementRevisions(courseIds);
-    for (const courseId of courseIds)
-      await this.completeChange(await this.getSetup(courseId, WITHOUT_MAP_AREAS));
+    for (const id of courseIds)
+      await this.completeChange(
+        id === setup.id ? setup : await this.getSetup(id, WITHOUT_MAP_AREAS),
+      );
   }
 
   /**
