@@ -1,7 +1,9 @@
 import { flightRecords } from '../../../dev/mock-server/handlers/flights';
 import { messageRecords } from '../../../dev/mock-server/handlers/messages';
+import { addMockGroup } from '../../../dev/mock-server/handlers/teeSheet';
 import RELEASE_2_0_VALUES from '../../../test/fixtures/storage-2.0.0.json';
 import RELEASE_2_1_VALUES from '../../../test/fixtures/storage-2.1.0.json';
+import RELEASE_2_2_VALUES from '../../../test/fixtures/storage-2.2.0.json';
 import {
   listScoredHoles,
   listUploadedFixes,
@@ -11,11 +13,12 @@ import {
 import { startPhoneWithStorage } from '../../../test/support/storedRelease';
 
 // Each release wrote its fixture: a flight on hole 3 without a signal, with a message, a delivered
-// score, and a queued hole change, fix, reply and two scores.
+// score, and a queued hole change, fix, reply and two scores. That of 2.2.0 also has a starter's mark.
 
 describe.each([
   ['2.0.0', RELEASE_2_0_VALUES],
   ['2.1.0', RELEASE_2_1_VALUES],
+  ['2.2.0', RELEASE_2_2_VALUES],
 ])('the storage of release %s', (_version, storedValues) => {
   let phone;
 
@@ -49,4 +52,13 @@ describe.each([
     expect(messageRecords.messages).toMatchObject([{ body: 'On our way' }]);
     expect(phone.getState()).toMatchObject({ queuedOperations: [], deadLetters: [] });
   });
+});
+
+it("delivers a starter's mark that release 2.2.0 queued", async () => {
+  const group = addMockGroup('Jordan Vale', 0);
+  const phone = await startPhoneWithStorage(RELEASE_2_2_VALUES);
+
+  await restoreConnection(phone);
+
+  expect(group.absence).toBe('no_show');
 });
