@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 
 import type { CourseModel } from '../courseModel.ts';
 import { type DelayFinding, isPlayNormal } from '../evidence/delayFindings.ts';
-import type { Group } from '../traffic/groups.ts';
+import { calculateOverParMinutes, type Group } from '../traffic/groups.ts';
 import { evaluateSighting } from './sightings.ts';
 import type { DelaySection } from '../types.ts';
 
@@ -19,10 +19,7 @@ export interface Suspects {
 
 export function findSuspectsAhead(group: Group, finding: DelayFinding): Suspects {
   const { visitAhead, untrackedSteps, possibleGroupCount } = finding.visit.traffic;
-  const lostMinutes = sumBy(group.visits.slice(finding.onsetIndex), (visit) => {
-    const overParMinutes = visit.elapsedMinutes - visit.holeLog.parTimeMin;
-    return visit.exitMinute === null ? Math.max(0, overParMinutes) : overParMinutes;
-  });
+  const lostMinutes = sumBy(group.visits.slice(finding.onsetIndex), calculateOverParMinutes);
   return {
     flightAhead: visitAhead?.step.group ?? null,
     flightBehind: group,

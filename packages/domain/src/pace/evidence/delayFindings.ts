@@ -1,10 +1,12 @@
 import { once } from 'es-toolkit';
 
 import { MAX_WARNING_DELTA_MINUTES } from '../delta.ts';
-import { calculateExcessMinutes } from './excessTime.ts';
-import type { Group, HoleVisit, Traffic } from '../traffic/groups.ts';
+import { calculateExcessMinutes, calculateSlackMinutes } from './excessTime.ts';
+import { collectHoleTimeEvidence } from './holeTimeEvidence.ts';
+import { hasSectionEvidence } from './sectionEvidence.ts';
+import type { Group, HoleVisit } from '../traffic/groups.ts';
 import type { PlayingNorms } from '../traffic/playingNorms.ts';
-import { calculateSlowFlightLogOdds, collectFlightEvidence } from './slowFlightOdds.ts';
+import { calculateSlowFlightLogOdds, type FlightEvidence } from './slowFlightOdds.ts';
 import { calculateSlowPlayScore } from './stageEvidence.ts';
 import type { StageResidualsGetter } from './stageNorms.ts';
 import { calculateQueueWaitMinutes } from '../traffic/traffic.ts';
@@ -24,8 +26,6 @@ const MIN_CONTINUING = { excessMinutes: 3, logOdds: -2 };
 /** Normal play is then twice as likely as slow play. */
 const MAX_NORMAL_PLAY_SCORE = -0.7;
 
-/** Each possible group in front makes a slow one more likely, and absorbs part of its delay. */
-const SECTION = { minMinutes: 8, minutesPerGroup: 0.2, maxGroupCount: 5 };
 /** A flight in a queue would have played the hole about this much under par time. */
 const HIDDEN_GAIN_MINUTES = 0.5;
 
@@ -81,11 +81,18 @@ function findEvidence(
   return hasLostTouch(finding) ? 'lost_touch' : 'slow_play';
 }
 
-function isBehindSection(traffic: Traffic, excessMinutes: number, wasSection: boolean): boolean {
-  const groupCount = Math.min(traffic.possibleGroupCount, SECTION.maxGroupCount);
-  const minMinutes = SECTION.minMinutes - SECTION.minutesPerGroup * groupCount;
-  if (traffic.isFullyKnown) return false;
-  return excessMinutes >= (wasSection ? MIN_CONTINUING.excessMinutes : minMinutes);
+function isBehindSection(
+  { visit, excessMinutes }: DelayFinding,
+  endIndex: number,
+  wasSection: boolean,
+  norms: PlayingNorms,
+): boolean {
+  const { isFullyKnown, possibleGroupCount } = visit.traffic;
+  if (isFullyKnown || excessMinutes < MIN_CONTINUING.excessMinutes) return false;
+  if (wasSection) return true;
+  const visits = visit.step.group.visits.slice(0, endIndex);
+  const slackMinutes = calculateSlackMinutes(visit, norms);
+  return hasSectionEvidence({ visits, excessMinutes, slackMinutes, possibleGroupCount });
 }
 
 function calculateOwnDelayMinutes(visit: HoleVisit): number {
@@ -99,9 +106,10 @@ function calculateOwnDelayMinutes(visit: HoleVisit): number {
 /** One finding for each visit of a tracked flight. */
 export function listDelayFindings(group: Group, norms: DelayNorms): DelayFinding[] {
   if (!group.isTracked) return [];
-  const getEvidence = once(() =>
-    collectFlightEvidence(group, norms.getStageResiduals(group), norms.playing),
-  );
+  const getEvidence = once((): FlightEvidence => ({
+    stages: norms.getStageResiduals(group),
+    holeTimes: collectHoleTimeEvidence(group.visits, norms.playing),
+  }));
   const findings: DelayFinding[] = [];
   let ownDelayMinutes = 0;
   group.visits.forEach((visit, index) => {
@@ -127,14 +135,19 @@ export function listDelayFindings(group: Group, norms: DelayNorms): DelayFinding
 
     const isCompleted = visit.exitMinute !== null;
     const endIndex = isCompleted ? index + 1 : index;
-    if (isBehindSection(visit.traffic, excessMinutes, previousType === 'section'))
+    if (isBehindSection(finding, index + 1, previousType === 'section', norms.playing))
       finding.type = 'section';
     else if (ownDelayMinutes <= 0) return;
     finding.slowPlayScore = calculateSlowPlayScore(getEvidence().stages, endIndex);
     if (!isCompleted) {
       finding.logOdds = previous?.logOdds ?? -Infinity;
-    } else if (endIndex >= MIN_EXAMINED_HOLE_COUNT && canBeNamed(finding)) {
-      const input = { visit, endIndex, excessMinutes, ownDelayMinutes };
+    } else if (
+      endIndex >= MIN_EXAMINED_HOLE_COUNT &&
+      canBeNamed(finding) &&
+      !isPlayNormal(finding)
+    ) {
+      const slackMinutes = calculateSlackMinutes(visit, norms.playing);
+      const input = { visit, endIndex, slackMinutes, ownDelayMinutes };
       finding.logOdds = calculateSlowFlightLogOdds(getEvidence(), input);
     }
     const wasNamed = previousType !== null && previousType !== 'section';

@@ -23,15 +23,27 @@ function calculateToleratedMinutes(visit: HoleVisit, norms: PlayingNorms): numbe
   return getPlayingMinutes(visit.step.hole, norms) * getGroupFactor(visit) * factor;
 }
 
-/** Until then, the groups ahead can keep the flight on the hole without any of them being slow. */
-function calculateLatestBlockedMinute({ step, traffic }: HoleVisit, norms: PlayingNorms): number {
-  const playingMinutes = getPlayingMinutes(step.hole, norms);
-  const headwayMinutes = calculateHeadwayMinutes({ par: step.hole.par, playingMinutes });
+function calculateNormalHeadwayMinutes({ step: { hole } }: HoleVisit, norms: PlayingNorms): number {
+  return calculateHeadwayMinutes({ par: hole.par, playingMinutes: getPlayingMinutes(hole, norms) });
+}
+
+/**
+ * The time by which the flight leaves the hole later than a closed-up queue behind the tracked
+ * flight ahead would let it. Infinite without a tracked flight ahead.
+ */
+export function calculateSlackMinutes(visit: HoleVisit, norms: PlayingNorms): number {
+  const headwayMinutes = calculateNormalHeadwayMinutes(visit, norms);
+  return (visit.exitMinute ?? 0) - calculateEarliestExitMinute(visit.traffic, headwayMinutes);
+}
+
+/** The slack that the groups ahead can cause without any of them being slow. */
+function calculateToleratedSlackMinutes(visit: HoleVisit, norms: PlayingNorms): number {
+  const { step, traffic } = visit;
   // Groups without a phone need not close up. They can keep the interval that they started with.
   const spacingMinutes =
-    traffic.possibleGroupCount * (step.group.flight.course.teeIntervalMin - headwayMinutes);
+    traffic.possibleGroupCount *
+    (step.group.flight.course.teeIntervalMin - calculateNormalHeadwayMinutes(visit, norms));
   return (
-    calculateEarliestExitMinute(traffic, headwayMinutes) +
     Math.max(QUEUE_MARGIN_MINUTES, spacingMinutes) +
     (traffic.visitAhead?.step.group.isInCart ? CART_AHEAD_MARGIN_MINUTES : 0)
   );
@@ -51,9 +63,13 @@ export function calculateExcessMinutes(
   const { elapsedMinutes, exitMinute } = visit;
   const overMinutes = elapsedMinutes - calculateToleratedMinutes(visit, norms);
   const searchMinutes = clamp(overMinutes - MAX_STEADY_EXCESS_MINUTES, 0, SEARCH_MINUTES);
+  const cumulativeMinutes = previousMinutes + overMinutes - searchMinutes;
+  // Most holes end here, which saves the calculation of the traffic.
+  if (previousMinutes === 0 && cumulativeMinutes <= 0) return 0;
+
   const excessMinutes = Math.min(
-    previousMinutes + overMinutes - searchMinutes,
-    (exitMinute ?? 0) - calculateLatestBlockedMinute(visit, norms),
+    cumulativeMinutes,
+    calculateSlackMinutes(visit, norms) - calculateToleratedSlackMinutes(visit, norms),
   );
   // Until a hole is completed, it can only add to the excess.
   return clamp(excessMinutes, exitMinute === null ? previousMinutes : 0, MAX_EXCESS_MINUTES);

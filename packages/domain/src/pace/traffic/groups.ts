@@ -76,6 +76,13 @@ export function getGroupFactor({ holeLog, step }: HoleVisit): number {
   return holeLog.parTimeMin / step.hole.parTimeMin;
 }
 
+/** Until a hole is completed, it counts only once it is over par time. */
+export function calculateOverParMinutes(visit: HoleVisit): number {
+  if (!visit.isPlayed) return 0;
+  const minutes = visit.elapsedMinutes - visit.holeLog.parTimeMin;
+  return visit.exitMinute === null ? Math.max(0, minutes) : minutes;
+}
+
 function createVisit(
   step: RouteStep,
   holeLog: HoleLog,
