@@ -11,7 +11,8 @@ import { setOffline } from '../../../../test/support/mockApi';
 import { renderStaffScreen, restartPhoneApp } from '../../../../test/support/renderApp';
 import { pressControl, pressTexts } from '../../../../test/support/userActions';
 
-const NOW = Date.parse('2027-06-12T09:00:00Z');
+/** A morning in the past, so that no timer that outlives a test is set months ahead. */
+const NOW = Date.parse('2026-06-13T09:00:00Z');
 
 let dateSpy;
 
