@@ -5,7 +5,7 @@ import { Database } from '../../database/database.ts';
 import { DomainEvents, type FlightChange } from '../../domainEvents/domainEvents.ts';
 import type { FlightState, FlightWrite } from './flightState.ts';
 
-const POSITION_BATCH_INTERVAL_MS = 250;
+const POSITION_BATCH_INTERVAL_MS = 150;
 
 function toChange(state: FlightState): FlightChange {
   const { id: flightId, clubId, courseId, eventId, version, changeVersion, progress } = state;

@@ -1,35 +1,48 @@
 import type { FastifyInstance } from 'fastify';
 
-const BATCH_SIZE = 8;
-const MAX_DELAY_MS = 40;
+const MAX_BATCH_SIZE = 32;
+const MAX_DELAY_MS = 150;
+
+/** What phones send in the background, so that no user waits for the response. */
+const UPLOAD_ROUTES = new Set([
+  '/fixes',
+  '/rounds/:roundId/scores/:holeNumber',
+  '/courses/:courseId/duty/reports',
+]);
 
 /**
- * Once uploads overlap, they wait for each other and then share their three queries, as in a group
- * commit, until one finds no other. An upload to an idle process does not wait.
+ * Once uploads overlap, they wait for each other and start together, as in a group commit: fixes
+ * share their queries, and all share the process's wake-ups. An upload to an idle process does not wait.
  */
 export class UploadBatcher {
   private readonly waitingUploads: (() => void)[] = [];
   private unfinishedCount = 0;
-  private lastBatchSize = 0;
+  private batchSize = 1;
   private timer: NodeJS.Timeout | undefined;
 
   /** Call `finishUpload` once for each call. */
   scheduleUpload(startUpload: () => void): void {
     this.unfinishedCount += 1;
     this.waitingUploads.push(startUpload);
-    const isIdle = this.unfinishedCount === 1 && this.lastBatchSize <= 1;
-    if (isIdle || this.waitingUploads.length === BATCH_SIZE) this.startBatch();
-    else this.timer ??= setTimeout(() => this.startBatch(), MAX_DELAY_MS);
+    if (this.unfinishedCount > this.batchSize) this.batchSize = MAX_BATCH_SIZE;
+
+    if (this.waitingUploads.length >= this.batchSize) this.startBatch();
+    else this.timer ??= setTimeout(() => this.startIncompleteBatch(), MAX_DELAY_MS);
   }
 
   finishUpload(): void {
     this.unfinishedCount -= 1;
   }
 
+  /** A few clients that each wait for a response never fill a batch. The size holds until more overlap. */
+  private startIncompleteBatch(): void {
+    this.batchSize = this.waitingUploads.length;
+    this.startBatch();
+  }
+
   private startBatch(): void {
     clearTimeout(this.timer);
     this.timer = undefined;
-    this.lastBatchSize = this.waitingUploads.length;
     for (const startUpload of this.waitingUploads.splice(0)) startUpload();
   }
 }
@@ -38,7 +51,7 @@ export class UploadBatcher {
 export function registerUploadBatching(fastify: FastifyInstance): void {
   const batcher = new UploadBatcher();
   fastify.addHook('onRoute', (route) => {
-    if (route.url !== '/fixes') return;
+    if (!UPLOAD_ROUTES.has(route.url)) return;
     route.preHandler = (_request, reply, done) => {
       reply.raw.on('close', () => batcher.finishUpload());
       batcher.scheduleUpload(done);
