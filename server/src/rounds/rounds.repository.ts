@@ -16,10 +16,12 @@ import {
   events,
   flights,
   rounds,
+  scoreEntries,
   users,
 } from '../database/schema/index.ts';
 import type { FlightRow } from '../flights/state/flights.repository.ts';
 import { PLAYER_NAME } from '../pace/pace.sql.ts';
+import { selectStoredEntries, type StoredScoreEntry } from './scores/scoreEntries.repository.ts';
 import type { PlayerCard } from './scores/scores.schemas.ts';
 
 export interface CardRound extends Omit<PlayerCard, 'entries' | 'teamNumber' | 'teammateRoundIds'> {
@@ -47,6 +49,7 @@ interface FlightCards {
 export interface LockedCard {
   flight: CardFlight;
   round: CardRound;
+  entries: StoredScoreEntry[];
 }
 
 const EVENT = toJsonObject(omit(getTableColumns(events), ['cards']));
@@ -76,17 +79,24 @@ const FLIGHT_ID_OF_ROUND = sql`(select ${rounds.flightId} from ${rounds} where $
 
 const CARD_ID_OF_ROUND = sql`(select coalesce(${rounds.cardRoundId}, ${rounds.id}) from ${rounds} where ${rounds.id} = ${ID})`;
 
-const IS_FLIGHT_OF_ROUND = eq(flights.id, FLIGHT_ID_OF_ROUND);
-const IS_ROUND_OF_FLIGHT = eq(rounds.flightId, flights.id);
+/** By the type of the id: that of the flight, or that of one of its rounds. */
+const FLIGHT_CONDITIONS = { flight: eq(flights.id, ID), round: eq(flights.id, FLIGHT_ID_OF_ROUND) };
 
-/** What an id selects: a flight or a round's flight with all rounds, or with only that round's card. */
-const SELECTIONS = {
-  flight: { isFlight: eq(flights.id, ID), isRound: IS_ROUND_OF_FLIGHT },
-  round: { isFlight: IS_FLIGHT_OF_ROUND, isRound: IS_ROUND_OF_FLIGHT },
-  card: { isFlight: IS_FLIGHT_OF_ROUND, isRound: eq(rounds.id, CARD_ID_OF_ROUND) },
-};
+type IdType = keyof typeof FLIGHT_CONDITIONS;
 
-type IdType = keyof typeof SELECTIONS;
+/** For a query of `flights` joined with `courses`. */
+function selectFlight(client: DrizzleClient): SQL<CardFlight> {
+  return toJsonObject({
+    id: flights.id,
+    status: flights.status,
+    teeTime: flights.teeTime,
+    finishedAt: flights.finishedAt,
+    courseName: courses.name,
+    event: selectJsonRow(
+      client.select({ row: EVENT }).from(events).where(eq(events.id, flights.eventId)),
+    ),
+  });
+}
 
 function selectRounds(
   client: DrizzleClient,
@@ -106,18 +116,35 @@ export class RoundsRepository {
   constructor(private readonly database: Database) {}
 
   /** Locks the flight against other score writes, and its event against closing, until the transaction ends. */
-  lockFlight(flightId: string): Promise<FlightCards | undefined> {
-    return this.lockFlightBy('flight', flightId);
+  async lockFlight(flightId: string): Promise<FlightCards | undefined> {
+    await this.lockFlightBy('flight', flightId);
+    return this.findFlight(flightId);
   }
 
   /**
    * `lockFlight` for one card, which for a member of a one-ball team is the team's. Each statement
-   * resolves the flight again, since the round can move until its event is locked.
+   * resolves the flight again, since the round can move until its event is locked. `holeNumber`
+   * limits the entries to that hole's.
    */
-  async lockCard(roundId: string): Promise<LockedCard | undefined> {
-    const cards = await this.lockFlightBy('card', roundId);
-    const round = cards?.rounds[0];
-    return round && { flight: cards.flight, round };
+  async lockCard(roundId: string, holeNumber?: number): Promise<LockedCard | undefined> {
+    await this.lockFlightBy('round', roundId);
+    const [card] = await this.database.runPreparedQuery(
+      'select_card',
+      { id: roundId, holeNumber },
+      (client) =>
+        client
+          .select({
+            flight: selectFlight(client),
+            round: selectJsonRow(selectRounds(client, eq(rounds.id, CARD_ID_OF_ROUND))),
+            entries: selectJsonArray(
+              selectStoredEntries(client, eq(scoreEntries.roundId, CARD_ID_OF_ROUND)),
+            ),
+          })
+          .from(flights)
+          .innerJoin(courses, eq(courses.id, flights.courseId))
+          .where(FLIGHT_CONDITIONS.round),
+    );
+    return card?.round ? { ...card, round: card.round } : undefined;
   }
 
   findFlight(flightId: string): Promise<FlightCards | undefined> {
@@ -147,8 +174,8 @@ export class RoundsRepository {
   }
 
   /** An event comes first, as in the organiser's writes. */
-  private async lockFlightBy(idType: IdType, id: string): Promise<FlightCards | undefined> {
-    const { isFlight } = SELECTIONS[idType];
+  private async lockFlightBy(idType: IdType, id: string): Promise<void> {
+    const isFlight = FLIGHT_CONDITIONS[idType];
     const lockFlights = (name: string, condition?: SQL): Promise<unknown[]> =>
       this.database.runPreparedQuery(`lock_${name}_by_${idType}`, { id }, (client) =>
         client
@@ -170,32 +197,21 @@ export class RoundsRepository {
       });
       await lockFlights('flight');
     }
-    return this.findFlightBy(idType, id);
   }
 
   private async findFlightBy(idType: IdType, id: string): Promise<FlightCards | undefined> {
-    const { isFlight, isRound } = SELECTIONS[idType];
     const [cards] = await this.database.runPreparedQuery(
       `select_flight_cards_by_${idType}`,
       { id },
       (client) =>
         client
           .select({
-            flight: toJsonObject({
-              id: flights.id,
-              status: flights.status,
-              teeTime: flights.teeTime,
-              finishedAt: flights.finishedAt,
-              courseName: courses.name,
-              event: selectJsonRow(
-                client.select({ row: EVENT }).from(events).where(eq(events.id, flights.eventId)),
-              ),
-            }),
-            rounds: selectJsonArray(selectRounds(client, isRound)),
+            flight: selectFlight(client),
+            rounds: selectJsonArray(selectRounds(client, eq(rounds.flightId, flights.id))),
           })
           .from(flights)
           .innerJoin(courses, eq(courses.id, flights.courseId))
-          .where(isFlight),
+          .where(FLIGHT_CONDITIONS[idType]),
     );
     return cards;
   }

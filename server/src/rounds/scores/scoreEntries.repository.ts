@@ -1,10 +1,10 @@
 import { createScoreEntry, type ScoreEntry, type ScoreValues } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
 import { matchAnyValue } from '../../database/conditions.ts';
-import { Database } from '../../database/database.ts';
-import { toJsonObject } from '../../database/jsonRows.ts';
+import { Database, type DrizzleClient, type PreparableQuery } from '../../database/database.ts';
+import { type RowQuery, toJsonObject } from '../../database/jsonRows.ts';
 import { createPlaceholders } from '../../database/placeholders.ts';
 import { rounds, scoreEntries, users } from '../../database/schema/index.ts';
 import { pickExcludedColumns } from '../../database/upserts.ts';
@@ -51,6 +51,20 @@ const ROUND_SCORE_VALUES = sql<ScoreValues[]>`json_agg(json_build_object(
   'penalties', ${scoreEntries.penalties},
   'fixedStrokes', ${scoreEntries.fixedStrokes},
   'correctedAt', ${toEpochMs(scoreEntries.correctedAt)}))`;
+
+/** For a prepared query with the parameter `holeNumber`, which selects every hole when undefined. */
+export function selectStoredEntries(
+  client: DrizzleClient,
+  roundCondition: SQL,
+): RowQuery<StoredScoreEntry> & PreparableQuery<{ row: StoredScoreEntry }[]> {
+  const holeNumber = sql`coalesce(${sql.placeholder('holeNumber')}, ${scoreEntries.holeNumber})`;
+  return client
+    .select({ row: ENTRY })
+    .from(scoreEntries)
+    .leftJoin(users, eq(users.id, scoreEntries.correctedByUserId))
+    .where(and(roundCondition, eq(scoreEntries.holeNumber, holeNumber)))
+    .orderBy(scoreEntries.roundId, scoreEntries.holeNumber);
+}
 
 /** The matching element of `entries`, or an empty entry. */
 export function selectEntry(
@@ -109,23 +123,9 @@ export class ScoreEntriesRepository {
     const rows = await this.database.runPreparedQuery(
       'select_score_entries',
       { roundIds, holeNumber },
-      (client) =>
-        client
-          .select({ entry: ENTRY })
-          .from(scoreEntries)
-          .leftJoin(users, eq(users.id, scoreEntries.correctedByUserId))
-          .where(
-            and(
-              matchAnyValue(scoreEntries.roundId, 'roundIds'),
-              eq(
-                scoreEntries.holeNumber,
-                sql`coalesce(${sql.placeholder('holeNumber')}, ${scoreEntries.holeNumber})`,
-              ),
-            ),
-          )
-          .orderBy(scoreEntries.roundId, scoreEntries.holeNumber),
+      (client) => selectStoredEntries(client, matchAnyValue(scoreEntries.roundId, 'roundIds')),
     );
-    return rows.map(({ entry }) => entry);
+    return rows.map(({ row }) => row);
   }
 
   async upsertEntries(entries: (typeof scoreEntries.$inferInsert)[]): Promise<void> {

@@ -76,11 +76,13 @@ export class ScoresService {
     await this.requireScorer(scorer, roundId, requestedEdit.editedAt);
 
     return this.database.runInTransaction(async () => {
-      const { flight, round } = await this.locker.lockCard(roundId);
+      const { flight, round, entries } = await this.locker.lockCard(roundId, requestedHoleNumber);
       const move = await this.moves.followMove(round, requestedHoleNumber, firstHoleNumber);
       const holeNumber = move?.holeNumber ?? requestedHoleNumber;
       requireScorableHole(flight, round, holeNumber);
-      const entry = await this.entries.getEntry(round.roundId, holeNumber);
+      const entry = move
+        ? await this.entries.getEntry(round.roundId, holeNumber)
+        : selectEntry(entries, round.roundId, holeNumber);
       const edit = move ? redateMovedEdit(entry, requestedEdit, move.movedAt) : requestedEdit;
       // Checked first, so that a repeated request succeeds after a correction or the closing.
       if (isEditSuperseded(entry, edit)) return { entry, isLate: false };
@@ -119,10 +121,8 @@ export class ScoresService {
     const confirmedAt = Math.min(request.confirmedAt ?? Infinity, Date.now());
     await this.requireScorer(scorer, roundId, confirmedAt);
     await this.database.runInTransaction(async () => {
-      const { flight, round } = await this.locker.lockCard(roundId);
-      const edits = (await this.entries.listEntries([round.roundId])).flatMap(
-        (entry) => entry.edits,
-      );
+      const { flight, round, entries } = await this.locker.lockCard(roundId);
+      const edits = entries.flatMap((entry) => entry.edits);
       if (edits.some(({ strokes, editedAt }) => strokes !== undefined && editedAt > confirmedAt))
         return;
       await this.storeConfirmation(flight, round.roundId, confirmedAt);
