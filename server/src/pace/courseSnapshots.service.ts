@@ -72,8 +72,8 @@ function createPaceCourse(
 ): LabelledCourse {
   return {
     holes: holes.map((hole) => ({
-      ...pick(hole, ['id', 'number', 'label', 'par', 'parTimeMin', 'centreLine']),
       history: histories.get(hole.id) ?? null,
+      ...pick(hole, ['id', 'number', 'label', 'par', 'parTimeMin', 'centreLine']),
     })),
     teeIntervalMin,
     halfwayBreak,

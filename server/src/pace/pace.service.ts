@@ -65,16 +65,16 @@ export class PaceService {
       pace: own.pace,
       delayHoleLabels: section?.holeNumbers.map((number) => getHoleLabel(sectionFlight, number)),
       flights: flightsAhead.map(({ flight, pace, estimate, holeNumber }) => ({
+        holeNumber,
+        hasPosition: hasRecentPosition(flight, snapshot.now),
+        isEstimated: estimate !== null,
+        isBlocking: flight.id === own.blockingFlightId,
         ...pick(estimate ? NEUTRAL_PACE : pace, [
           'deltaMin',
           'paceStatus',
           'gapAheadMin',
           'delayCause',
         ]),
-        holeNumber,
-        hasPosition: hasRecentPosition(flight, snapshot.now),
-        isEstimated: estimate !== null,
-        isBlocking: flight.id === own.blockingFlightId,
       })),
     };
   }

@@ -38,7 +38,7 @@ function listCompetitorColumns(
 
 /** The columns of a flight's card, in the order of `rounds`: partners side by side, and one for a one-ball team. */
 export function listCardColumns(rounds: CardRound[], { event }: CardFlight): CardColumn[] {
-  if (!event) return rounds.map((round) => ({ ...round, teamNumber: null, teammateRoundIds: [] }));
+  if (!event) return rounds.map((round) => ({ teamNumber: null, teammateRoundIds: [], ...round }));
   const competitors = groupCompetitors(
     rounds.map((round, columnIndex) => ({
       ...round,

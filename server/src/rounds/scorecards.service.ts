@@ -58,8 +58,8 @@ export class ScorecardsService {
     const entries = await this.entries.listEntries(columns.map((column) => column.roundId));
     const entriesByRoundId = groupBy(entries, (entry) => entry.roundId);
     return columns.map((column) => ({
-      ...column,
       entries: entriesByRoundId[column.roundId] ?? [],
+      ...column,
     }));
   }
 }

@@ -6,7 +6,7 @@ import {
   listHolesInPlayingOrder,
   type Timestamp,
 } from '@fairpace/domain';
-import { sumBy } from 'es-toolkit';
+import { pick, sumBy } from 'es-toolkit';
 
 import { getUtcOffsetMinutes } from '../courses/localTime.ts';
 import type { SheetFlight } from './sheetLoader.ts';
@@ -39,8 +39,6 @@ export function describeGroup(
   const holes = listHolesInPlayingOrder(listFlightHoles(course, plan, state.playDate), plan);
   const isOnTee = progress.status === 'playing' && progress.detector.provisionalStart === 'tee';
   return {
-    ...flight,
-    ...plan,
     courseId: course.id,
     utcOffsetMinutes: getUtcOffsetMinutes(plan.teeTime, course.timeZone),
     teeId: getTeeId(course, plan.startHole),
@@ -55,5 +53,7 @@ export function describeGroup(
     clearance: holes[0]
       ? getClearance(progress, holes[0], plan.teeSetId, now)
       : { status: 'unknown', distanceMeters: null },
+    ...pick(flight, ['id', 'code', 'shotgunLabel', 'eventName']),
+    ...pick(plan, ['teeTime', 'startHole', 'holeCount', 'usesCarts']),
   };
 }

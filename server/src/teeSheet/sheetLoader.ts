@@ -87,7 +87,7 @@ export class SheetLoader {
     return rows.flatMap((row) => {
       const state = statesById[row.id];
       const course = courses.find(({ id }) => id === state?.courseId);
-      return state && course ? { ...row, state, course } : [];
+      return state && course ? { state, course, ...row } : [];
     });
   }
 }

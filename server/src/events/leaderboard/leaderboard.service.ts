@@ -85,9 +85,9 @@ export class LeaderboardService {
       rankedCount: ranks.filter(({ position }) => position !== null).length,
       participantCount: board.ranks.length,
       rows: listRows(standings, shownRanks).map((row) => ({
+        isOwn: row.playerNumber === own?.playerNumber,
         ...row,
         name: getShownName(row),
-        isOwn: row.playerNumber === own?.playerNumber,
       })),
     };
   }

@@ -74,11 +74,11 @@ export function selectEntry(
 ): StoredScoreEntry {
   return (
     entries.find((entry) => entry.roundId === roundId && entry.holeNumber === holeNumber) ?? {
-      ...createScoreEntry(holeNumber),
       roundId,
       correctedByUserId: null,
       correctedByName: null,
       fixedStrokes: null,
+      ...createScoreEntry(holeNumber),
     }
   );
 }
