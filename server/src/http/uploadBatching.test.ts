@@ -21,9 +21,12 @@ function createBatcherAfterBatch(batchSize) {
 }
 
 /** Returns how many of the uploads started. */
-function scheduleUploads(batcher, uploadCount) {
+function scheduleUploads(batcher, uploadCount, intervalMs = 2) {
   const startUpload = vi.fn();
-  range(uploadCount).forEach(() => batcher.scheduleUpload(startUpload));
+  range(uploadCount).forEach(() => {
+    vi.advanceTimersByTime(intervalMs);
+    batcher.scheduleUpload(startUpload);
+  });
   return startUpload.mock.calls.length;
 }
 
@@ -41,6 +44,10 @@ it('delays overlapping uploads until the batch is full', () => {
 
 it('starts a full batch at once', () => {
   expect(scheduleUploads(createBusyBatcher(), 32)).toBe(32);
+});
+
+it('starts 8 uploads that arrive within 10 ms', () => {
+  expect(scheduleUploads(createBusyBatcher(), 8, 1)).toBe(8);
 });
 
 it('starts an incomplete batch after 150 ms', () => {

@@ -2,6 +2,8 @@ import type { FastifyInstance } from 'fastify';
 
 const MAX_BATCH_SIZE = 32;
 const MAX_DELAY_MS = 150;
+/** At this rate the process is saturated, and smaller batches keep PostgreSQL busy beside it. */
+const BURST = { uploadCount: 8, durationMs: 10 };
 
 /** What phones send in the background, so that no user waits for the response. */
 const UPLOAD_ROUTES = new Set([
@@ -18,20 +20,29 @@ export class UploadBatcher {
   private readonly waitingUploads: (() => void)[] = [];
   private unfinishedCount = 0;
   private batchSize = 1;
+  private firstArrivalTime = 0;
   private timer: NodeJS.Timeout | undefined;
 
   /** Call `finishUpload` once for each call. */
   scheduleUpload(startUpload: () => void): void {
     this.unfinishedCount += 1;
+    if (this.waitingUploads.length === 0) this.firstArrivalTime = performance.now();
     this.waitingUploads.push(startUpload);
     if (this.unfinishedCount > this.batchSize) this.batchSize = MAX_BATCH_SIZE;
 
-    if (this.waitingUploads.length >= this.batchSize) this.startBatch();
+    if (this.waitingUploads.length >= this.batchSize || this.isBurst()) this.startBatch();
     else this.timer ??= setTimeout(() => this.startIncompleteBatch(), MAX_DELAY_MS);
   }
 
   finishUpload(): void {
     this.unfinishedCount -= 1;
+  }
+
+  private isBurst(): boolean {
+    return (
+      this.waitingUploads.length >= BURST.uploadCount &&
+      performance.now() - this.firstArrivalTime < BURST.durationMs
+    );
   }
 
   /** A few clients that each wait for a response never fill a batch. The size holds until more overlap. */
