@@ -107,6 +107,21 @@ test('a bunker is drawn and reshaped on the map', async ({ openConsole }) => {
   expect([hazards.at(-1).type, hazards.at(-1).polygon.length]).toEqual(['bunker', 4]);
 });
 
+test('an unfinished outline survives a change of theme', async ({ openConsole }) => {
+  const { page, admin } = await openFirstHole(openConsole, 'Draw bunker');
+  const heading = page.getByRole('heading').first();
+  const getColor = () => heading.evaluate((element) => getComputedStyle(element).color);
+  const lightColor = await getColor();
+  await clickMap(page, [100, 100], [200, 100]);
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect.poll(getColor).not.toBe(lightColor);
+  await clickMap(page, [200, 200], [100, 200], [100, 100]);
+  await saveCourse(page);
+
+  expect((await getSavedCourse(admin, page)).holes[0].hazards.at(-1).polygon).toHaveLength(4);
+});
+
 test('a tee is dragged at the first attempt, also where the tools wrap', async ({
   openConsole,
 }) => {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { useAppTheme } from '@/theme';
 
@@ -25,7 +25,8 @@ export default function TerraDrawEditor({
   onCancel,
 }: ShapeEditorProps): null {
   const map = useMapLibreMap();
-  const colors = useAppTheme().map;
+  // A change of theme must not replace the instance, which holds the unfinished shape.
+  const [colors] = useState(useAppTheme().map);
   const draw = useMemo(() => createTerraDraw(map, colors), [map, colors]);
 
   const handleSelect = useEffectEvent(onSelect);
