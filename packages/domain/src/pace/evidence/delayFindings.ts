@@ -2,11 +2,10 @@ import { once } from 'es-toolkit';
 
 import { MAX_WARNING_DELTA_MINUTES } from '../delta.ts';
 import { calculateExcessMinutes, calculateSlackMinutes } from './excessTime.ts';
-import { collectHoleTimeEvidence } from './holeTimeEvidence.ts';
 import { hasSectionEvidence } from './sectionEvidence.ts';
 import type { Group, HoleVisit } from '../traffic/groups.ts';
 import type { PlayingNorms } from '../traffic/playingNorms.ts';
-import { calculateSlowFlightLogOdds, type FlightEvidence } from './slowFlightOdds.ts';
+import { calculateSlowFlightLogOdds, collectFlightEvidence } from './slowFlightOdds.ts';
 import { calculateSlowPlayScore } from './stageEvidence.ts';
 import type { StageResidualsGetter } from './stageNorms.ts';
 import { calculateQueueWaitMinutes } from '../traffic/traffic.ts';
@@ -106,10 +105,9 @@ function calculateOwnDelayMinutes(visit: HoleVisit): number {
 /** One finding for each visit of a tracked flight. */
 export function listDelayFindings(group: Group, norms: DelayNorms): DelayFinding[] {
   if (!group.isTracked) return [];
-  const getEvidence = once((): FlightEvidence => ({
-    stages: norms.getStageResiduals(group),
-    holeTimes: collectHoleTimeEvidence(group.visits, norms.playing),
-  }));
+  const getEvidence = once(() =>
+    collectFlightEvidence(group, norms.getStageResiduals(group), norms.playing),
+  );
   const findings: DelayFinding[] = [];
   let ownDelayMinutes = 0;
   group.visits.forEach((visit, index) => {
@@ -141,13 +139,8 @@ export function listDelayFindings(group: Group, norms: DelayNorms): DelayFinding
     finding.slowPlayScore = calculateSlowPlayScore(getEvidence().stages, endIndex);
     if (!isCompleted) {
       finding.logOdds = previous?.logOdds ?? -Infinity;
-    } else if (
-      endIndex >= MIN_EXAMINED_HOLE_COUNT &&
-      canBeNamed(finding) &&
-      !isPlayNormal(finding)
-    ) {
-      const slackMinutes = calculateSlackMinutes(visit, norms.playing);
-      const input = { visit, endIndex, slackMinutes, ownDelayMinutes };
+    } else if (endIndex >= MIN_EXAMINED_HOLE_COUNT && canBeNamed(finding)) {
+      const input = { visit, endIndex, excessMinutes, ownDelayMinutes };
       finding.logOdds = calculateSlowFlightLogOdds(getEvidence(), input);
     }
     const wasNamed = previousType !== null && previousType !== 'section';

@@ -1,23 +1,25 @@
-import { clamp, sumBy } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 
-import type { HoleVisit, Traffic } from '../traffic/groups.ts';
+import { getGroupFactor, type Group, type HoleVisit } from '../traffic/groups.ts';
+import { getPlayingMinutes, type PlayingNorms } from '../traffic/playingNorms.ts';
 import {
-  calculateHoleTimeLikelihoodRatio,
-  calculateLogRatioRange,
-  calculatePar3Contrast,
-  type HoleTimeEvidence,
-} from './holeTimeEvidence.ts';
-import { sumWeights } from './residuals.ts';
+  appendResidual,
+  calculateShiftLogRatio,
+  createResiduals,
+  type Residuals,
+} from './residuals.ts';
 import {
   calculateStageLikelihoodRatio,
-  getRecentWindow,
   MAX_WINDOW_HOLE_COUNT,
   MIN_WINDOW_HOLE_COUNT,
 } from './stageEvidence.ts';
 import type { StageResiduals } from './stageNorms.ts';
+import { calculateQueueWaitMinutes } from '../traffic/traffic.ts';
 
 // The values are fitted to the days of three simulators. docs/pace.md has the results.
 
+/** Logarithms of a hole's time over its norm. `maxResidual` keeps a ball search from counting. */
+const HOLE_TIME = { slowShift: 0.14, holeDeviation: 0.09, flightDeviation: 0.08, maxResidual: 0.2 };
 /** Hole times cannot tell a slow flight from a slow group without a phone in front of it. */
 const MAX_HIDDEN_TRAFFIC_RATIO = 40;
 /** Most slow flights are slow from their first hole. This is the prior weight of any other onset. */
@@ -25,43 +27,60 @@ const LATE_ONSET_WEIGHT = 0.004;
 
 /** The terms that are added to the log-likelihood ratio. */
 const LOG_ODDS = {
-  behindPossibleGroup: -9.7,
-  behindTrackedFlight: -10.2,
-  perOwnDelayMinute: 0.55,
-  perRecentLostMinute: 0.4,
-  perSlackMinute: 0.36,
-  /** A flight that has been in a queue probably still is. */
-  perWaitMinute: -0.37,
-  /** Each possible group in front is another explanation for the lost time. */
-  perLogGroupCount: -1.8,
-  /** Walking speed separates slow play from waiting best, so a name needs enough of it. */
-  perWalkedHole: 1.66,
+  behindPossibleGroup: -3.1,
+  behindTrackedFlight: -4.6,
+  inCart: -0.8,
+  /** Only directly behind a tracked flight. */
+  perExcessMinute: 0.47,
+  perOwnDelayMinute: 0.62,
   /** Slow play is steady, but waits and ball searches fall on single holes. */
-  perLogRatioRange: -10,
-  /** A queue loses most of its time on par 3s, which hold one flight at a time. */
-  perPar3Contrast: -10,
+  perHoleTimeRange: -3.3,
 };
 const MAX_OWN_DELAY_MINUTES = 7;
-const RECENT_LOST_MINUTES = { min: -3, max: 10 };
-const MAX_SLACK_MINUTES = 10;
-const MAX_WAIT_MINUTES = 10;
-/** `withoutFlightAhead` applies when neither a tracked flight nor a tee sheet bounds the count. */
-const GROUP_COUNT = { withoutFlightAhead: 3, max: 6 };
-/** A walking flight has about 3. */
-const CART_WALKED_HOLE_COUNT = 1;
-const PATTERN_HOLE_COUNT = 4;
+const RANGE_HOLE_COUNT = 4;
 
 export interface FlightEvidence {
   stages: StageResiduals;
-  holeTimes: HoleTimeEvidence;
+  /** Without the holes on which the flight can have waited for a tracked flight. */
+  holeTimes: Residuals;
+  /** By visit, the logarithm of the hole's time over its norm. Null for a hole that was not timed. */
+  logRatios: (number | null)[];
 }
 
 /** The state of a flight at the end of `visit`, which is its visit `endIndex` - 1. */
-interface OddsInput {
+export interface OddsInput {
   visit: HoleVisit;
   endIndex: number;
-  slackMinutes: number;
+  excessMinutes: number;
   ownDelayMinutes: number;
+}
+
+export function collectFlightEvidence(
+  group: Group,
+  stages: StageResiduals,
+  norms: PlayingNorms,
+): FlightEvidence {
+  const { holeDeviation, flightDeviation, maxResidual } = HOLE_TIME;
+  const holeTimes = createResiduals(holeDeviation ** 2, flightDeviation ** 2);
+  const logRatios = group.visits.map((visit) => {
+    const normMinutes = getPlayingMinutes(visit.step.hole, norms) * getGroupFactor(visit);
+    const isTimed = visit.isPlayed && !visit.holeLog.isEstimated && visit.elapsedMinutes > 0;
+    const logRatio = isTimed ? Math.log(visit.elapsedMinutes / normMinutes) : null;
+    const weight = isTimed && calculateQueueWaitMinutes(visit) === 0 ? 1 : 0;
+    appendResidual(holeTimes, clamp(logRatio ?? 0, -maxResidual, maxResidual), weight);
+    return logRatio;
+  });
+  return { stages, holeTimes, logRatios };
+}
+
+function calculateRecentRange(logRatios: FlightEvidence['logRatios'], endIndex: number): number {
+  let minimum = Infinity;
+  let maximum = -Infinity;
+  for (const value of logRatios.slice(Math.max(0, endIndex - RANGE_HOLE_COUNT), endIndex)) {
+    minimum = Math.min(minimum, value ?? minimum);
+    maximum = Math.max(maximum, value ?? maximum);
+  }
+  return Math.max(0, maximum - minimum);
 }
 
 function calculateLikelihoodRatio(
@@ -70,7 +89,7 @@ function calculateLikelihoodRatio(
   onsetIndex: number,
 ): number {
   const window = { startIndex: 0, onsetIndex, endIndex };
-  const timeRatio = calculateHoleTimeLikelihoodRatio(holeTimes, window);
+  const timeRatio = Math.exp(calculateShiftLogRatio(holeTimes, window, HOLE_TIME.slowShift));
   const maxTimeRatio = visit.traffic.isFullyKnown ? Infinity : MAX_HIDDEN_TRAFFIC_RATIO;
   return calculateStageLikelihoodRatio(stages, window) / (1 / timeRatio + 1 / maxTimeRatio);
 }
@@ -87,45 +106,17 @@ function calculateOnsetLikelihoodRatio(evidence: FlightEvidence, input: OddsInpu
   return ratio;
 }
 
-function countGroupsAhead({ visitAhead, isFullyKnown, possibleGroupCount }: Traffic): number {
-  const minCount = visitAhead || isFullyKnown ? 0 : GROUP_COUNT.withoutFlightAhead;
-  return clamp(possibleGroupCount, minCount, GROUP_COUNT.max);
-}
-
-function weighLostTime({ holeTimes }: FlightEvidence, input: OddsInput): number {
-  const samples = holeTimes.samples.slice(0, input.endIndex);
-  const waitMinutes = sumBy(samples, (sample) => sample.waitMinutes);
-  const lostMinutes = sumBy(samples.slice(-MIN_WINDOW_HOLE_COUNT), (sample) => sample.lostMinutes);
-  return (
-    LOG_ODDS.perOwnDelayMinute * Math.min(input.ownDelayMinutes, MAX_OWN_DELAY_MINUTES) +
-    LOG_ODDS.perRecentLostMinute *
-      clamp(lostMinutes, RECENT_LOST_MINUTES.min, RECENT_LOST_MINUTES.max) +
-    LOG_ODDS.perSlackMinute * clamp(input.slackMinutes, 0, MAX_SLACK_MINUTES) +
-    LOG_ODDS.perWaitMinute * Math.min(waitMinutes, MAX_WAIT_MINUTES) +
-    LOG_ODDS.perLogGroupCount * Math.log(1 + countGroupsAhead(input.visit.traffic))
-  );
-}
-
-/** A cart shows no walking, and changes holes too imprecisely for a pattern in its hole times. */
-function weighWalkedHoles({ stages, holeTimes }: FlightEvidence, input: OddsInput): number {
-  const { visit, endIndex } = input;
-  if (visit.step.group.isInCart) return LOG_ODDS.perWalkedHole * CART_WALKED_HOLE_COUNT;
-  const samples = holeTimes.samples.slice(Math.max(0, endIndex - PATTERN_HOLE_COUNT), endIndex);
-  return (
-    LOG_ODDS.perWalkedHole *
-      sumWeights(stages.moving, getRecentWindow(endIndex, MIN_WINDOW_HOLE_COUNT)) +
-    LOG_ODDS.perLogRatioRange * calculateLogRatioRange(samples) +
-    LOG_ODDS.perPar3Contrast * calculatePar3Contrast(samples)
-  );
-}
-
 /** Weighs stage times, hole times and lost time. Above 0, they speak for naming the flight. */
 export function calculateSlowFlightLogOdds(evidence: FlightEvidence, input: OddsInput): number {
-  const { isFullyKnown } = input.visit.traffic;
+  const { visit, endIndex, excessMinutes, ownDelayMinutes } = input;
+  const trafficTerm = visit.traffic.isFullyKnown
+    ? LOG_ODDS.behindTrackedFlight + LOG_ODDS.perExcessMinute * excessMinutes
+    : LOG_ODDS.behindPossibleGroup;
   return (
-    (isFullyKnown ? LOG_ODDS.behindTrackedFlight : LOG_ODDS.behindPossibleGroup) +
     Math.log(calculateOnsetLikelihoodRatio(evidence, input)) +
-    weighLostTime(evidence, input) +
-    weighWalkedHoles(evidence, input)
+    trafficTerm +
+    (visit.step.group.isInCart ? LOG_ODDS.inCart : 0) +
+    LOG_ODDS.perOwnDelayMinute * Math.min(ownDelayMinutes, MAX_OWN_DELAY_MINUTES) +
+    LOG_ODDS.perHoleTimeRange * calculateRecentRange(evidence.logRatios, endIndex)
   );
 }

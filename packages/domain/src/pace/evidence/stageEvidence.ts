@@ -27,7 +27,7 @@ export function calculateStageLikelihoodRatio(
   return ratioSum / SLOW_PLAY_PATTERNS.length;
 }
 
-export function getRecentWindow(endIndex: number, holeCount: number): VisitWindow {
+function getRecentWindow(endIndex: number, holeCount: number): VisitWindow {
   const startIndex = Math.max(0, endIndex - holeCount);
   return { startIndex, onsetIndex: startIndex, endIndex };
 }
