@@ -58,3 +58,11 @@ export function failRoute(method, path, status, code, params) {
     http[method](MOCK_API_URL + path, () => createErrorResponse(status, code, params)),
   );
 }
+
+/** Delays the responses of one route until the returned function is called. */
+export function stallRoute(method, path) {
+  let releaseResponses;
+  const release = new Promise((resolve) => (releaseResponses = resolve));
+  mockServer.use(http[method](MOCK_API_URL + path, () => release));
+  return () => releaseResponses();
+}

@@ -1,9 +1,8 @@
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useDeferredValue } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import type { Course, LiveFlights } from '@/api/generated';
-import { Row, SegmentedChoice, useBreakpoint } from '@/components/common';
+import { useBreakpoint } from '@/components/common';
 import GoNextCard from '@/components/duty/GoNextCard';
 import { listMarshalTargets } from '@/components/duty/marshalTargets';
 import { CourseMap } from '@/components/map';
@@ -47,23 +46,15 @@ export interface LiveCourseProps {
   course: Course;
   live: LiveFlights;
   params: OverviewParams;
-  /** Shown at the bottom on a phone. */
-  courseActions: ReactNode;
   onChangeParams: (params: OverviewParams) => void;
   onOpenFlight: (flightId: string) => void;
   onAddGroup: () => void;
 }
 
-const VIEW_OPTIONS = [
-  { value: false, label: 'List', icon: 'format-list-bulleted' },
-  { value: true, label: 'Map', icon: 'map-outline' },
-] as const;
-
 export default function LiveCourse({
   course,
   live,
   params,
-  courseActions,
   onChangeParams,
   onOpenFlight,
   onAddGroup,
@@ -212,40 +203,20 @@ export default function LiveCourse({
         }
       />
       {breakpoint !== 'expanded' && delayPanel}
-      {isCompact && (
-        <>
-          {suspension ? (
-            <ResumePlayButton courseId={course.id} suspensionId={suspension.id} />
-          ) : (
-            // With the notice of outdated data, a small phone has no room for both card and map.
-            nextTarget &&
-            !(isOutdated && showsMapOnly) && (
-              <GoNextCard
-                key={nextTarget.id}
-                target={nextTarget}
-                targetCount={targets.length}
-                isOutdated={isOutdated}
-                suspensions={live.suspensions}
-                onOpen={openNextTarget}
-              />
-            )
-          )}
-          <Row>
-            <SegmentedChoice
-              label="View"
-              options={VIEW_OPTIONS}
-              value={showsMapOnly}
-              onChange={(showsMap) => onChangeParams({ view: showsMap ? 'map' : undefined })}
-              style={styles.viewChoice}
-            />
-            {courseActions}
-          </Row>
-        </>
+      {isCompact && suspension && (
+        <ResumePlayButton courseId={course.id} suspensionId={suspension.id} />
+      )}
+      {/* With the notice of outdated data, a small phone has no room for both card and map. */}
+      {isCompact && !suspension && nextTarget && !(isOutdated && showsMapOnly) && (
+        <GoNextCard
+          key={nextTarget.id}
+          target={nextTarget}
+          targetCount={targets.length}
+          isOutdated={isOutdated}
+          suspensions={live.suspensions}
+          onOpen={openNextTarget}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  viewChoice: { flex: 1 },
-});

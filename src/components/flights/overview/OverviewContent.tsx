@@ -1,6 +1,13 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { combineQueries, QueryView, useBreakpoint } from '@/components/common';
+import {
+  combineQueries,
+  QueryView,
+  Row,
+  SegmentedChoice,
+  useBreakpoint,
+} from '@/components/common';
 import { useOfflineCourse } from '@/hooks/courses/useOfflineCourse';
 import { useLiveFlights } from '@/hooks/flights/useLiveFlights';
 import { usePendingStaffSummary } from '@/hooks/outbox/useOutboxClient';
@@ -12,11 +19,19 @@ import OverviewSkeleton from './OverviewSkeleton';
 
 interface OverviewContentProps extends Omit<LiveCourseProps, 'course' | 'live'> {
   courseId: string;
+  /** Shown at the bottom on a phone. */
+  courseActions: ReactNode;
 }
+
+const VIEW_OPTIONS = [
+  { value: false, label: 'List', icon: 'format-list-bulleted' },
+  { value: true, label: 'Map', icon: 'map-outline' },
+] as const;
 
 /** Subscribes to the flights below the page header, so that a position does not render the header. */
 export default function OverviewContent({
   courseId,
+  courseActions,
   ...props
 }: OverviewContentProps): ReactElement {
   const courseQuery = useOfflineCourse(courseId);
@@ -39,7 +54,25 @@ export default function OverviewContent({
       >
         {([live, course]) => <LiveCourse {...props} live={live} course={course} />}
       </QueryView>
-      {isCompact && !data && props.courseActions}
+      {/* Outside `QueryView`, so that an open menu stays open when the flights arrive. */}
+      {isCompact && (
+        <Row justify="flex-end">
+          {data && (
+            <SegmentedChoice
+              label="View"
+              options={VIEW_OPTIONS}
+              value={props.params.view === 'map'}
+              onChange={(showsMap) => props.onChangeParams({ view: showsMap ? 'map' : undefined })}
+              style={styles.viewChoice}
+            />
+          )}
+          {courseActions}
+        </Row>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  viewChoice: { flex: 1 },
+});

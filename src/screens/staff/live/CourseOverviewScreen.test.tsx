@@ -8,7 +8,7 @@ import {
 import { addMockMessage } from '../../../../dev/mock-server/handlers/messages';
 import { delayRecords } from '../../../../dev/mock-server/handlers/startDelays';
 import { acknowledgementRecords } from '../../../../dev/mock-server/handlers/suspensions';
-import { failRoute, setOffline } from '../../../../test/support/mockApi';
+import { failRoute, setOffline, stallRoute } from '../../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../../test/support/renderApp';
 import { pressTexts } from '../../../../test/support/userActions';
 
@@ -115,6 +115,18 @@ it('suspends play although the flights fail to load', async () => {
 
   expect(await screen.findByText('Play is suspended')).toBeOnTheScreen();
   expect(liveFlightRecords.suspensions).toMatchObject([{ reason: 'Lightning. Take shelter now.' }]);
+});
+
+it('keeps the course menu open when the flights arrive', async () => {
+  addMockLiveFlight({ holeMinutes: [] });
+  const releaseFlights = stallRoute('get', '/courses/:courseId/flights');
+  await renderStaffScreen('CourseOverview', { roles: ['marshal'] });
+  await pressTexts('Whole course');
+
+  releaseFlights();
+
+  await screen.findByLabelText('View', { includeHiddenElements: true });
+  expect(screen.getByText('Delay waiting flights')).toBeOnTheScreen();
 });
 
 it('delays the waiting flights', async () => {
