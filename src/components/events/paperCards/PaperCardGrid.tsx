@@ -69,7 +69,8 @@ export default function PaperCardGrid({
         maxLength={2}
         inputMode="numeric"
         autoFocus={key === firstBlankKey}
-        selectTextOnFocus
+        // A browser selects after a timeout, which in a blank cell would select the 1 of a quick 10.
+        selectTextOnFocus={isCellComplete(text)}
         submitBehavior="submit"
         onChangeText={(typedText) => {
           const newText = normalizeCellText(typedText);
