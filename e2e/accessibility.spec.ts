@@ -15,7 +15,15 @@ const AXE_OPTIONS = {
   },
 };
 
+/** react-native-web gives a modal its role one render after its content. */
+function waitForModalRole(page) {
+  return page.waitForFunction(
+    () => !document.querySelector('[aria-modal]') || !!document.querySelector('[aria-modal][role]'),
+  );
+}
+
 async function listViolations(page) {
+  await waitForModalRole(page);
   // Once per document: a second run of the same copy takes about two thirds of the time.
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   return page.evaluate(async (options) => (await window.axe.run(options)).violations, AXE_OPTIONS);
