@@ -1,20 +1,15 @@
 import { type CardHole, getHoleLabel, HOLES_PER_NINE } from '@fairpace/domain';
 import { groupBy, sortBy, sumBy } from 'es-toolkit';
 import { Fragment, type ReactElement, useRef } from 'react';
-import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 
 import type { PlayerCard } from '@/api/generated';
 import { Column, Row, Text } from '@/components/common';
-import { fontFamilies, MIN_TOUCH_SIZE, spacing, useAppTheme } from '@/theme';
+import { spacing } from '@/theme';
 import { abbreviateHoleLabel, formatHoleName, type NamedNines } from '@/utils';
 
-import {
-  type CellTexts,
-  getCellKey,
-  isCellComplete,
-  normalizeCellText,
-  parseCellText,
-} from './paperScores';
+import PaperCardCell, { CELL_WIDTH, type Direction } from './PaperCardCell';
+import { type CellTexts, getCellKey } from './paperScores';
 
 interface PaperCardGridProps {
   cards: PlayerCard[];
@@ -30,7 +25,6 @@ export default function PaperCardGrid({
   texts,
   onChange,
 }: PaperCardGridProps): ReactElement {
-  const { colors, tones } = useAppTheme();
   const inputs = useRef(new Map<string, TextInput | null>());
   const holes = sortBy(cards[0]?.holes ?? [], ['number']);
   const nines = Object.entries(
@@ -41,50 +35,22 @@ export default function PaperCardGrid({
   );
   const firstBlankKey = cellKeys.find((key) => !texts[key]);
 
-  function moveFocus(key: string, offset: number): void {
+  function moveFocus(key: string, direction: Direction): void {
+    const offset = { right: 1, left: -1, down: holes.length, up: -holes.length }[direction];
     inputs.current.get(cellKeys[cellKeys.indexOf(key) + offset] ?? '')?.focus();
-  }
-
-  function handleKey(cellKey: string, key: string): void {
-    const offsets: Record<string, number> = {
-      ArrowRight: 1,
-      ArrowLeft: -1,
-      ArrowDown: holes.length,
-      ArrowUp: -holes.length,
-      Backspace: texts[cellKey] ? 0 : -1,
-    };
-    if (offsets[key]) moveFocus(cellKey, offsets[key]);
   }
 
   function renderCell({ roundId, name }: PlayerCard, { number }: CardHole): ReactElement {
     const key = getCellKey(roundId, number);
-    const text = texts[key] ?? '';
-    const isInvalid = parseCellText(text) === undefined;
     return (
-      <TextInput
+      <PaperCardCell
         key={key}
         ref={(input) => void inputs.current.set(key, input)}
-        aria-label={`${name}, ${formatHoleName(getHoleLabel(course, number))}`}
-        value={text}
-        maxLength={2}
-        inputMode="numeric"
+        label={`${name}, ${formatHoleName(getHoleLabel(course, number))}`}
+        text={texts[key] ?? ''}
         autoFocus={key === firstBlankKey}
-        // A browser selects after a timeout, which in a blank cell would select the 1 of a quick 10.
-        selectTextOnFocus={isCellComplete(text)}
-        submitBehavior="submit"
-        onChangeText={(typedText) => {
-          const newText = normalizeCellText(typedText);
-          onChange(key, newText);
-          if (isCellComplete(newText)) moveFocus(key, 1);
-        }}
-        onKeyPress={({ nativeEvent }) => handleKey(key, nativeEvent.key)}
-        onSubmitEditing={() => moveFocus(key, 1)}
-        style={[
-          styles.cell,
-          styles.input,
-          { color: colors.onSurface, borderColor: colors.outline },
-          isInvalid && { borderColor: colors.error, backgroundColor: tones.behind.tint },
-        ]}
+        onChange={(text) => onChange(key, text)}
+        onMove={(direction) => moveFocus(key, direction)}
       />
     );
   }
@@ -151,15 +117,6 @@ export default function PaperCardGrid({
 
 const styles = StyleSheet.create({
   name: { width: 132, paddingRight: spacing.sm },
-  cell: { width: 36 },
+  cell: { width: CELL_WIDTH },
   sum: { width: 40 },
-  input: {
-    height: MIN_TOUCH_SIZE,
-    padding: 0,
-    borderWidth: 1,
-    borderRadius: spacing.sm,
-    textAlign: 'center',
-    fontFamily: fontFamilies.display,
-    fontSize: 20,
-  },
 });
