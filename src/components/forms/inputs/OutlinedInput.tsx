@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   type StyleProp,
@@ -11,6 +12,7 @@ import { IconButton, Text, type IconButtonProps } from '@/components/common';
 import { spacing, useAppTheme } from '@/theme';
 
 import FieldFrame, { type FieldFrameProps } from './FieldFrame';
+import { selectInputText } from './selectInputText';
 
 export interface OutlinedInputProps
   extends Omit<TextInputProps, 'style'>, Omit<FieldFrameProps, 'isFocused' | 'children'> {
@@ -20,6 +22,8 @@ export interface OutlinedInputProps
   button?: IconButtonProps;
   contentStyle?: StyleProp<TextStyle>;
 }
+
+const IS_WEB = Platform.OS === 'web';
 
 /** A text input without a form binding. */
 export default function OutlinedInput({
@@ -34,6 +38,7 @@ export default function OutlinedInput({
   unit,
   button,
   contentStyle,
+  selectTextOnFocus = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -53,8 +58,11 @@ export default function OutlinedInput({
         readOnly={isDisabled}
         placeholderTextColor={colors.onSurfaceVariant}
         selectionColor={colors.primary}
+        selectTextOnFocus={selectTextOnFocus && !IS_WEB}
         onFocus={(event) => {
           setIsFocused(true);
+          if (selectTextOnFocus && IS_WEB)
+            selectInputText(event.target as unknown as HTMLInputElement);
           onFocus?.(event);
         }}
         onBlur={(event) => {
