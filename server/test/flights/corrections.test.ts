@@ -168,6 +168,26 @@ describe('the starting hole', () => {
       expect((await listStrokes())[1]).toEqual({ 10: 7 });
     });
 
+    it('keeps a hole clear that a partner cleared after a score from an outbox', async () => {
+      const [, other] = await listPlayers();
+      await putScore(golfer, { id: other.roundId }, 3, { strokes: null }).expect(200);
+      await changePlan(golfer, { startHole: 10 });
+
+      await sendQueuedScore(3, 6);
+
+      expect((await listStrokes())[1]).toEqual({ 10: 7 });
+    });
+
+    it('applies a correction from an outbox after the start was changed back', async () => {
+      const editedAt = Date.now() + 1;
+      await changePlan(golfer, { startHole: 10 });
+      await changePlan(golfer, { startHole: 1 });
+
+      await sendQueuedScore(1, 6, editedAt);
+
+      expect((await listStrokes())[1]).toEqual({ 1: 6 });
+    });
+
     it('moves them back with the starting hole', async () => {
       await changePlan(golfer, { startHole: 10 });
 

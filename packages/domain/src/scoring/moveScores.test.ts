@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 
-import { moveScores, redateMovedEdit } from './moveScores.ts';
+import { mapEntriesToNewStart, moveScores, redateMovedEdit } from './moveScores.ts';
 import { applyHoleSkip, applyScoreEdit, createScoreEntry } from './scoreEntry.ts';
+import { CLEARED_SCORE } from './scoreFields.ts';
 
 const FIRST_TO_TENTH = new Map([[1, 10]]);
 
@@ -21,6 +22,7 @@ it('moves every value of a score and clears its old hole', () => {
 it.each([
   ['picked_up', createEntry(1, { strokes: 'picked_up' })],
   ['skipped', applyHoleSkip(createScoreEntry(1), 100)],
+  ['skipped', applyHoleSkip(createEntry(1, CLEARED_SCORE), 150)],
 ])('moves the status %s', (status, entry) => {
   expect(moveScores([entry], FIRST_TO_TENTH, 200)).toMatchObject([
     { status: 'unscored' },
@@ -41,7 +43,7 @@ it('changes nothing on a card without a score on those holes', () => {
 it('keeps an edit made since the move over one that waited in an outbox', () => {
   const entry = applyScoreEdit(createScoreEntry(10), { strokes: 4, editedAt: 60_000 });
 
-  const edit = redateMovedEdit(entry, { strokes: 6, editedAt: 100 }, 200);
+  const edit = redateMovedEdit(entry, { strokes: 6, editedAt: 100 });
 
   expect(applyScoreEdit(entry, edit).strokes).toBe(4);
 });
@@ -49,7 +51,7 @@ it('keeps an edit made since the move over one that waited in an outbox', () => 
 function applyQueuedEdits(edits) {
   const [, movedEntry] = moveScores([createEntry(1, { strokes: 4 })], FIRST_TO_TENTH, 5000);
   return edits.reduce(
-    (entry, edit) => applyScoreEdit(entry, redateMovedEdit(entry, edit, 5000)),
+    (entry, edit) => applyScoreEdit(entry, redateMovedEdit(entry, edit)),
     movedEntry,
   );
 }
@@ -80,4 +82,27 @@ it('applies a repeated queued edit once', () => {
   const edit = { strokes: 6, editedAt: 150 };
 
   expect(applyQueuedEdits([edit, edit])).toEqual(applyQueuedEdits([edit]));
+});
+
+it.each([
+  [null, 50],
+  [2, 150],
+])('has %s putts when a 2 from time %i follows their clearing at time 100', (putts, editedAt) => {
+  const source = createEntry(1, { strokes: 4, putts: null });
+  const [, entry] = moveScores([source], FIRST_TO_TENTH, 5000);
+
+  const edit = redateMovedEdit(entry, { putts: 2, editedAt });
+
+  expect(applyScoreEdit(entry, edit).putts).toBe(putts);
+});
+
+it('moves a cleared hole, but not onto a hole that keeps its score', () => {
+  const change = { oldOrder: [1, 2, 3, 4, 5, 6], newOrder: [4, 5, 6, 1, 2, 3] };
+  const entries = [
+    createEntry(1, CLEARED_SCORE),
+    createEntry(2, CLEARED_SCORE),
+    createEntry(5, { strokes: 4 }),
+  ];
+
+  expect(mapEntriesToNewStart(change, entries)).toEqual(new Map([[1, 4]]));
 });

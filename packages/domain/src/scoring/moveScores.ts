@@ -1,7 +1,9 @@
 import { omit, partition } from 'es-toolkit';
 
+import { mapHolesToNewStart, type StartHoleChange } from '../progress/start/startHoleChange.ts';
 import type { Timestamp } from '../time.ts';
 import {
+  applyHoleSkip,
   applyScoreEdit,
   createScoreEdit,
   createScoreEntry,
@@ -11,31 +13,68 @@ import {
 } from './scoreEntry.ts';
 import { CLEARED_SCORE, SCORE_FIELDS, type ScoreChanges } from './scoreFields.ts';
 
+/** The `originalEditedAt` of a move's own clearing of a hole, which precedes every player's edit. */
+const BEFORE_ALL_EDITS = 0;
+
+const MOVED_FIELDS = SCORE_FIELDS.filter((field) => field in CLEARED_SCORE);
+
 function getScoreChanges({ status, strokes, putts, fairway, penalties }: ScoreEntry): ScoreChanges {
   return { strokes: status === 'picked_up' ? status : strokes, putts, fairway, penalties };
 }
 
-export function hasScoreValues(entry: ScoreEntry): boolean {
+function hasScoreValues(entry: ScoreEntry): boolean {
   return (
     entry.status === 'skipped' ||
     Object.values(getScoreChanges(entry)).some((value) => value !== null)
   );
 }
 
-/** An edit for each of the entry's values, with the time at which a player entered it. */
-function listValueEdits(entry: ScoreEntry): ScoreEdit[] {
+function getOriginalTime({ editedAt, originalEditedAt }: ScoreEdit): Timestamp {
+  return originalEditedAt ?? editedAt;
+}
+
+/** An edit for each field that a player entered or cleared, with the time at which they did. */
+function listPlayerEdits(entry: ScoreEntry): ScoreEdit[] {
   const values = getScoreChanges(entry);
-  return SCORE_FIELDS.flatMap((field) => {
+  return MOVED_FIELDS.flatMap((field) => {
     const edit = findLatestEdit(entry.edits, field);
-    const value = values[field] ?? null;
-    if (!edit || value === null) return [];
-    return { [field]: value, editedAt: edit.originalEditedAt ?? edit.editedAt };
+    if (!edit || getOriginalTime(edit) === BEFORE_ALL_EDITS) return [];
+    return { [field]: values[field], editedAt: getOriginalTime(edit) };
   });
+}
+
+function isEntryUsed(entry: ScoreEntry): boolean {
+  return entry.status === 'skipped' || listPlayerEdits(entry).length > 0;
 }
 
 /** Dates `edit` from `now`, and after every edit of `entry`. */
 function redateEdit(entry: ScoreEntry, edit: ScoreEdit, now: Timestamp): ScoreEdit {
   return { ...createScoreEdit(entry, edit, now), originalEditedAt: edit.editedAt };
+}
+
+export function listScoredHoleNumbers(entries: readonly ScoreEntry[]): number[] {
+  return entries.filter(hasScoreValues).map(({ holeNumber }) => holeNumber);
+}
+
+/**
+ * The new number of each hole in a flight's `entries` that was counted from the old start. A hole
+ * that was cleared goes where a score on it would, but never changes where the scores go.
+ */
+export function mapEntriesToNewStart(
+  change: StartHoleChange,
+  entries: readonly ScoreEntry[],
+): Map<number, number> {
+  const scoredHoleNumbers = listScoredHoleNumbers(entries);
+  const destinations = mapHolesToNewStart(change, scoredHoleNumbers);
+  const unmovedHoleNumbers = scoredHoleNumbers.filter((number) => !destinations.has(number));
+  for (const { holeNumber } of entries.filter(isEntryUsed)) {
+    const destination = mapHolesToNewStart(change, [...scoredHoleNumbers, holeNumber]).get(
+      holeNumber,
+    );
+    if (destination !== undefined && !unmovedHoleNumbers.includes(destination))
+      destinations.set(holeNumber, destination);
+  }
+  return destinations;
 }
 
 /**
@@ -55,33 +94,31 @@ export function moveScores(
   return [...new Set([...destinations.keys(), ...destinations.values()])].flatMap((holeNumber) => {
     const entry = getEntry(holeNumber);
     const source = sources.get(holeNumber) ?? createScoreEntry(holeNumber);
-    if (!hasScoreValues(entry) && !hasScoreValues(source)) return [];
-    const clearingEdit = createScoreEdit(entry, CLEARED_SCORE, now);
-    const skippedAt = source.status === 'skipped' ? clearingEdit.editedAt : null;
-    return listValueEdits(source).reduce(
-      (movedEntry, edit) => applyScoreEdit(movedEntry, redateEdit(movedEntry, edit, now)),
-      applyScoreEdit({ ...entry, skippedAt }, clearingEdit),
+    if (!isEntryUsed(entry) && !isEntryUsed(source)) return [];
+    const clearingEdit = { ...CLEARED_SCORE, editedAt: BEFORE_ALL_EDITS };
+    const movedEntry = [clearingEdit, ...listPlayerEdits(source)].reduce<ScoreEntry>(
+      (result, edit) => applyScoreEdit(result, redateEdit(result, edit, now)),
+      { ...entry, skippedAt: null },
     );
+    return source.status === 'skipped'
+      ? applyHoleSkip(movedEntry, movedEntry.edits[0]?.editedAt ?? now)
+      : movedEntry;
   });
 }
 
-/** The edits of a move, and each edit that is redated after it, are a millisecond apart. */
-const MOVE_DURATION_MS = 1000;
-
-/** When a player made `edit`. The move's own clearing of the hole precedes every player's edit. */
-function getOriginalTime({ editedAt, originalEditedAt }: ScoreEdit, movedAt: Timestamp): number {
-  const isPartOfMove = editedAt >= movedAt && editedAt <= movedAt + MOVE_DURATION_MS;
-  return originalEditedAt ?? (isPartOfMove ? -Infinity : editedAt);
+/** True when a change of the starting hole has moved a score onto `entry` or away from it. */
+export function hasMovedEdits(entry: ScoreEntry): boolean {
+  return entry.edits.some(({ originalEditedAt }) => originalEditedAt !== undefined);
 }
 
 /**
  * Dates an edit that waited in an outbox after the move of its hole, which would otherwise supersede
- * it. It loses each field that a player entered later, before or after the move.
+ * it. It loses each field that a player entered or cleared later, before or after the move.
  */
-export function redateMovedEdit(entry: ScoreEntry, edit: ScoreEdit, movedAt: Timestamp): ScoreEdit {
+export function redateMovedEdit(entry: ScoreEntry, edit: ScoreEdit): ScoreEdit {
   const [olderEdits, newerEdits] = partition(
     entry.edits,
-    (storedEdit) => getOriginalTime(storedEdit, movedAt) < edit.editedAt,
+    (storedEdit) => getOriginalTime(storedEdit) < edit.editedAt,
   );
   const lostFields = SCORE_FIELDS.filter((field) => findLatestEdit(newerEdits, field));
   return redateEdit({ ...entry, edits: olderEdits }, omit(edit, lostFields), edit.editedAt);

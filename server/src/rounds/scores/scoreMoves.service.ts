@@ -1,9 +1,9 @@
 import {
-  hasScoreValues,
+  listScoredHoleNumbers,
+  mapEntriesToNewStart,
   mapHolesToNewStart,
   moveScores,
   type StartHoleChange,
-  type Timestamp,
 } from '@fairpace/domain';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { union } from 'es-toolkit';
@@ -41,7 +41,7 @@ export class ScoreMovesService implements OnModuleInit {
     { flightId, holes }: CardRound,
     holeNumber: number,
     firstHoleNumber: number | undefined,
-  ): Promise<{ holeNumber: number; movedAt: Timestamp } | undefined> {
+  ): Promise<number | undefined> {
     if (firstHoleNumber === undefined || firstHoleNumber === holes[0]?.number) return undefined;
     const move = await this.moves.findMove(flightId, firstHoleNumber);
     if (!move) return undefined;
@@ -49,10 +49,7 @@ export class ScoreMovesService implements OnModuleInit {
     const scoredHoleNumbers = union(move.scoredHoleNumbers, [holeNumber]);
     await this.moves.upsertMove({ ...move, scoredHoleNumbers });
     const change = { oldOrder: move.oldOrder, newOrder: holes.map(({ number }) => number) };
-    const destination = mapHolesToNewStart(change, scoredHoleNumbers).get(holeNumber);
-    return destination === undefined
-      ? undefined
-      : { holeNumber: destination, movedAt: move.movedAt };
+    return mapHolesToNewStart(change, scoredHoleNumbers).get(holeNumber);
   }
 
   private async followStartHole(flightId: string, change: StartHoleChange): Promise<void> {
@@ -71,7 +68,7 @@ export class ScoreMovesService implements OnModuleInit {
     // An organiser who corrected a score has checked its hole.
     if (entries.some(({ correctedAt }) => correctedAt !== null)) return;
 
-    const scoredHoleNumbers = entries.filter(hasScoreValues).map(({ holeNumber }) => holeNumber);
+    const scoredHoleNumbers = listScoredHoleNumbers(entries);
     const movedAt = Date.now();
     const [firstHoleNumber] = change.oldOrder;
     if (firstHoleNumber === undefined) return;
@@ -82,7 +79,7 @@ export class ScoreMovesService implements OnModuleInit {
       scoredHoleNumbers,
       movedAt,
     });
-    const destinations = mapHolesToNewStart(change, scoredHoleNumbers);
+    const destinations = mapEntriesToNewStart(change, entries);
     if (destinations.size === 0) return;
 
     const movedEntries = roundIds.flatMap((roundId) => {

@@ -1,6 +1,7 @@
 import {
   applyHoleSkip,
   applyScoreEdit,
+  hasMovedEdits,
   isEditSuperseded,
   listHoleScores,
   listScoreInputs,
@@ -77,13 +78,18 @@ export class ScoresService {
 
     return this.database.runInTransaction(async () => {
       const { flight, round, entries } = await this.locker.lockCard(roundId, requestedHoleNumber);
-      const move = await this.moves.followMove(round, requestedHoleNumber, firstHoleNumber);
-      const holeNumber = move?.holeNumber ?? requestedHoleNumber;
+      const destination = await this.moves.followMove(round, requestedHoleNumber, firstHoleNumber);
+      const holeNumber = destination ?? requestedHoleNumber;
       requireScorableHole(flight, round, holeNumber);
-      const entry = move
+      const entry = destination
         ? await this.entries.getEntry(round.roundId, holeNumber)
         : selectEntry(entries, round.roundId, holeNumber);
-      const edit = move ? redateMovedEdit(entry, requestedEdit, move.movedAt) : requestedEdit;
+      // The second case is a start that was changed and changed back while the edit was queued.
+      const isForThisHole = destination !== undefined || firstHoleNumber === round.holes[0]?.number;
+      const edit =
+        isForThisHole && hasMovedEdits(entry)
+          ? redateMovedEdit(entry, requestedEdit)
+          : requestedEdit;
       // Checked first, so that a repeated request succeeds after a correction or the closing.
       if (isEditSuperseded(entry, edit)) return { entry, isLate: false };
       requireUnlockedEntry(entry);
