@@ -245,7 +245,10 @@ export async function showTeamCompetition({ openConsole, inspect }) {
   await chooseMenuItem('Actions for', 'Enter paper cards');
   await expect(page.getByRole('textbox', { name: ', hole 5' }).first()).toBeFocused();
   await page.keyboard.type('45x10');
-  await expect(page.getByRole('textbox', { name: ', hole 8' }).first()).toHaveAttribute('placeholder', '10');
+  await expect(page.getByRole('textbox', { name: ', hole 8' }).first()).toHaveAttribute(
+    'placeholder',
+    '10',
+  );
   await inspectAfter('paper-cards', 'The cards are signed');
   await pressButton(page, 'Save cards');
   await expect(page.getByText('4 scores saved')).toBeVisible();

@@ -57,6 +57,7 @@ const detectorStateSchema = z
         at: timestampSchema,
         holeLogs: z.array(holeLogSchema),
         estimatedEntryIndexes: z.array(z.int()),
+        nextTeeFixAt: timestampSchema.optional(),
       })
       .nullable(),
     shelter: z

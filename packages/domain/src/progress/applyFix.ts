@@ -14,6 +14,7 @@ import { detectReturn, detectShelter } from './rules/shelterRule.ts';
 import { trackStages } from './stageTimes.ts';
 import { discardInterruptedEvidence, isPlaySuspended } from './suspensions.ts';
 import { detectTeeArrival, endHalfwayBreak } from './teeArrival.ts';
+import { applyTeeDepartureRule } from './rules/teeDepartureRule.ts';
 import { applyTeeRule } from './rules/teeRule.ts';
 import { detectTeeShot } from './rules/turnRule.ts';
 import type { Fix, FlightContext, FlightProgress } from './types.ts';
@@ -34,6 +35,7 @@ const DETECTION_STEPS = [
   verifyEarlyStart,
   detectClockStart,
   releaseBlockedHole,
+  applyTeeDepartureRule,
   applyRevertRule,
   trackGreenApproach,
   trackParking,

@@ -139,7 +139,13 @@ export interface HoleDetectorState {
   /** The hole from which the flight was moved back manually. */
   blockedIndex: number | null;
   /** What a manual move back, or a finish before the tee shot, replaced. */
-  rewind: { at: Timestamp; holeLogs: HoleLog[]; estimatedEntryIndexes: number[] } | null;
+  rewind: {
+    at: Timestamp;
+    holeLogs: HoleLog[];
+    estimatedEntryIndexes: number[];
+    /** The last fix since then on the tee of the hole that was left. */
+    nextTeeFixAt?: Timestamp;
+  } | null;
   /** Set from a suspension until the flight is back. Distances run along the hole's centre line. */
   shelter: { stopProgressMeters: number; minProgressMeters: number | null } | null;
   /** When a flight without a position first scored its last hole. */
