@@ -25,6 +25,11 @@ interface MenuPanelProps {
   onDismiss: () => void;
 }
 
+/** Items come and go while a menu is open. With its index as the key, a pressed row would become another. */
+function getItemKey({ label }: MenuItem, precedingItems: MenuItem[]): string {
+  return `${label} ${precedingItems.filter((item) => item.label === label).length}`;
+}
+
 /** A bottom sheet on a phone, and a popover at the anchor on wider screens. */
 export default function MenuPanel({
   label,
@@ -63,7 +68,11 @@ export default function MenuPanel({
         )}
         <ScrollView role="menu" alwaysBounceVertical={false} contentContainerStyle={styles.items}>
           {items.map((item, index) => (
-            <MenuRow key={index} {...item} onPress={() => selectItem(item)} />
+            <MenuRow
+              key={getItemKey(item, items.slice(0, index))}
+              {...item}
+              onPress={() => selectItem(item)}
+            />
           ))}
         </ScrollView>
       </View>

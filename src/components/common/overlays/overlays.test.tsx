@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderThemed } from '../../../../test/renderThemed';
 import { pressControl } from '../../../../test/support/userActions';
@@ -64,4 +64,17 @@ it('closes a menu when an item runs', async () => {
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByRole('menuitem')).toBeNull();
+});
+
+it('keeps the action of a pressed menu row when an item is inserted above it', async () => {
+  const home = { label: 'Home', onPress: jest.fn() };
+  const unsentChanges = { label: 'Unsent changes', onPress: jest.fn() };
+  await renderThemed(<Menu label="More" items={[home]} />);
+  await pressControl('More');
+  const pressedRow = screen.getByRole('menuitem', { name: 'Home' });
+
+  await screen.rerenderAsync(<Menu label="More" items={[unsentChanges, home]} />);
+  fireEvent.press(pressedRow);
+
+  expect(home.onPress).toHaveBeenCalledTimes(1);
 });
