@@ -23,6 +23,8 @@ type HoleTotals = Omit<CompetitorHole, 'holeNumber'>;
 export interface CompetitorScore extends HoleTotals {
   /** The holes that count, by number. */
   holes: CompetitorHole[];
+  /** The gross strokes of `holes`, by hole number. */
+  strokesByHole: Record<number, number>;
   /** The holes that have no score yet, by number. */
   missingHoleNumbers: number[];
   /** The number of holes played, including those of a no-return. */
@@ -96,6 +98,7 @@ export function scoreCompetitor(
 
   return {
     holes,
+    strokesByHole: Object.fromEntries(holes.map((hole) => [hole.holeNumber, hole.gross])),
     missingHoleNumbers,
     thru: holes.length + noReturnCount,
     isNoReturn: noReturnCount > 0,

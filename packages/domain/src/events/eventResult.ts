@@ -1,4 +1,4 @@
-import { compact, groupBy, pick, uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { sumPars } from '../course/index.ts';
 import type { RoundCard } from '../scoring/index.ts';
 import { type CompetitorScore, scoreCompetitor } from './competitorScore.ts';
@@ -22,25 +22,12 @@ export interface EventPlayer extends TeamMember, DivisionMember {
   card: RoundCard | null;
 }
 
-const TOTAL_KEYS = [
-  'thru',
-  'isNoReturn',
-  'gross',
-  'toPar',
-  'net',
-  'netToPar',
-  'points',
-  'fairwayPoints',
-] as const;
+type ScoreTotals = Omit<CompetitorScore, 'holes' | 'grossPoints' | 'hasFairwayResult'>;
 
-export interface CompetitorResult
-  extends Omit<Competitor, 'score'>, Pick<CompetitorScore, (typeof TOTAL_KEYS)[number]> {
+export interface CompetitorResult extends Omit<Competitor, 'score'>, ScoreTotals {
   /** The player number of each member. */
   memberNumbers: number[];
   division: string | null;
-  /** The gross strokes of each hole that counts, by hole number. */
-  strokesByHole: Record<number, number>;
-  missingHoleNumbers: number[];
   /** True when the handicap was erased, so that the net figures and points are not the player's. */
   isNetUnknown: boolean;
 }
@@ -91,26 +78,40 @@ function createCompetitor(
 
 /** The lowest par among the cards of each length. */
 function getLowestPars(players: readonly EventPlayer[]): Map<number, number> {
-  const holeLists = players.flatMap(({ card }) => (card ? [card.holes] : []));
-  const groups = Object.entries(groupBy(holeLists, (holes) => holes.length));
-  return new Map(
-    groups.map(([holeCount, group]) => [Number(holeCount), Math.min(...group.map(sumPars))]),
-  );
+  const lowestPars = new Map<number, number>();
+  for (const { holes } of compact(players.map(({ card }) => card)))
+    lowestPars.set(
+      holes.length,
+      Math.min(sumPars(holes), lowestPars.get(holes.length) ?? Infinity),
+    );
+  return lowestPars;
 }
 
 /** On mixed tees, a complete card on a higher par gets the difference, so that net totals compare. */
 function toCompetitorResult(
-  { score, ...competitor }: ScoredCompetitor,
+  { playerNumber, memberNumbers, division, status, playingHandicap, score }: ScoredCompetitor,
   lowestPars: Map<number, number>,
 ): CompetitorResult {
   const lowestPar =
     score.missingHoleNumbers.length === 0 ? lowestPars.get(score.holes.length) : undefined;
-  return Object.assign(competitor, pick(score, TOTAL_KEYS), {
+  return {
+    playerNumber,
+    memberNumbers,
+    division,
+    status,
+    playingHandicap,
+    thru: score.thru,
+    isNoReturn: score.isNoReturn,
+    gross: score.gross,
+    toPar: score.toPar,
     net: lowestPar === undefined ? score.net : lowestPar + score.netToPar,
-    strokesByHole: Object.fromEntries(score.holes.map((hole) => [hole.holeNumber, hole.gross])),
+    netToPar: score.netToPar,
+    points: score.points,
+    fairwayPoints: score.fairwayPoints,
+    strokesByHole: score.strokesByHole,
     missingHoleNumbers: score.missingHoleNumbers,
     isNetUnknown: false,
-  });
+  };
 }
 
 /** Removes each figure from which the handicap of an individual in `playerNumbers` follows. No position changes. */
@@ -119,6 +120,7 @@ export function eraseNetFigures(
   playerNumbers: number[],
   rules: RankingRules,
 ): EventResult {
+  if (playerNumbers.length === 0) return result;
   const erasedNumbers = result.competitors
     .filter(
       ({ playerNumber, memberNumbers }) =>

@@ -1,4 +1,4 @@
-import { groupBy, partition, sortBy, sumBy } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import type { CompetitorScore } from './competitorScore.ts';
 import { getScoringMethod, type ScoringMethod, type ScoringSettings } from './formats.ts';
 import {
@@ -96,7 +96,8 @@ const METHOD_RULES: Record<ScoringMethod, MethodRules> = {
 };
 
 function compareKeys(first: SortKey, second: SortKey): number {
-  return first.map((value, index) => value - (second[index] ?? 0)).find(Boolean) ?? 0;
+  const index = first.findIndex((value, index) => value !== second[index]);
+  return index === -1 ? 0 : (first[index] ?? 0) - (second[index] ?? 0);
 }
 
 /** Groups of competitors with equal keys, best first. */
@@ -107,8 +108,23 @@ function groupByKey(
   const sortedEntries = competitors
     .map((competitor) => ({ competitor, key: getKey(competitor) }))
     .sort((first, second) => compareKeys(first.key, second.key));
-  const groups = groupBy(sortedEntries, ({ key }) => JSON.stringify(key));
-  return Object.values(groups).map((entries) => entries.map(({ competitor }) => competitor));
+  const groups: Competitor[][] = [];
+  let previousKey: SortKey | undefined;
+  for (const { competitor, key } of sortedEntries) {
+    if (previousKey && compareKeys(previousKey, key) === 0) groups.at(-1)?.push(competitor);
+    else groups.push([competitor]);
+    previousKey = key;
+  }
+  return groups;
+}
+
+/** The order within a shared position, and among the unranked. */
+function compareListOrder(first: Competitor, second: Competitor): number {
+  return (
+    PARTICIPANT_STATUSES.indexOf(first.status) - PARTICIPANT_STATUSES.indexOf(second.status) ||
+    second.score.thru - first.score.thru ||
+    first.playerNumber - second.playerNumber
+  );
 }
 
 function isComplete({ score }: Competitor): boolean {
@@ -145,13 +161,8 @@ function breakTie(competitors: Competitor[], rules: RankingRules): Competitor[][
 /** Returns the ranks in leaderboard order, which does not depend on the order of `competitors`. */
 export function rankCompetitors(competitors: readonly Competitor[], rules: RankingRules): Rank[] {
   const { getValue, getSortKey } = METHOD_RULES[getScoringMethod(rules)];
-  const [rankable, unranked] = partition(
-    sortBy(competitors, [
-      ({ status }) => PARTICIPANT_STATUSES.indexOf(status),
-      ({ score }) => -score.thru,
-      ({ playerNumber }) => playerNumber,
-    ]),
-    (competitor) => isRankable(competitor, rules),
+  const [rankable, unranked] = partition([...competitors].sort(compareListOrder), (competitor) =>
+    isRankable(competitor, rules),
   );
   const ranks: Rank[] = [];
 

@@ -24,12 +24,12 @@ export function groupCompetitors<Member extends TeamMember>(
   participants: readonly Member[],
   format: EventFormat,
 ): Members<Member>[] {
-  const groups = groupBy(
-    [...participants].sort((first, second) => first.playerNumber - second.playerNumber),
-    ({ team, flightId, playerNumber }) =>
-      team !== null && isTeamFormat(format)
-        ? `team ${flightId} ${getTeamKey(team)}`
-        : `player ${playerNumber}`,
+  const members = [...participants].sort(
+    (first, second) => first.playerNumber - second.playerNumber,
+  );
+  if (!isTeamFormat(format)) return members.map((member) => [member]);
+  const groups = groupBy(members, ({ team, flightId, playerNumber }) =>
+    team === null ? `player ${playerNumber}` : `team ${flightId} ${getTeamKey(team)}`,
   );
   // `groupBy` creates no empty group.
   return Object.values(groups) as Members<Member>[];

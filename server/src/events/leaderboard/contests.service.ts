@@ -5,6 +5,7 @@ import { ApiError } from '../../errors/apiError.ts';
 import { ContestEntriesRepository } from '../../rounds/scores/contestEntries.repository.ts';
 import { EventEditor } from '../eventEditor.ts';
 import { StandingsService } from './standings.service.ts';
+import { listOverallRows } from './standings.ts';
 import { getParticipant } from '../state/participantChecks.ts';
 import { ParticipantsRepository } from '../state/participants.repository.ts';
 import type { ContestResult } from './contests.schemas.ts';
@@ -21,11 +22,12 @@ export class ContestsService {
   ) {}
 
   async listContests(eventId: string): Promise<ContestResult[]> {
-    const { event, competitorsByNumber } = await this.standings.getStandings(eventId);
+    const standings = await this.standings.getStandings(eventId);
+    const { event } = standings;
     if (event.contests.length === 0) return [];
     const { hasSharedBall } = FORMAT_RULES[event.format];
     // A one-ball team enters on its one card, so only the organiser knows whose shot it was.
-    const players = Object.values(competitorsByNumber).flatMap((competitor) =>
+    const players = listOverallRows(standings).flatMap((competitor) =>
       competitor.players.map(({ participantId, name }) => ({
         participantId,
         name,

@@ -54,17 +54,20 @@ export class LeaderboardService {
     query: RankingQuery,
   ): Promise<EventRanking> {
     const standings = await this.standings.getStandings(eventId);
-    const { event, result, competitorsByNumber } = standings;
-    const own = Object.values(competitorsByNumber).find(({ players }) =>
-      players.some((player) => player.userId === userId),
-    );
+    const { event, result, playersByNumber } = standings;
+    const ownPlayer = [...playersByNumber.values()].find((player) => player.userId === userId);
+    const own =
+      ownPlayer &&
+      result.competitors.find(({ memberNumbers }) =>
+        memberNumbers.includes(ownPlayer.playerNumber),
+      );
     const board = selectBoard(standings, query.boardIndex, own?.division);
     const isVisible = areStandingsPublished(event);
     const ranks = isVisible ? board.ranks : [];
 
     const ownIndex = ranks.findIndex(({ playerNumber }) => playerNumber === own?.playerNumber);
     const isInOwnFlight = (playerNumber: number): boolean =>
-      own !== undefined && competitorsByNumber[playerNumber]?.flightId === own.flightId;
+      ownPlayer !== undefined && playersByNumber.get(playerNumber)?.flightId === ownPlayer.flightId;
     const shownRanks = ranks.filter(
       ({ playerNumber }, index) =>
         query.scope === 'all' ||

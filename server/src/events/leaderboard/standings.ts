@@ -6,16 +6,17 @@ import {
   isTeamFormat,
   type Rank,
 } from '@fairpace/domain';
-import { compact, keyBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import { holdsCard } from '../../rounds/scores/scoreRules.ts';
 import type { EventDetail } from '../events.schemas.ts';
 import type { FieldPlayer } from './leaderboard.repository.ts';
 
-/** A result with the names and rounds of its members. In a team, the ids are the first member's. */
-export interface NamedCompetitor
+/** A rank with its result, and the names and rounds of its members. In a team, the ids are the first member's. */
+export interface Standing
   extends
     CompetitorResult,
+    Rank,
     Pick<FieldPlayer, 'participantId' | 'flightId' | 'roundId' | 'handicap'> {
   name: string;
   /** The team's label, which can be a number from the draw. */
@@ -25,26 +26,45 @@ export interface NamedCompetitor
   isConfirmed: boolean;
 }
 
+/** Both maps are by player number. Rows are built on request, because a golfer needs few of them. */
 export interface Standings {
   event: EventDetail;
   result: EventResult;
-  competitorsByNumber: Record<number, NamedCompetitor>;
+  competitorsByNumber: ReadonlyMap<number, CompetitorResult>;
+  playersByNumber: ReadonlyMap<number, FieldPlayer>;
 }
 
-export type Standing = NamedCompetitor & Rank;
+function indexByPlayerNumber<Item extends { playerNumber: number }>(
+  items: Item[],
+): Map<number, Item> {
+  return new Map(items.map((item) => [item.playerNumber, item]));
+}
 
-function nameCompetitor(
-  competitor: CompetitorResult,
-  players: FieldPlayer[],
+export function createStandings(
   event: EventDetail,
-): NamedCompetitor | undefined {
+  result: EventResult,
+  players: FieldPlayer[],
+): Standings {
+  return {
+    event,
+    result,
+    competitorsByNumber: indexByPlayerNumber(result.competitors),
+    playersByNumber: indexByPlayerNumber(players),
+  };
+}
+
+function createRow(standings: Standings, rank: Rank): Standing | undefined {
+  const { event, competitorsByNumber, playersByNumber } = standings;
+  const competitor = competitorsByNumber.get(rank.playerNumber);
+  if (!competitor) return undefined;
+  const players = compact(competitor.memberNumbers.map((number) => playersByNumber.get(number)));
   const [first] = players;
   if (!first) return undefined;
   const team = isTeamFormat(event.format) ? first.team : null;
   const playedCards = players.filter(
     (player) => holdsCard(player) && (player.status === 'active' || player.cardRoundId !== null),
   );
-  // The spread comes last, because V8 is slow to add properties to the result of a spread.
+  // The spreads come last, because V8 is slow to add properties to the result of a spread.
   return {
     name: getTeamName(team) ?? players.map(({ name }) => name).join(' & '),
     team,
@@ -57,34 +77,12 @@ function nameCompetitor(
     isConfirmed:
       playedCards.length > 0 && playedCards.every(({ confirmedAt }) => confirmedAt !== null),
     ...competitor,
+    ...rank,
   };
 }
 
-export function createStandings(
-  event: EventDetail,
-  result: EventResult,
-  players: FieldPlayer[],
-): Standings {
-  const playersByNumber = keyBy(players, ({ playerNumber }) => playerNumber);
-  const competitors = result.competitors.map((competitor) =>
-    nameCompetitor(
-      competitor,
-      compact(competitor.memberNumbers.map((number) => playersByNumber[number])),
-      event,
-    ),
-  );
-  return {
-    event,
-    result,
-    competitorsByNumber: keyBy(compact(competitors), ({ playerNumber }) => playerNumber),
-  };
-}
-
-export function listRows({ competitorsByNumber }: Standings, ranks: readonly Rank[]): Standing[] {
-  return ranks.flatMap((rank) => {
-    const competitor = competitorsByNumber[rank.playerNumber];
-    return competitor ? Object.assign({}, competitor, rank) : [];
-  });
+export function listRows(standings: Standings, ranks: readonly Rank[]): Standing[] {
+  return compact(ranks.map((rank) => createRow(standings, rank)));
 }
 
 /** The board at `boardIndex`, or else that of `division` on the event's own basis. */
