@@ -92,6 +92,7 @@ export type SocketEvents = z.infer<typeof socketEventsSchema>;
  * - `course:` the players of its recent flights, for events without personal data
  * - `club:` its marshals and admins
  * - `event:` its organiser
+ * - `event-players:` the players of its recent flights
  * - `user:` every socket of one user
  */
-export type Room = `${'flight' | 'course' | 'club' | 'event' | 'user'}:${string}`;
+export type Room = `${'flight' | 'course' | 'club' | 'event' | 'event-players' | 'user'}:${string}`;

@@ -12,4 +12,5 @@ export const ROOM_MEMBERS = {
   course: ['player', 'otherPlayer', 'guest'],
   club: STAFF,
   event: ORGANISER,
+  'event-players': ['player', 'otherPlayer'],
 };

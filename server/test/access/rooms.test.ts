@@ -43,14 +43,15 @@ it.each(['anonymous', 'deletedUser'])('rejects the socket of %s', async (callerN
 
 it.each(Object.keys(ROOM_MEMBERS))(
   'the %s room holds exactly the callers in its row',
-  async (resourceType) => {
-    const room = `${resourceType}:${scenario.values[`${resourceType}Id`]}`;
+  async (roomType) => {
+    const [resourceType] = roomType.split('-');
+    const room = `${roomType}:${scenario.values[`${resourceType}Id`]}`;
 
     const recipients = await listRecipients('test:probe', () =>
       server.app.get(RealtimeService).emitEvent([room], 'test:probe', {}),
     );
 
-    expect(recipients).toEqual(ROOM_MEMBERS[resourceType]);
+    expect(recipients).toEqual(ROOM_MEMBERS[roomType]);
   },
 );
 
