@@ -1,38 +1,20 @@
 import { Injectable } from '@nestjs/common';
-import { and, type Column, eq, exists, isNull, type SQL, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import DataLoader from 'dataloader';
+import { and, eq, sql } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
 
+import { BATCH_OPTIONS } from '../database/batchOptions.ts';
+import { toArrayParameter } from '../database/conditions.ts';
 import { Database, type DrizzleClient } from '../database/database.ts';
-import {
-  type RowQuery,
-  selectJsonArray,
-  selectJsonRow,
-  toJsonObject,
-} from '../database/jsonRows.ts';
-import {
-  clubMemberships,
-  type ClubRole,
-  clubs,
-  courses,
-  events,
-  flights,
-  rounds,
-  sessions,
-  users,
-} from '../database/schema/index.ts';
+import { type RowQuery, selectJsonRow, toJsonObject } from '../database/jsonRows.ts';
+import { flights, rounds, sessions, users } from '../database/schema/index.ts';
 import type { ResourceType } from './accessRules.ts';
+import { type ResourceRelations, selectRelations } from './relations.sql.ts';
 import { IS_VALID_SESSION, type Session, SESSION_FIELDS } from './sessions.repository.ts';
 
 export interface Resource {
   type: ResourceType;
   id: string;
-}
-
-export interface ResourceRelations {
-  clubRoles: ClubRole[];
-  organiserId?: string | null;
-  isPlayer?: boolean;
-  roundOwnerId?: string | null;
 }
 
 interface Caller {
@@ -41,78 +23,35 @@ interface Caller {
   relations: ResourceRelations | null;
 }
 
-const RESOURCE_ID = sql.placeholder('resourceId');
-
-const ownRounds = alias(rounds, 'own_rounds');
-const ownFlights = alias(flights, 'own_flights');
-
-function selectClubRoles(client: DrizzleClient, clubId: Column): SQL<ClubRole[]> {
-  return selectJsonArray(
-    client
-      .select({ row: clubMemberships.role })
-      .from(clubMemberships)
-      .where(and(eq(clubMemberships.userId, users.id), eq(clubMemberships.clubId, clubId))),
-  );
+interface CallerLookup {
+  tokenHash: string;
+  resourceId: string;
 }
 
-function selectIsPlayer(client: DrizzleClient, flightCondition: SQL): SQL<boolean> {
-  return exists(
-    client
-      .select({ id: ownRounds.id })
-      .from(ownRounds)
-      .innerJoin(ownFlights, eq(ownFlights.id, ownRounds.flightId))
-      .where(and(eq(ownRounds.userId, users.id), isNull(ownRounds.leftAt), flightCondition)),
-  ).mapWith(Boolean);
-}
+const LOOKUPS = sql`unnest(${toArrayParameter('tokenHashes', 'text')}, ${toArrayParameter('resourceIds', 'uuid')})
+  with ordinality as lookups(token_hash, resource_id, position)`;
 
-/** A subquery for a query of `users`. */
-function selectRelations(client: DrizzleClient, type: ResourceType): RowQuery<ResourceRelations> {
-  const courseFields = { clubRoles: selectClubRoles(client, courses.clubId) };
-  const eventFields = { ...courseFields, organiserId: events.organiserId };
-  const flightFields = {
-    ...eventFields,
-    isPlayer: selectIsPlayer(client, eq(ownFlights.id, flights.id)),
-  };
-
-  switch (type) {
-    case 'club':
-      return client
-        .select({ row: toJsonObject({ clubRoles: selectClubRoles(client, clubs.id) }) })
-        .from(clubs)
-        .where(eq(clubs.id, RESOURCE_ID));
-    case 'course':
-      return client
-        .select({ row: toJsonObject(courseFields) })
-        .from(courses)
-        .where(eq(courses.id, RESOURCE_ID));
-    case 'event': {
-      const isPlayer = selectIsPlayer(client, eq(ownFlights.eventId, events.id));
-      return client
-        .select({ row: toJsonObject({ ...eventFields, isPlayer }) })
-        .from(events)
-        .innerJoin(courses, eq(courses.id, events.courseId))
-        .where(eq(events.id, RESOURCE_ID));
-    }
-    case 'flight':
-      return client
-        .select({ row: toJsonObject(flightFields) })
-        .from(flights)
-        .innerJoin(courses, eq(courses.id, flights.courseId))
-        .leftJoin(events, eq(events.id, flights.eventId))
-        .where(eq(flights.id, RESOURCE_ID));
-    case 'round':
-      return client
-        .select({ row: toJsonObject({ ...flightFields, roundOwnerId: rounds.userId }) })
-        .from(rounds)
-        .innerJoin(flights, eq(flights.id, rounds.flightId))
-        .innerJoin(courses, eq(courses.id, flights.courseId))
-        .leftJoin(events, eq(events.id, flights.eventId))
-        .where(eq(rounds.id, RESOURCE_ID));
-  }
+/** A subquery for a query of `LOOKUPS`. */
+function selectCaller(client: DrizzleClient, type: ResourceType): RowQuery<Caller> {
+  const relations = selectJsonRow(selectRelations(client, type, sql`lookups.resource_id`));
+  return client
+    .select({ row: toJsonObject({ session: toJsonObject(SESSION_FIELDS), relations }) })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.tokenHash, sql`lookups.token_hash`), IS_VALID_SESSION));
 }
 
 @Injectable()
 export class AccessRepository {
+  /** Scores and duty reports start in batches, whose lookups share a query. */
+  private readonly getCallerLoader = memoize(
+    (type: ResourceType) =>
+      new DataLoader<CallerLookup, Caller | undefined>(
+        (lookups) => this.listCallers(type, lookups),
+        BATCH_OPTIONS,
+      ),
+  );
+
   constructor(private readonly database: Database) {}
 
   /** Returns null when the resource does not exist. */
@@ -122,7 +61,11 @@ export class AccessRepository {
       { userId, resourceId: id },
       (client) =>
         client
-          .select({ relations: selectJsonRow(selectRelations(client, type)) })
+          .select({
+            relations: selectJsonRow(
+              selectRelations(client, type, sql`${sql.placeholder('resourceId')}`),
+            ),
+          })
           .from(users)
           .where(eq(users.id, sql.placeholder('userId'))),
     );
@@ -130,21 +73,8 @@ export class AccessRepository {
   }
 
   /** Returns undefined when no valid session has `tokenHash`. */
-  async findCaller(tokenHash: string, { type, id }: Resource): Promise<Caller | undefined> {
-    const [caller] = await this.database.runPreparedQuery(
-      `select_${type}_caller`,
-      { tokenHash, resourceId: id },
-      (client) =>
-        client
-          .select({
-            session: toJsonObject(SESSION_FIELDS),
-            relations: selectJsonRow(selectRelations(client, type)),
-          })
-          .from(sessions)
-          .innerJoin(users, eq(users.id, sessions.userId))
-          .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), IS_VALID_SESSION)),
-    );
-    return caller;
+  findCaller(tokenHash: string, { type, id }: Resource): Promise<Caller | undefined> {
+    return this.getCallerLoader(type).load({ tokenHash, resourceId: id });
   }
 
   async listPlayedCourseIds(userId: string): Promise<string[]> {
@@ -154,5 +84,24 @@ export class AccessRepository {
       .innerJoin(flights, eq(flights.id, rounds.flightId))
       .where(eq(rounds.userId, userId));
     return rows.map(({ courseId }) => courseId);
+  }
+
+  private async listCallers(
+    type: ResourceType,
+    lookups: readonly CallerLookup[],
+  ): Promise<(Caller | undefined)[]> {
+    const rows = await this.database.runPreparedQuery(
+      `select_${type}_callers`,
+      {
+        tokenHashes: lookups.map(({ tokenHash }) => tokenHash),
+        resourceIds: lookups.map(({ resourceId }) => resourceId),
+      },
+      (client) =>
+        client
+          .select({ caller: selectJsonRow(selectCaller(client, type)) })
+          .from(LOOKUPS)
+          .orderBy(sql`lookups.position`),
+    );
+    return rows.map(({ caller }) => caller ?? undefined);
   }
 }

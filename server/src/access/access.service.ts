@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 
 import { ApiError } from '../errors/apiError.ts';
-import { AccessRepository, type Resource, type ResourceRelations } from './access.repository.ts';
+import { AccessRepository, type Resource } from './access.repository.ts';
 import type { AllowedRoles, ResourceRole } from './accessRules.ts';
+import type { ResourceRelations } from './relations.sql.ts';
 import { type Session, SessionsRepository } from './sessions.repository.ts';
 import { hashToken } from './tokens.ts';
 
