@@ -12,6 +12,7 @@ interface DispatchButtonProps {
   position: LatLng | null;
   isDispatched: boolean;
   style?: StyleProp<ViewStyle>;
+  buttonStyle?: StyleProp<ViewStyle>;
 }
 
 /** With colleagues on duty, it asks who is to go. */
@@ -20,6 +21,7 @@ export default function DispatchButton({
   position,
   isDispatched,
   style,
+  buttonStyle,
 }: DispatchButtonProps): ReactElement {
   const runAction = useActionRunner();
   const { id: ownId } = useCurrentUser();
@@ -53,10 +55,10 @@ export default function DispatchButton({
         renderAnchor={(openMenu) => (
           <Button
             label={isDispatched ? 'Dispatched' : 'Dispatch'}
-            icon={isDispatched ? 'check' : 'golf-cart'}
             variant="tonal"
             isBusy={isPending}
             onPress={colleagues.length > 0 ? openMenu : () => dispatchMarshal()}
+            style={buttonStyle}
           />
         )}
       />

@@ -71,7 +71,12 @@ export default function GoNextCard({
             onPress={onOpen}
             style={styles.button}
           />
-          <LogVisitButton flightId={target.id} flightLabel={summary.label} style={styles.button} />
+          <LogVisitButton
+            icon="clipboard-check-outline"
+            flightId={target.id}
+            flightLabel={summary.label}
+            style={styles.button}
+          />
         </Row>
       ) : (
         <Button label="Which group do you see?" onPress={onOpen} />

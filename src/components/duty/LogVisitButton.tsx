@@ -4,7 +4,7 @@ import { Button, type ButtonProps } from '@/components/common';
 
 import LogVisitDialog from './LogVisitDialog';
 
-interface LogVisitButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
+interface LogVisitButtonProps extends Pick<ButtonProps, 'variant' | 'icon' | 'style'> {
   flightId: string;
   flightLabel: string;
 }
@@ -18,12 +18,7 @@ export default function LogVisitButton({
 
   return (
     <>
-      <Button
-        {...buttonProps}
-        label="Log a visit"
-        icon="clipboard-check-outline"
-        onPress={() => setIsOpen(true)}
-      />
+      <Button {...buttonProps} label="Log a visit" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <LogVisitDialog
           flightId={flightId}

@@ -56,17 +56,23 @@ export default function FlightActions({
     const button: ButtonProps =
       flight.status === 'waiting'
         ? { label: 'Start the clock', isBusy: command.isPending, onPress: startClock }
-        : { label: 'Ask to skip hole', isBusy: skipRequest.isPending, onPress: requestSkip };
+        : {
+            label: 'Ask to skip',
+            accessibilityLabel: 'Ask to skip hole',
+            isBusy: skipRequest.isPending,
+            onPress: requestSkip,
+          };
     return <Button {...button} variant="outlined" style={styles.button} />;
   }
 
   return (
-    <Row wrap style={style}>
+    <Row wrap gap="xs" style={style}>
       <DispatchButton
         flightId={flight.id}
         position={flight.estimate?.position ?? flight.lastFix}
         isDispatched={isMarshalDispatched}
         style={styles.dispatch}
+        buttonStyle={styles.button}
       />
       {detail.isOnCourse && (
         <LogVisitButton
@@ -83,5 +89,6 @@ export default function FlightActions({
 
 const styles = StyleSheet.create({
   dispatch: { flexGrow: 1 },
-  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+  // Narrow enough for three buttons in one row of the overview's panel.
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

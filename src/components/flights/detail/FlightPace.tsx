@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { HoleMinutesChart } from '@/components/charts';
-import { Column, Row, Text } from '@/components/common';
+import { Column, Text } from '@/components/common';
 import LastVisitNotice from '@/components/duty/LastVisitNotice';
-import { abbreviateHoleLabel, formatDelta, formatNumber, MISSING_VALUE } from '@/utils';
 
 import DiagnosisBanner from './DiagnosisBanner';
 import type { FlightDetail } from './flightDetail';
@@ -16,23 +15,7 @@ interface FlightPaceProps {
 
 const MIN_CHART_HOLE_COUNT = 9;
 
-function formatOptionalDelta(minutes: number | null): string {
-  return minutes === null ? MISSING_VALUE : formatDelta(minutes);
-}
-
-function listFigures({ flight, deltaMin, finishTime, isEnded }: FlightDetail): [string, string][] {
-  const holeLabel = flight.estimate?.holeLabel ?? flight.currentHoleLabel;
-  return [
-    [flight.estimate ? 'About hole' : 'Hole', abbreviateHoleLabel(holeLabel)],
-    ['Delta, min', formatOptionalDelta(deltaMin)],
-    isEnded
-      ? ['Waited, min', formatNumber(flight.pace.waitMinutes)]
-      : ['Gap, min', formatOptionalDelta(flight.pace.gapAheadMin)],
-    [isEnded ? 'Finish' : 'Finish about', finishTime ?? MISSING_VALUE],
-  ];
-}
-
-/** The players, the figures, the cause of any delay and the hole timeline. */
+/** The cause of any delay and the hole timeline. */
 export default function FlightPace({
   detail,
   plotHeight = 44,
@@ -49,17 +32,6 @@ export default function FlightPace({
 
   return (
     <Column gap="md">
-      <Text color="onSurfaceVariant">{flight.playerNames.join(', ') || 'No players'}</Text>
-      <Row wrap justify="space-between" align="flex-start">
-        {listFigures(detail).map(([label, value]) => (
-          <Column key={label} accessible role="group" aria-label={`${label}: ${value}`}>
-            <Text variant="headlineMedium">{value}</Text>
-            <Text variant="bodySmall" color="onSurfaceVariant">
-              {label}
-            </Text>
-          </Column>
-        ))}
-      </Row>
       {diagnosis && (
         <DiagnosisBanner
           {...diagnosis}

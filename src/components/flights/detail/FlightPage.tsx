@@ -6,6 +6,7 @@ import { Card, CardScrollView, Column, Row, useBreakpoint } from '@/components/c
 import FlightActions from './FlightActions';
 import FlightConversation from './FlightConversation';
 import type { FlightDetail } from './flightDetail';
+import FlightFigures from './FlightFigures';
 import FlightPace from './FlightPace';
 import FlightTabs from './FlightTabs';
 import HoleTimesTable from './HoleTimesTable';
@@ -32,6 +33,7 @@ export default function FlightPage({ detail, onOpenFlight }: FlightPageProps): R
       <Column flex={1}>
         <CardScrollView>
           <Card title="Pace">
+            <FlightFigures detail={detail} />
             <FlightPace detail={detail} plotHeight={96} onOpenFlight={onOpenFlight} />
             <FlightActions detail={detail} />
           </Card>

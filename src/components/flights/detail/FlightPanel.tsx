@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, IconButton, Row, Text } from '@/components/common';
-import { spacing, useAppTheme } from '@/theme';
+import { spacing } from '@/theme';
 
 import type { FlightDetail } from './flightDetail';
 import FlightMenu from './FlightMenu';
@@ -18,11 +18,9 @@ interface FlightPanelProps {
 
 /** Flight detail beside the overview's map. */
 function FlightPanel({ detail, onOpenFlight, onClose }: FlightPanelProps): ReactElement {
-  const { colors } = useAppTheme();
-
   return (
     <Column role="region" aria-label="Flight detail" flex={1}>
-      <Row style={[styles.header, { borderColor: colors.outlineVariant }]}>
+      <Row style={styles.header}>
         <Row wrap flex={1} rowGap={0}>
           <Text variant="headlineSmall" headingLevel={2}>
             {detail.label} flight
@@ -38,7 +36,7 @@ function FlightPanel({ detail, onOpenFlight, onClose }: FlightPanelProps): React
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 0, borderBottomWidth: 1, paddingTop: spacing.xs, paddingLeft: spacing.lg },
+  header: { gap: 0, paddingTop: spacing.xs, paddingLeft: spacing.lg },
 });
 
 export default memo(FlightPanel, isEqual);

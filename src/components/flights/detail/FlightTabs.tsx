@@ -10,6 +10,7 @@ import { spacing, useAppTheme } from '@/theme';
 import FlightActions from './FlightActions';
 import FlightConversation from './FlightConversation';
 import type { FlightDetail } from './flightDetail';
+import FlightFigures from './FlightFigures';
 import FlightPace from './FlightPace';
 import HoleTimesTable from './HoleTimesTable';
 import InterventionLog from './InterventionLog';
@@ -59,28 +60,42 @@ export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): R
       )}
     </View>
   );
+  const figures = (
+    <View style={isCompact ? styles.scrollingFigures : [styles.pinnedFigures, { borderColor: colors.outlineVariant }]}>
+      <FlightFigures detail={detail} />
+    </View>
+  );
 
+  // A phone with its keyboard open has no room to pin the figures.
   return (
-    <FlightConversation
-      flightId={flight.id}
-      utcOffsetMinutes={utcOffsetMinutes}
-      canSend={flight.hasPhone && !isPast}
-      header={
-        <View style={[styles.header, isCompact && styles.compactHeader]}>
-          <FlightPace detail={detail} onOpenFlight={onOpenFlight} />
-          <PageTabs tabs={TABS} activeKey={tabKey} onSelect={selectTab} />
-        </View>
-      }
-      content={tabKey === 'messages' ? undefined : table}
-      footer={actions}
-      onSend={showMessages}
-    />
+    <>
+      {!isCompact && figures}
+      <FlightConversation
+        flightId={flight.id}
+        utcOffsetMinutes={utcOffsetMinutes}
+        canSend={flight.hasPhone && !isPast}
+        header={
+          <View style={styles.header}>
+            {isCompact && figures}
+            <FlightPace detail={detail} onOpenFlight={onOpenFlight} />
+            <PageTabs tabs={TABS} activeKey={tabKey} onSelect={selectTab} />
+          </View>
+        }
+        content={tabKey === 'messages' ? undefined : table}
+        footer={actions}
+        onSend={showMessages}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xs },
-  compactHeader: { paddingTop: spacing.sm },
+  scrollingFigures: { paddingVertical: spacing.sm },
+  pinnedFigures: {borderBottomWidth: 1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
   actions: { borderTopWidth: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   table: { flexGrow: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.md },
 });

@@ -98,7 +98,7 @@ it('explains a skip request for a hole that the flight has left', async () => {
   });
   await renderFlight();
 
-  await pressTexts('Ask to skip hole', 'Send request');
+  await pressTexts('Ask to skip', 'Send request');
 
   expect(await screen.findByText('This flight is no longer on Red 1.')).toBeOnTheScreen();
 });
