@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 
 import type { PlayerCard } from '@/api/generated';
 import { Column, Row, Text } from '@/components/common';
-import { spacing } from '@/theme';
+import { MIN_TOUCH_SIZE } from '@/theme';
 import { abbreviateHoleLabel, formatHoleName, type NamedNines } from '@/utils';
 
 import PaperCardCell, { CELL_WIDTH, type Direction } from './PaperCardCell';
@@ -79,44 +79,53 @@ export default function PaperCardGrid({
   }
 
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled">
-      <Column gap="xs">
-        <Row gap="xs">
-          <View style={styles.name}>
-            <Text variant="labelMedium">Hole</Text>
-            <Text variant="caption" color="onSurfaceVariant">
-              Par
+    <Row align="flex-start">
+      <Column gap="xs" style={styles.names}>
+        <View>
+          <Text variant="labelMedium">Hole</Text>
+          <Text variant="caption" color="onSurfaceVariant">
+            Par
+          </Text>
+        </View>
+        {cards.map(({ roundId, name }) => (
+          <View key={roundId} style={styles.name}>
+            <Text variant="titleSmall" numberOfLines={2} maxFontSizeMultiplier={1.1}>
+              {name}
             </Text>
           </View>
-          {nines.map(([title, nineHoles]) => [
-            ...nineHoles.map(({ number, par }) =>
-              renderTitle(abbreviateHoleLabel(getHoleLabel(course, number)), par),
-            ),
-            renderTitle(title),
-          ])}
-          {nines.length > 1 && renderTitle('Total')}
-        </Row>
-        {cards.map((card) => (
-          <Row key={card.roundId} gap="xs">
-            <Text variant="titleSmall" numberOfLines={2} style={styles.name}>
-              {card.name}
-            </Text>
-            {nines.map(([title, nineHoles]) => (
-              <Fragment key={title}>
-                {nineHoles.map((hole) => renderCell(card, hole))}
-                {renderSum(card, nineHoles)}
-              </Fragment>
-            ))}
-            {nines.length > 1 && renderSum(card, holes)}
-          </Row>
         ))}
       </Column>
-    </ScrollView>
+      <ScrollView horizontal keyboardShouldPersistTaps="handled">
+        <Column gap="xs">
+          <Row gap="xs">
+            {nines.map(([title, nineHoles]) => [
+              ...nineHoles.map(({ number, par }) =>
+                renderTitle(abbreviateHoleLabel(getHoleLabel(course, number)), par),
+              ),
+              renderTitle(title),
+            ])}
+            {nines.length > 1 && renderTitle('Total')}
+          </Row>
+          {cards.map((card) => (
+            <Row key={card.roundId} gap="xs">
+              {nines.map(([title, nineHoles]) => (
+                <Fragment key={title}>
+                  {nineHoles.map((hole) => renderCell(card, hole))}
+                  {renderSum(card, nineHoles)}
+                </Fragment>
+              ))}
+              {nines.length > 1 && renderSum(card, holes)}
+            </Row>
+          ))}
+        </Column>
+      </ScrollView>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { width: 132, paddingRight: spacing.sm },
+  names: { width: 124, maxWidth: '30%' },
+  name: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   cell: { width: CELL_WIDTH },
   sum: { width: 40 },
 });
