@@ -10,8 +10,6 @@ const AXE_OPTIONS = {
   rules: {
     // This rule is slow, and its findings are never more than moderate.
     region: { enabled: false },
-    // Scorecard rows and avatars show figures or initials, which their labels put into words.
-    'label-content-name-mismatch': { enabled: false },
   },
 };
 

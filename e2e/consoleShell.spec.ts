@@ -22,7 +22,7 @@ test("the browser's Back and Forward buttons move between sections", async ({
 });
 
 test('a menu works with the arrow keys and Space', async ({ staffPage: page }) => {
-  await page.getByRole('button', { name: /: Dana Moss/ }).press('Space');
+  await page.getByRole('button', { name: /^Account: / }).press('Space');
   await expect(page.getByRole('menuitem', { name: 'My account' })).toBeFocused();
 
   await page.keyboard.press('ArrowDown');

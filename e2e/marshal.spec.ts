@@ -56,7 +56,7 @@ test.describe('a queue, on a phone', () => {
 
     await expect(page.getByLabel('Hole: 10')).toBeVisible();
     await pressButton(page, 'Back');
-    await expect(page.getByRole('button', { name: /on hole 10/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: / · Hole 10/ })).toBeVisible();
     await expect(page.getByText('Go next')).toBeHidden();
   });
 
@@ -123,7 +123,7 @@ test('a flight opened from the map by keyboard stays open after a reload', async
   await createFlightsInPlay(course, [{ startedMinutesAgo: 20 }]);
   const page = await openConsole(marshal, `/overview?courseId=${course.id}`);
 
-  await page.getByRole('button', { name: /flight, On pace/ }).press('Enter');
+  await page.getByRole('button', { name: /^Flight .*, On pace/ }).press('Enter');
   await expect(page).toHaveURL(/flightId=/);
   await page.reload();
 
@@ -131,7 +131,7 @@ test('a flight opened from the map by keyboard stays open after a reload', async
 });
 
 test.describe('a group without a phone', () => {
-  const GROUP_ROW = /on about hole 1, No phone/;
+  const GROUP_ROW = /About hole 1 No phone/;
 
   async function openGroup(openConsole) {
     const { course, marshal } = await createCourse();

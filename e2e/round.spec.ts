@@ -37,7 +37,7 @@ test('acceptance 5: 19 minutes on a 12-minute hole is +7, behind, and red for st
     position: findFairwayPoint(course.holes[0], 150),
   });
   const staff = await openConsole(marshal, `/overview?courseId=${course.id}`);
-  await expect(getButton(staff, /flight, On pace/)).toBeVisible();
+  await expect(getButton(staff, /^Flight .*, On pace/)).toBeVisible();
 
   // Last, because the delta rounds to +7 for only the next 30 s.
   await callApi(marshal, 'PUT', `/flights/${flight.id}/start-time`, {
@@ -45,7 +45,7 @@ test('acceptance 5: 19 minutes on a 12-minute hole is +7, behind, and red for st
   });
 
   await expect(getButton(phone, /^\+7\smin Behind/)).toBeVisible();
-  const marker = getButton(staff, /flight, Behind, \+7 min/);
+  const marker = getButton(staff, /^Flight .*, \+7 min, Behind/);
   await expect
     .poll(() =>
       marker
@@ -64,7 +64,7 @@ test('acceptance 6: a message arrives within 5 s, and staff see its acknowledgem
   const phone = await openHoleView(await openPhone(golfer));
   await getButton(phone, 'Messages').click();
   const staff = await openConsole(marshal, `/overview?courseId=${course.id}`);
-  await getButton(staff, /on hole 1/).click();
+  await getButton(staff, / · Hole 1/).click();
 
   await getButton(staff, 'Please close the gap').click();
   await expect(phone.getByRole('log').getByText('Please close the gap')).toBeVisible({
@@ -92,10 +92,7 @@ test('acceptance 8: with location denied, distances are hidden and scores still 
   await expect(page.getByLabel(/^(Flag|Centre|Front|Back) \d/)).toHaveCount(0);
 
   await getButton(page, 'Score').click();
-  await page
-    .getByRole('dialog')
-    .getByLabel(/^5 strokes/)
-    .click();
+  await page.getByRole('dialog').getByLabel(/^5, /).click();
 
   await expect
     .poll(

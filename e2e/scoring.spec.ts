@@ -9,6 +9,7 @@ import {
   enterEvent,
   openHoleSheet,
   openRound,
+  pressStrokes,
 } from './support/scoring';
 
 test('acceptance 7: a score entered offline reaches the event leaderboard after reconnecting', async ({
@@ -29,7 +30,7 @@ test('acceptance 7: a score entered offline reaches the event leaderboard after 
   await setOnline(phone, false);
 
   await openHoleSheet(phone, 3);
-  await getButton(phone, '5 strokes').click();
+  await pressStrokes(phone, 5);
   await expect(phone.getByText('Saved on this phone', { exact: true })).toBeVisible();
   await expect(dashboard.getByText('Alex Moreau').first()).toBeVisible();
   await expect(grossScore).toBeHidden();
@@ -58,7 +59,7 @@ test('acceptance 10: fairways hit on two par 4s and one par 3 give 2 points', as
 
   for (const hole of holes.filter(({ par }) => par === 4).slice(0, 2)) {
     await openHoleSheet(phone, hole.number);
-    await getButton(phone, '4 strokes').click();
+    await pressStrokes(phone, 4);
     await phone.getByRole('radio', { name: 'Hit' }).click();
     await closeScoreSheet(phone);
   }
@@ -84,10 +85,10 @@ test('five taps score four players, and the card updates on a second phone', asy
   await getButton(secondPhone, 'Card').click();
 
   await getButton(firstPhone, 'Score').click();
-  for (const strokes of [4, 5, 6, 3]) await getButton(firstPhone, `${strokes} strokes`).click();
+  for (const strokes of [4, 5, 6, 3]) await pressStrokes(firstPhone, strokes);
 
-  await expect(getButton(secondPhone, /^Hole 1, par/)).toHaveAccessibleName(
-    /You: 5 strokes\. Alex: 4 strokes\. Sam: 6 strokes\. Kim: 3 strokes$/,
+  await expect(getButton(secondPhone, /^Hole 1, /)).toHaveAccessibleName(
+    /You: 5 strokes\. Alex: 4 strokes\. Sam: 6 strokes\. Kim: 3 strokes\.$/,
   );
   await expect(firstPhone.getByRole('dialog')).toBeHidden();
 });

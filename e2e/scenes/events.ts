@@ -174,7 +174,7 @@ export async function showPlayAndClosing({ openConsole, inspect }) {
   const [golfer] = await playFlights(draft.course, flights);
   const page = await openConsole(draft.organiser, `/events/${draft.event.id}`);
   const inspectAfter = createInspector(page, inspect);
-  const marker = page.getByRole('button', { name: '1A flight' });
+  const marker = page.getByRole('button', { name: 'Flight 1A' });
   await expect(marker).toBeVisible();
   await inspectAfter('live', 'Jordan Vale');
 

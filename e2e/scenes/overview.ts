@@ -59,19 +59,20 @@ export async function showFullCourse({ openConsole, inspect }) {
   ]);
   const [slow, blocked] = flights.slice(PLANS_AHEAD.length);
 
-  await pressButton(page, /flight, Behind, \+9/);
+  await pressButton(page, /^Flight .*, \+9 min, Behind/);
   await pressButton(page, 'Please close the gap');
   await expect(page.getByText('Not acknowledged yet')).toBeVisible();
   await acknowledgeLatestMessage(slow);
   await sendReply(slow, 'Lost a ball, speeding up');
   await expect(page.getByText('Lost a ball, speeding up')).toBeVisible();
+  await expect(page.getByText('Delta, min')).toBeInViewport({ ratio: 1 });
   await inspect(page, 'overview');
 
   await sendReply(blocked, 'We are held up');
   await page.goto(`${page.url()}&view=map`);
   await pressButton(page, 'Dispatch');
   await pressButton(page, 'Close flight detail');
-  await expect(getButton(page, /flight, Behind, \+9/)).toBeVisible();
+  await expect(getButton(page, /^Flight .*, \+9 min, Behind/)).toBeVisible();
   await inspect(page, 'overview-map');
 }
 
@@ -81,8 +82,8 @@ export async function showSixtyFlights({ openConsole, inspect }) {
     lostMinutes: { 2: index === 48 ? 7 : 0, 4: index === 40 ? 3 : 0 },
   }));
   const { page } = await openOverview(openConsole, plans);
-  await expect(getButton(page, /^\S+ flight, /)).toHaveCount(60);
-  expect(await getButton(page, / on hole /).count()).toBeLessThan(40);
+  await expect(getButton(page, /^Flight \S+, /)).toHaveCount(60);
+  expect(await getButton(page, / · Hole /).count()).toBeLessThan(40);
   await inspect(page, 'overview-60-flights');
 }
 

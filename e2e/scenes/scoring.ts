@@ -20,6 +20,7 @@ import {
   enterEvent,
   openHoleSheet,
   openRound,
+  pressStrokes,
 } from '../support/scoring';
 
 const STROKES_TO_PAR = [1, 0, 1, 0, 2, 0, -1, 1, 0, 3, 1, 0, -2];
@@ -91,11 +92,11 @@ export async function showFairwayEvent({ openPhone, inspect }) {
   await inspect(page, 'scorecard');
 
   await getButton(page, 'Score').click();
-  await getButton(page, '3 strokes').click();
+  await pressStrokes(page, 3);
   await page.getByRole('radio', { name: 'Hit' }).click();
   await page.getByRole('radiogroup', { name: 'Putts' }).getByRole('radio', { name: '1' }).click();
   await inspect(page, 'score-sheet');
-  await getButton(page, '10 or more').click();
+  await getButton(page, '10+, More').click();
   await inspect(page, 'score-sheet-high');
   await closeScoreSheet(page);
 
@@ -184,9 +185,9 @@ export async function showStablefordEvent({ openPhone, inspect }) {
   await page.getByRole('textbox', { name: 'Pat' }).fill('241');
   await inspect(page, 'contest-entry');
   await getButton(page, 'Save').click();
-  for (const strokes of [4, 5, 6, 5]) await getButton(page, `${strokes} strokes`).click();
+  for (const strokes of [4, 5, 6, 5]) await pressStrokes(page, strokes);
   await page.getByRole('radio', { name: 'You: 4 strokes' }).click();
-  await getButton(page, '6 strokes').click();
+  await pressStrokes(page, 6);
   await expect(getButton(page, 'Undo')).toBeVisible();
   await inspect(page, 'score-sheet-replaced');
   await closeScoreSheet(page);

@@ -31,7 +31,7 @@ export async function showNewFlight({ openPhone, inspect }) {
   await inspect(page, 'start-round-tee-time');
 
   await page.getByRole('radio', { name: 'Now' }).click();
-  await pressButton(page, 'Add a guest');
+  await pressButton(page, /^Add a guest/);
   await pressButton(page, 'Add');
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveAttribute('aria-invalid', 'true');
   await inspect(page, 'start-round-guest-invalid');

@@ -3,11 +3,17 @@ import { getButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { failRequests } from '../support/network';
 import { setOnline } from '../support/phone';
-import { addGuests, closeScoreSheet, openHoleSheet, openRound } from '../support/scoring';
+import {
+  addGuests,
+  closeScoreSheet,
+  openHoleSheet,
+  openRound,
+  pressStrokes,
+} from '../support/scoring';
 
 async function enterStrokes(page, holeNumber, strokeCounts) {
   await openHoleSheet(page, holeNumber);
-  for (const strokes of strokeCounts) await getButton(page, `${strokes} strokes`).click();
+  for (const strokes of strokeCounts) await pressStrokes(page, strokes);
   await closeScoreSheet(page);
 }
 

@@ -42,7 +42,11 @@ export function openRound(page) {
 }
 
 export function openHoleSheet(page, holeNumber) {
-  return getButton(page, new RegExp(`^Hole ${holeNumber}, par`)).click();
+  return getButton(page, new RegExp(`^Hole ${holeNumber}, `)).click();
+}
+
+export function pressStrokes(page, strokes) {
+  return getButton(page, new RegExp(`^${strokes}, `)).click();
 }
 
 export async function closeScoreSheet(page) {

@@ -44,7 +44,7 @@ describe('a cold start without signal', () => {
     await restartPhoneApp(services);
     await pressTexts('Card');
 
-    expect(await screen.findByLabelText(/^Hole 1, .*You: 5 strokes/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^You: 5 strokes/)).toBeOnTheScreen();
   });
 });
 

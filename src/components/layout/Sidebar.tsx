@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Hills, Logo, Wordmark } from '@/components/brand';
 import { Avatar, Icon } from '@/components/common';
 import { spacing, useAppTheme } from '@/theme';
+import { getInitials } from '@/utils';
 
 import type { NavigationItem } from './navigationItem';
 import SidebarItem from './SidebarItem';
@@ -80,6 +81,7 @@ export default function Sidebar<Key extends string>({
           label="Account"
           isRail={isRail}
           leading={<Avatar name={userMenu.title} />}
+          leadingText={getInitials(userMenu.title)}
         />
       </View>
     </View>

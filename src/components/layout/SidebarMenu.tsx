@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,6 +14,8 @@ export interface SidebarMenuContent {
 interface SidebarMenuProps extends SidebarMenuContent {
   label: string;
   leading?: ReactNode;
+  /** The text that `leading` shows. Voice control needs it in the button's name. */
+  leadingText?: string;
   /** Shows only `leading`. */
   isRail: boolean;
 }
@@ -23,6 +26,7 @@ export default function SidebarMenu({
   subtitle,
   items,
   leading,
+  leadingText,
   isRail,
 }: SidebarMenuProps): ReactElement {
   const { colors } = useAppTheme();
@@ -33,7 +37,7 @@ export default function SidebarMenu({
       items={items}
       renderAnchor={(openMenu) => (
         <Touchable
-          aria-label={`${label}: ${title}, ${subtitle}`}
+          aria-label={`${label}: ${compact([leadingText, title, subtitle]).join(', ')}`}
           overlayColor={colors.onBrand}
           onPress={openMenu}
           style={[styles.anchor, { backgroundColor: colors.brandDeep }]}

@@ -51,7 +51,7 @@ it('names the status and delta of a flight, and reports a press on it', () => {
   const onFlightPress = jest.fn();
   renderCourseMap({ flights: [createFlight()], onFlightPress });
 
-  pressButton('7:50 flight, Behind, +9 min');
+  pressButton('Flight 7:50, +9 min, Behind');
 
   expect(onFlightPress).toHaveBeenCalledWith('flight-1');
 });
@@ -181,9 +181,9 @@ it('keeps pills off the hole numbers', () => {
 });
 
 it.each([
-  [{ isHeldUp: true }, '7:50 flight, Behind, held up, +9 min', 'outlined'],
-  [{ isCauseUnknown: true }, '7:50 flight, Behind, +9 min, cause unclear', 'tinted'],
-  [{ isEstimated: true, deltaMin: null }, '7:50 flight, estimated position', 'dashed'],
+  [{ isHeldUp: true }, 'Flight 7:50, +9 min, Behind, held up', 'outlined'],
+  [{ isCauseUnknown: true }, 'Flight 7:50, +9 min, Behind, cause unclear', 'tinted'],
+  [{ isEstimated: true, deltaMin: null }, 'Flight 7:50, estimated position', 'dashed'],
 ])('marks a flight with %j', (values, label, variant) => {
   renderCourseMap({ flights: [createFlight(values)] });
 

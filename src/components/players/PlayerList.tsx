@@ -87,7 +87,6 @@ export default function PlayerList({
           hasDivider
           title="Add a guest"
           subtitle="For a partner without the app"
-          accessibilityLabel="Add a guest"
           leading={<IconCircle icon="plus" tone="neutral" />}
           onPress={guestActions.onAdd}
         />

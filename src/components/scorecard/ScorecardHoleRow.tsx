@@ -1,6 +1,7 @@
 import type { CardHole } from '@fairpace/domain';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row, Text, Touchable } from '@/components/common';
 import { useAppTheme } from '@/theme';
@@ -25,6 +26,7 @@ interface ScorecardHoleRowProps {
 
 export const ROW_HEIGHT = 48;
 
+/** The button's accessible name comes from its content: the heading, then each score in words. */
 export default function ScorecardHoleRow({
   hole,
   label,
@@ -36,6 +38,8 @@ export default function ScorecardHoleRow({
 }: ScorecardHoleRowProps): ReactElement {
   const { colors } = useAppTheme();
   const players = listPlayerScores(columns, hole.number);
+  const strokeIndexText = label === String(hole.number) && `SI ${hole.strokeIndex}`;
+  const headingParts = [formatHoleTitle(label), strokeIndexText, `par ${hole.par}`, length];
   const captionProps = {
     variant: 'caption',
     color: 'onSurfaceVariant',
@@ -53,10 +57,6 @@ export default function ScorecardHoleRow({
 
   return (
     <Touchable
-      aria-label={[
-        `${formatHoleTitle(label)}, par ${hole.par}`,
-        ...players.map(describePlayer),
-      ].join('. ')}
       isCurrent={isCurrent}
       onPress={onPress}
       style={[
@@ -69,7 +69,7 @@ export default function ScorecardHoleRow({
     >
       <ScorecardRow
         heading={
-          <>
+          <View role="group" aria-label={`${compact(headingParts).join(', ')}.`}>
             <Row gap="xs" align="baseline">
               <Text
                 variant="titleLarge"
@@ -79,16 +79,16 @@ export default function ScorecardHoleRow({
               >
                 {label}
               </Text>
-              {label === String(hole.number) && (
-                <Text {...captionProps}>{`SI ${hole.strokeIndex}`}</Text>
-              )}
+              {strokeIndexText && <Text {...captionProps}>{strokeIndexText}</Text>}
             </Row>
             <Text {...captionProps}>{joinDetails(`Par ${hole.par}`, length?.toString())}</Text>
-          </>
+          </View>
         }
         players={players}
-        renderPlayer={({ score }) => (
-          <ScoreCell score={score} mode={mode} columnCount={players.length} />
+        renderPlayer={(player) => (
+          <View role="img" aria-label={`${describePlayer(player)}.`}>
+            <ScoreCell score={player.score} mode={mode} columnCount={players.length} />
+          </View>
         )}
       />
     </Touchable>

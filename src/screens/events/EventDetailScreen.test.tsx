@@ -89,7 +89,7 @@ describe('EventDetailScreen', () => {
     await renderEvent();
 
     await pressControl(/Jordan Vale/, 'row');
-    await pressControl('Hole 3, par 3: no score');
+    await pressControl(/^Hole 3, par 3/);
     await fillFields({ Strokes: '4' });
     await pressControl('Save correction');
 

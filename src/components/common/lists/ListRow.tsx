@@ -20,7 +20,6 @@ interface ListRowProps {
   isSelected?: boolean;
   /** Draws a line above the row. */
   hasDivider?: boolean;
-  accessibilityLabel?: string;
 }
 
 export default function ListRow({
@@ -33,7 +32,6 @@ export default function ListRow({
   onPress,
   isSelected,
   hasDivider = false,
-  accessibilityLabel,
 }: ListRowProps): ReactElement {
   const { colors } = useAppTheme();
   const content = (
@@ -63,12 +61,7 @@ export default function ListRow({
       ]}
     >
       {onPress ? (
-        <Touchable
-          aria-label={accessibilityLabel}
-          isCurrent={isSelected}
-          onPress={onPress}
-          style={styles.content}
-        >
+        <Touchable isCurrent={isSelected} onPress={onPress} style={styles.content}>
           {content}
         </Touchable>
       ) : (

@@ -71,34 +71,37 @@ export default function NineHoleGrid({
     return (
       <Touchable
         key={score.holeNumber}
-        aria-label={`${formatHoleTitle(label)}, par ${score.par}: ${describeHoleResult(score)}`}
         disabled={isDisabled}
         onPress={() => onSelect(score.holeNumber)}
         style={[cellStyle, score.isLocked && { backgroundColor: tones.info.tint }]}
       >
-        {renderHeader(abbreviateHoleLabel(label), score.par)}
-        <View style={styles.score}>
-          <ScoreMark score={score} size={34} />
+        <View role="group" aria-label={`${formatHoleTitle(label)}, par ${score.par}:`}>
+          {renderHeader(abbreviateHoleLabel(label), score.par)}
         </View>
-        <Row wrap gap="xs" rowGap={0} justify="center" style={styles.details}>
-          {fairwayIcon && (
-            <Icon
-              name={fairwayIcon}
-              size={12}
-              color={score.fairway === 'hit' ? tones.ok.text : undefined}
-            />
-          )}
-          {showsPoints && score.points !== null && (
-            <Text variant="caption" tone="ok">
-              {formatCount(score.points, 'pt')}
-            </Text>
-          )}
-          {!showsPoints && score.putts !== null && (
-            <Text variant="caption" color="onSurfaceVariant">
-              {formatCount(score.putts, 'putt')}
-            </Text>
-          )}
-        </Row>
+        <View role="img" aria-label={describeHoleResult(score)}>
+          <View style={styles.score}>
+            <ScoreMark score={score} size={34} />
+          </View>
+          <Row wrap gap="xs" rowGap={0} justify="center" style={styles.details}>
+            {fairwayIcon && (
+              <Icon
+                name={fairwayIcon}
+                size={12}
+                color={score.fairway === 'hit' ? tones.ok.text : undefined}
+              />
+            )}
+            {showsPoints && score.points !== null && (
+              <Text variant="caption" tone="ok">
+                {formatCount(score.points, 'pt')}
+              </Text>
+            )}
+            {!showsPoints && score.putts !== null && (
+              <Text variant="caption" color="onSurfaceVariant">
+                {formatCount(score.putts, 'putt')}
+              </Text>
+            )}
+          </Row>
+        </View>
       </Touchable>
     );
   }

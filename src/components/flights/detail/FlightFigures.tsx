@@ -28,7 +28,9 @@ function listFigures({ flight, deltaMin, finishTime, isEnded }: FlightDetail): [
 export default function FlightFigures({ detail }: FlightFiguresProps): ReactElement {
   return (
     <Column gap="xs">
-      <Text variant="bodySmall" color="onSurfaceVariant">{detail.flight.playerNames.join(', ') || 'No players'}</Text>
+      <Text variant="bodySmall" color="onSurfaceVariant">
+        {detail.flight.playerNames.join(', ') || 'No players'}
+      </Text>
       <Row wrap justify="space-between" align="flex-start">
         {listFigures(detail).map(([label, value]) => (
           <Column key={label} accessible role="group" aria-label={`${label}: ${value}`}>

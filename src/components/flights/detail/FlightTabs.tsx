@@ -61,7 +61,13 @@ export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): R
     </View>
   );
   const figures = (
-    <View style={isCompact ? styles.scrollingFigures : [styles.pinnedFigures, { borderColor: colors.outlineVariant }]}>
+    <View
+      style={
+        isCompact
+          ? styles.scrollingFigures
+          : [styles.pinnedFigures, { borderColor: colors.outlineVariant }]
+      }
+    >
       <FlightFigures detail={detail} />
     </View>
   );
@@ -92,10 +98,7 @@ export default function FlightTabs({ detail, onOpenFlight }: FlightTabsProps): R
 const styles = StyleSheet.create({
   header: { gap: spacing.xs },
   scrollingFigures: { paddingVertical: spacing.sm },
-  pinnedFigures: {borderBottomWidth: 1,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
+  pinnedFigures: { borderBottomWidth: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   actions: { borderTopWidth: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   table: { flexGrow: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.md },
 });

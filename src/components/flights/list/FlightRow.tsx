@@ -28,18 +28,16 @@ interface FlightRowProps extends FlightRowContent {
   onPress: (flightId: string) => void;
 }
 
-function formatAccessibilityLabel(row: FlightRowProps): string {
+/** What the row's icons, colours and figures show, for screen readers. */
+function describeStatus(row: FlightRowProps): string {
   const parts = [
-    // The name of a nine keeps its capital letter.
-    `${row.label} on ${row.holeText.replace(/^(Hole|About) /, (word) => word.toLowerCase())}`,
     !row.isEnded && !row.isEstimated && PACE_APPEARANCES[row.status].label,
     row.deltaMin !== null && `${formatDelta(row.deltaMin)} min`,
-    row.description,
     row.finishTime !== null && `finish ${row.finishTime}`,
     row.isMarshalDispatched && 'marshal dispatched',
     row.unreadReplyCount > 0 && formatCount(row.unreadReplyCount, 'unread reply', 'unread replies'),
   ];
-  return [...new Set(parts)].filter(Boolean).join(', ');
+  return parts.filter((part) => part && part !== row.description).join(', ');
 }
 
 function getStatusIcon({ isEstimated, isHeldUp, status }: FlightRowProps): IconName {
@@ -55,13 +53,12 @@ function FlightRow(row: FlightRowProps): ReactElement {
     <ListRow
       title={joinDetails(row.label, row.holeText)}
       subtitle={row.description}
-      accessibilityLabel={formatAccessibilityLabel(row)}
       tone={row.needsMarshal ? 'behind' : undefined}
       hasDivider
       isSelected={row.isSelected}
       onPress={() => row.onPress(row.flightId)}
       leading={
-        <View>
+        <View aria-hidden>
           <IconCircle
             icon={isFinished ? 'flag-checkered' : getStatusIcon(row)}
             tone={isFinished ? 'neutral' : tone}
@@ -70,7 +67,7 @@ function FlightRow(row: FlightRowProps): ReactElement {
         </View>
       }
       trailing={
-        <Column align="flex-end">
+        <Column role="group" aria-label={describeStatus(row)} align="flex-end">
           <Row gap="xs">
             {row.isMarshalDispatched && <Icon name="golf-cart" size={18} />}
             {row.deltaMin !== null && (

@@ -25,12 +25,13 @@ export default function PickerInput({
 }: PickerInputProps): ReactElement {
   const { colors } = useAppTheme();
   const { label, isDisabled } = frameProps;
+  const shownText = text || placeholder;
   const textColor = text === '' ? 'onSurfaceVariant' : 'onSurface';
 
   return (
     <FieldFrame {...frameProps}>
       <Touchable
-        aria-label={text === '' ? label : `${label}: ${text}`}
+        aria-label={shownText ? `${label}: ${shownText}` : label}
         disabled={isDisabled}
         onPress={onPress}
         style={styles.button}
@@ -41,7 +42,7 @@ export default function PickerInput({
           numberOfLines={2}
           style={styles.text}
         >
-          {text || placeholder}
+          {shownText}
         </Text>
         <Icon
           name={icon}

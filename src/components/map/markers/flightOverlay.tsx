@@ -99,10 +99,10 @@ function createPillMarker(
     placement.height + 2 * PILL_MARGIN,
   );
   const descriptions = [
-    `${flight.label} flight`,
+    `Flight ${flight.label}`,
+    flight.deltaMin !== null && `${formatPaceDelta(flight.deltaMin)} min`,
     flight.isEstimated ? 'estimated position' : PACE_APPEARANCES[flight.status].label,
     flight.isHeldUp && 'held up',
-    flight.deltaMin !== null && `${formatPaceDelta(flight.deltaMin)} min`,
     flight.isCauseUnknown && 'cause unclear',
     isSelected && 'selected',
   ];

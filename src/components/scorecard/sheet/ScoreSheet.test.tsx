@@ -30,8 +30,8 @@ describe('the score sheet', () => {
   it('saves each player with one tap', async () => {
     await openSheet();
 
-    await pressLabel('4 strokes');
-    await pressLabel('6 strokes');
+    await pressLabel(/^4, /);
+    await pressLabel(/^6, /);
 
     await waitFor(() => expect(getMockEntry('round-2', 1).strokes).toBe(6));
     expect(getMockEntry('round-1', 1).strokes).toBe(4);
@@ -43,8 +43,8 @@ describe('the score sheet', () => {
     mockServer.use(http.put(`${MOCK_API_URL}/rounds/:roundId/scores/:holeNumber`, () => release));
     await openSheet();
 
-    await pressLabel('4 strokes');
-    await pressLabel('6 strokes');
+    await pressLabel(/^4, /);
+    await pressLabel(/^6, /);
 
     expect(await screen.findByLabelText('You: 4 strokes')).toBeOnTheScreen();
     expect(await screen.findByLabelText('Sam Okafor: 6 strokes')).toBeOnTheScreen();
@@ -56,7 +56,7 @@ describe('the score sheet', () => {
   it('confirms a tap with haptics', async () => {
     const { feedback } = await openSheet();
 
-    await pressLabel('4 strokes');
+    await pressLabel(/^4, /);
 
     expect(feedback.confirmSelection).toHaveBeenCalledTimes(1);
   });
@@ -64,11 +64,11 @@ describe('the score sheet', () => {
   it('gives details to the player just scored while the strokes advance', async () => {
     await openSheet();
 
-    await pressLabel('5 strokes');
+    await pressLabel(/^5, /);
     await fireEventAsync.press(getOption('Fairway', 'Left'));
     await fireEventAsync.press(getOption('Putts', '2'));
     await fireEventAsync.press(getOption('Penalties', '1'));
-    await pressLabel('4 strokes');
+    await pressLabel(/^4, /);
 
     await waitFor(() =>
       expect(getMockEntry('round-2', 1)).toMatchObject({ strokes: 4, putts: null }),
@@ -84,8 +84,8 @@ describe('the score sheet', () => {
   it('records 15 strokes', async () => {
     await openSheet();
 
-    await pressLabel('10 or more');
-    await pressLabel('15 strokes');
+    await pressLabel('10+, More');
+    await pressLabel(/^15, /);
 
     expect(await screen.findByLabelText('You: 15 strokes')).toBeOnTheScreen();
   });
@@ -100,7 +100,7 @@ describe('the score sheet', () => {
 
   it('clears the score just entered and returns to its player', async () => {
     await openSheet();
-    await pressLabel('4 strokes');
+    await pressLabel(/^4, /);
 
     await pressLabel('Clear');
 
@@ -111,17 +111,17 @@ describe('the score sheet', () => {
     addMockScore('round-2', 1, { strokes: 5 });
     await openSheet();
 
-    await pressLabel('4 strokes');
+    await pressLabel(/^4, /);
 
     expect(await screen.findByText('Everyone has a score')).toBeOnTheScreen();
-    expect(screen.queryByLabelText('6 strokes')).toBeNull();
+    expect(screen.queryByLabelText(/^6, /)).toBeNull();
   });
 
   it('undoes the replacement of a chosen score', async () => {
     addMockScore('round-2', 1, { strokes: 5 });
     await openSheet();
     await pressLabel('Sam Okafor: 5 strokes');
-    await pressLabel('7 strokes');
+    await pressLabel(/^7, /);
     await screen.findByLabelText('Sam Okafor: 7 strokes');
 
     await pressLabel('Undo');
@@ -137,7 +137,7 @@ describe('the score sheet', () => {
     const startMs = intervalMs * 1000;
 
     for (const timeStamp of [startMs, startMs + intervalMs])
-      await fireEventAsync.press(await screen.findByLabelText('4 strokes'), {
+      await fireEventAsync.press(await screen.findByLabelText(/^4, /), {
         timeStamp,
         nativeEvent: { pageX: 9, pageY: 9 },
       });
@@ -149,7 +149,7 @@ describe('the score sheet', () => {
   it('disables putts above the strokes', async () => {
     await openSheet(3);
 
-    await pressLabel('2 strokes');
+    await pressLabel(/^2, /);
 
     expect(getOption('Putts', '2')).toBeEnabled();
     expect(getOption('Putts', '3')).toBeDisabled();
@@ -182,7 +182,7 @@ describe('the score sheet', () => {
     await openSheet();
 
     expect(await screen.findByText('This card is closed')).toBeOnTheScreen();
-    expect(screen.queryByLabelText('4 strokes')).toBeNull();
+    expect(screen.queryByLabelText(/^4, /)).toBeNull();
   });
 
   it('says so when the phone cannot store a score', async () => {
@@ -195,7 +195,7 @@ describe('the score sheet', () => {
         : multiSet(pairs);
 
     await AsyncStorage.multiSet.withImplementation(failOutboxWrite, async () => {
-      await pressLabel('4 strokes');
+      await pressLabel(/^4, /);
 
       expect(await screen.findByText('That score was not saved')).toBeOnTheScreen();
       expect(screen.getByLabelText('You: no score')).toBeChecked();
@@ -207,7 +207,7 @@ describe('after the last score of a hole', () => {
   async function scoreLastPlayer() {
     addMockScore('round-2', 2, { strokes: 5 });
     await openSheet(2);
-    const strokesKey = await screen.findByLabelText('4 strokes');
+    const strokesKey = await screen.findByLabelText(/^4, /);
     // Storage, the mock server and `act` need these to run.
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
     await fireEventAsync.press(strokesKey);

@@ -8,7 +8,6 @@ interface StrokesKeyProps {
   /** The large text. Without it, the key shows only `caption`. */
   figure?: string;
   caption: string;
-  accessibilityLabel?: string;
   columnSpan?: number;
   isPar?: boolean;
   isSelected?: boolean;
@@ -25,7 +24,6 @@ const DOUBLE_TAP_INTERVAL_MS = 250;
 export default function StrokesKey({
   figure,
   caption,
-  accessibilityLabel = caption,
   columnSpan = 1,
   isPar = false,
   isSelected = false,
@@ -38,7 +36,7 @@ export default function StrokesKey({
   return (
     <View style={{ width: `${(100 * columnSpan) / COLUMN_COUNT}%` }}>
       <Touchable
-        aria-label={accessibilityLabel}
+        aria-label={figure === undefined ? caption : `${figure}, ${caption}`}
         isCurrent={isSelected}
         doubleTapIntervalMs={DOUBLE_TAP_INTERVAL_MS}
         onPress={onPress}

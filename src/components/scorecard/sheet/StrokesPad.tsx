@@ -3,8 +3,6 @@ import { range } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount } from '@/utils';
-
 import type { PlayerScore } from '../playerColumns';
 import { formatScoreName } from '../scoreWording';
 import StrokesKey, { KEY_HEIGHT, KEY_MARGIN } from './StrokesKey';
@@ -44,7 +42,6 @@ export default function StrokesPad({
         key={strokes}
         figure={String(strokes)}
         caption={formatScoreName(strokes, score.par)}
-        accessibilityLabel={formatCount(strokes, 'stroke')}
         isPar={strokes === score.par}
         isSelected={strokes === holedStrokes}
         onPress={() => onSelect(strokes)}
@@ -64,7 +61,6 @@ export default function StrokesPad({
             <StrokesKey
               figure="10+"
               caption="More"
-              accessibilityLabel="10 or more"
               isSelected={(holedStrokes ?? 0) >= MIN_HIGH_STROKES}
               onPress={togglePage}
             />

@@ -15,7 +15,7 @@ it('saves an edit before the deadline', async () => {
   await renderPastScorecard();
 
   await fireEventAsync.press(await screen.findByLabelText(/^Hole 18,/));
-  await fireEventAsync.press(await screen.findByLabelText('5 strokes'));
+  await fireEventAsync.press(await screen.findByLabelText(/^5, /));
 
   await waitFor(() => expect(getMockEntry('round-1', 18).strokes).toBe(5));
 });

@@ -7,6 +7,7 @@ import {
   addMockLiveFlight,
   liveFlightRecords,
 } from '../../../../dev/mock-server/handlers/liveFlights';
+import { listFlightRows } from '../../../../test/support/flightRows';
 import { setOffline } from '../../../../test/support/mockApi';
 import { renderStaffScreen, restartPhoneApp } from '../../../../test/support/renderApp';
 import { pressControl, pressTexts } from '../../../../test/support/userActions';
@@ -59,9 +60,11 @@ it('opens after a restart, and calls no flight on pace or late from old data', a
 
   expect(await screen.findByText('Last update 25 min ago')).toBeOnTheScreen();
   expect(screen.getByText('Offline and out of date')).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^1A on hole 1/).props.accessibilityLabel).toBe(
-    '1A on hole 1, No position, 0 min, Last seen 25 min ago',
-  );
+  expect(listFlightRows()).toContainEqual([
+    '1A · Hole 1',
+    'Last seen 25 min ago',
+    'No position, 0 min',
+  ]);
 });
 
 it("does not show yesterday's flights", async () => {

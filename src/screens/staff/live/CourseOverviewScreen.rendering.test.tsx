@@ -73,7 +73,7 @@ function listRenders() {
 it('mounts only the first rows of 60 flights', async () => {
   await renderSixtyFlights();
 
-  expect(screen.getAllByLabelText(/ on hole /)).toHaveLength(12);
+  expect(screen.getAllByText(/ · Hole /)).toHaveLength(12);
 });
 
 it("renders only a flight's marker when it moves", async () => {

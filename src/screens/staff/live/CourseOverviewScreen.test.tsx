@@ -8,11 +8,10 @@ import {
 import { addMockMessage } from '../../../../dev/mock-server/handlers/messages';
 import { delayRecords } from '../../../../dev/mock-server/handlers/startDelays';
 import { acknowledgementRecords } from '../../../../dev/mock-server/handlers/suspensions';
+import { listFlightRows } from '../../../../test/support/flightRows';
 import { failRoute, setOffline, stallRoute } from '../../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../../test/support/renderApp';
 import { pressTexts } from '../../../../test/support/userActions';
-
-const ROW_NAME = / on hole /;
 
 function addQueue() {
   const slowFlight = addMockLiveFlight({
@@ -34,18 +33,14 @@ async function renderOverview(options) {
   return services;
 }
 
-function listRowLabels() {
-  return screen.getAllByLabelText(ROW_NAME).map(({ props }) => props.accessibilityLabel);
-}
-
 it('says who causes a delay and who is only held up', async () => {
   addQueue();
 
   await renderOverview();
 
-  expect(listRowLabels()).toEqual([
-    '1A on hole 2, Behind, +9 min, Holding up 1 flight',
-    '1B on hole 1, Warning, +4 min, Held up by 1A',
+  expect(listFlightRows()).toEqual([
+    ['1A · Hole 2', 'Holding up 1 flight', 'Behind, +9 min'],
+    ['1B · Hole 1', 'Held up by 1A', 'Warning, +4 min'],
   ]);
 });
 
@@ -55,7 +50,7 @@ it('filters the list by status', async () => {
 
   await fireEventAsync.press(screen.getByLabelText('Warning: 1'));
 
-  expect(listRowLabels()).toEqual(['1B on hole 1, Warning, +4 min, Held up by 1A']);
+  expect(listFlightRows()).toEqual([['1B · Hole 1', 'Held up by 1A', 'Warning, +4 min']]);
 });
 
 it('opens the only flight that needs a marshal', async () => {
@@ -93,7 +88,7 @@ it('keeps the flights and gives their age while offline', async () => {
   await act(async () => setOffline());
 
   expect(screen.getByText('Last update just now')).toBeOnTheScreen();
-  expect(listRowLabels()).toHaveLength(2);
+  expect(listFlightRows()).toHaveLength(2);
 });
 
 it('keeps the text of a broadcast that fails', async () => {
