@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { listLinkedCourses, MS_PER_MINUTE, type Timestamp } from '@fairpace/domain';
 import { Injectable } from '@nestjs/common';
-import { compact, pick, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { compact, intersection, pick, sortBy, uniq, uniqBy } from 'es-toolkit';
 
 import { CoursesService } from '../courses/courses.service.ts';
 import { Database } from '../database/database.ts';
@@ -18,6 +18,19 @@ import type { SuspensionAcknowledgements, SuspensionRequest } from './suspension
 
 /** A group arrives at the tee or the practice green this long before its time. */
 const ARRIVAL_LEAD_TIME_MS = 20 * MS_PER_MINUTE;
+
+/** The flights and the playable courses that a suspension covers. */
+interface Recipients extends Pick<LiveFlights, 'flights' | 'utcOffsetMinutes'> {
+  courseIds: string[];
+}
+
+function selectRecipients(recipients: Recipients, courseIds: string[]): Recipients {
+  return {
+    ...recipients,
+    courseIds: intersection(recipients.courseIds, courseIds),
+    flights: recipients.flights.filter(({ courseId }) => courseIds.includes(courseId)),
+  };
+}
 
 /** The rest of the day's sheet would bury the groups that staff must reach. */
 function canBeOnCourse(
@@ -40,42 +53,52 @@ export class SuspensionsService {
   ) {}
 
   /** A repeated request returns its suspension, also after play has resumed. */
-  suspendPlay(
+  async suspendPlay(
     courseId: string,
     staffId: string,
     { id, reason, scope = 'club' }: SuspensionRequest,
   ): Promise<CourseSuspension> {
-    return this.database.runInTransaction(async () => {
-      const storedSuspension = await this.repository.findSuspension(courseId, id);
-      if (storedSuspension) return storedSuspension;
+    const storedSuspension = await this.repository.findSuspension(courseId, id);
+    if (storedSuspension) return storedSuspension;
 
-      const clubCourses = await this.courses.listClubCourses(courseId);
-      const courses = scope === 'club' ? clubCourses : listLinkedCourses(clubCourses, courseId);
-      const suspendedIds = await this.repository.insertSuspension(
-        { id, reason, startedAt: Date.now() },
-        courses.map((course) => course.id),
-      );
+    const clubCourses = await this.courses.listClubCourses(courseId);
+    const courses = scope === 'club' ? clubCourses : listLinkedCourses(clubCourses, courseId);
+    const courseIds = courses.map((course) => course.id);
+    const recipients = await this.getRecipients(courseId, courseIds);
+    const suspension = { id, reason, startedAt: Date.now(), endedAt: null };
+
+    await this.database.runInTransaction(async () => {
+      const suspendedIds = await this.repository.insertSuspension(suspension, courseIds);
       if (suspendedIds.includes(courseId)) {
-        const body = `Play is suspended: ${reason}`;
-        await this.announceChange(courseId, id, staffId, { id, body, template: 'play_suspended' });
-      }
-      // A concurrent request with the same id can have stored it.
-      const suspension = await this.repository.findSuspension(courseId, id);
-      if (!suspension)
+        const message = { id, body: `Play is suspended: ${reason}`, template: 'play_suspended' };
+        const suspendedRecipients = selectRecipients(recipients, suspendedIds);
+        await this.announceChange(courseId, staffId, suspension, suspendedRecipients, message);
+      } else if (!(await this.repository.findSuspension(courseId, id))) {
+        // Otherwise a concurrent request with the same id has stored it.
         throw new ApiError('already_suspended', `Course ${courseId} has an active suspension`);
-      return suspension;
+      }
     });
+    return this.getSuspension(courseId, id);
   }
 
-  resumePlay(courseId: string, staffId: string, suspensionId: string): Promise<CourseSuspension> {
-    return this.database.runInTransaction(async () => {
-      const { startedAt } = await this.getSuspension(courseId, suspensionId);
-      if (await this.repository.endSuspension(suspensionId, Math.max(startedAt, Date.now()))) {
-        const message = { id: randomUUID(), body: 'Play has resumed.', template: 'play_resumed' };
-        await this.announceChange(courseId, suspensionId, staffId, message);
-      }
-      return this.getSuspension(courseId, suspensionId);
+  async resumePlay(
+    courseId: string,
+    staffId: string,
+    suspensionId: string,
+  ): Promise<CourseSuspension> {
+    const suspension = await this.getSuspension(courseId, suspensionId);
+    const recipients = await this.getRecipients(
+      courseId,
+      await this.repository.listCourseIds(suspensionId),
+    );
+    const endedAt = Math.max(suspension.startedAt, Date.now());
+
+    await this.database.runInTransaction(async () => {
+      if (!(await this.repository.endSuspension(suspensionId, endedAt))) return;
+      const message = { id: randomUUID(), body: 'Play has resumed.', template: 'play_resumed' };
+      await this.announceChange(courseId, staffId, { ...suspension, endedAt }, recipients, message);
     });
+    return this.getSuspension(courseId, suspensionId);
   }
 
   async acknowledgeSuspension(
@@ -100,7 +123,10 @@ export class SuspensionsService {
     suspensionId: string,
   ): Promise<SuspensionAcknowledgements> {
     const { startedAt } = await this.getSuspension(courseId, suspensionId);
-    const { utcOffsetMinutes, ...recipients } = await this.getRecipients(courseId, suspensionId);
+    const { utcOffsetMinutes, ...recipients } = await this.getRecipients(
+      courseId,
+      await this.repository.listCourseIds(suspensionId),
+    );
     const flights = recipients.flights.filter((flight) => canBeOnCourse(flight, startedAt));
     const flightIds = flights.map((flight) => flight.id);
     const acknowledgedIds = await this.repository.listAcknowledgedFlightIds(
@@ -120,12 +146,8 @@ export class SuspensionsService {
     return suspension;
   }
 
-  /** The flights and the playable courses that a suspension covers. */
-  private async getRecipients(
-    courseId: string,
-    suspensionId: string,
-  ): Promise<Pick<LiveFlights, 'flights' | 'utcOffsetMinutes'> & { courseIds: string[] }> {
-    const coveredIds = await this.repository.listCourseIds(suspensionId);
+  /** Call it outside a transaction, where it shares the pace that is already calculated. */
+  private async getRecipients(courseId: string, coveredIds: string[]): Promise<Recipients> {
     const courseIds = (await this.courses.listClubCourses(courseId))
       .filter(({ id, isPlayable }) => isPlayable && coveredIds.includes(id))
       .map(({ id }) => id);
@@ -145,12 +167,11 @@ export class SuspensionsService {
   /** The message reaches a backgrounded app, whose socket is stale, through `POST /fixes`. */
   private async announceChange(
     courseId: string,
-    suspensionId: string,
     staffId: string,
+    suspension: CourseSuspension,
+    { flights, courseIds }: Recipients,
     message: BroadcastRequest & { template: string },
   ): Promise<void> {
-    const { flights, courseIds } = await this.getRecipients(courseId, suspensionId);
-    const suspension = await this.getSuspension(courseId, suspensionId);
     const { clubId } = await this.courses.getPublishedCourse(courseId);
     const eventIds = uniq(compact(flights.map((flight) => flight.eventId)));
     for (const id of courseIds)
