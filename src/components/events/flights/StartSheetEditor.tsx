@@ -94,7 +94,7 @@ export default function StartSheetEditor(props: StartSheetEditorProps): ReactEle
         <PaperCardsDialog
           course={event}
           eventId={event.id}
-          flightId={paperFlight.id}
+          flight={paperFlight}
           start={formatStart(paperFlight, event)}
           onDismiss={() => setPaperFlight(undefined)}
         />

@@ -1,8 +1,11 @@
 import { MAX_STROKES } from '@fairpace/domain';
+import { sortBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 
+import type { StartSheetFlight } from '@/api/generated';
 import { Dialog, Notice, QueryView, Skeleton, useToast } from '@/components/common';
 import { FormError, SwitchRow, useConfirmDiscard } from '@/components/forms';
+import { useUnsavedChangesGuard } from '@/hooks/common/useUnsavedChangesGuard';
 import { useFlightScorecard, useSavePaperCards } from '@/hooks/events/usePaperCards';
 import { formatCount, type NamedNines } from '@/utils';
 
@@ -17,7 +20,7 @@ import {
 
 interface PaperCardsDialogProps {
   eventId: string;
-  flightId: string;
+  flight: StartSheetFlight;
   course: NamedNines;
   /** "8:00, hole 1". */
   start: string;
@@ -26,24 +29,29 @@ interface PaperCardsDialogProps {
 
 export default function PaperCardsDialog({
   eventId,
-  flightId,
+  flight,
   course,
   start,
   onDismiss,
 }: PaperCardsDialogProps): ReactElement {
   const showToast = useToast();
   const confirmDiscard = useConfirmDiscard();
-  const query = useFlightScorecard(flightId);
-  const { mutate, isPending, error } = useSavePaperCards(eventId, flightId);
+  const query = useFlightScorecard(flight.id);
+  const { mutate, isPending, error } = useSavePaperCards(eventId, flight.id);
   const [typedTexts, setTypedTexts] = useState<CellTexts>({});
   const [areSigned, setAreSigned] = useState(true);
 
-  const cards = query.data?.players.filter(({ status }) => status === 'active') ?? [];
+  const activeCards = query.data?.players.filter(({ status }) => status === 'active') ?? [];
+  // The order of the printed flight card, which differs from that of the phone's columns.
+  const printedNames = flight.participants.map(({ name }) => name);
+  const cards = sortBy(activeCards, [({ name }) => printedNames.indexOf(name)]);
   const texts = { ...getSavedTexts(cards), ...typedTexts };
   const scores = listChangedScores(cards, typedTexts);
   const hasInvalidText = Object.values(typedTexts).some(
     (text) => parseCellText(text) === undefined,
   );
+  const isDirty = scores.length > 0 || hasInvalidText;
+  useUnsavedChangesGuard(isDirty);
 
   function saveCards(): void {
     const signedCards = cards.filter(
@@ -62,7 +70,7 @@ export default function PaperCardsDialog({
   }
 
   async function handleDismiss(): Promise<void> {
-    if ((scores.length === 0 && !hasInvalidText) || (await confirmDiscard())) onDismiss();
+    if (!isDirty || (await confirmDiscard())) onDismiss();
   }
 
   return (
