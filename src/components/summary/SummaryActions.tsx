@@ -14,7 +14,7 @@ interface SummaryActionsProps {
 
 export default function SummaryActions({ summary }: SummaryActionsProps): ReactElement {
   const navigation = useRootNavigation();
-  const { canResume, resumption } = useRoundResumption(summary);
+  const { canResume, isInPlay, resumption } = useRoundResumption(summary);
 
   // An effect, because the `Round` route of a reopened round exists only after the next render.
   useEffect(() => {
@@ -25,6 +25,15 @@ export default function SummaryActions({ summary }: SummaryActionsProps): ReactE
     <>
       <FormError error={resumption.error} />
       <Row wrap>
+        {isInPlay && !canResume && resumption.isIdle && (
+          <Button
+            label="Back to round"
+            variant="outlined"
+            size="large"
+            onPress={() => navigation.popTo('Round', { screen: 'Hole' })}
+            style={styles.button}
+          />
+        )}
         {(canResume || resumption.isPending) && (
           <Button
             label="Resume round"

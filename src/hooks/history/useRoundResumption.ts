@@ -10,6 +10,8 @@ import { useOptionalActiveFlight, useFlightActions } from '../activeFlight/useAc
 
 interface RoundResumption {
   canResume: boolean;
+  /** True for this phone's unfinished round, as after a partner has resumed it. */
+  isInPlay: boolean;
   resumption: UseMutationResult<void, unknown, void>;
 }
 
@@ -52,6 +54,7 @@ export function useRoundResumption({
   return {
     canResume:
       isCandidate && flight !== undefined && !isExpired && flight.event?.status !== 'closed',
+    isInPlay: isOpen && activeFlight.progress.status === 'playing',
     resumption,
   };
 }

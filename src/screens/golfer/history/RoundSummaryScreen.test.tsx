@@ -131,6 +131,16 @@ it("resumes today's round that is no longer open on this phone", async () => {
   await waitFor(() => expect(flightRecords.flight.progress.status).toBe('playing'));
 });
 
+it('leads back to a round that a partner has resumed', async () => {
+  finishFlight();
+  applyMockInputs([{ type: 'resume', at: Date.now() }]);
+  await renderSummary(trackFlight);
+
+  await fireEventAsync.press(await screen.findByLabelText('Back to round'));
+
+  expect(await screen.findByLabelText('Score')).toBeOnTheScreen();
+});
+
 it('does not offer to resume a round of an earlier day', async () => {
   finishFlight(Date.now() - 2 * MS_PER_DAY);
 
