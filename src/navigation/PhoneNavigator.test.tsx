@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { applyMockInputs } from '../../dev/mock-server/handlers/flights';
-import { addMockMessage } from '../../dev/mock-server/handlers/messages';
-import { createMockPastRound, pastRoundRecords } from '../../dev/mock-server/handlers/pastRounds';
+import { applyMockInputs } from '../../dev/mock-server/handlers/flights/flights';
+import { addMockMessage } from '../../dev/mock-server/handlers/duty/messages';
+import {
+  createMockPastRound,
+  pastRoundRecords,
+} from '../../dev/mock-server/handlers/history/pastRounds';
 import { failRoute, setOffline } from '../../test/support/mockApi';
 import { renderPhoneApp, renderRound, restartPhoneApp } from '../../test/support/renderApp';
 import { pressControl, pressTexts } from '../../test/support/userActions';

@@ -1,8 +1,8 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { applyMockInputs, flightRecords } from '../../dev/mock-server/handlers/flights';
-import { messageRecords } from '../../dev/mock-server/handlers/messages';
-import { addMockScore } from '../../dev/mock-server/handlers/scores';
+import { applyMockInputs, flightRecords } from '../../dev/mock-server/handlers/flights/flights';
+import { messageRecords } from '../../dev/mock-server/handlers/duty/messages';
+import { addMockScore } from '../../dev/mock-server/handlers/flights/scores';
 import { failRoute } from '../../test/support/mockApi';
 import { renderRound } from '../../test/support/renderApp';
 

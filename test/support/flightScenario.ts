@@ -5,10 +5,10 @@ import { createMessageActions } from '@/services/flight/actions/messageActions';
 import { createFlightActions } from '@/services/flight/actions/flightActions';
 import { useClockStore } from '@/stores/clockStore';
 
-import { MOCK_COURSE } from '../../dev/mock-server/handlers/courses';
-import { createMockFlight, flightRecords } from '../../dev/mock-server/handlers/flights';
-import { fixRecords } from '../../dev/mock-server/handlers/fixes';
-import { scoreRecords } from '../../dev/mock-server/handlers/scores';
+import { MOCK_COURSE } from '../../dev/mock-server/handlers/courses/courses';
+import { createMockFlight, flightRecords } from '../../dev/mock-server/handlers/flights/flights';
+import { fixRecords } from '../../dev/mock-server/handlers/flights/fixes';
+import { scoreRecords } from '../../dev/mock-server/handlers/flights/scores';
 import { setOffline } from './mockApi';
 import { createTestServices, restartProcess, signIn, trackFlight } from './testServices';
 

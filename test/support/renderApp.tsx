@@ -4,7 +4,7 @@ import App from '@/App';
 import ConsoleNavigator from '@/navigation/ConsoleNavigator';
 import PhoneNavigator from '@/navigation/PhoneNavigator';
 
-import { accountRecords, MOCK_CLUB } from '../../dev/mock-server/handlers/accounts';
+import { accountRecords, MOCK_CLUB } from '../../dev/mock-server/handlers/account/accounts';
 import { createTestServices, restartProcess, signIn, trackFlight } from './testServices';
 
 function createInitialLinking(routes) {

@@ -1,7 +1,7 @@
 import { applyScoreEdit, createScoreEntry } from '@fairpace/domain';
 
-import { MOCK_COURSE } from '../../dev/mock-server/handlers/courses';
-import { MOCK_CARD_DEFAULTS } from '../../dev/mock-server/handlers/scores';
+import { MOCK_COURSE } from '../../dev/mock-server/handlers/courses/courses';
+import { MOCK_CARD_DEFAULTS } from '../../dev/mock-server/handlers/flights/scores';
 
 /** A card whose `roundId` is `name`. `strokes` starts at hole 1; null leaves a hole unscored. */
 export function createPlayerCard(name, strokes = [], entryOverrides = {}) {

@@ -5,8 +5,8 @@ import { connectToApi } from '@/services/session/connectToApi';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { MOCK_API_URL } from '../../dev/mock-server/createHandler';
-import { accountRecords } from '../../dev/mock-server/handlers/accounts';
-import { flightRecords } from '../../dev/mock-server/handlers/flights';
+import { accountRecords } from '../../dev/mock-server/handlers/account/accounts';
+import { flightRecords } from '../../dev/mock-server/handlers/flights/flights';
 import { createFakeLinks } from '../fakes/fakeLinks';
 import { createFakeLocation } from '../fakes/fakeLocation';
 import FakeMapView from '../fakes/FakeMapView';

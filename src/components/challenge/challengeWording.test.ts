@@ -1,4 +1,4 @@
-import { createMockRankingRow } from '../../../dev/mock-server/handlers/rankings';
+import { createMockRankingRow } from '../../../dev/mock-server/handlers/events/rankings';
 import { formatChipLabel } from './challengeWording';
 
 const FAIRWAY = { format: 'fairway' };

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { marshallingRecords } from '../../../dev/mock-server/handlers/marshalling';
+import { marshallingRecords } from '../../../dev/mock-server/handlers/duty/marshalling';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderStaffScreen, restartPhoneApp } from '../../../test/support/renderApp';
 import { pressControl } from '../../../test/support/userActions';

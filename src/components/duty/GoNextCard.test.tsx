@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addMockLiveFlight } from '../../../dev/mock-server/handlers/liveFlights';
+import { addMockLiveFlight } from '../../../dev/mock-server/handlers/flights/liveFlights';
 import { renderStaffScreen } from '../../../test/support/renderApp';
 import { pressTexts } from '../../../test/support/userActions';
 

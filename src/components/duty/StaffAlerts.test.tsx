@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { marshallingRecords } from '../../../dev/mock-server/handlers/marshalling';
+import { marshallingRecords } from '../../../dev/mock-server/handlers/duty/marshalling';
 import { renderStaffScreen } from '../../../test/support/renderApp';
 import { pressControl } from '../../../test/support/userActions';
 

@@ -1,6 +1,6 @@
 import { movePoint } from '@fairpace/domain';
 
-import { MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
+import { MOCK_COURSE } from '../../../dev/mock-server/handlers/courses/courses';
 import { describeFlag } from './flagWording';
 
 // The hole runs north to a round green with a radius of 15 m.

@@ -4,7 +4,7 @@ import {
   addMockLiveFlight,
   getMockLiveFlights,
   liveFlightRecords,
-} from '../../../dev/mock-server/handlers/liveFlights';
+} from '../../../dev/mock-server/handlers/flights/liveFlights';
 import { resetRecords } from '../../../dev/mock-server/records';
 import { summarizeFlights, toMapFlights } from './flightSummaries';
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { marshallingRecords } from '../../../dev/mock-server/handlers/marshalling';
+import { marshallingRecords } from '../../../dev/mock-server/handlers/duty/marshalling';
 import { setOffline } from '../../../test/support/mockApi';
 import { renderRound } from '../../../test/support/renderApp';
 import { pressControl, pressTexts } from '../../../test/support/userActions';

@@ -1,6 +1,6 @@
 import { MS_PER_MINUTE } from '@fairpace/domain';
 
-import { createMockFlight } from '../../../dev/mock-server/handlers/flights';
+import { createMockFlight } from '../../../dev/mock-server/handlers/flights/flights';
 import { describePace, getPaceFigure } from './paceWording';
 
 const NOW = Date.parse('2026-06-12T09:40:00Z');

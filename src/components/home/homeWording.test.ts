@@ -1,4 +1,4 @@
-import { createMockPastRound } from '../../../dev/mock-server/handlers/pastRounds';
+import { createMockPastRound } from '../../../dev/mock-server/handlers/history/pastRounds';
 import {
   describeActiveFlight,
   describePastRound,

@@ -1,7 +1,7 @@
 import {
   createMockEntryPreview,
   createMockFlightPreview,
-} from '../../../dev/mock-server/handlers/joining';
+} from '../../../dev/mock-server/handlers/flights/joining';
 import { getJoinOptions } from './joinOptions';
 
 const USER = { displayName: 'Zoë Moreau', email: 'zoe@example.com', isEmailVerified: true };

@@ -1,8 +1,8 @@
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { act, screen } from '@testing-library/react-native';
 
-import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/accounts';
-import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
+import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/account/accounts';
+import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses/courses';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderConsole, renderPhoneApp, renderStaffScreen } from '../../../test/support/renderApp';
 import { pressControl } from '../../../test/support/userActions';

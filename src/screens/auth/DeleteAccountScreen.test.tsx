@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { MOCK_API_URL } from '../../../dev/mock-server/createHandler';
-import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/accounts';
+import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/account/accounts';
 import { mockServer } from '../../../dev/mock-server/server';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderRound } from '../../../test/support/renderApp';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { courseRecords } from '../../../dev/mock-server/handlers/courses';
-import { staffRecords } from '../../../dev/mock-server/handlers/staff';
+import { courseRecords } from '../../../dev/mock-server/handlers/courses/courses';
+import { staffRecords } from '../../../dev/mock-server/handlers/account/staff';
 import { createFakeLinks } from '../../../test/fakes/fakeLinks';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderPhoneApp } from '../../../test/support/renderApp';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { accountRecords } from '../../../dev/mock-server/handlers/accounts';
+import { accountRecords } from '../../../dev/mock-server/handlers/account/accounts';
 import { createFakeBrowser } from '../../../test/fakes/fakeBrowser';
 import { createFakeLinks } from '../../../test/fakes/fakeLinks';
 import { failRoute } from '../../../test/support/mockApi';

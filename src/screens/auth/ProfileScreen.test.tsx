@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { createFlightActions } from '@/services/flight/actions/flightActions';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
-import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/accounts';
-import { courseRecords } from '../../../dev/mock-server/handlers/courses';
-import { getMockScorecard } from '../../../dev/mock-server/handlers/scores';
+import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/account/accounts';
+import { courseRecords } from '../../../dev/mock-server/handlers/courses/courses';
+import { getMockScorecard } from '../../../dev/mock-server/handlers/flights/scores';
 import { failRoute, setOffline } from '../../../test/support/mockApi';
 import { renderPhoneApp } from '../../../test/support/renderApp';
 import { trackFlight } from '../../../test/support/testServices';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { accountRecords } from '../../../dev/mock-server/handlers/accounts';
+import { accountRecords } from '../../../dev/mock-server/handlers/account/accounts';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderPhoneApp } from '../../../test/support/renderApp';
 import { fillFields, pressControl } from '../../../test/support/userActions';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { updateMockEvent } from '../../../dev/mock-server/handlers/events';
-import { addMockLeaderboardRow } from '../../../dev/mock-server/handlers/leaderboards';
+import { updateMockEvent } from '../../../dev/mock-server/handlers/events/events';
+import { addMockLeaderboardRow } from '../../../dev/mock-server/handlers/events/leaderboards';
 import { createFakeBrowser } from '../../../test/fakes/fakeBrowser';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderConsole } from '../../../test/support/renderApp';

@@ -1,13 +1,13 @@
 import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
-import { eventRecords, updateMockEvent } from '../../../dev/mock-server/handlers/events';
+import { eventRecords, updateMockEvent } from '../../../dev/mock-server/handlers/events/events';
 import {
   addMockLeaderboardRow,
   leaderboardRecords,
-} from '../../../dev/mock-server/handlers/leaderboards';
-import { addMockLiveFlight } from '../../../dev/mock-server/handlers/liveFlights';
-import { addMockMessage } from '../../../dev/mock-server/handlers/messages';
-import { addMockEventFlight } from '../../../dev/mock-server/handlers/startSheets';
+} from '../../../dev/mock-server/handlers/events/leaderboards';
+import { addMockLiveFlight } from '../../../dev/mock-server/handlers/flights/liveFlights';
+import { addMockMessage } from '../../../dev/mock-server/handlers/duty/messages';
+import { addMockEventFlight } from '../../../dev/mock-server/handlers/events/startSheets';
 import { renderEvent } from '../../../test/support/events';
 import { failRoute } from '../../../test/support/mockApi';
 import { fillFields, pressControl } from '../../../test/support/userActions';

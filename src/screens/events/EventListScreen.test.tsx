@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { FlatList } from 'react-native';
 
-import { createMockEvent, eventRecords } from '../../../dev/mock-server/handlers/events';
+import { createMockEvent, eventRecords } from '../../../dev/mock-server/handlers/events/events';
 import { failRoute } from '../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../test/support/renderApp';
 import { fillFields, pressControl } from '../../../test/support/userActions';

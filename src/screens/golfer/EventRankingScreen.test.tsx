@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { createMockRankingRow, rankingRecords } from '../../../dev/mock-server/handlers/rankings';
+import {
+  createMockRankingRow,
+  rankingRecords,
+} from '../../../dev/mock-server/handlers/events/rankings';
 import { renderPhoneApp } from '../../../test/support/renderApp';
 
 async function renderField({ playerCount, ownPosition }) {

@@ -4,13 +4,13 @@ import { FlatList } from 'react-native';
 
 import { createFlightActions } from '@/services/flight/actions/flightActions';
 
-import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/accounts';
-import { applyMockInputs } from '../../../dev/mock-server/handlers/flights';
+import { accountRecords, MOCK_CLUB } from '../../../dev/mock-server/handlers/account/accounts';
+import { applyMockInputs } from '../../../dev/mock-server/handlers/flights/flights';
 import {
   createMockPastRound,
   pastRoundRecords,
-} from '../../../dev/mock-server/handlers/pastRounds';
-import { addMockScore, getMockScorecard } from '../../../dev/mock-server/handlers/scores';
+} from '../../../dev/mock-server/handlers/history/pastRounds';
+import { addMockScore, getMockScorecard } from '../../../dev/mock-server/handlers/flights/scores';
 import { failRoute, setOffline } from '../../../test/support/mockApi';
 import { renderPhoneApp, restartPhoneApp } from '../../../test/support/renderApp';
 import { trackFlight } from '../../../test/support/testServices';

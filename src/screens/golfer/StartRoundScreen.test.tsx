@@ -4,13 +4,13 @@ import { Platform } from 'react-native';
 import { http } from 'msw';
 
 import { createErrorResponse, MOCK_API_URL } from '../../../dev/mock-server/createHandler';
-import { MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
-import { flightRecords } from '../../../dev/mock-server/handlers/flights';
+import { MOCK_COURSE } from '../../../dev/mock-server/handlers/courses/courses';
+import { flightRecords } from '../../../dev/mock-server/handlers/flights/flights';
 import {
   createMockEntryPreview,
   createMockFlightPreview,
   joiningRecords,
-} from '../../../dev/mock-server/handlers/joining';
+} from '../../../dev/mock-server/handlers/flights/joining';
 import { mockServer } from '../../../dev/mock-server/server';
 import { createFakeLocation } from '../../../test/fakes/fakeLocation';
 import { setOffline } from '../../../test/support/mockApi';

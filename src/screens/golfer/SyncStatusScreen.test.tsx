@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createFlightActions } from '@/services/flight/actions/flightActions';
 
-import { getMockScorecard } from '../../../dev/mock-server/handlers/scores';
+import { getMockScorecard } from '../../../dev/mock-server/handlers/flights/scores';
 import { mockServer } from '../../../dev/mock-server/server';
 import { failRoute, setOffline } from '../../../test/support/mockApi';
 import { renderPhoneApp } from '../../../test/support/renderApp';

@@ -3,9 +3,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { useSessionStore } from '@/stores/sessionStore';
 
-import { accountRecords } from '../../../dev/mock-server/handlers/accounts';
-import { bookingRecords, createMockTeeTime } from '../../../dev/mock-server/handlers/bookings';
-import { flightRecords } from '../../../dev/mock-server/handlers/flights';
+import { accountRecords } from '../../../dev/mock-server/handlers/account/accounts';
+import {
+  bookingRecords,
+  createMockTeeTime,
+} from '../../../dev/mock-server/handlers/teeSheet/bookings';
+import { flightRecords } from '../../../dev/mock-server/handlers/flights/flights';
 import { createFakeLinks } from '../../../test/fakes/fakeLinks';
 import { renderConsole, renderPhoneApp } from '../../../test/support/renderApp';
 import { fillFields, pressControl, pressTexts } from '../../../test/support/userActions';

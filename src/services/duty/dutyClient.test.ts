@@ -7,7 +7,7 @@ import * as TaskManager from 'expo-task-manager';
 import { usePendingRouteStore } from '@/stores/pendingRouteStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
-import { marshallingRecords } from '../../../dev/mock-server/handlers/marshalling';
+import { marshallingRecords } from '../../../dev/mock-server/handlers/duty/marshalling';
 import { failRoute, setOffline } from '../../../test/support/mockApi';
 import { advanceClock, HOLES } from '../../../test/support/flightScenario';
 import { createTestServices, signIn } from '../../../test/support/testServices';

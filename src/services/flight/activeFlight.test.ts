@@ -1,7 +1,7 @@
 import { movePoint } from '@fairpace/domain';
 
-import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
-import { flightRecords } from '../../../dev/mock-server/handlers/flights';
+import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses/courses';
+import { flightRecords } from '../../../dev/mock-server/handlers/flights/flights';
 import { HOLES, playHole, startPhone } from '../../../test/support/flightScenario';
 import { createActiveFlight } from './activeFlight';
 

@@ -5,14 +5,14 @@ import { http, HttpResponse } from 'msw';
 
 import { LIVE_REFETCH_INTERVAL_MS } from '@/api/queryClient';
 
-import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses';
-import { flagRecords } from '../../../dev/mock-server/handlers/flags';
+import { courseRecords, MOCK_COURSE } from '../../../dev/mock-server/handlers/courses/courses';
+import { flagRecords } from '../../../dev/mock-server/handlers/courses/flags';
 import {
   applyMockInputs,
   createMockFlight,
   flightRecords,
-} from '../../../dev/mock-server/handlers/flights';
-import { addMockScore, getMockEntry } from '../../../dev/mock-server/handlers/scores';
+} from '../../../dev/mock-server/handlers/flights/flights';
+import { addMockScore, getMockEntry } from '../../../dev/mock-server/handlers/flights/scores';
 import { mockServer } from '../../../dev/mock-server/server';
 import { failRoute, setOffline } from '../../../test/support/mockApi';
 import {

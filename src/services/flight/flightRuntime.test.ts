@@ -1,5 +1,5 @@
 import { createTestServices } from '../../../test/support/testServices';
-import { accountRecords } from '../../../dev/mock-server/handlers/accounts';
+import { accountRecords } from '../../../dev/mock-server/handlers/account/accounts';
 
 it('starts no client after it has stopped', async () => {
   const { session, flightRuntime } = createTestServices();

@@ -6,11 +6,11 @@ import { http, HttpResponse } from 'msw';
 
 import { getSessionUserId } from '@/stores/sessionStore';
 
-import { accountRecords } from '../../../dev/mock-server/handlers/accounts';
-import { applyMockInputs, flightRecords } from '../../../dev/mock-server/handlers/flights';
-import { marshallingRecords } from '../../../dev/mock-server/handlers/marshalling';
-import { addMockMessage, messageRecords } from '../../../dev/mock-server/handlers/messages';
-import { addMockScore, getMockEntry } from '../../../dev/mock-server/handlers/scores';
+import { accountRecords } from '../../../dev/mock-server/handlers/account/accounts';
+import { applyMockInputs, flightRecords } from '../../../dev/mock-server/handlers/flights/flights';
+import { marshallingRecords } from '../../../dev/mock-server/handlers/duty/marshalling';
+import { addMockMessage, messageRecords } from '../../../dev/mock-server/handlers/duty/messages';
+import { addMockScore, getMockEntry } from '../../../dev/mock-server/handlers/flights/scores';
 import { mockServer } from '../../../dev/mock-server/server';
 import { failRoute, setOffline } from '../../../test/support/mockApi';
 import {

@@ -3,11 +3,11 @@ import { omit } from 'es-toolkit';
 
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
-import { courseRecords } from '../../../dev/mock-server/handlers/courses';
-import { flagRecords } from '../../../dev/mock-server/handlers/flags';
-import { createMockFlight, flightRecords } from '../../../dev/mock-server/handlers/flights';
-import { addMockMessage, messageRecords } from '../../../dev/mock-server/handlers/messages';
-import { getMockScorecard } from '../../../dev/mock-server/handlers/scores';
+import { courseRecords } from '../../../dev/mock-server/handlers/courses/courses';
+import { flagRecords } from '../../../dev/mock-server/handlers/courses/flags';
+import { createMockFlight, flightRecords } from '../../../dev/mock-server/handlers/flights/flights';
+import { addMockMessage, messageRecords } from '../../../dev/mock-server/handlers/duty/messages';
+import { getMockScorecard } from '../../../dev/mock-server/handlers/flights/scores';
 import STORED_VALUES from '../../../test/fixtures/storage-1.1.1.json';
 import {
   HOLES,

@@ -1,6 +1,6 @@
-import { flightRecords } from '../../../dev/mock-server/handlers/flights';
-import { messageRecords } from '../../../dev/mock-server/handlers/messages';
-import { addMockGroup } from '../../../dev/mock-server/handlers/teeSheet';
+import { flightRecords } from '../../../dev/mock-server/handlers/flights/flights';
+import { messageRecords } from '../../../dev/mock-server/handlers/duty/messages';
+import { addMockGroup } from '../../../dev/mock-server/handlers/teeSheet/teeSheet';
 import RELEASE_2_0_VALUES from '../../../test/fixtures/storage-2.0.0.json';
 import RELEASE_2_1_VALUES from '../../../test/fixtures/storage-2.1.0.json';
 import RELEASE_2_2_VALUES from '../../../test/fixtures/storage-2.2.0.json';

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { MOCK_API_URL } from '../../../dev/mock-server/createHandler';
-import { accountRecords } from '../../../dev/mock-server/handlers/accounts';
+import { accountRecords } from '../../../dev/mock-server/handlers/account/accounts';
 import { createFakeTokenStorage } from '../../../test/fakes/fakeTokenStorage';
 import { failRoute, setOffline } from '../../../test/support/mockApi';
 import { listStoredUserIds } from '../storage/storage';

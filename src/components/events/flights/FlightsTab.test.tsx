@@ -3,11 +3,11 @@ import { screen } from '@testing-library/react-native';
 import {
   addMockParticipant,
   participantRecords,
-} from '../../../../dev/mock-server/handlers/participants';
+} from '../../../../dev/mock-server/handlers/events/participants';
 import {
   addMockEventFlight,
   startSheetRecords,
-} from '../../../../dev/mock-server/handlers/startSheets';
+} from '../../../../dev/mock-server/handlers/events/startSheets';
 import { createFakeBrowser } from '../../../../test/fakes/fakeBrowser';
 import { renderEvent } from '../../../../test/support/events';
 import { fillFields, pressControl, pressTexts } from '../../../../test/support/userActions';

@@ -1,4 +1,4 @@
-import { MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses';
+import { MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses/courses';
 import { previewDraw } from './drawPreview';
 
 function previewPlayers(playerCount, overrides) {

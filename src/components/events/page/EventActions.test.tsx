@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { eventRecords, updateMockEvent } from '../../../../dev/mock-server/handlers/events';
-import { addMockLeaderboardRow } from '../../../../dev/mock-server/handlers/leaderboards';
+import { eventRecords, updateMockEvent } from '../../../../dev/mock-server/handlers/events/events';
+import { addMockLeaderboardRow } from '../../../../dev/mock-server/handlers/events/leaderboards';
 import { createFakeBrowser } from '../../../../test/fakes/fakeBrowser';
 import { renderEvent } from '../../../../test/support/events';
 import { pressControl, pressTexts } from '../../../../test/support/userActions';

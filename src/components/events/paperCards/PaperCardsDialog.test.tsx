@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { eventRecords } from '../../../../dev/mock-server/handlers/events';
-import { addMockParticipant } from '../../../../dev/mock-server/handlers/participants';
-import { addMockEventFlight } from '../../../../dev/mock-server/handlers/startSheets';
+import { eventRecords } from '../../../../dev/mock-server/handlers/events/events';
+import { addMockParticipant } from '../../../../dev/mock-server/handlers/events/participants';
+import { addMockEventFlight } from '../../../../dev/mock-server/handlers/events/startSheets';
 import { createFakeBrowser } from '../../../../test/fakes/fakeBrowser';
 import { renderEvent } from '../../../../test/support/events';
 import { fillFields, pressControl, pressTexts } from '../../../../test/support/userActions';

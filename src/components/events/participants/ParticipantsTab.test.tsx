@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { updateMockEvent } from '../../../../dev/mock-server/handlers/events';
+import { updateMockEvent } from '../../../../dev/mock-server/handlers/events/events';
 import {
   addMockParticipant,
   participantRecords,
-} from '../../../../dev/mock-server/handlers/participants';
-import { addMockEventFlight } from '../../../../dev/mock-server/handlers/startSheets';
+} from '../../../../dev/mock-server/handlers/events/participants';
+import { addMockEventFlight } from '../../../../dev/mock-server/handlers/events/startSheets';
 import { renderEvent } from '../../../../test/support/events';
 import { fillFields, pressControl, pressTexts } from '../../../../test/support/userActions';
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addMockParticipant } from '../../../../dev/mock-server/handlers/participants';
-import { startListRecords } from '../../../../dev/mock-server/handlers/startLists';
+import { addMockParticipant } from '../../../../dev/mock-server/handlers/events/participants';
+import { startListRecords } from '../../../../dev/mock-server/handlers/events/startLists';
 import { renderEvent } from '../../../../test/support/events';
 import { failRoute } from '../../../../test/support/mockApi';
 import { pressControl } from '../../../../test/support/userActions';

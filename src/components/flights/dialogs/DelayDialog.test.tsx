@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { addMockLiveFlight } from '../../../../dev/mock-server/handlers/liveFlights';
-import { addMockDelay, delayRecords } from '../../../../dev/mock-server/handlers/startDelays';
+import { addMockLiveFlight } from '../../../../dev/mock-server/handlers/flights/liveFlights';
+import {
+  addMockDelay,
+  delayRecords,
+} from '../../../../dev/mock-server/handlers/teeSheet/startDelays';
 import { renderStaffScreen } from '../../../../test/support/renderApp';
 import { pressTexts } from '../../../../test/support/userActions';
 

@@ -1,7 +1,7 @@
 import {
   addMockLiveFlight,
   getMockLiveFlights,
-} from '../../../../dev/mock-server/handlers/liveFlights';
+} from '../../../../dev/mock-server/handlers/flights/liveFlights';
 import { resetRecords } from '../../../../dev/mock-server/records';
 import { summarizeFlights } from '../flightSummaries';
 import { getFlightFilter } from './flightFilters';

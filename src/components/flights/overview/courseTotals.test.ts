@@ -1,11 +1,11 @@
 import { MS_PER_MINUTE } from '@fairpace/domain';
 
-import { MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses';
+import { MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses/courses';
 import {
   addMockDelaySection,
   addMockLiveFlight,
   getMockLiveFlights,
-} from '../../../../dev/mock-server/handlers/liveFlights';
+} from '../../../../dev/mock-server/handlers/flights/liveFlights';
 import { resetRecords } from '../../../../dev/mock-server/records';
 import { summarizeSections } from '../delays/sectionSummaries';
 import { summarizeFlights } from '../flightSummaries';

@@ -3,12 +3,12 @@ import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/r
 import { http } from 'msw';
 
 import { MOCK_API_URL } from '../../../../dev/mock-server/createHandler';
-import { applyMockInputs } from '../../../../dev/mock-server/handlers/flights';
+import { applyMockInputs } from '../../../../dev/mock-server/handlers/flights/flights';
 import {
   addMockScore,
   getMockEntry,
   scoreRecords,
-} from '../../../../dev/mock-server/handlers/scores';
+} from '../../../../dev/mock-server/handlers/flights/scores';
 import { mockServer } from '../../../../dev/mock-server/server';
 import { renderRound } from '../../../../test/support/renderApp';
 

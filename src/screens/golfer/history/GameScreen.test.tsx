@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { pastRoundRecords } from '../../../../dev/mock-server/handlers/pastRounds';
+import { pastRoundRecords } from '../../../../dev/mock-server/handlers/history/pastRounds';
 import { renderPhoneApp } from '../../../../test/support/renderApp';
 import { pressControl } from '../../../../test/support/userActions';
 

@@ -1,8 +1,8 @@
 import { MS_PER_HOUR } from '@fairpace/domain';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { roundSummaryRecords } from '../../../../dev/mock-server/handlers/roundSummaries';
-import { getMockEntry, scoreRecords } from '../../../../dev/mock-server/handlers/scores';
+import { roundSummaryRecords } from '../../../../dev/mock-server/handlers/history/roundSummaries';
+import { getMockEntry, scoreRecords } from '../../../../dev/mock-server/handlers/flights/scores';
 import { failRoute } from '../../../../test/support/mockApi';
 import { renderPhoneApp } from '../../../../test/support/renderApp';
 

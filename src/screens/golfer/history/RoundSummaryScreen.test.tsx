@@ -6,10 +6,16 @@ import { Share } from 'react-native';
 import { createFlightActions } from '@/services/flight/actions/flightActions';
 import { addPendingRoute } from '@/stores/pendingRouteStore';
 
-import { dayReviewRecords } from '../../../../dev/mock-server/handlers/dayReview';
-import { applyMockInputs, flightRecords } from '../../../../dev/mock-server/handlers/flights';
-import { roundSummaryRecords } from '../../../../dev/mock-server/handlers/roundSummaries';
-import { addMockScore, getMockScorecard } from '../../../../dev/mock-server/handlers/scores';
+import { dayReviewRecords } from '../../../../dev/mock-server/handlers/statistics/dayReview';
+import {
+  applyMockInputs,
+  flightRecords,
+} from '../../../../dev/mock-server/handlers/flights/flights';
+import { roundSummaryRecords } from '../../../../dev/mock-server/handlers/history/roundSummaries';
+import {
+  addMockScore,
+  getMockScorecard,
+} from '../../../../dev/mock-server/handlers/flights/scores';
 import { setOffline } from '../../../../test/support/mockApi';
 import { renderPhoneApp, restartPhoneApp } from '../../../../test/support/renderApp';
 import { trackFlight } from '../../../../test/support/testServices';

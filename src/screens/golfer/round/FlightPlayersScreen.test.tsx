@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { flightRecords } from '../../../../dev/mock-server/handlers/flights';
+import { flightRecords } from '../../../../dev/mock-server/handlers/flights/flights';
 import { failRoute } from '../../../../test/support/mockApi';
 import { renderRound } from '../../../../test/support/renderApp';
 import { addGuest, fillFields, pressControl } from '../../../../test/support/userActions';

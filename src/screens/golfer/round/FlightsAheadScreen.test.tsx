@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { courseRecords, MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses';
-import { applyMockInputs, flightRecords } from '../../../../dev/mock-server/handlers/flights';
+import { courseRecords, MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses/courses';
+import {
+  applyMockInputs,
+  flightRecords,
+} from '../../../../dev/mock-server/handlers/flights/flights';
 import { failRoute } from '../../../../test/support/mockApi';
 import { renderRound } from '../../../../test/support/renderApp';
 

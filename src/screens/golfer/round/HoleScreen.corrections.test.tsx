@@ -1,12 +1,12 @@
 import { findPointAlongLine, MS_PER_HOUR, MS_PER_MINUTE } from '@fairpace/domain';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses';
+import { MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses/courses';
 import {
   applyMockInputs,
   createMockFlight,
   flightRecords,
-} from '../../../../dev/mock-server/handlers/flights';
+} from '../../../../dev/mock-server/handlers/flights/flights';
 import { createFakeNotifications } from '../../../../test/fakes/fakeNotifications';
 import { renderRound } from '../../../../test/support/renderApp';
 import { pressControl, pressTexts } from '../../../../test/support/userActions';

@@ -6,9 +6,9 @@ import { Text } from '@/components/common';
 import { setDistanceUnit } from '@/hooks/account/usePreferences';
 import NativeMapView from '@/services/map/phone/NativeMapView';
 
-import { MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses';
-import { fixRecords } from '../../../../dev/mock-server/handlers/fixes';
-import { applyMockInputs } from '../../../../dev/mock-server/handlers/flights';
+import { MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses/courses';
+import { fixRecords } from '../../../../dev/mock-server/handlers/flights/fixes';
+import { applyMockInputs } from '../../../../dev/mock-server/handlers/flights/flights';
 import { renderRound } from '../../../../test/support/renderApp';
 
 jest.mock('react-native-maps', () =>

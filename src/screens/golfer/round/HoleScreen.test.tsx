@@ -5,10 +5,13 @@ import { useEffect } from 'react';
 
 import { setDistanceUnit } from '@/hooks/account/usePreferences';
 
-import { courseRecords, MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses';
-import { flagRecords } from '../../../../dev/mock-server/handlers/flags';
-import { applyMockInputs, flightRecords } from '../../../../dev/mock-server/handlers/flights';
-import { addMockMessage } from '../../../../dev/mock-server/handlers/messages';
+import { courseRecords, MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses/courses';
+import { flagRecords } from '../../../../dev/mock-server/handlers/courses/flags';
+import {
+  applyMockInputs,
+  flightRecords,
+} from '../../../../dev/mock-server/handlers/flights/flights';
+import { addMockMessage } from '../../../../dev/mock-server/handlers/duty/messages';
 import { renderRound } from '../../../../test/support/renderApp';
 import { pressControl } from '../../../../test/support/userActions';
 

@@ -1,12 +1,12 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
-import { flightRecords } from '../../../../dev/mock-server/handlers/flights';
-import { pastRoundRecords } from '../../../../dev/mock-server/handlers/pastRounds';
+import { flightRecords } from '../../../../dev/mock-server/handlers/flights/flights';
+import { pastRoundRecords } from '../../../../dev/mock-server/handlers/history/pastRounds';
 import {
   createMockRankingRow,
   rankingRecords,
-} from '../../../../dev/mock-server/handlers/rankings';
-import { addMockScore } from '../../../../dev/mock-server/handlers/scores';
+} from '../../../../dev/mock-server/handlers/events/rankings';
+import { addMockScore } from '../../../../dev/mock-server/handlers/flights/scores';
 import { failRoute } from '../../../../test/support/mockApi';
 import { renderRound } from '../../../../test/support/renderApp';
 

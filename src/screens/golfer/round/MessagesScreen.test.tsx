@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { Linking } from 'react-native';
 
-import { courseRecords, MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses';
-import { applyMockInputs } from '../../../../dev/mock-server/handlers/flights';
-import { addMockMessage, messageRecords } from '../../../../dev/mock-server/handlers/messages';
+import { courseRecords, MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses/courses';
+import { applyMockInputs } from '../../../../dev/mock-server/handlers/flights/flights';
+import { addMockMessage, messageRecords } from '../../../../dev/mock-server/handlers/duty/messages';
 import { setOffline } from '../../../../test/support/mockApi';
 import { renderRound } from '../../../../test/support/renderApp';
 import { pressControl } from '../../../../test/support/userActions';

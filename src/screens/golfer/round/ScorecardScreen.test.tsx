@@ -3,8 +3,8 @@ import { act, fireEventAsync, screen, within } from '@testing-library/react-nati
 
 import { setDistanceUnit } from '@/hooks/account/usePreferences';
 
-import { flightRecords } from '../../../../dev/mock-server/handlers/flights';
-import { addMockScore, scoreRecords } from '../../../../dev/mock-server/handlers/scores';
+import { flightRecords } from '../../../../dev/mock-server/handlers/flights/flights';
+import { addMockScore, scoreRecords } from '../../../../dev/mock-server/handlers/flights/scores';
 import { failRoute, setOffline } from '../../../../test/support/mockApi';
 import { renderRound } from '../../../../test/support/renderApp';
 import { pressTexts } from '../../../../test/support/userActions';

@@ -4,7 +4,7 @@ import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-
 import {
   addMockDelaySection,
   liveFlightRecords,
-} from '../../../../dev/mock-server/handlers/liveFlights';
+} from '../../../../dev/mock-server/handlers/flights/liveFlights';
 import { renderStaffScreen } from '../../../../test/support/renderApp';
 import { pressTexts } from '../../../../test/support/userActions';
 

@@ -6,7 +6,7 @@ import {
   addMockDelaySection,
   addMockLiveFlight,
   liveFlightRecords,
-} from '../../../../dev/mock-server/handlers/liveFlights';
+} from '../../../../dev/mock-server/handlers/flights/liveFlights';
 import { listFlightRows } from '../../../../test/support/flightRows';
 import { setOffline } from '../../../../test/support/mockApi';
 import { renderStaffScreen, restartPhoneApp } from '../../../../test/support/renderApp';

@@ -10,8 +10,8 @@ import Text from '@/components/common/Text';
 import MarkerContent from '@/services/map/MarkerContent';
 import SvgMapView from '@/services/map/svg/SvgMapView';
 
-import { MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses';
-import { addMockLiveFlight } from '../../../../dev/mock-server/handlers/liveFlights';
+import { MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses/courses';
+import { addMockLiveFlight } from '../../../../dev/mock-server/handlers/flights/liveFlights';
 import { renderStaffScreen } from '../../../../test/support/renderApp';
 
 function mockRenderSpy(modulePath) {

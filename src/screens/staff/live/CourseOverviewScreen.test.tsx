@@ -4,10 +4,10 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import {
   addMockLiveFlight,
   liveFlightRecords,
-} from '../../../../dev/mock-server/handlers/liveFlights';
-import { addMockMessage } from '../../../../dev/mock-server/handlers/messages';
-import { delayRecords } from '../../../../dev/mock-server/handlers/startDelays';
-import { acknowledgementRecords } from '../../../../dev/mock-server/handlers/suspensions';
+} from '../../../../dev/mock-server/handlers/flights/liveFlights';
+import { addMockMessage } from '../../../../dev/mock-server/handlers/duty/messages';
+import { delayRecords } from '../../../../dev/mock-server/handlers/teeSheet/startDelays';
+import { acknowledgementRecords } from '../../../../dev/mock-server/handlers/duty/suspensions';
 import { listFlightRows } from '../../../../test/support/flightRows';
 import { failRoute, setOffline, stallRoute } from '../../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../../test/support/renderApp';

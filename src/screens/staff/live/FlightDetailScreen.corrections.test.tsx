@@ -1,8 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { correctionRecords } from '../../../../dev/mock-server/handlers/flightCorrections';
-import { flightRecords } from '../../../../dev/mock-server/handlers/flights';
-import { addMockLiveFlight } from '../../../../dev/mock-server/handlers/liveFlights';
+import { correctionRecords } from '../../../../dev/mock-server/handlers/flights/flightCorrections';
+import { flightRecords } from '../../../../dev/mock-server/handlers/flights/flights';
+import { addMockLiveFlight } from '../../../../dev/mock-server/handlers/flights/liveFlights';
 import { failRoute } from '../../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../../test/support/renderApp';
 import { fillFields, pressTexts } from '../../../../test/support/userActions';

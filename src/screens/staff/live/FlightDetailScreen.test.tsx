@@ -1,12 +1,15 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
-import { flightRecords, applyMockInputs } from '../../../../dev/mock-server/handlers/flights';
+import {
+  flightRecords,
+  applyMockInputs,
+} from '../../../../dev/mock-server/handlers/flights/flights';
 import {
   addMockLiveFlight,
   liveFlightRecords,
-} from '../../../../dev/mock-server/handlers/liveFlights';
-import { addMockMessage, messageRecords } from '../../../../dev/mock-server/handlers/messages';
+} from '../../../../dev/mock-server/handlers/flights/liveFlights';
+import { addMockMessage, messageRecords } from '../../../../dev/mock-server/handlers/duty/messages';
 import { mockServer } from '../../../../dev/mock-server/server';
 import { failRoute } from '../../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../../test/support/renderApp';

@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { addMockGroup, teeSheetRecords } from '../../../../dev/mock-server/handlers/teeSheet';
+import {
+  addMockGroup,
+  teeSheetRecords,
+} from '../../../../dev/mock-server/handlers/teeSheet/teeSheet';
 import { setOffline } from '../../../../test/support/mockApi';
 import { renderStaffScreen, restartPhoneApp } from '../../../../test/support/renderApp';
 import { pressControl } from '../../../../test/support/userActions';

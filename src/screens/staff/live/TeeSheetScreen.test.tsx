@@ -1,7 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { correctionRecords } from '../../../../dev/mock-server/handlers/flightCorrections';
-import { addMockGroup, teeSheetRecords } from '../../../../dev/mock-server/handlers/teeSheet';
+import { correctionRecords } from '../../../../dev/mock-server/handlers/flights/flightCorrections';
+import {
+  addMockGroup,
+  teeSheetRecords,
+} from '../../../../dev/mock-server/handlers/teeSheet/teeSheet';
 import { createFakeBrowser } from '../../../../test/fakes/fakeBrowser';
 import { failRoute } from '../../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../../test/support/renderApp';

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-import { dayReviewRecords } from '../../../../dev/mock-server/handlers/dayReview';
+import { dayReviewRecords } from '../../../../dev/mock-server/handlers/statistics/dayReview';
 import { renderStaffScreen } from '../../../../test/support/renderApp';
 import { pressTexts } from '../../../../test/support/userActions';
 

@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { statisticsRecords } from '../../../../dev/mock-server/handlers/statistics';
+import { statisticsRecords } from '../../../../dev/mock-server/handlers/statistics/statistics';
 import { failRoute } from '../../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../../test/support/renderApp';
 import { pressControl } from '../../../../test/support/userActions';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { reportRecords } from '../../../../dev/mock-server/handlers/reports';
+import { reportRecords } from '../../../../dev/mock-server/handlers/statistics/reports';
 import { renderStaffScreen } from '../../../../test/support/renderApp';
 import { pressTexts } from '../../../../test/support/userActions';
 

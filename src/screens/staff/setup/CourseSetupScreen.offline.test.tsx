@@ -8,7 +8,7 @@ import {
   MOCK_SETUP,
   setupRecords,
   updateMockSetup,
-} from '../../../../dev/mock-server/handlers/courseSetup';
+} from '../../../../dev/mock-server/handlers/courses/courseSetup';
 import { setOffline } from '../../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../../test/support/renderApp';
 import { fillFields, pressControl, pressTexts } from '../../../../test/support/userActions';

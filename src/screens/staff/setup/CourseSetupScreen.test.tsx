@@ -1,13 +1,13 @@
 import { createCourseDraft, getCard, movePoint } from '@fairpace/domain';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { courseRecords } from '../../../../dev/mock-server/handlers/courses';
+import { courseRecords } from '../../../../dev/mock-server/handlers/courses/courses';
 import {
   MOCK_SETUP,
   setupRecords,
   updateMockSetup,
-} from '../../../../dev/mock-server/handlers/courseSetup';
-import { flagRecords } from '../../../../dev/mock-server/handlers/flags';
+} from '../../../../dev/mock-server/handlers/courses/courseSetup';
+import { flagRecords } from '../../../../dev/mock-server/handlers/courses/flags';
 import { createFakeBrowser } from '../../../../test/fakes/fakeBrowser';
 import { failRoute } from '../../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../../test/support/renderApp';

@@ -2,8 +2,8 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { delay, http, HttpResponse } from 'msw';
 
 import { createErrorResponse } from '../../../../dev/mock-server/createHandler';
-import { courseRecords, MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses';
-import { flagRecords } from '../../../../dev/mock-server/handlers/flags';
+import { courseRecords, MOCK_COURSE } from '../../../../dev/mock-server/handlers/courses/courses';
+import { flagRecords } from '../../../../dev/mock-server/handlers/courses/flags';
 import { mockServer } from '../../../../dev/mock-server/server';
 import { setOffline } from '../../../../test/support/mockApi';
 import { renderStaffScreen, restartPhoneApp } from '../../../../test/support/renderApp';

@@ -1,7 +1,10 @@
 import { MAX_LOGO_BYTES } from '@fairpace/domain';
 import { act, screen } from '@testing-library/react-native';
 
-import { createMockSponsor, sponsorRecords } from '../../../../dev/mock-server/handlers/sponsors';
+import {
+  createMockSponsor,
+  sponsorRecords,
+} from '../../../../dev/mock-server/handlers/courses/sponsors';
 import { failRoute } from '../../../../test/support/mockApi';
 import { renderStaffScreen } from '../../../../test/support/renderApp';
 import { fillFields, pressControl } from '../../../../test/support/userActions';

@@ -2,7 +2,10 @@ import { MS_PER_DAY } from '@fairpace/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { addMockInvitation, staffRecords } from '../../../../dev/mock-server/handlers/staff';
+import {
+  addMockInvitation,
+  staffRecords,
+} from '../../../../dev/mock-server/handlers/account/staff';
 import { renderStaffScreen } from '../../../../test/support/renderApp';
 import { fillFields, pressControl } from '../../../../test/support/userActions';
 

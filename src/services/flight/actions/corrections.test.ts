@@ -1,7 +1,7 @@
 import { calculateDeltaMinutes, MS_PER_MINUTE } from '@fairpace/domain';
 import { range } from 'es-toolkit';
 
-import { flightRecords } from '../../../../dev/mock-server/handlers/flights';
+import { flightRecords } from '../../../../dev/mock-server/handlers/flights/flights';
 import { setOffline } from '../../../../test/support/mockApi';
 import {
   advanceClock,

@@ -5,9 +5,9 @@ import fc from 'fast-check';
 
 import { client } from '@/api/generated/client.gen';
 
-import { flightRecords } from '../../../../dev/mock-server/handlers/flights';
-import { messageRecords } from '../../../../dev/mock-server/handlers/messages';
-import { getMockScorecard } from '../../../../dev/mock-server/handlers/scores';
+import { flightRecords } from '../../../../dev/mock-server/handlers/flights/flights';
+import { messageRecords } from '../../../../dev/mock-server/handlers/duty/messages';
+import { getMockScorecard } from '../../../../dev/mock-server/handlers/flights/scores';
 import { resetRecords } from '../../../../dev/mock-server/records';
 import {
   advanceClock,

@@ -1,7 +1,10 @@
 import { MS_PER_HOUR } from '@fairpace/domain';
 import { range } from 'es-toolkit';
 
-import { applyMockInputs, flightRecords } from '../../../../dev/mock-server/handlers/flights';
+import {
+  applyMockInputs,
+  flightRecords,
+} from '../../../../dev/mock-server/handlers/flights/flights';
 import { mockServer } from '../../../../dev/mock-server/server';
 import { failRoute, setOffline } from '../../../../test/support/mockApi';
 import {

@@ -1,8 +1,8 @@
 import { MS_PER_MINUTE } from '@fairpace/domain';
 import { waitFor } from '@testing-library/react-native';
 
-import { accountRecords } from '../../../../dev/mock-server/handlers/accounts';
-import { interventionRecords } from '../../../../dev/mock-server/handlers/interventions';
+import { accountRecords } from '../../../../dev/mock-server/handlers/account/accounts';
+import { interventionRecords } from '../../../../dev/mock-server/handlers/duty/interventions';
 import { setOffline } from '../../../../test/support/mockApi';
 import {
   advanceClock,

@@ -3,8 +3,11 @@ import { focusManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { http } from 'msw';
 
-import { applyMockInputs, flightRecords } from '../../../../dev/mock-server/handlers/flights';
-import { addMockMessage, messageRecords } from '../../../../dev/mock-server/handlers/messages';
+import {
+  applyMockInputs,
+  flightRecords,
+} from '../../../../dev/mock-server/handlers/flights/flights';
+import { addMockMessage, messageRecords } from '../../../../dev/mock-server/handlers/duty/messages';
 import { mockServer } from '../../../../dev/mock-server/server';
 import { setOffline } from '../../../../test/support/mockApi';
 import {

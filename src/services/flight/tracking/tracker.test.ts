@@ -5,8 +5,11 @@ import { range } from 'es-toolkit';
 
 import { useClockStore } from '@/stores/clockStore';
 
-import { fixRecords } from '../../../../dev/mock-server/handlers/fixes';
-import { applyMockInputs, flightRecords } from '../../../../dev/mock-server/handlers/flights';
+import { fixRecords } from '../../../../dev/mock-server/handlers/flights/fixes';
+import {
+  applyMockInputs,
+  flightRecords,
+} from '../../../../dev/mock-server/handlers/flights/flights';
 import { setOffline } from '../../../../test/support/mockApi';
 import {
   advanceClock,

@@ -1,7 +1,7 @@
 import { movePoint, MS_PER_SECOND } from '@fairpace/domain';
 
-import { fixRecords } from '../../../../dev/mock-server/handlers/fixes';
-import { flightRecords } from '../../../../dev/mock-server/handlers/flights';
+import { fixRecords } from '../../../../dev/mock-server/handlers/flights/fixes';
+import { flightRecords } from '../../../../dev/mock-server/handlers/flights/flights';
 import { advanceClock, HOLES, startPhone } from '../../../../test/support/flightScenario';
 
 const FIRST_TEE = HOLES[0].tee;
