@@ -12,6 +12,7 @@ export { default as DialogTable } from './lists/DialogTable';
 export { default as Figure } from './Figure';
 export { default as FilterChip } from './chips/FilterChip';
 export { default as Icon, type IconName } from './Icon';
+export { default as LabelledFigure } from './LabelledFigure';
 export { default as IconButton, type IconButtonProps } from './controls/IconButton';
 export { default as IconCircle } from './IconCircle';
 export { default as LeaderChip } from './chips/LeaderChip';

@@ -8,6 +8,7 @@ import {
   Column,
   Icon,
   IconButton,
+  LabelledFigure,
   Row,
   Text,
   useActionRunner,
@@ -100,12 +101,7 @@ function FlightExplanation({
       {flight.explanation && (
         <Row wrap gap="xl">
           {listFigures(flight).map(([label, value]) => (
-            <Column key={label} accessible role="group" aria-label={`${label}: ${value}`}>
-              <Text variant="headlineMedium">{value}</Text>
-              <Text variant="bodySmall" color="onSurfaceVariant">
-                {label}
-              </Text>
-            </Column>
+            <LabelledFigure key={label} label={label} value={value} />
           ))}
         </Row>
       )}

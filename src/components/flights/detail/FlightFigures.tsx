@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Column, Row, Text } from '@/components/common';
+import { Column, LabelledFigure, Row, Text } from '@/components/common';
 import { abbreviateHoleLabel, formatDelta, formatNumber, MISSING_VALUE } from '@/utils';
 
 import type { FlightDetail } from './flightDetail';
@@ -33,12 +33,7 @@ export default function FlightFigures({ detail }: FlightFiguresProps): ReactElem
       </Text>
       <Row wrap justify="space-between" align="flex-start">
         {listFigures(detail).map(([label, value]) => (
-          <Column key={label} accessible role="group" aria-label={`${label}: ${value}`}>
-            <Text variant="headlineMedium">{value}</Text>
-            <Text variant="bodySmall" color="onSurfaceVariant">
-              {label}
-            </Text>
-          </Column>
+          <LabelledFigure key={label} label={label} value={value} />
         ))}
       </Row>
     </Column>
