@@ -7,6 +7,12 @@ import { PORTS, TARGETS_DEVELOPMENT } from './e2e/support/environment';
 
 const MAX_WORKER_COUNT = 4;
 
+const LAUNCH_OPTIONS = {
+  executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+  // A page lives for seconds, too briefly for V8's top compiler and small initial heap to pay off.
+  args: ['--js-flags=--no-turbofan --min-semi-space-size=32'],
+};
+
 const WEB_SERVERS = [
   {
     cwd: 'server',
@@ -24,8 +30,18 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   webServer: TARGETS_DEVELOPMENT ? [] : WEB_SERVERS,
   projects: [
-    // Without a GPU, painting a map costs CPU time in proportion to its pixels.
-    { name: 'e2e', testMatch: '*.spec.ts', use: { deviceScaleFactor: 0.5 } },
+    {
+      name: 'e2e',
+      testMatch: '*.spec.ts',
+      // Without a GPU, a map's pixels cost CPU time, and no test reads them. Its canvas stays blank.
+      use: {
+        deviceScaleFactor: 0.5,
+        launchOptions: {
+          ...LAUNCH_OPTIONS,
+          args: [...LAUNCH_OPTIONS.args, '--disable-gl-drawing-for-tests'],
+        },
+      },
+    },
     { name: 'screenshots', testMatch: 'captureScreenshots.ts' },
   ],
   fullyParallel: true,
@@ -39,10 +55,6 @@ export default defineConfig({
     locale: 'en-AU',
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      // A page lives for seconds, too briefly for V8's top compiler and small initial heap to pay off.
-      args: ['--js-flags=--no-turbofan --min-semi-space-size=32'],
-    },
+    launchOptions: LAUNCH_OPTIONS,
   },
 });
