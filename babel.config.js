@@ -1,5 +1,7 @@
 module.exports = {
   presets: ['babel-preset-expo'],
+  // Metro ignores the source maps of packages, which Babel would read and parse.
+  env: { production: { inputSourceMap: false } },
   overrides: [
     {
       test: (fileName) => fileName?.startsWith(`${__dirname}/src/`) && !fileName.includes('.test.'),

@@ -6,9 +6,12 @@ const { getDefaultConfig } = require('expo/metro-config');
 const isConsoleBuild = process.env.npm_lifecycle_event === 'build:console';
 const config = isConsoleBuild
   ? getDefaultConfig(__dirname)
-  : getSentryExpoConfig(__dirname, { injectReleaseForWeb: false });
+  : getSentryExpoConfig(__dirname, { injectReleaseForWeb: false, includeWebReplay: false });
 
 config.resolver.assetExts.push('woff2');
+
+// Metro otherwise shortens the parameter names of each module, which the minifier does as well.
+config.transformer.optimizationSizeLimit = 0;
 
 // The console then evaluates a module at its first use, and not in one long task at page load.
 config.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({

@@ -23,7 +23,7 @@ function renderGreenMap(flag = null) {
 it('reports a tap at the top left as the back left of the green', () => {
   const onPress = renderGreenMap();
 
-  fireGestureHandler(getByGestureTestId('green-tap'), [{ state: State.ACTIVE, x: 74, y: 49 }]);
+  fireGestureHandler(getByGestureTestId('tap-area'), [{ state: State.ACTIVE, x: 74, y: 49 }]);
 
   expect(onPress).toHaveBeenCalledWith(matchPoint(360, 5));
 });

@@ -2,7 +2,6 @@ import { formatHoleName } from '@/utils/holeName';
 import type { Hole, LatLng } from '@fairpace/domain';
 import { useMemo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { fitCamera, projectPosition, unprojectOffset } from '@/services/map/camera';
 import SvgMarker from '@/services/map/svg/SvgMarker';
@@ -13,6 +12,7 @@ import { calculateApproachDegrees, listFlagPresets } from './greenGeometry';
 import { addMargin, NO_INSETS } from './insets';
 import { buildHoleLayers } from './layers/holeLayers';
 import { createFlagMarker } from './markers/FlagPin';
+import TapArea from './TapArea';
 
 interface GreenMapProps {
   hole: Hole;
@@ -52,12 +52,6 @@ export default function GreenMap({
     },
     size,
   );
-  const tap = Gesture.Tap()
-    .withTestId('green-tap')
-    .runOnJS(true)
-    .onStart(({ x, y }) =>
-      onPress(unprojectOffset({ x: x - width / 2, y: y - height / 2 }, camera)),
-    );
 
   return (
     <View
@@ -65,11 +59,11 @@ export default function GreenMap({
       aria-label={`Green of ${formatHoleName(hole.label)}`}
       style={[styles.map, size, { backgroundColor: palette.firstCut }]}
     >
-      <GestureDetector gesture={tap} touchAction="pan-y">
-        <View collapsable={false} style={styles.surface}>
-          <SvgShapes size={size} camera={camera} layers={layers} lines={[]} />
-        </View>
-      </GestureDetector>
+      <TapArea
+        onTap={(x, y) => onPress(unprojectOffset({ x: x - width / 2, y: y - height / 2 }, camera))}
+      >
+        <SvgShapes size={size} camera={camera} layers={layers} lines={[]} />
+      </TapArea>
       {/* These buttons serve the keyboard and screen readers; a pointer passes through them. */}
       {listFlagPresets(hole).map(({ name, position }) => {
         const { x, y } = projectPosition(position, camera);
@@ -95,7 +89,6 @@ export default function GreenMap({
 
 const styles = StyleSheet.create({
   map: { borderRadius: radii.field, overflow: 'hidden' },
-  surface: { cursor: 'pointer' },
   preset: {
     position: 'absolute',
     width: PRESET_SIZE,
