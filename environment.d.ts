@@ -1,3 +1,6 @@
+// Metro bundles the style sheets that the console imports.
+declare module '*.css';
+
 // Expo types every other variable as `any`.
 declare namespace NodeJS {
   interface ProcessEnv {

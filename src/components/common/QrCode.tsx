@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 
 import { radii, spacing, useAppTheme } from '@/theme';
 
@@ -25,8 +25,9 @@ export default function QrCode({ value, label, size = 168 }: QrCodeProps): React
       <QRCode
         value={value}
         size={size}
-        color={colors.onFixedLight}
-        backgroundColor={colors.fixedLight}
+        level="M"
+        fgColor={colors.onFixedLight}
+        bgColor={colors.fixedLight}
       />
     </View>
   );

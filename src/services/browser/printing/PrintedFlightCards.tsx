@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 
 import type { FlightsPrintJob } from '../types';
 import PrintedPlayers from './PrintedPlayers';
@@ -33,7 +33,7 @@ export default function PrintedFlightCards({
           </div>
           <PrintedPlayers players={players} />
           <footer>
-            <QRCode value={joinUrl} size={QR_CODE_SIZE_PIXELS} />
+            <QRCode value={joinUrl} size={QR_CODE_SIZE_PIXELS} level="M" />
             <div>
               <p className="overline">Flight code</p>
               <p className="figure code">{code}</p>

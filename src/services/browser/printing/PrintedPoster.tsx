@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 
 import type { PosterPrintJob } from '../types';
 
@@ -14,7 +14,7 @@ export default function PrintedPoster({ title, code, joinUrl }: PosterPrintJob):
         <h2>{title}</h2>
       </header>
       <h1>Free distances and scorecard for your round</h1>
-      <QRCode value={joinUrl} size={QR_CODE_SIZE_PIXELS} />
+      <QRCode value={joinUrl} size={QR_CODE_SIZE_PIXELS} level="M" />
       <p>
         Or enter <span className="figure code">{code}</span> in the Fairpace app
       </p>

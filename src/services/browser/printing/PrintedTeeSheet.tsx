@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 
 import type { TeeSheetPrintJob } from '../types';
 import PrintedTable from './PrintedTable';
@@ -28,7 +28,7 @@ export default function PrintedTeeSheet({
           </td>
           <td className="figure code">{code}</td>
           <td>
-            <QRCode value={joinUrl} size={QR_CODE_SIZE_PIXELS} />
+            <QRCode value={joinUrl} size={QR_CODE_SIZE_PIXELS} level="M" />
           </td>
         </tr>
       ))}
