@@ -10,9 +10,6 @@ const config = isConsoleBuild
 
 config.resolver.assetExts.push('woff2');
 
-// Metro otherwise shortens the parameter names of each module, which the minifier does as well.
-config.transformer.optimizationSizeLimit = 0;
-
 // The console then evaluates a module at its first use, and not in one long task at page load.
 config.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },

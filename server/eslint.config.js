@@ -14,8 +14,6 @@ export default defineConfig([
   {
     files: ['**/*.ts'],
     ignores: TEST_FILES,
-    extends: [typescriptEslint.configs.recommendedTypeChecked],
-    languageOptions: { parserOptions: { project: 'tsconfig.check.json' } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
