@@ -1,4 +1,5 @@
-import axe from 'axe-core';
+// The minified build is cheaper to inject into each page.
+import axe from 'axe-core/axe.min.js';
 
 import { expect } from './support/fixtures';
 import { defineSceneTests } from './support/scenes';
