@@ -22,6 +22,7 @@ function createProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     testMatch,
+    testEnvironment: '<rootDir>/test/environment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
@@ -61,5 +62,4 @@ module.exports = {
   // With a cold cache, the first test of a file also compiles the React Native modules that it uses.
   testTimeout: 300_000,
   maxWorkers: '100%',
-  workerIdleMemoryLimit: '1500MB',
 };
