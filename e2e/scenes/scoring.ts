@@ -260,6 +260,7 @@ export async function showPastRound({ openPhone, inspect }) {
   const page = await openPhone(await signInDemoUser(DEMO_LOGINS.heronLakes.golfer));
   await page.getByText('Best', { exact: true }).first().click();
   await expect(page.getByText('Your best here')).toBeVisible();
+  await expect(page.getByText('Where the time went')).toBeVisible();
   await inspect(page, 'summary');
 
   await page.getByText(/fairway points?$/).click();

@@ -23,7 +23,7 @@ export async function showSponsors({ openConsole, inspect }) {
   });
   await fillFields(page, { Name: 'Tidewell' });
   await page.getByRole('checkbox', { name: 'Hole 6' }).click();
-  await expect(page.getByText('What golfers see')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Logo' }).first()).toBeVisible();
   await inspect(page, 'sponsor-preview');
 
   await pressButton(page, 'Save');

@@ -8,7 +8,12 @@ import { useHelpCall, useHelpStatus } from '@/hooks/duty/useHelpCall';
 import { usePosition } from '@/hooks/location/useLocation';
 import { useActiveFlight } from '@/hooks/activeFlight/useActiveFlight';
 
-import { describeHelpStatus, HELP_APPEARANCES, UNSENT_CALL_WORDING } from './helpWording';
+import {
+  describeHelpStatus,
+  HELP_APPEARANCES,
+  UNKNOWN_STATUS_WORDING,
+  UNSENT_CALL_WORDING,
+} from './helpWording';
 import { usePhoneCall } from './usePhoneCall';
 
 interface HelpDialogProps {
@@ -27,7 +32,9 @@ export default function HelpDialog({ onDismiss }: HelpDialogProps): ReactElement
   const reason = chosenReason ?? queuedCall?.reason ?? status?.call?.reason ?? 'injury';
   const sentCall = status?.call?.reason === reason ? status.call : null;
   const openCallId = unsentCall?.reason === reason ? unsentCall.callId : sentCall?.id;
-  const wording = !unsentCall && status && describeHelpStatus({ ...status, call: sentCall });
+  const wording = status
+    ? describeHelpStatus({ ...status, call: sentCall })
+    : UNKNOWN_STATUS_WORDING;
   const error = call.error ?? cancellation.error;
   const { proShopPhone } = course;
 
@@ -76,7 +83,7 @@ export default function HelpDialog({ onDismiss }: HelpDialogProps): ReactElement
           who can guide them to you.
         </Notice>
       )}
-      {wording && (
+      {!unsentCall && (
         <Notice tone={wording.tone} title={wording.title}>
           {wording.message}
         </Notice>

@@ -20,6 +20,13 @@ export const UNSENT_CALL_WORDING: HelpStatusWording = {
   message: 'This phone keeps trying. If it is urgent, phone or send someone for help.',
 };
 
+/** It holds the status's space, so that the dialog's action does not move under a finger. */
+export const UNKNOWN_STATUS_WORDING: HelpStatusWording = {
+  tone: 'info',
+  title: 'No word from the club yet',
+  message: 'You can alert the staff without waiting.',
+};
+
 export function describeHelpStatus({ call, isStaffOnDuty }: HelpStatus): HelpStatusWording {
   if (call?.isTaken)
     return {

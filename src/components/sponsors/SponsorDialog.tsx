@@ -103,12 +103,11 @@ export default function SponsorDialog({
         onChange={changeLogo}
         errorMessage={logoId.fieldState.error?.message}
       />
-      {logo && (
-        <SponsorPreview
-          sponsor={{ name: 'Logo', logo, isOnLeaderboard }}
-          holeTitle={describeHoleIds(holeGroups, holeIds.slice(0, 1))}
-        />
-      )}
+      <SponsorPreview
+        logo={logo}
+        isOnLeaderboard={isOnLeaderboard}
+        holeTitle={describeHoleIds(holeGroups, holeIds.slice(0, 1))}
+      />
       <SwitchField control={control} name="isOnLeaderboard" label="Show on the leaderboard" />
       <HolePicker
         groups={holeGroups}

@@ -8,15 +8,20 @@ import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 import SponsorLogo from './SponsorLogo';
 
 interface SponsorPreviewProps {
-  sponsor: Pick<Sponsor, 'name' | 'logo' | 'isOnLeaderboard'>;
+  /** Undefined before the upload. Its space is reserved, so that the controls below do not move. */
+  logo: Sponsor['logo'] | undefined;
+  isOnLeaderboard: boolean;
   /** Empty without a hole. */
   holeTitle: string;
 }
 
 /** The logo at the size and on the surfaces where golfers see it. */
-export default function SponsorPreview({ sponsor, holeTitle }: SponsorPreviewProps): ReactElement {
+export default function SponsorPreview({
+  logo,
+  isOnLeaderboard,
+  holeTitle,
+}: SponsorPreviewProps): ReactElement {
   const { colors } = useAppTheme();
-  const { isOnLeaderboard } = sponsor;
 
   function renderPlacement(title: string, isOnBrand: boolean): ReactElement {
     const backgroundColor = isOnBrand ? colors.brand : colors.background;
@@ -25,7 +30,13 @@ export default function SponsorPreview({ sponsor, holeTitle }: SponsorPreviewPro
         <Text variant="titleLarge" color={isOnBrand ? 'onBrand' : 'onSurface'} style={styles.title}>
           {title}
         </Text>
-        <SponsorLogo sponsor={sponsor} isOnBrand={isOnBrand} />
+        {logo ? (
+          <SponsorLogo sponsor={{ name: 'Logo', logo }} isOnBrand={isOnBrand} />
+        ) : (
+          <Text variant="bodySmall" color={isOnBrand ? 'onBrandVariant' : 'onSurfaceVariant'}>
+            Your logo
+          </Text>
+        )}
       </Row>
     );
   }

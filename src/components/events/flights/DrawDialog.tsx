@@ -51,7 +51,8 @@ export default function DrawDialog({
 }: DrawDialogProps): ReactElement {
   const showToast = useToast();
   const { maxTeamSize } = FORMAT_RULES[event.format];
-  const holes = useCourse(event.courseId).data?.holes;
+  const courseQuery = useCourse(event.courseId);
+  const holes = courseQuery.data?.holes;
   const { mutate, isPending, error } = useDrawFlights(event.id);
   const { control, handleSubmit } = useForm<DrawRequest>({
     resolver: zodResolver(drawSchema),
@@ -150,6 +151,10 @@ export default function DrawDialog({
           label="Draw new teams"
           hint="When this is off, the existing teams stay together."
         />
+      )}
+      {/* It holds the preview's space, so that the action does not move during a click. */}
+      {courseQuery.isPending && playerCount > 0 && (
+        <Notice title="Working out the flights">The course is loading.</Notice>
       )}
       {preview && (
         <Notice tone={preview.isPossible ? 'ok' : 'warning'} title={preview.title}>

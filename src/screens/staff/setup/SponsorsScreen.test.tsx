@@ -22,7 +22,7 @@ async function uploadLogo(sizeBytes = 100) {
 
 test('adds a sponsor with a logo and its placements', async () => {
   await uploadLogo();
-  await screen.findByText('What golfers see');
+  await screen.findAllByRole('img', { name: 'Logo' });
   await fillFields({ Name: 'Northbank' });
   await pressControl('Hole 7', 'checkbox');
   await pressControl('Hole 2', 'checkbox');
