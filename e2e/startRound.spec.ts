@@ -1,5 +1,6 @@
 import { callApi, createCourse, registerGolfer } from './support/api';
 import { fillFields, pressButton } from './support/controls';
+import { searchAndChooseCourse } from './support/courseSearch';
 import { createDraftEvent, startShotgun } from './support/events';
 import { expect, test } from './support/fixtures';
 
@@ -11,8 +12,7 @@ test('acceptance 3: a second phone joins a flight with its code', async ({ openP
   const { course } = await createCourse();
   const firstPhone = await openPhone(await registerGolfer('Alex Moreau'));
   await pressButton(firstPhone, 'Start round');
-  await firstPhone.getByRole('searchbox').fill(course.name.toUpperCase());
-  await firstPhone.getByRole('button', { name: course.name }).click();
+  await searchAndChooseCourse(firstPhone, course.name, course.name.toUpperCase());
   await pressButton(firstPhone, 'Start round');
   await pressButton(firstPhone, 'Continue');
   const codeButton = firstPhone.getByRole('button', { name: /^Flight code/ });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { registerVerifiedGolfer } from '../support/account';
 import { callApi, registerGolfer } from '../support/api';
 import { fillFields, getButton, pressButton } from '../support/controls';
+import { searchAndChooseCourse } from '../support/courseSearch';
 import { expect } from '../support/fixtures';
 import { selectRoundMenuItem } from '../support/holeView';
 import { createTeeSheet, importRows } from '../support/teeSheets';
@@ -48,8 +49,7 @@ export async function showBookingOffer({ openPhone, inspect }) {
   await importRows(sheet, ROWS);
   const page = await openPhone(await registerGolfer());
   await pressButton(page, 'Start round');
-  await page.getByRole('searchbox').fill(sheet.course.name);
-  await page.getByRole('button', { name: sheet.course.name }).click();
+  await searchAndChooseCourse(page, sheet.course.name);
   await expect(page.getByText('Do you have a booking?')).toBeVisible();
   await inspect(page, 'start-round-booking-offer');
   await page.getByRole('radio', { name: /3 golfers/ }).click();

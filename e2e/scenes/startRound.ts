@@ -1,5 +1,6 @@
 import { callApi, createCourse, registerGolfer } from '../support/api';
 import { fillFields, getButton, pressButton } from '../support/controls';
+import { searchAndChooseCourse } from '../support/courseSearch';
 import { createDraftEvent, joinEventFlight, startShotgun } from '../support/events';
 import { expect } from '../support/fixtures';
 import { selectRoundMenuItem } from '../support/holeView';
@@ -18,8 +19,7 @@ export async function showNewFlight({ openPhone, inspect }) {
   await expect(page.getByRole('button', { name: 'Heron Lakes' })).toBeVisible();
   await inspect(page, 'start-round-search');
 
-  await page.getByRole('searchbox').fill(course.name);
-  await page.getByRole('button', { name: course.name }).click();
+  await searchAndChooseCourse(page, course.name);
   await inspect(page, 'start-round');
 
   await pressButton(page, 'Start round');

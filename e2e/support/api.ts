@@ -81,7 +81,7 @@ export async function createCourse(editDraft = (draft) => draft) {
     course: editDraft({
       ...draft,
       timeZone: MIDDAY_TIME_ZONE,
-      name: `Kestrel Park ${id.slice(0, 4)}`,
+      name: `Kestrel Park ${id.slice(0, 6)}`,
     }),
   });
   await callApi(admin, 'POST', `/courses/${id}/publish`, { revision });

@@ -34,7 +34,7 @@ export default function EventListScreen({
       title="Events"
       subtitle={club.name}
       layout="fixed"
-      actions={createAction && query.data?.length !== 0 && <Button {...createAction} />}
+      actions={createAction && Boolean(query.data?.length) && <Button {...createAction} />}
     >
       <QueryView
         query={query}
