@@ -38,7 +38,7 @@ const config: ExpoConfig = {
   name: 'Fairpace',
   slug: 'fairpace',
   scheme: 'fairpace',
-  version: '2.3.0',
+  version: '2.3.1',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
