@@ -26,16 +26,27 @@ Error.stackTraceLimit = 10;
 // The preset's font scale is 2, at which tables omit columns.
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
+let testIndex = 0;
+
+/** The persister's throttled write would otherwise replace the stored queries of the next test. */
+function restrictToCurrentTest(callback) {
+  const ownTestIndex = testIndex;
+  return () => ownTestIndex === testIndex && callback();
+}
+
 // An unmounted query starts a 5-minute garbage collection timer, which would keep Jest running.
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) => setTimeout(restrictToCurrentTest(callback), delayMs).unref(),
   clearTimeout: (timer) => clearTimeout(timer),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs),
   clearInterval: (timer) => clearInterval(timer),
 });
 
 // The default clean-up yields to the event loop first, so a due timer would set state outside `act`.
-afterEach(() => cleanupAsync());
+afterEach(async () => {
+  await cleanupAsync();
+  testIndex += 1;
+});
 
 // With a cold cache, a screen is compiled while a test waits for it.
 configure({ asyncUtilTimeout: 90_000 });

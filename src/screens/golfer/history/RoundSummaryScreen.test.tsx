@@ -159,7 +159,6 @@ it('does not offer to resume a round of an earlier day', async () => {
 it('opens a viewed round after a restart without signal', async () => {
   roundSummaryRecords.overrides = { time: ROUND_TIME };
   const services = await renderSummary();
-  // The throttled write of an earlier test can store another summary first.
   await waitFor(async () =>
     expect(await AsyncStorage.getItem('user:user-1:queries')).toContain(JSON.stringify(ROUND_TIME)),
   );
