@@ -20,7 +20,7 @@ export const UNSENT_CALL_WORDING: HelpStatusWording = {
   message: 'This phone keeps trying. If it is urgent, phone or send someone for help.',
 };
 
-/** It holds the status's space, so that the dialog's action does not move under a finger. */
+/** A placeholder until the status loads, which prevents a layout shift of the dialog's action. */
 export const UNKNOWN_STATUS_WORDING: HelpStatusWording = {
   tone: 'info',
   title: 'No word from the club yet',

@@ -25,7 +25,7 @@ interface MenuPanelProps {
   onDismiss: () => void;
 }
 
-/** Items come and go while a menu is open. With its index as the key, a pressed row would become another. */
+/** `items` can change during a press. Keyed by index, the pressed row would run another item's `onPress`. */
 function getItemKey({ label }: MenuItem, precedingItems: MenuItem[]): string {
   return `${label} ${precedingItems.filter((item) => item.label === label).length}`;
 }

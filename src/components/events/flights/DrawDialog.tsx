@@ -152,7 +152,7 @@ export default function DrawDialog({
           hint="When this is off, the existing teams stay together."
         />
       )}
-      {/* It holds the preview's space, so that the action does not move during a click. */}
+      {/* A placeholder for `preview`, which prevents a layout shift of the dialog's action. */}
       {courseQuery.isPending && playerCount > 0 && (
         <Notice title="Working out the flights">The course is loading.</Notice>
       )}

@@ -61,8 +61,8 @@ export default function OutlinedInput({
         selectTextOnFocus={selectTextOnFocus && !IS_WEB}
         onFocus={(event) => {
           setIsFocused(true);
-          if (selectTextOnFocus && IS_WEB)
-            selectInputText(event.target as unknown as HTMLInputElement);
+          if (selectTextOnFocus && IS_WEB && event.target instanceof HTMLInputElement)
+            selectInputText(event.target);
           onFocus?.(event);
         }}
         onBlur={(event) => {
